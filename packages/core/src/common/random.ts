@@ -1,0 +1,13 @@
+/** Returns a uniform value in [0, 1). */
+export type RandomSource = () => number;
+
+/** Deterministic generator (Mulberry32); not suitable for ids or secrets. */
+export function createSeededRandom(seed: number): RandomSource {
+  let state = seed >>> 0;
+  return () => {
+    state = (state + 0x6d2b79f5) >>> 0;
+    let mixed = Math.imul(state ^ (state >>> 15), state | 1);
+    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
+    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+  };
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+/** PostgreSQL stores neither NUL nor unpaired surrogates. */
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text);
+}
+
+/** Schema for trimmed user text. Every string that reaches a database uses it or a stricter one. */
+export function createTextSchema(maxLength: number, minLength = 1): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(isStorableText, 'text contains NUL or an unpaired surrogate');
+}
+
+/** Folds case, `ё` and Latin diacritics; keeps `й`. */
+export function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/[à-ž]/g, (letter) => letter.normalize('NFD').charAt(0));
+}

@@ -1,0 +1,47 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import type { z } from 'zod';
+import { coachSyncTables } from '../coach/syncTables';
+import { diarySyncTables } from '../diary/syncTables';
+import { householdSyncTables } from '../household/syncTables';
+import { planningSyncTables } from '../planning/syncTables';
+import { profileSyncTables } from '../profile/syncTables';
+import { progressSyncTables } from '../progress/syncTables';
+import { recipesSyncTables } from '../recipes/syncTables';
+import { remindersSyncTables } from '../reminders/syncTables';
+import { shoppingSyncTables } from '../shopping/syncTables';
+import { workoutsSyncTables } from '../workouts/syncTables';
+
+/** Every synced table. `profiles` is first so that the first pulled page decides on onboarding. */
+export const syncRegistry = {
+  ...profileSyncTables,
+  ...diarySyncTables,
+  ...householdSyncTables,
+  ...recipesSyncTables,
+  ...planningSyncTables,
+  ...shoppingSyncTables,
+  ...workoutsSyncTables,
+  ...coachSyncTables,
+  ...remindersSyncTables,
+  ...progressSyncTables,
+};
+
+export type TableName = keyof typeof syncRegistry;
+export type RecordValues<Table extends TableName> = z.output<
+  (typeof syncRegistry)[Table]['schema']
+>;
+
+export const TABLE_NAMES = Object.keys(syncRegistry) as TableName[];
+
+/** Changes whenever a table or field is added; a client then pulls everything again. */
+export const REGISTRY_VERSION = TABLE_NAMES.map(
+  (table) => `${table}(${syncRegistry[table].fieldNames.join()})`,
+).join();
+
+export function isTableName(name: string): name is TableName {
+  return Object.hasOwn(syncRegistry, name);
+}
+
+/** Id of a record that is unique by nature, equal on every device. */
+export function deriveRecordId(scopeId: string, table: TableName, key: string): string {
+  return createNameBasedUuid(`${table}:${key}`, scopeId);
+}
