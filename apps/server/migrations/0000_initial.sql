@@ -1,0 +1,185 @@
+CREATE TABLE "scopes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"table_versions" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "kind_values" CHECK ("scopes"."kind" in ('user', 'household'))
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"role" text DEFAULT 'user' NOT NULL,
+	"household_id" uuid NOT NULL,
+	"household_joined_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"premium_until" timestamp (3) with time zone,
+	"terms_accepted" boolean DEFAULT false NOT NULL,
+	"ai_consent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "role_values" CHECK ("users"."role" in ('user', 'moderator'))
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "custom_foods" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"name" jsonb NOT NULL,
+	"barcode" text,
+	"nutrition" jsonb NOT NULL,
+	CONSTRAINT "custom_foods_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "diary_entries" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"meal" text NOT NULL,
+	"name" jsonb NOT NULL,
+	"food_id" text,
+	"content" jsonb NOT NULL,
+	"input_method" text NOT NULL,
+	"is_estimate" boolean NOT NULL,
+	"photo_media_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "diary_entries_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "meal_values" CHECK ("diary_entries"."meal" in ('breakfast', 'lunch', 'dinner', 'snack')),
+	CONSTRAINT "input_method_values" CHECK ("diary_entries"."input_method" in ('search', 'quickAdd', 'photo', 'barcode', 'text', 'voice', 'recipe', 'import'))
+);
+--> statement-breakpoint
+CREATE TABLE "favorite_foods" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"food" jsonb NOT NULL,
+	CONSTRAINT "favorite_foods_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "water_logs" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"ml" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "water_logs_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "ml_range" CHECK ("water_logs"."ml" between 1 and 5000)
+);
+--> statement-breakpoint
+CREATE TABLE "dated_targets" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"targets" jsonb NOT NULL,
+	CONSTRAINT "dated_targets_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"sex" text NOT NULL,
+	"birth_year" integer NOT NULL,
+	"height_cm" double precision NOT NULL,
+	"weight_kg" double precision NOT NULL,
+	"activity" double precision NOT NULL,
+	"goal" text NOT NULL,
+	"language" text NOT NULL,
+	"unit_system" text NOT NULL,
+	CONSTRAINT "profiles_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "sex_values" CHECK ("profiles"."sex" in ('female', 'male')),
+	CONSTRAINT "activity_values" CHECK ("profiles"."activity" in (1.2, 1.375, 1.55, 1.725, 1.9)),
+	CONSTRAINT "goal_values" CHECK ("profiles"."goal" in ('lose', 'maintain', 'gain')),
+	CONSTRAINT "language_values" CHECK ("profiles"."language" in ('en', 'ru')),
+	CONSTRAINT "unit_system_values" CHECK ("profiles"."unit_system" in ('metric', 'imperial')),
+	CONSTRAINT "height_cm_range" CHECK ("profiles"."height_cm" between 100 and 250),
+	CONSTRAINT "weight_kg_range" CHECK ("profiles"."weight_kg" between 25 and 400)
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"request_times" timestamp (3) with time zone[] NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "capped_timestamps" (
+	"user_id" uuid NOT NULL,
+	"node_id" text NOT NULL,
+	"original" text NOT NULL,
+	"capped" text NOT NULL,
+	CONSTRAINT "capped_timestamps_user_id_node_id_original_pk" PRIMARY KEY("user_id","node_id","original")
+);
+--> statement-breakpoint
+CREATE TABLE "snapshot_restores" (
+	"restored_at" timestamp (3) with time zone PRIMARY KEY DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "capped_timestamps" ADD CONSTRAINT "capped_timestamps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "custom_foods_scope_id_version_index" ON "custom_foods" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "custom_foods_author_id_index" ON "custom_foods" USING btree ("author_id") WHERE "custom_foods"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "diary_entries_scope_id_version_index" ON "diary_entries" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "diary_entries_author_id_index" ON "diary_entries" USING btree ("author_id") WHERE "diary_entries"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "diary_entries_scope_id_date_index" ON "diary_entries" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "favorite_foods_scope_id_version_index" ON "favorite_foods" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "favorite_foods_author_id_index" ON "favorite_foods" USING btree ("author_id") WHERE "favorite_foods"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "water_logs_scope_id_version_index" ON "water_logs" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "water_logs_author_id_index" ON "water_logs" USING btree ("author_id") WHERE "water_logs"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "water_logs_scope_id_date_index" ON "water_logs" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "dated_targets_scope_id_version_index" ON "dated_targets" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "dated_targets_author_id_index" ON "dated_targets" USING btree ("author_id") WHERE "dated_targets"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "profiles_scope_id_version_index" ON "profiles" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "profiles_author_id_index" ON "profiles" USING btree ("author_id") WHERE "profiles"."author_id" is not null;

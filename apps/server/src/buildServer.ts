@@ -1,0 +1,59 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { registerAuthentication } from './http/authentication';
+import { registerErrorHandlers } from './http/errorHandlers';
+import { registerPeriodicJobs } from './http/periodicJobs';
+import { createLoggerOptions, registerRequestLog } from './http/requestLog';
+import { serverModules } from './modules/serverModules';
+import type { ServerContext } from './serverModule';
+import type { ServerServices } from './services';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
+
+/** Builds the HTTP server. Closing it drains requests, then closes the database pool. */
+export async function buildServer(services: ServerServices): Promise<FastifyInstance> {
+  const { settings } = services;
+  const server = fastify({
+    logger: createLoggerOptions(settings),
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+  });
+  const context: ServerContext = { ...services, modules: serverModules, logger: server.log };
+  server.decorate('context', context);
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.addHook('onClose', () => services.database.$client.end());
+
+  await server.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  // Sessions are bearer tokens, never cookies, so any origin may call the API.
+  await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await server.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Tarelka API', version: '1.0.0' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  registerRequestLog(server);
+  registerErrorHandlers(server);
+  registerAuthentication(server, context);
+  registerPeriodicJobs(server, context);
+  for (const serverModule of serverModules) await serverModule.registerRoutes?.(server, context);
+  return server;
+}

@@ -1,0 +1,64 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { resolveServerPath } from '../paths';
+import { StartupError } from '../settings';
+
+export type DatabasePool = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+/** Accepted by repositories: the pool, or a transaction from `runTransaction`. */
+export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
+
+const MIGRATION_LOCK_KEY = 7_267_351;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** A dropped connection also rejects its running query, and the pool replaces the client. */
+function ignoreConnectionError(): void {}
+
+export function createConnectionError(cause: unknown): StartupError {
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return new StartupError(
+    `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL to its address.`,
+  );
+}
+
+/** Connects and applies pending migrations, one process at a time. */
+export async function openDatabase(databaseUrl: string, poolSize = 2): Promise<DatabasePool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  const client = await pool.connect().catch((error: unknown) => {
+    throw createConnectionError(error);
+  });
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
+    await migrate(drizzle(client), { migrationsFolder: resolveServerPath('migrations') });
+  } finally {
+    // Destroying the connection releases the advisory lock.
+    client.release(true);
+  }
+  return drizzle(pool);
+}
+
+/** Runs `operation` in a transaction. It must not use the pool meanwhile, or it can deadlock. */
+export async function runTransaction<Result>(
+  database: DatabasePool,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    await client.query('begin');
+    const result = await operation(drizzle(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(ignoreConnectionError);
+    throw error;
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,31 @@
+import type { Endpoint } from '@tarelka/core/api/endpoint';
+import { ApiError } from '@tarelka/core/api/errors';
+import type { FastifyInstance } from 'fastify';
+import { findSessionUser, type SessionUser } from '../modules/auth/sessionRepository';
+import type { ServerContext } from '../serverModule';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Defaults to `user`, so a route is never public by omission. */
+    access?: Endpoint['access'];
+  }
+  interface FastifyRequest {
+    user: SessionUser | null;
+  }
+}
+
+/** Checks the bearer token and the role before the request body is read. */
+export function registerAuthentication(server: FastifyInstance, context: ServerContext): void {
+  server.decorateRequest('user', null);
+  server.addHook('onRequest', async (request) => {
+    const { access = 'user' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.user = token ? await findSessionUser(context.database, token) : null;
+    if (!request.user)
+      throw new ApiError(401, 'unauthorized', 'Authorization header has no valid session token');
+    if (access === 'moderator' && request.user.role !== 'moderator') {
+      throw new ApiError(403, 'forbidden', 'route requires role "moderator"');
+    }
+  });
+}

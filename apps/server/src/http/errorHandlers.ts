@@ -1,0 +1,31 @@
+import { ApiError } from '@tarelka/core/api/errors';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { isTransientDatabaseError } from '../database/errors';
+
+const MAX_MESSAGE_LENGTH = 500;
+
+function convertToApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) return new ApiError(413, 'payload_too_large', message);
+  if (statusCode >= 400 && statusCode < 500)
+    return new ApiError(statusCode, 'invalid_request', message);
+  if (isTransientDatabaseError(error))
+    return new ApiError(503, 'server_unavailable', 'database is unavailable; retry the request');
+  return new ApiError(500, 'unexpected', 'internal server error');
+}
+
+/** Gives every failure the shape `{error: {code, message}}`. */
+export function registerErrorHandlers(server: FastifyInstance): void {
+  server.setErrorHandler((error: FastifyError, request, reply) => {
+    const { status, code, message } = convertToApiError(error);
+    if (status >= 500 && !(error instanceof ApiError))
+      request.log.error({ err: error }, 'request failed');
+    return reply
+      .status(status)
+      .send({ error: { code, message: message.slice(0, MAX_MESSAGE_LENGTH) } });
+  });
+  server.setNotFoundHandler((request) => {
+    throw new ApiError(404, 'not_found', `no ${request.method} route matches the path`);
+  });
+}

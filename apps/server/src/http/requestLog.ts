@@ -1,0 +1,29 @@
+import type { FastifyError, FastifyInstance, FastifyLoggerOptions } from 'fastify';
+import { unwrapQueryError } from '../database/errors';
+import type { Settings } from '../settings';
+
+/** Errors are logged without their attached properties, which hold query parameters and headers. */
+export function createLoggerOptions(settings: Settings): FastifyLoggerOptions {
+  return {
+    level: settings.LOG_LEVEL,
+    serializers: {
+      err: (error) => {
+        const { name, message, code, stack = '' } = unwrapQueryError(error) as FastifyError;
+        return { type: name, message, code, stack };
+      },
+    },
+  };
+}
+
+/** Logs the route pattern rather than the URL, which can contain link codes and search text. */
+export function registerRequestLog(server: FastifyInstance): void {
+  server.addHook('onResponse', (request, reply, done) => {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}

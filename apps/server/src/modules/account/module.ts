@@ -1,0 +1,23 @@
+import {
+  getAccountEndpoint,
+  updateAccountEndpoint,
+  type Account,
+} from '@tarelka/core/account/endpoints';
+import { registerEndpoint } from '../../http/registerEndpoint';
+import type { ServerModule } from '../../serverModule';
+import type { SessionUser } from '../auth/sessionRepository';
+import { updateUser } from './repository';
+
+function serializeAccount(user: SessionUser): Account {
+  return { ...user, premiumUntil: user.premiumUntil?.toISOString() ?? null };
+}
+
+export const accountModule: ServerModule = {
+  registerRoutes(server, context) {
+    registerEndpoint(server, getAccountEndpoint, async ({ user }) => serializeAccount(user));
+    registerEndpoint(server, updateAccountEndpoint, async ({ user, body }) => {
+      await updateUser(context.database, user.id, body);
+      return serializeAccount({ ...user, ...body });
+    });
+  },
+};

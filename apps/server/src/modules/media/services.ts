@@ -1,0 +1,7 @@
+import type { Settings } from '../../settings';
+
+export interface MediaServices {}
+
+export function createMediaServices(_settings: Settings): MediaServices {
+  return {};
+}

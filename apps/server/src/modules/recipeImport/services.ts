@@ -1,0 +1,5 @@
+export interface RecipeImportServices {}
+
+export function createRecipeImportServices(): RecipeImportServices {
+  return {};
+}

@@ -1,0 +1,55 @@
+import { formatValidationError } from '@tarelka/core/api/errors';
+import type { FieldState } from '@tarelka/core/sync/merge';
+import type { Change, Rejection } from '@tarelka/core/sync/protocol';
+import { isTableName, syncRegistry } from '@tarelka/core/sync/registry';
+import { MIN_TIMESTAMP, timestampSchema } from '@tarelka/core/sync/timestamp';
+import { z } from 'zod';
+import type { TableRecordKey } from './RecordBatch';
+import type { Scope } from './scopeRepository';
+
+export type ValidChange = TableRecordKey & FieldState & { sourceKey: TableRecordKey | null };
+
+const metadataSchema = z.object({
+  id: z.uuid().lowercase(),
+  timestamps: z.record(z.string(), timestampSchema),
+});
+
+/** Checks one pushed record against the registry and the scopes that the caller may write. */
+export function validateChange(
+  change: Change,
+  writableScopes: ReadonlyMap<string, Scope>,
+): ValidChange | Rejection {
+  const { table, scopeId, id, movedFromScopeId } = change;
+  if (!isTableName(table))
+    return { code: 'unknown_table', message: `table "${table}" is not in the sync registry` };
+  const definition = syncRegistry[table];
+  const sourceScopeId = movedFromScopeId ?? scopeId;
+  for (const requiredScopeId of [scopeId, sourceScopeId]) {
+    const scope = writableScopes.get(requiredScopeId);
+    if (!scope || !definition.scopes.includes(scope.kind)) {
+      return {
+        code: 'scope_forbidden',
+        message: `scope ${requiredScopeId} is not writable for table "${table}"`,
+      };
+    }
+  }
+  const metadata = metadataSchema.safeParse(change);
+  if (!metadata.success)
+    return { code: 'invalid_record', message: formatValidationError(metadata.error) };
+  const values = definition.storedSchema.safeParse(change.values);
+  if (!values.success)
+    return { code: 'invalid_record', message: formatValidationError(values.error) };
+  return {
+    table,
+    scopeId,
+    id,
+    values: values.data,
+    timestamps: Object.fromEntries(
+      definition.fieldNames.map((field) => [
+        field,
+        metadata.data.timestamps[field] ?? MIN_TIMESTAMP,
+      ]),
+    ),
+    sourceKey: sourceScopeId === scopeId ? null : { table, scopeId: sourceScopeId, id },
+  };
+}

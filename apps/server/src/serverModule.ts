@@ -1,0 +1,59 @@
+import type { RecordValues, TableName } from '@tarelka/core/sync/registry';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { Transaction } from './database/connection';
+import type { SessionUser } from './modules/auth/sessionRepository';
+import type { ServerServices } from './services';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}
+
+export interface ServerContext extends ServerServices {
+  modules: readonly ServerModule[];
+  logger: FastifyBaseLogger;
+}
+
+type StoredValues<Table extends TableName> = RecordValues<Table> & { deleted: boolean };
+
+/** A synced record before and after a write; `previous` is null on its first arrival. */
+export type RecordChange = {
+  [Table in TableName]: {
+    table: Table;
+    scopeId: string;
+    id: string;
+    previous: StoredValues<Table> | null;
+    current: StoredValues<Table>;
+  };
+}[TableName];
+
+export interface PeriodicJob {
+  name: string;
+  intervalMs: number;
+  /** Runs at start and every `intervalMs` in each server process, so it must be idempotent. */
+  run(context: ServerContext): Promise<void>;
+}
+
+/** What one subject contributes to the server. */
+export interface ServerModule {
+  registerRoutes?(server: FastifyInstance, context: ServerContext): void | Promise<void>;
+  /** The PostgreSQL table of each registry table that the subject defines. */
+  syncedTables?: Partial<Record<TableName, PgTable>>;
+  /** Runs in the writing transaction, after the rows are stored and with their scopes locked. */
+  onRecordsChanged?(
+    transaction: Transaction,
+    context: ServerContext,
+    user: SessionUser,
+    changes: readonly RecordChange[],
+  ): Promise<void>;
+  /** Runs in the deletion transaction, before foreign keys cascade from the user's row. */
+  onAccountDeleting?(
+    transaction: Transaction,
+    context: ServerContext,
+    user: SessionUser,
+    options: { deletePosts: boolean },
+  ): Promise<void>;
+  periodicJobs?: readonly PeriodicJob[];
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+export type Environment = Record<string, string | undefined>;
+
+/** A configuration problem that is reported to the operator without a stack trace. */
+export class StartupError extends Error {}
+
+export const databaseSettingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+});
+
+export const settingsSchema = databaseSettingsSchema.extend({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  MEDIA_DIRECTORY: z.string(),
+  SECRET_KEY: z.string().min(32),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Validates `environment`, treating empty values as unset; the error names each invalid key. */
+export function parseSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
+  );
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new StartupError(['Invalid settings (see .env.example):', ...lines].join('\n'));
+}

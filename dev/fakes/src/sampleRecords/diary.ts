@@ -1,0 +1,37 @@
+import { createFoodDraft, type DiaryEntryValues } from '@tarelka/core/diary/entry';
+import type { Food } from '@tarelka/core/foods/food';
+import type { SampleRecords } from '../sampleRecordTypes';
+
+const nutrition = {
+  per100g: { kcal: 400, protein: 10, fat: 12, carbs: 64, sugar: 20, fiber: 7 },
+  units: [{ key: 'serving', grams: 30 }],
+  defaultAmount: { quantity: 1, unit: { key: 'serving', grams: 30 } },
+  densityGPerMl: null,
+} satisfies Partial<Food>;
+
+export const SAMPLE_FOOD: Food = {
+  id: 'sample-granola',
+  name: { en: 'House granola', ru: 'Домашняя гранола' },
+  source: 'user',
+  ingredients: [],
+  ...nutrition,
+};
+
+/** A 30 g serving with 120 kcal. */
+export function createSampleEntry(overrides: Partial<DiaryEntryValues> = {}): DiaryEntryValues {
+  const date = overrides.date ?? '2026-06-12';
+  return {
+    ...createFoodDraft(SAMPLE_FOOD),
+    date,
+    meal: 'breakfast',
+    createdAt: `${date}T08:00:00.000Z`,
+    ...overrides,
+  };
+}
+
+export const sampleRecords = {
+  customFoods: { name: SAMPLE_FOOD.name, barcode: null, nutrition },
+  favoriteFoods: { food: SAMPLE_FOOD },
+  diaryEntries: createSampleEntry(),
+  waterLogs: { date: '2026-06-12', ml: 250, createdAt: '2026-06-12T08:00:00.000Z' },
+} satisfies SampleRecords;

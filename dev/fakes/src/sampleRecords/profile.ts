@@ -1,0 +1,22 @@
+import type { Profile } from '@tarelka/core/profile/profile';
+import { computeTargets } from '@tarelka/core/profile/targets';
+import type { SampleRecords } from '../sampleRecordTypes';
+
+export const SAMPLE_PROFILE: Profile = {
+  sex: 'female',
+  birthYear: 1990,
+  heightCm: 165,
+  weightKg: 70,
+  activity: 1.375,
+  goal: 'maintain',
+  language: 'en',
+  unitSystem: 'metric',
+};
+
+export const sampleRecords = {
+  profiles: SAMPLE_PROFILE,
+  datedTargets: {
+    date: '2026-01-01',
+    targets: { values: computeTargets(SAMPLE_PROFILE, 2026), overrides: {} },
+  },
+} satisfies SampleRecords;

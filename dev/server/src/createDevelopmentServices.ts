@@ -1,0 +1,16 @@
+import { createServices, type ServerServices } from '@tarelka/server/services';
+import type { Environment } from '@tarelka/server/settings';
+import { createAiOverrides } from './overrides/ai';
+import { createBillingOverrides } from './overrides/billing';
+
+const DEFAULT_ENVIRONMENT = {
+  MAIL_FROM: 'Tarelka <hello@tarelka.test>',
+  SECRET_KEY: 'development-secret-key-not-for-production',
+  LOG_LEVEL: 'warn',
+};
+
+/** The real services with the stand-ins for the model server and the app stores. */
+export async function createDevelopmentServices(environment: Environment): Promise<ServerServices> {
+  const services = await createServices({ ...DEFAULT_ENVIRONMENT, ...environment });
+  return { ...services, ...createAiOverrides(services), ...createBillingOverrides(services) };
+}

@@ -1,0 +1,53 @@
+import { getLocalDate } from '@tarelka/core/common/dates';
+import { users } from '@tarelka/server/modules/account/tables';
+import { eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { createTestUser } from '../testUser';
+import type { SeedContext } from './seedContext';
+import { seedCommunity } from './seedCommunity';
+import { seedDiary } from './seedDiary';
+import { seedPlanning } from './seedPlanning';
+import { seedProgress } from './seedProgress';
+import { seedRecipes } from './seedRecipes';
+import { seedRewards } from './seedRewards';
+import { seedWorkouts } from './seedWorkouts';
+
+export const TEST_LOGINS = {
+  demoUser: { email: 'anna@tarelka.test', description: '60 days of data' },
+  secondUser: { email: 'boris@tarelka.test', description: 'a profile and an empty diary' },
+  moderator: { email: 'moderator@tarelka.test', description: 'can open the admin view' },
+};
+
+/** Fills a new development database; one that has the demo user is left alone. */
+export async function seedDatabase(server: FastifyInstance): Promise<void> {
+  const { database, clock } = server.context;
+  if ((await database.$count(users, eq(users.email, TEST_LOGINS.demoUser.email))) > 0) return;
+  const seed: SeedContext = {
+    server,
+    today: getLocalDate(clock.getTime()),
+    demoUser: await createTestUser(server, {
+      email: TEST_LOGINS.demoUser.email,
+      name: 'Anna',
+      termsAccepted: true,
+    }),
+    secondUser: await createTestUser(server, {
+      email: TEST_LOGINS.secondUser.email,
+      name: 'Boris',
+      termsAccepted: true,
+      profile: { sex: 'male', heightCm: 181, weightKg: 84 },
+    }),
+    moderator: await createTestUser(server, {
+      email: TEST_LOGINS.moderator.email,
+      name: 'Maria',
+      termsAccepted: true,
+      role: 'moderator',
+    }),
+  };
+  await seedDiary(seed);
+  await seedRecipes(seed);
+  await seedPlanning(seed);
+  await seedWorkouts(seed);
+  await seedProgress(seed);
+  await seedCommunity(seed);
+  await seedRewards(seed);
+}

@@ -1,0 +1,3 @@
+import type { SeedContext } from './seedContext';
+
+export async function seedProgress(_seed: SeedContext): Promise<void> {}

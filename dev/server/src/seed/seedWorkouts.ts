@@ -1,0 +1,3 @@
+import type { SeedContext } from './seedContext';
+
+export async function seedWorkouts(_seed: SeedContext): Promise<void> {}

@@ -1,0 +1,74 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { FakeClock } from '@tarelka/dev-fakes/FakeClock';
+import { buildServer } from '@tarelka/server/buildServer';
+import type { ServerContext } from '@tarelka/server/serverModule';
+import type { ServerServices } from '@tarelka/server/services';
+import type { Environment } from '@tarelka/server/settings';
+import type { FastifyInstance } from 'fastify';
+import { createDevelopmentServices } from './createDevelopmentServices';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases';
+import { startMailInbox, type MailInbox } from './mailInbox';
+import { createTestUser, type TestUser, type TestUserOptions } from './testUser';
+
+export interface TestServerOptions {
+  environment?: Environment;
+  /** Replaces the development services; pass `createServices` for the production ones. */
+  createServices?: (environment: Environment) => Promise<ServerServices>;
+  overrides?: Partial<ServerServices>;
+}
+
+export interface TestServer {
+  url: string;
+  fastify: FastifyInstance;
+  context: ServerContext;
+  /** The settings of this server, for starting a second instance on the same database. */
+  environment: Environment;
+  clock: FakeClock;
+  inbox: MailInbox;
+  createUser(options?: TestUserOptions): Promise<TestUser>;
+  close(): Promise<void>;
+}
+
+/** Starts the server on loopback with a new database, media directory and SMTP inbox. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const databaseName = `tarelka_test_${randomBytes(6).toString('hex')}`;
+  await createDatabaseIfMissing(databaseName);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tarelka-media-'));
+  const inbox = await startMailInbox();
+  const clock = new FakeClock();
+  const environment = {
+    DATABASE_URL: getDatabaseUrl(databaseName),
+    DATABASE_POOL_SIZE: '5',
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'hello@tarelka.test',
+    MEDIA_DIRECTORY: mediaDirectory,
+    PUBLIC_URL: 'http://127.0.0.1',
+    SECRET_KEY: randomBytes(32).toString('hex'),
+    LOG_LEVEL: 'error',
+    ...options.environment,
+  };
+  const services = await (options.createServices ?? createDevelopmentServices)(environment);
+  const fastify = await buildServer({ ...services, clock, ...options.overrides });
+  const url = await fastify.listen({ host: '127.0.0.1', port: 0 });
+  fastify.context.settings.PUBLIC_URL = url;
+
+  return {
+    url,
+    fastify,
+    context: fastify.context,
+    environment,
+    clock,
+    inbox,
+    createUser: (userOptions) => createTestUser(fastify, userOptions),
+    async close() {
+      await Promise.all([fastify.close(), inbox.close()]);
+      await Promise.all([
+        dropDatabase(databaseName),
+        rm(mediaDirectory, { recursive: true, force: true }),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildEndpointPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@tarelka/core/api/endpoint';
+import { ApiError, errorResponseSchema } from '@tarelka/core/api/errors';
+import { splitIntoChunks } from '@tarelka/core/common/collections';
+import { addDays, getLocalDate, getYear } from '@tarelka/core/common/dates';
+import type { Profile } from '@tarelka/core/profile/profile';
+import { computeTargets } from '@tarelka/core/profile/targets';
+import { MAX_PUSH_RECORD_COUNT } from '@tarelka/core/sync/protocol';
+import {
+  deriveRecordId,
+  syncRegistry,
+  type RecordValues,
+  type TableName,
+} from '@tarelka/core/sync/registry';
+import type { ScopeKind } from '@tarelka/core/sync/tableDefinition';
+import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
+import { runTransaction } from '@tarelka/server/database/connection';
+import { findOrCreateUser } from '@tarelka/server/modules/account/repository';
+import { users } from '@tarelka/server/modules/account/tables';
+import {
+  createSession,
+  findSessionUser,
+  type SessionUser,
+} from '@tarelka/server/modules/auth/sessionRepository';
+import { writeRecords, type RecordWrite } from '@tarelka/server/modules/sync/serverRecords';
+import { eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+
+const TARGET_HISTORY_DAY_COUNT = 90;
+
+export interface TestUserOptions extends Partial<
+  Pick<
+    typeof users.$inferInsert,
+    'email' | 'name' | 'role' | 'timeZone' | 'termsAccepted' | 'aiConsent' | 'premiumUntil'
+  >
+> {
+  /** Overrides of the sample profile; null leaves the account before onboarding. */
+  profile?: Partial<Profile> | null;
+}
+
+/** A signed-in account for seeds, tests and benchmarks. */
+export interface TestUser {
+  id: string;
+  email: string;
+  token: string;
+  getSessionUser(): Promise<SessionUser>;
+  /** Calls the server in process; a failure rejects with ApiError. */
+  callEndpoint<Definition extends Endpoint>(
+    endpoint: Definition,
+    input: EndpointInput<Definition>,
+    headers?: Record<string, string>,
+  ): Promise<EndpointResponse<Definition>>;
+  /** Stores synced records as if a device had pushed them. Returns their ids. */
+  saveRecords<Table extends TableName>(
+    table: Table,
+    records: readonly (RecordValues<Table> & { id?: string; deleted?: boolean })[],
+    scope?: ScopeKind,
+  ): Promise<string[]>;
+}
+
+function buildTestUser(
+  server: FastifyInstance,
+  id: string,
+  email: string,
+  token: string,
+): TestUser {
+  const { context } = server;
+
+  async function getSessionUser(): Promise<SessionUser> {
+    const user = await findSessionUser(context.database, token);
+    if (!user) throw new Error(`session of ${email} was revoked`);
+    return user;
+  }
+
+  return {
+    id,
+    email,
+    token,
+    getSessionUser,
+    async callEndpoint(endpoint, input, headers) {
+      const { params, query = {}, body } = input as Record<string, object | undefined>;
+      const response = await server.inject({
+        method: endpoint.method,
+        url: buildEndpointPath(endpoint, params),
+        query: Object.fromEntries(
+          Object.entries(query).filter(([, value]) => value !== undefined && value !== null),
+        ),
+        body,
+        headers: { authorization: `Bearer ${token}`, ...headers },
+      });
+      if (response.statusCode === 200) return response.json<never>();
+      const { code, message } = errorResponseSchema.parse(response.json()).error;
+      throw new ApiError(response.statusCode, code, message);
+    },
+    async saveRecords(table, records, scope = syncRegistry[table].scopes[0]) {
+      const user = await getSessionUser();
+      const scopeId = scope === 'user' ? user.id : user.householdId;
+      const writes = records.map(
+        ({ id: recordId = randomUUID(), ...values }) =>
+          ({ table, scopeId, id: recordId, values }) as unknown as RecordWrite,
+      );
+      for (const chunk of splitIntoChunks(writes, MAX_PUSH_RECORD_COUNT)) {
+        await runTransaction(context.database, (transaction) =>
+          writeRecords(transaction, context, user, chunk),
+        );
+      }
+      return writes.map((write) => write.id);
+    },
+  };
+}
+
+async function saveProfile(user: TestUser, profile: Profile, today: string): Promise<void> {
+  const date = addDays(today, -TARGET_HISTORY_DAY_COUNT);
+  const targets = { values: computeTargets(profile, getYear(today)), overrides: {} };
+  await user.saveRecords('profiles', [
+    { ...profile, id: deriveRecordId(user.id, 'profiles', 'profile') },
+  ]);
+  await user.saveRecords('datedTargets', [
+    { id: deriveRecordId(user.id, 'datedTargets', date), date, targets },
+  ]);
+}
+
+export async function createTestUser(
+  server: FastifyInstance,
+  options: TestUserOptions = {},
+): Promise<TestUser> {
+  const { profile, email = `user-${randomUUID().slice(0, 8)}@tarelka.test`, ...columns } = options;
+  const now = new Date(server.context.clock.getTime());
+  const user = await runTransaction(server.context.database, async (transaction) => {
+    const id = await findOrCreateUser(transaction, email, now);
+    await transaction
+      .update(users)
+      .set({ email, ...columns })
+      .where(eq(users.id, id));
+    return buildTestUser(server, id, email, await createSession(transaction, id, now));
+  });
+  if (profile !== null)
+    await saveProfile(user, { ...SAMPLE_PROFILE, ...profile }, getLocalDate(now.getTime()));
+  return user;
+}
