@@ -1,0 +1,26 @@
+import { syncMigration } from './001_sync';
+import { diaryMigration } from './002_diary';
+import { mediaMigration } from './003_media';
+import { barcodesMigration } from './004_barcodes';
+import { recipesMigration } from './005_recipes';
+import { planningMigration } from './006_planning';
+import { healthMigration } from './007_health';
+import { workoutsMigration } from './008_workouts';
+import { remindersMigration } from './009_reminders';
+import { progressMigration } from './010_progress';
+import { userDataMigration } from './011_userData';
+
+/** Append only: a script's position is its schema version. */
+export const migrations: readonly string[] = [
+  syncMigration,
+  diaryMigration,
+  mediaMigration,
+  barcodesMigration,
+  recipesMigration,
+  planningMigration,
+  healthMigration,
+  workoutsMigration,
+  remindersMigration,
+  progressMigration,
+  userDataMigration,
+];

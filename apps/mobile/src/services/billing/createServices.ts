@@ -1,0 +1,5 @@
+import type { BillingServices } from './types';
+
+export function createBillingServices(): BillingServices {
+  return {};
+}

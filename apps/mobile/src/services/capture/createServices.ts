@@ -1,0 +1,5 @@
+import type { CaptureServices } from './types';
+
+export function createCaptureServices(): CaptureServices {
+  return {};
+}

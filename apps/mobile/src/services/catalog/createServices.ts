@@ -1,0 +1,5 @@
+import type { CatalogServices } from './types';
+
+export function createCatalogServices(): CatalogServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HealthServices } from './types';
+
+export function createHealthServices(): HealthServices {
+  return {};
+}

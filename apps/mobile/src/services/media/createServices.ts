@@ -1,0 +1,5 @@
+import type { MediaServices } from './types';
+
+export function createMediaServices(): MediaServices {
+  return {};
+}

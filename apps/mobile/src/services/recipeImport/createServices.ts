@@ -1,0 +1,5 @@
+import type { RecipeImportServices } from './types';
+
+export function createRecipeImportServices(): RecipeImportServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RemindersServices } from './types';
+
+export function createRemindersServices(): RemindersServices {
+  return {};
+}

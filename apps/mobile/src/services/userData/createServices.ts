@@ -1,0 +1,5 @@
+import type { UserDataServices } from './types';
+
+export function createUserDataServices(): UserDataServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetsServices } from './types';
+
+export function createWidgetsServices(): WidgetsServices {
+  return {};
+}

@@ -1,0 +1,52 @@
+import type { LocalDate } from '@tarelka/core/common/dates';
+import type {
+  DiaryEntry,
+  DiaryEntryValues,
+  DiarySection,
+  EntryDraft,
+} from '@tarelka/core/diary/entry';
+import { sumNutrients, type Nutrients } from '@tarelka/core/nutrition/nutrients';
+import { getLanguage, i18n } from '../i18n';
+import { insertEntries, listEntries } from '../repositories/diaryRepository';
+import { getCurrentTime } from './clockStore';
+import { createQueryStore } from './createQueryStore';
+import { getSession } from './sessionStore';
+import { showToast } from './toastStore';
+
+export interface DiaryDay {
+  entries: DiaryEntry[];
+  totals: Nutrients;
+}
+
+export const useDiaryDay = createQueryStore({
+  topics: ['diaryEntries'],
+  async load(records, date: LocalDate): Promise<DiaryDay> {
+    const entries = await listEntries(records, date);
+    return { entries, totals: sumNutrients(entries.map((entry) => entry.content.nutrients)) };
+  },
+});
+
+export const useDiaryEntry = createQueryStore({
+  topics: ['diaryEntries'],
+  load: (records, id: string): Promise<DiaryEntry | null> => records.findRecord('diaryEntries', id),
+});
+
+/** Saves new entries in one transaction and shows an undo toast. Returns their ids. */
+export async function logEntries(
+  entries: readonly (EntryDraft & DiarySection)[],
+): Promise<string[]> {
+  const { records } = getSession();
+  const ids = await records.runWrite((writer) => insertEntries(writer, entries, getCurrentTime()));
+  const [onlyEntry] = entries.length === 1 ? entries : [];
+  showToast({
+    message: onlyEntry
+      ? i18n.t(`diary:loggedTo.${onlyEntry.meal}`, { name: onlyEntry.name[getLanguage()] })
+      : i18n.t('diary:loggedCount', { count: ids.length }),
+    onUndo: () => records.runWrite((writer) => writer.deleteRecords('diaryEntries', ids)),
+  });
+  return ids;
+}
+
+export function updateEntry(id: string, patch: Partial<DiaryEntryValues>): Promise<void> {
+  return getSession().records.runWrite((writer) => writer.updateRecord('diaryEntries', id, patch));
+}

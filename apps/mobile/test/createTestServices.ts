@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import type { AppServices } from '../src/services/AppServices';
+import { createBillingTestServices } from './services/billing';
+import { createCaptureTestServices } from './services/capture';
+import { createCatalogTestServices } from './services/catalog';
+import { createHealthTestServices } from './services/health';
+import { createMediaTestServices } from './services/media';
+import { createRecipeImportTestServices } from './services/recipeImport';
+import { createRemindersTestServices } from './services/reminders';
+import { createUserDataTestServices } from './services/userData';
+import { createWidgetsTestServices } from './services/widgets';
+import { createSqlJsDriver } from './sqlJsDriver';
+
+export function createMemoryStorage(): AppServices['storage'] {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+/** Services of one simulated device. Without an `apiUrl` override, no request leaves the process. */
+export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
+  return {
+    apiUrl: 'offline://server',
+    clock: { getTime: () => Date.now() },
+    createId: () => randomUUID(),
+    databaseDriver: createSqlJsDriver(),
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    network: { subscribeToConnectivity: () => () => undefined },
+    sharing: { shareText: async () => 'shared', shareFile: async () => undefined },
+    connectLiveEvents: () => () => undefined,
+    ...createBillingTestServices(),
+    ...createCaptureTestServices(),
+    ...createCatalogTestServices(),
+    ...createHealthTestServices(),
+    ...createMediaTestServices(),
+    ...createRecipeImportTestServices(),
+    ...createRemindersTestServices(),
+    ...createUserDataTestServices(),
+    ...createWidgetsTestServices(),
+    ...overrides,
+  };
+}

@@ -1,0 +1,5 @@
+import type { BillingServices } from '../../src/services/billing/types';
+
+export function createBillingTestServices(): BillingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CaptureServices } from '../../src/services/capture/types';
+
+export function createCaptureTestServices(): CaptureServices {
+  return {};
+}

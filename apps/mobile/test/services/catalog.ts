@@ -1,0 +1,5 @@
+import type { CatalogServices } from '../../src/services/catalog/types';
+
+export function createCatalogTestServices(): CatalogServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HealthServices } from '../../src/services/health/types';
+
+export function createHealthTestServices(): HealthServices {
+  return {};
+}

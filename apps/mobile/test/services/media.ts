@@ -1,0 +1,5 @@
+import type { MediaServices } from '../../src/services/media/types';
+
+export function createMediaTestServices(): MediaServices {
+  return {};
+}

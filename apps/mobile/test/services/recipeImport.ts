@@ -1,0 +1,5 @@
+import type { RecipeImportServices } from '../../src/services/recipeImport/types';
+
+export function createRecipeImportTestServices(): RecipeImportServices {
+  return {};
+}

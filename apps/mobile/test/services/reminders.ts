@@ -1,0 +1,5 @@
+import type { RemindersServices } from '../../src/services/reminders/types';
+
+export function createRemindersTestServices(): RemindersServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetsServices } from '../../src/services/widgets/types';
+
+export function createWidgetsTestServices(): WidgetsServices {
+  return {};
+}
