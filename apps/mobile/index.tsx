@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { registerApp } from './src/Root';
+import { createAppServices } from './src/services/createAppServices';
+
+registerApp(createAppServices(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000'));

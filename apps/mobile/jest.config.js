@@ -1,0 +1,33 @@
+const TRANSFORMED_PACKAGES = [
+  '.*react-native',
+  '.*expo',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+  '@shopify/flash-list',
+  '@gorhom',
+  'uuid',
+  'fflate',
+];
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.map((name) => name.replace('.*', '[^/]*')).join('|')}))`,
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+  };
+}
+
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  testTimeout: 240_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/ui/Screen';
+
+export default function PlanRoute(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('tabs.plan')}>{null}</Screen>;
+}

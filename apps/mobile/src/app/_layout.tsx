@@ -1,0 +1,22 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppProviders } from '../components/shell/AppProviders';
+import { CrashScreen } from '../components/shell/CrashScreen';
+import { SessionGate } from '../components/shell/SessionGate';
+
+/** A screen opened by a link gets the tabs beneath it, so that Back leads to Home. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactElement {
+  return <CrashScreen {...props} />;
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <SessionGate>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SessionGate>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,81 @@
+import { emailSchema } from '@tarelka/core/account/endpoints';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { getLanguage } from '../../i18n';
+import { translateError } from '../../i18n/translateError';
+import { requestSignInCode } from '../../stores/sessionActions';
+import { LanguageControl } from '../settings/LanguageControl';
+import { Logo } from '../shell/Logo';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { TextField } from '../ui/TextField';
+
+interface EmailStepProps {
+  email: string;
+  isSessionExpired: boolean;
+  onChangeEmail: (email: string) => void;
+  onCodeSent: () => void;
+}
+
+export function EmailStep({
+  email,
+  isSessionExpired,
+  onChangeEmail,
+  onCodeSent,
+}: EmailStepProps): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const [error, setError] = useState<string | null>(null);
+  const sendCode = useAction(
+    async () => {
+      if (!emailSchema.safeParse(email).success) return setError(t('invalidEmail'));
+      setError(null);
+      await requestSignInCode(email, getLanguage());
+      onCodeSent();
+    },
+    (cause) => setError(translateError(cause)),
+  );
+
+  return (
+    <Screen
+      footer={<Button label={t('sendCode')} isBusy={sendCode.isPending} onPress={sendCode.run} />}
+    >
+      <Column style={styles.language}>
+        <LanguageControl />
+      </Column>
+      <Column gap="md" align="center" justify="center" style={styles.introduction}>
+        <Logo size={104} />
+        <AppText role="heading" variant="metric">
+          {t('common:appName')}
+        </AppText>
+        <AppText variant="bodyLarge" color="secondary" align="center">
+          {t('tagline')}
+        </AppText>
+      </Column>
+      {isSessionExpired && <Notice message={t('sessionExpired')} />}
+      <TextField
+        label={t('email')}
+        hint={t('emailHint')}
+        value={email}
+        error={error}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={onChangeEmail}
+        onSubmitEditing={() => sendCode.run()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  language: { alignSelf: 'flex-end', width: 180, marginTop: spacing.md },
+  introduction: { flexGrow: 1, paddingVertical: spacing.xl },
+});

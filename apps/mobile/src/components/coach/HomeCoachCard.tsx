@@ -1,0 +1,3 @@
+export function HomeCoachCard(): null {
+  return null;
+}

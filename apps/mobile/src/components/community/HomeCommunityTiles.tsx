@@ -1,0 +1,3 @@
+export function HomeCommunityTiles(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeScoreRings(): null {
+  return null;
+}

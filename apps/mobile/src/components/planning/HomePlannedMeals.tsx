@@ -1,0 +1,3 @@
+export function HomePlannedMeals(): null {
+  return null;
+}

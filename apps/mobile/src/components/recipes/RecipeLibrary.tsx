@@ -1,0 +1,3 @@
+export function RecipeLibrary(): null {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { useBarcodeQueue } from '../../hooks/barcode/useBarcodeQueue';
+import { useCatalogLoading } from '../../hooks/catalog/useCatalogLoading';
+import { useStepReporting } from '../../hooks/challenges/useStepReporting';
+import { useHealthRefresh } from '../../hooks/health/useHealthRefresh';
+import { useMediaUploads } from '../../hooks/media/useMediaUploads';
+import { usePlanValidation } from '../../hooks/planning/usePlanValidation';
+import { usePaywallNavigation } from '../../hooks/premium/usePaywallNavigation';
+import { usePurchaseRecovery } from '../../hooks/premium/usePurchaseRecovery';
+import { useIncomingShare } from '../../hooks/recipeImport/useIncomingShare';
+import { useReminderScheduling } from '../../hooks/reminders/useReminderScheduling';
+import { useWidgetRefresh } from '../../hooks/widgets/useWidgetRefresh';
+import { usePendingLink } from '../../hooks/usePendingLink';
+
+/** Runs each subject's background work while an account with a profile is signed in. */
+export function BackgroundTasks(): null {
+  usePendingLink();
+  useCatalogLoading();
+  useMediaUploads();
+  useBarcodeQueue();
+  useIncomingShare();
+  usePlanValidation();
+  useHealthRefresh();
+  useStepReporting();
+  useReminderScheduling();
+  useWidgetRefresh();
+  usePaywallNavigation();
+  usePurchaseRecovery();
+  return null;
+}

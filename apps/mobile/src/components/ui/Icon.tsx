@@ -1,0 +1,31 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, type ColorName } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative; the control that contains it carries the accessibility label. */
+export function Icon({ name, size = 20, color = 'secondary' }: IconProps): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+}
+
+export function IconTile({ name, size = 36, color = 'accent' }: IconProps): ReactElement {
+  const { tints } = useTheme();
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: tints[color] }]}>
+      <Icon name={name} size={Math.round(size * 0.55)} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.card },
+});

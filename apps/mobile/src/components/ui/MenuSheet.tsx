@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { IconName } from './Icon';
+import { ListGroup, ListRow } from './List';
+import { Sheet } from './Sheet';
+import type { PressHandler } from './Touchable';
+
+export interface MenuItem {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  onPress: PressHandler;
+  isDestructive?: boolean;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: readonly MenuItem[];
+  onClose: () => void;
+}
+
+/** A sheet of actions that closes before the chosen action runs. */
+export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+  function selectItem(item: MenuItem): unknown {
+    onClose();
+    return item.onPress();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ListGroup>
+        {items.map((item) => (
+          <ListRow key={item.title} {...item} trailing={null} onPress={() => selectItem(item)} />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { useIsOffline } from '../../stores/networkStore';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  if (!useIsOffline()) return null;
+  return (
+    <Row
+      role="status"
+      aria-live="polite"
+      testID="offline-banner"
+      style={[styles.banner, { backgroundColor: tints.warning }]}
+    >
+      <Icon name="cloud-offline-outline" size={16} color="warning" />
+      <AppText variant="small" color="warning">
+        {t('offlineBanner')}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+});

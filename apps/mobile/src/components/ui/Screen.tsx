@@ -1,0 +1,143 @@
+import { useIsFocused } from 'expo-router';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import { navigateBack } from '../../hooks/navigation';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { ToastHost } from './ToastHost';
+
+/** True inside the tab navigator, whose bar already covers the bottom inset. */
+export const TabScreenContext = createContext(false);
+
+interface HeaderProps {
+  /** Without a title the screen has no header. */
+  title?: string;
+  /** Controls at the right of the header. */
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+function ScreenHeader({ title, actions, onBack = navigateBack }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  if (useContext(TabScreenContext)) {
+    return (
+      <Row gap="xs" style={[styles.header, styles.tabHeader]}>
+        <AppText
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          isFlexible
+        >
+          {title}
+        </AppText>
+        {actions}
+      </Row>
+    );
+  }
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
+      <AppText role="heading" variant="title" align="center" numberOfLines={2} isFlexible>
+        {title}
+      </AppText>
+      <View style={styles.actions}>{actions}</View>
+    </Row>
+  );
+}
+
+/** Separate from `Screen`, so that a focus change does not render the whole screen again. */
+function WhenFocused({ children }: { children: ReactElement }): ReactElement | null {
+  return useIsFocused() ? children : null;
+}
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  /** Fixed under the header, for a search field or a segmented control. */
+  toolbar?: ReactNode;
+  /** Fixed above the keyboard or the bottom inset, for the main action. */
+  footer?: ReactNode;
+  /** Pass false when the content scrolls itself (a virtualized list); it then has no padding. */
+  isScrollable?: boolean;
+}
+
+/** The frame of every route: safe areas, header, offline banner, keyboard avoidance and toasts. */
+export function Screen({
+  children,
+  toolbar,
+  footer,
+  isScrollable = true,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useContext(TabScreenContext) ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={[styles.flexible, { backgroundColor: colors.page }]}
+    >
+      <View
+        style={[
+          styles.frame,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingBottom,
+          },
+        ]}
+      >
+        <WhenFocused>
+          <OfflineBanner />
+        </WhenFocused>
+        {headerProps.title !== undefined && <ScreenHeader {...headerProps} />}
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        <View style={styles.flexible}>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <WhenFocused>
+            <ToastHost />
+          </WhenFocused>
+        </View>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  frame: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 56, paddingHorizontal: spacing.xs },
+  tabHeader: { minHeight: 64, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: 72,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

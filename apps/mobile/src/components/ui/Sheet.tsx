@@ -1,0 +1,114 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { useToastStore } from '../../stores/toastStore';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Notice } from './Notice';
+
+/** True inside a sheet, where text fields must cooperate with its keyboard handling. */
+export const SheetContext = createContext(false);
+
+const ANIMATION = { duration: 200 };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: useTheme().colors.strongBorder }]} />;
+}
+
+/** A modal bottom sheet that is open while it is rendered. Android's back button closes it. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // The sheet covers the screen's toast, so it repeats an error itself.
+  const errorMessage = useToastStore(({ toast }) => (toast?.isError ? toast.message : null));
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          animationConfigs={ANIMATION}
+          topInset={insets.top + spacing.xl}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              testID="sheet"
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              <Row>
+                <AppText role="heading" variant="title" isFlexible>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  color="secondary"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              {errorMessage && <Notice tone="error" message={errorMessage} />}
+              <SheetContext value>{children}</SheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  background: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+  },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,158 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { radii, spacing, typography } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { SheetContext } from './Sheet';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  hint?: string;
+  /** A unit symbol after the value. */
+  suffix?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isFlexible?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+/** For numbers pass `inputMode="decimal"`, keep the text in state and parse it on use. */
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  suffix,
+  icon,
+  trailing,
+  isFlexible,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, name: themeName } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // BottomSheetTextInput throws on the web, which has no keyboard to avoid.
+  const Input =
+    useContext(SheetContext) && Platform.OS !== 'web'
+      ? (BottomSheetTextInput as unknown as typeof TextInput)
+      : TextInput;
+  const restingBorderColor = isFocused ? colors.accent : colors.border;
+  return (
+    <Column gap="xs" isFlexible={isFlexible} style={style}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="smallStrong" color="secondary">
+          {label}
+        </AppText>
+      )}
+      <Row
+        style={[
+          styles.frame,
+          !trailing && styles.frameWithoutTrailing,
+          { backgroundColor: colors.card, borderColor: error ? colors.error : restingBorderColor },
+        ]}
+      >
+        {icon && <Icon name={icon} />}
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          keyboardAppearance={themeName}
+          placeholderTextColor={colors.tertiary}
+          maxFontSizeMultiplier={2}
+          selectTextOnFocus={inputProps.inputMode === 'decimal'}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {suffix ? (
+          <AppText color="secondary" style={styles.suffix}>
+            {suffix}
+          </AppText>
+        ) : null}
+        {trailing}
+      </Row>
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="small" color="error">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="small" color="tertiary">
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+interface SearchFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      isLabelHidden
+      icon="search"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={200}
+      trailing={
+        props.value ? (
+          <IconButton
+            icon="close-circle"
+            color="tertiary"
+            label={t('actions.clear')}
+            onPress={() => props.onChangeText('')}
+          />
+        ) : null
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingLeft: spacing.md, borderWidth: 1, borderRadius: radii.control },
+  frameWithoutTrailing: { paddingRight: spacing.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    fontFamily: typography.bodyLarge.fontFamily,
+    fontSize: typography.bodyLarge.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 104, paddingVertical: spacing.md, verticalAlign: 'top' },
+  suffix: { flexShrink: 0, maxWidth: '50%' },
+});

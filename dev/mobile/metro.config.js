@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@tarelka/mobile/config/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

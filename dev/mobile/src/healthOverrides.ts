@@ -1,0 +1,5 @@
+import type { HealthServices } from '@tarelka/mobile/src/services/health/types';
+
+export function createHealthOverrides(): Partial<HealthServices> {
+  return {};
+}
