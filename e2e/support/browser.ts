@@ -1,0 +1,13 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Uses the installed Chromium: `CHROMIUM_PATH`, or the first one on `PATH`. */
+export function getLaunchOptions(extraArguments: readonly string[] = []): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', ...extraArguments] };
+}
