@@ -74,7 +74,6 @@ async function renderApp(location, sampleFiles) {
 
 afterEach(async () => {
   const { session } = useSessionStore.getState();
-  screen.unmount();
   if (session) await removeAccountFromDevice(session);
 });
 
