@@ -138,6 +138,35 @@ CREATE TABLE "rate_limits" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "recipes" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"title" text NOT NULL,
+	"language" text NOT NULL,
+	"servings" integer NOT NULL,
+	"minutes" integer,
+	"meals" jsonb NOT NULL,
+	"ingredients" jsonb NOT NULL,
+	"steps" jsonb NOT NULL,
+	"tags" jsonb NOT NULL,
+	"cooked_grams" double precision,
+	"illustration" text,
+	"photo_media_ids" jsonb NOT NULL,
+	"video_media_id" uuid,
+	"source_url" text,
+	"visibility" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "recipes_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "language_values" CHECK ("recipes"."language" in ('en', 'ru')),
+	CONSTRAINT "visibility_values" CHECK ("recipes"."visibility" in ('private', 'public')),
+	CONSTRAINT "servings_range" CHECK ("recipes"."servings" between 1 and 200),
+	CONSTRAINT "minutes_range" CHECK ("recipes"."minutes" between 1 and 20160)
+);
+--> statement-breakpoint
 CREATE TABLE "capped_timestamps" (
 	"user_id" uuid NOT NULL,
 	"node_id" text NOT NULL,
@@ -165,6 +194,8 @@ ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_scope_id_scopes_id_fk"
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipes" ADD CONSTRAINT "recipes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capped_timestamps" ADD CONSTRAINT "capped_timestamps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -182,4 +213,6 @@ CREATE INDEX "dated_targets_scope_id_version_index" ON "dated_targets" USING btr
 CREATE INDEX "dated_targets_author_id_index" ON "dated_targets" USING btree ("author_id") WHERE "dated_targets"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "profiles_scope_id_version_index" ON "profiles" USING btree ("scope_id","version");--> statement-breakpoint
-CREATE INDEX "profiles_author_id_index" ON "profiles" USING btree ("author_id") WHERE "profiles"."author_id" is not null;
+CREATE INDEX "profiles_author_id_index" ON "profiles" USING btree ("author_id") WHERE "profiles"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "recipes_scope_id_version_index" ON "recipes" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id") WHERE "recipes"."author_id" is not null;

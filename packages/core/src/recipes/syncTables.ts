@@ -1,1 +1,7 @@
-export const recipesSyncTables = {};
+import { defineSyncTable } from '../sync/tableDefinition';
+import { savedRecipeSchema } from './recipe';
+
+export const recipesSyncTables = {
+  /** The user scope is the personal collection and the household scope is the family one. */
+  recipes: defineSyncTable({ scopes: ['user', 'household'], schema: savedRecipeSchema }),
+};

@@ -1,1 +1,3 @@
-export const recipesMigration = '';
+import { buildSyncedTableSql } from '../syncedTableSql';
+
+export const recipesMigration = buildSyncedTableSql('recipes', ['createdAt']);

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule';
+import { recipes } from './tables';
 
-export const recipesModule: ServerModule = {};
+export const recipesModule: ServerModule = { syncedTables: { recipes } };

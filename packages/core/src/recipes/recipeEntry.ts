@@ -1,0 +1,57 @@
+import type { EntryDraft } from '../diary/entry';
+import {
+  computeDishPer100g,
+  createPortionContent,
+  isValidEntryAmount,
+  resizePortion,
+  type EntryContent,
+} from '../diary/entryContent';
+import { createGramAmount, type Amount } from '../foods/amount';
+import { scaleNutrients } from '../nutrition/nutrients';
+import type { Recipe } from './recipe';
+import { computeRecipeNutrition, getDishGrams, listWeighedIngredients } from './recipeNutrition';
+
+function createDraft(recipe: Recipe, amount: Amount, servingCount: number): EntryDraft {
+  const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
+  const ingredients = listWeighedIngredients(recipe);
+  const dishGrams = getDishGrams(recipe);
+  const content: EntryContent = isValidEntryAmount(amount)
+    ? createPortionContent(
+        resizePortion(
+          {
+            amount: createGramAmount(dishGrams),
+            per100g: computeDishPer100g(ingredients, dishGrams),
+            ingredients,
+          },
+          amount,
+        ),
+      )
+    : { portion: null, nutrients: scaleNutrients(perServing, servingCount) };
+  return {
+    name: recipe.name,
+    foodId: recipe.id,
+    content,
+    inputMethod: 'recipe',
+    isEstimate: unmatchedCount > 0,
+    photoMediaId: null,
+  };
+}
+
+/** A diary draft for `servingCount` servings. It is a snapshot: later recipe edits leave it as is. */
+export function createServingsDraft(recipe: Recipe, servingCount: number): EntryDraft {
+  const unit = { key: 'serving', grams: getDishGrams(recipe) / recipe.servings } as const;
+  return createDraft(recipe, { quantity: servingCount, unit }, servingCount);
+}
+
+/** A diary draft for `grams` of a finished dish whose whole mass is `cookedGrams`. */
+export function createCookedWeightDraft(
+  recipe: Recipe,
+  grams: number,
+  cookedGrams: number,
+): EntryDraft {
+  return createDraft(
+    { ...recipe, cookedGrams },
+    createGramAmount(grams),
+    (grams / cookedGrams) * recipe.servings,
+  );
+}
