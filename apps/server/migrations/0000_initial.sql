@@ -23,6 +23,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "role_values" CHECK ("users"."role" in ('user', 'moderator'))
 );
 --> statement-breakpoint
+CREATE TABLE "ai_calls" (
+	"user_id" uuid NOT NULL,
+	"request_hash" text NOT NULL,
+	"date" date NOT NULL,
+	"time_zone" text NOT NULL,
+	"is_premium" boolean NOT NULL,
+	"result" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ai_calls_user_id_request_hash_pk" PRIMARY KEY("user_id","request_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -181,6 +192,7 @@ CREATE TABLE "snapshot_restores" (
 --> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -198,6 +210,7 @@ ALTER TABLE "recipes" ADD CONSTRAINT "recipes_scope_id_scopes_id_fk" FOREIGN KEY
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capped_timestamps" ADD CONSTRAINT "capped_timestamps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "ai_calls_user_id_date_index" ON "ai_calls" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "custom_foods_scope_id_version_index" ON "custom_foods" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "custom_foods_author_id_index" ON "custom_foods" USING btree ("author_id") WHERE "custom_foods"."author_id" is not null;--> statement-breakpoint

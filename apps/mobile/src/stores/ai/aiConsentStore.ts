@@ -1,0 +1,31 @@
+import { i18n } from '../../i18n';
+import { readLocalValue, writeLocalValue } from '../../repositories/localValues';
+import { readAccount, updateAccount } from '../accountStore';
+import { requestConfirmation } from '../dialogStore';
+import { getSession } from '../sessionStore';
+import { fetchAiStatus } from './aiStatusStore';
+
+const CONSENT_ANSWERED_KEY = 'isAiConsentAnswered';
+
+export async function saveAiConsent(aiConsent: boolean): Promise<void> {
+  const { database } = getSession().records;
+  await updateAccount({ aiConsent });
+  await database.runTransaction((transaction) =>
+    writeLocalValue(transaction, CONSENT_ANSWERED_KEY, true),
+  );
+}
+
+/** Asks for consent unless the user has answered before or the server has no model. */
+export async function requestAiConsentOnce(): Promise<void> {
+  if ((await readAccount())?.aiConsent) return;
+  if (await readLocalValue<boolean>(getSession().records.database, CONSENT_ANSWERED_KEY)) return;
+  if (!(await fetchAiStatus()).isModelConfigured) return;
+  await saveAiConsent(
+    await requestConfirmation({
+      title: i18n.t('ai:consent.title'),
+      message: i18n.t('ai:consent.message'),
+      confirmLabel: i18n.t('ai:consent.allow'),
+      cancelLabel: i18n.t('ai:consent.decline'),
+    }),
+  );
+}

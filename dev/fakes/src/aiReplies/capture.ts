@@ -1,0 +1,3 @@
+import type { FakeReply } from '../FakeAiService';
+
+export const fakeReplies: FakeReply[] = [];
