@@ -106,6 +106,27 @@ CREATE TABLE "water_logs" (
 	CONSTRAINT "ml_range" CHECK ("water_logs"."ml" between 1 and 5000)
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"unreferenced_since" timestamp (3) with time zone,
+	CONSTRAINT "kind_values" CHECK ("media"."kind" in ('image', 'pdf', 'video'))
+);
+--> statement-breakpoint
+CREATE TABLE "media_references" (
+	"subject_type" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"scope_id" uuid,
+	"is_active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "media_references_subject_type_subject_id_media_id_pk" PRIMARY KEY("subject_type","subject_id","media_id")
+);
+--> statement-breakpoint
 CREATE TABLE "dated_targets" (
 	"scope_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -202,6 +223,9 @@ ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_scope_id_scopes_id_f
 ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_references" ADD CONSTRAINT "media_references_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_references" ADD CONSTRAINT "media_references_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +246,10 @@ CREATE INDEX "favorite_foods_author_id_index" ON "favorite_foods" USING btree ("
 CREATE INDEX "water_logs_scope_id_version_index" ON "water_logs" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "water_logs_author_id_index" ON "water_logs" USING btree ("author_id") WHERE "water_logs"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "water_logs_scope_id_date_index" ON "water_logs" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_references_media_id_index" ON "media_references" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "media_references_owner_id_index" ON "media_references" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_references_scope_id_index" ON "media_references" USING btree ("scope_id");--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_version_index" ON "dated_targets" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "dated_targets_author_id_index" ON "dated_targets" USING btree ("author_id") WHERE "dated_targets"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree ("scope_id","date");--> statement-breakpoint

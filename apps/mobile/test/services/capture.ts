@@ -1,5 +1,13 @@
 import type { CaptureServices } from '../../src/services/capture/types';
 
 export function createCaptureTestServices(): CaptureServices {
-  return {};
+  const getGranted = async () => 'granted' as const;
+  return {
+    camera: { getPermission: getGranted, requestPermission: getGranted },
+    speech: {
+      isAvailable: () => true,
+      getPermission: getGranted,
+      startRecognition: (_language, listener) => ({ stop: () => listener.onEnd(null), abort() {} }),
+    },
+  };
 }

@@ -1,5 +1,7 @@
+import { camera } from './camera';
+import { speech } from './speech';
 import type { CaptureServices } from './types';
 
 export function createCaptureServices(): CaptureServices {
-  return {};
+  return { camera, speech };
 }

@@ -1,5 +1,7 @@
+import { openMediaFiles } from './mediaFiles';
+import { photos } from './photos';
 import type { MediaServices } from './types';
 
 export function createMediaServices(): MediaServices {
-  return {};
+  return { openMediaFiles, photos };
 }

@@ -67,7 +67,14 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
     let transcript: string | undefined;
 
     const runAttempt = async (): Promise<AiTaskOutput<Task>> => {
-      if (prompt.audio) transcript ??= await this.transcribeAudio(prompt.audio);
+      if (prompt.audio) {
+        transcript ??= await this.transcribeAudio(prompt.audio).catch((error: unknown) => {
+          // A server without an audio model can still read the prompt's images.
+          if (prompt.images?.length && error instanceof ModelError && error.retryDelayMs === null)
+            return '';
+          throw error;
+        });
+      }
       const completion = await this.postRequest(
         '/chat/completions',
         buildChatRequest(this.options.model, task, {

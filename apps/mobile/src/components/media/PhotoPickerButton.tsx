@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import type { PhotoSource } from '../../services/media/types';
+import { pickPhoto } from '../../stores/media/mediaActions';
+import { Button, IconButton } from '../ui/Button';
+import { ListGroup, ListRow } from '../ui/List';
+import { Sheet } from '../ui/Sheet';
+import { Skeleton } from '../ui/Skeleton';
+
+interface PhotoPickerButtonProps {
+  /** Receives the media id of the staged photo. */
+  onPick: (mediaId: string) => unknown;
+  label?: string;
+  isIconOnly?: boolean;
+  isDisabled?: boolean;
+  maxEdgePixels?: number;
+}
+
+export function PhotoPickerButton({
+  onPick,
+  label,
+  isIconOnly,
+  isDisabled,
+  maxEdgePixels,
+}: PhotoPickerButtonProps): ReactElement {
+  const { t } = useTranslation('media');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = label ?? t('addPhoto');
+  const Trigger = isIconOnly ? IconButton : Button;
+  // The sheet stays open meanwhile: iOS cannot present a picker over a modal that is closing.
+  const pick = useAction(async (source: PhotoSource) => {
+    const mediaId = await pickPhoto(source, maxEdgePixels);
+    setIsSheetOpen(false);
+    if (mediaId) await onPick(mediaId);
+  });
+
+  return (
+    <>
+      <Trigger
+        variant={isIconOnly ? 'text' : 'secondary'}
+        icon="camera-outline"
+        label={title}
+        isDisabled={isDisabled || pick.isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
+          {pick.isPending ? (
+            <Skeleton heights={[122]} />
+          ) : (
+            <ListGroup>
+              <ListRow
+                icon="camera-outline"
+                title={t('takePhoto')}
+                onPress={() => pick.run('camera')}
+              />
+              <ListRow
+                icon="images-outline"
+                title={t('chooseFromGallery')}
+                onPress={() => pick.run('gallery')}
+              />
+            </ListGroup>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

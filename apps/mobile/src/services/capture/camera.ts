@@ -1,0 +1,7 @@
+import { Camera } from 'expo-camera';
+import type { CameraService } from './types';
+
+export const camera: CameraService = {
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+};
