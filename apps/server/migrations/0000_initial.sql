@@ -127,6 +127,30 @@ CREATE TABLE "media_references" (
 	CONSTRAINT "media_references_subject_type_subject_id_media_id_pk" PRIMARY KEY("subject_type","subject_id","media_id")
 );
 --> statement-breakpoint
+CREATE TABLE "products" (
+	"id" text PRIMARY KEY NOT NULL,
+	"barcode" text,
+	"dataset" text,
+	"revision" bigint NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"name_ru" text,
+	"brand" text,
+	"kcal" real NOT NULL,
+	"protein" real,
+	"fat" real,
+	"carbs" real,
+	"sugar" real,
+	"fiber" real,
+	"is_liquid" boolean NOT NULL,
+	"units" jsonb NOT NULL,
+	"scan_count" integer NOT NULL,
+	"search_text" text NOT NULL,
+	"search_vector" "tsvector" GENERATED ALWAYS AS (strip(to_tsvector('simple', search_text) || to_tsvector('russian', search_text))) STORED,
+	CONSTRAINT "dataset_values" CHECK ("products"."dataset" in ('openFoodFacts', 'usda')),
+	CONSTRAINT "kcal_range" CHECK ("products"."kcal" between 0 and 902)
+);
+--> statement-breakpoint
 CREATE TABLE "dated_targets" (
 	"scope_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -250,6 +274,9 @@ CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> stat
 CREATE INDEX "media_references_media_id_index" ON "media_references" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "media_references_owner_id_index" ON "media_references" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_references_scope_id_index" ON "media_references" USING btree ("scope_id");--> statement-breakpoint
+CREATE INDEX "products_name_index" ON "products" USING btree ("search_text" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "products_word_index" ON "products" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "products_popular_word_index" ON "products" USING gin ("search_vector") WHERE scan_count >= 10;--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_version_index" ON "dated_targets" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "dated_targets_author_id_index" ON "dated_targets" USING btree ("author_id") WHERE "dated_targets"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree ("scope_id","date");--> statement-breakpoint

@@ -7,6 +7,7 @@ import type { SeedContext } from './seedContext';
 import { seedCommunity } from './seedCommunity';
 import { seedDiary } from './seedDiary';
 import { seedPlanning } from './seedPlanning';
+import { seedProducts } from './seedProducts';
 import { seedProgress } from './seedProgress';
 import { seedRecipes } from './seedRecipes';
 import { seedRewards } from './seedRewards';
@@ -43,6 +44,7 @@ export async function seedDatabase(server: FastifyInstance): Promise<void> {
       role: 'moderator',
     }),
   };
+  await seedProducts(database);
   await seedDiary(seed);
   await seedRecipes(seed);
   await seedPlanning(seed);

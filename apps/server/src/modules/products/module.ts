@@ -1,3 +1,13 @@
+import { getProductEndpoint, searchFoodsEndpoint } from '@tarelka/core/products/endpoints';
+import { registerEndpoint } from '../../http/registerEndpoint';
 import type { ServerModule } from '../../serverModule';
+import { getProduct, searchFoods } from './service';
 
-export const productsModule: ServerModule = {};
+export const productsModule: ServerModule = {
+  registerRoutes(server, { database }) {
+    registerEndpoint(server, getProductEndpoint, ({ params }) => getProduct(database, params.code));
+    registerEndpoint(server, searchFoodsEndpoint, async ({ query }) => ({
+      items: await searchFoods(database, query),
+    }));
+  },
+};

@@ -1,0 +1,68 @@
+import { ApiError } from '@tarelka/core/api/errors';
+import type { EndpointRequest } from '@tarelka/core/api/endpoint';
+import { normalizeBarcode, parseBarcode } from '@tarelka/core/barcode/barcode';
+import { buildNutrients } from '@tarelka/core/nutrition/nutrients';
+import type { searchFoodsEndpoint } from '@tarelka/core/products/endpoints';
+import { createLabelAmount, LABEL_DENSITY_G_PER_ML } from '@tarelka/core/products/labelAmount';
+import { getProductId, type FoodResource } from '@tarelka/core/products/product';
+import { formatProductName } from '@tarelka/core/products/productName';
+import type { Database } from '../../database/connection';
+import { findProduct, searchProducts } from './repository';
+import type { ProductRow } from './tables';
+
+type SearchQuery = EndpointRequest<typeof searchFoodsEndpoint>['query'];
+
+function convertProductRow(row: ProductRow): FoodResource {
+  const { id, name, brand, barcode, dataset, units } = row;
+  const densityGPerMl = row.isLiquid ? LABEL_DENSITY_G_PER_ML : null;
+  const servingQuantity = units.find((unit) => unit.key === 'serving')?.grams;
+  return {
+    id,
+    name,
+    displayName: {
+      en: formatProductName(row.nameEn ?? name, brand),
+      ru: formatProductName(row.nameRu ?? name, brand),
+    },
+    brand,
+    barcode,
+    dataset,
+    source: barcode ? 'barcode' : 'db',
+    per100g: buildNutrients((key) => row[key]),
+    units,
+    defaultAmount: createLabelAmount(servingQuantity ?? 100, densityGPerMl),
+    densityGPerMl,
+    ingredients: [],
+  };
+}
+
+async function findProductByBarcode(
+  database: Database,
+  barcode: string,
+): Promise<FoodResource | null> {
+  const row = await findProduct(database, getProductId(barcode));
+  return row && convertProductRow(row);
+}
+
+export async function getProduct(database: Database, code: string): Promise<FoodResource> {
+  const { barcode, errorCode } = parseBarcode(code);
+  if (errorCode === 'barcode_length')
+    throw new ApiError(400, errorCode, 'code must have 8, 12, 13 or 14 digits');
+  if (errorCode)
+    throw new ApiError(
+      404,
+      errorCode,
+      `code ${code} has a wrong check digit, so no product has it`,
+    );
+  const product = await findProductByBarcode(database, barcode);
+  if (!product) throw new ApiError(404, 'product_not_found', `no product has barcode ${barcode}`);
+  return product;
+}
+
+export async function searchFoods(database: Database, query: SearchQuery): Promise<FoodResource[]> {
+  const barcode = normalizeBarcode(query.q);
+  if (barcode) {
+    const product = await findProductByBarcode(database, barcode);
+    return product ? [product] : [];
+  }
+  return (await searchProducts(database, query.q, query.limit)).map(convertProductRow);
+}
