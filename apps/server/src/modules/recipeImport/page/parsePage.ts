@@ -1,0 +1,111 @@
+import { CodedError } from '@tarelka/core/api/errors';
+import { Parser } from 'htmlparser2';
+
+/** The parser's cost per tag grows with the depth, so deeper documents are refused. */
+const MAX_ELEMENT_DEPTH = 2000;
+const BLOCK_TAGS = new Set(
+  `address article aside blockquote body br caption dd details div dl dt fieldset figcaption figure
+  footer form h1 h2 h3 h4 h5 h6 header hr legend li main nav ol p pre section summary table tbody
+  thead tr ul`.split(/\s+/),
+);
+/** Tags that may start or end inside a word. Other inline tags are often spaced by CSS alone. */
+const FORMATTING_TAGS = new Set(['a', 'b', 'em', 'font', 'i', 'mark', 'strong', 'sub', 'sup', 'u']);
+const NON_CONTENT_TAGS = new Set(
+  'audio figcaption iframe nav noscript script select style svg textarea title video'.split(' '),
+);
+
+export interface PageElement {
+  name: string;
+  attributes: Record<string, string | undefined>;
+  parent: PageElement | null;
+  /** Range of the element's content in `Page.text`. */
+  startOffset: number;
+  endOffset: number;
+}
+
+export interface PageScript {
+  attributes: PageElement['attributes'];
+  text: string;
+}
+
+/** An HTML document as one text with line breaks at block boundaries, and ranges over it. */
+export interface Page {
+  title: string;
+  text: string;
+  /** In document order. */
+  elements: PageElement[];
+  scripts: PageScript[];
+  /** The first `content` of each meta `property` or `name`. */
+  metadata: Map<string, string>;
+}
+
+export function isBlockElement(name: string): boolean {
+  return BLOCK_TAGS.has(name);
+}
+
+export function parsePage(html: string): Page {
+  const page: Page = { title: '', text: '', elements: [], scripts: [], metadata: new Map() };
+  const openElements: PageElement[] = [];
+  let nonContentDepth = 0;
+  let inlineEndOffset = -1;
+
+  const parser = new Parser({
+    onopentag(name, attributes) {
+      if (openElements.length >= MAX_ELEMENT_DEPTH) {
+        throw new CodedError('link_too_large', `element depth exceeds ${MAX_ELEMENT_DEPTH}`);
+      }
+      if (isBlockElement(name)) page.text += '\n';
+      else if (inlineEndOffset === page.text.length && !FORMATTING_TAGS.has(name)) page.text += ' ';
+      const offset = page.text.length;
+      const parent = openElements.at(-1) ?? null;
+      const element = { name, attributes, parent, startOffset: offset, endOffset: offset };
+      openElements.push(element);
+      page.elements.push(element);
+      if (NON_CONTENT_TAGS.has(name)) nonContentDepth += 1;
+      if (name === 'script') page.scripts.push({ attributes, text: '' });
+      const metadataKey = name === 'meta' && (attributes.property ?? attributes.name);
+      if (metadataKey && attributes.content && !page.metadata.has(metadataKey)) {
+        page.metadata.set(metadataKey, attributes.content);
+      }
+    },
+    ontext(text) {
+      const parentName = openElements.at(-1)?.name;
+      const script = page.scripts.at(-1);
+      if (nonContentDepth === 0) {
+        page.text += parentName === 'pre' ? text : text.replace(/\s+/g, ' ');
+      } else if (parentName === 'script' && script) script.text += text;
+      else if (parentName === 'title' && nonContentDepth === 1) page.title += text;
+    },
+    onclosetag(name) {
+      const element = openElements.pop();
+      if (!element) return;
+      element.endOffset = page.text.length;
+      if (NON_CONTENT_TAGS.has(name)) nonContentDepth -= 1;
+      if (isBlockElement(name)) page.text += '\n';
+      else inlineEndOffset = page.text.length;
+    },
+  });
+  parser.end(html);
+  return page;
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\u200B]+/g, ' ').trim();
+}
+
+export function splitTextLines(text: string): string[] {
+  return text.split('\n').map(collapseWhitespace).filter(Boolean);
+}
+
+export function getElementLines(page: Page, element: PageElement): string[] {
+  return splitTextLines(page.text.slice(element.startOffset, element.endOffset));
+}
+
+/** Converts a string of structured data, which may hold markup escaped once or twice, to lines. */
+export function convertMarkupToLines(markup: string): string[] {
+  let text = markup;
+  for (let passIndex = 0; passIndex < 3 && /<\/?[a-z][^<>]*>|&#?\w+;/i.test(text); passIndex += 1) {
+    text = parsePage(text.replace(/\r?\n/g, '<br>')).text;
+  }
+  return splitTextLines(text);
+}

@@ -1,0 +1,108 @@
+import { sumBy } from '@tarelka/core/common/numbers';
+import {
+  endsSentence,
+  hasCookingInstruction,
+  isProse,
+  removeStepNumber,
+} from '@tarelka/core/recipeImport/lineFeatures';
+import { isFactLine } from '@tarelka/core/recipeImport/recipeFacts';
+import { getSectionKindByPrefix } from '@tarelka/core/recipeImport/sectionHeadings';
+import type { IngredientList } from './ingredientList';
+import type { PageRow } from './pageRows';
+
+const MAX_HEADING_DISTANCE = 6;
+/** Step numbers, subheadings and photo credits lie between the steps of one list. */
+const MAX_GAP_ROW_COUNT = 4;
+const SATURATION_LENGTH = 1200;
+const MIN_EVIDENCE = 2;
+
+interface StepRun {
+  startIndex: number;
+  endIndex: number;
+  rows: [PageRow, ...PageRow[]];
+  /** The steps heading just above the run. */
+  heading: PageRow | undefined;
+}
+
+function findStepHeading(rows: readonly PageRow[], index: number): PageRow | undefined {
+  const precedingRows = rows.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
+  const heading = precedingRows.findLast(({ sectionKind }) => sectionKind) ?? precedingRows.at(-1);
+  return heading && getSectionKindByPrefix(heading.text) === 'steps' ? heading : undefined;
+}
+
+function continuesRun(rows: readonly PageRow[], run: StepRun, index: number): boolean {
+  const list = rows[index]?.listItem?.parent;
+  if (list && list === run.rows.at(-1)?.listItem?.parent) return true;
+  if (index - run.endIndex > MAX_GAP_ROW_COUNT) return false;
+  const isInStepContainer = run.rows[0].hint === 'steps';
+  if (isInStepContainer && rows[index]?.hint !== 'steps') return false;
+  return !rows.slice(run.endIndex, index).some(({ text, sectionKind, headingLevel }) => {
+    if (sectionKind) return sectionKind !== 'steps' || !run.heading;
+    const isStepTitle = isInStepContainer || removeStepNumber(text) !== text;
+    return (
+      !isStepTitle && headingLevel !== null && headingLevel <= (run.heading?.headingLevel ?? 2)
+    );
+  });
+}
+
+function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | null): StepRun[] {
+  const runs: StepRun[] = [];
+  const latestRuns = new Map<string, StepRun>();
+  rows.forEach((row, index) => {
+    if (ingredientList && index >= ingredientList.startIndex && index < ingredientList.endIndex) {
+      latestRuns.clear();
+      return;
+    }
+    const text = removeStepNumber(row.text);
+    const isLabel = row.sectionKind || row.isControl || (row.isHeading && !endsSentence(text));
+    if (isLabel || !/\p{L}/u.test(text) || isFactLine(text)) return;
+    const isSentence = isProse(text) || endsSentence(text);
+    const run = latestRuns.get(row.signature);
+    if (run && continuesRun(rows, run, index)) {
+      if (!isSentence && (!row.listItem || row.listItem === run.rows.at(-1)?.listItem)) return;
+      run.rows.push(row);
+      run.endIndex = index + 1;
+    } else if (isSentence || row.listItem?.parent?.name === 'ol') {
+      const heading = findStepHeading(rows, index);
+      const newRun: StepRun = { startIndex: index, endIndex: index + 1, rows: [row], heading };
+      runs.push(newRun);
+      latestRuns.set(row.signature, newRun);
+    }
+  });
+  return runs;
+}
+
+function isNumbered({ text, listItem }: PageRow): boolean {
+  return listItem?.parent?.name === 'ol' || removeStepNumber(text) !== text;
+}
+
+function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
+  const computeShare = (isMatch: (row: PageRow) => boolean): number =>
+    run.rows.filter(isMatch).length / run.rows.length;
+  const distance = run.startIndex - (ingredientList?.endIndex ?? Infinity);
+  const evidence =
+    (run.heading ? 3 : 0) +
+    2 * computeShare(({ hint }) => hint === 'steps') +
+    computeShare(isNumbered) +
+    3 * computeShare(({ text }) => hasCookingInstruction(removeStepNumber(text))) +
+    (distance >= 0 ? 1 + 2 / (1 + distance / MAX_HEADING_DISTANCE) : 0);
+  const textLength = sumBy(run.rows, ({ text }) => text.length);
+  return evidence < MIN_EVIDENCE
+    ? 0
+    : evidence ** 1.5 * Math.min(textLength, SATURATION_LENGTH) ** 0.5;
+}
+
+/** Finds the run of rows that best resembles the steps. */
+export function findSteps(
+  rows: readonly PageRow[],
+  ingredientList: IngredientList | null,
+): string[] {
+  const [best] = listRuns(rows, ingredientList)
+    .map((run) => ({ run, score: scoreRun(run, ingredientList) }))
+    .sort((first, second) => second.score - first.score);
+  if (!best?.score) return [];
+  const steps = best.run.rows.map(({ text }) => text);
+  // Responsive layouts repeat the whole list.
+  const repetitionIndex = steps.indexOf(best.run.rows[0].text, 1);
+  return repetitionIndex > 0 ? steps.slice(0, repetitionIndex) : steps;
+}

@@ -1,0 +1,48 @@
+export interface IngredientText {
+  line: string;
+  /** The heading above the line, such as "For the sauce". */
+  section: string | null;
+}
+
+/** A recipe in the words of its source, before its ingredients are matched to the catalog. */
+export interface ExtractedRecipe {
+  title: string;
+  ingredients: IngredientText[];
+  steps: string[];
+  servings: number | null;
+  minutes: number | null;
+  /** Courses and cuisines that the source names. */
+  categories: string[];
+  imageUrl: string | null;
+}
+
+export const EMPTY_RECIPE: ExtractedRecipe = {
+  title: '',
+  ingredients: [],
+  steps: [],
+  servings: null,
+  minutes: null,
+  categories: [],
+  imageUrl: null,
+};
+
+export function isCompleteRecipe({ ingredients, steps }: ExtractedRecipe): boolean {
+  return ingredients.length > 0 && steps.length > 0;
+}
+
+export function hasRecipeContent({ ingredients, steps }: ExtractedRecipe): boolean {
+  return ingredients.length > 0 || steps.length > 0;
+}
+
+/** Fills each empty field of `recipe` from `fallback`. */
+export function mergeRecipes(recipe: ExtractedRecipe, fallback: ExtractedRecipe): ExtractedRecipe {
+  return {
+    title: recipe.title || fallback.title,
+    ingredients: recipe.ingredients.length > 0 ? recipe.ingredients : fallback.ingredients,
+    steps: recipe.steps.length > 0 ? recipe.steps : fallback.steps,
+    servings: recipe.servings ?? fallback.servings,
+    minutes: recipe.minutes ?? fallback.minutes,
+    categories: recipe.categories.length > 0 ? recipe.categories : fallback.categories,
+    imageUrl: recipe.imageUrl ?? fallback.imageUrl,
+  };
+}

@@ -1,0 +1,80 @@
+import { removeStepNumber } from './lineFeatures';
+import { isFactLine } from './recipeFacts';
+import { isolateHeadings } from './sectionHeadings';
+
+const PICTOGRAPHS =
+  /(?:[\u2190-\u21FF\u2300-\u23FF\u25A0-\u27BF\u2B00-\u2BFF]|[\uD83C-\uD83E][\uDC00-\uDFFF])+/g;
+const LEADING_BULLET = /^(?:[•·*+>–—\uF0B7\uF0A7-]|\[[ x]?\]|\s)+/;
+
+export interface TextLine {
+  /** Without its bullet or number. */
+  text: string;
+  marker: 'bullet' | 'number' | null;
+  startsParagraph: boolean;
+}
+
+export function listUrls(text: string): string[] {
+  return (text.match(/(?:https?:\/\/|\bwww\.)[^\s<>"«»]{1,2000}/gi) ?? []).map((url) =>
+    url
+      .replace(url.includes('(') ? /[.,;:!?]{1,5}$/ : /[.,;:!?)\]]{1,5}$/, '')
+      .replace(/^www\./i, 'https://www.'),
+  );
+}
+
+/** Splits "1. Mix. 2. Bake." at consecutive step numbers. */
+export function splitNumberedSteps(line: string): string[] {
+  const offsets: number[] = [];
+  for (const match of line.matchAll(/(^|[\s.!])(?:step |шаг )?(\d{1,2})[.):](?!\d)(?=\s*\S)/gi)) {
+    if (Number(match[2]) === offsets.length + 1)
+      offsets.push(match.index + (match[1]?.length ?? 0));
+  }
+  if (offsets.length < 2) return [line];
+  return [0, ...offsets]
+    .map((offset, index) => line.slice(offset, offsets[index]).trim())
+    .filter(Boolean);
+}
+
+/** Removes Markdown, links and hashtags, and writes every emoji as a bullet. */
+function removeDecoration(line: string): string {
+  return line
+    .replace(/[\u00AD\u200B-\u200F\u2060\u2800\uFE0F\uFEFF]/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(/(\d)\u20E3/g, ' $1. ')
+    .replace(/!?\[([^[\]]{2,200})\]\(http[^()]*\)/g, '$1')
+    .replace(/(?:https?:\/\/|\bwww\.)\S+|(?:^| )#[^\s\d#]\S*|^ ?#+ |\*\*|__/g, '')
+    .replace(/^ ?\|(.*)\| ?$/, (_, cells: string) => cells.replace(/ ?\| ?/g, ' '))
+    .replace(PICTOGRAPHS, '•')
+    .replace(/• ?:/g, ':')
+    .trim();
+}
+
+/** Captions often lose their line breaks, leaving headings, bullets and numbers in one line. */
+function splitRunOnLine(line: string): string[] {
+  if (isFactLine(line)) return [line.replace(/•/g, ' ').trim()];
+  return isolateHeadings(line)
+    .split('\n')
+    .flatMap(splitNumberedSteps)
+    .flatMap((part) => part.split(/^\s*- ?\S.* -\S/.test(part) ? / (?=-\S)/ : /(?=•)/))
+    .map((part) => part.trim());
+}
+
+export function splitIntoTextLines(text: string): TextLine[] {
+  const lines: TextLine[] = [];
+  let startsParagraph = true;
+  let hasPendingNumber = false;
+  for (const rawLine of text.normalize('NFC').split(/\r\n|[\n\r\f\u2028\u2029]/)) {
+    const cleanLine = removeDecoration(rawLine);
+    if (!cleanLine) startsParagraph = true;
+    for (const part of splitRunOnLine(cleanLine)) {
+      const withoutBullet = part.replace(LEADING_BULLET, '');
+      const content = removeStepNumber(withoutBullet);
+      hasPendingNumber ||= content !== withoutBullet;
+      if (!/[\p{L}\p{N}]/u.test(content)) continue;
+      const bullet = withoutBullet === part ? null : 'bullet';
+      lines.push({ text: content, marker: hasPendingNumber ? 'number' : bullet, startsParagraph });
+      startsParagraph = false;
+      hasPendingNumber = false;
+    }
+  }
+  return lines;
+}
