@@ -47,6 +47,20 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coach_items" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"slot" text NOT NULL,
+	"suggestion" jsonb NOT NULL,
+	"done" boolean NOT NULL,
+	CONSTRAINT "coach_items_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
 CREATE TABLE "custom_foods" (
 	"scope_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -223,6 +237,24 @@ CREATE TABLE "recipes" (
 	CONSTRAINT "minutes_range" CHECK ("recipes"."minutes" between 1 and 20160)
 );
 --> statement-breakpoint
+CREATE TABLE "reminders" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"kind" text NOT NULL,
+	"meal" text NOT NULL,
+	"text" text NOT NULL,
+	"time" text NOT NULL,
+	"days" jsonb NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "reminders_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "kind_values" CHECK ("reminders"."kind" in ('meal', 'water', 'workout', 'weighIn', 'custom')),
+	CONSTRAINT "meal_values" CHECK ("reminders"."meal" in ('breakfast', 'lunch', 'dinner', 'snack'))
+);
+--> statement-breakpoint
 CREATE TABLE "capped_timestamps" (
 	"user_id" uuid NOT NULL,
 	"node_id" text NOT NULL,
@@ -235,10 +267,52 @@ CREATE TABLE "snapshot_restores" (
 	"restored_at" timestamp (3) with time zone PRIMARY KEY DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activities" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"type" text NOT NULL,
+	"title" jsonb,
+	"start" timestamp (3) with time zone NOT NULL,
+	"minutes" integer NOT NULL,
+	"kcal" integer,
+	"feeling" integer,
+	"workout_id" text,
+	CONSTRAINT "activities_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "type_values" CHECK ("activities"."type" in ('walking', 'briskWalking', 'jogging', 'running', 'cycling', 'swimming', 'strength', 'cardio', 'yoga', 'stretching', 'other')),
+	CONSTRAINT "feeling_values" CHECK ("activities"."feeling" in (1, 2, 3, 4, 5)),
+	CONSTRAINT "minutes_range" CHECK ("activities"."minutes" between 1 and 1440),
+	CONSTRAINT "kcal_range" CHECK ("activities"."kcal" between 0 and 20000)
+);
+--> statement-breakpoint
+CREATE TABLE "custom_workouts" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"title" jsonb NOT NULL,
+	"category" text NOT NULL,
+	"level" text NOT NULL,
+	"rest_seconds" integer NOT NULL,
+	"exercises" jsonb NOT NULL,
+	CONSTRAINT "custom_workouts_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "category_values" CHECK ("custom_workouts"."category" in ('strength', 'cardio', 'mobility', 'recovery')),
+	CONSTRAINT "level_values" CHECK ("custom_workouts"."level" in ('beginner', 'intermediate', 'advanced')),
+	CONSTRAINT "rest_seconds_range" CHECK ("custom_workouts"."rest_seconds" between 0 and 600)
+);
+--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_items" ADD CONSTRAINT "coach_items_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_items" ADD CONSTRAINT "coach_items_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -256,10 +330,19 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN K
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capped_timestamps" ADD CONSTRAINT "capped_timestamps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_workouts" ADD CONSTRAINT "custom_workouts_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_workouts" ADD CONSTRAINT "custom_workouts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "ai_calls_user_id_date_index" ON "ai_calls" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "coach_items_scope_id_version_index" ON "coach_items" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "coach_items_author_id_index" ON "coach_items" USING btree ("author_id") WHERE "coach_items"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "coach_items_scope_id_date_index" ON "coach_items" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "custom_foods_scope_id_version_index" ON "custom_foods" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "custom_foods_author_id_index" ON "custom_foods" USING btree ("author_id") WHERE "custom_foods"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "diary_entries_scope_id_version_index" ON "diary_entries" USING btree ("scope_id","version");--> statement-breakpoint
@@ -283,4 +366,11 @@ CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree 
 CREATE INDEX "profiles_scope_id_version_index" ON "profiles" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_author_id_index" ON "profiles" USING btree ("author_id") WHERE "profiles"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "recipes_scope_id_version_index" ON "recipes" USING btree ("scope_id","version");--> statement-breakpoint
-CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id") WHERE "recipes"."author_id" is not null;
+CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id") WHERE "recipes"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "reminders_scope_id_version_index" ON "reminders" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "reminders_author_id_index" ON "reminders" USING btree ("author_id") WHERE "reminders"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "activities_scope_id_version_index" ON "activities" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "activities_author_id_index" ON "activities" USING btree ("author_id") WHERE "activities"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "activities_scope_id_date_index" ON "activities" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "custom_workouts_scope_id_version_index" ON "custom_workouts" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "custom_workouts_author_id_index" ON "custom_workouts" USING btree ("author_id") WHERE "custom_workouts"."author_id" is not null;

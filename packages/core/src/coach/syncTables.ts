@@ -1,1 +1,6 @@
-export const coachSyncTables = {};
+import { defineSyncTable } from '../sync/tableDefinition';
+import { coachItemSchema } from './coachItem';
+
+export const coachSyncTables = {
+  coachItems: defineSyncTable({ scopes: ['user'], schema: coachItemSchema, isHistory: true }),
+};

@@ -1,1 +1,6 @@
-export const remindersSyncTables = {};
+import { defineSyncTable } from '../sync/tableDefinition';
+import { reminderSchema } from './reminder';
+
+export const remindersSyncTables = {
+  reminders: defineSyncTable({ scopes: ['user'], schema: reminderSchema }),
+};

@@ -1,1 +1,3 @@
-export const remindersMigration = '';
+import { buildSyncedTableSql } from '../syncedTableSql';
+
+export const remindersMigration = buildSyncedTableSql('reminders');

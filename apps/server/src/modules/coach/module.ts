@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule';
+import { coachItems } from './tables';
 
-export const coachModule: ServerModule = {};
+export const coachModule: ServerModule = { syncedTables: { coachItems } };

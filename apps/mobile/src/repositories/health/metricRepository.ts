@@ -1,0 +1,29 @@
+import { addDays, type LocalDate } from '@tarelka/core/common/dates';
+import { buildHealthDays } from '@tarelka/core/health/healthDays';
+import type { DailyValue, HealthMetric } from '@tarelka/core/health/samples';
+import type { SqlReader } from '../../db/LocalDatabase';
+import { listDailyValues, listSamples } from './sampleRepository';
+
+const AVERAGED_METRICS: readonly HealthMetric[] = ['respRate', 'spo2', 'temp', 'skinTemp'];
+
+/** Lists one value per date with data, in date order. Sleep and HRV equal the scores' inputs. */
+export async function listMetricValues(
+  reader: SqlReader,
+  metric: HealthMetric,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<DailyValue[]> {
+  if (metric !== 'sleep' && metric !== 'hrv')
+    return listDailyValues(
+      reader,
+      metric,
+      AVERAGED_METRICS.includes(metric) ? 'mean' : 'latest',
+      startDate,
+      endDate,
+    );
+  const samples = await listSamples(reader, ['sleep', metric], addDays(startDate, -1), endDate);
+  return buildHealthDays(samples).flatMap(({ date, sleep, rmssd }) => {
+    const value = metric === 'sleep' ? sleep?.asleepMinutes : rmssd;
+    return value && date >= startDate ? [{ date, value }] : [];
+  });
+}

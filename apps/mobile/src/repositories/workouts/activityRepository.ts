@@ -1,0 +1,33 @@
+import { addDays, type LocalDate } from '@tarelka/core/common/dates';
+import type { Activity } from '@tarelka/core/workouts/activity';
+import { mergeSessions, type TrainingSession } from '@tarelka/core/workouts/sessions';
+import { listSamples } from '../health/sampleRepository';
+import type { RecordReader } from '../sync/RecordReader';
+import type { RecordRepository } from '../sync/RecordRepository';
+
+export function listActivities(
+  reader: RecordReader,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<Activity[]> {
+  return reader.listRecords('activities', {
+    where: 'date BETWEEN ? AND ?',
+    parameters: [startDate, endDate],
+    orderBy: 'date',
+  });
+}
+
+/** Lists logged and imported sessions without duplicates, newest first. */
+export async function listSessions(
+  records: RecordRepository,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<TrainingSession[]> {
+  // A session of the previous date can run past midnight and cover an import.
+  const range = [addDays(startDate, -1), endDate] as const;
+  const [activities, samples] = await Promise.all([
+    listActivities(records, ...range),
+    listSamples(records.database, ['exercise'], ...range),
+  ]);
+  return mergeSessions(activities, samples).filter(({ date }) => date >= startDate);
+}
