@@ -1,1 +1,26 @@
-export {};
+import { serializeCatalog } from '@tarelka/core/catalog/catalogFile';
+import { buildCuratedRecords } from '../src/foods/curatedFoods';
+import { readFoodDefinitions } from '../src/foods/foodDefinitions';
+import { buildReferenceRecord } from '../src/foods/referenceFoods';
+import { readUsdaFoods } from '../src/foods/usdaFoods';
+import { generateFile } from './generateFile';
+
+const INPUT_PATHS = [
+  'package.json',
+  'data/dishes',
+  'data/foods',
+  'data/usda',
+  'scripts/buildCatalog.ts',
+  'src/foods',
+  ...['catalog', 'common', 'diary/entryContent.ts', 'foods', 'nutrition'].map(
+    (name) => `../core/src/${name}`,
+  ),
+];
+
+generateFile('foods.catalog', INPUT_PATHS, () => {
+  const usdaFoods = readUsdaFoods();
+  return serializeCatalog([
+    ...buildCuratedRecords(readFoodDefinitions(), usdaFoods),
+    ...[...usdaFoods.values()].map(buildReferenceRecord),
+  ]);
+});

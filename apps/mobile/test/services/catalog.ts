@@ -1,5 +1,12 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { CatalogServices } from '../../src/services/catalog/types';
 
+const GENERATED_DIRECTORY = path.resolve(__dirname, '../../../../packages/catalog/generated');
+
 export function createCatalogTestServices(): CatalogServices {
-  return {};
+  return {
+    readTextAsset: async (name) =>
+      readFileSync(path.join(GENERATED_DIRECTORY, `${name}.catalog`), 'utf8'),
+  };
 }

@@ -1,1 +1,7 @@
-export interface CatalogServices {}
+/** The base name of a `.catalog` file in packages/catalog/generated. */
+export type TextAssetName = 'foods';
+
+export interface CatalogServices {
+  /** Reads data that ships with the app outside the JavaScript bundle. */
+  readTextAsset: (name: TextAssetName) => Promise<string>;
+}

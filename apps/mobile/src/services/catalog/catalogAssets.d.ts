@@ -1,0 +1,5 @@
+declare module '*.catalog' {
+  /** Metro's reference to the asset. */
+  const assetModule: number;
+  export default assetModule;
+}

@@ -1,0 +1,77 @@
+import { buildMicronutrients, type CatalogRecord } from '@tarelka/core/catalog/catalogFile';
+import type { FoodGroup, Micronutrients } from '@tarelka/core/catalog/catalogTypes';
+import { roundTo, sumBy } from '@tarelka/core/common/numbers';
+import { computeDishPer100g } from '@tarelka/core/diary/entryContent';
+import type { FoodUnit } from '@tarelka/core/foods/amount';
+import type { Ingredient } from '@tarelka/core/foods/food';
+import { scaleNutrients, type Nutrients } from '@tarelka/core/nutrition/nutrients';
+import type { FoodDefinition, RecipeSource } from './foodDefinitions';
+import type { UsdaFood } from './usdaFoods';
+import { listStandardUnits } from './usdaUnits';
+
+/** A recipe's micronutrient is unknown when it is known for less than this share of its energy. */
+const MIN_KNOWN_ENERGY_SHARE = 0.8;
+
+/** What a definition's `source` column contributes to its food. */
+interface Composition {
+  per100g: Nutrients;
+  micronutrients: Micronutrients;
+  ingredients?: Ingredient[];
+  inheritedGroups?: FoodGroup[];
+  usdaUnits?: FoodUnit[];
+}
+
+function computeRecipeComposition(
+  { components, yieldGrams }: RecipeSource,
+  getRecord: (id: string) => CatalogRecord,
+): Composition {
+  const parts = components.map(({ foodId, grams }) => ({
+    ...getRecord(foodId),
+    grams: roundTo((100 * grams) / yieldGrams, 4),
+  }));
+  const ingredients = parts.map(({ food, grams }) => ({
+    foodId: food.id,
+    name: food.name,
+    grams,
+    per100g: food.per100g,
+  }));
+  const sumEnergy = (items: typeof parts): number =>
+    sumBy(items, ({ food, grams }) => food.per100g.kcal * grams);
+  return {
+    ingredients,
+    per100g: scaleNutrients(computeDishPer100g(ingredients, 100), 1, 3),
+    inheritedGroups: parts.flatMap(({ food }) => food.groups ?? []),
+    micronutrients: buildMicronutrients((key) => {
+      const knownParts = parts.filter(({ micronutrients }) => micronutrients[key] !== null);
+      if (sumEnergy(knownParts) < MIN_KNOWN_ENERGY_SHARE * sumEnergy(parts)) return null;
+      return roundTo(
+        sumBy(
+          knownParts,
+          ({ micronutrients, grams }) => ((micronutrients[key] ?? 0) * grams) / 100,
+        ),
+        2,
+      );
+    }),
+  };
+}
+
+export function computeComposition(
+  { source, usdaDescription }: FoodDefinition,
+  usdaFoods: ReadonlyMap<string, UsdaFood>,
+  getRecord: (id: string) => CatalogRecord,
+): Composition {
+  if (source.type === 'recipe') return computeRecipeComposition(source, getRecord);
+  if (source.type === 'typical')
+    return { per100g: source.per100g, micronutrients: buildMicronutrients(() => null) };
+  const usdaFood = usdaFoods.get(source.ndbNumber);
+  if (!usdaFood) throw new Error(`unknown NDB number ${source.ndbNumber}`);
+  if (usdaFood.description !== usdaDescription)
+    throw new Error(
+      `usdaDescription of NDB number ${source.ndbNumber} must be "${usdaFood.description}"`,
+    );
+  return {
+    per100g: usdaFood.per100g,
+    micronutrients: usdaFood.micronutrients,
+    usdaUnits: listStandardUnits(usdaFood.portions),
+  };
+}

@@ -1,0 +1,92 @@
+import type { CatalogRecord } from '@tarelka/core/catalog/catalogFile';
+import { FOOD_GROUPS, type FoodGroup } from '@tarelka/core/catalog/catalogTypes';
+import { stemWord, tokenizeText } from '@tarelka/core/catalog/tokenizer';
+import { groupBy } from '@tarelka/core/common/collections';
+import { LANGUAGES } from '@tarelka/core/common/language';
+import { computeComposition } from './composition';
+import type { FoodDefinition } from './foodDefinitions';
+import { resolvePortions } from './portions';
+import type { UsdaFood } from './usdaFoods';
+
+const MEAT_GROUPS: FoodGroup[] = ['pork', 'beef', 'poultry'];
+
+function normalizeGroups(groups: readonly FoodGroup[]): FoodGroup[] {
+  const hasMeat = groups.some((group) => MEAT_GROUPS.includes(group));
+  return FOOD_GROUPS.filter((group) => groups.includes(group) || (group === 'meat' && hasMeat));
+}
+
+/** Names are compared by stems, because search and the parser cannot tell inflections apart. */
+function listDuplicateErrors(definitions: readonly FoodDefinition[]): string[] {
+  const claims = definitions.flatMap((definition) => {
+    const names = LANGUAGES.flatMap((language) =>
+      definition[language].map(
+        (name) => `${language} name "${tokenizeText(name).map(stemWord).join(' ')}"`,
+      ),
+    );
+    return [...new Set([`id "${definition.id}"`, ...names])].map((key) => ({
+      key,
+      id: definition.id,
+    }));
+  });
+  return [...groupBy(claims, ({ key }) => key)]
+    .filter(([, owners]) => owners.length > 1)
+    .map(([key, owners]) => `duplicate ${key}: ${owners.map(({ id }) => id).join(', ')}`);
+}
+
+/** Builds the everyday foods and dishes. Throws one error that lists every invalid definition. */
+export function buildCuratedRecords(
+  definitions: readonly FoodDefinition[],
+  usdaFoods: ReadonlyMap<string, UsdaFood>,
+): CatalogRecord[] {
+  const definitionsById = new Map(definitions.map((definition) => [definition.id, definition]));
+
+  function getDefinition(id: string): FoodDefinition {
+    const definition = definitionsById.get(id);
+    if (!definition) throw new Error(`unknown food id "${id}"`);
+    return definition;
+  }
+
+  function buildRecord(definition: FoodDefinition, ancestorIds: readonly string[]): CatalogRecord {
+    const { id, kind, aisle, raw, cooked } = definition;
+    if (ancestorIds.includes(id)) throw new Error(`"${id}" is an ingredient of itself`);
+    const {
+      per100g,
+      micronutrients,
+      ingredients = [],
+      inheritedGroups = [],
+      usdaUnits = [],
+    } = computeComposition(definition, usdaFoods, (ingredientId) =>
+      buildRecord(getDefinition(ingredientId), [...ancestorIds, id]),
+    );
+    return {
+      isStaple: definition.rank === 'staple',
+      micronutrients,
+      food: {
+        id,
+        kind,
+        source: 'db',
+        name: { en: definition.en[0], ru: definition.ru[0] },
+        synonyms: { en: definition.en.slice(1), ru: definition.ru.slice(1) },
+        per100g,
+        ...resolvePortions(definition.portions, usdaUnits),
+        ingredients: kind === 'dish' ? ingredients : [],
+        aisle,
+        groups: normalizeGroups([...definition.groups, ...inheritedGroups]),
+        rawFoodId: raw && getDefinition(raw).id,
+        cookedFoodId: cooked && getDefinition(cooked).id,
+      },
+    };
+  }
+
+  const errors = listDuplicateErrors(definitions);
+  const records = definitions.flatMap((definition) => {
+    try {
+      return [buildRecord(definition, [])];
+    } catch (error) {
+      errors.push(`${definition.id}: ${(error as Error).message}`);
+      return [];
+    }
+  });
+  if (errors.length > 0) throw new Error(`Invalid food definitions:\n${errors.join('\n')}`);
+  return records;
+}

@@ -1,0 +1,157 @@
+import { LANGUAGES } from '../common/language';
+import type { FoodUnit, UnitKey } from '../foods/amount';
+import { buildNutrients, NUTRIENT_KEYS } from '../nutrition/nutrients';
+import {
+  MICRONUTRIENT_KEYS,
+  type Aisle,
+  type CatalogFood,
+  type FoodGroup,
+  type Micronutrients,
+} from './catalogTypes';
+import { buildSearchIndex, type SearchIndex, type SearchPhrase } from './searchIndex';
+
+export interface CatalogRecord {
+  food: CatalogFood;
+  micronutrients: Micronutrients;
+  /** Staples rank first among equally good matches. */
+  isStaple: boolean;
+}
+
+/**
+ * The first line of a catalog file. Each further line is one `FoodRow`, parsed on first use.
+ * Rows are ordered: staples, other curated foods, reference foods.
+ */
+export interface CatalogHeader {
+  foodIds: string[];
+  stapleCount: number;
+  curatedCount: number;
+  index: SearchIndex;
+}
+
+type UnitRow = [key: UnitKey, grams: number, label?: string];
+
+export type FoodRow = [
+  micronutrients: (number | null)[],
+  kind: CatalogFood['kind'],
+  englishNames: [string, ...string[]],
+  russianNames: string[],
+  nutrients: (number | null)[],
+  units: UnitRow[],
+  defaultAmount: [quantity: number, unit: UnitRow],
+  densityGPerMl: number | null,
+  ingredients: [foodId: string | null, grams: number][],
+  aisle: Aisle,
+  groups: FoodGroup[] | null,
+  rawFoodId: string | null,
+  cookedFoodId: string | null,
+];
+
+function encodeUnit({ key, grams, label }: FoodUnit): UnitRow {
+  return label === undefined ? [key, grams] : [key, grams, label];
+}
+
+function decodeUnit(row: UnitRow): FoodUnit {
+  const unit = { key: row[0], grams: row[1] };
+  return row[2] === undefined ? unit : { ...unit, label: row[2] };
+}
+
+function encodeRecord({ food, micronutrients }: CatalogRecord): FoodRow {
+  return [
+    MICRONUTRIENT_KEYS.map((key) => micronutrients[key]),
+    food.kind,
+    [food.name.en, ...food.synonyms.en],
+    food.kind === 'reference' ? [] : [food.name.ru, ...food.synonyms.ru],
+    NUTRIENT_KEYS.map((key) => food.per100g[key]),
+    food.units.map(encodeUnit),
+    [food.defaultAmount.quantity, encodeUnit(food.defaultAmount.unit)],
+    food.densityGPerMl,
+    food.ingredients.map(({ foodId, grams }) => [foodId, grams]),
+    food.aisle,
+    food.groups,
+    food.rawFoodId,
+    food.cookedFoodId,
+  ];
+}
+
+export function decodeFood(
+  id: string,
+  row: FoodRow,
+  getFood: (id: string) => CatalogFood | undefined,
+): CatalogFood {
+  const [
+    ,
+    kind,
+    englishNames,
+    russianNames,
+    nutrients,
+    units,
+    defaultAmount,
+    densityGPerMl,
+    ingredients,
+    aisle,
+    groups,
+    rawFoodId,
+    cookedFoodId,
+  ] = row;
+  return {
+    id,
+    kind,
+    source: 'db',
+    name: { en: englishNames[0], ru: russianNames[0] ?? englishNames[0] },
+    synonyms: { en: englishNames.slice(1), ru: russianNames.slice(1) },
+    per100g: buildNutrients((key) => nutrients[NUTRIENT_KEYS.indexOf(key)] ?? null),
+    units: units.map(decodeUnit),
+    defaultAmount: { quantity: defaultAmount[0], unit: decodeUnit(defaultAmount[1]) },
+    densityGPerMl,
+    ingredients: ingredients.map(([foodId, grams]) => {
+      const ingredient = getFood(foodId ?? '');
+      if (!ingredient) throw new Error(`dish "${id}" has the unknown ingredient "${foodId}"`);
+      return { foodId, grams, name: ingredient.name, per100g: ingredient.per100g };
+    }),
+    aisle,
+    groups,
+    rawFoodId,
+    cookedFoodId,
+  };
+}
+
+export function buildMicronutrients(
+  getValue: (key: keyof Micronutrients, index: number) => number | null,
+): Micronutrients {
+  return Object.fromEntries(
+    MICRONUTRIENT_KEYS.map((key, index) => [key, getValue(key, index)]),
+  ) as Micronutrients;
+}
+
+export function decodeMicronutrients([values]: FoodRow): Micronutrients {
+  return buildMicronutrients((_key, index) => values[index] ?? null);
+}
+
+function listPhrases({ food }: CatalogRecord, foodIndex: number): SearchPhrase[] {
+  return LANGUAGES.filter((language) => language === 'en' || food.kind !== 'reference').flatMap(
+    (language) =>
+      [food.name[language], ...food.synonyms[language]].map((text, position) => ({
+        text,
+        foodIndex,
+        language,
+        isSynonym: position > 0,
+      })),
+  );
+}
+
+export function serializeCatalog(records: readonly CatalogRecord[]): string {
+  const curated = records.filter(({ food }) => food.kind !== 'reference');
+  const staples = curated.filter(({ isStaple }) => isStaple);
+  const ordered = [
+    ...staples,
+    ...curated.filter(({ isStaple }) => !isStaple),
+    ...records.filter(({ food }) => food.kind === 'reference'),
+  ];
+  const header: CatalogHeader = {
+    foodIds: ordered.map(({ food }) => food.id),
+    stapleCount: staples.length,
+    curatedCount: curated.length,
+    index: buildSearchIndex(ordered.flatMap(listPhrases)),
+  };
+  return [header, ...ordered.map(encodeRecord)].map((line) => JSON.stringify(line)).join('\n');
+}
