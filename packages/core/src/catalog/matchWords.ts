@@ -24,7 +24,7 @@ function findLowerBound(sortedValues: readonly string[], value: string): number 
  * True when at most `maxEditCount` insertions, deletions, substitutions or transpositions turn
  * `token` into `word`, or into a prefix of it if `isPrefix`.
  */
-function isWithinEditDistance(
+export function isWithinEditDistance(
   token: string,
   word: string,
   maxEditCount: number,
