@@ -2,6 +2,7 @@ import { countDaysBetween, type LocalDate } from '@tarelka/core/common/dates';
 import type { Language } from '@tarelka/core/common/language';
 import { roundTo } from '@tarelka/core/common/numbers';
 import { getAmountGrams, type Amount, type FoodUnit } from '@tarelka/core/foods/amount';
+import { isMeasureUnit } from '@tarelka/core/foods/foodUnits';
 import moment from 'moment';
 import 'moment/locale/ru';
 import { i18n } from '.';
@@ -10,7 +11,6 @@ import { i18n } from '.';
 moment.locale('en');
 
 const DAY_FORMATS = { en: 'ddd, MMM D', ru: 'dd, D MMMM' };
-const MEASURE_UNITS: readonly string[] = ['g', 'ml', 'oz', 'flOz'];
 const RELATIVE_DAY_KEYS = {
   '-1': 'dates.yesterday',
   '0': 'dates.today',
@@ -27,6 +27,8 @@ export interface Formatters {
   /** Null is shown as a dash. */
   formatGrams: (grams: number | null) => string;
   formatUnit: (unit: Pick<FoodUnit, 'key' | 'label'>, quantity?: number) => string;
+  /** For example "2 slices". */
+  formatQuantity: (amount: Amount) => string;
   /** For example "2 slices · 56 g" or "330 ml". */
   formatAmount: (amount: Amount) => string;
   /** `format` is a moment pattern; the default is the medium date. */
@@ -50,6 +52,8 @@ function createFormatters(language: Language): Formatters {
   const [gramSymbol, kcalSymbol] = [t('units.g'), t('units.kcal')];
   const formatGrams: Formatters['formatGrams'] = (grams) =>
     grams === null ? '—' : `${formatNumber(grams, 1)}\u00a0${gramSymbol}`;
+  const formatQuantity: Formatters['formatQuantity'] = ({ quantity, unit }) =>
+    `${formatNumber(quantity, 2)}${unit.label && quantity !== 1 ? ' × ' : '\u00a0'}${formatUnit(unit, quantity)}`;
 
   return {
     language,
@@ -62,13 +66,11 @@ function createFormatters(language: Language): Formatters {
         ? String(roundTo(value, 2)).replace('.', language === 'ru' ? ',' : '.')
         : '',
     formatKcal: (kcal) => `${formatNumber(kcal)}\u00a0${kcalSymbol}`,
-    formatAmount(amount) {
-      const { quantity, unit } = amount;
-      const text = `${formatNumber(quantity, 2)}${unit.label && quantity !== 1 ? ' × ' : '\u00a0'}${formatUnit(unit, quantity)}`;
-      return MEASURE_UNITS.includes(unit.key) && !unit.label
-        ? text
-        : `${text} · ${formatGrams(getAmountGrams(amount))}`;
-    },
+    formatQuantity,
+    formatAmount: (amount) =>
+      isMeasureUnit(amount.unit)
+        ? formatQuantity(amount)
+        : `${formatQuantity(amount)} · ${formatGrams(getAmountGrams(amount))}`,
     formatDay(date, today) {
       const relativeKey =
         RELATIVE_DAY_KEYS[String(countDaysBetween(today, date)) as keyof typeof RELATIVE_DAY_KEYS];

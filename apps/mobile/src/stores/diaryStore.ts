@@ -5,6 +5,8 @@ import type {
   DiarySection,
   EntryDraft,
 } from '@tarelka/core/diary/entry';
+import type { Meal } from '@tarelka/core/diary/meals';
+import { createRepeatDraft } from '@tarelka/core/diary/recentFoods';
 import { sumNutrients, type Nutrients } from '@tarelka/core/nutrition/nutrients';
 import { getLanguage, i18n } from '../i18n';
 import { insertEntries, listEntries } from '../repositories/diaryRepository';
@@ -49,4 +51,15 @@ export async function logEntries(
 
 export function updateEntry(id: string, patch: Partial<DiaryEntryValues>): Promise<void> {
   return getSession().records.runWrite((writer) => writer.updateRecord('diaryEntries', id, patch));
+}
+
+/** Logs `entries` again on `destination.date`; without `destination.meal` each keeps its meal. */
+export function copyEntries(
+  entries: readonly DiaryEntry[],
+  destination: { date: LocalDate; meal?: Meal },
+): Promise<string[]> {
+  const { date, meal } = destination;
+  return logEntries(
+    entries.map((entry) => ({ ...createRepeatDraft(entry), date, meal: meal ?? entry.meal })),
+  );
 }

@@ -95,6 +95,12 @@ export function syncNow(): Promise<void> {
   return getSession().jobs.runJob(RECORDS_JOB);
 }
 
+/** Counts what signing out would lose. */
+export async function countUnsyncedItems(): Promise<number> {
+  const { pendingCount, rejectedCount } = await countOutboxEntries(getSession().records.database);
+  return pendingCount + rejectedCount;
+}
+
 export function retryRejectedRecord(record: RejectedRecord): Promise<void> {
   return getSession().records.database.runTransaction((transaction) =>
     retryRejectedRow(transaction, record),

@@ -17,3 +17,10 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function buildRecord<Key extends string, Value>(
+  keys: readonly Key[],
+  getValue: (key: Key) => Value,
+): Record<Key, Value> {
+  return Object.fromEntries(keys.map((key) => [key, getValue(key)])) as Record<Key, Value>;
+}

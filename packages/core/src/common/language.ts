@@ -5,7 +5,8 @@ export const LANGUAGES = ['en', 'ru'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
-export const nameSchema = createTextSchema(200);
+export const MAX_NAME_LENGTH = 200;
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const localizedNameSchema = z.object({ en: nameSchema, ru: nameSchema });
 export type LocalizedText = Record<Language, string>;
 

@@ -11,6 +11,7 @@ import {
 } from '../nutrition/nutrients';
 
 export const ENTRY_RANGE_GRAMS = { min: 1, max: 3000 };
+export const INGREDIENT_RANGE_GRAMS = { ...ENTRY_RANGE_GRAMS, min: 0.01 };
 
 /** Decimals kept in intermediate values, so that repeated edits accumulate no visible error. */
 const INTERMEDIATE_DECIMAL_COUNT = 6;

@@ -4,8 +4,7 @@ import { localizedNameSchema } from '../common/language';
 import { foodSchema } from '../foods/food';
 import { defineSyncTable } from '../sync/tableDefinition';
 import { diaryEntrySchema } from './entry';
-
-export const WATER_RANGE_ML = { min: 1, max: 5000 };
+import { WATER_RANGE_ML } from './water';
 
 export const diarySyncTables = {
   customFoods: defineSyncTable({

@@ -8,6 +8,15 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type Goal = (typeof GOALS)[number];
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
+export const ACTIVITY_NAMES = {
+  1.2: 'sedentary',
+  1.375: 'light',
+  1.55: 'moderate',
+  1.725: 'high',
+  1.9: 'extreme',
+} as const;
+
+export const AGE_RANGE = { min: 13, max: 110 };
 export const HEIGHT_RANGE_CM = { min: 100, max: 250 };
 export const WEIGHT_RANGE_KG = { min: 25, max: 400 };
 export const weightKgSchema = z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max);

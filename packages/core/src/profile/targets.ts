@@ -28,6 +28,17 @@ export const TARGET_KEY_BY_NUTRIENT = {
   fiber: 'fiberG',
 } as const;
 
+/** The values that the user may set in place of a computed target. */
+export const OVERRIDE_RANGES: Record<TargetKey, { min: number; max: number }> = {
+  kcal: { min: MIN_TARGET_KCAL, max: 10_000 },
+  proteinG: { min: 0, max: 700 },
+  carbsG: { min: 0, max: 1500 },
+  fatG: { min: 0, max: 700 },
+  sugarMaxG: { min: 0, max: 1000 },
+  fiberG: { min: 0, max: 200 },
+  waterMl: { min: 0, max: 15_000 },
+};
+
 const targetValueSchema = z.int().min(0).max(20_000);
 
 /** Targets in force from `date` until the date of the next record. */

@@ -1,8 +1,9 @@
+import { localDateSchema } from '@tarelka/core/common/dates';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
+import { DiaryScreen } from '../../components/diary/DiaryScreen';
 
 export default function DiaryRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.diary')}>{null}</Screen>;
+  const date = localDateSchema.safeParse(useLocalSearchParams().date).data ?? null;
+  return <DiaryScreen key={date} initialDate={date} />;
 }

@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
-
-export default function HomeRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.home')}>{null}</Screen>;
-}
+export { HomeScreen as default } from '../../components/home/HomeScreen';

@@ -10,6 +10,8 @@ export interface MenuItem {
   icon: IconName;
   onPress: PressHandler;
   isDestructive?: boolean;
+  /** Skips `onClose`, for an item that replaces the menu with another sheet. */
+  keepsMenuOpen?: boolean;
 }
 
 interface MenuSheetProps {
@@ -21,7 +23,7 @@ interface MenuSheetProps {
 /** A sheet of actions that closes before the chosen action runs. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   function selectItem(item: MenuItem): unknown {
-    onClose();
+    if (!item.keepsMenuOpen) onClose();
     return item.onPress();
   }
 

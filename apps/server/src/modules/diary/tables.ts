@@ -2,7 +2,7 @@ import type { LocalizedText } from '@tarelka/core/common/language';
 import { INPUT_METHODS } from '@tarelka/core/diary/entry';
 import type { EntryContent } from '@tarelka/core/diary/entryContent';
 import { MEALS } from '@tarelka/core/diary/meals';
-import { WATER_RANGE_ML } from '@tarelka/core/diary/syncTables';
+import { WATER_RANGE_ML } from '@tarelka/core/diary/water';
 import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn, createRangeCheck } from '../../database/columns';
 import { createSyncedIndexes, syncedColumns } from '../sync/syncedColumns';

@@ -1,0 +1,1 @@
+export { AddFoodScreen as default } from '../components/addFood/AddFoodScreen';

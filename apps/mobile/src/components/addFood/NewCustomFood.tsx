@@ -1,0 +1,52 @@
+import { createFoodDraft, type DiarySection } from '@tarelka/core/diary/entry';
+import type { Food } from '@tarelka/core/foods/food';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { navigateBack } from '../../hooks/navigation';
+import { logEntries } from '../../stores/diaryStore';
+import { insertCustomFood } from '../../stores/foods/userFoodStore';
+import { AmountSheet } from '../foods/AmountSheet';
+import { CustomFoodEditor } from './CustomFoodEditor';
+
+interface NewCustomFoodProps {
+  section: DiarySection;
+  name: string;
+  barcode: string | null;
+}
+
+/** Saves a food from its label, then offers to log it. */
+export function NewCustomFood({ section, name, barcode }: NewCustomFoodProps): ReactElement {
+  const { t } = useTranslation(['addFood', 'diary']);
+  const [food, setFood] = useState<Food | null>(null);
+
+  function closeScreen(): void {
+    setFood(null);
+    navigateBack();
+  }
+
+  return (
+    <>
+      <CustomFoodEditor
+        title={t('customFood.title')}
+        initialName={name}
+        barcode={barcode}
+        onSubmit={async (values) => setFood(await insertCustomFood({ ...values, barcode }))}
+      />
+      {food && (
+        <AmountSheet
+          title={t('customFood.savedQuestion')}
+          food={food}
+          per100g={food.per100g}
+          initialAmount={food.defaultAmount}
+          confirmLabel={t(`diary:addTo.${section.meal}`)}
+          onConfirm={(amount) =>
+            logEntries([
+              { ...createFoodDraft(food, amount, barcode ? 'barcode' : 'search'), ...section },
+            ])
+          }
+          onClose={closeScreen}
+        />
+      )}
+    </>
+  );
+}

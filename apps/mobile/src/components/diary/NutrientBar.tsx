@@ -1,0 +1,48 @@
+import type { NutrientKey, Nutrients } from '@tarelka/core/nutrition/nutrients';
+import { TARGET_KEY_BY_NUTRIENT, type Targets } from '@tarelka/core/profile/targets';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/Progress';
+
+interface NutrientBarProps {
+  nutrient: NutrientKey;
+  totals: Nutrients;
+  targets: Targets;
+  /** Puts the figures under the name and shares the width of a row. */
+  isCompact?: boolean;
+}
+
+export function NutrientBar({
+  nutrient,
+  totals,
+  targets,
+  isCompact,
+}: NutrientBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatGrams, formatKcal } = useFormatters();
+  const value = totals[nutrient];
+  const target = targets[TARGET_KEY_BY_NUTRIENT[nutrient]];
+  const Caption = isCompact ? Column : Row;
+  const valueText = value === null ? formatGrams(null) : formatNumber(value);
+  return (
+    <Column accessible testID={`${nutrient}-total`} gap="xs" isFlexible={isCompact}>
+      <Caption justify="space-between">
+        <AppText variant={isCompact ? 'smallStrong' : 'label'}>
+          {t(`nutrients.${nutrient}`)}
+        </AppText>
+        <AppText variant={isCompact ? 'caption' : 'small'} color="secondary" isNumeric>
+          {`${valueText} / ${nutrient === 'kcal' ? formatKcal(target) : formatGrams(target)}`}
+        </AppText>
+      </Caption>
+      <ProgressBar
+        value={value ?? 0}
+        max={target}
+        color={nutrient === 'kcal' ? 'accent' : nutrient}
+        thickness={isCompact ? 4 : 8}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import type { LocalDate } from '@tarelka/core/common/dates';
+import { GLASS_ML } from '@tarelka/core/diary/water';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useVolumeUnit } from '../../hooks/useVolumeUnit';
+import { useTargets } from '../../stores/profileStore';
+import { logWater, useWaterDay } from '../../stores/waterStore';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/Progress';
+import { Touchable } from '../ui/Touchable';
+import { WaterSheet } from './WaterSheet';
+
+export function WaterCard({ date }: { date: LocalDate }): ReactElement {
+  const { t } = useTranslation(['diary', 'common']);
+  const { formatVolume } = useVolumeUnit();
+  const totalMl = useWaterDay(date).data?.totalMl ?? 0;
+  const targetMl = useTargets(date).data?.values.waterMl ?? 0;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function addGlass(): Promise<void> {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    return logWater(date, GLASS_ML);
+  }
+
+  return (
+    <Card testID="water-card">
+      <Row gap="md">
+        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
+          <IconTile name="water" size={42} color="water" />
+          <Column gap="xs" isFlexible>
+            <AppText variant="subtitle">{t('common:nutrients.water')}</AppText>
+            <AppText variant="small" color="secondary" isNumeric>
+              {t('ofTarget', { value: formatVolume(totalMl), target: formatVolume(targetMl) })}
+            </AppText>
+            <ProgressBar value={totalMl} max={targetMl} color="water" thickness={4} />
+          </Column>
+        </Touchable>
+        <IconButton variant="primary" icon="add" label={t('water.addGlass')} onPress={addGlass} />
+      </Row>
+      {isSheetOpen && <WaterSheet date={date} onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { LocalDate } from '@tarelka/core/common/dates';
+import { GLASS_ML, WATER_RANGE_ML } from '@tarelka/core/diary/water';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createNumberFieldSchema } from '../../hooks/formSchemas';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useVolumeUnit } from '../../hooks/useVolumeUnit';
+import { deleteRecordsWithUndo } from '../../stores/recordActions';
+import { logWater, useWaterDay } from '../../stores/waterStore';
+import { Button, IconButton } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { FormField } from '../ui/FormField';
+import { Row } from '../ui/Layout';
+import { ListGroup, ListRow } from '../ui/List';
+import { Sheet } from '../ui/Sheet';
+
+const PRESET_AMOUNTS_ML = [150, GLASS_ML, 330, 500];
+
+export function WaterSheet({
+  date,
+  onClose,
+}: {
+  date: LocalDate;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['diary', 'common']);
+  const { formatTime } = useFormatters();
+  const { symbol, mlPerUnit, formatVolume } = useVolumeUnit();
+  const logs = useWaterDay(date).data?.logs ?? [];
+  const volumeRule = { min: WATER_RANGE_ML.min, max: Math.floor(WATER_RANGE_ML.max / mlPerUnit) };
+  const { control, handleSubmit } = useForm({
+    defaultValues: { volume: '' },
+    resolver: zodResolver(z.object({ volume: createNumberFieldSchema(volumeRule) })),
+  });
+  const addWater = useAction(async (ml: number) => {
+    await logWater(date, ml);
+    onClose();
+  });
+  const submitVolume = handleSubmit(({ volume }) => addWater.run(Math.round(volume * mlPerUnit)));
+
+  async function deleteLog(id: string): Promise<void> {
+    await deleteRecordsWithUndo('waterLogs', [id], t('water.removed'));
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('common:nutrients.water')} onClose={onClose}>
+      <Row isWrapping>
+        {PRESET_AMOUNTS_ML.map((ml) => (
+          <Chip key={ml} label={formatVolume(ml)} onPress={() => addWater.run(ml)} />
+        ))}
+      </Row>
+      <FormField
+        control={control}
+        name="volume"
+        label={t('water.otherAmount')}
+        inputMode="decimal"
+        suffix={symbol}
+        onSubmitEditing={() => void submitVolume()}
+        trailing={<Button variant="text" label={t('common:actions.add')} onPress={submitVolume} />}
+      />
+      {logs.length > 0 && (
+        <ListGroup>
+          {logs.map(({ id, ml, createdAt }) => (
+            <ListRow
+              key={id}
+              title={formatVolume(ml)}
+              value={formatTime(createdAt)}
+              trailing={
+                <IconButton
+                  icon="close"
+                  color="tertiary"
+                  label={t('removeItem', { name: formatVolume(ml) })}
+                  onPress={() => deleteLog(id)}
+                />
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/nutrition/conversions';
+import { useTranslation } from 'react-i18next';
+import { useUnitSystem } from '../stores/profileStore';
+import { useFormatters } from './useFormatters';
+
+interface VolumeUnit {
+  symbol: string;
+  mlPerUnit: number;
+  formatVolume: (ml: number) => string;
+}
+
+/** The unit in which the user reads and enters water. */
+export function useVolumeUnit(): VolumeUnit {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isMetric = useUnitSystem() === 'metric';
+  const symbol = t(isMetric ? 'units.ml' : 'units.flOz');
+  const mlPerUnit = isMetric ? 1 : MILLILITERS_PER_FLUID_OUNCE;
+  return {
+    symbol,
+    mlPerUnit,
+    formatVolume: (ml) => `${formatNumber(ml / mlPerUnit, isMetric ? 0 : 1)}\u00a0${symbol}`,
+  };
+}
