@@ -52,7 +52,7 @@ export function CustomFoodEditor({
       name: initialName,
       basis: initialLabel?.basis ?? 'per100g',
       servingSize: formatInputNumber(initialLabel?.servingSize),
-      energyUnit: 'kcal',
+      energyUnit: initialLabel?.energyUnit ?? 'kcal',
       isFiberSeparate: false,
     },
     resolver: zodResolver(customFoodFormSchema),
