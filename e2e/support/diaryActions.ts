@@ -8,7 +8,7 @@ export async function signIn(page: Page, inbox: TestServer['inbox'], email: stri
   await getField(page, 'Email').fill(email);
   await getButton(page, 'Send code').click();
   await getField(page, 'Code').waitFor();
-  await getField(page, 'Code').fill(inbox.getLatestCode(email));
+  await getField(page, 'Code').fill(inbox.getLatestCode(email) ?? '');
 }
 
 /** Answers for a lightly active person born in 1990, 165 cm and 70 kg, who wants to lose weight. */

@@ -10,6 +10,7 @@ import { createRepeatDraft } from '@tarelka/core/diary/recentFoods';
 import { sumNutrients, type Nutrients } from '@tarelka/core/nutrition/nutrients';
 import { getLanguage, i18n } from '../i18n';
 import { insertEntries, listEntries } from '../repositories/diaryRepository';
+import { queueMediaUploads } from '../repositories/media/mediaRepository';
 import { getCurrentTime } from './clockStore';
 import { createQueryStore } from './createQueryStore';
 import { getSession } from './sessionStore';
@@ -38,7 +39,13 @@ export async function logEntries(
   entries: readonly (EntryDraft & DiarySection)[],
 ): Promise<string[]> {
   const { records } = getSession();
-  const ids = await records.runWrite((writer) => insertEntries(writer, entries, getCurrentTime()));
+  const ids = await records.runWrite(async (writer) => {
+    await queueMediaUploads(
+      writer.transaction,
+      entries.map((entry) => entry.photoMediaId),
+    );
+    return insertEntries(writer, entries, getCurrentTime());
+  });
   const [onlyEntry] = entries.length === 1 ? entries : [];
   showToast({
     message: onlyEntry
