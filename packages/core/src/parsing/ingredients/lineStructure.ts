@@ -1,0 +1,184 @@
+import { readMeasure, type Measure, type MeasureReading } from '../measures/readMeasure';
+import { skipDimension } from '../measures/readUnit';
+import { findMeasureUnit, getUnitKind, isExactUnit, type MeasureUnit } from '../measureUnits';
+import { isCyrillic } from '../text/terms';
+import { getTextAt, isAttached, skipToken } from '../text/tokens';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+
+export interface LineStructure {
+  measure: Measure | null;
+  /** A further amount of the same ingredient: "1 cup plus 2 tbsp", "1 lb 2 oz". */
+  addend: Measure | null;
+  /** Symbols included. */
+  nameWords: Word[];
+  /** Runs of adjacent words that are in neither the measure nor the name. */
+  noteRuns: Word[][];
+}
+
+/** Units that English also puts after the food: "2 garlic cloves". */
+const POSTPOSED_UNITS: readonly MeasureUnit[] = [
+  'clove',
+  'stalk',
+  'sprig',
+  'rib',
+  'bulb',
+  'slice',
+  'head',
+  'bunch',
+  'ear',
+];
+const NOTE_INTRODUCER =
+  /^(for|to|plus|as|if|at|such|like|from|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
+
+function listDepths(words: readonly Word[]): number[] {
+  let depth = 0;
+  return words.map(({ text }) => {
+    if (text === '(') depth += 1;
+    const wordDepth = depth;
+    if (text === ')') depth = Math.max(0, depth - 1);
+    return wordDepth;
+  });
+}
+
+function isSeparator(words: readonly Word[], index: number): boolean {
+  const text = getTextAt(words, index);
+  return (
+    text === ':' || (text === '-' && !(isAttached(words, index) && isAttached(words, index + 1)))
+  );
+}
+
+function readLineMeasure(words: readonly Word[], index: number): MeasureReading | null {
+  const reading = readMeasure(words, index);
+  if (!reading) return null;
+  const { measure, endIndex } = reading;
+  const isFirst = !words.slice(0, index).some(isContentWord);
+  const isLast = endIndex === words.length || [',', '('].includes(getTextAt(words, endIndex));
+  // In "4 whole cloves" the unit is the ingredient.
+  if (
+    isFirst &&
+    measure.unit === 'clove' &&
+    !words.some(({ text }) => /^(garlic|чеснок)/.test(text))
+  )
+    return readMeasure(
+      words.slice(
+        0,
+        words.findIndex(({ term }) => findMeasureUnit(term) === 'clove'),
+      ),
+      index,
+    );
+  if (measure.quantity !== null) return reading;
+  const isAfterName = words[index - 1]?.kind === 'symbol' || isCyrillic(getTextAt(words, index));
+  const isAbbreviation = measure.unit !== null && measure.end - measure.start < 2;
+  return !isAbbreviation && (isFirst || (isLast && isAfterName && measure.unit)) ? reading : null;
+}
+
+/** Finds the first measure outside parentheses and notes, else the first exact one anywhere. */
+function findMeasure(
+  words: readonly Word[],
+  depths: readonly number[],
+): (MeasureReading & { startIndex: number }) | null {
+  let fallback = null;
+  let isInNote = false;
+  for (let index = 0; index < words.length;) {
+    const reading = readLineMeasure(words, index);
+    if (reading && depths[index] === 0 && (!isInNote || reading.endIndex === words.length))
+      return { ...reading, startIndex: index };
+    if (reading && getUnitKind(reading.measure.unit) !== 'count')
+      fallback ??= { ...reading, startIndex: index };
+    if (depths[index] === 0 && /^(,|for|plus|cut)$/.test(getTextAt(words, index))) isInNote = true;
+    if (isSeparator(words, index)) isInNote = false;
+    index = Math.max(index + 1, reading?.endIndex ?? skipDimension(words, index));
+  }
+  return fallback;
+}
+
+/** Selects the first run of `words` that has a content word and ends before a note. */
+function selectNameWords(words: readonly Word[], isExcluded: (index: number) => boolean): Word[] {
+  const nameWords: Word[] = [];
+  let hasContent = false;
+  for (const [index, word] of words.entries()) {
+    if (isExcluded(index)) continue;
+    const text = getTextAt(words, index);
+    if (hasContent && (text === ',' || isSeparator(words, index) || NOTE_INTRODUCER.test(text)))
+      break;
+    if (nameWords.length > 0 || word.kind !== 'symbol') nameWords.push(word);
+    hasContent ||= isContentWord(word);
+  }
+  return nameWords;
+}
+
+function listRuns(
+  words: readonly Word[],
+  isIncluded: (word: Word, index: number) => boolean,
+): Word[][] {
+  const runs: Word[][] = [[]];
+  words.forEach((word, index) => {
+    if (isIncluded(word, index) && !'()'.includes(word.text)) runs[runs.length - 1]?.push(word);
+    else runs.push([]);
+  });
+  return runs
+    .map((run) => run.filter(({ kind }) => kind !== 'symbol'))
+    .filter((run) => run.length > 0);
+}
+
+/** Completes `measure` from the rest of the line: "2 garlic cloves", "1 chicken (about 3 lb)". */
+function completeMeasure(
+  measure: Measure,
+  nameWords: readonly Word[],
+  laterWords: readonly Word[],
+): Measure {
+  const lastUnit =
+    nameWords.length > 1 ? findMeasureUnit(nameWords[nameWords.length - 1]?.term ?? '') : undefined;
+  const unit = measure.unit ?? (lastUnit && POSTPOSED_UNITS.includes(lastUnit) ? lastUnit : null);
+  if (measure.equivalent || isExactUnit(unit)) return { ...measure, unit };
+  const alternativeIndex = laterWords.findIndex(({ text }) => /^(or|plus|или)$/.test(text));
+  const candidates = alternativeIndex < 0 ? laterWords : laterWords.slice(0, alternativeIndex);
+  for (let index = 0; index < candidates.length; index += 1) {
+    const weight =
+      candidates[index]?.kind === 'number' ? readMeasure(candidates, index)?.measure : undefined;
+    if (weight?.unit && weight.quantity && getUnitKind(weight.unit) === 'mass') {
+      const isPerUnit =
+        getUnitKind(unit) === 'container' ||
+        candidates.some(({ text }) => /^(each|по)$/.test(text));
+      return {
+        ...measure,
+        unit,
+        equivalent: { quantity: weight.quantity, unit: weight.unit, isPerUnit },
+      };
+    }
+  }
+  return { ...measure, unit };
+}
+
+/** Divides the words of an ingredient line into measure, name and notes. */
+export function readLineStructure(words: readonly Word[]): LineStructure {
+  const depths = listDepths(words);
+  const reading = findMeasure(words, depths);
+  const startIndex = reading?.startIndex ?? 0;
+  let endIndex = reading?.endIndex ?? 0;
+
+  let addend: Measure | null = null;
+  if (reading?.measure.unit) {
+    const nextIndex = skipToken(words, endIndex, 'plus', '+', 'and', '/');
+    const next = readMeasure(words, nextIndex);
+    if (next?.measure.unit && words.slice(next.endIndex).some(isContentWord)) {
+      // After "500 g/1 lb", "2 oz" continues the equivalent. In "14 oz can", the can adds nothing.
+      const isSum =
+        nextIndex > endIndex
+          ? getTextAt(words, endIndex) !== '/'
+          : reading.measure.unit === 'lb' && next.measure.unit === 'oz';
+      if (isSum) addend = next.measure;
+      endIndex = next.endIndex;
+    }
+  }
+
+  const isInMeasure = (index: number): boolean => index >= startIndex && index < endIndex;
+  const nameWords = selectNameWords(words, (index) => isInMeasure(index) || depths[index] !== 0);
+  const nameWordSet = new Set(nameWords);
+  return {
+    measure: reading && completeMeasure(reading.measure, nameWords, words.slice(endIndex)),
+    addend,
+    nameWords,
+    noteRuns: listRuns(words, (word, index) => !isInMeasure(index) && !nameWordSet.has(word)),
+  };
+}

@@ -1,0 +1,42 @@
+import type { Food } from '../../foods/food';
+import { isCookingMethod, isRawMarker } from '../vocabulary/modifiers';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { Lexicon } from './lexicon';
+import { isCatalogFood, type FoodMatch } from './matchFood';
+
+/** Returns the uncooked form if the same words name it: "rice" does, "french fries" does not. */
+function findRawForm(
+  { food, head, unexplainedWords }: FoodMatch,
+  words: readonly Word[],
+  lexicon: Lexicon,
+): Food {
+  if (!isCatalogFood(food) || !food.rawFoodId) return food;
+  const rawNames = lexicon.listNames(head).filter((name) => name.food.id === food.rawFoodId);
+  const hasPreparationWord = words.some(
+    (word) =>
+      word.wordClass === 'variant' &&
+      !isRawMarker(word.term) &&
+      !unexplainedWords.includes(word) &&
+      !rawNames.some((name) => name.words.some(({ term }) => term === word.term)),
+  );
+  const rawFood = lexicon.catalog.getFood(food.rawFoodId);
+  const isUsualForm = rawFood?.cookedFoodId === food.id;
+  const isSameNoun = rawNames.length > 0 && words.filter(isContentWord).length === 1;
+  return rawFood && !hasPreparationWord && (isUsualForm || isSameNoun) ? rawFood : food;
+}
+
+function findCookedForm(food: Food, lexicon: Lexicon): Food {
+  return (isCatalogFood(food) && lexicon.catalog.getFood(food.cookedFoodId ?? '')) || food;
+}
+
+/** Chooses the raw or cooked form of the match: the one that `words` state, else `defaultForm`. */
+export function selectFoodForm(
+  match: FoodMatch,
+  words: readonly Word[],
+  defaultForm: 'raw' | 'cooked',
+  lexicon: Lexicon,
+): Food {
+  const isCooked = words.some(({ term }) => isCookingMethod(term));
+  const isRaw = !isCooked && (defaultForm === 'raw' || words.some(({ term }) => isRawMarker(term)));
+  return isRaw ? findRawForm(match, words, lexicon) : findCookedForm(match.food, lexicon);
+}

@@ -1,0 +1,53 @@
+import type { Food } from '../../foods/food';
+import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
+import type { Token } from '../text/tokens';
+import { readConnector } from '../vocabulary/connectors';
+import { classifyToken, isContentWord, negateWord, type Word } from '../vocabulary/wordClasses';
+
+/** One name or synonym of a food. */
+export interface FoodName {
+  food: Food;
+  /** Without connectors and articles. */
+  words: Word[];
+  /** The term of the noun that says what the food is: "juice" in "apple juice with pulp". */
+  head: string;
+  /** True for a name such as "macaroni and cheese" or "чай с сахаром". */
+  hasConnector: boolean;
+  /** Lower ranks win ties. */
+  rank: number;
+}
+
+const IGNORED_WORDS = ['a', 'an', 'the', 'of', 'or'];
+
+/** English puts the head noun last; Russian puts it first, adjectives aside. */
+export function selectHeadWord(words: readonly Word[]): Word | undefined {
+  const lastWord = words[words.length - 1];
+  return words.some(({ text }) => isCyrillic(text))
+    ? (words.find(({ text }) => !hasRussianAdjectiveEnding(text)) ?? lastWord)
+    : lastWord;
+}
+
+export function createFoodName(food: Food, tokens: readonly Token[], rank: number): FoodName {
+  let words: Word[] = [];
+  let headWord: Word | undefined;
+  let hasConnector = false;
+  let isNegated = false;
+  tokens.forEach((token, index) => {
+    const relation = readConnector(tokens, index)?.relation;
+    if (relation) {
+      headWord ??= selectHeadWord(words.filter(isContentWord));
+      hasConnector ||= relation !== 'comma' && token.text !== '(';
+      isNegated ||= relation === 'without';
+    } else if (token.kind !== 'symbol' && !IGNORED_WORDS.includes(token.text)) {
+      const word = classifyToken(token);
+      words.push(isNegated ? negateWord(word) : word);
+    }
+  });
+  if (!words.some(isContentWord)) words = words.map((word) => ({ ...word, wordClass: 'content' }));
+  // In "ham and cheese sandwich" the conjunction joins two modifiers.
+  const hasJoinedModifiers =
+    tokens.slice(1, -2).some(({ text }) => text === 'and') &&
+    !tokens.some(({ text }) => text === 'with');
+  if (!headWord || hasJoinedModifiers) headWord = selectHeadWord(words.filter(isContentWord));
+  return { food, words, head: headWord?.term ?? '', hasConnector, rank };
+}

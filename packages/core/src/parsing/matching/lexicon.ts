@@ -1,0 +1,76 @@
+import type { Catalog } from '../../catalog/catalogTypes';
+import type { Language } from '../../common/language';
+import type { Food } from '../../foods/food';
+import type { ParserOptions } from '../parserTypes';
+import { isCyrillic } from '../text/terms';
+import type { FoodName } from './foodNames';
+import { buildNameIndex, type NameIndex } from './nameIndex';
+
+/** The food names that one parser call can match: the catalog's and the user's. */
+export interface Lexicon {
+  catalog: Catalog;
+  listNames(term: string): readonly FoodName[];
+  listFixedNames(firstTerm: string): readonly string[][];
+  /** Lists the catalog's content terms in the script of `term`. */
+  listTerms(term: string): Iterable<string>;
+  hasTerm(term: string): boolean;
+  isHead(term: string): boolean;
+  getUsageCount(foodId: string): number;
+}
+
+const NO_USER_FOODS: readonly Food[] = [];
+const catalogIndexes: Record<Language, WeakMap<Catalog, NameIndex>> = {
+  en: new WeakMap(),
+  ru: new WeakMap(),
+};
+const userIndexes = new WeakMap<readonly Food[], NameIndex>();
+
+function getCatalogIndex(catalog: Catalog, language: Language): NameIndex {
+  let index = catalogIndexes[language].get(catalog);
+  if (!index) {
+    index = buildNameIndex(
+      catalog.listCuratedFoods(),
+      (food) => [food.name[language], ...food.synonyms[language]],
+      0,
+    );
+    catalogIndexes[language].set(catalog, index);
+  }
+  return index;
+}
+
+function getUserIndex(foods: readonly Food[]): NameIndex {
+  let index = userIndexes.get(foods);
+  if (!index) {
+    index = buildNameIndex(foods, ({ name }) => [...new Set([name.en, name.ru])], -foods.length);
+    userIndexes.set(foods, index);
+  }
+  return index;
+}
+
+/** Indexes the catalog's names in `language` now, and in the other language on first use. */
+export function createLexicon({
+  catalog,
+  language,
+  userFoods = NO_USER_FOODS,
+  usageCounts,
+}: ParserOptions): Lexicon {
+  const userIndex = getUserIndex(userFoods);
+  const interfaceIndex = getCatalogIndex(catalog, language);
+
+  function selectIndex(term: string): NameIndex {
+    if (isCyrillic(term)) return getCatalogIndex(catalog, 'ru');
+    return /[a-z]{2}/.test(term) ? getCatalogIndex(catalog, 'en') : interfaceIndex;
+  }
+
+  return {
+    catalog,
+    listNames: (term) =>
+      (userIndex.namesByTerm.get(term) ?? []).concat(selectIndex(term).namesByTerm.get(term) ?? []),
+    listFixedNames: (term) =>
+      (userIndex.fixedNames.get(term) ?? []).concat(selectIndex(term).fixedNames.get(term) ?? []),
+    listTerms: (term) => selectIndex(term).namesByTerm.keys(),
+    hasTerm: (term) => userIndex.namesByTerm.has(term) || selectIndex(term).namesByTerm.has(term),
+    isHead: (term) => userIndex.heads.has(term) || selectIndex(term).heads.has(term),
+    getUsageCount: (foodId) => usageCounts?.get(foodId) ?? 0,
+  };
+}

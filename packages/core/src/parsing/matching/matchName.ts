@@ -1,0 +1,157 @@
+import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
+import { isCompoundHead } from '../vocabulary/foodClasses';
+import { listSubstituteTerms } from '../vocabulary/modifiers';
+import { isContentWord, type Word, type WordClass } from '../vocabulary/wordClasses';
+import { selectHeadWord, type FoodName } from './foodNames';
+import type { Lexicon } from './lexicon';
+
+export interface NameMatch {
+  name: FoodName;
+  /** The name's words that the phrase lacks. */
+  missingWords: Word[];
+  /** The phrase's content and variant words that the name lacks. */
+  unexplainedWords: Word[];
+}
+
+const MATCHED_WEIGHTS: Record<WordClass, number> = {
+  content: 1,
+  variant: 0.7,
+  neutral: 0.45,
+  filler: 0.2,
+};
+const MISSING_WEIGHTS: Record<WordClass, number> = {
+  content: 1.1,
+  variant: 0.8,
+  neutral: 0.5,
+  filler: 0.8,
+};
+const SCORE_WEIGHTS = {
+  sameHead: 1.5,
+  /** The word before the head is the same in the phrase and the name. */
+  sameHeadModifier: 0.6,
+  substituteModifier: 0.2,
+  derivedAdjective: 0.8,
+  /** Multiplied by the usage count, up to `maxUsage`; less than any word's weight. */
+  usage: 0.01,
+  maxUsage: 0.15,
+  rank: -1e-6,
+};
+const DERIVATION_PREFIX_LENGTH = 4;
+
+interface Query {
+  words: readonly Word[];
+  weightsByTerm: Map<string, number>;
+  /** The Russian content words, from which a name's adjective may derive. */
+  russianWords: Word[];
+  head: string | undefined;
+  headModifier: string | undefined;
+}
+
+export function findHeadWord(words: readonly Word[], lexicon: Lexicon): Word | undefined {
+  return selectHeadWord(words.filter((word) => isContentWord(word) && lexicon.isHead(word.term)));
+}
+
+/** True for a noun and its adjective, such as "грибами" and "грибной". */
+function areDerived(first: Word, second: Word): boolean {
+  const prefixLength = Math.min(DERIVATION_PREFIX_LENGTH, first.term.length, second.term.length);
+  return (
+    first.text.slice(0, prefixLength) === second.text.slice(0, prefixLength) &&
+    isContentWord(first) &&
+    isContentWord(second) &&
+    hasRussianAdjectiveEnding(first.text) !== hasRussianAdjectiveEnding(second.text)
+  );
+}
+
+function createQuery(words: readonly Word[], headWord: Word | null): Query {
+  const weightsByTerm = new Map<string, number>();
+  for (const word of words.filter(({ wordClass }) => wordClass === 'variant')) {
+    for (const term of listSubstituteTerms(word.term))
+      weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + SCORE_WEIGHTS.substituteModifier);
+  }
+  for (const { term, wordClass } of words) weightsByTerm.set(term, MATCHED_WEIGHTS[wordClass]);
+  return {
+    words,
+    weightsByTerm,
+    russianWords: words.filter((word) => isContentWord(word) && isCyrillic(word.text)),
+    head: headWord?.term,
+    headModifier: headWord ? words[words.indexOf(headWord) - 1]?.term : undefined,
+  };
+}
+
+function getWordWeight(word: Word, query: Query): number | undefined {
+  const weight = query.weightsByTerm.get(word.term);
+  if (weight !== undefined || query.russianWords.length < 2) return weight;
+  return query.russianWords.some(
+    (queryWord) => queryWord.term !== query.head && areDerived(word, queryWord),
+  )
+    ? SCORE_WEIGHTS.derivedAdjective
+    : undefined;
+}
+
+/** Returns -Infinity when `name` cannot be the food that `query` describes. */
+function scoreName(name: FoodName, query: Query): number {
+  let score = name.rank * SCORE_WEIGHTS.rank;
+  let isComplete = true;
+  // An indexed loop: this is the parser's hot path, and iterators are slow without a JIT.
+  for (let index = 0; index < name.words.length; index += 1) {
+    const word = name.words[index] as Word;
+    const weight = getWordWeight(word, query);
+    score += weight ?? -MISSING_WEIGHTS[word.wordClass];
+    if (weight === undefined && word.wordClass === 'content') isComplete = false;
+    if (word.term === query.headModifier && name.words[index + 1]?.term === query.head)
+      score += SCORE_WEIGHTS.sameHeadModifier;
+  }
+  const hasSameHead = name.head === query.head;
+  if (!isComplete && !hasSameHead) return -Infinity;
+  // Any dip is closer to "spinach dip" than spinach is; chicken breast is not "goose breast".
+  return hasSameHead && (isComplete || isCompoundHead(name.head))
+    ? score + SCORE_WEIGHTS.sameHead
+    : score;
+}
+
+function describeMatch(name: FoodName, query: Query): NameMatch {
+  const isExplained = (word: Word): boolean => {
+    const terms = [word.term, ...listSubstituteTerms(word.term)];
+    return name.words.some(
+      (nameWord) => terms.includes(nameWord.term) || areDerived(nameWord, word),
+    );
+  };
+  return {
+    name,
+    missingWords: name.words.filter((word) => getWordWeight(word, query) === undefined),
+    unexplainedWords: query.words.filter(
+      (word) => ['content', 'variant'].includes(word.wordClass) && !isExplained(word),
+    ),
+  };
+}
+
+/** Finds the name that best describes `words`, whatever their order. A null `headWord` favors no noun. */
+export function matchName(
+  words: readonly Word[],
+  lexicon: Lexicon,
+  headWord: Word | null = findHeadWord(words, lexicon) ?? null,
+): NameMatch | null {
+  const query = createQuery(words, headWord);
+  let bestName: FoodName | undefined;
+  let bestScore = -Infinity;
+  new Set(words.filter(isContentWord).map(({ term }) => term)).forEach((term) => {
+    lexicon.listNames(term).forEach((name) => {
+      let score = scoreName(name, query);
+      if (score + SCORE_WEIGHTS.maxUsage <= bestScore) return;
+      score += Math.min(
+        SCORE_WEIGHTS.maxUsage,
+        SCORE_WEIGHTS.usage * lexicon.getUsageCount(name.food.id),
+      );
+      if (score > bestScore) {
+        bestName = name;
+        bestScore = score;
+      }
+    });
+  });
+  return bestName ? describeMatch(bestName, query) : null;
+}
+
+/** True when the phrase has every content word of the name. */
+export function isCompleteMatch(match: NameMatch | null): match is NameMatch {
+  return match !== null && !match.missingWords.some(isContentWord);
+}

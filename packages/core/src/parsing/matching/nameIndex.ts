@@ -1,0 +1,70 @@
+import type { Food } from '../../foods/food';
+import { CARDINAL_WORDS, FACTOR_WORDS } from '../measures/numberWords';
+import { findMeasureUnit } from '../measureUnits';
+import { scanTokens, type Token } from '../text/tokens';
+import { readConnector } from '../vocabulary/connectors';
+import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
+import { createFoodName, type FoodName } from './foodNames';
+
+export interface NameIndex {
+  /** By the term of each content word. */
+  namesByTerm: Map<string, FoodName[]>;
+  heads: Set<string>;
+  /**
+   * By first term: the term sequences of names that the grammar would otherwise break up, such as
+   * "half and half", "pound cake" or "pigs in a blanket".
+   */
+  fixedNames: Map<string, string[][]>;
+}
+
+function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}
+
+function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): boolean {
+  const relation = readConnector(tokens, index)?.relation;
+  return (
+    token.kind === 'number' ||
+    token.text === 'a' ||
+    relation === 'aside' ||
+    relation === 'separate' ||
+    CARDINAL_WORDS.has(token.text) ||
+    FACTOR_WORDS.has(token.text) ||
+    findMeasureUnit(token.term) !== undefined
+  );
+}
+
+function isFixedName(tokens: readonly Token[]): boolean {
+  return (
+    (tokens.length > 1 && tokens.some(isGrammarToken)) ||
+    !tokens.some((token) => isContentWord(classifyToken(token)) || findMeasureUnit(token.term))
+  );
+}
+
+/** Indexes the names of `foods`, ranked from `firstRank` in their order. */
+export function buildNameIndex<Item extends Food>(
+  foods: readonly Item[],
+  listNames: (food: Item) => string[],
+  firstRank: number,
+): NameIndex {
+  const index: NameIndex = { namesByTerm: new Map(), heads: new Set(), fixedNames: new Map() };
+  foods.forEach((food, foodIndex) => {
+    listNames(food).forEach((text) => {
+      const tokens = scanTokens(text).filter((token) => token.text !== '-');
+      const name = createFoodName(food, tokens, firstRank + foodIndex);
+      index.heads.add(name.head);
+      name.words.forEach((word) => {
+        if (isContentWord(word)) appendValue(index.namesByTerm, word.term, name);
+      });
+      if (tokens[0] && isFixedName(tokens))
+        appendValue(
+          index.fixedNames,
+          tokens[0].term,
+          tokens.map(({ term }) => term),
+        );
+    });
+  });
+  return index;
+}

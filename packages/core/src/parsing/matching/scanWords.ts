@@ -1,0 +1,48 @@
+import { findMeasureUnit, getUnitKind } from '../measureUnits';
+import { scanTokens, skipToken, type Token } from '../text/tokens';
+import { hasProseEnding } from '../vocabulary/fillerWords';
+import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { Lexicon } from './lexicon';
+import { findDiminutiveBase } from './spelling';
+
+/** Returns the index after the longest fixed name at `index`, or `index` if there is none. */
+function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon): number {
+  const firstTerm = tokens[index]?.term ?? '';
+  // In "1 pound cake flour" the unit belongs to the number.
+  if (
+    tokens[index - 1]?.kind === 'number' &&
+    getUnitKind(findMeasureUnit(firstTerm) ?? null) !== 'count'
+  )
+    return index;
+  return lexicon.listFixedNames(firstTerm).reduce((endIndex, terms) => {
+    let cursor = index;
+    const isMatch = terms.every((term) => {
+      cursor = skipToken(tokens, cursor, '-') + 1;
+      return tokens[cursor - 1]?.term === term;
+    });
+    return isMatch ? Math.max(endIndex, cursor) : endIndex;
+  }, index);
+}
+
+function classifyWithLexicon(token: Token, lexicon: Lexicon): Word {
+  const word = classifyToken(token);
+  if (!isContentWord(word) || lexicon.hasTerm(word.term)) return word;
+  const baseTerm = findDiminutiveBase(word.term, lexicon);
+  if (baseTerm) return { ...word, term: baseTerm };
+  return hasProseEnding(word.text) ? { ...word, wordClass: 'filler' } : word;
+}
+
+/** Tokenizes and classifies `text`. The tokens of a fixed name get the kind `name`. */
+export function scanWords(text: string, lexicon: Lexicon): Word[] {
+  let fixedEndIndex = 0;
+  return scanTokens(text).map((token, index, tokens) => {
+    if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
+    const word = classifyWithLexicon(token, lexicon);
+    if (index >= fixedEndIndex) return word;
+    return {
+      ...word,
+      kind: 'name',
+      wordClass: lexicon.hasTerm(word.term) ? 'content' : word.wordClass,
+    };
+  });
+}

@@ -1,0 +1,80 @@
+import { isWithinEditDistance } from '../../catalog/matchWords';
+import { stemWord } from '../../catalog/tokenizer';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { Lexicon } from './lexicon';
+
+const MIN_LENGTH_FOR_ONE_TYPO = 5;
+const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+const MAX_WORD_LENGTH = 30;
+const MIN_COMPOUND_PART_LENGTH = 3;
+
+const DIMINUTIVE_SUFFIXES = [
+  'очк',
+  'ечк',
+  'ичк',
+  'ушк',
+  'ышк',
+  'ишк',
+  'чик',
+  'ик',
+  'ек',
+  'к',
+  'иц',
+];
+/** Consonants that a diminutive suffix replaces: огурчик and огурец, курочка and курица. */
+const BASE_SUFFIXES = ['', 'к', 'ц', 'иц'];
+
+/** Returns the term of the food noun of which `term` is a Russian diminutive. */
+export function findDiminutiveBase(term: string, lexicon: Lexicon): string | undefined {
+  return DIMINUTIVE_SUFFIXES.filter(
+    (suffix) => term.endsWith(suffix) && term.length >= suffix.length + 3,
+  )
+    .flatMap((suffix) =>
+      BASE_SUFFIXES.map((ending) => stemWord(term.slice(0, -suffix.length) + ending)),
+    )
+    .find((candidate) => lexicon.isHead(candidate));
+}
+
+/** Splits a word such as "hotdog" or "icecream" where one name has both parts. */
+function splitCompoundWord(word: Word, lexicon: Lexicon): Word[] | null {
+  const { text } = word;
+  for (
+    let length = MIN_COMPOUND_PART_LENGTH;
+    length <= text.length - MIN_COMPOUND_PART_LENGTH;
+    length += 1
+  ) {
+    const firstTerm = stemWord(text.slice(0, length));
+    const secondTerm = stemWord(text.slice(length));
+    if (
+      lexicon
+        .listNames(secondTerm)
+        .some(({ words }) => words.some(({ term }) => term === firstTerm))
+    )
+      return [firstTerm, secondTerm].map((term) => ({ ...word, term }));
+  }
+  return null;
+}
+
+function findSimilarTerm({ term, text }: Word, lexicon: Lexicon): string | undefined {
+  if (text.length < MIN_LENGTH_FOR_ONE_TYPO) return undefined;
+  const candidates = Array.from(lexicon.listTerms(term)).filter(
+    (candidate) => candidate[0] === term[0],
+  );
+  const findWithin = (editCount: number): string | undefined =>
+    candidates.find((candidate) => isWithinEditDistance(term, candidate, editCount, false));
+  return findWithin(1) ?? (text.length >= MIN_LENGTH_FOR_TWO_TYPOS ? findWithin(2) : undefined);
+}
+
+/** Replaces each unknown content word that is a misspelling of a known one. */
+export function respellWords(words: readonly Word[], lexicon: Lexicon): Word[] {
+  return words.flatMap((word) => {
+    if (!isContentWord(word) || lexicon.hasTerm(word.term) || word.text.length > MAX_WORD_LENGTH)
+      return word;
+    return (
+      splitCompoundWord(word, lexicon) ?? {
+        ...word,
+        term: findSimilarTerm(word, lexicon) ?? word.term,
+      }
+    );
+  });
+}

@@ -1,0 +1,111 @@
+import { readMeasure, type Measure, type MeasureReading } from '../measures/readMeasure';
+import { skipDimension } from '../measures/readUnit';
+import { isCyrillic } from '../text/terms';
+import { getTextAt } from '../text/tokens';
+import { readConnector, type Relation } from '../vocabulary/connectors';
+import { isAsideTerminator } from '../vocabulary/fillerWords';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+
+/** A measure and the words up to the next measure. */
+export interface Segment {
+  measure: Measure | null;
+  /** True when "of" ties the measure to these words. */
+  isPartitive: boolean;
+  words: Word[];
+}
+
+/** The text between two connectors. Its first segment has no measure. */
+export interface Clause {
+  relation: Relation;
+  segments: Segment[];
+}
+
+const NON_FOOD_UNIT =
+  /^(am|pm|oclock|hours?|minutes?|mins?|k?cals?|calories?|km|miles?|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|ккал|калори[ий]|км)$/;
+const VAGUE_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
+
+/** Returns the index after a number that counts no food, such as a time, else `index`. */
+function skipNonFoodNumber(words: readonly Word[], index: number): number {
+  const previousText = getTextAt(words, index - 1);
+  const nextText = getTextAt(words, index + 1);
+  if (words[index]?.kind !== 'number') return index;
+  if (nextText === ':' && /^\d\d$/.test(getTextAt(words, index + 2))) return index + 3;
+  const isListMarker = (index === 0 || previousText === '\n') && ['.', ')'].includes(nextText);
+  if (isListMarker || NON_FOOD_UNIT.test(nextText)) return index + 2;
+  const isHour = ['at', 'в'].includes(previousText) && !readMeasure(words, index)?.measure.unit;
+  return isHour ? index + 1 : skipDimension(words, index);
+}
+
+function readMealMeasure(
+  words: readonly Word[],
+  index: number,
+  segment: Segment,
+): MeasureReading | null {
+  const reading = readMeasure(words, index);
+  if (!reading) return null;
+  const { measure, endIndex } = reading;
+  const text = getTextAt(words, index);
+  const hasArticle = /^an?$/.test(text);
+  const lastWord = words[endIndex - 1];
+  const nextWord = words[endIndex];
+  // In "2 ribs" the unit is the food.
+  if (
+    measure.unit &&
+    lastWord &&
+    /^(rib|clov|bar)$/.test(lastWord.term) &&
+    (!nextWord || readConnector(words, endIndex))
+  )
+    return readMeasure(words.slice(0, endIndex - 1), index);
+  if (
+    hasArticle &&
+    (!measure.unit || measure.unit === 'bite') &&
+    VAGUE_AMOUNT.test(getTextAt(words, index + 1))
+  )
+    return null;
+  if (measure.quantity !== null || hasArticle) return reading;
+  // A bare unit starts a phrase ("cup of tea"); after an English noun it is part of the name.
+  const isUnitPosition =
+    lastWord?.text === 'of' ||
+    isCyrillic(text) ||
+    (!segment.measure && !segment.words.some(isContentWord));
+  return isUnitPosition && text.length > 2 && !VAGUE_AMOUNT.test(text) ? reading : null;
+}
+
+/** Splits a sentence at its connectors and reads the measures in each part. */
+export function splitClauses(words: readonly Word[]): Clause[] {
+  const clauses: Clause[] = [];
+  let segment: Segment = { measure: null, isPartitive: false, words: [] };
+  let clause: Clause = { relation: 'separate', segments: [segment] };
+
+  function startClause(relation: Relation): void {
+    clauses.push(clause);
+    segment = { measure: null, isPartitive: false, words: [] };
+    clause = { relation, segments: [segment] };
+  }
+
+  for (let index = 0; index < words.length;) {
+    const skippedIndex = skipNonFoodNumber(words, index);
+    const connector = readConnector(words, index);
+    const reading = connector ? null : readMealMeasure(words, index, segment);
+    if (skippedIndex > index) {
+      index = skippedIndex;
+      if (clause.relation === 'aside' || clause.relation === 'medium') startClause('separate');
+    } else if (connector) {
+      startClause(connector.relation);
+      index = connector.endIndex;
+    } else if (reading) {
+      const isPartitive = (words[reading.endIndex - 1]?.end ?? 0) > reading.measure.end;
+      segment = { measure: reading.measure, isPartitive, words: [] };
+      clause.segments.push(segment);
+      index = reading.endIndex;
+    } else {
+      const word = words[index] as Word;
+      const isInAside = clause.relation === 'aside' || clause.relation === 'medium';
+      if (isInAside && (isAsideTerminator(getTextAt(words, index)) || word.text === ':'))
+        startClause('separate');
+      else if (word.kind !== 'symbol') segment.words.push(word);
+      index += 1;
+    }
+  }
+  return [...clauses, clause];
+}

@@ -1,0 +1,89 @@
+import { roundTo, sumBy } from '../../common/numbers';
+import { computeDishPer100g } from '../../diary/entryContent';
+import type { FoodUnit, UnitKey } from '../../foods/amount';
+import type { Food, Ingredient } from '../../foods/food';
+import type { Lexicon } from '../matching/lexicon';
+import { getAisle, isCatalogFood, type FoodMatch } from '../matching/matchFood';
+import { createTermLookup } from '../text/terms';
+
+/** Units that count whole dishes, which get lighter when an ingredient is removed. */
+const WHOLE_DISH_KEYS: readonly UnitKey[] = [
+  'piece',
+  'small',
+  'medium',
+  'large',
+  'slice',
+  'serving',
+];
+
+const findFoodGroup = createTermLookup({
+  meat: 'meat мясо',
+  fish: 'fish рыба',
+  treeNuts: 'nuts орехи',
+  mushrooms: 'mushrooms грибы',
+});
+
+/** Lists the ingredients of `dish` that are the matched food, another form or a kind of it. */
+export function findIngredients(
+  dish: Food,
+  { food, head }: FoodMatch,
+  lexicon: Lexicon,
+): Ingredient[] {
+  const foodIds = new Set([
+    food.id,
+    ...(isCatalogFood(food) ? [food.rawFoodId, food.cookedFoodId] : []),
+    ...lexicon
+      .listNames(head)
+      // "Chicken breast" is chicken, but "chicken broth" is not, and peanut butter is not butter.
+      .filter(
+        (name) =>
+          getAisle(name.food) === getAisle(food) &&
+          (name.head === head || getAisle(food) === 'meat'),
+      )
+      .map((name) => name.food.id),
+  ]);
+  const group = findFoodGroup(head);
+  return dish.ingredients.filter(({ foodId }) => {
+    const ingredientFood = lexicon.catalog.getFood(foodId ?? '');
+    return (
+      (foodId !== null && foodIds.has(foodId)) ||
+      (group !== undefined && ingredientFood?.groups?.includes(group)) ||
+      (getAisle(food) === 'bakery' && ingredientFood?.aisle === 'bakery')
+    );
+  });
+}
+
+export function scaleWholeDishUnit(unit: FoodUnit, factor: number): FoodUnit {
+  return WHOLE_DISH_KEYS.includes(unit.key)
+    ? { ...unit, grams: roundTo(unit.grams * factor, 3) }
+    : unit;
+}
+
+/**
+ * Returns `dish` without `removed`, and the share of its mass that remains. Returns null when
+ * nothing or everything would be removed.
+ */
+export function removeIngredients(
+  dish: Food,
+  removed: readonly Ingredient[],
+): { food: Food; remainingShare: number } | null {
+  const remaining = dish.ingredients.filter((ingredient) => !removed.includes(ingredient));
+  if (removed.length === 0 || remaining.length === 0) return null;
+  const remainingShare =
+    sumBy(remaining, ({ grams }) => grams) / sumBy(dish.ingredients, ({ grams }) => grams);
+  const ingredients = remaining.map((ingredient) => ({
+    ...ingredient,
+    grams: ingredient.grams / remainingShare,
+  }));
+  const food = {
+    ...dish,
+    ingredients,
+    per100g: computeDishPer100g(ingredients, 100),
+    units: dish.units.map((unit) => scaleWholeDishUnit(unit, remainingShare)),
+    defaultAmount: {
+      ...dish.defaultAmount,
+      unit: scaleWholeDishUnit(dish.defaultAmount.unit, remainingShare),
+    },
+  };
+  return { food, remainingShare };
+}

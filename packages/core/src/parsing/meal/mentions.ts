@@ -1,0 +1,37 @@
+import type { Lexicon } from '../matching/lexicon';
+import { matchFood, type FoodMatch } from '../matching/matchFood';
+import { isCompleteMatch, matchName } from '../matching/matchName';
+import { scanWords } from '../matching/scanWords';
+import { isContentWord } from '../vocabulary/wordClasses';
+import { joinDishNames } from './joinDishNames';
+import { isExplicitMeasure, splitPhrases, type Phrase } from './phrases';
+import { splitAdjacentFoods } from './splitAdjacentFoods';
+
+/** A phrase that names one food, or tries to. */
+export interface Mention extends Phrase {
+  match: FoodMatch | null;
+}
+
+/** True for "at the coffee shop" or "на работе": after a preposition, only a whole name is food. */
+function isCircumstance({ relation, measure, words }: Phrase, lexicon: Lexicon): boolean {
+  if ((relation !== 'aside' && relation !== 'medium') || isExplicitMeasure(measure)) return false;
+  const match = matchName(words, lexicon);
+  if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
+  const lastContentWord = words.filter(isContentWord).pop();
+  return match.unexplainedWords.some((word) =>
+    relation === 'aside' ? isContentWord(word) : word === lastContentWord,
+  );
+}
+
+/** Lists the foods that `text` mentions, in order. */
+export function listMentions(text: string, lexicon: Lexicon): Mention[] {
+  const phrases = splitPhrases(scanWords(text, lexicon), lexicon).flatMap((phrase) =>
+    splitAdjacentFoods(phrase, lexicon),
+  );
+  return joinDishNames(phrases, lexicon)
+    .filter((phrase) => !isCircumstance(phrase, lexicon))
+    .map(({ headWord, ...phrase }) => ({
+      ...phrase,
+      match: matchFood(phrase.words, lexicon, headWord),
+    }));
+}

@@ -1,0 +1,104 @@
+import type { Lexicon } from '../matching/lexicon';
+import { getAisle } from '../matching/matchFood';
+import { matchName, type NameMatch } from '../matching/matchName';
+import { isCyrillic } from '../text/terms';
+import { isCategoryNoun, isCompoundHead, isFlavoring } from '../vocabulary/foodClasses';
+import { isContentWord, isPluralWord, type Word } from '../vocabulary/wordClasses';
+import type { Phrase } from './phrases';
+
+const MAX_NAME_WORD_COUNT = 5;
+
+/** The words from the end of the previous span through one whole food name. */
+interface NameSpan {
+  words: Word[];
+  match: NameMatch;
+}
+
+/** Finds the longest run of words at `index` that is exactly one name. */
+function readName(
+  words: readonly Word[],
+  index: number,
+  lexicon: Lexicon,
+): { match: NameMatch; endIndex: number } | null {
+  for (
+    let endIndex = Math.min(words.length, index + MAX_NAME_WORD_COUNT);
+    endIndex > index;
+    endIndex -= 1
+  ) {
+    const run = words.slice(index, endIndex);
+    const terms = run.filter(({ text }) => text !== 'of').map(({ term }) => term);
+    const hasName = lexicon
+      .listNames(run.find(isContentWord)?.term ?? '')
+      .some(
+        (name) =>
+          name.words.length === terms.length &&
+          name.words.every(({ term }) => terms.includes(term)),
+      );
+    const match = hasName ? matchName(run, lexicon) : null;
+    if (match) return { match, endIndex };
+  }
+  return null;
+}
+
+function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
+  const spans: NameSpan[] = [];
+  let spanStartIndex = 0;
+  for (let index = 0; index < words.length;) {
+    const reading = readName(words, index, lexicon);
+    index = reading?.endIndex ?? index + 1;
+    if (reading) {
+      spans.push({ words: words.slice(spanStartIndex, index), match: reading.match });
+      spanStartIndex = index;
+    }
+  }
+  spans[spans.length - 1]?.words.push(...words.slice(spanStartIndex));
+  return spans;
+}
+
+function isOneFood(first: NameSpan, second: NameSpan, hasUnit: boolean): boolean {
+  const [firstName, secondName] = [first.match.name, second.match.name];
+  const [firstAisle, secondAisle] = [getAisle(firstName.food), getAisle(secondName.food)];
+  if (firstName.food === secondName.food || /^(or|или)$/.test(second.words[0]?.text ?? ''))
+    return true;
+  if (isCyrillic(firstName.head))
+    return (
+      firstName.words.length === 1 && isCategoryNoun(firstName.head) && firstAisle === secondAisle
+    );
+  if (
+    isCategoryNoun(secondName.head) &&
+    firstAisle === secondAisle &&
+    (hasUnit || firstAisle !== 'drinks')
+  )
+    return true;
+  if (hasUnit)
+    return isCompoundHead(secondName.head) || secondAisle !== 'drinks' || firstAisle !== 'bakery';
+  const isModifier =
+    !first.words.some(isPluralWord) &&
+    firstAisle !== 'drinks' &&
+    firstName.food.ingredients.length === 0;
+  return (
+    isModifier &&
+    (isFlavoring(firstName.head) || (isCompoundHead(secondName.head) && firstAisle !== 'bakery'))
+  );
+}
+
+/** Splits a phrase that lists foods without punctuation, as dictated text does. */
+export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
+  const { measure, words, relation } = phrase;
+  if (words.filter((word) => isContentWord(word) && lexicon.isHead(word.term)).length < 2)
+    return [phrase];
+  const groups: Word[][] = [];
+  listNameSpans(words, lexicon).forEach((span, index, spans) => {
+    const previous = spans[index - 1];
+    if (previous && isOneFood(previous, span, Boolean(measure?.unit)))
+      groups[groups.length - 1]?.push(...span.words);
+    else groups.push([...span.words]);
+  });
+  if (groups.length < 2) return [phrase];
+  const measuredIndex = measure && measure.start > (words[0]?.start ?? 0) ? groups.length - 1 : 0;
+  return groups.map((groupWords, index) => ({
+    relation: index === 0 || relation === 'aside' ? relation : 'comma',
+    measure: index === measuredIndex ? measure : null,
+    words: groupWords,
+  }));
+}

@@ -1,0 +1,54 @@
+import { findMeasureUnit, type MeasureUnit } from '../measureUnits';
+import { createTermLookup } from '../text/terms';
+import { getTextAt, isAttached, skipToken, type Token } from '../text/tokens';
+import { readQuantity } from './quantities';
+
+const MAX_ABBREVIATION_LENGTH = 4;
+
+const findSpoonUnit = createTermLookup({
+  tbsp: 'table ст стол столовая столовых',
+  tsp: 'tea ч чайн чайная',
+  dessertspoon: 'dessert д дес десертная',
+  scoop: 'мерная',
+});
+
+const LENGTH_UNIT = /^(inch|inches|"|cm|mm|centimet(er|re)s?|см|мм)$/;
+
+function skipAbbreviationPeriod(tokens: readonly Token[], wordIndex: number): number {
+  return getTextAt(tokens, wordIndex).length <= MAX_ABBREVIATION_LENGTH
+    ? skipToken(tokens, wordIndex + 1, '.')
+    : wordIndex + 1;
+}
+
+/** Reads a unit of one or two words at `index`: "cups", "fl. oz.", "ст. л.". */
+export function readUnit(
+  tokens: readonly Token[],
+  index: number,
+): { unit: MeasureUnit; endIndex: number } | null {
+  const token = tokens[index];
+  if (token?.kind !== 'word') return null;
+  const secondIndex = skipToken(tokens, index + 1, '.', '/', '-');
+  const secondUnit = findMeasureUnit(tokens[secondIndex]?.term ?? '');
+  let twoWordUnit: MeasureUnit | undefined;
+  if (secondUnit === 'oz' && /^(fl|fluid)$/.test(token.text)) twoWordUnit = 'flOz';
+  if (secondUnit === 'spoon' || /^(л|лож)$/.test(getTextAt(tokens, secondIndex)))
+    twoWordUnit = findSpoonUnit(token.term);
+  if (twoWordUnit)
+    return { unit: twoWordUnit, endIndex: skipAbbreviationPeriod(tokens, secondIndex) };
+  const unit = findMeasureUnit(token.term);
+  return unit ? { unit, endIndex: skipAbbreviationPeriod(tokens, index) } : null;
+}
+
+/** Returns the index after a length such as "12-inch" or "1 cm thick" at `index`, else `index`. */
+export function skipDimension(tokens: readonly Token[], index: number): number {
+  const quantity = readQuantity(tokens, index);
+  if (!quantity) return index;
+  const unitIndex = skipToken(tokens, quantity.endIndex, '-');
+  const unitText = getTextAt(tokens, unitIndex);
+  if (!LENGTH_UNIT.test(unitText) && !(unitText === 'in' && isAttached(tokens, unitIndex)))
+    return index;
+  const adjectiveIndex = skipToken(tokens, unitIndex + 1, '-');
+  return /^(thick|long|wide|diameter)$/.test(getTextAt(tokens, adjectiveIndex))
+    ? adjectiveIndex + 1
+    : unitIndex + 1;
+}

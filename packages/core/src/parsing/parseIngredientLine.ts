@@ -1,0 +1,61 @@
+import type { Food } from '../foods/food';
+import { computeIngredientGrams } from './ingredients/ingredientGrams';
+import { readLineStructure } from './ingredients/lineStructure';
+import { matchIngredient } from './ingredients/matchIngredient';
+import { createLexicon } from './matching/lexicon';
+import { scanWords } from './matching/scanWords';
+import type { MeasureUnit } from './measureUnits';
+import { MAX_PARSED_TEXT_LENGTH, type MatchConfidence, type ParserOptions } from './parserTypes';
+import { scanTokens, type Token } from './text/tokens';
+import { classifyToken } from './vocabulary/wordClasses';
+
+export interface ParsedIngredientLine {
+  /** Positive; the lower bound of a range. Null when the line has no number. */
+  quantity: number | null;
+  maxQuantity: number | null;
+  unit: MeasureUnit | null;
+  name: string;
+  /** Preparation, alternatives and remarks. */
+  note: string | null;
+  food: Food | null;
+  /** 0 is negligible ("to taste") and null is unknown. */
+  grams: number | null;
+  confidence: MatchConfidence | null;
+}
+
+const MAX_QUANTITY = 1_000_000;
+
+function joinSourceText(text: string, tokens: readonly Token[]): string {
+  return tokens
+    .map(
+      ({ start, end }, index) =>
+        (start === tokens[index - 1]?.end ? '' : ' ') + text.slice(start, end),
+    )
+    .join('')
+    .trim();
+}
+
+function validateQuantity(quantity: number | null | undefined): number | null {
+  return quantity && quantity <= MAX_QUANTITY ? quantity : null;
+}
+
+/** Parses one line of a recipe. With `options`, also matches its food. Never throws. */
+export function parseIngredientLine(text: string, options?: ParserOptions): ParsedIngredientLine {
+  const line = text.slice(0, MAX_PARSED_TEXT_LENGTH);
+  const lexicon = options && createLexicon(options);
+  const words = lexicon ? scanWords(line, lexicon) : scanTokens(line).map(classifyToken);
+  const structure = readLineStructure(words);
+  const match = lexicon ? matchIngredient(structure, words, lexicon) : null;
+  const { measure, nameWords, noteRuns } = structure;
+  return {
+    quantity: validateQuantity(measure?.quantity),
+    maxQuantity: validateQuantity(measure?.maxQuantity),
+    unit: measure?.unit ?? null,
+    name: joinSourceText(line, nameWords),
+    note:
+      noteRuns.map((run) => line.slice(run[0]?.start, run[run.length - 1]?.end)).join(', ') || null,
+    food: match?.food ?? null,
+    grams: computeIngredientGrams(structure, words, match),
+    confidence: match?.confidence ?? null,
+  };
+}

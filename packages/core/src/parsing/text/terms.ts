@@ -1,0 +1,34 @@
+import { stemWord } from '../../catalog/tokenizer';
+
+export function isCyrillic(word: string): boolean {
+  return /[а-я]/.test(word);
+}
+
+export function hasRussianAdjectiveEnding(word: string): boolean {
+  return /..(ый|ий|ая|яя|ое|ее|ые|ие|ого|его|ому|ым|ыми|ими|ых|их|ую|юю|[нв]ой)$/.test(word);
+}
+
+export function splitWordList(words: string): string[] {
+  return words.trim().split(/\s+/);
+}
+
+/** Maps every inflection of the listed words to the key of their list; stems them on first use. */
+export function createTermLookup<Key extends string>(
+  wordsByKey: Record<Key, string>,
+): (term: string) => Key | undefined {
+  let keysByTerm: Map<string, Key> | undefined;
+  return (term) => {
+    keysByTerm ??= new Map(
+      (Object.entries(wordsByKey) as [Key, string][]).flatMap(([key, words]) =>
+        splitWordList(words).map((word) => [stemWord(word), key] as const),
+      ),
+    );
+    return keysByTerm.get(term);
+  };
+}
+
+/** Returns a membership test for the whitespace-separated `words`, in any inflection. */
+export function createTermPredicate(words: string): (term: string) => boolean {
+  const findKey = createTermLookup({ member: words });
+  return (term) => findKey(term) !== undefined;
+}

@@ -1,0 +1,43 @@
+import { getTextAt, type Token } from '../text/tokens';
+
+/**
+ * How a phrase relates to the food before it. `and` and `comma` continue the previous relation;
+ * `medium` ("in", "on") and `aside` ("for", "at") introduce words that may not be foods at all.
+ */
+export type Relation =
+  'separate' | 'and' | 'comma' | 'with' | 'madeOf' | 'without' | 'medium' | 'aside';
+
+const CONNECTORS: Record<Relation, string> = {
+  separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
+  and: 'and|&|+|n|but|и|да|но',
+  comma: ',|)',
+  with: 'with|w/|(|including|с|со',
+  madeOf:
+    'made with|made of|made from|prepared with|filled with|stuffed with|consisting of|consisted of|composed of|containing|featuring|из',
+  without: 'without|w/o|no|not|minus|hold|except|skipped|didnt|без|кроме|не',
+  medium: 'in|on|over|inside|atop|into|onto|в|во|на|под',
+  aside:
+    'for|at|to|from|by|as|during|after|before|while|because|since|when|which|that|thats|для|после|перед|у|от|за|к|ко|чтобы|пока|когда',
+};
+
+const RELATIONS_BY_TEXT = new Map(
+  (Object.entries(CONNECTORS) as [Relation, string][]).flatMap(([relation, connectors]) =>
+    connectors.split('|').map((connector) => [connector, relation] as const),
+  ),
+);
+
+export function isConnectorWord(word: string): boolean {
+  return RELATIONS_BY_TEXT.has(word);
+}
+
+/** Reads a connector of one or two tokens at `index`. */
+export function readConnector(
+  tokens: readonly Token[],
+  index: number,
+): { relation: Relation; endIndex: number } | null {
+  const text = getTextAt(tokens, index);
+  const twoWordRelation = RELATIONS_BY_TEXT.get(`${text} ${getTextAt(tokens, index + 1)}`);
+  if (twoWordRelation) return { relation: twoWordRelation, endIndex: index + 2 };
+  const relation = RELATIONS_BY_TEXT.get(text);
+  return relation ? { relation, endIndex: index + 1 } : null;
+}

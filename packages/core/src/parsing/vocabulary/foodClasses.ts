@@ -1,0 +1,54 @@
+import { createTermPredicate } from '../text/terms';
+
+const BREAD_DISH_WORDS = `sandwich sub hoagie panini burger hamburger cheeseburger dog wrap burrito
+  taco quesadilla бутерброд бутер сэндвич сендвич бургер гамбургер чизбургер шаурма`;
+
+const FILLED_DISH_WORDS = `${BREAD_DISH_WORDS} soup stew curry casserole pizza calzone lasagna lasagne
+  omelet omelette frittata quiche enchilada fajita tamale empanada dumpling ravioli tortellini pie`;
+
+const COMPOSITE_DISH_WORDS = `${FILLED_DISH_WORDS} salad chili nachos sushi smoothie shake sauce dip mein
+  салат суп рагу запеканка пицца лазанья омлет яичница пирог пирожок пирожки вареники пельмени
+  ролл смузи коктейль соус`;
+
+const CATEGORY_WORDS = `cheese fish cereal pasta noodles meat beef pork steak sauce soda pop beverage
+  cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
+  mushroom fruit berry bread soup sausage coffee tea cookie cracker herb spice seasoning root seed
+  сыр рыба мясо макароны паста соус напиток конфета вино пиво орех гриб ягода суп салат колбаса
+  кофе чай печенье каша крупа зелень капуста торт пирожное батончик приправа`;
+
+export const isBreadDish = createTermPredicate(BREAD_DISH_WORDS);
+
+/** Dishes that English names after their fillings: "bean and cheese burrito". */
+export const isFilledDish = createTermPredicate(FILLED_DISH_WORDS);
+
+/** Dishes for which "with X" names a filling rather than a side. */
+export const isCompositeDish = createTermPredicate(COMPOSITE_DISH_WORDS);
+
+/** Generic nouns that may accompany a specific name: "cheddar cheese", "суп харчо". */
+export const isCategoryNoun = createTermPredicate(CATEGORY_WORDS);
+
+/** Nouns that another food may modify: "mango juice" is one food, "eggs toast" is two. */
+export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
+  juice nectar milk milkshake cream creamer yogurt yoghurt butter oil vinegar flour meal starch
+  powder extract paste puree syrup jam jelly preserves spread dressing gravy broth stock cake
+  cupcake cheesecake muffin cookie biscuit cracker bread roll bun bagel doughnut donut pastry tart
+  pancake waffle pudding cereal chip crisp bar candy patty nugget sausage bacon jerky meatball
+  tortilla noodles soda drink cheese steak chop wing bean seed cobbler sundae fish meat
+  сок морс компот варенье джем торт йогурт мороженое филе фарш пюре каша сыр конфета батончик`);
+
+/** Foods that flavor the next noun rather than stand beside it: "garlic shrimp". */
+export const isFlavoring = createTermPredicate(`garlic lemon lime honey ginger chocolate vanilla
+  caramel cinnamon coconut sesame pepper herb mint maple barbecue bbq teriyaki hazelnut butter
+  cheese fruit vegetable veggie`);
+
+/** Foods that are served beside a composite dish, never inside it. */
+export const isSideDish = createTermPredicate(`fries chips crisps bread toast crackers salad
+  coleslaw apple фри чипсы хлеб тост салат сухарики`);
+
+/** Foods that go into a drink in a small amount. */
+export const isDrinkAdditive = createTermPredicate(`milk cream creamer half sugar honey syrup lemon
+  lime ice mint ginger молоко сливки сахар мед сироп лимон лайм лед льдом мята имбирь сгущенка`);
+
+/** Foods to which "in" or "on" refers as the cooking or packing medium. */
+export const isCookingMedium = createTermPredicate(`water oil butter margarine milk syrup juice
+  brine sauce broth вода масло молоко кефир сироп сок соус бульон`);

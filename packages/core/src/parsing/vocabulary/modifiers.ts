@@ -1,0 +1,86 @@
+import { stemWord } from '../../catalog/tokenizer';
+import { createTermPredicate, splitWordList } from '../text/terms';
+
+const MOIST_COOKING_WORDS = `cooked boiled steamed poached blanched simmered stewed braised
+  microwaved prepared leftover вареный отварной отваренный сваренный готовый приготовленный паровой
+  тушеный`;
+const DRY_COOKING_WORDS = `baked roasted grilled broiled seared barbecued charred запеченный
+  печеный гриль`;
+const FRYING_WORDS = 'fried sauteed жареный жаренный обжаренный поджаренный пожаренный';
+const COOKING_WORDS = `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} ${FRYING_WORDS}`;
+const RAW_WORDS = 'raw uncooked dry dried сырой сухой сушеный';
+const REDUCED_FAT_WORDS = 'light lite lowfat reducedfat нежирный легкий маложирный';
+const FAT_FREE_WORDS = 'nonfat fatfree skim skimmed обезжиренный';
+const SUGAR_FREE_WORDS = `diet zero sugarfree zerosugar lowcalorie lowcal zerocalorie
+  диетический несладкий зеро`;
+
+export const isCookingMethod = createTermPredicate(COOKING_WORDS);
+
+export const isSugarFreeMarker = createTermPredicate(SUGAR_FREE_WORDS);
+
+/** Words that ask for the uncooked form, including names of dry grain products. */
+export const isRawMarker = createTermPredicate(`${RAW_WORDS} oats groats flakes крупа хлопья`);
+
+/** Modifiers that leave a food's nutrients unchanged. */
+export const isNeutralModifier = createTermPredicate(`
+  fresh freshly ripe organic natural plain regular original homemade home store bottled tap chilled
+  hot iced frozen thawed room temperature lukewarm boiling softened melted chopped diced sliced
+  minced grated shredded crushed cubed halved quartered torn crumbled beaten sifted peeled unpeeled
+  seeded deseeded pitted cored trimmed rinsed drained washed packed squeezed brewed toasted cut
+  finely coarsely thinly thickly lightly fine coarse thin thick boneless skinless seedless firm
+  pure quality unsalted salted unbleached unwaxed kosher assorted ready heat restaurant cafeteria
+  school fast food deli prepackaged packaged commercial floret chunk half halves spear fillet
+  свежий спелый домашний магазинный натуральный обычный простой классический вкусный любимый
+  горячий холодный теплый охлажденный замороженный размороженный комнатной температуры крепкий
+  нарезанный тертый натертый измельченный рубленый очищенный растопленный размягченный мелко
+  питьевой кипяченый сочный ароматный хрустящий тонкий толстый целый`);
+
+/** Modifiers that change a food's nutrients but cannot name a food by themselves. */
+export const isVariantModifier = createTermPredicate(`
+  ${COOKING_WORDS} ${RAW_WORDS} ${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} ${SUGAR_FREE_WORDS}
+  canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
+  flavoured sweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
+  decaffeinated enriched fortified reconstituted whole lean low reduced sweet sour spicy mild
+  creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
+  консервированный копченый маринованный соленый малосольный слабосоленый вяленый молотый сладкий
+  острый жирный постный цельный белый черный красный зеленый желтый темный светлый мягкий твердый`);
+
+/** Where no name has a word of the first list, one of the second (or the same) list stands in. */
+const SUBSTITUTIONS: [words: string, substitutes?: string][] = [
+  [COOKING_WORDS, 'cooked boiled вареный отварной'],
+  [MOIST_COOKING_WORDS],
+  [DRY_COOKING_WORDS],
+  [`${DRY_COOKING_WORDS} ${FRYING_WORDS}`, DRY_COOKING_WORDS],
+  [FRYING_WORDS],
+  [FRYING_WORDS, 'fried жареный'],
+  ['raw uncooked'],
+  ['dry dried uncooked'],
+  ['сухой сушеный вяленый'],
+  ['canned tinned'],
+  ['breaded battered coated', 'breaded battered fried'],
+  ['decaf decaffeinated'],
+  ['sweet sweetened'],
+  ['соленый малосольный слабосоленый'],
+  [FAT_FREE_WORDS],
+  [REDUCED_FAT_WORDS],
+  [`${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS}`],
+  [`${SUGAR_FREE_WORDS} unsweetened -sugar -сахар`],
+];
+
+let substitutesByTerm: Map<string, string[]> | undefined;
+
+function buildSubstitutes(): Map<string, string[]> {
+  const substitutes = new Map<string, string[]>();
+  for (const [words, substituteWords = words] of SUBSTITUTIONS) {
+    const terms = splitWordList(substituteWords).map(stemWord);
+    for (const term of splitWordList(words).map(stemWord))
+      substitutes.set(term, [...(substitutes.get(term) ?? []), ...terms]);
+  }
+  return substitutes;
+}
+
+/** Lists the terms that may stand in for `term`; closer terms occur more than once. */
+export function listSubstituteTerms(term: string): readonly string[] {
+  substitutesByTerm ??= buildSubstitutes();
+  return substitutesByTerm.get(term) ?? [];
+}
