@@ -1,5 +1,6 @@
+import { FakeHealthSource } from '@tarelka/dev-fakes/FakeHealthSource';
 import type { HealthServices } from '../../src/services/health/types';
 
 export function createHealthTestServices(): HealthServices {
-  return {};
+  return { healthSource: new FakeHealthSource({ getTime: () => Date.now() }) };
 }

@@ -1,5 +1,6 @@
+import { FakeNotificationScheduler } from '@tarelka/dev-fakes/FakeNotificationScheduler';
 import type { RemindersServices } from '../../src/services/reminders/types';
 
 export function createRemindersTestServices(): RemindersServices {
-  return {};
+  return { notifications: new FakeNotificationScheduler() };
 }

@@ -16,16 +16,23 @@ export interface NotificationRequest {
   trigger: RepeatingTrigger;
 }
 
+/** A notification that is shown once. */
+export interface Alarm extends Pick<NotificationRequest, 'id' | 'title' | 'body'> {
+  timeMs: number;
+}
+
 /** The device's local notifications. */
 export interface NotificationScheduler {
   /** The system drops requests beyond this count. */
   readonly maxRequestCount: number;
   getPermission(): Promise<NotificationPermission>;
-  /** `channelName` labels the notifications in Android's settings. */
-  requestPermission(channelName: string): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
-  /** Makes `requests` the only scheduled notifications. */
-  replaceRequests(requests: readonly NotificationRequest[], channelName: string): Promise<void>;
+  /** Makes `requests` the only repeating notifications. */
+  replaceRequests(requests: readonly NotificationRequest[]): Promise<void>;
+  /** Does nothing without permission. */
+  scheduleAlarm(alarm: Alarm): Promise<void>;
+  cancelAlarm(id: string): Promise<void>;
   /** Reports the `path` of each tapped notification, including one that launched the app. */
   subscribeToTaps(listener: (path: string) => void): () => void;
 }

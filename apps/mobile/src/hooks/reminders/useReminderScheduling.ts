@@ -1,1 +1,33 @@
-export function useReminderScheduling(): void {}
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import {
+  refreshNotificationPermission,
+  scheduleReminders,
+  useNotificationStore,
+} from '../../stores/reminders/notificationStore';
+import { useReminders } from '../../stores/reminders/reminderStore';
+import { getServices } from '../../stores/servicesStore';
+import { getSession } from '../../stores/sessionStore';
+import { useForegroundEffect } from '../useForegroundEffect';
+import { useFormatters } from '../useFormatters';
+
+function cancelReminders(): Promise<void> {
+  return scheduleReminders([]);
+}
+
+/** Keeps the system's notifications equal to the reminders, and opens the route of a tapped one. */
+export function useReminderScheduling(): void {
+  const reminders = useReminders().data;
+  const permission = useNotificationStore((state) => state.permission);
+  const { language } = useFormatters();
+
+  useForegroundEffect(() => void refreshNotificationPermission());
+  useEffect(() => {
+    void refreshNotificationPermission();
+    getSession().deviceCleanups.add(cancelReminders);
+    return getServices().notifications.subscribeToTaps((path) => router.navigate(path));
+  }, []);
+  useEffect(() => {
+    if (reminders && permission) void scheduleReminders(permission === 'granted' ? reminders : []);
+  }, [reminders, permission, language]);
+}

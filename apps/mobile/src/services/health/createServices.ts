@@ -1,5 +1,6 @@
+import { healthSource } from './healthSource';
 import type { HealthServices } from './types';
 
 export function createHealthServices(): HealthServices {
-  return {};
+  return { healthSource };
 }

@@ -1,1 +1,5 @@
-export interface HealthServices {}
+import type { HealthSource } from '@tarelka/core/health/HealthSource';
+
+export interface HealthServices {
+  healthSource: HealthSource;
+}

@@ -1,5 +1,6 @@
+import { notifications } from './notifications';
 import type { RemindersServices } from './types';
 
 export function createRemindersServices(): RemindersServices {
-  return {};
+  return { notifications };
 }

@@ -1,1 +1,5 @@
-export interface RemindersServices {}
+import type { NotificationScheduler } from '@tarelka/core/reminders/NotificationScheduler';
+
+export interface RemindersServices {
+  notifications: NotificationScheduler;
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReminderForm } from '../../components/reminders/ReminderForm';
+import { QueryScreen } from '../../components/ui/QueryView';
+import { useReminder } from '../../stores/reminders/reminderStore';
+
+export default function EditReminderRoute(): ReactElement {
+  const { t } = useTranslation('reminders');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen title={t('editTitle')} query={useReminder(id)}>
+      {(reminder) => <ReminderForm reminder={reminder} />}
+    </QueryScreen>
+  );
+}

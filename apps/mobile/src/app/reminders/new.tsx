@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { ReminderForm } from '../../components/reminders/ReminderForm';
+
+export default function NewReminderRoute(): ReactElement {
+  return <ReminderForm />;
+}
