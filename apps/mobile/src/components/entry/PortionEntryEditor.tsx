@@ -11,6 +11,8 @@ import { getAmountGrams } from '@tarelka/core/foods/amount';
 import type { Ingredient } from '@tarelka/core/foods/food';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii } from '../../constants/theme';
 import { useAmountInput } from '../../hooks/foods/useAmountInput';
 import { useFoodLookup } from '../../hooks/foods/useFoodLookup';
 import { useEditorExit } from '../../hooks/useEditorExit';
@@ -19,6 +21,7 @@ import { SectionFields } from '../diary/SectionFields';
 import { AmountFields } from '../foods/AmountFields';
 import { FavoriteButton } from '../foods/FavoriteButton';
 import { NutrientSummary } from '../foods/NutrientSummary';
+import { MediaImage } from '../media/MediaImage';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Tag } from '../ui/Chip';
@@ -86,6 +89,9 @@ export function PortionEntryEditor({
         <Button label={t('common:actions.save')} isBusy={exitAfter.isPending} onPress={saveEntry} />
       }
     >
+      {entry.photoMediaId && (
+        <MediaImage mediaId={entry.photoMediaId} label={t('entry.photo')} style={styles.photo} />
+      )}
       <AppText role="heading" variant="heading">
         {entry.name[language]}
       </AppText>
@@ -105,3 +111,5 @@ export function PortionEntryEditor({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ photo: { height: 160, borderRadius: radii.panel } });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../stores/accountStore';
+import { AiConsentRow } from '../ai/AiConsentRow';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Section } from '../ui/Card';
@@ -44,6 +45,7 @@ function LinkGroup({ group }: { group: keyof typeof LINK_GROUPS }): ReactElement
             onPress={() => router.push(path)}
           />
         ))}
+        {group === 'data' && <AiConsentRow />}
       </ListGroup>
     </Section>
   );

@@ -57,24 +57,14 @@ function WhenFocused({ children }: { children: ReactElement }): ReactElement | n
   return useIsFocused() ? children : null;
 }
 
-interface ScreenProps extends HeaderProps {
+interface ScreenFrameProps extends HeaderProps {
   children: ReactNode;
   /** Fixed under the header, for a search field or a segmented control. */
   toolbar?: ReactNode;
-  /** Fixed above the keyboard or the bottom inset, for the main action. */
-  footer?: ReactNode;
-  /** Pass false when the content scrolls itself (a virtualized list); it then has no padding. */
-  isScrollable?: boolean;
 }
 
-/** The frame of every route: safe areas, header, offline banner, keyboard avoidance and toasts. */
-export function Screen({
-  children,
-  toolbar,
-  footer,
-  isScrollable = true,
-  ...headerProps
-}: ScreenProps): ReactElement {
+/** Safe areas, header, offline banner and keyboard avoidance around one `ScreenBody`. */
+export function ScreenFrame({ children, toolbar, ...headerProps }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useContext(TabScreenContext) ? 0 : insets.bottom;
@@ -100,23 +90,61 @@ export function Screen({
         </WhenFocused>
         {headerProps.title !== undefined && <ScreenHeader {...headerProps} />}
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-        <View style={styles.flexible}>
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          <WhenFocused>
-            <ToastHost />
-          </WhenFocused>
-        </View>
-        {footer ? (
-          <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
-        ) : null}
+        {children}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+interface ScreenBodyProps {
+  children: ReactNode;
+  /** Fixed above the keyboard or the bottom inset, for the main action. */
+  footer?: ReactNode;
+  /** Pass false when the content scrolls itself (a virtualized list); it then has no padding. */
+  isScrollable?: boolean;
+}
+
+/** The content, the toast and the footer. */
+export function ScreenBody({
+  children,
+  footer,
+  isScrollable = true,
+}: ScreenBodyProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View style={styles.flexible}>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <WhenFocused>
+          <ToastHost />
+        </WhenFocused>
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+      ) : null}
+    </>
+  );
+}
+
+/** A whole route. One whose segments have footers of their own uses the two parts instead. */
+export function Screen({
+  children,
+  footer,
+  isScrollable,
+  ...frameProps
+}: ScreenFrameProps & ScreenBodyProps): ReactElement {
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScreenBody footer={footer} isScrollable={isScrollable}>
+        {children}
+      </ScreenBody>
+    </ScreenFrame>
   );
 }
 
