@@ -18,7 +18,6 @@ export interface AiService<SupportedTask extends AiTask> {
   runTask<Task extends SupportedTask>(
     task: Task,
     input: AiTaskInput<Task>,
-    signal?: AbortSignal,
   ): Promise<AiTaskOutput<Task>>;
 }
 

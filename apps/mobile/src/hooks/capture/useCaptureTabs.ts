@@ -1,3 +1,7 @@
+import { useEffect } from 'react';
+import { refreshVoiceAvailability, useVoiceStore } from '../../stores/capture/voiceStore';
+import { useForegroundEffect } from '../useForegroundEffect';
+
 export const CAPTURE_TABS = ['photo', 'barcode', 'text', 'voice'] as const;
 export type CaptureTab = (typeof CAPTURE_TABS)[number];
 
@@ -8,7 +12,11 @@ export const CAPTURE_TAB_ICONS = {
   voice: 'mic-outline',
 } as const;
 
+const TABS_WITHOUT_VOICE = CAPTURE_TABS.filter((tab) => tab !== 'voice');
+
 /** Lists the tabs that this device offers. */
 export function useCaptureTabs(): readonly CaptureTab[] {
-  return CAPTURE_TABS;
+  useEffect(() => void refreshVoiceAvailability(), []);
+  useForegroundEffect(() => void refreshVoiceAvailability());
+  return useVoiceStore((state) => state.isAvailable) ? CAPTURE_TABS : TABS_WITHOUT_VOICE;
 }

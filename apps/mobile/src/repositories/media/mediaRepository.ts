@@ -65,7 +65,8 @@ export async function listEvictableMediaIds(
   createdBeforeMs: number,
 ): Promise<string[]> {
   const rows = await reader.query<{ id: string }>(
-    `SELECT id FROM media_files WHERE status IN ('staged', 'uploaded') AND created_at < ? AND id NOT IN (
+    `SELECT id FROM media_files WHERE status = 'uploaded' AND kind <> 'image'
+      OR status IN ('staged', 'uploaded') AND created_at < ? AND id NOT IN (
       SELECT id FROM media_files WHERE status = 'uploaded' AND kind = 'image' ORDER BY created_at DESC LIMIT ?)`,
     [createdBeforeMs, MAX_CACHED_IMAGE_COUNT],
   );

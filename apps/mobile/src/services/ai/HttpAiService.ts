@@ -24,6 +24,7 @@ export class HttpAiService implements AiService<EndpointTask> {
     task: Task,
     input: AiTaskInput<Task>,
     signal?: AbortSignal,
+    timeoutMs = TASK_TIMEOUT_MS,
   ): Promise<AiTaskOutput<Task>> {
     const fingerprint = JSON.stringify([task.name, input]);
     if (this.unansweredRequest?.fingerprint !== fingerprint)
@@ -32,7 +33,7 @@ export class HttpAiService implements AiService<EndpointTask> {
     const output = await this.getApi().callEndpoint<EndpointTask['endpoint']>(
       task.endpoint,
       { body: input },
-      { headers, signal, timeout: TASK_TIMEOUT_MS },
+      { headers, signal, timeout: timeoutMs },
     );
     this.unansweredRequest = null;
     return output as AiTaskOutput<Task>;

@@ -22,13 +22,14 @@ export async function runAiTask<Task extends EndpointTask>(
   task: Task,
   input: AiTaskInput<Task>,
   signal?: AbortSignal,
+  timeoutMs?: number,
 ): Promise<AiTaskOutput<Task> | null> {
   if (!useNetworkStore.getState().isConnected)
     throw new ApiError(0, 'offline', `task "${task.name}" requires a connection`);
   await requestAiConsentOnce();
   do {
     try {
-      return await aiService.runTask(task, input, signal);
+      return await aiService.runTask(task, input, signal, timeoutMs);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 402)) throw error;
     } finally {

@@ -58,8 +58,10 @@ export async function pickPhoto(
 }
 
 /** Sends the file now, and resolves once the server has it. */
-export function uploadMedia(id: string, options?: UploadOptions): Promise<void> {
-  return createUploader(getSession()).uploadFile(id, options);
+export async function uploadMedia(id: string, options?: UploadOptions): Promise<void> {
+  const session = getSession();
+  await createUploader(session).uploadFile(id, options);
+  await evictLocalCopies(session);
 }
 
 async function evictLocalCopies({ records: { database }, userId }: Session): Promise<void> {

@@ -3,10 +3,12 @@ import { HOUR_MS } from '@tarelka/core/common/clock';
 import { FREE_LIMITS, isPremiumActive } from '@tarelka/core/premium/limits';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import type { ServerModule } from '../../serverModule';
+import { registerMealRoutes } from './mealRoutes';
 import { deleteExpiredCalls, readUsage } from './quotaRepository';
 
 export const aiModule: ServerModule = {
   registerRoutes(server, context) {
+    registerMealRoutes(server);
     registerEndpoint(server, getAiStatusEndpoint, async ({ user }) => {
       const timeMs = context.clock.getTime();
       const { usedCount } = await readUsage(context.database, user, timeMs);

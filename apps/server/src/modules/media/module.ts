@@ -1,5 +1,7 @@
 import { DAY_MS } from '@tarelka/core/common/clock';
+import { eq } from 'drizzle-orm';
 import type { ServerModule } from '../../serverModule';
+import { users } from '../account/tables';
 import { registerDownloadRoutes } from './downloadRoutes';
 import { deleteUnreferencedMedia } from './garbageCollection';
 import { updateRecordReferences } from './recordReferences';
@@ -11,7 +13,15 @@ export const mediaModule: ServerModule = {
     registerDownloadRoutes(server);
   },
   onRecordsChanged: updateRecordReferences,
-  onAccountDeleting: (_transaction, { mediaStore }, user) => mediaStore.deleteOwnerFiles(user.id),
+  async onAccountDeleting(transaction, { mediaStore }, user) {
+    // The lock waits for running uploads and blocks new ones, so no file outlives the account.
+    await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for('update');
+    await mediaStore.deleteOwnerFiles(user.id);
+  },
   periodicJobs: [
     { name: 'deleteUnreferencedMedia', intervalMs: DAY_MS, run: deleteUnreferencedMedia },
   ],

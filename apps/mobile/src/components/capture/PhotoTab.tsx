@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
+import type { MealCapture } from '../../hooks/capture/useMealCapture';
+import { useAiStatus } from '../../stores/ai/aiStatusStore';
+import { useIsOffline } from '../../stores/networkStore';
+import { AiQuotaCounter } from '../ai/AiQuotaCounter';
+import { MediaImage } from '../media/MediaImage';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ScreenBody } from '../ui/Screen';
+import { EstimateError, EstimateFooter } from './EstimateControls';
+import { MealCamera } from './MealCamera';
+import { MealTextField } from './MealTextField';
+
+interface PhotoTabProps {
+  capture: MealCapture;
+  /** Opens the Text tab. */
+  onDescribe: () => void;
+}
+
+export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
+  const { t } = useTranslation('capture');
+  const isOffline = useIsOffline();
+  const isModelMissing = useAiStatus()?.isModelConfigured === false;
+  const unavailableNotice = (isModelMissing || isOffline) && (
+    <Notice message={t(isModelMissing ? 'photo.noModel' : 'photo.offline')} />
+  );
+
+  if (!capture.photoMediaId) {
+    return (
+      <ScreenBody>
+        {unavailableNotice}
+        <MealCamera onPhoto={capture.setPhotoMediaId} onDescribe={onDescribe} />
+        {!unavailableNotice && <AiQuotaCounter />}
+      </ScreenBody>
+    );
+  }
+
+  return (
+    <ScreenBody
+      footer={
+        unavailableNotice ? (
+          <Button icon="create-outline" label={t('photo.describe')} onPress={onDescribe} />
+        ) : (
+          <EstimateFooter capture={capture} />
+        )
+      }
+    >
+      {unavailableNotice || <EstimateError errorCode={capture.errorCode} />}
+      <View style={styles.preview}>
+        <MediaImage
+          mediaId={capture.photoMediaId}
+          label={t('photo.label')}
+          style={StyleSheet.absoluteFill}
+        />
+        <Button
+          variant="secondary"
+          icon="camera-reverse-outline"
+          label={t('photo.retake')}
+          onPress={() => capture.setPhotoMediaId(null)}
+        />
+      </View>
+      {!unavailableNotice && (
+        <MealTextField
+          capture={capture}
+          label={t('photo.note')}
+          placeholder={t('photo.noteExample')}
+          enterKeyHint="done"
+        />
+      )}
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flex: 1,
+    minHeight: 120,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: spacing.md,
+    borderRadius: radii.panel,
+    overflow: 'hidden',
+  },
+});
