@@ -55,7 +55,13 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
     note:
       noteRuns.map((run) => line.slice(run[0]?.start, run[run.length - 1]?.end)).join(', ') || null,
     food: match?.food ?? null,
-    grams: computeIngredientGrams(structure, words, match),
+    grams: computeIngredientGrams(structure, words, match?.food ?? null),
     confidence: match?.confidence ?? null,
   };
+}
+
+/** Returns the mass of the line `text` when its ingredient is `food`; see `grams` above. */
+export function computeLineGrams(text: string, food: Food): number | null {
+  const words = scanTokens(text.slice(0, MAX_PARSED_TEXT_LENGTH)).map(classifyToken);
+  return computeIngredientGrams(readLineStructure(words), words, food);
 }

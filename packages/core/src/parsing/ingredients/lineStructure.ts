@@ -67,6 +67,9 @@ function readLineMeasure(words: readonly Word[], index: number): MeasureReading 
       index,
     );
   if (measure.quantity !== null) return reading;
+  // In "листья базилика — 12 шт." the first unit is part of the name.
+  if (words.some(({ kind }, wordIndex) => kind === 'number' && isSeparator(words, wordIndex - 1)))
+    return null;
   const isAfterName = words[index - 1]?.kind === 'symbol' || isCyrillic(getTextAt(words, index));
   const isAbbreviation = measure.unit !== null && measure.end - measure.start < 2;
   return !isAbbreviation && (isFirst || (isLast && isAfterName && measure.unit)) ? reading : null;

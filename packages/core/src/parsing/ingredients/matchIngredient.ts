@@ -54,7 +54,9 @@ function addImpliedWords(
 ): Word[] {
   const isCanned = lineWords.some(({ text }) => /^(cans?|tins?|canned|банк[аи]|банок)$/.test(text));
   const impliedText = words.some(({ text }) => isCyrillic(text)) ? 'консервированный' : 'canned';
-  return [...(isCanned ? scanWords(impliedText, lexicon) : []), ...words];
+  return isCanned
+    ? [...scanWords(impliedText, lexicon), ...words.filter(({ text }) => text !== 'roasted')]
+    : [...words];
 }
 
 /** Matches the ingredient of a line, in its raw or dry form unless the name says otherwise. */

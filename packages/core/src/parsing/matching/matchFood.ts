@@ -91,7 +91,7 @@ export function matchFood(
   const unexplainedCount = countUnexplainedContent(match);
   if (unexplainedCount === 0 && match && rateMatch(match) !== 'low') return createFoodMatch(match);
 
-  const referenceFood = findReferenceFood(words, lexicon.catalog);
+  const referenceFood = findReferenceFood(words, lexicon);
   if (referenceFood)
     return {
       food: referenceFood,

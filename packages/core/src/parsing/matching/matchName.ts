@@ -1,5 +1,5 @@
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
-import { isCompoundHead } from '../vocabulary/foodClasses';
+import { isCompoundHead, isVagueNoun } from '../vocabulary/foodClasses';
 import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { isContentWord, type Word, type WordClass } from '../vocabulary/wordClasses';
 import { selectHeadWord, type FoodName } from './foodNames';
@@ -30,6 +30,7 @@ const SCORE_WEIGHTS = {
   /** The word before the head is the same in the phrase and the name. */
   sameHeadModifier: 0.6,
   substituteModifier: 0.2,
+  synonym: 0.9,
   derivedAdjective: 0.8,
   /** Multiplied by the usage count, up to `maxUsage`; less than any word's weight. */
   usage: 0.01,
@@ -64,9 +65,10 @@ function areDerived(first: Word, second: Word): boolean {
 
 function createQuery(words: readonly Word[], headWord: Word | null): Query {
   const weightsByTerm = new Map<string, number>();
-  for (const word of words.filter(({ wordClass }) => wordClass === 'variant')) {
+  for (const word of words) {
+    const weight = isContentWord(word) ? SCORE_WEIGHTS.synonym : SCORE_WEIGHTS.substituteModifier;
     for (const term of listSubstituteTerms(word.term))
-      weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + SCORE_WEIGHTS.substituteModifier);
+      weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + weight);
   }
   for (const { term, wordClass } of words) weightsByTerm.set(term, MATCHED_WEIGHTS[wordClass]);
   return {
@@ -102,7 +104,7 @@ function scoreName(name: FoodName, query: Query): number {
       score += SCORE_WEIGHTS.sameHeadModifier;
   }
   const hasSameHead = name.head === query.head;
-  if (!isComplete && !hasSameHead) return -Infinity;
+  if (!isComplete && (!hasSameHead || isVagueNoun(name.head))) return -Infinity;
   // Any dip is closer to "spinach dip" than spinach is; chicken breast is not "goose breast".
   return hasSameHead && (isComplete || isCompoundHead(name.head))
     ? score + SCORE_WEIGHTS.sameHead

@@ -1,6 +1,6 @@
 import type { Food } from '../../foods/food';
 import { CARDINAL_WORDS, FACTOR_WORDS } from '../measures/numberWords';
-import { findMeasureUnit } from '../measureUnits';
+import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { scanTokens, type Token } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
 import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
@@ -32,7 +32,8 @@ function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): 
     relation === 'separate' ||
     CARDINAL_WORDS.has(token.text) ||
     FACTOR_WORDS.has(token.text) ||
-    findMeasureUnit(token.term) !== undefined
+    findMeasureUnit(token.term) !== undefined ||
+    findPortionSize(token.term) !== undefined
   );
 }
 

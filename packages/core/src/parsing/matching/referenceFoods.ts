@@ -1,7 +1,8 @@
-import type { Catalog, CatalogFood } from '../../catalog/catalogTypes';
+import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { createTermPredicate } from '../text/terms';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { Lexicon } from './lexicon';
 
 const MAX_QUERY_WORD_COUNT = 5;
 const CANDIDATE_COUNT = 20;
@@ -17,10 +18,23 @@ function listTerms(text: string): string[] {
   return tokenizeText(text).map(stemWord);
 }
 
+/** USDA writes brand names in capitals. */
+function isOtherBrand(
+  food: CatalogFood,
+  queryTerms: ReadonlySet<string>,
+  lexicon: Lexicon,
+): boolean {
+  const brandWords = food.name.en.match(/[A-Z'&]{3,}/g);
+  return (
+    brandWords !== null &&
+    !listTerms(brandWords.join(' ')).some((term) => queryTerms.has(term) && !lexicon.hasTerm(term))
+  );
+}
+
 /** Finds the plainest catalog food, USDA rows included, whose name has every content word. */
 export function findReferenceFood(
   words: readonly Word[],
-  catalog: Catalog,
+  lexicon: Lexicon,
 ): CatalogFood | undefined {
   const contentWords = words.filter(isContentWord);
   if (
@@ -33,13 +47,17 @@ export function findReferenceFood(
 
   let bestFood: CatalogFood | undefined;
   let bestScore = -Infinity;
-  for (const food of catalog.searchFoods(query, { language: 'en', limit: CANDIDATE_COUNT })) {
+  for (const food of lexicon.catalog.searchFoods(query, {
+    language: 'en',
+    limit: CANDIDATE_COUNT,
+  })) {
     const terms = listTerms(food.name.en);
     const subjectTerms = listTerms(food.name.en.split(',', SUBJECT_PART_COUNT).join(' '));
     const extraTerms = terms.filter((term) => !queryTerms.has(term));
     const score = MATCHED_WORD_WEIGHT * (terms.length - extraTerms.length) - extraTerms.length;
     if (
       score > bestScore &&
+      !isOtherBrand(food, queryTerms, lexicon) &&
       contentWords.every(({ term }) => subjectTerms.includes(term)) &&
       (terms.includes('prepared') || !extraTerms.some(isUnusualForm))
     ) {

@@ -3,15 +3,17 @@ import { scanTokens, skipToken, type Token } from '../text/tokens';
 import { hasProseEnding } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
-import { findDiminutiveBase } from './spelling';
+import { findDiminutiveBase, joinCompoundWords } from './spelling';
 
 /** Returns the index after the longest fixed name at `index`, or `index` if there is none. */
 function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon): number {
   const firstTerm = tokens[index]?.term ?? '';
-  // In "1 pound cake flour" the unit belongs to the number.
+  const unit = findMeasureUnit(firstTerm);
+  // In "1 pound cake flour" and "3 ears of corn" the unit belongs to the number.
   if (
+    unit &&
     tokens[index - 1]?.kind === 'number' &&
-    getUnitKind(findMeasureUnit(firstTerm) ?? null) !== 'count'
+    (getUnitKind(unit) !== 'count' || tokens[index + 1]?.text === 'of')
   )
     return index;
   return lexicon.listFixedNames(firstTerm).reduce((endIndex, terms) => {
@@ -35,7 +37,7 @@ function classifyWithLexicon(token: Token, lexicon: Lexicon): Word {
 /** Tokenizes and classifies `text`. The tokens of a fixed name get the kind `name`. */
 export function scanWords(text: string, lexicon: Lexicon): Word[] {
   let fixedEndIndex = 0;
-  return scanTokens(text).map((token, index, tokens) => {
+  return joinCompoundWords(scanTokens(text), lexicon).map((token, index, tokens) => {
     if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
     const word = classifyWithLexicon(token, lexicon);
     if (index >= fixedEndIndex) return word;

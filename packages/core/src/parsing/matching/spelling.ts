@@ -1,5 +1,7 @@
 import { isWithinEditDistance } from '../../catalog/matchWords';
 import { stemWord } from '../../catalog/tokenizer';
+import { findMeasureUnit } from '../measureUnits';
+import { skipToken, type Token } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
@@ -35,6 +37,38 @@ export function findDiminutiveBase(term: string, lexicon: Lexicon): string | und
     .find((candidate) => lexicon.isHead(candidate));
 }
 
+function hasNameWithTerms(firstTerm: string, secondTerm: string, lexicon: Lexicon): boolean {
+  return lexicon
+    .listNames(secondTerm)
+    .some(({ words }) => words.some(({ term }) => term === firstTerm));
+}
+
+/** Joins words such as "lemon grass" or "semi-sweet" that the names only spell as one. */
+export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
+  const joinedTokens: Token[] = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const first = tokens[index] as Token;
+    const secondIndex = skipToken(tokens, index + 1, '-');
+    const second = tokens[secondIndex];
+    const text = first.kind === 'word' && second?.kind === 'word' ? first.text + second.text : '';
+    const term =
+      /^[a-z]+$/.test(text) && first.text.length >= MIN_COMPOUND_PART_LENGTH ? stemWord(text) : '';
+    if (
+      second &&
+      term &&
+      lexicon.hasTerm(term) &&
+      !findMeasureUnit(first.term) &&
+      !hasNameWithTerms(first.term, second.term, lexicon)
+    ) {
+      joinedTokens.push({ ...first, text, term, end: second.end });
+      index = secondIndex;
+    } else {
+      joinedTokens.push(first);
+    }
+  }
+  return joinedTokens;
+}
+
 /** Splits a word such as "hotdog" or "icecream" where one name has both parts. */
 function splitCompoundWord(word: Word, lexicon: Lexicon): Word[] | null {
   const { text } = word;
@@ -45,11 +79,7 @@ function splitCompoundWord(word: Word, lexicon: Lexicon): Word[] | null {
   ) {
     const firstTerm = stemWord(text.slice(0, length));
     const secondTerm = stemWord(text.slice(length));
-    if (
-      lexicon
-        .listNames(secondTerm)
-        .some(({ words }) => words.some(({ term }) => term === firstTerm))
-    )
+    if (hasNameWithTerms(firstTerm, secondTerm, lexicon))
       return [firstTerm, secondTerm].map((term) => ({ ...word, term }));
   }
   return null;

@@ -7,14 +7,8 @@ import {
   type AmountDescription,
   type ResolvedAmount,
 } from '../measures/resolveAmount';
-import {
-  findMeasureUnit,
-  findPortionSize,
-  isExactUnit,
-  MEASURE_UNITS,
-  type MeasureUnit,
-} from '../measureUnits';
-import { isPluralWord, type Word } from '../vocabulary/wordClasses';
+import { findMeasureUnit, isExactUnit, MEASURE_UNITS, type MeasureUnit } from '../measureUnits';
+import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
 import type { Phrase } from './phrases';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
@@ -53,9 +47,7 @@ function isBareGrams(food: Food, description: AmountDescription, isTrailing: boo
 
 /** Resolves the amount of `food` that `phrase` states, or else its default portion. */
 export function resolveMealAmount(food: Food, { measure, words }: Phrase): ResolvedAmount {
-  const wordSize =
-    words.flatMap(({ term, kind }) => (kind === 'name' ? [] : (findPortionSize(term) ?? [])))[0] ??
-    null;
+  const wordSize = findStatedSize(words);
   const unit = measure?.unit ?? (measure && findPostposedUnit(words, food));
   // "a large fries" is a serving, not one fry.
   if (

@@ -34,6 +34,7 @@ export interface MeasureReading {
 }
 
 const MAX_UNIT_MODIFIER_COUNT = 6;
+const MAX_RANGE_RATIO = 6;
 const MULTIPLICATION_SIGNS = ['x', 'х', '×', '*'];
 const ARTICLES = ['a', 'an', 'another'];
 const APPROXIMATIONS = [
@@ -83,7 +84,15 @@ function readEquivalent(
 }
 
 function readCount(tokens: readonly Token[], index: number): QuantityReading | null {
-  if (skipDimension(tokens, index) === index) return readQuantity(tokens, index);
+  if (skipDimension(tokens, index) === index) {
+    const quantity = readQuantity(tokens, index);
+    // "2 - 15 oz cans" counts cans; it is too wide to be a range.
+    return quantity?.maxValue &&
+      quantity.value >= 1 &&
+      quantity.maxValue > MAX_RANGE_RATIO * quantity.value
+      ? readQuantity(tokens.slice(0, index + 1), index)
+      : quantity;
+  }
   // In "10 3/4-inch slices" the fraction belongs to the dimension.
   return skipDimension(tokens, index + 1) > index + 1
     ? readQuantity(tokens.slice(0, index + 1), index)

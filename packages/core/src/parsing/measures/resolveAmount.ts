@@ -65,6 +65,8 @@ const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
   other: 0.85,
 };
 const BOWL_MILLILITERS = 350;
+const BUTTER_STICK_GRAMS = 113;
+const MIN_BUTTER_FAT = 50;
 /** More default portions than this cannot be what a count such as "12 almonds" means. */
 const MAX_PORTION_COUNT = 4;
 const PIECES_PER_PORTION = 10;
@@ -151,6 +153,8 @@ function estimateUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
 
 function resolveUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
   if (isExactUnit(unit)) return resolveExactUnit(food, unit);
+  if (unit === 'stick' && getAisle(food) === 'dairy' && (food.per100g.fat ?? 0) > MIN_BUTTER_FAT)
+    return { amount: createGramAmount(BUTTER_STICK_GRAMS), isEstimated: false };
   // A plain spoon of sugar is a teaspoon, and of sour cream a tablespoon.
   const isTeaspoon = unit === 'spoon' && food.defaultAmount.unit.key === 'tsp';
   const foodUnit = findFoodUnit(food, MEASURE_UNITS[isTeaspoon ? 'tsp' : unit].foodKeys);

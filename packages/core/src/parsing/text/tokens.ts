@@ -83,7 +83,7 @@ export function scanTokens(text: string): Token[] {
       appendWord(tokens, word, start);
     } else if (percentage) {
       tokens.push(createToken('label', `${Number(percentage.replace(',', '.'))}%`, start, end));
-    } else if (number?.startsWith('.') && tokens[tokens.length - 1]?.end === start) {
+    } else if (number?.startsWith('.') && /[^\s(]/.test(text.charAt(start - 1))) {
       // In "toast.2 eggs" the period ends a sentence.
       tokens.push(
         createToken('symbol', '.', start, start + 1),

@@ -36,6 +36,10 @@ export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
   tortilla noodles soda drink cheese steak chop wing bean seed cobbler sundae fish meat
   сок морс компот варенье джем торт йогурт мороженое филе фарш пюре каша сыр конфета батончик`);
 
+/** Nouns whose foods have little in common: one powder cannot stand in for another. */
+export const isVagueNoun = createTermPredicate(`powder paste mix blend base meal flakes substitute
+  root sprouts sticks balls порошок паста смесь заменитель корень масса`);
+
 /** Foods that flavor the next noun rather than stand beside it: "garlic shrimp". */
 export const isFlavoring = createTermPredicate(`garlic lemon lime honey ginger chocolate vanilla
   caramel cinnamon coconut sesame pepper herb mint maple barbecue bbq teriyaki hazelnut butter

@@ -1,4 +1,4 @@
-import { findMeasureUnit, findPortionSize } from '../measureUnits';
+import { findMeasureUnit, findPortionSize, type PortionSize } from '../measureUnits';
 import type { Token } from '../text/tokens';
 import { isConnectorWord } from './connectors';
 import { isFillerWord } from './fillerWords';
@@ -38,6 +38,13 @@ export function isContentWord(word: Word): boolean {
 
 export function isPluralWord(word: Word): boolean {
   return isContentWord(word) && /[^su]s$/.test(word.text);
+}
+
+export function findStatedSize(words: readonly Word[]): PortionSize | null {
+  return (
+    words.flatMap(({ term, kind }) => (kind === 'name' ? [] : (findPortionSize(term) ?? [])))[0] ??
+    null
+  );
 }
 
 /** Marks a word that follows "without", so that it matches only names that also exclude it. */
