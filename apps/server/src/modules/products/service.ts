@@ -1,6 +1,9 @@
 import { ApiError } from '@tarelka/core/api/errors';
 import type { EndpointRequest } from '@tarelka/core/api/endpoint';
 import { normalizeBarcode, parseBarcode } from '@tarelka/core/barcode/barcode';
+import type { Catalog } from '@tarelka/core/catalog/catalogTypes';
+import type { Language } from '@tarelka/core/common/language';
+import type { Food } from '@tarelka/core/foods/food';
 import { buildNutrients } from '@tarelka/core/nutrition/nutrients';
 import type { searchFoodsEndpoint } from '@tarelka/core/products/endpoints';
 import { createLabelAmount, LABEL_DENSITY_G_PER_ML } from '@tarelka/core/products/labelAmount';
@@ -11,6 +14,17 @@ import { findProduct, searchProducts } from './repository';
 import type { ProductRow } from './tables';
 
 type SearchQuery = EndpointRequest<typeof searchFoodsEndpoint>['query'];
+
+function convertCatalogFood(food: Food, language: Language): FoodResource {
+  return {
+    ...food,
+    name: food.name[language],
+    displayName: food.name,
+    brand: null,
+    barcode: null,
+    dataset: null,
+  };
+}
 
 function convertProductRow(row: ProductRow): FoodResource {
   const { id, name, brand, barcode, dataset, units } = row;
@@ -58,11 +72,26 @@ export async function getProduct(database: Database, code: string): Promise<Food
   return product;
 }
 
-export async function searchFoods(database: Database, query: SearchQuery): Promise<FoodResource[]> {
-  const barcode = normalizeBarcode(query.q);
+/** Lists catalog foods first. When both sources have many matches, each gets half of `limit`. */
+export async function searchFoods(
+  database: Database,
+  catalog: Catalog,
+  query: SearchQuery,
+): Promise<FoodResource[]> {
+  const { q: text, language, scope, limit } = query;
+  const barcode = normalizeBarcode(text);
   if (barcode) {
     const product = await findProductByBarcode(database, barcode);
     return product ? [product] : [];
   }
-  return (await searchProducts(database, query.q, query.limit)).map(convertProductRow);
+  const catalogFoods = scope === 'all' ? catalog.searchFoods(text, { language, limit }) : [];
+  const rows = await searchProducts(
+    database,
+    text,
+    Math.max(limit - catalogFoods.length, Math.floor(limit / 2)),
+  );
+  return [
+    ...catalogFoods.slice(0, limit - rows.length).map((food) => convertCatalogFood(food, language)),
+    ...rows.map(convertProductRow),
+  ];
 }

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ENTRY_RANGE_GRAMS } from '@tarelka/core/diary/entryContent';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { getLabelEntryRoute } from '../../hooks/barcode/labelEntry';
+import { createOptionalNumberFieldSchema } from '../../hooks/formSchemas';
+import { navigateBack } from '../../hooks/navigation';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormatters } from '../../hooks/useFormatters';
+import { setPendingQuantity, type PendingBarcode } from '../../stores/barcode/pendingBarcodeStore';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FormField } from '../ui/FormField';
+import { IconTile } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { ScreenBody } from '../ui/Screen';
+
+const formSchema = z.object({ quantity: createOptionalNumberFieldSchema(ENTRY_RANGE_GRAMS) });
+
+interface QueuedBarcodeProps {
+  pending: PendingBarcode;
+  onScanAgain: () => void;
+}
+
+export function QueuedBarcode({ pending, onScanAgain }: QueuedBarcodeProps): ReactElement {
+  const { t } = useTranslation(['barcode', 'common']);
+  const { formatInputNumber } = useFormatters();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { quantity: formatInputNumber(pending.quantity) },
+  });
+  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
+  const saveQuantity = useAction((onSaved: () => void) =>
+    handleSubmit(async ({ quantity }) => {
+      await setPendingQuantity(pending.id, quantity);
+      releaseDiscardGuard();
+      onSaved();
+    })(),
+  );
+
+  return (
+    <ScreenBody
+      footer={
+        <Button label={t('common:actions.done')} onPress={() => saveQuantity.run(navigateBack)} />
+      }
+    >
+      <Card>
+        <Row gap="md">
+          <IconTile name="time-outline" />
+          <AppText role="heading" variant="title" isFlexible>
+            {t('queued.title')}
+          </AppText>
+        </Row>
+        <AppText color="secondary">{t('queued.message', { barcode: pending.barcode })}</AppText>
+      </Card>
+      <FormField
+        control={control}
+        name="quantity"
+        label={t('queued.quantity')}
+        hint={t('queued.quantityHint')}
+        suffix={t('queued.quantityUnit')}
+        inputMode="decimal"
+        enterKeyHint="done"
+        maxLength={10}
+        onSubmitEditing={() => saveQuantity.run(navigateBack)}
+      />
+      <Button
+        variant="secondary"
+        icon="scan-outline"
+        label={t('scanAgain')}
+        onPress={() => saveQuantity.run(onScanAgain)}
+      />
+      <Button
+        variant="text"
+        label={t('enterLabel')}
+        onPress={() =>
+          saveQuantity.run(() => router.replace(getLabelEntryRoute(pending.barcode, pending)))
+        }
+      />
+    </ScreenBody>
+  );
+}

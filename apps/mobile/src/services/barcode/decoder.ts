@@ -1,0 +1,2 @@
+/** Android and iOS decode barcodes natively, so there is nothing to load. */
+export async function loadBarcodeDecoder(): Promise<void> {}

@@ -1,0 +1,74 @@
+import { formatInstant } from '@tarelka/core/common/dates';
+import type { DiarySection } from '@tarelka/core/diary/entry';
+import { createPortionContent, resizePortion } from '@tarelka/core/diary/entryContent';
+import { createLabelAmount } from '@tarelka/core/products/labelAmount';
+import { i18n } from '../../i18n';
+import {
+  deletePendingBarcode,
+  insertPendingBarcode,
+  listPendingBarcodes,
+  PENDING_BARCODES_TOPIC,
+  updatePendingBarcode,
+  type PendingBarcode,
+} from '../../repositories/barcode/pendingBarcodeRepository';
+import { getCurrentTime } from '../clockStore';
+import { createQueryStore } from '../createQueryStore';
+import { getSession } from '../sessionStore';
+import { showToast } from '../toastStore';
+import { BARCODES_JOB } from './barcodeQueue';
+
+export type { PendingBarcode };
+
+export const usePendingBarcodes = createQueryStore({
+  topics: [PENDING_BARCODES_TOPIC],
+  load: ({ database }) => listPendingBarcodes(database),
+});
+
+async function savePendingBarcode(pending: PendingBarcode): Promise<PendingBarcode> {
+  const { records, jobs } = getSession();
+  const stored = await records.database.runTransaction((transaction) =>
+    insertPendingBarcode(transaction, pending),
+  );
+  jobs.scheduleJob(BARCODES_JOB);
+  return stored;
+}
+
+export function queueBarcode(
+  barcode: string,
+  { date, meal }: DiarySection,
+): Promise<PendingBarcode> {
+  return savePendingBarcode({
+    id: getSession().records.environment.createId(),
+    barcode,
+    date,
+    meal,
+    quantity: null,
+    status: 'queued',
+    createdAt: formatInstant(getCurrentTime()),
+  });
+}
+
+/** Sets the grams or milliliters of a pending barcode, or of its entry if it resolved meanwhile. */
+export function setPendingQuantity(id: string, quantity: number | null): Promise<void> {
+  return getSession().records.runWrite(async (writer) => {
+    if (await updatePendingBarcode(writer.transaction, id, 'quantity', quantity)) return;
+    const portion = (await writer.findRecord('diaryEntries', id))?.content.portion;
+    if (!portion || quantity === null) return;
+    const { unit } = portion.amount;
+    const amount = createLabelAmount(quantity, unit.key === 'ml' ? unit.grams : null);
+    await writer.updateRecord('diaryEntries', id, {
+      content: createPortionContent(resizePortion(portion, amount)),
+    });
+  });
+}
+
+export async function removePendingBarcode(id: string): Promise<void> {
+  const deleted = await getSession().records.database.runTransaction((transaction) =>
+    deletePendingBarcode(transaction, id),
+  );
+  if (deleted)
+    showToast({
+      message: i18n.t('barcode:pending.removed'),
+      onUndo: () => savePendingBarcode(deleted),
+    });
+}
