@@ -1,7 +1,10 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProductSearch } from '../../hooks/barcode/useProductSearch';
 import type { FoodLookup } from '../../hooks/foods/useFoodLookup';
+import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
+import { Skeleton } from '../ui/Skeleton';
 import { FoodList, type LogDraft } from './FoodList';
 import { createFoodOptions } from './foodOptions';
 
@@ -10,23 +13,44 @@ const RESULT_COUNT = 30;
 interface SearchResultsProps {
   query: string;
   lookup: FoodLookup;
+  /** The query already gave a meal, so finding no single food needs no message. */
+  hasTypedMeal: boolean;
   onLog: LogDraft;
 }
 
-export const SearchResults = memo(function SearchResults({
+export function SearchResults({
   query,
   lookup,
+  hasTypedMeal,
   onLog,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('addFood');
-  const options = useMemo(
-    () => createFoodOptions(lookup.searchFoods(query, RESULT_COUNT), lookup),
-    [query, lookup],
-  );
+  const foods = useMemo(() => lookup.searchFoods(query, RESULT_COUNT), [query, lookup]);
+  const { products, attribution, isLoading, error } = useProductSearch(query);
+  const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
+  const isEmpty = !hasTypedMeal && foods.length + products.length === 0;
+  const productNote = error ? t('productsUnavailable') : attribution;
   return (
     <>
-      <FoodList title={t('results')} options={options} initialRowCount={10} onLog={onLog} />
-      {options.length === 0 && (
+      <FoodList
+        title={t('results')}
+        options={createFoodOptions(foods, lookup)}
+        initialRowCount={8}
+        onLog={onLog}
+      />
+      <FoodList
+        title={t('products')}
+        options={createFoodOptions(newProducts, lookup)}
+        initialRowCount={8}
+        onLog={onLog}
+      />
+      {productNote && (
+        <AppText variant="caption" color="tertiary">
+          {productNote}
+        </AppText>
+      )}
+      {isEmpty && isLoading && <Skeleton heights={[64, 64]} />}
+      {isEmpty && !isLoading && (
         <EmptyState
           icon="search-outline"
           title={t('noResults.title')}
@@ -35,4 +59,4 @@ export const SearchResults = memo(function SearchResults({
       )}
     </>
   );
-});
+}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { PendingBarcodeRows } from '../barcode/PendingBarcodeRows';
 import { PlannedMealRow } from '../planning/PlannedMealRow';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
@@ -57,6 +58,7 @@ export function MealSection({ section, entries, dailyTargetKcal }: MealSectionPr
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}
+      <PendingBarcodeRows section={section} />
       <PlannedMealRow section={section} />
       {isMenuOpen && (
         <DiaryMenu

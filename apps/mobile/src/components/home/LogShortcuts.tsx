@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CAPTURE_TAB_ICONS, useCaptureTabs } from '../../hooks/capture/useCaptureTabs';
 import { Button, IconButton } from '../ui/Button';
 import { Row } from '../ui/Layout';
 
-const SHORTCUTS = [
-  { tab: 'barcode', icon: 'barcode-outline' },
-  { tab: 'photo', icon: 'camera-outline' },
-  { tab: 'voice', icon: 'mic-outline' },
-] as const;
+const SHORTCUT_TABS = ['barcode', 'photo', 'voice'] as const;
 
 export function LogShortcuts(): ReactElement {
   const { t } = useTranslation('home');
+  const availableTabs = useCaptureTabs();
   return (
     <Row>
       <Button
@@ -20,11 +18,11 @@ export function LogShortcuts(): ReactElement {
         isFlexible
         onPress={() => router.push('/add-food')}
       />
-      {SHORTCUTS.map(({ tab, icon }) => (
+      {SHORTCUT_TABS.filter((tab) => availableTabs.includes(tab)).map((tab) => (
         <IconButton
           key={tab}
           variant="secondary"
-          icon={icon}
+          icon={CAPTURE_TAB_ICONS[tab]}
           label={t(`shortcuts.${tab}`)}
           onPress={() => router.push({ pathname: '/add-food', params: { tab } })}
         />

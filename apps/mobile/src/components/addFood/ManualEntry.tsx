@@ -1,0 +1,107 @@
+import { listIncludedItems } from '@tarelka/core/capture/mealReview';
+import { sumBy } from '@tarelka/core/common/numbers';
+import { createFoodDraft, type DiarySection, type EntryDraft } from '@tarelka/core/diary/entry';
+import { router } from 'expo-router';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFoodLookup } from '../../hooks/foods/useFoodLookup';
+import { useTypedMeal } from '../../hooks/foods/useTypedMeal';
+import { navigateBack } from '../../hooks/navigation';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { logEntries } from '../../stores/diaryStore';
+import { ReviewItems } from '../capture/ReviewItems';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { QueryView } from '../ui/QueryView';
+import { ScreenBody } from '../ui/Screen';
+import { FoodSuggestions } from './FoodSuggestions';
+import { SearchResults } from './SearchResults';
+
+interface ManualEntryProps {
+  section: DiarySection;
+  query: string;
+  onLogged: () => void;
+}
+
+/** The part of Add Food that needs no network and no quota. */
+export const ManualEntry = memo(function ManualEntry({
+  section,
+  query,
+  onLogged,
+}: ManualEntryProps): ReactElement {
+  const { t } = useTranslation(['addFood', 'common']);
+  const { formatKcal } = useFormatters();
+  const [hasLogged, setHasLogged] = useState(false);
+  const lookupQuery = useFoodLookup();
+  const [typedMeal, correctTypedMeal] = useTypedMeal(query, lookupQuery.data);
+  const typedDrafts = typedMeal
+    ? listIncludedItems(typedMeal).map(({ food, amount }) => createFoodDraft(food, amount))
+    : [];
+  const logTypedMeal = useAction(async () => {
+    await logEntries(typedDrafts.map((draft) => ({ ...draft, ...section })));
+    navigateBack();
+  });
+
+  async function logDraft(draft: EntryDraft): Promise<void> {
+    await logEntries([{ ...draft, ...section }]);
+    setHasLogged(true);
+    onLogged();
+  }
+
+  function renderFooter(): ReactNode {
+    if (typedDrafts.length === 0)
+      return hasLogged && <Button label={t('common:actions.done')} onPress={navigateBack} />;
+    const kcal = formatKcal(sumBy(typedDrafts, ({ content }) => content.nutrients.kcal));
+    return (
+      <Button
+        label={t('typedMeal.add', { count: typedDrafts.length, kcal })}
+        isBusy={logTypedMeal.isPending}
+        onPress={logTypedMeal.run}
+      />
+    );
+  }
+
+  return (
+    <ScreenBody footer={renderFooter()}>
+      {typedMeal && (
+        <Column testID="typed-meal">
+          <Section title={t('typedMeal.title')}>
+            <ReviewItems review={typedMeal} onChange={correctTypedMeal} />
+          </Section>
+        </Column>
+      )}
+      {query ? (
+        <QueryView query={lookupQuery}>
+          {(lookup) => (
+            <SearchResults
+              query={query}
+              lookup={lookup}
+              hasTypedMeal={typedMeal !== null}
+              onLog={logDraft}
+            />
+          )}
+        </QueryView>
+      ) : (
+        <FoodSuggestions meal={section.meal} onLog={logDraft} />
+      )}
+      <Row align="stretch">
+        <Button
+          variant="secondary"
+          isFlexible
+          label={t('quickAdd.title')}
+          onPress={() => router.push({ pathname: '/quick-add', params: section })}
+        />
+        <Button
+          variant="secondary"
+          isFlexible
+          label={t('customFood.title')}
+          onPress={() =>
+            router.push({ pathname: '/custom-food', params: { ...section, name: query } })
+          }
+        />
+      </Row>
+    </ScreenBody>
+  );
+});
