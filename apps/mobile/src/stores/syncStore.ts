@@ -1,5 +1,7 @@
 import { ACCOUNT_TOPIC, SYNC_TOPIC } from '@tarelka/core/api/live';
 import { create } from 'zustand';
+import { listPendingBarcodes } from '../repositories/barcode/pendingBarcodeRepository';
+import { listMediaIds } from '../repositories/media/mediaRepository';
 import {
   countOutboxEntries,
   discardRejectedRow,
@@ -97,8 +99,11 @@ export function syncNow(): Promise<void> {
 
 /** Counts what signing out would lose. */
 export async function countUnsyncedItems(): Promise<number> {
-  const { pendingCount, rejectedCount } = await countOutboxEntries(getSession().records.database);
-  return pendingCount + rejectedCount;
+  const { database } = getSession().records;
+  const { pendingCount, rejectedCount } = await countOutboxEntries(database);
+  const uploadIds = await listMediaIds(database, 'pending');
+  const barcodes = await listPendingBarcodes(database);
+  return pendingCount + rejectedCount + uploadIds.length + barcodes.length;
 }
 
 export function retryRejectedRecord(record: RejectedRecord): Promise<void> {

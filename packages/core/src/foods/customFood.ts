@@ -2,6 +2,7 @@ import type { LocalizedText } from '../common/language';
 import { sumBy } from '../common/numbers';
 import { KILOJOULES_PER_KCAL } from '../nutrition/conversions';
 import { MACRO_KEYS, scaleNutrients, type Nutrients } from '../nutrition/nutrients';
+import { createLabelAmount, LABEL_DENSITY_G_PER_ML } from '../products/labelAmount';
 import type { FoodUnit } from './amount';
 import type { Food } from './food';
 
@@ -30,6 +31,13 @@ export interface FoodLabel {
   isFiberSeparate: boolean;
 }
 
+/** The id of the `customFoods` record behind `foodId`; null for any other food. */
+export function getCustomRecordId(foodId: string | null | undefined): string | null {
+  return foodId?.startsWith(CUSTOM_FOOD_ID_PREFIX)
+    ? foodId.slice(CUSTOM_FOOD_ID_PREFIX.length)
+    : null;
+}
+
 export function createCustomFood(record: {
   id: string;
   name: LocalizedText;
@@ -39,7 +47,6 @@ export function createCustomFood(record: {
   return { id: CUSTOM_FOOD_ID_PREFIX + id, name, source: 'user', ingredients: [], ...nutrition };
 }
 
-/** A label per 100 ml gives no density, so 1 ml is stored as 1 g. */
 export function convertLabelToNutrition(label: FoodLabel): CustomNutrition {
   const { basis, servingSize, values } = label;
   const kcal = label.energyUnit === 'kj' ? values.kcal / KILOJOULES_PER_KCAL : values.kcal;
@@ -48,14 +55,13 @@ export function convertLabelToNutrition(label: FoodLabel): CustomNutrition {
       ? values.carbs + (values.fiber ?? 0)
       : values.carbs;
   const basisGrams = (basis === 'perServing' && servingSize) || 100;
+  const densityGPerMl = basis === 'per100ml' ? LABEL_DENSITY_G_PER_ML : null;
   const serving: FoodUnit | null = servingSize ? { key: 'serving', grams: servingSize } : null;
   return {
     per100g: scaleNutrients({ ...values, kcal, carbs }, 100 / basisGrams, STORED_DECIMAL_COUNT),
     units: serving ? [serving] : [],
-    defaultAmount: serving
-      ? { quantity: 1, unit: serving }
-      : { quantity: 100, unit: { key: basis === 'per100ml' ? 'ml' : 'g', grams: 1 } },
-    densityGPerMl: basis === 'per100ml' ? 1 : null,
+    defaultAmount: serving ? { quantity: 1, unit: serving } : createLabelAmount(100, densityGPerMl),
+    densityGPerMl,
   };
 }
 

@@ -1,7 +1,7 @@
 import type { EntryDraft } from '@tarelka/core/diary/entry';
 import { createPortionContent, resizePortion } from '@tarelka/core/diary/entryContent';
 import { getFoodKey } from '@tarelka/core/diary/recentFoods';
-import { CUSTOM_FOOD_ID_PREFIX } from '@tarelka/core/foods/customFood';
+import { getCustomRecordId } from '@tarelka/core/foods/customFood';
 import type { Food } from '@tarelka/core/foods/food';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -43,14 +43,12 @@ export function FoodList({
   const [rowCount, setRowCount] = useState(initialRowCount);
   const [selected, setSelected] = useState<FoodOption | null>(null);
   const selectedPortion = selected?.draft.content.portion;
+  const customRecordId = getCustomRecordId(selected?.draft.foodId);
   if (options.length === 0 && !selected) return null;
 
-  function editCustomFood(foodId: string): void {
+  function editCustomFood(): void {
     setSelected(null);
-    router.push({
-      pathname: '/custom-food',
-      params: { id: foodId.slice(CUSTOM_FOOD_ID_PREFIX.length) },
-    });
+    router.push({ pathname: '/custom-food', params: { id: customRecordId } });
   }
 
   return (
@@ -104,12 +102,12 @@ export function FoodList({
           onClose={() => setSelected(null)}
         >
           {selected.food && <FavoriteButton food={selected.food} />}
-          {selected.draft.foodId?.startsWith(CUSTOM_FOOD_ID_PREFIX) && (
+          {customRecordId && (
             <IconButton
               icon="create-outline"
               color="secondary"
               label={t('customFood.editTitle')}
-              onPress={() => editCustomFood(getFoodKey(selected.draft))}
+              onPress={editCustomFood}
             />
           )}
         </AmountSheet>

@@ -1,8 +1,10 @@
 import { createFoodDraft, type DiarySection } from '@tarelka/core/diary/entry';
+import { convertNutritionToLabel } from '@tarelka/core/foods/customFood';
 import type { Food } from '@tarelka/core/foods/food';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateBack } from '../../hooks/navigation';
+import { useFormatters } from '../../hooks/useFormatters';
 import { logEntries } from '../../stores/diaryStore';
 import { insertCustomFood } from '../../stores/foods/userFoodStore';
 import { AmountSheet } from '../foods/AmountSheet';
@@ -12,11 +14,19 @@ interface NewCustomFoodProps {
   section: DiarySection;
   name: string;
   barcode: string | null;
+  /** The product whose figures the user is correcting. */
+  product: Food | null;
 }
 
 /** Saves a food from its label, then offers to log it. */
-export function NewCustomFood({ section, name, barcode }: NewCustomFoodProps): ReactElement {
+export function NewCustomFood({
+  section,
+  name,
+  barcode,
+  product,
+}: NewCustomFoodProps): ReactElement {
   const { t } = useTranslation(['addFood', 'diary']);
+  const { language } = useFormatters();
   const [food, setFood] = useState<Food | null>(null);
 
   function closeScreen(): void {
@@ -28,7 +38,8 @@ export function NewCustomFood({ section, name, barcode }: NewCustomFoodProps): R
     <>
       <CustomFoodEditor
         title={t('customFood.title')}
-        initialName={name}
+        initialName={product?.name[language] ?? name}
+        initialLabel={product ? convertNutritionToLabel(product) : undefined}
         barcode={barcode}
         onSubmit={async (values) => setFood(await insertCustomFood({ ...values, barcode }))}
       />
