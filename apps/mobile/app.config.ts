@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${ASSET_DIRECTORY}/icon.png`,
+  locales: capture.locales,
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,

@@ -2,7 +2,10 @@ import type { DiaryEntry } from '@tarelka/core/diary/entry';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { MediaImage } from '../media/MediaImage';
 import { ListRow } from '../ui/List';
 
 export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -12,6 +15,9 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   return (
     <ListRow
       testID="diary-entry"
+      leading={
+        entry.photoMediaId && <MediaImage mediaId={entry.photoMediaId} style={styles.photo} />
+      }
       title={entry.name[language]}
       subtitle={[portion && formatAmount(portion.amount), entry.isEstimate && t('estimate')]
         .filter(Boolean)
@@ -22,3 +28,5 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ photo: { width: 40, height: 40, borderRadius: radii.control } });
