@@ -354,8 +354,7 @@ CREATE INDEX "water_logs_scope_id_version_index" ON "water_logs" USING btree ("s
 CREATE INDEX "water_logs_author_id_index" ON "water_logs" USING btree ("author_id") WHERE "water_logs"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "water_logs_scope_id_date_index" ON "water_logs" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "media_references_media_id_index" ON "media_references" USING btree ("media_id");--> statement-breakpoint
-CREATE INDEX "media_references_owner_id_index" ON "media_references" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_references_owner_id_media_id_index" ON "media_references" USING btree ("owner_id","media_id");--> statement-breakpoint
 CREATE INDEX "media_references_scope_id_index" ON "media_references" USING btree ("scope_id");--> statement-breakpoint
 CREATE INDEX "products_name_index" ON "products" USING btree ("search_text" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "products_word_index" ON "products" USING gin ("search_vector");--> statement-breakpoint

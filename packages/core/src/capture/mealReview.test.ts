@@ -64,3 +64,13 @@ test('drafts are estimates, keep the photo and omit removed items', () => {
     },
   ]);
 });
+
+test.each([
+  ['300 г зорблакса', createGramAmount(300)],
+  ['5 kg of zorblax', SAMPLE_FOOD.defaultAmount],
+  ['', SAMPLE_FOOD.defaultAmount],
+])('a food picked for "%s" gets the stated mass when it is valid', (phrase, amount) => {
+  expect(addReviewFood({ items: [], unrecognized: [] }, SAMPLE_FOOD, phrase).items).toMatchObject([
+    { amount },
+  ]);
+});

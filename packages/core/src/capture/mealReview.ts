@@ -3,6 +3,7 @@ import { isValidEntryAmount } from '../diary/entryContent';
 import { createGramAmount, getAmountGrams, type Amount } from '../foods/amount';
 import type { Food } from '../foods/food';
 import { computeNutrients, type Nutrients } from '../nutrition/nutrients';
+import { parseIngredientLine } from '../parsing/parseIngredientLine';
 import type { ParsedMealItem } from '../parsing/parserTypes';
 
 export interface ReviewItem extends ParsedMealItem {
@@ -52,15 +53,12 @@ export function replaceItemFood(item: ReviewItem, food: Food): ReviewItem {
   return { ...item, food, amount: convertAmount(item, food), confidence: 'high' };
 }
 
-/** Appends the default portion of `food`; it resolves the unrecognized `phrase`, if one is given. */
+/** Appends `food` in place of the unrecognized `phrase`, with the mass that the phrase states. */
 export function addReviewFood(review: MealReview, food: Food, phrase = ''): MealReview {
-  const item: ReviewItem = {
-    text: phrase,
-    food,
-    amount: food.defaultAmount,
-    isAmountStated: false,
-    confidence: 'high',
-  };
+  const statedAmount = createGramAmount(parseIngredientLine(phrase).grams ?? 0);
+  const isAmountStated = isValidEntryAmount(statedAmount);
+  const amount = isAmountStated ? statedAmount : food.defaultAmount;
+  const item: ReviewItem = { text: phrase, food, amount, isAmountStated, confidence: 'high' };
   const phraseIndex = review.unrecognized.indexOf(phrase);
   return {
     items: [...review.items, item],

@@ -40,8 +40,7 @@ export const mediaReferences = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.subjectType, table.subjectId, table.mediaId] }),
-    index().on(table.mediaId),
-    index().on(table.ownerId),
+    index().on(table.ownerId, table.mediaId),
     index().on(table.scopeId),
   ],
 );
