@@ -14,6 +14,7 @@ import { useMealCapture } from '../../hooks/capture/useMealCapture';
 import { navigateBack } from '../../hooks/navigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { logEntries } from '../../stores/diaryStore';
+import { BarcodeTab } from '../barcode/BarcodeTab';
 import { Column } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { PhotoTab } from './PhotoTab';
@@ -58,7 +59,7 @@ export function CaptureTabs({
   function renderBody(): ReactElement | null {
     const { estimate } = capture;
     if (tab === null) return null;
-    if (tab === 'barcode') return null;
+    if (tab === 'barcode') return <BarcodeTab section={section} />;
     if (estimate) {
       return (
         <ReviewList
