@@ -1,5 +1,11 @@
 import type { RecipeImportServices } from '../../src/services/recipeImport/types';
 
 export function createRecipeImportTestServices(): RecipeImportServices {
-  return {};
+  return {
+    pickImportFile: async () => null,
+    readClipboardText: async () => '',
+    subscribeToShares: () => () => undefined,
+    videos: { readDurationSeconds: async () => 0, captureFrames: async () => [] },
+    VideoPlayer: () => null,
+  };
 }

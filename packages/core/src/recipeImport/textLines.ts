@@ -13,14 +13,6 @@ export interface TextLine {
   startsParagraph: boolean;
 }
 
-export function listUrls(text: string): string[] {
-  return (text.match(/(?:https?:\/\/|\bwww\.)[^\s<>"«»]{1,2000}/gi) ?? []).map((url) =>
-    url
-      .replace(url.includes('(') ? /[.,;:!?]{1,5}$/ : /[.,;:!?)\]]{1,5}$/, '')
-      .replace(/^www\./i, 'https://www.'),
-  );
-}
-
 /** Splits "1. Mix. 2. Bake." at consecutive step numbers. */
 export function splitNumberedSteps(line: string): string[] {
   const offsets: number[] = [];

@@ -1,5 +1,5 @@
-import { CodedError } from '@tarelka/core/api/errors';
 import { Parser } from 'htmlparser2';
+import { createImportError } from '../importErrors';
 
 /** The parser's cost per tag grows with the depth, so deeper documents are refused. */
 const MAX_ELEMENT_DEPTH = 2000;
@@ -52,7 +52,7 @@ export function parsePage(html: string): Page {
   const parser = new Parser({
     onopentag(name, attributes) {
       if (openElements.length >= MAX_ELEMENT_DEPTH) {
-        throw new CodedError('link_too_large', `element depth exceeds ${MAX_ELEMENT_DEPTH}`);
+        throw createImportError('import_too_complex', `element depth exceeds ${MAX_ELEMENT_DEPTH}`);
       }
       if (isBlockElement(name)) page.text += '\n';
       else if (inlineEndOffset === page.text.length && !FORMATTING_TAGS.has(name)) page.text += ' ';

@@ -1,0 +1,79 @@
+import { isJsonObject, listEmbeddedObjects, parseJson } from '../page/embeddedJson';
+import { getElementLines, parsePage, type Page } from '../page/parsePage';
+import type { Platform } from './platforms';
+
+const SIGN_IN_URL = /^https?:\/\/(consent\.|[^/]+\/(accounts\/)?(login|checkpoint)\b)/;
+const TIKTOK_PRIVATE_STATUS_CODES: unknown[] = [10204, 10216, 10222];
+
+export interface SocialPost {
+  caption: string | null;
+  /** Only videos on YouTube and pins have a title apart from the caption. */
+  title?: string | null;
+  /** The page that the post was saved from. */
+  sourceUrl?: string;
+  isPrivate?: boolean;
+}
+
+/** Returns the first non-empty string at `path` under any of `objects`. */
+function findString(objects: readonly unknown[], ...path: string[]): string | null {
+  for (const object of objects) {
+    const value = path.reduce((parent, key) => (isJsonObject(parent) ? parent[key] : null), object);
+    if (typeof value === 'string' && value.trim()) return value.trim();
+  }
+  return null;
+}
+
+const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
+  instagram({ metadata }) {
+    const description = metadata.get('og:description') ?? metadata.get('description') ?? '';
+    return { caption: /^[^"“«]*: ["“«](.+)["”»]/s.exec(description)?.[1] ?? null };
+  },
+  tiktok(page) {
+    const objects = listEmbeddedObjects(page, /webapp\.[a-z.-]*detail/);
+    return {
+      caption: findString(objects, 'itemStruct', 'desc'),
+      isPrivate: objects.some(({ statusCode }) => TIKTOK_PRIVATE_STATUS_CODES.includes(statusCode)),
+    };
+  },
+  youtube(page) {
+    const objects = listEmbeddedObjects(page, /"playabilityStatus"|"videoDetails"/);
+    return {
+      caption: findString(objects, 'videoDetails', 'shortDescription'),
+      title: findString(objects, 'videoDetails', 'title'),
+      isPrivate: findString(objects, 'playabilityStatus', 'status') === 'LOGIN_REQUIRED',
+    };
+  },
+  facebook(page) {
+    const description = page.metadata.get('og:description') ?? null;
+    // The description is cut short, and the page also embeds the messages of suggested posts.
+    const [firstWord = ''] = description?.split(/[\s.…]/) ?? [];
+    const message = listEmbeddedObjects(page, /"message":\s*\{/)
+      .map((object) => findString([object], 'message', 'text'))
+      .find((text) => text?.startsWith(firstWord));
+    return { caption: message ?? description };
+  },
+  pinterest(page) {
+    const pins = listEmbeddedObjects(page, /"grid_?title"/i).filter(
+      (object) => 'gridTitle' in object || 'grid_title' in object,
+    );
+    return {
+      caption: findString(pins, 'description'),
+      title: findString(pins, 'gridTitle') ?? findString(pins, 'grid_title'),
+      sourceUrl: page.metadata.get('og:see_also'),
+    };
+  },
+};
+
+/** `url` is the address of `page` after redirects. */
+export function readSocialPost(platform: Platform, page: Page, url: string): SocialPost {
+  return SIGN_IN_URL.test(url) ? { caption: null, isPrivate: true } : POST_READERS[platform](page);
+}
+
+export function readOembedCaption(platform: Platform, json: string): string | null {
+  const reply = parseJson(json);
+  if (platform === 'tiktok') return findString([reply], 'title');
+  if (platform !== 'facebook') return null;
+  const embed = parsePage(findString([reply], 'html') ?? '');
+  const paragraphs = embed.elements.filter(({ name }) => name === 'p');
+  return paragraphs.flatMap((element) => getElementLines(embed, element)).join('\n') || null;
+}
