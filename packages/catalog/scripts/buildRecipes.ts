@@ -1,1 +1,15 @@
-export {};
+import { loadCatalog } from '../src/loadCatalog';
+import { buildRecipeBundle } from '../src/recipes/buildRecipeBundle';
+import { generateFile } from './generateFile';
+
+const INPUT_PATHS = [
+  'package.json',
+  'data/recipes',
+  'generated/foods.catalog',
+  'src/recipes',
+  '../core/src/recipes',
+];
+
+generateFile('recipes.catalog', INPUT_PATHS, () =>
+  JSON.stringify(buildRecipeBundle(loadCatalog())),
+);

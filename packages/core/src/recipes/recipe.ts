@@ -46,6 +46,7 @@ export const recipeIngredientSchema = z.object({
   food: foodSchema.pick({ id: true, name: true, per100g: true }).nullable(),
 });
 export type RecipeIngredient = z.infer<typeof recipeIngredientSchema>;
+export type RecipeFood = NonNullable<RecipeIngredient['food']>;
 
 /** The portable part of a recipe: what imports, share links and posts carry. */
 export const recipeContentSchema = z.object({

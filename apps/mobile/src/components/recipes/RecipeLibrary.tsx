@@ -1,3 +1,169 @@
-export function RecipeLibrary(): null {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import type { Recipe } from '@tarelka/core/recipes/recipe';
+import {
+  createRecipeSearch,
+  filterRecipes,
+  type RecipeFilter,
+} from '@tarelka/core/recipes/recipeSearch';
+import { listTags } from '@tarelka/core/recipes/recipeTags';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useCatalog } from '../../stores/catalog/catalogStore';
+import { useRecipes } from '../../stores/recipes/recipeStore';
+import { AppText } from '../ui/AppText';
+import { Button, IconButton } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Column, Row } from '../ui/Layout';
+import { ListGroup } from '../ui/List';
+import { MenuSheet } from '../ui/MenuSheet';
+import { QueryView } from '../ui/QueryView';
+import { SearchField } from '../ui/TextField';
+import { RecipeFilters } from './RecipeFilters';
+import { RecipeRow } from './RecipeRow';
+
+const EMPTY_FILTER: RecipeFilter = { collection: 'all', meal: null, tags: [] };
+/** A new recipe is inserted at the top, where it must be visible. */
+const SCROLL_ANCHORING = { disabled: true };
+
+const openEditor = (): void => router.push('/recipes/new');
+const openImport = (): void => router.push('/recipes/import');
+
+function renderRecipe({ item }: { item: Recipe }): ReactElement {
+  return (
+    <View style={styles.item}>
+      <ListGroup>
+        <RecipeRow recipe={item} onPress={() => router.push(`/recipes/${item.id}`)} />
+      </ListGroup>
+    </View>
+  );
 }
+
+interface RecipeListProps {
+  recipes: readonly Recipe[];
+  query: string;
+  onClearQuery: () => void;
+}
+
+function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactElement {
+  const { t } = useTranslation('recipes');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { collection } = filter;
+  const catalog = useCatalog();
+  const searchRecipes = useMemo(() => createRecipeSearch(recipes, catalog), [recipes, catalog]);
+  const results = useMemo(
+    () => filterRecipes(searchRecipes(query), filter),
+    [searchRecipes, query, filter],
+  );
+  const members = useMemo(
+    () => filterRecipes(recipes, { ...EMPTY_FILTER, collection }),
+    [recipes, collection],
+  );
+  const tags = useMemo(() => listTags(members), [members]);
+
+  function clearFilters(): void {
+    setFilter(EMPTY_FILTER);
+    onClearQuery();
+  }
+
+  return (
+    <FlashList
+      data={results}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRecipe}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.item}>
+          <RecipeFilters
+            filter={filter}
+            tags={[...new Set([...tags, ...filter.tags])]}
+            onChange={setFilter}
+          />
+          {results.length > 0 && (
+            <AppText aria-live="polite" variant="overline" color="secondary">
+              {t('library.count', { count: results.length })}
+            </AppText>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        collection !== 'all' && members.length === 0 ? (
+          <EmptyState
+            icon={collection === 'family' ? 'people-outline' : 'book-outline'}
+            title={t(`library.${collection}.title`)}
+            message={t(`library.${collection}.message`)}
+          >
+            <Button label={t('library.import')} onPress={openImport} />
+            <Button variant="secondary" label={t('library.create')} onPress={openEditor} />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="search-outline"
+            title={t('library.noMatch.title')}
+            message={t('library.noMatch.message')}
+          >
+            <Button variant="secondary" label={t('library.clearFilters')} onPress={clearFilters} />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}
+
+/** Search, filters and the list of all recipes. It fills its parent and scrolls itself. */
+export function RecipeLibrary(): ReactElement {
+  const { t } = useTranslation('recipes');
+  const recipes = useRecipes();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <Column isFlexible>
+      <Row style={styles.item}>
+        <SearchField label={t('library.search')} value={query} onChangeText={setQuery} isFlexible />
+        <IconButton
+          variant="primary"
+          icon="add"
+          label={t('library.add')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </Row>
+      <Column isFlexible style={!recipes.data && styles.item}>
+        <QueryView query={recipes} skeletonHeights={[48, 90, 90, 90]}>
+          {(data) => (
+            <RecipeList recipes={data} query={deferredQuery} onClearQuery={() => setQuery('')} />
+          )}
+        </QueryView>
+      </Column>
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('library.add')}
+          items={[
+            {
+              title: t('library.import'),
+              subtitle: t('library.importHint'),
+              icon: 'download-outline',
+              onPress: openImport,
+            },
+            {
+              title: t('library.create'),
+              subtitle: t('library.createHint'),
+              icon: 'create-outline',
+              onPress: openEditor,
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  list: { paddingBottom: 72 },
+});

@@ -1,11 +1,12 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- ambient modules cannot be imported
 /// <reference path="./catalogAssets.d.ts" />
 import foods from '@tarelka/catalog/generated/foods.catalog';
+import recipes from '@tarelka/catalog/generated/recipes.catalog';
 import { Asset } from 'expo-asset';
 import { readAssetContent } from './readAssetContent';
 import type { CatalogServices, TextAssetName } from './types';
 
-const ASSET_MODULES: Record<TextAssetName, number> = { foods };
+const ASSET_MODULES: Record<TextAssetName, number> = { foods, recipes };
 
 export function createCatalogServices(): CatalogServices {
   return { readTextAsset: (name) => readAssetContent(Asset.fromModule(ASSET_MODULES[name])) };

@@ -1,5 +1,5 @@
 /** The base name of a `.catalog` file in packages/catalog/generated. */
-export type TextAssetName = 'foods';
+export type TextAssetName = 'foods' | 'recipes';
 
 export interface CatalogServices {
   /** Reads data that ships with the app outside the JavaScript bundle. */

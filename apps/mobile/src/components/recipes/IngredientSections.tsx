@@ -1,0 +1,37 @@
+import type { RecipeIngredient } from '@tarelka/core/recipes/recipe';
+import { Fragment, type ReactElement } from 'react';
+import { AppText } from '../ui/AppText';
+import { ListGroup } from '../ui/List';
+
+interface IngredientSectionsProps {
+  ingredients: readonly RecipeIngredient[];
+  renderRow: (ingredient: RecipeIngredient, index: number) => ReactElement;
+}
+
+/** One list per run of ingredients with the same section, under that section's heading. */
+export function IngredientSections({
+  ingredients,
+  renderRow,
+}: IngredientSectionsProps): ReactElement[] {
+  const startIndexes = ingredients.flatMap(({ section }, index) =>
+    section === ingredients[index - 1]?.section ? [] : index,
+  );
+  return startIndexes.map((startIndex, sectionIndex) => {
+    const members = ingredients.slice(startIndex, startIndexes[sectionIndex + 1]);
+    const heading = members[0]?.section;
+    return (
+      <Fragment key={startIndex}>
+        {heading ? (
+          <AppText role="heading" variant="subtitle">
+            {heading}
+          </AppText>
+        ) : null}
+        <ListGroup>
+          {members.map((ingredient, offset) => (
+            <Fragment key={offset}>{renderRow(ingredient, startIndex + offset)}</Fragment>
+          ))}
+        </ListGroup>
+      </Fragment>
+    );
+  });
+}

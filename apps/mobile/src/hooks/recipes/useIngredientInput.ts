@@ -1,0 +1,79 @@
+import type { Catalog } from '@tarelka/core/catalog/catalogTypes';
+import { nameSchema } from '@tarelka/core/common/language';
+import type { Food } from '@tarelka/core/foods/food';
+import { assignIngredientFood, reviseIngredientLine } from '@tarelka/core/recipes/ingredientLines';
+import {
+  ingredientLineSchema,
+  RECIPE_GRAMS_RANGE,
+  type RecipeIngredient,
+} from '@tarelka/core/recipes/recipe';
+import { useRef, useState } from 'react';
+import { createOptionalNumberFieldSchema, createTextFieldSchema } from '../formSchemas';
+import { useFormatters } from '../useFormatters';
+
+const lineFieldSchema = createTextFieldSchema(ingredientLineSchema);
+const gramsFieldSchema = createOptionalNumberFieldSchema(RECIPE_GRAMS_RANGE);
+
+interface TextInputState {
+  value: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+}
+
+interface IngredientInput extends Record<'line' | 'grams' | 'section', TextInputState> {
+  selectFood: (food: Food) => void;
+}
+
+/** The fields of one ingredient. Each valid edit goes to `onChange` at once, so closing loses none. */
+export function useIngredientInput(
+  ingredient: RecipeIngredient,
+  catalog: Catalog,
+  onChange: (ingredient: RecipeIngredient) => void,
+): IngredientInput {
+  const { language, formatInputNumber } = useFormatters();
+  const [lineText, setLineText] = useState(ingredient.line);
+  const [sectionText, setSectionText] = useState(ingredient.section ?? '');
+  /** Null shows the mass that was derived from the line. */
+  const [gramsText, setGramsText] = useState<string | null>(null);
+  /** Line edits start from the latest correction, which a half-typed line would otherwise reset. */
+  const correctedIngredient = useRef(ingredient);
+
+  function applyCorrection(corrected: RecipeIngredient): void {
+    correctedIngredient.current = corrected;
+    onChange(corrected);
+  }
+
+  return {
+    line: {
+      value: lineText,
+      error: lineFieldSchema.safeParse(lineText).error?.issues[0]?.message,
+      onChangeText(text) {
+        setLineText(text);
+        const { data: line } = lineFieldSchema.safeParse(text);
+        if (line === undefined) return;
+        setGramsText(null);
+        onChange(reviseIngredientLine(correctedIngredient.current, line, { catalog, language }));
+      },
+    },
+    grams: {
+      value: gramsText ?? formatInputNumber(ingredient.grams),
+      error: gramsFieldSchema.safeParse(gramsText ?? '').error?.issues[0]?.message,
+      onChangeText(text) {
+        setGramsText(text);
+        const { data: grams } = gramsFieldSchema.safeParse(text);
+        applyCorrection({ ...ingredient, grams: grams ?? null });
+      },
+    },
+    section: {
+      value: sectionText,
+      onChangeText(text) {
+        setSectionText(text);
+        applyCorrection({ ...ingredient, section: nameSchema.safeParse(text).data ?? null });
+      },
+    },
+    selectFood(food) {
+      const assigned = assignIngredientFood(ingredient, food);
+      applyCorrection(gramsText === null ? assigned : { ...assigned, grams: ingredient.grams });
+    },
+  };
+}

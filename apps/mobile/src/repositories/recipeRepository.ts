@@ -1,0 +1,47 @@
+import { formatInstant } from '@tarelka/core/common/dates';
+import {
+  COLLECTION_SCOPES,
+  convertRecordToRecipe,
+  listRecipeMediaIds,
+  type Recipe,
+  type RecipeContent,
+  type SavedCollection,
+} from '@tarelka/core/recipes/recipe';
+import { queueMediaUploads } from './media/mediaRepository';
+import type { RecordReader } from './sync/RecordReader';
+import type { RecordWriter } from './sync/RecordWriter';
+
+/** Lists the personal and family recipes, newest first. */
+export async function listSavedRecipes(reader: RecordReader): Promise<Recipe[]> {
+  const records = await reader.listRecords('recipes', { orderBy: 'createdAt DESC, id' });
+  return records.map(convertRecordToRecipe);
+}
+
+export async function countOwnRecipes(reader: RecordReader): Promise<number> {
+  return (await reader.listRecords('recipes')).filter(({ isOwn }) => isOwn).length;
+}
+
+export async function insertRecipe(
+  writer: RecordWriter,
+  recipe: RecipeContent & { id: string },
+  collection: SavedCollection,
+  timeMs: number,
+): Promise<void> {
+  await writer.saveRecords(
+    'recipes',
+    [{ ...recipe, visibility: 'private', createdAt: formatInstant(timeMs) }],
+    COLLECTION_SCOPES[collection],
+  );
+  await queueMediaUploads(writer.transaction, listRecipeMediaIds(recipe));
+}
+
+export async function patchRecipe(
+  writer: RecordWriter,
+  id: string,
+  patch: Partial<RecipeContent>,
+  collection?: SavedCollection,
+): Promise<void> {
+  await writer.updateRecord('recipes', id, patch);
+  if (collection) await writer.moveRecord('recipes', id, COLLECTION_SCOPES[collection]);
+  await queueMediaUploads(writer.transaction, patch.photoMediaIds ?? []);
+}

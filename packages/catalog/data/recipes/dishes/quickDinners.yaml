@@ -1,0 +1,521 @@
+chickpea-spinach-curry:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [indian]
+  cover: [plate, curry-rice]
+  ingredients: [300 g chickpeas, 100 g spinach, 300 g canned-tomatoes, 120 g rice, 1 onion, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 1 tsp coriander, 0.5 tsp turmeric, salt]
+  en: |
+    Chickpea and spinach curry
+    Boil the rinsed rice in plenty of salted water for 12 minutes and drain.
+    Meanwhile, fry the chopped onion in the oil for 4 minutes. Add the chopped garlic and spices and stir for 30 seconds.
+    Add the tomatoes and chickpeas and simmer for 8 minutes. Stir in the spinach, salt, and serve over the rice.
+  ru: |
+    Карри из нута со шпинатом
+    Варите промытый рис в большом количестве подсоленной воды 12 минут и слейте воду.
+    Тем временем обжарьте лук в масле 4 минуты. Добавьте рубленый чеснок и специи и помешивайте 30 секунд.
+    Добавьте томаты и нут и тушите 8 минут. Вмешайте шпинат, посолите и подавайте с рисом.
+
+red-lentil-dal:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [indian]
+  cover: [pumpkin]
+  ingredients: [140 g red-lentils, 100 g rice, 2 tomato, 10 g ginger, 10 g cilantro, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 0.5 tsp turmeric, 500 ml water, salt]
+  en: |
+    Red lentil dal with rice
+    Simmer the rinsed lentils in the hot water with the turmeric for 14 minutes, until they fall apart. In another pot, boil the rice for 12 minutes and drain.
+    Meanwhile, fry the chopped garlic, ginger and cumin in the oil for 1 minute. Add the diced tomatoes and cook for 4 minutes.
+    Stir this into the lentils, salt, and serve over the rice with cilantro.
+  ru: |
+    Дал из красной чечевицы с рисом
+    Варите промытую чечевицу в горячей воде с куркумой 14 минут, пока она не разварится. Отдельно варите рис 12 минут и слейте воду.
+    Тем временем обжарьте в масле рубленые чеснок и имбирь с зирой 1 минуту. Добавьте кубики помидоров и готовьте 4 минуты.
+    Вмешайте в чечевицу, посолите и подавайте с рисом и кинзой.
+
+mushroom-buckwheat:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [russian]
+  cover: [buckwheat]
+  ingredients: [180 g buckwheat, 350 g mushrooms, 1 onion, 10 g dill, 1 carrot, 2 tbsp oil, 380 ml water, salt, pepper]
+  en: |
+    Buckwheat with mushrooms and onion
+    Pour the boiling water over the rinsed buckwheat, salt, cover and simmer for 15 minutes.
+    Meanwhile, fry the sliced mushrooms in the oil over high heat for 6 minutes. Add the chopped onion and grated carrot and fry for 5 minutes more.
+    Fold into the buckwheat and add the dill and pepper.
+  ru: |
+    Гречка с грибами и луком
+    Залейте промытую гречку кипятком, посолите и варите под крышкой 15 минут.
+    Тем временем обжарьте нарезанные грибы в масле на сильном огне 6 минут. Добавьте лук и тёртую морковь и жарьте ещё 5 минут.
+    Смешайте с гречкой, добавьте укроп и перец.
+
+bean-chili:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [mexican, onePan]
+  cover: [tomato]
+  ingredients: [400 g kidney-beans, 150 g corn, 1 avocado, 400 g canned-tomatoes, 1 bell-pepper, 1 onion, 1 tbsp olive-oil, 2 tsp paprika, 1 tsp cumin, 0.25 tsp chili, salt]
+  en: |
+    Quick bean and corn chili
+    Fry the diced onion and pepper in the oil for 4 minutes. Stir in the spices.
+    Add the tomatoes, beans and corn, and simmer briskly for 10 minutes, until thick.
+    Salt and serve topped with the diced avocado.
+  ru: |
+    Быстрое чили с фасолью и кукурузой
+    Обжарьте кубики лука и перца в масле 4 минуты. Вмешайте специи.
+    Добавьте томаты, фасоль и кукурузу и тушите на среднем огне 10 минут до густоты.
+    Посолите и подавайте с кубиками авокадо.
+
+black-bean-tacos:
+  servings: 2
+  minutes: 15
+  meals: [dinner]
+  tags: [mexican]
+  cover: [plate, taco]
+  ingredients: [6 corn-tortilla, 300 g black-beans, 200 g mushrooms, 1 avocado, 120 g cabbage, 1 tbsp oil, 2 tbsp lime-juice, 1 tsp paprika, 1 tsp cumin, salt]
+  en: |
+    Mushroom and black bean tacos
+    Fry the chopped mushrooms in the oil over high heat for 5 minutes. Add the beans, spices and salt, and heat for 3 minutes.
+    Shred the cabbage and rub it with the lime juice and salt.
+    Warm the tortillas in a dry pan and fill them with the beans, cabbage and sliced avocado.
+  ru: |
+    Тако с грибами и чёрной фасолью
+    Обжарьте нарезанные грибы в масле на сильном огне 5 минут. Добавьте фасоль, специи и соль и прогрейте 3 минуты.
+    Нашинкуйте капусту и помните с соком лайма и солью.
+    Подогрейте тортильи на сухой сковороде и наполните фасолью, капустой и ломтиками авокадо.
+
+green-quinoa:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [onePan]
+  cover: [oats]
+  ingredients: [140 g quinoa, 250 g broccoli, 150 g peas, 2 tbsp lemon-juice, 30 g pumpkin-seeds, 2 clove garlic, 1.5 tbsp olive-oil, 350 ml water, salt]
+  en: |
+    Lemon quinoa with broccoli and peas
+    Fry the sliced garlic in the oil for 30 seconds. Add the rinsed quinoa, boiling water and salt, cover and simmer for 9 minutes.
+    Lay small broccoli florets and the peas on top, cover and cook for 6 minutes more.
+    Fluff with the lemon juice and sprinkle with the seeds.
+  ru: |
+    Киноа с брокколи, горошком и лимоном
+    Обжарьте ломтики чеснока в масле 30 секунд. Добавьте промытую киноа, кипяток и соль и варите под крышкой 9 минут.
+    Выложите сверху мелкие соцветия брокколи и горошек, накройте и готовьте ещё 6 минут.
+    Перемешайте с лимонным соком и посыпьте семечками.
+
+ginger-rice-noodles:
+  servings: 2
+  minutes: 15
+  meals: [dinner]
+  tags: [asian]
+  cover: [noodles]
+  ingredients: [160 g rice-noodles, 200 g broccoli, 1 bell-pepper, 1 carrot, 150 g peas, 15 g ginger, 2 clove garlic, 2 tbsp oil, 2 tbsp lime-juice, 1 tsp sugar, 0.25 tsp chili, salt]
+  en: |
+    Ginger and lime vegetable noodles
+    Cover the noodles with boiling water for 5 minutes, then drain.
+    Cut the vegetables small. Stir-fry the broccoli, pepper and carrot in the oil over high heat for 4 minutes. Add the peas, grated ginger, garlic and chili and fry for 2 minutes.
+    Add the noodles, lime juice, sugar and a generous pinch of salt, and toss until hot.
+  ru: |
+    Рисовая лапша с овощами, имбирём и лаймом
+    Залейте лапшу кипятком на 5 минут и слейте воду.
+    Мелко нарежьте овощи. Обжарьте брокколи, перец и морковь в масле на сильном огне 4 минуты. Добавьте горошек, тёртый имбирь, чеснок и чили и жарьте 2 минуты.
+    Добавьте лапшу, сок лайма, сахар и большую щепотку соли и прогрейте, помешивая.
+
+spanish-rice-and-beans:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [mediterranean]
+  cover: [golden]
+  ingredients: [140 g rice, 240 g kidney-beans, 1 bell-pepper, 40 g olives, 1 onion, 2 tbsp tomato-paste, 1.5 tbsp olive-oil, 2 tsp paprika, 10 g parsley, salt]
+  en: |
+    Paprika rice with beans and olives
+    Boil the rinsed rice in salted water for 11 minutes and drain.
+    Meanwhile, fry the diced onion and pepper in the oil for 6 minutes. Add the tomato paste, paprika, beans and a splash of water, and cook for 3 minutes.
+    Fold in the rice and sliced olives, heat through and sprinkle with parsley.
+  ru: |
+    Рис с фасолью, паприкой и маслинами
+    Варите промытый рис в подсоленной воде 11 минут и слейте воду.
+    Тем временем обжарьте кубики лука и перца в масле 6 минут. Добавьте томатную пасту, паприку, фасоль и немного воды и тушите 3 минуты.
+    Вмешайте рис и нарезанные маслины, прогрейте и посыпьте петрушкой.
+
+polenta-with-beans:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [italian]
+  cover: [golden]
+  ingredients: [120 g cornmeal, 250 g cherry-tomatoes, 240 g white-beans, 1 zucchini, 2 clove garlic, 2 tbsp olive-oil, 1 tsp oregano, 600 ml water, salt, pepper]
+  en: |
+    Soft polenta with tomatoes and beans
+    Whisk the cornmeal into the boiling salted water and cook over low heat for 12 minutes, stirring often.
+    Meanwhile, fry the diced zucchini in the oil for 4 minutes. Add the sliced garlic, halved tomatoes, beans and oregano, and cook for 6 minutes, until saucy.
+    Season and spoon over the polenta.
+  ru: |
+    Полента с помидорами и фасолью
+    Всыпьте крупу в кипящую подсоленную воду, помешивая венчиком, и варите на слабом огне 12 минут.
+    Тем временем обжарьте кубики кабачка в масле 4 минуты. Добавьте чеснок, половинки помидоров, фасоль и орегано и тушите 6 минут.
+    Посолите, поперчите и выложите на поленту.
+
+aloo-gobi:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [indian]
+  cover: [pan]
+  ingredients: [400 g potatoes, 240 g chickpeas, 1 tomato, 300 g cauliflower, 10 g ginger, 2 tbsp oil, 1 tsp cumin, 1 tsp turmeric, 10 g cilantro, salt]
+  en: |
+    Spiced potatoes, cauliflower and chickpeas
+    Boil the potatoes in 1.5 cm cubes in salted water for 4 minutes. Add small cauliflower florets, boil for 3 minutes more and drain.
+    Fry the grated ginger and spices in the oil for 30 seconds. Add the vegetables and chickpeas and fry over high heat for 6 minutes.
+    Stir in the diced tomato, salt and sprinkle with cilantro.
+  ru: |
+    Пряный картофель с цветной капустой и нутом
+    Варите картофель кубиками по 1,5 см в подсоленной воде 4 минуты. Добавьте мелкие соцветия капусты, варите ещё 3 минуты и слейте воду.
+    Прогрейте в масле тёртый имбирь и специи 30 секунд. Добавьте овощи и нут и жарьте на сильном огне 6 минут.
+    Вмешайте кубики помидора, посолите и посыпьте кинзой.
+
+sweet-potato-lentil-stew:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [onePan]
+  cover: [pumpkin]
+  ingredients: [350 g sweet-potatoes, 130 g red-lentils, 80 g spinach, 1 tbsp lemon-juice, 2 clove garlic, 1 tbsp tomato-paste, 1.5 tbsp olive-oil, 1 tsp coriander, 0.25 tsp cinnamon, 600 ml water, salt]
+  en: |
+    Sweet potato and lentil stew
+    Fry the chopped garlic, tomato paste and spices in the oil for 1 minute.
+    Add the sweet potatoes in 1 cm cubes, the rinsed lentils and boiling water. Cover and simmer for 13 minutes, stirring twice.
+    Stir in the spinach, lemon juice and salt.
+  ru: |
+    Рагу из батата и чечевицы
+    Обжарьте в масле рубленый чеснок, томатную пасту и специи 1 минуту.
+    Добавьте батат кубиками по 1 см, промытую чечевицу и кипяток. Тушите под крышкой 13 минут, дважды перемешав.
+    Вмешайте шпинат, лимонный сок и соль.
+
+chicken-stir-fry:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [asian]
+  cover: [rice]
+  ingredients: [300 g chicken-breast, 250 g broccoli, 1 bell-pepper, 120 g rice, 30 g cashews, 3 tbsp soy-sauce, 2 tsp honey, 10 g ginger, 1 tbsp oil]
+  en: |
+    Chicken, broccoli and cashew stir-fry
+    Boil the rinsed rice for 12 minutes and drain.
+    Meanwhile, stir-fry thin strips of chicken in the oil over high heat for 4 minutes. Add small broccoli florets, the sliced pepper and a splash of water, and cook for 4 minutes more.
+    Add the grated ginger, soy sauce, honey and cashews. Toss for 1 minute and serve over the rice.
+  ru: |
+    Курица с брокколи и кешью
+    Варите промытый рис 12 минут и слейте воду.
+    Тем временем обжарьте тонкие полоски курицы в масле на сильном огне 4 минуты. Добавьте мелкие соцветия брокколи, перец и немного воды и готовьте ещё 4 минуты.
+    Добавьте тёртый имбирь, соевый соус, мёд и кешью. Прогрейте 1 минуту и подавайте с рисом.
+
+lemon-chicken-couscous:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [mediterranean]
+  cover: [golden]
+  ingredients: [320 g chicken-breast, 2 tbsp lemon-juice, 1 zucchini, 120 g couscous, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp oregano, 160 ml water, salt, pepper]
+  en: |
+    Lemon chicken with couscous
+    Pour the boiling water over the couscous, salt it and cover.
+    Slice the chicken into thin cutlets and rub with the oregano, salt and pepper. Fry in the oil for 4 minutes on each side, until cooked through, and lift out.
+    Fry the sliced zucchini and garlic in the same pan for 4 minutes. Return the chicken, add the lemon juice and serve over the fluffed couscous.
+  ru: |
+    Лимонная курица с кускусом
+    Залейте кускус кипятком, посолите и накройте.
+    Разрежьте курицу на тонкие пласты, натрите орегано, солью и перцем. Жарьте в масле по 4 минуты с каждой стороны до готовности и выньте.
+    Там же обжарьте кружки кабачка с чесноком 4 минуты. Верните курицу, полейте лимонным соком и подавайте с кускусом.
+
+creamy-chicken-pasta:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [pasta]
+  cover: [noodles]
+  ingredients: [150 g pasta, 250 g chicken-breast, 200 g mushrooms, 20 g parmesan, 120 ml cream, 2 clove garlic, 2 tsp olive-oil, salt, pepper]
+  en: |
+    Creamy chicken and mushroom pasta
+    Boil the pasta in salted water for 10 minutes. Save a cup of the water and drain.
+    Meanwhile, fry small pieces of chicken and the sliced mushrooms in the oil over high heat for 8 minutes. Add the chopped garlic and cream and simmer for 2 minutes.
+    Toss with the pasta and grated Parmesan, loosening with the saved water. Season.
+  ru: |
+    Паста с курицей и грибами в сливках
+    Варите макароны в подсоленной воде 10 минут. Слейте воду, оставив один стакан.
+    Тем временем обжарьте кусочки курицы и грибы в масле на сильном огне 8 минут. Добавьте чеснок и сливки и тушите 2 минуты.
+    Смешайте с макаронами и тёртым пармезаном, подливая воду от варки. Посолите и поперчите.
+
+chicken-fajitas:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [mexican, onePan]
+  cover: [pan]
+  ingredients: [320 g chicken-breast, 2 bell-pepper, 1 red-onion, 6 corn-tortilla, 1.5 tbsp oil, 2 tsp paprika, 1 tsp cumin, 2 tbsp lime-juice, salt]
+  en: |
+    Chicken fajitas
+    Cut the chicken, peppers and onion into strips. Toss the chicken with the spices and salt.
+    Fry the chicken in the oil over high heat for 4 minutes. Add the vegetables and fry for 5 minutes, until charred at the edges and cooked through.
+    Add the lime juice and serve in warm tortillas.
+  ru: |
+    Фахитас с курицей
+    Нарежьте курицу, перец и лук полосками. Смешайте курицу со специями и солью.
+    Обжарьте курицу в масле на сильном огне 4 минуты. Добавьте овощи и жарьте 5 минут до подпалин и полной готовности.
+    Полейте соком лайма и подавайте в тёплых тортильях.
+
+turkey-buckwheat-skillet:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: []
+  cover: [buckwheat]
+  ingredients: [320 g turkey, 200 g green-beans, 150 g cherry-tomatoes, 130 g buckwheat, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp paprika, 280 ml water, salt]
+  en: |
+    Turkey with green beans and buckwheat
+    Pour the boiling water over the rinsed buckwheat, salt, cover and simmer for 15 minutes.
+    Meanwhile, fry strips of turkey with the paprika in the oil for 5 minutes. Add the green beans and a splash of water, cover and cook for 5 minutes more.
+    Add the halved tomatoes, chopped garlic and salt, cook for 2 minutes and serve with the buckwheat.
+  ru: |
+    Индейка со стручковой фасолью и гречкой
+    Залейте промытую гречку кипятком, посолите и варите под крышкой 15 минут.
+    Тем временем обжарьте полоски индейки с паприкой в масле 5 минут. Добавьте фасоль и немного воды и тушите под крышкой ещё 5 минут.
+    Добавьте половинки помидоров, чеснок и соль, готовьте 2 минуты и подавайте с гречкой.
+
+navy-style-pasta:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [russian, pasta]
+  cover: [noodles]
+  ingredients: [160 g pasta, 250 g ground-beef, 1 onion, 10 g parsley, 1 tbsp tomato-paste, 1 tsp oil, salt, pepper]
+  en: |
+    Navy-style pasta
+    Boil the pasta in salted water for 10 minutes. Save a cup of the water and drain.
+    Meanwhile, fry the chopped onion in the oil for 3 minutes. Add the beef and fry for 8 minutes, breaking it up, until brown. Stir in the tomato paste and season.
+    Toss with the pasta and a little of its water, and sprinkle with parsley.
+  ru: |
+    Макароны по-флотски
+    Варите макароны в подсоленной воде 10 минут. Слейте воду, оставив один стакан.
+    Тем временем обжарьте лук в масле 3 минуты. Добавьте фарш и жарьте 8 минут, разбивая комки. Вмешайте томатную пасту, посолите и поперчите.
+    Смешайте с макаронами, подлив немного воды от варки, и посыпьте петрушкой.
+
+beef-noodle-stir-fry:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [asian]
+  cover: [noodles]
+  ingredients: [280 g beef, 1 bell-pepper, 1 carrot, 130 g rice-noodles, 30 g scallions, 2 clove garlic, 3 tbsp soy-sauce, 1 tsp sugar, 1 tbsp oil, 2 tsp sesame-seeds]
+  en: |
+    Beef and pepper noodles
+    Cover the noodles with boiling water for 5 minutes and drain. Slice the beef thinly across the grain and cut the vegetables into strips.
+    Sear the beef in the very hot oil for 2 minutes and lift it out. Stir-fry the pepper, carrot and garlic for 3 minutes.
+    Add the beef, noodles, soy sauce and sugar and toss for 1 minute. Sprinkle with the scallions and sesame seeds.
+  ru: |
+    Лапша с говядиной и перцем
+    Залейте лапшу кипятком на 5 минут и слейте воду. Тонко нарежьте говядину поперёк волокон, овощи — соломкой.
+    Обжарьте мясо в раскалённом масле 2 минуты и выньте. Обжарьте перец, морковь и чеснок 3 минуты.
+    Добавьте мясо, лапшу, соевый соус и сахар и прогрейте 1 минуту. Посыпьте зелёным луком и кунжутом.
+
+pork-with-apples:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: []
+  cover: [golden]
+  ingredients: [320 g pork-tenderloin, 1 apple, 1 red-onion, 120 g bulgur, 1.5 tbsp oil, 2 tsp mustard, 0.5 tsp thyme, 260 ml water, salt, pepper]
+  en: |
+    Pork medallions with apple and bulgur
+    Pour the boiling water over the bulgur, salt, cover and simmer for 12 minutes.
+    Meanwhile, cut the pork into 2 cm slices, season and fry in the oil for 3 minutes on each side. Lift out.
+    Fry thin wedges of apple and onion with the thyme for 4 minutes. Stir in the mustard and a splash of water, return the pork and simmer for 2 minutes. Serve with the bulgur.
+  ru: |
+    Свиные медальоны с яблоком и булгуром
+    Залейте булгур кипятком, посолите и варите под крышкой 12 минут.
+    Тем временем нарежьте свинину ломтями по 2 см, посолите, поперчите и жарьте в масле по 3 минуты с каждой стороны. Выньте.
+    Обжарьте дольки яблока и лука с тимьяном 4 минуты. Добавьте горчицу и немного воды, верните мясо и тушите 2 минуты. Подавайте с булгуром.
+
+chicken-liver-in-sour-cream:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [russian]
+  cover: [buckwheat]
+  ingredients: [320 g chicken-liver, 1 onion, 5 tbsp sour-cream, 120 g buckwheat, 1 tbsp oil, 260 ml water, 5 g dill, salt, pepper]
+  en: |
+    Chicken liver in sour cream
+    Pour the boiling water over the rinsed buckwheat, salt, cover and simmer for 15 minutes.
+    Meanwhile, trim and halve the livers. Fry the sliced onion in the oil for 3 minutes, add the liver and fry for 5 minutes.
+    Stir in the sour cream, season, cover and simmer for 5 minutes more, until no longer pink inside. Serve with the buckwheat and dill.
+  ru: |
+    Куриная печень в сметане с гречкой
+    Залейте промытую гречку кипятком, посолите и варите под крышкой 15 минут.
+    Тем временем зачистите печень и разрежьте пополам. Обжарьте лук в масле 3 минуты, добавьте печень и жарьте 5 минут.
+    Добавьте сметану, соль и перец и тушите под крышкой ещё 5 минут до готовности. Подавайте с гречкой и укропом.
+
+teriyaki-salmon:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [asian]
+  cover: [rice]
+  ingredients: [280 g salmon, 250 g broccoli, 10 g ginger, 120 g rice, 3 tbsp soy-sauce, 1 tbsp honey, 1 tsp oil, 1 tsp sesame-seeds]
+  en: |
+    Teriyaki salmon with rice
+    Boil the rinsed rice for 8 minutes, add the broccoli florets for 4 minutes more, and drain.
+    Meanwhile, fry the salmon in the oil over medium-high heat for 3 minutes on each side.
+    Add the soy sauce, honey and grated ginger. Bubble for 1 minute, spooning the glaze over the fish. Serve with the rice and sesame seeds.
+  ru: |
+    Лосось терияки с рисом
+    Варите промытый рис 8 минут, добавьте соцветия брокколи ещё на 4 минуты и слейте воду.
+    Тем временем жарьте лосось в масле на огне выше среднего по 3 минуты с каждой стороны.
+    Добавьте соевый соус, мёд и тёртый имбирь. Уваривайте 1 минуту, поливая рыбу. Подавайте с рисом и кунжутом.
+
+cod-in-tomato-sauce:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [mediterranean]
+  cover: [tomato]
+  ingredients: [350 g cod, 40 g olives, 10 g parsley, 400 g canned-tomatoes, 120 g rice, 3 clove garlic, 1.5 tbsp olive-oil, 1 tsp oregano, salt]
+  en: |
+    Cod with tomatoes and olives
+    Boil the rinsed rice in salted water for 12 minutes and drain.
+    Meanwhile, fry the sliced garlic in the oil for 1 minute. Add the tomatoes, olives and oregano and simmer for 5 minutes.
+    Salt the cod, nestle it in the sauce, cover and cook for 7 minutes, until it flakes. Serve with the rice and parsley.
+  ru: |
+    Треска с томатами и маслинами
+    Варите промытый рис в подсоленной воде 12 минут и слейте воду.
+    Тем временем обжарьте чеснок в масле 1 минуту. Добавьте томаты, маслины и орегано и тушите 5 минут.
+    Посолите треску, положите в соус и готовьте под крышкой 7 минут. Подавайте с рисом и петрушкой.
+
+garlic-shrimp-spaghetti:
+  servings: 2
+  minutes: 15
+  meals: [dinner]
+  tags: [italian, pasta]
+  cover: [noodles]
+  ingredients: [170 g spaghetti, 280 g shrimp, 4 clove garlic, 2 tbsp lemon-juice, 2 tbsp olive-oil, 0.25 tsp chili, 15 g parsley, salt]
+  en: |
+    Garlic shrimp spaghetti
+    Boil the spaghetti in salted water for 9 minutes. Save a cup of the water and drain.
+    Meanwhile, warm the sliced garlic and chili in the oil for 1 minute. Add the shrimp and fry for 3 minutes, until pink.
+    Toss with the spaghetti, lemon juice, parsley and a little of the saved water.
+  ru: |
+    Спагетти с креветками и чесноком
+    Варите спагетти в подсоленной воде 9 минут. Слейте воду, оставив один стакан.
+    Тем временем прогрейте в масле ломтики чеснока и чили 1 минуту. Добавьте креветки и жарьте 3 минуты.
+    Смешайте со спагетти, лимонным соком и петрушкой, подлив немного воды от варки.
+
+tuna-tomato-pasta:
+  servings: 2
+  minutes: 15
+  meals: [dinner]
+  tags: [italian, pasta]
+  cover: [noodles]
+  ingredients: [170 g pasta, 180 g tuna, 300 g canned-tomatoes, 30 g olives, 2 clove garlic, 1.5 tbsp olive-oil, salt, pepper]
+  en: |
+    Pasta with tuna and tomatoes
+    Boil the pasta in salted water for 10 minutes and drain.
+    Meanwhile, fry the chopped garlic in the oil for 1 minute. Add the tomatoes and simmer for 7 minutes.
+    Stir in the tuna, olives and pasta, and season.
+  ru: |
+    Паста с тунцом и томатами
+    Варите макароны в подсоленной воде 10 минут и слейте воду.
+    Тем временем обжарьте чеснок в масле 1 минуту. Добавьте томаты и тушите 7 минут.
+    Вмешайте тунец, маслины и макароны, посолите и поперчите.
+
+carbonara:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [italian, pasta]
+  cover: [noodles]
+  ingredients: [170 g spaghetti, 90 g bacon, 2 egg, 40 g parmesan, salt, pepper]
+  en: |
+    Spaghetti carbonara
+    Boil the spaghetti in lightly salted water for 9 minutes. Save a cup of the water and drain.
+    Meanwhile, fry the chopped bacon for 6 minutes, until crisp. Beat the eggs with the grated Parmesan and plenty of pepper.
+    Toss the hot spaghetti with the bacon. Off the heat, add the eggs and a splash of the water, and stir quickly until the sauce thickens.
+  ru: |
+    Спагетти карбонара
+    Варите спагетти в слегка подсоленной воде 9 минут. Слейте воду, оставив один стакан.
+    Тем временем обжарьте нарезанный бекон 6 минут до хруста. Взбейте яйца с тёртым пармезаном и перцем.
+    Смешайте горячие спагетти с беконом. Снимите с огня, влейте яйца и немного воды от варки и быстро перемешивайте, пока соус не загустеет.
+
+spaghetti-pomodoro:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [italian, pasta]
+  cover: [plate, spaghetti]
+  ingredients: [190 g spaghetti, 400 g canned-tomatoes, 10 g basil, 3 clove garlic, 2 tbsp olive-oil, salt]
+  en: |
+    Spaghetti with tomato and basil
+    Warm the sliced garlic in the oil for 1 minute. Add the tomatoes and salt, and simmer for 14 minutes, until thick.
+    Meanwhile, boil the spaghetti in salted water for 8 minutes.
+    Lift the spaghetti into the sauce with a little of its water. Toss for 1 minute and add the torn basil.
+  ru: |
+    Спагетти с томатами и базиликом
+    Прогрейте ломтики чеснока в масле 1 минуту. Добавьте томаты и соль и тушите 14 минут до густоты.
+    Тем временем варите спагетти в подсоленной воде 8 минут.
+    Переложите спагетти в соус, подлив немного воды от варки. Перемешивайте 1 минуту и добавьте базилик.
+
+egg-fried-rice:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [asian]
+  cover: [golden]
+  ingredients: [140 g rice, 4 egg, 150 g peas, 1 carrot, 30 g scallions, 2 tbsp soy-sauce, 1 tbsp oil, 1 tsp sesame-oil]
+  en: |
+    Egg fried rice
+    Boil the rinsed rice for 10 minutes. Rinse under cold water and drain very well.
+    Meanwhile, fry the finely diced carrot and the peas in the oil for 4 minutes. Push aside, add the beaten eggs and scramble them.
+    Add the rice and fry over high heat for 3 minutes. Stir in the soy sauce, sesame oil and scallions.
+  ru: |
+    Жареный рис с яйцом
+    Варите промытый рис 10 минут. Промойте холодной водой и дайте полностью стечь.
+    Тем временем обжарьте в масле мелкие кубики моркови и горошек 4 минуты. Сдвиньте к краю, влейте взбитые яйца и помешивайте, пока они не схватятся.
+    Добавьте рис и жарьте на сильном огне 3 минуты. Вмешайте соевый соус, кунжутное масло и зелёный лук.
+
+sesame-tofu:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [asian]
+  cover: [rice]
+  ingredients: [300 g tofu, 200 g green-beans, 2 clove garlic, 120 g rice, 1 tbsp starch, 3 tbsp soy-sauce, 2 tsp sugar, 1.5 tbsp oil, 2 tsp sesame-seeds]
+  en: |
+    Sticky sesame tofu
+    Boil the rinsed rice for 7 minutes, add the green beans for 5 minutes more, and drain.
+    Meanwhile, pat the tofu dry, cube it and toss in the starch. Fry in the oil for 8 minutes, turning, until crisp.
+    Add the chopped garlic, soy sauce, sugar and a splash of water, and toss for 1 minute. Serve on the rice with the sesame seeds.
+  ru: |
+    Тофу в глазури с кунжутом
+    Варите промытый рис 7 минут, добавьте фасоль ещё на 5 минут и слейте воду.
+    Тем временем обсушите тофу, нарежьте кубиками и обваляйте в крахмале. Жарьте в масле 8 минут, переворачивая, до корочки.
+    Добавьте чеснок, соевый соус, сахар и немного воды и перемешивайте 1 минуту. Подавайте на рисе с кунжутом.
+
+fish-tacos:
+  servings: 2
+  minutes: 20
+  meals: [dinner]
+  tags: [mexican]
+  cover: [plate, taco]
+  ingredients: [320 g cod, 1 avocado, 2 tbsp lime-juice, 6 corn-tortilla, 150 g cabbage, 80 g yogurt, 1 tbsp oil, 2 tsp paprika, salt]
+  en: |
+    Fish tacos with lime slaw
+    Shred the cabbage finely and mix it with the yogurt, lime juice and salt.
+    Rub the cod with the paprika and salt. Fry in the oil for 3 minutes on each side and break into large flakes.
+    Warm the tortillas and fill them with the slaw, fish and sliced avocado.
+  ru: |
+    Тако с рыбой и капустой
+    Тонко нашинкуйте капусту и смешайте с йогуртом, соком лайма и солью.
+    Натрите треску паприкой и солью. Жарьте в масле по 3 минуты с каждой стороны и разделите на крупные кусочки.
+    Подогрейте тортильи и наполните капустой, рыбой и ломтиками авокадо.

@@ -1,0 +1,337 @@
+roasted-chickpeas:
+  servings: 2
+  minutes: 35
+  meals: [snack]
+  tags: [oven]
+  cover: [plate, chickpeas]
+  ingredients: [240 g chickpeas, 2 tsp olive-oil, 1 tsp paprika, 0.5 tsp cumin, salt]
+  en: |
+    Crunchy paprika chickpeas
+    Heat the oven to 200 °C. Rinse the chickpeas and dry them very well on a towel.
+    Toss with the oil and salt and roast for 25–30 minutes, shaking the tray twice, until crisp.
+    Toss with the spices while hot.
+  ru: |
+    Хрустящий нут с паприкой
+    Разогрейте духовку до 200 °C. Промойте нут и тщательно обсушите полотенцем.
+    Смешайте с маслом и солью и запекайте 25–30 минут до хруста, дважды встряхнув противень.
+    Горячий нут перемешайте со специями.
+
+date-cocoa-bites:
+  servings: 5
+  minutes: 15
+  meals: [snack]
+  tags: [noCook, makeAhead]
+  cover: [plate, meatballs, chocolate-bar]
+  ingredients: [180 g dates, 80 g sunflower-seeds, 2 tbsp cocoa, salt]
+  en: |
+    Date and cocoa bites
+    Cover the dates with hot water for 5 minutes, then drain well.
+    Grind the seeds in a food processor. Add the dates, half the cocoa and a pinch of salt, and process to a sticky paste.
+    Roll into walnut-size balls and coat in the remaining cocoa. They keep for a week in the refrigerator.
+  ru: |
+    Конфеты из фиников и какао
+    Залейте финики горячей водой на 5 минут, затем хорошо обсушите.
+    Измельчите семечки в комбайне. Добавьте финики, половину какао и щепотку соли и пробейте до липкой массы.
+    Скатайте шарики с грецкий орех и обваляйте в оставшемся какао. В холодильнике они хранятся неделю.
+
+fruit-salad:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook]
+  cover: [plate]
+  ingredients: [1 orange, 1 apple, 1 banana, 100 g blueberries, 1 tbsp lime-juice]
+  en: |
+    Fruit salad with lime
+    Peel the orange and cut it up over a bowl to catch the juice. Dice the apple and slice the banana.
+    Toss with the blueberries and lime juice and leave for 5 minutes.
+  ru: |
+    Фруктовый салат с лаймом
+    Очистите апельсин и нарежьте над миской, чтобы сохранить сок. Яблоко нарежьте кубиками, банан — кружочками.
+    Перемешайте с голубикой и соком лайма и оставьте на 5 минут.
+
+guacamole:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [mexican, noCook]
+  cover: [green]
+  ingredients: [1 avocado, 2 carrot, 1 tbsp lime-juice, 1 tomato, 1 cucumber, 5 g cilantro, salt]
+  en: |
+    Guacamole with vegetable sticks
+    Mash the avocado with the lime juice and salt. Stir in the finely diced tomato and chopped cilantro.
+    Cut the carrots and cucumber into sticks for dipping.
+  ru: |
+    Гуакамоле с овощными палочками
+    Разомните авокадо с соком лайма и солью. Вмешайте мелко нарезанные помидор и кинзу.
+    Нарежьте морковь и огурец брусочками и макайте в гуакамоле.
+
+white-bean-dip:
+  servings: 3
+  minutes: 10
+  meals: [snack]
+  tags: [noCook, makeAhead]
+  cover: [cream]
+  ingredients: [240 g white-beans, 2 bell-pepper, 1 tbsp lemon-juice, 1 clove garlic, 1.5 tbsp olive-oil, 5 g dill, salt]
+  en: |
+    White bean dip with peppers
+    Blend the beans with the garlic, lemon juice, oil and salt, adding water by the spoonful until smooth.
+    Stir in the chopped dill and serve with strips of pepper.
+  ru: |
+    Паштет из белой фасоли с перцем
+    Взбейте блендером фасоль с чесноком, лимонным соком, маслом и солью, по ложке подливая воду до гладкости.
+    Вмешайте рубленый укроп и подавайте с полосками перца.
+
+stovetop-popcorn:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: []
+  cover: [plate, popcorn]
+  ingredients: [60 g popcorn-kernels, 1 tbsp oil, 0.5 tsp paprika, salt]
+  en: |
+    Stovetop popcorn
+    Heat the oil with a few kernels in a large covered pot over medium heat. When they pop, add the rest.
+    Cook with the lid slightly ajar for 3 minutes, shaking the pot, until the popping slows down.
+    Toss with the paprika and salt.
+  ru: |
+    Домашний попкорн
+    Нагрейте масло с несколькими зёрнами в большой кастрюле под крышкой на среднем огне. Когда они раскроются, всыпьте остальные.
+    Готовьте под чуть сдвинутой крышкой 3 минуты, встряхивая, пока хлопки не станут редкими.
+    Перемешайте с паприкой и солью.
+
+baked-apples:
+  servings: 2
+  minutes: 40
+  meals: [snack]
+  tags: [russian, oven]
+  cover: [bake]
+  ingredients: [2 apple, 30 g raisins, 20 g pumpkin-seeds, 2 tsp sugar, 0.5 tsp cinnamon]
+  en: |
+    Baked apples with raisins
+    Heat the oven to 180 °C. Core the apples without cutting through the base and prick the skins.
+    Fill with the raisins, chopped seeds, sugar and cinnamon.
+    Stand them in a dish with a little water and bake for 30 minutes, until soft.
+  ru: |
+    Печёные яблоки с изюмом
+    Разогрейте духовку до 180 °C. Вырежьте у яблок сердцевину, оставив дно, и наколите кожицу.
+    Наполните изюмом, рублеными семечками, сахаром и корицей.
+    Поставьте в форму, подлейте немного воды и запекайте 30 минут до мягкости.
+
+seed-trail-mix:
+  servings: 4
+  minutes: 10
+  meals: [snack]
+  tags: [makeAhead]
+  cover: [plate]
+  ingredients: [50 g pumpkin-seeds, 60 g dried-apricots, 40 g raisins, 40 g sunflower-seeds, salt]
+  en: |
+    Seed and dried fruit mix
+    Toast the seeds with a pinch of salt in a dry pan over medium heat for 4 minutes, stirring. Cool on a plate.
+    Mix with the raisins and chopped apricots. Keep in a closed jar for up to two weeks.
+  ru: |
+    Смесь семечек и сухофруктов
+    Подсушите семечки со щепоткой соли на сухой сковороде 4 минуты, помешивая. Остудите на тарелке.
+    Смешайте с изюмом и нарезанной курагой. Храните в закрытой банке до двух недель.
+
+avocado-rice-cakes:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook]
+  cover: [plate]
+  ingredients: [1 avocado, 100 g cherry-tomatoes, 1 tsp lemon-juice, 4 rice-cake, salt, pepper]
+  en: |
+    Rice cakes with avocado
+    Mash the avocado with the lemon juice, salt and pepper.
+    Spread on the rice cakes just before eating and top with the sliced tomatoes.
+  ru: |
+    Рисовые хлебцы с авокадо
+    Разомните авокадо с лимонным соком, солью и перцем.
+    Намажьте на хлебцы перед самой едой и выложите ломтики помидоров.
+
+hummus-with-carrots:
+  servings: 4
+  minutes: 10
+  meals: [snack]
+  tags: [middleEastern, noCook, makeAhead]
+  cover: [cream]
+  ingredients: [240 g chickpeas, 4 carrot, 2 tbsp lemon-juice, 2 tbsp tahini, 1 clove garlic, 1 tbsp olive-oil, 60 ml water, 0.5 tsp cumin, salt]
+  en: |
+    Hummus with carrot sticks
+    Blend the tahini, lemon juice, garlic and cold water until pale.
+    Add the chickpeas, cumin and salt and blend for 3 minutes, until very smooth.
+    Drizzle with the oil and serve with carrot sticks.
+  ru: |
+    Хумус с морковными палочками
+    Взбейте блендером тахини, лимонный сок, чеснок и холодную воду, пока масса не посветлеет.
+    Добавьте нут, зиру и соль и взбивайте 3 минуты до гладкости.
+    Полейте маслом и подавайте с брусочками моркови.
+
+apple-peanut-butter:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook]
+  cover: [plate]
+  ingredients: [2 apple, 2 tbsp peanut-butter, 15 g raisins, 0.25 tsp cinnamon]
+  en: |
+    Apple rings with peanut butter
+    Core the apples and slice them into rings 1 cm thick.
+    Spread with the peanut butter and sprinkle with the raisins and cinnamon.
+  ru: |
+    Яблочные кольца с арахисовой пастой
+    Удалите у яблок сердцевину и нарежьте их кольцами толщиной 1 см.
+    Намажьте арахисовой пастой, посыпьте изюмом и корицей.
+
+kefir-smoothie:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook]
+  cover: [berry]
+  ingredients: [400 ml kefir, 150 g strawberries, 1 banana, 2 tsp honey]
+  en: |
+    Strawberry kefir smoothie
+    Hull the strawberries and slice the banana.
+    Blend with the cold kefir and honey for 1 minute and serve at once.
+  ru: |
+    Клубничный смузи на кефире
+    Очистите клубнику и нарежьте банан.
+    Взбивайте блендером с холодным кефиром и мёдом 1 минуту и сразу подавайте.
+
+tzatziki:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [mediterranean]
+  cover: [cream]
+  ingredients: [200 g yogurt, 1 cucumber, 1 pita, 5 g dill, 1 clove garlic, 2 tsp olive-oil, salt]
+  en: |
+    Tzatziki with warm pita
+    Grate the cucumber, salt it and squeeze out the liquid.
+    Mix with the yogurt, crushed garlic, chopped dill and oil.
+    Warm the pita in a dry pan for 1 minute on each side and cut it into wedges.
+  ru: |
+    Дзадзики с тёплой питой
+    Натрите огурец, посолите и отожмите.
+    Смешайте с йогуртом, давленым чесноком, рубленым укропом и маслом.
+    Подогрейте питу на сухой сковороде по 1 минуте с каждой стороны и нарежьте треугольниками.
+
+herbed-tvorog-toast:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [russian, sandwich, noCook]
+  cover: [plate, bread, dollop, cucumber]
+  ingredients: [150 g tvorog, 2 slice rye-bread, 1 cucumber, 1 tbsp sour-cream, 10 g dill, salt, pepper]
+  en: |
+    Rye bread with herbed tvorog
+    Mash the tvorog with the sour cream, chopped dill, salt and pepper.
+    Spread thickly on the bread and top with cucumber slices.
+  ru: |
+    Ржаной хлеб с творогом и зеленью
+    Разомните творог со сметаной, рубленым укропом, солью и перцем.
+    Щедро намажьте на хлеб и выложите ломтики огурца.
+
+deviled-eggs:
+  servings: 2
+  minutes: 20
+  meals: [snack]
+  tags: []
+  cover: [plate, fried-egg, fried-egg, herb]
+  ingredients: [4 egg, 1 tbsp mayonnaise, 1 tsp mustard, 10 g scallions, 0.25 tsp paprika, salt]
+  en: |
+    Deviled eggs
+    Boil the eggs for 10 minutes, cool in cold water, peel and halve.
+    Mash the yolks with the mayonnaise, mustard and salt, and spoon back into the whites.
+    Sprinkle with the paprika and sliced scallions.
+  ru: |
+    Фаршированные яйца
+    Варите яйца 10 минут, остудите в холодной воде, очистите и разрежьте пополам.
+    Разомните желтки с майонезом, горчицей и солью и наполните белки.
+    Посыпьте паприкой и зелёным луком.
+
+tomato-bruschetta:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [italian, sandwich]
+  cover: [plate]
+  ingredients: [3 slice bread, 2 tomato, 5 g basil, 1 clove garlic, 1 tbsp olive-oil, salt]
+  en: |
+    Tomato bruschetta
+    Dice the tomatoes and mix them with the torn basil, oil and salt.
+    Toast the bread until crisp and rub it with the cut garlic.
+    Halve the slices and spoon the tomatoes on top.
+  ru: |
+    Брускетта с помидорами
+    Нарежьте помидоры кубиками и смешайте с листьями базилика, маслом и солью.
+    Поджарьте хлеб до хруста и натрите разрезанным чесноком.
+    Разрежьте ломтики пополам и выложите на них помидоры.
+
+carrot-apple-salad:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [russian, salad, noCook]
+  cover: [plate]
+  ingredients: [2 carrot, 1 apple, 20 g walnuts, 2 tbsp sour-cream, 1 tsp honey]
+  en: |
+    Carrot and apple salad
+    Peel the carrots and grate them with the apple.
+    Dress with the sour cream and honey and sprinkle with the chopped walnuts.
+  ru: |
+    Салат из моркови и яблока
+    Очистите морковь и натрите вместе с яблоком.
+    Заправьте сметаной с мёдом и посыпьте рублеными орехами.
+
+banana-oat-cookies:
+  servings: 4
+  minutes: 25
+  meals: [snack]
+  tags: [oven, makeAhead]
+  cover: [plate, cookie, cookie, banana]
+  ingredients: [2 banana, 120 g oats, 30 g chocolate, 0.5 tsp cinnamon]
+  en: |
+    Banana oat cookies
+    Heat the oven to 180 °C and line a tray with baking paper.
+    Mash the bananas and mix with the oats, cinnamon and chopped chocolate.
+    Drop spoonfuls onto the tray, flatten them and bake for 15 minutes, until golden at the edges.
+  ru: |
+    Овсяное печенье с бананом
+    Разогрейте духовку до 180 °C и застелите противень пергаментом.
+    Разомните бананы и смешайте с хлопьями, корицей и рубленым шоколадом.
+    Выложите ложкой на противень, приплюсните и выпекайте 15 минут до румяных краёв.
+
+tuna-cucumber-bites:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook]
+  cover: [plate]
+  ingredients: [140 g tuna, 2 cucumber, 5 g dill, 50 g cream-cheese, 1 tsp lemon-juice, pepper]
+  en: |
+    Tuna and cucumber bites
+    Mash the tuna with the cream cheese, lemon juice, chopped dill and pepper.
+    Cut the cucumbers into thick slices and heap the tuna on top.
+  ru: |
+    Огурцы с паштетом из тунца
+    Разомните тунец с творожным сыром, лимонным соком, рубленым укропом и перцем.
+    Нарежьте огурцы толстыми кружками и выложите на них паштет.
+
+caprese:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [italian, salad, noCook]
+  cover: [plate, tomato, dollop, herb]
+  ingredients: [2 tomato, 100 g mozzarella, 5 g basil, 2 tsp olive-oil, salt, pepper]
+  en: |
+    Caprese salad
+    Slice the tomatoes and mozzarella and overlap them on a plate.
+    Tuck in the basil leaves, season and drizzle with the oil.
+  ru: |
+    Капрезе
+    Нарежьте помидоры и моцареллу кружками и выложите внахлёст.
+    Добавьте листья базилика, посолите, поперчите и полейте маслом.

@@ -1,0 +1,82 @@
+import type { Catalog, CatalogFood, FoodGroup } from '@tarelka/core/catalog/catalogTypes';
+import { sumBy } from '@tarelka/core/common/numbers';
+import type { Meal } from '@tarelka/core/diary/meals';
+import type { RecipeBundle } from '@tarelka/core/recipes/bundledRecipes';
+import type { Cover } from '@tarelka/core/recipes/recipeCover';
+import { createIngredientResolver } from './bundledIngredients';
+import { collectShapes, composeCover } from './covers';
+import { readRecipeDefinitions, readTagNames, type RecipeDefinition } from './recipeDefinitions';
+
+const MAX_QUICK_MINUTES = 20;
+const MIN_HIGH_PROTEIN_GRAMS = 30;
+
+/** Covers of the recipes that have neither a photo nor an illustration. */
+const MEAL_COVERS: Record<Meal, Cover> = {
+  breakfast: composeCover(['plate', 'bowl-with-spoon'], ['hot-beverage', 'spoon'], 2),
+  lunch: composeCover(['plate', 'fork-and-knife'], ['herb', 'salt'], 1),
+  dinner: composeCover(['plate', 'fork-and-knife'], ['salt', 'herb'], 0),
+  snack: composeCover(['plate', 'teacup-without-handle'], ['herb', 'spoon'], 3),
+};
+
+function deriveTagKeys(
+  { minutes, servings }: RecipeDefinition,
+  portions: readonly { food: CatalogFood; grams: number }[],
+): string[] {
+  const hasGroup = (...groups: FoodGroup[]): boolean =>
+    portions.some(({ food }) => food.groups?.some((group) => groups.includes(group)));
+  const proteinGrams = sumBy(
+    portions,
+    ({ food, grams }) => ((food.per100g.protein ?? 0) * grams) / 100,
+  );
+  const isVegetarian = !hasGroup('meat', 'fish', 'shellfish');
+  return Object.entries({
+    quick: minutes <= MAX_QUICK_MINUTES,
+    vegetarian: isVegetarian,
+    vegan: isVegetarian && !hasGroup('milk', 'egg', 'honey'),
+    poultry: hasGroup('poultry'),
+    meat: hasGroup('meat'),
+    seafood: hasGroup('fish', 'shellfish'),
+    glutenFree: !hasGroup('gluten'),
+    dairyFree: !hasGroup('milk'),
+    highProtein: proteinGrams / servings >= MIN_HIGH_PROTEIN_GRAMS,
+  }).flatMap(([key, isApplicable]) => (isApplicable ? key : []));
+}
+
+/** Builds the asset from data/recipes. Throws on any reference that does not resolve. */
+export function buildRecipeBundle(catalog: Catalog): RecipeBundle {
+  const resolveIngredient = createIngredientResolver();
+  const tagNames = readTagNames();
+  const foods: RecipeBundle['foods'] = {};
+  const covers: RecipeBundle['covers'] = { ...MEAL_COVERS };
+
+  const recipes = readRecipeDefinitions().map((definition, index) => {
+    const { id, servings, minutes, meals, en, ru } = definition;
+    if (covers[id]) throw new Error(`recipe id "${id}" is not unique`);
+    const ingredients = definition.ingredients.map(resolveIngredient);
+    const portions = ingredients.map(({ foodId, grams }) => {
+      const food = catalog.getFood(foodId);
+      if (!food?.groups) throw new Error(`recipe "${id}": food "${foodId}" is not a curated food`);
+      foods[foodId] = { id: foodId, name: food.name, per100g: food.per100g };
+      return { food, grams: grams ?? 0 };
+    });
+    covers[id] = composeCover(
+      definition.cover,
+      ingredients.map(({ shape }) => shape),
+      index,
+    );
+    return {
+      id,
+      name: { en: en.title, ru: ru.title },
+      servings,
+      minutes,
+      meals,
+      tags: [...definition.tags, ...deriveTagKeys(definition, portions)].map((key) => {
+        if (!tagNames[key]) throw new Error(`recipe "${id}": tag "${key}" is not in tags.yaml`);
+        return tagNames[key];
+      }),
+      ingredients: ingredients.map(({ shape, ...ingredient }) => ingredient),
+      steps: { en: en.steps, ru: ru.steps },
+    };
+  });
+  return { foods, recipes, covers, shapes: collectShapes(Object.values(covers)) };
+}

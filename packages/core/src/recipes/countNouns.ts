@@ -1,0 +1,79 @@
+/** Singular and plural. A noun without a slash takes "s". */
+const ENGLISH_NOUNS = `cup teaspoon tablespoon ounce pound gram liter litre pint quart clove can tin jar
+  package packet bottle slice stick stalk sprig head handful piece sheet scoop fillet breast thigh
+  drumstick chop steak sausage egg yolk onion shallot scallion leek carrot beet pepper cucumber
+  eggplant avocado mushroom apple pear banana orange lemon lime kiwi date tortilla pita bun
+  cake potato/potatoes tomato/tomatoes mango/mangoes radish/radishes peach/peaches bunch/bunches
+  pinch/pinches dash/dashes glass/glasses leaf/leaves loaf/loaves chili/chilies`;
+
+/** The forms after 1, after 2 to 4 (also after a fraction) and after 5. */
+const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/чашки/чашек ложка/ложки/ложек
+  столовая/столовые/столовых чайная/чайные/чайных щепотка/щепотки/щепоток зубчик/зубчика/зубчиков
+  долька/дольки/долек ломтик/ломтика/ломтиков кусок/куска/кусков кусочек/кусочка/кусочков
+  пучок/пучка/пучков веточка/веточки/веточек стебель/стебля/стеблей головка/головки/головок
+  кочан/кочана/кочанов лист/листа/листов банка/банки/банок пачка/пачки/пачек
+  упаковка/упаковки/упаковок пакетик/пакетика/пакетиков горсть/горсти/горстей штука/штуки/штук
+  литр/литра/литров грамм/грамма/граммов яйцо/яйца/яиц желток/желтка/желтков белок/белка/белков
+  луковица/луковицы/луковиц морковка/морковки/морковок морковь/моркови/морковок
+  картофелина/картофелины/картофелин помидор/помидора/помидоров огурец/огурца/огурцов
+  перец/перца/перцев кабачок/кабачка/кабачков баклажан/баклажана/баклажанов яблоко/яблока/яблок
+  груша/груши/груш банан/банана/бананов лимон/лимона/лимонов апельсин/апельсина/апельсинов`;
+
+const MAX_ENGLISH_WORD_COUNT = 4;
+/** After one of these the quantity no longer counts the noun: "2 tbsp pepper", "1 slice of lemon". */
+const ENGLISH_PHRASE_END = /^(of|or|and|for|to|in|with|g|kg|ml|l|oz|lbs?|c|t|tbsps?|tbs|tsps?)$/i;
+/** A count noun before one of these is its modifier: "egg whites", "lemon wedges". */
+const ENGLISH_HEAD_NOUN = /^(whites?|wedges?|halves|half|rings?|cubes?|zest|juice)$/i;
+const ENGLISH_PART_NOUN = /^(yolks?|slices?|leaf|leaves|sticks?)$/i;
+const RUSSIAN_SPOON_ADJECTIVE = /^(столов|чайн)/i;
+
+function indexForms(nouns: string): Map<string, string[]> {
+  return new Map(
+    nouns.split(/\s+/).flatMap((entry) => {
+      const forms = entry.includes('/') ? entry.split('/') : [entry, `${entry}s`];
+      return forms.map((form) => [form, forms] as const);
+    }),
+  );
+}
+
+const englishForms = indexForms(ENGLISH_NOUNS);
+const russianForms = indexForms(RUSSIAN_NOUNS);
+
+function getRussianFormIndex(count: number): number {
+  if (!Number.isInteger(count)) return 1;
+  const lastDigit = count % 100 >= 11 && count % 100 <= 14 ? 0 : count % 10;
+  if (lastDigit === 1) return 0;
+  return lastDigit >= 2 && lastDigit <= 4 ? 1 : 2;
+}
+
+function inflectWords(words: readonly string[], count: number): string[] {
+  const [firstWord = ''] = words;
+  if (russianForms.has(firstWord)) {
+    const wordCount = RUSSIAN_SPOON_ADJECTIVE.test(firstWord) ? 2 : 1;
+    return words.map((word, index) =>
+      index < wordCount ? (russianForms.get(word)?.[getRussianFormIndex(count)] ?? word) : word,
+    );
+  }
+  const nounIndex = words.slice(0, MAX_ENGLISH_WORD_COUNT).findIndex((word, index) => {
+    const nextWord = words[index + 1] ?? '';
+    const isModifier =
+      ENGLISH_PART_NOUN.test(nextWord) ||
+      (ENGLISH_HEAD_NOUN.test(nextWord) && index + 2 === words.length);
+    return ENGLISH_PHRASE_END.test(word) || (englishForms.has(word) && !isModifier);
+  });
+  return words.map((word, index) =>
+    index === nounIndex ? (englishForms.get(word)?.[count > 1 ? 1 : 0] ?? word) : word,
+  );
+}
+
+/**
+ * Makes the counted noun at the start of `text` agree with `count`. `text` is what follows a
+ * quantity; an unknown noun stays as written.
+ */
+export function inflectCountNoun(text: string, count: number): string {
+  return text.replace(
+    /^( +(?:\([^)]*\) +)?)([a-zа-яё-]+(?: [a-zа-яё-]+)*)/i,
+    (_, prefix: string, phrase: string) =>
+      prefix + inflectWords(phrase.split(' '), count).join(' '),
+  );
+}
