@@ -1,4 +1,5 @@
 import { roundTo } from '@tarelka/core/common/numbers';
+import { isValidEntryAmount } from '@tarelka/core/diary/entryContent';
 import { GRAM_UNIT, UNIT_KEYS, type FoodUnit, type UnitKey } from '@tarelka/core/foods/amount';
 import type { Food } from '@tarelka/core/foods/food';
 import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/nutrition/conversions';
@@ -30,7 +31,7 @@ export const portionDefinitionSchema = z
       sizeUnit: z.enum(['g', 'ml']).default('g'),
     }),
   );
-export type PortionDefinition = z.infer<typeof portionDefinitionSchema>;
+type PortionDefinition = z.infer<typeof portionDefinitionSchema>;
 
 /** Returns grams per milliliter (bulk density for solids), or null without a volume unit. */
 export function computeDensity(units: readonly FoodUnit[]): number | null {
@@ -67,7 +68,8 @@ export function resolvePortions(
     unit: resolveUnit(definition),
   }));
   const [defaultAmount] = amounts;
-  if (!defaultAmount) throw new Error('portions must not be empty');
+  if (!defaultAmount || !isValidEntryAmount(defaultAmount))
+    throw new Error('the first portion must be a valid diary amount (1-3000 g)');
   const inheritedUnits = usdaUnits
     .filter(
       ({ key }) =>

@@ -1,4 +1,3 @@
-import { LANGUAGES } from '../common/language';
 import type { FoodUnit, UnitKey } from '../foods/amount';
 import { buildNutrients, NUTRIENT_KEYS } from '../nutrition/nutrients';
 import {
@@ -8,7 +7,8 @@ import {
   type FoodGroup,
   type Micronutrients,
 } from './catalogTypes';
-import { buildSearchIndex, type SearchIndex, type SearchPhrase } from './searchIndex';
+import { buildSearchIndex, type SearchIndex } from './searchIndex';
+import { listSearchPhrases } from './searchPhrases';
 
 export interface CatalogRecord {
   food: CatalogFood;
@@ -127,18 +127,6 @@ export function decodeMicronutrients([values]: FoodRow): Micronutrients {
   return buildMicronutrients((_key, index) => values[index] ?? null);
 }
 
-function listPhrases({ food }: CatalogRecord, foodIndex: number): SearchPhrase[] {
-  return LANGUAGES.filter((language) => language === 'en' || food.kind !== 'reference').flatMap(
-    (language) =>
-      [food.name[language], ...food.synonyms[language]].map((text, position) => ({
-        text,
-        foodIndex,
-        language,
-        isSynonym: position > 0,
-      })),
-  );
-}
-
 export function serializeCatalog(records: readonly CatalogRecord[]): string {
   const curated = records.filter(({ food }) => food.kind !== 'reference');
   const staples = curated.filter(({ isStaple }) => isStaple);
@@ -151,7 +139,9 @@ export function serializeCatalog(records: readonly CatalogRecord[]): string {
     foodIds: ordered.map(({ food }) => food.id),
     stapleCount: staples.length,
     curatedCount: curated.length,
-    index: buildSearchIndex(ordered.flatMap(listPhrases)),
+    index: buildSearchIndex(
+      ordered.flatMap(({ food }, foodIndex) => listSearchPhrases(food, foodIndex)),
+    ),
   };
   return [header, ...ordered.map(encodeRecord)].map((line) => JSON.stringify(line)).join('\n');
 }

@@ -49,6 +49,10 @@ export function isWithinEditDistance(
   return compareSuffixes(0, 0, maxEditCount);
 }
 
+export function isIndexedWord({ words }: SearchIndex, word: string): boolean {
+  return words[findLowerBound(words, word)] === word;
+}
+
 /** Finds the indexed words that equal `token`, share its stem or start with it. */
 export function matchWords(index: SearchIndex, token: string): WordMatches {
   const matches: WordMatches = new Map();

@@ -2,32 +2,35 @@ import type { Language } from '../common/language';
 import type { CatalogHeader } from './catalogFile';
 import { matchPhrases, type PhraseMatches } from './matchPhrases';
 import { MATCH_QUALITY, matchWords, matchWordsWithTypos } from './matchWords';
+import { listQueryVariants } from './queryVariants';
 import { PHRASE_FLAGS } from './searchIndex';
 import { isStopWord, tokenizeText } from './tokenizer';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TOKEN_COUNT = 24;
+/** This many tokens do not match one USDA name by accident, so they are taken as spelled. */
+const MIN_TRUSTED_TOKEN_COUNT = 3;
 
 /** Added to the mean match quality of the query tokens (0-100). */
 const SCORE_WEIGHTS = {
   /** Multiplied by the share of the phrase's words that the query matches. */
   coverage: 24,
   wholeName: 16,
+  /** Halved unless the query starts the food's name or equals a synonym. */
   staple: 14,
-  leadingWord: 4,
+  leadingWord: 6,
   primaryName: 3,
   interfaceLanguage: 2,
   /** Multiplied by log2(1 + usage count). */
   usage: 16,
   maxUsage: 90,
+  /** The user cannot see why such a food is listed: "ban" of "banger" for sausage. */
+  partOfSynonym: -14,
   reference: -45,
   unmatchedTokens: -45,
 };
 
-const LATIN_KEYS = "qwertyuiop[]asdfghjkl;'zxcvbnm,.`";
-const CYRILLIC_KEYS = 'йцукенгшщзхъфывапролджэячсмитьбюё';
-
-export interface RankingOptions {
+interface RankingOptions {
   language: Language;
   limit: number;
   usageCountsByFoodIndex: ReadonlyMap<number, number>;
@@ -37,6 +40,7 @@ interface FoodScores {
   scoresByFoodIndex: Map<number, number>;
   /** True when an everyday food or dish matches every token. */
   hasCuratedMatch: boolean;
+  hasReferenceMatch: boolean;
 }
 
 function scoreFoods(
@@ -59,15 +63,19 @@ function scoreFoods(
     if (isPartial && !isWholeName) return;
 
     const flags = index.phraseFlags[phraseIndex] ?? 0;
+    const isSynonym = (flags & PHRASE_FLAGS.synonym) !== 0;
+    const isLeading = !isPartial && matches.leadingMatches[phraseIndex] === 1;
     const usageCount = usageCountsByFoodIndex.get(foodIndex);
     let score = qualitySum / tokenCount + SCORE_WEIGHTS.coverage * coverage;
     if (isPartial) score += SCORE_WEIGHTS.unmatchedTokens;
     if (isWholeName) score += SCORE_WEIGHTS.wholeName;
-    if (foodIndex < stapleCount) score += SCORE_WEIGHTS.staple;
+    if (foodIndex < stapleCount)
+      score += SCORE_WEIGHTS.staple / (isWholeName || (isLeading && !isSynonym) ? 1 : 2);
     if (foodIndex >= curatedCount) score += SCORE_WEIGHTS.reference;
     else if (!isPartial) hasCuratedMatch = true;
-    if (!isPartial && matches.leadingMatches[phraseIndex]) score += SCORE_WEIGHTS.leadingWord;
-    if (!(flags & PHRASE_FLAGS.synonym)) score += SCORE_WEIGHTS.primaryName;
+    if (isLeading) score += SCORE_WEIGHTS.leadingWord;
+    if (!isSynonym) score += SCORE_WEIGHTS.primaryName;
+    else if (isPartial || !isWholeName) score += SCORE_WEIGHTS.partOfSynonym;
     if ((flags & PHRASE_FLAGS.russian) === languageFlag) score += SCORE_WEIGHTS.interfaceLanguage;
     if (usageCount)
       score += Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * Math.log2(1 + usageCount));
@@ -88,7 +96,11 @@ function scoreFoods(
     for (const phraseIndex of deferredPhraseIndexes)
       scorePhrase(phraseIndex, index.phraseFoodIndexes[phraseIndex] ?? 0);
   }
-  return { scoresByFoodIndex, hasCuratedMatch };
+  return {
+    scoresByFoodIndex,
+    hasCuratedMatch,
+    hasReferenceMatch: deferredPhraseIndexes.length > 0,
+  };
 }
 
 function tokenizeQuery(query: string): string[] {
@@ -113,15 +125,6 @@ function scoreQuery(
   );
 }
 
-/** Converts text typed with the wrong layout active, between QWERTY and ЙЦУКЕН. */
-function switchKeyboardLayout(text: string): string {
-  return Array.from(
-    text.toLowerCase(),
-    (key) =>
-      CYRILLIC_KEYS[LATIN_KEYS.indexOf(key)] ?? LATIN_KEYS[CYRILLIC_KEYS.indexOf(key)] ?? key,
-  ).join('');
-}
-
 function selectTopFoods(scoresByFoodIndex: ReadonlyMap<number, number>, limit: number): number[] {
   // The typed array sorts natively, so the comparator below sees only the best foods.
   const scores = Float64Array.from(scoresByFoodIndex.values()).sort();
@@ -136,14 +139,25 @@ function selectTopFoods(scoresByFoodIndex: ReadonlyMap<number, number>, limit: n
     .map(({ foodIndex }) => foodIndex);
 }
 
+/** Tries the query as typed, then its variants, then with typos allowed. */
+function scoreBestInterpretation(
+  header: CatalogHeader,
+  query: string,
+  options: RankingOptions,
+): FoodScores {
+  const result = scoreQuery(header, query, matchWords, options);
+  const isTrusted =
+    result.hasReferenceMatch && tokenizeQuery(query).length >= MIN_TRUSTED_TOKEN_COUNT;
+  if (result.hasCuratedMatch || isTrusted) return result;
+  for (const variant of listQueryVariants(header.index, query)) {
+    const variantResult = scoreQuery(header, variant, matchWords, options);
+    if (variantResult.hasCuratedMatch) return variantResult;
+  }
+  return scoreQuery(header, query, matchWordsWithTypos, options);
+}
+
 /** Returns the indexes of the foods that match `query`, best first. */
 export function rankFoods(header: CatalogHeader, query: string, options: RankingOptions): number[] {
-  const text = query.slice(0, MAX_QUERY_LENGTH);
-  let result = scoreQuery(header, text, matchWords, options);
-  if (!result.hasCuratedMatch) result = scoreQuery(header, text, matchWordsWithTypos, options);
-  if (result.scoresByFoodIndex.size === 0 && /[a-zа-я]{2}/i.test(text)) {
-    const switchedResult = scoreQuery(header, switchKeyboardLayout(text), matchWords, options);
-    if (switchedResult.hasCuratedMatch) result = switchedResult;
-  }
+  const result = scoreBestInterpretation(header, query.slice(0, MAX_QUERY_LENGTH), options);
   return selectTopFoods(result.scoresByFoodIndex, options.limit);
 }
