@@ -2,6 +2,7 @@ import { createServices, type ServerServices } from '@tarelka/server/services';
 import type { Environment } from '@tarelka/server/settings';
 import { createAiOverrides } from './overrides/ai';
 import { createBillingOverrides } from './overrides/billing';
+import { createRecipeImportOverrides } from './overrides/recipeImport';
 
 const DEFAULT_ENVIRONMENT = {
   MAIL_FROM: 'Tarelka <hello@tarelka.test>',
@@ -12,5 +13,10 @@ const DEFAULT_ENVIRONMENT = {
 /** The real services with the stand-ins for the model server and the app stores. */
 export async function createDevelopmentServices(environment: Environment): Promise<ServerServices> {
   const services = await createServices({ ...DEFAULT_ENVIRONMENT, ...environment });
-  return { ...services, ...createAiOverrides(services), ...createBillingOverrides(services) };
+  return {
+    ...services,
+    ...createAiOverrides(services),
+    ...createRecipeImportOverrides(),
+    ...createBillingOverrides(services),
+  };
 }

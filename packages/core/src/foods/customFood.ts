@@ -68,7 +68,7 @@ export function convertLabelToNutrition(label: FoodLabel): CustomNutrition {
 export function convertNutritionToLabel(nutrition: CustomNutrition): FoodLabel {
   return {
     basis: nutrition.densityGPerMl ? 'per100ml' : 'per100g',
-    servingSize: nutrition.units[0]?.grams ?? null,
+    servingSize: nutrition.units.find(({ key }) => key === 'serving')?.grams ?? null,
     energyUnit: 'kcal',
     values: nutrition.per100g,
     isFiberSeparate: false,

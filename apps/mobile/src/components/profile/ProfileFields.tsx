@@ -30,7 +30,6 @@ export function BirthYearField({ form: { control } }: FieldProps): ReactElement 
       name="birthYear"
       label={t('birthYear.label')}
       inputMode="numeric"
-      autoComplete="birthdate-year"
       maxLength={4}
     />
   );
