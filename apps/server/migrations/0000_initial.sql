@@ -120,6 +120,42 @@ CREATE TABLE "water_logs" (
 	CONSTRAINT "ml_range" CHECK ("water_logs"."ml" between 1 and 5000)
 );
 --> statement-breakpoint
+CREATE TABLE "food_preferences" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"kind" text NOT NULL,
+	"term" jsonb NOT NULL,
+	CONSTRAINT "food_preferences_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "kind_values" CHECK ("food_preferences"."kind" in ('avoid', 'like'))
+);
+--> statement-breakpoint
+CREATE TABLE "household_invites" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "household_settings" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"people" integer NOT NULL,
+	"max_minutes" integer NOT NULL,
+	"meals" jsonb NOT NULL,
+	"has_leftovers" boolean NOT NULL,
+	CONSTRAINT "household_settings_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "people_range" CHECK ("household_settings"."people" between 1 and 12),
+	CONSTRAINT "max_minutes_range" CHECK ("household_settings"."max_minutes" between 10 and 180)
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -139,6 +175,48 @@ CREATE TABLE "media_references" (
 	"scope_id" uuid,
 	"is_active" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "media_references_subject_type_subject_id_media_id_pk" PRIMARY KEY("subject_type","subject_id","media_id")
+);
+--> statement-breakpoint
+CREATE TABLE "plan_generations" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "plan_generations_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "plan_slots" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"meal" text NOT NULL,
+	"dish" jsonb NOT NULL,
+	"replacement" jsonb,
+	"servings" integer,
+	"is_locked" boolean NOT NULL,
+	CONSTRAINT "plan_slots_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "meal_values" CHECK ("plan_slots"."meal" in ('breakfast', 'lunch', 'dinner', 'snack')),
+	CONSTRAINT "servings_range" CHECK ("plan_slots"."servings" between 1 and 200)
+);
+--> statement-breakpoint
+CREATE TABLE "plan_weeks" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"week_start" date NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "plan_weeks_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "status_values" CHECK ("plan_weeks"."status" in ('draft', 'active', 'archived'))
 );
 --> statement-breakpoint
 CREATE TABLE "products" (
@@ -255,6 +333,49 @@ CREATE TABLE "reminders" (
 	CONSTRAINT "meal_values" CHECK ("reminders"."meal" in ('breakfast', 'lunch', 'dinner', 'snack'))
 );
 --> statement-breakpoint
+CREATE TABLE "shopping_marks" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"source_id" uuid NOT NULL,
+	"product" jsonb NOT NULL,
+	"measure" text,
+	"bought_quantity" double precision NOT NULL,
+	"dismissed_quantity" double precision NOT NULL,
+	"override" jsonb,
+	CONSTRAINT "shopping_marks_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "bought_quantity_range" CHECK ("shopping_marks"."bought_quantity" between 0 and 10000000000),
+	CONSTRAINT "dismissed_quantity_range" CHECK ("shopping_marks"."dismissed_quantity" between 0 and 10000000000)
+);
+--> statement-breakpoint
+CREATE TABLE "shopping_products" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"product" jsonb NOT NULL,
+	"is_staple" boolean,
+	"aisle" text,
+	CONSTRAINT "shopping_products_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "aisle_values" CHECK ("shopping_products"."aisle" in ('produce', 'bakery', 'meat', 'seafood', 'dairy', 'grains', 'canned', 'condiments', 'baking', 'spices', 'snacks', 'frozen', 'drinks', 'other'))
+);
+--> statement-breakpoint
+CREATE TABLE "shopping_sources" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"content" jsonb NOT NULL,
+	CONSTRAINT "shopping_sources_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
 CREATE TABLE "capped_timestamps" (
 	"user_id" uuid NOT NULL,
 	"node_id" text NOT NULL,
@@ -321,9 +442,21 @@ ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_scope_id_scopes_id_f
 ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_preferences" ADD CONSTRAINT "food_preferences_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_preferences" ADD CONSTRAINT "food_preferences_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_invites" ADD CONSTRAINT "household_invites_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_invites" ADD CONSTRAINT "household_invites_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_settings" ADD CONSTRAINT "household_settings_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_settings" ADD CONSTRAINT "household_settings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_references" ADD CONSTRAINT "media_references_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_references" ADD CONSTRAINT "media_references_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_generations" ADD CONSTRAINT "plan_generations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_generations" ADD CONSTRAINT "plan_generations_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_slots" ADD CONSTRAINT "plan_slots_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_slots" ADD CONSTRAINT "plan_slots_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_weeks" ADD CONSTRAINT "plan_weeks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_weeks" ADD CONSTRAINT "plan_weeks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +465,12 @@ ALTER TABLE "recipes" ADD CONSTRAINT "recipes_scope_id_scopes_id_fk" FOREIGN KEY
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_marks" ADD CONSTRAINT "shopping_marks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_marks" ADD CONSTRAINT "shopping_marks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_products" ADD CONSTRAINT "shopping_products_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_products" ADD CONSTRAINT "shopping_products_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_sources" ADD CONSTRAINT "shopping_sources_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_sources" ADD CONSTRAINT "shopping_sources_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "capped_timestamps" ADD CONSTRAINT "capped_timestamps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -353,9 +492,21 @@ CREATE INDEX "favorite_foods_author_id_index" ON "favorite_foods" USING btree ("
 CREATE INDEX "water_logs_scope_id_version_index" ON "water_logs" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "water_logs_author_id_index" ON "water_logs" USING btree ("author_id") WHERE "water_logs"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "water_logs_scope_id_date_index" ON "water_logs" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "food_preferences_scope_id_version_index" ON "food_preferences" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "food_preferences_author_id_index" ON "food_preferences" USING btree ("author_id") WHERE "food_preferences"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "household_invites_household_id_index" ON "household_invites" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "household_invites_inviter_id_index" ON "household_invites" USING btree ("inviter_id");--> statement-breakpoint
+CREATE INDEX "household_settings_scope_id_version_index" ON "household_settings" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "household_settings_author_id_index" ON "household_settings" USING btree ("author_id") WHERE "household_settings"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_references_owner_id_media_id_index" ON "media_references" USING btree ("owner_id","media_id");--> statement-breakpoint
 CREATE INDEX "media_references_scope_id_index" ON "media_references" USING btree ("scope_id");--> statement-breakpoint
+CREATE INDEX "plan_generations_scope_id_version_index" ON "plan_generations" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "plan_generations_author_id_index" ON "plan_generations" USING btree ("author_id") WHERE "plan_generations"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "plan_slots_scope_id_version_index" ON "plan_slots" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "plan_slots_author_id_index" ON "plan_slots" USING btree ("author_id") WHERE "plan_slots"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "plan_weeks_scope_id_version_index" ON "plan_weeks" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "plan_weeks_author_id_index" ON "plan_weeks" USING btree ("author_id") WHERE "plan_weeks"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "products_name_index" ON "products" USING btree ("search_text" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "products_word_index" ON "products" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "products_popular_word_index" ON "products" USING gin ("search_vector") WHERE scan_count >= 10;--> statement-breakpoint
@@ -368,6 +519,12 @@ CREATE INDEX "recipes_scope_id_version_index" ON "recipes" USING btree ("scope_i
 CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id") WHERE "recipes"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "reminders_scope_id_version_index" ON "reminders" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "reminders_author_id_index" ON "reminders" USING btree ("author_id") WHERE "reminders"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "shopping_marks_scope_id_version_index" ON "shopping_marks" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "shopping_marks_author_id_index" ON "shopping_marks" USING btree ("author_id") WHERE "shopping_marks"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "shopping_products_scope_id_version_index" ON "shopping_products" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "shopping_products_author_id_index" ON "shopping_products" USING btree ("author_id") WHERE "shopping_products"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "shopping_sources_scope_id_version_index" ON "shopping_sources" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "shopping_sources_author_id_index" ON "shopping_sources" USING btree ("author_id") WHERE "shopping_sources"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "activities_scope_id_version_index" ON "activities" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "activities_author_id_index" ON "activities" USING btree ("author_id") WHERE "activities"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "activities_scope_id_date_index" ON "activities" USING btree ("scope_id","date");--> statement-breakpoint

@@ -1,1 +1,17 @@
-export const planningSyncTables = {};
+import { z } from 'zod';
+import { localDateSchema } from '../common/dates';
+import { defineSyncTable } from '../sync/tableDefinition';
+import { planSlotSchema, WEEK_STATUSES } from './slots';
+
+export const planningSyncTables = {
+  planWeeks: defineSyncTable({
+    scopes: ['household'],
+    schema: z.object({ weekStart: localDateSchema, status: z.enum(WEEK_STATUSES) }),
+  }),
+  planSlots: defineSyncTable({ scopes: ['household'], schema: planSlotSchema }),
+  /** One record per generation, with the date on which it ran; the free limit counts them. */
+  planGenerations: defineSyncTable({
+    scopes: ['user'],
+    schema: z.object({ date: localDateSchema }),
+  }),
+};

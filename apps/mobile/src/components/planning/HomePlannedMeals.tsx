@@ -1,3 +1,22 @@
-export function HomePlannedMeals(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../stores/clockStore';
+import { usePlannedMeals } from '../../stores/planning/planStore';
+import { Section } from '../ui/Card';
+import { ListGroup } from '../ui/List';
+import { LoggableMealRow } from './LoggableMealRow';
+
+export function HomePlannedMeals(): ReactElement | null {
+  const { t } = useTranslation(['planning', 'common']);
+  const meals = usePlannedMeals(useToday());
+  if (!meals?.length) return null;
+  return (
+    <Section title={t('plannedToday')}>
+      <ListGroup>
+        {meals.map((meal) => (
+          <LoggableMealRow key={meal.meal} meal={meal} caption={t(`common:meals.${meal.meal}`)} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
 }

@@ -1,5 +1,22 @@
 import type { DiarySection } from '@tarelka/core/diary/entry';
+import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsMealLogged } from '../../hooks/planning/useIsMealLogged';
+import { usePlannedMeals } from '../../stores/planning/planStore';
+import { LoggableMealRow } from './LoggableMealRow';
 
-export function PlannedMealRow(_props: { section: DiarySection }): null {
-  return null;
+function UnloggedMealRow({ meal }: { meal: PlannedMeal }): ReactElement | null {
+  const { t } = useTranslation('planning');
+  return useIsMealLogged(meal) === false ? (
+    <LoggableMealRow meal={meal} caption={t('planned')} />
+  ) : null;
+}
+
+/** The meal planned for a section of the diary, until it is logged. */
+export function PlannedMealRow({ section }: { section: DiarySection }): ReactElement | null {
+  const meal = usePlannedMeals(section.date)?.find(
+    (plannedMeal) => plannedMeal.meal === section.meal,
+  );
+  return meal ? <UnloggedMealRow meal={meal} /> : null;
 }

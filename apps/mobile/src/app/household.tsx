@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { HouseholdScreen } from '../components/household/HouseholdScreen';
+
+export default function HouseholdRoute(): ReactElement {
+  return <HouseholdScreen />;
+}

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { InviteScreen } from '../../../components/household/InviteScreen';
+
+export default function HouseholdInviteRoute(): ReactElement {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <InviteScreen code={code} />;
+}

@@ -1,0 +1,40 @@
+import type { LocalDate } from '@tarelka/core/common/dates';
+import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
+import { getWeekEnd, type SlotKey } from '@tarelka/core/planning/slots';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../useFormatters';
+
+interface PlanFormatters {
+  formatWeekday: (date: LocalDate) => string;
+  formatShortWeekday: (date: LocalDate) => string;
+  formatShortDate: (date: LocalDate) => string;
+  /** From `startDate` to the end of the week at `weekStart`. */
+  formatWeekRange: (weekStart: LocalDate, startDate?: LocalDate) => string;
+  /** For example "Monday, dinner". */
+  formatSlot: (key: SlotKey) => string;
+  /** The user's portion and its energy. */
+  formatPortion: (meal: PlannedMeal) => string;
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function usePlanFormatters(): PlanFormatters {
+  const { t } = useTranslation(['planning', 'common']);
+  const { formatDate, formatKcal, formatNumber, language } = useFormatters();
+  const formatWeekday = (date: LocalDate): string => capitalizeText(formatDate(date, 'dddd'));
+  const formatShortDate = (date: LocalDate): string =>
+    formatDate(date, language === 'ru' ? 'D\u00a0MMM' : 'MMM\u00a0D');
+  return {
+    formatWeekday,
+    formatShortDate,
+    formatShortWeekday: (date) => capitalizeText(formatDate(date, 'dd')),
+    formatWeekRange: (weekStart, startDate = weekStart) =>
+      [...new Set([startDate, getWeekEnd(weekStart)])].map(formatShortDate).join(' – '),
+    formatSlot: ({ date, meal }) =>
+      `${formatWeekday(date)}, ${t(`common:meals.${meal}`).toLowerCase()}`,
+    formatPortion: ({ portion, nutrients }) =>
+      t('portion', { portion: formatNumber(portion, 2), kcal: formatKcal(nutrients.kcal) }),
+  };
+}

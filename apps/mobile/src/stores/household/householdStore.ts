@@ -1,0 +1,28 @@
+import { createAvoidMatcher, type AvoidMatcher } from '@tarelka/core/household/avoidMatcher';
+import { useMemo } from 'react';
+import { findHousehold } from '../../repositories/householdRepository';
+import { getCatalog, useCatalog } from '../catalog/catalogStore';
+import { createQueryStore } from '../createQueryStore';
+import { getSession } from '../sessionStore';
+
+export const HOUSEHOLD_TABLES = ['householdSettings', 'foodPreferences'];
+
+export const useHousehold = createQueryStore({ topics: HOUSEHOLD_TABLES, load: findHousehold });
+
+/** Null until the avoid list and the catalog are loaded. */
+export function useAvoidMatcher(): AvoidMatcher | null {
+  const avoidList = useHousehold().data?.terms.avoid;
+  const catalog = useCatalog();
+  return useMemo(
+    () => (avoidList && catalog ? createAvoidMatcher(avoidList, catalog) : null),
+    [avoidList, catalog],
+  );
+}
+
+export async function readAvoidMatcher(): Promise<AvoidMatcher> {
+  const [{ terms }, catalog] = await Promise.all([
+    findHousehold(getSession().records),
+    getCatalog(),
+  ]);
+  return createAvoidMatcher(terms.avoid, catalog);
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { getPreferenceKey } from '@tarelka/core/household/foodTerms';
+import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY } from '@tarelka/core/household/settings';
+import { deriveRecordId } from '@tarelka/core/sync/registry';
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../database/connection';
+import type { ServerContext } from '../../serverModule';
+import { recipes } from '../recipes/tables';
+import { listRecords, writeRecords, type RecordWrite } from '../sync/serverRecords';
+import type { Member } from './repository';
+
+export interface Transfer {
+  /** The member as they were in the source household. */
+  member: Member;
+  isLastMember: boolean;
+  targetId: string;
+  /** Includes `member`. */
+  targetMemberCount: number;
+}
+
+function writeAsMember(
+  transaction: Transaction,
+  context: ServerContext,
+  member: Member,
+  writes: readonly RecordWrite[],
+): Promise<void> {
+  return writeRecords(transaction, context, { ...member, tokenHash: '' }, writes);
+}
+
+/**
+ * Writes what a member takes to another household: the avoid list, and either the whole family
+ * collection (the last member) or personal copies of their own family recipes.
+ */
+export async function transferRecords(
+  transaction: Transaction,
+  context: ServerContext,
+  { member, isLastMember, targetId, targetMemberCount }: Transfer,
+): Promise<void> {
+  const sourceId = member.householdId;
+  const writes: RecordWrite[] = [];
+
+  for (const { values } of await listRecords(transaction, context, 'foodPreferences', sourceId)) {
+    if (values.kind !== 'avoid') continue;
+    const id = deriveRecordId(targetId, 'foodPreferences', getPreferenceKey('avoid', values.term));
+    writes.push({ table: 'foodPreferences', scopeId: targetId, id, values });
+  }
+
+  for (const { id, authorId, values } of await listRecords(
+    transaction,
+    context,
+    'recipes',
+    sourceId,
+  )) {
+    if (isLastMember) {
+      writes.push({ table: 'recipes', scopeId: targetId, id, values });
+    } else if (authorId === member.id) {
+      const copy = { ...values, visibility: 'private' } as const;
+      writes.push({ table: 'recipes', scopeId: member.id, id: randomUUID(), values: copy });
+    }
+  }
+
+  const [settings] = await listRecords(transaction, context, 'householdSettings', targetId);
+  if ((settings?.values ?? DEFAULT_HOUSEHOLD_SETTINGS).people < targetMemberCount) {
+    writes.push({
+      table: 'householdSettings',
+      scopeId: targetId,
+      id: settings?.id ?? deriveRecordId(targetId, 'householdSettings', SETTINGS_KEY),
+      values: { ...(!settings && DEFAULT_HOUSEHOLD_SETTINGS), people: targetMemberCount },
+    });
+  }
+
+  await writeAsMember(transaction, context, member, writes);
+}
+
+/** Makes `successor` the author of the family recipes of `authorId`. */
+export async function reassignFamilyRecipes(
+  transaction: Transaction,
+  context: ServerContext,
+  authorId: string,
+  successor: Member,
+): Promise<void> {
+  const scopeId = successor.householdId;
+  const rows = await transaction
+    .update(recipes)
+    .set({ authorId: successor.id })
+    .where(
+      and(eq(recipes.scopeId, scopeId), eq(recipes.authorId, authorId), eq(recipes.deleted, false)),
+    )
+    .returning({ id: recipes.id });
+  // An empty write gives each row a new version, so that devices pull the new author.
+  const writes = rows.map(({ id }) => ({ table: 'recipes' as const, scopeId, id, values: {} }));
+  await writeAsMember(transaction, context, successor, writes);
+}

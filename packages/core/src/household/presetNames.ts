@@ -1,0 +1,50 @@
+import type { Preset } from './foodTerms';
+
+/** Comma-separated phrases that name a whole group or diet. Inflected forms need no entry. */
+export const PRESET_NAMES: Record<Preset, string> = {
+  peanuts: 'peanut, groundnut, nut, арахис, арахисовый, земляной орех, орех, орешки, ореховый',
+  treeNuts: 'tree nut, nut, орех, орешки, ореховый',
+  milk: 'milk, dairy, dairy product, lactose, casein, whey, молоко, молочка, молочный, молочные продукты, лактоза, казеин',
+  egg: 'egg, яйцо, яичный',
+  gluten: 'gluten, wheat, celiac, coeliac, глютен, клейковина, пшеница, пшеничный, целиакия',
+  soy: 'soy, soya, soybean, соя, соевый',
+  fish: 'fish, seafood, рыба, рыбный',
+  shellfish:
+    'shellfish, seafood, crustacean, mollusc, mollusk, морепродукты, моллюски, ракообразные',
+  sesame: 'sesame, кунжут, кунжутный',
+  mustard: 'mustard, горчица, горчичный',
+  celery: 'celery, сельдерей',
+  meat: 'meat, мясо, мясной',
+  pork: 'pork, свинина, свиной',
+  beef: 'beef, говядина, говяжий',
+  poultry: 'poultry, птица, мясо птицы',
+  mushrooms: 'mushroom, fungi, грибы, грибной',
+  honey: 'honey, мёд, медовый',
+  alcohol: 'alcohol, алкоголь, спиртное',
+  vegetarian: 'vegetarian, вегетарианец, вегетарианка, вегетарианство, вегетарианский',
+  vegan: 'vegan, веган, веганство, веганский',
+  pescatarian: 'pescatarian, pescetarian, пескетарианец, пескетарианство',
+};
+
+/** Names of kinds of food that the catalog has no group for, and the foods of each kind. */
+export const CATEGORIES: [names: string, members: string][] = [
+  ['red meat, красное мясо', 'beef, veal, pork, lamb, venison'],
+  ['offal, organ meat, субпродукты', 'liver, tongue, gizzard, chicken heart, beef heart'],
+  ['citrus, citrus fruit, цитрусовые', 'orange, lemon, lime, grapefruit, tangerine'],
+  ['legume, pulse, бобовые', 'beans, lentils, chickpeas, peas, soy, peanuts'],
+  [
+    'berry, ягоды',
+    'mixed berries, strawberry, raspberry, blueberry, blackberry, cranberry, currant',
+  ],
+  ['nightshade, паслёновые', 'tomato, potato, eggplant, bell pepper, chili pepper, paprika'],
+  [
+    'spicy, spicy food, острое',
+    'chili pepper, chili powder, chili flakes, cayenne, jalapeno, hot sauce, sriracha',
+  ],
+];
+
+/** Phrases that contain the name of a food without meaning that food. */
+export const NEUTRAL_PHRASES =
+  'egg plant, chicken egg, olive oil, pasta sauce, sweet potato, soy cheese, lambs lettuce, butter bean, ' +
+  'butter lettuce, cream of tartar, cocoa butter, crab meat, coconut meat, куриное яйцо, оливковое масло, ' +
+  'сладкий картофель, соевый сыр, сыр тофу, мускатный орех, кокосовый орех';

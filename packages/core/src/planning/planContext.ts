@@ -1,0 +1,51 @@
+import type { Catalog } from '../catalog/catalogTypes';
+import { createUntranslatedText } from '../common/language';
+import { createAvoidMatcher, type AvoidMatcher } from '../household/avoidMatcher';
+import type { FoodTerm, PreferenceKind } from '../household/foodTerms';
+import type { HouseholdSettings } from '../household/settings';
+import type { Targets } from '../profile/targets';
+import type { Recipe } from '../recipes/recipe';
+import type { Violation } from './slots';
+
+export interface PlanInputs {
+  /** The bundled and family recipes. */
+  recipesById: ReadonlyMap<string, Recipe>;
+  settings: HouseholdSettings;
+  terms: Record<PreferenceKind, FoodTerm[]>;
+  targets: Pick<Targets, 'kcal' | 'proteinG'>;
+}
+
+export interface PlanContext extends PlanInputs {
+  catalog: Catalog;
+  avoidMatcher: AvoidMatcher;
+}
+
+/** Slots never refer to personal recipes, because other members cannot read them. */
+export function indexSharedRecipes(recipes: readonly Recipe[]): Map<string, Recipe> {
+  const sharedRecipes = recipes.filter(({ collection }) => collection !== 'personal');
+  return new Map(sharedRecipes.map((recipe) => [recipe.id, recipe]));
+}
+
+export function createPlanContext(inputs: PlanInputs, catalog: Catalog): PlanContext {
+  return { ...inputs, catalog, avoidMatcher: createAvoidMatcher(inputs.terms.avoid, catalog) };
+}
+
+/** Returns why `recipe` may not be planned. A manual choice may have unidentified ingredients. */
+export function findViolation(
+  recipe: Recipe | undefined,
+  isManual: boolean,
+  avoidMatcher: AvoidMatcher,
+): Violation | null {
+  if (!recipe) return { kind: 'removed', recipeName: null, ingredientName: null };
+  const avoided = avoidMatcher.findAvoidedIngredient(recipe);
+  const ingredient = avoided ?? (isManual ? null : avoidMatcher.findUnidentifiedIngredient(recipe));
+  if (!ingredient) return null;
+  const { food, line } = ingredient;
+  // Slices by code point, so that the name stays within 200 UTF-16 units and well formed.
+  const lineName = createUntranslatedText([...line].slice(0, 100).join(''));
+  return {
+    kind: avoided ? 'avoided' : 'unidentified',
+    recipeName: recipe.name,
+    ingredientName: food && avoidMatcher.isFoodAvoided(food) ? food.name : lineName,
+  };
+}
