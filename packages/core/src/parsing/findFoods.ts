@@ -1,6 +1,6 @@
 import type { CatalogFood } from '../catalog/catalogTypes';
+import { isCatalogFood } from './foodTraits';
 import { createLexicon } from './matching/lexicon';
-import { isCatalogFood } from './matching/matchFood';
 import { listMentions } from './meal/mentions';
 import { MAX_PARSED_TEXT_LENGTH, type ParserOptions } from './parserTypes';
 

@@ -2,7 +2,8 @@ import { clampNumber } from '../common/numbers';
 import { ENTRY_RANGE_GRAMS, isValidEntryAmount } from '../diary/entryContent';
 import { createGramAmount, getAmountGrams } from '../foods/amount';
 import { createLexicon, type Lexicon } from './matching/lexicon';
-import { composeItems, type DraftItem } from './meal/composeItems';
+import { composeItems } from './meal/composeItems';
+import { groupDishes, type DraftItem } from './meal/dishes';
 import { listMentions, type Mention } from './meal/mentions';
 import { getPhraseRange } from './meal/phrases';
 import {
@@ -60,7 +61,9 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   const mentions = listMentions(parsedText, lexicon).filter(
     ({ measure }) => (measure?.maxQuantity ?? measure?.quantity) !== 0,
   );
-  const items = composeItems(mentions, lexicon).map((draft) => createItem(draft, text));
+  const items = groupDishes(mentions, lexicon)
+    .flatMap((dish) => composeItems(dish, lexicon))
+    .map((draft) => createItem(draft, text));
   const unrecognized = mentions
     .flatMap((mention) => listUnrecognizedRanges(mention, lexicon))
     .map(({ start, end }) => text.slice(start, end));

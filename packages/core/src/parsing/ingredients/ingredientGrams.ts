@@ -1,7 +1,7 @@
 import { roundTo } from '../../common/numbers';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle } from '../matching/matchFood';
+import { getAisle } from '../foodTraits';
 import type { Measure } from '../measures/readMeasure';
 import { resolveAmount } from '../measures/resolveAmount';
 import { MEASURE_UNITS, type MeasureUnit, type UnitDefinition } from '../measureUnits';

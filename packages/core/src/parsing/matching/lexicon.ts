@@ -1,4 +1,4 @@
-import type { Catalog } from '../../catalog/catalogTypes';
+import type { Catalog, CatalogFood } from '../../catalog/catalogTypes';
 import type { Language } from '../../common/language';
 import type { Food } from '../../foods/food';
 import type { ParserOptions } from '../parserTypes';
@@ -16,8 +16,11 @@ export interface Lexicon {
   hasTerm(term: string): boolean;
   isHead(term: string): boolean;
   getUsageCount(foodId: string): number;
+  /** Returns nothing after `MAX_SEARCH_COUNT` calls, which bounds the time of one parse. */
+  searchReferenceFoods(query: string): CatalogFood[];
 }
 
+const MAX_SEARCH_COUNT = 12;
 const NO_USER_FOODS: readonly Food[] = [];
 const catalogIndexes: Record<Language, WeakMap<Catalog, NameIndex>> = {
   en: new WeakMap(),
@@ -56,6 +59,7 @@ export function createLexicon({
 }: ParserOptions): Lexicon {
   const userIndex = getUserIndex(userFoods);
   const interfaceIndex = getCatalogIndex(catalog, language);
+  let searchCount = 0;
 
   function selectIndex(term: string): NameIndex {
     if (isCyrillic(term)) return getCatalogIndex(catalog, 'ru');
@@ -72,5 +76,12 @@ export function createLexicon({
     hasTerm: (term) => userIndex.namesByTerm.has(term) || selectIndex(term).namesByTerm.has(term),
     isHead: (term) => userIndex.heads.has(term) || selectIndex(term).heads.has(term),
     getUsageCount: (foodId) => usageCounts?.get(foodId) ?? 0,
+    searchReferenceFoods(query) {
+      searchCount += 1;
+      if (searchCount > MAX_SEARCH_COUNT) return [];
+      return catalog
+        .searchFoods(query, { language: 'en' })
+        .filter(({ kind }) => kind === 'reference');
+    },
   };
 }

@@ -1,9 +1,10 @@
-import type { Aisle, CatalogFood } from '../../catalog/catalogTypes';
 import type { Food } from '../../foods/food';
+import { getAisle, isDrink } from '../foodTraits';
 import type { MatchConfidence } from '../parserTypes';
-import { isCategoryNoun } from '../vocabulary/foodClasses';
-import { isCookingMethod, isRawMarker, isSugarFreeMarker } from '../vocabulary/modifiers';
+import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
+import { isFatFreeCookingMethod, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { FoodName } from './foodNames';
 import type { Lexicon } from './lexicon';
 import { isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
@@ -15,32 +16,28 @@ export interface FoodMatch {
   /** The term of the matched name's head noun. */
   head: string;
   confidence: MatchConfidence;
-  /** The phrase's content and variant words that the food's name lacks. */
+  /** The phrase's content and variant words that the food's names lack. */
   unexplainedWords: Word[];
 }
 
-/** Drinks with more carbohydrate per 100 g than this are sweetened. */
+/** Carbohydrate thresholds, in grams per 100 g. */
 const MAX_SUGAR_FREE_CARBS = 3;
+const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
+const MIN_CONFECTION_CARBS = 55;
 
-export function isCatalogFood(food: Food): food is CatalogFood {
-  return 'aisle' in food;
-}
-
-export function getAisle(food: Food): Aisle {
-  return isCatalogFood(food) ? food.aisle : 'other';
-}
-
-function rateMatch({ missingWords, unexplainedWords }: NameMatch): MatchConfidence {
-  if (missingWords.some(isContentWord)) return 'low';
-  const hasUnexplainedWord = unexplainedWords.some(
-    ({ term }) => !isCookingMethod(term) && !isRawMarker(term),
+/** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
+export function isSameKind(specific: FoodName, generic: FoodName): boolean {
+  if (!isCategoryNoun(generic.head)) return false;
+  if (isBreadDish(generic.head)) return isBreadDish(specific.head);
+  const specificCarbs = specific.food.per100g.carbs ?? 0;
+  const genericCarbs = generic.food.per100g.carbs ?? 0;
+  const isSameAisle =
+    getAisle(specific.food) === getAisle(generic.food) ||
+    (isDrink(specific.food) && isDrink(generic.food));
+  return (
+    Math.min(specificCarbs, genericCarbs) > MIN_CONFECTION_CARBS ||
+    (isSameAisle && Math.abs(specificCarbs - genericCarbs) < MAX_SAME_KIND_CARBS_DIFFERENCE)
   );
-  return hasUnexplainedWord || missingWords.length > 0 ? 'medium' : 'high';
-}
-
-function createFoodMatch(match: NameMatch, confidence = rateMatch(match)): FoodMatch {
-  const { name, unexplainedWords } = match;
-  return { food: name.food, head: name.head, confidence, unexplainedWords };
 }
 
 /** Prefers "pompano" to "fish" in "pompano fish". */
@@ -56,20 +53,47 @@ function matchSpecificName(
     words.filter(({ term }) => term !== match.name.head),
     lexicon,
   );
-  return isCompleteMatch(specificMatch) &&
-    getAisle(specificMatch.name.food) === getAisle(match.name.food)
+  return isCompleteMatch(specificMatch) && isSameKind(specificMatch.name, match.name)
     ? specificMatch
     : match;
 }
 
-function countUnexplainedContent(match: NameMatch | null): number {
+function createFoodMatch(
+  { name, missingWords, unexplainedWords: words }: NameMatch,
+  lexicon: Lexicon,
+): FoodMatch {
+  const { food, head } = name;
+  const unexplainedWords = words.filter(
+    ({ term }) => !lexicon.listNames(term).some((synonym) => synonym.food === food),
+  );
+  const isApproximate =
+    missingWords.length > 0 || unexplainedWords.some(({ term }) => !isFatFreeCookingMethod(term));
+  const confidence = isApproximate ? 'medium' : 'high';
+  return {
+    food,
+    head,
+    confidence: missingWords.some(isContentWord) ? 'low' : confidence,
+    unexplainedWords,
+  };
+}
+
+function matchCuratedFood(
+  words: readonly Word[],
+  lexicon: Lexicon,
+  headWord?: Word,
+): FoodMatch | null {
+  const match = matchSpecificName(words, lexicon, headWord);
+  return match && createFoodMatch(match, lexicon);
+}
+
+function countUnexplainedContent(match: FoodMatch | null): number {
   return match ? match.unexplainedWords.filter(isContentWord).length : Infinity;
 }
 
 /** True for "diet ginger ale" when only the sweetened drink has a name. */
-function isSweetenedByMistake({ name: { food }, unexplainedWords }: NameMatch): boolean {
+function isSweetenedByMistake({ food, unexplainedWords }: FoodMatch): boolean {
   return (
-    getAisle(food) === 'drinks' &&
+    isDrink(food) &&
     (food.per100g.carbs ?? 0) > MAX_SUGAR_FREE_CARBS &&
     (food.per100g.protein ?? 0) < 1 &&
     unexplainedWords.some(({ term }) => isSugarFreeMarker(term))
@@ -83,30 +107,32 @@ export function matchFood(
   headWord?: Word,
 ): FoodMatch | null {
   if (!words.some(isContentWord)) return null;
-  const match = matchSpecificName(words, lexicon, headWord);
-  if (match && isSweetenedByMistake(match)) {
-    const dietMatch = matchName(scanWords('diet soda', lexicon), lexicon);
-    if (dietMatch) return createFoodMatch(dietMatch, 'low');
-  }
+  const match = matchCuratedFood(words, lexicon, headWord);
+  const dietMatch =
+    match &&
+    isSweetenedByMistake(match) &&
+    matchCuratedFood(scanWords('diet soda', lexicon), lexicon);
+  if (dietMatch) return { ...dietMatch, confidence: 'low' };
   const unexplainedCount = countUnexplainedContent(match);
-  if (unexplainedCount === 0 && match && rateMatch(match) !== 'low') return createFoodMatch(match);
+  if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 
   const referenceFood = findReferenceFood(words, lexicon);
   if (referenceFood)
     return {
       food: referenceFood,
-      head: match?.name.head ?? '',
+      head: match?.head ?? '',
       confidence: 'medium',
       unexplainedWords: [],
     };
 
   if (words.some((word) => isContentWord(word) && !lexicon.hasTerm(word.term))) {
-    const respelledMatch = matchSpecificName(respellWords(words, lexicon), lexicon);
+    const respelledMatch = matchCuratedFood(respellWords(words, lexicon), lexicon);
     if (
-      isCompleteMatch(respelledMatch) &&
+      respelledMatch &&
+      respelledMatch.confidence !== 'low' &&
       countUnexplainedContent(respelledMatch) < unexplainedCount
     )
-      return createFoodMatch(respelledMatch, 'low');
+      return { ...respelledMatch, confidence: 'low' };
   }
-  return match && createFoodMatch(match);
+  return match;
 }

@@ -100,7 +100,11 @@ function scoreName(name: FoodName, query: Query): number {
     const weight = getWordWeight(word, query);
     score += weight ?? -MISSING_WEIGHTS[word.wordClass];
     if (weight === undefined && word.wordClass === 'content') isComplete = false;
-    if (word.term === query.headModifier && name.words[index + 1]?.term === query.head)
+    if (
+      word.term === query.headModifier &&
+      word.kind !== 'label' &&
+      name.words[index + 1]?.term === query.head
+    )
       score += SCORE_WEIGHTS.sameHeadModifier;
   }
   const hasSameHead = name.head === query.head;

@@ -5,10 +5,9 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
 const MAX_QUERY_WORD_COUNT = 5;
-const CANDIDATE_COUNT = 20;
 /** A USDA name states the food in its first comma-separated parts; the rest are details. */
 const SUBJECT_PART_COUNT = 3;
-const MATCHED_WORD_WEIGHT = 5;
+const SCORE_WEIGHTS = { matchedWord: 5, extraWord: -1, unrequestedRaw: -4 };
 
 /** Forms that nobody means without saying so. */
 const isUnusualForm = createTermPredicate(`babyfood infant formula dry dehydrated powder mix
@@ -27,39 +26,56 @@ function isOtherBrand(
   const brandWords = food.name.en.match(/[A-Z'&]{3,}/g);
   return (
     brandWords !== null &&
-    !listTerms(brandWords.join(' ')).some((term) => queryTerms.has(term) && !lexicon.hasTerm(term))
+    !listTerms(brandWords.join(' ')).some((term) => queryTerms.has(term) && !lexicon.isHead(term))
   );
 }
 
-/** Finds the plainest catalog food, USDA rows included, whose name has every content word. */
+/** True when the row is about the query's foods only, apart from a category such as "Snacks,". */
+function hasSameSubject(food: CatalogFood, words: readonly Word[], lexicon: Lexicon): boolean {
+  const [firstPart = [], ...otherParts] = food.name.en
+    .split(',', SUBJECT_PART_COUNT)
+    .map(listTerms);
+  const subjectTerms = [...firstPart, ...otherParts.flat()];
+  return (
+    words.every((word) => !isContentWord(word) || subjectTerms.includes(word.term)) &&
+    subjectTerms
+      .slice(otherParts.length > 0 ? 1 : 0)
+      .every(
+        (subjectTerm) =>
+          !lexicon.isHead(subjectTerm) || words.some(({ term }) => term === subjectTerm),
+      )
+  );
+}
+
+/** Finds the plainest USDA row whose name has every content word. */
 export function findReferenceFood(
   words: readonly Word[],
   lexicon: Lexicon,
 ): CatalogFood | undefined {
-  const contentWords = words.filter(isContentWord);
+  const queryWords = words.filter(isContentWord).map(({ text }) => text);
   if (
-    contentWords.length > MAX_QUERY_WORD_COUNT ||
-    !contentWords.every(({ text }) => /^[a-z]{3}/.test(text))
+    queryWords.length > MAX_QUERY_WORD_COUNT ||
+    !queryWords.every((text) => /^[a-z]{3}/.test(text))
   )
     return undefined;
   const queryTerms = new Set(words.map(({ term }) => term));
-  const query = contentWords.map(({ text }) => text).join(' ');
 
   let bestFood: CatalogFood | undefined;
   let bestScore = -Infinity;
-  for (const food of lexicon.catalog.searchFoods(query, {
-    language: 'en',
-    limit: CANDIDATE_COUNT,
-  })) {
+  for (const food of lexicon.searchReferenceFoods(queryWords.join(' '))) {
     const terms = listTerms(food.name.en);
-    const subjectTerms = listTerms(food.name.en.split(',', SUBJECT_PART_COUNT).join(' '));
     const extraTerms = terms.filter((term) => !queryTerms.has(term));
-    const score = MATCHED_WORD_WEIGHT * (terms.length - extraTerms.length) - extraTerms.length;
+    const score =
+      SCORE_WEIGHTS.matchedWord * new Set(terms.filter((term) => queryTerms.has(term))).size +
+      SCORE_WEIGHTS.extraWord * extraTerms.length +
+      (extraTerms.includes('raw') ? SCORE_WEIGHTS.unrequestedRaw : 0);
+    const isReadyToEat =
+      terms.includes('prepared') || terms.includes('cooked') || !extraTerms.some(isUnusualForm);
     if (
       score > bestScore &&
+      isReadyToEat &&
       !isOtherBrand(food, queryTerms, lexicon) &&
-      contentWords.every(({ term }) => subjectTerms.includes(term)) &&
-      (terms.includes('prepared') || !extraTerms.some(isUnusualForm))
+      hasSameSubject(food, words, lexicon)
     ) {
       bestFood = food;
       bestScore = score;

@@ -1,5 +1,5 @@
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
-import { scanTokens, skipToken, type Token } from '../text/tokens';
+import { getTextAt, scanTokens, skipToken, type Token } from '../text/tokens';
 import { hasProseEnding } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
@@ -26,12 +26,15 @@ function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon
   }, index);
 }
 
-function classifyWithLexicon(token: Token, lexicon: Lexicon): Word {
+function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexicon): Word {
   const word = classifyToken(token);
-  if (!isContentWord(word) || lexicon.hasTerm(word.term)) return word;
+  if (!isContentWord(word)) return word;
   const baseTerm = findDiminutiveBase(word.term, lexicon);
   if (baseTerm) return { ...word, term: baseTerm };
-  return hasProseEnding(word.text) ? { ...word, wordClass: 'filler' } : word;
+  const isVerb = /^(i|we)$/.test(previousText) && !lexicon.isHead(word.term);
+  return isVerb || (hasProseEnding(word.text) && !lexicon.hasTerm(word.term))
+    ? { ...word, wordClass: 'filler' }
+    : word;
 }
 
 /** Tokenizes and classifies `text`. The tokens of a fixed name get the kind `name`. */
@@ -39,7 +42,7 @@ export function scanWords(text: string, lexicon: Lexicon): Word[] {
   let fixedEndIndex = 0;
   return joinCompoundWords(scanTokens(text), lexicon).map((token, index, tokens) => {
     if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
-    const word = classifyWithLexicon(token, lexicon);
+    const word = classifyWithLexicon(token, getTextAt(tokens, index - 1), lexicon);
     if (index >= fixedEndIndex) return word;
     return {
       ...word,

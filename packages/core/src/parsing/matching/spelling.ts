@@ -34,7 +34,18 @@ export function findDiminutiveBase(term: string, lexicon: Lexicon): string | und
     .flatMap((suffix) =>
       BASE_SUFFIXES.map((ending) => stemWord(term.slice(0, -suffix.length) + ending)),
     )
-    .find((candidate) => lexicon.isHead(candidate));
+    .find(
+      (candidate) =>
+        lexicon.isHead(candidate) &&
+        // A diminutive that names other foods, as "сырок" does, keeps its own meaning.
+        lexicon
+          .listNames(term)
+          .every(({ food }) =>
+            lexicon
+              .listNames(candidate)
+              .some((name) => name.food === food && name.words.length === 1),
+          ),
+    );
 }
 
 function hasNameWithTerms(firstTerm: string, secondTerm: string, lexicon: Lexicon): boolean {

@@ -1,7 +1,8 @@
+import { readQuantity } from '../measures/quantities';
 import { readMeasure, type Measure, type MeasureReading } from '../measures/readMeasure';
 import { skipDimension } from '../measures/readUnit';
 import { isCyrillic } from '../text/terms';
-import { getTextAt } from '../text/tokens';
+import { getTextAt, skipToken } from '../text/tokens';
 import { readConnector, type Relation } from '../vocabulary/connectors';
 import { isAsideTerminator } from '../vocabulary/fillerWords';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
@@ -9,8 +10,7 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 /** A measure and the words up to the next measure. */
 export interface Segment {
   measure: Measure | null;
-  /** True when "of" ties the measure to these words. */
-  isPartitive: boolean;
+
   words: Word[];
 }
 
@@ -22,6 +22,7 @@ export interface Clause {
 
 const NON_FOOD_UNIT =
   /^(am|pm|oclock|hours?|minutes?|mins?|k?cals?|calories?|km|miles?|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|ккал|калори[ий]|км)$/;
+const EGG_DISH = /^(omelet|omelette|scramble|frittata)$/;
 const VAGUE_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
 
 /** Returns the index after a number that counts no food, such as a time, else `index`. */
@@ -71,15 +72,33 @@ function readMealMeasure(
   return isUnitPosition && text.length > 2 && !VAGUE_AMOUNT.test(text) ? reading : null;
 }
 
+/** Rewrites "3-egg omelet" as "omelet containing 3 egg". */
+function expandEggCounts(words: readonly Word[]): Word[] {
+  const expandedWords: Word[] = [];
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index] as Word;
+    const eggIndex = skipToken(words, index + 1, '-');
+    const [egg, dish] = [words[eggIndex], words[eggIndex + 1]];
+    if (egg?.text === 'egg' && dish && EGG_DISH.test(dish.text) && readQuantity(words, index)) {
+      expandedWords.push(dish, { ...dish, text: 'containing' }, word, egg);
+      index = eggIndex + 1;
+    } else {
+      expandedWords.push(word);
+    }
+  }
+  return expandedWords;
+}
+
 /** Splits a sentence at its connectors and reads the measures in each part. */
-export function splitClauses(words: readonly Word[]): Clause[] {
+export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
+  const words = expandEggCounts(sentenceWords);
   const clauses: Clause[] = [];
-  let segment: Segment = { measure: null, isPartitive: false, words: [] };
+  let segment: Segment = { measure: null, words: [] };
   let clause: Clause = { relation: 'separate', segments: [segment] };
 
   function startClause(relation: Relation): void {
     clauses.push(clause);
-    segment = { measure: null, isPartitive: false, words: [] };
+    segment = { measure: null, words: [] };
     clause = { relation, segments: [segment] };
   }
 
@@ -91,11 +110,16 @@ export function splitClauses(words: readonly Word[]): Clause[] {
       index = skippedIndex;
       if (clause.relation === 'aside' || clause.relation === 'medium') startClause('separate');
     } else if (connector) {
+      // A parenthesis that holds a list names components, not the food itself.
+      if (clause.relation === 'detail' && getTextAt(words, index) !== ')') clause.relation = 'with';
       startClause(connector.relation);
       index = connector.endIndex;
     } else if (reading) {
-      const isPartitive = (words[reading.endIndex - 1]?.end ?? 0) > reading.measure.end;
-      segment = { measure: reading.measure, isPartitive, words: [] };
+      const { measure } = reading;
+      segment = {
+        measure,
+        words: words.slice(index, reading.endIndex).filter(({ end }) => end > measure.end),
+      };
       clause.segments.push(segment);
       index = reading.endIndex;
     } else {

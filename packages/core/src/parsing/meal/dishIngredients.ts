@@ -2,8 +2,9 @@ import { roundTo, sumBy } from '../../common/numbers';
 import { computeDishPer100g } from '../../diary/entryContent';
 import type { FoodUnit, UnitKey } from '../../foods/amount';
 import type { Food, Ingredient } from '../../foods/food';
+import { getAisle, isCatalogFood } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { getAisle, isCatalogFood, type FoodMatch } from '../matching/matchFood';
+import type { FoodMatch } from '../matching/matchFood';
 import { createTermLookup } from '../text/terms';
 
 /** Units that count whole dishes, which get lighter when an ingredient is removed. */

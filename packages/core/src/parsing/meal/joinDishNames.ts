@@ -1,11 +1,11 @@
+import type { Aisle } from '../../catalog/catalogTypes';
+import { getAisle, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { getAisle } from '../matching/matchFood';
-import { findHeadWord, isCompleteMatch, matchName } from '../matching/matchName';
-import { isCountable } from '../measures/resolveAmount';
+import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
 import { isCompoundHead, isFilledDish } from '../vocabulary/foodClasses';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
-import { isExplicitMeasure, type Phrase } from './phrases';
+import { hasTrailingMeasure, isExplicitMeasure, type Phrase } from './phrases';
 
 /** A phrase whose head noun is fixed, because its word order no longer shows it. */
 export interface JoinedPhrase extends Phrase {
@@ -13,14 +13,27 @@ export interface JoinedPhrase extends Phrase {
 }
 
 const MAX_JOINED_PHRASE_COUNT = 3;
+/** A name with this many content words does not match two phrases by chance. */
+const MIN_DISTINCTIVE_WORD_COUNT = 3;
+const FILLING_AISLES: readonly Aisle[] = [
+  'meat',
+  'seafood',
+  'dairy',
+  'produce',
+  'grains',
+  'canned',
+  'condiments',
+  'spices',
+];
 
-/** Concatenates `phrases` if one measure at most applies to them, at their start or end. */
+function isCoordinated({ relation }: Phrase): boolean {
+  return relation === 'and' || relation === 'comma';
+}
+
+/** Concatenates the phrases if at most one measure applies to them, at their start or end. */
 function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | null {
   const last = others[others.length - 1];
-  const trailingMeasure =
-    !first.measure && last?.measure && last.measure.start > (last.words[0]?.start ?? 0)
-      ? last.measure
-      : null;
+  const trailingMeasure = !first.measure && last && hasTrailingMeasure(last) ? last.measure : null;
   const isJoinable = others.every(
     ({ relation, measure }) =>
       relation !== 'separate' && relation !== 'aside' && (!measure || measure === trailingMeasure),
@@ -36,6 +49,33 @@ function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | 
   };
 }
 
+/** True when the name leaves no food of `joined` out: "toast with peanut butter" is not buttered toast. */
+function isFullyExplained(
+  { name, unexplainedWords }: NameMatch,
+  first: Phrase,
+  joined: Phrase,
+  lexicon: Lexicon,
+): boolean {
+  const lostWords = unexplainedWords.filter(
+    (word) => !first.words.includes(word) || (isContentWord(word) && lexicon.hasTerm(word.term)),
+  );
+  const isDistinctive = name.words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;
+  const lastContentWord = joined.words.filter(isContentWord).pop();
+  return (
+    (lostWords.length === 0 ||
+      (isDistinctive &&
+        lastContentWord?.term === name.head &&
+        !lostWords.some((word) => first.words.includes(word)))) &&
+    first.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)) &&
+    first.words.every(
+      (word) =>
+        word.kind !== 'name' ||
+        word.wordClass === 'filler' ||
+        name.words.some(({ term }) => term === word.term),
+    )
+  );
+}
+
 /** Joins phrases that together are one name: "macaroni and cheese", "салат с курицей". */
 function joinByName(
   first: Phrase,
@@ -43,11 +83,9 @@ function joinByName(
   joined: Phrase,
   lexicon: Lexicon,
 ): JoinedPhrase | null {
-  const isCoordinated = others.some(({ relation }) => relation === 'and' || relation === 'comma');
-  const headWord = findHeadWord(
-    others[0]?.relation === 'and' || others[0]?.relation === 'comma' ? [] : first.words,
-    lexicon,
-  );
+  const headWord = others.slice(0, 1).some(isCoordinated)
+    ? undefined
+    : findHeadWord(first.words, lexicon);
   const match = matchName(joined.words, lexicon, headWord ?? null);
   if (
     !isCompleteMatch(match) ||
@@ -55,17 +93,28 @@ function joinByName(
   )
     return null;
   const { name, unexplainedWords } = match;
-  const isExplained =
-    unexplainedWords.every(
-      (word) => first.words.includes(word) && !(isContentWord(word) && lexicon.hasTerm(word.term)),
-    ) && first.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word));
-  const isListed = others.every(({ relation }) => relation === 'comma');
-  const hasSameStructure = name.hasConnector
-    ? !isListed
-    : !isCoordinated && name.head === headWord?.term;
+  const hasEveryPhrase = others.every(
+    ({ relation, words }) =>
+      relation === 'without' ||
+      words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
+  );
+  const isPlainList = others.every(({ relation }) => relation === 'comma');
+  const hasSameStructure =
+    name.hasConnector ||
+    (others.some(isCoordinated)
+      ? others.length === 1 && name.words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT
+      : name.head === headWord?.term);
   // "2 eggs and bacon" counts eggs, not servings of a dish.
-  const isCounted = isExplicitMeasure(joined.measure) && !joined.measure.unit;
-  if (!isExplained || !hasSameStructure || (isCounted && !isCountable(name.food))) return null;
+  const isMiscounted =
+    isExplicitMeasure(first.measure) && !first.measure.unit && !isCountable(name.food);
+  if (
+    isPlainList ||
+    !hasEveryPhrase ||
+    !hasSameStructure ||
+    isMiscounted ||
+    !isFullyExplained(match, first, joined, lexicon)
+  )
+    return null;
   return { ...joined, headWord: joined.words.find(({ term }) => term === name.head) };
 }
 
@@ -77,29 +126,21 @@ function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: L
     !head ||
     isCyrillic(head) ||
     last.relation !== 'and' ||
-    last.words.filter(isContentWord).length < 2
+    last.words.filter(({ term }) => lexicon.isHead(term)).length < 2
   )
     return false;
   return [first, ...others.slice(0, -1)].every((phrase) => {
-    const name = matchName(phrase.words, lexicon)?.name;
+    const food = matchName(phrase.words, lexicon)?.name.food;
     if (
-      !name ||
+      !food ||
       phrase.words.some(isPluralWord) ||
       (phrase !== first && phrase.relation !== 'comma')
     )
       return false;
-    const isIngredient = [
-      'meat',
-      'seafood',
-      'dairy',
-      'produce',
-      'canned',
-      'condiments',
-      'spices',
-    ].includes(getAisle(name.food));
-    if (!isIngredient || name.food.ingredients.length > 0) return false;
+    if (!FILLING_AISLES.includes(getAisle(food)) || food.ingredients.length > 0 || isDrink(food))
+      return false;
     const isCounted = first.measure !== null && first.measure.unit === null;
-    return isFilledDish(head) || (isCompoundHead(head) && isCounted && !isCountable(name.food));
+    return isFilledDish(head) || (isCompoundHead(head) && isCounted && !isCountable(food));
   });
 }
 
@@ -110,13 +151,16 @@ function joinPhrases(
 ): JoinedPhrase | null {
   const joined = concatenatePhrases(first, others);
   if (!joined) return null;
+  const isDetail = others.every(({ relation }) => relation === 'detail');
   return (
     joinByName(first, others, joined, lexicon) ??
-    (hasJoinedModifiers(first, others, lexicon) ? joined : null)
+    (isDetail || hasJoinedModifiers(first, others, lexicon)
+      ? { ...joined, headWord: findHeadWord(isDetail ? first.words : joined.words, lexicon) }
+      : null)
   );
 }
 
-/** Rejoins the dish names that "and", "with" or "without" split into several phrases. */
+/** Rejoins the dish names that "and", "with" or a parenthesis split into several phrases. */
 export function joinDishNames(phrases: readonly Phrase[], lexicon: Lexicon): JoinedPhrase[] {
   const results: JoinedPhrase[] = [];
   for (let index = 0; index < phrases.length;) {

@@ -1,94 +1,152 @@
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle } from '../matching/matchFood';
+import { getAisle, isCountable, isDrink } from '../foodTraits';
+import type { Measure } from '../measures/readMeasure';
 import {
-  isCountable,
   resolveAmount,
   type AmountDescription,
   type ResolvedAmount,
 } from '../measures/resolveAmount';
-import { findMeasureUnit, isExactUnit, MEASURE_UNITS, type MeasureUnit } from '../measureUnits';
+import {
+  findMeasureUnit,
+  isExactUnit,
+  MEASURE_UNITS,
+  type MeasureUnit,
+  type PortionSize,
+} from '../measureUnits';
+import { createTermLookup, isCyrillic } from '../text/terms';
 import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
-import type { Phrase } from './phrases';
+import { hasTrailingMeasure, type Phrase } from './phrases';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 const MIN_BARE_GRAMS = 20;
+const MAX_PIECE_COUNT = { leading: 99, trailing: 29 };
 const MAX_COUNTED_GRAMS = 600;
-const MAX_TRAILING_COUNT = 30;
+/** A singular noun means one piece from this mass; smaller foods, such as shrimp, come in numbers. */
+const MIN_SINGLE_PIECE_GRAMS = 30;
 const DRINK_ADDITIVE_GRAMS = 30;
 const FILLING_GRAMS = { meat: 50, other: 30 };
+const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
+
+const findSlicedDish = createTermLookup({ pizza: 'pizza пицца', cake: 'cake pie торт пирог' });
+
+function describeAmount(
+  quantity: number,
+  unit: MeasureUnit,
+  size: PortionSize | null = null,
+): AmountDescription {
+  return { quantity, unit, size, equivalent: null };
+}
 
 /** Finds the unit in "2 bread slices" or "a ketchup packet". */
 function findPostposedUnit(words: readonly Word[], food: Food): MeasureUnit | null {
   const word = words.filter(({ wordClass }) => wordClass !== 'filler').pop();
   const unit = word && findMeasureUnit(word.term);
   if (!unit || isExactUnit(unit)) return null;
-  const isFoodUnit = food.units.some(({ key }) => key === MEASURE_UNITS[unit].foodKeys[0]);
-  // The "cup" of "peanut butter cup" is not a unit.
-  return word.kind !== 'name' && word.wordClass === 'neutral'
+  if (word.kind !== 'name' && word.wordClass === 'neutral') return unit;
+  // The "bar" of "chocolate bar" is a unit, but the "cup" of "fruit cup" is not.
+  return unit !== 'cup' && food.units.some(({ key }) => key === MEASURE_UNITS[unit].foodKeys[0])
     ? unit
-    : isFoodUnit && unit !== 'cup'
-      ? unit
-      : null;
+    : null;
 }
 
 function isBareGrams(food: Food, description: AmountDescription, isTrailing: boolean): boolean {
   const quantity = description.quantity ?? 0;
-  if (description.unit || description.equivalent || quantity < MIN_BARE_GRAMS) return false;
-  if (
-    !isCountable(food) ||
-    (isTrailing && (quantity >= MAX_TRAILING_COUNT || food.defaultAmount.unit.key !== 'piece'))
-  )
-    return true;
+  if (quantity < MIN_BARE_GRAMS)
+    return isTrailing && quantity >= 5 && food.defaultAmount.unit.key === 'g';
   return (
-    quantity >= 100 || getAmountGrams(resolveAmount(food, description).amount) > MAX_COUNTED_GRAMS
+    !isCountable(food) ||
+    (isTrailing && food.defaultAmount.unit.key !== 'piece') ||
+    quantity > MAX_PIECE_COUNT[isTrailing ? 'trailing' : 'leading'] ||
+    getAmountGrams(resolveAmount(food, description).amount) > MAX_COUNTED_GRAMS
   );
 }
 
-/** Resolves the amount of `food` that `phrase` states, or else its default portion. */
-export function resolveMealAmount(food: Food, { measure, words }: Phrase): ResolvedAmount {
-  const wordSize = findStatedSize(words);
-  const unit = measure?.unit ?? (measure && findPostposedUnit(words, food));
-  // "a large fries" is a serving, not one fry.
+/** Decides what a number without a unit counts: "rice 200", "кола 0,5", "half a pizza". */
+function inferUnit(
+  food: Food,
+  description: AmountDescription,
+  phrase: Phrase,
+  headWord?: Word,
+): AmountDescription {
+  const quantity = description.quantity ?? 1;
+  const isTrailing = hasTrailingMeasure(phrase);
+  if (isBareGrams(food, description, isTrailing))
+    return describeAmount(quantity, isDrink(food) ? 'ml' : 'g');
   if (
-    !measure ||
-    (!unit && !measure.equivalent && measure.quantity === null && words.some(isPluralWord))
+    isDrink(food) &&
+    quantity < 1 &&
+    isCyrillic(headWord?.text ?? '') &&
+    phrase.measure?.hasDecimalMark
   )
-    return wordSize
-      ? resolveAmount(food, { quantity: 1, unit: 'serving', size: wordSize, equivalent: null })
-      : { amount: food.defaultAmount, isEstimated: false };
+    return describeAmount(quantity, 'l');
+  const slicedDish =
+    food.defaultAmount.unit.key === 'slice' ? findSlicedDish(headWord?.term ?? '') : undefined;
+  const isWhole = slicedDish === 'pizza' ? quantity <= 1 : slicedDish === 'cake' && quantity < 1;
+  const isPersonal = phrase.words.some(({ text }) => text === 'personal' || text === 'individual');
+  const size = isPersonal ? 'mini' : (description.size ?? 'medium');
+  return isWhole ? describeAmount(quantity * SLICES_PER_WHOLE[size], 'slice') : description;
+}
 
-  const { quantity, maxQuantity, equivalent } = measure;
+function resolveDefaultAmount(
+  food: Food,
+  size: PortionSize | null,
+  isPlural: boolean,
+): ResolvedAmount {
+  const { unit } = food.defaultAmount;
+  const isOnePiece = !isPlural && unit.key === 'piece' && unit.grams >= MIN_SINGLE_PIECE_GRAMS;
+  if (size)
+    return resolveAmount(food, {
+      ...describeAmount(1, 'serving', size),
+      ...(isOnePiece && { unit: null }),
+    });
+  const quantity = Math.min(food.defaultAmount.quantity, isOnePiece ? 1 : Infinity);
+  return { amount: { quantity, unit }, isEstimated: false };
+}
+
+function computeMidpoint({ quantity, maxQuantity }: Measure): number | null {
+  return quantity === null ? null : (quantity + (maxQuantity ?? quantity)) / 2;
+}
+
+/** Resolves the amount of `food` that `phrase` states, or else its default portion. */
+export function resolveMealAmount(food: Food, phrase: Phrase, head: string): ResolvedAmount {
+  const { measure, words } = phrase;
+  const headWord = words.find(({ term }) => term === head);
+  const isPlural = !headWord || isPluralWord(headWord);
+  const wordSize = findStatedSize(words);
+  const unit = measure?.unit ?? findPostposedUnit(words, food);
+  // "a large fries" is a serving, not one fry.
+  const isUncounted =
+    measure && !unit && !measure.equivalent && measure.quantity === null && headWord && isPlural;
+  if (!measure && unit === 'bar') return resolveAmount(food, describeAmount(1, unit, wordSize));
+  if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, isPlural);
+
   const description: AmountDescription = {
-    quantity: quantity !== null && maxQuantity !== null ? (quantity + maxQuantity) / 2 : quantity,
+    quantity: computeMidpoint(measure),
     unit,
     size: measure.size ?? (measure.unit ? null : wordSize),
-    equivalent,
+    equivalent: measure.equivalent,
   };
-  if (isBareGrams(food, description, measure.start > (words[0]?.start ?? 0)))
-    description.unit =
-      ['glass', 'mug', 'ml'].includes(food.defaultAmount.unit.key) || getAisle(food) === 'drinks'
-        ? 'ml'
-        : 'g';
-  return resolveAmount(food, description);
+  return resolveAmount(
+    food,
+    unit || measure.equivalent ? description : inferUnit(food, description, phrase, headWord),
+  );
 }
 
 /** Returns the amount of milk, sugar or lemon that goes into one drink. */
 export function getAdditiveAmount(food: Food): Amount {
   if (getAmountGrams(food.defaultAmount) <= DRINK_ADDITIVE_GRAMS) return food.defaultAmount;
   const isSliced = getAisle(food) === 'produce';
-  return resolveAmount(food, {
-    quantity: isSliced ? 1 : DRINK_ADDITIVE_GRAMS,
-    unit: isSliced ? 'slice' : 'ml',
-    size: null,
-    equivalent: null,
-  }).amount;
+  return resolveAmount(
+    food,
+    isSliced ? describeAmount(1, 'slice') : describeAmount(DRINK_ADDITIVE_GRAMS, 'ml'),
+  ).amount;
 }
 
 /** Returns the amount of `food` inside one sandwich, salad or omelet. */
 export function getFillingAmount(food: Food): Amount {
-  const maxGrams = FILLING_GRAMS[['meat', 'seafood'].includes(getAisle(food)) ? 'meat' : 'other'];
+  const grams = FILLING_GRAMS[['meat', 'seafood'].includes(getAisle(food)) ? 'meat' : 'other'];
   return getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat
     ? food.defaultAmount
-    : createGramAmount(maxGrams);
+    : createGramAmount(grams);
 }

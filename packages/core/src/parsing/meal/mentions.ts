@@ -25,10 +25,12 @@ function isCircumstance({ relation, measure, words }: Phrase, lexicon: Lexicon):
 
 /** Lists the foods that `text` mentions, in order. */
 export function listMentions(text: string, lexicon: Lexicon): Mention[] {
-  const phrases = splitPhrases(scanWords(text, lexicon), lexicon).flatMap((phrase) =>
-    splitAdjacentFoods(phrase, lexicon),
+  const joinedPhrases = joinDishNames(splitPhrases(scanWords(text, lexicon), lexicon), lexicon);
+  const phrases = joinedPhrases.flatMap((phrase) =>
+    phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );
-  return joinDishNames(phrases, lexicon)
+  // Splitting can expose further names: "toast mac and cheese".
+  return (phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases)
     .filter((phrase) => !isCircumstance(phrase, lexicon))
     .map(({ headWord, ...phrase }) => ({
       ...phrase,

@@ -15,6 +15,9 @@ export interface Phrase {
   words: Word[];
 }
 
+/** Between two foods, a smaller number counts the second; this one weighs the first. */
+const MIN_TRAILING_NUMBER = 30;
+
 /** Returns the range of `phrase` without the filler at its edges. */
 export function getPhraseRange({ measure, words }: Phrase): TextRange {
   const significantWords = words.filter(
@@ -36,6 +39,15 @@ export function isExplicitMeasure(measure: Measure | null): measure is Measure {
     measure !== null &&
     (measure.quantity !== null || measure.unit !== null || measure.equivalent !== null)
   );
+}
+
+export function hasTrailingMeasure({ measure, words }: Phrase): boolean {
+  return measure !== null && measure.start > (words.find(isContentWord)?.start ?? Infinity);
+}
+
+/** True when "of" ties a measure to the words after it. */
+function isPartitive({ words }: Segment): boolean {
+  return words[0]?.text === 'of';
 }
 
 /** Applies a measure that follows its food: "rice 200 g", "2 slices of bread, 30 g each". */
@@ -61,6 +73,10 @@ function isInflected(word: Word | undefined, lexicon: Lexicon): boolean {
     .some(({ head, words }) => head === word.term && words.some(({ text }) => text === word.text));
 }
 
+function isUsuallyTrailing({ quantity, unit }: Measure): boolean {
+  return unit ? isExactUnit(unit) || unit === 'piece' : (quantity ?? 0) >= MIN_TRAILING_NUMBER;
+}
+
 /** Assigns each measure of `clause` to the words before or after it. */
 function assignMeasures(
   { relation, segments }: Clause,
@@ -72,16 +88,16 @@ function assignMeasures(
   const endsWithMeasure = isMeasureOnly(segments[segments.length - 1]);
   const phrases: Phrase[] = [];
   for (const segment of segments) {
-    const { measure, words, isPartitive } = segment;
+    const { measure, words } = segment;
     const previous = phrases[phrases.length - 1];
     const isTrailing =
       previous &&
       isExplicitMeasure(measure) &&
+      !isPartitive(segment) &&
       (isMeasureOnly(segment)
-        ? !isPartitive && previous.words.some(isContentWord)
+        ? previous.words.some(isContentWord)
         : !previous.measure &&
-          !isPartitive &&
-          (endsWithMeasure || isExactUnit(measure.unit) || measure.unit === 'piece') &&
+          (endsWithMeasure || isUsuallyTrailing(measure)) &&
           findHeadWord(previous.words, lexicon) !== undefined &&
           !isInflected(findHeadWord(words, lexicon), lexicon));
     if (isTrailing) attachTrailingMeasure(previous, measure, isPerUnit);
@@ -100,7 +116,7 @@ function combineRelations(first: Relation | null, second: Relation): Relation {
   if (first === null || first === 'aside' || first === 'medium' || first === 'without')
     return second;
   if (second === 'and' || second === 'comma') return first === 'comma' ? second : first;
-  return first === 'separate' && (second === 'with' || second === 'madeOf') ? first : second;
+  return first === 'separate' && ['with', 'detail', 'madeOf'].includes(second) ? first : second;
 }
 
 /** Splits a sentence into phrases that each have a content word or an unused measure. */
@@ -112,7 +128,8 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
 
   function addPhrase(phrase: Phrase, isPerUnit: boolean): void {
     const previous = phrases[phrases.length - 1];
-    const hasModifier = phrase.words.some(({ wordClass }) => wordClass !== 'filler');
+    const hasModifier =
+      isPartitive(phrase) || phrase.words.some(({ wordClass }) => wordClass !== 'filler');
     const canExtendPrevious = previous && phrase.relation !== 'separate';
     if (phrase.words.some(isContentWord)) {
       phrases.push(phrase);
@@ -130,7 +147,12 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
       phrase.relation !== 'and' &&
       phrase.relation !== 'with'
     ) {
-      if (phrase.relation !== 'without') previous.words = [...previous.words, ...phrase.words];
+      if (
+        phrase.relation === 'comma' ||
+        phrase.relation === 'detail' ||
+        phrase.relation === 'medium'
+      )
+        previous.words.push(...phrase.words);
     } else if (phrase.relation !== 'aside' && phrase.relation !== 'medium') {
       prefix = phrase;
     }
@@ -148,7 +170,8 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
       return phrase;
     }
     prefix = null;
-    return { ...start, words: [...start.words, ...phrase.words] };
+    start.words.push(...phrase.words);
+    return start;
   }
 
   for (const clause of splitClauses(sentenceWords)) {

@@ -1,10 +1,11 @@
+import { getAisle, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { getAisle } from '../matching/matchFood';
+import { isSameKind } from '../matching/matchFood';
 import { matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isCategoryNoun, isCompoundHead, isFlavoring } from '../vocabulary/foodClasses';
+import { isCompoundHead, isFlavoring } from '../vocabulary/foodClasses';
 import { isContentWord, isPluralWord, type Word } from '../vocabulary/wordClasses';
-import type { Phrase } from './phrases';
+import { hasTrailingMeasure, type Phrase } from './phrases';
 
 const MAX_NAME_WORD_COUNT = 5;
 
@@ -57,28 +58,20 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
 
 function isOneFood(first: NameSpan, second: NameSpan, hasUnit: boolean): boolean {
   const [firstName, secondName] = [first.match.name, second.match.name];
-  const [firstAisle, secondAisle] = [getAisle(firstName.food), getAisle(secondName.food)];
+  const isBakery = getAisle(firstName.food) === 'bakery';
   if (firstName.food === secondName.food || /^(or|или)$/.test(second.words[0]?.text ?? ''))
     return true;
   if (isCyrillic(firstName.head))
-    return (
-      firstName.words.length === 1 && isCategoryNoun(firstName.head) && firstAisle === secondAisle
-    );
-  if (
-    isCategoryNoun(secondName.head) &&
-    firstAisle === secondAisle &&
-    (hasUnit || firstAisle !== 'drinks')
-  )
-    return true;
-  if (hasUnit)
-    return isCompoundHead(secondName.head) || secondAisle !== 'drinks' || firstAisle !== 'bakery';
+    return firstName.words.length === 1 && isSameKind(secondName, firstName);
+  if (isSameKind(firstName, secondName))
+    return hasUnit || !isDrink(firstName.food) || secondName.words.length > 1;
+  if (hasUnit) return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
   const isModifier =
     !first.words.some(isPluralWord) &&
-    firstAisle !== 'drinks' &&
+    !isDrink(firstName.food) &&
     firstName.food.ingredients.length === 0;
   return (
-    isModifier &&
-    (isFlavoring(firstName.head) || (isCompoundHead(secondName.head) && firstAisle !== 'bakery'))
+    isModifier && (isFlavoring(firstName.head) || (isCompoundHead(secondName.head) && !isBakery))
   );
 }
 
@@ -95,7 +88,7 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
     else groups.push([...span.words]);
   });
   if (groups.length < 2) return [phrase];
-  const measuredIndex = measure && measure.start > (words[0]?.start ?? 0) ? groups.length - 1 : 0;
+  const measuredIndex = hasTrailingMeasure(phrase) ? groups.length - 1 : 0;
   return groups.map((groupWords, index) => ({
     relation: index === 0 || relation === 'aside' ? relation : 'comma',
     measure: index === measuredIndex ? measure : null,

@@ -5,10 +5,10 @@ import {
   type MeasureUnit,
   type PortionSize,
 } from '../measureUnits';
-import { createTermPredicate } from '../text/terms';
+import { createTermLookup, createTermPredicate } from '../text/terms';
 import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
-import { readUnit, skipDimension } from './readUnit';
+import { readUnit, skipContainer, skipDimension } from './readUnit';
 
 /** A second statement of an amount: the "14 oz" of "1 (14 oz) can". */
 export interface Equivalent {
@@ -25,6 +25,7 @@ export interface Measure extends TextRange {
   unit: MeasureUnit | null;
   size: PortionSize | null;
   equivalent: Equivalent | null;
+  hasDecimalMark: boolean;
 }
 
 export interface MeasureReading {
@@ -52,6 +53,8 @@ const isUnitModifier = createTermPredicate(`
   firmly thin thick extra very regular standard single individual size sized fat plump fresh
   little nice hearty light modest typical average personal snack fun more additional us or
   полный неполный целый тонкий толстый глубокий обычный стандартный граненый щедрый хороший`);
+
+const findPackageSize = createTermLookup({ small: 'individual snack serving', mini: 'fun' });
 
 function readEquivalent(
   tokens: readonly Token[],
@@ -132,7 +135,7 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
     } else if (dimensionEndIndex > dimensionIndex) {
       cursor = skipToken(tokens, dimensionEndIndex, ')');
     } else if (unit || term === '-' || isUnitModifier(term) || findPortionSize(term)) {
-      size ??= findPortionSize(term) ?? null;
+      size ??= findPortionSize(term) ?? findPackageSize(term) ?? null;
       cursor += 1;
     } else {
       break;
@@ -191,6 +194,7 @@ export function readMeasure(tokens: readonly Token[], index: number): MeasureRea
     unit: null,
     size: null,
     equivalent: null,
+    hasDecimalMark: /\d[.,]\d/.test(firstToken.text),
     start: firstToken.start,
     end: firstToken.end,
   };
@@ -202,6 +206,7 @@ export function readMeasure(tokens: readonly Token[], index: number): MeasureRea
   cursor = readUnitPhrase(tokens, cursor, measure);
   if (!count && !hasArticle && (!measure.unit || measure.equivalent)) return null;
   if (measure.unit) cursor = readUnitSuffix(tokens, cursor, measure);
+  if (isExactUnit(measure.unit)) cursor = skipContainer(tokens, cursor);
   measure.end = tokens[cursor - 1]?.end ?? measure.end;
   return { measure, endIndex: skipPartitive(tokens, cursor) };
 }

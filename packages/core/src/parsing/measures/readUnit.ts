@@ -1,5 +1,5 @@
 import { findMeasureUnit, type MeasureUnit } from '../measureUnits';
-import { createTermLookup } from '../text/terms';
+import { createTermLookup, isCyrillic } from '../text/terms';
 import { getTextAt, isAttached, skipToken, type Token } from '../text/tokens';
 import { readQuantity } from './quantities';
 
@@ -37,6 +37,13 @@ export function readUnit(
     return { unit: twoWordUnit, endIndex: skipAbbreviationPeriod(tokens, secondIndex) };
   const unit = findMeasureUnit(token.term);
   return unit ? { unit, endIndex: skipAbbreviationPeriod(tokens, index) } : null;
+}
+
+/** Skips the unit that only holds an exact amount: the "can" of "12 oz can". */
+export function skipContainer(tokens: readonly Token[], index: number): number {
+  const reading = readUnit(tokens, index);
+  const isFood = reading && ['rib', 'clove'].includes(reading.unit);
+  return reading && !isFood && !isCyrillic(getTextAt(tokens, index)) ? reading.endIndex : index;
 }
 
 /** Returns the index after a length such as "12-inch" or "1 cm thick" at `index`, else `index`. */

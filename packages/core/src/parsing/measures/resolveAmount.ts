@@ -1,4 +1,3 @@
-import type { Aisle } from '../../catalog/catalogTypes';
 import { roundTo } from '../../common/numbers';
 import {
   createGramAmount,
@@ -9,8 +8,9 @@ import {
 } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '../../nutrition/conversions';
-import { getAisle } from '../matching/matchFood';
+import { estimateDensity, findFoodUnit, getAisle, isDrink, PIECE_KEYS } from '../foodTraits';
 import {
+  getUnitKind,
   isExactUnit,
   MEASURE_UNITS,
   type MeasureUnit,
@@ -28,148 +28,82 @@ export interface ResolvedAmount {
 export type AmountDescription = Pick<Measure, 'quantity' | 'unit' | 'size' | 'equivalent'>;
 
 const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.7, medium: 1, large: 1.4 };
-const PIECE_KEYS: readonly UnitKey[] = [
-  'piece',
-  'medium',
-  'bar',
-  'fillet',
-  'large',
-  'small',
-  'head',
-  'stalk',
-  'clove',
-  'leaf',
-];
 /** Units in which a default portion is also one item: "a beer", "2 toasts". */
-const ITEM_KEYS: readonly UnitKey[] = [
-  ...PIECE_KEYS,
-  'slice',
-  'can',
-  'bottle',
-  'package',
-  'glass',
-  'mug',
-  'shot',
-  'scoop',
-];
-const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
-  produce: 0.6,
-  bakery: 0.3,
-  meat: 0.58,
-  seafood: 0.58,
-  grains: 0.7,
-  baking: 0.6,
-  spices: 0.45,
-  snacks: 0.3,
-  dairy: 0.6,
-  other: 0.85,
-};
-const BOWL_MILLILITERS = 350;
+const ITEM_KEYS: readonly UnitKey[] = ['slice', 'can', 'bottle', 'package', 'glass', 'mug', 'shot'];
+const GENERIC_MILLILITERS = { can: 355, bottle: 500, bowl: 350, plate: 350 };
+const FOOD_CAN_GRAMS = 400;
 const BUTTER_STICK_GRAMS = 113;
 const MIN_BUTTER_FAT = 50;
+/** A food's piece stands in for a smaller unit up to this multiple of the unit's generic mass. */
+const MAX_SUBSTITUTE_RATIO = 6;
 /** More default portions than this cannot be what a count such as "12 almonds" means. */
 const MAX_PORTION_COUNT = 4;
 const PIECES_PER_PORTION = 10;
 
-function findFoodUnit(food: Food, keys: readonly UnitKey[]): FoodUnit | undefined {
-  return keys.flatMap((key) => food.units.find((unit) => unit.key === key) ?? [])[0];
+function createUnitAmount(unit: FoodUnit, isEstimated: boolean, quantity = 1): ResolvedAmount {
+  return { amount: { quantity, unit }, isEstimated };
 }
 
-/** True when a number without a unit can count pieces of `food`. */
-export function isCountable(food: Food): boolean {
-  return findFoodUnit(food, PIECE_KEYS) !== undefined;
-}
-
-function scaleAmount({ quantity, unit }: Amount, factor: number): Amount {
-  return { quantity: Number((quantity * factor).toPrecision(6)), unit };
-}
-
-function resolveVolume(
-  food: Food,
-  milliliters: number,
-  key: UnitKey,
-  unitMilliliters: number,
-): ResolvedAmount {
-  const density = food.densityGPerMl ?? BULK_DENSITIES[getAisle(food)] ?? 1;
-  const unit = { key, grams: roundTo(unitMilliliters * density, 3) };
-  return {
-    amount: scaleAmount({ quantity: 1, unit }, milliliters / unitMilliliters),
-    isEstimated: food.densityGPerMl === null,
-  };
+function createVolumeUnit(food: Food, key: UnitKey, milliliters: number): FoodUnit {
+  return { key, grams: roundTo(milliliters * estimateDensity(food), 3) };
 }
 
 function resolveExactUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
   // The ounces of a drink are fluid ounces.
-  const isFluidOunce =
-    unit === 'oz' && getAisle(food) === 'drinks' && (food.densityGPerMl ?? 0) > 0.9;
   const {
     grams = 0,
-    milliliters,
+    milliliters = 0,
     foodKeys,
-  }: UnitDefinition = MEASURE_UNITS[isFluidOunce ? 'flOz' : unit];
-  if (milliliters !== undefined) {
-    return foodKeys[0] === 'flOz'
-      ? resolveVolume(food, milliliters, 'flOz', MILLILITERS_PER_FLUID_OUNCE)
-      : resolveVolume(food, milliliters, 'ml', 1);
-  }
-  const amount: Amount =
-    foodKeys[0] === 'oz'
-      ? { quantity: grams / GRAMS_PER_OUNCE, unit: { key: 'oz', grams: GRAMS_PER_OUNCE } }
-      : createGramAmount(grams);
-  return { amount, isEstimated: false };
+  }: UnitDefinition = MEASURE_UNITS[unit === 'oz' && isDrink(food) ? 'flOz' : unit];
+  const [key = 'g'] = foodKeys;
+  if (key === 'g') return { amount: createGramAmount(grams), isEstimated: false };
+  if (key === 'oz')
+    return createUnitAmount({ key, grams: GRAMS_PER_OUNCE }, false, grams / GRAMS_PER_OUNCE);
+  const unitMilliliters = key === 'flOz' ? MILLILITERS_PER_FLUID_OUNCE : 1;
+  return createUnitAmount(
+    createVolumeUnit(food, key, unitMilliliters),
+    food.densityGPerMl === null,
+    milliliters / unitMilliliters,
+  );
 }
 
 /** Resolves one `unit` that `food` does not define. */
 function estimateUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
   const { grams, milliliters, foodKeys }: UnitDefinition = MEASURE_UNITS[unit];
   const [key] = foodKeys;
-  if (milliliters !== undefined)
-    return resolveVolume(food, milliliters, key ?? 'ml', key ? milliliters : 1);
-  if (grams !== undefined)
-    return {
-      amount: key === unit ? { quantity: 1, unit: { key, grams } } : createGramAmount(grams),
-      isEstimated: true,
-    };
-  if (
-    (unit === 'can' || unit === 'bottle') &&
-    findFoodUnit(food, ['glass', 'mug', 'can', 'bottle'])
-  ) {
-    const containerMilliliters = unit === 'can' ? 355 : 500;
-    return {
-      ...resolveVolume(food, containerMilliliters, unit, containerMilliliters),
-      isEstimated: true,
-    };
+  if (milliliters !== undefined) {
+    return key
+      ? createUnitAmount(createVolumeUnit(food, key, milliliters), food.densityGPerMl === null)
+      : {
+          amount: createGramAmount(
+            roundTo(milliliters * estimateDensity(food), milliliters < 1 ? 2 : 0),
+          ),
+          isEstimated: true,
+        };
   }
-  if (unit === 'can')
-    return { amount: { quantity: 1, unit: { key: unit, grams: 400 } }, isEstimated: true };
+  if (grams !== undefined)
+    return key === unit
+      ? createUnitAmount({ key, grams }, true)
+      : { amount: createGramAmount(grams), isEstimated: true };
+  const isBulkFood = food.ingredients.length === 0 && food.densityGPerMl !== null;
   if (
-    (unit === 'bowl' || unit === 'plate') &&
-    food.ingredients.length === 0 &&
-    food.densityGPerMl !== null
+    ((unit === 'can' || unit === 'bottle') && isDrink(food)) ||
+    ((unit === 'bowl' || unit === 'plate') && isBulkFood)
   )
-    return { ...resolveVolume(food, BOWL_MILLILITERS, unit, BOWL_MILLILITERS), isEstimated: true };
+    return createUnitAmount(createVolumeUnit(food, unit, GENERIC_MILLILITERS[unit]), true);
+  if (unit === 'can') return createUnitAmount({ key: unit, grams: FOOD_CAN_GRAMS }, true);
   return { amount: food.defaultAmount, isEstimated: unit !== 'serving' };
 }
 
-function resolveUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
-  if (isExactUnit(unit)) return resolveExactUnit(food, unit);
-  if (unit === 'stick' && getAisle(food) === 'dairy' && (food.per100g.fat ?? 0) > MIN_BUTTER_FAT)
-    return { amount: createGramAmount(BUTTER_STICK_GRAMS), isEstimated: false };
-  // A plain spoon of sugar is a teaspoon, and of sour cream a tablespoon.
-  const isTeaspoon = unit === 'spoon' && food.defaultAmount.unit.key === 'tsp';
-  const foodUnit = findFoodUnit(food, MEASURE_UNITS[isTeaspoon ? 'tsp' : unit].foodKeys);
-  return foodUnit
-    ? { amount: { quantity: 1, unit: foodUnit }, isEstimated: false }
-    : estimateUnit(food, unit);
-}
-
+/** Resolves one item of `food`, of which the text counts `count`. */
 function resolveItem(food: Food, count: number): ResolvedAmount {
   const { defaultAmount } = food;
-  const isDefaultPiece = PIECE_KEYS.includes(defaultAmount.unit.key);
-  const unit =
-    (isDefaultPiece ? defaultAmount.unit : findFoodUnit(food, PIECE_KEYS)) ??
-    (ITEM_KEYS.includes(defaultAmount.unit.key) ? defaultAmount.unit : undefined);
-  if (unit) return { amount: { quantity: 1, unit }, isEstimated: false };
+  const { key } = defaultAmount.unit;
+  const isDefaultItem = ITEM_KEYS.includes(key) || (isDrink(food) && key !== 'ml');
+  const unit = PIECE_KEYS.includes(key)
+    ? defaultAmount.unit
+    : findFoodUnit(food, isDefaultItem ? ['piece', key] : [...PIECE_KEYS, 'slice']);
+  if (unit) return createUnitAmount(unit, false);
   return count > MAX_PORTION_COUNT
     ? {
         amount: createGramAmount(getAmountGrams(defaultAmount) / PIECES_PER_PORTION),
@@ -178,14 +112,44 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
     : { amount: defaultAmount, isEstimated: false };
 }
 
+function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {
+  // A plain spoon of sugar is a teaspoon, and of sour cream a tablespoon.
+  if (unit === 'spoon' && food.defaultAmount.unit.key === 'tsp') return food.defaultAmount.unit;
+  const { foodKeys, grams = Infinity }: UnitDefinition = MEASURE_UNITS[unit];
+  const foodUnit = findFoodUnit(food, foodKeys);
+  if (!foodUnit || foodUnit.key === unit) return foodUnit;
+  // A slice of lasagna is its piece, but a slice of persimmon or a cube of melon is not.
+  const isTooLarge =
+    unit === 'slice' ? getAisle(food) === 'produce' : foodUnit.grams > MAX_SUBSTITUTE_RATIO * grams;
+  return isTooLarge ? undefined : foodUnit;
+}
+
+function resolveUnit(food: Food, unit: MeasureUnit | null, count: number): ResolvedAmount {
+  if (unit === null || unit === 'piece') return resolveItem(food, count);
+  if (isExactUnit(unit)) return resolveExactUnit(food, unit);
+  if (unit === 'stick' && getAisle(food) === 'dairy' && (food.per100g.fat ?? 0) > MIN_BUTTER_FAT)
+    return { amount: createGramAmount(BUTTER_STICK_GRAMS), isEstimated: false };
+  const foodUnit = findOwnUnit(food, unit);
+  return foodUnit ? createUnitAmount(foodUnit, false) : estimateUnit(food, unit);
+}
+
+/** Finds the food's own size in "a large apple", "a small bag of chips" or "a large cup of tea". */
+function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit | undefined {
+  const isWholeItem =
+    unit === null ||
+    unit === 'serving' ||
+    (unit === 'bag' && getAisle(food) === 'snacks') ||
+    (unit === 'cup' && isDrink(food));
+  return size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;
+}
+
 /** Expresses `description` in a unit of `food`, keeping the stated unit where the app has it. */
 export function resolveAmount(food: Food, description: AmountDescription): ResolvedAmount {
   const { unit, size, equivalent } = description;
   const quantity = description.quantity ?? 1;
-  const isMassEquivalent = equivalent !== null && MEASURE_UNITS[equivalent.unit].kind === 'mass';
   if (
     equivalent &&
-    (equivalent.isPerUnit || !isExactUnit(unit) || (isMassEquivalent && unit === 'ml'))
+    (!isExactUnit(unit) || (unit === 'ml' && getUnitKind(equivalent.unit) === 'mass'))
   )
     return resolveAmount(food, {
       quantity: equivalent.quantity * (equivalent.isPerUnit ? quantity : 1),
@@ -194,10 +158,13 @@ export function resolveAmount(food: Food, description: AmountDescription): Resol
       equivalent: null,
     });
 
-  const isWholeItem = unit === null || unit === 'serving';
-  const sizeUnit = size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;
-  if (sizeUnit) return { amount: { quantity, unit: sizeUnit }, isEstimated: false };
-  const { amount, isEstimated } = unit ? resolveUnit(food, unit) : resolveItem(food, quantity);
+  const sizeUnit = findSizeUnit(food, description);
+  if (sizeUnit) return createUnitAmount(sizeUnit, false, quantity);
+  const { amount, isEstimated } = resolveUnit(food, unit, quantity);
   const sizeFactor = size && !isExactUnit(unit) ? SIZE_FACTORS[size] : 1;
-  return { amount: scaleAmount(amount, quantity * sizeFactor), isEstimated };
+  return createUnitAmount(
+    amount.unit,
+    isEstimated,
+    Number((amount.quantity * quantity * sizeFactor).toPrecision(6)),
+  );
 }

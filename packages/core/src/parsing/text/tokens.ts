@@ -34,7 +34,7 @@ const SYMBOL_SPELLINGS: Record<string, string> = { '[': '(', ']': ')', '”': '"
 
 /** "пол" fused with a genitive noun, as in "полбанана"; the lookahead excludes other words. */
 const FUSED_HALF =
-  /^пол(?!ент|б[аы]$|ов|ос|тор[аы]$|тораш|у|н|е[звт]|ит[аыо]|ив|ил|ож|д[нр]|ь).{2,}[аяиы]$/;
+  /^пол(?!ент|б[аы]$|ов|ос|тор[аы]$|тораш|у|н|е[звт]|ит[аыо]|ив|ил|ож|д[нр]|ь).{2,}[аяиыо]$/;
 
 const CLAIM_PREFIXES = new Set(['low', 'lower', 'reduced', 'non', 'full', 'high', 'zero']);
 const CLAIM_SUBJECT = /^(fat|sugar|sodium|salt|cal|calorie|carb|fiber|fibre|dairy|alcoholic)s?$/;

@@ -2,16 +2,18 @@ import { getTextAt, type Token } from '../text/tokens';
 
 /**
  * How a phrase relates to the food before it. `and` and `comma` continue the previous relation;
- * `medium` ("in", "on") and `aside` ("for", "at") introduce words that may not be foods at all.
+ * `medium` ("in", "on") and `aside` ("for", "at") introduce words that may not be foods at all;
+ * `detail` is a parenthesis that restates the food.
  */
 export type Relation =
-  'separate' | 'and' | 'comma' | 'with' | 'madeOf' | 'without' | 'medium' | 'aside';
+  'separate' | 'and' | 'comma' | 'with' | 'detail' | 'madeOf' | 'without' | 'medium' | 'aside';
 
 const CONNECTORS: Record<Relation, string> = {
   separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
   and: 'and|&|+|n|but|и|да|но',
   comma: ',|)',
-  with: 'with|w/|(|including|с|со',
+  with: 'with|w/|mixed with|sweetened with|seasoned with|flavored with|spread with|including|с|со',
+  detail: '(',
   madeOf:
     'made with|made of|made from|prepared with|filled with|stuffed with|consisting of|consisted of|composed of|containing|featuring|из',
   without: 'without|w/o|no|not|minus|hold|except|skipped|didnt|без|кроме|не',

@@ -9,7 +9,7 @@ const FILLER_WORDS = new Set(
   took take went go going gone make makes made grab enjoy savor sip munch nibble indulge treat
   start begin began kick kicks finish end round wash keep keeps stay chose choose opt add include
   includes consists contains features comes came bought brought found gave put threw felt feel like
-  love want need think guess say log track please thanks ok okay oh um uh er hmm yeah yes well so
+  kept let hit cant couldnt dont wasnt resist personal love want need think guess say log track please thanks ok okay oh um uh er hmm yeah yes well so
   just only really very quite pretty too even still again all both each every everything something
   anything nothing things thing stuff much more most less other same own such there here what how
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
@@ -31,7 +31,7 @@ const FILLER_WORDS = new Set(
   наверное кажется примерно около приблизительно почти ровно может чуть немного немножко много
   сегодня вчера утром утра утро днем дня день вечером вечера вечер ночью ночь сейчас сначала позже
   завтрак завтрака завтраком завтраке обед обеда обедом обеде ужин ужина ужином ужине полдник
-  перекус перекуса ланч десерт первое второе гарнир закуску сверху вприкуску или либо весом вес
+  перекус перекуса ланч десерт первое второе третье гарнир закуску сверху вприкуску или либо весом вес
   объемом размера жирности жирностью каждый каждая каждое час часа часов раз раза время еда еды
   по горкой горки вкусно`),
 );
@@ -50,7 +50,7 @@ export function hasProseEnding(word: string): boolean {
 
 /** True for a word after which an aside ("for lunch", "at work I had") gives way to foods. */
 export function isAsideTerminator(word: string): boolean {
-  return /^(breakfast|brunch|lunch|dinner|supper|snack|dessert|i|im|ive|we|had|ate|drank|завтрак(ом)?|обед(ом)?|ужин(ом)?|полдник|перекус|десерт|первое|второе|гарнир|ночь|я|мы|(съ|по)?ел[аи]?|(вы|по)?пил[аи]?|взял[аи]?|перекусил[аи]?|заказал[аи]?)$/.test(
+  return /^(breakfast|brunch|lunch|dinner|supper|snack|dessert|i|im|ive|we|had|ate|drank|завтрак(ом)?|обед(ом)?|ужин(ом)?|полдник|перекус|десерт|первое|второе|третье|гарнир|ночь|я|мы|(съ|по)?ел[аи]?|(вы|по)?пил[аи]?|взял[аи]?|перекусил[аи]?|заказал[аи]?)$/.test(
     word,
   );
 }

@@ -11,7 +11,7 @@ const COMPOSITE_DISH_WORDS = `${FILLED_DISH_WORDS} salad chili nachos sushi smoo
   ролл смузи коктейль соус`;
 
 const CATEGORY_WORDS = `cheese fish cereal pasta noodles meat beef pork steak sauce soda pop beverage
-  cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
+  drink sandwich sweetener cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
   mushroom fruit berry bread soup sausage coffee tea cookie cracker herb spice seasoning root seed
   сыр рыба мясо макароны паста соус напиток конфета вино пиво орех гриб ягода суп салат колбаса
   кофе чай печенье каша крупа зелень капуста торт пирожное батончик приправа`;
@@ -19,10 +19,15 @@ const CATEGORY_WORDS = `cheese fish cereal pasta noodles meat beef pork steak sa
 export const isBreadDish = createTermPredicate(BREAD_DISH_WORDS);
 
 /** Dishes that English names after their fillings: "bean and cheese burrito". */
-export const isFilledDish = createTermPredicate(FILLED_DISH_WORDS);
+export const isFilledDish = createTermPredicate(
+  `${FILLED_DISH_WORDS} biscuit croissant bagel toastie`,
+);
 
 /** Dishes for which "with X" names a filling rather than a side. */
 export const isCompositeDish = createTermPredicate(COMPOSITE_DISH_WORDS);
+
+/** Dishes that people describe by listing everything in them. */
+export const isAssembledDish = createTermPredicate('salad smoothie shake салат смузи коктейль');
 
 /** Generic nouns that may accompany a specific name: "cheddar cheese", "суп харчо". */
 export const isCategoryNoun = createTermPredicate(CATEGORY_WORDS);

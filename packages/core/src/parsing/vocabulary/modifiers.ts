@@ -16,6 +16,11 @@ const SUGAR_FREE_WORDS = `diet zero sugarfree zerosugar lowcalorie lowcal zeroca
 
 export const isCookingMethod = createTermPredicate(COOKING_WORDS);
 
+/** Words that `selectFoodForm` accounts for, even when no name has them. */
+export const isFatFreeCookingMethod = createTermPredicate(
+  `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} raw uncooked сырой`,
+);
+
 export const isSugarFreeMarker = createTermPredicate(SUGAR_FREE_WORDS);
 
 /** Words that ask for the uncooked form, including names of dry grain products. */
@@ -40,7 +45,7 @@ export const isVariantModifier = createTermPredicate(`
   ${COOKING_WORDS} ${RAW_WORDS} ${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} ${SUGAR_FREE_WORDS}
   canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
   flavoured sweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
-  decaffeinated enriched fortified reconstituted whole lean low reduced sweet sour spicy mild
+  decaffeinated enriched fortified reconstituted whole fat lean liquid low reduced sweet sour spicy mild
   creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
   консервированный копченый маринованный соленый малосольный слабосоленый вяленый молотый сладкий
   острый жирный постный цельный белый черный красный зеленый желтый темный светлый мягкий твердый`);
@@ -58,6 +63,9 @@ const SUBSTITUTIONS: [words: string, substitutes?: string][] = [
   ['сухой сушеный вяленый'],
   ['canned tinned'],
   ['chili chile chilli'],
+  ['strawberry blueberry raspberry blackberry cherry berry peach mango pineapple', 'fruit'],
+  ['клубничный черничный малиновый вишневый ягодный персиковый', 'фруктовый'],
+  ['powder powdered'],
   ['yogurt yoghurt'],
   ['omelet omelette'],
   ['doughnut donut'],

@@ -36,8 +36,9 @@ export function isContentWord(word: Word): boolean {
   return word.wordClass === 'content';
 }
 
+/** Judges by the ending, which in Russian also covers the partitive genitive. */
 export function isPluralWord(word: Word): boolean {
-  return isContentWord(word) && /[^su]s$/.test(word.text);
+  return isContentWord(word) && /([^su]s|[ыи]|ов|яичниц.*|глазунь.*|болтунь.*)$/.test(word.text);
 }
 
 export function findStatedSize(words: readonly Word[]): PortionSize | null {
