@@ -31,7 +31,9 @@ function isHouseholdPortion({ description }: UsdaPortion): boolean {
 function createLabelledUnit(portion: UsdaPortion): FoodUnit {
   const key = findUnitKey(portion) ?? 'serving';
   const unit = { key, grams: computeUnitGrams(portion) };
-  return portion.description === key ? unit : { ...unit, label: portion.description };
+  return portion.description.replace(/s$/, '') === key
+    ? unit
+    : { ...unit, label: portion.description };
 }
 
 function selectDefaultAmount(portions: readonly UsdaPortion[]): Amount {

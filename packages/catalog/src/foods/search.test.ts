@@ -94,6 +94,11 @@ test('ranks a frequently logged food first, but not a food logged once', () => {
   expect(searchIds('cheese', 'en', { 'usda:01024': 30 })).toContain('usda:01024');
 });
 
+test('history does not lift a match on part of a synonym or part of the query', () => {
+  expect(searchIds('chicken', 'en', { egg: 200 })).toEqual(searchIds('chicken'));
+  expect(searchIds('apple pie', 'en', { apple: 200 })[0]).toBe('apple-pie');
+});
+
 test('ignores history that does not match the query or the catalog', () => {
   expect(searchIds('milk', 'en', { banana: 500, 'custom-food-id': 9 })).toEqual(searchIds('milk'));
 });

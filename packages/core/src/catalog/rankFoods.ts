@@ -77,7 +77,8 @@ function scoreFoods(
     if (!isSynonym) score += SCORE_WEIGHTS.primaryName;
     else if (isPartial || !isWholeName) score += SCORE_WEIGHTS.partOfSynonym;
     if ((flags & PHRASE_FLAGS.russian) === languageFlag) score += SCORE_WEIGHTS.interfaceLanguage;
-    if (usageCount)
+    // History only reorders good matches: not "chicken egg" for "chicken", nor "apple" for "apple pie".
+    if (usageCount && !isPartial && (!isSynonym || coverage === 1))
       score += Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * Math.log2(1 + usageCount));
     if (score > (scoresByFoodIndex.get(foodIndex) ?? -Infinity))
       scoresByFoodIndex.set(foodIndex, score);
