@@ -8,9 +8,9 @@ const UNIT =
   joinPatterns(String.raw`
   k?gr?, grams?, kilos?, [mcd]?l, lit(?:er|re)s?, oz, ounces?, lbs?, pounds?, cups?, c, t, tb?sps?, tbs,
   (?:table|tea)spoons?, cloves?, cans?, tins?, sticks?, slices?, sprigs?, bunch(?:es)?, pinch(?:es)?,
-  pieces?, pcs, packages?, large, medium, small, eggs?,
+  pieces?, pcs, packages?, large, medium, small,
   к?гр?, грамм[а-я]*, м?л, литр[а-я]*, шт, штук[а-я]*, ст, ч, стакан[а-я]*, столов[а-я]+, чайн[а-я]+,
-  лож[а-я]+, зуб[а-я]*, пуч[а-я]*, щепот[а-я]*, банк[а-я]*, я[ий]ц[ао]?,
+  лож[а-я]+, зуб[а-я]*, пуч[а-я]*, щепот[а-я]*, банк[а-я]*,
   el, tl, msk, tsk, spsk, stück, stuks?, stk`) + WORD_END;
 const VAGUE_AMOUNT = joinPatterns(`
   to taste, as needed, (?:for|to) (?:serv|garnish|fry|dust|greas)[a-z]*, pinch, handful, dash of, splash of,
@@ -31,7 +31,7 @@ const RUSSIAN_VERB_STEM = joinPatterns(`
   довес, просе, разом, размя, готов, заправ, убер, убра, отправ, формир, укра[сш], замоч, руб`);
 
 const LEADING_QUANTITY = new RegExp(String.raw`^(?:about |ca\.? |~)?${NUMBER}`, 'i');
-const MEASURE = new RegExp(`${NUMBER} ?${UNIT}`, 'i');
+const MEASURE = new RegExp(`${NUMBER} ?(?:${UNIT}|egg|я[ий]ц)`, 'i');
 const TRAILING_QUANTITY = new RegExp(String.raw`[:–—-] ?${NUMBER}(?: ?\S+)?$`);
 const VAGUE_QUANTITY = new RegExp(`(?:^|[ (])${VAGUE_AMOUNT}${WORD_END}`, 'i');
 const BARE_AMOUNT = new RegExp(
@@ -45,7 +45,7 @@ const INSTRUCTION = new RegExp(
 );
 const NON_INGREDIENT = new RegExp(
   String.raw`^(?:${NUMBER} ?m?[gг] )?(?:total |saturated |dietary )?(?:calories|energy|fat|carb[a-z]*|protein|fib[er]{2}|sodium|cholesterol|калори[а-я]*|белки|жиры|углеводы)(?:$|[\s:–—-]*\d)` +
-    String.raw`|^${NUMBER} ?(?:kcal|calories|ккал|min[a-z]{0,4}|hours?|hrs?|мин|минут[аы]?|час[аов]*|comments?|reviews?|votes?)$|\b(?:19|20)[1-9]\d\b|^[$£€]\d`,
+    String.raw`|^${NUMBER} ?(?:kcal|calories|ккал|min[a-z]{0,4}|hours?|hrs?|мин|минут[аы]?|час[аов]*|comments?|reviews?|votes?)$|\d ?(?:kcal|kj|кдж|[µμ]g)$|\b(?:19|20)[1-9]\d\b(?! ?${UNIT})|^[$£€]\d`,
   'i',
 );
 
@@ -53,7 +53,7 @@ export function hasLeadingQuantity(line: string): boolean {
   return LEADING_QUANTITY.test(line);
 }
 
-/** True when `line` has a number followed by a unit. */
+/** True when `line` has a number followed by a unit, or a count of eggs. */
 export function hasMeasure(line: string): boolean {
   return MEASURE.test(line);
 }
@@ -78,7 +78,7 @@ export function endsSentence(line: string): boolean {
 
 export function removeStepNumber(line: string): string {
   return line.replace(
-    /^(?:(?:step|шаг|schritt|étape|stap|paso) ?№?\d{1,2}(?: (?:of|из) \d+)?[\s.:)–—-]*|\d{1,2} шаг[\s.:]*|\d{1,2} ?[.)]{1,2}(?!\d)\s*)/i,
+    /^(?:(?:step|шаг|schritt|étape|stap|paso) ?№?\d{1,2}(?: (?:of|из) \d+)?[\s.:)–—-]*|\d{1,2} шаг[\s.:]*|\d{1,2}(?: ?[.)]{1,2}|- )(?!\d)\s*)/i,
     '',
   );
 }

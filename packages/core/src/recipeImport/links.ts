@@ -1,4 +1,4 @@
-const BARE_URL = /^[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.\p{L}{2,}(?:[/?#:]\S*)?$/u;
+const BARE_URL = /^(?:[a-zа-яё\d-]+\.)+[a-zа-яё]{2,}(?:[/?#:]\S*)?$/i;
 /** Share sheets put a title or an invitation before the link. */
 const MAX_LINK_MESSAGE_LENGTH = 200;
 const MAX_LINK_MESSAGE_LINE_COUNT = 3;

@@ -1,3 +1,12 @@
+import { importRecipeTask } from '@tarelka/core/recipeImport/endpoints';
 import type { ServerModule } from '../../serverModule';
+import { registerAiTask } from '../ai/registerAiTask';
+import { RecipeImportService } from './RecipeImportService';
 
-export const recipeImportModule: ServerModule = {};
+export const recipeImportModule: ServerModule = {
+  registerRoutes(server, context) {
+    const service = new RecipeImportService(context);
+    server.addHook('onClose', async () => service.stopWorkers());
+    registerAiTask(server, importRecipeTask, (call) => service.importRecipe(call));
+  },
+};

@@ -1,4 +1,3 @@
-import { normalizeText } from '@tarelka/core/common/text';
 import {
   EMPTY_RECIPE,
   isCompleteRecipe,
@@ -15,7 +14,7 @@ import {
   type JsonObject,
 } from './embeddedJson';
 import { listMicrodataItems } from './microdata';
-import type { Page } from './parsePage';
+import { keepLettersAndDigits, type Page } from './parsePage';
 import { hasSchemaType, readSchemaRecipe } from './schemaRecipe';
 import { readStructureRecipe } from './structureRecipe';
 
@@ -33,10 +32,6 @@ function listJsonLdObjects(page: Page): JsonObject[] {
       )
       .map(({ text }) => parseMalformedJson(text)),
   );
-}
-
-function keepLettersAndDigits(text: string): string {
-  return normalizeText(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** A page may also embed related recipes; its own is the one that its heading names. */

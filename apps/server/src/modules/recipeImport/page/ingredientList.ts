@@ -17,6 +17,7 @@ import type { PageRow } from './pageRows';
 const MAX_HEADING_DISTANCE = 8;
 const MAX_GAP_ROW_COUNT = 2;
 const MIN_LIST_SCORE = 6;
+const MIN_NUTRITION_ROW_COUNT = 3;
 
 /** Adjacent entries with one signature. `endIndex` is exclusive. */
 interface RowGroup {
@@ -70,6 +71,17 @@ function scoreEntry({ text }: PageRow): number {
   return hasMeasure(text) ? 2 : 0.7;
 }
 
+/** Pages repeat a list for another screen size or in other units. */
+function namesSameFoods(first: RowGroup, second: RowGroup): boolean {
+  const listLastWords = ({ rows }: RowGroup): string =>
+    rows.map(({ text }) => text.match(/\p{L}{3,}/gu)?.at(-1)).join();
+  return (
+    second.rows.length > 1 &&
+    first.rows.length === second.rows.length &&
+    listLastWords(first) === listLastWords(second)
+  );
+}
+
 /** True when `group` is a further part of `list`, typically under a subheading. */
 function continuesList(
   rows: readonly PageRow[],
@@ -80,9 +92,7 @@ function continuesList(
   if (!previousGroup || group.startIndex - previousGroup.endIndex > MAX_GAP_ROW_COUNT) return false;
   const gapRows = rows.slice(previousGroup.endIndex, group.startIndex);
   if (gapRows.some(({ sectionKind }) => sectionKind && sectionKind !== 'ingredients')) return false;
-  const isRepetition =
-    group.rows.length > 1 &&
-    group.rows.every((row, index) => row.text === list[0]?.rows[index]?.text);
+  const isRepetition = list[0] !== undefined && namesSameFoods(list[0], group);
   const score = sumBy(group.rows, scoreEntry);
   const isLabelled =
     group.rows[0].hint === 'ingredients' || gapRows.some(({ text }) => isSubheading(text));
@@ -98,6 +108,8 @@ function scoreList(rows: readonly PageRow[], list: readonly RowGroup[]): number 
   const labelCount =
     Number(heading?.sectionKind === 'ingredients') + Number(entries[0]?.hint === 'ingredients');
   if (entries.length < 2 || (labelCount === 0 && !entries.some(({ text }) => hasMeasure(text))))
+    return 0;
+  if (entries.filter(({ text }) => isNonIngredientFigure(text)).length >= MIN_NUTRITION_ROW_COUNT)
     return 0;
   const plainEntryCount = entries.filter(({ isControl }) => !isControl).length;
   const isUnderHeading = rows[startIndex - 1]?.sectionKind === 'ingredients';

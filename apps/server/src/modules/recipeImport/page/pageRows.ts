@@ -12,7 +12,7 @@ const MAX_HEADING_LENGTH = 90;
 const INGREDIENT_HINT = /ingr(?:[eé]d|\b|_)|zutat/i;
 const STEP_HINT = /instruction|direction(?!-(?:x|row|col))|method|step|preparation|zubereit/i;
 const BOILERPLATE_HINT =
-  /(?:^|\s)(?:comments?(?:[-_]?(?:list|area|section|body))?|sr-only|screen-reader-text|visually-?hidden|wp-caption-text)(?:\s|$)/i;
+  /(?:^|\s)(?:comments?(?:[-_]?(?:list|area|section|body))?|sr-only|screen-reader-text|visually-?hidden|wp-caption-text|nutrition(?:[-_](?:facts|table|list|info))?)(?:\s|$)/i;
 
 /** What an element inherits from its ancestors. */
 interface Context {

@@ -48,6 +48,7 @@ export function parsePage(html: string): Page {
   const openElements: PageElement[] = [];
   let nonContentDepth = 0;
   let inlineEndOffset = -1;
+  let lastCharacter = '';
 
   const parser = new Parser({
     onopentag(name, attributes) {
@@ -72,7 +73,12 @@ export function parsePage(html: string): Page {
       const parentName = openElements.at(-1)?.name;
       const script = page.scripts.at(-1);
       if (nonContentDepth === 0) {
-        page.text += parentName === 'pre' ? text : text.replace(/\s+/g, ' ');
+        // An amount in an element of its own is often spaced from the food's name by CSS alone.
+        const isAmount =
+          inlineEndOffset === page.text.length && /^\p{L}\d/u.test(lastCharacter + text.charAt(0));
+        page.text +=
+          (isAmount ? ' ' : '') + (parentName === 'pre' ? text : text.replace(/\s+/g, ' '));
+        lastCharacter = text.slice(-1);
       } else if (parentName === 'script' && script) script.text += text;
       else if (parentName === 'title' && nonContentDepth === 1) page.title += text;
     },
@@ -91,6 +97,11 @@ export function parsePage(html: string): Page {
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/[\s\u200B]+/g, ' ').trim();
+}
+
+/** A key for comparing texts that differ in case, spacing and punctuation. */
+export function keepLettersAndDigits(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export function splitTextLines(text: string): string[] {

@@ -1,14 +1,40 @@
 import type { ExtractedRecipe } from '@tarelka/core/recipeImport/extractedRecipe';
+import { removeStepNumber } from '@tarelka/core/recipeImport/lineFeatures';
 import { parseMinutes, parseYield } from '@tarelka/core/recipeImport/recipeFacts';
+import { getSectionKind } from '@tarelka/core/recipeImport/sectionHeadings';
 import { convertToArray, isJsonObject, type JsonObject } from './embeddedJson';
-import { convertMarkupToLines } from './parsePage';
+import { convertMarkupToLines, keepLettersAndDigits } from './parsePage';
 
 const MAX_NESTING_DEPTH = 12;
+const COMPARED_TITLE_LENGTH = 20;
 
 export function hasSchemaType(object: JsonObject, typeName: string): boolean {
   return convertToArray(object['@type']).some(
     (type) => typeof type === 'string' && type.split(/[/:]/).at(-1)?.toLowerCase() === typeName,
   );
+}
+
+/** A step's `name` is usually its number or the start of its text, but may be a real title. */
+function prependStepName([text = '', ...otherTexts]: string[], name: unknown): string[] {
+  const title =
+    typeof name === 'string' ? removeStepNumber(convertMarkupToLines(name).join(' ')) : '';
+  const titleKey = keepLettersAndDigits(title).slice(0, COMPARED_TITLE_LENGTH);
+  const isRedundant =
+    !/\p{L}/u.test(title) ||
+    /\d$/.test(title) ||
+    getSectionKind(title) !== null ||
+    keepLettersAndDigits(convertMarkupToLines(text).join(''))
+      .slice(0, 2 * COMPARED_TITLE_LENGTH)
+      .includes(titleKey);
+  return [isRedundant ? text : `${title.replace(/[.:]$/, '')}: ${text}`, ...otherTexts];
+}
+
+/** A page that renders its recipe twice has every property twice. */
+function removeRepetition(lines: string[]): string[] {
+  const firstHalf = lines.slice(0, lines.length / 2);
+  return firstHalf.length > 1 && firstHalf.join() === lines.slice(firstHalf.length).join()
+    ? firstHalf
+    : lines;
 }
 
 /** Flattens strings, arrays, `ItemList`, `HowToSection` and `HowToStep` values into their texts. */
@@ -21,7 +47,7 @@ function listTexts(value: unknown, depth = 0): string[] {
   if (!isJsonObject(value)) return [];
   for (const key of ['itemListElement', 'item', 'text', 'description', '@value', 'name']) {
     const texts = listTexts(value[key], depth + 1);
-    if (texts.length > 0) return texts;
+    if (texts.length > 0) return key === 'text' ? prependStepName(texts, value.name) : texts;
   }
   return [];
 }
@@ -39,7 +65,9 @@ function listIngredientLines(value: unknown): string[] {
       : item,
   );
   const texts = listTexts(items);
-  return texts.length === 1 ? texts.flatMap(convertMarkupToLines) : listSingleLines(texts);
+  return texts.length === 1
+    ? texts.flatMap(convertMarkupToLines)
+    : removeRepetition(listSingleLines(texts));
 }
 
 function readMinutes(value: unknown): number {
@@ -62,8 +90,8 @@ export function readSchemaRecipe(recipe: JsonObject): ExtractedRecipe {
     ingredients: listIngredientLines(
       properties.recipeingredient ?? properties.recipeingredients ?? properties.ingredients,
     ).map((line) => ({ line, section: null })),
-    steps: listTexts(properties.recipeinstructions ?? properties.step).flatMap(
-      convertMarkupToLines,
+    steps: removeRepetition(
+      listTexts(properties.recipeinstructions ?? properties.step).flatMap(convertMarkupToLines),
     ),
     servings: parseYield(listSingleLines(properties.recipeyield ?? properties.yield).join('; ')),
     minutes:

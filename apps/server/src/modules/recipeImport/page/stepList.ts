@@ -13,6 +13,8 @@ import type { PageRow } from './pageRows';
 const MAX_HEADING_DISTANCE = 6;
 /** Step numbers, subheadings and photo credits lie between the steps of one list. */
 const MAX_GAP_ROW_COUNT = 4;
+/** Inside a container of steps, each step may be followed by its ingredients. */
+const MAX_CONTAINED_GAP_ROW_COUNT = 15;
 const SATURATION_LENGTH = 1200;
 const MIN_EVIDENCE = 2;
 
@@ -26,15 +28,25 @@ interface StepRun {
 
 function findStepHeading(rows: readonly PageRow[], index: number): PageRow | undefined {
   const precedingRows = rows.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
-  const heading = precedingRows.findLast(({ sectionKind }) => sectionKind) ?? precedingRows.at(-1);
-  return heading && getSectionKindByPrefix(heading.text) === 'steps' ? heading : undefined;
+  const heading =
+    precedingRows.findLast(
+      ({ sectionKind, listItem, text }) => sectionKind || (listItem && isProse(text)),
+    ) ?? precedingRows.at(-1);
+  if (!heading || getSectionKindByPrefix(heading.text) !== 'steps') return undefined;
+  // "Preparation" may be a subheading of "Method".
+  return (
+    precedingRows.find(
+      ({ sectionKind, headingLevel }) => sectionKind === 'steps' && headingLevel,
+    ) ?? heading
+  );
 }
 
 function continuesRun(rows: readonly PageRow[], run: StepRun, index: number): boolean {
   const list = rows[index]?.listItem?.parent;
   if (list && list === run.rows.at(-1)?.listItem?.parent) return true;
-  if (index - run.endIndex > MAX_GAP_ROW_COUNT) return false;
   const isInStepContainer = run.rows[0].hint === 'steps';
+  if (index - run.endIndex > (isInStepContainer ? MAX_CONTAINED_GAP_ROW_COUNT : MAX_GAP_ROW_COUNT))
+    return false;
   if (isInStepContainer && rows[index]?.hint !== 'steps') return false;
   return !rows.slice(run.endIndex, index).some(({ text, sectionKind, headingLevel }) => {
     if (sectionKind) return sectionKind !== 'steps' || !run.heading;

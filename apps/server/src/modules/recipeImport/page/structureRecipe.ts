@@ -1,50 +1,38 @@
-import { normalizeText } from '@tarelka/core/common/text';
 import type { ExtractedRecipe } from '@tarelka/core/recipeImport/extractedRecipe';
 import { findRecipeFacts } from '@tarelka/core/recipeImport/recipeFacts';
 import { findIngredientList } from './ingredientList';
 import { listPageRows, type PageRow } from './pageRows';
-import { collapseWhitespace, type Page } from './parsePage';
+import { collapseWhitespace, keepLettersAndDigits, type Page } from './parsePage';
 import { findSteps } from './stepList';
 
 const FACT_SEARCH_ROW_COUNT = 25;
+const TITLE_SEPARATOR = / [|•·»–—-] | :: /;
 
 /** Prefers the heading that the document title repeats, which leaves out the site's name. */
 function findTitle(page: Page, rows: readonly PageRow[], listIndex: number): string {
-  const documentTitles = [page.metadata.get('og:title') ?? '', page.title]
-    .map(collapseWhitespace)
-    .filter(Boolean);
-  const searchedTitle = normalizeText(documentTitles.join('\n'));
-  const siteName = normalizeText(page.metadata.get('og:site_name') ?? '');
-  const isNotSiteName = (text: string): boolean => normalizeText(text) !== siteName;
-  const leadingSegment = documentTitles
-    .flatMap((title) => title.split(/ [|•·»–—-] | :: /))
-    .find(isNotSiteName);
-
-  const headings = rows.filter(
-    (row) => row.headingLevel && !row.sectionKind && isNotSiteName(row.text),
+  const siteKey = keepLettersAndDigits(page.metadata.get('og:site_name') ?? '');
+  const documentTitles = [page.metadata.get('og:title') ?? '', page.title].flatMap(
+    (title) =>
+      collapseWhitespace(title)
+        .split(TITLE_SEPARATOR)
+        .find((segment) => segment && keepLettersAndDigits(segment) !== siteKey) ?? [],
   );
-  const [repeatedHeading] = headings
-    .filter(({ text, headingLevel }) =>
-      headingLevel === 1
-        ? searchedTitle.includes(normalizeText(text)) &&
-          !documentTitles.some(
-            (title) =>
-              /[|•·»–—-] $/.test(title.slice(0, -text.length)) && text.length < title.length / 2,
-          )
-        : searchedTitle.startsWith(normalizeText(text)) &&
-          text.length > (leadingSegment?.length ?? 0) / 2,
-    )
-    .sort(
-      (first, second) =>
-        Number(second.headingLevel === 1) - Number(first.headingLevel === 1) ||
-        second.text.length - first.text.length,
-    );
+  const titleKeys = documentTitles.map(keepLettersAndDigits);
+  const headings = rows
+    .filter(({ headingLevel, sectionKind }) => headingLevel && !sectionKind)
+    .map((row) => ({ ...row, key: keepLettersAndDigits(row.text) }))
+    .filter(({ key }) => key !== siteKey);
+  const mainHeadings = headings.filter(({ headingLevel }) => headingLevel === 1);
   const listOffset = rows[listIndex]?.offset ?? Infinity;
-  const nearestMainHeading = headings.findLast(
-    ({ headingLevel, offset, isControl }) =>
-      headingLevel === 1 && !isControl && offset < listOffset,
-  );
-  return repeatedHeading?.text ?? nearestMainHeading?.text ?? leadingSegment ?? '';
+  const heading =
+    mainHeadings.find(({ key }) =>
+      titleKeys.some((titleKey) => titleKey.includes(key) || key.includes(titleKey)),
+    ) ??
+    headings.find(({ key }) =>
+      titleKeys.some((titleKey) => titleKey.startsWith(key) && key.length > titleKey.length / 2),
+    ) ??
+    mainHeadings.findLast(({ offset, isControl }) => !isControl && offset < listOffset);
+  return heading?.text ?? documentTitles[0] ?? '';
 }
 
 /** Reads a recipe from the visible text: headings, class names and the form of the lines. */
