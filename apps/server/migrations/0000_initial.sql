@@ -510,6 +510,7 @@ CREATE INDEX "plan_weeks_author_id_index" ON "plan_weeks" USING btree ("author_i
 CREATE INDEX "products_name_index" ON "products" USING btree ("search_text" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "products_word_index" ON "products" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "products_popular_word_index" ON "products" USING gin ("search_vector") WHERE scan_count >= 10;--> statement-breakpoint
+CREATE INDEX "products_sample_word_index" ON "products" USING gin ("search_vector") WHERE right(id, 2) < '05';--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_version_index" ON "dated_targets" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "dated_targets_author_id_index" ON "dated_targets" USING btree ("author_id") WHERE "dated_targets"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree ("scope_id","date");--> statement-breakpoint

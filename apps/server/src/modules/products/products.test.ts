@@ -30,7 +30,7 @@ beforeAll(async () => {
   await saveProducts(
     server.context.database,
     [
-      ...Array.from({ length: 1000 }, () => ({ name: 'Wafer rolls with banana filling' })),
+      ...Array.from({ length: 2500 }, () => ({ name: 'Wafer rolls with banana filling' })),
       { name: 'Dried banana chips', scanCount: 12 },
       { name: 'Banana' },
       { name: 'Молоко' },
@@ -82,7 +82,7 @@ test.each(['%_', 'the', 'zzzqqq'])('the query %j finds nothing', async (query) =
   expect(await searchProductNames(query)).toEqual([]);
 });
 
-test('the exact name and a popular product outrank a thousand other matches', async () => {
+test('the exact name and a popular product outrank thousands of other matches', async () => {
   const names = await searchProductNames('banana');
   expect(names.slice(0, 2)).toEqual(['Banana', 'Dried banana chips']);
   expect(names).toHaveLength(20);

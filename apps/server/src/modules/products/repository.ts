@@ -3,7 +3,7 @@ import { splitProductWords } from '@tarelka/core/products/productName';
 import { getTableColumns } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/preparedQuery';
-import { POPULAR_SCAN_COUNT, products, type ProductRow } from './tables';
+import { POPULAR_PREDICATE, products, SAMPLE_PREDICATE, type ProductRow } from './tables';
 
 const MAX_QUERY_WORD_COUNT = 8;
 /** A shorter prefix would match a large share of the index. */
@@ -24,22 +24,29 @@ const selectProduct = prepareQuery<ProductRow>(
 );
 
 /**
- * Ranks a bounded candidate set, so that a word in 100,000 names reads no more rows than a rare
- * one: names that start with the query, popular matches, then any matches. The planner cannot see
- * the terms behind a subquery, so it never trades the index for a sequential scan.
+ * Ranks a bounded candidate set: names that start with the query, popular matches and some of the
+ * rest. A GIN scan collects every match before a limit applies, so the full index is read only
+ * when the sample shows that matches are few. The planner cannot see the terms behind a subquery,
+ * so it never trades an index for a sequential scan.
  */
 const selectMatchingProducts = prepareQuery<ProductRow>(`
   with terms as materialized (
     select to_tsquery('simple', $2) as literal,
       to_tsquery('simple', $2) || plainto_tsquery('russian', $1) as inflected
+  ), sampled as (
+    select * from products
+    where ${SAMPLE_PREDICATE} and search_vector @@ (select inflected from terms) limit 100
   ), candidates as (
     (select * from products where search_text ~>=~ $1 and search_text ~<~ ($1 || '!')
       order by search_text using ~<~ limit 50)
     union all
     (select * from products
-      where scan_count >= ${POPULAR_SCAN_COUNT} and search_vector @@ (select inflected from terms) limit 500)
+      where ${POPULAR_PREDICATE} and search_vector @@ (select inflected from terms) limit 300)
     union all
-    (select * from products where search_vector @@ (select inflected from terms) limit 200)
+    select * from sampled
+    union all
+    (select * from products
+      where (select count(*) from sampled) < 100 and search_vector @@ (select inflected from terms) limit 200)
   )
   select ${SELECTED_COLUMNS} from (select distinct on (id) * from candidates) as distinct_candidates
   order by 3 * starts_with(search_text, $1 || chr(9))::int
@@ -75,10 +82,15 @@ export async function searchProducts(
   limit: number,
 ): Promise<ProductRow[]> {
   const words = splitProductWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  if (words.length === 0) return [];
+  const lastWord = words.at(-1);
+  if (!lastWord) return [];
   // `words` hold only letters and digits, so none can be a tsquery operator.
-  const terms = words.map((word) => (word.length >= MIN_PREFIX_LENGTH ? `${word}:*` : word));
-  return selectMatchingProducts(database, [words.join(' '), terms.join(' & '), limit]);
+  const prefixMarker = lastWord.length >= MIN_PREFIX_LENGTH ? ':*' : '';
+  return selectMatchingProducts(database, [
+    words.join(' '),
+    words.join(' & ') + prefixMarker,
+    limit,
+  ]);
 }
 
 function buildSearchText({ name, nameEn, nameRu, brand }: ProductRow): string {

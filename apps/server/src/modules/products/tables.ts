@@ -16,7 +16,10 @@ import { createEnumCheck, createRangeCheck } from '../../database/columns';
 
 /** The upper bound is the energy of pure animal fat. */
 export const KCAL_RANGE_PER_100G = { min: 0, max: 902 };
-export const POPULAR_SCAN_COUNT = 10;
+
+/** Predicates of the partial indexes. The last two digits of an id select a uniform 5% sample. */
+export const POPULAR_PREDICATE = 'scan_count >= 10';
+export const SAMPLE_PREDICATE = `right(id, 2) < '05'`;
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -55,7 +58,10 @@ export const products = pgTable(
     index('products_word_index').using('gin', table.searchVector),
     index('products_popular_word_index')
       .using('gin', table.searchVector)
-      .where(sql.raw(`scan_count >= ${POPULAR_SCAN_COUNT}`)),
+      .where(sql.raw(POPULAR_PREDICATE)),
+    index('products_sample_word_index')
+      .using('gin', table.searchVector)
+      .where(sql.raw(SAMPLE_PREDICATE)),
     createEnumCheck(table.dataset, PRODUCT_DATASETS),
     createRangeCheck(table.kcal, KCAL_RANGE_PER_100G),
   ],
