@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** One operation of an `AiService`. Each subject defines its own tasks. */
-export interface AiTask<
+interface AiTask<
   InputSchema extends z.ZodType = z.ZodType,
   OutputSchema extends z.ZodType = z.ZodType,
 > {

@@ -10,7 +10,7 @@ export const MAX_MEDIA_BYTES: Record<MediaKind, number> = {
   pdf: 20 * MEBIBYTE,
   video: 500 * MEBIBYTE,
 };
-export const MAX_VIDEO_SECONDS = 180;
+const MAX_VIDEO_SECONDS = 180;
 export const MAX_IMAGE_EDGE_PIXELS = 2048;
 
 export interface MediaProperties {

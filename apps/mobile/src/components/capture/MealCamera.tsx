@@ -17,6 +17,22 @@ import { Touchable } from '../ui/Touchable';
 /** The viewfinder is dark in both themes. */
 const overlayColors = themes.dark.colors;
 
+const FRAME_POLL_INTERVAL_MS = 100;
+const MAX_FRAME_POLL_COUNT = 30;
+
+/** On the web, `onCameraReady` fires before the first frame, so an early shot waits for it. */
+async function takePicture(camera: CameraView): Promise<string> {
+  for (let pollCount = 0; ; pollCount++) {
+    try {
+      return (await camera.takePictureAsync({ imageType: 'jpg', quality: 0.9 })).uri;
+    } catch (error) {
+      const { code } = error as { code?: string };
+      if (code !== 'ERR_CAMERA_NOT_READY' || pollCount === MAX_FRAME_POLL_COUNT) throw error;
+      await new Promise((resolve) => setTimeout(resolve, FRAME_POLL_INTERVAL_MS));
+    }
+  }
+}
+
 interface MealCameraProps {
   /** Receives the media id of the staged photo, or null when the gallery was dismissed. */
   onPhoto: (mediaId: string | null) => void;
@@ -33,8 +49,7 @@ export function MealCamera({ onPhoto, onDescribe }: MealCameraProps): ReactEleme
   const [isTorchOn, setIsTorchOn] = useState(false);
   const gallery = useAction(async () => onPhoto(await pickPhoto('gallery')));
   const shutter = useAction(async () => {
-    const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.9 });
-    if (picture) onPhoto(await stagePhoto(picture.uri));
+    if (camera.current) onPhoto(await stagePhoto(await takePicture(camera.current)));
   });
   const isBusy = gallery.isPending || shutter.isPending;
 

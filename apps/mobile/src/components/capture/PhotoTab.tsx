@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import type { MealCapture } from '../../hooks/capture/useMealCapture';
 import { useAiStatus } from '../../stores/ai/aiStatusStore';
@@ -13,6 +13,23 @@ import { ScreenBody } from '../ui/Screen';
 import { EstimateError, EstimateFooter } from './EstimateControls';
 import { MealCamera } from './MealCamera';
 import { MealTextField } from './MealTextField';
+
+/** Omits the default bottom padding, so that the picture takes all of the free height. */
+function FullHeightBody({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactElement {
+  return (
+    <ScreenBody isScrollable={false} footer={footer}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </ScreenBody>
+  );
+}
 
 interface PhotoTabProps {
   capture: MealCapture;
@@ -30,16 +47,16 @@ export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
 
   if (!capture.photoMediaId) {
     return (
-      <ScreenBody>
+      <FullHeightBody>
         {unavailableNotice}
         <MealCamera onPhoto={capture.setPhotoMediaId} onDescribe={onDescribe} />
         {!unavailableNotice && <AiQuotaCounter />}
-      </ScreenBody>
+      </FullHeightBody>
     );
   }
 
   return (
-    <ScreenBody
+    <FullHeightBody
       footer={
         unavailableNotice ? (
           <Button icon="create-outline" label={t('photo.describe')} onPress={onDescribe} />
@@ -70,11 +87,12 @@ export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
           enterKeyHint="done"
         />
       )}
-    </ScreenBody>
+    </FullHeightBody>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   preview: {
     flex: 1,
     minHeight: 120,

@@ -1,5 +1,4 @@
 import { computeItemNutrients, type ReviewItem } from '@tarelka/core/capture/mealReview';
-import { MACRO_KEYS } from '@tarelka/core/nutrition/nutrients';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -59,9 +58,11 @@ export function ReviewItemRow({ item, onEdit, onRemovedChange }: ReviewItemRowPr
           )}
         </AppText>
         <AppText variant="caption" color="secondary" isNumeric>
-          {MACRO_KEYS.map(
-            (key) => `${t(`review.macros.${key}`)}\u00a0${formatGrams(nutrients[key])}`,
-          ).join(' · ')}
+          {t('review.macros', {
+            protein: formatGrams(nutrients.protein),
+            carbs: formatGrams(nutrients.carbs),
+            fat: formatGrams(nutrients.fat),
+          })}
         </AppText>
         {item.confidence === 'low' && (
           <Tag

@@ -32,7 +32,7 @@ export function ReviewSource({
       </Column>
       <IconButton
         variant="secondary"
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('review.changeInput')}
         onPress={capture.closeEstimate}
       />

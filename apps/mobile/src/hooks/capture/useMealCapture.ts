@@ -46,7 +46,7 @@ export function useMealCapture(tab: CaptureTab | null, onManualEntry: () => void
   const source = tab === 'photo' ? 'photo' : 'text';
   const sourceMediaId = source === 'photo' ? photoMediaId : null;
   const inputKey = JSON.stringify([sourceMediaId, text.trim()]);
-  const storedEstimate = estimates[source]?.inputKey === inputKey ? estimates[source] : undefined;
+  const storedEstimate = estimates[source];
 
   useEffect(() => () => abortController.current?.abort(), [tab, inputKey]);
 
@@ -57,7 +57,7 @@ export function useMealCapture(tab: CaptureTab | null, onManualEntry: () => void
   async function submitInput(): Promise<void> {
     Keyboard.dismiss();
     setFailure(null);
-    if (storedEstimate && storedEstimate.review.items.length > 0)
+    if (storedEstimate?.inputKey === inputKey && storedEstimate.review.items.length > 0)
       return storeEstimate({ ...storedEstimate, isOpen: true });
     abortController.current = new AbortController();
     const { signal } = abortController.current;

@@ -1,9 +1,15 @@
 import { ApiError } from '@tarelka/core/api/errors';
-import { estimatePhotoTask, parseMealTask } from '@tarelka/core/capture/mealTasks';
+import {
+  estimatePhotoTask,
+  parseMealTask,
+  PARSER_HISTORY_ENTRY_COUNT,
+} from '@tarelka/core/capture/mealTasks';
 import { createCustomFood } from '@tarelka/core/foods/customFood';
+import { buildUserFoodIndex } from '@tarelka/core/foods/userFoods';
 import { parseMeal } from '@tarelka/core/parsing/parseMeal';
 import type { ParsedMeal } from '@tarelka/core/parsing/parserTypes';
 import { getLanguage } from '../../i18n';
+import { listLatestEntries } from '../../repositories/diaryRepository';
 import { ensureAiQuota, runAiTask } from '../ai/aiActions';
 import { getCatalog } from '../catalog/catalogStore';
 import { uploadMedia } from '../media/mediaActions';
@@ -14,20 +20,23 @@ import { getSession } from '../sessionStore';
 const COMPLETE_PARSE_TIMEOUT_MS = 8000;
 const UNREACHABLE_ERROR_CODES = ['offline', 'server_unavailable'];
 
-export interface CaptureResult {
+interface CaptureResult {
   meal: ParsedMeal;
   isOnDevice: boolean;
 }
 
 async function parseOnDevice(text: string): Promise<ParsedMeal> {
-  const [catalog, records] = await Promise.all([
-    getCatalog(),
-    getSession().records.listRecords('customFoods'),
-  ]);
+  const { records } = getSession();
+  const catalog = await getCatalog();
+  const sources = {
+    customFoods: (await records.listRecords('customFoods')).map(createCustomFood),
+    favoriteFoods: (await records.listRecords('favoriteFoods')).map(({ food }) => food),
+    entries: await listLatestEntries(records, PARSER_HISTORY_ENTRY_COUNT),
+  };
   return parseMeal(text, {
+    ...buildUserFoodIndex(sources, catalog),
     catalog,
     language: getLanguage(),
-    userFoods: records.map(createCustomFood),
   });
 }
 

@@ -1,7 +1,7 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { getAiStatusEndpoint } from '@tarelka/core/ai/endpoints';
 import { estimatePhotoTask, parseMealTask } from '@tarelka/core/capture/mealTasks';
-import { sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { createSampleEntry, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
 import {
   createCompletion,
   SAMPLE_MODEL_ITEM,
@@ -55,6 +55,17 @@ test('catalog and custom foods are parsed without the model', async () => {
     unrecognized: [],
   });
   expect(mockServer.requests).toEqual([]);
+});
+
+test("a product from the user's diary is recognized for that user only", async () => {
+  const user = await server.createUser();
+  await user.saveRecords('diaryEntries', [
+    createSampleEntry({ name: { en: 'Zorblax', ru: 'Зорблакс' } }),
+  ]);
+  expect((await parseText(user, '50 g zorblax')).items).toMatchObject([
+    { nutrients: { kcal: 200 } },
+  ]);
+  expect((await parseText(await server.createUser(), '50 g zorblax')).items).toEqual([]);
 });
 
 test('only unrecognized phrases reach the model, and those that it omits stay unrecognized', async () => {

@@ -10,14 +10,13 @@ import { resolveModelItem } from '@tarelka/core/capture/modelItems';
 import { identifyPhotoTask, identifyPhrasesTask } from '@tarelka/core/capture/modelTasks';
 import type { Language } from '@tarelka/core/common/language';
 import { getAmountGrams } from '@tarelka/core/foods/amount';
-import { createCustomFood } from '@tarelka/core/foods/customFood';
 import { parseMeal } from '@tarelka/core/parsing/parseMeal';
 import type { ParsedMeal } from '@tarelka/core/parsing/parserTypes';
 import type { FastifyInstance } from 'fastify';
 import { getOwnMedia, readMediaBytes } from '../media/service';
-import { listRecords } from '../sync/serverRecords';
 import type { FallbackModel } from './fallbackModel';
 import { registerAiTask } from './registerAiTask';
+import { loadUserFoodIndex } from './userFoodRepository';
 
 const TASK_OPTIONS = { isOutputEmpty: ({ items }: MealEstimate) => items.length === 0 };
 
@@ -64,9 +63,9 @@ export function registerMealRoutes(server: FastifyInstance): void {
     server,
     parseMealTask,
     async ({ input: { text, language }, user, model }) => {
-      const records = await listRecords(context.database, context, 'customFoods', user.id);
-      const userFoods = records.map(({ id, values }) => createCustomFood({ id, ...values }));
-      const meal = parseMeal(text, { catalog: loadCatalog(), language, userFoods });
+      const catalog = loadCatalog();
+      const userFoodIndex = await loadUserFoodIndex(context, user.id, catalog);
+      const meal = parseMeal(text, { ...userFoodIndex, catalog, language });
       return serializeMeal(await identifyUnrecognizedPhrases(meal, model), language);
     },
     TASK_OPTIONS,
