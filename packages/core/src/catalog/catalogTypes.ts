@@ -74,7 +74,7 @@ export interface CatalogFood extends Food {
   cookedFoodId: string | null;
 }
 
-export interface FoodSearchOptions {
+interface FoodSearchOptions {
   language: Language;
   limit?: number;
   /** How often the user logged each food id; frequent foods rank higher. */
