@@ -2,7 +2,7 @@ import type { Food } from '../../foods/food';
 import { getAisle, isDrink } from '../foodTraits';
 import type { MatchConfidence } from '../parserTypes';
 import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
-import { isFatFreeCookingMethod, isSugarFreeMarker } from '../vocabulary/modifiers';
+import { isPlainState, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodName } from './foodNames';
 import type { Lexicon } from './lexicon';
@@ -47,8 +47,9 @@ function matchSpecificName(
   headWord?: Word,
 ): NameMatch | null {
   const match = matchName(words, lexicon, headWord);
-  if (!match || !isCategoryNoun(match.name.head) || !match.unexplainedWords.some(isContentWord))
-    return match;
+  const isGeneric =
+    match?.name.words.filter(isContentWord).length === 1 && isCategoryNoun(match.name.head);
+  if (!isGeneric || !match.unexplainedWords.some(isContentWord)) return match;
   const specificMatch = matchName(
     words.filter(({ term }) => term !== match.name.head),
     lexicon,
@@ -67,7 +68,7 @@ function createFoodMatch(
     ({ term }) => !lexicon.listNames(term).some((synonym) => synonym.food === food),
   );
   const isApproximate =
-    missingWords.length > 0 || unexplainedWords.some(({ term }) => !isFatFreeCookingMethod(term));
+    missingWords.length > 0 || unexplainedWords.some(({ term }) => !isPlainState(term));
   const confidence = isApproximate ? 'medium' : 'high';
   return {
     food,
@@ -116,7 +117,10 @@ export function matchFood(
   const unexplainedCount = countUnexplainedContent(match);
   if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 
-  const referenceFood = findReferenceFood(words, lexicon);
+  // An extra word, such as a brand, does not displace a name of several words.
+  const isSpecific =
+    match?.confidence !== 'low' && words.filter(isContentWord).length - unexplainedCount > 1;
+  const referenceFood = isSpecific ? undefined : findReferenceFood(words, lexicon);
   if (referenceFood)
     return {
       food: referenceFood,

@@ -1,3 +1,4 @@
+import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import { isCompoundHead, isVagueNoun } from '../vocabulary/foodClasses';
 import { listSubstituteTerms } from '../vocabulary/modifiers';
@@ -14,7 +15,7 @@ export interface NameMatch {
 }
 
 const MATCHED_WEIGHTS: Record<WordClass, number> = {
-  content: 1,
+  content: 0.6,
   variant: 0.7,
   neutral: 0.45,
   filler: 0.2,
@@ -28,10 +29,12 @@ const MISSING_WEIGHTS: Record<WordClass, number> = {
 const SCORE_WEIGHTS = {
   sameHead: 1.5,
   /** The word before the head is the same in the phrase and the name. */
-  sameHeadModifier: 0.6,
+  sameHeadModifier: 0.5,
+  /** Per content word of the phrase that any name of the food has. */
+  termOfFood: 0.55,
   substituteModifier: 0.2,
-  synonym: 0.9,
-  derivedAdjective: 0.8,
+  synonym: 0.55,
+  derivedAdjective: 0.55,
   /** Multiplied by the usage count, up to `maxUsage`; less than any word's weight. */
   usage: 0.01,
   maxUsage: 0.15,
@@ -131,6 +134,17 @@ function describeMatch(name: FoodName, query: Query): NameMatch {
   };
 }
 
+/** Counts, per food, the lists that have one of its names. A food's names are adjacent in a list. */
+function countTermsByFood(nameLists: readonly (readonly FoodName[])[]): Map<Food, number> {
+  const counts = new Map<Food, number>();
+  nameLists.forEach((names) => {
+    names.forEach(({ food }, index) => {
+      if (food !== names[index - 1]?.food) counts.set(food, (counts.get(food) ?? 0) + 1);
+    });
+  });
+  return counts;
+}
+
 /** Finds the name that best describes `words`, whatever their order. A null `headWord` favors no noun. */
 export function matchName(
   words: readonly Word[],
@@ -140,9 +154,14 @@ export function matchName(
   const query = createQuery(words, headWord);
   let bestName: FoodName | undefined;
   let bestScore = -Infinity;
-  new Set(words.filter(isContentWord).map(({ term }) => term)).forEach((term) => {
-    lexicon.listNames(term).forEach((name) => {
-      let score = scoreName(name, query);
+  const nameLists = [...new Set(words.filter(isContentWord).map(({ term }) => term))].map((term) =>
+    lexicon.listNames(term),
+  );
+  const termCounts = countTermsByFood(nameLists);
+  nameLists.forEach((names) => {
+    names.forEach((name) => {
+      let score =
+        scoreName(name, query) + SCORE_WEIGHTS.termOfFood * (termCounts.get(name.food) ?? 0);
       if (score + SCORE_WEIGHTS.maxUsage <= bestScore) return;
       score += Math.min(
         SCORE_WEIGHTS.maxUsage,

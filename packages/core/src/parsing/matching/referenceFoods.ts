@@ -1,6 +1,7 @@
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { createTermPredicate } from '../text/terms';
+import { isCategoryNoun } from '../vocabulary/foodClasses';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
@@ -12,6 +13,8 @@ const SCORE_WEIGHTS = { matchedWord: 5, extraWord: -1, unrequestedRaw: -4 };
 /** Forms that nobody means without saying so. */
 const isUnusualForm = createTermPredicate(`babyfood infant formula dry dehydrated powder mix
   concentrate undiluted unprepared condensed dough imitation flour oil leaves`);
+
+const isDietVariant = createTermPredicate('light lite low reduced diet free');
 
 function listTerms(text: string): string[] {
   return tokenizeText(text).map(stemWord);
@@ -39,7 +42,7 @@ function hasSameSubject(food: CatalogFood, words: readonly Word[], lexicon: Lexi
   return (
     words.every((word) => !isContentWord(word) || subjectTerms.includes(word.term)) &&
     subjectTerms
-      .slice(otherParts.length > 0 ? 1 : 0)
+      .slice(otherParts.length > 0 && isCategoryNoun(subjectTerms[0] ?? '') ? 1 : 0)
       .every(
         (subjectTerm) =>
           !lexicon.isHead(subjectTerm) || words.some(({ term }) => term === subjectTerm),
@@ -74,6 +77,7 @@ export function findReferenceFood(
     if (
       score > bestScore &&
       isReadyToEat &&
+      !extraTerms.some(isDietVariant) &&
       !isOtherBrand(food, queryTerms, lexicon) &&
       hasSameSubject(food, words, lexicon)
     ) {

@@ -9,15 +9,20 @@ import {
   isCompositeDish,
   isCookingMedium,
   isSideDish,
+  isStandardPart,
 } from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { isAdditive, type Component, type Dish, type DraftItem } from './dishes';
 import { findIngredients, removeIngredients, scaleWholeDishUnit } from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
+import { shareMixtureAmount } from './mixtures';
 import { hasTrailingMeasure, isExplicitMeasure } from './phrases';
 
 /** An ingredient with at least this share of a dish determines its size: "a 3-egg omelet". */
 const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
+/** Per 100 g. */
+const MAX_VEGETABLE_KCAL = 70;
+const MAX_BREAD_SUGAR = 12;
 const EXTRA_MARKER = /^(extra|additional|дополнительн.*|двойн.*)$/;
 
 /** True when the main item's mass or volume also covers `item`, as in "200 g of pizza with ham". */
@@ -44,7 +49,16 @@ function isBreadOf(main: DraftItem, item: DraftItem): boolean {
   return (
     isBreadDish(main.match.head) &&
     getAisle(item.food) === 'bakery' &&
-    (item.food.per100g.sugar ?? 0) < 15
+    (item.food.per100g.sugar ?? 0) <= MAX_BREAD_SUGAR
+  );
+}
+
+/** True for the icing of a cake, the patty of a burger and the water of a drink. */
+function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
+  if (isDrink(main.food)) return food.per100g.kcal === 0;
+  return (
+    isStandardPart(match.head) &&
+    (isBreadDish(main.match.head) || (main.food.per100g.sugar ?? 0) > MAX_BREAD_SUGAR)
   );
 }
 
@@ -55,7 +69,8 @@ function isInsideDish(main: DraftItem, { relation, item }: Component): boolean {
   if (relation === 'medium') return isCookingMedium(match.head) || isBreadDish(main.match.head);
   const isSide =
     isSideDish(match.head) ||
-    ['frozen', 'snacks', 'bakery'].includes(getAisle(food)) ||
+    (['frozen', 'snacks', 'bakery'].includes(getAisle(food)) &&
+      food.per100g.kcal > MAX_VEGETABLE_KCAL) ||
     isDrink(food) !== isDrink(main.food);
   return (
     isCompositeDish(main.match.head) &&
@@ -79,6 +94,7 @@ function isSpelledOut(main: DraftItem, components: readonly Component[]): boolea
 /** Applies a component with a stated amount; returns whether it remains an item of its own. */
 function applyMeasuredComponent(main: DraftItem, component: Component, lexicon: Lexicon): boolean {
   const { item, relation } = component;
+  if (isImpliedPart(main, item) && !item.phrase.measure?.unit) return false;
   if (!isInsideDish(main, component) || isWeighedWith(main, item)) return true;
   // "яичница из трёх яиц" counts the cooked form of the component.
   if (lexicon.catalog.getFood(main.food.id)?.rawFoodId === item.match.food.id) {
@@ -107,7 +123,8 @@ function isIncluded(main: DraftItem, { item, relation }: Component, lexicon: Lex
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
     isBreadOf(main, item) ||
-    (isBreadDish(main.match.head) && (relation === 'medium' || item.food.per100g.kcal < 50)) ||
+    (isBreadDish(main.match.head) &&
+      (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||
     lexicon.listNames(item.match.head).some(({ food }) => food.id === main.food.id)
   );
 }
@@ -124,6 +141,7 @@ function applyUnmeasuredComponent(
     item.amount = getAdditiveAmount(item.food);
     return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
   }
+  if (isImpliedPart(main, item)) return isExtra;
   if (!isInsideDish(main, component)) return true;
   item.amount = getFillingAmount(item.food);
   const isInWeight = isWeighedWith(main, item) && !(relation === 'with' && isCondiment(item.food));
@@ -142,7 +160,7 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
         : { ...item, amount: getFillingAmount(item.food) },
     );
 
-  const items = [main];
+  const items: DraftItem[] = [];
   for (const component of components) {
     const { relation, item } = component;
     // The article of "on a bun" does not add a second bun.
@@ -158,5 +176,5 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
       main.end = Math.max(main.end, item.end);
     }
   }
-  return items;
+  return shareMixtureAmount(main, items);
 }

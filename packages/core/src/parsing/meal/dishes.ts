@@ -12,6 +12,7 @@ import { isDrinkAdditive } from '../vocabulary/foodClasses';
 import { findIngredients } from './dishIngredients';
 import { resolveMealAmount } from './mealAmounts';
 import type { Mention } from './mentions';
+import { isCoordinatedMixture } from './mixtures';
 import { getPhraseRange, hasTrailingMeasure, isExplicitMeasure, type Phrase } from './phrases';
 
 export interface DraftItem extends ResolvedAmount, TextRange {
@@ -61,6 +62,8 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
   if (relation === 'aside')
     return isIngredient && isExplicitMeasure(measure) ? 'madeOf' : 'separate';
   if (relation !== 'and' && relation !== 'comma') return relation;
+  if (components.length === 0 && relation === 'and' && isCoordinatedMixture(main, item))
+    return 'with';
   if (previous === 'medium') return 'separate';
   if (previous !== 'without') return previous;
   const isRemovable = isIngredient || isAdditive(main, item);

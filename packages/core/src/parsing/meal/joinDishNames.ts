@@ -155,7 +155,15 @@ function joinPhrases(
   return (
     joinByName(first, others, joined, lexicon) ??
     (isDetail || hasJoinedModifiers(first, others, lexicon)
-      ? { ...joined, headWord: findHeadWord(isDetail ? first.words : joined.words, lexicon) }
+      ? {
+          ...joined,
+          headWord: findHeadWord(
+            isDetail && matchName(first.words, lexicon)?.unexplainedWords.length === 0
+              ? first.words
+              : joined.words,
+            lexicon,
+          ),
+        }
       : null)
   );
 }

@@ -23,6 +23,21 @@ function isCircumstance({ relation, measure, words }: Phrase, lexicon: Lexicon):
   );
 }
 
+/** Drops "my coffee" from "a coffee and a scone, with sugar in my coffee". */
+function removeBackReferences(mentions: readonly Mention[]): Mention[] {
+  const heads = new Set<string>();
+  return mentions.filter(({ match, measure, words }) => {
+    if (!match) return true;
+    const isBackReference =
+      !measure &&
+      heads.has(match.head) &&
+      words.filter(isContentWord).length === 1 &&
+      words.some(({ text }) => /^(the|my)$/.test(text));
+    heads.add(match.head);
+    return !isBackReference;
+  });
+}
+
 /** Lists the foods that `text` mentions, in order. */
 export function listMentions(text: string, lexicon: Lexicon): Mention[] {
   const joinedPhrases = joinDishNames(splitPhrases(scanWords(text, lexicon), lexicon), lexicon);
@@ -30,10 +45,13 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );
   // Splitting can expose further names: "toast mac and cheese".
-  return (phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases)
+  const mentions = (
+    phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases
+  )
     .filter((phrase) => !isCircumstance(phrase, lexicon))
     .map(({ headWord, ...phrase }) => ({
       ...phrase,
       match: matchFood(phrase.words, lexicon, headWord),
     }));
+  return removeBackReferences(mentions);
 }

@@ -17,6 +17,7 @@ export interface Phrase {
 
 /** Between two foods, a smaller number counts the second; this one weighs the first. */
 const MIN_TRAILING_NUMBER = 30;
+const DETAIL_SUFFIX = /^(flavou?r(ed)?|filled|coated|covered|based|style|type)$/;
 
 /** Returns the range of `phrase` without the filler at its edges. */
 export function getPhraseRange({ measure, words }: Phrase): TextRange {
@@ -46,7 +47,7 @@ export function hasTrailingMeasure({ measure, words }: Phrase): boolean {
 }
 
 /** True when "of" ties a measure to the words after it. */
-function isPartitive({ words }: Segment): boolean {
+export function isPartitive({ words }: Segment): boolean {
   return words[0]?.text === 'of';
 }
 
@@ -132,7 +133,11 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
       isPartitive(phrase) || phrase.words.some(({ wordClass }) => wordClass !== 'filler');
     const canExtendPrevious = previous && phrase.relation !== 'separate';
     if (phrase.words.some(isContentWord)) {
-      phrases.push(phrase);
+      // "oatmeal, fruit flavored" is one food.
+      const isDetail =
+        phrase.relation === 'comma' &&
+        DETAIL_SUFFIX.test(phrase.words[phrase.words.length - 1]?.text ?? '');
+      phrases.push(isDetail ? { ...phrase, relation: 'detail' } : phrase);
     } else if (
       canExtendPrevious &&
       !hasModifier &&

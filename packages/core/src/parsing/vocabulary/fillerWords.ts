@@ -23,7 +23,7 @@ const FILLER_WORDS = new Set(
   nutritious wholesome quick simple easy classic typical standard average generous modest decent
   flavorful savory savoury zesty tangy juicy tender fluffy crisp crunchy delightful scrumptious
   succulent cool warm cold rich extra additional basic ordinary traditional convenient handy
-  flavor flavour taste sweetness crunch boost hunger thirst craving cravings tooth style brand
+  flavor flavors flavour than use recipe ingredient ingredients condiments toppings fixings taste sweetness crunch boost hunger thirst craving cravings tooth style brand
   я мы мне меня мой моя мое мои мою моей моим себе себя свой свою своей он она они его ее их это
   этот эта эту этого то тот все всего всю весь был была было были есть ел ела ели ем съесть съем
   пил пила пили пью выпить выпью буду взял взяла добавь запиши запишите пожалуйста спасибо

@@ -11,7 +11,7 @@ const COMPOSITE_DISH_WORDS = `${FILLED_DISH_WORDS} salad chili nachos sushi smoo
   ролл смузи коктейль соус`;
 
 const CATEGORY_WORDS = `cheese fish cereal pasta noodles meat beef pork steak sauce soda pop beverage
-  drink sandwich sweetener cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
+  drink shake dip sandwich sweetener cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
   mushroom fruit berry bread soup sausage coffee tea cookie cracker herb spice seasoning root seed
   сыр рыба мясо макароны паста соус напиток конфета вино пиво орех гриб ягода суп салат колбаса
   кофе чай печенье каша крупа зелень капуста торт пирожное батончик приправа`;
@@ -53,6 +53,9 @@ export const isFlavoring = createTermPredicate(`garlic lemon lime honey ginger c
 /** Foods that are served beside a composite dish, never inside it. */
 export const isSideDish = createTermPredicate(`fries chips crisps bread toast crackers salad
   coleslaw apple фри чипсы хлеб тост салат сухарики`);
+
+/** Parts that a cake or a burger has even when its catalog row lists no ingredients. */
+export const isStandardPart = createTermPredicate('icing frosting glaze topping patty глазурь');
 
 /** Foods that go into a drink in a small amount. */
 export const isDrinkAdditive = createTermPredicate(`milk cream creamer half sugar honey syrup lemon

@@ -16,9 +16,9 @@ const SUGAR_FREE_WORDS = `diet zero sugarfree zerosugar lowcalorie lowcal zeroca
 
 export const isCookingMethod = createTermPredicate(COOKING_WORDS);
 
-/** Words that `selectFoodForm` accounts for, even when no name has them. */
-export const isFatFreeCookingMethod = createTermPredicate(
-  `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} raw uncooked сырой`,
+/** States of a food that add nothing to it, so that a name need not have them. */
+export const isPlainState = createTermPredicate(
+  `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} raw uncooked frozen iced сырой`,
 );
 
 export const isSugarFreeMarker = createTermPredicate(SUGAR_FREE_WORDS);
@@ -29,7 +29,7 @@ export const isRawMarker = createTermPredicate(`${RAW_WORDS} oats groats flakes 
 /** Modifiers that leave a food's nutrients unchanged. */
 export const isNeutralModifier = createTermPredicate(`
   fresh freshly ripe organic natural plain regular original homemade home store bottled tap chilled
-  hot iced frozen thawed room temperature lukewarm boiling softened melted chopped diced sliced
+  hot thawed room temperature lukewarm boiling softened melted chopped diced sliced
   minced grated shredded crushed cubed halved quartered torn crumbled beaten sifted peeled unpeeled
   seeded deseeded pitted cored trimmed rinsed drained washed packed squeezed brewed toasted cut
   finely coarsely thinly thickly lightly fine coarse thin thick boneless skinless seedless firm
@@ -43,9 +43,9 @@ export const isNeutralModifier = createTermPredicate(`
 /** Modifiers that change a food's nutrients but cannot name a food by themselves. */
 export const isVariantModifier = createTermPredicate(`
   ${COOKING_WORDS} ${RAW_WORDS} ${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} ${SUGAR_FREE_WORDS}
-  canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
-  flavoured sweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
-  decaffeinated enriched fortified reconstituted whole fat lean liquid low reduced sweet sour spicy mild
+  iced frozen canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
+  flavoured sweetened presweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
+  decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp vitamin calcium caffeine caffeinated high dairy meatless low reduced sweet sour spicy mild
   creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
   консервированный копченый маринованный соленый малосольный слабосоленый вяленый молотый сладкий
   острый жирный постный цельный белый черный красный зеленый желтый темный светлый мягкий твердый`);
@@ -79,7 +79,10 @@ const SUBSTITUTIONS: [words: string, substitutes?: string][] = [
   ['помидор томат'],
   ['breaded battered coated', 'breaded battered fried'],
   ['decaf decaffeinated'],
-  ['sweet sweetened'],
+  ['sweet sweetened presweetened'],
+  ['icing frosting'],
+  ['poultry', 'chicken'],
+  ['meat', 'beef'],
   ['соленый малосольный слабосоленый'],
   [FAT_FREE_WORDS],
   [REDUCED_FAT_WORDS],
