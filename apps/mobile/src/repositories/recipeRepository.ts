@@ -17,6 +17,11 @@ export async function listSavedRecipes(reader: RecordReader): Promise<Recipe[]> 
   return records.map(convertRecordToRecipe);
 }
 
+export async function findSavedRecipe(reader: RecordReader, id: string): Promise<Recipe | null> {
+  const record = await reader.findRecord('recipes', id);
+  return record && convertRecordToRecipe(record);
+}
+
 export async function countOwnRecipes(reader: RecordReader): Promise<number> {
   return (await reader.listRecords('recipes')).filter(({ isOwn }) => isOwn).length;
 }

@@ -7,6 +7,8 @@ import { VESSEL_SHAPES } from './vesselShapes';
 type Placement = readonly [x: number, y: number, size: number, degrees: number];
 
 const SHAPE_SIZE = 32;
+/** Separates the "tomato" bowl from the "tomato" ingredient. */
+const VESSEL_PREFIX = 'vessel:';
 
 /** Indexed by the number of shapes on the vessel, minus 1. */
 const TOPPING_PLACEMENTS: readonly (readonly Placement[])[] = [
@@ -58,7 +60,7 @@ export function composeCover(
   return {
     tintIndex,
     dishLayers: [
-      [vessel, 'scale(1)'],
+      [VESSEL_PREFIX + vessel, 'scale(1)'],
       ...createLayers(toppings, TOPPING_PLACEMENTS[toppings.length - 1] ?? []),
     ],
     sideLayers: createLayers([...new Set(sideShapes)], SIDE_PLACEMENTS),
@@ -70,15 +72,14 @@ export function collectShapes(covers: readonly Cover[]): Record<string, string> 
   const { icons } = createRequire(import.meta.url)(
     '@iconify-json/fluent-emoji-flat/icons.json',
   ) as { icons: Record<string, { body: string }> };
-  const ownShapes = {
-    ...VESSEL_SHAPES,
-    ...readRecipeDataFile('shapes.yaml', z.record(z.string(), z.string())),
-  };
+  const ownShapes = readRecipeDataFile('shapes.yaml', z.record(z.string(), z.string()));
   return Object.fromEntries(
     covers
       .flatMap(({ dishLayers, sideLayers }) => [...dishLayers, ...sideLayers])
       .map(([shapeKey]) => {
-        const shape = ownShapes[shapeKey] ?? icons[shapeKey]?.body;
+        const shape = shapeKey.startsWith(VESSEL_PREFIX)
+          ? VESSEL_SHAPES[shapeKey.slice(VESSEL_PREFIX.length)]
+          : (ownShapes[shapeKey] ?? icons[shapeKey]?.body);
         if (!shape) throw new Error(`cover shape "${shapeKey}" is not defined`);
         return [shapeKey, shape];
       }),

@@ -1,3 +1,4 @@
+import { listIngredientSections } from '@tarelka/core/recipes/ingredientSections';
 import type { RecipeIngredient } from '@tarelka/core/recipes/recipe';
 import { Fragment, type ReactElement } from 'react';
 import { AppText } from '../ui/AppText';
@@ -13,25 +14,18 @@ export function IngredientSections({
   ingredients,
   renderRow,
 }: IngredientSectionsProps): ReactElement[] {
-  const startIndexes = ingredients.flatMap(({ section }, index) =>
-    section === ingredients[index - 1]?.section ? [] : index,
-  );
-  return startIndexes.map((startIndex, sectionIndex) => {
-    const members = ingredients.slice(startIndex, startIndexes[sectionIndex + 1]);
-    const heading = members[0]?.section;
-    return (
-      <Fragment key={startIndex}>
-        {heading ? (
-          <AppText role="heading" variant="subtitle">
-            {heading}
-          </AppText>
-        ) : null}
-        <ListGroup>
-          {members.map((ingredient, offset) => (
-            <Fragment key={offset}>{renderRow(ingredient, startIndex + offset)}</Fragment>
-          ))}
-        </ListGroup>
-      </Fragment>
-    );
-  });
+  return listIngredientSections(ingredients).map(({ heading, startIndex, members }) => (
+    <Fragment key={startIndex}>
+      {heading ? (
+        <AppText role="heading" variant="subtitle">
+          {heading}
+        </AppText>
+      ) : null}
+      <ListGroup>
+        {members.map((ingredient, offset) => (
+          <Fragment key={offset}>{renderRow(ingredient, startIndex + offset)}</Fragment>
+        ))}
+      </ListGroup>
+    </Fragment>
+  ));
 }

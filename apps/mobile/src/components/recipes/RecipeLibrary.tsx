@@ -28,7 +28,6 @@ const EMPTY_FILTER: RecipeFilter = { collection: 'all', meal: null, tags: [] };
 /** A new recipe is inserted at the top, where it must be visible. */
 const SCROLL_ANCHORING = { disabled: true };
 
-const openEditor = (): void => router.push('/recipes/new');
 const openImport = (): void => router.push('/recipes/import');
 
 function renderRecipe({ item }: { item: Recipe }): ReactElement {
@@ -98,7 +97,11 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
             message={t(`library.${collection}.message`)}
           >
             <Button label={t('library.import')} onPress={openImport} />
-            <Button variant="secondary" label={t('library.create')} onPress={openEditor} />
+            <Button
+              variant="secondary"
+              label={t('library.create')}
+              onPress={() => router.push(`/recipes/new?collection=${collection}`)}
+            />
           </EmptyState>
         ) : (
           <EmptyState
@@ -153,7 +156,7 @@ export function RecipeLibrary(): ReactElement {
               title: t('library.create'),
               subtitle: t('library.createHint'),
               icon: 'create-outline',
-              onPress: openEditor,
+              onPress: () => router.push('/recipes/new'),
             },
           ]}
           onClose={() => setIsMenuOpen(false)}

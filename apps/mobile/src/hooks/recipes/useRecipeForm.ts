@@ -1,7 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { pickChangedFields } from '@tarelka/core/common/changedFields';
 import { matchIngredientLines } from '@tarelka/core/recipes/ingredientLines';
-import type { Recipe, RecipeContent, RecipeIngredient } from '@tarelka/core/recipes/recipe';
+import type {
+  Recipe,
+  RecipeContent,
+  RecipeIngredient,
+  SavedCollection,
+} from '@tarelka/core/recipes/recipe';
 import { detectRecipeLanguage } from '@tarelka/core/recipes/recipeLanguage';
 import { appendTags } from '@tarelka/core/recipes/recipeTags';
 import { useState } from 'react';
@@ -24,6 +29,8 @@ export interface RecipeFormOptions {
   draft: RecipeContent;
   /** The saved recipe to update. Without it, saving creates one. */
   recipe?: Recipe;
+  /** The initial collection of a new recipe. */
+  collection?: SavedCollection;
   onSaved: (id: string) => void;
 }
 
@@ -63,7 +70,7 @@ async function buildContent(values: RecipeFormOutput): Promise<RecipeContent> {
 export function useRecipeForm(options: RecipeFormOptions, onInvalid: () => void): RecipeFormState {
   const { t } = useTranslation('recipes');
   const [{ draft, recipe }] = useState(options);
-  const initialCollection = recipe?.collection === 'family' ? 'family' : 'personal';
+  const initialCollection = (recipe ?? options).collection === 'family' ? 'family' : 'personal';
   const form = useForm({
     resolver: zodResolver(recipeFormSchema),
     defaultValues: createFormValues(draft, initialCollection),

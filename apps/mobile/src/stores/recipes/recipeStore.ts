@@ -1,42 +1,54 @@
 import type { Recipe } from '@tarelka/core/recipes/recipe';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLanguage } from '../../i18n';
-import { listSavedRecipes } from '../../repositories/recipeRepository';
+import { findSavedRecipe, listSavedRecipes } from '../../repositories/recipeRepository';
 import { createQueryStore, type QueryResult } from '../createQueryStore';
 import { getSession } from '../sessionStore';
 import { loadRecipeBundle, useRecipeBundle } from './recipeBundleStore';
 
 const useSavedRecipes = createQueryStore({ topics: ['recipes'], load: listSavedRecipes });
+const useSavedRecipe = createQueryStore({ topics: ['recipes'], load: findSavedRecipe });
 
-/** The personal and family recipes, newest first, then the bundled ones in the app's language. */
-export function useRecipes(): QueryResult<Recipe[]> {
+/** Combines the result of `saved` with the bundled recipes in the app's language. */
+function useWithBundledRecipes<Saved, Data>(
+  saved: QueryResult<Saved>,
+  combine: (saved: Saved, bundledRecipes: Recipe[]) => Data,
+): QueryResult<Data> {
   // Subscribes to language changes.
   useTranslation();
   const language = getLanguage();
-  const saved = useSavedRecipes();
   const bundle = useRecipeBundle();
   return useMemo(
     () => ({
-      data: saved.data &&
-        bundle.data && [...saved.data, ...bundle.data.recipesByLanguage[language]],
+      data:
+        saved.data === undefined
+          ? undefined
+          : bundle.data && combine(saved.data, bundle.data.recipesByLanguage[language]),
       error: saved.error ?? bundle.error,
       refetch: () => Promise.all([saved.refetch(), bundle.refetch()]),
     }),
-    [saved, bundle, language],
+    [saved, bundle, language, combine],
   );
+}
+
+function concatenateRecipes(savedRecipes: Recipe[], bundledRecipes: Recipe[]): Recipe[] {
+  return [...savedRecipes, ...bundledRecipes];
+}
+
+/** The personal and family recipes, newest first, then the bundled ones. */
+export function useRecipes(): QueryResult<Recipe[]> {
+  return useWithBundledRecipes(useSavedRecipes(), concatenateRecipes);
 }
 
 /** `data` is null when no recipe has `id`. */
 export function useRecipe(id: string): QueryResult<Recipe | null> {
-  const recipes = useRecipes();
-  return useMemo(
-    () => ({
-      ...recipes,
-      data: recipes.data && (recipes.data.find((recipe) => recipe.id === id) ?? null),
-    }),
-    [recipes, id],
+  const selectRecipe = useCallback(
+    (savedRecipe: Recipe | null, bundledRecipes: Recipe[]) =>
+      savedRecipe ?? bundledRecipes.find((recipe) => recipe.id === id) ?? null,
+    [id],
   );
+  return useWithBundledRecipes(useSavedRecipe(id), selectRecipe);
 }
 
 /** The result of `useRecipes` outside React. Do not call it inside a write transaction. */
@@ -45,5 +57,5 @@ export async function readRecipes(): Promise<Recipe[]> {
     listSavedRecipes(getSession().records),
     loadRecipeBundle(),
   ]);
-  return [...saved, ...bundle.recipesByLanguage[getLanguage()]];
+  return concatenateRecipes(saved, bundle.recipesByLanguage[getLanguage()]);
 }

@@ -6,8 +6,9 @@ import {
   RECIPE_VISIBILITIES,
   type RecipeIngredient,
 } from '@tarelka/core/recipes/recipe';
-import { doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn, createRangeCheck } from '../../database/columns';
+import { users } from '../account/tables';
 import { createSyncedIndexes, syncedColumns } from '../sync/syncedColumns';
 
 export const recipes = pgTable(
@@ -36,5 +37,23 @@ export const recipes = pgTable(
     createEnumCheck(table.visibility, RECIPE_VISIBILITIES),
     createRangeCheck(table.servings, RECIPE_SERVINGS_RANGE),
     createRangeCheck(table.minutes, RECIPE_MINUTES_RANGE),
+  ],
+);
+
+/** Deleting a row revokes the link. */
+export const recipeLinks = pgTable(
+  'recipe_links',
+  {
+    code: text('code').primaryKey(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** A record id or the slug of a bundled recipe. */
+    recipeId: text('recipe_id').notNull(),
+    language: text('language', { enum: LANGUAGES }).notNull(),
+  },
+  (table) => [
+    unique().on(table.userId, table.recipeId),
+    createEnumCheck(table.language, LANGUAGES),
   ],
 );

@@ -103,7 +103,7 @@ pork-zharkoye:
   minutes: 60
   meals: [dinner]
   tags: [russian, onePan]
-  cover: [plate, pot-of-food]
+  cover: [broth]
   ingredients: [600 g pork-shoulder, 900 g potatoes, 2 carrot, 2 onion, 3 clove garlic, 1 tbsp tomato-paste, 1 tbsp oil, 2 bay-leaf, 500 ml water, salt, pepper]
   en: |
     Pork and potato zharkoye
@@ -269,7 +269,7 @@ coconut-chicken-curry:
   minutes: 35
   meals: [dinner]
   tags: [indian]
-  cover: [plate, curry-rice]
+  cover: [pumpkin]
   ingredients: [600 g chicken-breast, 300 ml coconut-milk, 1 bell-pepper, 240 g rice, 200 g canned-tomatoes, 1 onion, 15 g ginger, 1 tbsp curry, 1 tbsp oil, 10 g cilantro, salt]
   en: |
     Coconut chicken curry
@@ -287,7 +287,7 @@ spaghetti-bolognese:
   minutes: 50
   meals: [dinner]
   tags: [italian, pasta]
-  cover: [plate, spaghetti]
+  cover: [noodles, sauce]
   ingredients: [300 g spaghetti, 420 g ground-beef, 600 g canned-tomatoes, 1 carrot, 1 onion, 1 stalk celery, 2 clove garlic, 1 tbsp olive-oil, 1 tsp oregano, 40 g parmesan, salt, pepper]
   en: |
     Spaghetti Bolognese
@@ -451,7 +451,7 @@ shrimp-paella:
   minutes: 40
   meals: [dinner]
   tags: [mediterranean, onePan]
-  cover: [plate, shallow-pan-of-food]
+  cover: [golden]
   ingredients: [500 g shrimp, 1 bell-pepper, 2 tbsp lemon-juice, 300 g rice, 150 g peas, 2 tomato, 1 onion, 3 clove garlic, 3 tbsp olive-oil, 2 tsp paprika, 0.5 tsp turmeric, 800 ml water, salt]
   en: |
     Shrimp paella

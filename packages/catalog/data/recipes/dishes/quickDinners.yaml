@@ -3,7 +3,7 @@ chickpea-spinach-curry:
   minutes: 20
   meals: [dinner]
   tags: [indian]
-  cover: [plate, curry-rice]
+  cover: [pumpkin]
   ingredients: [300 g chickpeas, 100 g spinach, 300 g canned-tomatoes, 120 g rice, 1 onion, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 1 tsp coriander, 0.5 tsp turmeric, salt]
   en: |
     Chickpea and spinach curry
@@ -453,7 +453,7 @@ spaghetti-pomodoro:
   minutes: 20
   meals: [dinner]
   tags: [italian, pasta]
-  cover: [plate, spaghetti]
+  cover: [noodles, sauce]
   ingredients: [190 g spaghetti, 400 g canned-tomatoes, 10 g basil, 3 clove garlic, 2 tbsp olive-oil, salt]
   en: |
     Spaghetti with tomato and basil

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NewRecipeEditor } from '../../../components/recipes/editor/NewRecipeScreen';
+import { RecipeEditor } from '../../../components/recipes/editor/RecipeEditor';
+import { RecipeRoute } from '../../../components/recipes/RecipeRoute';
+import { navigateBack } from '../../../hooks/navigation';
+
+export default function EditRecipeRoute(): ReactElement {
+  const { t } = useTranslation('recipes');
+  return (
+    <RecipeRoute>
+      {(recipe) =>
+        recipe.collection === 'bundled' ? (
+          <NewRecipeEditor draft={recipe} />
+        ) : (
+          <RecipeEditor
+            title={t('editor.editTitle')}
+            draft={recipe}
+            recipe={recipe}
+            onSaved={navigateBack}
+          />
+        )
+      }
+    </RecipeRoute>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { RecipeDetailScreen } from '../../../components/recipes/detail/RecipeDetailScreen';
+import { RecipeRoute } from '../../../components/recipes/RecipeRoute';
+
+export default function RecipeDetailRoute(): ReactElement {
+  return <RecipeRoute isLive>{(recipe) => <RecipeDetailScreen recipe={recipe} />}</RecipeRoute>;
+}

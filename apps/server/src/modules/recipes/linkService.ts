@@ -1,0 +1,58 @@
+import { ApiError } from '@tarelka/core/api/errors';
+import type { SharedRecipe } from '@tarelka/core/recipes/endpoints';
+import type { RecipeContent } from '@tarelka/core/recipes/recipe';
+import type { Database } from '../../database/connection';
+import type { ServerContext } from '../../serverModule';
+import { grantSubjectMedia, listSubjectMedia } from '../media/references';
+import { createSignedMediaUrl } from '../media/signedUrls';
+import { findLinkTarget } from './linkRepository';
+import { snapshotRecipe } from './recipeSnapshots';
+
+interface LinkedRecipe {
+  /** Has only the media that the record may use and that is uploaded. */
+  content: RecipeContent;
+  /** The synced record as a subject of media references; null for a bundled recipe. */
+  mediaSubject: { type: string; id: string } | null;
+}
+
+/** A link shows the recipe as its owner sees it now, so it ends with the owner's access. */
+async function resolveLink(database: Database, code: string): Promise<LinkedRecipe> {
+  const target = await findLinkTarget(database, code);
+  const snapshot =
+    target && (await snapshotRecipe(database, target.owner, target.recipeId, target.language));
+  if (!snapshot)
+    throw new ApiError(404, 'recipe_link_not_found', 'code matches no link with a readable recipe');
+  const { content, record } = snapshot;
+  if (!record) return { content, mediaSubject: null };
+
+  const mediaSubject = { type: 'recipes', id: `${record.scopeId}/${record.id}` };
+  const files = await listSubjectMedia(database, mediaSubject.type, [mediaSubject.id]);
+  const isAvailable = (id: string | null): boolean => files.some(({ mediaId }) => mediaId === id);
+  return {
+    content: {
+      ...content,
+      photoMediaIds: content.photoMediaIds.filter(isAvailable),
+      videoMediaId: isAvailable(content.videoMediaId) ? content.videoMediaId : null,
+    },
+    mediaSubject,
+  };
+}
+
+export async function getSharedRecipe(context: ServerContext, code: string): Promise<SharedRecipe> {
+  const { content } = await resolveLink(context.database, code);
+  return {
+    content,
+    photoUrls: content.photoMediaIds.map((id) => createSignedMediaUrl(context, id)),
+  };
+}
+
+/** Returns the content for `userId` to save; its media stays readable after the link is revoked. */
+export async function copySharedRecipe(
+  database: Database,
+  code: string,
+  userId: string,
+): Promise<RecipeContent> {
+  const { content, mediaSubject } = await resolveLink(database, code);
+  if (mediaSubject) await grantSubjectMedia(database, mediaSubject, userId);
+  return content;
+}
