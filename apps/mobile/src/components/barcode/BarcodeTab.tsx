@@ -20,7 +20,7 @@ export function BarcodeTab({ section }: { section: DiarySection }): ReactElement
     case 'notFound':
       return <ProductNotFound barcode={result.barcode} section={section} onScanAgain={resetScan} />;
     case 'queued':
-      return <QueuedBarcode pending={result.pending} onScanAgain={resetScan} />;
+      return <QueuedBarcode pending={result.pending} section={section} onScanAgain={resetScan} />;
     case undefined:
       return <BarcodeScanner section={section} onResult={setResult} />;
   }

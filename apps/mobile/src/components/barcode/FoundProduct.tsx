@@ -52,7 +52,7 @@ export function FoundProduct({ product, section, onScanAgain }: FoundProductProp
     >
       <Row align="flex-start">
         <Column gap="xs" isFlexible>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" numberOfLines={3}>
             {product.name[language]}
           </AppText>
           <AppText variant="small" color="secondary">

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { DiarySection } from '@tarelka/core/diary/entry';
 import { ENTRY_RANGE_GRAMS } from '@tarelka/core/diary/entryContent';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -11,7 +12,11 @@ import { navigateBack } from '../../hooks/navigation';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
-import { setPendingQuantity, type PendingBarcode } from '../../stores/barcode/pendingBarcodeStore';
+import {
+  editPendingBarcode,
+  usePendingBarcodes,
+  type PendingBarcode,
+} from '../../stores/barcode/pendingBarcodeStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -24,20 +29,22 @@ const formSchema = z.object({ quantity: createOptionalNumberFieldSchema(ENTRY_RA
 
 interface QueuedBarcodeProps {
   pending: PendingBarcode;
+  section: DiarySection;
   onScanAgain: () => void;
 }
 
-export function QueuedBarcode({ pending, onScanAgain }: QueuedBarcodeProps): ReactElement {
+export function QueuedBarcode({ pending, section, onScanAgain }: QueuedBarcodeProps): ReactElement {
   const { t } = useTranslation(['barcode', 'common']);
   const { formatInputNumber } = useFormatters();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { quantity: formatInputNumber(pending.quantity) },
   });
+  const isUnresolved = usePendingBarcodes().data?.some(({ id }) => id === pending.id);
   const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
-  const saveQuantity = useAction((onSaved: () => void) =>
+  const saveForm = useAction((onSaved: () => void) =>
     handleSubmit(async ({ quantity }) => {
-      await setPendingQuantity(pending.id, quantity);
+      await editPendingBarcode(pending.id, section, quantity);
       releaseDiscardGuard();
       onSaved();
     })(),
@@ -46,7 +53,7 @@ export function QueuedBarcode({ pending, onScanAgain }: QueuedBarcodeProps): Rea
   return (
     <ScreenBody
       footer={
-        <Button label={t('common:actions.done')} onPress={() => saveQuantity.run(navigateBack)} />
+        <Button label={t('common:actions.done')} onPress={() => saveForm.run(navigateBack)} />
       }
     >
       <Card>
@@ -67,21 +74,23 @@ export function QueuedBarcode({ pending, onScanAgain }: QueuedBarcodeProps): Rea
         inputMode="decimal"
         enterKeyHint="done"
         maxLength={10}
-        onSubmitEditing={() => saveQuantity.run(navigateBack)}
+        onSubmitEditing={() => saveForm.run(navigateBack)}
       />
       <Button
         variant="secondary"
         icon="scan-outline"
         label={t('scanAgain')}
-        onPress={() => saveQuantity.run(onScanAgain)}
+        onPress={() => saveForm.run(onScanAgain)}
       />
-      <Button
-        variant="text"
-        label={t('enterLabel')}
-        onPress={() =>
-          saveQuantity.run(() => router.replace(getLabelEntryRoute(pending.barcode, pending)))
-        }
-      />
+      {isUnresolved && (
+        <Button
+          variant="text"
+          label={t('enterLabel')}
+          onPress={() =>
+            saveForm.run(() => router.replace(getLabelEntryRoute(pending.barcode, section)))
+          }
+        />
+      )}
     </ScreenBody>
   );
 }

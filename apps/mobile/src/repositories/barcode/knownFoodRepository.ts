@@ -39,12 +39,18 @@ export async function findLatestEntry(
   return entry;
 }
 
-/** Rebuilds a product that was logged from a search or on another device from its last entry. */
-export async function findLoggedProduct(
+/** Finds a product in the synced records: a favorite, or else its latest diary entry. */
+export async function findProductSnapshot(
   reader: RecordReader,
   barcode: string,
 ): Promise<Product | null> {
-  const entry = await findLatestEntry(reader, getProductId(barcode));
+  const foodId = getProductId(barcode);
+  const [favorite] = await reader.listRecords('favoriteFoods', {
+    where: `fields ->> '$.food.id' = ?`,
+    parameters: [foodId],
+  });
+  if (favorite) return attachBarcode({ ...favorite.food, source: 'barcode' }, barcode);
+  const entry = await findLatestEntry(reader, foodId);
   const food = entry && createSnapshotFood(entry);
   // Added ingredients change the nutrients per 100 g, so that entry no longer shows the label.
   return food?.ingredients.length === 0

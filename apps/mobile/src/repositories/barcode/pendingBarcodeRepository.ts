@@ -43,17 +43,17 @@ export async function insertPendingBarcode(
   return stored;
 }
 
-/** Returns false when the row no longer exists. */
-export async function updatePendingBarcode<Field extends 'quantity' | 'status'>(
+/** Returns false when the row no longer exists. A move replaces the same barcode in its section. */
+export async function updatePendingBarcode(
   transaction: SqlTransaction,
   id: string,
-  field: Field,
-  value: PendingBarcode[Field],
+  patch: Partial<Pick<PendingBarcode, 'date' | 'meal' | 'quantity' | 'status'>>,
 ): Promise<boolean> {
+  const assignments = Object.keys(patch).map((column) => `${column} = ?`);
   const rows = await runMutation(
     transaction,
-    `UPDATE pending_barcodes SET ${field} = ? WHERE id = ?`,
-    [value, id],
+    `UPDATE OR REPLACE pending_barcodes SET ${assignments.join()} WHERE id = ?`,
+    [...Object.values(patch), id],
   );
   return rows.length > 0;
 }

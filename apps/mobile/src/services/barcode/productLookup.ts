@@ -2,7 +2,7 @@ import type { Product } from '@tarelka/core/products/product';
 import {
   findCachedProduct,
   findCustomProduct,
-  findLoggedProduct,
+  findProductSnapshot,
   saveCachedProduct,
 } from '../../repositories/barcode/knownFoodRepository';
 import type { RecordRepository } from '../../repositories/sync/RecordRepository';
@@ -46,8 +46,8 @@ export async function lookUpProduct(
   try {
     return await downloadProduct(sources, barcode);
   } catch (error) {
-    const loggedProduct = await findLoggedProduct(records, barcode);
-    if (!loggedProduct) throw error;
-    return loggedProduct;
+    const snapshot = await findProductSnapshot(records, barcode);
+    if (!snapshot) throw error;
+    return snapshot;
   }
 }

@@ -58,7 +58,7 @@ export async function resolvePendingBarcode(
   const isUpdated =
     isQueued &&
     (await records.database.runTransaction((transaction) =>
-      updatePendingBarcode(transaction, pending.id, 'status', 'notFound'),
+      updatePendingBarcode(transaction, pending.id, { status: 'notFound' }),
     ));
   return { status: isUpdated ? 'notFound' : 'skipped' };
 }

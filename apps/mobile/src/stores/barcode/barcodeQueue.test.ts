@@ -17,16 +17,16 @@ import { listEntries } from '../../repositories/diaryRepository';
 import { fetchProduct } from '../../services/barcode/productApi';
 import { resolvePendingBarcode } from '../../services/barcode/resolvePendingBarcode';
 import { logEntries } from '../diaryStore';
-import { insertCustomFood } from '../foods/userFoodStore';
+import { insertCustomFood, setFoodFavorite } from '../foods/userFoodStore';
 import { getSession } from '../sessionStore';
 import { useToastStore } from '../toastStore';
 import { BARCODES_JOB, startBarcodeQueue } from './barcodeQueue';
-import { removePendingBarcode, setPendingQuantity } from './pendingBarcodeStore';
+import { editPendingBarcode, removePendingBarcode } from './pendingBarcodeStore';
 import { submitBarcode } from './scanActions';
 
 const SECTION: DiarySection = { date: '2026-05-02', meal: 'dinner' };
 const UNKNOWN_BARCODE = '2999999999991';
-const { granola, lemonade } = SAMPLE_PRODUCTS;
+const { granola, lemonade, yogurt } = SAMPLE_PRODUCTS;
 
 let server: TestServer;
 
@@ -87,13 +87,14 @@ test('the latest correction wins over the server product for both forms of its b
     });
 });
 
-test('a product that was scanned or logged before is found offline', async () => {
+test('a product that was scanned, logged or marked as a favorite is found offline', async () => {
   await submitBarcode(granola.barcode, SECTION);
+  await setFoodFavorite((await fetchProduct(getSession().api, yogurt.barcode))!, true);
   await logEntries([
     { ...createFoodDraft((await fetchProduct(getSession().api, lemonade.barcode))!), ...SECTION },
   ]);
   setOnline(false);
-  for (const { barcode, kcal } of [granola, lemonade])
+  for (const { barcode, kcal } of [granola, lemonade, yogurt])
     expect(await submitBarcode(barcode, SECTION)).toMatchObject({
       status: 'found',
       product: { per100g: { kcal } },
@@ -125,13 +126,17 @@ test('a queued barcode is logged once, in its date and meal, despite repeated sc
   ]);
 });
 
-test('a quantity applies whether it is saved before or after the barcode resolves', async () => {
+test('a quantity and meal apply whether they are saved before or after the barcode resolves', async () => {
   const { id } = await scanOffline(granola.barcode);
-  await setPendingQuantity(id, 150);
+  await editPendingBarcode(id, { ...SECTION, meal: 'lunch' }, 150);
   await runQueueOnline();
-  expect(await readEntries()).toMatchObject([{ content: { nutrients: { kcal: 660 } } }]);
-  await setPendingQuantity(id, 50);
-  expect(await readEntries()).toMatchObject([{ content: { nutrients: { kcal: 220 } } }]);
+  expect(await readEntries()).toMatchObject([
+    { meal: 'lunch', content: { nutrients: { kcal: 660 } } },
+  ]);
+  await editPendingBarcode(id, SECTION, 50);
+  expect(await readEntries()).toMatchObject([
+    { meal: 'dinner', content: { nutrients: { kcal: 220 } } },
+  ]);
 });
 
 test('one label entry resolves an unknown barcode in every meal without a duplicate', async () => {

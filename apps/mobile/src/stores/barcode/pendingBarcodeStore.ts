@@ -48,15 +48,24 @@ export function queueBarcode(
   });
 }
 
-/** Sets the grams or milliliters of a pending barcode, or of its entry if it resolved meanwhile. */
-export function setPendingQuantity(id: string, quantity: number | null): Promise<void> {
+/** Sets the section and quantity of a pending barcode, or of its entry if it resolved meanwhile. */
+export function editPendingBarcode(
+  id: string,
+  { date, meal }: DiarySection,
+  quantity: number | null,
+): Promise<void> {
   return getSession().records.runWrite(async (writer) => {
-    if (await updatePendingBarcode(writer.transaction, id, 'quantity', quantity)) return;
+    if (await updatePendingBarcode(writer.transaction, id, { date, meal, quantity })) return;
     const portion = (await writer.findRecord('diaryEntries', id))?.content.portion;
-    if (!portion || quantity === null) return;
+    if (!portion) return;
     const { unit } = portion.amount;
-    const amount = createLabelAmount(quantity, unit.key === 'ml' ? unit.grams : null);
+    const amount =
+      quantity === null
+        ? portion.amount
+        : createLabelAmount(quantity, unit.key === 'ml' ? unit.grams : null);
     await writer.updateRecord('diaryEntries', id, {
+      date,
+      meal,
       content: createPortionContent(resizePortion(portion, amount)),
     });
   });

@@ -225,7 +225,7 @@ describe('Open Food Facts', () => {
 
 describe('FoodData Central', () => {
   test('joins branded tables in any row order; the latest version wins, also over Open Food Facts', async () => {
-    const barcode = appendCheckDigit('02000000001');
+    const barcode = '036000291452';
     const label = {
       gtin_upc: Number(barcode),
       brand_owner: 'Ember Inc.',
@@ -295,6 +295,10 @@ describe('FoodData Central', () => {
         ],
       },
     ]);
+  });
+
+  test('asks to unpack a zip archive', async () => {
+    await expect(importFile('PK', 'branded.zip')).rejects.toThrow('unpack it');
   });
 
   test('names the missing table', async () => {

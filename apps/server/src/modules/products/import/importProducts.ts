@@ -42,6 +42,8 @@ export async function importProducts(
 ): Promise<ImportReport> {
   const stats = statSync(sourcePath, { throwIfNoEntry: false });
   if (!stats) throw new StartupError(`${sourcePath} does not exist`);
+  if (/\.zip$/i.test(sourcePath))
+    throw new StartupError(`${sourcePath} is a zip archive; unpack it and pass its directory`);
 
   const onProgress: ReadProgressListener = (filePath, fraction) => {
     report.position = { filePath, fraction };
