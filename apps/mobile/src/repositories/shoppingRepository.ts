@@ -58,7 +58,7 @@ export async function saveMarks(
 }
 
 /**
- * Creates or replaces the source that is unique for `key`. A source that had left the list starts
+ * Creates or replaces the source that is unique for `key`, a week's start or a recipe id. A source that had left the list starts
  * without marks, and a recipe that is sent again gets its cleared and deleted items back.
  */
 export async function saveSource(
@@ -67,7 +67,7 @@ export async function saveSource(
   content: SourceContent,
   today: LocalDate,
 ): Promise<void> {
-  const id = await writer.deriveId('shoppingSources', `${content.kind}:${key}`);
+  const id = await writer.deriveId('shoppingSources', key);
   const sources = await writer.listRecords('shoppingSources');
   const isNew = !sources.some((source) => source.id === id);
   const staleMarks = (await listMarks(writer, [id])).filter(

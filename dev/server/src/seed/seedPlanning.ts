@@ -1,3 +1,21 @@
+import { addDays, getWeekStart } from '@tarelka/core/common/dates';
+import { WEEK_DAY_COUNT } from '@tarelka/core/planning/slots';
+import { createWeekContent } from '@tarelka/core/shopping/requirements';
+import { parseTypedItems } from '@tarelka/core/shopping/typedItems';
+import { createSampleContext, saveDerivedRecords, saveSamplePlan } from '../samplePlans';
 import type { SeedContext } from './seedContext';
 
-export async function seedPlanning(_seed: SeedContext): Promise<void> {}
+export async function seedPlanning({ demoUser, today }: SeedContext): Promise<void> {
+  const weekStart = getWeekStart(today);
+  const context = createSampleContext({
+    people: 3,
+    avoid: [{ preset: 'peanuts' }, { text: 'liver' }],
+    like: [{ preset: 'fish' }, { text: 'soup' }],
+  });
+  await saveSamplePlan(demoUser, addDays(weekStart, -WEEK_DAY_COUNT), context);
+  const slots = await saveSamplePlan(demoUser, weekStart, context);
+  const sources = [{ content: createWeekContent(slots, today, context, context.catalog) }];
+  await saveDerivedRecords(demoUser, 'shoppingSources', sources, () => weekStart);
+  const typedItems = parseTypedItems('baking paper, 2 packs of tea', context.catalog);
+  await demoUser.saveRecords('shoppingSources', typedItems.map((content) => ({ content })));
+}

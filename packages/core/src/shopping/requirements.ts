@@ -1,13 +1,17 @@
 import type { Aisle, Catalog, CatalogFood } from '../catalog/catalogTypes';
 import { groupBy } from '../common/collections';
+import { getWeekStart, type LocalDate } from '../common/dates';
 import { roundTo, sumBy } from '../common/numbers';
 import { GRAM_UNIT, type FoodUnit, type UnitKey } from '../foods/amount';
 import { MEASURE_UNITS, type UnitDefinition } from '../parsing/measureUnits';
 import { parseIngredientLine } from '../parsing/parseIngredientLine';
+import type { PlanInputs } from '../planning/planContext';
+import { listPlannedDays } from '../planning/plannedMeals';
+import type { PlanSlot } from '../planning/slots';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { createFoodProduct, createNamedProduct, findPurchasedFood, TAP_WATER_ID } from './products';
 import { findFoodUnit } from './purchaseAmounts';
-import type { Requirement, SentRecipe } from './shoppingRecords';
+import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
 
 /** Foods of these aisles gain or lose much water in cooking. */
 const YIELD_AISLES: readonly Aisle[] = ['grains', 'meat', 'seafood'];
@@ -80,16 +84,16 @@ export function createSentRecipe(recipe: Recipe, servings: number, catalog: Cata
   return { name: recipe.name, servings, requirements };
 }
 
-/** Lists each recipe of `meals` once, with the sum of its servings. */
-export function listSentRecipes(
-  meals: readonly { recipe: Recipe; servings: number }[],
+/** Lists each recipe that one week's `slots` hold from `startDate` on, with the sum of its servings. */
+export function createWeekContent(
+  slots: readonly PlanSlot[],
+  startDate: LocalDate,
+  inputs: PlanInputs,
   catalog: Catalog,
-): SentRecipe[] {
-  return [...groupBy(meals, ({ recipe }) => recipe)].map(([recipe, recipeMeals]) =>
-    createSentRecipe(
-      recipe,
-      sumBy(recipeMeals, ({ servings }) => servings),
-      catalog,
-    ),
+): WeekContent {
+  const meals = listPlannedDays(slots, getWeekStart(startDate), inputs).flatMap((day) => (day.date >= startDate ? day.meals : []));
+  const recipes = [...groupBy(meals, ({ recipe }) => recipe)].map(([recipe, recipeMeals]) =>
+    createSentRecipe(recipe, sumBy(recipeMeals, ({ servings }) => servings), catalog),
   );
+  return { kind: 'week', startDate, recipes };
 }

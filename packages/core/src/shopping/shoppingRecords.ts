@@ -49,6 +49,7 @@ export const sourceContentSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type SourceContent = z.infer<typeof sourceContentSchema>;
+export type WeekContent = Extract<SourceContent, { kind: 'week' }>;
 
 export interface ShoppingSource {
   id: string;

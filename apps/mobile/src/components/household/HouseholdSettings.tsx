@@ -13,7 +13,7 @@ import { Card, Section } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
 import { ListGroup, SwitchRow } from '../ui/List';
-import { Stepper } from '../ui/Stepper';
+import { AutosaveStepper } from '../planning/AutosaveStepper';
 
 const MINUTES_STEP = 5;
 
@@ -21,7 +21,7 @@ export function PeopleCard({ settings }: { settings: HouseholdSettings }): React
   const { t } = useTranslation('household');
   return (
     <Card>
-      <Stepper
+      <AutosaveStepper
         label={t('people')}
         value={settings.people}
         {...PEOPLE_RANGE}
@@ -46,7 +46,7 @@ export function CookingSettings({ settings }: { settings: HouseholdSettings }): 
   return (
     <Section title={t('cooking')}>
       <Card>
-        <Stepper
+        <AutosaveStepper
           label={t('minutes')}
           value={settings.maxMinutes}
           {...DINNER_MINUTES_RANGE}

@@ -9,7 +9,7 @@ import { setMealLocked, setMealServings, skipMeal } from '../../stores/planning/
 import { logRecipeServings } from '../../stores/recipes/recipeActions';
 import { RecipeRow } from '../recipes/RecipeRow';
 import { ListGroup, ListRow, SwitchRow } from '../ui/List';
-import { Stepper } from '../ui/Stepper';
+import { AutosaveStepper } from './AutosaveStepper';
 import type { PressHandler } from '../ui/Touchable';
 import type { SlotSheetPage } from './SlotSheet';
 
@@ -39,7 +39,7 @@ export function SlotEditor({ meal, isLocked, onOpenPage, onClose }: SlotEditorPr
           onPress={() => closeAndRun(() => openPlannedRecipe(meal))}
         />
       </ListGroup>
-      <Stepper
+      <AutosaveStepper
         label={t('edit.servings')}
         value={meal.servings}
         {...RECIPE_SERVINGS_RANGE}

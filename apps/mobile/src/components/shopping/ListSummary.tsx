@@ -1,4 +1,5 @@
 import { getWeekStart } from '@tarelka/core/common/dates';
+import type { WeekContent } from '@tarelka/core/shopping/shoppingRecords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { sendWeekToList } from '../../stores/shopping/sendActions';
 import {
   useIsWeekOutdated,
   type ShoppingList,
-  type WeekContent,
 } from '../../stores/shopping/shoppingStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

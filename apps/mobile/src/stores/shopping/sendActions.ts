@@ -1,6 +1,6 @@
 import { getWeekStart, type LocalDate } from '@tarelka/core/common/dates';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
-import { createSentRecipe } from '@tarelka/core/shopping/requirements';
+import { createSentRecipe, createWeekContent } from '@tarelka/core/shopping/requirements';
 import type { Product } from '@tarelka/core/shopping/shoppingRecords';
 import { getLanguage, i18n } from '../../i18n';
 import { formattersByLanguage } from '../../i18n/formatters';
@@ -11,7 +11,6 @@ import { repairPlans } from '../planning/repairActions';
 import { runPlanWrite } from '../planning/runPlanWrite';
 import { getSession } from '../sessionStore';
 import { showToast } from '../toastStore';
-import { createWeekContent } from './shoppingStore';
 
 /** Sends a week from `startDate` on: by default from where it was sent before, else from today. */
 export async function sendWeekToList(weekStart: LocalDate, startDate?: LocalDate): Promise<void> {
@@ -25,7 +24,7 @@ export async function sendWeekToList(weekStart: LocalDate, startDate?: LocalDate
         : [],
     );
     const firstDate = startDate ?? sentStartDate ?? (today > weekStart ? today : weekStart);
-    await saveSource(writer, weekStart, createWeekContent(plan, firstDate, plan.catalog), today);
+    await saveSource(writer, weekStart, createWeekContent(plan.slots, firstDate, plan, plan.catalog), today);
     return firstDate;
   });
   const date = formattersByLanguage[getLanguage()].formatDate(sentDate);

@@ -1,20 +1,16 @@
-import type { Catalog } from '@tarelka/core/catalog/catalogTypes';
-import { getWeekStart, listDates, type LocalDate } from '@tarelka/core/common/dates';
+import { getWeekStart } from '@tarelka/core/common/dates';
 import type { Language } from '@tarelka/core/common/language';
-import { listPlannedMeals } from '@tarelka/core/planning/plannedMeals';
-import { WEEK_DAY_COUNT } from '@tarelka/core/planning/slots';
-import { listSentRecipes } from '@tarelka/core/shopping/requirements';
+import { createWeekContent } from '@tarelka/core/shopping/requirements';
 import { buildShoppingList, type ShoppingItem } from '@tarelka/core/shopping/shoppingList';
-import type { ShoppingSource, SourceContent } from '@tarelka/core/shopping/shoppingRecords';
+import type { ShoppingSource, WeekContent } from '@tarelka/core/shopping/shoppingRecords';
 import isDeepEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
 import { findShoppingRecords } from '../../repositories/shoppingRepository';
 import { useCatalog, useCatalogQuery } from '../catalog/catalogStore';
 import { useToday } from '../clockStore';
 import { createQueryStore, type QueryResult } from '../createQueryStore';
-import { useWeekPlan, type WeekPlan } from '../planning/planStore';
+import { useWeekPlan } from '../planning/planStore';
 
-export type WeekContent = Extract<SourceContent, { kind: 'week' }>;
 
 export interface ShoppingList {
   items: ShoppingItem[];
@@ -43,23 +39,12 @@ export function useShoppingList(language: Language): QueryResult<ShoppingList> {
   );
 }
 
-export function createWeekContent(
-  plan: WeekPlan,
-  startDate: LocalDate,
-  catalog: Catalog,
-): WeekContent {
-  const meals = listDates(plan.weekStart, WEEK_DAY_COUNT)
-    .filter((date) => date >= startDate)
-    .flatMap((date) => listPlannedMeals(plan.slots, date, plan));
-  return { kind: 'week', startDate, recipes: listSentRecipes(meals, catalog) };
-}
-
 /** True when the plan has changed since `content` was sent to the list. */
 export function useIsWeekOutdated(content: WeekContent): boolean {
   const { data: plan } = useWeekPlan(getWeekStart(content.startDate));
   const catalog = useCatalog();
   const currentContent = useMemo(
-    () => plan && catalog && createWeekContent(plan, content.startDate, catalog),
+    () => plan && catalog && createWeekContent(plan.slots, content.startDate, plan, catalog),
     [plan, catalog, content.startDate],
   );
   return Boolean(currentContent) && !isDeepEqual(currentContent, content);

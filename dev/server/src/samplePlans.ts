@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import type { LocalDate } from '@tarelka/core/common/dates';
+import { createUntranslatedText } from '@tarelka/core/common/language';
+import { createInviteEndpoint, joinHouseholdEndpoint } from '@tarelka/core/household/endpoints';
+import { getPreferenceKey, PREFERENCE_KINDS, type FoodTerm } from '@tarelka/core/household/foodTerms';
+import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY, type HouseholdSettings } from '@tarelka/core/household/settings';
+import { generateWeek } from '@tarelka/core/planning/generateWeek';
+import { createPlanContext, indexSharedRecipes, type PlanContext } from '@tarelka/core/planning/planContext';
+import { createEmptySlot, formatSlotKey, type PlanSlot } from '@tarelka/core/planning/slots';
+import { matchIngredientLines } from '@tarelka/core/recipes/ingredientLines';
+import { createEmptyContent, type Recipe, type SavedRecipeValues } from '@tarelka/core/recipes/recipe';
+import { deriveRecordId, type RecordValues, type TableName } from '@tarelka/core/sync/registry';
+import type { TestUser } from './testUser';
+
+interface SampleHousehold extends Partial<HouseholdSettings> {
+  avoid?: FoodTerm[];
+  like?: FoodTerm[];
+  /** Defaults to the bundled recipes. */
+  recipes?: readonly Recipe[];
+  targets?: PlanContext['targets'];
+}
+
+export function createSampleContext(household: SampleHousehold = {}): PlanContext {
+  const { avoid = [], like = [], recipes = loadBundledRecipes('en'), targets = { kcal: 1900, proteinG: 110 }, ...settings } = household;
+  return createPlanContext(
+    {
+      recipesById: indexSharedRecipes(recipes),
+      settings: { ...DEFAULT_HOUSEHOLD_SETTINGS, ...settings },
+      terms: { avoid, like },
+      targets,
+    },
+    loadCatalog(),
+  );
+}
+
+/** A family dinner for two whose ingredients are parsed from `lines`. */
+export function createFamilyRecipe(title: string, lines: readonly string[], overrides: Partial<Recipe> = {}): Recipe & SavedRecipeValues {
+  const language = /[а-я]/i.test(lines.join()) ? 'ru' : 'en';
+  return {
+    ...createEmptyContent(language),
+    id: randomUUID(),
+    title,
+    name: createUntranslatedText(title),
+    minutes: 20,
+    meals: ['dinner'],
+    ingredients: matchIngredientLines(lines, { catalog: loadCatalog(), language }),
+    collection: 'family',
+    isOwn: true,
+    visibility: 'private',
+    createdAt: '2026-06-01T08:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createDinnerSlot(date: LocalDate, recipeId: string, isManual = true): PlanSlot {
+  return { ...createEmptySlot({ date, meal: 'dinner' }), dish: { kind: 'recipe', recipeId, isManual } };
+}
+
+/** Stores household records under the ids that devices derive from `getKey`. */
+export async function saveDerivedRecords<Table extends TableName>(
+  user: TestUser,
+  table: Table,
+  records: readonly RecordValues<Table>[],
+  getKey: (values: RecordValues<Table>) => string,
+): Promise<void> {
+  const { householdId } = await user.getSessionUser();
+  await user.saveRecords(table, records.map((values) => ({ ...values, id: deriveRecordId(householdId, table, getKey(values)) })));
+}
+
+/** Stores the settings and terms of `context` and an active week, generated unless `slots` is given. */
+export async function saveSamplePlan(
+  user: TestUser,
+  weekStart: LocalDate,
+  context: PlanContext,
+  slots: PlanSlot[] = generateWeek({ weekStart, slots: [], seed: Date.parse(weekStart) }, context),
+): Promise<PlanSlot[]> {
+  const preferences = PREFERENCE_KINDS.flatMap((kind) => context.terms[kind].map((term) => ({ kind, term })));
+  await saveDerivedRecords(user, 'householdSettings', [context.settings], () => SETTINGS_KEY);
+  await saveDerivedRecords(user, 'foodPreferences', preferences, ({ kind, term }) => getPreferenceKey(kind, term));
+  await saveDerivedRecords(user, 'planWeeks', [{ weekStart, status: 'active' }], () => weekStart);
+  await saveDerivedRecords(user, 'planSlots', slots, formatSlotKey);
+  return slots;
+}
+
+/** Makes `guest` a member of the household of `host`. Returns the invite code. */
+export async function addHouseholdMember(host: TestUser, guest: TestUser): Promise<string> {
+  const { code } = await host.callEndpoint(createInviteEndpoint, {});
+  await guest.callEndpoint(joinHouseholdEndpoint, { body: { code } });
+  return code;
+}

@@ -1,0 +1,107 @@
+import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
+import { createDinnerSlot, createSampleContext, saveSamplePlan } from '@tarelka/dev-server/samplePlans';
+import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { getListItem, getSlotRow, MONDAY, MONDAY_MORNING, openView, TUESDAY } from './planningSupport';
+
+test('a household of 4 that avoids peanuts gets a week of 4 servings without them', { tag: '@acceptance' }, async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createUser(), path: '/plan', time: MONDAY_MORNING });
+  await getButton(page, 'Set up household').click();
+  await getButton(page, 'Increase: People').click({ clickCount: 3 });
+  await page.getByRole('checkbox', { name: 'Peanuts' }).click();
+  await getField(page, 'Other foods or dishes').fill('peanut butter');
+  await getButton(page, 'Add to likes').click();
+  await expect(page.getByTestId('typed-term')).toContainText('Understood as: Peanut butter');
+  await getField(page, 'Anything else to avoid').fill('лук');
+  await getButton(page, 'Generate plan').click();
+
+  const slots = page.getByTestId(/^plan-slot-/);
+  await expect(slots.filter({ hasText: /4\sservings/ })).toHaveCount(28);
+  for (const title of await slots.getByTestId('meal-title').allTextContents()) {
+    const { ingredients } = loadBundledRecipes('en').find((recipe) => recipe.title === title);
+    expect(ingredients.map(({ line }) => line).join()).not.toMatch(/peanut|satay|onion/i);
+  }
+
+  await getButton(page, 'Week options').click();
+  await getButton(page, /^Generate again/).click();
+  await expect(page.getByTestId('paywall')).toBeVisible();
+});
+
+test('a meal is swapped, resized, locked, moved, skipped and logged from Home and the Diary', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  await saveSamplePlan(user, MONDAY, createSampleContext({ people: 2 }));
+  const page = await openApp({ user, path: '/plan', time: MONDAY_MORNING });
+  const [mondayDinner, tuesdayDinner] = [MONDAY, TUESDAY].map((date) => getSlotRow(page, date, 'dinner'));
+
+  await getButton(page, 'Swap: Tuesday, dinner').click();
+  const alternative = page.getByTestId('alternative').first();
+  await expect(alternative.getByTestId('kcal-difference')).toHaveText(/^[+−±]\d+kcal$/);
+  const title = await alternative.getByTestId('meal-title').textContent();
+  await alternative.getByRole('button').click();
+
+  await tuesdayDinner.getByText(title).click();
+  await getButton(page, 'Increase: Servings').click();
+  await page.getByRole('switch', { name: 'Lock' }).click();
+  await getButton(page, 'Move').click();
+  await page.getByTestId('sheet').getByRole('radio', { name: 'Monday' }).click();
+  await getButton(page, 'Move here').click();
+  await expect(mondayDinner).toContainText(`3 servings · locked${title}`);
+
+  await mondayDinner.getByText(title).click();
+  await getButton(page, 'Skip this meal').click();
+  await expect(mondayDinner).toContainText('Skipped');
+  await getButton(page, 'Undo').click();
+
+  await openTab(page, 'Home');
+  const plannedMeal = getVisibleTestId(page, 'planned-meal').filter({ hasText: title });
+  const [, kcal] = /(\d+)\skcal/.exec(await plannedMeal.textContent());
+  await getButton(page, `Log ${title}`).click();
+  await expect(page.getByTestId('eaten-kcal')).toHaveText(kcal);
+  await openTab(page, 'Diary');
+  await getButton(getVisibleTestId(page, 'meal-breakfast'), /^Log /).click();
+  await expect(getVisibleTestId(page, 'diary-entry')).toHaveCount(2);
+  await expect(getVisibleTestId(page, 'planned-meal')).toHaveCount(2);
+});
+
+test('an avoided food from another device replaces a meal and blocks its recipe; others reach the plan and list', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const context = createSampleContext({ meals: ['dinner'] });
+  const [noodles, shakshuka] = ['peanut-noodles', 'shakshuka'].map((id) => context.recipesById.get(id).title);
+  await saveSamplePlan(user, MONDAY, context, [createDinnerSlot(MONDAY, 'peanut-noodles')]);
+  const page = await openApp({ user, path: '/plan', time: MONDAY_MORNING });
+  await expect(getSlotRow(page, MONDAY, 'dinner')).toContainText(noodles);
+
+  await user.saveRecords('foodPreferences', [{ kind: 'avoid', term: { text: 'арахис' } }]);
+  await expect(getVisibleText(page, /has an avoided ingredient: Peanut butter/)).toBeVisible();
+  await expect(getSlotRow(page, MONDAY, 'dinner')).not.toContainText(noodles);
+  await getButton(page, 'Got it').click();
+
+  async function openRecipe(title) {
+    await getField(page, /^Search/).fill(title);
+    await getVisibleTestId(page, 'recipe-row').filter({ hasText: title }).click();
+  }
+  await openView(page, 'Recipes');
+  await openRecipe(noodles);
+  await getButton(page, 'Add to plan').click();
+  await expect(getVisibleText(page, /your household avoids: Peanut butter/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Send to list').waitFor();
+  await getButton(page, 'Back').click();
+
+  await openRecipe(shakshuka);
+  await getButton(page, 'Increase: Servings').click();
+  const servings = context.recipesById.get('shakshuka').servings + 1;
+  await getButton(page, 'Add to plan').click();
+  await page.getByRole('radio', { name: 'Tuesday' }).click();
+  await page.getByRole('radio', { name: 'Breakfast' }).click();
+  await getButton(page, 'Add to plan').click();
+  await getButton(page, 'Send to list').click();
+  await getButton(page, 'Add to shopping list').click();
+  await getButton(page, 'Send to list').waitFor();
+  await getButton(page, 'Back').click();
+  await openView(page, 'Week');
+  await expect(getSlotRow(page, TUESDAY, 'breakfast')).toContainText(`${servings} servings${shakshuka}`);
+  await openView(page, 'List');
+  await expect(getListItem(page, /^Egg, \d+\spieces/)).toBeVisible();
+  await expect(page.getByTestId('shopping-sources')).toContainText(`${servings} servings`);
+});

@@ -1,0 +1,83 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { createFamilyRecipe } from '@tarelka/dev-server/samplePlans';
+import { expect, test } from 'vitest';
+import { createAvoidMatcher } from './avoidMatcher';
+import { splitTermText } from './foodTerms';
+import { interpretTerm } from './interpretTerm';
+import { CATEGORIES } from './presetNames';
+
+const catalog = loadCatalog();
+const findAvoidedLine = (text, line) =>
+  createAvoidMatcher([{ text }], catalog).findAvoidedIngredient(createFamilyRecipe('Dish', [line]))?.line;
+
+test.each([
+  ['peanuts', '2 tbsp peanut butter'],
+  ['peanuts', '100 g satay sauce'],
+  ['peanuts', '2 ст. л. арахисовой пасты'],
+  ['Арахис', '1 tbsp peanut oil'],
+  ['peanuts', '50 g almonds or peanuts'],
+  ['peanut allergy', 'a handful of grandma’s peanut brittle crumbs'],
+  ['аллергия на орехи', '3 tbsp pesto'],
+  ['eggs', '5 яиц'],
+  ['яйца', '2 tbsp mayonnaise'],
+  ['молочка', '50 g butter'],
+  ['gluten-free', '2 tbsp soy sauce'],
+  ['fish', '1 tsp Worcestershire sauce'],
+  ['vegetarian', '500 ml chicken stock'],
+  ['no pork', '100 г бекона'],
+  ['лук', '1 red onion'],
+  ['ONIONS', '2 луковицы'],
+  ['tomatoes', '2 ст. л. кетчупа'],
+  ['курица', '400 g chicken thighs'],
+  ['свекла', '300 g borscht'],
+  ['red meat', '300 g ground lamb'],
+  ['цитрусовые', '1 tbsp lime juice'],
+  ['zhoug', '2 tbsp zhoug'],
+])('"%s" excludes "%s"', (text, line) => {
+  expect(findAvoidedLine(text, line)).toBe(line);
+});
+
+test.each([
+  ['egg', '1 eggplant'],
+  ['milk', '200 ml coconut milk'],
+  ['dairy', '2 tbsp peanut butter'],
+  ['nuts', '1 tsp nutmeg'],
+  ['орехи', '1 ч. л. мускатного ореха'],
+  ['nuts', '500 g butternut squash'],
+  ['wheat', '200 g buckwheat'],
+  ['gluten', '200 g gluten-free pasta'],
+  ['сыр', '1 сырая морковь'],
+  ['печень', '200 г печенья'],
+  ['chicken', '2 куриных яйца'],
+  ['vegetarian', '2 куриных яйца'],
+  ['olives', '2 tbsp olive oil'],
+  ['pescatarian', '2 cod fillets'],
+  ['shellfish', '200 g oyster mushrooms'],
+])('"%s" allows "%s"', (text, line) => {
+  expect(findAvoidedLine(text, line)).toBeUndefined();
+});
+
+test('a product or custom food is judged by its name', () => {
+  const matcher = createAvoidMatcher([{ preset: 'peanuts' }], catalog);
+  const createFood = (name) => ({ id: 'custom', name: { en: name, ru: name } });
+  expect(matcher.isFoodAvoided(createFood('Батончик с арахисом'))).toBe(true);
+  expect(matcher.isFoodAvoided(createFood('Plain rice'))).toBe(false);
+});
+
+test('an ingredient counts as unidentified only while the avoid list has an entry', () => {
+  const recipe = createFamilyRecipe('Dish', ['1 onion', '2 tbsp xyzzy']);
+  expect(createAvoidMatcher([], catalog).findUnidentifiedIngredient(recipe)).toBeNull();
+  expect(createAvoidMatcher([{ preset: 'soy' }], catalog).findUnidentifiedIngredient(recipe).line).toBe('2 tbsp xyzzy');
+});
+
+test('an enumeration splits on the separators that people type', () => {
+  expect(splitTermText(' onions,olives ;\n\nliver and  лук и чеснок. ')).toEqual(['onions', 'olives', 'liver', 'лук', 'чеснок']);
+});
+
+test('every member of a category is a known food or group', () => {
+  const unknownNames = CATEGORIES.flatMap(([, members]) => members.split(',')).filter((text) => {
+    const { foods, groups } = interpretTerm({ text }, catalog);
+    return foods.length + groups.length === 0;
+  });
+  expect(unknownNames).toEqual([]);
+});
