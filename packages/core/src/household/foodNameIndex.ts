@@ -83,13 +83,19 @@ export function findMentions(stems: readonly string[], catalog: Catalog): Mentio
   const mentions: Mention[] = [];
   for (let startIndex = 0; startIndex < stems.length;) {
     let node: NameNode | undefined = root;
-    let mention: Mention | undefined;
+    let meaning: NameNode['meaning'];
+    let endIndex = startIndex + 1;
     for (let index = startIndex; node && index < stems.length; index++) {
       node = node.children?.get(stems[index] ?? '');
-      if (node?.meaning) mention = { ...node.meaning, stems: stems.slice(startIndex, index + 1) };
+      if (!node?.meaning) continue;
+      meaning = node.meaning;
+      endIndex = index + 1;
     }
-    if (mention) mentions.push(mention);
-    startIndex += mention?.stems.length ?? 1;
+    if (meaning) {
+      const { food, presets, members } = meaning;
+      mentions.push({ food, presets, members, stems: stems.slice(startIndex, endIndex) });
+    }
+    startIndex = endIndex;
   }
   return mentions;
 }

@@ -62,7 +62,7 @@ function describeTaste(
     isLiked ||= likeMatcher.matchesFoodId(food.id);
   }
   const { name, tags } = recipe;
-  isLiked ||= likeMatcher.matchesText([...new Set([name.en, name.ru]), ...tags].join(' '));
+  isLiked ||= likeMatcher.matchesText(`${name.en} ${name.ru} ${tags.join(' ')}`);
   return { proteinGroup, isLiked };
 }
 

@@ -3,13 +3,16 @@ import { GRAM_UNIT, type FoodUnit, type UnitKey } from '../foods/amount';
 
 /** Units in which an aisle's foods are counted, in order of preference. The rest is weighed. */
 const COUNT_UNITS: Partial<Record<Aisle, readonly UnitKey[]>> = {
-  produce: ['bunch', 'head', 'piece', 'medium', 'stalk', 'clove'],
-  bakery: ['piece', 'medium', 'slice'],
+  produce: ['bunch', 'stalk', 'piece', 'medium', 'head'],
+  bakery: ['slice', 'piece', 'medium'],
   canned: ['can'],
 };
 /** Smaller produce, such as berries and mushrooms, is sold by weight. */
 const MIN_PRODUCE_PIECE_GRAMS = 40;
 const MAX_PRODUCE_PIECE_COUNT = 12;
+/** Produce with a heavier bunch or stalk, such as broccoli, is sold by weight. */
+const MAX_BUNCH_GRAMS = 300;
+const MAX_STALK_GRAMS = 100;
 /** A tenth of an onion more does not call for another onion. */
 const COUNT_TOLERANCE = 0.1;
 const EDITABLE_MEASURES: readonly UnitKey[] = ['piece', 'g', 'ml', 'package'];
@@ -30,23 +33,30 @@ export function getDisplayedAmount({ measure, quantity, unit }: ListAmount): {
   return { key: unit?.key ?? measure, count: quantity / (unit?.grams ?? 1) };
 }
 
-export function findFoodUnit(food: CatalogFood, keys: readonly UnitKey[]): FoodUnit | null {
-  const [unit] = keys.flatMap((key) => food.units.filter((candidate) => candidate.key === key));
-  return unit ? { key: unit.key === 'medium' ? 'piece' : unit.key, grams: unit.grams } : null;
+/** Lists the food's own units among `keys`, in their order. A medium one counts as a piece. */
+export function listFoodUnits(food: CatalogFood, keys: readonly UnitKey[]): FoodUnit[] {
+  return keys
+    .flatMap((key) => food.units.filter((unit) => unit.key === key))
+    .map(({ key, grams }) => ({ key: key === 'medium' ? 'piece' : key, grams }));
+}
+
+function isCountableProduce(unit: FoodUnit, grams: number): boolean {
+  if (unit.key === 'bunch') return unit.grams <= MAX_BUNCH_GRAMS;
+  if (unit.key === 'stalk') return unit.grams <= MAX_STALK_GRAMS;
+  return (
+    grams <= MAX_PRODUCE_PIECE_COUNT * unit.grams &&
+    (unit.key === 'head' || unit.grams >= MIN_PRODUCE_PIECE_GRAMS)
+  );
 }
 
 /** Returns the unit in which `grams` of `food` are bought. */
 export function findPurchaseUnit(food: CatalogFood | undefined, grams: number): FoodUnit {
   if (!food) return GRAM_UNIT;
   const isEgg = food.aisle === 'dairy' && food.groups?.includes('egg');
-  const unit = findFoodUnit(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? []));
-  if (unit) {
-    const isWeighed =
-      food.aisle === 'produce' &&
-      unit.key === 'piece' &&
-      (unit.grams < MIN_PRODUCE_PIECE_GRAMS || grams > MAX_PRODUCE_PIECE_COUNT * unit.grams);
-    return isWeighed ? GRAM_UNIT : unit;
-  }
+  const countUnit = listFoodUnits(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? [])).find(
+    (unit) => food.aisle !== 'produce' || isCountableProduce(unit, grams),
+  );
+  if (countUnit) return countUnit;
   return food.densityGPerMl && LIQUID_NAME_PATTERN.test(food.name.en)
     ? { key: 'ml', grams: food.densityGPerMl }
     : GRAM_UNIT;

@@ -10,7 +10,7 @@ import { listPlannedDays } from '../planning/plannedMeals';
 import type { PlanSlot } from '../planning/slots';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { createFoodProduct, createNamedProduct, findPurchasedFood, TAP_WATER_ID } from './products';
-import { findFoodUnit } from './purchaseAmounts';
+import { listFoodUnits } from './purchaseAmounts';
 import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
 
 /** Foods of these aisles gain or lose much water in cooking. */
@@ -37,7 +37,7 @@ export function findConversion(food: CatalogFood | undefined, measure: UnitKey):
   if (!food) return null;
   const { milliliters } = getUnitDefinition(measure);
   return (
-    findFoodUnit(food, measure === 'piece' ? ['piece', 'medium', 'head'] : [measure]) ??
+    listFoodUnits(food, measure === 'piece' ? ['piece', 'medium', 'head'] : [measure])[0] ??
     (milliliters && food.densityGPerMl
       ? { key: measure, grams: milliliters * food.densityGPerMl }
       : null)
@@ -91,9 +91,15 @@ export function createWeekContent(
   inputs: PlanInputs,
   catalog: Catalog,
 ): WeekContent {
-  const meals = listPlannedDays(slots, getWeekStart(startDate), inputs).flatMap((day) => (day.date >= startDate ? day.meals : []));
+  const meals = listPlannedDays(slots, getWeekStart(startDate), inputs).flatMap((day) =>
+    day.date >= startDate ? day.meals : [],
+  );
   const recipes = [...groupBy(meals, ({ recipe }) => recipe)].map(([recipe, recipeMeals]) =>
-    createSentRecipe(recipe, sumBy(recipeMeals, ({ servings }) => servings), catalog),
+    createSentRecipe(
+      recipe,
+      sumBy(recipeMeals, ({ servings }) => servings),
+      catalog,
+    ),
   );
   return { kind: 'week', startDate, recipes };
 }
