@@ -61,6 +61,7 @@ test('settings change units, targets from today on, and the language', async ({
   );
   await getButton(page, 'Settings').click();
   await page.getByRole('tab', { name: 'Imperial' }).click();
+  await page.getByRole('tab', { name: 'Imperial', selected: true }).waitFor();
   await page.getByTestId('profile-row').click();
   await getField(page, 'Weight').fill('187');
   await getButton(page, 'Save').click();

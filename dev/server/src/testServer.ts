@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { channel } from 'node:diagnostics_channel';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,7 +8,7 @@ import { buildServer } from '@tarelka/server/buildServer';
 import type { ServerContext } from '@tarelka/server/serverModule';
 import type { ServerServices } from '@tarelka/server/services';
 import type { Environment } from '@tarelka/server/settings';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteOptions } from 'fastify';
 import { createDevelopmentServices } from './createDevelopmentServices';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases';
 import { startMailInbox, type MailInbox } from './mailInbox';
@@ -26,10 +27,28 @@ export interface TestServer {
   context: ServerContext;
   /** The settings of this server, for starting a second instance on the same database. */
   environment: Environment;
+  /** Every registered route, except those that Fastify and CORS add for HEAD and OPTIONS. */
+  routes: RouteOptions[];
   clock: FakeClock;
   inbox: MailInbox;
   createUser(options?: TestUserOptions): Promise<TestUser>;
   close(): Promise<void>;
+}
+
+/** Returns an array that receives the routes of the next Fastify instance. */
+function collectRoutes(): RouteOptions[] {
+  const routes: RouteOptions[] = [];
+  const initialization = channel('fastify.initialization');
+  initialization.subscribe(function addRouteHook(message) {
+    initialization.unsubscribe(addRouteHook);
+    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', (route) => {
+      const methods = [route.method]
+        .flat()
+        .filter((method) => method !== 'HEAD' && method !== 'OPTIONS');
+      routes.push(...methods.map((method) => ({ ...route, method })));
+    });
+  });
+  return routes;
 }
 
 /** Starts the server on loopback with a new database, media directory and SMTP inbox. */
@@ -51,6 +70,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...options.environment,
   };
   const services = await (options.createServices ?? createDevelopmentServices)(environment);
+  const routes = collectRoutes();
   const fastify = await buildServer({ ...services, clock, ...options.overrides });
   const url = await fastify.listen({ host: '127.0.0.1', port: 0 });
   fastify.context.settings.PUBLIC_URL = url;
@@ -60,6 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     fastify,
     context: fastify.context,
     environment,
+    routes,
     clock,
     inbox,
     createUser: (userOptions) => createTestUser(fastify, userOptions),

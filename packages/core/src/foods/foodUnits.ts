@@ -3,6 +3,18 @@ import { GRAM_UNIT, type FoodUnit, type UnitKey } from './amount';
 import type { Food } from './food';
 
 const MEASURE_UNIT_KEYS: readonly UnitKey[] = ['g', 'ml', 'oz', 'flOz'];
+const SOLID_UNIT_KEYS: readonly UnitKey[] = [
+  'piece',
+  'slice',
+  'fillet',
+  'handful',
+  'bar',
+  'clove',
+  'bunch',
+  'head',
+  'stalk',
+  'leaf',
+];
 
 /** True for a unit of mass or volume, false for a household portion. */
 export function isMeasureUnit(unit: FoodUnit): boolean {
@@ -18,7 +30,8 @@ export function listFoodUnits(
   food: Pick<Food, 'units' | 'densityGPerMl'> | null | undefined,
   currentUnit: FoodUnit = GRAM_UNIT,
 ): FoodUnit[] {
-  const density = food?.densityGPerMl;
+  const isSolid = food?.units.some(({ key }) => SOLID_UNIT_KEYS.includes(key));
+  const density = isSolid ? null : food?.densityGPerMl;
   const units: FoodUnit[] = [
     GRAM_UNIT,
     ...(density ? [{ key: 'ml', grams: density } as const] : []),

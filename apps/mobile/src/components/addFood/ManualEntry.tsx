@@ -72,7 +72,7 @@ export const ManualEntry = memo(function ManualEntry({
           </Section>
         </Column>
       )}
-      {query ? (
+      {query !== '' && (typedMeal?.items.length ?? 0) <= 1 && (
         <QueryView query={lookupQuery}>
           {(lookup) => (
             <SearchResults
@@ -83,9 +83,8 @@ export const ManualEntry = memo(function ManualEntry({
             />
           )}
         </QueryView>
-      ) : (
-        <FoodSuggestions meal={section.meal} onLog={logDraft} />
       )}
+      {query === '' && <FoodSuggestions meal={section.meal} onLog={logDraft} />}
       <Row align="stretch">
         <Button
           variant="secondary"

@@ -32,6 +32,7 @@ function RecentFoodTile({
   const { portion, nutrients } = draft.content;
   return (
     <Card
+      testID="recent-food"
       accessibilityLabel={t('addItem', { name: draft.name[language] })}
       onPress={onPress}
       style={styles.tile}

@@ -1,0 +1,54 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { resolveServerPath } from '@tarelka/server/paths';
+import type { Environment } from '@tarelka/server/settings';
+
+const ENTRY_ARGUMENTS = {
+  source: ['--import', 'tsx', resolveServerPath('src/main.ts')],
+  /** Requires `npm run build`. */
+  bundle: [resolveServerPath('dist/main.js')],
+};
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  readLog(): string;
+  /** Sends `signal` and resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs the production entry point in a child process, on a free loopback port. */
+export async function startServerProcess(
+  environment: Environment,
+  entry: keyof typeof ENTRY_ARGUMENTS,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, ENTRY_ARGUMENTS[entry], {
+    env: { ...environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
+  });
+  const exit = once(child, 'close').then(([code]) => code as number | null);
+  const chunks: string[] = [];
+  const readLog = (): string => chunks.join('');
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding('utf8').on('data', (chunk: string) => chunks.push(chunk));
+
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', function findAddress() {
+      const address = /listening at (http:[^"]+)"/.exec(readLog())?.[1];
+      if (!address) return;
+      child.stdout.off('data', findAddress);
+      resolve(address);
+    });
+    void exit.then((code) =>
+      reject(new Error(`server exited with code ${code}: ${readLog().slice(-2000)}`)),
+    );
+  });
+  return {
+    url,
+    pid: child.pid ?? 0,
+    readLog,
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return exit;
+    },
+  };
+}
