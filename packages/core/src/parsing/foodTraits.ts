@@ -27,7 +27,7 @@ const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
   drinks: 1,
 };
 const MIN_BULK_DENSITY = 0.25;
-const DENSITY_PER_WATER_SHARE = 1.2;
+const DENSITY_PER_DENSE_SHARE = 1.2;
 const MIN_DRINK_DENSITY = 0.85;
 
 export function isCatalogFood(food: Food): food is CatalogFood {
@@ -42,14 +42,15 @@ export function findFoodUnit(food: Food, keys: readonly UnitKey[]): FoodUnit | u
   return keys.flatMap((key) => food.units.find((unit) => unit.key === key) ?? [])[0];
 }
 
-/** Returns grams per milliliter: the food's own, else an estimate from its aisle or moisture. */
+/** Returns grams per milliliter: the food's own, else an estimate from its aisle or nutrients. */
 export function estimateDensity(food: Food): number {
-  const { protein, fat, carbs } = food.per100g;
-  const waterShare = 1 - ((protein ?? 0) + (fat ?? 0) + (carbs ?? 0)) / 100;
+  const { protein, fat, carbs, sugar } = food.per100g;
+  // Water and sugar pack densely; starch, protein and fat leave air.
+  const denseShare = 1 - ((protein ?? 0) + (fat ?? 0) + (carbs ?? 0) - (sugar ?? 0)) / 100;
   return (
     food.densityGPerMl ??
     BULK_DENSITIES[getAisle(food)] ??
-    clampNumber(DENSITY_PER_WATER_SHARE * waterShare, MIN_BULK_DENSITY, 1)
+    clampNumber(DENSITY_PER_DENSE_SHARE * denseShare, MIN_BULK_DENSITY, 1)
   );
 }
 

@@ -4,7 +4,7 @@ import type { Food } from '../../foods/food';
 import type { ParserOptions } from '../parserTypes';
 import { isCyrillic } from '../text/terms';
 import type { FoodName } from './foodNames';
-import { buildNameIndex, type NameIndex } from './nameIndex';
+import { addFood, createNameIndex, type NameIndex } from './nameIndex';
 
 /** The food names that one parser call can match: the catalog's and the user's. */
 export interface Lexicon {
@@ -20,6 +20,7 @@ export interface Lexicon {
   searchReferenceFoods(query: string): CatalogFood[];
 }
 
+const INDEX_BATCH_SIZE = 100;
 const MAX_SEARCH_COUNT = 12;
 const NO_USER_FOODS: readonly Food[] = [];
 const catalogIndexes: Record<Language, WeakMap<Catalog, NameIndex>> = {
@@ -28,26 +29,41 @@ const catalogIndexes: Record<Language, WeakMap<Catalog, NameIndex>> = {
 };
 const userIndexes = new WeakMap<readonly Food[], NameIndex>();
 
-function getCatalogIndex(catalog: Catalog, language: Language): NameIndex {
-  let index = catalogIndexes[language].get(catalog);
-  if (!index) {
-    index = buildNameIndex(
-      catalog.listCuratedFoods(),
-      (food) => [food.name[language], ...food.synonyms[language]],
-      0,
-    );
-    catalogIndexes[language].set(catalog, index);
-  }
+/** Returns the catalog's index after adding up to `maxFoodCount` of the foods that it lacks. */
+function getCatalogIndex(catalog: Catalog, language: Language, maxFoodCount = Infinity): NameIndex {
+  const index = catalogIndexes[language].get(catalog) ?? createNameIndex();
+  const foods = catalog.listCuratedFoods();
+  if (index.foodCount === foods.length) return index;
+  catalogIndexes[language].set(catalog, index);
+  for (const food of foods.slice(index.foodCount, index.foodCount + maxFoodCount))
+    addFood(index, food, [food.name[language], ...food.synonyms[language]], index.foodCount);
   return index;
 }
 
 function getUserIndex(foods: readonly Food[]): NameIndex {
-  let index = userIndexes.get(foods);
-  if (!index) {
-    index = buildNameIndex(foods, ({ name }) => [...new Set([name.en, name.ru])], -foods.length);
-    userIndexes.set(foods, index);
-  }
+  const cachedIndex = userIndexes.get(foods);
+  if (cachedIndex) return cachedIndex;
+  const index = createNameIndex();
+  for (const food of foods)
+    addFood(
+      index,
+      food,
+      [...new Set([food.name.en, food.name.ru])],
+      index.foodCount - foods.length,
+    );
+  userIndexes.set(foods, index);
   return index;
+}
+
+/**
+ * Indexes the next few names, so that the first parse need not index them all at once. Returns true
+ * when the index is complete.
+ */
+export function extendNameIndex(catalog: Catalog, language: Language): boolean {
+  return (
+    getCatalogIndex(catalog, language, INDEX_BATCH_SIZE).foodCount ===
+    catalog.listCuratedFoods().length
+  );
 }
 
 /** Indexes the catalog's names in `language` now, and in the other language on first use. */

@@ -1,12 +1,12 @@
 import type { Food } from '../../foods/food';
-import { getAisle, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import type { MatchConfidence } from '../parserTypes';
 import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
-import { isPlainState, isSugarFreeMarker } from '../vocabulary/modifiers';
+import { isPlainState, isPreservationMethod, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodName } from './foodNames';
 import type { Lexicon } from './lexicon';
-import { isCompleteMatch, matchName, type NameMatch } from './matchName';
+import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
 import { scanWords } from './scanWords';
 import { respellWords } from './spelling';
@@ -35,28 +35,31 @@ export function isSameKind(specific: FoodName, generic: FoodName): boolean {
     getAisle(specific.food) === getAisle(generic.food) ||
     (isDrink(specific.food) && isDrink(generic.food));
   return (
-    Math.min(specificCarbs, genericCarbs) > MIN_CONFECTION_CARBS ||
+    (Math.min(specificCarbs, genericCarbs) > MIN_CONFECTION_CARBS && !isCondiment(specific.food)) ||
     (isSameAisle && Math.abs(specificCarbs - genericCarbs) < MAX_SAME_KIND_CARBS_DIFFERENCE)
   );
 }
 
-/** Prefers "pompano" to "fish" in "pompano fish". */
+/** Looks past a generic last noun: "pompano fish" is pompano, "chocolate milk drink" is milk. */
 function matchSpecificName(
   words: readonly Word[],
   lexicon: Lexicon,
-  headWord?: Word,
+  headWord = findHeadWord(words, lexicon),
 ): NameMatch | null {
   const match = matchName(words, lexicon, headWord);
+  if (!match || !headWord || !match.unexplainedWords.some(isContentWord)) return match;
+  const isHeadUnexplained = match.unexplainedWords.includes(headWord);
   const isGeneric =
-    match?.name.words.filter(isContentWord).length === 1 && isCategoryNoun(match.name.head);
-  if (!isGeneric || !match.unexplainedWords.some(isContentWord)) return match;
+    match.name.words.filter(isContentWord).length === 1 && isCategoryNoun(match.name.head);
+  if (!isGeneric && !isHeadUnexplained) return match;
   const specificMatch = matchName(
-    words.filter(({ term }) => term !== match.name.head),
+    words.filter((word) => word !== headWord),
     lexicon,
   );
-  return isCompleteMatch(specificMatch) && isSameKind(specificMatch.name, match.name)
-    ? specificMatch
-    : match;
+  if (!isCompleteMatch(specificMatch)) return match;
+  if (isHeadUnexplained)
+    return { ...specificMatch, unexplainedWords: [...specificMatch.unexplainedWords, headWord] };
+  return isSameKind(specificMatch.name, match.name) ? specificMatch : match;
 }
 
 function createFoodMatch(
@@ -95,6 +98,7 @@ function countUnexplainedContent(match: FoodMatch | null): number {
 function isSweetenedByMistake({ food, unexplainedWords }: FoodMatch): boolean {
   return (
     isDrink(food) &&
+    ['can', 'bottle'].includes(food.defaultAmount.unit.key) &&
     (food.per100g.carbs ?? 0) > MAX_SUGAR_FREE_CARBS &&
     (food.per100g.protein ?? 0) < 1 &&
     unexplainedWords.some(({ term }) => isSugarFreeMarker(term))
@@ -115,12 +119,18 @@ export function matchFood(
     matchCuratedFood(scanWords('diet soda', lexicon), lexicon);
   if (dietMatch) return { ...dietMatch, confidence: 'low' };
   const unexplainedCount = countUnexplainedContent(match);
-  if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
+  const lacksProcessing =
+    match !== null &&
+    getAisle(match.food) === 'produce' &&
+    match.unexplainedWords.some(({ term }) => isPreservationMethod(term));
+  if (unexplainedCount === 0 && match?.confidence !== 'low' && !lacksProcessing) return match;
 
   // An extra word, such as a brand, does not displace a name of several words.
   const isSpecific =
     match?.confidence !== 'low' && words.filter(isContentWord).length - unexplainedCount > 1;
-  const referenceFood = isSpecific ? undefined : findReferenceFood(words, lexicon);
+  const referenceFood = isSpecific
+    ? undefined
+    : findReferenceFood(words, match?.confidence === 'low' ? undefined : match?.head, lexicon);
   if (referenceFood)
     return {
       food: referenceFood,

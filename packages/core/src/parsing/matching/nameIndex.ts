@@ -7,6 +7,7 @@ import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
 import { createFoodName, type FoodName } from './foodNames';
 
 export interface NameIndex {
+  foodCount: number;
   /** By the term of each content word. */
   namesByTerm: Map<string, FoodName[]>;
   heads: Set<string>;
@@ -44,28 +45,29 @@ function isFixedName(tokens: readonly Token[]): boolean {
   );
 }
 
-/** Indexes the names of `foods`, ranked from `firstRank` in their order. */
-export function buildNameIndex<Item extends Food>(
-  foods: readonly Item[],
-  listNames: (food: Item) => string[],
-  firstRank: number,
-): NameIndex {
-  const index: NameIndex = { namesByTerm: new Map(), heads: new Set(), fixedNames: new Map() };
-  foods.forEach((food, foodIndex) => {
-    listNames(food).forEach((text) => {
-      const tokens = scanTokens(text).filter((token) => token.text !== '-');
-      const name = createFoodName(food, tokens, firstRank + foodIndex);
-      index.heads.add(name.head);
-      name.words.forEach((word) => {
-        if (isContentWord(word)) appendValue(index.namesByTerm, word.term, name);
-      });
-      if (tokens[0] && isFixedName(tokens))
-        appendValue(
-          index.fixedNames,
-          tokens[0].term,
-          tokens.map(({ term }) => term),
-        );
+export function createNameIndex(): NameIndex {
+  return { foodCount: 0, namesByTerm: new Map(), heads: new Set(), fixedNames: new Map() };
+}
+
+export function addFood(
+  index: NameIndex,
+  food: Food,
+  names: readonly string[],
+  rank: number,
+): void {
+  index.foodCount += 1;
+  names.forEach((text) => {
+    const tokens = scanTokens(text).filter((token) => token.text !== '-');
+    const name = createFoodName(food, tokens, rank);
+    index.heads.add(name.head);
+    name.words.forEach((word) => {
+      if (isContentWord(word)) appendValue(index.namesByTerm, word.term, name);
     });
+    if (tokens[0] && isFixedName(tokens))
+      appendValue(
+        index.fixedNames,
+        tokens[0].term,
+        tokens.map(({ term }) => term),
+      );
   });
-  return index;
 }

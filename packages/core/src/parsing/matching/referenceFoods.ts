@@ -1,7 +1,8 @@
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { createTermPredicate } from '../text/terms';
-import { isCategoryNoun } from '../vocabulary/foodClasses';
+import { isCategoryNoun, isCookingMedium } from '../vocabulary/foodClasses';
+import { isPreservationMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
@@ -34,18 +35,34 @@ function isOtherBrand(
 }
 
 /** True when the row is about the query's foods only, apart from a category such as "Snacks,". */
-function hasSameSubject(food: CatalogFood, words: readonly Word[], lexicon: Lexicon): boolean {
+function hasSameSubject(
+  food: CatalogFood,
+  words: readonly Word[],
+  head: string | undefined,
+  lexicon: Lexicon,
+): boolean {
   const [firstPart = [], ...otherParts] = food.name.en
     .split(',', SUBJECT_PART_COUNT)
     .map(listTerms);
   const subjectTerms = [...firstPart, ...otherParts.flat()];
+  const hasCategory =
+    otherParts.length > 0 &&
+    firstPart.every((term) => isCategoryNoun(term) || !lexicon.isHead(term));
+  const isCanned = subjectTerms.includes('canned');
   return (
-    words.every((word) => !isContentWord(word) || subjectTerms.includes(word.term)) &&
+    (!head || hasCategory || firstPart.includes(head)) &&
+    words.every(
+      (word) =>
+        !(isContentWord(word) || isPreservationMethod(word.term)) ||
+        subjectTerms.includes(word.term),
+    ) &&
     subjectTerms
-      .slice(otherParts.length > 0 && isCategoryNoun(subjectTerms[0] ?? '') ? 1 : 0)
+      .slice(hasCategory ? 1 : 0)
       .every(
         (subjectTerm) =>
-          !lexicon.isHead(subjectTerm) || words.some(({ term }) => term === subjectTerm),
+          !lexicon.isHead(subjectTerm) ||
+          (isCanned && isCookingMedium(subjectTerm)) ||
+          words.some(({ term }) => term === subjectTerm),
       )
   );
 }
@@ -53,6 +70,7 @@ function hasSameSubject(food: CatalogFood, words: readonly Word[], lexicon: Lexi
 /** Finds the plainest USDA row whose name has every content word. */
 export function findReferenceFood(
   words: readonly Word[],
+  head: string | undefined,
   lexicon: Lexicon,
 ): CatalogFood | undefined {
   const queryWords = words.filter(isContentWord).map(({ text }) => text);
@@ -79,7 +97,7 @@ export function findReferenceFood(
       isReadyToEat &&
       !extraTerms.some(isDietVariant) &&
       !isOtherBrand(food, queryTerms, lexicon) &&
-      hasSameSubject(food, words, lexicon)
+      hasSameSubject(food, words, head, lexicon)
     ) {
       bestFood = food;
       bestScore = score;

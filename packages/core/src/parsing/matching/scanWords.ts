@@ -1,9 +1,10 @@
+import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
 import { getTextAt, scanTokens, skipToken, type Token } from '../text/tokens';
 import { hasProseEnding } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
-import { findDiminutiveBase, joinCompoundWords } from './spelling';
+import { findDiminutiveBase, hasNameWithTerms, joinCompoundWords } from './spelling';
 
 /** Returns the index after the longest fixed name at `index`, or `index` if there is none. */
 function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon): number {
@@ -28,10 +29,17 @@ function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon
 
 function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexicon): Word {
   const word = classifyToken(token);
+  // "tender" is prose in "a tender steak", but the noun of "a chicken tender".
+  if (
+    word.wordClass === 'filler' &&
+    lexicon.isHead(word.term) &&
+    hasNameWithTerms(stemWord(previousText), word.term, lexicon)
+  )
+    return { ...word, wordClass: 'content' };
   if (!isContentWord(word)) return word;
   const baseTerm = findDiminutiveBase(word.term, lexicon);
   if (baseTerm) return { ...word, term: baseTerm };
-  const isVerb = /^(i|we)$/.test(previousText) && !lexicon.isHead(word.term);
+  const isVerb = /^(i|we)$/.test(previousText) || (previousText === 'to' && word.text === 'drink');
   return isVerb || (hasProseEnding(word.text) && !lexicon.hasTerm(word.term))
     ? { ...word, wordClass: 'filler' }
     : word;

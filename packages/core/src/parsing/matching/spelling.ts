@@ -48,7 +48,7 @@ export function findDiminutiveBase(term: string, lexicon: Lexicon): string | und
     );
 }
 
-function hasNameWithTerms(firstTerm: string, secondTerm: string, lexicon: Lexicon): boolean {
+export function hasNameWithTerms(firstTerm: string, secondTerm: string, lexicon: Lexicon): boolean {
   return lexicon
     .listNames(secondTerm)
     .some(({ words }) => words.some(({ term }) => term === firstTerm));

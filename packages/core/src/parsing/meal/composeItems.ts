@@ -164,9 +164,10 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
   for (const component of components) {
     const { relation, item } = component;
     // The article of "on a bun" does not add a second bun.
-    const isMeasured = isBreadOf(main, item)
-      ? isExplicitMeasure(item.phrase.measure)
-      : item.isAmountStated;
+    const isMeasured =
+      item.phrase.relation === 'medium' && isBreadOf(main, item)
+        ? isExplicitMeasure(item.phrase.measure)
+        : item.isAmountStated;
     const applyComponent = isMeasured ? applyMeasuredComponent : applyUnmeasuredComponent;
     if (relation === 'without') removeFromDish(main, item, lexicon);
     if (relation !== 'without' && applyComponent(main, component, lexicon)) {

@@ -15,11 +15,16 @@ function isCookedStarch(food: Food): boolean {
   return isCatalogFood(food) && food.aisle === 'grains' && food.rawFoodId !== null;
 }
 
+/** True for "rice with chicken, 300 g". */
+function isWeighedAfter(main: DraftItem, item: DraftItem): boolean {
+  return (main.phrase.measure?.start ?? 0) > item.start;
+}
+
 /** True when "200 g of" or "a cup of" can extend over `item` as well as `main`. */
 function isInMeasuredMixture(main: DraftItem, item: DraftItem): boolean {
   const unit = main.phrase.measure?.unit ?? null;
   return (
-    isPartitive(main.phrase) &&
+    (isPartitive(main.phrase) || isWeighedAfter(main, item)) &&
     (unit === 'cup' || getUnitKind(unit) === 'mass') &&
     !item.isAmountStated &&
     !isSideDish(item.match.head) &&
@@ -40,14 +45,15 @@ export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean 
 
 /**
  * Limits the parts of "200 g of pasta with sauce and meat" to shares of the stated amount. They
- * reduce a cooked starch or a cup of meat, and add to any other main food.
+ * reduce a cooked starch, a cup of meat or a total that follows them, and otherwise add to it.
  */
 export function shareMixtureAmount(main: DraftItem, additions: readonly DraftItem[]): DraftItem[] {
   const parts = new Set(
     additions.filter((item) => isInMeasuredMixture(main, item) && !isCondiment(item.food)),
   );
   const isMeat = ['meat', 'seafood'].includes(getAisle(main.food));
-  if (parts.size === 0 || (isMeat && main.phrase.measure?.unit !== 'cup'))
+  const isTotal = [...parts].some((item) => isWeighedAfter(main, item));
+  if (parts.size === 0 || (isMeat && !isTotal && main.phrase.measure?.unit !== 'cup'))
     return [main, ...additions];
 
   const totalGrams = getAmountGrams(main.amount);
@@ -58,7 +64,9 @@ export function shareMixtureAmount(main: DraftItem, additions: readonly DraftIte
     Math.min(maxPartGrams, getAmountGrams(item.amount));
   const mainAmount = createGramAmount(Math.round(totalGrams - sumBy([...parts], getPartGrams)));
   return [
-    isMeat || isCookedStarch(main.food) ? { ...main, amount: mainAmount, isEstimated: true } : main,
+    isTotal || isMeat || isCookedStarch(main.food)
+      ? { ...main, amount: mainAmount, isEstimated: true }
+      : main,
     ...additions.map((item) =>
       parts.has(item) ? { ...item, amount: createGramAmount(getPartGrams(item)) } : item,
     ),

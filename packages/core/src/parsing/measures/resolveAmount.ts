@@ -135,11 +135,9 @@ function resolveUnit(food: Food, unit: MeasureUnit | null, count: number): Resol
 
 /** Finds the food's own size in "a large apple", "a small bag of chips" or "a large cup of tea". */
 function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit | undefined {
-  const isWholeItem =
-    unit === null ||
-    unit === 'serving' ||
-    (unit === 'bag' && getAisle(food) === 'snacks') ||
-    (unit === 'cup' && isDrink(food));
+  if (unit === 'bag' && getAisle(food) === 'snacks')
+    return findFoodUnit(food, [size === 'mini' ? 'small' : (size ?? 'small')]);
+  const isWholeItem = unit === null || unit === 'serving' || (unit === 'cup' && isDrink(food));
   return size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;
 }
 

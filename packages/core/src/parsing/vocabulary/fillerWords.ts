@@ -5,7 +5,7 @@ const FILLER_WORDS = new Set(
   splitWordList(`
   i im ive id ill we weve me my myself our us you your he she his her they their them it its this
   these those the some any a an of or nor is am are was were be been being s has have had having do
-  did does will would could should ate eat eats eaten eating drank drink drunk drinking got get
+  did does will would could should ate eat eats eaten eating drank drunk drinking got get
   took take went go going gone make makes made grab enjoy savor sip munch nibble indulge treat
   start begin began kick kicks finish end round wash keep keeps stay chose choose opt add include
   includes consists contains features comes came bought brought found gave put threw felt feel like

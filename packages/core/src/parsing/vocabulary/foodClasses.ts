@@ -42,7 +42,8 @@ export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
   сок морс компот варенье джем торт йогурт мороженое филе фарш пюре каша сыр конфета батончик`);
 
 /** Nouns whose foods have little in common: one powder cannot stand in for another. */
-export const isVagueNoun = createTermPredicate(`powder paste mix blend base meal flakes substitute
+export const isVagueNoun =
+  createTermPredicate(`drink beverage powder paste mix blend base meal flakes substitute
   root sprouts sticks balls порошок паста смесь заменитель корень масса`);
 
 /** Foods that flavor the next noun rather than stand beside it: "garlic shrimp". */

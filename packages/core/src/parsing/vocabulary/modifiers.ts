@@ -21,6 +21,8 @@ export const isPlainState = createTermPredicate(
   `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} raw uncooked frozen iced сырой`,
 );
 
+export const isPreservationMethod = createTermPredicate('canned dried pickled');
+
 export const isSugarFreeMarker = createTermPredicate(SUGAR_FREE_WORDS);
 
 /** Words that ask for the uncooked form, including names of dry grain products. */
