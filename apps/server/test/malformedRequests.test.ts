@@ -1,3 +1,4 @@
+import { ApiError } from '@tarelka/core/api/errors';
 import { randomUUID } from 'node:crypto';
 import { pushEndpoint } from '@tarelka/core/sync/protocol';
 import { syncRegistry, TABLE_NAMES } from '@tarelka/core/sync/registry';
@@ -24,7 +25,12 @@ const RAW_BODIES = [
   ],
 ];
 
-const server = await startTestServer();
+// Generated text can look like a link, so the server gets no real fetcher.
+const server = await startTestServer({
+  overrides: {
+    fetchLink: () => Promise.reject(new ApiError(422, 'link_unreachable', 'fetching is disabled')),
+  },
+});
 await seedDatabase(server.fastify);
 const sampleRecords = await loadSampleRecords();
 afterAll(() => server.close());

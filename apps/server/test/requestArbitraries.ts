@@ -47,8 +47,6 @@ const TEXT_BY_FORMAT = {
   date: () => new Date().toISOString().slice(0, 10),
   'date-time': () => new Date().toISOString(),
   email: () => 'someone@tarelka.test',
-  // Not a fetchable address, so that no request leaves the server.
-  uri: () => 'about:blank',
 };
 
 function createConformingArbitrary(schema, knownIds) {
