@@ -63,6 +63,10 @@ export function isDrink(food: Food): boolean {
   );
 }
 
+export function isMeat(food: Food): boolean {
+  return ['meat', 'seafood'].includes(getAisle(food));
+}
+
 /** True when a number without a unit can count pieces of `food`. */
 export function isCountable(food: Food): boolean {
   return findFoodUnit(food, PIECE_KEYS) !== undefined;

@@ -77,7 +77,7 @@ export const MEASURE_UNITS = {
   dollop: defineHousehold('dollop', 30),
   splash: defineHousehold('splash glug', 15),
   drizzle: defineHousehold('drizzle squeeze squirt smear dab', 7),
-  sprinkle: defineHousehold('sprinkling dusting', 5),
+  sprinkle: defineHousehold('sprinkle sprinkling dusting', 5),
   sip: defineHousehold('sip gulp глоток глотка', 20),
   dash: defineHousehold('dash', 0.6),
   drop: defineHousehold('drop капля капель капелька', 0.05),
@@ -142,8 +142,8 @@ export const MEASURE_UNITS = {
   sachet: defineCount('sachet пакетик пак', 10, 'package'),
   knob: defineCount('knob', 15),
   pat: defineCount('pat', 5),
-  cube: defineCount('cube кубик', 10),
-  square: defineCount('square квадратик', 10),
+  cube: defineCount('cube кубик', 10, 'piece'),
+  square: defineCount('square квадратик', 10, 'piece'),
   bite: defineCount('bite mouthful forkful укус', 15),
 } satisfies Record<string, UnitDefinition>;
 

@@ -3,9 +3,10 @@ import { ENTRY_RANGE_GRAMS, isValidEntryAmount } from '../diary/entryContent';
 import { createGramAmount, getAmountGrams } from '../foods/amount';
 import { createLexicon, type Lexicon } from './matching/lexicon';
 import { composeItems } from './meal/composeItems';
-import { groupDishes, type DraftItem } from './meal/dishes';
+import type { DraftItem } from './meal/dish';
+import { groupDishes } from './meal/groupDishes';
 import { listMentions, type Mention } from './meal/mentions';
-import { getPhraseRange } from './meal/phrases';
+import { getPhraseRange } from './meal/phrase';
 import {
   MAX_PARSED_TEXT_LENGTH,
   type MatchConfidence,
@@ -15,6 +16,7 @@ import {
 } from './parserTypes';
 import { hasRussianAdjectiveEnding, isCyrillic } from './text/terms';
 import type { TextRange } from './text/tokens';
+import { isVagueNoun } from './vocabulary/foodClasses';
 import { isContentWord } from './vocabulary/wordClasses';
 
 const MAX_EXCESS_PREVIEW_LENGTH = 100;
@@ -50,6 +52,7 @@ function listUnrecognizedRanges(mention: Mention, lexicon: Lexicon): TextRange[]
     (word) =>
       isContentWord(word) &&
       !lexicon.hasTerm(word.term) &&
+      !isVagueNoun(word.term) &&
       (isCyrillic(word.text) ? !hasRussianAdjectiveEnding(word.text) : word.start > headStart),
   );
 }

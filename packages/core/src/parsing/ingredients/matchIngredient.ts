@@ -1,4 +1,5 @@
 import { selectFoodForm } from '../matching/foodForms';
+import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
@@ -24,7 +25,7 @@ function isWholeName(words: readonly Word[], lexicon: Lexicon, needsConnector: b
   return (
     isCompleteMatch(match) &&
     !match.unexplainedWords.some(isContentWord) &&
-    (match.name.hasConnector || !needsConnector)
+    (match.name.connector !== undefined || !needsConnector)
   );
 }
 
@@ -67,7 +68,11 @@ export function matchIngredient(
 ): FoodMatch | null {
   let bestMatch: FoodMatch | null = null;
   for (const words of listCandidates(structure, lexicon)) {
-    const impliedWords = addImpliedWords(words, lineWords, lexicon);
+    const impliedWords = addImpliedWords(
+      resolveHomonym(words, structure.measure, lexicon),
+      lineWords,
+      lexicon,
+    );
     const match = matchFood(impliedWords, lexicon);
     if (!match) continue;
     const formMatch = { ...match, food: selectFoodForm(match, impliedWords, 'raw', lexicon) };

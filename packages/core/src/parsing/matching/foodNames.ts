@@ -1,7 +1,7 @@
 import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import type { Token } from '../text/tokens';
-import { readConnector } from '../vocabulary/connectors';
+import { readConnector, type Relation } from '../vocabulary/connectors';
 import { classifyToken, isContentWord, negateWord, type Word } from '../vocabulary/wordClasses';
 
 /** One name or synonym of a food. */
@@ -11,8 +11,8 @@ export interface FoodName {
   words: Word[];
   /** The term of the noun that says what the food is: "juice" in "apple juice with pulp". */
   head: string;
-  /** True for a name such as "macaroni and cheese" or "чай с сахаром". */
-  hasConnector: boolean;
+  /** The first connector of a name such as "macaroni and cheese" or "чай с сахаром". */
+  connector: Relation | undefined;
   /** Lower ranks win ties. */
   rank: number;
 }
@@ -30,13 +30,13 @@ export function selectHeadWord(words: readonly Word[]): Word | undefined {
 export function createFoodName(food: Food, tokens: readonly Token[], rank: number): FoodName {
   let words: Word[] = [];
   let headWord: Word | undefined;
-  let hasConnector = false;
+  let connector: Relation | undefined;
   let isNegated = false;
   tokens.forEach((token, index) => {
     const relation = readConnector(tokens, index)?.relation;
     if (relation) {
       headWord ??= selectHeadWord(words.filter(isContentWord));
-      hasConnector ||= relation !== 'comma' && token.text !== '(';
+      if (relation !== 'comma' && relation !== 'detail') connector ??= relation;
       isNegated ||= relation === 'without';
     } else if (token.kind !== 'symbol' && !IGNORED_WORDS.includes(token.text)) {
       const word = classifyToken(token);
@@ -49,5 +49,5 @@ export function createFoodName(food: Food, tokens: readonly Token[], rank: numbe
     tokens.slice(1, -2).some(({ text }) => text === 'and') &&
     !tokens.some(({ text }) => text === 'with');
   if (!headWord || hasJoinedModifiers) headWord = selectHeadWord(words.filter(isContentWord));
-  return { food, words, head: headWord?.term ?? '', hasConnector, rank };
+  return { food, words, head: headWord?.term ?? '', connector, rank };
 }

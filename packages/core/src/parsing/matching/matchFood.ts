@@ -1,7 +1,7 @@
 import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import type { MatchConfidence } from '../parserTypes';
-import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
+import { isBreadDish, isCategoryNoun, isJuice } from '../vocabulary/foodClasses';
 import { isPlainState, isPreservationMethod, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodName } from './foodNames';
@@ -95,10 +95,10 @@ function countUnexplainedContent(match: FoodMatch | null): number {
 }
 
 /** True for "diet ginger ale" when only the sweetened drink has a name. */
-function isSweetenedByMistake({ food, unexplainedWords }: FoodMatch): boolean {
+function isSweetenedByMistake({ food, head, unexplainedWords }: FoodMatch): boolean {
   return (
     isDrink(food) &&
-    ['can', 'bottle'].includes(food.defaultAmount.unit.key) &&
+    !isJuice(head) &&
     (food.per100g.carbs ?? 0) > MAX_SUGAR_FREE_CARBS &&
     (food.per100g.protein ?? 0) < 1 &&
     unexplainedWords.some(({ term }) => isSugarFreeMarker(term))

@@ -48,6 +48,7 @@ interface Query {
   /** The Russian content words, from which a name's adjective may derive. */
   russianWords: Word[];
   head: string | undefined;
+  headSynonyms: readonly string[];
   headModifier: string | undefined;
 }
 
@@ -79,6 +80,9 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
     weightsByTerm,
     russianWords: words.filter((word) => isContentWord(word) && isCyrillic(word.text)),
     head: headWord?.term,
+    headSynonyms: listSubstituteTerms(headWord?.term ?? '').filter((term) =>
+      listSubstituteTerms(term).includes(headWord?.term ?? ''),
+    ),
     headModifier: headWord ? words[words.indexOf(headWord) - 1]?.term : undefined,
   };
 }
@@ -110,7 +114,7 @@ function scoreName(name: FoodName, query: Query): number {
     )
       score += SCORE_WEIGHTS.sameHeadModifier;
   }
-  const hasSameHead = name.head === query.head;
+  const hasSameHead = name.head === query.head || query.headSynonyms.includes(name.head);
   if (!isComplete && (!hasSameHead || isVagueNoun(name.head))) return -Infinity;
   // Any dip is closer to "spinach dip" than spinach is; chicken breast is not "goose breast".
   return hasSameHead && (isComplete || isCompoundHead(name.head))

@@ -1,23 +1,17 @@
 import { readQuantity } from '../measures/quantities';
-import { readMeasure, type Measure, type MeasureReading } from '../measures/readMeasure';
+import { readMeasure, type MeasureReading } from '../measures/readMeasure';
 import { skipDimension } from '../measures/readUnit';
 import { isCyrillic } from '../text/terms';
 import { getTextAt, skipToken } from '../text/tokens';
 import { readConnector, type Relation } from '../vocabulary/connectors';
 import { isAsideTerminator } from '../vocabulary/fillerWords';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { MeasuredWords } from './phrase';
 
-/** A measure and the words up to the next measure. */
-export interface Segment {
-  measure: Measure | null;
-
-  words: Word[];
-}
-
-/** The text between two connectors. Its first segment has no measure. */
+/** The text between two connectors, split before each measure. The first segment has none. */
 export interface Clause {
   relation: Relation;
-  segments: Segment[];
+  segments: MeasuredWords[];
 }
 
 const NON_FOOD_UNIT =
@@ -40,7 +34,7 @@ function skipNonFoodNumber(words: readonly Word[], index: number): number {
 function readMealMeasure(
   words: readonly Word[],
   index: number,
-  segment: Segment,
+  segment: MeasuredWords,
 ): MeasureReading | null {
   const reading = readMeasure(words, index);
   if (!reading) return null;
@@ -93,7 +87,7 @@ function expandEggCounts(words: readonly Word[]): Word[] {
 export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
   const words = expandEggCounts(sentenceWords);
   const clauses: Clause[] = [];
-  let segment: Segment = { measure: null, words: [] };
+  let segment: MeasuredWords = { measure: null, words: [] };
   let clause: Clause = { relation: 'separate', segments: [segment] };
 
   function startClause(relation: Relation): void {

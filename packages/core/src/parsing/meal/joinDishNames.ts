@@ -1,16 +1,12 @@
 import type { Aisle } from '../../catalog/catalogTypes';
 import { getAisle, isCountable, isDrink } from '../foodTraits';
+import type { FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
 import { isCompoundHead, isFilledDish } from '../vocabulary/foodClasses';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
-import { hasTrailingMeasure, isExplicitMeasure, type Phrase } from './phrases';
-
-/** A phrase whose head noun is fixed, because its word order no longer shows it. */
-export interface JoinedPhrase extends Phrase {
-  headWord?: Word;
-}
+import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
 
 const MAX_JOINED_PHRASE_COUNT = 3;
 /** A name with this many content words does not match two phrases by chance. */
@@ -26,14 +22,15 @@ const FILLING_AISLES: readonly Aisle[] = [
   'spices',
 ];
 
-function isCoordinated({ relation }: Phrase): boolean {
-  return relation === 'and' || relation === 'comma';
+function isDistinctive({ words }: FoodName): boolean {
+  return words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;
 }
 
 /** Concatenates the phrases if at most one measure applies to them, at their start or end. */
 function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | null {
   const last = others[others.length - 1];
-  const trailingMeasure = !first.measure && last && hasTrailingMeasure(last) ? last.measure : null;
+  const trailingMeasure =
+    !hasExplicitMeasure(first) && last && hasTrailingMeasure(last) ? last.measure : null;
   const isJoinable = others.every(
     ({ relation, measure }) =>
       relation !== 'separate' && relation !== 'aside' && (!measure || measure === trailingMeasure),
@@ -44,7 +41,9 @@ function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | 
   );
   return {
     relation: first.relation,
-    measure: first.measure ?? trailingMeasure,
+    measure: trailingMeasure ?? first.measure,
+    innerRelation: others.find(({ relation }) => relation === 'with' || relation === 'madeOf')
+      ?.relation,
     words: [...first.words, ...otherWords],
   };
 }
@@ -59,11 +58,11 @@ function isFullyExplained(
   const lostWords = unexplainedWords.filter(
     (word) => !first.words.includes(word) || (isContentWord(word) && lexicon.hasTerm(word.term)),
   );
-  const isDistinctive = name.words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;
+
   const lastContentWord = joined.words.filter(isContentWord).pop();
   return (
     (lostWords.length === 0 ||
-      (isDistinctive &&
+      (isDistinctive(name) &&
         lastContentWord?.term === name.head &&
         !lostWords.some((word) => first.words.includes(word)))) &&
     first.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)) &&
@@ -82,7 +81,7 @@ function joinByName(
   others: readonly Phrase[],
   joined: Phrase,
   lexicon: Lexicon,
-): JoinedPhrase | null {
+): Phrase | null {
   const headWord = others.slice(0, 1).some(isCoordinated)
     ? undefined
     : findHeadWord(first.words, lexicon);
@@ -99,14 +98,14 @@ function joinByName(
       words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
   );
   const isPlainList = others.every(({ relation }) => relation === 'comma');
+  // "cookies and chocolate" is not the name "cookies with chocolate", nor "rice and milk" rice milk.
   const hasSameStructure =
-    name.hasConnector ||
-    (others.some(isCoordinated)
-      ? others.length === 1 && name.words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT
-      : name.head === headWord?.term);
+    name.connector === 'and' ||
+    (headWord
+      ? name.head === headWord.term
+      : others.length === 1 && !name.connector && isDistinctive(name));
   // "2 eggs and bacon" counts eggs, not servings of a dish.
-  const isMiscounted =
-    isExplicitMeasure(first.measure) && !first.measure.unit && !isCountable(name.food);
+  const isMiscounted = hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
   if (
     isPlainList ||
     !hasEveryPhrase ||
@@ -144,11 +143,7 @@ function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: L
   });
 }
 
-function joinPhrases(
-  first: Phrase,
-  others: readonly Phrase[],
-  lexicon: Lexicon,
-): JoinedPhrase | null {
+function joinPhrases(first: Phrase, others: readonly Phrase[], lexicon: Lexicon): Phrase | null {
   const joined = concatenatePhrases(first, others);
   if (!joined) return null;
   const isDetail = others.every(({ relation }) => relation === 'detail');
@@ -169,12 +164,12 @@ function joinPhrases(
 }
 
 /** Rejoins the dish names that "and", "with" or a parenthesis split into several phrases. */
-export function joinDishNames(phrases: readonly Phrase[], lexicon: Lexicon): JoinedPhrase[] {
-  const results: JoinedPhrase[] = [];
+export function joinDishNames(phrases: readonly Phrase[], lexicon: Lexicon): Phrase[] {
+  const results: Phrase[] = [];
   for (let index = 0; index < phrases.length;) {
     const first = phrases[index] as Phrase;
     let count = Math.min(MAX_JOINED_PHRASE_COUNT, phrases.length - index);
-    let joined: JoinedPhrase | null = null;
+    let joined: Phrase | null = null;
     for (; count > 1; count -= 1) {
       joined = joinPhrases(first, phrases.slice(index + 1, index + count), lexicon);
       if (joined) break;

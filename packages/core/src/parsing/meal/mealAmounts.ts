@@ -1,6 +1,6 @@
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle, isCountable, isDrink } from '../foodTraits';
+import { getAisle, isCountable, isDrink, isMeat } from '../foodTraits';
 import type { Measure } from '../measures/readMeasure';
 import {
   resolveAmount,
@@ -16,7 +16,7 @@ import {
 } from '../measureUnits';
 import { createTermLookup, isCyrillic } from '../text/terms';
 import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
-import { hasTrailingMeasure, type Phrase } from './phrases';
+import { hasTrailingMeasure, type Phrase } from './phrase';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 const MIN_BARE_GRAMS = 20;
@@ -145,7 +145,7 @@ export function getAdditiveAmount(food: Food): Amount {
 
 /** Returns the amount of `food` inside one sandwich, salad or omelet. */
 export function getFillingAmount(food: Food): Amount {
-  const grams = FILLING_GRAMS[['meat', 'seafood'].includes(getAisle(food)) ? 'meat' : 'other'];
+  const grams = FILLING_GRAMS[isMeat(food) ? 'meat' : 'other'];
   return getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat
     ? food.defaultAmount
     : createGramAmount(grams);

@@ -1,11 +1,13 @@
+import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { joinDishNames } from './joinDishNames';
-import { isExplicitMeasure, splitPhrases, type Phrase } from './phrases';
+import { hasExplicitMeasure, type Phrase } from './phrase';
 import { splitAdjacentFoods } from './splitAdjacentFoods';
+import { splitPhrases } from './splitPhrases';
 
 /** A phrase that names one food, or tries to. */
 export interface Mention extends Phrase {
@@ -13,8 +15,9 @@ export interface Mention extends Phrase {
 }
 
 /** True for "at the coffee shop" or "на работе": after a preposition, only a whole name is food. */
-function isCircumstance({ relation, measure, words }: Phrase, lexicon: Lexicon): boolean {
-  if ((relation !== 'aside' && relation !== 'medium') || isExplicitMeasure(measure)) return false;
+function isCircumstance(phrase: Phrase, lexicon: Lexicon): boolean {
+  const { relation, words } = phrase;
+  if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
   const match = matchName(words, lexicon);
   if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
   const lastContentWord = words.filter(isContentWord).pop();
@@ -49,9 +52,13 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
     phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases
   )
     .filter((phrase) => !isCircumstance(phrase, lexicon))
-    .map(({ headWord, ...phrase }) => ({
+    .map((phrase) => ({
       ...phrase,
-      match: matchFood(phrase.words, lexicon, headWord),
+      match: matchFood(
+        resolveHomonym(phrase.words, phrase.measure, lexicon),
+        lexicon,
+        phrase.headWord,
+      ),
     }));
   return removeBackReferences(mentions);
 }

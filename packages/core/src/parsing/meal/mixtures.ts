@@ -1,74 +1,88 @@
 import { sumBy } from '../../common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
+import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
 import { isSideDish } from '../vocabulary/foodClasses';
-import type { DraftItem } from './dishes';
-import { isPartitive } from './phrases';
+import type { DraftItem } from './dish';
+import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
-/** Shares of a mixture's mass. */
-const MAX_PART_SHARE = 0.25;
-const MAX_ADDED_SHARE = 0.45;
+/** The weight of each part of a mixture, relative to its main food. */
+const PART_WEIGHTS = { coordinated: 1, added: 0.33 };
 
 function isCookedStarch(food: Food): boolean {
   return isCatalogFood(food) && food.aisle === 'grains' && food.rawFoodId !== null;
 }
 
-/** True for "rice with chicken, 300 g". */
-function isWeighedAfter(main: DraftItem, item: DraftItem): boolean {
-  return (main.phrase.measure?.start ?? 0) > item.start;
+function hasBulkMeasure({ measure }: Phrase): boolean {
+  const unit = measure?.unit ?? null;
+  return unit === 'cup' || getUnitKind(unit) === 'mass';
 }
 
-/** True when "200 g of" or "a cup of" can extend over `item` as well as `main`. */
-function isInMeasuredMixture(main: DraftItem, item: DraftItem): boolean {
-  const unit = main.phrase.measure?.unit ?? null;
+function canMix(main: DraftItem, item: DraftItem): boolean {
   return (
-    (isPartitive(main.phrase) || isWeighedAfter(main, item)) &&
-    (unit === 'cup' || getUnitKind(unit) === 'mass') &&
-    !item.isAmountStated &&
     !isSideDish(item.match.head) &&
     getAisle(item.food) !== 'bakery' &&
-    ![main.food, item.food].some(isDrink)
+    !isDrink(main.food) &&
+    !isDrink(item.food)
   );
 }
 
 /** "A cup of beef and noodles" is one mixture, but "6 oz of salmon and rice" is two foods. */
 export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean {
-  const isMeatByVolume =
-    main.phrase.measure?.unit === 'cup' && ['meat', 'seafood'].includes(getAisle(main.food));
+  if (item.phrase.relation !== 'and' || !canMix(main, item)) return false;
+  const areStarches = isCookedStarch(main.food) && isCookedStarch(item.food);
+  if (item.isAmountStated)
+    return areStarches && !main.isAmountStated && hasTrailingMeasure(item.phrase);
+  const isServedByCup = item.food.defaultAmount.unit.key === 'cup' || isCookedStarch(item.food);
   return (
-    isInMeasuredMixture(main, item) &&
-    (isMeatByVolume || (isCookedStarch(main.food) && isCookedStarch(item.food)))
+    isPartitive(main.phrase) &&
+    hasBulkMeasure(main.phrase) &&
+    (areStarches || (main.phrase.measure?.unit === 'cup' && isServedByCup))
   );
 }
 
 /**
- * Limits the parts of "200 g of pasta with sauce and meat" to shares of the stated amount. They
- * reduce a cooked starch, a cup of meat or a total that follows them, and otherwise add to it.
+ * Divides the amount in "200 g of pasta with sauce and meat" among its parts. A topping only adds
+ * to a food that is eaten on its own: "200 g of yogurt with berries" has 200 g of yogurt.
  */
 export function shareMixtureAmount(main: DraftItem, additions: readonly DraftItem[]): DraftItem[] {
-  const parts = new Set(
-    additions.filter((item) => isInMeasuredMixture(main, item) && !isCondiment(item.food)),
+  const parts = additions.filter(
+    (item) => !item.isAmountStated && canMix(main, item) && !isCondiment(item.food),
   );
-  const isMeat = ['meat', 'seafood'].includes(getAisle(main.food));
-  const isTotal = [...parts].some((item) => isWeighedAfter(main, item));
-  if (parts.size === 0 || (isMeat && !isTotal && main.phrase.measure?.unit !== 'cup'))
-    return [main, ...additions];
+  const [firstPart] = parts;
+  const { measure } = main.phrase;
+  if (!firstPart || !measure || !hasBulkMeasure(main.phrase)) return [main, ...additions];
+  const isWeighedAfter = measure.start > firstPart.start;
+  const isWeighedMeat = isMeat(main.food) && measure.unit !== 'cup';
+  if (!isWeighedAfter && (!isPartitive(main.phrase) || isWeighedMeat)) return [main, ...additions];
 
+  const isEvenMixture =
+    firstPart === additions[0] && firstPart.phrase.relation === 'and' && !main.phrase.innerRelation;
+  const getWeight = (item: DraftItem): number =>
+    PART_WEIGHTS[item === firstPart && isEvenMixture ? 'coordinated' : 'added'];
   const totalGrams = getAmountGrams(main.amount);
-  const maxPartGrams = Math.ceil(
-    totalGrams * Math.min(MAX_PART_SHARE, MAX_ADDED_SHARE / parts.size),
+  const gramsPerWeight = totalGrams / (1 + sumBy(parts, getWeight));
+  const gramsByPart = new Map(
+    parts.map((item) => [
+      item,
+      Math.min(Math.ceil(gramsPerWeight * getWeight(item)), getAmountGrams(item.amount)),
+    ]),
   );
-  const getPartGrams = (item: DraftItem): number =>
-    Math.min(maxPartGrams, getAmountGrams(item.amount));
-  const mainAmount = createGramAmount(Math.round(totalGrams - sumBy([...parts], getPartGrams)));
+  const isTotal =
+    isWeighedAfter ||
+    isEvenMixture ||
+    isMeat(main.food) ||
+    isCookedStarch(main.food) ||
+    main.food.ingredients.length > 0;
+  const mainAmount = createGramAmount(
+    Math.round(totalGrams - sumBy(parts, (item) => gramsByPart.get(item) ?? 0)),
+  );
   return [
-    isTotal || isMeat || isCookedStarch(main.food)
-      ? { ...main, amount: mainAmount, isEstimated: true }
-      : main,
-    ...additions.map((item) =>
-      parts.has(item) ? { ...item, amount: createGramAmount(getPartGrams(item)) } : item,
-    ),
+    isTotal ? { ...main, amount: mainAmount, isEstimated: true } : main,
+    ...additions.map((item) => {
+      const grams = gramsByPart.get(item);
+      return grams === undefined ? item : { ...item, amount: createGramAmount(grams) };
+    }),
   ];
 }

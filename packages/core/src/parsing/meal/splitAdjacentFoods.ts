@@ -3,9 +3,9 @@ import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
 import { matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isCompoundHead, isFlavoring } from '../vocabulary/foodClasses';
+import { isBreadDish, isCompoundHead, isFlavoring } from '../vocabulary/foodClasses';
 import { isContentWord, isPluralWord, type Word } from '../vocabulary/wordClasses';
-import { hasTrailingMeasure, type Phrase } from './phrases';
+import { hasTrailingMeasure, type Phrase } from './phrase';
 
 const MAX_NAME_WORD_COUNT = 5;
 
@@ -59,7 +59,7 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
 function isOneFood(first: NameSpan, second: NameSpan, hasUnit: boolean): boolean {
   const [firstName, secondName] = [first.match.name, second.match.name];
   const isBakery = getAisle(firstName.food) === 'bakery';
-  if (firstName.food === secondName.food || /^(or|или)$/.test(second.words[0]?.text ?? ''))
+  if (firstName.food === secondName.food || /^(or|of|или)$/.test(second.words[0]?.text ?? ''))
     return true;
   if (isCyrillic(firstName.head))
     return firstName.words.length === 1 && isSameKind(secondName, firstName);
@@ -71,7 +71,9 @@ function isOneFood(first: NameSpan, second: NameSpan, hasUnit: boolean): boolean
     !isDrink(firstName.food) &&
     firstName.food.ingredients.length === 0;
   return (
-    isModifier && (isFlavoring(firstName.head) || (isCompoundHead(secondName.head) && !isBakery))
+    isModifier &&
+    (isFlavoring(firstName.head) ||
+      (isBakery ? isBreadDish(secondName.head) : isCompoundHead(secondName.head)))
   );
 }
 

@@ -5,7 +5,7 @@ import {
   type MeasureUnit,
   type PortionSize,
 } from '../measureUnits';
-import { createTermLookup, createTermPredicate } from '../text/terms';
+import { createTermPredicate } from '../text/terms';
 import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
 import { readUnit, skipContainer, skipDimension } from './readUnit';
@@ -51,10 +51,8 @@ const APPROXIMATIONS = [
 const isUnitModifier = createTermPredicate(`
   heaping heaped level rounded scant generous good full whole entire packed tightly loosely lightly
   firmly thin thick extra very regular standard single individual size sized fat plump fresh
-  little nice hearty light modest typical average personal snack fun more additional us or
+  little nice hearty light modest typical average personal snack fun king fast food school restaurant prepackaged more additional us or
   полный неполный целый тонкий толстый глубокий обычный стандартный граненый щедрый хороший`);
-
-const findPackageSize = createTermLookup({ small: 'individual snack serving', mini: 'fun' });
 
 function readEquivalent(
   tokens: readonly Token[],
@@ -135,7 +133,7 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
     } else if (dimensionEndIndex > dimensionIndex) {
       cursor = skipToken(tokens, dimensionEndIndex, ')');
     } else if (unit || term === '-' || isUnitModifier(term) || findPortionSize(term)) {
-      size ??= findPortionSize(term) ?? findPackageSize(term) ?? null;
+      size ??= findPortionSize(term) ?? null;
       cursor += 1;
     } else {
       break;

@@ -26,11 +26,12 @@ export function readUnit(
   index: number,
 ): { unit: MeasureUnit; endIndex: number } | null {
   const token = tokens[index];
-  if (token?.kind !== 'word') return null;
+  if (token?.kind !== 'word' || token.text === 'sprinkles') return null;
   const secondIndex = skipToken(tokens, index + 1, '.', '/', '-');
   const secondUnit = findMeasureUnit(tokens[secondIndex]?.term ?? '');
   let twoWordUnit: MeasureUnit | undefined;
   if (secondUnit === 'oz' && /^(fl|fluid)$/.test(token.text)) twoWordUnit = 'flOz';
+  if (token.text === 'cubic' && tokens[secondIndex]?.term === 'inch') twoWordUnit = 'cube';
   if (secondUnit === 'spoon' || /^(л|лож)$/.test(getTextAt(tokens, secondIndex)))
     twoWordUnit = findSpoonUnit(token.term);
   if (twoWordUnit)

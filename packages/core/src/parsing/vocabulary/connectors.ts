@@ -12,10 +12,10 @@ const CONNECTORS: Record<Relation, string> = {
   separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
   and: 'and|&|+|n|but|и|да|но',
   comma: ',|)',
-  with: 'with|w/|mixed with|sweetened with|seasoned with|flavored with|spread with|including|с|со',
+  with: 'with|w/|mixed with|sweetened with|seasoned with|flavored with|spread with|complete with|including|с|со',
   detail: '(',
   madeOf:
-    'made with|made of|made from|prepared with|filled with|stuffed with|consisting of|consisted of|composed of|containing|featuring|из',
+    'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|containing|featuring|из',
   without: 'without|w/o|no|not|minus|hold|except|skipped|didnt|без|кроме|не',
   medium: 'in|on|over|inside|atop|into|onto|в|во|на|под',
   aside:
@@ -38,6 +38,9 @@ export function readConnector(
   index: number,
 ): { relation: Relation; endIndex: number } | null {
   const text = getTextAt(tokens, index);
+  // "ready-to-eat".
+  if (text === 'to' && [1, 2].some((offset) => getTextAt(tokens, index - offset) === 'ready'))
+    return null;
   const twoWordRelation = RELATIONS_BY_TEXT.get(`${text} ${getTextAt(tokens, index + 1)}`);
   if (twoWordRelation) return { relation: twoWordRelation, endIndex: index + 2 };
   const relation = RELATIONS_BY_TEXT.get(text);

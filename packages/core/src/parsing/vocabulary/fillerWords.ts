@@ -14,7 +14,8 @@ const FILLER_WORDS = new Set(
   anything nothing things thing stuff much more most less other same own such there here what how
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
   today todays tonight tonights yesterday morning afternoon evening night noon midday midnight day
-  now later earlier early late last first second next ago time pm oclock daily usual mid post pre
+  mornings afternoons evenings nights friend friends family wife husband kids coworkers colleagues
+  filling now later earlier early late last first second next ago time pm oclock daily usual mid post pre
   breakfast brunch lunch lunchtime dinner dinnertime supper snack snacks snacktime meal meals
   dessert appetizer starter course main side sides top off up down out away back together through
   bit little lot lots touch hint amount amounts guideline kind type sort variety option choice
@@ -33,7 +34,7 @@ const FILLER_WORDS = new Set(
   завтрак завтрака завтраком завтраке обед обеда обедом обеде ужин ужина ужином ужине полдник
   перекус перекуса ланч десерт первое второе третье гарнир закуску сверху вприкуску или либо весом вес
   объемом размера жирности жирностью каждый каждая каждое час часа часов раз раза время еда еды
-  по горкой горки вкусно`),
+  дома друзьями подругой коллегами семьей женой мужем детьми собой по горкой горки вкусно`),
 );
 
 /** Endings of English participles and adverbs, and of Russian past-tense verbs. */

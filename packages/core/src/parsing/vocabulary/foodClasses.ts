@@ -11,10 +11,21 @@ const COMPOSITE_DISH_WORDS = `${FILLED_DISH_WORDS} salad chili nachos sushi smoo
   ролл смузи коктейль соус`;
 
 const CATEGORY_WORDS = `cheese fish cereal pasta noodles meat beef pork steak sauce soda pop beverage
-  drink shake dip sandwich sweetener cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
+  drink bar shake dip sandwich sweetener cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
   mushroom fruit berry bread soup sausage coffee tea cookie cracker herb spice seasoning root seed
   сыр рыба мясо макароны паста соус напиток конфета вино пиво орех гриб ягода суп салат колбаса
   кофе чай печенье каша крупа зелень капуста торт пирожное батончик приправа`;
+
+export const isBread = createTermPredicate(
+  'bread roll bun tortilla pita baguette lavash toast хлеб батон булка лаваш тост',
+);
+
+/** Drinks that have sugar of their own, even when none is added. */
+export const isJuice = createTermPredicate(
+  'juice nectar smoothie wine beer cider сок нектар смузи компот морс вино пиво',
+);
+
+export const isBrewedDrink = createTermPredicate('tea coffee чай кофе');
 
 export const isBreadDish = createTermPredicate(BREAD_DISH_WORDS);
 
@@ -27,7 +38,9 @@ export const isFilledDish = createTermPredicate(
 export const isCompositeDish = createTermPredicate(COMPOSITE_DISH_WORDS);
 
 /** Dishes that people describe by listing everything in them. */
-export const isAssembledDish = createTermPredicate('salad smoothie shake салат смузи коктейль');
+export const isAssembledDish = createTermPredicate(
+  'salad smoothie shake sandwich sub wrap салат смузи коктейль бутерброд сэндвич',
+);
 
 /** Generic nouns that may accompany a specific name: "cheddar cheese", "суп харчо". */
 export const isCategoryNoun = createTermPredicate(CATEGORY_WORDS);
@@ -43,7 +56,7 @@ export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
 
 /** Nouns whose foods have little in common: one powder cannot stand in for another. */
 export const isVagueNoun =
-  createTermPredicate(`drink beverage powder paste mix blend base meal flakes substitute
+  createTermPredicate(`drink beverage mixture dish filling powder paste mix blend base meal flakes substitute
   root sprouts sticks balls порошок паста смесь заменитель корень масса`);
 
 /** Foods that flavor the next noun rather than stand beside it: "garlic shrimp". */
@@ -53,10 +66,12 @@ export const isFlavoring = createTermPredicate(`garlic lemon lime honey ginger c
 
 /** Foods that are served beside a composite dish, never inside it. */
 export const isSideDish = createTermPredicate(`fries chips crisps bread toast crackers salad
-  coleslaw apple фри чипсы хлеб тост салат сухарики`);
+  coleslaw фри чипсы хлеб тост салат сухарики`);
 
 /** Parts that a cake or a burger has even when its catalog row lists no ingredients. */
-export const isStandardPart = createTermPredicate('icing frosting glaze topping patty глазурь');
+export const isStandardPart = createTermPredicate(
+  'icing frosting glaze topping crust patty глазурь',
+);
 
 /** Foods that go into a drink in a small amount. */
 export const isDrinkAdditive = createTermPredicate(`milk cream creamer half sugar honey syrup lemon

@@ -1,4 +1,5 @@
 import { findMeasureUnit, findPortionSize, type PortionSize } from '../measureUnits';
+import { createTermLookup } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord } from './connectors';
 import { isFillerWord } from './fillerWords';
@@ -14,8 +15,10 @@ export interface Word extends Token {
 /** Units that are also foods or the head noun of foods. */
 const FOOD_UNITS = ['rib', 'clove', 'bar'];
 
+const findPackageSize = createTermLookup({ mini: 'fun bite snack', large: 'king' });
+
 /** Nouns that share their stem with a modifier. */
-const HOMONYMOUS_NOUN = /^(greens|sweets|зелен(ь|и|ью)|сочень|сочн[яи])$/;
+const HOMONYMOUS_NOUN = /^(greens|sweets|sprinkles|зелен(ь|и|ью)|сочень|сочн[яи])$/;
 
 function getWordClass({ kind, text, term }: Token): WordClass {
   if (HOMONYMOUS_NOUN.test(text)) return 'content';
@@ -41,11 +44,15 @@ export function isPluralWord(word: Word): boolean {
   return isContentWord(word) && /([^su]s|[ыи]|ов|яичниц.*|глазунь.*|болтунь.*)$/.test(word.text);
 }
 
+/** Finds the size in "large latte" or "fun size Snickers". */
 export function findStatedSize(words: readonly Word[]): PortionSize | null {
-  return (
-    words.flatMap(({ term, kind }) => (kind === 'name' ? [] : (findPortionSize(term) ?? [])))[0] ??
-    null
-  );
+  const sizes = words.flatMap(({ term, kind }, index) => {
+    const packageSize = /^sized?$/.test(words[index + 1]?.text ?? '')
+      ? findPackageSize(term)
+      : undefined;
+    return kind === 'name' ? [] : (findPortionSize(term) ?? packageSize ?? []);
+  });
+  return sizes[0] ?? null;
 }
 
 /** Marks a word that follows "without", so that it matches only names that also exclude it. */

@@ -1,0 +1,91 @@
+import type { Lexicon } from '../matching/lexicon';
+import { findHeadWord, isCompleteMatch, matchName } from '../matching/matchName';
+import type { Measure } from '../measures/readMeasure';
+import { getUnitKind, isExactUnit, type MeasureUnit } from '../measureUnits';
+import { isCyrillic } from '../text/terms';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { Clause } from './clauses';
+import { hasExplicitMeasure, isPartitive, type MeasuredWords, type Phrase } from './phrase';
+
+/** Beside a food, a smaller number without a unit is a count; from this value it is a weight. */
+const MIN_WEIGHT_NUMBER = 30;
+const DISTRIBUTIVE_WORD = /^(each|apiece|по|кажд..)$/;
+
+/** True when a weight in `clause` applies to each piece: "2 sausages, 50 g each". */
+export function isDistributive({ segments }: Clause): boolean {
+  return segments.some(({ words }) => words.some(({ text }) => DISTRIBUTIVE_WORD.test(text)));
+}
+
+/** Infers the unit of the second number in "2 eggs 120" or "2 бутылки по 0,5". */
+function inferEquivalentUnit({ quantity, unit, hasDecimalMark }: Measure): MeasureUnit | null {
+  if (unit) return getUnitKind(unit) === 'count' ? null : unit;
+  if ((quantity ?? 0) >= MIN_WEIGHT_NUMBER) return 'g';
+  return hasDecimalMark ? 'l' : null;
+}
+
+/** Applies a measure that follows its food: "rice 200 g", "2 slices of bread, 30 g each". */
+export function attachTrailingMeasure(phrase: Phrase, measure: Measure, isPerUnit: boolean): void {
+  const unit = inferEquivalentUnit(measure);
+  phrase.measure =
+    phrase.measure && hasExplicitMeasure(phrase) && unit
+      ? {
+          ...phrase.measure,
+          equivalent: { quantity: measure.quantity ?? 1, unit, isPerUnit },
+          end: measure.end,
+        }
+      : measure;
+}
+
+/** True for a Russian noun in another case than the one in which food names have it. */
+export function isInflected(word: Word | undefined, lexicon: Lexicon): boolean {
+  if (!word || !isCyrillic(word.text)) return false;
+  return !lexicon
+    .listNames(word.term)
+    .some(({ head, words }) => head === word.term && words.some(({ text }) => text === word.text));
+}
+
+function isMeasureOnly(segment: MeasuredWords): boolean {
+  return hasExplicitMeasure(segment) && !isPartitive(segment) && !segment.words.some(isContentWord);
+}
+
+/** True when a measure between two foods belongs to the first: "chicken 150 g rice". */
+function isMeasureOfPrevious(
+  segment: MeasuredWords,
+  previous: Phrase,
+  endsWithMeasure: boolean,
+  lexicon: Lexicon,
+): boolean {
+  const { measure, words } = segment;
+  if (!measure || previous.measure || isPartitive(segment) || !hasExplicitMeasure(segment))
+    return false;
+  const isWeight = measure.unit
+    ? isExactUnit(measure.unit) || measure.unit === 'piece'
+    : (measure.quantity ?? 0) >= MIN_WEIGHT_NUMBER;
+  return (
+    (endsWithMeasure || isWeight) &&
+    isCompleteMatch(matchName(previous.words, lexicon)) &&
+    // In "чай 200 г творога" the genitive ties the noun to the measure.
+    !isInflected(findHeadWord(words, lexicon), lexicon)
+  );
+}
+
+/** Assigns each measure of `clause` to the words before or after it. */
+export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
+  const { relation, segments } = clause;
+  const endsWithMeasure = segments.slice(-1).some(isMeasureOnly);
+  const isPerUnit = isDistributive(clause);
+  let previous: Phrase | undefined;
+  return segments.map((segment) => {
+    const phrase: Phrase = { ...segment, relation: previous ? 'separate' : relation };
+    if (
+      previous &&
+      segment.measure &&
+      (isMeasureOnly(segment) || isMeasureOfPrevious(segment, previous, endsWithMeasure, lexicon))
+    ) {
+      attachTrailingMeasure(previous, segment.measure, isPerUnit);
+      phrase.measure = null;
+    }
+    if (phrase.words.some(isContentWord)) previous = phrase;
+    return phrase;
+  });
+}

@@ -1,0 +1,91 @@
+import type { Aisle } from '../../catalog/catalogTypes';
+import { getAisle, isCondiment, isDrink } from '../foodTraits';
+import type { Lexicon } from '../matching/lexicon';
+import { getUnitKind } from '../measureUnits';
+import {
+  isAssembledDish,
+  isBread,
+  isBreadDish,
+  isCompositeDish,
+  isCookingMedium,
+  isDrinkAdditive,
+  isSideDish,
+  isStandardPart,
+} from '../vocabulary/foodClasses';
+import type { Component, DraftItem } from './dish';
+import { findIngredients } from './dishIngredients';
+import { hasTrailingMeasure } from './phrase';
+
+/** Thresholds per 100 g. */
+const MAX_VEGETABLE_KCAL = 70;
+const MAX_SAVORY_SUGAR = 8;
+const SIDE_AISLES: readonly Aisle[] = ['frozen', 'snacks', 'bakery'];
+
+function isSweet({ food }: DraftItem): boolean {
+  return (food.per100g.sugar ?? 0) > MAX_SAVORY_SUGAR;
+}
+
+/** True when the main item's mass or volume also covers `item`: "200 g of pizza with ham". */
+export function isWeighedWith({ phrase }: DraftItem, item: DraftItem): boolean {
+  const { measure } = phrase;
+  if (!measure || (hasTrailingMeasure(phrase) && measure.start < item.start)) return false;
+  return (
+    measure.equivalent !== null ||
+    ['mass', 'volume', 'household'].includes(getUnitKind(measure.unit))
+  );
+}
+
+export function isAdditive(main: DraftItem, item: DraftItem): boolean {
+  return isDrink(main.food) && isDrinkAdditive(item.match.head) && getAisle(item.food) !== 'frozen';
+}
+
+export function isBreadOf(main: DraftItem, item: DraftItem): boolean {
+  return (
+    isBreadDish(main.match.head) &&
+    getAisle(item.food) === 'bakery' &&
+    (item.phrase.relation === 'medium' || isBread(item.match.head))
+  );
+}
+
+/** True for the icing of a cake, the patty of a burger and the water or ice of a drink. */
+export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
+  if (isDrink(main.food)) return food.per100g.kcal === 0;
+  return isStandardPart(match.head) && (isCompositeDish(main.match.head) || isSweet(main));
+}
+
+function isServedBeside(main: DraftItem, item: DraftItem): boolean {
+  const { food, match } = item;
+  if (food.ingredients.length > 0 && !isCondiment(food)) return true;
+  if (isDrink(main.food)) return false;
+  if (isSideDish(match.head) || isDrink(food)) return true;
+  const aisle = getAisle(food);
+  if (aisle === 'produce')
+    return isSweet(item) && !isAssembledDish(main.match.head) && !isSweet(main);
+  return SIDE_AISLES.includes(aisle) && food.per100g.kcal > MAX_VEGETABLE_KCAL;
+}
+
+/** True when the component is part of the main food rather than a side or a topping. */
+export function isInsideDish(main: DraftItem, { relation, item }: Component): boolean {
+  const { food, match } = item;
+  if (isDrink(food) && !isDrink(main.food) && !isCookingMedium(match.head)) return false;
+  if (relation === 'madeOf' || isBreadOf(main, item)) return true;
+  if (relation === 'medium') return isCookingMedium(match.head) || isBreadDish(main.match.head);
+  return isCompositeDish(main.match.head) && !isServedBeside(main, item);
+}
+
+/** True when the nutrients of `main` already count a component that is inside it. */
+export function isIncluded(
+  main: DraftItem,
+  { item, relation }: Component,
+  lexicon: Lexicon,
+): boolean {
+  if (main.food.ingredients.length > 0)
+    return findIngredients(main.food, item.match, lexicon).length > 0;
+  // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
+  return (
+    isBreadOf(main, item) ||
+    (isBreadDish(main.match.head) &&
+      (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||
+    lexicon.listNames(item.match.head).some(({ food }) => food.id === main.food.id)
+  );
+}

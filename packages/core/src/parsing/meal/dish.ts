@@ -1,0 +1,39 @@
+import type { Food } from '../../foods/food';
+import { selectFoodForm } from '../matching/foodForms';
+import type { Lexicon } from '../matching/lexicon';
+import type { FoodMatch } from '../matching/matchFood';
+import type { ResolvedAmount } from '../measures/resolveAmount';
+import type { TextRange } from '../text/tokens';
+import type { Relation } from '../vocabulary/connectors';
+import { resolveMealAmount } from './mealAmounts';
+import { getPhraseRange, type Phrase } from './phrase';
+
+export interface DraftItem extends ResolvedAmount, TextRange {
+  phrase: Phrase;
+  match: FoodMatch;
+  food: Food;
+  isAmountStated: boolean;
+}
+
+/** A food that follows its main item after "with", "without", "made of" or "on". */
+export interface Component {
+  relation: Relation;
+  item: DraftItem;
+}
+
+export interface Dish {
+  main: DraftItem;
+  components: Component[];
+}
+
+export function createDraftItem(phrase: Phrase, match: FoodMatch, lexicon: Lexicon): DraftItem {
+  const food = selectFoodForm(match, phrase.words, 'cooked', lexicon);
+  return {
+    phrase,
+    match,
+    food,
+    isAmountStated: phrase.measure !== null,
+    ...resolveMealAmount(food, phrase, match.head),
+    ...getPhraseRange(phrase),
+  };
+}

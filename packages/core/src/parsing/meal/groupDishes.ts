@@ -1,0 +1,109 @@
+import { getAmountGrams } from '../../foods/amount';
+import { isCondiment } from '../foodTraits';
+import type { Lexicon } from '../matching/lexicon';
+import { isCyrillic } from '../text/terms';
+import type { Relation } from '../vocabulary/connectors';
+import { isBrewedDrink } from '../vocabulary/foodClasses';
+import { isInflected } from './assignMeasures';
+import { isAdditive, isInsideDish } from './componentRoles';
+import { createDraftItem, type Component, type Dish, type DraftItem } from './dish';
+import { findIngredients } from './dishIngredients';
+import type { Mention } from './mentions';
+import { isCoordinatedMixture } from './mixtures';
+import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated } from './phrase';
+
+/** A weight after a filling is the whole dish's from this share of the dish's usual portion. */
+const MIN_WHOLE_DISH_SHARE = 0.6;
+
+/** True for "чай" in "блины с мёдом и чай": a component would be in an oblique case. */
+function isNominative({ phrase, match }: DraftItem, lexicon: Lexicon): boolean {
+  const headWord = phrase.words.find(({ term }) => term === match.head);
+  return !phrase.measure && isCyrillic(match.head) && !isInflected(headWord, lexicon);
+}
+
+/** Resolves "and" and commas, which continue the relation before them. */
+function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: Lexicon): Relation {
+  const { phrase } = item;
+  const isIngredient = findIngredients(main.food, item.match, lexicon).length > 0;
+  // "an omelet from three eggs".
+  if (phrase.relation === 'aside')
+    return isIngredient && hasExplicitMeasure(phrase) ? 'madeOf' : 'separate';
+  if (!isCoordinated(phrase)) return phrase.relation;
+
+  const previous = components[components.length - 1]?.relation ?? main.phrase.innerRelation;
+  if (previous === undefined) {
+    const isPouredIn = isBrewedDrink(main.match.head) && isAdditive(main, item) && !phrase.measure;
+    return isPouredIn || isCoordinatedMixture(main, item) ? 'with' : 'separate';
+  }
+  if (previous === 'without') {
+    const isRemovable = isIngredient || isAdditive(main, item);
+    return phrase.relation === 'and' && !phrase.measure && isRemovable ? previous : 'separate';
+  }
+  return previous === 'medium' || isNominative(item, lexicon) ? 'separate' : previous;
+}
+
+function computePortionRatio({ amount, food }: DraftItem): number {
+  return getAmountGrams(amount) / getAmountGrams(food.defaultAmount);
+}
+
+/** In "liver with onions 150 g" the measure is the dish's; in "tea with milk 30 ml" it is not. */
+function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean {
+  const { item, relation } = component;
+  if (relation === 'without') return true;
+  if (item.phrase.relation === 'comma') return false;
+  const unitKey = measuredMain.amount.unit.key;
+  if (!['g', 'ml', 'oz', 'flOz'].includes(unitKey))
+    return (
+      !isCondiment(item.food) || ['piece', 'slice', 'plate', 'bowl', 'serving'].includes(unitKey)
+    );
+  const mainRatio = computePortionRatio(measuredMain);
+  return (
+    ((isInsideDish(measuredMain, component) || item.phrase.relation === 'and') &&
+      mainRatio >= MIN_WHOLE_DISH_SHARE) ||
+    Math.abs(Math.log(mainRatio)) <= Math.abs(Math.log(computePortionRatio(item)))
+  );
+}
+
+function moveTrailingMeasure(dish: Dish, lexicon: Lexicon): Dish {
+  const { main, components } = dish;
+  const component = components.find(({ item }) => hasExplicitMeasure(item.phrase));
+  if (hasExplicitMeasure(main.phrase) || !component || !hasTrailingMeasure(component.item.phrase))
+    return dish;
+  const { item, relation } = component;
+  const measuredMain = createDraftItem(
+    { ...main.phrase, measure: item.phrase.measure },
+    main.match,
+    lexicon,
+  );
+  if (!isMeasureOfMain(measuredMain, component)) return dish;
+  const unmeasuredItem = createDraftItem({ ...item.phrase, measure: null }, item.match, lexicon);
+  return {
+    main: measuredMain,
+    components: components.map((other) =>
+      other === component ? { relation, item: unmeasuredItem } : other,
+    ),
+  };
+}
+
+/** Groups mentions into main items, each with the components that follow it. */
+export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dish[] {
+  const dishes: Dish[] = [];
+  let dish: Dish | undefined;
+  for (const mention of mentions) {
+    if (!mention.match) {
+      // The components of an unknown food do not belong to the food before it.
+      const isListed = isCoordinated(mention) && dish?.components.length === 0;
+      if (isListed || mention.relation === 'separate') dish = undefined;
+      continue;
+    }
+    const item = createDraftItem(mention, mention.match, lexicon);
+    const relation = dish ? resolveRelation(item, dish, lexicon) : 'separate';
+    if (dish && relation !== 'separate') {
+      dish.components.push({ relation, item });
+    } else if (mention.relation !== 'without') {
+      dish = { main: item, components: [] };
+      dishes.push(dish);
+    }
+  }
+  return dishes.map((groupedDish) => moveTrailingMeasure(groupedDish, lexicon));
+}

@@ -1,0 +1,51 @@
+import type { Measure } from '../measures/readMeasure';
+import type { TextRange } from '../text/tokens';
+import type { Relation } from '../vocabulary/connectors';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+
+export interface MeasuredWords {
+  measure: Measure | null;
+  words: Word[];
+}
+
+/** The words that describe a food, with the measure that belongs to them. */
+export interface Phrase extends MeasuredWords {
+  relation: Relation;
+  /** Set on joined phrases, whose word order no longer shows the head noun. */
+  headWord?: Word;
+  /** Set on joined phrases: the relation inside the name, which a following "and" continues. */
+  innerRelation?: Relation;
+}
+
+/** Returns the range of a phrase without the filler at its edges. */
+export function getPhraseRange({ measure, words }: Phrase): TextRange {
+  const significantWords = words.filter(
+    ({ wordClass, kind }) => wordClass !== 'filler' || kind === 'name',
+  );
+  const ranges = [...significantWords, ...(measure ? [measure] : [])];
+  return {
+    start: Math.min(...ranges.map(({ start }) => start)),
+    end: Math.max(...ranges.map(({ end }) => end)),
+  };
+}
+
+/** True for a number or a unit, as opposed to an article. */
+export function hasExplicitMeasure({ measure }: MeasuredWords): boolean {
+  return (
+    measure !== null &&
+    (measure.quantity !== null || measure.unit !== null || measure.equivalent !== null)
+  );
+}
+
+export function hasTrailingMeasure({ measure, words }: MeasuredWords): boolean {
+  return measure !== null && measure.start > (words.find(isContentWord)?.start ?? Infinity);
+}
+
+/** True when "of" ties a measure to the words after it. */
+export function isPartitive({ words }: MeasuredWords): boolean {
+  return words[0]?.text === 'of';
+}
+
+export function isCoordinated({ relation }: Phrase): boolean {
+  return relation === 'and' || relation === 'comma';
+}

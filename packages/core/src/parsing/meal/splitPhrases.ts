@@ -1,0 +1,82 @@
+import type { Lexicon } from '../matching/lexicon';
+import type { Relation } from '../vocabulary/connectors';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { assignMeasures, attachTrailingMeasure, isDistributive } from './assignMeasures';
+import { splitClauses } from './clauses';
+import { hasExplicitMeasure, isPartitive, type Phrase } from './phrase';
+
+/** Last words of a phrase that only qualifies the food before it: "oatmeal, fruit flavored". */
+const DETAIL_SUFFIX = /^(flavou?r(ed)?|filled|coated|covered|based|style|type|kind)$/;
+const FORWARD_RELATIONS: readonly Relation[] = ['separate', 'and', 'with', 'madeOf'];
+
+function hasSignificantWord({ words }: Phrase): boolean {
+  return words.some(({ wordClass }) => wordClass !== 'filler');
+}
+
+/** Keeps the stronger of two relations that have no food between them, as in "and then". */
+function combineRelations(first: Relation | null, second: Relation): Relation {
+  if (first === null || first === 'aside' || first === 'medium' || first === 'without')
+    return second;
+  if (second === 'and' || second === 'comma') return first === 'comma' ? second : first;
+  return first === 'separate' && ['with', 'detail', 'madeOf'].includes(second) ? first : second;
+}
+
+/**
+ * Applies a phrase without a food to the food before it: the ", 150 g" or ", grilled" after
+ * "chicken". Returns false when the phrase instead starts the next food.
+ */
+function extendPreviousPhrase(
+  previous: Phrase | undefined,
+  phrase: Phrase,
+  isPerUnit: boolean,
+): boolean {
+  const { relation, measure, words } = phrase;
+  const isCircumstance = relation === 'aside' || relation === 'medium';
+  if (!previous) return isCircumstance && !measure?.quantity;
+  if (FORWARD_RELATIONS.includes(relation) || isPartitive(phrase)) return false;
+  if (measure && hasSignificantWord(phrase) && relation !== 'without') return isCircumstance;
+  // "on a plate" is not an amount.
+  if (measure && (measure.quantity !== null || !isCircumstance))
+    attachTrailingMeasure(previous, measure, isPerUnit);
+  if (!measure && relation !== 'aside' && relation !== 'without') previous.words.push(...words);
+  return true;
+}
+
+function markDetail(phrase: Phrase): Phrase {
+  const isDetail =
+    phrase.relation === 'comma' &&
+    DETAIL_SUFFIX.test(phrase.words[phrase.words.length - 1]?.text ?? '');
+  return isDetail ? { ...phrase, relation: 'detail' } : phrase;
+}
+
+/** Splits a sentence into phrases that each have a content word or an unused measure. */
+export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): Phrase[] {
+  const phrases: Phrase[] = [];
+  let pendingRelation: Relation | null = null;
+  for (const clause of splitClauses(sentenceWords)) {
+    const relation = combineRelations(pendingRelation, clause.relation);
+    const isPerUnit = isDistributive(clause);
+    const clausePhrases = assignMeasures({ ...clause, relation }, lexicon).filter(
+      (phrase) => hasExplicitMeasure(phrase) || hasSignificantWord(phrase),
+    );
+    pendingRelation = clausePhrases.length === 0 ? relation : null;
+    for (const phrase of clausePhrases) {
+      const previous = phrases[phrases.length - 1];
+      // In "a large, ripe banana" the first phrase waits for its noun.
+      const isPreviousOpen = previous !== undefined && !previous.words.some(isContentWord);
+      if (isPreviousOpen && !phrase.measure && phrase.relation !== 'separate')
+        previous.words.push(...phrase.words);
+      else if (
+        phrase.words.some(isContentWord) ||
+        !extendPreviousPhrase(isPreviousOpen ? undefined : previous, phrase, isPerUnit)
+      )
+        phrases.push(markDetail(phrase));
+    }
+  }
+  return phrases.filter(
+    (phrase) =>
+      phrase.words.some(isContentWord) ||
+      phrase.measure?.quantity ||
+      (phrase.measure && isPartitive(phrase)),
+  );
+}
