@@ -34,7 +34,9 @@ function deriveTagKeys(
     vegetarian: isVegetarian,
     vegan: isVegetarian && !hasGroup('milk', 'egg', 'honey'),
     poultry: hasGroup('poultry'),
-    meat: hasGroup('meat'),
+    meat: portions.some(
+      ({ food: { groups } }) => groups?.includes('meat') && !groups.includes('poultry'),
+    ),
     seafood: hasGroup('fish', 'shellfish'),
     glutenFree: !hasGroup('gluten'),
     dairyFree: !hasGroup('milk'),

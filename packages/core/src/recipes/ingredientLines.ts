@@ -2,7 +2,7 @@ import { roundTo } from '../common/numbers';
 import type { Food } from '../foods/food';
 import { computeLineGrams, parseIngredientLine } from '../parsing/parseIngredientLine';
 import type { ParserOptions } from '../parsing/parserTypes';
-import type { RecipeFood, RecipeIngredient } from './recipe';
+import { RECIPE_GRAMS_RANGE, type RecipeFood, type RecipeIngredient } from './recipe';
 
 const SECTION_HEADING_PATTERN = /^(\D.{0,198}):$/;
 
@@ -43,15 +43,17 @@ export function reviseIngredientLine(
     ? revised.food.id === previous.food?.id
     : parseIngredientLine(line).name === previous.name;
   if (!isSameFood) return revised;
+  const isMassCorrected = ingredient.grams !== previous.grams;
   const hasSameMeasure =
     revised.unit === previous.unit && (revised.quantity === null) === (previous.quantity === null);
-  const factor = (revised.quantity ?? 1) / (previous.quantity || 1);
+  const factor = (revised.quantity ?? 1) / (previous.quantity ?? 1);
+  const scaledGrams = roundTo((ingredient.grams ?? Infinity) * factor, 2);
   return {
     ...revised,
     food: ingredient.food ?? revised.food,
     grams:
-      hasSameMeasure && ingredient.grams !== null
-        ? roundTo(ingredient.grams * factor, 2)
+      isMassCorrected && hasSameMeasure && scaledGrams <= RECIPE_GRAMS_RANGE.max
+        ? scaledGrams
         : revised.grams,
   };
 }

@@ -6,7 +6,7 @@ import type { Recipe, SavedCollection } from './recipe';
 import { hasTag } from './recipeTags';
 
 export interface RecipeFilter {
-  collection: SavedCollection | 'all';
+  collection: SavedCollection | null;
   meal: Meal | null;
   /** A recipe must have all of them. */
   tags: readonly string[];
@@ -19,7 +19,7 @@ const INGREDIENT_SCORE = 1;
 export function filterRecipes(recipes: readonly Recipe[], filter: RecipeFilter): Recipe[] {
   return recipes.filter(
     (recipe) =>
-      (filter.collection === 'all' || recipe.collection === filter.collection) &&
+      (filter.collection === null || recipe.collection === filter.collection) &&
       (filter.meal === null || recipe.meals.includes(filter.meal)) &&
       filter.tags.every((tag) => hasTag(recipe.tags, tag)),
   );

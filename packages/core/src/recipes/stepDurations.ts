@@ -2,9 +2,9 @@ const FRACTION_VALUES: Record<string, number> = { '½': 0.5, '¼': 0.25, '¾': 0
 const MAX_DURATION_SECONDS = 12 * 3600;
 
 const NUMBER = String.raw`(?:\d{1,3} )?\d/\d|\d{0,3} ?[½¼¾]|\d{1,3}(?:[.,]\d{1,2})?`;
-const HOURS = 'hours?|hrs?|h|час(?:а|ов)?|ч';
-const MINUTES = 'minutes?|mins?|минут[аыу]?|мин';
-const SECONDS = 'seconds?|secs?|секунд[аыу]?|сек';
+const HOURS = 'hours?|hrs?|h|час(?:а|у|ов)?|ч';
+const MINUTES = 'minutes?|mins?|минут[аыуе]?|мин';
+const SECONDS = 'seconds?|secs?|секунд[аыуе]?|сек';
 const DURATION_PATTERN = new RegExp(
   String.raw`(?<![\d.,/])(${NUMBER})(?: ?(?:[-–—]|to|or|до) ?(?:${NUMBER}))?[ -]?(?:more )?(?:(${HOURS})|(${MINUTES})|${SECONDS})(?![a-zа-яё]|\.? ?л(?:\.|ожк|(?![а-яё])))`,
   'gi',

@@ -2,9 +2,7 @@ import type { Language } from '../common/language';
 import { formatQuantity } from './formatQuantity';
 import type { RecipeFood, RecipeIngredient } from './recipe';
 
-const GRAM_SYMBOLS = { en: 'g', ru: 'г' };
-
-/** An ingredient for `grams` of `food`, with a generated line such as "Carrot — 80 g". */
+/** An ingredient for `grams` of `food`, with a generated line such as "80 g carrot". */
 export function createWeighedIngredient(
   { id, name, per100g }: RecipeFood,
   grams: number,
@@ -12,7 +10,10 @@ export function createWeighedIngredient(
 ): RecipeIngredient {
   const { text } = formatQuantity(grams, 'g', language);
   return {
-    line: `${name[language]} — ${text} ${GRAM_SYMBOLS[language]}`,
+    line:
+      language === 'en'
+        ? `${text} g ${name.en.charAt(0).toLowerCase()}${name.en.slice(1)}`
+        : `${name.ru} — ${text} г`,
     section: null,
     quantity: grams || null,
     unit: 'g',

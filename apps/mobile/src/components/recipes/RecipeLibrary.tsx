@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
 import {
   createRecipeSearch,
@@ -7,7 +7,7 @@ import {
 } from '@tarelka/core/recipes/recipeSearch';
 import { listTags } from '@tarelka/core/recipes/recipeTags';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -24,7 +24,7 @@ import { SearchField } from '../ui/TextField';
 import { RecipeFilters } from './RecipeFilters';
 import { RecipeRow } from './RecipeRow';
 
-const EMPTY_FILTER: RecipeFilter = { collection: 'all', meal: null, tags: [] };
+const EMPTY_FILTER: RecipeFilter = { collection: null, meal: null, tags: [] };
 /** A new recipe is inserted at the top, where it must be visible. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -56,11 +56,11 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
     () => filterRecipes(searchRecipes(query), filter),
     [searchRecipes, query, filter],
   );
-  const members = useMemo(
-    () => filterRecipes(recipes, { ...EMPTY_FILTER, collection }),
-    [recipes, collection],
-  );
-  const tags = useMemo(() => listTags(members), [members]);
+  const tags = useMemo(() => listTags(recipes), [recipes]);
+  const list = useRef<FlashListRef<Recipe>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [query, filter]);
 
   function clearFilters(): void {
     setFilter(EMPTY_FILTER);
@@ -68,52 +68,63 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
   }
 
   return (
-    <FlashList
-      data={results}
-      keyExtractor={({ id }) => id}
-      renderItem={renderRecipe}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <Column gap="md" style={styles.item}>
-          <RecipeFilters
-            filter={filter}
-            tags={[...new Set([...tags, ...filter.tags])]}
-            onChange={setFilter}
-          />
-          {results.length > 0 && (
-            <AppText aria-live="polite" variant="overline" color="secondary">
+    <>
+      <RecipeFilters
+        filter={filter}
+        tags={tags}
+        resultCount={results.length}
+        onChange={setFilter}
+      />
+      <FlashList
+        ref={list}
+        data={results}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRecipe}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          results.length > 0 ? (
+            <AppText
+              aria-live="polite"
+              variant="overline"
+              color="secondary"
+              style={[styles.item, styles.count]}
+            >
               {t('library.count', { count: results.length })}
             </AppText>
-          )}
-        </Column>
-      }
-      ListEmptyComponent={
-        collection !== 'all' && members.length === 0 ? (
-          <EmptyState
-            icon={collection === 'family' ? 'people-outline' : 'book-outline'}
-            title={t(`library.${collection}.title`)}
-            message={t(`library.${collection}.message`)}
-          >
-            <Button label={t('library.import')} onPress={openImport} />
-            <Button
-              variant="secondary"
-              label={t('library.create')}
-              onPress={() => router.push(`/recipes/new?collection=${collection}`)}
-            />
-          </EmptyState>
-        ) : (
-          <EmptyState
-            icon="search-outline"
-            title={t('library.noMatch.title')}
-            message={t('library.noMatch.message')}
-          >
-            <Button variant="secondary" label={t('library.clearFilters')} onPress={clearFilters} />
-          </EmptyState>
-        )
-      }
-    />
+          ) : null
+        }
+        ListEmptyComponent={
+          collection && !recipes.some((recipe) => recipe.collection === collection) ? (
+            <EmptyState
+              icon={collection === 'family' ? 'people-outline' : 'book-outline'}
+              title={t(`library.${collection}.title`)}
+              message={t(`library.${collection}.message`)}
+            >
+              <Button label={t('library.import')} onPress={openImport} />
+              <Button
+                variant="secondary"
+                label={t('library.create')}
+                onPress={() => router.push(`/recipes/new?collection=${collection}`)}
+              />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('library.noMatch.title')}
+              message={t('library.noMatch.message')}
+            >
+              <Button
+                variant="secondary"
+                label={t('library.clearFilters')}
+                onPress={clearFilters}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </>
   );
 }
 
@@ -168,5 +179,6 @@ export function RecipeLibrary(): ReactElement {
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  count: { paddingTop: spacing.xs },
   list: { paddingBottom: 72 },
 });

@@ -9,7 +9,7 @@ import { syncNow } from '../syncStore';
 import { loadRecipeBundle } from './recipeBundleStore';
 
 /** Each run counts against the AI quota, so it happens once per visit to the screen. */
-const SINGLE_RUN_OPTIONS = { staleTime: Infinity, gcTime: 0, retry: false } as const;
+const SINGLE_RUN_OPTIONS = { staleTime: 'static', gcTime: 0, retry: false } as const;
 
 export function getTranslationLanguage({ language }: RecipeContent): Language {
   return language === 'en' ? 'ru' : 'en';

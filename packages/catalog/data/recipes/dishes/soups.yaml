@@ -4,7 +4,7 @@ borscht:
   meals: [lunch]
   tags: [russian, soup]
   cover: [beet, dollop, herb, beetroot]
-  ingredients: [500 g chicken-thighs, 2 l water, 300 g beets, 300 g cabbage, 400 g potatoes, 1 carrot, 1 onion, 2 tbsp tomato-paste, 2 tbsp oil, 1 tbsp vinegar, 2 clove garlic, 4 tbsp sour-cream, 4 slice rye-bread, 10 g dill, salt]
+  ingredients: [500 g chicken-thighs, 1.5 l water, 300 g beets, 300 g cabbage, 400 g potatoes, 1 carrot, 1 onion, 2 tbsp tomato-paste, 2 tbsp oil, 1 tbsp vinegar, 2 clove garlic, 4 tbsp sour-cream, 4 slice rye-bread, 10 g dill, salt]
   en: |
     Borscht with chicken
     Cut up the chicken, cover with the water and bring to a boil. Skim, salt and simmer for 20 minutes.
@@ -26,7 +26,7 @@ bean-borscht:
   meals: [lunch]
   tags: [russian, soup]
   cover: [beet]
-  ingredients: [400 g beets, 600 g kidney-beans, 15 g dill, 500 g potatoes, 300 g cabbage, 2 carrot, 1 onion, 2 tbsp tomato-paste, 3 tbsp oil, 1 tbsp lemon-juice, 2 clove garlic, 1.8 l water, salt]
+  ingredients: [400 g beets, 600 g kidney-beans, 15 g dill, 500 g potatoes, 300 g cabbage, 2 carrot, 1 onion, 2 tbsp tomato-paste, 3 tbsp oil, 1 tbsp lemon-juice, 2 clove garlic, 1.5 l water, salt]
   en: |
     Lenten borscht with beans
     Bring the water to a boil, salt it, and simmer the diced potatoes and shredded cabbage for 15 minutes.
@@ -46,7 +46,7 @@ shchi:
   meals: [lunch]
   tags: [russian, soup]
   cover: [broth]
-  ingredients: [450 g pork-shoulder, 400 g sauerkraut, 1 carrot, 450 g potatoes, 1 onion, 1 tbsp tomato-paste, 1 tbsp oil, 1.8 l water, 2 bay-leaf, 4 tbsp sour-cream, 4 slice rye-bread, salt]
+  ingredients: [450 g pork-shoulder, 400 g sauerkraut, 1 carrot, 450 g potatoes, 1 onion, 1 tbsp tomato-paste, 1 tbsp oil, 1.5 l water, 2 bay-leaf, 4 tbsp sour-cream, 4 slice rye-bread, salt]
   en: |
     Sauerkraut shchi with pork
     Cut the pork into 2 cm pieces and brown it in the oil in a large pot for 5 minutes. Add the chopped onion, grated carrot and tomato paste and fry for 4 minutes.
@@ -86,7 +86,7 @@ rassolnik:
   meals: [lunch]
   tags: [russian, soup]
   cover: [broth]
-  ingredients: [500 g chicken-thighs, 250 g pickles, 450 g potatoes, 120 g barley, 2 carrot, 1 onion, 2 tbsp oil, 2.2 l water, 4 tbsp sour-cream, 10 g dill, salt]
+  ingredients: [500 g chicken-thighs, 250 g pickles, 450 g potatoes, 120 g barley, 2 carrot, 1 onion, 2 tbsp oil, 2 l water, 4 tbsp sour-cream, 10 g dill, salt]
   en: |
     Rassolnik with pearl barley
     Put the rinsed barley and cut-up chicken in the water. Bring to a boil, skim, and simmer for 30 minutes.
@@ -106,7 +106,7 @@ ukha:
   meals: [lunch]
   tags: [russian, soup]
   cover: [broth, fish, carrot, herb]
-  ingredients: [400 g salmon, 300 g cod, 600 g potatoes, 2 carrot, 1 onion, 70 g millet, 1.8 l water, 2 bay-leaf, 15 g dill, salt, pepper]
+  ingredients: [400 g salmon, 300 g cod, 600 g potatoes, 2 carrot, 1 onion, 70 g millet, 1.5 l water, 2 bay-leaf, 15 g dill, salt, pepper]
   en: |
     Ukha with salmon and cod
     Bring the water to a boil with the whole peeled onion, bay leaves and salt.
@@ -146,7 +146,7 @@ chicken-noodle-soup:
   meals: [lunch, dinner]
   tags: [soup]
   cover: [broth]
-  ingredients: [600 g chicken-thighs, 2 carrot, 10 g parsley, 170 g pasta, 300 g potatoes, 1 onion, 1.5 tbsp oil, 2 l water, 1 bay-leaf, salt, pepper]
+  ingredients: [600 g chicken-thighs, 2 carrot, 10 g parsley, 170 g pasta, 300 g potatoes, 1 onion, 1.5 tbsp oil, 1.8 l water, 1 bay-leaf, salt, pepper]
   en: |
     Chicken noodle soup
     Soften the chopped onion and sliced carrots in the oil in a large pot for 4 minutes.
@@ -166,7 +166,7 @@ meatball-soup:
   meals: [lunch, dinner]
   tags: [russian, soup]
   cover: [broth]
-  ingredients: [550 g ground-turkey, 2 carrot, 10 g dill, 550 g potatoes, 100 g rice, 2 onion, 2 tbsp oil, 2 l water, salt, pepper]
+  ingredients: [550 g ground-turkey, 2 carrot, 10 g dill, 550 g potatoes, 100 g rice, 2 onion, 2 tbsp oil, 1.8 l water, salt, pepper]
   en: |
     Turkey meatball soup
     Grate half the onion, mix it with the turkey, salt and pepper, and roll walnut-size balls with wet hands.
@@ -186,7 +186,7 @@ split-pea-soup:
   meals: [lunch]
   tags: [russian, soup]
   cover: [pumpkin]
-  ingredients: [280 g split-peas, 150 g bacon, 2 carrot, 350 g potatoes, 1 onion, 2 l water, 1 bay-leaf, salt, pepper]
+  ingredients: [280 g split-peas, 150 g bacon, 2 carrot, 350 g potatoes, 1 onion, 1.8 l water, 1 bay-leaf, salt, pepper]
   en: |
     Split pea soup with bacon
     Rinse the peas and simmer them in the unsalted water with the bay leaf for 40 minutes, skimming the foam.
@@ -204,7 +204,7 @@ mushroom-barley-soup:
   meals: [lunch]
   tags: [russian, soup]
   cover: [broth]
-  ingredients: [500 g mushrooms, 600 g potatoes, 15 g dill, 170 g barley, 2 carrot, 2 onion, 45 g butter, 2.2 l water, 6 tbsp sour-cream, salt, pepper]
+  ingredients: [500 g mushrooms, 600 g potatoes, 15 g dill, 170 g barley, 2 carrot, 2 onion, 45 g butter, 2 l water, 6 tbsp sour-cream, salt, pepper]
   en: |
     Mushroom and barley soup
     Rinse the barley and simmer it in the salted water for 30 minutes.

@@ -29,6 +29,12 @@ export function RecipeMenu({
     });
   }
 
+  /** Leaves first, so that the screen never shows its not-found state. */
+  function closeAndDelete(): Promise<void> {
+    navigateBack();
+    return deleteRecipe(recipe);
+  }
+
   const items: (MenuItem | false)[] = [
     {
       title: t(isSaved ? 'common:actions.edit' : 'detail.editCopy'),
@@ -55,7 +61,7 @@ export function RecipeMenu({
       title: t('common:actions.delete'),
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => deleteRecipe(recipe).then(navigateBack),
+      onPress: closeAndDelete,
     },
   ];
   return (

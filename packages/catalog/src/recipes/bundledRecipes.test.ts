@@ -1,0 +1,127 @@
+import { LANGUAGES } from '@tarelka/core/common/language';
+import { MEALS } from '@tarelka/core/diary/meals';
+import { parseIngredientLine } from '@tarelka/core/parsing/parseIngredientLine';
+import { recipeContentSchema } from '@tarelka/core/recipes/recipe';
+import { findCover, renderCoverSvg } from '@tarelka/core/recipes/recipeCover';
+import { computeRecipeNutrition } from '@tarelka/core/recipes/recipeNutrition';
+import { scaleIngredient } from '@tarelka/core/recipes/scaleIngredient';
+import { findStepDurations } from '@tarelka/core/recipes/stepDurations';
+import { describe, expect, test } from 'vitest';
+import { loadBundledRecipes } from '../loadBundledRecipes';
+import { loadCatalog } from '../loadCatalog';
+import { readGeneratedFile } from '../readGeneratedFile';
+import { createIngredientResolver } from './bundledIngredients';
+
+const KCAL_RANGES = {
+  breakfast: [350, 500],
+  lunch: [450, 700],
+  dinner: [450, 700],
+  snack: [120, 280],
+};
+const EXCLUDED_GROUPS =
+  'peanuts treeNuts milk egg gluten soy fish shellfish sesame meat honey'.split(' ');
+
+const catalog = loadCatalog();
+const recipes = loadBundledRecipes('en');
+
+function listGroups(recipe) {
+  return recipe.ingredients.flatMap(({ food }) => catalog.getFood(food.id).groups);
+}
+
+describe.each(LANGUAGES)('bundled recipes in %s', (language) => {
+  const localizedRecipes = loadBundledRecipes(language);
+
+  test('are valid content with every ingredient matched', () => {
+    expect(localizedRecipes.length).toBeGreaterThanOrEqual(150);
+    expect(new Set(localizedRecipes.map(({ title }) => title)).size).toBe(localizedRecipes.length);
+    for (const recipe of localizedRecipes) {
+      expect(recipeContentSchema.safeParse(recipe).error, recipe.id).toBeUndefined();
+      expect(computeRecipeNutrition(recipe).unmatchedCount, recipe.id).toBe(0);
+      expect(recipe.steps.length, recipe.id).toBeGreaterThanOrEqual(2);
+    }
+  });
+
+  test('have lines that state the stored amount, also after scaling', () => {
+    const ingredients = new Map(
+      localizedRecipes.flatMap((recipe) => recipe.ingredients.map((item) => [item.line, item])),
+    );
+    const mismatches = [...ingredients.values()]
+      .flatMap((ingredient) => [ingredient, scaleIngredient(ingredient, 3, language)])
+      .filter(({ line, quantity, unit }) => {
+        const parsed = parseIngredientLine(line);
+        return (
+          Math.abs(parsed.quantity - quantity) > 1e-6 ||
+          (parsed.unit ?? 'piece') !== (unit ?? 'piece')
+        );
+      });
+    expect(mismatches.map(({ line }) => line)).toEqual([]);
+  });
+});
+
+test('both languages name the same durations in each step', () => {
+  const listDurations = (language) =>
+    Object.fromEntries(
+      loadBundledRecipes(language).map(({ id, steps }) => [
+        id,
+        steps.map(findStepDurations).join(' | '),
+      ]),
+    );
+  expect(listDurations('ru')).toEqual(listDurations('en'));
+});
+
+test('every recipe takes 10 to 60 minutes and has a serving that suits its meals', () => {
+  const outliers = recipes.filter((recipe) => {
+    const { kcal } = computeRecipeNutrition(recipe).perServing;
+    const isSuitable = recipe.meals.every(
+      (meal) => kcal >= KCAL_RANGES[meal][0] && kcal <= KCAL_RANGES[meal][1],
+    );
+    return !isSuitable || recipe.minutes < 10 || recipe.minutes > 60;
+  });
+  expect(outliers.map(({ id }) => id)).toEqual([]);
+});
+
+test.each([
+  ['breakfast', 6, 60],
+  ['lunch', 7, 60],
+  ['dinner', 9, 20],
+  ['snack', 6, 60],
+])(
+  '%s has %i vegan recipes within %i minutes that are free of every major allergen',
+  (meal, minCount, maxMinutes) => {
+    const candidates = recipes.filter(
+      (recipe) =>
+        recipe.meals.includes(meal) &&
+        recipe.minutes <= maxMinutes &&
+        !listGroups(recipe).some((group) => EXCLUDED_GROUPS.includes(group)),
+    );
+    expect(candidates.length).toBeGreaterThanOrEqual(minCount);
+  },
+);
+
+test.each([
+  ['red-lentil-dal', ['Indian', 'Quick', 'Vegetarian', 'Vegan', 'Gluten-free', 'Dairy-free']],
+  ['teriyaki-salmon', ['Asian', 'Quick', 'Fish and seafood', 'Dairy-free', 'High protein']],
+  ['blini', ['Russian', 'Vegetarian']],
+])('the diet tags of %s follow from its ingredients', (recipeId, expectedTags) => {
+  expect(recipes.find(({ id }) => id === recipeId).tags).toEqual(expectedTags);
+});
+
+test('every recipe has its own cover, and other recipes get the cover of their meal', () => {
+  const bundle = JSON.parse(readGeneratedFile('recipes.catalog'));
+  for (const recipe of recipes) {
+    expect(findCover(bundle, recipe)).toBe(bundle.covers[recipe.id]);
+    expect(bundle.covers[recipe.id].dishLayers.length, recipe.id).toBeGreaterThan(1);
+    expect(renderCoverSvg(bundle, findCover(bundle, recipe), true)).not.toContain('undefined');
+  }
+  for (const meal of MEALS)
+    expect(findCover(bundle, { illustration: 'constructor', meals: [meal] })).toHaveProperty(
+      'dishLayers',
+    );
+});
+
+test.each([
+  ['2 unknown-key', /names no key/],
+  ['2 tbsp rice', /no mass for unit "tbsp"/],
+])('the reference "%s" fails the build', (reference, expectedError) => {
+  expect(() => createIngredientResolver()(reference)).toThrow(expectedError);
+});

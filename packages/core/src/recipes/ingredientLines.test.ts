@@ -1,0 +1,118 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { describe, expect, test } from 'vitest';
+import {
+  assignIngredientFood,
+  matchIngredientLine,
+  matchIngredientLines,
+  reviseIngredientLine,
+} from './ingredientLines';
+import { recipeIngredientSchema } from './recipe';
+import { computeRecipeNutrition } from './recipeNutrition';
+import { scaleIngredient } from './scaleIngredient';
+
+const options = { catalog: loadCatalog(), language: 'en' } as const;
+
+describe('matchIngredientLines', () => {
+  test.each([
+    ['¼ tsp salt', { quantity: 0.25, unit: 'tsp' }],
+    ['1/2 cup milk', { quantity: 0.5, unit: 'cup' }],
+    ['1 1/2 cups flour', { quantity: 1.5, food: { id: 'flour' } }],
+    ['Мука 200 г', { grams: 200, food: { id: 'flour' } }],
+    ['200 г муки', { grams: 200, food: { id: 'flour' } }],
+    ['1 (14 oz) can tomatoes', { grams: 397, food: { id: 'canned-tomatoes' } }],
+    ['Salt, to taste', { grams: 0, food: { id: 'salt' } }],
+  ])('keeps "%s" beside its amount and match', (line, expected) => {
+    expect(matchIngredientLines([line], options)).toMatchObject([{ line, ...expected }]);
+  });
+
+  test('drops bullets and empty lines, and turns headings into sections', () => {
+    expect(
+      matchIngredientLines(['- 2 eggs\r', ' ', 'For the sauce:', '• 100 g yogurt'], options),
+    ).toMatchObject([
+      { line: '2 eggs', section: null },
+      { line: '100 g yogurt', section: 'For the sauce' },
+    ]);
+  });
+
+  test.each(['999999999 kg flour', '0 g sugar', '1/0 cup milk', '🥕'])(
+    'gives a storable ingredient for "%s"',
+    (line) => {
+      const revised = reviseIngredientLine(
+        matchIngredientLine('1 kg flour', options),
+        line,
+        options,
+      );
+      expect(recipeIngredientSchema.safeParse(revised).error).toBeUndefined();
+    },
+  );
+});
+
+describe('corrections', () => {
+  test('nutrition is partial until the user picks a food for the unmatched line', () => {
+    const [sugar, unknown] = matchIngredientLines(['100 g sugar', '2 tbsp zorblax'], options);
+    expect(computeRecipeNutrition({ ingredients: [sugar, unknown], servings: 2 })).toMatchObject({
+      perServing: { kcal: 193.5 },
+      unmatchedCount: 1,
+    });
+    const corrected = assignIngredientFood(unknown, options.catalog.getFood('honey'));
+    expect(corrected).toMatchObject({ line: '2 tbsp zorblax', grams: 42 });
+    expect(computeRecipeNutrition({ ingredients: [sugar, corrected], servings: 2 })).toMatchObject({
+      perServing: { kcal: 257.3 },
+      unmatchedCount: 0,
+    });
+  });
+
+  test('a corrected food and mass survive a new quantity but not a new name', () => {
+    const onion = matchIngredientLine('2 onions', options);
+    const corrected = {
+      ...assignIngredientFood(onion, options.catalog.getFood('shallot')),
+      grams: 50,
+    };
+    expect(reviseIngredientLine(corrected, '3 onions, sliced', options)).toMatchObject({
+      grams: 75,
+      food: { id: 'shallot' },
+    });
+    expect(reviseIngredientLine(corrected, '100 g carrots', options)).toMatchObject({
+      grams: 100,
+      food: { id: 'carrot' },
+    });
+  });
+
+  test('a new package size or an excessive quantity is not scaled from the previous mass', () => {
+    const can = matchIngredientLine('1 (14 oz) can tomatoes', options);
+    expect(reviseIngredientLine(can, '1 (28 oz) can tomatoes', options).grams).toBe(794);
+    expect(
+      reviseIngredientLine({ ...can, grams: 240 }, '9000 (14 oz) can tomatoes', options).grams,
+    ).toBeNull();
+  });
+});
+
+describe('scaleIngredient', () => {
+  test.each([
+    ['150 g rice', 2, '300 g rice'],
+    ['100g rice', 1 / 3, '33g rice'],
+    ['1 1/2 cups flour', 0.5, '¾ cup flour'],
+    ['1 cup (120 g) flour', 2, '2 cups (240 g) flour'],
+    ['1 (14 oz) can tomatoes', 2, '2 (14 oz) cans tomatoes'],
+    ['2-3 cloves garlic', 2, '4–6 cloves garlic'],
+    ['1 large onion, cut into 2 cm cubes', 3, '3 large onions, cut into 2 cm cubes'],
+    ['1 egg yolk', 2, '2 egg yolks'],
+    ['2 egg whites', 2, '4 egg whites'],
+    ['1 tsp black pepper', 2, '2 tsp black pepper'],
+    ['1 cup plus 2 tbsp 2% milk', 2, '2 cups plus 4 tbsp 2% milk'],
+    ['a handful of spinach', 2, 'a handful of spinach × 2'],
+    ['Salt, to taste', 2, 'Salt, to taste'],
+  ])('scales "%s" by %d', (line, factor, expected) => {
+    expect(scaleIngredient(matchIngredientLine(line, options), factor, 'en').line).toBe(expected);
+  });
+
+  test.each([
+    ['Молоко 3,2% — 0,5 л', 3, 'Молоко 3,2% — 1,5 л'],
+    ['1 яйцо', 5, '5 яиц'],
+    ['Чеснок — 2 зубчика', 0.5, 'Чеснок — 1 зубчик'],
+    ['1 столовая ложка сахара', 2, '2 столовые ложки сахара'],
+    ['полстакана муки', 4, '2 стакана муки'],
+  ])('scales "%s" by %d', (line, factor, expected) => {
+    expect(scaleIngredient(matchIngredientLine(line, options), factor, 'ru').line).toBe(expected);
+  });
+});
