@@ -1,0 +1,13 @@
+import { getErrorCode } from '@tarelka/core/api/errors';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function ErrorNotice({ error }: { error: unknown }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <p role="alert" className="notice error">
+      {t([`errors.${getErrorCode(error)}`, 'errors.unexpected'])}
+    </p>
+  );
+}
