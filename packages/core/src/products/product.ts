@@ -4,7 +4,6 @@ import { foodSchema, type Food } from '../foods/food';
 
 /** In ascending precedence: USDA rows come from manufacturers and win a shared barcode. */
 export const PRODUCT_DATASETS = ['openFoodFacts', 'usda'] as const;
-export type ProductDataset = (typeof PRODUCT_DATASETS)[number];
 
 /** A food as the `/foods` endpoints return it. */
 export const foodResourceSchema = foodSchema.extend({
