@@ -1,37 +1,61 @@
 import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
-import { createDinnerSlot, createSampleContext, saveSamplePlan } from '@tarelka/dev-server/samplePlans';
+import {
+  createDinnerSlot,
+  createSampleContext,
+  saveSamplePlan,
+} from '@tarelka/dev-server/samplePlans';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { getListItem, getSlotRow, MONDAY, MONDAY_MORNING, openView, TUESDAY } from './planningSupport';
+import {
+  getListItem,
+  getSlotRow,
+  MONDAY,
+  MONDAY_MORNING,
+  openView,
+  TUESDAY,
+} from './planningSupport';
 
-test('a household of 4 that avoids peanuts gets a week of 4 servings without them', { tag: '@acceptance' }, async ({ server, openApp }) => {
-  const page = await openApp({ user: await server.createUser(), path: '/plan', time: MONDAY_MORNING });
-  await getButton(page, 'Set up household').click();
-  await getButton(page, 'Increase: People').click({ clickCount: 3 });
-  await page.getByRole('checkbox', { name: 'Peanuts' }).click();
-  await getField(page, 'Other foods or dishes').fill('peanut butter');
-  await getButton(page, 'Add to likes').click();
-  await expect(page.getByTestId('typed-term')).toContainText('Understood as: Peanut butter');
-  await getField(page, 'Anything else to avoid').fill('лук');
-  await getButton(page, 'Generate plan').click();
+test(
+  'a household of 4 that avoids peanuts gets a week of 4 servings without them',
+  { tag: '@acceptance' },
+  async ({ server, openApp }) => {
+    const page = await openApp({
+      user: await server.createUser(),
+      path: '/plan',
+      time: MONDAY_MORNING,
+    });
+    await getButton(page, 'Set up household').click();
+    await getButton(page, 'Increase: People').click({ clickCount: 3 });
+    await page.getByRole('checkbox', { name: 'Peanuts' }).click();
+    await getField(page, 'Other foods or dishes').fill('peanut butter');
+    await getButton(page, 'Add to likes').click();
+    await expect(page.getByTestId('typed-term')).toContainText('Understood as: Peanut butter');
+    await getField(page, 'Anything else to avoid').fill('лук');
+    await getButton(page, 'Generate plan').click();
 
-  const slots = page.getByTestId(/^plan-slot-/);
-  await expect(slots.filter({ hasText: /4\sservings/ })).toHaveCount(28);
-  for (const title of await slots.getByTestId('meal-title').allTextContents()) {
-    const { ingredients } = loadBundledRecipes('en').find((recipe) => recipe.title === title);
-    expect(ingredients.map(({ line }) => line).join()).not.toMatch(/peanut|satay|onion/i);
-  }
+    const slots = page.getByTestId(/^plan-slot-/);
+    await expect(slots.filter({ hasText: /4\sservings/ })).toHaveCount(28);
+    for (const title of await slots.getByTestId('meal-title').allTextContents()) {
+      const { ingredients } = loadBundledRecipes('en').find((recipe) => recipe.title === title);
+      expect(ingredients.map(({ line }) => line).join()).not.toMatch(/peanut|satay|onion/i);
+    }
 
-  await getButton(page, 'Week options').click();
-  await getButton(page, /^Generate again/).click();
-  await expect(page.getByTestId('paywall')).toBeVisible();
-});
+    await getButton(page, 'Week options').click();
+    await getButton(page, /^Generate again/).click();
+    await expect(page.getByTestId('paywall')).toBeVisible();
+  },
+);
 
-test('a meal is swapped, resized, locked, moved, skipped and logged from Home and the Diary', async ({ server, openApp }) => {
+test('a meal is swapped, resized, locked, moved, skipped and logged from Home and the Diary', async ({
+  server,
+  openApp,
+}) => {
   const user = await server.createUser();
   await saveSamplePlan(user, MONDAY, createSampleContext({ people: 2 }));
   const page = await openApp({ user, path: '/plan', time: MONDAY_MORNING });
-  const [mondayDinner, tuesdayDinner] = [MONDAY, TUESDAY].map((date) => getSlotRow(page, date, 'dinner'));
+  const [mondayDinner, tuesdayDinner] = [MONDAY, TUESDAY].map((date) =>
+    getSlotRow(page, date, 'dinner'),
+  );
 
   await getButton(page, 'Swap: Tuesday, dinner').click();
   const alternative = page.getByTestId('alternative').first();
@@ -63,10 +87,15 @@ test('a meal is swapped, resized, locked, moved, skipped and logged from Home an
   await expect(getVisibleTestId(page, 'planned-meal')).toHaveCount(2);
 });
 
-test('an avoided food from another device replaces a meal and blocks its recipe; others reach the plan and list', async ({ server, openApp }) => {
+test('an avoided food from another device replaces a meal and blocks its recipe; others reach the plan and list', async ({
+  server,
+  openApp,
+}) => {
   const user = await server.createUser();
   const context = createSampleContext({ meals: ['dinner'] });
-  const [noodles, shakshuka] = ['peanut-noodles', 'shakshuka'].map((id) => context.recipesById.get(id).title);
+  const [noodles, shakshuka] = ['peanut-noodles', 'shakshuka'].map(
+    (id) => context.recipesById.get(id).title,
+  );
   await saveSamplePlan(user, MONDAY, context, [createDinnerSlot(MONDAY, 'peanut-noodles')]);
   const page = await openApp({ user, path: '/plan', time: MONDAY_MORNING });
   await expect(getSlotRow(page, MONDAY, 'dinner')).toContainText(noodles);
@@ -77,7 +106,7 @@ test('an avoided food from another device replaces a meal and blocks its recipe;
   await getButton(page, 'Got it').click();
 
   async function openRecipe(title) {
-    await getField(page, /^Search/).fill(title);
+    await getField(page, 'Title or ingredient').fill(title);
     await getVisibleTestId(page, 'recipe-row').filter({ hasText: title }).click();
   }
   await openView(page, 'Recipes');
@@ -100,7 +129,9 @@ test('an avoided food from another device replaces a meal and blocks its recipe;
   await getButton(page, 'Send to list').waitFor();
   await getButton(page, 'Back').click();
   await openView(page, 'Week');
-  await expect(getSlotRow(page, TUESDAY, 'breakfast')).toContainText(`${servings} servings${shakshuka}`);
+  await expect(getSlotRow(page, TUESDAY, 'breakfast')).toContainText(
+    `${servings} servings${shakshuka}`,
+  );
   await openView(page, 'List');
   await expect(getListItem(page, /^Egg, \d+\spieces/)).toBeVisible();
   await expect(page.getByTestId('shopping-sources')).toContainText(`${servings} servings`);

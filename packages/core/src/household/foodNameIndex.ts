@@ -18,12 +18,15 @@ export interface Mention {
   members?: string;
 }
 
+const MAX_CACHED_WORD_COUNT = 50_000;
+
 const stemsByWord = new Map<string, string>();
 const nameStemsByFood = new WeakMap<CatalogFood, string[][]>();
 const triesByCatalog = new WeakMap<Catalog, NameNode>();
 
 /** Lists the stems of the words of `text`, without its numbers. */
 export function listStems(text: string): string[] {
+  if (stemsByWord.size > MAX_CACHED_WORD_COUNT) stemsByWord.clear();
   const stems: string[] = [];
   for (const word of tokenizeText(text)) {
     if (word < 'a') continue;

@@ -62,9 +62,9 @@ export function createAssignment(
   return { candidate, fixedCost, cells };
 }
 
-/** Cell offsets from a lunch or dinner to the main meals around it. */
-const MAIN_MEAL_OFFSETS: Record<Meal, number[]> = {
-  breakfast: [],
+/** Cell offsets to the meals whose main protein should differ from this one's. */
+const NEIGHBOR_OFFSETS: Record<Meal, number[]> = {
+  breakfast: [-4, 4],
   lunch: [-3, 1],
   dinner: [-4, -1, 3, 4],
   snack: [],
@@ -114,7 +114,7 @@ export class WeekState {
         }
       }
       if (!candidate.proteinGroup) continue;
-      for (const offset of MAIN_MEAL_OFFSETS[meal]) {
+      for (const offset of NEIGHBOR_OFFSETS[meal]) {
         if (this.getCell(cellIndex + offset)?.proteinGroup === candidate.proteinGroup)
           cost += WEIGHTS.sameProteinInSuccession;
       }

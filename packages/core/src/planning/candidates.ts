@@ -6,7 +6,7 @@ import { findPurchasedFood, isDefaultStaple, isPerishable } from '../shopping/pr
 import type { PlanContext } from './planContext';
 import type { EmptyReason } from './slots';
 
-const PROTEIN_GROUPS = ['pork', 'beef', 'poultry', 'fish', 'shellfish'] as const;
+const PROTEIN_GROUPS = ['pork', 'beef', 'poultry', 'fish', 'shellfish', 'egg'] as const;
 /** A smaller amount per serving is a seasoning, and does not make a dish a liked one. */
 const MIN_MAIN_INGREDIENT_GRAMS = 15;
 

@@ -42,7 +42,7 @@ export function listFoodUnits(food: CatalogFood, keys: readonly UnitKey[]): Food
 
 function isCountableProduce(unit: FoodUnit, grams: number): boolean {
   if (unit.key === 'bunch') return unit.grams <= MAX_BUNCH_GRAMS;
-  if (unit.key === 'stalk') return unit.grams <= MAX_STALK_GRAMS;
+  if (unit.key === 'stalk' && unit.grams > MAX_STALK_GRAMS) return false;
   return (
     grams <= MAX_PRODUCE_PIECE_COUNT * unit.grams &&
     (unit.key === 'head' || unit.grams >= MIN_PRODUCE_PIECE_GRAMS)

@@ -14,7 +14,7 @@ import { IconButton } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { FormField } from '../ui/FormField';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { TypedTermRow } from './TypedTermRow';
 
 /** `rare` chips appear on request, or while they are selected. */
@@ -31,7 +31,6 @@ const PRESETS: Record<PreferenceKind, { common: Preset[]; rare: Preset[] }> = {
       'shellfish',
       'sesame',
       'pork',
-      ...DIETS,
     ],
     rare: ['meat', 'beef', 'poultry', 'mushrooms', 'mustard', 'celery', 'honey', 'alcohol'],
   },
@@ -52,6 +51,20 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
   const isSelected = (preset: Preset): boolean =>
     terms.some((term) => 'preset' in term && term.preset === preset);
   const shownRare = isExpanded ? rare : rare.filter(isSelected);
+
+  function renderChip(preset: Preset): ReactElement {
+    return (
+      <Chip
+        key={preset}
+        label={t(`presets.${preset}`)}
+        isSelected={isSelected(preset)}
+        onPress={() =>
+          isSelected(preset) ? removeTerm(kind, { preset }) : addTerms(kind, [{ preset }])
+        }
+      />
+    );
+  }
+
   return (
     <Section title={t(`${kind}.title`)}>
       <Card testID={`preferences-${kind}`}>
@@ -59,20 +72,19 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
           {t(`${kind}.hint`)}
         </AppText>
         <Row isWrapping>
-          {[...common, ...shownRare].map((preset) => (
-            <Chip
-              key={preset}
-              label={t(`presets.${preset}`)}
-              isSelected={isSelected(preset)}
-              onPress={() =>
-                isSelected(preset) ? removeTerm(kind, { preset }) : addTerms(kind, [{ preset }])
-              }
-            />
-          ))}
+          {[...common, ...shownRare].map(renderChip)}
           {shownRare.length < rare.length && (
             <Chip icon="chevron-down" label={t('terms.more')} onPress={() => setIsExpanded(true)} />
           )}
         </Row>
+        {kind === 'avoid' && (
+          <Column gap="xs">
+            <AppText variant="smallStrong" color="secondary">
+              {t('terms.diet')}
+            </AppText>
+            <Row isWrapping>{DIETS.map(renderChip)}</Row>
+          </Column>
+        )}
         <FormField
           control={form.control}
           name="text"

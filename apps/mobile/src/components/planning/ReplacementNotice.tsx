@@ -1,17 +1,19 @@
 import { getActiveReplacement } from '@tarelka/core/planning/slots';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { WeekPlan } from '../../stores/planning/planStore';
 import { dismissReplacementNotice } from '../../stores/planning/slotActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 
 /** Lists the recipes that were taken out of the week automatically, with the cause of each. */
 export function ReplacementNotice({ plan }: { plan: WeekPlan }): ReactElement | null {
   const { t } = useTranslation('planning');
   const { language } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
   const replacements = plan.slots.flatMap((slot) => getActiveReplacement(slot) ?? []);
   if (replacements.length === 0) return null;
   const descriptions = replacements.map(({ violation, recipeId }) => {
@@ -22,18 +24,30 @@ export function ReplacementNotice({ plan }: { plan: WeekPlan }): ReactElement | 
     const title = plan.recipesById.get(recipeId ?? '')?.title;
     return `${cause} ${title ? t('replaced.substitute', { title }) : t('replaced.emptied')}`;
   });
+  const distinctDescriptions = [...new Set(descriptions)];
+  const isCollapsed = !isExpanded && distinctDescriptions.length > 1;
   return (
     <Notice tone="warning" message={t('replaced.title', { count: replacements.length })}>
-      {[...new Set(descriptions)].map((description) => (
-        <AppText key={description} variant="small" color="secondary">
-          {description}
-        </AppText>
-      ))}
-      <Button
-        variant="secondary"
-        label={t('replaced.dismiss')}
-        onPress={() => dismissReplacementNotice(plan.weekStart)}
-      />
+      {!isCollapsed &&
+        distinctDescriptions.map((description) => (
+          <AppText key={description} variant="small" color="secondary">
+            {description}
+          </AppText>
+        ))}
+      <Row justify="flex-end" isWrapping>
+        {isCollapsed && (
+          <Button
+            variant="text"
+            label={t('replaced.details')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        <Button
+          variant="text"
+          label={t('replaced.dismiss')}
+          onPress={() => dismissReplacementNotice(plan.weekStart)}
+        />
+      </Row>
     </Notice>
   );
 }

@@ -41,10 +41,12 @@ export function ItemRow({
     <View testID="shopping-item" style={styles.row}>
       {/* The whole row is the control, so the checkbox only shows its state. */}
       <View aria-hidden {...INERT_PROPS} style={styles.checkboxFrame}>
+        {/* The unchecked web checkbox is always white, so an outline stands in for it. */}
+        <View style={[styles.checkbox, styles.outline, { borderColor: colors.strongBorder }]} />
         <Checkbox
           value={isChecked}
-          color={isChecked ? colors.success : colors.strongBorder}
-          style={styles.checkbox}
+          color={colors.success}
+          style={[styles.checkbox, !isChecked && styles.hidden]}
         />
       </View>
       <Touchable
@@ -85,7 +87,14 @@ export function ItemRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   checkboxFrame: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
-  checkbox: { width: CHECKBOX_SIZE, height: CHECKBOX_SIZE, borderRadius: radii.tag },
+  checkbox: {
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    borderRadius: radii.tag,
+    overflow: 'hidden',
+  },
+  outline: { position: 'absolute', borderWidth: 2 },
+  hidden: { opacity: 0 },
   control: {
     flex: 1,
     justifyContent: 'center',

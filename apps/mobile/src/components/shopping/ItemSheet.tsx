@@ -15,6 +15,7 @@ import {
 import { useAmountFormatter } from '../../hooks/shopping/useAmountFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
 import { deleteItem, editItem } from '../../stores/shopping/itemActions';
+import { showErrorToast } from '../../stores/toastStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
@@ -59,7 +60,7 @@ export function ItemSheet({
       isStaple: item.isStaple,
     },
   });
-  const { dirtyFields } = formState;
+  const { dirtyFields, defaultValues } = formState;
   const values = watch();
 
   const saveItem = handleSubmit(async ({ name, count, unitIndex, aisle, isStaple }) => {
@@ -70,14 +71,19 @@ export function ItemSheet({
       ...(isAmountEdited &&
         unit &&
         count !== null && { amount: { ...unit, quantity: count * unit.quantity } }),
-      ...(aisle !== item.aisle && { aisle }),
-      ...(isStaple !== item.isStaple && { isStaple }),
+      ...(aisle !== defaultValues?.aisle && { aisle }),
+      ...(isStaple !== defaultValues?.isStaple && { isStaple }),
     });
     onClose();
   });
 
+  /** Dismissing the sheet keeps valid edits, so that a stray swipe loses no typing. */
+  function dismissSheet(): void {
+    void saveItem().catch(showErrorToast).finally(onClose);
+  }
+
   return (
-    <Sheet title={item.product.name[language]} onClose={onClose}>
+    <Sheet title={item.product.name[language]} onClose={dismissSheet}>
       {item.recipeNames.length > 0 && (
         <AppText variant="small" color="secondary">
           {t('edit.recipes', { list: item.recipeNames.map((name) => name[language]).join(' · ') })}

@@ -35,6 +35,10 @@ export function usePlanFormatters(): PlanFormatters {
     formatSlot: ({ date, meal }) =>
       `${formatWeekday(date)}, ${t(`common:meals.${meal}`).toLowerCase()}`,
     formatPortion: ({ portion, nutrients }) =>
-      t('portion', { portion: formatNumber(portion, 2), kcal: formatKcal(nutrients.kcal) }),
+      t('portion', {
+        count: portion,
+        portion: formatNumber(portion, 2),
+        kcal: formatKcal(nutrients.kcal),
+      }),
   };
 }

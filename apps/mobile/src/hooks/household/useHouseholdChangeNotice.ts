@@ -1,0 +1,15 @@
+import { useEffect, useRef } from 'react';
+import { i18n } from '../../i18n';
+import { usePullProgress } from '../../stores/syncStore';
+import { showToast } from '../../stores/toastStore';
+
+/** Tells a removed member, and a joining member's other devices, why the plan and list changed. */
+export function useHouseholdChangeNotice(): void {
+  const householdId = usePullProgress().data?.householdId;
+  const previousId = useRef(householdId);
+  useEffect(() => {
+    if (previousId.current && householdId && previousId.current !== householdId)
+      showToast({ message: i18n.t('household:changed') });
+    previousId.current = householdId;
+  }, [householdId]);
+}
