@@ -2,5 +2,8 @@ import { FakeHealthSource } from '@tarelka/dev-fakes/FakeHealthSource';
 import type { HealthServices } from '../../src/services/health/types';
 
 export function createHealthTestServices(): HealthServices {
-  return { healthSource: new FakeHealthSource({ getTime: () => Date.now() }) };
+  return {
+    healthSource: new FakeHealthSource({ getTime: () => Date.now() }),
+    exerciseVideos: { Player: () => null, pickVideo: async () => null },
+  };
 }

@@ -24,6 +24,7 @@ export const sampleRecords = {
     category: 'strength',
     level: 'beginner',
     restSeconds: 60,
+    videoMediaIds: [],
     exercises: [
       {
         exerciseId: 'squat',
@@ -32,6 +33,7 @@ export const sampleRecords = {
         amount: 12,
         unit: 'reps',
         videoUrl: null,
+        videoMediaId: null,
       },
       {
         exerciseId: 'plank',
@@ -40,6 +42,7 @@ export const sampleRecords = {
         amount: 30,
         unit: 'seconds',
         videoUrl: null,
+        videoMediaId: null,
       },
     ],
   },

@@ -1,3 +1,45 @@
-import type { SeedContext } from './seedContext';
+import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
+import { addDays, listDates } from '@tarelka/core/common/dates';
+import type { ActivityValues } from '@tarelka/core/workouts/activity';
+import { ACTIVITY_TYPE_BY_CATEGORY, estimateWorkoutMinutes } from '@tarelka/core/workouts/workout';
+import { sampleRecords as reminderSamples } from '@tarelka/dev-fakes/sampleRecords/reminders';
+import { createSampleActivity, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/workouts';
+import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
 
-export async function seedWorkouts(_seed: SeedContext): Promise<void> {}
+const SEEDED_FEELINGS = [4, 3, 5, 4, 2] as const;
+
+function createActivities(date: string, dayIndex: number): ActivityValues[] {
+  const feeling = SEEDED_FEELINGS[dayIndex % SEEDED_FEELINGS.length] ?? null;
+  const workouts = BUNDLED_WORKOUTS.filter(({ level }) => level !== 'advanced');
+  const workout = workouts[dayIndex % workouts.length];
+  if (workout && dayIndex % 3 === 2) {
+    const { id: workoutId, title, category } = workout;
+    return [
+      createSampleActivity({
+        date,
+        feeling,
+        workoutId,
+        title,
+        type: ACTIVITY_TYPE_BY_CATEGORY[category],
+        minutes: estimateWorkoutMinutes(workout),
+      }),
+    ];
+  }
+  return dayIndex % 7 === 1
+    ? [createSampleActivity({ date, feeling, type: 'swimming', minutes: 40 })]
+    : [];
+}
+
+export async function seedWorkouts({ demoUser, today }: SeedContext): Promise<void> {
+  const reminder = reminderSamples.reminders;
+  await demoUser.saveRecords(
+    'activities',
+    listDates(addDays(today, -SEEDED_DAY_COUNT), SEEDED_DAY_COUNT).flatMap(createActivities),
+  );
+  await demoUser.saveRecords('customWorkouts', [sampleRecords.customWorkouts]);
+  await demoUser.saveRecords('reminders', [
+    reminder,
+    { ...reminder, kind: 'workout', time: '18:30', days: [1, 3, 5] },
+    { ...reminder, kind: 'weighIn', time: '07:30', days: [6], enabled: false },
+  ]);
+}

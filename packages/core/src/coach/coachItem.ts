@@ -6,7 +6,7 @@ import { workoutIdSchema } from '../workouts/activity';
 
 export const COACH_KINDS = ['move', 'food', 'habit'] as const;
 export type CoachKind = (typeof COACH_KINDS)[number];
-export const MAX_COACH_ITEM_COUNT = 6;
+export const MAX_COACH_ITEM_COUNT = 10;
 
 const TASK_CODES = [
   'custom',
@@ -43,7 +43,7 @@ const REASON_CODES = [
   'kcalGap',
   'sugarGap',
   'waterGap',
-  'noGaps',
+  'produceBenefit',
   'noDiary',
   'shortSleep',
   'waterTarget',
@@ -89,15 +89,20 @@ export const coachItemSchema = z.object({
 });
 export type CoachItem = z.infer<typeof coachItemSchema>;
 
+/** Gives each suggestion the first slot of its kind that `keptItems` do not occupy. */
 export function createCoachItems(
   date: string,
   suggestions: readonly CoachSuggestion[],
+  keptItems: readonly CoachItem[] = [],
 ): CoachItem[] {
-  return COACH_KINDS.flatMap((kind) =>
-    suggestions
-      .filter((suggestion) => suggestion.kind === kind)
-      .map((suggestion, index) => ({ date, slot: `${kind}:${index}`, suggestion, done: false })),
-  );
+  const usedSlots = new Set(keptItems.map(({ slot }) => slot));
+  return suggestions.map((suggestion) => {
+    let index = 0;
+    while (usedSlots.has(`${suggestion.kind}:${index}`)) index += 1;
+    const slot = `${suggestion.kind}:${index}`;
+    usedSlots.add(slot);
+    return { date, slot, suggestion, done: false };
+  });
 }
 
 /** Orders items as movement, food, habits. */

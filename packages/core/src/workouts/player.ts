@@ -22,7 +22,6 @@ export interface PlayerStep {
 /** Holds instants instead of countdowns, so it stays valid while the process is not running. */
 export interface PlayerState {
   workout: Workout;
-  startMs: number;
   /** Equals the step count once the workout has ended. */
   stepIndex: number;
   stepStartMs: number;
@@ -59,14 +58,7 @@ export function getCurrentStep(state: PlayerState): PlayerStep | undefined {
 }
 
 export function createPlayerState(workout: Workout, timeMs: number): PlayerState {
-  return {
-    workout,
-    startMs: timeMs,
-    stepIndex: 0,
-    stepStartMs: timeMs,
-    pauseStartMs: null,
-    activeMs: 0,
-  };
+  return { workout, stepIndex: 0, stepStartMs: timeMs, pauseStartMs: null, activeMs: 0 };
 }
 
 export function getStepElapsedMs(state: PlayerState, timeMs: number): number {
@@ -136,4 +128,9 @@ export function getActiveMinutes(state: PlayerState): number {
     ACTIVITY_MINUTES_RANGE.min,
     ACTIVITY_MINUTES_RANGE.max,
   );
+}
+
+/** Counts back from the end, so that a workout resumed on a later date is logged on that date. */
+export function getActivityStartMs(endedState: PlayerState, minutes: number): number {
+  return endedState.stepStartMs - minutes * MINUTE_MS;
 }

@@ -34,6 +34,8 @@ const workoutExerciseSchema = z.object({
   amount: z.int().min(EXERCISE_AMOUNT_RANGE.min).max(EXERCISE_AMOUNT_RANGE.max),
   unit: z.enum(EXERCISE_UNITS),
   videoUrl: videoUrlSchema.nullable(),
+  /** The user's own recording; it takes precedence over `videoUrl`. */
+  videoMediaId: z.uuid().nullable(),
 });
 export type WorkoutExercise = z.infer<typeof workoutExerciseSchema>;
 

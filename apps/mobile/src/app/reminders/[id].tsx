@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderForm } from '../../components/reminders/ReminderForm';
 import { QueryScreen } from '../../components/ui/QueryView';
+import { useFirstResult } from '../../hooks/useFirstResult';
 import { useReminder } from '../../stores/reminders/reminderStore';
 
 export default function EditReminderRoute(): ReactElement {
   const { t } = useTranslation('reminders');
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen title={t('editTitle')} query={useReminder(id)}>
+    <QueryScreen title={t('editTitle')} query={useFirstResult(useReminder(id))}>
       {(reminder) => <ReminderForm reminder={reminder} />}
     </QueryScreen>
   );

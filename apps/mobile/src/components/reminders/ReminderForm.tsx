@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MEALS, type Meal } from '@tarelka/core/diary/meals';
+import { pickChangedFields } from '@tarelka/core/common/changedFields';
+import type { Meal } from '@tarelka/core/diary/meals';
 import {
   REMINDER_KINDS,
   reminderSchema,
@@ -13,15 +14,14 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createTextFieldSchema } from '../../hooks/formSchemas';
-import { navigateBack } from '../../hooks/navigation';
-import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditorExit } from '../../hooks/useEditorExit';
 import { i18n } from '../../i18n';
 import {
   createReminder,
   deleteReminder,
   updateReminder,
 } from '../../stores/reminders/reminderStore';
+import { MealChips } from '../diary/MealChips';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
@@ -68,14 +68,13 @@ export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElemen
   });
   const [kind, meal, time] = useWatch({ control, name: ['kind', 'meal', 'time'] });
   const { field: daysField, fieldState: daysState } = useController({ control, name: 'days' });
-  const releaseGuard = useDiscardGuard(formState.isDirty);
-  const closeAfter = useAction(async (write: () => Promise<void>) => {
-    await write();
-    releaseGuard();
-    navigateBack();
-  });
+  const exitEditor = useEditorExit(formState.isDirty);
   const submitForm = handleSubmit((values) =>
-    closeAfter.run(() => (reminder ? updateReminder(reminder.id, values) : createReminder(values))),
+    exitEditor.run(() =>
+      reminder
+        ? updateReminder(reminder.id, pickChangedFields(reminder, values))
+        : createReminder(values),
+    ),
   );
 
   /** A new reminder's time follows its subject until the user picks another. */
@@ -95,14 +94,14 @@ export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElemen
             icon="trash-outline"
             color="error"
             label={t('common:actions.delete')}
-            onPress={() => closeAfter.run(() => deleteReminder(reminder.id))}
+            onPress={() => exitEditor.run(() => deleteReminder(reminder.id))}
           />
         )
       }
       footer={
         <Button
           label={t('common:actions.save')}
-          isBusy={closeAfter.isPending}
+          isBusy={exitEditor.isPending}
           onPress={submitForm}
         />
       }
@@ -121,12 +120,7 @@ export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElemen
       </Section>
       {kind === 'meal' && (
         <Section title={t('meal')}>
-          <ChipGroup
-            label={t('meal')}
-            value={meal}
-            options={MEALS.map((value) => ({ value, label: t(`common:meals.${value}`) }))}
-            onChange={(value) => selectSubject(kind, value)}
-          />
+          <MealChips value={meal} onChange={(value) => selectSubject(kind, value)} />
         </Section>
       )}
       {kind === 'custom' && (

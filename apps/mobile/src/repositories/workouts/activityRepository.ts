@@ -1,9 +1,19 @@
 import { addDays, type LocalDate } from '@tarelka/core/common/dates';
-import type { Activity } from '@tarelka/core/workouts/activity';
+import type { Activity, ActivityValues } from '@tarelka/core/workouts/activity';
 import { mergeSessions, type TrainingSession } from '@tarelka/core/workouts/sessions';
+import { completeMovementItems } from '../coach/coachRepository';
 import { listSamples } from '../health/sampleRepository';
 import type { RecordReader } from '../sync/RecordReader';
 import type { RecordRepository } from '../sync/RecordRepository';
+import type { RecordWriter } from '../sync/RecordWriter';
+
+export async function insertActivity(
+  writer: RecordWriter,
+  activity: ActivityValues,
+): Promise<void> {
+  await writer.saveRecords('activities', [activity]);
+  await completeMovementItems(writer, activity);
+}
 
 export function listActivities(
   reader: RecordReader,

@@ -1,4 +1,14 @@
+import { coachTask } from '@tarelka/core/coach/endpoints';
 import type { ServerModule } from '../../serverModule';
+import { registerAiTask } from '../ai/registerAiTask';
+import { proposePlan } from './service';
 import { coachItems } from './tables';
 
-export const coachModule: ServerModule = { syncedTables: { coachItems } };
+export const coachModule: ServerModule = {
+  syncedTables: { coachItems },
+  registerRoutes(server) {
+    registerAiTask(server, coachTask, async ({ input, model }) => ({
+      items: await proposePlan(input, model),
+    }));
+  },
+};

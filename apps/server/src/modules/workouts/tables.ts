@@ -47,6 +47,7 @@ export const customWorkouts = pgTable(
     level: text('level', { enum: WORKOUT_LEVELS }).notNull(),
     restSeconds: integer('rest_seconds').notNull(),
     exercises: jsonb('exercises').$type<WorkoutExercise[]>().notNull(),
+    videoMediaIds: jsonb('video_media_ids').$type<string[]>().notNull(),
   },
   (table) => [
     ...createSyncedIndexes(table),

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/ui/QueryView';
+import { ActivityForm } from '../../components/workouts/ActivityForm';
+import { useFirstResult } from '../../hooks/useFirstResult';
+import { useActivity } from '../../stores/workouts/activityStore';
+
+export default function EditActivityRoute(): ReactElement {
+  const { t } = useTranslation('workouts');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen title={t('activity.title')} query={useFirstResult(useActivity(id))}>
+      {(activity) => <ActivityForm activity={activity} />}
+    </QueryScreen>
+  );
+}

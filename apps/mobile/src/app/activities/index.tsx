@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/Button';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { SessionHistory } from '../../components/workouts/SessionHistory';
+import { useSessionHistory } from '../../stores/workouts/activityStore';
+
+export default function ActivityHistoryRoute(): ReactElement {
+  const { t } = useTranslation('workouts');
+  const history = useSessionHistory();
+  return (
+    <Screen
+      title={t('history.title')}
+      isScrollable={!history.data?.length}
+      footer={
+        <Button
+          icon="add"
+          label={t('activity.log')}
+          onPress={() => router.push('/activities/new')}
+        />
+      }
+    >
+      <QueryView query={history}>{(sessions) => <SessionHistory sessions={sessions} />}</QueryView>
+    </Screen>
+  );
+}

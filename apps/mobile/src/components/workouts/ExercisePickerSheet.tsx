@@ -1,0 +1,60 @@
+import { EXERCISES } from '@tarelka/catalog/workouts/exercises';
+import { normalizeText } from '@tarelka/core/common/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import {
+  createExerciseFormValues,
+  type ExerciseFormValues,
+} from '../../hooks/workouts/workoutForm';
+import { ListGroup, ListRow } from '../ui/List';
+import { Sheet } from '../ui/Sheet';
+import { SearchField } from '../ui/TextField';
+import { ExerciseThumbnail } from './ExerciseIllustration';
+
+interface ExercisePickerSheetProps {
+  onSelect: (exercise: ExerciseFormValues) => void;
+  onClose: () => void;
+}
+
+/** Makes "push up", "push-up" and "pushup" equal. */
+function createSearchKey(text: string): string {
+  return normalizeText(text).replace(/[\s’'-]/g, '');
+}
+
+export function ExercisePickerSheet({ onSelect, onClose }: ExercisePickerSheetProps): ReactElement {
+  const { t } = useTranslation('workouts');
+  const { language } = useFormatters();
+  const [query, setQuery] = useState('');
+  const typedName = query.trim();
+  const queryKey = createSearchKey(query).replace(/(?<=..)s$/, '');
+  const matches = Object.entries(EXERCISES).filter(([, { name }]) =>
+    Object.values(name).some((text) => createSearchKey(text).includes(queryKey)),
+  );
+  const ownExerciseRow = (
+    <ListRow
+      leading={<ExerciseThumbnail exerciseId={null} />}
+      title={typedName ? t('builder.addNamed', { name: typedName }) : t('builder.ownExercise')}
+      trailing={null}
+      onPress={() => onSelect(createExerciseFormValues(null, typedName))}
+    />
+  );
+  return (
+    <Sheet title={t('builder.addExercise')} onClose={onClose}>
+      <SearchField label={t('builder.search')} value={query} onChangeText={setQuery} />
+      <ListGroup>
+        {typedName === '' && ownExerciseRow}
+        {matches.map(([id, { name }]) => (
+          <ListRow
+            key={id}
+            leading={<ExerciseThumbnail exerciseId={id} />}
+            title={name[language]}
+            trailing={null}
+            onPress={() => onSelect(createExerciseFormValues(id, name[language]))}
+          />
+        ))}
+        {typedName !== '' && ownExerciseRow}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
+import type { CoachContext } from '@tarelka/core/coach/coachContext';
+import { createCoachItems } from '@tarelka/core/coach/coachItem';
+import { buildCoachPlan } from '@tarelka/core/coach/coachPlan';
+import { addDays, type LocalDate } from '@tarelka/core/common/dates';
+import { sumBy } from '@tarelka/core/common/numbers';
+import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
+import { useMemo } from 'react';
+import type { DailySummary } from '../../services/health/dailySummary';
+import { useToday } from '../../stores/clockStore';
+import { useStoredCoachItems, type CoachPlan } from '../../stores/coach/coachStore';
+import type { QueryResult } from '../../stores/createQueryStore';
+import { useDailySummary } from '../../stores/health/summaryStore';
+import { usePlannedMeals } from '../../stores/planning/planStore';
+import { useTargets } from '../../stores/profileStore';
+
+function buildContext(
+  date: LocalDate,
+  summary: DailySummary,
+  plannedMeals: readonly PlannedMeal[],
+  waterTargetMl: number,
+): CoachContext {
+  const { profile, scores, weekSessions, recentGaps, hasRecentDiary, loggedMeals } = summary;
+  const yesterday = addDays(date, -1);
+  return {
+    date,
+    activity: profile.activity,
+    goal: profile.goal,
+    recovery: scores?.recovery?.score ?? null,
+    fatigue: scores?.fatigue?.score ?? null,
+    sleep: scores?.sleep?.score ?? null,
+    todayActiveMinutes: sumBy(weekSessions, (session) =>
+      session.date === date ? session.minutes : 0,
+    ),
+    weekActiveMinutes: sumBy(weekSessions, (session) => session.minutes),
+    hasRecentStrengthSession: weekSessions.some(
+      (session) => session.type === 'strength' && session.date >= yesterday,
+    ),
+    hasRecentDiary,
+    recentGaps,
+    waterTargetMl,
+    plannedMeals: plannedMeals.map(({ meal, recipe, nutrients }) => ({
+      meal,
+      title: recipe.title,
+      kcal: nutrients.kcal,
+      protein: nutrients.protein ?? 0,
+      isLogged: loggedMeals.includes(meal),
+    })),
+  };
+}
+
+/** Today's stored plan, or else the one that the rules derive from the current data. */
+export function useCoachPlan(): QueryResult<CoachPlan> {
+  const today = useToday();
+  const summary = useDailySummary(today);
+  const storedItems = useStoredCoachItems(today);
+  const plannedMeals = usePlannedMeals(today);
+  const waterTargetMl = useTargets(today).data?.values.waterMl ?? 0;
+  const data = useMemo(() => {
+    if (!summary.data || !storedItems.data) return undefined;
+    const context = buildContext(today, summary.data, plannedMeals ?? [], waterTargetMl);
+    return {
+      context,
+      items:
+        storedItems.data.length > 0
+          ? storedItems.data
+          : createCoachItems(today, buildCoachPlan(context, BUNDLED_WORKOUTS)),
+    };
+  }, [today, summary.data, storedItems.data, plannedMeals, waterTargetMl]);
+  return { ...(summary.error ? summary : storedItems), data };
+}

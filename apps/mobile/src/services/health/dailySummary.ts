@@ -1,0 +1,94 @@
+import { addDays, getYear, listDates, type LocalDate } from '@tarelka/core/common/dates';
+import { sumBy } from '@tarelka/core/common/numbers';
+import type { Meal } from '@tarelka/core/diary/meals';
+import { findContributors, type Contributor } from '@tarelka/core/health/contributors';
+import { computeEnergyBalance, type EnergyBalance } from '@tarelka/core/health/energyBalance';
+import type { HealthDay } from '@tarelka/core/health/healthDays';
+import { getDayStartMs } from '@tarelka/core/health/samples';
+import { computeDailyScores, type DailyScores } from '@tarelka/core/health/scores';
+import type { SleepNight } from '@tarelka/core/health/sleep';
+import { selectWindow } from '@tarelka/core/health/statistics';
+import { ACUTE_DAY_COUNT, computeFatigue } from '@tarelka/core/health/trainingLoad';
+import type { Profile } from '@tarelka/core/profile/profile';
+import { computeBmr } from '@tarelka/core/profile/targets';
+import type { NutrientGap } from '@tarelka/core/review/gaps';
+import { findRecentGaps } from '@tarelka/core/review/recentGaps';
+import type { TrainingSession } from '@tarelka/core/workouts/sessions';
+import { listEntries } from '../../repositories/diaryRepository';
+import {
+  readConnection,
+  type HealthConnection,
+} from '../../repositories/health/connectionRepository';
+import { listHealthDays, listRecentLoggedDays } from '../../repositories/health/scoreInputs';
+import { findProfile } from '../../repositories/profileRepository';
+import type { RecordRepository } from '../../repositories/sync/RecordRepository';
+
+export interface ScoreReport extends DailyScores {
+  night: SleepNight | null;
+  sessions: TrainingSession[];
+  energy: EnergyBalance;
+  /** The last 7 dates in order. */
+  fatigueHistory: { date: LocalDate; score: number | null }[];
+  contributors: Contributor[];
+}
+
+export interface DailySummary {
+  connection: HealthConnection;
+  /** Null without any health permission. */
+  scores: ScoreReport | null;
+  profile: Profile;
+  weekSessions: TrainingSession[];
+  recentGaps: NutrientGap[];
+  hasRecentDiary: boolean;
+  loggedMeals: Meal[];
+}
+
+/** Computes everything that the Health tab, the Home rings and the coach show for `date`. */
+export async function loadDailySummary(
+  records: RecordRepository,
+  date: LocalDate,
+): Promise<DailySummary> {
+  const [connection, profile, days, loggedDays, entries] = await Promise.all([
+    readConnection(records.database),
+    findProfile(records),
+    listHealthDays(records, date),
+    listRecentLoggedDays(records, date),
+    listEntries(records, date),
+  ]);
+  if (!profile) throw new Error('loadDailySummary requires a stored profile');
+  const body = { bmr: computeBmr(profile, getYear(date)), weightKg: profile.weightKg };
+  const recentGaps = findRecentGaps(loggedDays, getDayStartMs(date));
+  const findDay = (dayDate: LocalDate): HealthDay | undefined =>
+    days.find((day) => day.date === dayDate);
+
+  function buildScoreReport(): ScoreReport {
+    const scores = computeDailyScores(days, date);
+    const recentBalancesKcal = loggedDays.map(
+      (day) => computeEnergyBalance(findDay(day.date), day.nutrients.kcal, body).balanceKcal,
+    );
+    return {
+      ...scores,
+      night: findDay(date)?.sleep ?? null,
+      sessions: findDay(date)?.sessions ?? [],
+      energy: computeEnergyBalance(
+        findDay(date),
+        sumBy(entries, (entry) => entry.content.nutrients.kcal),
+        body,
+      ),
+      fatigueHistory: listDates(addDays(date, 1 - ACUTE_DAY_COUNT), ACUTE_DAY_COUNT).map(
+        (chartDate) => ({ date: chartDate, score: computeFatigue(days, chartDate)?.score ?? null }),
+      ),
+      contributors: findContributors(scores, recentBalancesKcal, recentGaps),
+    };
+  }
+
+  return {
+    connection,
+    profile,
+    recentGaps,
+    scores: connection.grantedTypes.length > 0 ? buildScoreReport() : null,
+    weekSessions: selectWindow(days, date, ACUTE_DAY_COUNT).flatMap((day) => day.sessions),
+    hasRecentDiary: loggedDays.length > 0,
+    loggedMeals: [...new Set(entries.map((entry) => entry.meal))],
+  };
+}

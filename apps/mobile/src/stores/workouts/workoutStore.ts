@@ -1,0 +1,52 @@
+import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
+import { pickChangedFields } from '@tarelka/core/common/changedFields';
+import type { Workout, WorkoutValues } from '@tarelka/core/workouts/workout';
+import { i18n } from '../../i18n';
+import { queueMediaUploads } from '../../repositories/media/mediaRepository';
+import { createQueryStore } from '../createQueryStore';
+import { stageMedia } from '../media/mediaActions';
+import { deleteRecordsWithUndo } from '../recordActions';
+import { getServices } from '../servicesStore';
+import { getSession } from '../sessionStore';
+
+export const useCustomWorkouts = createQueryStore({
+  topics: ['customWorkouts'],
+  load: (records): Promise<Workout[]> =>
+    records.listRecords('customWorkouts', {
+      orderBy: "fields ->> '$.title.en' COLLATE NOCASE, id",
+    }),
+});
+
+export function findBundledWorkout(id: string): Workout | undefined {
+  return BUNDLED_WORKOUTS.find((workout) => workout.id === id);
+}
+
+export const useWorkout = createQueryStore({
+  topics: ['customWorkouts'],
+  load: async (records, id: string): Promise<Workout | null> =>
+    findBundledWorkout(id) ?? records.findRecord('customWorkouts', id),
+});
+
+/** Saves the fields that differ from `original`, or creates a workout without it. */
+export function saveCustomWorkout(values: WorkoutValues, original?: Workout): Promise<void> {
+  const record = {
+    ...values,
+    videoMediaIds: values.exercises.flatMap(({ videoMediaId }) => videoMediaId ?? []),
+  };
+  return getSession().records.runWrite(async (writer) => {
+    if (original)
+      await writer.updateRecord('customWorkouts', original.id, pickChangedFields(original, record));
+    else await writer.saveRecords('customWorkouts', [record]);
+    await queueMediaUploads(writer.transaction, record.videoMediaIds);
+  });
+}
+
+export function deleteCustomWorkout(id: string): Promise<void> {
+  return deleteRecordsWithUndo('customWorkouts', [id], i18n.t('workouts:builder.deleted'));
+}
+
+/** Resolves to the media id of the staged video, or null if the user cancelled. */
+export async function pickExerciseVideo(): Promise<string | null> {
+  const file = await getServices().exerciseVideos.pickVideo();
+  return file && stageMedia(file);
+}

@@ -1,0 +1,39 @@
+import { i18n } from '../i18n';
+import { useClockStore } from '../stores/clockStore';
+import { observeSessions, useSessionStore } from '../stores/sessionStore';
+
+const DISPLAYED_TABLES = ['diaryEntries', 'waterLogs', 'datedTargets', 'profiles'];
+
+/**
+ * Calls `refreshWidgets` whenever the running app changes something that a widget shows. Calls
+ * never overlap, and requests during one are merged. Returns the function that requests a call.
+ */
+export function observeWidgetInputs(refreshWidgets: () => Promise<void>): () => void {
+  let queueTail = Promise.resolve();
+  let isQueued = false;
+
+  function requestRefresh(): void {
+    // During startup a second connection would run the migrations concurrently with the app's.
+    if (isQueued || useSessionStore.getState().status === 'starting') return;
+    isQueued = true;
+    queueTail = queueTail
+      .then(() => {
+        isQueued = false;
+        return refreshWidgets();
+      })
+      // After a failure the widgets keep their content until the next change.
+      .catch(() => undefined);
+  }
+
+  observeSessions(({ records }) =>
+    records.database.subscribeToChanges((topics) => {
+      if (DISPLAYED_TABLES.some((table) => topics.has(table))) requestRefresh();
+    }),
+  );
+  useSessionStore.subscribe(requestRefresh);
+  useClockStore.subscribe(({ today }, previous) => {
+    if (today !== previous.today) requestRefresh();
+  });
+  i18n.on('languageChanged', requestRefresh);
+  return requestRefresh;
+}

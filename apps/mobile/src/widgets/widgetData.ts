@@ -1,0 +1,81 @@
+import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/common/dates';
+import { sumBy } from '@tarelka/core/common/numbers';
+import { GLASS_ML } from '@tarelka/core/diary/water';
+import type { Profile } from '@tarelka/core/profile/profile';
+import { insertWaterLog, listEntries, listWaterLogs } from '../repositories/diaryRepository';
+import { findProfile, findTargets } from '../repositories/profileRepository';
+import type { RecordRepository } from '../repositories/sync/RecordRepository';
+import type { AppServices } from '../services/AppServices';
+import { openAccountRecords, readCredentials } from '../services/session/accountStorage';
+import { useSessionStore } from '../stores/sessionStore';
+
+export interface DayTotals extends Pick<Profile, 'unitSystem'> {
+  eatenKcal: number;
+  targetKcal: number;
+  waterMl: number;
+  targetWaterMl: number;
+}
+
+/**
+ * Runs `operation` on the signed-in account's database, or resolves to null when signed out. A
+ * running app lends its connection, so its screens and its sync see a write at once.
+ */
+export async function runWithAccountRecords<Result>(
+  services: AppServices,
+  operation: (records: RecordRepository) => Promise<Result>,
+): Promise<Result | null> {
+  const { session, status } = useSessionStore.getState();
+  if (session) return operation(session.records);
+  // The stored credentials are deleted only after the status has changed.
+  const credentials =
+    status === 'signedOut' || status === 'expired' ? null : await readCredentials(services);
+  if (!credentials) return null;
+  const records = await openAccountRecords(services, credentials.userId);
+  try {
+    return await operation(records);
+  } finally {
+    await records.database.close();
+  }
+}
+
+/** Null before onboarding. */
+export async function readDayTotals(
+  records: RecordRepository,
+  date: LocalDate,
+): Promise<DayTotals | null> {
+  const [profile, targets, entries, waterLogs] = await Promise.all([
+    findProfile(records),
+    findTargets(records, date),
+    listEntries(records, date),
+    listWaterLogs(records, date),
+  ]);
+  if (!profile || !targets) return null;
+  return {
+    unitSystem: profile.unitSystem,
+    eatenKcal: Math.round(sumBy(entries, (entry) => entry.content.nutrients.kcal)),
+    targetKcal: targets.values.kcal,
+    waterMl: sumBy(waterLogs, ({ ml }) => ml),
+    targetWaterMl: targets.values.waterMl,
+  };
+}
+
+export async function logGlass(records: RecordRepository, timeMs: number): Promise<void> {
+  await records.runWrite((writer) =>
+    insertWaterLog(writer, getLocalDate(timeMs), GLASS_ML, timeMs),
+  );
+}
+
+/** Logs one glass per tap. Ids derive from the tap times, so importing a tap again has no effect. */
+export function importGlassTaps(
+  records: RecordRepository,
+  tapTimesMs: readonly number[],
+): Promise<void> {
+  return records.runWrite(async (writer) => {
+    for (const timeMs of tapTimesMs) {
+      const id = await writer.deriveId('waterLogs', `widget:${timeMs}`);
+      await writer.saveDefaults('waterLogs', [
+        { id, date: getLocalDate(timeMs), ml: GLASS_ML, createdAt: formatInstant(timeMs) },
+      ]);
+    }
+  });
+}

@@ -1,0 +1,50 @@
+import type { CoachContext } from './coachContext';
+import type { CoachAction, CoachSuggestion } from './coachItem';
+import { findRecentGap } from './foodRules';
+import { rotateByDate } from './rotation';
+
+/** The score of 6.5 hours of efficient sleep. */
+const SHORT_SLEEP_SCORE = 70;
+
+function createHabit(
+  task: CoachSuggestion['task'],
+  reason: CoachSuggestion['reason'],
+  action: CoachAction,
+): CoachSuggestion {
+  return { kind: 'habit', task, reason, action };
+}
+
+/** Habits that answer a finding come first; routine ones take turns by date. */
+export function listHabitCandidates(context: CoachContext): CoachSuggestion[] {
+  const { sleep, goal, plannedMeals, waterTargetMl, date } = context;
+  const findings: CoachSuggestion[] = [];
+  const routines = [
+    createHabit({ code: 'reviewDay' }, { code: 'reviewBenefit' }, { type: 'review' }),
+    createHabit({ code: 'movementBreaks' }, { code: 'breakBenefit' }, { type: 'reminders' }),
+  ];
+  if (sleep !== null && sleep < SHORT_SLEEP_SCORE)
+    findings.push(
+      createHabit(
+        { code: 'earlyBedtime' },
+        { code: 'shortSleep', value: sleep },
+        { type: 'sleep' },
+      ),
+    );
+
+  const waterGap = findRecentGap(context, 'water');
+  const waterTask = { code: 'drinkWater', value: waterTargetMl } as const;
+  if (waterGap)
+    findings.push(
+      createHabit(waterTask, { code: 'waterGap', value: waterGap.consumed }, { type: 'diary' }),
+    );
+  else if (waterTargetMl > 0)
+    routines.push(createHabit(waterTask, { code: 'waterTarget' }, { type: 'diary' }));
+
+  if (goal !== 'maintain')
+    routines.push(
+      createHabit({ code: 'weighIn' }, { code: 'weighInBenefit' }, { type: 'logWeight' }),
+    );
+  if (plannedMeals.length === 0)
+    routines.push(createHabit({ code: 'planMeals' }, { code: 'noPlannedMeals' }, { type: 'plan' }));
+  return [...findings, ...rotateByDate(routines, date)];
+}
