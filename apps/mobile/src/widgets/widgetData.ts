@@ -16,11 +16,9 @@ export interface DayTotals extends Pick<Profile, 'unitSystem'> {
   targetWaterMl: number;
 }
 
-/**
- * Runs `operation` on the signed-in account's database, or resolves to null when signed out. A
- * running app lends its connection, so its screens and its sync see a write at once.
- */
-export async function runWithAccountRecords<Result>(
+let queueTail: Promise<unknown> = Promise.resolve();
+
+async function runOperation<Result>(
   services: AppServices,
   operation: (records: RecordRepository) => Promise<Result>,
 ): Promise<Result | null> {
@@ -36,6 +34,20 @@ export async function runWithAccountRecords<Result>(
   } finally {
     await records.database.close();
   }
+}
+
+/**
+ * Runs `operation` on the signed-in account's database, or resolves to null when signed out. A
+ * running app lends its connection, so its screens and its sync see a write at once. Calls run
+ * in order, because Android starts a task for each tap without waiting for the previous one.
+ */
+export function runWithAccountRecords<Result>(
+  services: AppServices,
+  operation: (records: RecordRepository) => Promise<Result>,
+): Promise<Result | null> {
+  const result = queueTail.then(() => runOperation(services, operation));
+  queueTail = result.catch(() => undefined);
+  return result;
 }
 
 /** Null before onboarding. */

@@ -1,4 +1,22 @@
+import type { CoachContext } from '@tarelka/core/coach/coachContext';
 import type { SampleRecords } from '../sampleRecordTypes';
+
+/** An ordinary day: usual scores, no gaps and no meal plan. */
+export const SAMPLE_COACH_CONTEXT: CoachContext = {
+  date: '2026-06-12',
+  activity: 1.375,
+  goal: 'maintain',
+  recovery: 60,
+  fatigue: 50,
+  sleep: 85,
+  todayActiveMinutes: 0,
+  weekActiveMinutes: 120,
+  hasRecentStrengthSession: false,
+  hasRecentDiary: true,
+  recentGaps: [],
+  waterTargetMl: 2100,
+  plannedMeals: [],
+};
 
 export const sampleRecords = {
   coachItems: {

@@ -3,6 +3,8 @@ import { isDailyTotalType, type DailyValue, type HealthMetric } from './samples'
 import { compareWithRange, type Comparison } from './scores';
 import { computeBaseline, selectBaselineWindow } from './statistics';
 
+export const TREND_DAY_COUNT = 90;
+
 /** Differences below these are measurement noise, however steady the baseline is. */
 const MIN_DEVIATIONS: Record<HealthMetric, number> = {
   sleep: 30,

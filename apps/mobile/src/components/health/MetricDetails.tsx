@@ -1,11 +1,10 @@
-import type { MetricTrend } from '@tarelka/core/health/metricTrend';
+import { TREND_DAY_COUNT, type MetricTrend } from '@tarelka/core/health/metricTrend';
 import { selectWindow } from '@tarelka/core/health/statistics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHealthFormatters } from '../../hooks/health/useHealthFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../stores/clockStore';
-import { TREND_DAY_COUNT } from '../../stores/health/metricStore';
 import { AppText } from '../ui/AppText';
 import { Card, Section } from '../ui/Card';
 import { Column } from '../ui/Layout';

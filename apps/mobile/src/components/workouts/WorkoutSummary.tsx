@@ -22,6 +22,7 @@ import { IconTile } from '../ui/Icon';
 import { Column } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { Stepper } from '../ui/Stepper';
+import { FeelingRating } from './FeelingRating';
 
 export function WorkoutSummary({ state }: { state: PlayerState }): ReactElement {
   const { t } = useTranslation('workouts');

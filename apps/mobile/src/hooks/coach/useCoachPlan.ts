@@ -41,7 +41,7 @@ function buildContext(
     waterTargetMl,
     plannedMeals: plannedMeals.map(({ meal, recipe, nutrients }) => ({
       meal,
-      title: recipe.title,
+      title: recipe.name,
       kcal: nutrients.kcal,
       protein: nutrients.protein ?? 0,
       isLogged: loggedMeals.includes(meal),

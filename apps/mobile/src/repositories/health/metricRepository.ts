@@ -1,6 +1,11 @@
 import { addDays, type LocalDate } from '@tarelka/core/common/dates';
 import { buildHealthDays } from '@tarelka/core/health/healthDays';
-import type { DailyValue, HealthMetric } from '@tarelka/core/health/samples';
+import {
+  buildMetricTrend,
+  TREND_DAY_COUNT,
+  type MetricTrend,
+} from '@tarelka/core/health/metricTrend';
+import { HEALTH_METRICS, type DailyValue, type HealthMetric } from '@tarelka/core/health/samples';
 import type { SqlReader } from '../../db/LocalDatabase';
 import { listDailyValues, listSamples } from './sampleRepository';
 
@@ -26,4 +31,18 @@ export async function listMetricValues(
     const value = metric === 'sleep' ? sleep?.asleepMinutes : rmssd;
     return value && date >= startDate ? [{ date, value }] : [];
   });
+}
+
+/** Lists the metrics that have data in the last `TREND_DAY_COUNT` days. */
+export async function listMetricTrends(
+  reader: SqlReader,
+  today: LocalDate,
+): Promise<MetricTrend[]> {
+  const startDate = addDays(today, 1 - TREND_DAY_COUNT);
+  const trends = await Promise.all(
+    HEALTH_METRICS.map(async (metric) =>
+      buildMetricTrend(metric, await listMetricValues(reader, metric, startDate, today), today),
+    ),
+  );
+  return trends.filter((trend) => trend !== null);
 }

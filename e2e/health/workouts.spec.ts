@@ -1,0 +1,165 @@
+import type { Page } from '@playwright/test';
+import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
+import { listServerValues } from '../support/diaryActions';
+import { expect, test } from '../support/fixtures';
+import { createScenarioOptions, getLocalNoon, openWorkout } from './healthActions';
+
+const WORKOUTS_PATH = '/health?section=workouts';
+
+/** Records a few frames of a canvas as WebM. */
+async function recordVideo(page: Page): Promise<Buffer> {
+  const bytes = await page.evaluate(async () => {
+    const canvas = document.createElement('canvas');
+    const context = canvas.getContext('2d');
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+    const drawTimer = setInterval(() => context.fillRect(0, 0, 10, 10), 30);
+    const chunks = [];
+    recorder.ondataavailable = ({ data }) => {
+      if (chunks.push(data) === 4) recorder.stop();
+    };
+    recorder.start(100);
+    await new Promise((resolve) => (recorder.onstop = resolve));
+    clearInterval(drawTimer);
+    return [...new Uint8Array(await new Blob(chunks).arrayBuffer())];
+  });
+  return Buffer.from(bytes);
+}
+
+test('a library workout survives a restart, ends with a rating and raises today’s load', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const page = await openApp({ user, path: '/health', time: getLocalNoon() });
+  const phase = page.getByTestId('player-phase');
+  await expect(getVisibleTestId(page, 'load-score')).toHaveText('0');
+  await page.getByRole('tab', { name: 'Workouts' }).click();
+  await page.getByRole('checkbox', { name: 'Strength' }).click();
+  await page.getByRole('checkbox', { name: 'Intermediate' }).click();
+  await expect(page.getByTestId('workout')).toHaveCount(2);
+  await openWorkout(page, 'Dumbbell strength');
+  await getButton(page, 'Start workout').click();
+
+  await expect(page.getByRole('heading', { name: 'Arm circles' })).toBeVisible();
+  await page.clock.fastForward(20_000);
+  await expect(phase).toHaveText('Paused');
+  await getButton(page, 'Resume').click();
+  await expect(phase).toHaveText('Go');
+  await page.clock.fastForward(45_000);
+  await expect(phase).toHaveText('Rest');
+  await getButton(page, 'Pause').click();
+  await expect(phase).toHaveText('Paused');
+  const pausedTime = await page.getByRole('timer').innerText();
+  await page.clock.fastForward('10:00');
+
+  await page.goto(WORKOUTS_PATH);
+  await getButton(page, /Continue workout/).click();
+  await expect(page.getByRole('timer')).toHaveText(pausedTime);
+  for (const setNumber of [1, 2, 3]) {
+    await getButton(page, 'Skip rest').click();
+    await expect(getVisibleText(page, new RegExp(`^Set ${setNumber} of 3`))).toBeVisible();
+    await page.clock.fastForward('04:00');
+    await getButton(page, 'Set done').click();
+  }
+  await expect(page.getByRole('heading', { name: 'Bent-over row' })).toBeVisible();
+  await getButton(page, 'Finish early').click();
+  await getButton(page, 'Finish').click();
+  await page.getByRole('radio', { name: 'Tired' }).click();
+  await getButton(page, 'Save workout').click();
+
+  await page.getByRole('tab', { name: 'Scores' }).click();
+  await expect(getVisibleTestId(page, 'load-score')).toHaveText(/^[1-9]\d*$/);
+  await expect(page.getByTestId('load-card')).toContainText(
+    /Dumbbell strength1\d min × intensity 4.2/,
+  );
+  await expect
+    .poll(() => listServerValues(server, 'activities', user.id))
+    .toMatchObject([{ workoutId: 'dumbbellStrength', type: 'strength', feeling: 2 }]);
+});
+
+test('without health access, an activity is logged, totalled, edited and deleted with undo', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    user: await server.createUser(),
+    path: WORKOUTS_PATH,
+    time: getLocalNoon(),
+    ...createScenarioOptions('denied'),
+  });
+  await getButton(page, 'Log an activity').click();
+  await page.getByRole('radio', { name: 'Cycling' }).click();
+  await getField(page, 'Duration').fill('0');
+  await page.getByLabel('Time', { exact: true }).fill('23:00');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Enter a value from 1 to 1440.')).toBeVisible();
+  await expect(getVisibleText(page, 'The start is in the future')).toBeVisible();
+  await getField(page, 'Duration').fill('45');
+  await page.getByLabel('Time', { exact: true }).fill('08:00');
+  await expect(getVisibleText(page, 'estimate of 315 kcal')).toBeVisible();
+  await page.getByRole('radio', { name: 'Great' }).click();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleTestId(page, 'week-totals')).toContainText('45 min1 session · 315 kcal');
+
+  await getButton(page, 'History').click();
+  await getButton(page, /Cycling.*8:00 AM.*Felt great/s).click();
+  await getField(page, 'Active energy (optional)').fill('400');
+  await getButton(page, 'Save').click();
+  await getButton(page, /Cycling.*400/s).click();
+  await getButton(page, 'Delete').click();
+  await expect(getVisibleText(page, 'No activity yet')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(getVisibleTestId(page, 'session')).toHaveCount(1);
+});
+
+test('a built workout with its own video syncs to another device and plays to the end', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const page = await openApp({
+    user,
+    path: WORKOUTS_PATH,
+    ...createScenarioOptions('unsupported'),
+  });
+  await getButton(page, 'Build your own workout').click();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Add at least one exercise.')).toBeVisible();
+  await getField(page, 'Workout name').fill('Garage');
+  await getButton(page, 'Add an exercise').click();
+  await getField(page, 'Search exercises').fill('push ups');
+  await getButton(page, 'Push-up').click();
+  await getButton(page, 'Decrease: Sets').click({ clickCount: 2 });
+  await getField(page, 'Video link (optional)').fill('not a link');
+
+  await getButton(page, 'Add an exercise').click();
+  await getField(page, 'Search exercises').fill('Tire flip');
+  await getButton(page, 'Add “Tire flip” as your own').click();
+  await getButton(page, 'Decrease: Sets').click({ clickCount: 2 });
+  await getField(page, 'Reps per set').fill('6');
+  const buffer = await recordVideo(page);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Use your own video').click(),
+  ]);
+  await fileChooser.setFiles({ name: 'flip.webm', mimeType: 'video/webm', buffer });
+  await expect(getVisibleText(page, 'Video attached')).toBeVisible();
+  await getButton(page, 'Move up').click();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'This doesn’t look like a link')).toBeVisible();
+  await getField(page, 'Video link (optional)').fill('videos.example.com/watch?v=1');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleTestId(page, 'workout').first()).toContainText('Garage');
+
+  const otherPage = await openApp({ user, path: WORKOUTS_PATH });
+  await openWorkout(otherPage, 'Garage');
+  await getButton(otherPage, 'Start workout').click();
+  await expect(otherPage.getByRole('heading', { name: 'Tire flip' })).toBeVisible();
+  await expect(otherPage.locator('video')).toHaveJSProperty('paused', false);
+  await getButton(otherPage, 'Set done').click();
+  await expect(getButton(otherPage, 'Watch the video')).toBeVisible();
+  await getButton(otherPage, 'Skip rest').click();
+  await getButton(otherPage, 'Set done').click();
+  await getButton(otherPage, 'Save workout').click();
+  await expect(getVisibleTestId(page, 'week-totals')).toContainText('1 session');
+});
