@@ -1,29 +1,10 @@
-import type { Page } from '@playwright/test';
+import { createVideo } from '@tarelka/dev-fakes/recipeImport/sampleDocuments';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 import { createScenarioOptions, getLocalNoon, openWorkout } from './healthActions';
 
 const WORKOUTS_PATH = '/health?section=workouts';
-
-/** Records a few frames of a canvas as WebM. */
-async function recordVideo(page: Page): Promise<Buffer> {
-  const bytes = await page.evaluate(async () => {
-    const canvas = document.createElement('canvas');
-    const context = canvas.getContext('2d');
-    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
-    const drawTimer = setInterval(() => context.fillRect(0, 0, 10, 10), 30);
-    const chunks = [];
-    recorder.ondataavailable = ({ data }) => {
-      if (chunks.push(data) === 4) recorder.stop();
-    };
-    recorder.start(100);
-    await new Promise((resolve) => (recorder.onstop = resolve));
-    clearInterval(drawTimer);
-    return [...new Uint8Array(await new Blob(chunks).arrayBuffer())];
-  });
-  return Buffer.from(bytes);
-}
 
 test('a library workout survives a restart, ends with a rating and raises today’s load', async ({
   server,
@@ -137,7 +118,7 @@ test('a built workout with its own video syncs to another device and plays to th
   await getButton(page, 'Add “Tire flip” as your own').click();
   await getButton(page, 'Decrease: Sets').click({ clickCount: 2 });
   await getField(page, 'Reps per set').fill('6');
-  const buffer = await recordVideo(page);
+  const buffer = await createVideo(3);
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     getButton(page, 'Use your own video').click(),

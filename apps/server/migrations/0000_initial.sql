@@ -431,6 +431,7 @@ CREATE TABLE "custom_workouts" (
 	"level" text NOT NULL,
 	"rest_seconds" integer NOT NULL,
 	"exercises" jsonb NOT NULL,
+	"video_media_ids" jsonb NOT NULL,
 	CONSTRAINT "custom_workouts_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
 	CONSTRAINT "category_values" CHECK ("custom_workouts"."category" in ('strength', 'cardio', 'mobility', 'recovery')),
 	CONSTRAINT "level_values" CHECK ("custom_workouts"."level" in ('beginner', 'intermediate', 'advanced')),

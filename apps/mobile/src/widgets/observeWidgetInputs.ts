@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@tarelka/core/common/serialQueue';
 import { i18n } from '../i18n';
 import { useClockStore } from '../stores/clockStore';
 import { observeSessions, useSessionStore } from '../stores/sessionStore';
@@ -9,18 +10,17 @@ const DISPLAYED_TABLES = ['diaryEntries', 'waterLogs', 'datedTargets', 'profiles
  * never overlap, and requests during one are merged. Returns the function that requests a call.
  */
 export function observeWidgetInputs(refreshWidgets: () => Promise<void>): () => void {
-  let queueTail = Promise.resolve();
+  const enqueueRefresh = createSerialQueue();
   let isQueued = false;
 
   function requestRefresh(): void {
     // During startup a second connection would run the migrations concurrently with the app's.
     if (isQueued || useSessionStore.getState().status === 'starting') return;
     isQueued = true;
-    queueTail = queueTail
-      .then(() => {
-        isQueued = false;
-        return refreshWidgets();
-      })
+    enqueueRefresh(() => {
+      isQueued = false;
+      return refreshWidgets();
+    })
       // After a failure the widgets keep their content until the next change.
       .catch(() => undefined);
   }

@@ -1,5 +1,6 @@
 import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/common/dates';
 import { sumBy } from '@tarelka/core/common/numbers';
+import { createSerialQueue } from '@tarelka/core/common/serialQueue';
 import { GLASS_ML } from '@tarelka/core/diary/water';
 import type { Profile } from '@tarelka/core/profile/profile';
 import { insertWaterLog, listEntries, listWaterLogs } from '../repositories/diaryRepository';
@@ -16,7 +17,7 @@ export interface DayTotals extends Pick<Profile, 'unitSystem'> {
   targetWaterMl: number;
 }
 
-let queueTail: Promise<unknown> = Promise.resolve();
+const enqueueOperation = createSerialQueue();
 
 async function runOperation<Result>(
   services: AppServices,
@@ -45,9 +46,7 @@ export function runWithAccountRecords<Result>(
   services: AppServices,
   operation: (records: RecordRepository) => Promise<Result>,
 ): Promise<Result | null> {
-  const result = queueTail.then(() => runOperation(services, operation));
-  queueTail = result.catch(() => undefined);
-  return result;
+  return enqueueOperation(() => runOperation(services, operation));
 }
 
 /** Null before onboarding. */

@@ -4,6 +4,6 @@ import type { HealthServices } from '../../src/services/health/types';
 export function createHealthTestServices(): HealthServices {
   return {
     healthSource: new FakeHealthSource({ getTime: () => Date.now() }),
-    exerciseVideos: { Player: () => null, pickVideo: async () => null },
+    LoopingVideoPlayer: () => null,
   };
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openTabPath } from '../../hooks/openTabPath';
 import { useAction } from '../../hooks/useAction';
 import type { HealthConnection } from '../../repositories/health/connectionRepository';
 import {
@@ -49,7 +49,7 @@ export function ConnectPrompt({
         <Button
           variant="secondary"
           label={t('prompt.unsupported.action')}
-          onPress={() => router.navigate('/health?section=workouts')}
+          onPress={() => openTabPath('/health?section=workouts')}
         />
       )}
       {isRefused && (

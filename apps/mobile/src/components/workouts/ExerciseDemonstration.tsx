@@ -26,7 +26,7 @@ function Video({ uri, fallback }: VideoProps): ReactElement {
   const { t } = useTranslation('workouts');
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const { Player } = getServices().exerciseVideos;
+  const { LoopingVideoPlayer } = getServices();
   if (uri === undefined) return <Skeleton heights={[VIDEO_HEIGHT]} />;
   if (uri === null || uri === failedUri)
     return (
@@ -37,7 +37,12 @@ function Video({ uri, fallback }: VideoProps): ReactElement {
     );
   return (
     <View style={[styles.frame, { backgroundColor: colors.control }]}>
-      <Player key={uri} uri={uri} style={styles.video} onError={() => setFailedUri(uri)} />
+      <LoopingVideoPlayer
+        key={uri}
+        uri={uri}
+        style={styles.video}
+        onError={() => setFailedUri(uri)}
+      />
     </View>
   );
 }

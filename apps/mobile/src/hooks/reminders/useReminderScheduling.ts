@@ -8,8 +8,16 @@ import {
 import { useReminders } from '../../stores/reminders/reminderStore';
 import { getServices } from '../../stores/servicesStore';
 import { getSession } from '../../stores/sessionStore';
+import { openTabPath } from '../openTabPath';
 import { useForegroundEffect } from '../useForegroundEffect';
 import { useFormatters } from '../useFormatters';
+
+const TAB_PATH_PATTERN = /^\/(diary|health)?(\?|$)/;
+
+function openReminderPath(path: string): void {
+  if (TAB_PATH_PATTERN.test(path)) openTabPath(path);
+  else router.push(path);
+}
 
 function cancelReminders(): Promise<void> {
   return scheduleReminders([]);
@@ -25,7 +33,7 @@ export function useReminderScheduling(): void {
   useEffect(() => {
     void refreshNotificationPermission();
     getSession().deviceCleanups.add(cancelReminders);
-    return getServices().notifications.subscribeToTaps((path) => router.navigate(path));
+    return getServices().notifications.subscribeToTaps(openReminderPath);
   }, []);
   useEffect(() => {
     if (reminders && permission) void scheduleReminders(permission === 'granted' ? reminders : []);

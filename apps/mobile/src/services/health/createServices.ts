@@ -1,7 +1,7 @@
-import { exerciseVideos } from './exerciseVideos';
+import { LoopingVideoPlayer } from './LoopingVideoPlayer';
 import { healthSource } from './healthSource';
 import type { HealthServices } from './types';
 
 export function createHealthServices(): HealthServices {
-  return { healthSource, exerciseVideos };
+  return { healthSource, LoopingVideoPlayer };
 }

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@tarelka/core/common/serialQueue';
 import type { LocalDatabase } from '../../db/LocalDatabase';
 import {
   HEALTH_CONNECTION_TOPIC,
@@ -15,26 +16,22 @@ export const useHealthConnection = createQueryStore({
   load: ({ database }) => readConnection(database),
 });
 
-let importQueueTail: Promise<unknown> = Promise.resolve();
+const enqueueImport = createSerialQueue();
 
 /** Imports run one at a time, so that none writes samples after a later one has deleted them. */
 export function refreshHealthData({ isForced = false } = {}): Promise<void> {
   const session = getSession();
-  const result = importQueueTail
-    .then(() =>
-      importHealthData(
-        session.records.database,
-        getServices().healthSource,
-        getCurrentTime(),
-        isForced,
-      ),
-    )
-    .catch((error: unknown) => {
-      // Signing out closes the database under a running import.
-      if (useSessionStore.getState().session === session) throw error;
-    });
-  importQueueTail = result.catch(() => undefined);
-  return result;
+  return enqueueImport(() =>
+    importHealthData(
+      session.records.database,
+      getServices().healthSource,
+      getCurrentTime(),
+      isForced,
+    ),
+  ).catch((error: unknown) => {
+    // Signing out closes the database under a running import.
+    if (useSessionStore.getState().session === session) throw error;
+  });
 }
 
 function setDisconnected(database: LocalDatabase, isDisconnected: boolean): Promise<void> {

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@tarelka/core/common/serialQueue';
 import type {
   NotificationPermission,
   NotificationRequest,
@@ -22,7 +23,7 @@ export const useNotificationStore = create<NotificationState>(() => ({
   hasSchedulingFailed: false,
 }));
 
-let schedulingQueueTail = Promise.resolve();
+const enqueueScheduling = createSerialQueue();
 
 export function getReminderTitle({ kind, meal, text }: ReminderValues): string {
   if (kind === 'meal') return i18n.t(`meals.${meal}`);
@@ -70,11 +71,8 @@ export function scheduleReminders(reminders: readonly Reminder[]): Promise<void>
     path: getReminderPath(reminder),
     trigger,
   }));
-  schedulingQueueTail = schedulingQueueTail
-    .then(() => notifications.replaceRequests(requests))
-    .then(
-      () => useNotificationStore.setState({ skippedIds, hasSchedulingFailed: false }),
-      () => useNotificationStore.setState({ hasSchedulingFailed: true }),
-    );
-  return schedulingQueueTail;
+  return enqueueScheduling(() => notifications.replaceRequests(requests)).then(
+    () => useNotificationStore.setState({ skippedIds, hasSchedulingFailed: false }),
+    () => useNotificationStore.setState({ hasSchedulingFailed: true }),
+  );
 }

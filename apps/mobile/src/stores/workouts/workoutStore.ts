@@ -47,6 +47,10 @@ export function deleteCustomWorkout(id: string): Promise<void> {
 
 /** Resolves to the media id of the staged video, or null if the user cancelled. */
 export async function pickExerciseVideo(): Promise<string | null> {
-  const file = await getServices().exerciseVideos.pickVideo();
-  return file && stageMedia(file);
+  const services = getServices();
+  const file = await services.pickImportFile('video');
+  return (
+    file &&
+    stageMedia({ ...file, durationSeconds: await services.videos.readDurationSeconds(file.uri) })
+  );
 }
