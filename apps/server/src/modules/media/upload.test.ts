@@ -136,6 +136,14 @@ test('a malformed request gets 400', async () => {
   expect(responses.map(({ status }) => status)).toEqual([400, 400, 400, 400, 400]);
 });
 
+test('each upload without an id gets a new one', async () => {
+  const form = new FormData();
+  form.append('file', new Blob([Buffer.from(photo)]));
+  const [first, second] = [await postMedia(form), await postMedia(form)];
+  expect([first.status, second.status]).toEqual([200, 200]);
+  expect(first.id).not.toBe(second.id);
+});
+
 test('a repeated id keeps the first file, and another user cannot reuse it', async () => {
   const id = randomUUID();
   const [first, second] = await Promise.all([uploadFile(photo, { id }), uploadFile(photo, { id })]);

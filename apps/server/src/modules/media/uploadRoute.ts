@@ -1,4 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import { ApiError } from '@tarelka/core/api/errors';
 import { HOUR_MS } from '@tarelka/core/common/clock';
@@ -14,22 +19,35 @@ import { createSignedMediaUrl } from './signedUrls';
 
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'mediaUploads', maxCount: 300, windowMs: HOUR_MS };
 
-const fieldsSchema = z.object({ id: z.object({ value: z.uuid() }).optional() });
+const mediaIdSchema = z.uuid().default(randomUUID);
 
-/** Streams the file part to a temporary file, which the plugin deletes after the response. */
-async function receiveUpload(request: FastifyRequest): Promise<{ id: string; filePath: string }> {
-  const { files, values } = await request.saveRequestFiles().catch((error: FastifyError) => {
-    if ('syscall' in error) throw createStorageError(request.server.context, error);
-    throw error.statusCode === 413 ? error : new ApiError(400, 'invalid_request', error.message);
-  });
-  const fields = fieldsSchema.safeParse(values);
-  if (!files[0] || !fields.success)
+/**
+ * Streams the file part to `filePath` and returns the media id. The plugin's `saveRequestFiles` is
+ * not used because it logs each malformed request as a server error.
+ */
+async function receiveUpload(request: FastifyRequest, filePath: string): Promise<string> {
+  let idField: unknown;
+  let hasFile = false;
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'file') {
+        await pipeline(part.file, createWriteStream(filePath));
+        hasFile = true;
+      } else if (part.fieldname === 'id') idField = part.value;
+    }
+  } catch (error) {
+    const { statusCode, syscall, message } = error as FastifyError & NodeJS.ErrnoException;
+    if (syscall) throw createStorageError(request.server.context, error);
+    throw statusCode === 413 ? error : new ApiError(400, 'invalid_request', message);
+  }
+  const id = mediaIdSchema.safeParse(idField).data;
+  if (!hasFile || !id)
     throw new ApiError(
       400,
       'invalid_request',
       'expected one file part and an optional UUID in field "id"',
     );
-  return { id: fields.data.id?.value ?? randomUUID(), filePath: files[0].filepath };
+  return id;
 }
 
 /** A plugin of its own, so that no other route accepts multipart bodies. */
@@ -40,8 +58,18 @@ export async function registerUploadRoute(server: FastifyInstance): Promise<void
   });
   registerEndpoint(server, uploadMediaEndpoint, async ({ user, request }) => {
     await enforceRateLimit(context.database, UPLOAD_RATE_LIMIT, user.id, context.clock.getTime());
-    const { id, filePath } = await receiveUpload(request);
-    const row = await saveMedia(context, user.id, id, await validateFile(filePath));
-    return { ...row, url: createSignedMediaUrl(context, row.id) };
+    const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tarelka-upload-')).catch(
+      (error: unknown) => {
+        throw createStorageError(context, error);
+      },
+    );
+    try {
+      const filePath = path.join(temporaryDirectory, 'file');
+      const id = await receiveUpload(request, filePath);
+      const row = await saveMedia(context, user.id, id, await validateFile(filePath));
+      return { ...row, url: createSignedMediaUrl(context, row.id) };
+    } finally {
+      await rm(temporaryDirectory, { recursive: true, force: true, maxRetries: 2 });
+    }
   });
 }
