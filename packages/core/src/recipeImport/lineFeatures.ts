@@ -117,3 +117,17 @@ export function isSubheading(line: string): boolean {
 export function removeTrailingColon(line: string): string {
   return line.replace(/ ?:$/, '');
 }
+
+/** Splits "2 eggs, 1,5 cups milk (cold, whole); salt" at separators outside numbers and brackets. */
+export function splitEnumeration(text: string): string[] {
+  return text.split(/(?:;|,(?!\d)|(?<!\d),)\s*(?![^()]{0,100}\))/).filter(Boolean);
+}
+
+export function isIngredientEnumeration(text: string): boolean {
+  const parts = splitEnumeration(text);
+  return (
+    !parts.some(isProse) &&
+    parts.filter((part) => /\d/.test(part) && isQuantifiedIngredient(part)).length >= 2 &&
+    parts.length >= 3
+  );
+}

@@ -25,7 +25,7 @@ describe('an English recipe', () => {
       Markdown:
         '# Pancakes\n## Ingredients\n- [ ] 2 eggs\n- 1.5 cups **milk**\n* 150 g [flour](https://example.com)\n* Salt\n---\n## Directions:\n1. Whisk everything until smooth.\n2) Fry for 2 minutes on each side.',
       'emoji, hashtags and a promotion':
-        '🥞 Pancakes! So fluffy 😍\n.\n🛒 INGREDIENTS:\n✅ 2 eggs\n✅ 1.5 cups milk\n✅ 150 g flour\n✅ Salt\n\n1️⃣ Whisk everything until smooth.\n2️⃣ Fry for 2 minutes on each side.\n\nFollow me for more!\n#pancakes #breakfast',
+        '🥞 Pancakes! So fluffy 😍\n.\n🛒 INGREDIENTS:\n✅ 2 eggs\n✅ 1.5 cups milk\n✅ 150 g flour\n✅ Salt\n\n1️⃣ Whisk everything 🥣 until smooth ✨.\n2️⃣ Fry for 2 minutes on each side.\n\nFollow me for more!\n#pancakes #breakfast',
       'one line':
         'Pancakes Ingredients: 2 eggs, 1.5 cups milk, 150 g flour, Salt. Method: 1. Whisk everything until smooth. 2. Fry for 2 minutes on each side. #fyp',
       'step labels, wrapped lines and notes':
@@ -74,14 +74,30 @@ test('subheadings become the sections of the ingredients below them', () => {
   expect(steps).toEqual(['Rub together and chill.', 'Bake for 40 minutes.']);
 });
 
-test('a title that starts with a number is not an ingredient', () => {
-  expect(
-    summarizeRecipe('3 ingredient cookies\n2 bananas\n1 cup oats\nMash, mix and bake.'),
-  ).toEqual({
-    title: '3 ingredient cookies',
-    ingredients: ['2 bananas', '1 cup oats'],
-    steps: ['Mash, mix and bake.'],
-  });
+test.each([
+  [
+    '3 ingredient cookies\n2 bananas\n1 cup oats\nMash and bake.',
+    '3 ingredient cookies',
+    ['2 bananas', '1 cup oats'],
+  ],
+  [
+    'Pie -200g flour -3 apples -sugar Mash and bake. #pie',
+    'Pie',
+    ['200g flour', '3 apples', 'sugar'],
+  ],
+  [
+    'Pie: 200 g flour, 3 apples, sugar. Mash and bake.',
+    'Pie',
+    ['200 g flour', '3 apples', 'sugar'],
+  ],
+  ['Pie\nFlour\nApples\nSugar\n\nMash and bake.', 'Pie', ['Flour', 'Apples', 'Sugar']],
+  [
+    'Pie\n1 can corn, drained, 2 tbsp kept\nRoast chicken\n2 eggs\nMash and bake.',
+    'Pie',
+    ['1 can corn, drained, 2 tbsp kept', 'Roast chicken', '2 eggs'],
+  ],
+])('the ingredients of %j are told from its title and step', (text, title, ingredients) => {
+  expect(summarizeRecipe(text)).toEqual({ title, ingredients, steps: ['Mash and bake.'] });
 });
 
 test.each([

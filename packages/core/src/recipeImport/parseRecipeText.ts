@@ -4,14 +4,16 @@ import {
   hasCookingInstruction,
   hasLeadingQuantity,
   isBareAmount,
+  isIngredientEnumeration,
   isNonIngredientFigure,
   isQuantifiedIngredient,
   isSubheading,
   removeTrailingColon,
+  splitEnumeration,
 } from './lineFeatures';
 import { findRecipeFacts, isFactLine } from './recipeFacts';
 import { splitIntoTextLines, type TextLine } from './textLines';
-import { assignSections, isIngredientEnumeration, splitEnumeration } from './textSections';
+import { assignSections } from './textSections';
 
 const MAX_TITLE_LENGTH = 100;
 const MIN_WRAPPED_LINE_LENGTH = 45;
@@ -65,7 +67,13 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
       section = removeTrailingColon(text.charAt(0).toUpperCase() + text.slice(1));
       return [];
     }
-    const isEnumeration = entries.length === 1 || isIngredientEnumeration(text);
+    const isOnlyEntry = [entries[index - 1], nextEntry].every(
+      (entry) => !entry || isSubheading(entry.text),
+    );
+    const isEnumeration =
+      entries.length === 1 ||
+      (isIngredientEnumeration(text) &&
+        (isOnlyEntry || splitEnumeration(text).every(isQuantifiedIngredient)));
     return (isEnumeration ? splitEnumeration(text) : [text])
       .filter((line) => !isNonIngredientFigure(line))
       .map((line) => ({ line: line.replace(/[,;]$|([^\s.]{3})\.$/, '$1'), section }));

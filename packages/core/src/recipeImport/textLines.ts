@@ -1,9 +1,15 @@
-import { removeStepNumber } from './lineFeatures';
+import {
+  hasCookingInstruction,
+  isIngredientEnumeration,
+  isProse,
+  removeStepNumber,
+} from './lineFeatures';
 import { isFactLine } from './recipeFacts';
 import { isolateHeadings } from './sectionHeadings';
 
 const PICTOGRAPHS =
   /(?:[\u2190-\u21FF\u2300-\u23FF\u25A0-\u27BF\u2B00-\u2BFF]|[\uD83C-\uD83E][\uDC00-\uDFFF])+/g;
+const MIN_INLINE_LIST_LENGTH = 3;
 const LEADING_BULLET = /^(?:[•·*+>–—\uF0B7\uF0A7-]|\[[ x]?\]|\s)+/;
 
 export interface TextLine {
@@ -40,13 +46,33 @@ function removeDecoration(line: string): string {
     .trim();
 }
 
+/** Splits "Pasta -200 g penne -basil Boil it." or "Eggs: 3 eggs, 5 g oil, salt. Fry them." */
+function splitInlineList(line: string): string[] {
+  const dashCount = line.match(/(?:^| )-\S/g)?.length ?? 0;
+  // An emoji before a lower-case word decorates a sentence, unless the line is a list of them.
+  const isEmojiList = line.split('•').length > MIN_INLINE_LIST_LENGTH;
+  const text = isEmojiList
+    ? line
+    : line.replace(/(?<=[^•\s]) ?• ?(?=[a-zа-яё(]|([.,!]))/g, (_, punctuation?: string) =>
+        punctuation ? '' : ' ',
+      );
+  const parts = text.split(dashCount > 1 ? / (?=-\S)|(?=•)/ : /(?=•)/);
+  const lastPart = parts.pop() ?? '';
+  const [, entry = lastPart, sentences = ''] =
+    /^(.{3,}?) ([A-ZА-ЯЁ][a-zа-яё]* .+)$/.exec(lastPart) ?? [];
+  if (sentences && !hasCookingInstruction(sentences)) return [...parts, lastPart];
+  if (isIngredientEnumeration(entry))
+    return [...parts, ...entry.split(/(?<=^\D{1,60}:) /), sentences];
+  return parts.length > 1 && !isProse(entry) ? [...parts, entry, sentences] : [...parts, lastPart];
+}
+
 /** Captions often lose their line breaks, leaving headings, bullets and numbers in one line. */
 function splitRunOnLine(line: string): string[] {
   if (isFactLine(line)) return [line.replace(/•/g, ' ').trim()];
   return isolateHeadings(line)
     .split('\n')
     .flatMap(splitNumberedSteps)
-    .flatMap((part) => part.split(/^\s*- ?\S.* -\S/.test(part) ? / (?=-\S)/ : /(?=•)/))
+    .flatMap(splitInlineList)
     .map((part) => part.trim());
 }
 

@@ -1,6 +1,9 @@
 import {
+  endsSentence,
   hasCookingInstruction,
+  hasLeadingQuantity,
   hasMeasure,
+  isIngredientEnumeration,
   isProse,
   isQuantifiedIngredient,
   isSubheading,
@@ -8,35 +11,59 @@ import {
 import { getSectionKind, type SectionKind } from './sectionHeadings';
 import type { TextLine } from './textLines';
 
+const LOOKAHEAD_LINE_COUNT = 12;
+const MAX_SHORT_ENTRY_WORD_COUNT = 4;
 const HEADING_QUALIFIER = / ((?:for the|для) \D+?):?$/i;
 
 type Sections = Record<SectionKind | 'introduction', TextLine[]>;
 
-/** Splits "2 eggs, 1,5 cups milk (cold, whole); salt" at separators outside numbers and brackets. */
-export function splitEnumeration(text: string): string[] {
-  return text.split(/(?:;|,(?!\d)|(?<!\d),)\s*(?![^()]{0,100}\))/).filter(Boolean);
-}
-
-export function isIngredientEnumeration(text: string): boolean {
-  const parts = splitEnumeration(text);
-  return (
-    !parts.some(isProse) &&
-    parts.filter((part) => /\d/.test(part) && isQuantifiedIngredient(part)).length >= 2 &&
-    parts.length >= 3
+/** Returns the lines after `index` up to the next sentence or paragraph, and that line. */
+function listFollowingEntries(
+  lines: readonly TextLine[],
+  index: number,
+): { entries: TextLine[]; nextLine?: TextLine } {
+  const followingLines = lines.slice(index + 1, index + LOOKAHEAD_LINE_COUNT);
+  const endIndex = followingLines.findIndex(
+    ({ text, startsParagraph }) => startsParagraph || isProse(text),
   );
+  return endIndex === -1
+    ? { entries: followingLines }
+    : { entries: followingLines.slice(0, endIndex), nextLine: followingLines[endIndex] };
 }
 
 function startsIngredientList(lines: readonly TextLine[], index: number): boolean {
   const [line, ...nextLines] = lines.slice(index, index + 3);
   if (!line) return false;
   if (isIngredientEnumeration(line.text)) return true;
-  const isListEntry =
-    index === 0 && !line.marker
-      ? hasMeasure(line.text) && !isProse(line.text)
-      : isQuantifiedIngredient(line.text) ||
-        (index > 0 &&
-          (isSubheading(line.text) || (line.marker === 'bullet' && !isProse(line.text))));
-  return isListEntry && nextLines.some(({ text }) => isQuantifiedIngredient(text));
+  const isTitle =
+    index === 0 && !hasMeasure(line.text) && !(line.marker && hasLeadingQuantity(line.text));
+  if (isTitle || isProse(line.text)) return false;
+  const hasQuantity = ({ text }: TextLine): boolean => isQuantifiedIngredient(text);
+  if ((hasQuantity(line) || isSubheading(line.text)) && nextLines.some(hasQuantity)) return true;
+  if (endsSentence(line.text)) return false;
+  const { entries, nextLine } = listFollowingEntries(lines, index);
+  return (
+    entries.filter(hasQuantity).length >= 2 ||
+    (entries.length >= 2 && hasCookingInstruction(nextLine?.text ?? ''))
+  );
+}
+
+/** A short entry such as "Roast chicken" reads like an instruction, so its position decides. */
+function startsSteps(lines: readonly TextLine[], index: number): boolean {
+  const [line, ...nextLines] = lines.slice(index, index + LOOKAHEAD_LINE_COUNT);
+  if (!line || !isProse(line.text) || isIngredientEnumeration(line.text)) return false;
+  const isShortEntry = ({ text, startsParagraph, marker }: TextLine): boolean =>
+    !startsParagraph &&
+    marker !== 'number' &&
+    !endsSentence(text) &&
+    text.split(' ').length <= MAX_SHORT_ENTRY_WORD_COUNT;
+  const decidingLine = nextLines.find(
+    (nextLine) => !isShortEntry(nextLine) || hasLeadingQuantity(nextLine.text),
+  );
+  if (!isShortEntry(line) || !decidingLine) return true;
+  return !(decidingLine.startsParagraph ? hasCookingInstruction : isQuantifiedIngredient)(
+    decidingLine.text,
+  );
 }
 
 /** Assigns each line to a section by the headings, and by the form of the lines where one is missing. */
@@ -61,8 +88,8 @@ export function assignSections(lines: readonly TextLine[]): Sections {
     if (section === 'introduction') {
       if (!hasIngredientHeading && startsIngredientList(lines, index)) section = 'ingredients';
     } else if (section === 'ingredients') {
-      const isStep = isProse(line.text) && !isIngredientEnumeration(line.text);
-      if (isStep && !hasStepHeadingAhead && sections.ingredients.length > 0) section = 'steps';
+      if (!hasStepHeadingAhead && sections.ingredients.length > 0 && startsSteps(lines, index))
+        section = 'steps';
     } else if (section === 'steps') {
       if (isSubheading(line.text) && startsIngredientList(lines, index + 1))
         section = 'ingredients';

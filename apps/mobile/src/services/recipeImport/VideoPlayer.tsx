@@ -7,6 +7,7 @@ export function VideoPlayer({ uri, style }: VideoPlayerProps): ReactElement {
     <VideoView
       player={useVideoPlayer(uri)}
       nativeControls
+      fullscreenOptions={{ enable: true }}
       playsInline
       contentFit="contain"
       style={style}

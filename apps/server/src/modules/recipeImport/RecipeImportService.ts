@@ -46,7 +46,7 @@ const TEXT_WORKER_LIMITS: WorkerLimits = {
 export const DOCUMENT_WORKER_LIMITS: WorkerLimits = {
   maxTaskCount: 6,
   timeoutMs: 1.5 * MINUTE_MS,
-  maxResidentMebibytes: 500,
+  maxResidentMebibytes: 380,
   idleTimeoutMs: 0,
 };
 

@@ -59,6 +59,7 @@ export class WorkerProcess {
     return fork(this.modulePath, [String(this.limits.maxResidentMebibytes)], {
       execArgv: HEAP_OPTIONS,
       // The process parses untrusted files, so it gets none of the server's secrets.
+      // Fewer glibc arenas lower its peak memory.
       env: { MALLOC_ARENA_MAX: '2' },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

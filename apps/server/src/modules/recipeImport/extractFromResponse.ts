@@ -16,6 +16,8 @@ import { parsePage, splitTextLines, type Page } from './page/parsePage';
 import { findPlatform } from './social/platforms';
 import { readOembedCaption, readSocialPost, type SocialPost } from './social/socialPost';
 
+/** Bounds the work that is left for the server process. */
+const MAX_RECIPE_JSON_LENGTH = 200_000;
 const RECIPE_WORD = /recipe|рецепт/i;
 
 export function extractFromText(text: string): Extraction {
@@ -57,6 +59,12 @@ function formatRecipeText({ title, ingredients, steps }: ExtractedRecipe): strin
 
 function extractFromPage(page: Page, url: string): Extraction {
   const recipe = extractPageRecipe(page);
+  if (JSON.stringify(recipe).length > MAX_RECIPE_JSON_LENGTH) {
+    throw createImportError(
+      'import_too_complex',
+      `recipe exceeds ${MAX_RECIPE_JSON_LENGTH} characters`,
+    );
+  }
   if (!hasRecipeContent(recipe) && /\/(log-?in|sign-?in)\b/i.test(new URL(url).pathname)) {
     throw createImportError('link_private', 'page requires sign-in');
   }

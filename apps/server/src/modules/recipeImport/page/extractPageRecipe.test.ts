@@ -13,7 +13,7 @@ const soup = SAMPLE_RECIPES.en;
 const visibleSoup = RECIPE_MARKUP_BUILDERS['headings and lists'](soup);
 
 function extractRecipe(content: string, title = soup.title) {
-  const recipe = extractPageRecipe(parsePage(buildBlogPage(title, content)));
+  const recipe = extractPageRecipe(parsePage(buildBlogPage(title, content, 30)));
   return {
     ...recipe,
     ingredients: recipe.ingredients.map(({ line }) => line),

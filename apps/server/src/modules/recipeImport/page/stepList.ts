@@ -24,10 +24,16 @@ interface StepRun {
   rows: [PageRow, ...PageRow[]];
   /** The steps heading just above the run. */
   heading: PageRow | undefined;
+  /** True below a heading such as "Notes" or "Comments". */
+  isInOtherSection: boolean;
+}
+
+function listPrecedingRows(rows: readonly PageRow[], index: number): PageRow[] {
+  return rows.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
 }
 
 function findStepHeading(rows: readonly PageRow[], index: number): PageRow | undefined {
-  const precedingRows = rows.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
+  const precedingRows = listPrecedingRows(rows, index);
   const heading =
     precedingRows.findLast(
       ({ sectionKind, listItem, text }) => sectionKind || (listItem && isProse(text)),
@@ -76,7 +82,17 @@ function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | nul
       run.endIndex = index + 1;
     } else if (isSentence || row.listItem?.parent?.name === 'ol') {
       const heading = findStepHeading(rows, index);
-      const newRun: StepRun = { startIndex: index, endIndex: index + 1, rows: [row], heading };
+      const isInOtherSection =
+        listPrecedingRows(rows, index).findLast(
+          ({ sectionKind, isControl }) => sectionKind && !isControl,
+        )?.sectionKind === 'other';
+      const newRun: StepRun = {
+        startIndex: index,
+        endIndex: index + 1,
+        rows: [row],
+        heading,
+        isInOtherSection,
+      };
       runs.push(newRun);
       latestRuns.set(row.signature, newRun);
     }
@@ -93,7 +109,8 @@ function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
     run.rows.filter(isMatch).length / run.rows.length;
   const distance = run.startIndex - (ingredientList?.endIndex ?? Infinity);
   const evidence =
-    (run.heading ? 3 : 0) +
+    (run.heading ? 3 : 0) -
+    (run.isInOtherSection ? 2 : 0) +
     2 * computeShare(({ hint }) => hint === 'steps') +
     computeShare(isNumbered) +
     3 * computeShare(({ text }) => hasCookingInstruction(removeStepNumber(text))) +

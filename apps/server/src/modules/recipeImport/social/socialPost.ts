@@ -26,7 +26,10 @@ function findString(objects: readonly unknown[], ...path: string[]): string | nu
 const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
   instagram({ metadata }) {
     const description = metadata.get('og:description') ?? metadata.get('description') ?? '';
-    return { caption: /^[^"“«]*: ["“«](.+)["”»]/s.exec(description)?.[1] ?? null };
+    return {
+      caption: /^[^"“«]*: ["“«](.+)["”»]/s.exec(description)?.[1] ?? null,
+      isPrivate: !metadata.has('og:description'),
+    };
   },
   tiktok(page) {
     const objects = listEmbeddedObjects(page, /webapp\.[a-z.-]*detail/);
