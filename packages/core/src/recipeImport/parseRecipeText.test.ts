@@ -90,6 +90,11 @@ test.each([
     'Pie',
     ['200 g flour', '3 apples', 'sugar'],
   ],
+  [
+    'Pie\n2 eggs\n1 cup all-\npurpose flour\nMash and bake.',
+    'Pie',
+    ['2 eggs', '1 cup all-purpose flour'],
+  ],
   ['Pie\nFlour\nApples\nSugar\n\nMash and bake.', 'Pie', ['Flour', 'Apples', 'Sugar']],
   [
     'Pie\n1 can corn, drained, 2 tbsp kept\nRoast chicken\n2 eggs\nMash and bake.',

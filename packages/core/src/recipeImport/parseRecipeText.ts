@@ -19,16 +19,19 @@ const MAX_TITLE_LENGTH = 100;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const PROMOTION =
   /^(?:follow (?:me|us|for|@)|save (?:this|for later)|subscribe|like and|tag (?:a|me|us|someone)|comment |link in|full recipe|source:|page \d+|подпи[сш]|сохраня?[ий](?:те)?[ ,]+(?:рецепт|себе|чтобы)|став(?:ь|ьте) лайк|ссылка в|полный рецепт|источник:|стр(?:\.|аница) \d+)/i;
-const OPEN_ENDING = /(?:\([^)]*| (?:and|or|of|into|for|plus|и|или|для|на|с))$/i;
+/** A hyphen after one of these belongs to the word; any other at a line end only wraps it. */
+const COMPOUND_PREFIX =
+  /^(?:all|bite|bone|dairy|extra|flat|free|full|gluten|half|long|low|medium|self|semi|skin|stir|sun|whole)-$/i;
+const OPEN_ENDING = /(?:\([^)]*|[a-zа-яё]-| (?:and|or|of|into|for|plus|и|или|для|на|с))$/i;
 
 function startsInLowerCase(text: string): boolean {
   return /^[a-zа-яё(]/.test(text);
 }
 
 function joinWrappedText(first: string, second: string): string {
-  return /[a-zа-яё]-$/.test(first) && startsInLowerCase(second)
-    ? first.slice(0, -1) + second
-    : `${first} ${second}`;
+  const lastWord = first.slice(first.lastIndexOf(' ') + 1);
+  if (!/[a-zа-яё]-$/.test(lastWord) || !startsInLowerCase(second)) return `${first} ${second}`;
+  return (COMPOUND_PREFIX.test(lastWord) ? first : first.slice(0, -1)) + second;
 }
 
 function mergeLines(
@@ -48,10 +51,15 @@ function mergeLines(
 function readIngredients(lines: readonly TextLine[]): IngredientText[] {
   // A copied table puts each amount on its own line, before or after its food.
   const isAmountFirst = isBareAmount(lines.find(({ text }) => !isSubheading(text))?.text ?? '');
+  const isCapitalized =
+    lines.filter(({ text }) => /^[A-ZА-ЯЁ]/.test(text)).length > 0.75 * lines.length;
   const entries = mergeLines(lines, (line, previousLine, entry) => {
     if (isBareAmount((isAmountFirst ? previousLine : line).text)) return true;
     if (line.marker || line.startsParagraph || isSubheading(line.text)) return false;
-    const isListWrapped = entry.marker !== null || /[a-z],$/.test(previousLine.text);
+    const isListWrapped =
+      (isCapitalized && !isQuantifiedIngredient(entry.text)) ||
+      entry.marker !== null ||
+      /[a-z],$/.test(previousLine.text);
     return OPEN_ENDING.test(previousLine.text) || (isListWrapped && startsInLowerCase(line.text));
   });
 

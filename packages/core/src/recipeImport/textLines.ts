@@ -35,7 +35,7 @@ export function splitNumberedSteps(line: string): string[] {
 /** Removes Markdown, links and hashtags, and writes every emoji as a bullet. */
 function removeDecoration(line: string): string {
   return line
-    .replace(/[\u00AD\u200B-\u200F\u2060\u2800\uFE0F\uFEFF]/g, '')
+    .replace(/[\u00AD\u200B-\u200F\u2060\u2800\uFEFF]|\uFE0F/g, '')
     .replace(/\s+/g, ' ')
     .replace(/(\d)\u20E3/g, ' $1. ')
     .replace(/!?\[([^[\]]{2,200})\]\(http[^()]*\)/g, '$1')

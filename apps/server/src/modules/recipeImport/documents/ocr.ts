@@ -2,8 +2,10 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { LANGUAGES, type Language } from '@tarelka/core/common/language';
 import { sumBy } from '@tarelka/core/common/numbers';
+import type { Page } from 'tesseract.js';
 import { resolveServerPath } from '../../../paths';
 import { correctRecognizedText } from './ocrCorrections';
+import { formatInReadingOrder } from './readingOrder';
 
 /** Text of the other language scores well below this, so reaching it ends the search. */
 const MIN_RELIABLE_CONFIDENCE = 80;
@@ -68,6 +70,11 @@ async function preparePageImage(image: Uint8Array): Promise<Buffer> {
     .toBuffer();
 }
 
+function readPageText({ blocks }: Page): string {
+  const paragraphs = (blocks ?? []).flatMap((block) => block.paragraphs);
+  return correctRecognizedText(formatInReadingOrder(paragraphs.map(({ lines }) => lines)));
+}
+
 async function recognizeInLanguage(
   images: readonly Buffer[],
   language: Language,
@@ -86,13 +93,15 @@ async function recognizeInLanguage(
     });
     const pages = [];
     for (const image of images)
-      pages.push((await worker.recognize(image, { rotateAuto: true })).data);
+      pages.push(
+        (await worker.recognize(image, { rotateAuto: true }, { text: true, blocks: true })).data,
+      );
     const textLength = Math.max(
       1,
       sumBy(pages, ({ text }) => text.length),
     );
     return {
-      pageTexts: pages.map(({ text }) => correctRecognizedText(text)),
+      pageTexts: pages.map(readPageText),
       confidence: sumBy(pages, ({ text, confidence }) => text.length * confidence) / textLength,
     };
   } finally {

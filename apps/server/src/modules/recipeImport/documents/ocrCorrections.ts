@@ -1,10 +1,10 @@
 const CORRECTIONS: readonly [RegExp, string][] = [
   // A list bullet
-  [/^(?:[«»°®©¢=_]|[eе](?= \d)) /gm, '• '],
+  [/^(?:[«»°®©¢=_.]|[eе](?= \d)) /gm, '• '],
   // One half, which the language data lacks
   [/(?<=^|[\d ])[¥YV]2(?= )/gm, '½'],
   // The digit 1 before a unit
-  [/^(• )?[Il|] (?=cup|tbsp|tsp|tablespoon|teaspoon|large|small|medium|can|lb|kg)/gm, '$11 '],
+  [/^(• )?[Il|] (?=cup|tbsp|tsp|tablespoon|teaspoon|large|small|medium|lb|kg)/gm, '$11 '],
   // The digits 3 and 0 as a step number or before a unit
   [/(?<=^| )З(?=\. |[\dО]* ?(?:шт|ст|ч|г|мл)(?![а-яё]))/gm, '3'],
   [/(?<=\d)О(?=[\d ])/g, '0'],

@@ -7,6 +7,8 @@ const MAX_SCANNED_PAGE_COUNT = 4;
 const MIN_TEXT_LAYER_LENGTH = 60;
 const MAX_EMBEDDED_IMAGE_PIXEL_COUNT = 40_000_000;
 const RENDERED_EDGE_PIXELS = 2048;
+/** Text this close to the top or bottom edge is a running header or footer. */
+const MARGIN_FRACTION = 0.035;
 /** Baseline distances, in font heights. */
 const LINE_DISTANCE = 0.6;
 const PARAGRAPH_DISTANCE = 1.8;
@@ -29,6 +31,8 @@ async function readPageText(document: PdfDocument, pageNumber: number): Promise<
         item.transform[4],
         item.transform[5],
       );
+      if (Math.min(baseline, viewport.height - baseline) < MARGIN_FRACTION * viewport.height)
+        continue;
       const distance = Math.abs(baseline - previousBaseline) / item.height;
       if (distance > LINE_DISTANCE) text += distance > PARAGRAPH_DISTANCE ? '\n\n' : '\n';
       previousBaseline = baseline;
