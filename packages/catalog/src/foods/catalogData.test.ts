@@ -167,7 +167,7 @@ describe('allergen groups', () => {
   test.each([
     ['peanuts', /peanut|арахис/],
     ['treeNuts', /almond|walnut|cashew|pecan|hazelnut|pistachio|миндал/],
-    ['milk', /(?<!head )cheese|kefir|tvorog|(?<!soy )yogurt|сметан|сливочн/],
+    ['milk', /(?<!head )cheese|kefir|tvorog|(?<!soy |almond |coconut )yogurt|сметан|сливочн/],
     ['egg', /\beggs?\b|omelet|яйц|яичн/],
     ['gluten', /\bwheat|barley|\brye\b|pizza$|sandwich|пшени/],
     ['soy', /\bsoy|tofu|соев/],

@@ -28,7 +28,7 @@ const POSTPOSED_UNITS: readonly MeasureUnit[] = [
   'ear',
 ];
 const NOTE_INTRODUCER =
-  /^(for|to|plus|as|if|at|such|like|from|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
+  /^(for|to|plus|as|if|at|such|like|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
 
 function listDepths(words: readonly Word[]): number[] {
   let depth = 0;
@@ -72,7 +72,10 @@ function readLineMeasure(words: readonly Word[], index: number): MeasureReading 
     return null;
   const isAfterName = words[index - 1]?.kind === 'symbol' || isCyrillic(getTextAt(words, index));
   const isAbbreviation = measure.unit !== null && measure.end - measure.start < 2;
-  return !isAbbreviation && (isFirst || (isLast && isAfterName && measure.unit)) ? reading : null;
+  return !isAbbreviation &&
+    (isFirst || getTextAt(words, index - 1) === 'of' || (isLast && isAfterName && measure.unit))
+    ? reading
+    : null;
 }
 
 /** Finds the first measure outside parentheses and notes, else the first exact one anywhere. */
@@ -130,8 +133,9 @@ function completeMeasure(
   nameWords: readonly Word[],
   laterWords: readonly Word[],
 ): Measure {
-  const lastUnit =
-    nameWords.length > 1 ? findMeasureUnit(nameWords[nameWords.length - 1]?.term ?? '') : undefined;
+  const lastUnit = nameWords.slice(0, -1).some(isContentWord)
+    ? findMeasureUnit(nameWords[nameWords.length - 1]?.term ?? '')
+    : undefined;
   const unit = measure.unit ?? (lastUnit && POSTPOSED_UNITS.includes(lastUnit) ? lastUnit : null);
   if (measure.equivalent || isExactUnit(unit)) return { ...measure, unit };
   const alternativeIndex = laterWords.findIndex(({ text }) => /^(or|plus|или)$/.test(text));

@@ -1,3 +1,4 @@
+import { isCatalogFood } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
 import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
@@ -5,10 +6,11 @@ import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { isCyrillic } from '../text/terms';
+import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
 
-const ALTERNATIVE_SEPARATOR = /^(or|and|&|\/|in|или|и|либо|в|с|со|из)$/;
+const ALTERNATIVE_SEPARATOR = /^(or|and|&|\+|\/|in|или|и|либо|в|с|со|из)$/;
 const MAX_CANDIDATE_COUNT = 6;
 
 function splitAlternatives(words: readonly Word[]): Word[][] {
@@ -36,7 +38,7 @@ function listCandidates({ nameWords, noteRuns }: LineStructure, lexicon: Lexicon
   if (second) {
     if (isWholeName([...first, ...second], lexicon, true)) return [[...first, ...second]];
     // The alternatives may share the last one's noun: "chicken or vegetable stock".
-    const sharedName = [second.slice(1), second.slice(-1)]
+    const sharedName = [second.slice(1), second.slice(-1), second.slice(1, 2)]
       .map((nouns) => [...first, ...nouns])
       .find((words) => second.length > 1 && isWholeName(words, lexicon, false));
     if (sharedName) return [sharedName];
@@ -60,6 +62,19 @@ function addImpliedWords(
     : [...words];
 }
 
+/** USDA rows have no link to their raw form, so the search is repeated with the word "raw". */
+function matchRawReference(
+  match: FoodMatch | null,
+  words: readonly Word[],
+  lexicon: Lexicon,
+): FoodMatch | null {
+  const isReference =
+    match !== null && isCatalogFood(match.food) && match.food.kind === 'reference';
+  return isReference && !words.some(({ term }) => isCookingMethod(term))
+    ? matchFood([...scanWords('raw', lexicon), ...words], lexicon)
+    : match;
+}
+
 /** Matches the ingredient of a line, in its raw or dry form unless the name says otherwise. */
 export function matchIngredient(
   structure: LineStructure,
@@ -73,7 +88,7 @@ export function matchIngredient(
       lineWords,
       lexicon,
     );
-    const match = matchFood(impliedWords, lexicon);
+    const match = matchRawReference(matchFood(impliedWords, lexicon), impliedWords, lexicon);
     if (!match) continue;
     const formMatch = { ...match, food: selectFoodForm(match, impliedWords, 'raw', lexicon) };
     if (match.confidence !== 'low') return formMatch;

@@ -1,7 +1,7 @@
 import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import type { Token } from '../text/tokens';
-import { readConnector, type Relation } from '../vocabulary/connectors';
+import { isConnectorWord, readConnector, type Relation } from '../vocabulary/connectors';
 import { classifyToken, isContentWord, negateWord, type Word } from '../vocabulary/wordClasses';
 
 /** One name or synonym of a food. */
@@ -17,7 +17,9 @@ export interface FoodName {
   rank: number;
 }
 
-const IGNORED_WORDS = ['a', 'an', 'the', 'of', 'or'];
+export function isIgnoredInName(word: string): boolean {
+  return /^(an?|the|of)$/.test(word) || isConnectorWord(word);
+}
 
 /** English puts the head noun last; Russian puts it first, adjectives aside. */
 export function selectHeadWord(words: readonly Word[]): Word | undefined {
@@ -38,7 +40,7 @@ export function createFoodName(food: Food, tokens: readonly Token[], rank: numbe
       headWord ??= selectHeadWord(words.filter(isContentWord));
       if (relation !== 'comma' && relation !== 'detail') connector ??= relation;
       isNegated ||= relation === 'without';
-    } else if (token.kind !== 'symbol' && !IGNORED_WORDS.includes(token.text)) {
+    } else if (token.kind !== 'symbol' && !isIgnoredInName(token.text)) {
       const word = classifyToken(token);
       words.push(isNegated ? negateWord(word) : word);
     }

@@ -1,10 +1,11 @@
 import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import type { MatchConfidence } from '../parserTypes';
-import { isBreadDish, isCategoryNoun, isJuice } from '../vocabulary/foodClasses';
-import { isPlainState, isPreservationMethod, isSugarFreeMarker } from '../vocabulary/modifiers';
+import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
+import { isPlainState } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodName } from './foodNames';
+import { findGenericName } from './genericFoods';
 import type { Lexicon } from './lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
@@ -21,7 +22,6 @@ export interface FoodMatch {
 }
 
 /** Carbohydrate thresholds, in grams per 100 g. */
-const MAX_SUGAR_FREE_CARBS = 3;
 const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
 const MIN_CONFECTION_CARBS = 55;
 
@@ -94,17 +94,6 @@ function countUnexplainedContent(match: FoodMatch | null): number {
   return match ? match.unexplainedWords.filter(isContentWord).length : Infinity;
 }
 
-/** True for "diet ginger ale" when only the sweetened drink has a name. */
-function isSweetenedByMistake({ food, head, unexplainedWords }: FoodMatch): boolean {
-  return (
-    isDrink(food) &&
-    !isJuice(head) &&
-    (food.per100g.carbs ?? 0) > MAX_SUGAR_FREE_CARBS &&
-    (food.per100g.protein ?? 0) < 1 &&
-    unexplainedWords.some(({ term }) => isSugarFreeMarker(term))
-  );
-}
-
 /** Finds the one food that `words` describe: by name, else among USDA rows, else respelled. */
 export function matchFood(
   words: readonly Word[],
@@ -113,17 +102,11 @@ export function matchFood(
 ): FoodMatch | null {
   if (!words.some(isContentWord)) return null;
   const match = matchCuratedFood(words, lexicon, headWord);
-  const dietMatch =
-    match &&
-    isSweetenedByMistake(match) &&
-    matchCuratedFood(scanWords('diet soda', lexicon), lexicon);
-  if (dietMatch) return { ...dietMatch, confidence: 'low' };
+  const genericName = match && findGenericName(match);
+  const genericMatch = genericName && matchCuratedFood(scanWords(genericName, lexicon), lexicon);
+  if (match && genericMatch) return { ...genericMatch, head: match.head, confidence: 'low' };
   const unexplainedCount = countUnexplainedContent(match);
-  const lacksProcessing =
-    match !== null &&
-    getAisle(match.food) === 'produce' &&
-    match.unexplainedWords.some(({ term }) => isPreservationMethod(term));
-  if (unexplainedCount === 0 && match?.confidence !== 'low' && !lacksProcessing) return match;
+  if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 
   // An extra word, such as a brand, does not displace a name of several words.
   const isSpecific =

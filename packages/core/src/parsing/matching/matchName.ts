@@ -34,6 +34,8 @@ const SCORE_WEIGHTS = {
   termOfFood: 0.55,
   substituteModifier: 0.2,
   synonym: 0.55,
+  /** Decreases with the distance between the name's fat percentage and the phrase's. */
+  nearestPercentage: 0.6,
   derivedAdjective: 0.55,
   /** Multiplied by the usage count, up to `maxUsage`; less than any word's weight. */
   usage: 0.01,
@@ -49,11 +51,19 @@ interface Query {
   russianWords: Word[];
   head: string | undefined;
   headSynonyms: readonly string[];
+  percentage: number | undefined;
   headModifier: string | undefined;
 }
 
 export function findHeadWord(words: readonly Word[], lexicon: Lexicon): Word | undefined {
-  return selectHeadWord(words.filter((word) => isContentWord(word) && lexicon.isHead(word.term)));
+  const nouns: Word[] = [];
+  for (const word of words) {
+    // The head of "juice of a lemon" and of "hot dog on a bun" precedes the preposition.
+    const prepositions = word.kind === 'name' ? ['on', 'in', 'with'] : ['of', 'from'];
+    if (nouns.length > 0 && prepositions.includes(word.text)) break;
+    if (isContentWord(word) && lexicon.isHead(word.term)) nouns.push(word);
+  }
+  return selectHeadWord(nouns);
 }
 
 /** True for a noun and its adjective, such as "грибами" and "грибной". */
@@ -79,6 +89,9 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
     words,
     weightsByTerm,
     russianWords: words.filter((word) => isContentWord(word) && isCyrillic(word.text)),
+    percentage: words.flatMap(({ term }) =>
+      term.endsWith('%') && term !== '100%' ? parseFloat(term) : [],
+    )[0],
     head: headWord?.term,
     headSynonyms: listSubstituteTerms(headWord?.term ?? '').filter((term) =>
       listSubstituteTerms(term).includes(headWord?.term ?? ''),
@@ -89,6 +102,11 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
 
 function getWordWeight(word: Word, query: Query): number | undefined {
   const weight = query.weightsByTerm.get(word.term);
+  if (weight === undefined && query.percentage !== undefined && word.term.endsWith('%'))
+    return (
+      SCORE_WEIGHTS.nearestPercentage /
+      (1 + Math.abs(Math.log((1 + parseFloat(word.term)) / (1 + query.percentage))))
+    );
   if (weight !== undefined || query.russianWords.length < 2) return weight;
   return query.russianWords.some(
     (queryWord) => queryWord.term !== query.head && areDerived(word, queryWord),

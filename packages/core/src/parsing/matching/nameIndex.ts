@@ -3,6 +3,7 @@ import { CARDINAL_WORDS, FACTOR_WORDS } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { scanTokens, type Token } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
+import { isFillerWord } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
 import { createFoodName, type FoodName } from './foodNames';
 
@@ -29,6 +30,7 @@ function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): 
   return (
     token.kind === 'number' ||
     token.text === 'a' ||
+    token.text === 'of' ||
     relation === 'aside' ||
     relation === 'separate' ||
     CARDINAL_WORDS.has(token.text) ||
@@ -39,6 +41,7 @@ function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): 
 }
 
 function isFixedName(tokens: readonly Token[]): boolean {
+  if (tokens.length === 1 && tokens.some(({ text }) => isFillerWord(text))) return false;
   return (
     (tokens.length > 1 && tokens.some(isGrammarToken)) ||
     !tokens.some((token) => isContentWord(classifyToken(token)) || findMeasureUnit(token.term))

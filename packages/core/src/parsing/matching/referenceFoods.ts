@@ -2,7 +2,7 @@ import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { createTermPredicate } from '../text/terms';
 import { isCategoryNoun, isCookingMedium } from '../vocabulary/foodClasses';
-import { isPreservationMethod } from '../vocabulary/modifiers';
+import { isPreservationMethod, isVariantModifier } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
@@ -48,21 +48,26 @@ function hasSameSubject(
   const hasCategory =
     otherParts.length > 0 &&
     firstPart.every((term) => isCategoryNoun(term) || !lexicon.isHead(term));
+  const isQueryTerm = (subjectTerm: string): boolean =>
+    words.some(({ term }) => term === subjectTerm);
+  // The word "game" does not name "Game meat, elk".
+  const hasWholePart = [firstPart, ...otherParts].some((part) => part.every(isQueryTerm));
   const isCanned = subjectTerms.includes('canned');
   return (
-    (!head || hasCategory || firstPart.includes(head)) &&
+    (head ? hasCategory || firstPart.includes(head) : hasWholePart) &&
     words.every(
       (word) =>
         !(isContentWord(word) || isPreservationMethod(word.term)) ||
         subjectTerms.includes(word.term),
     ) &&
     subjectTerms
-      .slice(hasCategory ? 1 : 0)
+      .slice(hasCategory ? firstPart.length : 0)
       .every(
         (subjectTerm) =>
           !lexicon.isHead(subjectTerm) ||
+          isVariantModifier(subjectTerm) ||
           (isCanned && isCookingMedium(subjectTerm)) ||
-          words.some(({ term }) => term === subjectTerm),
+          isQueryTerm(subjectTerm),
       )
   );
 }

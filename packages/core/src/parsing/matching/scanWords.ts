@@ -17,7 +17,13 @@ function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon
     (getUnitKind(unit) !== 'count' || tokens[index + 1]?.text === 'of')
   )
     return index;
+  // "филе" or "decaf" names a food only when it modifies none.
+  const isModifier = (): boolean =>
+    [tokens[index - 1], tokens[index + 1]].some(
+      (token) => token && ['content', 'variant'].includes(classifyToken(token).wordClass),
+    );
   return lexicon.listFixedNames(firstTerm).reduce((endIndex, terms) => {
+    if (terms.length === 1 && isModifier()) return endIndex;
     let cursor = index;
     const isMatch = terms.every((term) => {
       cursor = skipToken(tokens, cursor, '-') + 1;

@@ -69,7 +69,8 @@ export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): T
       term &&
       lexicon.hasTerm(term) &&
       !findMeasureUnit(first.term) &&
-      !hasNameWithTerms(first.term, second.term, lexicon)
+      !hasNameWithTerms(first.term, second.term, lexicon) &&
+      !hasNameWithTerms(second.term, first.term, lexicon)
     ) {
       joinedTokens.push({ ...first, text, term, end: second.end });
       index = secondIndex;

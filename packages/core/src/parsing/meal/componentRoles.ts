@@ -1,5 +1,6 @@
 import type { Aisle } from '../../catalog/catalogTypes';
-import { getAisle, isCondiment, isDrink } from '../foodTraits';
+import { sumBy } from '../../common/numbers';
+import { getAisle, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import {
@@ -9,6 +10,7 @@ import {
   isCompositeDish,
   isCookingMedium,
   isDrinkAdditive,
+  isGenericVegetable,
   isSideDish,
   isStandardPart,
 } from '../vocabulary/foodClasses';
@@ -19,6 +21,7 @@ import { hasTrailingMeasure } from './phrase';
 /** Thresholds per 100 g. */
 const MAX_VEGETABLE_KCAL = 70;
 const MAX_SAVORY_SUGAR = 8;
+const VARIETY_GRAMS = { min: 8, max: 45 };
 const SIDE_AISLES: readonly Aisle[] = ['frozen', 'snacks', 'bakery'];
 
 function isSweet({ food }: DraftItem): boolean {
@@ -51,6 +54,26 @@ export function isBreadOf(main: DraftItem, item: DraftItem): boolean {
 export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
   if (isDrink(main.food)) return food.per100g.kcal === 0;
   return isStandardPart(match.head) && (isCompositeDish(main.match.head) || isSweet(main));
+}
+
+/** True for "pad thai with beef": the meat or vegetables only say which kind the dish has. */
+export function isVarietyOf(
+  main: DraftItem,
+  { food, match }: DraftItem,
+  lexicon: Lexicon,
+): boolean {
+  const isMainMeat = isMeat(food) && food.defaultAmount.unit.key === 'serving';
+  if (isCountable(main.food) || (!isMainMeat && !isGenericVegetable(match.head))) return false;
+  const grams = sumBy(main.food.ingredients, ({ foodId, grams: ingredientGrams, per100g }) => {
+    const ingredient = lexicon.catalog.getFood(foodId ?? '');
+    const isSameKind =
+      ingredient &&
+      (isMainMeat
+        ? isMeat(ingredient)
+        : ingredient.aisle === 'produce' && per100g.kcal <= MAX_VEGETABLE_KCAL);
+    return isSameKind ? ingredientGrams : 0;
+  });
+  return grams >= VARIETY_GRAMS.min && grams <= VARIETY_GRAMS.max;
 }
 
 function isServedBeside(main: DraftItem, item: DraftItem): boolean {

@@ -10,6 +10,7 @@ import {
   isImpliedPart,
   isIncluded,
   isInsideDish,
+  isVarietyOf,
   isWeighedWith,
 } from './componentRoles';
 import type { Component, Dish, DraftItem } from './dish';
@@ -93,7 +94,7 @@ function applyUnmeasuredComponent(
 ): boolean {
   const { item, relation } = component;
   const isExtra = item.phrase.words.some(({ text }) => EXTRA_MARKER.test(text));
-  if (isImpliedPart(main, item)) return isExtra;
+  if (isImpliedPart(main, item) || isVarietyOf(main, item, lexicon)) return isExtra;
   if (isAdditive(main, item)) {
     item.amount = getAdditiveAmount(item.food);
     return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;

@@ -5,6 +5,7 @@ import type { FoodMatch } from '../matching/matchFood';
 import type { ResolvedAmount } from '../measures/resolveAmount';
 import type { TextRange } from '../text/tokens';
 import type { Relation } from '../vocabulary/connectors';
+import { findStatedSize } from '../vocabulary/wordClasses';
 import { resolveMealAmount } from './mealAmounts';
 import { getPhraseRange, type Phrase } from './phrase';
 
@@ -32,7 +33,7 @@ export function createDraftItem(phrase: Phrase, match: FoodMatch, lexicon: Lexic
     phrase,
     match,
     food,
-    isAmountStated: phrase.measure !== null,
+    isAmountStated: phrase.measure !== null || findStatedSize(phrase.words) !== null,
     ...resolveMealAmount(food, phrase, match.head),
     ...getPhraseRange(phrase),
   };

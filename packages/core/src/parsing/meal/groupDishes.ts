@@ -18,7 +18,11 @@ const MIN_WHOLE_DISH_SHARE = 0.6;
 /** True for "чай" in "блины с мёдом и чай": a component would be in an oblique case. */
 function isNominative({ phrase, match }: DraftItem, lexicon: Lexicon): boolean {
   const headWord = phrase.words.find(({ term }) => term === match.head);
-  return !phrase.measure && isCyrillic(match.head) && !isInflected(headWord, lexicon);
+  return (
+    (!phrase.measure || hasTrailingMeasure(phrase)) &&
+    isCyrillic(match.head) &&
+    !isInflected(headWord, lexicon)
+  );
 }
 
 /** Resolves "and" and commas, which continue the relation before them. */
@@ -57,9 +61,11 @@ function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean
       !isCondiment(item.food) || ['piece', 'slice', 'plate', 'bowl', 'serving'].includes(unitKey)
     );
   const mainRatio = computePortionRatio(measuredMain);
+  const isPartOfMain =
+    isInsideDish(measuredMain, component) ||
+    isCoordinatedMixture(measuredMain, { ...item, isAmountStated: false });
   return (
-    ((isInsideDish(measuredMain, component) || item.phrase.relation === 'and') &&
-      mainRatio >= MIN_WHOLE_DISH_SHARE) ||
+    (isPartOfMain && mainRatio >= MIN_WHOLE_DISH_SHARE) ||
     Math.abs(Math.log(mainRatio)) <= Math.abs(Math.log(computePortionRatio(item)))
   );
 }

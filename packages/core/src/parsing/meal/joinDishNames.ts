@@ -1,10 +1,12 @@
 import type { Aisle } from '../../catalog/catalogTypes';
 import { getAisle, isCountable, isDrink } from '../foodTraits';
 import type { FoodName } from '../matching/foodNames';
+import { isSoftDrink } from '../matching/genericFoods';
 import type { Lexicon } from '../matching/lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isCompoundHead, isFilledDish } from '../vocabulary/foodClasses';
+import { isCompoundHead, isFilledDish, isNamedByFilling } from '../vocabulary/foodClasses';
+import { isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
 
@@ -75,6 +77,32 @@ function isFullyExplained(
   );
 }
 
+/** Lists the food's names that have the words of `name`: "fruit yogurt", "yogurt with fruit". */
+function listReorderedNames(name: FoodName, lexicon: Lexicon): FoodName[] {
+  const terms = name.words.map(({ term }) => term);
+  return lexicon
+    .listNames(name.head)
+    .filter(
+      ({ food, words }) =>
+        food === name.food &&
+        words.length === terms.length &&
+        words.every(({ term }) => terms.includes(term)),
+    );
+}
+
+/** "Cookies and chocolate" is not "cookies with chocolate", nor is "rice and milk" rice milk. */
+function hasSameStructure(name: FoodName, others: readonly Phrase[], headWord?: Word): boolean {
+  if (name.connector === 'and') return true;
+  if (!headWord) return others.length === 1 && !name.connector && isDistinctive(name);
+  const isQualified = others.every(
+    ({ relation }) => relation === 'without' || relation === 'detail',
+  );
+  return (
+    name.head === headWord.term &&
+    (name.connector !== undefined || isQualified || isNamedByFilling(name.head))
+  );
+}
+
 /** Joins phrases that together are one name: "macaroni and cheese", "салат с курицей". */
 function joinByName(
   first: Phrase,
@@ -98,18 +126,15 @@ function joinByName(
       words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
   );
   const isPlainList = others.every(({ relation }) => relation === 'comma');
-  // "cookies and chocolate" is not the name "cookies with chocolate", nor "rice and milk" rice milk.
-  const hasSameStructure =
-    name.connector === 'and' ||
-    (headWord
-      ? name.head === headWord.term
-      : others.length === 1 && !name.connector && isDistinctive(name));
+
   // "2 eggs and bacon" counts eggs, not servings of a dish.
   const isMiscounted = hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
   if (
     isPlainList ||
     !hasEveryPhrase ||
-    !hasSameStructure ||
+    !listReorderedNames(name, lexicon).some((wording) =>
+      hasSameStructure(wording, others, headWord),
+    ) ||
     isMiscounted ||
     !isFullyExplained(match, first, joined, lexicon)
   )
@@ -146,21 +171,23 @@ function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: L
 function joinPhrases(first: Phrase, others: readonly Phrase[], lexicon: Lexicon): Phrase | null {
   const joined = concatenatePhrases(first, others);
   if (!joined) return null;
+  const namedPhrase = joinByName(first, others, joined, lexicon);
+  if (namedPhrase) return namedPhrase;
+  if (hasJoinedModifiers(first, others, lexicon))
+    return { ...joined, headWord: findHeadWord(joined.words, lexicon) };
+
   const isDetail = others.every(({ relation }) => relation === 'detail');
-  return (
-    joinByName(first, others, joined, lexicon) ??
-    (isDetail || hasJoinedModifiers(first, others, lexicon)
-      ? {
-          ...joined,
-          headWord: findHeadWord(
-            isDetail && matchName(first.words, lexicon)?.unexplainedWords.length === 0
-              ? first.words
-              : joined.words,
-            lexicon,
-          ),
-        }
-      : null)
-  );
+  const isSugarRemoved =
+    others.length === 1 &&
+    joined.words.some(({ term }) => term.startsWith('-') && isSugarFreeMarker(term));
+  const firstMatch = isDetail || isSugarRemoved ? matchName(first.words, lexicon) : null;
+  if (!isDetail && !(firstMatch && isSoftDrink(firstMatch.name))) return null;
+  // "corn snacks (Cheetos)" is named by its parenthesis, "milk (oat)" by its noun.
+  const isNamedByFirst = isSugarRemoved || firstMatch?.unexplainedWords.length === 0;
+  return {
+    ...joined,
+    headWord: findHeadWord(isNamedByFirst ? first.words : joined.words, lexicon),
+  };
 }
 
 /** Rejoins the dish names that "and", "with" or a parenthesis split into several phrases. */

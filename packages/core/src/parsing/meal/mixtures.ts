@@ -36,9 +36,9 @@ export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean 
     return areStarches && !main.isAmountStated && hasTrailingMeasure(item.phrase);
   const isServedByCup = item.food.defaultAmount.unit.key === 'cup' || isCookedStarch(item.food);
   return (
-    isPartitive(main.phrase) &&
     hasBulkMeasure(main.phrase) &&
-    (areStarches || (main.phrase.measure?.unit === 'cup' && isServedByCup))
+    (areStarches ||
+      (isPartitive(main.phrase) && main.phrase.measure?.unit === 'cup' && isServedByCup))
   );
 }
 
@@ -55,10 +55,10 @@ export function shareMixtureAmount(main: DraftItem, additions: readonly DraftIte
   if (!firstPart || !measure || !hasBulkMeasure(main.phrase)) return [main, ...additions];
   const isWeighedAfter = measure.start > firstPart.start;
   const isWeighedMeat = isMeat(main.food) && measure.unit !== 'cup';
-  if (!isWeighedAfter && (!isPartitive(main.phrase) || isWeighedMeat)) return [main, ...additions];
-
   const isEvenMixture =
     firstPart === additions[0] && firstPart.phrase.relation === 'and' && !main.phrase.innerRelation;
+  if (!isWeighedAfter && !isEvenMixture && (!isPartitive(main.phrase) || isWeighedMeat))
+    return [main, ...additions];
   const getWeight = (item: DraftItem): number =>
     PART_WEIGHTS[item === firstPart && isEvenMixture ? 'coordinated' : 'added'];
   const totalGrams = getAmountGrams(main.amount);

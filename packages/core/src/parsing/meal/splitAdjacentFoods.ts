@@ -1,4 +1,5 @@
 import { getAisle, isDrink } from '../foodTraits';
+import { isIgnoredInName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
 import { matchName, type NameMatch } from '../matching/matchName';
@@ -27,9 +28,10 @@ function readName(
     endIndex -= 1
   ) {
     const run = words.slice(index, endIndex);
-    const terms = run.filter(({ text }) => text !== 'of').map(({ term }) => term);
-    const hasName = lexicon
-      .listNames(run.find(isContentWord)?.term ?? '')
+    const terms = run.filter(({ text }) => !isIgnoredInName(text)).map(({ term }) => term);
+    const hasName = run
+      .filter(isContentWord)
+      .flatMap(({ term }) => lexicon.listNames(term))
       .some(
         (name) =>
           name.words.length === terms.length &&
@@ -85,14 +87,14 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   const groups: Word[][] = [];
   listNameSpans(words, lexicon).forEach((span, index, spans) => {
     const previous = spans[index - 1];
-    if (previous && isOneFood(previous, span, Boolean(measure?.unit)))
+    if (previous && relation !== 'without' && isOneFood(previous, span, Boolean(measure?.unit)))
       groups[groups.length - 1]?.push(...span.words);
     else groups.push([...span.words]);
   });
   if (groups.length < 2) return [phrase];
   const measuredIndex = hasTrailingMeasure(phrase) ? groups.length - 1 : 0;
   return groups.map((groupWords, index) => ({
-    relation: index === 0 || relation === 'aside' ? relation : 'comma',
+    relation: index === 0 || relation === 'aside' || relation === 'without' ? relation : 'comma',
     measure: index === measuredIndex ? measure : null,
     words: groupWords,
   }));

@@ -7,6 +7,7 @@ import { hasExplicitMeasure, isPartitive, type Phrase } from './phrase';
 
 /** Last words of a phrase that only qualifies the food before it: "oatmeal, fruit flavored". */
 const DETAIL_SUFFIX = /^(flavou?r(ed)?|filled|coated|covered|based|style|type|kind)$/;
+const OWN_PART = /^(skin|peel|bone|pulp)$/;
 const FORWARD_RELATIONS: readonly Relation[] = ['separate', 'and', 'with', 'madeOf'];
 
 function hasSignificantWord({ words }: Phrase): boolean {
@@ -33,7 +34,8 @@ function extendPreviousPhrase(
   const { relation, measure, words } = phrase;
   const isCircumstance = relation === 'aside' || relation === 'medium';
   if (!previous) return isCircumstance && !measure?.quantity;
-  if (FORWARD_RELATIONS.includes(relation) || isPartitive(phrase)) return false;
+  const isOwnPart = relation === 'with' && words.some(({ text }) => OWN_PART.test(text));
+  if ((FORWARD_RELATIONS.includes(relation) && !isOwnPart) || isPartitive(phrase)) return false;
   if (measure && hasSignificantWord(phrase) && relation !== 'without') return isCircumstance;
   // "on a plate" is not an amount.
   if (measure && (measure.quantity !== null || !isCircumstance))

@@ -14,7 +14,7 @@ const CATEGORY_WORDS = `cheese fish cereal pasta noodles meat beef pork steak sa
   drink bar shake dip sandwich sweetener cocktail candy wine beer liqueur nut bean lettuce greens pepper chile chili chilli squash melon
   mushroom fruit berry bread soup sausage coffee tea cookie cracker herb spice seasoning root seed
   сыр рыба мясо макароны паста соус напиток конфета вино пиво орех гриб ягода суп салат колбаса
-  кофе чай печенье каша крупа зелень капуста торт пирожное батончик приправа`;
+  кофе чай печенье каша крупа зелень капуста торт пирожное батончик приправа водоросли семена`;
 
 export const isBread = createTermPredicate(
   'bread roll bun tortilla pita baguette lavash toast хлеб батон булка лаваш тост',
@@ -22,8 +22,10 @@ export const isBread = createTermPredicate(
 
 /** Drinks that have sugar of their own, even when none is added. */
 export const isJuice = createTermPredicate(
-  'juice nectar smoothie wine beer cider сок нектар смузи компот морс вино пиво',
+  'juice nectar smoothie wine cider сок нектар смузи компот морс вино пиво',
 );
+
+export const isGenericVegetable = createTermPredicate('vegetables veggies овощи');
 
 export const isBrewedDrink = createTermPredicate('tea coffee чай кофе');
 
@@ -36,6 +38,11 @@ export const isFilledDish = createTermPredicate(
 
 /** Dishes for which "with X" names a filling rather than a side. */
 export const isCompositeDish = createTermPredicate(COMPOSITE_DISH_WORDS);
+
+/** Dishes for which "X with Y" is "Y X": pizza with ham is, cake with coffee is not. */
+export const isNamedByFilling = createTermPredicate(
+  `${COMPOSITE_DISH_WORDS} pasta rice risotto latte паста ризотто плов латте шашлык`,
+);
 
 /** Dishes that people describe by listing everything in them. */
 export const isAssembledDish = createTermPredicate(
@@ -52,7 +59,7 @@ export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
   cupcake cheesecake muffin cookie biscuit cracker bread roll bun bagel doughnut donut pastry tart
   pancake waffle pudding cereal chip crisp bar candy patty nugget sausage bacon jerky meatball
   tortilla noodles soda drink cheese steak chop wing bean seed cobbler sundae fish meat
-  сок морс компот варенье джем торт йогурт мороженое филе фарш пюре каша сыр конфета батончик`);
+  сок морс компот варенье джем торт йогурт мороженое фарш пюре каша сыр конфета батончик`);
 
 /** Nouns whose foods have little in common: one powder cannot stand in for another. */
 export const isVagueNoun =

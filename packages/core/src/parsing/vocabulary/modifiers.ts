@@ -23,7 +23,7 @@ export const isPlainState = createTermPredicate(
 
 export const isPreservationMethod = createTermPredicate('canned dried pickled');
 
-export const isSugarFreeMarker = createTermPredicate(SUGAR_FREE_WORDS);
+export const isSugarFreeMarker = createTermPredicate(`${SUGAR_FREE_WORDS} -sugar -сахар`);
 
 /** Words that ask for the uncooked form, including names of dry grain products. */
 export const isRawMarker = createTermPredicate(`${RAW_WORDS} oats groats flakes крупа хлопья`);
@@ -40,14 +40,14 @@ export const isNeutralModifier = createTermPredicate(`
   свежий спелый домашний магазинный натуральный обычный простой классический вкусный любимый
   горячий холодный теплый охлажденный замороженный размороженный комнатной температуры крепкий
   нарезанный тертый натертый измельченный рубленый очищенный растопленный размягченный мелко
-  питьевой кипяченый сочный ароматный хрустящий тонкий толстый целый`);
+  кипяченый филе сочный ароматный хрустящий тонкий толстый целый`);
 
 /** Modifiers that change a food's nutrients but cannot name a food by themselves. */
 export const isVariantModifier = createTermPredicate(`
   ${COOKING_WORDS} ${RAW_WORDS} ${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} ${SUGAR_FREE_WORDS}
   iced frozen canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
   flavoured sweetened presweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
-  decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp vitamin calcium caffeine caffeinated high dairy meatless chinese mexican thai indian japanese korean asian low reduced sweet sour spicy mild
+  decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp vitamin calcium caffeine caffeinated high young pan deep air oven part semi dairy meatless chinese mexican thai indian japanese korean asian low reduced sweet sour spicy mild
   creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
   консервированный копченый маринованный соленый малосольный слабосоленый вяленый молотый сладкий
   острый жирный постный цельный белый черный красный зеленый желтый темный светлый мягкий твердый`);

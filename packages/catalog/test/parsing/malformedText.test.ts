@@ -1,0 +1,70 @@
+import { parseCatalog } from '@tarelka/core/catalog/parseCatalog';
+import { createFoodContent, entryContentSchema } from '@tarelka/core/diary/entryContent';
+import { findFoods } from '@tarelka/core/parsing/findFoods';
+import { extendNameIndex } from '@tarelka/core/parsing/matching/lexicon';
+import { parseIngredientLine } from '@tarelka/core/parsing/parseIngredientLine';
+import { parseMeal } from '@tarelka/core/parsing/parseMeal';
+import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/parsing/parserTypes';
+import { recipeIngredientSchema } from '@tarelka/core/recipes/recipe';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { loadCatalog } from '../../src/loadCatalog';
+import { readGeneratedFile } from '../../src/readGeneratedFile';
+
+const options = { catalog: loadCatalog(), language: 'en' } as const;
+
+const FRAGMENTS =
+  `0|1|2|0.0001|999999999|1/0|0/0|½|1,5|-|x|(|)|,|.|:|/|%|\n|\0|\uD800|🍕|İ|a|half|dozen|of|and|or|with|without|made of|on|for|mg|g|kg|ml|drop|pinch|cup|can|slice|large|each|egg|omelet|sandwich|bread|rice|milk|coffee|salad|cloves|pepper|constructor|__proto__|пол|с|без|из|и|по|ст|л|борща|яиц`.split(
+    '|',
+  );
+
+const textArbitrary = fc.oneof(
+  { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 60 }) },
+  {
+    weight: 6,
+    arbitrary: fc
+      .tuple(
+        fc.array(fc.constantFrom(...FRAGMENTS), { maxLength: 14, size: 'max' }),
+        fc.constantFrom(' ', ' ', ' ', ''),
+      )
+      .map(([fragments, separator]) => fragments.join(separator)),
+  },
+);
+
+test('any text gives valid entries that quote it, and a valid recipe ingredient', () => {
+  const amountSchema = recipeIngredientSchema.pick({ quantity: true, unit: true, grams: true });
+  fc.assert(
+    fc.property(textArbitrary, (text) => {
+      const { items, unrecognized } = parseMeal(text, options);
+      for (const { food, amount } of items)
+        entryContentSchema.parse(createFoodContent(food, amount));
+      const quotes = [...items.map((item) => item.text), ...unrecognized];
+      expect(quotes.filter((quote) => quote === '' || !text.includes(quote))).toEqual([]);
+      expect(quotes.length > 0).toBe(text.trim() !== '');
+      amountSchema.parse(parseIngredientLine(text, options));
+      findFoods(text, options);
+    }),
+    { seed: 20270107, numRuns: 3000 },
+  );
+});
+
+test('reports the text beyond the length limit instead of parsing it', () => {
+  const text = `${'apple'.padEnd(MAX_PARSED_TEXT_LENGTH)}${'banana '.repeat(1_000_000)}`;
+  const { items, unrecognized } = parseMeal(text, options);
+  expect(items.map(({ food }) => food.id)).toEqual(['apple']);
+  expect(unrecognized).toEqual([expect.stringMatching(/^banana .{0,100}$/)]);
+  expect(parseIngredientLine(text, options).food?.id).toBe('apple');
+});
+
+test('treats NUL and other control characters as spaces', () => {
+  expect(parseMeal('2\0eggs\u0007', options).items).toMatchObject([
+    { food: { id: 'egg' }, amount: { quantity: 2 } },
+  ]);
+});
+
+test('a parse completes a name index that was only partly built', () => {
+  const catalog = parseCatalog(readGeneratedFile('foods.catalog'));
+  expect(extendNameIndex(catalog, 'ru')).toBe(false);
+  expect(parseMeal('гамбо', { catalog, language: 'ru' }).items[0]?.food.id).toBe('gumbo');
+  expect(extendNameIndex(catalog, 'ru')).toBe(true);
+});
