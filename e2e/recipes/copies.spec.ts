@@ -53,7 +53,7 @@ test('a lighter version and its translation are saved as copies', async ({ serve
   await getButton(page, 'Make lighter').click();
   await page.getByRole('switch', { name: 'Was: 4 tbsp sour cream' }).click();
   await expect(page.getByRole('switch', { checked: true })).toHaveText([
-    /^1 tbsp sunflower oil.*−60\skcal per serving/s,
+    /^1\stbsp sunflower oil.*−60\skcal per serving/s,
   ]);
   const [kcalBefore, kcalAfter] = (await page.getByTestId('comparison-kcal').innerText())
     .match(/\d+/g)

@@ -46,6 +46,8 @@ export async function patchRecipe(
   patch: Partial<RecipeContent>,
   collection?: SavedCollection,
 ): Promise<void> {
+  // Another device may have deleted the recipe while its editor was open.
+  await writer.restoreRecords('recipes', [id]);
   await writer.updateRecord('recipes', id, patch);
   if (collection) await writer.moveRecord('recipes', id, COLLECTION_SCOPES[collection]);
   await queueMediaUploads(writer.transaction, patch.photoMediaIds ?? []);

@@ -43,3 +43,10 @@ export function formatQuantity(
     quantity < 1 ? Number(quantity.toPrecision(2)) : roundTo(quantity, quantity < 10 ? 2 : 0);
   return { value, text: String(value).replace('.', language === 'ru' ? ',' : '.') };
 }
+
+/** For display: keeps each number on the same line as its unit, "2 ст. л." included. */
+export function bindQuantitiesToUnits(text: string): string {
+  return text.replace(/[\d¼-¾⅐-⅞] (?:(?:ст|ч)\. (?=л))?/g, (quantity) =>
+    quantity.replace(/ /g, '\u00a0'),
+  );
+}

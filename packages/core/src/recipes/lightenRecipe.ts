@@ -59,11 +59,11 @@ export function proposeLighterChanges(
 ): IngredientChange[] {
   const minFactor = isDough(recipe) ? MIN_DOUGH_REDUCTION_FACTOR : 0;
   return recipe.ingredients.flatMap((original, index) => {
-    const { food, grams, line } = original;
+    const { food, grams } = original;
     const rule =
       food && SUBSTITUTION_RULES.find(({ foodIds }) => foodIds.split(' ').includes(food.id));
     if (!rule || !grams) return [];
-    const isReplaceable = ![line, ...recipe.steps].some((text) => rule.excludedBy?.test(text));
+    const isReplaceable = !recipe.steps.some((step) => rule.excludedBy?.test(step));
     const candidates = (rule.replacementIds?.split(' ') ?? [])
       .flatMap((id) => catalog.getFood(id) ?? [])
       .filter((replacement) => isReplaceable && !isFoodAvoided(replacement))

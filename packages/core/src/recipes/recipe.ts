@@ -26,8 +26,8 @@ export const RECIPE_LIMITS = {
 export const RECIPE_VISIBILITIES = ['private', 'public'] as const;
 
 export const ingredientLineSchema = createTextSchema(RECIPE_LIMITS.lineLength);
-export const recipeStepSchema = createTextSchema(RECIPE_LIMITS.stepLength);
-export const recipeTagSchema = createTextSchema(RECIPE_LIMITS.tagLength);
+const recipeStepSchema = createTextSchema(RECIPE_LIMITS.stepLength);
+const recipeTagSchema = createTextSchema(RECIPE_LIMITS.tagLength);
 export const sourceUrlSchema = createTextSchema(2000).regex(/^https?:\/\/\S+$/i);
 
 const gramsSchema = z.number().min(RECIPE_GRAMS_RANGE.min).max(RECIPE_GRAMS_RANGE.max);

@@ -3,7 +3,7 @@ export interface SubstitutionRule {
   foodIds: string;
   /** Catalog ids that replace the food gram for gram, in order of preference. */
   replacementIds?: string;
-  /** The rule's replacements do not apply when a step or the line matches this. */
+  /** The rule's replacements do not apply when a step matches this. */
   excludedBy?: RegExp;
   /** The share of the amount that remains when no replacement applies. */
   reductionFactor?: number;
@@ -13,7 +13,7 @@ export const SUBSTITUTION_RULES: readonly SubstitutionRule[] = [
   {
     foodIds: 'heavy-cream cream-20',
     replacementIds: 'cream-10',
-    excludedBy: /whip|peaks|ganache|взб[еи]|ганаш/i,
+    excludedBy: /whip(?!ping cream)|peaks|ganache|взб[еи]|ганаш/i,
   },
   {
     foodIds: 'sour-cream sour-cream-15 sour-cream-25 creme-fraiche',

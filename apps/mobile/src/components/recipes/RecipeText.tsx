@@ -1,3 +1,4 @@
+import { bindQuantitiesToUnits } from '@tarelka/core/recipes/formatQuantity';
 import type { RecipeContent } from '@tarelka/core/recipes/recipe';
 import { isIngredientMatched } from '@tarelka/core/recipes/recipeNutrition';
 import { scaleIngredient } from '@tarelka/core/recipes/scaleIngredient';
@@ -75,7 +76,7 @@ export function IngredientLines({
         const isMatched = isIngredientMatched(ingredient);
         return (
           <Row testID="ingredient-line" style={styles.ingredient}>
-            <AppText isFlexible>{ingredient.line}</AppText>
+            <AppText isFlexible>{bindQuantitiesToUnits(ingredient.line)}</AppText>
             {(grams > 0 || !isMatched) && (
               <AppText variant="small" color={isMatched ? 'secondary' : 'warning'} isNumeric>
                 {isMatched ? formatGrams(grams) : t('nutrition.notCounted')}
@@ -107,7 +108,7 @@ export function StepList({ recipe: { steps } }: RecipeProps): ReactElement | nul
               </AppText>
             </Column>
             <AppText variant="bodyLarge" isFlexible>
-              {step}
+              {bindQuantitiesToUnits(step)}
             </AppText>
           </Row>
         ))}

@@ -28,6 +28,8 @@ function getListError(
 ): string | null {
   if (newItems.some((item) => item.length > limits.length))
     return i18n.t('recipes:editor.lineTooLong', { max: limits.length });
+  if (!z.array(createTextSchema(limits.length)).safeParse(newItems).success)
+    return i18n.t('errors.invalid_record');
   return storedCount + newItems.length > limits.count
     ? i18n.t('recipes:editor.tooMany', { max: limits.count })
     : null;

@@ -91,6 +91,14 @@ test('a copy of a bundled recipe is private, moves to the family and returns aft
   ]);
 });
 
+test('an edit is kept when the recipe was deleted while its editor was open', async () => {
+  await signIn();
+  const id = await createRecipe(createSampleRecipe());
+  await deleteRecipe(await readRecipe(id));
+  await updateRecipe(id, { title: 'Edited' });
+  expect(await readRecipe(id)).toMatchObject({ title: 'Edited' });
+});
+
 test('a recipe can be shared before its first sync', async () => {
   await signIn();
   const url = await createRecipeLink(await readRecipe(await createRecipe(createSampleRecipe())));

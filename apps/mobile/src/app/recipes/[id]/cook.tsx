@@ -1,7 +1,18 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CookScreen } from '../../../components/recipes/cook/CookScreen';
 import { RecipeRoute } from '../../../components/recipes/RecipeRoute';
 
 export default function CookRoute(): ReactElement {
-  return <RecipeRoute>{(recipe) => <CookScreen recipe={recipe} />}</RecipeRoute>;
+  return (
+    <RecipeRoute>
+      {(recipe) =>
+        recipe.steps.length > 0 ? (
+          <CookScreen recipe={recipe} />
+        ) : (
+          <Redirect href={`/recipes/${recipe.id}`} />
+        )
+      }
+    </RecipeRoute>
+  );
 }

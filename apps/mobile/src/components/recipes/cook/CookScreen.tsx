@@ -1,3 +1,4 @@
+import { bindQuantitiesToUnits } from '@tarelka/core/recipes/formatQuantity';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
 import { findStepDurations } from '@tarelka/core/recipes/stepDurations';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -72,7 +73,7 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
           {t('cook.progress', { number: stepNumber, total: stepCount })}
         </AppText>
         <Column gap="xl">
-          <AppText variant="heading">{step}</AppText>
+          <AppText variant="heading">{bindQuantitiesToUnits(step)}</AppText>
           <Column gap="sm">
             {unstartedDurations.map((seconds) => (
               <Button

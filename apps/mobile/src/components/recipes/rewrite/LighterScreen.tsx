@@ -1,3 +1,4 @@
+import { bindQuantitiesToUnits } from '@tarelka/core/recipes/formatQuantity';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
 import {
   computeSavedKcal,
@@ -42,9 +43,11 @@ function ChangeReview({
           {changes.map((change) => (
             <SwitchRow
               key={change.index}
-              title={change.ingredient.line}
+              title={bindQuantitiesToUnits(change.ingredient.line)}
               subtitle={[
-                t('lighten.replaces', { line: recipe.ingredients[change.index]?.line }),
+                bindQuantitiesToUnits(
+                  t('lighten.replaces', { line: recipe.ingredients[change.index]?.line }),
+                ),
                 t('lighten.saves', { kcal: formatKcal(computeSavedKcal(recipe, change)) }),
               ].join('\n')}
               isOn={selectedChanges.includes(change)}
