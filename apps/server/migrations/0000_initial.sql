@@ -280,6 +280,31 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "weight_kg_range" CHECK ("profiles"."weight_kg" between 25 and 400)
 );
 --> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"is_accepted" boolean NOT NULL,
+	CONSTRAINT "check_ins_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "weights" (
+	"scope_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"author_id" uuid,
+	"version" bigint NOT NULL,
+	"timestamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"weight_kg" double precision NOT NULL,
+	CONSTRAINT "weights_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "weight_kg_range" CHECK ("weights"."weight_kg" between 25 and 400)
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"request_times" timestamp (3) with time zone[] NOT NULL,
@@ -471,6 +496,10 @@ ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_scope_id_scopes_id_fk"
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weights" ADD CONSTRAINT "weights_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weights" ADD CONSTRAINT "weights_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_links" ADD CONSTRAINT "recipe_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -527,6 +556,11 @@ CREATE INDEX "dated_targets_author_id_index" ON "dated_targets" USING btree ("au
 CREATE INDEX "dated_targets_scope_id_date_index" ON "dated_targets" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "profiles_scope_id_version_index" ON "profiles" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_author_id_index" ON "profiles" USING btree ("author_id") WHERE "profiles"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "check_ins_scope_id_version_index" ON "check_ins" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "check_ins_author_id_index" ON "check_ins" USING btree ("author_id") WHERE "check_ins"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "weights_scope_id_version_index" ON "weights" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "weights_author_id_index" ON "weights" USING btree ("author_id") WHERE "weights"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "weights_scope_id_date_index" ON "weights" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "recipes_scope_id_version_index" ON "recipes" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id") WHERE "recipes"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "reminders_scope_id_version_index" ON "reminders" USING btree ("scope_id","version");--> statement-breakpoint

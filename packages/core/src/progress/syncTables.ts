@@ -1,1 +1,17 @@
-export const progressSyncTables = {};
+import { z } from 'zod';
+import { localDateSchema } from '../common/dates';
+import { weightKgSchema } from '../profile/profile';
+import { defineSyncTable } from '../sync/tableDefinition';
+
+/** Both tables hold at most one record per date: the id derives from `date`. */
+export const progressSyncTables = {
+  weights: defineSyncTable({
+    scopes: ['user'],
+    schema: z.object({ date: localDateSchema, weightKg: weightKgSchema }),
+    isHistory: true,
+  }),
+  checkIns: defineSyncTable({
+    scopes: ['user'],
+    schema: z.object({ date: localDateSchema, isAccepted: z.boolean() }),
+  }),
+};

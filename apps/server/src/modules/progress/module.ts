@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule';
+import { checkIns, weights } from './tables';
 
-export const progressModule: ServerModule = {};
+export const progressModule: ServerModule = { syncedTables: { weights, checkIns } };

@@ -1,0 +1,24 @@
+import { WEIGHT_RANGE_KG } from '@tarelka/core/profile/profile';
+import { boolean, date, doublePrecision, index, pgTable } from 'drizzle-orm/pg-core';
+import { createRangeCheck } from '../../database/columns';
+import { createSyncedIndexes, syncedColumns } from '../sync/syncedColumns';
+
+export const weights = pgTable(
+  'weights',
+  {
+    ...syncedColumns,
+    date: date('date').notNull(),
+    weightKg: doublePrecision('weight_kg').notNull(),
+  },
+  (table) => [
+    ...createSyncedIndexes(table),
+    index().on(table.scopeId, table.date),
+    createRangeCheck(table.weightKg, WEIGHT_RANGE_KG),
+  ],
+);
+
+export const checkIns = pgTable(
+  'check_ins',
+  { ...syncedColumns, date: date('date').notNull(), isAccepted: boolean('is_accepted').notNull() },
+  createSyncedIndexes,
+);
