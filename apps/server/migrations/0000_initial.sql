@@ -219,6 +219,54 @@ CREATE TABLE "plan_weeks" (
 	CONSTRAINT "status_values" CHECK ("plan_weeks"."status" in ('draft', 'active', 'archived'))
 );
 --> statement-breakpoint
+CREATE TABLE "eligible_entries" (
+	"user_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"min_date" date NOT NULL,
+	"max_date" date NOT NULL,
+	"date" date,
+	"meal" text NOT NULL,
+	"kcal" numeric NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "eligible_entries_entry_id_user_id_pk" PRIMARY KEY("entry_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "points_credits" (
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"points" integer NOT NULL,
+	"date" date,
+	"time_zone" text,
+	CONSTRAINT "points_credits_ref_id_reason_user_id_pk" PRIMARY KEY("ref_id","reason","user_id"),
+	CONSTRAINT "reason_values" CHECK ("points_credits"."reason" in ('meal', 'dayLogged', 'recipe', 'challenge'))
+);
+--> statement-breakpoint
+CREATE TABLE "points_transactions" (
+	"user_id" uuid NOT NULL,
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "points_transactions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"date" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "points_transactions_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "reason_values" CHECK ("points_transactions"."reason" in ('meal', 'dayLogged', 'recipe', 'challenge', 'redeem'))
+);
+--> statement-breakpoint
+CREATE TABLE "premium_grants" (
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"months" integer,
+	"ends_at" timestamp (3) with time zone,
+	"purchase_id" text,
+	CONSTRAINT "premium_grants_ref_id_source_user_id_pk" PRIMARY KEY("ref_id","source","user_id"),
+	CONSTRAINT "source_values" CHECK ("premium_grants"."source" in ('store', 'gift', 'points', 'prize')),
+	CONSTRAINT "one_duration" CHECK (num_nonnulls("premium_grants"."months", "premium_grants"."ends_at") = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" text PRIMARY KEY NOT NULL,
 	"barcode" text,
@@ -367,6 +415,13 @@ CREATE TABLE "reminders" (
 	CONSTRAINT "meal_values" CHECK ("reminders"."meal" in ('breakfast', 'lunch', 'dinner', 'snack'))
 );
 --> statement-breakpoint
+CREATE TABLE "user_badges" (
+	"user_id" uuid NOT NULL,
+	"badge_id" text NOT NULL,
+	"is_shown" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "user_badges_user_id_badge_id_pk" PRIMARY KEY("user_id","badge_id")
+);
+--> statement-breakpoint
 CREATE TABLE "shopping_marks" (
 	"scope_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -492,6 +547,10 @@ ALTER TABLE "plan_slots" ADD CONSTRAINT "plan_slots_scope_id_scopes_id_fk" FOREI
 ALTER TABLE "plan_slots" ADD CONSTRAINT "plan_slots_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_weeks" ADD CONSTRAINT "plan_weeks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_weeks" ADD CONSTRAINT "plan_weeks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "eligible_entries" ADD CONSTRAINT "eligible_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_credits" ADD CONSTRAINT "points_credits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_transactions" ADD CONSTRAINT "points_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "premium_grants" ADD CONSTRAINT "premium_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dated_targets" ADD CONSTRAINT "dated_targets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -505,6 +564,7 @@ ALTER TABLE "recipes" ADD CONSTRAINT "recipes_scope_id_scopes_id_fk" FOREIGN KEY
 ALTER TABLE "recipes" ADD CONSTRAINT "recipes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_badges" ADD CONSTRAINT "user_badges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_marks" ADD CONSTRAINT "shopping_marks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_marks" ADD CONSTRAINT "shopping_marks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_products" ADD CONSTRAINT "shopping_products_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -547,6 +607,9 @@ CREATE INDEX "plan_slots_scope_id_version_index" ON "plan_slots" USING btree ("s
 CREATE INDEX "plan_slots_author_id_index" ON "plan_slots" USING btree ("author_id") WHERE "plan_slots"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "plan_weeks_scope_id_version_index" ON "plan_weeks" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "plan_weeks_author_id_index" ON "plan_weeks" USING btree ("author_id") WHERE "plan_weeks"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "eligible_entries_user_id_date_index" ON "eligible_entries" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "points_credits_user_id_date_index" ON "points_credits" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "premium_grants_user_id_index" ON "premium_grants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_name_index" ON "products" USING btree ("search_text" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "products_word_index" ON "products" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "products_popular_word_index" ON "products" USING gin ("search_vector") WHERE scan_count >= 10;--> statement-breakpoint
@@ -565,6 +628,7 @@ CREATE INDEX "recipes_scope_id_version_index" ON "recipes" USING btree ("scope_i
 CREATE INDEX "recipes_author_id_index" ON "recipes" USING btree ("author_id") WHERE "recipes"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "reminders_scope_id_version_index" ON "reminders" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "reminders_author_id_index" ON "reminders" USING btree ("author_id") WHERE "reminders"."author_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "user_badges_user_id_index" ON "user_badges" USING btree ("user_id") WHERE "user_badges"."is_shown";--> statement-breakpoint
 CREATE INDEX "shopping_marks_scope_id_version_index" ON "shopping_marks" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "shopping_marks_author_id_index" ON "shopping_marks" USING btree ("author_id") WHERE "shopping_marks"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "shopping_products_scope_id_version_index" ON "shopping_products" USING btree ("scope_id","version");--> statement-breakpoint

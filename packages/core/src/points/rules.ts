@@ -1,0 +1,68 @@
+import { addDays, getDateInTimeZone, type LocalDate } from '../common/dates';
+import type { DiaryEntryValues } from '../diary/entry';
+
+export const EARNING_REASONS = ['meal', 'dayLogged', 'recipe', 'challenge'] as const;
+export type EarningReason = (typeof EARNING_REASONS)[number];
+
+export const POINTS_BY_REASON: Record<EarningReason, number> = {
+  meal: 2,
+  dayLogged: 5,
+  recipe: 5,
+  challenge: 20,
+};
+
+export const MAX_MEAL_POINTS_PER_DATE = 10;
+export const MAX_CREDITED_ENTRY_COUNT = MAX_MEAL_POINTS_PER_DATE / POINTS_BY_REASON.meal;
+export const MAX_CREDITED_RECIPES_PER_DAY = 3;
+export const LOGGED_DAY_MEAL_COUNT = 3;
+
+const MAX_DAYS_BEFORE_CREATION = 7;
+const MAX_DAYS_BEFORE_RECEIPT = 30;
+
+/** One reason and `refId`; the ledger nets at most one credit for each. */
+export interface Credit {
+  reason: EarningReason;
+  refId: string;
+  /** The diary date, or for a recipe the day whose limit it counts toward. */
+  date: LocalDate | null;
+}
+
+/** The eligible entries of one diary date. */
+export interface DaySummary {
+  date: LocalDate;
+  /** Oldest first. */
+  entryIds: string[];
+  /** Distinct meal sections. */
+  mealCount: number;
+  kcal: number;
+  targetKcal: number | null;
+}
+
+/**
+ * Returns the dates on which a newly received entry earns points, or null if it never does. The
+ * range is kept, so that moving entries to older dates cannot earn those dates' points.
+ */
+export function getEligibleDateRange(
+  entry: Pick<DiaryEntryValues, 'date' | 'createdAt' | 'inputMethod'>,
+  receivedAtMs: number,
+  timeZone: string,
+): { minDate: LocalDate; maxDate: LocalDate } | null {
+  if (entry.inputMethod === 'import') return null;
+  const createdDate = getDateInTimeZone(Date.parse(entry.createdAt), timeZone);
+  const receivedDate = getDateInTimeZone(receivedAtMs, timeZone);
+  const creationBound = addDays(createdDate, -MAX_DAYS_BEFORE_CREATION);
+  const receiptBound = addDays(receivedDate, -MAX_DAYS_BEFORE_RECEIPT);
+  const minDate = creationBound > receiptBound ? creationBound : receiptBound;
+  const maxDate = addDays(createdDate < receivedDate ? createdDate : receivedDate, 1);
+  return entry.date >= minDate && entry.date <= maxDate ? { minDate, maxDate } : null;
+}
+
+export function listDayCredits(day: DaySummary): Credit[] {
+  const { date, entryIds, mealCount, kcal, targetKcal } = day;
+  const credits = entryIds
+    .slice(0, MAX_CREDITED_ENTRY_COUNT)
+    .map((refId): Credit => ({ reason: 'meal', refId, date }));
+  const isLogged =
+    mealCount >= LOGGED_DAY_MEAL_COUNT && targetKcal !== null && kcal > targetKcal / 2;
+  return isLogged ? [...credits, { reason: 'dayLogged', refId: date, date }] : credits;
+}
