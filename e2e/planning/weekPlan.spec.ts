@@ -105,19 +105,13 @@ test('an avoided food from another device replaces a meal and blocks its recipe;
   await expect(getSlotRow(page, MONDAY, 'dinner')).not.toContainText(noodles);
   await getButton(page, 'Got it').click();
 
-  async function openRecipe(title) {
-    await getField(page, 'Title or ingredient').fill(title);
-    await getVisibleTestId(page, 'recipe-row').filter({ hasText: title }).click();
-  }
-  await openView(page, 'Recipes');
-  await openRecipe(noodles);
+  await expect(getButton(page, 'Got it')).toBeHidden();
+
+  await page.goto('/recipes/peanut-noodles');
   await getButton(page, 'Add to plan').click();
   await expect(getVisibleText(page, /your household avoids: Peanut butter/)).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Send to list').waitFor();
-  await getButton(page, 'Back').click();
 
-  await openRecipe(shakshuka);
+  await page.goto('/recipes/shakshuka');
   await getButton(page, 'Increase: Servings').click();
   const servings = context.recipesById.get('shakshuka').servings + 1;
   await getButton(page, 'Add to plan').click();
@@ -128,11 +122,13 @@ test('an avoided food from another device replaces a meal and blocks its recipe;
   await getButton(page, 'Add to shopping list').click();
   await getButton(page, 'Send to list').waitFor();
   await getButton(page, 'Back').click();
-  await openView(page, 'Week');
+  await openTab(page, 'Plan');
   await expect(getSlotRow(page, TUESDAY, 'breakfast')).toContainText(
     `${servings} servings${shakshuka}`,
   );
   await openView(page, 'List');
+  await openTab(page, 'Diary');
+  await openTab(page, 'Plan');
   await expect(getListItem(page, /^Egg, \d+\spieces/)).toBeVisible();
   await expect(page.getByTestId('shopping-sources')).toContainText(`${servings} servings`);
 });

@@ -55,7 +55,7 @@ export function isSourceCurrent({ content }: ShoppingSource, today: LocalDate): 
   return content.kind !== 'week' || content.startDate >= getWeekStart(today);
 }
 
-export function listSourceRecipes(content: SourceContent): SentRecipe[] {
+function listSourceRecipes(content: SourceContent): SentRecipe[] {
   if (content.kind === 'manual') return [];
   return content.kind === 'week' ? content.recipes : [content.recipe];
 }

@@ -17,7 +17,7 @@ const MAX_STALK_GRAMS = 100;
 const COUNT_TOLERANCE = 0.1;
 const EDITABLE_MEASURES: readonly UnitKey[] = ['piece', 'g', 'ml', 'package'];
 const LIQUID_NAME_PATTERN =
-  /(milk|kefir|ryazhenka|(?<!sour |ice )cream|oil|vinegar|juice|broth|stock|wine|water|(soy|fish) sauce)(,|\s[\d(]|$)/i;
+  /(?<! in | with )(milk|kefir|ryazhenka|(?<!sour |ice )cream|oil|vinegar|juice|broth|stock|wine|water|(soy|fish) sauce)(,|\s[\d(]|$)/i;
 
 /** A quantity of `measure`. A mass with a `unit` is shown in that unit: 300 g as 6 eggs. */
 export interface ListAmount {
@@ -52,14 +52,13 @@ function isCountableProduce(unit: FoodUnit, grams: number): boolean {
 /** Returns the unit in which `grams` of `food` are bought. */
 export function findPurchaseUnit(food: CatalogFood | undefined, grams: number): FoodUnit {
   if (!food) return GRAM_UNIT;
+  if (food.aisle !== 'canned' && food.densityGPerMl && LIQUID_NAME_PATTERN.test(food.name.en))
+    return { key: 'ml', grams: food.densityGPerMl };
   const isEgg = food.aisle === 'dairy' && food.groups?.includes('egg');
   const countUnit = listFoodUnits(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? [])).find(
     (unit) => food.aisle !== 'produce' || isCountableProduce(unit, grams),
   );
-  if (countUnit) return countUnit;
-  return food.densityGPerMl && LIQUID_NAME_PATTERN.test(food.name.en)
-    ? { key: 'ml', grams: food.densityGPerMl }
-    : GRAM_UNIT;
+  return countUnit ?? GRAM_UNIT;
 }
 
 function roundUpCount(key: UnitKey, count: number): number {

@@ -15,6 +15,11 @@ import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
 
 /** Foods of these aisles gain or lose much water in cooking. */
 const YIELD_AISLES: readonly Aisle[] = ['grains', 'meat', 'seafood'];
+/** Juices that cooks squeeze themselves; the catalog's piece of one is the yield of a fruit. */
+const FRUIT_IDS_BY_JUICE_ID = new Map([
+  ['lemon-juice', 'lemon'],
+  ['lime-juice', 'lime'],
+]);
 
 export function getUnitDefinition(unit: string | null): UnitDefinition {
   return Object.entries(MEASURE_UNITS).find(([key]) => key === unit)?.[1] ?? MEASURE_UNITS.piece;
@@ -51,6 +56,22 @@ function computeRawMassRatio(food: CatalogFood, purchasedFood: CatalogFood): num
     : 1;
 }
 
+function convertJuiceToFruit(
+  juice: CatalogFood,
+  grams: number,
+  catalog: Catalog,
+): Requirement | null {
+  const fruit = catalog.getFood(FRUIT_IDS_BY_JUICE_ID.get(juice.id) ?? '');
+  if (!fruit) return null;
+  const [fruitUnit, juiceUnit] = [fruit, juice].map((food) => findConversion(food, 'piece'));
+  if (!fruitUnit || !juiceUnit) return null;
+  return {
+    product: createFoodProduct(fruit),
+    measure: 'g',
+    quantity: (grams / juiceUnit.grams) * fruitUnit.grams,
+  };
+}
+
 function createRequirement(ingredient: RecipeIngredient, catalog: Catalog): Requirement {
   const { food, line, quantity, grams } = ingredient;
   const catalogFood = food ? catalog.getFood(food.id) : undefined;
@@ -65,6 +86,8 @@ function createRequirement(ingredient: RecipeIngredient, catalog: Catalog): Requ
   const isMassAssumed =
     definition.milliliters && writtenAmount && !findConversion(catalogFood, writtenAmount.measure);
   if (grams && !isMassAssumed) {
+    const fruit = catalogFood && convertJuiceToFruit(catalogFood, grams, catalog);
+    if (fruit) return fruit;
     const ratio =
       catalogFood && purchasedFood ? computeRawMassRatio(catalogFood, purchasedFood) : 1;
     return { product, measure: 'g', quantity: grams * ratio };

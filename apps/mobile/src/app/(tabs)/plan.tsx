@@ -1,5 +1,4 @@
-import { getWeekStart, localDateSchema } from '@tarelka/core/common/dates';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WeekMenu } from '../../components/planning/WeekMenu';
@@ -10,16 +9,11 @@ import { ShoppingScreen } from '../../components/shopping/ShoppingScreen';
 import { IconButton } from '../../components/ui/Button';
 import { ScreenBody, ScreenFrame } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useToday } from '../../stores/clockStore';
-
-const VIEWS = ['week', 'recipes', 'list'] as const;
+import { PLAN_VIEWS, usePlanParams } from '../../hooks/planning/usePlanParams';
 
 export default function PlanRoute(): ReactElement {
   const { t } = useTranslation(['planning', 'common', 'household']);
-  const parameters = useLocalSearchParams<{ view?: string; week?: string }>();
-  const today = useToday();
-  const view = VIEWS.find((name) => name === parameters.view) ?? 'week';
-  const weekStart = getWeekStart(localDateSchema.safeParse(parameters.week).data ?? today);
+  const { view, weekStart } = usePlanParams();
   return (
     <ScreenFrame
       title={t('common:tabs.plan')}
@@ -37,7 +31,7 @@ export default function PlanRoute(): ReactElement {
       toolbar={
         <SegmentedControl
           label={t('views.label')}
-          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          options={PLAN_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}
           onChange={(value) => router.setParams({ view: value })}
         />
