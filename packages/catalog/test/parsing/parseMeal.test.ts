@@ -222,7 +222,7 @@ describe('user data', () => {
   });
 });
 
-test.each(LANGUAGES)('parses 99%% of the %s names and synonyms back to their food', (language) => {
+test.each(LANGUAGES)('parses nearly all %s names and synonyms back to their food', (language) => {
   const names = catalog
     .listCuratedFoods()
     .flatMap((food) =>

@@ -28,6 +28,7 @@ const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
 };
 const MIN_BULK_DENSITY = 0.25;
 const DENSITY_PER_DENSE_SHARE = 1.2;
+const MAX_CONDIMENT_GRAMS = 15;
 const MIN_DRINK_DENSITY = 0.85;
 
 export function isCatalogFood(food: Food): food is CatalogFood {
@@ -74,5 +75,8 @@ export function isCountable(food: Food): boolean {
 
 /** True for a sauce, spread or other food whose usual portion is a spoonful or two. */
 export function isCondiment(food: Food): boolean {
-  return ['tbsp', 'tsp'].includes(food.defaultAmount.unit.key);
+  const { quantity, unit } = food.defaultAmount;
+  return (
+    ['tbsp', 'tsp'].includes(unit.key) || (unit.key === 'g' && quantity <= MAX_CONDIMENT_GRAMS)
+  );
 }

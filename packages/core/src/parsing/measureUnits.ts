@@ -141,6 +141,7 @@ export const MEASURE_UNITS = {
   envelope: defineCount('envelope', 7, 'package'),
   sachet: defineCount('sachet пакетик пак', 10, 'package'),
   knob: defineCount('knob', 15),
+  chunk: defineCount('chunk floret spear', 15, 'piece'),
   pat: defineCount('pat', 5),
   cube: defineCount('cube кубик', 10, 'piece'),
   square: defineCount('square квадратик', 10, 'piece'),
@@ -165,7 +166,7 @@ export function isExactUnit(unit: MeasureUnit | null): boolean {
 
 export const findPortionSize = createTermLookup({
   mini: 'mini miniature tiny мини крошечный',
-  small: 'small smallish sm маленький небольшой мелкий',
+  small: 'small smallish kid child sm маленький небольшой мелкий',
   medium: 'medium med средний',
   large: 'large lg big huge jumbo giant grande venti большой крупный огромный',
 });

@@ -1,3 +1,4 @@
+import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import type { MatchConfidence } from '../parserTypes';
@@ -28,7 +29,14 @@ const MIN_CONFECTION_CARBS = 55;
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName): boolean {
   if (!isCategoryNoun(generic.head)) return false;
-  if (isBreadDish(generic.head)) return isBreadDish(specific.head);
+  if (isBreadDish(generic.head))
+    return tokenizeText(specific.food.name.en).map(stemWord).some(isBreadDish);
+  // Raisins have a cookie's carbohydrate but not its fat.
+  if (
+    getAisle(generic.food) === 'snacks' &&
+    (specific.food.per100g.fat ?? 0) < (generic.food.per100g.fat ?? 0) / 3
+  )
+    return false;
   const specificCarbs = specific.food.per100g.carbs ?? 0;
   const genericCarbs = generic.food.per100g.carbs ?? 0;
   const isSameAisle =

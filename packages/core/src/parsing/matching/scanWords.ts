@@ -6,6 +6,9 @@ import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClass
 import type { Lexicon } from './lexicon';
 import { findDiminutiveBase, hasNameWithTerms, joinCompoundWords } from './spelling';
 
+/** Foods that are also verbs of eating. */
+const FOOD_VERB = /^(drink|dip|spread|spice|mix|shake)$/;
+
 /** Returns the index after the longest fixed name at `index`, or `index` if there is none. */
 function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon): number {
   const firstTerm = tokens[index]?.term ?? '';
@@ -45,7 +48,8 @@ function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexico
   if (!isContentWord(word)) return word;
   const baseTerm = findDiminutiveBase(word.term, lexicon);
   if (baseTerm) return { ...word, term: baseTerm };
-  const isVerb = /^(i|we)$/.test(previousText) || (previousText === 'to' && word.text === 'drink');
+  const isVerb =
+    /^(i|we)$/.test(previousText) || (previousText === 'to' && FOOD_VERB.test(word.text));
   return isVerb || (hasProseEnding(word.text) && !lexicon.hasTerm(word.term))
     ? { ...word, wordClass: 'filler' }
     : word;

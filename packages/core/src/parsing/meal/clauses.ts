@@ -107,6 +107,7 @@ export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
       // A parenthesis that holds a list names components, not the food itself.
       if (clause.relation === 'detail' && getTextAt(words, index) !== ')') clause.relation = 'with';
       startClause(connector.relation);
+      if (getTextAt(words, index) === 'from') segment.words.push(words[index] as Word);
       index = connector.endIndex;
     } else if (reading) {
       const { measure } = reading;

@@ -50,9 +50,15 @@ export function isBreadOf(main: DraftItem, item: DraftItem): boolean {
   );
 }
 
-/** True for the icing of a cake, the patty of a burger and the water or ice of a drink. */
+/** True for the icing or nuts of a cake, the patty of a burger and the water or ice of a drink. */
 export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
   if (isDrink(main.food)) return food.per100g.kcal === 0;
+  const isConfection =
+    isSweet(main) &&
+    ['snacks', 'bakery'].includes(getAisle(main.food)) &&
+    main.food.defaultAmount.unit.key !== 'handful';
+  if (isConfection && food.defaultAmount.unit.key === 'handful' && !isSideDish(match.head))
+    return true;
   return isStandardPart(match.head) && (isCompositeDish(main.match.head) || isSweet(main));
 }
 
@@ -92,7 +98,10 @@ export function isInsideDish(main: DraftItem, { relation, item }: Component): bo
   const { food, match } = item;
   if (isDrink(food) && !isDrink(main.food) && !isCookingMedium(match.head)) return false;
   if (relation === 'madeOf' || isBreadOf(main, item)) return true;
-  if (relation === 'medium') return isCookingMedium(match.head) || isBreadDish(main.match.head);
+  if (relation === 'medium')
+    return (
+      isCookingMedium(match.head) || getAisle(food) === 'condiments' || isBreadDish(main.match.head)
+    );
   return isCompositeDish(main.match.head) && !isServedBeside(main, item);
 }
 

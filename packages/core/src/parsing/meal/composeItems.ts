@@ -1,6 +1,6 @@
 import { sumBy } from '../../common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
-import { isCondiment, isDrink } from '../foodTraits';
+import { isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isAssembledDish, isBreadDish } from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
@@ -99,7 +99,11 @@ function applyUnmeasuredComponent(
     item.amount = getAdditiveAmount(item.food);
     return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
   }
-  if (!isInsideDish(main, component)) return true;
+  if (!isInsideDish(main, component)) {
+    // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
+    const isBulkDish = !isCountable(main.food) && !isCondiment(item.food);
+    return isExtra || !isBulkDish || findIngredients(main.food, item.match, lexicon).length === 0;
+  }
   item.amount = getFillingAmount(item.food);
   const isInWeight = isWeighedWith(main, item) && !(relation === 'with' && isCondiment(item.food));
   return (

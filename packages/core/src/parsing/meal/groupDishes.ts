@@ -1,5 +1,5 @@
 import { getAmountGrams } from '../../foods/amount';
-import { isCondiment } from '../foodTraits';
+import { isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
@@ -10,7 +10,7 @@ import { createDraftItem, type Component, type Dish, type DraftItem } from './di
 import { findIngredients } from './dishIngredients';
 import type { Mention } from './mentions';
 import { isCoordinatedMixture } from './mixtures';
-import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated } from './phrase';
+import { hasExplicitMeasure, hasTotalWeight, hasTrailingMeasure, isCoordinated } from './phrase';
 
 /** A weight after a filling is the whole dish's from this share of the dish's usual portion. */
 const MIN_WHOLE_DISH_SHARE = 0.6;
@@ -55,6 +55,7 @@ function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean
   const { item, relation } = component;
   if (relation === 'without') return true;
   if (item.phrase.relation === 'comma') return false;
+  if (hasTotalWeight(item.phrase) && !isDrink(item.food) && !isCondiment(item.food)) return true;
   const unitKey = measuredMain.amount.unit.key;
   if (!['g', 'ml', 'oz', 'flOz'].includes(unitKey))
     return (

@@ -6,7 +6,7 @@ import type { Lexicon } from '../matching/lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
 import { isCompoundHead, isFilledDish, isNamedByFilling } from '../vocabulary/foodClasses';
-import { isSugarFreeMarker } from '../vocabulary/modifiers';
+import { isPlainState, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
 
@@ -57,8 +57,10 @@ function isFullyExplained(
   joined: Phrase,
   lexicon: Lexicon,
 ): boolean {
-  const lostWords = unexplainedWords.filter(
-    (word) => !first.words.includes(word) || (isContentWord(word) && lexicon.hasTerm(word.term)),
+  const lostWords = unexplainedWords.filter((word) =>
+    first.words.includes(word)
+      ? isContentWord(word) && lexicon.hasTerm(word.term)
+      : word.text !== 'fat',
   );
 
   const lastContentWord = joined.words.filter(isContentWord).pop();
@@ -114,6 +116,10 @@ function joinByName(
     ? undefined
     : findHeadWord(first.words, lexicon);
   const match = matchName(joined.words, lexicon, headWord ?? null);
+  const plainWords = joined.words.filter(({ term }) => !isPlainState(term));
+  // The name "cooked rice" would otherwise outscore "rice with milk" in "cooked rice with milk".
+  if (match?.unexplainedWords.some(isContentWord) && plainWords.length < joined.words.length)
+    return joinByName(first, others, { ...joined, words: plainWords }, lexicon);
   if (
     !isCompleteMatch(match) ||
     match.missingWords.some(({ wordClass }) => wordClass === 'variant')

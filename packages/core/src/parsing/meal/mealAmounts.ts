@@ -1,6 +1,6 @@
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle, isCountable, isDrink, isMeat } from '../foodTraits';
+import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, PIECE_KEYS } from '../foodTraits';
 import type { Measure } from '../measures/readMeasure';
 import {
   resolveAmount,
@@ -24,6 +24,8 @@ const MAX_PIECE_COUNT = { leading: 99, trailing: 29 };
 const MAX_COUNTED_GRAMS = 600;
 /** A singular noun means one piece from this mass; smaller foods, such as shrimp, come in numbers. */
 const MIN_SINGLE_PIECE_GRAMS = 30;
+/** "A piece" of a heavier food, such as a melon, is a slice of it. */
+const MAX_WHOLE_PIECE_GRAMS = 450;
 const DRINK_ADDITIVE_GRAMS = 30;
 const FILLING_GRAMS = { meat: 50, other: 30 };
 const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
@@ -121,9 +123,11 @@ export function resolveMealAmount(food: Food, phrase: Phrase, head: string): Res
   if (!measure && unit === 'bar') return resolveAmount(food, describeAmount(1, unit, wordSize));
   if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, isPlural);
 
+  const isCutPiece =
+    unit === 'piece' && (findFoodUnit(food, PIECE_KEYS)?.grams ?? 0) > MAX_WHOLE_PIECE_GRAMS;
   const description: AmountDescription = {
     quantity: computeMidpoint(measure),
-    unit,
+    unit: isCutPiece ? 'slice' : unit,
     size: measure.size ?? (measure.unit ? null : wordSize),
     equivalent: measure.equivalent,
   };

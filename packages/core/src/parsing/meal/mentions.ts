@@ -18,6 +18,8 @@ export interface Mention extends Phrase {
 function isCircumstance(phrase: Phrase, lexicon: Lexicon): boolean {
   const { relation, words } = phrase;
   if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
+  // "cheese from the pizza" is only the cheese.
+  if (words[0]?.text === 'from') return true;
   const match = matchName(words, lexicon);
   if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
   const lastContentWord = words.filter(isContentWord).pop();

@@ -3,9 +3,9 @@ import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
-import { isSideDish } from '../vocabulary/foodClasses';
+import { isGenericVegetable, isSideDish } from '../vocabulary/foodClasses';
 import type { DraftItem } from './dish';
-import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
+import { hasTotalWeight, hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
 /** The weight of each part of a mixture, relative to its main food. */
 const PART_WEIGHTS = { coordinated: 1, added: 0.33 };
@@ -33,8 +33,15 @@ export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean 
   if (item.phrase.relation !== 'and' || !canMix(main, item)) return false;
   const areStarches = isCookedStarch(main.food) && isCookedStarch(item.food);
   if (item.isAmountStated)
-    return areStarches && !main.isAmountStated && hasTrailingMeasure(item.phrase);
-  const isServedByCup = item.food.defaultAmount.unit.key === 'cup' || isCookedStarch(item.food);
+    return (
+      !main.isAmountStated &&
+      (areStarches ? hasTrailingMeasure(item.phrase) : hasTotalWeight(item.phrase))
+    );
+  const areVegetables = [main, item].every(({ food }) =>
+    ['produce', 'frozen'].includes(getAisle(food)),
+  );
+  const isServedByCup =
+    item.food.defaultAmount.unit.key === 'cup' || isCookedStarch(item.food) || areVegetables;
   return (
     hasBulkMeasure(main.phrase) &&
     (areStarches ||
@@ -57,7 +64,11 @@ export function shareMixtureAmount(main: DraftItem, additions: readonly DraftIte
   const isWeighedMeat = isMeat(main.food) && measure.unit !== 'cup';
   const isEvenMixture =
     firstPart === additions[0] && firstPart.phrase.relation === 'and' && !main.phrase.innerRelation;
-  if (!isWeighedAfter && !isEvenMixture && (!isPartitive(main.phrase) || isWeighedMeat))
+  if (
+    !isWeighedAfter &&
+    !isEvenMixture &&
+    (!(isPartitive(main.phrase) || isGenericVegetable(firstPart.match.head)) || isWeighedMeat)
+  )
     return [main, ...additions];
   const getWeight = (item: DraftItem): number =>
     PART_WEIGHTS[item === firstPart && isEvenMixture ? 'coordinated' : 'added'];

@@ -41,6 +41,13 @@ export function hasTrailingMeasure({ measure, words }: MeasuredWords): boolean {
   return measure !== null && measure.start > (words.find(isContentWord)?.start ?? Infinity);
 }
 
+/** True for "rice with beans weighing 200 g", where the verb gives the weight of the whole. */
+export function hasTotalWeight(phrase: MeasuredWords): boolean {
+  return (
+    hasTrailingMeasure(phrase) && phrase.words.some(({ text }) => /^(weigh|total|весом)/.test(text))
+  );
+}
+
 /** True when "of" ties a measure to the words after it. */
 export function isPartitive({ words }: MeasuredWords): boolean {
   return words[0]?.text === 'of';

@@ -1,5 +1,5 @@
 import { getAisle, isDrink } from '../foodTraits';
-import { isIgnoredInName } from '../matching/foodNames';
+import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
 import { matchName, type NameMatch } from '../matching/matchName';
@@ -29,14 +29,9 @@ function readName(
   ) {
     const run = words.slice(index, endIndex);
     const terms = run.filter(({ text }) => !isIgnoredInName(text)).map(({ term }) => term);
-    const hasName = run
-      .filter(isContentWord)
-      .flatMap(({ term }) => lexicon.listNames(term))
-      .some(
-        (name) =>
-          name.words.length === terms.length &&
-          name.words.every(({ term }) => terms.includes(term)),
-      );
+    const isRunName = (name: FoodName): boolean =>
+      name.words.length === terms.length && name.words.every(({ term }) => terms.includes(term));
+    const hasName = lexicon.listNames(run.find(isContentWord)?.term ?? '').some(isRunName);
     const match = hasName ? matchName(run, lexicon) : null;
     if (match) return { match, endIndex };
   }

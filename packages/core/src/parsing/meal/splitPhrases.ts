@@ -7,7 +7,7 @@ import { hasExplicitMeasure, isPartitive, type Phrase } from './phrase';
 
 /** Last words of a phrase that only qualifies the food before it: "oatmeal, fruit flavored". */
 const DETAIL_SUFFIX = /^(flavou?r(ed)?|filled|coated|covered|based|style|type|kind)$/;
-const OWN_PART = /^(skin|peel|bone|pulp)$/;
+const OWN_PART = /^(skin|peel|bone|pulp|crust)$/;
 const FORWARD_RELATIONS: readonly Relation[] = ['separate', 'and', 'with', 'madeOf'];
 
 function hasSignificantWord({ words }: Phrase): boolean {

@@ -51,7 +51,7 @@ const APPROXIMATIONS = [
 const isUnitModifier = createTermPredicate(`
   heaping heaped level rounded scant generous good full whole entire packed tightly loosely lightly
   firmly thin thick extra very regular standard single individual size sized fat plump fresh
-  little nice hearty light modest typical average personal snack fun king fast food school restaurant prepackaged more additional us or
+  little nice tall cold cool warm hot steaming refreshing delicious tasty hearty light modest typical average personal snack fun king fast food school restaurant prepackaged more additional us or
   полный неполный целый тонкий толстый глубокий обычный стандартный граненый щедрый хороший`);
 
 function readEquivalent(

@@ -15,7 +15,7 @@ const FILLER_WORDS = new Set(
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
   today todays tonight tonights yesterday morning afternoon evening night noon midday midnight day
   mornings afternoons evenings nights friend friends family wife husband kids coworkers colleagues
-  filling now later earlier early late last first second next ago time pm oclock daily usual mid post pre
+  right affair way note pick filling now later earlier early late last first second next ago time pm oclock daily usual mid post pre
   breakfast brunch lunch lunchtime dinner dinnertime supper snack snacks snacktime meal meals
   dessert appetizer starter course main side sides top off up down out away back together through
   bit little lot lots touch hint amount amounts guideline kind type sort variety option choice

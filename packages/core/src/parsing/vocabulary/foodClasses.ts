@@ -33,7 +33,7 @@ export const isBreadDish = createTermPredicate(BREAD_DISH_WORDS);
 
 /** Dishes that English names after their fillings: "bean and cheese burrito". */
 export const isFilledDish = createTermPredicate(
-  `${FILLED_DISH_WORDS} biscuit croissant bagel toastie`,
+  `${FILLED_DISH_WORDS} biscuit croissant bagel toastie toddler`,
 );
 
 /** Dishes for which "with X" names a filling rather than a side. */
@@ -58,7 +58,7 @@ export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
   powder extract paste puree syrup jam jelly preserves spread dressing gravy broth stock cake
   cupcake cheesecake muffin cookie biscuit cracker bread roll bun bagel doughnut donut pastry tart
   pancake waffle pudding cereal chip crisp bar candy patty nugget sausage bacon jerky meatball
-  tortilla noodles soda drink cheese steak chop wing bean seed cobbler sundae fish meat
+  tortilla noodles soda drink cheese steak chop wing bean seed cobbler toddler sundae fish meat
   сок морс компот варенье джем торт йогурт мороженое фарш пюре каша сыр конфета батончик`);
 
 /** Nouns whose foods have little in common: one powder cannot stand in for another. */
@@ -76,9 +76,7 @@ export const isSideDish = createTermPredicate(`fries chips crisps bread toast cr
   coleslaw фри чипсы хлеб тост салат сухарики`);
 
 /** Parts that a cake or a burger has even when its catalog row lists no ingredients. */
-export const isStandardPart = createTermPredicate(
-  'icing frosting glaze topping crust patty глазурь',
-);
+export const isStandardPart = createTermPredicate('icing frosting glaze topping patty глазурь');
 
 /** Foods that go into a drink in a small amount. */
 export const isDrinkAdditive = createTermPredicate(`milk cream creamer half sugar honey syrup lemon

@@ -36,7 +36,7 @@ export const isNeutralModifier = createTermPredicate(`
   seeded deseeded pitted cored trimmed rinsed drained washed packed squeezed brewed toasted cut
   finely coarsely thinly thickly lightly fine coarse thin thick boneless skinless seedless firm
   pure quality unsalted salted unbleached unwaxed kosher assorted ready heat restaurant cafeteria
-  fun king school fast food deli prepackaged packaged commercial floret chunk half halves spear fillet
+  fun king school fast food deli prepackaged packaged commercial half halves fillet
   свежий спелый домашний магазинный натуральный обычный простой классический вкусный любимый
   горячий холодный теплый охлажденный замороженный размороженный комнатной температуры крепкий
   нарезанный тертый натертый измельченный рубленый очищенный растопленный размягченный мелко
@@ -47,7 +47,7 @@ export const isVariantModifier = createTermPredicate(`
   ${COOKING_WORDS} ${RAW_WORDS} ${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} ${SUGAR_FREE_WORDS}
   iced frozen canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
   flavoured sweetened presweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
-  decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp vitamin calcium caffeine caffeinated high young pan deep air oven part semi dairy meatless chinese mexican thai indian japanese korean asian low reduced sweet sour spicy mild
+  decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp crust vitamin calcium caffeine caffeinated high young pan deep air oven part semi dairy meatless chinese mexican thai indian japanese korean asian low reduced sweet sour spicy mild
   creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
   консервированный копченый маринованный соленый малосольный слабосоленый вяленый молотый сладкий
   острый жирный постный цельный белый черный красный зеленый желтый темный светлый мягкий твердый`);
