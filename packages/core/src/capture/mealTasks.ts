@@ -7,9 +7,6 @@ import { foodSchema } from '../foods/food';
 import { nutrientsSchema } from '../nutrition/nutrients';
 import { MAX_PARSED_TEXT_LENGTH } from '../parsing/parserTypes';
 
-/** How many of the newest diary entries supply the parser with the user's foods. */
-export const PARSER_HISTORY_ENTRY_COUNT = 300;
-
 export const confidenceSchema = z.enum(['high', 'medium', 'low']);
 
 const mealEstimateSchema = z.object({

@@ -7,6 +7,9 @@ import type { Amount } from './amount';
 import { CUSTOM_FOOD_ID_PREFIX } from './customFood';
 import type { Food } from './food';
 
+/** About a month of a full diary; the cost stays constant as the history grows. */
+export const HISTORY_ENTRY_COUNT = 300;
+
 /** What search and the parser know about the user's own eating. */
 export interface UserFoodIndex {
   /** Custom foods, and favorite or logged foods that the catalog lacks. */

@@ -1,7 +1,10 @@
+import { createNameFilter } from '@tarelka/core/foods/userFoods';
+import { createServingsDraft } from '@tarelka/core/recipes/recipeEntry';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductSearch } from '../../hooks/barcode/useProductSearch';
 import type { FoodLookup } from '../../hooks/foods/useFoodLookup';
+import { useSavedRecipes } from '../../stores/recipes/recipeStore';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
@@ -26,12 +29,18 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('addFood');
   const foods = useMemo(() => lookup.searchFoods(query, RESULT_COUNT), [query, lookup]);
+  const savedRecipes = useSavedRecipes().data;
+  const filterRecipes = useMemo(() => createNameFilter(savedRecipes ?? []), [savedRecipes]);
+  const recipeOptions = filterRecipes(query)
+    .slice(0, RESULT_COUNT)
+    .map((recipe) => ({ food: null, draft: createServingsDraft(recipe, 1) }));
   const { products, attribution, isLoading, error } = useProductSearch(query);
   const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
-  const isEmpty = !hasTypedMeal && foods.length + products.length === 0;
+  const isEmpty = !hasTypedMeal && recipeOptions.length + foods.length + products.length === 0;
   const productNote = error ? t('productsUnavailable') : attribution;
   return (
     <>
+      <FoodList title={t('myRecipes')} options={recipeOptions} initialRowCount={2} onLog={onLog} />
       <FoodList
         title={t('results')}
         options={createFoodOptions(foods, lookup)}

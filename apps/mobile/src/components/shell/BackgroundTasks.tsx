@@ -1,5 +1,6 @@
 import { useBarcodeQueue } from '../../hooks/barcode/useBarcodeQueue';
 import { useCatalogLoading } from '../../hooks/catalog/useCatalogLoading';
+import { useNameIndexing } from '../../hooks/catalog/useNameIndexing';
 import { useStepReporting } from '../../hooks/challenges/useStepReporting';
 import { useHealthRefresh } from '../../hooks/health/useHealthRefresh';
 import { useMediaUploads } from '../../hooks/media/useMediaUploads';
@@ -15,6 +16,7 @@ import { usePendingLink } from '../../hooks/usePendingLink';
 export function BackgroundTasks(): null {
   usePendingLink();
   useCatalogLoading();
+  useNameIndexing();
   useMediaUploads();
   useBarcodeQueue();
   useIncomingShare();

@@ -7,7 +7,7 @@ import { createQueryStore, type QueryResult } from '../createQueryStore';
 import { getSession } from '../sessionStore';
 import { loadRecipeBundle, useRecipeBundle } from './recipeBundleStore';
 
-const useSavedRecipes = createQueryStore({ topics: ['recipes'], load: listSavedRecipes });
+export const useSavedRecipes = createQueryStore({ topics: ['recipes'], load: listSavedRecipes });
 const useSavedRecipe = createQueryStore({ topics: ['recipes'], load: findSavedRecipe });
 
 /** Combines the result of `saved` with the bundled recipes in the app's language. */

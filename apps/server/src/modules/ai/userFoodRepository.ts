@@ -1,7 +1,10 @@
-import { PARSER_HISTORY_ENTRY_COUNT } from '@tarelka/core/capture/mealTasks';
 import type { Catalog } from '@tarelka/core/catalog/catalogTypes';
 import { createCustomFood } from '@tarelka/core/foods/customFood';
-import { buildUserFoodIndex, type UserFoodIndex } from '@tarelka/core/foods/userFoods';
+import {
+  buildUserFoodIndex,
+  HISTORY_ENTRY_COUNT,
+  type UserFoodIndex,
+} from '@tarelka/core/foods/userFoods';
 import { and, desc, eq, not } from 'drizzle-orm';
 import type { ServerContext } from '../../serverModule';
 import { diaryEntries } from '../diary/tables';
@@ -23,7 +26,7 @@ export async function loadUserFoodIndex(
       .from(diaryEntries)
       .where(and(eq(diaryEntries.scopeId, userId), not(diaryEntries.deleted)))
       .orderBy(desc(diaryEntries.date), desc(diaryEntries.createdAt))
-      .limit(PARSER_HISTORY_ENTRY_COUNT),
+      .limit(HISTORY_ENTRY_COUNT),
   ]);
   const customFoods = customRecords.map(({ id, values }) => createCustomFood({ id, ...values }));
   const favoriteFoods = favoriteRecords.map(({ values }) => values.food);
