@@ -1,3 +1,19 @@
 import type { ServerModule } from '../../serverModule';
+import { leaveAllGroups } from './groupService';
+import { registerInvitePage } from './invitePage';
+import { canReadMessageMedia } from './messageRepository';
+import { removeUserMessages } from './messageService';
+import { registerGroupRoutes, registerMessageRoutes } from './routes';
 
-export const groupsModule: ServerModule = {};
+export const groupsModule: ServerModule = {
+  registerRoutes(server) {
+    registerGroupRoutes(server);
+    registerMessageRoutes(server);
+    registerInvitePage(server);
+  },
+  mediaAccessRules: { message: canReadMessageMedia },
+  async onAccountDeleting(transaction, _context, user, { deletePosts }) {
+    await removeUserMessages(transaction, user.id, deletePosts);
+    await leaveAllGroups(transaction, user.id);
+  },
+};

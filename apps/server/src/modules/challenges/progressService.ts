@@ -1,0 +1,126 @@
+import {
+  computeProgress,
+  getChallengePhase,
+  GOAL_TYPES,
+  type DailyValues,
+  type GoalType,
+} from '@tarelka/core/challenges/challenge';
+import { CHALLENGES_TOPIC } from '@tarelka/core/challenges/endpoints';
+import { getDateInTimeZone, type LocalDate } from '@tarelka/core/common/dates';
+import { runTransaction, type Transaction } from '../../database/connection';
+import type { RecordChange, ServerContext } from '../../serverModule';
+import type { SessionUser } from '../auth/sessionRepository';
+import type { Operation } from '../community/operation';
+import { publishLiveEvent } from '../live/publisher';
+import { lockScopes } from '../sync/scopeRepository';
+import {
+  selectDueUsers,
+  selectParticipations,
+  updateParticipation,
+  type Participation,
+} from './progressRepository';
+import { getLatestDate } from './schedule';
+
+const GOAL_TYPES_BY_TABLE = {
+  diaryEntries: ['loggedDays', 'protein'],
+  waterLogs: ['water'],
+  activities: ['workouts', 'activeMinutes'],
+} as const;
+
+type CountedChange = Extract<RecordChange, { table: keyof typeof GOAL_TYPES_BY_TABLE }>;
+
+interface ProgressUpdate {
+  goalTypes: readonly GoalType[];
+  /** The dates to recount from the synced records. */
+  dates?: LocalDate[];
+  reportedDays?: { date: LocalDate; value: number }[];
+}
+
+async function saveProgress(
+  transaction: Transaction,
+  userId: string,
+  participation: Participation,
+  newValues: DailyValues,
+  today: LocalDate,
+): Promise<boolean> {
+  const dailyValues = { ...participation.dailyValues, ...newValues };
+  const { progress, nextValueDate } = computeProgress(participation, dailyValues, today);
+  const isUnchanged =
+    nextValueDate === participation.nextValueDate &&
+    Object.entries(newValues).every(
+      ([date, value]) => value === (participation.dailyValues[date] ?? 0),
+    );
+  if (isUnchanged) return false;
+  const isCompleted = progress >= participation.goalValue;
+  const storedValues = isCompleted ? [{}, null] : [dailyValues, nextValueDate];
+  await updateParticipation(transaction, [
+    userId,
+    participation.id,
+    ...storedValues,
+    progress,
+    isCompleted,
+  ]);
+  await publishLiveEvent(transaction, [userId], { topic: CHALLENGES_TOPIC });
+  return isCompleted;
+}
+
+/** Updates the user's challenges and completes each at most once. The user's scope must be locked. */
+export async function updateProgress(
+  transaction: Transaction,
+  context: ServerContext,
+  user: Pick<SessionUser, 'id' | 'timeZone'>,
+  { goalTypes, dates = [], reportedDays = [] }: ProgressUpdate,
+): Promise<void> {
+  const today = getDateInTimeZone(context.clock.getTime(), user.timeZone);
+  for (const participation of await selectParticipations(transaction, [
+    user.id,
+    today,
+    goalTypes,
+    dates,
+  ])) {
+    const newValues = { ...participation.recountedValues };
+    for (const { date, value } of reportedDays)
+      if (getChallengePhase(participation, date) === 'active') newValues[date] = value;
+    await saveProgress(transaction, user.id, participation, newValues, today);
+  }
+}
+
+export async function recountChangedDates(
+  transaction: Transaction,
+  context: ServerContext,
+  user: SessionUser,
+  changes: readonly RecordChange[],
+): Promise<void> {
+  const countedChanges = changes.filter(
+    (change): change is CountedChange =>
+      change.table in GOAL_TYPES_BY_TABLE && change.scopeId === user.id,
+  );
+  if (countedChanges.length === 0) return;
+  const goalTypes = new Set(countedChanges.flatMap(({ table }) => GOAL_TYPES_BY_TABLE[table]));
+  const dates = new Set(
+    countedChanges.flatMap(({ previous, current }) => [current.date, (previous ?? current).date]),
+  );
+  await updateProgress(transaction, context, user, {
+    goalTypes: [...goalTypes],
+    dates: [...dates],
+  });
+}
+
+export async function reportSteps(
+  { transaction, context, user }: Operation,
+  reportedDays: ProgressUpdate['reportedDays'],
+): Promise<void> {
+  await lockScopes(transaction, [user.id]);
+  await updateProgress(transaction, context, user, { goalTypes: ['steps'], reportedDays });
+}
+
+/** Counts the records that were logged ahead for dates that have now arrived. */
+export async function countArrivedDates(context: ServerContext): Promise<void> {
+  const { database, clock } = context;
+  for (const user of await selectDueUsers(database, [getLatestDate(clock.getTime())])) {
+    await runTransaction(database, async (transaction) => {
+      await lockScopes(transaction, [user.id]);
+      await updateProgress(transaction, context, user, { goalTypes: GOAL_TYPES });
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import { ApiError } from '@tarelka/core/api/errors';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tarelka/core/common/clock';
+import { hasBlockedWord } from '@tarelka/core/community/textFilter';
+import { eq } from 'drizzle-orm';
+import { enforceRateLimit } from '../rateLimits/service';
+import type { Operation } from './operation';
+import { suspensions } from './tables';
+
+const RATE_LIMITS = {
+  post: { maxCount: 20, windowMs: HOUR_MS },
+  comment: { maxCount: 120, windowMs: HOUR_MS },
+  message: { maxCount: 60, windowMs: MINUTE_MS },
+  edit: { maxCount: 120, windowMs: HOUR_MS },
+  reaction: { maxCount: 120, windowMs: MINUTE_MS },
+  report: { maxCount: 30, windowMs: HOUR_MS },
+  join: { maxCount: 60, windowMs: HOUR_MS },
+  group: { maxCount: 10, windowMs: DAY_MS },
+};
+type ActionName = keyof typeof RATE_LIMITS;
+
+/** Refuses a suspended user and counts `action` against its rate limit. */
+export async function authorizeAction(
+  { transaction, user, now }: Operation,
+  action: ActionName,
+): Promise<void> {
+  if ((await transaction.$count(suspensions, eq(suspensions.userId, user.id))) > 0)
+    throw new ApiError(403, 'account_suspended', `a suspended account cannot perform "${action}"`);
+  await enforceRateLimit(
+    transaction,
+    { name: `community.${action}`, ...RATE_LIMITS[action] },
+    user.id,
+    now.getTime(),
+  );
+}
+
+export function assertTextAllowed(texts: readonly string[]): void {
+  if (texts.some(hasBlockedWord))
+    throw new ApiError(422, 'text_not_allowed', 'the text or the display name has a blocked word');
+}
+
+/** Like `authorizeAction`, for an action that shows `texts` to other users. */
+export async function authorizePublication(
+  operation: Operation,
+  action: ActionName,
+  texts: readonly string[],
+): Promise<void> {
+  const { termsAccepted, name } = operation.user;
+  if (!termsAccepted)
+    throw new ApiError(403, 'terms_required', 'set termsAccepted with PATCH /me before posting');
+  assertTextAllowed([name, ...texts]);
+  await authorizeAction(operation, action);
+}

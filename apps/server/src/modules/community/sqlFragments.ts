@@ -1,0 +1,23 @@
+// In every fragment and in the queries that use them, `$1` is the id of the viewing user.
+
+/** Selects the public fields of the user in `idColumn` as JSON; null when there is none. */
+export function buildMemberSql(idColumn: string): string {
+  return `(select json_build_object('id', u.id, 'name', u.name, 'avatarMediaId', a.media_id)
+    from users u left join avatars a on a.user_id = u.id where u.id = ${idColumn})`;
+}
+
+/** False when the user in `idColumn` is suspended, blocked the viewer or is blocked by the viewer. */
+export function buildAuthorVisibilitySql(idColumn: string): string {
+  return `not exists (select from user_blocks b where b.user_id = $1 and b.blocked_id = ${idColumn})
+    and not exists (select from user_blocks b where b.blocked_id = $1 and b.user_id = ${idColumn})
+    and not exists (select from suspensions s where s.user_id = ${idColumn} and s.user_id is distinct from $1)`;
+}
+
+/** True when the viewer may see the post, comment or message with table alias `alias`. */
+export function buildVisibilitySql(alias: string): string {
+  return `not ${alias}.is_hidden and ${buildAuthorVisibilitySql(`${alias}.author_id`)}`;
+}
+
+export function buildInstantSql(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -1,0 +1,128 @@
+import { ApiError } from '@tarelka/core/api/errors';
+import { COMMUNITY_TOPIC } from '@tarelka/core/community/memberEndpoints';
+import type { DecisionInput } from '@tarelka/core/moderation/endpoints';
+import {
+  HIDING_REPORT_COUNT,
+  type ReportInput,
+  type ReportTarget,
+} from '@tarelka/core/moderation/report';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../database/connection';
+import type { Operation } from '../community/operation';
+import { authorizeAction } from '../community/permissions';
+import { createNotFoundError } from '../community/queries';
+import { suspensions } from '../community/tables';
+import { publishLiveEvent } from '../live/publisher';
+import { appendAuditEntry } from './auditLog';
+import { lockTarget, selectReportableTarget } from './repository';
+import { auditEntries, reports } from './tables';
+import { TARGET_ACTIONS } from './targetActions';
+
+function matchOpenReports({ targetType, targetId }: ReportTarget): SQL | undefined {
+  return and(eq(reports.targetId, targetId), eq(reports.targetType, targetType), reports.isOpen);
+}
+
+export async function submitReport(
+  operation: Operation,
+  target: ReportTarget,
+  input: ReportInput,
+): Promise<void> {
+  const { transaction, user, now } = operation;
+  await authorizeAction(operation, 'report');
+  await lockTarget(transaction, [target.targetId]);
+  const { id, authorId, text, isHidden } = await selectReportableTarget(transaction, [
+    user.id,
+    target.targetType,
+    target.targetId,
+  ]);
+  if (authorId === user.id)
+    throw new ApiError(
+      400,
+      'invalid_request',
+      `${target.targetType} ${id} belongs to the reporter`,
+    );
+  await transaction
+    .insert(reports)
+    .values({
+      ...target,
+      ...input,
+      authorId,
+      reportedText: text,
+      reporterId: user.id,
+      createdAt: now,
+    })
+    .onConflictDoNothing();
+  if (
+    !isHidden &&
+    (await transaction.$count(reports, matchOpenReports(target))) >= HIDING_REPORT_COUNT
+  )
+    await TARGET_ACTIONS[target.targetType].setHidden?.(operation, id, true);
+}
+
+export async function decideReports(operation: Operation, input: DecisionInput): Promise<void> {
+  const { transaction, user, now } = operation;
+  const { decision, note } = input;
+  await lockTarget(transaction, [input.targetId]);
+  const [report] = await transaction
+    .select()
+    .from(reports)
+    .where(matchOpenReports(input))
+    .orderBy(reports.position)
+    .limit(1);
+  if (!report) throw createNotFoundError('open report');
+  const { targetType, targetId, authorId, reportedText } = report;
+  if (decision === 'suspend' && authorId === user.id)
+    throw new ApiError(400, 'invalid_request', 'a moderator cannot suspend their own account');
+  await transaction
+    .update(reports)
+    .set({ isOpen: false, reportedText: '' })
+    .where(matchOpenReports(input));
+
+  const { setHidden, removeTarget } = TARGET_ACTIONS[targetType];
+  if (decision === 'restore') await setHidden?.(operation, targetId, false);
+  // A suspension hides the whole profile, and the list of suspended users needs its name.
+  else if (decision === 'remove' || targetType !== 'user') await removeTarget(operation, targetId);
+  if (decision === 'suspend' && authorId) {
+    await transaction
+      .insert(suspensions)
+      .values({ userId: authorId, createdAt: now })
+      .onConflictDoNothing();
+    await publishLiveEvent(transaction, [authorId], { topic: COMMUNITY_TOPIC });
+  }
+  await appendAuditEntry(operation, {
+    action: decision,
+    targetType,
+    targetId,
+    affectedUserId: authorId,
+    excerpt: reportedText,
+    note,
+  });
+}
+
+export async function reinstateUser(operation: Operation, id: string): Promise<void> {
+  const { transaction } = operation;
+  const [suspension] = await transaction
+    .delete(suspensions)
+    .where(eq(suspensions.userId, id))
+    .returning();
+  if (!suspension) throw createNotFoundError('suspension');
+  await publishLiveEvent(transaction, [suspension.userId], { topic: COMMUNITY_TOPIC });
+  await appendAuditEntry(operation, {
+    action: 'reinstate',
+    targetType: 'user',
+    targetId: id,
+    affectedUserId: id,
+  });
+}
+
+/** Open reports stay without the user's words, so that hidden content still gets its review. */
+export async function removeUserTraces(transaction: Transaction, userId: string): Promise<void> {
+  const isAuthor = eq(reports.authorId, userId);
+  await transaction.delete(reports).where(and(isAuthor, eq(reports.targetType, 'user')));
+  await transaction.update(reports).set({ reportedText: '' }).where(isAuthor);
+  await transaction.update(reports).set({ note: '' }).where(eq(reports.reporterId, userId));
+  await transaction
+    .update(auditEntries)
+    .set({ targetId: null, excerpt: '', note: '' })
+    .where(and(eq(auditEntries.affectedUserId, userId), ne(auditEntries.targetType, 'contest')));
+}

@@ -1,0 +1,40 @@
+import type { TargetType } from '@tarelka/core/moderation/report';
+import { eq } from 'drizzle-orm';
+import { deleteComment, setCommentHidden } from '../community/commentService';
+import { clearPublicProfile } from '../community/memberService';
+import type { Operation } from '../community/operation';
+import { deletePost } from '../community/postService';
+import { posts } from '../community/tables';
+import { deleteGroup } from '../groups/groupService';
+import { deleteMessage, updateMessages } from '../groups/messageService';
+import { groupMessages, groups } from '../groups/tables';
+
+/** Both actions do nothing when the target no longer exists. */
+interface TargetActions {
+  /** Missing for a user, whom reports alone never hide. */
+  setHidden?: (operation: Operation, id: string, isHidden: boolean) => Promise<void>;
+  removeTarget: (operation: Operation, id: string) => Promise<void>;
+}
+
+export const TARGET_ACTIONS: Record<TargetType, TargetActions> = {
+  post: {
+    async setHidden({ transaction }, id, isHidden) {
+      await transaction.update(posts).set({ isHidden }).where(eq(posts.id, id));
+    },
+    removeTarget: deletePost,
+  },
+  comment: { setHidden: setCommentHidden, removeTarget: deleteComment },
+  message: {
+    async setHidden({ transaction }, id, isHidden) {
+      await updateMessages(transaction, eq(groupMessages.id, id), { isHidden });
+    },
+    removeTarget: deleteMessage,
+  },
+  group: {
+    async setHidden({ transaction }, id, isHidden) {
+      await transaction.update(groups).set({ isHidden }).where(eq(groups.id, id));
+    },
+    removeTarget: ({ transaction }, id) => deleteGroup(transaction, id),
+  },
+  user: { removeTarget: clearPublicProfile },
+};

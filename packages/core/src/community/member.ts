@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+/** Everything that one user can see of another. */
+export const memberSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  avatarMediaId: z.uuid().nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** Null after the account was deleted. */
+export const authorSchema = memberSchema.nullable();

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+export const PAGE_SIZE = 20;
+
+export interface Page<Item> {
+  items: Item[];
+  /** The `cursor` of the next request; null on the last page. */
+  nextCursor: string | null;
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
