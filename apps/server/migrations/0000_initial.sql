@@ -47,6 +47,31 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenge_participants" (
+	"challenge_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "challenge_participants_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"end_date" date NOT NULL,
+	"daily_values" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"next_value_date" date,
+	"progress" integer DEFAULT 0 NOT NULL,
+	"is_completed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "challenge_participants_challenge_id_user_id_pk" PRIMARY KEY("challenge_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"is_recurring" boolean DEFAULT false NOT NULL,
+	"goal_type" text NOT NULL,
+	"goal_value" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	CONSTRAINT "goal_type_values" CHECK ("challenges"."goal_type" in ('loggedDays', 'water', 'protein', 'steps', 'workouts', 'activeMinutes'))
+);
+--> statement-breakpoint
 CREATE TABLE "coach_items" (
 	"scope_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -59,6 +84,115 @@ CREATE TABLE "coach_items" (
 	"suggestion" jsonb NOT NULL,
 	"done" boolean NOT NULL,
 	CONSTRAINT "coach_items_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "avatars" (
+	"user_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	CONSTRAINT "avatars_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "comments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"is_edited" boolean DEFAULT false NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"post_id" uuid NOT NULL,
+	"addressee_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"post_id" uuid,
+	"comment_id" uuid,
+	"message_id" uuid,
+	"is_unread" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "notifications_user_id_position_pk" PRIMARY KEY("user_id","position"),
+	CONSTRAINT "kind_values" CHECK ("notifications"."kind" in ('like', 'encourage', 'comment', 'reply', 'messageReaction', 'prize'))
+);
+--> statement-breakpoint
+CREATE TABLE "post_reactions" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "post_reactions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reaction" text NOT NULL,
+	CONSTRAINT "post_reactions_post_id_user_id_reaction_pk" PRIMARY KEY("post_id","user_id","reaction"),
+	CONSTRAINT "reaction_values" CHECK ("post_reactions"."reaction" in ('like', 'encourage', 'save'))
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "posts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"is_edited" boolean DEFAULT false NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"type" text NOT NULL,
+	"media_ids" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"card" jsonb,
+	"recipe" jsonb,
+	"recipe_id" uuid,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"encourage_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "type_values" CHECK ("posts"."type" in ('text', 'photo', 'recipe', 'mealCard', 'progress'))
+);
+--> statement-breakpoint
+CREATE TABLE "suspensions" (
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "suspensions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "suspensions_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "user_blocks" (
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "user_blocks_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "user_blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contest_entries" (
+	"contest_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"post_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "contest_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "contest_entries_user_id_contest_id_pk" PRIMARY KEY("user_id","contest_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contest_votes" (
+	"contest_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"post_id" uuid NOT NULL,
+	CONSTRAINT "contest_votes_user_id_contest_id_pk" PRIMARY KEY("user_id","contest_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"is_recurring" boolean DEFAULT false NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "contests_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"prize_month_count" integer NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"winner_post_id" uuid,
+	CONSTRAINT "kind_values" CHECK ("contests"."kind" in ('recipeOfWeek', 'battle')),
+	CONSTRAINT "prize_month_count_range" CHECK ("contests"."prize_month_count" between 1 and 12)
 );
 --> statement-breakpoint
 CREATE TABLE "custom_foods" (
@@ -120,6 +254,56 @@ CREATE TABLE "water_logs" (
 	CONSTRAINT "ml_range" CHECK ("water_logs"."ml" between 1 and 5000)
 );
 --> statement-breakpoint
+CREATE TABLE "group_bans" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "group_bans_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "group_members_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_position" bigint NOT NULL,
+	CONSTRAINT "group_members_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"author_id" uuid,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "group_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"body" text NOT NULL,
+	"attachment" jsonb,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "groups_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"icon_id" text NOT NULL,
+	"is_public" boolean NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"search_text" text NOT NULL,
+	"invite_code" text NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "groups_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "message_reactions" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reaction_id" text NOT NULL,
+	CONSTRAINT "message_reactions_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "food_preferences" (
 	"scope_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -163,6 +347,7 @@ CREATE TABLE "media" (
 	"mime_type" text NOT NULL,
 	"byte_count" integer NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"url_version" integer DEFAULT 0 NOT NULL,
 	"unreferenced_since" timestamp (3) with time zone,
 	CONSTRAINT "kind_values" CHECK ("media"."kind" in ('image', 'pdf', 'video'))
 );
@@ -175,6 +360,38 @@ CREATE TABLE "media_references" (
 	"scope_id" uuid,
 	"is_active" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "media_references_subject_type_subject_id_media_id_pk" PRIMARY KEY("subject_type","subject_id","media_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid,
+	"affected_user_id" uuid,
+	"excerpt" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "audit_entries_position_pk" PRIMARY KEY("position"),
+	CONSTRAINT "action_values" CHECK ("audit_entries"."action" in ('restore', 'remove', 'suspend', 'reinstate', 'create', 'delete', 'pickWinner')),
+	CONSTRAINT "target_type_values" CHECK ("audit_entries"."target_type" in ('post', 'comment', 'message', 'group', 'user', 'challenge', 'contest'))
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reports_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid,
+	"reported_text" text NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"is_open" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "reports_position_pk" PRIMARY KEY("position"),
+	CONSTRAINT "reports_target_id_target_type_reporter_id_unique" UNIQUE("target_id","target_type","reporter_id"),
+	CONSTRAINT "target_type_values" CHECK ("reports"."target_type" in ('post', 'comment', 'message', 'group', 'user')),
+	CONSTRAINT "reason_values" CHECK ("reports"."reason" in ('spam', 'harassment', 'harmful', 'inappropriate', 'other'))
 );
 --> statement-breakpoint
 CREATE TABLE "plan_generations" (
@@ -522,8 +739,33 @@ ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") RE
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_participants" ADD CONSTRAINT "challenge_participants_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_participants" ADD CONSTRAINT "challenge_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_items" ADD CONSTRAINT "coach_items_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_items" ADD CONSTRAINT "coach_items_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "avatars" ADD CONSTRAINT "avatars_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_message_id_group_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."group_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reactions" ADD CONSTRAINT "post_reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reactions" ADD CONSTRAINT "post_reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contest_entries" ADD CONSTRAINT "contest_entries_contest_id_contests_id_fk" FOREIGN KEY ("contest_id") REFERENCES "public"."contests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contest_entries" ADD CONSTRAINT "contest_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contest_entries" ADD CONSTRAINT "contest_entries_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contest_votes" ADD CONSTRAINT "contest_votes_contest_id_contests_id_fk" FOREIGN KEY ("contest_id") REFERENCES "public"."contests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contest_votes" ADD CONSTRAINT "contest_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contest_votes" ADD CONSTRAINT "contest_votes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contests" ADD CONSTRAINT "contests_winner_post_id_posts_id_fk" FOREIGN KEY ("winner_post_id") REFERENCES "public"."posts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -532,6 +774,14 @@ ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_scope_id_scopes_id_f
 ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_messages" ADD CONSTRAINT "group_messages_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_messages" ADD CONSTRAINT "group_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reactions" ADD CONSTRAINT "message_reactions_message_id_group_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."group_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reactions" ADD CONSTRAINT "message_reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_preferences" ADD CONSTRAINT "food_preferences_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_preferences" ADD CONSTRAINT "food_preferences_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "household_invites" ADD CONSTRAINT "household_invites_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -541,6 +791,10 @@ ALTER TABLE "household_settings" ADD CONSTRAINT "household_settings_author_id_us
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_references" ADD CONSTRAINT "media_references_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_references" ADD CONSTRAINT "media_references_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_affected_user_id_users_id_fk" FOREIGN KEY ("affected_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_generations" ADD CONSTRAINT "plan_generations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_generations" ADD CONSTRAINT "plan_generations_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_slots" ADD CONSTRAINT "plan_slots_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -579,9 +833,35 @@ ALTER TABLE "custom_workouts" ADD CONSTRAINT "custom_workouts_author_id_users_id
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "ai_calls_user_id_date_index" ON "ai_calls" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "challenge_participants_user_id_end_date_index" ON "challenge_participants" USING btree ("user_id","end_date");--> statement-breakpoint
+CREATE INDEX "challenge_participants_challenge_id_position_index" ON "challenge_participants" USING btree ("challenge_id","position");--> statement-breakpoint
+CREATE INDEX "challenge_participants_next_value_date_index" ON "challenge_participants" USING btree ("next_value_date") WHERE "challenge_participants"."next_value_date" is not null;--> statement-breakpoint
+CREATE INDEX "challenges_end_date_index" ON "challenges" USING btree ("end_date");--> statement-breakpoint
+CREATE UNIQUE INDEX "challenges_start_date_index" ON "challenges" USING btree ("start_date") WHERE "challenges"."is_recurring";--> statement-breakpoint
 CREATE INDEX "coach_items_scope_id_version_index" ON "coach_items" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "coach_items_author_id_index" ON "coach_items" USING btree ("author_id") WHERE "coach_items"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "coach_items_scope_id_date_index" ON "coach_items" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "avatars_media_id_index" ON "avatars" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_position_index" ON "comments" USING btree ("post_id","position");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "comments_addressee_id_index" ON "comments" USING btree ("addressee_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."is_unread";--> statement-breakpoint
+CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_post_id_actor_id_index" ON "notifications" USING btree ("post_id","actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_comment_id_index" ON "notifications" USING btree ("comment_id");--> statement-breakpoint
+CREATE INDEX "notifications_message_id_index" ON "notifications" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "post_reactions_user_id_reaction_position_index" ON "post_reactions" USING btree ("user_id","reaction","position");--> statement-breakpoint
+CREATE INDEX "posts_position_index" ON "posts" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "posts_type_position_index" ON "posts" USING btree ("type","position");--> statement-breakpoint
+CREATE INDEX "posts_author_id_position_index" ON "posts" USING btree ("author_id","position");--> statement-breakpoint
+CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contest_entries_post_id_index" ON "contest_entries" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "contest_entries_contest_id_position_index" ON "contest_entries" USING btree ("contest_id","position");--> statement-breakpoint
+CREATE INDEX "contest_votes_post_id_index" ON "contest_votes" USING btree ("post_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contests_starts_at_index" ON "contests" USING btree ("starts_at") WHERE "contests"."is_recurring";--> statement-breakpoint
+CREATE INDEX "contests_ends_at_index" ON "contests" USING btree ("ends_at") WHERE "contests"."decided_at" is null;--> statement-breakpoint
+CREATE INDEX "contests_position_index" ON "contests" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "contests_winner_post_id_index" ON "contests" USING btree ("winner_post_id");--> statement-breakpoint
 CREATE INDEX "custom_foods_scope_id_version_index" ON "custom_foods" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "custom_foods_author_id_index" ON "custom_foods" USING btree ("author_id") WHERE "custom_foods"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "diary_entries_scope_id_version_index" ON "diary_entries" USING btree ("scope_id","version");--> statement-breakpoint
@@ -592,6 +872,13 @@ CREATE INDEX "favorite_foods_author_id_index" ON "favorite_foods" USING btree ("
 CREATE INDEX "water_logs_scope_id_version_index" ON "water_logs" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "water_logs_author_id_index" ON "water_logs" USING btree ("author_id") WHERE "water_logs"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "water_logs_scope_id_date_index" ON "water_logs" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "group_bans_user_id_index" ON "group_bans" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "group_members_group_id_position_index" ON "group_members" USING btree ("group_id","position");--> statement-breakpoint
+CREATE INDEX "group_messages_group_id_position_index" ON "group_messages" USING btree ("group_id","position");--> statement-breakpoint
+CREATE INDEX "group_messages_group_id_version_index" ON "group_messages" USING btree ("group_id","version");--> statement-breakpoint
+CREATE INDEX "group_messages_author_id_index" ON "group_messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "groups_position_index" ON "groups" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "message_reactions_user_id_index" ON "message_reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "food_preferences_scope_id_version_index" ON "food_preferences" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "food_preferences_author_id_index" ON "food_preferences" USING btree ("author_id") WHERE "food_preferences"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "household_invites_household_id_index" ON "household_invites" USING btree ("household_id");--> statement-breakpoint
@@ -601,6 +888,11 @@ CREATE INDEX "household_settings_author_id_index" ON "household_settings" USING 
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_references_owner_id_media_id_index" ON "media_references" USING btree ("owner_id","media_id");--> statement-breakpoint
 CREATE INDEX "media_references_scope_id_index" ON "media_references" USING btree ("scope_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_moderator_id_index" ON "audit_entries" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_affected_user_id_index" ON "audit_entries" USING btree ("affected_user_id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id") WHERE "reports"."is_open";--> statement-breakpoint
+CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "plan_generations_scope_id_version_index" ON "plan_generations" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "plan_generations_author_id_index" ON "plan_generations" USING btree ("author_id") WHERE "plan_generations"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "plan_slots_scope_id_version_index" ON "plan_slots" USING btree ("scope_id","version");--> statement-breakpoint

@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { badgeIdSchema } from '../rewards/badges';
 
 /** Everything that one user can see of another. */
 export const memberSchema = z.object({
   id: z.uuid(),
   name: z.string(),
   avatarMediaId: z.uuid().nullable(),
+  badgeId: badgeIdSchema.nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
 

@@ -1,7 +1,7 @@
 import { normalizeText } from '../common/text';
 
 const RUSSIAN_PREFIX =
-  '(?:а|о|на|по|за|до|ни|не|вы|у|при|про|пере|рас|с|от|долбо|(?:с|от|раз|под|об|в)[ъь])?';
+  '(?:а|о|на|по|за|до|ни|не|вы|у|при|про|пере|рас|от|долбо|(?:с|от|раз|под|об|в)[ъь])?';
 
 /**
  * Whole-word patterns of obscenities and slurs that have no other meaning. General word lists
@@ -22,6 +22,7 @@ const BLOCKED_WORD_PATTERN = new RegExp(
     'cocksuckers?',
     `${RUSSIAN_PREFIX}(?:ху[йеяию]|пизд|еб[аеилнуы]).*`,
     `${RUSSIAN_PREFIX}еб(?:ок|ки|ков)?`,
+    'спизд.*',
     'бля(?:[дт].*)?',
     'пид[ао]р.*',
     'муд(?:ак|ил).*',

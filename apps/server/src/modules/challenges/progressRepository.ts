@@ -11,7 +11,8 @@ const IS_OWN_RECORD = 'r.scope_id = $1 and r.date = day and not r.deleted';
 
 /** The value of user `$1` on date `day`. Step totals are reported, not derived from records. */
 const DAILY_VALUE_SQL: Record<Exclude<GoalType, 'steps'>, string> = {
-  loggedDays: `select (count(distinct r.meal) >= 3)::int from diary_entries r where ${IS_OWN_RECORD}`,
+  loggedDays: `select count(*) from points_credits r
+    where r.user_id = $1 and r.date = day and r.reason = 'dayLogged'`,
   water: `select sum(r.ml) from water_logs r where ${IS_OWN_RECORD}`,
   protein: `select sum((r.content #>> '{nutrients,protein}')::float8) from diary_entries r
     where ${IS_OWN_RECORD} and r.input_method <> 'import'`,

@@ -2,16 +2,18 @@ import {
   computeProgress,
   getChallengePhase,
   GOAL_TYPES,
+  MAX_CHALLENGE_DAY_COUNT,
   type DailyValues,
   type GoalType,
 } from '@tarelka/core/challenges/challenge';
 import { CHALLENGES_TOPIC } from '@tarelka/core/challenges/endpoints';
-import { getDateInTimeZone, type LocalDate } from '@tarelka/core/common/dates';
+import { getDateInTimeZone, listDates, type LocalDate } from '@tarelka/core/common/dates';
 import { runTransaction, type Transaction } from '../../database/connection';
 import type { RecordChange, ServerContext } from '../../serverModule';
 import type { SessionUser } from '../auth/sessionRepository';
 import type { Operation } from '../community/operation';
 import { publishLiveEvent } from '../live/publisher';
+import { creditChallenge } from '../points/credits';
 import { lockScopes } from '../sync/scopeRepository';
 import {
   selectDueUsers,
@@ -23,6 +25,7 @@ import { getLatestDate } from './schedule';
 
 const GOAL_TYPES_BY_TABLE = {
   diaryEntries: ['loggedDays', 'protein'],
+  datedTargets: ['loggedDays'],
   waterLogs: ['water'],
   activities: ['workouts', 'activeMinutes'],
 } as const;
@@ -36,6 +39,7 @@ interface ProgressUpdate {
   reportedDays?: { date: LocalDate; value: number }[];
 }
 
+/** Resolves to whether this update completed the challenge. */
 async function saveProgress(
   transaction: Transaction,
   userId: string,
@@ -71,7 +75,8 @@ export async function updateProgress(
   user: Pick<SessionUser, 'id' | 'timeZone'>,
   { goalTypes, dates = [], reportedDays = [] }: ProgressUpdate,
 ): Promise<void> {
-  const today = getDateInTimeZone(context.clock.getTime(), user.timeZone);
+  const timeMs = context.clock.getTime();
+  const today = getDateInTimeZone(timeMs, user.timeZone);
   for (const participation of await selectParticipations(transaction, [
     user.id,
     today,
@@ -81,8 +86,15 @@ export async function updateProgress(
     const newValues = { ...participation.recountedValues };
     for (const { date, value } of reportedDays)
       if (getChallengePhase(participation, date) === 'active') newValues[date] = value;
-    await saveProgress(transaction, user.id, participation, newValues, today);
+    if (await saveProgress(transaction, user.id, participation, newValues, today))
+      await creditChallenge(transaction, user.id, participation.id, timeMs);
   }
+}
+
+function listAffectedDates({ table, previous, current }: CountedChange): LocalDate[] {
+  // Targets stay in force on the following dates.
+  if (table === 'datedTargets') return listDates(current.date, MAX_CHALLENGE_DAY_COUNT);
+  return [current.date, (previous ?? current).date];
 }
 
 export async function recountChangedDates(
@@ -97,9 +109,7 @@ export async function recountChangedDates(
   );
   if (countedChanges.length === 0) return;
   const goalTypes = new Set(countedChanges.flatMap(({ table }) => GOAL_TYPES_BY_TABLE[table]));
-  const dates = new Set(
-    countedChanges.flatMap(({ previous, current }) => [current.date, (previous ?? current).date]),
-  );
+  const dates = new Set(countedChanges.flatMap(listAffectedDates));
   await updateProgress(transaction, context, user, {
     goalTypes: [...goalTypes],
     dates: [...dates],

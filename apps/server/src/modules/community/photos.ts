@@ -5,7 +5,7 @@ import { media, mediaReferences } from '../media/tables';
 import type { Operation } from './operation';
 import { createNotFoundError } from './queries';
 
-interface PhotoSubject {
+export interface PhotoSubject {
   type: 'post' | 'postRecipe' | 'message' | 'avatar';
   id: string;
 }

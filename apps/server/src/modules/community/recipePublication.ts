@@ -4,6 +4,7 @@ import { createRecipeCard } from '@tarelka/core/community/cards';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
 import { and, eq, ne } from 'drizzle-orm';
 import { users } from '../account/tables';
+import { creditPublicRecipe, reversePublicRecipe } from '../points/credits';
 import { snapshotRecipe } from '../recipes/recipeSnapshots';
 import { lockScopes } from '../sync/scopeRepository';
 import { writeRecords } from '../sync/serverRecords';
@@ -29,7 +30,7 @@ export async function publishRecipe(
   postId: string,
   { recipeId, language }: { recipeId: string; language: Language },
 ): Promise<Pick<PostRow, 'card' | 'recipe' | 'recipeId'>> {
-  const { transaction, user } = operation;
+  const { transaction, user, now } = operation;
   const snapshot = await snapshotRecipe(transaction, user, recipeId, language);
   if (!snapshot) throw createNotFoundError('recipe');
   const { content, record } = snapshot;
@@ -51,13 +52,16 @@ export async function publishRecipe(
   );
   // Tags are the author's private filing, and an imported video is someone else's work.
   const recipe = { ...content, photoMediaIds, tags: [], videoMediaId: null };
-  if (record) await setVisibility(operation, record, 'public');
+  if (record) {
+    await setVisibility(operation, record, 'public');
+    await creditPublicRecipe(transaction, user.id, record.id, now.getTime());
+  }
   return { recipe, card: createRecipeCard(recipe), recipeId: record?.id ?? null };
 }
 
 /** Undoes `publishRecipe` when `postId` is the last post of its recipe. */
 export async function unpublishRecipe(operation: Operation, postId: string): Promise<void> {
-  const { transaction } = operation;
+  const { transaction, now } = operation;
   const [post] = await transaction
     .select({ recipeId: posts.recipeId, author: { id: users.id, householdId: users.householdId } })
     .from(posts)
@@ -74,4 +78,5 @@ export async function unpublishRecipe(operation: Operation, postId: string): Pro
   if ((await transaction.$count(posts, isOtherPost)) > 0) return;
   const record = (await snapshotRecipe(transaction, author, recipeId, 'en'))?.record;
   if (record) await setVisibility(operation, record, 'private');
+  await reversePublicRecipe(transaction, author.id, recipeId, now.getTime());
 }

@@ -1,8 +1,11 @@
+import { buildShownBadgeSql } from '../rewards/badgeRepository';
+
 // In every fragment and in the queries that use them, `$1` is the id of the viewing user.
 
 /** Selects the public fields of the user in `idColumn` as JSON; null when there is none. */
 export function buildMemberSql(idColumn: string): string {
-  return `(select json_build_object('id', u.id, 'name', u.name, 'avatarMediaId', a.media_id)
+  return `(select json_build_object('id', u.id, 'name', u.name, 'avatarMediaId', a.media_id,
+      'badgeId', ${buildShownBadgeSql('u.id')})
     from users u left join avatars a on a.user_id = u.id where u.id = ${idColumn})`;
 }
 

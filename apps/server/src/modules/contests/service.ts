@@ -17,6 +17,7 @@ import { selectPost } from '../community/postRepository';
 import { createPost, getOwnPost } from '../community/postService';
 import { createIdConflictError } from '../community/queries';
 import { appendAuditEntry } from '../moderation/auditLog';
+import { grantPremiumMonths } from '../premium/grants';
 import { lockScopes } from '../sync/scopeRepository';
 import { selectContest, selectEntry } from './repository';
 import { contestEntries, contests, contestVotes } from './tables';
@@ -98,6 +99,12 @@ export async function pickWinner(
     .update(contests)
     .set({ decidedAt: now, winnerPostId: postId })
     .where(eq(contests.id, contestId));
+  await grantPremiumMonths(
+    transaction,
+    userId,
+    { source: 'prize', refId: contest.id, months: contest.prizeMonthCount },
+    now.getTime(),
+  );
   await notifyUser(operation, userId, { kind: 'prize', actorId: null, postId });
   await appendAuditEntry(operation, {
     action: 'pickWinner',

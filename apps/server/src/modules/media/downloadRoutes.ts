@@ -18,6 +18,7 @@ const contentRouteOptions = {
     params: idParamsSchema,
     querystring: z.object({
       expires: z.coerce.number().default(0),
+      version: z.coerce.number().default(0),
       signature: z.string().default(''),
     }),
   },
@@ -38,18 +39,18 @@ export function registerDownloadRoutes(server: FastifyInstance): void {
     const row = await findMedia(context, params.id);
     if (!row || !(await canReadMedia(context.database, context, user, row)))
       throw createNotFoundError(params.id);
-    return { ...row, url: createSignedMediaUrl(context, row.id) };
+    return { ...row, url: createSignedMediaUrl(context, row) };
   });
 
   server
     .withTypeProvider<ZodTypeProvider>()
     .get('/media/:id/content', contentRouteOptions, async (request, reply) => {
       const { id } = request.params;
-      const { expires, signature } = request.query;
-      if (!isSignatureValid(context, id, expires, signature))
+      const { expires, version, signature } = request.query;
+      if (!isSignatureValid(context, { id, urlVersion: version }, expires, signature))
         throw new ApiError(403, 'forbidden', 'URL signature is invalid or expired');
       const row = await findMedia(context, id);
-      if (!row) throw createNotFoundError(id);
+      if (row?.urlVersion !== version) throw createNotFoundError(id);
 
       const range = parseRangeHeader(request.headers.range, row.byteCount);
       if (range && range.start > range.end) {

@@ -64,15 +64,34 @@ export function listSubjectMedia(
   database: Database,
   subjectType: string,
   subjectIds: readonly string[],
-): Promise<{ subjectId: string; mediaId: string; ownerId: string }[]> {
+): Promise<{ subjectId: string; mediaId: string; ownerId: string; urlVersion: number }[]> {
   return database
-    .select({ subjectId: mediaReferences.subjectId, mediaId: media.id, ownerId: media.ownerId })
+    .select({
+      subjectId: mediaReferences.subjectId,
+      mediaId: media.id,
+      ownerId: media.ownerId,
+      urlVersion: media.urlVersion,
+    })
     .from(mediaReferences)
     .innerJoin(media, ACTIVE_REFERENCE_CONDITION)
     .where(
       and(
         eq(mediaReferences.subjectType, subjectType),
         inArray(mediaReferences.subjectId, [...subjectIds]),
+      ),
+    );
+}
+
+/** Ends the signed URLs of the files of `subject`; whoever may still read one asks for a new URL. */
+export async function revokeSignedUrls(database: Database, subject: MediaSubject): Promise<void> {
+  const files = await listSubjectMedia(database, subject.type, [subject.id]);
+  await database
+    .update(media)
+    .set({ urlVersion: sql`${media.urlVersion} + 1` })
+    .where(
+      inArray(
+        media.id,
+        files.map(({ mediaId }) => mediaId),
       ),
     );
 }

@@ -1,26 +1,36 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { SIGNED_URL_PERIOD_MS } from '@tarelka/core/media/endpoints';
 import type { ServerContext } from '../../serverModule';
+import type { MediaRow } from './tables';
 
-function computeSignature({ settings }: ServerContext, id: string, expiresAtMs: number): Buffer {
-  return createHmac('sha256', settings.SECRET_KEY).update(`media:${id}:${expiresAtMs}`).digest();
+export type SignableFile = Pick<MediaRow, 'id' | 'urlVersion'>;
+
+function computeSignature(
+  { settings }: ServerContext,
+  { id, urlVersion }: SignableFile,
+  expiresAtMs: number,
+): Buffer {
+  return createHmac('sha256', settings.SECRET_KEY)
+    .update(`media:${id}:${urlVersion}:${expiresAtMs}`)
+    .digest();
 }
 
 /** The caller authorizes the reader. The URL is constant within a period, so clients can cache it. */
-export function createSignedMediaUrl(context: ServerContext, id: string): string {
+export function createSignedMediaUrl(context: ServerContext, file: SignableFile): string {
   const periodIndex = Math.floor(context.clock.getTime() / SIGNED_URL_PERIOD_MS);
   const expiresAtMs = (periodIndex + 2) * SIGNED_URL_PERIOD_MS;
-  const signature = computeSignature(context, id, expiresAtMs).toString('hex');
-  return `${context.settings.PUBLIC_URL}/media/${id}/content?expires=${expiresAtMs}&signature=${signature}`;
+  const signature = computeSignature(context, file, expiresAtMs).toString('hex');
+  const query = `expires=${expiresAtMs}&version=${file.urlVersion}&signature=${signature}`;
+  return `${context.settings.PUBLIC_URL}/media/${file.id}/content?${query}`;
 }
 
 export function isSignatureValid(
   context: ServerContext,
-  id: string,
+  file: SignableFile,
   expiresAtMs: number,
   signature: string,
 ): boolean {
-  const expected = computeSignature(context, id, expiresAtMs);
+  const expected = computeSignature(context, file, expiresAtMs);
   const actual = Buffer.from(signature, 'hex');
   return (
     expiresAtMs > context.clock.getTime() &&

@@ -14,6 +14,8 @@ export const media = pgTable(
     mimeType: text('mime_type').notNull(),
     byteCount: integer('byte_count').notNull(),
     createdAt: createInstantColumn('created_at').notNull(),
+    /** Part of every signed URL; incrementing it ends the URLs that were handed out. */
+    urlVersion: integer('url_version').notNull().default(0),
     /** When garbage collection first found the file without an active reference. */
     unreferencedSince: createInstantColumn('unreferenced_since'),
   },

@@ -67,7 +67,7 @@ export async function registerUploadRoute(server: FastifyInstance): Promise<void
       const filePath = path.join(temporaryDirectory, 'file');
       const id = await receiveUpload(request, filePath);
       const row = await saveMedia(context, user.id, id, await validateFile(filePath));
-      return { ...row, url: createSignedMediaUrl(context, row.id) };
+      return { ...row, url: createSignedMediaUrl(context, row) };
     } finally {
       await rm(temporaryDirectory, { recursive: true, force: true, maxRetries: 2 });
     }

@@ -13,6 +13,7 @@ import { authorizeAction } from '../community/permissions';
 import { createNotFoundError } from '../community/queries';
 import { suspensions } from '../community/tables';
 import { publishLiveEvent } from '../live/publisher';
+import { revokeSignedUrls } from '../media/references';
 import { appendAuditEntry } from './auditLog';
 import { lockTarget, selectReportableTarget } from './repository';
 import { auditEntries, reports } from './tables';
@@ -20,6 +21,14 @@ import { TARGET_ACTIONS } from './targetActions';
 
 function matchOpenReports({ targetType, targetId }: ReportTarget): SQL | undefined {
   return and(eq(reports.targetId, targetId), eq(reports.targetType, targetType), reports.isOpen);
+}
+
+async function revokePhotoUrls(
+  transaction: Transaction,
+  { targetType, targetId }: ReportTarget,
+): Promise<void> {
+  for (const type of TARGET_ACTIONS[targetType].photoSubjectTypes ?? [])
+    await revokeSignedUrls(transaction, { type, id: targetId });
 }
 
 export async function submitReport(
@@ -52,11 +61,11 @@ export async function submitReport(
       createdAt: now,
     })
     .onConflictDoNothing();
-  if (
-    !isHidden &&
-    (await transaction.$count(reports, matchOpenReports(target))) >= HIDING_REPORT_COUNT
-  )
-    await TARGET_ACTIONS[target.targetType].setHidden?.(operation, id, true);
+  const openCount = await transaction.$count(reports, matchOpenReports(target));
+  const { setHidden } = TARGET_ACTIONS[target.targetType];
+  if (!setHidden || isHidden || openCount < HIDING_REPORT_COUNT) return;
+  await setHidden(operation, id, true);
+  await revokePhotoUrls(transaction, { ...target, targetId: id });
 }
 
 export async function decideReports(operation: Operation, input: DecisionInput): Promise<void> {
@@ -78,6 +87,7 @@ export async function decideReports(operation: Operation, input: DecisionInput):
     .set({ isOpen: false, reportedText: '' })
     .where(matchOpenReports(input));
 
+  if (decision !== 'restore') await revokePhotoUrls(transaction, report);
   const { setHidden, removeTarget } = TARGET_ACTIONS[targetType];
   if (decision === 'restore') await setHidden?.(operation, targetId, false);
   // A suspension hides the whole profile, and the list of suspended users needs its name.

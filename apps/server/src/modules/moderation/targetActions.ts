@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { deleteComment, setCommentHidden } from '../community/commentService';
 import { clearPublicProfile } from '../community/memberService';
 import type { Operation } from '../community/operation';
+import type { PhotoSubject } from '../community/photos';
 import { deletePost } from '../community/postService';
 import { posts } from '../community/tables';
 import { deleteGroup } from '../groups/groupService';
@@ -14,6 +15,7 @@ interface TargetActions {
   /** Missing for a user, whom reports alone never hide. */
   setHidden?: (operation: Operation, id: string, isHidden: boolean) => Promise<void>;
   removeTarget: (operation: Operation, id: string) => Promise<void>;
+  photoSubjectTypes?: readonly PhotoSubject['type'][];
 }
 
 export const TARGET_ACTIONS: Record<TargetType, TargetActions> = {
@@ -22,13 +24,14 @@ export const TARGET_ACTIONS: Record<TargetType, TargetActions> = {
       await transaction.update(posts).set({ isHidden }).where(eq(posts.id, id));
     },
     removeTarget: deletePost,
+    photoSubjectTypes: ['post', 'postRecipe'],
   },
   comment: { setHidden: setCommentHidden, removeTarget: deleteComment },
   message: {
-    async setHidden({ transaction }, id, isHidden) {
-      await updateMessages(transaction, eq(groupMessages.id, id), { isHidden });
-    },
+    setHidden: ({ transaction }, id, isHidden) =>
+      updateMessages(transaction, eq(groupMessages.id, id), { isHidden }),
     removeTarget: deleteMessage,
+    photoSubjectTypes: ['message'],
   },
   group: {
     async setHidden({ transaction }, id, isHidden) {
@@ -36,5 +39,5 @@ export const TARGET_ACTIONS: Record<TargetType, TargetActions> = {
     },
     removeTarget: ({ transaction }, id) => deleteGroup(transaction, id),
   },
-  user: { removeTarget: clearPublicProfile },
+  user: { removeTarget: clearPublicProfile, photoSubjectTypes: ['avatar'] },
 };

@@ -4,7 +4,7 @@ import type { RecipeContent } from '@tarelka/core/recipes/recipe';
 import type { Database } from '../../database/connection';
 import type { ServerContext } from '../../serverModule';
 import { grantSubjectMedia, listSubjectMedia } from '../media/references';
-import { createSignedMediaUrl } from '../media/signedUrls';
+import { createSignedMediaUrl, type SignableFile } from '../media/signedUrls';
 import { findLinkTarget } from './linkRepository';
 import { snapshotRecipe } from './recipeSnapshots';
 
@@ -13,6 +13,7 @@ interface LinkedRecipe {
   content: RecipeContent;
   /** The synced record as a subject of media references; null for a bundled recipe. */
   mediaSubject: { type: string; id: string } | null;
+  photos: SignableFile[];
 }
 
 /** A link shows the recipe as its owner sees it now, so it ends with the owner's access. */
@@ -23,15 +24,19 @@ async function resolveLink(database: Database, code: string): Promise<LinkedReci
   if (!snapshot)
     throw new ApiError(404, 'recipe_link_not_found', 'code matches no link with a readable recipe');
   const { content, record } = snapshot;
-  if (!record) return { content, mediaSubject: null };
+  if (!record) return { content, mediaSubject: null, photos: [] };
 
   const mediaSubject = { type: 'recipes', id: `${record.scopeId}/${record.id}` };
   const files = await listSubjectMedia(database, mediaSubject.type, [mediaSubject.id]);
   const isAvailable = (id: string | null): boolean => files.some(({ mediaId }) => mediaId === id);
+  const photos = content.photoMediaIds.flatMap((id) =>
+    files.filter(({ mediaId }) => mediaId === id).map(({ urlVersion }) => ({ id, urlVersion })),
+  );
   return {
+    photos,
     content: {
       ...content,
-      photoMediaIds: content.photoMediaIds.filter(isAvailable),
+      photoMediaIds: photos.map(({ id }) => id),
       videoMediaId: isAvailable(content.videoMediaId) ? content.videoMediaId : null,
     },
     mediaSubject,
@@ -39,11 +44,8 @@ async function resolveLink(database: Database, code: string): Promise<LinkedReci
 }
 
 export async function getSharedRecipe(context: ServerContext, code: string): Promise<SharedRecipe> {
-  const { content } = await resolveLink(context.database, code);
-  return {
-    content,
-    photoUrls: content.photoMediaIds.map((id) => createSignedMediaUrl(context, id)),
-  };
+  const { content, photos } = await resolveLink(context.database, code);
+  return { content, photoUrls: photos.map((photo) => createSignedMediaUrl(context, photo)) };
 }
 
 /** Returns the content for `userId` to save; its media stays readable after the link is revoked. */

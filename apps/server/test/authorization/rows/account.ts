@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { requestCodeEndpoint } from '@tarelka/core/account/endpoints';
+import { expectForEveryone, PUBLIC, SIGNED_IN, type AuthorizationRow } from '../expectations';
+
+const createEmail = () => `${randomUUID()}@tarelka.test`;
+
+export const rows: AuthorizationRow[] = [
+  { route: 'GET /healthz', expected: PUBLIC },
+  { route: 'GET /openapi.json', expected: PUBLIC },
+  // Without a WebSocket upgrade the route serves nothing; the socket authenticates by message.
+  { route: 'GET /live', expected: expectForEveryone(404) },
+  {
+    route: 'POST /auth/request-code',
+    expected: PUBLIC,
+    prepareRequest: () => () => ({ body: { email: createEmail() } }),
+  },
+  {
+    route: 'POST /auth/verify-code',
+    expected: PUBLIC,
+    prepareRequest:
+      ({ server }) =>
+      async (caller) => {
+        const email = createEmail();
+        await caller.callEndpoint(requestCodeEndpoint, { body: { email } });
+        return { body: { email, code: server.inbox.getLatestCode(email) } };
+      },
+  },
+  {
+    route: 'POST /auth/sign-out',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ body: { sessions: 'current' } }),
+  },
+  { route: 'GET /me', expected: SIGNED_IN },
+  { route: 'PATCH /me', expected: SIGNED_IN, prepareRequest: () => ({ body: { name: 'Sam' } }) },
+  {
+    route: 'POST /sync/push',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ body: { changes: [] } }),
+  },
+  {
+    route: 'POST /sync/pull',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ body: { cursors: {} } }),
+  },
+];

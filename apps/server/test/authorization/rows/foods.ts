@@ -1,0 +1,32 @@
+import { uploadSamplePhoto } from '@tarelka/dev-server/sampleCommunity';
+import { seedProducts } from '@tarelka/dev-server/seed/seedProducts';
+import { OWNER_ONLY, SIGNED_IN, type AuthorizationRow } from '../expectations';
+
+export const rows: AuthorizationRow[] = [
+  { route: 'GET /ai/status', expected: SIGNED_IN },
+  {
+    route: 'POST /ai/parse-meal',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ body: { text: '2 eggs', language: 'en' } }),
+  },
+  {
+    route: 'POST /ai/estimate-photo',
+    expected: OWNER_ONLY,
+    prepareRequest: async ({ server, owner }) => ({
+      body: { mediaId: await uploadSamplePhoto(server.context, owner), language: 'en' },
+    }),
+  },
+  {
+    route: 'GET /foods/barcode/:code',
+    expected: SIGNED_IN,
+    async prepareRequest({ server }) {
+      await seedProducts(server.context.database);
+      return { params: { code: '2000000000015' } };
+    },
+  },
+  {
+    route: 'GET /foods/search',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ query: { q: 'egg', language: 'en' } }),
+  },
+];
