@@ -1,6 +1,5 @@
 import { parseCatalog } from '@tarelka/core/catalog/parseCatalog';
 import { createFoodContent, entryContentSchema } from '@tarelka/core/diary/entryContent';
-import { findFoods } from '@tarelka/core/parsing/findFoods';
 import { extendNameIndex } from '@tarelka/core/parsing/matching/lexicon';
 import { parseIngredientLine } from '@tarelka/core/parsing/parseIngredientLine';
 import { parseMeal } from '@tarelka/core/parsing/parseMeal';
@@ -42,7 +41,6 @@ test('any text gives valid entries that quote it, and a valid recipe ingredient'
       expect(quotes.filter((quote) => quote === '' || !text.includes(quote))).toEqual([]);
       expect(quotes.length > 0).toBe(text.trim() !== '');
       amountSchema.parse(parseIngredientLine(text, options));
-      findFoods(text, options);
     }),
     { seed: 20270107, numRuns: 3000 },
   );

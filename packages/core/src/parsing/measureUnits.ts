@@ -144,7 +144,7 @@ export const MEASURE_UNITS = {
   chunk: defineCount('chunk floret spear', 15, 'piece'),
   pat: defineCount('pat', 5),
   cube: defineCount('cube кубик', 10, 'piece'),
-  square: defineCount('square квадратик', 10, 'piece'),
+  square: defineCount('square квадратик', 12, 'piece'),
   bite: defineCount('bite mouthful forkful укус', 15),
 } satisfies Record<string, UnitDefinition>;
 

@@ -11,7 +11,7 @@ import { readFractionSuffix, readQuantity, type QuantityReading } from './quanti
 import { readUnit, skipContainer, skipDimension } from './readUnit';
 
 /** A second statement of an amount: the "14 oz" of "1 (14 oz) can". */
-export interface Equivalent {
+interface Equivalent {
   quantity: number;
   unit: MeasureUnit;
   /** True when it measures one unit rather than the total. */
