@@ -1,11 +1,7 @@
 import { ApiError } from '@tarelka/core/api/errors';
-import {
-  estimatePhotoTask,
-  parseMealTask,
-  PARSER_HISTORY_ENTRY_COUNT,
-} from '@tarelka/core/capture/mealTasks';
+import { estimatePhotoTask, parseMealTask } from '@tarelka/core/capture/mealTasks';
 import { createCustomFood } from '@tarelka/core/foods/customFood';
-import { buildUserFoodIndex } from '@tarelka/core/foods/userFoods';
+import { buildUserFoodIndex, HISTORY_ENTRY_COUNT } from '@tarelka/core/foods/userFoods';
 import { parseMeal } from '@tarelka/core/parsing/parseMeal';
 import type { ParsedMeal } from '@tarelka/core/parsing/parserTypes';
 import { getLanguage } from '../../i18n';
@@ -31,7 +27,7 @@ async function parseOnDevice(text: string): Promise<ParsedMeal> {
   const sources = {
     customFoods: (await records.listRecords('customFoods')).map(createCustomFood),
     favoriteFoods: (await records.listRecords('favoriteFoods')).map(({ food }) => food),
-    entries: await listLatestEntries(records, PARSER_HISTORY_ENTRY_COUNT),
+    entries: await listLatestEntries(records, HISTORY_ENTRY_COUNT),
   };
   return parseMeal(text, {
     ...buildUserFoodIndex(sources, catalog),
