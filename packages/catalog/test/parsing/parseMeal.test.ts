@@ -49,7 +49,7 @@ testSummaries('keeps the unit that was said', [
   ['12,5 g butter', 'butter 12.5 g'],
   ['12.5 г масла', 'butter 12.5 g'],
   ['30 almonds', 'almonds 30 piece'],
-  ['3 pineapple chunks and a piece of watermelon', 'pineapple 45 g, watermelon 1 slice'],
+  ['3 mango chunks and a piece of pineapple', 'mango 45 g, pineapple 1 slice'],
   ['half a pizza', 'pizza 3 slice'],
   ['a banana (130 g)', 'banana 130 g'],
   ['2 сосиски по 60 г', 'milk-sausage 120 g'],
