@@ -1,3 +1,36 @@
-import type { SeedContext } from './seedContext';
+import { addDays, listDates } from '@tarelka/core/common/dates';
+import { roundTo } from '@tarelka/core/common/numbers';
+import { createSeededRandom } from '@tarelka/core/common/random';
+import type { WeightReading } from '@tarelka/core/progress/weights';
+import { deriveRecordId } from '@tarelka/core/sync/registry';
+import type { TestUser } from '../testUser';
+import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
 
-export async function seedProgress(_seed: SeedContext): Promise<void> {}
+const FINAL_WEIGHT_KG = 69.7;
+const DAILY_LOSS_KG = 0.045;
+const NOISE_RANGE_KG = 0.7;
+
+export function saveUserWeights(
+  user: TestUser,
+  readings: readonly WeightReading[],
+): Promise<string[]> {
+  return user.saveRecords(
+    'weights',
+    readings.map((reading) => ({
+      ...reading,
+      id: deriveRecordId(user.id, 'weights', reading.date),
+    })),
+  );
+}
+
+/** Five weigh-ins a week up to yesterday, so that a check-in is due. */
+export async function seedProgress({ demoUser, today }: SeedContext): Promise<void> {
+  const getRandom = createSeededRandom(SEEDED_DAY_COUNT);
+  const readings = listDates(addDays(today, -SEEDED_DAY_COUNT), SEEDED_DAY_COUNT)
+    .map((date, index) => {
+      const trendKg = FINAL_WEIGHT_KG + (SEEDED_DAY_COUNT - index) * DAILY_LOSS_KG;
+      return { date, weightKg: roundTo(trendKg + (getRandom() - 0.5) * NOISE_RANGE_KG, 1) };
+    })
+    .filter((_, index) => index % 7 < 5);
+  await saveUserWeights(demoUser, readings);
+}

@@ -4,7 +4,7 @@ import { clampNumber } from '../common/numbers';
 
 /** A reading counts half as much in the trend for every this many days of distance. */
 const TREND_HALF_LIFE_DAYS = 5;
-const TREND_RADIUS_DAYS = 28;
+export const TREND_RADIUS_DAYS = 28;
 /** Ridge penalty in days², which keeps the slope near 0 while there are few readings. */
 const TREND_SLOPE_PENALTY = 10;
 
@@ -41,7 +41,7 @@ export function getDayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-interface RegressionPoint {
+export interface RegressionPoint {
   x: number;
   y: number;
 }

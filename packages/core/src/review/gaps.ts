@@ -2,8 +2,8 @@ import { getLocalDate, type LocalDate } from '../common/dates';
 import type { Nutrients } from '../nutrition/nutrients';
 import { TARGET_KEY_BY_NUTRIENT, type Targets } from '../profile/targets';
 
-const GAP_PERCENT = 70;
-const GAP_START_HOUR = 18;
+export const GAP_PERCENT = 70;
+export const GAP_START_HOUR = 18;
 
 export const GAP_NUTRIENTS = [
   'kcal',

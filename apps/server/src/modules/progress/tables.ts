@@ -1,5 +1,6 @@
 import { WEIGHT_RANGE_KG } from '@tarelka/core/profile/profile';
-import { boolean, date, doublePrecision, index, pgTable } from 'drizzle-orm/pg-core';
+import { OVERRIDE_RANGES } from '@tarelka/core/profile/targets';
+import { date, doublePrecision, index, integer, pgTable } from 'drizzle-orm/pg-core';
 import { createRangeCheck } from '../../database/columns';
 import { createSyncedIndexes, syncedColumns } from '../sync/syncedColumns';
 
@@ -19,6 +20,9 @@ export const weights = pgTable(
 
 export const checkIns = pgTable(
   'check_ins',
-  { ...syncedColumns, date: date('date').notNull(), isAccepted: boolean('is_accepted').notNull() },
-  createSyncedIndexes,
+  { ...syncedColumns, date: date('date').notNull(), acceptedKcal: integer('accepted_kcal') },
+  (table) => [
+    ...createSyncedIndexes(table),
+    createRangeCheck(table.acceptedKcal, OVERRIDE_RANGES.kcal),
+  ],
 );

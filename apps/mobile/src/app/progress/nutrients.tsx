@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { MicronutrientScreen } from '../../components/progress/MicronutrientScreen';
+
+export default function MicronutrientRoute(): ReactElement {
+  return <MicronutrientScreen />;
+}

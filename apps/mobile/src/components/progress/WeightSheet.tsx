@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { localDateSchema } from '@tarelka/core/common/dates';
+import { convertWeightFromKg } from '@tarelka/core/profile/bodyUnits';
+import type { LoggedWeight, WeightReading } from '@tarelka/core/progress/weights';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createWeightSchema } from '../../hooks/profile/profileFormSchema';
+import { useWeightUnit } from '../../hooks/progress/useWeightUnit';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../stores/clockStore';
+import { useUnitSystem } from '../../stores/profileStore';
+import { logWeight, useWeights } from '../../stores/progress/weightStore';
+import { deleteRecordsWithUndo } from '../../stores/recordActions';
+import { Button } from '../ui/Button';
+import { DateTimeField } from '../ui/DateTimeField';
+import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+
+interface WeightSheetProps {
+  /** The weight to edit; without it the sheet logs a new one. */
+  weight?: LoggedWeight;
+  onClose: () => void;
+}
+
+export function WeightSheet({ weight, onClose }: WeightSheetProps): ReactElement {
+  const { t } = useTranslation(['progress', 'common']);
+  const { formatInputNumber } = useFormatters();
+  const { symbol, formatWeight } = useWeightUnit();
+  const [today, unitSystem] = [useToday(), useUnitSystem()];
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      weightKg: formatInputNumber(weight && convertWeightFromKg(weight.weightKg, unitSystem)),
+      date: weight?.date ?? today,
+    },
+    resolver: zodResolver(
+      z.object({
+        weightKg: createWeightSchema(unitSystem),
+        date: localDateSchema.refine((date) => date <= today),
+      }),
+    ),
+  });
+  const { field: dateField, fieldState: dateState } = useController({ control, name: 'date' });
+  const storedWeight = useWeights(dateField.value, dateField.value).data?.find(
+    ({ date }) => date !== weight?.date,
+  );
+  const closeAfter = useAction(async (write: () => Promise<void>) => {
+    await write();
+    onClose();
+  });
+  const submit = handleSubmit((reading: WeightReading) =>
+    closeAfter.run(() => logWeight(reading, weight?.date)),
+  );
+  const recordId = weight?.recordId;
+
+  return (
+    <Sheet title={t(weight ? 'weight.edit' : 'weight.log')} onClose={onClose}>
+      <FormField
+        control={control}
+        name="weightKg"
+        label={t('weight.title')}
+        inputMode="decimal"
+        autoFocus
+        suffix={symbol}
+        hint={storedWeight && t('weight.replaces', { weight: formatWeight(storedWeight.weightKg) })}
+        onSubmitEditing={() => void submit()}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('weight.date')}
+        value={dateField.value}
+        onChange={dateField.onChange}
+      />
+      {dateState.error && <Notice tone="error" message={t('weight.futureDate')} />}
+      {recordId === null && <Notice message={t('weight.healthNote')} />}
+      <Button label={t('common:actions.save')} isBusy={closeAfter.isPending} onPress={submit} />
+      {recordId ? (
+        <Button
+          variant="destructive"
+          label={t('common:actions.delete')}
+          onPress={() =>
+            closeAfter.run(() => deleteRecordsWithUndo('weights', [recordId], t('weight.deleted')))
+          }
+        />
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import type { LocalDate } from '@tarelka/core/common/dates';
+import { GLASS_ML } from '@tarelka/core/diary/water';
+import { GAP_PERCENT, GAP_START_HOUR, type NutrientGap } from '@tarelka/core/review/gaps';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNutrientFormatter } from '../../hooks/review/useNutrientFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
+import { logWater } from '../../stores/waterStore';
+import { IconButton } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { ListGroup, ListRow } from '../ui/List';
+import { Notice } from '../ui/Notice';
+import { NUTRIENT_APPEARANCES } from './nutrientAppearance';
+
+interface GapListProps {
+  date: LocalDate;
+  /** False before 18:00 on `date`, when only sugar can be flagged. */
+  isDayAssessed: boolean;
+  gaps: readonly NutrientGap[];
+}
+
+export function GapList({ date, isDayAssessed, gaps }: GapListProps): ReactElement {
+  const { t } = useTranslation(['review', 'common']);
+  const { formatDate } = useFormatters();
+  const formatAmount = useNutrientFormatter();
+  const sugarGap = gaps.find(({ nutrient }) => nutrient === 'sugar');
+  const shortfalls = gaps.filter((gap) => gap !== sugarGap);
+  return (
+    <>
+      {sugarGap && (
+        <Notice
+          tone="warning"
+          message={t('gaps.sugar', {
+            excess: formatAmount('sugar', sugarGap.consumed - sugarGap.target),
+            maximum: formatAmount('sugar', sugarGap.target),
+          })}
+        />
+      )}
+      {!isDayAssessed && (
+        <Notice
+          message={t('gaps.pending', {
+            time: formatDate(`${date}T${GAP_START_HOUR}:00`, 'LT'),
+            percent: GAP_PERCENT,
+          })}
+        />
+      )}
+      {isDayAssessed && shortfalls.length === 0 && (
+        <Notice tone="success" message={t('gaps.none')} />
+      )}
+      {shortfalls.length > 0 && (
+        <Section title={t('gaps.title', { percent: GAP_PERCENT })}>
+          <ListGroup testID="gaps">
+            {shortfalls.map(({ nutrient, consumed, target }) => (
+              <ListRow
+                key={nutrient}
+                testID={`gap-${nutrient}`}
+                {...NUTRIENT_APPEARANCES[nutrient]}
+                title={t(`common:nutrients.${nutrient}`)}
+                subtitle={t('gaps.shortfall', {
+                  amount: formatAmount(nutrient, target - consumed),
+                  target: formatAmount(nutrient, target),
+                })}
+                trailing={
+                  nutrient === 'water' && (
+                    <IconButton
+                      icon="add"
+                      variant="secondary"
+                      color="water"
+                      label={t('gaps.addWater', { volume: formatAmount('water', GLASS_ML) })}
+                      onPress={() => logWater(date, GLASS_ML)}
+                    />
+                  )
+                }
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}

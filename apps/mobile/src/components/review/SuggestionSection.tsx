@@ -1,0 +1,100 @@
+import type { LocalDate } from '@tarelka/core/common/dates';
+import type { Meal } from '@tarelka/core/diary/meals';
+import type { Candidate } from '@tarelka/core/review/candidates';
+import { findNextMeal, MIN_BUDGET_KCAL, type Suggestion } from '@tarelka/core/review/suggestions';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DayProgress } from '../../hooks/diary/useDayProgress';
+import { useSuggestions, type SuggestionList } from '../../hooks/review/useSuggestions';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDefaultMeal } from '../../stores/clockStore';
+import { requestAiCandidates } from '../../stores/review/suggestionActions';
+import { showToast } from '../../stores/toastStore';
+import { AiQuotaCounter } from '../ai/AiQuotaCounter';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { ListGroup } from '../ui/List';
+import { Notice } from '../ui/Notice';
+import { QueryView } from '../ui/QueryView';
+import { SuggestionRow } from './SuggestionRow';
+
+interface SuggestionSectionProps {
+  date: LocalDate;
+  /** Undefined suggests for the next meal. */
+  meal: Meal | undefined;
+  day: DayProgress;
+}
+
+export function SuggestionSection({ date, meal, day }: SuggestionSectionProps): ReactElement {
+  const { t } = useTranslation('review');
+  const { formatKcal } = useFormatters();
+  // Entries logged here do not advance the next meal, so that several can go into one meal.
+  const [initialEntries] = useState(day.entries);
+  const nextMeal = findNextMeal(initialEntries, useDefaultMeal());
+  const section = { date, meal: meal ?? nextMeal };
+  const [aiCandidates, setAiCandidates] = useState<readonly Candidate[]>([]);
+  const query = useSuggestions(section, day, aiCandidates);
+  const remainingKcal = day.targets.kcal - Math.round(day.totals.kcal);
+
+  const askAi = useAction(async ({ context, ruleSuggestions }: SuggestionList) => {
+    const candidates = await requestAiCandidates(
+      context,
+      [...aiCandidates, ...ruleSuggestions].map(({ id }) => id),
+    );
+    if (candidates?.length === 0) showToast({ message: t('suggestions.noAiResult') });
+    else if (candidates) setAiCandidates([...aiCandidates, ...candidates]);
+  });
+
+  function renderRows(suggestions: readonly Suggestion[], testID: string): ReactElement {
+    return (
+      <ListGroup testID={testID}>
+        {suggestions.map((suggestion) => (
+          <SuggestionRow
+            key={`${suggestion.portion.kind}:${suggestion.id}`}
+            suggestion={suggestion}
+            section={section}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
+
+  function renderList(list: SuggestionList): ReactNode {
+    if (list.ruleSuggestions.length === 0) return <Notice message={t('suggestions.none')} />;
+    return (
+      <>
+        <AppText variant="small" color="secondary">
+          {t(`suggestions.intro.${section.meal}`, { kcal: formatKcal(remainingKcal) })}
+        </AppText>
+        {renderRows(list.ruleSuggestions, 'suggestions')}
+        {list.aiSuggestions.length > 0 && (
+          <Section title={t('suggestions.aiTitle')}>
+            {renderRows(list.aiSuggestions, 'ai-suggestions')}
+          </Section>
+        )}
+        <Button
+          variant="secondary"
+          icon="sparkles-outline"
+          label={t('suggestions.askAi')}
+          isBusy={askAi.isPending}
+          onPress={() => askAi.run(list)}
+        />
+        <AiQuotaCounter />
+      </>
+    );
+  }
+
+  return (
+    <Section title={t('suggestions.title')}>
+      {remainingKcal < MIN_BUDGET_KCAL ? (
+        <Notice message={t('suggestions.targetReached')} />
+      ) : (
+        <QueryView query={query} skeletonHeights={[320]}>
+          {renderList}
+        </QueryView>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { addDays } from '@tarelka/core/common/dates';
+import { buildCheckIn, type CheckIn } from '@tarelka/core/progress/checkIn';
+import { EXPENDITURE_WINDOW_DAY_COUNT } from '@tarelka/core/progress/expenditure';
+import { useMemo } from 'react';
+import { useToday } from '../../stores/clockStore';
+import type { QueryResult } from '../../stores/createQueryStore';
+import { useProfile, useTargets } from '../../stores/profileStore';
+import { useFoodTotals, useLastCheckInDate } from '../../stores/progress/checkInStore';
+import { useWeights } from '../../stores/progress/weightStore';
+
+/** The inputs are separate queries, so that a diary write reloads only the daily totals. */
+export function useCheckIn(): QueryResult<CheckIn> {
+  const today = useToday();
+  const startDate = addDays(today, -EXPENDITURE_WINDOW_DAY_COUNT);
+  const profile = useProfile();
+  const targets = useTargets(today);
+  const days = useFoodTotals({ startDate, endDate: addDays(today, -1) });
+  const weights = useWeights(today, startDate);
+  const lastDate = useLastCheckInDate(today);
+  return useMemo(() => {
+    const queries = [profile, targets, days, weights, lastDate];
+    const data =
+      profile.data && targets.data && days.data && weights.data && lastDate.data !== undefined
+        ? buildCheckIn({
+            today,
+            profile: profile.data,
+            targets: targets.data,
+            days: days.data,
+            weights: [...weights.data].reverse(),
+            lastCheckInDate: lastDate.data,
+          })
+        : undefined;
+    return {
+      data,
+      error: queries.find(({ error }) => error)?.error,
+      refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    };
+  }, [today, profile, targets, days, weights, lastDate]);
+}

@@ -1,0 +1,72 @@
+import { addDays, type LocalDate } from '@tarelka/core/common/dates';
+import { summarizeIntake, type IntakeSummary } from '@tarelka/core/progress/intakeSummary';
+import { summarizeMicronutrients } from '@tarelka/core/progress/micronutrients';
+import {
+  getPeriodRange,
+  selectAveragedItems,
+  type DateRange,
+} from '@tarelka/core/progress/periods';
+import {
+  computeTrendChangeKg,
+  computeWeightTrend,
+  TREND_RADIUS_DAYS,
+  type TrendPoint,
+} from '@tarelka/core/progress/weights';
+import { listEntries } from '../../repositories/diaryRepository';
+import { listDatedTargets } from '../../repositories/profileRepository';
+import {
+  listFoodTotals,
+  listWaterTotals,
+  readStreak,
+} from '../../repositories/progress/totalsRepository';
+import { listWeights, WEIGHT_TOPICS } from '../../repositories/progress/weightRepository';
+import { getCatalog } from '../catalog/catalogStore';
+import { createQueryStore } from '../createQueryStore';
+
+export interface PeriodSummary extends IntakeSummary {
+  dayCount: number;
+  weightTrend: TrendPoint[];
+  weightChangeKg: number | null;
+}
+
+/** `usePeriodSummary(today, dayCount, periodIndex?)` summarizes the range of `getPeriodRange`. */
+export const usePeriodSummary = createQueryStore({
+  topics: ['diaryEntries', 'waterLogs', 'datedTargets', ...WEIGHT_TOPICS],
+  async load(
+    records,
+    today: LocalDate,
+    dayCount: number,
+    periodIndex: number = 0,
+  ): Promise<PeriodSummary> {
+    const range = getPeriodRange(today, dayCount, periodIndex);
+    const [foodTotals, waterTotals, datedTargets, weights] = await Promise.all([
+      listFoodTotals(records.database, range),
+      listWaterTotals(records.database, range),
+      listDatedTargets(records),
+      listWeights(records.database, addDays(range.startDate, -TREND_RADIUS_DAYS), range.endDate),
+    ]);
+    const weightTrend = computeWeightTrend(weights, range.startDate);
+    return {
+      ...summarizeIntake(range, today, [...foodTotals, ...waterTotals], datedTargets),
+      dayCount,
+      weightTrend,
+      weightChangeKg: computeTrendChangeKg(weightTrend),
+    };
+  },
+});
+
+export const useStreak = createQueryStore({
+  topics: ['diaryEntries'],
+  load: ({ database }, today: LocalDate) => readStreak(database, today),
+});
+
+export const useMicronutrientSummary = createQueryStore({
+  topics: ['diaryEntries'],
+  async load(records, today: LocalDate, { startDate, endDate }: DateRange) {
+    const [entries, catalog] = await Promise.all([
+      listEntries(records, startDate, endDate),
+      getCatalog(),
+    ]);
+    return summarizeMicronutrients(selectAveragedItems(entries, today), catalog);
+  },
+});
