@@ -553,8 +553,9 @@ CREATE TABLE "check_ins" (
 	"timestamps" jsonb NOT NULL,
 	"deleted" boolean NOT NULL,
 	"date" date NOT NULL,
-	"is_accepted" boolean NOT NULL,
-	CONSTRAINT "check_ins_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+	"accepted_kcal" integer,
+	CONSTRAINT "check_ins_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
+	CONSTRAINT "accepted_kcal_range" CHECK ("check_ins"."accepted_kcal" between 1200 and 10000)
 );
 --> statement-breakpoint
 CREATE TABLE "weights" (

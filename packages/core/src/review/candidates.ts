@@ -105,14 +105,18 @@ export function listRecipeCandidates(
     if (!isPlanned && (unmatchedCount > 0 || avoidMatcher.findUnidentifiedIngredient(recipe)))
       return [];
     if (avoidMatcher.findAvoidedIngredient(recipe)) return [];
-    const portions = [...(isPlanned ? [plannedMeal.portion] : []), ...RECIPE_SERVING_COUNTS].map(
-      (servingCount): RecipePortion => ({
-        kind: 'recipe',
-        recipe,
-        servingCount,
-        nutrients: scaleNutrients(perServing, servingCount),
-      }),
-    );
+    const servingCounts = isPlanned
+      ? [
+          plannedMeal.portion,
+          ...RECIPE_SERVING_COUNTS.filter((count) => count < plannedMeal.portion),
+        ]
+      : RECIPE_SERVING_COUNTS;
+    const portions = servingCounts.map((servingCount): RecipePortion => ({
+      kind: 'recipe',
+      recipe,
+      servingCount,
+      nutrients: scaleNutrients(perServing, servingCount),
+    }));
     return { id: recipe.id, isPlanned, portions };
   });
 }
