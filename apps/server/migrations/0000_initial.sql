@@ -47,6 +47,23 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "store_purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"plan" text NOT NULL,
+	"is_renewing" boolean NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "store_values" CHECK ("store_purchases"."store" in ('google', 'apple'))
+);
+--> statement-breakpoint
+CREATE TABLE "store_refunds" (
+	"purchase_id" text NOT NULL,
+	"payment_id" text NOT NULL,
+	CONSTRAINT "store_refunds_purchase_id_payment_id_pk" PRIMARY KEY("purchase_id","payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "challenge_participants" (
 	"challenge_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -252,6 +269,21 @@ CREATE TABLE "water_logs" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "water_logs_id_scope_id_pk" PRIMARY KEY("id","scope_id"),
 	CONSTRAINT "ml_range" CHECK ("water_logs"."ml" between 1 and 5000)
+);
+--> statement-breakpoint
+CREATE TABLE "gifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_id" text NOT NULL,
+	"sender_id" uuid,
+	"months" integer NOT NULL,
+	"code" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"redeemed_by" uuid,
+	"redeemed_at" timestamp (3) with time zone,
+	"is_refunded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "gifts_purchase_id_unique" UNIQUE("purchase_id"),
+	CONSTRAINT "gifts_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
 CREATE TABLE "group_bans" (
@@ -740,6 +772,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") RE
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_scopes_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."scopes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_purchases" ADD CONSTRAINT "store_purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenge_participants" ADD CONSTRAINT "challenge_participants_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenge_participants" ADD CONSTRAINT "challenge_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_items" ADD CONSTRAINT "coach_items_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -775,6 +808,8 @@ ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_scope_id_scopes_id_f
 ALTER TABLE "favorite_foods" ADD CONSTRAINT "favorite_foods_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gifts" ADD CONSTRAINT "gifts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gifts" ADD CONSTRAINT "gifts_redeemed_by_users_id_fk" FOREIGN KEY ("redeemed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -834,6 +869,7 @@ ALTER TABLE "custom_workouts" ADD CONSTRAINT "custom_workouts_author_id_users_id
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "ai_calls_user_id_date_index" ON "ai_calls" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "store_purchases_user_id_index" ON "store_purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "challenge_participants_user_id_end_date_index" ON "challenge_participants" USING btree ("user_id","end_date");--> statement-breakpoint
 CREATE INDEX "challenge_participants_challenge_id_position_index" ON "challenge_participants" USING btree ("challenge_id","position");--> statement-breakpoint
 CREATE INDEX "challenge_participants_next_value_date_index" ON "challenge_participants" USING btree ("next_value_date") WHERE "challenge_participants"."next_value_date" is not null;--> statement-breakpoint
@@ -873,6 +909,8 @@ CREATE INDEX "favorite_foods_author_id_index" ON "favorite_foods" USING btree ("
 CREATE INDEX "water_logs_scope_id_version_index" ON "water_logs" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "water_logs_author_id_index" ON "water_logs" USING btree ("author_id") WHERE "water_logs"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "water_logs_scope_id_date_index" ON "water_logs" USING btree ("scope_id","date");--> statement-breakpoint
+CREATE INDEX "gifts_sender_id_index" ON "gifts" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "gifts_redeemed_by_index" ON "gifts" USING btree ("redeemed_by");--> statement-breakpoint
 CREATE INDEX "group_bans_user_id_index" ON "group_bans" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "group_members_group_id_position_index" ON "group_members" USING btree ("group_id","position");--> statement-breakpoint
 CREATE INDEX "group_messages_group_id_position_index" ON "group_messages" USING btree ("group_id","position");--> statement-breakpoint

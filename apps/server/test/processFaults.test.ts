@@ -4,6 +4,7 @@ import { getLocalDate } from '@tarelka/core/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { startMailInbox } from '@tarelka/dev-server/mailInbox';
+import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { startServerProcess } from '@tarelka/dev-server/serverProcess';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -163,6 +164,24 @@ test('two processes share one AI quota', async () => {
   expect(
     await countAcceptedRequests('/ai/parse-meal', { text: '2 eggs', language: 'en' }, token),
   ).toBe(5);
+});
+
+test('two processes keep the points ledger exact', async () => {
+  const user = await server.createUser();
+  await creditSamplePoints(server.context, user.id, 1000);
+  const devices = await Promise.all(
+    [0, 1, 0, 1].map((index) => openDeviceWithEntries(processes[index], user)),
+  );
+  const [redemptionCount] = await Promise.all([
+    countAcceptedRequests('/points/redeem', { reward: 'premiumMonth' }, user.token),
+    ...devices.map((device) => device.syncRecords()),
+  ]);
+  const { rows } = await server.context.database.$client.query(
+    'select sum(delta)::int as points from points_transactions where user_id = $1',
+    [user.id],
+  );
+  expect(redemptionCount).toBe(1);
+  expect([await user.getSessionUser(), ...rows]).toMatchObject([{ points: 10 }, { points: 10 }]);
 });
 
 test('the log holds no address, code, token, body measurement or search text', async () => {

@@ -1,5 +1,6 @@
 import type { BillingServices } from '@tarelka/mobile/src/services/billing/types';
+import { FakeBillingService } from './FakeBillingService';
 
 export function createBillingOverrides(): Partial<BillingServices> {
-  return {};
+  return { createBillingService: (account) => new FakeBillingService(account) };
 }

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { submitPurchaseEndpoint } from '@tarelka/core/billing/endpoints';
+import type { PlanId } from '@tarelka/core/billing/plans';
+import { listGiftsEndpoint } from '@tarelka/core/gifts/endpoints';
+import type { Gift } from '@tarelka/core/gifts/gift';
 import { POINTS_BY_REASON, type Credit } from '@tarelka/core/points/rules';
+import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
 import { runTransaction } from '@tarelka/server/database/connection';
 import { addCredits } from '@tarelka/server/modules/points/ledgerRepository';
 import type { ServerContext } from '@tarelka/server/serverModule';
+import type { TestUser } from './testUser';
 
 /** Credits `points`, a multiple of 20, as completed challenges. */
 export function creditSamplePoints(
@@ -18,4 +24,15 @@ export function creditSamplePoints(
   return runTransaction(database, (transaction) =>
     addCredits(transaction, userId, credits, clock.getTime()),
   );
+}
+
+export async function buySampleGift(sender: TestUser, plan: PlanId): Promise<Gift> {
+  const { giftId } = await sender.callEndpoint(submitPurchaseEndpoint, {
+    body: createFakeReceipt(plan, sender.id),
+  });
+  const gift = (await sender.callEndpoint(listGiftsEndpoint, {})).items.find(
+    ({ id }) => id === giftId,
+  );
+  if (!gift) throw new Error(`plan "${plan}" issued no gift`);
+  return gift;
 }

@@ -1,5 +1,6 @@
+import { ServerBillingService } from '../../src/services/billing/ServerBillingService';
 import type { BillingServices } from '../../src/services/billing/types';
 
 export function createBillingTestServices(): BillingServices {
-  return {};
+  return { createBillingService: (account) => new ServerBillingService(account) };
 }

@@ -1,5 +1,31 @@
+import { findPlanId, PLANS } from '@tarelka/core/billing/plans';
+import { addMonths } from '@tarelka/core/premium/grants';
+import { FAKE_TOKEN_PATTERN } from '@tarelka/dev-fakes/fakeReceipt';
+import {
+  InvalidPurchaseError,
+  type StoreVerifier,
+} from '@tarelka/server/modules/billing/storeVerifier';
 import type { ServerServices } from '@tarelka/server/services';
 
-export function createBillingOverrides(_services: ServerServices): Partial<ServerServices> {
-  return {};
+/** Accepts every receipt of `createFakeReceipt`. It sends no notifications, so nothing renews. */
+const fakeStoreVerifier: StoreVerifier = {
+  async verifyPurchase({ purchaseToken }) {
+    const {
+      productId,
+      accountId = null,
+      timeMs,
+    } = FAKE_TOKEN_PATTERN.exec(purchaseToken)?.groups ?? {};
+    const plan = findPlanId(productId);
+    if (!plan) throw new InvalidPurchaseError('purchaseToken is not a fake receipt');
+    const { months, isGift } = PLANS[plan];
+    const startsAtMs = Number(timeMs);
+    const endsAtMs = addMonths(startsAtMs, isGift ? 0 : months);
+    const payments = [{ id: 'first', startsAtMs, endsAtMs, isRefunded: false }];
+    return { id: purchaseToken, plan, accountId, isRenewing: !isGift, payments };
+  },
+  readNotification: async () => ({}),
+};
+
+export function createBillingOverrides(services: ServerServices): Partial<ServerServices> {
+  return { storeVerifiers: { ...services.storeVerifiers, google: fakeStoreVerifier } };
 }

@@ -5,6 +5,7 @@ export const FREE_LIMITS = {
   savedRecipes: 50,
 } as const;
 export type LimitName = keyof typeof FREE_LIMITS;
+export const LIMIT_NAMES = Object.keys(FREE_LIMITS) as LimitName[];
 
 export function isPremiumActive(
   premiumUntil: string | Date | null | undefined,

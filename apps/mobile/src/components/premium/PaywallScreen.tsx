@@ -1,55 +1,85 @@
-import { FREE_LIMITS, type LimitName } from '@tarelka/core/premium/limits';
-import { useEffect, type ReactElement } from 'react';
+import { FREE_LIMITS } from '@tarelka/core/premium/limits';
+import { REWARD_PRICES } from '@tarelka/core/rewards/rewards';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateBack } from '../../hooks/navigation';
+import { useCheckout } from '../../hooks/premium/useCheckout';
+import { usePaywallExit } from '../../hooks/premium/usePaywallExit';
+import { useRestoreAction } from '../../hooks/premium/useRestoreAction';
+import { useAccount } from '../../stores/accountStore';
 import { usePaywallStore } from '../../stores/premium/paywallStore';
+import { PremiumMonthCard } from '../rewards/PremiumMonthCard';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { IconTile, type IconName } from '../ui/Icon';
-import { Column } from '../ui/Layout';
-import { ListGroup, ListRow } from '../ui/List';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-
-const BENEFITS: readonly { limit: LimitName; icon: IconName }[] = [
-  { limit: 'aiCallsPerDay', icon: 'sparkles-outline' },
-  { limit: 'planGenerationsPerWeek', icon: 'calendar-outline' },
-  { limit: 'savedRecipes', icon: 'book-outline' },
-];
+import { BenefitCard } from './BenefitCard';
+import { OfferPicker } from './OfferPicker';
+import { PremiumHero } from './PremiumHero';
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation('premium');
-  const reachedLimit = usePaywallStore((state) => state.request?.limit);
-  useEffect(() => () => usePaywallStore.getState().request?.close(false), []);
-  return (
-    <Screen
-      title={t('title')}
-      footer={
+  const limit = usePaywallStore((state) => state.request?.limit);
+  const points = useAccount().data?.points ?? 0;
+  const checkout = useCheckout('subscription');
+  const restoration = useRestoreAction();
+  usePaywallExit();
+
+  const { selectedOffer, purchase, notice } = checkout;
+  const footer = (
+    <>
+      {notice && <Notice {...notice} />}
+      {selectedOffer && (
         <Button
-          variant="secondary"
-          label={t(reachedLimit === 'aiCallsPerDay' ? 'enterManually' : 'notNow')}
-          onPress={navigateBack}
+          variant="premium"
+          label={t('paywall.subscribe', {
+            price: selectedOffer.displayPrice,
+            period: t(selectedOffer.plan === 'yearly' ? 'checkout.perYear' : 'checkout.perMonth'),
+          })}
+          isBusy={purchase.isPending}
+          onPress={purchase.run}
         />
-      }
-    >
-      <Column testID="paywall" gap="md" align="center">
-        <IconTile name="star" size={72} color="premium" />
-        <AppText variant="bodyLarge" align="center">
-          {reachedLimit
-            ? t(`limits.${reachedLimit}.reached`, { limit: FREE_LIMITS[reachedLimit] })
-            : t('headline')}
+      )}
+      <Button
+        variant={selectedOffer ? 'text' : 'secondary'}
+        label={t(limit === 'aiCallsPerDay' ? 'enterManually' : 'notNow')}
+        onPress={navigateBack}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <PremiumHero
+        testID="paywall"
+        icon="star"
+        title={t(limit ? 'paywall.limitHeadline' : 'paywall.headline')}
+        message={
+          limit ? t(`limits.${limit}.reached`, { limit: FREE_LIMITS[limit] }) : t('paywall.message')
+        }
+      />
+      <BenefitCard />
+      <OfferPicker checkout={checkout} />
+      {selectedOffer && (
+        <AppText variant="caption" color="tertiary" align="center">
+          {t('paywall.terms')}
         </AppText>
-      </Column>
-      <ListGroup>
-        {BENEFITS.map(({ limit, icon }) => (
-          <ListRow
-            key={limit}
-            icon={icon}
-            iconColor="premium"
-            title={t(`limits.${limit}.benefit`)}
-            subtitle={t(`limits.${limit}.free`, { limit: FREE_LIMITS[limit] })}
+      )}
+      {(points >= REWARD_PRICES.premiumMonth || checkout.offers.data?.length === 0) && (
+        <PremiumMonthCard points={points} />
+      )}
+      {selectedOffer && (
+        <Row justify="center" isWrapping>
+          <Button
+            variant="text"
+            label={t('restore.title')}
+            isBusy={restoration.isPending}
+            onPress={restoration.run}
           />
-        ))}
-      </ListGroup>
+          <Button variant="text" label={t('paywall.legal')} onPress={() => router.push('/about')} />
+        </Row>
+      )}
     </Screen>
   );
 }

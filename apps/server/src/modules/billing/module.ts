@@ -1,3 +1,35 @@
+import {
+  appleNotificationEndpoint,
+  googleNotificationEndpoint,
+  submitPurchaseEndpoint,
+} from '@tarelka/core/billing/endpoints';
+import { HOUR_MS } from '@tarelka/core/common/clock';
+import { registerEndpoint } from '../../http/registerEndpoint';
 import type { ServerModule } from '../../serverModule';
+import { enforceRateLimit } from '../rateLimits/service';
+import { handleNotification, pollRefunds, submitPurchase } from './service';
 
-export const billingModule: ServerModule = {};
+/** Each receipt costs a request from the store's quota. */
+const RECEIPT_LIMIT = { name: 'receipt', maxCount: 60, windowMs: HOUR_MS };
+
+export const billingModule: ServerModule = {
+  registerRoutes(server, context) {
+    const { database, clock } = context;
+
+    registerEndpoint(server, submitPurchaseEndpoint, async ({ user, body }) => {
+      await enforceRateLimit(database, RECEIPT_LIMIT, user.id, clock.getTime());
+      return { giftId: await submitPurchase(context, user.id, body) };
+    });
+
+    registerEndpoint(server, googleNotificationEndpoint, async ({ body, query }) => {
+      await handleNotification(context, 'google', body.message.data, query.secret);
+      return {};
+    });
+
+    registerEndpoint(server, appleNotificationEndpoint, async ({ body }) => {
+      await handleNotification(context, 'apple', body.signedPayload);
+      return {};
+    });
+  },
+  periodicJobs: [{ name: 'pollRefunds', intervalMs: 6 * HOUR_MS, run: pollRefunds }],
+};

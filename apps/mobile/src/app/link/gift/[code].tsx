@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ReceivedGiftScreen } from '../../../components/gifts/ReceivedGiftScreen';
+
+export default function GiftLinkRoute(): ReactElement {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <ReceivedGiftScreen key={code} code={code} />;
+}

@@ -1,0 +1,14 @@
+import type { Receipt } from '@tarelka/core/billing/endpoints';
+import { PLANS, type PlanId } from '@tarelka/core/billing/plans';
+
+export const FAKE_TOKEN_PATTERN =
+  /^fake\.(?<productId>\w+)\.(?<accountId>[\w-]+)\.(?<timeMs>\d{1,13})$/;
+
+/** The token describes its own purchase, so the fake store needs no state. */
+export function createFakeReceipt(plan: PlanId, accountId: string, timeMs = Date.now()): Receipt {
+  return {
+    store: 'google',
+    plan,
+    purchaseToken: `fake.${PLANS[plan].productId}.${accountId}.${timeMs}`,
+  };
+}

@@ -1,0 +1,37 @@
+import { getLocalDate } from '@tarelka/core/common/dates';
+import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
+import { getButton, getVisibleText } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+
+test('points follow the diary live, buy a badge and appear in the history', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  await creditSamplePoints(server.context, user.id, 20);
+  const page = await openApp({ user, path: '/settings' });
+  const balance = page.getByTestId('points-balance');
+  await getButton(page, /^Rewards/).click();
+  await getButton(page, 'Sprout, 30 points').click();
+  await expect(getVisibleText(page, 'You need 10 points more.')).toBeVisible();
+  await expect(getButton(page, 'Redeem for 30 points')).toBeDisabled();
+
+  const entry = createSampleEntry({ date: getLocalDate(Date.now()) });
+  const [id] = await user.saveRecords('diaryEntries', Array(5).fill(entry));
+  await getButton(page, 'Redeem for 30 points').click();
+  await expect(balance).toHaveText('0');
+  await getButton(page, 'Sprout, Shown').click();
+  await getButton(page, 'Stop showing').click();
+  await expect(getButton(page, 'Sprout, Yours')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'History' }).click();
+  await user.saveRecords('diaryEntries', [{ ...entry, id, deleted: true }]);
+  await expect(balance).toHaveText('-2');
+  await expect(page.getByTestId('points-row')).toContainText([
+    /Food deleted or moved−2$/,
+    /Sprout badge−30$/,
+    /Food logged\+10$/,
+    /Challenge completed\+20$/,
+  ]);
+});
