@@ -35,7 +35,9 @@ test('gaps appear at 18:00 local time and on past days, and sugar is flagged at 
   await expect(page.getByTestId('gaps')).toHaveCount(0);
 
   await page.clock.fastForward('01:00');
-  await expect(page.getByTestId('gap-protein')).toContainText('102 g short of 112 g');
+  await expect(page.getByTestId('gap-protein')).toContainText(
+    'Up to 102 g short of 112 g. No data for: Office cookie',
+  );
   await expect(page.getByTestId('gap-carbs')).toHaveCount(0);
   await getButton(page, /^Add 250\sml of water/).click();
   await expect(page.getByTestId('gap-water')).toContainText('1,850 ml short');

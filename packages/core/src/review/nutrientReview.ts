@@ -6,7 +6,6 @@ import { MEAL_SHARES, type Meal } from '../diary/meals';
 import { getFoodKey } from '../diary/recentFoods';
 import { buildNutrients, type NutrientKey, type Nutrients } from '../nutrition/nutrients';
 import { TARGET_KEY_BY_NUTRIENT, TARGET_KEYS, type Targets } from '../profile/targets';
-import { findGaps, type DayIntake, type NutrientGap } from './gaps';
 
 const TOP_SOURCE_COUNT = 3;
 
@@ -39,7 +38,7 @@ export function findNutrientSources(
 
 /**
  * Totals in which an unknown amount is replaced by the entry's share of the target by energy.
- * They decide gaps and suggestions and are never shown.
+ * They decide the suggestions and are never shown.
  */
 export function imputeTotals(entries: readonly EntryDraft[], targets: Targets): Nutrients {
   return buildNutrients((nutrient) =>
@@ -52,23 +51,6 @@ export function imputeTotals(entries: readonly EntryDraft[], targets: Targets): 
       ),
       1,
     ),
-  );
-}
-
-/** Like `findGaps`, but omits a shortfall that the entries with unknown amounts may explain. */
-export function findConfirmedGaps(
-  intake: DayIntake,
-  entries: readonly EntryDraft[],
-  targets: Targets,
-  timeMs: number,
-): NutrientGap[] {
-  const imputedGaps = findGaps(
-    { ...intake, nutrients: imputeTotals(entries, targets) },
-    targets,
-    timeMs,
-  );
-  return findGaps(intake, targets, timeMs).filter(
-    ({ nutrient }) => nutrient === 'sugar' || imputedGaps.some((gap) => gap.nutrient === nutrient),
   );
 }
 

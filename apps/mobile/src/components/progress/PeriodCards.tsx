@@ -4,6 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PeriodSummary } from '../../stores/progress/progressStore';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { ListGroup, ListRow } from '../ui/List';
 import { IntakeCard } from './IntakeCard';
 import { StreakCard } from './StreakCard';
@@ -19,8 +21,20 @@ export const PeriodCards = memo(function PeriodCards({
   return (
     <>
       <WeightCard summary={summary} />
-      <IntakeCard title={t('common:nutrients.kcal')} metrics={['kcal']} summary={summary} />
-      <IntakeCard title={t('intake.macros')} metrics={MACRO_KEYS} summary={summary} />
+      {summary.loggedDayCount === 0 ? (
+        <Card>
+          <EmptyState
+            icon="bar-chart-outline"
+            title={t('intake.emptyTitle')}
+            message={t('intake.emptyMessage')}
+          />
+        </Card>
+      ) : (
+        <>
+          <IntakeCard title={t('common:nutrients.kcal')} metrics={['kcal']} summary={summary} />
+          <IntakeCard title={t('intake.macros')} metrics={MACRO_KEYS} summary={summary} />
+        </>
+      )}
       <IntakeCard title={t('common:nutrients.water')} metrics={['waterMl']} summary={summary} />
       <StreakCard summary={summary} />
       <ListGroup>

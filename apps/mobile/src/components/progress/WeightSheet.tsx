@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { localDateSchema } from '@tarelka/core/common/dates';
 import { convertWeightFromKg } from '@tarelka/core/profile/bodyUnits';
+import type { UnitSystem } from '@tarelka/core/profile/profile';
 import type { LoggedWeight, WeightReading } from '@tarelka/core/progress/weights';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -11,7 +12,7 @@ import { useWeightUnit } from '../../hooks/progress/useWeightUnit';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../stores/clockStore';
-import { useUnitSystem } from '../../stores/profileStore';
+import { useProfile } from '../../stores/profileStore';
 import { logWeight, useWeights } from '../../stores/progress/weightStore';
 import { deleteRecordsWithUndo } from '../../stores/recordActions';
 import { Button } from '../ui/Button';
@@ -26,11 +27,15 @@ interface WeightSheetProps {
   onClose: () => void;
 }
 
-export function WeightSheet({ weight, onClose }: WeightSheetProps): ReactElement {
+function WeightForm({
+  weight,
+  unitSystem,
+  onClose,
+}: WeightSheetProps & { unitSystem: UnitSystem }): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
   const { formatInputNumber } = useFormatters();
   const { symbol, formatWeight } = useWeightUnit();
-  const [today, unitSystem] = [useToday(), useUnitSystem()];
+  const today = useToday();
   const { control, handleSubmit } = useForm({
     defaultValues: {
       weightKg: formatInputNumber(weight && convertWeightFromKg(weight.weightKg, unitSystem)),
@@ -88,4 +93,10 @@ export function WeightSheet({ weight, onClose }: WeightSheetProps): ReactElement
       ) : null}
     </Sheet>
   );
+}
+
+/** Waits for the profile, so that a typed number is never read in the wrong unit. */
+export function WeightSheet(props: WeightSheetProps): ReactElement | null {
+  const unitSystem = useProfile().data?.unitSystem;
+  return unitSystem ? <WeightForm key={unitSystem} unitSystem={unitSystem} {...props} /> : null;
 }

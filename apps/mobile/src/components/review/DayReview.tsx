@@ -1,8 +1,8 @@
 import type { LocalDate } from '@tarelka/core/common/dates';
 import type { Meal } from '@tarelka/core/diary/meals';
 import { NUTRIENT_KEYS, sumNutrients } from '@tarelka/core/nutrition/nutrients';
-import { isGapTimeReached } from '@tarelka/core/review/gaps';
-import { computeMealTargets, findConfirmedGaps } from '@tarelka/core/review/nutrientReview';
+import { findGaps, isGapTimeReached } from '@tarelka/core/review/gaps';
+import { computeMealTargets } from '@tarelka/core/review/nutrientReview';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,22 +44,13 @@ export function DayReview({ date, meal, day }: DayReviewProps): ReactElement {
   const isWholeDayLoaded = !meal && waterMl !== undefined;
   return (
     <>
-      <PlateCard
-        meal={meal}
-        totals={selection.totals}
-        targets={selection.targets}
-        hasBandColors={isDayAssessed}
-      />
+      <PlateCard meal={meal} selection={selection} hasBandColors={isDayAssessed} />
       {isWholeDayLoaded && (
         <GapList
           date={date}
           isDayAssessed={isDayAssessed}
-          gaps={findConfirmedGaps(
-            { date, nutrients: day.totals, waterMl },
-            day.entries,
-            day.targets,
-            minuteTimeMs,
-          )}
+          entries={day.entries}
+          gaps={findGaps({ date, nutrients: day.totals, waterMl }, day.targets, minuteTimeMs)}
         />
       )}
       {date < today ? (

@@ -1,6 +1,8 @@
 import type { LocalDate } from '@tarelka/core/common/dates';
+import type { DiaryEntry } from '@tarelka/core/diary/entry';
 import { GLASS_ML } from '@tarelka/core/diary/water';
 import { GAP_PERCENT, GAP_START_HOUR, type NutrientGap } from '@tarelka/core/review/gaps';
+import { findNutrientSources } from '@tarelka/core/review/nutrientReview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNutrientFormatter } from '../../hooks/review/useNutrientFormatter';
@@ -16,15 +18,30 @@ interface GapListProps {
   date: LocalDate;
   /** False before 18:00 on `date`, when only sugar can be flagged. */
   isDayAssessed: boolean;
+  entries: readonly DiaryEntry[];
   gaps: readonly NutrientGap[];
 }
 
-export function GapList({ date, isDayAssessed, gaps }: GapListProps): ReactElement {
+export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const { formatDate } = useFormatters();
+  const { language, formatDate } = useFormatters();
   const formatAmount = useNutrientFormatter();
   const sugarGap = gaps.find(({ nutrient }) => nutrient === 'sugar');
   const shortfalls = gaps.filter((gap) => gap !== sugarGap);
+
+  function describeShortfall({ nutrient, consumed, target }: NutrientGap): string {
+    const amounts = {
+      amount: formatAmount(nutrient, target - consumed),
+      target: formatAmount(nutrient, target),
+    };
+    const unknownNames =
+      nutrient === 'water' ? [] : findNutrientSources(entries, nutrient).unknownNames;
+    const names = unknownNames.map((name) => name[language]).join('; ');
+    return names
+      ? t('gaps.possibleShortfall', { ...amounts, names })
+      : t('gaps.shortfall', amounts);
+  }
+
   return (
     <>
       {sugarGap && (
@@ -56,10 +73,7 @@ export function GapList({ date, isDayAssessed, gaps }: GapListProps): ReactEleme
                 testID={`gap-${nutrient}`}
                 {...NUTRIENT_APPEARANCES[nutrient]}
                 title={t(`common:nutrients.${nutrient}`)}
-                subtitle={t('gaps.shortfall', {
-                  amount: formatAmount(nutrient, target - consumed),
-                  target: formatAmount(nutrient, target),
-                })}
+                subtitle={describeShortfall({ nutrient, consumed, target })}
                 trailing={
                   nutrient === 'water' && (
                     <IconButton

@@ -1,13 +1,14 @@
 import { buildRecord } from '@tarelka/core/common/collections';
 import { MEAL_SHARES, type Meal } from '@tarelka/core/diary/meals';
-import { NUTRIENT_KEYS, type Nutrients } from '@tarelka/core/nutrition/nutrients';
-import { TARGET_KEY_BY_NUTRIENT, type Targets } from '@tarelka/core/profile/targets';
+import { NUTRIENT_KEYS } from '@tarelka/core/nutrition/nutrients';
+import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/profile/targets';
 import { GAP_PERCENT } from '@tarelka/core/review/gaps';
 import { computeTargetPercent } from '@tarelka/core/review/nutrientReview';
 import type { PlateNutrient } from '@tarelka/core/review/suggestions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../constants/theme';
+import type { DayProgress } from '../../hooks/diary/useDayProgress';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -27,12 +28,15 @@ function getBandColor(percent: number): ColorName {
 
 interface PlateCardProps {
   meal: Meal | undefined;
-  totals: Nutrients;
-  targets: Targets;
+  selection: DayProgress;
   hasBandColors: boolean;
 }
 
-export function PlateCard({ meal, totals, targets, hasBandColors }: PlateCardProps): ReactElement {
+export function PlateCard({
+  meal,
+  selection: { entries, totals, targets },
+  hasBandColors,
+}: PlateCardProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { formatNumber, formatKcal } = useFormatters();
   const percents = buildRecord(NUTRIENT_KEYS, (key) =>
@@ -44,6 +48,7 @@ export function PlateCard({ meal, totals, targets, hasBandColors }: PlateCardPro
       <Row justify="space-between">
         {nutrients.map((nutrient, index) => {
           const percent = percents[nutrient];
+          const isLowerBound = entries.some(({ content }) => content.nutrients[nutrient] === null);
           return (
             <Column
               key={nutrient}
@@ -59,7 +64,7 @@ export function PlateCard({ meal, totals, targets, hasBandColors }: PlateCardPro
                 color={hasBandColors && percent !== null ? getBandColor(percent) : 'text'}
                 isNumeric
               >
-                {percent === null ? '—' : `${formatNumber(percent)}%`}
+                {percent === null ? '—' : `${isLowerBound ? '≥' : ''}${formatNumber(percent)}%`}
               </AppText>
             </Column>
           );

@@ -3,6 +3,7 @@ import { PLATE_NUTRIENTS, type PlateNutrient } from '@tarelka/core/review/sugges
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 const RIM_RADIUS = 105;
@@ -104,6 +105,6 @@ const styles = StyleSheet.create({
     maxWidth: 320,
     aspectRatio: 290 / 220,
     alignSelf: 'center',
-    marginVertical: -24,
+    marginVertical: -spacing.md,
   },
 });

@@ -12,7 +12,6 @@ import { RecipeCover } from '../recipes/RecipeCover';
 import { IconButton } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/List';
-import { NUTRIENT_APPEARANCES } from './nutrientAppearance';
 
 const PICTURE_SIZE = 36;
 const SHOWN_NUTRIENT_COUNT = 2;
@@ -36,7 +35,6 @@ export function SuggestionRow({
 
   const isFood = portion.kind === 'food';
   const name = (isFood ? portion.food : portion.recipe).name[language];
-  const { icon, iconColor } = NUTRIENT_APPEARANCES[suppliedNutrients[0] ?? 'kcal'];
   const amountText = isFood
     ? formatAmount(portion.amount)
     : formatQuantity({ quantity: portion.servingCount, unit: { key: 'serving', grams: 1 } });
@@ -69,7 +67,7 @@ export function SuggestionRow({
         subtitle={subtitleLines.join('\n')}
         leading={
           isFood ? (
-            <IconTile name={icon} color={iconColor} size={PICTURE_SIZE} />
+            <IconTile name="restaurant-outline" color={suppliedNutrients[0]} size={PICTURE_SIZE} />
           ) : (
             <RecipeCover recipe={portion.recipe} size={PICTURE_SIZE} />
           )

@@ -3,6 +3,8 @@ import { MAX_TARGET_STEP_KCAL, type CheckIn } from '@tarelka/core/progress/check
 import { GAP_NUTRIENTS } from '@tarelka/core/review/gaps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
 import { useWeightUnit } from '../../../hooks/progress/useWeightUnit';
 import { useNutrientFormatter } from '../../../hooks/review/useNutrientFormatter';
 import { AppText } from '../../ui/AppText';
@@ -71,10 +73,16 @@ export function ProposalSection({ checkIn }: { checkIn: CheckIn }): ReactElement
               testID={`proposal-${key}`}
               title={title}
               subtitle={t('checkIn.current', { value: currentText })}
-              value={proposedText}
+              trailing={
+                <AppText variant="subtitle" isNumeric style={styles.proposedValue}>
+                  {proposedText}
+                </AppText>
+              }
             />
           ))}
       </ListGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ proposedValue: { marginRight: spacing.sm } });
