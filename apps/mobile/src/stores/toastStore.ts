@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 import { translateError } from '../i18n/translateError';
 
+const TOAST_DURATION_MS = 5000;
+
 export interface Toast {
   message: string;
   isError?: boolean;
@@ -10,7 +12,11 @@ export interface Toast {
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(toast: Toast): void {
+  clearTimeout(dismissTimer);
+  dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
   useToastStore.setState({ toast });
 }
 

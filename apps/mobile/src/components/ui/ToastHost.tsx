@@ -9,8 +9,6 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 
-const TOAST_DURATION_MS = 5000;
-
 /** Shows the current toast in the opposite theme, above the screen's footer. */
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
@@ -18,10 +16,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);
 
   if (!toast) return null;
