@@ -15,6 +15,8 @@ export const settingsSchema = databaseSettingsSchema.extend({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   MEDIA_DIRECTORY: z.string(),
   SECRET_KEY: z.string().min(32),
+  OPERATOR_NAME: z.string().optional(),
+  CONTACT_EMAIL: z.email().optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),

@@ -1,5 +1,5 @@
 import type { UserDataServices } from '../../src/services/userData/types';
 
 export function createUserDataTestServices(): UserDataServices {
-  return {};
+  return { pickDataFile: async () => null };
 }

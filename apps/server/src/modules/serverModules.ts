@@ -12,6 +12,7 @@ import { diaryModule } from './diary/module';
 import { giftsModule } from './gifts/module';
 import { groupsModule } from './groups/module';
 import { householdModule } from './household/module';
+import { legalModule } from './legal/module';
 import { liveModule } from './live/module';
 import { mediaModule } from './media/module';
 import { moderationModule } from './moderation/module';
@@ -28,6 +29,7 @@ import { remindersModule } from './reminders/module';
 import { shoppingModule } from './shopping/module';
 import { statusModule } from './status/module';
 import { syncModule } from './sync/module';
+import { userDataModule } from './userData/module';
 import { workoutsModule } from './workouts/module';
 
 /** Hooks run in this order. */
@@ -61,5 +63,7 @@ export const serverModules: readonly ServerModule[] = [
   challengesModule,
   contestsModule,
   moderationModule,
+  legalModule,
+  userDataModule,
   accountDeletionModule,
 ];

@@ -1,5 +1,11 @@
 import { emailSchema } from '@tarelka/core/account/endpoints';
-import { useState, type ReactElement } from 'react';
+import {
+  buildLegalPath,
+  LEGAL_DOCUMENT_NAMES,
+  type LegalDocumentName,
+} from '@tarelka/core/legal/legalDocument';
+import { usePathname } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -7,6 +13,8 @@ import { useAction } from '../../hooks/useAction';
 import { getLanguage } from '../../i18n';
 import { translateError } from '../../i18n/translateError';
 import { requestSignInCode } from '../../stores/sessionActions';
+import { LegalLinks } from '../legal/LegalLinks';
+import { LegalScreen } from '../legal/LegalScreen';
 import { LanguageControl } from '../settings/LanguageControl';
 import { Logo } from '../shell/Logo';
 import { AppText } from '../ui/AppText';
@@ -31,6 +39,13 @@ export function EmailStep({
 }: EmailStepProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const [error, setError] = useState<string | null>(null);
+  const [documentName, setDocumentName] = useState<LegalDocumentName>();
+  const pathname = usePathname();
+  // Health Connect links to the privacy policy whether or not anyone is signed in.
+  useEffect(
+    () => setDocumentName(LEGAL_DOCUMENT_NAMES.find((name) => buildLegalPath(name) === pathname)),
+    [pathname],
+  );
   const sendCode = useAction(
     async () => {
       if (!emailSchema.safeParse(email).success) return setError(t('invalidEmail'));
@@ -41,6 +56,8 @@ export function EmailStep({
     (cause) => setError(translateError(cause)),
   );
 
+  if (documentName)
+    return <LegalScreen name={documentName} onBack={() => setDocumentName(undefined)} />;
   return (
     <Screen
       footer={<Button label={t('sendCode')} isBusy={sendCode.isPending} onPress={sendCode.run} />}
@@ -71,6 +88,7 @@ export function EmailStep({
         onChangeText={onChangeEmail}
         onSubmitEditing={() => sendCode.run()}
       />
+      <LegalLinks onOpen={setDocumentName} />
     </Screen>
   );
 }

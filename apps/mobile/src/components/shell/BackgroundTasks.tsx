@@ -1,3 +1,4 @@
+import { useAccountDeletionWatch } from '../../hooks/accountDeletion/useAccountDeletionWatch';
 import { useBarcodeQueue } from '../../hooks/barcode/useBarcodeQueue';
 import { useCatalogLoading } from '../../hooks/catalog/useCatalogLoading';
 import { useNameIndexing } from '../../hooks/catalog/useNameIndexing';
@@ -15,6 +16,7 @@ import { usePendingLink } from '../../hooks/usePendingLink';
 /** Runs each subject's background work while an account with a profile is signed in. */
 export function BackgroundTasks(): null {
   usePendingLink();
+  useAccountDeletionWatch();
   useCatalogLoading();
   useNameIndexing();
   useMediaUploads();

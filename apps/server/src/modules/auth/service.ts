@@ -15,7 +15,7 @@ const CODE_LIFETIME_MINUTES = 10;
 const ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddress', maxCount: 5, windowMs: HOUR_MS };
 const IP_LIMIT: RateLimit = { name: 'codesPerIp', maxCount: 60, windowMs: HOUR_MS };
 
-function computeKeyedHash(context: ServerContext, ...parts: string[]): string {
+export function computeKeyedHash(context: ServerContext, ...parts: string[]): string {
   return createHmac('sha256', context.settings.SECRET_KEY)
     .update(JSON.stringify(parts))
     .digest('hex');

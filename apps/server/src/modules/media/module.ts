@@ -1,7 +1,6 @@
-import { DAY_MS } from '@tarelka/core/common/clock';
-import { eq } from 'drizzle-orm';
+import { DAY_MS, MINUTE_MS } from '@tarelka/core/common/clock';
 import type { ServerModule } from '../../serverModule';
-import { users } from '../account/tables';
+import { deleteScheduledFiles, scheduleFileDeletion } from './accountFiles';
 import { registerDownloadRoutes } from './downloadRoutes';
 import { deleteUnreferencedMedia } from './garbageCollection';
 import { updateRecordReferences } from './recordReferences';
@@ -13,16 +12,9 @@ export const mediaModule: ServerModule = {
     registerDownloadRoutes(server);
   },
   onRecordsChanged: updateRecordReferences,
-  async onAccountDeleting(transaction, { mediaStore }, user) {
-    // The lock waits for running uploads and blocks new ones, so no file outlives the account.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, user.id))
-      .for('update');
-    await mediaStore.deleteOwnerFiles(user.id);
-  },
+  onAccountDeleting: (transaction, _context, user) => scheduleFileDeletion(transaction, user.id),
   periodicJobs: [
+    { name: 'deleteScheduledFiles', intervalMs: 10 * MINUTE_MS, run: deleteScheduledFiles },
     { name: 'deleteUnreferencedMedia', intervalMs: DAY_MS, run: deleteUnreferencedMedia },
   ],
 };

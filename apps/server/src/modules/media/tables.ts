@@ -46,3 +46,8 @@ export const mediaReferences = pgTable(
     index().on(table.scopeId),
   ],
 );
+
+/** Deleted accounts whose files are still on disk. */
+export const scheduledFileDeletions = pgTable('scheduled_file_deletions', {
+  ownerId: uuid('owner_id').primaryKey(),
+});

@@ -1,0 +1,1 @@
+export { DataImportScreen as default } from '../../components/userData/DataImportScreen';

@@ -1,0 +1,98 @@
+import {
+  createPaprikaArchive,
+  createZipArchive,
+  SAMPLE_TABLES,
+} from '@tarelka/dev-fakes/sampleAppExports';
+import { getButton, getVisibleText } from '../support/actions';
+import { test } from '../support/fixtures';
+import { defineScreenTour } from '../support/screenAudit';
+import { chooseFile } from './userDataActions';
+
+const LARGE_FILE_ROW_COUNT = 100_000;
+
+test.use({
+  serverOptions: {
+    environment: { OPERATOR_NAME: 'Example Ltd', CONTACT_EMAIL: 'help@tarelka.test' },
+  },
+});
+
+defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
+  const user = await server.createUser({ premiumUntil: new Date('2020-01-01') });
+  const page = await openApp({ user, path: '/data' });
+  const clickButton = (key: string) =>
+    page
+      .getByRole('button', { name: t(key) })
+      .last()
+      .click();
+  const importFile = (content: string | Uint8Array) =>
+    chooseFile(page, 'export', content, t('userData:choose.action'));
+
+  await clickButton('userData:import.row');
+  await auditScreen(page, 'choose');
+  await importFile(createZipArchive({ 'xl/workbook.xml': '' }));
+  await page.getByRole('alert').waitFor();
+  await auditScreen(page, 'refused');
+
+  await importFile(
+    createZipArchive({
+      'foods.csv': SAMPLE_TABLES.loseItFoods.replaceAll('05/20', '05/09'),
+      'weights.csv': SAMPLE_TABLES.myFitnessPalWeights,
+    }),
+  );
+  for (const [name, key] of [
+    ['date-order', 'dateOrder.monthFirst'],
+    ['weight-unit', 'unitSystem.imperial'],
+  ]) {
+    await page.getByRole('radio', { name: t(`userData:${key}`) }).click();
+    await auditScreen(page, name);
+    await clickButton('common:actions.continue');
+  }
+  await page.getByTestId('import-sample').waitFor();
+  await auditScreen(page, 'preview');
+  await clickButton('userData:skipped.reasons.deleted.title');
+  await getVisibleText(page, 'Eclair').waitFor();
+  await auditScreen(page, 'skipped');
+  await clickButton('common:actions.close');
+  await getButton(page, t('userData:preview.action')).click();
+  await getVisibleText(page, t('userData:done.title')).waitFor();
+  await auditScreen(page, 'done');
+  await clickButton('common:actions.done');
+  await auditScreen(page, 'data');
+
+  await clickButton('userData:import.row');
+  await importFile(
+    createPaprikaArchive([{ servings: '12 pancakes' }, ...Array.from({ length: 52 }, () => ({}))]),
+  );
+  await page.getByTestId('import-sample').waitFor();
+  await auditScreen(page, 'recipe-limit');
+  await clickButton('common:actions.back');
+
+  await importFile(
+    SAMPLE_TABLES.loseItFoods +
+      '05/21/2024,Plum,Snacks,1,Each,30,0,0,0,8,7\n'.repeat(LARGE_FILE_ROW_COUNT),
+  );
+  await getButton(page, t('userData:preview.action')).click();
+  await auditScreen(page, 'progress');
+  await clickButton('userData:progress.saving.cancel');
+  await getVisibleText(page, t('userData:interrupted.title')).waitFor();
+  await auditScreen(page, 'interrupted');
+  await clickButton('common:actions.back');
+
+  await clickButton('userData:deletion.action');
+  await page.getByRole('switch').waitFor();
+  await auditScreen(page, 'delete-account');
+  await clickButton('userData:deletion.action');
+  await auditScreen(page, 'delete-confirmation');
+
+  await page.goto('/about');
+  await getVisibleText(page, 'help@tarelka.test').waitFor();
+  await auditScreen(page, 'about');
+  await page.goto('/legal/terms');
+  await auditScreen(page, 'terms');
+
+  const signedOutPage = await openApp({ path: '/legal/privacy' });
+  await signedOutPage.getByRole('heading', { name: 'Health Connect' }).waitFor();
+  await auditScreen(signedOutPage, 'privacy');
+  await getButton(signedOutPage, t('common:actions.back')).click();
+  await auditScreen(signedOutPage, 'sign-in');
+});

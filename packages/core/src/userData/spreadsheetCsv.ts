@@ -1,0 +1,29 @@
+import Papa from 'papaparse';
+import type { Language } from '../common/language';
+
+/** Excel reads a CSV file as UTF-8 only when it starts with this mark. */
+export const BYTE_ORDER_MARK = '\uFEFF';
+
+/** What spreadsheets expect in the locale of each language. */
+const CSV_DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
+  en: { delimiter: ',', decimalMark: '.' },
+  ru: { delimiter: ';', decimalMark: ',' },
+};
+
+/** A spreadsheet that expects another delimiter starts a cell after that one, even inside quotes. */
+const FORMULA_START = /(^(?=\s*[=+\-@＝＋－＠])|[,;\t\r\n](?="*[=+\-@＝＋－＠]))/g;
+
+export type CsvCell = string | number | null;
+
+/** Formats complete lines. An apostrophe precedes text that a spreadsheet would run as a formula. */
+export function formatCsvRows(rows: readonly (readonly CsvCell[])[], language: Language): string {
+  const { delimiter, decimalMark } = CSV_DIALECTS[language];
+  const formatCell = (cell: CsvCell): string =>
+    typeof cell === 'number'
+      ? String(cell).replace('.', decimalMark)
+      : (cell ?? '').replace(FORMULA_START, "$1'");
+  return `${Papa.unparse(
+    rows.map((row) => row.map(formatCell)),
+    { delimiter },
+  )}\r\n`;
+}
