@@ -1,5 +1,5 @@
 import { addDays, getLocalDate } from '@tarelka/core/common/dates';
-import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { createSampleEntry, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { getButton, getField, getVisibleText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createScenarioOptions, getLocalNoon } from './healthActions';
@@ -9,9 +9,9 @@ test('coach items give reasons, open their action, stay checked and can be repla
   openApp,
 }) => {
   const user = await server.createUser({ aiConsent: true });
-  await user.saveRecords('diaryEntries', [
-    createSampleEntry({ date: addDays(getLocalDate(Date.now()), -1) }),
-  ]);
+  const date = addDays(getLocalDate(Date.now()), -1);
+  await user.saveRecords('diaryEntries', [createSampleEntry({ date })]);
+  await user.saveRecords('waterLogs', [{ ...sampleRecords.waterLogs, date }]);
   const page = await openApp({ user, time: getLocalNoon(), ...createScenarioOptions('denied') });
   const card = page.getByTestId('coach-card');
   const movement = page.getByTestId('coach-move');

@@ -49,8 +49,8 @@ export const CARDIO_WORKOUTS: WorkoutDefinition[] = [
     restSeconds: 20,
     exercises: [
       ['march', 1, 90, 'seconds'],
-      ['jumpingJack', 4, 40, 'seconds'],
       ['skater', 4, 40, 'seconds'],
+      ['jumpingJack', 4, 40, 'seconds'],
       ['highKnees', 3, 40, 'seconds'],
       ['mountainClimber', 3, 40, 'seconds'],
       ['shadowBoxing', 3, 40, 'seconds'],

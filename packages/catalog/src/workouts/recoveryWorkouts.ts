@@ -69,8 +69,8 @@ export const RECOVERY_WORKOUTS: WorkoutDefinition[] = [
     restSeconds: 10,
     exercises: [
       ['catCow', 1, 90, 'seconds'],
-      ['downwardDog', 2, 60, 'seconds'],
       ['lungeReach', 2, 90, 'seconds'],
+      ['downwardDog', 2, 60, 'seconds'],
       ['hipFlexorStretch', 2, 120, 'seconds'],
       ['seatedFold', 2, 90, 'seconds'],
       ['cobra', 2, 45, 'seconds'],

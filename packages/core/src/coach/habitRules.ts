@@ -33,7 +33,7 @@ export function listHabitCandidates(context: CoachContext): CoachSuggestion[] {
 
   const waterGap = findRecentGap(context, 'water');
   const waterTask = { code: 'drinkWater', value: waterTargetMl } as const;
-  if (waterGap)
+  if (waterGap && waterGap.consumed > 0)
     findings.push(
       createHabit(waterTask, { code: 'waterGap', value: waterGap.consumed }, { type: 'diary' }),
     );

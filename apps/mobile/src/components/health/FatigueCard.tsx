@@ -42,6 +42,16 @@ function FatigueLine({
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
+        {points.map(({ timestamp: x }) => (
+          <Line
+            key={x}
+            x1={x}
+            x2={x}
+            y1={CHART_GUTTER}
+            y2={CHART_HEIGHT - CHART_GUTTER}
+            stroke={colors.track}
+          />
+        ))}
         <Line
           x1={0}
           x2={width}

@@ -25,12 +25,12 @@ import { MealChips } from '../diary/MealChips';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
-import { Chip, ChipGroup } from '../ui/Chip';
+import { ChipGroup } from '../ui/Chip';
 import { DateTimeField } from '../ui/DateTimeField';
 import { FormField } from '../ui/FormField';
-import { Row } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { REMINDER_ICONS } from './reminderIcons';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const SUGGESTED_TIMES: Record<Meal | Exclude<ReminderKind, 'meal'>, string> = {
   breakfast: '08:30',
@@ -133,20 +133,7 @@ export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElemen
           value={time}
           onChange={(value) => setValue('time', value, { shouldDirty: true })}
         />
-        <Row role="group" aria-label={t('days')} isWrapping>
-          {WEEKDAYS.map((day) => (
-            <Chip
-              key={day}
-              label={t(`weekdays.${day}`)}
-              isSelected={daysField.value.includes(day)}
-              onPress={() =>
-                daysField.onChange(
-                  WEEKDAYS.filter((other) => daysField.value.includes(other) !== (other === day)),
-                )
-              }
-            />
-          ))}
-        </Row>
+        <WeekdayPicker days={daysField.value} onChange={daysField.onChange} />
         {daysState.error && (
           <AppText role="alert" variant="small" color="error">
             {t('daysRequired')}

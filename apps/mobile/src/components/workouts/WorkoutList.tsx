@@ -7,9 +7,9 @@ import { ListGroup, ListRow } from '../ui/List';
 import { ExerciseThumbnail } from './ExerciseIllustration';
 import { CATEGORY_COLORS } from './workoutAppearance';
 
-/** The middle exercise represents a workout, because the first is usually a warm-up. */
+/** The second exercise represents a workout, because the first is usually a warm-up. */
 export function getCoverExerciseId({ exercises }: Workout): string | null {
-  return exercises[Math.floor((exercises.length - 1) / 2)]?.exerciseId ?? null;
+  return (exercises[1] ?? exercises[0])?.exerciseId ?? null;
 }
 
 export function WorkoutList({ workouts }: { workouts: readonly Workout[] }): ReactElement | null {

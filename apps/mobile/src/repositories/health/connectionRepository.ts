@@ -18,7 +18,7 @@ export interface HealthConnection {
   failure: { code: string; timeMs: number } | null;
 }
 
-type ChangeTokens = Partial<Record<HealthDataType, string>>;
+export type ChangeTokens = Partial<Record<HealthDataType, string>>;
 
 const INITIAL_CONNECTION: HealthConnection = {
   availability: null,

@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '@tarelka/core/common/collections';
 import type { LocalDate } from '@tarelka/core/common/dates';
 import {
+  getDayStartMs,
   HEALTH_DATA_TYPES,
   isValidSample,
   type DailyValue,
@@ -14,29 +15,43 @@ import type { SqlReader, SqlTransaction } from '../../db/LocalDatabase';
 export const HEALTH_SAMPLES_TOPIC = 'healthSamples';
 const INSERT_CHUNK_SIZE = 2000;
 
-interface SampleRow extends Omit<HealthSample, 'stages' | 'activityType'> {
-  stages: string | null;
-  activityType: ActivityType | null;
-}
+type SampleTuple = [
+  id: string,
+  type: HealthDataType,
+  date: LocalDate,
+  startMs: number,
+  endMs: number,
+  value: number,
+  stages: SleepStageInterval[] | null,
+  activityType: ActivityType | null,
+];
 
+/** Reads one JSON value, because a month has thousands of HRV readings and each row has a cost. */
 export async function listSamples(
   reader: SqlReader,
   types: readonly HealthDataType[],
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<HealthSample[]> {
-  const rows = await reader.query<SampleRow>(
-    `SELECT id, type, date, start_ms AS startMs, end_ms AS endMs, value, stages,
-       activity_type AS activityType
+  const [row] = await reader.query<{ samples: string }>(
+    `SELECT json_group_array(
+       json_array(id, type, date, start_ms, end_ms, value, json(stages), activity_type)) AS samples
      FROM health_samples
      WHERE type IN (SELECT value FROM json_each(?)) AND date BETWEEN ? AND ?`,
     [JSON.stringify(types), startDate, endDate],
   );
-  return rows.map((row) => ({
-    ...row,
-    stages: row.stages === null ? undefined : (JSON.parse(row.stages) as SleepStageInterval[]),
-    activityType: row.activityType ?? undefined,
-  }));
+  return (JSON.parse(row?.samples ?? '[]') as SampleTuple[]).map(
+    ([id, type, date, startMs, endMs, value, stages, activityType]) => ({
+      id,
+      type,
+      date,
+      startMs,
+      endMs,
+      value,
+      stages: stages ?? undefined,
+      activityType: activityType ?? undefined,
+    }),
+  );
 }
 
 /** Returns the subset of `dates` that has a sample of any type. */
@@ -104,16 +119,17 @@ export async function deleteSamples(
   );
 }
 
-/** Deletes the samples of `type` that start at or after `startMs`. */
+/** Deletes the samples of `types` that start on or after `startDate`. */
 export async function deleteSamplesFrom(
   transaction: SqlTransaction,
-  type: HealthDataType,
-  startMs: number,
+  types: readonly HealthDataType[],
+  startDate: LocalDate,
 ): Promise<void> {
-  await transaction.query('DELETE FROM health_samples WHERE type = ? AND start_ms >= ?', [
-    type,
-    startMs,
-  ]);
+  await transaction.query(
+    `DELETE FROM health_samples
+     WHERE type IN (SELECT value FROM json_each(?)) AND date >= ? AND start_ms >= ?`,
+    [JSON.stringify(types), startDate, getDayStartMs(startDate)],
+  );
 }
 
 /** Deletes the samples of `types` dated before `date`, or all of them without `date`. */

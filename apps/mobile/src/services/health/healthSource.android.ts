@@ -116,7 +116,7 @@ async function readChanges(type: RecordedType, token: string): Promise<HealthCha
   while (hasMore) {
     const page = await getChanges({ changesToken: nextToken });
     if (page.changesTokenExpired) return null;
-    // An upsertion carries the current record, so one that shares a page with its deletion is newer.
+    // The library loses the order within a page; a record that still has content is kept.
     for (const { recordId } of page.deletionChanges) samplesById.set(recordId, null);
     for (const { record } of page.upsertionChanges) {
       const sample = convertRecord(type, record as SourceRecord<RecordedType>);
