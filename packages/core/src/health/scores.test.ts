@@ -130,6 +130,15 @@ test('a zero reading is missing, today and in the baseline', () => {
   });
 });
 
+test('an exact half rounds up despite floating-point error', () => {
+  for (let baselineHr = 50.01; baselineHr < 80; baselineHr += 0.37) {
+    const inputs = [baselineHr, baselineHr, baselineHr, baselineHr + 0.95].map((restingHr) => ({
+      restingHr,
+    }));
+    expect(computeLastDay(inputs).scores.recovery).toBe(51);
+  }
+});
+
 test('readings older than 28 days are no baseline', () => {
   const day = { restingHr: 60 };
   expect(computeLastDay([day, day, ...Array(26).fill({}), day]).scores.recovery).toBe(60);

@@ -46,6 +46,7 @@ export function clampScore(value: number): number {
   return clampNumber(value, 0, 100);
 }
 
+/** Rounds half up, after removing the error that summing a baseline accumulates. */
 export function roundScore(value: number): number {
-  return roundTo(clampScore(value), 0);
+  return Math.round(roundTo(clampScore(value), 9));
 }
