@@ -49,7 +49,7 @@ export const workoutSchema = z.object({
 export type WorkoutValues = z.infer<typeof workoutSchema>;
 export type Workout = WorkoutValues & { id: string; description?: LocalizedText };
 
-export function countSets(workout: Pick<WorkoutValues, 'exercises'>): number {
+function countSets(workout: Pick<WorkoutValues, 'exercises'>): number {
   return sumBy(workout.exercises, (exercise) => exercise.sets);
 }
 

@@ -1,4 +1,4 @@
-import { compareScore } from '@tarelka/core/health/scores';
+import { compareScore, STABLE_DATA_DAY_COUNT } from '@tarelka/core/health/scores';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +40,11 @@ export function HomeScoreRings(): ReactElement | null {
           </Column>
         ))}
       </Row>
+      {scores.dataDayCount < STABLE_DATA_DAY_COUNT && (
+        <AppText variant="caption" color="tertiary" align="center">
+          {t('provisionalLabel')}
+        </AppText>
+      )}
     </Card>
   );
 }
