@@ -101,18 +101,15 @@ export function computeProgress(
   };
 }
 
-/** True when the server would count the step total of `date` for one of `challenges`. */
-export function isStepTotalNeeded(
-  challenges: readonly Challenge[],
-  date: LocalDate,
+/** True while the server counts the user's step totals for `challenge`. */
+export function isCountingSteps(
+  { goalType, goalValue, progress, endDate }: Challenge,
   today: LocalDate,
 ): boolean {
-  return challenges.some(
-    (challenge) =>
-      challenge.goalType === 'steps' &&
-      challenge.progress !== null &&
-      challenge.progress < challenge.goalValue &&
-      getChallengePhase(challenge, date) === 'active' &&
-      countDaysBetween(challenge.endDate, today) <= LATE_SYNC_DAY_COUNT,
+  return (
+    goalType === 'steps' &&
+    progress !== null &&
+    progress < goalValue &&
+    countDaysBetween(endDate, today) <= LATE_SYNC_DAY_COUNT
   );
 }

@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
-
-export default function CommunityRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.community')}>{null}</Screen>;
-}
+export { CommunityScreen as default } from '../../components/community/CommunityScreen';

@@ -1,0 +1,1 @@
+export { GroupForm as default } from '../../../components/groups/GroupForm';

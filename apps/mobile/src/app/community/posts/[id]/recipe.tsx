@@ -1,0 +1,1 @@
+export { PostRecipeScreen as default } from '../../../../components/community/detail/PostRecipeScreen';

@@ -1,0 +1,85 @@
+import type { Member } from '@tarelka/core/community/member';
+import type { ReportTarget } from '@tarelka/core/moderation/report';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommunityFormatters } from '../../../hooks/community/useCommunityFormatters';
+import { setBlocked, useOwnUserId } from '../../../stores/community/memberStore';
+import { showToast } from '../../../stores/toastStore';
+import { IconButton } from '../../ui/Button';
+import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
+import { ReportSheet } from './ReportSheet';
+
+interface ContentMenuProps extends ReportTarget {
+  author: Member | null;
+  /** Listed above Report and Block, which appear for the content of others. */
+  items?: readonly (MenuItem | false)[];
+  /** Shown above the items. */
+  children?: ReactNode;
+}
+
+export function ContentMenu({
+  targetType,
+  targetId,
+  author,
+  items = [],
+  children,
+  onClose,
+}: ContentMenuProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('community');
+  const { formatName } = useCommunityFormatters();
+  const [isReporting, setIsReporting] = useState(false);
+  const isOwn = useOwnUserId() === author?.id;
+  if (isReporting) return <ReportSheet target={{ targetType, targetId }} onClose={onClose} />;
+
+  async function blockMember(member: Member): Promise<void> {
+    await setBlocked(member.id, true);
+    showToast({
+      message: t('block.done', { name: formatName(member) }),
+      onUndo: () => setBlocked(member.id, false),
+    });
+  }
+
+  const safetyItems: (MenuItem | null)[] = [
+    {
+      title: t(`report.titles.${targetType}`),
+      icon: 'flag-outline',
+      keepsMenuOpen: true,
+      onPress: () => setIsReporting(true),
+    },
+    author && {
+      title: t('block.action', { name: formatName(author) }),
+      subtitle: t('block.hint'),
+      icon: 'ban',
+      isDestructive: true,
+      onPress: () => blockMember(author),
+    },
+  ];
+  return (
+    <MenuSheet
+      title={t(`menus.${targetType}`)}
+      items={[...items, ...(isOwn ? [] : safetyItems)].flatMap((item) => item || [])}
+      onClose={onClose}
+    >
+      {children}
+    </MenuSheet>
+  );
+}
+
+export function ContentMenuButton(props: ContentMenuProps): ReactElement {
+  const { t } = useTranslation('community');
+  // A list reuses this component for other items, so the state names its target.
+  const [openTargetId, setOpenTargetId] = useState<string | null>(null);
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="secondary"
+        label={t(`menus.${props.targetType}`)}
+        onPress={() => setOpenTargetId(props.targetId)}
+      />
+      {openTargetId === props.targetId && (
+        <ContentMenu {...props} onClose={() => setOpenTargetId(null)} />
+      )}
+    </>
+  );
+}

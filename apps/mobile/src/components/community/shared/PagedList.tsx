@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { useAction } from '../../../hooks/useAction';
+import { translateError } from '../../../i18n/translateError';
+import { reloadAllQueries, type PagedResult } from '../../../stores/community/serverQueries';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Layout';
+import { Notice } from '../../ui/Notice';
+import { QueryView } from '../../ui/QueryView';
+import { Skeleton } from '../../ui/Skeleton';
+
+/** A new item is inserted at the top, where it must be visible. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface PagedListProps<Item> {
+  query: PagedResult<Item>;
+  header?: ReactNode;
+  emptyState?: ReactNode;
+  /** The usual height of an item, for the skeleton. */
+  itemHeight?: number;
+  children: (item: Item, index: number) => ReactNode;
+}
+
+/** A padded list that fills its parent, loads pages while scrolling and reloads on a pull. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  header,
+  emptyState,
+  itemHeight = 64,
+  children,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const refresh = useAction(reloadAllQueries);
+  return (
+    <FlashList
+      data={query.data ?? []}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <Column gap="md" style={styles.item}>
+          {children(item, index)}
+        </Column>
+      )}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={refresh.run}
+      refreshing={refresh.isPending}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={styles.item}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListFooterComponent={
+        <Column gap="md" style={styles.footer}>
+          <QueryView query={query} skeletonHeights={[itemHeight, itemHeight]}>
+            {(items) => items.length === 0 && emptyState}
+          </QueryView>
+          {query.isLoadingMore && <Skeleton heights={[itemHeight]} />}
+          {query.data && query.error ? (
+            <Notice tone="warning" message={translateError(query.error)}>
+              <Button variant="text" label={t('actions.retry')} onPress={query.refetch} />
+            </Notice>
+          ) : null}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: 72 },
+});
