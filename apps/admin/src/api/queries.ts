@@ -25,16 +25,12 @@ export function useEndpointQuery<Definition extends Endpoint>(
   });
 }
 
-/** Reloads every visible query after a successful call. */
 export function useEndpointMutation<Definition extends Endpoint>(
   endpoint: Definition,
   onSuccess?: (response: EndpointResponse<Definition>) => void,
 ): UseMutationResult<EndpointResponse<Definition>, Error, EndpointInput<Definition>> {
   return useMutation({
     mutationFn: (input: EndpointInput<Definition>) => callEndpoint(endpoint, input),
-    async onSuccess(response) {
-      await queryClient.invalidateQueries();
-      onSuccess?.(response);
-    },
+    onSuccess,
   });
 }

@@ -7,6 +7,7 @@ import { Header } from './Header';
 import { SignInForm } from './SignInForm';
 import { EmptyState } from './ui/EmptyState';
 import { QueryView } from './ui/QueryView';
+import { Workspace } from './Workspace';
 
 function ModeratorGate(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ function ModeratorGate(): ReactElement {
     <QueryView query={useEndpointQuery(getAccountEndpoint, {})}>
       {({ role, email }) =>
         role === 'moderator' ? (
-          <h1>{email}</h1>
+          <Workspace />
         ) : (
           <EmptyState title={t('noAccess.title')} message={t('noAccess.message', { email })} />
         )

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../stores/accountStore';
-import { Avatar } from '../ui/Avatar';
+import { OwnAvatar } from '../community/members/OwnAvatar';
 import { Touchable } from '../ui/Touchable';
 
 export function AccountButton(): ReactElement {
@@ -14,7 +13,7 @@ export function AccountButton(): ReactElement {
       onPress={() => router.push('/settings')}
       style={styles.button}
     >
-      <Avatar name={useAccount().data?.name} />
+      <OwnAvatar />
     </Touchable>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../stores/accountStore';
 import { AiConsentRow } from '../ai/AiConsentRow';
+import { OwnAvatar } from '../community/members/OwnAvatar';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { Section } from '../ui/Card';
 import { ListGroup, ListRow } from '../ui/List';
 import { Screen } from '../ui/Screen';
@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
       <ListGroup>
         <ListRow
           testID="profile-row"
-          leading={<Avatar name={account?.name} size={52} />}
+          leading={<OwnAvatar size={52} />}
           title={account?.name || t('profile.title')}
           subtitle={account?.email}
           onPress={() => router.push('/settings/profile')}

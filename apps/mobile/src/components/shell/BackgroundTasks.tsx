@@ -3,6 +3,7 @@ import { useBarcodeQueue } from '../../hooks/barcode/useBarcodeQueue';
 import { useCatalogLoading } from '../../hooks/catalog/useCatalogLoading';
 import { useNameIndexing } from '../../hooks/catalog/useNameIndexing';
 import { useStepReporting } from '../../hooks/challenges/useStepReporting';
+import { useCommunityUpdates } from '../../hooks/community/useCommunityUpdates';
 import { useHealthRefresh } from '../../hooks/health/useHealthRefresh';
 import { useMediaUploads } from '../../hooks/media/useMediaUploads';
 import { usePlanValidation } from '../../hooks/planning/usePlanValidation';
@@ -24,6 +25,7 @@ export function BackgroundTasks(): null {
   useIncomingShare();
   usePlanValidation();
   useHealthRefresh();
+  useCommunityUpdates();
   useStepReporting();
   useReminderScheduling();
   useWidgetRefresh();

@@ -1,12 +1,32 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { useMediaUri } from '../../stores/media/mediaUriStore';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Decorative: the first letter of `name`, or a silhouette without one. */
-export function Avatar({ name, size = 36 }: { name?: string; size?: number }): ReactElement {
+function AvatarPhoto({ mediaId }: { mediaId: string }): ReactElement | null {
+  const uri = useMediaUri(mediaId);
+  if (!uri) return null;
+  return (
+    <Image
+      source={{ uri, cacheKey: mediaId }}
+      recyclingKey={mediaId}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+interface AvatarProps {
+  name?: string;
+  mediaId?: string | null;
+  size?: number;
+}
+
+/** Decorative: the photo once it loads, else the first letter of `name`, else a silhouette. */
+export function Avatar({ name, mediaId, size = 36 }: AvatarProps): ReactElement {
   const { tints } = useTheme();
   const [initial] = name ?? '';
   return (
@@ -25,10 +45,16 @@ export function Avatar({ name, size = 36 }: { name?: string; size?: number }): R
       ) : (
         <Icon name="person" size={size / 2} color="accent" />
       )}
+      {mediaId ? <AvatarPhoto mediaId={mediaId} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    overflow: 'hidden',
+  },
 });

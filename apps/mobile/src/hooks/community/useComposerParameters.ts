@@ -24,7 +24,7 @@ export function useComposerParameters(): ComposerParameters {
     type,
     dayCount,
   } = useLocalSearchParams<RouteParameters>();
-  const [section] = useSectionParameters();
+  const section = useSectionParameters();
   const defaultSources: ComposerParameters['defaultSources'] = {
     recipe: { kind: 'recipe', recipeId },
     meal: { kind: 'meal', ...section },

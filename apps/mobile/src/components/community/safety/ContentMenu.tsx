@@ -13,6 +13,8 @@ interface ContentMenuProps extends ReportTarget {
   author: Member | null;
   /** Listed above Report and Block, which appear for the content of others. */
   items?: readonly (MenuItem | false)[];
+  /** Pass false for the user's own content that has no `author`. */
+  isReportable?: boolean;
   /** Shown above the items. */
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ export function ContentMenu({
   targetId,
   author,
   items = [],
+  isReportable = true,
   children,
   onClose,
 }: ContentMenuProps & { onClose: () => void }): ReactElement {
@@ -57,7 +60,9 @@ export function ContentMenu({
   return (
     <MenuSheet
       title={t(`menus.${targetType}`)}
-      items={[...items, ...(isOwn ? [] : safetyItems)].flatMap((item) => item || [])}
+      items={[...items, ...(isReportable && !isOwn ? safetyItems : [])].flatMap(
+        (item) => item || [],
+      )}
       onClose={onClose}
     >
       {children}

@@ -13,6 +13,7 @@ import { BadgeIcon } from '../../rewards/BadgeIcon';
 import { AppText } from '../../ui/AppText';
 import { Avatar } from '../../ui/Avatar';
 import { Column, Row } from '../../ui/Layout';
+import { Touchable } from '../../ui/Touchable';
 
 interface MemberProps {
   /** Null for a deleted account. */

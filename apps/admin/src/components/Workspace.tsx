@@ -1,0 +1,40 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChallengesPage } from './events/ChallengesPage';
+import { ContestsPage } from './events/ContestsPage';
+import { AuditPage } from './moderation/AuditPage';
+import { ReportsPage } from './moderation/ReportsPage';
+import { SuspendedPage } from './moderation/SuspendedPage';
+
+const PAGES = {
+  reports: ReportsPage,
+  contests: ContestsPage,
+  challenges: ChallengesPage,
+  suspended: SuspendedPage,
+  audit: AuditPage,
+};
+const PAGE_NAMES = Object.keys(PAGES) as (keyof typeof PAGES)[];
+
+function subscribeToHash(listener: () => void): () => void {
+  addEventListener('hashchange', listener);
+  return () => removeEventListener('hashchange', listener);
+}
+
+export function Workspace(): ReactElement {
+  const { t } = useTranslation();
+  const hash = useSyncExternalStore(subscribeToHash, () => location.hash);
+  const pageName = PAGE_NAMES.find((name) => hash === `#${name}`) ?? 'reports';
+  const Page = PAGES[pageName];
+  return (
+    <>
+      <nav>
+        {PAGE_NAMES.map((name) => (
+          <a key={name} href={`#${name}`} aria-current={name === pageName && 'page'}>
+            {t(`pages.${name}`)}
+          </a>
+        ))}
+      </nav>
+      <Page />
+    </>
+  );
+}
