@@ -8,7 +8,7 @@ import {
   createPostEndpoint,
   setPostReactionEndpoint,
 } from '@tarelka/core/community/postEndpoints';
-import { createWeeklyContest } from '@tarelka/core/contests/contest';
+import { createWeeklyContest } from '@tarelka/core/contests/weeklyContest';
 import { castVoteEndpoint, pickWinnerEndpoint } from '@tarelka/core/contests/endpoints';
 import { createFoodDraft } from '@tarelka/core/diary/entry';
 import { reportEndpoints } from '@tarelka/core/moderation/report';

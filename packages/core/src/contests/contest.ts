@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { announcementSchema } from '../challenges/challenge';
-import { addDays, instantSchema, type LocalDate } from '../common/dates';
+import { instantSchema } from '../common/dates';
 import { recipeCardSchema } from '../community/cards';
 import { authorSchema } from '../community/member';
 
@@ -46,19 +46,4 @@ export type Contest = z.infer<typeof contestSchema>;
 
 export function isContestFull({ kind, entryCount }: Pick<Contest, 'kind' | 'entryCount'>): boolean {
   return kind === 'battle' && entryCount >= BATTLE_ENTRY_COUNT;
-}
-
-/** Runs for seven days from 00:00 UTC of `weekStart`. */
-export function createWeeklyContest(weekStart: LocalDate): ContestDefinition {
-  return {
-    kind: 'recipeOfWeek',
-    title: { en: 'Recipe of the week', ru: 'Рецепт недели' },
-    description: {
-      en: 'Share the best thing you cooked this week. Clear steps and your own photo help.',
-      ru: 'Поделитесь лучшим, что вы приготовили на этой неделе. Понятные шаги и своё фото будут плюсом.',
-    },
-    prizeMonthCount: 1,
-    startsAt: `${weekStart}T00:00:00.000Z`,
-    endsAt: `${addDays(weekStart, 7)}T00:00:00.000Z`,
-  };
 }

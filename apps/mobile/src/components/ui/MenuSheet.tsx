@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { IconName } from './Icon';
 import { ListGroup, ListRow } from './List';
 import { Sheet } from './Sheet';
@@ -18,10 +18,12 @@ interface MenuSheetProps {
   title: string;
   items: readonly MenuItem[];
   onClose: () => void;
+  /** Shown above the items. */
+  children?: ReactNode;
 }
 
 /** A sheet of actions that closes before the chosen action runs. */
-export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+export function MenuSheet({ title, items, onClose, children }: MenuSheetProps): ReactElement {
   function selectItem(item: MenuItem): unknown {
     if (!item.keepsMenuOpen) onClose();
     return item.onPress();
@@ -29,6 +31,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactEleme
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <ListGroup>
         {items.map((item) => (
           <ListRow key={item.title} {...item} trailing={null} onPress={() => selectItem(item)} />

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tarelka/core/api/errors';
 import type { Post, PostInput } from '@tarelka/core/community/post';
 import {
-  createWeeklyContest,
   isContestFull,
   type Contest,
   type ContestDefinition,
 } from '@tarelka/core/contests/contest';
+import { createWeeklyContest } from '@tarelka/core/contests/weeklyContest';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../serverModule';
 import { listDueWeekStarts } from '../challenges/schedule';

@@ -61,7 +61,7 @@ interface CommentRowProps {
 export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const { formatName, formatTimestamp } = useCommunityFormatters();
-  const [editedComment, setEditedComment] = useState<PostComment | null>(null);
+  const [isEditing, setIsEditing] = useState(false);
   const userId = useOwnUserId();
   const { id, author, addressee, body } = comment;
   const isOwn = author?.id === userId;
@@ -85,7 +85,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps):
             isOwn && {
               title: t('common:actions.edit'),
               icon: 'create-outline',
-              onPress: () => setEditedComment(comment),
+              onPress: () => setIsEditing(true),
             },
             (isOwn || postAuthorId === userId) && {
               title: t('common:actions.delete'),
@@ -103,9 +103,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps):
         {addressee && <AppText color="accent">{`${formatName(addressee)}, `}</AppText>}
         {body}
       </AppText>
-      {editedComment && (
-        <EditCommentSheet comment={editedComment} onClose={() => setEditedComment(null)} />
-      )}
+      {isEditing && <EditCommentSheet comment={comment} onClose={() => setIsEditing(false)} />}
     </Column>
   );
 }

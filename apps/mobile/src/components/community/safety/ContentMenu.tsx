@@ -72,19 +72,16 @@ export function ContentMenu({
 
 export function ContentMenuButton(props: ContentMenuProps): ReactElement {
   const { t } = useTranslation('community');
-  // A list reuses this component for other items, so the state names its target.
-  const [openTargetId, setOpenTargetId] = useState<string | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         color="secondary"
         label={t(`menus.${props.targetType}`)}
-        onPress={() => setOpenTargetId(props.targetId)}
+        onPress={() => setIsOpen(true)}
       />
-      {openTargetId === props.targetId && (
-        <ContentMenu {...props} onClose={() => setOpenTargetId(null)} />
-      )}
+      {isOpen && <ContentMenu {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

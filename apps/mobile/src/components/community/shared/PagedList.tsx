@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
 import { translateError } from '../../../i18n/translateError';
@@ -12,14 +11,13 @@ import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
 
-/** A new item is inserted at the top, where it must be visible. */
-const SCROLL_ANCHORING = { disabled: true };
+const RENDERED_SCREEN_COUNT = 7;
 
 interface PagedListProps<Item> {
   query: PagedResult<Item>;
   header?: ReactNode;
   emptyState?: ReactNode;
-  /** The usual height of an item, for the skeleton. */
+  /** The usual height of an item, for the skeleton and the first render. */
   itemHeight?: number;
   children: (item: Item, index: number) => ReactNode;
 }
@@ -33,10 +31,11 @@ export function PagedList<Item extends { id: string }>({
   children,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const refresh = useAction(reloadAllQueries);
   return (
-    <FlashList
-      data={query.data ?? []}
+    <FlatList
+      data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <Column gap="md" style={styles.item}>
@@ -44,7 +43,8 @@ export function PagedList<Item extends { id: string }>({
         </Column>
       )}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      initialNumToRender={Math.ceil(height / itemHeight)}
+      windowSize={RENDERED_SCREEN_COUNT}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       onRefresh={refresh.run}
