@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { groupBy } from '@tarelka/core/common/collections';
 import { getSessionKcal, type TrainingSession } from '@tarelka/core/workouts/sessions';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useHealthFormatters } from '../../hooks/health/useHealthFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -59,10 +58,9 @@ export function SessionHistory({
       />
     );
   return (
-    <FlashList
+    <FlatList
       data={days}
       keyExtractor={([date]) => date}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       renderItem={({ item: [date, daySessions] }) => (
         <View style={styles.day}>
