@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { submitPurchaseEndpoint } from '@tarelka/core/billing/endpoints';
-import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
+import { DAY_MS } from '@tarelka/core/common/clock';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { answerOnboarding, signIn } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
@@ -10,13 +9,8 @@ test(
   'a gift is refused for its sender, extends the recipient’s Premium and becomes redeemed',
   { tag: '@acceptance' },
   async ({ server, openApp }) => {
-    const [sender, recipient] = [
-      await server.createUser({ name: 'Anna' }),
-      await server.createUser(),
-    ];
-    await recipient.callEndpoint(submitPurchaseEndpoint, {
-      body: createFakeReceipt('monthly', recipient.id),
-    });
+    const sender = await server.createUser({ name: 'Anna' });
+    const recipient = await server.createUser({ premiumUntil: new Date(Date.now() + 30 * DAY_MS) });
     const page = await openApp({
       user: sender,
       path: '/gifts',

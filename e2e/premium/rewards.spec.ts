@@ -1,7 +1,10 @@
+import { joinChallengeEndpoint } from '@tarelka/core/challenges/endpoints';
 import { getLocalDate } from '@tarelka/core/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { createSampleChallenge } from '@tarelka/dev-server/sampleCommunity';
 import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { getButton, getVisibleText } from '../support/actions';
+import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 
 test('points follow the diary live, buy a badge and appear in the history', async ({
@@ -14,7 +17,7 @@ test('points follow the diary live, buy a badge and appear in the history', asyn
   const balance = page.getByTestId('points-balance');
   await getButton(page, /^Rewards/).click();
   await getButton(page, 'Sprout, 30 points').click();
-  await expect(getVisibleText(page, 'You need 10 points more.')).toBeVisible();
+  await expect(getVisibleText(page, /^10 points to go/)).toBeVisible();
   await expect(getButton(page, 'Redeem for 30 points')).toBeDisabled();
 
   const entry = createSampleEntry({ date: getLocalDate(Date.now()) });
@@ -35,3 +38,31 @@ test('points follow the diary live, buy a badge and appear in the history', asyn
     /Challenge completed\+20$/,
   ]);
 });
+
+test(
+  'a completed challenge adds 20 points exactly once, also after a restart',
+  { tag: '@acceptance' },
+  async ({ server, openApp }) => {
+    const user = await server.createUser({ name: 'Anna', termsAccepted: true });
+    const id = await createSampleChallenge(server.context, { goalType: 'water', goalValue: 500 });
+    await user.callEndpoint(joinChallengeEndpoint, { params: { id } });
+    const page = await openApp({ user });
+
+    for (const [glassCount, expectedBalance] of [
+      [1, 0],
+      [2, 20],
+      [3, 20],
+    ]) {
+      await page.goto('/');
+      await getButton(page, 'Add a glass of water').click();
+      await expect
+        .poll(() => listServerValues(server, 'waterLogs', user.id))
+        .toHaveLength(glassCount);
+      expect((await user.getSessionUser()).points).toBe(expectedBalance);
+    }
+    await page.goto('/rewards');
+    await expect(page.getByTestId('points-balance')).toHaveText('20');
+    await page.getByRole('tab', { name: 'History' }).click();
+    await expect(page.getByTestId('points-row')).toHaveText([/Challenge completed\+20$/]);
+  },
+);

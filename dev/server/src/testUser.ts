@@ -27,6 +27,7 @@ import {
   findSessionUser,
   type SessionUser,
 } from '@tarelka/server/modules/auth/sessionRepository';
+import { premiumGrants } from '@tarelka/server/modules/premium/tables';
 import { writeRecords, type RecordWrite } from '@tarelka/server/modules/sync/serverRecords';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
@@ -137,6 +138,11 @@ export async function createTestUser(
       .update(users)
       .set({ email, ...columns })
       .where(eq(users.id, id));
+    // A later gift, prize or purchase derives `premiumUntil` from the grants again.
+    if (columns.premiumUntil && columns.premiumUntil > now) {
+      const grant = { source: 'prize', refId: randomUUID(), endsAt: columns.premiumUntil } as const;
+      await transaction.insert(premiumGrants).values({ ...grant, userId: id, startsAt: now });
+    }
     return buildTestUser(server, id, email, await createSession(transaction, id, now));
   });
   if (profile !== null)

@@ -1,3 +1,4 @@
+import { ApiError } from '@tarelka/core/api/errors';
 import { findPlanId, PLANS } from '@tarelka/core/billing/plans';
 import { addMonths } from '@tarelka/core/premium/grants';
 import { FAKE_TOKEN_PATTERN } from '@tarelka/dev-fakes/fakeReceipt';
@@ -23,7 +24,8 @@ const fakeStoreVerifier: StoreVerifier = {
     const payments = [{ id: 'first', startsAtMs, endsAtMs, isRefunded: false }];
     return { id: purchaseToken, plan, accountId, isRenewing: !isGift, payments };
   },
-  readNotification: async () => ({}),
+  readNotification: () =>
+    Promise.reject(new ApiError(403, 'forbidden', 'the fake store sends no notifications')),
 };
 
 export function createBillingOverrides(services: ServerServices): Partial<ServerServices> {

@@ -26,7 +26,6 @@ export function GiftCodeSheet({ onClose }: { onClose: () => void }): ReactElemen
         label={t('code.label')}
         value={text}
         error={isSubmitted && !code ? t('code.invalid') : null}
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"

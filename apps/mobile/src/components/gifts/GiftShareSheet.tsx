@@ -1,7 +1,7 @@
 import type { Gift } from '@tarelka/core/gifts/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useInstantDateFormatter } from '../../hooks/premium/useInstantDateFormatter';
 import { shareText } from '../../stores/sharingActions';
 import { PremiumHero } from '../premium/PremiumHero';
 import { AppText } from '../ui/AppText';
@@ -17,14 +17,14 @@ export function GiftShareSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('gifts');
-  const { formatTime } = useFormatters();
+  const formatDate = useInstantDateFormatter();
   const name = t('name', { count: gift.months });
   return (
     <Sheet title={t('share.title')} onClose={onClose}>
       <PremiumHero
         icon="gift"
         title={name}
-        message={t('share.message', { date: formatTime(gift.expiresAt, 'LL') })}
+        message={t('share.message', { date: formatDate(gift.expiresAt) })}
       />
       <Card>
         <AppText testID="gift-link" selectable variant="small" color="secondary">

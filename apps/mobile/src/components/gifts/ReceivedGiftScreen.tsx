@@ -1,9 +1,9 @@
 import { getErrorCode } from '@tarelka/core/api/errors';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInstantDateFormatter } from '../../hooks/premium/useInstantDateFormatter';
 import { navigateBack } from '../../hooks/navigation';
 import { useAction } from '../../hooks/useAction';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useAccount } from '../../stores/accountStore';
 import { redeemGift, useGiftPreview } from '../../stores/gifts/giftStore';
 import { showErrorToast } from '../../stores/toastStore';
@@ -30,7 +30,7 @@ function findRefusal(error: unknown): (typeof REFUSAL_CODES)[number] | undefined
 
 export function ReceivedGiftScreen({ code }: { code: string }): ReactElement {
   const { t } = useTranslation(['gifts', 'premium', 'common']);
-  const { formatTime } = useFormatters();
+  const formatDate = useInstantDateFormatter();
   const premiumUntil = useAccount().data?.premiumUntil;
   const preview = useGiftPreview(code);
   const [isRedeemed, setIsRedeemed] = useState(false);
@@ -55,7 +55,7 @@ export function ReceivedGiftScreen({ code }: { code: string }): ReactElement {
           title={t('received.done')}
           message={
             premiumUntil
-              ? t('premium:status.until', { date: formatTime(premiumUntil, 'LL') })
+              ? t('premium:status.until', { date: formatDate(premiumUntil) })
               : t('premium:activated')
           }
         />

@@ -2,8 +2,8 @@ import type { Gift } from '@tarelka/core/gifts/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../constants/theme';
+import { useInstantDateFormatter } from '../../hooks/premium/useInstantDateFormatter';
 import { useAction } from '../../hooks/useAction';
-import { useFormatters } from '../../hooks/useFormatters';
 import { reissueGift } from '../../stores/gifts/giftStore';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/List';
@@ -17,7 +17,7 @@ const APPEARANCE_BY_STATUS: Record<Gift['status'], { icon: IconName; iconColor: 
 
 export function SentGiftRow({ gift, onShare }: { gift: Gift; onShare: () => void }): ReactElement {
   const { t } = useTranslation('gifts');
-  const { formatTime } = useFormatters();
+  const formatDate = useInstantDateFormatter();
   const { id, status, months, redeemedAt, expiresAt } = gift;
   const sharing = useAction(async () => {
     if (status === 'expired') await reissueGift(id);
@@ -28,7 +28,7 @@ export function SentGiftRow({ gift, onShare }: { gift: Gift; onShare: () => void
       {...APPEARANCE_BY_STATUS[status]}
       testID="gift-row"
       title={t('name', { count: months })}
-      subtitle={t(`statuses.${status}`, { date: formatTime(redeemedAt ?? expiresAt, 'll') })}
+      subtitle={t(`statuses.${status}`, { date: formatDate(redeemedAt ?? expiresAt) })}
       onPress={status === 'pending' || status === 'expired' ? sharing.run : undefined}
     />
   );

@@ -5,9 +5,9 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInstantDateFormatter } from '../../hooks/premium/useInstantDateFormatter';
 import { useRestoreAction } from '../../hooks/premium/useRestoreAction';
 import { usePointsFormatter } from '../../hooks/rewards/usePointsFormatter';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { useAccount } from '../../stores/accountStore';
 import { getBillingService, usePlanStatus } from '../../stores/premium/billingStore';
@@ -33,7 +33,7 @@ function PlanCard({
   subscription: PlanStatus['subscription'] | undefined;
 }): ReactElement {
   const { t } = useTranslation('premium');
-  const { formatTime } = useFormatters();
+  const formatDate = useInstantDateFormatter();
   const { colors } = useTheme();
   const premiumUntil = useAccount().data?.premiumUntil;
   const isPremium = useIsPremium();
@@ -49,7 +49,7 @@ function PlanCard({
           <AppText variant="title">{t(isPremium ? 'status.premium' : 'status.free')}</AppText>
           <AppText variant="small" color="secondary">
             {isPremium && premiumUntil
-              ? t('status.until', { date: formatTime(premiumUntil, 'LL') })
+              ? t('status.until', { date: formatDate(premiumUntil) })
               : t('status.freeMessage')}
           </AppText>
         </Column>
@@ -59,7 +59,7 @@ function PlanCard({
           {t(subscription.isRenewing ? 'status.renewing' : 'status.ending', {
             plan: t(`plans.${subscription.plan}`),
             store: t(`stores.${subscription.store}`),
-            date: formatTime(subscription.expiresAt, 'LL'),
+            date: formatDate(subscription.expiresAt),
           })}
         </AppText>
       )}

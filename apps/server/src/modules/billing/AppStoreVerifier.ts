@@ -24,7 +24,7 @@ const GRACE_PERIOD: Status.BILLING_GRACE_PERIOD = 4;
 const AUTO_RENEW_ON: AutoRenewStatus.ON = 1;
 
 /** The clients of one App Store environment. */
-export interface AppStoreClients {
+interface AppStoreClients {
   verifier: SignedDataVerifier;
   api: Pick<AppStoreServerAPIClient, 'getTransactionInfo' | 'getAllSubscriptionStatuses'>;
 }

@@ -81,7 +81,7 @@ export function registerGiftPage(server: FastifyInstance, context: ServerContext
       });
       const body = renderHtml`<h1>${messages.title}</h1>
         ${gift.senderName ? renderHtml`<p class="secondary">${messages.sender}: ${gift.senderName}</p>` : null}
-        <div class="card"><strong>Tarelka Premium · ${duration}</strong><br>${messages.description}</div>
+        <div class="card"><strong>${duration} Premium</strong><br>${messages.description}</div>
         <a class="button" href="${buildAppLink('gift', gift.code)}">${messages.action}</a>
         <p class="secondary">${messages.hint}</p>
         <p class="secondary">${messages.expiry} ${expiryDate}</p>`;
