@@ -1,8 +1,9 @@
 import type { LocalDate } from '@tarelka/core/common/dates';
+import type { DiarySection } from '@tarelka/core/diary/entry';
 import type { Meal } from '@tarelka/core/diary/meals';
 import type { Candidate } from '@tarelka/core/review/candidates';
 import { findNextMeal, MIN_BUDGET_KCAL, type Suggestion } from '@tarelka/core/review/suggestions';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayProgress } from '../../hooks/diary/useDayProgress';
 import { useSuggestions, type SuggestionList } from '../../hooks/review/useSuggestions';
@@ -19,6 +20,25 @@ import { ListGroup } from '../ui/List';
 import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
 import { SuggestionRow } from './SuggestionRow';
+
+interface SuggestionGroupProps extends DiarySection {
+  suggestions: readonly Suggestion[];
+  testID: string;
+}
+
+const SuggestionGroup = memo(function SuggestionGroup({
+  suggestions,
+  testID,
+  ...section
+}: SuggestionGroupProps): ReactElement {
+  return (
+    <ListGroup testID={testID}>
+      {suggestions.map((suggestion) => (
+        <SuggestionRow key={suggestion.id} suggestion={suggestion} section={section} />
+      ))}
+    </ListGroup>
+  );
+});
 
 interface SuggestionSectionProps {
   date: LocalDate;
@@ -47,20 +67,6 @@ export function SuggestionSection({ date, meal, day }: SuggestionSectionProps): 
     else if (candidates) setAiCandidates([...aiCandidates, ...candidates]);
   });
 
-  function renderRows(suggestions: readonly Suggestion[], testID: string): ReactElement {
-    return (
-      <ListGroup testID={testID}>
-        {suggestions.map((suggestion) => (
-          <SuggestionRow
-            key={`${suggestion.portion.kind}:${suggestion.id}`}
-            suggestion={suggestion}
-            section={section}
-          />
-        ))}
-      </ListGroup>
-    );
-  }
-
   function renderList(list: SuggestionList): ReactNode {
     if (list.ruleSuggestions.length === 0) return <Notice message={t('suggestions.none')} />;
     return (
@@ -68,10 +74,14 @@ export function SuggestionSection({ date, meal, day }: SuggestionSectionProps): 
         <AppText variant="small" color="secondary">
           {t(`suggestions.intro.${section.meal}`, { kcal: formatKcal(remainingKcal) })}
         </AppText>
-        {renderRows(list.ruleSuggestions, 'suggestions')}
+        <SuggestionGroup testID="suggestions" suggestions={list.ruleSuggestions} {...section} />
         {list.aiSuggestions.length > 0 && (
           <Section title={t('suggestions.aiTitle')}>
-            {renderRows(list.aiSuggestions, 'ai-suggestions')}
+            <SuggestionGroup
+              testID="ai-suggestions"
+              suggestions={list.aiSuggestions}
+              {...section}
+            />
           </Section>
         )}
         <Button
