@@ -9,6 +9,8 @@ const IRREGULAR_FORMS: Record<string, string> = {
   half: 'halves',
   pate: 'pate pates',
   bare: 'bare',
+  bitters: 'bitters',
+  pasty: 'pasty pasties',
   cane: 'cane canes',
   яйц: 'яиц яичко яичка яички',
   чай: 'чая чаю чаем чае чаи',

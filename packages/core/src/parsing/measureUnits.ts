@@ -91,7 +91,7 @@ export const MEASURE_UNITS = {
   ),
   bag: defineContainer('bag pouch', 'package'),
   box: defineContainer('box carton коробка коробочка', 'package'),
-  tub: defineContainer('tub container контейнер', 'package'),
+  tub: defineContainer('tub container pot контейнер', 'package'),
   block: defineContainer('block брикет', 'package', 'bar'),
 
   piece: defineCount(
@@ -108,7 +108,7 @@ export const MEASURE_UNITS = {
   plate: defineCount('plate plateful тарелка тарелок тарелочка', undefined, 'plate', 'bowl'),
   bar: defineCount('bar плитка плиток', undefined, 'bar', 'piece'),
   slice: defineCount(
-    'slice rasher ломтик ломоть ломтя кусок куска кусочек кусочка слайс кружочек кружочка',
+    'slice sl rasher ломтик ломоть ломтя кусок куска кусочек кусочка слайс кружочек кружочка',
     30,
     'slice',
     'piece',
@@ -138,6 +138,8 @@ export const MEASURE_UNITS = {
   leaf: defineCount('leaf leaves лист листа листьев листик листочек', 2, 'leaf', 'piece'),
   sheet: defineCount('sheet пласт пластина', 20, 'piece', 'leaf'),
   loaf: defineCount('loaf loaves буханка', 500),
+  sleeve: defineCount('sleeve', 100),
+  rack: defineCount('rack', 420),
   envelope: defineCount('envelope', 7, 'package'),
   sachet: defineCount('sachet пакетик пак', 10, 'package'),
   knob: defineCount('knob', 15),

@@ -2,11 +2,12 @@ import { clampNumber } from '../common/numbers';
 import { ENTRY_RANGE_GRAMS, isValidEntryAmount } from '../diary/entryContent';
 import { createGramAmount, getAmountGrams } from '../foods/amount';
 import { createLexicon, type Lexicon } from './matching/lexicon';
+import type { FoodMatch } from './matching/matchFood';
 import { composeItems } from './meal/composeItems';
 import type { DraftItem } from './meal/dish';
 import { groupDishes } from './meal/groupDishes';
-import { listMentions, type Mention } from './meal/mentions';
-import { getPhraseRange } from './meal/phrase';
+import { listMentions } from './meal/mentions';
+import { getPhraseRange, type Mention } from './meal/phrase';
 import {
   MAX_PARSED_TEXT_LENGTH,
   type MatchConfidence,
@@ -16,17 +17,28 @@ import {
 } from './parserTypes';
 import { hasRussianAdjectiveEnding, isCyrillic } from './text/terms';
 import type { TextRange } from './text/tokens';
-import { isVagueNoun } from './vocabulary/foodClasses';
+import { isCompositeDish, isVagueNoun } from './vocabulary/foodClasses';
 import { isContentWord } from './vocabulary/wordClasses';
 
 const MAX_EXCESS_PREVIEW_LENGTH = 100;
 
-function rateItem({ match, amount, isEstimated }: DraftItem): MatchConfidence {
-  if (getAmountGrams(amount) > ENTRY_RANGE_GRAMS.max) return 'low';
+/** True for "rabbit pie" as any pie: the match leaves out the food that defines the dish. */
+function isSubstituteDish({ head, unexplainedWords }: FoodMatch, lexicon: Lexicon): boolean {
+  return (
+    isCompositeDish(head) &&
+    unexplainedWords.some(({ term }) =>
+      lexicon.listNames(term).some(({ words }) => words.length === 1),
+    )
+  );
+}
+
+function rateItem({ match, amount, isEstimated }: DraftItem, lexicon: Lexicon): MatchConfidence {
+  if (getAmountGrams(amount) > ENTRY_RANGE_GRAMS.max || isSubstituteDish(match, lexicon))
+    return 'low';
   return isEstimated && match.confidence === 'high' ? 'medium' : match.confidence;
 }
 
-function createItem(draft: DraftItem, text: string): ParsedMealItem {
+function createItem(draft: DraftItem, text: string, lexicon: Lexicon): ParsedMealItem {
   const { food, amount, isAmountStated, start, end } = draft;
   const validAmount = isValidEntryAmount(amount)
     ? amount
@@ -38,7 +50,7 @@ function createItem(draft: DraftItem, text: string): ParsedMealItem {
     food,
     amount: validAmount,
     isAmountStated,
-    confidence: rateItem(draft),
+    confidence: rateItem(draft, lexicon),
   };
 }
 
@@ -66,7 +78,7 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   );
   const items = groupDishes(mentions, lexicon)
     .flatMap((dish) => composeItems(dish, lexicon))
-    .map((draft) => createItem(draft, text));
+    .map((draft) => createItem(draft, text, lexicon));
   const unrecognized = mentions
     .flatMap((mention) => listUnrecognizedRanges(mention, lexicon))
     .map(({ start, end }) => text.slice(start, end));

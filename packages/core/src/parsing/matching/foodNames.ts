@@ -2,6 +2,7 @@ import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord, readConnector, type Relation } from '../vocabulary/connectors';
+import { isVagueNoun } from '../vocabulary/foodClasses';
 import { classifyToken, isContentWord, negateWord, type Word } from '../vocabulary/wordClasses';
 
 /** One name or synonym of a food. */
@@ -11,6 +12,9 @@ export interface FoodName {
   words: Word[];
   /** The term of the noun that says what the food is: "juice" in "apple juice with pulp". */
   head: string;
+  hasVagueHead: boolean;
+  /** The content terms of all of the food's names. */
+  foodTerms: ReadonlySet<string>;
   /** The first connector of a name such as "macaroni and cheese" or "чай с сахаром". */
   connector: Relation | undefined;
   /** Lower ranks win ties. */
@@ -29,7 +33,12 @@ export function selectHeadWord(words: readonly Word[]): Word | undefined {
     : lastWord;
 }
 
-export function createFoodName(food: Food, tokens: readonly Token[], rank: number): FoodName {
+export function createFoodName(
+  food: Food,
+  tokens: readonly Token[],
+  rank: number,
+  foodTerms: ReadonlySet<string>,
+): FoodName {
   let words: Word[] = [];
   let headWord: Word | undefined;
   let connector: Relation | undefined;
@@ -51,5 +60,6 @@ export function createFoodName(food: Food, tokens: readonly Token[], rank: numbe
     tokens.slice(1, -2).some(({ text }) => text === 'and') &&
     !tokens.some(({ text }) => text === 'with');
   if (!headWord || hasJoinedModifiers) headWord = selectHeadWord(words.filter(isContentWord));
-  return { food, words, head: headWord?.term ?? '', connector, rank };
+  const head = headWord?.term ?? '';
+  return { food, words, head, hasVagueHead: isVagueNoun(head), foodTerms, connector, rank };
 }

@@ -84,8 +84,10 @@ export function createLexicon({
 
   return {
     catalog,
-    listNames: (term) =>
-      (userIndex.namesByTerm.get(term) ?? []).concat(selectIndex(term).namesByTerm.get(term) ?? []),
+    listNames(term) {
+      const catalogNames = selectIndex(term).namesByTerm.get(term) ?? [];
+      return userIndex.namesByTerm.get(term)?.concat(catalogNames) ?? catalogNames;
+    },
     listFixedNames: (term) =>
       (userIndex.fixedNames.get(term) ?? []).concat(selectIndex(term).fixedNames.get(term) ?? []),
     listTerms: (term) => selectIndex(term).namesByTerm.keys(),

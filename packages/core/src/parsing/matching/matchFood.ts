@@ -70,14 +70,9 @@ function matchSpecificName(
   return isSameKind(specificMatch.name, match.name) ? specificMatch : match;
 }
 
-function createFoodMatch(
-  { name, missingWords, unexplainedWords: words }: NameMatch,
-  lexicon: Lexicon,
-): FoodMatch {
+function createFoodMatch({ name, missingWords, unexplainedWords: words }: NameMatch): FoodMatch {
   const { food, head } = name;
-  const unexplainedWords = words.filter(
-    ({ term }) => !lexicon.listNames(term).some((synonym) => synonym.food === food),
-  );
+  const unexplainedWords = words.filter(({ term }) => !name.foodTerms.has(term));
   const isApproximate =
     missingWords.length > 0 || unexplainedWords.some(({ term }) => !isPlainState(term));
   const confidence = isApproximate ? 'medium' : 'high';
@@ -95,7 +90,7 @@ function matchCuratedFood(
   headWord?: Word,
 ): FoodMatch | null {
   const match = matchSpecificName(words, lexicon, headWord);
-  return match && createFoodMatch(match, lexicon);
+  return match && createFoodMatch(match);
 }
 
 function countUnexplainedContent(match: FoodMatch | null): number {

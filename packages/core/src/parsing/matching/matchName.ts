@@ -1,6 +1,6 @@
 import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
-import { isCompoundHead, isVagueNoun } from '../vocabulary/foodClasses';
+import { isCompoundHead } from '../vocabulary/foodClasses';
 import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { isContentWord, type Word, type WordClass } from '../vocabulary/wordClasses';
 import { selectHeadWord, type FoodName } from './foodNames';
@@ -43,12 +43,15 @@ const SCORE_WEIGHTS = {
   rank: -1e-6,
 };
 const DERIVATION_PREFIX_LENGTH = 4;
+const MIN_STEM_LENGTH = 3;
 
 interface Query {
   words: readonly Word[];
   weightsByTerm: Map<string, number>;
   /** The Russian content words, from which a name's adjective may derive. */
   russianWords: Word[];
+  /** The first letters of `russianWords`; empty for a single word. */
+  derivationPrefixes: Set<string>;
   head: string | undefined;
   headSynonyms: readonly string[];
   percentage: number | undefined;
@@ -85,10 +88,13 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
       weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + weight);
   }
   for (const { term, wordClass } of words) weightsByTerm.set(term, MATCHED_WEIGHTS[wordClass]);
+  const russianWords = words.filter((word) => isContentWord(word) && isCyrillic(word.text));
+  const prefixes = russianWords.map(({ text }) => text.slice(0, MIN_STEM_LENGTH));
   return {
     words,
     weightsByTerm,
-    russianWords: words.filter((word) => isContentWord(word) && isCyrillic(word.text)),
+    russianWords,
+    derivationPrefixes: new Set(prefixes.length > 1 ? prefixes : []),
     percentage: words.flatMap(({ term }) =>
       term.endsWith('%') && term !== '100%' ? parseFloat(term) : [],
     )[0],
@@ -108,6 +114,7 @@ function getWordWeight(word: Word, query: Query): number | undefined {
       (1 + Math.abs(Math.log((1 + parseFloat(word.term)) / (1 + query.percentage))))
     );
   if (weight !== undefined || query.russianWords.length < 2) return weight;
+  if (!query.derivationPrefixes.has(word.text.slice(0, MIN_STEM_LENGTH))) return undefined;
   return query.russianWords.some(
     (queryWord) => queryWord.term !== query.head && areDerived(word, queryWord),
   )
@@ -117,6 +124,14 @@ function getWordWeight(word: Word, query: Query): number | undefined {
 
 /** Returns -Infinity when `name` cannot be the food that `query` describes. */
 function scoreName(name: FoodName, query: Query): number {
+  const hasSameHead = name.head === query.head || query.headSynonyms.includes(name.head);
+  // Most candidates end here: the phrase lacks their head noun.
+  if (
+    !hasSameHead &&
+    !query.weightsByTerm.has(name.head) &&
+    !query.derivationPrefixes.has(name.head.slice(0, MIN_STEM_LENGTH))
+  )
+    return -Infinity;
   let score = name.rank * SCORE_WEIGHTS.rank;
   let isComplete = true;
   // An indexed loop: this is the parser's hot path, and iterators are slow without a JIT.
@@ -124,7 +139,10 @@ function scoreName(name: FoodName, query: Query): number {
     const word = name.words[index] as Word;
     const weight = getWordWeight(word, query);
     score += weight ?? -MISSING_WEIGHTS[word.wordClass];
-    if (weight === undefined && word.wordClass === 'content') isComplete = false;
+    if (weight === undefined) {
+      if (word.wordClass === 'content') isComplete = false;
+      if ((!isComplete && !hasSameHead) || name.hasVagueHead) return -Infinity;
+    }
     if (
       word.term === query.headModifier &&
       word.kind !== 'label' &&
@@ -132,8 +150,6 @@ function scoreName(name: FoodName, query: Query): number {
     )
       score += SCORE_WEIGHTS.sameHeadModifier;
   }
-  const hasSameHead = name.head === query.head || query.headSynonyms.includes(name.head);
-  if (!isComplete && (!hasSameHead || isVagueNoun(name.head))) return -Infinity;
   // Any dip is closer to "spinach dip" than spinach is; chicken breast is not "goose breast".
   return hasSameHead && (isComplete || isCompoundHead(name.head))
     ? score + SCORE_WEIGHTS.sameHead
@@ -156,17 +172,6 @@ function describeMatch(name: FoodName, query: Query): NameMatch {
   };
 }
 
-/** Counts, per food, the lists that have one of its names. A food's names are adjacent in a list. */
-function countTermsByFood(nameLists: readonly (readonly FoodName[])[]): Map<Food, number> {
-  const counts = new Map<Food, number>();
-  nameLists.forEach((names) => {
-    names.forEach(({ food }, index) => {
-      if (food !== names[index - 1]?.food) counts.set(food, (counts.get(food) ?? 0) + 1);
-    });
-  });
-  return counts;
-}
-
 /** Finds the name that best describes `words`, whatever their order. A null `headWord` favors no noun. */
 export function matchName(
   words: readonly Word[],
@@ -176,15 +181,13 @@ export function matchName(
   const query = createQuery(words, headWord);
   let bestName: FoodName | undefined;
   let bestScore = -Infinity;
-  const nameLists = [...new Set(words.filter(isContentWord).map(({ term }) => term))].map((term) =>
-    lexicon.listNames(term),
-  );
-  const termCounts = countTermsByFood(nameLists);
-  nameLists.forEach((names) => {
-    names.forEach((name) => {
-      let score =
-        scoreName(name, query) + SCORE_WEIGHTS.termOfFood * (termCounts.get(name.food) ?? 0);
-      if (score + SCORE_WEIGHTS.maxUsage <= bestScore) return;
+  const terms = [...new Set(words.filter(isContentWord).map(({ term }) => term))];
+  const maxBonus = SCORE_WEIGHTS.termOfFood * terms.length + SCORE_WEIGHTS.maxUsage;
+  terms.forEach((listedTerm) => {
+    lexicon.listNames(listedTerm).forEach((name) => {
+      let score = scoreName(name, query);
+      if (score + maxBonus <= bestScore) return;
+      score += SCORE_WEIGHTS.termOfFood * terms.filter((term) => name.foodTerms.has(term)).length;
       score += Math.min(
         SCORE_WEIGHTS.maxUsage,
         SCORE_WEIGHTS.usage * lexicon.getUsageCount(name.food.id),

@@ -2,6 +2,7 @@ import type { Food } from '../../foods/food';
 import { CARDINAL_WORDS, FACTOR_WORDS } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { scanTokens, type Token } from '../text/tokens';
+import { standardizeToken } from '../vocabulary/colloquialisms';
 import { readConnector } from '../vocabulary/connectors';
 import { isFillerWord } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
@@ -59,12 +60,16 @@ export function addFood(
   rank: number,
 ): void {
   index.foodCount += 1;
+  const foodTerms = new Set<string>();
   names.forEach((text) => {
-    const tokens = scanTokens(text).filter((token) => token.text !== '-');
-    const name = createFoodName(food, tokens, rank);
+    const tokens = scanTokens(text)
+      .map(standardizeToken)
+      .filter((token) => token.text !== '-');
+    const name = createFoodName(food, tokens, rank, foodTerms);
     index.heads.add(name.head);
-    name.words.forEach((word) => {
-      if (isContentWord(word)) appendValue(index.namesByTerm, word.term, name);
+    name.words.filter(isContentWord).forEach(({ term }) => {
+      foodTerms.add(term);
+      appendValue(index.namesByTerm, term, name);
     });
     if (tokens[0] && isFixedName(tokens))
       appendValue(

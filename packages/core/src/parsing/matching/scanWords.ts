@@ -1,6 +1,9 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
 import { getTextAt, scanTokens, skipToken, type Token } from '../text/tokens';
+import { isCircumstanceNoun } from '../vocabulary/circumstances';
+import { standardizeToken } from '../vocabulary/colloquialisms';
+import { skipFillerPhrase } from '../vocabulary/fillerPhrases';
 import { hasProseEnding } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
@@ -50,22 +53,28 @@ function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexico
   if (baseTerm) return { ...word, term: baseTerm };
   const isVerb =
     /^(i|we)$/.test(previousText) || (previousText === 'to' && FOOD_VERB.test(word.text));
-  return isVerb || (hasProseEnding(word.text) && !lexicon.hasTerm(word.term))
+  const isProse = hasProseEnding(word.text) || isCircumstanceNoun(word.term);
+  return isVerb || (isProse && !lexicon.hasTerm(word.term))
     ? { ...word, wordClass: 'filler' }
     : word;
 }
 
-/** Tokenizes and classifies `text`. The tokens of a fixed name get the kind `name`. */
+/** Tokenizes and classifies `text`. The tokens of a fixed name or filler phrase get the kind `name`. */
 export function scanWords(text: string, lexicon: Lexicon): Word[] {
   let fixedEndIndex = 0;
-  return joinCompoundWords(scanTokens(text), lexicon).map((token, index, tokens) => {
-    if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
-    const word = classifyWithLexicon(token, getTextAt(tokens, index - 1), lexicon);
-    if (index >= fixedEndIndex) return word;
-    return {
-      ...word,
-      kind: 'name',
-      wordClass: lexicon.hasTerm(word.term) ? 'content' : word.wordClass,
-    };
-  });
+  let fillerEndIndex = 0;
+  return joinCompoundWords(scanTokens(text).map(standardizeToken), lexicon).map(
+    (token, index, tokens) => {
+      if (index >= fillerEndIndex) fillerEndIndex = skipFillerPhrase(tokens, index);
+      if (index < fillerEndIndex) return { ...token, kind: 'name', wordClass: 'filler' };
+      if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
+      const word = classifyWithLexicon(token, getTextAt(tokens, index - 1), lexicon);
+      if (index >= fixedEndIndex) return word;
+      return {
+        ...word,
+        kind: 'name',
+        wordClass: lexicon.hasTerm(word.term) ? 'content' : word.wordClass,
+      };
+    },
+  );
 }

@@ -63,7 +63,8 @@ function isMeasureOfPrevious(
     : (measure.quantity ?? 0) >= MIN_WEIGHT_NUMBER;
   return (
     (endsWithMeasure || isWeight) &&
-    isCompleteMatch(matchName(previous.words, lexicon)) &&
+    // In "zorblax 170 g honey 1 tsp" the pattern also holds for an unknown food.
+    ((endsWithMeasure && isWeight) || isCompleteMatch(matchName(previous.words, lexicon))) &&
     // In "чай 200 г творога" the genitive ties the noun to the measure.
     !isInflected(findHeadWord(words, lexicon), lexicon)
   );
@@ -84,6 +85,8 @@ export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
     ) {
       attachTrailingMeasure(previous, segment.measure, isPerUnit);
       phrase.measure = null;
+      // "chicken 200 g raw".
+      if (isMeasureOnly(segment)) phrase.relation = 'detail';
     }
     if (phrase.words.some(isContentWord)) previous = phrase;
     return phrase;

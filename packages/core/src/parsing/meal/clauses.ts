@@ -1,10 +1,9 @@
 import { readQuantity } from '../measures/quantities';
 import { readMeasure, type MeasureReading } from '../measures/readMeasure';
-import { skipDimension } from '../measures/readUnit';
 import { isCyrillic } from '../text/terms';
 import { getTextAt, skipToken } from '../text/tokens';
+import { isCircumstanceNoun, isEatingVerb, isSubjectOrMeal } from '../vocabulary/circumstances';
 import { readConnector, type Relation } from '../vocabulary/connectors';
-import { isAsideTerminator } from '../vocabulary/fillerWords';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { MeasuredWords } from './phrase';
 
@@ -28,7 +27,7 @@ function skipNonFoodNumber(words: readonly Word[], index: number): number {
   const isListMarker = (index === 0 || previousText === '\n') && ['.', ')'].includes(nextText);
   if (isListMarker || NON_FOOD_UNIT.test(nextText)) return index + 2;
   const isHour = ['at', 'в'].includes(previousText) && !readMeasure(words, index)?.measure.unit;
-  return isHour ? index + 1 : skipDimension(words, index);
+  return isHour ? index + 1 : index;
 }
 
 function readMealMeasure(
@@ -83,6 +82,28 @@ function expandEggCounts(words: readonly Word[]): Word[] {
   return expandedWords;
 }
 
+/** True when `word` ends an aside or an omission: "at work", "for lunch", "instead of rice I had". */
+function isClauseEnd({ kind, text, term, wordClass }: Word, relation: Relation): boolean {
+  if (kind === 'name') return false;
+  if (relation === 'without') return isSubjectOrMeal(text);
+  return (
+    (relation === 'aside' || relation === 'medium') &&
+    (text === ':' ||
+      isSubjectOrMeal(text) ||
+      isEatingVerb(text) ||
+      (wordClass === 'filler' && isCircumstanceNoun(term)))
+  );
+}
+
+/** True for the negation in "skin not eaten" or "хлеб не ела", which follows its food. */
+function isTrailingNegation(words: readonly Word[], index: number): boolean {
+  return (
+    /^(not|не)$/.test(getTextAt(words, index)) &&
+    isEatingVerb(getTextAt(words, index + 1)) &&
+    (index + 2 === words.length || readConnector(words, index + 2) !== null)
+  );
+}
+
 /** Splits a sentence at its connectors and reads the measures in each part. */
 export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
   const words = expandEggCounts(sentenceWords);
@@ -106,6 +127,7 @@ export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
     } else if (connector) {
       // A parenthesis that holds a list names components, not the food itself.
       if (clause.relation === 'detail' && getTextAt(words, index) !== ')') clause.relation = 'with';
+      if (isTrailingNegation(words, index)) clause.relation = 'without';
       startClause(connector.relation);
       if (getTextAt(words, index) === 'from') segment.words.push(words[index] as Word);
       index = connector.endIndex;
@@ -119,9 +141,7 @@ export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
       index = reading.endIndex;
     } else {
       const word = words[index] as Word;
-      const isInAside = clause.relation === 'aside' || clause.relation === 'medium';
-      if (isInAside && (isAsideTerminator(getTextAt(words, index)) || word.text === ':'))
-        startClause('separate');
+      if (isClauseEnd(word, clause.relation)) startClause('separate');
       else if (word.kind !== 'symbol') segment.words.push(word);
       index += 1;
     }

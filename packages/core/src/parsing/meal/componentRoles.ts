@@ -1,6 +1,6 @@
 import type { Aisle } from '../../catalog/catalogTypes';
 import { sumBy } from '../../common/numbers';
-import { getAisle, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
+import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import {
@@ -11,8 +11,12 @@ import {
   isCookingMedium,
   isDrinkAdditive,
   isGenericVegetable,
+  isMeatSpecies,
+  isSaucedDish,
   isSideDish,
   isStandardPart,
+  isTortillaDish,
+  isTortillaFilling,
 } from '../vocabulary/foodClasses';
 import type { Component, DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
@@ -69,7 +73,13 @@ export function isVarietyOf(
   lexicon: Lexicon,
 ): boolean {
   const isMainMeat = isMeat(food) && food.defaultAmount.unit.key === 'serving';
-  if (isCountable(main.food) || (!isMainMeat && !isGenericVegetable(match.head))) return false;
+  const hasMeatFilling =
+    isCatalogFood(main.food) && main.food.groups?.includes('meat') === true && !isMeat(main.food);
+  if (isCountable(main.food))
+    return (
+      isMainMeat && hasMeatFilling && isMeatSpecies(match.head) && !isCompositeDish(main.match.head)
+    );
+  if (!isMainMeat && !isGenericVegetable(match.head)) return false;
   const grams = sumBy(main.food.ingredients, ({ foodId, grams: ingredientGrams, per100g }) => {
     const ingredient = lexicon.catalog.getFood(foodId ?? '');
     const isSameKind =
@@ -88,6 +98,7 @@ function isServedBeside(main: DraftItem, item: DraftItem): boolean {
   if (isDrink(main.food)) return false;
   if (isSideDish(match.head) || isDrink(food)) return true;
   const aisle = getAisle(food);
+  if (aisle === 'grains') return isSaucedDish(main.match.head) && food.defaultAmount.quantity >= 1;
   if (aisle === 'produce')
     return isSweet(item) && !isAssembledDish(main.match.head) && !isSweet(main);
   return SIDE_AISLES.includes(aisle) && food.per100g.kcal > MAX_VEGETABLE_KCAL;
@@ -116,6 +127,7 @@ export function isIncluded(
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
     isBreadOf(main, item) ||
+    (isTortillaDish(main.match.head) && isTortillaFilling(item.match.head)) ||
     (isBreadDish(main.match.head) &&
       (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||
     lexicon.listNames(item.match.head).some(({ food }) => food.id === main.food.id)

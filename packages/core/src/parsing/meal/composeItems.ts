@@ -2,7 +2,7 @@ import { sumBy } from '../../common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { isAssembledDish, isBreadDish } from '../vocabulary/foodClasses';
+import { isAssembledDish, isBreadDish, isGarnish } from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
 import {
   isAdditive,
@@ -14,24 +14,15 @@ import {
   isWeighedWith,
 } from './componentRoles';
 import type { Component, Dish, DraftItem } from './dish';
-import { findIngredients, removeIngredients, scaleWholeDishUnit } from './dishIngredients';
+import { findIngredients } from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
 import { shareMixtureAmount } from './mixtures';
+import { applyOmission, removeFromDish } from './omissions';
 import { hasExplicitMeasure } from './phrase';
 
 /** An ingredient with at least this share of a dish determines its size: "a 3-egg omelet". */
 const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
 const EXTRA_MARKER = /^(extra|additional|дополнительн.*|двойн.*)$/;
-
-function removeFromDish(main: DraftItem, item: DraftItem, lexicon: Lexicon): void {
-  const result = removeIngredients(main.food, findIngredients(main.food, item.match, lexicon));
-  if (!result) return;
-  main.food = result.food;
-  main.amount = {
-    ...main.amount,
-    unit: scaleWholeDishUnit(main.amount.unit, result.remainingShare),
-  };
-}
 
 /** True for "a sandwich with 2 slices of bread and 30 g of ham": the parts replace the dish. */
 function isSpelledOut(
@@ -100,6 +91,7 @@ function applyUnmeasuredComponent(
     return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
   }
   if (!isInsideDish(main, component)) {
+    if (isGarnish(item.match.head)) item.amount = getFillingAmount(item.food);
     // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
     const isBulkDish = !isCountable(main.food) && !isCondiment(item.food);
     return isExtra || !isBulkDish || findIngredients(main.food, item.match, lexicon).length === 0;
@@ -130,7 +122,7 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
         ? hasExplicitMeasure(item.phrase)
         : item.isAmountStated;
     const applyComponent = isMeasured ? applyMeasuredComponent : applyUnmeasuredComponent;
-    if (relation === 'without') removeFromDish(main, item, lexicon);
+    if (relation === 'without') applyOmission(main, item, lexicon);
     if (relation !== 'without' && applyComponent(main, component, lexicon)) {
       items.push(item);
     } else {

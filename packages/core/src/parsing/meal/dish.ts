@@ -33,7 +33,10 @@ export function createDraftItem(phrase: Phrase, match: FoodMatch, lexicon: Lexic
     phrase,
     match,
     food,
-    isAmountStated: phrase.measure !== null || findStatedSize(phrase.words) !== null,
+    isAmountStated:
+      phrase.measure !== null ||
+      findStatedSize(phrase.words) !== null ||
+      phrase.words.some(({ kind }) => kind === 'length'),
     ...resolveMealAmount(food, phrase, match.head),
     ...getPhraseRange(phrase),
   };

@@ -60,14 +60,13 @@ export function scaleWholeDishUnit(unit: FoodUnit, factor: number): FoodUnit {
     : unit;
 }
 
-/**
- * Returns `dish` without `removed`, and the share of its mass that remains. Returns null when
- * nothing or everything would be removed.
- */
-export function removeIngredients(
-  dish: Food,
-  removed: readonly Ingredient[],
-): { food: Food; remainingShare: number } | null {
+export interface ReducedDish extends Pick<Food, 'ingredients' | 'per100g'> {
+  /** The share of the original mass. */
+  remainingShare: number;
+}
+
+/** Returns `dish` without `removed`, or null when nothing or everything would be removed. */
+export function removeIngredients(dish: Food, removed: readonly Ingredient[]): ReducedDish | null {
   const remaining = dish.ingredients.filter((ingredient) => !removed.includes(ingredient));
   if (removed.length === 0 || remaining.length === 0) return null;
   const remainingShare =
@@ -76,15 +75,5 @@ export function removeIngredients(
     ...ingredient,
     grams: ingredient.grams / remainingShare,
   }));
-  const food = {
-    ...dish,
-    ingredients,
-    per100g: computeDishPer100g(ingredients, 100),
-    units: dish.units.map((unit) => scaleWholeDishUnit(unit, remainingShare)),
-    defaultAmount: {
-      ...dish.defaultAmount,
-      unit: scaleWholeDishUnit(dish.defaultAmount.unit, remainingShare),
-    },
-  };
-  return { food, remainingShare };
+  return { ingredients, per100g: computeDishPer100g(ingredients, 100), remainingShare };
 }

@@ -8,9 +8,14 @@ import { isInflected } from './assignMeasures';
 import { isAdditive, isInsideDish } from './componentRoles';
 import { createDraftItem, type Component, type Dish, type DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
-import type { Mention } from './mentions';
 import { isCoordinatedMixture } from './mixtures';
-import { hasExplicitMeasure, hasTotalWeight, hasTrailingMeasure, isCoordinated } from './phrase';
+import {
+  hasExplicitMeasure,
+  hasTotalWeight,
+  hasTrailingMeasure,
+  isCoordinated,
+  type Mention,
+} from './phrase';
 
 /** A weight after a filling is the whole dish's from this share of the dish's usual portion. */
 const MIN_WHOLE_DISH_SHARE = 0.6;
@@ -64,6 +69,8 @@ function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean
   const mainRatio = computePortionRatio(measuredMain);
   const isPartOfMain =
     isInsideDish(measuredMain, component) ||
+    // "rice with chicken and peas 300 g" does not weigh only the last of three foods.
+    (item.phrase.relation === 'and' && !isDrink(item.food) && mainRatio > 1) ||
     isCoordinatedMixture(measuredMain, { ...item, isAmountStated: false });
   return (
     (isPartOfMain && mainRatio >= MIN_WHOLE_DISH_SHARE) ||

@@ -1,6 +1,8 @@
+import { roundTo } from '../../common/numbers';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, PIECE_KEYS } from '../foodTraits';
+import { findMultiplier } from '../measures/numberWords';
 import type { Measure } from '../measures/readMeasure';
 import {
   resolveAmount,
@@ -16,10 +18,12 @@ import {
 } from '../measureUnits';
 import { createTermLookup, isCyrillic } from '../text/terms';
 import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
-import { hasTrailingMeasure, type Phrase } from './phrase';
+import { convertLength } from './lengths';
+import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 const MIN_BARE_GRAMS = 20;
+const MAX_BARE_LITERS = 1.5;
 const MAX_PIECE_COUNT = { leading: 99, trailing: 29 };
 const MAX_COUNTED_GRAMS = 600;
 /** A singular noun means one piece from this mass; smaller foods, such as shrimp, come in numbers. */
@@ -30,6 +34,15 @@ const DRINK_ADDITIVE_GRAMS = 30;
 const FILLING_GRAMS = { meat: 50, other: 30 };
 const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
 
+/** The edible mass of foods whose usual portion is a small part of one item. */
+const WHOLE_GRAMS = { watermelon: 4500, melon: 800, chicken: 600, loaf: 400 };
+
+const findWholeFood = createTermLookup<keyof typeof WHOLE_GRAMS>({
+  watermelon: 'watermelon арбуз',
+  melon: 'melon cantaloupe honeydew дыня',
+  chicken: 'chicken курица',
+  loaf: 'батон',
+});
 const findSlicedDish = createTermLookup({ pizza: 'pizza пицца', cake: 'cake pie торт пирог' });
 
 function describeAmount(
@@ -45,8 +58,10 @@ function findPostposedUnit(words: readonly Word[], food: Food): MeasureUnit | nu
   const word = words.filter(({ wordClass }) => wordClass !== 'filler').pop();
   const unit = word && findMeasureUnit(word.term);
   if (!unit || isExactUnit(unit)) return null;
+  if (unit === 'cup' && findFoodUnit(food, ['package']) && !isDrink(food) && !isCountable(food))
+    return 'tub';
   if (word.kind !== 'name' && word.wordClass === 'neutral') return unit;
-  // The "bar" of "chocolate bar" is a unit, but the "cup" of "fruit cup" is not.
+  // The "bar" of "chocolate bar" is a unit, but the "cup" of "peanut butter cup" is not.
   return unit !== 'cup' && food.units.some(({ key }) => key === MEASURE_UNITS[unit].foodKeys[0])
     ? unit
     : null;
@@ -64,6 +79,29 @@ function isBareGrams(food: Food, description: AmountDescription, isTrailing: boo
   );
 }
 
+/** Describes "half a melon" or "a pizza", which count whole items rather than usual portions. */
+function describeWholeItems(
+  food: Food,
+  description: AmountDescription,
+  words: readonly Word[],
+  head: string,
+): AmountDescription | null {
+  const quantity = description.quantity ?? 1;
+  const isWhole =
+    quantity < 1 || words.some(({ text }) => /^(whole|entire|цел(ый|ая|ую))$/.test(text));
+  const slicedDish = food.defaultAmount.unit.key === 'slice' ? findSlicedDish(head) : undefined;
+  if (slicedDish && (isWhole || (slicedDish === 'pizza' && quantity === 1))) {
+    const isPersonal = words.some(({ text }) => text === 'personal' || text === 'individual');
+    const size = isPersonal ? 'mini' : (description.size ?? 'medium');
+    return describeAmount(quantity * SLICES_PER_WHOLE[size], 'slice');
+  }
+  if (!isWhole) return null;
+  const wholeFood = food.ingredients.length === 0 ? findWholeFood(head) : undefined;
+  if (wholeFood && getAisle(food) !== 'frozen')
+    return describeAmount(Math.round(quantity * WHOLE_GRAMS[wholeFood]), 'g');
+  return findFoodUnit(food, ['bar']) ? describeAmount(quantity, 'bar', description.size) : null;
+}
+
 /** Decides what a number without a unit counts: "rice 200", "кола 0,5", "half a pizza". */
 function inferUnit(
   food: Food,
@@ -77,17 +115,12 @@ function inferUnit(
     return describeAmount(quantity, isDrink(food) ? 'ml' : 'g');
   if (
     isDrink(food) &&
-    quantity < 1 &&
+    (isTrailing ? quantity <= MAX_BARE_LITERS : quantity < 1) &&
     isCyrillic(headWord?.text ?? '') &&
     phrase.measure?.hasDecimalMark
   )
     return describeAmount(quantity, 'l');
-  const slicedDish =
-    food.defaultAmount.unit.key === 'slice' ? findSlicedDish(headWord?.term ?? '') : undefined;
-  const isWhole = slicedDish === 'pizza' ? quantity <= 1 : slicedDish === 'cake' && quantity < 1;
-  const isPersonal = phrase.words.some(({ text }) => text === 'personal' || text === 'individual');
-  const size = isPersonal ? 'mini' : (description.size ?? 'medium');
-  return isWhole ? describeAmount(quantity * SLICES_PER_WHOLE[size], 'slice') : description;
+  return describeWholeItems(food, description, phrase.words, headWord?.term ?? '') ?? description;
 }
 
 function resolveDefaultAmount(
@@ -110,8 +143,7 @@ function computeMidpoint({ quantity, maxQuantity }: Measure): number | null {
   return quantity === null ? null : (quantity + (maxQuantity ?? quantity)) / 2;
 }
 
-/** Resolves the amount of `food` that `phrase` states, or else its default portion. */
-export function resolveMealAmount(food: Food, phrase: Phrase, head: string): ResolvedAmount {
+function resolveMeasure(food: Food, phrase: Phrase, head: string): ResolvedAmount {
   const { measure, words } = phrase;
   const headWord = words.find(({ term }) => term === head);
   const isPlural = !headWord || isPluralWord(headWord);
@@ -120,11 +152,20 @@ export function resolveMealAmount(food: Food, phrase: Phrase, head: string): Res
   // "a large fries" is a serving, not one fry.
   const isUncounted =
     measure && !unit && !measure.equivalent && measure.quantity === null && headWord && isPlural;
-  if (!measure && unit === 'bar') return resolveAmount(food, describeAmount(1, unit, wordSize));
+  // "pizza slice" is one slice, but "apple slices" are a usual portion.
+  if (
+    !measure &&
+    unit &&
+    (unit === 'bar' ||
+      !words.some(({ text, term }) => findMeasureUnit(term) && /[sиы]$/.test(text)))
+  )
+    return resolveAmount(food, describeAmount(1, unit, wordSize));
   if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, isPlural);
 
   const isCutPiece =
-    unit === 'piece' && (findFoodUnit(food, PIECE_KEYS)?.grams ?? 0) > MAX_WHOLE_PIECE_GRAMS;
+    unit === 'piece' &&
+    ((findFoodUnit(food, PIECE_KEYS)?.grams ?? 0) > MAX_WHOLE_PIECE_GRAMS ||
+      (isPartitive(phrase) && food.defaultAmount.unit.key === 'slice'));
   const description: AmountDescription = {
     quantity: computeMidpoint(measure),
     unit: isCutPiece ? 'slice' : unit,
@@ -135,6 +176,25 @@ export function resolveMealAmount(food: Food, phrase: Phrase, head: string): Res
     food,
     unit || measure.equivalent ? description : inferUnit(food, description, phrase, headWord),
   );
+}
+
+/** Resolves the amount of `food` that `phrase` states, or else its default portion. */
+export function resolveMealAmount(food: Food, phrase: Phrase, head: string): ResolvedAmount {
+  const { measure, words } = phrase;
+  if (measure?.unit || measure?.equivalent) return resolveMeasure(food, phrase, head);
+  const count = (measure && computeMidpoint(measure)) ?? 1;
+  const shotCount = words.map(({ term }) => findMultiplier(term)).find(Boolean);
+  if (shotCount && food.defaultAmount.unit.key === 'shot')
+    return resolveAmount(food, describeAmount(count * shotCount, 'shot'));
+  if (!words.some(({ kind }) => kind === 'length')) return resolveMeasure(food, phrase, head);
+  const item = findPostposedUnit(words, food) ? null : convertLength(words, head);
+  const { amount } = item
+    ? resolveAmount(
+        food,
+        describeAmount(roundTo(count * item.quantity, item.unit === 'g' ? 0 : 1), item.unit),
+      )
+    : resolveMeasure(food, phrase, head);
+  return { amount, isEstimated: true };
 }
 
 /** Returns the amount of milk, sugar or lemon that goes into one drink. */

@@ -1,20 +1,35 @@
 import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
-import { matchFood, type FoodMatch } from '../matching/matchFood';
+import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { joinDishNames } from './joinDishNames';
-import { hasExplicitMeasure, type Phrase } from './phrase';
+import { mergeLengths } from './lengths';
+import { hasExplicitMeasure, type Mention, type Phrase } from './phrase';
+import { resolveRestatements } from './restatements';
 import { splitAdjacentFoods } from './splitAdjacentFoods';
 import { splitPhrases } from './splitPhrases';
 
-/** A phrase that names one food, or tries to. */
-export interface Mention extends Phrase {
-  match: FoodMatch | null;
+/** True for "chicken in zorblax": a bare, lowercase, unknown noun may be a sauce or a base. */
+function isUnknownMedium(
+  { relation, measure, words }: Phrase,
+  text: string,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    relation === 'medium' &&
+    !measure &&
+    words.every(
+      (word) =>
+        word.wordClass !== 'filler' &&
+        !(isContentWord(word) && lexicon.hasTerm(word.term)) &&
+        /[a-zа-яё]/.test(text.charAt(word.start)),
+    )
+  );
 }
 
-/** True for "at the coffee shop" or "на работе": after a preposition, only a whole name is food. */
+/** True for "at the taco stand": after a preposition, only a phrase that ends in a name is food. */
 function isCircumstance(phrase: Phrase, lexicon: Lexicon): boolean {
   const { relation, words } = phrase;
   if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
@@ -23,29 +38,16 @@ function isCircumstance(phrase: Phrase, lexicon: Lexicon): boolean {
   const match = matchName(words, lexicon);
   if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
   const lastContentWord = words.filter(isContentWord).pop();
+  const hasTrailingProse = relation === 'aside' && lastContentWord !== words[words.length - 1];
   return match.unexplainedWords.some((word) =>
-    relation === 'aside' ? isContentWord(word) : word === lastContentWord,
+    hasTrailingProse ? isContentWord(word) : word === lastContentWord,
   );
-}
-
-/** Drops "my coffee" from "a coffee and a scone, with sugar in my coffee". */
-function removeBackReferences(mentions: readonly Mention[]): Mention[] {
-  const heads = new Set<string>();
-  return mentions.filter(({ match, measure, words }) => {
-    if (!match) return true;
-    const isBackReference =
-      !measure &&
-      heads.has(match.head) &&
-      words.filter(isContentWord).length === 1 &&
-      words.some(({ text }) => /^(the|my)$/.test(text));
-    heads.add(match.head);
-    return !isBackReference;
-  });
 }
 
 /** Lists the foods that `text` mentions, in order. */
 export function listMentions(text: string, lexicon: Lexicon): Mention[] {
-  const joinedPhrases = joinDishNames(splitPhrases(scanWords(text, lexicon), lexicon), lexicon);
+  const words = mergeLengths(scanWords(text, lexicon));
+  const joinedPhrases = joinDishNames(splitPhrases(words, lexicon), lexicon);
   const phrases = joinedPhrases.flatMap((phrase) =>
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );
@@ -53,7 +55,10 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
   const mentions = (
     phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases
   )
-    .filter((phrase) => !isCircumstance(phrase, lexicon))
+    .filter(
+      (phrase, index) =>
+        (index > 0 && isUnknownMedium(phrase, text, lexicon)) || !isCircumstance(phrase, lexicon),
+    )
     .map((phrase) => ({
       ...phrase,
       match: matchFood(
@@ -62,5 +67,5 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
         phrase.headWord,
       ),
     }));
-  return removeBackReferences(mentions);
+  return resolveRestatements(mentions, lexicon);
 }

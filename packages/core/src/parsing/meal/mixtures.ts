@@ -3,7 +3,7 @@ import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
-import { isGenericVegetable, isSideDish } from '../vocabulary/foodClasses';
+import { isBreadDish, isGenericVegetable, isSideDish } from '../vocabulary/foodClasses';
 import type { DraftItem } from './dish';
 import { hasTotalWeight, hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
@@ -22,6 +22,7 @@ function hasBulkMeasure({ measure }: Phrase): boolean {
 function canMix(main: DraftItem, item: DraftItem): boolean {
   return (
     !isSideDish(item.match.head) &&
+    !isBreadDish(item.match.head) &&
     getAisle(item.food) !== 'bakery' &&
     !isDrink(main.food) &&
     !isDrink(item.food)

@@ -1,3 +1,4 @@
+import type { FoodMatch } from '../matching/matchFood';
 import type { Measure } from '../measures/readMeasure';
 import type { TextRange } from '../text/tokens';
 import type { Relation } from '../vocabulary/connectors';
@@ -15,6 +16,11 @@ export interface Phrase extends MeasuredWords {
   headWord?: Word;
   /** Set on joined phrases: the relation inside the name, which a following "and" continues. */
   innerRelation?: Relation;
+}
+
+/** A phrase that names one food, or tries to. */
+export interface Mention extends Phrase {
+  match: FoodMatch | null;
 }
 
 /** Returns the range of a phrase without the filler at its edges. */

@@ -53,7 +53,7 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
   return spans;
 }
 
-function isOneFood(first: NameSpan, second: NameSpan, hasUnit: boolean): boolean {
+function isOneFood(first: NameSpan, second: NameSpan, { measure }: Phrase): boolean {
   const [firstName, secondName] = [first.match.name, second.match.name];
   const isBakery = getAisle(firstName.food) === 'bakery';
   if (firstName.food === secondName.food || /^(or|of|или)$/.test(second.words[0]?.text ?? ''))
@@ -61,8 +61,9 @@ function isOneFood(first: NameSpan, second: NameSpan, hasUnit: boolean): boolean
   if (isCyrillic(firstName.head))
     return firstName.words.length === 1 && isSameKind(secondName, firstName);
   if (isSameKind(firstName, secondName))
-    return hasUnit || !isDrink(firstName.food) || secondName.words.length > 1;
-  if (hasUnit) return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
+    return measure !== null || !isDrink(firstName.food) || secondName.words.length > 1;
+  if (measure?.unit)
+    return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
   const isModifier =
     !first.words.some(isPluralWord) &&
     !isDrink(firstName.food) &&
@@ -82,14 +83,16 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   const groups: Word[][] = [];
   listNameSpans(words, lexicon).forEach((span, index, spans) => {
     const previous = spans[index - 1];
-    if (previous && relation !== 'without' && isOneFood(previous, span, Boolean(measure?.unit)))
+    if (previous && isOneFood(previous, span, phrase))
       groups[groups.length - 1]?.push(...span.words);
     else groups.push([...span.words]);
   });
   if (groups.length < 2) return [phrase];
   const measuredIndex = hasTrailingMeasure(phrase) ? groups.length - 1 : 0;
+  // After "without", only the dish tells a second omission from the next food.
+  const laterRelation = relation === 'without' ? 'and' : 'comma';
   return groups.map((groupWords, index) => ({
-    relation: index === 0 || relation === 'aside' || relation === 'without' ? relation : 'comma',
+    relation: index === 0 || relation === 'aside' ? relation : laterRelation,
     measure: index === measuredIndex ? measure : null,
     words: groupWords,
   }));

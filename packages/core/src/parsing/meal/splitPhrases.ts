@@ -1,4 +1,7 @@
+import { stemWord } from '../../catalog/tokenizer';
 import type { Lexicon } from '../matching/lexicon';
+import { matchName } from '../matching/matchName';
+import { findPortionSize } from '../measureUnits';
 import type { Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { assignMeasures, attachTrailingMeasure, isDistributive } from './assignMeasures';
@@ -36,6 +39,13 @@ function extendPreviousPhrase(
   if (!previous) return isCircumstance && !measure?.quantity;
   const isOwnPart = relation === 'with' && words.some(({ text }) => OWN_PART.test(text));
   if ((FORWARD_RELATIONS.includes(relation) && !isOwnPart) || isPartitive(phrase)) return false;
+  const skinWord = words.find(({ text }) => text === 'skin');
+  if (relation === 'without' && skinWord)
+    previous.words.push({ ...skinWord, term: stemWord('skinless'), wordClass: 'neutral' });
+  if (isOwnPart && !hasExplicitMeasure(phrase)) {
+    previous.words.push(...words.filter(({ term }) => !findPortionSize(term)));
+    return true;
+  }
   if (measure && hasSignificantWord(phrase) && relation !== 'without') return isCircumstance;
   // "on a plate" is not an amount.
   if (measure && (measure.quantity !== null || !isCircumstance))
@@ -44,10 +54,30 @@ function extendPreviousPhrase(
   return true;
 }
 
-function markDetail(phrase: Phrase): Phrase {
+function isExactName(words: readonly Word[], lexicon: Lexicon): boolean {
+  const match = matchName(words, lexicon, null);
+  return match?.missingWords.length === 0 && match.unexplainedWords.length === 0;
+}
+
+/** True for "bread, whole wheat": words that are no name alone but complete the previous one. */
+function isNameSuffix(
+  { measure, words }: Phrase,
+  previous: Phrase | undefined,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    previous !== undefined &&
+    !measure &&
+    matchName(words, lexicon)?.missingWords.length !== 0 &&
+    isExactName([...words, ...previous.words], lexicon)
+  );
+}
+
+function markDetail(phrase: Phrase, previous: Phrase | undefined, lexicon: Lexicon): Phrase {
   const isDetail =
     phrase.relation === 'comma' &&
-    DETAIL_SUFFIX.test(phrase.words[phrase.words.length - 1]?.text ?? '');
+    (DETAIL_SUFFIX.test(phrase.words[phrase.words.length - 1]?.text ?? '') ||
+      isNameSuffix(phrase, previous, lexicon));
   return isDetail ? { ...phrase, relation: 'detail' } : phrase;
 }
 
@@ -72,7 +102,7 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
         phrase.words.some(isContentWord) ||
         !extendPreviousPhrase(isPreviousOpen ? undefined : previous, phrase, isPerUnit)
       )
-        phrases.push(markDetail(phrase));
+        phrases.push(markDetail(phrase, previous, lexicon));
     }
   }
   return phrases.filter(

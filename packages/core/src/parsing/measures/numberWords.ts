@@ -1,4 +1,4 @@
-import { splitWordList } from '../text/terms';
+import { createTermLookup, splitWordList } from '../text/terms';
 
 function createValueMap(entries: [value: number, words: string][]): ReadonlyMap<string, number> {
   return new Map(
@@ -57,3 +57,11 @@ export const FACTOR_WORDS = createValueMap([
   [10, 'десяток десятка'],
   [12, 'dozen дюжина дюжину дюжины'],
 ]);
+
+const findMultiplierText = createTermLookup({ '2': 'double двойной', '3': 'triple тройной' });
+
+/** Returns the factor of "a double portion" or "тройной эспрессо". */
+export function findMultiplier(term: string): number | undefined {
+  const text = findMultiplierText(term);
+  return text && Number(text);
+}

@@ -7,6 +7,7 @@ import {
 } from '../measureUnits';
 import { createTermPredicate } from '../text/terms';
 import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens';
+import { findMultiplier } from './numberWords';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
 import { readUnit, skipContainer, skipDimension } from './readUnit';
 
@@ -49,7 +50,7 @@ const APPROXIMATIONS = [
 ];
 
 const isUnitModifier = createTermPredicate(`
-  heaping heaped level rounded scant generous good full whole entire packed tightly loosely lightly
+  - heaping heaped level rounded scant generous good full whole entire packed tightly loosely lightly
   firmly thin thick extra very regular standard single individual size sized fat plump fresh
   little nice tall cold cool warm hot steaming refreshing delicious tasty hearty light modest typical average personal snack fun king fast food school restaurant prepackaged more additional us or
   полный неполный целый тонкий толстый глубокий обычный стандартный граненый щедрый хороший`);
@@ -111,6 +112,7 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
   let endIndex = index;
   let cursor = index;
   let size: PortionSize | null = null;
+  let multiplier: number | undefined;
   for (let count = 0; count <= MAX_UNIT_MODIFIER_COUNT; count += 1) {
     const unit = readUnit(tokens, cursor);
     const nextIndex = unit ? skipToken(tokens, unit.endIndex, '-') : cursor;
@@ -121,6 +123,7 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
     if (unit && !isAttributive) {
       measure.unit = unit.unit;
       measure.size = size;
+      if (multiplier) measure.quantity = (measure.quantity ?? 1) * multiplier;
       return unit.endIndex;
     }
     const unitSize = measure.equivalent ? null : readEquivalent(tokens, cursor, true);
@@ -132,8 +135,15 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
       cursor = endIndex = unitSize.endIndex;
     } else if (dimensionEndIndex > dimensionIndex) {
       cursor = skipToken(tokens, dimensionEndIndex, ')');
-    } else if (unit || term === '-' || isUnitModifier(term) || findPortionSize(term)) {
-      size ??= findPortionSize(term) ?? null;
+    } else if (
+      unit ||
+      tokens[cursor]?.kind === 'length' ||
+      isUnitModifier(term) ||
+      findPortionSize(term) ||
+      findMultiplier(term)
+    ) {
+      multiplier ??= findMultiplier(term);
+      size ??= findPortionSize(term) ?? (term === 'fun' ? 'mini' : null);
       cursor += 1;
     } else {
       break;

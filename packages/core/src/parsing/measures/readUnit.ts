@@ -4,6 +4,7 @@ import { getTextAt, isAttached, skipToken, type Token } from '../text/tokens';
 import { readQuantity } from './quantities';
 
 const MAX_ABBREVIATION_LENGTH = 4;
+const MILLIMETERS_PER_INCH = 25.4;
 
 const findSpoonUnit = createTermLookup({
   tbsp: 'table ст стол столовая столовых',
@@ -31,6 +32,8 @@ export function readUnit(
   const secondUnit = findMeasureUnit(tokens[secondIndex]?.term ?? '');
   let twoWordUnit: MeasureUnit | undefined;
   if (secondUnit === 'oz' && /^(fl|fluid)$/.test(token.text)) twoWordUnit = 'flOz';
+  if (secondUnit === 'cup' && token.text === 'snack' && getTextAt(tokens, index + 1) !== '.')
+    twoWordUnit = 'tub';
   if (token.text === 'cubic' && tokens[secondIndex]?.term === 'inch') twoWordUnit = 'cube';
   if (secondUnit === 'spoon' || /^(л|лож)$/.test(getTextAt(tokens, secondIndex)))
     twoWordUnit = findSpoonUnit(token.term);
@@ -47,16 +50,29 @@ export function skipContainer(tokens: readonly Token[], index: number): number {
   return reading && !isFood && !isCyrillic(getTextAt(tokens, index)) ? reading.endIndex : index;
 }
 
-/** Returns the index after a length such as "12-inch" or "1 cm thick" at `index`, else `index`. */
-export function skipDimension(tokens: readonly Token[], index: number): number {
+/** Reads a length such as "12-inch" or "1 cm thick" at `index`. */
+export function readDimension(
+  tokens: readonly Token[],
+  index: number,
+): { inches: number; endIndex: number } | null {
   const quantity = readQuantity(tokens, index);
-  if (!quantity) return index;
+  if (!quantity) return null;
   const unitIndex = skipToken(tokens, quantity.endIndex, '-');
   const unitText = getTextAt(tokens, unitIndex);
   if (!LENGTH_UNIT.test(unitText) && !(unitText === 'in' && isAttached(tokens, unitIndex)))
-    return index;
+    return null;
+  const unitsPerInch = /^[i"]/.test(unitText)
+    ? 1
+    : MILLIMETERS_PER_INCH / (/^[mм]/.test(unitText) ? 1 : 10);
   const adjectiveIndex = skipToken(tokens, unitIndex + 1, '-');
-  return /^(thick|long|wide|diameter)$/.test(getTextAt(tokens, adjectiveIndex))
-    ? adjectiveIndex + 1
-    : unitIndex + 1;
+  const hasAdjective = /^(thick|long|wide|diameter)$/.test(getTextAt(tokens, adjectiveIndex));
+  return {
+    inches: quantity.value / unitsPerInch,
+    endIndex: (hasAdjective ? adjectiveIndex : unitIndex) + 1,
+  };
+}
+
+/** Returns the index after the length at `index`, or `index` if there is none. */
+export function skipDimension(tokens: readonly Token[], index: number): number {
+  return readDimension(tokens, index)?.endIndex ?? index;
 }

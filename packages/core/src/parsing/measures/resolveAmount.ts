@@ -30,6 +30,7 @@ export type AmountDescription = Pick<Measure, 'quantity' | 'unit' | 'size' | 'eq
 const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.7, medium: 1, large: 1.4 };
 /** Units in which a default portion is also one item: "a beer", "2 toasts". */
 const ITEM_KEYS: readonly UnitKey[] = ['slice', 'can', 'bottle', 'package', 'glass', 'mug', 'shot'];
+const CUT_UNITS: readonly MeasureUnit[] = ['slice', 'wedge', 'square'];
 const GENERIC_MILLILITERS = { can: 355, bottle: 500, bowl: 350, plate: 350 };
 const FOOD_CAN_GRAMS = 400;
 const BUTTER_STICK_GRAMS = 113;
@@ -103,7 +104,9 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
   const unit = PIECE_KEYS.includes(key)
     ? defaultAmount.unit
     : findFoodUnit(food, isDefaultItem ? ['piece', key] : [...PIECE_KEYS, 'slice']);
-  if (unit) return createUnitAmount(unit, false);
+  // "A salad" is its usual serving, not its large one.
+  const isServingSize = key === 'serving' && (unit?.key === 'large' || unit?.key === 'small');
+  if (unit && !isServingSize) return createUnitAmount(unit, false);
   return count > MAX_PORTION_COUNT
     ? {
         amount: createGramAmount(getAmountGrams(defaultAmount) / PIECES_PER_PORTION),
@@ -119,8 +122,9 @@ function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {
   const foodUnit = findFoodUnit(food, foodKeys);
   if (!foodUnit || foodUnit.key === unit) return foodUnit;
   // A slice of lasagna is its piece, but a slice of persimmon or a cube of melon is not.
-  const isTooLarge =
-    unit === 'slice' ? getAisle(food) === 'produce' : foodUnit.grams > MAX_SUBSTITUTE_RATIO * grams;
+  const isTooLarge = CUT_UNITS.includes(unit)
+    ? getAisle(food) === 'produce' && !['slice', 'clove'].includes(foodUnit.key)
+    : foodUnit.grams > MAX_SUBSTITUTE_RATIO * grams;
   return isTooLarge ? undefined : foodUnit;
 }
 
@@ -135,7 +139,7 @@ function resolveUnit(food: Food, unit: MeasureUnit | null, count: number): Resol
 
 /** Finds the food's own size in "a large apple", "a small bag of chips" or "a large cup of tea". */
 function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit | undefined {
-  if (unit === 'bag' && getAisle(food) === 'snacks')
+  if (unit === 'bag' && food.defaultAmount.unit.key === 'handful')
     return findFoodUnit(food, [size === 'mini' ? 'small' : (size ?? 'small')]);
   const isWholeItem = unit === null || unit === 'serving' || (unit === 'cup' && isDrink(food));
   return size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;

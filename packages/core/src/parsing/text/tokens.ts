@@ -9,9 +9,9 @@ export interface TextRange {
 export interface Token extends TextRange {
   /**
    * A `label` is a fat percentage or a diet claim, such as "2.5%" or "sugar-free". A `name` is part
-   * of a food's name and hidden from the grammar.
+   * of a food's name and hidden from the grammar. A `length` holds a number of inches.
    */
-  kind: 'word' | 'label' | 'number' | 'symbol' | 'name';
+  kind: 'word' | 'label' | 'number' | 'symbol' | 'name' | 'length';
   /** The normalized spelling. */
   text: string;
   /** The key that all inflections of a word share; otherwise equal to `text`. */

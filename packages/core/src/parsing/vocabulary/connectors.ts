@@ -3,10 +3,19 @@ import { getTextAt, type Token } from '../text/tokens';
 /**
  * How a phrase relates to the food before it. `and` and `comma` continue the previous relation;
  * `medium` ("in", "on") and `aside` ("for", "at") introduce words that may not be foods at all;
- * `detail` is a parenthesis that restates the food.
+ * `detail` is a parenthesis that restates the food; `correction` replaces it.
  */
 export type Relation =
-  'separate' | 'and' | 'comma' | 'with' | 'detail' | 'madeOf' | 'without' | 'medium' | 'aside';
+  | 'separate'
+  | 'and'
+  | 'comma'
+  | 'with'
+  | 'detail'
+  | 'madeOf'
+  | 'without'
+  | 'medium'
+  | 'aside'
+  | 'correction';
 
 const CONNECTORS: Record<Relation, string> = {
   separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
@@ -15,11 +24,14 @@ const CONNECTORS: Record<Relation, string> = {
   with: 'with|w/|mixed with|sweetened with|seasoned with|flavored with|spread with|complete with|including|с|со',
   detail: '(',
   madeOf:
-    'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|containing|featuring|из',
-  without: 'without|w/o|no|not|minus|hold|except|skipped|didnt|без|кроме|не',
+    'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|consists of|comprising|comprised of|containing|featuring|using|out of|by blending|by mixing|by combining|that included|that includes|which included|which includes|из',
+  without:
+    'without|w/o|no|not|minus|hold|except|skipped|didnt|excluding|instead of|rather than|other than|без|кроме|не|ни|вместо',
   medium: 'in|on|over|inside|atop|into|onto|в|во|на|под',
   aside:
-    'for|at|to|from|by|as|during|after|before|while|because|since|when|which|that|thats|для|после|перед|у|от|за|к|ко|чтобы|пока|когда',
+    'for|at|to|from|by|as|during|after|before|while|because|since|when|which|that|thats|making|creating|giving|providing|until|throughout|для|после|перед|у|от|за|к|ко|чтобы|пока|когда',
+  correction:
+    'no wait|i mean|i meant|scratch that|or rather|specifically|namely|точнее|вернее|то есть|ой нет',
 };
 
 const RELATIONS_BY_TEXT = new Map(

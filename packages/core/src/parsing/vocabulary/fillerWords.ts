@@ -25,6 +25,14 @@ const FILLER_WORDS = new Set(
   flavorful savory savoury zesty tangy juicy tender fluffy crisp crunchy delightful scrumptious
   succulent cool warm cold rich extra additional basic ordinary traditional convenient handy
   flavor flavors flavour than use recipe ingredient ingredients condiments toppings fixings taste sweetness crunch boost hunger thirst craving cravings tooth style brand
+  yet either though although however anyway instead ever never always often sometimes once twice
+  enough plenty real true sure best better bad super ideal special fancy guilty pleasure comfort
+  indulgent decadent luscious gooey cheesy buttery fruity nutty meaty chocolatey salty sugary smoky
+  flaky silky velvety moist zingy aromatic fragrant colorful vibrant bright chilly cozy busy lazy
+  long hungry thirsty happy full alone ahead between burst twist texture freshness richness
+  creaminess goodness hydration refreshment nutrition source fuel bonus finale medley assortment
+  selection duo trio stack pile feast serve serves help helps give gives provides complement
+  complements complete completes satisfy quench accompany pairs adds brings rounds
   я мы мне меня мой моя мое мои мою моей моим себе себя свой свою своей он она они его ее их это
   этот эта эту этого то тот все всего всю весь был была было были есть ел ела ели ем съесть съем
   пил пила пили пью выпить выпью буду взял взяла добавь запиши запишите пожалуйста спасибо
@@ -47,11 +55,4 @@ export function isFillerWord(word: string): boolean {
 
 export function hasProseEnding(word: string): boolean {
   return PROSE_ENDING.test(word);
-}
-
-/** True for a word after which an aside ("for lunch", "at work I had") gives way to foods. */
-export function isAsideTerminator(word: string): boolean {
-  return /^(breakfast|brunch|lunch|dinner|supper|snack|dessert|i|im|ive|we|had|ate|drank|завтрак(ом)?|обед(ом)?|ужин(ом)?|полдник|перекус|десерт|первое|второе|третье|гарнир|ночь|я|мы|(съ|по)?ел[аи]?|(вы|по)?пил[аи]?|взял[аи]?|перекусил[аи]?|заказал[аи]?)$/.test(
-    word,
-  );
 }

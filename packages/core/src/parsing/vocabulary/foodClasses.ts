@@ -33,7 +33,7 @@ export const isBreadDish = createTermPredicate(BREAD_DISH_WORDS);
 
 /** Dishes that English names after their fillings: "bean and cheese burrito". */
 export const isFilledDish = createTermPredicate(
-  `${FILLED_DISH_WORDS} biscuit croissant bagel toastie toddler`,
+  `${FILLED_DISH_WORDS} biscuit croissant bagel toastie toddler smoothie`,
 );
 
 /** Dishes for which "with X" names a filling rather than a side. */
@@ -74,6 +74,21 @@ export const isFlavoring = createTermPredicate(`garlic lemon lime honey ginger c
 /** Foods that are served beside a composite dish, never inside it. */
 export const isSideDish = createTermPredicate(`fries chips crisps bread toast crackers salad
   coleslaw фри чипсы хлеб тост салат сухарики`);
+
+/** Dishes that are served over rice, pasta or potatoes rather than made with them. */
+export const isSaucedDish = createTermPredicate('curry chili карри');
+
+/** Vegetables that accompany another food in a small amount. */
+export const isGarnish = createTermPredicate('onion лук');
+
+export const isTortillaDish = createTermPredicate('burrito taco quesadilla enchilada буррито тако');
+
+export const isTortillaFilling = createTermPredicate('beans rice cheese tortilla фасоль рис сыр');
+
+/** Words that name only the animal, not a cut or a product. */
+export const isMeatSpecies = createTermPredicate(
+  'meat beef pork chicken turkey lamb мясо говядина свинина курица индейка баранина',
+);
 
 /** Parts that a cake or a burger has even when its catalog row lists no ingredients. */
 export const isStandardPart = createTermPredicate('icing frosting glaze topping patty глазурь');

@@ -45,7 +45,7 @@ export const isNeutralModifier = createTermPredicate(`
 /** Modifiers that change a food's nutrients but cannot name a food by themselves. */
 export const isVariantModifier = createTermPredicate(`
   ${COOKING_WORDS} ${RAW_WORDS} ${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} ${SUGAR_FREE_WORDS}
-  iced frozen canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
+  double triple двойной тройной iced frozen canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
   flavoured sweetened presweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
   decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp crust vitamin calcium caffeine caffeinated high young pan deep air oven part semi dairy meatless chinese mexican thai indian japanese korean asian low reduced sweet sour spicy mild
   creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
@@ -76,7 +76,6 @@ const SUBSTITUTIONS: [words: string, substitutes?: string][] = [
   ['mayonnaise mayo'],
   ['vegetable veggie'],
   ['barbecue bbq'],
-  ['бутерброд бутер'],
   ['картофель картошка'],
   ['блины блинчики'],
   ['помидор томат'],
