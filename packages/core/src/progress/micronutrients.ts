@@ -18,7 +18,7 @@ export interface MicronutrientAverage {
   coverage: number;
 }
 
-export interface MicronutrientSummary {
+interface MicronutrientSummary {
   loggedDayCount: number;
   averages: Record<MicronutrientKey, MicronutrientAverage>;
 }

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../common/dates';
 
 export const PERIOD_NAMES = ['week', 'month', 'year'] as const;
-export type PeriodName = (typeof PERIOD_NAMES)[number];
+type PeriodName = (typeof PERIOD_NAMES)[number];
 /** A year is 52 whole weeks, one for each bar. */
 export const PERIOD_DAY_COUNTS: Record<PeriodName, number> = { week: 7, month: 30, year: 364 };
 

@@ -22,7 +22,7 @@ const EXCLUDED_AISLES: readonly Aisle[] = ['condiments', 'baking', 'spices', 'dr
 const MAX_SUGAR_PER_100G = 20;
 const MAX_FAT_PER_100G = 75;
 
-export interface FoodPortion {
+interface FoodPortion {
   kind: 'food';
   food: Food;
   amount: Amount;

@@ -9,7 +9,7 @@ import { TARGET_KEY_BY_NUTRIENT, TARGET_KEYS, type Targets } from '../profile/ta
 
 const TOP_SOURCE_COUNT = 3;
 
-export interface NutrientSources {
+interface NutrientSources {
   /** Largest first; the entries of one food are added up. */
   topSources: { name: LocalizedText; amount: number }[];
   /** Foods whose amount of the nutrient is unknown. */

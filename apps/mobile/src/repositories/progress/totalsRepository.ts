@@ -5,7 +5,7 @@ import type { SqlReader } from '../../db/LocalDatabase';
 
 // Each summed expression and `NOT deleted` must equal its counterpart in the `_totals` indexes.
 
-export interface Streak {
+interface Streak {
   /** Consecutive dates with a diary entry that end today or yesterday. */
   currentDayCount: number;
   longestDayCount: number;
