@@ -6,7 +6,7 @@ import {
   sendSampleMessage,
 } from '@tarelka/dev-server/sampleCommunity';
 import { chooseGalleryPhoto } from '../capture/captureSupport';
-import { getButton, getField, getVisibleTestId, openTab } from '../support/actions';
+import { getButton, getField, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { getDialogButton, getItem } from './communityActions';
 
@@ -62,7 +62,7 @@ test('two users chat live with text, stickers, photos, meal cards and reactions,
       await expect(getItem(page, 'message', text)).toHaveCount(1);
 
   await getButton(boris, 'Back').click();
-  const unreadBadge = getVisibleTestId(boris, 'unread-badge');
+  const unreadBadge = getItem(boris, 'group', 'Porridge people').getByTestId('unread-badge');
   await expect(unreadBadge).toHaveCount(0);
   await sendText(anna, 'See you');
   await expect(unreadBadge).toHaveText('1');

@@ -5,6 +5,7 @@ import { seedCommunity } from '@tarelka/dev-server/seed/seedCommunity';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';
 import { seedRecipes } from '@tarelka/dev-server/seed/seedRecipes';
 import { getButton, getVisibleTestId, openTab } from '../support/actions';
+import { expect } from '../support/fixtures';
 import { defineScreenTour } from '../support/screenAudit';
 
 async function seedMembers(server) {
@@ -95,7 +96,8 @@ defineScreenTour('community', async ({ server, openApp, t, auditScreen }) => {
   await auditAndLeave('battle', 'contests:rules.title');
   await auditAndLeave('contest-rules', 'actions.close', 'actions.back');
   await openTab(page, t('tabs.home'));
-  await page.getByTestId('contests-tile').scrollIntoViewIfNeeded();
+  await expect(getVisibleTestId(page, 'skeleton')).toHaveCount(0);
+  await page.getByTestId('contests-tile').click({ trial: true });
   await auditScreen(page, 'home');
 
   page = await openApp({

@@ -13,6 +13,7 @@ import { PULL_STATE_TOPIC, readPullState } from '../repositories/sync/syncState'
 import { syncRecords } from '../services/sync/syncRecords';
 import { ACCOUNT_JOB, downloadAccount } from './accountStore';
 import { createQueryStore } from './createQueryStore';
+import { countPendingMessages } from './groups/outboxStore';
 import { dispatchLiveEvent, subscribeToLiveTopic } from './liveStore';
 import { getServices } from './servicesStore';
 import { getSession, type Session } from './sessionStore';
@@ -103,7 +104,8 @@ export async function countUnsyncedItems(): Promise<number> {
   const { pendingCount, rejectedCount } = await countOutboxEntries(database);
   const uploadIds = await listMediaIds(database, 'pending');
   const barcodes = await listPendingBarcodes(database);
-  return pendingCount + rejectedCount + uploadIds.length + barcodes.length;
+  const messageCount = await countPendingMessages();
+  return pendingCount + rejectedCount + uploadIds.length + barcodes.length + messageCount;
 }
 
 export function retryRejectedRecord(record: RejectedRecord): Promise<void> {

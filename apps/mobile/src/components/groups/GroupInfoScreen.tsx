@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../hooks/community/confirmAction';
+import { openTabPath } from '../../hooks/openTabPath';
 import { useOwnUserId } from '../../stores/community/memberStore';
 import {
   removeGroupMember,
@@ -63,7 +64,7 @@ function GroupMenuButton({ group: { id, role, memberCount } }: { group: Group })
 
   async function leaveGroup(): Promise<void> {
     await removeGroupMember(id);
-    router.dismissTo({ pathname: '/community', params: { view: 'groups' } });
+    openTabPath('/community?view=groups');
   }
 
   return (

@@ -2,6 +2,7 @@ import { SUMMARY_DAY_COUNTS } from '@tarelka/core/community/summaryCard';
 import { useLocalSearchParams } from 'expo-router';
 import type { CardSource } from '../../stores/community/publishPost';
 import { useSectionParameters } from '../diary/useSectionParameters';
+import { useLatestMealSource } from './useLatestMealSource';
 
 type RouteParameters = Partial<
   Record<'recipeId' | 'challengeId' | 'contestId' | 'meal' | 'type' | 'dayCount', string>
@@ -27,7 +28,7 @@ export function useComposerParameters(): ComposerParameters {
   const section = useSectionParameters();
   const defaultSources: ComposerParameters['defaultSources'] = {
     recipe: { kind: 'recipe', recipeId },
-    meal: { kind: 'meal', ...section },
+    meal: useLatestMealSource(),
     summary: {
       kind: 'summary',
       dayCount:
@@ -40,7 +41,7 @@ export function useComposerParameters(): ComposerParameters {
   function getInitialSource(): CardSource | null {
     if (challengeId) return { kind: 'challenge', challengeId };
     if (recipeId || contestId) return defaultSources.recipe;
-    if (meal) return defaultSources.meal;
+    if (meal) return { kind: 'meal', ...section };
     return type === 'progress' ? defaultSources.summary : null;
   }
 

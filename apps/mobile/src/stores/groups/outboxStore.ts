@@ -42,9 +42,13 @@ function replacePendingMessage(
 }
 
 async function deliverMessages(session: Session): Promise<void> {
-  for (const message of await readOutbox(session.records.database)) {
+  for (;;) {
+    // The outbox is read again for each message, because the user can discard one meanwhile.
+    const message = (await readOutbox(session.records.database)).find(
+      ({ errorCode }) => !errorCode,
+    );
+    if (!message) return;
     const { groupId, errorCode, ...body } = message;
-    if (errorCode) continue;
     try {
       if (body.attachment?.kind === 'photo') await uploadMedia(body.attachment.mediaId);
       await session.api.callEndpoint(sendMessageEndpoint, { params: { id: groupId }, body });
@@ -71,6 +75,10 @@ export async function queueMessage(message: Omit<PendingMessage, 'errorCode'>): 
   const session = getSession();
   await replacePendingMessage(session, message.id, { ...message, errorCode: null });
   session.jobs.scheduleJob(OUTBOX_KEY);
+}
+
+export async function countPendingMessages(): Promise<number> {
+  return (await readOutbox(getSession().records.database)).length;
 }
 
 export function discardMessage(id: string): Promise<void> {

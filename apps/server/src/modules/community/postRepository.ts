@@ -1,5 +1,6 @@
+import { buildRecord } from '@tarelka/core/common/collections';
 import type { Page } from '@tarelka/core/community/paging';
-import type { Post } from '@tarelka/core/community/post';
+import { POST_TYPES, type Post } from '@tarelka/core/community/post';
 import type { PostFilter } from '@tarelka/core/community/postEndpoints';
 import type { RecipeContent } from '@tarelka/core/recipes/recipe';
 import type { Database } from '../../database/connection';
@@ -18,9 +19,9 @@ const POST_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.type, p
 const POST_SELECTION = `select p.position, ${POST_FIELDS} from posts p`;
 
 const selectFeed = preparePageQuery<Post>(`${POST_SELECTION} where ${IS_VISIBLE}`, 1);
-const selectFeedByType = preparePageQuery<Post>(
-  `${POST_SELECTION} where p.type = $2 and ${IS_VISIBLE}`,
-  2,
+/** One statement per type: a plan shared by all types would scan the whole feed for a rare one. */
+const selectFeedByType = buildRecord(POST_TYPES, (type) =>
+  preparePageQuery<Post>(`${POST_SELECTION} where p.type = '${type}' and ${IS_VISIBLE}`, 1),
 );
 const selectFeedByAuthor = preparePageQuery<Post>(
   `${POST_SELECTION} where p.author_id = $2 and ($3::text is null or p.type = $3) and ${IS_OWN_OR_VISIBLE}`,
@@ -33,9 +34,7 @@ export function listPosts(
   { type, authorId, cursor }: PostFilter & { cursor?: string },
 ): Promise<Page<Post>> {
   if (authorId) return selectFeedByAuthor(database, [viewerId, authorId, type], cursor);
-  return type
-    ? selectFeedByType(database, [viewerId, type], cursor)
-    : selectFeed(database, [viewerId], cursor);
+  return (type ? selectFeedByType[type] : selectFeed)(database, [viewerId], cursor);
 }
 
 export const selectSavedPosts = preparePageQuery<Post>(

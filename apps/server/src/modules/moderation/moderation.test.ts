@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { getMemberEndpoint } from '@tarelka/core/community/memberEndpoints';
 import * as posts from '@tarelka/core/community/postEndpoints';
 import { listEntriesEndpoint } from '@tarelka/core/contests/endpoints';
@@ -43,6 +45,18 @@ const findQueueItem = async (id) =>
   );
 const listIds = async (endpoint, params?) =>
   (await reader.callEndpoint(endpoint, { params })).items.map(({ id }) => id);
+
+test('moderator:grant gives an existing account the role and names an unknown address', async () => {
+  const runCommand = (email) =>
+    promisify(execFile)('npm', ['run', 'moderator:grant', '--', email], {
+      env: { ...process.env, ...server.environment },
+    });
+  await Promise.all([
+    runCommand(author.email.toUpperCase()),
+    expect(runCommand('nobody@tarelka.test')).rejects.toThrow('No account has the address'),
+  ]);
+  expect(await author.getSessionUser()).toMatchObject({ role: 'moderator' });
+});
 
 test('one user reporting three times hides nothing', async () => {
   const post = await samples.createSamplePost(author);

@@ -12,7 +12,7 @@ import { Touchable, type PressHandler } from '../../ui/Touchable';
 
 const REACTION_STYLES = {
   like: { icon: 'heart', color: 'sugar' },
-  encourage: { icon: 'sparkles', color: 'fat' },
+  encourage: { icon: 'thumbs-up', color: 'fat' },
   save: { icon: 'bookmark', color: 'accent' },
 } as const;
 

@@ -8,8 +8,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../../hooks/community/useDraft';
+import { useLatestMealSource } from '../../../hooks/community/useLatestMealSource';
 import { useAction } from '../../../hooks/useAction';
-import { useDefaultMeal, useToday } from '../../../stores/clockStore';
 import { createDraft } from '../../../stores/community/draftStore';
 import { queueMessage } from '../../../stores/groups/outboxStore';
 import { MealCardEditor } from '../../community/composer/MealCardEditor';
@@ -25,11 +25,8 @@ const EMPTY_MESSAGE: { body: string; mediaIds: string[] } = { body: '', mediaIds
 
 function MealPicker({ onSend }: { onSend: (card: MealCard) => void }): ReactElement {
   const { t } = useTranslation('community');
-  const [source, setSource] = useState({
-    kind: 'meal' as const,
-    date: useToday(),
-    meal: useDefaultMeal(),
-  });
+  const latestSource = useLatestMealSource();
+  const [source = latestSource, setSource] = useState<typeof latestSource>();
   const [card, setCard] = useState<SharedCard | null>(null);
   return (
     <>

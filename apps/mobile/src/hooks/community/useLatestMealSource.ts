@@ -1,0 +1,10 @@
+import { useDefaultMeal, useToday } from '../../stores/clockStore';
+import type { CardSource } from '../../stores/community/publishPost';
+import { useDiaryDay } from '../../stores/diaryStore';
+
+/** The meal of today's latest entry, which is the one that the user most likely wants to share. */
+export function useLatestMealSource(): Extract<CardSource, { kind: 'meal' }> {
+  const date = useToday();
+  const defaultMeal = useDefaultMeal();
+  return { kind: 'meal', date, meal: useDiaryDay(date).data?.entries.at(-1)?.meal ?? defaultMeal };
+}
