@@ -56,6 +56,7 @@ test('two users chat live with text, stickers, photos, meal cards and reactions,
     'Sends when you’re online',
   );
   await sendText(anna, 'Are you there?');
+  await expect(getItem(anna, 'message', 'Are you there?')).toContainText(/\d:\d\d/);
   await boris.context().setOffline(false);
   for (const page of [anna, boris])
     for (const text of ['Written in a tunnel', 'Are you there?'])

@@ -51,7 +51,7 @@ test('a contest runs from creation to prize', async ({ server, openApp }) => {
   await getButton(anna, 'Replies and reactions').click();
   await expect(anna.getByTestId('notification')).toContainText('Your recipe won');
   await boris.goto('/community?view=contests');
-  await expect(getVisibleTestId(boris, 'winner')).toContainText('Anna');
+  await expect(getItem(boris, 'winner', 'Honey granola')).toContainText('Anna');
   expect(await Promise.all(users.map((user) => user.getSessionUser()))).toMatchObject([
     { premiumUntil: expect.any(Date) },
     { premiumUntil: null },

@@ -17,7 +17,7 @@ export const MAX_POST_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_POST_PHOTO_COUNT = 4;
 
-export const postBodySchema = createTextSchema(MAX_POST_LENGTH, 0);
+const postBodySchema = createTextSchema(MAX_POST_LENGTH, 0);
 export const commentBodySchema = createTextSchema(MAX_COMMENT_LENGTH);
 const photoIdsSchema = z.array(z.uuid()).max(MAX_POST_PHOTO_COUNT);
 

@@ -5,7 +5,7 @@ import { recipeCardSchema } from '../community/cards';
 import { authorSchema } from '../community/member';
 
 export const CONTEST_KINDS = ['recipeOfWeek', 'battle'] as const;
-export const BATTLE_ENTRY_COUNT = 2;
+const BATTLE_ENTRY_COUNT = 2;
 export const PRIZE_MONTH_RANGE = { min: 1, max: 12 };
 
 const contestFieldsSchema = announcementSchema.extend({

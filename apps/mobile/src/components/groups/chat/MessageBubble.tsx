@@ -77,7 +77,7 @@ export function MessageBubble({
   isAuthorShown,
   onPress,
 }: MessageBubbleProps): ReactElement {
-  const { colors, tints } = useTheme();
+  const { tints } = useTheme();
   const userId = useOwnUserId();
   const { body, attachment } = message;
   const isStored = 'position' in message;
