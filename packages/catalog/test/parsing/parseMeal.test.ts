@@ -2,33 +2,11 @@ import { LANGUAGES } from '@tarelka/core/common/language';
 import { createFoodContent } from '@tarelka/core/diary/entryContent';
 import { getAmountGrams } from '@tarelka/core/foods/amount';
 import type { Food } from '@tarelka/core/foods/food';
-import { parseMeal } from '@tarelka/core/parsing/parseMeal';
-import type { ParserOptions } from '@tarelka/core/parsing/parserTypes';
 import { describe, expect, test } from 'vitest';
 import { loadCatalog } from '../../src/loadCatalog';
+import { parseText, summarizeMeal, testSummaries } from './mealSummaries';
 
 const catalog = loadCatalog();
-
-function parseText(text: string, options: Partial<ParserOptions> = {}) {
-  return parseMeal(text, { catalog, language: 'en', ...options });
-}
-
-/** Formats items as `id`, or `id quantity unit` for a stated amount, and other text as `?text`. */
-function summarizeMeal(text: string, options?: Partial<ParserOptions>) {
-  const { items, unrecognized } = parseText(text, options);
-  return [
-    ...items.map(({ food, amount, isAmountStated }) =>
-      isAmountStated ? `${food.id} ${amount.quantity} ${amount.unit.key}` : food.id,
-    ),
-    ...unrecognized.map((part) => `?${part}`),
-  ].join(', ');
-}
-
-function testSummaries(title: string, cases: [text: string, expected: string][]) {
-  test.each(cases)(`${title}: "%s"`, (text, expected) => {
-    expect(summarizeMeal(text)).toBe(expected);
-  });
-}
 
 testSummaries('lists several foods', [
   ['2 eggs, toast with butter and a latte', 'egg 2 piece, toast, butter, latte 1 medium'],

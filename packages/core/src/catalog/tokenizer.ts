@@ -10,6 +10,7 @@ const IRREGULAR_FORMS: Record<string, string> = {
   pate: 'pate pates',
   bare: 'bare',
   bitters: 'bitters',
+  code: 'code',
   pasty: 'pasty pasties',
   cane: 'cane canes',
   яйц: 'яиц яичко яичка яички',

@@ -18,7 +18,8 @@ export interface ParserOptions {
 
 /**
  * `high`: a food name explains every significant word. `medium`: a modifier is unexplained or the
- * unit's mass is generic. `low`: only a similar name, a respelling or a limited amount was found.
+ * unit's mass is generic. `low`: only a similar name, a respelling or a limited amount was found,
+ * or an omitted ingredient could not be removed exactly.
  */
 export type MatchConfidence = 'high' | 'medium' | 'low';
 

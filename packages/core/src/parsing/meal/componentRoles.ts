@@ -1,5 +1,6 @@
 import type { Aisle } from '../../catalog/catalogTypes';
 import { sumBy } from '../../common/numbers';
+import { getAmountGrams } from '../../foods/amount';
 import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
@@ -26,6 +27,7 @@ import { hasTrailingMeasure } from './phrase';
 const MAX_VEGETABLE_KCAL = 70;
 const MAX_SAVORY_SUGAR = 8;
 const VARIETY_GRAMS = { min: 8, max: 45 };
+const MAX_TOPPING_GRAMS = 50;
 const SIDE_AISLES: readonly Aisle[] = ['frozen', 'snacks', 'bakery'];
 
 function isSweet({ food }: DraftItem): boolean {
@@ -52,6 +54,11 @@ export function isBreadOf(main: DraftItem, item: DraftItem): boolean {
     getAisle(item.food) === 'bakery' &&
     (item.phrase.relation === 'medium' || isBread(item.match.head))
   );
+}
+
+/** True for the meat or egg of a sandwich, as opposed to a topping such as bacon. */
+export function isMainFilling({ food, match, amount }: DraftItem): boolean {
+  return (isMeat(food) || match.head === 'egg') && getAmountGrams(amount) > MAX_TOPPING_GRAMS;
 }
 
 /** True for the icing or nuts of a cake, the patty of a burger and the water or ice of a drink. */
@@ -127,6 +134,7 @@ export function isIncluded(
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
     isBreadOf(main, item) ||
+    (relation === 'medium' && getAisle(main.food) === 'canned' && isSweet(main)) ||
     (isTortillaDish(main.match.head) && isTortillaFilling(item.match.head)) ||
     (isBreadDish(main.match.head) &&
       (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||

@@ -10,6 +10,7 @@ import {
   isImpliedPart,
   isIncluded,
   isInsideDish,
+  isMainFilling,
   isVarietyOf,
   isWeighedWith,
 } from './componentRoles';
@@ -46,7 +47,9 @@ function isSpelledOut(
   );
   if (!hasEveryNamedPart && !isDrink(main.food)) return false;
   if (isBreadDish(head) && !measuredParts.some(({ item }) => isBreadOf(main, item))) return false;
-  return firstPart.relation === 'madeOf' || isAssembledDish(head);
+  // A burger's bun and cheese do not replace it, but its bun and patty do.
+  const hasMainFilling = isBreadDish(head) && measuredParts.some(({ item }) => isMainFilling(item));
+  return firstPart.relation === 'madeOf' || isAssembledDish(head) || hasMainFilling;
 }
 
 /** Sizes `main` by a component that makes up most of it; returns false for any other component. */

@@ -112,6 +112,7 @@ function joinByName(
   joined: Phrase,
   lexicon: Lexicon,
 ): Phrase | null {
+  if (others.every(({ relation }) => relation === 'comma')) return null;
   const headWord = others.slice(0, 1).some(isCoordinated)
     ? undefined
     : findHeadWord(first.words, lexicon);
@@ -131,12 +132,10 @@ function joinByName(
       relation === 'without' ||
       words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
   );
-  const isPlainList = others.every(({ relation }) => relation === 'comma');
 
   // "2 eggs and bacon" counts eggs, not servings of a dish.
   const isMiscounted = hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
   if (
-    isPlainList ||
     !hasEveryPhrase ||
     !listReorderedNames(name, lexicon).some((wording) =>
       hasSameStructure(wording, others, headWord),

@@ -5,6 +5,7 @@ import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, PIECE_KEYS } from
 import { findMultiplier } from '../measures/numberWords';
 import type { Measure } from '../measures/readMeasure';
 import {
+  describeAmount,
   resolveAmount,
   type AmountDescription,
   type ResolvedAmount,
@@ -16,10 +17,11 @@ import {
   type MeasureUnit,
   type PortionSize,
 } from '../measureUnits';
-import { createTermLookup, isCyrillic } from '../text/terms';
+import { isCyrillic } from '../text/terms';
 import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
 import { convertLength } from './lengths';
 import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
+import { describeWholeItems, hasWholeItemWord } from './wholeItems';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 const MIN_BARE_GRAMS = 20;
@@ -30,28 +32,9 @@ const MAX_COUNTED_GRAMS = 600;
 const MIN_SINGLE_PIECE_GRAMS = 30;
 /** "A piece" of a heavier food, such as a melon, is a slice of it. */
 const MAX_WHOLE_PIECE_GRAMS = 450;
+const MIN_SERVING_PIECE_GRAMS = 40;
 const DRINK_ADDITIVE_GRAMS = 30;
 const FILLING_GRAMS = { meat: 50, other: 30 };
-const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
-
-/** The edible mass of foods whose usual portion is a small part of one item. */
-const WHOLE_GRAMS = { watermelon: 4500, melon: 800, chicken: 600, loaf: 400 };
-
-const findWholeFood = createTermLookup<keyof typeof WHOLE_GRAMS>({
-  watermelon: 'watermelon арбуз',
-  melon: 'melon cantaloupe honeydew дыня',
-  chicken: 'chicken курица',
-  loaf: 'батон',
-});
-const findSlicedDish = createTermLookup({ pizza: 'pizza пицца', cake: 'cake pie торт пирог' });
-
-function describeAmount(
-  quantity: number,
-  unit: MeasureUnit,
-  size: PortionSize | null = null,
-): AmountDescription {
-  return { quantity, unit, size, equivalent: null };
-}
 
 /** Finds the unit in "2 bread slices" or "a ketchup packet". */
 function findPostposedUnit(words: readonly Word[], food: Food): MeasureUnit | null {
@@ -77,29 +60,6 @@ function isBareGrams(food: Food, description: AmountDescription, isTrailing: boo
     quantity > MAX_PIECE_COUNT[isTrailing ? 'trailing' : 'leading'] ||
     getAmountGrams(resolveAmount(food, description).amount) > MAX_COUNTED_GRAMS
   );
-}
-
-/** Describes "half a melon" or "a pizza", which count whole items rather than usual portions. */
-function describeWholeItems(
-  food: Food,
-  description: AmountDescription,
-  words: readonly Word[],
-  head: string,
-): AmountDescription | null {
-  const quantity = description.quantity ?? 1;
-  const isWhole =
-    quantity < 1 || words.some(({ text }) => /^(whole|entire|цел(ый|ая|ую))$/.test(text));
-  const slicedDish = food.defaultAmount.unit.key === 'slice' ? findSlicedDish(head) : undefined;
-  if (slicedDish && (isWhole || (slicedDish === 'pizza' && quantity === 1))) {
-    const isPersonal = words.some(({ text }) => text === 'personal' || text === 'individual');
-    const size = isPersonal ? 'mini' : (description.size ?? 'medium');
-    return describeAmount(quantity * SLICES_PER_WHOLE[size], 'slice');
-  }
-  if (!isWhole) return null;
-  const wholeFood = food.ingredients.length === 0 ? findWholeFood(head) : undefined;
-  if (wholeFood && getAisle(food) !== 'frozen')
-    return describeAmount(Math.round(quantity * WHOLE_GRAMS[wholeFood]), 'g');
-  return findFoodUnit(food, ['bar']) ? describeAmount(quantity, 'bar', description.size) : null;
 }
 
 /** Decides what a number without a unit counts: "rice 200", "кола 0,5", "half a pizza". */
@@ -149,9 +109,17 @@ function resolveMeasure(food: Food, phrase: Phrase, head: string): ResolvedAmoun
   const isPlural = !headWord || isPluralWord(headWord);
   const wordSize = findStatedSize(words);
   const unit = measure?.unit ?? findPostposedUnit(words, food);
-  // "a large fries" is a serving, not one fry.
+  const isServedInPieces =
+    food.defaultAmount.unit.key === 'serving' &&
+    (findFoodUnit(food, ['piece', 'slice'])?.grams ?? Infinity) < MIN_SERVING_PIECE_GRAMS;
+  // "a large fries" and "a kebab" are servings, not one fry or one chunk.
   const isUncounted =
-    measure && !unit && !measure.equivalent && measure.quantity === null && headWord && isPlural;
+    measure &&
+    !unit &&
+    !measure.equivalent &&
+    measure.quantity === null &&
+    headWord &&
+    (isPlural || isServedInPieces);
   // "pizza slice" is one slice, but "apple slices" are a usual portion.
   if (
     !measure &&
@@ -160,6 +128,11 @@ function resolveMeasure(food: Food, phrase: Phrase, head: string): ResolvedAmoun
       !words.some(({ text, term }) => findMeasureUnit(term) && /[sиы]$/.test(text)))
   )
     return resolveAmount(food, describeAmount(1, unit, wordSize));
+  const wholeItem =
+    !measure &&
+    hasWholeItemWord(words) &&
+    describeWholeItems(food, describeAmount(1, 'piece', wordSize), words, head);
+  if (wholeItem) return resolveAmount(food, wholeItem);
   if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, isPlural);
 
   const isCutPiece =

@@ -67,5 +67,5 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
         phrase.headWord,
       ),
     }));
-  return resolveRestatements(mentions, lexicon);
+  return resolveRestatements(mentions, text, lexicon);
 }

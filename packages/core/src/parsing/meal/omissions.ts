@@ -68,6 +68,7 @@ export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon
   const partKcal = item.food.per100g.kcal * partShare;
   const isPossiblePart =
     (hasGroupsOf(food, item.food) || (isAssembled && isBread(item.match.head))) &&
+    (food.per100g.carbs !== 0 || item.food.per100g.carbs === 0) &&
     partKcal > MIN_PART_KCAL_PER_100G &&
     partKcal < MAX_PART_SHARE * food.per100g.kcal;
   if (!isPossiblePart) return;

@@ -1,71 +1,119 @@
+import { getAisle, isCountable } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
+import { isExactUnit } from '../measureUnits';
 import { createTermLookup, createTermPredicate } from '../text/terms';
-import { isCompositeDish, isVagueNoun } from '../vocabulary/foodClasses';
+import { isCompositeDish, isGenericVegetable, isVagueNoun } from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
-import { hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
+import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
 
 const MIN_SUMMARIZED_FOOD_COUNT = 2;
+/** These patterns apply to the text between two mentions. */
+const LIST_INTRODUCTION = /^[^.,;\n]*:\s*$|\b(including|such as)\b/i;
+const SUMMARY_INTRODUCTION =
+  /\b(making|creating|to make|to create|(made|blended) into|(in|on|for) my)\b/i;
 
+const isFoodCategory = createTermPredicate(
+  'fruit berries vegetables veggies nuts cereal drink beverage фрукты ягоды овощи орехи напитки',
+);
 /** By the name of the filling that the dish's own name can also mean. */
 const findFillingName = createTermLookup({ frankfurter: 'dog hotdog', patty: 'burger hamburger' });
 const isBun = createTermPredicate('bun roll');
 
-/** True for "a stack" in "a stack of three pancakes" and "a salad" in "a salad of 70 g of kale". */
-function isCollectiveNoun({ words }: Mention, next: Mention): boolean {
-  return next.measure !== null && words[words.length - 1]?.text === 'of';
+function getTextBetween(text: string, first: Mention, second: Mention): string {
+  return text.slice(getPhraseRange(first).end, getPhraseRange(second).start);
 }
 
-/** True for "a mix" in "cake made from a mix". */
-function isVagueSource({ relation, words }: Mention): boolean {
+/** Returns the term of the mention's content word if it has exactly one, otherwise ''. */
+function getOnlyNoun({ words }: Mention): string {
+  const [noun, ...otherNouns] = words.filter(isContentWord);
+  return noun && otherNouns.length === 0 ? noun.term : '';
+}
+
+/** Resolves "a salad of 70 g of kale", "the yolk of an egg" and "a stack of three pancakes". */
+function resolvePartitive(noun: Mention, food: Mention, lexicon: Lexicon): Mention[] {
+  if (isCompositeDish(noun.match?.head ?? '')) return [noun, { ...food, relation: 'madeOf' }];
+  const words = [...noun.words, ...food.words];
+  const match = noun.match && matchFood(words, lexicon);
+  const isPart = match?.confidence === 'high' && isCountable(match.food);
+  return [{ ...food, relation: noun.relation, ...(isPart && { words, match }) }];
+}
+
+/** True for "fruit" in "fruit: an apple and a pear" and "cereal" in "cereal with 40 g of Trix". */
+function isCategoryOf(category: Mention, next: Mention, text: string): boolean {
+  const noun = getOnlyNoun(category);
+  const isSameAisle =
+    next.match !== null &&
+    (!category.match || getAisle(category.match.food) === getAisle(next.match.food));
+  if (
+    !isFoodCategory(noun) ||
+    category.relation === 'and' ||
+    isExactUnit(category.measure?.unit ?? null)
+  )
+    return false;
+  if (LIST_INTRODUCTION.test(getTextBetween(text, category, next)))
+    return (
+      isSameAisle ||
+      (isGenericVegetable(noun) && next.match !== null && getAisle(next.match.food) === 'produce')
+    );
   return (
-    relation === 'madeOf' && words.every((word) => !isContentWord(word) || isVagueNoun(word.term))
+    isSameAisle &&
+    /^(fruit|cereal)$/.test(noun) &&
+    next.relation === 'with' &&
+    hasExplicitMeasure(next)
   );
 }
 
-/** Merges two adjacent mentions of one food: "a soda, specifically a cola". */
-function mergeAppositions(mentions: readonly Mention[]): Mention[] {
+/** Merges two adjacent mentions of one food: "a soda, specifically a cola", "cake made from a mix". */
+function mergeAppositions(mentions: readonly Mention[], text: string, lexicon: Lexicon): Mention[] {
   const results: Mention[] = [];
   for (const mention of mentions) {
-    const previous = results[results.length - 1];
-    const isCorrection = mention.relation === 'correction';
-    if (previous && isVagueSource(mention)) {
-      const measure = hasTrailingMeasure(mention) ? mention.measure : previous.measure;
-      results[results.length - 1] = { ...previous, measure };
-    } else if (!previous || !(isCorrection || isCollectiveNoun(previous, mention))) {
+    const { relation, measure } = mention;
+    const previous = results.pop();
+    if (!previous) {
       results.push(mention);
-    } else if (!isCorrection && isCompositeDish(previous.match?.head ?? '')) {
-      results.push({ ...mention, relation: 'madeOf' });
+    } else if (relation === 'madeOf' && isVagueNoun(getOnlyNoun(mention))) {
+      results.push(hasTrailingMeasure(mention) ? { ...previous, measure } : previous);
+    } else if (measure && previous.words[previous.words.length - 1]?.text === 'of') {
+      results.push(...resolvePartitive(previous, mention, lexicon));
+    } else if (isCategoryOf(previous, mention, text)) {
+      results.push({ ...mention, relation: previous.relation });
+    } else if (relation === 'correction') {
+      results.push({
+        ...mention,
+        relation: previous.relation,
+        measure: measure ?? previous.measure,
+      });
     } else {
-      const measure = mention.measure ?? previous.measure;
-      results[results.length - 1] = { ...mention, relation: previous.relation, measure };
+      results.push(previous, mention);
     }
   }
   return results;
 }
 
 /**
- * Drops the mentions that add no food: "my coffee" after "a coffee", and "a sandwich" in
- * "2 slices of bread and 30 g of ham for a sandwich".
+ * Drops the mentions that add no food: "my coffee" after "a coffee", and "a sandwich" in "2 slices
+ * of bread and 30 g of ham, making a sandwich".
  */
-function removeBackReferences(mentions: readonly Mention[]): Mention[] {
+function removeBackReferences(mentions: readonly Mention[], text: string): Mention[] {
   const heads = new Set<string>();
   let measuredCount = 0;
-  return mentions.filter((mention) => {
+  return mentions.filter((mention, index) => {
     const { match, measure, words, relation } = mention;
-    const head = match?.head ?? '';
-    const nouns = words.filter(isContentWord);
-    const isRepeated =
-      !measure && heads.has(head) && words.some(({ text }) => /^(the|my)$/.test(text));
-    const isSummary =
-      (relation === 'aside' || relation === 'medium') &&
-      isCompositeDish(head) &&
-      measuredCount >= MIN_SUMMARIZED_FOOD_COUNT &&
-      (measure !== null || words.some(({ text }) => /^(the|my)$/.test(text)));
-    if (match) heads.add(head);
+    const previous = mentions[index - 1];
+    const noun = getOnlyNoun(mention);
+    const isRepeated = heads.has(noun) && words.some((word) => /^(the|my)$/.test(word.text));
+    if (match?.head) heads.add(match.head);
     if (hasExplicitMeasure(mention)) measuredCount += 1;
-    return hasExplicitMeasure(mention) || nouns.length > 1 || !(isRepeated || isSummary);
+    if (!match || !previous || hasExplicitMeasure(mention)) return true;
+    const isDefinition = relation === 'aside' && match.food === previous.match?.food;
+    const isSummary =
+      isCompositeDish(noun) &&
+      getAisle(match.food) !== 'bakery' &&
+      measuredCount >= MIN_SUMMARIZED_FOOD_COUNT &&
+      SUMMARY_INTRODUCTION.test(getTextBetween(text, previous, mention));
+    return !isSummary && (measure !== null || !(isRepeated || isDefinition));
   });
 }
 
@@ -94,8 +142,13 @@ function resolveFilling(mention: Mention, neighbors: Mention[], lexicon: Lexicon
 }
 
 /** Rewrites `mentions` so that a food that the text names twice is counted once. */
-export function resolveRestatements(mentions: readonly Mention[], lexicon: Lexicon): Mention[] {
-  return removeBackReferences(mergeAppositions(mentions)).map((mention, index, others) =>
-    resolveFilling(mention, others.slice(Math.max(0, index - 2), index + 3), lexicon),
+export function resolveRestatements(
+  mentions: readonly Mention[],
+  text: string,
+  lexicon: Lexicon,
+): Mention[] {
+  return removeBackReferences(mergeAppositions(mentions, text, lexicon), text).map(
+    (mention, index, others) =>
+      resolveFilling(mention, others.slice(Math.max(0, index - 2), index + 3), lexicon),
   );
 }

@@ -10,6 +10,7 @@ import { hasExplicitMeasure, isPartitive, type Phrase } from './phrase';
 
 /** Last words of a phrase that only qualifies the food before it: "oatmeal, fruit flavored". */
 const DETAIL_SUFFIX = /^(flavou?r(ed)?|filled|coated|covered|based|style|type|kind)$/;
+const DETAIL_RELATIONS: readonly Relation[] = ['comma', 'medium'];
 const OWN_PART = /^(skin|peel|bone|pulp|crust)$/;
 const FORWARD_RELATIONS: readonly Relation[] = ['separate', 'and', 'with', 'madeOf'];
 
@@ -75,9 +76,9 @@ function isNameSuffix(
 
 function markDetail(phrase: Phrase, previous: Phrase | undefined, lexicon: Lexicon): Phrase {
   const isDetail =
-    phrase.relation === 'comma' &&
-    (DETAIL_SUFFIX.test(phrase.words[phrase.words.length - 1]?.text ?? '') ||
-      isNameSuffix(phrase, previous, lexicon));
+    (DETAIL_RELATIONS.includes(phrase.relation) &&
+      DETAIL_SUFFIX.test(phrase.words[phrase.words.length - 1]?.text ?? '')) ||
+    (phrase.relation === 'comma' && isNameSuffix(phrase, previous, lexicon));
   return isDetail ? { ...phrase, relation: 'detail' } : phrase;
 }
 

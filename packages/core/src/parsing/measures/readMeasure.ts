@@ -5,7 +5,7 @@ import {
   type MeasureUnit,
   type PortionSize,
 } from '../measureUnits';
-import { createTermPredicate } from '../text/terms';
+import { createTermLookup, createTermPredicate } from '../text/terms';
 import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens';
 import { findMultiplier } from './numberWords';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
@@ -54,6 +54,13 @@ const isUnitModifier = createTermPredicate(`
   firmly thin thick extra very regular standard single individual size sized fat plump fresh
   little nice tall cold cool warm hot steaming refreshing delicious tasty hearty light modest typical average personal snack fun king fast food school restaurant prepackaged more additional us or
   полный неполный целый тонкий толстый глубокий обычный стандартный граненый щедрый хороший`);
+
+/** Modifiers that state a size only before a unit: "a thick slice", "a fun-size bag". */
+const findUnitSize = createTermLookup({
+  mini: 'fun',
+  small: 'thin тонкий',
+  large: 'thick толстый',
+});
 
 function readEquivalent(
   tokens: readonly Token[],
@@ -143,7 +150,7 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
       findMultiplier(term)
     ) {
       multiplier ??= findMultiplier(term);
-      size ??= findPortionSize(term) ?? (term === 'fun' ? 'mini' : null);
+      size ??= findPortionSize(term) ?? findUnitSize(term) ?? null;
       cursor += 1;
     } else {
       break;

@@ -41,6 +41,14 @@ const MAX_SUBSTITUTE_RATIO = 6;
 const MAX_PORTION_COUNT = 4;
 const PIECES_PER_PORTION = 10;
 
+export function describeAmount(
+  quantity: number,
+  unit: MeasureUnit,
+  size: PortionSize | null = null,
+): AmountDescription {
+  return { quantity, unit, size, equivalent: null };
+}
+
 function createUnitAmount(unit: FoodUnit, isEstimated: boolean, quantity = 1): ResolvedAmount {
   return { amount: { quantity, unit }, isEstimated };
 }
@@ -101,9 +109,11 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
   const { defaultAmount } = food;
   const { key } = defaultAmount.unit;
   const isDefaultItem = ITEM_KEYS.includes(key) || (isDrink(food) && key !== 'ml');
-  const unit = PIECE_KEYS.includes(key)
-    ? defaultAmount.unit
-    : findFoodUnit(food, isDefaultItem ? ['piece', key] : [...PIECE_KEYS, 'slice']);
+  // "10 fries" counts pieces, although the usual portion is a medium one.
+  const unit =
+    PIECE_KEYS.includes(key) && count <= MAX_PORTION_COUNT
+      ? defaultAmount.unit
+      : findFoodUnit(food, isDefaultItem ? ['piece', key] : [...PIECE_KEYS, 'slice']);
   // "A salad" is its usual serving, not its large one.
   const isServingSize = key === 'serving' && (unit?.key === 'large' || unit?.key === 'small');
   if (unit && !isServingSize) return createUnitAmount(unit, false);

@@ -24,7 +24,7 @@ const CONNECTORS: Record<Relation, string> = {
   with: 'with|w/|mixed with|sweetened with|seasoned with|flavored with|spread with|complete with|including|с|со',
   detail: '(',
   madeOf:
-    'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|consists of|comprising|comprised of|containing|featuring|using|out of|by blending|by mixing|by combining|that included|that includes|which included|which includes|из',
+    'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|consists of|comprising|comprised of|containing|featuring|using|out of|up of|by blending|by mixing|by combining|that included|that includes|which included|which includes|из',
   without:
     'without|w/o|no|not|minus|hold|except|skipped|didnt|excluding|instead of|rather than|other than|без|кроме|не|ни|вместо',
   medium: 'in|on|over|inside|atop|into|onto|в|во|на|под',

@@ -7,7 +7,8 @@ const FILLER_PHRASES = `burger king, pizza hut, taco bell, del taco, dunkin donu
   jamba juice, smoothie king, krispy kreme, white castle, cracker barrel, pizza express,
   pret a manger, whole foods, general mills, hit the spot, hits the spot, hitting the spot,
   sweet tooth, energy boost, protein boost, protein packed, sugar rush, coffee break, coffee shop,
-  medium crust, regular crust, tea time, salad bar, бургер кинг, бургер кинге, бургер кинга, вкусно и точка`
+  caffeine containing, little spice, medium crust,
+  regular crust, tea time, salad bar, бургер кинг, бургер кинге, бургер кинга, вкусно и точка`
   .split(',')
   .map((phrase) => phrase.trim().split(' '));
 

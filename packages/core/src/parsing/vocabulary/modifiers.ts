@@ -36,7 +36,7 @@ export const isNeutralModifier = createTermPredicate(`
   seeded deseeded pitted cored trimmed rinsed drained washed packed squeezed brewed toasted cut
   finely coarsely thinly thickly lightly fine coarse thin thick boneless skinless seedless firm
   pure quality unsalted salted unbleached unwaxed kosher assorted ready heat restaurant cafeteria
-  fun king school fast food deli prepackaged packaged commercial half halves fillet
+  fun king school fast food deli prepackaged packaged commercial half halves fillet cow
   свежий спелый домашний магазинный натуральный обычный простой классический вкусный любимый
   горячий холодный теплый охлажденный замороженный размороженный комнатной температуры крепкий
   нарезанный тертый натертый измельченный рубленый очищенный растопленный размягченный мелко
