@@ -23,6 +23,6 @@ export function isAmbiguousDecimal(text: string): boolean {
  */
 export function parseDecimal(text: string): number | null {
   const compactText = text.trim().replace(/(\d)\s(?=\d{3}(\D|$))/g, '$1');
-  if (isAmbiguousDecimal(text) || !/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(compactText)) return null;
+  if (isAmbiguousDecimal(text) || !/^-?(\d+([.,]\d*)?|[.,]\d+)$/.test(compactText)) return null;
   return Number(compactText.replace(',', '.'));
 }

@@ -22,3 +22,9 @@ export function normalizeText(text: string): string {
     .replace(/ё/g, 'е')
     .replace(/[à-ž]/g, (letter) => letter.normalize('NFD').charAt(0));
 }
+
+/** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}

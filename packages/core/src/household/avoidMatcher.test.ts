@@ -2,13 +2,15 @@ import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { createFamilyRecipe } from '@tarelka/dev-server/samplePlans';
 import { expect, test } from 'vitest';
 import { createAvoidMatcher } from './avoidMatcher';
+import { COMPONENT_IDS_BY_FOOD_ID } from './foodComponents';
 import { splitTermText } from './foodTerms';
 import { interpretTerm } from './interpretTerm';
 import { CATEGORIES } from './presetNames';
 
 const catalog = loadCatalog();
 const findAvoidedLine = (text, line) =>
-  createAvoidMatcher([{ text }], catalog).findAvoidedIngredient(createFamilyRecipe('Dish', [line]))?.line;
+  createAvoidMatcher([{ text }], catalog).findAvoidedIngredient(createFamilyRecipe('Dish', [line]))
+    ?.line;
 
 test.each([
   ['peanuts', '2 tbsp peanut butter'],
@@ -32,6 +34,21 @@ test.each([
   ['свекла', '300 g borscht'],
   ['red meat', '300 g ground lamb'],
   ['цитрусовые', '1 tbsp lime juice'],
+  ['арахис', '50 г миндаля или арахиса без соли'],
+  ['no nuts', '100 g sugar-free chocolate with hazelnuts'],
+  ['dairy', '50 g vegan margarine or butter'],
+  ['cow’s milk', '50 g butter'],
+  ['белок коровьего молока', '100 г творога'],
+  ['куриные яйца', '2 tbsp mayonnaise'],
+  ['egg whites', '2 eggs'],
+  ['sesame seeds', '2 tbsp tahini'],
+  ['shell fish', '200 g shrimp'],
+  ['безглютеновая диета', '200 g pasta'],
+  ['halal', '100 g bacon'],
+  ['красная рыба', '200 g salmon'],
+  ['chickpeas', '100 g hummus'],
+  ['pine nuts', '2 tbsp pesto'],
+  ['walnuts', '100 g mixed nuts'],
   ['zhoug', '2 tbsp zhoug'],
 ])('"%s" excludes "%s"', (text, line) => {
   expect(findAvoidedLine(text, line)).toBe(line);
@@ -46,6 +63,9 @@ test.each([
   ['nuts', '500 g butternut squash'],
   ['wheat', '200 g buckwheat'],
   ['gluten', '200 g gluten-free pasta'],
+  ['dairy', '50 g coconut oil (vegan butter)'],
+  ['gluten', '100 g rice flour, certified gluten free'],
+  ['арахис', '50 г миндаля без арахиса'],
   ['сыр', '1 сырая морковь'],
   ['печень', '200 г печенья'],
   ['chicken', '2 куриных яйца'],
@@ -67,11 +87,25 @@ test('a product or custom food is judged by its name', () => {
 test('an ingredient counts as unidentified only while the avoid list has an entry', () => {
   const recipe = createFamilyRecipe('Dish', ['1 onion', '2 tbsp xyzzy']);
   expect(createAvoidMatcher([], catalog).findUnidentifiedIngredient(recipe)).toBeNull();
-  expect(createAvoidMatcher([{ preset: 'soy' }], catalog).findUnidentifiedIngredient(recipe).line).toBe('2 tbsp xyzzy');
+  expect(
+    createAvoidMatcher([{ preset: 'soy' }], catalog).findUnidentifiedIngredient(recipe).line,
+  ).toBe('2 tbsp xyzzy');
+});
+
+test('an unknown sauce is unidentified although it is matched to the plain sauce', () => {
+  const recipe = createFamilyRecipe('Dish', ['100 g marinara sauce', '100 g xyzzy sauce']);
+  const matcher = createAvoidMatcher([{ preset: 'treeNuts' }], catalog);
+  expect(matcher.findUnidentifiedIngredient(recipe)?.line).toBe('100 g xyzzy sauce');
 });
 
 test('an enumeration splits on the separators that people type', () => {
-  expect(splitTermText(' onions,olives ;\n\nliver and  лук и чеснок. ')).toEqual(['onions', 'olives', 'liver', 'лук', 'чеснок']);
+  expect(splitTermText(' onions,olives ;\n\nliver and  лук и чеснок. ')).toEqual([
+    'onions',
+    'olives',
+    'liver',
+    'лук',
+    'чеснок',
+  ]);
 });
 
 test('every member of a category is a known food or group', () => {
@@ -80,4 +114,8 @@ test('every member of a category is a known food or group', () => {
     return foods.length + groups.length === 0;
   });
   expect(unknownNames).toEqual([]);
+});
+
+test('every composed food and component is in the catalog', () => {
+  expect([...COMPONENT_IDS_BY_FOOD_ID].flat(2).filter((id) => !catalog.getFood(id))).toEqual([]);
 });

@@ -2,6 +2,7 @@ import type { Catalog, CatalogFood } from '../catalog/catalogTypes';
 import type { LocalizedText } from '../common/language';
 import type { Food } from '../foods/food';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
+import { findMentions, listNameStems, listStems } from './foodNameIndex';
 import type { FoodTerm } from './foodTerms';
 import { createTermMatcher } from './termMatcher';
 
@@ -15,8 +16,24 @@ export interface AvoidMatcher {
   findUnidentifiedIngredient(recipe: CheckedRecipe): RecipeIngredient | null;
 }
 
+/** Stems of the words that name a kind of mixture without telling what is in it. */
+const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
+
+function isMixtureName(stems: readonly string[]): boolean {
+  return stems.length === 1 && MIXTURE_STEMS.includes(stems[0] ?? '');
+}
+
+/** True when `line` names `food` only by such a word: "romesco sauce" for the plain tomato sauce. */
+function isUnknownMixture(line: string, food: CatalogFood, catalog: Catalog): boolean {
+  if (!listNameStems(food).some(isMixtureName)) return false;
+  const mentions = findMentions(listStems(line), catalog).filter(
+    (mention) => mention.food?.id === food.id,
+  );
+  return mentions.length > 0 && mentions.every(({ stems }) => isMixtureName(stems));
+}
+
 export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Catalog): AvoidMatcher {
-  const matcher = createTermMatcher(avoidList, catalog);
+  const matcher = createTermMatcher(avoidList, catalog, 'avoid');
 
   function findClassifiedFood(foodId: string | null | undefined): CatalogFood | undefined {
     const food = foodId ? catalog.getFood(foodId) : undefined;
@@ -36,6 +53,11 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
     return !isBundled && matcher.matchesText(line, findClassifiedFood(food?.id));
   }
 
+  function isIngredientUnidentified({ food, line }: RecipeIngredient): boolean {
+    const classifiedFood = findClassifiedFood(food?.id);
+    return !classifiedFood || isUnknownMixture(line, classifiedFood, catalog);
+  }
+
   return {
     isFoodAvoided: ({ id, name, ingredients = [] }) =>
       isNamedFoodAvoided(id, name) ||
@@ -44,8 +66,6 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
       ingredients.find((ingredient) => isIngredientAvoided(ingredient, collection === 'bundled')) ??
       null,
     findUnidentifiedIngredient: ({ ingredients }) =>
-      avoidList.length === 0
-        ? null
-        : (ingredients.find(({ food }) => !findClassifiedFood(food?.id)) ?? null),
+      avoidList.length === 0 ? null : (ingredients.find(isIngredientUnidentified) ?? null),
   };
 }

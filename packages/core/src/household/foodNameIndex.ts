@@ -1,6 +1,6 @@
 import type { Catalog, CatalogFood } from '../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../catalog/tokenizer';
-import type { Preset } from './foodTerms';
+import type { NamedPreset } from './foodTerms';
 import { CATEGORIES, NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
 
 /** A node of a trie over word stems. */
@@ -13,7 +13,7 @@ interface NameNode {
 export interface Mention {
   stems: string[];
   food?: CatalogFood;
-  presets: Preset[];
+  presets: NamedPreset[];
   /** For the name of a category, its comma-separated foods. */
   members?: string;
 }
@@ -70,7 +70,7 @@ function buildTrie(catalog: Catalog): NameNode {
   }
   for (const [preset, names] of Object.entries(PRESET_NAMES)) {
     for (const name of names.split(','))
-      insertName(root, listStems(name)).presets.push(preset as Preset);
+      insertName(root, listStems(name)).presets.push(preset as NamedPreset);
   }
   for (const [names, members] of CATEGORIES) {
     for (const name of names.split(',')) insertName(root, listStems(name)).members = members;

@@ -5,10 +5,16 @@ import { createTextSchema, normalizeText } from '../common/text';
 export const DIETS = ['vegetarian', 'vegan', 'pescatarian'] as const;
 export type Preset = FoodGroup | (typeof DIETS)[number];
 
-const GROUPS_BY_DIET: Partial<Record<Preset, FoodGroup[]>> = {
+/** A preset, or a diet that can only be typed. */
+export type NamedPreset = Preset | 'halal' | 'kosher';
+
+/** The groups that each diet excludes. */
+export const GROUPS_BY_DIET: Partial<Record<NamedPreset, FoodGroup[]>> = {
   vegetarian: ['meat', 'fish', 'shellfish'],
   vegan: ['meat', 'fish', 'shellfish', 'milk', 'egg', 'honey'],
   pescatarian: ['meat'],
+  halal: ['pork', 'alcohol'],
+  kosher: ['pork', 'shellfish'],
 };
 
 export const PREFERENCE_KINDS = ['avoid', 'like'] as const;
@@ -24,7 +30,7 @@ export const foodTermSchema = z.union([
 ]);
 export type FoodTerm = z.infer<typeof foodTermSchema>;
 
-export function listPresetGroups(preset: Preset): FoodGroup[] {
+export function listPresetGroups(preset: NamedPreset): FoodGroup[] {
   return GROUPS_BY_DIET[preset] ?? [preset as FoodGroup];
 }
 

@@ -1,7 +1,13 @@
 import type { Catalog, CatalogFood, FoodGroup } from '../catalog/catalogTypes';
 import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
-import { listPresetGroups, type FoodTerm } from './foodTerms';
-import { NEUTRAL_PHRASES } from './presetNames';
+import {
+  GROUPS_BY_DIET,
+  listPresetGroups,
+  type FoodTerm,
+  type NamedPreset,
+  type PreferenceKind,
+} from './foodTerms';
+import { NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
 
 /** Words around a food in a typed term, as in "no onions" or "аллергия на арахис". */
 const FILLER_WORDS =
@@ -10,6 +16,10 @@ const FILLER_WORDS =
 
 /** A name with one of these, such as "sugar-free syrup", mentions a food that is absent. */
 const NEGATIONS = 'free, without, no, без';
+
+/** "gluten-free", "without nuts" or "безлактозный"; group 1 or 2 is the absent food. */
+export const NEGATED_WORD_PATTERN =
+  /\b([a-z]{3,20})[- ]?free\b(?![- ]range)|(?:\bwithout |без ?)([a-zа-яё]{3,20})/gi;
 
 export interface TermMeaning {
   groups: FoodGroup[];
@@ -49,28 +59,50 @@ function listNamedFoods(phrases: readonly string[][], catalog: Catalog): Catalog
     );
 }
 
-/** Resolves `term` to allergen or diet groups, and to foods by their names in both languages. */
-export function interpretTerm(term: FoodTerm, catalog: Catalog): TermMeaning {
-  if ('preset' in term) return { groups: listPresetGroups(term.preset), foods: [], phrases: [] };
+function listPresetPhrases(preset: NamedPreset): string[][] {
+  return PRESET_NAMES[preset].split(',').map(listStems);
+}
+
+function findTermMentions(term: FoodTerm, catalog: Catalog): Mention[] {
+  if ('preset' in term) return [{ stems: [], presets: [term.preset] }];
   const fillerStems = listStems(FILLER_WORDS);
-  const stems = listStems(term.text).filter((stem) => !fillerStems.includes(stem));
+  const stems = listStems(term.text.replace(NEGATED_WORD_PATTERN, '$1$2')).filter(
+    (stem) => !fillerStems.includes(stem),
+  );
   const mentions = findMentions(stems, catalog).flatMap(
     (mention) =>
       mention.members?.split(',').flatMap((name) => findMentions(listStems(name), catalog)) ??
       mention,
   );
-  const foodMentions = mentions.filter(({ presets }) => presets.length === 0);
-  const phrases = (mentions.length > 0 ? foodMentions.flatMap(listPhrases) : [stems]).filter(
-    (phrase) => phrase.length > 0,
-  );
+  return mentions.length > 0 || stems.length === 0 ? mentions : [{ stems, presets: [] }];
+}
+
+/**
+ * Resolves `term` to groups, and to foods by their names in both languages. A diet means the groups
+ * that it excludes on the avoid list, and only its name, as in a recipe's tag, among the likes.
+ */
+export function interpretTerm(
+  term: FoodTerm,
+  catalog: Catalog,
+  kind: PreferenceKind = 'avoid',
+): TermMeaning {
+  const mentions = findTermMentions(term, catalog);
+  const presets = mentions.flatMap((mention) => mention.presets);
+  const likedDiets = presets.filter((preset) => kind === 'like' && preset in GROUPS_BY_DIET);
+  const foodMentions = mentions.filter((mention) => mention.presets.length === 0);
+  const phrases = foodMentions.flatMap(listPhrases).filter((phrase) => phrase.length > 0);
   return {
-    groups: [...new Set(mentions.flatMap(({ presets }) => presets.flatMap(listPresetGroups)))],
+    groups: [
+      ...new Set(
+        presets.filter((preset) => !likedDiets.includes(preset)).flatMap(listPresetGroups),
+      ),
+    ],
     foods: [
       ...new Set([
         ...foodMentions.flatMap(({ food }) => food ?? []),
         ...listNamedFoods(phrases, catalog),
       ]),
     ],
-    phrases,
+    phrases: [...phrases, ...likedDiets.flatMap(listPresetPhrases)],
   };
 }

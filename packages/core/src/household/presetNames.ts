@@ -1,18 +1,21 @@
-import type { Preset } from './foodTerms';
+import type { NamedPreset } from './foodTerms';
 
 /** Comma-separated phrases that name a whole group or diet. Inflected forms need no entry. */
-export const PRESET_NAMES: Record<Preset, string> = {
+export const PRESET_NAMES: Record<NamedPreset, string> = {
   peanuts: 'peanut, groundnut, nut, арахис, арахисовый, земляной орех, орех, орешки, ореховый',
-  treeNuts: 'tree nut, nut, орех, орешки, ореховый',
-  milk: 'milk, dairy, dairy product, lactose, casein, whey, молоко, молочка, молочный, молочные продукты, лактоза, казеин',
-  egg: 'egg, яйцо, яичный',
-  gluten: 'gluten, wheat, celiac, coeliac, глютен, клейковина, пшеница, пшеничный, целиакия',
+  treeNuts: 'tree nut, treenut, nut, орех, орешки, ореховый',
+  milk:
+    'milk, cow milk, dairy, dairy product, lactose, casein, whey, молоко, коровье молоко, ' +
+    'молоко коровье, молочка, молочный, молочные продукты, лактоза, лактозный, казеин',
+  egg: 'egg, chicken egg, egg white, egg yolk, яйцо, куриное яйцо, яйцо куриное, яичный, яичный белок, яичный желток',
+  gluten:
+    'gluten, wheat, celiac, coeliac, глютен, глютеновый, клейковина, пшеница, пшеничный, целиакия',
   soy: 'soy, soya, soybean, соя, соевый',
-  fish: 'fish, seafood, рыба, рыбный',
+  fish: 'fish, seafood, sea food, рыба, рыбный',
   shellfish:
-    'shellfish, seafood, crustacean, mollusc, mollusk, морепродукты, моллюски, ракообразные',
-  sesame: 'sesame, кунжут, кунжутный',
-  mustard: 'mustard, горчица, горчичный',
+    'shellfish, shell fish, seafood, sea food, crustacean, mollusc, mollusk, морепродукты, моллюски, ракообразные',
+  sesame: 'sesame, sesame seed, кунжут, семена кунжута, кунжутный',
+  mustard: 'mustard, mustard seed, горчица, семена горчицы, горчичный',
   celery: 'celery, сельдерей',
   meat: 'meat, мясо, мясной',
   pork: 'pork, свинина, свиной',
@@ -22,13 +25,17 @@ export const PRESET_NAMES: Record<Preset, string> = {
   honey: 'honey, мёд, медовый',
   alcohol: 'alcohol, алкоголь, спиртное',
   vegetarian: 'vegetarian, вегетарианец, вегетарианка, вегетарианство, вегетарианский',
-  vegan: 'vegan, веган, веганство, веганский',
+  vegan: 'vegan, plant based, веган, веганство, веганский, постный',
   pescatarian: 'pescatarian, pescetarian, пескетарианец, пескетарианство',
+  halal: 'halal, халяль, халяльный',
+  kosher: 'kosher, кошер, кошерный, кашрут',
 };
 
 /** Names of kinds of food that the catalog has no group for, and the foods of each kind. */
 export const CATEGORIES: [names: string, members: string][] = [
   ['red meat, красное мясо', 'beef, veal, pork, lamb, venison'],
+  ['red fish, красная рыба', 'salmon, trout'],
+  ['fermented dairy, кисломолочное', 'kefir, yogurt, ryazhenka, sour cream, tvorog, buttermilk'],
   ['offal, organ meat, субпродукты', 'liver, tongue, gizzard, chicken heart, beef heart'],
   ['citrus, citrus fruit, цитрусовые', 'orange, lemon, lime, grapefruit, tangerine'],
   ['legume, pulse, бобовые', 'beans, lentils, chickpeas, peas, soy, peanuts'],

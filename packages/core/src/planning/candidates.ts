@@ -47,7 +47,7 @@ export function explainEmptyMeal(
   return hasRecipes ? 'avoidList' : 'noRecipes';
 }
 
-function describeTaste(
+function classifyRecipe(
   recipe: Recipe,
   likeMatcher: TermMatcher,
   { catalog }: PlanContext,
@@ -69,7 +69,7 @@ function describeTaste(
 /** Keeps the recipes that have energy and pass the avoid list with every ingredient identified. */
 export function buildCandidatePool(context: PlanContext): CandidatePool {
   const { catalog, avoidMatcher } = context;
-  const likeMatcher = createTermMatcher(context.terms.like, catalog);
+  const likeMatcher = createTermMatcher(context.terms.like, catalog, 'like');
   const pool: CandidatePool = { candidates: [], products: [] };
   const indexesByProductKey = new Map<string, number>();
 
@@ -102,7 +102,7 @@ export function buildCandidatePool(context: PlanContext): CandidatePool {
       servingKcal: kcal,
       servingProteinG: protein ?? 0,
       productIndexes: listProductIndexes(recipe),
-      ...describeTaste(recipe, likeMatcher, context),
+      ...classifyRecipe(recipe, likeMatcher, context),
     });
   }
   return pool;

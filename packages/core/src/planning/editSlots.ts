@@ -13,6 +13,15 @@ import {
 
 // Each edit returns the slots that it changes.
 
+export function assertNotAvoided(recipe: Recipe, avoidMatcher: AvoidMatcher): void {
+  const ingredient = avoidMatcher.findAvoidedIngredient(recipe);
+  if (ingredient)
+    throw new CodedError(
+      'recipe_avoided',
+      `recipe ${recipe.id} has avoided ingredient "${ingredient.line}"`,
+    );
+}
+
 /** Puts `recipe` at `key`, and at its unlocked lunch of leftovers. Throws if it is avoided. */
 export function assignRecipe(
   slots: readonly PlanSlot[],
@@ -20,12 +29,7 @@ export function assignRecipe(
   recipe: Recipe,
   avoidMatcher: AvoidMatcher,
 ): PlanSlot[] {
-  const ingredient = avoidMatcher.findAvoidedIngredient(recipe);
-  if (ingredient)
-    throw new CodedError(
-      'recipe_avoided',
-      `recipe ${recipe.id} has avoided ingredient "${ingredient.line}"`,
-    );
+  assertNotAvoided(recipe, avoidMatcher);
   const slot = getSlot(slots, key);
   const leftoverSlot = key.meal === 'dinner' ? findLeftoverPair(slots, slot) : null;
   const dish: Dish = { kind: 'recipe', recipeId: recipe.id, isManual: true };

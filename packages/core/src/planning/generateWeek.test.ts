@@ -1,5 +1,9 @@
 import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
-import { createDinnerSlot, createFamilyRecipe, createSampleContext } from '@tarelka/dev-server/samplePlans';
+import {
+  createDinnerSlot,
+  createFamilyRecipe,
+  createSampleContext,
+} from '@tarelka/dev-server/samplePlans';
 import { expect, test } from 'vitest';
 import { listAlternatives } from './alternatives';
 import { assignRecipe, skipSlot } from './editSlots';
@@ -12,8 +16,10 @@ const mondayDinner = { date: weekStart, meal: 'dinner' };
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 const bundledRecipes = loadBundledRecipes('en');
 
-const generateSlots = (context, seed = 1, slots = []) => mergeSlots(slots, generateWeek({ weekStart, slots, seed }, context));
-const listMeals = (context, seed) => listPlannedDays(generateSlots(context, seed), weekStart, context).flatMap(({ meals }) => meals);
+const generateSlots = (context, seed = 1, slots = []) =>
+  mergeSlots(slots, generateWeek({ weekStart, slots, seed }, context));
+const listMeals = (context, seed) =>
+  listPlannedDays(generateSlots(context, seed), weekStart, context).flatMap(({ meals }) => meals);
 
 test('a seed determines the week', () => {
   const context = createSampleContext();
@@ -22,7 +28,11 @@ test('a seed determines the week', () => {
 });
 
 test('a week meets the meal types, the dinner time, the household size and the energy target', () => {
-  const context = createSampleContext({ people: 4, maxMinutes: 25, targets: { kcal: 2400, proteinG: 120 } });
+  const context = createSampleContext({
+    people: 4,
+    maxMinutes: 25,
+    targets: { kcal: 2400, proteinG: 120 },
+  });
   const days = listPlannedDays(generateSlots(context), weekStart, context);
   for (const { meals, totals } of days) {
     expect(meals).toHaveLength(4);
@@ -53,9 +63,18 @@ test('leftovers double a dinner for the next lunch, which follows a swap of that
   const slots = generateSlots(context);
   const [monday, tuesday] = listPlannedDays(slots, weekStart, context);
   expect(monday.meals[2]).toMatchObject({ servings: 3, cookedServings: 6 });
-  expect(tuesday.meals[1]).toMatchObject({ servings: 3, cookedServings: 0, recipe: monday.meals[2].recipe });
+  expect(tuesday.meals[1]).toMatchObject({
+    servings: 3,
+    cookedServings: 0,
+    recipe: monday.meals[2].recipe,
+  });
 
-  const changedSlots = assignRecipe(slots, mondayDinner, context.recipesById.get('borscht'), context.avoidMatcher);
+  const changedSlots = assignRecipe(
+    slots,
+    mondayDinner,
+    context.recipesById.get('borscht'),
+    context.avoidMatcher,
+  );
   expect(changedSlots).toMatchObject([mondayDinner, { date: '2026-06-09', meal: 'lunch' }]);
 });
 
@@ -67,11 +86,26 @@ test('a liked food is planned more often', () => {
   expect(countFishMeals([{ text: 'рыба' }])).toBeGreaterThan(1.3 * countFishMeals([]));
 });
 
+test('liking vegetarian food plans less meat', () => {
+  const countMeatMeals = (like) =>
+    SEEDS.flatMap((seed) => listMeals(createSampleContext({ like }), seed)).filter(({ recipe }) =>
+      recipe.ingredients.some(({ line }) => /chicken|beef|pork|turkey/.test(line)),
+    ).length;
+  expect(countMeatMeals([{ text: 'вегетарианское' }])).toBeLessThan(countMeatMeals([]));
+});
+
 test('a family recipe is preferred, unless it has an unidentified ingredient and something is avoided', () => {
-  const recipe = createFamilyRecipe('House chicken', ['400 g chicken breast', '150 g rice', '1 onion', '1 tsp xyzzy']);
+  const recipe = createFamilyRecipe('House chicken', [
+    '400 g chicken breast',
+    '150 g rice',
+    '1 onion',
+    '1 tsp xyzzy',
+  ]);
   const countWeeks = (avoid) =>
     SEEDS.filter((seed) =>
-      listMeals(createSampleContext({ avoid, recipes: [recipe, ...bundledRecipes] }), seed).some((meal) => meal.recipe === recipe),
+      listMeals(createSampleContext({ avoid, recipes: [recipe, ...bundledRecipes] }), seed).some(
+        (meal) => meal.recipe === recipe,
+      ),
     ).length;
   expect(countWeeks([])).toBeGreaterThanOrEqual(7);
   expect(countWeeks([{ preset: 'sesame' }])).toBe(0);
@@ -83,21 +117,27 @@ test('an impossible slot stays empty with its reason', () => {
     createFamilyRecipe('Omelet', ['4 eggs'], { meals: ['breakfast'] }),
   ];
   const slots = generateSlots(createSampleContext({ recipes, avoid: [{ preset: 'egg' }] }));
-  const reasons = ['breakfast', 'lunch', 'dinner'].map((meal) => getSlot(slots, { date: weekStart, meal }).dish.reason);
+  const reasons = ['breakfast', 'lunch', 'dinner'].map(
+    (meal) => getSlot(slots, { date: weekStart, meal }).dish.reason,
+  );
   expect(reasons).toEqual(['avoidList', 'noRecipes', 'cookingTime']);
 });
 
 test('alternatives keep the constraints, avoid repeats and state the change in energy', () => {
   const context = createSampleContext({ maxMinutes: 30 });
   const slots = generateSlots(context);
-  const getDinnerKcal = (weekSlots) => Math.round(listPlannedMeals(weekSlots, weekStart, context)[2].nutrients.kcal);
+  const getDinnerKcal = (weekSlots) =>
+    Math.round(listPlannedMeals(weekSlots, weekStart, context)[2].nutrients.kcal);
   const alternatives = listAlternatives(slots, mondayDinner, context);
   expect(alternatives).toHaveLength(12);
   for (const { recipe, kcalDifference } of alternatives) {
     expect(recipe.meals).toContain('dinner');
     expect(recipe.minutes).toBeLessThanOrEqual(30);
     expect(slots.map(getSlotRecipeId)).not.toContain(recipe.id);
-    const swappedSlots = mergeSlots(slots, assignRecipe(slots, mondayDinner, recipe, context.avoidMatcher));
+    const swappedSlots = mergeSlots(
+      slots,
+      assignRecipe(slots, mondayDinner, recipe, context.avoidMatcher),
+    );
     expect(kcalDifference).toBe(getDinnerKcal(swappedSlots) - getDinnerKcal(slots));
   }
 });

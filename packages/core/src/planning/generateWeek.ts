@@ -23,10 +23,8 @@ interface GenerationRequest {
   /** The stored slots of this week and the previous one. */
   slots: readonly PlanSlot[];
   seed: number;
-}
-
-function isFixedSlot(slot: PlanSlot): boolean {
-  return slot.dish.kind === 'skipped' || (slot.isLocked && getSlotRecipeId(slot) !== null);
+  /** Planned meals before this date have been eaten, and stay. */
+  today?: LocalDate;
 }
 
 function listVariables(
@@ -50,10 +48,13 @@ function listVariables(
 
 /** Returns the slots to store. Locked and skipped slots stay; equal inputs give an equal week. */
 export function generateWeek(
-  { weekStart, slots, seed }: GenerationRequest,
+  { weekStart, slots, seed, today = weekStart }: GenerationRequest,
   context: PlanContext,
 ): PlanSlot[] {
   const dates = listDates(weekStart, WEEK_DAY_COUNT);
+  const isFixedSlot = (slot: PlanSlot): boolean =>
+    slot.dish.kind === 'skipped' ||
+    ((slot.isLocked || slot.date < today) && getSlotRecipeId(slot) !== null);
   const getSlotAt = ({ dayIndex, meal }: Position): PlanSlot =>
     getSlot(slots, { date: dates[dayIndex] ?? weekStart, meal });
   const fillSlot = (slot: PlanSlot, dish: Dish): PlanSlot => ({

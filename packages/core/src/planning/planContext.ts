@@ -1,5 +1,6 @@
 import type { Catalog } from '../catalog/catalogTypes';
-import { createUntranslatedText } from '../common/language';
+import { createUntranslatedText, MAX_NAME_LENGTH } from '../common/language';
+import { truncateText } from '../common/text';
 import { createAvoidMatcher, type AvoidMatcher } from '../household/avoidMatcher';
 import type { FoodTerm, PreferenceKind } from '../household/foodTerms';
 import type { HouseholdSettings } from '../household/settings';
@@ -41,8 +42,7 @@ export function findViolation(
   const ingredient = avoided ?? (isManual ? null : avoidMatcher.findUnidentifiedIngredient(recipe));
   if (!ingredient) return null;
   const { food, line } = ingredient;
-  // Slices by code point, so that the name stays within 200 UTF-16 units and well formed.
-  const lineName = createUntranslatedText([...line].slice(0, 100).join(''));
+  const lineName = createUntranslatedText(truncateText(line, MAX_NAME_LENGTH));
   return {
     kind: avoided ? 'avoided' : 'unidentified',
     recipeName: recipe.name,

@@ -1,12 +1,5 @@
-import { normalizeText } from '../common/text';
-
-export const MAX_PRODUCT_NAME_LENGTH = 200;
-
-/** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
+import { MAX_NAME_LENGTH } from '../common/language';
+import { normalizeText, truncateText } from '../common/text';
 
 /** Splits `text` into case-folded words; apostrophes join, so "Kellogg's" equals "kelloggs". */
 export function splitProductWords(text: string): string[] {
@@ -37,6 +30,6 @@ function removeRepeatedSuffix(name: string): string {
 /** Formats a dataset's `name` for display and appends `brand` unless the name contains it. */
 export function formatProductName(name: string, brand: string | null): string {
   const title = convertUpperCaseToTitleCase(removeRepeatedSuffix(name));
-  if (!brand || containsWords(name, brand)) return truncateText(title, MAX_PRODUCT_NAME_LENGTH);
-  return truncateText(`${title} (${convertUpperCaseToTitleCase(brand)})`, MAX_PRODUCT_NAME_LENGTH);
+  if (!brand || containsWords(name, brand)) return truncateText(title, MAX_NAME_LENGTH);
+  return truncateText(`${title} (${convertUpperCaseToTitleCase(brand)})`, MAX_NAME_LENGTH);
 }

@@ -1,5 +1,5 @@
 import type { Catalog } from '../catalog/catalogTypes';
-import type { Language } from '../common/language';
+import { MAX_NAME_LENGTH } from '../common/language';
 import { clampNumber } from '../common/numbers';
 import { MEALS, type Meal } from '../diary/meals';
 import { MAX_INGREDIENT_COUNT } from '../foods/food';
@@ -11,13 +11,13 @@ import {
   RECIPE_SERVINGS_RANGE,
   type RecipeContent,
 } from '../recipes/recipe';
+import { detectRecipeLanguage } from '../recipes/recipeLanguage';
 import type { ImportResult } from './endpoints';
 import type { ExtractedRecipe, IngredientText } from './extractedRecipe';
-import { isSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
+import { isListSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
 import { getSectionKind } from './sectionHeadings';
 import { splitNumberedSteps } from './textLines';
 
-const MAX_NAME_LENGTH = 200;
 const MAX_IMPORTED_TAG_COUNT = 4;
 const MEAL_CATEGORIES: Record<Meal, RegExp> = {
   breakfast: /^(breakfast|brunch|завтрак)/i,
@@ -35,21 +35,15 @@ export function sanitizeText(text: string, maxLength: number): string {
     .trim();
 }
 
-function detectLanguage({ title, ingredients, steps }: ExtractedRecipe): Language {
-  const text = [title, ...ingredients.map(({ line }) => line), ...steps].join('');
-  const countLetters = (otherCharacters: RegExp): number =>
-    text.replace(otherCharacters, '').length;
-  return countLetters(/[^а-яё]+/gi) > countLetters(/[^a-z]+/gi) ? 'ru' : 'en';
-}
-
 /** Markup has no element for a subheading, so sites list it as an ingredient. */
 function applySubheadings(ingredients: readonly IngredientText[]): IngredientText[] {
   let subheading = '';
-  return ingredients.flatMap((ingredient) => {
+  return ingredients.flatMap((ingredient, index) => {
     const line = sanitizeText(ingredient.line, RECIPE_LIMITS.lineLength);
-    if (isSubheading(line)) subheading = removeTrailingColon(line);
+    const isSubheading = isListSubheading(line, index < ingredients.length - 1);
+    if (isSubheading) subheading = removeTrailingColon(line);
     const section = sanitizeText(ingredient.section ?? subheading, MAX_NAME_LENGTH) || null;
-    return line && !isSubheading(line) ? { line, section } : [];
+    return line && !isSubheading ? { line, section } : [];
   });
 }
 
@@ -78,7 +72,7 @@ export function createImportDraft(
 ): Pick<ImportResult, 'recipe' | 'warnings'> {
   const extracted = source.recipe;
   const { servings, minutes, categories } = extracted;
-  const language = detectLanguage(extracted);
+  const language = detectRecipeLanguage({ ...extracted, language: 'en' });
   const ingredients = applySubheadings(extracted.ingredients);
   const steps = normalizeSteps(extracted.steps);
   const recipe: RecipeContent = {

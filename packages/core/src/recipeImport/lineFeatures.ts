@@ -44,7 +44,7 @@ const INSTRUCTION = new RegExp(
   'i',
 );
 const NON_INGREDIENT = new RegExp(
-  String.raw`^(?:${NUMBER} ?m?[gг] )?(?:total |saturated |dietary )?(?:calories|energy|fat|carb[a-z]*|protein|fib[er]{2}|sodium|cholesterol|калори[а-я]*|белки|жиры|углеводы)(?:$|[\s:–—-]*\d)` +
+  String.raw`^(?:${NUMBER} ?m?[gг] )?(?:total |saturated |dietary )?(?:calories|energy|fat|carb[a-z]*|protein|fib[er]{2}|sodium|cholesterol|калори[а-я]*|белки|жиры|углеводы)(?:$|[\s:–—-]*\d(?![\d.,/ –-]{0,6}(?:шт|ст|ч\.|scoop|tb?sp|cup)))` +
     String.raw`|^${NUMBER} ?(?:kcal|calories|ккал|min[a-z]{0,4}|hours?|hrs?|мин|минут[аы]?|час[аов]*|comments?|reviews?|votes?)$|\d ?(?:kcal|kj|кдж|[µμ]g)$|\b(?:19|20)[1-9]\d\b(?! ?${UNIT})|^[$£€]\d`,
   'i',
 );
@@ -112,6 +112,11 @@ export function isSubheading(line: string): boolean {
     !hasLeadingQuantity(line) &&
     /:$|^(?:for the|для) [^\d,.:–—-]+$/i.test(line)
   );
+}
+
+/** The last entry of a list heads nothing, so "Для подачи сметана" is an ingredient there. */
+export function isListSubheading(line: string, hasNextEntry: boolean): boolean {
+  return isSubheading(line) && (hasNextEntry || line.endsWith(':'));
 }
 
 export function removeTrailingColon(line: string): string {

@@ -125,3 +125,22 @@ test.each([
 ])('"%s" is not a recipe', (text) => {
   expect(hasRecipeContent(parseRecipeText(text))).toBe(false);
 });
+
+test.each([
+  [['Белки — 3 шт', 'Сахар — 150 г'], []],
+  [['Сахар — 150 г', 'Белки — 100 г'], []],
+  [['Сахар — 150 г', 'Для подачи сметана'], []],
+  [
+    ['100 g oats', 'Protein 1 scoop'],
+    ['Protein 30 g', 'Fat 8 g'],
+  ],
+])('the ingredients %j are kept and the figures %j dropped', (ingredients, figures) => {
+  const text = ['Dish', 'Ingredients', ...ingredients, ...figures, 'Steps', 'Mix.'].join('\n');
+  expect(summarizeRecipe(text).ingredients).toEqual(ingredients);
+});
+
+test('a numbered step that only states a duration is a step, not the total time', () => {
+  expect(
+    parseRecipeText('Dish\n2 eggs\n100 g rice\nSteps\n1. Mix.\n2. Chill: 2 hours'),
+  ).toMatchObject({ steps: ['Mix.', 'Chill: 2 hours'], minutes: null });
+});

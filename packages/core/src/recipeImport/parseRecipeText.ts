@@ -5,6 +5,7 @@ import {
   hasLeadingQuantity,
   isBareAmount,
   isIngredientEnumeration,
+  isListSubheading,
   isNonIngredientFigure,
   isQuantifiedIngredient,
   isSubheading,
@@ -22,7 +23,10 @@ const PROMOTION =
 /** A hyphen after one of these belongs to the word; any other at a line end only wraps it. */
 const COMPOUND_PREFIX =
   /^(?:all|bite|bone|dairy|extra|flat|free|full|gluten|half|long|low|medium|self|semi|skin|stir|sun|whole)-$/i;
-const OPEN_ENDING = /(?:\([^)]*|[a-zа-яё]-| (?:and|or|of|into|for|plus|и|или|для|на|с))$/i;
+const OPEN_ENDING = /(?:\([^()]*|[a-zа-яё]-| (?:and|or|of|into|for|plus|и|или|для|на|с))$/i;
+
+/** An ingredient (egg whites, protein powder) unless other nutrition figures accompany it. */
+const NUTRIENT_NAMED_FOOD = /^(?:белки|protein|fat)\D*[\d.,/]+\D*$/i;
 
 function startsInLowerCase(text: string): boolean {
   return /^[a-zа-яё(]/.test(text);
@@ -63,6 +67,10 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
     return OPEN_ENDING.test(previousLine.text) || (isListWrapped && startsInLowerCase(line.text));
   });
 
+  const hasSingleFigure = entries.filter(({ text }) => isNonIngredientFigure(text)).length === 1;
+  const isIngredient = (line: string): boolean =>
+    !isNonIngredientFigure(line) || (hasSingleFigure && NUTRIENT_NAMED_FOOD.test(line));
+
   let section: string | null = null;
   return entries.flatMap(({ text, marker }, index) => {
     const nextEntry = entries[index + 1];
@@ -71,7 +79,7 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
       !isQuantifiedIngredient(text) &&
       ((!marker && nextEntry.marker !== null) ||
         (text === text.toUpperCase() && nextEntry.text !== nextEntry.text.toUpperCase()));
-    if (isSubheading(text) || isUnmarkedHeading) {
+    if (isListSubheading(text, nextEntry !== undefined) || isUnmarkedHeading) {
       section = removeTrailingColon(text.charAt(0).toUpperCase() + text.slice(1));
       return [];
     }
@@ -83,7 +91,7 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
       (isIngredientEnumeration(text) &&
         (isOnlyEntry || splitEnumeration(text).every(isQuantifiedIngredient)));
     return (isEnumeration ? splitEnumeration(text) : [text])
-      .filter((line) => !isNonIngredientFigure(line))
+      .filter(isIngredient)
       .map((line) => ({ line: line.replace(/[,;]$|([^\s.]{3})\.$/, '$1'), section }));
   });
 }
@@ -116,12 +124,15 @@ function readTitle(lines: readonly TextLine[]): string {
 /** Splits typed, pasted or recognized text in English or Russian into the parts of a recipe. */
 export function parseRecipeText(text: string): ExtractedRecipe {
   const lines = splitIntoTextLines(text);
+  const isNumbered = ({ marker }: TextLine): boolean => marker === 'number';
   const sections = assignSections(
-    lines.filter((line) => !isFactLine(line.text) && !PROMOTION.test(line.text)),
+    lines.filter(
+      (line) => (isNumbered(line) || !isFactLine(line.text)) && !PROMOTION.test(line.text),
+    ),
   );
   return {
     ...EMPTY_RECIPE,
-    ...findRecipeFacts(lines.map((line) => line.text)),
+    ...findRecipeFacts(lines.flatMap((line) => (isNumbered(line) ? [] : line.text))),
     title: sections.steps[0] === lines[0] ? '' : readTitle(sections.introduction),
     ingredients: readIngredients(sections.ingredients),
     steps: readSteps(sections.steps),

@@ -1,8 +1,12 @@
 import type { Language } from '../common/language';
 import type { RecipeContent } from './recipe';
 
-/** Returns the language whose script most of the recipe's text uses. */
-export function detectRecipeLanguage(content: RecipeContent): Language {
+type RecipeText = Pick<RecipeContent, 'title' | 'steps' | 'language'> & {
+  ingredients: readonly { line: string }[];
+};
+
+/** Returns the language whose script most words use, or `content.language` on a tie. */
+export function detectRecipeLanguage(content: RecipeText): Language {
   const text = [
     content.title,
     ...content.ingredients.map(({ line }) => line),

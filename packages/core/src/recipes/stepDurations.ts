@@ -1,12 +1,13 @@
 const FRACTION_VALUES: Record<string, number> = { '½': 0.5, '¼': 0.25, '¾': 0.75 };
 const MAX_DURATION_SECONDS = 12 * 3600;
 
-const NUMBER = String.raw`(?:\d{1,3} )?\d/\d|\d{0,3} ?[½¼¾]|\d{1,3}(?:[.,]\d{1,2})?`;
+/** A number as durations write it: "90", "1,5", "1 1/4" or "1½". */
+export const DURATION_NUMBER = String.raw`(?:\d{1,3} )?\d/\d|\d{0,3} ?[½¼¾]|\d{1,4}(?:[.,]\d{1,2})?`;
 const HOURS = 'hours?|hrs?|h|час(?:а|у|ов)?|ч';
 const MINUTES = 'minutes?|mins?|минут[аыуе]?|мин';
 const SECONDS = 'seconds?|secs?|секунд[аыуе]?|сек';
 const DURATION_PATTERN = new RegExp(
-  String.raw`(?<![\d.,/])(${NUMBER})(?: ?(?:[-–—]|to|or|до) ?(?:${NUMBER}))?[ -]?(?:more )?(?:(${HOURS})|(${MINUTES})|${SECONDS})(?![a-zа-яё]|\.? ?л(?:\.|ожк|(?![а-яё])))`,
+  String.raw`(?<![\d.,/])(${DURATION_NUMBER})(?: ?(?:[-–—]|to|or|до) ?(?:${DURATION_NUMBER}))?[ -]?(?:more )?(?:(${HOURS})|(${MINUTES})|${SECONDS})(?![a-zа-яё]|\.? ?л(?:\.|ожк|(?![а-яё])))`,
   'gi',
 );
 
@@ -19,7 +20,8 @@ const WORDED_DURATIONS: readonly [RegExp, string][] = [
   [/\b(a|one|another) minute|(около|в течение) минуты|(ещё|еще|одну|на) минуту/gi, '1 min'],
 ];
 
-function parseNumber(text: string): number {
+/** Parses text that matches `DURATION_NUMBER`. */
+export function parseDurationNumber(text: string): number {
   const fraction = /(\d)\/(\d)$|[½¼¾]$/.exec(text);
   if (!fraction) return Number(text.replace(',', '.'));
   const fractionValue = FRACTION_VALUES[fraction[0]] ?? Number(fraction[1]) / Number(fraction[2]);
@@ -36,7 +38,7 @@ export function findStepDurations(step: string): number[] {
   let hoursEndIndex: number | null = null;
   for (const match of text.matchAll(DURATION_PATTERN)) {
     const [matchedText, number = '', hours, minutes] = match;
-    const seconds = Math.round(parseNumber(number) * (hours ? 3600 : minutes ? 60 : 1));
+    const seconds = Math.round(parseDurationNumber(number) * (hours ? 3600 : minutes ? 60 : 1));
     const continuesHours =
       minutes &&
       hoursEndIndex !== null &&

@@ -1,7 +1,7 @@
 import type { Aisle, Catalog, CatalogFood } from '../catalog/catalogTypes';
 import { stemWord } from '../catalog/tokenizer';
-import { createUntranslatedText } from '../common/language';
-import { normalizeText } from '../common/text';
+import { createUntranslatedText, MAX_NAME_LENGTH } from '../common/language';
+import { normalizeText, truncateText } from '../common/text';
 import type { Product } from './shoppingRecords';
 
 const PERISHABLE_AISLES: readonly Aisle[] = ['produce', 'bakery', 'meat', 'seafood', 'dairy'];
@@ -12,7 +12,6 @@ const DEFAULT_STAPLE_IDS = [TAP_WATER_ID, 'salt', 'black-pepper'];
 /** The plain word for milk means another fat content in each language, but one purchase. */
 const EQUIVALENT_FOOD_IDS = new Map([['milk-2-5', 'milk']]);
 const RAW_QUALIFIER_PATTERN = /, raw$|,? сыр(ой|ая|ое|ые)$/;
-const MAX_NAME_CODE_POINT_COUNT = 100;
 
 export function createFoodProduct({ id, name }: CatalogFood): Product {
   return {
@@ -25,8 +24,11 @@ export function createFoodProduct({ id, name }: CatalogFood): Product {
 }
 
 export function createNamedProduct(name: string): Product {
-  const [initial = '', ...rest] = [...name.trim()].slice(0, MAX_NAME_CODE_POINT_COUNT);
-  return { foodId: null, name: createUntranslatedText(initial.toUpperCase() + rest.join('')) };
+  const capitalizedName = name.trim().replace(/^./u, (initial) => initial.toUpperCase());
+  return {
+    foodId: null,
+    name: createUntranslatedText(truncateText(capitalizedName, MAX_NAME_LENGTH)),
+  };
 }
 
 /** Returns the food that a shop sells for `foodId`: dry rice for boiled rice. */

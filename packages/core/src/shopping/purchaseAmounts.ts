@@ -34,7 +34,7 @@ export function getDisplayedAmount({ measure, quantity, unit }: ListAmount): {
 }
 
 /** Lists the food's own units among `keys`, in their order. A medium one counts as a piece. */
-export function listFoodUnits(food: CatalogFood, keys: readonly UnitKey[]): FoodUnit[] {
+export function selectFoodUnits(food: CatalogFood, keys: readonly UnitKey[]): FoodUnit[] {
   return keys
     .flatMap((key) => food.units.filter((unit) => unit.key === key))
     .map(({ key, grams }) => ({ key: key === 'medium' ? 'piece' : key, grams }));
@@ -55,7 +55,7 @@ export function findPurchaseUnit(food: CatalogFood | undefined, grams: number): 
   if (food.aisle !== 'canned' && food.densityGPerMl && LIQUID_NAME_PATTERN.test(food.name.en))
     return { key: 'ml', grams: food.densityGPerMl };
   const isEgg = food.aisle === 'dairy' && food.groups?.includes('egg');
-  const countUnit = listFoodUnits(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? [])).find(
+  const countUnit = selectFoodUnits(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? [])).find(
     (unit) => food.aisle !== 'produce' || isCountableProduce(unit, grams),
   );
   return countUnit ?? GRAM_UNIT;

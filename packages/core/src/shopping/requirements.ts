@@ -10,7 +10,7 @@ import { listPlannedDays } from '../planning/plannedMeals';
 import type { PlanSlot } from '../planning/slots';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { createFoodProduct, createNamedProduct, findPurchasedFood, TAP_WATER_ID } from './products';
-import { listFoodUnits } from './purchaseAmounts';
+import { selectFoodUnits } from './purchaseAmounts';
 import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
 
 /** Foods of these aisles gain or lose much water in cooking. */
@@ -42,7 +42,7 @@ export function findConversion(food: CatalogFood | undefined, measure: UnitKey):
   if (!food) return null;
   const { milliliters } = getUnitDefinition(measure);
   return (
-    listFoodUnits(food, measure === 'piece' ? ['piece', 'medium', 'head'] : [measure])[0] ??
+    selectFoodUnits(food, measure === 'piece' ? ['piece', 'medium', 'head'] : [measure])[0] ??
     (milliliters && food.densityGPerMl
       ? { key: measure, grams: milliliters * food.densityGPerMl }
       : null)

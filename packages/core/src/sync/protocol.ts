@@ -7,6 +7,8 @@ import { SCOPE_KINDS } from './tableDefinition';
 export const MAX_PUSH_RECORD_COUNT = 500;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 500;
+/** A page ends with the record whose values reach this size, so that it arrives on a slow link. */
+export const PULL_PAGE_BYTES = 1024 * 1024;
 
 export interface RecordKey {
   scopeId: string;
@@ -34,7 +36,12 @@ const envelopeShape = {
 
 const syncRecordSchema = z.object({ ...envelopeShape, authorId: z.string().nullable() });
 
-const changeSchema = z.object({ ...envelopeShape, movedFromScopeId: z.string().max(64).nullish() });
+const changeSchema = z.object({
+  ...envelopeShape,
+  movedFromScopeId: z.string().max(64).nullish(),
+  /** Applies only to a household record that the server lacks, as after a restore from backup. */
+  authorId: z.string().max(64).nullish(),
+});
 export type Change = z.infer<typeof changeSchema>;
 
 const rejectionSchema = z.object({

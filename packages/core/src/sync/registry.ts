@@ -41,7 +41,17 @@ export function isTableName(name: string): name is TableName {
   return Object.hasOwn(syncRegistry, name);
 }
 
+/** True when the records of table `name` can move between the user and the household scope. */
+export function isMovableTable(name: string): boolean {
+  return isTableName(name) && syncRegistry[name].scopes.length > 1;
+}
+
 /** Id of a record that is unique by nature, equal on every device. */
 export function deriveRecordId(scopeId: string, table: TableName, key: string): string {
   return createNameBasedUuid(`${table}:${key}`, scopeId);
+}
+
+/** Id of the personal copy that `userId` keeps of the household record `id` after leaving. */
+export function deriveCopyId(userId: string, table: TableName, id: string): string {
+  return deriveRecordId(userId, table, `copy:${id}`);
 }

@@ -76,9 +76,9 @@ function drawSupport(skeleton: Skeleton, equipment: Equipment | undefined): stri
 
 /** Converts `pose` to shapes, centered horizontally and resting on the floor. */
 export function buildFigure(pose: Pose, equipment?: Equipment): Figure {
-  const unplacedSkeleton = buildSkeleton(pose, { x: 0, y: 0 });
-  const [left, right] = measureExtent(unplacedSkeleton, 'x');
-  const [top, bottom] = measureExtent(unplacedSkeleton, 'y');
+  const originSkeleton = buildSkeleton(pose, { x: 0, y: 0 });
+  const [left, right] = measureExtent(originSkeleton, 'x');
+  const [top, bottom] = measureExtent(originSkeleton, 'y');
   const hip = {
     x: (FIGURE_SIZE - left - right) / 2,
     y: FLOOR_Y - LIMB_WIDTH * 0.75 - (pose.lift ?? 0) - bottom,

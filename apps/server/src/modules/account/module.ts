@@ -6,6 +6,7 @@ import {
 import { registerEndpoint } from '../../http/registerEndpoint';
 import type { ServerModule } from '../../serverModule';
 import type { SessionUser } from '../auth/sessionRepository';
+import { assertTextAllowed } from '../community/permissions';
 import { updateUser } from './repository';
 
 function serializeAccount(user: SessionUser): Account {
@@ -16,6 +17,7 @@ export const accountModule: ServerModule = {
   registerRoutes(server, context) {
     registerEndpoint(server, getAccountEndpoint, async ({ user }) => serializeAccount(user));
     registerEndpoint(server, updateAccountEndpoint, async ({ user, body }) => {
+      assertTextAllowed([body.name ?? '']);
       await updateUser(context.database, user.id, body);
       return serializeAccount({ ...user, ...body });
     });

@@ -125,6 +125,13 @@ test.each([
   });
 });
 
+test('an obscene display name is refused', async () => {
+  const user = await server.createUser();
+  await expect(
+    user.callEndpoint(updateAccountEndpoint, { body: { name: 'мудак' } }),
+  ).rejects.toMatchObject({ code: 'text_not_allowed' });
+});
+
 test('the health check and the OpenAPI document need no token', async () => {
   expect((await server.fastify.inject('/healthz')).json()).toEqual({ status: 'ok' });
   expect((await server.fastify.inject('/openapi.json')).json().paths).toHaveProperty([

@@ -11,7 +11,7 @@ export type SessionUser = Omit<Account, 'premiumUntil'> & {
   tokenHash: string;
 };
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { getPreferenceKey } from '@tarelka/core/household/foodTerms';
 import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY } from '@tarelka/core/household/settings';
-import { deriveRecordId } from '@tarelka/core/sync/registry';
+import { deriveCopyId, deriveRecordId } from '@tarelka/core/sync/registry';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { ServerContext } from '../../serverModule';
 import { recipes } from '../recipes/tables';
-import { listRecords, writeRecords, type RecordWrite } from '../sync/serverRecords';
+import {
+  listRecords,
+  writeRecords,
+  type RecordWrite,
+  type ServerRecord,
+} from '../sync/serverRecords';
 import type { Member } from './repository';
 
 export interface Transfer {
@@ -27,6 +33,29 @@ function writeAsMember(
   return writeRecords(transaction, context, { ...member, tokenHash: '' }, writes);
 }
 
+/** A copy from an earlier departure is never overwritten, and is not repeated if it is equal. */
+function listPersonalCopies(
+  memberId: string,
+  familyRecipes: readonly ServerRecord<'recipes'>[],
+  personalRecipes: readonly ServerRecord<'recipes'>[],
+): RecordWrite[] {
+  const personalValuesById = new Map(personalRecipes.map(({ id, values }) => [id, values]));
+  return familyRecipes
+    .filter(({ authorId }) => authorId === memberId)
+    .flatMap((recipe) => {
+      const values = { ...recipe.values, visibility: 'private' } as const;
+      const copyId = deriveCopyId(memberId, 'recipes', recipe.id);
+      const earlierCopy = personalValuesById.get(copyId);
+      if (isDeepStrictEqual(earlierCopy, values)) return [];
+      return {
+        table: 'recipes',
+        scopeId: memberId,
+        id: earlierCopy ? randomUUID() : copyId,
+        values,
+      };
+    });
+}
+
 /**
  * Writes what a member takes to another household: the avoid list, and either the whole family
  * collection (the last member) or personal copies of their own family recipes.
@@ -45,18 +74,13 @@ export async function transferRecords(
     writes.push({ table: 'foodPreferences', scopeId: targetId, id, values });
   }
 
-  for (const { id, authorId, values } of await listRecords(
-    transaction,
-    context,
-    'recipes',
-    sourceId,
-  )) {
-    if (isLastMember) {
+  const familyRecipes = await listRecords(transaction, context, 'recipes', sourceId);
+  if (isLastMember) {
+    for (const { id, values } of familyRecipes)
       writes.push({ table: 'recipes', scopeId: targetId, id, values });
-    } else if (authorId === member.id) {
-      const copy = { ...values, visibility: 'private' } as const;
-      writes.push({ table: 'recipes', scopeId: member.id, id: randomUUID(), values: copy });
-    }
+  } else {
+    const personalRecipes = await listRecords(transaction, context, 'recipes', member.id);
+    writes.push(...listPersonalCopies(member.id, familyRecipes, personalRecipes));
   }
 
   const [settings] = await listRecords(transaction, context, 'householdSettings', targetId);

@@ -1,7 +1,8 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/connection';
 import { scopes, users } from '../account/tables';
+import { hashToken } from '../auth/sessionRepository';
 import { householdInvites } from './tables';
 
 export type Member = typeof users.$inferSelect;
@@ -9,10 +10,6 @@ export type Member = typeof users.$inferSelect;
 export interface Invite {
   householdId: string;
   inviterName: string;
-}
-
-function hashCode(code: string): string {
-  return createHash('sha256').update(code).digest('hex');
 }
 
 /** Lists the members in order of joining; the first is the owner. */
@@ -53,7 +50,7 @@ export async function insertInvite(
   invite: Omit<typeof householdInvites.$inferInsert, 'codeHash'>,
 ): Promise<string> {
   const code = randomBytes(16).toString('hex');
-  await database.insert(householdInvites).values({ ...invite, codeHash: hashCode(code) });
+  await database.insert(householdInvites).values({ ...invite, codeHash: hashToken(code) });
   return code;
 }
 
@@ -68,7 +65,7 @@ export async function findInvite(
     .select({ householdId, inviterName: users.name })
     .from(householdInvites)
     .innerJoin(users, and(eq(users.id, inviterId), eq(users.householdId, householdId)))
-    .where(and(eq(codeHash, hashCode(code)), gt(expiresAt, new Date(timeMs))));
+    .where(and(eq(codeHash, hashToken(code)), gt(expiresAt, new Date(timeMs))));
   return invite ?? null;
 }
 

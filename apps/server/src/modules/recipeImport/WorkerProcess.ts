@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { createSerialQueue } from '@tarelka/core/common/serialQueue';
 import { createImportError } from './importErrors';
 import type { WorkerReply, WorkerTasks } from './recipeImport.worker';
 
@@ -23,7 +24,7 @@ type TaskOutput<Name extends keyof WorkerTasks> = Awaited<ReturnType<WorkerTasks
  */
 export class WorkerProcess {
   private child: ChildProcess | null = null;
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue();
   private taskCount = 0;
   private idleTimer: NodeJS.Timeout | undefined;
 
@@ -40,11 +41,9 @@ export class WorkerProcess {
       throw createImportError('import_busy', `${this.taskCount} imports are pending`);
     }
     this.taskCount += 1;
-    const task = this.lastTask
-      .then(() => this.sendTask(name, input))
-      .finally(() => (this.taskCount -= 1));
-    this.lastTask = task.catch(() => undefined);
-    const reply = await task;
+    const reply = await this.enqueueTask(() => this.sendTask(name, input)).finally(
+      () => (this.taskCount -= 1),
+    );
     if ('errorCode' in reply) throw createImportError(reply.errorCode, reply.message);
     return reply.output as TaskOutput<Name>;
   }

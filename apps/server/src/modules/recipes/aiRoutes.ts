@@ -1,5 +1,8 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { ApiError } from '@tarelka/core/api/errors';
 import { createAvoidMatcher } from '@tarelka/core/household/avoidMatcher';
+import { MAX_TERM_COUNT } from '@tarelka/core/household/foodTerms';
+import { PEOPLE_RANGE } from '@tarelka/core/household/settings';
 import { lightenRecipeTask, translateRecipeTask } from '@tarelka/core/recipes/endpoints';
 import {
   applyLighteningReview,
@@ -13,6 +16,9 @@ import type { ServerContext } from '../../serverModule';
 import { registerAiTask } from '../ai/registerAiTask';
 import { listRecords } from '../sync/serverRecords';
 
+/** The united lists of a full household. Sync accepts more, and each term scans the catalog. */
+const MAX_AVOID_LIST_LENGTH = PEOPLE_RANGE.max * MAX_TERM_COUNT;
+
 async function loadLighteningOptions(
   context: ServerContext,
   householdId: string,
@@ -21,6 +27,8 @@ async function loadLighteningOptions(
   const avoidList = preferences.flatMap(({ values }) =>
     values.kind === 'avoid' ? values.term : [],
   );
+  if (avoidList.length > MAX_AVOID_LIST_LENGTH)
+    throw new ApiError(422, 'too_many_terms', `avoid list exceeds ${MAX_AVOID_LIST_LENGTH} terms`);
   const catalog = loadCatalog();
   return { catalog, isFoodAvoided: createAvoidMatcher(avoidList, catalog).isFoodAvoided };
 }

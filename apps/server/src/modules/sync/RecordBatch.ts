@@ -58,12 +58,12 @@ export class RecordBatch {
   }
 
   /** Applies the fields of `incoming` that are newer than the stored ones; returns the result. */
-  mergeRecord(key: TableRecordKey, incoming: FieldState): SyncRecord {
+  mergeRecord(key: TableRecordKey, incoming: FieldState, creatorId = this.user.id): SyncRecord {
     const { table, scopeId, id } = key;
     const current = this.getRecord(key);
     const fields = current ? listNewerFields(current, incoming) : Object.keys(incoming.values);
     if (current && fields.length === 0) return current;
-    const authorId = this.getScope(scopeId).kind === 'household' ? this.user.id : null;
+    const authorId = this.getScope(scopeId).kind === 'household' ? creatorId : null;
     const merged = overlayFields(
       current ?? { table, scopeId, id, authorId, values: {}, timestamps: {} },
       incoming,

@@ -1,13 +1,18 @@
 import { formatValidationError } from '@tarelka/core/api/errors';
 import type { FieldState } from '@tarelka/core/sync/merge';
 import type { Change, Rejection } from '@tarelka/core/sync/protocol';
-import { isTableName, syncRegistry } from '@tarelka/core/sync/registry';
+import { isMovableTable, isTableName, syncRegistry } from '@tarelka/core/sync/registry';
 import { MIN_TIMESTAMP, timestampSchema } from '@tarelka/core/sync/timestamp';
 import { z } from 'zod';
 import type { TableRecordKey } from './RecordBatch';
 import type { Scope } from './scopeRepository';
 
-export type ValidChange = TableRecordKey & FieldState & { sourceKey: TableRecordKey | null };
+export interface ValidChange extends TableRecordKey, FieldState {
+  authorId: string | null;
+  isMove: boolean;
+  /** The same id in the caller's other scope: the source of a move, or the target of a past one. */
+  otherScopeKey: TableRecordKey | null;
+}
 
 const metadataSchema = z.object({
   id: z.uuid().lowercase(),
@@ -39,6 +44,9 @@ export function validateChange(
   const values = definition.storedSchema.safeParse(change.values);
   if (!values.success)
     return { code: 'invalid_record', message: formatValidationError(values.error) };
+  const otherScopeId =
+    isMovableTable(table) &&
+    [...writableScopes.keys()].find((writableId) => writableId !== scopeId);
   return {
     table,
     scopeId,
@@ -50,6 +58,8 @@ export function validateChange(
         metadata.data.timestamps[field] ?? MIN_TIMESTAMP,
       ]),
     ),
-    sourceKey: sourceScopeId === scopeId ? null : { table, scopeId: sourceScopeId, id },
+    authorId: change.authorId ?? null,
+    isMove: sourceScopeId !== scopeId,
+    otherScopeKey: otherScopeId ? { table, scopeId: otherScopeId, id } : null,
   };
 }

@@ -1,4 +1,5 @@
 import {
+  PULL_PAGE_BYTES,
   PULL_PAGE_SIZE,
   type Cursors,
   type PullRequest,
@@ -27,6 +28,7 @@ async function readPage(
   const records: SyncRecord[] = [];
   const positions = scopes.map((scope) => ({ scope, versions: { ...requestCursors[scope.id] } }));
   const cursors = Object.fromEntries(positions.map(({ scope, versions }) => [scope.id, versions]));
+  let remainingBytes = PULL_PAGE_BYTES;
   for (const table of PULL_ORDER) {
     for (const { scope, versions } of positions) {
       const version = versions[table] ?? 0;
@@ -35,10 +37,13 @@ async function readPage(
         scope.id,
         version,
         PULL_PAGE_SIZE - records.length,
+        remainingBytes,
       ]);
       records.push(...rows);
       versions[table] = rows.at(-1)?.version ?? version;
-      if (records.length === PULL_PAGE_SIZE) return { records, cursors, hasMore: true };
+      remainingBytes -= rows.at(-1)?.cumulativeBytes ?? 0;
+      if (records.length === PULL_PAGE_SIZE || remainingBytes <= 0)
+        return { records, cursors, hasMore: true };
     }
   }
   return { records, cursors, hasMore: false };

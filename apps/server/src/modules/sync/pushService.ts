@@ -1,11 +1,13 @@
 import type { Change, PushResult, Rejection } from '@tarelka/core/sync/protocol';
+import { isMovableTable } from '@tarelka/core/sync/registry';
 import { runTransaction, type Transaction } from '../../database/connection';
 import { isDataError } from '../../database/errors';
 import type { ServerContext } from '../../serverModule';
 import type { SessionUser } from '../auth/sessionRepository';
+import { applyChange } from './applyChange';
 import { validateChange, type ValidChange } from './changeValidation';
 import { RecordBatch } from './RecordBatch';
-import { isHouseholdMember, lockScopes, type Scope } from './scopeRepository';
+import { listMemberIds, lockScopes, type Scope } from './scopeRepository';
 import { resolveTimestampCaps } from './timestampCaps';
 
 function isValidChange(change: ValidChange | Rejection): change is ValidChange {
@@ -20,37 +22,32 @@ async function lockWritableScopes(
   const requestedIds = new Set(
     changes.flatMap((change) => [change.scopeId, change.movedFromScopeId]),
   );
+  const needsBothScopes = changes.some(({ table }) => isMovableTable(table));
   const scopes = await lockScopes(
     transaction,
-    [user.id, user.householdId].filter((id) => requestedIds.has(id)),
+    [user.id, user.householdId].filter((id) => needsBothScopes || requestedIds.has(id)),
   );
   // The membership may have ended between authentication and the lock.
   if (
     scopes.has(user.householdId) &&
-    !(await isHouseholdMember(transaction, user.id, user.householdId))
+    !(await listMemberIds(transaction, user.householdId)).includes(user.id)
   ) {
     scopes.delete(user.householdId);
   }
   return scopes;
 }
 
-function applyChange(batch: RecordBatch, user: SessionUser, change: ValidChange): PushResult {
-  const source = change.sourceKey && batch.getRecord(change.sourceKey);
-  if (source && source.scopeId !== user.id && source.authorId !== user.id) {
-    return {
-      status: 'rejected',
-      rejection: {
-        code: 'not_author',
-        message: `only the author of record ${change.id} may change its scope`,
-      },
-    };
-  }
-  const record = batch.mergeRecord(change, change);
-  // A delayed retry of a move that a later write superseded must leave the source alone.
-  const isMoveCurrent = record.timestamps.deleted === change.timestamps.deleted;
-  if (source && isMoveCurrent && !source.values.deleted)
-    batch.overwriteFields(source, { deleted: true });
-  return { status: 'accepted', record };
+/** Discards each claimed author who is not a member of the caller's household. */
+async function discardUnknownAuthors(
+  transaction: Transaction,
+  user: SessionUser,
+  changes: readonly ValidChange[],
+): Promise<void> {
+  const claims = changes.filter(({ authorId }) => authorId !== null && authorId !== user.id);
+  if (claims.length === 0) return;
+  const memberIds = await listMemberIds(transaction, user.householdId);
+  for (const change of claims)
+    change.authorId = memberIds.find((id) => id === change.authorId) ?? null;
 }
 
 async function applyChanges(
@@ -77,11 +74,18 @@ async function applyChanges(
 
   const batch = new RecordBatch(transaction, context, user, scopes);
   await batch.loadRecords(
-    validChanges.flatMap((change) => (change.sourceKey ? [change, change.sourceKey] : [change])),
+    validChanges.flatMap((change) =>
+      change.otherScopeKey ? [change, change.otherScopeKey] : [change],
+    ),
+  );
+  await discardUnknownAuthors(
+    transaction,
+    user,
+    validChanges.filter((change) => !batch.getRecord(change)),
   );
   const results = validatedChanges.map((change): PushResult =>
     isValidChange(change)
-      ? applyChange(batch, user, change)
+      ? applyChange(batch, user.id, change)
       : { status: 'rejected', rejection: change },
   );
   await batch.saveChanges();

@@ -10,8 +10,8 @@ export type VersionedRecord = SyncRecord & { version: number };
 interface RecordQueries {
   /** Parameters: scope ids and record ids, pairwise. */
   selectByKeys: PreparedQuery<VersionedRecord>;
-  /** Parameters: scope id, exclusive lower version, row limit. */
-  selectAfterVersion: PreparedQuery<VersionedRecord>;
+  /** Parameters: scope id, exclusive lower version, row limit, and a byte limit that the last row may cross. */
+  selectAfterVersion: PreparedQuery<VersionedRecord & { cumulativeBytes: number }>;
   /** History tables only. Parameters: scope id, inclusive lower date, row limit. */
   selectFromDate: PreparedQuery<VersionedRecord>;
   /** Parameter: scope id. Excludes tombstones. */
@@ -52,9 +52,11 @@ function buildRecordQueries(tableName: TableName, table: PgTable): RecordQueries
     selectByKeys: prepareQuery(`
       select found.* from unnest($1::uuid[], $2::uuid[]) as keys(key_scope_id, key_id),
         lateral (${selection} where scope_id = key_scope_id and id = key_id limit 1) found`),
-    selectAfterVersion: prepareQuery(
-      `${selection} where scope_id = $1 and version > $2 order by stored.version limit $3`,
-    ),
+    selectAfterVersion: prepareQuery(`
+      select * from (
+        select *, (sum(octet_length("values"::text)) over (order by version))::float8 as "cumulativeBytes"
+        from (${selection} where scope_id = $1 and version > $2 order by stored.version limit $3) page
+      ) sized where "cumulativeBytes" - octet_length("values"::text) < $4 order by version`),
     selectFromDate: prepareQuery(
       `${selection} where scope_id = $1 and date >= $2 order by date desc limit $3`,
     ),

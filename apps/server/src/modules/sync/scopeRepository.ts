@@ -16,7 +16,9 @@ const selectScopes = prepareQuery<Scope>(SCOPE_SELECTION);
 const selectScopesForUpdate = prepareQuery<Scope>(
   `${SCOPE_SELECTION} order by id for no key update`,
 );
-const selectMembership = prepareQuery('select 1 from users where id = $1 and household_id = $2');
+const selectMemberIds = prepareQuery<{ id: string }>(
+  'select id from users where household_id = $1',
+);
 const updateVersions = prepareQuery(`
   update scopes set version = $2, table_versions = $3 where id = $1
   returning pg_notify('${LIVE_CHANNEL}', json_build_object(
@@ -36,12 +38,8 @@ export async function lockScopes(
   return new Map(scopes.map((scope) => [scope.id, scope]));
 }
 
-export async function isHouseholdMember(
-  database: Database,
-  userId: string,
-  householdId: string,
-): Promise<boolean> {
-  return (await selectMembership(database, [userId, householdId])).length > 0;
+export async function listMemberIds(database: Database, householdId: string): Promise<string[]> {
+  return (await selectMemberIds(database, [householdId])).map(({ id }) => id);
 }
 
 /** Stores the version counters and notifies the scope's members on commit. */

@@ -35,7 +35,9 @@ async function findHeader(filePath: string, required: readonly string[]): Promis
   for await (const line of readLines(filePath)) {
     if (++lineNumber > MAX_HEADER_LINE_NUMBER || line.includes('\r')) break;
     for (const delimiter of DELIMITERS) {
-      const names = line.split(delimiter).map((name) => unquoteCell(name.trim()).toLowerCase());
+      const names = line
+        .split(delimiter)
+        .map((name) => unquoteCell(name.trim()).trim().toLowerCase().replaceAll(' ', '_'));
       if (required.every((name) => names.includes(name))) return { delimiter, names, lineNumber };
     }
   }

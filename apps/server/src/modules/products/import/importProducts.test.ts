@@ -26,7 +26,7 @@ describe('FoodData Central', () => {
     const label = {
       gtin_upc: Number(barcode),
       brand_owner: 'Ember Inc.',
-      serving_size: '240.0',
+      serving_size: '2.4E+02',
       serving_size_unit: 'MLT',
     };
     const report = await importUsdaTables('branded', {

@@ -1,4 +1,6 @@
+import { MAX_NAME_LENGTH } from '@tarelka/core/common/language';
 import { roundTo } from '@tarelka/core/common/numbers';
+import { truncateText } from '@tarelka/core/common/text';
 import { isValidEntryAmount } from '@tarelka/core/diary/entryContent';
 import {
   buildNutrients,
@@ -6,7 +8,6 @@ import {
   type NutrientKey,
   type Nutrients,
 } from '@tarelka/core/nutrition/nutrients';
-import { MAX_PRODUCT_NAME_LENGTH, truncateText } from '@tarelka/core/products/productName';
 import { KCAL_RANGE_PER_100G, type ProductRow } from '../tables';
 
 const MAX_BRAND_LENGTH = 80;
@@ -69,12 +70,12 @@ export function validateProduct(candidate: ProductCandidate, reference: string):
   const reason = findNutrientFault(nutrients);
   if (reason) return { reason, reference };
   const getTranslation = (text: string | null): string | null =>
-    text && text !== name ? truncateText(text, MAX_PRODUCT_NAME_LENGTH) : null;
+    text && text !== name ? truncateText(text, MAX_NAME_LENGTH) : null;
   return {
     ...columns,
     ...nutrients,
     kcal: roundTo(sourceNutrients.kcal, 1),
-    name: truncateText(name, MAX_PRODUCT_NAME_LENGTH),
+    name: truncateText(name, MAX_NAME_LENGTH),
     nameEn: getTranslation(nameEn),
     nameRu: getTranslation(nameRu),
     brand: brand ? truncateText(brand, MAX_BRAND_LENGTH) : null,

@@ -1,7 +1,7 @@
 import { normalizeNumericBarcode } from '@tarelka/core/barcode/barcode';
+import { truncateText } from '@tarelka/core/common/text';
 import type { FoodUnit, UnitKey } from '@tarelka/core/foods/amount';
 import { getProductId } from '@tarelka/core/products/product';
-import { truncateText } from '@tarelka/core/products/productName';
 import type { TableColumns, TableRow } from './delimitedFile';
 import { validateProduct, type ImportResult, type SourceNutrients } from './productValidation';
 import {
@@ -127,7 +127,7 @@ export function convertUsdaRecord(getRows: (table: UsdaTableName) => TableRow[])
       barcode,
       brand: readText(label.brand_name) || readText(label.brand_owner),
       ...buildLabelUnits(
-        parseMeasure(`${label.serving_size} ${label.serving_size_unit}`),
+        parseMeasure(`${readNumber(label.serving_size)} ${label.serving_size_unit}`),
         parseMeasure(label.package_weight),
       ),
     },

@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { findRecipeFacts, parseMinutes, parseYield } from './recipeFacts';
+
+test.each([
+  ['PT1H30M', 90],
+  ['1/2 hour', 30],
+  ['¾ hour', 45],
+  ['1 1/4 hours', 75],
+  ['1.25 hours', 75],
+  ['1h30', 90],
+  ['20-30 minutes', 30],
+  ['45 minutes to 1 hour', 60],
+  ['1440 min', 1440],
+  ['1/0 hour', null],
+])('the duration "%s" is %s minutes', (text, expected) => {
+  expect(parseMinutes(text)).toBe(expected);
+});
+
+test.each([
+  ['4.0', 4],
+  ['4-6', 4],
+  ['1 loaf (8 servings)', 8],
+  ['Makes 2 loaves', 2],
+  ['Yield: 150 g', null],
+  ['Makes 1000 ml', null],
+  ['Makes 1.5 liters', null],
+])('the yield "%s" is %s servings', (text, expected) => {
+  expect(parseYield(text)).toBe(expected);
+});
+
+test.each([
+  'Per serving: 150 kcal',
+  'Calories per serving 150',
+  'В порции 150 ккал',
+  'Порция 150 г',
+  '2 portions salmon',
+])('"%s" is not the number of servings', (line) => {
+  expect(findRecipeFacts([line, 'Serves 4']).servings).toBe(4);
+});
