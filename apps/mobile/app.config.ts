@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${ASSET_DIRECTORY}/icon.png`,
-  locales: capture.locales,
+  locales: { ru: { ...capture.locales.ru, ...widgets.locales.ru } },
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,
@@ -27,7 +27,9 @@ const config: ExpoConfig = {
       foregroundImage: `${ASSET_DIRECTORY}/mark.png`,
       backgroundColor: DARK_PAGE_COLOR,
     },
-    permissions: health.androidPermissions,
+    // Without exact alarms, Android can deliver a reminder or a cooking timer late.
+    permissions: [...health.androidPermissions, 'android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: `${ASSET_DIRECTORY}/icon.png` },
   plugins: [

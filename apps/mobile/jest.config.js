@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'd3-',
   'internmap',
-  '@shopify/flash-list',
   '@gorhom',
   'uuid',
   'fflate',
@@ -19,9 +18,13 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
+      '<rootDir>/babel.config.js',
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.map((name) => name.replace('.*', '[^/]*')).join('|')}))`,
     ],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@testing-library/react-native/dont-cleanup-after-each',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   };
 }

@@ -1,8 +1,23 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { writeTranslationAsset } = require('./writeTranslationAsset');
 
 exports.createMetroConfig = function createMetroConfig(projectDirectory) {
+  writeTranslationAsset();
   const config = getDefaultConfig(projectDirectory);
-  // `catalog` files hold the food index, which loads after startup instead of with the bundle.
+  // `catalog` files hold data that is read on demand instead of compiled into the bundle.
   config.resolver.assetExts.push('wasm', 'catalog');
+  // The app imports this package and its zod resolver requires it, which would bundle both builds.
+  config.resolver.resolveRequest = (context, moduleName, platform) =>
+    context.resolveRequest(
+      moduleName === 'react-hook-form'
+        ? { ...context, unstable_conditionNames: ['import'] }
+        : context,
+      moduleName,
+      platform,
+    );
+  // Babel's module transform assigns exports; Expo's adds a getter to the bytecode for each one.
+  config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
+    transform: { experimentalImportSupport: platform === 'web', inlineRequires: false },
+  });
   return config;
 };

@@ -98,3 +98,19 @@ test.each(WIDGET_NAMES)('%s has an Android receiver and an iOS widget', async (n
   );
   expect(await readOutput('ios/ExpoWidgetsTarget/index.swift')).toContain(`${name}()`);
 });
+
+test('the manifest requests exact alarms and removes the overlay permission', () => {
+  expect(manifest).toContain('"android.permission.SCHEDULE_EXACT_ALARM"/>');
+  expect(manifest).toContain('"android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"');
+});
+
+test.each(['calorie_widget_label', 'water_widget_label'])(
+  'the string resource %s has an English and a Russian value',
+  async (name) => {
+    expect(manifest).toContain(`android:label="@string/${name}"`);
+    for (const directory of ['values', 'values-b+ru'])
+      expect(await readOutput(`android/app/src/main/res/${directory}/strings.xml`)).toContain(
+        `<string name="${name}">`,
+      );
+  },
+);

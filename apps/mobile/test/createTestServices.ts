@@ -8,7 +8,6 @@ import { createMediaTestServices } from './services/media';
 import { createRecipeImportTestServices } from './services/recipeImport';
 import { createRemindersTestServices } from './services/reminders';
 import { createUserDataTestServices } from './services/userData';
-import { createWidgetsTestServices } from './services/widgets';
 import { createSqlJsDriver } from './sqlJsDriver';
 
 export function createMemoryStorage(): AppServices['storage'] {
@@ -40,7 +39,6 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     ...createRecipeImportTestServices(),
     ...createRemindersTestServices(),
     ...createUserDataTestServices(),
-    ...createWidgetsTestServices(),
     ...overrides,
   };
 }

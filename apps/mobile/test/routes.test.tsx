@@ -1,94 +1,145 @@
-import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-import { getLocalDate } from '@tarelka/core/common/dates';
-import { render, screen, waitFor } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
-import { readPullState, writePullState } from '../src/repositories/sync/syncState';
-import { openAccountRecords, writeCredentials } from '../src/services/session/accountStorage';
-import { installServices } from '../src/stores/servicesStore';
-import { removeAccountFromDevice } from '../src/stores/sessionActions';
-import { useSessionStore } from '../src/stores/sessionStore';
-import { createTestServices } from './createTestServices';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { CAPTURE_TABS } from '../src/hooks/capture/useCaptureTabs';
+import { openTabPath } from '../src/hooks/openTabPath';
+import { PLAN_VIEWS } from '../src/hooks/planning/usePlanParams';
+import { requestConfirmation } from '../src/stores/dialogStore';
+import { requestPremium } from '../src/stores/premium/paywallStore';
+import {
+  listUnwrappedStrings,
+  RECORD_ID,
+  renderApp,
+  ROUTE_PATHS,
+  stopApp,
+  waitForScreen,
+} from './renderApp';
 
-const ROUTE_DIRECTORY = path.join(__dirname, '../src/app');
-const SAMPLE_DIRECTORY = path.join(__dirname, '../../../dev/fakes/src/sampleRecords');
+// One file holds all native tests, because each file loads the whole app again.
+configure({ asyncUtilTimeout: 20_000 });
 
-/** The id of every sample record and the value of every dynamic route segment. */
-const RECORD_ID = randomUUID();
-
-const routeFiles = readdirSync(ROUTE_DIRECTORY, { recursive: true }).filter((file) =>
-  /\.tsx?$/.test(file),
-);
-const routeContext = Object.assign((file) => jest.requireActual(path.join(ROUTE_DIRECTORY, file)), {
-  keys: () => routeFiles.map((file) => `./${file}`),
-});
-const routePaths = routeFiles
-  .filter((file) => !/(^|\/)[_+]/.test(file))
-  .map((file) => `/${file.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')}`);
-
-async function prepareAccount(services, sampleFiles) {
-  const userId = randomUUID();
-  await writeCredentials(services, { userId, token: randomUUID() });
-  const records = await openAccountRecords(services, userId);
-  await records.runWrite(async (writer) => {
-    await writePullState(writer.transaction, {
-      ...(await readPullState(writer.transaction)),
-      epoch: 'epoch',
-      householdId: randomUUID(),
-      isHistoryComplete: true,
-    });
-    for (const file of sampleFiles) {
-      for (const [table, values] of Object.entries(
-        jest.requireActual(path.join(SAMPLE_DIRECTORY, file)).sampleRecords,
-      )) {
-        await writer.saveRecords(table, [
-          { ...values, id: RECORD_ID, date: getLocalDate(Date.now()) },
-        ]);
-      }
-    }
-  });
-}
-
-/** Renders the app offline at `location`; without `sampleFiles` it is signed out. */
-async function renderApp(location, sampleFiles) {
-  const services = createTestServices();
-  installServices(services);
-  useSessionStore.setState(useSessionStore.getInitialState());
-  if (sampleFiles) await prepareAccount(services, sampleFiles);
-  render(
-    <ExpoRoot
-      context={routeContext}
-      location={location}
-      linking={{ getInitialURL: () => location }}
-    />,
-  );
-  await waitFor(
-    () => {
-      expect(screen.getAllByRole('heading')).not.toHaveLength(0);
-      expect(screen.queryAllByTestId('skeleton').length).toBe(0);
-    },
-    { timeout: 60_000 },
-  );
-}
-
-afterEach(async () => {
-  const { session } = useSessionStore.getState();
-  if (session) await removeAccountFromDevice(session);
-});
-
-test('a signed-out app shows sign-in', async () => {
-  await renderApp('/');
-  expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
-});
-
-test('an unknown path shows the not-found screen', async () => {
-  await renderApp('/unknown-path', ['profile.ts']);
-  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
-});
-
-test.each(routePaths)('%s renders', async (routePath) => {
-  await renderApp(routePath.replace(/\[\w+\]/g, RECORD_ID), readdirSync(SAMPLE_DIRECTORY));
+function expectValidScreen() {
   expect(screen.queryByTestId('crash-screen')).not.toBeOnTheScreen();
   expect(screen.queryByText('Nothing here')).not.toBeOnTheScreen();
+  expect(listUnwrappedStrings()).toEqual([]);
+}
+
+function listModals() {
+  return screen.UNSAFE_queryAllByType('Modal');
+}
+
+async function openSheet(buttonName) {
+  fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+  return within(await screen.findByTestId('sheet'));
+}
+
+describe('startup', () => {
+  afterEach(stopApp);
+
+  test('a signed-out app shows sign-in', async () => {
+    await renderApp('/', { isSignedIn: false });
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+
+  test('an unknown path shows the not-found screen', async () => {
+    await renderApp('/unknown-path');
+    expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+  });
+
+  test("a link with the app's scheme opens its screen above the tabs", async () => {
+    expect(await renderApp('/settings')).toHaveTextContent('Settings');
+    act(() => router.back());
+    expect(await screen.findByTestId('tab-bar')).toBeOnTheScreen();
+  });
+
+  test("the share sheet's launch URL opens the tabs", async () => {
+    await renderApp('/expo-sharing');
+    expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
+  });
+});
+
+describe('routes', () => {
+  let homeHeading;
+
+  // The tests share one running app, which restarts only after a crash.
+  beforeEach(async () => {
+    if (homeHeading && !screen.queryByTestId('crash-screen'))
+      return act(async () => openTabPath('/'));
+    await stopApp();
+    homeHeading = await renderApp('/');
+  });
+  afterAll(stopApp);
+
+  test.each(ROUTE_PATHS)('%s renders', async (routePath) => {
+    act(() => router.navigate(routePath.replace(/\[\w+\]/g, RECORD_ID)));
+    expect((await waitForScreen()) === homeHeading).toBe(routePath === '/');
+    expectValidScreen();
+  });
+
+  test.each([
+    ...CAPTURE_TABS.map((tab, index) => [`/add-food?tab=${tab}`, index]),
+    ...PLAN_VIEWS.map((view, index) => [`/plan?view=${view}`, index]),
+  ])('%s selects segment %i', async (location, index) => {
+    act(() => router.navigate(location));
+    await waitForScreen();
+    await waitFor(() => expect(screen.getAllByRole('tab')[index]).toBeSelected());
+    expectValidScreen();
+  });
+});
+
+describe('sheets', () => {
+  afterEach(stopApp);
+
+  test('a sheet accepts text and closes on a close request', async () => {
+    await renderApp('/');
+    const sheet = await openSheet(/^Water/);
+    fireEvent.changeText(sheet.getByLabelText('Another amount'), '330');
+    expect(sheet.getByDisplayValue('330')).toBeOnTheScreen();
+    expectValidScreen();
+
+    fireEvent(listModals()[0], 'requestClose');
+    expect(listModals().length).toBe(0);
+  });
+
+  test('a dialog over a sheet shares its modal on iOS, and a close request cancels only the dialog', async () => {
+    await renderApp('/');
+    await openSheet(/^Water/);
+    const answer = requestConfirmation({ title: 'Title', message: 'Message', confirmLabel: 'Yes' });
+    await screen.findByTestId('dialog');
+    expect(listModals().length).toBe(Platform.OS === 'ios' ? 1 : 2);
+
+    fireEvent(listModals().at(-1), 'requestClose');
+    expect(await answer).toBe(false);
+    expect(screen.getByTestId('sheet')).toBeOnTheScreen();
+  });
+
+  test('a sheet is hidden while the paywall covers its screen', async () => {
+    await renderApp('/');
+    await openSheet(/^Water/);
+    void requestPremium('savedRecipes');
+    await waitFor(() => expect(listModals().length).toBe(0));
+
+    act(() => router.back());
+    expect(await screen.findByTestId('sheet')).toBeOnTheScreen();
+  });
+
+  test('the photo source sheet is closed while the system picker is open', async () => {
+    const pickPhoto = jest.fn(() => new Promise(() => undefined));
+    await renderApp('/recipes/new', { photos: { pickPhoto } });
+    fireEvent.press((await openSheet(/photo/i)).getByRole('button', { name: /gallery/i }));
+    expect(pickPhoto).toHaveBeenCalledWith('gallery');
+    expect(listModals().length).toBe(0);
+  });
+
+  test("the platform's date picker changes the diary date", async () => {
+    await renderApp('/diary');
+    fireEvent.press(screen.getByRole('button', { name: 'Date' }));
+    const pickerProps =
+      Platform.OS === 'ios'
+        ? (await screen.findByTestId('sheet')).findByType('DateTimePicker').props
+        : DateTimePickerAndroid.open.mock.lastCall[0];
+    act(() => void pickerProps.onValueChange({}, new Date(2020, 1, 3)));
+    expect(await screen.findByText('Feb 3, 2020')).toBeOnTheScreen();
+  });
 });

@@ -1,3 +1,5 @@
+import { createSerialQueue } from '@tarelka/core/common/serialQueue';
+
 export type SqlValue = string | number | null;
 
 /** A raw SQLite connection: expo-sqlite in the app, sql.js in tests. */
@@ -25,7 +27,7 @@ type ChangeListener = (topics: ReadonlySet<string>) => void;
 
 /** Serializes all access to one connection, because overlapping transactions would share it. */
 export class LocalDatabase implements SqlReader {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createSerialQueue();
   private readonly listeners = new Set<ChangeListener>();
 
   constructor(private readonly connection: SqlConnection) {}
@@ -68,11 +70,5 @@ export class LocalDatabase implements SqlReader {
   close(): Promise<void> {
     this.listeners.clear();
     return this.enqueueOperation(() => this.connection.close());
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(operation);
-    this.queueTail = result.catch(() => undefined);
-    return result;
   }
 }

@@ -16,6 +16,7 @@ import { getServices } from '../stores/servicesStore';
 import { restoreSession } from '../stores/sessionActions';
 import { useSessionStore } from '../stores/sessionStore';
 import { useForegroundEffect } from './useForegroundEffect';
+import { useTranslationLoading } from './useTranslationLoading';
 
 const FONTS = {
   Inter_400Regular,
@@ -34,13 +35,14 @@ function useLanguagePreference(): void {
   }, [language]);
 }
 
-/** Loads fonts, preferences and the stored session. Returns true once screens can render. */
+/** Loads fonts, translations, preferences and the stored session. Returns true once screens can render. */
 export function useAppStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const areTranslationsLoaded = useTranslationLoading();
   const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
   const isSessionStarting = useSessionStore((state) => state.status === 'starting');
   const isReady =
-    (areFontsLoaded || fontError !== null) && arePreferencesLoaded && !isSessionStarting;
+    (areFontsLoaded || fontError !== null) && areTranslationsLoaded && arePreferencesLoaded && !isSessionStarting;
 
   useLanguagePreference();
   useForegroundEffect(refreshClock);

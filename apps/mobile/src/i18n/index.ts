@@ -2,8 +2,8 @@ import 'intl-pluralrules';
 import type { Language } from '@tarelka/core/common/language';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { english } from './en';
-import { russian } from './ru';
+import { bundledTranslations } from './bundledTranslations';
+import type { english } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +15,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: english, ru: russian },
+  resources: bundledTranslations,
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -10,7 +10,6 @@ import type { MediaServices } from './media/types';
 import type { RecipeImportServices } from './recipeImport/types';
 import type { RemindersServices } from './reminders/types';
 import type { UserDataServices } from './userData/types';
-import type { WidgetsServices } from './widgets/types';
 
 /** Every adapter to the device and the network. An entry point builds it and hands it to `Root`. */
 export interface AppServices
@@ -22,8 +21,7 @@ export interface AppServices
     MediaServices,
     RecipeImportServices,
     RemindersServices,
-    UserDataServices,
-    WidgetsServices {
+    UserDataServices {
   apiUrl: string;
   clock: Clock;
   createId: () => string;

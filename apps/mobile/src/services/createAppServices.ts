@@ -14,7 +14,6 @@ import { createMediaServices } from './media/createServices';
 import { createRecipeImportServices } from './recipeImport/createServices';
 import { createRemindersServices } from './reminders/createServices';
 import { createUserDataServices } from './userData/createServices';
-import { createWidgetsServices } from './widgets/createServices';
 
 /** Builds the real adapters. Only entry points import this module, because it loads native code. */
 export function createAppServices(serverUrl: string): AppServices {
@@ -37,6 +36,5 @@ export function createAppServices(serverUrl: string): AppServices {
     ...createRecipeImportServices(),
     ...createRemindersServices(),
     ...createUserDataServices(),
-    ...createWidgetsServices(),
   };
 }

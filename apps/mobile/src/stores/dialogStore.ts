@@ -8,7 +8,7 @@ interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
-interface OpenDialog extends ConfirmationRequest {
+export interface OpenDialog extends ConfirmationRequest {
   close: (isConfirmed: boolean) => void;
 }
 

@@ -6,7 +6,6 @@ import { pickPhoto } from '../../stores/media/mediaActions';
 import { Button, IconButton } from '../ui/Button';
 import { ListGroup, ListRow } from '../ui/List';
 import { Sheet } from '../ui/Sheet';
-import { Skeleton } from '../ui/Skeleton';
 
 interface PhotoPickerButtonProps {
   /** Receives the media id of the staged photo. */
@@ -28,10 +27,11 @@ export function PhotoPickerButton({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = label ?? t('addPhoto');
   const Trigger = isIconOnly ? IconButton : Button;
-  // The sheet stays open meanwhile: iOS cannot present a picker over a modal that is closing.
+  // The sheet closes first: the picker resolves before iOS has dismissed it, and a modal that
+  // closes beneath a picker stays on the screen.
   const pick = useAction(async (source: PhotoSource) => {
-    const mediaId = await pickPhoto(source, maxEdgePixels);
     setIsSheetOpen(false);
+    const mediaId = await pickPhoto(source, maxEdgePixels);
     if (mediaId) await onPick(mediaId);
   });
 
@@ -42,26 +42,23 @@ export function PhotoPickerButton({
         icon="camera-outline"
         label={title}
         isDisabled={isDisabled || pick.isPending}
+        isBusy={pick.isPending}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          {pick.isPending ? (
-            <Skeleton heights={[122]} />
-          ) : (
-            <ListGroup>
-              <ListRow
-                icon="camera-outline"
-                title={t('takePhoto')}
-                onPress={() => pick.run('camera')}
-              />
-              <ListRow
-                icon="images-outline"
-                title={t('chooseFromGallery')}
-                onPress={() => pick.run('gallery')}
-              />
-            </ListGroup>
-          )}
+          <ListGroup>
+            <ListRow
+              icon="camera-outline"
+              title={t('takePhoto')}
+              onPress={() => pick.run('camera')}
+            />
+            <ListRow
+              icon="images-outline"
+              title={t('chooseFromGallery')}
+              onPress={() => pick.run('gallery')}
+            />
+          </ListGroup>
         </Sheet>
       )}
     </>

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
 import {
   createRecipeSearch,
@@ -9,7 +8,7 @@ import { listTags } from '@tarelka/core/recipes/recipeTags';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCatalog } from '../../stores/catalog/catalogStore';
 import { useRecipes } from '../../stores/recipes/recipeStore';
@@ -25,8 +24,6 @@ import { RecipeFilters } from './RecipeFilters';
 import { RecipeRow } from './RecipeRow';
 
 const EMPTY_FILTER: RecipeFilter = { collection: null, meal: null, tags: [] };
-/** A new recipe is inserted at the top, where it must be visible. */
-const SCROLL_ANCHORING = { disabled: true };
 
 const openImport = (): void => router.push('/recipes/import');
 
@@ -57,9 +54,9 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
     [searchRecipes, query, filter],
   );
   const tags = useMemo(() => listTags(recipes), [recipes]);
-  const list = useRef<FlashListRef<Recipe>>(null);
+  const list = useRef<FlatList<Recipe>>(null);
   useEffect(() => {
-    list.current?.scrollToTop();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
 
   function clearFilters(): void {
@@ -75,13 +72,15 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
         resultCount={results.length}
         onChange={setFilter}
       />
-      <FlashList
+      <FlatList
         ref={list}
         data={results}
         keyExtractor={({ id }) => id}
         renderItem={renderRecipe}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           results.length > 0 ? (

@@ -2,14 +2,13 @@ import { WEEKDAYS, type Reminder } from '@tarelka/core/reminders/reminder';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../stores/clockStore';
 import { getReminderTitle, useNotificationStore } from '../../stores/reminders/notificationStore';
 import { updateReminder } from '../../stores/reminders/reminderStore';
-import { ListRow } from '../ui/List';
+import { ListRow, SwitchTrack } from '../ui/List';
 import { Touchable } from '../ui/Touchable';
 import { REMINDER_ICONS } from './reminderIcons';
 
@@ -22,7 +21,6 @@ const DAY_SET_NAMES: Record<string, 'everyDay' | 'workdays' | 'weekends'> = {
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const { t } = useTranslation('reminders');
   const { formatDate } = useFormatters();
-  const { colors } = useTheme();
   const { id, enabled } = reminder;
   const isSkipped = useNotificationStore((state) => state.skippedIds.includes(id));
   const time = formatDate(`${useToday()}T${reminder.time}`, 'LT');
@@ -46,17 +44,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
           onPress={() => updateReminder(id, { enabled: !enabled })}
           style={styles.switchTarget}
         >
-          <View
-            style={[
-              styles.switchTrack,
-              {
-                backgroundColor: enabled ? colors.accent : colors.strongBorder,
-                alignItems: enabled ? 'flex-end' : 'flex-start',
-              },
-            ]}
-          >
-            <View style={[styles.switchThumb, { backgroundColor: colors.onFill }]} />
-          </View>
+          <SwitchTrack isOn={enabled} />
         </Touchable>
       }
     />
@@ -65,6 +53,4 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
 
 const styles = StyleSheet.create({
   switchTarget: { justifyContent: 'center', paddingHorizontal: spacing.sm },
-  switchTrack: { width: 48, padding: 3, borderRadius: radii.full },
-  switchThumb: { width: 22, height: 22, borderRadius: radii.full },
 });

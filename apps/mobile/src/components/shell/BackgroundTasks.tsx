@@ -11,7 +11,6 @@ import { usePaywallNavigation } from '../../hooks/premium/usePaywallNavigation';
 import { usePurchaseRecovery } from '../../hooks/premium/usePurchaseRecovery';
 import { useIncomingShare } from '../../hooks/recipeImport/useIncomingShare';
 import { useReminderScheduling } from '../../hooks/reminders/useReminderScheduling';
-import { useWidgetRefresh } from '../../hooks/widgets/useWidgetRefresh';
 import { usePendingLink } from '../../hooks/usePendingLink';
 
 /** Runs each subject's background work while an account with a profile is signed in. */
@@ -28,7 +27,6 @@ export function BackgroundTasks(): null {
   useCommunityUpdates();
   useStepReporting();
   useReminderScheduling();
-  useWidgetRefresh();
   usePaywallNavigation();
   usePurchaseRecovery();
   return null;

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ShoppingItem } from '@tarelka/core/shopping/shoppingList';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
@@ -46,12 +45,14 @@ export function AisleList({ items, header, footer, onEdit }: AisleListProps): Re
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ key }) => key}
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      // On Android, clipping a header or footer would blur its text field.
+      removeClippedSubviews={false}
+      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -26,6 +26,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         styles.text,
         styles[variant],

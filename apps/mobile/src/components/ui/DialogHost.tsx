@@ -1,18 +1,53 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
+import { useModalPresentation } from '../../hooks/useModalPresentation';
 import { useTheme } from '../../hooks/useTheme';
-import { useDialogStore } from '../../stores/dialogStore';
+import { useDialogStore, type OpenDialog } from '../../stores/dialogStore';
+import { useSheetStore } from '../../stores/sheetStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Layout';
 
-export function DialogHost(): ReactElement | null {
+/** iOS cannot present a second modal from the root, so there the topmost sheet draws the dialog. */
+export const IS_DIALOG_INSIDE_SHEET = Platform.OS === 'ios';
+
+/** A dialog on a scrim that covers the enclosing modal. */
+export function DialogOverlay({ dialog }: { dialog: OpenDialog }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const dialog = useDialogStore((state) => state.dialog);
-  if (!dialog) return null;
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+  return (
+    <ScrollView
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      contentContainerStyle={styles.scrim}
+    >
+      <Column gap="md" testID="dialog" style={[styles.dialog, { backgroundColor: colors.raised }]}>
+        <AppText role="heading" variant="title">
+          {dialog.title}
+        </AppText>
+        <AppText color="secondary">{dialog.message}</AppText>
+        <Button
+          variant={dialog.isDestructive ? 'destructive' : 'primary'}
+          label={dialog.confirmLabel}
+          onPress={() => dialog.close(true)}
+        />
+        <Button
+          variant="text"
+          label={dialog.cancelLabel ?? t('actions.cancel')}
+          onPress={() => dialog.close(false)}
+        />
+      </Column>
+    </ScrollView>
+  );
+}
+
+function DialogModal({ dialog }: { dialog: OpenDialog }): ReactElement | null {
+  if (!useModalPresentation(true)) return null;
   return (
     <Modal
       transparent
@@ -21,30 +56,17 @@ export function DialogHost(): ReactElement | null {
       aria-label={dialog.title}
       onRequestClose={() => dialog.close(false)}
     >
-      <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.scrim}>
-        <Column
-          gap="md"
-          testID="dialog"
-          style={[styles.dialog, { backgroundColor: colors.raised }]}
-        >
-          <AppText role="heading" variant="title">
-            {dialog.title}
-          </AppText>
-          <AppText color="secondary">{dialog.message}</AppText>
-          <Button
-            variant={dialog.isDestructive ? 'destructive' : 'primary'}
-            label={dialog.confirmLabel}
-            onPress={() => dialog.close(true)}
-          />
-          <Button
-            variant="text"
-            label={dialog.cancelLabel ?? t('actions.cancel')}
-            onPress={() => dialog.close(false)}
-          />
-        </Column>
-      </ScrollView>
+      <DialogOverlay dialog={dialog} />
     </Modal>
   );
+}
+
+export function DialogHost(): ReactElement | null {
+  const dialog = useDialogStore((state) => state.dialog);
+  const isInsideSheet = useSheetStore(
+    ({ sheetIds }) => IS_DIALOG_INSIDE_SHEET && sheetIds.length > 0,
+  );
+  return dialog && !isInsideSheet ? <DialogModal dialog={dialog} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -111,6 +111,24 @@ export function ListRow({
   );
 }
 
+/** Decorative; the control that contains it carries the switch role. */
+export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.switchTrack,
+        {
+          backgroundColor: isOn ? colors.accent : colors.strongBorder,
+          alignItems: isOn ? 'flex-end' : 'flex-start',
+        },
+      ]}
+    >
+      <View style={[styles.switchThumb, { backgroundColor: colors.onFill }]} />
+    </View>
+  );
+}
+
 interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
@@ -118,7 +136,6 @@ interface SwitchRowProps extends RowContentProps {
 
 /** The whole row is the switch, which gives it a full-size touch target. */
 export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -127,17 +144,7 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): 
       style={styles.content}
     >
       <RowContent {...contentProps} />
-      <View
-        style={[
-          styles.switchTrack,
-          {
-            backgroundColor: isOn ? colors.accent : colors.strongBorder,
-            alignItems: isOn ? 'flex-end' : 'flex-start',
-          },
-        ]}
-      >
-        <View style={[styles.switchThumb, { backgroundColor: colors.onFill }]} />
-      </View>
+      <SwitchTrack isOn={isOn} />
     </Touchable>
   );
 }

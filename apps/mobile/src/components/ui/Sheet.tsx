@@ -4,14 +4,17 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../../constants/theme';
+import { useSheetPresentation } from '../../hooks/useModalPresentation';
 import { useTheme } from '../../hooks/useTheme';
+import { useDialogStore } from '../../stores/dialogStore';
 import { useToastStore } from '../../stores/toastStore';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { DialogOverlay, IS_DIALOG_INSIDE_SHEET } from './DialogHost';
 import { Row } from './Layout';
 import { Notice } from './Notice';
 
@@ -34,26 +37,35 @@ function SheetHandle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: useTheme().colors.strongBorder }]} />;
 }
 
-/** A modal bottom sheet that is open while it is rendered. Android's back button closes it. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+/**
+ * A modal bottom sheet that is open while it is rendered. Android's back button closes it.
+ * `children` unmount while another route covers the screen, so input state belongs to the caller.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The sheet covers the screen's toast, so it repeats an error itself.
   const errorMessage = useToastStore(({ toast }) => (toast?.isError ? toast.message : null));
+  const { isPresented, isTopmost } = useSheetPresentation();
+  const dialog = useDialogStore((state) =>
+    IS_DIALOG_INSIDE_SHEET && isTopmost ? state.dialog : null,
+  );
+  if (!isPresented) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dialog ? () => dialog.close(false) : onClose}
     >
       <GestureHandlerRootView style={styles.root}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          // The iOS number pad has no key that closes it.
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <BottomSheet
@@ -89,6 +101,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {dialog && <DialogOverlay dialog={dialog} />}
       </GestureHandlerRootView>
     </Modal>
   );

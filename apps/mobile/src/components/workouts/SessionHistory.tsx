@@ -61,6 +61,7 @@ export function SessionHistory({
     <FlatList
       data={days}
       keyExtractor={([date]) => date}
+      windowSize={5}
       contentContainerStyle={styles.content}
       renderItem={({ item: [date, daySessions] }) => (
         <View style={styles.day}>

@@ -4,10 +4,11 @@ import foods from '@tarelka/catalog/generated/foods.catalog';
 import recipes from '@tarelka/catalog/generated/recipes.catalog';
 import { Asset } from 'expo-asset';
 import { readAssetContent } from './readAssetContent';
+import { readTranslations } from './readTranslations';
 import type { CatalogServices, TextAssetName } from './types';
 
 const ASSET_MODULES: Record<TextAssetName, number> = { foods, recipes };
 
 export function createCatalogServices(): CatalogServices {
-  return { readTextAsset: (name) => readAssetContent(Asset.fromModule(ASSET_MODULES[name])) };
+  return { readTextAsset: (name) => readAssetContent(Asset.fromModule(ASSET_MODULES[name])), readTranslations };
 }

@@ -1,7 +1,11 @@
+import type { Resource } from 'i18next';
+
 /** The base name of a `.catalog` file in packages/catalog/generated. */
 export type TextAssetName = 'foods' | 'recipes';
 
 export interface CatalogServices {
   /** Reads data that ships with the app outside the JavaScript bundle. */
   readTextAsset: (name: TextAssetName) => Promise<string>;
+  /** Reads the translations that `bundledTranslations` leaves out. */
+  readTranslations: () => Promise<Resource>;
 }

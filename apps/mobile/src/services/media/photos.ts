@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { waitForModalDismissal } from '../device/modalDismissal';
 import type { PhotoService } from './types';
 
 const JPEG_QUALITY = 0.8;
@@ -17,6 +18,7 @@ export const photos: PhotoService = {
   async pickPhoto(source) {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
       throw new CodedError('camera_denied', 'camera permission is denied');
+    await waitForModalDismissal();
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     return (await launchPicker({ mediaTypes: 'images' })).assets?.[0]?.uri ?? null;
   },

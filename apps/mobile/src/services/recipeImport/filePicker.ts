@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { waitForModalDismissal } from '../device/modalDismissal';
 import type { ImportFile } from './types';
 
 export async function pickImportFile(kind: 'pdf' | 'video'): Promise<ImportFile | null> {
+  await waitForModalDismissal();
   if (kind === 'pdf') {
     const document = (await getDocumentAsync({ type: 'application/pdf', base64: false }))
       .assets?.[0];

@@ -1,5 +1,0 @@
-import type { WidgetsServices } from './types';
-
-export function createWidgetsServices(): WidgetsServices {
-  return {};
-}
