@@ -38,6 +38,8 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-sqlite',
     'expo-video',
+    // Android draws only the alpha channel, so the opaque app icon would be a blank square.
+    ['expo-notifications', { icon: `${ASSET_DIRECTORY}/mark.png` }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],

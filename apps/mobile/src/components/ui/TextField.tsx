@@ -76,6 +76,8 @@ export function TextField({
           keyboardAppearance={themeName}
           placeholderTextColor={colors.tertiary}
           maxFontSizeMultiplier={2}
+          // iOS keeps the caret above the keyboard only in a field that does not scroll itself.
+          scrollEnabled={!inputProps.multiline || inputProps.numberOfLines !== undefined}
           selectTextOnFocus={inputProps.inputMode === 'decimal'}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
           onFocus={(event) => {

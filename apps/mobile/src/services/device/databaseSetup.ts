@@ -1,6 +1,6 @@
 /** A commit is on disk before it resolves, and a widget's connection waits for the app's. */
 export const CONNECTION_PRAGMAS =
-  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA busy_timeout = 10000';
+  'PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
 
 /** SQLite's own file locks suffice on a phone. */
 export function acquireStorageLock(): Promise<void> {
