@@ -5,8 +5,8 @@ import type { Environment } from '@tarelka/server/settings';
 
 const ENTRY_ARGUMENTS = {
   source: ['--import', 'tsx', resolveServerPath('src/main.ts')],
-  /** Requires `npm run build`. */
-  bundle: [resolveServerPath('dist/main.js')],
+  /** Equals `npm start`, and requires `npm run build`. */
+  bundle: ['--max-old-space-size=1024', resolveServerPath('dist/main.js')],
 };
 
 export interface ServerProcess {
