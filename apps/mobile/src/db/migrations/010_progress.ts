@@ -5,7 +5,7 @@ export const progressMigration = `
   ${buildSyncedTableSql('weights', ['date', 'weightKg'])}
   ${buildSyncedTableSql('check_ins', ['date'])}
 
-  CREATE INDEX weights_by_date ON weights (date);
+  CREATE INDEX weights_by_date ON weights (date, weightKg, id) WHERE NOT deleted;
   CREATE INDEX diary_entries_totals ON diary_entries (
     date,
     fields ->> '$.content.nutrients.kcal',
