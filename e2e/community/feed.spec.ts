@@ -2,6 +2,7 @@ import { getLocalDate } from '@tarelka/core/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createMembers, createSamplePost } from '@tarelka/dev-server/sampleCommunity';
+import { userBadges } from '@tarelka/server/modules/rewards/tables';
 import { chooseGalleryPhoto } from '../capture/captureSupport';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -31,6 +32,9 @@ test('a first post asks for the terms, keeps its draft offline, and can be edite
   await chooseGalleryPhoto(getButton(page, /gallery/));
   await getButton(page, 'Remove photo').waitFor();
   await getButton(page, 'Post').click();
+  await getButton(page, 'Read the full terms').click();
+  await expect(page).toHaveURL(/\/legal\/terms/);
+  await getButton(page, 'Back').click();
   await getField(page, 'Display name').fill('Vera');
   await getButton(page, 'Accept the terms').click();
   await page.getByRole('tab', { name: 'Community' }).click();
@@ -65,6 +69,9 @@ test('a posted recipe is liked, saved, copied and discussed, and its author can 
   const [recipeId] = await author.saveRecords('recipes', [
     createSampleRecipe({ title: 'Maple granola' }),
   ]);
+  await server.context.database
+    .insert(userBadges)
+    .values({ userId: author.id, badgeId: 'sprout', isShown: true });
   const nina = await openApp({ user: author, path: `/recipes/${recipeId}` });
   await getButton(nina, 'More actions').click();
   await getButton(nina, /community/i).click();
@@ -81,6 +88,7 @@ test('a posted recipe is liked, saved, copied and discussed, and its author can 
   const oleg = await openApp({ user: reader, path: '/community' });
   const post = getItem(oleg, 'post', 'Maple granola');
   await expect(post.locator('img')).toHaveJSProperty('naturalWidth', 512);
+  await expect(post.getByTestId('badge-sprout')).toBeVisible();
   for (const name of ['Like', 'Encourage', 'Save post'])
     await post.getByRole('checkbox', { name }).click();
   await getButton(post, 'Comments').click();

@@ -44,6 +44,8 @@ export function PagedList<Item extends { id: string }>({
       )}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={Math.ceil(height / itemHeight)}
+      // Android would dismiss the open sheet of a row that the keyboard pushes out of view.
+      removeClippedSubviews={false}
       windowSize={RENDERED_SCREEN_COUNT}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
