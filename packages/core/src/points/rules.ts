@@ -1,4 +1,5 @@
-import { addDays, getDateInTimeZone, type LocalDate } from '../common/dates';
+import { DAY_MS } from '../common/clock';
+import { formatInstant, getDateInTimeZone, type LocalDate } from '../common/dates';
 import type { DiaryEntryValues } from '../diary/entry';
 
 export const EARNING_REASONS = ['meal', 'dayLogged', 'recipe', 'challenge'] as const;
@@ -38,6 +39,10 @@ export interface DaySummary {
   targetKcal: number | null;
 }
 
+function formatUtcDate(timeMs: number): LocalDate {
+  return formatInstant(timeMs).slice(0, 10);
+}
+
 /**
  * Returns the dates on which a newly received entry earns points, or null if it never does. The
  * range is kept, so that moving entries to older dates cannot earn those dates' points.
@@ -48,12 +53,15 @@ export function getEligibleDateRange(
   timeZone: string,
 ): { minDate: LocalDate; maxDate: LocalDate } | null {
   if (entry.inputMethod === 'import') return null;
-  const createdDate = getDateInTimeZone(Date.parse(entry.createdAt), timeZone);
-  const receivedDate = getDateInTimeZone(receivedAtMs, timeZone);
-  const creationBound = addDays(createdDate, -MAX_DAYS_BEFORE_CREATION);
-  const receiptBound = addDays(receivedDate, -MAX_DAYS_BEFORE_RECEIPT);
-  const minDate = creationBound > receiptBound ? creationBound : receiptBound;
-  const maxDate = addDays(createdDate < receivedDate ? createdDate : receivedDate, 1);
+  const createdDayMs = Date.parse(getDateInTimeZone(Date.parse(entry.createdAt), timeZone));
+  const receivedDayMs = Date.parse(getDateInTimeZone(receivedAtMs, timeZone));
+  const minDate = formatUtcDate(
+    Math.max(
+      createdDayMs - MAX_DAYS_BEFORE_CREATION * DAY_MS,
+      receivedDayMs - MAX_DAYS_BEFORE_RECEIPT * DAY_MS,
+    ),
+  );
+  const maxDate = formatUtcDate(Math.min(createdDayMs, receivedDayMs) + DAY_MS);
   return entry.date >= minDate && entry.date <= maxDate ? { minDate, maxDate } : null;
 }
 

@@ -12,10 +12,12 @@ import type { SessionUser } from '../auth/sessionRepository';
 import { addCredits, reverseCredits, type CreditKey } from './ledgerRepository';
 
 const TARGET_SELECTION = `select (targets #>> '{values,kcal}')::int from dated_targets where scope_id = $1 and not deleted`;
+const DAY_CREDITS = `points_credits where user_id = $1 and date = day and reason in ('meal', 'dayLogged')`;
 
 /**
  * Stores the changed entries ($2, with ids $3) and summarizes the dates $4. A statement does not
- * see its own writes, so the summary reads the changed entries from RETURNING.
+ * see its own writes, so the summary reads the changed entries from RETURNING. Unless $5 says that
+ * a credit can be lost, it skips the dates that already have every credit.
  */
 const saveAndSummarize = prepareQuery<DaySummary & { credits: CreditKey[] }>(`
   with incoming as (
@@ -35,8 +37,7 @@ const saveAndSummarize = prepareQuery<DaySummary & { credits: CreditKey[] }>(`
     coalesce(
       (${TARGET_SELECTION} and date <= day order by date desc limit 1),
       (${TARGET_SELECTION} order by date limit 1)) as "targetKcal",
-    (select coalesce(json_agg(json_build_object('reason', reason, 'refId', ref_id)), '[]') from points_credits
-      where user_id = $1 and date = day and reason in ('meal', 'dayLogged')) as credits
+    (select coalesce(json_agg(json_build_object('reason', reason, 'refId', ref_id)), '[]') from ${DAY_CREDITS}) as credits
   from unnest($4::date[]) day, lateral (
     select coalesce((array_agg(entry_id order by created_at, entry_id))[:${MAX_CREDITED_ENTRY_COUNT}], '{}') as "entryIds",
       count(distinct meal collate "C")::int as "mealCount", coalesce(sum(kcal), 0)::float8 as kcal
@@ -46,6 +47,7 @@ const saveAndSummarize = prepareQuery<DaySummary & { credits: CreditKey[] }>(`
     ) entries
     where date = day and date between min_date and max_date
   ) totals
+  where $5 or (select count(*) from ${DAY_CREDITS}) <= ${MAX_CREDITED_ENTRY_COUNT}
   order by day`);
 
 /** The earliest targets also apply to the dates before them. */
@@ -72,6 +74,7 @@ export async function recountDiaryPoints(
   const dates = new Set<LocalDate>();
   const targetDates: LocalDate[] = [];
   const entries = [];
+  let hasEditedEntries = false;
   for (const { table, id, previous, current } of changes) {
     if (table === 'datedTargets') targetDates.push(current.date, (previous ?? current).date);
     if (table !== 'diaryEntries') continue;
@@ -81,6 +84,7 @@ export async function recountDiaryPoints(
     const { kcal } = content.nutrients;
     entries.push({ id, ...range, date: deleted ? null : date, meal, kcal: kcal ?? 0, createdAt });
     dates.add(date).add((previous ?? current).date);
+    hasEditedEntries ||= previous !== null;
   }
   if (targetDates.length > 0) {
     const rows = await selectDatesUnderTargets(transaction, [user.id, targetDates.sort()[0]]);
@@ -93,6 +97,7 @@ export async function recountDiaryPoints(
     JSON.stringify(entries),
     entries.map(({ id }) => id),
     [...dates],
+    hasEditedEntries || targetDates.length > 0,
   ]);
   const reversed = days.flatMap((day) => subtractCredits(day.credits, listDayCredits(day)));
   const added = days.flatMap((day) => subtractCredits(listDayCredits(day), day.credits));

@@ -118,6 +118,18 @@ describe('diary points', () => {
     },
   );
 
+  test('an entry added to a fully credited date counts once others are deleted', async () => {
+    const entries = ['breakfast', 'lunch', 'lunch', 'lunch', 'dinner'].map((meal) =>
+      createEntry({ meal, kcal: 400 }),
+    );
+    await saveEntries(...entries);
+    await saveEntries(createEntry({ meal: 'snack' }));
+    await saveEntries({ ...entries[0], deleted: true });
+    expect(await readBalance()).toBe(15);
+    await saveEntries({ ...entries[4], deleted: true });
+    expect(await readBalance()).toBe(8);
+  });
+
   test('eligibility is fixed on first receipt', async () => {
     const [imported, logged] = [createEntry({ inputMethod: 'import' }), createEntry()];
     await saveEntries(imported, { ...logged, deleted: true });
