@@ -35,6 +35,20 @@ export async function saveSlots(writer: RecordWriter, slots: readonly PlanSlot[]
   await writer.saveRecords('planSlots', newRecords);
 }
 
+/** Stores a generated draft without overwriting what another device chose meanwhile. */
+export async function saveGeneratedWeek(
+  writer: RecordWriter,
+  weekStart: LocalDate,
+  slots: readonly PlanSlot[],
+): Promise<void> {
+  const records: NewRecord<'planSlots'>[] = [];
+  for (const slot of slots)
+    records.push({ ...slot, id: await writer.deriveId('planSlots', formatSlotKey(slot)) });
+  await writer.saveGenerated('planSlots', records);
+  const id = await writer.deriveId('planWeeks', weekStart);
+  await writer.saveGenerated('planWeeks', [{ id, weekStart, status: 'draft' }]);
+}
+
 export async function findWeekStatus(
   reader: RecordReader,
   weekStart: LocalDate,

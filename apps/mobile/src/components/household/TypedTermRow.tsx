@@ -18,7 +18,10 @@ export function TypedTermRow({ kind, text }: { kind: PreferenceKind; text: strin
   const { t } = useTranslation('household');
   const { language } = useFormatters();
   const catalog = useCatalog();
-  const meaning = useMemo(() => catalog && interpretTerm({ text }, catalog), [text, catalog]);
+  const meaning = useMemo(
+    () => catalog && interpretTerm({ text }, catalog, kind),
+    [text, catalog, kind],
+  );
   const names = meaning && [
     ...meaning.groups.map((group) => t('terms.group', { name: t(`presets.${group}`) })),
     ...meaning.foods.map((food) => food.name[language]),

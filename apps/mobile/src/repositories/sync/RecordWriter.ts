@@ -41,11 +41,12 @@ interface FieldWrite {
   id: string;
   scopeId: string;
   values: Record<string, unknown>;
-  movedFromScopeId?: string;
+  /** The row that a move takes the record from; its fields keep their timestamps. */
+  source?: RecordRow;
 }
 
-/** `all` stamps every given field, `changed` those that differ, `default` only a new record. */
-type WriteMode = 'all' | 'changed' | 'default';
+/** `all` stamps every given field, `default` only a new record, the others the fields that differ. */
+type WriteMode = 'all' | 'changed' | 'default' | 'generated';
 
 /** Writes synced records and their outbox entries in one SQLite transaction. */
 export class RecordWriter extends RecordReader {
@@ -79,6 +80,14 @@ export class RecordWriter extends RecordReader {
     return this.insertRecords(table, records, scope, 'default');
   }
 
+  /** Like `saveDefaults`, but also replaces the values that this device holds. */
+  saveGenerated<Table extends TableName>(
+    table: Table,
+    records: readonly NewRecord<Table>[],
+  ): Promise<string[]> {
+    return this.insertRecords(table, records, undefined, 'generated');
+  }
+
   /** Writes the fields of `patch` that differ from the stored values. */
   updateRecord<Table extends TableName>(
     table: Table,
@@ -108,11 +117,7 @@ export class RecordWriter extends RecordReader {
         { ...source, values: { ...source.values, deleted: true } },
       ]);
       await deleteOutboxEntries(this.transaction, table, [source]);
-      await this.writeFields(
-        table,
-        [{ id, scopeId, values: source.values, movedFromScopeId: source.scopeId }],
-        'all',
-      );
+      await this.writeFields(table, [{ id, scopeId, values: source.values, source }], 'all');
     }
   }
 
@@ -182,15 +187,22 @@ export class RecordWriter extends RecordReader {
         throw new CodedError('invalid_record', `${table}: ${formatValidationError(parsed.error)}`);
       const fields = Object.keys(parsed.data).filter(
         (field) =>
-          mode !== 'changed' ||
+          mode === 'all' ||
+          !storedRow ||
           (field in write.values && !isDeepEqual(parsed.data[field], row.values[field])),
       );
       if (fields.length === 0) continue;
-      const timestamp = mode === 'default' ? MIN_TIMESTAMP : this.advanceClock(clockState, row);
+      const isDefault = !storedRow && (mode === 'default' || mode === 'generated');
+      const timestamp = isDefault
+        ? MIN_TIMESTAMP
+        : this.createTimestamp(clockState, row, fields, mode);
+      const stampedFields = stampFields(parsed.data, timestamp);
+      if (write.source)
+        stampedFields.timestamps = { ...write.source.timestamps, deleted: timestamp };
       changedRows.set(key, {
-        ...overlayFields(row, stampFields(parsed.data, timestamp), fields),
+        ...overlayFields(row, stampedFields, fields),
         pendingFields: [...new Set([...row.pendingFields, ...fields])],
-        movedFromScopeId: write.movedFromScopeId ?? row.movedFromScopeId,
+        movedFromScopeId: write.source?.scopeId ?? row.movedFromScopeId,
         rejectionCode: null,
       });
     }
@@ -201,9 +213,19 @@ export class RecordWriter extends RecordReader {
     await writeClockState(this.transaction, clockState);
   }
 
-  private advanceClock(state: ClockState, row: RecordRow): Timestamp {
-    const previous = getLatestTimestamp([state.lastTimestamp, ...Object.values(row.timestamps)]);
+  /** A generated value directly succeeds the one that it replaces, so a concurrent edit wins. */
+  private createTimestamp(
+    state: ClockState,
+    row: RecordRow,
+    fields: readonly string[],
+    mode: WriteMode,
+  ): Timestamp {
     state.nodeId ??= this.environment.createId().slice(0, NODE_ID_LENGTH);
+    if (mode === 'generated') {
+      const replaced = fields.flatMap((field) => row.timestamps[field] ?? []);
+      return createNextTimestamp(getLatestTimestamp(replaced), 0, state.nodeId);
+    }
+    const previous = getLatestTimestamp([state.lastTimestamp, ...Object.values(row.timestamps)]);
     state.lastTimestamp = createNextTimestamp(
       previous,
       this.environment.clock.getTime() + state.offsetMs,

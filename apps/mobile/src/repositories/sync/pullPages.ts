@@ -1,6 +1,12 @@
 import { groupBy } from '@tarelka/core/common/collections';
 import type { PullResponse } from '@tarelka/core/sync/protocol';
-import { isTableName, syncRegistry, TABLE_NAMES } from '@tarelka/core/sync/registry';
+import {
+  deriveCopyId,
+  isMovableTable,
+  isTableName,
+  syncRegistry,
+  TABLE_NAMES,
+} from '@tarelka/core/sync/registry';
 import {
   formatTimestamp,
   getLatestTimestamp,
@@ -11,7 +17,7 @@ import isDeepEqual from 'fast-deep-equal';
 import type { SqlTransaction } from '../../db/LocalDatabase';
 import { getSqlTableName } from '../../db/syncedTableSql';
 import { listOutboxRows } from './outbox';
-import { OUTBOX_TOPIC, purgeRows } from './recordRows';
+import { OUTBOX_TOPIC, purgeRows, type RecordRow } from './recordRows';
 import type { RecordWriter } from './RecordWriter';
 import { storeServerRecords } from './serverRecords';
 import { readClockState, readPullState, writeClockState, writePullState } from './syncState';
@@ -46,28 +52,39 @@ async function queueAllRecords(transaction: SqlTransaction): Promise<void> {
 }
 
 /**
- * Removes the records of a household that the user has left. Unsent records of their own move to
- * the user scope where the table allows it; other unsent records stay and surface as rejected.
+ * Applies the unsent fields of `row` to the record that the server moved to the user's new
+ * household or copied to their scope. Without such a record, it saves a personal one.
+ */
+async function keepUnsentRecord(writer: RecordWriter, row: RecordRow): Promise<void> {
+  const { table, id, values, pendingFields } = row;
+  const copyId =
+    row.movedFromScopeId === writer.userId ? id : deriveCopyId(writer.userId, table, id);
+  const target = (await writer.findRecord(table, id)) ?? (await writer.findRecord(table, copyId));
+  const patch = Object.fromEntries(pendingFields.map((field) => [field, values[field]]));
+  if (target) await writer.updateRecord(table, target.id, patch);
+  else await writer.saveRecords(table, [{ ...values, id: copyId }] as never[], 'user');
+}
+
+/**
+ * Removes the records of a household that the user has left. Unsent records of their own are kept
+ * where the table allows a user scope; other unsent records stay and surface as rejected.
  */
 async function removeHouseholdRecords(writer: RecordWriter, householdId: string): Promise<void> {
   const { transaction } = writer;
   for (const table of TABLE_NAMES.filter((name) =>
     syncRegistry[name].scopes.includes('household'),
   )) {
-    if (syncRegistry[table].scopes.includes('user')) {
-      const unsentRows = await listOutboxRows(transaction, 'table_name = ? AND scope_id = ?', [
-        table,
-        householdId,
-      ]);
-      const ownRows = unsentRows.filter(
-        (row) => row.authorId === writer.userId && !row.values.deleted,
+    if (isMovableTable(table)) {
+      const unsentRows = await listOutboxRows(
+        transaction,
+        'table_name = ? AND ? IN (scope_id, moved_from_scope_id)',
+        [table, householdId],
       );
-      await writer.saveRecords(
-        table,
-        ownRows.map((row) => ({ ...row.values, id: row.id })) as never[],
-        'user',
+      const ownRows = unsentRows.filter(
+        (row) => [row.authorId, row.scopeId].includes(writer.userId) && !row.values.deleted,
       );
       await purgeRows(transaction, table, ownRows);
+      for (const row of ownRows) await keepUnsentRecord(writer, row);
     }
     await transaction.query(
       `DELETE FROM ${getSqlTableName(table)}
@@ -92,8 +109,6 @@ export async function applyPullPage(
     if (isTableName(table)) await storeServerRecords(transaction, table, records);
   }
   const householdId = page.scopeIds.household;
-  if (state.householdId && state.householdId !== householdId)
-    await removeHouseholdRecords(writer, state.householdId);
   const isHistoryComplete = !page.hasMore || (state.isHistoryComplete && !page.isResetRequired);
   const nextState = {
     ...state,
@@ -103,4 +118,6 @@ export async function applyPullPage(
     isHistoryComplete,
   };
   if (!isDeepEqual(state, nextState)) await writePullState(transaction, nextState);
+  if (state.householdId && state.householdId !== householdId)
+    await removeHouseholdRecords(writer, state.householdId);
 }

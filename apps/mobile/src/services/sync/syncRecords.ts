@@ -21,9 +21,9 @@ type SyncApi = Pick<ApiClient, 'callEndpoint'>;
 function buildBatch(rows: readonly RecordRow[]): Change[] {
   const changes: Change[] = [];
   let characterCount = 0;
-  for (const { table, scopeId, id, values, timestamps, movedFromScopeId } of rows) {
+  for (const { table, scopeId, id, authorId, values, timestamps, movedFromScopeId } of rows) {
     if (characterCount > MAX_BATCH_CHARACTER_COUNT) break;
-    const change = { table, scopeId, id, values, timestamps, movedFromScopeId };
+    const change = { table, scopeId, id, authorId, values, timestamps, movedFromScopeId };
     changes.push(change);
     characterCount += JSON.stringify(change).length;
   }

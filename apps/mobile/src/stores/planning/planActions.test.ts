@@ -37,9 +37,12 @@ const riceRecipe = createFamilyRecipe('Rice for two', ['150 g rice']);
 let user, records, stopSession;
 
 const setDate = (date) => clock.setTime(new Date(`${date}T12:00`).getTime());
-const listItems = async () => buildShoppingList(await findShoppingRecords(records, getToday()), await getCatalog(), 'en');
-const listRows = async () => (await listItems()).map(({ key, amounts, isChecked }) => [key, amounts[0]?.quantity, isChecked]);
-const getDinnerId = async (date) => getSlotRecipeId(getSlot(await listSlots(records, date, date), { date, meal: 'dinner' }));
+const listItems = async () =>
+  buildShoppingList(await findShoppingRecords(records, getToday()), await getCatalog(), 'en');
+const listRows = async () =>
+  (await listItems()).map(({ key, amounts, isChecked }) => [key, amounts[0]?.quantity, isChecked]);
+const getDinnerId = async (date) =>
+  getSlotRecipeId(getSlot(await listSlots(records, date, date), { date, meal: 'dinner' }));
 
 async function savePlan(slots) {
   await saveSamplePlan(user, MONDAY, createSampleContext({ people: 4 }), slots);
@@ -58,7 +61,10 @@ beforeEach(async () => {
   setDate(MONDAY);
   user = await server.createUser();
   await user.saveRecords('recipes', [riceRecipe], 'household');
-  ({ stopSession, session: { records } } = await startTestSession(server, user, { clock }));
+  ({
+    stopSession,
+    session: { records },
+  } = await startTestSession(server, user, { clock }));
 });
 afterEach(() => stopSession());
 afterAll(() => server.close());
@@ -144,7 +150,9 @@ test('avoided foods and settings that two members change offline all survive', a
 test('an automatic replacement loses to an earlier offline swap, and ends with its cause', async () => {
   await savePlan([MONDAY, THURSDAY].map((date) => createDinnerSlot(date, 'peanut-noodles')));
   const device = await openMemberDevice();
-  await device.records.runWrite((writer) => saveSlots(writer, [createDinnerSlot(MONDAY, 'borscht')]));
+  await device.records.runWrite((writer) =>
+    saveSlots(writer, [createDinnerSlot(MONDAY, 'borscht')]),
+  );
   await addTerms('avoid', [{ preset: 'peanuts' }]);
   await repairPlans();
   await syncNow();
@@ -157,8 +165,49 @@ test('an automatic replacement loses to an earlier offline swap, and ends with i
   expect(await getDinnerId(THURSDAY)).toBe('peanut-noodles');
 });
 
+test.each([
+  ['new', []],
+  ['stored', [createDinnerSlot(MONDAY, 'peanut-noodles')]],
+])('a generation loses to an earlier offline choice in a %s slot', async (_, slots) => {
+  await savePlan(slots);
+  const device = await openMemberDevice();
+  await device.records.runWrite((writer) =>
+    saveSlots(writer, [createDinnerSlot(MONDAY, 'borscht')]),
+  );
+  clock.advanceTime(60_000);
+  await generatePlan(MONDAY);
+  await syncNow();
+  await device.syncRecords();
+  await syncNow();
+  expect(await getDinnerId(MONDAY)).toBe('borscht');
+  expect(await listSlots(device.records, MONDAY)).toHaveLength(28);
+});
+
+test('generating midweek keeps the meals of past days and replaces the rest on every device', async () => {
+  await savePlan([MONDAY, THURSDAY].map((date) => createDinnerSlot(date, 'borscht')));
+  setDate(THURSDAY);
+  await generatePlan(MONDAY);
+  await syncNow();
+  expect(await getDinnerId(MONDAY)).toBe('borscht');
+  expect(await getDinnerId(THURSDAY)).not.toBe('borscht');
+});
+
+test('a personal recipe that is refused as avoided stays personal', async () => {
+  const recipe = createFamilyRecipe('Omelet', ['2 eggs'], { collection: 'personal' });
+  await user.saveRecords('recipes', [recipe]);
+  await syncNow();
+  await addTerms('avoid', [{ preset: 'egg' }]);
+  await expect(planRecipe({ date: MONDAY, meal: 'dinner' }, recipe)).rejects.toMatchObject({
+    code: 'recipe_avoided',
+  });
+  expect((await records.findRecord('recipes', recipe.id)).scope).toBe('user');
+});
+
 test('an archived week keeps its recipes, but its copy respects the current avoid list', async () => {
-  await savePlan([createDinnerSlot(MONDAY, 'peanut-noodles'), createDinnerSlot(THURSDAY, 'borscht')]);
+  await savePlan([
+    createDinnerSlot(MONDAY, 'peanut-noodles'),
+    createDinnerSlot(THURSDAY, 'borscht'),
+  ]);
   setDate(NEXT_MONDAY);
   await addTerms('avoid', [{ preset: 'peanuts' }]);
   await repairPlans();
@@ -169,7 +218,9 @@ test('an archived week keeps its recipes, but its copy respects the current avoi
 });
 
 test('planning a personal recipe shares it, and asks first when there are other members', async () => {
-  const [first, second] = ['First', 'Second'].map((title) => createFamilyRecipe(title, ['2 eggs'], { collection: 'personal' }));
+  const [first, second] = ['First', 'Second'].map((title) =>
+    createFamilyRecipe(title, ['2 eggs'], { collection: 'personal' }),
+  );
   await user.saveRecords('recipes', [first, second]);
   await syncNow();
   const key = { date: MONDAY, meal: 'dinner' };

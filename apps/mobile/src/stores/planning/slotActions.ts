@@ -1,6 +1,7 @@
 import { getWeekStart, type LocalDate } from '@tarelka/core/common/dates';
 import {
   acceptReplacements,
+  assertNotAvoided,
   assignRecipe,
   moveSlot,
   skipSlot,
@@ -16,6 +17,7 @@ import type { Recipe } from '@tarelka/core/recipes/recipe';
 import { i18n } from '../../i18n';
 import { saveSlots } from '../../repositories/planRepository';
 import { requestConfirmation } from '../dialogStore';
+import { readAvoidMatcher } from '../household/householdStore';
 import { readHasOtherMembers } from '../household/memberStore';
 import { moveRecipe } from '../recipes/recipeActions';
 import { getSession } from '../sessionStore';
@@ -58,6 +60,7 @@ export async function planRecipe(
   servings?: number,
 ): Promise<boolean> {
   if (recipe.collection === 'personal') {
+    assertNotAvoided(recipe, await readAvoidMatcher());
     if (!(await confirmSharing(recipe))) return false;
     await moveRecipe(recipe.id, 'family');
   }

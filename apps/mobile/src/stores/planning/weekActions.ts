@@ -16,6 +16,7 @@ import { patchSettings } from '../../repositories/householdRepository';
 import {
   countGenerations,
   listSlots,
+  saveGeneratedWeek,
   saveSlots,
   saveWeekStatus,
 } from '../../repositories/planRepository';
@@ -49,9 +50,11 @@ export async function generatePlan(weekStart: LocalDate): Promise<boolean> {
       addDays(weekStart, -WEEK_DAY_COUNT),
       getWeekEnd(weekStart),
     );
-    const generatedSlots = generateWeek({ weekStart, slots, seed: getCurrentTime() }, plan);
-    await saveSlots(writer, generatedSlots);
-    await saveWeekStatus(writer, weekStart, 'draft');
+    const generatedSlots = generateWeek(
+      { weekStart, slots, seed: getCurrentTime(), today: date },
+      plan,
+    );
+    await saveGeneratedWeek(writer, weekStart, generatedSlots);
     await patchSettings(writer, {});
     // A run that found no recipe at all does not use up the free generation.
     if (generatedSlots.some(getSlotRecipeId))
