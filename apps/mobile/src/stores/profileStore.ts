@@ -7,6 +7,7 @@ import {
   patchProfile,
   recomputeTargets,
 } from '../repositories/profileRepository';
+import { releaseCheckInTarget } from '../repositories/progress/checkInRepository';
 import { PULL_STATE_TOPIC, readPullState } from '../repositories/sync/syncState';
 import { getToday } from './clockStore';
 import { createQueryStore } from './createQueryStore';
@@ -37,7 +38,10 @@ export function createProfile(profile: Profile): Promise<void> {
 
 /** Saves the changed fields and recomputes the targets from today on. */
 export function updateProfile(patch: Partial<Profile>): Promise<void> {
-  return getSession().records.runWrite((writer) => patchProfile(writer, patch, getToday()));
+  return getSession().records.runWrite(async (writer) => {
+    await releaseCheckInTarget(writer, patch, getToday());
+    await patchProfile(writer, patch, getToday());
+  });
 }
 
 /** Replaces all overrides from today on. */

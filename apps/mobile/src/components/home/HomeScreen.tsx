@@ -7,6 +7,7 @@ import { HomeCommunityTiles } from '../community/HomeCommunityTiles';
 import { WaterCard } from '../diary/WaterCard';
 import { HomeScoreRings } from '../health/HomeScoreRings';
 import { HomePlannedMeals } from '../planning/HomePlannedMeals';
+import { CheckInBanner } from '../progress/checkIn/CheckInBanner';
 import { AccountButton } from '../settings/AccountButton';
 import { SyncStatusButton } from '../settings/SyncStatusButton';
 import { IconButton } from '../ui/Button';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
       <CalorieCard date={today} />
       <RecentFoodsStrip date={today} />
       <WaterCard date={today} />
+      <CheckInBanner />
       <HomePlannedMeals />
       <HomeScoreRings />
       <HomeCoachCard />
