@@ -23,7 +23,32 @@ testSummaries('counts a restated food once', [
 
 testSummaries('keeps a further food that resembles a restatement', [
   ['2 eggs and 30 g of ham, then I went for a burger', 'egg 2 piece, ham 30 g, hamburger 1 piece'],
+  ['a doughnut with a sausage patty', 'doughnut 1 medium, sausage 1 piece'],
+  ['a milkshake with a bagel and an egg', 'milkshake 1 glass, bagel 1 piece, egg 1 piece'],
+  [
+    'a Greek salad with 90 g of tuna and 2 tbsp of hummus',
+    'greek-salad 1 serving, tuna-canned 90 g, hummus 2 tbsp',
+  ],
   ['Breakfast: fruit. Snack: a pear', 'mixed-fruit, pear 1 medium'],
+]);
+
+testSummaries('gives components to the nearest dish', [
+  ['a pear with a hot dog on a white bun', 'pear 1 medium, hot-dog 1 piece'],
+  [
+    '200 g of grits made with water and risotto made with butter (250 g)',
+    'grits 200 g, risotto 250 g',
+  ],
+  [
+    'a burrito filled with beans and rice, a slice of bread',
+    'bean-burrito 1 piece, white-bread 1 slice',
+  ],
+  [
+    'meatloaf made with beef weighing 150 g, 2 eggs, 30 g of feta',
+    'meatloaf 150 g, egg 2 piece, feta 30 g',
+  ],
+  ['a smoothie made with whole fruit and dairy (400 g)', 'fruit-smoothie 400 g'],
+  ['a two-egg omelet with ham', 'omelette 140 g, ham'],
+  ['a hot dog bun and a corn dog', 'hot-dog-bun 1 piece, corn-dog 1 piece'],
 ]);
 
 testSummaries('applies corrections and substitutions', [

@@ -29,6 +29,8 @@ test.each([
   ['200 g cooked rice', 'rice-boiled'],
   ['8 oz spaghetti, cooked and drained', 'spaghetti-dry'],
   ['2 chicken breasts', 'chicken-breast-raw'],
+  ['4 skinless chicken legs', 'chicken-leg-raw'],
+  ['1 cup gluten-free macaroni', 'gluten-free-pasta-dry'],
   ['300 g mashed potatoes', 'mashed-potatoes'],
   ['1 can black beans', 'black-beans-boiled'],
   ['гречка — 1 стакан', 'buckwheat-dry'],

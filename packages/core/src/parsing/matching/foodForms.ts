@@ -22,7 +22,10 @@ function findRawForm(
   );
   const rawFood = lexicon.catalog.getFood(food.rawFoodId);
   const isUsualForm = rawFood?.cookedFoodId === food.id;
-  const isSameNoun = rawNames.length > 0 && words.filter(isContentWord).length === 1;
+  const nouns = words.filter(isContentWord);
+  const isSameNoun = rawNames.some(
+    ({ foodTerms }) => nouns.length === 1 || nouns.every(({ term }) => foodTerms.has(term)),
+  );
   return rawFood && !hasPreparationWord && (isUsualForm || isSameNoun) ? rawFood : food;
 }
 

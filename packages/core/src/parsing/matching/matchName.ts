@@ -1,4 +1,3 @@
-import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import { isCompoundHead } from '../vocabulary/foodClasses';
 import { listSubstituteTerms } from '../vocabulary/modifiers';

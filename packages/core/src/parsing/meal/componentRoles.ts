@@ -8,11 +8,13 @@ import {
   isAssembledDish,
   isBread,
   isBreadDish,
+  isBurger,
   isCompositeDish,
   isCookingMedium,
   isDrinkAdditive,
   isGenericVegetable,
   isMeatSpecies,
+  isPatty,
   isSaucedDish,
   isSideDish,
   isStandardPart,
@@ -26,6 +28,7 @@ import { hasTrailingMeasure } from './phrase';
 /** Thresholds per 100 g. */
 const MAX_VEGETABLE_KCAL = 70;
 const MAX_SAVORY_SUGAR = 8;
+const MIN_PATTY_PROTEIN = 10;
 const VARIETY_GRAMS = { min: 8, max: 45 };
 const MAX_TOPPING_GRAMS = 50;
 const SIDE_AISLES: readonly Aisle[] = ['frozen', 'snacks', 'bakery'];
@@ -64,6 +67,8 @@ export function isMainFilling({ food, match, amount }: DraftItem): boolean {
 /** True for the icing or nuts of a cake, the patty of a burger and the water or ice of a drink. */
 export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
   if (isDrink(main.food)) return food.per100g.kcal === 0;
+  if (isBurger(main.match.head) && isPatty(match.head))
+    return (food.per100g.protein ?? 0) > MIN_PATTY_PROTEIN;
   const isConfection =
     isSweet(main) &&
     ['snacks', 'bakery'].includes(getAisle(main.food)) &&
@@ -102,7 +107,8 @@ export function isVarietyOf(
 function isServedBeside(main: DraftItem, item: DraftItem): boolean {
   const { food, match } = item;
   if (food.ingredients.length > 0 && !isCondiment(food)) return true;
-  if (isDrink(main.food)) return false;
+  if (isDrink(main.food))
+    return isCountable(food) && getAisle(food) !== 'produce' && !isCondiment(food);
   if (isSideDish(match.head) || isDrink(food)) return true;
   const aisle = getAisle(food);
   if (aisle === 'grains') return isSaucedDish(main.match.head) && food.defaultAmount.quantity >= 1;

@@ -2,6 +2,7 @@ import { sumBy } from '../../common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
+import { isExactUnit } from '../measureUnits';
 import { isAssembledDish, isBreadDish, isGarnish } from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
 import {
@@ -35,6 +36,13 @@ function isSpelledOut(
   const measuredParts = parts.filter(({ item }) => item.isAmountStated);
   const [firstPart] = measuredParts;
   if (!firstPart || measuredParts.length < 2 || isWeighedWith(main, firstPart.item)) return false;
+  const isMadeOf = firstPart.relation === 'madeOf';
+  // In "meatloaf made with beef, a cup of rice and an egg" the amounts belong to further foods.
+  if (
+    isExactUnit(main.phrase.measure?.unit ?? null) ||
+    (isMadeOf && firstPart !== parts[0] && !isBreadDish(main.match.head))
+  )
+    return false;
   const { head } = main.match;
   const partTerms = parts.flatMap(({ item }) => item.phrase.words.map(({ term }) => term));
   // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
@@ -42,14 +50,18 @@ function isSpelledOut(
     (word) =>
       word.term === head ||
       !isContentWord(word) ||
-      !lexicon.isHead(word.term) ||
+      !(isMadeOf ? lexicon.isHead(word.term) : lexicon.hasTerm(word.term)) ||
       partTerms.includes(word.term),
   );
   if (!hasEveryNamedPart && !isDrink(main.food)) return false;
   if (isBreadDish(head) && !measuredParts.some(({ item }) => isBreadOf(main, item))) return false;
-  // A burger's bun and cheese do not replace it, but its bun and patty do.
-  const hasMainFilling = isBreadDish(head) && measuredParts.some(({ item }) => isMainFilling(item));
-  return firstPart.relation === 'madeOf' || isAssembledDish(head) || hasMainFilling;
+  // A burger's bun and cheese do not replace it, but its bun and weighed patty do.
+  const hasMainFilling =
+    isBreadDish(head) &&
+    measuredParts.some(
+      ({ item }) => isMainFilling(item) && isExactUnit(item.phrase.measure?.unit ?? null),
+    );
+  return isMadeOf || isAssembledDish(head) || hasMainFilling;
 }
 
 /** Sizes `main` by a component that makes up most of it; returns false for any other component. */
@@ -101,8 +113,15 @@ function applyUnmeasuredComponent(
   }
   item.amount = getFillingAmount(item.food);
   const isInWeight = isWeighedWith(main, item) && !(relation === 'with' && isCondiment(item.food));
+  const isInCondiment = relation === 'madeOf' && isCondiment(main.food);
   return (
-    isExtra || !(isInWeight || isIncluded(main, component, lexicon) || item.food.per100g.kcal === 0)
+    isExtra ||
+    !(
+      isInWeight ||
+      isInCondiment ||
+      isIncluded(main, component, lexicon) ||
+      item.food.per100g.kcal === 0
+    )
   );
 }
 

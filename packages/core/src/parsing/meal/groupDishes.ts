@@ -1,9 +1,9 @@
 import { getAmountGrams } from '../../foods/amount';
-import { isCondiment, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
-import { isBrewedDrink } from '../vocabulary/foodClasses';
+import { isBreadDish, isBrewedDrink, isCompositeDish } from '../vocabulary/foodClasses';
 import { isInflected } from './assignMeasures';
 import { isAdditive, isInsideDish } from './componentRoles';
 import { createDraftItem, type Component, type Dish, type DraftItem } from './dish';
@@ -19,6 +19,7 @@ import {
 
 /** A weight after a filling is the whole dish's from this share of the dish's usual portion. */
 const MIN_WHOLE_DISH_SHARE = 0.6;
+const COMPONENT_RELATIONS: readonly Relation[] = ['with', 'madeOf', 'medium', 'without'];
 
 /** True for "чай" in "блины с мёдом и чай": a component would be in an oblique case. */
 function isNominative({ phrase, match }: DraftItem, lexicon: Lexicon): boolean {
@@ -48,7 +49,43 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
     const isRemovable = isIngredient || isAdditive(main, item);
     return phrase.relation === 'and' && !phrase.measure && isRemovable ? previous : 'separate';
   }
-  return previous === 'medium' || isNominative(item, lexicon) ? 'separate' : previous;
+  // The "and" of "with rice and cheese, an apple" closed the list of components.
+  const isListClosed =
+    phrase.relation === 'comma' &&
+    components[components.length - 1]?.item.phrase.relation === 'and';
+  return previous === 'medium' || isListClosed || isNominative(item, lexicon)
+    ? 'separate'
+    : previous;
+}
+
+/** True for the burrito in "a soda with a burrito filled with beans", which has its own components. */
+function isNestedDish(
+  { food, match, phrase }: DraftItem,
+  next: Mention | undefined,
+  { main }: Dish,
+): boolean {
+  const hasComponent = next !== undefined && COMPONENT_RELATIONS.includes(next.relation);
+  // In "a sandwich with egg salad on rye" the bread is still the sandwich's.
+  const isFilling =
+    isBreadDish(main.match.head) && !isBreadDish(match.head) && next?.relation === 'medium';
+  if (phrase.relation === 'without' || isFilling) return false;
+  const hasLeadingMeasure = phrase.measure !== null && !hasTrailingMeasure(phrase);
+  // The eggs in "an omelet of 2 eggs with ham" have no components.
+  if (
+    hasComponent &&
+    hasLeadingMeasure &&
+    !next.measure &&
+    !isCompositeDish(main.match.head) &&
+    phrase.relation !== 'madeOf'
+  )
+    return true;
+  return (
+    (hasComponent || phrase.innerRelation !== undefined) &&
+    (food.ingredients.length > 0 ||
+      isCompositeDish(match.head) ||
+      (getAisle(food) === 'frozen' && isCountable(food))) &&
+    getAisle(food) !== 'condiments'
+  );
 }
 
 function computePortionRatio({ amount, food }: DraftItem): number {
@@ -58,7 +95,8 @@ function computePortionRatio({ amount, food }: DraftItem): number {
 /** In "liver with onions 150 g" the measure is the dish's; in "tea with milk 30 ml" it is not. */
 function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean {
   const { item, relation } = component;
-  if (relation === 'without') return true;
+  if (relation === 'without' || (relation === 'madeOf' && isCondiment(measuredMain.food)))
+    return true;
   if (item.phrase.relation === 'comma') return false;
   if (hasTotalWeight(item.phrase) && !isDrink(item.food) && !isCondiment(item.food)) return true;
   const unitKey = measuredMain.amount.unit.key;
@@ -103,7 +141,7 @@ function moveTrailingMeasure(dish: Dish, lexicon: Lexicon): Dish {
 export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dish[] {
   const dishes: Dish[] = [];
   let dish: Dish | undefined;
-  for (const mention of mentions) {
+  for (const [index, mention] of mentions.entries()) {
     if (!mention.match) {
       // The components of an unknown food do not belong to the food before it.
       const isListed = isCoordinated(mention) && dish?.components.length === 0;
@@ -112,7 +150,7 @@ export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dis
     }
     const item = createDraftItem(mention, mention.match, lexicon);
     const relation = dish ? resolveRelation(item, dish, lexicon) : 'separate';
-    if (dish && relation !== 'separate') {
+    if (dish && relation !== 'separate' && !isNestedDish(item, mentions[index + 1], dish)) {
       dish.components.push({ relation, item });
     } else if (mention.relation !== 'without') {
       dish = { main: item, components: [] };

@@ -138,7 +138,10 @@ function resolveFilling(mention: Mention, neighbors: Mention[], lexicon: Lexicon
     return mention;
   const modifiers = mention.words.filter(({ term }) => term !== head);
   const match = matchFood([...modifiers, ...scanWords(fillingName, lexicon)], lexicon);
-  return { ...mention, match };
+  // A corn dog is not a kind of frankfurter.
+  return match?.unexplainedWords.some(({ term }) => lexicon.isHead(term))
+    ? mention
+    : { ...mention, match };
 }
 
 /** Rewrites `mentions` so that a food that the text names twice is counted once. */

@@ -1,7 +1,7 @@
 import { stemWord } from '../../catalog/tokenizer';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
-import { findPortionSize } from '../measureUnits';
+import { findPortionSize, isExactUnit } from '../measureUnits';
 import type { Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { assignMeasures, attachTrailingMeasure, isDistributive } from './assignMeasures';
@@ -82,6 +82,17 @@ function markDetail(phrase: Phrase, previous: Phrase | undefined, lexicon: Lexic
   return isDetail ? { ...phrase, relation: 'detail' } : phrase;
 }
 
+/** True for the weight in "a shake made with fruit and dairy (300 g)", where "dairy" is no food. */
+function isWeightAfterModifiers(phrase: Phrase, previous: Phrase): boolean {
+  return (
+    !previous.measure &&
+    !previous.words.some(isContentWord) &&
+    isExactUnit(phrase.measure?.unit ?? null) &&
+    !hasSignificantWord(phrase) &&
+    !isPartitive(phrase)
+  );
+}
+
 /** Splits a sentence into phrases that each have a content word or an unused measure. */
 export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
@@ -94,6 +105,13 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
     );
     pendingRelation = clausePhrases.length === 0 ? relation : null;
     for (const phrase of clausePhrases) {
+      if (
+        phrases.length > 1 &&
+        isWeightAfterModifiers(phrase, phrases[phrases.length - 1] as Phrase)
+      ) {
+        phrases.pop();
+        phrase.relation = 'detail';
+      }
       const previous = phrases[phrases.length - 1];
       // In "a large, ripe banana" the first phrase waits for its noun.
       const isPreviousOpen = previous !== undefined && !previous.words.some(isContentWord);

@@ -29,6 +29,10 @@ export const isGenericVegetable = createTermPredicate('vegetables veggies ово
 
 export const isBrewedDrink = createTermPredicate('tea coffee чай кофе');
 
+export const isPatty = createTermPredicate('patty');
+
+export const isBurger = createTermPredicate('burger hamburger cheeseburger');
+
 export const isBreadDish = createTermPredicate(BREAD_DISH_WORDS);
 
 /** Dishes that English names after their fillings: "bean and cheese burrito". */
@@ -90,8 +94,8 @@ export const isMeatSpecies = createTermPredicate(
   'meat beef pork chicken turkey lamb мясо говядина свинина курица индейка баранина',
 );
 
-/** Parts that a cake or a burger has even when its catalog row lists no ingredients. */
-export const isStandardPart = createTermPredicate('icing frosting glaze topping patty глазурь');
+/** Parts that a cake or a pizza has even when its catalog row lists no ingredients. */
+export const isStandardPart = createTermPredicate('icing frosting glaze topping глазурь');
 
 /** Foods that go into a drink in a small amount. */
 export const isDrinkAdditive = createTermPredicate(`milk cream creamer half sugar honey syrup lemon
