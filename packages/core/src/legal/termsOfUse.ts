@@ -24,8 +24,8 @@ export const TERMS_OF_USE: Record<Language, LegalDocument> = {
       {
         heading: 'Community rules',
         paragraphs: [
-          'Objectionable content and abusive behavior are not tolerated. That includes harassment, hate, sexual or violent content, spam, other people’s private information, anything illegal, and encouraging starvation, purging or self-harm.',
-          'You can report content or a user, and block anyone. Moderators review reports, and may remove content and suspend its author.',
+          'Objectionable content and abusive behavior are not tolerated. That includes harassment, hate, sexual or violent content, spam, other people’s private information, anything illegal, unsafe diet advice, and encouraging starvation, purging or self-harm.',
+          'You can report content or a user, and block anyone. Content that three people report is hidden until it is reviewed. Moderators review reports, and may remove content and suspend its author.',
         ],
       },
       {
@@ -65,8 +65,8 @@ export const TERMS_OF_USE: Record<Language, LegalDocument> = {
       {
         heading: 'Правила сообщества',
         paragraphs: [
-          'Оскорбительные материалы и агрессивное поведение недопустимы. Запрещены травля, разжигание ненависти, материалы сексуального характера и сцены насилия, спам, чужие личные данные, всё незаконное, а также призывы к голоданию, вызыванию рвоты и самоповреждению.',
-          'Вы можете пожаловаться на материал или пользователя и заблокировать любого. Модераторы рассматривают жалобы и могут удалить материал и ограничить его автора.',
+          'Оскорбительные материалы и агрессивное поведение недопустимы. Запрещены травля, разжигание ненависти, материалы сексуального характера и сцены насилия, спам, чужие личные данные, всё незаконное, опасные советы о питании, а также призывы к голоданию, вызыванию рвоты и самоповреждению.',
+          'Вы можете пожаловаться на материал или пользователя и заблокировать любого. Материал, на который пожаловались трое, скрывается до проверки. Модераторы рассматривают жалобы и могут удалить материал и ограничить его автора.',
         ],
       },
       {

@@ -10,8 +10,9 @@ const CSV_DIALECTS: Record<Language, { delimiter: string; decimalMark: string }>
   ru: { delimiter: ';', decimalMark: ',' },
 };
 
+const LEADING_FORMULA = /^(?=\s*[=+\-@＝＋－＠])/;
 /** A spreadsheet that expects another delimiter starts a cell after that one, even inside quotes. */
-const FORMULA_START = /(^(?=\s*[=+\-@＝＋－＠])|[,;\t\r\n](?="*[=+\-@＝＋－＠]))/g;
+const INNER_FORMULA = /[,;\t\r\n](?="*[=+\-@＝＋－＠])/g;
 
 export type CsvCell = string | number | null;
 
@@ -21,7 +22,7 @@ export function formatCsvRows(rows: readonly (readonly CsvCell[])[], language: L
   const formatCell = (cell: CsvCell): string =>
     typeof cell === 'number'
       ? String(cell).replace('.', decimalMark)
-      : (cell ?? '').replace(FORMULA_START, "$1'");
+      : (cell ?? '').replace(INNER_FORMULA, "$&'").replace(LEADING_FORMULA, "'");
   return `${Papa.unparse(
     rows.map((row) => row.map(formatCell)),
     { delimiter },

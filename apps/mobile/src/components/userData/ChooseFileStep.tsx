@@ -41,6 +41,8 @@ export function ChooseFileStep({ error, onChoose }: ChooseFileStepProps): ReactE
                 key={source}
                 title={SOURCE_NAMES[source]}
                 subtitle={t(`choose.sources.${source}`)}
+                trailing={null}
+                onPress={onChoose}
               />
             ))}
           </ListGroup>

@@ -29,7 +29,6 @@ import { getCurrentTime, getToday } from '../clockStore';
 import { requestConfirmation } from '../dialogStore';
 import { getServices } from '../servicesStore';
 import { getSession, type Session } from '../sessionStore';
-import { syncNow } from '../syncStore';
 import { ensureCompleteHistory } from './completeHistory';
 
 const LIST_PAGE_SIZE = 1000;
@@ -37,7 +36,6 @@ const LIST_PAGE_SIZE = 1000;
 /** Without the server, asks whether the device's data is enough; null means that it is not. */
 async function downloadServerData({ api }: Session): Promise<Record<string, object[]> | null> {
   try {
-    await syncNow();
     return getServerDataEndpoint.response.parse(await api.callEndpoint(getServerDataEndpoint, {}));
   } catch (error) {
     if (!(error instanceof ApiError) || (error.status >= 400 && error.status < 500)) throw error;

@@ -18,7 +18,7 @@ import { getSession } from '../sessionStore';
 
 /** Each batch is one transaction, whose validation blocks the JavaScript thread. */
 const BATCH_SIZE = 500;
-const RECIPE_BATCH_SIZE = 10;
+const RECIPE_BATCH_SIZE = 25;
 
 export const usePastImports = createQueryStore({
   topics: [IMPORTS_TOPIC],

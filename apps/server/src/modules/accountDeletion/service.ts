@@ -9,6 +9,7 @@ import { publishLiveEvent } from '../live/publisher';
 import { deleteScheduledFiles } from '../media/accountFiles';
 import { lockScopes } from '../sync/scopeRepository';
 import { deleteUserRows, findUserByEmail } from './repository';
+import { detachSharedRecipeMedia, findSharedRecipeMedia } from './sharedRecipes';
 
 interface DeletionOptions {
   deletePosts: boolean;
@@ -21,9 +22,15 @@ export async function deleteAccount(
   options: DeletionOptions,
 ): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
+    const sharedMedia = await findSharedRecipeMedia(transaction, user.id);
     // Scopes are locked before any other row, as in a push, so that the two cannot deadlock.
-    const lockedScopes = await lockScopes(transaction, [user.id, user.householdId]);
+    const lockedScopes = await lockScopes(transaction, [
+      user.id,
+      user.householdId,
+      ...sharedMedia.scopeIds,
+    ]);
     if (!lockedScopes.has(user.id)) return;
+    await detachSharedRecipeMedia(transaction, context, user, sharedMedia);
     for (const serverModule of context.modules)
       await serverModule.onAccountDeleting?.(transaction, context, user, options);
     await deleteUserRows(transaction, user.id, computeKeyedHash(context, user.email));

@@ -26,6 +26,8 @@ const EXPORT_QUERIES = {
   badges: 'select badge_id from user_badges where user_id = $1',
   premiumPeriods:
     'select source, starts_at, months, ends_at from premium_grants where user_id = $1 order by starts_at',
+  subscriptions: 'select store, plan, is_renewing from store_purchases where user_id = $1',
+  sentGifts: 'select created_at, months, expires_at, redeemed_at from gifts where sender_id = $1',
   files:
     'select id, created_at, mime_type, byte_count from media where owner_id = $1 order by created_at',
 };

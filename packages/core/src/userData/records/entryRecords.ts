@@ -1,4 +1,4 @@
-import { formatInstant } from '../../common/dates';
+import { formatInstant, type LocalDate } from '../../common/dates';
 import { createUntranslatedText, MAX_NAME_LENGTH, type LocalizedText } from '../../common/language';
 import { isValidEntryAmount, type EntryContent } from '../../diary/entryContent';
 import { getDefaultMeal, type Meal } from '../../diary/meals';
@@ -49,6 +49,15 @@ function buildContent({ grams, nutrients }: SourceEntry): EntryContent {
     : content;
 }
 
+/**
+ * The date replaces the first eight digits, so that a batch of neighboring days writes a few
+ * adjacent pages of each id index instead of one page per entry.
+ */
+function deriveEntryId(userId: string, date: LocalDate, key: string): string {
+  const prefix = date.replaceAll('-', '');
+  return prefix + deriveRecordId(userId, 'diaryEntries', key).slice(prefix.length);
+}
+
 /** Returns a converter for the entries of one file; equal rows in it stay separate entries. */
 export function createEntryConverter(
   userId: string,
@@ -80,7 +89,7 @@ export function createEntryConverter(
     ].join('|');
     return {
       table: 'diaryEntries',
-      id: deriveRecordId(userId, 'diaryEntries', `${key}|${incrementCount(key)}`),
+      id: deriveEntryId(userId, date, `${key}|${incrementCount(key)}`),
       scope: 'user',
       values: {
         date,
