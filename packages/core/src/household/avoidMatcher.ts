@@ -19,13 +19,18 @@ export interface AvoidMatcher {
 /** Stems of the words that name a kind of mixture without telling what is in it. */
 const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
 
+const mixtureFlagsByFood = new WeakMap<CatalogFood, boolean>();
+
 function isMixtureName(stems: readonly string[]): boolean {
   return stems.length === 1 && MIXTURE_STEMS.includes(stems[0] ?? '');
 }
 
 /** True when `line` names `food` only by such a word: "romesco sauce" for the plain tomato sauce. */
 function isUnknownMixture(line: string, food: CatalogFood, catalog: Catalog): boolean {
-  if (!listNameStems(food).some(isMixtureName)) return false;
+  let hasMixtureName = mixtureFlagsByFood.get(food);
+  if (hasMixtureName === undefined)
+    mixtureFlagsByFood.set(food, (hasMixtureName = listNameStems(food).some(isMixtureName)));
+  if (!hasMixtureName) return false;
   const mentions = findMentions(listStems(line), catalog).filter(
     (mention) => mention.food?.id === food.id,
   );
