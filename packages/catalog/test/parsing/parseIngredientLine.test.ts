@@ -14,6 +14,8 @@ test.each([
   ['1 cup (130 g) flour', 'flour', 130],
   ['1 stick unsalted butter', 'butter', 113],
   ['3 garlic cloves, minced', 'garlic', 9],
+  ['1 bunch coriander', 'cilantro', 50],
+  ['250 g fresh tagliatelle', 'fresh-pasta', 250],
   ['Juice of 1 lemon', 'lemon-juice', 47],
   ['1 pound cake flour', 'cake-flour', 454],
   ['Salt and freshly ground black pepper', 'salt', 0],

@@ -12,6 +12,7 @@ const findVegetableQualifier = createTermLookup({
   болгарский: 'перец',
 });
 const SPICE_MARKER = /^(black|white|ground|crushed|черн.*|молот.*)$/;
+const HERB_UNITS = ['bunch', 'handful', 'sprig', 'cup'];
 const MIN_VEGETABLE_GRAMS = 30;
 
 function isVegetableAmount(measure: Measure | null, isSpice: boolean): boolean {
@@ -29,6 +30,8 @@ export function resolveHomonym(
   lexicon: Lexicon,
 ): readonly Word[] {
   const [noun, ...otherNouns] = words.filter(isContentWord);
+  if (noun?.text === 'coriander' && HERB_UNITS.includes(measure?.unit ?? ''))
+    return [...scanWords('fresh', lexicon), ...words];
   const qualifier = noun && otherNouns.length === 0 && findVegetableQualifier(noun.term);
   if (!qualifier || words.some(({ text }) => SPICE_MARKER.test(text))) return words;
   const isSpice = qualifier !== 'pepper';
