@@ -50,3 +50,8 @@ test('a recipe made from a diary meal has the energy of that meal', () => {
     0,
   );
 });
+
+test('the entry of a recipe does not refer to the catalog dish with the same id', () => {
+  expect(loadCatalog().getFood(borscht.id)).toBeDefined();
+  expect(loadCatalog().getFood(createServingsDraft(borscht, 1).foodId)).toBeUndefined();
+});

@@ -11,6 +11,11 @@ import { scaleNutrients } from '../nutrition/nutrients';
 import type { Recipe } from './recipe';
 import { computeRecipeNutrition, getDishGrams, listWeighedIngredients } from './recipeNutrition';
 
+/** The `foodId` of a recipe's entries. A bundled recipe's id alone can equal that of a catalog dish. */
+export function getRecipeFoodId(recipeId: string): string {
+  return `recipe:${recipeId}`;
+}
+
 function createDraft(recipe: Recipe, amount: Amount, servingCount: number): EntryDraft {
   const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
   const ingredients = listWeighedIngredients(recipe);
@@ -29,7 +34,7 @@ function createDraft(recipe: Recipe, amount: Amount, servingCount: number): Entr
     : { portion: null, nutrients: scaleNutrients(perServing, servingCount) };
   return {
     name: recipe.name,
-    foodId: recipe.id,
+    foodId: getRecipeFoodId(recipe.id),
     content,
     inputMethod: 'recipe',
     isEstimate: unmatchedCount > 0,

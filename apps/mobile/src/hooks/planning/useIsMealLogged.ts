@@ -1,9 +1,10 @@
 import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
+import { getRecipeFoodId } from '@tarelka/core/recipes/recipeEntry';
 import { useDiaryDay } from '../../stores/diaryStore';
 
 /** True when the diary section of a planned meal holds its recipe; undefined until loaded. */
 export function useIsMealLogged({ date, meal, recipe }: PlannedMeal): boolean | undefined {
   return useDiaryDay(date).data?.entries.some(
-    (entry) => entry.meal === meal && entry.foodId === recipe.id,
+    (entry) => entry.meal === meal && entry.foodId === getRecipeFoodId(recipe.id),
   );
 }
