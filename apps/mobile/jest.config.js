@@ -18,7 +18,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '<rootDir>/babel.config.js',
+      '/node_modules/babel-preset-expo/',
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.map((name) => name.replace('.*', '[^/]*')).join('|')}))`,
     ],
     setupFiles: [

@@ -1,6 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { writeTranslationAsset } = require('./writeTranslationAsset');
 
+// Expo CLI options, set here so that Gradle and Xcode builds get them. They leave out the icon font
+// of the router's native tabs and Expo's streaming `fetch`, neither of which the app uses.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 exports.createMetroConfig = function createMetroConfig(projectDirectory) {
   writeTranslationAsset();
   const config = getDefaultConfig(projectDirectory);
@@ -9,9 +14,7 @@ exports.createMetroConfig = function createMetroConfig(projectDirectory) {
   // The app imports this package and its zod resolver requires it, which would bundle both builds.
   config.resolver.resolveRequest = (context, moduleName, platform) =>
     context.resolveRequest(
-      moduleName === 'react-hook-form'
-        ? { ...context, unstable_conditionNames: ['import'] }
-        : context,
+      moduleName === 'react-hook-form' ? { ...context, isESMImport: false } : context,
       moduleName,
       platform,
     );

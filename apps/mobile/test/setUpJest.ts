@@ -22,6 +22,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// Hermes lacks it, so the app's polyfill must take over.
+delete Intl.PluralRules;
+
 // The preset's `fetch` resolves every request with an empty body.
 globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
 

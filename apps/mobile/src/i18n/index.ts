@@ -1,9 +1,9 @@
-import 'intl-pluralrules';
 import type { Language } from '@tarelka/core/common/language';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { bundledTranslations } from './bundledTranslations';
 import type { english } from './en';
+import { PluralRules } from './pluralRules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,6 +11,8 @@ declare module 'i18next' {
     resources: typeof english;
   }
 }
+
+if (!('PluralRules' in Intl)) Object.assign(Intl, { PluralRules });
 
 export const i18n = createInstance();
 

@@ -2,7 +2,7 @@ import { buildFigure, FIGURE_SIZE } from '@tarelka/core/workouts/figure';
 import { WORKOUT_CATEGORIES, WORKOUT_LEVELS, workoutSchema } from '@tarelka/core/workouts/workout';
 import { expect, test } from 'vitest';
 import { BUNDLED_WORKOUTS } from './bundledWorkouts';
-import { EXERCISES, findExercise } from './exercises';
+import { EXERCISES } from './exercises';
 
 test('at least 16 valid workouts cover every category at every level', () => {
   expect(new Set(BUNDLED_WORKOUTS.map(({ id }) => id)).size).toBe(BUNDLED_WORKOUTS.length);
@@ -44,8 +44,4 @@ test('every joint of every illustration lies inside its frame', () => {
     )
     .map(([id]) => id);
   expect(clippedIds).toEqual([]);
-});
-
-test.each([null, 'unknown', 'constructor'])('id %s finds no exercise', (id) => {
-  expect(findExercise(id)).toBeNull();
 });

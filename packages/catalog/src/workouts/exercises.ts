@@ -1,4 +1,3 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
 import { CARDIO_EXERCISES } from './cardioExercises';
 import { LEG_EXERCISES } from './legExercises';
 import { STRETCH_EXERCISES } from './stretchExercises';
@@ -14,7 +13,3 @@ export const EXERCISES = {
   ...STRETCH_EXERCISES,
 };
 export type ExerciseId = keyof typeof EXERCISES;
-
-export function findExercise(id: string | null): Exercise | null {
-  return id !== null && Object.hasOwn(EXERCISES, id) ? EXERCISES[id as ExerciseId] : null;
-}

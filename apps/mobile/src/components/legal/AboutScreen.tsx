@@ -1,4 +1,3 @@
-import { LEGAL_DOCUMENTS } from '@tarelka/core/legal/documents';
 import { buildLegalPath, LEGAL_DOCUMENT_NAMES } from '@tarelka/core/legal/legalDocument';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
@@ -45,7 +44,7 @@ export function AboutScreen(): ReactElement {
           <ListRow
             key={name}
             icon={DOCUMENT_ICONS[name]}
-            title={LEGAL_DOCUMENTS[name][language].title}
+            title={t(`links.${name}`)}
             onPress={() => router.push(buildLegalPath(name))}
           />
         ))}

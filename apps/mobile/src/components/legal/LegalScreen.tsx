@@ -1,12 +1,14 @@
-import { LEGAL_DOCUMENTS } from '@tarelka/core/legal/documents';
-import type { LegalDocumentName } from '@tarelka/core/legal/legalDocument';
+import type { LegalDocument, LegalDocumentName } from '@tarelka/core/legal/legalDocument';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useLegalDocuments } from '../../stores/legalDocumentStore';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
+import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { OperatorContact } from './OperatorContact';
 
@@ -16,11 +18,9 @@ interface LegalScreenProps {
   onBack?: () => void;
 }
 
-export function LegalScreen({ name, onBack }: LegalScreenProps): ReactElement {
-  const { title, introduction, sections } = LEGAL_DOCUMENTS[name][useFormatters().language];
-  useHardwareBack(onBack);
+function LegalText({ introduction, sections }: LegalDocument): ReactElement {
   return (
-    <Screen title={title} onBack={onBack}>
+    <>
       <AppText variant="bodyLarge">{introduction}</AppText>
       {sections.map(({ heading, paragraphs }) => (
         <Column key={heading} gap="sm" style={styles.section}>
@@ -34,6 +34,19 @@ export function LegalScreen({ name, onBack }: LegalScreenProps): ReactElement {
           ))}
         </Column>
       ))}
+    </>
+  );
+}
+
+export function LegalScreen({ name, onBack }: LegalScreenProps): ReactElement {
+  const { t } = useTranslation('legal');
+  const { language } = useFormatters();
+  useHardwareBack(onBack);
+  return (
+    <Screen title={t(`links.${name}`)} onBack={onBack}>
+      <QueryView query={useLegalDocuments()}>
+        {(documents) => <LegalText {...documents[name][language]} />}
+      </QueryView>
       <OperatorContact />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { findExercise } from '@tarelka/catalog/workouts/exercises';
 import type { Equipment, Pose } from '@tarelka/core/workouts/exercise';
 import { buildFigure, FIGURE_SIZE, FLOOR_Y, LIMB_WIDTH } from '@tarelka/core/workouts/figure';
 import { memo, type ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { radii, spacing, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { useExercise } from '../../stores/workouts/workoutBundleStore';
 import { IconTile } from '../ui/Icon';
 
 const THUMBNAIL_SIZE = 56;
@@ -72,7 +72,7 @@ export function ExerciseIllustration({
   color = 'accent',
 }: IllustrationProps): ReactElement | null {
   const { tints } = useTheme();
-  const exercise = findExercise(exerciseId);
+  const exercise = useExercise(exerciseId);
   if (!exercise) return null;
   return (
     <View aria-hidden style={[styles.panel, { backgroundColor: tints[color] }]}>
@@ -90,7 +90,7 @@ export function ExerciseThumbnail({
   color = 'accent',
 }: IllustrationProps): ReactElement {
   const { tints } = useTheme();
-  const exercise = findExercise(exerciseId);
+  const exercise = useExercise(exerciseId);
   if (!exercise) return <IconTile name="barbell-outline" size={THUMBNAIL_SIZE} color={color} />;
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: tints[color] }]}>

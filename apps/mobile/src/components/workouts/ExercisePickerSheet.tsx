@@ -1,4 +1,3 @@
-import { EXERCISES } from '@tarelka/catalog/workouts/exercises';
 import { normalizeText } from '@tarelka/core/common/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import {
   createExerciseFormValues,
   type ExerciseFormValues,
 } from '../../hooks/workouts/workoutForm';
+import { useWorkoutBundle } from '../../stores/workouts/workoutBundleStore';
 import { ListGroup, ListRow } from '../ui/List';
 import { Sheet } from '../ui/Sheet';
 import { SearchField } from '../ui/TextField';
@@ -28,7 +28,7 @@ export function ExercisePickerSheet({ onSelect, onClose }: ExercisePickerSheetPr
   const [query, setQuery] = useState('');
   const typedName = query.trim();
   const queryKey = createSearchKey(query).replace(/(?<=..)s$/, '');
-  const matches = Object.entries(EXERCISES).filter(([, { name }]) =>
+  const matches = [...(useWorkoutBundle().data?.exercisesById ?? [])].filter(([, { name }]) =>
     Object.values(name).some((text) => createSearchKey(text).includes(queryKey)),
   );
   const ownExerciseRow = (
@@ -44,13 +44,15 @@ export function ExercisePickerSheet({ onSelect, onClose }: ExercisePickerSheetPr
       <SearchField label={t('builder.search')} value={query} onChangeText={setQuery} />
       <ListGroup>
         {typedName === '' && ownExerciseRow}
-        {matches.map(([id, { name }]) => (
+        {matches.map(([id, { name, poses }]) => (
           <ListRow
             key={id}
             leading={<ExerciseThumbnail exerciseId={id} />}
             title={name[language]}
             trailing={null}
-            onPress={() => onSelect(createExerciseFormValues(id, name[language]))}
+            onPress={() =>
+              onSelect(createExerciseFormValues(id, name[language], poses.length === 1))
+            }
           />
         ))}
         {typedName !== '' && ownExerciseRow}

@@ -1,4 +1,3 @@
-import { findExercise } from '@tarelka/catalog/workouts/exercises';
 import { estimateNetKcal } from '@tarelka/core/workouts/activity';
 import { EQUIPMENT_KINDS } from '@tarelka/core/workouts/exercise';
 import {
@@ -17,7 +16,8 @@ import { useWorkoutText } from '../../hooks/workouts/useWorkoutText';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { useProfile } from '../../stores/profileStore';
 import { startWorkout, usePlayerState } from '../../stores/workouts/playerStore';
-import { deleteCustomWorkout, findBundledWorkout } from '../../stores/workouts/workoutStore';
+import { deleteCustomWorkout } from '../../stores/workouts/workoutStore';
+import { useWorkoutBundle } from '../../stores/workouts/workoutBundleStore';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
@@ -36,6 +36,7 @@ function WorkoutMenu({ workout: { id, title } }: { workout: Workout }): ReactEle
   const { t } = useTranslation(['workouts', 'common']);
   const { language } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+  const isBundled = useWorkoutBundle().data?.workouts.some((workout) => workout.id === id);
   const copyItem: MenuItem = {
     title: t('details.copy'),
     icon: 'copy-outline',
@@ -65,7 +66,7 @@ function WorkoutMenu({ workout: { id, title } }: { workout: Workout }): ReactEle
       {isOpen && (
         <MenuSheet
           title={title[language]}
-          items={findBundledWorkout(id) ? [copyItem] : ownItems}
+          items={isBundled ? [copyItem] : ownItems}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -112,12 +113,13 @@ export function WorkoutDetails({ workout }: { workout: Workout }): ReactElement 
     estimateWorkoutMinutes(workout),
     useProfile().data?.weightKg ?? 0,
   );
+  const exercisesById = useWorkoutBundle().data?.exercisesById;
   const equipmentKinds = new Set(
     workout.exercises
-      .flatMap(({ exerciseId }) => findExercise(exerciseId)?.equipment ?? [])
+      .flatMap(({ exerciseId }) => exercisesById?.get(exerciseId)?.equipment ?? [])
       .map((equipment) => EQUIPMENT_KINDS[equipment]),
   );
-  const instructions = findExercise(openExercise?.exerciseId ?? null)?.instructions[language];
+  const instructions = exercisesById?.get(openExercise?.exerciseId ?? null)?.instructions[language];
 
   return (
     <Screen

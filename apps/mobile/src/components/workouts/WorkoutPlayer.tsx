@@ -1,4 +1,3 @@
-import { findExercise } from '@tarelka/catalog/workouts/exercises';
 import { SECOND_MS } from '@tarelka/core/common/clock';
 import {
   endWorkout,
@@ -19,6 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePlayerTimer } from '../../hooks/workouts/usePlayerTimer';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { updatePlayer } from '../../stores/workouts/playerStore';
+import { useExercise } from '../../stores/workouts/workoutBundleStore';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
@@ -109,7 +109,7 @@ export function WorkoutPlayer({ state, step }: PlayerProps): ReactElement {
   const { workout } = state;
   const { exercise, exerciseIndex, setIndex, phase } = step;
   const color = CATEGORY_COLORS[workout.category];
-  const instructions = findExercise(exercise.exerciseId)?.instructions[language];
+  const instructions = useExercise(exercise.exerciseId)?.instructions[language];
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   async function confirmEarlyFinish(): Promise<void> {

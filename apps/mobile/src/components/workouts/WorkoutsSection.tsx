@@ -1,4 +1,3 @@
-import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
 import { getCurrentStep } from '@tarelka/core/workouts/player';
 import {
   WORKOUT_CATEGORIES,
@@ -16,6 +15,7 @@ import { useToday } from '../../stores/clockStore';
 import { useWeekSessions } from '../../stores/workouts/activityStore';
 import { usePlayerState } from '../../stores/workouts/playerStore';
 import { useCustomWorkouts } from '../../stores/workouts/workoutStore';
+import { useWorkoutBundle } from '../../stores/workouts/workoutBundleStore';
 import { Section } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ListGroup, ListRow } from '../ui/List';
@@ -55,12 +55,16 @@ function WorkoutLibrary(): ReactElement {
           />
         ))}
       </ScrollView>
-      <WorkoutList
-        workouts={BUNDLED_WORKOUTS.filter(
-          (workout) =>
-            (!category || workout.category === category) && (!level || workout.level === level),
+      <QueryView query={useWorkoutBundle()}>
+        {({ workouts }) => (
+          <WorkoutList
+            workouts={workouts.filter(
+              (workout) =>
+                (!category || workout.category === category) && (!level || workout.level === level),
+            )}
+          />
         )}
-      />
+      </QueryView>
     </Section>
   );
 }

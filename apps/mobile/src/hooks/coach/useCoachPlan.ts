@@ -1,4 +1,3 @@
-import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
 import type { CoachContext } from '@tarelka/core/coach/coachContext';
 import { createCoachItems } from '@tarelka/core/coach/coachItem';
 import { buildCoachPlan } from '@tarelka/core/coach/coachPlan';
@@ -13,6 +12,7 @@ import type { QueryResult } from '../../stores/createQueryStore';
 import { useDailySummary } from '../../stores/health/summaryStore';
 import { usePlannedMeals } from '../../stores/planning/planStore';
 import { useTargets } from '../../stores/profileStore';
+import { useWorkoutBundle } from '../../stores/workouts/workoutBundleStore';
 
 function buildContext(
   date: LocalDate,
@@ -56,16 +56,18 @@ export function useCoachPlan(): QueryResult<CoachPlan> {
   const storedItems = useStoredCoachItems(today);
   const plannedMeals = usePlannedMeals(today);
   const waterTargetMl = useTargets(today).data?.values.waterMl ?? 0;
+  const workoutBundle = useWorkoutBundle();
+  const workouts = workoutBundle.data?.workouts;
   const data = useMemo(() => {
-    if (!summary.data || !storedItems.data) return undefined;
+    if (!summary.data || !storedItems.data || !workouts) return undefined;
     const context = buildContext(today, summary.data, plannedMeals ?? [], waterTargetMl);
     return {
       context,
       items:
         storedItems.data.length > 0
           ? storedItems.data
-          : createCoachItems(today, buildCoachPlan(context, BUNDLED_WORKOUTS)),
+          : createCoachItems(today, buildCoachPlan(context, workouts)),
     };
-  }, [today, summary.data, storedItems.data, plannedMeals, waterTargetMl]);
-  return { ...(summary.error ? summary : storedItems), data };
+  }, [today, summary.data, storedItems.data, plannedMeals, waterTargetMl, workouts]);
+  return { ...([summary, workoutBundle].find(({ error }) => error) ?? storedItems), data };
 }

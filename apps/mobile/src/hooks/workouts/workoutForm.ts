@@ -1,4 +1,3 @@
-import { findExercise } from '@tarelka/catalog/workouts/exercises';
 import { createUntranslatedText, nameSchema, type Language } from '@tarelka/core/common/language';
 import {
   EXERCISE_AMOUNT_RANGE,
@@ -9,6 +8,7 @@ import {
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { i18n } from '../../i18n';
+import { loadWorkoutBundle } from '../../stores/workouts/workoutBundleStore';
 import { createNumberFieldSchema, createTextFieldSchema } from '../formSchemas';
 
 /** Accepts a link without its scheme, as people copy it from an address bar. */
@@ -29,9 +29,11 @@ const exerciseFormSchema = workoutSchema.shape.exercises.element
     amount: createNumberFieldSchema({ ...EXERCISE_AMOUNT_RANGE, isInteger: true }),
     videoUrl: videoUrlFieldSchema,
   })
-  .transform((exercise) => ({
+  .transform(async (exercise) => ({
     ...exercise,
-    name: findExercise(exercise.exerciseId)?.name ?? createUntranslatedText(exercise.name),
+    name:
+      (await loadWorkoutBundle()).exercisesById.get(exercise.exerciseId)?.name ??
+      createUntranslatedText(exercise.name),
   }));
 
 export const workoutFormSchema = workoutSchema.extend({
@@ -69,8 +71,8 @@ export function createFormValues(
 export function createExerciseFormValues(
   exerciseId: string | null,
   name: string,
+  isHold = false,
 ): ExerciseFormValues {
-  const isHold = findExercise(exerciseId)?.poses.length === 1;
   return {
     exerciseId,
     name,

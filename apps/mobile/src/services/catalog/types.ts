@@ -1,7 +1,7 @@
 import type { Resource } from 'i18next';
 
 /** The base name of a `.catalog` file in packages/catalog/generated. */
-export type TextAssetName = 'foods' | 'recipes';
+export type TextAssetName = 'foods' | 'legal' | 'recipes' | 'workouts';
 
 export interface CatalogServices {
   /** Reads data that ships with the app outside the JavaScript bundle. */

@@ -1,4 +1,3 @@
-import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
 import { pickChangedFields } from '@tarelka/core/common/changedFields';
 import type { Workout, WorkoutValues } from '@tarelka/core/workouts/workout';
 import { i18n } from '../../i18n';
@@ -8,6 +7,7 @@ import { stageMedia } from '../media/mediaActions';
 import { deleteRecordsWithUndo } from '../recordActions';
 import { getServices } from '../servicesStore';
 import { getSession } from '../sessionStore';
+import { loadWorkoutBundle } from './workoutBundleStore';
 
 export const useCustomWorkouts = createQueryStore({
   topics: ['customWorkouts'],
@@ -17,14 +17,11 @@ export const useCustomWorkouts = createQueryStore({
     }),
 });
 
-export function findBundledWorkout(id: string): Workout | undefined {
-  return BUNDLED_WORKOUTS.find((workout) => workout.id === id);
-}
-
 export const useWorkout = createQueryStore({
   topics: ['customWorkouts'],
   load: async (records, id: string): Promise<Workout | null> =>
-    findBundledWorkout(id) ?? records.findRecord('customWorkouts', id),
+    (await loadWorkoutBundle()).workouts.find((workout) => workout.id === id) ??
+    records.findRecord('customWorkouts', id),
 });
 
 /** Saves the fields that differ from `original`, or creates a workout without it. */

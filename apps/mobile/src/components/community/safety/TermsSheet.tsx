@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { publicNameSchema } from '@tarelka/core/community/memberEndpoints';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ interface TermsSheetProps {
   onClose: () => void;
 }
 
-export function TermsSheet({ name, onAccept, onClose }: TermsSheetProps): ReactElement | null {
+export function TermsSheet({ name, onAccept, onClose }: TermsSheetProps): ReactElement {
   const { t } = useTranslation('community');
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name } });
   const acceptance = useAction(
@@ -38,8 +38,6 @@ export function TermsSheet({ name, onAccept, onClose }: TermsSheetProps): ReactE
       onAccept();
     }),
   );
-  // The sheet would cover the full terms, so it waits while they are open.
-  if (!useIsFocused()) return null;
   return (
     <Sheet title={t('terms.title')} onClose={onClose}>
       {RULES.map(([rule, icon]) => (

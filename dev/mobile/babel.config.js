@@ -1,0 +1,1 @@
+module.exports = require('@tarelka/mobile/babel.config');
