@@ -1,32 +1,24 @@
-// @ts-expect-error -- the factory has no type declarations
-import createPluralRules from 'intl-pluralrules/factory';
+import createPluralRules, { type Category, type Selector } from 'intl-pluralrules/factory';
 
-type Category = Intl.LDMLPluralRule;
+const selectEnglishCategory: Selector = (count) => (String(count) === '1' ? 'one' : 'other');
 
-function selectEnglishCategory(numberText: string): Category {
-  return numberText === '1' ? 'one' : 'other';
-}
+const selectRussianCategory: Selector = (count) => {
+  const digits = String(count);
+  if (digits.includes('.')) return 'other';
+  if (/(1\d|[05-9])$/.test(digits)) return 'many';
+  return digits.endsWith('1') ? 'one' : 'few';
+};
 
-function selectRussianCategory(numberText: string): Category {
-  if (numberText.includes('.')) return 'other';
-  if (/(1\d|[05-9])$/.test(numberText)) return 'many';
-  return numberText.endsWith('1') ? 'one' : 'few';
-}
-
-/** `selectCategory` receives the number formatted in English. */
-const CARDINAL_RULES: Partial<
-  Record<string, { categories: Category[]; selectCategory: (numberText: string) => Category }>
-> = {
-  en: { categories: ['one', 'other'], selectCategory: selectEnglishCategory },
-  ru: { categories: ['one', 'few', 'many', 'other'], selectCategory: selectRussianCategory },
+const CARDINAL_RULES: Partial<Record<string, { categories: Category[]; selector: Selector }>> = {
+  en: { categories: ['one', 'other'], selector: selectEnglishCategory },
+  ru: { categories: ['one', 'few', 'many', 'other'], selector: selectRussianCategory },
 };
 
 /** `Intl.PluralRules` for Hermes, with the CLDR cardinal rules of the app's languages only. */
-export const PluralRules = (
-  createPluralRules as (...parameters: unknown[]) => typeof Intl.PluralRules
-)(
-  Intl.NumberFormat,
-  (locale: string) => CARDINAL_RULES[locale]?.selectCategory,
-  (locale: string) => CARDINAL_RULES[locale]?.categories,
-  () => (_start: Category, end: Category) => end,
+export const PluralRules = createPluralRules(
+  // The declaration asks for an instance, but the factory calls it as a constructor.
+  Intl.NumberFormat as unknown as Intl.NumberFormat,
+  (locale) => CARDINAL_RULES[locale]?.selector,
+  (locale) => CARDINAL_RULES[locale]?.categories,
+  () => (_start, end) => end,
 );

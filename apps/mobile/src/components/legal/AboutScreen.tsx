@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import { Logo } from '../shell/Logo';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Card';
@@ -22,7 +21,6 @@ const DOCUMENT_ICONS = {
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation(['legal', 'common']);
-  const { language } = useFormatters();
   return (
     <Screen title={t('about')}>
       <Column gap="sm" align="center" style={styles.identity}>
@@ -44,7 +42,7 @@ export function AboutScreen(): ReactElement {
           <ListRow
             key={name}
             icon={DOCUMENT_ICONS[name]}
-            title={t(`links.${name}`)}
+            title={t(`titles.${name}`)}
             onPress={() => router.push(buildLegalPath(name))}
           />
         ))}

@@ -43,7 +43,7 @@ export function LegalScreen({ name, onBack }: LegalScreenProps): ReactElement {
   const { language } = useFormatters();
   useHardwareBack(onBack);
   return (
-    <Screen title={t(`links.${name}`)} onBack={onBack}>
+    <Screen title={t(`titles.${name}`)} onBack={onBack}>
       <QueryView query={useLegalDocuments()}>
         {(documents) => <LegalText {...documents[name][language]} />}
       </QueryView>
