@@ -1,24 +1,30 @@
-import createPluralRules, { type Category, type Selector } from 'intl-pluralrules/factory';
+import type { Language } from '@tarelka/core/common/language';
+import { roundTo } from '@tarelka/core/common/numbers';
 
-const selectEnglishCategory: Selector = (count) => (String(count) === '1' ? 'one' : 'other');
+type Category = Intl.LDMLPluralRule;
 
-const selectRussianCategory: Selector = (count) => {
-  const digits = String(count);
-  if (digits.includes('.')) return 'other';
-  if (/(1\d|[05-9])$/.test(digits)) return 'many';
-  return digits.endsWith('1') ? 'one' : 'few';
+const MAX_DECIMAL_COUNT = 3;
+const CATEGORIES: Record<Language, readonly Category[]> = {
+  en: ['one', 'other'],
+  ru: ['one', 'few', 'many', 'other'],
 };
 
-const CARDINAL_RULES: Partial<Record<string, { categories: Category[]; selector: Selector }>> = {
-  en: { categories: ['one', 'other'], selector: selectEnglishCategory },
-  ru: { categories: ['one', 'few', 'many', 'other'], selector: selectRussianCategory },
-};
+/**
+ * The part of `Intl.PluralRules` that i18next uses and Hermes lacks, with the CLDR cardinal rules of
+ * the app's languages. A general polyfill would bundle the rules of every language.
+ */
+export class PluralRules {
+  constructor(private readonly language: Language) {}
 
-/** `Intl.PluralRules` for Hermes, with the CLDR cardinal rules of the app's languages only. */
-export const PluralRules = createPluralRules(
-  // The declaration asks for an instance, but the factory calls it as a constructor.
-  Intl.NumberFormat as unknown as Intl.NumberFormat,
-  (locale) => CARDINAL_RULES[locale]?.selector,
-  (locale) => CARDINAL_RULES[locale]?.categories,
-  () => (_start, end) => end,
-);
+  select(count: number): Category {
+    const digits = String(roundTo(Math.abs(count), MAX_DECIMAL_COUNT));
+    if (this.language !== 'ru') return digits === '1' ? 'one' : 'other';
+    if (/\D/.test(digits)) return 'other';
+    if (/(1\d|[05-9])$/.test(digits)) return 'many';
+    return digits.endsWith('1') ? 'one' : 'few';
+  }
+
+  resolvedOptions(): { pluralCategories: Category[] } {
+    return { pluralCategories: [...CATEGORIES[this.language]] };
+  }
+}
