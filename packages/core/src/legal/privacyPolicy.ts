@@ -19,7 +19,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Health Connect',
         paragraphs: [
           'If you connect it, Tarelka reads only the types that you allow: sleep, steps, resting heart rate and heart rate variability, active calories, breathing rate, blood oxygen, temperature, weight, body composition, VO₂ max and exercise. It uses them for your scores, trends and coaching, and writes nothing back.',
-          'The readings stay on your device for up to 400 days. Only these leave it: your scores and active minutes, when you ask the coach for a plan; daily step totals, while you take part in a step challenge; and figures that you choose to post. Withdrawing a permission removes that type’s readings from Tarelka.',
+          'The readings stay on your device for up to 400 days. Only these leave it: your scores and active minutes, when you ask the coach for a plan; daily step totals, while you take part in a step challenge; a weight that you accept for your profile or targets; and figures that you choose to post. Withdrawing a permission removes that type’s readings from Tarelka.',
         ],
       },
       {
@@ -63,7 +63,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Health Connect',
         paragraphs: [
           'После подключения Tarelka читает только разрешённые вами данные: сон, шаги, пульс в покое и вариабельность пульса, активные калории, частоту дыхания, кислород в крови, температуру, вес, состав тела, МПК и тренировки. Они нужны для оценок, графиков и советов тренера. Обратно Tarelka ничего не записывает.',
-          'Измерения хранятся на устройстве до 400 дней. На сервер уходят только оценки и минуты активности, когда вы просите у тренера план; число шагов за день, пока вы участвуете в челлендже по шагам; и показатели, которые вы сами публикуете. Если отозвать разрешение, измерения этого типа удалятся из Tarelka.',
+          'Измерения хранятся на устройстве до 400 дней. На сервер уходят только оценки и минуты активности, когда вы просите у тренера план; число шагов за день, пока вы участвуете в челлендже по шагам; вес, который вы подтверждаете для профиля или целей; и показатели, которые вы сами публикуете. Если отозвать разрешение, измерения этого типа удалятся из Tarelka.',
         ],
       },
       {

@@ -6,6 +6,7 @@ export const CREDIT_GROUPS = [
       { key: 'usdaReference', name: 'USDA Standard Reference', url: 'https://fdc.nal.usda.gov' },
       { key: 'foodDataCentral', name: 'USDA FoodData Central', url: 'https://fdc.nal.usda.gov' },
       { key: 'openFoodFacts', name: 'Open Food Facts', url: 'https://world.openfoodfacts.org' },
+      { key: 'referenceIntakes', name: 'Dietary Reference Intakes', url: null },
       { key: 'catalog', name: 'Tarelka', url: null },
     ],
   },

@@ -1,7 +1,11 @@
 import { CodedError } from '@tarelka/core/api/errors';
 
-/** One tab owns the file, so the page cache and the journal file persist between transactions. */
-export const CONNECTION_PRAGMAS = 'PRAGMA locking_mode = EXCLUSIVE';
+/**
+ * One tab owns the file, so the page cache and the journal file persist between transactions.
+ * Each page access is a slow browser call, so pages are 32 KB and the cache grows to 64 MB.
+ */
+export const CONNECTION_PRAGMAS =
+  'PRAGMA page_size = 32768; PRAGMA cache_size = -65536; PRAGMA locking_mode = EXCLUSIVE';
 
 /** Long enough for the previous page of a reload to release its lock. */
 const LOCK_TIMEOUT_MS = 1500;

@@ -58,7 +58,7 @@ export async function readImportCandidates(
 }
 
 async function readStoredData(candidates: ImportCandidates): Promise<StoredData> {
-  const { records, userId } = getSession();
+  const { records } = getSession();
   const { database } = records;
   const tables = new Set(candidates.records.map(({ table }) => table));
   const entries = tables.has('diaryEntries') ? await listEntrySections(database) : [];
