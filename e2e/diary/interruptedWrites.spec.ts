@@ -3,15 +3,17 @@ import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 
 /**
- * Runs in the page. Once a statement contains `sessionStorage.interruptedSql`, the next COMMIT and
+ * Runs in the page. Once a query contains `sessionStorage.interruptedSql`, the next COMMIT and
  * all later messages never reach the SQLite worker, as if the process had died.
  */
 function installCommitInterceptor() {
   const { postMessage } = Worker.prototype;
   let isArmed = false;
   Worker.prototype.postMessage = function (message, ...rest) {
-    const source = message?.data?.source ?? '';
-    isArmed ||= source.includes(sessionStorage.interruptedSql ?? '\0');
+    const { source, bindParams = {} } = message.data;
+    isArmed ||= [source, ...Object.values(bindParams)]
+      .join()
+      .includes(sessionStorage.interruptedSql ?? '\0');
     window.isInterrupted ||= isArmed && source === 'COMMIT';
     if (!window.isInterrupted) postMessage.call(this, message, ...rest);
   };
@@ -42,7 +44,7 @@ test('closing the app during a migration or a write keeps every acknowledged rec
   await page.route('**/sync/push', (route) => route.abort());
   await getButton(page, 'Add a glass of water').click();
   await expect(page.getByTestId('water-card')).toContainText('250 ml of');
-  await page.evaluate(() => (sessionStorage.interruptedSql = 'INTO water_logs'));
+  await page.evaluate(() => (sessionStorage.interruptedSql = '"ml":250'));
   await getButton(page, 'Add a glass of water').click();
   await restartAfterInterruption(page);
   await page.unrouteAll();

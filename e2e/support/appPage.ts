@@ -18,7 +18,7 @@ export interface AppPageOptions {
 
 /** Opens the app on a new simulated phone with its own storage. */
 export async function openAppPage(
-  browser: Browser,
+  browser: Pick<Browser, 'newContext'>,
   urls: { app: string; api: string },
   options: AppPageOptions,
 ): Promise<Page> {

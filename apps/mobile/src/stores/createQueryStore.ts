@@ -22,6 +22,8 @@ interface QueryEntry<Data> {
 interface QueryStoreOptions<Data, Parameters extends unknown[]> {
   /** The query runs again after a transaction changes one of these topics. */
   topics: readonly string[];
+  /** Reloads ahead of the other queries, for the data that confirms a user's write. */
+  hasPriority?: boolean;
   /** `parameters` must survive a JSON round trip. */
   load: (records: RecordRepository, ...parameters: Parameters) => Promise<Data>;
 }
@@ -64,6 +66,10 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
     if (retained.length < entries.length) useEntries.setState(Object.fromEntries(retained), true);
   }
 
+  function reloadObservedEntries(): void {
+    for (const key of observerCounts.keys()) void loadEntry(key);
+  }
+
   function observeKey(key: string): () => void {
     observerCounts.set(key, (observerCounts.get(key) ?? 0) + 1);
     if (observerCounts.get(key) === 1 && useEntries.getState()[key]?.data === undefined)
@@ -80,7 +86,8 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
     const unsubscribe = records.database.subscribeToChanges((changedTopics) => {
       if (!options.topics.some((topic) => changedTopics.has(topic))) return;
       evictUnobservedEntries(0);
-      for (const key of observerCounts.keys()) void loadEntry(key);
+      if (options.hasPriority) reloadObservedEntries();
+      else setTimeout(reloadObservedEntries);
     });
     return () => {
       unsubscribe();

@@ -23,6 +23,7 @@ export interface DiaryDay {
 
 export const useDiaryDay = createQueryStore({
   topics: ['diaryEntries'],
+  hasPriority: true,
   async load(records, date: LocalDate): Promise<DiaryDay> {
     const entries = await listEntries(records, date);
     return { entries, totals: sumNutrients(entries.map((entry) => entry.content.nutrients)) };

@@ -1,11 +1,12 @@
 import { CodedError } from '@tarelka/core/api/errors';
 
 /**
- * One tab owns the file, so the page cache and the journal file persist between transactions.
- * Each page access is a slow browser call, so pages are 32 KB and the cache grows to 64 MB.
+ * One tab owns the file, which lets the write-ahead log work without shared memory. A browser's
+ * file access costs more per call than per byte, so pages are large and the log stays short.
  */
-export const CONNECTION_PRAGMAS =
-  'PRAGMA page_size = 32768; PRAGMA cache_size = -65536; PRAGMA locking_mode = EXCLUSIVE';
+export const CONNECTION_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 200`;
 
 /** Long enough for the previous page of a reload to release its lock. */
 const LOCK_TIMEOUT_MS = 1500;
