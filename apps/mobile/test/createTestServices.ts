@@ -10,7 +10,7 @@ import { createRemindersTestServices } from './services/reminders';
 import { createUserDataTestServices } from './services/userData';
 import { createSqlJsDriver } from './sqlJsDriver';
 
-export function createMemoryStorage(): AppServices['storage'] {
+function createMemoryStorage(): AppServices['storage'] {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,

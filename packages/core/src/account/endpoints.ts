@@ -7,7 +7,7 @@ import { createTextSchema } from '../common/text';
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const signInCodeSchema = z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+const signInCodeSchema = z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
 export const displayNameSchema = createTextSchema(40, 0);
 
 export const accountSchema = z.object({

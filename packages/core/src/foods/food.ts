@@ -4,7 +4,7 @@ import { createTextSchema } from '../common/text';
 import { nutrientsSchema } from '../nutrition/nutrients';
 import { amountSchema, foodUnitSchema } from './amount';
 
-export const FOOD_SOURCES = ['db', 'barcode', 'ai', 'user'] as const;
+const FOOD_SOURCES = ['db', 'barcode', 'ai', 'user'] as const;
 export const MAX_INGREDIENT_COUNT = 100;
 
 export const foodIdSchema = createTextSchema(100);

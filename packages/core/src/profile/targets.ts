@@ -3,7 +3,7 @@ import { localDateSchema } from '../common/dates';
 import type { BodyProfile, Goal } from './profile';
 
 export const MIN_TARGET_KCAL = 1200;
-export const GOAL_ADJUSTMENT_KCAL: Record<Goal, number> = { lose: -500, maintain: 0, gain: 300 };
+const GOAL_ADJUSTMENT_KCAL: Record<Goal, number> = { lose: -500, maintain: 0, gain: 300 };
 const MIN_WEIGHT_LOSS_AGE = 18;
 const MIN_WEIGHT_LOSS_BMI = 18.5;
 

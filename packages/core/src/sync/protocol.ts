@@ -5,7 +5,7 @@ import type { FieldState } from './merge';
 import { SCOPE_KINDS } from './tableDefinition';
 
 export const MAX_PUSH_RECORD_COUNT = 500;
-export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 500;
 /** A page ends with the record whose values reach this size, so that it arrives on a slow link. */
 export const PULL_PAGE_BYTES = 1024 * 1024;
