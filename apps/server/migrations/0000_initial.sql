@@ -424,6 +424,7 @@ CREATE TABLE "reports" (
 	"reason" text NOT NULL,
 	"note" text NOT NULL,
 	"is_open" boolean DEFAULT true NOT NULL,
+	"is_repeated" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "reports_position_pk" PRIMARY KEY("position"),
 	CONSTRAINT "reports_target_id_target_type_reporter_id_unique" UNIQUE("target_id","target_type","reporter_id"),
 	CONSTRAINT "target_type_values" CHECK ("reports"."target_type" in ('post', 'comment', 'message', 'group', 'user')),

@@ -18,7 +18,6 @@ import { mediaModule } from './media/module';
 import { moderationModule } from './moderation/module';
 import { planningModule } from './planning/module';
 import { pointsModule } from './points/module';
-import { premiumModule } from './premium/module';
 import { productsModule } from './products/module';
 import { profileModule } from './profile/module';
 import { progressModule } from './progress/module';
@@ -55,7 +54,6 @@ export const serverModules: readonly ServerModule[] = [
   remindersModule,
   progressModule,
   pointsModule,
-  premiumModule,
   billingModule,
   giftsModule,
   communityModule,

@@ -27,7 +27,7 @@ export const reportEndpoints = buildRecord(TARGET_TYPES, (targetType) =>
   defineEndpoint({
     method: 'POST',
     path: `/${targetType}s/:id/reports`,
-    summary: `Report a ${targetType}; only the first report of each user counts`,
+    summary: `Report a ${targetType}; only the first report of each user counts toward hiding it`,
     access: 'user',
     params: idParamsSchema,
     body: reportInputSchema,

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
+import { createPageSchema, pageQuerySchema } from '../community/paging';
 import { pointsTransactionSchema } from './history';
 
 export const listPointsHistoryEndpoint = defineEndpoint({
@@ -7,14 +7,6 @@ export const listPointsHistoryEndpoint = defineEndpoint({
   path: '/points/history',
   summary: 'List the points ledger, newest first',
   access: 'user',
-  query: z.object({
-    cursor: z
-      .string()
-      .regex(/^\d{1,15}$/)
-      .optional(),
-  }),
-  response: z.object({
-    items: z.array(pointsTransactionSchema),
-    nextCursor: z.string().nullable(),
-  }),
+  query: pageQuerySchema,
+  response: createPageSchema(pointsTransactionSchema),
 });

@@ -1,12 +1,15 @@
 import {
   appleNotificationEndpoint,
+  getPlanEndpoint,
   googleNotificationEndpoint,
   submitPurchaseEndpoint,
 } from '@tarelka/core/billing/endpoints';
+import { STORE_NAMES } from '@tarelka/core/billing/plans';
 import { HOUR_MS } from '@tarelka/core/common/clock';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import type { ServerModule } from '../../serverModule';
 import { enforceRateLimit } from '../rateLimits/service';
+import { findActiveSubscription } from './repository';
 import { handleNotification, pollRefunds, submitPurchase } from './service';
 
 /** Each receipt costs a request from the store's quota. */
@@ -16,6 +19,11 @@ export const billingModule: ServerModule = {
   registerRoutes(server, context) {
     const { database, clock } = context;
 
+    registerEndpoint(server, getPlanEndpoint, async ({ user }) => ({
+      premiumUntil: user.premiumUntil?.toISOString() ?? null,
+      subscription: await findActiveSubscription(database, user.id, clock.getTime()),
+      stores: STORE_NAMES.filter((store) => context.storeVerifiers[store]),
+    }));
     registerEndpoint(server, submitPurchaseEndpoint, async ({ user, body }) => {
       await enforceRateLimit(database, RECEIPT_LIMIT, user.id, clock.getTime());
       return { giftId: await submitPurchase(context, user.id, body) };

@@ -6,8 +6,9 @@ import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts'
 import { createMembers, createSampleChallenge } from '@tarelka/dev-server/sampleCommunity';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { countArrivedDates } from './progressService';
+import { countArrivedDates, deleteExpiredValues } from './progressService';
 import { createWeeklyChallenges } from './service';
+import { challengeParticipants } from './tables';
 
 /** The sample challenge runs from 8 to 14 June. */
 const TODAY = '2026-06-10';
@@ -133,6 +134,21 @@ test('step totals are kept only while in a step challenge, and a later total rep
   expect(
     await user.callEndpoint(endpoints.joinChallengeEndpoint, { params: challenge }),
   ).toMatchObject({ progress: 0 });
+});
+
+test('step totals of an uncompleted challenge are deleted once it stops counting', async () => {
+  const challenge = await joinNewChallenge('steps', 50_000);
+  await reportSteps([{ date: TODAY, value: 6000 }]);
+  for (const [date, expectedValues] of [
+    ['2026-06-21', { [TODAY]: 6000 }],
+    ['2026-06-24', {}],
+  ]) {
+    server.clock.setTime(`${date}T11:00:00Z`);
+    await deleteExpiredValues(server.context);
+    const rows = await server.context.database.select().from(challengeParticipants);
+    expect(rows.find(({ userId }) => userId === user.id).dailyValues).toEqual(expectedValues);
+  }
+  expect(await getProgress(challenge)).toBe(6000);
 });
 
 test('each week gets one challenge, which appears on Monday in the time zone of the user', async () => {

@@ -1,10 +1,15 @@
 import * as endpoints from '@tarelka/core/challenges/endpoints';
-import { HOUR_MS } from '@tarelka/core/common/clock';
+import { DAY_MS, HOUR_MS } from '@tarelka/core/common/clock';
 import { getDateInTimeZone } from '@tarelka/core/common/dates';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import type { ServerModule } from '../../serverModule';
 import { registerWriteEndpoint } from '../community/operation';
-import { countArrivedDates, recountChangedDates, reportSteps } from './progressService';
+import {
+  countArrivedDates,
+  deleteExpiredValues,
+  recountChangedDates,
+  reportSteps,
+} from './progressService';
 import { selectChallenge, selectChallenges, selectParticipants } from './repository';
 import {
   createChallenge,
@@ -46,5 +51,6 @@ export const challengesModule: ServerModule = {
   periodicJobs: [
     { name: 'createWeeklyChallenges', intervalMs: HOUR_MS, run: createWeeklyChallenges },
     { name: 'countArrivedDates', intervalMs: HOUR_MS, run: countArrivedDates },
+    { name: 'deleteExpiredValues', intervalMs: DAY_MS, run: deleteExpiredValues },
   ],
 };

@@ -59,3 +59,8 @@ export const selectDueUsers = prepareQuery<{ id: string; timeZone: string }>(`
   select distinct u.id, u.time_zone as "timeZone"
   from challenge_participants p join users u on u.id = p.user_id
   where p.next_value_date <= $1::date and p.end_date >= $1::date - ${LATE_SYNC_DAY_COUNT + 1}`);
+
+/** `$1` is the latest date of any user; time zones span up to 2 dates before it. */
+export const clearExpiredValues = prepareQuery(`
+  update challenge_participants set daily_values = '{}', next_value_date = null
+  where end_date < $1::date - ${LATE_SYNC_DAY_COUNT + 2} and daily_values <> '{}'`);

@@ -16,6 +16,7 @@ import { publishLiveEvent } from '../live/publisher';
 import { creditChallenge } from '../points/credits';
 import { lockScopes } from '../sync/scopeRepository';
 import {
+  clearExpiredValues,
   selectDueUsers,
   selectParticipations,
   updateParticipation,
@@ -133,4 +134,9 @@ export async function countArrivedDates(context: ServerContext): Promise<void> {
       await updateProgress(transaction, context, user, { goalTypes: GOAL_TYPES });
     });
   }
+}
+
+/** Deletes the daily values, step totals included, of the challenges that no longer count. */
+export async function deleteExpiredValues({ database, clock }: ServerContext): Promise<void> {
+  await clearExpiredValues(database, [getLatestDate(clock.getTime())]);
 }

@@ -42,7 +42,7 @@ export const challenges = pgTable(
   ],
 );
 
-/** A row is written only while the scope of its user is locked. */
+/** While its challenge counts, a row is written only under the scope lock of its user. */
 export const challengeParticipants = pgTable(
   'challenge_participants',
   {
@@ -53,7 +53,7 @@ export const challengeParticipants = pgTable(
     ...orderColumns,
     /** Copied from the challenge, so that a push finds current rows without reading past ones. */
     endDate: date('end_date').notNull(),
-    /** Lets a push recount only the dates that it changed. Emptied on completion. */
+    /** Lets a push recount only the dates that it changed. Emptied on completion or expiry. */
     dailyValues: jsonb('daily_values').$type<DailyValues>().notNull().default({}),
     /** The earliest date in `dailyValues` that has not arrived yet. */
     nextValueDate: date('next_value_date'),

@@ -1,12 +1,21 @@
 import type { PostComment } from '@tarelka/core/community/post';
 import { prepareQuery } from '../../database/preparedQuery';
 import { preparePageQuery, prepareRowQuery } from './queries';
-import { buildInstantSql, buildMemberSql, buildVisibilitySql } from './sqlFragments';
+import {
+  buildAuthorVisibilitySql,
+  buildInstantSql,
+  buildMemberSql,
+  buildNoBlockSql,
+  buildVisibilitySql,
+} from './sqlFragments';
 
+/** The author of a post cannot delete a comment that a block hides, so nobody else sees it either. */
 const COMMENT_SELECTION = `select c.position, c.id, c.post_id as "postId", c.body,
-    ${buildMemberSql('c.author_id')} as author, ${buildMemberSql('c.addressee_id')} as addressee,
+    ${buildMemberSql('c.author_id')} as author,
+    case when ${buildAuthorVisibilitySql('c.addressee_id')} then ${buildMemberSql('c.addressee_id')} end as addressee,
     c.is_edited as "isEdited", ${buildInstantSql('c.created_at')} as "createdAt"
-  from comments c where ${buildVisibilitySql('c')}`;
+  from comments c join posts p on p.id = c.post_id
+  where ${buildVisibilitySql('c')} and ${buildNoBlockSql('p.author_id', 'c.author_id')}`;
 
 export const selectComments = preparePageQuery<PostComment>(
   `${COMMENT_SELECTION} and c.post_id = $2`,

@@ -17,6 +17,7 @@ export const VISIBLE_NOTIFICATIONS_SQL = `from notifications n
   left join comments c on c.id = n.comment_id
   left join group_messages m on m.id = n.message_id
   where n.user_id = $1 and (p.is_hidden or c.is_hidden or m.is_hidden or m.is_deleted) is not true
+    and (m.id is null or exists (select from group_members where group_id = m.group_id and user_id = $1))
     and ${buildAuthorVisibilitySql('n.actor_id')} and ${buildAuthorVisibilitySql('p.author_id')}`;
 
 export const selectNotifications = preparePageQuery<CommunityNotification>(

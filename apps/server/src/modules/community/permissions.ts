@@ -2,6 +2,7 @@ import { ApiError } from '@tarelka/core/api/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tarelka/core/common/clock';
 import { hasBlockedWord } from '@tarelka/core/community/textFilter';
 import { eq } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
 import { enforceRateLimit } from '../rateLimits/service';
 import type { Operation } from './operation';
 import { suspensions } from './tables';
@@ -18,13 +19,17 @@ const RATE_LIMITS = {
 };
 type ActionName = keyof typeof RATE_LIMITS;
 
+export async function assertNotSuspended(database: Database, userId: string): Promise<void> {
+  if ((await database.$count(suspensions, eq(suspensions.userId, userId))) > 0)
+    throw new ApiError(403, 'account_suspended', `user ${userId} is suspended`);
+}
+
 /** Refuses a suspended user and counts `action` against its rate limit. */
 export async function authorizeAction(
   { transaction, user, now }: Operation,
   action: ActionName,
 ): Promise<void> {
-  if ((await transaction.$count(suspensions, eq(suspensions.userId, user.id))) > 0)
-    throw new ApiError(403, 'account_suspended', `a suspended account cannot perform "${action}"`);
+  await assertNotSuspended(transaction, user.id);
   await enforceRateLimit(
     transaction,
     { name: `community.${action}`, ...RATE_LIMITS[action] },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { updateAccountEndpoint } from '@tarelka/core/account/endpoints';
 import { createMealCard } from '@tarelka/core/community/cards';
 import * as members from '@tarelka/core/community/memberEndpoints';
 import * as endpoints from '@tarelka/core/community/postEndpoints';
@@ -31,11 +32,15 @@ const setReaction = (user, post, reaction, isSet = true) =>
 const addComment = (user, post, body) =>
   user.callEndpoint(endpoints.createCommentEndpoint, { params: post, body });
 
-test('the first post needs accepted terms', async () => {
-  await expect(createSamplePost(await server.createUser())).rejects.toMatchObject({
+test('the first post needs accepted terms, and neither a name nor a profile', async () => {
+  const user = await server.createUser({ profile: null });
+  const body = { type: 'text', body: 'Hello' };
+  await expect(publishPost(user, body)).rejects.toMatchObject({
     status: 403,
     code: 'terms_required',
   });
+  await user.callEndpoint(updateAccountEndpoint, { body: { termsAccepted: true } });
+  expect(await publishPost(user, body)).toMatchObject({ ...body, author: { name: '' } });
 });
 
 test('a post shows only the name, avatar and badge of its author', async () => {

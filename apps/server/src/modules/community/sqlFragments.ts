@@ -9,10 +9,15 @@ export function buildMemberSql(idColumn: string): string {
     from users u left join avatars a on a.user_id = u.id where u.id = ${idColumn})`;
 }
 
+/** False when either of the two users blocked the other. */
+export function buildNoBlockSql(firstId: string, secondId: string): string {
+  return `not exists (select from user_blocks b where b.user_id = ${firstId} and b.blocked_id = ${secondId})
+    and not exists (select from user_blocks b where b.blocked_id = ${firstId} and b.user_id = ${secondId})`;
+}
+
 /** False when the user in `idColumn` is suspended, blocked the viewer or is blocked by the viewer. */
 export function buildAuthorVisibilitySql(idColumn: string): string {
-  return `not exists (select from user_blocks b where b.user_id = $1 and b.blocked_id = ${idColumn})
-    and not exists (select from user_blocks b where b.blocked_id = $1 and b.user_id = ${idColumn})
+  return `${buildNoBlockSql('$1', idColumn)}
     and not exists (select from suspensions s where s.user_id = ${idColumn} and s.user_id is distinct from $1)`;
 }
 

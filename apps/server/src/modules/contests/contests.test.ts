@@ -9,6 +9,7 @@ import {
 } from '@tarelka/dev-server/sampleCommunity';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { suspensions } from '../community/tables';
 import { createWeeklyContests } from './service';
 
 const server = await startTestServer();
@@ -99,6 +100,20 @@ test('after the deadline only judging remains, and the prize is granted once', a
 
   await anna.callEndpoint(deletePostEndpoint, { params: entry });
   await expect(pickWinner(otherEntry)).rejects.toMatchObject({ code: 'contest_closed' });
+});
+
+test('an ended contest whose only entrant is suspended counts no entry and awaits no winner', async () => {
+  id = await createSampleContest(server.context, { kind: 'recipeOfWeek' });
+  await enterSampleRecipe(anna, id);
+  await server.context.database
+    .insert(suspensions)
+    .values({ userId: anna.id, createdAt: new Date() });
+  server.clock.advanceTime(6 * DAY_MS);
+  expect
+    .soft(await boris.callEndpoint(endpoints.getContestEndpoint, { params: { id } }))
+    .toMatchObject({ entryCount: 0 });
+  const { items } = await boris.callEndpoint(endpoints.listContestsEndpoint, {});
+  expect(items.map((contest) => contest.id)).not.toContain(id);
 });
 
 test('a moderator cannot pick an own entry', async () => {

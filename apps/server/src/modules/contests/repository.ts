@@ -24,13 +24,19 @@ export const selectEntry = prepareRowQuery<{ postId: string; userId: string }>(
   `select e.post_id as "postId", e.user_id as "userId" ${ENTRY_SOURCE} and p.id = $3 for key share of p`,
 );
 
-/** `$2` is the current time. */
+/** The entries of contest `c` that a moderator can pick. */
+const ELIGIBLE_ENTRIES = `contest_entries e join posts p on p.id = e.post_id
+  where e.contest_id = c.id and not p.is_hidden
+    and not exists (select from suspensions where user_id = e.user_id)`;
+
+/** `$2` is the current time. A hidden entry still counts in a battle, because it can be restored. */
 const CONTEST_SELECTION = `select c.position, c.id, c.kind, c.title, c.description,
     c.is_recurring as "isRecurring", c.prize_month_count as "prizeMonthCount",
     ${buildInstantSql('c.starts_at')} as "startsAt", ${buildInstantSql('least(c.ends_at, c.decided_at)')} as "endsAt",
     case when c.decided_at is not null then 'decided' when c.starts_at > $2 then 'upcoming'
       when c.ends_at > $2 then 'open' else 'judging' end as phase,
-    (select count(*)::int from contest_entries where contest_id = c.id) as "entryCount",
+    case c.kind when 'battle' then (select count(*)::int from contest_entries where contest_id = c.id)
+      else (select count(*)::int from ${ELIGIBLE_ENTRIES}) end as "entryCount",
     (select post_id from contest_entries where contest_id = c.id and user_id = $1) as "ownEntryId",
     (select post_id from contest_votes where contest_id = c.id and user_id = $1) as "votedEntryId",
     (select to_json(entry) from (select ${ENTRY_FIELDS} from posts p
@@ -42,10 +48,10 @@ export const selectContest = prepareRowQuery<Contest>(
   `${CONTEST_SELECTION} where c.id = $3`,
 );
 
-/** Leaves out contests that ended without entries, and next week's recurring one. */
+/** Leaves out contests that ended without eligible entries, and next week's recurring one. */
 export const selectUndecidedContests = prepareQuery<Contest>(`${CONTEST_SELECTION}
   where c.decided_at is null and not (c.is_recurring and c.starts_at > $2)
-    and (c.ends_at > $2 or exists (select from contest_entries where contest_id = c.id))
+    and (c.ends_at > $2 or exists (select from ${ELIGIBLE_ENTRIES}))
   order by c.starts_at > $2, c.ends_at <= $2, c.ends_at, c.position`);
 
 export const selectDecidedContests = preparePageQuery<Contest>(

@@ -46,10 +46,13 @@ export const selectGroup = prepareRowQuery<Group>(
   `${GROUP_SELECTION} where g.id = $2 and (${IS_MEMBER} or g.is_public and ${IS_JOINABLE})`,
 );
 
-export const selectInvitedGroup = prepareRowQuery<Group>(
-  'group invite',
-  `${GROUP_SELECTION} where g.invite_code = $2 and (${IS_MEMBER} or ${IS_JOINABLE})`,
-);
+const INVITED_GROUP_SELECTION = `${GROUP_SELECTION}
+  where g.invite_code = $2 and (${IS_MEMBER} or ${IS_JOINABLE})`;
+
+export const selectInvitedGroup = prepareRowQuery<Group>('group invite', INVITED_GROUP_SELECTION);
+
+/** Returns no row instead of throwing; `$1` is null for an anonymous viewer. */
+export const selectInvitedGroups = prepareQuery<Group>(INVITED_GROUP_SELECTION);
 
 export const selectJoinedGroup = prepareRowQuery<
   Group & { isHidden: boolean; inviteCode: string; version: number }

@@ -5,7 +5,11 @@ import type { Group, GroupSettings } from '@tarelka/core/groups/group';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { Operation } from '../community/operation';
-import { authorizeAction, authorizePublication } from '../community/permissions';
+import {
+  assertNotSuspended,
+  authorizeAction,
+  authorizePublication,
+} from '../community/permissions';
 import { detachPhotos } from '../community/photos';
 import { createNotFoundError } from '../community/queries';
 import {
@@ -75,6 +79,7 @@ async function lockOwnedGroup(
   { transaction, user }: Operation,
   groupId: string,
 ): ReturnType<typeof selectJoinedGroup> {
+  await assertNotSuspended(transaction, user.id);
   await lockGroup(transaction, [groupId]);
   const group = await selectJoinedGroup(transaction, [user.id, groupId]);
   if (group.role !== 'owner')

@@ -1,9 +1,8 @@
 import { buildAppLink, LINK_PATH_PREFIX } from '@tarelka/core/api/links';
 import { getGroupInviteEndpoint } from '@tarelka/core/groups/endpoints';
-import { and, eq, not } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { getRequestLanguage, renderHtml, sendWebPage } from '../../http/webPage';
-import { groups } from './tables';
+import { selectInvitedGroups } from './groupRepository';
 
 const MESSAGES = {
   en: {
@@ -28,10 +27,7 @@ export function registerInvitePage(server: FastifyInstance): void {
     { config: { access: 'public' }, schema: { hide: true } },
     async (request, reply) => {
       const code = getGroupInviteEndpoint.params.safeParse(request.params).data?.code ?? '';
-      const [group] = await server.context.database
-        .select()
-        .from(groups)
-        .where(and(eq(groups.inviteCode, code), not(groups.isHidden)));
+      const [group] = await selectInvitedGroups(server.context.database, [null, code]);
       const language = getRequestLanguage(request);
       const { title, action, hint, invalidTitle, invalidDescription } = MESSAGES[language];
       const body = group

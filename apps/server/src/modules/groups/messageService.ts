@@ -6,7 +6,11 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import { notifyUser } from '../community/notifications';
 import type { Operation } from '../community/operation';
-import { authorizeAction, authorizePublication } from '../community/permissions';
+import {
+  assertNotSuspended,
+  authorizeAction,
+  authorizePublication,
+} from '../community/permissions';
 import { attachOwnPhotos, detachPhotos } from '../community/photos';
 import { createIdConflictError } from '../community/queries';
 import { notifications } from '../community/tables';
@@ -127,6 +131,7 @@ export async function deleteMessageAsMember(
       'forbidden',
       `only its author or the group owner may delete message ${id}`,
     );
+  if (authorId !== user.id) await assertNotSuspended(transaction, user.id);
   await deleteMessage(operation, id);
 }
 

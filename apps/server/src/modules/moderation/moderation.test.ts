@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { deleteAccountEndpoint } from '@tarelka/core/accountDeletion/endpoints';
 import { getMemberEndpoint } from '@tarelka/core/community/memberEndpoints';
 import * as posts from '@tarelka/core/community/postEndpoints';
 import { listEntriesEndpoint } from '@tarelka/core/contests/endpoints';
@@ -210,4 +211,21 @@ test('a suspension stops posting and hides earlier posts until it ends, and both
     { action: 'reinstate', moderator: { name: 'Maria' }, affectedUser: { id: author.id } },
     { action: 'suspend', targetType: 'post', excerpt: 'Spam', note: 'Reviewed' },
   ]);
+});
+
+test('a report after a dismissed one of the same user reaches the queue', async () => {
+  await submitReports([reader], 'user', author.id);
+  await submitDecision('restore', 'user', author.id);
+  await submitReports([reader, reader], 'user', author.id);
+  expect(await findQueueItem(author.id)).toMatchObject({ reportCount: 1, reportedText: 'Author' });
+});
+
+test('a reporter who deletes the account and signs up again hides nothing', async () => {
+  const post = await samples.createSamplePost(author);
+  for (let index = 0; index < 3; index += 1) {
+    const reporter = await server.createUser({ email: 'returning@tarelka.test' });
+    await submitReports([reporter], 'post', post.id);
+    await reporter.callEndpoint(deleteAccountEndpoint, {});
+  }
+  expect(await listIds(posts.listPostsEndpoint)).toContain(post.id);
 });

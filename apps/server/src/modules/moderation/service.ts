@@ -6,7 +6,7 @@ import {
   type ReportInput,
   type ReportTarget,
 } from '@tarelka/core/moderation/report';
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, not, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { Operation } from '../community/operation';
 import { authorizeAction } from '../community/permissions';
@@ -50,20 +50,22 @@ export async function submitReport(
       'invalid_request',
       `${target.targetType} ${id} belongs to the reporter`,
     );
+  const fields = { ...input, authorId, reportedText: text, createdAt: now };
   await transaction
     .insert(reports)
-    .values({
-      ...target,
-      ...input,
-      authorId,
-      reportedText: text,
-      reporterId: user.id,
-      createdAt: now,
-    })
-    .onConflictDoNothing();
-  const openCount = await transaction.$count(reports, matchOpenReports(target));
+    .values({ ...target, ...fields, reporterId: user.id })
+    .onConflictDoUpdate({
+      target: [reports.targetId, reports.targetType, reports.reporterId],
+      set: { ...fields, isOpen: true, isRepeated: true },
+      setWhere: not(reports.isOpen),
+    });
+  // Without `isNotNull`, one person could count three times by deleting the account and signing up.
+  const reporterCount = await transaction.$count(
+    reports,
+    and(matchOpenReports(target), not(reports.isRepeated), isNotNull(reports.reporterId)),
+  );
   const { setHidden } = TARGET_ACTIONS[target.targetType];
-  if (!setHidden || isHidden || openCount < HIDING_REPORT_COUNT) return;
+  if (!setHidden || isHidden || reporterCount < HIDING_REPORT_COUNT) return;
   await setHidden(operation, id, true);
   await revokePhotoUrls(transaction, { ...target, targetId: id });
 }

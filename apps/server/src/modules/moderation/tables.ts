@@ -20,6 +20,8 @@ export const reports = pgTable(
     reason: text('reason', { enum: REPORT_REASONS }).notNull(),
     note: text('note').notNull(),
     isOpen: boolean('is_open').notNull().default(true),
+    /** Sent again after a decision: it returns to the queue but hides nothing. */
+    isRepeated: boolean('is_repeated').notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.position] }),
