@@ -18,7 +18,8 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/babel-preset-expo/',
+      // Transforming these makes Babel load its own plugins recursively.
+      '/node_modules/(babel-preset-expo|jest-expo/src/snapshot)/',
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.map((name) => name.replace('.*', '[^/]*')).join('|')}))`,
     ],
     setupFiles: [

@@ -1,3 +1,4 @@
+const process = require('node:process');
 const { getDefaultConfig } = require('expo/metro-config');
 const { writeTranslationAsset } = require('./writeTranslationAsset');
 
