@@ -1,3 +1,4 @@
+import { GLASS_ML } from '@tarelka/core/diary/water';
 import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/nutrition/conversions';
 import { useTranslation } from 'react-i18next';
 import { useUnitSystem } from '../stores/profileStore';
@@ -6,6 +7,7 @@ import { useFormatters } from './useFormatters';
 interface VolumeUnit {
   symbol: string;
   mlPerUnit: number;
+  glassMl: number;
   formatVolume: (ml: number) => string;
 }
 
@@ -13,12 +15,14 @@ interface VolumeUnit {
 export function useVolumeUnit(): VolumeUnit {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const isMetric = useUnitSystem() === 'metric';
+  const unitSystem = useUnitSystem();
+  const isMetric = unitSystem === 'metric';
   const symbol = t(isMetric ? 'units.ml' : 'units.flOz');
   const mlPerUnit = isMetric ? 1 : MILLILITERS_PER_FLUID_OUNCE;
   return {
     symbol,
     mlPerUnit,
-    formatVolume: (ml) => `${formatNumber(ml / mlPerUnit, isMetric ? 0 : 1)}\u00a0${symbol}`,
+    glassMl: GLASS_ML[unitSystem],
+    formatVolume: (ml) => `${formatNumber(ml / mlPerUnit)}\u00a0${symbol}`,
   };
 }

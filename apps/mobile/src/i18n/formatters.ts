@@ -67,10 +67,11 @@ function createFormatters(language: Language): Formatters {
         : '',
     formatKcal: (kcal) => `${formatNumber(kcal)}\u00a0${kcalSymbol}`,
     formatQuantity,
-    formatAmount: (amount) =>
-      isMeasureUnit(amount.unit)
-        ? formatQuantity(amount)
-        : `${formatQuantity(amount)} · ${formatGrams(getAmountGrams(amount))}`,
+    formatAmount(amount) {
+      if (isMeasureUnit(amount.unit)) return formatQuantity(amount);
+      const grams = getAmountGrams(amount);
+      return `${formatQuantity(amount)} · ${formatGrams(grams < 100 ? grams : Math.round(grams))}`;
+    },
     formatDay(date, today) {
       const relativeKey =
         RELATIVE_DAY_KEYS[String(countDaysBetween(today, date)) as keyof typeof RELATIVE_DAY_KEYS];

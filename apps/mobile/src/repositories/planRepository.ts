@@ -29,8 +29,15 @@ export async function saveSlots(writer: RecordWriter, slots: readonly PlanSlot[]
   const newRecords: NewRecord<'planSlots'>[] = [];
   for (const slot of slots) {
     const id = await writer.deriveId('planSlots', formatSlotKey(slot));
-    if (await writer.findRecord('planSlots', id)) await writer.updateRecord('planSlots', id, slot);
+    const storedSlot = await writer.findRecord('planSlots', id);
+    if (storedSlot) await writer.updateRecord('planSlots', id, slot);
     else newRecords.push({ ...slot, id });
+    // Locking chooses the dish, so it must win over a generation on another device.
+    if (slot.isLocked && storedSlot?.isLocked === false)
+      await writer.restampFields('planSlots', id, {
+        dish: slot.dish,
+        replacement: slot.replacement,
+      });
   }
   await writer.saveRecords('planSlots', newRecords);
 }

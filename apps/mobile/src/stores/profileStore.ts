@@ -8,6 +8,7 @@ import {
   recomputeTargets,
 } from '../repositories/profileRepository';
 import { releaseCheckInTarget } from '../repositories/progress/checkInRepository';
+import { saveWeights } from '../repositories/progress/weightRepository';
 import { PULL_STATE_TOPIC, readPullState } from '../repositories/sync/syncState';
 import { getToday } from './clockStore';
 import { createQueryStore } from './createQueryStore';
@@ -32,15 +33,20 @@ export function useUnitSystem(): UnitSystem {
   return useProfile().data?.unitSystem ?? 'metric';
 }
 
+/** The profile's weight is also the first weigh-in. */
 export function createProfile(profile: Profile): Promise<void> {
-  return getSession().records.runWrite((writer) => insertProfile(writer, profile, getToday()));
+  return getSession().records.runWrite(async (writer) => {
+    await insertProfile(writer, profile, getToday());
+    await saveWeights(writer, [{ date: getToday(), weightKg: profile.weightKg }]);
+  });
 }
 
-/** Saves the changed fields and recomputes the targets from today on. */
+/** Saves the changed fields, logs a new weight and recomputes the targets from today on. */
 export function updateProfile(patch: Partial<Profile>): Promise<void> {
   return getSession().records.runWrite(async (writer) => {
     await releaseCheckInTarget(writer, patch, getToday());
     await patchProfile(writer, patch, getToday());
+    if (patch.weightKg) await saveWeights(writer, [{ date: getToday(), weightKg: patch.weightKg }]);
   });
 }
 

@@ -62,13 +62,13 @@ export function buildWaterContent(
   const formatVolume = (ml: number): string =>
     unitSystem === 'metric'
       ? `${formatNumber(ml)} ${t('common:units.ml')}`
-      : `${formatNumber(ml / MILLILITERS_PER_FLUID_OUNCE, 1)} ${t('common:units.flOz')}`;
+      : `${formatNumber(ml / MILLILITERS_PER_FLUID_OUNCE)} ${t('common:units.flOz')}`;
   const amounts = { value: formatVolume(waterMl), target: formatVolume(targetWaterMl) };
   return {
     fraction: computeFraction(waterMl, targetWaterMl),
     value: amounts.value,
     caption: t('ofTarget', amounts),
-    footer: `+${formatVolume(GLASS_ML)}`,
+    footer: `+${formatVolume(GLASS_ML[unitSystem])}`,
     accessibilityLabel: t('addGlass', amounts),
   };
 }

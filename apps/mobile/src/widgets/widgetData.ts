@@ -70,22 +70,26 @@ export async function readDayTotals(
   };
 }
 
+async function readGlassMl(records: RecordRepository): Promise<number> {
+  return GLASS_ML[(await findProfile(records))?.unitSystem ?? 'metric'];
+}
+
 export async function logGlass(records: RecordRepository, timeMs: number): Promise<void> {
-  await records.runWrite((writer) =>
-    insertWaterLog(writer, getLocalDate(timeMs), GLASS_ML, timeMs),
-  );
+  const ml = await readGlassMl(records);
+  await records.runWrite((writer) => insertWaterLog(writer, getLocalDate(timeMs), ml, timeMs));
 }
 
 /** Logs one glass per tap. Ids derive from the tap times, so importing a tap again has no effect. */
-export function importGlassTaps(
+export async function importGlassTaps(
   records: RecordRepository,
   tapTimesMs: readonly number[],
 ): Promise<void> {
-  return records.runWrite(async (writer) => {
+  const ml = await readGlassMl(records);
+  await records.runWrite(async (writer) => {
     for (const timeMs of tapTimesMs) {
       const id = await writer.deriveId('waterLogs', `widget:${timeMs}`);
       await writer.saveDefaults('waterLogs', [
-        { id, date: getLocalDate(timeMs), ml: GLASS_ML, createdAt: formatInstant(timeMs) },
+        { id, date: getLocalDate(timeMs), ml, createdAt: formatInstant(timeMs) },
       ]);
     }
   });

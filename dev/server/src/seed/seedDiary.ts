@@ -1,19 +1,36 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { HOUR_MS } from '@tarelka/core/common/clock';
 import { addDays, formatInstant, listDates } from '@tarelka/core/common/dates';
+import { createFoodDraft } from '@tarelka/core/diary/entry';
 import { GLASS_ML } from '@tarelka/core/diary/water';
+import { parseMeal } from '@tarelka/core/parsing/parseMeal';
 import { generateSampleDiary } from '@tarelka/dev-fakes/sampleDiary';
+import { uploadSamplePhoto } from '../sampleCommunity';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
 
 const GLASS_COUNTS = [7, 8, 6, 9, 5, 8];
 const TODAY_GLASS_COUNT = 3;
+const PHOTO_WIDTH_PIXELS = 800;
+const PHOTO_MEAL_TEXT = '140 g chicken breast, 150 g rice, 90 g broccoli';
 
-/** Today ends after lunch, so that there is something left to log. */
-export async function seedDiary({ demoUser, today }: SeedContext): Promise<void> {
+/** Today ends after a photographed lunch, so that there is something left to log. */
+export async function seedDiary({ server, demoUser, today }: SeedContext): Promise<void> {
   const dates = listDates(addDays(today, 1 - SEEDED_DAY_COUNT), SEEDED_DAY_COUNT);
   const entries = generateSampleDiary(loadCatalog(), dates).filter(
-    ({ date, meal }) => date < today || meal === 'breakfast' || meal === 'lunch',
+    ({ date, meal }) => date < today || meal === 'breakfast',
   );
+  const photoMediaId = await uploadSamplePhoto(server.context, demoUser, PHOTO_WIDTH_PIXELS);
+  const { items } = parseMeal(PHOTO_MEAL_TEXT, { catalog: loadCatalog(), language: 'en' });
+  for (const [index, { food, amount }] of items.entries()) {
+    entries.push({
+      ...createFoodDraft(food, amount, 'photo'),
+      isEstimate: true,
+      photoMediaId,
+      date: today,
+      meal: 'lunch',
+      createdAt: formatInstant(Date.parse(`${today}T13:20`) + index),
+    });
+  }
   const waterLogs = dates.flatMap((date, dateIndex) =>
     Array.from(
       {
@@ -22,7 +39,7 @@ export async function seedDiary({ demoUser, today }: SeedContext): Promise<void>
       },
       (_, index) => ({
         date,
-        ml: GLASS_ML,
+        ml: GLASS_ML.metric,
         createdAt: formatInstant(Date.parse(`${date}T07:30`) + index * 1.5 * HOUR_MS),
       }),
     ),

@@ -22,6 +22,8 @@ test.each([
       pear: 'pear',
       rice: 'rice-boiled',
       butter: 'butter',
+      peppers: 'bell-pepper',
+      филе: 'chicken-breast-cooked',
       сыр: 'cheese',
       гречка: 'buckwheat-boiled',
     },

@@ -14,6 +14,7 @@ test.each([
   ['1 cup (130 g) flour', 'flour', 130],
   ['1 stick unsalted butter', 'butter', 113],
   ['3 garlic cloves, minced', 'garlic', 9],
+  ['Яйцо С1 — 2 шт.', 'egg', 100],
   ['1 bunch coriander', 'cilantro', 50],
   ['250 g fresh tagliatelle', 'fresh-pasta', 250],
   ['Juice of 1 lemon', 'lemon-juice', 47],

@@ -21,6 +21,7 @@ const SCORE_WEIGHTS = {
   leadingWord: 6,
   primaryName: 3,
   interfaceLanguage: 2,
+  usualMeaning: 45,
   /** Multiplied by log2(1 + usage count). */
   usage: 16,
   maxUsage: 90,
@@ -29,6 +30,13 @@ const SCORE_WEIGHTS = {
   reference: -45,
   unmatchedTokens: -45,
 };
+
+/** What a query usually means where its words alone favor another food. */
+const USUAL_MEANINGS = new Map([
+  ['peppers', 'bell pepper'],
+  ['перцы', 'перец болгарский'],
+  ['филе', 'куриное филе'],
+]);
 
 interface RankingOptions {
   language: Language;
@@ -160,5 +168,11 @@ function scoreBestInterpretation(
 /** Returns the indexes of the foods that match `query`, best first. */
 export function rankFoods(header: CatalogHeader, query: string, options: RankingOptions): number[] {
   const result = scoreBestInterpretation(header, query.slice(0, MAX_QUERY_LENGTH), options);
-  return selectTopFoods(result.scoresByFoodIndex, options.limit);
+  const scores = result.scoresByFoodIndex;
+  const usualMeaning = USUAL_MEANINGS.get(query.trim().toLowerCase());
+  if (usualMeaning) {
+    for (const foodIndex of rankFoods(header, usualMeaning, { ...options, limit: 1 }))
+      scores.set(foodIndex, (scores.get(foodIndex) ?? 0) + SCORE_WEIGHTS.usualMeaning);
+  }
+  return selectTopFoods(scores, options.limit);
 }

@@ -12,11 +12,21 @@ export const MEAL_SHARES: Record<Meal, number> = {
   snack: 0.1,
 };
 
+const MEAL_END_HOURS: Record<Meal, number> = { breakfast: 11, lunch: 16, dinner: 22, snack: 24 };
+
+/** Drops the meals whose time has passed at `hour`, except the last one of the day. */
+export function listRemainingMeals<Item extends { meal: Meal }>(
+  items: readonly Item[],
+  hour: number,
+): Item[] {
+  return items.filter((item) => hour < MEAL_END_HOURS[item.meal] || item === items.at(-1));
+}
+
 /** Returns the default meal for `timeMs` in the time zone of the device. */
 export function getDefaultMeal(timeMs: number): Meal {
   const hour = new Date(timeMs).getHours();
-  if (hour >= 4 && hour < 11) return 'breakfast';
-  if (hour >= 11 && hour < 16) return 'lunch';
-  if (hour >= 17 && hour < 22) return 'dinner';
+  if (hour >= 4 && hour < MEAL_END_HOURS.breakfast) return 'breakfast';
+  if (hour >= 11 && hour < MEAL_END_HOURS.lunch) return 'lunch';
+  if (hour >= 17 && hour < MEAL_END_HOURS.dinner) return 'dinner';
   return 'snack';
 }

@@ -12,6 +12,7 @@ function createCheckIn({
   weightKg = 70,
   overrides = {},
   lastCheckInDate = null,
+  loggedDayCount = dates.length,
   ...profileFields
 }) {
   const profile = { ...SAMPLE_PROFILE, ...profileFields };
@@ -19,7 +20,7 @@ function createCheckIn({
     today: '2026-03-29',
     profile,
     targets: { overrides, values: computeTargets(profile, 2026, overrides) },
-    days: dates.map((date) => ({ date, kcal: intakeKcal })),
+    days: dates.slice(-loggedDayCount).map((date) => ({ date, kcal: intakeKcal })),
     weights: dates.map((date) => ({ date, weightKg })),
     lastCheckInDate,
   });
@@ -65,6 +66,12 @@ test('without an estimate, a changed weight proposes the formula and keeps the o
     targets: computeTargets({ ...SAMPLE_PROFILE, weightKg: 66 }, 2026, overrides),
   });
   expect(createCheckIn({ intakeKcal: 0, weightKg: 69.5 }).isDue).toBe(false);
+});
+
+test('the first check-in is due a week after the first logged day', () => {
+  const inputs = { intakeKcal: 2100, weightKg: 66 };
+  expect(createCheckIn({ ...inputs, loggedDayCount: 6 }).isDue).toBe(false);
+  expect(createCheckIn({ ...inputs, loggedDayCount: 7 }).isDue).toBe(true);
 });
 
 test('the next check-in is due 7 days after the last', () => {

@@ -36,7 +36,7 @@ export interface TargetProposal {
 }
 
 export interface CheckIn extends ExpenditureAnalysis {
-  /** True when there is a result and the last check-in is at least a week old. */
+  /** True when there is a result, and both the diary and the last check-in are a week old. */
   isDue: boolean;
   /** Null once a week has passed since the last check-in. */
   nextDate: LocalDate | null;
@@ -92,12 +92,13 @@ export function buildCheckIn({
   const overrides = applyKcalOverride(targets.overrides, measuredKcal);
   const dueDate = lastCheckInDate && addDays(lastCheckInDate, CHECK_IN_INTERVAL_DAY_COUNT);
   const nextDate = dueDate && dueDate > today ? dueDate : null;
+  const hasFullWeek = days.some(({ date }) => date <= addDays(today, -CHECK_IN_INTERVAL_DAY_COUNT));
   return {
     evidence,
     estimate,
     adjustmentKcal,
     nextDate,
-    isDue: nextDate === null && (estimate !== null || hasChange),
+    isDue: nextDate === null && hasFullWeek && (estimate !== null || hasChange),
     current: { weightKg: profile.weightKg, targets: targets.values },
     proposal: hasChange
       ? {

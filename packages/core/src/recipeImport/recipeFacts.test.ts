@@ -37,3 +37,12 @@ test.each([
 ])('"%s" is not the number of servings', (line) => {
   expect(findRecipeFacts([line, 'Serves 4']).servings).toBe(4);
 });
+
+test.each([
+  ['На 6 порций, 50 минут', 50],
+  ['Serves 6 | 1 hr 10 min', 70],
+  ['1,5 часа · 6 порций', 90],
+  ['Serves 6, bake 20 minutes', null],
+])('"%s" gives 6 servings and %s minutes', (line, minutes) => {
+  expect(findRecipeFacts([line, '10 minutes'])).toEqual({ servings: 6, minutes });
+});

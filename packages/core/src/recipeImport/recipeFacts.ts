@@ -24,6 +24,8 @@ const PARTIAL_TIME = new RegExp(
   String.raw`(?:(?:prep(?:aration)?|cook(?:ing)?|baking|active|rest(?:ing)?|chill(?:ing)?)(?: time|:)|prep|(?:время )?(?:подготовк[аи]|готовка|приготовление:))${SEPARATOR}${DURATION}`,
   'giu',
 );
+/** An unlabelled duration that fills one segment of a line, as in "Serves 4, 50 minutes". */
+const BARE_TIME = new RegExp(String.raw`(?:^|[,;|·•] ?)${DURATION}(?=$|[,;|·•])`, 'giu');
 const SERVINGS = new RegExp(
   String.raw`(?:serves|servings?|yields?|makes|portions?|(?:количество |кол-во )?порци[ийя])${SEPARATOR}(?:about )?${COUNT}(?: \p{L}+$| servings| people)?` +
     String.raw`|(?:(?:for|на|выход:?) )?${COUNT} (?:servings?|portions?|people|persons?|порци[а-я]+|персон[а-я]*|человека?)`,
@@ -79,7 +81,8 @@ export function isFactLine(line: string): boolean {
     (text, pattern) => text.replace(pattern, ''),
     line,
   );
-  return remainder !== line && !/\p{L}{3}/u.test(remainder.replace(/kcal|calories|ккал/gi, ''));
+  const otherText = remainder.replace(BARE_TIME, '').replace(/kcal|calories|ккал/gi, '');
+  return remainder !== line && !/\p{L}{3}/u.test(otherText);
 }
 
 /** Reads the servings and the total time from the short lines of a source. */
@@ -101,6 +104,7 @@ export function findRecipeFacts(lines: readonly string[]): {
     minutes:
       listDurations(TOTAL_TIME)[0] ||
       sumBy(listDurations(PARTIAL_TIME), (minutes) => minutes) ||
+      listDurations(BARE_TIME)[0] ||
       null,
   };
 }

@@ -4,7 +4,7 @@ import type { Food } from '../foods/food';
 import { parseIngredientLine } from '../parsing/parseIngredientLine';
 import type { LighteningReview } from './modelTasks';
 import { ingredientLineSchema, type RecipeContent, type RecipeIngredient } from './recipe';
-import { computeSavedKcal, type IngredientChange } from './recipeChanges';
+import { computeSavedKcal, REPLACEMENT_LABELS, type IngredientChange } from './recipeChanges';
 import { scaleIngredient } from './scaleIngredient';
 import { SUBSTITUTION_RULES } from './substitutionRules';
 import { createWeighedIngredient } from './weighedIngredient';
@@ -20,8 +20,6 @@ const MIN_DOUGH_REDUCTION_FACTOR = 0.75;
 const MIN_DOUGH_FLOUR_SHARE = 0.15;
 /** The mass that a model may propose, relative to the original ingredient. */
 const MODEL_MASS_RATIO_RANGE = { min: 0.25, max: 3 };
-/** The steps still name the original ingredient, so the new line refers to it. */
-const REPLACEMENT_LABELS = { en: 'replaces', ru: 'в оригинале:' };
 
 function isDough({ ingredients }: RecipeContent): boolean {
   const flourGrams = sumBy(ingredients, ({ food, grams }) =>

@@ -3,6 +3,13 @@ import { nameSchema } from '../common/language';
 import { recipeIngredientSchema, type RecipeContent, type RecipeIngredient } from './recipe';
 
 const TITLE_SUFFIXES = { en: ' (lighter)', ru: ' (лёгкая версия)' };
+/** The steps still name the original ingredient, so the new line refers to it. */
+export const REPLACEMENT_LABELS = { en: 'replaces', ru: 'в оригинале:' };
+const REPLACEMENT_NOTE = new RegExp(` \\((${Object.values(REPLACEMENT_LABELS).join('|')}) .*\\)$`);
+
+export function removeReplacementNote(line: string): string {
+  return line.replace(REPLACEMENT_NOTE, '');
+}
 
 /** The replacement of the ingredient at `index`. */
 export const ingredientChangeSchema = z.object({

@@ -15,6 +15,11 @@ const MAX_BUNCH_GRAMS = 300;
 const MAX_STALK_GRAMS = 100;
 /** A tenth of an onion more does not call for another onion. */
 const COUNT_TOLERANCE = 0.1;
+/** A mass or volume above `minCount` rounds up to a multiple of `step`. */
+const ROUNDING_STEPS = [
+  { minCount: 1000, step: 100 },
+  { minCount: 500, step: 50 },
+];
 const EDITABLE_MEASURES: readonly UnitKey[] = ['piece', 'g', 'ml', 'package'];
 const LIQUID_NAME_PATTERN =
   /(?<! in | with )(milk|kefir|ryazhenka|(?<!sour |ice )cream|oil|vinegar|juice|broth|stock|wine|water|(soy|fish) sauce)(,|\s[\d(]|$)/i;
@@ -63,7 +68,7 @@ export function findPurchaseUnit(food: CatalogFood | undefined, grams: number): 
 
 function roundUpCount(key: UnitKey, count: number): number {
   if (key !== 'g' && key !== 'ml') return Math.max(1, Math.ceil(count - COUNT_TOLERANCE));
-  const step = count > 500 ? 50 : 5;
+  const step = ROUNDING_STEPS.find(({ minCount }) => count > minCount)?.step ?? 5;
   return Math.max(step, Math.ceil(Math.round(count) / step) * step);
 }
 

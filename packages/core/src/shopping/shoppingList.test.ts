@@ -48,7 +48,7 @@ test.each([
   [['200 g xyzzy', '1 cup xyzzy'], 'Xyzzy: 200 g + 1 cup'],
   [['2 slices rye bread', '1 cup rye bread'], 'Rye bread: 2 slice + 1 cup'],
   [['1 l milk', '500 мл молока'], expect.stringMatching(/^Milk.*: 1500 ml$/)],
-  [['1 kg xyzzy', '250 g Xyzzy'], 'Xyzzy: 1250 g'],
+  [['1 kg xyzzy', '200 g Xyzzy'], 'Xyzzy: 1200 g'],
 ])('%j merge into one row, from recipes and when typed', (lines, expectedRow) => {
   expect(listRows(lines.map((line) => createSource(line, [line])))).toEqual([expectedRow]);
   expect(listRows(createTypedSources(lines.join(', ')))).toEqual([expectedRow]);
@@ -56,6 +56,7 @@ test.each([
 
 test.each([
   ['300 g eggs', /^Egg: 6 piece$/],
+  ['5620 g potatoes', /^Potato: 5700 g$/],
   ['1/2 onion', /^Onion: 1 piece$/],
   ['3 cloves garlic', /^Garlic: 1 head$/],
   ['400 g broccoli', /^Broccoli: 1 head$/],
@@ -133,4 +134,16 @@ test('an edited amount holds in any unit and still follows its source', () => {
   expect(
     listRows(sources, overrideAmount(item, { measure: 'package', quantity: 1, unit: null })),
   ).toEqual(['Onion: 1 package']);
+});
+
+test.each([
+  ['корм для кота 2 кг', 'Корм для кота', 'other'],
+  ['зубная паста', 'Зубная паста', 'other'],
+  ['coffee filters', 'Coffee filters', 'other'],
+  ['hand cream', 'Hand cream', 'other'],
+  ['яйца С1 10 шт', 'Egg', 'dairy'],
+])('the typed item "%s" is listed as "%s" under %s', (text, name, aisle) => {
+  expect(listItems(createTypedSources(text))).toMatchObject([
+    { product: { name: { en: name } }, aisle },
+  ]);
 });

@@ -15,6 +15,10 @@ import { findPurchasedFood, getProductKey, isDefaultStaple } from './products';
 import { findPurchaseUnit, roundUpAmount, type ListAmount } from './purchaseAmounts';
 import type { Product, ProductSettings, ShoppingMark, ShoppingSource } from './shoppingRecords';
 
+/** Household goods whose names mention a food, such as "hand cream" and "зубная паста". */
+const NON_FOOD_PATTERN =
+  /\b(hand|face|body|shaving|motor|soap|shampoo|filters|cats?|dog food)\b|зубн|корм\s|бумаг|мыло|шампун|фильтр/i;
+
 export interface ShoppingRecords {
   sources: readonly ShoppingSource[];
   marks: readonly ShoppingMark[];
@@ -63,6 +67,7 @@ function sumAmounts(
 
 /** "Sourdough bread from the market" goes where bread is. */
 function guessAisle({ name }: Product, catalog: Catalog): Aisle {
+  if (NON_FOOD_PATTERN.test(name.en)) return 'other';
   const [food] = findMentions(listStems(name.en), catalog).flatMap((mention) => mention.food ?? []);
   return (food && findPurchasedFood(food.id, catalog))?.aisle ?? 'other';
 }

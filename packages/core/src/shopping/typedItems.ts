@@ -9,17 +9,20 @@ import type { Product, SourceContent } from './shoppingRecords';
 const MAX_TYPED_TEXT_LENGTH = 4000;
 const CANDIDATE_COUNT = 5;
 
-function getNameKey(name: string): string {
-  return tokenizeText(name).map(stemWord).sort().join(' ');
+/** Word order matters only in a plain English name: "coffee filters" is not "filter coffee". */
+function isSameName(text: string, name: string): boolean {
+  const [textKey, nameKey] = [text, name]
+    .map((phrase) => tokenizeText(phrase).map(stemWord))
+    .map((stems) => (/[а-я,]/i.test(name) ? stems.sort() : stems).join(' '));
+  return textKey === nameKey;
 }
 
 /** Finds the food that has `text` as a name or synonym, in any inflection and with no other word. */
 function findNamedProduct(text: string, catalog: Catalog): Product | null {
   const language = /[а-яё]/i.test(text) ? 'ru' : 'en';
-  const key = getNameKey(text);
   for (const food of catalog.searchFoods(text, { language, limit: CANDIDATE_COUNT })) {
-    const name = [food.name[language], ...food.synonyms[language]].find(
-      (candidate) => getNameKey(candidate) === key,
+    const name = [food.name[language], ...food.synonyms[language]].find((candidate) =>
+      isSameName(text, candidate),
     );
     if (!name) continue;
     const product = createFoodProduct(findPurchasedFood(food.id, catalog) ?? food);
@@ -35,6 +38,11 @@ export function createTypedProduct(name: string, catalog: Catalog): Product {
   return findNamedProduct(name, catalog) ?? createNamedProduct(name);
 }
 
+/** A note that continues the name, as in "корм для кота", gets no comma. */
+function joinNote(text: string, name: string, note: string): string {
+  return text.includes(`${name} ${note}`) ? `${name} ${note}` : `${name}, ${note}`;
+}
+
 function parseTypedItem(text: string, catalog: Catalog): SourceContent {
   const { quantity, maxQuantity, unit: typedUnit, name, note } = parseIngredientLine(text);
   const count = maxQuantity ?? quantity;
@@ -43,7 +51,7 @@ function parseTypedItem(text: string, catalog: Catalog): SourceContent {
     const requirement = { product: createTypedProduct(text, catalog), measure: null, quantity: 1 };
     return { kind: 'manual', requirement, unit: null };
   }
-  const product = createTypedProduct(note ? `${name}, ${note}` : name, catalog);
+  const product = createTypedProduct(note ? joinNote(text, name, note) : name, catalog);
   const amount = normalizeQuantity(count, getUnitDefinition(typedUnit));
   const unit = findConversion(catalog.getFood(product.foodId ?? ''), amount.measure);
   const mass = unit && ({ measure: 'g', quantity: amount.quantity * unit.grams } as const);

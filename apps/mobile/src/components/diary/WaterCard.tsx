@@ -1,5 +1,4 @@
 import type { LocalDate } from '@tarelka/core/common/dates';
-import { GLASS_ML } from '@tarelka/core/diary/water';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,14 +18,14 @@ import { WaterSheet } from './WaterSheet';
 
 export function WaterCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
-  const { formatVolume } = useVolumeUnit();
+  const { glassMl, formatVolume } = useVolumeUnit();
   const totalMl = useWaterDay(date).data?.totalMl ?? 0;
   const targetMl = useTargets(date).data?.values.waterMl ?? 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function addGlass(): Promise<void> {
     void impactAsync(ImpactFeedbackStyle.Light);
-    return logWater(date, GLASS_ML);
+    return logWater(date, glassMl);
   }
 
   return (

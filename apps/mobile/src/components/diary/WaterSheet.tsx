@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { LocalDate } from '@tarelka/core/common/dates';
-import { GLASS_ML, WATER_RANGE_ML } from '@tarelka/core/diary/water';
+import { WATER_RANGE_ML } from '@tarelka/core/diary/water';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { createNumberFieldSchema } from '../../hooks/formSchemas';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVolumeUnit } from '../../hooks/useVolumeUnit';
+import { useUnitSystem } from '../../stores/profileStore';
 import { deleteRecordsWithUndo } from '../../stores/recordActions';
 import { logWater, useWaterDay } from '../../stores/waterStore';
 import { Button, IconButton } from '../ui/Button';
@@ -18,7 +19,8 @@ import { Row } from '../ui/Layout';
 import { ListGroup, ListRow } from '../ui/List';
 import { Sheet } from '../ui/Sheet';
 
-const PRESET_AMOUNTS_ML = [150, GLASS_ML, 330, 500];
+/** In milliliters and fluid ounces. */
+const PRESET_VOLUMES = { metric: [150, 250, 330, 500], imperial: [8, 12, 16, 20] };
 
 export function WaterSheet({
   date,
@@ -30,6 +32,7 @@ export function WaterSheet({
   const { t } = useTranslation(['diary', 'common']);
   const { formatTime } = useFormatters();
   const { symbol, mlPerUnit, formatVolume } = useVolumeUnit();
+  const presetsMl = PRESET_VOLUMES[useUnitSystem()].map((volume) => Math.round(volume * mlPerUnit));
   const logs = useWaterDay(date).data?.logs ?? [];
   const volumeRule = { min: WATER_RANGE_ML.min, max: Math.floor(WATER_RANGE_ML.max / mlPerUnit) };
   const { control, handleSubmit } = useForm({
@@ -50,7 +53,7 @@ export function WaterSheet({
   return (
     <Sheet title={t('common:nutrients.water')} onClose={onClose}>
       <Row isWrapping>
-        {PRESET_AMOUNTS_ML.map((ml) => (
+        {presetsMl.map((ml) => (
           <Chip key={ml} label={formatVolume(ml)} onPress={() => addWater.run(ml)} />
         ))}
       </Row>

@@ -3,17 +3,21 @@ import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsMealLogged } from '../../hooks/planning/useIsMealLogged';
+import { useToday } from '../../stores/clockStore';
+import { useDiaryDay } from '../../stores/diaryStore';
 import { usePlannedMeals } from '../../stores/planning/planStore';
 import { LoggableMealRow } from './LoggableMealRow';
 
 function UnloggedMealRow({ meal }: { meal: PlannedMeal }): ReactElement | null {
   const { t } = useTranslation('planning');
-  return useIsMealLogged(meal) === false ? (
+  const hasEntries = useDiaryDay(meal.date).data?.entries.some((entry) => entry.meal === meal.meal);
+  const isReplaced = meal.date < useToday() && hasEntries;
+  return useIsMealLogged(meal) === false && !isReplaced ? (
     <LoggableMealRow meal={meal} caption={t('planned')} />
   ) : null;
 }
 
-/** The meal planned for a section of the diary, until it is logged. */
+/** The meal planned for a section of the diary, until it or, on a past day, any food is logged. */
 export function PlannedMealRow({ section }: { section: DiarySection }): ReactElement | null {
   const meal = usePlannedMeals(section.date)?.find(
     (plannedMeal) => plannedMeal.meal === section.meal,

@@ -1,15 +1,11 @@
 import { WEEKDAYS, type Weekday } from '@tarelka/core/reminders/reminder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
-
-/** The weekend wraps as one group where seven touch targets do not fit in a row. */
-const DAY_GROUPS = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
 
 interface WeekdayPickerProps {
   days: readonly Weekday[];
@@ -19,38 +15,42 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElement {
   const { t } = useTranslation('reminders');
   const { colors } = useTheme();
+  // On a narrow phone the row extends into the screen's margins to keep full-size touch targets.
+  const spareWidth =
+    useWindowDimensions().width - 2 * spacing.lg - WEEKDAYS.length * MIN_TOUCH_SIZE;
   return (
-    <Row role="group" aria-label={t('days')} gap="xs" justify="center" isWrapping>
-      {DAY_GROUPS.map((groupDays) => (
-        <Row key={groupDays[0]} gap="xs">
-          {groupDays.map((day) => (
-            <Touchable
-              key={day}
-              role="checkbox"
-              aria-checked={days.includes(day)}
-              onPress={() =>
-                onChange(WEEKDAYS.filter((other) => days.includes(other) !== (other === day)))
-              }
-              style={[
-                styles.day,
-                { backgroundColor: days.includes(day) ? colors.accent : colors.control },
-              ]}
-            >
-              <AppText
-                variant="smallStrong"
-                color={days.includes(day) ? 'onFill' : 'secondary'}
-                maxFontSizeMultiplier={1.3}
-              >
-                {t(`weekdays.${day}`)}
-              </AppText>
-            </Touchable>
-          ))}
-        </Row>
+    <View
+      role="group"
+      aria-label={t('days')}
+      style={[styles.row, { marginHorizontal: Math.min(0, spareWidth / 2) }]}
+    >
+      {WEEKDAYS.map((day) => (
+        <Touchable
+          key={day}
+          role="checkbox"
+          aria-checked={days.includes(day)}
+          onPress={() =>
+            onChange(WEEKDAYS.filter((other) => days.includes(other) !== (other === day)))
+          }
+          style={[
+            styles.day,
+            { backgroundColor: days.includes(day) ? colors.accent : colors.control },
+          ]}
+        >
+          <AppText
+            variant="smallStrong"
+            color={days.includes(day) ? 'onFill' : 'secondary'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {t(`weekdays.${day}`)}
+          </AppText>
+        </Touchable>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
 });

@@ -1,12 +1,12 @@
 import type { LocalDate } from '@tarelka/core/common/dates';
 import type { DiaryEntry } from '@tarelka/core/diary/entry';
-import { GLASS_ML } from '@tarelka/core/diary/water';
 import { GAP_PERCENT, GAP_START_HOUR, type NutrientGap } from '@tarelka/core/review/gaps';
 import { findNutrientSources } from '@tarelka/core/review/nutrientReview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNutrientFormatter } from '../../hooks/review/useNutrientFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useVolumeUnit } from '../../hooks/useVolumeUnit';
 import { logWater } from '../../stores/waterStore';
 import { IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
@@ -26,6 +26,7 @@ export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): R
   const { t } = useTranslation(['review', 'common']);
   const { language, formatDate } = useFormatters();
   const formatAmount = useNutrientFormatter();
+  const { glassMl } = useVolumeUnit();
   const sugarGap = gaps.find(({ nutrient }) => nutrient === 'sugar');
   const shortfalls = gaps.filter((gap) => gap !== sugarGap);
 
@@ -80,8 +81,8 @@ export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): R
                       icon="add"
                       variant="secondary"
                       color="water"
-                      label={t('gaps.addWater', { volume: formatAmount('water', GLASS_ML) })}
-                      onPress={() => logWater(date, GLASS_ML)}
+                      label={t('gaps.addWater', { volume: formatAmount('water', glassMl) })}
+                      onPress={() => logWater(date, glassMl)}
                     />
                   )
                 }

@@ -4,7 +4,15 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../../constants/theme';
@@ -22,6 +30,10 @@ import { Notice } from './Notice';
 export const SheetContext = createContext(false);
 
 const ANIMATION = { duration: 200 };
+/** A browser scrolls `overflow: hidden` to a field that takes focus while the sheet slides in. */
+const CONTAINER_STYLE = Platform.select({
+  web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle,
+});
 
 interface SheetProps {
   title: string;
@@ -74,6 +86,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
           accessibilityLabel={null}
           enablePanDownToClose
           keyboardBlurBehavior="restore"
+          containerStyle={CONTAINER_STYLE}
           animationConfigs={ANIMATION}
           topInset={insets.top + spacing.xl}
           backgroundComponent={SheetBackground}

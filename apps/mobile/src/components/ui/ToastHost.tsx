@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     pointerEvents: 'box-none',
   },
-  message: { paddingVertical: spacing.sm },
+  message: { marginVertical: spacing.sm },
 });

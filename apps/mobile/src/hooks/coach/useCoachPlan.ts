@@ -3,10 +3,11 @@ import { createCoachItems } from '@tarelka/core/coach/coachItem';
 import { buildCoachPlan } from '@tarelka/core/coach/coachPlan';
 import { addDays, type LocalDate } from '@tarelka/core/common/dates';
 import { sumBy } from '@tarelka/core/common/numbers';
+import { listRemainingMeals } from '@tarelka/core/diary/meals';
 import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
 import { useMemo } from 'react';
 import type { DailySummary } from '../../services/health/dailySummary';
-import { useToday } from '../../stores/clockStore';
+import { useClockStore, useToday } from '../../stores/clockStore';
 import { useStoredCoachItems, type CoachPlan } from '../../stores/coach/coachStore';
 import type { QueryResult } from '../../stores/createQueryStore';
 import { useDailySummary } from '../../stores/health/summaryStore';
@@ -52,6 +53,7 @@ function buildContext(
 /** Today's stored plan, or else the one that the rules derive from the current data. */
 export function useCoachPlan(): QueryResult<CoachPlan> {
   const today = useToday();
+  const hour = useClockStore(({ minuteTimeMs }) => new Date(minuteTimeMs).getHours());
   const summary = useDailySummary(today);
   const storedItems = useStoredCoachItems(today);
   const plannedMeals = usePlannedMeals(today);
@@ -60,7 +62,8 @@ export function useCoachPlan(): QueryResult<CoachPlan> {
   const workouts = workoutBundle.data?.workouts;
   const data = useMemo(() => {
     if (!summary.data || !storedItems.data || !workouts) return undefined;
-    const context = buildContext(today, summary.data, plannedMeals ?? [], waterTargetMl);
+    const remainingMeals = listRemainingMeals(plannedMeals ?? [], hour);
+    const context = buildContext(today, summary.data, remainingMeals, waterTargetMl);
     return {
       context,
       items:
@@ -68,6 +71,6 @@ export function useCoachPlan(): QueryResult<CoachPlan> {
           ? storedItems.data
           : createCoachItems(today, buildCoachPlan(context, workouts)),
     };
-  }, [today, summary.data, storedItems.data, plannedMeals, waterTargetMl, workouts]);
+  }, [today, hour, summary.data, storedItems.data, plannedMeals, waterTargetMl, workouts]);
   return { ...([summary, workoutBundle].find(({ error }) => error) ?? storedItems), data };
 }

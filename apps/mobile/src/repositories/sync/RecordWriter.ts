@@ -45,8 +45,11 @@ interface FieldWrite {
   source?: RecordRow;
 }
 
-/** `all` stamps every given field, `default` only a new record, the others the fields that differ. */
-type WriteMode = 'all' | 'changed' | 'default' | 'generated';
+/**
+ * `all` stamps every field, `given` the fields of the write, `default` only a new record, and the
+ * others the fields that differ.
+ */
+type WriteMode = 'all' | 'given' | 'changed' | 'default' | 'generated';
 
 /** Writes synced records and their outbox entries in one SQLite transaction. */
 export class RecordWriter extends RecordReader {
@@ -97,6 +100,15 @@ export class RecordWriter extends RecordReader {
     return this.patchRecords(table, [id], patch);
   }
 
+  /** Writes every field of `patch`, so that an unchanged value also wins over earlier writes. */
+  restampFields<Table extends TableName>(
+    table: Table,
+    id: string,
+    patch: Partial<RecordValues<Table>>,
+  ): Promise<void> {
+    return this.patchRecords(table, [id], patch, 'given');
+  }
+
   deleteRecords(table: TableName, ids: readonly string[]): Promise<void> {
     return this.patchRecords(table, ids, { deleted: true });
   }
@@ -141,12 +153,13 @@ export class RecordWriter extends RecordReader {
     table: TableName,
     ids: readonly string[],
     values: Record<string, unknown>,
+    mode: WriteMode = 'changed',
   ): Promise<void> {
     const rows = await this.findRows(table, ids);
     await this.writeFields(
       table,
       rows.map(({ id, scopeId }) => ({ id, scopeId, values })),
-      'changed',
+      mode,
     );
   }
 
@@ -189,7 +202,8 @@ export class RecordWriter extends RecordReader {
         (field) =>
           mode === 'all' ||
           !storedRow ||
-          (field in write.values && !isDeepEqual(parsed.data[field], row.values[field])),
+          (field in write.values &&
+            (mode === 'given' || !isDeepEqual(parsed.data[field], row.values[field]))),
       );
       if (fields.length === 0) continue;
       const isDefault = !storedRow && (mode === 'default' || mode === 'generated');

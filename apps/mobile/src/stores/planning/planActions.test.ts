@@ -183,6 +183,24 @@ test.each([
   expect(await listSlots(device.records, MONDAY)).toHaveLength(28);
 });
 
+test('a dish locked offline survives a later generation on another device', async () => {
+  const slot = createDinnerSlot(MONDAY, 'borscht');
+  await savePlan([slot]);
+  const device = await openMemberDevice();
+  await device.records.runWrite((writer) => saveSlots(writer, [{ ...slot, isLocked: true }]));
+  clock.advanceTime(60_000);
+  await generatePlan(MONDAY);
+  await setMealServings(slot, 7);
+  await syncNow();
+  await device.syncRecords();
+  await syncNow();
+  expect(getSlot(await listSlots(records, MONDAY), slot)).toEqual({
+    ...slot,
+    isLocked: true,
+    servings: 7,
+  });
+});
+
 test('generating midweek keeps the meals of past days and replaces the rest on every device', async () => {
   await savePlan([MONDAY, THURSDAY].map((date) => createDinnerSlot(date, 'borscht')));
   setDate(THURSDAY);

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@tarelka/core/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
+import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startTestSession } from '../../../test/startTestSession';
@@ -14,7 +15,7 @@ import {
   readStreak,
 } from '../../repositories/progress/totalsRepository';
 import { listWeights } from '../../repositories/progress/weightRepository';
-import { saveTargetOverrides } from '../profileStore';
+import { createProfile, saveTargetOverrides, updateProfile } from '../profileStore';
 import { useToastStore } from '../toastStore';
 import { acceptProposal, keepTargets } from './checkInStore';
 import { logWeight } from './weightStore';
@@ -140,4 +141,13 @@ test('a new goal removes the kcal override of a check-in but not one that the us
   await saveTargetOverrides({ kcal: 1800 });
   await changeGoal('gain');
   expect((await readTargetState()).overrides).toEqual({ kcal: 1800 });
+});
+
+test('a weight entered in onboarding or in the profile is also a weigh-in', async () => {
+  await updateProfile({ goal: 'gain' });
+  expect(await readWeights()).toEqual([]);
+  await createProfile({ ...SAMPLE_PROFILE, weightKg: 71 });
+  expect(await readWeights()).toEqual([[today, 71]]);
+  await updateProfile({ weightKg: 68 });
+  expect(await readWeights()).toEqual([[today, 68]]);
 });

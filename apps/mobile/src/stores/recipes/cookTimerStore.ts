@@ -1,12 +1,13 @@
-import { SECOND_MS } from '@tarelka/core/common/clock';
+import { HOUR_MS, SECOND_MS } from '@tarelka/core/common/clock';
 import type { Recipe } from '@tarelka/core/recipes/recipe';
 import { create } from 'zustand';
 import { i18n } from '../../i18n';
+import { readLocalValue, writeLocalValue } from '../../repositories/localValues';
 import { getCurrentTime } from '../clockStore';
 import { requestNotificationPermission } from '../reminders/notificationStore';
 import { getServices } from '../servicesStore';
-import { observeSessions } from '../sessionStore';
-import { showToast } from '../toastStore';
+import { getSession, observeSessions, type Session } from '../sessionStore';
+import { showErrorToast, showToast } from '../toastStore';
 
 export interface CookTimer {
   id: string;
@@ -17,27 +18,65 @@ export interface CookTimer {
   endTimeMs: number;
 }
 
-/** Timers keep running after cook mode closes. */
-export const useCookTimerStore = create<{ timers: CookTimer[] }>(() => ({ timers: [] }));
+const TIMERS_KEY = 'cookTimers';
+/** A timer that ended longer ago than this is not restored. */
+const EXPIRED_TIMER_RETENTION_MS = HOUR_MS;
+
+/** Timers keep running after cook mode closes, and are restored after a restart. */
+export const useCookTimerStore = create<{ timers: CookTimer[]; isRestored: boolean }>(() => ({
+  timers: [],
+  isRestored: false,
+}));
 
 const timeouts = new Map<string, ReturnType<typeof setTimeout>>();
 
+function getAlarmText({ recipe, stepNumber }: CookTimer): { title: string; body: string } {
+  return {
+    title: i18n.t('recipes:cook.timerDone'),
+    body: i18n.t('recipes:cook.alarm', { title: recipe.title, number: stepNumber }),
+  };
+}
+
+function scheduleToast(timer: CookTimer): void {
+  const { title, body } = getAlarmText(timer);
+  const delayMs = timer.endTimeMs - getCurrentTime();
+  clearTimeout(timeouts.get(timer.id));
+  if (delayMs > 0)
+    timeouts.set(
+      timer.id,
+      setTimeout(() => showToast({ message: `${title}: ${body}` }), delayMs),
+    );
+}
+
+function saveTimers(timers: CookTimer[]): Promise<void> {
+  useCookTimerStore.setState({ timers });
+  return getSession().records.database.runTransaction((transaction) =>
+    writeLocalValue(transaction, TIMERS_KEY, timers),
+  );
+}
+
+async function restoreTimers({ records }: Session): Promise<void> {
+  const storedTimers = (await readLocalValue<CookTimer[]>(records.database, TIMERS_KEY)) ?? [];
+  const timers = storedTimers.filter(
+    ({ endTimeMs }) => endTimeMs > getCurrentTime() - EXPIRED_TIMER_RETENTION_MS,
+  );
+  useCookTimerStore.setState({ timers });
+  timers.forEach(scheduleToast);
+}
+
 /** The toast covers a denied notification permission, the alarm a suspended app. */
 async function scheduleTimer(timer: CookTimer): Promise<void> {
-  const { id, recipe, stepNumber, endTimeMs } = timer;
-  const title = i18n.t('recipes:cook.timerDone');
-  const body = i18n.t('recipes:cook.alarm', { title: recipe.title, number: stepNumber });
-  useCookTimerStore.setState(({ timers }) => ({
-    timers: [...new Map([...timers, timer].map((item) => [item.id, item])).values()],
-  }));
-  clearTimeout(timeouts.get(id));
-  timeouts.set(
-    id,
-    setTimeout(() => showToast({ message: `${title}: ${body}` }), endTimeMs - getCurrentTime()),
-  );
+  const { id, endTimeMs } = timer;
+  const { timers } = useCookTimerStore.getState();
+  scheduleToast(timer);
+  await saveTimers([...new Map([...timers, timer].map((item) => [item.id, item])).values()]);
   await requestNotificationPermission();
   if (useCookTimerStore.getState().timers.includes(timer))
-    await getServices().notifications.scheduleAlarm({ id, title, body, timeMs: endTimeMs });
+    await getServices().notifications.scheduleAlarm({
+      id,
+      ...getAlarmText(timer),
+      timeMs: endTimeMs,
+    });
 }
 
 /** Starts the timer, or restarts it if the step already has one of this duration. */
@@ -48,7 +87,7 @@ export function startCookTimer(
 ): Promise<void> {
   return scheduleTimer({
     id: ['cook', recipe.id, stepNumber, durationSeconds].join('/'),
-    recipe,
+    recipe: { id: recipe.id, title: recipe.title },
     stepNumber,
     durationSeconds,
     endTimeMs: getCurrentTime() + durationSeconds * SECOND_MS,
@@ -62,15 +101,23 @@ export function extendCookTimer(timer: CookTimer, extensionMs: number): Promise<
   });
 }
 
-export function stopCookTimer(id: string): Promise<void> {
+function cancelAlerts(id: string): Promise<void> {
   clearTimeout(timeouts.get(id));
   timeouts.delete(id);
-  useCookTimerStore.setState(({ timers }) => ({
-    timers: timers.filter((timer) => timer.id !== id),
-  }));
   return getServices().notifications.cancelAlarm(id);
 }
 
-observeSessions(() => () => {
-  for (const id of timeouts.keys()) void stopCookTimer(id);
+export async function stopCookTimer(id: string): Promise<void> {
+  const timers = useCookTimerStore.getState().timers.filter((timer) => timer.id !== id);
+  await Promise.all([saveTimers(timers), cancelAlerts(id)]);
+}
+
+observeSessions((session) => {
+  void restoreTimers(session)
+    .catch(showErrorToast)
+    .then(() => useCookTimerStore.setState({ isRestored: true }));
+  return () => {
+    for (const { id } of useCookTimerStore.getState().timers) void cancelAlerts(id);
+    useCookTimerStore.setState({ timers: [], isRestored: false });
+  };
 });

@@ -7,6 +7,7 @@ import { startTestSession } from '../../../test/startTestSession';
 import { listEntries } from '../../repositories/diaryRepository';
 import { usePaywallStore } from '../premium/paywallStore';
 import { syncNow } from '../syncStore';
+import { useSessionStore } from '../sessionStore';
 import { useToastStore } from '../toastStore';
 import {
   extendCookTimer,
@@ -115,4 +116,14 @@ test('a cook timer keeps one system alarm in step with its end time', async () =
   ]);
   await stopCookTimer(timer.id);
   expect([alarms.size, useCookTimerStore.getState().timers]).toEqual([0, []]);
+});
+
+test('a cook timer is restored when the account opens again', async () => {
+  const { session } = await signIn();
+  await startCookTimer({ id: 'borscht', title: 'Borscht' }, 2, 300);
+  const { timers } = useCookTimerStore.getState();
+  useSessionStore.setState({ session: null });
+  expect(useCookTimerStore.getState().timers).toEqual([]);
+  useSessionStore.setState({ session });
+  await expect.poll(useCookTimerStore.getState).toEqual({ timers, isRestored: true });
 });

@@ -3,6 +3,7 @@ import { requestWidgetUpdate } from 'react-native-android-widget';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { openOfflineAccount } from '../../../test/openOfflineAccount';
 import { listWaterLogs } from '../../repositories/diaryRepository';
+import { patchProfile } from '../../repositories/profileRepository';
 import { deleteCredentials } from '../../services/session/accountStorage';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { removeAccountFromDevice, restoreSession } from '../../stores/sessionActions';
@@ -108,4 +109,13 @@ test('the running app redraws the widgets after a write and after signing out', 
   await removeAccountFromDevice(getSession());
   await expect.poll(() => textsByWidget.WaterWidget).toEqual(SIGNED_OUT_TEXTS);
   expect(services.databaseDriver.databases.size).toBe(0);
+});
+
+test('a glass is 8 fl oz in imperial units', async () => {
+  await records.runWrite((writer) => patchProfile(writer, { unitSystem: 'imperial' }, TODAY));
+  await tapWaterButton();
+  await tapWaterButton();
+  expect(textsByWidget.WaterWidget.join('|').replace(/\s/g, ' ')).toBe(
+    '16 fl oz|of 71 fl oz|+8 fl oz',
+  );
 });

@@ -90,7 +90,10 @@ export async function refreshIosWidgets(
   publishTimeline(widgets.calories, (totals) => [buildCalorieContent(totals, language)]);
   publishTimeline(widgets.water, (totals) =>
     Array.from({ length: MAX_DAILY_TAP_COUNT + 1 }, (_, tapCount) =>
-      buildWaterContent({ ...totals, waterMl: totals.waterMl + tapCount * GLASS_ML }, language),
+      buildWaterContent(
+        { ...totals, waterMl: totals.waterMl + tapCount * GLASS_ML[totals.unitSystem] },
+        language,
+      ),
     ),
   );
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { getPreferenceKey } from '@tarelka/core/household/foodTerms';
 import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY } from '@tarelka/core/household/settings';
+import { getMarkKey } from '@tarelka/core/shopping/listLines';
+import { getProductKey } from '@tarelka/core/shopping/products';
 import { deriveCopyId, deriveRecordId } from '@tarelka/core/sync/registry';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
@@ -56,9 +58,48 @@ function listPersonalCopies(
     });
 }
 
+/** Typed items with their marks, and the staples and aisles that `targetId` has not set itself. */
+async function listShoppingCopies(
+  transaction: Transaction,
+  context: ServerContext,
+  sourceId: string,
+  targetId: string,
+): Promise<RecordWrite[]> {
+  const writes: RecordWrite[] = [];
+  for (const { id, values } of await listRecords(transaction, context, 'shoppingSources', sourceId))
+    if (values.content.kind === 'manual')
+      writes.push({ table: 'shoppingSources', scopeId: targetId, id, values });
+
+  const typedSourceIds = new Set(writes.map(({ id }) => id));
+  for (const { values } of await listRecords(transaction, context, 'shoppingMarks', sourceId)) {
+    if (!typedSourceIds.has(values.sourceId)) continue;
+    const id = deriveRecordId(targetId, 'shoppingMarks', getMarkKey(values));
+    writes.push({ table: 'shoppingMarks', scopeId: targetId, id, values });
+  }
+
+  const targetProducts = await listRecords(transaction, context, 'shoppingProducts', targetId);
+  const targetValuesById = new Map(targetProducts.map(({ id, values }) => [id, values]));
+  for (const { values } of await listRecords(transaction, context, 'shoppingProducts', sourceId)) {
+    const id = deriveRecordId(targetId, 'shoppingProducts', getProductKey(values.product));
+    const targetValues = targetValuesById.get(id);
+    writes.push({
+      table: 'shoppingProducts',
+      scopeId: targetId,
+      id,
+      values: {
+        product: values.product,
+        isStaple: targetValues?.isStaple ?? values.isStaple,
+        aisle: targetValues?.aisle ?? values.aisle,
+      },
+    });
+  }
+  return writes;
+}
+
 /**
- * Writes what a member takes to another household: the avoid list, and either the whole family
- * collection (the last member) or personal copies of their own family recipes.
+ * Writes what a member takes to another household. Everyone takes the avoid list. The last member
+ * also takes the likes, family recipes, staples and typed items; any other gets personal copies of
+ * their own family recipes.
  */
 export async function transferRecords(
   transaction: Transaction,
@@ -69,8 +110,12 @@ export async function transferRecords(
   const writes: RecordWrite[] = [];
 
   for (const { values } of await listRecords(transaction, context, 'foodPreferences', sourceId)) {
-    if (values.kind !== 'avoid') continue;
-    const id = deriveRecordId(targetId, 'foodPreferences', getPreferenceKey('avoid', values.term));
+    if (values.kind !== 'avoid' && !isLastMember) continue;
+    const id = deriveRecordId(
+      targetId,
+      'foodPreferences',
+      getPreferenceKey(values.kind, values.term),
+    );
     writes.push({ table: 'foodPreferences', scopeId: targetId, id, values });
   }
 
@@ -78,6 +123,7 @@ export async function transferRecords(
   if (isLastMember) {
     for (const { id, values } of familyRecipes)
       writes.push({ table: 'recipes', scopeId: targetId, id, values });
+    writes.push(...(await listShoppingCopies(transaction, context, sourceId, targetId)));
   } else {
     const personalRecipes = await listRecords(transaction, context, 'recipes', member.id);
     writes.push(...listPersonalCopies(member.id, familyRecipes, personalRecipes));

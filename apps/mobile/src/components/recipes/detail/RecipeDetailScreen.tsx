@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useAvoidedIngredient } from '../../../hooks/planning/useAvoidedIngredient';
 import { useServingsParameter } from '../../../hooks/recipes/useServingsParameter';
 import { RecipeVideo } from '../../recipeImport/RecipeVideo';
 import { Button, IconButton } from '../../ui/Button';
@@ -10,6 +11,7 @@ import { Section } from '../../ui/Card';
 import { Tag } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
 import { ListGroup, ListRow } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
 import { RecipeNutritionCard } from '../RecipeNutritionCard';
@@ -23,7 +25,8 @@ import { ShareSheet } from './ShareSheet';
 const SHEETS = { log: LogRecipeSheet, share: ShareSheet, menu: RecipeMenu };
 
 export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement {
-  const { t } = useTranslation('recipes');
+  const { t } = useTranslation(['recipes', 'planning']);
+  const avoidedIngredient = useAvoidedIngredient()?.(recipe);
   const [servings = recipe.servings, setServings] = useState(useServingsParameter());
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const OpenSheet = sheetName && SHEETS[sheetName];
@@ -71,6 +74,12 @@ export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement
           <Tag icon="people-outline" color="accent" label={t('detail.familyRecipe')} />
         )}
       </RecipeHeading>
+      {avoidedIngredient !== undefined && (
+        <Notice
+          tone="warning"
+          message={t('planning:pick.avoided', { ingredient: avoidedIngredient })}
+        />
+      )}
       <RecipeShortcuts recipeId={id} servings={servings} />
       <RecipeNutritionCard
         recipe={recipe}

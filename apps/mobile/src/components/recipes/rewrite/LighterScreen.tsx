@@ -3,6 +3,7 @@ import type { Recipe } from '@tarelka/core/recipes/recipe';
 import {
   computeSavedKcal,
   createLighterContent,
+  removeReplacementNote,
   type IngredientChange,
 } from '@tarelka/core/recipes/recipeChanges';
 import { useState, type ReactElement } from 'react';
@@ -43,7 +44,7 @@ function ChangeReview({
           {changes.map((change) => (
             <SwitchRow
               key={change.index}
-              title={bindQuantitiesToUnits(change.ingredient.line)}
+              title={bindQuantitiesToUnits(removeReplacementNote(change.ingredient.line))}
               subtitle={[
                 bindQuantitiesToUnits(
                   t('lighten.replaces', { line: recipe.ingredients[change.index]?.line }),
