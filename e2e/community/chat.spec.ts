@@ -86,8 +86,9 @@ test('an invite link opens a private group, whose history loads while scrolling,
   await expect(getItem(page, 'message', 'Message 44.')).toBeInViewport();
   await page.getByTestId('message-list').hover();
   await expect
-    .poll(() =>
-      page.mouse.wheel(0, -3000).then(() => getItem(page, 'message', 'Message 0.').count()),
+    .poll(
+      () => page.mouse.wheel(0, -3000).then(() => getItem(page, 'message', 'Message 0.').count()),
+      { intervals: [100] },
     )
     .toBe(1);
 

@@ -4,7 +4,7 @@ import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createMembers, createSamplePost } from '@tarelka/dev-server/sampleCommunity';
 import { userBadges } from '@tarelka/server/modules/rewards/tables';
 import { chooseGalleryPhoto } from '../capture/captureSupport';
-import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
+import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { getItem } from './communityActions';
 
@@ -77,18 +77,25 @@ test('a posted recipe is liked, saved, copied and discussed, and its author can 
   await getButton(nina, /community/i).click();
   await getButton(nina, 'Post').click();
   await expect(getVisibleText(nina, 'Posted to the feed')).toBeVisible();
-  await nina.goto('/community/profile');
+  await getButton(nina, 'Back').click();
+  await openTab(nina, 'Community');
+  await getButton(nina, 'Your posts').click();
+  await getButton(nina, /^Edit name/).click();
   await getButton(nina, 'Choose a photo').click();
   await chooseGalleryPhoto(getButton(nina, /gallery/));
   await getButton(nina, 'Remove photo').waitFor();
   await getButton(nina, 'Save').click();
+  await getButton(nina, /^Edit name/).waitFor();
+  await getButton(nina, 'Back').click();
+  await openTab(nina, 'Home');
   await expect(getButton(nina, 'Settings').locator('img')).toBeAttached();
-  await nina.getByRole('tab', { name: 'Community' }).click();
+  await openTab(nina, 'Community');
 
   const oleg = await openApp({ user: reader, path: '/community' });
   const post = getItem(oleg, 'post', 'Maple granola');
   await expect(post.locator('img')).toHaveJSProperty('naturalWidth', 512);
   await expect(post.getByTestId('badge-sprout')).toBeVisible();
+  for (const name of ['Saved', 'All']) await oleg.getByRole('radio', { name }).click();
   for (const name of ['Like', 'Encourage', 'Save post'])
     await post.getByRole('checkbox', { name }).click();
   await getButton(post, 'Comments').click();
@@ -103,14 +110,11 @@ test('a posted recipe is liked, saved, copied and discussed, and its author can 
   await getButton(nina, 'Send').click();
   await expect(getItem(oleg, 'comment', 'Oleg, it does')).toBeVisible();
 
-  await post.getByTestId('recipe-card').click();
-  await getButton(oleg, 'Save to my recipes').click();
-  await expect(oleg).toHaveURL(/\/recipes\/[\w-]{36}$/);
-  await oleg.goto('/community');
+  await getButton(oleg, 'Back').click();
   await post.hover();
   await expect
     .poll(
-      () => oleg.mouse.wheel(0, 600).then(() => getItem(oleg, 'post', 'Older post 0.').count()),
+      () => oleg.mouse.wheel(0, 2000).then(() => getItem(oleg, 'post', 'Older post 0.').count()),
       { intervals: [100] },
     )
     .toBe(1);
@@ -121,5 +125,7 @@ test('a posted recipe is liked, saved, copied and discussed, and its author can 
   await getButton(oleg, /Block Nina/).click();
   await expect(post).toHaveCount(0);
   await getButton(oleg, 'Undo').click();
-  await expect(post).toHaveCount(1);
+  await post.getByTestId('recipe-card').click();
+  await getButton(oleg, 'Save to my recipes').click();
+  await expect(oleg).toHaveURL(/\/recipes\/[\w-]{36}$/);
 });

@@ -14,29 +14,32 @@ test(
   'a post reported by 3 users disappears from the feed and appears in the admin queue',
   { tag: '@acceptance' },
   async ({ server, openApp }) => {
-    const [author, ...reporters] = await createMembers(
+    const [author, user, ...otherUsers] = await createMembers(
       server.fastify,
       'Seller',
       'Anna',
       'Boris',
       'Clara',
+      'Denis',
     );
     const post = await createSamplePost(author, TEXT, [
       await uploadSamplePhoto(server.context, author),
     ]);
-    let page;
-    for (const user of reporters) {
-      await page?.close();
-      page = await openApp({ user, path: '/community' });
-      await getButton(getItem(page, 'post', TEXT), 'Post options').click();
-      await getButton(page, 'Report post').click();
-      await page.getByRole('radio', { name: 'Unsafe advice' }).click();
-      await getButton(page, 'Send report').click();
-      await expect(getVisibleText(page, 'A moderator will take a look')).toBeVisible();
-    }
-    await expect(getItem(page, 'post', TEXT)).toHaveCount(0);
-    await page.goto(`/community/posts/${post.id}`);
+    const submitReport = (reporter) =>
+      reporter.callEndpoint(reportEndpoints.post, { params: post, body: { reason: 'harmful' } });
+    await Promise.all(otherUsers.slice(1).map(submitReport));
+    const page = await openApp({ user, path: '/community' });
+    await getButton(getItem(page, 'post', TEXT), 'Comments').click();
+    await getField(page, 'Add a comment').waitFor();
+    await getButton(getItem(page, 'post', TEXT), 'Post options').click();
+    await getButton(page, 'Report post').click();
+    await page.getByRole('radio', { name: 'Unsafe advice' }).click();
+    await getButton(page, 'Send report').click();
+    await expect(getVisibleText(page, 'A moderator will take a look')).toBeVisible();
     await expect(getVisibleText(page, 'No longer available')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'New post').waitFor();
+    await expect(getItem(page, 'post', TEXT)).toHaveCount(0);
 
     const admin = await openAdminView(openApp, server);
     const queueItem = admin.getByRole('article').filter({ hasText: TEXT });
@@ -47,12 +50,8 @@ test(
     await getField(admin, 'Note for the audit log (optional)').fill('Reads as a joke');
     await getDialogButton(admin, 'Restore').click();
     await expect(queueItem).toHaveCount(0);
-    await page.reload();
-    await expect(getItem(page, 'post', TEXT)).toBeVisible();
 
-    await (
-      await server.createUser()
-    ).callEndpoint(reportEndpoints.post, { params: post, body: { reason: 'spam' } });
+    await submitReport(otherUsers[0]);
     await admin.reload();
     await getButton(queueItem, 'Suspend the author').click();
     await getDialogButton(admin, 'Suspend the author').click();

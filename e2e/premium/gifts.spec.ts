@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tarelka/core/common/clock';
+import { buySampleGift } from '@tarelka/dev-server/sampleRewards';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { answerOnboarding, signIn } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 import { buyExpiredGift, countPremiumMonths } from './premiumSupport';
 
 test(
-  'a gift is refused for its sender, extends the recipient’s Premium and becomes redeemed',
+  'a gift is refused for its sender, extends the recipient’s Premium and becomes redeemed; an expired one is reissued',
   { tag: '@acceptance' },
   async ({ server, openApp }) => {
     const sender = await server.createUser({ name: 'Anna' });
+    const expiredGift = await buyExpiredGift(server, sender);
     const recipient = await server.createUser({ premiumUntil: new Date(Date.now() + 30 * DAY_MS) });
     const page = await openApp({
       user: sender,
@@ -31,24 +33,24 @@ test(
     await expect(getVisibleText(page, 'You can’t accept a gift that you bought')).toBeVisible();
     const path = new URL(page.url()).pathname;
     await getButton(page, 'Close').click();
-    await expect(getVisibleTestId(page, 'gift-row')).toContainText('Not accepted yet');
+    const giftRow = getVisibleTestId(page, 'gift-row').filter({ hasText: '3 months' });
+    await expect(giftRow).toContainText('Not accepted yet');
 
     const recipientPage = await openApp({ user: recipient, path });
     await expect(getVisibleText(recipientPage, 'A gift from Anna')).toBeVisible();
     await getButton(recipientPage, 'Accept the gift').click();
     await expect(getVisibleText(recipientPage, 'Active until')).toBeVisible();
     expect([await countPremiumMonths(sender), await countPremiumMonths(recipient)]).toEqual([0, 4]);
-    await expect(getVisibleTestId(page, 'gift-row')).toContainText('Redeemed');
+    await expect(giftRow).toContainText('Redeemed');
+
+    await getButton(page, /The link has expired/).click();
+    await expect(page.getByTestId('gift-link')).toContainText('/link/gift/');
+    await expect(page.getByTestId('gift-link')).not.toContainText(expiredGift.code);
   },
 );
 
-test('a reissued link survives sign-in and onboarding', async ({ server, openApp }) => {
-  const sender = await server.createUser();
-  await buyExpiredGift(server, sender);
-  const senderPage = await openApp({ user: sender, path: '/gifts' });
-  await getButton(senderPage, /The link has expired/).click();
-  const url = await senderPage.getByTestId('gift-link').innerText();
-
+test('a gift link survives sign-in and onboarding', async ({ server, openApp }) => {
+  const { url } = await buySampleGift(await server.createUser(), 'giftYear');
   const page = await openApp({ path: new URL(url).pathname });
   await signIn(page, server.inbox, `${randomUUID()}@tarelka.test`);
   await answerOnboarding(page, 'Female');

@@ -53,14 +53,15 @@ test(
       [2, 20],
       [3, 20],
     ]) {
-      await page.goto('/');
+      if (glassCount === 3) await page.reload();
       await getButton(page, 'Add a glass of water').click();
       await expect
-        .poll(() => listServerValues(server, 'waterLogs', user.id))
+        .poll(() => listServerValues(server, 'waterLogs', user.id), { intervals: [100] })
         .toHaveLength(glassCount);
       expect((await user.getSessionUser()).points).toBe(expectedBalance);
     }
-    await page.goto('/rewards');
+    await getButton(page, 'Settings').click();
+    await getButton(page, /^Rewards/).click();
     await expect(page.getByTestId('points-balance')).toHaveText('20');
     await page.getByRole('tab', { name: 'History' }).click();
     await expect(page.getByTestId('points-row')).toHaveText([/Challenge completed\+20$/]);

@@ -9,6 +9,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { registerAuthentication } from './http/authentication';
+import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerPeriodicJobs } from './http/periodicJobs';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
@@ -52,6 +53,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
 
   registerRequestLog(server);
   registerErrorHandlers(server);
+  acceptEmptyBodies(server);
   registerAuthentication(server, context);
   registerPeriodicJobs(server, context);
   for (const serverModule of serverModules) await serverModule.registerRoutes?.(server, context);

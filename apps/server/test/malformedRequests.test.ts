@@ -132,3 +132,10 @@ test.each(TABLE_NAMES)(
     expect(results.slice(0, 2).map(({ status }) => status)).toEqual(['accepted', 'rejected']);
   },
 );
+
+test('a JSON content type without a body is read as no body', async () => {
+  const { token } = await server.createUser();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  expect((await fetch(`${server.url}/posts`, { method: 'POST', headers })).status).toBe(400);
+  expect((await fetch(`${server.url}/me`, { method: 'DELETE', headers })).status).toBe(200);
+});

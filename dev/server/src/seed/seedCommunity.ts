@@ -1,6 +1,7 @@
 import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { joinChallengeEndpoint } from '@tarelka/core/challenges/endpoints';
+import { HOUR_MS } from '@tarelka/core/common/clock';
 import { addDays } from '@tarelka/core/common/dates';
 import { createMealCard, type MealCard } from '@tarelka/core/community/cards';
 import {
@@ -14,6 +15,7 @@ import { createFoodDraft } from '@tarelka/core/diary/entry';
 import { reportEndpoints } from '@tarelka/core/moderation/report';
 import { parseMeal } from '@tarelka/core/parsing/parseMeal';
 import { recipeContentSchema, type RecipeContent } from '@tarelka/core/recipes/recipe';
+import { FakeClock } from '@tarelka/dev-fakes/FakeClock';
 import {
   createMembers,
   createSampleChallenge,
@@ -30,6 +32,13 @@ import type { SeedContext } from './seedContext';
 type CommunitySeed = SeedContext & Record<'olga' | 'daniel' | 'priya', TestUser>;
 
 const PHOTO_WIDTH_PIXELS = 800;
+
+const seedClock = new FakeClock();
+
+/** Dates the following writes `hourCount` hours before now. */
+function setAgeHours(hourCount: number): void {
+  seedClock.setTime(Date.now() - hourCount * HOUR_MS);
+}
 
 function copyBundledRecipe(recipeId: string): RecipeContent {
   return recipeContentSchema.parse(loadBundledRecipes('en').find(({ id }) => id === recipeId));
@@ -56,14 +65,18 @@ async function seedContests({
   priya,
 }: CommunitySeed): Promise<void> {
   const { startsAt, endsAt, ...weeklyFields } = createWeeklyContest(today);
+  setAgeHours(190.3);
   const decidedId = await createSampleContest(server.context, weeklyFields);
   const winner = await enterSampleRecipe(olga, decidedId, copyBundledRecipe('borscht'));
   const choice = { params: { id: decidedId }, body: { entryId: winner.id } };
   for (const voter of [demoUser, daniel, priya]) await voter.callEndpoint(castVoteEndpoint, choice);
+  setAgeHours(74.6);
   await moderator.callEndpoint(pickWinnerEndpoint, choice);
 
+  setAgeHours(49.2);
   const battleId = await createSampleContest(server.context);
   await enterSampleRecipe(daniel, battleId, copyBundledRecipe('avocado-egg-toast'));
+  setAgeHours(31.7);
   const entry = await enterSampleRecipe(priya, battleId, copyBundledRecipe('baked-apple-oats'));
   await secondUser.callEndpoint(castVoteEndpoint, {
     params: { id: battleId },
@@ -78,7 +91,11 @@ async function seedChallenge({
   olga,
   daniel,
 }: CommunitySeed): Promise<void> {
-  const id = await createSampleChallenge(server.context);
+  setAgeHours(22.4);
+  const id = await createSampleChallenge(server.context, {
+    startDate: addDays(today, -2),
+    endDate: addDays(today, 4),
+  });
   for (const [member, ml] of [
     [olga, 1500],
     [daniel, 2250],
@@ -108,14 +125,17 @@ async function seedFeed({
   daniel,
   priya,
 }: CommunitySeed): Promise<void> {
+  setAgeHours(8.9);
   const { id } = await createSamplePost(
     demoUser,
     'What do you take to work when there’s no microwave?',
   );
+  setAgeHours(8.3);
   await olga.callEndpoint(createCommentEndpoint, {
     params: { id },
     body: { body: 'Гречка с курицей и огурцом. Вкусно даже холодной.' },
   });
+  setAgeHours(6.8);
   await priya.callEndpoint(createCommentEndpoint, {
     params: { id },
     body: { body: 'Chickpea salad. Keep the dressing in its own jar.' },
@@ -125,6 +145,7 @@ async function seedFeed({
       params: { id },
       body: { reaction: 'like', isSet: true },
     });
+  setAgeHours(5.1);
   await olga.callEndpoint(createPostEndpoint, {
     body: {
       type: 'progress',
@@ -136,6 +157,7 @@ async function seedFeed({
       },
     },
   });
+  setAgeHours(2.6);
   await priya.callEndpoint(createPostEndpoint, {
     body: {
       type: 'mealCard',
@@ -143,10 +165,12 @@ async function seedFeed({
       card: parseLunchCard('140 g salmon, 150 g rice, 120 g broccoli'),
     },
   });
+  setAgeHours(0.7);
   await createSamplePost(daniel, 'Cooked once on Sunday, and lunch is sorted until Thursday.', [
     await uploadSamplePhoto(server.context, daniel, PHOTO_WIDTH_PIXELS),
   ]);
 
+  setAgeHours(0.4);
   const [spammer] = await createMembers(server, 'Miracle Tea');
   const spam = await createSamplePost(
     spammer,
@@ -170,6 +194,7 @@ async function seedGroups({
   daniel,
   priya,
 }: CommunitySeed): Promise<void> {
+  setAgeHours(120);
   await createSampleGroup(daniel, [priya], {
     name: 'Easy runners',
     description: 'Slow miles and what we eat after them.',
@@ -185,19 +210,26 @@ async function seedGroups({
   const { id } = await createSampleGroup(demoUser, [secondUser, priya, daniel], {
     description: 'Packed lunches that survive the commute.',
   });
-  await sendSampleMessage(demoUser, id, 'Morning! What’s in your lunchbox today?');
+  setAgeHours(3.2);
+  await sendSampleMessage(demoUser, id, 'What’s in your lunchbox today?');
+  setAgeHours(2.9);
   await sendSampleMessage(
     priya,
     id,
     '',
     parseLunchCard('120 g chicken breast, 180 g buckwheat, 1 cucumber'),
   );
+  setAgeHours(1.3);
   await sendSampleMessage(secondUser, id, '', { kind: 'sticker', stickerId: 'delicious' });
   await sendSampleMessage(secondUser, id, 'Borrowing that idea for tomorrow.');
 }
 
 export async function seedCommunity(seedContext: SeedContext): Promise<void> {
   const [olga, daniel, priya] = await createMembers(seedContext.server, 'Ольга', 'Daniel', 'Priya');
+  const { context } = seedContext.server;
+  const { clock } = context;
+  context.clock = seedClock;
   for (const seedSubject of [seedContests, seedChallenge, seedFeed, seedGroups])
     await seedSubject({ ...seedContext, olga, daniel, priya });
+  context.clock = clock;
 }

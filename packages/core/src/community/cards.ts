@@ -18,7 +18,6 @@ const macrosSchema = z.object({
   carbs: quantitySchema.nullable(),
   fat: quantitySchema.nullable(),
 });
-export type Macros = z.infer<typeof macrosSchema>;
 
 export const mealCardSchema = z.object({
   kind: z.literal('meal'),

@@ -21,6 +21,7 @@ export function ChallengeCard({ challenge, onPress, children }: ChallengeCardPro
   const { t } = useTranslation('challenges');
   const { formatDate } = useFormatters();
   const today = useToday();
+  const phase = getChallengePhase(challenge, today);
   const captions = {
     upcoming: t('starts', { date: formatDate(challenge.startDate) }),
     active: t('daysLeft', { count: countDaysBetween(today, challenge.endDate) + 1 }),
@@ -28,18 +29,17 @@ export function ChallengeCard({ challenge, onPress, children }: ChallengeCardPro
   };
   return (
     <Card testID="challenge" onPress={onPress}>
-      <ChallengeSummary
-        challenge={challenge}
-        caption={captions[getChallengePhase(challenge, today)]}
-      >
+      <ChallengeSummary challenge={challenge} caption={captions[phase]}>
         {children}
       </ChallengeSummary>
       <Row gap="xs" isWrapping>
-        <Tag
-          icon="star"
-          color="premium"
-          label={t('reward', { count: POINTS_BY_REASON.challenge })}
-        />
+        {(phase !== 'ended' || challenge.progress === challenge.goalValue) && (
+          <Tag
+            icon="star"
+            color="premium"
+            label={t('reward', { count: POINTS_BY_REASON.challenge })}
+          />
+        )}
         {challenge.participantCount > 0 && (
           <Tag icon="people" label={t('participantCount', { count: challenge.participantCount })} />
         )}

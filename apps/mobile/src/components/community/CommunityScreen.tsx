@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOwnUserId } from '../../stores/community/memberStore';
 import { useCommunityOverview } from '../../stores/community/overviewStore';
-import { refreshStaleQueries } from '../../stores/community/serverQueries';
+import { refreshActiveQueries } from '../../stores/community/serverQueries';
 import { ChallengesView } from '../challenges/ChallengesView';
 import { ContestsView } from '../contests/ContestsView';
 import { GroupsView } from '../groups/GroupsView';
@@ -30,7 +30,7 @@ export function CommunityScreen(): ReactElement {
   const userId = useOwnUserId();
   const viewName = VIEW_NAMES.find((name) => name === parameters.view) ?? 'feed';
   const SelectedView = VIEWS[viewName];
-  useFocusEffect(refreshStaleQueries);
+  useFocusEffect(refreshActiveQueries);
   return (
     <ScreenFrame
       title={t('common:tabs.community')}

@@ -5,12 +5,13 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunityFormatters } from '../../hooks/community/useCommunityFormatters';
 import { useJoinedGroups, usePublicGroups } from '../../stores/groups/groupStore';
-import { ListHeading, ListNote } from '../community/shared/ListText';
+import { ListHeading } from '../community/shared/ListText';
 import { PagedList } from '../community/shared/PagedList';
 import { UnreadBadge } from '../community/shared/UnreadBadge';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { Column, Row } from '../ui/Layout';
 import { QueryView } from '../ui/QueryView';
 import { ScreenBody } from '../ui/Screen';
@@ -57,9 +58,10 @@ function GroupList({ joinedGroups }: { joinedGroups: readonly JoinedGroup[] }): 
   const matchingGroups = joinedGroups.filter(({ name }) =>
     normalizeText(name).includes(searchText),
   );
+  const query = usePublicGroups(searchText);
   return (
     <PagedList
-      query={usePublicGroups(searchText)}
+      query={query}
       itemHeight={88}
       header={
         <>
@@ -71,10 +73,17 @@ function GroupList({ joinedGroups }: { joinedGroups: readonly JoinedGroup[] }): 
               ))}
             </Section>
           )}
-          <ListHeading title={t('list.public')} />
+          {query.data?.[0] && <ListHeading title={t('list.public')} />}
         </>
       }
-      emptyState={<ListNote message={t(searchText ? 'list.noMatch' : 'list.empty')} />}
+      emptyState={
+        matchingGroups.length === 0 && (
+          <EmptyState
+            icon="people-outline"
+            {...t(searchText ? 'list.noMatch' : 'list.empty', { returnObjects: true })}
+          />
+        )
+      }
     >
       {(group) => <GroupCard group={group} />}
     </PagedList>

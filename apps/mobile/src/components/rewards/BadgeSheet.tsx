@@ -8,8 +8,8 @@ import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../stores/accountStore';
 import { redeemReward, showBadge } from '../../stores/rewards/rewardStore';
 import { showToast } from '../../stores/toastStore';
+import { OwnAvatar } from '../community/members/OwnAvatar';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -44,7 +44,7 @@ export function BadgeSheet({ badgeId, collection, onClose }: BadgeSheetProps): R
       </Column>
       <Card>
         <Row gap="md">
-          <Avatar name={account?.name} />
+          <OwnAvatar />
           <Column isFlexible>
             <Row gap="xs">
               <AppText variant="subtitle" numberOfLines={1}>

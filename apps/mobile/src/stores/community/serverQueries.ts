@@ -37,7 +37,7 @@ export function useEndpointQuery<Definition extends Endpoint>(
     queryKey: [ROOT_KEY, endpoint.path, input],
     queryFn: () => getSession().api.callEndpoint(endpoint, input),
     enabled: isEnabled,
-    refetchOnMount: 'always',
+    staleTime: 0,
   });
   return { data: isNotFound(error) ? undefined : data, error, refetch };
 }
@@ -55,7 +55,7 @@ export function usePagedQuery<Definition extends Endpoint>(
       }) as Promise<Page<PageItem<Definition>>>,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    refetchOnMount: 'always',
+    staleTime: 0,
   });
   const { data, error } = query;
   return {
@@ -83,12 +83,11 @@ export function reloadAllQueries(): Promise<void> {
 }
 
 /** Skips a list that was scrolled past its first page, where new items would shift the content. */
-export function refreshStaleQueries(): void {
+export function refreshActiveQueries(): void {
   void queryClient.refetchQueries(
     {
       queryKey: [ROOT_KEY],
       type: 'active',
-      stale: true,
       predicate: ({ state }) =>
         ((state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1) === 1,
     },

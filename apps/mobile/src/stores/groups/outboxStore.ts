@@ -77,8 +77,10 @@ export async function queueMessage(message: Omit<PendingMessage, 'errorCode'>): 
   session.jobs.scheduleJob(OUTBOX_KEY);
 }
 
+/** Skips messages to a group that the user can no longer open, where they cannot be discarded. */
 export async function countPendingMessages(): Promise<number> {
-  return (await readOutbox(getSession().records.database)).length;
+  const messages = await readOutbox(getSession().records.database);
+  return messages.filter(({ errorCode }) => errorCode !== 'not_found').length;
 }
 
 export function discardMessage(id: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { PLAN_IDS, STORE_NAMES } from '@tarelka/core/billing/plans';
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn } from '../../database/columns';
-import { users } from '../account/tables';
+import { userColumn } from '../community/columns';
 
 /** Binds a subscription or a gift purchase to one account. */
 export const storePurchases = pgTable(
@@ -9,9 +9,7 @@ export const storePurchases = pgTable(
   {
     /** A hash of the store and its purchase token or original transaction id. */
     id: text('id').primaryKey(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...userColumn,
     store: text('store', { enum: STORE_NAMES }).notNull(),
     plan: text('plan', { enum: PLAN_IDS }).notNull(),
     isRenewing: boolean('is_renewing').notNull(),

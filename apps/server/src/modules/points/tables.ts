@@ -13,17 +13,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn } from '../../database/columns';
-import { users } from '../account/tables';
-
-const userId = uuid('user_id')
-  .notNull()
-  .references(() => users.id, { onDelete: 'cascade' });
+import { userColumn } from '../community/columns';
 
 /** The append-only ledger. `users.points` is its sum. */
 export const pointsTransactions = pgTable(
   'points_transactions',
   {
-    userId,
+    ...userColumn,
     id: bigint('id', { mode: 'number' }).generatedAlwaysAsIdentity(),
     delta: integer('delta').notNull(),
     reason: text('reason', { enum: LEDGER_REASONS }).notNull(),
@@ -41,7 +37,7 @@ export const pointsTransactions = pgTable(
 export const pointsCredits = pgTable(
   'points_credits',
   {
-    userId,
+    ...userColumn,
     reason: text('reason', { enum: EARNING_REASONS }).notNull(),
     refId: text('ref_id').notNull(),
     points: integer('points').notNull(),
@@ -60,7 +56,7 @@ export const pointsCredits = pgTable(
 export const eligibleEntries = pgTable(
   'eligible_entries',
   {
-    userId,
+    ...userColumn,
     entryId: uuid('entry_id').notNull(),
     minDate: date('min_date').notNull(),
     maxDate: date('max_date').notNull(),

@@ -1,16 +1,14 @@
 import { GRANT_SOURCES } from '@tarelka/core/premium/grants';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn } from '../../database/columns';
-import { users } from '../account/tables';
+import { userColumn } from '../community/columns';
 
 /** `users.premium_until` derives from these rows; see `PremiumGrant`. */
 export const premiumGrants = pgTable(
   'premium_grants',
   {
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...userColumn,
     source: text('source', { enum: GRANT_SOURCES }).notNull(),
     /** The store transaction, gift, redemption or contest. */
     refId: text('ref_id').notNull(),

@@ -1,14 +1,12 @@
 import { BADGE_IDS } from '@tarelka/core/rewards/badges';
 import { sql } from 'drizzle-orm';
-import { boolean, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../account/tables';
+import { boolean, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { userColumn } from '../community/columns';
 
 export const userBadges = pgTable(
   'user_badges',
   {
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...userColumn,
     badgeId: text('badge_id', { enum: BADGE_IDS }).notNull(),
     isShown: boolean('is_shown').notNull().default(false),
   },
