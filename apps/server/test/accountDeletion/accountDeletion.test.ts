@@ -9,6 +9,7 @@ import { uploadSamplePhoto } from '@tarelka/dev-server/sampleCommunity';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { computeKeyedHash } from '../../src/modules/auth/service';
+import { suspensions } from '../../src/modules/community/tables';
 import { deleteScheduledFiles } from '../../src/modules/media/accountFiles';
 import { listRecords } from '../../src/modules/sync/serverRecords';
 import { createPopulatedAccount } from './populateAccount';
@@ -84,6 +85,8 @@ test.each([
     expect(await listTablesContaining(traces)).toEqual(userTables);
     expect((await listFiles()).join()).toContain(mediaId);
 
+    // A suspended account would keep no text.
+    if (!body) await context.database.delete(suspensions);
     await user.callEndpoint(deleteAccountEndpoint, { body });
     expect(await listTablesContaining(traces)).toEqual([]);
     expect(await listTablesContaining([publicText])).toEqual(expectedTextTables);

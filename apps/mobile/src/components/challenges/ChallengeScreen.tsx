@@ -56,14 +56,6 @@ function ChallengeHeader({ challenge }: { challenge: Challenge }): ReactElement 
       <ChallengeCard challenge={challenge}>
         <AppText>{description[language]}</AppText>
       </ChallengeCard>
-      {challenge.progress !== null && (
-        <Button
-          variant="secondary"
-          icon="share-outline"
-          label={t('postProgress')}
-          onPress={() => router.push(`/community/new-post?challengeId=${challenge.id}`)}
-        />
-      )}
       {goalType === 'steps' && <MissingStepsNotice />}
       <Section title={t('rules.title')}>
         {rules.map((rule) => (
@@ -105,8 +97,14 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
         )
       }
       footer={
-        progress === null &&
-        !isEnded && <Button label={t('join')} isBusy={joining.isPending} onPress={joining.run} />
+        progress === null ? (
+          !isEnded && <Button label={t('join')} isBusy={joining.isPending} onPress={joining.run} />
+        ) : (
+          <Button
+            label={t('postProgress')}
+            onPress={() => router.push(`/community/new-post?challengeId=${id}`)}
+          />
+        )
       }
     >
       <PagedList

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import { prepareQuery } from '../../database/preparedQuery';
-import { recountComments } from './commentRepository';
+import { hideBlockedComments, recountComments } from './commentRepository';
 import { detachPhotos } from './photos';
 import { comments, posts } from './tables';
 
@@ -46,7 +46,9 @@ export async function removeUserPosts(
   await transaction
     .delete(posts)
     .where(and(eq(posts.authorId, userId), shouldDelete ? undefined : isEmpty));
+  const postIds = affectedPosts.map(({ id }) => id);
+  await hideBlockedComments(transaction, [userId, postIds]);
   if (!shouldDelete) return;
   await transaction.delete(comments).where(eq(comments.authorId, userId));
-  await recountComments(transaction, [affectedPosts.map(({ id }) => id)]);
+  await recountComments(transaction, [postIds]);
 }

@@ -7,6 +7,7 @@ import { updateUser } from '../account/repository';
 import { users } from '../account/tables';
 import type { SessionUser } from '../auth/sessionRepository';
 import { publishLiveEvent } from '../live/publisher';
+import { recountCommentedPosts } from './commentRepository';
 import type { Operation } from './operation';
 import { assertTextAllowed, authorizeAction } from './permissions';
 import { attachOwnPhotos, detachPhotos } from './photos';
@@ -78,4 +79,6 @@ export async function setBlock(
     await transaction
       .delete(userBlocks)
       .where(and(eq(userBlocks.userId, user.id), eq(userBlocks.blockedId, blockedId)));
+  const userIds = [user.id, blockedId];
+  await recountCommentedPosts(transaction, userIds, userIds);
 }

@@ -2,6 +2,7 @@ import type { ServerModule } from '../../serverModule';
 import { removeUserPosts } from './accountDeletion';
 import { registerMemberRoutes } from './memberRoutes';
 import { canReadAvatar } from './memberService';
+import { readIsSuspended } from './permissions';
 import { canReadPostMedia } from './postRepository';
 import { registerPostRoutes } from './postRoutes';
 
@@ -11,6 +12,11 @@ export const communityModule: ServerModule = {
     registerMemberRoutes(server);
   },
   mediaAccessRules: { post: canReadPostMedia, postRecipe: canReadPostMedia, avatar: canReadAvatar },
-  onAccountDeleting: (transaction, _context, user, { deletePosts }) =>
-    removeUserPosts(transaction, user.id, deletePosts),
+  // A suspension ends with its account, which would reveal the content that it hides.
+  onAccountDeleting: async (transaction, _context, user, { deletePosts }) =>
+    removeUserPosts(
+      transaction,
+      user.id,
+      deletePosts || (await readIsSuspended(transaction, user.id)),
+    ),
 };

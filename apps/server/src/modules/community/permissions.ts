@@ -19,8 +19,12 @@ const RATE_LIMITS = {
 };
 type ActionName = keyof typeof RATE_LIMITS;
 
+export async function readIsSuspended(database: Database, userId: string): Promise<boolean> {
+  return (await database.$count(suspensions, eq(suspensions.userId, userId))) > 0;
+}
+
 export async function assertNotSuspended(database: Database, userId: string): Promise<void> {
-  if ((await database.$count(suspensions, eq(suspensions.userId, userId))) > 0)
+  if (await readIsSuspended(database, userId))
     throw new ApiError(403, 'account_suspended', `user ${userId} is suspended`);
 }
 

@@ -1,18 +1,26 @@
+import { deleteAccountEndpoint } from '@tarelka/core/accountDeletion/endpoints';
 import {
   listNotificationsEndpoint,
   setBlockEndpoint,
 } from '@tarelka/core/community/memberEndpoints';
-import { createCommentEndpoint, listCommentsEndpoint } from '@tarelka/core/community/postEndpoints';
 import {
+  createCommentEndpoint,
+  getPostEndpoint,
+  listCommentsEndpoint,
+} from '@tarelka/core/community/postEndpoints';
+import {
+  listMessagesEndpoint,
   removeGroupMemberEndpoint,
   setMessageReactionEndpoint,
 } from '@tarelka/core/groups/endpoints';
+import { decideReportsEndpoint, reinstateUserEndpoint } from '@tarelka/core/moderation/endpoints';
+import { reportEndpoints } from '@tarelka/core/moderation/report';
 import * as samples from '@tarelka/dev-server/sampleCommunity';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { suspensions } from './tables';
 
 const server = await startTestServer();
+const moderator = await server.createUser({ role: 'moderator' });
 afterAll(() => server.close());
 
 let anna, boris, clara;
@@ -20,8 +28,15 @@ beforeEach(async () => {
   [anna, boris, clara] = await samples.createMembers(server.fastify, 'Anna', 'Boris', 'Clara');
 });
 
-const suspendUser = ({ id }) =>
-  server.context.database.insert(suspensions).values({ userId: id, createdAt: new Date() });
+async function suspendUser({ id }) {
+  await moderator.callEndpoint(reportEndpoints.user, { params: { id }, body: { reason: 'spam' } });
+  await moderator.callEndpoint(decideReportsEndpoint, {
+    body: { decision: 'suspend', targetType: 'user', targetId: id },
+  });
+}
+
+const getCommentCount = async (post) =>
+  (await clara.callEndpoint(getPostEndpoint, { params: post })).commentCount;
 const setBlock = (user, target, isBlocked) =>
   user.callEndpoint(setBlockEndpoint, { params: target, body: { isBlocked } });
 const createComment = (user, post, replyToId?) =>
@@ -47,9 +62,44 @@ test('a comment that a block hides from the author of its post is hidden from ev
   ]) {
     await setBlock(user, target, true);
     expect(await listComments(clara, post)).toEqual([]);
+    expect(await getCommentCount(post)).toBe(0);
     await setBlock(user, target, false);
     expect(await listComments(clara, post)).toHaveLength(1);
+    expect(await getCommentCount(post)).toBe(1);
   }
+});
+
+test('deleting an account does not reveal the comments that a block hid', async () => {
+  const post = await samples.createSamplePost(anna);
+  await createComment(boris, post);
+  await setBlock(anna, boris, true);
+  await boris.callEndpoint(deleteAccountEndpoint, {});
+  expect(await listComments(anna, post)).toEqual([]);
+});
+
+test('the comment count follows a suspension and its end', async () => {
+  const post = await samples.createSamplePost(anna);
+  await createComment(boris, post);
+  await suspendUser(boris);
+  expect(await getCommentCount(post)).toBe(0);
+  await moderator.callEndpoint(reinstateUserEndpoint, { params: boris });
+  expect(await getCommentCount(post)).toBe(1);
+});
+
+test('deleting a suspended account does not reveal its content', async () => {
+  const [post, spam] = await Promise.all(
+    [anna, boris].map((user) => samples.createSamplePost(user)),
+  );
+  await createComment(boris, post);
+  const group = await samples.createSampleGroup(anna, [boris]);
+  await samples.sendSampleMessage(boris, group.id, 'Spam');
+  await suspendUser(boris);
+  await boris.callEndpoint(deleteAccountEndpoint, {});
+  await expect(anna.callEndpoint(getPostEndpoint, { params: spam })).rejects.toMatchObject({
+    status: 404,
+  });
+  expect(await listComments(anna, post)).toEqual([]);
+  expect((await anna.callEndpoint(listMessagesEndpoint, { params: group })).items).toEqual([]);
 });
 
 test('a removed member is not told who reacts in the group', async () => {

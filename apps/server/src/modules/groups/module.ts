@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../serverModule';
+import { readIsSuspended } from '../community/permissions';
 import { leaveAllGroups } from './groupService';
 import { registerInvitePage } from './invitePage';
 import { canReadMessageMedia } from './messageRepository';
@@ -13,7 +14,11 @@ export const groupsModule: ServerModule = {
   },
   mediaAccessRules: { message: canReadMessageMedia },
   async onAccountDeleting(transaction, _context, user, { deletePosts }) {
-    await removeUserMessages(transaction, user.id, deletePosts);
+    await removeUserMessages(
+      transaction,
+      user.id,
+      deletePosts || (await readIsSuspended(transaction, user.id)),
+    );
     await leaveAllGroups(transaction, user.id);
   },
 };

@@ -8,6 +8,7 @@ import {
 } from '@tarelka/core/moderation/report';
 import { and, eq, isNotNull, ne, not, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
+import { recountCommentedPosts } from '../community/commentRepository';
 import type { Operation } from '../community/operation';
 import { authorizeAction } from '../community/permissions';
 import { createNotFoundError } from '../community/queries';
@@ -70,6 +71,11 @@ export async function submitReport(
   await revokePhotoUrls(transaction, { ...target, targetId: id });
 }
 
+async function propagateSuspensionChange(transaction: Transaction, userId: string): Promise<void> {
+  await recountCommentedPosts(transaction, [userId]);
+  await publishLiveEvent(transaction, [userId], { topic: COMMUNITY_TOPIC });
+}
+
 export async function decideReports(operation: Operation, input: DecisionInput): Promise<void> {
   const { transaction, user, now } = operation;
   const { decision, note } = input;
@@ -99,7 +105,7 @@ export async function decideReports(operation: Operation, input: DecisionInput):
       .insert(suspensions)
       .values({ userId: authorId, createdAt: now })
       .onConflictDoNothing();
-    await publishLiveEvent(transaction, [authorId], { topic: COMMUNITY_TOPIC });
+    await propagateSuspensionChange(transaction, authorId);
   }
   await appendAuditEntry(operation, {
     action: decision,
@@ -118,7 +124,7 @@ export async function reinstateUser(operation: Operation, id: string): Promise<v
     .where(eq(suspensions.userId, id))
     .returning();
   if (!suspension) throw createNotFoundError('suspension');
-  await publishLiveEvent(transaction, [suspension.userId], { topic: COMMUNITY_TOPIC });
+  await propagateSuspensionChange(transaction, suspension.userId);
   await appendAuditEntry(operation, {
     action: 'reinstate',
     targetType: 'user',
