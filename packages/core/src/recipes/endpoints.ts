@@ -53,7 +53,7 @@ export const getSharedRecipeEndpoint = defineEndpoint({
 export const copySharedRecipeEndpoint = defineEndpoint({
   method: 'POST',
   path: '/recipe-links/:code/copy',
-  summary: 'Read a shared recipe for saving, and keep access to its photos and video',
+  summary: 'Read a shared recipe for saving, and keep access to its photos',
   access: 'user',
   params: codeParamsSchema,
   response: recipeContentSchema,

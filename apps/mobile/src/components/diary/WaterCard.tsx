@@ -13,15 +13,17 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/Progress';
+import { Skeleton } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 import { WaterSheet } from './WaterSheet';
 
 export function WaterCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
   const { glassMl, formatVolume } = useVolumeUnit();
-  const totalMl = useWaterDay(date).data?.totalMl ?? 0;
-  const targetMl = useTargets(date).data?.values.waterMl ?? 0;
+  const totalMl = useWaterDay(date).data?.totalMl;
+  const targetMl = useTargets(date).data?.values.waterMl;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (totalMl === undefined || targetMl === undefined) return <Skeleton heights={[84]} />;
 
   function addGlass(): Promise<void> {
     void impactAsync(ImpactFeedbackStyle.Light);

@@ -50,8 +50,8 @@ export async function publishRecipe(
     { type: 'postRecipe', id: postId },
     content.photoMediaIds,
   );
-  // Tags are the author's private filing, and an imported video is someone else's work.
-  const recipe = { ...content, photoMediaIds, tags: [], videoMediaId: null };
+  // Tags are the author's private filing.
+  const recipe = { ...content, photoMediaIds, tags: [] };
   if (record) {
     await setVisibility(operation, record, 'public');
     await creditPublicRecipe(transaction, user.id, record.id, now.getTime());

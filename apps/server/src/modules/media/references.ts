@@ -96,13 +96,16 @@ export async function revokeSignedUrls(database: Database, subject: MediaSubject
     );
 }
 
-/** Lets `userId` keep reading the current files of `subject`, for a copy that the user saves. */
+/** Lets `userId` keep reading the current files of `subject`, or those in `mediaIds`, in a copy. */
 export async function grantSubjectMedia(
   database: Database,
   subject: MediaSubject,
   userId: string,
+  mediaIds?: readonly string[],
 ): Promise<void> {
-  const files = await listSubjectMedia(database, subject.type, [subject.id]);
+  const files = (await listSubjectMedia(database, subject.type, [subject.id])).filter(
+    ({ mediaId }) => mediaIds?.includes(mediaId) ?? true,
+  );
   if (files.length === 0) return;
   await database
     .insert(mediaReferences)

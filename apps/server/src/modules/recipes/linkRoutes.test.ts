@@ -143,6 +143,15 @@ test('a link shows only the photos of its owner, and a saved copy keeps them aft
   await expect(readMedia(foreignPhotoId)).rejects.toMatchObject({ status: 404 });
 });
 
+test('a link and its saved copy give no access to the video', async () => {
+  const videoMediaId = await saveImage(server.context, author.id, await createSamplePhoto(64));
+  const { params } = await shareRecipe({ videoMediaId });
+  expect((await reader.callEndpoint(copySharedRecipeEndpoint, { params })).videoMediaId).toBeNull();
+  await expect(
+    reader.callEndpoint(getMediaEndpoint, { params: { id: videoMediaId } }),
+  ).rejects.toMatchObject({ status: 404 });
+});
+
 test.each(['unknown', '%00', '%20'])('the code "%s" gives the unavailable page', async (code) => {
   const response = await fetch(`${server.url}/link/recipe/${code}`, {
     headers: { 'accept-language': 'ru' },

@@ -28,17 +28,12 @@ async function resolveLink(database: Database, code: string): Promise<LinkedReci
 
   const mediaSubject = { type: 'recipes', id: `${record.scopeId}/${record.id}` };
   const files = await listSubjectMedia(database, mediaSubject.type, [mediaSubject.id]);
-  const isAvailable = (id: string | null): boolean => files.some(({ mediaId }) => mediaId === id);
   const photos = content.photoMediaIds.flatMap((id) =>
     files.filter(({ mediaId }) => mediaId === id).map(({ urlVersion }) => ({ id, urlVersion })),
   );
   return {
     photos,
-    content: {
-      ...content,
-      photoMediaIds: photos.map(({ id }) => id),
-      videoMediaId: isAvailable(content.videoMediaId) ? content.videoMediaId : null,
-    },
+    content: { ...content, photoMediaIds: photos.map(({ id }) => id) },
     mediaSubject,
   };
 }
@@ -55,6 +50,6 @@ export async function copySharedRecipe(
   userId: string,
 ): Promise<RecipeContent> {
   const { content, mediaSubject } = await resolveLink(database, code);
-  if (mediaSubject) await grantSubjectMedia(database, mediaSubject, userId);
+  if (mediaSubject) await grantSubjectMedia(database, mediaSubject, userId, content.photoMediaIds);
   return content;
 }

@@ -43,7 +43,8 @@ export async function snapshotRecipe(
   if (!row) return null;
   const { id, scopeId, authorId } = row;
   return {
-    content: recipeContentSchema.parse(row),
+    // A video stays private: it can hold its location, or be someone else's work.
+    content: recipeContentSchema.parse({ ...row, videoMediaId: null }),
     record: { id, scopeId, isOwn: scopeId === user.id || authorId === user.id },
   };
 }
