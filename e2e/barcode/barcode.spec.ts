@@ -6,7 +6,7 @@ import {
 } from '@tarelka/dev-server/seed/seedProducts';
 import { saveProducts } from '@tarelka/server/modules/products/repository';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
-import { getEntryRow, listServerValues, searchFromHome } from '../support/diaryActions';
+import { getEntryRow, listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 import { CAMERA_GRANTED, createCameraLaunchOptions } from './fakeCamera';
 
@@ -46,7 +46,7 @@ test(
   },
 );
 
-test('without the camera a typed code works, and a miss is remembered from its label', async ({
+test('without the camera, products are found by typed code or search, and label figures are remembered', async ({
   server,
   openApp,
 }) => {
@@ -67,24 +67,36 @@ test('without the camera a typed code works, and a miss is remembered from its l
   await getButton(page, 'Scan').click();
   await typeBarcode(page, UNKNOWN_BARCODE);
   await expect(page.getByRole('heading', { name: 'Market cheese' })).toBeVisible();
-});
 
-test('a correction starts from the known figures and wins over them', async ({
-  server,
-  openApp,
-}) => {
-  const page = await openApp({ user: await server.createUser() });
-  await getButton(page, 'Scan').click();
-  await typeBarcode(page, lemonade.barcode);
-  await getButton(page, 'Correct the figures').click();
-  await expect(getField(page, 'Energy')).toHaveValue('42');
-  await getField(page, 'Energy').fill('45');
-  await getButton(page, 'Save').click();
-  await getButton(page, /^Add to /).click();
+  await test.step('a correction starts from the known figures and wins over them', async () => {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Scan').click();
+    await typeBarcode(page, lemonade.barcode);
+    await getButton(page, 'Correct the figures').click();
+    await expect(getField(page, 'Energy')).toHaveValue('42');
+    await getField(page, 'Energy').fill('45');
+    await getButton(page, 'Save').click();
+    await getButton(page, /^Add to /).click();
 
-  await getButton(page, 'Scan').click();
-  await typeBarcode(page, lemonade.barcode);
-  await expect(getVisibleText(page, '45 kcal per 100 ml · Your figures')).toBeVisible();
+    await getButton(page, 'Scan').click();
+    await typeBarcode(page, lemonade.barcode);
+    await expect(getVisibleText(page, '45 kcal per 100 ml · Your figures')).toBeVisible();
+  });
+
+  await test.step('online search lists imported products with their attribution', async () => {
+    await saveProducts(server.context.database, [
+      createSampleProduct({
+        barcode: '2000000000053',
+        name: 'Banana chips',
+        brand: 'Ember',
+        kcal: 520,
+        dataset: 'openFoodFacts',
+      }),
+    ]);
+    await getField(page, 'Search or type a meal').fill('banana');
+    await expect(getVisibleText(page, 'Banana chips (Ember)')).toBeVisible();
+    await expect(getVisibleText(page, 'Open Food Facts contributors')).toBeVisible();
+  });
 });
 
 test('codes entered offline stay pending across a restart, then resolve in their meal', async ({
@@ -123,23 +135,4 @@ test('codes entered offline stay pending across a restart, then resolve in their
 
   await getButton(page, `Remove barcode ${UNKNOWN_BARCODE}`).click();
   await expect(pendingRows).toHaveCount(0);
-});
-
-test('online search lists imported products with their attribution', async ({
-  server,
-  openApp,
-}) => {
-  await saveProducts(server.context.database, [
-    createSampleProduct({
-      barcode: '2000000000053',
-      name: 'Banana chips',
-      brand: 'Ember',
-      kcal: 520,
-      dataset: 'openFoodFacts',
-    }),
-  ]);
-  const page = await openApp({ user: await server.createUser() });
-  await searchFromHome(page, 'banana');
-  await expect(getVisibleText(page, 'Banana chips (Ember)')).toBeVisible();
-  await expect(getVisibleText(page, 'Open Food Facts contributors')).toBeVisible();
 });

@@ -57,29 +57,26 @@ test('a typed meal is corrected on the review list and logged as estimates', asy
         content: { nutrients: { kcal } },
       })),
     );
-});
 
-test('offline, a typed meal is parsed on the device and syncs later', async ({
-  server,
-  openApp,
-}) => {
-  const user = await server.createUser({ aiConsent: true });
-  const page = await openApp({ user, path: getTabPath('text') });
-  await getField(page, 'What did you eat?').fill('zorblax');
-  await getButton(page, 'Estimate the meal').click();
-  await expect(getButton(page, 'Nothing to log yet')).toBeDisabled();
-  await getButton(page, 'Change the description or photo').click();
+  await test.step('offline, a typed meal is parsed on the device and syncs later', async () => {
+    await getButton(page, 'Add food').click();
+    await page.getByRole('tab', { name: 'Text' }).click();
+    await getField(page, 'What did you eat?').fill('zorblax');
+    await getButton(page, 'Estimate the meal').click();
+    await expect(getButton(page, 'Nothing to log yet')).toBeDisabled();
+    await getButton(page, 'Change the description or photo').click();
 
-  await page.context().setOffline(true);
-  await getField(page, 'What did you eat?').fill('2 eggs, toast with butter and a latte');
-  await getButton(page, 'Estimate the meal').click();
-  await expect(getVisibleTestId(page, 'offline-banner')).toBeVisible();
-  await expect(getVisibleText(page, 'Offline estimate')).toBeVisible();
-  await getButton(page, /^Log 4 foods/).click();
-  await expect(page.getByTestId('tab-bar')).toBeVisible();
+    await page.context().setOffline(true);
+    await getField(page, 'What did you eat?').fill('2 eggs, toast with butter and a latte');
+    await getButton(page, 'Estimate the meal').click();
+    await expect(getVisibleTestId(page, 'offline-banner')).toBeVisible();
+    await expect(getVisibleText(page, 'Offline estimate')).toBeVisible();
+    await getButton(page, /^Log 4 foods/).click();
+    await expect(page.getByTestId('tab-bar')).toBeVisible();
 
-  await page.context().setOffline(false);
-  await expect.poll(() => listSyncedEntries(server, user)).toHaveLength(4);
+    await page.context().setOffline(false);
+    await expect.poll(() => listSyncedEntries(server, user)).toHaveLength(3 + 4);
+  });
 });
 
 test('a meal dictated in Russian in two parts is logged', async ({ server, openApp }) => {

@@ -62,6 +62,27 @@ test('water, recent foods, a search, a typed meal and quick add take at most thr
   });
   expect(typedMealActionCount).toBe(3);
   await expect(eatenKcal).toHaveText('693');
+
+  await test.step('a custom drink is logged in milliliters and can be a favorite', async () => {
+    await searchFromHome(page, 'Garden fizz');
+    await getButton(page, 'New food').click();
+    await page.getByRole('tab', { name: '100 ml' }).click();
+    await getField(page, 'Energy').fill('42');
+    await getButton(page, 'Save').click();
+    await getField(page, 'Amount').fill('330');
+    await getButton(page, /^Add to (breakfast|lunch|dinner|snacks)/).click();
+
+    await getButton(page, /^Garden fizz/)
+      .first()
+      .click();
+    await getButton(page, 'Add to favorites').click();
+    await getButton(page, 'Close').click();
+    await getField(page, 'Search or type a meal').clear();
+    await expect(page.getByRole('heading', { name: 'Favorites' })).toBeVisible();
+    await getButton(page, 'Back').click();
+    await openTab(page, 'Diary');
+    await expect(getEntryRow(page, 'Garden fizz')).toContainText(/330\sml139\skcal/);
+  });
 });
 
 test('an entry can be resized, given an ingredient, moved, copied and deleted', async ({
@@ -110,31 +131,6 @@ test('an entry can be resized, given an ingredient, moved, copied and deleted', 
   await expect(getVisibleTestId(page, 'kcal-total')).toContainText('195 /');
   await getButton(page, 'Undo').click();
   await expect(getVisibleTestId(page, 'meal-dinner')).toContainText('House granola');
-});
-
-test('a custom drink is logged in milliliters and can be a favorite', async ({
-  server,
-  openApp,
-}) => {
-  const page = await openApp({ user: await server.createUser() });
-  await searchFromHome(page, 'Garden fizz');
-  await getButton(page, 'New food').click();
-  await page.getByRole('tab', { name: '100 ml' }).click();
-  await getField(page, 'Energy').fill('42');
-  await getButton(page, 'Save').click();
-  await getField(page, 'Amount').fill('330');
-  await getButton(page, /^Add to (breakfast|lunch|dinner|snacks)/).click();
-
-  await getButton(page, /^Garden fizz/)
-    .first()
-    .click();
-  await getButton(page, 'Add to favorites').click();
-  await getButton(page, 'Close').click();
-  await getField(page, 'Search or type a meal').clear();
-  await expect(page.getByRole('heading', { name: 'Favorites' })).toBeVisible();
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Diary');
-  await expect(getEntryRow(page, 'Garden fizz')).toContainText(/330\sml139\skcal/);
 });
 
 test('entries take the local date, and Home moves to the new day at midnight', async ({

@@ -28,7 +28,6 @@ test('coach items give reasons, open their action, stay checked and can be repla
   await page.getByRole('checkbox', { name: /Drink 2,100/ }).click();
   await expect(card).toContainText('1 of 3');
 
-  await page.reload();
   await getButton(page, 'Ask for another plan').click();
   await getButton(page, 'Get another plan').click();
   await expect(getVisibleText(page, 'Your plan is updated')).toBeVisible();

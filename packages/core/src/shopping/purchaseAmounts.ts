@@ -1,5 +1,7 @@
 import type { Aisle, CatalogFood } from '../catalog/catalogTypes';
 import { GRAM_UNIT, type FoodUnit, type UnitKey } from '../foods/amount';
+import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '../nutrition/conversions';
+import type { UnitSystem } from '../profile/profile';
 
 /** Units in which an aisle's foods are counted, in order of preference. The rest is weighed. */
 const COUNT_UNITS: Partial<Record<Aisle, readonly UnitKey[]>> = {
@@ -20,6 +22,7 @@ const ROUNDING_STEPS = [
   { minCount: 1000, step: 100 },
   { minCount: 500, step: 50 },
 ];
+const GRAMS_PER_POUND = 16 * GRAMS_PER_OUNCE;
 const EDITABLE_MEASURES: readonly UnitKey[] = ['piece', 'g', 'ml', 'package'];
 const LIQUID_NAME_PATTERN =
   /(?<! in | with )(milk|kefir|ryazhenka|(?<!sour |ice )cream|oil|vinegar|juice|broth|stock|wine|water|(soy|fish) sauce)(,|\s[\d(]|$)/i;
@@ -78,10 +81,39 @@ export function roundUpAmount(amount: ListAmount): ListAmount {
   return { ...amount, quantity: roundUpCount(key, count) * (amount.unit?.grams ?? 1) };
 }
 
-/** Lists one of each unit in which an amount can be typed, starting with that of `amount`. */
-export function listEditableUnits(amount: ListAmount | undefined): ListAmount[] {
+export interface ScaledUnit {
+  name: 'kg' | 'l' | 'lb' | 'oz' | 'flOz';
+  /** Grams or milliliters per unit. */
+  size: number;
+  fractionDigitCount: number;
+}
+
+/** Returns the unit that replaces grams or milliliters for display, such as kg from 1,000 g. */
+export function findScaledUnit(amount: ListAmount, unitSystem: UnitSystem): ScaledUnit | null {
+  const { key, count } = getDisplayedAmount(amount);
+  if (key !== 'g' && key !== 'ml') return null;
+  if (unitSystem === 'metric') {
+    const name = key === 'g' ? 'kg' : 'l';
+    return Math.round(count) >= 1000 ? { name, size: 1000, fractionDigitCount: 2 } : null;
+  }
+  if (key === 'ml')
+    return { name: 'flOz', size: MILLILITERS_PER_FLUID_OUNCE, fractionDigitCount: 1 };
+  return count >= GRAMS_PER_POUND
+    ? { name: 'lb', size: GRAMS_PER_POUND, fractionDigitCount: 1 }
+    : { name: 'oz', size: GRAMS_PER_OUNCE, fractionDigitCount: 1 };
+}
+
+/** Lists one of each unit in which an amount can be typed, starting with the displayed one. */
+export function listEditableUnits(
+  amount: ListAmount | undefined,
+  scaledUnit: ScaledUnit | null,
+): ListAmount[] {
   const otherUnits = EDITABLE_MEASURES.filter(
-    (measure) => measure !== (amount && getDisplayedAmount(amount).key),
+    (measure) => scaledUnit !== null || measure !== (amount && getDisplayedAmount(amount).key),
   ).map((measure) => ({ measure, quantity: 1, unit: null }));
-  return amount ? [{ ...amount, quantity: amount.unit?.grams ?? 1 }, ...otherUnits] : otherUnits;
+  if (!amount) return otherUnits;
+  return [
+    { ...amount, quantity: (amount.unit?.grams ?? 1) * (scaledUnit?.size ?? 1) },
+    ...otherUnits,
+  ];
 }

@@ -9,7 +9,7 @@ import {
   overrideAmount,
   uncheckItem,
 } from './editItems';
-import { getDisplayedAmount } from './purchaseAmounts';
+import { findScaledUnit, getDisplayedAmount, listEditableUnits } from './purchaseAmounts';
 import { createSentRecipe } from './requirements';
 import { buildShoppingList } from './shoppingList';
 import { parseTypedItems } from './typedItems';
@@ -147,3 +147,16 @@ test.each([
     { product: { name: { en: name } }, aisle },
   ]);
 });
+
+test.each([
+  ['metric', 5700, 1000],
+  ['metric', 900, 1],
+  ['imperial', 900, 453.6],
+] as const)(
+  'in %s units, %i g is edited in units of %d g',
+  (unitSystem, quantity, expectedGrams) => {
+    const amount = { measure: 'g', quantity, unit: null } as const;
+    const [unit] = listEditableUnits(amount, findScaledUnit(amount, unitSystem));
+    expect(unit.quantity).toBeCloseTo(expectedGrams, 1);
+  },
+);

@@ -34,7 +34,10 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
           }
           style={[
             styles.day,
-            { backgroundColor: days.includes(day) ? colors.accent : colors.control },
+            {
+              borderColor: colors.page,
+              backgroundColor: days.includes(day) ? colors.accent : colors.control,
+            },
           ]}
         >
           <AppText
@@ -52,5 +55,5 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  day: { alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radii.full },
 });

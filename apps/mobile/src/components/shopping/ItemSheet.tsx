@@ -1,7 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { AISLES } from '@tarelka/core/catalog/catalogTypes';
 import { nameSchema } from '@tarelka/core/common/language';
-import { getDisplayedAmount, listEditableUnits } from '@tarelka/core/shopping/purchaseAmounts';
+import { roundTo } from '@tarelka/core/common/numbers';
+import {
+  findScaledUnit,
+  getDisplayedAmount,
+  listEditableUnits,
+} from '@tarelka/core/shopping/purchaseAmounts';
 import type { ShoppingItem } from '@tarelka/core/shopping/shoppingList';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +19,7 @@ import {
 } from '../../hooks/formSchemas';
 import { useAmountFormatter } from '../../hooks/shopping/useAmountFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useUnitSystem } from '../../stores/profileStore';
 import { deleteItem, editItem } from '../../stores/shopping/itemActions';
 import { showErrorToast } from '../../stores/toastStore';
 import { AppText } from '../ui/AppText';
@@ -48,13 +54,18 @@ export function ItemSheet({
   const { language, formatInputNumber, formatUnit } = useFormatters();
   const formatAmounts = useAmountFormatter();
   const [amount] = item.amounts;
-  const [units] = useState(() => listEditableUnits(amount));
+  const unitSystem = useUnitSystem();
+  const [scaledUnit] = useState(amount ? findScaledUnit(amount, unitSystem) : null);
+  const [units] = useState(() => listEditableUnits(amount, scaledUnit));
+  const { size = 1, fractionDigitCount = 2 } = scaledUnit ?? {};
   const [isAisleOpen, setIsAisleOpen] = useState(false);
   const { control, handleSubmit, watch, setValue, formState } = useForm({
     resolver: zodResolver(amount ? quantifiedFormSchema : formSchema),
     defaultValues: {
       name: item.product.name[language],
-      count: formatInputNumber(amount && getDisplayedAmount(amount).count),
+      count: formatInputNumber(
+        amount && roundTo(getDisplayedAmount(amount).count / size, fractionDigitCount),
+      ),
       unitIndex: 0,
       aisle: item.aisle,
       isStaple: item.isStaple,
@@ -105,7 +116,10 @@ export function ItemSheet({
         label={t('edit.unit')}
         options={units.map((unit, value) => ({
           value,
-          label: formatUnit(getDisplayedAmount(unit)),
+          label:
+            value === 0 && scaledUnit
+              ? t(`common:units.${scaledUnit.name}`)
+              : formatUnit(getDisplayedAmount(unit)),
         }))}
         value={values.unitIndex}
         onChange={(unitIndex) => setValue('unitIndex', unitIndex)}

@@ -99,7 +99,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
               style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
             >
               <Row>
-                <AppText role="heading" variant="title" isFlexible>
+                <AppText role="heading" variant="title" isFlexible style={styles.title}>
                   {title}
                 </AppText>
                 <IconButton
@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     borderRadius: radii.full,
   },
+  title: { marginVertical: spacing.sm },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -5,7 +5,7 @@ import { useNetworkStore } from '../networkStore';
 import { readIsPremium, requestPremium } from '../premium/paywallStore';
 import { getServices } from '../servicesStore';
 import { getSession } from '../sessionStore';
-import { requestAiConsentOnce } from './aiConsentStore';
+import { requestAiConsent, requestAiConsentOnce } from './aiConsentStore';
 import { fetchAiStatus, invalidateAiStatus } from './aiStatusStore';
 
 const aiService = new HttpAiService(
@@ -26,12 +26,20 @@ export async function runAiTask<Task extends EndpointTask>(
 ): Promise<AiTaskOutput<Task> | null> {
   if (!useNetworkStore.getState().isConnected)
     throw new ApiError(0, 'offline', `task "${task.name}" requires a connection`);
-  await requestAiConsentOnce();
+  const wasConsentRequested = await requestAiConsentOnce();
   do {
     try {
       return await aiService.runTask(task, input, signal, timeoutMs);
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 402)) throw error;
+      if (!(error instanceof ApiError)) throw error;
+      // A user who declined earlier is asked again when a task cannot run without the model.
+      if (
+        error.code === 'ai_consent_required' &&
+        !wasConsentRequested &&
+        (await requestAiConsent())
+      )
+        return await runAiTask(task, input, signal, timeoutMs);
+      if (error.status !== 402) throw error;
     } finally {
       invalidateAiStatus();
     }

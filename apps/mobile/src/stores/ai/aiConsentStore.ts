@@ -15,17 +15,24 @@ export async function saveAiConsent(aiConsent: boolean): Promise<void> {
   );
 }
 
-/** Asks for consent unless the user has answered before or the server has no model. */
-export async function requestAiConsentOnce(): Promise<void> {
-  if ((await readAccount())?.aiConsent) return;
-  if (await readLocalValue<boolean>(getSession().records.database, CONSENT_ANSWERED_KEY)) return;
-  if (!(await fetchAiStatus()).isModelConfigured) return;
-  await saveAiConsent(
-    await requestConfirmation({
-      title: i18n.t('ai:consent.title'),
-      message: i18n.t('ai:consent.message'),
-      confirmLabel: i18n.t('ai:consent.allow'),
-      cancelLabel: i18n.t('ai:consent.decline'),
-    }),
-  );
+/** Asks for consent and stores the answer, to which it resolves. */
+export async function requestAiConsent(): Promise<boolean> {
+  const aiConsent = await requestConfirmation({
+    title: i18n.t('ai:consent.title'),
+    message: i18n.t('ai:consent.message'),
+    confirmLabel: i18n.t('ai:consent.allow'),
+    cancelLabel: i18n.t('ai:consent.decline'),
+  });
+  await saveAiConsent(aiConsent);
+  return aiConsent;
+}
+
+/** Asks unless the user has answered before or the server has no model. True if it asked. */
+export async function requestAiConsentOnce(): Promise<boolean> {
+  if ((await readAccount())?.aiConsent) return false;
+  if (await readLocalValue<boolean>(getSession().records.database, CONSENT_ANSWERED_KEY))
+    return false;
+  if (!(await fetchAiStatus()).isModelConfigured) return false;
+  await requestAiConsent();
+  return true;
 }

@@ -4,7 +4,7 @@ import { buildCoachPlan } from '@tarelka/core/coach/coachPlan';
 import { endWorkout, moveToNextStep } from '@tarelka/core/workouts/player';
 import { SAMPLE_COACH_CONTEXT } from '@tarelka/dev-fakes/sampleRecords/coach';
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { startTestSession } from '../../../test/startTestSession';
 import { openTestDevice } from '../../../test/testDevice';
 import {
@@ -13,6 +13,8 @@ import {
   saveCoachItems,
 } from '../../repositories/coach/coachRepository';
 import { readLocalValue } from '../../repositories/localValues';
+import { saveAiConsent } from '../ai/aiConsentStore';
+import { useDialogStore } from '../dialogStore';
 import { syncNow } from '../syncStore';
 import { saveFinishedWorkout, startWorkout, updatePlayer } from '../workouts/playerStore';
 import { requestAnotherPlan, storeCoachPlan, toggleCoachItem } from './coachStore';
@@ -68,6 +70,13 @@ test('another plan keeps the checked item and replaces the others', async () => 
   for (const { suggestion } of items.filter(({ done }) => !done))
     expect(plan.items.map((item) => item.suggestion)).not.toContainEqual(suggestion);
   expect(items.map(({ slot }) => slot)).toEqual(['move:0', 'food:0', 'food:1', 'habit:0']);
+});
+
+test('a user who declined the model is asked again for a request that needs it', async () => {
+  await saveAiConsent(false);
+  onTestFinished(useDialogStore.subscribe(({ dialog }) => dialog?.close(true)));
+  expect(await requestAnotherPlan(plan, 'No jumping')).toBe(true);
+  expect((await user.getSessionUser()).aiConsent).toBe(true);
 });
 
 test('playing the proposed workout logs it once and checks its item, despite double taps', async () => {

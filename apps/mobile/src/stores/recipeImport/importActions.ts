@@ -11,7 +11,7 @@ import { getLanguage } from '../../i18n';
 import type { ImportFile, ImportSource } from '../../services/recipeImport/types';
 import { readAccount } from '../accountStore';
 import { ensureAiQuota, runAiTask } from '../ai/aiActions';
-import { requestAiConsentOnce } from '../ai/aiConsentStore';
+import { requestAiConsent } from '../ai/aiConsentStore';
 import { fetchAiStatus } from '../ai/aiStatusStore';
 import { stageMedia, stagePhoto, uploadMedia } from '../media/mediaActions';
 import { useNetworkStore } from '../networkStore';
@@ -45,8 +45,7 @@ async function requireModel(): Promise<void> {
   if (!(await fetchAiStatus()).isModelConfigured) {
     throw new ApiError(503, 'ai_not_configured', 'video import requires a model');
   }
-  await requestAiConsentOnce();
-  if (!(await readAccount())?.aiConsent) {
+  if (!(await readAccount())?.aiConsent && !(await requestAiConsent())) {
     throw new ApiError(403, 'ai_consent_required', 'video import requires aiConsent');
   }
 }
