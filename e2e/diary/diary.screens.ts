@@ -11,7 +11,7 @@ const QUERIES = {
 defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) => {
   const user = await server.createUser({ name: 'Anna' });
   const today = getLocalDate(Date.now());
-  await seedDiary({ demoUser: user, today });
+  await seedDiary({ server: server.fastify, demoUser: user, today });
   const page = await openApp({ user, time: `${today}T18:30` });
   const closeSheet = () => getButton(page, t('actions.close')).click();
   const goBack = () => getButton(page, t('actions.back')).click();

@@ -29,7 +29,7 @@ defineScreenTour('progress', async ({ server, openApp, t, auditScreen }) => {
   await openRow('progress:checkIn.title');
   await auditScreen(page, 'check-in-evidence');
 
-  await seedDiary({ demoUser: user, today });
+  await seedDiary({ server: server.fastify, demoUser: user, today });
   await seedProgress({ demoUser: user, today });
   await user.saveRecords('diaryEntries', [
     createQuickEntry(today, { kcal: 250, sugar: 62 }, 'Cola'),
