@@ -11,7 +11,7 @@ import { subscribeToLiveTopic } from '../liveStore';
 import type { Session } from '../sessionStore';
 import { refreshOverview, registerOverviewJob } from './overviewStore';
 import { reloadPost } from './postStore';
-import { reloadQueries } from './serverQueries';
+import { refreshActiveQueries, reloadQueries } from './serverQueries';
 
 /** Sends queued messages and keeps unread counts and open screens current. Returns the stop function. */
 export function startCommunityUpdates(session: Session): () => void {
@@ -22,6 +22,7 @@ export function startCommunityUpdates(session: Session): () => void {
       refreshOverview();
       void reloadQueries(listNotificationsEndpoint);
       if (postId) void reloadPost(postId);
+      else refreshActiveQueries();
     }),
     subscribeToLiveTopic(MESSAGES_TOPIC, reloadUnreadCounts),
     subscribeToLiveTopic(GROUP_TOPIC, () => void reloadGroups()),

@@ -30,6 +30,11 @@ export const selectComment = prepareRowQuery<PostComment>(
   `${COMMENT_SELECTION} and c.post_id = $2 and c.id = $3`,
 );
 
+/** Returns no row for a comment that was deleted or hidden while its reply was being written. */
+export const selectParentComments = prepareQuery<PostComment>(
+  `${COMMENT_SELECTION} and c.post_id = $2 and c.id = $3`,
+);
+
 export const selectDeletableComment = prepareRowQuery<{ id: string }>(
   'comment',
   `select c.id from comments c join posts p on p.id = c.post_id

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { PostComment } from '@tarelka/core/community/post';
 import type { CommentInput } from '@tarelka/core/community/postEndpoints';
 import { and, eq } from 'drizzle-orm';
-import { lockPostOfComment, recountComments, selectComment } from './commentRepository';
+import {
+  lockPostOfComment,
+  recountComments,
+  selectComment,
+  selectParentComments,
+} from './commentRepository';
 import { notifyUser } from './notifications';
 import type { Operation } from './operation';
 import { authorizePublication } from './permissions';
@@ -18,7 +23,9 @@ export async function createComment(
   const { transaction, user, now } = operation;
   await authorizePublication(operation, 'comment', [body]);
   const post = await lockVisiblePost(transaction, [user.id, postId]);
-  const parent = replyToId ? await selectComment(transaction, [user.id, postId, replyToId]) : null;
+  const [parent] = replyToId
+    ? await selectParentComments(transaction, [user.id, postId, replyToId])
+    : [];
   const addresseeId = parent?.author?.id ?? null;
   const { rowCount } = await transaction
     .insert(comments)

@@ -53,6 +53,15 @@ test('a reply does not name an addressee who is blocked or suspended', async () 
   expect(await listComments(anna, post)).toMatchObject([{ addressee: null }]);
 });
 
+test('a reply to a comment that is no longer visible is stored without an addressee', async () => {
+  const post = await samples.createSamplePost(anna);
+  const { id } = await createComment(boris, post);
+  await setBlock(boris, clara, true);
+  expect(await createComment(clara, post, id)).toMatchObject({ addressee: null });
+  await setBlock(boris, clara, false);
+  expect((await boris.callEndpoint(listNotificationsEndpoint, {})).items).toEqual([]);
+});
+
 test('a comment that a block hides from the author of its post is hidden from everyone', async () => {
   const post = await samples.createSamplePost(anna);
   await createComment(boris, post);
