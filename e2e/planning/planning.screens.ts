@@ -5,13 +5,20 @@ import { defineScreenTour } from '../support/screenAudit';
 import { getSlotRow, MONDAY, MONDAY_MORNING, openView, TUESDAY } from './planningSupport';
 
 defineScreenTour('planning', async ({ server, openApp, t, auditScreen }) => {
-  const [user, host] = await Promise.all(['Boris', 'Anna'].map((name) => server.createUser({ name })));
-  const context = createSampleContext({ people: 4, hasLeftovers: true, avoid: [{ preset: 'peanuts' }] });
+  const [user, host] = await Promise.all(
+    ['Boris', 'Anna'].map((name) => server.createUser({ name })),
+  );
+  const context = createSampleContext({
+    people: 4,
+    hasLeftovers: true,
+    avoid: [{ preset: 'peanuts' }],
+  });
   await saveSamplePlan(host, MONDAY, context);
   const { code } = await host.callEndpoint(createInviteEndpoint, {});
   const page = await openApp({ user, path: '/plan', time: MONDAY_MORNING });
   const pressButton = (key) => getButton(page, t(key)).click();
-  const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const scrollTo = (locator) =>
+    locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
   await auditScreen(page, 'week-empty');
   await openView(page, t('planning:views.list'));
@@ -49,7 +56,9 @@ defineScreenTour('planning', async ({ server, openApp, t, auditScreen }) => {
 
   await pressButton('household:title');
   await auditScreen(page, 'household');
-  await getField(page, t('household:avoid.field')).fill(`${t('household:avoid.placeholder')}, ${t('household:presets.fish')}, brocolli`);
+  await getField(page, t('household:avoid.field')).fill(
+    `${t('household:avoid.placeholder')}, ${t('household:presets.fish')}, brocolli`,
+  );
   await pressButton('household:avoid.add');
   await scrollTo(page.getByTestId('typed-term').nth(1));
   await auditScreen(page, 'household-terms');

@@ -1,5 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
-import { createDinnerSlot, createFamilyRecipe, createSampleContext, saveSamplePlan } from '@tarelka/dev-server/samplePlans';
+import {
+  createDinnerSlot,
+  createFamilyRecipe,
+  createSampleContext,
+  saveSamplePlan,
+} from '@tarelka/dev-server/samplePlans';
 import type { TestUser } from '@tarelka/dev-server/testUser';
 import { getVisibleTestId } from '../support/actions';
 

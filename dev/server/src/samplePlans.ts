@@ -4,13 +4,29 @@ import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import type { LocalDate } from '@tarelka/core/common/dates';
 import { createUntranslatedText } from '@tarelka/core/common/language';
 import { createInviteEndpoint, joinHouseholdEndpoint } from '@tarelka/core/household/endpoints';
-import { getPreferenceKey, PREFERENCE_KINDS, type FoodTerm } from '@tarelka/core/household/foodTerms';
-import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY, type HouseholdSettings } from '@tarelka/core/household/settings';
+import {
+  getPreferenceKey,
+  PREFERENCE_KINDS,
+  type FoodTerm,
+} from '@tarelka/core/household/foodTerms';
+import {
+  DEFAULT_HOUSEHOLD_SETTINGS,
+  SETTINGS_KEY,
+  type HouseholdSettings,
+} from '@tarelka/core/household/settings';
 import { generateWeek } from '@tarelka/core/planning/generateWeek';
-import { createPlanContext, indexSharedRecipes, type PlanContext } from '@tarelka/core/planning/planContext';
+import {
+  createPlanContext,
+  indexSharedRecipes,
+  type PlanContext,
+} from '@tarelka/core/planning/planContext';
 import { createEmptySlot, formatSlotKey, type PlanSlot } from '@tarelka/core/planning/slots';
 import { matchIngredientLines } from '@tarelka/core/recipes/ingredientLines';
-import { createEmptyContent, type Recipe, type SavedRecipeValues } from '@tarelka/core/recipes/recipe';
+import {
+  createEmptyContent,
+  type Recipe,
+  type SavedRecipeValues,
+} from '@tarelka/core/recipes/recipe';
 import { deriveRecordId, type RecordValues, type TableName } from '@tarelka/core/sync/registry';
 import type { TestUser } from './testUser';
 
@@ -23,7 +39,13 @@ interface SampleHousehold extends Partial<HouseholdSettings> {
 }
 
 export function createSampleContext(household: SampleHousehold = {}): PlanContext {
-  const { avoid = [], like = [], recipes = loadBundledRecipes('en'), targets = { kcal: 1900, proteinG: 110 }, ...settings } = household;
+  const {
+    avoid = [],
+    like = [],
+    recipes = loadBundledRecipes('en'),
+    targets = { kcal: 1900, proteinG: 110 },
+    ...settings
+  } = household;
   return createPlanContext(
     {
       recipesById: indexSharedRecipes(recipes),
@@ -36,7 +58,11 @@ export function createSampleContext(household: SampleHousehold = {}): PlanContex
 }
 
 /** A family dinner for two whose ingredients are parsed from `lines`. */
-export function createFamilyRecipe(title: string, lines: readonly string[], overrides: Partial<Recipe> = {}): Recipe & SavedRecipeValues {
+export function createFamilyRecipe(
+  title: string,
+  lines: readonly string[],
+  overrides: Partial<Recipe> = {},
+): Recipe & SavedRecipeValues {
   const language = /[а-я]/i.test(lines.join()) ? 'ru' : 'en';
   return {
     ...createEmptyContent(language),
@@ -55,7 +81,10 @@ export function createFamilyRecipe(title: string, lines: readonly string[], over
 }
 
 export function createDinnerSlot(date: LocalDate, recipeId: string, isManual = true): PlanSlot {
-  return { ...createEmptySlot({ date, meal: 'dinner' }), dish: { kind: 'recipe', recipeId, isManual } };
+  return {
+    ...createEmptySlot({ date, meal: 'dinner' }),
+    dish: { kind: 'recipe', recipeId, isManual },
+  };
 }
 
 /** Stores household records under the ids that devices derive from `getKey`. */
@@ -66,7 +95,13 @@ export async function saveDerivedRecords<Table extends TableName>(
   getKey: (values: RecordValues<Table>) => string,
 ): Promise<void> {
   const { householdId } = await user.getSessionUser();
-  await user.saveRecords(table, records.map((values) => ({ ...values, id: deriveRecordId(householdId, table, getKey(values)) })));
+  await user.saveRecords(
+    table,
+    records.map((values) => ({
+      ...values,
+      id: deriveRecordId(householdId, table, getKey(values)),
+    })),
+  );
 }
 
 /** Stores the settings and terms of `context` and an active week, generated unless `slots` is given. */
@@ -76,9 +111,13 @@ export async function saveSamplePlan(
   context: PlanContext,
   slots: PlanSlot[] = generateWeek({ weekStart, slots: [], seed: Date.parse(weekStart) }, context),
 ): Promise<PlanSlot[]> {
-  const preferences = PREFERENCE_KINDS.flatMap((kind) => context.terms[kind].map((term) => ({ kind, term })));
+  const preferences = PREFERENCE_KINDS.flatMap((kind) =>
+    context.terms[kind].map((term) => ({ kind, term })),
+  );
   await saveDerivedRecords(user, 'householdSettings', [context.settings], () => SETTINGS_KEY);
-  await saveDerivedRecords(user, 'foodPreferences', preferences, ({ kind, term }) => getPreferenceKey(kind, term));
+  await saveDerivedRecords(user, 'foodPreferences', preferences, ({ kind, term }) =>
+    getPreferenceKey(kind, term),
+  );
   await saveDerivedRecords(user, 'planWeeks', [{ weekStart, status: 'active' }], () => weekStart);
   await saveDerivedRecords(user, 'planSlots', slots, formatSlotKey);
   return slots;

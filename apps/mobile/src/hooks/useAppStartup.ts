@@ -42,7 +42,10 @@ export function useAppStartup(): boolean {
   const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
   const isSessionStarting = useSessionStore((state) => state.status === 'starting');
   const isReady =
-    (areFontsLoaded || fontError !== null) && areTranslationsLoaded && arePreferencesLoaded && !isSessionStarting;
+    (areFontsLoaded || fontError !== null) &&
+    areTranslationsLoaded &&
+    arePreferencesLoaded &&
+    !isSessionStarting;
 
   useLanguagePreference();
   useForegroundEffect(refreshClock);

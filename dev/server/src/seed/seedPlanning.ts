@@ -17,5 +17,8 @@ export async function seedPlanning({ demoUser, today }: SeedContext): Promise<vo
   const sources = [{ content: createWeekContent(slots, today, context, context.catalog) }];
   await saveDerivedRecords(demoUser, 'shoppingSources', sources, () => weekStart);
   const typedItems = parseTypedItems('baking paper, 2 packs of tea', context.catalog);
-  await demoUser.saveRecords('shoppingSources', typedItems.map((content) => ({ content })));
+  await demoUser.saveRecords(
+    'shoppingSources',
+    typedItems.map((content) => ({ content })),
+  );
 }

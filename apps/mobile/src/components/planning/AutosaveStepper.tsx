@@ -2,7 +2,11 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Stepper } from '../ui/Stepper';
 
 /** A `Stepper` for a stored value. It shows each step at once, so that rapid taps all count. */
-export function AutosaveStepper({ value, onChange, ...stepperProps }: ComponentProps<typeof Stepper>): ReactElement {
+export function AutosaveStepper({
+  value,
+  onChange,
+  ...stepperProps
+}: ComponentProps<typeof Stepper>): ReactElement {
   const [pendingValue, setPendingValue] = useState<number | null>(null);
   if (pendingValue === value) setPendingValue(null);
 

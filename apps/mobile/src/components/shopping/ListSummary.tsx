@@ -7,10 +7,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { usePlanFormatters } from '../../hooks/planning/usePlanFormatters';
 import { clearChecked } from '../../stores/shopping/itemActions';
 import { sendWeekToList } from '../../stores/shopping/sendActions';
-import {
-  useIsWeekOutdated,
-  type ShoppingList,
-} from '../../stores/shopping/shoppingStore';
+import { useIsWeekOutdated, type ShoppingList } from '../../stores/shopping/shoppingStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';

@@ -24,7 +24,12 @@ export async function sendWeekToList(weekStart: LocalDate, startDate?: LocalDate
         : [],
     );
     const firstDate = startDate ?? sentStartDate ?? (today > weekStart ? today : weekStart);
-    await saveSource(writer, weekStart, createWeekContent(plan.slots, firstDate, plan, plan.catalog), today);
+    await saveSource(
+      writer,
+      weekStart,
+      createWeekContent(plan.slots, firstDate, plan, plan.catalog),
+      today,
+    );
     return firstDate;
   });
   const date = formattersByLanguage[getLanguage()].formatDate(sentDate);

@@ -11,7 +11,6 @@ import { useToday } from '../clockStore';
 import { createQueryStore, type QueryResult } from '../createQueryStore';
 import { useWeekPlan } from '../planning/planStore';
 
-
 export interface ShoppingList {
   items: ShoppingItem[];
   sources: readonly ShoppingSource[];
