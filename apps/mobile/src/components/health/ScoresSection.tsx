@@ -2,7 +2,7 @@ import { HEALTH_DATA_TYPES } from '@tarelka/core/health/samples';
 import { STABLE_DATA_DAY_COUNT } from '@tarelka/core/health/scores';
 import { MIN_DATA_DAY_COUNT } from '@tarelka/core/health/trainingLoad';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DailySummary } from '../../services/health/dailySummary';
 import { useToday } from '../../stores/clockStore';
@@ -26,6 +26,8 @@ const SKELETON_HEIGHTS = [280, 280];
 
 function ScoreCards({ summary: { connection, scores } }: { summary: DailySummary }): ReactElement {
   const { t } = useTranslation('health');
+  // The first render stops after the cards that fit the screen, so that the tab opens sooner.
+  const isFirstRender = useDeferredValue(false, true);
   if (!scores) return <ConnectPrompt connection={connection} />;
   if (connection.lastImportMs === null && !connection.failure)
     return <Skeleton heights={SKELETON_HEIGHTS} />;
@@ -48,10 +50,16 @@ function ScoreCards({ summary: { connection, scores } }: { summary: DailySummary
         <ContributorsCard contributors={contributors} />
       )}
       <SleepCard sleep={scores.sleep} night={scores.night} />
-      <LoadCard load={scores.load} sessions={scores.sessions} />
-      <FatigueCard fatigue={scores.fatigue} fatigueHistory={scores.fatigueHistory} />
-      <EnergyCard energy={scores.energy} />
-      <MetricGrid />
+      {isFirstRender ? (
+        <Skeleton heights={SKELETON_HEIGHTS} />
+      ) : (
+        <>
+          <LoadCard load={scores.load} sessions={scores.sessions} />
+          <FatigueCard fatigue={scores.fatigue} fatigueHistory={scores.fatigueHistory} />
+          <EnergyCard energy={scores.energy} />
+          <MetricGrid />
+        </>
+      )}
       {grantedCount < HEALTH_DATA_TYPES.length && (
         <ListGroup>
           <ListRow

@@ -99,8 +99,10 @@ export async function pushChanges(
   changes: readonly Change[],
 ): Promise<PushResult[]> {
   try {
-    return await runTransaction(context.database, (transaction) =>
-      applyChanges(transaction, context, user, changes),
+    return await runTransaction(
+      context.database,
+      (transaction) => applyChanges(transaction, context, user, changes),
+      { reusesPlans: true },
     );
   } catch (error) {
     if (!isDataError(error)) throw error;
