@@ -20,6 +20,7 @@ export function DayTotalsCard({ totals, targets }: Omit<DayProgress, 'entries'>)
               totals={totals}
               targets={targets}
               isCompact
+              isFlexible
             />
           ))}
         </Row>

@@ -11,8 +11,10 @@ interface NutrientBarProps {
   nutrient: NutrientKey;
   totals: Nutrients;
   targets: Targets;
-  /** Puts the figures under the name and shares the width of a row. */
+  /** Puts the figures under the name. */
   isCompact?: boolean;
+  /** Shares the width of a row. */
+  isFlexible?: boolean;
 }
 
 export function NutrientBar({
@@ -20,6 +22,7 @@ export function NutrientBar({
   totals,
   targets,
   isCompact,
+  isFlexible,
 }: NutrientBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatGrams, formatKcal } = useFormatters();
@@ -28,7 +31,7 @@ export function NutrientBar({
   const Caption = isCompact ? Column : Row;
   const valueText = value === null ? formatGrams(null) : formatNumber(value);
   return (
-    <Column accessible testID={`${nutrient}-total`} gap="xs" isFlexible={isCompact}>
+    <Column accessible testID={`${nutrient}-total`} gap="xs" isFlexible={isFlexible}>
       <Caption justify="space-between">
         <AppText variant={isCompact ? 'smallStrong' : 'label'}>
           {t(`nutrients.${nutrient}`)}

@@ -3,85 +3,81 @@ import { MACRO_KEYS } from '@tarelka/core/nutrition/nutrients';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
-import { useDayProgress } from '../../hooks/diary/useDayProgress';
+import { useDayProgress, type DayProgress } from '../../hooks/diary/useDayProgress';
 import { useFormatters } from '../../hooks/useFormatters';
 import { NutrientBar } from '../diary/NutrientBar';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Layout';
-import { ProgressRing } from '../ui/Progress';
+import { Column, Row } from '../ui/Layout';
 import { QueryView } from '../ui/QueryView';
+import { CalorieRing } from './CalorieRing';
 
-const RING_SIZE = 180;
-const RING_TEXT_SCALE_LIMIT = 1.3;
-
-function CalorieRing({
-  eatenKcal,
-  targetKcal,
-}: {
-  eatenKcal: number;
-  targetKcal: number;
-}): ReactElement {
-  const { t } = useTranslation('home');
-  const { formatNumber, formatKcal } = useFormatters();
-  const remainingKcal = targetKcal - Math.round(eatenKcal);
-  return (
-    <Column accessible testID="calorie-ring" gap="sm" align="center">
-      <ProgressRing size={RING_SIZE} value={eatenKcal} max={targetKcal}>
-        <AppText variant="overline" color="secondary" maxFontSizeMultiplier={RING_TEXT_SCALE_LIMIT}>
-          {t('eaten')}
-        </AppText>
-        <AppText
-          testID="eaten-kcal"
-          variant="metric"
-          isNumeric
-          maxFontSizeMultiplier={RING_TEXT_SCALE_LIMIT}
-        >
-          {formatNumber(eatenKcal)}
-        </AppText>
-        <AppText
-          variant="small"
-          color="secondary"
-          isNumeric
-          maxFontSizeMultiplier={RING_TEXT_SCALE_LIMIT}
-        >
-          {t(remainingKcal < 0 ? 'over' : 'left', { kcal: formatNumber(Math.abs(remainingKcal)) })}
-        </AppText>
-      </ProgressRing>
-      <AppText testID="target-kcal" variant="small" color="secondary" align="center">
-        {t('target', { kcal: formatKcal(targetKcal) })}
-      </AppText>
-    </Column>
-  );
-}
+/** On a shorter screen the bars go beside the ring, which keeps recent foods and water in view. */
+const MIN_STACKED_WINDOW_HEIGHT = 740;
 
 export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
-  const { t } = useTranslation('diary');
+  const { t } = useTranslation(['home', 'diary']);
+  const { formatKcal } = useFormatters();
+  const isCompact = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
+
+  function renderCard({ totals, targets }: DayProgress): ReactElement {
+    const ring = (
+      <CalorieRing eatenKcal={totals.kcal} targetKcal={targets.kcal} isCompact={isCompact} />
+    );
+    const bars = MACRO_KEYS.map((nutrient) => (
+      <NutrientBar
+        key={nutrient}
+        nutrient={nutrient}
+        totals={totals}
+        targets={targets}
+        isCompact={isCompact}
+      />
+    ));
+    return (
+      <Card style={styles.card}>
+        {isCompact ? (
+          <Row gap="lg">
+            {ring}
+            <Column gap="sm" isFlexible>
+              {bars}
+            </Column>
+          </Row>
+        ) : (
+          ring
+        )}
+        <AppText
+          testID="target-kcal"
+          variant="small"
+          color="secondary"
+          align={isCompact ? undefined : 'center'}
+        >
+          {t('target', { kcal: formatKcal(targets.kcal) })}
+        </AppText>
+        {!isCompact && bars}
+        <Column style={[styles.reviewButton, isCompact ? styles.bottom : styles.top]}>
+          <IconButton
+            icon="pie-chart-outline"
+            label={t('diary:dailyReview')}
+            onPress={() => router.push('/review')}
+          />
+        </Column>
+      </Card>
+    );
+  }
+
   return (
-    <QueryView query={useDayProgress(date)} skeletonHeights={[372]}>
-      {({ totals, targets }) => (
-        <Card style={styles.card}>
-          <CalorieRing eatenKcal={totals.kcal} targetKcal={targets.kcal} />
-          {MACRO_KEYS.map((nutrient) => (
-            <NutrientBar key={nutrient} nutrient={nutrient} totals={totals} targets={targets} />
-          ))}
-          <Column style={styles.reviewButton}>
-            <IconButton
-              icon="pie-chart-outline"
-              label={t('dailyReview')}
-              onPress={() => router.push('/review')}
-            />
-          </Column>
-        </Card>
-      )}
+    <QueryView query={useDayProgress(date)} skeletonHeights={[isCompact ? 206 : 372]}>
+      {renderCard}
     </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero },
-  reviewButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  reviewButton: { position: 'absolute', right: spacing.xs },
+  top: { top: spacing.xs },
+  bottom: { bottom: spacing.xs },
 });

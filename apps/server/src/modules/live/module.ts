@@ -12,6 +12,7 @@ import { startListener } from './listener';
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 /** Each heartbeat pings the socket and closes it if its session was revoked. */
 const HEARTBEAT_INTERVAL_MS = 45_000;
+const MAX_SOCKETS_PER_USER = 50;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 export const liveModule: ServerModule = {
@@ -42,6 +43,7 @@ export const liveModule: ServerModule = {
       const userId = await authenticateSocket(socket, handshake);
       if (!userId) return;
       const sockets = socketsByUserId.get(userId) ?? new Set();
+      if (sockets.size >= MAX_SOCKETS_PER_USER) return socket.close(POLICY_VIOLATION_CLOSE_CODE);
       socketsByUserId.set(userId, sockets.add(socket));
       const heartbeatTimer = setInterval(() => {
         socket.ping();
