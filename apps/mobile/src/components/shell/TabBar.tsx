@@ -64,7 +64,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     height: 53,
     alignItems: 'center',
     justifyContent: 'flex-end',
