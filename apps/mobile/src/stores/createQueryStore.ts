@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal/es6';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import type { RecordRepository } from '../repositories/sync/RecordRepository';
 import { observeSessions, useSessionStore } from './sessionStore';
@@ -12,6 +12,8 @@ export interface QueryResult<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;
+  /** `data` lacks a write that committed before this observer mounted; no form may start from it. */
+  isOutdated?: boolean;
 }
 
 interface QueryEntry<Data> {
@@ -36,6 +38,9 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
   options: QueryStoreOptions<Data, Parameters>,
 ): (...parameters: Parameters) => QueryResult<Data> {
   const useEntries = create<Record<string, QueryEntry<Data>>>(() => ({}));
+  /** The value of `changeCount` at which each entry was read. */
+  const loadedChangeCounts = new WeakMap<QueryEntry<Data>, number>();
+  let changeCount = 0;
   const observerCounts = new Map<string, number>();
   /** Keys being loaded, mapped to whether their result became stale meanwhile. */
   const activeLoads = new Map<string, boolean>();
@@ -46,6 +51,7 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
     const isLoading = activeLoads.has(key);
     activeLoads.set(key, isLoading);
     if (isLoading) return;
+    const initialChangeCount = changeCount;
     const entry = await options.load(session.records, ...(JSON.parse(key) as Parameters)).then(
       (data): QueryEntry<Data> => ({ data, error: null }),
       (error: unknown): QueryEntry<Data> => ({ error }),
@@ -53,8 +59,12 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
     const isStale = activeLoads.get(key);
     activeLoads.delete(key);
     const isRelevant = useSessionStore.getState().session === session && observerCounts.has(key);
-    if (isRelevant && !isDeepEqual(entry, useEntries.getState()[key]))
-      useEntries.setState({ [key]: entry });
+    if (isRelevant) {
+      const cachedEntry = useEntries.getState()[key];
+      const currentEntry = cachedEntry && isDeepEqual(entry, cachedEntry) ? cachedEntry : entry;
+      loadedChangeCounts.set(currentEntry, initialChangeCount);
+      useEntries.setState({ [key]: currentEntry });
+    }
     if (isStale) await loadEntry(key);
   }
 
@@ -66,14 +76,20 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
     if (retained.length < entries.length) useEntries.setState(Object.fromEntries(retained), true);
   }
 
+  function isEntryOlder(entry: QueryEntry<Data> | undefined, minChangeCount: number): boolean {
+    return entry !== undefined && (loadedChangeCounts.get(entry) ?? 0) < minChangeCount;
+  }
+
   function reloadObservedEntries(): void {
     for (const key of observerCounts.keys()) void loadEntry(key);
   }
 
   function observeKey(key: string): () => void {
     observerCounts.set(key, (observerCounts.get(key) ?? 0) + 1);
-    if (observerCounts.get(key) === 1 && useEntries.getState()[key]?.data === undefined)
-      void loadEntry(key);
+    // An entry misses its reload when its last observer unmounts right after a write.
+    const entry = useEntries.getState()[key];
+    const needsLoad = entry?.data === undefined || isEntryOlder(entry, changeCount);
+    if (observerCounts.get(key) === 1 && needsLoad) void loadEntry(key);
     return () => {
       const remainingCount = (observerCounts.get(key) ?? 1) - 1;
       if (remainingCount > 0) observerCounts.set(key, remainingCount);
@@ -85,6 +101,7 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
   observeSessions(({ records }) => {
     const unsubscribe = records.database.subscribeToChanges((changedTopics) => {
       if (!options.topics.some((topic) => changedTopics.has(topic))) return;
+      changeCount++;
       evictUnobservedEntries(0);
       if (options.hasPriority) reloadObservedEntries();
       else setTimeout(reloadObservedEntries);
@@ -98,10 +115,17 @@ export function createQueryStore<Data, Parameters extends unknown[] = []>(
   return function useQueryResult(...parameters) {
     const key = JSON.stringify(parameters);
     const entry = useEntries((entries) => entries[key]);
+    const [mountChangeCount] = useState(changeCount);
+    const isOutdated = useEntries((entries) => isEntryOlder(entries[key], mountChangeCount));
     useEffect(() => observeKey(key), [key]);
     return useMemo(
-      () => ({ data: entry?.data, error: entry?.error ?? null, refetch: () => loadEntry(key) }),
-      [entry, key],
+      () => ({
+        data: entry?.data,
+        error: entry?.error ?? null,
+        isOutdated,
+        refetch: () => loadEntry(key),
+      }),
+      [entry, isOutdated, key],
     );
   };
 }

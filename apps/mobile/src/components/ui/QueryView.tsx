@@ -38,10 +38,11 @@ export function QueryScreen<Data>({
   skeletonHeights,
   children,
 }: QueryScreenProps<Data>): ReactNode {
-  if (query.data !== undefined && query.data !== null) return children(query.data);
+  const data = query.isOutdated ? undefined : query.data;
+  if (data !== undefined && data !== null) return children(data);
   return (
     <Screen title={title}>
-      <QueryView query={query} skeletonHeights={skeletonHeights}>
+      <QueryView query={{ ...query, data }} skeletonHeights={skeletonHeights}>
         {() => (
           <ErrorState
             error={new CodedError('not_found', 'query returned null')}

@@ -25,6 +25,7 @@ function useWithBundledRecipes<Saved, Data>(
         saved.data === undefined
           ? undefined
           : bundle.data && combine(saved.data, bundle.data.recipesByLanguage[language]),
+      isOutdated: saved.isOutdated,
       error: saved.error ?? bundle.error,
       refetch: () => Promise.all([saved.refetch(), bundle.refetch()]),
     }),
