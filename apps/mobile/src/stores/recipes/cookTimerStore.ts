@@ -48,6 +48,11 @@ function scheduleToast(timer: CookTimer): void {
     );
 }
 
+/** Keeps the last timer of each id. */
+function mergeTimers(timers: readonly CookTimer[]): CookTimer[] {
+  return [...new Map(timers.map((timer) => [timer.id, timer])).values()];
+}
+
 function saveTimers(timers: CookTimer[]): Promise<void> {
   useCookTimerStore.setState({ timers });
   return getSession().records.database.runTransaction((transaction) =>
@@ -60,7 +65,7 @@ async function restoreTimers({ records }: Session): Promise<void> {
   const timers = storedTimers.filter(
     ({ endTimeMs }) => endTimeMs > getCurrentTime() - EXPIRED_TIMER_RETENTION_MS,
   );
-  useCookTimerStore.setState({ timers });
+  useCookTimerStore.setState((state) => ({ timers: mergeTimers([...timers, ...state.timers]) }));
   timers.forEach(scheduleToast);
 }
 
@@ -69,7 +74,7 @@ async function scheduleTimer(timer: CookTimer): Promise<void> {
   const { id, endTimeMs } = timer;
   const { timers } = useCookTimerStore.getState();
   scheduleToast(timer);
-  await saveTimers([...new Map([...timers, timer].map((item) => [item.id, item])).values()]);
+  await saveTimers(mergeTimers([...timers, timer]));
   await requestNotificationPermission();
   if (useCookTimerStore.getState().timers.includes(timer))
     await getServices().notifications.scheduleAlarm({

@@ -22,9 +22,13 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation('recipes');
   const { formatDuration } = useRecipeFormatters();
   const servings = useServingsParameter() ?? recipe.servings;
-  const timers = useCookTimerStore().timers.filter((timer) => timer.recipe.id === recipe.id);
+  const { timers: allTimers, isRestored } = useCookTimerStore();
+  const timers = allTimers.filter((timer) => timer.recipe.id === recipe.id);
   const stepCount = recipe.steps.length;
-  const [stepNumber, setStepNumber] = useState(Math.min(timers.at(-1)?.stepNumber ?? 1, stepCount));
+  const [selectedStepNumber, setStepNumber] = useState<number | null>(null);
+  const stepNumber = selectedStepNumber ?? Math.min(timers.at(-1)?.stepNumber ?? 1, stepCount);
+  // The screen opens at the step of the latest stored timer, and then no longer follows timers.
+  if (selectedStepNumber === null && isRestored) setStepNumber(stepNumber);
   const [isIngredientSheetOpen, setIsIngredientSheetOpen] = useState(false);
   const step = recipe.steps[stepNumber - 1] ?? '';
   const isLastStep = stepNumber === stepCount;
