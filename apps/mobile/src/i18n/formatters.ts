@@ -1,6 +1,7 @@
 import { countDaysBetween, type LocalDate } from '@tarelka/core/common/dates';
 import type { Language } from '@tarelka/core/common/language';
 import { roundTo } from '@tarelka/core/common/numbers';
+import { capitalizeText } from '@tarelka/core/common/text';
 import { getAmountGrams, type Amount, type FoodUnit } from '@tarelka/core/foods/amount';
 import { isMeasureUnit } from '@tarelka/core/foods/foodUnits';
 import moment from 'moment';
@@ -80,7 +81,7 @@ function createFormatters(language: Language): Formatters {
         date,
         date.slice(0, 4) === today.slice(0, 4) ? DAY_FORMATS[language] : 'll',
       );
-      return text.charAt(0).toUpperCase() + text.slice(1);
+      return capitalizeText(text);
     },
     formatTime: (instant, format = 'LT') => moment(instant).locale(language).format(format),
   };

@@ -1,5 +1,6 @@
 import type { LocalizedText } from '@tarelka/core/common/language';
 import { roundTo } from '@tarelka/core/common/numbers';
+import { capitalizeText } from '@tarelka/core/common/text';
 import type { BundledIngredient } from '@tarelka/core/recipes/bundledRecipes';
 import { inflectCountNoun } from '@tarelka/core/recipes/countNouns';
 import { formatQuantity } from '@tarelka/core/recipes/formatQuantity';
@@ -38,10 +39,7 @@ function findUnitGrams(row: IngredientRow, unit: string): number | undefined {
 }
 
 function buildSeasoning({ en, ru, food }: IngredientRow): BundledIngredient {
-  const line = {
-    en: `${en.charAt(0).toUpperCase()}${en.slice(1)}, to taste`,
-    ru: `${ru} — по вкусу`,
-  };
+  const line = { en: `${capitalizeText(en)}, to taste`, ru: `${ru} — по вкусу` };
   return { line, foodId: food, quantity: null, unit: null, grams: 0 };
 }
 

@@ -1,7 +1,12 @@
 import type { LocalizedText } from '../common/language';
 import { sumBy } from '../common/numbers';
 import { KILOJOULES_PER_KCAL } from '../nutrition/conversions';
-import { MACRO_KEYS, scaleNutrients, type Nutrients } from '../nutrition/nutrients';
+import {
+  MACRO_KEYS,
+  PURE_FAT_KCAL_PER_100G,
+  scaleNutrients,
+  type Nutrients,
+} from '../nutrition/nutrients';
 import { createLabelAmount, LABEL_DENSITY_G_PER_ML } from '../products/labelAmount';
 import type { FoodUnit } from './amount';
 import type { Food } from './food';
@@ -11,7 +16,6 @@ export const LABEL_BASES = ['per100g', 'per100ml', 'perServing'] as const;
 export const ENERGY_UNITS = ['kcal', 'kj'] as const;
 
 const STORED_DECIMAL_COUNT = 6;
-const PURE_FAT_KCAL_PER_100G = 902;
 /** Labels round each value, so small servings overstate the values per 100 g. */
 const LABEL_ROUNDING_FACTOR = 1.15;
 /** Honey and syrups, the densest foods sold by volume. */

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { roundTo, sumBy } from '../common/numbers';
 
+export const PURE_FAT_KCAL_PER_100G = 902;
+
 export const MACRO_KEYS = ['protein', 'carbs', 'fat'] as const;
 export const NUTRIENT_KEYS = ['kcal', ...MACRO_KEYS, 'sugar', 'fiber'] as const;
 export type NutrientKey = (typeof NUTRIENT_KEYS)[number];

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../common/text';
 import { EMPTY_RECIPE, type ExtractedRecipe, type IngredientText } from './extractedRecipe';
 import {
   endsSentence,
@@ -80,7 +81,7 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
       ((!marker && nextEntry.marker !== null) ||
         (text === text.toUpperCase() && nextEntry.text !== nextEntry.text.toUpperCase()));
     if (isListSubheading(text, nextEntry !== undefined) || isUnmarkedHeading) {
-      section = removeTrailingColon(text.charAt(0).toUpperCase() + text.slice(1));
+      section = removeTrailingColon(capitalizeText(text));
       return [];
     }
     const isOnlyEntry = [entries[index - 1], nextEntry].every(

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@tarelka/core/common/dates';
+import { capitalizeText } from '@tarelka/core/common/text';
 import type { PlannedMeal } from '@tarelka/core/planning/plannedMeals';
 import { getWeekEnd, type SlotKey } from '@tarelka/core/planning/slots';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,6 @@ interface PlanFormatters {
   formatSlot: (key: SlotKey) => string;
   /** The user's portion and its energy. */
   formatPortion: (meal: PlannedMeal) => string;
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function usePlanFormatters(): PlanFormatters {

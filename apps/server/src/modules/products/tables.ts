@@ -1,4 +1,5 @@
 import type { FoodUnit } from '@tarelka/core/foods/amount';
+import { PURE_FAT_KCAL_PER_100G } from '@tarelka/core/nutrition/nutrients';
 import { PRODUCT_DATASETS } from '@tarelka/core/products/product';
 import { sql } from 'drizzle-orm';
 import {
@@ -15,7 +16,7 @@ import {
 import { createEnumCheck, createRangeCheck } from '../../database/columns';
 
 /** The upper bound is the energy of pure animal fat. */
-export const KCAL_RANGE_PER_100G = { min: 0, max: 902 };
+export const KCAL_RANGE_PER_100G = { min: 0, max: PURE_FAT_KCAL_PER_100G };
 
 /** Predicates of the partial indexes. The last two digits of an id select a uniform 5% sample. */
 export const POPULAR_PREDICATE = 'scan_count >= 10';
