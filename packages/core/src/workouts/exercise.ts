@@ -1,4 +1,5 @@
-import type { LocalizedText } from '../common/language';
+import type { Language, LocalizedText } from '../common/language';
+import type { EquipmentPart } from './equipmentShapes';
 
 /** Directions of a limb's upper and lower segment. */
 export type LimbAngles = readonly [upper: number, lower: number];
@@ -18,22 +19,59 @@ export interface Pose {
   spineCurve?: number;
   /** Distance above the floor. */
   lift?: number;
+  /** Height of the near hand above the floor, for a body that a bar carries. Overrides `lift`. */
+  handHeight?: number;
+  /** Distance that the shoulders rise toward the head. */
+  shoulderElevation?: number;
+  /** Direction from the ankles to the toes; without it the feet are not drawn. */
+  feet?: number;
 }
 
-export const EQUIPMENT_KINDS = {
-  dumbbells: 'dumbbells',
-  wallAhead: 'wall',
-  wallBehind: 'wall',
-  chairUnderHip: 'chair',
-  chairUnderHands: 'chair',
-  chairUnderFarFoot: 'chair',
-} as const;
-export type Equipment = keyof typeof EQUIPMENT_KINDS;
+export const MUSCLE_GROUPS = [
+  'chest',
+  'back',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'forearms',
+  'core',
+  'quadriceps',
+  'hamstrings',
+  'glutes',
+  'calves',
+  'fullBody',
+] as const;
+export type MuscleGroup = (typeof MUSCLE_GROUPS)[number];
+
+export const EQUIPMENT_KINDS = [
+  'barbell',
+  'dumbbells',
+  'kettlebell',
+  'cable',
+  'machine',
+  'pullUpBar',
+  'dipBars',
+  'bench',
+  'abWheel',
+  'chair',
+  'wall',
+  'bodyweight',
+] as const;
+export type EquipmentKind = (typeof EQUIPMENT_KINDS)[number];
+
+/** What a set records: weight and repetitions, repetitions with optional added weight, or seconds. */
+export type SetMeasurement = 'weightAndReps' | 'reps' | 'seconds';
 
 export interface Exercise {
   name: LocalizedText;
+  /** Other names, with those in Strong and Hevy exports. Each identifies exactly one exercise. */
+  synonyms: Record<Language, readonly string[]>;
   instructions: LocalizedText;
+  muscleGroup: MuscleGroup;
+  equipment: EquipmentKind;
+  measurement: SetMeasurement;
   /** One pose for a hold; the start and the end for a movement. */
   poses: readonly [Pose] | readonly [Pose, Pose];
-  equipment?: Equipment;
+  /** The equipment that is drawn with each pose. */
+  equipmentParts?: readonly EquipmentPart[];
 }

@@ -1,4 +1,4 @@
-import type { Equipment, Pose } from '@tarelka/core/workouts/exercise';
+import type { Exercise, Pose } from '@tarelka/core/workouts/exercise';
 import { buildFigure, FIGURE_SIZE, FLOOR_Y, LIMB_WIDTH } from '@tarelka/core/workouts/figure';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ const CROP_MARGIN = 14;
 
 interface PoseFigureProps {
   pose: Pose;
-  equipment?: Equipment;
+  equipmentParts: Exercise['equipmentParts'];
   color: ColorName;
   /** Fits the view to the body and omits the floor. */
   isCropped?: boolean;
@@ -21,12 +21,13 @@ interface PoseFigureProps {
 
 const PoseFigure = memo(function PoseFigure({
   pose,
-  equipment,
+  equipmentParts,
   color,
   isCropped,
 }: PoseFigureProps): ReactElement {
   const { colors } = useTheme();
-  const figure = buildFigure(pose, equipment);
+  const figure = buildFigure(pose, equipmentParts);
+  const { frame, pad, cable, load } = figure.equipment;
   const { x, y, size } = figure.bounds;
   const viewBox = isCropped
     ? [x - CROP_MARGIN, y - CROP_MARGIN, size + 2 * CROP_MARGIN, size + 2 * CROP_MARGIN]
@@ -41,21 +42,14 @@ const PoseFigure = memo(function PoseFigure({
             strokeWidth={1}
           />
         )}
-        {figure.support !== '' && (
-          <Path d={figure.support} stroke={colors.strongBorder} strokeWidth={2} />
-        )}
+        {frame !== '' && <Path d={frame} stroke={colors.strongBorder} strokeWidth={2} />}
+        {pad !== '' && <Path d={pad} stroke={colors.strongBorder} strokeWidth={4} />}
+        {cable !== '' && <Path d={cable} stroke={colors.premium} strokeWidth={1.75} />}
         <Path d={figure.farLimbs} stroke={colors.strongBorder} />
         <Path d={figure.torso} stroke={colors[color]} strokeWidth={10} />
         <Path d={figure.nearLimbs} stroke={colors.text} />
         <Circle cx={figure.head.x} cy={figure.head.y} r={6} fill={colors.text} />
-        {figure.dumbbells.map((hand, index) => (
-          <Path
-            key={index}
-            d={`M${hand.x - 5} ${hand.y}h10m0 -3v6m-10 0v-6`}
-            stroke={colors.premium}
-            strokeWidth={3}
-          />
-        ))}
+        {load !== '' && <Path d={load} stroke={colors.premium} strokeWidth={3} />}
       </G>
     </Svg>
   );
@@ -78,7 +72,7 @@ export function ExerciseIllustration({
     <View aria-hidden style={[styles.panel, { backgroundColor: tints[color] }]}>
       {exercise.poses.map((pose, index) => (
         <View key={index} style={styles.pose}>
-          <PoseFigure pose={pose} equipment={exercise.equipment} color={color} />
+          <PoseFigure pose={pose} equipmentParts={exercise.equipmentParts} color={color} />
         </View>
       ))}
     </View>
@@ -96,7 +90,7 @@ export function ExerciseThumbnail({
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: tints[color] }]}>
       <PoseFigure
         pose={exercise.poses[1] ?? exercise.poses[0]}
-        equipment={exercise.equipment}
+        equipmentParts={exercise.equipmentParts}
         color={color}
         isCropped
       />

@@ -1,5 +1,4 @@
 import { estimateNetKcal } from '@tarelka/core/workouts/activity';
-import { EQUIPMENT_KINDS } from '@tarelka/core/workouts/exercise';
 import {
   ACTIVITY_TYPE_BY_CATEGORY,
   estimateWorkoutMinutes,
@@ -117,7 +116,7 @@ export function WorkoutDetails({ workout }: { workout: Workout }): ReactElement 
   const equipmentKinds = new Set(
     workout.exercises
       .flatMap(({ exerciseId }) => exercisesById?.get(exerciseId)?.equipment ?? [])
-      .map((equipment) => EQUIPMENT_KINDS[equipment]),
+      .filter((equipment) => equipment !== 'bodyweight'),
   );
   const instructions = exercisesById?.get(openExercise?.exerciseId ?? null)?.instructions[language];
 
