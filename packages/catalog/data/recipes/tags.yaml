@@ -15,6 +15,14 @@ oven: { en: Oven, ru: В духовке }
 onePan: { en: One pan, ru: В одной посуде }
 noCook: { en: No cooking, ru: Без плиты }
 makeAhead: { en: Make ahead, ru: Можно заранее }
+budget: { en: Budget, ru: Недорого }
+childFriendly: { en: Kid-friendly, ru: Нравится детям }
+# Keeps for 3 days in the refrigerator and reheats well.
+batch: { en: Batch cooking, ru: На несколько дней }
+# Has no meals, so it is never planned alone.
+side: { en: Side dish, ru: Гарнир }
+# A main whose serving excludes the side dish.
+needsSide: { en: Serve with a side, ru: Нужен гарнир }
 # Derived from the time, the ingredients and the nutrition.
 quick: { en: Quick, ru: Быстро }
 vegetarian: { en: Vegetarian, ru: Вегетарианское }

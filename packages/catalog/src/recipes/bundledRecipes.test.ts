@@ -11,6 +11,7 @@ import { loadBundledRecipes } from '../loadBundledRecipes';
 import { loadCatalog } from '../loadCatalog';
 import { readGeneratedFile } from '../readGeneratedFile';
 import { createIngredientResolver } from './bundledIngredients';
+import { readTagNames } from './recipeDefinitions';
 
 const KCAL_RANGES = {
   breakfast: [350, 500],
@@ -18,21 +19,34 @@ const KCAL_RANGES = {
   dinner: [450, 700],
   snack: [120, 280],
 };
+const SIDE_KCAL_RANGE = [80, 280];
+const MAIN_WITHOUT_SIDE_KCAL_RANGE = [270, 450];
 const EXCLUDED_GROUPS =
   'peanuts treeNuts milk egg gluten soy fish shellfish sesame meat honey'.split(' ');
 
 const catalog = loadCatalog();
 const recipes = loadBundledRecipes('en');
+const tagNames = readTagNames();
 
 function listGroups(recipe) {
   return recipe.ingredients.flatMap(({ food }) => catalog.getFood(food.id).groups);
+}
+
+function hasTag(recipe, tagKey) {
+  return recipe.tags.includes(tagNames[tagKey].en);
+}
+
+function listKcalRanges(recipe) {
+  if (hasTag(recipe, 'side')) return [SIDE_KCAL_RANGE];
+  if (hasTag(recipe, 'needsSide')) return [MAIN_WITHOUT_SIDE_KCAL_RANGE];
+  return recipe.meals.map((meal) => KCAL_RANGES[meal]);
 }
 
 describe.each(LANGUAGES)('bundled recipes in %s', (language) => {
   const localizedRecipes = loadBundledRecipes(language);
 
   test('are valid content with every ingredient matched', () => {
-    expect(localizedRecipes.length).toBeGreaterThanOrEqual(150);
+    expect(localizedRecipes.length).toBeGreaterThanOrEqual(305);
     expect(new Set(localizedRecipes.map(({ title }) => title)).size).toBe(localizedRecipes.length);
     for (const recipe of localizedRecipes) {
       expect(recipeContentSchema.safeParse(recipe).error, recipe.id).toBeUndefined();
@@ -72,12 +86,16 @@ test('both languages name the same durations in each step', () => {
 test('every recipe takes 10 to 60 minutes and has a serving that suits its meals', () => {
   const outliers = recipes.filter((recipe) => {
     const { kcal } = computeRecipeNutrition(recipe).perServing;
-    const isSuitable = recipe.meals.every(
-      (meal) => kcal >= KCAL_RANGES[meal][0] && kcal <= KCAL_RANGES[meal][1],
-    );
+    const isSuitable = listKcalRanges(recipe).every(([min, max]) => kcal >= min && kcal <= max);
     return !isSuitable || recipe.minutes < 10 || recipe.minutes > 60;
   });
   expect(outliers.map(({ id }) => id)).toEqual([]);
+});
+
+test('side dishes, and no other recipes, have no meals', () => {
+  const sideDishes = recipes.filter((recipe) => hasTag(recipe, 'side'));
+  expect(sideDishes.length).toBeGreaterThanOrEqual(25);
+  expect(recipes.filter(({ meals }) => meals.length === 0)).toEqual(sideDishes);
 });
 
 test.each([
@@ -99,9 +117,24 @@ test.each([
 );
 
 test.each([
-  ['red-lentil-dal', ['Indian', 'Quick', 'Vegetarian', 'Vegan', 'Gluten-free', 'Dairy-free']],
-  ['teriyaki-salmon', ['Asian', 'Quick', 'Fish and seafood', 'Dairy-free', 'High protein']],
-  ['blini', ['Russian', 'Vegetarian']],
+  [
+    'red-lentil-dal',
+    [
+      'Indian',
+      'Budget',
+      'Batch cooking',
+      'Quick',
+      'Vegetarian',
+      'Vegan',
+      'Gluten-free',
+      'Dairy-free',
+    ],
+  ],
+  [
+    'teriyaki-salmon',
+    ['Asian', 'Kid-friendly', 'Quick', 'Fish and seafood', 'Dairy-free', 'High protein'],
+  ],
+  ['blini', ['Russian', 'Kid-friendly', 'Vegetarian']],
 ])('the diet tags of %s follow from its ingredients', (recipeId, expectedTags) => {
   expect(recipes.find(({ id }) => id === recipeId).tags).toEqual(expectedTags);
 });

@@ -17,7 +17,8 @@ const textSchema = z.string().transform((text) => {
 const definitionSchema = z.strictObject({
   servings: z.int().positive(),
   minutes: z.int().positive(),
-  meals: z.array(mealSchema).min(1),
+  /** Empty for a side dish. */
+  meals: z.array(mealSchema),
   /** Keys of tags.yaml. */
   tags: z.array(z.string()),
   /** The vessel, then the shapes on it; without shapes, those of the first ingredients. */

@@ -2,7 +2,7 @@ syrniki:
   servings: 2
   minutes: 25
   meals: [breakfast]
-  tags: [russian]
+  tags: [russian, childFriendly]
   cover: [plate, fritters, dollop, strawberry]
   ingredients: [350 g tvorog, 1 egg, 50 g flour, 1 tbsp sugar, 1 tbsp oil, 2 tbsp sour-cream, 100 g strawberries, salt]
   en: |
@@ -22,7 +22,7 @@ blini:
   servings: 4
   minutes: 45
   meals: [breakfast]
-  tags: [russian]
+  tags: [russian, childFriendly]
   cover: [plate, pancakes]
   ingredients: [500 ml milk, 3 egg, 200 g flour, 1 tbsp sugar, 2 tbsp oil, 4 tbsp sour-cream, 200 g blueberries, salt]
   en: |
@@ -42,7 +42,7 @@ oladyi:
   servings: 3
   minutes: 30
   meals: [breakfast]
-  tags: [russian]
+  tags: [russian, budget, childFriendly]
   cover: [plate, fritters, red-apple, dollop]
   ingredients: [250 ml kefir, 1 egg, 180 g flour, 1 apple, 1 tbsp sugar, 2 tsp baking-powder, 2 tbsp oil, 3 tbsp sour-cream, salt]
   en: |
@@ -62,7 +62,7 @@ tvorog-bake:
   servings: 3
   minutes: 60
   meals: [breakfast]
-  tags: [russian, oven]
+  tags: [russian, oven, childFriendly, batch]
   cover: [plate, shortcake]
   ingredients: [500 g tvorog, 2 egg, 45 g semolina, 2 tbsp sugar, 4 tbsp sour-cream, 40 g raisins, 5 g butter, 100 g strawberries]
   en: |
@@ -82,7 +82,7 @@ lazy-vareniki:
   servings: 2
   minutes: 20
   meals: [breakfast]
-  tags: [russian]
+  tags: [russian, childFriendly]
   cover: [plate, dumpling, dollop, blueberries]
   ingredients: [300 g tvorog, 1 egg, 80 g flour, 1 tbsp sugar, 2 tbsp sour-cream, 100 g blueberries, salt]
   en: |
@@ -102,7 +102,7 @@ tvorog-bowl:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [russian, noCook]
+  tags: [russian, noCook, childFriendly]
   cover: [cream]
   ingredients: [360 g tvorog, 1 banana, 120 g blueberries, 25 g walnuts, 2 tbsp sour-cream, 1 tbsp honey]
   en: |
@@ -120,7 +120,7 @@ banana-oatmeal:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [porridge]
+  tags: [porridge, childFriendly]
   cover: [oats]
   ingredients: [100 g oats, 300 ml milk, 200 ml water, 1 banana, 25 g walnuts, 2 tsp honey, salt]
   en: |
@@ -138,7 +138,7 @@ overnight-oats:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [noCook, makeAhead]
+  tags: [noCook, makeAhead, childFriendly]
   cover: [oats]
   ingredients: [100 g oats, 200 g yogurt, 200 ml milk, 150 g strawberries, 80 g blueberries, 1 tbsp chia, 1 tbsp honey]
   en: |
@@ -156,7 +156,7 @@ baked-apple-oats:
   servings: 4
   minutes: 40
   meals: [breakfast]
-  tags: [oven, makeAhead]
+  tags: [oven, makeAhead, childFriendly, batch]
   cover: [bake]
   ingredients: [200 g oats, 2 apple, 40 g almonds, 2 tbsp honey, 400 ml milk, 2 egg, 1 tsp cinnamon, 1 tsp baking-powder, 5 g butter]
   en: |
@@ -174,7 +174,7 @@ semolina-porridge:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [russian, porridge]
+  tags: [russian, porridge, childFriendly]
   cover: [cream]
   ingredients: [600 ml milk, 60 g semolina, 150 g strawberries, 15 g butter, 1 tbsp sugar, salt]
   en: |
@@ -192,7 +192,7 @@ rice-porridge:
   servings: 2
   minutes: 35
   meals: [breakfast]
-  tags: [russian, porridge]
+  tags: [russian, porridge, budget, childFriendly]
   cover: [rice]
   ingredients: [100 g rice, 200 ml water, 400 ml milk, 50 g dried-apricots, 15 g butter, 2 tsp sugar, salt]
   en: |
@@ -210,7 +210,7 @@ pumpkin-millet:
   servings: 2
   minutes: 35
   meals: [breakfast]
-  tags: [russian, porridge]
+  tags: [russian, porridge, budget, childFriendly, batch]
   cover: [golden]
   ingredients: [120 g millet, 300 g pumpkin, 40 g raisins, 25 g pumpkin-seeds, 500 ml water, 2 tsp sugar, 0.5 tsp cinnamon, salt]
   en: |
@@ -228,7 +228,7 @@ apple-buckwheat:
   servings: 2
   minutes: 20
   meals: [breakfast]
-  tags: [porridge]
+  tags: [porridge, budget, childFriendly]
   cover: [buckwheat]
   ingredients: [130 g buckwheat, 1 apple, 40 g raisins, 30 g sunflower-seeds, 350 ml water, 0.5 tsp cinnamon, salt]
   en: |
@@ -264,7 +264,7 @@ pear-polenta:
   servings: 2
   minutes: 20
   meals: [breakfast]
-  tags: [porridge]
+  tags: [porridge, childFriendly]
   cover: [golden]
   ingredients: [110 g cornmeal, 1 pear, 50 g dates, 30 g sunflower-seeds, 550 ml water, 0.5 tsp cinnamon, salt]
   en: |
@@ -282,7 +282,7 @@ potato-bean-hash:
   servings: 2
   minutes: 20
   meals: [breakfast]
-  tags: [onePan]
+  tags: [onePan, budget]
   cover: [pan]
   ingredients: [400 g potatoes, 200 g kidney-beans, 1 bell-pepper, 0.5 onion, 1.5 tbsp olive-oil, 1 tsp paprika, 10 g parsley, salt]
   en: |
@@ -300,7 +300,7 @@ smoothie-bowl:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [noCook]
+  tags: [noCook, childFriendly]
   cover: [berry]
   ingredients: [3 banana, 200 g strawberries, 150 g blueberries, 2 tbsp chia, 35 g pumpkin-seeds, 80 ml water]
   en: |
@@ -320,7 +320,7 @@ breakfast-tacos:
   meals: [breakfast]
   tags: [mexican]
   cover: [plate, taco]
-  ingredients: [4 corn-tortilla, 240 g black-beans, 1 avocado, 1 tomato, 2 tsp olive-oil, 0.5 tsp cumin, 1 tbsp lime-juice, salt]
+  ingredients: [4 corn-tortilla, 240 g kidney-beans, 1 avocado, 1 tomato, 2 tsp olive-oil, 0.5 tsp cumin, 1 tbsp lime-juice, salt]
   en: |
     Bean and avocado breakfast tacos
     Warm the beans in the oil with the cumin and a splash of water for 4 minutes. Mash roughly and salt.
@@ -336,7 +336,7 @@ cocoa-buckwheat:
   servings: 2
   minutes: 20
   meals: [breakfast]
-  tags: [porridge]
+  tags: [porridge, childFriendly]
   cover: [cocoa]
   ingredients: [120 g buckwheat, 2 banana, 100 g strawberries, 2 tbsp cocoa, 25 g sunflower-seeds, 420 ml water, salt]
   en: |
@@ -374,7 +374,7 @@ mushroom-scramble:
   servings: 2
   minutes: 15
   meals: [breakfast]
-  tags: [onePan]
+  tags: [onePan, budget]
   cover: [omelette, brown-mushroom, bread, herb]
   ingredients: [5 egg, 200 g mushrooms, 20 g butter, 15 g scallions, 3 slice rye-bread, salt, pepper]
   en: |
@@ -392,7 +392,7 @@ shakshuka:
   servings: 2
   minutes: 25
   meals: [breakfast, lunch]
-  tags: [middleEastern, onePan]
+  tags: [middleEastern, onePan, budget]
   cover: [tomato]
   ingredients: [4 egg, 1 bell-pepper, 10 g parsley, 400 g canned-tomatoes, 1 onion, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp cumin, 1 tsp paprika, 4 slice bread, salt]
   en: |
@@ -448,7 +448,7 @@ vegetable-frittata:
   servings: 3
   minutes: 35
   meals: [breakfast]
-  tags: [italian, oven, makeAhead]
+  tags: [italian, oven, makeAhead, batch]
   cover: [omelette]
   ingredients: [200 g broccoli, 1 bell-pepper, 60 g cheese, 300 g potatoes, 7 egg, 1 tbsp olive-oil, salt, pepper]
   en: |
@@ -477,8 +477,8 @@ salmon-rye-toast:
     Spread it on the bread and cover with thin slices of cucumber.
     Lay the salmon on top.
   ru: |
-    Бутерброды с лососем и творожным сыром
-    Смешайте творожный сыр с рубленым укропом, лимонным соком и перцем.
+    Бутерброды с лососем и сливочным сыром
+    Смешайте сливочный сыр с рубленым укропом, лимонным соком и перцем.
     Намажьте на хлеб и накройте тонкими ломтиками огурца.
     Сверху выложите лосось.
 
@@ -486,9 +486,9 @@ breakfast-burrito:
   servings: 2
   minutes: 15
   meals: [breakfast]
-  tags: [mexican]
+  tags: [mexican, budget]
   cover: [plate, burrito]
-  ingredients: [2 tortilla, 3 egg, 120 g black-beans, 1 tomato, 30 g cheese, 1 tsp oil, 0.5 tsp paprika, salt]
+  ingredients: [2 tortilla, 3 egg, 120 g kidney-beans, 1 tomato, 30 g cheese, 1 tsp oil, 0.5 tsp paprika, salt]
   en: |
     Egg and bean burrito
     Warm the beans in the oil with the paprika for 2 minutes.
@@ -506,7 +506,7 @@ banana-pancakes:
   servings: 2
   minutes: 20
   meals: [breakfast]
-  tags: []
+  tags: [childFriendly]
   cover: [plate, pancakes]
   ingredients: [2 banana, 2 egg, 90 g oats, 100 g blueberries, 120 g yogurt, 1 tsp baking-powder, 2 tsp oil]
   en: |
@@ -524,7 +524,7 @@ yogurt-parfait:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: []
+  tags: [childFriendly]
   cover: [cream]
   ingredients: [400 g yogurt, 200 g strawberries, 30 g almonds, 1.5 tbsp honey, 60 g oats]
   en: |
@@ -542,7 +542,7 @@ peanut-banana-toast:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [sandwich]
+  tags: [sandwich, childFriendly]
   cover: [plate]
   ingredients: [4 slice bread, 2 banana, 3 tbsp peanut-butter, 2 tsp chia, 0.25 tsp cinnamon]
   en: |
@@ -576,7 +576,7 @@ ham-cheese-toastie:
   servings: 2
   minutes: 10
   meals: [breakfast]
-  tags: [sandwich]
+  tags: [sandwich, childFriendly]
   cover: [plate, sandwich]
   ingredients: [4 slice bread, 100 g ham, 60 g cheese, 1 tomato, 10 g butter, 1 tsp mustard]
   en: |
@@ -587,3 +587,365 @@ ham-cheese-toastie:
     Горячий сэндвич с ветчиной и сыром
     Смажьте хлеб горчицей и соберите сэндвичи с ветчиной, ломтиками помидора и сыром.
     Растопите масло на умеренном огне. Жарьте по 3 минуты с каждой стороны, прижимая лопаткой, пока сыр не расплавится.
+
+milk-buckwheat:
+  servings: 2
+  minutes: 25
+  meals: [breakfast]
+  tags: [russian, porridge, budget, childFriendly]
+  cover: [buckwheat, herb]
+  ingredients: [130 g buckwheat, 300 ml water, 400 ml milk, 10 g butter, 3 tsp sugar, salt]
+  en: |
+    Buckwheat with milk
+    Simmer the rinsed buckwheat in the lightly salted water, covered, for 15 minutes.
+    Add the milk and sugar and simmer for 4 minutes. Serve with the butter.
+  ru: |
+    Гречневая каша с молоком
+    Варите промытую гречку в подсоленной воде под крышкой 15 минут.
+    Добавьте молоко и сахар и томите 4 минуты. Подавайте со сливочным маслом.
+
+friendship-porridge:
+  servings: 3
+  minutes: 35
+  meals: [breakfast]
+  tags: [russian, porridge, budget, childFriendly, batch]
+  cover: [golden, herb]
+  ingredients: [80 g rice, 80 g millet, 600 ml milk, 300 ml water, 25 g butter, 1.5 tbsp sugar, salt]
+  en: |
+    Rice and millet porridge
+    Rinse both grains and scald the millet with boiling water. Simmer them in the measured water for 10 minutes.
+    Add the milk, sugar and a pinch of salt. Cook over low heat for 18 minutes, stirring often. Serve with the butter.
+  ru: |
+    Каша «Дружба»
+    Промойте обе крупы, пшено обдайте кипятком. Варите их в отмеренной воде 10 минут.
+    Добавьте молоко, сахар и щепотку соли. Варите на слабом огне 18 минут, часто помешивая. Подавайте с маслом.
+
+milk-noodles:
+  servings: 2
+  minutes: 15
+  meals: [breakfast]
+  tags: [russian, budget, childFriendly]
+  cover: [cream, herb]
+  ingredients: [100 g spaghetti, 550 ml milk, 10 g butter, 3 tsp sugar, salt]
+  en: |
+    Sweet milk noodles
+    Break the spaghetti into short pieces, boil in lightly salted water for 5 minutes and drain.
+    Bring the milk to a boil with the sugar, add the noodles and simmer for 5 minutes. Serve with the butter.
+  ru: |
+    Молочный суп с вермишелью
+    Наломайте спагетти, варите в подсоленной воде 5 минут и слейте воду.
+    Доведите молоко с сахаром до кипения, добавьте спагетти и варите 5 минут. Подавайте с маслом.
+
+apple-cinnamon-oatmeal:
+  servings: 2
+  minutes: 12
+  meals: [breakfast]
+  tags: [porridge, budget, childFriendly]
+  cover: [oats]
+  ingredients: [120 g oats, 500 ml water, 1.5 apple, 30 g raisins, 25 g sunflower-seeds, 1 tsp cinnamon, salt]
+  en: |
+    Apple and cinnamon oatmeal
+    Grate two thirds of the apples. Simmer with the oats, water, raisins and a pinch of salt for 7 minutes.
+    Top with slices of the remaining apple, the seeds and cinnamon.
+  ru: |
+    Овсянка с яблоком и корицей
+    Натрите две трети яблок. Варите их с хлопьями, водой, изюмом и щепоткой соли 7 минут.
+    Сверху выложите ломтики оставшегося яблока, посыпьте семечками и корицей.
+
+chocolate-oatmeal:
+  servings: 2
+  minutes: 10
+  meals: [breakfast]
+  tags: [porridge, budget, childFriendly]
+  cover: [cocoa]
+  ingredients: [100 g oats, 400 ml milk, 100 ml water, 1.5 tbsp cocoa, 1.5 banana, 2 tsp honey]
+  en: |
+    Chocolate oatmeal
+    Whisk the cocoa into the milk and water. Add the oats and simmer for 6 minutes, stirring.
+    Mash half the banana into the porridge with the honey and slice the rest on top.
+  ru: |
+    Шоколадная овсянка
+    Размешайте какао в молоке с водой. Всыпьте хлопья и варите, помешивая, 6 минут.
+    Половину бананов разомните и вмешайте в кашу с мёдом, остальное нарежьте и выложите сверху.
+
+coconut-rice-pudding:
+  servings: 3
+  minutes: 30
+  meals: [breakfast]
+  tags: [porridge, childFriendly, batch]
+  cover: [rice]
+  ingredients: [150 g rice, 250 ml coconut-milk, 450 ml water, 2 tbsp sugar, 250 g strawberries, salt]
+  en: |
+    Coconut rice pudding with strawberries
+    Simmer the rice in the water with a pinch of salt for 12 minutes.
+    Add the coconut milk and sugar and cook over low heat for 12 minutes, stirring, until creamy. Top with the sliced strawberries.
+  ru: |
+    Рисовая каша на кокосовом молоке с клубникой
+    Варите рис в воде со щепоткой соли 12 минут.
+    Добавьте кокосовое молоко и сахар и варите на слабом огне, помешивая, 12 минут. Украсьте нарезанной клубникой.
+
+apricot-millet:
+  servings: 2
+  minutes: 30
+  meals: [breakfast]
+  tags: [porridge, budget, batch]
+  cover: [golden]
+  ingredients: [130 g millet, 500 ml water, 60 g dried-apricots, 1 orange, 25 g pumpkin-seeds, salt]
+  en: |
+    Millet with dried apricots and orange
+    Rinse the millet and scald it with boiling water. Simmer in the measured water with the chopped apricots and a pinch of salt for 22 minutes, covered.
+    Top with pieces of orange and the seeds.
+  ru: |
+    Пшённая каша с курагой и апельсином
+    Промойте пшено и обдайте кипятком. Варите под крышкой в отмеренной воде с нарезанной курагой и щепоткой соли 22 минуты.
+    Сверху выложите кусочки апельсина и семечки.
+
+baked-omelette:
+  servings: 3
+  minutes: 40
+  meals: [breakfast]
+  tags: [russian, oven, budget, childFriendly]
+  cover: [bake]
+  ingredients: [7 egg, 350 ml milk, 20 g butter, 3 slice bread, 1 cucumber, salt]
+  en: |
+    Tall baked omelette
+    Heat the oven to 180 °C and grease a small, deep dish with half the butter. Stir the eggs, milk and salt until smooth, without whipping.
+    Bake for 30 minutes, until set. Brush with the remaining butter and serve with the bread and sliced cucumber.
+  ru: |
+    Омлет как в детском саду
+    Разогрейте духовку до 180 °C и смажьте небольшую глубокую форму половиной масла. Размешайте яйца с молоком и солью, не взбивая.
+    Запекайте 30 минут, пока омлет не схватится. Смажьте оставшимся маслом и подавайте с хлебом и огурцом.
+
+french-toast:
+  servings: 2
+  minutes: 15
+  meals: [breakfast]
+  tags: [childFriendly]
+  cover: [plate]
+  ingredients: [4 slice bread, 2 egg, 120 ml milk, 15 g butter, 1 tbsp honey, 120 g blueberries, 0.5 tsp cinnamon]
+  en: |
+    French toast with blueberries
+    Beat the eggs with the milk and cinnamon and soak the bread on both sides.
+    Fry in the butter over medium heat for 3 minutes on each side. Serve with the berries and honey.
+  ru: |
+    Сладкие гренки с голубикой
+    Взбейте яйца с молоком и корицей и пропитайте хлеб с обеих сторон.
+    Жарьте в масле на среднем огне по 3 минуты с каждой стороны. Подавайте с ягодами и мёдом.
+
+egg-in-a-hole:
+  servings: 2
+  minutes: 10
+  meals: [breakfast]
+  tags: [onePan, budget, childFriendly]
+  cover: [plate]
+  ingredients: [4 slice bread, 4 egg, 1 tbsp oil, 2 tomato, salt]
+  en: |
+    Egg in a hole
+    Cut a circle out of each slice of bread. Fry the slices and circles on one side in the oil, then turn.
+    Crack an egg into each hole, add salt, cover and cook over low heat for 4 minutes, until set. Serve with the tomatoes.
+  ru: |
+    Яичница в хлебе
+    Вырежьте в каждом ломтике хлеба кружок. Обжарьте ломтики и кружки в масле с одной стороны и переверните.
+    Разбейте в каждое отверстие по яйцу, посолите и готовьте под крышкой на слабом огне 4 минуты. Подавайте с помидорами.
+
+egg-muffins:
+  servings: 3
+  minutes: 30
+  meals: [breakfast]
+  tags: [oven, makeAhead, childFriendly, batch]
+  cover: [plate]
+  ingredients: [7 egg, 100 g ham, 1 bell-pepper, 60 g cheese, 20 g scallions, 2 tsp oil, 3 slice bread, salt]
+  en: |
+    Ham and pepper egg muffins
+    Heat the oven to 180 °C and oil nine muffin cups. Divide the diced ham and pepper, scallions and grated cheese among them.
+    Pour in the eggs beaten with salt and bake for 20 minutes, until set. Serve with the bread.
+  ru: |
+    Яичные маффины с ветчиной и перцем
+    Разогрейте духовку до 180 °C и смажьте маслом девять формочек. Разложите в них кубики ветчины и перца, зелёный лук и тёртый сыр.
+    Залейте яйцами, взбитыми с солью, и запекайте 20 минут. Подавайте с хлебом.
+
+oat-crepe:
+  servings: 2
+  minutes: 15
+  meals: [breakfast]
+  tags: [onePan, budget]
+  cover: [plate]
+  ingredients: [70 g oats, 4 egg, 70 ml milk, 50 g cheese, 1 tomato, 1 tsp oil, salt]
+  en: |
+    Oat crêpe with cheese and tomato
+    Beat the eggs with the oats, milk and salt and leave for 5 minutes.
+    Pour half into an oiled pan and cook, covered, over low heat for 3 minutes. Turn, top with half the cheese and tomato and fold.
+    Serve when the cheese melts, and make the second crêpe the same way.
+  ru: |
+    Овсяноблин с сыром и помидором
+    Взбейте яйца с хлопьями, молоком и солью и оставьте на 5 минут.
+    Вылейте половину на смазанную сковороду и готовьте под крышкой на слабом огне 3 минуты. Переверните, выложите половину сыра и помидора и сложите пополам.
+    Подавайте, когда сыр расплавится. Так же приготовьте второй блин.
+
+fluffy-pancakes:
+  servings: 4
+  minutes: 25
+  meals: [breakfast]
+  tags: [childFriendly]
+  cover: [plate]
+  ingredients: [230 g flour, 300 ml milk, 2 egg, 35 g butter, 1 tbsp sugar, 3 tsp baking-powder, 2 tbsp honey, 200 g strawberries, salt]
+  en: |
+    Fluffy pancakes
+    Mix the flour, sugar, baking powder and a pinch of salt. Stir in the eggs, milk and melted butter until just combined.
+    Cook small ladlefuls in a dry nonstick pan for 2 minutes, until bubbles appear, then turn and brown the other side.
+    Stack and serve with the honey and strawberries.
+  ru: |
+    Пышные панкейки
+    Смешайте муку, сахар, разрыхлитель и щепотку соли. Быстро вмешайте яйца, молоко и растопленное масло.
+    Наливайте понемногу на сухую антипригарную сковороду и жарьте 2 минуты до пузырьков, затем переверните и подрумяньте.
+    Сложите стопкой и подавайте с мёдом и клубникой.
+
+banana-oat-fritters:
+  servings: 2
+  minutes: 20
+  meals: [breakfast]
+  tags: [childFriendly]
+  cover: [plate]
+  ingredients: [120 g oats, 2 banana, 160 ml water, 1.5 tsp baking-powder, 1 tbsp oil, 120 g strawberries, salt]
+  en: |
+    Egg-free banana oat fritters
+    Grind the oats in a blender, then blend with the bananas, water, baking powder and a pinch of salt. Leave for 5 minutes.
+    Fry small spoonfuls in the oil in a nonstick pan over medium-low heat for 3 minutes on each side. Serve with the strawberries.
+  ru: |
+    Бананово-овсяные оладьи без яиц
+    Смелите хлопья в блендере и взбейте с бананами, водой, разрыхлителем и щепоткой соли. Оставьте на 5 минут.
+    Жарьте небольшие оладьи в масле на антипригарной сковороде на умеренном огне по 3 минуты с каждой стороны. Подавайте с клубникой.
+
+homemade-granola:
+  servings: 6
+  minutes: 35
+  meals: [breakfast]
+  tags: [oven, makeAhead, childFriendly]
+  cover: [oats]
+  ingredients: [270 g oats, 60 g almonds, 4 tbsp honey, 2 tbsp oil, 60 g raisins, 1 tsp cinnamon, 750 g yogurt]
+  en: |
+    Homemade granola with yogurt
+    Heat the oven to 160 °C. Mix the oats, chopped almonds, cinnamon, honey and oil and spread on a lined tray.
+    Bake for 25 minutes, stirring once. Add the raisins and cool until crisp.
+    Store in a jar and serve over the yogurt.
+  ru: |
+    Домашняя гранола с йогуртом
+    Разогрейте духовку до 160 °C. Смешайте хлопья, рубленый миндаль, корицу, мёд и масло и разровняйте на пергаменте.
+    Запекайте 25 минут, один раз перемешав. Добавьте изюм и остудите до хруста.
+    Храните в банке и подавайте с йогуртом.
+
+lazy-khachapuri:
+  servings: 3
+  minutes: 20
+  meals: [breakfast]
+  tags: [georgian, onePan, childFriendly]
+  cover: [pan]
+  ingredients: [200 g tvorog, 120 g cheese, 2 egg, 100 ml kefir, 80 g flour, 1 tsp baking-powder, 10 g dill, 2 tsp oil, salt]
+  en: |
+    Skillet khachapuri
+    Mix the tvorog, grated cheese, eggs, kefir, flour, baking powder, chopped dill and salt.
+    Spread in a wide oiled pan, cover and cook over low heat for 8 minutes. Turn with a plate and cook for 6 minutes. Cut into wedges.
+  ru: |
+    Ленивый хачапури на сковороде
+    Смешайте творог, тёртый сыр, яйца, кефир, муку, разрыхлитель, рубленый укроп и соль.
+    Разровняйте на широкой смазанной сковороде и жарьте под крышкой на слабом огне 8 минут. Переверните с помощью тарелки и жарьте 6 минут. Нарежьте треугольниками.
+
+beans-on-toast:
+  servings: 2
+  minutes: 12
+  meals: [breakfast]
+  tags: [onePan, budget, childFriendly]
+  cover: [plate]
+  ingredients: [300 g white-beans, 2 tbsp tomato-paste, 120 ml water, 1 tsp sugar, 1 tsp paprika, 1 tbsp olive-oil, 4 slice bread, salt]
+  en: |
+    Beans on toast
+    Warm the tomato paste and paprika in the oil. Add the beans, water, sugar and salt and simmer for 7 minutes.
+    Toast the bread and spoon the beans over it.
+  ru: |
+    Тосты с фасолью в томате
+    Прогрейте томатную пасту с паприкой в масле. Добавьте фасоль, воду, сахар и соль и тушите 7 минут.
+    Подсушите хлеб и выложите на него фасоль.
+
+buckwheat-with-egg:
+  servings: 2
+  minutes: 20
+  meals: [breakfast]
+  tags: [russian, budget]
+  cover: [buckwheat]
+  ingredients: [120 g buckwheat, 280 ml water, 4 egg, 1 tbsp oil, 1 cucumber, 15 g scallions, salt]
+  en: |
+    Buckwheat with fried eggs
+    Simmer the buckwheat in the salted water, covered, for 15 minutes.
+    Fry the eggs in the oil for 4 minutes. Set them on the buckwheat and add the sliced cucumber and scallions.
+  ru: |
+    Гречка с яичницей
+    Варите гречку в подсоленной воде под крышкой 15 минут.
+    Жарьте яйца в масле 4 минуты. Выложите на гречку, добавьте нарезанные огурец и зелёный лук.
+
+spanish-tortilla:
+  servings: 4
+  minutes: 40
+  meals: [breakfast]
+  tags: [mediterranean, onePan, makeAhead, budget, childFriendly, batch]
+  cover: [omelette]
+  ingredients: [700 g potatoes, 7 egg, 1 onion, 4 tbsp olive-oil, 10 g parsley, salt]
+  en: |
+    Spanish potato omelette
+    Slice the potatoes and onion thinly. Cook in the oil, covered, over medium-low heat for 18 minutes, turning now and then.
+    Stir them into the eggs beaten with salt. Return to the pan and cook over low heat for 8 minutes.
+    Turn with a plate and cook for 4 minutes, until set. Sprinkle with the parsley.
+  ru: |
+    Испанский омлет с картофелем
+    Тонко нарежьте картофель и лук. Томите в масле под крышкой на умеренном огне 18 минут, иногда переворачивая.
+    Смешайте с яйцами, взбитыми с солью. Верните на сковороду и готовьте на слабом огне 8 минут.
+    Переверните с помощью тарелки и готовьте 4 минуты. Посыпьте петрушкой.
+
+sweet-potato-chickpea-hash:
+  servings: 2
+  minutes: 25
+  meals: [breakfast]
+  tags: [onePan]
+  cover: [pan]
+  ingredients: [400 g sweet-potatoes, 200 g chickpeas, 80 g spinach, 0.5 red-onion, 1.5 tbsp olive-oil, 1 tsp paprika, salt]
+  en: |
+    Sweet potato and chickpea hash
+    Fry the finely diced sweet potatoes and onion in the oil, covered, for 12 minutes, stirring now and then.
+    Add the chickpeas, paprika and salt and fry uncovered for 5 minutes. Stir in the spinach until it wilts.
+  ru: |
+    Батат с нутом и шпинатом на сковороде
+    Жарьте мелкие кубики батата и лук в масле под крышкой 12 минут, иногда помешивая.
+    Добавьте нут, паприку и соль и жарьте без крышки 5 минут. Вмешайте шпинат и дайте ему осесть.
+
+lapshevnik:
+  servings: 4
+  minutes: 50
+  meals: [breakfast]
+  tags: [russian, oven, budget, childFriendly, batch]
+  cover: [bake]
+  ingredients: [180 g pasta, 360 g tvorog, 3 egg, 80 g sour-cream, 3 tbsp sugar, 10 g butter, salt]
+  en: |
+    Sweet noodle and tvorog bake
+    Heat the oven to 180 °C. Boil the pasta in lightly salted water for 8 minutes and drain.
+    Mash the tvorog with the eggs and sugar, fold in the pasta and spread in a buttered dish.
+    Brush with the sour cream and bake for 30 minutes.
+  ru: |
+    Лапшевник с творогом
+    Разогрейте духовку до 180 °C. Варите макароны в подсоленной воде 8 минут и слейте воду.
+    Разотрите творог с яйцами и сахаром, вмешайте макароны и выложите в смазанную маслом форму.
+    Смажьте сметаной и запекайте 30 минут.
+
+tvorog-flatbread-parcels:
+  servings: 2
+  minutes: 12
+  meals: [breakfast]
+  tags: [onePan, childFriendly]
+  cover: [plate]
+  ingredients: [2 tortilla, 200 g tvorog, 40 g cheese, 10 g dill, 1 tomato, 1 tsp oil, salt]
+  en: |
+    Crisp tvorog and herb parcels
+    Mash the tvorog with the grated cheese, chopped dill and salt. Halve the tortillas, add the filling and fold into triangles.
+    Fry in an oiled pan for 3 minutes on each side. Serve with the sliced tomato.
+  ru: |
+    Хрустящие конвертики с творогом и зеленью
+    Разомните творог с тёртым сыром, рубленым укропом и солью. Разрежьте тортильи пополам, выложите начинку и сложите треугольниками.
+    Жарьте на смазанной сковороде по 3 минуты с каждой стороны. Подавайте с помидором.

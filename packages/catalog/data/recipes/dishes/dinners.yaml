@@ -2,7 +2,7 @@ beef-stroganoff:
   servings: 4
   minutes: 35
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, batch]
   cover: [buckwheat]
   ingredients: [550 g beef, 300 g mushrooms, 200 g sour-cream, 2 onion, 15 g flour, 2 tsp mustard, 2 tbsp oil, 220 g buckwheat, 200 ml water, salt, pepper]
   en: |
@@ -22,7 +22,7 @@ kotlety-with-mash:
   servings: 4
   minutes: 45
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, childFriendly, batch]
   cover: [plate, meatballs, potato, cucumber]
   ingredients: [300 g ground-beef, 200 g ground-pork, 800 g potatoes, 1 onion, 2 slice bread, 250 ml milk, 1 tbsp oil, 20 g butter, 200 g pickles, salt, pepper]
   en: |
@@ -42,7 +42,7 @@ lazy-cabbage-rolls:
   servings: 4
   minutes: 60
   meals: [dinner]
-  tags: [russian, oven]
+  tags: [russian, oven, childFriendly, batch]
   cover: [bake]
   ingredients: [500 g ground-beef, 400 g cabbage, 1 carrot, 130 g rice, 1 onion, 1 egg, 150 g sour-cream, 3 tbsp tomato-paste, 300 ml water, salt, pepper]
   en: |
@@ -62,7 +62,7 @@ chicken-plov:
   servings: 4
   minutes: 60
   meals: [dinner]
-  tags: [onePan]
+  tags: [onePan, budget, childFriendly, batch]
   cover: [golden]
   ingredients: [600 g chicken-thighs, 5 carrot, 8 clove garlic, 300 g rice, 2 onion, 4 tbsp oil, 2 tsp cumin, 600 ml water, salt]
   en: |
@@ -82,7 +82,7 @@ stuffed-peppers:
   servings: 4
   minutes: 60
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, childFriendly, batch]
   cover: [tomato]
   ingredients: [8 bell-pepper, 550 g ground-turkey, 2 carrot, 140 g rice, 1 onion, 400 g canned-tomatoes, 2 tbsp oil, 300 ml water, 4 tbsp sour-cream, salt, pepper]
   en: |
@@ -102,7 +102,7 @@ pork-zharkoye:
   servings: 4
   minutes: 60
   meals: [dinner]
-  tags: [russian, onePan]
+  tags: [russian, onePan, budget, childFriendly, batch]
   cover: [broth]
   ingredients: [600 g pork-shoulder, 900 g potatoes, 2 carrot, 2 onion, 3 clove garlic, 1 tbsp tomato-paste, 1 tbsp oil, 2 bay-leaf, 500 ml water, salt, pepper]
   en: |
@@ -120,7 +120,7 @@ merchant-buckwheat:
   servings: 4
   minutes: 35
   meals: [dinner]
-  tags: [russian, onePan]
+  tags: [russian, onePan, budget, childFriendly, batch]
   cover: [buckwheat]
   ingredients: [550 g chicken-thighs, 2 carrot, 1 onion, 280 g buckwheat, 2 clove garlic, 2 tbsp tomato-paste, 2 tbsp oil, 600 ml water, 10 g dill, salt, pepper]
   en: |
@@ -138,7 +138,7 @@ tefteli:
   servings: 4
   minutes: 50
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, childFriendly, batch]
   cover: [tomato]
   ingredients: [500 g ground-beef, 10 g parsley, 1 carrot, 80 g rice, 2 onion, 400 g canned-tomatoes, 1 tbsp oil, 250 ml water, 700 g potatoes, salt, pepper]
   en: |
@@ -158,7 +158,7 @@ braised-cabbage-with-sausage:
   servings: 4
   minutes: 45
   meals: [dinner]
-  tags: [russian, onePan]
+  tags: [russian, onePan, budget, batch]
   cover: [pan]
   ingredients: [900 g cabbage, 350 g sausage, 2 carrot, 500 g potatoes, 1 onion, 2 tbsp tomato-paste, 1 tbsp oil, 200 ml water, 1 bay-leaf, salt, pepper]
   en: |
@@ -194,7 +194,7 @@ fried-potatoes-with-mushrooms:
   servings: 2
   minutes: 35
   meals: [dinner]
-  tags: [russian, onePan]
+  tags: [russian, onePan, budget]
   cover: [pan]
   ingredients: [700 g potatoes, 350 g mushrooms, 1 onion, 3 tbsp oil, 10 g dill, 150 g sauerkraut, salt, pepper]
   en: |
@@ -212,7 +212,7 @@ potato-vareniki:
   servings: 4
   minutes: 60
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, budget, childFriendly]
   cover: [plate, dumpling, dumpling, dollop]
   ingredients: [320 g flour, 170 ml water, 600 g potatoes, 2 onion, 3 tbsp oil, 6 tbsp sour-cream, salt, pepper]
   en: |
@@ -232,7 +232,7 @@ chakhokhbili:
   servings: 4
   minutes: 45
   meals: [dinner]
-  tags: [georgian]
+  tags: [georgian, batch]
   cover: [tomato]
   ingredients: [750 g chicken-thighs, 30 g cilantro, 1 bell-pepper, 600 g canned-tomatoes, 3 onion, 4 clove garlic, 1.5 tbsp oil, 2 tsp coriander, 0.5 tsp chili, 200 g rice, salt]
   en: |
@@ -250,7 +250,7 @@ sheet-pan-chicken:
   servings: 4
   minutes: 50
   meals: [dinner]
-  tags: [oven, onePan]
+  tags: [oven, onePan, childFriendly]
   cover: [bake]
   ingredients: [750 g chicken-thighs, 900 g potatoes, 3 carrot, 2 red-onion, 4 clove garlic, 3 tbsp olive-oil, 2 tsp paprika, 1 tsp thyme, salt, pepper]
   en: |
@@ -268,7 +268,7 @@ coconut-chicken-curry:
   servings: 4
   minutes: 35
   meals: [dinner]
-  tags: [indian]
+  tags: [indian, batch]
   cover: [pumpkin]
   ingredients: [600 g chicken-breast, 300 ml coconut-milk, 1 bell-pepper, 240 g rice, 200 g canned-tomatoes, 1 onion, 15 g ginger, 1 tbsp curry, 1 tbsp oil, 10 g cilantro, salt]
   en: |
@@ -286,7 +286,7 @@ spaghetti-bolognese:
   servings: 4
   minutes: 50
   meals: [dinner]
-  tags: [italian, pasta]
+  tags: [italian, pasta, childFriendly, batch]
   cover: [noodles, sauce]
   ingredients: [300 g spaghetti, 420 g ground-beef, 600 g canned-tomatoes, 1 carrot, 1 onion, 1 stalk celery, 2 clove garlic, 1 tbsp olive-oil, 1 tsp oregano, 40 g parmesan, salt, pepper]
   en: |
@@ -304,7 +304,7 @@ chili-con-carne:
   servings: 4
   minutes: 45
   meals: [dinner]
-  tags: [mexican, makeAhead]
+  tags: [mexican, makeAhead, batch]
   cover: [tomato, beans, hot-pepper, meatballs]
   ingredients: [420 g ground-beef, 400 g kidney-beans, 600 g canned-tomatoes, 1 bell-pepper, 1 onion, 3 clove garlic, 2 tsp cumin, 2 tsp paprika, 0.5 tsp chili, 2 tsp oil, 180 g rice, salt]
   en: |
@@ -322,7 +322,7 @@ cottage-pie:
   servings: 4
   minutes: 60
   meals: [dinner]
-  tags: [oven, makeAhead]
+  tags: [oven, makeAhead, childFriendly, batch]
   cover: [bake]
   ingredients: [900 g potatoes, 150 g peas, 2 carrot, 480 g ground-beef, 1 onion, 2 tbsp tomato-paste, 1 tsp thyme, 200 ml water, 120 ml milk, 30 g butter, salt, pepper]
   en: |
@@ -340,7 +340,7 @@ turkey-burgers:
   servings: 4
   minutes: 25
   meals: [dinner]
-  tags: [sandwich]
+  tags: [sandwich, childFriendly]
   cover: [plate, hamburger]
   ingredients: [550 g ground-turkey, 2 tomato, 80 g cheese, 4 bun, 1 red-onion, 60 g lettuce, 80 g pickles, 2 tbsp mayonnaise, 2 tsp mustard, 1 tbsp oil, salt, pepper]
   en: |
@@ -396,7 +396,7 @@ baked-salmon:
   servings: 2
   minutes: 40
   meals: [dinner]
-  tags: [oven, onePan]
+  tags: [oven, onePan, childFriendly]
   cover: [bake]
   ingredients: [280 g salmon, 250 g broccoli, 2 tbsp lemon-juice, 400 g potatoes, 1 tbsp olive-oil, 5 g dill, salt, pepper]
   en: |
@@ -414,7 +414,7 @@ cod-under-marinade:
   servings: 4
   minutes: 45
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, batch]
   cover: [pumpkin]
   ingredients: [700 g cod, 5 carrot, 2 onion, 3 tbsp tomato-paste, 4 tbsp oil, 1 tbsp vinegar, 2 tsp sugar, 2 bay-leaf, 250 ml water, 850 g potatoes, salt, pepper]
   en: |
@@ -432,7 +432,7 @@ baked-mackerel:
   servings: 2
   minutes: 30
   meals: [dinner]
-  tags: [oven]
+  tags: [oven, budget]
   cover: [bake]
   ingredients: [300 g mackerel, 2 tbsp lemon-juice, 2 tomato, 1 onion, 2 tsp mustard, 110 g rice, salt, pepper]
   en: |
@@ -486,7 +486,7 @@ ratatouille:
   servings: 4
   minutes: 50
   meals: [dinner]
-  tags: [mediterranean, makeAhead]
+  tags: [mediterranean, makeAhead, batch]
   cover: [tomato]
   ingredients: [1 eggplant, 2 zucchini, 2 bell-pepper, 480 g chickpeas, 400 g canned-tomatoes, 1 onion, 3 clove garlic, 4 tbsp olive-oil, 1 tsp thyme, 180 g quinoa, salt]
   en: |
@@ -504,7 +504,7 @@ cauliflower-mac-and-cheese:
   servings: 4
   minutes: 40
   meals: [dinner]
-  tags: [pasta, oven]
+  tags: [pasta, oven, budget, childFriendly, batch]
   cover: [bake]
   ingredients: [260 g pasta, 170 g cheese, 450 g cauliflower, 500 ml milk, 30 g butter, 30 g flour, 1 tsp mustard, salt, pepper]
   en: |
@@ -522,7 +522,7 @@ margherita-pizza:
   servings: 2
   minutes: 35
   meals: [dinner]
-  tags: [italian, oven]
+  tags: [italian, oven, childFriendly]
   cover: [plate, pizza]
   ingredients: [170 g flour, 160 g yogurt, 1.5 tsp baking-powder, 150 g canned-tomatoes, 125 g mozzarella, 5 g basil, 2 tsp olive-oil, 0.5 tsp oregano, salt]
   en: |

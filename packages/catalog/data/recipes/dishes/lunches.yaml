@@ -2,7 +2,7 @@ olivier-salad:
   servings: 4
   minutes: 40
   meals: [lunch]
-  tags: [russian, salad]
+  tags: [russian, salad, budget, childFriendly]
   cover: [oats, pea-pod, carrot, fried-egg]
   ingredients: [350 g chicken-breast, 500 g potatoes, 2 carrot, 4 egg, 200 g pickles, 200 g peas, 5 tbsp mayonnaise, 20 g scallions, salt, pepper]
   en: |
@@ -22,7 +22,7 @@ vinegret:
   servings: 3
   minutes: 35
   meals: [lunch]
-  tags: [russian, salad, makeAhead]
+  tags: [russian, salad, makeAhead, budget]
   cover: [beet]
   ingredients: [400 g potatoes, 2 carrot, 360 g white-beans, 350 g beets, 150 g sauerkraut, 0.5 red-onion, 4 tbsp oil, 10 g dill, salt]
   en: |
@@ -40,7 +40,7 @@ herring-with-potatoes:
   servings: 2
   minutes: 25
   meals: [lunch, dinner]
-  tags: [russian]
+  tags: [russian, budget]
   cover: [plate]
   ingredients: [200 g herring, 500 g potatoes, 1 red-onion, 1 tbsp vinegar, 1 tbsp oil, 10 g dill, salt]
   en: |
@@ -94,7 +94,7 @@ lentil-beet-salad:
   servings: 2
   minutes: 35
   meals: [lunch]
-  tags: [salad, oven, makeAhead]
+  tags: [salad, oven, makeAhead, budget]
   cover: [buckwheat]
   ingredients: [140 g lentils, 300 g beets, 60 g spinach, 25 g pumpkin-seeds, 2 tbsp olive-oil, 2 tbsp lemon-juice, 0.5 tsp cumin, salt]
   en: |
@@ -114,14 +114,14 @@ sweet-potato-bowl:
   meals: [lunch, dinner]
   tags: [mexican, oven]
   cover: [salad]
-  ingredients: [450 g sweet-potatoes, 240 g black-beans, 1 avocado, 100 g corn, 60 g lettuce, 1 tbsp olive-oil, 1 tsp paprika, 2 tbsp lime-juice, salt]
+  ingredients: [450 g sweet-potatoes, 240 g kidney-beans, 1 avocado, 100 g corn, 60 g lettuce, 1 tbsp olive-oil, 1 tsp paprika, 2 tbsp lime-juice, salt]
   en: |
-    Sweet potato and black bean bowl
+    Sweet potato and bean bowl
     Heat the oven to 220 °C. Cut the sweet potatoes into 2 cm cubes, toss with the oil, paprika and salt, and roast for 20 minutes.
     Add the beans and corn to the tray and roast for 5 minutes more.
     Pile onto the lettuce, add the sliced avocado and sprinkle with the lime juice.
   ru: |
-    Боул с бататом и чёрной фасолью
+    Боул с бататом и фасолью
     Разогрейте духовку до 220 °C. Нарежьте батат кубиками по 2 см, смешайте с маслом, паприкой и солью и запекайте 20 минут.
     Добавьте на противень фасоль и кукурузу и запекайте ещё 5 минут.
     Выложите на листья салата, добавьте ломтики авокадо и полейте соком лайма.
@@ -130,7 +130,7 @@ warm-potato-salad:
   servings: 2
   minutes: 25
   meals: [lunch]
-  tags: [mediterranean, salad]
+  tags: [mediterranean, salad, budget]
   cover: [plate]
   ingredients: [450 g potatoes, 200 g green-beans, 40 g olives, 240 g white-beans, 0.5 red-onion, 2 tbsp olive-oil, 2 tbsp lemon-juice, 10 g dill, salt, pepper]
   en: |
@@ -148,7 +148,7 @@ mujadara:
   servings: 4
   minutes: 45
   meals: [lunch, dinner]
-  tags: [middleEastern, makeAhead]
+  tags: [middleEastern, makeAhead, budget, batch]
   cover: [buckwheat]
   ingredients: [220 g lentils, 180 g rice, 4 onion, 2 tomato, 1 cucumber, 4 tbsp olive-oil, 2 tsp cumin, 900 ml water, salt]
   en: |
@@ -260,7 +260,7 @@ chicken-wrap:
   servings: 2
   minutes: 20
   meals: [lunch, dinner]
-  tags: [middleEastern, sandwich]
+  tags: [middleEastern, sandwich, childFriendly]
   cover: [plate, burrito]
   ingredients: [320 g chicken-breast, 1 tomato, 1 cucumber, 2 tortilla, 100 g cabbage, 120 g yogurt, 1 clove garlic, 1 tbsp oil, 1 tsp cumin, 1 tsp paprika, salt]
   en: |
@@ -334,9 +334,9 @@ bean-quesadilla:
   servings: 2
   minutes: 15
   meals: [lunch, dinner]
-  tags: [mexican]
+  tags: [mexican, budget, childFriendly]
   cover: [plate, flatbread, cheese-wedge, ear-of-corn]
-  ingredients: [2 tortilla, 240 g black-beans, 100 g cheese, 100 g corn, 1 tomato, 20 g scallions, 0.5 tsp cumin, 2 tbsp sour-cream]
+  ingredients: [2 tortilla, 240 g kidney-beans, 100 g cheese, 100 g corn, 1 tomato, 20 g scallions, 0.5 tsp cumin, 2 tbsp sour-cream]
   en: |
     Bean and corn quesadillas
     Mash the beans roughly with the cumin. Mix in the corn, sliced scallions and grated cheese.
@@ -404,7 +404,7 @@ peanut-noodles:
   servings: 2
   minutes: 15
   meals: [lunch, dinner]
-  tags: [asian]
+  tags: [asian, budget]
   cover: [noodles]
   ingredients: [150 g rice-noodles, 3 tbsp peanut-butter, 1 carrot, 1 cucumber, 100 g cabbage, 2 tbsp soy-sauce, 2 tbsp lime-juice, 2 tsp sesame-oil, 1 tsp sugar, 0.25 tsp chili]
   en: |
@@ -422,7 +422,7 @@ draniki:
   servings: 2
   minutes: 30
   meals: [lunch, dinner]
-  tags: [russian]
+  tags: [russian, budget, childFriendly]
   cover: [plate, fritters, dollop, herb]
   ingredients: [600 g potatoes, 1 onion, 1 egg, 25 g flour, 2 tbsp oil, 4 tbsp sour-cream, 5 g dill, salt, pepper]
   en: |
@@ -440,7 +440,7 @@ zucchini-fritters:
   servings: 2
   minutes: 30
   meals: [lunch]
-  tags: [russian]
+  tags: [russian, childFriendly]
   cover: [plate, fritters, cucumber, dollop]
   ingredients: [2 zucchini, 2 egg, 70 g feta, 70 g flour, 10 g dill, 2 tbsp oil, 120 g yogurt, 1 clove garlic, salt]
   en: |
@@ -460,7 +460,7 @@ lobio:
   servings: 2
   minutes: 20
   meals: [lunch, dinner]
-  tags: [georgian, onePan]
+  tags: [georgian, onePan, batch]
   cover: [cocoa]
   ingredients: [480 g kidney-beans, 20 g cilantro, 1 onion, 45 g walnuts, 2 clove garlic, 1 tbsp oil, 1 tbsp tomato-paste, 1 tsp coriander, 2 tsp vinegar, 150 ml water, salt]
   en: |
@@ -473,3 +473,107 @@ lobio:
     Обжарьте лук в масле 6 минут. Вмешайте томатную пасту и кориандр.
     Добавьте фасоль и воду. Тушите 7 минут, размяв примерно треть фасоли.
     Растолките орехи с чесноком и солью. Добавьте к фасоли вместе с уксусом и рубленой кинзой.
+
+chicken-quesadilla:
+  servings: 2
+  minutes: 20
+  meals: [lunch, dinner]
+  tags: [mexican, childFriendly]
+  cover: [plate]
+  ingredients: [2 tortilla, 220 g chicken-breast, 90 g cheese, 1 bell-pepper, 1 tsp paprika, 2 tsp oil, 40 g sour-cream, salt]
+  en: |
+    Chicken quesadilla
+    Fry the finely diced chicken and pepper with the paprika and salt in the oil for 7 minutes, until cooked through.
+    Cover half of each tortilla with the chicken and grated cheese and fold. Toast in a dry pan for 2 minutes on each side.
+    Cut into wedges and serve with the sour cream.
+  ru: |
+    Кесадилья с курицей
+    Жарьте мелкие кубики курицы и перца с паприкой и солью в масле 7 минут до готовности.
+    Выложите курицу и тёртый сыр на половину каждой тортильи и сложите. Подрумяньте на сухой сковороде по 2 минуты с каждой стороны.
+    Нарежьте треугольниками и подавайте со сметаной.
+
+egg-salad-sandwich:
+  servings: 2
+  minutes: 15
+  meals: [lunch]
+  tags: [sandwich, budget, childFriendly]
+  cover: [plate]
+  ingredients: [5 egg, 4 slice bread, 2 tbsp mayonnaise, 1 tsp mustard, 15 g scallions, 40 g lettuce, 1 cucumber, salt]
+  en: |
+    Egg salad sandwich
+    Boil the eggs for 10 minutes, cool in cold water and peel.
+    Chop and mix with the mayonnaise, mustard, scallions and salt. Sandwich between the bread with the lettuce and serve with the cucumber.
+  ru: |
+    Сэндвич с яичным салатом
+    Варите яйца 10 минут, остудите в холодной воде и очистите.
+    Порубите и смешайте с майонезом, горчицей, зелёным луком и солью. Выложите между ломтиками хлеба с листьями салата и подавайте с огурцом.
+
+tuna-rice-salad:
+  servings: 3
+  minutes: 20
+  meals: [lunch]
+  tags: [salad, makeAhead, childFriendly]
+  cover: [rice]
+  ingredients: [190 g rice, 260 g tuna, 200 g corn, 2 cucumber, 3 tbsp olive-oil, 1.5 tbsp lemon-juice, 10 g dill, salt]
+  en: |
+    Tuna, rice and corn salad
+    Boil the rice in salted water for 12 minutes, rinse under cold water and drain well.
+    Mix with the flaked tuna, corn, diced cucumbers, dill, oil and lemon juice.
+  ru: |
+    Салат с тунцом, рисом и кукурузой
+    Варите рис в подсоленной воде 12 минут, промойте холодной водой и дайте стечь.
+    Смешайте с кусочками тунца, кукурузой, кубиками огурцов, укропом, маслом и лимонным соком.
+
+potato-zrazy:
+  servings: 4
+  minutes: 60
+  meals: [lunch, dinner]
+  tags: [russian, budget, batch]
+  cover: [plate]
+  ingredients: [1100 g potatoes, 400 g mushrooms, 2 onion, 110 g flour, 5 tbsp oil, 10 g dill, salt]
+  en: |
+    Potato zrazy with mushrooms
+    Boil the peeled potatoes for 20 minutes, drain well, mash and cool until warm. Knead with salt and three quarters of the flour.
+    Meanwhile fry the finely chopped mushrooms and onions in a third of the oil for 12 minutes. Add the dill and salt.
+    Wrap spoonfuls of filling in the potato, dust with the remaining flour and fry in the remaining oil for 4 minutes on each side.
+  ru: |
+    Картофельные зразы с грибами
+    Варите очищенный картофель 20 минут, слейте воду, разомните и остудите до тёплого. Вымесите с солью и тремя четвертями муки.
+    Тем временем жарьте мелко нарезанные грибы и лук в трети масла 12 минут. Добавьте укроп и соль.
+    Заверните по ложке начинки в картофельные лепёшки, обваляйте в оставшейся муке и жарьте в остальном масле по 4 минуты с каждой стороны.
+
+bean-burgers:
+  servings: 4
+  minutes: 25
+  meals: [lunch, dinner]
+  tags: [sandwich]
+  cover: [plate]
+  ingredients: [520 g kidney-beans, 70 g oats, 4 bun, 1 red-onion, 1 tbsp tomato-paste, 2 tsp cumin, 2.5 tbsp oil, 1 avocado, 1 tomato, 50 g lettuce, salt]
+  en: |
+    Bean burgers
+    Mash the beans with the oats, tomato paste, cumin, salt and half the onion, grated. Shape four patties and leave for 10 minutes.
+    Fry in the oil for 4 minutes on each side.
+    Serve in the buns with the mashed avocado, lettuce and slices of tomato and the remaining onion.
+  ru: |
+    Бургеры с фасолевой котлетой
+    Разомните фасоль с хлопьями, томатной пастой, зирой, солью и половиной луковицы, натёртой на тёрке. Сформуйте четыре котлеты и оставьте на 10 минут.
+    Жарьте в масле по 4 минуты с каждой стороны.
+    Вложите в булочки с размятым авокадо, салатом, кружками помидора и оставшегося лука.
+
+salmon-potato-cakes:
+  servings: 3
+  minutes: 40
+  meals: [lunch, dinner]
+  tags: [budget, childFriendly, batch]
+  cover: [plate]
+  ingredients: [300 g canned-salmon, 650 g potatoes, 1 egg, 3 tbsp starch, 20 g scallions, 2.5 tbsp oil, 2 cucumber, 1 tbsp lemon-juice, salt]
+  en: |
+    Salmon and potato cakes
+    Boil the peeled potatoes for 20 minutes, drain well, mash and cool slightly.
+    Mix with the flaked fish, egg, scallions, lemon juice and salt. Shape cakes and dust with the starch.
+    Fry in the oil for 4 minutes on each side. Serve with the sliced cucumbers.
+  ru: |
+    Картофельные котлеты с горбушей
+    Варите очищенный картофель 20 минут, слейте воду, разомните и немного остудите.
+    Смешайте с размятой рыбой, яйцом, зелёным луком, лимонным соком и солью. Сформуйте котлеты и обваляйте в крахмале.
+    Жарьте в масле по 4 минуты с каждой стороны. Подавайте с огурцами.

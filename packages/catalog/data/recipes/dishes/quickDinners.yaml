@@ -2,7 +2,7 @@ chickpea-spinach-curry:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [indian]
+  tags: [indian, budget, batch]
   cover: [pumpkin]
   ingredients: [300 g chickpeas, 100 g spinach, 300 g canned-tomatoes, 120 g rice, 1 onion, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 1 tsp coriander, 0.5 tsp turmeric, salt]
   en: |
@@ -20,7 +20,7 @@ red-lentil-dal:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [indian]
+  tags: [indian, budget, batch]
   cover: [pumpkin]
   ingredients: [140 g red-lentils, 100 g rice, 2 tomato, 10 g ginger, 10 g cilantro, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 0.5 tsp turmeric, 500 ml water, salt]
   en: |
@@ -38,7 +38,7 @@ mushroom-buckwheat:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, budget, batch]
   cover: [buckwheat]
   ingredients: [180 g buckwheat, 350 g mushrooms, 1 onion, 10 g dill, 1 carrot, 2 tbsp oil, 380 ml water, salt, pepper]
   en: |
@@ -56,7 +56,7 @@ bean-chili:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [mexican, onePan]
+  tags: [mexican, onePan, batch]
   cover: [tomato]
   ingredients: [400 g kidney-beans, 150 g corn, 1 avocado, 400 g canned-tomatoes, 1 bell-pepper, 1 onion, 1 tbsp olive-oil, 2 tsp paprika, 1 tsp cumin, 0.25 tsp chili, salt]
   en: |
@@ -70,20 +70,20 @@ bean-chili:
     Добавьте томаты, фасоль и кукурузу и тушите на среднем огне 10 минут до густоты.
     Посолите и подавайте с кубиками авокадо.
 
-black-bean-tacos:
+mushroom-bean-tacos:
   servings: 2
   minutes: 15
   meals: [dinner]
   tags: [mexican]
   cover: [plate, taco]
-  ingredients: [6 corn-tortilla, 300 g black-beans, 200 g mushrooms, 1 avocado, 120 g cabbage, 1 tbsp oil, 2 tbsp lime-juice, 1 tsp paprika, 1 tsp cumin, salt]
+  ingredients: [6 corn-tortilla, 300 g kidney-beans, 200 g mushrooms, 1 avocado, 120 g cabbage, 1 tbsp oil, 2 tbsp lime-juice, 1 tsp paprika, 1 tsp cumin, salt]
   en: |
-    Mushroom and black bean tacos
+    Mushroom and bean tacos
     Fry the chopped mushrooms in the oil over high heat for 5 minutes. Add the beans, spices and salt, and heat for 3 minutes.
     Shred the cabbage and rub it with the lime juice and salt.
     Warm the tortillas in a dry pan and fill them with the beans, cabbage and sliced avocado.
   ru: |
-    Тако с грибами и чёрной фасолью
+    Тако с грибами и фасолью
     Обжарьте нарезанные грибы в масле на сильном огне 5 минут. Добавьте фасоль, специи и соль и прогрейте 3 минуты.
     Нашинкуйте капусту и помните с соком лайма и солью.
     Подогрейте тортильи на сухой сковороде и наполните фасолью, капустой и ломтиками авокадо.
@@ -110,7 +110,7 @@ ginger-rice-noodles:
   servings: 2
   minutes: 15
   meals: [dinner]
-  tags: [asian]
+  tags: [asian, budget]
   cover: [noodles]
   ingredients: [160 g rice-noodles, 200 g broccoli, 1 bell-pepper, 1 carrot, 150 g peas, 15 g ginger, 2 clove garlic, 2 tbsp oil, 2 tbsp lime-juice, 1 tsp sugar, 0.25 tsp chili, salt]
   en: |
@@ -128,7 +128,7 @@ spanish-rice-and-beans:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [mediterranean]
+  tags: [mediterranean, budget]
   cover: [golden]
   ingredients: [140 g rice, 240 g kidney-beans, 1 bell-pepper, 40 g olives, 1 onion, 2 tbsp tomato-paste, 1.5 tbsp olive-oil, 2 tsp paprika, 10 g parsley, salt]
   en: |
@@ -164,7 +164,7 @@ aloo-gobi:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [indian]
+  tags: [indian, budget, batch]
   cover: [pan]
   ingredients: [400 g potatoes, 240 g chickpeas, 1 tomato, 300 g cauliflower, 10 g ginger, 2 tbsp oil, 1 tsp cumin, 1 tsp turmeric, 10 g cilantro, salt]
   en: |
@@ -182,7 +182,7 @@ sweet-potato-lentil-stew:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [onePan]
+  tags: [onePan, batch]
   cover: [pumpkin]
   ingredients: [350 g sweet-potatoes, 130 g red-lentils, 80 g spinach, 1 tbsp lemon-juice, 2 clove garlic, 1 tbsp tomato-paste, 1.5 tbsp olive-oil, 1 tsp coriander, 0.25 tsp cinnamon, 600 ml water, salt]
   en: |
@@ -236,7 +236,7 @@ creamy-chicken-pasta:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [pasta]
+  tags: [pasta, childFriendly]
   cover: [noodles]
   ingredients: [150 g pasta, 250 g chicken-breast, 200 g mushrooms, 20 g parmesan, 120 ml cream, 2 clove garlic, 2 tsp olive-oil, salt, pepper]
   en: |
@@ -272,7 +272,7 @@ turkey-buckwheat-skillet:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: []
+  tags: [childFriendly]
   cover: [buckwheat]
   ingredients: [320 g turkey, 200 g green-beans, 150 g cherry-tomatoes, 130 g buckwheat, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp paprika, 280 ml water, salt]
   en: |
@@ -290,7 +290,7 @@ navy-style-pasta:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [russian, pasta]
+  tags: [russian, pasta, childFriendly, batch]
   cover: [noodles]
   ingredients: [160 g pasta, 250 g ground-beef, 1 onion, 10 g parsley, 1 tbsp tomato-paste, 1 tsp oil, salt, pepper]
   en: |
@@ -344,7 +344,7 @@ chicken-liver-in-sour-cream:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [russian]
+  tags: [russian, budget]
   cover: [buckwheat]
   ingredients: [320 g chicken-liver, 1 onion, 5 tbsp sour-cream, 120 g buckwheat, 1 tbsp oil, 260 ml water, 5 g dill, salt, pepper]
   en: |
@@ -362,7 +362,7 @@ teriyaki-salmon:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [asian]
+  tags: [asian, childFriendly]
   cover: [rice]
   ingredients: [280 g salmon, 250 g broccoli, 10 g ginger, 120 g rice, 3 tbsp soy-sauce, 1 tbsp honey, 1 tsp oil, 1 tsp sesame-seeds]
   en: |
@@ -452,7 +452,7 @@ spaghetti-pomodoro:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [italian, pasta]
+  tags: [italian, pasta, childFriendly]
   cover: [noodles, sauce]
   ingredients: [190 g spaghetti, 400 g canned-tomatoes, 10 g basil, 3 clove garlic, 2 tbsp olive-oil, salt]
   en: |
@@ -470,7 +470,7 @@ egg-fried-rice:
   servings: 2
   minutes: 20
   meals: [dinner]
-  tags: [asian]
+  tags: [asian, budget, childFriendly]
   cover: [golden]
   ingredients: [140 g rice, 4 egg, 150 g peas, 1 carrot, 30 g scallions, 2 tbsp soy-sauce, 1 tbsp oil, 1 tsp sesame-oil]
   en: |
@@ -519,3 +519,269 @@ fish-tacos:
     Тонко нашинкуйте капусту и смешайте с йогуртом, соком лайма и солью.
     Натрите треску паприкой и солью. Жарьте в масле по 3 минуты с каждой стороны и разделите на крупные кусочки.
     Подогрейте тортильи и наполните капустой, рыбой и ломтиками авокадо.
+
+wieners-with-pasta:
+  servings: 3
+  minutes: 15
+  meals: [lunch, dinner]
+  tags: [russian, pasta, budget, childFriendly]
+  cover: [noodles]
+  ingredients: [220 g pasta, 250 g wieners, 150 g peas, 15 g butter, 30 g cheese, salt]
+  en: |
+    Pasta with wieners and peas
+    Boil the pasta in salted water for 7 minutes, add the peas, cook for 3 minutes and drain.
+    Meanwhile brown the sliced wieners in the butter. Toss with the pasta and sprinkle with the grated cheese.
+  ru: |
+    Макароны с сосисками и горошком
+    Варите макароны в подсоленной воде 7 минут, всыпьте горошек, варите 3 минуты и слейте воду.
+    Тем временем подрумяньте кружки сосисок в масле. Смешайте с макаронами и посыпьте тёртым сыром.
+
+broccoli-cheese-pasta:
+  servings: 3
+  minutes: 15
+  meals: [lunch, dinner]
+  tags: [pasta, childFriendly]
+  cover: [noodles]
+  ingredients: [270 g pasta, 350 g broccoli, 100 g cream-cheese, 50 g cheese, 1 clove garlic, salt]
+  en: |
+    Creamy broccoli pasta
+    Boil the pasta in salted water for 6 minutes, add small broccoli florets and cook for 4 minutes. Drain, saving a cup of the water.
+    Stir in the cream cheese, grated cheese and crushed garlic, with enough of the water to make a sauce.
+  ru: |
+    Паста с брокколи в сырном соусе
+    Варите макароны в подсоленной воде 6 минут, добавьте мелкие соцветия брокколи и варите 4 минуты. Слейте воду, сохранив стакан.
+    Вмешайте сливочный и тёртый сыр и давленый чеснок, подливая отвар, пока не получится соус.
+
+one-pot-cheeseburger-pasta:
+  servings: 4
+  minutes: 25
+  meals: [dinner]
+  tags: [pasta, onePan, childFriendly, batch]
+  cover: [pan]
+  ingredients: [350 g ground-beef, 300 g pasta, 1 onion, 3 tbsp tomato-paste, 2 tsp mustard, 90 g cheese, 800 ml water, 60 g pickles, salt]
+  en: |
+    One-pot cheeseburger pasta
+    Brown the beef with the chopped onion in a deep pan for 6 minutes.
+    Add the pasta, tomato paste, mustard, water and salt. Cover and simmer for 12 minutes, stirring now and then.
+    Stir in the grated cheese and top with the sliced pickles.
+  ru: |
+    Макароны с фаршем и сыром в одной сковороде
+    Обжаривайте фарш с нарезанным луком в глубокой сковороде 6 минут.
+    Добавьте макароны, томатную пасту, горчицу, воду и соль. Тушите под крышкой 12 минут, иногда помешивая.
+    Вмешайте тёртый сыр и выложите сверху кружки огурцов.
+
+aglio-e-olio:
+  servings: 2
+  minutes: 15
+  meals: [dinner]
+  tags: [italian, pasta, budget]
+  cover: [noodles]
+  ingredients: [190 g spaghetti, 4 clove garlic, 3 tbsp olive-oil, 0.5 tsp chili, 15 g parsley, salt]
+  en: |
+    Spaghetti with garlic and olive oil
+    Boil the spaghetti in salted water for 8 minutes. Meanwhile warm the sliced garlic and chili in the oil until pale gold.
+    Add the spaghetti with a ladle of its water and toss over the heat for 2 minutes. Stir in the chopped parsley.
+  ru: |
+    Спагетти с чесноком и оливковым маслом
+    Варите спагетти в подсоленной воде 8 минут. Тем временем прогрейте пластинки чеснока и чили в масле до светло-золотистого цвета.
+    Добавьте спагетти с половником отвара и перемешивайте на огне 2 минуты. Вмешайте рубленую петрушку.
+
+cabbage-noodles:
+  servings: 3
+  minutes: 25
+  meals: [lunch, dinner]
+  tags: [pasta, budget]
+  cover: [noodles]
+  ingredients: [240 g pasta, 600 g cabbage, 1 onion, 45 g butter, 150 g tvorog, salt, pepper]
+  en: |
+    Noodles with buttered cabbage
+    Fry the chopped cabbage and onion in the butter with salt for 18 minutes, until soft and golden.
+    Meanwhile boil the pasta for 10 minutes and drain. Toss with the cabbage and plenty of pepper and crumble the tvorog on top.
+  ru: |
+    Макароны с жареной капустой и творогом
+    Жарьте нарезанные капусту и лук в масле с солью 18 минут до мягкости и золотистого цвета.
+    Тем временем варите макароны 10 минут и слейте воду. Смешайте с капустой, щедро поперчите и посыпьте творогом.
+
+chicken-corn-rice:
+  servings: 3
+  minutes: 20
+  meals: [lunch, dinner]
+  tags: [asian, budget, childFriendly]
+  cover: [rice]
+  ingredients: [350 g chicken-breast, 210 g rice, 150 g corn, 1 bell-pepper, 30 g scallions, 2 clove garlic, 2.5 tbsp oil, salt]
+  en: |
+    Chicken and corn fried rice
+    Boil the rice for 11 minutes, drain well and spread out to dry.
+    Meanwhile fry the finely diced chicken and pepper in the oil for 7 minutes, until cooked through.
+    Add the chopped garlic, corn, rice and salt and fry over high heat for 3 minutes. Stir in the scallions.
+  ru: |
+    Жареный рис с курицей и кукурузой
+    Варите рис 11 минут, откиньте на сито и разложите подсохнуть.
+    Тем временем жарьте мелкие кубики курицы и перца в масле 7 минут до готовности.
+    Добавьте рубленый чеснок, кукурузу, рис и соль и жарьте на сильном огне 3 минуты. Вмешайте зелёный лук.
+
+korean-beef-bowl:
+  servings: 4
+  minutes: 20
+  meals: [lunch, dinner]
+  tags: [asian, childFriendly]
+  cover: [rice]
+  ingredients: [480 g ground-beef, 270 g rice, 4 tbsp soy-sauce, 1.5 tbsp sugar, 3 clove garlic, 10 g ginger, 2 cucumber, 2 carrot, 3 tsp sesame-seeds]
+  en: |
+    Korean-style beef bowl
+    Boil the rice for 12 minutes and drain.
+    Meanwhile brown the beef in a dry pan for 7 minutes. Add the grated garlic and ginger, soy sauce and sugar and simmer for 2 minutes.
+    Serve on the rice with the sliced cucumbers, grated carrots and sesame seeds.
+  ru: |
+    Рис с говяжьим фаршем по-корейски
+    Варите рис 12 минут и слейте воду.
+    Тем временем обжаривайте фарш на сухой сковороде 7 минут. Добавьте тёртые чеснок и имбирь, соевый соус и сахар и тушите 2 минуты.
+    Выложите на рис с кружками огурцов и тёртой морковью, посыпьте кунжутом.
+
+pork-cabbage-stir-fry:
+  servings: 4
+  minutes: 20
+  meals: [dinner]
+  tags: [asian, budget]
+  cover: [pan]
+  ingredients: [420 g ground-pork, 600 g cabbage, 2 carrot, 220 g rice-noodles, 4 tbsp soy-sauce, 15 g ginger, 2 clove garlic, 1 tbsp oil]
+  en: |
+    Pork and cabbage noodles
+    Soak the noodles in boiling water for 6 minutes, or as the package says, and drain.
+    Brown the pork in the oil for 6 minutes. Add the grated ginger and garlic and the shredded cabbage and carrots and fry for 5 minutes.
+    Toss with the noodles and soy sauce.
+  ru: |
+    Лапша со свининой и капустой
+    Залейте лапшу кипятком на 6 минут или по инструкции на упаковке и слейте воду.
+    Обжаривайте фарш в масле 6 минут. Добавьте тёртые имбирь и чеснок, нашинкованные капусту и морковь и жарьте 5 минут.
+    Перемешайте с лапшой и соевым соусом.
+
+tomato-egg-rice:
+  servings: 2
+  minutes: 15
+  meals: [lunch, dinner]
+  tags: [asian, budget, childFriendly]
+  cover: [rice]
+  ingredients: [4 egg, 3 tomato, 130 g rice, 20 g scallions, 1.5 tbsp oil, 1 tsp sugar, salt]
+  en: |
+    Tomato and egg stir-fry with rice
+    Boil the rice for 12 minutes and drain. Meanwhile scramble the salted eggs softly in half the oil and lift out.
+    Fry wedges of tomato with the sugar in the remaining oil for 4 minutes. Fold in the eggs and scallions and serve on the rice.
+  ru: |
+    Яйца с помидорами по-китайски с рисом
+    Варите рис 12 минут и слейте воду. Тем временем обжарьте взбитые с солью яйца в половине масла, помешивая, и выньте.
+    Жарьте дольки помидоров с сахаром в оставшемся масле 4 минуты. Вмешайте яйца и зелёный лук и выложите на рис.
+
+turkey-tacos:
+  servings: 4
+  minutes: 20
+  meals: [dinner]
+  tags: [mexican, childFriendly]
+  cover: [plate]
+  ingredients: [500 g ground-turkey, 12 corn-tortilla, 2 tbsp tomato-paste, 2 tsp paprika, 1 tsp cumin, 1 tbsp oil, 100 ml water, 2 tomato, 120 g lettuce, 100 g cheese, salt]
+  en: |
+    Turkey tacos
+    Brown the turkey in the oil for 7 minutes. Add the spices, tomato paste, water and salt and simmer for 4 minutes.
+    Warm the tortillas in a dry pan. Fill with the turkey, shredded lettuce, diced tomatoes and grated cheese.
+  ru: |
+    Тако с индейкой
+    Обжаривайте фарш в масле 7 минут. Добавьте специи, томатную пасту, воду и соль и тушите 4 минуты.
+    Прогрейте тортильи на сухой сковороде. Наполните фаршем, нарезанными салатом и помидорами и тёртым сыром.
+
+pita-pizzas:
+  servings: 2
+  minutes: 15
+  meals: [lunch, dinner]
+  tags: [oven, childFriendly]
+  cover: [plate]
+  ingredients: [3 pita, 3 tbsp tomato-paste, 130 g mozzarella, 80 g ham, 0.5 bell-pepper, 1 tsp oregano]
+  en: |
+    Pita pizzas
+    Heat the oven to 220 °C. Thin the tomato paste with a little water, add the oregano and spread on the pitas.
+    Top with the diced ham and pepper and the torn mozzarella. Bake for 8 minutes.
+  ru: |
+    Мини-пиццы на пите
+    Разогрейте духовку до 220 °C. Слегка разведите томатную пасту водой, добавьте орегано и смажьте питы.
+    Выложите кубики ветчины и перца и кусочки моцареллы. Запекайте 8 минут.
+
+sloppy-joes:
+  servings: 4
+  minutes: 20
+  meals: [dinner]
+  tags: [sandwich, childFriendly]
+  cover: [plate]
+  ingredients: [480 g ground-beef, 4 bun, 1 onion, 1 bell-pepper, 4 tbsp tomato-paste, 1 tbsp sugar, 1 tbsp vinegar, 1 tbsp oil, 150 ml water, 120 g pickles, salt]
+  en: |
+    Sloppy joes
+    Brown the beef with the finely diced onion and pepper in the oil for 8 minutes.
+    Add the tomato paste, sugar, vinegar, water and salt and simmer for 7 minutes, until thick. Pile into the toasted buns and serve with the pickles.
+  ru: |
+    Булочки с фаршем в томатном соусе
+    Обжаривайте фарш с мелко нарезанными луком и перцем в масле 8 минут.
+    Добавьте томатную пасту, сахар, уксус, воду и соль и тушите 7 минут до загустения. Выложите в подсушенные булочки и подавайте с огурцами.
+
+coconut-fish-curry:
+  servings: 4
+  minutes: 20
+  meals: [dinner]
+  tags: [indian]
+  cover: [pumpkin]
+  ingredients: [600 g pollock, 350 ml coconut-milk, 250 g rice, 2 tomato, 1 onion, 3 tsp curry, 1 tbsp oil, 1 tbsp lime-juice, 10 g cilantro, salt]
+  en: |
+    Coconut fish curry
+    Boil the rice for 12 minutes and drain. Meanwhile fry the chopped onion and tomatoes with the curry powder in the oil for 5 minutes.
+    Add the coconut milk, salt and large pieces of the fish. Simmer gently for 6 minutes.
+    Add the lime juice and cilantro and serve with the rice.
+  ru: |
+    Рыбное карри с кокосовым молоком
+    Варите рис 12 минут и слейте воду. Тем временем обжаривайте нарезанные лук и помидоры с карри в масле 5 минут.
+    Добавьте кокосовое молоко, соль и крупные куски рыбы. Тушите на слабом огне 6 минут.
+    Добавьте сок лайма и кинзу и подавайте с рисом.
+
+tofu-vegetable-curry:
+  servings: 4
+  minutes: 20
+  meals: [dinner]
+  tags: [asian, batch]
+  cover: [pumpkin]
+  ingredients: [400 g tofu, 300 ml coconut-milk, 250 g green-beans, 1 bell-pepper, 220 g rice, 3 tsp curry, 15 g ginger, 1 tbsp oil, 150 ml water, salt]
+  en: |
+    Tofu and green bean curry
+    Boil the rice for 12 minutes and drain. Meanwhile brown the cubed tofu in the oil for 5 minutes.
+    Add the grated ginger, curry powder, chopped beans and pepper, coconut milk, water and salt. Simmer for 8 minutes and serve with the rice.
+  ru: |
+    Карри с тофу и стручковой фасолью
+    Варите рис 12 минут и слейте воду. Тем временем обжаривайте кубики тофу в масле 5 минут.
+    Добавьте тёртый имбирь, карри, нарезанные фасоль и перец, кокосовое молоко, воду и соль. Тушите 8 минут и подавайте с рисом.
+
+chickpea-couscous-skillet:
+  servings: 3
+  minutes: 15
+  meals: [lunch, dinner]
+  tags: [middleEastern, onePan, budget]
+  cover: [golden]
+  ingredients: [190 g couscous, 300 g chickpeas, 1 zucchini, 1 carrot, 30 g raisins, 2.5 tbsp olive-oil, 2 tsp cumin, 280 ml water, salt]
+  en: |
+    Couscous with chickpeas and zucchini
+    Fry the diced zucchini and grated carrot with the cumin in the oil for 6 minutes.
+    Add the chickpeas, raisins, water and salt and bring to a boil. Stir in the couscous, cover and leave off the heat for 5 minutes.
+  ru: |
+    Кускус с нутом и кабачком
+    Жарьте кубики кабачка и тёртую морковь с зирой в масле 6 минут.
+    Добавьте нут, изюм, воду и соль и доведите до кипения. Всыпьте кускус, накройте, снимите с огня и оставьте на 5 минут.
+
+buckwheat-with-mince:
+  servings: 4
+  minutes: 25
+  meals: [lunch, dinner]
+  tags: [russian, onePan, budget, childFriendly, batch]
+  cover: [buckwheat]
+  ingredients: [400 g ground-beef, 280 g buckwheat, 1 onion, 2 carrot, 1 tbsp oil, 620 ml water, 10 g parsley, salt]
+  en: |
+    Buckwheat with ground beef
+    Brown the beef with the chopped onion and grated carrots in the oil for 7 minutes.
+    Add the rinsed buckwheat, boiling water and salt. Cover and simmer for 15 minutes. Sprinkle with the parsley.
+  ru: |
+    Гречка с фаршем
+    Обжаривайте фарш с нарезанным луком и тёртой морковью в масле 7 минут.
+    Добавьте промытую гречку, кипяток и соль. Тушите под крышкой 15 минут. Посыпьте петрушкой.

@@ -2,7 +2,7 @@ roasted-chickpeas:
   servings: 2
   minutes: 35
   meals: [snack]
-  tags: [oven]
+  tags: [oven, budget]
   cover: [plate, chickpeas]
   ingredients: [240 g chickpeas, 2 tsp olive-oil, 1 tsp paprika, 0.5 tsp cumin, salt]
   en: |
@@ -20,7 +20,7 @@ date-cocoa-bites:
   servings: 5
   minutes: 15
   meals: [snack]
-  tags: [noCook, makeAhead]
+  tags: [noCook, makeAhead, childFriendly]
   cover: [plate, meatballs, chocolate-bar]
   ingredients: [180 g dates, 80 g sunflower-seeds, 2 tbsp cocoa, salt]
   en: |
@@ -38,7 +38,7 @@ fruit-salad:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: [noCook]
+  tags: [noCook, childFriendly]
   cover: [plate]
   ingredients: [1 orange, 1 apple, 1 banana, 100 g blueberries, 1 tbsp lime-juice]
   en: |
@@ -70,7 +70,7 @@ white-bean-dip:
   servings: 3
   minutes: 10
   meals: [snack]
-  tags: [noCook, makeAhead]
+  tags: [noCook, makeAhead, budget]
   cover: [cream]
   ingredients: [240 g white-beans, 2 bell-pepper, 1 tbsp lemon-juice, 1 clove garlic, 1.5 tbsp olive-oil, 5 g dill, salt]
   en: |
@@ -86,7 +86,7 @@ stovetop-popcorn:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: []
+  tags: [budget]
   cover: [plate, popcorn]
   ingredients: [60 g popcorn-kernels, 1 tbsp oil, 0.5 tsp paprika, salt]
   en: |
@@ -104,7 +104,7 @@ baked-apples:
   servings: 2
   minutes: 40
   meals: [snack]
-  tags: [russian, oven]
+  tags: [russian, oven, budget, childFriendly]
   cover: [bake]
   ingredients: [2 apple, 30 g raisins, 20 g pumpkin-seeds, 2 tsp sugar, 0.5 tsp cinnamon]
   en: |
@@ -122,7 +122,7 @@ seed-trail-mix:
   servings: 4
   minutes: 10
   meals: [snack]
-  tags: [makeAhead]
+  tags: [makeAhead, budget]
   cover: [plate]
   ingredients: [50 g pumpkin-seeds, 60 g dried-apricots, 40 g raisins, 40 g sunflower-seeds, salt]
   en: |
@@ -154,7 +154,7 @@ hummus-with-carrots:
   servings: 4
   minutes: 10
   meals: [snack]
-  tags: [middleEastern, noCook, makeAhead]
+  tags: [middleEastern, noCook, makeAhead, childFriendly]
   cover: [cream]
   ingredients: [240 g chickpeas, 4 carrot, 2 tbsp lemon-juice, 2 tbsp tahini, 1 clove garlic, 1 tbsp olive-oil, 60 ml water, 0.5 tsp cumin, salt]
   en: |
@@ -172,7 +172,7 @@ apple-peanut-butter:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: [noCook]
+  tags: [noCook, budget, childFriendly]
   cover: [plate]
   ingredients: [2 apple, 2 tbsp peanut-butter, 15 g raisins, 0.25 tsp cinnamon]
   en: |
@@ -188,7 +188,7 @@ kefir-smoothie:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: [noCook]
+  tags: [noCook, childFriendly]
   cover: [berry]
   ingredients: [400 ml kefir, 150 g strawberries, 1 banana, 2 tsp honey]
   en: |
@@ -204,7 +204,7 @@ tzatziki:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: [mediterranean]
+  tags: [mediterranean, budget]
   cover: [cream]
   ingredients: [200 g yogurt, 1 cucumber, 1 pita, 5 g dill, 1 clove garlic, 2 tsp olive-oil, salt]
   en: |
@@ -222,7 +222,7 @@ herbed-tvorog-toast:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: [russian, sandwich, noCook]
+  tags: [russian, sandwich, noCook, budget]
   cover: [plate, bread, dollop, cucumber]
   ingredients: [150 g tvorog, 2 slice rye-bread, 1 cucumber, 1 tbsp sour-cream, 10 g dill, salt, pepper]
   en: |
@@ -238,7 +238,7 @@ deviled-eggs:
   servings: 2
   minutes: 20
   meals: [snack]
-  tags: []
+  tags: [budget]
   cover: [plate, fried-egg, fried-egg, herb]
   ingredients: [4 egg, 1 tbsp mayonnaise, 1 tsp mustard, 10 g scallions, 0.25 tsp paprika, salt]
   en: |
@@ -274,7 +274,7 @@ carrot-apple-salad:
   servings: 2
   minutes: 10
   meals: [snack]
-  tags: [russian, salad, noCook]
+  tags: [russian, salad, noCook, childFriendly]
   cover: [plate]
   ingredients: [2 carrot, 1 apple, 20 g walnuts, 2 tbsp sour-cream, 1 tsp honey]
   en: |
@@ -290,7 +290,7 @@ banana-oat-cookies:
   servings: 4
   minutes: 25
   meals: [snack]
-  tags: [oven, makeAhead]
+  tags: [oven, makeAhead, childFriendly]
   cover: [plate, cookie, cookie, banana]
   ingredients: [2 banana, 120 g oats, 30 g chocolate, 0.5 tsp cinnamon]
   en: |
@@ -317,7 +317,7 @@ tuna-cucumber-bites:
     Cut the cucumbers into thick slices and heap the tuna on top.
   ru: |
     Огурцы с паштетом из тунца
-    Разомните тунец с творожным сыром, лимонным соком, рубленым укропом и перцем.
+    Разомните тунец с сливочным сыром, лимонным соком, рубленым укропом и перцем.
     Нарежьте огурцы толстыми кружками и выложите на них паштет.
 
 caprese:
@@ -335,3 +335,199 @@ caprese:
     Капрезе
     Нарежьте помидоры и моцареллу кружками и выложите внахлёст.
     Добавьте листья базилика, посолите, поперчите и полейте маслом.
+
+sharlotka:
+  servings: 8
+  minutes: 55
+  meals: [snack]
+  tags: [russian, oven, makeAhead, budget, childFriendly]
+  cover: [bake]
+  ingredients: [4 apple, 4 egg, 140 g sugar, 160 g flour, 1 tsp baking-powder, 10 g butter, 1 tsp cinnamon]
+  en: |
+    Apple sharlotka
+    Heat the oven to 180 °C. Butter a round pan and fill it with the sliced apples tossed with the cinnamon.
+    Whip the eggs and sugar for 6 minutes, until thick and pale. Fold in the flour and baking powder.
+    Pour over the apples and bake for 35–40 minutes, until a skewer comes out clean.
+  ru: |
+    Шарлотка с яблоками
+    Разогрейте духовку до 180 °C. Смажьте круглую форму маслом и выложите ломтики яблок с корицей.
+    Взбивайте яйца с сахаром 6 минут до густой светлой пены. Аккуратно вмешайте муку с разрыхлителем.
+    Залейте яблоки тестом и выпекайте 35–40 минут до сухой шпажки.
+
+banana-muffins:
+  servings: 10
+  minutes: 35
+  meals: [snack]
+  tags: [oven, makeAhead, budget, childFriendly]
+  cover: [plate]
+  ingredients: [3 banana, 210 g flour, 2 egg, 60 g sugar, 5 tbsp oil, 2 tsp baking-powder, 1 tsp cinnamon]
+  en: |
+    Banana muffins
+    Heat the oven to 180 °C. Mash the bananas and beat with the eggs, sugar and oil.
+    Stir in the flour, baking powder and cinnamon until just combined. Divide among ten paper cases in a muffin pan and bake for 22 minutes.
+  ru: |
+    Банановые маффины
+    Разогрейте духовку до 180 °C. Разомните бананы и взбейте с яйцами, сахаром и маслом.
+    Быстро вмешайте муку, разрыхлитель и корицу. Разложите по десяти формочкам и выпекайте 22 минуты.
+
+peanut-oat-bars:
+  servings: 10
+  minutes: 60
+  meals: [snack]
+  tags: [makeAhead, budget, childFriendly]
+  cover: [plate]
+  ingredients: [200 g oats, 9 tbsp peanut-butter, 5 tbsp honey, 70 g raisins, salt]
+  en: |
+    Peanut and oat bars
+    Toast the oats in a dry pan for 5 minutes and tip into a bowl. Warm the peanut butter and honey in the pan until runny.
+    Mix with the oats, raisins and a pinch of salt and press very firmly into a small lined dish.
+    Freeze for 45 minutes and cut into ten bars. Keep them in the refrigerator.
+  ru: |
+    Овсяные батончики с арахисовой пастой
+    Подсушивайте хлопья на сухой сковороде 5 минут и пересыпьте в миску. Прогрейте на сковороде арахисовую пасту с мёдом до текучести.
+    Смешайте с хлопьями, изюмом и щепоткой соли и очень плотно утрамбуйте в небольшой форме с пергаментом.
+    Уберите в морозилку на 45 минут и нарежьте на десять батончиков. Храните в холодильнике.
+
+strawberry-kissel:
+  servings: 3
+  minutes: 15
+  meals: [snack]
+  tags: [russian, makeAhead, childFriendly]
+  cover: [berry]
+  ingredients: [350 g strawberries, 750 ml water, 4 tbsp sugar, 5 tbsp starch]
+  en: |
+    Strawberry kissel
+    Stir the starch into a cup of the cold water. Simmer the crushed berries with the sugar in the remaining water for 5 minutes.
+    Pour in the starch, stirring, and simmer for 2 minutes, until thick. Serve warm or chilled.
+  ru: |
+    Клубничный кисель
+    Разведите крахмал в стакане холодной воды. В остальной воде варите размятые ягоды с сахаром 5 минут.
+    Помешивая, влейте крахмал и варите 2 минуты до загустения. Подавайте тёплым или холодным.
+
+tvorog-berry-cream:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook, childFriendly]
+  cover: [berry]
+  ingredients: [220 g tvorog, 60 g yogurt, 120 g blueberries, 2 tsp honey]
+  en: |
+    Whipped tvorog with blueberries
+    Blend the tvorog, yogurt, honey and half the berries until completely smooth.
+    Spoon into bowls and top with the remaining berries.
+  ru: |
+    Творожный крем с голубикой
+    Взбейте блендером творог, йогурт, мёд и половину ягод до полной гладкости.
+    Разложите по креманкам и украсьте оставшимися ягодами.
+
+hot-cocoa:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [budget, childFriendly]
+  cover: [cocoa]
+  ingredients: [500 ml milk, 2 tbsp cocoa, 4 tsp sugar]
+  en: |
+    Hot cocoa
+    Stir the cocoa and sugar with a splash of the milk to a smooth paste.
+    Heat the remaining milk, whisk in the paste and simmer for 2 minutes.
+  ru: |
+    Какао на молоке
+    Разотрите какао с сахаром и небольшим количеством молока до гладкости.
+    Нагрейте остальное молоко, вмешайте какао венчиком и варите 2 минуты.
+
+cheese-apple-skewers:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook, budget, childFriendly]
+  cover: [plate]
+  ingredients: [70 g cheese, 1 apple, 1 tsp lemon-juice]
+  en: |
+    Cheese and apple skewers
+    Cut the cheese and apple into cubes and toss the apple with the lemon juice.
+    Thread them in turn on short skewers. For small children, serve thin slices without the skewers.
+  ru: |
+    Канапе из сыра и яблока
+    Нарежьте сыр и яблоко кубиками, яблоко сбрызните лимонным соком.
+    Нанижите по очереди на короткие шпажки. Маленьким детям подавайте тонкие ломтики без шпажек.
+
+garlic-rye-croutons:
+  servings: 3
+  minutes: 20
+  meals: [snack]
+  tags: [russian, oven, makeAhead, budget]
+  cover: [plate]
+  ingredients: [5 slice rye-bread, 1.5 tbsp oil, 2 clove garlic, 5 g dill, salt]
+  en: |
+    Garlic rye croutons
+    Heat the oven to 180 °C. Cut the bread into sticks and toss with the oil and salt.
+    Bake for 12–15 minutes, until crisp. Toss while hot with the crushed garlic and chopped dill.
+  ru: |
+    Ржаные сухарики с чесноком
+    Разогрейте духовку до 180 °C. Нарежьте хлеб брусочками и перемешайте с маслом и солью.
+    Запекайте 12–15 минут до хруста. Горячими перемешайте с давленым чесноком и рубленым укропом.
+
+chips-and-salsa:
+  servings: 3
+  minutes: 20
+  meals: [snack]
+  tags: [mexican, oven, budget]
+  cover: [plate]
+  ingredients: [6 corn-tortilla, 1 tbsp oil, 2 tomato, 0.5 red-onion, 10 g cilantro, 1 tbsp lime-juice, salt]
+  en: |
+    Baked tortilla chips with salsa
+    Heat the oven to 190 °C. Brush the tortillas with the oil, cut into triangles, add salt and bake for 10–12 minutes.
+    Dice the tomatoes and onion finely and mix with the chopped cilantro, lime juice and salt.
+  ru: |
+    Кукурузные чипсы с сальсой
+    Разогрейте духовку до 190 °C. Смажьте тортильи маслом, нарежьте треугольниками, посолите и запекайте 10–12 минут.
+    Мелко нарежьте помидоры и лук и смешайте с рубленой кинзой, соком лайма и солью.
+
+green-smoothie:
+  servings: 2
+  minutes: 10
+  meals: [snack]
+  tags: [noCook, budget]
+  cover: [green]
+  ingredients: [1.5 banana, 1 pear, 1 orange, 50 g spinach, 200 ml water]
+  en: |
+    Green pear smoothie
+    Peel the bananas and orange, core the pear and remove any seeds.
+    Blend with the spinach and cold water until smooth.
+  ru: |
+    Зелёный смузи с грушей
+    Очистите бананы и апельсин, удалите сердцевину груши и косточки.
+    Взбейте блендером со шпинатом и холодной водой до однородности.
+
+broccoli-cheese-bites:
+  servings: 4
+  minutes: 35
+  meals: [snack]
+  tags: [oven, childFriendly]
+  cover: [plate]
+  ingredients: [300 g broccoli, 80 g cheese, 1 egg, 50 g breadcrumbs, salt]
+  en: |
+    Broccoli and cheese bites
+    Heat the oven to 200 °C. Boil the broccoli for 3 minutes, drain, pat dry and chop finely.
+    Mix with the grated cheese, egg, breadcrumbs and salt. Shape small balls and bake on a lined tray for 18 minutes.
+  ru: |
+    Шарики из брокколи с сыром
+    Разогрейте духовку до 200 °C. Варите брокколи 3 минуты, обсушите и мелко порубите.
+    Смешайте с тёртым сыром, яйцом, сухарями и солью. Скатайте небольшие шарики и запекайте на пергаменте 18 минут.
+
+baked-pears:
+  servings: 2
+  minutes: 30
+  meals: [snack]
+  tags: [oven]
+  cover: [bake]
+  ingredients: [2 pear, 20 g walnuts, 2 tsp honey, 0.5 tsp cinnamon]
+  en: |
+    Baked pears with walnuts
+    Heat the oven to 190 °C. Halve the pears and scoop out the cores.
+    Fill with the chopped walnuts, add the honey and cinnamon and bake for 22 minutes, until soft.
+  ru: |
+    Печёные груши с орехами
+    Разогрейте духовку до 190 °C. Разрежьте груши пополам и выньте сердцевину.
+    Наполните рублеными орехами, полейте мёдом, посыпьте корицей и запекайте 22 минуты до мягкости.

@@ -2,7 +2,7 @@ borscht:
   servings: 4
   minutes: 60
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget, batch]
   cover: [beet, dollop, herb, beetroot]
   ingredients: [500 g chicken-thighs, 1.5 l water, 300 g beets, 300 g cabbage, 400 g potatoes, 1 carrot, 1 onion, 2 tbsp tomato-paste, 2 tbsp oil, 1 tbsp vinegar, 2 clove garlic, 4 tbsp sour-cream, 4 slice rye-bread, 10 g dill, salt]
   en: |
@@ -24,7 +24,7 @@ bean-borscht:
   servings: 4
   minutes: 45
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget, batch]
   cover: [beet]
   ingredients: [400 g beets, 600 g kidney-beans, 15 g dill, 500 g potatoes, 300 g cabbage, 2 carrot, 1 onion, 2 tbsp tomato-paste, 3 tbsp oil, 1 tbsp lemon-juice, 2 clove garlic, 1.5 l water, salt]
   en: |
@@ -44,7 +44,7 @@ shchi:
   servings: 4
   minutes: 60
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget, batch]
   cover: [broth]
   ingredients: [450 g pork-shoulder, 400 g sauerkraut, 1 carrot, 450 g potatoes, 1 onion, 1 tbsp tomato-paste, 1 tbsp oil, 1.5 l water, 2 bay-leaf, 4 tbsp sour-cream, 4 slice rye-bread, salt]
   en: |
@@ -64,7 +64,7 @@ solyanka:
   servings: 4
   minutes: 45
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, batch]
   cover: [tomato, lemon, olive, dollop]
   ingredients: [350 g chicken-thighs, 200 g sausage, 150 g ham, 200 g pickles, 2 onion, 3 tbsp tomato-paste, 1 tbsp oil, 60 g olives, 1.6 l water, 2 tbsp lemon-juice, 4 tbsp sour-cream, 4 slice rye-bread]
   en: |
@@ -84,7 +84,7 @@ rassolnik:
   servings: 4
   minutes: 60
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget, batch]
   cover: [broth]
   ingredients: [500 g chicken-thighs, 250 g pickles, 450 g potatoes, 120 g barley, 2 carrot, 1 onion, 2 tbsp oil, 2 l water, 4 tbsp sour-cream, 10 g dill, salt]
   en: |
@@ -124,7 +124,7 @@ okroshka:
   servings: 4
   minutes: 35
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget]
   cover: [cream]
   ingredients: [2 cucumber, 5 egg, 20 g dill, 550 g potatoes, 350 g ham, 150 g radishes, 40 g scallions, 1.2 l kefir, 300 ml water, 2 tsp mustard, salt]
   en: |
@@ -144,7 +144,7 @@ chicken-noodle-soup:
   servings: 4
   minutes: 40
   meals: [lunch, dinner]
-  tags: [soup]
+  tags: [soup, budget, childFriendly]
   cover: [broth]
   ingredients: [600 g chicken-thighs, 2 carrot, 10 g parsley, 170 g pasta, 300 g potatoes, 1 onion, 1.5 tbsp oil, 1.8 l water, 1 bay-leaf, salt, pepper]
   en: |
@@ -164,7 +164,7 @@ meatball-soup:
   servings: 4
   minutes: 40
   meals: [lunch, dinner]
-  tags: [russian, soup]
+  tags: [russian, soup, childFriendly, batch]
   cover: [broth]
   ingredients: [550 g ground-turkey, 2 carrot, 10 g dill, 550 g potatoes, 100 g rice, 2 onion, 2 tbsp oil, 1.8 l water, salt, pepper]
   en: |
@@ -184,7 +184,7 @@ split-pea-soup:
   servings: 4
   minutes: 60
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget, batch]
   cover: [pumpkin]
   ingredients: [280 g split-peas, 150 g bacon, 2 carrot, 350 g potatoes, 1 onion, 1.8 l water, 1 bay-leaf, salt, pepper]
   en: |
@@ -202,7 +202,7 @@ mushroom-barley-soup:
   servings: 4
   minutes: 55
   meals: [lunch]
-  tags: [russian, soup]
+  tags: [russian, soup, budget, batch]
   cover: [broth]
   ingredients: [500 g mushrooms, 600 g potatoes, 15 g dill, 170 g barley, 2 carrot, 2 onion, 45 g butter, 2 l water, 6 tbsp sour-cream, salt, pepper]
   en: |
@@ -222,7 +222,7 @@ kharcho:
   servings: 4
   minutes: 60
   meals: [lunch, dinner]
-  tags: [georgian, soup]
+  tags: [georgian, soup, batch]
   cover: [tomato]
   ingredients: [500 g beef, 20 g cilantro, 4 clove garlic, 120 g rice, 60 g walnuts, 400 g canned-tomatoes, 2 onion, 1 tbsp oil, 2 tsp coriander, 0.5 tsp chili, 1.6 l water, salt]
   en: |
@@ -242,7 +242,7 @@ red-lentil-soup:
   servings: 4
   minutes: 30
   meals: [lunch, dinner]
-  tags: [middleEastern, soup]
+  tags: [middleEastern, soup, budget, batch]
   cover: [pumpkin]
   ingredients: [350 g red-lentils, 2 carrot, 3 tbsp lemon-juice, 1 onion, 250 g potatoes, 2 tbsp tomato-paste, 3 tbsp olive-oil, 2 tsp cumin, 1 tsp paprika, 1.7 l water, salt]
   en: |
@@ -260,7 +260,7 @@ pumpkin-soup:
   servings: 4
   minutes: 35
   meals: [lunch]
-  tags: [soup]
+  tags: [soup, budget, childFriendly, batch]
   cover: [pumpkin, chickpeas, seeds, ginger-root]
   ingredients: [1000 g pumpkin, 480 g chickpeas, 60 g pumpkin-seeds, 350 g potatoes, 1 onion, 15 g ginger, 3 tbsp olive-oil, 1 tsp paprika, 1 l water, salt]
   en: |
@@ -278,7 +278,7 @@ minestrone:
   servings: 4
   minutes: 40
   meals: [lunch, dinner]
-  tags: [italian, soup]
+  tags: [italian, soup, batch]
   cover: [tomato]
   ingredients: [480 g white-beans, 2 carrot, 1 zucchini, 160 g pasta, 400 g canned-tomatoes, 2 stalk celery, 1 onion, 2 clove garlic, 3 tbsp olive-oil, 1 tsp oregano, 1.5 l water, 40 g parmesan, salt]
   en: |
@@ -298,7 +298,7 @@ broccoli-cheese-soup:
   servings: 4
   minutes: 30
   meals: [lunch]
-  tags: [soup]
+  tags: [soup, budget, childFriendly, batch]
   cover: [green]
   ingredients: [600 g broccoli, 130 g cheese, 4 slice bread, 450 g potatoes, 1 onion, 25 g butter, 400 ml milk, 700 ml water, salt, pepper]
   en: |
@@ -318,7 +318,7 @@ finnish-salmon-soup:
   servings: 4
   minutes: 30
   meals: [lunch, dinner]
-  tags: [soup]
+  tags: [soup, childFriendly]
   cover: [cream]
   ingredients: [500 g salmon, 2 carrot, 20 g dill, 600 g potatoes, 1 onion, 20 g butter, 250 ml cream, 1 l water, salt, pepper]
   en: |
@@ -336,7 +336,7 @@ tomato-bean-soup:
   servings: 2
   minutes: 20
   meals: [lunch, dinner]
-  tags: [italian, soup, onePan]
+  tags: [italian, soup, onePan, budget, batch]
   cover: [tomato]
   ingredients: [480 g white-beans, 100 g spinach, 3 clove garlic, 400 g canned-tomatoes, 1 onion, 2.5 tbsp olive-oil, 1 tsp oregano, 400 ml water, salt, pepper]
   en: |
@@ -367,3 +367,363 @@ coconut-shrimp-soup:
     Доведите до кипения воду с кокосовым молоком, ломтиками имбиря, чили и солью. Добавьте нарезанные грибы и варите 5 минут.
     Положите лапшу и креветки и варите 4 минуты, пока креветки не порозовеют.
     Влейте сок лайма и посыпьте кинзой.
+
+fresh-cabbage-shchi:
+  servings: 4
+  minutes: 50
+  meals: [lunch]
+  tags: [russian, soup, budget, batch]
+  cover: [broth]
+  ingredients: [500 g chicken-thighs, 450 g cabbage, 500 g potatoes, 1 carrot, 1 onion, 1 tomato, 2 tbsp oil, 2 l water, 80 g sour-cream, 4 slice rye-bread, salt]
+  en: |
+    Fresh cabbage shchi
+    Simmer pieces of the chicken in the salted water for 15 minutes, skimming the foam. Fry the chopped onion, carrot and tomato in the oil.
+    Add the shredded cabbage, cubed potatoes and fried vegetables and simmer for 20 minutes.
+    Serve with the sour cream and bread.
+  ru: |
+    Щи из свежей капусты
+    Варите кусочки курицы в подсоленной воде 15 минут, снимая пену. Обжарьте нарезанные лук, морковь и помидор в масле.
+    Добавьте нашинкованную капусту, кубики картофеля и зажарку и варите 20 минут.
+    Подавайте со сметаной и хлебом.
+
+chicken-buckwheat-soup:
+  servings: 4
+  minutes: 40
+  meals: [lunch, dinner]
+  tags: [russian, soup, budget, childFriendly, batch]
+  cover: [broth]
+  ingredients: [600 g chicken-thighs, 150 g buckwheat, 500 g potatoes, 2 carrot, 1 onion, 2 tbsp oil, 2 l water, 10 g parsley, salt]
+  en: |
+    Chicken and buckwheat soup
+    Simmer pieces of the chicken in the salted water for 12 minutes, skimming the foam. Fry the chopped onion and carrots in the oil.
+    Add the cubed potatoes, rinsed buckwheat and fried vegetables. Simmer for 18 minutes and add the parsley.
+  ru: |
+    Гречневый суп с курицей
+    Варите кусочки курицы в подсоленной воде 12 минут, снимая пену. Обжарьте нарезанные лук и морковь в масле.
+    Добавьте кубики картофеля, промытую гречку и зажарку. Варите 18 минут и посыпьте петрушкой.
+
+turkey-rice-soup:
+  servings: 4
+  minutes: 35
+  meals: [lunch, dinner]
+  tags: [soup, childFriendly, batch]
+  cover: [broth]
+  ingredients: [550 g turkey, 150 g rice, 400 g potatoes, 2 carrot, 1 onion, 120 g peas, 2.5 tbsp oil, 2 l water, salt]
+  en: |
+    Turkey and rice soup
+    Soften the diced onion and carrots in the oil in a pot for 5 minutes. Add the cubed turkey, water and salt and bring to a boil.
+    Add the diced potatoes and rinsed rice and simmer for 15 minutes. Add the peas and cook for 3 minutes.
+  ru: |
+    Рисовый суп с индейкой
+    Обжаривайте кубики лука и моркови в масле в кастрюле 5 минут. Добавьте кусочки индейки, воду и соль и доведите до кипения.
+    Положите нарезанный картофель и промытый рис и варите 15 минут. Всыпьте горошек и варите 3 минуты.
+
+chicken-cheese-soup:
+  servings: 4
+  minutes: 35
+  meals: [lunch, dinner]
+  tags: [soup, childFriendly, batch]
+  cover: [cream]
+  ingredients: [450 g chicken-breast, 650 g potatoes, 200 g cream-cheese, 1 carrot, 1 onion, 20 g butter, 1.5 l water, 10 g dill, salt]
+  en: |
+    Creamy cheese soup with chicken
+    Soften the chopped onion and grated carrot in the butter in a pot. Add the cubed chicken and potatoes, water and salt and simmer for 18 minutes.
+    Whisk the cream cheese with a ladle of the broth until smooth. Stir it in, heat without boiling and add the dill.
+  ru: |
+    Сырный суп с курицей
+    Обжарьте нарезанный лук и тёртую морковь в масле в кастрюле. Добавьте кубики курицы и картофеля, воду и соль и варите 18 минут.
+    Размешайте сыр с половником бульона до однородности. Влейте в суп, прогрейте без кипения и добавьте укроп.
+
+dumpling-soup:
+  servings: 4
+  minutes: 45
+  meals: [lunch, dinner]
+  tags: [russian, soup, budget, childFriendly]
+  cover: [broth]
+  ingredients: [550 g chicken-thighs, 400 g potatoes, 140 g flour, 2 egg, 50 ml milk, 1 carrot, 1 onion, 1.5 tbsp oil, 2 l water, 10 g dill, salt]
+  en: |
+    Chicken soup with dumplings
+    Simmer pieces of the chicken in the salted water for 12 minutes. Add the cubed potatoes, and the onion and carrot fried in the oil, and cook for 10 minutes.
+    Beat the eggs, milk, flour and a pinch of salt into a thick batter. Drop half-teaspoonfuls into the soup with a wet spoon.
+    Simmer for 5 minutes after they float, then add the dill.
+  ru: |
+    Куриный суп с клёцками
+    Варите кусочки курицы в подсоленной воде 12 минут. Добавьте кубики картофеля и обжаренные в масле лук и морковь и варите 10 минут.
+    Замесите густое тесто из яиц, молока, муки и щепотки соли. Мокрой чайной ложкой опускайте в суп небольшие кусочки.
+    Варите 5 минут после того, как клёцки всплывут, и добавьте укроп.
+
+canned-salmon-soup:
+  servings: 4
+  minutes: 30
+  meals: [lunch, dinner]
+  tags: [russian, soup, budget, batch]
+  cover: [broth]
+  ingredients: [400 g canned-salmon, 650 g potatoes, 80 g rice, 1 carrot, 1 onion, 2 tbsp oil, 1.75 l water, 1 bay-leaf, 10 g dill, 4 slice rye-bread, salt]
+  en: |
+    Canned salmon soup
+    Soften the chopped onion and carrot in the oil in a pot. Add the water, cubed potatoes and rinsed rice and simmer for 15 minutes.
+    Add the fish in large flakes, the bay leaf and salt and simmer for 5 minutes. Serve with the dill and bread.
+  ru: |
+    Суп из консервированной горбуши
+    Обжарьте нарезанные лук и морковь в масле в кастрюле. Добавьте воду, кубики картофеля и промытый рис и варите 15 минут.
+    Положите крупные кусочки рыбы, лавровый лист и соль и варите 5 минут. Подавайте с укропом и хлебом.
+
+kidney-bean-soup:
+  servings: 4
+  minutes: 35
+  meals: [lunch, dinner]
+  tags: [russian, soup, budget, batch]
+  cover: [tomato]
+  ingredients: [720 g kidney-beans, 650 g potatoes, 2 carrot, 1 onion, 2 tbsp tomato-paste, 4 tbsp oil, 2 clove garlic, 1.5 l water, 10 g parsley, salt]
+  en: |
+    Red bean and potato soup
+    Fry the chopped onion and carrots in the oil in a pot for 6 minutes and stir in the tomato paste.
+    Add the water, cubed potatoes and salt and simmer for 15 minutes.
+    Add the beans and crushed garlic and cook for 7 minutes. Sprinkle with the parsley.
+  ru: |
+    Фасолевый суп с картофелем
+    Обжаривайте нарезанные лук и морковь в масле в кастрюле 6 минут и вмешайте томатную пасту.
+    Добавьте воду, кубики картофеля и соль и варите 15 минут.
+    Положите фасоль и давленый чеснок и варите 7 минут. Посыпьте петрушкой.
+
+cream-of-mushroom-soup:
+  servings: 4
+  minutes: 35
+  meals: [lunch]
+  tags: [soup, budget, batch]
+  cover: [cream]
+  ingredients: [650 g mushrooms, 550 g potatoes, 2 onion, 250 ml cream, 35 g butter, 800 ml water, 6 slice bread, salt, pepper]
+  en: |
+    Cream of mushroom soup
+    Fry the sliced mushrooms and onions in the butter in a pot for 10 minutes. Set a few slices aside.
+    Add the diced potatoes and water and simmer for 15 minutes. Blend with the cream, season and reheat.
+    Toast cubes of the bread in a dry pan and serve on the soup with the reserved mushrooms.
+  ru: |
+    Грибной крем-суп
+    Жарьте нарезанные грибы и лук в масле в кастрюле 10 минут. Отложите несколько ломтиков.
+    Добавьте кубики картофеля и воду и варите 15 минут. Измельчите блендером со сливками, посолите, поперчите и прогрейте.
+    Подсушите кубики хлеба на сухой сковороде и выложите в суп вместе с отложенными грибами.
+
+potato-bacon-soup:
+  servings: 4
+  minutes: 35
+  meals: [lunch, dinner]
+  tags: [soup, budget, childFriendly, batch]
+  cover: [cream]
+  ingredients: [1100 g potatoes, 130 g bacon, 1 onion, 400 ml milk, 80 g cheese, 700 ml water, 20 g scallions, salt]
+  en: |
+    Potato soup with bacon
+    Fry the chopped bacon in a pot until crisp and lift it out. Soften the chopped onion in its fat.
+    Add the cubed potatoes and water and simmer for 18 minutes. Mash, stir in the milk, add salt and reheat.
+    Top with the bacon, grated cheese and scallions.
+  ru: |
+    Картофельный суп-пюре с беконом
+    Обжарьте нарезанный бекон в кастрюле до хруста и выньте. В вытопившемся жире обжарьте лук.
+    Добавьте кубики картофеля и воду и варите 18 минут. Разомните, влейте молоко, посолите и прогрейте.
+    Посыпьте беконом, тёртым сыром и зелёным луком.
+
+tomato-soup-with-toasties:
+  servings: 4
+  minutes: 30
+  meals: [lunch, dinner]
+  tags: [soup, budget, childFriendly]
+  cover: [tomato]
+  ingredients: [1000 g canned-tomatoes, 1 onion, 1 carrot, 2 tbsp olive-oil, 100 ml cream, 400 ml water, 8 slice bread, 160 g cheese, 15 g butter, salt]
+  en: |
+    Tomato soup with grilled cheese
+    Soften the chopped onion and carrot in the oil for 5 minutes. Add the tomatoes, water and salt, simmer for 18 minutes and blend with the cream.
+    Sandwich the cheese between the bread and fry in the butter for 3 minutes on each side. Cut into triangles for dipping.
+  ru: |
+    Томатный суп с горячими сырными сэндвичами
+    Обжаривайте нарезанные лук и морковь в оливковом масле 5 минут. Добавьте томаты, воду и соль, варите 18 минут и измельчите блендером со сливками.
+    Вложите сыр между ломтиками хлеба и жарьте в сливочном масле по 3 минуты с каждой стороны. Разрежьте на треугольники.
+
+carrot-lentil-soup:
+  servings: 4
+  minutes: 35
+  meals: [lunch, dinner]
+  tags: [soup, childFriendly, batch]
+  cover: [pumpkin]
+  ingredients: [8 carrot, 280 g red-lentils, 250 ml coconut-milk, 1 onion, 15 g ginger, 1.5 tbsp oil, 1.25 l water, 20 g pumpkin-seeds, salt]
+  en: |
+    Carrot and coconut soup
+    Soften the chopped onion, ginger and carrots in the oil for 6 minutes.
+    Add the rinsed lentils and water and simmer for 20 minutes.
+    Blend with the coconut milk and salt and sprinkle with the seeds.
+  ru: |
+    Морковный суп-пюре с кокосовым молоком
+    Обжаривайте нарезанные лук, имбирь и морковь в масле 6 минут.
+    Добавьте промытую чечевицу и воду и варите 20 минут.
+    Измельчите блендером с кокосовым молоком и солью и посыпьте семечками.
+
+corn-chowder:
+  servings: 4
+  minutes: 30
+  meals: [lunch, dinner]
+  tags: [soup, budget, childFriendly, batch]
+  cover: [cream]
+  ingredients: [500 g corn, 750 g potatoes, 1 bell-pepper, 1 onion, 500 ml milk, 35 g butter, 100 g cheese, 500 ml water, 20 g scallions, salt]
+  en: |
+    Corn chowder
+    Soften the diced onion and pepper in the butter for 5 minutes. Add the diced potatoes, water and salt and simmer for 12 minutes.
+    Add the corn and milk and heat for 5 minutes. Blend a third of the soup and stir it back in with the grated cheese. Top with the scallions.
+  ru: |
+    Кукурузный чаудер
+    Обжаривайте кубики лука и перца в масле 5 минут. Добавьте нарезанный картофель, воду и соль и варите 12 минут.
+    Добавьте кукурузу и молоко и прогревайте 5 минут. Треть супа измельчите блендером и верните в кастрюлю с тёртым сыром. Посыпьте зелёным луком.
+
+green-pea-soup:
+  servings: 3
+  minutes: 20
+  meals: [lunch]
+  tags: [soup, budget, childFriendly, batch]
+  cover: [green]
+  ingredients: [700 g peas, 400 g potatoes, 1 onion, 3 tbsp olive-oil, 900 ml water, 35 g sunflower-seeds, 1 tbsp lemon-juice, salt]
+  en: |
+    Green pea soup
+    Soften the chopped onion in the oil. Add the finely diced potatoes, boiling water and salt and simmer for 10 minutes.
+    Add the peas and cook for 4 minutes. Blend with the lemon juice and sprinkle with the seeds.
+  ru: |
+    Суп-пюре из зелёного горошка
+    Обжарьте нарезанный лук в масле. Добавьте мелкие кубики картофеля, кипяток и соль и варите 10 минут.
+    Всыпьте горошек и варите 4 минуты. Измельчите блендером с лимонным соком и посыпьте семечками.
+
+cauliflower-bean-soup:
+  servings: 4
+  minutes: 30
+  meals: [lunch]
+  tags: [soup, budget, batch]
+  cover: [cream]
+  ingredients: [800 g cauliflower, 600 g white-beans, 400 g potatoes, 1 onion, 3 clove garlic, 4 tbsp olive-oil, 1.25 l water, 40 g pumpkin-seeds, 1 tsp paprika, salt]
+  en: |
+    Cauliflower and white bean soup
+    Soften the chopped onion and garlic in half the oil. Add the florets, diced potatoes, water and salt and simmer for 15 minutes.
+    Add the beans, heat through and blend until smooth. Top with the remaining oil, the seeds and paprika.
+  ru: |
+    Суп-пюре из цветной капусты с фасолью
+    Обжарьте рубленые лук и чеснок в половине масла. Добавьте соцветия капусты, кубики картофеля, воду и соль и варите 15 минут.
+    Положите фасоль, прогрейте и измельчите блендером. Полейте оставшимся маслом, посыпьте семечками и паприкой.
+
+green-shchi:
+  servings: 4
+  minutes: 40
+  meals: [lunch]
+  tags: [russian, soup]
+  cover: [green]
+  ingredients: [500 g chicken-thighs, 700 g potatoes, 250 g spinach, 4 egg, 1 carrot, 1 onion, 1.5 tbsp oil, 2 tbsp lemon-juice, 1.75 l water, 100 g sour-cream, salt]
+  en: |
+    Green shchi with egg
+    Simmer pieces of the chicken in the salted water for 12 minutes. Boil the eggs separately for 10 minutes.
+    Add the cubed potatoes, and the onion and carrot fried in the oil, and cook for 15 minutes.
+    Add the shredded spinach and lemon juice and cook for 2 minutes. Serve with egg halves and the sour cream.
+  ru: |
+    Зелёные щи с яйцом
+    Варите кусочки курицы в подсоленной воде 12 минут. Отдельно варите яйца 10 минут.
+    Добавьте кубики картофеля и обжаренные в масле лук и морковь и варите 15 минут.
+    Положите нарезанный шпинат, влейте лимонный сок и варите 2 минуты. Подавайте с половинками яиц и сметаной.
+
+cold-beet-soup:
+  servings: 4
+  minutes: 60
+  meals: [lunch]
+  tags: [russian, soup, makeAhead, budget]
+  cover: [berry]
+  ingredients: [500 g beets, 1 l kefir, 3 cucumber, 4 egg, 700 g potatoes, 100 g sour-cream, 30 g scallions, 15 g dill, 300 ml water, salt]
+  en: |
+    Chilled beet soup
+    Boil the beets for 45 minutes, until tender, and cool in cold water. Meanwhile boil the potatoes for 20 minutes and the eggs for 10 minutes.
+    Peel and grate the beets. Mix with the diced cucumbers, herbs, cold kefir, sour cream, water and salt.
+    Serve with egg halves, and the warm potatoes on the side.
+  ru: |
+    Холодный свекольник на кефире
+    Варите свёклу 45 минут до мягкости и остудите в холодной воде. Тем временем варите картофель 20 минут, а яйца 10 минут.
+    Очистите и натрите свёклу. Смешайте с кубиками огурцов, зеленью, холодным кефиром, сметаной, водой и солью.
+    Подавайте с половинками яиц и тёплым картофелем.
+
+chicken-tortilla-soup:
+  servings: 4
+  minutes: 30
+  meals: [lunch, dinner]
+  tags: [mexican, soup, batch]
+  cover: [tomato]
+  ingredients: [450 g chicken-breast, 300 g kidney-beans, 200 g corn, 400 g canned-tomatoes, 1 onion, 2 tsp cumin, 2 tbsp oil, 1 l water, 4 corn-tortilla, 1 avocado, 1 tbsp lime-juice, salt]
+  en: |
+    Chicken tortilla soup
+    Soften the chopped onion with the cumin in half the oil. Add the tomatoes, water, salt and halved chicken breasts and simmer for 18 minutes.
+    Shred the chicken and return it with the beans, corn and lime juice. Heat through.
+    Fry strips of tortilla in the remaining oil until crisp. Add them and the diced avocado when serving.
+  ru: |
+    Мексиканский куриный суп с тортильей
+    Обжарьте нарезанный лук с зирой в половине масла. Добавьте томаты, воду, соль и разрезанное пополам филе и варите 18 минут.
+    Разберите курицу на волокна и верните в суп с фасолью, кукурузой и соком лайма. Прогрейте.
+    Обжарьте полоски тортильи в оставшемся масле до хруста. Добавьте их и кубики авокадо при подаче.
+
+lagman:
+  servings: 4
+  minutes: 55
+  meals: [lunch, dinner]
+  tags: [asian, soup, batch]
+  cover: [noodles]
+  ingredients: [450 g beef, 240 g spaghetti, 2 bell-pepper, 2 tomato, 1 carrot, 1 onion, 3 clove garlic, 2 tbsp tomato-paste, 1 tsp cumin, 2 tbsp oil, 1 l water, 10 g cilantro, salt]
+  en: |
+    Beef lagman
+    Brown thin strips of the beef in the oil for 5 minutes. Add the sliced onion, carrot and peppers and fry for 6 minutes.
+    Add the chopped tomatoes and garlic, tomato paste, cumin, water and salt. Cover and simmer for 35 minutes.
+    Boil the spaghetti for 9 minutes, divide among bowls and ladle the soup over. Top with the cilantro.
+  ru: |
+    Лагман с говядиной
+    Обжаривайте тонкие полоски говядины в масле 5 минут. Добавьте нарезанные лук, морковь и перец и жарьте 6 минут.
+    Добавьте рубленые помидоры и чеснок, томатную пасту, зиру, воду и соль. Тушите под крышкой 35 минут.
+    Варите спагетти 9 минут, разложите по мискам и залейте супом. Посыпьте кинзой.
+
+goulash-soup:
+  servings: 4
+  minutes: 60
+  meals: [lunch, dinner]
+  tags: [soup, batch]
+  cover: [tomato]
+  ingredients: [520 g beef, 750 g potatoes, 2 bell-pepper, 2 onion, 1 carrot, 2 tbsp paprika, 2 tbsp tomato-paste, 2 tbsp oil, 1.5 l water, salt]
+  en: |
+    Hungarian goulash soup
+    Brown small cubes of the beef with the chopped onions in the oil for 8 minutes. Stir in the paprika and tomato paste off the heat.
+    Add the water and salt, cover and simmer for 25 minutes.
+    Add the diced potatoes, carrot and peppers and simmer for 20 minutes.
+  ru: |
+    Венгерский суп-гуляш
+    Обжаривайте небольшие кубики говядины с нарезанным луком в масле 8 минут. Снимите с огня и вмешайте паприку и томатную пасту.
+    Влейте воду, посолите и варите под крышкой 25 минут.
+    Добавьте кубики картофеля, моркови и перца и варите 20 минут.
+
+pasta-e-ceci:
+  servings: 4
+  minutes: 25
+  meals: [lunch, dinner]
+  tags: [italian, soup, onePan, budget, childFriendly]
+  cover: [tomato]
+  ingredients: [600 g chickpeas, 190 g pasta, 3 tbsp tomato-paste, 1 carrot, 1 onion, 3 clove garlic, 3 tbsp olive-oil, 1 tsp thyme, 1.25 l water, salt]
+  en: |
+    Chickpea and pasta soup
+    Soften the finely chopped onion, carrot and garlic in the oil for 5 minutes. Stir in the tomato paste and thyme.
+    Add the chickpeas and crush about a third of them. Pour in the water, add salt and bring to a boil.
+    Add the pasta and simmer for 12 minutes, stirring often.
+  ru: |
+    Густой суп с нутом и макаронами
+    Обжаривайте мелко нарезанные лук, морковь и чеснок в масле 5 минут. Вмешайте томатную пасту и тимьян.
+    Добавьте нут и разомните примерно треть. Влейте воду, посолите и доведите до кипения.
+    Всыпьте макароны и варите 12 минут, часто помешивая.
+
+lemon-lentil-soup:
+  servings: 4
+  minutes: 45
+  meals: [lunch, dinner]
+  tags: [middleEastern, soup, budget, batch]
+  cover: [green]
+  ingredients: [320 g lentils, 400 g potatoes, 150 g spinach, 2 onion, 3 clove garlic, 2 tsp cumin, 4 tbsp olive-oil, 3 tbsp lemon-juice, 1.75 l water, salt]
+  en: |
+    Lentil soup with spinach and lemon
+    Fry the chopped onions and garlic with the cumin in the oil for 6 minutes. Add the rinsed lentils and water and simmer for 15 minutes.
+    Add the diced potatoes and salt and cook for 15 minutes. Stir in the spinach and lemon juice and take off the heat.
+  ru: |
+    Чечевичный суп со шпинатом и лимоном
+    Обжаривайте рубленые лук и чеснок с зирой в масле 6 минут. Добавьте промытую чечевицу и воду и варите 15 минут.
+    Положите кубики картофеля, посолите и варите 15 минут. Вмешайте шпинат и лимонный сок и снимите с огня.
