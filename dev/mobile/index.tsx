@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { registerApp } from '@tarelka/mobile/src/Root';
-import { createAppServices } from '@tarelka/mobile/src/services/createAppServices';
+import { createAppServices } from '@tarelka/mobile/src/services/shell/startup/createAppServices';
 import { getApiUrl } from './src/apiUrl';
 import { createBillingOverrides } from './src/billingOverrides';
 import { createHealthOverrides } from './src/healthOverrides';

@@ -1,11 +1,11 @@
-import { getLocalDate } from '@tarelka/core/common/dates';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import {
   createMembers,
   createSampleGroup,
   sendSampleMessage,
 } from '@tarelka/dev-server/sampleCommunity';
-import { chooseGalleryPhoto } from '../capture/captureSupport';
+import { chooseGalleryPhoto } from '../diary/captureSupport';
 import { getButton, getField, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { getDialogButton, getItem } from './communityActions';

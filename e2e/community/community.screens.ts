@@ -1,5 +1,5 @@
-import { getLocalDate } from '@tarelka/core/common/dates';
-import { setBlockEndpoint } from '@tarelka/core/community/memberEndpoints';
+import { setBlockEndpoint } from '@tarelka/core/community/feed/memberEndpoints';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createMembers } from '@tarelka/dev-server/sampleCommunity';
 import { seedCommunity } from '@tarelka/dev-server/seed/seedCommunity';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';

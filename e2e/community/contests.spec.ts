@@ -1,5 +1,5 @@
-import { addDays, getLocalDate } from '@tarelka/core/common/dates';
-import { listContestsEndpoint } from '@tarelka/core/contests/endpoints';
+import { listContestsEndpoint } from '@tarelka/core/community/contests/endpoints';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createMembers, enterSampleRecipe } from '@tarelka/dev-server/sampleCommunity';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';

@@ -1,9 +1,9 @@
-import { getLocalDate } from '@tarelka/core/common/dates';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createMembers, createSamplePost } from '@tarelka/dev-server/sampleCommunity';
-import { userBadges } from '@tarelka/server/modules/rewards/tables';
-import { chooseGalleryPhoto } from '../capture/captureSupport';
+import { userBadges } from '@tarelka/server/modules/community/rewards/tables';
+import { chooseGalleryPhoto } from '../diary/captureSupport';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { getItem } from './communityActions';

@@ -1,4 +1,4 @@
-import { reportEndpoints } from '@tarelka/core/moderation/report';
+import { reportEndpoints } from '@tarelka/core/community/moderation/report';
 import {
   createMembers,
   createSamplePost,

@@ -1,4 +1,4 @@
-import { getLocalDate } from '@tarelka/core/common/dates';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';
 import { getButton, getField, getVisibleTestId, openTab } from '../support/actions';
 import { defineScreenTour } from '../support/screenAudit';

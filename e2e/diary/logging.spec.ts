@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@tarelka/core/common/dates';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { getEntryRow, searchFromHome } from '../support/diaryActions';

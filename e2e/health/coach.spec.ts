@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@tarelka/core/common/dates';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { getButton, getField, getVisibleText } from '../support/actions';
 import { expect, test } from '../support/fixtures';

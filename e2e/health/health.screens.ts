@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { addDays, getLocalDate } from '@tarelka/core/common/dates';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { sampleRecords as reminderSamples } from '@tarelka/dev-fakes/sampleRecords/reminders';
 import { createSampleActivity, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/workouts';

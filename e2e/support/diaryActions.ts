@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { TableName } from '@tarelka/core/sync/registry';
+import type { TableName } from '@tarelka/core/platform/sync/registry';
 import type { TestServer } from '@tarelka/dev-server/testServer';
-import { listRecords } from '@tarelka/server/modules/sync/serverRecords';
+import { listRecords } from '@tarelka/server/modules/platform/sync/serverRecords';
 import { getButton, getField, getVisibleTestId } from './actions';
 
 export async function signIn(page: Page, inbox: TestServer['inbox'], email: string): Promise<void> {

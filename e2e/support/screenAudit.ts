@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import type { Language } from '@tarelka/core/common/language';
+import type { Language } from '@tarelka/core/platform/common/language';
 import type { TestServer } from '@tarelka/dev-server/testServer';
 import { getVisibleTestId } from './actions';
 import { expect, test, type OpenApp } from './fixtures';

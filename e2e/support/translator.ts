@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Language } from '@tarelka/core/common/language';
+import type { Language } from '@tarelka/core/platform/common/language';
 import { createInstance, type ResourceLanguage } from 'i18next';
 
 export type Translator = (key: string, values?: Record<string, unknown>) => string;
@@ -8,7 +8,7 @@ export type Translator = (key: string, values?: Record<string, unknown>) => stri
 /** Reads the app's messages, so that one tour can find its controls in either language. */
 export function createTranslator(language: Language): Translator {
   const directory = path.resolve(import.meta.dirname, '../../apps/mobile/src/i18n', language);
-  const namespaces = readdirSync(directory)
+  const namespaces = readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((fileName) => fileName.endsWith('.json'))
     .map((fileName) => [
       path.basename(fileName, '.json'),

@@ -3,7 +3,7 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { HEALTH_DATA_TYPES } from '@tarelka/core/health/samples';
+import { HEALTH_DATA_TYPES } from '@tarelka/core/health/metrics/samples';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { WIDGET_NAMES } from '../src/widgets/widgetNames';
 

@@ -7,7 +7,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../generated');
 function readNamespaces(language) {
   const directory = path.join(SOURCE_DIRECTORY, language);
   return Object.fromEntries(
-    readdirSync(directory)
+    readdirSync(directory, { recursive: true })
       .filter((name) => name.endsWith('.json'))
       .map((name) => [
         path.basename(name, '.json'),

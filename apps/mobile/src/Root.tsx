@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import type { AppServices } from './services/AppServices';
-import { installServices } from './stores/servicesStore';
+import type { AppServices } from './services/platform/common/AppServices';
+import { installServices } from './stores/platform/common/servicesStore';
 import { registerWidgets } from './widgets/registerWidgets';
 
 const routeContext = require.context('./app', true, /\.tsx?$/);

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { AppServices } from '../src/services/AppServices';
+import type { AppServices } from '../src/services/platform/common/AppServices';
+import { createCatalogTestServices } from './services/assets';
 import { createBillingTestServices } from './services/billing';
 import { createCaptureTestServices } from './services/capture';
-import { createCatalogTestServices } from './services/catalog';
 import { createHealthTestServices } from './services/health';
 import { createMediaTestServices } from './services/media';
+import { createRemindersTestServices } from './services/notifications';
 import { createRecipeImportTestServices } from './services/recipeImport';
-import { createRemindersTestServices } from './services/reminders';
 import { createUserDataTestServices } from './services/userData';
 import { createSqlJsDriver } from './sqlJsDriver';
 

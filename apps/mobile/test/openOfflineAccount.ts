@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
-import { insertProfile } from '../src/repositories/profileRepository';
-import type { AppServices } from '../src/services/AppServices';
-import { openAccountRecords, writeCredentials } from '../src/services/session/accountStorage';
-import { installServices } from '../src/stores/servicesStore';
-import { useSessionStore } from '../src/stores/sessionStore';
+import { insertProfile } from '../src/repositories/account/profile/profileRepository';
+import type { AppServices } from '../src/services/platform/common/AppServices';
+import {
+  openAccountRecords,
+  writeCredentials,
+} from '../src/services/platform/sessions/accountStorage';
+import { installServices } from '../src/stores/platform/common/servicesStore';
+import { useSessionStore } from '../src/stores/platform/sessions/sessionStore';
 import { createTestServices } from './createTestServices';
 
 /** Prepares a device with stored credentials and a profile, on which the app has not started. */

@@ -1,8 +1,8 @@
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { renderHook, waitFor } from '@testing-library/react-native';
-import { useFirstResult } from '../src/hooks/useFirstResult';
-import { updateEntry, useDiaryEntry } from '../src/stores/diaryStore';
-import { restoreSession } from '../src/stores/sessionActions';
+import { useFirstResult } from '../src/hooks/platform/common/useFirstResult';
+import { updateEntry, useDiaryEntry } from '../src/stores/diary/entries/diaryStore';
+import { restoreSession } from '../src/stores/platform/sessions/sessionActions';
 import { openOfflineAccount } from './openOfflineAccount';
 
 async function openEditor(id) {

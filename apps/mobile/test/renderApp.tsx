@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { getLocalDate } from '@tarelka/core/common/dates';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { Linking } from 'react-native';
-import { readPullState, writePullState } from '../src/repositories/sync/syncState';
-import type { AppServices } from '../src/services/AppServices';
-import { openAccountRecords, writeCredentials } from '../src/services/session/accountStorage';
-import { installServices } from '../src/stores/servicesStore';
-import { removeAccountFromDevice } from '../src/stores/sessionActions';
-import { useSessionStore } from '../src/stores/sessionStore';
+import { readPullState, writePullState } from '../src/repositories/platform/sync/syncState';
+import type { AppServices } from '../src/services/platform/common/AppServices';
+import {
+  openAccountRecords,
+  writeCredentials,
+} from '../src/services/platform/sessions/accountStorage';
+import { installServices } from '../src/stores/platform/common/servicesStore';
+import { removeAccountFromDevice } from '../src/stores/platform/sessions/sessionActions';
+import { useSessionStore } from '../src/stores/platform/sessions/sessionStore';
 import { createTestServices } from './createTestServices';
 
 const ROUTE_DIRECTORY = path.join(__dirname, '../src/app');

@@ -2,11 +2,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { CAPTURE_TABS } from '../src/hooks/capture/useCaptureTabs';
-import { openTabPath } from '../src/hooks/openTabPath';
-import { PLAN_VIEWS } from '../src/hooks/planning/usePlanParams';
-import { requestConfirmation } from '../src/stores/dialogStore';
-import { requestPremium } from '../src/stores/premium/paywallStore';
+import { PLAN_VIEWS } from '../src/hooks/cooking/planning/usePlanParams';
+import { CAPTURE_TABS } from '../src/hooks/diary/capture/useCaptureTabs';
+import { openTabPath } from '../src/hooks/platform/common/openTabPath';
+import { requestPremium } from '../src/stores/account/premium/paywallStore';
+import { requestConfirmation } from '../src/stores/platform/common/dialogStore';
 import {
   listUnwrappedStrings,
   RECORD_ID,

@@ -1,11 +1,14 @@
-import type { AppServices } from '../src/services/AppServices';
-import { writeCredentials } from '../src/services/session/accountStorage';
-import { refreshAccount } from '../src/stores/accountStore';
-import { refreshClock } from '../src/stores/clockStore';
-import { installServices } from '../src/stores/servicesStore';
-import { removeAccountFromDevice, restoreSession } from '../src/stores/sessionActions';
-import { getSession } from '../src/stores/sessionStore';
-import { startSync, syncNow } from '../src/stores/syncStore';
+import type { AppServices } from '../src/services/platform/common/AppServices';
+import { writeCredentials } from '../src/services/platform/sessions/accountStorage';
+import { refreshAccount } from '../src/stores/account/auth/accountStore';
+import { refreshClock } from '../src/stores/platform/common/clockStore';
+import { installServices } from '../src/stores/platform/common/servicesStore';
+import {
+  removeAccountFromDevice,
+  restoreSession,
+} from '../src/stores/platform/sessions/sessionActions';
+import { getSession } from '../src/stores/platform/sessions/sessionStore';
+import { startSync, syncNow } from '../src/stores/platform/sync/syncStore';
 import { createTestServices } from './createTestServices';
 
 /** Signs the app's stores in as `user` and completes the first sync. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Clock } from '@tarelka/core/common/clock';
-import { openRecordRepository } from '../src/repositories/sync/RecordRepository';
-import { createApiClient } from '../src/services/api/apiClient';
-import { syncRecords } from '../src/services/sync/syncRecords';
+import type { Clock } from '@tarelka/core/platform/common/clock';
+import { openRecordRepository } from '../src/repositories/platform/sync/RecordRepository';
+import { createApiClient } from '../src/services/platform/api/apiClient';
+import { syncRecords } from '../src/services/platform/sync/syncRecords';
 import { createSqlJsDriver } from './sqlJsDriver';
 
 /** One device of `user` below the store layer: its own SQLite database and API client. */

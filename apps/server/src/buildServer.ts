@@ -13,7 +13,7 @@ import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerPeriodicJobs } from './http/periodicJobs';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
-import { serverModules } from './modules/serverModules';
+import { serverModules } from './modules/shell/moduleList/serverModules';
 import type { ServerContext } from './serverModule';
 import type { ServerServices } from './services';
 

@@ -1,8 +1,8 @@
-import type { RecordValues, TableName } from '@tarelka/core/sync/registry';
+import type { RecordValues, TableName } from '@tarelka/core/platform/sync/registry';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Transaction } from './database/connection';
-import type { SessionUser } from './modules/auth/sessionRepository';
+import type { SessionUser } from './modules/platform/sessions/sessionRepository';
 import type { ServerServices } from './services';
 
 declare module 'fastify' {

@@ -1,13 +1,13 @@
-import type { Clock } from '@tarelka/core/common/clock';
+import type { Clock } from '@tarelka/core/platform/common/clock';
 import { openDatabase, type DatabasePool } from './database/connection';
-import { createAiServices, type AiServices } from './modules/ai/services';
-import { createSmtpMailer, type Mailer } from './modules/auth/mailer';
-import { createBillingServices, type BillingServices } from './modules/billing/services';
-import { createMediaServices, type MediaServices } from './modules/media/services';
+import { createAiServices, type AiServices } from './modules/account/ai/services';
+import { createSmtpMailer, type Mailer } from './modules/account/auth/mailer';
+import { createBillingServices, type BillingServices } from './modules/account/billing/services';
 import {
   createRecipeImportServices,
   type RecipeImportServices,
-} from './modules/recipeImport/services';
+} from './modules/cooking/recipeImport/services';
+import { createMediaServices, type MediaServices } from './modules/platform/media/services';
 import { parseSettings, settingsSchema, type Environment, type Settings } from './settings';
 
 /** Everything with an effect outside the process; an entry point hands it to `buildServer`. */

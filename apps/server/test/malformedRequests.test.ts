@@ -1,8 +1,12 @@
-import { ApiError } from '@tarelka/core/api/errors';
 import { randomUUID } from 'node:crypto';
-import { pushEndpoint } from '@tarelka/core/sync/protocol';
-import { syncRegistry, TABLE_NAMES } from '@tarelka/core/sync/registry';
-import { createNextTimestamp, MIN_TIMESTAMP, NODE_ID_LENGTH } from '@tarelka/core/sync/timestamp';
+import { ApiError } from '@tarelka/core/platform/api/errors';
+import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
+import { syncRegistry, TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
+import {
+  createNextTimestamp,
+  MIN_TIMESTAMP,
+  NODE_ID_LENGTH,
+} from '@tarelka/core/platform/sync/timestamp';
 import { loadSampleRecords } from '@tarelka/dev-server/loadSampleRecords';
 import { seedDatabase } from '@tarelka/dev-server/seed/seedDatabase';
 import { startTestServer } from '@tarelka/dev-server/testServer';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/endpoints';
-import { getLocalDate } from '@tarelka/core/common/dates';
+import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { startMailInbox } from '@tarelka/dev-server/mailInbox';
@@ -8,11 +8,11 @@ import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { startServerProcess } from '@tarelka/dev-server/serverProcess';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { countOutboxEntries } from '../../mobile/src/repositories/sync/outbox';
-import { createApiClient } from '../../mobile/src/services/api/apiClient';
-import { syncRecords } from '../../mobile/src/services/sync/syncRecords';
+import { countOutboxEntries } from '../../mobile/src/repositories/platform/sync/outbox';
+import { createApiClient } from '../../mobile/src/services/platform/api/apiClient';
+import { syncRecords } from '../../mobile/src/services/platform/sync/syncRecords';
 import { openTestDevice } from '../../mobile/test/testDevice';
-import { listRecords } from '../src/modules/sync/serverRecords';
+import { listRecords } from '../src/modules/platform/sync/serverRecords';
 
 const ENTRY_COUNT = 3;
 

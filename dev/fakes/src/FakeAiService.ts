@@ -1,5 +1,10 @@
-import type { AiService, AiTaskInput, AiTaskOutput, ModelTask } from '@tarelka/core/ai/aiService';
-import { ApiError } from '@tarelka/core/api/errors';
+import type {
+  AiService,
+  AiTaskInput,
+  AiTaskOutput,
+  ModelTask,
+} from '@tarelka/core/account/ai/aiService';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 
 export interface FakeReply {
   taskName: string;

@@ -1,4 +1,4 @@
-import type { Clock } from '@tarelka/core/common/clock';
+import type { Clock } from '@tarelka/core/platform/common/clock';
 
 /** A running clock that a test can shift. */
 export class FakeClock implements Clock {

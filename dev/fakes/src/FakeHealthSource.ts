@@ -1,10 +1,8 @@
-import type { Clock } from '@tarelka/core/common/clock';
-import { addDays, getLocalDate, listDates, type LocalDate } from '@tarelka/core/common/dates';
 import type {
   HealthAvailability,
   HealthChanges,
   HealthSource,
-} from '@tarelka/core/health/HealthSource';
+} from '@tarelka/core/health/metrics/HealthSource';
 import {
   HEALTH_DATA_TYPES,
   type DailyTotalType,
@@ -12,7 +10,14 @@ import {
   type HealthDataType,
   type HealthSample,
   type RecordedType,
-} from '@tarelka/core/health/samples';
+} from '@tarelka/core/health/metrics/samples';
+import type { Clock } from '@tarelka/core/platform/common/clock';
+import {
+  addDays,
+  getLocalDate,
+  listDates,
+  type LocalDate,
+} from '@tarelka/core/platform/common/dates';
 import { createSampleHealthDay } from './sampleHealthDay';
 
 /** `notConnected` grants everything on request; `denied` refuses every request. */

@@ -3,7 +3,7 @@ import type {
   NotificationPermission,
   NotificationRequest,
   NotificationScheduler,
-} from '@tarelka/core/reminders/NotificationScheduler';
+} from '@tarelka/core/platform/notifications/NotificationScheduler';
 
 /** Records what would be scheduled. Its permission dialog always gives `dialogAnswer`. */
 export class FakeNotificationScheduler implements NotificationScheduler {

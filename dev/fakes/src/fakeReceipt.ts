@@ -1,5 +1,5 @@
-import type { Receipt } from '@tarelka/core/billing/endpoints';
-import { PLANS, type PlanId } from '@tarelka/core/billing/plans';
+import type { Receipt } from '@tarelka/core/account/billing/endpoints';
+import { PLANS, type PlanId } from '@tarelka/core/account/billing/plans';
 
 export const FAKE_TOKEN_PATTERN =
   /^fake\.(?<productId>\w+)\.(?<accountId>[\w-]+)\.(?<timeMs>\d{1,13})$/;

@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@tarelka/core/common/clock';
-import type { LocalDate } from '@tarelka/core/common/dates';
 import {
   getDayStartMs,
   type HealthDataType,
   type HealthSample,
-} from '@tarelka/core/health/samples';
+} from '@tarelka/core/health/metrics/samples';
+import { HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
 
 export interface DailyReadings {
   asleepMinutes?: number | null;

@@ -1,6 +1,6 @@
-import { createUntranslatedText } from '@tarelka/core/common/language';
-import type { DiaryEntryValues } from '@tarelka/core/diary/entry';
-import { buildNutrients, type Nutrients } from '@tarelka/core/nutrition/nutrients';
+import type { DiaryEntryValues } from '@tarelka/core/diary/entries/entry';
+import { buildNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { createUntranslatedText } from '@tarelka/core/platform/common/language';
 
 /** A lunch entry without a mass; the nutrients missing from `nutrients` are unknown. */
 export function createQuickEntry(

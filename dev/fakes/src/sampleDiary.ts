@@ -1,10 +1,10 @@
-import type { Catalog } from '@tarelka/core/catalog/catalogTypes';
-import { buildRecord } from '@tarelka/core/common/collections';
-import { formatInstant, type LocalDate } from '@tarelka/core/common/dates';
-import { createSeededRandom } from '@tarelka/core/common/random';
-import { createFoodDraft, type DiaryEntryValues } from '@tarelka/core/diary/entry';
-import { MEALS, type Meal } from '@tarelka/core/diary/meals';
-import { parseMeal } from '@tarelka/core/parsing/parseMeal';
+import { createFoodDraft, type DiaryEntryValues } from '@tarelka/core/diary/entries/entry';
+import { MEALS, type Meal } from '@tarelka/core/diary/entries/meals';
+import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
+import { buildRecord } from '@tarelka/core/platform/common/collections';
+import { formatInstant, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { createSeededRandom } from '@tarelka/core/platform/common/random';
 
 const MEAL_TIMES: Record<Meal, string> = {
   breakfast: '08:10',

@@ -1,7 +1,3 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tarelka/core/common/clock';
-import { getLocalDate, type LocalDate } from '@tarelka/core/common/dates';
-import { clampNumber, roundTo } from '@tarelka/core/common/numbers';
-import { createSeededRandom, type RandomSource } from '@tarelka/core/common/random';
 import {
   createDailyTotalSample,
   getDayStartMs,
@@ -9,7 +5,11 @@ import {
   type RecordedType,
   type SleepStage,
   type SleepStageInterval,
-} from '@tarelka/core/health/samples';
+} from '@tarelka/core/health/metrics/samples';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import { getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { clampNumber, roundTo } from '@tarelka/core/platform/common/numbers';
+import { createSeededRandom, type RandomSource } from '@tarelka/core/platform/common/random';
 
 const EXERCISE_TYPES = ['briskWalking', 'cycling', 'running'] as const;
 const EXERCISE_INTERVAL_DAY_COUNT = 3;

@@ -1,4 +1,4 @@
-import type { RecordValues, TableName } from '@tarelka/core/sync/registry';
+import type { RecordValues, TableName } from '@tarelka/core/platform/sync/registry';
 
 /**
  * Each file in `sampleRecords/` exports `sampleRecords` of this type, with one valid record per

@@ -1,7 +1,7 @@
-import { addDays, listDates, type LocalDate } from '@tarelka/core/common/dates';
-import { roundTo } from '@tarelka/core/common/numbers';
-import { createSeededRandom, type RandomSource } from '@tarelka/core/common/random';
-import type { WeightReading } from '@tarelka/core/progress/weights';
+import type { WeightReading } from '@tarelka/core/diary/progress/weights';
+import { addDays, listDates, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
+import { createSeededRandom, type RandomSource } from '@tarelka/core/platform/common/random';
 
 const DATES = listDates('2026-03-02', 28);
 const UNLOGGED_PROBABILITY = 0.15;

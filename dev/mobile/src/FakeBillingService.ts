@@ -1,7 +1,7 @@
-import { PLAN_IDS, type Offer, type PlanId } from '@tarelka/core/billing/plans';
+import { PLAN_IDS, type Offer, type PlanId } from '@tarelka/core/account/billing/plans';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
-import { ServerBillingService } from '@tarelka/mobile/src/services/billing/ServerBillingService';
-import type { PurchaseOutcome } from '@tarelka/mobile/src/services/billing/types';
+import { ServerBillingService } from '@tarelka/mobile/src/services/account/billing/ServerBillingService';
+import type { PurchaseOutcome } from '@tarelka/mobile/src/services/account/billing/types';
 
 const PRICES: Record<PlanId, number> = {
   yearly: 39.99,

@@ -1,4 +1,4 @@
-import type { BillingServices } from '@tarelka/mobile/src/services/billing/types';
+import type { BillingServices } from '@tarelka/mobile/src/services/account/billing/types';
 import { FakeBillingService } from './FakeBillingService';
 
 export function createBillingOverrides(): Partial<BillingServices> {

@@ -4,8 +4,8 @@ import {
   HEALTH_SCENARIOS,
   type HealthScenario,
 } from '@tarelka/dev-fakes/FakeHealthSource';
-import type { HealthServices } from '@tarelka/mobile/src/services/health/types';
-import { getServices } from '@tarelka/mobile/src/stores/servicesStore';
+import type { HealthServices } from '@tarelka/mobile/src/services/health/metrics/types';
+import { getServices } from '@tarelka/mobile/src/stores/platform/common/servicesStore';
 import { registerScenarioSwitch } from './healthScenarioSwitch';
 
 async function readScenario(): Promise<HealthScenario> {

@@ -3,8 +3,8 @@ import {
   HEALTH_SCENARIOS,
   type HealthScenario,
 } from '@tarelka/dev-fakes/FakeHealthSource';
-import { refreshHealthData } from '@tarelka/mobile/src/stores/health/connectionStore';
-import { getServices } from '@tarelka/mobile/src/stores/servicesStore';
+import { refreshHealthData } from '@tarelka/mobile/src/stores/health/metrics/connectionStore';
+import { getServices } from '@tarelka/mobile/src/stores/platform/common/servicesStore';
 import { registerDevMenuItems } from 'expo-dev-client';
 
 async function selectScenario(scenario: HealthScenario): Promise<void> {

@@ -1,5 +1,5 @@
 import { FakeNotificationScheduler } from '@tarelka/dev-fakes/FakeNotificationScheduler';
-import type { RemindersServices } from '@tarelka/mobile/src/services/reminders/types';
+import type { RemindersServices } from '@tarelka/mobile/src/services/platform/notifications/types';
 import { Platform } from 'react-native';
 
 /**

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import {
   createLinkFetcher,
   type LinkFetcher,
-} from '@tarelka/server/modules/recipeImport/linkFetcher';
+} from '@tarelka/server/modules/cooking/recipeImport/linkFetcher';
 
 /** A website on loopback for recipe import tests. */
 export interface LoopbackSite {

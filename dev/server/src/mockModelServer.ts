@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import type { ModelItem } from '@tarelka/core/capture/modelTasks';
+import type { ModelItem } from '@tarelka/core/diary/capture/modelTasks';
 
 /** A food that the catalog does not have. */
 export const SAMPLE_MODEL_ITEM: ModelItem = {

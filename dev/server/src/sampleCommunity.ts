@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { ChallengeDefinition } from '@tarelka/core/challenges/challenge';
-import { DAY_MS } from '@tarelka/core/common/clock';
-import { addDays, formatInstant, getLocalDate } from '@tarelka/core/common/dates';
-import type { Post } from '@tarelka/core/community/post';
-import { createPostEndpoint } from '@tarelka/core/community/postEndpoints';
-import type { ContestDefinition } from '@tarelka/core/contests/contest';
-import { enterContestEndpoint } from '@tarelka/core/contests/endpoints';
+import type { ChallengeDefinition } from '@tarelka/core/community/challenges/challenge';
+import type { ContestDefinition } from '@tarelka/core/community/contests/contest';
+import { enterContestEndpoint } from '@tarelka/core/community/contests/endpoints';
+import type { Post } from '@tarelka/core/community/feed/post';
+import { createPostEndpoint } from '@tarelka/core/community/feed/postEndpoints';
 import {
   acceptGroupInviteEndpoint,
   createGroupEndpoint,
   getInviteLinkEndpoint,
   sendMessageEndpoint,
-} from '@tarelka/core/groups/endpoints';
-import type { GroupSettings, MessageAttachment } from '@tarelka/core/groups/group';
-import type { SavedRecipeValues } from '@tarelka/core/recipes/recipe';
+} from '@tarelka/core/community/groups/endpoints';
+import type { GroupSettings, MessageAttachment } from '@tarelka/core/community/groups/group';
+import type { SavedRecipeValues } from '@tarelka/core/cooking/recipes/recipe';
+import { DAY_MS } from '@tarelka/core/platform/common/clock';
+import { addDays, formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
-import { challenges } from '@tarelka/server/modules/challenges/tables';
-import { convertDefinitionToRow } from '@tarelka/server/modules/contests/service';
-import { contests } from '@tarelka/server/modules/contests/tables';
-import { saveImage } from '@tarelka/server/modules/media/service';
+import { challenges } from '@tarelka/server/modules/community/challenges/tables';
+import { convertDefinitionToRow } from '@tarelka/server/modules/community/contests/service';
+import { contests } from '@tarelka/server/modules/community/contests/tables';
+import { saveImage } from '@tarelka/server/modules/platform/media/service';
 import type { ServerContext } from '@tarelka/server/serverModule';
 import type { FastifyInstance } from 'fastify';
 import { createSamplePhoto } from './samplePhoto';

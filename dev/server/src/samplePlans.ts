@@ -1,33 +1,44 @@
 import { randomUUID } from 'node:crypto';
 import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import type { LocalDate } from '@tarelka/core/common/dates';
-import { createUntranslatedText } from '@tarelka/core/common/language';
-import { createInviteEndpoint, joinHouseholdEndpoint } from '@tarelka/core/household/endpoints';
+import {
+  createInviteEndpoint,
+  joinHouseholdEndpoint,
+} from '@tarelka/core/cooking/household/endpoints';
 import {
   getPreferenceKey,
   PREFERENCE_KINDS,
   type FoodTerm,
-} from '@tarelka/core/household/foodTerms';
+} from '@tarelka/core/cooking/household/foodTerms';
 import {
   DEFAULT_HOUSEHOLD_SETTINGS,
   SETTINGS_KEY,
   type HouseholdSettings,
-} from '@tarelka/core/household/settings';
-import { generateWeek } from '@tarelka/core/planning/generateWeek';
+} from '@tarelka/core/cooking/household/settings';
+import { generateWeek } from '@tarelka/core/cooking/planning/generateWeek';
 import {
   createPlanContext,
   indexSharedRecipes,
   type PlanContext,
-} from '@tarelka/core/planning/planContext';
-import { createEmptySlot, formatSlotKey, type PlanSlot } from '@tarelka/core/planning/slots';
-import { matchIngredientLines } from '@tarelka/core/recipes/ingredientLines';
+} from '@tarelka/core/cooking/planning/planContext';
+import {
+  createEmptySlot,
+  formatSlotKey,
+  type PlanSlot,
+} from '@tarelka/core/cooking/planning/slots';
+import { matchIngredientLines } from '@tarelka/core/cooking/recipes/ingredientLines';
 import {
   createEmptyContent,
   type Recipe,
   type SavedRecipeValues,
-} from '@tarelka/core/recipes/recipe';
-import { deriveRecordId, type RecordValues, type TableName } from '@tarelka/core/sync/registry';
+} from '@tarelka/core/cooking/recipes/recipe';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { createUntranslatedText } from '@tarelka/core/platform/common/language';
+import {
+  deriveRecordId,
+  type RecordValues,
+  type TableName,
+} from '@tarelka/core/platform/sync/registry';
 import type { TestUser } from './testUser';
 
 interface SampleHousehold extends Partial<HouseholdSettings> {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { submitPurchaseEndpoint } from '@tarelka/core/billing/endpoints';
-import type { PlanId } from '@tarelka/core/billing/plans';
-import { listGiftsEndpoint } from '@tarelka/core/gifts/endpoints';
-import type { Gift } from '@tarelka/core/gifts/gift';
-import { POINTS_BY_REASON, type Credit } from '@tarelka/core/points/rules';
+import { submitPurchaseEndpoint } from '@tarelka/core/account/billing/endpoints';
+import type { PlanId } from '@tarelka/core/account/billing/plans';
+import { listGiftsEndpoint } from '@tarelka/core/account/gifts/endpoints';
+import type { Gift } from '@tarelka/core/account/gifts/gift';
+import { POINTS_BY_REASON, type Credit } from '@tarelka/core/community/points/rules';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
 import { runTransaction } from '@tarelka/server/database/connection';
-import { addCredits } from '@tarelka/server/modules/points/ledgerRepository';
+import { addCredits } from '@tarelka/server/modules/community/points/ledgerRepository';
 import type { ServerContext } from '@tarelka/server/serverModule';
 import type { TestUser } from './testUser';
 

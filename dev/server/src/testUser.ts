@@ -1,34 +1,37 @@
 import { randomUUID } from 'node:crypto';
+import type { Profile } from '@tarelka/core/account/profile/profile';
+import { computeTargets } from '@tarelka/core/diary/targets/targets';
 import {
   buildEndpointPath,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
-} from '@tarelka/core/api/endpoint';
-import { ApiError, errorResponseSchema } from '@tarelka/core/api/errors';
-import { splitIntoChunks } from '@tarelka/core/common/collections';
-import { addDays, getLocalDate, getYear } from '@tarelka/core/common/dates';
-import type { Profile } from '@tarelka/core/profile/profile';
-import { computeTargets } from '@tarelka/core/profile/targets';
-import { MAX_PUSH_RECORD_COUNT } from '@tarelka/core/sync/protocol';
+} from '@tarelka/core/platform/api/endpoint';
+import { ApiError, errorResponseSchema } from '@tarelka/core/platform/api/errors';
+import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
+import { addDays, getLocalDate, getYear } from '@tarelka/core/platform/common/dates';
+import { MAX_PUSH_RECORD_COUNT } from '@tarelka/core/platform/sync/protocol';
 import {
   deriveRecordId,
   syncRegistry,
   type RecordValues,
   type TableName,
-} from '@tarelka/core/sync/registry';
-import type { ScopeKind } from '@tarelka/core/sync/tableDefinition';
+} from '@tarelka/core/platform/sync/registry';
+import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { runTransaction } from '@tarelka/server/database/connection';
-import { findOrCreateUser } from '@tarelka/server/modules/account/repository';
-import { users } from '@tarelka/server/modules/account/tables';
+import { findOrCreateUser } from '@tarelka/server/modules/account/auth/userRepository';
+import { premiumGrants } from '@tarelka/server/modules/account/premium/tables';
 import {
   createSession,
   findSessionUser,
   type SessionUser,
-} from '@tarelka/server/modules/auth/sessionRepository';
-import { premiumGrants } from '@tarelka/server/modules/premium/tables';
-import { writeRecords, type RecordWrite } from '@tarelka/server/modules/sync/serverRecords';
+} from '@tarelka/server/modules/platform/sessions/sessionRepository';
+import { users } from '@tarelka/server/modules/platform/sessions/tables';
+import {
+  writeRecords,
+  type RecordWrite,
+} from '@tarelka/server/modules/platform/sync/serverRecords';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 

@@ -1,4 +1,4 @@
-import { serializeCatalog } from '@tarelka/core/catalog/catalogFile';
+import { serializeCatalog } from '@tarelka/core/food/catalog/catalogFile';
 import { buildCuratedRecords } from '../src/foods/curatedFoods';
 import { readFoodDefinitions } from '../src/foods/foodDefinitions';
 import { buildReferenceRecord } from '../src/foods/referenceFoods';
@@ -12,7 +12,7 @@ const INPUT_PATHS = [
   'data/usda',
   'scripts/buildCatalog.ts',
   'src/foods',
-  ...['catalog', 'common', 'diary/entryContent.ts', 'foods', 'nutrition'].map(
+  ...['platform/common', 'food/catalog', 'food/foods', 'food/nutrition'].map(
     (name) => `../core/src/${name}`,
   ),
 ];

@@ -1,4 +1,4 @@
-import { LEGAL_DOCUMENTS } from '@tarelka/core/legal/documents';
+import { LEGAL_DOCUMENTS } from '@tarelka/core/account/legal/documents';
 import { generateFile } from './generateFile';
 
-generateFile('legal.catalog', ['../core/src/legal'], () => JSON.stringify(LEGAL_DOCUMENTS));
+generateFile('legal.catalog', ['../core/src/account/legal'], () => JSON.stringify(LEGAL_DOCUMENTS));

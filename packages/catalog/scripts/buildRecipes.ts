@@ -7,7 +7,7 @@ const INPUT_PATHS = [
   'data/recipes',
   'generated/foods.catalog',
   'src/recipes',
-  '../core/src/recipes',
+  '../core/src/cooking/recipes',
 ];
 
 generateFile('recipes.catalog', INPUT_PATHS, () =>

@@ -2,6 +2,6 @@ import { BUNDLED_WORKOUTS } from '../src/workouts/bundledWorkouts';
 import { EXERCISES } from '../src/workouts/exercises';
 import { generateFile } from './generateFile';
 
-generateFile('workouts.catalog', ['src/workouts', '../core/src/workouts'], () =>
+generateFile('workouts.catalog', ['src/workouts', '../core/src/health/workouts'], () =>
   JSON.stringify({ exercises: EXERCISES, workouts: BUNDLED_WORKOUTS }),
 );

@@ -1,6 +1,9 @@
-import type { Language } from '@tarelka/core/common/language';
-import { listBundledRecipes, type RecipeBundle } from '@tarelka/core/recipes/bundledRecipes';
-import type { Recipe } from '@tarelka/core/recipes/recipe';
+import {
+  listBundledRecipes,
+  type RecipeBundle,
+} from '@tarelka/core/cooking/recipes/bundledRecipes';
+import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import type { Language } from '@tarelka/core/platform/common/language';
 import { readGeneratedFile } from './readGeneratedFile';
 
 const recipesByLanguage: Partial<Record<Language, Recipe[]>> = {};

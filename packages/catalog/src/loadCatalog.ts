@@ -1,5 +1,5 @@
-import type { Catalog } from '@tarelka/core/catalog/catalogTypes';
-import { parseCatalog } from '@tarelka/core/catalog/parseCatalog';
+import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import { parseCatalog } from '@tarelka/core/food/catalog/parseCatalog';
 import { readGeneratedFile } from './readGeneratedFile';
 
 let catalog: Catalog | undefined;

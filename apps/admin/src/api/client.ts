@@ -3,8 +3,8 @@ import {
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
-} from '@tarelka/core/api/endpoint';
-import { ApiError, errorResponseSchema } from '@tarelka/core/api/errors';
+} from '@tarelka/core/platform/api/endpoint';
+import { ApiError, errorResponseSchema } from '@tarelka/core/platform/api/errors';
 import axios from 'axios';
 import { readStoredValue, writeStoredValue } from '../storedValues';
 

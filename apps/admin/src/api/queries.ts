@@ -5,7 +5,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Endpoint, EndpointInput, EndpointResponse } from '@tarelka/core/api/endpoint';
+import type {
+  Endpoint,
+  EndpointInput,
+  EndpointResponse,
+} from '@tarelka/core/platform/api/endpoint';
 import { callEndpoint } from './client';
 
 export const queryClient = new QueryClient({

@@ -1,4 +1,4 @@
-import { getAccountEndpoint } from '@tarelka/core/account/endpoints';
+import { getAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../api/queries';

@@ -1,5 +1,5 @@
-import { signOutEndpoint } from '@tarelka/core/account/endpoints';
-import { LANGUAGES } from '@tarelka/core/common/language';
+import { signOutEndpoint } from '@tarelka/core/account/auth/endpoints';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../api/queries';

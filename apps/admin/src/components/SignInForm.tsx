@@ -2,8 +2,8 @@ import {
   requestCodeEndpoint,
   SIGN_IN_CODE_LENGTH,
   verifyCodeEndpoint,
-} from '@tarelka/core/account/endpoints';
-import { languageSchema } from '@tarelka/core/common/language';
+} from '@tarelka/core/account/auth/endpoints';
+import { languageSchema } from '@tarelka/core/platform/common/language';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../api/queries';

@@ -1,4 +1,4 @@
-import { languageSchema } from '@tarelka/core/common/language';
+import { languageSchema } from '@tarelka/core/platform/common/language';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { readStoredValue } from '../storedValues';

@@ -1,5 +1,5 @@
-import { languageSchema, type Language } from '@tarelka/core/common/language';
-import type { Member } from '@tarelka/core/community/member';
+import type { Member } from '@tarelka/core/community/feed/member';
+import { languageSchema, type Language } from '@tarelka/core/platform/common/language';
 import { useTranslation } from 'react-i18next';
 
 interface Formatters {

@@ -1,8 +1,8 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AppProviders } from '../components/shell/AppProviders';
-import { CrashScreen } from '../components/shell/CrashScreen';
-import { SessionGate } from '../components/shell/SessionGate';
+import { AppProviders } from '../components/shell/navigation/AppProviders';
+import { CrashScreen } from '../components/shell/navigation/CrashScreen';
+import { SessionGate } from '../components/shell/navigation/SessionGate';
 
 /** A screen opened by a link gets the tabs beneath it, so that Back leads to Home. */
 export const unstable_settings = { anchor: '(tabs)' };

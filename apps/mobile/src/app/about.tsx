@@ -1,1 +1,1 @@
-export { AboutScreen as default } from '../components/legal/AboutScreen';
+export { AboutScreen as default } from '../components/account/legal/AboutScreen';

@@ -1,1 +1,1 @@
-export { AddFoodScreen as default } from '../components/addFood/AddFoodScreen';
+export { AddFoodScreen as default } from '../components/diary/addFood/AddFoodScreen';

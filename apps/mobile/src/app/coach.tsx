@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlanRequestScreen } from '../components/coach/PlanRequestScreen';
+import { PlanRequestScreen } from '../components/health/coach/PlanRequestScreen';
 import { QueryScreen } from '../components/ui/QueryView';
-import { useCoachPlan } from '../hooks/coach/useCoachPlan';
+import { useCoachPlan } from '../hooks/health/coach/useCoachPlan';
 
 export default function CoachRoute(): ReactElement {
   const { t } = useTranslation('coach');

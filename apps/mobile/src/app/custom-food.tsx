@@ -1,14 +1,14 @@
-import { normalizeBarcode } from '@tarelka/core/barcode/barcode';
-import { getCustomRecordId } from '@tarelka/core/foods/customFood';
+import { normalizeBarcode } from '@tarelka/core/food/barcode/barcode';
+import { getCustomRecordId } from '@tarelka/core/food/foods/customFood';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NewCustomFood } from '../components/addFood/NewCustomFood';
-import { StoredCustomFood } from '../components/addFood/StoredCustomFood';
+import { NewCustomFood } from '../components/diary/addFood/NewCustomFood';
+import { StoredCustomFood } from '../components/diary/addFood/StoredCustomFood';
 import { QueryScreen } from '../components/ui/QueryView';
-import { useSectionParameters } from '../hooks/diary/useSectionParameters';
-import { useFirstResult } from '../hooks/useFirstResult';
-import { useKnownProduct } from '../stores/barcode/knownProductStore';
+import { useSectionParameters } from '../hooks/diary/entries/useSectionParameters';
+import { useFirstResult } from '../hooks/platform/common/useFirstResult';
+import { useKnownProduct } from '../stores/diary/scanning/knownProductStore';
 
 export default function CustomFoodRoute(): ReactElement {
   const { t } = useTranslation('addFood');

@@ -1,1 +1,1 @@
-export { GiftsScreen as default } from '../components/gifts/GiftsScreen';
+export { GiftsScreen as default } from '../components/account/gifts/GiftsScreen';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { HouseholdScreen } from '../components/household/HouseholdScreen';
+import { HouseholdScreen } from '../components/cooking/household/HouseholdScreen';
 
 export default function HouseholdRoute(): ReactElement {
   return <HouseholdScreen />;

@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '../components/premium/PaywallScreen';
+export { PaywallScreen as default } from '../components/account/premium/PaywallScreen';

@@ -1,10 +1,10 @@
-import { buildRecord } from '@tarelka/core/common/collections';
-import { LANGUAGES } from '@tarelka/core/common/language';
+import { buildRecord } from '@tarelka/core/platform/common/collections';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QuickEntryEditor, type QuickEntry } from '../components/entry/QuickEntryEditor';
-import { useSectionParameters } from '../hooks/diary/useSectionParameters';
-import { logEntries } from '../stores/diaryStore';
+import { QuickEntryEditor, type QuickEntry } from '../components/diary/entries/QuickEntryEditor';
+import { useSectionParameters } from '../hooks/diary/entries/useSectionParameters';
+import { logEntries } from '../stores/diary/entries/diaryStore';
 
 export default function QuickAddRoute(): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);

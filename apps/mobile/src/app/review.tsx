@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ReviewScreen } from '../components/review/ReviewScreen';
+import { ReviewScreen } from '../components/diary/review/ReviewScreen';
 
 export default function ReviewRoute(): ReactElement {
   return <ReviewScreen />;

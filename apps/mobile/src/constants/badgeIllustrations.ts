@@ -1,4 +1,4 @@
-import type { BadgeId } from '@tarelka/core/rewards/badges';
+import type { BadgeId } from '@tarelka/core/account/billing/badges';
 
 /** Illustrations keep their colors in both themes, because each has its own background disc. */
 const PALETTE = {

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro resolves image assets with require */
-import type { StickerId } from '@tarelka/core/groups/group';
+import type { StickerId } from '@tarelka/core/community/groups/group';
 
 export const STICKER_IMAGES: Record<StickerId, number> = {
   applause: require('../../assets/stickers/applause.png'),

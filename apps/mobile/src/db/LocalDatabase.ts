@@ -1,4 +1,4 @@
-import { createSerialQueue } from '@tarelka/core/common/serialQueue';
+import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
 
 export type SqlValue = string | number | null;
 

@@ -1,8 +1,8 @@
 import type { Resource } from 'i18next';
-import englishCommon from './en/common.json';
-import englishWidgets from './en/widgets.json';
-import russianCommon from './ru/common.json';
-import russianWidgets from './ru/widgets.json';
+import englishCommon from './en/platform/common.json';
+import englishWidgets from './en/shell/widgets.json';
+import russianCommon from './ru/platform/common.json';
+import russianWidgets from './ru/shell/widgets.json';
 
 /** What widgets and the crash screen need without startup; `useTranslationLoading` adds the rest. */
 export const bundledTranslations: Resource = {

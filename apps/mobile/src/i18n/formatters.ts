@@ -1,9 +1,9 @@
-import { countDaysBetween, type LocalDate } from '@tarelka/core/common/dates';
-import type { Language } from '@tarelka/core/common/language';
-import { roundTo } from '@tarelka/core/common/numbers';
-import { capitalizeText } from '@tarelka/core/common/text';
-import { getAmountGrams, type Amount, type FoodUnit } from '@tarelka/core/foods/amount';
-import { isMeasureUnit } from '@tarelka/core/foods/foodUnits';
+import { getAmountGrams, type Amount, type FoodUnit } from '@tarelka/core/food/foods/amount';
+import { isMeasureUnit } from '@tarelka/core/food/foods/foodUnits';
+import { countDaysBetween, type LocalDate } from '@tarelka/core/platform/common/dates';
+import type { Language } from '@tarelka/core/platform/common/language';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
+import { capitalizeText } from '@tarelka/core/platform/common/text';
 import moment from 'moment';
 import 'moment/locale/ru';
 import { i18n } from '.';

@@ -1,4 +1,4 @@
-import type { Language } from '@tarelka/core/common/language';
+import type { Language } from '@tarelka/core/platform/common/language';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { bundledTranslations } from './bundledTranslations';

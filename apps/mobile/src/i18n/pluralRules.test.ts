@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@tarelka/core/common/language';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { expect, test } from 'vitest';
 import { PluralRules } from './pluralRules';
 

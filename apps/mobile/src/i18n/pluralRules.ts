@@ -1,5 +1,5 @@
-import type { Language } from '@tarelka/core/common/language';
-import { roundTo } from '@tarelka/core/common/numbers';
+import type { Language } from '@tarelka/core/platform/common/language';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 
 type Category = Intl.LDMLPluralRule;
 

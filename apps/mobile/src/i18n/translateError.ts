@@ -1,4 +1,4 @@
-import { getErrorCode } from '@tarelka/core/api/errors';
+import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { i18n } from '.';
 
 /** Returns the message under `errors.<code>` in whichever namespace defines it. */

@@ -1,7 +1,7 @@
-import { createSerialQueue } from '@tarelka/core/common/serialQueue';
+import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
 import { i18n } from '../i18n';
-import { useClockStore } from '../stores/clockStore';
-import { observeSessions, useSessionStore } from '../stores/sessionStore';
+import { useClockStore } from '../stores/platform/common/clockStore';
+import { observeSessions, useSessionStore } from '../stores/platform/sessions/sessionStore';
 
 const DISPLAYED_TABLES = ['diaryEntries', 'waterLogs', 'datedTargets', 'profiles'];
 

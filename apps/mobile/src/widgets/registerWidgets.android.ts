@@ -1,5 +1,5 @@
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import type { AppServices } from '../services/AppServices';
+import type { AppServices } from '../services/platform/common/AppServices';
 import { handleWidgetTask, refreshAndroidWidgets } from './android/widgetTasks';
 import { observeWidgetInputs } from './observeWidgetInputs';
 

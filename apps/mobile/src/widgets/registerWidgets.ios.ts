@@ -1,6 +1,6 @@
 import { addUserInteractionListener, createWidget } from 'expo-widgets';
 import { AppState } from 'react-native';
-import type { AppServices } from '../services/AppServices';
+import type { AppServices } from '../services/platform/common/AppServices';
 import { CalorieLayout, WaterLayout } from './ios/widgetLayouts';
 import { refreshIosWidgets } from './ios/widgetTimelines';
 import { observeWidgetInputs } from './observeWidgetInputs';

@@ -1,10 +1,10 @@
-import type { Language } from '@tarelka/core/common/language';
-import { GLASS_ML } from '@tarelka/core/diary/water';
-import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/nutrition/conversions';
+import { GLASS_ML } from '@tarelka/core/diary/entries/water';
+import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/food/nutrition/conversions';
+import type { Language } from '@tarelka/core/platform/common/language';
 import { getLocales } from 'expo-localization';
 import { i18n } from '../i18n';
 import { formattersByLanguage } from '../i18n/formatters';
-import { usePreferencesStore } from '../stores/preferencesStore';
+import { usePreferencesStore } from '../stores/platform/common/preferencesStore';
 import type { DayTotals } from './widgetData';
 
 export interface WidgetContent {

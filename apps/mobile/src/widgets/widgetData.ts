@@ -1,14 +1,18 @@
-import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/common/dates';
-import { sumBy } from '@tarelka/core/common/numbers';
-import { createSerialQueue } from '@tarelka/core/common/serialQueue';
-import { GLASS_ML } from '@tarelka/core/diary/water';
-import type { Profile } from '@tarelka/core/profile/profile';
-import { insertWaterLog, listEntries, listWaterLogs } from '../repositories/diaryRepository';
-import { findProfile, findTargets } from '../repositories/profileRepository';
-import type { RecordRepository } from '../repositories/sync/RecordRepository';
-import type { AppServices } from '../services/AppServices';
-import { openAccountRecords, readCredentials } from '../services/session/accountStorage';
-import { useSessionStore } from '../stores/sessionStore';
+import type { Profile } from '@tarelka/core/account/profile/profile';
+import { GLASS_ML } from '@tarelka/core/diary/entries/water';
+import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
+import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
+import { findProfile, findTargets } from '../repositories/account/profile/profileRepository';
+import {
+  insertWaterLog,
+  listEntries,
+  listWaterLogs,
+} from '../repositories/diary/entries/diaryRepository';
+import type { RecordRepository } from '../repositories/platform/sync/RecordRepository';
+import type { AppServices } from '../services/platform/common/AppServices';
+import { openAccountRecords, readCredentials } from '../services/platform/sessions/accountStorage';
+import { useSessionStore } from '../stores/platform/sessions/sessionStore';
 
 export interface DayTotals extends Pick<Profile, 'unitSystem'> {
   eatenKcal: number;

@@ -1,4 +1,4 @@
-import type { CaptureServices } from '../../src/services/capture/types';
+import type { CaptureServices } from '../../src/services/diary/capture/types';
 
 export function createCaptureTestServices(): CaptureServices {
   const getGranted = async () => 'granted' as const;

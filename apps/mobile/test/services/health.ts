@@ -1,5 +1,5 @@
 import { FakeHealthSource } from '@tarelka/dev-fakes/FakeHealthSource';
-import type { HealthServices } from '../../src/services/health/types';
+import type { HealthServices } from '../../src/services/health/metrics/types';
 
 export function createHealthTestServices(): HealthServices {
   return {

@@ -1,4 +1,4 @@
-import type { MediaServices } from '../../src/services/media/types';
+import type { MediaServices } from '../../src/services/platform/media/types';
 
 /** Keeps files in memory; a source URI must be a `data:` URL. */
 export function createMediaTestServices(): MediaServices {

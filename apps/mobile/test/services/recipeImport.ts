@@ -1,4 +1,4 @@
-import type { RecipeImportServices } from '../../src/services/recipeImport/types';
+import type { RecipeImportServices } from '../../src/services/cooking/recipeImport/types';
 
 export function createRecipeImportTestServices(): RecipeImportServices {
   return {

@@ -1,4 +1,4 @@
-import type { UserDataServices } from '../../src/services/userData/types';
+import type { UserDataServices } from '../../src/services/userData/import/types';
 
 export function createUserDataTestServices(): UserDataServices {
   return { pickDataFile: async () => null };

@@ -1,7 +1,7 @@
-import { emailSchema } from '@tarelka/core/account/endpoints';
+import { emailSchema } from '@tarelka/core/account/auth/endpoints';
 import { eq } from 'drizzle-orm';
 import { openDatabase } from '../database/connection';
-import { users } from '../modules/account/tables';
+import { users } from '../modules/platform/sessions/tables';
 import { runEntryPoint } from '../runEntryPoint';
 import { databaseSettingsSchema, parseSettings, StartupError } from '../settings';
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { openDatabase } from '../database/connection';
-import { createImportReport, importProducts } from '../modules/products/import/importProducts';
-import { formatProgress, formatSummary } from '../modules/products/import/reportFormat';
+import { createImportReport, importProducts } from '../modules/food/products/import/importProducts';
+import { formatProgress, formatSummary } from '../modules/food/products/import/reportFormat';
 import { runEntryPoint } from '../runEntryPoint';
 import { databaseSettingsSchema, parseSettings, StartupError } from '../settings';
 

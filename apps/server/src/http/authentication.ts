@@ -1,7 +1,7 @@
-import type { Endpoint } from '@tarelka/core/api/endpoint';
-import { ApiError } from '@tarelka/core/api/errors';
+import type { Endpoint } from '@tarelka/core/platform/api/endpoint';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { FastifyInstance } from 'fastify';
-import { findSessionUser, type SessionUser } from '../modules/auth/sessionRepository';
+import { findSessionUser, type SessionUser } from '../modules/platform/sessions/sessionRepository';
 import type { ServerContext } from '../serverModule';
 
 declare module 'fastify' {

@@ -1,4 +1,4 @@
-import { ApiError } from '@tarelka/core/api/errors';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { isTransientDatabaseError } from '../database/errors';
 

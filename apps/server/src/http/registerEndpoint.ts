@@ -1,7 +1,11 @@
-import type { Endpoint, EndpointRequest, EndpointResponse } from '@tarelka/core/api/endpoint';
-import { errorResponseSchema } from '@tarelka/core/api/errors';
+import type {
+  Endpoint,
+  EndpointRequest,
+  EndpointResponse,
+} from '@tarelka/core/platform/api/endpoint';
+import { errorResponseSchema } from '@tarelka/core/platform/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { SessionUser } from '../modules/auth/sessionRepository';
+import type { SessionUser } from '../modules/platform/sessions/sessionRepository';
 
 type HandlerInput<Definition extends Endpoint> = EndpointRequest<Definition> & {
   user: Definition['access'] extends 'public' ? null : SessionUser;

@@ -1,4 +1,4 @@
-import type { Language } from '@tarelka/core/common/language';
+import type { Language } from '@tarelka/core/platform/common/language';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** Markup that `renderHtml` inserts without escaping. */

@@ -1,5 +1,5 @@
-import { buildEndpointPath } from '@tarelka/core/api/endpoint';
-import { setBlockEndpoint } from '@tarelka/core/community/memberEndpoints';
+import { setBlockEndpoint } from '@tarelka/core/community/feed/memberEndpoints';
+import { buildEndpointPath } from '@tarelka/core/platform/api/endpoint';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, expect, test } from 'vitest';
 import { ROLES } from './expectations';

@@ -2,7 +2,7 @@ import {
   identifyPhotoTask,
   identifyPhrasesTask,
   type ModelItem,
-} from '@tarelka/core/capture/modelTasks';
+} from '@tarelka/core/diary/capture/modelTasks';
 import { defineFakeReply } from '../FakeAiService';
 
 const PHOTO_ITEMS: ModelItem[] = [

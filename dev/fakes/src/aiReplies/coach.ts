@@ -1,4 +1,4 @@
-import { coachModelTask } from '@tarelka/core/coach/modelTask';
+import { coachModelTask } from '@tarelka/core/health/coach/modelTask';
 import { defineFakeReply } from '../FakeAiService';
 
 const ITEMS = [

@@ -1,4 +1,7 @@
-import { readRecipeTextTask, readRecipeVideoTask } from '@tarelka/core/recipeImport/modelTasks';
+import {
+  readRecipeTextTask,
+  readRecipeVideoTask,
+} from '@tarelka/core/cooking/recipeImport/modelTasks';
 import { defineFakeReply, type FakeReply } from '../FakeAiService';
 
 export const fakeReplies: FakeReply[] = [

@@ -1,4 +1,7 @@
-import { lighteningModelTask, translationModelTask } from '@tarelka/core/recipes/modelTasks';
+import {
+  lighteningModelTask,
+  translationModelTask,
+} from '@tarelka/core/cooking/recipes/modelTasks';
 import { defineFakeReply, type FakeReply } from '../FakeAiService';
 
 const TRANSLATED_TITLES = { en: 'Sample translation', ru: 'Образец перевода' };

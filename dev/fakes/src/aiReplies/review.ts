@@ -1,4 +1,4 @@
-import { proposeFoodsTask } from '@tarelka/core/review/modelTask';
+import { proposeFoodsTask } from '@tarelka/core/cooking/suggestions/modelTask';
 import { defineFakeReply } from '../FakeAiService';
 
 const ITEMS = [

@@ -1,4 +1,4 @@
-import type { CoachContext } from '@tarelka/core/coach/coachContext';
+import type { CoachContext } from '@tarelka/core/health/coach/coachContext';
 import type { SampleRecords } from '../sampleRecordTypes';
 
 /** An ordinary day: usual scores, no gaps and no meal plan. */

@@ -1,5 +1,5 @@
-import { createFoodDraft, type DiaryEntryValues } from '@tarelka/core/diary/entry';
-import type { Food } from '@tarelka/core/foods/food';
+import { createFoodDraft, type DiaryEntryValues } from '@tarelka/core/diary/entries/entry';
+import type { Food } from '@tarelka/core/food/foods/food';
 import type { SampleRecords } from '../sampleRecordTypes';
 
 const nutrition = {

@@ -1,5 +1,5 @@
-import { DEFAULT_HOUSEHOLD_SETTINGS } from '@tarelka/core/household/settings';
-import { createEmptySlot } from '@tarelka/core/planning/slots';
+import { DEFAULT_HOUSEHOLD_SETTINGS } from '@tarelka/core/cooking/household/settings';
+import { createEmptySlot } from '@tarelka/core/cooking/planning/slots';
 import type { SampleRecords } from '../sampleRecordTypes';
 
 const product = { foodId: null, name: { en: 'Baking paper', ru: 'Бумага для выпечки' } };

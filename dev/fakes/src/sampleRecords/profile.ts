@@ -1,5 +1,5 @@
-import type { Profile } from '@tarelka/core/profile/profile';
-import { computeTargets } from '@tarelka/core/profile/targets';
+import type { Profile } from '@tarelka/core/account/profile/profile';
+import { computeTargets } from '@tarelka/core/diary/targets/targets';
 import type { SampleRecords } from '../sampleRecordTypes';
 
 export const SAMPLE_PROFILE: Profile = {

@@ -1,4 +1,4 @@
-import { createEmptyContent, type SavedRecipeValues } from '@tarelka/core/recipes/recipe';
+import { createEmptyContent, type SavedRecipeValues } from '@tarelka/core/cooking/recipes/recipe';
 import type { SampleRecords } from '../sampleRecordTypes';
 import { SAMPLE_FOOD } from './diary';
 

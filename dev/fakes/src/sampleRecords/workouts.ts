@@ -1,4 +1,4 @@
-import type { ActivityValues } from '@tarelka/core/workouts/activity';
+import type { ActivityValues } from '@tarelka/core/health/workouts/activity';
 import type { SampleRecords } from '../sampleRecordTypes';
 
 /** A 30-minute jog at noon, local time. */

@@ -1,11 +1,11 @@
-import { ApiError } from '@tarelka/core/api/errors';
-import { findPlanId, PLANS } from '@tarelka/core/billing/plans';
-import { addMonths } from '@tarelka/core/premium/grants';
+import { findPlanId, PLANS } from '@tarelka/core/account/billing/plans';
+import { addMonths } from '@tarelka/core/account/premium/grants';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import { FAKE_TOKEN_PATTERN } from '@tarelka/dev-fakes/fakeReceipt';
 import {
   InvalidPurchaseError,
   type StoreVerifier,
-} from '@tarelka/server/modules/billing/storeVerifier';
+} from '@tarelka/server/modules/account/billing/storeVerifier';
 import type { ServerServices } from '@tarelka/server/services';
 
 /** Accepts every receipt of `createFakeReceipt`. It sends no notifications, so nothing renews. */

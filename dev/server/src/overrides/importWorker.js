@@ -1,3 +1,3 @@
 import 'tsx/esm';
 
-await import('@tarelka/server/modules/recipeImport/recipeImport.worker');
+await import('@tarelka/server/modules/cooking/recipeImport/recipeImport.worker');

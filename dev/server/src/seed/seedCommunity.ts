@@ -1,20 +1,20 @@
 import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import { joinChallengeEndpoint } from '@tarelka/core/challenges/endpoints';
-import { HOUR_MS } from '@tarelka/core/common/clock';
-import { addDays } from '@tarelka/core/common/dates';
-import { createMealCard, type MealCard } from '@tarelka/core/community/cards';
+import { joinChallengeEndpoint } from '@tarelka/core/community/challenges/endpoints';
+import { castVoteEndpoint, pickWinnerEndpoint } from '@tarelka/core/community/contests/endpoints';
+import { createWeeklyContest } from '@tarelka/core/community/contests/weeklyContest';
+import { createMealCard, type MealCard } from '@tarelka/core/community/feed/cards';
 import {
   createCommentEndpoint,
   createPostEndpoint,
   setPostReactionEndpoint,
-} from '@tarelka/core/community/postEndpoints';
-import { createWeeklyContest } from '@tarelka/core/contests/weeklyContest';
-import { castVoteEndpoint, pickWinnerEndpoint } from '@tarelka/core/contests/endpoints';
-import { createFoodDraft } from '@tarelka/core/diary/entry';
-import { reportEndpoints } from '@tarelka/core/moderation/report';
-import { parseMeal } from '@tarelka/core/parsing/parseMeal';
-import { recipeContentSchema, type RecipeContent } from '@tarelka/core/recipes/recipe';
+} from '@tarelka/core/community/feed/postEndpoints';
+import { reportEndpoints } from '@tarelka/core/community/moderation/report';
+import { recipeContentSchema, type RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
+import { createFoodDraft } from '@tarelka/core/diary/entries/entry';
+import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
+import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { addDays } from '@tarelka/core/platform/common/dates';
 import { FakeClock } from '@tarelka/dev-fakes/FakeClock';
 import {
   createMembers,

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@tarelka/core/common/dates';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { FastifyInstance } from 'fastify';
 import type { TestUser } from '../testUser';
 

@@ -1,10 +1,10 @@
-import { getLocalDate } from '@tarelka/core/common/dates';
-import { users } from '@tarelka/server/modules/account/tables';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
+import { users } from '@tarelka/server/modules/platform/sessions/tables';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { createTestUser } from '../testUser';
-import type { SeedContext } from './seedContext';
 import { seedCommunity } from './seedCommunity';
+import type { SeedContext } from './seedContext';
 import { seedDiary } from './seedDiary';
 import { seedPlanning } from './seedPlanning';
 import { seedProducts } from './seedProducts';

@@ -1,9 +1,9 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import { HOUR_MS } from '@tarelka/core/common/clock';
-import { addDays, formatInstant, listDates } from '@tarelka/core/common/dates';
-import { createFoodDraft } from '@tarelka/core/diary/entry';
-import { GLASS_ML } from '@tarelka/core/diary/water';
-import { parseMeal } from '@tarelka/core/parsing/parseMeal';
+import { createFoodDraft } from '@tarelka/core/diary/entries/entry';
+import { GLASS_ML } from '@tarelka/core/diary/entries/water';
+import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
+import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { addDays, formatInstant, listDates } from '@tarelka/core/platform/common/dates';
 import { generateSampleDiary } from '@tarelka/dev-fakes/sampleDiary';
 import { uploadSamplePhoto } from '../sampleCommunity';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';

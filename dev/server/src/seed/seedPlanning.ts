@@ -1,7 +1,7 @@
-import { addDays, getWeekStart } from '@tarelka/core/common/dates';
-import { WEEK_DAY_COUNT } from '@tarelka/core/planning/slots';
-import { createWeekContent } from '@tarelka/core/shopping/requirements';
-import { parseTypedItems } from '@tarelka/core/shopping/typedItems';
+import { WEEK_DAY_COUNT } from '@tarelka/core/cooking/planning/slots';
+import { createWeekContent } from '@tarelka/core/cooking/shopping/requirements';
+import { parseTypedItems } from '@tarelka/core/cooking/shopping/typedItems';
+import { addDays, getWeekStart } from '@tarelka/core/platform/common/dates';
 import { createSampleContext, saveDerivedRecords, saveSamplePlan } from '../samplePlans';
 import type { SeedContext } from './seedContext';
 

@@ -1,7 +1,7 @@
-import { getProductId } from '@tarelka/core/products/product';
+import { getProductId } from '@tarelka/core/food/products/product';
 import type { Database } from '@tarelka/server/database/connection';
-import { saveProducts } from '@tarelka/server/modules/products/repository';
-import type { ProductRow } from '@tarelka/server/modules/products/tables';
+import { saveProducts } from '@tarelka/server/modules/food/products/repository';
+import type { ProductRow } from '@tarelka/server/modules/food/products/tables';
 
 type SampleProduct = ProductRow & { barcode: string };
 

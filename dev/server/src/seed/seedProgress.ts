@@ -1,8 +1,8 @@
-import { addDays, listDates } from '@tarelka/core/common/dates';
-import { roundTo } from '@tarelka/core/common/numbers';
-import { createSeededRandom } from '@tarelka/core/common/random';
-import type { WeightReading } from '@tarelka/core/progress/weights';
-import { deriveRecordId } from '@tarelka/core/sync/registry';
+import type { WeightReading } from '@tarelka/core/diary/progress/weights';
+import { addDays, listDates } from '@tarelka/core/platform/common/dates';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
+import { createSeededRandom } from '@tarelka/core/platform/common/random';
+import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
 import type { TestUser } from '../testUser';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
 

@@ -1,12 +1,12 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import { addDays } from '@tarelka/core/common/dates';
-import { matchIngredientLines } from '@tarelka/core/recipes/ingredientLines';
+import { matchIngredientLines } from '@tarelka/core/cooking/recipes/ingredientLines';
 import {
   COLLECTION_SCOPES,
   createEmptyContent,
   type RecipeContent,
   type SavedCollection,
-} from '@tarelka/core/recipes/recipe';
+} from '@tarelka/core/cooking/recipes/recipe';
+import { addDays } from '@tarelka/core/platform/common/dates';
 import type { SeedContext } from './seedContext';
 
 interface SeedRecipe extends Partial<RecipeContent> {

@@ -1,8 +1,8 @@
-import { DAY_MS } from '@tarelka/core/common/clock';
-import { GIFT_LIFETIME_DAYS } from '@tarelka/core/gifts/gift';
-import { redeemPointsEndpoint } from '@tarelka/core/rewards/endpoints';
+import { GIFT_LIFETIME_DAYS } from '@tarelka/core/account/gifts/gift';
+import { redeemPointsEndpoint } from '@tarelka/core/community/rewards/endpoints';
+import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { runTransaction } from '@tarelka/server/database/connection';
-import { issueGift } from '@tarelka/server/modules/gifts/service';
+import { issueGift } from '@tarelka/server/modules/account/gifts/service';
 import { buySampleGift } from '../sampleRewards';
 import type { SeedContext } from './seedContext';
 

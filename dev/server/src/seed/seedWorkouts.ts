@@ -1,7 +1,10 @@
 import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
-import { addDays, listDates } from '@tarelka/core/common/dates';
-import type { ActivityValues } from '@tarelka/core/workouts/activity';
-import { ACTIVITY_TYPE_BY_CATEGORY, estimateWorkoutMinutes } from '@tarelka/core/workouts/workout';
+import type { ActivityValues } from '@tarelka/core/health/workouts/activity';
+import {
+  ACTIVITY_TYPE_BY_CATEGORY,
+  estimateWorkoutMinutes,
+} from '@tarelka/core/health/workouts/workout';
+import { addDays, listDates } from '@tarelka/core/platform/common/dates';
 import { sampleRecords as reminderSamples } from '@tarelka/dev-fakes/sampleRecords/reminders';
 import { createSampleActivity, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/workouts';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';

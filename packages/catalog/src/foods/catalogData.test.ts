@@ -1,7 +1,7 @@
-import type { CatalogFood } from '@tarelka/core/catalog/catalogTypes';
-import { parseCatalog } from '@tarelka/core/catalog/parseCatalog';
-import { computeDishPer100g, isValidEntryAmount } from '@tarelka/core/diary/entryContent';
-import { foodSchema } from '@tarelka/core/foods/food';
+import type { CatalogFood } from '@tarelka/core/food/catalog/catalogTypes';
+import { parseCatalog } from '@tarelka/core/food/catalog/parseCatalog';
+import { computeDishPer100g, isValidEntryAmount } from '@tarelka/core/food/foods/entryContent';
+import { foodSchema } from '@tarelka/core/food/foods/food';
 import { describe, expect, test } from 'vitest';
 import { loadCatalog } from '../loadCatalog';
 import { readGeneratedFile } from '../readGeneratedFile';

@@ -1,10 +1,10 @@
-import { buildMicronutrients, type CatalogRecord } from '@tarelka/core/catalog/catalogFile';
-import type { FoodGroup, Micronutrients } from '@tarelka/core/catalog/catalogTypes';
-import { roundTo, sumBy } from '@tarelka/core/common/numbers';
-import { computeDishPer100g } from '@tarelka/core/diary/entryContent';
-import type { FoodUnit } from '@tarelka/core/foods/amount';
-import type { Ingredient } from '@tarelka/core/foods/food';
-import { scaleNutrients, type Nutrients } from '@tarelka/core/nutrition/nutrients';
+import { buildMicronutrients, type CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
+import type { FoodGroup, Micronutrients } from '@tarelka/core/food/catalog/catalogTypes';
+import type { FoodUnit } from '@tarelka/core/food/foods/amount';
+import { computeDishPer100g } from '@tarelka/core/food/foods/entryContent';
+import type { Ingredient } from '@tarelka/core/food/foods/food';
+import { scaleNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { roundTo, sumBy } from '@tarelka/core/platform/common/numbers';
 import type { FoodDefinition, RecipeSource } from './foodDefinitions';
 import type { UsdaFood } from './usdaFoods';
 import { listStandardUnits } from './usdaUnits';

@@ -1,8 +1,8 @@
-import type { CatalogRecord } from '@tarelka/core/catalog/catalogFile';
-import { FOOD_GROUPS, type FoodGroup } from '@tarelka/core/catalog/catalogTypes';
-import { stemWord, tokenizeText } from '@tarelka/core/catalog/tokenizer';
-import { groupBy } from '@tarelka/core/common/collections';
-import { LANGUAGES } from '@tarelka/core/common/language';
+import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
+import { FOOD_GROUPS, type FoodGroup } from '@tarelka/core/food/catalog/catalogTypes';
+import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
+import { groupBy } from '@tarelka/core/platform/common/collections';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { computeComposition } from './composition';
 import type { FoodDefinition } from './foodDefinitions';
 import { resolvePortions } from './portions';

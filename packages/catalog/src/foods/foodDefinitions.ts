@@ -1,5 +1,5 @@
-import { AISLES, FOOD_GROUPS } from '@tarelka/core/catalog/catalogTypes';
-import { nutrientsSchema } from '@tarelka/core/nutrition/nutrients';
+import { AISLES, FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
+import { nutrientsSchema } from '@tarelka/core/food/nutrition/nutrients';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
 import { portionDefinitionSchema } from './portions';

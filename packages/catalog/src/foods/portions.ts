@@ -1,8 +1,8 @@
-import { roundTo } from '@tarelka/core/common/numbers';
-import { isValidEntryAmount } from '@tarelka/core/diary/entryContent';
-import { GRAM_UNIT, UNIT_KEYS, type FoodUnit, type UnitKey } from '@tarelka/core/foods/amount';
-import type { Food } from '@tarelka/core/foods/food';
-import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/nutrition/conversions';
+import { GRAM_UNIT, UNIT_KEYS, type FoodUnit, type UnitKey } from '@tarelka/core/food/foods/amount';
+import { isValidEntryAmount } from '@tarelka/core/food/foods/entryContent';
+import type { Food } from '@tarelka/core/food/foods/food';
+import { MILLILITERS_PER_FLUID_OUNCE } from '@tarelka/core/food/nutrition/conversions';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 import { z } from 'zod';
 
 /** US customary volumes, the most precise measure of density first. */

@@ -1,7 +1,7 @@
-import type { CatalogRecord } from '@tarelka/core/catalog/catalogFile';
-import type { Aisle } from '@tarelka/core/catalog/catalogTypes';
-import { createUntranslatedText } from '@tarelka/core/common/language';
-import { createGramAmount, type Amount, type FoodUnit } from '@tarelka/core/foods/amount';
+import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
+import type { Aisle } from '@tarelka/core/food/catalog/catalogTypes';
+import { createGramAmount, type Amount, type FoodUnit } from '@tarelka/core/food/foods/amount';
+import { createUntranslatedText } from '@tarelka/core/platform/common/language';
 import { computeDensity } from './portions';
 import type { UsdaFood, UsdaPortion } from './usdaFoods';
 import { computeUnitGrams, findUnitKey, listStandardUnits } from './usdaUnits';

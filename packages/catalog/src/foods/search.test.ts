@@ -1,4 +1,4 @@
-import type { Language } from '@tarelka/core/common/language';
+import type { Language } from '@tarelka/core/platform/common/language';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadCatalog } from '../loadCatalog';

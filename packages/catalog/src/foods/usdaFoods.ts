@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { buildMicronutrients } from '@tarelka/core/catalog/catalogFile';
-import type { MicronutrientKey, Micronutrients } from '@tarelka/core/catalog/catalogTypes';
-import { groupBy } from '@tarelka/core/common/collections';
+import { buildMicronutrients } from '@tarelka/core/food/catalog/catalogFile';
+import type { MicronutrientKey, Micronutrients } from '@tarelka/core/food/catalog/catalogTypes';
 import {
   buildNutrients,
   type NutrientKey,
   type Nutrients,
-} from '@tarelka/core/nutrition/nutrients';
+} from '@tarelka/core/food/nutrition/nutrients';
+import { groupBy } from '@tarelka/core/platform/common/collections';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';

@@ -1,5 +1,5 @@
-import { roundTo } from '@tarelka/core/common/numbers';
-import type { FoodUnit, UnitKey } from '@tarelka/core/foods/amount';
+import type { FoodUnit, UnitKey } from '@tarelka/core/food/foods/amount';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 import type { UsdaPortion } from './usdaFoods';
 
 /** The first pattern that matches a USDA portion description gives its unit. */

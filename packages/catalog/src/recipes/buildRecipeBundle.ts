@@ -1,8 +1,8 @@
-import type { Catalog, CatalogFood, FoodGroup } from '@tarelka/core/catalog/catalogTypes';
-import { sumBy } from '@tarelka/core/common/numbers';
-import type { Meal } from '@tarelka/core/diary/meals';
-import type { RecipeBundle } from '@tarelka/core/recipes/bundledRecipes';
-import type { Cover } from '@tarelka/core/recipes/recipeCover';
+import type { RecipeBundle } from '@tarelka/core/cooking/recipes/bundledRecipes';
+import type { Cover } from '@tarelka/core/cooking/recipes/recipeCover';
+import type { Meal } from '@tarelka/core/diary/entries/meals';
+import type { Catalog, CatalogFood, FoodGroup } from '@tarelka/core/food/catalog/catalogTypes';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createIngredientResolver } from './bundledIngredients';
 import { collectShapes, composeCover } from './covers';
 import { readRecipeDefinitions, readTagNames, type RecipeDefinition } from './recipeDefinitions';

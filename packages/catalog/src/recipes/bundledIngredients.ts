@@ -1,9 +1,9 @@
-import type { LocalizedText } from '@tarelka/core/common/language';
-import { roundTo } from '@tarelka/core/common/numbers';
-import { capitalizeText } from '@tarelka/core/common/text';
-import type { BundledIngredient } from '@tarelka/core/recipes/bundledRecipes';
-import { inflectCountNoun } from '@tarelka/core/recipes/countNouns';
-import { formatQuantity } from '@tarelka/core/recipes/formatQuantity';
+import type { BundledIngredient } from '@tarelka/core/cooking/recipes/bundledRecipes';
+import { inflectCountNoun } from '@tarelka/core/cooking/recipes/countNouns';
+import { formatQuantity } from '@tarelka/core/cooking/recipes/formatQuantity';
+import type { LocalizedText } from '@tarelka/core/platform/common/language';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
+import { capitalizeText } from '@tarelka/core/platform/common/text';
 import { z } from 'zod';
 import { readDataTables } from '../foods/dataTables';
 

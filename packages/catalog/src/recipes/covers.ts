@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import type { Cover, CoverLayer } from '@tarelka/core/recipes/recipeCover';
+import type { Cover, CoverLayer } from '@tarelka/core/cooking/recipes/recipeCover';
 import { z } from 'zod';
 import { readRecipeDataFile } from './recipeDefinitions';
 import { VESSEL_SHAPES } from './vesselShapes';

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { localizedNameSchema, type LocalizedText } from '@tarelka/core/common/language';
-import { mealSchema } from '@tarelka/core/diary/meals';
-import { recipeIdSchema } from '@tarelka/core/recipes/recipe';
+import { recipeIdSchema } from '@tarelka/core/cooking/recipes/recipe';
+import { mealSchema } from '@tarelka/core/diary/entries/meals';
+import { localizedNameSchema, type LocalizedText } from '@tarelka/core/platform/common/language';
 import { parse } from 'yaml';
 import { z } from 'zod';
 

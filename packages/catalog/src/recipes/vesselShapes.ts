@@ -1,5 +1,5 @@
-import { roundTo } from '@tarelka/core/common/numbers';
-import { createSeededRandom } from '@tarelka/core/common/random';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
+import { createSeededRandom } from '@tarelka/core/platform/common/random';
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 

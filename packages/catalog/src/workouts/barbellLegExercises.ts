@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { DEADLIFT_START, FACING_FRONT, LUNGING, SQUATTING, STANDING } from './basePoses';
 
 export const BARBELL_LEG_EXERCISES = {

@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { BENT_OVER, DEADLIFT_START, FACING_FRONT, SEATED, STANDING } from './basePoses';
 
 export const BARBELL_PULL_EXERCISES = {

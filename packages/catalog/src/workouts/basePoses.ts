@@ -1,4 +1,4 @@
-import type { Pose } from '@tarelka/core/workouts/exercise';
+import type { Pose } from '@tarelka/core/health/workouts/exercise';
 
 export const STANDING: Pose = { torso: -90, arm: [95, 75], leg: [88, 92], farLeg: [94, 96] };
 export const FACING_FRONT: Pose = {

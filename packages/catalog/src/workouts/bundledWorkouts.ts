@@ -1,4 +1,4 @@
-import type { Workout } from '@tarelka/core/workouts/workout';
+import type { Workout } from '@tarelka/core/health/workouts/workout';
 import { CARDIO_WORKOUTS } from './cardioWorkouts';
 import { EXERCISES } from './exercises';
 import { MOBILITY_WORKOUTS } from './mobilityWorkouts';

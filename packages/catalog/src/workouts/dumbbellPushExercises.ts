@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import {
   BENT_OVER,
   FACING_FRONT,

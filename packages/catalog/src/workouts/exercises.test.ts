@@ -1,6 +1,6 @@
-import { EQUIPMENT_SHAPES } from '@tarelka/core/workouts/equipmentShapes';
-import { EQUIPMENT_KINDS, MUSCLE_GROUPS, type Exercise } from '@tarelka/core/workouts/exercise';
-import { buildFigure, FIGURE_SIZE } from '@tarelka/core/workouts/figure';
+import { EQUIPMENT_SHAPES } from '@tarelka/core/health/workouts/equipmentShapes';
+import { EQUIPMENT_KINDS, MUSCLE_GROUPS, type Exercise } from '@tarelka/core/health/workouts/exercise';
+import { buildFigure, FIGURE_SIZE } from '@tarelka/core/health/workouts/figure';
 import { expect, test } from 'vitest';
 import { EXERCISES } from './exercises';
 

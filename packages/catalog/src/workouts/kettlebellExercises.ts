@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { LUNGING, SQUATTING, STANDING, SUPINE } from './basePoses';
 
 export const KETTLEBELL_EXERCISES = {

@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { FACING_FRONT, LUNGING, SQUATTING, STANDING, SUPINE } from './basePoses';
 
 export const LEG_EXERCISES = {

@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { ON_INCLINE_BENCH, SEATED_FACING_FRONT } from './basePoses';
 
 export const MACHINE_LEG_EXERCISES = {

@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { ON_FLAT_BENCH, ON_INCLINE_BENCH, SEATED, SEATED_FACING_FRONT } from './basePoses';
 
 export const MACHINE_UPPER_BODY_EXERCISES = {

@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { ALL_FOURS, FACING_FRONT, INVERTED_V, STANDING, SUPINE } from './basePoses';
 
 export const STRETCH_EXERCISES = {

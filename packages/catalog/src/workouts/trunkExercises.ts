@@ -1,4 +1,4 @@
-import type { Exercise } from '@tarelka/core/workouts/exercise';
+import type { Exercise } from '@tarelka/core/health/workouts/exercise';
 import { ALL_FOURS, HIGH_PLANK, ON_DECLINE_BENCH, SUPINE } from './basePoses';
 
 export const TRUNK_EXERCISES = {

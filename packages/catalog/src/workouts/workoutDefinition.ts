@@ -1,4 +1,4 @@
-import type { Workout, WorkoutExercise } from '@tarelka/core/workouts/workout';
+import type { Workout, WorkoutExercise } from '@tarelka/core/health/workouts/workout';
 import type { ExerciseId } from './exercises';
 
 export interface WorkoutDefinition extends Required<Omit<Workout, 'exercises'>> {

@@ -1,4 +1,4 @@
-import { createFoodContent } from '@tarelka/core/diary/entryContent';
+import { createFoodContent } from '@tarelka/core/food/foods/entryContent';
 import { describe, expect, test } from 'vitest';
 import { parseText, testSummaries } from './mealSummaries';
 

@@ -1,10 +1,10 @@
-import { parseCatalog } from '@tarelka/core/catalog/parseCatalog';
-import { createFoodContent, entryContentSchema } from '@tarelka/core/diary/entryContent';
-import { extendNameIndex } from '@tarelka/core/parsing/matching/lexicon';
-import { parseIngredientLine } from '@tarelka/core/parsing/parseIngredientLine';
-import { parseMeal } from '@tarelka/core/parsing/parseMeal';
-import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/parsing/parserTypes';
-import { recipeIngredientSchema } from '@tarelka/core/recipes/recipe';
+import { recipeIngredientSchema } from '@tarelka/core/cooking/recipes/recipe';
+import { parseCatalog } from '@tarelka/core/food/catalog/parseCatalog';
+import { createFoodContent, entryContentSchema } from '@tarelka/core/food/foods/entryContent';
+import { extendNameIndex } from '@tarelka/core/food/parsing/matching/lexicon';
+import { parseIngredientLine } from '@tarelka/core/food/parsing/parseIngredientLine';
+import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
+import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/food/parsing/parserTypes';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadCatalog } from '../../src/loadCatalog';

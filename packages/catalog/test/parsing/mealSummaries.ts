@@ -1,5 +1,5 @@
-import { parseMeal } from '@tarelka/core/parsing/parseMeal';
-import type { ParsedMeal, ParserOptions } from '@tarelka/core/parsing/parserTypes';
+import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
+import type { ParsedMeal, ParserOptions } from '@tarelka/core/food/parsing/parserTypes';
 import { expect, test } from 'vitest';
 import { loadCatalog } from '../../src/loadCatalog';
 

@@ -1,4 +1,7 @@
-import { computeLineGrams, parseIngredientLine } from '@tarelka/core/parsing/parseIngredientLine';
+import {
+  computeLineGrams,
+  parseIngredientLine,
+} from '@tarelka/core/food/parsing/parseIngredientLine';
 import { expect, test } from 'vitest';
 import { loadCatalog } from '../../src/loadCatalog';
 

@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@tarelka/core/common/language';
-import { createFoodContent } from '@tarelka/core/diary/entryContent';
-import { getAmountGrams } from '@tarelka/core/foods/amount';
-import type { Food } from '@tarelka/core/foods/food';
+import { getAmountGrams } from '@tarelka/core/food/foods/amount';
+import { createFoodContent } from '@tarelka/core/food/foods/entryContent';
+import type { Food } from '@tarelka/core/food/foods/food';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { describe, expect, test } from 'vitest';
 import { loadCatalog } from '../../src/loadCatalog';
 import { parseText, summarizeMeal, testSummaries } from './mealSummaries';

@@ -1,8 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import { syncRegistry } from '@tarelka/core/sync/registry';
-import { ImportError } from '@tarelka/core/userData/importTypes';
-import { IMPORT_LIMITS } from '@tarelka/core/userData/limits';
-import { buildImportRecords } from '@tarelka/core/userData/records/buildImportRecords';
+import { syncRegistry } from '@tarelka/core/platform/sync/registry';
+import { ImportError } from '@tarelka/core/userData/import/importTypes';
+import { IMPORT_LIMITS } from '@tarelka/core/userData/import/limits';
+import { buildImportRecords } from '@tarelka/core/userData/import/records/buildImportRecords';
 import {
   createPaprikaArchive,
   createZipArchive,
@@ -10,7 +11,6 @@ import {
 } from '@tarelka/dev-fakes/sampleAppExports';
 import fc from 'fast-check';
 import { gzipSync, Zip, ZipPassThrough } from 'fflate';
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { ignoreProgress, readSample } from './readSample';
 

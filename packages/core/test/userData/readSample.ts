@@ -1,5 +1,5 @@
-import { readImportContent } from '@tarelka/core/userData/readImportContent';
-import type { DateOrder } from '@tarelka/core/userData/tables/dateCells';
+import { readImportContent } from '@tarelka/core/userData/import/readImportContent';
+import type { DateOrder } from '@tarelka/core/userData/import/tables/dateCells';
 
 export const ignoreProgress = async () => undefined;
 

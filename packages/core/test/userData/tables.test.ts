@@ -1,5 +1,5 @@
-import { formatCsvRows } from '@tarelka/core/userData/spreadsheetCsv';
-import { parseDateCell } from '@tarelka/core/userData/tables/dateCells';
+import { formatCsvRows } from '@tarelka/core/userData/export/spreadsheetCsv';
+import { parseDateCell } from '@tarelka/core/userData/import/tables/dateCells';
 import { SAMPLE_TABLES } from '@tarelka/dev-fakes/sampleAppExports';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';

@@ -2,9 +2,9 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_TITLE_LENGTH,
   type Announcement,
-} from '@tarelka/core/challenges/challenge';
-import { buildRecord } from '@tarelka/core/common/collections';
-import { LANGUAGES } from '@tarelka/core/common/language';
+} from '@tarelka/core/community/challenges/challenge';
+import { buildRecord } from '@tarelka/core/platform/common/collections';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FieldReader } from '../ui/DialogButton';

@@ -4,12 +4,12 @@ import {
   GOAL_TYPES,
   MAX_CHALLENGE_DAY_COUNT,
   type Challenge,
-} from '@tarelka/core/challenges/challenge';
+} from '@tarelka/core/community/challenges/challenge';
 import {
   createChallengeEndpoint,
   deleteChallengeEndpoint,
   listChallengesEndpoint,
-} from '@tarelka/core/challenges/endpoints';
+} from '@tarelka/core/community/challenges/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';

@@ -1,6 +1,9 @@
-import { getPostRecipeEndpoint } from '@tarelka/core/community/postEndpoints';
-import type { Contest, ContestEntry } from '@tarelka/core/contests/contest';
-import { listStandingsEndpoint, pickWinnerEndpoint } from '@tarelka/core/contests/endpoints';
+import type { Contest, ContestEntry } from '@tarelka/core/community/contests/contest';
+import {
+  listStandingsEndpoint,
+  pickWinnerEndpoint,
+} from '@tarelka/core/community/contests/endpoints';
+import { getPostRecipeEndpoint } from '@tarelka/core/community/feed/postEndpoints';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';

@@ -3,13 +3,13 @@ import {
   contestDefinitionSchema,
   PRIZE_MONTH_RANGE,
   type Contest,
-} from '@tarelka/core/contests/contest';
+} from '@tarelka/core/community/contests/contest';
 import {
   createContestEndpoint,
   deleteContestEndpoint,
   listContestsEndpoint,
   listWinnersEndpoint,
-} from '@tarelka/core/contests/endpoints';
+} from '@tarelka/core/community/contests/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';

@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@tarelka/core/common/dates';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { CodedError, formatValidationError } from '@tarelka/core/api/errors';
+import { CodedError, formatValidationError } from '@tarelka/core/platform/api/errors';
 import type { z } from 'zod';
 
 /** Throws code `invalid_<field>` for the first invalid field, so that the message can name it. */

@@ -1,4 +1,4 @@
-import { listAuditLogEndpoint } from '@tarelka/core/moderation/endpoints';
+import { listAuditLogEndpoint } from '@tarelka/core/community/moderation/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';

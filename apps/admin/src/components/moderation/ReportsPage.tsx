@@ -3,8 +3,8 @@ import {
   listReportsEndpoint,
   type Decision,
   type QueueItem,
-} from '@tarelka/core/moderation/endpoints';
-import { MAX_NOTE_LENGTH } from '@tarelka/core/moderation/report';
+} from '@tarelka/core/community/moderation/endpoints';
+import { MAX_NOTE_LENGTH } from '@tarelka/core/community/moderation/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';

@@ -1,4 +1,7 @@
-import { listSuspendedEndpoint, reinstateUserEndpoint } from '@tarelka/core/moderation/endpoints';
+import {
+  listSuspendedEndpoint,
+  reinstateUserEndpoint,
+} from '@tarelka/core/community/moderation/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';

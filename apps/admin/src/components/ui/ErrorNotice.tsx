@@ -1,4 +1,4 @@
-import { getErrorCode } from '@tarelka/core/api/errors';
+import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

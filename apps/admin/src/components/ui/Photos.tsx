@@ -1,4 +1,4 @@
-import { getMediaEndpoint } from '@tarelka/core/media/endpoints';
+import { getMediaEndpoint } from '@tarelka/core/platform/media/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries';

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { TabBar, TABS } from '../../components/shell/TabBar';
+import { TabBar, TABS } from '../../components/shell/navigation/TabBar';
 import { TabScreenContext } from '../../components/ui/Screen';
 
 export default function TabsLayout(): ReactElement {

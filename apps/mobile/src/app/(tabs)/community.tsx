@@ -1,1 +1,1 @@
-export { CommunityScreen as default } from '../../components/community/CommunityScreen';
+export { CommunityScreen as default } from '../../components/community/feed/CommunityScreen';

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScoresSection } from '../../components/health/ScoresSection';
+import { ScoresSection } from '../../components/health/scores/ScoresSection';
+import { WorkoutsSection } from '../../components/health/workouts/WorkoutsSection';
 import { IconButton } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { WorkoutsSection } from '../../components/workouts/WorkoutsSection';
 
 const SECTIONS = ['scores', 'workouts'] as const;
 

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WeekMenu } from '../../components/planning/WeekMenu';
-import { WeekScreen } from '../../components/planning/WeekScreen';
-import { RecipeLibrary } from '../../components/recipes/RecipeLibrary';
-import { ShareListButton } from '../../components/shopping/ShareListButton';
-import { ShoppingScreen } from '../../components/shopping/ShoppingScreen';
+import { WeekMenu } from '../../components/cooking/planning/WeekMenu';
+import { WeekScreen } from '../../components/cooking/planning/WeekScreen';
+import { RecipeLibrary } from '../../components/cooking/recipes/RecipeLibrary';
+import { ShareListButton } from '../../components/cooking/shopping/ShareListButton';
+import { ShoppingScreen } from '../../components/cooking/shopping/ShoppingScreen';
 import { IconButton } from '../../components/ui/Button';
 import { ScreenBody, ScreenFrame } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { PLAN_VIEWS, usePlanParams } from '../../hooks/planning/usePlanParams';
+import { PLAN_VIEWS, usePlanParams } from '../../hooks/cooking/planning/usePlanParams';
 
 export default function PlanRoute(): ReactElement {
   const { t } = useTranslation(['planning', 'common', 'household']);

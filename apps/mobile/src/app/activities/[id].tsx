@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityForm } from '../../components/health/workouts/ActivityForm';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { ActivityForm } from '../../components/workouts/ActivityForm';
-import { useFirstResult } from '../../hooks/useFirstResult';
-import { useActivity } from '../../stores/workouts/activityStore';
+import { useFirstResult } from '../../hooks/platform/common/useFirstResult';
+import { useActivity } from '../../stores/health/workouts/activityStore';
 
 export default function EditActivityRoute(): ReactElement {
   const { t } = useTranslation('workouts');

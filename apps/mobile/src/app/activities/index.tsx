@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SessionHistory } from '../../components/health/workouts/SessionHistory';
 import { Button } from '../../components/ui/Button';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { SessionHistory } from '../../components/workouts/SessionHistory';
-import { useSessionHistory } from '../../stores/workouts/activityStore';
+import { useSessionHistory } from '../../stores/health/workouts/activityStore';
 
 export default function ActivityHistoryRoute(): ReactElement {
   const { t } = useTranslation('workouts');

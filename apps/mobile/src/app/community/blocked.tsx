@@ -1,1 +1,1 @@
-export { BlockedScreen as default } from '../../components/community/members/BlockedScreen';
+export { BlockedScreen as default } from '../../components/community/feed/members/BlockedScreen';

@@ -1,1 +1,1 @@
-export { NewPostScreen as default } from '../../components/community/composer/NewPostScreen';
+export { NewPostScreen as default } from '../../components/community/feed/composer/NewPostScreen';

@@ -1,1 +1,1 @@
-export { NotificationsScreen as default } from '../../components/community/members/NotificationsScreen';
+export { NotificationsScreen as default } from '../../components/community/feed/members/NotificationsScreen';

@@ -1,1 +1,1 @@
-export { PublicProfileScreen as default } from '../../components/community/members/PublicProfileScreen';
+export { PublicProfileScreen as default } from '../../components/community/feed/members/PublicProfileScreen';

@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '../../components/accountDeletion/DeleteAccountScreen';
+export { DeleteAccountScreen as default } from '../../components/userData/accountDeletion/DeleteAccountScreen';

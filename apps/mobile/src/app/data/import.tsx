@@ -1,1 +1,1 @@
-export { DataImportScreen as default } from '../../components/userData/DataImportScreen';
+export { DataImportScreen as default } from '../../components/userData/import/DataImportScreen';

@@ -1,1 +1,1 @@
-export { DataScreen as default } from '../../components/userData/DataScreen';
+export { DataScreen as default } from '../../components/userData/import/DataScreen';

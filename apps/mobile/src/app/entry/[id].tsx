@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EntryEditor } from '../../components/entry/EntryEditor';
+import { EntryEditor } from '../../components/diary/entries/EntryEditor';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { useFirstResult } from '../../hooks/useFirstResult';
-import { useDiaryEntry } from '../../stores/diaryStore';
+import { useFirstResult } from '../../hooks/platform/common/useFirstResult';
+import { useDiaryEntry } from '../../stores/diary/entries/diaryStore';
 
 export default function EntryRoute(): ReactElement {
   const { t } = useTranslation('diary');

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionDetails } from '../../components/health/ConnectionDetails';
-import { ConnectPrompt } from '../../components/health/ConnectPrompt';
+import { ConnectionDetails } from '../../components/health/metrics/ConnectionDetails';
+import { ConnectPrompt } from '../../components/health/metrics/ConnectPrompt';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { useHealthConnection } from '../../stores/health/connectionStore';
+import { useHealthConnection } from '../../stores/health/metrics/connectionStore';
 
 export default function HealthConnectionRoute(): ReactElement {
   const { t } = useTranslation('health');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LegalScreen } from '../../components/legal/LegalScreen';
+import { LegalScreen } from '../../components/account/legal/LegalScreen';
 
 export default function PrivacyRoute(): ReactElement {
   return <LegalScreen name="privacy" />;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddToPlanScreen } from '../../components/planning/AddToPlanScreen';
+import { AddToPlanScreen } from '../../components/cooking/planning/AddToPlanScreen';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { useRecipeParams } from '../../hooks/planning/useRecipeParams';
+import { useRecipeParams } from '../../hooks/cooking/planning/useRecipeParams';
 
 export default function AddToPlanRoute(): ReactElement {
   const { t } = useTranslation('planning');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CheckInScreen } from '../../components/progress/checkIn/CheckInScreen';
+import { CheckInScreen } from '../../components/diary/progress/checkIn/CheckInScreen';
 
 export default function CheckInRoute(): ReactElement {
   return <CheckInScreen />;

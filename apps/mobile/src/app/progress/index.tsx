@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ProgressScreen } from '../../components/progress/ProgressScreen';
+import { ProgressScreen } from '../../components/diary/progress/ProgressScreen';
 
 export default function ProgressRoute(): ReactElement {
   return <ProgressScreen />;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MicronutrientScreen } from '../../components/progress/MicronutrientScreen';
+import { MicronutrientScreen } from '../../components/diary/progress/MicronutrientScreen';
 
 export default function MicronutrientRoute(): ReactElement {
   return <MicronutrientScreen />;

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '../../components/recipeImport/ImportScreen';
+export { ImportScreen as default } from '../../components/cooking/recipeImport/ImportScreen';

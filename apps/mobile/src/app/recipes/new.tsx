@@ -1,1 +1,1 @@
-export { NewRecipeScreen as default } from '../../components/recipes/editor/NewRecipeScreen';
+export { NewRecipeScreen as default } from '../../components/cooking/recipes/editor/NewRecipeScreen';

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReminderForm } from '../../components/reminders/ReminderForm';
+import { ReminderForm } from '../../components/health/reminders/ReminderForm';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { useFirstResult } from '../../hooks/useFirstResult';
-import { useReminder } from '../../stores/reminders/reminderStore';
+import { useFirstResult } from '../../hooks/platform/common/useFirstResult';
+import { useReminder } from '../../stores/health/reminders/reminderStore';
 
 export default function EditReminderRoute(): ReactElement {
   const { t } = useTranslation('reminders');

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PermissionNotice } from '../../components/reminders/PermissionNotice';
-import { ReminderRow } from '../../components/reminders/ReminderRow';
+import { PermissionNotice } from '../../components/health/reminders/PermissionNotice';
+import { ReminderRow } from '../../components/health/reminders/ReminderRow';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListGroup } from '../../components/ui/List';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { useReminders } from '../../stores/reminders/reminderStore';
+import { useReminders } from '../../stores/health/reminders/reminderStore';
 
 export default function RemindersRoute(): ReactElement {
   const { t } = useTranslation('reminders');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ReminderForm } from '../../components/reminders/ReminderForm';
+import { ReminderForm } from '../../components/health/reminders/ReminderForm';
 
 export default function NewReminderRoute(): ReactElement {
   return <ReminderForm />;

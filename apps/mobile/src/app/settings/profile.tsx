@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '../../components/settings/ProfileScreen';
+export { ProfileScreen as default } from '../../components/shell/settings/ProfileScreen';

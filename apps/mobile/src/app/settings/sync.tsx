@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '../../components/settings/SyncScreen';
+export { SyncScreen as default } from '../../components/shell/settings/SyncScreen';

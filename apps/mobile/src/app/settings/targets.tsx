@@ -1,1 +1,1 @@
-export { TargetsScreen as default } from '../../components/settings/TargetsScreen';
+export { TargetsScreen as default } from '../../components/diary/targets/TargetsScreen';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SendRecipeScreen } from '../../components/shopping/SendRecipeScreen';
+import { SendRecipeScreen } from '../../components/cooking/shopping/SendRecipeScreen';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { useRecipeParams } from '../../hooks/planning/useRecipeParams';
+import { useRecipeParams } from '../../hooks/cooking/planning/useRecipeParams';
 
 export default function SendRecipeRoute(): ReactElement {
   const { t } = useTranslation('shopping');

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WorkoutDetails } from '../../components/health/workouts/WorkoutDetails';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { WorkoutDetails } from '../../components/workouts/WorkoutDetails';
-import { useWorkout } from '../../stores/workouts/workoutStore';
+import { useWorkout } from '../../stores/health/workouts/workoutStore';
 
 export default function WorkoutRoute(): ReactElement {
   const { t } = useTranslation('workouts');

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WorkoutBuilder } from '../../components/health/workouts/WorkoutBuilder';
 import { QueryScreen } from '../../components/ui/QueryView';
-import { WorkoutBuilder } from '../../components/workouts/WorkoutBuilder';
-import { useFirstResult } from '../../hooks/useFirstResult';
-import { useWorkout } from '../../stores/workouts/workoutStore';
+import { useFirstResult } from '../../hooks/platform/common/useFirstResult';
+import { useWorkout } from '../../stores/health/workouts/workoutStore';
 
 /** `id` edits a custom workout, `templateId` copies any workout, and neither starts an empty one. */
 export default function WorkoutBuilderRoute(): ReactElement {

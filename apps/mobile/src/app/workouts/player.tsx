@@ -1,14 +1,14 @@
-import { getCurrentStep } from '@tarelka/core/workouts/player';
+import { getCurrentStep } from '@tarelka/core/health/workouts/player';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WorkoutPlayer } from '../../components/health/workouts/WorkoutPlayer';
+import { WorkoutSummary } from '../../components/health/workouts/WorkoutSummary';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryScreen } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { WorkoutPlayer } from '../../components/workouts/WorkoutPlayer';
-import { WorkoutSummary } from '../../components/workouts/WorkoutSummary';
-import { usePlayerState } from '../../stores/workouts/playerStore';
+import { usePlayerState } from '../../stores/health/workouts/playerStore';
 
 export default function WorkoutPlayerRoute(): ReactElement {
   const { t } = useTranslation('workouts');

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { useMediaUri } from '../../stores/media/mediaUriStore';
+import { useTheme } from '../../hooks/platform/common/useTheme';
+import { useMediaUri } from '../../stores/platform/media/mediaUriStore';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

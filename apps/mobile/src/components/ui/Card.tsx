@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 import { Touchable, type PressHandler } from './Touchable';

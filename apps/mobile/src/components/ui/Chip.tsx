@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing, type ColorName } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { Icon, type IconName } from './Icon';

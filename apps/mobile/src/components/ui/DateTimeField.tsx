@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../stores/clockStore';
+import { useFormatters } from '../../hooks/platform/common/useFormatters';
+import { useToday } from '../../stores/platform/common/clockStore';
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 import { ListGroup, ListRow } from './List';

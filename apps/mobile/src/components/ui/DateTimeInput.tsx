@@ -3,7 +3,7 @@ import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 import { Button } from './Button';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 import { Sheet } from './Sheet';

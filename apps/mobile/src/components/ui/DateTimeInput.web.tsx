@@ -1,8 +1,8 @@
-import { localDateSchema } from '@tarelka/core/common/dates';
+import { localDateSchema } from '@tarelka/core/platform/common/dates';
 import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 
 const OVERLAY_STYLE: CSSProperties = {

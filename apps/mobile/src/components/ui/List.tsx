@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, type ColorName } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Layout';

@@ -1,9 +1,9 @@
-import { clampNumber } from '@tarelka/core/common/numbers';
+import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { radii, type ColorName } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 
 /** Both indicators are decorative: the value must also appear as text. */
 interface ProgressProps {

@@ -1,9 +1,9 @@
+import { CodedError } from '@tarelka/core/platform/api/errors';
 import type { ReactNode } from 'react';
-import type { QueryResult } from '../../stores/createQueryStore';
+import type { QueryResult } from '../../stores/platform/sync/createQueryStore';
 import { ErrorState } from './EmptyState';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';
-import { CodedError } from '@tarelka/core/api/errors';
 
 interface QueryViewProps<Data> {
   /** The result of a query store or of React Query. */

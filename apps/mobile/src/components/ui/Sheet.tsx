@@ -16,10 +16,10 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../../constants/theme';
-import { useSheetPresentation } from '../../hooks/useModalPresentation';
-import { useTheme } from '../../hooks/useTheme';
-import { useDialogStore } from '../../stores/dialogStore';
-import { useToastStore } from '../../stores/toastStore';
+import { useSheetPresentation } from '../../hooks/platform/common/useModalPresentation';
+import { useTheme } from '../../hooks/platform/common/useTheme';
+import { useDialogStore } from '../../stores/platform/common/dialogStore';
+import { useToastStore } from '../../stores/platform/common/toastStore';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { DialogOverlay, IS_DIALOG_INSIDE_SHEET } from './DialogHost';

@@ -1,9 +1,9 @@
-import { clampNumber } from '@tarelka/core/common/numbers';
+import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/platform/common/useFormatters';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Layout';

@@ -10,7 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { radii, spacing, typography } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/platform/common/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { showErrorToast } from '../../stores/toastStore';
+import { showErrorToast } from '../../stores/platform/common/toastStore';
 
 /** When a press handler returns a promise, its rejection is shown as an error toast. */
 export type PressHandler = () => unknown;

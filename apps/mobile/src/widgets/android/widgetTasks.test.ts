@@ -2,13 +2,16 @@ import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { requestWidgetUpdate } from 'react-native-android-widget';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { openOfflineAccount } from '../../../test/openOfflineAccount';
-import { listWaterLogs } from '../../repositories/diaryRepository';
-import { patchProfile } from '../../repositories/profileRepository';
-import { deleteCredentials } from '../../services/session/accountStorage';
-import { usePreferencesStore } from '../../stores/preferencesStore';
-import { removeAccountFromDevice, restoreSession } from '../../stores/sessionActions';
-import { getSession } from '../../stores/sessionStore';
-import { logWater } from '../../stores/waterStore';
+import { patchProfile } from '../../repositories/account/profile/profileRepository';
+import { listWaterLogs } from '../../repositories/diary/entries/diaryRepository';
+import { deleteCredentials } from '../../services/platform/sessions/accountStorage';
+import { logWater } from '../../stores/diary/entries/waterStore';
+import { usePreferencesStore } from '../../stores/platform/common/preferencesStore';
+import {
+  removeAccountFromDevice,
+  restoreSession,
+} from '../../stores/platform/sessions/sessionActions';
+import { getSession } from '../../stores/platform/sessions/sessionStore';
 import { observeWidgetInputs } from '../observeWidgetInputs';
 import { handleWidgetTask, refreshAndroidWidgets } from './widgetTasks';
 import { ADD_GLASS_ACTION } from './widgetViews';

@@ -1,6 +1,6 @@
-import { getLocalDate } from '@tarelka/core/common/dates';
+import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { requestWidgetUpdate, type WidgetTaskHandlerProps } from 'react-native-android-widget';
-import type { AppServices } from '../../services/AppServices';
+import type { AppServices } from '../../services/platform/common/AppServices';
 import { readWidgetLanguage } from '../widgetContent';
 import { logGlass, readDayTotals, runWithAccountRecords } from '../widgetData';
 import { WIDGET_NAMES } from '../widgetNames';

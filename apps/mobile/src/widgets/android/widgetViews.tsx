@@ -1,5 +1,5 @@
-import type { Language } from '@tarelka/core/common/language';
-import { clampNumber } from '@tarelka/core/common/numbers';
+import type { Language } from '@tarelka/core/platform/common/language';
+import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import {
   FlexWidget,

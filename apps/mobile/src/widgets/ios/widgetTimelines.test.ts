@@ -1,7 +1,10 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import { openOfflineAccount } from '../../../test/openOfflineAccount';
-import { listWaterLogs } from '../../repositories/diaryRepository';
-import { deleteCredentials, writeCredentials } from '../../services/session/accountStorage';
+import { listWaterLogs } from '../../repositories/diary/entries/diaryRepository';
+import {
+  deleteCredentials,
+  writeCredentials,
+} from '../../services/platform/sessions/accountStorage';
 import { refreshIosWidgets } from './widgetTimelines';
 
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));

@@ -1,9 +1,9 @@
-import { addDays, getLocalDate } from '@tarelka/core/common/dates';
-import { GLASS_ML } from '@tarelka/core/diary/water';
-import { getDayStartMs } from '@tarelka/core/health/samples';
+import { GLASS_ML } from '@tarelka/core/diary/entries/water';
+import { getDayStartMs } from '@tarelka/core/health/metrics/samples';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import type { Widget } from 'expo-widgets';
 import { themes, type Colors } from '../../constants/theme';
-import type { AppServices } from '../../services/AppServices';
+import type { AppServices } from '../../services/platform/common/AppServices';
 import {
   buildCalorieContent,
   buildWaterContent,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { requestCodeEndpoint } from '@tarelka/core/account/endpoints';
+import { requestCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { expectForEveryone, PUBLIC, SIGNED_IN, type AuthorizationRow } from '../expectations';
 
 const createEmail = () => `${randomUUID()}@tarelka.test`;

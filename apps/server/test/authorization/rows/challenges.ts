@@ -1,5 +1,5 @@
-import { joinChallengeEndpoint } from '@tarelka/core/challenges/endpoints';
-import { createWeeklyChallenge } from '@tarelka/core/challenges/weeklyChallenge';
+import { joinChallengeEndpoint } from '@tarelka/core/community/challenges/endpoints';
+import { createWeeklyChallenge } from '@tarelka/core/community/challenges/weeklyChallenge';
 import { createSampleChallenge } from '@tarelka/dev-server/sampleCommunity';
 import { MODERATOR_ONLY, SIGNED_IN, type AuthorizationRow } from '../expectations';
 

@@ -1,4 +1,7 @@
-import { createCommentEndpoint, createPostEndpoint } from '@tarelka/core/community/postEndpoints';
+import {
+  createCommentEndpoint,
+  createPostEndpoint,
+} from '@tarelka/core/community/feed/postEndpoints';
 import { createSamplePost } from '@tarelka/dev-server/sampleCommunity';
 import { NOT_BLOCKED, OWNER_ONLY, SIGNED_IN, type AuthorizationRow } from '../expectations';
 

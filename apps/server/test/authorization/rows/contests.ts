@@ -1,4 +1,4 @@
-import { createWeeklyContest } from '@tarelka/core/contests/weeklyContest';
+import { createWeeklyContest } from '@tarelka/core/community/contests/weeklyContest';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createSampleContest, enterSampleRecipe } from '@tarelka/dev-server/sampleCommunity';
 import {

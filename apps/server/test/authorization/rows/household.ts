@@ -1,4 +1,7 @@
-import { createInviteEndpoint, joinHouseholdEndpoint } from '@tarelka/core/household/endpoints';
+import {
+  createInviteEndpoint,
+  joinHouseholdEndpoint,
+} from '@tarelka/core/cooking/household/endpoints';
 import { OWNER_ONLY, PUBLIC, SIGNED_IN, type AuthorizationRow } from '../expectations';
 
 async function prepareInvite({ owner }) {

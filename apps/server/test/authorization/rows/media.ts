@@ -1,4 +1,4 @@
-import { getMediaEndpoint } from '@tarelka/core/media/endpoints';
+import { getMediaEndpoint } from '@tarelka/core/platform/media/endpoints';
 import {
   createSampleGroup,
   createSamplePost,

@@ -1,5 +1,5 @@
-import { decideReportsEndpoint } from '@tarelka/core/moderation/endpoints';
-import { reportEndpoints } from '@tarelka/core/moderation/report';
+import { decideReportsEndpoint } from '@tarelka/core/community/moderation/endpoints';
+import { reportEndpoints } from '@tarelka/core/community/moderation/report';
 import { expect } from 'vitest';
 import { expectForEveryone, MODERATOR_ONLY, type AuthorizationRow } from '../expectations';
 

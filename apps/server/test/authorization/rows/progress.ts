@@ -1,4 +1,4 @@
-import { buildNutrients } from '@tarelka/core/nutrition/nutrients';
+import { buildNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { sampleRecords } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { SIGNED_IN, type AuthorizationRow } from '../expectations';
 

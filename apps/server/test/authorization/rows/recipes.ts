@@ -1,4 +1,4 @@
-import { createRecipeLinkEndpoint } from '@tarelka/core/recipes/endpoints';
+import { createRecipeLinkEndpoint } from '@tarelka/core/cooking/recipes/endpoints';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { OWNER_ONLY, PUBLIC, SIGNED_IN, type AuthorizationRow } from '../expectations';
 

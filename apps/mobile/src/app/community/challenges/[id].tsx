@@ -1,1 +1,1 @@
-export { ChallengeScreen as default } from '../../../components/challenges/ChallengeScreen';
+export { ChallengeScreen as default } from '../../../components/community/challenges/ChallengeScreen';

@@ -1,1 +1,1 @@
-export { ContestScreen as default } from '../../../components/contests/ContestScreen';
+export { ContestScreen as default } from '../../../components/community/contests/ContestScreen';

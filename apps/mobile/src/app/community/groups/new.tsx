@@ -1,1 +1,1 @@
-export { GroupForm as default } from '../../../components/groups/GroupForm';
+export { GroupForm as default } from '../../../components/community/groups/GroupForm';

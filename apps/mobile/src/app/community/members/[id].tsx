@@ -1,1 +1,1 @@
-export { MemberScreen as default } from '../../../components/community/members/MemberScreen';
+export { MemberScreen as default } from '../../../components/community/feed/members/MemberScreen';

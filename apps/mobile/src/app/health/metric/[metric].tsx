@@ -1,13 +1,13 @@
-import { HEALTH_METRICS } from '@tarelka/core/health/samples';
+import { HEALTH_METRICS } from '@tarelka/core/health/metrics/samples';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MetricDetails } from '../../../components/health/MetricDetails';
+import { MetricDetails } from '../../../components/health/metrics/MetricDetails';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryView } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
-import { useToday } from '../../../stores/clockStore';
-import { useMetricTrends } from '../../../stores/health/metricStore';
+import { useMetricTrends } from '../../../stores/health/metrics/metricStore';
+import { useToday } from '../../../stores/platform/common/clockStore';
 
 export default function MetricRoute(): ReactElement {
   const { t } = useTranslation('health');

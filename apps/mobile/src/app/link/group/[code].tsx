@@ -1,1 +1,1 @@
-export { GroupInviteScreen as default } from '../../../components/groups/JoinGroupScreen';
+export { GroupInviteScreen as default } from '../../../components/community/groups/JoinGroupScreen';

@@ -1,1 +1,1 @@
-export { SharedRecipeScreen as default } from '../../../components/recipes/SharedRecipeScreen';
+export { SharedRecipeScreen as default } from '../../../components/cooking/recipes/SharedRecipeScreen';

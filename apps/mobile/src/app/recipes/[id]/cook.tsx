@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CookScreen } from '../../../components/recipes/cook/CookScreen';
-import { RecipeRoute } from '../../../components/recipes/RecipeRoute';
+import { CookScreen } from '../../../components/cooking/recipes/cook/CookScreen';
+import { RecipeRoute } from '../../../components/cooking/recipes/RecipeRoute';
 
 export default function CookRoute(): ReactElement {
   return (

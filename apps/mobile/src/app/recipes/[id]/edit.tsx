@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NewRecipeEditor } from '../../../components/recipes/editor/NewRecipeScreen';
-import { RecipeEditor } from '../../../components/recipes/editor/RecipeEditor';
-import { RecipeRoute } from '../../../components/recipes/RecipeRoute';
-import { navigateBack } from '../../../hooks/navigation';
+import { NewRecipeEditor } from '../../../components/cooking/recipes/editor/NewRecipeScreen';
+import { RecipeEditor } from '../../../components/cooking/recipes/editor/RecipeEditor';
+import { RecipeRoute } from '../../../components/cooking/recipes/RecipeRoute';
+import { navigateBack } from '../../../hooks/platform/common/navigation';
 
 export default function EditRecipeRoute(): ReactElement {
   const { t } = useTranslation('recipes');

@@ -1,1 +1,1 @@
-export { EditPostScreen as default } from '../../../../components/community/composer/EditPostScreen';
+export { EditPostScreen as default } from '../../../../components/community/feed/composer/EditPostScreen';

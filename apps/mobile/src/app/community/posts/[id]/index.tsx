@@ -1,1 +1,1 @@
-export { PostScreen as default } from '../../../../components/community/detail/PostScreen';
+export { PostScreen as default } from '../../../../components/community/feed/detail/PostScreen';

@@ -1,1 +1,1 @@
-export { PostRecipeScreen as default } from '../../../../components/community/detail/PostRecipeScreen';
+export { PostRecipeScreen as default } from '../../../../components/community/feed/detail/PostRecipeScreen';

@@ -1,0 +1,126 @@
+import type { PlanStatus } from '@tarelka/core/account/billing/endpoints';
+import type { StoreName } from '@tarelka/core/account/billing/plans';
+import { REWARD_PRICES } from '@tarelka/core/account/billing/rewards';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePointsFormatter } from '../../../hooks/account/billing/usePointsFormatter';
+import { useRestoreAction } from '../../../hooks/account/billing/useRestoreAction';
+import { useInstantDateFormatter } from '../../../hooks/account/premium/useInstantDateFormatter';
+import { useTheme } from '../../../hooks/platform/common/useTheme';
+import { useAccount } from '../../../stores/account/auth/accountStore';
+import { getBillingService, usePlanStatus } from '../../../stores/account/billing/billingStore';
+import { useIsPremium } from '../../../stores/account/premium/paywallStore';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { IconTile } from '../../ui/Icon';
+import { Column, Row } from '../../ui/Layout';
+import { ListGroup, ListRow } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { BenefitCard } from './BenefitCard';
+import { UsageCard } from './UsageCard';
+
+const MANAGEMENT_URLS: Record<StoreName, string> = {
+  google: 'https://play.google.com/store/account/subscriptions',
+  apple: 'https://apps.apple.com/account/subscriptions',
+};
+
+function PlanCard({
+  subscription,
+}: {
+  subscription: PlanStatus['subscription'] | undefined;
+}): ReactElement {
+  const { t } = useTranslation('premium');
+  const formatDate = useInstantDateFormatter();
+  const { colors } = useTheme();
+  const premiumUntil = useAccount().data?.premiumUntil;
+  const isPremium = useIsPremium();
+  return (
+    <Card testID="current-plan" style={isPremium && { borderColor: colors.premium }}>
+      <Row gap="md">
+        <IconTile
+          name={isPremium ? 'star' : 'star-outline'}
+          size={48}
+          color={isPremium ? 'premium' : 'secondary'}
+        />
+        <Column isFlexible>
+          <AppText variant="title">{t(isPremium ? 'status.premium' : 'status.free')}</AppText>
+          <AppText variant="small" color="secondary">
+            {isPremium && premiumUntil
+              ? t('status.until', { date: formatDate(premiumUntil) })
+              : t('status.freeMessage')}
+          </AppText>
+        </Column>
+      </Row>
+      {isPremium && subscription && (
+        <AppText variant="small" color="secondary">
+          {t(subscription.isRenewing ? 'status.renewing' : 'status.ending', {
+            plan: t(`plans.${subscription.plan}`),
+            store: t(`stores.${subscription.store}`),
+            date: formatDate(subscription.expiresAt),
+          })}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export function PremiumScreen(): ReactElement {
+  const { t } = useTranslation('premium');
+  const formatPoints = usePointsFormatter();
+  const isPremium = useIsPremium();
+  const subscription = usePlanStatus().data?.subscription;
+  const restoration = useRestoreAction();
+  const deviceStore = getBillingService().store;
+  const managedStore = subscription?.store ?? deviceStore;
+  const footer = (!isPremium || subscription === null) && (
+    <Button
+      variant="premium"
+      label={t(isPremium ? 'extend' : 'upgrade')}
+      onPress={() => router.push('/paywall')}
+    />
+  );
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <PlanCard subscription={subscription} />
+      <Section title={t(isPremium ? 'usage.premiumTitle' : 'usage.title')}>
+        {isPremium ? <BenefitCard /> : <UsageCard />}
+      </Section>
+      <ListGroup>
+        <ListRow
+          icon="gift-outline"
+          iconColor="premium"
+          title={t('links.gifts')}
+          subtitle={t('links.giftsMessage')}
+          onPress={() => router.push('/gifts')}
+        />
+        <ListRow
+          icon="trophy-outline"
+          iconColor="premium"
+          title={t('links.rewards')}
+          subtitle={t('links.rewardsMessage', { points: formatPoints(REWARD_PRICES.premiumMonth) })}
+          onPress={() => router.push('/rewards')}
+        />
+        {managedStore && (
+          <ListRow
+            icon="card-outline"
+            title={t('links.manage')}
+            subtitle={t(`stores.${managedStore}`)}
+            onPress={() => openURL(MANAGEMENT_URLS[managedStore])}
+          />
+        )}
+        {deviceStore && (
+          <ListRow
+            icon="refresh-outline"
+            title={t('restore.title')}
+            subtitle={t(restoration.isPending ? 'restore.running' : 'restore.message')}
+            trailing={null}
+            onPress={restoration.run}
+          />
+        )}
+      </ListGroup>
+    </Screen>
+  );
+}

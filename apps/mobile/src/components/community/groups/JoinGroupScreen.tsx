@@ -1,0 +1,54 @@
+import type { Group } from '@tarelka/core/community/groups/group';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../hooks/platform/common/useAction';
+import { joinGroup, useInvitedGroup } from '../../../stores/community/groups/groupStore';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { ContentScreen } from '../feed/shared/ContentScreen';
+import { GroupHeading } from './GroupHeading';
+
+export function JoinGroupScreen({
+  group,
+  inviteCode,
+}: {
+  group: Group;
+  inviteCode?: string;
+}): ReactElement {
+  const { t } = useTranslation('groups');
+  const joining = useAction(async () => {
+    if (!group.role) await joinGroup(group.id, inviteCode);
+    if (inviteCode) router.replace(`/community/groups/${group.id}`);
+  });
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          label={t(group.role ? 'join.openChat' : 'join.action')}
+          isBusy={joining.isPending}
+          onPress={joining.run}
+        />
+      }
+    >
+      <GroupHeading group={group} />
+      <Notice message={t(group.role ? 'join.alreadyMember' : 'join.privacy')} />
+    </Screen>
+  );
+}
+
+export function GroupInviteScreen(): ReactElement {
+  const { t } = useTranslation('groups');
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return (
+    <ContentScreen
+      title={t('title')}
+      query={useInvitedGroup(code)}
+      unavailableMessage={t('join.invalidLink')}
+    >
+      {(group) => <JoinGroupScreen group={group} inviteCode={code} />}
+    </ContentScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { MAX_TERM_LENGTH, type PreferenceKind } from '@tarelka/core/cooking/household/foodTerms';
+import { interpretTerm } from '@tarelka/core/cooking/household/interpretTerm';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { addTerms, removeTerm } from '../../../stores/cooking/household/householdActions';
+import { useCatalog } from '../../../stores/food/catalog/catalogStore';
+import { showToast } from '../../../stores/platform/common/toastStore';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { Column, Row } from '../../ui/Layout';
+
+const MAX_NAMED_FOOD_COUNT = 3;
+
+/** A typed term and what it was understood as. */
+export function TypedTermRow({ kind, text }: { kind: PreferenceKind; text: string }): ReactElement {
+  const { t } = useTranslation('household');
+  const { language } = useFormatters();
+  const catalog = useCatalog();
+  const meaning = useMemo(
+    () => catalog && interpretTerm({ text }, catalog, kind),
+    [text, catalog, kind],
+  );
+  const names = meaning && [
+    ...meaning.groups.map((group) => t('terms.group', { name: t(`presets.${group}`) })),
+    ...meaning.foods.map((food) => food.name[language]),
+  ];
+  const isUnknown = names?.length === 0;
+  const suggestion = useMemo(
+    () =>
+      isUnknown && kind === 'avoid'
+        ? catalog?.searchFoods(text, { language, limit: 1 })[0]
+        : undefined,
+    [isUnknown, kind, catalog, text, language],
+  )?.name[language].replace(/,.*/, '');
+
+  function describeNames(allNames: readonly string[]): string {
+    if (allNames.length === 0) return t(`${kind}.unknown`);
+    const count = allNames.length - MAX_NAMED_FOOD_COUNT;
+    const list = allNames.slice(0, MAX_NAMED_FOOD_COUNT).join(' · ');
+    return count > 0 ? t('terms.meaningWithMore', { list, count }) : t('terms.meaning', { list });
+  }
+
+  async function removeWithUndo(): Promise<void> {
+    await removeTerm(kind, { text });
+    showToast({ message: t('terms.removed', { text }), onUndo: () => addTerms(kind, [{ text }]) });
+  }
+
+  async function replaceText(name: string): Promise<void> {
+    await addTerms(kind, [{ text: name.slice(0, MAX_TERM_LENGTH) }]);
+    await removeTerm(kind, { text });
+  }
+
+  return (
+    <Row testID="typed-term">
+      <Column gap="xs" align="flex-start" isFlexible>
+        <AppText variant="label">{text}</AppText>
+        <AppText variant="small" color={isUnknown && kind === 'avoid' ? 'warning' : 'secondary'}>
+          {names && describeNames(names)}
+        </AppText>
+        {suggestion && suggestion.toLowerCase() !== text.toLowerCase() ? (
+          <Chip
+            label={t('terms.suggestion', { name: suggestion })}
+            onPress={() => replaceText(suggestion)}
+          />
+        ) : null}
+      </Column>
+      <IconButton
+        icon="close"
+        color="secondary"
+        label={t('terms.remove', { text })}
+        onPress={removeWithUndo}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import type { PlanInputs } from '@tarelka/core/cooking/planning/planContext';
+import type { PlannedDay } from '@tarelka/core/cooking/planning/plannedMeals';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useToday } from '../../../stores/platform/common/clockStore';
+import { AppText } from '../../ui/AppText';
+import { Column, Row } from '../../ui/Layout';
+import { ListGroup } from '../../ui/List';
+import { ProgressBar } from '../../ui/Progress';
+
+interface DayCardProps {
+  day: PlannedDay;
+  targets: PlanInputs['targets'];
+  /** The rows of the day's slots. */
+  children: ReactNode;
+}
+
+export function DayCard({ day: { date, totals }, targets, children }: DayCardProps): ReactElement {
+  const { t } = useTranslation(['planning', 'common']);
+  const { formatNumber, formatKcal, formatGrams } = useFormatters();
+  const { formatWeekday, formatShortDate } = usePlanFormatters();
+  const isToday = date === useToday();
+  return (
+    <ListGroup testID={`plan-day-${date}`}>
+      <Column gap="sm" style={styles.header}>
+        <Row justify="space-between" isWrapping>
+          <AppText role="heading" variant="title">
+            {formatWeekday(date)}
+          </AppText>
+          <AppText variant="smallStrong" color={isToday ? 'accent' : 'secondary'}>
+            {isToday ? t('common:dates.today') : formatShortDate(date)}
+          </AppText>
+        </Row>
+        <ProgressBar value={totals.kcal} max={targets.kcal} thickness={4} />
+        <Row gap="xs" justify="space-between" isWrapping>
+          <AppText variant="small" color="secondary" isNumeric>
+            {t('dayKcal', { value: formatNumber(totals.kcal), target: formatKcal(targets.kcal) })}
+          </AppText>
+          <AppText variant="small" color="secondary" isNumeric>
+            {t('dayProtein', {
+              value: formatNumber(totals.protein ?? 0),
+              target: formatGrams(targets.proteinG),
+            })}
+          </AppText>
+        </Row>
+      </Column>
+      {children}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({ header: { padding: spacing.md } });

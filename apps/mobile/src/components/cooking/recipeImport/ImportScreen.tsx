@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecipeImport } from '../../../hooks/cooking/recipeImport/useRecipeImport';
+import { RecipeEditor } from '../recipes/editor/RecipeEditor';
+import { DraftNotice } from './DraftNotice';
+import { DraftSource } from './DraftSource';
+import { ImportForm } from './ImportForm';
+
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation('recipeImport');
+  const recipeImport = useRecipeImport();
+  const { state } = recipeImport;
+  if (state.status !== 'completed') return <ImportForm recipeImport={recipeImport} />;
+  return (
+    <RecipeEditor
+      title={t('draft.title')}
+      draft={state.result.recipe}
+      notice={<DraftNotice result={state.result} />}
+      source={<DraftSource result={state.result} />}
+      onSaved={(id) => router.replace(`/recipes/${id}`)}
+    />
+  );
+}

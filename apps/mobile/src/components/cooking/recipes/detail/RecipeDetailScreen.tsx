@@ -1,0 +1,114 @@
+import { RECIPE_SERVINGS_RANGE, type Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useAvoidedIngredient } from '../../../../hooks/cooking/planning/useAvoidedIngredient';
+import { useServingsParameter } from '../../../../hooks/cooking/recipes/useServingsParameter';
+import { Button, IconButton } from '../../../ui/Button';
+import { Section } from '../../../ui/Card';
+import { Tag } from '../../../ui/Chip';
+import { Row } from '../../../ui/Layout';
+import { ListGroup, ListRow } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { Stepper } from '../../../ui/Stepper';
+import { RecipeVideo } from '../../recipeImport/RecipeVideo';
+import { RecipeNutritionCard } from '../RecipeNutritionCard';
+import { IngredientLines, RecipeHeading, StepList } from '../RecipeText';
+import { LogRecipeSheet } from './LogRecipeSheet';
+import { RecipeGallery } from './RecipeGallery';
+import { RecipeMenu } from './RecipeMenu';
+import { RecipeShortcuts } from './RecipeShortcuts';
+import { ShareSheet } from './ShareSheet';
+
+const SHEETS = { log: LogRecipeSheet, share: ShareSheet, menu: RecipeMenu };
+
+export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement {
+  const { t } = useTranslation(['recipes', 'planning']);
+  const avoidedIngredient = useAvoidedIngredient()?.(recipe);
+  const [servings = recipe.servings, setServings] = useState(useServingsParameter());
+  const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
+  const OpenSheet = sheetName && SHEETS[sheetName];
+  const { id, sourceUrl, videoMediaId } = recipe;
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <>
+          <IconButton
+            icon="share-outline"
+            label={t('detail.share')}
+            onPress={() => setSheetName('share')}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('detail.more')}
+            onPress={() => setSheetName('menu')}
+          />
+        </>
+      }
+      footer={
+        <Row>
+          {recipe.steps.length > 0 && (
+            <Button
+              variant="secondary"
+              icon="flame-outline"
+              label={t('detail.cook')}
+              isFlexible
+              onPress={() => router.push(`/recipes/${id}/cook?servings=${servings}`)}
+            />
+          )}
+          <Button
+            icon="add"
+            label={t('detail.log')}
+            isFlexible
+            onPress={() => setSheetName('log')}
+          />
+        </Row>
+      }
+    >
+      <RecipeGallery recipe={recipe} />
+      <RecipeHeading recipe={recipe}>
+        {recipe.collection === 'family' && (
+          <Tag icon="people-outline" color="accent" label={t('detail.familyRecipe')} />
+        )}
+      </RecipeHeading>
+      {avoidedIngredient !== undefined && (
+        <Notice
+          tone="warning"
+          message={t('planning:pick.avoided', { ingredient: avoidedIngredient })}
+        />
+      )}
+      <RecipeShortcuts recipeId={id} servings={servings} />
+      <RecipeNutritionCard
+        recipe={recipe}
+        onMatchIngredients={() => router.push(`/recipes/${id}/edit`)}
+      />
+      {recipe.ingredients.length > 0 && (
+        <Section title={t('ingredients')}>
+          <Stepper
+            label={t('servings')}
+            value={servings}
+            {...RECIPE_SERVINGS_RANGE}
+            onChange={setServings}
+          />
+          <IngredientLines recipe={recipe} servings={servings} />
+        </Section>
+      )}
+      <StepList recipe={recipe} />
+      {videoMediaId !== null && <RecipeVideo mediaId={videoMediaId} />}
+      {sourceUrl !== null && (
+        <ListGroup>
+          <ListRow
+            icon="globe-outline"
+            title={t('detail.source')}
+            subtitle={sourceUrl.split('/')[2]}
+            onPress={() => Linking.openURL(sourceUrl)}
+          />
+        </ListGroup>
+      )}
+      {OpenSheet && <OpenSheet recipe={recipe} onClose={() => setSheetName(null)} />}
+    </Screen>
+  );
+}

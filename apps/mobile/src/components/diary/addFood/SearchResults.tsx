@@ -1,0 +1,71 @@
+import { createServingsDraft } from '@tarelka/core/cooking/recipes/recipeEntry';
+import { createNameFilter } from '@tarelka/core/diary/addFood/userFoods';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
+import { useProductSearch } from '../../../hooks/food/products/useProductSearch';
+import { useSavedRecipes } from '../../../stores/cooking/recipes/recipeStore';
+import { AppText } from '../../ui/AppText';
+import { EmptyState } from '../../ui/EmptyState';
+import { Skeleton } from '../../ui/Skeleton';
+import { FoodList, type LogDraft } from './FoodList';
+import { createFoodOptions } from './foodOptions';
+
+const RESULT_COUNT = 30;
+
+interface SearchResultsProps {
+  query: string;
+  lookup: FoodLookup;
+  /** The query already gave a meal, so finding no single food needs no message. */
+  hasTypedMeal: boolean;
+  onLog: LogDraft;
+}
+
+export function SearchResults({
+  query,
+  lookup,
+  hasTypedMeal,
+  onLog,
+}: SearchResultsProps): ReactElement {
+  const { t } = useTranslation('addFood');
+  const foods = useMemo(() => lookup.searchFoods(query, RESULT_COUNT), [query, lookup]);
+  const savedRecipes = useSavedRecipes().data;
+  const filterRecipes = useMemo(() => createNameFilter(savedRecipes ?? []), [savedRecipes]);
+  const recipeOptions = filterRecipes(query)
+    .slice(0, RESULT_COUNT)
+    .map((recipe) => ({ food: null, draft: createServingsDraft(recipe, 1) }));
+  const { products, attribution, isLoading, error } = useProductSearch(query);
+  const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
+  const isEmpty = !hasTypedMeal && recipeOptions.length + foods.length + products.length === 0;
+  const productNote = error ? t('productsUnavailable') : attribution;
+  return (
+    <>
+      <FoodList title={t('myRecipes')} options={recipeOptions} initialRowCount={2} onLog={onLog} />
+      <FoodList
+        title={t('results')}
+        options={createFoodOptions(foods, lookup)}
+        initialRowCount={8}
+        onLog={onLog}
+      />
+      <FoodList
+        title={t('products')}
+        options={createFoodOptions(newProducts, lookup)}
+        initialRowCount={8}
+        onLog={onLog}
+      />
+      {productNote && (
+        <AppText variant="caption" color="tertiary">
+          {productNote}
+        </AppText>
+      )}
+      {isEmpty && isLoading && <Skeleton heights={[64, 64]} />}
+      {isEmpty && !isLoading && (
+        <EmptyState
+          icon="search-outline"
+          title={t('noResults.title')}
+          message={t('noResults.message')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { MEALS } from '@tarelka/core/diary/entries/meals';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useToday } from '../../../stores/platform/common/clockStore';
+import { usePullProgress } from '../../../stores/platform/sync/syncStore';
+import { IconButton } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { DateStepper } from './DateStepper';
+import { DayTotalsCard } from './DayTotalsCard';
+import { DiaryMenu } from './DiaryMenu';
+import { MealSection } from './MealSection';
+import { WaterCard } from './WaterCard';
+
+export function DiaryScreen({ initialDate }: { initialDate: LocalDate | null }): ReactElement {
+  const { t } = useTranslation(['diary', 'common']);
+  const { formatDay } = useFormatters();
+  const today = useToday();
+  // Null follows today across midnight.
+  const [selectedDate, setSelectedDate] = useState(initialDate);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const date = selectedDate ?? today;
+  const query = useDayProgress(date);
+  const isHistoryLoading = usePullProgress().data?.isHistoryComplete === false;
+
+  return (
+    <Screen
+      title={t('common:tabs.diary')}
+      actions={
+        <>
+          {date !== today && (
+            <IconButton
+              icon="today-outline"
+              label={t('goToToday')}
+              onPress={() => setSelectedDate(null)}
+            />
+          )}
+          <IconButton
+            icon="pie-chart-outline"
+            label={t('dailyReview')}
+            onPress={() => router.push({ pathname: '/review', params: { date } })}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('dayMenu')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </>
+      }
+      toolbar={
+        <DateStepper
+          date={date}
+          onChange={(newDate) => setSelectedDate(newDate === today ? null : newDate)}
+        />
+      }
+    >
+      {isHistoryLoading && date < today && <Notice message={t('historyLoading')} />}
+      <QueryView query={query} skeletonHeights={[170, 68, 68, 68, 68]}>
+        {({ entries, totals, targets }) => (
+          <>
+            <DayTotalsCard totals={totals} targets={targets} />
+            {MEALS.map((meal) => (
+              <MealSection
+                key={meal}
+                section={{ date, meal }}
+                entries={entries.filter((entry) => entry.meal === meal)}
+                dailyTargetKcal={targets.kcal}
+              />
+            ))}
+            <WaterCard date={date} />
+            {isMenuOpen && (
+              <DiaryMenu
+                title={formatDay(date, today)}
+                date={date}
+                entries={entries}
+                onClose={() => setIsMenuOpen(false)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { DiaryEntry, DiarySection } from '@tarelka/core/diary/entries/entry';
+import { MEAL_SHARES } from '@tarelka/core/diary/entries/meals';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { PlannedMealRow } from '../../cooking/planning/PlannedMealRow';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/Layout';
+import { PendingBarcodeRows } from '../scanning/PendingBarcodeRows';
+import { DiaryMenu } from './DiaryMenu';
+import { EntryRow } from './EntryRow';
+
+interface MealSectionProps {
+  section: DiarySection;
+  entries: readonly DiaryEntry[];
+  dailyTargetKcal: number;
+}
+
+export function MealSection({ section, entries, dailyTargetKcal }: MealSectionProps): ReactElement {
+  const { t } = useTranslation(['diary', 'common']);
+  const { formatNumber, formatKcal } = useFormatters();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const mealName = t(`common:meals.${section.meal}`);
+  return (
+    <Card testID={`meal-${section.meal}`} style={styles.card}>
+      <Row gap="xs" style={styles.header}>
+        <Column isFlexible>
+          <AppText role="heading" variant="title">
+            {mealName}
+          </AppText>
+          <AppText variant="small" color="secondary" isNumeric>
+            {t('ofTarget', {
+              value: formatNumber(sumBy(entries, ({ content }) => content.nutrients.kcal)),
+              target: formatKcal(dailyTargetKcal * MEAL_SHARES[section.meal]),
+            })}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="secondary"
+          label={t('mealMenu', { meal: mealName })}
+          onPress={() => setIsMenuOpen(true)}
+        />
+        <IconButton
+          variant="secondary"
+          icon="add"
+          color="accent"
+          label={t(`addTo.${section.meal}`)}
+          onPress={() => router.push({ pathname: '/add-food', params: section })}
+        />
+      </Row>
+      {entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+      <PendingBarcodeRows section={section} />
+      <PlannedMealRow section={section} />
+      {isMenuOpen && (
+        <DiaryMenu
+          {...section}
+          title={mealName}
+          entries={entries}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  header: { padding: spacing.md, paddingLeft: spacing.lg },
+});

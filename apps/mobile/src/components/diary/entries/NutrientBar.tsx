@@ -1,0 +1,51 @@
+import { TARGET_KEY_BY_NUTRIENT, type Targets } from '@tarelka/core/diary/targets/targets';
+import type { NutrientKey, Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { AppText } from '../../ui/AppText';
+import { Column, Row } from '../../ui/Layout';
+import { ProgressBar } from '../../ui/Progress';
+
+interface NutrientBarProps {
+  nutrient: NutrientKey;
+  totals: Nutrients;
+  targets: Targets;
+  /** Puts the figures under the name. */
+  isCompact?: boolean;
+  /** Shares the width of a row. */
+  isFlexible?: boolean;
+}
+
+export function NutrientBar({
+  nutrient,
+  totals,
+  targets,
+  isCompact,
+  isFlexible,
+}: NutrientBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatGrams, formatKcal } = useFormatters();
+  const value = totals[nutrient];
+  const target = targets[TARGET_KEY_BY_NUTRIENT[nutrient]];
+  const Caption = isCompact ? Column : Row;
+  const valueText = value === null ? formatGrams(null) : formatNumber(value);
+  return (
+    <Column accessible testID={`${nutrient}-total`} gap="xs" isFlexible={isFlexible}>
+      <Caption justify="space-between">
+        <AppText variant={isCompact ? 'smallStrong' : 'label'}>
+          {t(`nutrients.${nutrient}`)}
+        </AppText>
+        <AppText variant={isCompact ? 'caption' : 'small'} color="secondary" isNumeric>
+          {`${valueText} / ${nutrient === 'kcal' ? formatKcal(target) : formatGrams(target)}`}
+        </AppText>
+      </Caption>
+      <ProgressBar
+        value={value ?? 0}
+        max={target}
+        color={nutrient === 'kcal' ? 'accent' : nutrient}
+        thickness={isCompact ? 4 : 8}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
+import { useVolumeUnit } from '../../../hooks/diary/entries/useVolumeUnit';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { Section } from '../../ui/Card';
+import { ListGroup } from '../../ui/List';
+import { MeterRow } from '../progress/MeterRow';
+import { NutrientSourcesRow } from './NutrientSourcesRow';
+
+interface SourceSectionProps {
+  selection: DayProgress;
+  /** Undefined omits the water row. */
+  waterMl: number | undefined;
+}
+
+/** Memoized, so that with a deferred `selection` it renders after the plate. */
+export const SourceSection = memo(function SourceSection({
+  selection,
+  waterMl,
+}: SourceSectionProps): ReactElement {
+  const { t } = useTranslation(['review', 'common']);
+  const { formatNumber } = useFormatters();
+  const { mlPerUnit, formatVolume } = useVolumeUnit();
+  return (
+    <Section title={t('sources.title')}>
+      <ListGroup>
+        {NUTRIENT_KEYS.map((nutrient) => (
+          <NutrientSourcesRow key={nutrient} nutrient={nutrient} selection={selection} />
+        ))}
+        {waterMl !== undefined && (
+          <MeterRow
+            title={t('common:nutrients.water')}
+            valueText={`${formatNumber(waterMl / mlPerUnit)} / ${formatVolume(selection.targets.waterMl)}`}
+            value={waterMl}
+            max={selection.targets.waterMl}
+            color="water"
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+});

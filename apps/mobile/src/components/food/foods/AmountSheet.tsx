@@ -1,0 +1,53 @@
+import { getAmountGrams, type Amount } from '@tarelka/core/food/foods/amount';
+import type { Food } from '@tarelka/core/food/foods/food';
+import { computeNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import type { ReactElement, ReactNode } from 'react';
+import { useAmountInput } from '../../../hooks/food/foods/useAmountInput';
+import type { NumberRule } from '../../../hooks/platform/common/formSchemas';
+import { useAction } from '../../../hooks/platform/common/useAction';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Layout';
+import { Sheet } from '../../ui/Sheet';
+import { AmountFields } from './AmountFields';
+import { NutrientSummary } from './NutrientSummary';
+
+interface AmountSheetProps {
+  title: string;
+  /** Supplies household portions. */
+  food: Food | null | undefined;
+  per100g: Nutrients;
+  initialAmount: Amount;
+  rangeGrams?: NumberRule;
+  confirmLabel: string;
+  onConfirm: (amount: Amount) => unknown;
+  onClose: () => void;
+  /** Icon buttons beside the main one. */
+  children?: ReactNode;
+}
+
+/** Asks for an amount, shows its nutrients, and closes once `onConfirm` succeeds. */
+export function AmountSheet(props: AmountSheetProps): ReactElement {
+  const input = useAmountInput(props.initialAmount, props.rangeGrams);
+  const confirm = useAction(async () => {
+    if (!input.amount) return;
+    await props.onConfirm(input.amount);
+    props.onClose();
+  });
+  return (
+    <Sheet title={props.title} onClose={props.onClose}>
+      <AmountFields input={input} food={props.food} onSubmit={confirm.run} />
+      <NutrientSummary
+        nutrients={input.amount && computeNutrients(props.per100g, getAmountGrams(input.amount))}
+      />
+      <Row>
+        {props.children}
+        <Button
+          label={props.confirmLabel}
+          isFlexible
+          isBusy={confirm.isPending}
+          onPress={confirm.run}
+        />
+      </Row>
+    </Sheet>
+  );
+}

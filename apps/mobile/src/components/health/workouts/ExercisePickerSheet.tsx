@@ -1,0 +1,62 @@
+import { normalizeText } from '@tarelka/core/platform/common/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  createExerciseFormValues,
+  type ExerciseFormValues,
+} from '../../../hooks/health/workouts/workoutForm';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
+import { ListGroup, ListRow } from '../../ui/List';
+import { Sheet } from '../../ui/Sheet';
+import { SearchField } from '../../ui/TextField';
+import { ExerciseThumbnail } from './ExerciseIllustration';
+
+interface ExercisePickerSheetProps {
+  onSelect: (exercise: ExerciseFormValues) => void;
+  onClose: () => void;
+}
+
+/** Makes "push up", "push-up" and "pushup" equal. */
+function createSearchKey(text: string): string {
+  return normalizeText(text).replace(/[\s’'-]/g, '');
+}
+
+export function ExercisePickerSheet({ onSelect, onClose }: ExercisePickerSheetProps): ReactElement {
+  const { t } = useTranslation('workouts');
+  const { language } = useFormatters();
+  const [query, setQuery] = useState('');
+  const typedName = query.trim();
+  const queryKey = createSearchKey(query).replace(/(?<=..)s$/, '');
+  const matches = [...(useWorkoutBundle().data?.exercisesById ?? [])].filter(([, { name }]) =>
+    Object.values(name).some((text) => createSearchKey(text).includes(queryKey)),
+  );
+  const ownExerciseRow = (
+    <ListRow
+      leading={<ExerciseThumbnail exerciseId={null} />}
+      title={typedName ? t('builder.addNamed', { name: typedName }) : t('builder.ownExercise')}
+      trailing={null}
+      onPress={() => onSelect(createExerciseFormValues(null, typedName))}
+    />
+  );
+  return (
+    <Sheet title={t('builder.addExercise')} onClose={onClose}>
+      <SearchField label={t('builder.search')} value={query} onChangeText={setQuery} />
+      <ListGroup>
+        {typedName === '' && ownExerciseRow}
+        {matches.map(([id, { name, poses }]) => (
+          <ListRow
+            key={id}
+            leading={<ExerciseThumbnail exerciseId={id} />}
+            title={name[language]}
+            trailing={null}
+            onPress={() =>
+              onSelect(createExerciseFormValues(id, name[language], poses.length === 1))
+            }
+          />
+        ))}
+        {typedName !== '' && ownExerciseRow}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,9 +1,0 @@
-import type { EarningReason } from '@tarelka/core/points/rules';
-import type { IconName } from '../ui/Icon';
-
-export const ICON_BY_REASON: Record<EarningReason, IconName> = {
-  meal: 'restaurant-outline',
-  dayLogged: 'checkmark-done-outline',
-  recipe: 'book-outline',
-  challenge: 'flag-outline',
-};

@@ -1,8 +1,0 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useSyncStatus } from '../../hooks/settings/useSyncStatus';
-import { IconButton } from '../ui/Button';
-
-export function SyncStatusButton(): ReactElement {
-  return <IconButton {...useSyncStatus()} onPress={() => router.push('/settings/sync')} />;
-}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
+import { showToast } from '../../../stores/platform/common/toastStore';
+import { signOut, signOutOtherDevices } from '../../../stores/platform/sessions/sessionActions';
+import { countUnsyncedItems } from '../../../stores/platform/sync/syncStore';
+import { ListGroup, ListRow } from '../../ui/List';
+
+export function SignOutRows(): ReactElement {
+  const { t } = useTranslation('settings');
+
+  async function confirmSignOut(): Promise<void> {
+    const count = await countUnsyncedItems();
+    const isConfirmed = await requestConfirmation({
+      title: t('signOut.question'),
+      message: count > 0 ? t('signOut.unsynced', { count }) : t('signOut.synced'),
+      confirmLabel: t(count > 0 ? 'signOut.anyway' : 'signOut.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  async function confirmSignOutOthers(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('signOut.others'),
+      message: t('signOut.othersMessage'),
+      confirmLabel: t('signOut.action'),
+    });
+    if (!isConfirmed) return;
+    await signOutOtherDevices();
+    showToast({ message: t('signOut.othersDone') });
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="phone-portrait-outline"
+        title={t('signOut.others')}
+        trailing={null}
+        onPress={confirmSignOutOthers}
+      />
+      <ListRow
+        icon="log-out-outline"
+        title={t('signOut.action')}
+        isDestructive
+        trailing={null}
+        onPress={confirmSignOut}
+      />
+    </ListGroup>
+  );
+}

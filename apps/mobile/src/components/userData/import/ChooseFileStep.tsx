@@ -1,0 +1,53 @@
+import { SOURCE_NAMES, type SourceApp } from '@tarelka/core/userData/import/importTypes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { translateError } from '../../../i18n/translateError';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { ListGroup, ListRow } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { ScreenBody } from '../../ui/Screen';
+
+const SOURCE_GROUPS = [
+  { name: 'diary', sources: ['myfitnesspal', 'cronometer', 'loseit', 'macrofactor'] },
+  { name: 'recipes', sources: ['paprika', 'mealie'] },
+  { name: 'everything', sources: ['tarelka'] },
+] as const satisfies { name: string; sources: SourceApp[] }[];
+
+interface ChooseFileStepProps {
+  /** Why the previous file was refused. */
+  error: unknown;
+  onChoose: () => Promise<void>;
+}
+
+export function ChooseFileStep({ error, onChoose }: ChooseFileStepProps): ReactElement {
+  const { t } = useTranslation('userData');
+  return (
+    <ScreenBody
+      footer={
+        <>
+          {error !== undefined && <Notice tone="error" message={translateError(error)} />}
+          <Button icon="document-outline" label={t('choose.action')} onPress={onChoose} />
+        </>
+      }
+    >
+      <AppText color="secondary">{t('choose.introduction')}</AppText>
+      {SOURCE_GROUPS.map(({ name, sources }) => (
+        <Section key={name} title={t(`choose.groups.${name}`)}>
+          <ListGroup>
+            {sources.map((source) => (
+              <ListRow
+                key={source}
+                title={SOURCE_NAMES[source]}
+                subtitle={t(`choose.sources.${source}`)}
+                trailing={null}
+                onPress={onChoose}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+    </ScreenBody>
+  );
+}

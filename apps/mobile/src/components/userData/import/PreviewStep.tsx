@@ -1,0 +1,96 @@
+import { FREE_LIMITS } from '@tarelka/core/account/premium/limits';
+import type { ImportPlan } from '@tarelka/core/userData/import/importPlan';
+import { SOURCE_NAMES } from '@tarelka/core/userData/import/importTypes';
+import { RECIPE_WARNINGS } from '@tarelka/core/userData/import/records/importRecord';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Layout';
+import { Notice } from '../../ui/Notice';
+import { ScreenBody } from '../../ui/Screen';
+import { RecordCounts } from './RecordCounts';
+import { RecordSamples } from './RecordSamples';
+import { SkippedItems } from './SkippedItems';
+
+const MAX_NAMED_RECIPE_COUNT = 3;
+
+interface PreviewStepProps {
+  plan: ImportPlan;
+  onImport: () => Promise<void>;
+  onLiftLimit: () => Promise<void>;
+  onRestart: () => void;
+}
+
+function PlanNotices({
+  plan,
+  onLiftLimit,
+}: Pick<PreviewStepProps, 'plan' | 'onLiftLimit'>): ReactElement {
+  const { t } = useTranslation('userData');
+  const overLimitCount = plan.skippedItems.filter(({ reason }) => reason === 'recipeLimit').length;
+  const sharedDayCount = plan.days.filter(({ hasOtherEntries }) => hasOtherEntries).length;
+  return (
+    <>
+      {overLimitCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('preview.recipeLimit', {
+            count: overLimitCount,
+            limit: FREE_LIMITS.savedRecipes,
+          })}
+        >
+          <Button variant="premium" label={t('preview.liftLimit')} onPress={onLiftLimit} />
+        </Notice>
+      )}
+      {sharedDayCount > 0 && (
+        <Notice message={t('preview.sharedDays', { count: sharedDayCount })} />
+      )}
+      {RECIPE_WARNINGS.map((warning) => {
+        const titles = plan.records
+          .filter(({ warnings }) => warnings?.includes(warning))
+          .map(({ origin }) => origin.text);
+        if (titles.length === 0) return null;
+        const names = titles.slice(0, MAX_NAMED_RECIPE_COUNT).join(', ');
+        const otherCount = titles.length - MAX_NAMED_RECIPE_COUNT;
+        const recipes = otherCount > 0 ? t('preview.namesAndOthers', { names, otherCount }) : names;
+        return <Notice key={warning} message={t(`preview.warnings.${warning}`, { recipes })} />;
+      })}
+    </>
+  );
+}
+
+export function PreviewStep({
+  plan,
+  onImport,
+  onLiftLimit,
+  onRestart,
+}: PreviewStepProps): ReactElement {
+  const { t } = useTranslation('userData');
+  const isEmpty = plan.records.length === 0;
+  return (
+    <ScreenBody
+      footer={
+        isEmpty ? (
+          <Button variant="secondary" label={t('preview.chooseAnother')} onPress={onRestart} />
+        ) : (
+          <Button label={t('preview.action')} onPress={onImport} />
+        )
+      }
+    >
+      <Column gap="xs">
+        <AppText role="heading" variant="heading">
+          {isEmpty
+            ? t('preview.emptyTitle')
+            : t('preview.title', { source: SOURCE_NAMES[plan.source] })}
+        </AppText>
+        <AppText color="secondary">
+          {t(isEmpty ? 'preview.emptyMessage' : 'preview.message')}
+        </AppText>
+      </Column>
+      <RecordCounts plan={plan} />
+      <PlanNotices plan={plan} onLiftLimit={onLiftLimit} />
+      <SkippedItems items={plan.skippedItems} />
+      <RecordSamples plan={plan} />
+    </ScreenBody>
+  );
+}

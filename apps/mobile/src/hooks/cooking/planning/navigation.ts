@@ -1,0 +1,13 @@
+import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { router } from 'expo-router';
+
+/** Opens the recipe scaled to the servings that are cooked. */
+export function openPlannedRecipe({ recipe, servings, cookedServings }: PlannedMeal): void {
+  router.push(`/recipes/${recipe.id}?servings=${cookedServings || servings}`);
+}
+
+/** Closes the screens above the tabs and shows a view of the Plan tab. */
+export function returnToPlan(params: { view: 'week' | 'list'; week?: LocalDate }): void {
+  router.dismissTo({ pathname: '/plan', params });
+}

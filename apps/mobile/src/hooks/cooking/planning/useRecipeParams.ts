@@ -1,0 +1,19 @@
+import { recipeContentSchema, type Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { useLocalSearchParams } from 'expo-router';
+import { useRecipe } from '../../../stores/cooking/recipes/recipeStore';
+import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+
+/** Reads `?recipeId&servings`; an invalid `servings` is undefined. */
+export function useRecipeParams(): {
+  query: QueryResult<Recipe | null>;
+  servings: number | undefined;
+} {
+  const { recipeId = '', servings } = useLocalSearchParams<{
+    recipeId?: string;
+    servings?: string;
+  }>();
+  return {
+    query: useRecipe(recipeId),
+    servings: recipeContentSchema.shape.servings.safeParse(Number(servings)).data,
+  };
+}

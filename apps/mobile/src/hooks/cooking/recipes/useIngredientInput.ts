@@ -1,0 +1,85 @@
+import {
+  assignIngredientFood,
+  reviseIngredientLine,
+} from '@tarelka/core/cooking/recipes/ingredientLines';
+import {
+  ingredientLineSchema,
+  RECIPE_GRAMS_RANGE,
+  type RecipeIngredient,
+} from '@tarelka/core/cooking/recipes/recipe';
+import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import type { Food } from '@tarelka/core/food/foods/food';
+import { nameSchema } from '@tarelka/core/platform/common/language';
+import { useRef, useState } from 'react';
+import {
+  createOptionalNumberFieldSchema,
+  createTextFieldSchema,
+} from '../../platform/common/formSchemas';
+import { useFormatters } from '../../platform/common/useFormatters';
+
+const lineFieldSchema = createTextFieldSchema(ingredientLineSchema);
+const gramsFieldSchema = createOptionalNumberFieldSchema(RECIPE_GRAMS_RANGE);
+
+interface TextInputState {
+  value: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+}
+
+interface IngredientInput extends Record<'line' | 'grams' | 'section', TextInputState> {
+  selectFood: (food: Food) => void;
+}
+
+/** The fields of one ingredient. Each valid edit goes to `onChange` at once, so closing loses none. */
+export function useIngredientInput(
+  ingredient: RecipeIngredient,
+  catalog: Catalog,
+  onChange: (ingredient: RecipeIngredient) => void,
+): IngredientInput {
+  const { language, formatInputNumber } = useFormatters();
+  const [lineText, setLineText] = useState(ingredient.line);
+  const [sectionText, setSectionText] = useState(ingredient.section ?? '');
+  /** Null shows the mass that was derived from the line. */
+  const [gramsText, setGramsText] = useState<string | null>(null);
+  /** Line edits start from the latest correction, which a half-typed line would otherwise reset. */
+  const correctedIngredient = useRef(ingredient);
+
+  function applyCorrection(corrected: RecipeIngredient): void {
+    correctedIngredient.current = corrected;
+    onChange(corrected);
+  }
+
+  return {
+    line: {
+      value: lineText,
+      error: lineFieldSchema.safeParse(lineText).error?.issues[0]?.message,
+      onChangeText(text) {
+        setLineText(text);
+        const { data: line } = lineFieldSchema.safeParse(text);
+        if (line === undefined) return;
+        setGramsText(null);
+        onChange(reviseIngredientLine(correctedIngredient.current, line, { catalog, language }));
+      },
+    },
+    grams: {
+      value: gramsText ?? formatInputNumber(ingredient.grams),
+      error: gramsFieldSchema.safeParse(gramsText ?? '').error?.issues[0]?.message,
+      onChangeText(text) {
+        setGramsText(text);
+        const { data: grams } = gramsFieldSchema.safeParse(text);
+        applyCorrection({ ...ingredient, grams: grams ?? null });
+      },
+    },
+    section: {
+      value: sectionText,
+      onChangeText(text) {
+        setSectionText(text);
+        applyCorrection({ ...ingredient, section: nameSchema.safeParse(text).data ?? null });
+      },
+    },
+    selectFood(food) {
+      const assigned = assignIngredientFood(ingredient, food);
+      applyCorrection(gramsText === null ? assigned : { ...assigned, grams: ingredient.grams });
+    },
+  };
+}

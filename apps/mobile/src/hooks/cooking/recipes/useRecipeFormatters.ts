@@ -1,0 +1,41 @@
+import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
+import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../platform/common/useFormatters';
+
+interface RecipeFormatters {
+  /** For example "1 h 30 min" or "45 s". */
+  formatDuration: (seconds: number) => string;
+  /** The time and the energy of a serving, such as "25 min · 480 kcal". */
+  formatRecipeSummary: (recipe: RecipeContent) => string;
+}
+
+export function useRecipeFormatters(): RecipeFormatters {
+  const { t } = useTranslation('recipes');
+  const { formatKcal } = useFormatters();
+
+  function formatDuration(seconds: number): string {
+    const parts = [
+      ['hours', Math.floor(seconds / 3600)],
+      ['minutes', Math.floor(seconds / 60) % 60],
+      ['seconds', seconds % 60],
+    ] as const;
+    return parts
+      .filter(([, value]) => value > 0)
+      .map(([unit, value]) => t(`duration.${unit}`, { value }))
+      .join(' ');
+  }
+
+  function formatRecipeSummary(recipe: RecipeContent): string {
+    const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
+    const kcal = formatKcal(perServing.kcal);
+    return [
+      recipe.minutes && formatDuration(recipe.minutes * 60),
+      perServing.kcal > 0 && (unmatchedCount > 0 ? t('nutrition.atLeast', { kcal }) : kcal),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return { formatDuration, formatRecipeSummary };
+}

@@ -1,0 +1,61 @@
+import {
+  buildUserFoodIndex,
+  createNameFilter,
+  type UserFoodIndex,
+} from '@tarelka/core/diary/addFood/userFoods';
+import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import type { Food } from '@tarelka/core/food/foods/food';
+import type { Language } from '@tarelka/core/platform/common/language';
+import { useMemo } from 'react';
+import { useFoodHistory } from '../../../stores/diary/addFood/foodHistoryStore';
+import { useCatalogQuery } from '../../../stores/food/catalog/catalogStore';
+import { useCustomFoods, useFavoriteFoods } from '../../../stores/food/foods/userFoodStore';
+import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import { useFormatters } from '../../platform/common/useFormatters';
+
+const MAX_USER_RESULT_COUNT = 5;
+
+/** Every food on the device. It is also a valid `options` argument of the parser. */
+export interface FoodLookup extends UserFoodIndex {
+  catalog: Catalog;
+  language: Language;
+  findFood: (id: string | null) => Food | undefined;
+  /** The user's own matching foods, then up to `limit` catalog foods. */
+  searchFoods: (query: string, limit: number) => Food[];
+}
+
+function createFoodLookup(catalog: Catalog, language: Language, index: UserFoodIndex): FoodLookup {
+  const { userFoods, usageCounts } = index;
+  const filterUserFoods = createNameFilter(userFoods);
+  return {
+    ...index,
+    catalog,
+    language,
+    findFood: (id) =>
+      id ? (catalog.getFood(id) ?? userFoods.find((food) => food.id === id)) : undefined,
+    searchFoods: (query, limit) => [
+      ...filterUserFoods(query).slice(0, MAX_USER_RESULT_COUNT),
+      ...catalog.searchFoods(query, { language, limit, usageCounts }),
+    ],
+  };
+}
+
+export function useFoodLookup(): QueryResult<FoodLookup> {
+  const { language } = useFormatters();
+  const catalogQuery = useCatalogQuery();
+  const customFoods = useCustomFoods().data;
+  const favoriteFoods = useFavoriteFoods().data;
+  const entries = useFoodHistory().data?.entries;
+  return useMemo(() => {
+    const catalog = catalogQuery.data;
+    const sources = {
+      customFoods: customFoods ?? [],
+      favoriteFoods: favoriteFoods ?? [],
+      entries: entries ?? [],
+    };
+    return {
+      ...catalogQuery,
+      data: catalog && createFoodLookup(catalog, language, buildUserFoodIndex(sources, catalog)),
+    };
+  }, [catalogQuery, language, customFoods, favoriteFoods, entries]);
+}

@@ -1,0 +1,20 @@
+import { PERIOD_DAY_COUNTS, type DateRange } from '@tarelka/core/diary/progress/periods';
+import { countDaysBetween, getYear } from '@tarelka/core/platform/common/dates';
+import { useToday } from '../../../stores/platform/common/clockStore';
+import { useFormatters } from '../../platform/common/useFormatters';
+
+export const SHORT_DATE_FORMATS = { en: 'MMM D', ru: 'D MMM' };
+const FULL_DATE_FORMATS = { en: 'MMM D, YYYY', ru: 'D MMM YYYY' };
+
+/** Formats a range of one day as that day. Years are omitted from a short range that ends this year. */
+export function useRangeFormatter(): (range: DateRange) => string {
+  const { language, formatDate, formatDay } = useFormatters();
+  const today = useToday();
+  return ({ startDate, endDate }) => {
+    if (startDate === endDate) return formatDay(startDate, today);
+    if (countDaysBetween(startDate, endDate) > PERIOD_DAY_COUNTS.month)
+      return [startDate, endDate].map((date) => formatDate(date, 'MMM YYYY')).join(' – ');
+    const endFormats = getYear(endDate) === getYear(today) ? SHORT_DATE_FORMATS : FULL_DATE_FORMATS;
+    return `${formatDate(startDate, SHORT_DATE_FORMATS[language])} – ${formatDate(endDate, endFormats[language])}`;
+  };
+}

@@ -1,0 +1,29 @@
+import {
+  estimateWorkoutMinutes,
+  type WorkoutExercise,
+  type WorkoutValues,
+} from '@tarelka/core/health/workouts/workout';
+import { useTranslation } from 'react-i18next';
+import { useHealthFormatters } from '../metrics/useHealthFormatters';
+
+interface WorkoutText {
+  /** For example "3 × 12 reps". */
+  formatSets: (exercise: Pick<WorkoutExercise, 'sets' | 'amount' | 'unit'>) => string;
+  /** For example "20 min · Strength · Beginner". */
+  formatWorkoutFacts: (workout: WorkoutValues) => string;
+}
+
+export function useWorkoutText(): WorkoutText {
+  const { t } = useTranslation('workouts');
+  const { formatDuration } = useHealthFormatters();
+  return {
+    formatSets: ({ sets, amount, unit }) =>
+      `${sets > 1 ? `${sets} × ` : ''}${t(`amounts.${unit}`, { count: amount })}`,
+    formatWorkoutFacts: (workout) =>
+      [
+        formatDuration(estimateWorkoutMinutes(workout)),
+        t(`categories.${workout.category}`),
+        t(`levels.${workout.level}`),
+      ].join(' · '),
+  };
+}

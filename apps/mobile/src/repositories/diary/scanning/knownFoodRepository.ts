@@ -1,0 +1,86 @@
+import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
+import { createSnapshotFood } from '@tarelka/core/diary/entries/recentFoods';
+import { createCustomFood } from '@tarelka/core/food/foods/customFood';
+import type { Food } from '@tarelka/core/food/foods/food';
+import { getProductId, type Product } from '@tarelka/core/food/products/product';
+import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
+import type { RecordReader } from '../../platform/sync/RecordReader';
+
+const MAX_CACHED_PRODUCT_COUNT = 5000;
+
+function attachBarcode(food: Food, barcode: string): Product {
+  return { ...food, barcode, brand: null, dataset: null };
+}
+
+/** Finds the newest custom food with the normalized `barcode`. */
+export async function findCustomProduct(
+  reader: RecordReader,
+  barcode: string,
+): Promise<Product | null> {
+  const [record] = await reader.listRecords('customFoods', {
+    where: `ltrim(barcode, '0') = ltrim(?, '0')`,
+    parameters: [barcode],
+    orderBy: `timestamps ->> '$.nutrition' DESC`,
+    limit: 1,
+  });
+  return record ? attachBarcode(createCustomFood(record), barcode) : null;
+}
+
+export async function findLatestEntry(
+  reader: RecordReader,
+  foodId: string,
+): Promise<DiaryEntry | undefined> {
+  const [entry] = await reader.listRecords('diaryEntries', {
+    where: `fields ->> '$.foodId' = ?`,
+    parameters: [foodId],
+    orderBy: 'date DESC, createdAt DESC',
+    limit: 1,
+  });
+  return entry;
+}
+
+/** Finds a product in the synced records: a favorite, or else its latest diary entry. */
+export async function findProductSnapshot(
+  reader: RecordReader,
+  barcode: string,
+): Promise<Product | null> {
+  const foodId = getProductId(barcode);
+  const [favorite] = await reader.listRecords('favoriteFoods', {
+    where: `fields ->> '$.food.id' = ?`,
+    parameters: [foodId],
+  });
+  if (favorite) return attachBarcode({ ...favorite.food, source: 'barcode' }, barcode);
+  const entry = await findLatestEntry(reader, foodId);
+  const food = entry && createSnapshotFood(entry);
+  // Added ingredients change the nutrients per 100 g, so that entry no longer shows the label.
+  return food?.ingredients.length === 0
+    ? attachBarcode({ ...food, source: 'barcode' }, barcode)
+    : null;
+}
+
+export async function findCachedProduct(
+  reader: SqlReader,
+  barcode: string,
+): Promise<Product | null> {
+  const [row] = await reader.query<{ product: string }>(
+    'SELECT product FROM cached_products WHERE barcode = ?',
+    [barcode],
+  );
+  return row ? (JSON.parse(row.product) as Product) : null;
+}
+
+/** Stores `product` under a new rowid and evicts the products stored least recently. */
+export async function saveCachedProduct(
+  transaction: SqlTransaction,
+  product: Product,
+): Promise<void> {
+  await transaction.query('INSERT OR REPLACE INTO cached_products VALUES (?, ?)', [
+    product.barcode,
+    JSON.stringify(product),
+  ]);
+  await transaction.query(
+    `DELETE FROM cached_products
+     WHERE rowid <= (SELECT rowid FROM cached_products ORDER BY rowid DESC LIMIT 1 OFFSET ?)`,
+    [MAX_CACHED_PRODUCT_COUNT],
+  );
+}

@@ -1,0 +1,43 @@
+import type { Activity, ActivityValues } from '@tarelka/core/health/workouts/activity';
+import { mergeSessions, type TrainingSession } from '@tarelka/core/health/workouts/sessions';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import type { RecordReader } from '../../platform/sync/RecordReader';
+import type { RecordRepository } from '../../platform/sync/RecordRepository';
+import type { RecordWriter } from '../../platform/sync/RecordWriter';
+import { completeMovementItems } from '../coach/coachRepository';
+import { listSamples } from '../metrics/sampleRepository';
+
+export async function insertActivity(
+  writer: RecordWriter,
+  activity: ActivityValues,
+): Promise<void> {
+  await writer.saveRecords('activities', [activity]);
+  await completeMovementItems(writer, activity);
+}
+
+export function listActivities(
+  reader: RecordReader,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<Activity[]> {
+  return reader.listRecords('activities', {
+    where: 'date BETWEEN ? AND ?',
+    parameters: [startDate, endDate],
+    orderBy: 'date',
+  });
+}
+
+/** Lists logged and imported sessions without duplicates, newest first. */
+export async function listSessions(
+  records: RecordRepository,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<TrainingSession[]> {
+  // A session of the previous date can run past midnight and cover an import.
+  const range = [addDays(startDate, -1), endDate] as const;
+  const [activities, samples] = await Promise.all([
+    listActivities(records, ...range),
+    listSamples(records.database, ['exercise'], ...range),
+  ]);
+  return mergeSessions(activities, samples).filter(({ date }) => date >= startDate);
+}

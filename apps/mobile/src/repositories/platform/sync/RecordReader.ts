@@ -1,0 +1,95 @@
+import { CodedError } from '@tarelka/core/platform/api/errors';
+import {
+  syncRegistry,
+  type RecordValues,
+  type TableName,
+} from '@tarelka/core/platform/sync/registry';
+import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
+import type { SqlReader, SqlValue } from '../../../db/LocalDatabase';
+import { getSqlTableName } from '../../../db/syncedTableSql';
+import { readPullState } from './syncState';
+
+export type LocalRecord<Table extends TableName> = RecordValues<Table> & {
+  id: string;
+  scope: ScopeKind;
+  /** True when the signed-in user created the record. */
+  isOwn: boolean;
+};
+
+interface RecordFilter {
+  /** SQL over the table's generated columns, with `?` for each of `parameters`. */
+  where?: string;
+  parameters?: readonly SqlValue[];
+  orderBy?: string;
+  limit?: number;
+}
+
+/** Reads the synced records that are not deleted and belong to the user or their household. */
+export class RecordReader {
+  constructor(
+    private readonly reader: SqlReader,
+    readonly userId: string,
+  ) {}
+
+  async listRecords<Table extends TableName>(
+    table: Table,
+    filter: RecordFilter = {},
+  ): Promise<LocalRecord<Table>[]> {
+    const { where = 'true', parameters = [], orderBy = 'rowid', limit = -1 } = filter;
+    const scopeIds = await this.listScopeIds(table);
+    const rows = await this.reader.query<{
+      id: string;
+      scope_id: string;
+      author_id: string | null;
+      fields: string;
+    }>(
+      `SELECT id, scope_id, author_id, json_remove(fields, '$.deleted') AS fields
+       FROM ${getSqlTableName(table)}
+       WHERE NOT deleted AND scope_id IN (${scopeIds.map(() => '?').join()}) AND (${where}) ORDER BY ${orderBy} LIMIT ?`,
+      [...scopeIds, ...parameters, limit],
+    );
+    return rows.map((row) => {
+      const scope: ScopeKind = row.scope_id === this.userId ? 'user' : 'household';
+      const metadata = {
+        id: row.id,
+        scope,
+        isOwn: scope === 'user' || row.author_id === this.userId,
+      };
+      return Object.assign(JSON.parse(row.fields) as object, metadata) as LocalRecord<Table>;
+    });
+  }
+
+  async findRecord<Table extends TableName>(
+    table: Table,
+    id: string,
+  ): Promise<LocalRecord<Table> | null> {
+    const [record] = await this.listRecords(table, { where: 'id = ?', parameters: [id] });
+    return record ?? null;
+  }
+
+  protected async listScopeIds(table: TableName): Promise<string[]> {
+    const scopeIds = await Promise.all(
+      syncRegistry[table].scopes.map((scope) => this.findScopeId(scope)),
+    );
+    return scopeIds.filter((scopeId) => scopeId !== null);
+  }
+
+  protected async getScopeId(
+    table: TableName,
+    scope: ScopeKind = syncRegistry[table].scopes[0],
+  ): Promise<string> {
+    const scopeId = syncRegistry[table].scopes.includes(scope)
+      ? await this.findScopeId(scope)
+      : null;
+    if (!scopeId)
+      throw new CodedError(
+        'scope_forbidden',
+        `scope "${scope}" is not available for table "${table}"`,
+      );
+    return scopeId;
+  }
+
+  private async findScopeId(scope: ScopeKind): Promise<string | null> {
+    return scope === 'user' ? this.userId : (await readPullState(this.reader)).householdId;
+  }
+}

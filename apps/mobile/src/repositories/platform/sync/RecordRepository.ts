@@ -1,0 +1,37 @@
+import { LocalDatabase, type SqlConnection } from '../../../db/LocalDatabase';
+import { migrations } from '../../../db/migrations';
+import { runMigrations } from '../../../db/runMigrations';
+import { RecordReader } from './RecordReader';
+import { RecordWriter, type WriterEnvironment } from './RecordWriter';
+
+/** The synced records of one account on this device. */
+export class RecordRepository extends RecordReader {
+  constructor(
+    readonly database: LocalDatabase,
+    readonly environment: WriterEnvironment,
+  ) {
+    super(database, environment.userId);
+  }
+
+  /** Runs `operation` in one transaction. Inside it, read and write only through `writer`. */
+  runWrite<Result>(operation: (writer: RecordWriter) => Promise<Result>): Promise<Result> {
+    return this.database.runTransaction((transaction) =>
+      operation(new RecordWriter(transaction, this.environment)),
+    );
+  }
+}
+
+/** Migrates the database behind `connection`; a failed migration closes it and throws. */
+export async function openRecordRepository(
+  connection: SqlConnection,
+  environment: WriterEnvironment,
+): Promise<RecordRepository> {
+  const database = new LocalDatabase(connection);
+  try {
+    await runMigrations(database, migrations);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return new RecordRepository(database, environment);
+}

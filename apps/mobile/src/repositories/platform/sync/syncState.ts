@@ -1,0 +1,57 @@
+import type { Cursors } from '@tarelka/core/platform/sync/protocol';
+import { REGISTRY_VERSION } from '@tarelka/core/platform/sync/registry';
+import { MIN_TIMESTAMP, type Timestamp } from '@tarelka/core/platform/sync/timestamp';
+import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
+import { readLocalValue, writeLocalValue } from '../common/localValues';
+
+export const PULL_STATE_TOPIC = 'pullState';
+const CLOCK_STATE_KEY = 'clockState';
+
+export interface PullState {
+  cursors: Cursors;
+  epoch: string | null;
+  registryVersion: string;
+  /** Null until the first page arrives. */
+  householdId: string | null;
+  /** True once a pull has reached its last page since the cursors were last reset. */
+  isHistoryComplete: boolean;
+}
+
+export interface ClockState {
+  /** Null until the first write, and again after a reset, so each node id stays monotonic. */
+  nodeId: string | null;
+  lastTimestamp: Timestamp;
+  /** Server time minus device time. */
+  offsetMs: number;
+}
+
+export async function readPullState(reader: SqlReader): Promise<PullState> {
+  const state = await readLocalValue<PullState>(reader, PULL_STATE_TOPIC);
+  if (state?.registryVersion === REGISTRY_VERSION) return state;
+  return {
+    epoch: null,
+    householdId: null,
+    ...state,
+    cursors: {},
+    isHistoryComplete: false,
+    registryVersion: REGISTRY_VERSION,
+  };
+}
+
+export function writePullState(transaction: SqlTransaction, state: PullState): Promise<void> {
+  return writeLocalValue(transaction, PULL_STATE_TOPIC, state);
+}
+
+export async function readClockState(reader: SqlReader): Promise<ClockState> {
+  return (
+    (await readLocalValue<ClockState>(reader, CLOCK_STATE_KEY)) ?? {
+      nodeId: null,
+      lastTimestamp: MIN_TIMESTAMP,
+      offsetMs: 0,
+    }
+  );
+}
+
+export function writeClockState(transaction: SqlTransaction, state: ClockState): Promise<void> {
+  return writeLocalValue(transaction, CLOCK_STATE_KEY, state);
+}

@@ -1,7 +1,0 @@
-import { LoopingVideoPlayer } from './LoopingVideoPlayer';
-import { healthSource } from './healthSource';
-import type { HealthServices } from './types';
-
-export function createHealthServices(): HealthServices {
-  return { healthSource, LoopingVideoPlayer };
-}

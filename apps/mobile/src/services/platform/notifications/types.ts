@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '@tarelka/core/platform/notifications/NotificationScheduler';
+
+export interface RemindersServices {
+  notifications: NotificationScheduler;
+}

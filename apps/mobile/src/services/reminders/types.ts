@@ -1,5 +1,0 @@
-import type { NotificationScheduler } from '@tarelka/core/reminders/NotificationScheduler';
-
-export interface RemindersServices {
-  notifications: NotificationScheduler;
-}

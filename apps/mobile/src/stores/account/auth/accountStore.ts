@@ -1,0 +1,52 @@
+import {
+  getAccountEndpoint,
+  updateAccountEndpoint,
+  type Account,
+  type AccountPatch,
+} from '@tarelka/core/account/auth/endpoints';
+import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
+import type { RecordRepository } from '../../../repositories/platform/sync/RecordRepository';
+import { getSession, type Session } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+
+export const ACCOUNT_JOB = 'account';
+const ACCOUNT_KEY = 'account';
+
+/** Reads the last `GET /me` reply, which stays available offline; null before the first one. */
+export function readAccount(
+  records: RecordRepository = getSession().records,
+): Promise<Account | null> {
+  return readLocalValue<Account>(records.database, ACCOUNT_KEY);
+}
+
+export const useAccount = createQueryStore({ topics: [ACCOUNT_KEY], load: readAccount });
+
+function cacheAccount({ records }: Session, account: Account): Promise<void> {
+  return records.database.runTransaction((transaction) =>
+    writeLocalValue(transaction, ACCOUNT_KEY, account),
+  );
+}
+
+export async function updateAccount(
+  patch: AccountPatch,
+  session: Session = getSession(),
+): Promise<void> {
+  await cacheAccount(
+    session,
+    await session.api.callEndpoint(updateAccountEndpoint, { body: patch }),
+  );
+}
+
+/** Caches the account and reports the device's time zone when it differs. */
+export async function downloadAccount(session: Session): Promise<void> {
+  const account = getAccountEndpoint.response.parse(
+    await session.api.callEndpoint(getAccountEndpoint, {}),
+  );
+  await cacheAccount(session, account);
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  if (timeZone !== account.timeZone) await updateAccount({ timeZone }, session);
+}
+
+export function refreshAccount(): Promise<void> {
+  return getSession().jobs.runJob(ACCOUNT_JOB);
+}

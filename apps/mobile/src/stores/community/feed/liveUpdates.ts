@@ -1,0 +1,32 @@
+import { CHALLENGES_TOPIC } from '@tarelka/core/community/challenges/endpoints';
+import {
+  COMMUNITY_TOPIC,
+  listNotificationsEndpoint,
+} from '@tarelka/core/community/feed/memberEndpoints';
+import { GROUP_TOPIC, MESSAGES_TOPIC } from '@tarelka/core/community/groups/endpoints';
+import { refreshActiveQueries, reloadQueries } from '../../platform/api/serverQueries';
+import { subscribeToLiveTopic } from '../../platform/live/liveStore';
+import type { Session } from '../../platform/sessions/sessionStore';
+import { reloadChallenges } from '../challenges/challengeStore';
+import { reloadGroups, reloadUnreadCounts } from '../groups/groupStore';
+import { startMessageDelivery } from '../groups/outboxStore';
+import { refreshOverview, registerOverviewJob } from './overviewStore';
+import { reloadPost } from './postStore';
+
+/** Sends queued messages and keeps unread counts and open screens current. Returns the stop function. */
+export function startCommunityUpdates(session: Session): () => void {
+  void registerOverviewJob(session);
+  const stopFunctions = [
+    startMessageDelivery(session),
+    subscribeToLiveTopic(COMMUNITY_TOPIC, ({ id: postId }) => {
+      refreshOverview();
+      void reloadQueries(listNotificationsEndpoint);
+      if (postId) void reloadPost(postId);
+      else refreshActiveQueries();
+    }),
+    subscribeToLiveTopic(MESSAGES_TOPIC, reloadUnreadCounts),
+    subscribeToLiveTopic(GROUP_TOPIC, () => void reloadGroups()),
+    subscribeToLiveTopic(CHALLENGES_TOPIC, () => void reloadChallenges()),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,101 @@
+import { isLimitReached } from '@tarelka/core/account/premium/limits';
+import { copyWeek } from '@tarelka/core/cooking/planning/editSlots';
+import { generateWeek } from '@tarelka/core/cooking/planning/generateWeek';
+import { repairSlots } from '@tarelka/core/cooking/planning/repairSlots';
+import {
+  getSlot,
+  getSlotRecipeId,
+  getWeekEnd,
+  mergeSlots,
+  WEEK_DAY_COUNT,
+  type WeekStatus,
+} from '@tarelka/core/cooking/planning/slots';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { i18n } from '../../../i18n';
+import { patchSettings } from '../../../repositories/cooking/household/householdRepository';
+import {
+  countGenerations,
+  listSlots,
+  saveGeneratedWeek,
+  saveSlots,
+  saveWeekStatus,
+} from '../../../repositories/cooking/planning/planRepository';
+import { readIsPremium, requestPremium } from '../../account/premium/paywallStore';
+import { getCurrentTime, getToday } from '../../platform/common/clockStore';
+import { showToast } from '../../platform/common/toastStore';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { runPlanWrite } from './runPlanWrite';
+import { editSlots } from './slotActions';
+
+/** `useGenerationCount(today)` counts the user's generations in this calendar week. */
+export const useGenerationCount = createQueryStore({
+  topics: ['planGenerations'],
+  load: countGenerations,
+});
+
+/** Generates a draft. Resolves to false if the free limit was reached and the user declined Premium. */
+export async function generatePlan(weekStart: LocalDate): Promise<boolean> {
+  const date = getToday();
+  const [count, isPremium] = await Promise.all([
+    countGenerations(getSession().records, date),
+    readIsPremium(),
+  ]);
+  const limit = 'planGenerationsPerWeek';
+  if (isLimitReached(limit, count, isPremium) && !(await requestPremium(limit))) return false;
+
+  const previous = await runPlanWrite(weekStart, async (writer, plan) => {
+    const slots = await listSlots(
+      writer,
+      addDays(weekStart, -WEEK_DAY_COUNT),
+      getWeekEnd(weekStart),
+    );
+    const generatedSlots = generateWeek(
+      { weekStart, slots, seed: getCurrentTime(), today: date },
+      plan,
+    );
+    await saveGeneratedWeek(writer, weekStart, generatedSlots);
+    await patchSettings(writer, {});
+    // A run that found no recipe at all does not use up the free generation.
+    if (generatedSlots.some(getSlotRecipeId))
+      await writer.saveRecords('planGenerations', [{ date }]);
+    return {
+      slots: generatedSlots.map((slot) => getSlot(slots, slot)),
+      status: plan.storedStatus ?? 'active',
+    };
+  });
+  if (previous.slots.some(getSlotRecipeId)) {
+    showToast({
+      message: i18n.t('planning:toasts.regenerated'),
+      onUndo: () =>
+        getSession().records.runWrite(async (writer) => {
+          await saveSlots(writer, previous.slots);
+          await saveWeekStatus(writer, weekStart, previous.status);
+        }),
+    });
+  }
+  return true;
+}
+
+export function setWeekStatus(weekStart: LocalDate, status: WeekStatus): Promise<void> {
+  return getSession().records.runWrite((writer) => saveWeekStatus(writer, weekStart, status));
+}
+
+/** Copies the recipes of one week over the unlocked slots of another. */
+export async function repeatWeek(sourceWeekStart: LocalDate, weekStart: LocalDate): Promise<void> {
+  const sourceSlots = await listSlots(
+    getSession().records,
+    sourceWeekStart,
+    getWeekEnd(sourceWeekStart),
+  );
+  await editSlots(
+    weekStart,
+    (plan) => {
+      const copies = copyWeek(sourceSlots, weekStart).filter(
+        (slot) => !getSlot(plan.slots, slot).isLocked,
+      );
+      return mergeSlots(copies, repairSlots(mergeSlots(plan.slots, copies), plan));
+    },
+    i18n.t('planning:toasts.repeated'),
+  );
+}

@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  copySharedRecipeEndpoint,
+  createRecipeLinkEndpoint,
+  getRecipeLinkEndpoint,
+  getSharedRecipeEndpoint,
+  revokeRecipeLinkEndpoint,
+  type SharedRecipe,
+} from '@tarelka/core/cooking/recipes/endpoints';
+import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { queryClient } from '../../platform/api/queryClient';
+import { getSession } from '../../platform/sessions/sessionStore';
+import type { QueryResult } from '../../platform/sync/createQueryStore';
+import { syncNow } from '../../platform/sync/syncStore';
+import { createRecipe } from './recipeActions';
+
+function getLinkQueryKey(recipeId: string): string[] {
+  return ['recipeLink', recipeId];
+}
+
+export function useRecipeLink(id: string): QueryResult<{ url: string | null }> {
+  return useQuery({
+    queryKey: getLinkQueryKey(id),
+    queryFn: () => getSession().api.callEndpoint(getRecipeLinkEndpoint, { params: { id } }),
+  });
+}
+
+/** Pushes local edits first, because the link shows the server's copy. Returns its URL. */
+export async function createRecipeLink({ id, language }: Recipe): Promise<string> {
+  await syncNow();
+  const link = await getSession().api.callEndpoint(createRecipeLinkEndpoint, {
+    params: { id },
+    body: { language },
+  });
+  queryClient.setQueryData(getLinkQueryKey(id), link);
+  return link.url;
+}
+
+export async function revokeRecipeLink(id: string): Promise<void> {
+  queryClient.setQueryData(
+    getLinkQueryKey(id),
+    await getSession().api.callEndpoint(revokeRecipeLinkEndpoint, { params: { id } }),
+  );
+}
+
+export function useSharedRecipe(code: string): QueryResult<SharedRecipe> {
+  return useQuery({
+    queryKey: ['sharedRecipe', code],
+    queryFn: () => getSession().api.callEndpoint(getSharedRecipeEndpoint, { params: { code } }),
+    // A revoked link must not open from the cache.
+    gcTime: 0,
+  });
+}
+
+/** Saves a personal copy. Returns its id, or null if the user declined the paywall. */
+export async function saveSharedRecipe(code: string): Promise<string | null> {
+  return createRecipe(
+    await getSession().api.callEndpoint(copySharedRecipeEndpoint, { params: { code } }),
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  checkItem,
+  clearCheckedItems,
+  dismissItem,
+  listFinishedSourceIds,
+  overrideAmount,
+  uncheckItem,
+} from '@tarelka/core/cooking/shopping/editItems';
+import { getMarkKey } from '@tarelka/core/cooking/shopping/listLines';
+import type { ListAmount } from '@tarelka/core/cooking/shopping/purchaseAmounts';
+import { buildShoppingList, type ShoppingItem } from '@tarelka/core/cooking/shopping/shoppingList';
+import type { ShoppingMark } from '@tarelka/core/cooking/shopping/shoppingRecords';
+import { createTypedProduct } from '@tarelka/core/cooking/shopping/typedItems';
+import type { Aisle } from '@tarelka/core/food/catalog/catalogTypes';
+import { getLanguage, i18n } from '../../../i18n';
+import {
+  findShoppingRecords,
+  patchMarks,
+  patchProductSettings,
+  saveMarks,
+} from '../../../repositories/cooking/shopping/shoppingRepository';
+import { getCatalog } from '../../food/catalog/catalogStore';
+import { getToday } from '../../platform/common/clockStore';
+import { showToast } from '../../platform/common/toastStore';
+import { getSession } from '../../platform/sessions/sessionStore';
+
+/** Each key is present only if the user changed it. */
+export interface ItemEdit {
+  name?: string;
+  amount?: ListAmount;
+  aisle?: Aisle;
+  isStaple?: boolean;
+}
+
+export function toggleItem(item: ShoppingItem): Promise<void> {
+  const marks = item.isChecked ? uncheckItem(item) : checkItem(item);
+  return getSession().records.runWrite((writer) => patchMarks(writer, marks));
+}
+
+async function dismissWithUndo(
+  items: readonly ShoppingItem[],
+  marks: readonly ShoppingMark[],
+  message: string,
+): Promise<void> {
+  const { records } = getSession();
+  const catalog = await getCatalog();
+  const markKeys = new Set(marks.map(getMarkKey));
+  const previousMarks = items
+    .flatMap(({ lines }) => lines.map(({ mark }) => mark))
+    .filter((mark) => markKeys.has(getMarkKey(mark)));
+  const finishedIds = await records.runWrite(async (writer) => {
+    await saveMarks(writer, marks);
+    const remaining = await findShoppingRecords(writer, getToday());
+    const ids = listFinishedSourceIds(
+      remaining.sources,
+      buildShoppingList(remaining, catalog, getLanguage()),
+    );
+    await writer.deleteRecords('shoppingSources', ids);
+    return ids;
+  });
+  showToast({
+    message,
+    onUndo: () =>
+      records.runWrite(async (writer) => {
+        await writer.restoreRecords('shoppingSources', finishedIds);
+        await saveMarks(writer, previousMarks);
+      }),
+  });
+}
+
+export function deleteItem(item: ShoppingItem): Promise<void> {
+  const message = i18n.t('shopping:removed', { name: item.product.name[getLanguage()] });
+  return dismissWithUndo([item], dismissItem(item), message);
+}
+
+export function clearChecked(items: readonly ShoppingItem[]): Promise<void> {
+  const count = items.filter(({ isChecked }) => isChecked).length;
+  return dismissWithUndo(items, clearCheckedItems(items), i18n.t('shopping:cleared', { count }));
+}
+
+/** Only a typed item can be renamed, which replaces its sources with a new one. */
+export async function editItem(
+  item: ShoppingItem,
+  { name, amount, ...settings }: ItemEdit,
+): Promise<void> {
+  const product = name ? createTypedProduct(name, await getCatalog()) : item.product;
+  await getSession().records.runWrite(async (writer) => {
+    if (name) {
+      const { unit, ...quantity } = amount ??
+        item.amounts[0] ?? { measure: null, quantity: 1, unit: null };
+      await writer.deleteRecords(
+        'shoppingSources',
+        item.lines.filter(({ isManual }) => isManual).map(({ mark }) => mark.sourceId),
+      );
+      await writer.saveRecords('shoppingSources', [
+        { content: { kind: 'manual', requirement: { product, ...quantity }, unit } },
+      ]);
+    } else if (amount) {
+      await patchMarks(writer, overrideAmount(item, amount));
+    }
+    if (Object.keys(settings).length > 0) await patchProductSettings(writer, product, settings);
+  });
+}

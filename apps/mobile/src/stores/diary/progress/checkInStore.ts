@@ -1,0 +1,62 @@
+import { applyKcalOverride, type TargetProposal } from '@tarelka/core/diary/progress/checkIn';
+import type { DateRange } from '@tarelka/core/diary/progress/periods';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { i18n } from '../../../i18n';
+import { findProfile, findTargets } from '../../../repositories/account/profile/profileRepository';
+import {
+  findLastCheckInDate,
+  saveCheckIn,
+  saveTargetInputs,
+} from '../../../repositories/diary/progress/checkInRepository';
+import { listFoodTotals } from '../../../repositories/diary/progress/totalsRepository';
+import { getToday } from '../../platform/common/clockStore';
+import { showToast } from '../../platform/common/toastStore';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+
+export const useLastCheckInDate = createQueryStore({
+  topics: ['checkIns'],
+  load: (records, today: LocalDate) => findLastCheckInDate(records, today),
+});
+
+export const useFoodTotals = createQueryStore({
+  topics: ['diaryEntries'],
+  load: ({ database }, range: DateRange) => listFoodTotals(database, range),
+});
+
+/** Applies `proposal` from today on and completes the check-in, with an undo toast. */
+export async function acceptProposal({ weightKg, measuredKcal }: TargetProposal): Promise<void> {
+  const { records } = getSession();
+  const today = getToday();
+  const previous = await records.runWrite(async (writer) => {
+    const [profile, targets] = [await findProfile(writer), await findTargets(writer, today)];
+    if (!profile || !targets)
+      throw new Error('acceptProposal requires a stored profile and targets');
+    await saveTargetInputs(
+      writer,
+      today,
+      weightKg,
+      applyKcalOverride(targets.overrides, measuredKcal),
+    );
+    const checkInIds = await saveCheckIn(writer, today, measuredKcal);
+    return { weightKg: profile.weightKg, overrides: targets.overrides, checkInIds };
+  });
+  showToast({
+    message: i18n.t('progress:checkIn.accepted'),
+    onUndo: () =>
+      records.runWrite(async (writer) => {
+        await saveTargetInputs(writer, today, previous.weightKg, previous.overrides);
+        await writer.deleteRecords('checkIns', previous.checkInIds);
+      }),
+  });
+}
+
+/** Completes the check-in without changing the profile or the targets, with an undo toast. */
+export async function keepTargets(): Promise<void> {
+  const { records } = getSession();
+  const ids = await records.runWrite((writer) => saveCheckIn(writer, getToday(), null));
+  showToast({
+    message: i18n.t('progress:checkIn.kept'),
+    onUndo: () => records.runWrite((writer) => writer.deleteRecords('checkIns', ids)),
+  });
+}

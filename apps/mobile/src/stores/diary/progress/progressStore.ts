@@ -1,0 +1,72 @@
+import { summarizeIntake, type IntakeSummary } from '@tarelka/core/diary/progress/intakeSummary';
+import { summarizeMicronutrients } from '@tarelka/core/diary/progress/micronutrients';
+import {
+  getPeriodRange,
+  selectAveragedItems,
+  type DateRange,
+} from '@tarelka/core/diary/progress/periods';
+import {
+  computeTrendChangeKg,
+  computeWeightTrend,
+  TREND_RADIUS_DAYS,
+  type TrendPoint,
+} from '@tarelka/core/diary/progress/weights';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { listDatedTargets } from '../../../repositories/account/profile/profileRepository';
+import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
+import {
+  listFoodTotals,
+  listWaterTotals,
+  readStreak,
+} from '../../../repositories/diary/progress/totalsRepository';
+import { listWeights, WEIGHT_TOPICS } from '../../../repositories/diary/progress/weightRepository';
+import { getCatalog } from '../../food/catalog/catalogStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+
+export interface PeriodSummary extends IntakeSummary {
+  dayCount: number;
+  weightTrend: TrendPoint[];
+  weightChangeKg: number | null;
+}
+
+/** `usePeriodSummary(today, dayCount, periodIndex?)` summarizes the range of `getPeriodRange`. */
+export const usePeriodSummary = createQueryStore({
+  topics: ['diaryEntries', 'waterLogs', 'datedTargets', ...WEIGHT_TOPICS],
+  async load(
+    records,
+    today: LocalDate,
+    dayCount: number,
+    periodIndex: number = 0,
+  ): Promise<PeriodSummary> {
+    const range = getPeriodRange(today, dayCount, periodIndex);
+    const [foodTotals, waterTotals, datedTargets, weights] = await Promise.all([
+      listFoodTotals(records.database, range),
+      listWaterTotals(records.database, range),
+      listDatedTargets(records),
+      listWeights(records.database, addDays(range.startDate, -TREND_RADIUS_DAYS), range.endDate),
+    ]);
+    const weightTrend = computeWeightTrend(weights, range.startDate);
+    return {
+      ...summarizeIntake(range, today, [...foodTotals, ...waterTotals], datedTargets),
+      dayCount,
+      weightTrend,
+      weightChangeKg: computeTrendChangeKg(weightTrend),
+    };
+  },
+});
+
+export const useStreak = createQueryStore({
+  topics: ['diaryEntries'],
+  load: ({ database }, today: LocalDate) => readStreak(database, today),
+});
+
+export const useMicronutrientSummary = createQueryStore({
+  topics: ['diaryEntries'],
+  async load(records, today: LocalDate, { startDate, endDate }: DateRange) {
+    const [entries, catalog] = await Promise.all([
+      listEntries(records, startDate, endDate),
+      getCatalog(),
+    ]);
+    return summarizeMicronutrients(selectAveragedItems(entries, today), catalog);
+  },
+});

@@ -1,0 +1,45 @@
+import { createCustomFood } from '@tarelka/core/food/foods/customFood';
+import { foodSchema, type Food } from '@tarelka/core/food/foods/food';
+import type { RecordValues } from '@tarelka/core/platform/sync/registry';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+
+export const useCustomFoods = createQueryStore({
+  topics: ['customFoods'],
+  load: async (records): Promise<Food[]> =>
+    (await records.listRecords('customFoods', { orderBy: 'rowid DESC' })).map(createCustomFood),
+});
+
+export const useCustomFoodRecord = createQueryStore({
+  topics: ['customFoods'],
+  load: (records, id: string) => records.findRecord('customFoods', id),
+});
+
+export const useFavoriteFoods = createQueryStore({
+  topics: ['favoriteFoods'],
+  load: async (records): Promise<Food[]> =>
+    (await records.listRecords('favoriteFoods')).map(({ food }) => food),
+});
+
+export async function insertCustomFood(values: RecordValues<'customFoods'>): Promise<Food> {
+  const { records } = getSession();
+  const record = { ...values, id: records.environment.createId() };
+  await records.runWrite((writer) => writer.saveRecords('customFoods', [record]));
+  return createCustomFood(record);
+}
+
+export function updateCustomFood(
+  id: string,
+  patch: Partial<RecordValues<'customFoods'>>,
+): Promise<void> {
+  return getSession().records.runWrite((writer) => writer.updateRecord('customFoods', id, patch));
+}
+
+export function setFoodFavorite(food: Food, isFavorite: boolean): Promise<void> {
+  return getSession().records.runWrite(async (writer) => {
+    const id = await writer.deriveId('favoriteFoods', food.id);
+    if (isFavorite)
+      await writer.saveRecords('favoriteFoods', [{ id, food: foodSchema.parse(food) }]);
+    else await writer.deleteRecords('favoriteFoods', [id]);
+  });
+}

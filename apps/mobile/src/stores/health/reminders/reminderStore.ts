@@ -1,0 +1,33 @@
+import type { Reminder, ReminderValues } from '@tarelka/core/health/reminders/reminder';
+import { i18n } from '../../../i18n';
+import { showErrorToast } from '../../platform/common/toastStore';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
+import { requestNotificationPermission } from './notificationStore';
+
+/** Lists the reminders by time of day. */
+export const useReminders = createQueryStore({
+  topics: ['reminders'],
+  load: (records): Promise<Reminder[]> =>
+    records.listRecords('reminders', { orderBy: "fields ->> '$.time', id" }),
+});
+
+export const useReminder = createQueryStore({
+  topics: ['reminders'],
+  load: (records, id: string): Promise<Reminder | null> => records.findRecord('reminders', id),
+});
+
+export async function createReminder(values: ReminderValues): Promise<void> {
+  await getSession().records.runWrite((writer) => writer.saveRecords('reminders', [values]));
+  requestNotificationPermission().catch(showErrorToast);
+}
+
+export async function updateReminder(id: string, patch: Partial<ReminderValues>): Promise<void> {
+  await getSession().records.runWrite((writer) => writer.updateRecord('reminders', id, patch));
+  if (patch.enabled) requestNotificationPermission().catch(showErrorToast);
+}
+
+export function deleteReminder(id: string): Promise<void> {
+  return deleteRecordsWithUndo('reminders', [id], i18n.t('reminders:deleted'));
+}

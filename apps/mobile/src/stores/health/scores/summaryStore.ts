@@ -1,0 +1,18 @@
+import { HEALTH_CONNECTION_TOPIC } from '../../../repositories/health/metrics/connectionRepository';
+import { HEALTH_SAMPLES_TOPIC } from '../../../repositories/health/metrics/sampleRepository';
+import { loadDailySummary } from '../../../services/health/metrics/dailySummary';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+
+/** `useDailySummary(date)` gives the scores of `date` and the coach's inputs. */
+export const useDailySummary = createQueryStore({
+  topics: [
+    HEALTH_CONNECTION_TOPIC,
+    HEALTH_SAMPLES_TOPIC,
+    'activities',
+    'diaryEntries',
+    'waterLogs',
+    'profiles',
+    'datedTargets',
+  ],
+  load: loadDailySummary,
+});

@@ -1,0 +1,45 @@
+import { ACUTE_DAY_COUNT } from '@tarelka/core/health/scores/trainingLoad';
+import type { Activity, ActivityValues } from '@tarelka/core/health/workouts/activity';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { i18n } from '../../../i18n';
+import { HEALTH_SAMPLES_TOPIC } from '../../../repositories/health/metrics/sampleRepository';
+import {
+  insertActivity,
+  listSessions,
+} from '../../../repositories/health/workouts/activityRepository';
+import { showToast } from '../../platform/common/toastStore';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
+
+const SESSION_TOPICS = ['activities', HEALTH_SAMPLES_TOPIC];
+
+/** `useWeekSessions(today)` lists the sessions of the last 7 days. */
+export const useWeekSessions = createQueryStore({
+  topics: SESSION_TOPICS,
+  load: (records, today: LocalDate) =>
+    listSessions(records, addDays(today, 1 - ACUTE_DAY_COUNT), today),
+});
+
+export const useSessionHistory = createQueryStore({
+  topics: SESSION_TOPICS,
+  load: (records) => listSessions(records, '1900-01-01', '2199-12-31'),
+});
+
+export const useActivity = createQueryStore({
+  topics: ['activities'],
+  load: (records, id: string): Promise<Activity | null> => records.findRecord('activities', id),
+});
+
+export async function logActivity(values: ActivityValues): Promise<void> {
+  await getSession().records.runWrite((writer) => insertActivity(writer, values));
+  showToast({ message: i18n.t('workouts:activity.saved') });
+}
+
+export function updateActivity(id: string, patch: Partial<ActivityValues>): Promise<void> {
+  return getSession().records.runWrite((writer) => writer.updateRecord('activities', id, patch));
+}
+
+export function deleteActivity(id: string): Promise<void> {
+  return deleteRecordsWithUndo('activities', [id], i18n.t('workouts:activity.deleted'));
+}

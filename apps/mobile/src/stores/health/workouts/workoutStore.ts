@@ -1,0 +1,53 @@
+import type { Workout, WorkoutValues } from '@tarelka/core/health/workouts/workout';
+import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
+import { i18n } from '../../../i18n';
+import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
+import { getServices } from '../../platform/common/servicesStore';
+import { stageMedia } from '../../platform/media/mediaActions';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
+import { loadWorkoutBundle } from './workoutBundleStore';
+
+export const useCustomWorkouts = createQueryStore({
+  topics: ['customWorkouts'],
+  load: (records): Promise<Workout[]> =>
+    records.listRecords('customWorkouts', {
+      orderBy: "fields ->> '$.title.en' COLLATE NOCASE, id",
+    }),
+});
+
+export const useWorkout = createQueryStore({
+  topics: ['customWorkouts'],
+  load: async (records, id: string): Promise<Workout | null> =>
+    (await loadWorkoutBundle()).workouts.find((workout) => workout.id === id) ??
+    records.findRecord('customWorkouts', id),
+});
+
+/** Saves the fields that differ from `original`, or creates a workout without it. */
+export function saveCustomWorkout(values: WorkoutValues, original?: Workout): Promise<void> {
+  const record = {
+    ...values,
+    videoMediaIds: values.exercises.flatMap(({ videoMediaId }) => videoMediaId ?? []),
+  };
+  return getSession().records.runWrite(async (writer) => {
+    if (original)
+      await writer.updateRecord('customWorkouts', original.id, pickChangedFields(original, record));
+    else await writer.saveRecords('customWorkouts', [record]);
+    await queueMediaUploads(writer.transaction, record.videoMediaIds);
+  });
+}
+
+export function deleteCustomWorkout(id: string): Promise<void> {
+  return deleteRecordsWithUndo('customWorkouts', [id], i18n.t('workouts:builder.deleted'));
+}
+
+/** Resolves to the media id of the staged video, or null if the user cancelled. */
+export async function pickExerciseVideo(): Promise<string | null> {
+  const services = getServices();
+  const file = await services.pickImportFile('video');
+  return (
+    file &&
+    stageMedia({ ...file, durationSeconds: await services.videos.readDurationSeconds(file.uri) })
+  );
+}

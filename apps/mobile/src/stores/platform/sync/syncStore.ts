@@ -1,0 +1,121 @@
+import { ACCOUNT_TOPIC, SYNC_TOPIC } from '@tarelka/core/platform/api/live';
+import { create } from 'zustand';
+import { listPendingBarcodes } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
+import { listMediaIds } from '../../../repositories/platform/media/mediaRepository';
+import {
+  countOutboxEntries,
+  discardRejectedRow,
+  listRejectedRows,
+  retryRejectedRow,
+} from '../../../repositories/platform/sync/outbox';
+import { OUTBOX_TOPIC, type RecordRow } from '../../../repositories/platform/sync/recordRows';
+import { PULL_STATE_TOPIC, readPullState } from '../../../repositories/platform/sync/syncState';
+import { syncRecords } from '../../../services/platform/sync/syncRecords';
+import { ACCOUNT_JOB, downloadAccount } from '../../account/auth/accountStore';
+import { countPendingMessages } from '../../community/groups/outboxStore';
+import { getServices } from '../common/servicesStore';
+import { dispatchLiveEvent, subscribeToLiveTopic } from '../live/liveStore';
+import { getSession, type Session } from '../sessions/sessionStore';
+import { createQueryStore } from './createQueryStore';
+
+const RECORDS_JOB = 'records';
+
+/** Lets the screen render a write, and batches rapid writes, before a push starts. */
+const PUSH_DELAY_MS = 400;
+
+export type RejectedRecord = RecordRow;
+
+interface SyncState {
+  isSyncing: boolean;
+  /** The failure of the latest run, or null. */
+  error: unknown;
+  lastSyncTimeMs: number | null;
+}
+
+export const useSyncStore = create<SyncState>(() => ({
+  isSyncing: false,
+  error: null,
+  lastSyncTimeMs: null,
+}));
+
+export const useOutboxCounts = createQueryStore({
+  topics: [OUTBOX_TOPIC],
+  load: ({ database }) => countOutboxEntries(database),
+});
+export const useRejectedRecords = createQueryStore({
+  topics: [OUTBOX_TOPIC],
+  load: ({ database }) => listRejectedRows(database),
+});
+
+export const usePullProgress = createQueryStore({
+  topics: [PULL_STATE_TOPIC],
+  async load({ database }) {
+    const { householdId, isHistoryComplete } = await readPullState(database);
+    return { householdId, isHistoryComplete };
+  },
+});
+
+async function runRecordsJob({ records, api }: Session): Promise<void> {
+  useSyncStore.setState({ isSyncing: true });
+  try {
+    await syncRecords(records, api);
+    useSyncStore.setState({
+      isSyncing: false,
+      error: null,
+      lastSyncTimeMs: getServices().clock.getTime(),
+    });
+  } catch (error) {
+    useSyncStore.setState({ isSyncing: false, error });
+    throw error;
+  }
+}
+
+/** Syncs after each local write, live event and reconnection. Returns the stop function. */
+export function startSync(session: Session): () => void {
+  const { jobs, records } = session;
+  const services = getServices();
+  useSyncStore.setState(useSyncStore.getInitialState());
+  void jobs.registerJob(RECORDS_JOB, () => runRecordsJob(session));
+  void jobs.registerJob(ACCOUNT_JOB, () => downloadAccount(session));
+  const stopFunctions = [
+    records.database.subscribeToChanges((topics) => {
+      if (topics.has(OUTBOX_TOPIC)) jobs.scheduleJob(RECORDS_JOB, PUSH_DELAY_MS);
+    }),
+    subscribeToLiveTopic(SYNC_TOPIC, () =>
+      jobs.scheduleJob(RECORDS_JOB, useSyncStore.getState().isSyncing ? PUSH_DELAY_MS : 0),
+    ),
+    subscribeToLiveTopic(ACCOUNT_TOPIC, () => jobs.scheduleJob(ACCOUNT_JOB)),
+    services.network.subscribeToConnectivity((isConnected) => {
+      if (isConnected) jobs.scheduleAllJobs();
+    }),
+    services.connectLiveEvents(session.token, dispatchLiveEvent),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}
+
+/** Pushes and pulls now; rejects when the server is unreachable. */
+export function syncNow(): Promise<void> {
+  return getSession().jobs.runJob(RECORDS_JOB);
+}
+
+/** Counts what signing out would lose. */
+export async function countUnsyncedItems(): Promise<number> {
+  const { database } = getSession().records;
+  const { pendingCount, rejectedCount } = await countOutboxEntries(database);
+  const uploadIds = await listMediaIds(database, 'pending');
+  const barcodes = await listPendingBarcodes(database);
+  const messageCount = await countPendingMessages();
+  return pendingCount + rejectedCount + uploadIds.length + barcodes.length + messageCount;
+}
+
+export function retryRejectedRecord(record: RejectedRecord): Promise<void> {
+  return getSession().records.database.runTransaction((transaction) =>
+    retryRejectedRow(transaction, record),
+  );
+}
+
+export function discardRejectedRecord(record: RejectedRecord): Promise<void> {
+  return getSession().records.database.runTransaction((transaction) =>
+    discardRejectedRow(transaction, record),
+  );
+}

@@ -1,9 +1,0 @@
-import { i18n } from '../i18n';
-import { getServices } from './servicesStore';
-import { showToast } from './toastStore';
-
-/** Shares a link or text, and tells the user when it was copied instead. */
-export async function shareText(text: string): Promise<void> {
-  if ((await getServices().sharing.shareText(text)) === 'copied')
-    showToast({ message: i18n.t('copied') });
-}

@@ -1,6 +1,0 @@
-import { FakeNotificationScheduler } from '@tarelka/dev-fakes/FakeNotificationScheduler';
-import type { RemindersServices } from '../../src/services/reminders/types';
-
-export function createRemindersTestServices(): RemindersServices {
-  return { notifications: new FakeNotificationScheduler() };
-}

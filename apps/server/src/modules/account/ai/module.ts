@@ -1,0 +1,30 @@
+import { getAiStatusEndpoint } from '@tarelka/core/account/ai/endpoints';
+import { FREE_LIMITS, isPremiumActive } from '@tarelka/core/account/premium/limits';
+import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { registerEndpoint } from '../../../http/registerEndpoint';
+import type { ServerModule } from '../../../serverModule';
+import { registerMealRoutes } from '../../diary/capture/mealRoutes';
+import { deleteExpiredCalls, readUsage } from './quotaRepository';
+
+export const aiModule: ServerModule = {
+  registerRoutes(server, context) {
+    registerMealRoutes(server);
+    registerEndpoint(server, getAiStatusEndpoint, async ({ user }) => {
+      const timeMs = context.clock.getTime();
+      const { usedCount } = await readUsage(context.database, user, timeMs);
+      return {
+        isModelConfigured: context.aiModel !== null,
+        remainingCount: isPremiumActive(user.premiumUntil, timeMs)
+          ? null
+          : Math.max(0, FREE_LIMITS.aiCallsPerDay - usedCount),
+      };
+    });
+  },
+  periodicJobs: [
+    {
+      name: 'deleteExpiredAiCalls',
+      intervalMs: HOUR_MS,
+      run: ({ database, clock }) => deleteExpiredCalls(database, clock.getTime()),
+    },
+  ],
+};

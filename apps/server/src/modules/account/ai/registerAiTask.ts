@@ -1,0 +1,84 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import type { AiTaskOutput, EndpointTask } from '@tarelka/core/account/ai/aiService';
+import { IDEMPOTENCY_HEADER } from '@tarelka/core/account/ai/endpoints';
+import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import { runTransaction } from '../../../database/connection';
+import { registerEndpoint } from '../../../http/registerEndpoint';
+import type { ServerContext } from '../../../serverModule';
+import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/service';
+import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { createFallbackModel, type FallbackModel } from './fallbackModel';
+import { completeCall, refundCall, reserveCall } from './quotaRepository';
+
+/** Bounds the requests that the quota does not: refunded calls and Premium calls. */
+const REQUEST_RATE_LIMIT: RateLimit = { name: 'aiRequests', maxCount: 600, windowMs: HOUR_MS };
+const POLL_INTERVAL_MS = 250;
+
+interface TaskRequest<Task extends EndpointTask> {
+  input: z.output<Task['input']>;
+  user: SessionUser;
+  model: FallbackModel;
+}
+
+interface TaskOptions<Task extends EndpointTask> {
+  /** An empty output is returned to the user but refunded. */
+  isOutputEmpty?(output: AiTaskOutput<Task>): boolean;
+}
+
+/** Reserves a call and returns null, or waits for and returns the result of an identical call. */
+async function reserveOrReplayCall(
+  { database, clock }: ServerContext,
+  user: SessionUser,
+  requestHash: string,
+): Promise<{ output: unknown } | null> {
+  for (;;) {
+    const reservation = await runTransaction(database, (transaction) =>
+      reserveCall(transaction, user, requestHash, clock.getTime()),
+    );
+    if (reservation.status === 'completed') return reservation;
+    if (reservation.status === 'reserved') return null;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
+/**
+ * Adds `POST /ai/<task.name>` with the daily quota. `handleTask` runs the product's own code first
+ * and hands only the remainder to `model`; when it throws, the call is refunded.
+ */
+export function registerAiTask<Task extends EndpointTask>(
+  server: FastifyInstance,
+  task: Task,
+  handleTask: (request: TaskRequest<Task>) => Promise<AiTaskOutput<Task>>,
+  options: TaskOptions<Task> = {},
+): void {
+  const { context } = server;
+  const { database, clock } = context;
+  const endpoint: EndpointTask['endpoint'] = task.endpoint;
+
+  registerEndpoint(server, endpoint, async ({ body, user, request }) => {
+    await enforceRateLimit(database, REQUEST_RATE_LIMIT, user.id, clock.getTime());
+    const idempotencyKey = request.headers[IDEMPOTENCY_HEADER];
+    const requestHash = createHash('sha256')
+      .update(JSON.stringify([task.name, idempotencyKey || randomUUID(), body]))
+      .digest('base64url');
+    const replayedCall = await reserveOrReplayCall(context, user, requestHash);
+    if (replayedCall) return replayedCall.output;
+
+    try {
+      const input = body as TaskRequest<Task>['input'];
+      const model = createFallbackModel(context, user);
+      const output = task.output.parse(
+        await handleTask({ input, user, model }),
+      ) as AiTaskOutput<Task>;
+      if (options.isOutputEmpty?.(output)) await refundCall(database, user.id, requestHash);
+      else await completeCall(database, user.id, requestHash, idempotencyKey ? output : null);
+      return output;
+    } catch (error) {
+      await refundCall(database, user.id, requestHash);
+      throw error;
+    }
+  });
+}

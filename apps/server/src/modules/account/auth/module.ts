@@ -1,0 +1,34 @@
+import {
+  requestCodeEndpoint,
+  signOutEndpoint,
+  verifyCodeEndpoint,
+} from '@tarelka/core/account/auth/endpoints';
+import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { registerEndpoint } from '../../../http/registerEndpoint';
+import type { ServerModule } from '../../../serverModule';
+import { revokeSessions } from '../../platform/sessions/sessionRepository';
+import { deleteExpiredCodes } from './codeRepository';
+import { requestSignInCode, verifySignInCode } from './service';
+
+export const authModule: ServerModule = {
+  registerRoutes(server, context) {
+    registerEndpoint(server, requestCodeEndpoint, async ({ body, request }) => {
+      await requestSignInCode(context, { ...body, ipAddress: request.ip });
+      return {};
+    });
+    registerEndpoint(server, verifyCodeEndpoint, ({ body }) =>
+      verifySignInCode(context, body.email, body.code),
+    );
+    registerEndpoint(server, signOutEndpoint, async ({ user, body }) => {
+      await revokeSessions(context.database, user, body.sessions);
+      return {};
+    });
+  },
+  periodicJobs: [
+    {
+      name: 'deleteExpiredCodes',
+      intervalMs: HOUR_MS,
+      run: ({ database, clock }) => deleteExpiredCodes(database, new Date(clock.getTime())),
+    },
+  ],
+};

@@ -1,0 +1,66 @@
+import {
+  LATE_SYNC_DAY_COUNT,
+  type Challenge,
+  type DailyValues,
+  type GoalType,
+} from '@tarelka/core/community/challenges/challenge';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { prepareQuery } from '../../../database/preparedQuery';
+
+const IS_OWN_RECORD = 'r.scope_id = $1 and r.date = day and not r.deleted';
+
+/** The value of user `$1` on date `day`. Step totals are reported, not derived from records. */
+const DAILY_VALUE_SQL: Record<Exclude<GoalType, 'steps'>, string> = {
+  loggedDays: `select count(*) from points_credits r
+    where r.user_id = $1 and r.date = day and r.reason = 'dayLogged'`,
+  water: `select sum(r.ml) from water_logs r where ${IS_OWN_RECORD}`,
+  protein: `select sum((r.content #>> '{nutrients,protein}')::float8) from diary_entries r
+    where ${IS_OWN_RECORD} and r.input_method <> 'import'`,
+  workouts: `select count(*) from activities r where ${IS_OWN_RECORD}`,
+  activeMinutes: `select sum(r.minutes) from activities r where ${IS_OWN_RECORD}`,
+};
+const DAILY_VALUE_CASES = Object.entries(DAILY_VALUE_SQL)
+  .map(([goalType, selection]) => `when '${goalType}' then (${selection})`)
+  .join(' ');
+
+export interface Participation extends Pick<
+  Challenge,
+  'id' | 'goalType' | 'goalValue' | 'startDate' | 'endDate'
+> {
+  progress: number;
+  nextValueDate: LocalDate | null;
+  dailyValues: DailyValues;
+  /** Null for a step challenge, and when no requested date lies in the challenge. */
+  recountedValues: DailyValues | null;
+}
+
+/**
+ * Lists the uncompleted challenges of user `$1` that still count on date `$2` and have a goal type
+ * in `$3`, with the dates in `$4` recounted.
+ */
+export const selectParticipations = prepareQuery<Participation>(`
+  select c.id, c.goal_type as "goalType", c.goal_value as "goalValue", p.progress,
+    c.start_date::text as "startDate", c.end_date::text as "endDate",
+    p.daily_values as "dailyValues", p.next_value_date::text as "nextValueDate",
+    (select jsonb_object_agg(day, coalesce(case c.goal_type ${DAILY_VALUE_CASES} end, 0))
+      from unnest($4::date[]) day
+      where day between c.start_date and c.end_date and c.goal_type <> 'steps') as "recountedValues"
+  from challenge_participants p join challenges c on c.id = p.challenge_id
+  where p.user_id = $1 and p.end_date >= $2::date - ${LATE_SYNC_DAY_COUNT} and not p.is_completed
+    and c.goal_type = any($3)`);
+
+export const updateParticipation = prepareQuery(`
+  update challenge_participants
+  set daily_values = $3, next_value_date = $4, progress = $5, is_completed = $6
+  where user_id = $1 and challenge_id = $2`);
+
+/** Lists the users for whom a date with a stored value is on or before date `$1`. */
+export const selectDueUsers = prepareQuery<{ id: string; timeZone: string }>(`
+  select distinct u.id, u.time_zone as "timeZone"
+  from challenge_participants p join users u on u.id = p.user_id
+  where p.next_value_date <= $1::date and p.end_date >= $1::date - ${LATE_SYNC_DAY_COUNT + 1}`);
+
+/** `$1` is the latest date of any user; time zones span up to 2 dates before it. */
+export const clearExpiredValues = prepareQuery(`
+  update challenge_participants set daily_values = '{}', next_value_date = null
+  where end_date < $1::date - ${LATE_SYNC_DAY_COUNT + 2} and daily_values <> '{}'`);

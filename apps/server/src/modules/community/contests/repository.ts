@@ -1,0 +1,60 @@
+import type { Contest, ContestEntry } from '@tarelka/core/community/contests/contest';
+import { prepareQuery } from '../../../database/preparedQuery';
+import { buildRankSql, preparePageQuery, prepareRowQuery } from '../feed/queries';
+import { buildInstantSql, buildMemberSql, buildVisibilitySql } from '../feed/sqlFragments';
+
+const VOTE_COUNT = '(select count(*)::int from contest_votes where post_id = p.id)';
+const ENTRY_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.card, ${VOTE_COUNT} as "voteCount"`;
+/** A null viewer ignores blocks. */
+const ENTRY_SOURCE = `from contest_entries e join posts p on p.id = e.post_id
+  where e.contest_id = $2 and ${buildVisibilitySql('p')}`;
+
+export const selectEntries = preparePageQuery<ContestEntry>(
+  `select e.position, ${ENTRY_FIELDS} ${ENTRY_SOURCE}`,
+  2,
+);
+
+export const selectStandings = preparePageQuery<ContestEntry>(
+  `select ${buildRankSql(VOTE_COUNT, 'e.position')} as position, ${ENTRY_FIELDS} ${ENTRY_SOURCE}`,
+  2,
+);
+
+export const selectEntry = prepareRowQuery<{ postId: string; userId: string }>(
+  'contest entry',
+  `select e.post_id as "postId", e.user_id as "userId" ${ENTRY_SOURCE} and p.id = $3 for key share of p`,
+);
+
+/** The entries of contest `c` that a moderator can pick. */
+const ELIGIBLE_ENTRIES = `contest_entries e join posts p on p.id = e.post_id
+  where e.contest_id = c.id and not p.is_hidden
+    and not exists (select from suspensions where user_id = e.user_id)`;
+
+/** `$2` is the current time. A hidden entry still counts in a battle, because it can be restored. */
+const CONTEST_SELECTION = `select c.position, c.id, c.kind, c.title, c.description,
+    c.is_recurring as "isRecurring", c.prize_month_count as "prizeMonthCount",
+    ${buildInstantSql('c.starts_at')} as "startsAt", ${buildInstantSql('least(c.ends_at, c.decided_at)')} as "endsAt",
+    case when c.decided_at is not null then 'decided' when c.starts_at > $2 then 'upcoming'
+      when c.ends_at > $2 then 'open' else 'judging' end as phase,
+    case c.kind when 'battle' then (select count(*)::int from contest_entries where contest_id = c.id)
+      else (select count(*)::int from ${ELIGIBLE_ENTRIES}) end as "entryCount",
+    (select post_id from contest_entries where contest_id = c.id and user_id = $1) as "ownEntryId",
+    (select post_id from contest_votes where contest_id = c.id and user_id = $1) as "votedEntryId",
+    (select to_json(entry) from (select ${ENTRY_FIELDS} from posts p
+      where p.id = c.winner_post_id and ${buildVisibilitySql('p')}) entry) as winner
+  from contests c`;
+
+export const selectContest = prepareRowQuery<Contest>(
+  'contest',
+  `${CONTEST_SELECTION} where c.id = $3`,
+);
+
+/** Leaves out contests that ended without eligible entries, and next week's recurring one. */
+export const selectUndecidedContests = prepareQuery<Contest>(`${CONTEST_SELECTION}
+  where c.decided_at is null and not (c.is_recurring and c.starts_at > $2)
+    and (c.ends_at > $2 or exists (select from ${ELIGIBLE_ENTRIES}))
+  order by c.starts_at > $2, c.ends_at <= $2, c.ends_at, c.position`);
+
+export const selectDecidedContests = preparePageQuery<Contest>(
+  `${CONTEST_SELECTION} where c.decided_at is not null`,
+  2,
+);

@@ -1,0 +1,32 @@
+import type { Member } from '@tarelka/core/community/feed/member';
+import type { CommunityOverview } from '@tarelka/core/community/feed/memberEndpoints';
+import { MAX_UNREAD_COUNT } from '@tarelka/core/community/groups/group';
+import { UNREAD_COUNT_SQL } from '../groups/groupRepository';
+import { VISIBLE_NOTIFICATIONS_SQL } from './notifications';
+import { prepareMemberPageQuery, prepareRowQuery } from './queries';
+import { buildAuthorVisibilitySql, buildMemberSql } from './sqlFragments';
+
+export const selectMember = prepareRowQuery<{ member: Member }>(
+  'user',
+  `select ${buildMemberSql('target.id')} as member from users target
+  where target.id = $2 and ${buildAuthorVisibilitySql('target.id')}`,
+);
+
+export const selectBlockedMembers = prepareMemberPageQuery(
+  `select position, ${buildMemberSql('blocked_id')} as member from user_blocks where user_id = $1`,
+  1,
+);
+
+/** `$2` is the current time. */
+export const selectOverview = prepareRowQuery<CommunityOverview>(
+  'user',
+  `select (select media_id from avatars where user_id = $1) as "avatarMediaId",
+    exists (select from suspensions where user_id = $1) as "isSuspended",
+    (select count(*)::int from (select ${VISIBLE_NOTIFICATIONS_SQL} and n.is_unread
+      limit ${MAX_UNREAD_COUNT}) unread) as "unreadNotificationCount",
+    (select count(*)::int from contests
+      where decided_at is null and starts_at <= $2 and ends_at > $2) as "openContestCount",
+    coalesce(sum(${UNREAD_COUNT_SQL}), 0)::int as "unreadMessageCount",
+    count(*)::int as "groupCount"
+  from group_members membership where membership.user_id = $1`,
+);

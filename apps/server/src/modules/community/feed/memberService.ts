@@ -1,0 +1,87 @@
+import {
+  COMMUNITY_TOPIC,
+  type PublicProfilePatch,
+} from '@tarelka/core/community/feed/memberEndpoints';
+import { ApiError } from '@tarelka/core/platform/api/errors';
+import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database, Transaction } from '../../../database/connection';
+import { updateUser } from '../../account/auth/userRepository';
+import { publishLiveEvent } from '../../platform/live/publisher';
+import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { users } from '../../platform/sessions/tables';
+import { recountCommentedPosts } from './commentRepository';
+import type { Operation } from './operation';
+import { assertTextAllowed, authorizeAction } from './permissions';
+import { attachOwnPhotos, detachPhotos } from './photos';
+import { createNotFoundError } from './queries';
+import { avatars, suspensions, userBlocks } from './tables';
+
+async function saveName(transaction: Transaction, userId: string, name: string): Promise<void> {
+  await updateUser(transaction, userId, { name });
+  for (const topic of [ACCOUNT_TOPIC, COMMUNITY_TOPIC])
+    await publishLiveEvent(transaction, [userId], { topic });
+}
+
+async function deleteAvatar(transaction: Transaction, userId: string): Promise<void> {
+  await detachPhotos(transaction, 'avatar', [userId]);
+  await transaction.delete(avatars).where(eq(avatars.userId, userId));
+}
+
+export async function updatePublicProfile(
+  operation: Operation,
+  { name, avatarMediaId }: PublicProfilePatch,
+): Promise<void> {
+  const { transaction, user } = operation;
+  assertTextAllowed([name]);
+  await authorizeAction(operation, 'edit');
+  await saveName(transaction, user.id, name);
+  if (avatarMediaId !== undefined) await deleteAvatar(transaction, user.id);
+  if (!avatarMediaId) return;
+  await attachOwnPhotos(operation, { type: 'avatar', id: user.id }, [avatarMediaId]);
+  await transaction.insert(avatars).values({ userId: user.id, mediaId: avatarMediaId });
+}
+
+export async function clearPublicProfile(
+  { transaction }: Operation,
+  userId: string,
+): Promise<void> {
+  await saveName(transaction, userId, '');
+  await deleteAvatar(transaction, userId);
+}
+
+export async function canReadAvatar(
+  database: Database,
+  user: SessionUser,
+  ownerIds: string[],
+): Promise<boolean> {
+  return (
+    user.role === 'moderator' ||
+    (await database.$count(suspensions, inArray(suspensions.userId, ownerIds))) === 0
+  );
+}
+
+export async function setBlock(
+  { transaction, user, now }: Operation,
+  blockedId: string,
+  isBlocked: boolean,
+): Promise<void> {
+  const [target] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, blockedId))
+    .for('key share');
+  if (!target) throw createNotFoundError('user');
+  if (target.id === user.id) throw new ApiError(400, 'invalid_request', 'id must be another user');
+  if (isBlocked)
+    await transaction
+      .insert(userBlocks)
+      .values({ userId: user.id, blockedId, createdAt: now })
+      .onConflictDoNothing();
+  else
+    await transaction
+      .delete(userBlocks)
+      .where(and(eq(userBlocks.userId, user.id), eq(userBlocks.blockedId, blockedId)));
+  const userIds = [user.id, blockedId];
+  await recountCommentedPosts(transaction, userIds, userIds);
+}

@@ -1,0 +1,22 @@
+import type { ServerModule } from '../../../serverModule';
+import { removeUserPosts } from './accountDeletion';
+import { registerMemberRoutes } from './memberRoutes';
+import { canReadAvatar } from './memberService';
+import { readIsSuspended } from './permissions';
+import { canReadPostMedia } from './postRepository';
+import { registerPostRoutes } from './postRoutes';
+
+export const communityModule: ServerModule = {
+  registerRoutes(server) {
+    registerPostRoutes(server);
+    registerMemberRoutes(server);
+  },
+  mediaAccessRules: { post: canReadPostMedia, postRecipe: canReadPostMedia, avatar: canReadAvatar },
+  // A suspension ends with its account, which would reveal the content that it hides.
+  onAccountDeleting: async (transaction, _context, user, { deletePosts }) =>
+    removeUserPosts(
+      transaction,
+      user.id,
+      deletePosts || (await readIsSuspended(transaction, user.id)),
+    ),
+};

@@ -1,0 +1,119 @@
+import type { GroupMember } from '@tarelka/core/community/groups/endpoints';
+import {
+  MAX_UNREAD_COUNT,
+  type Group,
+  type GroupSettings,
+  type JoinedGroup,
+} from '@tarelka/core/community/groups/group';
+import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
+import type { Page } from '@tarelka/core/platform/api/paging';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../../database/connection';
+import { prepareQuery } from '../../../database/preparedQuery';
+import { publishLiveEvent } from '../../platform/live/publisher';
+import { prepareMemberPageQuery, preparePageQuery, prepareRowQuery } from '../feed/queries';
+import { buildAuthorVisibilitySql, buildInstantSql, buildMemberSql } from '../feed/sqlFragments';
+import { IS_MESSAGE_VISIBLE } from './messageRepository';
+import { groupMembers } from './tables';
+
+/** The owner of the group with alias `g`: the member who joined first. */
+export const OWNER_ID_SQL =
+  '(select user_id from group_members where group_id = g.id order by position limit 1)';
+
+/** The unread messages of the row of `group_members` with alias `membership`. */
+export const UNREAD_COUNT_SQL = `(select count(*)::int from (select from group_messages m
+  where m.group_id = membership.group_id and m.position > membership.read_position
+    and m.author_id is distinct from $1 and ${IS_MESSAGE_VISIBLE} limit ${MAX_UNREAD_COUNT}) unread)`;
+
+const GROUP_FIELDS = `g.position, g.id, g.name, g.description, g.icon_id as "iconId",
+  g.is_public as "isPublic", g.is_hidden as "isHidden",
+  (select count(*)::int from group_members where group_id = g.id) as "memberCount",
+  case when membership.user_id = ${OWNER_ID_SQL} then 'owner'
+    when membership.user_id is not null then 'member' end as role`;
+const GROUP_SOURCE = `from groups g
+  left join group_members membership on membership.group_id = g.id and membership.user_id = $1`;
+const GROUP_SELECTION = `select ${GROUP_FIELDS} ${GROUP_SOURCE}`;
+const IS_MEMBER = 'membership.user_id is not null';
+const IS_JOINABLE = `not g.is_hidden and ${buildAuthorVisibilitySql(OWNER_ID_SQL)}
+  and not exists (select from group_bans where group_id = g.id and user_id = $1)`;
+
+export const selectGroup = prepareRowQuery<Group>(
+  'group',
+  `${GROUP_SELECTION} where g.id = $2 and (${IS_MEMBER} or g.is_public and ${IS_JOINABLE})`,
+);
+
+const INVITED_GROUP_SELECTION = `${GROUP_SELECTION}
+  where g.invite_code = $2 and (${IS_MEMBER} or ${IS_JOINABLE})`;
+
+export const selectInvitedGroup = prepareRowQuery<Group>('group invite', INVITED_GROUP_SELECTION);
+
+/** Returns no row instead of throwing; `$1` is null for an anonymous viewer. */
+export const selectInvitedGroups = prepareQuery<Group>(INVITED_GROUP_SELECTION);
+
+export const selectJoinedGroup = prepareRowQuery<
+  Group & { isHidden: boolean; inviteCode: string; version: number }
+>(
+  'group',
+  `select ${GROUP_FIELDS}, g.invite_code as "inviteCode", g.version::float8 ${GROUP_SOURCE}
+  where g.id = $2 and ${IS_MEMBER}`,
+);
+
+export const selectJoinedGroups = prepareQuery<JoinedGroup>(`
+  select ${GROUP_FIELDS}, ${UNREAD_COUNT_SQL} as "unreadCount", to_json(latest) as "lastMessage"
+  ${GROUP_SOURCE}
+  left join lateral (
+    select ${buildMemberSql('m.author_id')} as author, m.body, m.attachment,
+      ${buildInstantSql('m.created_at')} as "createdAt"
+    from group_messages m where m.group_id = g.id and ${IS_MESSAGE_VISIBLE}
+    order by m.position desc limit 1) latest on true
+  where ${IS_MEMBER}
+  order by greatest(latest."createdAt"::timestamptz, membership.created_at) desc`);
+
+const selectPublicGroups = preparePageQuery<Group>(
+  `${GROUP_SELECTION} where g.is_public and not ${IS_MEMBER} and ${IS_JOINABLE}
+    and not exists (select from unnest($2::text[]) stem where strpos(g.search_text, stem) = 0)`,
+  2,
+);
+
+export function buildSearchText({ name, description }: GroupSettings): string {
+  const words = tokenizeText(`${name} ${description}`);
+  return ` ${[...new Set([...words, ...words.map(stemWord)])].join(' ')}`;
+}
+
+/** Each stem of `searchText` must start a word of the name or the description. */
+export function searchPublicGroups(
+  database: Database,
+  viewerId: string,
+  searchText: string,
+  cursor: string | undefined,
+): Promise<Page<Group>> {
+  const prefixes = tokenizeText(searchText).map((word) => ` ${stemWord(word)}`);
+  return selectPublicGroups(database, [viewerId, prefixes], cursor);
+}
+
+/** Ignores blocks, so that an owner can remove a member who blocked them. */
+export const selectGroupMembers = prepareMemberPageQuery<Pick<GroupMember, 'isOwner'>>(
+  `select m.position, ${buildMemberSql('m.user_id')} as member, m.user_id = ${OWNER_ID_SQL} as "isOwner"
+  from group_members m join groups g on g.id = m.group_id
+  where g.id = $1 and not exists (select from suspensions where user_id = m.user_id)`,
+  1,
+);
+
+/** Precedes every write to the members or messages of group `$1`. */
+export const lockGroup = prepareQuery('select from groups where id = $1 for no key update');
+
+export async function publishGroupEvent(
+  database: Database,
+  groupId: string,
+  topic: string,
+): Promise<void> {
+  const members = await database
+    .select({ id: groupMembers.userId })
+    .from(groupMembers)
+    .where(eq(groupMembers.groupId, groupId));
+  await publishLiveEvent(
+    database,
+    members.map(({ id }) => id),
+    { topic, id: groupId },
+  );
+}

@@ -1,0 +1,24 @@
+import type { ServerModule } from '../../../serverModule';
+import { readIsSuspended } from '../feed/permissions';
+import { leaveAllGroups } from './groupService';
+import { registerInvitePage } from './invitePage';
+import { canReadMessageMedia } from './messageRepository';
+import { removeUserMessages } from './messageService';
+import { registerGroupRoutes, registerMessageRoutes } from './routes';
+
+export const groupsModule: ServerModule = {
+  registerRoutes(server) {
+    registerGroupRoutes(server);
+    registerMessageRoutes(server);
+    registerInvitePage(server);
+  },
+  mediaAccessRules: { message: canReadMessageMedia },
+  async onAccountDeleting(transaction, _context, user, { deletePosts }) {
+    await removeUserMessages(
+      transaction,
+      user.id,
+      deletePosts || (await readIsSuspended(transaction, user.id)),
+    );
+    await leaveAllGroups(transaction, user.id);
+  },
+};

@@ -1,0 +1,19 @@
+import { DAY_MS } from '@tarelka/core/platform/common/clock';
+import type { ServerModule } from '../../../serverModule';
+import { releaseHousehold } from './membershipService';
+import { deleteExpiredInvites } from './repository';
+import { registerHouseholdRoutes } from './routes';
+import { foodPreferences, householdSettings } from './tables';
+
+export const householdModule: ServerModule = {
+  syncedTables: { householdSettings, foodPreferences },
+  registerRoutes: registerHouseholdRoutes,
+  onAccountDeleting: releaseHousehold,
+  periodicJobs: [
+    {
+      name: 'deleteExpiredHouseholdInvites',
+      intervalMs: DAY_MS,
+      run: ({ database, clock }) => deleteExpiredInvites(database, clock.getTime()),
+    },
+  ],
+};

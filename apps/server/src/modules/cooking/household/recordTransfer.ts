@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { getPreferenceKey } from '@tarelka/core/cooking/household/foodTerms';
+import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY } from '@tarelka/core/cooking/household/settings';
+import { getMarkKey } from '@tarelka/core/cooking/shopping/listLines';
+import { getProductKey } from '@tarelka/core/cooking/shopping/products';
+import { deriveCopyId, deriveRecordId } from '@tarelka/core/platform/sync/registry';
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../../database/connection';
+import type { ServerContext } from '../../../serverModule';
+import {
+  listRecords,
+  writeRecords,
+  type RecordWrite,
+  type ServerRecord,
+} from '../../platform/sync/serverRecords';
+import { recipes } from '../recipes/tables';
+import type { Member } from './repository';
+
+export interface Transfer {
+  /** The member as they were in the source household. */
+  member: Member;
+  isLastMember: boolean;
+  targetId: string;
+  /** Includes `member`. */
+  targetMemberCount: number;
+}
+
+function writeAsMember(
+  transaction: Transaction,
+  context: ServerContext,
+  member: Member,
+  writes: readonly RecordWrite[],
+): Promise<void> {
+  return writeRecords(transaction, context, { ...member, tokenHash: '' }, writes);
+}
+
+/** A copy from an earlier departure is never overwritten, and is not repeated if it is equal. */
+function listPersonalCopies(
+  memberId: string,
+  familyRecipes: readonly ServerRecord<'recipes'>[],
+  personalRecipes: readonly ServerRecord<'recipes'>[],
+): RecordWrite[] {
+  const personalValuesById = new Map(personalRecipes.map(({ id, values }) => [id, values]));
+  return familyRecipes
+    .filter(({ authorId }) => authorId === memberId)
+    .flatMap((recipe) => {
+      const values = { ...recipe.values, visibility: 'private' } as const;
+      const copyId = deriveCopyId(memberId, 'recipes', recipe.id);
+      const earlierCopy = personalValuesById.get(copyId);
+      if (isDeepStrictEqual(earlierCopy, values)) return [];
+      return {
+        table: 'recipes',
+        scopeId: memberId,
+        id: earlierCopy ? randomUUID() : copyId,
+        values,
+      };
+    });
+}
+
+/** Typed items with their marks, and the staples and aisles that `targetId` has not set itself. */
+async function listShoppingCopies(
+  transaction: Transaction,
+  context: ServerContext,
+  sourceId: string,
+  targetId: string,
+): Promise<RecordWrite[]> {
+  const writes: RecordWrite[] = [];
+  for (const { id, values } of await listRecords(transaction, context, 'shoppingSources', sourceId))
+    if (values.content.kind === 'manual')
+      writes.push({ table: 'shoppingSources', scopeId: targetId, id, values });
+
+  const typedSourceIds = new Set(writes.map(({ id }) => id));
+  for (const { values } of await listRecords(transaction, context, 'shoppingMarks', sourceId)) {
+    if (!typedSourceIds.has(values.sourceId)) continue;
+    const id = deriveRecordId(targetId, 'shoppingMarks', getMarkKey(values));
+    writes.push({ table: 'shoppingMarks', scopeId: targetId, id, values });
+  }
+
+  const targetProducts = await listRecords(transaction, context, 'shoppingProducts', targetId);
+  const targetValuesById = new Map(targetProducts.map(({ id, values }) => [id, values]));
+  for (const { values } of await listRecords(transaction, context, 'shoppingProducts', sourceId)) {
+    const id = deriveRecordId(targetId, 'shoppingProducts', getProductKey(values.product));
+    const targetValues = targetValuesById.get(id);
+    writes.push({
+      table: 'shoppingProducts',
+      scopeId: targetId,
+      id,
+      values: {
+        product: values.product,
+        isStaple: targetValues?.isStaple ?? values.isStaple,
+        aisle: targetValues?.aisle ?? values.aisle,
+      },
+    });
+  }
+  return writes;
+}
+
+/**
+ * Writes what a member takes to another household. Everyone takes the avoid list. The last member
+ * also takes the likes, family recipes, staples and typed items; any other gets personal copies of
+ * their own family recipes.
+ */
+export async function transferRecords(
+  transaction: Transaction,
+  context: ServerContext,
+  { member, isLastMember, targetId, targetMemberCount }: Transfer,
+): Promise<void> {
+  const sourceId = member.householdId;
+  const writes: RecordWrite[] = [];
+
+  for (const { values } of await listRecords(transaction, context, 'foodPreferences', sourceId)) {
+    if (values.kind !== 'avoid' && !isLastMember) continue;
+    const id = deriveRecordId(
+      targetId,
+      'foodPreferences',
+      getPreferenceKey(values.kind, values.term),
+    );
+    writes.push({ table: 'foodPreferences', scopeId: targetId, id, values });
+  }
+
+  const familyRecipes = await listRecords(transaction, context, 'recipes', sourceId);
+  if (isLastMember) {
+    for (const { id, values } of familyRecipes)
+      writes.push({ table: 'recipes', scopeId: targetId, id, values });
+    writes.push(...(await listShoppingCopies(transaction, context, sourceId, targetId)));
+  } else {
+    const personalRecipes = await listRecords(transaction, context, 'recipes', member.id);
+    writes.push(...listPersonalCopies(member.id, familyRecipes, personalRecipes));
+  }
+
+  const [settings] = await listRecords(transaction, context, 'householdSettings', targetId);
+  if ((settings?.values ?? DEFAULT_HOUSEHOLD_SETTINGS).people < targetMemberCount) {
+    writes.push({
+      table: 'householdSettings',
+      scopeId: targetId,
+      id: settings?.id ?? deriveRecordId(targetId, 'householdSettings', SETTINGS_KEY),
+      values: { ...(!settings && DEFAULT_HOUSEHOLD_SETTINGS), people: targetMemberCount },
+    });
+  }
+
+  await writeAsMember(transaction, context, member, writes);
+}
+
+/** Makes `successor` the author of the family recipes of `authorId`. */
+export async function reassignFamilyRecipes(
+  transaction: Transaction,
+  context: ServerContext,
+  authorId: string,
+  successor: Member,
+): Promise<void> {
+  const scopeId = successor.householdId;
+  const rows = await transaction
+    .update(recipes)
+    .set({ authorId: successor.id })
+    .where(
+      and(eq(recipes.scopeId, scopeId), eq(recipes.authorId, authorId), eq(recipes.deleted, false)),
+    )
+    .returning({ id: recipes.id });
+  // An empty write gives each row a new version, so that devices pull the new author.
+  const writes = rows.map(({ id }) => ({ table: 'recipes' as const, scopeId, id, values: {} }));
+  await writeAsMember(transaction, context, successor, writes);
+}

@@ -1,0 +1,125 @@
+import { hasRecipeContent } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
+import {
+  buildBlogPage,
+  buildJsonLd,
+  RECIPE_MARKUP_BUILDERS,
+} from '@tarelka/dev-fakes/recipeImport/samplePages';
+import { SAMPLE_RECIPES } from '@tarelka/dev-fakes/recipeImport/sampleRecipes';
+import { describe, expect, test } from 'vitest';
+import { extractPageRecipe } from './extractPageRecipe';
+import { parsePage } from './parsePage';
+
+const soup = SAMPLE_RECIPES.en;
+const visibleSoup = RECIPE_MARKUP_BUILDERS['headings and lists'](soup);
+
+function extractRecipe(content: string, title = soup.title) {
+  const recipe = extractPageRecipe(parsePage(buildBlogPage(title, content, 30)));
+  return {
+    ...recipe,
+    ingredients: recipe.ingredients.map(({ line }) => line),
+    sections: recipe.ingredients.map(({ section }) => section),
+  };
+}
+
+describe.each(Object.values(SAMPLE_RECIPES))('$title', (recipe) => {
+  test.each(Object.entries(RECIPE_MARKUP_BUILDERS))('is read from %s', (_, buildMarkup) => {
+    expect(extractRecipe(buildMarkup(recipe), recipe.title)).toMatchObject(recipe);
+  });
+});
+
+describe('JSON-LD', () => {
+  const steps = soup.steps.map((text, index) => ({
+    '@type': 'HowToStep',
+    name: `Step ${index + 1}`,
+    text,
+  }));
+
+  test.each([
+    ['6 servings', 6],
+    [6, 6],
+    [['6', '6 bowls'], 6],
+    ['4-6', 4],
+    ['1 loaf (8 servings)', 8],
+    ['на 3 порции', 3],
+    ['500 g', null],
+  ])('yield %j gives %j servings', (recipeYield, servings) => {
+    expect(extractRecipe(buildJsonLd(soup, { recipeYield })).servings).toBe(servings);
+  });
+
+  test.each(
+    Object.entries({
+      'an ItemList': {
+        '@type': 'ItemList',
+        itemListElement: steps.map((item) => ({ '@type': 'ListItem', item })),
+      },
+      HowToSections: [
+        { '@type': 'HowToSection', name: 'Base', itemListElement: steps.slice(0, 2) },
+        { '@type': 'HowToSection', name: 'Finish', itemListElement: steps[2] },
+      ],
+      'escaped markup': soup.steps.map((step) => `&lt;p&gt;${step}&lt;/p&gt;`).join(''),
+    }),
+  )('steps nested in %s become flat text', (_, recipeInstructions) => {
+    expect(extractRecipe(buildJsonLd(soup, { recipeInstructions })).steps).toEqual(soup.steps);
+  });
+
+  test('times, categories and the image are read', () => {
+    const overrides = {
+      prepTime: 'PT15M',
+      cookTime: 'P0DT1H',
+      recipeCategory: 'Dinner, Soup',
+      image: [{ url: '/soup.jpg' }],
+    };
+    expect(extractRecipe(buildJsonLd(soup, overrides))).toMatchObject({
+      minutes: 75,
+      categories: ['Dinner', 'Soup'],
+      imageUrl: '/soup.jpg',
+    });
+  });
+
+  test('a trailing comma and a raw line break are repaired', () => {
+    const malformed = buildJsonLd(soup).replace('"400 g tomatoes"', '"400 g\ntomatoes",');
+    expect(extractRecipe(malformed)).toMatchObject(soup);
+  });
+
+  test('the recipe that the heading names wins over a related one', () => {
+    expect(extractRecipe(buildJsonLd(SAMPLE_RECIPES.ru) + buildJsonLd(soup))).toMatchObject(soup);
+  });
+
+  test.each(
+    Object.entries({
+      'no steps': { recipeInstructions: [] },
+      'no amounts': { recipeIngredient: ['lentils', 'carrots', 'onion', 'oil', 'tomatoes'] },
+      'one joined ingredient string': { recipeIngredient: soup.ingredients.join(', ') },
+    }),
+  )('markup with %s is completed from the page', (_, overrides) => {
+    expect(extractRecipe(buildJsonLd(soup, overrides) + visibleSoup)).toMatchObject(soup);
+  });
+});
+
+describe('page structure', () => {
+  test('groups keep their subheadings, and cells are joined', () => {
+    const buildRow = (amount: string, name: string) =>
+      `<li><div>${amount}</div><div>${name}</div></li>`;
+    const content = `<h2>Ingredients</h2><h3>Dough</h3><ul>${buildRow('200 g', 'flour')}${buildRow('2', 'eggs')}</ul>
+      <h3>Filling</h3><ul>${buildRow('300 g', 'apples')}</ul><h2>Method</h2><p>Bake for 40 minutes.</p>`;
+    expect(extractRecipe(content)).toMatchObject({
+      ingredients: ['200 g flour', '2 eggs', '300 g apples'],
+      sections: ['Dough', 'Dough', 'Filling'],
+      steps: ['Bake for 40 minutes.'],
+    });
+  });
+
+  test.each([
+    '<p>We are closed until 3 May.</p>',
+    '<h2>Instructions</h2><ol><li>Remove the cover of the printer.</li><li>Press the green button twice.</li></ol>',
+    '<ul><li>Protein 12 g</li><li>Fat 3 g</li><li>Carbohydrate 40 g</li><li>Sugar 5 g</li></ul>',
+  ])('a page without a recipe gives none: %s', (content) => {
+    expect(hasRecipeContent(extractPageRecipe(parsePage(buildBlogPage('News', content))))).toBe(
+      false,
+    );
+  });
+
+  test('excessive nesting is refused', () => {
+    expect(() => parsePage('<div>'.repeat(100_000))).toThrow(/depth exceeds/);
+  });
+});

@@ -1,0 +1,137 @@
+import {
+  endsSentence,
+  hasCookingInstruction,
+  isProse,
+  removeStepNumber,
+} from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { isFactLine } from '@tarelka/core/cooking/recipeImport/recipeFacts';
+import { getSectionKindByPrefix } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
+import type { IngredientList } from './ingredientList';
+import type { PageRow } from './pageRows';
+
+const MAX_HEADING_DISTANCE = 6;
+/** Step numbers, subheadings and photo credits lie between the steps of one list. */
+const MAX_GAP_ROW_COUNT = 4;
+/** Inside a container of steps, each step may be followed by its ingredients. */
+const MAX_CONTAINED_GAP_ROW_COUNT = 15;
+const SATURATION_LENGTH = 1200;
+const MIN_EVIDENCE = 2;
+
+interface StepRun {
+  startIndex: number;
+  endIndex: number;
+  rows: [PageRow, ...PageRow[]];
+  /** The steps heading just above the run. */
+  heading: PageRow | undefined;
+  /** True below a heading such as "Notes" or "Comments". */
+  isInOtherSection: boolean;
+}
+
+function listPrecedingRows(rows: readonly PageRow[], index: number): PageRow[] {
+  return rows.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
+}
+
+function findStepHeading(rows: readonly PageRow[], index: number): PageRow | undefined {
+  const precedingRows = listPrecedingRows(rows, index);
+  const heading =
+    precedingRows.findLast(
+      ({ sectionKind, listItem, text }) => sectionKind || (listItem && isProse(text)),
+    ) ?? precedingRows.at(-1);
+  if (!heading || getSectionKindByPrefix(heading.text) !== 'steps') return undefined;
+  // "Preparation" may be a subheading of "Method".
+  return (
+    precedingRows.find(
+      ({ sectionKind, headingLevel }) => sectionKind === 'steps' && headingLevel,
+    ) ?? heading
+  );
+}
+
+function continuesRun(rows: readonly PageRow[], run: StepRun, index: number): boolean {
+  const list = rows[index]?.listItem?.parent;
+  if (list && list === run.rows.at(-1)?.listItem?.parent) return true;
+  const isInStepContainer = run.rows[0].hint === 'steps';
+  if (index - run.endIndex > (isInStepContainer ? MAX_CONTAINED_GAP_ROW_COUNT : MAX_GAP_ROW_COUNT))
+    return false;
+  if (isInStepContainer && rows[index]?.hint !== 'steps') return false;
+  return !rows.slice(run.endIndex, index).some(({ text, sectionKind, headingLevel }) => {
+    if (sectionKind) return sectionKind !== 'steps' || !run.heading;
+    const isStepTitle = isInStepContainer || removeStepNumber(text) !== text;
+    return (
+      !isStepTitle && headingLevel !== null && headingLevel <= (run.heading?.headingLevel ?? 2)
+    );
+  });
+}
+
+function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | null): StepRun[] {
+  const runs: StepRun[] = [];
+  const latestRuns = new Map<string, StepRun>();
+  rows.forEach((row, index) => {
+    if (ingredientList && index >= ingredientList.startIndex && index < ingredientList.endIndex) {
+      latestRuns.clear();
+      return;
+    }
+    const text = removeStepNumber(row.text);
+    const isLabel = row.sectionKind || row.isControl || (row.isHeading && !endsSentence(text));
+    if (isLabel || !/\p{L}/u.test(text) || isFactLine(text)) return;
+    const isSentence = isProse(text) || endsSentence(text);
+    const run = latestRuns.get(row.signature);
+    if (run && continuesRun(rows, run, index)) {
+      if (!isSentence && (!row.listItem || row.listItem === run.rows.at(-1)?.listItem)) return;
+      run.rows.push(row);
+      run.endIndex = index + 1;
+    } else if (isSentence || row.listItem?.parent?.name === 'ol') {
+      const heading = findStepHeading(rows, index);
+      const isInOtherSection =
+        listPrecedingRows(rows, index).findLast(
+          ({ sectionKind, isControl }) => sectionKind && !isControl,
+        )?.sectionKind === 'other';
+      const newRun: StepRun = {
+        startIndex: index,
+        endIndex: index + 1,
+        rows: [row],
+        heading,
+        isInOtherSection,
+      };
+      runs.push(newRun);
+      latestRuns.set(row.signature, newRun);
+    }
+  });
+  return runs;
+}
+
+function isNumbered({ text, listItem }: PageRow): boolean {
+  return listItem?.parent?.name === 'ol' || removeStepNumber(text) !== text;
+}
+
+function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
+  const computeShare = (isMatch: (row: PageRow) => boolean): number =>
+    run.rows.filter(isMatch).length / run.rows.length;
+  const distance = run.startIndex - (ingredientList?.endIndex ?? Infinity);
+  const evidence =
+    (run.heading ? 3 : 0) -
+    (run.isInOtherSection ? 2 : 0) +
+    2 * computeShare(({ hint }) => hint === 'steps') +
+    computeShare(isNumbered) +
+    3 * computeShare(({ text }) => hasCookingInstruction(removeStepNumber(text))) +
+    (distance >= 0 ? 1 + 2 / (1 + distance / MAX_HEADING_DISTANCE) : 0);
+  const textLength = sumBy(run.rows, ({ text }) => text.length);
+  return evidence < MIN_EVIDENCE
+    ? 0
+    : evidence ** 1.5 * Math.min(textLength, SATURATION_LENGTH) ** 0.5;
+}
+
+/** Finds the run of rows that best resembles the steps. */
+export function findSteps(
+  rows: readonly PageRow[],
+  ingredientList: IngredientList | null,
+): string[] {
+  const [best] = listRuns(rows, ingredientList)
+    .map((run) => ({ run, score: scoreRun(run, ingredientList) }))
+    .sort((first, second) => second.score - first.score);
+  if (!best?.score) return [];
+  const steps = best.run.rows.map(({ text }) => text);
+  // Responsive layouts repeat the whole list.
+  const repetitionIndex = steps.indexOf(best.run.rows[0].text, 1);
+  return repetitionIndex > 0 ? steps.slice(0, repetitionIndex) : steps;
+}

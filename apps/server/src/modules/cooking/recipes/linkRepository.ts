@@ -1,0 +1,66 @@
+import { randomBytes } from 'node:crypto';
+import type { Language } from '@tarelka/core/platform/common/language';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Database } from '../../../database/connection';
+import { users } from '../../platform/sessions/tables';
+import { recipeLinks } from './tables';
+
+const CODE_BYTE_COUNT = 16;
+
+interface LinkKey {
+  userId: string;
+  recipeId: string;
+}
+
+interface LinkTarget {
+  recipeId: string;
+  language: Language;
+  owner: { id: string; householdId: string };
+}
+
+function matchLink({ userId, recipeId }: LinkKey): SQL | undefined {
+  return and(eq(recipeLinks.userId, userId), eq(recipeLinks.recipeId, recipeId));
+}
+
+export async function findLinkCode(database: Database, key: LinkKey): Promise<string | null> {
+  const [link] = await database
+    .select({ code: recipeLinks.code })
+    .from(recipeLinks)
+    .where(matchLink(key));
+  return link?.code ?? null;
+}
+
+/** Returns the code of the link, which is new unless the link exists. */
+export async function upsertLink(
+  database: Database,
+  key: LinkKey,
+  language: Language,
+): Promise<string> {
+  const code = randomBytes(CODE_BYTE_COUNT).toString('hex');
+  const [link] = await database
+    .insert(recipeLinks)
+    .values({ ...key, language, code })
+    .onConflictDoUpdate({ target: [recipeLinks.userId, recipeLinks.recipeId], set: { language } })
+    .returning({ code: recipeLinks.code });
+  return link?.code ?? code;
+}
+
+export async function deleteLink(database: Database, key: LinkKey): Promise<void> {
+  await database.delete(recipeLinks).where(matchLink(key));
+}
+
+export async function findLinkTarget(
+  database: Database,
+  code: string,
+): Promise<LinkTarget | undefined> {
+  const [target] = await database
+    .select({
+      recipeId: recipeLinks.recipeId,
+      language: recipeLinks.language,
+      owner: { id: users.id, householdId: users.householdId },
+    })
+    .from(recipeLinks)
+    .innerJoin(users, eq(users.id, recipeLinks.userId))
+    .where(eq(recipeLinks.code, code));
+  return target;
+}

@@ -1,0 +1,101 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { DatabasePool } from '../../../../database/connection';
+import { StartupError } from '../../../../settings';
+import { writeInBatches } from './batches';
+import { readTableRows, type TableRow } from './delimitedFile';
+import type { ImportResult, Rejection } from './productValidation';
+import type { ReadProgressListener } from './sourceFile';
+import { readCount } from './sourceValues';
+import {
+  convertUsdaRecord,
+  IMPORTED_NUTRIENT_IDS,
+  USDA_TABLES,
+  type UsdaTableName,
+} from './usdaRecord';
+
+const REQUIRED_TABLES: readonly UsdaTableName[] = ['food', 'food_nutrient'];
+
+/** PostgreSQL joins the tables on disk, so neither their size nor their row order matters. */
+const CREATE_STAGING_TABLE = `
+  create temporary table usda_rows (row_index bigserial, fdc_id bigint, is_food boolean, content text)`;
+const INSERT_STAGED_ROWS = `
+  insert into usda_rows (fdc_id, is_food, content)
+  select * from unnest($1::bigint[], $2::boolean[], string_to_array($3, chr(10)))`;
+const DECLARE_FOOD_CURSOR = `
+  declare usda_foods cursor with hold for
+  select '[' || string_agg(content, ',' order by row_index) || ']' as content
+  from usda_rows group by fdc_id having bool_or(is_food) order by fdc_id desc`;
+
+type StagedRow = [table: UsdaTableName, row: TableRow];
+
+interface ReadListeners {
+  onProgress: ReadProgressListener;
+  onMalformedRow: (rejection: Rejection) => void;
+}
+
+function findTableFiles(directory: string): { table: UsdaTableName; filePath: string }[] {
+  return (Object.keys(USDA_TABLES) as UsdaTableName[]).flatMap((table) => {
+    const filePath = [`${table}.csv`, `${table}.csv.gz`]
+      .map((name) => path.join(directory, name))
+      .find(existsSync);
+    if (filePath) return [{ table, filePath }];
+    if (!REQUIRED_TABLES.includes(table)) return [];
+    throw new StartupError(
+      `${directory} has no ${table}.csv or ${table}.csv.gz. ` +
+        'Pass an unpacked FoodData Central CSV directory or one Open Food Facts file.',
+    );
+  });
+}
+
+async function* readStagedRows(
+  directory: string,
+  listeners: ReadListeners,
+): AsyncGenerator<StagedRow> {
+  for (const { table, filePath } of findTableFiles(directory)) {
+    let rowNumber = 0;
+    for await (const row of readTableRows(filePath, USDA_TABLES[table], listeners.onProgress)) {
+      rowNumber++;
+      if (!row || !readCount(row.fdc_id))
+        listeners.onMalformedRow({
+          reason: 'malformed row',
+          reference: `${table} row ${rowNumber}`,
+        });
+      else if (table !== 'food_nutrient' || IMPORTED_NUTRIENT_IDS.has(Number(row.nutrient_id)))
+        yield [table, row];
+    }
+  }
+}
+
+/** Streams one result per food of an unpacked FoodData Central CSV download. */
+export async function* readUsdaDirectory(
+  database: DatabasePool,
+  directory: string,
+  listeners: ReadListeners,
+): AsyncGenerator<ImportResult> {
+  const client = await database.$client.connect();
+  try {
+    await client.query(CREATE_STAGING_TABLE);
+    await writeInBatches(readStagedRows(directory, listeners), (batch) =>
+      client.query(INSERT_STAGED_ROWS, [
+        batch.map(([, row]) => readCount(row.fdc_id)),
+        batch.map(([table]) => table === 'food'),
+        batch.map((stagedRow) => JSON.stringify(stagedRow)).join('\n'),
+      ]),
+    );
+    await client.query(DECLARE_FOOD_CURSOR);
+    for (;;) {
+      const { rows } = await client.query<{ content: string }>('fetch 1000 from usda_foods');
+      if (rows.length === 0) return;
+      for (const { content } of rows) {
+        const stagedRows = JSON.parse(content) as StagedRow[];
+        yield convertUsdaRecord((name) =>
+          stagedRows.filter(([table]) => table === name).map(([, row]) => row),
+        );
+      }
+    }
+  } finally {
+    // Destroying the connection drops the temporary table and the cursor.
+    client.release(true);
+  }
+}

@@ -1,0 +1,14 @@
+import { coachTask } from '@tarelka/core/health/coach/endpoints';
+import type { ServerModule } from '../../../serverModule';
+import { registerAiTask } from '../../account/ai/registerAiTask';
+import { proposePlan } from './service';
+import { coachItems } from './tables';
+
+export const coachModule: ServerModule = {
+  syncedTables: { coachItems },
+  registerRoutes(server) {
+    registerAiTask(server, coachTask, async ({ input, model }) => ({
+      items: await proposePlan(input, model),
+    }));
+  },
+};

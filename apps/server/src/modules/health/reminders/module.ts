@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../../serverModule';
+import { reminders } from './tables';
+
+export const remindersModule: ServerModule = { syncedTables: { reminders } };

@@ -1,0 +1,37 @@
+import type { Transaction } from '../../../database/connection';
+import type { RecordChange, ServerContext } from '../../../serverModule';
+import type { SessionUser } from '../sessions/sessionRepository';
+import { setMediaReferences } from './references';
+
+const MEDIA_FIELD_PATTERN = /(^m|M)ediaIds?$/;
+
+function listMediaIds(values: RecordChange['previous']): string[] {
+  if (!values || values.deleted) return [];
+  return Object.entries(values)
+    .filter(([field]) => MEDIA_FIELD_PATTERN.test(field))
+    .flatMap(([, value]) => (value ?? []) as string | string[]);
+}
+
+/** Lets a scope read the files in its records' fields named `…MediaId` or `…MediaIds`. */
+export async function updateRecordReferences(
+  transaction: Transaction,
+  context: ServerContext,
+  user: SessionUser,
+  changes: readonly RecordChange[],
+): Promise<void> {
+  // A move between scopes must reference the files before its tombstone releases them.
+  const orderedChanges = [...changes].sort(
+    (first, second) => Number(first.current.deleted) - Number(second.current.deleted),
+  );
+  for (const { table, scopeId, id, previous, current } of orderedChanges) {
+    const mediaIds = listMediaIds(current);
+    if (mediaIds.join() === listMediaIds(previous).join()) continue;
+    await setMediaReferences(
+      transaction,
+      context,
+      user,
+      { type: table, id: `${scopeId}/${id}`, scopeId },
+      mediaIds,
+    );
+  }
+}

@@ -1,0 +1,33 @@
+import type { FieldState } from '@tarelka/core/platform/sync/merge';
+import type { PushResult } from '@tarelka/core/platform/sync/protocol';
+import type { ValidChange } from './changeValidation';
+import type { RecordBatch } from './RecordBatch';
+
+function omitTombstone({ values: { deleted, ...values }, timestamps }: FieldState): FieldState {
+  return { values, timestamps };
+}
+
+/** Inserts the record with the newer fields of its source, and tombstones the source. */
+function applyMove(batch: RecordBatch, userId: string, change: ValidChange): PushResult {
+  const source = change.otherScopeKey && batch.getRecord(change.otherScopeKey);
+  if (source && source.scopeId !== userId && source.authorId !== userId) {
+    const message = `only the author of record ${change.id} may change its scope`;
+    return { status: 'rejected', rejection: { code: 'not_author', message } };
+  }
+  const record = batch.mergeRecord(change, change);
+  // A delayed retry of a move that a later write superseded must leave the source alone.
+  const isMoveCurrent = record.timestamps.deleted === change.timestamps.deleted;
+  if (!source || source.values.deleted || !isMoveCurrent) return { status: 'accepted', record };
+  batch.overwriteFields(source, { deleted: true });
+  return { status: 'accepted', record: batch.mergeRecord(change, omitTombstone(source)) };
+}
+
+/** Merges `change`. An edit from a device that has not pulled a move also reaches the moved record. */
+export function applyChange(batch: RecordBatch, userId: string, change: ValidChange): PushResult {
+  if (change.isMove) return applyMove(batch, userId, change);
+  const record = batch.mergeRecord(change, change, change.authorId ?? userId);
+  const movedRecord = change.otherScopeKey && batch.getRecord(change.otherScopeKey);
+  if (record.values.deleted && !change.values.deleted && movedRecord?.values.deleted === false)
+    batch.mergeRecord(movedRecord, omitTombstone(change));
+  return { status: 'accepted', record };
+}

@@ -1,0 +1,122 @@
+import type { Change, PushResult, Rejection } from '@tarelka/core/platform/sync/protocol';
+import { isMovableTable } from '@tarelka/core/platform/sync/registry';
+import { runTransaction, type Transaction } from '../../../database/connection';
+import { isDataError } from '../../../database/errors';
+import type { ServerContext } from '../../../serverModule';
+import type { SessionUser } from '../sessions/sessionRepository';
+import { applyChange } from './applyChange';
+import { validateChange, type ValidChange } from './changeValidation';
+import { RecordBatch } from './RecordBatch';
+import { listMemberIds, lockScopes, type Scope } from './scopeRepository';
+import { resolveTimestampCaps } from './timestampCaps';
+
+function isValidChange(change: ValidChange | Rejection): change is ValidChange {
+  return !('code' in change);
+}
+
+async function lockWritableScopes(
+  transaction: Transaction,
+  user: SessionUser,
+  changes: readonly Change[],
+): Promise<Map<string, Scope>> {
+  const requestedIds = new Set(
+    changes.flatMap((change) => [change.scopeId, change.movedFromScopeId]),
+  );
+  const needsBothScopes = changes.some(({ table }) => isMovableTable(table));
+  const scopes = await lockScopes(
+    transaction,
+    [user.id, user.householdId].filter((id) => needsBothScopes || requestedIds.has(id)),
+  );
+  // The membership may have ended between authentication and the lock.
+  if (
+    scopes.has(user.householdId) &&
+    !(await listMemberIds(transaction, user.householdId)).includes(user.id)
+  ) {
+    scopes.delete(user.householdId);
+  }
+  return scopes;
+}
+
+/** Discards each claimed author who is not a member of the caller's household. */
+async function discardUnknownAuthors(
+  transaction: Transaction,
+  user: SessionUser,
+  changes: readonly ValidChange[],
+): Promise<void> {
+  const claims = changes.filter(({ authorId }) => authorId !== null && authorId !== user.id);
+  if (claims.length === 0) return;
+  const memberIds = await listMemberIds(transaction, user.householdId);
+  for (const change of claims)
+    change.authorId = memberIds.find((id) => id === change.authorId) ?? null;
+}
+
+async function applyChanges(
+  transaction: Transaction,
+  context: ServerContext,
+  user: SessionUser,
+  changes: readonly Change[],
+): Promise<PushResult[]> {
+  const scopes = await lockWritableScopes(transaction, user, changes);
+  const validatedChanges = changes.map((change) => validateChange(change, scopes));
+  const validChanges = validatedChanges.filter(isValidChange);
+
+  const allTimestamps = validChanges.flatMap((change) => Object.values(change.timestamps));
+  const caps = await resolveTimestampCaps(
+    transaction,
+    user.id,
+    allTimestamps,
+    context.clock.getTime(),
+  );
+  for (const { timestamps } of validChanges) {
+    for (const [field, timestamp] of Object.entries(timestamps))
+      timestamps[field] = caps.get(timestamp) ?? timestamp;
+  }
+
+  const batch = new RecordBatch(transaction, context, user, scopes);
+  await batch.loadRecords(
+    validChanges.flatMap((change) =>
+      change.otherScopeKey ? [change, change.otherScopeKey] : [change],
+    ),
+  );
+  await discardUnknownAuthors(
+    transaction,
+    user,
+    validChanges.filter((change) => !batch.getRecord(change)),
+  );
+  const results = validatedChanges.map((change): PushResult =>
+    isValidChange(change)
+      ? applyChange(batch, user.id, change)
+      : { status: 'rejected', rejection: change },
+  );
+  await batch.saveChanges();
+  return results;
+}
+
+/** Merges `changes` in one transaction. A constraint violation is isolated by bisection. */
+export async function pushChanges(
+  context: ServerContext,
+  user: SessionUser,
+  changes: readonly Change[],
+): Promise<PushResult[]> {
+  try {
+    return await runTransaction(
+      context.database,
+      (transaction) => applyChanges(transaction, context, user, changes),
+      { reusesPlans: true },
+    );
+  } catch (error) {
+    if (!isDataError(error)) throw error;
+    if (changes.length <= 1) {
+      context.logger.error({ err: error }, 'pushed record violates a database constraint');
+      return [
+        {
+          status: 'rejected',
+          rejection: { code: 'invalid_record', message: 'record violates a database constraint' },
+        },
+      ];
+    }
+    const middleIndex = Math.ceil(changes.length / 2);
+    const firstResults = await pushChanges(context, user, changes.slice(0, middleIndex));
+    return [...firstResults, ...(await pushChanges(context, user, changes.slice(middleIndex)))];
+  }
+}

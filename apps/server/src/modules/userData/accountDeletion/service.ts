@@ -1,0 +1,63 @@
+import { ApiError } from '@tarelka/core/platform/api/errors';
+import { ACCOUNT_DELETED_TOPIC } from '@tarelka/core/userData/accountDeletion/endpoints';
+import { runTransaction } from '../../../database/connection';
+import type { ServerContext } from '../../../serverModule';
+import { consumeCode } from '../../account/auth/codeRepository';
+import { computeKeyedHash } from '../../account/auth/service';
+import { publishLiveEvent } from '../../platform/live/publisher';
+import { deleteScheduledFiles } from '../../platform/media/accountFiles';
+import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { lockScopes } from '../../platform/sync/scopeRepository';
+import { deleteUserRows, findUserByEmail } from './repository';
+import { detachSharedRecipeMedia, findSharedRecipeMedia } from './sharedRecipes';
+
+interface DeletionOptions {
+  deletePosts: boolean;
+}
+
+/** Deletes the rows in one transaction, and the files after it has committed. */
+export async function deleteAccount(
+  context: ServerContext,
+  user: SessionUser,
+  options: DeletionOptions,
+): Promise<void> {
+  await runTransaction(context.database, async (transaction) => {
+    const sharedMedia = await findSharedRecipeMedia(transaction, user.id);
+    // Scopes are locked before any other row, as in a push, so that the two cannot deadlock.
+    const lockedScopes = await lockScopes(transaction, [
+      user.id,
+      user.householdId,
+      ...sharedMedia.scopeIds,
+    ]);
+    if (!lockedScopes.has(user.id)) return;
+    await detachSharedRecipeMedia(transaction, context, user, sharedMedia);
+    for (const serverModule of context.modules)
+      await serverModule.onAccountDeleting?.(transaction, context, user, options);
+    await deleteUserRows(transaction, user.id, computeKeyedHash(context, user.email));
+    await publishLiveEvent(transaction, [user.id], { topic: ACCOUNT_DELETED_TOPIC });
+  });
+  await deleteScheduledFiles(context).catch((error: unknown) =>
+    context.logger.error({ err: error }, 'file deletion failed; a periodic job retries it'),
+  );
+}
+
+/** Only the holder of a valid code learns whether `email` has an account. */
+export async function deleteAccountWithCode(
+  context: ServerContext,
+  email: string,
+  code: string,
+  options: DeletionOptions,
+): Promise<void> {
+  const isValid = await runTransaction(context.database, (transaction) =>
+    consumeCode(
+      transaction,
+      computeKeyedHash(context, email),
+      computeKeyedHash(context, email, code),
+      new Date(context.clock.getTime()),
+    ),
+  );
+  if (!isValid) throw new ApiError(400, 'invalid_code', 'code is wrong or no longer usable');
+  const user = await findUserByEmail(context.database, email);
+  if (!user) throw new ApiError(404, 'not_found', 'email has no account');
+  await deleteAccount(context, user, options);
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { defineEndpoint, emptyResponseSchema } from '../../platform/api/endpoint';
+import { timeZoneSchema } from '../../platform/common/dates';
+import { languageSchema } from '../../platform/common/language';
+import { createTextSchema } from '../../platform/common/text';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const signInCodeSchema = z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+export const displayNameSchema = createTextSchema(40, 0);
+
+export const accountSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  name: z.string(),
+  role: z.enum(['user', 'moderator']),
+  points: z.int(),
+  premiumUntil: z.iso.datetime().nullable(),
+  householdId: z.uuid(),
+  timeZone: z.string(),
+  termsAccepted: z.boolean(),
+  aiConsent: z.boolean(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+const accountPatchSchema = z
+  .strictObject({
+    name: displayNameSchema,
+    timeZone: timeZoneSchema,
+    termsAccepted: z.boolean(),
+    aiConsent: z.boolean(),
+  })
+  .partial();
+export type AccountPatch = z.infer<typeof accountPatchSchema>;
+
+export const requestCodeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/request-code',
+  summary: 'Mail a sign-in code',
+  access: 'public',
+  body: z.object({ email: emailSchema, language: languageSchema.default('en') }),
+  response: emptyResponseSchema,
+});
+
+export const verifyCodeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/verify-code',
+  summary: 'Exchange a sign-in code for a session token',
+  access: 'public',
+  body: z.object({ email: emailSchema, code: signInCodeSchema }),
+  response: z.object({ token: z.string(), userId: z.uuid() }),
+});
+
+export const signOutEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'Revoke the current session, or every other session of the account',
+  access: 'user',
+  body: z.object({ sessions: z.enum(['current', 'others']) }),
+  response: emptyResponseSchema,
+});
+
+export const getAccountEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'Read the account',
+  access: 'user',
+  response: accountSchema,
+});
+
+export const updateAccountEndpoint = defineEndpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: 'Update the account',
+  access: 'user',
+  body: accountPatchSchema,
+  response: accountSchema,
+});

@@ -1,6 +1,0 @@
-import { defineSyncTable } from '../sync/tableDefinition';
-import { coachItemSchema } from './coachItem';
-
-export const coachSyncTables = {
-  coachItems: defineSyncTable({ scopes: ['user'], schema: coachItemSchema, isHistory: true }),
-};

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { displayNameSchema } from '../../account/auth/endpoints';
+import { defineEndpoint, emptyResponseSchema, idParamsSchema } from '../../platform/api/endpoint';
+import { createPageSchema, pageQuerySchema } from '../../platform/api/paging';
+import { authorSchema, memberSchema } from './member';
+
+/** Live topic: the recipient's notifications or community status changed. */
+export const COMMUNITY_TOPIC = 'community';
+
+export const NOTIFICATION_KINDS = [
+  'like',
+  'encourage',
+  'comment',
+  'reply',
+  'messageReaction',
+  'prize',
+] as const;
+
+const notificationSchema = z.object({
+  id: z.string(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  /** Null for a prize. */
+  actor: authorSchema,
+  postId: z.uuid().nullable(),
+  groupId: z.uuid().nullable(),
+  excerpt: z.string(),
+  isUnread: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+export type CommunityNotification = z.infer<typeof notificationSchema>;
+
+const overviewSchema = z.object({
+  avatarMediaId: z.uuid().nullable(),
+  isSuspended: z.boolean(),
+  unreadNotificationCount: z.int(),
+  unreadMessageCount: z.int(),
+  groupCount: z.int(),
+  openContestCount: z.int(),
+});
+export type CommunityOverview = z.infer<typeof overviewSchema>;
+
+export const getOverviewEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/community/overview',
+  summary: 'Read the avatar, status and unread counts of the user',
+  access: 'user',
+  response: overviewSchema,
+});
+
+export const publicNameSchema = displayNameSchema.min(1);
+const profilePatchSchema = z.object({
+  name: publicNameSchema,
+  avatarMediaId: z.uuid().nullable().optional(),
+});
+export type PublicProfilePatch = z.infer<typeof profilePatchSchema>;
+
+export const updatePublicProfileEndpoint = defineEndpoint({
+  method: 'PATCH',
+  path: '/community/profile',
+  summary: 'Set the display name and the avatar',
+  access: 'user',
+  body: profilePatchSchema,
+  response: emptyResponseSchema,
+});
+
+export const getMemberEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/users/:id',
+  summary: 'Read the display name, avatar and badge of a user',
+  access: 'user',
+  params: idParamsSchema,
+  response: memberSchema,
+});
+
+export const setBlockEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/users/:id/block',
+  summary: 'Block or unblock a user; a block hides the content of each from the other',
+  access: 'user',
+  params: idParamsSchema,
+  body: z.object({ isBlocked: z.boolean() }),
+  response: emptyResponseSchema,
+});
+
+export const memberPageSchema = createPageSchema(memberSchema);
+
+export const listBlockedEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/community/blocks',
+  summary: 'List the users that the user blocked',
+  access: 'user',
+  query: pageQuerySchema,
+  response: memberPageSchema,
+});
+
+export const listNotificationsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/notifications',
+  summary: 'List the replies and reactions to the user, newest first',
+  access: 'user',
+  query: pageQuerySchema,
+  response: createPageSchema(notificationSchema),
+});
+
+export const markNotificationsReadEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/notifications/read',
+  summary: 'Mark the notifications up to `latestId` as read',
+  access: 'user',
+  body: z.object({ latestId: pageQuerySchema.shape.cursor.unwrap() }),
+  response: emptyResponseSchema,
+});

@@ -1,0 +1,108 @@
+import type { Catalog, CatalogFood, FoodGroup } from '../../food/catalog/catalogTypes';
+import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
+import {
+  GROUPS_BY_DIET,
+  listPresetGroups,
+  type FoodTerm,
+  type NamedPreset,
+  type PreferenceKind,
+} from './foodTerms';
+import { NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
+
+/** Words around a food in a typed term, as in "no onions" or "аллергия на арахис". */
+const FILLER_WORDS =
+  'no not any all without free allergy allergic intolerance intolerant to of i we hate dislike like love eat dont ' +
+  'без не нет нельзя на аллергия непереносимость все любой люблю любим ем едим';
+
+/** A name with one of these, such as "sugar-free syrup", mentions a food that is absent. */
+const NEGATIONS = 'free, without, no, без';
+
+/** "gluten-free", "without nuts" or "безлактозный"; group 1 or 2 is the absent food. */
+export const NEGATED_WORD_PATTERN =
+  /\b([a-z]{3,20})[- ]?free\b(?![- ]range)|(?:\bwithout |без ?)([a-zа-яё]{3,20})/gi;
+
+export interface TermMeaning {
+  groups: FoodGroup[];
+  /** The foods whose name contains the term, the closest first. */
+  foods: CatalogFood[];
+  /** Word stems that must all occur in a text for it to match. */
+  phrases: string[][];
+}
+
+export function containsPhrase(stems: readonly string[], phrases: readonly string[][]): boolean {
+  return phrases.some((phrase) => phrase.every((stem) => stems.includes(stem)));
+}
+
+/** Returns the name of `food` in the other language, without a qualifier that `stems` lacks. */
+function translateName(stems: readonly string[], food: CatalogFood): string[] {
+  const name = (stems[0] ?? '') >= 'а' ? food.name.en : food.name.ru;
+  const headStems = listStems(name.replace(/[,(].*/, ''));
+  return headStems.length >= stems.length ? headStems : listStems(name);
+}
+
+function listPhrases({ stems, food }: Mention): string[][] {
+  return food ? [stems, translateName(stems, food)] : [stems];
+}
+
+function listNamedFoods(phrases: readonly string[][], catalog: Catalog): CatalogFood[] {
+  if (phrases.length === 0) return [];
+  const unrelatedPhrases = `${NEUTRAL_PHRASES}, ${NEGATIONS}`
+    .split(',')
+    .map(listStems)
+    .filter((unrelated) => !phrases.some((phrase) => containsPhrase(phrase, [unrelated])));
+  return catalog
+    .listCuratedFoods()
+    .filter((food) =>
+      listNameStems(food).some(
+        (stems) => containsPhrase(stems, phrases) && !containsPhrase(stems, unrelatedPhrases),
+      ),
+    );
+}
+
+function listPresetPhrases(preset: NamedPreset): string[][] {
+  return PRESET_NAMES[preset].split(',').map(listStems);
+}
+
+function findTermMentions(term: FoodTerm, catalog: Catalog): Mention[] {
+  if ('preset' in term) return [{ stems: [], presets: [term.preset] }];
+  const fillerStems = listStems(FILLER_WORDS);
+  const stems = listStems(term.text.replace(NEGATED_WORD_PATTERN, '$1$2')).filter(
+    (stem) => !fillerStems.includes(stem),
+  );
+  const mentions = findMentions(stems, catalog).flatMap(
+    (mention) =>
+      mention.members?.split(',').flatMap((name) => findMentions(listStems(name), catalog)) ??
+      mention,
+  );
+  return mentions.length > 0 || stems.length === 0 ? mentions : [{ stems, presets: [] }];
+}
+
+/**
+ * Resolves `term` to groups, and to foods by their names in both languages. A diet means the groups
+ * that it excludes on the avoid list, and only its name, as in a recipe's tag, among the likes.
+ */
+export function interpretTerm(
+  term: FoodTerm,
+  catalog: Catalog,
+  kind: PreferenceKind = 'avoid',
+): TermMeaning {
+  const mentions = findTermMentions(term, catalog);
+  const presets = mentions.flatMap((mention) => mention.presets);
+  const likedDiets = presets.filter((preset) => kind === 'like' && preset in GROUPS_BY_DIET);
+  const foodMentions = mentions.filter((mention) => mention.presets.length === 0);
+  const phrases = foodMentions.flatMap(listPhrases).filter((phrase) => phrase.length > 0);
+  return {
+    groups: [
+      ...new Set(
+        presets.filter((preset) => !likedDiets.includes(preset)).flatMap(listPresetGroups),
+      ),
+    ],
+    foods: [
+      ...new Set([
+        ...foodMentions.flatMap(({ food }) => food ?? []),
+        ...listNamedFoods(phrases, catalog),
+      ]),
+    ],
+    phrases: [...phrases, ...likedDiets.flatMap(listPresetPhrases)],
+  };
+}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { foodTermSchema, PREFERENCE_KINDS } from './foodTerms';
+import { householdSettingsSchema } from './settings';
+
+export const householdSyncTables = {
+  householdSettings: defineSyncTable({ scopes: ['household'], schema: householdSettingsSchema }),
+  /** One record per element of the avoid list and of the likes. */
+  foodPreferences: defineSyncTable({
+    scopes: ['household'],
+    schema: z.object({ kind: z.enum(PREFERENCE_KINDS), term: foodTermSchema }),
+  }),
+};

@@ -1,0 +1,106 @@
+import { MEALS, type Meal } from '../../diary/entries/meals';
+import type { Catalog } from '../../food/catalog/catalogTypes';
+import { MAX_INGREDIENT_COUNT } from '../../food/foods/food';
+import { MAX_NAME_LENGTH } from '../../platform/common/language';
+import { clampNumber } from '../../platform/common/numbers';
+import { matchIngredientLine } from '../recipes/ingredientLines';
+import {
+  createEmptyContent,
+  RECIPE_LIMITS,
+  RECIPE_MINUTES_RANGE,
+  RECIPE_SERVINGS_RANGE,
+  type RecipeContent,
+} from '../recipes/recipe';
+import { detectRecipeLanguage } from '../recipes/recipeLanguage';
+import type { ImportResult } from './endpoints';
+import type { ExtractedRecipe, IngredientText } from './extractedRecipe';
+import { isListSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
+import { getSectionKind } from './sectionHeadings';
+import { splitNumberedSteps } from './textLines';
+
+const MAX_IMPORTED_TAG_COUNT = 4;
+const MEAL_CATEGORIES: Record<Meal, RegExp> = {
+  breakfast: /^(breakfast|brunch|завтрак)/i,
+  lunch: /^(lunch|main|обед|вторые блюда|основн)/i,
+  dinner: /^(dinner|supper|main|entr[eé]e|ужин|вторые блюда|основн)/i,
+  snack: /^(snack|перекус)/i,
+};
+
+/** Shortens `text` and removes the characters that a database cannot store. */
+export function sanitizeText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDFFF]/gu, '')
+    .replaceAll('\0', '')
+    .trim();
+}
+
+/** Markup has no element for a subheading, so sites list it as an ingredient. */
+function applySubheadings(ingredients: readonly IngredientText[]): IngredientText[] {
+  let subheading = '';
+  return ingredients.flatMap((ingredient, index) => {
+    const line = sanitizeText(ingredient.line, RECIPE_LIMITS.lineLength);
+    const isSubheading = isListSubheading(line, index < ingredients.length - 1);
+    if (isSubheading) subheading = removeTrailingColon(line);
+    const section = sanitizeText(ingredient.section ?? subheading, MAX_NAME_LENGTH) || null;
+    return line && !isSubheading ? { line, section } : [];
+  });
+}
+
+function normalizeSteps(steps: readonly string[]): string[] {
+  const maxLength = RECIPE_LIMITS.stepLength;
+  const fittingPart = new RegExp(`[^]{1,${maxLength - 2}}(?:$|[.!?] )|[^]{1,${maxLength}}`, 'g');
+  return steps
+    .flatMap(splitNumberedSteps)
+    .flatMap((step) => removeStepNumber(step).match(fittingPart) ?? [])
+    .map((step) => sanitizeText(step, maxLength))
+    .filter((step) => step && getSectionKind(step) !== 'steps');
+}
+
+function listTags(categories: readonly string[]): string[] {
+  const tags = categories
+    .filter((category) => category.length <= RECIPE_LIMITS.tagLength)
+    .filter((category) => !MEALS.some((meal) => MEAL_CATEGORIES[meal].test(category)))
+    .map((category) => sanitizeText(category.toLowerCase(), RECIPE_LIMITS.tagLength));
+  return [...new Set(tags)].filter(Boolean).slice(0, MAX_IMPORTED_TAG_COUNT);
+}
+
+/** Fits `source` to the limits of a recipe and matches its ingredients to `catalog`. */
+export function createImportDraft(
+  source: { recipe: ExtractedRecipe; isTruncated?: boolean },
+  catalog: Catalog,
+): Pick<ImportResult, 'recipe' | 'warnings'> {
+  const extracted = source.recipe;
+  const { servings, minutes, categories } = extracted;
+  const language = detectRecipeLanguage({ ...extracted, language: 'en' });
+  const ingredients = applySubheadings(extracted.ingredients);
+  const steps = normalizeSteps(extracted.steps);
+  const recipe: RecipeContent = {
+    ...createEmptyContent(language),
+    ...(servings && {
+      servings: clampNumber(servings, RECIPE_SERVINGS_RANGE.min, RECIPE_SERVINGS_RANGE.max),
+    }),
+    title: sanitizeText(extracted.title, MAX_NAME_LENGTH),
+    minutes: minutes && minutes <= RECIPE_MINUTES_RANGE.max ? minutes : null,
+    meals: MEALS.filter((meal) => categories.some((name) => MEAL_CATEGORIES[meal].test(name))),
+    tags: listTags(categories),
+    ingredients: ingredients
+      .slice(0, MAX_INGREDIENT_COUNT)
+      .map(({ line, section }) => ({
+        ...matchIngredientLine(line, { catalog, language }),
+        section,
+      })),
+    steps: steps.slice(0, RECIPE_LIMITS.stepCount),
+  };
+  const isTruncated =
+    source.isTruncated ||
+    ingredients.length > recipe.ingredients.length ||
+    steps.length > recipe.steps.length ||
+    extracted.ingredients.some(({ line }) => line.length > RECIPE_LIMITS.lineLength);
+  const warnings: ImportResult['warnings'] = [];
+  if (ingredients.length === 0) warnings.push('missingIngredients');
+  if (steps.length === 0) warnings.push('missingSteps');
+  if (!servings) warnings.push('missingServings');
+  if (isTruncated) warnings.push('truncated');
+  return { recipe, warnings };
+}

@@ -1,0 +1,110 @@
+import { sumBy } from '../../platform/common/numbers';
+import { DURATION_NUMBER, parseDurationNumber } from '../recipes/stepDurations';
+
+const MAX_FACT_LINE_LENGTH = 140;
+const MINUTES_PER_UNIT: readonly [RegExp, number][] = [
+  [/^(d|дн|ден|сут)/i, 1440],
+  [/^[hч]/i, 60],
+  [/^[mм]/i, 1],
+];
+const ISO_DURATION =
+  /^P(?:\d+Y)?(?:\d+M)?(?:([\d.]+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
+const DURATION_PART = String.raw`(${DURATION_NUMBER}) ?(days?|hours?|hrs?|h|minutes?|mins?|m|день|дн[а-я]*|сут[а-я]*|час[а-я]*|ч|мин[а-я]*)(?!\p{L})\.?`;
+const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART} ?){1,4})`;
+const SEPARATOR = String.raw`[\s:—–-]{0,4}`;
+const MEASURE = String.raw` ?(?:k?g|gr|grams?|m?l|lit(?:er|re)s?|oz|lbs?|k?cal(?:ories)?|kj|к?г|гр|грамм\p{L}*|м?л|литр\p{L}*|ккал)(?!\p{L})`;
+/** A whole number that is not a mass, a volume or an energy. */
+const COUNT = String.raw`(?<!\d[.,]?)(\d{1,3})(?:\.0+)?(?![.,]?\d|${MEASURE})(?: ?(?:[-–]|to) ?\d{1,3})?`;
+
+const TOTAL_TIME = new RegExp(
+  String.raw`(?:total(?: time)?|ready in|takes|^\P{L}*time|общее время|время(?: приготовления| готовки)?)${SEPARATOR}${DURATION}`,
+  'giu',
+);
+const PARTIAL_TIME = new RegExp(
+  String.raw`(?:(?:prep(?:aration)?|cook(?:ing)?|baking|active|rest(?:ing)?|chill(?:ing)?)(?: time|:)|prep|(?:время )?(?:подготовк[аи]|готовка|приготовление:))${SEPARATOR}${DURATION}`,
+  'giu',
+);
+/** An unlabelled duration that fills one segment of a line, as in "Serves 4, 50 minutes". */
+const BARE_TIME = new RegExp(String.raw`(?:^|[,;|·•] ?)${DURATION}(?=$|[,;|·•])`, 'giu');
+const SERVINGS = new RegExp(
+  String.raw`(?:serves|servings?|yields?|makes|portions?|(?:количество |кол-во )?порци[ийя])${SEPARATOR}(?:about )?${COUNT}(?: \p{L}+$| servings| people)?` +
+    String.raw`|(?:(?:for|на|выход:?) )?${COUNT} (?:servings?|portions?|people|persons?|порци[а-я]+|персон[а-я]*|человека?)`,
+  'giu',
+);
+
+/** A figure of one serving or of the whole dish, such as "Per serving: 350" or "Выход 900 г". */
+const SERVING_FIGURE = new RegExp(
+  String.raw`(?:per (?:serving|portion)|в (?:одной |1 )?порции)${SEPARATOR}\d[\d.,]*(?:${MEASURE})?` +
+    String.raw`|(?<!\d )(?:serving|portion|yields?|makes|выход|порци[ия])${SEPARATOR}\d[\d.,]*${MEASURE}`,
+  'giu',
+);
+const FIRST_COUNT = new RegExp(String.raw`^\D*${COUNT}`, 'iu');
+
+/**
+ * Parses an ISO 8601 duration or text such as "1 hr 20 min". A range gives its upper bound.
+ * Returns null for zero or no match.
+ */
+export function parseMinutes(text: string): number | null {
+  const isoMatch = ISO_DURATION.exec(text.trim());
+  if (isoMatch) {
+    const [days = 0, hours = 0, minutes = 0, seconds = 0] = isoMatch
+      .slice(1)
+      .map((part) => Number(part ?? 0));
+    return Math.round(days * 1440 + hours * 60 + minutes + seconds / 60) || null;
+  }
+  const upperBound = (text.split(/(?:[-–]|\bto|до) ?(?=\d)/i).at(-1) ?? '').replace(
+    /\d ?[hч] ?\d{2}$/i,
+    '$& min',
+  );
+  const parts = [...upperBound.matchAll(new RegExp(DURATION_PART, 'giu'))];
+  const totalMinutes = sumBy(parts, ([, amount = '', unit = '']) => {
+    const factor = MINUTES_PER_UNIT.find(([pattern]) => pattern.test(unit))?.[1] ?? 0;
+    return parseDurationNumber(amount) * factor;
+  });
+  return (Number.isFinite(totalMinutes) && Math.round(totalMinutes)) || null;
+}
+
+function findServings(text: string): number | null {
+  const [match] = text.replace(SERVING_FIGURE, '').matchAll(SERVINGS);
+  return Number(match?.[1] ?? match?.[2]) || null;
+}
+
+/** Parses a yield such as "6 servings", "4-6" or "1 loaf (8 servings)". A mass is not a count. */
+export function parseYield(text: string): number | null {
+  return findServings(text) ?? (Number(FIRST_COUNT.exec(text)?.[1]) || null);
+}
+
+/** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */
+export function isFactLine(line: string): boolean {
+  if (line.length > MAX_FACT_LINE_LENGTH || !/\d/.test(line)) return false;
+  const remainder = [PARTIAL_TIME, TOTAL_TIME, SERVING_FIGURE, SERVINGS].reduce(
+    (text, pattern) => text.replace(pattern, ''),
+    line,
+  );
+  const otherText = remainder.replace(BARE_TIME, '').replace(/kcal|calories|ккал/gi, '');
+  return remainder !== line && !/\p{L}{3}/u.test(otherText);
+}
+
+/** Reads the servings and the total time from the short lines of a source. */
+export function findRecipeFacts(lines: readonly string[]): {
+  servings: number | null;
+  minutes: number | null;
+} {
+  const shortLines = [...new Set(lines)].filter(
+    (line) => line.length <= MAX_FACT_LINE_LENGTH && /\d/.test(line),
+  );
+  const factLines = shortLines.filter(isFactLine);
+  const listDurations = (pattern: RegExp): number[] =>
+    factLines
+      .flatMap((line) => [...line.matchAll(pattern)])
+      .map((match) => parseMinutes(match[1] ?? '') ?? 0);
+  return {
+    servings:
+      [...factLines, ...shortLines].map(findServings).find((count) => count !== null) ?? null,
+    minutes:
+      listDurations(TOTAL_TIME)[0] ||
+      sumBy(listDurations(PARTIAL_TIME), (minutes) => minutes) ||
+      listDurations(BARE_TIME)[0] ||
+      null,
+  };
+}

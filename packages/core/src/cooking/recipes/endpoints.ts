@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { defineEndpointTask } from '../../account/ai/aiService';
+import { defineEndpoint } from '../../platform/api/endpoint';
+import { languageSchema } from '../../platform/common/language';
+import { createTextSchema } from '../../platform/common/text';
+import { recipeContentSchema, recipeIdSchema } from './recipe';
+import { ingredientChangeSchema } from './recipeChanges';
+
+const recipeLinkRoute = {
+  path: '/recipes/:id/link',
+  access: 'user',
+  params: z.object({ id: recipeIdSchema }),
+  response: z.object({ url: z.string().nullable() }),
+} as const;
+const codeParamsSchema = z.object({ code: createTextSchema(100) });
+
+export const getRecipeLinkEndpoint = defineEndpoint({
+  ...recipeLinkRoute,
+  method: 'GET',
+  summary: 'Read the share link that the user made for a recipe',
+});
+
+export const createRecipeLinkEndpoint = defineEndpoint({
+  ...recipeLinkRoute,
+  method: 'PUT',
+  summary: 'Create the share link of a recipe, or return the existing one',
+  /** `language` selects the text of a bundled recipe. */
+  body: z.object({ language: languageSchema }),
+  response: z.object({ url: z.string() }),
+});
+
+export const revokeRecipeLinkEndpoint = defineEndpoint({
+  ...recipeLinkRoute,
+  method: 'DELETE',
+  summary: 'Revoke the share link of a recipe',
+});
+
+const sharedRecipeSchema = z.object({
+  content: recipeContentSchema,
+  photoUrls: z.array(z.string()),
+});
+export type SharedRecipe = z.infer<typeof sharedRecipeSchema>;
+
+export const getSharedRecipeEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/recipe-links/:code',
+  summary: 'Read the recipe behind a share link',
+  access: 'public',
+  params: codeParamsSchema,
+  response: sharedRecipeSchema,
+});
+
+export const copySharedRecipeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/recipe-links/:code/copy',
+  summary: 'Read a shared recipe for saving, and keep access to its photos',
+  access: 'user',
+  params: codeParamsSchema,
+  response: recipeContentSchema,
+});
+
+export const translateRecipeTask = defineEndpointTask({
+  name: 'translate-recipe',
+  summary: 'Translate a recipe, keeping its quantities and matches',
+  input: z.object({ recipe: recipeContentSchema, language: languageSchema }),
+  output: recipeContentSchema,
+});
+
+export const lightenRecipeTask = defineEndpointTask({
+  name: 'lighten-recipe',
+  summary: 'Propose ingredient changes that lower the energy and respect the avoid list',
+  input: z.object({ recipe: recipeContentSchema }),
+  output: z.object({ changes: z.array(ingredientChangeSchema) }),
+});

@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import { MEALS, mealSchema } from '../../diary/entries/meals';
+import { foodSchema, MAX_INGREDIENT_COUNT } from '../../food/foods/food';
+import { instantSchema } from '../../platform/common/dates';
+import {
+  createUntranslatedText,
+  languageSchema,
+  nameSchema,
+  type Language,
+  type LocalizedText,
+} from '../../platform/common/language';
+import { createTextSchema } from '../../platform/common/text';
+import type { ScopeKind } from '../../platform/sync/tableDefinition';
+
+export const RECIPE_SERVINGS_RANGE = { min: 1, max: 200 };
+export const RECIPE_MINUTES_RANGE = { min: 1, max: 20_160 };
+export const RECIPE_GRAMS_RANGE = { min: 0, max: 100_000 };
+export const RECIPE_LIMITS = {
+  lineLength: 500,
+  stepLength: 4000,
+  stepCount: 100,
+  tagLength: 40,
+  tagCount: 20,
+  photoCount: 6,
+};
+export const RECIPE_VISIBILITIES = ['private', 'public'] as const;
+
+export const ingredientLineSchema = createTextSchema(RECIPE_LIMITS.lineLength);
+const recipeStepSchema = createTextSchema(RECIPE_LIMITS.stepLength);
+const recipeTagSchema = createTextSchema(RECIPE_LIMITS.tagLength);
+export const sourceUrlSchema = createTextSchema(2000).regex(/^https?:\/\/\S+$/i);
+
+const gramsSchema = z.number().min(RECIPE_GRAMS_RANGE.min).max(RECIPE_GRAMS_RANGE.max);
+
+export const recipeIngredientSchema = z.object({
+  /** The line as its author wrote it. */
+  line: ingredientLineSchema,
+  /** The heading above the line, such as "For the sauce". */
+  section: nameSchema.nullable(),
+  quantity: z.number().positive().max(1_000_000).nullable(),
+  /** A unit key of the ingredient line parser. */
+  unit: createTextSchema(40).nullable(),
+  /** Mass for the whole recipe: 0 is negligible ("to taste") and null is unknown. */
+  grams: gramsSchema.nullable(),
+  /** Snapshot of the matched food, so that nutrition needs no catalog. */
+  food: foodSchema.pick({ id: true, name: true, per100g: true }).nullable(),
+});
+export type RecipeIngredient = z.infer<typeof recipeIngredientSchema>;
+export type RecipeFood = NonNullable<RecipeIngredient['food']>;
+
+/** The portable part of a recipe: what imports, share links and posts carry. */
+export const recipeContentSchema = z.object({
+  title: nameSchema,
+  language: languageSchema,
+  servings: z.int().min(RECIPE_SERVINGS_RANGE.min).max(RECIPE_SERVINGS_RANGE.max),
+  minutes: z.int().min(RECIPE_MINUTES_RANGE.min).max(RECIPE_MINUTES_RANGE.max).nullable(),
+  meals: z.array(mealSchema).max(MEALS.length),
+  ingredients: z.array(recipeIngredientSchema).max(MAX_INGREDIENT_COUNT),
+  steps: z.array(recipeStepSchema).max(RECIPE_LIMITS.stepCount),
+  tags: z.array(recipeTagSchema).max(RECIPE_LIMITS.tagCount),
+  /** Weighed mass of the finished dish. */
+  cookedGrams: gramsSchema.min(1).nullable(),
+  /** Key of the cover illustration that is shown without a photo. */
+  illustration: z
+    .string()
+    .regex(/^[a-z0-9-]{1,60}$/)
+    .nullable(),
+  photoMediaIds: z.array(z.uuid()).max(RECIPE_LIMITS.photoCount),
+  videoMediaId: z.uuid().nullable(),
+  sourceUrl: sourceUrlSchema.nullable(),
+});
+export type RecipeContent = z.infer<typeof recipeContentSchema>;
+
+/** Content on its way to the editor, where a missing title can still be typed. */
+export const recipeDraftSchema = recipeContentSchema.extend({ title: createTextSchema(200, 0) });
+
+export const savedRecipeSchema = recipeContentSchema.extend({
+  visibility: z.enum(RECIPE_VISIBILITIES),
+  createdAt: instantSchema,
+});
+export type SavedRecipeValues = z.infer<typeof savedRecipeSchema>;
+
+export const COLLECTION_SCOPES = { personal: 'user', family: 'household' } as const;
+export type SavedCollection = keyof typeof COLLECTION_SCOPES;
+
+/** A saved recipe, or a bundled recipe in one language. */
+export interface Recipe extends RecipeContent {
+  /** A UUID, or a slug for a bundled recipe. */
+  id: string;
+  /** `title` in both languages; they differ only for a bundled recipe. */
+  name: LocalizedText;
+  collection: SavedCollection | 'bundled';
+  /** True when the signed-in user saved the recipe. */
+  isOwn: boolean;
+  visibility: SavedRecipeValues['visibility'];
+}
+
+export const recipeIdSchema = z.string().regex(/^[a-z0-9-]{1,100}$/);
+
+export function convertRecordToRecipe(
+  record: SavedRecipeValues & { id: string; scope: ScopeKind; isOwn: boolean },
+): Recipe {
+  return {
+    ...record,
+    name: createUntranslatedText(record.title),
+    collection: record.scope === 'user' ? 'personal' : 'family',
+  };
+}
+
+export function createEmptyContent(language: Language): RecipeContent {
+  return {
+    title: '',
+    language,
+    servings: 2,
+    minutes: null,
+    meals: [],
+    ingredients: [],
+    steps: [],
+    tags: [],
+    cookedGrams: null,
+    illustration: null,
+    photoMediaIds: [],
+    videoMediaId: null,
+    sourceUrl: null,
+  };
+}
+
+export function listRecipeMediaIds(
+  content: Pick<RecipeContent, 'photoMediaIds' | 'videoMediaId'>,
+): string[] {
+  return [...content.photoMediaIds, ...(content.videoMediaId ? [content.videoMediaId] : [])];
+}

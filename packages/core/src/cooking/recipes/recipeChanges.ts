@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { nameSchema } from '../../platform/common/language';
+import { recipeIngredientSchema, type RecipeContent, type RecipeIngredient } from './recipe';
+
+const TITLE_SUFFIXES = { en: ' (lighter)', ru: ' (лёгкая версия)' };
+/** The steps still name the original ingredient, so the new line refers to it. */
+export const REPLACEMENT_LABELS = { en: 'replaces', ru: 'в оригинале:' };
+const REPLACEMENT_NOTE = new RegExp(` \\((${Object.values(REPLACEMENT_LABELS).join('|')}) .*\\)$`);
+
+export function removeReplacementNote(line: string): string {
+  return line.replace(REPLACEMENT_NOTE, '');
+}
+
+/** The replacement of the ingredient at `index`. */
+export const ingredientChangeSchema = z.object({
+  index: z.int().min(0),
+  ingredient: recipeIngredientSchema,
+});
+export type IngredientChange = z.infer<typeof ingredientChangeSchema>;
+
+function computeIngredientKcal(ingredient: RecipeIngredient | undefined): number {
+  return ((ingredient?.food?.per100g.kcal ?? 0) * (ingredient?.grams ?? 0)) / 100;
+}
+
+/** The energy that `change` removes from one serving. */
+export function computeSavedKcal(recipe: RecipeContent, change: IngredientChange): number {
+  const originalKcal = computeIngredientKcal(recipe.ingredients[change.index]);
+  return (originalKcal - computeIngredientKcal(change.ingredient)) / recipe.servings;
+}
+
+export function createLighterContent(
+  recipe: RecipeContent,
+  changes: readonly IngredientChange[],
+): RecipeContent {
+  const suffix = TITLE_SUFFIXES[recipe.language];
+  return {
+    ...recipe,
+    title: nameSchema.safeParse(recipe.title.replace(suffix, '') + suffix).data ?? recipe.title,
+    ingredients: recipe.ingredients.map(
+      (ingredient, index) =>
+        changes.find((change) => change.index === index)?.ingredient ?? ingredient,
+    ),
+    cookedGrams: null,
+  };
+}

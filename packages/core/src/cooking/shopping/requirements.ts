@@ -1,0 +1,128 @@
+import type { Aisle, Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import { GRAM_UNIT, type FoodUnit, type UnitKey } from '../../food/foods/amount';
+import { MEASURE_UNITS, type UnitDefinition } from '../../food/parsing/measureUnits';
+import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
+import { groupBy } from '../../platform/common/collections';
+import { getWeekStart, type LocalDate } from '../../platform/common/dates';
+import { roundTo, sumBy } from '../../platform/common/numbers';
+import type { PlanInputs } from '../planning/planContext';
+import { listPlannedDays } from '../planning/plannedMeals';
+import type { PlanSlot } from '../planning/slots';
+import type { Recipe, RecipeIngredient } from '../recipes/recipe';
+import { createFoodProduct, createNamedProduct, findPurchasedFood, TAP_WATER_ID } from './products';
+import { selectFoodUnits } from './purchaseAmounts';
+import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
+
+/** Foods of these aisles gain or lose much water in cooking. */
+const YIELD_AISLES: readonly Aisle[] = ['grains', 'meat', 'seafood'];
+/** Juices that cooks squeeze themselves; the catalog's piece of one is the yield of a fruit. */
+const FRUIT_IDS_BY_JUICE_ID = new Map([
+  ['lemon-juice', 'lemon'],
+  ['lime-juice', 'lime'],
+]);
+
+export function getUnitDefinition(unit: string | null): UnitDefinition {
+  return Object.entries(MEASURE_UNITS).find(([key]) => key === unit)?.[1] ?? MEASURE_UNITS.piece;
+}
+
+/** Expresses a written quantity in a unit that the app can show: 2 kg as 2,000 g. */
+export function normalizeQuantity(
+  quantity: number,
+  { kind, grams = 1, milliliters, foodKeys: [foodKey] }: UnitDefinition,
+): { measure: UnitKey; quantity: number } {
+  if (kind === 'mass') return { measure: 'g', quantity: quantity * grams };
+  if (milliliters && (kind === 'volume' || !foodKey))
+    return { measure: 'ml', quantity: quantity * milliliters };
+  return { measure: foodKey ?? 'piece', quantity };
+}
+
+/** Returns the mass of one `measure` of `food`, or null without a known portion or density. */
+export function findConversion(food: CatalogFood | undefined, measure: UnitKey): FoodUnit | null {
+  if (measure === 'g') return GRAM_UNIT;
+  if (!food) return null;
+  const { milliliters } = getUnitDefinition(measure);
+  return (
+    selectFoodUnits(food, measure === 'piece' ? ['piece', 'medium', 'head'] : [measure])[0] ??
+    (milliliters && food.densityGPerMl
+      ? { key: measure, grams: milliliters * food.densityGPerMl }
+      : null)
+  );
+}
+
+/** Returns the mass to buy per gram of a cooked `food`; cooking changes its water, not its energy. */
+function computeRawMassRatio(food: CatalogFood, purchasedFood: CatalogFood): number {
+  return YIELD_AISLES.includes(purchasedFood.aisle) && purchasedFood.per100g.kcal > 0
+    ? food.per100g.kcal / purchasedFood.per100g.kcal
+    : 1;
+}
+
+function convertJuiceToFruit(
+  juice: CatalogFood,
+  grams: number,
+  catalog: Catalog,
+): Requirement | null {
+  const fruit = catalog.getFood(FRUIT_IDS_BY_JUICE_ID.get(juice.id) ?? '');
+  if (!fruit) return null;
+  const [fruitUnit, juiceUnit] = [fruit, juice].map((food) => findConversion(food, 'piece'));
+  if (!fruitUnit || !juiceUnit) return null;
+  return {
+    product: createFoodProduct(fruit),
+    measure: 'g',
+    quantity: (grams / juiceUnit.grams) * fruitUnit.grams,
+  };
+}
+
+function createRequirement(ingredient: RecipeIngredient, catalog: Catalog): Requirement {
+  const { food, line, quantity, grams } = ingredient;
+  const catalogFood = food ? catalog.getFood(food.id) : undefined;
+  const purchasedFood = food ? findPurchasedFood(food.id, catalog) : undefined;
+  const product = purchasedFood
+    ? createFoodProduct(purchasedFood)
+    : ((food && { foodId: food.id, name: food.name }) ??
+      createNamedProduct(parseIngredientLine(line).name || line));
+
+  const definition = getUnitDefinition(ingredient.unit);
+  const writtenAmount = quantity === null ? null : normalizeQuantity(quantity, definition);
+  const isMassAssumed =
+    definition.milliliters && writtenAmount && !findConversion(catalogFood, writtenAmount.measure);
+  if (grams && !isMassAssumed) {
+    const fruit = catalogFood && convertJuiceToFruit(catalogFood, grams, catalog);
+    if (fruit) return fruit;
+    const ratio =
+      catalogFood && purchasedFood ? computeRawMassRatio(catalogFood, purchasedFood) : 1;
+    return { product, measure: 'g', quantity: grams * ratio };
+  }
+  return { product, ...(writtenAmount ?? { measure: null, quantity: 1 }) };
+}
+
+/** Lists what `servings` of `recipe` take. */
+export function createSentRecipe(recipe: Recipe, servings: number, catalog: Catalog): SentRecipe {
+  const requirements = recipe.ingredients
+    .filter(({ food }) => food?.id !== TAP_WATER_ID)
+    .map((ingredient) => createRequirement(ingredient, catalog))
+    .map((requirement) => ({
+      ...requirement,
+      quantity: roundTo((requirement.quantity * servings) / recipe.servings, 3),
+    }));
+  return { name: recipe.name, servings, requirements };
+}
+
+/** Lists each recipe that one week's `slots` hold from `startDate` on, with the sum of its servings. */
+export function createWeekContent(
+  slots: readonly PlanSlot[],
+  startDate: LocalDate,
+  inputs: PlanInputs,
+  catalog: Catalog,
+): WeekContent {
+  const meals = listPlannedDays(slots, getWeekStart(startDate), inputs).flatMap((day) =>
+    day.date >= startDate ? day.meals : [],
+  );
+  const recipes = [...groupBy(meals, ({ recipe }) => recipe)].map(([recipe, recipeMeals]) =>
+    createSentRecipe(
+      recipe,
+      sumBy(recipeMeals, ({ servings }) => servings),
+      catalog,
+    ),
+  );
+  return { kind: 'week', startDate, recipes };
+}

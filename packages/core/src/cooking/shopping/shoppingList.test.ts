@@ -1,0 +1,162 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { createFamilyRecipe } from '@tarelka/dev-server/samplePlans';
+import { expect, test } from 'vitest';
+import { roundTo } from '../../platform/common/numbers';
+import {
+  checkItem,
+  clearCheckedItems,
+  dismissItem,
+  overrideAmount,
+  uncheckItem,
+} from './editItems';
+import { findScaledUnit, getDisplayedAmount, listEditableUnits } from './purchaseAmounts';
+import { createSentRecipe } from './requirements';
+import { buildShoppingList } from './shoppingList';
+import { parseTypedItems } from './typedItems';
+
+const catalog = loadCatalog();
+
+function createSource(id, lines, servings = 2) {
+  return {
+    id,
+    content: {
+      kind: 'recipe',
+      recipe: createSentRecipe(createFamilyRecipe(id, lines), servings, catalog),
+    },
+  };
+}
+
+const createTypedSources = (text) =>
+  parseTypedItems(text, catalog).map((content, index) => ({ id: String(index), content }));
+const listItems = (sources, marks = []) =>
+  buildShoppingList({ sources, marks, productSettings: [] }, catalog, 'en');
+
+function listRows(sources, marks) {
+  return listItems(sources, marks).map(({ product, amounts, isChecked }) => {
+    const amount = amounts
+      .map(getDisplayedAmount)
+      .map(({ count, key }) => `${roundTo(count, 2)} ${key}`)
+      .join(' + ');
+    return `${isChecked ? '✓ ' : ''}${product.name.en}: ${amount}`;
+  });
+}
+
+test.each([
+  [['2 onions', '4 onions'], 'Onion: 6 piece'],
+  [['2 onions', '4 луковицы'], 'Onion: 6 piece'],
+  [['200 g flour', '1 cup of flour'], 'Flour: 325 g'],
+  [['200 g xyzzy', '1 cup xyzzy'], 'Xyzzy: 200 g + 1 cup'],
+  [['2 slices rye bread', '1 cup rye bread'], 'Rye bread: 2 slice + 1 cup'],
+  [['1 l milk', '500 мл молока'], expect.stringMatching(/^Milk.*: 1500 ml$/)],
+  [['1 kg xyzzy', '200 g Xyzzy'], 'Xyzzy: 1200 g'],
+])('%j merge into one row, from recipes and when typed', (lines, expectedRow) => {
+  expect(listRows(lines.map((line) => createSource(line, [line])))).toEqual([expectedRow]);
+  expect(listRows(createTypedSources(lines.join(', ')))).toEqual([expectedRow]);
+});
+
+test.each([
+  ['300 g eggs', /^Egg: 6 piece$/],
+  ['5620 g potatoes', /^Potato: 5700 g$/],
+  ['1/2 onion', /^Onion: 1 piece$/],
+  ['3 cloves garlic', /^Garlic: 1 head$/],
+  ['400 g broccoli', /^Broccoli: 1 head$/],
+  ['6 tbsp lemon juice', /^Lemon: 2 piece$/],
+  ['2 tbsp lime juice', /^Lime: 1 piece$/],
+  ['2 celery stalks', /^Celery: 2 stalk$/],
+  ['123 g mushrooms', /: 125 g$/],
+  ['5 kg potatoes', /^Potato: 5000 g$/],
+  ['560 g cooked rice', /^Rice.*: 200 g$/],
+  ['salt to taste', /^Salt: $/],
+])('"%s" is listed in an amount that people buy', (line, expectedRow) => {
+  expect(listRows([createSource('Dish', [line, '1 l water'])])).toEqual([
+    expect.stringMatching(expectedRow),
+  ]);
+});
+
+test('rows are ordered by aisle and name their recipes', () => {
+  const items = listItems([
+    createSource('Soup', ['2 eggs', '1 carrot', '1 tsp salt']),
+    createSource('Salad', ['1 carrot']),
+  ]);
+  expect(
+    items.map((item) => [item.aisle, item.recipeNames.map(({ en }) => en), item.isInPantry]),
+  ).toEqual([
+    ['produce', ['Soup', 'Salad'], false],
+    ['dairy', ['Soup'], false],
+    ['spices', ['Soup'], true],
+  ]);
+});
+
+test('typed text keeps its words and accepts the separators and decimal marks that people use', () => {
+  expect(
+    listRows(createTypedSources('- 1,5 kg Apples;\n\n• dish soap,7up, 2 packs of baby wipes')),
+  ).toEqual(['Apple: 1500 g', '7up: ', 'Baby wipes: 2 package', 'Dish soap: ']);
+  expect(() => parseTypedItems('a'.repeat(4001), catalog)).toThrow('exceeds');
+});
+
+test('two onions checked and four more needed leaves four to buy, also after clearing', () => {
+  const sources = [createSource('Soup', ['2 onions'])];
+  const marks = checkItem(listItems(sources)[0]);
+  expect(listRows(sources, marks)).toEqual(['✓ Onion: 2 piece']);
+  expect(listRows(sources, uncheckItem(listItems(sources, marks)[0]))).toEqual(['Onion: 2 piece']);
+
+  const largerSources = [createSource('Soup', ['2 onions'], 6)];
+  expect(listRows(largerSources, marks)).toEqual(['Onion: 4 piece']);
+  const clearedMarks = clearCheckedItems(listItems(sources, marks));
+  expect(listRows(sources, clearedMarks)).toEqual([]);
+  expect(listRows(largerSources, clearedMarks)).toEqual(['Onion: 4 piece']);
+});
+
+test('a checked item stays checked when it is no longer needed or its surplus covers the increase', () => {
+  const marks = checkItem(listItems([createSource('Soup', ['1/2 onion'])])[0]);
+  expect(listRows([createSource('Soup', [])], marks)).toEqual(['✓ Onion: 1 piece']);
+  expect(listRows([createSource('Soup', ['1 onion'])], marks)).toEqual(['✓ Onion: 1 piece']);
+});
+
+test('a deleted item returns only for a new source', () => {
+  const sources = [createSource('Soup', ['2 onions'])];
+  const marks = dismissItem(listItems(sources)[0]);
+  expect(listRows(sources, marks)).toEqual([]);
+  expect(listRows([...sources, createSource('Stew', ['1 onion'])], marks)).toEqual([
+    'Onion: 1 piece',
+  ]);
+});
+
+test('an edited amount holds in any unit and still follows its source', () => {
+  const sources = [createSource('Soup', ['2 onions']), createSource('Stew', ['1 onion'])];
+  const [item] = listItems(sources);
+  const [amount] = item.amounts;
+  const marks = overrideAmount(item, { ...amount, quantity: 10 * amount.unit.grams });
+  expect(listRows(sources, marks)).toEqual(['Onion: 10 piece']);
+  expect(listRows([createSource('Soup', ['3 onions']), sources[1]], marks)).toEqual([
+    'Onion: 11 piece',
+  ]);
+  expect(
+    listRows(sources, overrideAmount(item, { measure: 'package', quantity: 1, unit: null })),
+  ).toEqual(['Onion: 1 package']);
+});
+
+test.each([
+  ['корм для кота 2 кг', 'Корм для кота', 'other'],
+  ['зубная паста', 'Зубная паста', 'other'],
+  ['coffee filters', 'Coffee filters', 'other'],
+  ['hand cream', 'Hand cream', 'other'],
+  ['яйца С1 10 шт', 'Egg', 'dairy'],
+])('the typed item "%s" is listed as "%s" under %s', (text, name, aisle) => {
+  expect(listItems(createTypedSources(text))).toMatchObject([
+    { product: { name: { en: name } }, aisle },
+  ]);
+});
+
+test.each([
+  ['metric', 5700, 1000],
+  ['metric', 900, 1],
+  ['imperial', 900, 453.6],
+] as const)(
+  'in %s units, %i g is edited in units of %d g',
+  (unitSystem, quantity, expectedGrams) => {
+    const amount = { measure: 'g', quantity, unit: null } as const;
+    const [unit] = listEditableUnits(amount, findScaledUnit(amount, unitSystem));
+    expect(unit.quantity).toBeCloseTo(expectedGrams, 1);
+  },
+);

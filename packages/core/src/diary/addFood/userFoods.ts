@@ -1,0 +1,69 @@
+import type { Catalog } from '../../food/catalog/catalogTypes';
+import { isStopWord, stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import type { Amount } from '../../food/foods/amount';
+import { CUSTOM_FOOD_ID_PREFIX } from '../../food/foods/customFood';
+import type { Food } from '../../food/foods/food';
+import { LANGUAGES, type LocalizedText } from '../../platform/common/language';
+import type { EntryDraft } from '../entries/entry';
+import { createSnapshotFood } from '../entries/recentFoods';
+
+/** About a month of a full diary; the cost stays constant as the history grows. */
+export const HISTORY_ENTRY_COUNT = 300;
+
+/** What search and the parser know about the user's own eating. */
+export interface UserFoodIndex {
+  /** Custom foods, and favorite or logged foods that the catalog lacks. */
+  userFoods: Food[];
+  usageCounts: Map<string, number>;
+  lastAmounts: Map<string, Amount>;
+}
+
+interface UserFoodSources {
+  customFoods: readonly Food[];
+  favoriteFoods: readonly Food[];
+  /** Newest first. */
+  entries: readonly EntryDraft[];
+}
+
+export function buildUserFoodIndex(sources: UserFoodSources, catalog: Catalog): UserFoodIndex {
+  const usageCounts = new Map<string, number>();
+  const lastAmounts = new Map<string, Amount>();
+  const snapshots = new Map(sources.favoriteFoods.map((food) => [food.id, food]));
+  for (const entry of sources.entries) {
+    const { foodId } = entry;
+    if (!foodId) continue;
+    usageCounts.set(foodId, (usageCounts.get(foodId) ?? 0) + 1);
+    const food = lastAmounts.has(foodId) ? null : createSnapshotFood(entry);
+    if (!food) continue;
+    lastAmounts.set(foodId, food.defaultAmount);
+    if (entry.inputMethod !== 'recipe' && !snapshots.has(foodId)) snapshots.set(foodId, food);
+  }
+  const externalFoods = [...snapshots.values()].filter(
+    ({ id }) => !id.startsWith(CUSTOM_FOOD_ID_PREFIX) && !catalog.getFood(id),
+  );
+  return { userFoods: [...sources.customFoods, ...externalFoods], usageCounts, lastAmounts };
+}
+
+/** Indexes a short list once. The result finds the items whose name has every word of a query. */
+export function createNameFilter<Item extends { name: LocalizedText }>(
+  items: readonly Item[],
+): (query: string) => Item[] {
+  const indexedItems = items.map((item) => {
+    const words = tokenizeText(
+      [...new Set(LANGUAGES.map((language) => item.name[language]))].join(' '),
+    );
+    return { item, terms: [...words, ...words.map(stemWord)] };
+  });
+  return (query) => {
+    const words = tokenizeText(query).filter((word) => !isStopWord(word));
+    const prefixes = words.map((word) => [word, stemWord(word)]);
+    if (prefixes.length === 0) return [];
+    return indexedItems
+      .filter(({ terms }) =>
+        prefixes.every((forms) =>
+          terms.some((term) => forms.some((form) => term.startsWith(form))),
+        ),
+      )
+      .map(({ item }) => item);
+  };
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import type { Amount } from '../../food/foods/amount';
+import { createFoodContent, entryContentSchema } from '../../food/foods/entryContent';
+import { foodIdSchema, type Food } from '../../food/foods/food';
+import { instantSchema, localDateSchema } from '../../platform/common/dates';
+import { localizedNameSchema } from '../../platform/common/language';
+import { mealSchema } from './meals';
+
+export const INPUT_METHODS = [
+  'search',
+  'quickAdd',
+  'photo',
+  'barcode',
+  'text',
+  'voice',
+  'recipe',
+  'import',
+] as const;
+export type InputMethod = (typeof INPUT_METHODS)[number];
+
+export const diaryEntrySchema = z.object({
+  date: localDateSchema,
+  meal: mealSchema,
+  name: localizedNameSchema,
+  /** Id of the food or recipe that was logged; the entry never reads nutrients through it. */
+  foodId: foodIdSchema.nullable(),
+  content: entryContentSchema,
+  inputMethod: z.enum(INPUT_METHODS),
+  isEstimate: z.boolean(),
+  photoMediaId: z.uuid().nullable(),
+  createdAt: instantSchema,
+});
+export type DiaryEntryValues = z.infer<typeof diaryEntrySchema>;
+export type DiaryEntry = DiaryEntryValues & { id: string };
+
+/** The section of the diary that receives an entry. */
+export type DiarySection = Pick<DiaryEntryValues, 'date' | 'meal'>;
+
+/** An entry that has no diary section yet. */
+export type EntryDraft = Omit<DiaryEntryValues, 'date' | 'meal' | 'createdAt'>;
+
+export function createFoodDraft(
+  food: Food,
+  amount: Amount = food.defaultAmount,
+  inputMethod: InputMethod = 'search',
+): EntryDraft {
+  return {
+    name: food.name,
+    foodId: food.id,
+    content: createFoodContent(food, amount),
+    inputMethod,
+    isEstimate: food.source === 'ai',
+    photoMediaId: null,
+  };
+}

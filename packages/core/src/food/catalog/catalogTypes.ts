@@ -1,0 +1,91 @@
+import type { Language } from '../../platform/common/language';
+import type { Food } from '../foods/food';
+
+export const AISLES = [
+  'produce',
+  'bakery',
+  'meat',
+  'seafood',
+  'dairy',
+  'grains',
+  'canned',
+  'condiments',
+  'baking',
+  'spices',
+  'snacks',
+  'frozen',
+  'drinks',
+  'other',
+] as const;
+export type Aisle = (typeof AISLES)[number];
+
+/** Allergen and diet groups. `pork`, `beef` and `poultry` foods also have `meat`. */
+export const FOOD_GROUPS = [
+  'peanuts',
+  'treeNuts',
+  'milk',
+  'egg',
+  'gluten',
+  'soy',
+  'fish',
+  'shellfish',
+  'sesame',
+  'mustard',
+  'celery',
+  'meat',
+  'pork',
+  'beef',
+  'poultry',
+  'mushrooms',
+  'honey',
+  'alcohol',
+] as const;
+export type FoodGroup = (typeof FOOD_GROUPS)[number];
+
+export const MICRONUTRIENT_KEYS = [
+  'sodiumMg',
+  'saturatedFatG',
+  'calciumMg',
+  'ironMg',
+  'magnesiumMg',
+  'potassiumMg',
+  'zincMg',
+  'vitaminAMcg',
+  'vitaminCMg',
+  'vitaminDMcg',
+  'vitaminB12Mcg',
+  'folateMcg',
+] as const;
+export type MicronutrientKey = (typeof MICRONUTRIENT_KEYS)[number];
+/** Amounts per 100 g; null is unknown. */
+export type Micronutrients = Record<MicronutrientKey, number | null>;
+
+export interface CatalogFood extends Food {
+  /** `reference` is an SR28 row under its USDA name, with the id `usda:<NDB number>`. */
+  kind: 'everyday' | 'dish' | 'reference';
+  aisle: Aisle;
+  /** Includes the groups of a dish's ingredients. Null for a reference food: not classified. */
+  groups: FoodGroup[] | null;
+  /** Other names that mean this food. Each name or synonym belongs to one food per language. */
+  synonyms: Record<Language, string[]>;
+  /** For a cooked or prepared food, the food that it is made from (boiled rice: dry rice). */
+  rawFoodId: string | null;
+  /** For a food that is not eaten raw, its usual cooked form (dry rice: boiled rice). */
+  cookedFoodId: string | null;
+}
+
+interface FoodSearchOptions {
+  language: Language;
+  limit?: number;
+  /** How often the user logged each food id; frequent foods rank higher. */
+  usageCounts?: ReadonlyMap<string, number>;
+}
+
+/** The bundled foods, identical on the device and the server. */
+export interface Catalog {
+  getFood(id: string): CatalogFood | undefined;
+  getMicronutrients(id: string): Micronutrients | undefined;
+  /** Lists the everyday foods and dishes. */
+  listCuratedFoods(): readonly CatalogFood[];
+  searchFoods(query: string, options: FoodSearchOptions): CatalogFood[];
+}

@@ -1,0 +1,178 @@
+import type { Language } from '../../platform/common/language';
+import type { CatalogHeader } from './catalogFile';
+import { matchPhrases, type PhraseMatches } from './matchPhrases';
+import { MATCH_QUALITY, matchWords, matchWordsWithTypos } from './matchWords';
+import { listQueryVariants } from './queryVariants';
+import { PHRASE_FLAGS } from './searchIndex';
+import { isStopWord, tokenizeText } from './tokenizer';
+
+const MAX_QUERY_LENGTH = 200;
+const MAX_TOKEN_COUNT = 24;
+/** This many tokens do not match one USDA name by accident, so they are taken as spelled. */
+const MIN_TRUSTED_TOKEN_COUNT = 3;
+
+/** Added to the mean match quality of the query tokens (0-100). */
+const SCORE_WEIGHTS = {
+  /** Multiplied by the share of the phrase's words that the query matches. */
+  coverage: 24,
+  wholeName: 16,
+  /** Halved unless the query starts the food's name or equals a synonym. */
+  staple: 14,
+  leadingWord: 6,
+  primaryName: 3,
+  interfaceLanguage: 2,
+  usualMeaning: 45,
+  /** Multiplied by log2(1 + usage count). */
+  usage: 16,
+  maxUsage: 90,
+  /** The user cannot see why such a food is listed: "ban" of "banger" for sausage. */
+  partOfSynonym: -14,
+  reference: -45,
+  unmatchedTokens: -45,
+};
+
+/** What a query usually means where its words alone favor another food. */
+const USUAL_MEANINGS = new Map([
+  ['peppers', 'bell pepper'],
+  ['перцы', 'перец болгарский'],
+  ['филе', 'куриное филе'],
+]);
+
+interface RankingOptions {
+  language: Language;
+  limit: number;
+  usageCountsByFoodIndex: ReadonlyMap<number, number>;
+}
+
+interface FoodScores {
+  scoresByFoodIndex: Map<number, number>;
+  /** True when an everyday food or dish matches every token. */
+  hasCuratedMatch: boolean;
+  hasReferenceMatch: boolean;
+}
+
+function scoreFoods(
+  { index, stapleCount, curatedCount }: CatalogHeader,
+  matches: PhraseMatches,
+  tokenCount: number,
+  { language, limit, usageCountsByFoodIndex }: RankingOptions,
+): FoodScores {
+  const scoresByFoodIndex = new Map<number, number>();
+  const languageFlag = language === 'ru' ? PHRASE_FLAGS.russian : 0;
+  let hasCuratedMatch = false;
+
+  function scorePhrase(phraseIndex: number, foodIndex: number): void {
+    const matchedCount = matches.matchedTokenCounts[phraseIndex] ?? 0;
+    const coverage = Math.min(1, matchedCount / (index.phraseWordCounts[phraseIndex] ?? 1));
+    const qualitySum = matches.qualitySums[phraseIndex] ?? 0;
+    const isWholeName = coverage === 1 && qualitySum >= matchedCount * MATCH_QUALITY.inflected;
+    const isPartial = matchedCount < tokenCount;
+    // A query with extra words ("organic banana") finds only the names that it contains in full.
+    if (isPartial && !isWholeName) return;
+
+    const flags = index.phraseFlags[phraseIndex] ?? 0;
+    const isSynonym = (flags & PHRASE_FLAGS.synonym) !== 0;
+    const isLeading = !isPartial && matches.leadingMatches[phraseIndex] === 1;
+    const usageCount = usageCountsByFoodIndex.get(foodIndex);
+    let score = qualitySum / tokenCount + SCORE_WEIGHTS.coverage * coverage;
+    if (isPartial) score += SCORE_WEIGHTS.unmatchedTokens;
+    if (isWholeName) score += SCORE_WEIGHTS.wholeName;
+    if (foodIndex < stapleCount)
+      score += SCORE_WEIGHTS.staple / (isWholeName || (isLeading && !isSynonym) ? 1 : 2);
+    if (foodIndex >= curatedCount) score += SCORE_WEIGHTS.reference;
+    else if (!isPartial) hasCuratedMatch = true;
+    if (isLeading) score += SCORE_WEIGHTS.leadingWord;
+    if (!isSynonym) score += SCORE_WEIGHTS.primaryName;
+    else if (isPartial || !isWholeName) score += SCORE_WEIGHTS.partOfSynonym;
+    if ((flags & PHRASE_FLAGS.russian) === languageFlag) score += SCORE_WEIGHTS.interfaceLanguage;
+    // History only reorders good matches: not "chicken egg" for "chicken", nor "apple" for "apple pie".
+    if (usageCount && !isPartial && (!isSynonym || coverage === 1))
+      score += Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * Math.log2(1 + usageCount));
+    if (score > (scoresByFoodIndex.get(foodIndex) ?? -Infinity))
+      scoresByFoodIndex.set(foodIndex, score);
+  }
+
+  const deferredPhraseIndexes: number[] = [];
+  matches.phraseIndexes.forEach((phraseIndex) => {
+    const foodIndex = index.phraseFoodIndexes[phraseIndex] ?? 0;
+    if (foodIndex < curatedCount || usageCountsByFoodIndex.has(foodIndex))
+      scorePhrase(phraseIndex, foodIndex);
+    else if (matches.matchedTokenCounts[phraseIndex] === tokenCount)
+      deferredPhraseIndexes.push(phraseIndex);
+  });
+  // Reference foods that the user never logged only fill the remaining positions.
+  if (!hasCuratedMatch || scoresByFoodIndex.size < limit) {
+    for (const phraseIndex of deferredPhraseIndexes)
+      scorePhrase(phraseIndex, index.phraseFoodIndexes[phraseIndex] ?? 0);
+  }
+  return {
+    scoresByFoodIndex,
+    hasCuratedMatch,
+    hasReferenceMatch: deferredPhraseIndexes.length > 0,
+  };
+}
+
+function tokenizeQuery(query: string): string[] {
+  const words = [...new Set(tokenizeText(query))];
+  const contentWords = words.filter((word) => !isStopWord(word));
+  // A lone stop word is the start of a name: "со" of "сок".
+  return (contentWords.length > 0 ? contentWords : words).slice(0, MAX_TOKEN_COUNT);
+}
+
+function scoreQuery(
+  header: CatalogHeader,
+  query: string,
+  matchToken: typeof matchWords,
+  options: RankingOptions,
+): FoodScores {
+  const matchesByToken = tokenizeQuery(query).map((token) => matchToken(header.index, token));
+  return scoreFoods(
+    header,
+    matchPhrases(header.index, matchesByToken),
+    matchesByToken.length,
+    options,
+  );
+}
+
+function selectTopFoods(scoresByFoodIndex: ReadonlyMap<number, number>, limit: number): number[] {
+  // The typed array sorts natively, so the comparator below sees only the best foods.
+  const scores = Float64Array.from(scoresByFoodIndex.values()).sort();
+  const minScore = scores[scores.length - limit] ?? -Infinity;
+  const candidates: { foodIndex: number; score: number }[] = [];
+  scoresByFoodIndex.forEach((score, foodIndex) => {
+    if (score >= minScore) candidates.push({ foodIndex, score });
+  });
+  return candidates
+    .sort((first, second) => second.score - first.score || first.foodIndex - second.foodIndex)
+    .slice(0, limit)
+    .map(({ foodIndex }) => foodIndex);
+}
+
+/** Tries the query as typed, then its variants, then with typos allowed. */
+function scoreBestInterpretation(
+  header: CatalogHeader,
+  query: string,
+  options: RankingOptions,
+): FoodScores {
+  const result = scoreQuery(header, query, matchWords, options);
+  const isTrusted =
+    result.hasReferenceMatch && tokenizeQuery(query).length >= MIN_TRUSTED_TOKEN_COUNT;
+  if (result.hasCuratedMatch || isTrusted) return result;
+  for (const variant of listQueryVariants(header.index, query)) {
+    const variantResult = scoreQuery(header, variant, matchWords, options);
+    if (variantResult.hasCuratedMatch) return variantResult;
+  }
+  return scoreQuery(header, query, matchWordsWithTypos, options);
+}
+
+/** Returns the indexes of the foods that match `query`, best first. */
+export function rankFoods(header: CatalogHeader, query: string, options: RankingOptions): number[] {
+  const result = scoreBestInterpretation(header, query.slice(0, MAX_QUERY_LENGTH), options);
+  const scores = result.scoresByFoodIndex;
+  const usualMeaning = USUAL_MEANINGS.get(query.trim().toLowerCase());
+  if (usualMeaning) {
+    for (const foodIndex of rankFoods(header, usualMeaning, { ...options, limit: 1 }))
+      scores.set(foodIndex, (scores.get(foodIndex) ?? 0) + SCORE_WEIGHTS.usualMeaning);
+  }
+  return selectTopFoods(scores, options.limit);
+}

@@ -1,0 +1,82 @@
+import { clampNumber } from '../../platform/common/numbers';
+import type { Aisle, CatalogFood } from '../catalog/catalogTypes';
+import type { FoodUnit, UnitKey } from '../foods/amount';
+import type { Food } from '../foods/food';
+
+/** Units that a bare number can count, in order of preference. */
+export const PIECE_KEYS: readonly UnitKey[] = [
+  'piece',
+  'medium',
+  'bar',
+  'fillet',
+  'large',
+  'small',
+  'head',
+  'stalk',
+  'clove',
+  'leaf',
+];
+
+const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
+  produce: 0.6,
+  meat: 0.58,
+  seafood: 0.58,
+  baking: 0.6,
+  spices: 0.45,
+  condiments: 1,
+  drinks: 1,
+};
+const MIN_BULK_DENSITY = 0.25;
+const DENSITY_PER_DENSE_SHARE = 1.2;
+const MAX_CONDIMENT_GRAMS = 15;
+const MIN_DRINK_DENSITY = 0.85;
+
+export function isCatalogFood(food: Food): food is CatalogFood {
+  return 'aisle' in food;
+}
+
+export function getAisle(food: Food): Aisle {
+  return isCatalogFood(food) ? food.aisle : 'other';
+}
+
+export function findFoodUnit(food: Food, keys: readonly UnitKey[]): FoodUnit | undefined {
+  return keys.flatMap((key) => food.units.find((unit) => unit.key === key) ?? [])[0];
+}
+
+/** Returns grams per milliliter: the food's own, else an estimate from its aisle or nutrients. */
+export function estimateDensity(food: Food): number {
+  const { protein, fat, carbs, sugar } = food.per100g;
+  // Water and sugar pack densely; starch, protein and fat leave air.
+  const denseShare = 1 - ((protein ?? 0) + (fat ?? 0) + (carbs ?? 0) - (sugar ?? 0)) / 100;
+  return (
+    food.densityGPerMl ??
+    BULK_DENSITIES[getAisle(food)] ??
+    clampNumber(DENSITY_PER_DENSE_SHARE * denseShare, MIN_BULK_DENSITY, 1)
+  );
+}
+
+export function isDrink(food: Food): boolean {
+  const aisle = getAisle(food);
+  const isPoured = ['glass', 'mug', 'ml'].includes(food.defaultAmount.unit.key);
+  const isCafeDrink = aisle === 'other' && findFoodUnit(food, ['glass']) !== undefined;
+  return (
+    (aisle === 'drinks' || isPoured || isCafeDrink) && estimateDensity(food) >= MIN_DRINK_DENSITY
+  );
+}
+
+export function isMeat(food: Food): boolean {
+  return ['meat', 'seafood'].includes(getAisle(food));
+}
+
+/** True when a number without a unit can count pieces of `food`. */
+export function isCountable(food: Food): boolean {
+  return findFoodUnit(food, PIECE_KEYS) !== undefined;
+}
+
+/** True for a sauce, spread or other food whose usual portion is a spoonful or two. */
+export function isCondiment(food: Food): boolean {
+  const { quantity, unit } = food.defaultAmount;
+  return (
+    ['tbsp', 'tsp'].includes(unit.key) || (unit.key === 'g' && quantity <= MAX_CONDIMENT_GRAMS)
+  );
+}

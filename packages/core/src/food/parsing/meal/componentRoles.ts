@@ -1,0 +1,149 @@
+import { sumBy } from '../../../platform/common/numbers';
+import type { Aisle } from '../../catalog/catalogTypes';
+import { getAmountGrams } from '../../foods/amount';
+import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
+import type { Lexicon } from '../matching/lexicon';
+import { getUnitKind } from '../measureUnits';
+import {
+  isAssembledDish,
+  isBread,
+  isBreadDish,
+  isBurger,
+  isCompositeDish,
+  isCookingMedium,
+  isDrinkAdditive,
+  isGenericVegetable,
+  isMeatSpecies,
+  isPatty,
+  isSaucedDish,
+  isSideDish,
+  isStandardPart,
+  isTortillaDish,
+  isTortillaFilling,
+} from '../vocabulary/foodClasses';
+import type { Component, DraftItem } from './dish';
+import { findIngredients } from './dishIngredients';
+import { hasTrailingMeasure } from './phrase';
+
+/** Thresholds per 100 g. */
+const MAX_VEGETABLE_KCAL = 70;
+const MAX_SAVORY_SUGAR = 8;
+const MIN_PATTY_PROTEIN = 10;
+const VARIETY_GRAMS = { min: 8, max: 45 };
+const MAX_TOPPING_GRAMS = 50;
+const SIDE_AISLES: readonly Aisle[] = ['frozen', 'snacks', 'bakery'];
+
+function isSweet({ food }: DraftItem): boolean {
+  return (food.per100g.sugar ?? 0) > MAX_SAVORY_SUGAR;
+}
+
+/** True when the main item's mass or volume also covers `item`: "200 g of pizza with ham". */
+export function isWeighedWith({ phrase }: DraftItem, item: DraftItem): boolean {
+  const { measure } = phrase;
+  if (!measure || (hasTrailingMeasure(phrase) && measure.start < item.start)) return false;
+  return (
+    measure.equivalent !== null ||
+    ['mass', 'volume', 'household'].includes(getUnitKind(measure.unit))
+  );
+}
+
+export function isAdditive(main: DraftItem, item: DraftItem): boolean {
+  return isDrink(main.food) && isDrinkAdditive(item.match.head) && getAisle(item.food) !== 'frozen';
+}
+
+export function isBreadOf(main: DraftItem, item: DraftItem): boolean {
+  return (
+    isBreadDish(main.match.head) &&
+    getAisle(item.food) === 'bakery' &&
+    (item.phrase.relation === 'medium' || isBread(item.match.head))
+  );
+}
+
+/** True for the meat or egg of a sandwich, as opposed to a topping such as bacon. */
+export function isMainFilling({ food, match, amount }: DraftItem): boolean {
+  return (isMeat(food) || match.head === 'egg') && getAmountGrams(amount) > MAX_TOPPING_GRAMS;
+}
+
+/** True for the icing or nuts of a cake, the patty of a burger and the water or ice of a drink. */
+export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
+  if (isDrink(main.food)) return food.per100g.kcal === 0;
+  if (isBurger(main.match.head) && isPatty(match.head))
+    return (food.per100g.protein ?? 0) > MIN_PATTY_PROTEIN;
+  const isConfection =
+    isSweet(main) &&
+    ['snacks', 'bakery'].includes(getAisle(main.food)) &&
+    main.food.defaultAmount.unit.key !== 'handful';
+  if (isConfection && food.defaultAmount.unit.key === 'handful' && !isSideDish(match.head))
+    return true;
+  return isStandardPart(match.head) && (isCompositeDish(main.match.head) || isSweet(main));
+}
+
+/** True for "pad thai with beef": the meat or vegetables only say which kind the dish has. */
+export function isVarietyOf(
+  main: DraftItem,
+  { food, match }: DraftItem,
+  lexicon: Lexicon,
+): boolean {
+  const isMainMeat = isMeat(food) && food.defaultAmount.unit.key === 'serving';
+  const hasMeatFilling =
+    isCatalogFood(main.food) && main.food.groups?.includes('meat') === true && !isMeat(main.food);
+  if (isCountable(main.food))
+    return (
+      isMainMeat && hasMeatFilling && isMeatSpecies(match.head) && !isCompositeDish(main.match.head)
+    );
+  if (!isMainMeat && !isGenericVegetable(match.head)) return false;
+  const grams = sumBy(main.food.ingredients, ({ foodId, grams: ingredientGrams, per100g }) => {
+    const ingredient = lexicon.catalog.getFood(foodId ?? '');
+    const isSameKind =
+      ingredient &&
+      (isMainMeat
+        ? isMeat(ingredient)
+        : ingredient.aisle === 'produce' && per100g.kcal <= MAX_VEGETABLE_KCAL);
+    return isSameKind ? ingredientGrams : 0;
+  });
+  return grams >= VARIETY_GRAMS.min && grams <= VARIETY_GRAMS.max;
+}
+
+function isServedBeside(main: DraftItem, item: DraftItem): boolean {
+  const { food, match } = item;
+  if (food.ingredients.length > 0 && !isCondiment(food)) return true;
+  if (isDrink(main.food))
+    return isCountable(food) && getAisle(food) !== 'produce' && !isCondiment(food);
+  if (isSideDish(match.head) || isDrink(food)) return true;
+  const aisle = getAisle(food);
+  if (aisle === 'grains') return isSaucedDish(main.match.head) && food.defaultAmount.quantity >= 1;
+  if (aisle === 'produce')
+    return isSweet(item) && !isAssembledDish(main.match.head) && !isSweet(main);
+  return SIDE_AISLES.includes(aisle) && food.per100g.kcal > MAX_VEGETABLE_KCAL;
+}
+
+/** True when the component is part of the main food rather than a side or a topping. */
+export function isInsideDish(main: DraftItem, { relation, item }: Component): boolean {
+  const { food, match } = item;
+  if (isDrink(food) && !isDrink(main.food) && !isCookingMedium(match.head)) return false;
+  if (relation === 'madeOf' || isBreadOf(main, item)) return true;
+  if (relation === 'medium')
+    return (
+      isCookingMedium(match.head) || getAisle(food) === 'condiments' || isBreadDish(main.match.head)
+    );
+  return isCompositeDish(main.match.head) && !isServedBeside(main, item);
+}
+
+/** True when the nutrients of `main` already count a component that is inside it. */
+export function isIncluded(
+  main: DraftItem,
+  { item, relation }: Component,
+  lexicon: Lexicon,
+): boolean {
+  if (main.food.ingredients.length > 0)
+    return findIngredients(main.food, item.match, lexicon).length > 0;
+  // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
+  return (
+    isBreadOf(main, item) ||
+    (relation === 'medium' && getAisle(main.food) === 'canned' && isSweet(main)) ||
+    (isTortillaDish(main.match.head) && isTortillaFilling(item.match.head)) ||
+    (isBreadDish(main.match.head) &&
+      (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||
+    lexicon.listNames(item.match.head).some(({ food }) => food.id === main.food.id)
+  );
+}

@@ -1,0 +1,156 @@
+import { sumBy } from '../../../platform/common/numbers';
+import { createGramAmount, getAmountGrams } from '../../foods/amount';
+import { isCondiment, isCountable, isDrink } from '../foodTraits';
+import type { Lexicon } from '../matching/lexicon';
+import { isExactUnit } from '../measureUnits';
+import { isAssembledDish, isBreadDish, isGarnish } from '../vocabulary/foodClasses';
+import { isContentWord } from '../vocabulary/wordClasses';
+import {
+  isAdditive,
+  isBreadOf,
+  isImpliedPart,
+  isIncluded,
+  isInsideDish,
+  isMainFilling,
+  isVarietyOf,
+  isWeighedWith,
+} from './componentRoles';
+import type { Component, Dish, DraftItem } from './dish';
+import { findIngredients } from './dishIngredients';
+import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
+import { shareMixtureAmount } from './mixtures';
+import { applyOmission, removeFromDish } from './omissions';
+import { hasExplicitMeasure } from './phrase';
+
+/** An ingredient with at least this share of a dish determines its size: "a 3-egg omelet". */
+const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
+const EXTRA_MARKER = /^(extra|additional|дополнительн.*|двойн.*)$/;
+
+/** True for "a sandwich with 2 slices of bread and 30 g of ham": the parts replace the dish. */
+function isSpelledOut(
+  main: DraftItem,
+  components: readonly Component[],
+  lexicon: Lexicon,
+): boolean {
+  const parts = components.filter((part) => isInsideDish(main, part));
+  const measuredParts = parts.filter(({ item }) => item.isAmountStated);
+  const [firstPart] = measuredParts;
+  if (!firstPart || measuredParts.length < 2 || isWeighedWith(main, firstPart.item)) return false;
+  const isMadeOf = firstPart.relation === 'madeOf';
+  // In "meatloaf made with beef, a cup of rice and an egg" the amounts belong to further foods.
+  if (
+    isExactUnit(main.phrase.measure?.unit ?? null) ||
+    (isMadeOf && firstPart !== parts[0] && !isBreadDish(main.match.head))
+  )
+    return false;
+  const { head } = main.match;
+  const partTerms = parts.flatMap(({ item }) => item.phrase.words.map(({ term }) => term));
+  // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
+  const hasEveryNamedPart = main.phrase.words.every(
+    (word) =>
+      word.term === head ||
+      !isContentWord(word) ||
+      !(isMadeOf ? lexicon.isHead(word.term) : lexicon.hasTerm(word.term)) ||
+      partTerms.includes(word.term),
+  );
+  if (!hasEveryNamedPart && !isDrink(main.food)) return false;
+  if (isBreadDish(head) && !measuredParts.some(({ item }) => isBreadOf(main, item))) return false;
+  // A burger's bun and cheese do not replace it, but its bun and weighed patty do.
+  const hasMainFilling =
+    isBreadDish(head) &&
+    measuredParts.some(
+      ({ item }) => isMainFilling(item) && isExactUnit(item.phrase.measure?.unit ?? null),
+    );
+  return isMadeOf || isAssembledDish(head) || hasMainFilling;
+}
+
+/** Sizes `main` by a component that makes up most of it; returns false for any other component. */
+function sizeByIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
+  const gramsPer100g = sumBy(findIngredients(main.food, item.match, lexicon), ({ grams }) => grams);
+  if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !isBreadDish(main.match.head)) {
+    main.amount = createGramAmount(Math.round((getAmountGrams(item.amount) * 100) / gramsPer100g));
+  } else if (lexicon.catalog.getFood(main.food.id)?.rawFoodId === item.match.food.id) {
+    // "яичница из трёх яиц" counts the cooked form of the component.
+    const isSameUnit = main.amount.unit.key === item.amount.unit.key;
+    main.amount = isSameUnit ? { ...main.amount, quantity: item.amount.quantity } : item.amount;
+  } else {
+    return false;
+  }
+  main.isAmountStated = true;
+  return true;
+}
+
+/** Applies a component with a stated amount; returns whether it remains an item of its own. */
+function applyMeasuredComponent(main: DraftItem, component: Component, lexicon: Lexicon): boolean {
+  const { item } = component;
+  if (isImpliedPart(main, item) && !item.phrase.measure?.unit) return false;
+  if (!isInsideDish(main, component) || isWeighedWith(main, item)) return true;
+  if (isBreadOf(main, item) && main.food.ingredients.length === 0)
+    return component.relation === 'with';
+  if (sizeByIngredient(main, item, lexicon)) return false;
+  removeFromDish(main, item, lexicon);
+  return true;
+}
+
+/** Applies a component without an amount; returns whether it remains an item of its own. */
+function applyUnmeasuredComponent(
+  main: DraftItem,
+  component: Component,
+  lexicon: Lexicon,
+): boolean {
+  const { item, relation } = component;
+  const isExtra = item.phrase.words.some(({ text }) => EXTRA_MARKER.test(text));
+  if (isImpliedPart(main, item) || isVarietyOf(main, item, lexicon)) return isExtra;
+  if (isAdditive(main, item)) {
+    item.amount = getAdditiveAmount(item.food);
+    return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
+  }
+  if (!isInsideDish(main, component)) {
+    if (isGarnish(item.match.head)) item.amount = getFillingAmount(item.food);
+    // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
+    const isBulkDish = !isCountable(main.food) && !isCondiment(item.food);
+    return isExtra || !isBulkDish || findIngredients(main.food, item.match, lexicon).length === 0;
+  }
+  item.amount = getFillingAmount(item.food);
+  const isInWeight = isWeighedWith(main, item) && !(relation === 'with' && isCondiment(item.food));
+  const isInCondiment = relation === 'madeOf' && isCondiment(main.food);
+  return (
+    isExtra ||
+    !(
+      isInWeight ||
+      isInCondiment ||
+      isIncluded(main, component, lexicon) ||
+      item.food.per100g.kcal === 0
+    )
+  );
+}
+
+/** Lists the items of a dish: its main food and the components that this food does not cover. */
+export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
+  const additions = components.filter(({ relation }) => relation !== 'without');
+  if (isSpelledOut(main, additions, lexicon))
+    return additions.map(({ item }) =>
+      item.isAmountStated || isDrink(main.food)
+        ? item
+        : { ...item, amount: getFillingAmount(item.food) },
+    );
+
+  const items: DraftItem[] = [];
+  for (const component of components) {
+    const { relation, item } = component;
+    // The article of "on a bun" does not add a second bun.
+    const isMeasured =
+      relation === 'medium' && isBreadOf(main, item)
+        ? hasExplicitMeasure(item.phrase)
+        : item.isAmountStated;
+    const applyComponent = isMeasured ? applyMeasuredComponent : applyUnmeasuredComponent;
+    if (relation === 'without') applyOmission(main, item, lexicon);
+    if (relation !== 'without' && applyComponent(main, component, lexicon)) {
+      items.push(item);
+    } else {
+      main.start = Math.min(main.start, item.start);
+      main.end = Math.max(main.end, item.end);
+    }
+  }
+  return shareMixtureAmount(main, items);
+}

@@ -1,0 +1,100 @@
+import { sumBy } from '../../../platform/common/numbers';
+import { createGramAmount, getAmountGrams } from '../../foods/amount';
+import type { Food } from '../../foods/food';
+import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
+import { getUnitKind } from '../measureUnits';
+import { isBreadDish, isGenericVegetable, isSideDish } from '../vocabulary/foodClasses';
+import type { DraftItem } from './dish';
+import { hasTotalWeight, hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
+
+/** The weight of each part of a mixture, relative to its main food. */
+const PART_WEIGHTS = { coordinated: 1, added: 0.33 };
+
+function isCookedStarch(food: Food): boolean {
+  return isCatalogFood(food) && food.aisle === 'grains' && food.rawFoodId !== null;
+}
+
+function hasBulkMeasure({ measure }: Phrase): boolean {
+  const unit = measure?.unit ?? null;
+  return unit === 'cup' || getUnitKind(unit) === 'mass';
+}
+
+function canMix(main: DraftItem, item: DraftItem): boolean {
+  return (
+    !isSideDish(item.match.head) &&
+    !isBreadDish(item.match.head) &&
+    getAisle(item.food) !== 'bakery' &&
+    !isDrink(main.food) &&
+    !isDrink(item.food)
+  );
+}
+
+/** "A cup of beef and noodles" is one mixture, but "6 oz of salmon and rice" is two foods. */
+export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean {
+  if (item.phrase.relation !== 'and' || !canMix(main, item)) return false;
+  const areStarches = isCookedStarch(main.food) && isCookedStarch(item.food);
+  if (item.isAmountStated)
+    return (
+      !main.isAmountStated &&
+      (areStarches ? hasTrailingMeasure(item.phrase) : hasTotalWeight(item.phrase))
+    );
+  const areVegetables = [main, item].every(({ food }) =>
+    ['produce', 'frozen'].includes(getAisle(food)),
+  );
+  const isServedByCup =
+    item.food.defaultAmount.unit.key === 'cup' || isCookedStarch(item.food) || areVegetables;
+  return (
+    hasBulkMeasure(main.phrase) &&
+    (areStarches ||
+      (isPartitive(main.phrase) && main.phrase.measure?.unit === 'cup' && isServedByCup))
+  );
+}
+
+/**
+ * Divides the amount in "200 g of pasta with sauce and meat" among its parts. A topping only adds
+ * to a food that is eaten on its own: "200 g of yogurt with berries" has 200 g of yogurt.
+ */
+export function shareMixtureAmount(main: DraftItem, additions: readonly DraftItem[]): DraftItem[] {
+  const parts = additions.filter(
+    (item) => !item.isAmountStated && canMix(main, item) && !isCondiment(item.food),
+  );
+  const [firstPart] = parts;
+  const { measure } = main.phrase;
+  if (!firstPart || !measure || !hasBulkMeasure(main.phrase)) return [main, ...additions];
+  const isWeighedAfter = measure.start > firstPart.start;
+  const isWeighedMeat = isMeat(main.food) && measure.unit !== 'cup';
+  const isEvenMixture =
+    firstPart === additions[0] && firstPart.phrase.relation === 'and' && !main.phrase.innerRelation;
+  if (
+    !isWeighedAfter &&
+    !isEvenMixture &&
+    (!(isPartitive(main.phrase) || isGenericVegetable(firstPart.match.head)) || isWeighedMeat)
+  )
+    return [main, ...additions];
+  const getWeight = (item: DraftItem): number =>
+    PART_WEIGHTS[item === firstPart && isEvenMixture ? 'coordinated' : 'added'];
+  const totalGrams = getAmountGrams(main.amount);
+  const gramsPerWeight = totalGrams / (1 + sumBy(parts, getWeight));
+  const gramsByPart = new Map(
+    parts.map((item) => [
+      item,
+      Math.min(Math.ceil(gramsPerWeight * getWeight(item)), getAmountGrams(item.amount)),
+    ]),
+  );
+  const isTotal =
+    isWeighedAfter ||
+    isEvenMixture ||
+    isMeat(main.food) ||
+    isCookedStarch(main.food) ||
+    main.food.ingredients.length > 0;
+  const mainAmount = createGramAmount(
+    Math.round(totalGrams - sumBy(parts, (item) => gramsByPart.get(item) ?? 0)),
+  );
+  return [
+    isTotal ? { ...main, amount: mainAmount, isEstimated: true } : main,
+    ...additions.map((item) => {
+      const grams = gramsByPart.get(item);
+      return grams === undefined ? item : { ...item, amount: createGramAmount(grams) };
+    }),
+  ];
+}

@@ -1,0 +1,118 @@
+import { normalizeText } from '../../../platform/common/text';
+import { stemWord } from '../../catalog/tokenizer';
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface Token extends TextRange {
+  /**
+   * A `label` is a fat percentage or a diet claim, such as "2.5%" or "sugar-free". A `name` is part
+   * of a food's name and hidden from the grammar. A `length` holds a number of inches.
+   */
+  kind: 'word' | 'label' | 'number' | 'symbol' | 'name' | 'length';
+  /** The normalized spelling. */
+  text: string;
+  /** The key that all inflections of a word share; otherwise equal to `text`. */
+  term: string;
+}
+
+const LETTER = 'A-Za-z\\u00C0-\\u00D6\\u00D8-\\u1FFF';
+const DECIMAL = '\\d{1,9}(?:[.,]\\d{1,20})?';
+const TOKEN_PATTERN = new RegExp(
+  [
+    `(${DECIMAL})(?:[-–]${DECIMAL})? ?(?:%|percent\\b|процент[а-я]*)`,
+    `(\\d{1,3} ?[/⁄∕] ?\\d{1,2}(?![\\d.,]?\\d)|${DECIMAL}|\\.\\d{1,3}|[¼-¾⅐-⅞])`,
+    `(\\bw/o\\b|\\bw/|\\b[a-z]&[a-z]['’]?s?\\b|[${LETTER}]+(?:['’][${LETTER}]+)?|[\\u3040-\\uD7FF]+)`,
+    '[-‐-―−,.;:!?()[\\]+&/×*"”″=\\n]',
+  ].join('|'),
+  'gi',
+);
+
+/** The grade in "яйцо С1" is neither a preposition nor a quantity. */
+const EGG_GRADE = /(я[йи]ц[а-я]*(?: кур[а-я]*)? )[cс][0-3](?!\d)/gi;
+
+const SYMBOL_SPELLINGS: Record<string, string> = { '[': '(', ']': ')', '”': '"', '″': '"' };
+
+/** "пол" fused with a genitive noun, as in "полбанана"; the lookahead excludes other words. */
+const FUSED_HALF =
+  /^пол(?!ент|б[аы]$|ов|ос|тор[аы]$|тораш|у|н|е[звт]|ит[аыо]|ив|ил|ож|д[нр]|ь).{2,}[аяиыо]$/;
+
+const CLAIM_PREFIXES = new Set(['low', 'lower', 'reduced', 'non', 'full', 'high', 'zero']);
+const CLAIM_SUBJECT = /^(fat|sugar|sodium|salt|cal|calorie|carb|fiber|fibre|dairy|alcoholic)s?$/;
+const FREE_SUBJECT =
+  /^(fat|sugar|sodium|salt|calorie|dairy|gluten|lactose|caffeine|alcohol|nut|egg|meat|grain|cage)$/;
+
+function createToken(kind: Token['kind'], text: string, start: number, end: number): Token {
+  return { kind, text, term: kind === 'word' ? stemWord(text) : text, start, end };
+}
+
+function isDietClaim(firstWord: string, secondWord: string): boolean {
+  return secondWord === 'free'
+    ? FREE_SUBJECT.test(firstWord)
+    : CLAIM_PREFIXES.has(firstWord) && CLAIM_SUBJECT.test(secondWord);
+}
+
+function appendWord(tokens: Token[], source: string, start: number): void {
+  const word = normalizeText(source.normalize('NFC')).replace(/['’]|[\u0300-\u036F]/g, '');
+  const end = start + source.length;
+  const previousIndex = tokens.length - (tokens[tokens.length - 1]?.text === '-' ? 2 : 1);
+  const previous = tokens[previousIndex];
+  if (previous && isDietClaim(previous.text, word)) {
+    tokens.length = previousIndex;
+    tokens.push(createToken('label', stemWord(previous.text + word), previous.start, end));
+  } else if (source === 'T' && previous?.kind === 'number') {
+    // Recipes abbreviate a tablespoon as "T" and a teaspoon as "t".
+    tokens.push(createToken('word', 'tbsp', start, end));
+  } else if (FUSED_HALF.test(word)) {
+    tokens.push(
+      createToken('word', 'пол', start, start + 3),
+      createToken('word', word.slice(3), start + 3, end),
+    );
+  } else {
+    tokens.push(createToken('word', word, start, end));
+  }
+}
+
+/** Splits `text` into tokens with their offsets; other characters only separate tokens. */
+export function scanTokens(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.replace(EGG_GRADE, '$1  ').matchAll(TOKEN_PATTERN)) {
+    const [source, percentage, number, word] = match;
+    const start = match.index;
+    const end = start + source.length;
+    if (word) {
+      appendWord(tokens, word, start);
+    } else if (percentage) {
+      tokens.push(createToken('label', `${Number(percentage.replace(',', '.'))}%`, start, end));
+    } else if (number?.startsWith('.') && /[^\s(]/.test(text.charAt(start - 1))) {
+      // In "toast.2 eggs" the period ends a sentence.
+      tokens.push(
+        createToken('symbol', '.', start, start + 1),
+        createToken('number', number.slice(1), start + 1, end),
+      );
+    } else if (number) {
+      tokens.push(createToken('number', number, start, end));
+    } else {
+      const symbol = SYMBOL_SPELLINGS[source] ?? source.replace(/[‐-―−]/, '-');
+      tokens.push(createToken('symbol', symbol, start, end));
+    }
+  }
+  return tokens;
+}
+
+export function getTextAt(tokens: readonly Token[], index: number): string {
+  const token = tokens[index];
+  return token && token.kind !== 'name' ? token.text : '';
+}
+
+/** Returns the index after the token at `index` if it is one of `texts`, otherwise `index`. */
+export function skipToken(tokens: readonly Token[], index: number, ...texts: string[]): number {
+  return texts.includes(getTextAt(tokens, index)) ? index + 1 : index;
+}
+
+/** True when no space separates the token at `index` from the previous one. */
+export function isAttached(tokens: readonly Token[], index: number): boolean {
+  return index > 0 && tokens[index]?.start === tokens[index - 1]?.end;
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { profileSchema } from '../../account/profile/profile';
+import { MEALS, mealSchema } from '../../diary/entries/meals';
+import { GAP_NUTRIENTS } from '../../diary/review/gaps';
+import { localDateSchema } from '../../platform/common/dates';
+import { localizedNameSchema } from '../../platform/common/language';
+
+const scoreSchema = z.int().min(0).max(100).nullable();
+const amountSchema = z.number().min(0).max(1e9);
+
+/** What a plan is drawn from. Health values are null without permission or enough data. */
+export const coachContextSchema = z.object({
+  ...profileSchema.pick({ activity: true, goal: true }).shape,
+  date: localDateSchema,
+  recovery: scoreSchema,
+  fatigue: scoreSchema,
+  sleep: scoreSchema,
+  todayActiveMinutes: amountSchema,
+  weekActiveMinutes: amountSchema,
+  /** True after a strength session yesterday or today. */
+  hasRecentStrengthSession: z.boolean(),
+  hasRecentDiary: z.boolean(),
+  recentGaps: z
+    .array(
+      z.object({ nutrient: z.enum(GAP_NUTRIENTS), consumed: amountSchema, target: amountSchema }),
+    )
+    .max(GAP_NUTRIENTS.length),
+  waterTargetMl: amountSchema,
+  plannedMeals: z
+    .array(
+      z.object({
+        meal: mealSchema,
+        title: localizedNameSchema,
+        kcal: amountSchema,
+        protein: amountSchema,
+        isLogged: z.boolean(),
+      }),
+    )
+    .max(MEALS.length),
+});
+export type CoachContext = z.infer<typeof coachContextSchema>;

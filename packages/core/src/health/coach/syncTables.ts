@@ -1,0 +1,6 @@
+import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { coachItemSchema } from './coachItem';
+
+export const coachSyncTables = {
+  coachItems: defineSyncTable({ scopes: ['user'], schema: coachItemSchema, isHistory: true }),
+};

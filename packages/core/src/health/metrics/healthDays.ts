@@ -1,0 +1,69 @@
+import { groupBy } from '../../platform/common/collections';
+import type { LocalDate } from '../../platform/common/dates';
+import { computeMean } from '../../platform/common/statistics';
+import { summarizeSleep, type SleepNight } from '../scores/sleep';
+import type { Activity } from '../workouts/activity';
+import { mergeSessions, type TrainingSession } from '../workouts/sessions';
+import { isValidSample, type HealthDataType, type HealthSample } from './samples';
+
+/** The sample types whose values enter a score. */
+export const SCORED_TYPES = ['sleep', 'hrv', 'restingHr', 'exercise', 'activeKcal'] as const;
+
+/** The score inputs of a date that has any health sample or activity. */
+export interface HealthDay {
+  date: LocalDate;
+  sleep: SleepNight | null;
+  rmssd: number | null;
+  restingHr: number | null;
+  activeKcal: number | null;
+  sessions: TrainingSession[];
+}
+
+function getLatestValue(samples: readonly HealthSample[]): number | null {
+  return [...samples].sort((first, second) => second.endMs - first.endMs)[0]?.value ?? null;
+}
+
+/** Lists the data days in date order. `otherDataDates` are dates with samples that were not loaded. */
+export function buildHealthDays(
+  samples: readonly HealthSample[],
+  activities: readonly Activity[] = [],
+  otherDataDates: readonly LocalDate[] = [],
+): HealthDay[] {
+  const validSamples = samples.filter(isValidSample);
+  const samplesByDate = groupBy(validSamples, (sample) => sample.date);
+  const sessionsByDate = groupBy(
+    mergeSessions(
+      activities,
+      validSamples.filter(({ type }) => type === 'exercise'),
+    ),
+    (session) => session.date,
+  );
+  const dates = [
+    ...new Set([...samplesByDate.keys(), ...sessionsByDate.keys(), ...otherDataDates]),
+  ].sort();
+
+  function listSamples(type: HealthDataType, date: LocalDate = ''): HealthSample[] {
+    return samplesByDate.get(date)?.filter((sample) => sample.type === type) ?? [];
+  }
+
+  return dates.map((date, index) => {
+    const sleep = summarizeSleep(listSamples('sleep', date));
+    const dateReadings = listSamples('hrv', date);
+    // Readings taken before midnight carry the previous date.
+    const sleepReadings = sleep
+      ? [...listSamples('hrv', dates[index - 1]), ...dateReadings].filter(
+          ({ endMs }) => endMs >= sleep.startMs && endMs <= sleep.endMs,
+        )
+      : [];
+    return {
+      date,
+      sleep,
+      rmssd: computeMean(
+        (sleepReadings.length > 0 ? sleepReadings : dateReadings).map(({ value }) => value),
+      ),
+      restingHr: getLatestValue(listSamples('restingHr', date)),
+      activeKcal: getLatestValue(listSamples('activeKcal', date)),
+      sessions: sessionsByDate.get(date) ?? [],
+    };
+  });
+}

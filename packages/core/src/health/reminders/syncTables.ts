@@ -1,0 +1,6 @@
+import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { reminderSchema } from './reminder';
+
+export const remindersSyncTables = {
+  reminders: defineSyncTable({ scopes: ['user'], schema: reminderSchema }),
+};

@@ -1,0 +1,107 @@
+import { MINUTE_MS } from '../../platform/common/clock';
+import { clampNumber, sumBy } from '../../platform/common/numbers';
+import type { HealthSample } from '../metrics/samples';
+import { estimateNetKcal, MET_BY_ACTIVITY_TYPE, type Activity } from './activity';
+
+const DEFAULT_FEELING = 3;
+
+/** A logged activity or an exercise session from the health source. */
+export interface TrainingSession extends Omit<Activity, 'start' | 'workoutId'> {
+  startMs: number;
+  endMs: number;
+  isImported: boolean;
+}
+
+export interface SessionTotals {
+  sessionCount: number;
+  minutes: number;
+  kcal: number;
+}
+
+function convertActivity({
+  id,
+  date,
+  type,
+  title,
+  start,
+  minutes,
+  kcal,
+  feeling,
+}: Activity): TrainingSession {
+  const startMs = Date.parse(start);
+  return {
+    id,
+    date,
+    type,
+    title,
+    minutes,
+    kcal,
+    feeling,
+    startMs,
+    endMs: startMs + minutes * MINUTE_MS,
+    isImported: false,
+  };
+}
+
+function computeCoveredMs(sample: HealthSample, sessions: readonly TrainingSession[]): number {
+  const overlapping = sessions
+    .filter(({ startMs, endMs }) => startMs < sample.endMs && endMs > sample.startMs)
+    .sort((first, second) => first.startMs - second.startMs);
+  let coveredMs = 0;
+  let cursorMs = sample.startMs;
+  for (const session of overlapping) {
+    const endMs = Math.min(session.endMs, sample.endMs);
+    coveredMs += Math.max(0, endMs - Math.max(cursorMs, session.startMs));
+    cursorMs = Math.max(cursorMs, endMs);
+  }
+  return coveredMs;
+}
+
+/**
+ * Combines logged and imported sessions, newest first, so that an overlap counts once. Logged
+ * sessions take precedence, then longer imports. An import that is at least half covered is a
+ * duplicate; otherwise only its uncovered minutes count.
+ */
+export function mergeSessions(
+  activities: readonly Activity[],
+  exerciseSamples: readonly HealthSample[],
+): TrainingSession[] {
+  const sessions = activities.map(convertActivity);
+  for (const sample of [...exerciseSamples].sort((first, second) => second.value - first.value)) {
+    const { id, date, startMs, endMs, activityType = 'other' } = sample;
+    const coveredMs = computeCoveredMs(sample, sessions);
+    if (coveredMs * 2 >= endMs - startMs) continue;
+    const minutes = (endMs - startMs - coveredMs) / MINUTE_MS;
+    sessions.push({
+      id,
+      date,
+      startMs,
+      endMs,
+      minutes,
+      type: activityType,
+      title: null,
+      kcal: null,
+      feeling: null,
+      isImported: true,
+    });
+  }
+  return sessions.sort((first, second) => second.startMs - first.startMs);
+}
+
+/** Minutes times intensity, where intensity is `MET × (1.6 − 0.2 × feeling)` limited to 1-10. */
+export function computeSessionLoad({ type, minutes, feeling }: TrainingSession): number {
+  const feelingFactor = (8 - (feeling ?? DEFAULT_FEELING)) / 5;
+  return minutes * clampNumber(MET_BY_ACTIVITY_TYPE[type] * feelingFactor, 1, 10);
+}
+
+export function getSessionKcal({ type, minutes, kcal }: TrainingSession, weightKg: number): number {
+  return kcal ?? estimateNetKcal(type, minutes, weightKg);
+}
+
+export function sumSessions(sessions: readonly TrainingSession[], weightKg: number): SessionTotals {
+  return {
+    sessionCount: sessions.length,
+    minutes: sumBy(sessions, (session) => session.minutes),
+    kcal: sumBy(sessions, (session) => getSessionKcal(session, weightKg)),
+  };
+}

@@ -1,0 +1,38 @@
+import { normalizeText } from './text';
+
+const RUSSIAN_PREFIX =
+  '(?:а|о|на|по|за|до|ни|не|вы|у|при|про|пере|рас|от|долбо|(?:с|от|раз|под|об|в)[ъь])?';
+
+/**
+ * Whole-word patterns of obscenities and slurs that have no other meaning. General word lists
+ * also refuse foods and exercises, such as "pork butt", "snatch" and "хрен".
+ */
+const BLOCKED_WORD_PATTERN = new RegExp(
+  `^(?:${[
+    '(?:mother|cluster|dumb)?fuck.*',
+    'cunts?',
+    'nigg(?:er|a)s?',
+    'faggots?',
+    'kikes?',
+    'trann(?:y|ies)',
+    'whores?',
+    'sluts?',
+    'bitch(?:es)?',
+    '(?:ass|arse)holes?',
+    'cocksuckers?',
+    `${RUSSIAN_PREFIX}(?:ху[йеяию]|пизд|еб[аеилнуы]).*`,
+    `${RUSSIAN_PREFIX}еб(?:ок|ки|ков)?`,
+    'спизд.*',
+    'бля(?:[дт].*)?',
+    'пид[ао]р.*',
+    'муд(?:ак|ил).*',
+    'г[ао]ндон.*',
+    'шлюх.*',
+  ].join('|')})$`,
+);
+
+export function hasBlockedWord(text: string): boolean {
+  return normalizeText(text)
+    .split(/[^a-zа-я]+/)
+    .some((word) => BLOCKED_WORD_PATTERN.test(word));
+}

@@ -1,0 +1,33 @@
+import type { ExportDocument } from '../export/exportDocument';
+import { ImportFileReader } from './files/ImportFileReader';
+import type { NamedFile, SourceApp } from './importTypes';
+import { scaleProgress, type ProgressReporter } from './progress';
+import type { SourceRecipe } from './recipes/sourceRecipe';
+import { convertTables, type TableContent } from './tables/convertTables';
+import type { DateOrder } from './tables/dateCells';
+
+/** What a file holds, in the terms of the app that wrote it. */
+export interface ImportContent extends TableContent {
+  source: SourceApp;
+  recipes: SourceRecipe[];
+  exportDocuments: ExportDocument[];
+}
+
+/** Recognizes `file` by its content. Throws ImportError when the whole file is unusable. */
+export async function readImportContent(
+  file: NamedFile,
+  askDateOrder: (example: string) => Promise<DateOrder>,
+  reportProgress: ProgressReporter,
+): Promise<ImportContent> {
+  const reader = new ImportFileReader(file);
+  const source = await reader.readContent(scaleProgress(reportProgress, 0, 0.5));
+  const { tables, recipes, exportDocuments, skippedItems } = reader;
+  const content = await convertTables(tables, askDateOrder, scaleProgress(reportProgress, 0.5, 1));
+  return {
+    ...content,
+    source,
+    recipes,
+    exportDocuments,
+    skippedItems: skippedItems.concat(content.skippedItems),
+  };
+}

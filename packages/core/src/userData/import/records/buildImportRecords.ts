@@ -1,0 +1,87 @@
+import { convertWeightToKg } from '../../../account/profile/bodyUnits';
+import type { UnitSystem } from '../../../account/profile/profile';
+import type { Catalog } from '../../../food/catalog/catalogTypes';
+import { deriveRecordId, syncRegistry } from '../../../platform/sync/registry';
+import type { SkippedItem, SourceApp } from '../importTypes';
+import { visitInBatches, type ProgressReporter } from '../progress';
+import type { ImportContent } from '../readImportContent';
+import type { SourceWeight } from '../tables/weightRows';
+import { createEntryConverter } from './entryRecords';
+import type { ImportRecord, ScopeIds, TableRecord } from './importRecord';
+import { convertRecipe } from './recipeRecords';
+import { createRecordRestorer, describeExportedItem, listExportedItems } from './restoredRecords';
+
+export interface RecordEnvironment {
+  scopeIds: ScopeIds;
+  timeMs: number;
+  /** Called only for a file with recipes. */
+  getCatalog(): Promise<Catalog>;
+  /** Called only when the file does not name the unit of a weight. */
+  askUnitSystem(exampleWeight: number): Promise<UnitSystem>;
+}
+
+/** The valid records of a file, before they are compared with the stored ones. */
+export interface ImportCandidates {
+  source: SourceApp;
+  records: ImportRecord[];
+  skippedItems: SkippedItem[];
+}
+
+function convertWeight(
+  weight: SourceWeight,
+  userId: string,
+  unitSystem: UnitSystem,
+): TableRecord<'weights'> {
+  const { date, value, kilogramsPerUnit, rowNumber } = weight;
+  const weightKg =
+    kilogramsPerUnit === null ? convertWeightToKg(value, unitSystem) : value * kilogramsPerUnit;
+  return {
+    table: 'weights',
+    id: deriveRecordId(userId, 'weights', date),
+    scope: 'user',
+    values: { date, weightKg },
+    origin: { rowNumber, text: `${date} · ${value}` },
+  };
+}
+
+export async function buildImportRecords(
+  content: ImportContent,
+  environment: RecordEnvironment,
+  reportProgress: ProgressReporter,
+): Promise<ImportCandidates> {
+  const { scopeIds, timeMs } = environment;
+  const records: ImportRecord[] = [];
+  const skippedItems = [...content.skippedItems];
+  function addRecord(record: ImportRecord): void {
+    if (syncRegistry[record.table].schema.safeParse(record.values).success) records.push(record);
+    else skippedItems.push({ ...record.origin, reason: 'outOfRange' });
+  }
+
+  const unitlessWeight = content.weights.find(({ kilogramsPerUnit }) => kilogramsPerUnit === null);
+  const unitSystem = unitlessWeight
+    ? await environment.askUnitSystem(unitlessWeight.value)
+    : 'metric';
+  const convertEntry = createEntryConverter(scopeIds.user);
+  await visitInBatches(content.entries, reportProgress, (entry) => addRecord(convertEntry(entry)));
+  await visitInBatches(content.weights, reportProgress, (weight) =>
+    addRecord(convertWeight(weight, scopeIds.user, unitSystem)),
+  );
+  if (content.recipes.length > 0) {
+    const catalog = await environment.getCatalog();
+    await visitInBatches(
+      content.recipes,
+      reportProgress,
+      (recipe) => addRecord(convertRecipe(recipe, scopeIds.user, catalog, timeMs)),
+      1,
+    );
+  }
+  for (const document of content.exportDocuments) {
+    const restoreRecord = createRecordRestorer(document, scopeIds);
+    await visitInBatches(listExportedItems(document), reportProgress, (item) => {
+      const record = restoreRecord(item);
+      if (record) records.push(record);
+      else skippedItems.push({ reason: 'invalidRecord', text: describeExportedItem(item) });
+    });
+  }
+  return { source: content.source, records, skippedItems };
+}

@@ -1,0 +1,114 @@
+import { sanitizeText } from '../../../cooking/recipeImport/importDraft';
+import { getDefaultMeal, type Meal } from '../../../diary/entries/meals';
+import { createGramAmount } from '../../../food/foods/amount';
+import { isValidEntryAmount, type EntryContent } from '../../../food/foods/entryContent';
+import { NUTRIENT_KEYS, scaleNutrients } from '../../../food/nutrition/nutrients';
+import { formatInstant, type LocalDate } from '../../../platform/common/dates';
+import {
+  createUntranslatedText,
+  MAX_NAME_LENGTH,
+  type LocalizedText,
+} from '../../../platform/common/language';
+import { deriveRecordId } from '../../../platform/sync/registry';
+import { SOURCE_NAMES } from '../importTypes';
+import type { SourceEntry } from '../tables/entryRows';
+import type { TableRecord } from './importRecord';
+
+/** In order of precedence: "Morning Snacks" is a snack. */
+const MEAL_PATTERNS: readonly [Meal, RegExp][] = [
+  ['snack', /snack|перекус|полдник|закуск/i],
+  ['breakfast', /breakfast|brunch|morning|завтрак/i],
+  ['lunch', /lunch|обед/i],
+  ['dinner', /dinner|supper|evening|ужин/i],
+];
+const STANDARD_MEAL_NAME = /^(breakfast|lunch|dinner|snacks?)$/i;
+const DEFAULT_TIME = '12:00';
+const MAX_MEAL_NAME_LENGTH = 100;
+/** No food has more kcal or grams of a nutrient per 100 g; above it, the mass must be wrong. */
+const MAX_VALUE_PER_100G = 1000;
+const PER_100G_DECIMAL_COUNT = 6;
+
+function cleanName(text: string, maxLength: number): string {
+  return sanitizeText(text.normalize().replace(/[\s\p{Cc}]+/gu, ' '), maxLength);
+}
+
+function buildName({ source, foodName, mealName }: SourceEntry): LocalizedText {
+  const appName = SOURCE_NAMES[source];
+  if (foodName !== null)
+    return createUntranslatedText(cleanName(foodName, MAX_NAME_LENGTH) || appName);
+  if (mealName === null) return { en: `Day total from ${appName}`, ru: `Итог дня из ${appName}` };
+  if (STANDARD_MEAL_NAME.test(mealName))
+    return { en: `Meal total from ${appName}`, ru: `Приём пищи из ${appName}` };
+  return createUntranslatedText(`${cleanName(mealName, MAX_MEAL_NAME_LENGTH)} (${appName})`);
+}
+
+function buildContent({ grams, nutrients }: SourceEntry): EntryContent {
+  const content = { portion: null, nutrients: scaleNutrients(nutrients, 1) };
+  if (grams === null) return content;
+  const amount = createGramAmount(grams);
+  const per100g = scaleNutrients(nutrients, 100 / grams, PER_100G_DECIMAL_COUNT);
+  const isPlausible = NUTRIENT_KEYS.every((key) => (per100g[key] ?? 0) <= MAX_VALUE_PER_100G);
+  return isValidEntryAmount(amount) && isPlausible
+    ? { ...content, portion: { amount, per100g, ingredients: [] } }
+    : content;
+}
+
+/**
+ * The date replaces the first eight digits, so that a batch of neighboring days writes a few
+ * adjacent pages of each id index instead of one page per entry.
+ */
+function deriveEntryId(userId: string, date: LocalDate, key: string): string {
+  const prefix = date.replaceAll('-', '');
+  return prefix + deriveRecordId(userId, 'diaryEntries', key).slice(prefix.length);
+}
+
+/** Returns a converter for the entries of one file; equal rows in it stay separate entries. */
+export function createEntryConverter(
+  userId: string,
+): (entry: SourceEntry) => TableRecord<'diaryEntries'> {
+  const counts = new Map<string, number>();
+  function incrementCount(key: string): number {
+    const count = (counts.get(key) ?? 0) + 1;
+    counts.set(key, count);
+    return count;
+  }
+
+  return (entry) => {
+    const { source, date, time, mealName, foodName, rowNumber } = entry;
+    const timeMs = new Date(`${date}T${time ?? DEFAULT_TIME}:00`).getTime();
+    const namedMeal = MEAL_PATTERNS.find(([, pattern]) =>
+      pattern.test(mealName?.normalize('NFKC') ?? ''),
+    )?.[0];
+    const meal = namedMeal ?? (time === null ? 'snack' : getDefaultMeal(timeMs));
+    const name = buildName(entry);
+    const content = buildContent(entry);
+    // Changing this key would duplicate the entries of every file that is imported again.
+    const key = [
+      'import',
+      source,
+      date,
+      namedMeal,
+      foodName && name.en,
+      Math.round(content.nutrients.kcal),
+    ].join('|');
+    return {
+      table: 'diaryEntries',
+      id: deriveEntryId(userId, date, `${key}|${incrementCount(key)}`),
+      scope: 'user',
+      values: {
+        date,
+        meal,
+        name,
+        content,
+        foodId: null,
+        inputMethod: 'import',
+        isEstimate: false,
+        photoMediaId: null,
+        // Entries of one time are 1 ms apart, so that the diary keeps the order of the file.
+        createdAt: formatInstant(timeMs + incrementCount(date)),
+      },
+      origin: { rowNumber, text: foodName ?? [date, mealName].filter(Boolean).join(' · ') },
+      ...(foodName === null && { totalOf: mealName === null ? 'day' : 'meal' }),
+    };
+  };
+}

@@ -1,0 +1,93 @@
+import { NUTRIENT_KEYS } from '../../../food/nutrition/nutrients';
+import type { SkippedItem } from '../importTypes';
+import { scaleProgress, visitInBatches, type ProgressReporter } from '../progress';
+import { DateOrderDetector, type DateOrder } from './dateCells';
+import { convertEntryRow, type SourceEntry } from './entryRows';
+import type { ColumnName } from './layouts';
+import { detectDecimalMark, type DecimalMark } from './numberCells';
+import type { Table, TableRow } from './readTable';
+import { RowRejection } from './rowValues';
+import { convertWeightRow, type SourceWeight } from './weightRows';
+
+const NUMBER_COLUMNS: readonly ColumnName[] = [
+  ...NUTRIENT_KEYS,
+  'kilojoules',
+  'amount',
+  'quantity',
+  'servingCount',
+  'servingGrams',
+  'weight',
+  'weightKg',
+  'weightLb',
+];
+/** The part of the work that format detection takes. */
+const DETECTION_FRACTION = 0.3;
+
+export interface TableContent {
+  entries: SourceEntry[];
+  weights: SourceWeight[];
+  skippedItems: SkippedItem[];
+}
+
+/** Without evidence, a comma-separated table is taken to be as its app wrote it. */
+function selectDecimalMark(
+  table: Table,
+  provenMarks: ReadonlySet<DecimalMark>,
+): DecimalMark | null {
+  const [mark = table.delimiter === ',' ? '.' : null] = provenMarks;
+  return provenMarks.size > 1 ? null : mark;
+}
+
+function describeRejection(
+  { cells, rowNumber }: TableRow,
+  { reason, cellText }: RowRejection,
+): SkippedItem {
+  const parts = new Set([cells.name ?? cells.date, cellText]);
+  return { reason, rowNumber, text: [...parts].filter(Boolean).join(' · ') };
+}
+
+/** `askDateOrder` is called only when the dates of `tables` have two readings. */
+export async function convertTables(
+  tables: readonly Table[],
+  askDateOrder: (example: string) => Promise<DateOrder>,
+  reportProgress: ProgressReporter,
+): Promise<TableContent> {
+  const items = tables.flatMap((table) => {
+    const provenMarks = new Set<DecimalMark>();
+    return table.rows.map((row) => ({ table, row, provenMarks }));
+  });
+  const detector = new DateOrderDetector();
+  await visitInBatches(
+    items,
+    scaleProgress(reportProgress, 0, DETECTION_FRACTION),
+    ({ row, provenMarks }) => {
+      if (row.isMalformed) return;
+      detector.addCell(row.cells.date ?? '');
+      for (const column of NUMBER_COLUMNS) {
+        const text = row.cells[column];
+        const mark = text && detectDecimalMark(text);
+        if (mark) provenMarks.add(mark);
+      }
+    },
+  );
+  const detection = detector.getResult();
+  const dateOrder =
+    'order' in detection ? detection.order : await askDateOrder(detection.ambiguousText);
+
+  const content: TableContent = { entries: [], weights: [], skippedItems: [] };
+  await visitInBatches(
+    items,
+    scaleProgress(reportProgress, DETECTION_FRACTION, 1),
+    ({ table, row, provenMarks }) => {
+      const format = { dateOrder, decimalMark: selectDecimalMark(table, provenMarks) };
+      try {
+        if (table.kind === 'weights') content.weights.push(convertWeightRow(row, format));
+        else content.entries.push(convertEntryRow(table, row, format));
+      } catch (error) {
+        if (!(error instanceof RowRejection)) throw error;
+        content.skippedItems.push(describeRejection(row, error));
+      }
+    },
+  );
+  return content;
+}

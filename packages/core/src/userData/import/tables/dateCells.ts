@@ -1,0 +1,97 @@
+import { DAY_MS } from '../../../platform/common/clock';
+import { localDateSchema, type LocalDate } from '../../../platform/common/dates';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?=$|[T\s,])/;
+const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})(?=$|[\s,])/;
+const DAY_BEFORE_NAME =
+  /^(?:[a-z]{3,9},? )?(\d{1,2})(?:st|nd|rd|th)?[-. ]{1,2}([a-zа-я]{3,9})[-., ]{1,2}(\d{4}|\d{2})(?![\d:])/;
+const NAME_BEFORE_DAY =
+  /^(?:[a-z]{3,9},? )?([a-z]{3,9})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})(?!\d)/;
+const SERIAL_NUMBER = /^([3-6]\d{4})(?:[.,]\d+)?$/;
+/** Day 0 of spreadsheet serial dates. */
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const MONTH_PATTERNS = [
+  /^(jan|янв)/,
+  /^(feb|фев)/,
+  /^(mar|мар)/,
+  /^(apr|апр)/,
+  /^(may|ма[йя])/,
+  /^(jun|июн)/,
+  /^(jul|июл)/,
+  /^(aug|авг)/,
+  /^(sep|сен)/,
+  /^(oct|окт)/,
+  /^(nov|ноя)/,
+  /^(dec|дек)/,
+];
+const CLOCK_TIME = /(?:^|[T\s])(\d{1,2}):([0-5]\d)(?::\d\d(?:\.\d{1,9})?)?\s?(?:([ap])\.?m)?/i;
+
+function padNumber(value: number | string): string {
+  return String(value).padStart(2, '0');
+}
+
+function buildDate(year = '', month: number | string = '', day = ''): LocalDate | null {
+  const date = `${year.padStart(4, '20')}-${padNumber(month)}-${padNumber(day)}`;
+  return localDateSchema.safeParse(date).data ?? null;
+}
+
+function findMonthNumber(name = ''): number {
+  return MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
+}
+
+/** Parses the date at the start of `text`. `order` applies to numeric dates that end in the year. */
+export function parseDateCell(text: string, order: DateOrder): LocalDate | null {
+  let match = YEAR_FIRST.exec(text);
+  if (match) return buildDate(match[1], match[2], match[3]);
+  match = YEAR_LAST.exec(text);
+  if (match) {
+    const [, first, , second, year] = match;
+    return order === 'dayFirst' ? buildDate(year, second, first) : buildDate(year, first, second);
+  }
+  const lowerCaseText = text.toLowerCase().replace(/\s+/g, ' ');
+  match = DAY_BEFORE_NAME.exec(lowerCaseText);
+  if (match) return buildDate(match[3], findMonthNumber(match[2]), match[1]);
+  match = NAME_BEFORE_DAY.exec(lowerCaseText);
+  if (match) return buildDate(match[3], findMonthNumber(match[1]), match[2]);
+  match = SERIAL_NUMBER.exec(text);
+  return match && new Date(SERIAL_EPOCH_MS + Number(match[1]) * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the time of day in `text` as `hh:mm`, or null. */
+export function parseTimeCell(text: string): string | null {
+  const [, hourText, minute, period] = CLOCK_TIME.exec(text) ?? [];
+  const hour = period
+    ? (Number(hourText) % 12) + (period.toLowerCase() === 'p' ? 12 : 0)
+    : Number(hourText);
+  return hour < 24 ? `${padNumber(hour)}:${minute}` : null;
+}
+
+/** Infers the order of day and month from all the date cells of a file. */
+export class DateOrderDetector {
+  private readonly provenOrders = new Set<DateOrder>();
+  private ambiguousText: string | null = null;
+
+  addCell(text: string): void {
+    const dateText = YEAR_LAST.exec(text)?.[0];
+    if (!dateText) return;
+    const [dayFirstDate, monthFirstDate] = DATE_ORDERS.map((order) =>
+      parseDateCell(dateText, order),
+    );
+    if (dayFirstDate === monthFirstDate) return;
+    if (dayFirstDate && monthFirstDate) this.ambiguousText ??= dateText;
+    else this.provenOrders.add(dayFirstDate ? 'dayFirst' : 'monthFirst');
+  }
+
+  /** Returns the order, or a cell that has two readings when the file does not determine it. */
+  getResult(): { order: DateOrder } | { ambiguousText: string } {
+    const { provenOrders, ambiguousText } = this;
+    // No locale writes the month first between dots.
+    const isDotted = provenOrders.size === 0 && ambiguousText?.includes('.');
+    if (ambiguousText !== null && provenOrders.size !== 1 && !isDotted) return { ambiguousText };
+    const [order = 'dayFirst'] = provenOrders;
+    return { order };
+  }
+}

@@ -1,0 +1,66 @@
+import { GRAMS_PER_OUNCE, KILOGRAMS_PER_POUND } from '../../../food/nutrition/conversions';
+import type { LocalDate } from '../../../platform/common/dates';
+import type { SkipReason } from '../importTypes';
+import { parseDateCell, type DateOrder } from './dateCells';
+import { parseNumberCell, resolveNumber, type DecimalMark } from './numberCells';
+import type { TableRow } from './readTable';
+
+const POUNDS_PER_STONE = 14;
+const GRAMS_PER_UNIT: readonly [RegExp, number][] = [
+  [/^(g|gr|grams?|г)\.?$/i, 1],
+  [/^(kgs?|kilograms?|кг)\.?$/i, 1000],
+  [/^(oz|ounces?)\.?$/i, GRAMS_PER_OUNCE],
+  [/^(lbs?|pounds?)\.?$/i, KILOGRAMS_PER_POUND * 1000],
+  [/^(st|stones?)\.?$/i, POUNDS_PER_STONE * KILOGRAMS_PER_POUND * 1000],
+];
+const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|[-–—]{1,2})$/i;
+const TOTAL_LABEL = /^((grand |daily |sub)?totals?|sum|average|итого?|всего)[.:]?$/i;
+const FALSE_VALUE = /^(0([.,]0+)?(e\+?0+)?|false|no|ложь|нет)\.?$/i;
+const TRUE_VALUE = /^(1([.,]0+)?(e\+?0+)?|true|yes|истина|да)\.?$/i;
+
+export interface CellFormat {
+  dateOrder: DateOrder;
+  /** Null when the table does not determine it. */
+  decimalMark: DecimalMark | null;
+}
+
+/** Thrown by a row converter. It is not an Error, because a stack trace per row would be slow. */
+export class RowRejection {
+  constructor(
+    readonly reason: SkipReason,
+    /** The cell at fault, if there is one. */
+    readonly cellText?: string,
+  ) {}
+}
+
+export function findGramsPerUnit(unit: string): number | null {
+  return GRAMS_PER_UNIT.find(([pattern]) => pattern.test(unit))?.[1] ?? null;
+}
+
+/** Returns the date of a data row, and rejects every other row. */
+export function readRowDate({ cells, isMalformed }: TableRow, format: CellFormat): LocalDate {
+  const { date: dateText = '', meal = '', name = '', deleted } = cells;
+  const date = parseDateCell(dateText, format.dateOrder);
+  if ((date ? [meal] : [meal, dateText, name]).some((text) => TOTAL_LABEL.test(text)))
+    throw new RowRejection('total');
+  if (isMalformed) throw new RowRejection('malformedRow');
+  if (!date) throw new RowRejection('invalidDate', cells.date);
+  if (deleted !== undefined && !FALSE_VALUE.test(deleted))
+    throw TRUE_VALUE.test(deleted)
+      ? new RowRejection('deleted')
+      : new RowRejection('malformedRow', deleted);
+  return date;
+}
+
+/** Returns a number and its unit text, or null for an empty or unknown value. */
+export function readMeasurement(
+  text: string | undefined,
+  decimalMark: DecimalMark | null,
+): { value: number; unit: string } | null {
+  if (text === undefined || UNKNOWN_VALUE.test(text)) return null;
+  const cell = parseNumberCell(text);
+  if (!cell) throw new RowRejection('invalidNumber', text);
+  const value = resolveNumber(cell, decimalMark);
+  if (value === null) throw new RowRejection('ambiguousNumber', text);
+  return { value, unit: cell.suffix };
+}
