@@ -13,15 +13,49 @@ const APP_LAYERS = [
   'constants|i18n',
 ];
 
+/** An area may import only the areas before it. */
+const AREAS = [
+  'platform',
+  'food',
+  'account',
+  'diary',
+  'cooking',
+  'health',
+  'community',
+  'userData',
+  'shell',
+];
+const AREA_PARENTS =
+  '^(?:packages/core/src|apps/server/src/modules|apps/mobile/src/(?:components|hooks|stores|services|repositories))/';
+
+/** Files outside the area directories that belong to the first and the last area. */
+const EXTRA_AREA_PATHS = {
+  platform: [
+    `${APP_SOURCE}(?:components/ui|db)/`,
+    '^apps/server/src/(?:database/|http/|paths|serverModule|settings)',
+  ],
+  shell: ['^apps/server/src/(?:commands/|buildServer|main|services)'],
+};
+
+function listAreaPaths(area) {
+  return [`${AREA_PARENTS}${area}/`, ...(EXTRA_AREA_PATHS[area] ?? [])];
+}
+
 function forbidImports(name, fromPath, to) {
   return { name, severity: 'error', from: { path: fromPath, pathNot: TEST_FILES }, to };
 }
 
 export default {
   forbidden: [
-    forbidImports('no-cycles', '^', {
-      circular: true,
-      viaOnly: { dependencyTypesNot: ['type-only'] },
+    forbidImports('no-cycles', '^', { circular: true }),
+    ...AREAS.slice(0, -1).map((area, index) =>
+      forbidImports(`no-later-area-in-${area}`, listAreaPaths(area), {
+        path: AREAS.slice(index + 1).flatMap(listAreaPaths),
+      }),
+    ),
+    forbidImports('no-file-outside-a-subject', '^', {
+      path: AREA_PARENTS,
+      pathNot: [`${AREA_PARENTS}(?:${AREAS.join('|')})/[^/]+/`, ...EXTRA_AREA_PATHS.platform],
     }),
     forbidImports('no-dev-in-product', '^(apps|packages)/', {
       path: '^(dev|e2e|benchmarks)/|^(apps|packages)/[^/]+/test/',

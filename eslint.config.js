@@ -34,6 +34,8 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      // Later areas extend the interfaces of `platform` by declaration merging.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -1,4 +1,4 @@
-import { signOutEndpoint } from '@tarelka/core/account/auth/endpoints';
+import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import {
   answerOnboarding,

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { AppServices } from '../src/services/platform/common/AppServices';
-import { createCatalogTestServices } from './services/assets';
+import { areaConnections } from '../src/services/shell/startup/areaConnections';
+import { createAssetTestServices } from './services/assets';
 import { createBillingTestServices } from './services/billing';
 import { createCaptureTestServices } from './services/capture';
 import { createHealthTestServices } from './services/health';
 import { createMediaTestServices } from './services/media';
-import { createRemindersTestServices } from './services/notifications';
+import { createNotificationTestServices } from './services/notifications';
 import { createRecipeImportTestServices } from './services/recipeImport';
 import { createUserDataTestServices } from './services/userData';
 import { createSqlJsDriver } from './sqlJsDriver';
@@ -31,13 +32,14 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     network: { subscribeToConnectivity: () => () => undefined },
     sharing: { shareText: async () => 'shared', shareFile: async () => undefined },
     connectLiveEvents: () => () => undefined,
+    ...areaConnections,
     ...createBillingTestServices(),
     ...createCaptureTestServices(),
-    ...createCatalogTestServices(),
+    ...createAssetTestServices(),
     ...createHealthTestServices(),
     ...createMediaTestServices(),
     ...createRecipeImportTestServices(),
-    ...createRemindersTestServices(),
+    ...createNotificationTestServices(),
     ...createUserDataTestServices(),
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
-import { insertProfile } from '../src/repositories/account/profile/profileRepository';
+import { insertProfile } from '../src/repositories/diary/targets/targetRepository';
 import type { AppServices } from '../src/services/platform/common/AppServices';
 import {
   openAccountRecords,

@@ -1,6 +1,6 @@
 import type { AppServices } from '../src/services/platform/common/AppServices';
 import { writeCredentials } from '../src/services/platform/sessions/accountStorage';
-import { refreshAccount } from '../src/stores/account/auth/accountStore';
+import { refreshAccount, startAccountSync } from '../src/stores/account/auth/accountStore';
 import { refreshClock } from '../src/stores/platform/common/clockStore';
 import { installServices } from '../src/stores/platform/common/servicesStore';
 import {
@@ -24,10 +24,12 @@ export async function startTestSession(
   await restoreSession();
   const session = getSession();
   const stopSync = startSync(session);
+  const stopAccountSync = startAccountSync(session);
   await Promise.all([syncNow(), refreshAccount()]);
 
   async function stopSession() {
     stopSync();
+    stopAccountSync();
     await removeAccountFromDevice(session);
   }
 

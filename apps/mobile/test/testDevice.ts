@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Clock } from '@tarelka/core/platform/common/clock';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { openRecordRepository } from '../src/repositories/platform/sync/RecordRepository';
 import { createApiClient } from '../src/services/platform/api/apiClient';
 import { syncRecords } from '../src/services/platform/sync/syncRecords';
@@ -14,6 +15,7 @@ export async function openTestDevice(
   const connection = await createSqlJsDriver().openConnection('device.db');
   const records = await openRecordRepository(connection, {
     userId: user.id,
+    registry: syncRegistry,
     clock,
     createId: () => randomUUID(),
   });

@@ -14,8 +14,7 @@ import { registerErrorHandlers } from './http/errorHandlers';
 import { registerPeriodicJobs } from './http/periodicJobs';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
 import { serverModules } from './modules/shell/moduleList/serverModules';
-import type { ServerContext } from './serverModule';
-import type { ServerServices } from './services';
+import type { ServerContext, ServerServices } from './serverModule';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;

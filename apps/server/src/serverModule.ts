@@ -1,14 +1,26 @@
-import type { RecordValues, TableName } from '@tarelka/core/platform/sync/registry';
+import type { Clock } from '@tarelka/core/platform/common/clock';
+import type { RecordValues, SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import type { Transaction } from './database/connection';
+import type { DatabasePool, Transaction } from './database/connection';
 import type { SessionUser } from './modules/platform/sessions/sessionRepository';
-import type { ServerServices } from './services';
+import type { Settings } from './settings';
 
 declare module 'fastify' {
   interface FastifyInstance {
     context: ServerContext;
   }
+}
+
+/**
+ * Everything that an entry point hands to `buildServer`. `services.ts` adds the services of the
+ * areas by declaration merging.
+ */
+export interface ServerServices {
+  settings: Settings;
+  database: DatabasePool;
+  clock: Clock;
+  syncRegistry: SyncRegistry;
 }
 
 export interface ServerContext extends ServerServices {

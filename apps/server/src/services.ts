@@ -1,5 +1,5 @@
-import type { Clock } from '@tarelka/core/platform/common/clock';
-import { openDatabase, type DatabasePool } from './database/connection';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
+import { openDatabase } from './database/connection';
 import { createAiServices, type AiServices } from './modules/account/ai/services';
 import { createSmtpMailer, type Mailer } from './modules/account/auth/mailer';
 import { createBillingServices, type BillingServices } from './modules/account/billing/services';
@@ -8,15 +8,14 @@ import {
   type RecipeImportServices,
 } from './modules/cooking/recipeImport/services';
 import { createMediaServices, type MediaServices } from './modules/platform/media/services';
-import { parseSettings, settingsSchema, type Environment, type Settings } from './settings';
+import type { ServerServices } from './serverModule';
+import { parseSettings, settingsSchema, type Environment } from './settings';
 
-/** Everything with an effect outside the process; an entry point hands it to `buildServer`. */
-export interface ServerServices
-  extends AiServices, BillingServices, MediaServices, RecipeImportServices {
-  settings: Settings;
-  database: DatabasePool;
-  clock: Clock;
-  mailer: Mailer;
+declare module './serverModule' {
+  interface ServerServices
+    extends AiServices, BillingServices, MediaServices, RecipeImportServices {
+    mailer: Mailer;
+  }
 }
 
 /** Builds the real services from `environment` and migrates the database. */
@@ -24,6 +23,7 @@ export async function createServices(environment: Environment): Promise<ServerSe
   const settings = parseSettings(settingsSchema, environment);
   return {
     settings,
+    syncRegistry,
     clock: { getTime: Date.now },
     mailer: createSmtpMailer(settings),
     ...createAiServices(environment),

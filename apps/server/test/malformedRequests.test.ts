@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
-import { syncRegistry, TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
 import {
   createNextTimestamp,
   MIN_TIMESTAMP,
   NODE_ID_LENGTH,
 } from '@tarelka/core/platform/sync/timestamp';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { loadSampleRecords } from '@tarelka/dev-server/loadSampleRecords';
 import { seedDatabase } from '@tarelka/dev-server/seed/seedDatabase';
 import { startTestServer } from '@tarelka/dev-server/testServer';
@@ -113,11 +113,11 @@ test.each(server.routes)(
   },
 );
 
-test.each(TABLE_NAMES)(
+test.each(syncRegistry.tableNames)(
   'a malformed field of %s is rejected without blocking a valid record',
   async (table) => {
     const user = await server.createUser();
-    const { scopes, fieldNames, storedSchema } = syncRegistry[table];
+    const { scopes, fieldNames, storedSchema } = syncRegistry.tables[table];
     const scopeId = scopes[0] === 'user' ? user.id : (await user.getSessionUser()).householdId;
     const timestamp = createNextTimestamp(MIN_TIMESTAMP, Date.now(), 'a'.repeat(NODE_ID_LENGTH));
     const patches = fieldNames.flatMap((field) =>

@@ -1,4 +1,5 @@
-import { createServices, type ServerServices } from '@tarelka/server/services';
+import type { ServerServices } from '@tarelka/server/serverModule';
+import { createServices } from '@tarelka/server/services';
 import type { Environment } from '@tarelka/server/settings';
 import { createAiOverrides } from './overrides/ai';
 import { createBillingOverrides } from './overrides/billing';

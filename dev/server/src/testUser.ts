@@ -13,11 +13,11 @@ import { addDays, getLocalDate, getYear } from '@tarelka/core/platform/common/da
 import { MAX_PUSH_RECORD_COUNT } from '@tarelka/core/platform/sync/protocol';
 import {
   deriveRecordId,
-  syncRegistry,
   type RecordValues,
   type TableName,
 } from '@tarelka/core/platform/sync/registry';
 import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { runTransaction } from '@tarelka/server/database/connection';
 import { findOrCreateUser } from '@tarelka/server/modules/account/auth/userRepository';
@@ -101,7 +101,7 @@ function buildTestUser(
       const { code, message } = errorResponseSchema.parse(response.json()).error;
       throw new ApiError(response.statusCode, code, message);
     },
-    async saveRecords(table, records, scope = syncRegistry[table].scopes[0]) {
+    async saveRecords(table, records, scope = syncRegistry.tables[table].scopes[0]) {
       const user = await getSessionUser();
       const scopeId = scope === 'user' ? user.id : user.householdId;
       const writes = records.map(

@@ -1,5 +1,5 @@
-import { signOutEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
+import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../api/queries';

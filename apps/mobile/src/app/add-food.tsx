@@ -1,1 +1,7 @@
-export { AddFoodScreen as default } from '../components/diary/addFood/AddFoodScreen';
+import type { ReactElement } from 'react';
+import { AddFoodScreen } from '../components/diary/addFood/AddFoodScreen';
+import { useRecipeDraftSearch } from '../hooks/cooking/recipes/useRecipeDraftSearch';
+
+export default function AddFoodRoute(): ReactElement {
+  return <AddFoodScreen searchRecipes={useRecipeDraftSearch()} />;
+}

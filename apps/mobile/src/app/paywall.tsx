@@ -1,1 +1,7 @@
-export { PaywallScreen as default } from '../components/account/premium/PaywallScreen';
+import type { ReactElement } from 'react';
+import { PaywallScreen } from '../components/account/premium/PaywallScreen';
+import { PremiumMonthCard } from '../components/community/rewards/PremiumMonthCard';
+
+export default function PaywallRoute(): ReactElement {
+  return <PaywallScreen PointsOffer={PremiumMonthCard} />;
+}

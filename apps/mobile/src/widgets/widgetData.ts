@@ -3,12 +3,13 @@ import { GLASS_ML } from '@tarelka/core/diary/entries/water';
 import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
-import { findProfile, findTargets } from '../repositories/account/profile/profileRepository';
+import { findProfile } from '../repositories/account/profile/profileRepository';
 import {
   insertWaterLog,
   listEntries,
   listWaterLogs,
 } from '../repositories/diary/entries/diaryRepository';
+import { findTargets } from '../repositories/diary/targets/targetRepository';
 import type { RecordRepository } from '../repositories/platform/sync/RecordRepository';
 import type { AppServices } from '../services/platform/common/AppServices';
 import { openAccountRecords, readCredentials } from '../services/platform/sessions/accountStorage';

@@ -1,6 +1,6 @@
 import { FakeNotificationScheduler } from '@tarelka/dev-fakes/FakeNotificationScheduler';
-import type { RemindersServices } from '../../src/services/platform/notifications/types';
+import type { NotificationServices } from '../../src/services/platform/notifications/types';
 
-export function createRemindersTestServices(): RemindersServices {
+export function createNotificationTestServices(): NotificationServices {
   return { notifications: new FakeNotificationScheduler() };
 }

@@ -4,10 +4,8 @@ import {
   createInviteEndpoint,
   joinHouseholdEndpoint,
 } from '@tarelka/core/cooking/household/endpoints';
-import {
-  deleteAccountEndpoint,
-  DELETION_PAGE_PATH,
-} from '@tarelka/core/userData/accountDeletion/endpoints';
+import { DELETION_PAGE_PATH } from '@tarelka/core/platform/api/links';
+import { deleteAccountEndpoint } from '@tarelka/core/userData/accountDeletion/endpoints';
 import { getServerDataEndpoint } from '@tarelka/core/userData/export/endpoints';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';

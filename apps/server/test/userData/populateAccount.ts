@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { requestCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
-import { submitPurchaseEndpoint } from '@tarelka/core/account/billing/endpoints';
+import {
+  redeemPointsEndpoint,
+  submitPurchaseEndpoint,
+} from '@tarelka/core/account/billing/endpoints';
 import { redeemGiftEndpoint } from '@tarelka/core/account/gifts/endpoints';
 import { joinChallengeEndpoint } from '@tarelka/core/community/challenges/endpoints';
 import { castVoteEndpoint } from '@tarelka/core/community/contests/endpoints';
@@ -21,19 +24,18 @@ import {
 import { REACTION_IDS } from '@tarelka/core/community/groups/group';
 import { decideReportsEndpoint } from '@tarelka/core/community/moderation/endpoints';
 import { reportEndpoints } from '@tarelka/core/community/moderation/report';
-import { redeemPointsEndpoint } from '@tarelka/core/community/rewards/endpoints';
 import { createInviteEndpoint } from '@tarelka/core/cooking/household/endpoints';
 import { createRecipeLinkEndpoint } from '@tarelka/core/cooking/recipes/endpoints';
 import { parseMealTask } from '@tarelka/core/diary/capture/mealTasks';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
-import { syncRegistry, TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
 import {
   createNextTimestamp,
   MIN_TIMESTAMP,
   NODE_ID_LENGTH,
 } from '@tarelka/core/platform/sync/timestamp';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
@@ -59,13 +61,13 @@ async function pushSampleRecords({ user }) {
     Date.now() + DAY_MS,
     'a'.repeat(NODE_ID_LENGTH),
   );
-  const changes = TABLE_NAMES.map((table) => ({
+  const changes = syncRegistry.tableNames.map((table) => ({
     table,
     id: randomUUID(),
-    scopeId: syncRegistry[table].scopes[0] === 'user' ? user.id : householdId,
+    scopeId: syncRegistry.tables[table].scopes[0] === 'user' ? user.id : householdId,
     values: { ...sampleRecords[table], deleted: false },
     timestamps: Object.fromEntries(
-      syncRegistry[table].fieldNames.map((field) => [field, timestamp]),
+      syncRegistry.tables[table].fieldNames.map((field) => [field, timestamp]),
     ),
   }));
   await user.callEndpoint(pushEndpoint, { body: { changes } });

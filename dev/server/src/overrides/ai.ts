@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { FakeAiService, type FakeReply } from '@tarelka/dev-fakes/FakeAiService';
-import type { ServerServices } from '@tarelka/server/services';
+import type { ServerServices } from '@tarelka/server/serverModule';
 
 const REPLIES_DIRECTORY = new URL('../../../fakes/src/aiReplies/', import.meta.url);
 

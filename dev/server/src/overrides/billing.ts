@@ -6,7 +6,7 @@ import {
   InvalidPurchaseError,
   type StoreVerifier,
 } from '@tarelka/server/modules/account/billing/storeVerifier';
-import type { ServerServices } from '@tarelka/server/services';
+import type { ServerServices } from '@tarelka/server/serverModule';
 
 /** Accepts every receipt of `createFakeReceipt`. It sends no notifications, so nothing renews. */
 const fakeStoreVerifier: StoreVerifier = {

@@ -1,5 +1,5 @@
+import { redeemPointsEndpoint } from '@tarelka/core/account/billing/endpoints';
 import { GIFT_LIFETIME_DAYS } from '@tarelka/core/account/gifts/gift';
-import { redeemPointsEndpoint } from '@tarelka/core/community/rewards/endpoints';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { runTransaction } from '@tarelka/server/database/connection';
 import { issueGift } from '@tarelka/server/modules/account/gifts/service';

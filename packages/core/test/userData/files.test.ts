@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import { syncRegistry } from '@tarelka/core/platform/sync/registry';
 import { ImportError } from '@tarelka/core/userData/import/importTypes';
 import { IMPORT_LIMITS } from '@tarelka/core/userData/import/limits';
 import { buildImportRecords } from '@tarelka/core/userData/import/records/buildImportRecords';
@@ -12,9 +11,11 @@ import {
 import fc from 'fast-check';
 import { gzipSync, Zip, ZipPassThrough } from 'fflate';
 import { expect, test } from 'vitest';
+import { syncRegistry } from '../../src/shell/syncRegistry/syncRegistry';
 import { ignoreProgress, readSample } from './readSample';
 
 const ENVIRONMENT = {
+  registry: syncRegistry,
   scopeIds: {
     user: '7f1f5f0e-6c0a-4c55-9a52-0d7a6c1b2e01',
     household: '7f1f5f0e-6c0a-4c55-9a52-0d7a6c1b2e02',
@@ -232,7 +233,7 @@ test('a mutated file gives valid records or a coded error', async () => {
         (error) => void expect(error).toBeInstanceOf(ImportError),
       );
       for (const { table, values } of result?.records ?? [])
-        syncRegistry[table].schema.parse(values);
+        syncRegistry.tables[table].schema.parse(values);
     }),
     { seed: 20_270_107, numRuns: 1500 },
   );

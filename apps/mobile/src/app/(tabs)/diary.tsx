@@ -1,9 +1,22 @@
 import { localDateSchema } from '@tarelka/core/platform/common/dates';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { PlannedMealRow } from '../../components/cooking/planning/PlannedMealRow';
 import { DiaryScreen } from '../../components/diary/entries/DiaryScreen';
+import { PendingBarcodeRows } from '../../components/diary/scanning/PendingBarcodeRows';
 
 export default function DiaryRoute(): ReactElement {
   const date = localDateSchema.safeParse(useLocalSearchParams().date).data ?? null;
-  return <DiaryScreen key={date} initialDate={date} />;
+  return (
+    <DiaryScreen
+      key={date}
+      initialDate={date}
+      renderExtraRows={(section) => (
+        <>
+          <PendingBarcodeRows section={section} />
+          <PlannedMealRow section={section} />
+        </>
+      )}
+    />
+  );
 }

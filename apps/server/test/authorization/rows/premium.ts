@@ -1,4 +1,4 @@
-import { redeemPointsEndpoint } from '@tarelka/core/community/rewards/endpoints';
+import { redeemPointsEndpoint } from '@tarelka/core/account/billing/endpoints';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
 import { buySampleGift, creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import {

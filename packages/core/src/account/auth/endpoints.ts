@@ -52,15 +52,6 @@ export const verifyCodeEndpoint = defineEndpoint({
   response: z.object({ token: z.string(), userId: z.uuid() }),
 });
 
-export const signOutEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/auth/sign-out',
-  summary: 'Revoke the current session, or every other session of the account',
-  access: 'user',
-  body: z.object({ sessions: z.enum(['current', 'others']) }),
-  response: emptyResponseSchema,
-});
-
 export const getAccountEndpoint = defineEndpoint({
   method: 'GET',
   path: '/me',

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../../platform/api/endpoint';
+import { accountSchema } from '../auth/endpoints';
 import { planIdSchema, storeNameSchema } from './plans';
+import { rewardIdSchema } from './rewards';
 
 /** A Google Play token, or an App Store JWS with its certificate chain. */
 const storeTokenSchema = z
@@ -66,4 +68,14 @@ export const appleNotificationEndpoint = defineEndpoint({
   access: 'public',
   body: z.object({ signedPayload: storeTokenSchema }),
   response: emptyResponseSchema,
+});
+
+export const redeemPointsEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/points/redeem',
+  summary: 'Exchange points for a month of Premium or a badge',
+  access: 'user',
+  /** Requests that repeat a `requestId` are charged once. */
+  body: z.object({ reward: rewardIdSchema, requestId: z.uuid().optional() }),
+  response: accountSchema.pick({ points: true, premiumUntil: true }),
 });

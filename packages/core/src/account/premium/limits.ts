@@ -17,3 +17,6 @@ export function isPremiumActive(
 export function isLimitReached(limit: LimitName, usedCount: number, isPremium: boolean): boolean {
   return !isPremium && usedCount >= FREE_LIMITS[limit];
 }
+
+/** The used count of each free limit; undefined while it is unknown. */
+export type LimitUsage = Record<LimitName, number | undefined>;

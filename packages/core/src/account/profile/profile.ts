@@ -33,3 +33,14 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 export type BodyProfile = Omit<Profile, 'language' | 'unitSystem'>;
+
+const MIN_WEIGHT_LOSS_AGE = 18;
+const MIN_WEIGHT_LOSS_BMI = 18.5;
+
+export function isWeightLossAllowed(
+  profile: Pick<BodyProfile, 'birthYear' | 'heightCm' | 'weightKg'>,
+  currentYear: number,
+): boolean {
+  const bmi = profile.weightKg / (profile.heightCm / 100) ** 2;
+  return currentYear - profile.birthYear >= MIN_WEIGHT_LOSS_AGE && bmi >= MIN_WEIGHT_LOSS_BMI;
+}

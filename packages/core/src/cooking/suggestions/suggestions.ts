@@ -1,15 +1,12 @@
 import { createFoodDraft, type EntryDraft } from '../../diary/entries/entry';
 import { MEAL_SHARES, MEALS, type Meal } from '../../diary/entries/meals';
 import { GAP_PERCENT } from '../../diary/review/gaps';
+import { PLATE_NUTRIENTS, type PlateNutrient } from '../../diary/review/nutrientReview';
 import { TARGET_KEY_BY_NUTRIENT, type Targets } from '../../diary/targets/targets';
 import type { Nutrients } from '../../food/nutrition/nutrients';
 import { sumBy } from '../../platform/common/numbers';
 import { createServingsDraft } from '../recipes/recipeEntry';
 import type { Candidate, CandidatePortion } from './candidates';
-
-/** The nutrients that the plate shows and that a suggestion is chosen for. */
-export const PLATE_NUTRIENTS = ['protein', 'carbs', 'fat', 'fiber'] as const;
-export type PlateNutrient = (typeof PLATE_NUTRIENTS)[number];
 
 const FOOD_SUGGESTION_COUNT = 3;
 const RECIPE_SUGGESTION_COUNT = 2;

@@ -64,3 +64,7 @@ export function computeTargetPercent(consumed: number | null, target: number): n
     ? null
     : Math.floor(roundTo((consumed * 100) / target, 6));
 }
+
+/** The nutrients that the plate shows and that a suggestion is chosen for. */
+export const PLATE_NUTRIENTS = ['protein', 'carbs', 'fat', 'fiber'] as const;
+export type PlateNutrient = (typeof PLATE_NUTRIENTS)[number];

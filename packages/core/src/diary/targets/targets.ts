@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import type { BodyProfile, Goal } from '../../account/profile/profile';
+import { isWeightLossAllowed, type BodyProfile, type Goal } from '../../account/profile/profile';
 import { localDateSchema } from '../../platform/common/dates';
 
 export const MIN_TARGET_KCAL = 1200;
 const GOAL_ADJUSTMENT_KCAL: Record<Goal, number> = { lose: -500, maintain: 0, gain: 300 };
-const MIN_WEIGHT_LOSS_AGE = 18;
-const MIN_WEIGHT_LOSS_BMI = 18.5;
 
 export const TARGET_KEYS = [
   'kcal',
@@ -58,14 +56,6 @@ export function computeBmr(profile: BodyProfile, currentYear: number): number {
   return (
     10 * profile.weightKg + 6.25 * profile.heightCm - 5 * age + (profile.sex === 'male' ? 5 : -161)
   );
-}
-
-export function isWeightLossAllowed(
-  profile: Pick<BodyProfile, 'birthYear' | 'heightCm' | 'weightKg'>,
-  currentYear: number,
-): boolean {
-  const bmi = profile.weightKg / (profile.heightCm / 100) ** 2;
-  return currentYear - profile.birthYear >= MIN_WEIGHT_LOSS_AGE && bmi >= MIN_WEIGHT_LOSS_BMI;
 }
 
 export interface EnergyBreakdown {

@@ -1,8 +1,8 @@
 import { clampNumber } from '../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../foods/amount';
 import { ENTRY_RANGE_GRAMS, isValidEntryAmount } from '../foods/entryContent';
+import type { FoodMatch } from './matching/foodMatch';
 import { createLexicon, type Lexicon } from './matching/lexicon';
-import type { FoodMatch } from './matching/matchFood';
 import { composeItems } from './meal/composeItems';
 import type { DraftItem } from './meal/dish';
 import { groupDishes } from './meal/groupDishes';

@@ -1,4 +1,4 @@
-import type { Language, LocalizedText } from '../common/language';
+import type { Language, LocalizedText } from '../../platform/common/language';
 import type { EquipmentPart } from './equipmentShapes';
 
 /** Directions of a limb's upper and lower segment. */

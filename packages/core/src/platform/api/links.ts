@@ -14,3 +14,5 @@ export function buildPublicLink(publicUrl: string, kind: LinkKind, code: string)
 export function buildAppLink(kind: LinkKind, code: string): string {
   return buildPublicLink('tarelka:/', kind, code);
 }
+
+export const DELETION_PAGE_PATH = '/delete-account';

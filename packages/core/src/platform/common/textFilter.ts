@@ -1,3 +1,4 @@
+import { ApiError } from '../api/errors';
 import { normalizeText } from './text';
 
 const RUSSIAN_PREFIX =
@@ -35,4 +36,9 @@ export function hasBlockedWord(text: string): boolean {
   return normalizeText(text)
     .split(/[^a-zа-я]+/)
     .some((word) => BLOCKED_WORD_PATTERN.test(word));
+}
+
+export function assertTextAllowed(texts: readonly string[]): void {
+  if (texts.some(hasBlockedWord))
+    throw new ApiError(422, 'text_not_allowed', 'the text or the display name has a blocked word');
 }

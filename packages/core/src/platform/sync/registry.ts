@@ -1,49 +1,28 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { z } from 'zod';
-import { profileSyncTables } from '../../account/profile/syncTables';
-import { householdSyncTables } from '../../cooking/household/syncTables';
-import { planningSyncTables } from '../../cooking/planning/syncTables';
-import { recipesSyncTables } from '../../cooking/recipes/syncTables';
-import { shoppingSyncTables } from '../../cooking/shopping/syncTables';
-import { diarySyncTables } from '../../diary/entries/syncTables';
-import { progressSyncTables } from '../../diary/progress/syncTables';
-import { coachSyncTables } from '../../health/coach/syncTables';
-import { remindersSyncTables } from '../../health/reminders/syncTables';
-import { workoutsSyncTables } from '../../health/workouts/syncTables';
 
-/** Every synced table. `profiles` is first so that the first pulled page decides on onboarding. */
-export const syncRegistry = {
-  ...profileSyncTables,
-  ...diarySyncTables,
-  ...householdSyncTables,
-  ...recipesSyncTables,
-  ...planningSyncTables,
-  ...shoppingSyncTables,
-  ...workoutsSyncTables,
-  ...coachSyncTables,
-  ...remindersSyncTables,
-  ...progressSyncTables,
-};
+/** Table definitions by name. `shell/syncRegistry` adds the members by declaration merging. */
+export interface SyncTables {}
 
-export type TableName = keyof typeof syncRegistry;
-export type RecordValues<Table extends TableName> = z.output<
-  (typeof syncRegistry)[Table]['schema']
->;
+export type TableName = keyof SyncTables;
+export type RecordValues<Table extends TableName> = z.output<SyncTables[Table]['schema']>;
 
-export const TABLE_NAMES = Object.keys(syncRegistry) as TableName[];
-
-/** Changes whenever a table or field is added; a client then pulls everything again. */
-export const REGISTRY_VERSION = TABLE_NAMES.map(
-  (table) => `${table}(${syncRegistry[table].fieldNames.join()})`,
-).join();
-
-export function isTableName(name: string): name is TableName {
-  return Object.hasOwn(syncRegistry, name);
+export interface SyncRegistry {
+  tables: SyncTables;
+  tableNames: readonly TableName[];
+  isTableName(name: string): name is TableName;
+  /** True when the records of table `name` can move between the user and the household scope. */
+  isMovableTable(name: string): boolean;
 }
 
-/** True when the records of table `name` can move between the user and the household scope. */
-export function isMovableTable(name: string): boolean {
-  return isTableName(name) && syncRegistry[name].scopes.length > 1;
+export function createSyncRegistry(tables: SyncTables): SyncRegistry {
+  const isTableName = (name: string): name is TableName => Object.hasOwn(tables, name);
+  return {
+    tables,
+    tableNames: Object.keys(tables) as TableName[],
+    isTableName,
+    isMovableTable: (name) => isTableName(name) && tables[name].scopes.length > 1,
+  };
 }
 
 /** Id of a record that is unique by nature, equal on every device. */

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../../platform/api/endpoint';
 
-export const DELETION_PAGE_PATH = '/delete-account';
-
 /** Tells the connected devices of an account to erase their copy of its data. */
 export const ACCOUNT_DELETED_TOPIC = 'accountDeleted';
 

@@ -5,11 +5,8 @@ import { useAction } from '../../../hooks/platform/common/useAction';
 import { useHardwareBack } from '../../../hooks/platform/common/useHardwareBack';
 import { getLanguage } from '../../../i18n';
 import { translateError } from '../../../i18n/translateError';
+import { requestSignInCode, signInWithCode } from '../../../stores/account/auth/signInActions';
 import { showToast } from '../../../stores/platform/common/toastStore';
-import {
-  requestSignInCode,
-  signInWithCode,
-} from '../../../stores/platform/sessions/sessionActions';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';

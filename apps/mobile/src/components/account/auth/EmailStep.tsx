@@ -12,7 +12,7 @@ import { spacing } from '../../../constants/theme';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { getLanguage } from '../../../i18n';
 import { translateError } from '../../../i18n/translateError';
-import { requestSignInCode } from '../../../stores/platform/sessions/sessionActions';
+import { requestSignInCode } from '../../../stores/account/auth/signInActions';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';

@@ -1,7 +1,7 @@
 import { REWARD_PRICES } from '@tarelka/core/account/billing/rewards';
 import { FREE_LIMITS } from '@tarelka/core/account/premium/limits';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckout } from '../../../hooks/account/billing/useCheckout';
 import { useRestoreAction } from '../../../hooks/account/billing/useRestoreAction';
@@ -9,7 +9,6 @@ import { usePaywallExit } from '../../../hooks/account/premium/usePaywallExit';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAccount } from '../../../stores/account/auth/accountStore';
 import { usePaywallStore } from '../../../stores/account/premium/paywallStore';
-import { PremiumMonthCard } from '../../community/rewards/PremiumMonthCard';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
@@ -19,7 +18,12 @@ import { BenefitCard } from './BenefitCard';
 import { OfferPicker } from './OfferPicker';
 import { PremiumHero } from './PremiumHero';
 
-export function PaywallScreen(): ReactElement {
+interface PaywallScreenProps {
+  /** Offers a month of Premium for points. */
+  PointsOffer: ComponentType<{ points: number }>;
+}
+
+export function PaywallScreen({ PointsOffer }: PaywallScreenProps): ReactElement {
   const { t } = useTranslation('premium');
   const limit = usePaywallStore((state) => state.request?.limit);
   const points = useAccount().data?.points ?? 0;
@@ -67,7 +71,7 @@ export function PaywallScreen(): ReactElement {
         </AppText>
       )}
       {(points >= REWARD_PRICES.premiumMonth || checkout.offers.data?.length === 0) && (
-        <PremiumMonthCard points={points} />
+        <PointsOffer points={points} />
       )}
       {selectedOffer && (
         <Row justify="center" isWrapping>

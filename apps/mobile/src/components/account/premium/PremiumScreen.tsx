@@ -1,6 +1,7 @@
 import type { PlanStatus } from '@tarelka/core/account/billing/endpoints';
 import type { StoreName } from '@tarelka/core/account/billing/plans';
 import { REWARD_PRICES } from '@tarelka/core/account/billing/rewards';
+import type { LimitUsage } from '@tarelka/core/account/premium/limits';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -67,7 +68,7 @@ function PlanCard({
   );
 }
 
-export function PremiumScreen(): ReactElement {
+export function PremiumScreen({ usage }: { usage: LimitUsage }): ReactElement {
   const { t } = useTranslation('premium');
   const formatPoints = usePointsFormatter();
   const isPremium = useIsPremium();
@@ -86,7 +87,7 @@ export function PremiumScreen(): ReactElement {
     <Screen title={t('title')} footer={footer}>
       <PlanCard subscription={subscription} />
       <Section title={t(isPremium ? 'usage.premiumTitle' : 'usage.title')}>
-        {isPremium ? <BenefitCard /> : <UsageCard />}
+        {isPremium ? <BenefitCard /> : <UsageCard usage={usage} />}
       </Section>
       <ListGroup>
         <ListRow

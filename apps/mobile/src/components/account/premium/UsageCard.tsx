@@ -3,10 +3,10 @@ import {
   isLimitReached,
   LIMIT_NAMES,
   type LimitName,
+  type LimitUsage,
 } from '@tarelka/core/account/premium/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLimitUsage } from '../../../stores/shell/settings/usageStore';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -45,8 +45,7 @@ function UsageMeter({
   );
 }
 
-export function UsageCard(): ReactElement {
-  const usage = useLimitUsage();
+export function UsageCard({ usage }: { usage: LimitUsage }): ReactElement {
   return (
     <Card>
       {LIMIT_NAMES.map((limit) => (

@@ -2,9 +2,9 @@ import {
   ACTIVITY_LEVELS,
   ACTIVITY_NAMES,
   GOALS,
+  isWeightLossAllowed,
   SEXES,
 } from '@tarelka/core/account/profile/profile';
-import { isWeightLossAllowed } from '@tarelka/core/diary/targets/targets';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';

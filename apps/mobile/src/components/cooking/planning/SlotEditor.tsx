@@ -15,7 +15,8 @@ import { ListGroup, ListRow, SwitchRow } from '../../ui/List';
 import type { PressHandler } from '../../ui/Touchable';
 import { RecipeRow } from '../recipes/RecipeRow';
 import { AutosaveStepper } from './AutosaveStepper';
-import type { SlotSheetPage } from './SlotSheet';
+
+export type SlotSheetPage = 'edit' | 'swap' | 'pick' | 'move';
 
 interface SlotEditorProps {
   meal: PlannedMeal;

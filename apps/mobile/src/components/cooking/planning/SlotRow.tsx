@@ -14,7 +14,7 @@ import { IconTile } from '../../ui/Icon';
 import { RecipeCover } from '../recipes/RecipeCover';
 import { LogMealButton } from './LogMealButton';
 import { MEAL_COVER_SIZE, MealRow } from './MealRow';
-import type { SlotSheetPage } from './SlotSheet';
+import type { SlotSheetPage } from './SlotEditor';
 
 interface SlotRowProps {
   slot: PlanSlot;

@@ -11,9 +11,7 @@ import { Sheet } from '../../ui/Sheet';
 import { AlternativeList } from './AlternativeList';
 import { MoveMealForm } from './MoveMealForm';
 import { RecipePicker } from './RecipePicker';
-import { SlotEditor } from './SlotEditor';
-
-export type SlotSheetPage = 'edit' | 'swap' | 'pick' | 'move';
+import { SlotEditor, type SlotSheetPage } from './SlotEditor';
 
 interface SlotSheetProps {
   plan: WeekPlan;

@@ -6,8 +6,9 @@ import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { DayCard } from './DayCard';
 import { ReplacementNotice } from './ReplacementNotice';
+import type { SlotSheetPage } from './SlotEditor';
 import { SlotRow } from './SlotRow';
-import { SlotSheet, type SlotSheetPage } from './SlotSheet';
+import { SlotSheet } from './SlotSheet';
 import { WeekGrid } from './WeekGrid';
 
 /** The grid of a week, then its days in detail from the selected one on. */

@@ -14,10 +14,10 @@ import {
   type SuggestionList,
 } from '../../../hooks/cooking/suggestions/useSuggestions';
 import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
+import { useDefaultMeal } from '../../../hooks/diary/entries/useDefaultMeal';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { requestAiCandidates } from '../../../stores/cooking/suggestions/suggestionActions';
-import { useDefaultMeal } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AiQuotaCounter } from '../../account/ai/AiQuotaCounter';
 import { AppText } from '../../ui/AppText';

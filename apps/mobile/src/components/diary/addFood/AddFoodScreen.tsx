@@ -10,9 +10,10 @@ import { ScreenFrame } from '../../ui/Screen';
 import { SearchField } from '../../ui/TextField';
 import { CaptureTabs } from '../capture/CaptureTabs';
 import { ManualEntry } from './ManualEntry';
+import type { RecipeSearchSlot } from './SearchResults';
 import { SectionButton } from './SectionButton';
 
-export function AddFoodScreen(): ReactElement {
+export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
   const { formatDay } = useFormatters();
   const parameters = useLocalSearchParams();
@@ -52,7 +53,12 @@ export function AddFoodScreen(): ReactElement {
         onManualEntry={() => setTab(null)}
       />
       {tab === null && (
-        <ManualEntry section={section} query={deferredQuery} onLogged={clearQuery} />
+        <ManualEntry
+          section={section}
+          query={deferredQuery}
+          searchRecipes={searchRecipes}
+          onLogged={clearQuery}
+        />
       )}
     </ScreenFrame>
   );

@@ -21,9 +21,9 @@ import { QueryView } from '../../ui/QueryView';
 import { ScreenBody } from '../../ui/Screen';
 import { ReviewItems } from '../capture/ReviewItems';
 import { FoodSuggestions } from './FoodSuggestions';
-import { SearchResults } from './SearchResults';
+import { SearchResults, type RecipeSearchSlot } from './SearchResults';
 
-interface ManualEntryProps {
+interface ManualEntryProps extends RecipeSearchSlot {
   section: DiarySection;
   query: string;
   onLogged: () => void;
@@ -33,6 +33,7 @@ interface ManualEntryProps {
 export const ManualEntry = memo(function ManualEntry({
   section,
   query,
+  searchRecipes,
   onLogged,
 }: ManualEntryProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
@@ -82,6 +83,7 @@ export const ManualEntry = memo(function ManualEntry({
             <SearchResults
               query={query}
               lookup={lookup}
+              searchRecipes={searchRecipes}
               hasTypedMeal={typedMeal !== null}
               onLog={logDraft}
             />

@@ -1,10 +1,8 @@
-import { createServingsDraft } from '@tarelka/core/cooking/recipes/recipeEntry';
-import { createNameFilter } from '@tarelka/core/diary/addFood/userFoods';
+import type { EntryDraft } from '@tarelka/core/diary/entries/entry';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
 import { useProductSearch } from '../../../hooks/food/products/useProductSearch';
-import { useSavedRecipes } from '../../../stores/cooking/recipes/recipeStore';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { Skeleton } from '../../ui/Skeleton';
@@ -13,7 +11,12 @@ import { createFoodOptions } from './foodOptions';
 
 const RESULT_COUNT = 30;
 
-interface SearchResultsProps {
+export interface RecipeSearchSlot {
+  /** Returns one serving of each saved recipe that matches `query`. */
+  searchRecipes: (query: string) => EntryDraft[];
+}
+
+interface SearchResultsProps extends RecipeSearchSlot {
   query: string;
   lookup: FoodLookup;
   /** The query already gave a meal, so finding no single food needs no message. */
@@ -24,16 +27,15 @@ interface SearchResultsProps {
 export function SearchResults({
   query,
   lookup,
+  searchRecipes,
   hasTypedMeal,
   onLog,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('addFood');
   const foods = useMemo(() => lookup.searchFoods(query, RESULT_COUNT), [query, lookup]);
-  const savedRecipes = useSavedRecipes().data;
-  const filterRecipes = useMemo(() => createNameFilter(savedRecipes ?? []), [savedRecipes]);
-  const recipeOptions = filterRecipes(query)
+  const recipeOptions = searchRecipes(query)
     .slice(0, RESULT_COUNT)
-    .map((recipe) => ({ food: null, draft: createServingsDraft(recipe, 1) }));
+    .map((draft) => ({ food: null, draft }));
   const { products, attribution, isLoading, error } = useProductSearch(query);
   const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
   const isEmpty = !hasTypedMeal && recipeOptions.length + foods.length + products.length === 0;

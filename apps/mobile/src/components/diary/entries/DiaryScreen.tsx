@@ -1,7 +1,8 @@
+import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -17,7 +18,13 @@ import { DiaryMenu } from './DiaryMenu';
 import { MealSection } from './MealSection';
 import { WaterCard } from './WaterCard';
 
-export function DiaryScreen({ initialDate }: { initialDate: LocalDate | null }): ReactElement {
+interface DiaryScreenProps {
+  initialDate: LocalDate | null;
+  /** Renders what a meal holds besides its entries, such as its planned dish. */
+  renderExtraRows: (section: DiarySection) => ReactNode;
+}
+
+export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
   const { formatDay } = useFormatters();
   const today = useToday();
@@ -70,7 +77,9 @@ export function DiaryScreen({ initialDate }: { initialDate: LocalDate | null }):
                 section={{ date, meal }}
                 entries={entries.filter((entry) => entry.meal === meal)}
                 dailyTargetKcal={targets.kcal}
-              />
+              >
+                {renderExtraRows({ date, meal })}
+              </MealSection>
             ))}
             <WaterCard date={date} />
             {isMenuOpen && (

@@ -2,17 +2,15 @@ import type { DiaryEntry, DiarySection } from '@tarelka/core/diary/entries/entry
 import { MEAL_SHARES } from '@tarelka/core/diary/entries/meals';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { PlannedMealRow } from '../../cooking/planning/PlannedMealRow';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
-import { PendingBarcodeRows } from '../scanning/PendingBarcodeRows';
 import { DiaryMenu } from './DiaryMenu';
 import { EntryRow } from './EntryRow';
 
@@ -20,9 +18,16 @@ interface MealSectionProps {
   section: DiarySection;
   entries: readonly DiaryEntry[];
   dailyTargetKcal: number;
+  /** Rows below the entries. */
+  children: ReactNode;
 }
 
-export function MealSection({ section, entries, dailyTargetKcal }: MealSectionProps): ReactElement {
+export function MealSection({
+  section,
+  entries,
+  dailyTargetKcal,
+  children,
+}: MealSectionProps): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
   const { formatNumber, formatKcal } = useFormatters();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -58,8 +63,7 @@ export function MealSection({ section, entries, dailyTargetKcal }: MealSectionPr
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}
-      <PendingBarcodeRows section={section} />
-      <PlannedMealRow section={section} />
+      {children}
       {isMenuOpen && (
         <DiaryMenu
           {...section}

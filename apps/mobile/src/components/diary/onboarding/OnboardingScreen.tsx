@@ -7,7 +7,7 @@ import { useAction } from '../../../hooks/platform/common/useAction';
 import { useHardwareBack } from '../../../hooks/platform/common/useHardwareBack';
 import { useRememberedLink } from '../../../hooks/platform/common/usePendingLink';
 import { getLanguage } from '../../../i18n';
-import { createProfile } from '../../../stores/account/profile/profileStore';
+import { createProfile } from '../../../stores/diary/targets/targetStore';
 import { signOut } from '../../../stores/platform/sessions/sessionActions';
 import { BodyFields } from '../../account/profile/BodyFields';
 import {

@@ -4,22 +4,26 @@ import { computeMealTargets } from '@tarelka/core/diary/review/nutrientReview';
 import { sumNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useWaterDay } from '../../../stores/diary/entries/waterStore';
 import { useClockStore } from '../../../stores/platform/common/clockStore';
-import { SuggestionSection } from '../../cooking/suggestions/SuggestionSection';
 import { Button } from '../../ui/Button';
 import { GapList } from './GapList';
 import { PlateCard } from './PlateCard';
 import { SourceSection } from './SourceSection';
 
-interface DayReviewProps {
+interface ReviewSelection {
   date: LocalDate;
   /** Undefined reviews the whole day. */
   meal: Meal | undefined;
   day: DayProgress;
+}
+
+export interface SuggestionSlot {
+  /** Proposes what to add to the next meal. */
+  Suggestions: ComponentType<ReviewSelection>;
 }
 
 function selectMeal(day: DayProgress, meal: Meal | undefined): DayProgress {
@@ -29,7 +33,12 @@ function selectMeal(day: DayProgress, meal: Meal | undefined): DayProgress {
   return { entries, totals, targets: computeMealTargets(day.targets, meal) };
 }
 
-export function DayReview({ date, meal, day }: DayReviewProps): ReactElement {
+export function DayReview({
+  date,
+  meal,
+  day,
+  Suggestions,
+}: ReviewSelection & SuggestionSlot): ReactElement {
   const { t } = useTranslation('review');
   const { today, minuteTimeMs } = useClockStore();
   const waterMl = useWaterDay(date).data?.totalMl;
@@ -58,7 +67,7 @@ export function DayReview({ date, meal, day }: DayReviewProps): ReactElement {
           onPress={() => router.setParams({ date: today })}
         />
       ) : (
-        <SuggestionSection key={date} date={date} meal={meal} day={day} />
+        <Suggestions key={date} date={date} meal={meal} day={day} />
       )}
       <SourceSection selection={deferredSelection} waterMl={meal ? undefined : waterMl} />
     </>

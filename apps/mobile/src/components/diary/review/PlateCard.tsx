@@ -1,7 +1,9 @@
-import type { PlateNutrient } from '@tarelka/core/cooking/suggestions/suggestions';
 import { MEAL_SHARES, type Meal } from '@tarelka/core/diary/entries/meals';
 import { GAP_PERCENT } from '@tarelka/core/diary/review/gaps';
-import { computeTargetPercent } from '@tarelka/core/diary/review/nutrientReview';
+import {
+  computeTargetPercent,
+  type PlateNutrient,
+} from '@tarelka/core/diary/review/nutrientReview';
 import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
 import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
 import { buildRecord } from '@tarelka/core/platform/common/collections';

@@ -1,4 +1,4 @@
-import { PLATE_NUTRIENTS, type PlateNutrient } from '@tarelka/core/cooking/suggestions/suggestions';
+import { PLATE_NUTRIENTS, type PlateNutrient } from '@tarelka/core/diary/review/nutrientReview';
 import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -13,11 +13,11 @@ import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { DateStepper } from '../entries/DateStepper';
-import { DayReview } from './DayReview';
+import { DayReview, type SuggestionSlot } from './DayReview';
 
 const WHOLE_DAY = 'day';
 
-export function ReviewScreen(): ReactElement {
+export function ReviewScreen({ Suggestions }: SuggestionSlot): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { date } = useSectionParameters();
   const meal = mealSchema.safeParse(useLocalSearchParams().meal).data;
@@ -63,7 +63,7 @@ export function ReviewScreen(): ReactElement {
                   }
                 />
               </ScrollView>
-              <DayReview date={date} meal={meal} day={day} />
+              <DayReview date={date} meal={meal} day={day} Suggestions={Suggestions} />
             </>
           )
         }

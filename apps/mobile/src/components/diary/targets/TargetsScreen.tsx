@@ -17,11 +17,8 @@ import { z } from 'zod';
 import { createOptionalNumberFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import {
-  saveTargetOverrides,
-  useProfile,
-  useTargets,
-} from '../../../stores/account/profile/profileStore';
+import { useProfile } from '../../../stores/account/profile/profileStore';
+import { saveTargetOverrides, useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';

@@ -2,11 +2,14 @@ import type { Reminder } from '@tarelka/core/health/reminders/reminder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  openNotificationSettings,
-  requestNotificationPermission,
   scheduleReminders,
   useNotificationStore,
 } from '../../../stores/health/reminders/notificationStore';
+import {
+  openNotificationSettings,
+  requestNotificationPermission,
+  useNotificationPermissionStore,
+} from '../../../stores/platform/notifications/permissionStore';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
@@ -17,7 +20,8 @@ export function PermissionNotice({
   reminders: readonly Reminder[];
 }): ReactElement | null {
   const { t } = useTranslation(['reminders', 'common']);
-  const { permission, skippedIds, hasSchedulingFailed } = useNotificationStore();
+  const { permission } = useNotificationPermissionStore();
+  const { skippedIds, hasSchedulingFailed } = useNotificationStore();
   if (permission === 'unsupported') return <Notice message={t('notices.unsupported')} />;
   if (permission === 'denied')
     return (

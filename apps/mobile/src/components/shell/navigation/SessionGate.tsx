@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForegroundEffect } from '../../../hooks/platform/common/useForegroundEffect';
+import { startAccountSync } from '../../../stores/account/auth/accountStore';
 import { useProfileStatus } from '../../../stores/account/profile/profileStore';
 import { restoreSession, signOut } from '../../../stores/platform/sessions/sessionActions';
 import { useSessionStore, type Session } from '../../../stores/platform/sessions/sessionStore';
@@ -33,6 +34,7 @@ function FirstSyncScreen(): ReactElement {
 function ProfileGate({ session, children }: { session: Session; children: ReactNode }): ReactNode {
   const { data: profileStatus, error, refetch } = useProfileStatus();
   useEffect(() => startSync(session), [session]);
+  useEffect(() => startAccountSync(session), [session]);
   useForegroundEffect(() => session.jobs.scheduleAllJobs());
 
   if (error)

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { updateProfile, useUnitSystem } from '../../../stores/account/profile/profileStore';
+import { useUnitSystem } from '../../../stores/account/profile/profileStore';
+import { updateProfile } from '../../../stores/diary/targets/targetStore';
 import {
   THEME_PREFERENCES,
   usePreferencesStore,

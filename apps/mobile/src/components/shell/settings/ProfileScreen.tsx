@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileForm } from '../../../hooks/account/profile/useProfileForm';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
-import { updateProfile, useProfile } from '../../../stores/account/profile/profileStore';
+import { useProfile } from '../../../stores/account/profile/profileStore';
+import { updateProfile } from '../../../stores/diary/targets/targetStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { BodyFields } from '../../account/profile/BodyFields';
 import {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { signOut, signOutOtherDevices } from '../../../stores/platform/sessions/sessionActions';
-import { countUnsyncedItems } from '../../../stores/platform/sync/syncStore';
+import { countUnsyncedItems } from '../../../stores/shell/settings/unsyncedItems';
 import { ListGroup, ListRow } from '../../ui/List';
 
 export function SignOutRows(): ReactElement {

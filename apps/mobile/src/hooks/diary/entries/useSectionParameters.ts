@@ -3,7 +3,8 @@ import { mealSchema } from '@tarelka/core/diary/entries/meals';
 import { localDateSchema } from '@tarelka/core/platform/common/dates';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { useDefaultMeal, useToday } from '../../../stores/platform/common/clockStore';
+import { useToday } from '../../../stores/platform/common/clockStore';
+import { useDefaultMeal } from './useDefaultMeal';
 
 /** Reads the route's `date` and `meal`; they default to today and the meal for the time of day. */
 export function useSectionParameters(): DiarySection {

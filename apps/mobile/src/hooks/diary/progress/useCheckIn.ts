@@ -2,9 +2,10 @@ import { buildCheckIn, type CheckIn } from '@tarelka/core/diary/progress/checkIn
 import { EXPENDITURE_WINDOW_DAY_COUNT } from '@tarelka/core/diary/progress/expenditure';
 import { addDays } from '@tarelka/core/platform/common/dates';
 import { useMemo } from 'react';
-import { useProfile, useTargets } from '../../../stores/account/profile/profileStore';
+import { useProfile } from '../../../stores/account/profile/profileStore';
 import { useFoodTotals, useLastCheckInDate } from '../../../stores/diary/progress/checkInStore';
 import { useWeights } from '../../../stores/diary/progress/weightStore';
+import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import {
-  refreshNotificationPermission,
-  scheduleReminders,
-  useNotificationStore,
-} from '../../../stores/health/reminders/notificationStore';
+import { scheduleReminders } from '../../../stores/health/reminders/notificationStore';
 import { useReminders } from '../../../stores/health/reminders/reminderStore';
 import { getServices } from '../../../stores/platform/common/servicesStore';
+import {
+  refreshNotificationPermission,
+  useNotificationPermissionStore,
+} from '../../../stores/platform/notifications/permissionStore';
 import { getSession } from '../../../stores/platform/sessions/sessionStore';
 import { openTabPath } from '../../platform/common/openTabPath';
 import { useForegroundEffect } from '../../platform/common/useForegroundEffect';
@@ -26,7 +26,7 @@ function cancelReminders(): Promise<void> {
 /** Keeps the system's notifications equal to the reminders, and opens the route of a tapped one. */
 export function useReminderScheduling(): void {
   const reminders = useReminders().data;
-  const permission = useNotificationStore((state) => state.permission);
+  const permission = useNotificationPermissionStore((state) => state.permission);
   const { language } = useFormatters();
 
   useForegroundEffect(() => void refreshNotificationPermission());

@@ -1,13 +1,9 @@
 import type { Profile } from '@tarelka/core/account/profile/profile';
 import type { Targets } from '@tarelka/core/diary/targets/targets';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
-import {
-  findTargets,
-  patchProfile,
-  recomputeTargets,
-} from '../../account/profile/profileRepository';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
+import { findTargets, patchProfile, recomputeTargets } from '../targets/targetRepository';
 
 export async function findLastCheckInDate(
   reader: RecordReader,

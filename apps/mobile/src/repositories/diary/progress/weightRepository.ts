@@ -5,29 +5,33 @@ import {
 } from '@tarelka/core/diary/progress/weights';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { SqlReader } from '../../../db/LocalDatabase';
-import { listMetricValues } from '../../health/metrics/metricRepository';
-import { HEALTH_SAMPLES_TOPIC } from '../../health/metrics/sampleRepository';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
 
-export const WEIGHT_TOPICS = ['weights', HEALTH_SAMPLES_TOPIC];
+export const DEVICE_WEIGHTS_TOPIC = 'deviceWeights';
+export const WEIGHT_TOPICS = ['weights', DEVICE_WEIGHTS_TOPIC];
 
-/** Lists the weight records merged with the Health Connect readings, in date order. */
+/** Lists the readings that were imported from the phone's health data. */
+export type DeviceWeightReader = (
+  reader: SqlReader,
+  startDate: LocalDate,
+  endDate: LocalDate,
+) => Promise<WeightReading[]>;
+
+/** Lists the weight records merged with the device's readings, in date order. */
 export async function listWeights(
   reader: SqlReader,
   startDate: LocalDate,
   endDate: LocalDate,
+  listDeviceWeights: DeviceWeightReader,
 ): Promise<LoggedWeight[]> {
-  const [records, healthValues] = await Promise.all([
+  const [records, deviceWeights] = await Promise.all([
     reader.query<WeightReading & { id: string }>(
       'SELECT id, date, weightKg FROM weights WHERE NOT deleted AND date BETWEEN ? AND ?',
       [startDate, endDate],
     ),
-    listMetricValues(reader, 'weight', startDate, endDate),
+    listDeviceWeights(reader, startDate, endDate),
   ]);
-  return mergeWeights(
-    records,
-    healthValues.map(({ date, value }) => ({ date, weightKg: value })),
-  );
+  return mergeWeights(records, deviceWeights);
 }
 
 /** Creates or replaces the record of each reading's date. Returns the ids. */

@@ -11,6 +11,7 @@ import type { ActivityType } from '@tarelka/core/health/workouts/activity';
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
+import { DEVICE_WEIGHTS_TOPIC } from '../../diary/progress/weightRepository';
 
 export const HEALTH_SAMPLES_TOPIC = 'healthSamples';
 const INSERT_CHUNK_SIZE = 2000;
@@ -142,4 +143,9 @@ export async function deleteSamplesOfTypes(
     'DELETE FROM health_samples WHERE type IN (SELECT value FROM json_each(?)) AND date < ?',
     [JSON.stringify(types), date],
   );
+}
+
+export function markSamplesChanged(transaction: SqlTransaction): void {
+  transaction.markChanged(HEALTH_SAMPLES_TOPIC);
+  transaction.markChanged(DEVICE_WEIGHTS_TOPIC);
 }

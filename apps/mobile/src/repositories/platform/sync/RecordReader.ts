@@ -1,9 +1,5 @@
 import { CodedError } from '@tarelka/core/platform/api/errors';
-import {
-  syncRegistry,
-  type RecordValues,
-  type TableName,
-} from '@tarelka/core/platform/sync/registry';
+import type { RecordValues, SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
 import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
 import type { SqlReader, SqlValue } from '../../../db/LocalDatabase';
 import { getSqlTableName } from '../../../db/syncedTableSql';
@@ -29,6 +25,7 @@ export class RecordReader {
   constructor(
     private readonly reader: SqlReader,
     readonly userId: string,
+    readonly registry: SyncRegistry,
   ) {}
 
   async listRecords<Table extends TableName>(
@@ -69,16 +66,16 @@ export class RecordReader {
 
   protected async listScopeIds(table: TableName): Promise<string[]> {
     const scopeIds = await Promise.all(
-      syncRegistry[table].scopes.map((scope) => this.findScopeId(scope)),
+      this.registry.tables[table].scopes.map((scope) => this.findScopeId(scope)),
     );
     return scopeIds.filter((scopeId) => scopeId !== null);
   }
 
   protected async getScopeId(
     table: TableName,
-    scope: ScopeKind = syncRegistry[table].scopes[0],
+    scope: ScopeKind = this.registry.tables[table].scopes[0],
   ): Promise<string> {
-    const scopeId = syncRegistry[table].scopes.includes(scope)
+    const scopeId = this.registry.tables[table].scopes.includes(scope)
       ? await this.findScopeId(scope)
       : null;
     if (!scopeId)

@@ -3,6 +3,7 @@ import { migrations } from '../../../db/migrations';
 import { runMigrations } from '../../../db/runMigrations';
 import { RecordReader } from './RecordReader';
 import { RecordWriter, type WriterEnvironment } from './RecordWriter';
+import { adoptRegistry } from './syncState';
 
 /** The synced records of one account on this device. */
 export class RecordRepository extends RecordReader {
@@ -10,7 +11,7 @@ export class RecordRepository extends RecordReader {
     readonly database: LocalDatabase,
     readonly environment: WriterEnvironment,
   ) {
-    super(database, environment.userId);
+    super(database, environment.userId, environment.registry);
   }
 
   /** Runs `operation` in one transaction. Inside it, read and write only through `writer`. */
@@ -29,6 +30,9 @@ export async function openRecordRepository(
   const database = new LocalDatabase(connection);
   try {
     await runMigrations(database, migrations);
+    await database.runTransaction((transaction) =>
+      adoptRegistry(transaction, environment.registry),
+    );
   } catch (error) {
     await database.close();
     throw error;

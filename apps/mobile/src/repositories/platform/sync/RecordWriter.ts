@@ -4,8 +4,8 @@ import { overlayFields, stampFields } from '@tarelka/core/platform/sync/merge';
 import { formatRecordKey } from '@tarelka/core/platform/sync/protocol';
 import {
   deriveRecordId,
-  syncRegistry,
   type RecordValues,
+  type SyncRegistry,
   type TableName,
 } from '@tarelka/core/platform/sync/registry';
 import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
@@ -30,6 +30,7 @@ import { readClockState, writeClockState, type ClockState } from './syncState';
 
 export interface WriterEnvironment {
   userId: string;
+  registry: SyncRegistry;
   clock: Clock;
   createId(): string;
 }
@@ -57,7 +58,7 @@ export class RecordWriter extends RecordReader {
     readonly transaction: SqlTransaction,
     private readonly environment: WriterEnvironment,
   ) {
-    super(transaction, environment.userId);
+    super(transaction, environment.userId, environment.registry);
   }
 
   /** Id of the record of `table` that is unique for `key`, such as a date. */
@@ -195,7 +196,10 @@ export class RecordWriter extends RecordReader {
       const storedRow = changedRows.get(key) ?? storedRows.get(key);
       if (mode === 'default' && storedRow) continue;
       const row = storedRow ?? this.createEmptyRow(table, write);
-      const parsed = syncRegistry[table].storedSchema.safeParse({ ...row.values, ...write.values });
+      const parsed = this.registry.tables[table].storedSchema.safeParse({
+        ...row.values,
+        ...write.values,
+      });
       if (!parsed.success)
         throw new CodedError('invalid_record', `${table}: ${formatValidationError(parsed.error)}`);
       const fields = Object.keys(parsed.data).filter(

@@ -8,6 +8,7 @@ import type { TableName } from '@tarelka/core/platform/sync/registry';
 import isDeepEqual from 'fast-deep-equal';
 import type { SqlReader, SqlTransaction, SqlValue } from '../../../db/LocalDatabase';
 import { purgeRows, readRows, writeOutboxEntries, type RecordRow } from './recordRows';
+import type { RecordWriter } from './RecordWriter';
 import { storeServerRecords } from './serverRecords';
 import { readPullState, writePullState } from './syncState';
 
@@ -51,16 +52,17 @@ export async function countOutboxEntries(reader: SqlReader): Promise<OutboxCount
 
 /** Applies the server's reply to `sentRows`. A field edited since it was sent stays pending. */
 export async function applyPushResults(
-  transaction: SqlTransaction,
+  writer: RecordWriter,
   sentRows: readonly RecordRow[],
   results: readonly PushResult[],
 ): Promise<void> {
+  const { transaction } = writer;
   const outcomes = sentRows.map((sentRow, index) => ({ sentRow, result: results[index] }));
   for (const [table, tableOutcomes] of groupBy(outcomes, ({ sentRow }) => sentRow.table)) {
     const acknowledgements = tableOutcomes.flatMap(({ sentRow, result }) =>
       result?.status === 'accepted' ? { ...result.record, sentTimestamps: sentRow.timestamps } : [],
     );
-    await storeServerRecords(transaction, table, acknowledgements);
+    await storeServerRecords(writer, table, acknowledgements);
 
     const rejectedRows = tableOutcomes.flatMap(({ sentRow, result }) =>
       result?.status === 'rejected' ? { ...sentRow, rejectionCode: result.rejection.code } : [],

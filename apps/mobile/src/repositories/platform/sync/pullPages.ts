@@ -1,12 +1,6 @@
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import type { PullResponse } from '@tarelka/core/platform/sync/protocol';
-import {
-  deriveCopyId,
-  isMovableTable,
-  isTableName,
-  syncRegistry,
-  TABLE_NAMES,
-} from '@tarelka/core/platform/sync/registry';
+import { deriveCopyId } from '@tarelka/core/platform/sync/registry';
 import {
   formatTimestamp,
   getLatestTimestamp,
@@ -39,13 +33,13 @@ async function correctClock(
 }
 
 /** Queues every record with its original timestamps, to refill a restored server. */
-async function queueAllRecords(transaction: SqlTransaction): Promise<void> {
-  for (const table of TABLE_NAMES) {
+async function queueAllRecords({ transaction, registry }: RecordWriter): Promise<void> {
+  for (const table of registry.tableNames) {
     await transaction.query(
       `INSERT INTO sync_outbox (table_name, id, scope_id, pending_fields)
        SELECT ?, id, scope_id, ? FROM ${getSqlTableName(table)} WHERE true
        ON CONFLICT DO UPDATE SET pending_fields = excluded.pending_fields`,
-      [table, JSON.stringify(syncRegistry[table].fieldNames)],
+      [table, JSON.stringify(registry.tables[table].fieldNames)],
     );
   }
   transaction.markChanged(OUTBOX_TOPIC);
@@ -70,11 +64,11 @@ async function keepUnsentRecord(writer: RecordWriter, row: RecordRow): Promise<v
  * where the table allows a user scope; other unsent records stay and surface as rejected.
  */
 async function removeHouseholdRecords(writer: RecordWriter, householdId: string): Promise<void> {
-  const { transaction } = writer;
-  for (const table of TABLE_NAMES.filter((name) =>
-    syncRegistry[name].scopes.includes('household'),
+  const { transaction, registry } = writer;
+  for (const table of registry.tableNames.filter((name) =>
+    registry.tables[name].scopes.includes('household'),
   )) {
-    if (isMovableTable(table)) {
+    if (registry.isMovableTable(table)) {
       const unsentRows = await listOutboxRows(
         transaction,
         'table_name = ? AND ? IN (scope_id, moved_from_scope_id)',
@@ -101,12 +95,12 @@ export async function applyPullPage(
   page: PullResponse,
   clockOffsetMs: number,
 ): Promise<void> {
-  const { transaction } = writer;
+  const { transaction, registry } = writer;
   const state = await readPullState(transaction);
   await correctClock(transaction, page.serverTimeMs, clockOffsetMs);
-  if (page.isResetRequired) await queueAllRecords(transaction);
+  if (page.isResetRequired) await queueAllRecords(writer);
   for (const [table, records] of groupBy(page.records, (record) => record.table)) {
-    if (isTableName(table)) await storeServerRecords(transaction, table, records);
+    if (registry.isTableName(table)) await storeServerRecords(writer, table, records);
   }
   const householdId = page.scopeIds.household;
   const isHistoryComplete = !page.hasMore || (state.isHistoryComplete && !page.isResetRequired);

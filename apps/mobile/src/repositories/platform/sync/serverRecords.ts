@@ -1,8 +1,7 @@
 import { overlayFields, type FieldState } from '@tarelka/core/platform/sync/merge';
 import { formatRecordKey, type SyncRecord } from '@tarelka/core/platform/sync/protocol';
-import { syncRegistry, type TableName } from '@tarelka/core/platform/sync/registry';
+import type { SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
 import isDeepEqual from 'fast-deep-equal';
-import type { SqlTransaction } from '../../../db/LocalDatabase';
 import {
   deleteOutboxEntries,
   readRows,
@@ -10,12 +9,14 @@ import {
   writeRows,
   type RecordRow,
 } from './recordRows';
+import type { RecordWriter } from './RecordWriter';
 
 /** `sentTimestamps` is set when the record is the server's reply to a push. */
 type ReceivedRecord = SyncRecord & { sentTimestamps?: FieldState['timestamps'] };
 
 /** The server decides every field except those with an unacknowledged local write. */
 function mergeServerRecord(
+  registry: SyncRegistry,
   table: TableName,
   record: ReceivedRecord,
   localRow: RecordRow | undefined,
@@ -39,14 +40,14 @@ function mergeServerRecord(
       ? (localRow?.movedFromScopeId ?? null)
       : null,
   };
-  const serverFields = syncRegistry[table].fieldNames.filter(
+  const serverFields = registry.tables[table].fieldNames.filter(
     (field) => field in record.values && !pendingFields.includes(field),
   );
   return overlayFields(baseRow, record, serverFields);
 }
 
 export async function storeServerRecords(
-  transaction: SqlTransaction,
+  { transaction, registry }: RecordWriter,
   table: TableName,
   records: readonly ReceivedRecord[],
 ): Promise<void> {
@@ -54,7 +55,7 @@ export async function storeServerRecords(
   const getLocalRow = (record: SyncRecord): RecordRow | undefined =>
     localRows.get(formatRecordKey(record));
   const changedRows = records
-    .map((record) => mergeServerRecord(table, record, getLocalRow(record)))
+    .map((record) => mergeServerRecord(registry, table, record, getLocalRow(record)))
     .filter((row) => !isDeepEqual(row, getLocalRow(row)));
   await writeRows(transaction, table, changedRows);
   if (changedRows.some((row) => !isDeepEqual(row.values, getLocalRow(row)?.values)))

@@ -1,5 +1,5 @@
 import type { Cursors } from '@tarelka/core/platform/sync/protocol';
-import { REGISTRY_VERSION } from '@tarelka/core/platform/sync/registry';
+import type { SyncRegistry } from '@tarelka/core/platform/sync/registry';
 import { MIN_TIMESTAMP, type Timestamp } from '@tarelka/core/platform/sync/timestamp';
 import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
 import { readLocalValue, writeLocalValue } from '../common/localValues';
@@ -26,16 +26,33 @@ export interface ClockState {
 }
 
 export async function readPullState(reader: SqlReader): Promise<PullState> {
-  const state = await readLocalValue<PullState>(reader, PULL_STATE_TOPIC);
-  if (state?.registryVersion === REGISTRY_VERSION) return state;
-  return {
-    epoch: null,
-    householdId: null,
-    ...state,
-    cursors: {},
-    isHistoryComplete: false,
-    registryVersion: REGISTRY_VERSION,
-  };
+  return (
+    (await readLocalValue<PullState>(reader, PULL_STATE_TOPIC)) ?? {
+      cursors: {},
+      epoch: null,
+      registryVersion: '',
+      householdId: null,
+      isHistoryComplete: false,
+    }
+  );
+}
+
+/** Resets the cursors when `registry` has other tables or fields than the one that pulled them. */
+export async function adoptRegistry(
+  transaction: SqlTransaction,
+  registry: SyncRegistry,
+): Promise<void> {
+  const state = await readPullState(transaction);
+  const registryVersion = registry.tableNames
+    .map((table) => `${table}(${registry.tables[table].fieldNames.join()})`)
+    .join();
+  if (state.registryVersion !== registryVersion)
+    await writePullState(transaction, {
+      ...state,
+      cursors: {},
+      isHistoryComplete: false,
+      registryVersion,
+    });
 }
 
 export function writePullState(transaction: SqlTransaction, state: PullState): Promise<void> {

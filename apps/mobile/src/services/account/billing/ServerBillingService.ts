@@ -1,12 +1,12 @@
 import {
   getPlanEndpoint,
+  redeemPointsEndpoint,
   submitPurchaseEndpoint,
   type PlanStatus,
   type Receipt,
 } from '@tarelka/core/account/billing/endpoints';
 import type { Offer, PlanId, StoreName } from '@tarelka/core/account/billing/plans';
 import type { RewardId } from '@tarelka/core/account/billing/rewards';
-import { redeemPointsEndpoint } from '@tarelka/core/community/rewards/endpoints';
 import { CodedError } from '@tarelka/core/platform/api/errors';
 import type { BillingAccount, BillingService, PurchaseOutcome } from './types';
 

@@ -36,3 +36,7 @@ export interface BillingAccount {
 export interface BillingServices {
   createBillingService: (account: BillingAccount) => BillingService;
 }
+
+declare module '../../platform/common/AppServices' {
+  interface AppServices extends BillingServices {}
+}

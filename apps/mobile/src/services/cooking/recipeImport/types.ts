@@ -37,3 +37,7 @@ export interface RecipeImportServices {
   videos: VideoService;
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }
+
+declare module '../../platform/common/AppServices' {
+  interface AppServices extends RecipeImportServices {}
+}

@@ -34,3 +34,7 @@ export interface CaptureServices {
   camera: CameraService;
   speech: SpeechService;
 }
+
+declare module '../../platform/common/AppServices' {
+  interface AppServices extends CaptureServices {}
+}

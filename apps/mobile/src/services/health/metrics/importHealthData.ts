@@ -15,7 +15,7 @@ import {
   deleteSamples,
   deleteSamplesFrom,
   deleteSamplesOfTypes,
-  HEALTH_SAMPLES_TOPIC,
+  markSamplesChanged,
   upsertSamples,
 } from '../../../repositories/health/metrics/sampleRepository';
 import { readUpdates, type ReadWindow, type TypeUpdate } from './readUpdates';
@@ -54,7 +54,7 @@ async function updatePermissions(
       lastImportMs: null,
       failure: null,
     });
-    transaction.markChanged(HEALTH_SAMPLES_TOPIC);
+    markSamplesChanged(transaction);
     return readConnection(transaction);
   });
 }
@@ -96,7 +96,7 @@ async function storeUpdates(
     transaction,
     Object.fromEntries(updates.map(({ type, nextToken }) => [type, nextToken])),
   );
-  transaction.markChanged(HEALTH_SAMPLES_TOPIC);
+  markSamplesChanged(transaction);
 }
 
 /**

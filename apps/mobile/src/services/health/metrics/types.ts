@@ -13,3 +13,7 @@ export interface HealthServices {
   /** Starts by itself, muted, and leaves the user's music playing. */
   LoopingVideoPlayer: ComponentType<LoopingVideoPlayerProps>;
 }
+
+declare module '../../platform/common/AppServices' {
+  interface AppServices extends HealthServices {}
+}

@@ -7,11 +7,11 @@ import workouts from '@tarelka/catalog/generated/workouts.catalog';
 import { Asset } from 'expo-asset';
 import { readAssetContent } from './readAssetContent';
 import { readTranslations } from './readTranslations';
-import type { CatalogServices, TextAssetName } from './types';
+import type { AssetServices, TextAssetName } from './types';
 
 const ASSET_MODULES: Record<TextAssetName, number> = { foods, legal, recipes, workouts };
 
-export function createCatalogServices(): CatalogServices {
+export function createAssetServices(): AssetServices {
   return {
     readTextAsset: (name) => readAssetContent(Asset.fromModule(ASSET_MODULES[name])),
     readTranslations,

@@ -1,27 +1,18 @@
 import type { Clock } from '@tarelka/core/platform/common/clock';
+import type { SyncRegistry } from '@tarelka/core/platform/sync/registry';
 import type { DatabaseDriver } from '../../../db/LocalDatabase';
-import type { BillingServices } from '../../account/billing/types';
-import type { RecipeImportServices } from '../../cooking/recipeImport/types';
-import type { CaptureServices } from '../../diary/capture/types';
-import type { HealthServices } from '../../health/metrics/types';
-import type { UserDataServices } from '../../userData/import/types';
-import type { CatalogServices } from '../assets/types';
+import type { AssetServices } from '../assets/types';
 import type { KeyValueStorage, NetworkMonitor, SharingService } from '../device/types';
 import type { LiveListener } from '../live/liveConnection';
 import type { MediaServices } from '../media/types';
-import type { RemindersServices } from '../notifications/types';
+import type { NotificationServices } from '../notifications/types';
 
-/** Every adapter to the device and the network. An entry point builds it and hands it to `Root`. */
-export interface AppServices
-  extends
-    BillingServices,
-    CaptureServices,
-    CatalogServices,
-    HealthServices,
-    MediaServices,
-    RecipeImportServices,
-    RemindersServices,
-    UserDataServices {
+/**
+ * Every adapter to the device and the network. An entry point builds it and hands it to `Root`.
+ * A subject of a later area adds its own members by declaration merging.
+ */
+export interface AppServices extends AssetServices, MediaServices, NotificationServices {
+  syncRegistry: SyncRegistry;
   apiUrl: string;
   clock: Clock;
   createId: () => string;

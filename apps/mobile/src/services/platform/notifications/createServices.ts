@@ -1,6 +1,6 @@
 import { notifications } from './notifications';
-import type { RemindersServices } from './types';
+import type { NotificationServices } from './types';
 
-export function createRemindersServices(): RemindersServices {
+export function createNotificationServices(): NotificationServices {
   return { notifications };
 }

@@ -1,5 +1,5 @@
 import type { NotificationScheduler } from '@tarelka/core/platform/notifications/NotificationScheduler';
 
-export interface RemindersServices {
+export interface NotificationServices {
   notifications: NotificationScheduler;
 }

@@ -13,7 +13,7 @@ export interface Credentials {
 
 type StorageServices = Pick<
   AppServices,
-  'clock' | 'createId' | 'databaseDriver' | 'secureStorage' | 'storage'
+  'clock' | 'createId' | 'databaseDriver' | 'secureStorage' | 'storage' | 'syncRegistry'
 >;
 
 function getDatabaseName(userId: string): string {
@@ -49,6 +49,7 @@ export async function openAccountRecords(
   const connection = await services.databaseDriver.openConnection(getDatabaseName(userId));
   return openRecordRepository(connection, {
     userId,
+    registry: services.syncRegistry,
     clock: services.clock,
     createId: services.createId,
   });

@@ -30,9 +30,9 @@ function buildBatch(rows: readonly RecordRow[]): Change[] {
   return changes;
 }
 
-async function pushPendingRecords({ database }: RecordRepository, api: SyncApi): Promise<void> {
+async function pushPendingRecords(records: RecordRepository, api: SyncApi): Promise<void> {
   for (;;) {
-    const rows = await database.runTransaction((transaction) =>
+    const rows = await records.database.runTransaction((transaction) =>
       listPendingRows(transaction, MAX_PUSH_RECORD_COUNT),
     );
     if (rows.length === 0) return;
@@ -41,8 +41,8 @@ async function pushPendingRecords({ database }: RecordRepository, api: SyncApi):
     const { results } = pushEndpoint.response.parse(
       await api.callEndpoint(pushEndpoint, { body: { changes } }),
     );
-    await database.runTransaction((transaction) =>
-      applyPushResults(transaction, rows.slice(0, changes.length), results),
+    await records.runWrite((writer) =>
+      applyPushResults(writer, rows.slice(0, changes.length), results),
     );
   }
 }

@@ -4,7 +4,7 @@ import { createBillingServices } from '../../account/billing/createServices';
 import { createRecipeImportServices } from '../../cooking/recipeImport/createServices';
 import { createCaptureServices } from '../../diary/capture/createServices';
 import { createHealthServices } from '../../health/metrics/createServices';
-import { createCatalogServices } from '../../platform/assets/createServices';
+import { createAssetServices } from '../../platform/assets/createServices';
 import type { AppServices } from '../../platform/common/AppServices';
 import { createNetworkMonitor } from '../../platform/device/networkMonitor';
 import { secureStorage } from '../../platform/device/secureStorage';
@@ -12,8 +12,9 @@ import { sharing } from '../../platform/device/sharing';
 import { sqliteDriver } from '../../platform/device/sqliteDriver';
 import { openLiveConnection } from '../../platform/live/liveConnection';
 import { createMediaServices } from '../../platform/media/createServices';
-import { createRemindersServices } from '../../platform/notifications/createServices';
+import { createNotificationServices } from '../../platform/notifications/createServices';
 import { createUserDataServices } from '../../userData/import/createServices';
+import { areaConnections } from './areaConnections';
 
 /** Builds the real adapters. Only entry points import this module, because it loads native code. */
 export function createAppServices(serverUrl: string): AppServices {
@@ -28,13 +29,14 @@ export function createAppServices(serverUrl: string): AppServices {
     network: createNetworkMonitor(apiUrl),
     sharing,
     connectLiveEvents: (token, onEvent) => openLiveConnection(apiUrl, token, onEvent),
+    ...areaConnections,
     ...createBillingServices(),
     ...createCaptureServices(),
-    ...createCatalogServices(),
+    ...createAssetServices(),
     ...createHealthServices(),
     ...createMediaServices(),
     ...createRecipeImportServices(),
-    ...createRemindersServices(),
+    ...createNotificationServices(),
     ...createUserDataServices(),
   };
 }

@@ -11,3 +11,7 @@ export interface UserDataServices {
   /** Opens the system picker for a file of any type. Resolves to null if the user cancelled. */
   pickDataFile(): Promise<PickedDataFile | null>;
 }
+
+declare module '../../platform/common/AppServices' {
+  interface AppServices extends UserDataServices {}
+}

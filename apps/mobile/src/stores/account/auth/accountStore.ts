@@ -4,8 +4,10 @@ import {
   type Account,
   type AccountPatch,
 } from '@tarelka/core/account/auth/endpoints';
+import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
 import type { RecordRepository } from '../../../repositories/platform/sync/RecordRepository';
+import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { getSession, type Session } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
 
@@ -38,13 +40,19 @@ export async function updateAccount(
 }
 
 /** Caches the account and reports the device's time zone when it differs. */
-export async function downloadAccount(session: Session): Promise<void> {
+async function downloadAccount(session: Session): Promise<void> {
   const account = getAccountEndpoint.response.parse(
     await session.api.callEndpoint(getAccountEndpoint, {}),
   );
   await cacheAccount(session, account);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   if (timeZone !== account.timeZone) await updateAccount({ timeZone }, session);
+}
+
+/** Downloads the account now and after each change on the server. Returns the stop function. */
+export function startAccountSync(session: Session): () => void {
+  void session.jobs.registerJob(ACCOUNT_JOB, () => downloadAccount(session));
+  return subscribeToLiveTopic(ACCOUNT_TOPIC, () => session.jobs.scheduleJob(ACCOUNT_JOB));
 }
 
 export function refreshAccount(): Promise<void> {

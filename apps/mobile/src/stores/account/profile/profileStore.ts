@@ -1,23 +1,9 @@
-import type { Profile, UnitSystem } from '@tarelka/core/account/profile/profile';
-import type { Targets } from '@tarelka/core/diary/targets/targets';
-import {
-  findProfile,
-  findTargets,
-  insertProfile,
-  patchProfile,
-  recomputeTargets,
-} from '../../../repositories/account/profile/profileRepository';
-import { releaseCheckInTarget } from '../../../repositories/diary/progress/checkInRepository';
-import { saveWeights } from '../../../repositories/diary/progress/weightRepository';
+import type { UnitSystem } from '@tarelka/core/account/profile/profile';
+import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import { PULL_STATE_TOPIC, readPullState } from '../../../repositories/platform/sync/syncState';
-import { getToday } from '../../platform/common/clockStore';
-import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
 
 export const useProfile = createQueryStore({ topics: ['profiles'], load: findProfile });
-
-/** `useTargets(date)` gives the targets in force on `date`. */
-export const useTargets = createQueryStore({ topics: ['datedTargets'], load: findTargets });
 
 /** `missing` only after the server's first page confirmed that the account has no profile. */
 export const useProfileStatus = createQueryStore({
@@ -31,26 +17,4 @@ export const useProfileStatus = createQueryStore({
 
 export function useUnitSystem(): UnitSystem {
   return useProfile().data?.unitSystem ?? 'metric';
-}
-
-/** The profile's weight is also the first weigh-in. */
-export function createProfile(profile: Profile): Promise<void> {
-  return getSession().records.runWrite(async (writer) => {
-    await insertProfile(writer, profile, getToday());
-    await saveWeights(writer, [{ date: getToday(), weightKg: profile.weightKg }]);
-  });
-}
-
-/** Saves the changed fields, logs a new weight and recomputes the targets from today on. */
-export function updateProfile(patch: Partial<Profile>): Promise<void> {
-  return getSession().records.runWrite(async (writer) => {
-    await releaseCheckInTarget(writer, patch, getToday());
-    await patchProfile(writer, patch, getToday());
-    if (patch.weightKg) await saveWeights(writer, [{ date: getToday(), weightKg: patch.weightKg }]);
-  });
-}
-
-/** Replaces all overrides from today on. */
-export function saveTargetOverrides(overrides: Partial<Targets>): Promise<void> {
-  return getSession().records.runWrite((writer) => recomputeTargets(writer, getToday(), overrides));
 }

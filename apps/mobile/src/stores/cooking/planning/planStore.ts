@@ -3,12 +3,12 @@ import { listPlannedMeals, type PlannedMeal } from '@tarelka/core/cooking/planni
 import { getWeekEnd, type PlanSlot, type WeekStatus } from '@tarelka/core/cooking/planning/slots';
 import { getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useMemo } from 'react';
-import { findTargets } from '../../../repositories/account/profile/profileRepository';
 import {
   findHousehold,
   type Household,
 } from '../../../repositories/cooking/household/householdRepository';
 import { findWeekStatus, listSlots } from '../../../repositories/cooking/planning/planRepository';
+import { findTargets } from '../../../repositories/diary/targets/targetRepository';
 import type { RecordReader } from '../../../repositories/platform/sync/RecordReader';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore, type QueryResult } from '../../platform/sync/createQueryStore';

@@ -3,10 +3,10 @@ import { HOUR_MS, SECOND_MS } from '@tarelka/core/platform/common/clock';
 import { create } from 'zustand';
 import { i18n } from '../../../i18n';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
-import { requestNotificationPermission } from '../../health/reminders/notificationStore';
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { showErrorToast, showToast } from '../../platform/common/toastStore';
+import { requestNotificationPermission } from '../../platform/notifications/permissionStore';
 import { getSession, observeSessions, type Session } from '../../platform/sessions/sessionStore';
 
 export interface CookTimer {

@@ -2,13 +2,14 @@ import { applyKcalOverride, type TargetProposal } from '@tarelka/core/diary/prog
 import type { DateRange } from '@tarelka/core/diary/progress/periods';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
-import { findProfile, findTargets } from '../../../repositories/account/profile/profileRepository';
+import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import {
   findLastCheckInDate,
   saveCheckIn,
   saveTargetInputs,
 } from '../../../repositories/diary/progress/checkInRepository';
 import { listFoodTotals } from '../../../repositories/diary/progress/totalsRepository';
+import { findTargets } from '../../../repositories/diary/targets/targetRepository';
 import { getToday } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';

@@ -12,7 +12,6 @@ import {
   type TrendPoint,
 } from '@tarelka/core/diary/progress/weights';
 import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
-import { listDatedTargets } from '../../../repositories/account/profile/profileRepository';
 import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
 import {
   listFoodTotals,
@@ -20,7 +19,9 @@ import {
   readStreak,
 } from '../../../repositories/diary/progress/totalsRepository';
 import { listWeights, WEIGHT_TOPICS } from '../../../repositories/diary/progress/weightRepository';
+import { listDatedTargets } from '../../../repositories/diary/targets/targetRepository';
 import { getCatalog } from '../../food/catalog/catalogStore';
+import { getServices } from '../../platform/common/servicesStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
 
 export interface PeriodSummary extends IntakeSummary {
@@ -43,7 +44,12 @@ export const usePeriodSummary = createQueryStore({
       listFoodTotals(records.database, range),
       listWaterTotals(records.database, range),
       listDatedTargets(records),
-      listWeights(records.database, addDays(range.startDate, -TREND_RADIUS_DAYS), range.endDate),
+      listWeights(
+        records.database,
+        addDays(range.startDate, -TREND_RADIUS_DAYS),
+        range.endDate,
+        getServices().listDeviceWeights,
+      ),
     ]);
     const weightTrend = computeWeightTrend(weights, range.startDate);
     return {

@@ -4,7 +4,7 @@ import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startTestSession } from '../../../../test/startTestSession';
-import { findProfile, findTargets } from '../../../repositories/account/profile/profileRepository';
+import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import {
   findLastCheckInDate,
   releaseCheckInTarget,
@@ -15,12 +15,10 @@ import {
   readStreak,
 } from '../../../repositories/diary/progress/totalsRepository';
 import { listWeights } from '../../../repositories/diary/progress/weightRepository';
-import {
-  createProfile,
-  saveTargetOverrides,
-  updateProfile,
-} from '../../account/profile/profileStore';
+import { findTargets } from '../../../repositories/diary/targets/targetRepository';
+import { getServices } from '../../platform/common/servicesStore';
 import { useToastStore } from '../../platform/common/toastStore';
+import { createProfile, saveTargetOverrides, updateProfile } from '../targets/targetStore';
 import { acceptProposal, keepTargets } from './checkInStore';
 import { logWeight } from './weightStore';
 
@@ -51,10 +49,9 @@ const saveEntries = (entries) =>
 const deleteEntry = (id) =>
   records.runWrite((writer) => writer.deleteRecords('diaryEntries', [id]));
 const readWeights = async () =>
-  (await listWeights(records.database, yesterday, today)).map(({ date, weightKg }) => [
-    date,
-    weightKg,
-  ]);
+  (await listWeights(records.database, yesterday, today, getServices().listDeviceWeights)).map(
+    ({ date, weightKg }) => [date, weightKg],
+  );
 const readTargetState = async () => ({
   weightKg: (await findProfile(records)).weightKg,
   ...(await findTargets(records, today)),

@@ -6,6 +6,7 @@ import {
   saveWeights,
   WEIGHT_TOPICS,
 } from '../../../repositories/diary/progress/weightRepository';
+import { getServices } from '../../platform/common/servicesStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
@@ -14,7 +15,7 @@ import { createQueryStore } from '../../platform/sync/createQueryStore';
 export const useWeights = createQueryStore({
   topics: WEIGHT_TOPICS,
   load: async ({ database }, endDate: LocalDate, startDate: LocalDate = '1900-01-01') =>
-    (await listWeights(database, startDate, endDate)).reverse(),
+    (await listWeights(database, startDate, endDate, getServices().listDeviceWeights)).reverse(),
 });
 
 /** Saves `reading` in place of the records of its date and of `previousDate`, with an undo toast. */

@@ -1,24 +1,18 @@
 import type { Reminder, ReminderValues } from '@tarelka/core/health/reminders/reminder';
 import { buildReminderSchedule } from '@tarelka/core/health/reminders/schedule';
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
-import type {
-  NotificationPermission,
-  NotificationRequest,
-} from '@tarelka/core/platform/notifications/NotificationScheduler';
+import type { NotificationRequest } from '@tarelka/core/platform/notifications/NotificationScheduler';
 import { create } from 'zustand';
 import { i18n } from '../../../i18n';
 import { getServices } from '../../platform/common/servicesStore';
 
 interface NotificationState {
-  /** Null until the system has been asked. */
-  permission: NotificationPermission | null;
   /** Reminders that exceed the system's limit of scheduled notifications. */
   skippedIds: string[];
   hasSchedulingFailed: boolean;
 }
 
 export const useNotificationStore = create<NotificationState>(() => ({
-  permission: null,
   skippedIds: [],
   hasSchedulingFailed: false,
 }));
@@ -38,26 +32,6 @@ function getReminderPath({ kind, meal }: ReminderValues): string {
     weighIn: '/progress?action=logWeight',
     custom: '/',
   }[kind];
-}
-
-export async function refreshNotificationPermission(): Promise<void> {
-  const permission = await getServices().notifications.getPermission();
-  // After one refusal Android reports `undetermined` again; the refusal stays visible.
-  if (permission !== 'undetermined' || useNotificationStore.getState().permission !== 'denied')
-    useNotificationStore.setState({ permission });
-}
-
-/** Shows the system's dialog unless the user has already decided. */
-export async function requestNotificationPermission(): Promise<void> {
-  const { permission } = useNotificationStore.getState();
-  if (permission === null || permission === 'undetermined')
-    useNotificationStore.setState({
-      permission: await getServices().notifications.requestPermission(),
-    });
-}
-
-export function openNotificationSettings(): Promise<void> {
-  return getServices().notifications.openSettings();
 }
 
 /** Replaces the scheduled reminders. Calls run in order, and a failure is kept in the store. */

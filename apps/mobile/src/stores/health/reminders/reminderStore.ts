@@ -1,10 +1,10 @@
 import type { Reminder, ReminderValues } from '@tarelka/core/health/reminders/reminder';
 import { i18n } from '../../../i18n';
 import { showErrorToast } from '../../platform/common/toastStore';
+import { requestNotificationPermission } from '../../platform/notifications/permissionStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
 import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
-import { requestNotificationPermission } from './notificationStore';
 
 /** Lists the reminders by time of day. */
 export const useReminders = createQueryStore({

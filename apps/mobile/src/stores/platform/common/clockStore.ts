@@ -1,4 +1,3 @@
-import { getDefaultMeal, type Meal } from '@tarelka/core/diary/entries/meals';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { create } from 'zustand';
@@ -44,8 +43,4 @@ export function startClock(): () => void {
 
 export function useToday(): LocalDate {
   return useClockStore((state) => state.today);
-}
-
-export function useDefaultMeal(): Meal {
-  return useClockStore((state) => getDefaultMeal(state.minuteTimeMs));
 }

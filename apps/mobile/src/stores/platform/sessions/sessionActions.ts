@@ -1,9 +1,4 @@
-import {
-  requestCodeEndpoint,
-  signOutEndpoint,
-  verifyCodeEndpoint,
-} from '@tarelka/core/account/auth/endpoints';
-import type { Language } from '@tarelka/core/platform/common/language';
+import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { createApiClient, type ApiClient } from '../../../services/platform/api/apiClient';
 import { JobQueue } from '../../../services/platform/jobs/JobQueue';
 import {
@@ -12,7 +7,6 @@ import {
   getJobQueueKey,
   openAccountRecords,
   readCredentials,
-  writeCredentials,
   type Credentials,
 } from '../../../services/platform/sessions/accountStorage';
 import { useNetworkStore } from '../api/networkStore';
@@ -21,7 +15,7 @@ import { getSession, useSessionStore, type Session } from './sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
-function createClient(token?: string, onUnauthorized?: () => void): ApiClient {
+export function createClient(token?: string, onUnauthorized?: () => void): ApiClient {
   return createApiClient({
     baseUrl: getServices().apiUrl,
     token,
@@ -39,7 +33,7 @@ async function closeSession(session: Session, status: 'signedOut' | 'expired'): 
   await session.records.database.close();
 }
 
-async function openSession(credentials: Credentials): Promise<void> {
+export async function openSession(credentials: Credentials): Promise<void> {
   const services = getServices();
   const session: Session = {
     ...credentials,
@@ -60,18 +54,6 @@ export async function restoreSession(): Promise<void> {
   } catch (startupError) {
     useSessionStore.setState({ status: 'failed', startupError });
   }
-}
-
-export async function requestSignInCode(email: string, language: Language): Promise<void> {
-  await createClient().callEndpoint(requestCodeEndpoint, { body: { email, language } });
-}
-
-export async function signInWithCode(email: string, code: string): Promise<void> {
-  const credentials = await createClient().callEndpoint(verifyCodeEndpoint, {
-    body: { email, code },
-  });
-  await writeCredentials(getServices(), credentials);
-  await openSession(credentials);
 }
 
 /** Ends the session and deletes the account's data from this device, unsynced records included. */

@@ -1,7 +1,5 @@
-import { ACCOUNT_TOPIC, SYNC_TOPIC } from '@tarelka/core/platform/api/live';
+import { SYNC_TOPIC } from '@tarelka/core/platform/api/live';
 import { create } from 'zustand';
-import { listPendingBarcodes } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
-import { listMediaIds } from '../../../repositories/platform/media/mediaRepository';
 import {
   countOutboxEntries,
   discardRejectedRow,
@@ -11,8 +9,6 @@ import {
 import { OUTBOX_TOPIC, type RecordRow } from '../../../repositories/platform/sync/recordRows';
 import { PULL_STATE_TOPIC, readPullState } from '../../../repositories/platform/sync/syncState';
 import { syncRecords } from '../../../services/platform/sync/syncRecords';
-import { ACCOUNT_JOB, downloadAccount } from '../../account/auth/accountStore';
-import { countPendingMessages } from '../../community/groups/outboxStore';
 import { getServices } from '../common/servicesStore';
 import { dispatchLiveEvent, subscribeToLiveTopic } from '../live/liveStore';
 import { getSession, type Session } from '../sessions/sessionStore';
@@ -76,7 +72,6 @@ export function startSync(session: Session): () => void {
   const services = getServices();
   useSyncStore.setState(useSyncStore.getInitialState());
   void jobs.registerJob(RECORDS_JOB, () => runRecordsJob(session));
-  void jobs.registerJob(ACCOUNT_JOB, () => downloadAccount(session));
   const stopFunctions = [
     records.database.subscribeToChanges((topics) => {
       if (topics.has(OUTBOX_TOPIC)) jobs.scheduleJob(RECORDS_JOB, PUSH_DELAY_MS);
@@ -84,7 +79,6 @@ export function startSync(session: Session): () => void {
     subscribeToLiveTopic(SYNC_TOPIC, () =>
       jobs.scheduleJob(RECORDS_JOB, useSyncStore.getState().isSyncing ? PUSH_DELAY_MS : 0),
     ),
-    subscribeToLiveTopic(ACCOUNT_TOPIC, () => jobs.scheduleJob(ACCOUNT_JOB)),
     services.network.subscribeToConnectivity((isConnected) => {
       if (isConnected) jobs.scheduleAllJobs();
     }),
@@ -96,16 +90,6 @@ export function startSync(session: Session): () => void {
 /** Pushes and pulls now; rejects when the server is unreachable. */
 export function syncNow(): Promise<void> {
   return getSession().jobs.runJob(RECORDS_JOB);
-}
-
-/** Counts what signing out would lose. */
-export async function countUnsyncedItems(): Promise<number> {
-  const { database } = getSession().records;
-  const { pendingCount, rejectedCount } = await countOutboxEntries(database);
-  const uploadIds = await listMediaIds(database, 'pending');
-  const barcodes = await listPendingBarcodes(database);
-  const messageCount = await countPendingMessages();
-  return pendingCount + rejectedCount + uploadIds.length + barcodes.length + messageCount;
 }
 
 export function retryRejectedRecord(record: RejectedRecord): Promise<void> {

@@ -1,4 +1,4 @@
-import { FREE_LIMITS, type LimitName } from '@tarelka/core/account/premium/limits';
+import { FREE_LIMITS, type LimitUsage } from '@tarelka/core/account/premium/limits';
 import { countOwnRecipes } from '../../../repositories/cooking/recipes/recipeRepository';
 import { useAiStatus } from '../../account/ai/aiStatusStore';
 import { useGenerationCount } from '../../cooking/planning/weekActions';
@@ -7,8 +7,7 @@ import { createQueryStore } from '../../platform/sync/createQueryStore';
 
 const useOwnRecipeCount = createQueryStore({ topics: ['recipes'], load: countOwnRecipes });
 
-/** The used count of each free limit; undefined while it is unknown. */
-export function useLimitUsage(): Record<LimitName, number | undefined> {
+export function useLimitUsage(): LimitUsage {
   const remainingCount = useAiStatus()?.remainingCount;
   return {
     aiCallsPerDay:

@@ -5,7 +5,6 @@ import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import { formatInstant } from '@tarelka/core/platform/common/dates';
-import { TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
 import { getServerDataEndpoint } from '@tarelka/core/userData/export/endpoints';
 import {
   serializeExportDocument,
@@ -54,7 +53,7 @@ export async function exportAllData(): Promise<void> {
   const serverData = await downloadServerData(session);
   if (!serverData) return;
   const records: SerializedLists = {};
-  for (const table of TABLE_NAMES)
+  for (const table of getSession().records.registry.tableNames)
     records[table] = await mapRecordPages(session.records, table, (page) =>
       serializePage(page.map(({ isOwn, ...record }) => record)),
     );

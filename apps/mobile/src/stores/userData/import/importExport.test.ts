@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
-import { deriveRecordId, TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
+import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import {
   createPaprikaArchive,
   createZipArchive,
@@ -17,7 +18,8 @@ import { startTestSession } from '../../../../test/startTestSession';
 import { saveWeights } from '../../../repositories/diary/progress/weightRepository';
 import { listImports } from '../../../repositories/userData/import/importRepository';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { countUnsyncedItems, syncNow } from '../../platform/sync/syncStore';
+import { syncNow } from '../../platform/sync/syncStore';
+import { countUnsyncedItems } from '../../shell/settings/unsyncedItems';
 import { exportAllData } from '../export/exportActions';
 import { runImport, undoImport } from './importStore';
 import { pickFileToImport, previewImport, readImportCandidates } from './prepareImport';
@@ -175,14 +177,14 @@ test('an export holds every table and restores into another account under its de
     },
     shoppingMarks: { ...sampleRecords.shoppingMarks, sourceId },
   };
-  for (const table of TABLE_NAMES) await user.saveRecords(table, [samples[table]]);
+  for (const table of syncRegistry.tableNames) await user.saveRecords(table, [samples[table]]);
   await createSamplePost(user, 'My first week');
   await signInAs(user);
   await exportAllData();
   expect(JSON.parse(sharedText)).toMatchObject({
     version: 1,
     account: { email: user.email },
-    records: Object.fromEntries(TABLE_NAMES.map((table) => [table, [samples[table]]])),
+    records: Object.fromEntries(syncRegistry.tableNames.map((table) => [table, [samples[table]]])),
     readOnly: { posts: [{ body: 'My first week' }] },
   });
 
@@ -202,7 +204,7 @@ test('an export holds every table and restores into another account under its de
     shoppingSources: { id: newSourceId },
     shoppingMarks: { sourceId: newSourceId },
   };
-  for (const table of TABLE_NAMES)
+  for (const table of syncRegistry.tableNames)
     expect(await records.listRecords(table), table).toMatchObject(
       table === 'planGenerations' ? [] : [{ ...samples[table], ...expectedChanges[table] }],
     );

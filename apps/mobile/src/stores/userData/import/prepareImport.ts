@@ -56,6 +56,7 @@ export async function readImportCandidates(
   );
   const scopeIds = await ensureCompleteHistory(session);
   const environment = {
+    registry: session.records.registry,
     scopeIds,
     timeMs: getCurrentTime(),
     getCatalog,

@@ -3,12 +3,10 @@ import { FREE_LIMITS, isPremiumActive } from '@tarelka/core/account/premium/limi
 import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
-import { registerMealRoutes } from '../../diary/capture/mealRoutes';
 import { deleteExpiredCalls, readUsage } from './quotaRepository';
 
 export const aiModule: ServerModule = {
   registerRoutes(server, context) {
-    registerMealRoutes(server);
     registerEndpoint(server, getAiStatusEndpoint, async ({ user }) => {
       const timeMs = context.clock.getTime();
       const { usedCount } = await readUsage(context.database, user, timeMs);

@@ -3,9 +3,9 @@ import {
   updateAccountEndpoint,
   type Account,
 } from '@tarelka/core/account/auth/endpoints';
+import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
-import { assertTextAllowed } from '../../community/feed/permissions';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { updateUser } from './userRepository';
 

@@ -1,9 +1,6 @@
-import {
-  getAccountEndpoint,
-  signOutEndpoint,
-  updateAccountEndpoint,
-} from '@tarelka/core/account/auth/endpoints';
+import { getAccountEndpoint, updateAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 

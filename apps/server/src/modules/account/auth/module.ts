@@ -1,9 +1,6 @@
-import {
-  requestCodeEndpoint,
-  signOutEndpoint,
-  verifyCodeEndpoint,
-} from '@tarelka/core/account/auth/endpoints';
+import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { revokeSessions } from '../../platform/sessions/sessionRepository';

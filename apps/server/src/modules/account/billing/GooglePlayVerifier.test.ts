@@ -3,10 +3,10 @@ import { androidpublisher } from '@googleapis/androidpublisher';
 import {
   getPlanEndpoint,
   googleNotificationEndpoint,
+  redeemPointsEndpoint,
   submitPurchaseEndpoint,
 } from '@tarelka/core/account/billing/endpoints';
 import { listGiftsEndpoint, redeemGiftEndpoint } from '@tarelka/core/account/gifts/endpoints';
-import { redeemPointsEndpoint } from '@tarelka/core/community/rewards/endpoints';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
 import { startLoopbackSite } from '@tarelka/dev-server/loopbackSite';
 import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';

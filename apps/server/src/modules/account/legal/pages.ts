@@ -1,7 +1,7 @@
 import { LEGAL_DOCUMENTS } from '@tarelka/core/account/legal/documents';
 import type { Operator } from '@tarelka/core/account/legal/endpoints';
 import { buildLegalPath, LEGAL_DOCUMENT_NAMES } from '@tarelka/core/account/legal/legalDocument';
-import { DELETION_PAGE_PATH } from '@tarelka/core/userData/accountDeletion/endpoints';
+import { DELETION_PAGE_PATH } from '@tarelka/core/platform/api/links';
 import type { FastifyInstance } from 'fastify';
 import { renderHtml, sendWebPage, type SafeHtml } from '../../../http/webPage';
 import { getPageLanguage, PUBLIC_PAGE_OPTIONS, renderLanguageLink } from './pageLanguage';

@@ -1,4 +1,4 @@
 import type { ServerModule } from '../../../serverModule';
-import { datedTargets, profiles } from './tables';
+import { profiles } from './tables';
 
-export const profileModule: ServerModule = { syncedTables: { profiles, datedTargets } };
+export const profileModule: ServerModule = { syncedTables: { profiles } };

@@ -6,9 +6,8 @@ import {
   UNIT_SYSTEMS,
   WEIGHT_RANGE_KG,
 } from '@tarelka/core/account/profile/profile';
-import type { DatedTargets } from '@tarelka/core/diary/targets/targets';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
-import { date, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createRangeCheck } from '../../../database/columns';
 import { createSyncedIndexes, syncedColumns } from '../../platform/sync/syncedColumns';
 
@@ -35,14 +34,4 @@ export const profiles = pgTable(
     createRangeCheck(table.heightCm, HEIGHT_RANGE_CM),
     createRangeCheck(table.weightKg, WEIGHT_RANGE_KG),
   ],
-);
-
-export const datedTargets = pgTable(
-  'dated_targets',
-  {
-    ...syncedColumns,
-    date: date('date').notNull(),
-    targets: jsonb('targets').$type<DatedTargets['targets']>().notNull(),
-  },
-  (table) => [...createSyncedIndexes(table), index().on(table.scopeId, table.date)],
 );

@@ -4,6 +4,7 @@ import {
 } from '@tarelka/core/community/feed/memberEndpoints';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
+import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database, Transaction } from '../../../database/connection';
 import { updateUser } from '../../account/auth/userRepository';
@@ -12,7 +13,7 @@ import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { users } from '../../platform/sessions/tables';
 import { recountCommentedPosts } from './commentRepository';
 import type { Operation } from './operation';
-import { assertTextAllowed, authorizeAction } from './permissions';
+import { authorizeAction } from './permissions';
 import { attachOwnPhotos, detachPhotos } from './photos';
 import { createNotFoundError } from './queries';
 import { avatars, suspensions, userBlocks } from './tables';

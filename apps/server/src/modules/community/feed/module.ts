@@ -6,7 +6,7 @@ import { readIsSuspended } from './permissions';
 import { canReadPostMedia } from './postRepository';
 import { registerPostRoutes } from './postRoutes';
 
-export const communityModule: ServerModule = {
+export const feedModule: ServerModule = {
   registerRoutes(server) {
     registerPostRoutes(server);
     registerMemberRoutes(server);

@@ -1,6 +1,6 @@
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
-import { hasBlockedWord } from '@tarelka/core/platform/common/textFilter';
+import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../../database/connection';
 import { enforceRateLimit } from '../../platform/rateLimits/service';
@@ -40,11 +40,6 @@ export async function authorizeAction(
     user.id,
     now.getTime(),
   );
-}
-
-export function assertTextAllowed(texts: readonly string[]): void {
-  if (texts.some(hasBlockedWord))
-    throw new ApiError(422, 'text_not_allowed', 'the text or the display name has a blocked word');
 }
 
 /** Like `authorizeAction`, for an action that shows `texts` to other users. */

@@ -6,10 +6,10 @@ import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { startTestServer } from '@tarelka/dev-server/testServer';
+import { findTargets } from '@tarelka/mobile/src/repositories/diary/targets/targetRepository';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, test, vi } from 'vitest';
-import { findTargets } from '../../../../../mobile/src/repositories/account/profile/profileRepository';
 import { openTestDevice } from '../../../../../mobile/test/testDevice';
 import { pointsTransactions } from './tables';
 

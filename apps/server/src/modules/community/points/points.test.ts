@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { updateAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
+import { redeemPointsEndpoint } from '@tarelka/core/account/billing/endpoints';
 import { listPointsHistoryEndpoint } from '@tarelka/core/community/points/endpoints';
 import { summarizeHistory } from '@tarelka/core/community/points/history';
-import {
-  getBadgesEndpoint,
-  redeemPointsEndpoint,
-  showBadgeEndpoint,
-} from '@tarelka/core/community/rewards/endpoints';
+import { getBadgesEndpoint, showBadgeEndpoint } from '@tarelka/core/community/rewards/endpoints';
 import { computeTargets } from '@tarelka/core/diary/targets/targets';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getBadgesEndpoint,
-  redeemPointsEndpoint,
-  showBadgeEndpoint,
-} from '@tarelka/core/community/rewards/endpoints';
+import { redeemPointsEndpoint } from '@tarelka/core/account/billing/endpoints';
+import { getBadgesEndpoint, showBadgeEndpoint } from '@tarelka/core/community/rewards/endpoints';
 import type { FastifyInstance } from 'fastify';
 import { runTransaction } from '../../../database/connection';
 import { registerEndpoint } from '../../../http/registerEndpoint';

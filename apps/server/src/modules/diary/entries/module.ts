@@ -1,6 +1,4 @@
 import type { ServerModule } from '../../../serverModule';
-import { customFoods, diaryEntries, favoriteFoods, waterLogs } from './tables';
+import { diaryEntries, waterLogs } from './tables';
 
-export const diaryModule: ServerModule = {
-  syncedTables: { customFoods, diaryEntries, favoriteFoods, waterLogs },
-};
+export const entriesModule: ServerModule = { syncedTables: { diaryEntries, waterLogs } };

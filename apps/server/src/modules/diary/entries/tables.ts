@@ -43,20 +43,3 @@ export const waterLogs = pgTable(
     createRangeCheck(table.ml, WATER_RANGE_ML),
   ],
 );
-
-export const customFoods = pgTable(
-  'custom_foods',
-  {
-    ...syncedColumns,
-    name: jsonb('name').$type<LocalizedText>().notNull(),
-    barcode: text('barcode'),
-    nutrition: jsonb('nutrition').notNull(),
-  },
-  createSyncedIndexes,
-);
-
-export const favoriteFoods = pgTable(
-  'favorite_foods',
-  { ...syncedColumns, food: jsonb('food').notNull() },
-  createSyncedIndexes,
-);

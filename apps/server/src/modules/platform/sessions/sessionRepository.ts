@@ -1,13 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Account } from '@tarelka/core/account/auth/endpoints';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
-import { sessions } from '../../account/auth/tables';
+import { sessions, type users } from './tables';
 
 /** The caller's account as it was when the request arrived. */
-export type SessionUser = Omit<Account, 'premiumUntil'> & {
-  premiumUntil: Date | null;
+export type SessionUser = Omit<typeof users.$inferSelect, 'createdAt' | 'householdJoinedAt'> & {
   tokenHash: string;
 };
 

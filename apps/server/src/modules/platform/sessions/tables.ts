@@ -43,3 +43,15 @@ export const users = pgTable(
   },
   (table) => [createEnumCheck(table.role, ROLES), index().on(table.householdId)],
 );
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: createInstantColumn('created_at').notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,7 +1,7 @@
 import { formatValidationError } from '@tarelka/core/platform/api/errors';
 import type { FieldState } from '@tarelka/core/platform/sync/merge';
 import type { Change, Rejection } from '@tarelka/core/platform/sync/protocol';
-import { isMovableTable, isTableName, syncRegistry } from '@tarelka/core/platform/sync/registry';
+import type { SyncRegistry } from '@tarelka/core/platform/sync/registry';
 import { MIN_TIMESTAMP, timestampSchema } from '@tarelka/core/platform/sync/timestamp';
 import { z } from 'zod';
 import type { TableRecordKey } from './RecordBatch';
@@ -21,13 +21,14 @@ const metadataSchema = z.object({
 
 /** Checks one pushed record against the registry and the scopes that the caller may write. */
 export function validateChange(
+  registry: SyncRegistry,
   change: Change,
   writableScopes: ReadonlyMap<string, Scope>,
 ): ValidChange | Rejection {
   const { table, scopeId, id, movedFromScopeId } = change;
-  if (!isTableName(table))
+  if (!registry.isTableName(table))
     return { code: 'unknown_table', message: `table "${table}" is not in the sync registry` };
-  const definition = syncRegistry[table];
+  const definition = registry.tables[table];
   const sourceScopeId = movedFromScopeId ?? scopeId;
   for (const requiredScopeId of [scopeId, sourceScopeId]) {
     const scope = writableScopes.get(requiredScopeId);
@@ -45,7 +46,7 @@ export function validateChange(
   if (!values.success)
     return { code: 'invalid_record', message: formatValidationError(values.error) };
   const otherScopeId =
-    isMovableTable(table) &&
+    registry.isMovableTable(table) &&
     [...writableScopes.keys()].find((writableId) => writableId !== scopeId);
   return {
     table,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { stampFields } from '@tarelka/core/platform/sync/merge';
 import { pullEndpoint, pushEndpoint } from '@tarelka/core/platform/sync/protocol';
-import { syncRegistry, TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
 import { SCOPE_KINDS } from '@tarelka/core/platform/sync/tableDefinition';
 import { formatTimestamp } from '@tarelka/core/platform/sync/timestamp';
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { loadSampleRecords } from '@tarelka/dev-server/loadSampleRecords';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, expect, test } from 'vitest';
@@ -19,11 +19,11 @@ async function pushRecord(user, key, values) {
   return (await user.callEndpoint(pushEndpoint, { body: { changes: [change] } })).results[0];
 }
 
-const cases = TABLE_NAMES.flatMap((table) =>
+const cases = syncRegistry.tableNames.flatMap((table) =>
   SCOPE_KINDS.map((scope) => ({
     table,
     scope,
-    isAllowed: syncRegistry[table].scopes.includes(scope),
+    isAllowed: syncRegistry.tables[table].scopes.includes(scope),
   })),
 );
 

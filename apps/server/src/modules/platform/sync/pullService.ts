@@ -6,19 +6,22 @@ import {
   type PullResponse,
   type SyncRecord,
 } from '@tarelka/core/platform/sync/protocol';
-import { syncRegistry, TABLE_NAMES } from '@tarelka/core/platform/sync/registry';
+import type { SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { getRecordQueries } from './recordQueries';
 import { listScopes, type Scope } from './scopeRepository';
 
-const HISTORY_TABLES = TABLE_NAMES.filter((table) => syncRegistry[table].isHistory);
-const PULL_ORDER = [
-  ...TABLE_NAMES.filter((table) => !syncRegistry[table].isHistory),
-  ...HISTORY_TABLES,
-];
-
 type Page = Pick<PullResponse, 'records' | 'cursors' | 'hasMore'>;
+
+function listHistoryTables({ tables, tableNames }: SyncRegistry): TableName[] {
+  return tableNames.filter((table) => tables[table].isHistory);
+}
+
+function listTablesInPullOrder(registry: SyncRegistry): TableName[] {
+  const otherTables = registry.tableNames.filter((table) => !registry.tables[table].isHistory);
+  return [...otherTables, ...listHistoryTables(registry)];
+}
 
 async function readPage(
   context: ServerContext,
@@ -29,7 +32,7 @@ async function readPage(
   const positions = scopes.map((scope) => ({ scope, versions: { ...requestCursors[scope.id] } }));
   const cursors = Object.fromEntries(positions.map(({ scope, versions }) => [scope.id, versions]));
   let remainingBytes = PULL_PAGE_BYTES;
-  for (const table of PULL_ORDER) {
+  for (const table of listTablesInPullOrder(context.syncRegistry)) {
     for (const { scope, versions } of positions) {
       const version = versions[table] ?? 0;
       if (version >= (scope.tableVersions[table] ?? 0)) continue;
@@ -56,7 +59,9 @@ async function readRecentHistory(
 ): Promise<SyncRecord[]> {
   const records: SyncRecord[] = [];
   for (const scope of scopes) {
-    for (const table of HISTORY_TABLES.filter((name) => scope.tableVersions[name])) {
+    for (const table of listHistoryTables(context.syncRegistry).filter(
+      (name) => scope.tableVersions[name],
+    )) {
       records.push(
         ...(await getRecordQueries(context, table).selectFromDate(context.database, [
           scope.id,
@@ -69,8 +74,8 @@ async function readRecentHistory(
   return records;
 }
 
-function isCursorAhead(scope: Scope, cursors: Cursors): boolean {
-  return TABLE_NAMES.some(
+function isCursorAhead(context: ServerContext, scope: Scope, cursors: Cursors): boolean {
+  return context.syncRegistry.tableNames.some(
     (table) => (cursors[scope.id]?.[table] ?? 0) > (scope.tableVersions[table] ?? 0),
   );
 }
@@ -84,7 +89,7 @@ export async function pullChanges(
   const scopes = await listScopes(context.database, [user.id, user.householdId]);
   const isResetRequired =
     (request.epoch ?? epoch) !== epoch ||
-    scopes.some((scope) => isCursorAhead(scope, request.cursors));
+    scopes.some((scope) => isCursorAhead(context, scope, request.cursors));
   const page: Page = isResetRequired
     ? { records: [], cursors: {}, hasMore: true }
     : await readPage(context, scopes, request.cursors);

@@ -1,5 +1,4 @@
 import type { Change, PushResult, Rejection } from '@tarelka/core/platform/sync/protocol';
-import { isMovableTable } from '@tarelka/core/platform/sync/registry';
 import { runTransaction, type Transaction } from '../../../database/connection';
 import { isDataError } from '../../../database/errors';
 import type { ServerContext } from '../../../serverModule';
@@ -16,13 +15,14 @@ function isValidChange(change: ValidChange | Rejection): change is ValidChange {
 
 async function lockWritableScopes(
   transaction: Transaction,
+  context: ServerContext,
   user: SessionUser,
   changes: readonly Change[],
 ): Promise<Map<string, Scope>> {
   const requestedIds = new Set(
     changes.flatMap((change) => [change.scopeId, change.movedFromScopeId]),
   );
-  const needsBothScopes = changes.some(({ table }) => isMovableTable(table));
+  const needsBothScopes = changes.some(({ table }) => context.syncRegistry.isMovableTable(table));
   const scopes = await lockScopes(
     transaction,
     [user.id, user.householdId].filter((id) => needsBothScopes || requestedIds.has(id)),
@@ -56,8 +56,10 @@ async function applyChanges(
   user: SessionUser,
   changes: readonly Change[],
 ): Promise<PushResult[]> {
-  const scopes = await lockWritableScopes(transaction, user, changes);
-  const validatedChanges = changes.map((change) => validateChange(change, scopes));
+  const scopes = await lockWritableScopes(transaction, context, user, changes);
+  const validatedChanges = changes.map((change) =>
+    validateChange(context.syncRegistry, change, scopes),
+  );
   const validChanges = validatedChanges.filter(isValidChange);
 
   const allTimestamps = validChanges.flatMap((change) => Object.values(change.timestamps));

@@ -1,5 +1,5 @@
 import type { SyncRecord } from '@tarelka/core/platform/sync/protocol';
-import { syncRegistry, type TableName } from '@tarelka/core/platform/sync/registry';
+import type { TableName } from '@tarelka/core/platform/sync/registry';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { prepareQuery, type PreparedQuery } from '../../../database/preparedQuery';
@@ -27,7 +27,11 @@ function buildValueExpression(column: PgColumn): string {
     : `"${column.name}"`;
 }
 
-function buildRecordQueries(tableName: TableName, table: PgTable): RecordQueries {
+function buildRecordQueries(
+  tableName: TableName,
+  table: PgTable,
+  fieldNames: string[],
+): RecordQueries {
   const getColumn = (field: string): PgColumn => {
     const column = getTableColumns(table)[field];
     if (!column) throw new Error(`synced table "${tableName}" has no column for field "${field}"`);
@@ -38,7 +42,6 @@ function buildRecordQueries(tableName: TableName, table: PgTable): RecordQueries
     formatColumn: (column: PgColumn, field: string) => string,
   ): string => fields.map((field) => formatColumn(getColumn(field), field)).join(', ');
 
-  const { fieldNames } = syncRegistry[tableName];
   const updatedFields = ['authorId', 'version', 'timestamps', ...fieldNames];
   const insertedFields = ['scopeId', 'id', ...updatedFields];
   const sqlName = `"${getTableName(table)}"`;
@@ -77,7 +80,11 @@ export function getRecordQueries(context: ServerContext, tableName: TableName): 
   if (cachedQueries) return cachedQueries;
   const table = context.modules.map(({ syncedTables }) => syncedTables?.[tableName]).find(Boolean);
   if (!table) throw new Error(`no server module lists "${tableName}" in syncedTables`);
-  const queries = buildRecordQueries(tableName, table);
+  const queries = buildRecordQueries(
+    tableName,
+    table,
+    context.syncRegistry.tables[tableName].fieldNames,
+  );
   queriesByTable.set(tableName, queries);
   return queries;
 }

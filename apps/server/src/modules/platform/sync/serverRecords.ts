@@ -1,9 +1,5 @@
 import type { RecordKey } from '@tarelka/core/platform/sync/protocol';
-import {
-  syncRegistry,
-  type RecordValues,
-  type TableName,
-} from '@tarelka/core/platform/sync/registry';
+import type { RecordValues, TableName } from '@tarelka/core/platform/sync/registry';
 import type { Database, Transaction } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
@@ -39,7 +35,7 @@ export async function writeRecords(
   await batch.loadRecords(writes);
   for (const write of writes) {
     const patch = { deleted: false, ...write.values };
-    const values = syncRegistry[write.table].storedSchema.parse({
+    const values = context.syncRegistry.tables[write.table].storedSchema.parse({
       ...batch.getRecord(write)?.values,
       ...patch,
     });

@@ -8,7 +8,7 @@ import { legalModule } from '../../account/legal/module';
 import { profileModule } from '../../account/profile/module';
 import { challengesModule } from '../../community/challenges/module';
 import { contestsModule } from '../../community/contests/module';
-import { communityModule } from '../../community/feed/module';
+import { feedModule } from '../../community/feed/module';
 import { groupsModule } from '../../community/groups/module';
 import { moderationModule } from '../../community/moderation/module';
 import { pointsModule } from '../../community/points/module';
@@ -17,8 +17,12 @@ import { planningModule } from '../../cooking/planning/module';
 import { recipeImportModule } from '../../cooking/recipeImport/module';
 import { recipesModule } from '../../cooking/recipes/module';
 import { shoppingModule } from '../../cooking/shopping/module';
-import { diaryModule } from '../../diary/entries/module';
+import { suggestionsModule } from '../../cooking/suggestions/module';
+import { captureModule } from '../../diary/capture/module';
+import { entriesModule } from '../../diary/entries/module';
 import { progressModule } from '../../diary/progress/module';
+import { targetsModule } from '../../diary/targets/module';
+import { foodsModule } from '../../food/foods/module';
 import { productsModule } from '../../food/products/module';
 import { coachModule } from '../../health/coach/module';
 import { remindersModule } from '../../health/reminders/module';
@@ -29,7 +33,7 @@ import { rateLimitsModule } from '../../platform/rateLimits/module';
 import { statusModule } from '../../platform/status/module';
 import { syncModule } from '../../platform/sync/module';
 import { accountDeletionModule } from '../../userData/accountDeletion/module';
-import { userDataModule } from '../../userData/export/module';
+import { exportModule } from '../../userData/export/module';
 
 /** Hooks run in this order. */
 export const serverModules: readonly ServerModule[] = [
@@ -40,9 +44,12 @@ export const serverModules: readonly ServerModule[] = [
   liveModule,
   syncModule,
   profileModule,
-  diaryModule,
+  targetsModule,
+  foodsModule,
+  entriesModule,
   mediaModule,
   aiModule,
+  captureModule,
   productsModule,
   recipesModule,
   recipeImportModule,
@@ -53,15 +60,16 @@ export const serverModules: readonly ServerModule[] = [
   coachModule,
   remindersModule,
   progressModule,
+  suggestionsModule,
   pointsModule,
   billingModule,
   giftsModule,
-  communityModule,
+  feedModule,
   groupsModule,
   challengesModule,
   contestsModule,
   moderationModule,
   legalModule,
-  userDataModule,
+  exportModule,
   accountDeletionModule,
 ];

@@ -1,7 +1,7 @@
 import { emailSchema } from '@tarelka/core/account/auth/endpoints';
 import { ApiError } from '@tarelka/core/platform/api/errors';
+import { DELETION_PAGE_PATH } from '@tarelka/core/platform/api/links';
 import type { Language } from '@tarelka/core/platform/common/language';
-import { DELETION_PAGE_PATH } from '@tarelka/core/userData/accountDeletion/endpoints';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { sendWebPage } from '../../../http/webPage';

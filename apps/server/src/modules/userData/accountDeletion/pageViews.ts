@@ -1,5 +1,5 @@
+import { DELETION_PAGE_PATH } from '@tarelka/core/platform/api/links';
 import type { Language } from '@tarelka/core/platform/common/language';
-import { DELETION_PAGE_PATH } from '@tarelka/core/userData/accountDeletion/endpoints';
 import { renderHtml, SafeHtml, type sendWebPage } from '../../../http/webPage';
 import { renderLanguageLink } from '../../account/legal/pageLanguage';
 

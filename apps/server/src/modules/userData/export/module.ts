@@ -7,7 +7,7 @@ import { selectServerData } from './repository';
 
 const EXPORT_LIMIT: RateLimit = { name: 'exports', maxCount: 30, windowMs: HOUR_MS };
 
-export const userDataModule: ServerModule = {
+export const exportModule: ServerModule = {
   registerRoutes(server, { database, clock }) {
     registerEndpoint(server, getServerDataEndpoint, async ({ user }) => {
       await enforceRateLimit(database, EXPORT_LIMIT, user.id, clock.getTime());

@@ -1,8 +1,9 @@
 import { isCatalogFood } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
+import type { FoodMatch } from '../matching/foodMatch';
 import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
-import { matchFood, type FoodMatch } from '../matching/matchFood';
+import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { isCyrillic } from '../text/terms';

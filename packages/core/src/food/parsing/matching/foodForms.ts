@@ -2,8 +2,8 @@ import type { Food } from '../../foods/food';
 import { isCatalogFood } from '../foodTraits';
 import { isCookingMethod, isRawMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { FoodMatch } from './foodMatch';
 import type { Lexicon } from './lexicon';
-import type { FoodMatch } from './matchFood';
 
 /** Returns the uncooked form if the same words name it: "rice" does, "french fries" does not. */
 function findRawForm(

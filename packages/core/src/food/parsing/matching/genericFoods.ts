@@ -2,7 +2,7 @@ import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
 import { createTermPredicate, isCyrillic } from '../text/terms';
 import { isJuice } from '../vocabulary/foodClasses';
 import { isSugarFreeMarker } from '../vocabulary/modifiers';
-import type { FoodMatch } from './matchFood';
+import type { FoodMatch } from './foodMatch';
 
 /** Per 100 g; drinks with more carbohydrate are sweetened, and produce with more sugar is fruit. */
 const MAX_UNSWEETENED_CARBS = 3;

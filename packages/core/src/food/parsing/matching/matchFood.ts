@@ -1,10 +1,9 @@
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
-import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
-import type { MatchConfidence } from '../parserTypes';
 import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
 import { isPlainState } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
 import { findGenericName } from './genericFoods';
 import type { Lexicon } from './lexicon';
@@ -12,15 +11,6 @@ import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matc
 import { findReferenceFood } from './referenceFoods';
 import { scanWords } from './scanWords';
 import { respellWords } from './spelling';
-
-export interface FoodMatch {
-  food: Food;
-  /** The term of the matched name's head noun. */
-  head: string;
-  confidence: MatchConfidence;
-  /** The phrase's content and variant words that the food's names lack. */
-  unexplainedWords: Word[];
-}
 
 /** Carbohydrate thresholds, in grams per 100 g. */
 const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;

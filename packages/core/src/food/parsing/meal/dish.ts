@@ -1,7 +1,7 @@
 import type { Food } from '../../foods/food';
 import { selectFoodForm } from '../matching/foodForms';
+import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
-import type { FoodMatch } from '../matching/matchFood';
 import type { ResolvedAmount } from '../measures/resolveAmount';
 import type { TextRange } from '../text/tokens';
 import type { Relation } from '../vocabulary/connectors';

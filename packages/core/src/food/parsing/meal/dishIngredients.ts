@@ -3,8 +3,8 @@ import type { FoodUnit, UnitKey } from '../../foods/amount';
 import { computeDishPer100g } from '../../foods/entryContent';
 import type { Food, Ingredient } from '../../foods/food';
 import { getAisle, isCatalogFood } from '../foodTraits';
+import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
-import type { FoodMatch } from '../matching/matchFood';
 import { createTermLookup } from '../text/terms';
 
 /** Units that count whole dishes, which get lighter when an ingredient is removed. */

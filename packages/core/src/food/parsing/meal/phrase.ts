@@ -1,4 +1,4 @@
-import type { FoodMatch } from '../matching/matchFood';
+import type { FoodMatch } from '../matching/foodMatch';
 import type { Measure } from '../measures/readMeasure';
 import type { TextRange } from '../text/tokens';
 import type { Relation } from '../vocabulary/connectors';

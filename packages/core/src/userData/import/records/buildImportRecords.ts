@@ -1,7 +1,7 @@
 import { convertWeightToKg } from '../../../account/profile/bodyUnits';
 import type { UnitSystem } from '../../../account/profile/profile';
 import type { Catalog } from '../../../food/catalog/catalogTypes';
-import { deriveRecordId, syncRegistry } from '../../../platform/sync/registry';
+import { deriveRecordId, type SyncRegistry } from '../../../platform/sync/registry';
 import type { SkippedItem, SourceApp } from '../importTypes';
 import { visitInBatches, type ProgressReporter } from '../progress';
 import type { ImportContent } from '../readImportContent';
@@ -12,6 +12,7 @@ import { convertRecipe } from './recipeRecords';
 import { createRecordRestorer, describeExportedItem, listExportedItems } from './restoredRecords';
 
 export interface RecordEnvironment {
+  registry: SyncRegistry;
   scopeIds: ScopeIds;
   timeMs: number;
   /** Called only for a file with recipes. */
@@ -49,11 +50,11 @@ export async function buildImportRecords(
   environment: RecordEnvironment,
   reportProgress: ProgressReporter,
 ): Promise<ImportCandidates> {
-  const { scopeIds, timeMs } = environment;
+  const { registry, scopeIds, timeMs } = environment;
   const records: ImportRecord[] = [];
   const skippedItems = [...content.skippedItems];
   function addRecord(record: ImportRecord): void {
-    if (syncRegistry[record.table].schema.safeParse(record.values).success) records.push(record);
+    if (registry.tables[record.table].schema.safeParse(record.values).success) records.push(record);
     else skippedItems.push({ ...record.origin, reason: 'outOfRange' });
   }
 
@@ -76,8 +77,8 @@ export async function buildImportRecords(
     );
   }
   for (const document of content.exportDocuments) {
-    const restoreRecord = createRecordRestorer(document, scopeIds);
-    await visitInBatches(listExportedItems(document), reportProgress, (item) => {
+    const restoreRecord = createRecordRestorer(registry, document, scopeIds);
+    await visitInBatches(listExportedItems(registry, document), reportProgress, (item) => {
       const record = restoreRecord(item);
       if (record) records.push(record);
       else skippedItems.push({ reason: 'invalidRecord', text: describeExportedItem(item) });

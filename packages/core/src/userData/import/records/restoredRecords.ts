@@ -7,10 +7,8 @@ import { getProductKey } from '../../../cooking/shopping/products';
 import { getWeekStart } from '../../../platform/common/dates';
 import {
   deriveRecordId,
-  isTableName,
-  syncRegistry,
-  TABLE_NAMES,
   type RecordValues,
+  type SyncRegistry,
   type TableName,
 } from '../../../platform/sync/registry';
 import { SCOPE_KINDS } from '../../../platform/sync/tableDefinition';
@@ -70,8 +68,11 @@ export interface ExportedItem {
 }
 
 /** Lists the items in registry order, in which a shopping source precedes its marks. */
-export function listExportedItems({ records }: ExportDocument): ExportedItem[] {
-  return [...new Set([...TABLE_NAMES, ...Object.keys(records)])]
+export function listExportedItems(
+  registry: SyncRegistry,
+  { records }: ExportDocument,
+): ExportedItem[] {
+  return [...new Set([...registry.tableNames, ...Object.keys(records)])]
     .filter((tableName) => tableName !== UNRESTORED_TABLE)
     .flatMap(
       (tableName) => records[tableName]?.map((item, index) => ({ tableName, index, item })) ?? [],
@@ -84,6 +85,7 @@ export function describeExportedItem({ tableName, index }: ExportedItem): string
 
 /** Returns a converter for the items of `document`, in order; an invalid item gives null. */
 export function createRecordRestorer(
+  registry: SyncRegistry,
   document: ExportDocument,
   scopeIds: ScopeIds,
 ): (exportedItem: ExportedItem) => ImportRecord | null {
@@ -92,8 +94,8 @@ export function createRecordRestorer(
 
   return (exportedItem) => {
     const { tableName: table, item } = exportedItem;
-    if (!isTableName(table)) return null;
-    const { schema, scopes } = syncRegistry[table];
+    if (!registry.isTableName(table)) return null;
+    const { schema, scopes } = registry.tables[table];
     const envelope = envelopeSchema.safeParse(item).data;
     const values = schema.safeParse(item).data;
     if (!envelope || !values || !scopes.includes(envelope.scope)) return null;

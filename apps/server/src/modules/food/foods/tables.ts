@@ -1,0 +1,20 @@
+import type { LocalizedText } from '@tarelka/core/platform/common/language';
+import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { createSyncedIndexes, syncedColumns } from '../../platform/sync/syncedColumns';
+
+export const customFoods = pgTable(
+  'custom_foods',
+  {
+    ...syncedColumns,
+    name: jsonb('name').$type<LocalizedText>().notNull(),
+    barcode: text('barcode'),
+    nutrition: jsonb('nutrition').notNull(),
+  },
+  createSyncedIndexes,
+);
+
+export const favoriteFoods = pgTable(
+  'favorite_foods',
+  { ...syncedColumns, food: jsonb('food').notNull() },
+  createSyncedIndexes,
+);

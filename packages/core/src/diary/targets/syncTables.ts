@@ -1,0 +1,6 @@
+import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { datedTargetsSchema } from './targets';
+
+export const targetsSyncTables = {
+  datedTargets: defineSyncTable({ scopes: ['user'], schema: datedTargetsSchema }),
+};

@@ -1,0 +1,12 @@
+import type { Food } from '../../foods/food';
+import type { MatchConfidence } from '../parserTypes';
+import type { Word } from '../vocabulary/wordClasses';
+
+export interface FoodMatch {
+  food: Food;
+  /** The term of the matched name's head noun. */
+  head: string;
+  confidence: MatchConfidence;
+  /** The phrase's content and variant words that the food's names lack. */
+  unexplainedWords: Word[];
+}
