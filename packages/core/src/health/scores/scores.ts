@@ -69,7 +69,7 @@ function computeSleepScore(
   };
 }
 
-/** `days` must cover the 28 dates before `date`. The formulas are listed in docs/health.md. */
+/** `days` must cover the 28 dates before `date`. The formulas are in docs/health/health.md. */
 export function computeDailyScores(days: readonly HealthDay[], date: LocalDate): DailyScores {
   const night = days.find((day) => day.date === date)?.sleep;
   return {
