@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Module metadata and re-exports compile to assignments instead of `Object.defineProperty` calls.
-  assumptions: { constantReexports: true, enumerableModuleMeta: true },
-};
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,9 +1,10 @@
+// Hermes has no `Intl.PluralRules`, which i18next requires.
+import 'intl-pluralrules';
 import type { Language } from '@tarelka/core/platform/common/language';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { bundledTranslations } from './bundledTranslations';
-import type { english } from './en';
-import { PluralRules } from './pluralRules';
+import { english } from './en';
+import { russian } from './ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,12 +13,10 @@ declare module 'i18next' {
   }
 }
 
-if (!('PluralRules' in Intl)) Object.assign(Intl, { PluralRules });
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: bundledTranslations,
+  resources: { en: english, ru: russian },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

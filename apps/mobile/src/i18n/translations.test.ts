@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { english } from './en';
 import { russian } from './ru';
@@ -41,6 +43,16 @@ describe.each(Object.keys(english))('namespace %s', (namespace) => {
       );
     expect(expectedKeys.filter((key) => !keys.includes(key))).toEqual([]);
   });
+});
+
+test.each([
+  ['en', english],
+  ['ru', russian],
+])('%s/index.ts lists every translation file under its base name', (language, resources) => {
+  const namespaces = readdirSync(path.join(import.meta.dirname, language), { recursive: true })
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => path.basename(fileName, '.json'));
+  expect(Object.keys(resources).sort()).toEqual(namespaces.sort());
 });
 
 test('each error code is translated in one namespace', () => {

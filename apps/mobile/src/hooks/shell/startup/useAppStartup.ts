@@ -16,7 +16,6 @@ import { getServices } from '../../../stores/platform/common/servicesStore';
 import { restoreSession } from '../../../stores/platform/sessions/sessionActions';
 import { useSessionStore } from '../../../stores/platform/sessions/sessionStore';
 import { useForegroundEffect } from '../../platform/common/useForegroundEffect';
-import { useTranslationLoading } from './useTranslationLoading';
 
 const FONTS = {
   Inter_400Regular,
@@ -35,17 +34,13 @@ function useLanguagePreference(): void {
   }, [language]);
 }
 
-/** Loads fonts, translations, preferences and the stored session. Returns true once screens can render. */
+/** Loads fonts, preferences and the stored session. Returns true once screens can render. */
 export function useAppStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const areTranslationsLoaded = useTranslationLoading();
   const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
   const isSessionStarting = useSessionStore((state) => state.status === 'starting');
   const isReady =
-    (areFontsLoaded || fontError !== null) &&
-    areTranslationsLoaded &&
-    arePreferencesLoaded &&
-    !isSessionStarting;
+    (areFontsLoaded || fontError !== null) && arePreferencesLoaded && !isSessionStarting;
 
   useLanguagePreference();
   useForegroundEffect(refreshClock);

@@ -6,14 +6,10 @@ import recipes from '@tarelka/catalog/generated/recipes.catalog';
 import workouts from '@tarelka/catalog/generated/workouts.catalog';
 import { Asset } from 'expo-asset';
 import { readAssetContent } from './readAssetContent';
-import { readTranslations } from './readTranslations';
 import type { AssetServices, TextAssetName } from './types';
 
 const ASSET_MODULES: Record<TextAssetName, number> = { foods, legal, recipes, workouts };
 
 export function createAssetServices(): AssetServices {
-  return {
-    readTextAsset: (name) => readAssetContent(Asset.fromModule(ASSET_MODULES[name])),
-    readTranslations,
-  };
+  return { readTextAsset: (name) => readAssetContent(Asset.fromModule(ASSET_MODULES[name])) };
 }
