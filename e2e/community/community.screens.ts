@@ -40,61 +40,61 @@ defineScreenTour('community', async ({ server, openApp, t, auditScreen }) => {
   const pressItem = (testId, text = '') =>
     getVisibleTestId(page, testId).filter({ hasText: text }).first().click();
 
-  async function auditAndLeave(name, ...buttonKeys) {
+  async function auditAndCloseScreen(name, ...buttonKeys) {
     await auditScreen(page, name);
     for (const key of buttonKeys) await pressButton(key);
   }
 
-  await auditAndLeave('feed', 'community:menus.post');
-  await auditAndLeave('post-menu', 'community:report.titles.post');
-  await auditAndLeave('report', 'actions.close');
+  await auditAndCloseScreen('feed', 'community:menus.post');
+  await auditAndCloseScreen('post-menu', 'community:report.titles.post');
+  await auditAndCloseScreen('report', 'actions.close');
   for (const filter of ['saved', 'mealCard', 'progress', 'recipe']) {
     await pressChoice('radio', `community:feed.filters.${filter}`);
     await auditScreen(page, `feed-${filter}`);
   }
   await pressItem('recipe-card');
-  await auditAndLeave('recipe', 'actions.back', 'community:notifications.title');
+  await auditAndCloseScreen('recipe', 'actions.back', 'community:notifications.title');
   await auditScreen(page, 'notifications');
   await pressItem('notification');
-  await auditAndLeave('post', 'actions.back', 'actions.back', 'community:composer.title');
+  await auditAndCloseScreen('post', 'actions.back', 'actions.back', 'community:composer.title');
   await auditScreen(page, 'composer');
   for (const kind of ['recipe', 'summary', 'meal']) {
     await page.getByRole('button', { name: t(`community:composer.hints.${kind}`) }).click();
-    await auditAndLeave(`composer-${kind}`, 'community:composer.removeCard');
+    await auditAndCloseScreen(`composer-${kind}`, 'community:composer.removeCard');
   }
   await pressButton('actions.back');
   await pressButton('community:member.ownPosts');
-  await auditAndLeave('member', 'community:member.editProfile');
-  await auditAndLeave('profile', 'community:block.listTitle');
-  await auditAndLeave('blocked', 'actions.back', 'actions.back', 'actions.back');
+  await auditAndCloseScreen('member', 'community:member.editProfile');
+  await auditAndCloseScreen('profile', 'community:block.listTitle');
+  await auditAndCloseScreen('blocked', 'actions.back', 'actions.back', 'actions.back');
 
   await pressChoice('tab', 'community:views.groups');
-  await auditAndLeave('groups', 'groups:form.newTitle');
-  await auditAndLeave('group-form', 'actions.back');
+  await auditAndCloseScreen('groups', 'groups:form.newTitle');
+  await auditAndCloseScreen('group-form', 'actions.back');
   await pressItem('group', 'Easy runners');
-  await auditAndLeave('group-join', 'actions.back');
+  await auditAndCloseScreen('group-join', 'actions.back');
   await pressItem('group', 'Lunch club');
-  await auditAndLeave('chat', 'groups:chat.pickers.sticker');
-  await auditAndLeave(
+  await auditAndCloseScreen('chat', 'groups:chat.pickers.sticker');
+  await auditAndCloseScreen(
     'chat-stickers',
     'actions.close',
     'groups:chat.pickers.meal',
     'diary:previousDay',
   );
-  await auditAndLeave('chat-meal', 'actions.close');
+  await auditAndCloseScreen('chat-meal', 'actions.close');
   await pressItem('message');
-  await auditAndLeave('chat-menu', 'actions.close', 'groups:info.title');
-  await auditAndLeave('group-info', 'actions.back', 'actions.back');
+  await auditAndCloseScreen('chat-menu', 'actions.close', 'groups:info.title');
+  await auditAndCloseScreen('group-info', 'actions.back', 'actions.back');
 
   await pressChoice('tab', 'community:views.challenges');
   await auditScreen(page, 'challenges');
   await pressItem('challenge');
-  await auditAndLeave('challenge', 'actions.back');
+  await auditAndCloseScreen('challenge', 'actions.back');
   await pressChoice('tab', 'community:views.contests');
   await auditScreen(page, 'contests');
   await pressItem('contest', t('contests:entryCount', { count: 2 }));
-  await auditAndLeave('battle', 'contests:rules.title');
-  await auditAndLeave('contest-rules', 'actions.close', 'actions.back');
+  await auditAndCloseScreen('battle', 'contests:rules.title');
+  await auditAndCloseScreen('contest-rules', 'actions.close', 'actions.back');
   await openTab(page, t('tabs.home'));
   await expect(getVisibleTestId(page, 'skeleton')).toHaveCount(0);
   await page.getByTestId('contests-tile').click({ trial: true });
@@ -104,7 +104,7 @@ defineScreenTour('community', async ({ server, openApp, t, auditScreen }) => {
     user: await server.createUser(),
     path: '/community/new-post?recipeId=borscht',
   });
-  await auditAndLeave('composer-preview', 'community:composer.post');
+  await auditAndCloseScreen('composer-preview', 'community:composer.post');
   await auditScreen(page, 'terms');
 });
 

@@ -14,7 +14,7 @@ defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) 
   await seedDiary({ server: server.fastify, demoUser: user, today });
   const page = await openApp({ user, time: `${today}T18:30` });
   const closeSheet = () => getButton(page, t('actions.close')).click();
-  const goBack = () => getButton(page, t('actions.back')).click();
+  const clickBackButton = () => getButton(page, t('actions.back')).click();
   await getButton(page, t('settings:sync.status.synced')).waitFor();
   await auditScreen(page, 'home');
 
@@ -22,11 +22,11 @@ defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) 
   await auditScreen(page, 'add-food');
   await getButton(page, t('addFood:quickAdd.title')).click();
   await auditScreen(page, 'quick-add');
-  await goBack();
+  await clickBackButton();
   await getButton(page, t('addFood:customFood.title')).click();
   await getButton(page, t('actions.save')).click();
   await auditScreen(page, 'custom-food');
-  await goBack();
+  await clickBackButton();
   await getField(page, t('addFood:search')).fill(QUERIES[language].meal);
   await page.getByTestId('typed-meal').waitFor();
   await auditScreen(page, 'typed-meal');
@@ -36,7 +36,7 @@ defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) 
   await getVisibleTestId(page, 'food-option').first().click();
   await auditScreen(page, 'amount');
   await closeSheet();
-  await goBack();
+  await clickBackButton();
 
   await openTab(page, t('tabs.diary'));
   await auditScreen(page, 'diary');

@@ -8,13 +8,13 @@ import { expect, test } from '../support/fixtures';
  */
 function installCommitInterceptor() {
   const { postMessage } = Worker.prototype;
-  let isArmed = false;
+  let isInterceptionEnabled = false;
   Worker.prototype.postMessage = function (message, ...rest) {
     const { source, bindParams = {} } = message.data;
-    isArmed ||= [source, ...Object.values(bindParams)]
+    isInterceptionEnabled ||= [source, ...Object.values(bindParams)]
       .join()
       .includes(sessionStorage.interruptedSql ?? '\0');
-    window.isInterrupted ||= isArmed && source === 'COMMIT';
+    window.isInterrupted ||= isInterceptionEnabled && source === 'COMMIT';
     if (!window.isInterrupted) postMessage.call(this, message, ...rest);
   };
 }

@@ -15,7 +15,7 @@ defineScreenTour('progress', async ({ server, openApp, t, auditScreen }) => {
     path: '/progress',
     ...createScenarioOptions('denied'),
   });
-  const goBack = () => getButton(page, t('actions.back')).click();
+  const clickBackButton = () => getButton(page, t('actions.back')).click();
   const openRow = (key) => getButton(page, new RegExp(`^${t(key)}`)).click();
 
   async function auditSection(testId, name) {
@@ -40,7 +40,7 @@ defineScreenTour('progress', async ({ server, openApp, t, auditScreen }) => {
   await auditSection('plate', 'review');
   await auditSection('suggestions', 'review-suggestions');
   await auditSection('sources-protein', 'review-sources');
-  await goBack();
+  await clickBackButton();
 
   await getButton(page, t('home:progress')).click();
   await page.getByRole('tab', { name: t('progress:period.month') }).click();
@@ -49,10 +49,10 @@ defineScreenTour('progress', async ({ server, openApp, t, auditScreen }) => {
   await auditSection('intake-protein', 'week');
   await openRow('progress:micronutrients.title');
   await auditScreen(page, 'micronutrients');
-  await goBack();
+  await clickBackButton();
   await getVisibleTestId(page, 'check-in-banner').click();
   await auditScreen(page, 'check-in');
-  await goBack();
+  await clickBackButton();
   await getButton(page, t('progress:weight.history')).click();
   await auditScreen(page, 'weight-log');
   await page.getByTestId('weight-row').first().click();

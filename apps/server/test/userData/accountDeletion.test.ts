@@ -18,7 +18,7 @@ import { deleteScheduledFiles } from '../../src/modules/platform/media/accountFi
 import { listRecords } from '../../src/modules/platform/sync/serverRecords';
 import { createPopulatedAccount } from './populateAccount';
 
-/** Every other table must hold a trace of the populated account. */
+/** Every other table must hold an identifier of the populated account. */
 const TABLES_WITHOUT_USERS = [
   'challenges',
   'contests',
@@ -75,7 +75,7 @@ test.each([
       await createPopulatedAccount(server);
     const otherMediaId = await uploadSamplePhoto(context, otherUser);
     const { householdId } = await user.getSessionUser();
-    const traces = [
+    const identifiers = [
       user.id,
       user.email,
       computeKeyedHash(context, user.email),
@@ -86,16 +86,18 @@ test.each([
     const userTables = Object.keys(await dumpDatabase()).filter(
       (table) => !TABLES_WITHOUT_USERS.includes(table),
     );
-    expect(await listTablesContaining(traces)).toEqual(userTables);
+    expect(await listTablesContaining(identifiers)).toEqual(userTables);
     expect((await listFiles()).join()).toContain(mediaId);
 
     // A suspended account would keep no text.
     if (!body) await context.database.delete(suspensions);
     await user.callEndpoint(deleteAccountEndpoint, { body });
-    expect(await listTablesContaining(traces)).toEqual([]);
+    expect(await listTablesContaining(identifiers)).toEqual([]);
     expect(await listTablesContaining([publicText])).toEqual(expectedTextTables);
     const files = await listFiles();
-    expect(files.filter((file) => traces.some((trace) => file.includes(trace)))).toEqual([]);
+    expect(
+      files.filter((file) => identifiers.some((identifier) => file.includes(identifier))),
+    ).toEqual([]);
     expect(files.join()).toContain(otherMediaId);
     await expect(user.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject({ status: 401 });
   },

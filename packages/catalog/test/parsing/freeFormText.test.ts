@@ -131,6 +131,6 @@ test('a dish that lacks its named filling has low confidence', () => {
   expect(parseText('rabbit pie').items).toMatchObject([{ confidence: 'low' }]);
 });
 
-test('a vague noun is reported instead of matched', () => {
+test('an underspecified noun is reported instead of matched', () => {
   expect(parseText('a purple drink')).toEqual({ items: [], unrecognized: ['a purple drink'] });
 });

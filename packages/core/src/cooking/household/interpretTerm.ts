@@ -21,7 +21,7 @@ const NEGATIONS = 'free, without, no, без';
 export const NEGATED_WORD_PATTERN =
   /\b([a-z]{3,20})[- ]?free\b(?![- ]range)|(?:\bwithout |без ?)([a-zа-яё]{3,20})/gi;
 
-export interface TermMeaning {
+export interface ResolvedTerm {
   groups: FoodGroup[];
   /** The foods whose name contains the term, the closest first. */
   foods: CatalogFood[];
@@ -85,7 +85,7 @@ export function interpretTerm(
   term: FoodTerm,
   catalog: Catalog,
   kind: PreferenceKind = 'avoid',
-): TermMeaning {
+): ResolvedTerm {
   const mentions = findTermMentions(term, catalog);
   const presets = mentions.flatMap((mention) => mention.presets);
   const likedDiets = presets.filter((preset) => kind === 'like' && preset in GROUPS_BY_DIET);

@@ -75,7 +75,7 @@ export function createTermMatcher(
   }
 
   /** `text` is one alternative of a line, so that "vegan spread or butter" still names butter. */
-  function namesOtherFood(text: string, knownStems: readonly string[]): boolean {
+  function hasOtherFoodName(text: string, knownStems: readonly string[]): boolean {
     const absentGroups = listAbsentGroups(text, catalog);
     return listMatches(text.replace(NEGATED_WORD_PATTERN, ' ')).some(({ stems, presets, food }) => {
       const matchedGroups = [...presets, ...(food?.groups ?? [])].filter((group) =>
@@ -93,7 +93,7 @@ export function createTermMatcher(
     const knownStems = listNameStems(knownFood).flat();
     return text
       .split(/[ (](?:or|или) /i)
-      .some((alternative) => namesOtherFood(alternative, knownStems));
+      .some((alternative) => hasOtherFoodName(alternative, knownStems));
   }
 
   return { matchesFoodId, matchesText };

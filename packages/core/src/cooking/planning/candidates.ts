@@ -37,7 +37,7 @@ export function fitsMeal(recipe: Recipe, meal: Meal, context: PlanContext): bool
 }
 
 /** Names the constraint that leaves `meal` without a candidate. */
-export function explainEmptyMeal(
+export function findEmptyMealReason(
   meal: Meal,
   pool: CandidatePool,
   context: PlanContext,

@@ -2,7 +2,7 @@ import type { Meal } from '../../diary/entries/meals';
 import { listDates, type LocalDate } from '../../platform/common/dates';
 import { createSeededRandom } from '../../platform/common/random';
 import type { HouseholdSettings } from '../household/settings';
-import { buildCandidatePool, explainEmptyMeal, fitsMeal } from './candidates';
+import { buildCandidatePool, findEmptyMealReason, fitsMeal } from './candidates';
 import type { PlanContext } from './planContext';
 import { createWeekState, searchWeek, type Variable } from './searchWeek';
 import { getSlot, getSlotRecipeId, WEEK_DAY_COUNT, type Dish, type PlanSlot } from './slots';
@@ -89,7 +89,7 @@ export function generateWeek(
         getSlotAt(position),
         recipeId
           ? { kind: 'recipe', recipeId, isManual: false }
-          : { kind: 'empty', reason: explainEmptyMeal(position.meal, pool, context) },
+          : { kind: 'empty', reason: findEmptyMealReason(position.meal, pool, context) },
       );
     }),
   );

@@ -36,7 +36,7 @@ export function suggestPortions(meals: readonly PortionInput[], targetKcal: numb
     );
   }
 
-  function improvePortions(portions: number[]): number[] {
+  function optimizePortions(portions: number[]): number[] {
     let best = { portions, cost: computeCost(portions) };
     portions.forEach((portion, index) => {
       for (const step of [-PORTION_STEP, PORTION_STEP]) {
@@ -46,10 +46,10 @@ export function suggestPortions(meals: readonly PortionInput[], targetKcal: numb
         if (cost < best.cost) best = { portions: neighbor, cost };
       }
     });
-    return best.portions === portions ? portions : improvePortions(best.portions);
+    return best.portions === portions ? portions : optimizePortions(best.portions);
   }
 
-  return improvePortions(
+  return optimizePortions(
     meals.map(
       (meal) => Math.round(computeIdealPortion(meal, targetKcal) / PORTION_STEP) * PORTION_STEP,
     ),

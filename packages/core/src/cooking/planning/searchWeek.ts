@@ -11,7 +11,7 @@ const SAMPLE_SIZE = 24;
 const START_TEMPERATURE = 2.5;
 const END_TEMPERATURE = 0.3;
 /** Range of a random cost per recipe, so that successive weeks differ. */
-const RECIPE_NOISE = 5;
+const RECIPE_COST_JITTER = 5;
 
 /** Positions that get one recipe. The first position decides which recipes qualify. */
 export type Variable = [Position, ...Position[]];
@@ -53,7 +53,7 @@ export function searchWeek(
   const { state, pool, context, random } = options;
   const entries = pool.candidates.map((candidate) => ({
     candidate,
-    extraCost: options.getExtraCost(candidate) + random() * RECIPE_NOISE,
+    extraCost: options.getExtraCost(candidate) + random() * RECIPE_COST_JITTER,
   }));
   const entriesByMeal = new Map(
     [...new Set(variables.map(([{ meal }]) => meal))].map((meal) => [

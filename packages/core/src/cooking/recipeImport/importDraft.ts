@@ -49,10 +49,10 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
 
 function normalizeSteps(steps: readonly string[]): string[] {
   const maxLength = RECIPE_LIMITS.stepLength;
-  const fittingPart = new RegExp(`[^]{1,${maxLength - 2}}(?:$|[.!?] )|[^]{1,${maxLength}}`, 'g');
+  const chunkPattern = new RegExp(`[^]{1,${maxLength - 2}}(?:$|[.!?] )|[^]{1,${maxLength}}`, 'g');
   return steps
     .flatMap(splitNumberedSteps)
-    .flatMap((step) => removeStepNumber(step).match(fittingPart) ?? [])
+    .flatMap((step) => removeStepNumber(step).match(chunkPattern) ?? [])
     .map((step) => sanitizeText(step, maxLength))
     .filter((step) => step && getSectionKind(step) !== 'steps');
 }

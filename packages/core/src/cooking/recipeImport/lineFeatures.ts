@@ -12,7 +12,7 @@ const UNIT =
   к?гр?, грамм[а-я]*, м?л, литр[а-я]*, шт, штук[а-я]*, ст, ч, стакан[а-я]*, столов[а-я]+, чайн[а-я]+,
   лож[а-я]+, зуб[а-я]*, пуч[а-я]*, щепот[а-я]*, банк[а-я]*,
   el, tl, msk, tsk, spsk, stück, stuks?, stk`) + WORD_END;
-const VAGUE_AMOUNT = joinPatterns(`
+const NON_NUMERIC_AMOUNT = joinPatterns(`
   to taste, as needed, (?:for|to) (?:serv|garnish|fry|dust|greas)[a-z]*, pinch, handful, dash of, splash of,
   (?:juice|zest) of, по вкусу, по желанию, щепотка, горсть, пучок, на кончике,
   для (?:жарки|подачи|смазывания|украшения)`);
@@ -33,7 +33,7 @@ const RUSSIAN_VERB_STEM = joinPatterns(`
 const LEADING_QUANTITY = new RegExp(String.raw`^(?:about |ca\.? |~)?${NUMBER}`, 'i');
 const MEASURE = new RegExp(`${NUMBER} ?(?:${UNIT}|egg|я[ий]ц)`, 'i');
 const TRAILING_QUANTITY = new RegExp(String.raw`[:–—-] ?${NUMBER}(?: ?\S+)?$`);
-const VAGUE_QUANTITY = new RegExp(`(?:^|[ (])${VAGUE_AMOUNT}${WORD_END}`, 'i');
+const NON_NUMERIC_QUANTITY = new RegExp(`(?:^|[ (])${NON_NUMERIC_AMOUNT}${WORD_END}`, 'i');
 const BARE_AMOUNT = new RegExp(
   String.raw`^${NUMBER}(?:[ –-]{1,3}${NUMBER})?x?(?: ?${UNIT}\.?){0,2}$`,
   'i',
@@ -99,7 +99,7 @@ export function isQuantifiedIngredient(line: string): boolean {
     !isProse(line) &&
     !isNonIngredientFigure(line) &&
     !isBareAmount(line) &&
-    [LEADING_QUANTITY, MEASURE, TRAILING_QUANTITY, VAGUE_QUANTITY].some((pattern) =>
+    [LEADING_QUANTITY, MEASURE, TRAILING_QUANTITY, NON_NUMERIC_QUANTITY].some((pattern) =>
       pattern.test(line),
     )
   );

@@ -24,7 +24,8 @@ const PROMOTION =
 /** A hyphen after one of these belongs to the word; any other at a line end only wraps it. */
 const COMPOUND_PREFIX =
   /^(?:all|bite|bone|dairy|extra|flat|free|full|gluten|half|long|low|medium|self|semi|skin|stir|sun|whole)-$/i;
-const OPEN_ENDING = /(?:\([^()]*|[a-zа-яё]-| (?:and|or|of|into|for|plus|и|или|для|на|с))$/i;
+const LINE_CONTINUATION_SUFFIX =
+  /(?:\([^()]*|[a-zа-яё]-| (?:and|or|of|into|for|plus|и|или|для|на|с))$/i;
 
 /** An ingredient (egg whites, protein powder) unless other nutrition figures accompany it. */
 const NUTRIENT_NAMED_FOOD = /^(?:белки|protein|fat)\D*[\d.,/]+\D*$/i;
@@ -65,7 +66,10 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
       (isCapitalized && !isQuantifiedIngredient(entry.text)) ||
       entry.marker !== null ||
       /[a-z],$/.test(previousLine.text);
-    return OPEN_ENDING.test(previousLine.text) || (isListWrapped && startsInLowerCase(line.text));
+    return (
+      LINE_CONTINUATION_SUFFIX.test(previousLine.text) ||
+      (isListWrapped && startsInLowerCase(line.text))
+    );
   });
 
   const hasSingleFigure = entries.filter(({ text }) => isNonIngredientFigure(text)).length === 1;

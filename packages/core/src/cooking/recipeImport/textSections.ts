@@ -57,12 +57,12 @@ function startsSteps(lines: readonly TextLine[], index: number): boolean {
     marker !== 'number' &&
     !endsSentence(text) &&
     text.split(' ').length <= MAX_SHORT_ENTRY_WORD_COUNT;
-  const decidingLine = nextLines.find(
+  const lookaheadLine = nextLines.find(
     (nextLine) => !isShortEntry(nextLine) || hasLeadingQuantity(nextLine.text),
   );
-  if (!isShortEntry(line) || !decidingLine) return true;
-  return !(decidingLine.startsParagraph ? hasCookingInstruction : isQuantifiedIngredient)(
-    decidingLine.text,
+  if (!isShortEntry(line) || !lookaheadLine) return true;
+  return !(lookaheadLine.startsParagraph ? hasCookingInstruction : isQuantifiedIngredient)(
+    lookaheadLine.text,
   );
 }
 

@@ -35,12 +35,12 @@ function listDigitGroups(text: string): string[] {
   );
 }
 
-function keepsNumbers(original: string, translated: string): boolean {
+function hasAllOriginalNumbers(original: string, translated: string): boolean {
   const digitGroups = listDigitGroups(translated);
   return listDigitGroups(original).every((digitGroup) => digitGroups.includes(digitGroup));
 }
 
-function keepsAmount(originalLine: string, translatedLine: string): boolean {
+function hasSameAmount(originalLine: string, translatedLine: string): boolean {
   const [original, translated] = [
     parseIngredientLine(originalLine),
     parseIngredientLine(translatedLine),
@@ -53,7 +53,9 @@ function keepsAmount(originalLine: string, translatedLine: string): boolean {
     original.quantity && translated.quantity && original.quantity !== translated.quantity;
   const isUnitChanged =
     hasFixedUnit && original.unit && translated.unit && original.unit !== translated.unit;
-  return keepsNumbers(originalLine, translatedLine) && !isQuantityChanged && !isUnitChanged;
+  return (
+    hasAllOriginalNumbers(originalLine, translatedLine) && !isQuantityChanged && !isUnitChanged
+  );
 }
 
 /** True when `translated` has the lines, steps, numbers and units of `original`. */
@@ -62,8 +64,10 @@ export function isTranslationConsistent(original: RecipeText, translated: Recipe
     (['lines', 'sections', 'steps'] as const).every(
       (key) => original[key].length === translated[key].length,
     ) &&
-    original.lines.every((line, index) => keepsAmount(line, translated.lines[index] ?? '')) &&
-    original.steps.every((step, index) => keepsNumbers(step, translated.steps[index] ?? ''))
+    original.lines.every((line, index) => hasSameAmount(line, translated.lines[index] ?? '')) &&
+    original.steps.every((step, index) =>
+      hasAllOriginalNumbers(step, translated.steps[index] ?? ''),
+    )
   );
 }
 

@@ -71,7 +71,7 @@ function sumAmounts(
 }
 
 /** "Sourdough bread from the market" goes where bread is. */
-function guessAisle({ name }: Product, catalog: Catalog): Aisle {
+function inferAisle({ name }: Product, catalog: Catalog): Aisle {
   if (NON_FOOD_PATTERN.test(name.en)) return 'other';
   const [food] = findMentions(listStems(name.en), catalog).flatMap((mention) => mention.food ?? []);
   return (food && findPurchasedFood(food.id, catalog))?.aisle ?? 'other';
@@ -104,7 +104,7 @@ export function buildShoppingList(
     return {
       key,
       product,
-      aisle: settings?.aisle ?? food?.aisle ?? guessAisle(product, catalog),
+      aisle: settings?.aisle ?? food?.aisle ?? inferAisle(product, catalog),
       isChecked,
       isStaple,
       isInPantry: isStaple && !lines.some((line) => line.isManual),

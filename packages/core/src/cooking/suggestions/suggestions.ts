@@ -20,7 +20,7 @@ const MIN_COVERED_FRACTION = 0.05;
 const CLOSED_GAP_SCORE = 0.5;
 const USAGE_FACTOR_STEP = 0.15;
 const MAX_COUNTED_USAGE = 4;
-const MIN_USUAL_USAGE_COUNT = 2;
+const MIN_FREQUENT_USAGE_COUNT = 2;
 /** Applies once for each higher suggestion with the same main nutrient. */
 const REPETITION_FACTOR = 0.5;
 
@@ -104,7 +104,7 @@ export function rateCandidate(
   if (!rating) return null;
   if (isPlanned) return { ...rating, id, origin: 'planned' };
   const usageCount = Math.min(MAX_COUNTED_USAGE, context.usageCounts?.get(id) ?? 0);
-  const origin = usageCount >= MIN_USUAL_USAGE_COUNT ? 'usual' : null;
+  const origin = usageCount >= MIN_FREQUENT_USAGE_COUNT ? 'usual' : null;
   return { ...rating, id, origin, score: rating.score * (1 + usageCount * USAGE_FACTOR_STEP) };
 }
 

@@ -7,7 +7,7 @@ const today = '2026-03-29';
 const dates = listDates('2026-03-01', 28);
 const days = dates.map((date) => ({ date, kcal: 2000 }));
 const weights = dates.map((date, index) => ({ date, weightKg: 80 - (index * 500) / 7700 }));
-const analyze = (overrides = {}) =>
+const analyzeSampleData = (overrides = {}) =>
   analyzeExpenditure({ today, days, weights, targetKcal: 2000, ...overrides });
 
 test('the median error on 1,000 simulated users is at most 100 kcal', () => {
@@ -20,7 +20,7 @@ test('the median error on 1,000 simulated users is at most 100 kcal', () => {
 });
 
 test('expenditure is intake plus the energy of the lost weight', () => {
-  expect(analyze().estimate).toMatchObject({
+  expect(analyzeSampleData().estimate).toMatchObject({
     expenditureKcal: 2500,
     meanIntakeKcal: 2000,
     weeklyChangeKg: expect.closeTo(-0.45, 2),
@@ -28,7 +28,7 @@ test('expenditure is intake plus the energy of the lost weight', () => {
 });
 
 test('today, partly logged days and days before the window are ignored', () => {
-  const { estimate, evidence } = analyze({
+  const { estimate, evidence } = analyzeSampleData({
     days: [
       { date: '2026-02-28', kcal: 9000 },
       { date: dates[0], kcal: 400 },
@@ -40,7 +40,7 @@ test('today, partly logged days and days before the window are ignored', () => {
 });
 
 test('a mistyped weight is ignored', () => {
-  const { estimate, evidence } = analyze({
+  const { estimate, evidence } = analyzeSampleData({
     weights: [...weights, { date: today, weightKg: 87.2 }],
   });
   expect([estimate.expenditureKcal, evidence.weighInCount]).toEqual([2500, 28]);
@@ -56,11 +56,13 @@ test.each([
     { weights: dates.map((date, index) => ({ date, weightKg: 80 + index / 4 })) },
   ],
 ])('there is no estimate with %s', (_, overrides) => {
-  expect(analyze(overrides).estimate).toBeNull();
+  expect(analyzeSampleData(overrides).estimate).toBeNull();
 });
 
 test('weekly weigh-ins give an estimate with a wider margin', () => {
-  const { estimate } = analyze({ weights: weights.filter((_, index) => index % 7 === 0) });
+  const { estimate } = analyzeSampleData({
+    weights: weights.filter((_, index) => index % 7 === 0),
+  });
   expect(estimate.expenditureKcal).toBe(2500);
-  expect(estimate.marginKcal).toBeGreaterThan(2 * analyze().estimate.marginKcal);
+  expect(estimate.marginKcal).toBeGreaterThan(2 * analyzeSampleData().estimate.marginKcal);
 });

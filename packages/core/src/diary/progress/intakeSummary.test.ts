@@ -18,20 +18,20 @@ const days = [
   { date: today, kcal: 300, protein: 10 },
   { date: '2026-03-24', waterMl: 1500 },
 ];
-const summarize = (dayCount, totals = days) =>
+const summarizePeriod = (dayCount, totals = days) =>
   summarizeIntake(getPeriodRange(today, dayCount, 0), today, totals, datedTargets);
 
 test('averages leave out today, unlogged days and unknown amounts', () => {
-  expect(summarize(7)).toMatchObject({
+  expect(summarizePeriod(7)).toMatchObject({
     loggedDayCount: 3,
     averages: { kcal: 1800, protein: 100, fat: null, waterMl: 1500 },
     targets: { kcal: 1800 },
   });
-  expect(summarize(7, [days[2]]).averages.kcal).toBe(300);
+  expect(summarizePeriod(7, [days[2]]).averages.kcal).toBe(300);
 });
 
 test('each day has its total and the target then in force', () => {
-  const { buckets } = summarize(7);
+  const { buckets } = summarizePeriod(7);
   expect(buckets.map(({ averages }) => averages.kcal)).toEqual([
     2100,
     null,
@@ -47,7 +47,7 @@ test('each day has its total and the target then in force', () => {
 });
 
 test('a year has 52 weekly averages', () => {
-  const { buckets } = summarize(364);
+  const { buckets } = summarizePeriod(364);
   expect(buckets).toHaveLength(52);
   expect(buckets.at(-1)).toMatchObject({
     startDate: '2026-03-23',

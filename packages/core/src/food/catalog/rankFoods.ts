@@ -21,7 +21,7 @@ const SCORE_WEIGHTS = {
   leadingWord: 6,
   primaryName: 3,
   interfaceLanguage: 2,
-  usualMeaning: 45,
+  queryAlias: 45,
   /** Multiplied by log2(1 + usage count). */
   usage: 16,
   maxUsage: 90,
@@ -32,7 +32,7 @@ const SCORE_WEIGHTS = {
 };
 
 /** What a query usually means where its words alone favor another food. */
-const USUAL_MEANINGS = new Map([
+const QUERY_ALIASES = new Map([
   ['peppers', 'bell pepper'],
   ['перцы', 'перец болгарский'],
   ['филе', 'куриное филе'],
@@ -169,10 +169,10 @@ function scoreBestInterpretation(
 export function rankFoods(header: CatalogHeader, query: string, options: RankingOptions): number[] {
   const result = scoreBestInterpretation(header, query.slice(0, MAX_QUERY_LENGTH), options);
   const scores = result.scoresByFoodIndex;
-  const usualMeaning = USUAL_MEANINGS.get(query.trim().toLowerCase());
-  if (usualMeaning) {
-    for (const foodIndex of rankFoods(header, usualMeaning, { ...options, limit: 1 }))
-      scores.set(foodIndex, (scores.get(foodIndex) ?? 0) + SCORE_WEIGHTS.usualMeaning);
+  const queryAlias = QUERY_ALIASES.get(query.trim().toLowerCase());
+  if (queryAlias) {
+    for (const foodIndex of rankFoods(header, queryAlias, { ...options, limit: 1 }))
+      scores.set(foodIndex, (scores.get(foodIndex) ?? 0) + SCORE_WEIGHTS.queryAlias);
   }
   return selectTopFoods(scores, options.limit);
 }

@@ -17,7 +17,7 @@ import {
 } from './parserTypes';
 import { hasRussianAdjectiveEnding, isCyrillic } from './text/terms';
 import type { TextRange } from './text/tokens';
-import { isCompositeDish, isVagueNoun } from './vocabulary/foodClasses';
+import { isCompositeDish, isUnderspecifiedNoun } from './vocabulary/foodClasses';
 import { isContentWord } from './vocabulary/wordClasses';
 
 const MAX_EXCESS_PREVIEW_LENGTH = 100;
@@ -64,7 +64,7 @@ function listUnrecognizedRanges(mention: Mention, lexicon: Lexicon): TextRange[]
     (word) =>
       isContentWord(word) &&
       !lexicon.hasTerm(word.term) &&
-      !isVagueNoun(word.term) &&
+      !isUnderspecifiedNoun(word.term) &&
       (isCyrillic(word.text) ? !hasRussianAdjectiveEnding(word.text) : word.start > headStart),
   );
 }

@@ -6,7 +6,7 @@ import { rotateByDate } from './rotation';
 /** The score of 6.5 hours of efficient sleep. */
 const SHORT_SLEEP_SCORE = 70;
 
-function createHabit(
+function createHabitSuggestion(
   task: CoachSuggestion['task'],
   reason: CoachSuggestion['reason'],
   action: CoachAction,
@@ -19,12 +19,16 @@ export function listHabitCandidates(context: CoachContext): CoachSuggestion[] {
   const { sleep, goal, plannedMeals, waterTargetMl, date } = context;
   const findings: CoachSuggestion[] = [];
   const routines = [
-    createHabit({ code: 'reviewDay' }, { code: 'reviewBenefit' }, { type: 'review' }),
-    createHabit({ code: 'movementBreaks' }, { code: 'breakBenefit' }, { type: 'reminders' }),
+    createHabitSuggestion({ code: 'reviewDay' }, { code: 'reviewBenefit' }, { type: 'review' }),
+    createHabitSuggestion(
+      { code: 'movementBreaks' },
+      { code: 'breakBenefit' },
+      { type: 'reminders' },
+    ),
   ];
   if (sleep !== null && sleep < SHORT_SLEEP_SCORE)
     findings.push(
-      createHabit(
+      createHabitSuggestion(
         { code: 'earlyBedtime' },
         { code: 'shortSleep', value: sleep },
         { type: 'sleep' },
@@ -35,16 +39,22 @@ export function listHabitCandidates(context: CoachContext): CoachSuggestion[] {
   const waterTask = { code: 'drinkWater', value: waterTargetMl } as const;
   if (waterGap && waterGap.consumed > 0)
     findings.push(
-      createHabit(waterTask, { code: 'waterGap', value: waterGap.consumed }, { type: 'diary' }),
+      createHabitSuggestion(
+        waterTask,
+        { code: 'waterGap', value: waterGap.consumed },
+        { type: 'diary' },
+      ),
     );
   else if (waterTargetMl > 0)
-    routines.push(createHabit(waterTask, { code: 'waterTarget' }, { type: 'diary' }));
+    routines.push(createHabitSuggestion(waterTask, { code: 'waterTarget' }, { type: 'diary' }));
 
   if (goal !== 'maintain')
     routines.push(
-      createHabit({ code: 'weighIn' }, { code: 'weighInBenefit' }, { type: 'logWeight' }),
+      createHabitSuggestion({ code: 'weighIn' }, { code: 'weighInBenefit' }, { type: 'logWeight' }),
     );
   if (plannedMeals.length === 0)
-    routines.push(createHabit({ code: 'planMeals' }, { code: 'noPlannedMeals' }, { type: 'plan' }));
+    routines.push(
+      createHabitSuggestion({ code: 'planMeals' }, { code: 'noPlannedMeals' }, { type: 'plan' }),
+    );
   return [...findings, ...rotateByDate(routines, date)];
 }

@@ -1,7 +1,7 @@
 import type { NutrientGap } from '../../diary/review/gaps';
 import { computeMean } from '../../platform/common/statistics';
 import { compareScore, type DailyScores } from './scores';
-import { USUAL_LOAD_SCORE } from './trainingLoad';
+import { BASELINE_LOAD_SCORE } from './trainingLoad';
 
 /** One and a half times the deficit of the weight-loss target. */
 const LARGE_DEFICIT_KCAL = 750;
@@ -24,7 +24,7 @@ export function findContributors(
     .sort((first, second) => first.score - second.score)
     .map(({ metric, value, usualValue }) => ({ cause: metric, value, reference: usualValue }));
   if (fatigue && compareScore('fatigue', fatigue.score) === 'above')
-    contributors.push({ cause: 'fatigue', value: fatigue.score, reference: USUAL_LOAD_SCORE });
+    contributors.push({ cause: 'fatigue', value: fatigue.score, reference: BASELINE_LOAD_SCORE });
   const deficitKcal = -(computeMean(recentBalancesKcal) ?? 0);
   if (deficitKcal > LARGE_DEFICIT_KCAL)
     contributors.push({ cause: 'deficit', value: deficitKcal, reference: LARGE_DEFICIT_KCAL });

@@ -2,7 +2,7 @@ import type { HealthDay } from '../metrics/healthDays';
 import { sumSessions } from '../workouts/sessions';
 
 /** The sedentary activity factor, 1.2, minus rest. */
-const EVERYDAY_MOVEMENT_FACTOR = 0.2;
+const NON_EXERCISE_ACTIVITY_FACTOR = 0.2;
 
 export interface BodyEnergy {
   bmr: number;
@@ -28,7 +28,7 @@ export function computeEnergyBalance(
   const sessionKcal = sumSessions(day?.sessions ?? [], weightKg).kcal;
   const deviceKcal = day?.activeKcal ?? 0;
   const activityKcal = Math.max(deviceKcal, sessionKcal);
-  const everydayKcal = deviceKcal > 0 ? 0 : EVERYDAY_MOVEMENT_FACTOR * bmr;
+  const everydayKcal = deviceKcal > 0 ? 0 : NON_EXERCISE_ACTIVITY_FACTOR * bmr;
   return {
     balanceKcal: Math.round(intakeKcal - bmr - activityKcal - everydayKcal),
     intakeKcal,

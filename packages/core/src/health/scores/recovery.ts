@@ -8,7 +8,7 @@ import {
 } from '../../platform/common/statistics';
 import type { HealthDay } from '../metrics/healthDays';
 
-const USUAL_SCORE = 60;
+const BASELINE_SCORE = 60;
 const POINTS_PER_STD_DEV = 20;
 
 interface ComponentRule {
@@ -70,7 +70,7 @@ function computeComponent(
     weight,
     value,
     usualValue: isLogarithmic ? Math.exp(baseline.mean) : baseline.mean,
-    score: clampScore(USUAL_SCORE + POINTS_PER_STD_DEV * sign * deviation),
+    score: clampScore(BASELINE_SCORE + POINTS_PER_STD_DEV * sign * deviation),
   };
 }
 

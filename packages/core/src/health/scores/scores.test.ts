@@ -146,17 +146,17 @@ test('readings older than 28 days are no baseline', () => {
 });
 
 test('every score is null or an integer from 0 to 100', () => {
-  const reading = (max) => fc.option(fc.integer({ min: 0, max }));
+  const createReadingArbitrary = (max) => fc.option(fc.integer({ min: 0, max }));
   const activity = fc.record({
     type: fc.constantFrom('yoga', 'running'),
     minutes: fc.integer({ min: 1, max: 1440 }),
     feeling: fc.constantFrom(null, 1, 5),
   });
   const day = fc.record({
-    asleepMinutes: reading(1000),
-    inBedMinutes: reading(1000),
-    rmssd: reading(300),
-    restingHr: reading(200),
+    asleepMinutes: createReadingArbitrary(1000),
+    inBedMinutes: createReadingArbitrary(1000),
+    rmssd: createReadingArbitrary(300),
+    restingHr: createReadingArbitrary(200),
     activity: fc.option(activity),
   });
   fc.assert(

@@ -15,10 +15,10 @@ import { computeFatigue, computeLoad, type FatigueScore, type LoadScore } from '
 /** Scores are provisional with fewer data days than this. */
 export const STABLE_DATA_DAY_COUNT = 14;
 const MIN_GOOD_SLEEP_EFFICIENCY = 0.85;
-const USUAL_SLEEP_TOLERANCE_MINUTES = 30;
+const BASELINE_SLEEP_TOLERANCE_MINUTES = 30;
 
 /** The scores that count as the user's usual, inclusive. */
-const USUAL_RANGES = {
+const BASELINE_SCORE_RANGES = {
   recovery: { min: 45, max: 75 },
   load: { min: 35, max: 65 },
   fatigue: { min: 35, max: 65 },
@@ -47,8 +47,8 @@ export function compareWithRange(value: number, range: { min: number; max: numbe
   return value > range.max ? 'above' : 'usual';
 }
 
-export function compareScore(name: keyof typeof USUAL_RANGES, score: number): Comparison {
-  return compareWithRange(score, USUAL_RANGES[name]);
+export function compareScore(name: keyof typeof BASELINE_SCORE_RANGES, score: number): Comparison {
+  return compareWithRange(score, BASELINE_SCORE_RANGES[name]);
 }
 
 function computeSleepScore(
@@ -63,8 +63,8 @@ function computeSleepScore(
     ),
     usualMinutes: baseline.mean,
     comparison: compareWithRange(asleepMinutes - baseline.mean, {
-      min: -USUAL_SLEEP_TOLERANCE_MINUTES,
-      max: USUAL_SLEEP_TOLERANCE_MINUTES,
+      min: -BASELINE_SLEEP_TOLERANCE_MINUTES,
+      max: BASELINE_SLEEP_TOLERANCE_MINUTES,
     }),
   };
 }

@@ -13,7 +13,7 @@ import { computeSessionLoad } from '../workouts/sessions';
 export const MIN_DATA_DAY_COUNT = 3;
 export const ACUTE_DAY_COUNT = 7;
 /** The load score of a usual training day and the fatigue score of a usual week. */
-export const USUAL_LOAD_SCORE = 50;
+export const BASELINE_LOAD_SCORE = 50;
 const MIN_TYPICAL_LOAD = 150;
 const MIN_CHRONIC_LOAD = 60;
 
@@ -42,7 +42,7 @@ export function computeLoad(days: readonly HealthDay[], date: LocalDate): LoadSc
     .filter((load) => load > 0);
   const typicalLoad = Math.max(MIN_TYPICAL_LOAD, computeMean(trainingDayLoads) ?? 0);
   return {
-    score: roundScore((USUAL_LOAD_SCORE * todayLoad) / typicalLoad),
+    score: roundScore((BASELINE_LOAD_SCORE * todayLoad) / typicalLoad),
     todayLoad,
     typicalLoad,
   };
@@ -59,7 +59,7 @@ export function computeFatigue(days: readonly HealthDay[], date: LocalDate): Fat
     Math.min(ACUTE_DAY_COUNT, dayCount);
   const chronicLoad = sumBy(chronicDays, computeDayLoad) / dayCount;
   return {
-    score: roundScore((USUAL_LOAD_SCORE * acuteLoad) / Math.max(MIN_CHRONIC_LOAD, chronicLoad)),
+    score: roundScore((BASELINE_LOAD_SCORE * acuteLoad) / Math.max(MIN_CHRONIC_LOAD, chronicLoad)),
     acuteLoad,
     chronicLoad,
   };

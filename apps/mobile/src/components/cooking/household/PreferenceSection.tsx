@@ -50,7 +50,7 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
   const { common, rare } = PRESETS[kind];
   const isSelected = (preset: Preset): boolean =>
     terms.some((term) => 'preset' in term && term.preset === preset);
-  const shownRare = isExpanded ? rare : rare.filter(isSelected);
+  const visibleRarePresets = isExpanded ? rare : rare.filter(isSelected);
 
   function renderChip(preset: Preset): ReactElement {
     return (
@@ -72,8 +72,8 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
           {t(`${kind}.hint`)}
         </AppText>
         <Row isWrapping>
-          {[...common, ...shownRare].map(renderChip)}
-          {shownRare.length < rare.length && (
+          {[...common, ...visibleRarePresets].map(renderChip)}
+          {visibleRarePresets.length < rare.length && (
             <Chip icon="chevron-down" label={t('terms.more')} onPress={() => setIsExpanded(true)} />
           )}
         </Row>

@@ -37,12 +37,13 @@ export function WeekGrid({
   const { formatWeekday, formatShortWeekday, formatShortDate } = usePlanFormatters();
   const today = useToday();
   // On a narrow phone the grid extends into the screen's margins to keep full-size touch targets.
-  const spareWidth = useWindowDimensions().width - 2 * spacing.lg - WEEK_DAY_COUNT * MIN_TOUCH_SIZE;
+  const remainingWidth =
+    useWindowDimensions().width - 2 * spacing.lg - WEEK_DAY_COUNT * MIN_TOUCH_SIZE;
   return (
     <View
       role="radiogroup"
       testID="week-grid"
-      style={[styles.grid, { marginHorizontal: Math.min(0, spareWidth / 2) }]}
+      style={[styles.grid, { marginHorizontal: Math.min(0, remainingWidth / 2) }]}
     >
       {days.map(({ date, meals: plannedMeals, totals }) => (
         <Touchable

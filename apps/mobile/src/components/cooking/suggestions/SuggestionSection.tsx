@@ -65,7 +65,7 @@ export function SuggestionSection({ date, meal, day }: SuggestionSectionProps): 
   const query = useSuggestions(section, day, aiCandidates);
   const remainingKcal = day.targets.kcal - Math.round(day.totals.kcal);
 
-  const askAi = useAction(async ({ context, ruleSuggestions }: SuggestionList) => {
+  const aiSuggestionRequest = useAction(async ({ context, ruleSuggestions }: SuggestionList) => {
     const candidates = await requestAiCandidates(
       context,
       [...aiCandidates, ...ruleSuggestions].map(({ id }) => id),
@@ -95,8 +95,8 @@ export function SuggestionSection({ date, meal, day }: SuggestionSectionProps): 
           variant="secondary"
           icon="sparkles-outline"
           label={t('suggestions.askAi')}
-          isBusy={askAi.isPending}
-          onPress={() => askAi.run(list)}
+          isBusy={aiSuggestionRequest.isPending}
+          onPress={() => aiSuggestionRequest.run(list)}
         />
         <AiQuotaCounter />
       </>

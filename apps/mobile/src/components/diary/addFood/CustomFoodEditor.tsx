@@ -62,13 +62,13 @@ export function CustomFoodEditor({
   const isFiberSeparate = useController({ control, name: 'isFiberSeparate' }).field;
   const hasFiber = useWatch({ control, name: 'fiber' }) !== '';
   const releaseGuard = useDiscardGuard(formState.isDirty);
-  const finish = useAction(async (operation: () => Promise<void>) => {
+  const submission = useAction(async (operation: () => Promise<void>) => {
     await operation();
     releaseGuard();
     if (onDelete) navigateBack();
   });
   const submit = handleSubmit(({ name, label }) =>
-    finish.run(() =>
+    submission.run(() =>
       onSubmit({ name: createUntranslatedText(name), nutrition: convertLabelToNutrition(label) }),
     ),
   );
@@ -77,7 +77,7 @@ export function CustomFoodEditor({
     <Screen
       title={title}
       footer={
-        <Button label={t('common:actions.save')} isBusy={finish.isPending} onPress={submit} />
+        <Button label={t('common:actions.save')} isBusy={submission.isPending} onPress={submit} />
       }
     >
       {barcode && <Notice message={t('customFood.barcodeNote', { barcode })} />}
@@ -133,7 +133,7 @@ export function CustomFoodEditor({
           variant="destructive"
           icon="trash-outline"
           label={t('customFood.delete')}
-          onPress={() => finish.run(onDelete)}
+          onPress={() => submission.run(onDelete)}
         />
       )}
     </Screen>

@@ -16,13 +16,13 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
   const { t } = useTranslation('reminders');
   const { colors } = useTheme();
   // On a narrow phone the row extends into the screen's margins to keep full-size touch targets.
-  const spareWidth =
+  const remainingWidth =
     useWindowDimensions().width - 2 * spacing.lg - WEEKDAYS.length * MIN_TOUCH_SIZE;
   return (
     <View
       role="group"
       aria-label={t('days')}
-      style={[styles.row, { marginHorizontal: Math.min(0, spareWidth / 2) }]}
+      style={[styles.row, { marginHorizontal: Math.min(0, remainingWidth / 2) }]}
     >
       {WEEKDAYS.map((day) => (
         <Touchable

@@ -1,5 +1,5 @@
 import { compareScore } from '@tarelka/core/health/scores/scores';
-import { USUAL_LOAD_SCORE } from '@tarelka/core/health/scores/trainingLoad';
+import { BASELINE_LOAD_SCORE } from '@tarelka/core/health/scores/trainingLoad';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,7 +38,7 @@ function FatigueLine({
     score === null ? [] : { timestamp: ((index + 0.5) * width) / history.length, value: score },
   );
   const [startX = 0, endX = 0] = [points[0]?.timestamp, points[points.length - 1]?.timestamp];
-  const usualY = getScoreY(USUAL_LOAD_SCORE);
+  const usualY = getScoreY(BASELINE_LOAD_SCORE);
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>

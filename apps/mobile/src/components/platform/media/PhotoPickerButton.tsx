@@ -29,7 +29,7 @@ export function PhotoPickerButton({
   const Trigger = isIconOnly ? IconButton : Button;
   // The sheet closes first: the picker resolves before iOS has dismissed it, and a modal that
   // closes beneath a picker stays on the screen.
-  const pick = useAction(async (source: PhotoSource) => {
+  const photoSelection = useAction(async (source: PhotoSource) => {
     setIsSheetOpen(false);
     const mediaId = await pickPhoto(source, maxEdgePixels);
     if (mediaId) await onPick(mediaId);
@@ -41,8 +41,8 @@ export function PhotoPickerButton({
         variant={isIconOnly ? 'text' : 'secondary'}
         icon="camera-outline"
         label={title}
-        isDisabled={isDisabled || pick.isPending}
-        isBusy={pick.isPending}
+        isDisabled={isDisabled || photoSelection.isPending}
+        isBusy={photoSelection.isPending}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -51,12 +51,12 @@ export function PhotoPickerButton({
             <ListRow
               icon="camera-outline"
               title={t('takePhoto')}
-              onPress={() => pick.run('camera')}
+              onPress={() => photoSelection.run('camera')}
             />
             <ListRow
               icon="images-outline"
               title={t('chooseFromGallery')}
-              onPress={() => pick.run('gallery')}
+              onPress={() => photoSelection.run('gallery')}
             />
           </ListGroup>
         </Sheet>

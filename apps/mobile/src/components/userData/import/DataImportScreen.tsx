@@ -36,7 +36,7 @@ export function DataImportScreen(): ReactElement {
           <PreviewStep
             plan={step.plan}
             onImport={() => flow.savePlan(step.candidates, step.plan)}
-            onLiftLimit={() => flow.liftRecipeLimit(step.candidates)}
+            onUpgrade={() => flow.requestPremiumUpgrade(step.candidates)}
             onRestart={flow.restartFlow}
           />
         );

@@ -18,14 +18,14 @@ const MAX_NAMED_RECIPE_COUNT = 3;
 interface PreviewStepProps {
   plan: ImportPlan;
   onImport: () => Promise<void>;
-  onLiftLimit: () => Promise<void>;
+  onUpgrade: () => Promise<void>;
   onRestart: () => void;
 }
 
 function PlanNotices({
   plan,
-  onLiftLimit,
-}: Pick<PreviewStepProps, 'plan' | 'onLiftLimit'>): ReactElement {
+  onUpgrade,
+}: Pick<PreviewStepProps, 'plan' | 'onUpgrade'>): ReactElement {
   const { t } = useTranslation('userData');
   const overLimitCount = plan.skippedItems.filter(({ reason }) => reason === 'recipeLimit').length;
   const sharedDayCount = plan.days.filter(({ hasOtherEntries }) => hasOtherEntries).length;
@@ -39,7 +39,7 @@ function PlanNotices({
             limit: FREE_LIMITS.savedRecipes,
           })}
         >
-          <Button variant="premium" label={t('preview.liftLimit')} onPress={onLiftLimit} />
+          <Button variant="premium" label={t('preview.upgrade')} onPress={onUpgrade} />
         </Notice>
       )}
       {sharedDayCount > 0 && (
@@ -62,7 +62,7 @@ function PlanNotices({
 export function PreviewStep({
   plan,
   onImport,
-  onLiftLimit,
+  onUpgrade,
   onRestart,
 }: PreviewStepProps): ReactElement {
   const { t } = useTranslation('userData');
@@ -88,7 +88,7 @@ export function PreviewStep({
         </AppText>
       </Column>
       <RecordCounts plan={plan} />
-      <PlanNotices plan={plan} onLiftLimit={onLiftLimit} />
+      <PlanNotices plan={plan} onUpgrade={onUpgrade} />
       <SkippedItems items={plan.skippedItems} />
       <RecordSamples plan={plan} />
     </ScreenBody>

@@ -8,7 +8,7 @@ import { translateErrorCode } from '../../../i18n/translateError';
 import type { ImportSource } from '../../../services/cooking/recipeImport/types';
 import type { PhotoSource } from '../../../services/platform/media/types';
 import { createTextSource } from '../../../stores/cooking/recipeImport/importActions';
-import { takeSharedSource } from '../../../stores/cooking/recipeImport/incomingShareStore';
+import { consumeSharedSource } from '../../../stores/cooking/recipeImport/incomingShareStore';
 import { getServices } from '../../../stores/platform/common/servicesStore';
 import { createTextFieldSchema } from '../../platform/common/formSchemas';
 import { useDiscardGuard } from '../../platform/common/useDiscardGuard';
@@ -50,7 +50,7 @@ export function useImportForm({ startImport, resetImport }: RecipeImport): Impor
   useDiscardGuard(useWatch({ control, name: 'text', compute: (text) => text.trim() !== '' }));
 
   const importSharedSource = useEffectEvent(() => {
-    const source = takeSharedSource();
+    const source = consumeSharedSource();
     if (!source) return;
     setKind(source.kind);
     if ('text' in source) setValue(source.kind, source.text);

@@ -34,7 +34,7 @@ interface ImportFlow {
   chooseFile: () => Promise<void>;
   /** Compares `candidates` with the stored records again. */
   showPreview: (candidates: ImportCandidates) => Promise<void>;
-  liftRecipeLimit: (candidates: ImportCandidates) => Promise<void>;
+  requestPremiumUpgrade: (candidates: ImportCandidates) => Promise<void>;
   savePlan: (candidates: ImportCandidates, plan: ImportPlan) => Promise<void>;
   stopSaving: () => void;
   restartFlow: () => void;
@@ -44,7 +44,7 @@ export function useImportFlow(): ImportFlow {
   const [step, setStep] = useState<ImportStep>({ name: 'choose' });
   const { percent, startTask, cancelTask } = useProgressTask();
 
-  async function askQuestion<Answer>(
+  async function promptUser<Answer>(
     createStep: (onAnswer: (answer: Answer) => void) => ImportStep,
   ): Promise<Answer> {
     const answer = await new Promise<Answer>((resolve) => setStep(createStep(resolve)));
@@ -54,9 +54,9 @@ export function useImportFlow(): ImportFlow {
 
   const questions: ImportQuestions = {
     askDateOrder: (example) =>
-      askQuestion<DateOrder>((onAnswer) => ({ name: 'dateOrder', example, onAnswer })),
+      promptUser<DateOrder>((onAnswer) => ({ name: 'dateOrder', example, onAnswer })),
     askUnitSystem: (example) =>
-      askQuestion<UnitSystem>((onAnswer) => ({ name: 'unitSystem', example, onAnswer })),
+      promptUser<UnitSystem>((onAnswer) => ({ name: 'unitSystem', example, onAnswer })),
   };
 
   function showReadingError(error: unknown): void {
@@ -93,7 +93,7 @@ export function useImportFlow(): ImportFlow {
     percent,
     showPreview,
     chooseFile: () => readChosenFile().catch(showReadingError),
-    async liftRecipeLimit(candidates) {
+    async requestPremiumUpgrade(candidates) {
       if (await requestPremium('savedRecipes')) await showPreview(candidates);
     },
     async savePlan(candidates, plan) {

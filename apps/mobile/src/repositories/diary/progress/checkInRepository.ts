@@ -44,7 +44,7 @@ export async function saveTargetInputs(
  * Removes a kcal override that a check-in set when `patch` changes the goal or the activity level,
  * which the override would otherwise mask. An override that the user typed stays.
  */
-export async function releaseCheckInTarget(
+export async function clearCheckInOverride(
   writer: RecordWriter,
   patch: Partial<Profile>,
   today: LocalDate,

@@ -21,7 +21,7 @@ async function copySharedFile(): Promise<ImportFile> {
   return { kind, uri: copy.uri, name: payload.originalName ?? undefined, byteCount: copy.size };
 }
 
-async function takeSharedContent(): Promise<string | ImportFile | null> {
+async function consumeSharedContent(): Promise<string | ImportFile | null> {
   const payloads = getSharedPayloads();
   if (payloads.length === 0) return null;
   try {
@@ -37,7 +37,7 @@ export const subscribeToShares: RecipeImportServices['subscribeToShares'] = (onS
   let lastCheck = Promise.resolve();
   function checkForShare(): void {
     lastCheck = lastCheck
-      .then(takeSharedContent)
+      .then(consumeSharedContent)
       .then((content) => (content ? onShare(content) : undefined))
       .catch(onError);
   }

@@ -73,7 +73,7 @@ function grantRecordTypes(...recordTypes) {
   );
 }
 
-function provideRecords(recordsByType) {
+function mockRecords(recordsByType) {
   grantRecordTypes(...Object.keys(recordsByType));
   library.readRecords.mockImplementation(async (recordType, { timeRangeFilter }) => ({
     records: recordsByType[recordType].filter(
@@ -83,7 +83,7 @@ function provideRecords(recordsByType) {
   }));
 }
 
-function importAfter(minutes) {
+function advanceClockAndImport(minutes) {
   timeMs += minutes * MINUTE_MS;
   return refreshHealthData();
 }
@@ -111,7 +111,7 @@ test.each([
   [2, 'installRequired'],
 ])('SDK status %i is %s and hides the scores', async (status, availability) => {
   library.getSdkStatus.mockResolvedValue(status);
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect(await loadDailySummary(records, TODAY)).toMatchObject({
     connection: { availability, failure: null },
     scores: null,
@@ -120,7 +120,7 @@ test.each([
 });
 
 test('every record type is converted to metric units', async () => {
-  provideRecords({
+  mockRecords({
     RestingHeartRate: [
       createRecord('a', { beatsPerMinute: 58 }),
       createRecord('zero', { beatsPerMinute: 0 }),
@@ -146,7 +146,7 @@ test('every record type is converted to metric units', async () => {
     ],
     SleepSession: [createRecord('m', { stages: null })],
   });
-  await importAfter(0);
+  await advanceClockAndImport(0);
   const samples = (await listSamples(records.database, HEALTH_DATA_TYPES, TODAY, TODAY)).sort(
     (first, second) => first.id.localeCompare(second.id),
   );
@@ -173,10 +173,10 @@ test('sleep stages 1, 3 and 7 count as awake', async () => {
   const stages = [0, 1, 2, 3, 4, 5, 6, 7].map((stage) =>
     createRecord('', { stage }, `${TODAY}T0${stage}:00`, `${TODAY}T0${stage + 1}:00`),
   );
-  provideRecords({
+  mockRecords({
     SleepSession: [createRecord('night', { stages }, `${TODAY}T00:00`, `${TODAY}T08:00`)],
   });
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect((await loadDailySummary(records, TODAY)).scores.night).toMatchObject({
     asleepMinutes: 300,
     efficiency: 5 / 8,
@@ -186,16 +186,16 @@ test('sleep stages 1, 3 and 7 count as awake', async () => {
 test('a night across midnight stays 7 h on its wake date when it is updated or a later window cuts it', async () => {
   const createNight = (end) =>
     createRecord('night', { stages: [] }, '2026-06-11T23:00', `${TODAY}T${end}`);
-  provideRecords({ SleepSession: [createNight('02:00')] });
-  await importAfter(0);
+  mockRecords({ SleepSession: [createNight('02:00')] });
+  await advanceClockAndImport(0);
   library.getChanges.mockResolvedValueOnce({
     ...NO_CHANGES,
     upsertionChanges: [{ record: createNight('06:00') }],
   });
-  await importAfter(2);
+  await advanceClockAndImport(2);
   expect(await listValues('sleep')).toEqual([[TODAY, 420]]);
   library.getChanges.mockResolvedValueOnce({ ...NO_CHANGES, changesTokenExpired: true });
-  await importAfter(29 * 24 * 60);
+  await advanceClockAndImport(29 * 24 * 60);
   expect(library.readRecords.mock.lastCall[1].timeRangeFilter.startTime).toBe(
     convertLocalTime(`${TODAY}T00:00`),
   );
@@ -203,7 +203,7 @@ test('a night across midnight stays 7 h on its wake date when it is updated or a
 });
 
 test('steps and active calories come from the daily aggregate, not from the sum of devices', async () => {
-  provideRecords({
+  mockRecords({
     Steps: [createRecord('phone', { count: 6000 }), createRecord('watch', { count: 6200 })],
     ActiveCaloriesBurned: [],
   });
@@ -226,7 +226,7 @@ test('steps and active calories come from the daily aggregate, not from the sum 
           },
         ],
   );
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect([await listValues('steps'), await listValues('activeKcal')]).toEqual([
     [[TODAY, 6200]],
     [[TODAY, 310]],
@@ -243,7 +243,7 @@ test('only granted types are read, through every page, after the token is taken'
   library.readRecords
     .mockResolvedValueOnce({ records: [createWeight('a', 71, '2026-06-10')], pageToken: 'second' })
     .mockResolvedValueOnce({ records: [createWeight('b', 70, TODAY)], pageToken: '' });
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect(
     library.readRecords.mock.calls.map(([recordType, { pageToken }]) => [recordType, pageToken]),
   ).toEqual([
@@ -258,10 +258,10 @@ test('only granted types are read, through every page, after the token is taken'
 });
 
 test('pages of changes move, add and delete samples, and the next import continues after them', async () => {
-  provideRecords({
+  mockRecords({
     Weight: [createWeight('moved', 72, '2026-06-08'), createWeight('deleted', 71, '2026-06-09')],
   });
-  await importAfter(0);
+  await advanceClockAndImport(0);
   library.getChanges
     .mockResolvedValueOnce({
       ...NO_CHANGES,
@@ -277,8 +277,8 @@ test('pages of changes move, add and delete samples, and the next import continu
       nextChangesToken: 'third',
       deletionChanges: [{ recordId: 'deleted' }, { recordId: 'transient' }],
     });
-  await importAfter(2);
-  await importAfter(2);
+  await advanceClockAndImport(2);
+  await advanceClockAndImport(2);
   expect(await listValues('weight')).toEqual([[TODAY, 70]]);
   expect(library.getChanges.mock.calls.map(([{ changesToken }]) => changesToken)).toEqual([
     undefined,
@@ -290,36 +290,36 @@ test('pages of changes move, add and delete samples, and the next import continu
 });
 
 test('an expired token replaces the cached window', async () => {
-  provideRecords({ Weight: [createWeight('old', 71, '2026-06-09')] });
-  await importAfter(0);
-  provideRecords({ Weight: [createWeight('new', 70, TODAY)] });
+  mockRecords({ Weight: [createWeight('old', 71, '2026-06-09')] });
+  await advanceClockAndImport(0);
+  mockRecords({ Weight: [createWeight('new', 70, TODAY)] });
   library.getChanges.mockResolvedValueOnce({
     ...NO_CHANGES,
     nextChangesToken: '',
     changesTokenExpired: true,
   });
-  await importAfter(2);
+  await advanceClockAndImport(2);
   expect(await listValues('weight')).toEqual([[TODAY, 70]]);
 });
 
 test('revoking one type deletes its samples at once, and granting it again restores them', async () => {
-  provideRecords({
+  mockRecords({
     Weight: [createWeight('a', 70, TODAY)],
     BodyFat: [createRecord('b', { percentage: 28 })],
   });
-  await importAfter(0);
+  await advanceClockAndImport(0);
   grantRecordTypes('BodyFat');
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect([await listValues('weight'), await listValues('bodyFat')]).toEqual([[], [[TODAY, 28]]]);
   grantRecordTypes('BodyFat', 'Weight');
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect(await listValues('weight')).toEqual([[TODAY, 70]]);
 });
 
 test('disconnecting holds although the library still reports the permissions', async () => {
-  provideRecords({ Weight: [createWeight('a', 70, TODAY)] });
-  await Promise.all([importAfter(0), disconnectHealthSource()]);
-  await importAfter(2);
+  mockRecords({ Weight: [createWeight('a', 70, TODAY)] });
+  await Promise.all([advanceClockAndImport(0), disconnectHealthSource()]);
+  await advanceClockAndImport(2);
   expect(library.revokeAllPermissions).toHaveBeenCalledOnce();
   expect(await listValues('weight')).toEqual([]);
   expect((await loadDailySummary(records, TODAY)).scores).toBeNull();
@@ -330,23 +330,23 @@ test('disconnecting holds although the library still reports the permissions', a
 });
 
 test('a quota error keeps the data and suspends reads for 15 minutes', async () => {
-  provideRecords({ Weight: [createWeight('a', 70, TODAY)] });
-  await importAfter(0);
+  mockRecords({ Weight: [createWeight('a', 70, TODAY)] });
+  await advanceClockAndImport(0);
   library.getChanges.mockRejectedValueOnce(new Error('API call quota exceeded'));
-  await importAfter(2);
-  await importAfter(14);
+  await advanceClockAndImport(2);
+  await advanceClockAndImport(14);
   expect((await readConnection(records.database)).failure.code).toBe('health_rate_limited');
   expect(await listValues('weight')).toEqual([[TODAY, 70]]);
-  await importAfter(1);
+  await advanceClockAndImport(1);
   expect((await readConnection(records.database)).failure).toBeNull();
 });
 
 test('one failing type does not block the others', async () => {
-  provideRecords({ SleepSession: [], Weight: [createWeight('a', 70, TODAY)] });
+  mockRecords({ SleepSession: [], Weight: [createWeight('a', 70, TODAY)] });
   library.readRecords.mockRejectedValueOnce(
     Object.assign(new Error('denied'), { code: 'PERMISSION_ERROR' }),
   );
-  await importAfter(0);
+  await advanceClockAndImport(0);
   expect((await readConnection(records.database)).failure.code).toBe('health_permission_revoked');
   expect(await listValues('weight')).toEqual([[TODAY, 70]]);
 });

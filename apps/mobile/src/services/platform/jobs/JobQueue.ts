@@ -67,11 +67,11 @@ export class JobQueue {
     const job = this.jobs.get(name);
     if (!job) return Promise.resolve();
     if (!job.activeRun) return (job.activeRun = this.executeJob(name, job));
-    const runAgain = (): Promise<void> => {
+    const rerunJob = (): Promise<void> => {
       job.nextRun = undefined;
       return this.runJob(name);
     };
-    return (job.nextRun ??= job.activeRun.then(runAgain, runAgain));
+    return (job.nextRun ??= job.activeRun.then(rerunJob, rerunJob));
   }
 
   stopJobs(): void {

@@ -32,22 +32,22 @@ async function createDevicePair() {
     getTime: () => server.clock.getTime() + skew.ms,
   });
   const second = await openTestDevice(server, user, server.clock);
-  async function syncBoth() {
+  async function syncBothDevices() {
     for (const device of [first, second, first]) await device.syncRecords();
   }
-  await syncBoth();
+  await syncBothDevices();
   const editEntry = (device, patch) =>
     device.records.runWrite((writer) => writer.updateRecord('diaryEntries', entryId, patch));
   async function expectEntry(expected) {
-    await syncBoth();
+    await syncBothDevices();
     for (const device of [first, second])
       expect(await device.records.findRecord('diaryEntries', entryId)).toMatchObject(expected);
   }
-  return { user, entryId, first, second, skew, syncBoth, editEntry, expectEntry };
+  return { user, entryId, first, second, skew, syncBothDevices, editEntry, expectEntry };
 }
 
 /** Syncs through `intercept(endpoint, sendRequest)`. */
-function syncThrough(device, intercept) {
+function syncWithInterceptor(device, intercept) {
   return syncRecords(device.records, {
     callEndpoint: (endpoint, input) =>
       intercept(endpoint, () => device.api.callEndpoint(endpoint, input)),
@@ -62,10 +62,10 @@ test('offline edits of different fields both survive', async () => {
 });
 
 test('water added offline on two devices sums to 750 ml', async () => {
-  const { first, second, syncBoth } = await createDevicePair();
+  const { first, second, syncBothDevices } = await createDevicePair();
   await first.records.runWrite((writer) => insertWaterLog(writer, '2026-06-12', 250, Date.now()));
   await second.records.runWrite((writer) => insertWaterLog(writer, '2026-06-12', 500, Date.now()));
-  await syncBoth();
+  await syncBothDevices();
   for (const device of [first, second])
     expect(sumBy(await listWaterLogs(device.records, '2026-06-12'), (log) => log.ml)).toBe(750);
 });
@@ -73,7 +73,7 @@ test('water added offline on two devices sums to 750 ml', async () => {
 test('an edit made during a push stays pending', async () => {
   const { first, editEntry, expectEntry } = await createDevicePair();
   await editEntry(first, { meal: 'lunch' });
-  await syncThrough(first, async (_endpoint, sendRequest) => {
+  await syncWithInterceptor(first, async (_endpoint, sendRequest) => {
     await editEntry(first, { meal: 'snack' });
     return sendRequest();
   });
@@ -85,7 +85,7 @@ test('a retried change from a future clock keeps the timestamp of its first arri
   skew.ms = 365 * DAY_MS;
   await editEntry(first, { meal: 'lunch' });
   await expect(
-    syncThrough(first, (_endpoint, sendRequest) =>
+    syncWithInterceptor(first, (_endpoint, sendRequest) =>
       sendRequest().then(() => Promise.reject(new Error('response lost'))),
     ),
   ).rejects.toThrow('response lost');
@@ -100,7 +100,7 @@ test('a delayed request from a future clock does not overwrite a later edit of t
   const { first, skew, editEntry, expectEntry } = await createDevicePair();
   skew.ms = 365 * DAY_MS;
   await editEntry(first, { meal: 'lunch' });
-  const sendDelayedRequest = await syncThrough(first, (_endpoint, sendRequest) =>
+  const sendDelayedRequest = await syncWithInterceptor(first, (_endpoint, sendRequest) =>
     Promise.reject(sendRequest),
   ).catch((sendRequest) => sendRequest);
   await editEntry(first, { meal: 'dinner' });
@@ -118,7 +118,7 @@ test('a device whose clock was set back still overwrites the value that it saw',
 });
 
 test('a default never overwrites an edit, and saving again clears a tombstone', async () => {
-  const { first, second, syncBoth } = await createDevicePair();
+  const { first, second, syncBothDevices } = await createDevicePair();
   const id = randomUUID();
   await first.records.runWrite((writer) =>
     writer.saveRecords('diaryEntries', [{ id, ...createSampleEntry({ meal: 'lunch' }) }]),
@@ -126,26 +126,26 @@ test('a default never overwrites an edit, and saving again clears a tombstone', 
   await second.records.runWrite((writer) =>
     writer.saveDefaults('diaryEntries', [{ id, ...createSampleEntry({ meal: 'snack' }) }]),
   );
-  await syncBoth();
+  await syncBothDevices();
   expect(await second.records.findRecord('diaryEntries', id)).toMatchObject({ meal: 'lunch' });
 
   await first.records.runWrite((writer) => writer.deleteRecords('diaryEntries', [id]));
-  await syncBoth();
+  await syncBothDevices();
   expect(await second.records.findRecord('diaryEntries', id)).toBeNull();
   await second.records.runWrite((writer) =>
     writer.saveRecords('diaryEntries', [{ id, ...createSampleEntry() }]),
   );
-  await syncBoth();
+  await syncBothDevices();
   expect(await first.records.findRecord('diaryEntries', id)).toMatchObject({ meal: 'breakfast' });
 });
 
 test('an invalid record is rejected alone, and discarding it restores the server version', async () => {
-  const { first, second, editEntry, expectEntry, syncBoth } = await createDevicePair();
+  const { first, second, editEntry, expectEntry, syncBothDevices } = await createDevicePair();
   const { database } = first.records;
   await editEntry(first, { meal: 'lunch' });
   await database.query(`UPDATE diary_entries SET fields = json_set(fields, '$.meal', 'brunch')`);
   await first.records.runWrite((writer) => insertWaterLog(writer, '2026-06-12', 250, Date.now()));
-  await syncBoth();
+  await syncBothDevices();
   expect(await listWaterLogs(second.records, '2026-06-12')).toHaveLength(1);
   expect(await countOutboxEntries(database)).toEqual({ pendingCount: 0, rejectedCount: 1 });
 
@@ -169,14 +169,14 @@ test('a pull of a year of data shows today first and resumes after a timeout', a
 
   let requestCount = 0;
   await expect(
-    syncThrough(device, (_endpoint, sendRequest) =>
+    syncWithInterceptor(device, (_endpoint, sendRequest) =>
       ++requestCount > 2 ? Promise.reject(new Error('timeout')) : sendRequest(),
     ),
   ).rejects.toThrow('timeout');
   expect(await listEntries(device.records, today)).toHaveLength(4);
 
   const pageSizes = [];
-  await syncThrough(device, async (_endpoint, sendRequest) => {
+  await syncWithInterceptor(device, async (_endpoint, sendRequest) => {
     const page = await sendRequest();
     pageSizes.push(page.records.length);
     return page;
@@ -195,7 +195,7 @@ test('unknown tables and fields are skipped, and a new registry version pulls ev
       registryVersion: 'older',
     }),
   );
-  await syncThrough(first, async (_endpoint, sendRequest) => {
+  await syncWithInterceptor(first, async (_endpoint, sendRequest) => {
     const page = await sendRequest();
     const records = page.records.map((record) => ({
       ...record,
@@ -217,7 +217,7 @@ test.each([pushEndpoint, pullEndpoint])(
     const { first, editEntry, expectEntry } = await createDevicePair();
     await editEntry(first, { meal: 'lunch' });
     await expect(
-      syncThrough(first, async (endpoint, sendRequest) =>
+      syncWithInterceptor(first, async (endpoint, sendRequest) =>
         endpoint === interceptedEndpoint ? '<html>' : sendRequest(),
       ),
     ).rejects.toThrow();

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { createTestServices } from '../../../../test/createTestServices';
 import { installServices } from '../../platform/common/servicesStore';
-import { startReceivingShares, takeSharedSource } from './incomingShareStore';
+import { startReceivingShares, consumeSharedSource } from './incomingShareStore';
 
 const recipeText = 'Toast\n2 slices bread\n10 g butter\nToast and spread.';
 const file = { kind: 'pdf', uri: 'file:///cache/soup.pdf' } as const;
@@ -21,5 +21,5 @@ test.each([
   const openImport = vi.fn();
   startReceivingShares(openImport);
   expect(openImport).toHaveBeenCalledOnce();
-  expect([takeSharedSource(), takeSharedSource()]).toEqual([expectedSource, null]);
+  expect([consumeSharedSource(), consumeSharedSource()]).toEqual([expectedSource, null]);
 });

@@ -6,7 +6,7 @@ import { createTextSource } from './importActions';
 /** Not a route parameter, so that a link from elsewhere cannot start an import. */
 let pendingSource: ImportSource | null = null;
 
-/** Keeps each shared item for `takeSharedSource` and calls `onShare`. Returns the stop function. */
+/** Keeps each shared item for `consumeSharedSource` and calls `onShare`. Returns the stop function. */
 export function startReceivingShares(onShare: () => void): () => void {
   return getServices().subscribeToShares((content) => {
     pendingSource = typeof content === 'string' ? createTextSource(content) : content;
@@ -14,7 +14,7 @@ export function startReceivingShares(onShare: () => void): () => void {
   }, showErrorToast);
 }
 
-export function takeSharedSource(): ImportSource | null {
+export function consumeSharedSource(): ImportSource | null {
   const source = pendingSource;
   pendingSource = null;
   return source;

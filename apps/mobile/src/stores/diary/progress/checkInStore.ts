@@ -53,7 +53,7 @@ export async function acceptProposal({ weightKg, measuredKcal }: TargetProposal)
 }
 
 /** Completes the check-in without changing the profile or the targets, with an undo toast. */
-export async function keepTargets(): Promise<void> {
+export async function declineProposal(): Promise<void> {
   const { records } = getSession();
   const ids = await records.runWrite((writer) => saveCheckIn(writer, getToday(), null));
   showToast({

@@ -7,7 +7,7 @@ import { startTestSession } from '../../../../test/startTestSession';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import {
   findLastCheckInDate,
-  releaseCheckInTarget,
+  clearCheckInOverride,
 } from '../../../repositories/diary/progress/checkInRepository';
 import {
   listFoodTotals,
@@ -19,7 +19,7 @@ import { findTargets } from '../../../repositories/diary/targets/targetRepositor
 import { getServices } from '../../platform/common/servicesStore';
 import { useToastStore } from '../../platform/common/toastStore';
 import { createProfile, saveTargetOverrides, updateProfile } from '../targets/targetStore';
-import { acceptProposal, keepTargets } from './checkInStore';
+import { acceptProposal, declineProposal } from './checkInStore';
 import { logWeight } from './weightStore';
 
 const timeMs = Date.now();
@@ -72,10 +72,10 @@ test('daily totals skip deleted entries and keep unknown amounts null', async ()
 test.each([listFoodTotals, listWaterTotals])(
   '%o reads its sums from an index without parsing JSON',
   async (listTotals) => {
-    const explainingReader = {
+    const queryPlanReader = {
       query: (sql, parameters) => records.database.query(`EXPLAIN ${sql}`, parameters),
     };
-    const opcodes = (await listTotals(explainingReader, range)).map(({ opcode }) => opcode);
+    const opcodes = (await listTotals(queryPlanReader, range)).map(({ opcode }) => opcode);
     expect(opcodes).toContain('AggStep');
     expect(opcodes).not.toContain('Function');
   },
@@ -118,7 +118,7 @@ test('only an accepted check-in changes the profile and the targets, from today 
   await saveTargetOverrides({ fiberG: 40 });
   const initialState = await readTargetState();
   await logWeight({ date: today, weightKg: 65 });
-  await keepTargets();
+  await declineProposal();
   expect(await readTargetState()).toEqual(initialState);
   expect(await findLastCheckInDate(records, today)).toBe(today);
 
@@ -135,7 +135,7 @@ test('only an accepted check-in changes the profile and the targets, from today 
 
 test('a new goal removes the kcal override of a check-in but not one that the user typed', async () => {
   const changeGoal = (goal) =>
-    records.runWrite((writer) => releaseCheckInTarget(writer, { goal }, today));
+    records.runWrite((writer) => clearCheckInOverride(writer, { goal }, today));
   await acceptProposal({ weightKg: 70, measuredKcal: 2100 });
   await changeGoal('lose');
   expect((await readTargetState()).overrides).toEqual({});

@@ -10,7 +10,7 @@ import type { Session } from '../../platform/sessions/sessionStore';
 
 export const BARCODES_JOB = 'barcodes';
 
-function announceResolutions(resolutions: readonly Resolution[]): void {
+function showResolutionToast(resolutions: readonly Resolution[]): void {
   const names = resolutions.flatMap((resolution) =>
     resolution.status === 'logged' ? resolution.product.name[getLanguage()] : [],
   );
@@ -28,7 +28,7 @@ async function runBarcodesJob(session: Session): Promise<void> {
   const results = await Promise.allSettled(
     pendingBarcodes.map((pending) => resolvePendingBarcode(session, pending)),
   );
-  announceResolutions(
+  showResolutionToast(
     results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
   );
   const failure = results.find((result) => result.status === 'rejected');

@@ -1,6 +1,6 @@
 import type { Profile } from '@tarelka/core/account/profile/profile';
 import type { Targets } from '@tarelka/core/diary/targets/targets';
-import { releaseCheckInTarget } from '../../../repositories/diary/progress/checkInRepository';
+import { clearCheckInOverride } from '../../../repositories/diary/progress/checkInRepository';
 import { saveWeights } from '../../../repositories/diary/progress/weightRepository';
 import {
   findTargets,
@@ -26,7 +26,7 @@ export function createProfile(profile: Profile): Promise<void> {
 /** Saves the changed fields, logs a new weight and recomputes the targets from today on. */
 export function updateProfile(patch: Partial<Profile>): Promise<void> {
   return getSession().records.runWrite(async (writer) => {
-    await releaseCheckInTarget(writer, patch, getToday());
+    await clearCheckInOverride(writer, patch, getToday());
     await patchProfile(writer, patch, getToday());
     if (patch.weightKg) await saveWeights(writer, [{ date: getToday(), weightKg: patch.weightKg }]);
   });

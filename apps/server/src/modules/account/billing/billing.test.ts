@@ -32,13 +32,17 @@ test('20 simultaneous submissions of one token grant one period, or one gift', a
 });
 
 test('of 20 users who simultaneously submit a token without an account, exactly one gets it', async () => {
-  const claimants = await Promise.all(Array.from({ length: 20 }, createUser));
+  const concurrentUsers = await Promise.all(Array.from({ length: 20 }, createUser));
   const receipt = createFakeReceipt('yearly', 'none');
-  const results = await Promise.allSettled(claimants.map((user) => submitReceipt(user, receipt)));
+  const results = await Promise.allSettled(
+    concurrentUsers.map((user) => submitReceipt(user, receipt)),
+  );
   expect(results.flatMap((result) => result.reason?.code ?? [])).toEqual(
     Array(19).fill('purchase_other_account'),
   );
-  expect((await Promise.all(claimants.map(readPremiumUntil))).filter(Boolean)).toHaveLength(1);
+  expect((await Promise.all(concurrentUsers.map(readPremiumUntil))).filter(Boolean)).toHaveLength(
+    1,
+  );
 });
 
 test('the granted plan comes from the store, not from the request', async () => {

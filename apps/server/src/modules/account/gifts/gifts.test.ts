@@ -48,14 +48,14 @@ test('the sender is refused, and the recipient redeems once', async () => {
 });
 
 test('of 20 users who redeem one code simultaneously, exactly one gets Premium', async () => {
-  const claimants = await Promise.all(
+  const concurrentUsers = await Promise.all(
     Array.from({ length: 20 }, () => server.createUser({ profile: null })),
   );
-  const results = await Promise.allSettled(claimants.map((user) => redeemCode(user)));
+  const results = await Promise.allSettled(concurrentUsers.map((user) => redeemCode(user)));
   expect(results.flatMap((result) => result.reason?.code ?? [])).toEqual(
     Array(19).fill('gift_redeemed'),
   );
-  expect((await Promise.all(claimants.map(readPremiumDate))).filter(Boolean)).toEqual([
+  expect((await Promise.all(concurrentUsers.map(readPremiumDate))).filter(Boolean)).toEqual([
     '2026-09-12',
   ]);
 });

@@ -6,7 +6,7 @@ import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts'
 import { createMembers, createSampleChallenge } from '@tarelka/dev-server/sampleCommunity';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { countArrivedDates, deleteExpiredValues } from './progressService';
+import { recountDueProgress, deleteExpiredValues } from './progressService';
 import { createWeeklyChallenges } from './service';
 import { challengeParticipants } from './tables';
 
@@ -99,10 +99,10 @@ test('a challenge completes once despite simultaneous pushes, deletions and rejo
 test('a record logged ahead counts when its date arrives', async () => {
   const challenge = await joinNewChallenge('water', 500);
   await user.saveRecords('waterLogs', [createWaterLog('2026-06-11', 500)]);
-  await countArrivedDates(server.context);
+  await recountDueProgress(server.context);
   expect(await getProgress(challenge)).toBe(0);
   server.clock.setTime('2026-06-11T00:30:00Z');
-  await countArrivedDates(server.context);
+  await recountDueProgress(server.context);
   expect(await getProgress(challenge)).toBe(500);
 });
 

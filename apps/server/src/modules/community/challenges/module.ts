@@ -5,7 +5,7 @@ import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { registerWriteEndpoint } from '../feed/operation';
 import {
-  countArrivedDates,
+  recountDueProgress,
   deleteExpiredValues,
   recountChangedDates,
   reportSteps,
@@ -50,7 +50,7 @@ export const challengesModule: ServerModule = {
   onRecordsChanged: recountChangedDates,
   periodicJobs: [
     { name: 'createWeeklyChallenges', intervalMs: HOUR_MS, run: createWeeklyChallenges },
-    { name: 'countArrivedDates', intervalMs: HOUR_MS, run: countArrivedDates },
+    { name: 'recountDueProgress', intervalMs: HOUR_MS, run: recountDueProgress },
     { name: 'deleteExpiredValues', intervalMs: DAY_MS, run: deleteExpiredValues },
   ],
 };

@@ -126,7 +126,7 @@ export async function reportSteps(
 }
 
 /** Counts the records that were logged ahead for dates that have now arrived. */
-export async function countArrivedDates(context: ServerContext): Promise<void> {
+export async function recountDueProgress(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   for (const user of await selectDueUsers(database, [getLatestDate(clock.getTime())])) {
     await runTransaction(database, async (transaction) => {

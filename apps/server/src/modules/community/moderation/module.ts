@@ -6,7 +6,7 @@ import { registerWriteEndpoint } from '../feed/operation';
 import { registerAdminView } from './adminView';
 import { selectAuditEntries } from './auditLog';
 import { selectQueue, selectSuspendedMembers } from './repository';
-import { decideReports, reinstateUser, removeUserTraces, submitReport } from './service';
+import { decideReports, reinstateUser, redactModerationRecords, submitReport } from './service';
 
 export const moderationModule: ServerModule = {
   async registerRoutes(server, { database }) {
@@ -32,5 +32,5 @@ export const moderationModule: ServerModule = {
     );
     await server.register(registerAdminView);
   },
-  onAccountDeleting: (transaction, _context, user) => removeUserTraces(transaction, user.id),
+  onAccountDeleting: (transaction, _context, user) => redactModerationRecords(transaction, user.id),
 };

@@ -134,7 +134,10 @@ export async function reinstateUser(operation: Operation, id: string): Promise<v
 }
 
 /** Open reports stay without the user's words, so that hidden content still gets its review. */
-export async function removeUserTraces(transaction: Transaction, userId: string): Promise<void> {
+export async function redactModerationRecords(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
   const isAuthor = eq(reports.authorId, userId);
   await transaction.delete(reports).where(and(isAuthor, eq(reports.targetType, 'user')));
   await transaction.update(reports).set({ reportedText: '' }).where(isAuthor);

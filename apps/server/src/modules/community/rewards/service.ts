@@ -21,7 +21,7 @@ export async function redeemReward(
   const { points } = await lockAccount(transaction, userId);
   const price = REWARD_PRICES[reward];
 
-  async function chargePrice(refId: string): Promise<void> {
+  async function debitRewardPrice(refId: string): Promise<void> {
     if (points < price)
       throw new ApiError(
         409,
@@ -34,11 +34,11 @@ export async function redeemReward(
   if (reward === 'premiumMonth') {
     const grant = { source: 'points', refId: requestId, months: 1 } as const;
     if ((await transaction.$count(premiumGrants, matchGrant(userId, grant))) > 0) return;
-    await chargePrice(requestId);
+    await debitRewardPrice(requestId);
     await grantPremiumMonths(transaction, userId, grant, timeMs);
   } else {
     if ((await readBadges(transaction, userId)).ownedBadgeIds.includes(reward)) return;
-    await chargePrice(reward);
+    await debitRewardPrice(reward);
     await insertBadge(transaction, userId, reward);
     await updateShownBadge(transaction, userId, reward);
   }

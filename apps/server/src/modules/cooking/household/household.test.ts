@@ -35,7 +35,7 @@ async function pullField(user, table, field) {
   return (await pullRecords(user, table)).map(({ values }) => values[field]);
 }
 
-async function createCook(name, preset, recipeId) {
+async function createUserWithRecipe(name, preset, recipeId) {
   const user = await server.createUser({ name });
   await user.saveRecords('foodPreferences', [{ kind: 'avoid', term: { preset } }]);
   await user.saveRecords('planSlots', [createDinnerSlot('2026-06-08', recipeId)]);
@@ -44,10 +44,10 @@ async function createCook(name, preset, recipeId) {
   return user;
 }
 
-async function createCouple() {
+async function createTwoMemberHousehold() {
   const [host, guest] = await Promise.all([
-    createCook('Anna', 'peanuts', 'borscht'),
-    createCook('Boris', 'fish', 'shchi'),
+    createUserWithRecipe('Anna', 'peanuts', 'borscht'),
+    createUserWithRecipe('Boris', 'fish', 'shchi'),
   ]);
   const previousHouseholdId = (await guest.getSessionUser()).householdId;
   return { host, guest, previousHouseholdId, code: await addHouseholdMember(host, guest) };
@@ -64,7 +64,7 @@ async function deleteAccount(user) {
 }
 
 test('joining unites the avoid lists and family recipes, adopts the plan and shares nothing personal', async () => {
-  const { host, guest, previousHouseholdId, code } = await createCouple();
+  const { host, guest, previousHouseholdId, code } = await createTwoMemberHousehold();
   await joinWithCode(guest, code);
   expect(await listMemberNames(guest)).toEqual(['Anna', 'Boris']);
   expect(await pullField(host, 'foodPreferences', 'term')).toEqual([
@@ -111,7 +111,7 @@ test('a sole member brings their likes, staples and typed items, but not a sent 
 });
 
 test('a removed member keeps their recipes and the avoid list, and can neither read, write nor return', async () => {
-  const { host, guest, code } = await createCouple();
+  const { host, guest, code } = await createTwoMemberHousehold();
   const [slot] = await pullRecords(guest, 'planSlots');
   await removeMember(host, guest);
 
@@ -127,15 +127,15 @@ test('a removed member keeps their recipes and the avoid list, and can neither r
 });
 
 test('only the owner removes others, and ownership passes on when the owner leaves', async () => {
-  const { host, guest, code } = await createCouple();
-  const outsider = await server.createUser();
+  const { host, guest, code } = await createTwoMemberHousehold();
+  const nonMember = await server.createUser();
   await expect(removeMember(guest, host)).rejects.toMatchObject({ status: 403 });
-  await expect(removeMember(outsider, guest)).rejects.toMatchObject({ status: 404 });
+  await expect(removeMember(nonMember, guest)).rejects.toMatchObject({ status: 404 });
   await removeMember(host, host);
   expect((await guest.callEndpoint(listMembersEndpoint, {})).members).toMatchObject([
     { name: 'Boris', isOwner: true },
   ]);
-  await expect(joinWithCode(outsider, code)).rejects.toMatchObject({ status: 404 });
+  await expect(joinWithCode(nonMember, code)).rejects.toMatchObject({ status: 404 });
 });
 
 test('an invite has a preview and an escaped landing page until it expires', async () => {
@@ -186,7 +186,7 @@ test('two users who accept each other’s invites at once end in one household',
 });
 
 test('shared data passes to the remaining member on account deletion, and goes with the last one', async () => {
-  const { host, guest } = await createCouple();
+  const { host, guest } = await createTwoMemberHousehold();
   const { householdId } = await guest.getSessionUser();
   const { cursors } = await guest.callEndpoint(pullEndpoint, { body: { cursors: {} } });
   await deleteAccount(host);

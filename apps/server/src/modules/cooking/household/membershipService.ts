@@ -103,7 +103,7 @@ export function removeMember(
 }
 
 /** Passes the shared data to the longest-standing other member, or deletes it with the last one. */
-export async function releaseHousehold(
+export async function transferOrDeleteHousehold(
   transaction: Transaction,
   context: ServerContext,
   user: SessionUser,

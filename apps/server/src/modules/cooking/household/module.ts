@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import type { ServerModule } from '../../../serverModule';
-import { releaseHousehold } from './membershipService';
+import { transferOrDeleteHousehold } from './membershipService';
 import { deleteExpiredInvites } from './repository';
 import { registerHouseholdRoutes } from './routes';
 import { foodPreferences, householdSettings } from './tables';
@@ -8,7 +8,7 @@ import { foodPreferences, householdSettings } from './tables';
 export const householdModule: ServerModule = {
   syncedTables: { householdSettings, foodPreferences },
   registerRoutes: registerHouseholdRoutes,
-  onAccountDeleting: releaseHousehold,
+  onAccountDeleting: transferOrDeleteHousehold,
   periodicJobs: [
     {
       name: 'deleteExpiredHouseholdInvites',

@@ -61,7 +61,7 @@ function createJpegAttachment(bytes: Uint8Array): Attachment {
 }
 
 /** Hands an incomplete or poorly recognized result to the model, and keeps it if that fails. */
-async function improveExtraction(
+async function refineExtractionWithModel(
   extraction: Extraction,
   model: FallbackModel,
 ): Promise<Extraction> {
@@ -102,7 +102,10 @@ export class RecipeImportService {
     if (url) return this.importLink(url, call);
     if (mediaId) return this.importMedia(await getOwnMedia(this.context, call.user, mediaId), call);
     return createResult(
-      await improveExtraction(await this.textWorker.runTask('extractFromText', text), call.model),
+      await refineExtractionWithModel(
+        await this.textWorker.runTask('extractFromText', text),
+        call.model,
+      ),
     );
   }
 
@@ -120,7 +123,7 @@ export class RecipeImportService {
     const linkExtraction = await extractFromLink(url, this.context.fetchLink, (response) =>
       this.extractFromContent(response, input.language),
     );
-    const extraction = await improveExtraction(linkExtraction, model);
+    const extraction = await refineExtractionWithModel(linkExtraction, model);
     const sourceUrl = sourceUrlSchema.safeParse(extraction.sourceUrl ?? url).data ?? null;
     const result = createResult(extraction, { sourceUrl });
     const { imageUrl } = extraction.recipe;
@@ -168,7 +171,7 @@ export class RecipeImportService {
     if (media.kind === 'video') return this.importVideo(media, call);
     const bytes = await readMediaBytes(this.context, media);
     const extraction = await this.extractFromDocument(media.kind, bytes, call.input.language);
-    return createResult(await improveExtraction(extraction, call.model));
+    return createResult(await refineExtractionWithModel(extraction, call.model));
   }
 
   private async importVideo(

@@ -75,7 +75,7 @@ describe('translation', () => {
 });
 
 describe('a lighter version', () => {
-  async function lighten(user, lines) {
+  async function requestLighterChanges(user, lines) {
     const { changes } = await user.callEndpoint(lightenRecipeTask.endpoint, {
       body: { recipe: createRecipe(lines) },
     });
@@ -89,11 +89,17 @@ describe('a lighter version', () => {
   test('comes from the rules without consent and follows the avoid list', async () => {
     const user = await server.createUser();
     setReplies();
-    expect(await lighten(user, ['100 g mayonnaise'])).toEqual([[0, 'greek-yogurt', 100]]);
+    expect(await requestLighterChanges(user, ['100 g mayonnaise'])).toEqual([
+      [0, 'greek-yogurt', 100],
+    ]);
     await avoidFood(user, { preset: 'milk' });
-    expect(await lighten(user, ['100 g mayonnaise'])).toEqual([[0, 'mayonnaise-light', 100]]);
+    expect(await requestLighterChanges(user, ['100 g mayonnaise'])).toEqual([
+      [0, 'mayonnaise-light', 100],
+    ]);
     await avoidFood(user, { text: 'индейка' });
-    expect(await lighten(user, ['400 g ground pork'])).toEqual([[0, 'lean-ground-beef-raw', 400]]);
+    expect(await requestLighterChanges(user, ['400 g ground pork'])).toEqual([
+      [0, 'lean-ground-beef-raw', 400],
+    ]);
     expect(modelServer.requests).toEqual([]);
   });
 
@@ -112,7 +118,12 @@ describe('a lighter version', () => {
       ],
     });
     expect(
-      await lighten(user, ['50 g butter', '200 g rice', '300 g salmon', '40 g olive oil']),
+      await requestLighterChanges(user, [
+        '50 g butter',
+        '200 g rice',
+        '300 g salmon',
+        '40 g olive oil',
+      ]),
     ).toEqual([
       [1, 'cauliflower', 400],
       [3, 'olive-oil', 20],
@@ -122,8 +133,8 @@ describe('a lighter version', () => {
   test('keeps the rule changes when the model fails, and is free when there are none', async () => {
     const user = await server.createUser({ aiConsent: true });
     setReplies();
-    expect(await lighten(user, ['40 g olive oil'])).toEqual([[0, 'olive-oil', 20]]);
-    expect(await lighten(user, ['2 cucumbers'])).toEqual([]);
+    expect(await requestLighterChanges(user, ['40 g olive oil'])).toEqual([[0, 'olive-oil', 20]]);
+    expect(await requestLighterChanges(user, ['2 cucumbers'])).toEqual([]);
     expect(await getRemainingCount(user)).toBe(4);
   });
 });

@@ -34,7 +34,7 @@ function getReadStatus(user: TestUser, id: string): Promise<number> {
   );
 }
 
-function isOnDisk(user: TestUser, id: string): boolean {
+function hasStoredFile(user: TestUser, id: string): boolean {
   return existsSync(path.join(context.settings.MEDIA_DIRECTORY, user.id, id));
 }
 
@@ -110,14 +110,14 @@ test("access follows another module's rule, and a saved copy outlives the subjec
 test('a file is deleted after 30 days without a reference', async () => {
   const user = await server.createUser();
   const mediaIds = [await uploadPhoto(user), await uploadPhoto(user)];
-  const collectAfterDays = async (dayCount: number) => {
+  const advanceClockAndDeleteMedia = async (dayCount: number) => {
     server.clock.advanceTime(dayCount * DAY_MS);
     await deleteUnreferencedMedia(context);
-    return mediaIds.map((id) => isOnDisk(user, id));
+    return mediaIds.map((id) => hasStoredFile(user, id));
   };
-  await collectAfterDays(0);
-  expect(await collectAfterDays(29)).toEqual([true, true]);
+  await advanceClockAndDeleteMedia(0);
+  expect(await advanceClockAndDeleteMedia(29)).toEqual([true, true]);
   await user.saveRecords('diaryEntries', [createSampleEntry({ photoMediaId: mediaIds[0] })]);
-  expect(await collectAfterDays(2)).toEqual([true, false]);
+  expect(await advanceClockAndDeleteMedia(2)).toEqual([true, false]);
   expect(await getReadStatus(user, mediaIds[1]!)).toBe(404);
 });

@@ -21,12 +21,12 @@ function findRawForm(
       !rawNames.some((name) => name.words.some(({ term }) => term === word.term)),
   );
   const rawFood = lexicon.catalog.getFood(food.rawFoodId);
-  const isUsualForm = rawFood?.cookedFoodId === food.id;
+  const isDefaultCookedForm = rawFood?.cookedFoodId === food.id;
   const nouns = words.filter(isContentWord);
   const isSameNoun = rawNames.some(
     ({ foodTerms }) => nouns.length === 1 || nouns.every(({ term }) => foodTerms.has(term)),
   );
-  return rawFood && !hasPreparationWord && (isUsualForm || isSameNoun) ? rawFood : food;
+  return rawFood && !hasPreparationWord && (isDefaultCookedForm || isSameNoun) ? rawFood : food;
 }
 
 function findCookedForm(food: Food, lexicon: Lexicon): Food {

@@ -2,7 +2,7 @@ import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord, readConnector, type Relation } from '../vocabulary/connectors';
-import { isVagueNoun } from '../vocabulary/foodClasses';
+import { isUnderspecifiedNoun } from '../vocabulary/foodClasses';
 import { classifyToken, isContentWord, negateWord, type Word } from '../vocabulary/wordClasses';
 
 /** One name or synonym of a food. */
@@ -12,7 +12,7 @@ export interface FoodName {
   words: Word[];
   /** The term of the noun that says what the food is: "juice" in "apple juice with pulp". */
   head: string;
-  hasVagueHead: boolean;
+  hasUnderspecifiedHead: boolean;
   /** The content terms of all of the food's names. */
   foodTerms: ReadonlySet<string>;
   /** The first connector of a name such as "macaroni and cheese" or "чай с сахаром". */
@@ -61,5 +61,13 @@ export function createFoodName(
     !tokens.some(({ text }) => text === 'with');
   if (!headWord || hasJoinedModifiers) headWord = selectHeadWord(words.filter(isContentWord));
   const head = headWord?.term ?? '';
-  return { food, words, head, hasVagueHead: isVagueNoun(head), foodTerms, connector, rank };
+  return {
+    food,
+    words,
+    head,
+    hasUnderspecifiedHead: isUnderspecifiedNoun(head),
+    foodTerms,
+    connector,
+    rank,
+  };
 }

@@ -69,7 +69,7 @@ export function findHeadWord(words: readonly Word[], lexicon: Lexicon): Word | u
 }
 
 /** True for a noun and its adjective, such as "грибами" and "грибной". */
-function areDerived(first: Word, second: Word): boolean {
+function hasCommonRoot(first: Word, second: Word): boolean {
   const prefixLength = Math.min(DERIVATION_PREFIX_LENGTH, first.term.length, second.term.length);
   return (
     first.text.slice(0, prefixLength) === second.text.slice(0, prefixLength) &&
@@ -115,7 +115,7 @@ function getWordWeight(word: Word, query: Query): number | undefined {
   if (weight !== undefined || query.russianWords.length < 2) return weight;
   if (!query.derivationPrefixes.has(word.text.slice(0, MIN_STEM_LENGTH))) return undefined;
   return query.russianWords.some(
-    (queryWord) => queryWord.term !== query.head && areDerived(word, queryWord),
+    (queryWord) => queryWord.term !== query.head && hasCommonRoot(word, queryWord),
   )
     ? SCORE_WEIGHTS.derivedAdjective
     : undefined;
@@ -140,7 +140,7 @@ function scoreName(name: FoodName, query: Query): number {
     score += weight ?? -MISSING_WEIGHTS[word.wordClass];
     if (weight === undefined) {
       if (word.wordClass === 'content') isComplete = false;
-      if ((!isComplete && !hasSameHead) || name.hasVagueHead) return -Infinity;
+      if ((!isComplete && !hasSameHead) || name.hasUnderspecifiedHead) return -Infinity;
     }
     if (
       word.term === query.headModifier &&
@@ -159,7 +159,7 @@ function describeMatch(name: FoodName, query: Query): NameMatch {
   const isExplained = (word: Word): boolean => {
     const terms = [word.term, ...listSubstituteTerms(word.term)];
     return name.words.some(
-      (nameWord) => terms.includes(nameWord.term) || areDerived(nameWord, word),
+      (nameWord) => terms.includes(nameWord.term) || hasCommonRoot(nameWord, word),
     );
   };
   return {

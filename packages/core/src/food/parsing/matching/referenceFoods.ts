@@ -12,7 +12,7 @@ const SUBJECT_PART_COUNT = 3;
 const SCORE_WEIGHTS = { matchedWord: 5, extraWord: -1, unrequestedRaw: -4 };
 
 /** Forms that nobody means without saying so. */
-const isUnusualForm = createTermPredicate(`babyfood infant formula dry dehydrated powder mix
+const isNonDefaultForm = createTermPredicate(`babyfood infant formula dry dehydrated powder mix
   concentrate undiluted unprepared condensed dough imitation flour oil leaves`);
 
 const isDietVariant = createTermPredicate('light lite low reduced diet free');
@@ -96,7 +96,7 @@ export function findReferenceFood(
       SCORE_WEIGHTS.extraWord * extraTerms.length +
       (extraTerms.includes('raw') ? SCORE_WEIGHTS.unrequestedRaw : 0);
     const isReadyToEat =
-      terms.includes('prepared') || terms.includes('cooked') || !extraTerms.some(isUnusualForm);
+      terms.includes('prepared') || terms.includes('cooked') || !extraTerms.some(isNonDefaultForm);
     if (
       score > bestScore &&
       isReadyToEat &&

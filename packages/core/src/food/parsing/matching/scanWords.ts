@@ -1,7 +1,7 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
 import { getTextAt, scanTokens, skipToken, type Token } from '../text/tokens';
-import { isCircumstanceNoun } from '../vocabulary/circumstances';
+import { isAdverbialNoun } from '../vocabulary/circumstances';
 import { standardizeToken } from '../vocabulary/colloquialisms';
 import { skipFillerPhrase } from '../vocabulary/fillerPhrases';
 import { hasProseEnding } from '../vocabulary/fillerWords';
@@ -53,7 +53,7 @@ function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexico
   if (baseTerm) return { ...word, term: baseTerm };
   const isVerb =
     /^(i|we)$/.test(previousText) || (previousText === 'to' && FOOD_VERB.test(word.text));
-  const isProse = hasProseEnding(word.text) || isCircumstanceNoun(word.term);
+  const isProse = hasProseEnding(word.text) || isAdverbialNoun(word.term);
   return isVerb || (isProse && !lexicon.hasTerm(word.term))
     ? { ...word, wordClass: 'filler' }
     : word;

@@ -102,9 +102,12 @@ function findSimilarTerm({ term, text }: Word, lexicon: Lexicon): string | undef
   const candidates = Array.from(lexicon.listTerms(term)).filter(
     (candidate) => candidate[0] === term[0],
   );
-  const findWithin = (editCount: number): string | undefined =>
+  const findWithinEditDistance = (editCount: number): string | undefined =>
     candidates.find((candidate) => isWithinEditDistance(term, candidate, editCount, false));
-  return findWithin(1) ?? (text.length >= MIN_LENGTH_FOR_TWO_TYPOS ? findWithin(2) : undefined);
+  return (
+    findWithinEditDistance(1) ??
+    (text.length >= MIN_LENGTH_FOR_TWO_TYPOS ? findWithinEditDistance(2) : undefined)
+  );
 }
 
 /** Replaces each unknown content word that is a misspelling of a known one. */

@@ -2,7 +2,7 @@ import { readQuantity } from '../measures/quantities';
 import { readMeasure, type MeasureReading } from '../measures/readMeasure';
 import { isCyrillic } from '../text/terms';
 import { getTextAt, skipToken } from '../text/tokens';
-import { isCircumstanceNoun, isEatingVerb, isSubjectOrMeal } from '../vocabulary/circumstances';
+import { isAdverbialNoun, isEatingVerb, isSubjectOrMeal } from '../vocabulary/circumstances';
 import { readConnector, type Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { MeasuredWords } from './phrase';
@@ -16,7 +16,7 @@ export interface Clause {
 const NON_FOOD_UNIT =
   /^(am|pm|oclock|hours?|minutes?|mins?|k?cals?|calories?|km|miles?|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|ккал|калори[ий]|км)$/;
 const EGG_DISH = /^(omelet|omelette|scramble|frittata)$/;
-const VAGUE_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
+const NON_NUMERIC_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
 
 /** Returns the index after a number that counts no food, such as a time, else `index`. */
 function skipNonFoodNumber(words: readonly Word[], index: number): number {
@@ -53,7 +53,7 @@ function readMealMeasure(
   if (
     hasArticle &&
     (!measure.unit || measure.unit === 'bite') &&
-    VAGUE_AMOUNT.test(getTextAt(words, index + 1))
+    NON_NUMERIC_AMOUNT.test(getTextAt(words, index + 1))
   )
     return null;
   if (measure.quantity !== null || hasArticle) return reading;
@@ -62,7 +62,7 @@ function readMealMeasure(
     lastWord?.text === 'of' ||
     isCyrillic(text) ||
     (!segment.measure && !segment.words.some(isContentWord));
-  return isUnitPosition && text.length > 2 && !VAGUE_AMOUNT.test(text) ? reading : null;
+  return isUnitPosition && text.length > 2 && !NON_NUMERIC_AMOUNT.test(text) ? reading : null;
 }
 
 /** Rewrites "3-egg omelet" as "omelet containing 3 egg". */
@@ -91,7 +91,7 @@ function isClauseEnd({ kind, text, term, wordClass }: Word, relation: Relation):
     (text === ':' ||
       isSubjectOrMeal(text) ||
       isEatingVerb(text) ||
-      (wordClass === 'filler' && isCircumstanceNoun(term)))
+      (wordClass === 'filler' && isAdverbialNoun(term)))
   );
 }
 

@@ -38,7 +38,7 @@ function isSweet({ food }: DraftItem): boolean {
 }
 
 /** True when the main item's mass or volume also covers `item`: "200 g of pizza with ham". */
-export function isWeighedWith({ phrase }: DraftItem, item: DraftItem): boolean {
+export function isCoveredByMainMeasure({ phrase }: DraftItem, item: DraftItem): boolean {
   const { measure } = phrase;
   if (!measure || (hasTrailingMeasure(phrase) && measure.start < item.start)) return false;
   return (
@@ -51,7 +51,7 @@ export function isAdditive(main: DraftItem, item: DraftItem): boolean {
   return isDrink(main.food) && isDrinkAdditive(item.match.head) && getAisle(item.food) !== 'frozen';
 }
 
-export function isBreadOf(main: DraftItem, item: DraftItem): boolean {
+export function isBreadComponent(main: DraftItem, item: DraftItem): boolean {
   return (
     isBreadDish(main.match.head) &&
     getAisle(item.food) === 'bakery' &&
@@ -104,7 +104,7 @@ export function isVarietyOf(
   return grams >= VARIETY_GRAMS.min && grams <= VARIETY_GRAMS.max;
 }
 
-function isServedBeside(main: DraftItem, item: DraftItem): boolean {
+function isAccompaniment(main: DraftItem, item: DraftItem): boolean {
   const { food, match } = item;
   if (food.ingredients.length > 0 && !isCondiment(food)) return true;
   if (isDrink(main.food))
@@ -121,12 +121,12 @@ function isServedBeside(main: DraftItem, item: DraftItem): boolean {
 export function isInsideDish(main: DraftItem, { relation, item }: Component): boolean {
   const { food, match } = item;
   if (isDrink(food) && !isDrink(main.food) && !isCookingMedium(match.head)) return false;
-  if (relation === 'madeOf' || isBreadOf(main, item)) return true;
+  if (relation === 'madeOf' || isBreadComponent(main, item)) return true;
   if (relation === 'medium')
     return (
       isCookingMedium(match.head) || getAisle(food) === 'condiments' || isBreadDish(main.match.head)
     );
-  return isCompositeDish(main.match.head) && !isServedBeside(main, item);
+  return isCompositeDish(main.match.head) && !isAccompaniment(main, item);
 }
 
 /** True when the nutrients of `main` already count a component that is inside it. */
@@ -139,7 +139,7 @@ export function isIncluded(
     return findIngredients(main.food, item.match, lexicon).length > 0;
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
-    isBreadOf(main, item) ||
+    isBreadComponent(main, item) ||
     (relation === 'medium' && getAisle(main.food) === 'canned' && isSweet(main)) ||
     (isTortillaDish(main.match.head) && isTortillaFilling(item.match.head)) ||
     (isBreadDish(main.match.head) &&

@@ -7,18 +7,18 @@ import { isAssembledDish, isBreadDish, isGarnish } from '../vocabulary/foodClass
 import { isContentWord } from '../vocabulary/wordClasses';
 import {
   isAdditive,
-  isBreadOf,
+  isBreadComponent,
   isImpliedPart,
   isIncluded,
   isInsideDish,
   isMainFilling,
   isVarietyOf,
-  isWeighedWith,
+  isCoveredByMainMeasure,
 } from './componentRoles';
 import type { Component, Dish, DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
-import { shareMixtureAmount } from './mixtures';
+import { distributeMixtureAmount } from './mixtures';
 import { applyOmission, removeFromDish } from './omissions';
 import { hasExplicitMeasure } from './phrase';
 
@@ -27,7 +27,7 @@ const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
 const EXTRA_MARKER = /^(extra|additional|дополнительн.*|двойн.*)$/;
 
 /** True for "a sandwich with 2 slices of bread and 30 g of ham": the parts replace the dish. */
-function isSpelledOut(
+function isItemizedDish(
   main: DraftItem,
   components: readonly Component[],
   lexicon: Lexicon,
@@ -35,7 +35,8 @@ function isSpelledOut(
   const parts = components.filter((part) => isInsideDish(main, part));
   const measuredParts = parts.filter(({ item }) => item.isAmountStated);
   const [firstPart] = measuredParts;
-  if (!firstPart || measuredParts.length < 2 || isWeighedWith(main, firstPart.item)) return false;
+  if (!firstPart || measuredParts.length < 2 || isCoveredByMainMeasure(main, firstPart.item))
+    return false;
   const isMadeOf = firstPart.relation === 'madeOf';
   // In "meatloaf made with beef, a cup of rice and an egg" the amounts belong to further foods.
   if (
@@ -54,7 +55,8 @@ function isSpelledOut(
       partTerms.includes(word.term),
   );
   if (!hasEveryNamedPart && !isDrink(main.food)) return false;
-  if (isBreadDish(head) && !measuredParts.some(({ item }) => isBreadOf(main, item))) return false;
+  if (isBreadDish(head) && !measuredParts.some(({ item }) => isBreadComponent(main, item)))
+    return false;
   // A burger's bun and cheese do not replace it, but its bun and weighed patty do.
   const hasMainFilling =
     isBreadDish(head) &&
@@ -65,7 +67,7 @@ function isSpelledOut(
 }
 
 /** Sizes `main` by a component that makes up most of it; returns false for any other component. */
-function sizeByIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
+function inferAmountFromIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
   const gramsPer100g = sumBy(findIngredients(main.food, item.match, lexicon), ({ grams }) => grams);
   if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !isBreadDish(main.match.head)) {
     main.amount = createGramAmount(Math.round((getAmountGrams(item.amount) * 100) / gramsPer100g));
@@ -84,10 +86,10 @@ function sizeByIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): b
 function applyMeasuredComponent(main: DraftItem, component: Component, lexicon: Lexicon): boolean {
   const { item } = component;
   if (isImpliedPart(main, item) && !item.phrase.measure?.unit) return false;
-  if (!isInsideDish(main, component) || isWeighedWith(main, item)) return true;
-  if (isBreadOf(main, item) && main.food.ingredients.length === 0)
+  if (!isInsideDish(main, component) || isCoveredByMainMeasure(main, item)) return true;
+  if (isBreadComponent(main, item) && main.food.ingredients.length === 0)
     return component.relation === 'with';
-  if (sizeByIngredient(main, item, lexicon)) return false;
+  if (inferAmountFromIngredient(main, item, lexicon)) return false;
   removeFromDish(main, item, lexicon);
   return true;
 }
@@ -112,7 +114,8 @@ function applyUnmeasuredComponent(
     return isExtra || !isBulkDish || findIngredients(main.food, item.match, lexicon).length === 0;
   }
   item.amount = getFillingAmount(item.food);
-  const isInWeight = isWeighedWith(main, item) && !(relation === 'with' && isCondiment(item.food));
+  const isInWeight =
+    isCoveredByMainMeasure(main, item) && !(relation === 'with' && isCondiment(item.food));
   const isInCondiment = relation === 'madeOf' && isCondiment(main.food);
   return (
     isExtra ||
@@ -128,7 +131,7 @@ function applyUnmeasuredComponent(
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
 export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
   const additions = components.filter(({ relation }) => relation !== 'without');
-  if (isSpelledOut(main, additions, lexicon))
+  if (isItemizedDish(main, additions, lexicon))
     return additions.map(({ item }) =>
       item.isAmountStated || isDrink(main.food)
         ? item
@@ -140,7 +143,7 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
     const { relation, item } = component;
     // The article of "on a bun" does not add a second bun.
     const isMeasured =
-      relation === 'medium' && isBreadOf(main, item)
+      relation === 'medium' && isBreadComponent(main, item)
         ? hasExplicitMeasure(item.phrase)
         : item.isAmountStated;
     const applyComponent = isMeasured ? applyMeasuredComponent : applyUnmeasuredComponent;
@@ -152,5 +155,5 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
       main.end = Math.max(main.end, item.end);
     }
   }
-  return shareMixtureAmount(main, items);
+  return distributeMixtureAmount(main, items);
 }

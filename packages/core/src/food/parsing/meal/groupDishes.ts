@@ -42,8 +42,9 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
 
   const previous = components[components.length - 1]?.relation ?? main.phrase.innerRelation;
   if (previous === undefined) {
-    const isPouredIn = isBrewedDrink(main.match.head) && isAdditive(main, item) && !phrase.measure;
-    return isPouredIn || isCoordinatedMixture(main, item) ? 'with' : 'separate';
+    const isUnmeasuredDrinkAdditive =
+      isBrewedDrink(main.match.head) && isAdditive(main, item) && !phrase.measure;
+    return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item) ? 'with' : 'separate';
   }
   if (previous === 'without') {
     const isRemovable = isIngredient || isAdditive(main, item);

@@ -57,7 +57,7 @@ function isFullyExplained(
   joined: Phrase,
   lexicon: Lexicon,
 ): boolean {
-  const lostWords = unexplainedWords.filter((word) =>
+  const unmatchedWords = unexplainedWords.filter((word) =>
     first.words.includes(word)
       ? isContentWord(word) && lexicon.hasTerm(word.term)
       : word.text !== 'fat',
@@ -65,10 +65,10 @@ function isFullyExplained(
 
   const lastContentWord = joined.words.filter(isContentWord).pop();
   return (
-    (lostWords.length === 0 ||
+    (unmatchedWords.length === 0 ||
       (isDistinctive(name) &&
         lastContentWord?.term === name.head &&
-        !lostWords.some((word) => first.words.includes(word)))) &&
+        !unmatchedWords.some((word) => first.words.includes(word)))) &&
     first.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)) &&
     first.words.every(
       (word) =>

@@ -30,7 +30,7 @@ function isUnknownMedium(
 }
 
 /** True for "at the taco stand": after a preposition, only a phrase that ends in a name is food. */
-function isCircumstance(phrase: Phrase, lexicon: Lexicon): boolean {
+function isAdverbialPhrase(phrase: Phrase, lexicon: Lexicon): boolean {
   const { relation, words } = phrase;
   if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
   // "cheese from the pizza" is only the cheese.
@@ -57,7 +57,8 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
   )
     .filter(
       (phrase, index) =>
-        (index > 0 && isUnknownMedium(phrase, text, lexicon)) || !isCircumstance(phrase, lexicon),
+        (index > 0 && isUnknownMedium(phrase, text, lexicon)) ||
+        !isAdverbialPhrase(phrase, lexicon),
     )
     .map((phrase) => ({
       ...phrase,

@@ -54,7 +54,10 @@ export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean 
  * Divides the amount in "200 g of pasta with sauce and meat" among its parts. A topping only adds
  * to a food that is eaten on its own: "200 g of yogurt with berries" has 200 g of yogurt.
  */
-export function shareMixtureAmount(main: DraftItem, additions: readonly DraftItem[]): DraftItem[] {
+export function distributeMixtureAmount(
+  main: DraftItem,
+  additions: readonly DraftItem[],
+): DraftItem[] {
   const parts = additions.filter(
     (item) => !item.isAmountStated && canMix(main, item) && !isCondiment(item.food),
   );

@@ -4,7 +4,11 @@ import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
 import { isExactUnit } from '../measureUnits';
 import { createTermLookup, createTermPredicate } from '../text/terms';
-import { isCompositeDish, isGenericVegetable, isVagueNoun } from '../vocabulary/foodClasses';
+import {
+  isCompositeDish,
+  isGenericVegetable,
+  isUnderspecifiedNoun,
+} from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
 
@@ -73,7 +77,7 @@ function mergeAppositions(mentions: readonly Mention[], text: string, lexicon: L
     const previous = results.pop();
     if (!previous) {
       results.push(mention);
-    } else if (relation === 'madeOf' && isVagueNoun(getOnlyNoun(mention))) {
+    } else if (relation === 'madeOf' && isUnderspecifiedNoun(getOnlyNoun(mention))) {
       results.push(hasTrailingMeasure(mention) ? { ...previous, measure } : previous);
     } else if (measure && previous.words[previous.words.length - 1]?.text === 'of') {
       results.push(...resolvePartitive(previous, mention, lexicon));

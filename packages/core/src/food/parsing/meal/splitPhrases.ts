@@ -36,8 +36,8 @@ function extendPreviousPhrase(
   isPerUnit: boolean,
 ): boolean {
   const { relation, measure, words } = phrase;
-  const isCircumstance = relation === 'aside' || relation === 'medium';
-  if (!previous) return isCircumstance && !measure?.quantity;
+  const isAdverbialPhrase = relation === 'aside' || relation === 'medium';
+  if (!previous) return isAdverbialPhrase && !measure?.quantity;
   const isOwnPart = relation === 'with' && words.some(({ text }) => OWN_PART.test(text));
   if ((FORWARD_RELATIONS.includes(relation) && !isOwnPart) || isPartitive(phrase)) return false;
   const skinWord = words.find(({ text }) => text === 'skin');
@@ -47,9 +47,9 @@ function extendPreviousPhrase(
     previous.words.push(...words.filter(({ term }) => !findPortionSize(term)));
     return true;
   }
-  if (measure && hasSignificantWord(phrase) && relation !== 'without') return isCircumstance;
+  if (measure && hasSignificantWord(phrase) && relation !== 'without') return isAdverbialPhrase;
   // "on a plate" is not an amount.
-  if (measure && (measure.quantity !== null || !isCircumstance))
+  if (measure && (measure.quantity !== null || !isAdverbialPhrase))
     attachTrailingMeasure(previous, measure, isPerUnit);
   if (!measure && relation !== 'aside' && relation !== 'without') previous.words.push(...words);
   return true;

@@ -36,7 +36,7 @@ const EGG_GRADE = /(я[йи]ц[а-я]*(?: кур[а-я]*)? )[cс][0-3](?!\d)/gi;
 const SYMBOL_SPELLINGS: Record<string, string> = { '[': '(', ']': ')', '”': '"', '″': '"' };
 
 /** "пол" fused with a genitive noun, as in "полбанана"; the lookahead excludes other words. */
-const FUSED_HALF =
+const HALF_PREFIXED_NOUN =
   /^пол(?!ент|б[аы]$|ов|ос|тор[аы]$|тораш|у|н|е[звт]|ит[аыо]|ив|ил|ож|д[нр]|ь).{2,}[аяиыо]$/;
 
 const CLAIM_PREFIXES = new Set(['low', 'lower', 'reduced', 'non', 'full', 'high', 'zero']);
@@ -65,7 +65,7 @@ function appendWord(tokens: Token[], source: string, start: number): void {
   } else if (source === 'T' && previous?.kind === 'number') {
     // Recipes abbreviate a tablespoon as "T" and a teaspoon as "t".
     tokens.push(createToken('word', 'tbsp', start, end));
-  } else if (FUSED_HALF.test(word)) {
+  } else if (HALF_PREFIXED_NOUN.test(word)) {
     tokens.push(
       createToken('word', 'пол', start, start + 3),
       createToken('word', word.slice(3), start + 3, end),

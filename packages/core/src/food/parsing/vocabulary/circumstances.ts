@@ -6,7 +6,7 @@ const EATING_VERB =
   /^(had|ate|eaten|drank|(съ|по)?ел[аи]?|(вы|по)?пил[аи]?|взял[аи]?|перекусил[аи]?|заказал[аи]?)$/;
 
 /** Places, occasions, people and cookware: nouns that say where, when or how a food was eaten. */
-export const isCircumstanceNoun = createTermPredicate(`
+export const isAdverbialNoun = createTermPredicate(`
   work office desk job shift meeting class college campus gym workout training practice exercise run
   walk hike ride swim yoga game match movie film cinema tv show party wedding birthday holiday
   vacation trip picnic potluck cookout buffet cafe canteen diner pub shop market supermarket bakery

@@ -66,7 +66,7 @@ export const isCompoundHead = createTermPredicate(`${COMPOSITE_DISH_WORDS}
   сок морс компот варенье джем торт йогурт мороженое фарш пюре каша сыр конфета батончик`);
 
 /** Nouns whose foods have little in common: one powder cannot stand in for another. */
-export const isVagueNoun =
+export const isUnderspecifiedNoun =
   createTermPredicate(`drink beverage mixture dish filling powder paste mix blend base meal flakes substitute
   root sprouts sticks balls порошок паста смесь заменитель корень масса`);
 

@@ -32,10 +32,10 @@ export interface TableContent {
 /** Without evidence, a comma-separated table is taken to be as its app wrote it. */
 function selectDecimalMark(
   table: Table,
-  provenMarks: ReadonlySet<DecimalMark>,
+  detectedMarks: ReadonlySet<DecimalMark>,
 ): DecimalMark | null {
-  const [mark = table.delimiter === ',' ? '.' : null] = provenMarks;
-  return provenMarks.size > 1 ? null : mark;
+  const [mark = table.delimiter === ',' ? '.' : null] = detectedMarks;
+  return detectedMarks.size > 1 ? null : mark;
 }
 
 function describeRejection(
@@ -53,20 +53,20 @@ export async function convertTables(
   reportProgress: ProgressReporter,
 ): Promise<TableContent> {
   const items = tables.flatMap((table) => {
-    const provenMarks = new Set<DecimalMark>();
-    return table.rows.map((row) => ({ table, row, provenMarks }));
+    const detectedMarks = new Set<DecimalMark>();
+    return table.rows.map((row) => ({ table, row, detectedMarks }));
   });
   const detector = new DateOrderDetector();
   await visitInBatches(
     items,
     scaleProgress(reportProgress, 0, DETECTION_FRACTION),
-    ({ row, provenMarks }) => {
+    ({ row, detectedMarks }) => {
       if (row.isMalformed) return;
       detector.addCell(row.cells.date ?? '');
       for (const column of NUMBER_COLUMNS) {
         const text = row.cells[column];
         const mark = text && detectDecimalMark(text);
-        if (mark) provenMarks.add(mark);
+        if (mark) detectedMarks.add(mark);
       }
     },
   );
@@ -78,8 +78,8 @@ export async function convertTables(
   await visitInBatches(
     items,
     scaleProgress(reportProgress, DETECTION_FRACTION, 1),
-    ({ table, row, provenMarks }) => {
-      const format = { dateOrder, decimalMark: selectDecimalMark(table, provenMarks) };
+    ({ table, row, detectedMarks }) => {
+      const format = { dateOrder, decimalMark: selectDecimalMark(table, detectedMarks) };
       try {
         if (table.kind === 'weights') content.weights.push(convertWeightRow(row, format));
         else content.entries.push(convertEntryRow(table, row, format));

@@ -5,7 +5,7 @@ import { useCheckIn } from '../../../../hooks/diary/progress/useCheckIn';
 import { navigateBack } from '../../../../hooks/platform/common/navigation';
 import { useAction } from '../../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
-import { acceptProposal, keepTargets } from '../../../../stores/diary/progress/checkInStore';
+import { acceptProposal, declineProposal } from '../../../../stores/diary/progress/checkInStore';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/Layout';
@@ -23,7 +23,9 @@ function CheckInActions({ proposal }: Pick<CheckIn, 'proposal'>): ReactElement {
     navigateBack();
   });
   if (!proposal)
-    return <Button label={t('common:actions.done')} onPress={() => exitAfter.run(keepTargets)} />;
+    return (
+      <Button label={t('common:actions.done')} onPress={() => exitAfter.run(declineProposal)} />
+    );
   return (
     <Column gap="xs">
       <Button
@@ -31,7 +33,11 @@ function CheckInActions({ proposal }: Pick<CheckIn, 'proposal'>): ReactElement {
         isBusy={exitAfter.isPending}
         onPress={() => exitAfter.run(() => acceptProposal(proposal))}
       />
-      <Button variant="text" label={t('checkIn.keep')} onPress={() => exitAfter.run(keepTargets)} />
+      <Button
+        variant="text"
+        label={t('checkIn.keep')}
+        onPress={() => exitAfter.run(declineProposal)}
+      />
     </Column>
   );
 }

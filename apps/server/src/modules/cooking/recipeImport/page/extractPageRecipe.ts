@@ -79,10 +79,10 @@ function computeShare(
 /** Markup often omits amounts and subheadings, or joins every ingredient into one string. */
 function selectIngredients(markup: IngredientText[], visible: IngredientText[]): IngredientText[] {
   if (visible.length < 0.7 * markup.length) return markup;
-  const lacksAmounts = [hasLeadingQuantity, (line: string) => /\p{N}/u.test(line)].some(
+  const isMissingAmounts = [hasLeadingQuantity, (line: string) => /\p{N}/u.test(line)].some(
     (isMatch) => computeShare(markup, isMatch) < 0.25 && computeShare(visible, isMatch) >= 0.5,
   );
-  if (lacksAmounts || (markup.length === 1 && visible.length > 2)) return visible;
+  if (isMissingAmounts || (markup.length === 1 && visible.length > 2)) return visible;
   if (markup.length !== visible.length) return markup;
   return markup.map(({ line }, index) => ({ line, section: visible[index]?.section ?? null }));
 }

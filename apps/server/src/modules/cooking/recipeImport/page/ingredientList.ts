@@ -72,7 +72,7 @@ function scoreEntry({ text }: PageRow): number {
 }
 
 /** Pages repeat a list for another screen size or in other units. */
-function namesSameFoods(first: RowGroup, second: RowGroup): boolean {
+function hasSameFoodNames(first: RowGroup, second: RowGroup): boolean {
   const listLastWords = ({ rows }: RowGroup): string =>
     rows.map(({ text }) => text.match(/\p{L}{3,}/gu)?.at(-1)).join();
   return (
@@ -92,7 +92,7 @@ function continuesList(
   if (!previousGroup || group.startIndex - previousGroup.endIndex > MAX_GAP_ROW_COUNT) return false;
   const gapRows = rows.slice(previousGroup.endIndex, group.startIndex);
   if (gapRows.some(({ sectionKind }) => sectionKind && sectionKind !== 'ingredients')) return false;
-  const isRepetition = list[0] !== undefined && namesSameFoods(list[0], group);
+  const isRepetition = list[0] !== undefined && hasSameFoodNames(list[0], group);
   const score = sumBy(group.rows, scoreEntry);
   const isLabelled =
     group.rows[0].hint === 'ingredients' || gapRows.some(({ text }) => isSubheading(text));
