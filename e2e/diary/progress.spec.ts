@@ -1,6 +1,5 @@
 import { addDays, getLocalDate, listDates } from '@tarelka/core/platform/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
-import { saveUserWeights } from '@tarelka/dev-server/seed/seedProgress';
 import { createScenarioOptions } from '../health/healthActions';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { listServerValues } from '../support/diaryActions';
@@ -60,8 +59,8 @@ test('four weeks of data give charts, a streak and a check-in that changes the t
   await user.saveRecords('waterLogs', [
     { date: dates[27], ml: 1500, createdAt: `${dates[27]}T12:00:00.000Z` },
   ]);
-  await saveUserWeights(
-    user,
+  await user.saveRecords(
+    'weights',
     dates.map((date) => ({ date, weightKg: 68 })),
   );
   const page = await openApp({ user, time, ...createScenarioOptions('denied') });

@@ -1,8 +1,9 @@
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { useFirstResult } from '../src/hooks/platform/common/useFirstResult';
-import { updateEntry, useDiaryEntry } from '../src/stores/diary/entries/diaryStore';
+import { useDiaryEntry } from '../src/stores/diary/entries/diaryStore';
 import { restoreSession } from '../src/stores/platform/sessions/sessionActions';
+import { saveRecordEdit } from '../src/stores/platform/sync/recordActions';
 import { openOfflineAccount } from './openOfflineAccount';
 
 async function openEditor(id) {
@@ -22,11 +23,11 @@ test('an editor opened right after a save starts from the saved values', async (
   await restoreSession();
 
   const firstEditor = await openEditor(id);
-  await updateEntry(id, { meal: 'dinner' });
+  await saveRecordEdit('diaryEntries', { id }, { meal: 'dinner' });
   firstEditor.unmount();
   expect((await openEditor(id)).result.current.data.meal).toBe('dinner');
 
   // The second editor stays mounted.
-  await updateEntry(id, { meal: 'lunch' });
+  await saveRecordEdit('diaryEntries', { id }, { meal: 'lunch' });
   expect((await openEditor(id)).result.current.data.meal).toBe('lunch');
 });

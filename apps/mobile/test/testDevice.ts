@@ -6,19 +6,24 @@ import { createApiClient } from '../src/services/platform/api/apiClient';
 import { syncRecords } from '../src/services/platform/sync/syncRecords';
 import { createSqlJsDriver } from './sqlJsDriver';
 
-/** One device of `user` below the store layer: its own SQLite database and API client. */
+/**
+ * One device of `user` below the store layer: its own SQLite database and API client. Without a
+ * clock, its time is that of its last pull.
+ */
 export async function openTestDevice(
-  server: { url: string },
+  server: { url: string; clock?: Clock },
   user: { id: string; token: string },
-  clock: Clock = { getTime: () => Date.now() },
+  clock: Clock = server.clock ?? { getTime: () => 0 },
+  initialRegistry = syncRegistry,
 ) {
   const connection = await createSqlJsDriver().openConnection('device.db');
-  const records = await openRecordRepository(connection, {
-    userId: user.id,
-    registry: syncRegistry,
-    clock,
-    createId: () => randomUUID(),
-  });
   const api = createApiClient({ baseUrl: server.url, token: user.token });
-  return { records, api, syncRecords: () => syncRecords(records, api) };
+
+  /** Opens the same database as an app version with `registry` would. */
+  async function openWithRegistry(registry: typeof syncRegistry) {
+    const environment = { userId: user.id, registry, clock, createId: () => randomUUID() };
+    const records = await openRecordRepository(connection, environment);
+    return { records, api, syncRecords: () => syncRecords(records, api) };
+  }
+  return { ...(await openWithRegistry(initialRegistry)), openWithRegistry };
 }

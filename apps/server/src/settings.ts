@@ -1,3 +1,4 @@
+import { SYNC_VERSION } from '@tarelka/core/platform/sync/protocol';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -20,6 +21,7 @@ export const settingsSchema = databaseSettingsSchema.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  MIN_CLIENT_VERSION: z.coerce.number().int().min(1).max(SYNC_VERSION).default(1),
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });

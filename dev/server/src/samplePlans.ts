@@ -5,14 +5,9 @@ import {
   createInviteEndpoint,
   joinHouseholdEndpoint,
 } from '@tarelka/core/cooking/household/endpoints';
-import {
-  getPreferenceKey,
-  PREFERENCE_KINDS,
-  type FoodTerm,
-} from '@tarelka/core/cooking/household/foodTerms';
+import { PREFERENCE_KINDS, type FoodTerm } from '@tarelka/core/cooking/household/foodTerms';
 import {
   DEFAULT_HOUSEHOLD_SETTINGS,
-  SETTINGS_KEY,
   type HouseholdSettings,
 } from '@tarelka/core/cooking/household/settings';
 import { generateWeek } from '@tarelka/core/cooking/planning/generateWeek';
@@ -21,11 +16,7 @@ import {
   indexSharedRecipes,
   type PlanContext,
 } from '@tarelka/core/cooking/planning/planContext';
-import {
-  createEmptySlot,
-  formatSlotKey,
-  type PlanSlot,
-} from '@tarelka/core/cooking/planning/slots';
+import { createEmptySlot, type PlanSlot } from '@tarelka/core/cooking/planning/slots';
 import { matchIngredientLines } from '@tarelka/core/cooking/recipes/ingredientLines';
 import {
   createEmptyContent,
@@ -34,11 +25,6 @@ import {
 } from '@tarelka/core/cooking/recipes/recipe';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { createUntranslatedText } from '@tarelka/core/platform/common/language';
-import {
-  deriveRecordId,
-  type RecordValues,
-  type TableName,
-} from '@tarelka/core/platform/sync/registry';
 import type { TestUser } from './testUser';
 
 interface SampleHousehold extends Partial<HouseholdSettings> {
@@ -98,23 +84,6 @@ export function createDinnerSlot(date: LocalDate, recipeId: string, isManual = t
   };
 }
 
-/** Stores household records under the ids that devices derive from `getKey`. */
-export async function saveDerivedRecords<Table extends TableName>(
-  user: TestUser,
-  table: Table,
-  records: readonly RecordValues<Table>[],
-  getKey: (values: RecordValues<Table>) => string,
-): Promise<void> {
-  const { householdId } = await user.getSessionUser();
-  await user.saveRecords(
-    table,
-    records.map((values) => ({
-      ...values,
-      id: deriveRecordId(householdId, table, getKey(values)),
-    })),
-  );
-}
-
 /** Stores the settings and terms of `context` and an active week, generated unless `slots` is given. */
 export async function saveSamplePlan(
   user: TestUser,
@@ -125,12 +94,10 @@ export async function saveSamplePlan(
   const preferences = PREFERENCE_KINDS.flatMap((kind) =>
     context.terms[kind].map((term) => ({ kind, term })),
   );
-  await saveDerivedRecords(user, 'householdSettings', [context.settings], () => SETTINGS_KEY);
-  await saveDerivedRecords(user, 'foodPreferences', preferences, ({ kind, term }) =>
-    getPreferenceKey(kind, term),
-  );
-  await saveDerivedRecords(user, 'planWeeks', [{ weekStart, status: 'active' }], () => weekStart);
-  await saveDerivedRecords(user, 'planSlots', slots, formatSlotKey);
+  await user.saveRecords('householdSettings', [context.settings]);
+  await user.saveRecords('foodPreferences', preferences);
+  await user.saveRecords('planWeeks', [{ weekStart, status: 'active' }]);
+  await user.saveRecords('planSlots', slots);
   return slots;
 }
 

@@ -11,11 +11,7 @@ import { ApiError, errorResponseSchema } from '@tarelka/core/platform/api/errors
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import { addDays, getLocalDate, getYear } from '@tarelka/core/platform/common/dates';
 import { MAX_PUSH_RECORD_COUNT } from '@tarelka/core/platform/sync/protocol';
-import {
-  deriveRecordId,
-  type RecordValues,
-  type TableName,
-} from '@tarelka/core/platform/sync/registry';
+import { type RecordInput, type TableName } from '@tarelka/core/platform/sync/registry';
 import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
 import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
@@ -62,7 +58,7 @@ export interface TestUser {
   /** Stores synced records as if a device had pushed them. Returns their ids. */
   saveRecords<Table extends TableName>(
     table: Table,
-    records: readonly (RecordValues<Table> & { id?: string; deleted?: boolean })[],
+    records: readonly (RecordInput<Table> & { id?: string; deleted?: boolean })[],
     scope?: ScopeKind,
   ): Promise<string[]>;
 }
@@ -104,10 +100,11 @@ function buildTestUser(
     async saveRecords(table, records, scope = syncRegistry.tables[table].scopes[0]) {
       const user = await getSessionUser();
       const scopeId = scope === 'user' ? user.id : user.householdId;
-      const writes = records.map(
-        ({ id: recordId = randomUUID(), ...values }) =>
-          ({ table, scopeId, id: recordId, values }) as unknown as RecordWrite,
-      );
+      const writes = records.map((record) => {
+        const { id = syncRegistry.deriveId(scopeId, table, record) ?? randomUUID(), ...values } =
+          record;
+        return { table, scopeId, id, values } as unknown as RecordWrite;
+      });
       for (const chunk of splitIntoChunks(writes, MAX_PUSH_RECORD_COUNT)) {
         await runTransaction(context.database, (transaction) =>
           writeRecords(transaction, context, user, chunk),
@@ -121,12 +118,8 @@ function buildTestUser(
 async function saveProfile(user: TestUser, profile: Profile, today: string): Promise<void> {
   const date = addDays(today, -TARGET_HISTORY_DAY_COUNT);
   const targets = { values: computeTargets(profile, getYear(today)), overrides: {} };
-  await user.saveRecords('profiles', [
-    { ...profile, id: deriveRecordId(user.id, 'profiles', 'profile') },
-  ]);
-  await user.saveRecords('datedTargets', [
-    { id: deriveRecordId(user.id, 'datedTargets', date), date, targets },
-  ]);
+  await user.saveRecords('profiles', [profile]);
+  await user.saveRecords('datedTargets', [{ date, targets }]);
 }
 
 export async function createTestUser(

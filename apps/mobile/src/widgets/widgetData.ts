@@ -3,6 +3,7 @@ import { GLASS_ML } from '@tarelka/core/diary/entries/water';
 import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
+import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
 import { findProfile } from '../repositories/account/profile/profileRepository';
 import {
   insertWaterLog,
@@ -92,7 +93,7 @@ export async function importGlassTaps(
   const ml = await readGlassMl(records);
   await records.runWrite(async (writer) => {
     for (const timeMs of tapTimesMs) {
-      const id = await writer.deriveId('waterLogs', `widget:${timeMs}`);
+      const id = deriveRecordId(writer.userId, 'waterLogs', `widget:${timeMs}`);
       await writer.saveDefaults('waterLogs', [
         { id, date: getLocalDate(timeMs), ml, createdAt: formatInstant(timeMs) },
       ]);

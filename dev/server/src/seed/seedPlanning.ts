@@ -2,7 +2,7 @@ import { WEEK_DAY_COUNT } from '@tarelka/core/cooking/planning/slots';
 import { createWeekContent } from '@tarelka/core/cooking/shopping/requirements';
 import { parseTypedItems } from '@tarelka/core/cooking/shopping/typedItems';
 import { addDays, getWeekStart } from '@tarelka/core/platform/common/dates';
-import { createSampleContext, saveDerivedRecords, saveSamplePlan } from '../samplePlans';
+import { createSampleContext, saveSamplePlan } from '../samplePlans';
 import type { SeedContext } from './seedContext';
 
 export async function seedPlanning({ demoUser, today }: SeedContext): Promise<void> {
@@ -15,7 +15,7 @@ export async function seedPlanning({ demoUser, today }: SeedContext): Promise<vo
   await saveSamplePlan(demoUser, addDays(weekStart, -WEEK_DAY_COUNT), context);
   const slots = await saveSamplePlan(demoUser, weekStart, context);
   const sources = [{ content: createWeekContent(slots, today, context, context.catalog) }];
-  await saveDerivedRecords(demoUser, 'shoppingSources', sources, () => weekStart);
+  await demoUser.saveRecords('shoppingSources', sources);
   const typedItems = parseTypedItems('baking paper, 2 packs of tea', context.catalog);
   await demoUser.saveRecords(
     'shoppingSources',

@@ -1,27 +1,11 @@
-import type { WeightReading } from '@tarelka/core/diary/progress/weights';
 import { addDays, listDates } from '@tarelka/core/platform/common/dates';
 import { roundTo } from '@tarelka/core/platform/common/numbers';
 import { createSeededRandom } from '@tarelka/core/platform/common/random';
-import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
-import type { TestUser } from '../testUser';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
 
 const FINAL_WEIGHT_KG = 69.7;
 const DAILY_LOSS_KG = 0.045;
 const NOISE_RANGE_KG = 0.7;
-
-export function saveUserWeights(
-  user: TestUser,
-  readings: readonly WeightReading[],
-): Promise<string[]> {
-  return user.saveRecords(
-    'weights',
-    readings.map((reading) => ({
-      ...reading,
-      id: deriveRecordId(user.id, 'weights', reading.date),
-    })),
-  );
-}
 
 /** Five weigh-ins a week up to yesterday, so that a check-in is due. */
 export async function seedProgress({ demoUser, today }: SeedContext): Promise<void> {
@@ -32,5 +16,5 @@ export async function seedProgress({ demoUser, today }: SeedContext): Promise<vo
       return { date, weightKg: roundTo(trendKg + (getRandom() - 0.5) * NOISE_RANGE_KG, 1) };
     })
     .filter((_, index) => index % 7 < 5);
-  await saveUserWeights(demoUser, readings);
+  await demoUser.saveRecords('weights', readings);
 }

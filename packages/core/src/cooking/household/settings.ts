@@ -4,9 +4,6 @@ import { MEALS, mealSchema } from '../../diary/entries/meals';
 export const PEOPLE_RANGE = { min: 1, max: 12 };
 export const DINNER_MINUTES_RANGE = { min: 10, max: 180 };
 
-/** Key from which the id of a household's only settings record derives. */
-export const SETTINGS_KEY = 'settings';
-
 export const householdSettingsSchema = z.object({
   people: z.int().min(PEOPLE_RANGE.min).max(PEOPLE_RANGE.max),
   /** Upper bound on the cooking time of a generated dinner. */

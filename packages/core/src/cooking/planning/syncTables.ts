@@ -1,14 +1,19 @@
 import { z } from 'zod';
 import { localDateSchema } from '../../platform/common/dates';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
-import { planSlotSchema, WEEK_STATUSES } from './slots';
+import { formatSlotKey, planSlotSchema, WEEK_STATUSES } from './slots';
 
 export const planningSyncTables = {
   planWeeks: defineSyncTable({
     scopes: ['household'],
     schema: z.object({ weekStart: localDateSchema, status: z.enum(WEEK_STATUSES) }),
+    getKey: ({ weekStart }) => weekStart,
   }),
-  planSlots: defineSyncTable({ scopes: ['household'], schema: planSlotSchema }),
+  planSlots: defineSyncTable({
+    scopes: ['household'],
+    schema: planSlotSchema,
+    getKey: formatSlotKey,
+  }),
   /** One record per generation, with the date on which it ran; the free limit counts them. */
   planGenerations: defineSyncTable({
     scopes: ['user'],

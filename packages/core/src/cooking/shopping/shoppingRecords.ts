@@ -40,7 +40,11 @@ export const sourceContentSchema = z.discriminatedUnion('kind', [
     startDate: localDateSchema,
     recipes: z.array(sentRecipeSchema).max(WEEK_DAY_COUNT * MEALS.length),
   }),
-  z.object({ kind: z.literal('recipe'), recipe: sentRecipeSchema }),
+  z.object({
+    kind: z.literal('recipe'),
+    recipeId: foodIdSchema.nullable().default(null),
+    recipe: sentRecipeSchema,
+  }),
   z.object({
     kind: z.literal('manual'),
     requirement: requirementSchema,

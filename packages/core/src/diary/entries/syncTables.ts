@@ -1,11 +1,26 @@
 import { z } from 'zod';
+import type { Nutrients } from '../../food/nutrition/nutrients';
 import { instantSchema, localDateSchema } from '../../platform/common/dates';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
 import { diaryEntrySchema } from './entry';
 import { WATER_RANGE_ML } from './water';
 
 export const entriesSyncTables = {
-  diaryEntries: defineSyncTable({ scopes: ['user'], schema: diaryEntrySchema, isHistory: true }),
+  diaryEntries: defineSyncTable({
+    scopes: ['user'],
+    schema: diaryEntrySchema,
+    partitions: {
+      // The nutrients of a quick entry are typed independently of each other.
+      content: {
+        getParts: ({ portion, nutrients }) => (portion ? null : { ...nutrients }),
+        setParts: (content, nutrients) => ({
+          ...content,
+          nutrients: nutrients as unknown as Nutrients,
+        }),
+      },
+    },
+    isHistory: true,
+  }),
   waterLogs: defineSyncTable({
     scopes: ['user'],
     schema: z.object({

@@ -4,11 +4,11 @@ import { localDateSchema } from '../../platform/common/dates';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
 import { OVERRIDE_RANGES } from '../targets/targets';
 
-/** Both tables hold at most one record per date: the id derives from `date`. */
 export const progressSyncTables = {
   weights: defineSyncTable({
     scopes: ['user'],
     schema: z.object({ date: localDateSchema, weightKg: weightKgSchema }),
+    getKey: ({ date }) => date,
     isHistory: true,
   }),
   checkIns: defineSyncTable({
@@ -18,5 +18,6 @@ export const progressSyncTables = {
       /** The kcal override that the check-in set; null when it set none. */
       acceptedKcal: z.int().min(OVERRIDE_RANGES.kcal.min).max(OVERRIDE_RANGES.kcal.max).nullable(),
     }),
+    getKey: ({ date }) => date,
   }),
 };

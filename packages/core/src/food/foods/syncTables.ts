@@ -21,5 +21,9 @@ export const foodsSyncTables = {
     }),
   }),
   /** One record per food id, with a snapshot so that products stay available offline. */
-  favoriteFoods: defineSyncTable({ scopes: ['user'], schema: z.object({ food: foodSchema }) }),
+  favoriteFoods: defineSyncTable({
+    scopes: ['user'],
+    schema: z.object({ food: foodSchema }),
+    getKey: ({ food }) => food.id,
+  }),
 };

@@ -4,6 +4,9 @@ import { localDateSchema } from '../common/dates';
 import type { FieldState } from './merge';
 import { SCOPE_KINDS } from './tableDefinition';
 
+/** Increases with each release that changes a synced schema. */
+export const SYNC_VERSION = 2;
+
 export const MAX_PUSH_RECORD_COUNT = 500;
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 500;
@@ -36,6 +39,9 @@ const envelopeShape = {
 
 const syncRecordSchema = z.object({ ...envelopeShape, authorId: z.string().nullable() });
 
+/** The client's `SYNC_VERSION`. */
+const clientVersionSchema = z.int().min(1).default(1);
+
 const changeSchema = z.object({
   ...envelopeShape,
   movedFromScopeId: z.string().max(64).nullish(),
@@ -62,7 +68,10 @@ export const pushEndpoint = defineEndpoint({
   summary: 'Merge records field by field; results are in the order of the changes',
   access: 'user',
   maxBodyBytes: MAX_PUSH_BYTES,
-  body: z.object({ changes: z.array(changeSchema).max(MAX_PUSH_RECORD_COUNT) }),
+  body: z.object({
+    clientVersion: clientVersionSchema,
+    changes: z.array(changeSchema).max(MAX_PUSH_RECORD_COUNT),
+  }),
   response: z.object({ results: z.array(pushResultSchema) }),
 });
 
@@ -71,6 +80,7 @@ const cursorsSchema = z.record(z.string().max(64), z.record(z.string().max(64), 
 export type Cursors = z.infer<typeof cursorsSchema>;
 
 const pullRequestSchema = z.object({
+  clientVersion: clientVersionSchema,
   cursors: cursorsSchema,
   /** The epoch in which `cursors` were issued. */
   epoch: z.string().max(200).nullish(),

@@ -6,6 +6,10 @@ export interface SyncTables {}
 
 export type TableName = keyof SyncTables;
 export type RecordValues<Table extends TableName> = z.output<SyncTables[Table]['schema']>;
+/** `RecordValues` in which keys with a default are optional. */
+export type RecordInput<Table extends TableName> = z.input<SyncTables[Table]['schema']>;
+export type DerivedId<Table extends TableName> =
+  string | Extract<ReturnType<SyncTables[Table]['getKey']>, null>;
 
 export interface SyncRegistry {
   tables: SyncTables;
@@ -13,6 +17,12 @@ export interface SyncRegistry {
   isTableName(name: string): name is TableName;
   /** True when the records of table `name` can move between the user and the household scope. */
   isMovableTable(name: string): boolean;
+  /** The id that follows from the natural key of `values`; null when they have none. */
+  deriveId<Table extends TableName>(
+    scopeId: string,
+    table: Table,
+    values: RecordInput<Table>,
+  ): DerivedId<Table>;
 }
 
 export function createSyncRegistry(tables: SyncTables): SyncRegistry {
@@ -22,10 +32,14 @@ export function createSyncRegistry(tables: SyncTables): SyncRegistry {
     tableNames: Object.keys(tables) as TableName[],
     isTableName,
     isMovableTable: (name) => isTableName(name) && tables[name].scopes.length > 1,
+    deriveId(scopeId, table, values) {
+      const key: string | null = tables[table].getKey(values as never);
+      return (key ? deriveRecordId(scopeId, table, key) : null) as string;
+    },
   };
 }
 
-/** Id of a record that is unique by nature, equal on every device. */
+/** Returns an id that is equal on every device for the same `key`. */
 export function deriveRecordId(scopeId: string, table: TableName, key: string): string {
   return createNameBasedUuid(`${table}:${key}`, scopeId);
 }

@@ -44,6 +44,7 @@ export function SendRecipeScreen({
   function listItems(catalog: Catalog): ShoppingItem[] {
     const content = {
       kind: 'recipe',
+      recipeId: recipe.id,
       recipe: createSentRecipe(recipe, servings, catalog),
     } as const;
     return buildShoppingList(

@@ -1,11 +1,10 @@
 import { convertNutritionToLabel } from '@tarelka/core/food/foods/customFood';
-import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirstResult } from '../../../hooks/platform/common/useFirstResult';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { updateCustomFood, useCustomFoodRecord } from '../../../stores/food/foods/userFoodStore';
-import { deleteRecordsWithUndo } from '../../../stores/platform/sync/recordActions';
+import { useCustomFoodRecord } from '../../../stores/food/foods/userFoodStore';
+import { deleteRecordsWithUndo, saveRecordEdit } from '../../../stores/platform/sync/recordActions';
 import { QueryScreen } from '../../ui/QueryView';
 import { CustomFoodEditor } from './CustomFoodEditor';
 
@@ -21,7 +20,7 @@ export function StoredCustomFood({ id }: { id: string }): ReactElement {
           initialName={record.name[language]}
           initialLabel={convertNutritionToLabel(record.nutrition)}
           barcode={record.barcode}
-          onSubmit={(values) => updateCustomFood(id, pickChangedFields(record, values))}
+          onSubmit={(values) => saveRecordEdit('customFoods', record, values)}
           onDelete={() =>
             deleteRecordsWithUndo(
               'customFoods',

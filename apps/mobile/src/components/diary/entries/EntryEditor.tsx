@@ -1,11 +1,9 @@
 import type { DiaryEntry, DiaryEntryValues } from '@tarelka/core/diary/entries/entry';
-import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { createUntranslatedText } from '@tarelka/core/platform/common/language';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { updateEntry } from '../../../stores/diary/entries/diaryStore';
-import { deleteRecordsWithUndo } from '../../../stores/platform/sync/recordActions';
+import { deleteRecordsWithUndo, saveRecordEdit } from '../../../stores/platform/sync/recordActions';
 import { PortionEntryEditor } from './PortionEntryEditor';
 import { QuickEntryEditor } from './QuickEntryEditor';
 
@@ -14,7 +12,7 @@ export function EntryEditor({ entry }: { entry: DiaryEntry }): ReactElement {
   const currentName = entry.name[useFormatters().language];
   const { portion, nutrients } = entry.content;
   const saveEntry = (values: Partial<DiaryEntryValues>): Promise<void> =>
-    updateEntry(entry.id, pickChangedFields(entry, values));
+    saveRecordEdit('diaryEntries', entry, values);
   const deleteEntry = (): Promise<void> =>
     deleteRecordsWithUndo('diaryEntries', [entry.id], t('deleted', { name: currentName }));
 

@@ -9,7 +9,6 @@ import {
   type ReminderKind,
   type ReminderValues,
 } from '@tarelka/core/health/reminders/reminder';
-import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -70,11 +69,7 @@ export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElemen
   const { field: daysField, fieldState: daysState } = useController({ control, name: 'days' });
   const exitEditor = useEditorExit(formState.isDirty);
   const submitForm = handleSubmit((values) =>
-    exitEditor.run(() =>
-      reminder
-        ? updateReminder(reminder.id, pickChangedFields(reminder, values))
-        : createReminder(values),
-    ),
+    exitEditor.run(() => (reminder ? updateReminder(reminder, values) : createReminder(values))),
   );
 
   /** A new reminder's time follows its subject until the user picks another. */

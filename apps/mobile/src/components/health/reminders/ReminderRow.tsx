@@ -44,7 +44,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
           role="switch"
           aria-checked={enabled}
           aria-label={`${title}, ${time}`}
-          onPress={() => updateReminder(id, { enabled: !enabled })}
+          onPress={() => updateReminder(reminder, { enabled: !enabled })}
           style={styles.switchTarget}
         >
           <SwitchTrack isOn={enabled} />

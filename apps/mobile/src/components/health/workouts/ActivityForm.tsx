@@ -8,7 +8,6 @@ import {
   type Activity,
   type ActivityValues,
 } from '@tarelka/core/health/workouts/activity';
-import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
 import moment from 'moment';
@@ -23,12 +22,9 @@ import {
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
-import {
-  deleteActivity,
-  logActivity,
-  updateActivity,
-} from '../../../stores/health/workouts/activityStore';
+import { deleteActivity, logActivity } from '../../../stores/health/workouts/activityStore';
 import { getCurrentTime, useClockStore } from '../../../stores/platform/common/clockStore';
+import { saveRecordEdit } from '../../../stores/platform/sync/recordActions';
 import { Button, IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
@@ -96,9 +92,7 @@ export function ActivityForm({
       workoutId: activity?.workoutId ?? null,
     };
     exitEditor.run(() =>
-      activity
-        ? updateActivity(activity.id, pickChangedFields(activity, values))
-        : logActivity(values),
+      activity ? saveRecordEdit('activities', activity, values) : logActivity(values),
     );
   });
 

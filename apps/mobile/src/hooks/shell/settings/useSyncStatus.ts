@@ -3,6 +3,7 @@ import { useIsOffline } from '../../../stores/platform/api/networkStore';
 import {
   useOutboxCounts,
   usePullProgress,
+  useSyncBlockingCode,
   useSyncStore,
 } from '../../../stores/platform/sync/syncStore';
 
@@ -11,6 +12,7 @@ const APPEARANCES = {
   syncing: { icon: 'sync-outline', color: 'tertiary' },
   waiting: { icon: 'cloud-offline-outline', color: 'warning' },
   offline: { icon: 'cloud-offline-outline', color: 'tertiary' },
+  paused: { icon: 'pause-circle-outline', color: 'warning' },
   rejected: { icon: 'alert-circle-outline', color: 'error' },
 } as const;
 type SyncStatusName = keyof typeof APPEARANCES;
@@ -22,10 +24,12 @@ export function useSyncStatus(): SyncStatus {
   const isHistoryComplete = usePullProgress().data?.isHistoryComplete;
   const hasFailed = useSyncStore((state) => state.error !== null);
   const hasSynced = useSyncStore((state) => state.lastSyncTimeMs !== null);
+  const blockingCode = useSyncBlockingCode();
   const isOffline = useIsOffline();
 
   function getStatusName(): SyncStatusName {
     if (rejectedCount > 0) return 'rejected';
+    if (blockingCode) return 'paused';
     if (isOffline || hasFailed) return pendingCount > 0 ? 'waiting' : 'offline';
     return hasSynced && isHistoryComplete && pendingCount === 0 ? 'synced' : 'syncing';
   }

@@ -5,7 +5,6 @@ import {
 } from '@tarelka/core/cooking/household/foodTerms';
 import {
   DEFAULT_HOUSEHOLD_SETTINGS,
-  SETTINGS_KEY,
   type HouseholdSettings,
 } from '@tarelka/core/cooking/household/settings';
 import type { RecordReader } from '../../platform/sync/RecordReader';
@@ -34,9 +33,7 @@ export async function patchSettings(
   writer: RecordWriter,
   patch: Partial<HouseholdSettings>,
 ): Promise<void> {
-  const id = await writer.deriveId('householdSettings', SETTINGS_KEY);
-  await writer.saveDefaults('householdSettings', [{ ...DEFAULT_HOUSEHOLD_SETTINGS, id }]);
-  await writer.updateRecord('householdSettings', id, patch);
+  await writer.upsertFields('householdSettings', DEFAULT_HOUSEHOLD_SETTINGS, patch);
 }
 
 export async function insertTerms(
@@ -44,10 +41,10 @@ export async function insertTerms(
   kind: PreferenceKind,
   terms: readonly FoodTerm[],
 ): Promise<void> {
-  for (const term of terms) {
-    const id = await writer.deriveId('foodPreferences', getPreferenceKey(kind, term));
-    await writer.saveRecords('foodPreferences', [{ id, kind, term }]);
-  }
+  await writer.saveRecords(
+    'foodPreferences',
+    terms.map((term) => ({ kind, term })),
+  );
 }
 
 export async function deleteTerm(

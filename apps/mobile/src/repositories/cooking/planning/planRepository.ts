@@ -1,9 +1,4 @@
-import {
-  formatSlotKey,
-  getWeekEnd,
-  type PlanSlot,
-  type WeekStatus,
-} from '@tarelka/core/cooking/planning/slots';
+import { getWeekEnd, type PlanSlot, type WeekStatus } from '@tarelka/core/cooking/planning/slots';
 import { getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 import type { NewRecord, RecordWriter } from '../../platform/sync/RecordWriter';
@@ -28,7 +23,7 @@ export async function listSlots(
 export async function saveSlots(writer: RecordWriter, slots: readonly PlanSlot[]): Promise<void> {
   const newRecords: NewRecord<'planSlots'>[] = [];
   for (const slot of slots) {
-    const id = await writer.deriveId('planSlots', formatSlotKey(slot));
+    const id = await writer.deriveId('planSlots', slot);
     const storedSlot = await writer.findRecord('planSlots', id);
     if (storedSlot) await writer.updateRecord('planSlots', id, slot);
     else newRecords.push({ ...slot, id });
@@ -48,12 +43,8 @@ export async function saveGeneratedWeek(
   weekStart: LocalDate,
   slots: readonly PlanSlot[],
 ): Promise<void> {
-  const records: NewRecord<'planSlots'>[] = [];
-  for (const slot of slots)
-    records.push({ ...slot, id: await writer.deriveId('planSlots', formatSlotKey(slot)) });
-  await writer.saveGenerated('planSlots', records);
-  const id = await writer.deriveId('planWeeks', weekStart);
-  await writer.saveGenerated('planWeeks', [{ id, weekStart, status: 'draft' }]);
+  await writer.saveGenerated('planSlots', slots);
+  await writer.saveGenerated('planWeeks', [{ weekStart, status: 'draft' }]);
 }
 
 export async function findWeekStatus(
@@ -72,8 +63,7 @@ export async function saveWeekStatus(
   weekStart: LocalDate,
   status: WeekStatus,
 ): Promise<void> {
-  const id = await writer.deriveId('planWeeks', weekStart);
-  await writer.saveRecords('planWeeks', [{ id, weekStart, status }]);
+  await writer.saveRecords('planWeeks', [{ weekStart, status }]);
 }
 
 /** Counts the user's generations in the calendar week of `date`. */

@@ -1,9 +1,4 @@
-import {
-  createEmptyMark,
-  getMarkKey,
-  isSourceCurrent,
-} from '@tarelka/core/cooking/shopping/listLines';
-import { getProductKey } from '@tarelka/core/cooking/shopping/products';
+import { createEmptyMark, isSourceCurrent } from '@tarelka/core/cooking/shopping/listLines';
 import type { ShoppingRecords } from '@tarelka/core/cooking/shopping/shoppingList';
 import type {
   Product,
@@ -43,11 +38,8 @@ export async function patchMarks(
   writer: RecordWriter,
   marks: readonly ShoppingMark[],
 ): Promise<void> {
-  for (const mark of marks) {
-    const id = await writer.deriveId('shoppingMarks', getMarkKey(mark));
-    await writer.saveDefaults('shoppingMarks', [{ ...createEmptyMark(mark.sourceId, mark), id }]);
-    await writer.updateRecord('shoppingMarks', id, mark);
-  }
+  for (const mark of marks)
+    await writer.upsertFields('shoppingMarks', createEmptyMark(mark.sourceId, mark), mark);
 }
 
 /** Replaces whole marks in one batch. */
@@ -55,24 +47,20 @@ export async function saveMarks(
   writer: RecordWriter,
   marks: readonly ShoppingMark[],
 ): Promise<void> {
-  const records = [];
-  for (const mark of marks)
-    records.push({ ...mark, id: await writer.deriveId('shoppingMarks', getMarkKey(mark)) });
-  await writer.saveRecords('shoppingMarks', records);
+  await writer.saveRecords('shoppingMarks', marks);
 }
 
 /**
- * Creates or replaces the source that is unique for `key`, a week's start or a recipe id. A source that had left the list starts
+ * Creates or replaces the source of a week or a recipe. A source that had left the list starts
  * without marks, and a recipe that is sent again gets its cleared and deleted items back.
  */
 export async function saveSource(
   writer: RecordWriter,
-  key: string,
   content: SourceContent,
   today: LocalDate,
 ): Promise<void> {
-  const id = await writer.deriveId('shoppingSources', key);
   const sources = await writer.listRecords('shoppingSources');
+  const [id = ''] = await writer.saveRecords('shoppingSources', [{ content }]);
   const isNew = !sources.some((source) => source.id === id);
   const staleMarks = (await listMarks(writer, [id])).filter(
     (mark) => isNew || (content.kind === 'recipe' && mark.dismissedQuantity > 0),
@@ -81,7 +69,6 @@ export async function saveSource(
     writer,
     staleMarks.map((mark) => createEmptyMark(id, mark)),
   );
-  await writer.saveRecords('shoppingSources', [{ id, content }]);
   const expiredSources = sources.filter((source) => !isSourceCurrent(source, today));
   await writer.deleteRecords(
     'shoppingSources',
@@ -94,7 +81,5 @@ export async function patchProductSettings(
   product: Product,
   patch: Partial<ProductSettings>,
 ): Promise<void> {
-  const id = await writer.deriveId('shoppingProducts', getProductKey(product));
-  await writer.saveDefaults('shoppingProducts', [{ id, product, isStaple: null, aisle: null }]);
-  await writer.updateRecord('shoppingProducts', id, patch);
+  await writer.upsertFields('shoppingProducts', { product, isStaple: null, aisle: null }, patch);
 }

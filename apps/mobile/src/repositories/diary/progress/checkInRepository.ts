@@ -24,9 +24,7 @@ export async function saveCheckIn(
   date: LocalDate,
   acceptedKcal: number | null,
 ): Promise<string[]> {
-  return writer.saveRecords('checkIns', [
-    { id: await writer.deriveId('checkIns', date), date, acceptedKcal },
-  ]);
+  return writer.saveRecords('checkIns', [{ date, acceptedKcal }]);
 }
 
 /** Sets the profile weight and the overrides, and recomputes the targets from `today` on. */

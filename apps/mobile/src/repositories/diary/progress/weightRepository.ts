@@ -35,16 +35,9 @@ export async function listWeights(
 }
 
 /** Creates or replaces the record of each reading's date. Returns the ids. */
-export async function saveWeights(
+export function saveWeights(
   writer: RecordWriter,
   readings: readonly WeightReading[],
 ): Promise<string[]> {
-  const records = await Promise.all(
-    readings.map(async ({ date, weightKg }) => ({
-      id: await writer.deriveId('weights', date),
-      date,
-      weightKg,
-    })),
-  );
-  return writer.saveRecords('weights', records);
+  return writer.saveRecords('weights', readings);
 }

@@ -10,7 +10,6 @@ import { findProfile } from '../../account/profile/profileRepository';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
 
-const PROFILE_KEY = 'profile';
 const TARGET_INPUT_FIELDS = [
   'sex',
   'birthYear',
@@ -53,9 +52,7 @@ export async function recomputeTargets(
   const overrides = newOverrides ?? current?.overrides ?? {};
   const targets = { overrides, values: computeTargets(profile, getYear(today), overrides) };
   if (isDeepEqual(targets, current)) return;
-  await writer.saveRecords('datedTargets', [
-    { id: await writer.deriveId('datedTargets', today), date: today, targets },
-  ]);
+  await writer.saveRecords('datedTargets', [{ date: today, targets }]);
 }
 
 export async function insertProfile(
@@ -63,9 +60,7 @@ export async function insertProfile(
   profile: Profile,
   today: LocalDate,
 ): Promise<void> {
-  await writer.saveRecords('profiles', [
-    { ...profile, id: await writer.deriveId('profiles', PROFILE_KEY) },
-  ]);
+  await writer.saveRecords('profiles', [profile]);
   await recomputeTargets(writer, today);
 }
 
@@ -74,6 +69,8 @@ export async function patchProfile(
   patch: Partial<Profile>,
   today: LocalDate,
 ): Promise<void> {
-  await writer.updateRecord('profiles', await writer.deriveId('profiles', PROFILE_KEY), patch);
+  const [profile] = await writer.listRecords('profiles');
+  if (!profile) throw new Error('patchProfile requires a stored profile');
+  await writer.updateRecord('profiles', profile.id, patch);
   if (TARGET_INPUT_FIELDS.some((field) => field in patch)) await recomputeTargets(writer, today);
 }

@@ -8,13 +8,8 @@ import {
 import { isSameTask } from '@tarelka/core/health/coach/coachPlan';
 import type { ActivityValues } from '@tarelka/core/health/workouts/activity';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
-import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
 import type { LocalRecord, RecordReader } from '../../platform/sync/RecordReader';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
-
-function attachId({ userId }: RecordReader, item: CoachItem): CoachItem & { id: string } {
-  return { ...item, id: deriveRecordId(userId, 'coachItems', `${item.date}:${item.slot}`) };
-}
 
 export async function listCoachItems(
   reader: RecordReader,
@@ -30,10 +25,7 @@ export async function insertGeneratedItems(
   writer: RecordWriter,
   items: readonly CoachItem[],
 ): Promise<void> {
-  await writer.saveDefaults(
-    'coachItems',
-    items.map((item) => attachId(writer, item)),
-  );
+  await writer.saveDefaults('coachItems', items);
 }
 
 /** Also stamps the suggestion, so that a check mark stays with the item that the user saw. */
@@ -41,10 +33,7 @@ export async function saveCoachItems(
   writer: RecordWriter,
   items: readonly CoachItem[],
 ): Promise<void> {
-  await writer.saveRecords(
-    'coachItems',
-    items.map((item) => attachId(writer, item)),
-  );
+  await writer.saveRecords('coachItems', items);
 }
 
 /** Replaces the unchecked items of `date` with `suggestions`; checked items stay. */

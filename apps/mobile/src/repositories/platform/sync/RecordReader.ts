@@ -45,6 +45,7 @@ export class RecordReader {
        WHERE NOT deleted AND scope_id IN (${scopeIds.map(() => '?').join()}) AND (${where}) ORDER BY ${orderBy} LIMIT ?`,
       [...scopeIds, ...parameters, limit],
     );
+    const definition = this.registry.tables[table];
     return rows.map((row) => {
       const scope: ScopeKind = row.scope_id === this.userId ? 'user' : 'household';
       const metadata = {
@@ -52,7 +53,8 @@ export class RecordReader {
         scope,
         isOwn: scope === 'user' || row.author_id === this.userId,
       };
-      return Object.assign(JSON.parse(row.fields) as object, metadata) as LocalRecord<Table>;
+      const values = definition.applyDefaults(JSON.parse(row.fields) as Record<string, unknown>);
+      return Object.assign(values, metadata) as LocalRecord<Table>;
     });
   }
 

@@ -1,9 +1,10 @@
-import { CodedError, formatValidationError } from '@tarelka/core/platform/api/errors';
+import { CodedError } from '@tarelka/core/platform/api/errors';
 import type { Clock } from '@tarelka/core/platform/common/clock';
-import { overlayFields, stampFields } from '@tarelka/core/platform/sync/merge';
+import { overlayFields, stampChangedParts, stampFields } from '@tarelka/core/platform/sync/merge';
 import { formatRecordKey } from '@tarelka/core/platform/sync/protocol';
 import {
-  deriveRecordId,
+  type DerivedId,
+  type RecordInput,
   type RecordValues,
   type SyncRegistry,
   type TableName,
@@ -18,6 +19,7 @@ import {
 } from '@tarelka/core/platform/sync/timestamp';
 import isDeepEqual from 'fast-deep-equal';
 import type { SqlTransaction } from '../../../db/LocalDatabase';
+import { parseWrittenFields } from './fieldValues';
 import { RecordReader } from './RecordReader';
 import {
   deleteOutboxEntries,
@@ -35,8 +37,8 @@ export interface WriterEnvironment {
   createId(): string;
 }
 
-/** Without `id`, the record gets a random one. */
-export type NewRecord<Table extends TableName> = RecordValues<Table> & { id?: string };
+/** The id follows from the natural key; a record without one gets `id`, or else a random id. */
+export type NewRecord<Table extends TableName> = RecordInput<Table> & { id?: string };
 
 interface FieldWrite {
   id: string;
@@ -61,9 +63,12 @@ export class RecordWriter extends RecordReader {
     super(transaction, environment.userId, environment.registry);
   }
 
-  /** Id of the record of `table` that is unique for `key`, such as a date. */
-  async deriveId(table: TableName, key: string, scope?: ScopeKind): Promise<string> {
-    return deriveRecordId(await this.getScopeId(table, scope), table, key);
+  /** The id that follows from the natural key of `values`. */
+  async deriveId<Table extends TableName>(
+    table: Table,
+    values: RecordInput<Table>,
+  ): Promise<DerivedId<Table>> {
+    return this.registry.deriveId(await this.getScopeId(table), table, values);
   }
 
   /** Creates or fully replaces records, clearing their tombstones. Returns their ids. */
@@ -101,11 +106,20 @@ export class RecordWriter extends RecordReader {
     return this.patchRecords(table, [id], patch);
   }
 
+  /** Writes `patch` to the record with the natural key of `defaults`, creating it from them first. */
+  async upsertFields<Table extends TableName>(
+    table: Table,
+    defaults: NewRecord<Table>,
+    patch: Partial<RecordValues<Table>>,
+  ): Promise<void> {
+    await this.patchRecords(table, await this.saveDefaults(table, [defaults]), patch);
+  }
+
   /** Writes every field of `patch`, so that an unchanged value also wins over earlier writes. */
   restampFields<Table extends TableName>(
     table: Table,
     id: string,
-    patch: Partial<RecordValues<Table>>,
+    patch: Partial<RecordValues<Table>> | { deleted: false },
   ): Promise<void> {
     return this.patchRecords(table, [id], patch, 'given');
   }
@@ -141,11 +155,11 @@ export class RecordWriter extends RecordReader {
     mode: WriteMode,
   ): Promise<string[]> {
     const scopeId = await this.getScopeId(table, scope);
-    const writes = records.map(({ id = this.environment.createId(), ...values }) => ({
-      id,
-      scopeId,
-      values: { ...values, deleted: false },
-    }));
+    const writes = records.map(({ id, ...input }) => {
+      const values = this.registry.tables[table].applyDefaults({ ...input, deleted: false });
+      const derivedId = this.registry.deriveId(scopeId, table, values as never);
+      return { id: derivedId ?? id ?? this.environment.createId(), scopeId, values };
+    });
     await this.writeFields(table, writes, mode);
     return writes.map(({ id }) => id);
   }
@@ -196,25 +210,30 @@ export class RecordWriter extends RecordReader {
       const storedRow = changedRows.get(key) ?? storedRows.get(key);
       if (mode === 'default' && storedRow) continue;
       const row = storedRow ?? this.createEmptyRow(table, write);
-      const parsed = this.registry.tables[table].storedSchema.safeParse({
-        ...row.values,
-        ...write.values,
-      });
-      if (!parsed.success)
-        throw new CodedError('invalid_record', `${table}: ${formatValidationError(parsed.error)}`);
-      const fields = Object.keys(parsed.data).filter(
+      const { applyDefaults, partitions } = this.registry.tables[table];
+      const isReplacement = !storedRow || (mode === 'all' && storedRow.values.deleted);
+      const storedValues = isReplacement ? undefined : applyDefaults(row.values);
+      const values =
+        write.source?.values ??
+        parseWrittenFields(this.registry, table, write.values, storedValues);
+      const fields = Object.keys(values).filter(
         (field) =>
-          mode === 'all' ||
-          !storedRow ||
-          (field in write.values &&
-            (mode === 'given' || !isDeepEqual(parsed.data[field], row.values[field]))),
+          mode === 'all' || mode === 'given' || !isDeepEqual(values[field], row.values[field]),
       );
       if (fields.length === 0) continue;
       const isDefault = !storedRow && (mode === 'default' || mode === 'generated');
       const timestamp = isDefault
         ? MIN_TIMESTAMP
         : this.createTimestamp(clockState, row, fields, mode);
-      const stampedFields = stampFields(parsed.data, timestamp);
+      const stampedFields = stampFields(values, timestamp);
+      for (const field of mode === 'changed' ? fields : []) {
+        const partition = partitions[field];
+        if (partition)
+          Object.assign(
+            stampedFields.timestamps,
+            stampChangedParts(partition, row, field, values[field], timestamp),
+          );
+      }
       if (write.source)
         stampedFields.timestamps = { ...write.source.timestamps, deleted: timestamp };
       changedRows.set(key, {

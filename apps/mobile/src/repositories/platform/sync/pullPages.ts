@@ -37,9 +37,10 @@ async function queueAllRecords({ transaction, registry }: RecordWriter): Promise
   for (const table of registry.tableNames) {
     await transaction.query(
       `INSERT INTO sync_outbox (table_name, id, scope_id, pending_fields)
-       SELECT ?, id, scope_id, ? FROM ${getSqlTableName(table)} WHERE true
+       SELECT ?, id, scope_id, (SELECT json_group_array(key) FROM json_each(fields))
+       FROM ${getSqlTableName(table)} WHERE true
        ON CONFLICT DO UPDATE SET pending_fields = excluded.pending_fields`,
-      [table, JSON.stringify(registry.tables[table].fieldNames)],
+      [table],
     );
   }
   transaction.markChanged(OUTBOX_TOPIC);

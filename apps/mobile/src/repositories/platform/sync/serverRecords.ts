@@ -1,6 +1,6 @@
 import { overlayFields, type FieldState } from '@tarelka/core/platform/sync/merge';
 import { formatRecordKey, type SyncRecord } from '@tarelka/core/platform/sync/protocol';
-import type { SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
+import type { TableName } from '@tarelka/core/platform/sync/registry';
 import isDeepEqual from 'fast-deep-equal';
 import {
   deleteOutboxEntries,
@@ -16,7 +16,6 @@ type ReceivedRecord = SyncRecord & { sentTimestamps?: FieldState['timestamps'] }
 
 /** The server decides every field except those with an unacknowledged local write. */
 function mergeServerRecord(
-  registry: SyncRegistry,
   table: TableName,
   record: ReceivedRecord,
   localRow: RecordRow | undefined,
@@ -40,14 +39,12 @@ function mergeServerRecord(
       ? (localRow?.movedFromScopeId ?? null)
       : null,
   };
-  const serverFields = registry.tables[table].fieldNames.filter(
-    (field) => field in record.values && !pendingFields.includes(field),
-  );
+  const serverFields = Object.keys(record.values).filter((field) => !pendingFields.includes(field));
   return overlayFields(baseRow, record, serverFields);
 }
 
 export async function storeServerRecords(
-  { transaction, registry }: RecordWriter,
+  { transaction }: RecordWriter,
   table: TableName,
   records: readonly ReceivedRecord[],
 ): Promise<void> {
@@ -55,7 +52,7 @@ export async function storeServerRecords(
   const getLocalRow = (record: SyncRecord): RecordRow | undefined =>
     localRows.get(formatRecordKey(record));
   const changedRows = records
-    .map((record) => mergeServerRecord(registry, table, record, getLocalRow(record)))
+    .map((record) => mergeServerRecord(table, record, getLocalRow(record)))
     .filter((row) => !isDeepEqual(row, getLocalRow(row)));
   await writeRows(transaction, table, changedRows);
   if (changedRows.some((row) => !isDeepEqual(row.values, getLocalRow(row)?.values)))

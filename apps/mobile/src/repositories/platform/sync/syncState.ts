@@ -1,5 +1,5 @@
 import type { Cursors } from '@tarelka/core/platform/sync/protocol';
-import type { SyncRegistry } from '@tarelka/core/platform/sync/registry';
+import type { SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
 import { MIN_TIMESTAMP, type Timestamp } from '@tarelka/core/platform/sync/timestamp';
 import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
 import { readLocalValue, writeLocalValue } from '../common/localValues';
@@ -37,22 +37,26 @@ export async function readPullState(reader: SqlReader): Promise<PullState> {
   );
 }
 
-/** Resets the cursors when `registry` has other tables or fields than the one that pulled them. */
+/** Resets the cursors of the tables whose fields differ from those of the version that pulled them. */
 export async function adoptRegistry(
   transaction: SqlTransaction,
-  registry: SyncRegistry,
+  { tables, tableNames }: SyncRegistry,
 ): Promise<void> {
   const state = await readPullState(transaction);
-  const registryVersion = registry.tableNames
-    .map((table) => `${table}(${registry.tables[table].fieldNames.join()})`)
-    .join();
-  if (state.registryVersion !== registryVersion)
-    await writePullState(transaction, {
-      ...state,
-      cursors: {},
-      isHistoryComplete: false,
-      registryVersion,
-    });
+  const formatSignature = (table: TableName): string =>
+    `${table}(${tables[table].fieldNames.join()})`;
+  const registryVersion = tableNames.map(formatSignature).join();
+  if (state.registryVersion === registryVersion) return;
+  const changedTables = tableNames.filter(
+    (table) => !`,${state.registryVersion}`.includes(`,${formatSignature(table)}`),
+  );
+  for (const versions of Object.values(state.cursors)) {
+    for (const table of changedTables.filter((name) => name in versions)) {
+      delete versions[table];
+      state.isHistoryComplete = false;
+    }
+  }
+  await writePullState(transaction, { ...state, registryVersion });
 }
 
 export function writePullState(transaction: SqlTransaction, state: PullState): Promise<void> {

@@ -3,6 +3,7 @@ import {
   MAX_PUSH_RECORD_COUNT,
   pullEndpoint,
   pushEndpoint,
+  SYNC_VERSION,
   type Change,
 } from '@tarelka/core/platform/sync/protocol';
 import { applyPushResults, listPendingRows } from '../../../repositories/platform/sync/outbox';
@@ -39,7 +40,7 @@ async function pushPendingRecords(records: RecordRepository, api: SyncApi): Prom
     const changes = buildBatch(rows);
     // Replies are validated because a captive portal can answer 200 with a page of its own.
     const { results } = pushEndpoint.response.parse(
-      await api.callEndpoint(pushEndpoint, { body: { changes } }),
+      await api.callEndpoint(pushEndpoint, { body: { clientVersion: SYNC_VERSION, changes } }),
     );
     await records.runWrite((writer) =>
       applyPushResults(writer, rows.slice(0, changes.length), results),
@@ -54,6 +55,7 @@ async function pullRecords(records: RecordRepository, api: SyncApi): Promise<boo
     const { cursors, epoch } = await readPullState(records.database);
     const recentDate = epoch === null ? addDays(getLocalDate(clock.getTime()), -1) : undefined;
     const body = {
+      clientVersion: SYNC_VERSION,
       cursors,
       epoch,
       recentDate: pullEndpoint.body.shape.recentDate.safeParse(recentDate).data,

@@ -27,12 +27,7 @@ export async function sendWeekToList(weekStart: LocalDate, startDate?: LocalDate
         : [],
     );
     const firstDate = startDate ?? sentStartDate ?? (today > weekStart ? today : weekStart);
-    await saveSource(
-      writer,
-      weekStart,
-      createWeekContent(plan.slots, firstDate, plan, plan.catalog),
-      today,
-    );
+    await saveSource(writer, createWeekContent(plan.slots, firstDate, plan, plan.catalog), today);
     return firstDate;
   });
   const date = formattersByLanguage[getLanguage()].formatDate(sentDate);
@@ -46,7 +41,7 @@ export async function sendWeekToList(weekStart: LocalDate, startDate?: LocalDate
 export async function sendRecipeToList(recipe: Recipe, servings: number): Promise<void> {
   const sentRecipe = createSentRecipe(recipe, servings, await getCatalog());
   await getSession().records.runWrite((writer) =>
-    saveSource(writer, recipe.id, { kind: 'recipe', recipe: sentRecipe }, getToday()),
+    saveSource(writer, { kind: 'recipe', recipeId: recipe.id, recipe: sentRecipe }, getToday()),
   );
 }
 

@@ -1,9 +1,4 @@
-import type {
-  DiaryEntry,
-  DiaryEntryValues,
-  DiarySection,
-  EntryDraft,
-} from '@tarelka/core/diary/entries/entry';
+import type { DiaryEntry, DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { createRepeatDraft } from '@tarelka/core/diary/entries/recentFoods';
 import { sumNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
@@ -55,10 +50,6 @@ export async function logEntries(
     onUndo: () => records.runWrite((writer) => writer.deleteRecords('diaryEntries', ids)),
   });
   return ids;
-}
-
-export function updateEntry(id: string, patch: Partial<DiaryEntryValues>): Promise<void> {
-  return getSession().records.runWrite((writer) => writer.updateRecord('diaryEntries', id, patch));
 }
 
 /** Logs `entries` again on `destination.date`; without `destination.meal` each keeps its meal. */

@@ -1,5 +1,5 @@
 import { createCustomFood } from '@tarelka/core/food/foods/customFood';
-import { foodSchema, type Food } from '@tarelka/core/food/foods/food';
+import { type Food } from '@tarelka/core/food/foods/food';
 import type { RecordValues } from '@tarelka/core/platform/sync/registry';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
@@ -28,18 +28,12 @@ export async function insertCustomFood(values: RecordValues<'customFoods'>): Pro
   return createCustomFood(record);
 }
 
-export function updateCustomFood(
-  id: string,
-  patch: Partial<RecordValues<'customFoods'>>,
-): Promise<void> {
-  return getSession().records.runWrite((writer) => writer.updateRecord('customFoods', id, patch));
-}
-
 export function setFoodFavorite(food: Food, isFavorite: boolean): Promise<void> {
   return getSession().records.runWrite(async (writer) => {
-    const id = await writer.deriveId('favoriteFoods', food.id);
-    if (isFavorite)
-      await writer.saveRecords('favoriteFoods', [{ id, food: foodSchema.parse(food) }]);
-    else await writer.deleteRecords('favoriteFoods', [id]);
+    if (isFavorite) await writer.saveRecords('favoriteFoods', [{ food }]);
+    else
+      await writer.deleteRecords('favoriteFoods', [
+        await writer.deriveId('favoriteFoods', { food }),
+      ]);
   });
 }

@@ -1,10 +1,11 @@
 import type { Reminder, ReminderValues } from '@tarelka/core/health/reminders/reminder';
 import { i18n } from '../../../i18n';
+import type { OriginalRecord } from '../../../repositories/platform/sync/recordEdits';
 import { showErrorToast } from '../../platform/common/toastStore';
 import { requestNotificationPermission } from '../../platform/notifications/permissionStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
-import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
+import { deleteRecordsWithUndo, saveRecordEdit } from '../../platform/sync/recordActions';
 
 /** Lists the reminders by time of day. */
 export const useReminders = createQueryStore({
@@ -23,9 +24,12 @@ export async function createReminder(values: ReminderValues): Promise<void> {
   requestNotificationPermission().catch(showErrorToast);
 }
 
-export async function updateReminder(id: string, patch: Partial<ReminderValues>): Promise<void> {
-  await getSession().records.runWrite((writer) => writer.updateRecord('reminders', id, patch));
-  if (patch.enabled) requestNotificationPermission().catch(showErrorToast);
+export async function updateReminder(
+  original: OriginalRecord<'reminders'>,
+  edited: Partial<ReminderValues>,
+): Promise<void> {
+  await saveRecordEdit('reminders', original, edited);
+  if (edited.enabled && !original.enabled) requestNotificationPermission().catch(showErrorToast);
 }
 
 export function deleteReminder(id: string): Promise<void> {

@@ -36,10 +36,6 @@ export async function logActivity(values: ActivityValues): Promise<void> {
   showToast({ message: i18n.t('workouts:activity.saved') });
 }
 
-export function updateActivity(id: string, patch: Partial<ActivityValues>): Promise<void> {
-  return getSession().records.runWrite((writer) => writer.updateRecord('activities', id, patch));
-}
-
 export function deleteActivity(id: string): Promise<void> {
   return deleteRecordsWithUndo('activities', [id], i18n.t('workouts:activity.deleted'));
 }

@@ -1,12 +1,12 @@
 import type { Workout, WorkoutValues } from '@tarelka/core/health/workouts/workout';
-import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { i18n } from '../../../i18n';
 import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
+import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { getServices } from '../../platform/common/servicesStore';
 import { stageMedia } from '../../platform/media/mediaActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { createQueryStore } from '../../platform/sync/createQueryStore';
-import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
+import { deleteRecordsWithUndo, saveRecordEdit } from '../../platform/sync/recordActions';
 import { loadWorkoutBundle } from './workoutBundleStore';
 
 export const useCustomWorkouts = createQueryStore({
@@ -30,11 +30,12 @@ export function saveCustomWorkout(values: WorkoutValues, original?: Workout): Pr
     ...values,
     videoMediaIds: values.exercises.flatMap(({ videoMediaId }) => videoMediaId ?? []),
   };
+  const queueUploads = ({ transaction }: RecordWriter): Promise<void> =>
+    queueMediaUploads(transaction, record.videoMediaIds);
+  if (original) return saveRecordEdit('customWorkouts', original, record, queueUploads);
   return getSession().records.runWrite(async (writer) => {
-    if (original)
-      await writer.updateRecord('customWorkouts', original.id, pickChangedFields(original, record));
-    else await writer.saveRecords('customWorkouts', [record]);
-    await queueMediaUploads(writer.transaction, record.videoMediaIds);
+    await writer.saveRecords('customWorkouts', [record]);
+    await queueUploads(writer);
   });
 }
 

@@ -1,4 +1,10 @@
-import type { TableName } from '@tarelka/core/platform/sync/registry';
+import type { RecordValues, TableName } from '@tarelka/core/platform/sync/registry';
+import { i18n } from '../../../i18n';
+import {
+  writeRecordEdit,
+  type OriginalRecord,
+} from '../../../repositories/platform/sync/recordEdits';
+import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { showToast } from '../common/toastStore';
 import { getSession } from '../sessions/sessionStore';
 
@@ -14,4 +20,26 @@ export async function deleteRecordsWithUndo(
     message,
     onUndo: () => records.runWrite((writer) => writer.restoreRecords(table, ids)),
   });
+}
+
+/**
+ * Saves what an editor changed, with `writeRelated` in the same transaction. A record that was
+ * deleted meanwhile is restored, and a toast says so.
+ */
+export async function saveRecordEdit<Table extends TableName>(
+  table: Table,
+  original: OriginalRecord<Table>,
+  edited: Partial<RecordValues<Table>>,
+  writeRelated?: (writer: RecordWriter) => Promise<void>,
+): Promise<void> {
+  const { records } = getSession();
+  const wasDeleted = await records.runWrite(async (writer) => {
+    await writeRelated?.(writer);
+    return writeRecordEdit(writer, table, original, edited);
+  });
+  if (wasDeleted)
+    showToast({
+      message: i18n.t('restoredByEdit'),
+      onUndo: () => records.runWrite((writer) => writer.deleteRecords(table, [original.id])),
+    });
 }

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { SYNC_TOPIC } from '@tarelka/core/platform/api/live';
 import { create } from 'zustand';
 import {
@@ -33,6 +34,16 @@ export const useSyncStore = create<SyncState>(() => ({
   error: null,
   lastSyncTimeMs: null,
 }));
+
+/** Error codes with which the server refuses to sync although it is reachable. */
+const BLOCKING_ERROR_CODES = ['update_required', 'server_outdated'];
+
+/** Returns the code of the error that blocks syncing, if there is one. */
+export function useSyncBlockingCode(): string | undefined {
+  return useSyncStore(({ error }) =>
+    BLOCKING_ERROR_CODES.find((code) => code === getErrorCode(error)),
+  );
+}
 
 export const useOutboxCounts = createQueryStore({
   topics: [OUTBOX_TOPIC],

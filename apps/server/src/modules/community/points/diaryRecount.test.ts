@@ -62,9 +62,7 @@ async function applyWrite(device, { kind, index, date, meal, kcal }, eligibleIds
     } else if (kind === 'target') {
       const overrides = { kcal: 1200 + 3 * kcal };
       const targets = { values: computeTargets(SAMPLE_PROFILE, 2026, overrides), overrides };
-      await writer.saveRecords('datedTargets', [
-        { id: await writer.deriveId('datedTargets', date), date, targets },
-      ]);
+      await writer.saveRecords('datedTargets', [{ date, targets }]);
     } else if (kind === 'undo') {
       await writer.restoreRecords('diaryEntries', device.deletedIds.splice(-1));
     } else if (kind === 'delete' && entry) {

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { getPreferenceKey } from '@tarelka/core/cooking/household/foodTerms';
-import { DEFAULT_HOUSEHOLD_SETTINGS, SETTINGS_KEY } from '@tarelka/core/cooking/household/settings';
-import { getMarkKey } from '@tarelka/core/cooking/shopping/listLines';
-import { getProductKey } from '@tarelka/core/cooking/shopping/products';
-import { deriveCopyId, deriveRecordId } from '@tarelka/core/platform/sync/registry';
+import { DEFAULT_HOUSEHOLD_SETTINGS } from '@tarelka/core/cooking/household/settings';
+import { deriveCopyId } from '@tarelka/core/platform/sync/registry';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
@@ -73,14 +70,14 @@ async function listShoppingCopies(
   const typedSourceIds = new Set(writes.map(({ id }) => id));
   for (const { values } of await listRecords(transaction, context, 'shoppingMarks', sourceId)) {
     if (!typedSourceIds.has(values.sourceId)) continue;
-    const id = deriveRecordId(targetId, 'shoppingMarks', getMarkKey(values));
+    const id = context.syncRegistry.deriveId(targetId, 'shoppingMarks', values);
     writes.push({ table: 'shoppingMarks', scopeId: targetId, id, values });
   }
 
   const targetProducts = await listRecords(transaction, context, 'shoppingProducts', targetId);
   const targetValuesById = new Map(targetProducts.map(({ id, values }) => [id, values]));
   for (const { values } of await listRecords(transaction, context, 'shoppingProducts', sourceId)) {
-    const id = deriveRecordId(targetId, 'shoppingProducts', getProductKey(values.product));
+    const id = context.syncRegistry.deriveId(targetId, 'shoppingProducts', values);
     const targetValues = targetValuesById.get(id);
     writes.push({
       table: 'shoppingProducts',
@@ -111,11 +108,7 @@ export async function transferRecords(
 
   for (const { values } of await listRecords(transaction, context, 'foodPreferences', sourceId)) {
     if (values.kind !== 'avoid' && !isLastMember) continue;
-    const id = deriveRecordId(
-      targetId,
-      'foodPreferences',
-      getPreferenceKey(values.kind, values.term),
-    );
+    const id = context.syncRegistry.deriveId(targetId, 'foodPreferences', values);
     writes.push({ table: 'foodPreferences', scopeId: targetId, id, values });
   }
 
@@ -134,7 +127,7 @@ export async function transferRecords(
     writes.push({
       table: 'householdSettings',
       scopeId: targetId,
-      id: settings?.id ?? deriveRecordId(targetId, 'householdSettings', SETTINGS_KEY),
+      id: context.syncRegistry.deriveId(targetId, 'householdSettings', DEFAULT_HOUSEHOLD_SETTINGS),
       values: { ...(!settings && DEFAULT_HOUSEHOLD_SETTINGS), people: targetMemberCount },
     });
   }

@@ -1,10 +1,5 @@
 import { groupBy } from '@tarelka/core/platform/common/collections';
-import {
-  listNewerFields,
-  overlayFields,
-  stampFields,
-  type FieldState,
-} from '@tarelka/core/platform/sync/merge';
+import { mergeFields, stampFields, type FieldState } from '@tarelka/core/platform/sync/merge';
 import {
   formatRecordKey,
   type RecordKey,
@@ -65,15 +60,11 @@ export class RecordBatch {
   mergeRecord(key: TableRecordKey, incoming: FieldState, creatorId = this.user.id): SyncRecord {
     const { table, scopeId, id } = key;
     const current = this.getRecord(key);
-    const fields = current ? listNewerFields(current, incoming) : Object.keys(incoming.values);
-    if (current && fields.length === 0) return current;
     const authorId = this.getScope(scopeId).kind === 'household' ? creatorId : null;
-    const merged = overlayFields(
-      current ?? { table, scopeId, id, authorId, values: {}, timestamps: {} },
-      incoming,
-      fields,
-    );
-    this.changedRecords.set(formatBatchKey(key), merged);
+    const merged = current
+      ? mergeFields(current, incoming, this.context.syncRegistry.tables[table].partitions)
+      : { table, scopeId, id, authorId, values: incoming.values, timestamps: incoming.timestamps };
+    if (merged !== current) this.changedRecords.set(formatBatchKey(key), merged);
     return merged;
   }
 

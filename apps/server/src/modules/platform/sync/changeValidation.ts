@@ -1,8 +1,8 @@
 import { formatValidationError } from '@tarelka/core/platform/api/errors';
-import type { FieldState } from '@tarelka/core/platform/sync/merge';
+import { pickFieldTimestamps, type FieldState } from '@tarelka/core/platform/sync/merge';
 import type { Change, Rejection } from '@tarelka/core/platform/sync/protocol';
 import type { SyncRegistry } from '@tarelka/core/platform/sync/registry';
-import { MIN_TIMESTAMP, timestampSchema } from '@tarelka/core/platform/sync/timestamp';
+import { timestampSchema } from '@tarelka/core/platform/sync/timestamp';
 import { z } from 'zod';
 import type { TableRecordKey } from './RecordBatch';
 import type { Scope } from './scopeRepository';
@@ -14,9 +14,17 @@ export interface ValidChange extends TableRecordKey, FieldState {
   otherScopeKey: TableRecordKey | null;
 }
 
+const MAX_TIMESTAMP_KEY_LENGTH = 128;
+const MAX_TIMESTAMP_COUNT = 256;
+
 const metadataSchema = z.object({
   id: z.uuid().lowercase(),
-  timestamps: z.record(z.string(), timestampSchema),
+  timestamps: z
+    .record(z.string().max(MAX_TIMESTAMP_KEY_LENGTH), timestampSchema)
+    .refine(
+      (timestamps) => Object.keys(timestamps).length <= MAX_TIMESTAMP_COUNT,
+      `expected at most ${MAX_TIMESTAMP_COUNT} keys`,
+    ),
 });
 
 /** Checks one pushed record against the registry and the scopes that the caller may write. */
@@ -45,6 +53,13 @@ export function validateChange(
   const values = definition.storedSchema.safeParse(change.values);
   if (!values.success)
     return { code: 'invalid_record', message: formatValidationError(values.error) };
+  // The default of a field that the client did not send never overwrites a stored value.
+  const timestamps: FieldState['timestamps'] = {};
+  for (const field of definition.fieldNames)
+    Object.assign(
+      timestamps,
+      pickFieldTimestamps(field in change.values ? metadata.data.timestamps : {}, field),
+    );
   const otherScopeId =
     registry.isMovableTable(table) &&
     [...writableScopes.keys()].find((writableId) => writableId !== scopeId);
@@ -53,12 +68,7 @@ export function validateChange(
     scopeId,
     id,
     values: values.data,
-    timestamps: Object.fromEntries(
-      definition.fieldNames.map((field) => [
-        field,
-        metadata.data.timestamps[field] ?? MIN_TIMESTAMP,
-      ]),
-    ),
+    timestamps,
     authorId: change.authorId ?? null,
     isMove: sourceScopeId !== scopeId,
     otherScopeKey: otherScopeId ? { table, scopeId: otherScopeId, id } : null,

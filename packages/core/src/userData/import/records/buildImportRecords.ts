@@ -1,7 +1,7 @@
 import { convertWeightToKg } from '../../../account/profile/bodyUnits';
 import type { UnitSystem } from '../../../account/profile/profile';
 import type { Catalog } from '../../../food/catalog/catalogTypes';
-import { deriveRecordId, type SyncRegistry } from '../../../platform/sync/registry';
+import { type SyncRegistry } from '../../../platform/sync/registry';
 import type { SkippedItem, SourceApp } from '../importTypes';
 import { visitInBatches, type ProgressReporter } from '../progress';
 import type { ImportContent } from '../readImportContent';
@@ -30,7 +30,7 @@ export interface ImportCandidates {
 
 function convertWeight(
   weight: SourceWeight,
-  userId: string,
+  { registry, scopeIds }: RecordEnvironment,
   unitSystem: UnitSystem,
 ): TableRecord<'weights'> {
   const { date, value, kilogramsPerUnit, rowNumber } = weight;
@@ -38,7 +38,7 @@ function convertWeight(
     kilogramsPerUnit === null ? convertWeightToKg(value, unitSystem) : value * kilogramsPerUnit;
   return {
     table: 'weights',
-    id: deriveRecordId(userId, 'weights', date),
+    id: registry.deriveId(scopeIds.user, 'weights', { date, weightKg }),
     scope: 'user',
     values: { date, weightKg },
     origin: { rowNumber, text: `${date} · ${value}` },
@@ -65,7 +65,7 @@ export async function buildImportRecords(
   const convertEntry = createEntryConverter(scopeIds.user);
   await visitInBatches(content.entries, reportProgress, (entry) => addRecord(convertEntry(entry)));
   await visitInBatches(content.weights, reportProgress, (weight) =>
-    addRecord(convertWeight(weight, scopeIds.user, unitSystem)),
+    addRecord(convertWeight(weight, environment, unitSystem)),
   );
   if (content.recipes.length > 0) {
     const catalog = await environment.getCatalog();

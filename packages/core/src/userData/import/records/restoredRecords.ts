@@ -1,12 +1,5 @@
 import { z } from 'zod';
-import { getPreferenceKey } from '../../../cooking/household/foodTerms';
-import { SETTINGS_KEY } from '../../../cooking/household/settings';
-import { formatSlotKey } from '../../../cooking/planning/slots';
-import { getMarkKey } from '../../../cooking/shopping/listLines';
-import { getProductKey } from '../../../cooking/shopping/products';
-import { getWeekStart } from '../../../platform/common/dates';
 import {
-  deriveRecordId,
   type RecordValues,
   type SyncRegistry,
   type TableName,
@@ -20,31 +13,6 @@ const UNRESTORED_TABLE: TableName = 'planGenerations';
 
 const envelopeSchema = z.object({ id: z.uuid().toLowerCase(), scope: z.enum(SCOPE_KINDS) });
 
-type TableFunctions<Result extends Record<TableName, unknown>> = {
-  [Table in TableName]?: (values: RecordValues<Table>) => Result[Table];
-};
-
-/**
- * The ids of these records derive from their scope and a key, so they are derived again for the
- * importing account. Every other record keeps its id, and with it the references to it.
- */
-const KEY_GETTERS: TableFunctions<Record<TableName, string | null>> = {
-  profiles: () => 'profile',
-  datedTargets: ({ date }) => date,
-  favoriteFoods: ({ food }) => food.id,
-  householdSettings: () => SETTINGS_KEY,
-  foodPreferences: ({ kind, term }) => getPreferenceKey(kind, term),
-  planWeeks: ({ weekStart }) => weekStart,
-  planSlots: formatSlotKey,
-  shoppingSources: ({ content }) =>
-    content.kind === 'week' ? getWeekStart(content.startDate) : null,
-  shoppingMarks: getMarkKey,
-  shoppingProducts: ({ product }) => getProductKey(product),
-  coachItems: ({ date, slot }) => `${date}:${slot}`,
-  weights: ({ date }) => date,
-  checkIns: ({ date }) => date,
-};
-
 /** A restored entry earns no points, and a restored recipe has no post. */
 const FIELD_OVERRIDES: { [Table in TableName]?: Partial<RecordValues<Table>> } = {
   diaryEntries: { inputMethod: 'import' },
@@ -52,7 +20,9 @@ const FIELD_OVERRIDES: { [Table in TableName]?: Partial<RecordValues<Table>> } =
 };
 
 /** Media files stay with the account that uploaded them. */
-const MEDIA_REMOVERS: TableFunctions<{ [Table in TableName]: Partial<RecordValues<Table>> }> = {
+const MEDIA_REMOVERS: {
+  [Table in TableName]?: (values: RecordValues<Table>) => Partial<RecordValues<Table>>;
+} = {
   diaryEntries: () => ({ photoMediaId: null }),
   recipes: () => ({ photoMediaIds: [], videoMediaId: null }),
   customWorkouts: ({ exercises }) => ({
@@ -107,8 +77,8 @@ export function createRecordRestorer(
     );
     if ('sourceId' in values)
       values.sourceId = newSourceIds.get(values.sourceId) ?? values.sourceId;
-    const key = KEY_GETTERS[table]?.(values as never);
-    const id = key ? deriveRecordId(scopeIds[envelope.scope], table, key) : envelope.id;
+    // A record without a natural key keeps its id, and with it the references to it.
+    const id = registry.deriveId(scopeIds[envelope.scope], table, values) ?? envelope.id;
     if (table === 'shoppingSources') newSourceIds.set(envelope.id, id);
     const origin = { text: describeExportedItem(exportedItem) };
     return { table, id, scope: envelope.scope, values, origin } as ImportRecord;
