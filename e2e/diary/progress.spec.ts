@@ -79,7 +79,7 @@ test('four weeks of data give charts, a streak and a check-in that changes the t
   await expect(page.getByTestId('average-kcal')).toContainText('2,075 kcal');
 
   await getButton(page, /^Vitamins and minerals/).click();
-  await expect(page.getByTestId('micronutrient-sodiumMg')).toContainText('— / 2,300 mg');
+  await expect(page.getByTestId('micronutrient-sodium')).toContainText('— / 2,300 mg');
   await getButton(page, 'Back').click();
 
   await getVisibleTestId(page, 'check-in-banner').click();

@@ -20,6 +20,7 @@ export function createSampleProduct(
     carbs: null,
     sugar: null,
     fiber: null,
+    detailNutrients: {},
     isLiquid: false,
     units: [],
     scanCount: 0,

@@ -1,21 +1,17 @@
-import { buildMicronutrients, type CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
-import type { FoodGroup, Micronutrients } from '@tarelka/core/food/catalog/catalogTypes';
+import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
+import type { FoodGroup } from '@tarelka/core/food/catalog/catalogTypes';
 import type { FoodUnit } from '@tarelka/core/food/foods/amount';
 import { computeDishPer100g } from '@tarelka/core/food/foods/entryContent';
 import type { Ingredient } from '@tarelka/core/food/foods/food';
 import { scaleNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
-import { roundTo, sumBy } from '@tarelka/core/platform/common/numbers';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 import type { FoodDefinition, RecipeSource } from './foodDefinitions';
 import type { UsdaFood } from './usdaFoods';
 import { listStandardUnits } from './usdaUnits';
 
-/** A recipe's micronutrient is unknown when it is known for less than this share of its energy. */
-const MIN_KNOWN_ENERGY_SHARE = 0.8;
-
 /** What a definition's `source` column contributes to its food. */
 interface Composition {
   per100g: Nutrients;
-  micronutrients: Micronutrients;
   ingredients?: Ingredient[];
   inheritedGroups?: FoodGroup[];
   usdaUnits?: FoodUnit[];
@@ -35,23 +31,10 @@ function computeRecipeComposition(
     grams,
     per100g: food.per100g,
   }));
-  const sumEnergy = (items: typeof parts): number =>
-    sumBy(items, ({ food, grams }) => food.per100g.kcal * grams);
   return {
     ingredients,
     per100g: scaleNutrients(computeDishPer100g(ingredients, 100), 1, 3),
     inheritedGroups: parts.flatMap(({ food }) => food.groups ?? []),
-    micronutrients: buildMicronutrients((key) => {
-      const knownParts = parts.filter(({ micronutrients }) => micronutrients[key] !== null);
-      if (sumEnergy(knownParts) < MIN_KNOWN_ENERGY_SHARE * sumEnergy(parts)) return null;
-      return roundTo(
-        sumBy(
-          knownParts,
-          ({ micronutrients, grams }) => ((micronutrients[key] ?? 0) * grams) / 100,
-        ),
-        2,
-      );
-    }),
   };
 }
 
@@ -61,17 +44,12 @@ export function computeComposition(
   getRecord: (id: string) => CatalogRecord,
 ): Composition {
   if (source.type === 'recipe') return computeRecipeComposition(source, getRecord);
-  if (source.type === 'typical')
-    return { per100g: source.per100g, micronutrients: buildMicronutrients(() => null) };
+  if (source.type === 'typical') return { per100g: source.per100g };
   const usdaFood = usdaFoods.get(source.ndbNumber);
   if (!usdaFood) throw new Error(`unknown NDB number ${source.ndbNumber}`);
   if (usdaFood.description !== usdaDescription)
     throw new Error(
       `usdaDescription of NDB number ${source.ndbNumber} must be "${usdaFood.description}"`,
     );
-  return {
-    per100g: usdaFood.per100g,
-    micronutrients: usdaFood.micronutrients,
-    usdaUnits: listStandardUnits(usdaFood.portions),
-  };
+  return { per100g: usdaFood.per100g, usdaUnits: listStandardUnits(usdaFood.portions) };
 }

@@ -51,7 +51,6 @@ export function buildCuratedRecords(
     if (ancestorIds.includes(id)) throw new Error(`"${id}" is an ingredient of itself`);
     const {
       per100g,
-      micronutrients,
       ingredients = [],
       inheritedGroups = [],
       usdaUnits = [],
@@ -60,7 +59,6 @@ export function buildCuratedRecords(
     );
     return {
       isStaple: definition.rank === 'staple',
-      micronutrients,
       food: {
         id,
         kind,

@@ -1,4 +1,5 @@
 import { AISLES, FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
+import { DETAIL_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { nutrientsSchema } from '@tarelka/core/food/nutrition/nutrients';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
@@ -25,18 +26,23 @@ const usdaSourceSchema = z
   .regex(/^~?\d{5}$/)
   .transform((text) => ({ type: 'usda' as const, ndbNumber: text.slice(-5) }));
 
-/** `typical kcal/protein/fat/carbs/sugar/fiber` per 100 g; `?` is unknown. */
+const detailsSchema = z.array(z.tuple([z.enum(DETAIL_NUTRIENT_KEYS), z.coerce.number()]));
+
+/** `typical kcal/protein/fat/carbs/sugar/fiber` per 100 g, then any `<nutrient>=<amount>`; `?` is unknown. */
 const typicalSourceSchema = z
   .string()
-  .regex(/^typical [\d.]+(\/([\d.]+|\?)){5}$/)
+  .regex(/^typical [\d.]+(\/([\d.]+|\?)){5}( \w+=[\d.]+)*$/)
   .transform((text) => {
-    const [kcal, protein, fat, carbs, sugar, fiber] = text
-      .replace('typical ', '')
+    const [, mainText = '', ...detailTexts] = text.split(' ');
+    const details = Object.fromEntries(
+      detailsSchema.parse(detailTexts.map((pair) => pair.split('='))),
+    );
+    const [kcal, protein, fat, carbs, sugar, fiber] = mainText
       .split('/')
       .map((value) => (value === '?' ? null : Number(value)));
     return {
       type: 'typical' as const,
-      per100g: nutrientsSchema.parse({ kcal, protein, fat, carbs, sugar, fiber }),
+      per100g: nutrientsSchema.parse({ kcal, protein, fat, carbs, sugar, fiber, ...details }),
     };
   });
 

@@ -49,10 +49,9 @@ function selectDefaultAmount(portions: readonly UsdaPortion[]): Amount {
 }
 
 export function buildReferenceRecord(usdaFood: UsdaFood): CatalogRecord {
-  const { ndbNumber, groupCode, description, per100g, micronutrients, portions } = usdaFood;
+  const { ndbNumber, groupCode, description, per100g, portions } = usdaFood;
   return {
     isStaple: false,
-    micronutrients,
     food: {
       id: `usda:${ndbNumber}`,
       kind: 'reference',

@@ -1,38 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { buildMicronutrients } from '@tarelka/core/food/catalog/catalogFile';
-import type { MicronutrientKey, Micronutrients } from '@tarelka/core/food/catalog/catalogTypes';
-import {
-  buildNutrients,
-  type NutrientKey,
-  type Nutrients,
-} from '@tarelka/core/food/nutrition/nutrients';
+import { NUTRIENTS, type NutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
+import { buildNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
+import { deriveUnlistedNutrients } from './unlistedNutrients';
 
-/** Zero-based fields of ABBREV.txt. Vitamin A is RAE; folate is DFE. */
-const NUTRIENT_FIELDS: Record<NutrientKey | MicronutrientKey, number> = {
-  kcal: 3,
-  protein: 4,
-  fat: 5,
-  carbs: 7,
-  fiber: 8,
-  sugar: 9,
-  calciumMg: 10,
-  ironMg: 11,
-  magnesiumMg: 12,
-  potassiumMg: 14,
-  sodiumMg: 15,
-  zincMg: 16,
-  vitaminCMg: 20,
-  folateMcg: 29,
-  vitaminB12Mcg: 31,
-  vitaminAMcg: 33,
-  vitaminDMcg: 41,
-  saturatedFatG: 44,
-};
 /** Each portion's grams; its description is the next field. */
 const PORTION_FIELDS = [48, 50];
 
@@ -48,7 +23,6 @@ export interface UsdaFood {
   groupCode: string;
   description: string;
   per100g: Nutrients;
-  micronutrients: Micronutrients;
   /** SR28 portions, then the SR24 portions with other descriptions. */
   portions: UsdaPortion[];
 }
@@ -102,16 +76,16 @@ export function readUsdaFoods(): Map<string, UsdaFood> {
     readSr28Table('FOOD_DES.txt').map(([ndbNumber = '', groupCode = '', description = '']) => {
       const fields = nutrientRows.get(ndbNumber);
       if (!fields) throw new Error(`ABBREV.txt has no row for NDB number ${ndbNumber}`);
-      const getValue = (key: NutrientKey | MicronutrientKey): number | null => {
-        const field = fields[NUTRIENT_FIELDS[key]];
-        return field ? Number(field) : null;
+      const derivedAmounts = deriveUnlistedNutrients(ndbNumber, description, fields);
+      const getValue = (key: NutrientKey): number | undefined => {
+        const field = fields[NUTRIENTS[key].sr28Field ?? -1];
+        return field ? Number(field) : derivedAmounts[key];
       };
       const food: UsdaFood = {
         ndbNumber,
         groupCode,
         description: collapseSpaces(description),
         per100g: buildNutrients(getValue),
-        micronutrients: buildMicronutrients(getValue),
         portions: removeRepeatedPortions([
           ...parseSr28Portions(fields),
           ...(sr24Portions.get(ndbNumber) ?? []),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineModelTask } from '../../account/ai/aiService';
 import { mealSchema } from '../../diary/entries/meals';
-import { NUTRIENT_KEYS } from '../../food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '../../food/nutrition/nutrientRegistry';
 import { languageSchema } from '../../platform/common/language';
 import { createTextSchema } from '../../platform/common/text';
 
@@ -12,7 +12,7 @@ export const proposeFoodsTask = defineModelTask({
   input: z.object({
     language: languageSchema,
     meal: mealSchema,
-    remaining: z.record(z.enum(NUTRIENT_KEYS), z.number()),
+    remaining: z.record(z.enum(MAIN_NUTRIENT_KEYS), z.number()),
     avoided: z.array(z.string()),
     alreadySuggested: z.array(z.string()),
   }),

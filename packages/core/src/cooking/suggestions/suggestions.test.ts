@@ -6,7 +6,7 @@ import { createFoodDraft } from '../../diary/entries/entry';
 import { MEALS } from '../../diary/entries/meals';
 import { createGramAmount } from '../../food/foods/amount';
 import { entryContentSchema } from '../../food/foods/entryContent';
-import { buildNutrients } from '../../food/nutrition/nutrients';
+import { buildMainNutrients } from '../../food/nutrition/nutrients';
 import { createSeededRandom } from '../../platform/common/random';
 import { createAvoidMatcher } from '../household/avoidMatcher';
 import { listFoodCandidates, listRecipeCandidates } from './candidates';
@@ -96,7 +96,7 @@ test('a planned recipe comes first, in its planned portion', () => {
     'dinner',
     emptyMatcher,
   );
-  const totals = buildNutrients((key) => FULL_TOTALS[key] / 4);
+  const totals = buildMainNutrients((key) => FULL_TOTALS[key] / 4);
   expect(composeSuggestions([], candidates, { meal: 'dinner', targets, totals })).toMatchObject([
     { id: recipe.id, origin: 'planned', portion: { servingCount: 1.25 } },
     { origin: null },
@@ -113,7 +113,7 @@ test.each(MEALS)(
     );
     const recipeCandidates = listRecipeCandidates(recipes, [], meal, matcher);
     for (let dayIndex = 0; dayIndex < 50; dayIndex += 1) {
-      const totals = buildNutrients((key) => FULL_TOTALS[key] * getRandom() * 0.9);
+      const totals = buildMainNutrients((key) => FULL_TOTALS[key] * getRandom() * 0.9);
       const suggestions = [
         ...suggestFoods(totals, [], matcher, meal),
         ...selectSuggestions(recipeCandidates, { meal, targets, totals }, 2),

@@ -1,13 +1,12 @@
+import type { Catalog } from '../../food/catalog/catalogTypes';
 import {
-  MICRONUTRIENT_KEYS,
-  type Catalog,
-  type MicronutrientKey,
-  type Micronutrients,
-} from '../../food/catalog/catalogTypes';
-import { getAmountGrams } from '../../food/foods/amount';
+  DETAIL_NUTRIENT_KEYS,
+  type DetailNutrientKey,
+} from '../../food/nutrition/nutrientRegistry';
 import { buildRecord } from '../../platform/common/collections';
 import { sumBy } from '../../platform/common/numbers';
 import type { DiaryEntryValues } from '../entries/entry';
+import { getEntryNutrients } from '../entries/entryNutrients';
 
 type AveragedEntry = Pick<DiaryEntryValues, 'date' | 'foodId' | 'content'>;
 
@@ -20,30 +19,7 @@ export interface MicronutrientAverage {
 
 interface MicronutrientSummary {
   loggedDayCount: number;
-  averages: Record<MicronutrientKey, MicronutrientAverage>;
-}
-
-interface EntryComponent {
-  grams: number;
-  kcal: number;
-  per100g: Micronutrients | undefined;
-}
-
-/** A dish or recipe is split into its ingredients, because the user may have edited them. */
-function listComponents(
-  { foodId, content: { portion, nutrients } }: AveragedEntry,
-  catalog: Catalog,
-): EntryComponent[] {
-  if (!portion) return [{ grams: 0, kcal: nutrients.kcal, per100g: undefined }];
-  const parts =
-    portion.ingredients.length > 0
-      ? portion.ingredients
-      : [{ foodId, grams: getAmountGrams(portion.amount), per100g: portion.per100g }];
-  return parts.map((part) => ({
-    grams: part.grams,
-    kcal: (part.per100g.kcal * part.grams) / 100,
-    per100g: part.foodId ? catalog.getMicronutrients(part.foodId) : undefined,
-  }));
+  averages: Record<DetailNutrientKey, MicronutrientAverage>;
 }
 
 export function summarizeMicronutrients(
@@ -51,16 +27,14 @@ export function summarizeMicronutrients(
   catalog: Catalog,
 ): MicronutrientSummary {
   const loggedDayCount = new Set(entries.map(({ date }) => date)).size;
-  const components = entries.flatMap((entry) => listComponents(entry, catalog));
-  const totalKcal = sumBy(components, ({ kcal }) => kcal);
-  const averages = buildRecord(MICRONUTRIENT_KEYS, (key): MicronutrientAverage => {
-    const knownComponents = components.filter(({ per100g }) => typeof per100g?.[key] === 'number');
-    if (knownComponents.length === 0) return { amount: null, coverage: 0 };
+  const items = entries.map((entry) => getEntryNutrients(entry, catalog));
+  const totalKcal = sumBy(items, ({ kcal }) => kcal);
+  const averages = buildRecord(DETAIL_NUTRIENT_KEYS, (key): MicronutrientAverage => {
+    const knownItems = items.filter((nutrients) => key in nutrients);
+    if (knownItems.length === 0) return { amount: null, coverage: 0 };
     return {
-      amount:
-        sumBy(knownComponents, ({ grams, per100g }) => ((per100g?.[key] ?? 0) * grams) / 100) /
-        loggedDayCount,
-      coverage: totalKcal > 0 ? sumBy(knownComponents, ({ kcal }) => kcal) / totalKcal : 1,
+      amount: sumBy(knownItems, (nutrients) => nutrients[key] ?? 0) / loggedDayCount,
+      coverage: totalKcal > 0 ? sumBy(knownItems, ({ kcal }) => kcal) / totalKcal : 1,
     };
   });
   return { loggedDayCount, averages };

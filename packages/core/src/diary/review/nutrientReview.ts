@@ -1,4 +1,5 @@
-import { buildNutrients, type NutrientKey, type Nutrients } from '../../food/nutrition/nutrients';
+import type { MainNutrientKey } from '../../food/nutrition/nutrientRegistry';
+import { buildMainNutrients, type Nutrients } from '../../food/nutrition/nutrients';
 import { buildRecord, groupBy } from '../../platform/common/collections';
 import type { LocalizedText } from '../../platform/common/language';
 import { roundTo, sumBy } from '../../platform/common/numbers';
@@ -18,7 +19,7 @@ interface NutrientSources {
 
 export function findNutrientSources(
   entries: readonly EntryDraft[],
-  nutrient: NutrientKey,
+  nutrient: MainNutrientKey,
 ): NutrientSources {
   const foods = [...groupBy(entries, getFoodKey).values()].flatMap((foodEntries) => {
     const amounts = foodEntries.map(({ content }) => content.nutrients[nutrient]);
@@ -41,7 +42,7 @@ export function findNutrientSources(
  * They decide the suggestions and are never shown.
  */
 export function imputeTotals(entries: readonly EntryDraft[], targets: Targets): Nutrients {
-  return buildNutrients((nutrient) =>
+  return buildMainNutrients((nutrient) =>
     roundTo(
       sumBy(
         entries,

@@ -1,18 +1,13 @@
+import { buildRecord } from '../../platform/common/collections';
 import type { FoodUnit, UnitKey } from '../foods/amount';
-import { buildNutrients, NUTRIENT_KEYS } from '../nutrition/nutrients';
-import {
-  MICRONUTRIENT_KEYS,
-  type Aisle,
-  type CatalogFood,
-  type FoodGroup,
-  type Micronutrients,
-} from './catalogTypes';
+import { NUTRIENT_KEYS } from '../nutrition/nutrientRegistry';
+import { buildNutrients } from '../nutrition/nutrients';
+import { type Aisle, type CatalogFood, type FoodGroup } from './catalogTypes';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { listSearchPhrases } from './searchPhrases';
 
 export interface CatalogRecord {
   food: CatalogFood;
-  micronutrients: Micronutrients;
   /** Staples rank first among equally good matches. */
   isStaple: boolean;
 }
@@ -31,7 +26,6 @@ export interface CatalogHeader {
 type UnitRow = [key: UnitKey, grams: number, label?: string];
 
 export type FoodRow = [
-  micronutrients: (number | null)[],
   kind: CatalogFood['kind'],
   englishNames: [string, ...string[]],
   russianNames: string[],
@@ -46,6 +40,8 @@ export type FoodRow = [
   cookedFoodId: string | null,
 ];
 
+const NUTRIENT_INDEXES = buildRecord(NUTRIENT_KEYS, (key) => NUTRIENT_KEYS.indexOf(key));
+
 function encodeUnit({ key, grams, label }: FoodUnit): UnitRow {
   return label === undefined ? [key, grams] : [key, grams, label];
 }
@@ -55,13 +51,12 @@ function decodeUnit(row: UnitRow): FoodUnit {
   return row[2] === undefined ? unit : { ...unit, label: row[2] };
 }
 
-function encodeRecord({ food, micronutrients }: CatalogRecord): FoodRow {
+function encodeRecord({ food }: CatalogRecord): FoodRow {
   return [
-    MICRONUTRIENT_KEYS.map((key) => micronutrients[key]),
     food.kind,
     [food.name.en, ...food.synonyms.en],
     food.kind === 'reference' ? [] : [food.name.ru, ...food.synonyms.ru],
-    NUTRIENT_KEYS.map((key) => food.per100g[key]),
+    NUTRIENT_KEYS.map((key) => food.per100g[key] ?? null),
     food.units.map(encodeUnit),
     [food.defaultAmount.quantity, encodeUnit(food.defaultAmount.unit)],
     food.densityGPerMl,
@@ -79,7 +74,6 @@ export function decodeFood(
   getFood: (id: string) => CatalogFood | undefined,
 ): CatalogFood {
   const [
-    ,
     kind,
     englishNames,
     russianNames,
@@ -99,7 +93,7 @@ export function decodeFood(
     source: 'db',
     name: { en: englishNames[0], ru: russianNames[0] ?? englishNames[0] },
     synonyms: { en: englishNames.slice(1), ru: russianNames.slice(1) },
-    per100g: buildNutrients((key) => nutrients[NUTRIENT_KEYS.indexOf(key)] ?? null),
+    per100g: buildNutrients((key) => nutrients[NUTRIENT_INDEXES[key]] ?? null),
     units: units.map(decodeUnit),
     defaultAmount: { quantity: defaultAmount[0], unit: decodeUnit(defaultAmount[1]) },
     densityGPerMl,
@@ -113,18 +107,6 @@ export function decodeFood(
     rawFoodId,
     cookedFoodId,
   };
-}
-
-export function buildMicronutrients(
-  getValue: (key: keyof Micronutrients, index: number) => number | null,
-): Micronutrients {
-  return Object.fromEntries(
-    MICRONUTRIENT_KEYS.map((key, index) => [key, getValue(key, index)]),
-  ) as Micronutrients;
-}
-
-export function decodeMicronutrients([values]: FoodRow): Micronutrients {
-  return buildMicronutrients((_key, index) => values[index] ?? null);
 }
 
 export function serializeCatalog(records: readonly CatalogRecord[]): string {

@@ -42,24 +42,6 @@ export const FOOD_GROUPS = [
 ] as const;
 export type FoodGroup = (typeof FOOD_GROUPS)[number];
 
-export const MICRONUTRIENT_KEYS = [
-  'sodiumMg',
-  'saturatedFatG',
-  'calciumMg',
-  'ironMg',
-  'magnesiumMg',
-  'potassiumMg',
-  'zincMg',
-  'vitaminAMcg',
-  'vitaminCMg',
-  'vitaminDMcg',
-  'vitaminB12Mcg',
-  'folateMcg',
-] as const;
-export type MicronutrientKey = (typeof MICRONUTRIENT_KEYS)[number];
-/** Amounts per 100 g; null is unknown. */
-export type Micronutrients = Record<MicronutrientKey, number | null>;
-
 export interface CatalogFood extends Food {
   /** `reference` is an SR28 row under its USDA name, with the id `usda:<NDB number>`. */
   kind: 'everyday' | 'dish' | 'reference';
@@ -84,7 +66,6 @@ interface FoodSearchOptions {
 /** The bundled foods, identical on the device and the server. */
 export interface Catalog {
   getFood(id: string): CatalogFood | undefined;
-  getMicronutrients(id: string): Micronutrients | undefined;
   /** Lists the everyday foods and dishes. */
   listCuratedFoods(): readonly CatalogFood[];
   searchFoods(query: string, options: FoodSearchOptions): CatalogFood[];

@@ -1,4 +1,4 @@
-import { decodeFood, decodeMicronutrients, type CatalogHeader, type FoodRow } from './catalogFile';
+import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
 import type { Catalog, CatalogFood } from './catalogTypes';
 import { rankFoods } from './rankFoods';
 
@@ -16,14 +16,11 @@ export function parseCatalog(text: string): Catalog {
   const decodedFoods = new Map<number, CatalogFood>();
   let curatedFoods: CatalogFood[] | undefined;
 
-  function parseRow(foodIndex: number): FoodRow {
-    return JSON.parse(lines[foodIndex + 1] ?? '') as FoodRow;
-  }
-
   function getFoodByIndex(foodIndex: number): CatalogFood {
     let food = decodedFoods.get(foodIndex);
     if (!food) {
-      food = decodeFood(header.foodIds[foodIndex] ?? '', parseRow(foodIndex), getFood);
+      const row = JSON.parse(lines[foodIndex + 1] ?? '') as FoodRow;
+      food = decodeFood(header.foodIds[foodIndex] ?? '', row, getFood);
       decodedFoods.set(foodIndex, food);
     }
     return food;
@@ -36,10 +33,6 @@ export function parseCatalog(text: string): Catalog {
 
   return {
     getFood,
-    getMicronutrients(id) {
-      const foodIndex = indexesById.get(id);
-      return foodIndex === undefined ? undefined : decodeMicronutrients(parseRow(foodIndex));
-    },
     listCuratedFoods() {
       curatedFoods ??= Array.from({ length: header.curatedCount }, (_, foodIndex) =>
         getFoodByIndex(foodIndex),

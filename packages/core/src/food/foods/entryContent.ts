@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { roundTo, sumBy } from '../../platform/common/numbers';
+import { DETAIL_NUTRIENT_KEYS } from '../nutrition/nutrientRegistry';
 import {
+  buildMainNutrients,
   computeNutrients,
   nutrientsSchema,
   scaleNutrients,
@@ -15,6 +17,9 @@ export const INGREDIENT_RANGE_GRAMS = { ...ENTRY_RANGE_GRAMS, min: 0.01 };
 
 /** Decimals kept in intermediate values, so that repeated edits accumulate no visible error. */
 const INTERMEDIATE_DECIMAL_COUNT = 6;
+
+/** A dish's detail nutrient is unknown when ingredients without it exceed this share of its energy. */
+const MAX_UNKNOWN_ENERGY_SHARE = 0.2;
 
 export function isValidEntryAmount(amount: Amount): boolean {
   const grams = getAmountGrams(amount);
@@ -33,12 +38,14 @@ export type Portion = z.infer<typeof portionSchema>;
 export const entryContentSchema = z.object({
   /** Null for quick-add and imported entries without a mass. */
   portion: portionSchema.nullable(),
+  /** With a portion, only the main nutrients; `getEntryNutrients` derives the others. */
   nutrients: nutrientsSchema,
 });
 export type EntryContent = z.infer<typeof entryContentSchema>;
 
 export function createPortionContent(portion: Portion): EntryContent {
-  return { portion, nutrients: computeNutrients(portion.per100g, getAmountGrams(portion.amount)) };
+  const nutrients = computeNutrients(portion.per100g, getAmountGrams(portion.amount));
+  return { portion, nutrients: buildMainNutrients((key) => nutrients[key]) };
 }
 
 /** Sets the amount and scales the ingredients in proportion. */
@@ -69,7 +76,14 @@ export function computeDishPer100g(
   const contributions = ingredients.map(({ per100g, grams }) =>
     scaleNutrients(per100g, grams / cookedGrams, INTERMEDIATE_DECIMAL_COUNT),
   );
-  return sumNutrients(contributions, INTERMEDIATE_DECIMAL_COUNT);
+  const per100g = sumNutrients(contributions, INTERMEDIATE_DECIMAL_COUNT);
+  for (const key of DETAIL_NUTRIENT_KEYS) {
+    const unknownKcal = sumBy(contributions, (nutrients) =>
+      key in nutrients ? 0 : nutrients.kcal,
+    );
+    if (unknownKcal > MAX_UNKNOWN_ENERGY_SHARE * per100g.kcal) delete per100g[key];
+  }
+  return per100g;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { TARGET_KEY_BY_NUTRIENT, type Targets } from '@tarelka/core/diary/targets/targets';
-import type { NutrientKey, Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import type { MainNutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
+import type { Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -8,7 +9,7 @@ import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/Progress';
 
 interface NutrientBarProps {
-  nutrient: NutrientKey;
+  nutrient: MainNutrientKey;
   totals: Nutrients;
   targets: Targets;
   /** Puts the figures under the name. */

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
-import type { Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { buildNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
 import { createTextSchema } from '@tarelka/core/platform/common/text';
 import { useState, type ReactElement } from 'react';
@@ -57,8 +57,10 @@ export function QuickEntryEditor({
     resolver: zodResolver(formSchema),
   });
   const exitAfter = useEditorExit(formState.isDirty || editedSection !== null);
-  const submit = handleSubmit(({ name, ...nutrients }) =>
-    exitAfter.run(() => onSubmit({ date, meal, name, nutrients })),
+  const submit = handleSubmit(({ name, ...amounts }) =>
+    exitAfter.run(() =>
+      onSubmit({ date, meal, name, nutrients: buildNutrients((key) => amounts[key]) }),
+    ),
   );
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { computeTargets, TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
-import { buildNutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { buildMainNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export function TargetsSummary({ form }: { form: ProfileForm }): ReactElement {
   return (
     <>
       <NutrientSummary
-        nutrients={buildNutrients((key) => targets[TARGET_KEY_BY_NUTRIENT[key]])}
+        nutrients={buildMainNutrients((key) => targets[TARGET_KEY_BY_NUTRIENT[key]])}
         caption={t('summary.perDay')}
       />
       <Section title={t('summary.method')}>

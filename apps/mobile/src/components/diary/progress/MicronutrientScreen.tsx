@@ -1,11 +1,12 @@
 import type { MicronutrientAverage } from '@tarelka/core/diary/progress/micronutrients';
 import { getPeriodRange, PERIOD_DAY_COUNTS } from '@tarelka/core/diary/progress/periods';
-import {
-  getReferenceIntakes,
-  MICRONUTRIENT_DEFINITIONS,
-} from '@tarelka/core/diary/progress/referenceIntakes';
+import { getReferenceIntakes } from '@tarelka/core/diary/progress/referenceIntakes';
 import { computeTargetPercent } from '@tarelka/core/diary/review/nutrientReview';
-import { MICRONUTRIENT_KEYS, type MicronutrientKey } from '@tarelka/core/food/catalog/catalogTypes';
+import {
+  DETAIL_NUTRIENT_KEYS,
+  NUTRIENTS,
+  type DetailNutrientKey,
+} from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import { useState, type ReactElement } from 'react';
@@ -28,7 +29,7 @@ import { PeriodStepper } from './PeriodStepper';
 const MIN_ROUNDED_REFERENCE = 50;
 
 interface MicronutrientRowProps extends MicronutrientAverage {
-  nutrient: MicronutrientKey;
+  nutrient: DetailNutrientKey;
   reference: number;
 }
 
@@ -38,26 +39,26 @@ function MicronutrientRow({
   coverage,
   reference,
 }: MicronutrientRowProps): ReactElement {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'common']);
   const { formatNumber } = useFormatters();
-  const { kind, unit } = MICRONUTRIENT_DEFINITIONS[nutrient];
+  const { group, unit } = NUTRIENTS[nutrient];
   const decimalCount = reference < MIN_ROUNDED_REFERENCE ? 1 : 0;
   const amountText = amount === null ? '—' : formatNumber(amount, decimalCount);
   const caption =
     amount === null
       ? t('micronutrients.noData')
-      : t(kind === 'limited' ? 'micronutrients.limitCaption' : 'micronutrients.referenceCaption', {
+      : t(group === 'limited' ? 'micronutrients.limitCaption' : 'micronutrients.referenceCaption', {
           percent: computeTargetPercent(amount, reference),
           coverage: computeTargetPercent(coverage, 1),
         });
   return (
     <MeterRow
       testID={`micronutrient-${nutrient}`}
-      title={t(`micronutrients.names.${nutrient}`)}
-      valueText={`${amountText} / ${formatNumber(reference, decimalCount)}\u00a0${t(`micronutrients.units.${unit}`)}`}
+      title={t(`common:nutrients.${nutrient}`)}
+      valueText={`${amountText} / ${formatNumber(reference, decimalCount)}\u00a0${t(`common:units.${unit}`)}`}
       value={amount ?? 0}
       max={reference}
-      color={kind === 'limited' && (amount ?? 0) > reference ? 'warning' : 'accent'}
+      color={group === 'limited' && (amount ?? 0) > reference ? 'warning' : 'accent'}
       caption={caption}
     />
   );
@@ -73,7 +74,7 @@ export function MicronutrientScreen(): ReactElement {
   const targets = useRetainedResult(useTargets(range.endDate)).data;
   const references =
     profile && targets && getReferenceIntakes(profile, getYear(range.endDate), targets.values.kcal);
-  const groups = [...groupBy(MICRONUTRIENT_KEYS, (key) => MICRONUTRIENT_DEFINITIONS[key].kind)];
+  const groups = [...groupBy(DETAIL_NUTRIENT_KEYS, (key) => NUTRIENTS[key].group)];
   return (
     <Screen
       title={t('micronutrients.title')}
@@ -93,8 +94,8 @@ export function MicronutrientScreen(): ReactElement {
                 {t('micronutrients.intro', { count: loggedDayCount })}
               </AppText>
               {references &&
-                groups.map(([kind, keys]) => (
-                  <Section key={kind} title={t(`micronutrients.kinds.${kind}`)}>
+                groups.map(([group, keys]) => (
+                  <Section key={group} title={t(`micronutrients.kinds.${group}`)}>
                     <ListGroup>
                       {keys.map((key) => (
                         <MicronutrientRow

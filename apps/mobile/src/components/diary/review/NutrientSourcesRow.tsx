@@ -1,5 +1,5 @@
 import { findNutrientSources } from '@tarelka/core/diary/review/nutrientReview';
-import type { NutrientKey } from '@tarelka/core/food/nutrition/nutrients';
+import type { MainNutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import { Column, Row } from '../../ui/Layout';
 import { NutrientBar } from '../entries/NutrientBar';
 
 interface NutrientSourcesRowProps {
-  nutrient: NutrientKey;
+  nutrient: MainNutrientKey;
   selection: DayProgress;
 }
 

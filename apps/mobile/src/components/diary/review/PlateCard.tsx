@@ -5,7 +5,7 @@ import {
   type PlateNutrient,
 } from '@tarelka/core/diary/review/nutrientReview';
 import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
-import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function PlateCard({
 }: PlateCardProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { formatNumber, formatKcal } = useFormatters();
-  const percents = buildRecord(NUTRIENT_KEYS, (key) =>
+  const percents = buildRecord(MAIN_NUTRIENT_KEYS, (key) =>
     computeTargetPercent(totals[key], targets[TARGET_KEY_BY_NUTRIENT[key]]),
   );
 

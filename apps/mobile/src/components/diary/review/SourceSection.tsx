@@ -1,4 +1,4 @@
-import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
@@ -26,7 +26,7 @@ export const SourceSection = memo(function SourceSection({
   return (
     <Section title={t('sources.title')}>
       <ListGroup>
-        {NUTRIENT_KEYS.map((nutrient) => (
+        {MAIN_NUTRIENT_KEYS.map((nutrient) => (
           <NutrientSourcesRow key={nutrient} nutrient={nutrient} selection={selection} />
         ))}
         {waterMl !== undefined && (

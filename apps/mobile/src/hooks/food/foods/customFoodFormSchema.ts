@@ -5,6 +5,7 @@ import {
   type LabelFault,
 } from '@tarelka/core/food/foods/customFood';
 import { ENTRY_RANGE_GRAMS } from '@tarelka/core/food/foods/entryContent';
+import { buildNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { nameSchema } from '@tarelka/core/platform/common/language';
 import { z } from 'zod';
 import { i18n } from '../../../i18n';
@@ -29,7 +30,8 @@ export const customFoodFormSchema = nutrientsFormSchema
     energyUnit: z.enum(ENERGY_UNITS),
     isFiberSeparate: z.boolean(),
   })
-  .transform(({ name, basis, servingSize, energyUnit, isFiberSeparate, ...values }, context) => {
+  .transform(({ name, basis, servingSize, energyUnit, isFiberSeparate, ...amounts }, context) => {
+    const values = buildNutrients((key) => amounts[key]);
     const label = { basis, servingSize, energyUnit, isFiberSeparate, values };
     const fault = findLabelFault(label);
     if (fault)

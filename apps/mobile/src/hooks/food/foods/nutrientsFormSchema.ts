@@ -1,8 +1,5 @@
-import {
-  NUTRIENT_KEYS,
-  type NutrientKey,
-  type Nutrients,
-} from '@tarelka/core/food/nutrition/nutrients';
+import { NUTRIENT_KEYS, type NutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
+import { convertGramsToNutrientUnit, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import { z } from 'zod';
 import { getLanguage } from '../../../i18n';
@@ -12,11 +9,18 @@ import {
   createOptionalNumberFieldSchema,
 } from '../../platform/common/formSchemas';
 
+const MAX_NUTRIENT_GRAMS = 3000;
+
 export type NutrientTexts = Record<NutrientKey, string>;
 
-/** Energy is required; an empty field is an unknown nutrient. */
+/** Energy is required; an empty field is an unknown nutrient. `buildNutrients` converts the output. */
 export const nutrientsFormSchema = z.object({
-  ...buildRecord(NUTRIENT_KEYS, () => createOptionalNumberFieldSchema({ min: 0, max: 3000 })),
+  ...buildRecord(NUTRIENT_KEYS, (key) =>
+    createOptionalNumberFieldSchema({
+      min: 0,
+      max: convertGramsToNutrientUnit(key, MAX_NUTRIENT_GRAMS),
+    }),
+  ),
   kcal: createNumberFieldSchema({ min: 0, max: 20_000 }),
 });
 

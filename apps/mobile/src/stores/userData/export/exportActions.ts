@@ -1,7 +1,7 @@
 import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { getAmountGrams } from '@tarelka/core/food/foods/amount';
-import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import { formatInstant } from '@tarelka/core/platform/common/dates';
@@ -80,7 +80,7 @@ function buildDiaryHeader(): CsvCell[] {
     ...(['date', 'meal', 'food', 'amount', 'grams'] as const).map((key) =>
       i18n.t(`userData:export.columns.${key}`),
     ),
-    ...NUTRIENT_KEYS.map(
+    ...MAIN_NUTRIENT_KEYS.map(
       (key) =>
         `${i18n.t(`nutrients.${key}`)} (${key === 'kcal' ? i18n.t('units.kcal') : gramSymbol})`,
     ),
@@ -99,7 +99,7 @@ function buildDiaryRows(entries: readonly DiaryEntry[]): CsvCell[][] {
       name[language],
       portion && formatQuantity(portion.amount).replace(/\s/g, ' '),
       portion && getAmountGrams(portion.amount),
-      ...NUTRIENT_KEYS.map((key) => nutrients[key]),
+      ...MAIN_NUTRIENT_KEYS.map((key) => nutrients[key]),
     ]);
 }
 

@@ -12,7 +12,7 @@ import {
 import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
 import type { Catalog, CatalogFood } from '@tarelka/core/food/catalog/catalogTypes';
 import { createGramAmount } from '@tarelka/core/food/foods/amount';
-import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import type { z } from 'zod';
@@ -42,7 +42,7 @@ export async function suggestFoods(
   const reply = await model.runTask(proposeFoodsTask, {
     language,
     meal,
-    remaining: buildRecord(NUTRIENT_KEYS, (key) =>
+    remaining: buildRecord(MAIN_NUTRIENT_KEYS, (key) =>
       Math.round(
         key === 'kcal'
           ? budgetKcal

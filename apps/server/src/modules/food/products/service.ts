@@ -1,7 +1,7 @@
 import { normalizeBarcode, parseBarcode } from '@tarelka/core/food/barcode/barcode';
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import type { Food } from '@tarelka/core/food/foods/food';
-import { buildNutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { buildMainNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { searchFoodsEndpoint } from '@tarelka/core/food/products/endpoints';
 import { createLabelAmount, LABEL_DENSITY_G_PER_ML } from '@tarelka/core/food/products/labelAmount';
 import { getProductId, type FoodResource } from '@tarelka/core/food/products/product';
@@ -41,7 +41,7 @@ function convertProductRow(row: ProductRow): FoodResource {
     barcode,
     dataset,
     source: barcode ? 'barcode' : 'db',
-    per100g: buildNutrients((key) => row[key]),
+    per100g: { ...buildMainNutrients((key) => row[key]), ...row.detailNutrients },
     units,
     defaultAmount: createLabelAmount(servingQuantity ?? 100, densityGPerMl),
     densityGPerMl,

@@ -1,5 +1,6 @@
 import type { FoodUnit } from '@tarelka/core/food/foods/amount';
-import { PURE_FAT_KCAL_PER_100G } from '@tarelka/core/food/nutrition/nutrients';
+import type { DetailNutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
+import { PURE_FAT_KCAL_PER_100G, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { PRODUCT_DATASETS } from '@tarelka/core/food/products/product';
 import { sql } from 'drizzle-orm';
 import {
@@ -44,6 +45,10 @@ export const products = pgTable(
     carbs: real('carbs'),
     sugar: real('sugar'),
     fiber: real('fiber'),
+    detailNutrients: jsonb('detail_nutrients')
+      .$type<Pick<Nutrients, DetailNutrientKey>>()
+      .notNull()
+      .default({}),
     isLiquid: boolean('is_liquid').notNull(),
     units: jsonb('units').$type<FoodUnit[]>().notNull(),
     scanCount: integer('scan_count').notNull(),

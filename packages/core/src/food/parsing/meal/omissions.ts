@@ -46,7 +46,7 @@ function hasGroupsOf(food: Food, part: Food): boolean {
 
 function subtractNutrients(whole: Nutrients, part: Nutrients, partShare: number): Nutrients {
   const remainder = buildNutrients((key) => {
-    const value = whole[key];
+    const value = whole[key] ?? null;
     return value === null ? null : Math.max(0, value - (part[key] ?? 0) * partShare);
   });
   return scaleNutrients(remainder, 1 / (1 - partShare), 3);

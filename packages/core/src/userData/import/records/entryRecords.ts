@@ -2,7 +2,8 @@ import { sanitizeText } from '../../../cooking/recipeImport/importDraft';
 import { getDefaultMeal, type Meal } from '../../../diary/entries/meals';
 import { createGramAmount } from '../../../food/foods/amount';
 import { isValidEntryAmount, type EntryContent } from '../../../food/foods/entryContent';
-import { NUTRIENT_KEYS, scaleNutrients } from '../../../food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
+import { scaleNutrients } from '../../../food/nutrition/nutrients';
 import { formatInstant, type LocalDate } from '../../../platform/common/dates';
 import {
   createUntranslatedText,
@@ -47,7 +48,7 @@ function buildContent({ grams, nutrients }: SourceEntry): EntryContent {
   if (grams === null) return content;
   const amount = createGramAmount(grams);
   const per100g = scaleNutrients(nutrients, 100 / grams, PER_100G_DECIMAL_COUNT);
-  const isPlausible = NUTRIENT_KEYS.every((key) => (per100g[key] ?? 0) <= MAX_VALUE_PER_100G);
+  const isPlausible = MAIN_NUTRIENT_KEYS.every((key) => (per100g[key] ?? 0) <= MAX_VALUE_PER_100G);
   return isValidEntryAmount(amount) && isPlausible
     ? { ...content, portion: { amount, per100g, ingredients: [] } }
     : content;

@@ -1,4 +1,4 @@
-import { NUTRIENT_KEYS } from '../../../food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
 import type { SkippedItem } from '../importTypes';
 import { scaleProgress, visitInBatches, type ProgressReporter } from '../progress';
 import { DateOrderDetector, type DateOrder } from './dateCells';
@@ -10,7 +10,7 @@ import { RowRejection } from './rowValues';
 import { convertWeightRow, type SourceWeight } from './weightRows';
 
 const NUMBER_COLUMNS: readonly ColumnName[] = [
-  ...NUTRIENT_KEYS,
+  ...MAIN_NUTRIENT_KEYS,
   'kilojoules',
   'amount',
   'quantity',

@@ -1,5 +1,9 @@
 import { KILOJOULES_PER_KCAL } from '../../../food/nutrition/conversions';
-import { buildNutrients, nutrientsSchema, type Nutrients } from '../../../food/nutrition/nutrients';
+import {
+  buildMainNutrients,
+  nutrientsSchema,
+  type Nutrients,
+} from '../../../food/nutrition/nutrients';
 import type { LocalDate } from '../../../platform/common/dates';
 import { roundTo } from '../../../platform/common/numbers';
 import type { SourceApp } from '../importTypes';
@@ -69,7 +73,7 @@ function readKcal(
 }
 
 function readNutrients(table: Table, row: TableRow, decimalMark: DecimalMark | null): Nutrients {
-  const nutrients = buildNutrients((key) =>
+  const nutrients = buildMainNutrients((key) =>
     key === 'kcal' ? 0 : readNumber(row.cells[key], 'grams', decimalMark),
   );
   const macroKcal =

@@ -1,6 +1,6 @@
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
-import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
@@ -40,7 +40,7 @@ export function NutritionComparison(
             </AppText>
           ))}
         </Row>
-        {NUTRIENT_KEYS.map((key) => (
+        {MAIN_NUTRIENT_KEYS.map((key) => (
           <Row key={key} testID={`comparison-${key}`}>
             <AppText variant="label" color={key === 'kcal' ? 'text' : key} isFlexible>
               {t(`common:nutrients.${key}`)}

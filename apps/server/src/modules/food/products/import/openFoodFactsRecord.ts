@@ -1,5 +1,8 @@
 import { normalizeNumericBarcode } from '@tarelka/core/food/barcode/barcode';
+import { NUTRIENT_KEYS, NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientRegistry';
+import { convertGramsToNutrientUnit } from '@tarelka/core/food/nutrition/nutrients';
 import { getProductId } from '@tarelka/core/food/products/product';
+import { buildRecord } from '@tarelka/core/platform/common/collections';
 import { z } from 'zod';
 import type { TableColumns } from './delimitedFile';
 import { validateProduct, type ImportResult, type SourceNutrients } from './productValidation';
@@ -21,16 +24,15 @@ const NAME_FIELDS = [
   'generic_name',
 ];
 const NUTRIENT_NAMES = [
-  'energy-kcal',
   'energy-kj',
   'energy',
-  'proteins',
-  'fat',
-  'carbohydrates',
   'carbohydrates-total',
-  'sugars',
-  'fiber',
-] as const;
+  'salt',
+  ...NUTRIENT_KEYS.map((key) => NUTRIENTS[key].openFoodFactsName),
+];
+const SODIUM_MG_PER_SALT_GRAM = 400;
+/** Alcohol is stated in percent by volume. */
+const ETHANOL_DENSITY_G_PER_ML = 0.789;
 const MAX_SCAN_COUNT = 1_000_000_000;
 const UPC_A_LENGTH = 12;
 /** Tags, or the free text of exports that have no `countries_tags`. */
@@ -55,7 +57,7 @@ export const OPEN_FOOD_FACTS_COLUMNS: TableColumns = {
 
 /** A CSV row or a JSONL document; both use the same field names. */
 type SourceRecord = Record<string, unknown>;
-type NutrientReader = (name: (typeof NUTRIENT_NAMES)[number]) => number | null;
+type NutrientReader = (name: string) => number | null;
 
 /** The `nutrition` field, which replaces `nutriments` from schema version 1003. */
 const nutritionSchema = z.object({
@@ -102,10 +104,13 @@ function hasNorthAmericanLabel(record: SourceRecord, barcode: string): boolean {
 
 /** Carbohydrate includes fiber on North American labels and excludes it on the others. */
 function readNutrients(readNutrient: NutrientReader, isFiberIncluded: boolean): SourceNutrients {
-  const protein = readNutrient('proteins');
-  const fat = readNutrient('fat');
-  const fiber = readNutrient('fiber');
-  let carbs = readNutrient('carbohydrates');
+  const nutrients = buildRecord(NUTRIENT_KEYS, (key) => {
+    const amount = readNutrient(NUTRIENTS[key].openFoodFactsName);
+    return amount && convertGramsToNutrientUnit(key, amount);
+  });
+  const { protein, fat, fiber, alcohol } = nutrients;
+  const saltGrams = readNutrient('salt');
+  let { carbs } = nutrients;
   // A total above 101 g shows that the label has already counted the fiber.
   if (
     carbs !== null &&
@@ -115,14 +120,11 @@ function readNutrients(readNutrient: NutrientReader, isFiberIncluded: boolean): 
   )
     carbs = Math.min(100, carbs + fiber);
   return {
-    kcal:
-      readNutrient('energy-kcal') ??
-      convertToKcal(readNutrient('energy-kj') ?? readNutrient('energy')),
-    protein,
-    fat,
+    ...nutrients,
+    kcal: nutrients.kcal ?? convertToKcal(readNutrient('energy-kj') ?? readNutrient('energy')),
     carbs: readNutrient('carbohydrates-total') ?? carbs,
-    sugar: readNutrient('sugars'),
-    fiber,
+    sodium: nutrients.sodium ?? (saltGrams && saltGrams * SODIUM_MG_PER_SALT_GRAM),
+    alcohol: alcohol && alcohol * ETHANOL_DENSITY_G_PER_ML,
   };
 }
 

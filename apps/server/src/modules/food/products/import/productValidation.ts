@@ -1,8 +1,12 @@
 import { isValidEntryAmount } from '@tarelka/core/food/foods/entryContent';
 import {
-  buildNutrients,
-  scaleNutrients,
+  DETAIL_NUTRIENT_KEYS,
   type NutrientKey,
+} from '@tarelka/core/food/nutrition/nutrientRegistry';
+import {
+  buildMainNutrients,
+  convertGramsToNutrientUnit,
+  scaleNutrients,
   type Nutrients,
 } from '@tarelka/core/food/nutrition/nutrients';
 import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
@@ -36,7 +40,9 @@ export interface Rejection {
 
 export type ImportResult = ProductRow | Rejection;
 export type SourceNutrients = Record<NutrientKey, number | null>;
-type ProductCandidate = Omit<ProductRow, NutrientKey> & { nutrients: SourceNutrients };
+type ProductCandidate = Omit<ProductRow, NutrientKey | 'detailNutrients'> & {
+  nutrients: SourceNutrients;
+};
 
 function findNutrientFault(nutrients: Nutrients): RejectionReason | null {
   const { kcal, ...masses } = nutrients;
@@ -56,6 +62,17 @@ function findNutrientFault(nutrients: Nutrients): RejectionReason | null {
     : null;
 }
 
+/** An amount that is not a number or exceeds the mass of the food is unknown. */
+function pickPlausibleDetails(nutrients: SourceNutrients): ProductRow['detailNutrients'] {
+  const details: ProductRow['detailNutrients'] = {};
+  for (const key of DETAIL_NUTRIENT_KEYS) {
+    const amount = nutrients[key] ?? NaN;
+    if (amount >= 0 && amount <= convertGramsToNutrientUnit(key, 100))
+      details[key] = roundTo(amount, 3);
+  }
+  return details;
+}
+
 /** Converts `candidate` to a storable row, or to the rejection that names its first fault. */
 export function validateProduct(candidate: ProductCandidate, reference: string): ImportResult {
   const { nutrients: sourceNutrients, name, nameEn, nameRu, brand, units, ...columns } = candidate;
@@ -63,7 +80,7 @@ export function validateProduct(candidate: ProductCandidate, reference: string):
   if (`${name}${brand}`.includes('\uFFFD')) return { reason: 'text is not UTF-8', reference };
   if (sourceNutrients.kcal === null) return { reason: 'missing energy', reference };
   const nutrients = scaleNutrients(
-    buildNutrients((key) => sourceNutrients[key]),
+    buildMainNutrients((key) => sourceNutrients[key]),
     1,
     2,
   );
@@ -74,6 +91,7 @@ export function validateProduct(candidate: ProductCandidate, reference: string):
   return {
     ...columns,
     ...nutrients,
+    detailNutrients: pickPlausibleDetails(sourceNutrients),
     kcal: roundTo(sourceNutrients.kcal, 1),
     name: truncateText(name, MAX_NAME_LENGTH),
     nameEn: getTranslation(nameEn),

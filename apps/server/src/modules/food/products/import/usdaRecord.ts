@@ -1,6 +1,8 @@
 import { normalizeNumericBarcode } from '@tarelka/core/food/barcode/barcode';
 import type { FoodUnit, UnitKey } from '@tarelka/core/food/foods/amount';
+import { NUTRIENT_KEYS, NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { getProductId } from '@tarelka/core/food/products/product';
+import { buildRecord } from '@tarelka/core/platform/common/collections';
 import { truncateText } from '@tarelka/core/platform/common/text';
 import type { TableColumns, TableRow } from './delimitedFile';
 import { validateProduct, type ImportResult, type SourceNutrients } from './productValidation';
@@ -26,17 +28,11 @@ export const USDA_TABLES = {
 } satisfies Record<string, TableColumns>;
 export type UsdaTableName = keyof typeof USDA_TABLES;
 
-/** Nutrient ids in order of preference. The last is the nutrient number, which FNDDS uses. */
-const NUTRIENT_IDS = {
-  kcal: [1008, 2048, 2047, 208],
-  kilojoules: [1062, 268],
-  protein: [1003, 203],
-  fat: [1004, 204],
-  carbs: [1005, 205],
-  sugar: [2000, 1063, 269],
-  fiber: [1079, 291],
-};
-export const IMPORTED_NUTRIENT_IDS = new Set(Object.values(NUTRIENT_IDS).flat());
+const KILOJOULE_IDS = [1062, 268];
+export const IMPORTED_NUTRIENT_IDS = new Set([
+  ...KILOJOULE_IDS,
+  ...NUTRIENT_KEYS.flatMap((key) => NUTRIENTS[key].usdaIds),
+]);
 
 const GENERIC_DATA_TYPES = ['survey_fndds_food', 'foundation_food', 'sr_legacy_food'];
 const MAX_UNIT_LABEL_LENGTH = 120;
@@ -61,16 +57,10 @@ function readNutrients(rows: readonly TableRow[]): SourceNutrients {
       .filter((row) => row.amount)
       .map((row) => [Number(row.nutrient_id), readNumber(row.amount)]),
   );
-  const getAmount = (key: keyof typeof NUTRIENT_IDS): number | null =>
-    NUTRIENT_IDS[key].map((id) => amounts.get(id)).find((amount) => amount !== undefined) ?? null;
-  return {
-    kcal: getAmount('kcal') ?? convertToKcal(getAmount('kilojoules')),
-    protein: getAmount('protein'),
-    fat: getAmount('fat'),
-    carbs: getAmount('carbs'),
-    sugar: getAmount('sugar'),
-    fiber: getAmount('fiber'),
-  };
+  const getAmount = (ids: readonly number[]): number | null =>
+    ids.map((id) => amounts.get(id)).find((amount) => amount !== undefined) ?? null;
+  const nutrients = buildRecord(NUTRIENT_KEYS, (key) => getAmount(NUTRIENTS[key].usdaIds));
+  return { ...nutrients, kcal: nutrients.kcal ?? convertToKcal(getAmount(KILOJOULE_IDS)) };
 }
 
 /** Keeps the portions that count one item; the others are guidelines for survey coders. */

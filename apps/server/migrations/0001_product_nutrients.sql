@@ -1,0 +1,1 @@
+ALTER TABLE "products" ADD COLUMN "detail_nutrients" jsonb DEFAULT '{}'::jsonb NOT NULL;
