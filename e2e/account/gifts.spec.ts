@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { buySampleGift } from '@tarelka/dev-server/sampleRewards';
@@ -12,7 +13,9 @@ test(
   async ({ server, openApp }) => {
     const sender = await server.createUser({ name: 'Anna' });
     const expiredGift = await buyExpiredGift(server, sender);
-    const recipient = await server.createUser({ premiumUntil: new Date(Date.now() + 30 * DAY_MS) });
+    const recipient = await server.createUser({
+      premiumUntil: new Date(getTestTime() + 30 * DAY_MS),
+    });
     const page = await openApp({
       user: sender,
       path: '/gifts',

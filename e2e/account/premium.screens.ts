@@ -2,6 +2,7 @@ import { redeemGiftEndpoint } from '@tarelka/core/account/gifts/endpoints';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { addDays, getLocalDate, listDates } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { buySampleGift, creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { getButton, getVisibleTestId, getVisibleText } from '../support/actions';
 import { expect } from '../support/fixtures';
@@ -13,7 +14,7 @@ defineScreenTour('premium', async ({ server, openApp, t, auditScreen }) => {
     await server.createUser({ name: 'Anna' }),
     await server.createUser({ name: 'Boris' }),
   ];
-  const dates = listDates(addDays(getLocalDate(Date.now()), -2), 3);
+  const dates = listDates(addDays(getLocalDate(getTestTime()), -2), 3);
   await user.saveRecords(
     'diaryEntries',
     dates.flatMap((date) => [...MEALS, ...MEALS].map((meal) => createSampleEntry({ date, meal }))),

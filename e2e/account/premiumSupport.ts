@@ -1,5 +1,6 @@
 import { parseMealTask } from '@tarelka/core/diary/capture/mealTasks';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { buySampleGift } from '@tarelka/dev-server/sampleRewards';
 import type { TestServer } from '@tarelka/dev-server/testServer';
 import type { TestUser } from '@tarelka/dev-server/testUser';
@@ -18,5 +19,5 @@ export async function buyExpiredGift({ clock }: TestServer, sender: TestUser) {
 
 export async function countPremiumMonths(user: TestUser): Promise<number> {
   const { premiumUntil } = await user.getSessionUser();
-  return premiumUntil ? Math.round((premiumUntil.getTime() - Date.now()) / (30.4 * DAY_MS)) : 0;
+  return premiumUntil ? Math.round((premiumUntil.getTime() - getTestTime()) / (30.4 * DAY_MS)) : 0;
 }

@@ -1,6 +1,7 @@
 import { joinChallengeEndpoint } from '@tarelka/core/community/challenges/endpoints';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createSampleChallenge } from '@tarelka/dev-server/sampleCommunity';
 import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { getButton, getVisibleText } from '../support/actions';
@@ -20,7 +21,7 @@ test('points follow the diary live, buy a badge and appear in the history', asyn
   await expect(getVisibleText(page, /^10 points to go/)).toBeVisible();
   await expect(getButton(page, 'Redeem for 30 points')).toBeDisabled();
 
-  const entry = createSampleEntry({ date: getLocalDate(Date.now()) });
+  const entry = createSampleEntry({ date: getLocalDate(getTestTime()) });
   const [id] = await user.saveRecords('diaryEntries', Array(5).fill(entry));
   await getButton(page, 'Redeem for 30 points').click();
   await expect(balance).toHaveText('0');

@@ -1,5 +1,6 @@
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import {
   createMembers,
   createSampleGroup,
@@ -21,7 +22,7 @@ test('two users chat live with text, stickers, photos, meal cards and reactions,
 }) => {
   const users = await createMembers(server.fastify, 'Anna', 'Boris');
   await users[0].saveRecords('diaryEntries', [
-    createSampleEntry({ date: getLocalDate(Date.now()) }),
+    createSampleEntry({ date: getLocalDate(getTestTime()) }),
   ]);
   const [anna, boris] = await Promise.all(
     users.map((user) => openApp({ user, path: '/community?view=groups' })),

@@ -1,5 +1,6 @@
 import { setBlockEndpoint } from '@tarelka/core/community/feed/memberEndpoints';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createMembers } from '@tarelka/dev-server/sampleCommunity';
 import { seedCommunity } from '@tarelka/dev-server/seed/seedCommunity';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';
@@ -17,7 +18,7 @@ async function seedMembers(server) {
   const moderator = await server.createUser({ name: 'Maria', role: 'moderator' });
   const seed = {
     server: server.fastify,
-    today: getLocalDate(Date.now()),
+    today: getLocalDate(getTestTime()),
     demoUser,
     secondUser,
     moderator,

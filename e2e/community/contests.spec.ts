@@ -1,6 +1,7 @@
 import { listContestsEndpoint } from '@tarelka/core/community/contests/endpoints';
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createMembers, enterSampleRecipe } from '@tarelka/dev-server/sampleCommunity';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -67,7 +68,7 @@ test('a moderator creates a step challenge, and the app sends step totals only w
   await admin.getByRole('link', { name: 'Challenges' }).click();
   await getButton(admin, 'New challenge').click();
   await fillAnnouncement(admin, 'Park loops');
-  const startDate = addDays(getLocalDate(Date.now()), -2);
+  const startDate = addDays(getLocalDate(getTestTime()), -2);
   await admin.getByLabel('First day').fill(startDate);
   await admin.getByLabel('Total to reach').fill('300000');
   await getDialogButton(admin, 'Create').click();

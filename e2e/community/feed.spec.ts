@@ -1,6 +1,7 @@
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createMembers, createSamplePost } from '@tarelka/dev-server/sampleCommunity';
 import { userBadges } from '@tarelka/server/modules/community/rewards/tables';
 import { chooseGalleryPhoto } from '../diary/captureSupport';
@@ -13,7 +14,7 @@ test('a first post asks for the terms, keeps its draft offline, and can be edite
   openApp,
 }) => {
   const user = await server.createUser();
-  const date = getLocalDate(Date.now());
+  const date = getLocalDate(getTestTime());
   await user.saveRecords('diaryEntries', [createSampleEntry({ date })]);
   const page = await openApp({ user, path: `/community/new-post?date=${date}&meal=breakfast` });
   await expect(page.getByTestId('meal-card')).toContainText('House granola');

@@ -1,6 +1,7 @@
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { getEntryRow, listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
@@ -75,7 +76,7 @@ test('a diary meal becomes a draft, which survives the paywall of the 51st recip
   openApp,
 }) => {
   const user = await server.createUser();
-  const entry = createSampleEntry({ date: getLocalDate(Date.now()), meal: 'lunch' });
+  const entry = createSampleEntry({ date: getLocalDate(getTestTime()), meal: 'lunch' });
   await user.saveRecords('diaryEntries', [entry]);
   await user.saveRecords('recipes', Array(50).fill(createSampleRecipe()));
   const page = await openApp({ user, path: `/recipes/new?date=${entry.date}&meal=lunch` });
@@ -97,7 +98,7 @@ test('cook mode shows scaled amounts, keeps the screen awake and times by the wa
   const page = await openApp({
     user: await server.createUser(),
     path: '/recipes/shakshuka',
-    time: new Date().toISOString(),
+    time: new Date(getTestTime()).toISOString(),
     preparePage: (newPage) =>
       newPage.addInitScript(() => {
         navigator.wakeLock.request = async () => {

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createSamplePhoto } from '@tarelka/dev-server/samplePhoto';
 import type { TestServer } from '@tarelka/dev-server/testServer';
 import { listRecords } from '@tarelka/server/modules/platform/sync/serverRecords';
@@ -10,7 +11,7 @@ export const FAKE_CAMERA_OPTIONS = {
 };
 
 export function getTabPath(tab: string): string {
-  return `/add-food?date=${getLocalDate(Date.now())}&meal=lunch&tab=${tab}`;
+  return `/add-food?date=${getLocalDate(getTestTime())}&meal=lunch&tab=${tab}`;
 }
 
 export async function chooseGalleryPhoto(button: Locator, buffer?: Buffer): Promise<void> {

@@ -1,4 +1,5 @@
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';
 import { getButton, getField, getVisibleTestId, openTab } from '../support/actions';
 import { defineScreenTour } from '../support/screenAudit';
@@ -10,7 +11,7 @@ const QUERIES = {
 
 defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) => {
   const user = await server.createUser({ name: 'Anna' });
-  const today = getLocalDate(Date.now());
+  const today = getLocalDate(getTestTime());
   await seedDiary({ server: server.fastify, demoUser: user, today });
   const page = await openApp({ user, time: `${today}T18:30` });
   const closeSheet = () => getButton(page, t('actions.close')).click();

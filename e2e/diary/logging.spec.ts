@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { getEntryRow, searchFromHome } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
@@ -21,7 +22,7 @@ test('water, recent foods, a search, a typed meal and quick add take at most thr
   openApp,
 }) => {
   const user = await server.createUser();
-  const date = addDays(getLocalDate(Date.now()), -2);
+  const date = addDays(getLocalDate(getTestTime()), -2);
   await user.saveRecords('diaryEntries', [
     createSampleEntry({ date }),
     createSampleEntry({ date, foodId: 'sample-muesli', name: { en: 'House muesli', ru: 'Мюсли' } }),

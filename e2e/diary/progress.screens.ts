@@ -1,5 +1,6 @@
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';
 import { seedProgress } from '@tarelka/dev-server/seed/seedProgress';
 import { createScenarioOptions } from '../health/healthActions';
@@ -8,7 +9,7 @@ import { defineScreenTour } from '../support/screenAudit';
 
 defineScreenTour('progress', async ({ server, openApp, t, auditScreen }) => {
   const user = await server.createUser();
-  const today = getLocalDate(Date.now());
+  const today = getLocalDate(getTestTime());
   const page = await openApp({
     user,
     time: `${today}T18:30`,

@@ -1,11 +1,12 @@
 import { addDays, getLocalDate, listDates } from '@tarelka/core/platform/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createScenarioOptions } from '../health/healthActions';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 
-const today = getLocalDate(Date.now());
+const today = getLocalDate(getTestTime());
 const time = `${today}T12:00`;
 
 test('a weight typed in pounds syncs, joins the Health Connect readings and can be edited and deleted', async ({

@@ -1,10 +1,11 @@
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 
-const today = getLocalDate(Date.now());
+const today = getLocalDate(getTestTime());
 const LUNCH = { kcal: 900, protein: 10, carbs: 180, fat: 15, sugar: 20, fiber: 4 };
 
 test('gaps appear at 18:00 local time and on past days, and sugar is flagged at any time', async ({

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { getButton, getField, getVisibleText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createScenarioOptions, getLocalNoon } from './healthActions';
@@ -9,7 +10,7 @@ test('coach items give reasons, open their action, stay checked and can be repla
   openApp,
 }) => {
   const user = await server.createUser({ aiConsent: true });
-  const date = addDays(getLocalDate(Date.now()), -1);
+  const date = addDays(getLocalDate(getTestTime()), -1);
   await user.saveRecords('diaryEntries', [createSampleEntry({ date })]);
   await user.saveRecords('waterLogs', [{ ...sampleRecords.waterLogs, date }]);
   const page = await openApp({ user, time: getLocalNoon(), ...createScenarioOptions('denied') });

@@ -3,6 +3,7 @@ import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { sampleRecords as reminderSamples } from '@tarelka/dev-fakes/sampleRecords/reminders';
 import { createSampleActivity, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/workouts';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { getButton, getField, getVisibleTestId, openTab } from '../support/actions';
 import { defineScreenTour } from '../support/screenAudit';
 import { createScenarioOptions, getLocalNoon } from './healthActions';
@@ -13,7 +14,7 @@ function scrollToTop(locator: Locator): Promise<void> {
 
 async function createActiveUser(server) {
   const user = await server.createUser({ aiConsent: true });
-  const today = getLocalDate(Date.now());
+  const today = getLocalDate(getTestTime());
   await user.saveRecords('diaryEntries', [createSampleEntry({ date: addDays(today, -1) })]);
   await user.saveRecords(
     'activities',

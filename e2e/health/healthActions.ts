@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { HEALTH_SCENARIO_KEY, type HealthScenario } from '@tarelka/dev-fakes/FakeHealthSource';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { getVisibleTestId } from '../support/actions';
 
 export function createScenarioOptions(scenario: HealthScenario) {
@@ -8,7 +9,7 @@ export function createScenarioOptions(scenario: HealthScenario) {
 
 /** A device time far from midnight, so that no flow crosses into another date. */
 export function getLocalNoon(): string {
-  return new Date(new Date().setHours(12, 0, 0, 0)).toISOString();
+  return new Date(new Date(getTestTime()).setHours(12, 0, 0, 0)).toISOString();
 }
 
 export function openWorkout(page: Page, title: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { createTestTimeScript, getTestTime } from '@tarelka/dev-fakes/testTime';
 import {
   startTestServer,
   type TestServer,
@@ -62,6 +63,7 @@ export const test = base.extend<{ openApp: OpenApp }, WorkerFixtures>({
           async preparePage(page) {
             pages.push(page);
             collectPageFaults(page, faults);
+            if (!options.time) await page.addInitScript(createTestTimeScript());
             await options.preparePage?.(page);
           },
         },
@@ -72,7 +74,7 @@ export const test = base.extend<{ openApp: OpenApp }, WorkerFixtures>({
         await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
       await page.context().close();
     }
-    server.clock.setTime(Date.now());
+    server.clock.setTime(getTestTime());
     expect(faults).toEqual([]);
   },
 });

@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import type { AppServices } from '../src/services/platform/common/AppServices';
 import { areaConnections } from '../src/services/shell/startup/areaConnections';
@@ -24,7 +25,7 @@ function createMemoryStorage(): AppServices['storage'] {
 export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
     apiUrl: 'offline://server',
-    clock: { getTime: () => Date.now() },
+    clock: { getTime: getTestTime },
     createId: () => randomUUID(),
     databaseDriver: createSqlJsDriver(),
     storage: createMemoryStorage(),

@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -52,7 +53,7 @@ async function prepareAccount(services: AppServices) {
         jest.requireActual(path.join(SAMPLE_DIRECTORY, file)).sampleRecords,
       )) {
         await writer.saveRecords(table, [
-          { ...values, id: RECORD_ID, date: getLocalDate(Date.now()) },
+          { ...values, id: RECORD_ID, date: getLocalDate(getTestTime()) },
         ]);
       }
     }

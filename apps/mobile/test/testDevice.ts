@@ -14,9 +14,10 @@ export async function openTestDevice(
   server: { url: string; clock?: Clock },
   user: { id: string; token: string },
   clock: Clock = server.clock ?? { getTime: () => 0 },
-  initialRegistry = syncRegistry,
+  { registry: initialRegistry = syncRegistry, databaseDump = '' } = {},
 ) {
   const connection = await createSqlJsDriver().openConnection('device.db');
+  await connection.executeScript(databaseDump);
   const api = createApiClient({ baseUrl: server.url, token: user.token });
 
   /** Opens the same database as an app version with `registry` would. */

@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
@@ -119,7 +120,7 @@ test.each(syncRegistry.tableNames)(
     const user = await server.createUser();
     const { scopes, fieldNames, storedSchema } = syncRegistry.tables[table];
     const scopeId = scopes[0] === 'user' ? user.id : (await user.getSessionUser()).householdId;
-    const timestamp = createNextTimestamp(MIN_TIMESTAMP, Date.now(), 'a'.repeat(NODE_ID_LENGTH));
+    const timestamp = createNextTimestamp(MIN_TIMESTAMP, getTestTime(), 'a'.repeat(NODE_ID_LENGTH));
     const patches = fieldNames.flatMap((field) =>
       fc
         .sample(createPartArbitrary(storedSchema.shape[field], [user.id]), SAMPLING)

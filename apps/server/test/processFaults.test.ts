@@ -1,3 +1,4 @@
+import { createTestTimeScript, getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
@@ -21,6 +22,7 @@ let processes;
 
 beforeAll(async () => {
   server = await startTestServer();
+  server.environment.NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(createTestTimeScript())}`;
   processes = await Promise.all([0, 1].map(() => startServerProcess(server.environment, 'source')));
 });
 
@@ -38,8 +40,8 @@ async function startDisposableProcess(overrides = {}) {
 async function openDeviceWithEntries(serverProcess, user) {
   const device = await openTestDevice(serverProcess, user);
   const entry = createSampleEntry({
-    date: getLocalDate(Date.now()),
-    createdAt: new Date().toISOString(),
+    date: getLocalDate(getTestTime()),
+    createdAt: new Date(getTestTime()).toISOString(),
   });
   await device.records.runWrite((writer) =>
     writer.saveRecords('diaryEntries', Array(ENTRY_COUNT).fill(entry)),

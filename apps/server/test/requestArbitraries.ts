@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import fc from 'fast-check';
 
 function nestValue(depth, wrapValue) {
@@ -44,8 +45,8 @@ const MALFORMED_VALUES = [
 ];
 
 const TEXT_BY_FORMAT = {
-  date: () => new Date().toISOString().slice(0, 10),
-  'date-time': () => new Date().toISOString(),
+  date: () => new Date(getTestTime()).toISOString().slice(0, 10),
+  'date-time': () => new Date(getTestTime()).toISOString(),
   email: () => 'someone@tarelka.test',
 };
 

@@ -1,11 +1,14 @@
 import type { Clock } from '@tarelka/core/platform/common/clock';
+import { getTestTime } from './testTime';
 
 /** A running clock that a test can shift. */
 export class FakeClock implements Clock {
-  constructor(private offsetMs = 0) {}
+  private offsetMs = 0;
+
+  constructor(private readonly getBaseTime: () => number = getTestTime) {}
 
   getTime(): number {
-    return Date.now() + this.offsetMs;
+    return this.getBaseTime() + this.offsetMs;
   }
 
   advanceTime(durationMs: number): void {
@@ -13,6 +16,6 @@ export class FakeClock implements Clock {
   }
 
   setTime(time: number | string): void {
-    this.offsetMs = new Date(time).getTime() - Date.now();
+    this.offsetMs = new Date(time).getTime() - this.getBaseTime();
   }
 }

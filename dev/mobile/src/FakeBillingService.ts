@@ -25,6 +25,6 @@ export class FakeBillingService extends ServerBillingService {
   }
 
   override purchase(plan: PlanId): Promise<PurchaseOutcome> {
-    return this.submitReceipt(createFakeReceipt(plan, this.account.userId));
+    return this.submitReceipt(createFakeReceipt(plan, this.account.userId, Date.now()));
   }
 }

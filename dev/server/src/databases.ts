@@ -18,7 +18,7 @@ export function getDevelopmentDatabaseName(): string {
   );
 }
 
-async function runStatement(databaseName: string, statement: string): Promise<void> {
+export async function runStatement(databaseName: string, statement: string): Promise<void> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl(databaseName),
     connectionTimeoutMillis: 20_000,

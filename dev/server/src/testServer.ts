@@ -9,7 +9,7 @@ import type { ServerContext, ServerServices } from '@tarelka/server/serverModule
 import type { Environment } from '@tarelka/server/settings';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { createDevelopmentServices } from './createDevelopmentServices';
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl, runStatement } from './databases';
 import { startMailInbox, type MailInbox } from './mailInbox';
 import { createTestUser, type TestUser, type TestUserOptions } from './testUser';
 
@@ -18,6 +18,10 @@ export interface TestServerOptions {
   /** Replaces the development services; pass `createServices` for the production ones. */
   createServices?: (environment: Environment) => Promise<ServerServices>;
   overrides?: Partial<ServerServices>;
+  /** A SQL dump that is restored before the server migrates the database. */
+  databaseDump?: string;
+  /** The initial time of the server's clock. */
+  timeMs?: number;
 }
 
 export interface TestServer {
@@ -54,9 +58,11 @@ function collectRoutes(): RouteOptions[] {
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const databaseName = `tarelka_test_${randomBytes(6).toString('hex')}`;
   await createDatabaseIfMissing(databaseName);
+  if (options.databaseDump) await runStatement(databaseName, options.databaseDump);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tarelka-media-'));
   const inbox = await startMailInbox();
   const clock = new FakeClock();
+  if (options.timeMs) clock.setTime(options.timeMs);
   const environment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     DATABASE_POOL_SIZE: '5',

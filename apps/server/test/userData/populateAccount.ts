@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { requestCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import {
@@ -58,7 +59,7 @@ async function pushSampleRecords({ user }) {
   const { householdId } = await user.getSessionUser();
   const timestamp = createNextTimestamp(
     MIN_TIMESTAMP,
-    Date.now() + DAY_MS,
+    getTestTime() + DAY_MS,
     'a'.repeat(NODE_ID_LENGTH),
   );
   const changes = syncRegistry.tableNames.map((table) => ({
@@ -171,15 +172,17 @@ async function addModerationData({ server, user, otherUser, privateText }) {
  * posts, comments and messages; `privateText` is its name and is in everything else.
  */
 export async function createPopulatedAccount(server: TestServer) {
-  const [privateText, publicText] = ['Private', 'Public'].map((prefix) => `${prefix}${Date.now()}`);
+  const [privateText, publicText] = ['Private', 'Public'].map(
+    (prefix) => `${prefix}${getTestTime()}`,
+  );
   const user = await server.createUser({ name: privateText, termsAccepted: true, aiConsent: true });
   const otherUser = await server.createUser({ name: 'Oleg', termsAccepted: true });
   const mediaId = await uploadSamplePhoto(server.context, user);
   const entry = createSampleEntry({
     name: { en: privateText, ru: privateText },
     photoMediaId: mediaId,
-    date: getLocalDate(Date.now()),
-    createdAt: formatInstant(Date.now()),
+    date: getLocalDate(getTestTime()),
+    createdAt: formatInstant(getTestTime()),
   });
   const account = { server, user, otherUser, privateText, publicText, mediaId, entry };
   for (const addData of [pushSampleRecords, addPrivateData, addCommunityData, addModerationData])

@@ -33,7 +33,7 @@ type CommunitySeed = SeedContext & Record<'olga' | 'daniel' | 'priya', TestUser>
 
 const PHOTO_WIDTH_PIXELS = 800;
 
-const seedClock = new FakeClock();
+const seedClock = new FakeClock(Date.now);
 
 /** Dates the following writes `hourCount` hours before now. */
 function setAgeHours(hourCount: number): void {

@@ -1,6 +1,6 @@
 import { CodedError } from '@tarelka/core/platform/api/errors';
 import type { ReactNode } from 'react';
-import type { QueryResult } from '../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../stores/platform/sync/defineLocalQuery';
 import { ErrorState } from './EmptyState';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../i18n/translateError';
 import { purchasePlan, useOffers } from '../../../stores/account/billing/billingStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { useAction, type Action } from '../../platform/common/useAction';
 
 export interface Checkout {

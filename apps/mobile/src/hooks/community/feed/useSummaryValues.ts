@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { usePeriodSummary, useStreak } from '../../../stores/diary/progress/progressStore';
 import { useSessionHistory } from '../../../stores/health/workouts/activityStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 /** The figures of the Progress screen for the last `dayCount` days. */
 export function useSummaryValues(dayCount: number): QueryResult<SummaryValues> {

@@ -9,7 +9,7 @@ import {
   usePendingMessages,
   type PendingMessage,
 } from '../../../stores/community/groups/outboxStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { useForegroundEffect } from '../../platform/common/useForegroundEffect';
 
 interface ChatView {

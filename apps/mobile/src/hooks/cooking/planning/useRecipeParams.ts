@@ -1,7 +1,7 @@
 import { recipeContentSchema, type Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { useLocalSearchParams } from 'expo-router';
 import { useRecipe } from '../../../stores/cooking/recipes/recipeStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 /** Reads `?recipeId&servings`; an invalid `servings` is undefined. */
 export function useRecipeParams(): {

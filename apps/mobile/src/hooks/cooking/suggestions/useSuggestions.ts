@@ -15,7 +15,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useAvoidMatcher } from '../../../stores/cooking/household/householdStore';
 import { usePlannedMeals } from '../../../stores/cooking/planning/planStore';
 import { useRecipes } from '../../../stores/cooking/recipes/recipeStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { useFoodLookup } from '../../diary/addFood/useFoodLookup';
 import type { DayProgress } from '../../diary/entries/useDayProgress';
 

@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 import { useFoodHistory } from '../../../stores/diary/addFood/foodHistoryStore';
 import { useCatalogQuery } from '../../../stores/food/catalog/catalogStore';
 import { useCustomFoods, useFavoriteFoods } from '../../../stores/food/foods/userFoodStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { useFormatters } from '../../platform/common/useFormatters';
 
 const MAX_USER_RESULT_COUNT = 5;

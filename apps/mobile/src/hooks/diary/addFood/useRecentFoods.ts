@@ -5,7 +5,7 @@ import type { Food } from '@tarelka/core/food/foods/food';
 import { useMemo } from 'react';
 import { useFoodHistory } from '../../../stores/diary/addFood/foodHistoryStore';
 import { useCustomFoods } from '../../../stores/food/foods/userFoodStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 /** A repeat of a custom food uses its current figures, not those of the last entry. */
 function applyCorrections(draft: EntryDraft, customFoods: readonly Food[] = []): EntryDraft {

@@ -2,7 +2,7 @@ import type { Targets } from '@tarelka/core/diary/targets/targets';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { useDiaryDay, type DiaryDay } from '../../../stores/diary/entries/diaryStore';
 import { useTargets } from '../../../stores/diary/targets/targetStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 export interface DayProgress extends DiaryDay {
   targets: Targets;

@@ -7,7 +7,7 @@ import { useFoodTotals, useLastCheckInDate } from '../../../stores/diary/progres
 import { useWeights } from '../../../stores/diary/progress/weightStore';
 import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 /** The inputs are separate queries, so that a diary write reloads only the daily totals. */
 export function useCheckIn(): QueryResult<CheckIn> {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 /** Keeps the previous data while `query` loads for new parameters, so the scroll offset survives. */
 export function useRetainedResult<Data>(query: QueryResult<Data>): QueryResult<Data> {

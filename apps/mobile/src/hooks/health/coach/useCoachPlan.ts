@@ -13,7 +13,7 @@ import { useStoredCoachItems, type CoachPlan } from '../../../stores/health/coac
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
 import { useClockStore, useToday } from '../../../stores/platform/common/clockStore';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 function buildContext(
   date: LocalDate,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { QueryResult } from '../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 /** Keeps the first record that `query` finds, so that a sync never resets or closes its editor. */
 export function useFirstResult<Data>(query: QueryResult<Data>): QueryResult<Data> {

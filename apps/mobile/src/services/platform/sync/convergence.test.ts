@@ -2,6 +2,7 @@ import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { FakeClock } from '@tarelka/dev-fakes/FakeClock';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -111,7 +112,7 @@ test('three devices with skewed clocks converge despite dropped, repeated and re
         } else if (step.kind === 'deliverDelayed') {
           await delayedRequests.splice(step.choice % delayedRequests.length, 1)[0]?.();
         } else if (step.kind === 'setClock') {
-          clocks[step.deviceIndex].setTime(Date.now() + step.skewMs);
+          clocks[step.deviceIndex].setTime(getTestTime() + step.skewMs);
         } else {
           await editRecord(device, step);
         }

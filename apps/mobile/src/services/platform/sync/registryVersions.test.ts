@@ -44,8 +44,8 @@ const plate = { color: 'blue', diameterCm: 30 };
 
 async function createDevices() {
   const user = await server.createUser();
-  const newer = await openTestDevice(server, user, server.clock, newerRegistry);
-  const older = await openTestDevice(server, user, server.clock, olderRegistry);
+  const newer = await openTestDevice(server, user, server.clock, { registry: newerRegistry });
+  const older = await openTestDevice(server, user, server.clock, { registry: olderRegistry });
   const [id] = await newer.records.runWrite(async (writer) => {
     await writer.saveRecords('checkIns', [{ date: '2026-06-01', acceptedKcal: 2000 }]);
     await writer.saveRecords('weights', [{ date: '2026-06-01', weightKg: 70 }]);

@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
@@ -62,8 +63,12 @@ test('offline edits of different fields both survive', async () => {
 
 test('water added offline on two devices sums to 750 ml', async () => {
   const { first, second, syncBothDevices } = await createDevicePair();
-  await first.records.runWrite((writer) => insertWaterLog(writer, '2026-06-12', 250, Date.now()));
-  await second.records.runWrite((writer) => insertWaterLog(writer, '2026-06-12', 500, Date.now()));
+  await first.records.runWrite((writer) =>
+    insertWaterLog(writer, '2026-06-12', 250, getTestTime()),
+  );
+  await second.records.runWrite((writer) =>
+    insertWaterLog(writer, '2026-06-12', 500, getTestTime()),
+  );
   await syncBothDevices();
   for (const device of [first, second])
     expect(sumBy(await listWaterLogs(device.records, '2026-06-12'), (log) => log.ml)).toBe(750);
@@ -143,7 +148,9 @@ test('an invalid record is rejected alone, and discarding it restores the server
   const { database } = first.records;
   await editEntry(first, { meal: 'lunch' });
   await database.query(`UPDATE diary_entries SET fields = json_set(fields, '$.meal', 'brunch')`);
-  await first.records.runWrite((writer) => insertWaterLog(writer, '2026-06-12', 250, Date.now()));
+  await first.records.runWrite((writer) =>
+    insertWaterLog(writer, '2026-06-12', 250, getTestTime()),
+  );
   await syncBothDevices();
   expect(await listWaterLogs(second.records, '2026-06-12')).toHaveLength(1);
   expect(await countOutboxEntries(database)).toEqual({ pendingCount: 0, rejectedCount: 1 });
@@ -156,7 +163,7 @@ test('an invalid record is rejected alone, and discarding it restores the server
 
 test('a pull of a year of data shows today first and resumes after a timeout', async () => {
   const user = await server.createUser();
-  const today = getLocalDate(Date.now());
+  const today = getLocalDate(getTestTime());
   const entryCount = 365 * 4;
   await user.saveRecords(
     'diaryEntries',

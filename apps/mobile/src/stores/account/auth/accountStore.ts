@@ -9,7 +9,7 @@ import { readLocalValue, writeLocalValue } from '../../../repositories/platform/
 import type { RecordRepository } from '../../../repositories/platform/sync/RecordRepository';
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { getSession, type Session } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export const ACCOUNT_JOB = 'account';
 const ACCOUNT_KEY = 'account';
@@ -21,7 +21,7 @@ export function readAccount(
   return readLocalValue<Account>(records.database, ACCOUNT_KEY);
 }
 
-export const useAccount = createQueryStore({ topics: [ACCOUNT_KEY], load: readAccount });
+export const useAccount = defineLocalQuery({ topics: [ACCOUNT_KEY], load: readAccount });
 
 function cacheAccount({ records }: Session, account: Account): Promise<void> {
   return records.database.runTransaction((transaction) =>

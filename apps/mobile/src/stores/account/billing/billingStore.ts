@@ -8,7 +8,7 @@ import { queryClient } from '../../platform/api/queryClient';
 import { getServices } from '../../platform/common/servicesStore';
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { getSession, type Session } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { invalidateAiStatus } from '../ai/aiStatusStore';
 import { refreshAccount } from '../auth/accountStore';
 

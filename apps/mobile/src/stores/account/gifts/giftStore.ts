@@ -10,7 +10,7 @@ import {
 import type { Gift } from '@tarelka/core/account/gifts/gift';
 import { queryClient } from '../../platform/api/queryClient';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import {
   ENTITLEMENTS_KEY,
   refreshEntitlements,

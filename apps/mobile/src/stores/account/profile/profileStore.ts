@@ -1,12 +1,12 @@
 import type { UnitSystem } from '@tarelka/core/account/profile/profile';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import { PULL_STATE_TOPIC, readPullState } from '../../../repositories/platform/sync/syncState';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const useProfile = createQueryStore({ topics: ['profiles'], load: findProfile });
+export const useProfile = defineLocalQuery({ topics: ['profiles'], load: findProfile });
 
 /** `missing` only after the server's first page confirmed that the account has no profile. */
-export const useProfileStatus = createQueryStore({
+export const useProfileStatus = defineLocalQuery({
   topics: ['profiles', PULL_STATE_TOPIC],
   async load(records) {
     const { epoch } = await readPullState(records.database);

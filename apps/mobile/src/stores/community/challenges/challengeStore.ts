@@ -9,7 +9,7 @@ import {
   type PagedResult,
 } from '../../platform/api/serverQueries';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 
 export function useChallenges(isEnabled = true): QueryResult<{ items: Challenge[] }> {
   return useEndpointQuery(endpoints.listChallengesEndpoint, {}, isEnabled);

@@ -14,7 +14,7 @@ import {
 } from '../../platform/api/serverQueries';
 import { uploadMedia } from '../../platform/media/mediaActions';
 import { getSession, useSessionStore } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { reloadOpenChats } from '../groups/Chat';
 import { refreshOverview } from './overviewStore';
 

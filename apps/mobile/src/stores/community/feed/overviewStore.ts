@@ -4,14 +4,14 @@ import {
 } from '@tarelka/core/community/feed/memberEndpoints';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
 import { useSessionStore, type Session } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 const OVERVIEW_KEY = 'communityOverview';
 /** Batches the live events of a busy chat. */
 const REFRESH_DELAY_MS = 300;
 
 /** The last reply, which stays available offline; null before the first one. */
-export const useCommunityOverview = createQueryStore({
+export const useCommunityOverview = defineLocalQuery({
   topics: [OVERVIEW_KEY],
   load: ({ database }) => readLocalValue<CommunityOverview>(database, OVERVIEW_KEY),
 });

@@ -19,7 +19,7 @@ import {
   type PagedResult,
 } from '../../platform/api/serverQueries';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 
 export function usePosts(filter: PostFilter | 'saved'): PagedResult<Post> {
   const isSaved = filter === 'saved';

@@ -8,7 +8,7 @@ import {
 } from '../../platform/api/serverQueries';
 import { shareText } from '../../platform/device/sharingActions';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { refreshOverview } from '../feed/overviewStore';
 
 export function useJoinedGroups(): QueryResult<{ items: JoinedGroup[] }> {

@@ -7,7 +7,7 @@ import { readLocalValue, writeLocalValue } from '../../../repositories/platform/
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { uploadMedia } from '../../platform/media/mediaActions';
 import { getSession, type Session } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { refreshOpenChats } from './Chat';
 
 const OUTBOX_KEY = 'messageOutbox';
@@ -24,7 +24,7 @@ async function readOutbox(reader: Parameters<typeof readLocalValue>[0]): Promise
 }
 
 /** The unsent messages of every group, oldest first. */
-export const usePendingMessages = createQueryStore({
+export const usePendingMessages = defineLocalQuery({
   topics: [OUTBOX_KEY],
   load: ({ database }) => readOutbox(database),
 });

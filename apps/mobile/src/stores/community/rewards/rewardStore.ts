@@ -23,7 +23,7 @@ import {
 import { queryClient } from '../../platform/api/queryClient';
 import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 
 const HISTORY_QUERY_KEY = [ENTITLEMENTS_KEY, 'history'];
 

@@ -6,11 +6,11 @@ import { useMemo } from 'react';
 import { findHousehold } from '../../../repositories/cooking/household/householdRepository';
 import { getCatalog, useCatalog } from '../../food/catalog/catalogStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export const HOUSEHOLD_TABLES = ['householdSettings', 'foodPreferences'];
 
-export const useHousehold = createQueryStore({ topics: HOUSEHOLD_TABLES, load: findHousehold });
+export const useHousehold = defineLocalQuery({ topics: HOUSEHOLD_TABLES, load: findHousehold });
 
 /** Null until the avoid list and the catalog are loaded. */
 export function useAvoidMatcher(): AvoidMatcher | null {

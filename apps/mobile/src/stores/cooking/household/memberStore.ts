@@ -14,7 +14,7 @@ import { refreshAccount } from '../../account/auth/accountStore';
 import { queryClient } from '../../platform/api/queryClient';
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { syncNow } from '../../platform/sync/syncStore';
 
 const MEMBERS_QUERY = {

@@ -11,7 +11,7 @@ import { findWeekStatus, listSlots } from '../../../repositories/cooking/plannin
 import { findTargets } from '../../../repositories/diary/targets/targetRepository';
 import type { RecordReader } from '../../../repositories/platform/sync/RecordReader';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore, type QueryResult } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery, type QueryResult } from '../../platform/sync/defineLocalQuery';
 import { HOUSEHOLD_TABLES } from '../household/householdStore';
 import { readRecipes, useRecipes } from '../recipes/recipeStore';
 
@@ -38,7 +38,7 @@ export async function loadWeekRecords(
   };
 }
 
-const useWeekRecords = createQueryStore({
+const useWeekRecords = defineLocalQuery({
   topics: [...HOUSEHOLD_TABLES, 'planSlots', 'planWeeks', 'datedTargets'],
   load: loadWeekRecords,
 });

@@ -24,12 +24,12 @@ import { readIsPremium, requestPremium } from '../../account/premium/paywallStor
 import { getCurrentTime, getToday } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { runPlanWrite } from './runPlanWrite';
 import { editSlots } from './slotActions';
 
 /** `useGenerationCount(today)` counts the user's generations in this calendar week. */
-export const useGenerationCount = createQueryStore({
+export const useGenerationCount = defineLocalQuery({
   topics: ['planGenerations'],
   load: countGenerations,
 });

@@ -10,7 +10,7 @@ import {
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { queryClient } from '../../platform/api/queryClient';
 import { getSession } from '../../platform/sessions/sessionStore';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { syncNow } from '../../platform/sync/syncStore';
 import { createRecipe } from './recipeActions';
 

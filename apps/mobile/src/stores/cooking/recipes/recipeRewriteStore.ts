@@ -4,7 +4,7 @@ import type { Recipe, RecipeContent } from '@tarelka/core/cooking/recipes/recipe
 import type { IngredientChange } from '@tarelka/core/cooking/recipes/recipeChanges';
 import type { Language } from '@tarelka/core/platform/common/language';
 import { runAiTask } from '../../account/ai/aiActions';
-import type { QueryResult } from '../../platform/sync/createQueryStore';
+import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { syncNow } from '../../platform/sync/syncStore';
 import { loadRecipeBundle } from './recipeBundleStore';
 

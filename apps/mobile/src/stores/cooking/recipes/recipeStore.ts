@@ -7,11 +7,11 @@ import {
   listSavedRecipes,
 } from '../../../repositories/cooking/recipes/recipeRepository';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore, type QueryResult } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery, type QueryResult } from '../../platform/sync/defineLocalQuery';
 import { loadRecipeBundle, useRecipeBundle } from './recipeBundleStore';
 
-export const useSavedRecipes = createQueryStore({ topics: ['recipes'], load: listSavedRecipes });
-const useSavedRecipe = createQueryStore({ topics: ['recipes'], load: findSavedRecipe });
+export const useSavedRecipes = defineLocalQuery({ topics: ['recipes'], load: listSavedRecipes });
+const useSavedRecipe = defineLocalQuery({ topics: ['recipes'], load: findSavedRecipe });
 
 /** Combines the result of `saved` with the bundled recipes in the app's language. */
 function useWithBundledRecipes<Saved, Data>(

@@ -8,7 +8,7 @@ import { useMemo } from 'react';
 import { findShoppingRecords } from '../../../repositories/cooking/shopping/shoppingRepository';
 import { useCatalog, useCatalogQuery } from '../../food/catalog/catalogStore';
 import { useToday } from '../../platform/common/clockStore';
-import { createQueryStore, type QueryResult } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery, type QueryResult } from '../../platform/sync/defineLocalQuery';
 import { useWeekPlan } from '../planning/planStore';
 
 export interface ShoppingList {
@@ -16,7 +16,7 @@ export interface ShoppingList {
   sources: readonly ShoppingSource[];
 }
 
-const useShoppingRecords = createQueryStore({
+const useShoppingRecords = defineLocalQuery({
   topics: ['shoppingSources', 'shoppingMarks', 'shoppingProducts'],
   load: findShoppingRecords,
 });

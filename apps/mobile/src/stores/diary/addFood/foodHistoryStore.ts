@@ -1,10 +1,10 @@
 import { HISTORY_ENTRY_COUNT } from '@tarelka/core/diary/addFood/userFoods';
 import { listLatestEntries } from '../../../repositories/diary/entries/diaryRepository';
 import { getCurrentTime } from '../../platform/common/clockStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 /** The newest diary entries, and the time at which they were read. */
-export const useFoodHistory = createQueryStore({
+export const useFoodHistory = defineLocalQuery({
   topics: ['diaryEntries'],
   load: async (records) => ({
     entries: await listLatestEntries(records, HISTORY_ENTRY_COUNT),

@@ -9,14 +9,14 @@ import { queueMediaUploads } from '../../../repositories/platform/media/mediaRep
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export interface DiaryDay {
   entries: DiaryEntry[];
   totals: Nutrients;
 }
 
-export const useDiaryDay = createQueryStore({
+export const useDiaryDay = defineLocalQuery({
   topics: ['diaryEntries'],
   hasPriority: true,
   async load(records, date: LocalDate): Promise<DiaryDay> {
@@ -25,7 +25,7 @@ export const useDiaryDay = createQueryStore({
   },
 });
 
-export const useDiaryEntry = createQueryStore({
+export const useDiaryEntry = defineLocalQuery({
   topics: ['diaryEntries'],
   load: (records, id: string): Promise<DiaryEntry | null> => records.findRecord('diaryEntries', id),
 });

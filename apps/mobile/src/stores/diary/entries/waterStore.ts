@@ -5,9 +5,9 @@ import { insertWaterLog, listWaterLogs } from '../../../repositories/diary/entri
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const useWaterDay = createQueryStore({
+export const useWaterDay = defineLocalQuery({
   topics: ['waterLogs'],
   async load(records, date: LocalDate) {
     const logs = await listWaterLogs(records, date);

@@ -13,14 +13,14 @@ import { findTargets } from '../../../repositories/diary/targets/targetRepositor
 import { getToday } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const useLastCheckInDate = createQueryStore({
+export const useLastCheckInDate = defineLocalQuery({
   topics: ['checkIns'],
   load: (records, today: LocalDate) => findLastCheckInDate(records, today),
 });
 
-export const useFoodTotals = createQueryStore({
+export const useFoodTotals = defineLocalQuery({
   topics: ['diaryEntries'],
   load: ({ database }, range: DateRange) => listFoodTotals(database, range),
 });

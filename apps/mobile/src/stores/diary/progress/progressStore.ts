@@ -22,7 +22,7 @@ import { listWeights, WEIGHT_TOPICS } from '../../../repositories/diary/progress
 import { listDatedTargets } from '../../../repositories/diary/targets/targetRepository';
 import { getCatalog } from '../../food/catalog/catalogStore';
 import { getServices } from '../../platform/common/servicesStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export interface PeriodSummary extends IntakeSummary {
   dayCount: number;
@@ -31,7 +31,7 @@ export interface PeriodSummary extends IntakeSummary {
 }
 
 /** `usePeriodSummary(today, dayCount, periodIndex?)` summarizes the range of `getPeriodRange`. */
-export const usePeriodSummary = createQueryStore({
+export const usePeriodSummary = defineLocalQuery({
   topics: ['diaryEntries', 'waterLogs', 'datedTargets', ...WEIGHT_TOPICS],
   async load(
     records,
@@ -61,12 +61,12 @@ export const usePeriodSummary = createQueryStore({
   },
 });
 
-export const useStreak = createQueryStore({
+export const useStreak = defineLocalQuery({
   topics: ['diaryEntries'],
   load: ({ database }, today: LocalDate) => readStreak(database, today),
 });
 
-export const useMicronutrientSummary = createQueryStore({
+export const useMicronutrientSummary = defineLocalQuery({
   topics: ['diaryEntries'],
   async load(records, today: LocalDate, { startDate, endDate }: DateRange) {
     const [entries, catalog] = await Promise.all([

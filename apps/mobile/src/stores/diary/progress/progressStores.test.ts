@@ -1,6 +1,7 @@
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startTestSession } from '../../../../test/startTestSession';
@@ -22,7 +23,7 @@ import { createProfile, saveTargetOverrides, updateProfile } from '../targets/ta
 import { acceptProposal, declineProposal } from './checkInStore';
 import { logWeight } from './weightStore';
 
-const timeMs = Date.now();
+const timeMs = getTestTime();
 const today = getLocalDate(timeMs);
 const yesterday = addDays(today, -1);
 const range = { startDate: yesterday, endDate: today };

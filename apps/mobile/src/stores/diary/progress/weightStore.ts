@@ -9,10 +9,10 @@ import {
 import { getServices } from '../../platform/common/servicesStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 /** `useWeights(endDate, startDate?)` lists weights newest first, by default the whole history. */
-export const useWeights = createQueryStore({
+export const useWeights = defineLocalQuery({
   topics: WEIGHT_TOPICS,
   load: async ({ database }, endDate: LocalDate, startDate: LocalDate = '1900-01-01') =>
     (await listWeights(database, startDate, endDate, getServices().listDeviceWeights)).reverse(),

@@ -14,12 +14,12 @@ import {
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { BARCODES_JOB } from './barcodeQueue';
 
 export type { PendingBarcode };
 
-export const usePendingBarcodes = createQueryStore({
+export const usePendingBarcodes = defineLocalQuery({
   topics: [PENDING_BARCODES_TOPIC],
   load: ({ database }) => listPendingBarcodes(database),
 });

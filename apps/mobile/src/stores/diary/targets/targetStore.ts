@@ -10,10 +10,10 @@ import {
 } from '../../../repositories/diary/targets/targetRepository';
 import { getToday } from '../../platform/common/clockStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 /** `useTargets(date)` gives the targets in force on `date`. */
-export const useTargets = createQueryStore({ topics: ['datedTargets'], load: findTargets });
+export const useTargets = defineLocalQuery({ topics: ['datedTargets'], load: findTargets });
 
 /** The profile's weight is also the first weigh-in. */
 export function createProfile(profile: Profile): Promise<void> {

@@ -2,20 +2,20 @@ import { createCustomFood } from '@tarelka/core/food/foods/customFood';
 import { type Food } from '@tarelka/core/food/foods/food';
 import type { RecordValues } from '@tarelka/core/platform/sync/registry';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const useCustomFoods = createQueryStore({
+export const useCustomFoods = defineLocalQuery({
   topics: ['customFoods'],
   load: async (records): Promise<Food[]> =>
     (await records.listRecords('customFoods', { orderBy: 'rowid DESC' })).map(createCustomFood),
 });
 
-export const useCustomFoodRecord = createQueryStore({
+export const useCustomFoodRecord = defineLocalQuery({
   topics: ['customFoods'],
   load: (records, id: string) => records.findRecord('customFoods', id),
 });
 
-export const useFavoriteFoods = createQueryStore({
+export const useFavoriteFoods = defineLocalQuery({
   topics: ['favoriteFoods'],
   load: async (records): Promise<Food[]> =>
     (await records.listRecords('favoriteFoods')).map(({ food }) => food),

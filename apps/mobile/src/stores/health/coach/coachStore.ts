@@ -10,7 +10,7 @@ import {
 } from '../../../repositories/health/coach/coachRepository';
 import { runAiTask } from '../../account/ai/aiActions';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export interface CoachPlan {
   context: CoachContext;
@@ -18,7 +18,7 @@ export interface CoachPlan {
 }
 
 /** `useStoredCoachItems(date)` is empty until the user acts on the plan of `date`. */
-export const useStoredCoachItems = createQueryStore({
+export const useStoredCoachItems = defineLocalQuery({
   topics: ['coachItems'],
   load: listCoachItems,
 });

@@ -9,9 +9,9 @@ import { importHealthData } from '../../../services/health/metrics/importHealthD
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { getSession, useSessionStore } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const useHealthConnection = createQueryStore({
+export const useHealthConnection = defineLocalQuery({
   topics: [HEALTH_CONNECTION_TOPIC],
   load: ({ database }) => readConnection(database),
 });

@@ -5,9 +5,9 @@ import {
   listMetricValues,
 } from '../../../repositories/health/metrics/metricRepository';
 import { HEALTH_SAMPLES_TOPIC } from '../../../repositories/health/metrics/sampleRepository';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const useMetricTrends = createQueryStore({
+export const useMetricTrends = defineLocalQuery({
   topics: [HEALTH_SAMPLES_TOPIC],
   load: ({ database }, today: LocalDate) => listMetricTrends(database, today),
 });
@@ -16,7 +16,7 @@ export const useMetricTrends = createQueryStore({
  * `useMetricValues(metric, startDate, endDate)` lists one value per date with data: the
  * de-duplicated total for `steps`, the latest kilograms for `weight`. Empty without permission.
  */
-export const useMetricValues = createQueryStore({
+export const useMetricValues = defineLocalQuery({
   topics: [HEALTH_SAMPLES_TOPIC],
   load: (
     { database },

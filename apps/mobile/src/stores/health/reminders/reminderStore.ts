@@ -4,17 +4,17 @@ import type { OriginalRecord } from '../../../repositories/platform/sync/recordE
 import { showErrorToast } from '../../platform/common/toastStore';
 import { requestNotificationPermission } from '../../platform/notifications/permissionStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { deleteRecordsWithUndo, saveRecordEdit } from '../../platform/sync/recordActions';
 
 /** Lists the reminders by time of day. */
-export const useReminders = createQueryStore({
+export const useReminders = defineLocalQuery({
   topics: ['reminders'],
   load: (records): Promise<Reminder[]> =>
     records.listRecords('reminders', { orderBy: "fields ->> '$.time', id" }),
 });
 
-export const useReminder = createQueryStore({
+export const useReminder = defineLocalQuery({
   topics: ['reminders'],
   load: (records, id: string): Promise<Reminder | null> => records.findRecord('reminders', id),
 });

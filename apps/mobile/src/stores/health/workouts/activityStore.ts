@@ -9,24 +9,24 @@ import {
 } from '../../../repositories/health/workouts/activityRepository';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
 
 const SESSION_TOPICS = ['activities', HEALTH_SAMPLES_TOPIC];
 
 /** `useWeekSessions(today)` lists the sessions of the last 7 days. */
-export const useWeekSessions = createQueryStore({
+export const useWeekSessions = defineLocalQuery({
   topics: SESSION_TOPICS,
   load: (records, today: LocalDate) =>
     listSessions(records, addDays(today, 1 - ACUTE_DAY_COUNT), today),
 });
 
-export const useSessionHistory = createQueryStore({
+export const useSessionHistory = defineLocalQuery({
   topics: SESSION_TOPICS,
   load: (records) => listSessions(records, '1900-01-01', '2199-12-31'),
 });
 
-export const useActivity = createQueryStore({
+export const useActivity = defineLocalQuery({
   topics: ['activities'],
   load: (records, id: string): Promise<Activity | null> => records.findRecord('activities', id),
 });

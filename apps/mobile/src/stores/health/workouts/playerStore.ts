@@ -12,12 +12,12 @@ import { readLocalValue, writeLocalValue } from '../../../repositories/platform/
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 const PLAYER_KEY = 'workoutPlayer';
 
 /** The workout in progress, or null. It is stored after every step, so it survives a restart. */
-export const usePlayerState = createQueryStore({
+export const usePlayerState = defineLocalQuery({
   topics: [PLAYER_KEY],
   load: ({ database }) => readLocalValue<PlayerState>(database, PLAYER_KEY),
 });

@@ -5,11 +5,11 @@ import type { RecordWriter } from '../../../repositories/platform/sync/RecordWri
 import { getServices } from '../../platform/common/servicesStore';
 import { stageMedia } from '../../platform/media/mediaActions';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { deleteRecordsWithUndo, saveRecordEdit } from '../../platform/sync/recordActions';
 import { loadWorkoutBundle } from './workoutBundleStore';
 
-export const useCustomWorkouts = createQueryStore({
+export const useCustomWorkouts = defineLocalQuery({
   topics: ['customWorkouts'],
   load: (records): Promise<Workout[]> =>
     records.listRecords('customWorkouts', {
@@ -17,7 +17,7 @@ export const useCustomWorkouts = createQueryStore({
     }),
 });
 
-export const useWorkout = createQueryStore({
+export const useWorkout = defineLocalQuery({
   topics: ['customWorkouts'],
   load: async (records, id: string): Promise<Workout | null> =>
     (await loadWorkoutBundle()).workouts.find((workout) => workout.id === id) ??

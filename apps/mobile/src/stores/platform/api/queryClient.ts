@@ -3,7 +3,7 @@ import { ApiError } from '@tarelka/core/platform/api/errors';
 import { observeSessions } from '../sessions/sessionStore';
 import { useNetworkStore } from './networkStore';
 
-/** Cache of data that lives only on the server. Synced records use `createQueryStore`. */
+/** Cache of server responses and, through `defineLocalQuery`, of SQLite reads. */
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

@@ -13,7 +13,7 @@ import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import type { Page } from '@tarelka/core/platform/api/paging';
 import { useMemo } from 'react';
 import { getSession } from '../sessions/sessionStore';
-import type { QueryResult } from '../sync/createQueryStore';
+import type { QueryResult } from '../sync/defineLocalQuery';
 import { queryClient } from './queryClient';
 
 const ROOT_KEY = 'community';

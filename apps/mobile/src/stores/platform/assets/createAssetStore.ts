@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { TextAssetName } from '../../../services/platform/assets/types';
 import { getServices } from '../common/servicesStore';
-import type { QueryResult } from '../sync/createQueryStore';
+import type { QueryResult } from '../sync/defineLocalQuery';
 
 interface AssetStore<Data> {
   /** Reads the asset once and keeps it in memory. After a failure, the next call tries again. */

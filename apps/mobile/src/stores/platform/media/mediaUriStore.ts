@@ -4,13 +4,13 @@ import { getMediaEndpoint, SIGNED_URL_PERIOD_MS } from '@tarelka/core/platform/m
 import { MEDIA_TOPIC } from '../../../repositories/platform/media/mediaRepository';
 import { getServices } from '../common/servicesStore';
 import { getSession } from '../sessions/sessionStore';
-import { createQueryStore } from '../sync/createQueryStore';
+import { defineLocalQuery } from '../sync/defineLocalQuery';
 
 /** A record from another device can arrive before its file does. */
 const MISSING_FILE_POLL_MS = 2 * SECOND_MS;
 const MAX_POLL_COUNT = 8;
 
-const useLocalUri = createQueryStore({
+const useLocalUri = defineLocalQuery({
   topics: [MEDIA_TOPIC],
   load: (records, id: string) =>
     getServices().openMediaFiles(records.environment.userId).getUri(id),

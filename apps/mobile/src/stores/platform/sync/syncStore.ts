@@ -13,7 +13,7 @@ import { syncRecords } from '../../../services/platform/sync/syncRecords';
 import { getServices } from '../common/servicesStore';
 import { dispatchLiveEvent, subscribeToLiveTopic } from '../live/liveStore';
 import { getSession, type Session } from '../sessions/sessionStore';
-import { createQueryStore } from './createQueryStore';
+import { defineLocalQuery } from './defineLocalQuery';
 
 const RECORDS_JOB = 'records';
 
@@ -45,16 +45,16 @@ export function useSyncBlockingCode(): string | undefined {
   );
 }
 
-export const useOutboxCounts = createQueryStore({
+export const useOutboxCounts = defineLocalQuery({
   topics: [OUTBOX_TOPIC],
   load: ({ database }) => countOutboxEntries(database),
 });
-export const useRejectedRecords = createQueryStore({
+export const useRejectedRecords = defineLocalQuery({
   topics: [OUTBOX_TOPIC],
   load: ({ database }) => listRejectedRows(database),
 });
 
-export const usePullProgress = createQueryStore({
+export const usePullProgress = defineLocalQuery({
   topics: [PULL_STATE_TOPIC],
   async load({ database }) {
     const { householdId, isHistoryComplete } = await readPullState(database);

@@ -3,9 +3,9 @@ import { countOwnRecipes } from '../../../repositories/cooking/recipes/recipeRep
 import { useAiStatus } from '../../account/ai/aiStatusStore';
 import { useGenerationCount } from '../../cooking/planning/weekActions';
 import { useToday } from '../../platform/common/clockStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-const useOwnRecipeCount = createQueryStore({ topics: ['recipes'], load: countOwnRecipes });
+const useOwnRecipeCount = defineLocalQuery({ topics: ['recipes'], load: countOwnRecipes });
 
 export function useLimitUsage(): LimitUsage {
   const remainingCount = useAiStatus()?.remainingCount;

@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
@@ -64,7 +65,7 @@ test('imported entries sync, get a meal from its name or time, and earn no point
   const user = await server.createUser();
   const records = await signInAs(user);
   await importFile(
-    SAMPLE_TABLES.cronometerFoods.replaceAll(/2025-05-\d\d/g, getLocalDate(Date.now())),
+    SAMPLE_TABLES.cronometerFoods.replaceAll(/2025-05-\d\d/g, getLocalDate(getTestTime())),
   );
   await syncNow();
   expect(await records.listRecords('diaryEntries')).toMatchObject([

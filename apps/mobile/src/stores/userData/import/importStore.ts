@@ -14,13 +14,13 @@ import { getCurrentTime } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { stagePhoto } from '../../platform/media/mediaActions';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { createQueryStore } from '../../platform/sync/createQueryStore';
+import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 /** Each batch is one transaction, whose validation blocks the JavaScript thread. */
 const BATCH_SIZE = 500;
 const RECIPE_BATCH_SIZE = 25;
 
-export const usePastImports = createQueryStore({
+export const usePastImports = defineLocalQuery({
   topics: [IMPORTS_TOPIC],
   load: ({ database }) => listImports(database),
 });

@@ -3,6 +3,7 @@ import { STORE_NAMES } from '@tarelka/core/account/billing/plans';
 import { listGiftsEndpoint } from '@tarelka/core/account/gifts/endpoints';
 import { addMonths } from '@tarelka/core/account/premium/grants';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -20,7 +21,7 @@ const submitReceipt = (user, body) => user.callEndpoint(submitPurchaseEndpoint, 
 const readPremiumUntil = async (user) => (await user.getSessionUser()).premiumUntil?.getTime();
 
 test('20 simultaneous submissions of one token grant one period, or one gift', async () => {
-  const [user, timeMs] = [await createUser(), Date.now()];
+  const [user, timeMs] = [await createUser(), getTestTime()];
   for (const plan of ['monthly', 'giftMonth'])
     await Promise.all(
       Array.from({ length: 20 }, () =>
@@ -66,14 +67,14 @@ test('a subscription moves only after its account is deleted, and a gift is not 
   await server.context.database.delete(users).where(eq(users.id, buyer.id));
   expect(await submitReceipt(otherUser, gift)).toEqual({ giftId: null });
   await submitReceipt(otherUser, subscription);
-  expect(await readPremiumUntil(otherUser)).toBeGreaterThan(Date.now());
+  expect(await readPremiumUntil(otherUser)).toBeGreaterThan(getTestTime());
 });
 
 test('a lookup that started before a refund does not undo it', async () => {
   const user = await createUser();
   const applyLookup = (checkedAtMs, isRefunded) => {
     const payments = [
-      { id: 'first', startsAtMs: 0, endsAtMs: addMonths(Date.now(), 1), isRefunded },
+      { id: 'first', startsAtMs: 0, endsAtMs: addMonths(getTestTime(), 1), isRefunded },
     ];
     const purchase = {
       id: user.id,

@@ -2,6 +2,7 @@ import * as endpoints from '@tarelka/core/community/contests/endpoints';
 import { listNotificationsEndpoint } from '@tarelka/core/community/feed/memberEndpoints';
 import { deletePostEndpoint, listPostsEndpoint } from '@tarelka/core/community/feed/postEndpoints';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import {
   createMembers,
   createSampleContest,
@@ -107,7 +108,7 @@ test('an ended contest whose only entrant is suspended counts no entry and await
   await enterSampleRecipe(anna, id);
   await server.context.database
     .insert(suspensions)
-    .values({ userId: anna.id, createdAt: new Date() });
+    .values({ userId: anna.id, createdAt: new Date(getTestTime()) });
   server.clock.advanceTime(6 * DAY_MS);
   expect
     .soft(await boris.callEndpoint(endpoints.getContestEndpoint, { params: { id } }))

@@ -5,6 +5,7 @@ import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { findTargets } from '@tarelka/mobile/src/repositories/diary/targets/targetRepository';
 import { eq } from 'drizzle-orm';
@@ -16,7 +17,7 @@ import { pointsTransactions } from './tables';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const today = getLocalDate(Date.now());
+const today = getLocalDate(getTestTime());
 const RECENT_DATES = [addDays(today, -1), addDays(today, -2)];
 const LATE_DATE = addDays(today, -20);
 
@@ -54,7 +55,7 @@ async function applyWrite(device, { kind, index, date, meal, kcal }, eligibleIds
   await device.records.runWrite(async (writer) => {
     if (kind === 'add' || kind === 'import') {
       const inputMethod = kind === 'add' ? 'quickAdd' : 'import';
-      const createdAt = new Date().toISOString();
+      const createdAt = new Date(getTestTime()).toISOString();
       const [id] = await writer.saveRecords('diaryEntries', [
         createSampleEntry({ date, meal, inputMethod, createdAt, content: createContent(kcal) }),
       ]);

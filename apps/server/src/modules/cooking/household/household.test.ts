@@ -8,6 +8,7 @@ import {
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { pullEndpoint, pushEndpoint } from '@tarelka/core/platform/sync/protocol';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { addHouseholdMember, createDinnerSlot } from '@tarelka/dev-server/samplePlans';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { eq } from 'drizzle-orm';
@@ -155,12 +156,12 @@ test('an invite has a preview and an escaped landing page until it expires', asy
   expect(body).toContain(`tarelka://link/household/${code}`);
   expect(body).not.toContain('<b>');
 
-  server.clock.setTime(Date.now() + 8 * DAY_MS);
+  server.clock.setTime(getTestTime() + 8 * DAY_MS);
   expect((await openPage()).statusCode).toBe(404);
   await expect(joinWithCode(guest, code)).rejects.toMatchObject({
     code: 'household_invite_invalid',
   });
-  server.clock.setTime(Date.now());
+  server.clock.setTime(getTestTime());
 });
 
 test('concurrent joins never exceed twelve members', async () => {

@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -172,7 +173,7 @@ test('an account cannot exceed its storage limit', async () => {
     kind: 'video',
     mimeType: 'video/mp4',
     byteCount: 1024 ** 3,
-    createdAt: new Date(),
+    createdAt: new Date(getTestTime()),
   } as const;
   await server.context.database
     .insert(media)

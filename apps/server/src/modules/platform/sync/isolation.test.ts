@@ -1,3 +1,4 @@
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
 import { stampFields } from '@tarelka/core/platform/sync/merge';
 import { pullEndpoint, pushEndpoint } from '@tarelka/core/platform/sync/protocol';
@@ -15,7 +16,7 @@ afterAll(() => server.close());
 const pullPage = (user, cursors = {}) => user.callEndpoint(pullEndpoint, { body: { cursors } });
 
 async function pushRecord(user, key, values) {
-  const change = { ...key, ...stampFields(values, formatTimestamp(Date.now(), 0, 'aaaaaaaa')) };
+  const change = { ...key, ...stampFields(values, formatTimestamp(getTestTime(), 0, 'aaaaaaaa')) };
   return (await user.callEndpoint(pushEndpoint, { body: { changes: [change] } })).results[0];
 }
 

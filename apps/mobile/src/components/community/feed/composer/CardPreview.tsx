@@ -1,7 +1,7 @@
 import type { SharedCard } from '@tarelka/core/community/feed/cards';
 import { useEffect, type ReactElement } from 'react';
 import type { CardSource } from '../../../../stores/community/feed/publishPost';
-import type { QueryResult } from '../../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../../stores/platform/sync/defineLocalQuery';
 import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/QueryView';
 import { SharedCardView } from '../cards/SharedCardView';

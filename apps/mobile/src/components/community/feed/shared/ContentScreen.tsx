@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isNotFound } from '../../../../stores/platform/api/serverQueries';
-import type { QueryResult } from '../../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../../stores/platform/sync/defineLocalQuery';
 import { EmptyState } from '../../../ui/EmptyState';
 import { QueryScreen } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopySaving } from '../../../../hooks/cooking/recipes/useCopySaving';
 import { createRecipe } from '../../../../stores/cooking/recipes/recipeActions';
-import type { QueryResult } from '../../../../stores/platform/sync/createQueryStore';
+import type { QueryResult } from '../../../../stores/platform/sync/defineLocalQuery';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { QueryView } from '../../../ui/QueryView';

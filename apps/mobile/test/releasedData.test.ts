@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import { startTestServer } from '@tarelka/dev-server/testServer';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { countOutboxEntries } from '../src/repositories/platform/sync/outbox';
+import { syncNow } from '../src/stores/platform/sync/syncStore';
+import { runImport } from '../src/stores/userData/import/importStore';
+import { previewImport, readImportCandidates } from '../src/stores/userData/import/prepareImport';
+import { startTestSession } from './startTestSession';
+import { openTestDevice } from './testDevice';
+
+/** The files are as release 1.0.0 wrote them. When a test fails, fix the migration; never edit them. */
+function readReleasedFile(fileName) {
+  return readFileSync(
+    new URL(`../../../dev/releasedData/1.0.0/${fileName}`, import.meta.url),
+    'utf8',
+  );
+}
+
+const { user, timeMs, unsentEntryIds } = JSON.parse(readReleasedFile('account.json'));
+const exportedRecords = JSON.parse(readReleasedFile('export.json')).records;
+const serverDump = readReleasedFile('server.sql');
+
+const server = await startTestServer({ databaseDump: serverDump, timeMs });
+afterAll(() => server.close());
+
+/** Asserts that each of `expectedRows` is a subset of one of `rows`, and that there are no others. */
+function expectRows(rows, expectedRows, table) {
+  expect(rows, table).toHaveLength(expectedRows.length);
+  const isSubset = (expected, actual) =>
+    typeof expected === 'object' && expected
+      ? Object.keys(expected).every((key) => isSubset(expected[key], actual?.[key]))
+      : expected === actual;
+  expect(
+    expectedRows.filter((expected) => !rows.some((row) => isSubset(expected, row))),
+    table,
+  ).toEqual([]);
+}
+
+async function expectExportedRecords(records, expectedRecords = exportedRecords) {
+  for (const table of Object.keys(expectedRecords))
+    expectRows(await records.listRecords(table), expectedRecords[table], table);
+}
+
+test('the migrated server database keeps every row and column', async () => {
+  const client = await server.context.database.$client.connect();
+  onTestFinished(() => client.release(true));
+  const unmigratedCopy = serverDump
+    .replaceAll('public.', 'released.')
+    .replaceAll(/\bdrizzle\b/g, 'released_drizzle');
+  await client.query(`create schema released; ${unmigratedCopy}`);
+  const selectRows = async (table) =>
+    (await client.query(`select to_jsonb(t) as row from ${table} t`)).rows.map(({ row }) => row);
+  const { rows: tables } = await client.query(
+    `select tablename from pg_tables where schemaname = 'released'`,
+  );
+  for (const { tablename } of tables)
+    expectRows(
+      await selectRows(`public.${tablename}`),
+      await selectRows(`released.${tablename}`),
+      tablename,
+    );
+});
+
+test('a new device pulls every record from the migrated server', async () => {
+  const device = await openTestDevice(server, user);
+  await device.syncRecords();
+  await expectExportedRecords(device.records);
+});
+
+test('the migrated device database keeps every record and pushes its unsent changes', async () => {
+  const { addedId, editedId, deletedId } = unsentEntryIds;
+  const diaryEntries = exportedRecords.diaryEntries
+    .filter(({ id }) => id !== deletedId)
+    .map((entry) => (entry.id === editedId ? { ...entry, meal: 'dinner' } : entry))
+    .concat({ id: addedId, foodId: 'apple' });
+  const device = await openTestDevice(server, user, server.clock, {
+    databaseDump: readReleasedFile('device.sql'),
+  });
+  await expectExportedRecords(device.records, { ...exportedRecords, diaryEntries });
+  expect(await countOutboxEntries(device.records.database)).toEqual({
+    pendingCount: 3,
+    rejectedCount: 0,
+  });
+
+  await device.syncRecords();
+  const otherDevice = await openTestDevice(server, user);
+  await otherDevice.syncRecords();
+  await expectExportedRecords(otherDevice.records, { ...exportedRecords, diaryEntries });
+});
+
+test('every record of the export imports into a new account', async () => {
+  const { session, stopSession } = await startTestSession(
+    server,
+    await server.createUser({ profile: null }),
+  );
+  onTestFinished(stopSession);
+  const ignoreProgress = async () => undefined;
+  const file = { name: 'export.json', bytes: Buffer.from(readReleasedFile('export.json')) };
+  const plan = await previewImport(
+    await readImportCandidates(file, {}, ignoreProgress),
+    ignoreProgress,
+  );
+  expect(plan.skippedItems).toEqual([]);
+  await runImport(plan, ignoreProgress);
+  await syncNow();
+  expect(await countOutboxEntries(session.records.database)).toEqual({
+    pendingCount: 0,
+    rejectedCount: 0,
+  });
+  for (const table of Object.keys(exportedRecords).filter((name) => name !== 'planGenerations'))
+    expect(await session.records.listRecords(table), table).toHaveLength(
+      exportedRecords[table].length,
+    );
+});
