@@ -107,8 +107,10 @@ test('every record of the export imports into a new account', async () => {
     pendingCount: 0,
     rejectedCount: 0,
   });
-  for (const table of Object.keys(exportedRecords).filter((name) => name !== 'planGenerations'))
-    expect(await session.records.listRecords(table), table).toHaveLength(
-      exportedRecords[table].length,
+  for (const table of Object.keys(exportedRecords).filter((name) => name !== 'planGenerations')) {
+    const keys = exportedRecords[table].map(
+      (record) => syncRegistry.tables[table].getKey(record) ?? record.id,
     );
+    expect(await session.records.listRecords(table), table).toHaveLength(new Set(keys).size);
+  }
 });

@@ -3,12 +3,10 @@ import { getTestTime } from './testTime';
 
 /** A running clock that a test can shift. */
 export class FakeClock implements Clock {
-  private offsetMs = 0;
-
-  constructor(private readonly getBaseTime: () => number = getTestTime) {}
+  constructor(private offsetMs = 0) {}
 
   getTime(): number {
-    return this.getBaseTime() + this.offsetMs;
+    return getTestTime() + this.offsetMs;
   }
 
   advanceTime(durationMs: number): void {
@@ -16,6 +14,6 @@ export class FakeClock implements Clock {
   }
 
   setTime(time: number | string): void {
-    this.offsetMs = new Date(time).getTime() - this.getBaseTime();
+    this.offsetMs = new Date(time).getTime() - getTestTime();
   }
 }

@@ -26,9 +26,13 @@ export function creditSamplePoints(
   );
 }
 
-export async function buySampleGift(sender: TestUser, plan: PlanId): Promise<Gift> {
+export async function buySampleGift(
+  sender: TestUser,
+  plan: PlanId,
+  timeMs?: number,
+): Promise<Gift> {
   const { giftId } = await sender.callEndpoint(submitPurchaseEndpoint, {
-    body: createFakeReceipt(plan, sender.id),
+    body: createFakeReceipt(plan, sender.id, timeMs),
   });
   const gift = (await sender.callEndpoint(listGiftsEndpoint, {})).items.find(
     ({ id }) => id === giftId,

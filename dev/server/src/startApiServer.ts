@@ -1,10 +1,8 @@
-import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { buildServer } from '@tarelka/server/buildServer';
 import { registerShutdown, runEntryPoint } from '@tarelka/server/runEntryPoint';
 import { createDevelopmentServices } from './createDevelopmentServices';
-import { createDatabaseIfMissing, getDatabaseUrl, getDevelopmentDatabaseName } from './databases';
+import { getDatabaseUrl, getDevelopmentDatabaseName } from './databases';
 import { apiPort, appPort, repositoryDirectory } from './developmentAddresses';
 import { INBOX_PATH, registerInboxPage, startMailInbox } from './mailInbox';
 import { seedDatabase, TEST_LOGINS } from './seed/seedDatabase';

@@ -15,7 +15,6 @@ import { createFoodDraft } from '@tarelka/core/diary/entries/entry';
 import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
 import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { addDays } from '@tarelka/core/platform/common/dates';
-import { FakeClock } from '@tarelka/dev-fakes/FakeClock';
 import {
   createMembers,
   createSampleChallenge,
@@ -33,11 +32,11 @@ type CommunitySeed = SeedContext & Record<'olga' | 'daniel' | 'priya', TestUser>
 
 const PHOTO_WIDTH_PIXELS = 800;
 
-const seedClock = new FakeClock(Date.now);
+let writeAgeMs = 0;
 
 /** Dates the following writes `hourCount` hours before now. */
 function setAgeHours(hourCount: number): void {
-  seedClock.setTime(Date.now() - hourCount * HOUR_MS);
+  writeAgeMs = hourCount * HOUR_MS;
 }
 
 function copyBundledRecipe(recipeId: string): RecipeContent {
@@ -228,7 +227,7 @@ export async function seedCommunity(seedContext: SeedContext): Promise<void> {
   const [olga, daniel, priya] = await createMembers(seedContext.server, 'Ольга', 'Daniel', 'Priya');
   const { context } = seedContext.server;
   const { clock } = context;
-  context.clock = seedClock;
+  context.clock = { getTime: () => clock.getTime() - writeAgeMs };
   for (const seedSubject of [seedContests, seedChallenge, seedFeed, seedGroups])
     await seedSubject({ ...seedContext, olga, daniel, priya });
   context.clock = clock;

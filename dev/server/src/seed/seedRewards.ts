@@ -17,5 +17,5 @@ export async function seedRewards({ server, demoUser }: SeedContext): Promise<vo
       clock.getTime() - (GIFT_LIFETIME_DAYS + 5) * DAY_MS,
     ),
   );
-  await buySampleGift(demoUser, 'giftMonth');
+  await buySampleGift(demoUser, 'giftMonth', server.context.clock.getTime());
 }
