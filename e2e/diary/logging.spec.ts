@@ -159,3 +159,16 @@ test('entries take the local date, and Home moves to the new day at midnight', a
   await page.clock.fastForward('24:00:00');
   await expect(page.getByTestId('eaten-kcal')).toHaveText('0');
 });
+
+test('a double tap adds two glasses of water, but one food from search', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ user: await server.createUser() });
+  await getButton(page, 'Add a glass of water').dblclick({ delay: 60 });
+  await expect(page.getByTestId('water-card')).toContainText('500 ml of');
+  await searchFromHome(page, 'banana');
+  await getButton(page, 'Add Banana').dblclick({ delay: 100 });
+  await page.goto('/diary');
+  await expect(getVisibleTestId(page, 'diary-entry')).toHaveCount(1);
+});

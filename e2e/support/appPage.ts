@@ -1,5 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { Language } from '@tarelka/core/platform/common/language';
+import { separateClicks } from './tapTiming';
 
 export interface AppPageOptions {
   /** Starts signed in as this user. */
@@ -50,6 +51,7 @@ export async function openAppPage(
   });
   const page = await context.newPage();
   if (options.time) await page.clock.install({ time: options.time });
+  await separateClicks(page);
   await options.preparePage?.(page);
   await page.goto(path);
   return page;

@@ -1,3 +1,4 @@
+import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { readFileSync } from 'node:fs';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, expect, onTestFinished, test } from 'vitest';

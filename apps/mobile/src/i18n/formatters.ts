@@ -91,3 +91,5 @@ export const formattersByLanguage: Record<Language, Formatters> = {
   en: createFormatters('en'),
   ru: createFormatters('ru'),
 };
+
+export const SHORT_DATE_FORMATS = { en: 'MMM D', ru: 'D MMM' };

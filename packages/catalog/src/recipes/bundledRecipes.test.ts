@@ -2,7 +2,7 @@ import { recipeContentSchema } from '@tarelka/core/cooking/recipes/recipe';
 import { findCover, renderCoverSvg } from '@tarelka/core/cooking/recipes/recipeCover';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { scaleIngredient } from '@tarelka/core/cooking/recipes/scaleIngredient';
-import { findStepDurations } from '@tarelka/core/cooking/recipes/stepDurations';
+import { findStepDurations } from '@tarelka/core/cooking/recipes/durations';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { parseIngredientLine } from '@tarelka/core/food/parsing/parseIngredientLine';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { Page } from '@tarelka/core/platform/api/paging';
+import { CURSOR_PAGING_OPTIONS, type Page } from '@tarelka/core/platform/api/paging';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from './ErrorNotice';
@@ -22,9 +22,8 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const query = useInfiniteQuery({
     queryKey: [cacheKey],
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: {},
-    getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
+    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
+    ...CURSOR_PAGING_OPTIONS,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
   return (

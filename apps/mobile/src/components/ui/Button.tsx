@@ -43,6 +43,7 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
+      isRepeatable={false}
       disabled={isDisabled || isBusy}
       onPress={onPress}
       style={[

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { createTapGuard } from '@tarelka/core/platform/common/tapGuard';
+import { useId, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -15,20 +17,34 @@ export type PressHandler = () => unknown;
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
+  /** False when a double tap must act once. */
+  isRepeatable?: boolean;
 }
 
-/** Base of every control: a button role, the minimum touch size and pressed feedback. */
+const acceptTap = createTapGuard();
+
+/** Base of every control: a button role, the minimum touch size, pressed feedback and the double-tap guard. */
 export function Touchable({
   onPress,
   style,
   disabled,
+  isRepeatable = true,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const id = useId();
+
+  function handlePress(event?: Partial<GestureResponderEvent>): void {
+    const { pageX: x = NaN, pageY: y = NaN } = event?.nativeEvent ?? {};
+    const repeatKey = isRepeatable ? `${id}${pressableProps['aria-label']}` : undefined;
+    if (acceptTap({ timeMs: event?.timeStamp ?? NaN, x, y, repeatKey }))
+      Promise.resolve(onPress()).catch(showErrorToast);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => void Promise.resolve(onPress()).catch(showErrorToast)}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -5,7 +5,7 @@ import { createTextSchema } from '../../platform/common/text';
 import { interpretTerm } from '../household/interpretTerm';
 import { recipeDraftSchema } from '../recipes/recipe';
 import { scaleIngredient } from '../recipes/scaleIngredient';
-import { findStepDurations } from '../recipes/stepDurations';
+import { findStepDurations } from '../recipes/durations';
 import { createSentRecipe } from '../shopping/requirements';
 import { sourceContentSchema } from '../shopping/shoppingRecords';
 import { parseTypedItems } from '../shopping/typedItems';

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { findRecipeFacts, parseMinutes, parseYield } from './recipeFacts';
+import { parseMinutes } from '../recipes/durations';
+import { findRecipeFacts, parseYield } from './recipeFacts';
 
 test.each([
   ['PT1H30M', 90],

@@ -1,16 +1,8 @@
 import { sumBy } from '../../platform/common/numbers';
-import { DURATION_NUMBER, parseDurationNumber } from '../recipes/stepDurations';
+import { DURATION_PART, parseMinutes } from '../recipes/durations';
 
 const MAX_FACT_LINE_LENGTH = 140;
-const MINUTES_PER_UNIT: readonly [RegExp, number][] = [
-  [/^(d|дн|ден|сут)/i, 1440],
-  [/^[hч]/i, 60],
-  [/^[mм]/i, 1],
-];
-const ISO_DURATION =
-  /^P(?:\d+Y)?(?:\d+M)?(?:([\d.]+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
-const DURATION_PART = String.raw`(${DURATION_NUMBER}) ?(days?|hours?|hrs?|h|minutes?|mins?|m|день|дн[а-я]*|сут[а-я]*|час[а-я]*|ч|мин[а-я]*)(?!\p{L})\.?`;
-const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART} ?){1,4})`;
+const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART}\.? ?){1,4})`;
 const SEPARATOR = String.raw`[\s:—–-]{0,4}`;
 const MEASURE = String.raw` ?(?:k?g|gr|grams?|m?l|lit(?:er|re)s?|oz|lbs?|k?cal(?:ories)?|kj|к?г|гр|грамм\p{L}*|м?л|литр\p{L}*|ккал)(?!\p{L})`;
 /** A whole number that is not a mass, a volume or an energy. */
@@ -39,30 +31,6 @@ const SERVING_FIGURE = new RegExp(
   'giu',
 );
 const FIRST_COUNT = new RegExp(String.raw`^\D*${COUNT}`, 'iu');
-
-/**
- * Parses an ISO 8601 duration or text such as "1 hr 20 min". A range gives its upper bound.
- * Returns null for zero or no match.
- */
-export function parseMinutes(text: string): number | null {
-  const isoMatch = ISO_DURATION.exec(text.trim());
-  if (isoMatch) {
-    const [days = 0, hours = 0, minutes = 0, seconds = 0] = isoMatch
-      .slice(1)
-      .map((part) => Number(part ?? 0));
-    return Math.round(days * 1440 + hours * 60 + minutes + seconds / 60) || null;
-  }
-  const upperBound = (text.split(/(?:[-–]|\bto|до) ?(?=\d)/i).at(-1) ?? '').replace(
-    /\d ?[hч] ?\d{2}$/i,
-    '$& min',
-  );
-  const parts = [...upperBound.matchAll(new RegExp(DURATION_PART, 'giu'))];
-  const totalMinutes = sumBy(parts, ([, amount = '', unit = '']) => {
-    const factor = MINUTES_PER_UNIT.find(([pattern]) => pattern.test(unit))?.[1] ?? 0;
-    return parseDurationNumber(amount) * factor;
-  });
-  return (Number.isFinite(totalMinutes) && Math.round(totalMinutes)) || null;
-}
 
 function findServings(text: string): number | null {
   const [match] = text.replace(SERVING_FIGURE, '').matchAll(SERVINGS);

@@ -1,6 +1,6 @@
 import type { Meal } from '../../diary/entries/meals';
 import type { Catalog } from '../../food/catalog/catalogTypes';
-import { isStopWord, stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import { buildIndexText, createTermMatchers } from '../../food/catalog/nameSearch';
 import { sumBy } from '../../platform/common/numbers';
 import type { Recipe, SavedCollection } from './recipe';
 import { hasTag } from './recipeTags';
@@ -43,8 +43,8 @@ export function createRecipeSearch(
   recipes: readonly Recipe[],
   catalog: Catalog | null,
 ): (query: string) => readonly Recipe[] {
-  const indexWord = memoizeByKey((word) => ` ${word}[${stemWord(word)}]`);
-  const indexText = memoizeByKey((text) => tokenizeText(text).map(indexWord).join(''));
+  const indexWord = memoizeByKey(buildIndexText);
+  const indexText = memoizeByKey((text) => text.split(' ').map(indexWord).join(''));
   const indexFood = memoizeByKey((id) => {
     const food = catalog?.getFood(id);
     return food
@@ -54,9 +54,7 @@ export function createRecipeSearch(
   let documents: { recipe: Recipe; title: string; tags: string; ingredients: string }[] | undefined;
 
   return (query) => {
-    const terms = tokenizeText(query)
-      .filter((word, index, words) => !isStopWord(word) || (index === 0 && words.length === 1))
-      .map((word) => [` ${word}`, `[${stemWord(word)}]`] as const);
+    const terms = createTermMatchers(query);
     if (terms.length === 0) return recipes;
     documents ??= recipes.map((recipe) => ({
       recipe,
@@ -69,9 +67,7 @@ export function createRecipeSearch(
     return documents
       .map(({ recipe, title, tags, ingredients }) => ({
         recipe,
-        score: sumBy(terms, ([prefix, stem]) => {
-          const hasTerm = (field: string): boolean =>
-            field.includes(prefix) || field.includes(stem);
+        score: sumBy(terms, (hasTerm) => {
           if (hasTerm(title)) return TITLE_SCORE;
           if (hasTerm(tags)) return TAG_SCORE;
           return hasTerm(ingredients) ? INGREDIENT_SCORE : -Infinity;

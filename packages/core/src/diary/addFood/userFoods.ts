@@ -1,9 +1,10 @@
 import type { Catalog } from '../../food/catalog/catalogTypes';
-import { isStopWord, stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import { createNameSearch } from '../../food/catalog/nameSearch';
+import { isStopWord, tokenizeText } from '../../food/catalog/tokenizer';
 import type { Amount } from '../../food/foods/amount';
 import { CUSTOM_FOOD_ID_PREFIX } from '../../food/foods/customFood';
 import type { Food } from '../../food/foods/food';
-import { LANGUAGES, type LocalizedText } from '../../platform/common/language';
+import { type LocalizedText } from '../../platform/common/language';
 import type { EntryDraft } from '../entries/entry';
 import { createSnapshotFood } from '../entries/recentFoods';
 
@@ -48,22 +49,6 @@ export function buildUserFoodIndex(sources: UserFoodSources, catalog: Catalog): 
 export function createNameFilter<Item extends { name: LocalizedText }>(
   items: readonly Item[],
 ): (query: string) => Item[] {
-  const indexedItems = items.map((item) => {
-    const words = tokenizeText(
-      [...new Set(LANGUAGES.map((language) => item.name[language]))].join(' '),
-    );
-    return { item, terms: [...words, ...words.map(stemWord)] };
-  });
-  return (query) => {
-    const words = tokenizeText(query).filter((word) => !isStopWord(word));
-    const prefixes = words.map((word) => [word, stemWord(word)]);
-    if (prefixes.length === 0) return [];
-    return indexedItems
-      .filter(({ terms }) =>
-        prefixes.every((forms) =>
-          terms.some((term) => forms.some((form) => term.startsWith(form))),
-        ),
-      )
-      .map(({ item }) => item);
-  };
+  const searchItems = createNameSearch(items, ({ name }) => Object.values(name));
+  return (query) => (tokenizeText(query).every(isStopWord) ? [] : searchItems(query));
 }

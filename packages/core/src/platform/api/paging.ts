@@ -20,3 +20,9 @@ export function createPageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
+
+/** The options with which an infinite query follows `nextCursor`. */
+export const CURSOR_PAGING_OPTIONS = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: <Result extends Page<unknown>>(page: Result): string | null => page.nextCursor,
+};

@@ -1,4 +1,5 @@
 import type { Group, JoinedGroup } from '@tarelka/core/community/groups/group';
+import { createNameSearch } from '@tarelka/core/food/catalog/nameSearch';
 import { normalizeText } from '@tarelka/core/platform/common/text';
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -55,9 +56,7 @@ function GroupList({ joinedGroups }: { joinedGroups: readonly JoinedGroup[] }): 
   const { t } = useTranslation('groups');
   const [typedText, setTypedText] = useState('');
   const searchText = normalizeText(useDeferredValue(typedText).trim());
-  const matchingGroups = joinedGroups.filter(({ name }) =>
-    normalizeText(name).includes(searchText),
-  );
+  const matchingGroups = createNameSearch(joinedGroups, ({ name }) => [name])(searchText);
   const query = usePublicGroups(searchText);
   return (
     <PagedList

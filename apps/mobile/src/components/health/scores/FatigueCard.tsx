@@ -10,6 +10,7 @@ import { useTheme } from '../../../hooks/platform/common/useTheme';
 import type { ScoreReport } from '../../../services/health/metrics/dailySummary';
 import { AppText } from '../../ui/AppText';
 import { ChartFrame } from '../../ui/charts/ChartFrame';
+import { ChartGuide } from '../../ui/charts/ChartMarks';
 import { Column, Row } from '../../ui/Layout';
 import { SCORE_APPEARANCES } from '../metrics/healthAppearance';
 import { InputRow, ScoreCard } from './ScoreCard';
@@ -38,7 +39,6 @@ function FatigueLine({
     score === null ? [] : { timestamp: ((index + 0.5) * width) / history.length, value: score },
   );
   const [startX = 0, endX = 0] = [points[0]?.timestamp, points[points.length - 1]?.timestamp];
-  const usualY = getScoreY(BASELINE_LOAD_SCORE);
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
@@ -52,14 +52,7 @@ function FatigueLine({
             stroke={colors.track}
           />
         ))}
-        <Line
-          x1={0}
-          x2={width}
-          y1={usualY}
-          y2={usualY}
-          stroke={colors.strongBorder}
-          strokeDasharray="4 4"
-        />
+        <ChartGuide y={getScoreY(BASELINE_LOAD_SCORE)} width={width} />
         {points.map(({ timestamp, value }) => (
           <Circle key={timestamp} cx={timestamp} cy={getScoreY(value)} r={4} fill={color} />
         ))}

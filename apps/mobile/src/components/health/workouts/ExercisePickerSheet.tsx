@@ -1,5 +1,5 @@
-import { normalizeText } from '@tarelka/core/platform/common/text';
-import { useState, type ReactElement } from 'react';
+import { createNameSearch } from '@tarelka/core/food/catalog/nameSearch';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   createExerciseFormValues,
@@ -17,20 +17,23 @@ interface ExercisePickerSheetProps {
   onClose: () => void;
 }
 
-/** Makes "push up", "push-up" and "pushup" equal. */
-function createSearchKey(text: string): string {
-  return normalizeText(text).replace(/[\s’'-]/g, '');
-}
-
 export function ExercisePickerSheet({ onSelect, onClose }: ExercisePickerSheetProps): ReactElement {
   const { t } = useTranslation('workouts');
   const { language } = useFormatters();
   const [query, setQuery] = useState('');
   const typedName = query.trim();
-  const queryKey = createSearchKey(query).replace(/(?<=..)s$/, '');
-  const matches = [...(useWorkoutBundle().data?.exercisesById ?? [])].filter(([, { name }]) =>
-    Object.values(name).some((text) => createSearchKey(text).includes(queryKey)),
+  const exercisesById = useWorkoutBundle().data?.exercisesById;
+  const searchExercises = useMemo(
+    () =>
+      createNameSearch([...(exercisesById ?? [])], ([, { name, synonyms }]) => [
+        name.en,
+        name.ru,
+        ...synonyms.en,
+        ...synonyms.ru,
+      ]),
+    [exercisesById],
   );
+  const matches = searchExercises(query);
   const ownExerciseRow = (
     <ListRow
       leading={<ExerciseThumbnail exerciseId={null} />}

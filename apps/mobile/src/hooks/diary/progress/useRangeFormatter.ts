@@ -1,9 +1,9 @@
 import { PERIOD_DAY_COUNTS, type DateRange } from '@tarelka/core/diary/progress/periods';
 import { countDaysBetween, getYear } from '@tarelka/core/platform/common/dates';
+import { SHORT_DATE_FORMATS } from '../../../i18n/formatters';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { useFormatters } from '../../platform/common/useFormatters';
 
-export const SHORT_DATE_FORMATS = { en: 'MMM D', ru: 'D MMM' };
 const FULL_DATE_FORMATS = { en: 'MMM D, YYYY', ru: 'D MMM YYYY' };
 
 /** Formats a range of one day as that day. Years are omitted from a short range that ends this year. */

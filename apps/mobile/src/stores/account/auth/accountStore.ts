@@ -11,7 +11,7 @@ import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { getSession, type Session } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-export const ACCOUNT_JOB = 'account';
+const ACCOUNT_JOB = 'account';
 const ACCOUNT_KEY = 'account';
 
 /** Reads the last `GET /me` reply, which stays available offline; null before the first one. */

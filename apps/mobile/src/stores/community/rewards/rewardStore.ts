@@ -14,6 +14,7 @@ import {
   type BadgeCollection,
 } from '@tarelka/core/community/rewards/endpoints';
 import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
+import { CURSOR_PAGING_OPTIONS } from '@tarelka/core/platform/api/paging';
 import {
   ENTITLEMENTS_KEY,
   getBillingService,
@@ -46,8 +47,7 @@ export function usePointsHistory(): UseInfiniteQueryResult<PointsTransaction[]> 
     queryKey: HISTORY_QUERY_KEY,
     queryFn: ({ pageParam }) =>
       getSession().api.callEndpoint(listPointsHistoryEndpoint, { query: { cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     select: ({ pages }) => summarizeHistory(pages.flatMap(({ items }) => items)),
     staleTime: 0,
   });

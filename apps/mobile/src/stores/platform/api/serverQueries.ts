@@ -10,7 +10,7 @@ import type {
   EndpointResponse,
 } from '@tarelka/core/platform/api/endpoint';
 import { getErrorCode } from '@tarelka/core/platform/api/errors';
-import type { Page } from '@tarelka/core/platform/api/paging';
+import { CURSOR_PAGING_OPTIONS, type Page } from '@tarelka/core/platform/api/paging';
 import { useMemo } from 'react';
 import { getSession } from '../sessions/sessionStore';
 import type { QueryResult } from '../sync/defineLocalQuery';
@@ -57,8 +57,7 @@ export function usePagedQuery<Definition extends Endpoint>(
         ...input,
         query: { ...input.query, cursor },
       }) as Promise<Page<PageItem<Definition>>>,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     staleTime: 0,
   });
   const { data, error } = query;

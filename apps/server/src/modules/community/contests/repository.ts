@@ -1,6 +1,7 @@
 import type { Contest, ContestEntry } from '@tarelka/core/community/contests/contest';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
-import { buildRankSql, preparePageQuery, prepareRowQuery } from '../feed/queries';
+import { buildRankSql, prepareRowQuery } from '../feed/queries';
 import { buildInstantSql, buildMemberSql, buildVisibilitySql } from '../feed/sqlFragments';
 
 const VOTE_COUNT = '(select count(*)::int from contest_votes where post_id = p.id)';

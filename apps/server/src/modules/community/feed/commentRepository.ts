@@ -1,7 +1,8 @@
 import type { PostComment } from '@tarelka/core/community/feed/post';
 import type { Transaction } from '../../../database/connection';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
-import { preparePageQuery, prepareRowQuery } from './queries';
+import { prepareRowQuery } from './queries';
 import {
   buildAuthorVisibilitySql,
   buildInstantSql,

@@ -3,9 +3,9 @@ import {
   type CommunityNotification,
 } from '@tarelka/core/community/feed/memberEndpoints';
 import { and, eq, lte } from 'drizzle-orm';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { Operation } from './operation';
-import { preparePageQuery } from './queries';
 import { buildAuthorVisibilitySql, buildInstantSql, buildMemberSql } from './sqlFragments';
 import { notifications } from './tables';
 

@@ -4,9 +4,10 @@ import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import type { Page } from '@tarelka/core/platform/api/paging';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import type { Database } from '../../../database/connection';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
-import { preparePageQuery, prepareRowQuery } from './queries';
+import { prepareRowQuery } from './queries';
 import { buildInstantSql, buildMemberSql, buildVisibilitySql } from './sqlFragments';
 
 const IS_VISIBLE = buildVisibilitySql('p');

@@ -1,30 +1,9 @@
 import type { Member } from '@tarelka/core/community/feed/member';
 import { ApiError } from '@tarelka/core/platform/api/errors';
-import { PAGE_SIZE, type Page } from '@tarelka/core/platform/api/paging';
 import type { QueryResultRow } from 'pg';
 import type { Database } from '../../../database/connection';
+import { preparePageQuery, type PageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
-
-type PageQuery<Item> = (
-  database: Database,
-  values: unknown[],
-  cursor: string | undefined,
-) => Promise<Page<Item>>;
-
-/**
- * Pages `selection` by its bigint column `position`, highest first. `parameterCount` is the
- * number of parameters that `selection` uses.
- */
-export function preparePageQuery<Item>(selection: string, parameterCount: number): PageQuery<Item> {
-  const selectRows = prepareQuery<Item & { position: string }>(`
-    select * from (${selection}) page where position < $${parameterCount + 1}
-    order by position desc limit ${PAGE_SIZE + 1}`);
-  return async (database, values, cursor) => {
-    const rows = await selectRows(database, [...values, cursor ?? Number.MAX_SAFE_INTEGER]);
-    const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-    return { items: rows.slice(0, PAGE_SIZE), nextCursor: lastRow?.position ?? null };
-  };
-}
 
 /** Like `preparePageQuery`, and merges the JSON column `member` into each item. */
 export function prepareMemberPageQuery<Fields>(

@@ -1,9 +1,10 @@
 import type { Message, MessageChanges } from '@tarelka/core/community/groups/group';
 import type { Page } from '@tarelka/core/platform/api/paging';
 import type { Database } from '../../../database/connection';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
-import { preparePageQuery, prepareRowQuery } from '../feed/queries';
+import { prepareRowQuery } from '../feed/queries';
 import { buildInstantSql, buildMemberSql, buildVisibilitySql } from '../feed/sqlFragments';
 
 const MAX_CHANGE_COUNT = 100;

@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@tarelka/core/community/moderation/endpoints';
+import { preparePageQuery } from '../../../database/pageQuery';
 import type { Operation } from '../feed/operation';
-import { preparePageQuery } from '../feed/queries';
 import { buildInstantSql, buildMemberSql } from '../feed/sqlFragments';
 import { auditEntries } from './tables';
 

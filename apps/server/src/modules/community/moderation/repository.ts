@@ -1,11 +1,7 @@
 import type { QueueItem, ReportedContent } from '@tarelka/core/community/moderation/endpoints';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
-import {
-  buildRankSql,
-  prepareMemberPageQuery,
-  preparePageQuery,
-  prepareRowQuery,
-} from '../feed/queries';
+import { buildRankSql, prepareMemberPageQuery, prepareRowQuery } from '../feed/queries';
 import { buildInstantSql, buildMemberSql } from '../feed/sqlFragments';
 import { OWNER_ID_SQL } from '../groups/groupRepository';
 

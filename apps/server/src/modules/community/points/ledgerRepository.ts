@@ -1,9 +1,10 @@
-import type { listPointsHistoryEndpoint } from '@tarelka/core/community/points/endpoints';
+import type { PointsTransaction } from '@tarelka/core/community/points/history';
 import { POINTS_BY_REASON, type Credit } from '@tarelka/core/community/points/rules';
-import type { EndpointResponse } from '@tarelka/core/platform/api/endpoint';
 import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import type { Page } from '@tarelka/core/platform/api/paging';
+import { eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../../database/connection';
+import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery, type PreparedQuery } from '../../../database/preparedQuery';
 import { LIVE_CHANNEL, publishLiveEvent } from '../../platform/live/publisher';
 import { users } from '../../platform/sessions/tables';
@@ -85,24 +86,23 @@ export async function debitPoints(
   await publishLiveEvent(transaction, [userId], { topic: ACCOUNT_TOPIC });
 }
 
+const selectTransactions = preparePageQuery<
+  Omit<PointsTransaction, 'createdAt'> & { createdAt: Date }
+>(
+  `select id as position, id::float8, delta, reason, ref_id as "refId", date::text, created_at as "createdAt"
+  from points_transactions where user_id = $1`,
+  1,
+  HISTORY_PAGE_SIZE,
+);
+
 export async function listTransactions(
   database: Database,
   userId: string,
   cursor: string | undefined,
-): Promise<EndpointResponse<typeof listPointsHistoryEndpoint>> {
-  const rows = await database
-    .select()
-    .from(pointsTransactions)
-    .where(
-      and(
-        eq(pointsTransactions.userId, userId),
-        cursor ? lt(pointsTransactions.id, Number(cursor)) : undefined,
-      ),
-    )
-    .orderBy(desc(pointsTransactions.id))
-    .limit(HISTORY_PAGE_SIZE + 1);
-  const items = rows
-    .slice(0, HISTORY_PAGE_SIZE)
-    .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-  return { items, nextCursor: rows.length > items.length ? String(items.at(-1)?.id) : null };
+): Promise<Page<PointsTransaction>> {
+  const { items, nextCursor } = await selectTransactions(database, [userId], cursor);
+  return {
+    items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    nextCursor,
+  };
 }

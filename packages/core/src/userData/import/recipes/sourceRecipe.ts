@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ExtractedRecipe } from '../../../cooking/recipeImport/extractedRecipe';
-import { findRecipeFacts, parseMinutes } from '../../../cooking/recipeImport/recipeFacts';
+import { findRecipeFacts } from '../../../cooking/recipeImport/recipeFacts';
+import { parseMinutes } from '../../../cooking/recipes/durations';
 import type { SourceApp } from '../importTypes';
 
 const MAX_TEXT_LENGTH = 100_000;

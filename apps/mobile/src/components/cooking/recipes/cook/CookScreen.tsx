@@ -1,6 +1,6 @@
 import { bindQuantitiesToUnits } from '@tarelka/core/cooking/recipes/formatQuantity';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
-import { findStepDurations } from '@tarelka/core/cooking/recipes/stepDurations';
+import { findStepDurations } from '@tarelka/core/cooking/recipes/durations';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,13 +1,10 @@
 import type { DateRange } from '@tarelka/core/diary/progress/periods';
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 import type { ColorName } from '../../../../constants/theme';
-import { useTheme } from '../../../../hooks/platform/common/useTheme';
-import { PeriodChart, type ChartSelection } from './PeriodChart';
-import { createValueScale } from './valueScale';
+import { ChartBars, ChartLine } from '../../../ui/charts/ChartMarks';
+import { PeriodChart, type ChartSelection } from '../../../ui/charts/PeriodChart';
+import { createValueScale } from '../../../ui/charts/valueScale';
 
-const BAR_WIDTH_FRACTION = 0.62;
-const MAX_CORNER_RADIUS = 5;
 const UNSELECTED_OPACITY = 0.35;
 
 interface BarChartProps {
@@ -17,9 +14,8 @@ interface BarChartProps {
   selection: ChartSelection;
 }
 
-/** Bars under a dashed target line. All bars are one path, so a year has as few views as a week. */
+/** Bars under a dashed target line. */
 export function BarChart({ range, bars, color, selection }: BarChartProps): ReactElement {
-  const { colors } = useTheme();
   const scale = createValueScale(
     0,
     Math.max(...bars.flatMap(({ value, target }) => [value, target])),
@@ -27,34 +23,20 @@ export function BarChart({ range, bars, color, selection }: BarChartProps): Reac
 
   function renderBars(width: number): ReactElement {
     const slotWidth = width / bars.length;
-    const barWidth = slotWidth * BAR_WIDTH_FRACTION;
-    const baselineY = scale.getY(0);
-    const barPaths = bars.map(({ value }, index) => {
-      const height = baselineY - scale.getY(value);
-      const radius = Math.min(MAX_CORNER_RADIUS, barWidth / 2, height);
-      const leftX = (index + 0.5) * slotWidth - barWidth / 2;
-      const topEdge = `q0 ${-radius} ${radius} ${-radius}h${barWidth - 2 * radius}q${radius} 0 ${radius} ${radius}`;
-      return `M${leftX} ${baselineY}v${radius - height}${topEdge}V${baselineY}Z`;
-    });
-    const targetPath = bars
-      .map(({ target }, index) => `${index === 0 ? 'M0 ' : 'V'}${scale.getY(target)}h${slotWidth}`)
-      .join('');
-    const selectedPath = barPaths[selection.index];
+    const points = bars.map(({ value }, index) => ({
+      x: (index + 0.5) * slotWidth,
+      y: scale.getY(value),
+    }));
+    const targetPoints = bars.flatMap(({ target }, index) =>
+      [index, index + 1].map((edge) => ({ x: edge * slotWidth, y: scale.getY(target) })),
+    );
+    const barProps = { color, slotWidth, baselineY: scale.getY(0) };
+    const selectedPoint = points[selection.index];
     return (
       <>
-        <Path
-          d={barPaths.join('')}
-          fill={colors[color]}
-          opacity={selectedPath ? UNSELECTED_OPACITY : 1}
-        />
-        {selectedPath ? <Path d={selectedPath} fill={colors[color]} /> : null}
-        <Path
-          d={targetPath}
-          fill="none"
-          stroke={colors.secondary}
-          strokeWidth={1.5}
-          strokeDasharray="4 4"
-        />
+        <ChartBars {...barProps} points={points} opacity={selectedPoint ? UNSELECTED_OPACITY : 1} />
+        {selectedPoint && <ChartBars {...barProps} points={[selectedPoint]} />}
+        <ChartLine points={targetPoints} color="secondary" isGuide />
       </>
     );
   }

@@ -2,11 +2,10 @@ import type { DateRange } from '@tarelka/core/diary/progress/periods';
 import { getDayNumber, type TrendPoint } from '@tarelka/core/diary/progress/weights';
 import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
-import { Circle, Path } from 'react-native-svg';
 import { useWeightUnit } from '../../../../hooks/diary/progress/useWeightUnit';
-import { useTheme } from '../../../../hooks/platform/common/useTheme';
-import { PeriodChart, type ChartSelection } from './PeriodChart';
-import { createValueScale } from './valueScale';
+import { ChartDots, ChartLine } from '../../../ui/charts/ChartMarks';
+import { PeriodChart, type ChartSelection } from '../../../ui/charts/PeriodChart';
+import { createValueScale } from '../../../ui/charts/valueScale';
 
 const DOT_SIZE_RANGE = { min: 3, max: 7 };
 
@@ -19,7 +18,6 @@ interface WeightChartProps {
 
 /** Readings as dots under the trend line. */
 export function WeightChart({ range, points, selection }: WeightChartProps): ReactElement {
-  const { colors } = useTheme();
   const { kgPerUnit } = useWeightUnit();
   const weightsKg = points.flatMap(({ weightKg, trendKg }) => [weightKg, trendKg]);
   const scale = createValueScale(
@@ -43,28 +41,23 @@ export function WeightChart({ range, points, selection }: WeightChartProps): Rea
     >
       {(width) => (
         <>
-          <Path
-            d={plotPoints
-              .map(({ position, readingY }) => `M${position * width} ${readingY}h0.01`)
-              .join('')}
-            stroke={colors.strongBorder}
-            strokeWidth={clampNumber(width / dayCount / 2, DOT_SIZE_RANGE.min, DOT_SIZE_RANGE.max)}
-            strokeLinecap="round"
+          <ChartDots
+            points={plotPoints.map(({ position, readingY }) => ({
+              x: position * width,
+              y: readingY,
+            }))}
+            color="strongBorder"
+            size={clampNumber(width / dayCount / 2, DOT_SIZE_RANGE.min, DOT_SIZE_RANGE.max)}
           />
-          <Path
-            d={`M${plotPoints.map(({ position, trendY }) => `${position * width} ${trendY}`).join('L')}`}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
+          <ChartLine
+            points={plotPoints.map(({ position, trendY }) => ({ x: position * width, y: trendY }))}
+            color="accent"
           />
           {selectedPoint && (
-            <Circle
-              cx={selectedPoint.position * width}
-              cy={selectedPoint.readingY}
-              r={5}
-              fill={colors.text}
+            <ChartDots
+              points={[{ x: selectedPoint.position * width, y: selectedPoint.readingY }]}
+              color="text"
+              size={10}
             />
           )}
         </>

@@ -1,7 +1,8 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { removeStepNumber } from '@tarelka/core/cooking/recipeImport/lineFeatures';
-import { parseMinutes, parseYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
+import { parseYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { getSectionKind } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
+import { parseMinutes } from '@tarelka/core/cooking/recipes/durations';
 import { convertToArray, isJsonObject, type JsonObject } from './embeddedJson';
 import { convertMarkupToLines, keepLettersAndDigits } from './parsePage';
 

@@ -9,12 +9,15 @@ export interface ValueScale {
   getY: (value: number) => number;
 }
 
-/** A range narrower than 1 unit is widened to 1, so that noise does not fill the plot. */
-export function createValueScale(minValue: number, maxValue: number): ValueScale {
+/**
+ * Ticks are round multiples of `tickUnit`. A range narrower than 1 is widened to 1, so that noise
+ * does not fill the plot.
+ */
+export function createValueScale(minValue: number, maxValue: number, tickUnit = 1): ValueScale {
   const padding = Math.max(0, 1 - (maxValue - minValue)) / 2;
   const [lowerBound, upperBound] = [Math.max(0, minValue - padding), maxValue + padding];
   const minStep = (upperBound - lowerBound) / MAX_INTERVAL_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  const magnitude = tickUnit * 10 ** Math.floor(Math.log10(minStep / tickUnit));
   const step =
     magnitude * (STEP_MULTIPLES.find((multiple) => multiple * magnitude >= minStep) ?? 10);
   const [bottomIndex, topIndex] = [Math.floor(lowerBound / step), Math.ceil(upperBound / step)];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findStepDurations } from './stepDurations';
+import { findStepDurations } from './durations';
 
 test.each([
   ['Bake at 180 °C for 25–30 minutes, then rest for 5 min.', [1500, 300]],
@@ -14,4 +14,15 @@ test.each([
   ['Marinate for 48 hours, or 1/0 minutes.', []],
 ])('finds the timers of "%s"', (step, expectedSeconds) => {
   expect(findStepDurations(step)).toEqual(expectedSeconds);
+});
+
+test.each([
+  ['Simmer for five minutes.', [300]],
+  ['Bake for twenty-five to thirty minutes.', [1500]],
+  ['Варить минут 10-15.', [600]],
+  ['Оставить часа на два.', [7200]],
+  ['Roast for 1h30, then rest.', [5400]],
+  ['Варить 5 минут 2 яйца.', [300]],
+])('"%s" has the timers %j', (step, expected) => {
+  expect(findStepDurations(step)).toEqual(expected);
 });

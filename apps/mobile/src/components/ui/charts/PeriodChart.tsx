@@ -4,12 +4,12 @@ import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { SHORT_DATE_FORMATS } from '../../../../hooks/diary/progress/useRangeFormatter';
-import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
-import { useTheme } from '../../../../hooks/platform/common/useTheme';
-import { AppText } from '../../../ui/AppText';
-import { ChartFrame } from '../../../ui/charts/ChartFrame';
-import { Column, Row } from '../../../ui/Layout';
+import { SHORT_DATE_FORMATS } from '../../../i18n/formatters';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useTheme } from '../../../hooks/platform/common/useTheme';
+import { AppText } from '../AppText';
+import { ChartFrame } from './ChartFrame';
+import { Column, Row } from '../Layout';
 import { PLOT_HEIGHT, type ValueScale } from './valueScale';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -30,6 +30,7 @@ interface PeriodChartProps {
   /** The horizontal position of each selectable item, as a fraction of the width. */
   positions: readonly number[];
   selection: ChartSelection;
+  formatTick?: (value: number) => string;
   children: (width: number) => ReactNode;
 }
 
@@ -71,6 +72,7 @@ export function PeriodChart({
   scale,
   positions,
   selection,
+  formatTick,
   children,
 }: PeriodChartProps): ReactElement {
   const { colors } = useTheme();
@@ -128,7 +130,7 @@ export function PeriodChart({
       </Column>
       <Column aria-hidden justify="space-between" style={styles.valueAxis}>
         {scale.ticks.map((tick) => (
-          <AxisLabel key={tick} text={formatNumber(tick, 1)} />
+          <AxisLabel key={tick} text={formatTick?.(tick) ?? formatNumber(tick, 1)} />
         ))}
       </Column>
     </Row>
