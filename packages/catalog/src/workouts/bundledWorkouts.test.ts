@@ -1,4 +1,8 @@
-import { WORKOUT_CATEGORIES, WORKOUT_LEVELS, workoutSchema } from '@tarelka/core/health/workouts/workout';
+import {
+  WORKOUT_CATEGORIES,
+  WORKOUT_LEVELS,
+  workoutSchema,
+} from '@tarelka/core/health/workouts/workout';
 import { expect, test } from 'vitest';
 import { BUNDLED_WORKOUTS } from './bundledWorkouts';
 

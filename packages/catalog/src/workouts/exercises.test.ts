@@ -1,5 +1,9 @@
 import { EQUIPMENT_SHAPES } from '@tarelka/core/health/workouts/equipmentShapes';
-import { EQUIPMENT_KINDS, MUSCLE_GROUPS, type Exercise } from '@tarelka/core/health/workouts/exercise';
+import {
+  EQUIPMENT_KINDS,
+  MUSCLE_GROUPS,
+  type Exercise,
+} from '@tarelka/core/health/workouts/exercise';
 import { buildFigure, FIGURE_SIZE } from '@tarelka/core/health/workouts/figure';
 import { expect, test } from 'vitest';
 import { EXERCISES } from './exercises';

@@ -1,5 +1,10 @@
 import type { Exercise, Pose } from '@tarelka/core/health/workouts/exercise';
-import { buildFigure, FIGURE_SIZE, FLOOR_Y, LIMB_WIDTH } from '@tarelka/core/health/workouts/figure';
+import {
+  buildFigure,
+  FIGURE_SIZE,
+  FLOOR_Y,
+  LIMB_WIDTH,
+} from '@tarelka/core/health/workouts/figure';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
