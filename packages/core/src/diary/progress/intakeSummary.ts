@@ -1,9 +1,9 @@
 import { MACRO_KEYS } from '../../food/nutrition/nutrients';
 import { buildRecord, groupBy } from '../../platform/common/collections';
-import { addDays, type LocalDate } from '../../platform/common/dates';
+import { addDays, type LocalDate, type DateRange } from '../../platform/common/dates';
 import { computeMean } from '../../platform/common/statistics';
 import { TARGET_KEY_BY_NUTRIENT, type DatedTargets } from '../targets/targets';
-import { PERIOD_DAY_COUNTS, selectAveragedItems, type DateRange } from './periods';
+import { PERIOD_DAY_COUNTS, selectAveragedItems } from './periods';
 import { getDayNumber } from './weights';
 
 const INTAKE_METRICS = ['kcal', ...MACRO_KEYS, 'waterMl'] as const;

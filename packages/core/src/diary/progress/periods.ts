@@ -1,14 +1,9 @@
-import { addDays, type LocalDate } from '../../platform/common/dates';
+import { addDays, type DateRange, type LocalDate } from '../../platform/common/dates';
 
 export const PERIOD_NAMES = ['week', 'month', 'year'] as const;
 type PeriodName = (typeof PERIOD_NAMES)[number];
 /** A year is 52 whole weeks, one for each bar. */
 export const PERIOD_DAY_COUNTS: Record<PeriodName, number> = { week: 7, month: 30, year: 364 };
-
-export interface DateRange {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
 
 /** Period 0 ends today, period 1 on the day before period 0 starts, and so on. */
 export function getPeriodRange(today: LocalDate, dayCount: number, periodIndex: number): DateRange {

@@ -66,3 +66,8 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
+
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}

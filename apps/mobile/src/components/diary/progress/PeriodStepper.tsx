@@ -1,4 +1,4 @@
-import type { DateRange } from '@tarelka/core/diary/progress/periods';
+import type { DateRange } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRangeFormatter } from '../../../hooks/diary/progress/useRangeFormatter';

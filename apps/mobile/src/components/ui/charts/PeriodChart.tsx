@@ -1,5 +1,9 @@
-import { PERIOD_DAY_COUNTS, type DateRange } from '@tarelka/core/diary/progress/periods';
-import { addDays, countDaysBetween, listDates } from '@tarelka/core/platform/common/dates';
+import {
+  addDays,
+  countDaysBetween,
+  listDates,
+  type DateRange,
+} from '@tarelka/core/platform/common/dates';
 import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +16,8 @@ import { ChartFrame } from './ChartFrame';
 import { Column, Row } from '../Layout';
 import { PLOT_HEIGHT, type ValueScale } from './valueScale';
 
+const WEEK_DAY_COUNT = 7;
+const MAX_MONTH_DAY_COUNT = 31;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface ChartSelection {
@@ -52,11 +58,11 @@ function AxisLabel({ text, isCell }: { text: string; isCell?: boolean }): ReactE
 function DateAxis({ startDate, endDate }: DateRange): ReactElement {
   const { language, formatDate } = useFormatters();
   const dayCount = countDaysBetween(startDate, endDate) + 1;
-  const isWeek = dayCount === PERIOD_DAY_COUNTS.week;
+  const isWeek = dayCount === WEEK_DAY_COUNT;
   const dates = isWeek
     ? listDates(startDate, dayCount)
     : [startDate, addDays(startDate, dayCount / 2), endDate];
-  const dateFormat = dayCount > PERIOD_DAY_COUNTS.month ? 'MMM' : SHORT_DATE_FORMATS[language];
+  const dateFormat = dayCount > MAX_MONTH_DAY_COUNT ? 'MMM' : SHORT_DATE_FORMATS[language];
   return (
     <View aria-hidden style={styles.dateAxis}>
       {dates.map((date) => (

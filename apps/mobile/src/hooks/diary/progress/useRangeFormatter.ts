@@ -1,5 +1,5 @@
-import { PERIOD_DAY_COUNTS, type DateRange } from '@tarelka/core/diary/progress/periods';
-import { countDaysBetween, getYear } from '@tarelka/core/platform/common/dates';
+import { PERIOD_DAY_COUNTS } from '@tarelka/core/diary/progress/periods';
+import { countDaysBetween, getYear, type DateRange } from '@tarelka/core/platform/common/dates';
 import { SHORT_DATE_FORMATS } from '../../../i18n/formatters';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { useFormatters } from '../../platform/common/useFormatters';

@@ -1,6 +1,5 @@
 import type { DailyTotals } from '@tarelka/core/diary/progress/intakeSummary';
-import type { DateRange } from '@tarelka/core/diary/progress/periods';
-import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import type { LocalDate, DateRange } from '@tarelka/core/platform/common/dates';
 import type { SqlReader } from '../../../db/LocalDatabase';
 
 // Each summed expression and `NOT deleted` must equal its counterpart in the `_totals` indexes.

@@ -1,6 +1,5 @@
 import { applyKcalOverride, type TargetProposal } from '@tarelka/core/diary/progress/checkIn';
-import type { DateRange } from '@tarelka/core/diary/progress/periods';
-import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import type { LocalDate, DateRange } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import {

@@ -1,17 +1,13 @@
 import { summarizeIntake, type IntakeSummary } from '@tarelka/core/diary/progress/intakeSummary';
 import { summarizeMicronutrients } from '@tarelka/core/diary/progress/micronutrients';
-import {
-  getPeriodRange,
-  selectAveragedItems,
-  type DateRange,
-} from '@tarelka/core/diary/progress/periods';
+import { getPeriodRange, selectAveragedItems } from '@tarelka/core/diary/progress/periods';
 import {
   computeTrendChangeKg,
   computeWeightTrend,
   TREND_RADIUS_DAYS,
   type TrendPoint,
 } from '@tarelka/core/diary/progress/weights';
-import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { addDays, type LocalDate, type DateRange } from '@tarelka/core/platform/common/dates';
 import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
 import {
   listFoodTotals,

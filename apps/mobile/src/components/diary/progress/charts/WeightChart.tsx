@@ -1,5 +1,5 @@
-import type { DateRange } from '@tarelka/core/diary/progress/periods';
 import { getDayNumber, type TrendPoint } from '@tarelka/core/diary/progress/weights';
+import type { DateRange } from '@tarelka/core/platform/common/dates';
 import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { useWeightUnit } from '../../../../hooks/diary/progress/useWeightUnit';
