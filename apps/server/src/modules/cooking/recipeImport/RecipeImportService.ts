@@ -27,14 +27,15 @@ import { reencodeImage } from '../../platform/media/contentValidation';
 import { getOwnMedia, readMediaBytes, saveImage } from '../../platform/media/service';
 import type { MediaRow } from '../../platform/media/tables';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { WorkerProcess, type WorkerLimits } from '../../platform/workers/WorkerProcess';
 import { extractAudioTrack } from './audioTrack';
 import { extractFromLink, ignoreApiError } from './extractFromLink';
 import type { Extraction } from './extraction';
 
 import { createImportError } from './importErrors';
 import type { FetchedLink } from './linkFetcher';
+import type { ImportTasks } from './recipeImport.worker';
 import { parseWebUrl } from './webUrl';
-import { WorkerProcess, type WorkerLimits } from './WorkerProcess';
 
 const PHOTO_TIMEOUT_MS = 5 * SECOND_MS;
 const TEXT_WORKER_LIMITS: WorkerLimits = {
@@ -89,12 +90,16 @@ function createResult(extraction: Extraction, values: Partial<RecipeContent> = {
 
 /** PDFs and photos have their own process, so that links and texts never wait for OCR. */
 export class RecipeImportService {
-  private readonly textWorker: WorkerProcess;
-  private readonly documentWorker: WorkerProcess;
+  private readonly textWorker: WorkerProcess<ImportTasks>;
+  private readonly documentWorker: WorkerProcess<ImportTasks>;
 
   constructor(private readonly context: ServerContext) {
-    this.textWorker = new WorkerProcess(context.importWorkerPath, TEXT_WORKER_LIMITS);
-    this.documentWorker = new WorkerProcess(context.importWorkerPath, DOCUMENT_WORKER_LIMITS);
+    this.textWorker = new WorkerProcess(context.importWorkerPath, TEXT_WORKER_LIMITS, 'import');
+    this.documentWorker = new WorkerProcess(
+      context.importWorkerPath,
+      DOCUMENT_WORKER_LIMITS,
+      'import',
+    );
   }
 
   async importRecipe(call: ImportCall): Promise<ImportResult> {

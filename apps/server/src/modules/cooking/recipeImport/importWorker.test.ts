@@ -1,6 +1,7 @@
 import { createRecipeImportOverrides } from '@tarelka/dev-server/overrides/recipeImport';
 import { expect, onTestFinished, test } from 'vitest';
-import { WorkerProcess, type WorkerLimits } from './WorkerProcess';
+import { WorkerProcess, type WorkerLimits } from '../../platform/workers/WorkerProcess';
+import type { ImportTasks } from './recipeImport.worker';
 
 const DEFAULT_LIMITS = {
   maxTaskCount: 2,
@@ -9,8 +10,12 @@ const DEFAULT_LIMITS = {
   idleTimeoutMs: 60_000,
 };
 
-function createWorker(limits: WorkerLimits): WorkerProcess {
-  const worker = new WorkerProcess(createRecipeImportOverrides().importWorkerPath, limits);
+function createWorker(limits: WorkerLimits) {
+  const worker = new WorkerProcess<ImportTasks>(
+    createRecipeImportOverrides().importWorkerPath,
+    limits,
+    'import',
+  );
   onTestFinished(() => worker.stopProcess());
   return worker;
 }

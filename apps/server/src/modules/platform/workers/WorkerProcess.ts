@@ -1,8 +1,8 @@
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
-import { createImportError } from './importErrors';
-import type { WorkerReply, WorkerTasks } from './recipeImport.worker';
+import type { WorkerReply, WorkerTasks } from './serveWorkerTasks';
 
 const HEAP_OPTIONS = ['--max-old-space-size=192', '--max-semi-space-size=4'];
 
@@ -16,13 +16,11 @@ export interface WorkerLimits {
   idleTimeoutMs: number;
 }
 
-type TaskOutput<Name extends keyof WorkerTasks> = Awaited<ReturnType<WorkerTasks[Name]>>;
-
 /**
  * Runs tasks one at a time in a child process that starts on demand. Unlike a worker thread, a
  * process returns all of its memory when it exits, and a crash in native code spares the server.
  */
-export class WorkerProcess {
+export class WorkerProcess<Tasks extends WorkerTasks> {
   private child: ChildProcess | null = null;
   private readonly enqueueTask = createSerialQueue();
   private taskCount = 0;
@@ -31,21 +29,27 @@ export class WorkerProcess {
   constructor(
     private readonly modulePath: string,
     private readonly limits: WorkerLimits,
+    /** Starts the error codes `<prefix>_busy` and `<prefix>_too_complex`. */
+    private readonly errorCodePrefix: string,
   ) {}
 
-  async runTask<Name extends keyof WorkerTasks>(
+  async runTask<Name extends keyof Tasks & string>(
     name: Name,
-    input: Parameters<WorkerTasks[Name]>[0],
-  ): Promise<TaskOutput<Name>> {
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     if (this.taskCount >= this.limits.maxTaskCount) {
-      throw createImportError('import_busy', `${this.taskCount} imports are pending`);
+      throw new ApiError(
+        503,
+        `${this.errorCodePrefix}_busy`,
+        `${this.taskCount} imports are pending`,
+      );
     }
     this.taskCount += 1;
     const reply = await this.enqueueTask(() => this.sendTask(name, input)).finally(
       () => (this.taskCount -= 1),
     );
-    if ('errorCode' in reply) throw createImportError(reply.errorCode, reply.message);
-    return reply.output as TaskOutput<Name>;
+    if ('errorCode' in reply) throw new ApiError(reply.status, reply.errorCode, reply.message);
+    return reply.output as Awaited<ReturnType<Tasks[Name]>>;
   }
 
   stopProcess(): void {
@@ -78,8 +82,9 @@ export class WorkerProcess {
         once(child, 'message', listeners),
         once(child, 'exit', listeners).then(([exitCode, signal]) => {
           throw signal
-            ? createImportError(
-                'import_too_complex',
+            ? new ApiError(
+                422,
+                `${this.errorCodePrefix}_too_complex`,
                 `${name} exceeded its time or memory limit (${signal})`,
               )
             : new Error(`${this.modulePath} exited with code ${exitCode}`);
