@@ -3,10 +3,10 @@ import { isValidEntryAmount } from '../../food/foods/entryContent';
 import type { Food } from '../../food/foods/food';
 import { computeNutrients, type Nutrients } from '../../food/nutrition/nutrients';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
-import type { ParsedMealItem } from '../../food/parsing/parserTypes';
+import type { MealItem } from '../../food/parsing/parserTypes';
 import { createFoodDraft, type EntryDraft, type InputMethod } from '../entries/entry';
 
-export interface ReviewItem extends ParsedMealItem {
+export interface ReviewItem extends MealItem {
   /** A removed item stays in the list so that it can be restored. */
   isRemoved?: boolean;
 }

@@ -2,7 +2,7 @@ import type { Catalog } from '../../food/catalog/catalogTypes';
 import { createGramAmount } from '../../food/foods/amount';
 import type { Food } from '../../food/foods/food';
 import { parseMeal } from '../../food/parsing/parseMeal';
-import type { ParsedMealItem } from '../../food/parsing/parserTypes';
+import type { MealItem } from '../../food/parsing/parserTypes';
 import { LANGUAGES, type LocalizedText } from '../../platform/common/language';
 import type { ModelItem } from './modelTasks';
 
@@ -18,7 +18,7 @@ function findCatalogFood(
     const { items, unrecognized } = parseMeal(name[language], { catalog, language });
     return items.length === 1 && unrecognized.length === 0 ? items : [];
   });
-  const hasSimilarEnergy = ({ food }: ParsedMealItem): boolean =>
+  const hasSimilarEnergy = ({ food }: MealItem): boolean =>
     Math.abs(food.per100g.kcal - kcalPer100g) <= kcalPer100g * ENERGY_TOLERANCE;
   const match =
     matches.find(({ confidence }) => confidence === 'high') ??
@@ -27,7 +27,7 @@ function findCatalogFood(
 }
 
 /** The model supplies the name and mass. Its nutrients are used only when the catalog has no match. */
-export function resolveModelItem(catalog: Catalog, item: ModelItem, text: string): ParsedMealItem {
+export function resolveModelItem(catalog: Catalog, item: ModelItem, text: string): MealItem {
   const name = { en: item.nameEn, ru: item.nameRu };
   const amount = createGramAmount(Math.round(item.grams));
   const food = findCatalogFood(catalog, name, item.per100g.kcal) ?? {

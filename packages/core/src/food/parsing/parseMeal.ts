@@ -15,6 +15,7 @@ import {
   type ParsedMealItem,
   type ParserOptions,
 } from './parserTypes';
+import { createPhraseKey } from './phraseKey';
 import { hasRussianAdjectiveEnding, isCyrillic } from './text/terms';
 import type { TextRange } from './text/tokens';
 import { isCompositeDish, isUnderspecifiedNoun } from './vocabulary/foodClasses';
@@ -45,12 +46,20 @@ function createItem(draft: DraftItem, text: string, lexicon: Lexicon): ParsedMea
     : createGramAmount(
         clampNumber(getAmountGrams(amount), ENTRY_RANGE_GRAMS.min, ENTRY_RANGE_GRAMS.max),
       );
+  const confidence = rateItem(draft, lexicon);
+  const { measure } = draft.phrase;
   return {
     text: text.slice(start, end),
+    phrase: (measure
+      ? text.slice(start, measure.start) + text.slice(measure.end, end)
+      : text.slice(start, end)
+    ).trim(),
+    needsReview: confidence !== 'high',
+    alternatives: [],
     food,
     amount: validAmount,
     isAmountStated,
-    confidence: rateItem(draft, lexicon),
+    confidence,
   };
 }
 
@@ -78,7 +87,15 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   );
   const items = groupDishes(mentions, lexicon)
     .flatMap((dish) => composeItems(dish, lexicon))
-    .map((draft) => createItem(draft, text, lexicon));
+    .map((draft) => createItem(draft, text, lexicon))
+    .map((item) => {
+      const correction = options.corrections?.get(createPhraseKey(item.phrase));
+      if (!correction) return item;
+      const amount = item.isAmountStated
+        ? item.amount
+        : (correction.amount ?? correction.food.defaultAmount);
+      return { ...item, food: correction.food, amount, needsReview: false };
+    });
   const unrecognized = mentions
     .flatMap((mention) => listUnrecognizedRanges(mention, lexicon))
     .map(({ start, end }) => text.slice(start, end));
@@ -86,5 +103,11 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   unrecognized.push(
     text.slice(MAX_PARSED_TEXT_LENGTH, MAX_PARSED_TEXT_LENGTH + MAX_EXCESS_PREVIEW_LENGTH),
   );
-  return { items, unrecognized: unrecognized.map((part) => part.trim()).filter(Boolean) };
+  return {
+    items,
+    quickItems: [],
+    copies: [],
+    skipped: [],
+    unrecognized: unrecognized.map((part) => part.trim()).filter(Boolean),
+  };
 }

@@ -1,8 +1,8 @@
 import { buildUserFoodIndex, HISTORY_ENTRY_COUNT } from '@tarelka/core/diary/addFood/userFoods';
+import type { MealReview } from '@tarelka/core/diary/capture/mealReview';
 import { estimatePhotoTask, parseMealTask } from '@tarelka/core/diary/capture/mealTasks';
 import { createCustomFood } from '@tarelka/core/food/foods/customFood';
 import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
-import type { ParsedMeal } from '@tarelka/core/food/parsing/parserTypes';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { getLanguage } from '../../../i18n';
 import { listLatestEntries } from '../../../repositories/diary/entries/diaryRepository';
@@ -17,11 +17,11 @@ const COMPLETE_PARSE_TIMEOUT_MS = 8000;
 const UNREACHABLE_ERROR_CODES = ['offline', 'server_unavailable'];
 
 interface CaptureResult {
-  meal: ParsedMeal;
+  meal: MealReview;
   isOnDevice: boolean;
 }
 
-async function parseOnDevice(text: string): Promise<ParsedMeal> {
+async function parseOnDevice(text: string): Promise<MealReview> {
   const { records } = getSession();
   const catalog = await getCatalog();
   const sources = {

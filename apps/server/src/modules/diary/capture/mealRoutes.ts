@@ -9,7 +9,7 @@ import { resolveModelItem } from '@tarelka/core/diary/capture/modelItems';
 import { identifyPhotoTask, identifyPhrasesTask } from '@tarelka/core/diary/capture/modelTasks';
 import { getAmountGrams } from '@tarelka/core/food/foods/amount';
 import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
-import type { ParsedMeal } from '@tarelka/core/food/parsing/parserTypes';
+import type { MealItem } from '@tarelka/core/food/parsing/parserTypes';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { Language } from '@tarelka/core/platform/common/language';
 import type { FastifyInstance } from 'fastify';
@@ -20,7 +20,12 @@ import { loadUserFoodIndex } from './userFoodRepository';
 
 const TASK_OPTIONS = { isOutputEmpty: ({ items }: MealEstimate) => items.length === 0 };
 
-function serializeMeal({ items, unrecognized }: ParsedMeal, language: Language): MealEstimate {
+interface EstimatedMeal {
+  items: MealItem[];
+  unrecognized: string[];
+}
+
+function serializeMeal({ items, unrecognized }: EstimatedMeal, language: Language): MealEstimate {
   return {
     unrecognized,
     items: items.map((item) => ({
@@ -34,9 +39,9 @@ function serializeMeal({ items, unrecognized }: ParsedMeal, language: Language):
 
 /** A model failure fails the request only when the parser found nothing either. */
 async function identifyUnrecognizedPhrases(
-  meal: ParsedMeal,
+  meal: EstimatedMeal,
   model: FallbackModel,
-): Promise<ParsedMeal> {
+): Promise<EstimatedMeal> {
   const phrases = meal.unrecognized;
   if (phrases.length === 0 || !model.isAvailable) return meal;
   const reply = await (meal.items.length > 0

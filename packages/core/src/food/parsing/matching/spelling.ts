@@ -3,6 +3,7 @@ import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit } from '../measureUnits';
 import { skipToken, type Token } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isIgnoredInName } from './foodNames';
 import type { Lexicon } from './lexicon';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
@@ -69,6 +70,8 @@ export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): T
       term &&
       lexicon.hasTerm(term) &&
       !findMeasureUnit(first.term) &&
+      // "and a" is grammar, although "anda curry" is a name.
+      !(isIgnoredInName(first.text) && isIgnoredInName(second.text)) &&
       !hasNameWithTerms(first.term, second.term, lexicon) &&
       !hasNameWithTerms(second.term, first.term, lexicon)
     ) {
