@@ -42,7 +42,8 @@ test(
     await expect(getVisibleTestId(page, 'calorie-ring')).toContainText('330');
 
     await openTab(page, 'Diary');
-    const entryRow = page.getByRole('button', { name: /^Chicken breast/ });
+    await getVisibleTestId(page, 'photo-meal').getByRole('button').click();
+    const entryRow = getVisibleTestId(page, 'diary-entry');
     await expect(entryRow).toContainText('Estimate');
     await entryRow.click();
     await expect(getVisibleTestId(page, 'nutrient-summary')).toContainText(/330\skcal.*62\sg/);

@@ -32,6 +32,7 @@ export function createSampleEntry(overrides: Partial<DiaryEntryValues> = {}): Di
 export const sampleRecords = {
   customFoods: { name: SAMPLE_FOOD.name, barcode: null, nutrition },
   favoriteFoods: { food: SAMPLE_FOOD },
-  diaryEntries: createSampleEntry(),
+  diaryEntries: createSampleEntry({ photoTitle: null }),
+  phraseCorrections: { phrase: 'my granola', result: { food: SAMPLE_FOOD, amount: null } },
   waterLogs: { date: '2026-06-12', ml: 250, createdAt: '2026-06-12T08:00:00.000Z' },
 } satisfies SampleRecords;

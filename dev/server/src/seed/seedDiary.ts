@@ -26,6 +26,7 @@ export async function seedDiary({ server, demoUser, today }: SeedContext): Promi
       ...createFoodDraft(food, amount, 'photo'),
       isEstimate: true,
       photoMediaId,
+      photoTitle: { en: 'Chicken with rice and broccoli', ru: 'Курица с рисом и брокколи' },
       date: today,
       meal: 'lunch',
       createdAt: formatInstant(Date.parse(`${today}T13:20`) + index),

@@ -9,6 +9,7 @@ import { workoutsMigration } from './008_workouts';
 import { remindersMigration } from './009_reminders';
 import { progressMigration } from './010_progress';
 import { userDataMigration } from './011_userData';
+import { phraseCorrectionsMigration } from './012_phraseCorrections';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -23,4 +24,5 @@ export const migrations: readonly string[] = [
   remindersMigration,
   progressMigration,
   userDataMigration,
+  phraseCorrectionsMigration,
 ];

@@ -28,6 +28,8 @@ export const diaryEntrySchema = z.object({
   inputMethod: z.enum(INPUT_METHODS),
   isEstimate: z.boolean(),
   photoMediaId: z.uuid().nullable(),
+  /** The name of the whole meal in the photo; equal on all entries with this `photoMediaId`. */
+  photoTitle: localizedNameSchema.nullish(),
   createdAt: instantSchema,
 });
 export type DiaryEntryValues = z.infer<typeof diaryEntrySchema>;

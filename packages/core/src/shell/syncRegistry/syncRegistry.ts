@@ -3,6 +3,7 @@ import { householdSyncTables } from '../../cooking/household/syncTables';
 import { planningSyncTables } from '../../cooking/planning/syncTables';
 import { recipesSyncTables } from '../../cooking/recipes/syncTables';
 import { shoppingSyncTables } from '../../cooking/shopping/syncTables';
+import { captureSyncTables } from '../../diary/capture/syncTables';
 import { entriesSyncTables } from '../../diary/entries/syncTables';
 import { progressSyncTables } from '../../diary/progress/syncTables';
 import { targetsSyncTables } from '../../diary/targets/syncTables';
@@ -18,6 +19,7 @@ const tables = {
   ...targetsSyncTables,
   ...foodsSyncTables,
   ...entriesSyncTables,
+  ...captureSyncTables,
   ...householdSyncTables,
   ...recipesSyncTables,
   ...planningSyncTables,

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { AmountSheet } from '../../food/foods/AmountSheet';
 import { FavoriteButton } from '../../food/foods/FavoriteButton';
+import { FoodIcon } from '../../food/foods/FoodIcon';
 import { Button, IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { ListGroup, ListRow } from '../../ui/List';
@@ -61,6 +62,7 @@ export function FoodList({
             <ListRow
               key={getFoodKey(option.draft)}
               testID="food-option"
+              leading={<FoodIcon name={option.draft.name} />}
               title={name}
               subtitle={[portion && formatAmount(portion.amount), formatKcal(nutrients.kcal)]
                 .filter(Boolean)

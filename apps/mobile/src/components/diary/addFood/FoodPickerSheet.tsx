@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { FoodIcon } from '../../food/foods/FoodIcon';
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Layout';
 import { ListGroup, ListRow } from '../../ui/List';
@@ -52,6 +53,7 @@ export function FoodPickerSheet({
                 {foods.map((food) => (
                   <ListRow
                     key={food.id}
+                    leading={<FoodIcon name={food.name} />}
                     title={food.name[language]}
                     subtitle={t('per100g', { kcal: formatKcal(food.per100g.kcal) })}
                     trailing={null}

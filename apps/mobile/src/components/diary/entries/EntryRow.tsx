@@ -2,10 +2,8 @@ import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { MediaImage } from '../../platform/media/MediaImage';
+import { FoodIcon } from '../../food/foods/FoodIcon';
 import { ListRow } from '../../ui/List';
 
 export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -15,9 +13,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   return (
     <ListRow
       testID="diary-entry"
-      leading={
-        entry.photoMediaId && <MediaImage mediaId={entry.photoMediaId} style={styles.photo} />
-      }
+      leading={<FoodIcon name={entry.name} />}
       title={entry.name[language]}
       subtitle={[portion && formatAmount(portion.amount), entry.isEstimate && t('estimate')]
         .filter(Boolean)
@@ -28,5 +24,3 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ photo: { width: 40, height: 40, borderRadius: radii.control } });

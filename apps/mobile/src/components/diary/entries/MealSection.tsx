@@ -1,5 +1,6 @@
 import type { DiaryEntry, DiarySection } from '@tarelka/core/diary/entries/entry';
 import { MEAL_SHARES } from '@tarelka/core/diary/entries/meals';
+import { groupEntriesByPhoto } from '@tarelka/core/diary/entries/photoGroups';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
 import { DiaryMenu } from './DiaryMenu';
 import { EntryRow } from './EntryRow';
+import { PhotoMealCard } from './PhotoMealCard';
 
 interface MealSectionProps {
   section: DiarySection;
@@ -60,9 +62,11 @@ export function MealSection({
           onPress={() => router.push({ pathname: '/add-food', params: section })}
         />
       </Row>
-      {entries.map((entry) => (
-        <EntryRow key={entry.id} entry={entry} />
-      ))}
+      {groupEntriesByPhoto(entries).flatMap((group) => {
+        const mediaId = group[0]?.photoMediaId;
+        if (mediaId) return <PhotoMealCard key={mediaId} mediaId={mediaId} entries={group} />;
+        return group.map((entry) => <EntryRow key={entry.id} entry={entry} />);
+      })}
       {children}
       {isMenuOpen && (
         <DiaryMenu

@@ -19,6 +19,7 @@ export const diaryEntries = pgTable(
     inputMethod: text('input_method', { enum: INPUT_METHODS }).notNull(),
     isEstimate: boolean('is_estimate').notNull(),
     photoMediaId: uuid('photo_media_id'),
+    photoTitle: jsonb('photo_title').$type<LocalizedText>(),
     createdAt: createInstantColumn('created_at').notNull(),
   },
   (table) => [

@@ -1,0 +1,3 @@
+import { buildSyncedTableSql } from '../syncedTableSql';
+
+export const phraseCorrectionsMigration = buildSyncedTableSql('phrase_corrections');
