@@ -51,6 +51,11 @@ test('the migrated server database keeps every row and column', async () => {
   await client.query(`create schema released; ${unmigratedCopy}`);
   const selectRows = async (table) =>
     (await client.query(`select to_jsonb(t) as row from ${table} t`)).rows.map(({ row }) => row);
+  // Scheduled file deletions became jobs.
+  expect(await selectRows('graphile_worker.jobs')).toHaveLength(
+    (await selectRows('released.scheduled_file_deletions')).length,
+  );
+  await client.query('drop table released.scheduled_file_deletions');
   const { rows: tables } = await client.query(
     `select tablename from pg_tables where schemaname = 'released'`,
   );

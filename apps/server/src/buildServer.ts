@@ -9,9 +9,9 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { registerAuthentication } from './http/authentication';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
-import { registerPeriodicJobs } from './http/periodicJobs';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
 import { serverModules } from './modules/shell/moduleList/serverModules';
 import type { ServerContext, ServerServices } from './serverModule';
@@ -19,7 +19,7 @@ import type { ServerContext, ServerServices } from './serverModule';
 const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
 
-/** Builds the HTTP server. Closing it drains requests, then closes the database pool. */
+/** Builds the HTTP server. Closing it drains requests; the caller then closes the database pool. */
 export async function buildServer(services: ServerServices): Promise<FastifyInstance> {
   const { settings } = services;
   const server = fastify({
@@ -32,7 +32,6 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   server.decorate('context', context);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
-  server.addHook('onClose', () => services.database.$client.end());
 
   await server.register(helmet, {
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
@@ -54,7 +53,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerErrorHandlers(server);
   acceptEmptyBodies(server);
   registerAuthentication(server, context);
-  registerPeriodicJobs(server, context);
+  registerConnectionDraining(server);
   for (const serverModule of serverModules) await serverModule.registerRoutes?.(server, context);
   return server;
 }

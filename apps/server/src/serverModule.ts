@@ -41,11 +41,21 @@ export type RecordChange = {
   };
 }[TableName];
 
-export interface PeriodicJob {
+export interface BatchResult {
+  /** Enqueues the job again, with `cursor` added to its payload. */
+  hasMore: boolean;
+  cursor?: string;
+}
+
+/** Background work that one process runs, on `schedule` or after `enqueueJob`. */
+export interface Job<Payload extends object = object> {
   name: string;
-  intervalMs: number;
-  /** Runs at start and every `intervalMs` in each server process, so it must be idempotent. */
-  run(context: ServerContext): Promise<void>;
+  /** A crontab expression in UTC. */
+  schedule?: string;
+  /** Also enqueued when a process starts. */
+  runsAtStart?: boolean;
+  /** Processes one bounded batch. A failed run is retried, so it must be idempotent. */
+  run(context: ServerContext, payload: Payload & { cursor?: string }): Promise<BatchResult | void>;
 }
 
 /** What one subject contributes to the server. */
@@ -67,5 +77,5 @@ export interface ServerModule {
     user: SessionUser,
     options: { deletePosts: boolean },
   ): Promise<void>;
-  periodicJobs?: readonly PeriodicJob[];
+  jobs?: readonly Job[];
 }

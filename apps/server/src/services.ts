@@ -28,8 +28,11 @@ export async function createServices(environment: Environment): Promise<ServerSe
     mailer: createSmtpMailer(settings),
     ...createAiServices(environment),
     ...createBillingServices(environment),
-    ...createMediaServices(settings),
+    ...(await createMediaServices(environment)),
     ...createRecipeImportServices(),
-    database: await openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    database: await openDatabase(settings.DATABASE_URL, {
+      size: settings.DATABASE_POOL_SIZE,
+      statementTimeoutMs: settings.STATEMENT_TIMEOUT_MS,
+    }),
   };
 }

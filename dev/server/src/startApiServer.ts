@@ -1,3 +1,4 @@
+import { startServer } from '@tarelka/server/startServer';
 import path from 'node:path';
 import { buildServer } from '@tarelka/server/buildServer';
 import { registerShutdown, runEntryPoint } from '@tarelka/server/runEntryPoint';
@@ -41,10 +42,10 @@ await runEntryPoint(async () => {
   registerInboxPage(server, inbox);
   await server.ready();
   await seedDatabase(server);
-  await server.listen({ host: services.settings.HOST, port: services.settings.PORT });
+  const stopServer = await startServer(server);
 
   registerShutdown(async () => {
-    await Promise.all([server.close(), inbox.close()]);
+    await Promise.all([stopServer(), inbox.close()]);
   });
   printAddresses();
 });

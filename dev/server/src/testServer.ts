@@ -1,3 +1,6 @@
+import { enqueueJob } from '@tarelka/server/modules/platform/jobs/jobQueue';
+import { createRunnerOptions, listJobs } from '@tarelka/server/modules/platform/jobs/jobRunner';
+import { runOnce } from 'graphile-worker';
 import { randomBytes } from 'node:crypto';
 import { channel } from 'node:diagnostics_channel';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -35,6 +38,8 @@ export interface TestServer {
   clock: FakeClock;
   inbox: MailInbox;
   createUser(options?: TestUserOptions): Promise<TestUser>;
+  /** Enqueues the jobs named in `names`, then runs every due job. No job runs otherwise. */
+  runJobs(...names: string[]): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -54,6 +59,15 @@ function collectRoutes(): RouteOptions[] {
   return routes;
 }
 
+async function runJobs(context: ServerContext, names: readonly string[]): Promise<void> {
+  for (const name of names) {
+    const job = listJobs(context).find((candidate) => candidate.name === name);
+    if (!job) throw new Error(`no module lists job "${name}"`);
+    await enqueueJob(context.database, job, {});
+  }
+  await runOnce({ ...createRunnerOptions(context), pgPool: context.database.$client });
+}
+
 /** Starts the server on loopback with a new database, media directory and SMTP inbox. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const databaseName = `tarelka_test_${randomBytes(6).toString('hex')}`;
@@ -66,6 +80,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const environment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     DATABASE_POOL_SIZE: '5',
+    // Benchmarks fill large tables through this pool.
+    STATEMENT_TIMEOUT_MS: '600000',
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'hello@tarelka.test',
     MEDIA_DIRECTORY: mediaDirectory,
@@ -78,19 +94,23 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const routes = collectRoutes();
   const fastify = await buildServer({ ...services, clock, ...options.overrides });
   const url = await fastify.listen({ host: '127.0.0.1', port: 0 });
-  fastify.context.settings.PUBLIC_URL = url;
+  const { context } = fastify;
+  context.settings.PUBLIC_URL = url;
+  for (const job of listJobs(context)) if (job.runsAtStart) await job.run(context, {});
 
   return {
     url,
     fastify,
-    context: fastify.context,
+    context,
     environment,
     routes,
     clock,
     inbox,
     createUser: (userOptions) => createTestUser(fastify, userOptions),
+    runJobs: (...names) => runJobs(context, names),
     async close() {
       await Promise.all([fastify.close(), inbox.close()]);
+      await context.database.$client.end();
       await Promise.all([
         dropDatabase(databaseName),
         rm(mediaDirectory, { recursive: true, force: true }),

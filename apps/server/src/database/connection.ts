@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Logger, runMigrations } from 'graphile-worker';
 import pg from 'pg';
 import { resolveServerPath } from '../paths';
 import { StartupError } from '../settings';
@@ -11,6 +12,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
 const MIGRATION_LOCK_KEY = 7_267_351;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection has to prepare every statement again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 
 /** A dropped connection also rejects its running query, and the pool replaces the client. */
 function ignoreConnectionError(): void {}
@@ -22,20 +25,45 @@ export function createConnectionError(cause: unknown): StartupError {
   );
 }
 
-/** Connects and applies pending migrations, one process at a time. */
-export async function openDatabase(databaseUrl: string, poolSize = 2): Promise<DatabasePool> {
+interface PoolOptions {
+  size?: number;
+  /** 0 disables the statement, lock and idle transaction timeouts. */
+  statementTimeoutMs?: number;
+}
+
+export function createPool(
+  databaseUrl: string,
+  { size = 2, statementTimeoutMs = 0 }: PoolOptions = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: poolSize,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    // Connection poolers refuse these settings as startup parameters.
+    onConnect: (client) =>
+      client.query(`set statement_timeout = ${statementTimeoutMs};
+        set lock_timeout = ${Math.ceil(statementTimeoutMs / 2)};
+        set idle_in_transaction_session_timeout = ${2 * statementTimeoutMs}`),
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return pool;
+}
+
+/** Connects and applies pending migrations, one process at a time. */
+export async function openDatabase(
+  databaseUrl: string,
+  options?: PoolOptions,
+): Promise<DatabasePool> {
+  const pool = createPool(databaseUrl, options);
   const client = await pool.connect().catch((error: unknown) => {
     throw createConnectionError(error);
   });
   try {
+    await client.query('reset all');
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
+    await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
     await migrate(drizzle(client), { migrationsFolder: resolveServerPath('migrations') });
   } finally {
     // Destroying the connection releases the advisory lock.

@@ -17,13 +17,13 @@ export function isDataError(error: unknown): boolean {
   return /^2[23]/.test(getSqlState(error));
 }
 
-/** True when a retry can succeed: a lost connection, a shutdown, exhausted resources or a deadlock. */
+/** True when a retry can succeed: a lost connection, a shutdown, overload, a timeout or a deadlock. */
 export function isTransientDatabaseError(error: unknown): boolean {
   const cause = unwrapQueryError(error);
   if (!(cause instanceof Error)) return false;
   const { code, message } = cause as NodeJS.ErrnoException;
   return (
-    /^(08|40|53|57)/.test(getSqlState(cause)) ||
+    /^(08|40|53|55P03|57)/.test(getSqlState(cause)) ||
     /^E(CONNREFUSED|CONNRESET|PIPE)$/.test(code ?? '') ||
     /^Connection terminated|not queryable|^timeout exceeded when trying to connect/.test(message)
   );

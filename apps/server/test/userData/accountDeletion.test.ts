@@ -14,7 +14,6 @@ import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { computeKeyedHash } from '../../src/modules/account/auth/service';
 import { suspensions } from '../../src/modules/community/feed/tables';
-import { deleteScheduledFiles } from '../../src/modules/platform/media/accountFiles';
 import { listRecords } from '../../src/modules/platform/sync/serverRecords';
 import { createPopulatedAccount } from './populateAccount';
 
@@ -24,7 +23,6 @@ const TABLES_WITHOUT_USERS = [
   'contests',
   'groups',
   'products',
-  'scheduled_file_deletions',
   'snapshot_restores',
   'store_refunds',
 ];
@@ -53,7 +51,7 @@ async function listTablesContaining(texts: string[]) {
 }
 
 function listFiles() {
-  return readdir(context.settings.MEDIA_DIRECTORY, { recursive: true });
+  return readdir(server.environment.MEDIA_DIRECTORY, { recursive: true });
 }
 
 function submitDeletionForm(fields: Record<string, string>) {
@@ -92,6 +90,7 @@ test.each([
     // A suspended account would keep no text.
     if (!body) await context.database.delete(suspensions);
     await user.callEndpoint(deleteAccountEndpoint, { body });
+    await server.runJobs();
     expect(await listTablesContaining(identifiers)).toEqual([]);
     expect(await listTablesContaining([publicText])).toEqual(expectedTextTables);
     const files = await listFiles();
@@ -142,13 +141,18 @@ test('a deletion whose commit fails loses no row and no file', async () => {
   expect([await dumpDatabase(), await listFiles()]).toEqual(state);
 });
 
-test('files that could not be deleted after the commit are deleted by the periodic job', async () => {
+test('files that could not be deleted are deleted by the retry of the job', async () => {
   const user = await server.createUser();
   await uploadSamplePhoto(context, user);
-  vi.spyOn(context.mediaStore, 'deleteOwnerFiles').mockRejectedValueOnce(new Error('EIO'));
+  await server.runJobs();
+  vi.spyOn(context.mediaStore, 'deleteDirectory').mockRejectedValueOnce(new Error('EIO'));
   await user.callEndpoint(deleteAccountEndpoint, { body: {} });
+  await server.runJobs();
   expect(await listFiles()).toContain(user.id);
-  await deleteScheduledFiles(context);
+  await client.query(
+    'select graphile_worker.reschedule_jobs(array_agg(id), run_at := now()) from graphile_worker.jobs',
+  );
+  await server.runJobs();
   expect(await listFiles()).not.toContain(user.id);
   expect(await listTablesContaining([user.id])).toEqual([]);
 });
@@ -168,6 +172,7 @@ test('uploads, writes and a second deletion that race with a deletion leave noth
       uploadSamplePhoto(context, user),
       ...uploads,
     ]);
+    await server.runJobs();
     expect(await listFiles()).not.toContain(user.id);
     expect(await listTablesContaining([user.id])).toEqual([]);
   }

@@ -1,6 +1,5 @@
 import { getAiStatusEndpoint } from '@tarelka/core/account/ai/endpoints';
 import { FREE_LIMITS, isPremiumActive } from '@tarelka/core/account/premium/limits';
-import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { deleteExpiredCalls, readUsage } from './quotaRepository';
@@ -18,10 +17,10 @@ export const aiModule: ServerModule = {
       };
     });
   },
-  periodicJobs: [
+  jobs: [
     {
       name: 'deleteExpiredAiCalls',
-      intervalMs: HOUR_MS,
+      schedule: '20 * * * *',
       run: ({ database, clock }) => deleteExpiredCalls(database, clock.getTime()),
     },
   ],

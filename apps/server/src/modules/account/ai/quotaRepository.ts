@@ -3,7 +3,9 @@ import { FREE_LIMITS, isLimitReached, isPremiumActive } from '@tarelka/core/acco
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { DAY_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
+import { deleteBatch } from '../../../database/batches';
 import type { Database, Transaction } from '../../../database/connection';
+import type { BatchResult } from '../../../serverModule';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { aiCalls } from './tables';
 
@@ -92,6 +94,6 @@ export async function refundCall(
   await database.delete(aiCalls).where(matchCall(userId, requestHash));
 }
 
-export async function deleteExpiredCalls(database: Database, timeMs: number): Promise<void> {
-  await database.delete(aiCalls).where(lt(aiCalls.createdAt, new Date(timeMs - RETENTION_MS)));
+export function deleteExpiredCalls(database: Database, timeMs: number): Promise<BatchResult> {
+  return deleteBatch(database, aiCalls, lt(aiCalls.createdAt, new Date(timeMs - RETENTION_MS)));
 }

@@ -21,5 +21,6 @@ export const aiCalls = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.requestHash] }),
     index().on(table.userId, table.date),
+    index().on(table.createdAt),
   ],
 );

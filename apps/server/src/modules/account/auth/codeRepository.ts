@@ -1,5 +1,7 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { deleteBatch } from '../../../database/batches';
 import type { Database, Transaction } from '../../../database/connection';
+import type { BatchResult } from '../../../serverModule';
 import { signInCodes } from './tables';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -41,6 +43,6 @@ export async function consumeCode(
   return true;
 }
 
-export async function deleteExpiredCodes(database: Database, now: Date): Promise<void> {
-  await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
+export function deleteExpiredCodes(database: Database, now: Date): Promise<BatchResult> {
+  return deleteBatch(database, signInCodes, lt(signInCodes.expiresAt, now));
 }

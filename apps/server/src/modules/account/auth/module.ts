@@ -1,5 +1,4 @@
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
-import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
@@ -21,10 +20,10 @@ export const authModule: ServerModule = {
       return {};
     });
   },
-  periodicJobs: [
+  jobs: [
     {
       name: 'deleteExpiredCodes',
-      intervalMs: HOUR_MS,
+      schedule: '20 * * * *',
       run: ({ database, clock }) => deleteExpiredCodes(database, new Date(clock.getTime())),
     },
   ],

@@ -39,5 +39,5 @@ export const billingModule: ServerModule = {
       return {};
     });
   },
-  periodicJobs: [{ name: 'pollRefunds', intervalMs: 6 * HOUR_MS, run: pollRefunds }],
+  jobs: [{ name: 'pollRefunds', schedule: '40 */6 * * *', run: pollRefunds }],
 };

@@ -1,5 +1,4 @@
 import * as endpoints from '@tarelka/core/community/challenges/endpoints';
-import { DAY_MS, HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { getDateInTimeZone } from '@tarelka/core/platform/common/dates';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
@@ -48,9 +47,14 @@ export const challengesModule: ServerModule = {
     );
   },
   onRecordsChanged: recountChangedDates,
-  periodicJobs: [
-    { name: 'createWeeklyChallenges', intervalMs: HOUR_MS, run: createWeeklyChallenges },
-    { name: 'recountDueProgress', intervalMs: HOUR_MS, run: recountDueProgress },
-    { name: 'deleteExpiredValues', intervalMs: DAY_MS, run: deleteExpiredValues },
+  jobs: [
+    {
+      name: 'createWeeklyChallenges',
+      schedule: '0 * * * *',
+      runsAtStart: true,
+      run: createWeeklyChallenges,
+    },
+    { name: 'recountDueProgress', schedule: '0 * * * *', run: recountDueProgress },
+    { name: 'deleteExpiredValues', schedule: '30 2 * * *', run: deleteExpiredValues },
   ],
 };

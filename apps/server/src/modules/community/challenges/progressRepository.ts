@@ -5,6 +5,7 @@ import {
   type GoalType,
 } from '@tarelka/core/community/challenges/challenge';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { BATCH_ROW_COUNT } from '../../../database/batches';
 import { prepareQuery } from '../../../database/preparedQuery';
 
 const IS_OWN_RECORD = 'r.scope_id = $1 and r.date = day and not r.deleted';
@@ -54,13 +55,17 @@ export const updateParticipation = prepareQuery(`
   set daily_values = $3, next_value_date = $4, progress = $5, is_completed = $6
   where user_id = $1 and challenge_id = $2`);
 
-/** Lists the users for whom a date with a stored value is on or before date `$1`. */
+/** Lists a batch of the users after id `$2` for whom a date with a stored value is on or before date `$1`. */
 export const selectDueUsers = prepareQuery<{ id: string; timeZone: string }>(`
   select distinct u.id, u.time_zone as "timeZone"
   from challenge_participants p join users u on u.id = p.user_id
-  where p.next_value_date <= $1::date and p.end_date >= $1::date - ${LATE_SYNC_DAY_COUNT + 1}`);
+  where p.next_value_date <= $1::date and p.end_date >= $1::date - ${LATE_SYNC_DAY_COUNT + 1}
+    and ($2::uuid is null or u.id > $2)
+  order by u.id limit ${BATCH_ROW_COUNT}`);
 
 /** `$1` is the latest date of any user; time zones span up to 2 dates before it. */
 export const clearExpiredValues = prepareQuery(`
   update challenge_participants set daily_values = '{}', next_value_date = null
-  where end_date < $1::date - ${LATE_SYNC_DAY_COUNT + 2} and daily_values <> '{}'`);
+  where ctid = any(array(select ctid from challenge_participants
+    where end_date < $1::date - ${LATE_SYNC_DAY_COUNT + 2} and daily_values <> '{}' limit ${BATCH_ROW_COUNT}))
+  returning true`);

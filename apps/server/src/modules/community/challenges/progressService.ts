@@ -8,8 +8,9 @@ import {
 } from '@tarelka/core/community/challenges/challenge';
 import { CHALLENGES_TOPIC } from '@tarelka/core/community/challenges/endpoints';
 import { getDateInTimeZone, listDates, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { BATCH_ROW_COUNT } from '../../../database/batches';
 import { runTransaction, type Transaction } from '../../../database/connection';
-import type { RecordChange, ServerContext } from '../../../serverModule';
+import type { BatchResult, RecordChange, ServerContext } from '../../../serverModule';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
@@ -126,17 +127,26 @@ export async function reportSteps(
 }
 
 /** Counts the records that were logged ahead for dates that have now arrived. */
-export async function recountDueProgress(context: ServerContext): Promise<void> {
+export async function recountDueProgress(
+  context: ServerContext,
+  { cursor }: { cursor?: string } = {},
+): Promise<BatchResult> {
   const { database, clock } = context;
-  for (const user of await selectDueUsers(database, [getLatestDate(clock.getTime())])) {
+  const users = await selectDueUsers(database, [getLatestDate(clock.getTime()), cursor]);
+  for (const user of users) {
     await runTransaction(database, async (transaction) => {
       await lockScopes(transaction, [user.id]);
       await updateProgress(transaction, context, user, { goalTypes: GOAL_TYPES });
     });
   }
+  return { hasMore: users.length === BATCH_ROW_COUNT, cursor: users.at(-1)?.id };
 }
 
 /** Deletes the daily values, step totals included, of the challenges that no longer count. */
-export async function deleteExpiredValues({ database, clock }: ServerContext): Promise<void> {
-  await clearExpiredValues(database, [getLatestDate(clock.getTime())]);
+export async function deleteExpiredValues({
+  database,
+  clock,
+}: ServerContext): Promise<BatchResult> {
+  const rows = await clearExpiredValues(database, [getLatestDate(clock.getTime())]);
+  return { hasMore: rows.length === BATCH_ROW_COUNT };
 }

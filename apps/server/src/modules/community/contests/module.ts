@@ -1,5 +1,4 @@
 import * as endpoints from '@tarelka/core/community/contests/endpoints';
-import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { registerWriteEndpoint } from '../feed/operation';
@@ -55,5 +54,12 @@ export const contestsModule: ServerModule = {
       pickWinner(operation, params.id, body.entryId),
     );
   },
-  periodicJobs: [{ name: 'createWeeklyContests', intervalMs: HOUR_MS, run: createWeeklyContests }],
+  jobs: [
+    {
+      name: 'createWeeklyContests',
+      schedule: '0 * * * *',
+      runsAtStart: true,
+      run: createWeeklyContests,
+    },
+  ],
 };

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import type { ServerModule } from '../../../serverModule';
 import { transferOrDeleteHousehold } from './membershipService';
 import { deleteExpiredInvites } from './repository';
@@ -9,10 +8,10 @@ export const householdModule: ServerModule = {
   syncedTables: { householdSettings, foodPreferences },
   registerRoutes: registerHouseholdRoutes,
   onAccountDeleting: transferOrDeleteHousehold,
-  periodicJobs: [
+  jobs: [
     {
       name: 'deleteExpiredHouseholdInvites',
-      intervalMs: DAY_MS,
+      schedule: '30 2 * * *',
       run: ({ database, clock }) => deleteExpiredInvites(database, clock.getTime()),
     },
   ],

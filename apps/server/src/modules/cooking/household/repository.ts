@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { and, eq, gt, lte } from 'drizzle-orm';
+import { deleteBatch } from '../../../database/batches';
 import type { Database, Transaction } from '../../../database/connection';
+import type { BatchResult } from '../../../serverModule';
 import { hashToken } from '../../platform/sessions/sessionRepository';
 import { scopes, users } from '../../platform/sessions/tables';
 import { householdInvites } from './tables';
@@ -73,6 +75,6 @@ export async function deleteInvites(database: Database, householdId: string): Pr
   await database.delete(householdInvites).where(eq(householdInvites.householdId, householdId));
 }
 
-export async function deleteExpiredInvites(database: Database, timeMs: number): Promise<void> {
-  await database.delete(householdInvites).where(lte(householdInvites.expiresAt, new Date(timeMs)));
+export function deleteExpiredInvites(database: Database, timeMs: number): Promise<BatchResult> {
+  return deleteBatch(database, householdInvites, lte(householdInvites.expiresAt, new Date(timeMs)));
 }

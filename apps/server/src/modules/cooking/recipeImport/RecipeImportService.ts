@@ -185,11 +185,9 @@ export class RecipeImportService {
   ): Promise<ImportResult> {
     const { frameMediaIds = [] } = input;
     const frames = await Promise.all(frameMediaIds.map((id) => this.readFrame(id, user)));
-    const audio = await extractAudioTrack(this.context.mediaStore, video).catch(
-      (error: unknown) => {
-        throw new ApiError(415, 'media_unsupported', `audio track is unreadable: ${String(error)}`);
-      },
-    );
+    const audio = await extractAudioTrack(this.context, video).catch((error: unknown) => {
+      throw new ApiError(415, 'media_unsupported', `audio track is unreadable: ${String(error)}`);
+    });
     if (frames.length === 0 && !audio) {
       throw createImportError('recipe_not_found', 'video has no audio track and no frameMediaIds');
     }

@@ -1,6 +1,6 @@
-import { buffer } from 'node:stream/consumers';
 import type { Attachment } from '@tarelka/core/account/ai/aiService';
-import type { MediaStore } from '../../platform/media/MediaStore';
+import type { ServerContext } from '../../../serverModule';
+import { readMediaBytes } from '../../platform/media/service';
 import type { MediaRow } from '../../platform/media/tables';
 
 /** Below the 25 MB that transcription servers accept by default. */
@@ -10,7 +10,7 @@ const MAX_PACKET_COUNT = 40_000;
 
 /** Copies the sound track of `video` into a file of its own, without decoding it. */
 export async function extractAudioTrack(
-  mediaStore: MediaStore,
+  context: ServerContext,
   video: MediaRow,
 ): Promise<Attachment | undefined> {
   const mediabunny = await import('mediabunny');
@@ -18,8 +18,7 @@ export async function extractAudioTrack(
     formats: [mediabunny.MP4, mediabunny.QTFF, mediabunny.WEBM],
     source: new mediabunny.CustomSource({
       getSize: () => video.byteCount,
-      read: async (start, end) =>
-        buffer(await mediaStore.openStream(video, { start, end: end - 1 })),
+      read: async (start, end) => readMediaBytes(context, video, { start, end: end - 1 }),
       prefetchProfile: 'fileSystem',
     }),
   });

@@ -1,12 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Readable } from 'node:stream';
-
-interface MediaKey {
-  ownerId: string;
-  id: string;
-}
 
 /** Both offsets are inclusive. */
 export interface ByteRange {
@@ -14,31 +6,17 @@ export interface ByteRange {
   end: number;
 }
 
+export type FileContent = Uint8Array | { stream: Readable; byteCount: number };
+
+/** Immutable files under keys of the form `<directory>/<name>`. Never call it in a transaction. */
 export interface MediaStore {
   /** Stores all of `content` or nothing. */
-  writeFile(key: MediaKey, content: Uint8Array | Readable): Promise<void>;
-  openStream(key: MediaKey, range?: ByteRange): Promise<Readable>;
-  deleteFile(key: MediaKey): Promise<void>;
-  deleteOwnerFiles(ownerId: string): Promise<void>;
-}
-
-/** Keeps each file at `<rootDirectory>/<ownerId>/<id>`. */
-export function createDiskMediaStore(rootDirectory: string): MediaStore {
-  const getPath = ({ ownerId, id }: MediaKey): string => path.join(rootDirectory, ownerId, id);
-  return {
-    async writeFile(key, content) {
-      const temporaryPath = `${getPath(key)}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(temporaryPath), { recursive: true });
-      try {
-        await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
-        await rename(temporaryPath, getPath(key));
-      } finally {
-        await rm(temporaryPath, { force: true });
-      }
-    },
-    openStream: async (key, range) => (await open(getPath(key))).createReadStream(range),
-    deleteFile: (key) => rm(getPath(key), { force: true }),
-    deleteOwnerFiles: (ownerId) =>
-      rm(path.join(rootDirectory, ownerId), { recursive: true, force: true }),
-  };
+  writeFile(key: string, content: FileContent): Promise<void>;
+  /** Resolves to null when `key` does not exist. */
+  openStream(key: string, range?: ByteRange): Promise<Readable | null>;
+  /** Lists the keys in `directory` in ascending order. */
+  listKeys(directory: string): Promise<string[]>;
+  /** Also removes what an interrupted write of `key` left. A missing key is not an error. */
+  deleteFile(key: string): Promise<void>;
+  deleteDirectory(directory: string): Promise<void>;
 }

@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import {
@@ -8,6 +7,7 @@ import {
   MAX_IMAGE_EDGE_PIXELS,
   type MediaKind,
 } from '@tarelka/core/platform/media/limits';
+import type { FileContent } from './MediaStore';
 
 const MAX_IMAGE_PIXEL_COUNT = 64_000_000;
 const JPEG_QUALITY = 82;
@@ -20,7 +20,7 @@ export interface ValidatedContent {
   kind: MediaKind;
   mimeType: string;
   byteCount: number;
-  openContent(): Uint8Array | Readable;
+  openContent(): FileContent;
 }
 
 function createUnsupportedError(): ApiError {
@@ -85,7 +85,7 @@ async function probeVideo(
 export async function validateFile(filePath: string): Promise<ValidatedContent> {
   const { size: byteCount } = await stat(filePath);
   const header = decodeHeader(await buffer(createReadStream(filePath, { end: HEADER_BYTE_COUNT })));
-  const openContent = (): Readable => createReadStream(filePath);
+  const openContent = (): FileContent => ({ stream: createReadStream(filePath), byteCount });
   if (IMAGE_SIGNATURE.test(header)) {
     enforceMediaLimits({ kind: 'image', byteCount });
     return reencodeImage(await readFile(filePath));

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { canReadMedia } from './access';
 import type { ByteRange } from './MediaStore';
-import { createNotFoundError, findMedia } from './service';
+import { createNotFoundError, findMedia, openMediaStream } from './service';
 import { createSignedMediaUrl, isSignatureValid } from './signedUrls';
 
 const contentRouteOptions = {
@@ -61,7 +61,7 @@ export function registerDownloadRoutes(server: FastifyInstance): void {
           `Range is outside the file's ${row.byteCount} bytes`,
         );
       }
-      const stream = await context.mediaStore.openStream(row, range);
+      const stream = await openMediaStream(context, row, range);
       if (range)
         reply
           .status(206)

@@ -1,7 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import type { ServerModule } from '../../../serverModule';
-import { deleteScheduledFiles, scheduleFileDeletion } from './accountFiles';
+import { enqueueJob } from '../jobs/jobQueue';
 import { registerDownloadRoutes } from './downloadRoutes';
+import { deleteAccountFilesJob, deleteFilesJob } from './fileDeletion';
 import { deleteUnreferencedMedia } from './garbageCollection';
 import { updateRecordReferences } from './recordReferences';
 import { registerUploadRoute } from './uploadRoute';
@@ -12,9 +12,11 @@ export const mediaModule: ServerModule = {
     registerDownloadRoutes(server);
   },
   onRecordsChanged: updateRecordReferences,
-  onAccountDeleting: (transaction, _context, user) => scheduleFileDeletion(transaction, user.id),
-  periodicJobs: [
-    { name: 'deleteScheduledFiles', intervalMs: 10 * MINUTE_MS, run: deleteScheduledFiles },
-    { name: 'deleteUnreferencedMedia', intervalMs: DAY_MS, run: deleteUnreferencedMedia },
+  onAccountDeleting: (transaction, _context, user) =>
+    enqueueJob(transaction, deleteAccountFilesJob, { ownerId: user.id }),
+  jobs: [
+    deleteFilesJob,
+    deleteAccountFilesJob,
+    { name: 'deleteUnreferencedMedia', schedule: '0 3 * * *', run: deleteUnreferencedMedia },
   ],
 };

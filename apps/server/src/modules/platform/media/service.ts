@@ -1,14 +1,22 @@
-import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { eq, sum } from 'drizzle-orm';
-import { runTransaction } from '../../../database/connection';
+import { runTransaction, type Database } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
+import { cancelJob, enqueueJob } from '../jobs/jobQueue';
 import type { SessionUser } from '../sessions/sessionRepository';
+import { users } from '../sessions/tables';
 import { reencodeImage, type ValidatedContent } from './contentValidation';
-import { media, type MediaRow } from './tables';
+import { deleteAccountFilesJob, deleteFilesJob } from './fileDeletion';
+import type { ByteRange } from './MediaStore';
+import { getMediaKey, media, type MediaRow } from './tables';
 
 const MAX_STORED_BYTES_PER_USER = 10 * 1024 ** 3;
+/** Longer than any write to the media store. */
+const ORPHAN_DELAY_MS = HOUR_MS;
 
 export async function findMedia(
   { database }: ServerContext,
@@ -22,10 +30,63 @@ export function createNotFoundError(id: string): ApiError {
   return new ApiError(404, 'not_found', `media ${id} does not exist or is not readable`);
 }
 
-/** Logs a failed disk write and converts it to an error that clients retry. */
+/** Logs a failed write and converts it to an error that clients retry. */
 export function createStorageError({ logger }: ServerContext, cause: unknown): ApiError {
   logger.error({ err: cause }, 'media write failed');
   return new ApiError(503, 'server_unavailable', 'media storage is unavailable; retry the upload');
+}
+
+async function assertStorageAvailable(
+  database: Database,
+  ownerId: string,
+  byteCount: number,
+): Promise<void> {
+  const [usage] = await database
+    .select({ byteCount: sum(media.byteCount).mapWith(Number) })
+    .from(media)
+    .where(eq(media.ownerId, ownerId));
+  if ((usage?.byteCount ?? 0) + byteCount > MAX_STORED_BYTES_PER_USER)
+    throw new ApiError(
+      403,
+      'media_storage_full',
+      `an account may store ${MAX_STORED_BYTES_PER_USER} bytes`,
+    );
+}
+
+/**
+ * Writes the file, then inserts its row. A deletion job is enqueued first and canceled by the
+ * insert, so that a crash or a lost race leaves no file without a row.
+ */
+async function insertMedia(
+  context: ServerContext,
+  ownerId: string,
+  id: string,
+  { openContent, ...properties }: ValidatedContent,
+): Promise<MediaRow | undefined> {
+  const { database, mediaStore, clock } = context;
+  await assertStorageAvailable(database, ownerId, properties.byteCount);
+  const values = { ...properties, id, ownerId, keySuffix: `.${randomBytes(4).toString('hex')}` };
+  const key = getMediaKey(values);
+  await enqueueJob(database, deleteFilesJob, { keys: [key] }, { key, delayMs: ORPHAN_DELAY_MS });
+  await mediaStore.writeFile(key, openContent()).catch((error: unknown) => {
+    throw createStorageError(context, error);
+  });
+  const insertedRow = await runTransaction(database, async (transaction) => {
+    const [owner] = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, ownerId))
+      .for('key share');
+    if (!owner) return enqueueJob(transaction, deleteAccountFilesJob, { ownerId });
+    const [row] = await transaction
+      .insert(media)
+      .values({ ...values, createdAt: new Date(clock.getTime()) })
+      .onConflictDoNothing()
+      .returning();
+    if (row) await cancelJob(transaction, key);
+    return row;
+  });
+  return insertedRow ?? findMedia(context, id);
 }
 
 /** Stores `content` under `id`. Repeating an upload returns the file that arrived first. */
@@ -33,33 +94,11 @@ export async function saveMedia(
   context: ServerContext,
   ownerId: string,
   id: string,
-  { openContent, ...properties }: ValidatedContent,
+  content: ValidatedContent,
 ): Promise<MediaRow> {
-  const createdAt = new Date(context.clock.getTime());
-  const insertedRow = await runTransaction(context.database, async (transaction) => {
-    const [row] = await transaction
-      .insert(media)
-      .values({ ...properties, id, ownerId, createdAt })
-      .onConflictDoNothing()
-      .returning();
-    if (!row) return undefined;
-    const [usage] = await transaction
-      .select({ byteCount: sum(media.byteCount).mapWith(Number) })
-      .from(media)
-      .where(eq(media.ownerId, ownerId));
-    if (usage && usage.byteCount > MAX_STORED_BYTES_PER_USER)
-      throw new ApiError(
-        403,
-        'media_storage_full',
-        `an account may store ${MAX_STORED_BYTES_PER_USER} bytes`,
-      );
-    // The row commits only after the file is durable.
-    await context.mediaStore.writeFile(row, openContent()).catch((error: unknown) => {
-      throw createStorageError(context, error);
-    });
-    return row;
-  });
-  const row = insertedRow ?? (await findMedia(context, id));
+  const row =
+    (await findMedia(context, id)) ??
+    (await insertMedia(context, ownerId, id.toLowerCase(), content));
   if (row?.ownerId !== ownerId)
     throw new ApiError(409, 'invalid_request', `media id ${id} is in use`);
   return row;
@@ -85,7 +124,21 @@ export async function getOwnMedia(
   return row;
 }
 
-/** Loads a whole file into memory; use `mediaStore.openStream` for a video. */
-export async function readMediaBytes(context: ServerContext, row: MediaRow): Promise<Buffer> {
-  return buffer(await context.mediaStore.openStream(row));
+export async function openMediaStream(
+  { mediaStore }: ServerContext,
+  row: MediaRow,
+  range?: ByteRange,
+): Promise<Readable> {
+  const stream = await mediaStore.openStream(getMediaKey(row), range);
+  if (!stream) throw createNotFoundError(row.id);
+  return stream;
+}
+
+/** Loads a file into memory; pass `range` for a video. */
+export async function readMediaBytes(
+  context: ServerContext,
+  row: MediaRow,
+  range?: ByteRange,
+): Promise<Buffer> {
+  return buffer(await openMediaStream(context, row, range));
 }

@@ -14,6 +14,8 @@ export const media = pgTable(
     mimeType: text('mime_type').notNull(),
     byteCount: integer('byte_count').notNull(),
     createdAt: createInstantColumn('created_at').notNull(),
+    /** Ends the key in the media store, so that concurrent uploads of one id write separate files. */
+    keySuffix: text('key_suffix').notNull().default(''),
     /** Part of every signed URL; incrementing it ends the URLs that were handed out. */
     urlVersion: integer('url_version').notNull().default(0),
     /** When garbage collection first found the file without an active reference. */
@@ -22,6 +24,10 @@ export const media = pgTable(
   (table) => [index().on(table.ownerId), createEnumCheck(table.kind, MEDIA_KINDS)],
 );
 export type MediaRow = typeof media.$inferSelect;
+
+export function getMediaKey(row: Pick<MediaRow, 'ownerId' | 'id' | 'keySuffix'>): string {
+  return `${row.ownerId}/${row.id}${row.keySuffix}`;
+}
 
 /** The use of a file by a subject: a synced record, a post or a share link. */
 export const mediaReferences = pgTable(
@@ -46,8 +52,3 @@ export const mediaReferences = pgTable(
     index().on(table.scopeId),
   ],
 );
-
-/** Deleted accounts whose files are still on disk. */
-export const scheduledFileDeletions = pgTable('scheduled_file_deletions', {
-  ownerId: uuid('owner_id').primaryKey(),
-});

@@ -159,7 +159,7 @@ test('a repeated id keeps the first file, and another user cannot reuse it', asy
 
 test('a failed disk write gives 503, and the retry succeeds', async () => {
   const options = { id: randomUUID(), user: await server.createUser() };
-  const ownerDirectory = path.join(server.context.settings.MEDIA_DIRECTORY, options.user.id);
+  const ownerDirectory = path.join(server.environment.MEDIA_DIRECTORY!, options.user.id);
   await writeFile(ownerDirectory, 'a file where the directory belongs');
   expect((await uploadFile(photo, options)).status).toBe(503);
   await rm(ownerDirectory);

@@ -1,18 +1,15 @@
-import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { lt } from 'drizzle-orm';
+import { deleteBatch } from '../../../database/batches';
 import type { ServerModule } from '../../../serverModule';
 import { rateLimits } from './tables';
 
 export const rateLimitsModule: ServerModule = {
-  periodicJobs: [
+  jobs: [
     {
       name: 'deleteExpiredRateLimits',
-      intervalMs: HOUR_MS,
-      async run({ database, clock }) {
-        await database
-          .delete(rateLimits)
-          .where(lt(rateLimits.expiresAt, new Date(clock.getTime())));
-      },
+      schedule: '20 * * * *',
+      run: ({ database, clock }) =>
+        deleteBatch(database, rateLimits, lt(rateLimits.expiresAt, new Date(clock.getTime()))),
     },
   ],
 };

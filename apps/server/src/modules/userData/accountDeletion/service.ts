@@ -5,7 +5,6 @@ import type { ServerContext } from '../../../serverModule';
 import { consumeCode } from '../../account/auth/codeRepository';
 import { computeKeyedHash } from '../../account/auth/service';
 import { publishLiveEvent } from '../../platform/live/publisher';
-import { deleteScheduledFiles } from '../../platform/media/accountFiles';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
 import { deleteUserRows, findUserByEmail } from './repository';
@@ -15,7 +14,7 @@ interface DeletionOptions {
   deletePosts: boolean;
 }
 
-/** Deletes the rows in one transaction, and the files after it has committed. */
+/** Deletes the rows in one transaction, which enqueues the deletion of the files. */
 export async function deleteAccount(
   context: ServerContext,
   user: SessionUser,
@@ -36,9 +35,6 @@ export async function deleteAccount(
     await deleteUserRows(transaction, user.id, computeKeyedHash(context, user.email));
     await publishLiveEvent(transaction, [user.id], { topic: ACCOUNT_DELETED_TOPIC });
   });
-  await deleteScheduledFiles(context).catch((error: unknown) =>
-    context.logger.error({ err: error }, 'file deletion failed; a periodic job retries it'),
-  );
 }
 
 /** Only the holder of a valid code learns whether `email` has an account. */
