@@ -1,14 +1,23 @@
 import path from 'node:path';
 import { openDatabase } from '../database/connection';
-import { createImportReport, importProducts } from '../modules/food/products/import/importProducts';
-import { formatProgress, formatSummary } from '../modules/food/products/import/reportFormat';
+import {
+  countValidRows,
+  createImportReport,
+  importProducts,
+} from '../modules/food/products/import/importProducts';
+import {
+  formatProgress,
+  formatResourceUsage,
+  formatSummary,
+} from '../modules/food/products/import/reportFormat';
+import { refreshSearchIndex } from '../modules/food/products/search/vocabulary';
 import { runEntryPoint } from '../runEntryPoint';
 import { databaseSettingsSchema, parseSettings, StartupError } from '../settings';
 
 const PROGRESS_INTERVAL_MS = 2000;
 const USAGE = `Usage: npm run foods:import -- PATH...
-PATH is an Open Food Facts export (CSV or JSONL) or an unpacked USDA FoodData Central CSV
-directory. Files may be gzipped.`;
+PATH is an Open Food Facts export (CSV or JSONL), a MenuStat CSV file, or a USDA FoodData
+Central CSV download (ZIP or directory). Files may be gzipped.`;
 
 await runEntryPoint(async () => {
   const sourcePaths = process.argv.slice(2);
@@ -29,13 +38,13 @@ await runEntryPoint(async () => {
       clearInterval(timer);
       if (report.rowCount > 0) console.log(formatSummary(report));
     }
-    if (report.insertedCount + report.updatedCount + report.unchangedCount === 0)
+    if (countValidRows(report) === 0)
       throw new StartupError(
         `${sourcePath} has no importable row. Expected UTF-8 CSV, or one JSON object per line.`,
       );
+    await refreshSearchIndex(database);
   }
 
   await database.$client.end();
-  const peakMemoryMb = Math.round(process.resourceUsage().maxRSS / 1024);
-  console.log(`Finished in ${process.uptime().toFixed(1)} s, peak memory ${peakMemoryMb} MB`);
+  console.log(formatResourceUsage());
 });

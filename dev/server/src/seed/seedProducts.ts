@@ -24,6 +24,9 @@ export function createSampleProduct(
     isLiquid: false,
     units: [],
     scanCount: 0,
+    allergens: [],
+    traces: [],
+    countries: [],
     ...values,
   };
 }
@@ -41,6 +44,8 @@ export const SAMPLE_PRODUCTS = {
     carbs: 67,
     sugar: 18,
     fiber: 7,
+    allergens: ['gluten', 'treeNuts'],
+    traces: ['peanuts'],
     units: [
       { key: 'serving', grams: 45 },
       { key: 'package', grams: 350 },
@@ -70,6 +75,7 @@ export const SAMPLE_PRODUCTS = {
     fat: 2.5,
     carbs: 13,
     sugar: 12,
+    allergens: ['milk'],
     units: [{ key: 'serving', grams: 125 }],
   }),
   crispbread: createSampleProduct({

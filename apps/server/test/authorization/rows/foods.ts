@@ -29,4 +29,6 @@ export const rows: AuthorizationRow[] = [
     expected: SIGNED_IN,
     prepareRequest: () => ({ query: { q: 'egg', language: 'en' } }),
   },
+  { route: 'GET /restaurants', expected: SIGNED_IN },
+  { route: 'GET /menu-items', expected: SIGNED_IN },
 ];

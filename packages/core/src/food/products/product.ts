@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { localizedNameSchema, nameSchema } from '../../platform/common/language';
 import { foodSchema, type Food } from '../foods/food';
+import { ALLERGENS } from './allergens';
 
 /** In ascending precedence: USDA rows come from manufacturers and win a shared barcode. */
 export const PRODUCT_DATASETS = ['openFoodFacts', 'usda'] as const;
@@ -15,10 +16,17 @@ export const foodResourceSchema = foodSchema.extend({
   barcode: z.string().max(14).nullable(),
   /** The dataset to credit; null for a food that was not imported. */
   dataset: z.enum(PRODUCT_DATASETS).nullable(),
+  allergens: z.array(z.enum(ALLERGENS)).optional(),
+  traces: z.array(z.enum(ALLERGENS)).optional(),
+  /**
+   * Why the figures are doubtful: one user's label is their only source, or their energy differs
+   * from that of the other packages of the product.
+   */
+  warning: z.enum(['unconfirmed', 'outlier']).optional(),
 });
 export type FoodResource = z.infer<typeof foodResourceSchema>;
 
-export type Product = Food & Pick<FoodResource, 'brand' | 'barcode' | 'dataset'>;
+export type Product = Food & Omit<FoodResource, keyof Food | 'displayName'>;
 
 export function convertToProduct({ displayName, ...resource }: FoodResource): Product {
   return { ...resource, name: displayName };

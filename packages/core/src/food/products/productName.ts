@@ -27,6 +27,20 @@ function removeRepeatedSuffix(name: string): string {
   return commaIndex > 0 && containsWords(prefix, name.slice(commaIndex)) ? prefix.trim() : name;
 }
 
+const PACKAGE_SIZE_PATTERN =
+  /(?<![\p{L}\d.,])(?:\d+ ?[xх×] ?)?(?:\d+(?:[.,]\d+)?|\.\d+)[ -]?(?:fl(?:uid)?\.? ?)?(?:g|gr|grams?|kg|ml|cl|l|lit(?:er|re)s?|oz|z|ounces?|lbs?|pounds?|ct|count|pk|pack|г|гр|кг|мл|л|шт)(?![\p{L}\d]| (?:of )?(?:protein|белка))\.?/giu;
+
+/** Removes sizes such as "12 fl oz" and "6x330ml", which distinguish packages but not products. */
+export function removePackageSize(name: string): string {
+  const remainder = name.replace(PACKAGE_SIZE_PATTERN, '');
+  if (remainder === name || !/\p{L}/u.test(remainder)) return name;
+  return remainder
+    .replace(/\([\s,/]*\)|\s+each$/gi, '')
+    .replace(/\s+/g, ' ')
+    .replace(/(?: ?,)+/g, ',')
+    .replace(/^[\s,/-]+|[\s,/-]+$/g, '');
+}
+
 /** Formats a dataset's `name` for display and appends `brand` unless the name contains it. */
 export function formatProductName(name: string, brand: string | null): string {
   const title = convertUpperCaseToTitleCase(removeRepeatedSuffix(name));

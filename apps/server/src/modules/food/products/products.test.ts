@@ -30,7 +30,9 @@ beforeAll(async () => {
   await saveProducts(
     server.context.database,
     [
-      ...Array.from({ length: 2500 }, () => ({ name: 'Wafer rolls with banana filling' })),
+      ...Array.from({ length: 2500 }, (_, index) => ({
+        name: `Wafer rolls with banana filling ${index}`,
+      })),
       { name: 'Dried banana chips', scanCount: 12 },
       { name: 'Banana' },
       { name: 'Молоко' },

@@ -2,17 +2,31 @@ import { normalizeBarcode, parseBarcode } from '@tarelka/core/food/barcode/barco
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import type { Food } from '@tarelka/core/food/foods/food';
 import { buildMainNutrients } from '@tarelka/core/food/nutrition/nutrients';
-import type { searchFoodsEndpoint } from '@tarelka/core/food/products/endpoints';
+import type {
+  listMenuItemsEndpoint,
+  searchFoodsEndpoint,
+} from '@tarelka/core/food/products/endpoints';
 import { createLabelAmount, LABEL_DENSITY_G_PER_ML } from '@tarelka/core/food/products/labelAmount';
+import type { MenuItem } from '@tarelka/core/food/products/menuItem';
 import { getProductId, type FoodResource } from '@tarelka/core/food/products/product';
 import { formatProductName } from '@tarelka/core/food/products/productName';
-import type { EndpointRequest } from '@tarelka/core/platform/api/endpoint';
+import type { EndpointRequest, EndpointResponse } from '@tarelka/core/platform/api/endpoint';
 import { ApiError } from '@tarelka/core/platform/api/errors';
+import type { Page } from '@tarelka/core/platform/api/paging';
 import type { Language } from '@tarelka/core/platform/common/language';
 import type { Database } from '../../../database/connection';
-import { findProduct, searchProducts } from './repository';
+import { findMenuItems } from './menuRepository';
+import { findProduct } from './repository';
+import { findCandidates } from './search/candidates';
+import { groupDuplicates, isEnergyOutlier, mergeDuplicates } from './search/duplicates';
+import { parseQueryTerms } from './search/queryTerms';
+import { rankGroups } from './search/ranking';
 import type { ProductRow } from './tables';
 
+const DEFAULT_REGIONS: Record<Language, string> = { en: 'US', ru: 'RU' };
+const MENU_PAGE_SIZE = 50;
+
+type MenuQuery = EndpointRequest<typeof listMenuItemsEndpoint>['query'];
 type SearchQuery = EndpointRequest<typeof searchFoodsEndpoint>['query'];
 
 function convertCatalogFood(food: Food, language: Language): FoodResource {
@@ -27,7 +41,7 @@ function convertCatalogFood(food: Food, language: Language): FoodResource {
 }
 
 function convertProductRow(row: ProductRow): FoodResource {
-  const { id, name, brand, barcode, dataset, units } = row;
+  const { id, name, brand, barcode, dataset, units, allergens, traces } = row;
   const densityGPerMl = row.isLiquid ? LABEL_DENSITY_G_PER_ML : null;
   const servingQuantity = units.find((unit) => unit.key === 'serving')?.grams;
   return {
@@ -40,6 +54,8 @@ function convertProductRow(row: ProductRow): FoodResource {
     brand,
     barcode,
     dataset,
+    allergens,
+    traces,
     source: barcode ? 'barcode' : 'db',
     per100g: { ...buildMainNutrients((key) => row[key]), ...row.detailNutrients },
     units,
@@ -54,7 +70,11 @@ async function findProductByBarcode(
   barcode: string,
 ): Promise<FoodResource | null> {
   const row = await findProduct(database, getProductId(barcode));
-  return row && convertProductRow(row);
+  if (!row) return null;
+  const product = convertProductRow(row);
+  return isEnergyOutlier(row.kcal, row.duplicateKcals)
+    ? { ...product, warning: 'outlier' }
+    : product;
 }
 
 export async function getProduct(database: Database, code: string): Promise<FoodResource> {
@@ -77,21 +97,40 @@ export async function searchFoods(
   database: Database,
   catalog: Catalog,
   query: SearchQuery,
-): Promise<FoodResource[]> {
-  const { q: text, language, scope, limit } = query;
+): Promise<EndpointResponse<typeof searchFoodsEndpoint>> {
+  const { q: text, language, scope, limit, region = DEFAULT_REGIONS[language] } = query;
   const barcode = normalizeBarcode(text);
   if (barcode) {
     const product = await findProductByBarcode(database, barcode);
-    return product ? [product] : [];
+    return { items: product ? [product] : [], menuItems: [] };
   }
   const catalogFoods = scope === 'all' ? catalog.searchFoods(text, { language, limit }) : [];
-  const rows = await searchProducts(
-    database,
-    text,
-    Math.max(limit - catalogFoods.length, Math.floor(limit / 2)),
-  );
-  return [
-    ...catalogFoods.slice(0, limit - rows.length).map((food) => convertCatalogFood(food, language)),
-    ...rows.map(convertProductRow),
-  ];
+  const terms = await parseQueryTerms(database, text);
+  const [candidates, menuItems] = await Promise.all([
+    findCandidates(database, terms),
+    findMenuItems(database, { terms, limit: Math.ceil(limit / 2) }),
+  ]);
+  const products = rankGroups(groupDuplicates(candidates), terms, region)
+    .slice(0, Math.max(limit - catalogFoods.length, Math.floor(limit / 2)))
+    .map((group) => convertProductRow(mergeDuplicates(group, region)));
+  const foods = catalogFoods
+    .slice(0, limit - products.length)
+    .map((food) => convertCatalogFood(food, language));
+  return { items: [...foods, ...products], menuItems };
+}
+
+/** The cursor is the offset of the page. */
+export async function listMenuItems(database: Database, query: MenuQuery): Promise<Page<MenuItem>> {
+  const { q: text, cursor, ...filter } = query;
+  const offset = Number(cursor ?? 0);
+  const items = await findMenuItems(database, {
+    ...filter,
+    terms: text ? await parseQueryTerms(database, text) : undefined,
+    limit: MENU_PAGE_SIZE + 1,
+    offset,
+  });
+  return {
+    items: items.slice(0, MENU_PAGE_SIZE),
+    nextCursor: items.length > MENU_PAGE_SIZE ? String(offset + MENU_PAGE_SIZE) : null,
+  };
 }

@@ -1,6 +1,7 @@
 import type { FoodUnit } from '@tarelka/core/food/foods/amount';
 import type { DetailNutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { PURE_FAT_KCAL_PER_100G, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import type { Allergen } from '@tarelka/core/food/products/allergens';
 import { PRODUCT_DATASETS } from '@tarelka/core/food/products/product';
 import { sql } from 'drizzle-orm';
 import {
@@ -14,16 +15,19 @@ import {
   real,
   text,
 } from 'drizzle-orm/pg-core';
-import { createEnumCheck, createRangeCheck } from '../../../database/columns';
+import { createEnumCheck, createInstantColumn, createRangeCheck } from '../../../database/columns';
 
 /** The upper bound is the energy of pure animal fat. */
 export const KCAL_RANGE_PER_100G = { min: 0, max: PURE_FAT_KCAL_PER_100G };
 
 /** Predicates of the partial indexes. The last two digits of an id select a uniform 5% sample. */
 export const POPULAR_PREDICATE = 'scan_count >= 10';
+export const GENERIC_PREDICATE = 'barcode is null';
 export const SAMPLE_PREDICATE = `right(id, 2) < '05'`;
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+/** Whole words and stems. The `russian` configuration stems Latin words as English. */
+const SEARCH_VECTOR = sql`strip(to_tsvector('simple', search_text) || to_tsvector('russian', search_text))`;
 
 /** Imported foods. Nutrients are per 100 g, or per 100 ml when `isLiquid`. */
 export const products = pgTable(
@@ -52,12 +56,13 @@ export const products = pgTable(
     isLiquid: boolean('is_liquid').notNull(),
     units: jsonb('units').$type<FoodUnit[]>().notNull(),
     scanCount: integer('scan_count').notNull(),
+    allergens: text('allergens').array().$type<Allergen[]>().notNull().default([]),
+    traces: text('traces').array().$type<Allergen[]>().notNull().default([]),
+    /** ISO 3166-1 codes of the countries of sale; empty when the source names none. */
+    countries: text('countries').array().notNull().default([]),
     /** The case-folded words of `name`, a tab, then those of the translations and the brand. */
     searchText: text('search_text').notNull(),
-    /** Whole words and stems. The `russian` configuration stems Latin words as English. */
-    searchVector: tsvector('search_vector').generatedAlwaysAs(
-      sql`strip(to_tsvector('simple', search_text) || to_tsvector('russian', search_text))`,
-    ),
+    searchVector: tsvector('search_vector').generatedAlwaysAs(SEARCH_VECTOR),
   },
   (table) => [
     index('products_name_index').on(table.searchText.op('text_pattern_ops')),
@@ -68,9 +73,60 @@ export const products = pgTable(
     index('products_sample_word_index')
       .using('gin', table.searchVector)
       .where(sql.raw(SAMPLE_PREDICATE)),
+    index('products_generic_word_index')
+      .using('gin', table.searchVector)
+      .where(sql.raw(GENERIC_PREDICATE)),
     createEnumCheck(table.dataset, PRODUCT_DATASETS),
     createRangeCheck(table.kcal, KCAL_RANGE_PER_100G),
   ],
 );
 
 export type ProductRow = Omit<typeof products.$inferSelect, 'searchText' | 'searchVector'>;
+
+export const menuItems = pgTable(
+  'menu_items',
+  {
+    /** `menu:<hash of the restaurant and the name>`, so that it survives a new release. */
+    id: text('id').primaryKey(),
+    restaurantId: text('restaurant_id').notNull(),
+    restaurantName: text('restaurant_name').notNull(),
+    name: text('name').notNull(),
+    category: text('category'),
+    year: integer('year').notNull(),
+    servingSize: real('serving_size'),
+    isLiquid: boolean('is_liquid').notNull(),
+    perServing: jsonb('per_serving').$type<Nutrients>().notNull(),
+    /** The case-folded words of `name` and `restaurantName`. */
+    searchText: text('search_text').notNull(),
+    searchVector: tsvector('search_vector').generatedAlwaysAs(SEARCH_VECTOR),
+  },
+  (table) => [
+    index().on(table.restaurantId, table.name),
+    index('menu_items_word_index').using('gin', table.searchVector),
+  ],
+);
+
+/** The words of the products and menus, rebuilt after an import; spelling correction reads it. */
+export const searchWords = pgTable(
+  'search_words',
+  {
+    word: text('word').primaryKey(),
+    phoneticKey: text('phonetic_key').notNull(),
+    occurrenceCount: integer('occurrence_count').notNull(),
+  },
+  (table) => [index().on(table.phoneticKey.op('text_pattern_ops'))],
+);
+
+/** The newest release of each source that `foods:update` has loaded completely. */
+export const foodReleases = pgTable('food_releases', {
+  source: text('source').primaryKey(),
+  version: text('version').notNull(),
+  loadedAt: createInstantColumn('loaded_at').notNull(),
+});
+
+/** How far the interrupted import of a downloaded file has come. */
+export const foodImportCheckpoints = pgTable('food_import_checkpoints', {
+  source: text('source').primaryKey(),
+  fileName: text('file_name').notNull(),
+  recordCount: integer('record_count').notNull(),
+});

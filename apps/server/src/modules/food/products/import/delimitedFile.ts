@@ -6,6 +6,7 @@ import {
   readLines,
   readTextChunks,
   type ReadProgressListener,
+  type SourceFile,
 } from './sourceFile';
 
 const DELIMITERS = ['\t', ',', ';'];
@@ -30,9 +31,9 @@ function unquoteCell(cell: string): string {
   return content.replaceAll('""', '').includes('"') ? cell : content.replaceAll('""', '"');
 }
 
-async function findHeader(filePath: string, required: readonly string[]): Promise<TableHeader> {
+async function findHeader(file: SourceFile, required: readonly string[]): Promise<TableHeader> {
   let lineNumber = 0;
-  for await (const line of readLines(filePath)) {
+  for await (const line of readLines(file)) {
     if (++lineNumber > MAX_HEADER_LINE_NUMBER || line.includes('\r')) break;
     for (const delimiter of DELIMITERS) {
       const names = line
@@ -42,29 +43,29 @@ async function findHeader(filePath: string, required: readonly string[]): Promis
     }
   }
   throw new StartupError(
-    `${filePath} has no header with the columns ${required.join(', ')}. ` +
+    `${file.path} has no header with the columns ${required.join(', ')}. ` +
       'Expected UTF-8 text, plain or gzipped, with LF or CRLF line ends and tabs, commas or semicolons.',
   );
 }
 
 /** Tab-separated exports leave quotes unbalanced, so a quote never spans a tab or a line. */
 async function* readTabSeparatedCells(
-  filePath: string,
+  file: SourceFile,
   header: TableHeader,
   onProgress: ReadProgressListener,
 ): AsyncGenerator<string[]> {
   let lineNumber = 0;
-  for await (const line of readLines(filePath, onProgress)) {
+  for await (const line of readLines(file, onProgress)) {
     if (++lineNumber > header.lineNumber) yield line.split('\t').map(unquoteCell);
   }
 }
 
 function readCells(
-  filePath: string,
+  file: SourceFile,
   header: TableHeader,
   onProgress: ReadProgressListener,
 ): AsyncIterable<string[]> {
-  if (header.delimiter === '\t') return readTabSeparatedCells(filePath, header, onProgress);
+  if (header.delimiter === '\t') return readTabSeparatedCells(file, header, onProgress);
   const parser = parse({
     bom: true,
     delimiter: header.delimiter,
@@ -76,22 +77,22 @@ function readCells(
     ltrim: true,
   });
   // `pipeline` destroys `parser` with any error, which its reader then receives.
-  return pipeline(readTextChunks(filePath, onProgress), parser, () => undefined);
+  return pipeline(readTextChunks(file, onProgress), parser, () => undefined);
 }
 
 /** Streams the `columns` of each non-empty row; null is a row that does not fit the header. */
 export async function* readTableRows(
-  filePath: string,
+  file: SourceFile,
   columns: TableColumns,
   onProgress: ReadProgressListener,
 ): AsyncGenerator<TableRow | null> {
-  const header = await findHeader(filePath, columns.required);
+  const header = await findHeader(file, columns.required);
   const columnCount = header.names.findLastIndex(Boolean) + 1;
   const selectedColumns = [...columns.required, ...columns.optional]
     .map((name) => ({ name, index: header.names.indexOf(name) }))
     .filter(({ index }) => index >= 0);
   try {
-    for await (const cells of readCells(filePath, header, onProgress)) {
+    for await (const cells of readCells(file, header, onProgress)) {
       if (cells.every((cell) => cell.trim() === '')) continue;
       if (cells.length < columnCount || cells.slice(columnCount).some(Boolean)) {
         yield null;
@@ -102,6 +103,6 @@ export async function* readTableRows(
       yield row;
     }
   } catch (error) {
-    throw error instanceof CsvError ? new StartupError(`${filePath}: ${error.message}`) : error;
+    throw error instanceof CsvError ? new StartupError(`${file.path}: ${error.message}`) : error;
   }
 }

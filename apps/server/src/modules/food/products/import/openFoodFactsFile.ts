@@ -1,7 +1,7 @@
 import { readTableRows } from './delimitedFile';
 import { convertOpenFoodFactsRecord, OPEN_FOOD_FACTS_COLUMNS } from './openFoodFactsRecord';
 import type { ImportResult } from './productValidation';
-import { readLines, type ReadProgressListener } from './sourceFile';
+import { readLines, type ReadProgressListener, type SourceFile } from './sourceFile';
 
 function parseJsonObject(line: string): Record<string, unknown> | null {
   try {
@@ -11,9 +11,9 @@ function parseJsonObject(line: string): Record<string, unknown> | null {
   }
 }
 
-async function isJsonLinesFile(filePath: string): Promise<boolean> {
-  if (/\.jsonl(\.gz)?$/i.test(filePath)) return true;
-  for await (const line of readLines(filePath)) {
+async function isJsonLinesFile(file: SourceFile): Promise<boolean> {
+  if (/\.jsonl(\.gz)?$/i.test(file.path)) return true;
+  for await (const line of readLines(file)) {
     if (line.trim()) return line.trim().startsWith('{');
   }
   return false;
@@ -21,22 +21,22 @@ async function isJsonLinesFile(filePath: string): Promise<boolean> {
 
 /** Streams the object on each non-empty line; null is a line that holds anything else. */
 async function* readJsonLines(
-  filePath: string,
+  file: SourceFile,
   onProgress: ReadProgressListener,
 ): AsyncGenerator<Record<string, unknown> | null> {
-  for await (const line of readLines(filePath, onProgress)) {
+  for await (const line of readLines(file, onProgress)) {
     if (line.trim()) yield parseJsonObject(line.trim());
   }
 }
 
 /** Streams one result per record of an Open Food Facts CSV or JSONL export. */
 export async function* readOpenFoodFactsFile(
-  filePath: string,
+  file: SourceFile,
   onProgress: ReadProgressListener,
 ): AsyncGenerator<ImportResult> {
-  const records = (await isJsonLinesFile(filePath))
-    ? readJsonLines(filePath, onProgress)
-    : readTableRows(filePath, OPEN_FOOD_FACTS_COLUMNS, onProgress);
+  const records = (await isJsonLinesFile(file))
+    ? readJsonLines(file, onProgress)
+    : readTableRows(file, OPEN_FOOD_FACTS_COLUMNS, onProgress);
   let rowNumber = 0;
   for await (const record of records) {
     rowNumber++;

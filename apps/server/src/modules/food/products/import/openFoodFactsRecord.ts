@@ -4,6 +4,8 @@ import { convertGramsToNutrientUnit } from '@tarelka/core/food/nutrition/nutrien
 import { getProductId } from '@tarelka/core/food/products/product';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import { z } from 'zod';
+import { parseAllergenLists } from './allergenDeclarations';
+import { parseCountryCodes } from './countryCodes';
 import type { TableColumns } from './delimitedFile';
 import { validateProduct, type ImportResult, type SourceNutrients } from './productValidation';
 import {
@@ -48,6 +50,10 @@ export const OPEN_FOOD_FACTS_COLUMNS: TableColumns = {
     'quantity',
     'product_quantity',
     'serving_size',
+    'allergens',
+    'allergens_tags',
+    'traces',
+    'traces_tags',
     'countries',
     'countries_tags',
     'last_modified_t',
@@ -93,10 +99,16 @@ function createNutrientReader(
     readNumber(fields[`${name}_100g`]) ?? scaleServing(readNumber(fields[`${name}_serving`]));
 }
 
+/** Returns the comma-separated tags of `field`, or its free text when `record` has no tags. */
+function readTagList(record: SourceRecord, field: string): string {
+  return [record[`${field}_tags`]].flat().map(readText).join() || readText(record[field]);
+}
+
 /** The countries of sale decide; when they are mixed or unknown, a UPC-A barcode does. */
 function hasNorthAmericanLabel(record: SourceRecord, barcode: string): boolean {
-  const tags = [record.countries_tags].flat().map(readText).join();
-  const countries = (tags || readText(record.countries)).split(/\s*,\s*/).filter(Boolean);
+  const countries = readTagList(record, 'countries')
+    .split(/\s*,\s*/)
+    .filter(Boolean);
   const matchCount = countries.filter((country) => NORTH_AMERICA_PATTERN.test(country)).length;
   const isUnanimous = countries.length > 0 && [0, countries.length].includes(matchCount);
   return isUnanimous ? matchCount > 0 : barcode.length === UPC_A_LENGTH;
@@ -157,6 +169,8 @@ export function convertOpenFoodFactsRecord(record: SourceRecord): ImportResult {
       nameRu: readText(record.product_name_ru),
       brand: readText(record.brands).replace(/,.*/, '').trim(),
       scanCount: readCount(record.unique_scans_n, MAX_SCAN_COUNT),
+      countries: parseCountryCodes(readTagList(record, 'countries')),
+      ...parseAllergenLists(readTagList(record, 'allergens'), readTagList(record, 'traces')),
       nutrients: readNutrients(
         createNutrientReader(record, nutrientSet, serving),
         hasNorthAmericanLabel(record, barcode),

@@ -23,6 +23,7 @@ const ENERGY_TOLERANCE_KCAL = 40;
 export type RejectionReason =
   | 'malformed row'
   | 'unsupported data type'
+  | 'part of a customizable item'
   | 'invalid barcode'
   | 'missing name'
   | 'text is not UTF-8'
@@ -44,6 +45,12 @@ type ProductCandidate = Omit<ProductRow, NutrientKey | 'detailNutrients'> & {
   nutrients: SourceNutrients;
 };
 
+export function isEnergyTooLow({ kcal, protein, sugar, fat }: Nutrients): boolean {
+  // Carbohydrate other than sugar is left out: fiber and polyols can have no energy.
+  const minimumKcal = 4 * ((protein ?? 0) + (sugar ?? 0)) + 9 * (fat ?? 0);
+  return kcal + ENERGY_TOLERANCE_KCAL < minimumKcal / 2;
+}
+
 function findNutrientFault(nutrients: Nutrients): RejectionReason | null {
   const { kcal, ...masses } = nutrients;
   if (Object.values(nutrients).some(Number.isNaN)) return 'nutrient is not a number';
@@ -55,11 +62,7 @@ function findNutrientFault(nutrients: Nutrients): RejectionReason | null {
     getGrams('protein') + getGrams('fat') + getGrams('carbs') > MAX_MACRO_TOTAL_GRAMS
   )
     return 'nutrient out of range';
-  // Carbohydrate other than sugar is left out: fiber and polyols can have no energy.
-  const minimumKcal = 4 * (getGrams('protein') + getGrams('sugar')) + 9 * getGrams('fat');
-  return kcal + ENERGY_TOLERANCE_KCAL < minimumKcal / 2
-    ? 'energy contradicts macronutrients'
-    : null;
+  return isEnergyTooLow(nutrients) ? 'energy contradicts macronutrients' : null;
 }
 
 /** An amount that is not a number or exceeds the mass of the food is unknown. */

@@ -7,6 +7,11 @@ export function formatProgress({ position, rowCount }: ImportReport): string {
   return `${path.basename(position.filePath)}: ${percentage}% read, ${rowCount} rows processed`;
 }
 
+export function formatResourceUsage(): string {
+  const peakMemoryMb = Math.round(process.resourceUsage().maxRSS / 1024);
+  return `Finished in ${process.uptime().toFixed(1)} s, peak memory ${peakMemoryMb} MB`;
+}
+
 export function formatSummary(report: ImportReport): string {
   const rejections = Object.entries(report.rejections).sort(
     ([, first], [, second]) => second.count - first.count,

@@ -4,6 +4,8 @@ import { NUTRIENT_KEYS, NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientR
 import { getProductId } from '@tarelka/core/food/products/product';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import { truncateText } from '@tarelka/core/platform/common/text';
+import { parseIngredientAllergens } from './allergenDeclarations';
+import { parseCountryCodes } from './countryCodes';
 import type { TableColumns, TableRow } from './delimitedFile';
 import { validateProduct, type ImportResult, type SourceNutrients } from './productValidation';
 import {
@@ -21,7 +23,15 @@ export const USDA_TABLES = {
   food_nutrient: { required: ['fdc_id', 'nutrient_id', 'amount'], optional: [] },
   branded_food: {
     required: ['fdc_id', 'gtin_upc'],
-    optional: ['brand_name', 'brand_owner', 'serving_size', 'serving_size_unit', 'package_weight'],
+    optional: [
+      'brand_name',
+      'brand_owner',
+      'serving_size',
+      'serving_size_unit',
+      'package_weight',
+      'ingredients',
+      'market_country',
+    ],
   },
   survey_fndds_food: { required: ['fdc_id', 'food_code'], optional: [] },
   food_portion: { required: ['fdc_id', 'gram_weight'], optional: ['portion_description'] },
@@ -83,6 +93,7 @@ function readPortionUnits(rows: readonly TableRow[]): FoodUnit[] {
 /** Converts one food; `getRows` returns its rows of a table. */
 export function convertUsdaRecord(getRows: (table: UsdaTableName) => TableRow[]): ImportResult {
   const [food = {}] = getRows('food');
+  const [label = {}] = getRows('branded_food');
   const fdcId = readCount(food.fdc_id);
   const reference = `fdc_id ${fdcId}`;
   const sharedColumns = {
@@ -93,6 +104,8 @@ export function convertUsdaRecord(getRows: (table: UsdaTableName) => TableRow[])
     nameEn: null,
     nameRu: null,
     scanCount: 0,
+    countries: parseCountryCodes(label.market_country || 'United States'),
+    ...parseIngredientAllergens(label.ingredients ?? ''),
     nutrients: readNutrients(getRows('food_nutrient')),
   };
 
@@ -107,7 +120,6 @@ export function convertUsdaRecord(getRows: (table: UsdaTableName) => TableRow[])
   }
   if (food.data_type !== 'branded_food') return { reason: 'unsupported data type', reference };
 
-  const [label = {}] = getRows('branded_food');
   const barcode = normalizeNumericBarcode(label.gtin_upc ?? '');
   if (!barcode) return { reason: 'invalid barcode', reference };
   return validateProduct(

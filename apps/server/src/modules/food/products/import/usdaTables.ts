@@ -1,11 +1,10 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { DatabasePool } from '../../../../database/connection';
 import { StartupError } from '../../../../settings';
 import { writeInBatches } from './batches';
 import { readTableRows, type TableRow } from './delimitedFile';
 import type { ImportResult, Rejection } from './productValidation';
-import type { ReadProgressListener } from './sourceFile';
+import type { ReadProgressListener, SourceFile } from './sourceFile';
 import { readCount } from './sourceValues';
 import {
   convertUsdaRecord,
@@ -34,27 +33,33 @@ interface ReadListeners {
   onMalformedRow: (rejection: Rejection) => void;
 }
 
-function findTableFiles(directory: string): { table: UsdaTableName; filePath: string }[] {
+/** The files of a ZIP archive or a directory. */
+interface UsdaDownload {
+  path: string;
+  files: readonly SourceFile[];
+}
+
+function findTableFiles(download: UsdaDownload): { table: UsdaTableName; file: SourceFile }[] {
   return (Object.keys(USDA_TABLES) as UsdaTableName[]).flatMap((table) => {
-    const filePath = [`${table}.csv`, `${table}.csv.gz`]
-      .map((name) => path.join(directory, name))
-      .find(existsSync);
-    if (filePath) return [{ table, filePath }];
+    const file = download.files.find(
+      (candidate) => path.basename(candidate.path, '.gz') === `${table}.csv`,
+    );
+    if (file) return [{ table, file }];
     if (!REQUIRED_TABLES.includes(table)) return [];
     throw new StartupError(
-      `${directory} has no ${table}.csv or ${table}.csv.gz. ` +
-        'Pass an unpacked FoodData Central CSV directory or one Open Food Facts file.',
+      `${download.path} has no ${table}.csv or ${table}.csv.gz. ` +
+        'Expected a FoodData Central CSV download.',
     );
   });
 }
 
 async function* readStagedRows(
-  directory: string,
+  download: UsdaDownload,
   listeners: ReadListeners,
 ): AsyncGenerator<StagedRow> {
-  for (const { table, filePath } of findTableFiles(directory)) {
+  for (const { table, file } of findTableFiles(download)) {
     let rowNumber = 0;
-    for await (const row of readTableRows(filePath, USDA_TABLES[table], listeners.onProgress)) {
+    for await (const row of readTableRows(file, USDA_TABLES[table], listeners.onProgress)) {
       rowNumber++;
       if (!row || !readCount(row.fdc_id))
         listeners.onMalformedRow({
@@ -67,16 +72,16 @@ async function* readStagedRows(
   }
 }
 
-/** Streams one result per food of an unpacked FoodData Central CSV download. */
-export async function* readUsdaDirectory(
+/** Streams one result per food of a FoodData Central CSV download. */
+export async function* readUsdaTables(
   database: DatabasePool,
-  directory: string,
+  download: UsdaDownload,
   listeners: ReadListeners,
 ): AsyncGenerator<ImportResult> {
   const client = await database.$client.connect();
   try {
     await client.query(CREATE_STAGING_TABLE);
-    await writeInBatches(readStagedRows(directory, listeners), (batch) =>
+    await writeInBatches(readStagedRows(download, listeners), (batch) =>
       client.query(INSERT_STAGED_ROWS, [
         batch.map(([, row]) => readCount(row.fdc_id)),
         batch.map(([table]) => table === 'food'),
