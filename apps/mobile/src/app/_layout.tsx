@@ -1,5 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
+import { renderAvoidedFoodNotice } from '../components/cooking/household/AvoidedFoodNotice';
+import { AvoidNoticeContext } from '../components/food/products/FoodWarnings';
 import { AppProviders } from '../components/shell/navigation/AppProviders';
 import { CrashScreen } from '../components/shell/navigation/CrashScreen';
 import { SessionGate } from '../components/shell/navigation/SessionGate';
@@ -15,7 +17,9 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <SessionGate>
-        <Stack screenOptions={{ headerShown: false }} />
+        <AvoidNoticeContext value={renderAvoidedFoodNotice}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </AvoidNoticeContext>
       </SessionGate>
     </AppProviders>
   );

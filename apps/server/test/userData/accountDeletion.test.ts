@@ -21,8 +21,12 @@ import { createPopulatedAccount } from './populateAccount';
 const TABLES_WITHOUT_USERS = [
   'challenges',
   'contests',
+  'food_import_checkpoints',
+  'food_releases',
   'groups',
+  'menu_items',
   'products',
+  'search_words',
   'snapshot_restores',
   'store_refunds',
 ];

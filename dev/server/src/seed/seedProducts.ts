@@ -2,6 +2,7 @@ import { getProductId } from '@tarelka/core/food/products/product';
 import type { Database } from '@tarelka/server/database/connection';
 import { saveProducts } from '@tarelka/server/modules/food/products/repository';
 import type { ProductRow } from '@tarelka/server/modules/food/products/tables';
+import { seedMenus } from './seedMenus';
 
 type SampleProduct = ProductRow & { barcode: string };
 
@@ -98,4 +99,5 @@ export const SAMPLE_PRODUCTS = {
 
 export async function seedProducts(database: Database): Promise<void> {
   await saveProducts(database, Object.values(SAMPLE_PRODUCTS));
+  await seedMenus(database);
 }

@@ -20,6 +20,7 @@ import diary from './diary/diary.json';
 import onboarding from './diary/onboarding.json';
 import progress from './diary/progress.json';
 import review from './diary/review.json';
+import products from './food/products.json';
 import coach from './health/coach.json';
 import health from './health/health.json';
 import reminders from './health/reminders.json';
@@ -59,6 +60,7 @@ export const english = {
   contests,
   rewards,
   premium,
+  products,
   gifts,
   review,
   progress,

@@ -1,5 +1,6 @@
 import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import type { Food } from '../../food/foods/food';
+import type { Allergen } from '../../food/products/allergens';
 import type { LocalizedText } from '../../platform/common/language';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { findMentions, listNameStems, listStems } from './foodNameIndex';
@@ -11,6 +12,7 @@ type CheckedRecipe = Pick<Recipe, 'ingredients'> & Partial<Pick<Recipe, 'collect
 export interface AvoidMatcher {
   /** Catalog foods match by group and identity; products and custom foods by their name. */
   isFoodAvoided(food: Pick<Food, 'id' | 'name'> & Partial<Pick<Food, 'ingredients'>>): boolean;
+  isAllergenAvoided(allergen: Allergen): boolean;
   findAvoidedIngredient(recipe: CheckedRecipe): RecipeIngredient | null;
   /** Finds an ingredient with unknown contents; always null while the avoid list is empty. */
   findUnidentifiedIngredient(recipe: CheckedRecipe): RecipeIngredient | null;
@@ -18,6 +20,12 @@ export interface AvoidMatcher {
 
 /** Stems of the words that name a kind of mixture without telling what is in it. */
 const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
+
+/** These allergens have no catalog group, so only a typed term avoids them. */
+const UNGROUPED_ALLERGEN_NAMES = {
+  lupin: 'lupin, люпин',
+  sulfites: 'sulfites, sulphites, сульфиты',
+};
 
 const mixtureFlagsByFood = new WeakMap<CatalogFood, boolean>();
 
@@ -67,6 +75,10 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
     isFoodAvoided: ({ id, name, ingredients = [] }) =>
       isNamedFoodAvoided(id, name) ||
       ingredients.some((ingredient) => isNamedFoodAvoided(ingredient.foodId, ingredient.name)),
+    isAllergenAvoided: (allergen) =>
+      allergen === 'lupin' || allergen === 'sulfites'
+        ? matcher.matchesText(UNGROUPED_ALLERGEN_NAMES[allergen])
+        : matcher.matchesGroup(allergen),
     findAvoidedIngredient: ({ ingredients, collection }) =>
       ingredients.find((ingredient) => isIngredientAvoided(ingredient, collection === 'bundled')) ??
       null,

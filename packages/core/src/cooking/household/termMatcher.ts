@@ -5,6 +5,7 @@ import { GROUPS_BY_DIET, type FoodTerm, type NamedPreset, type PreferenceKind } 
 import { containsPhrase, interpretTerm, NEGATED_WORD_PATTERN } from './interpretTerm';
 
 export interface TermMatcher {
+  matchesGroup(group: NamedPreset): boolean;
   /** True when the catalog food `foodId` is, contains or is made from one of the terms. */
   matchesFoodId(foodId: string): boolean;
   /** True when `text` names such a food. Words that only name `knownFood` are ignored. */
@@ -96,5 +97,5 @@ export function createTermMatcher(
       .some((alternative) => hasOtherFoodName(alternative, knownStems));
   }
 
-  return { matchesFoodId, matchesText };
+  return { matchesGroup: (group) => groups.has(group), matchesFoodId, matchesText };
 }

@@ -21,8 +21,9 @@ export function isMeasureUnit(unit: FoodUnit): boolean {
   return MEASURE_UNIT_KEYS.includes(unit.key) && !unit.label;
 }
 
+/** A product can have packages of several sizes. */
 export function getUnitId(unit: FoodUnit): string {
-  return unit.label ?? unit.key;
+  return unit.label ?? (unit.key === 'package' ? `package:${unit.grams}` : unit.key);
 }
 
 /** Lists every unit in which `food` can be entered. `currentUnit` replaces the one with its id. */

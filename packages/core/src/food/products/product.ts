@@ -3,6 +3,8 @@ import { localizedNameSchema, nameSchema } from '../../platform/common/language'
 import { foodSchema, type Food } from '../foods/food';
 import { ALLERGENS } from './allergens';
 
+const PRODUCT_ID_PREFIX = 'product:';
+
 /** In ascending precedence: USDA rows come from manufacturers and win a shared barcode. */
 export const PRODUCT_DATASETS = ['openFoodFacts', 'usda'] as const;
 
@@ -34,5 +36,10 @@ export function convertToProduct({ displayName, ...resource }: FoodResource): Pr
 
 /** Returns the food id of the product with the normalized `barcode`. */
 export function getProductId(barcode: string): string {
-  return `product:${barcode}`;
+  return PRODUCT_ID_PREFIX + barcode;
+}
+
+/** Returns the barcode in the id of a product, or null for the id of any other food. */
+export function getProductBarcode(foodId: string): string | null {
+  return foodId.startsWith(PRODUCT_ID_PREFIX) ? foodId.slice(PRODUCT_ID_PREFIX.length) : null;
 }

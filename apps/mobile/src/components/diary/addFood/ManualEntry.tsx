@@ -20,6 +20,7 @@ import { Column, Row } from '../../ui/Layout';
 import { QueryView } from '../../ui/QueryView';
 import { ScreenBody } from '../../ui/Screen';
 import { ReviewItems } from '../capture/ReviewItems';
+import { RestaurantsButton } from '../restaurants/RestaurantsButton';
 import { FoodSuggestions } from './FoodSuggestions';
 import { SearchResults, type RecipeSearchSlot } from './SearchResults';
 
@@ -107,6 +108,7 @@ export const ManualEntry = memo(function ManualEntry({
           }
         />
       </Row>
+      <RestaurantsButton section={section} />
     </ScreenBody>
   );
 });

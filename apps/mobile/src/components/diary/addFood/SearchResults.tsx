@@ -6,6 +6,7 @@ import { useProductSearch } from '../../../hooks/food/products/useProductSearch'
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { Skeleton } from '../../ui/Skeleton';
+import { MenuSearchResults } from '../restaurants/MenuSearchResults';
 import { FoodList, type LogDraft } from './FoodList';
 import { createFoodOptions } from './foodOptions';
 
@@ -36,9 +37,10 @@ export function SearchResults({
   const recipeOptions = searchRecipes(query)
     .slice(0, RESULT_COUNT)
     .map((draft) => ({ food: null, draft }));
-  const { products, attribution, isLoading, error } = useProductSearch(query);
+  const { products, menuItems, attribution, isLoading, error } = useProductSearch(query);
   const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
-  const isEmpty = !hasTypedMeal && recipeOptions.length + foods.length + products.length === 0;
+  const isEmpty =
+    !hasTypedMeal && recipeOptions.length + foods.length + products.length + menuItems.length === 0;
   const productNote = error ? t('productsUnavailable') : attribution;
   return (
     <>
@@ -60,6 +62,7 @@ export function SearchResults({
           {productNote}
         </AppText>
       )}
+      <MenuSearchResults items={menuItems} onLog={onLog} />
       {isEmpty && isLoading && <Skeleton heights={[64, 64]} />}
       {isEmpty && !isLoading && (
         <EmptyState

@@ -12,6 +12,8 @@ import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { logEntries } from '../../../stores/diary/entries/diaryStore';
 import { AmountFields } from '../../food/foods/AmountFields';
 import { NutrientSummary } from '../../food/foods/NutrientSummary';
+import { AllergenList } from '../../food/products/AllergenList';
+import { FoodWarnings } from '../../food/products/FoodWarnings';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
@@ -66,8 +68,10 @@ export function FoundProduct({ product, section, onScanAgain }: FoundProductProp
           onPress={onScanAgain}
         />
       </Row>
+      <FoodWarnings food={product} />
       <AmountFields input={input} food={product} autoFocus onSubmit={saveEntry.run} />
       <NutrientSummary nutrients={draft?.content.nutrients ?? null} />
+      <AllergenList food={product} />
       {barcode ? (
         <Button
           variant="text"

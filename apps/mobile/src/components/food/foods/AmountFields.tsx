@@ -1,6 +1,7 @@
-import { getAmountGrams } from '@tarelka/core/food/foods/amount';
+import { getAmountGrams, type FoodUnit } from '@tarelka/core/food/foods/amount';
 import type { Food } from '@tarelka/core/food/foods/food';
 import { getUnitId, listFoodUnits } from '@tarelka/core/food/foods/foodUnits';
+import { createLabelAmount } from '@tarelka/core/food/products/labelAmount';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AmountInput } from '../../../hooks/food/foods/useAmountInput';
@@ -24,9 +25,19 @@ export function AmountFields({
   onSubmit,
 }: AmountFieldsProps): ReactElement {
   const { t } = useTranslation('addFood');
-  const { formatUnit, formatGrams } = useFormatters();
+  const { formatUnit, formatGrams, formatAmount } = useFormatters();
   const [initialUnit] = useState(input.unit);
   const { amount } = input;
+  const units = listFoodUnits(food, initialUnit);
+
+  function formatChipLabel(unit: FoodUnit): string {
+    const label = formatUnit(unit);
+    const isAmbiguous = units.some((other) => other !== unit && formatUnit(other) === label);
+    return isAmbiguous
+      ? `${label} ${formatAmount(createLabelAmount(unit.grams, food?.densityGPerMl ?? null))}`
+      : label;
+  }
+
   return (
     <Column gap="sm">
       <TextField
@@ -46,11 +57,11 @@ export function AmountFields({
         onSubmitEditing={() => onSubmit?.()}
       />
       <Row role="radiogroup" aria-label={t('unit')} isWrapping>
-        {listFoodUnits(food, initialUnit).map((unit) => (
+        {units.map((unit) => (
           <Chip
             key={getUnitId(unit)}
             role="radio"
-            label={formatUnit(unit)}
+            label={formatChipLabel(unit)}
             isSelected={getUnitId(unit) === getUnitId(input.unit)}
             onPress={() => input.selectUnit(unit)}
           />

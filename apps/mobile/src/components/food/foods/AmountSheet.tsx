@@ -3,11 +3,14 @@ import type { Food } from '@tarelka/core/food/foods/food';
 import { computeNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { ReactElement, ReactNode } from 'react';
 import { useAmountInput } from '../../../hooks/food/foods/useAmountInput';
+import { useProductDetails } from '../../../hooks/food/products/useProductDetails';
 import type { NumberRule } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
+import { AllergenList } from '../products/AllergenList';
+import { FoodWarnings } from '../products/FoodWarnings';
 import { AmountFields } from './AmountFields';
 import { NutrientSummary } from './NutrientSummary';
 
@@ -28,6 +31,7 @@ interface AmountSheetProps {
 /** Asks for an amount, shows its nutrients, and closes once `onConfirm` succeeds. */
 export function AmountSheet(props: AmountSheetProps): ReactElement {
   const input = useAmountInput(props.initialAmount, props.rangeGrams);
+  const food = useProductDetails(props.food);
   const confirm = useAction(async () => {
     if (!input.amount) return;
     await props.onConfirm(input.amount);
@@ -35,10 +39,12 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
   });
   return (
     <Sheet title={props.title} onClose={props.onClose}>
+      {food && <FoodWarnings food={food} />}
       <AmountFields input={input} food={props.food} onSubmit={confirm.run} />
       <NutrientSummary
         nutrients={input.amount && computeNutrients(props.per100g, getAmountGrams(input.amount))}
       />
+      {food && <AllergenList food={food} />}
       <Row>
         {props.children}
         <Button

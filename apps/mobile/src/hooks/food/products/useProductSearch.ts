@@ -1,20 +1,22 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MAX_FOOD_QUERY_LENGTH } from '@tarelka/core/food/products/endpoints';
+import type { MenuItem } from '@tarelka/core/food/products/menuItem';
 import type { Product } from '@tarelka/core/food/products/product';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
-import { useEffect, useState } from 'react';
+import { useLocales } from 'expo-localization';
 import { fetchMatchingProducts } from '../../../services/food/products/productApi';
 import { useIsOffline } from '../../../stores/platform/api/networkStore';
 import { getSession } from '../../../stores/platform/sessions/sessionStore';
+import { useDebouncedValue } from '../../platform/common/useDebouncedValue';
 import { useFormatters } from '../../platform/common/useFormatters';
 import { useProductAttribution } from './useProductAttribution';
 
-const DEBOUNCE_DELAY_MS = 300;
 const MIN_QUERY_LENGTH = 3;
-const NO_PRODUCTS: Product[] = [];
+const NO_RESULTS = { products: [], menuItems: [] };
 
 interface ProductSearch {
   products: Product[];
+  menuItems: MenuItem[];
   /** The credit line to show under `products`. */
   attribution: string | null;
   isLoading: boolean;
@@ -24,22 +26,23 @@ interface ProductSearch {
 /** Searches the server's products once typing pauses. Offline, the result is empty. */
 export function useProductSearch(query: string): ProductSearch {
   const { language } = useFormatters();
+  const { regionCode } = useLocales()[0];
   const isOffline = useIsOffline();
   const text = query.trim();
   const isEnabled =
     !isOffline && text.length >= MIN_QUERY_LENGTH && text.length <= MAX_FOOD_QUERY_LENGTH;
-  const [debouncedText, setDebouncedText] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text, '');
 
   const { data, error, isFetching } = useQuery({
-    queryKey: ['productSearch', debouncedText, language],
+    queryKey: ['productSearch', debouncedText, language, regionCode],
     queryFn: async ({ signal }) => ({
       text: debouncedText,
-      products: await fetchMatchingProducts(getSession().api, debouncedText, language, signal),
+      ...(await fetchMatchingProducts(
+        getSession().api,
+        debouncedText,
+        { language, regionCode },
+        signal,
+      )),
     }),
     enabled: isEnabled && debouncedText === text,
     placeholderData: keepPreviousData,
@@ -48,10 +51,11 @@ export function useProductSearch(query: string): ProductSearch {
   // Earlier results stay visible only while the same query is being extended or shortened.
   const isRelevant =
     isEnabled && data && (text.startsWith(data.text) || data.text.startsWith(text));
-  const products = isRelevant ? data.products : NO_PRODUCTS;
+  const { products, menuItems } = isRelevant ? data : NO_RESULTS;
 
   return {
     products,
+    menuItems,
     attribution: useProductAttribution(products),
     isLoading: isEnabled && (isFetching || debouncedText !== text),
     error: isEnabled ? error : null,

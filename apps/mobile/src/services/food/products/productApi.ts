@@ -1,4 +1,5 @@
 import { getProductEndpoint, searchFoodsEndpoint } from '@tarelka/core/food/products/endpoints';
+import type { MenuItem } from '@tarelka/core/food/products/menuItem';
 import { convertToProduct, type Product } from '@tarelka/core/food/products/product';
 import { ApiError, getErrorCode } from '@tarelka/core/platform/api/errors';
 import type { Language } from '@tarelka/core/platform/common/language';
@@ -23,18 +24,20 @@ export async function fetchProduct(api: ApiClient, barcode: string): Promise<Pro
   }
 }
 
+/** `regionCode` is the device's; one that is no country, such as 419, is ignored. */
 export async function fetchMatchingProducts(
   api: ApiClient,
   query: string,
-  language: Language,
+  { language, regionCode }: { language: Language; regionCode: string | null },
   signal: AbortSignal,
-): Promise<Product[]> {
-  const { items } = await api.callEndpoint(
+): Promise<{ products: Product[]; menuItems: MenuItem[] }> {
+  const region = searchFoodsEndpoint.query.shape.region.safeParse(regionCode).data;
+  const { items, menuItems } = await api.callEndpoint(
     searchFoodsEndpoint,
-    { query: { q: query, language, scope: 'products' } },
+    { query: { q: query, language, region, scope: 'products' } },
     { signal },
   );
-  return items.map(convertToProduct);
+  return { products: items.map(convertToProduct), menuItems };
 }
 
 /** True when no response arrived or the server failed, so that a later request can succeed. */

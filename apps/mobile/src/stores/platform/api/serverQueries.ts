@@ -49,7 +49,7 @@ export function useEndpointQuery<Definition extends Endpoint>(
 export function usePagedQuery<Definition extends Endpoint>(
   endpoint: Definition,
   input: EndpointInput<Definition> & { query: object },
-): PagedResult<PageItem<Definition>> {
+): PagedResult<PageItem<Definition>> & { hasMore: boolean } {
   const query = useInfiniteQuery({
     queryKey: [ROOT_KEY, endpoint.path, input],
     queryFn: ({ pageParam: cursor }) =>
@@ -65,6 +65,7 @@ export function usePagedQuery<Definition extends Endpoint>(
     data: useMemo(() => data?.pages.flatMap(({ items }) => items), [data]),
     error,
     refetch: query.isFetchNextPageError ? query.fetchNextPage : query.refetch,
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
   };

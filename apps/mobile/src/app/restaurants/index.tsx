@@ -1,0 +1,1 @@
+export { RestaurantsScreen as default } from '../../components/diary/restaurants/RestaurantsScreen';
