@@ -1,8 +1,11 @@
+import { renderPhoto } from '@tarelka/dev-fakes/labels/renderPhoto';
+import { LABEL_LAYOUTS, SAMPLE_FOOD } from '@tarelka/dev-fakes/labels/sampleLabels';
 import { SAMPLE_PRODUCTS } from '@tarelka/dev-server/seed/seedProducts';
 import { saveProducts } from '@tarelka/server/modules/food/products/repository';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { test } from '../support/fixtures';
 import { defineScreenTour } from '../support/screenAudit';
+import { chooseGalleryPhoto } from './captureSupport';
 import { CAMERA_GRANTED, createCameraLaunchOptions } from './fakeCamera';
 
 /** Has a wrong check digit, so the scanner stays open. */
@@ -53,4 +56,29 @@ defineScreenTour('barcode', async ({ server, openApp, t, auditScreen }) => {
   await getField(deniedPage, t('barcode:code.label')).fill(UNREADABLE_BARCODE);
   await getButton(deniedPage, t('barcode:code.submit')).click();
   await auditScreen(deniedPage, 'camera-denied');
+});
+
+defineScreenTour('label', async ({ server, openApp, t, auditScreen }) => {
+  const path = `/custom-food?barcode=${UNKNOWN_BARCODE}`;
+  const page = await openApp({
+    user: await server.createUser(),
+    path,
+    contextOptions: CAMERA_GRANTED,
+  });
+  const { blocks } = LABEL_LAYOUTS.russianTable(SAMPLE_FOOD);
+  const blocksByStatus = {
+    unreadable: blocks.slice(0, 1),
+    doubtful: blocks.map((block) => ({ ...block, text: block.text.replace('8,4', '84') })),
+    read: LABEL_LAYOUTS.american(SAMPLE_FOOD).blocks,
+    queued: blocks,
+  };
+  await getButton(page, t('barcode:label.scan')).click();
+  for (const status of ['unreadable', 'doubtful', 'read', 'queued'] as const) {
+    await page.context().setOffline(status === 'queued');
+    const photo = await renderPhoto(blocksByStatus[status], { rotationDegrees: 3 });
+    await chooseGalleryPhoto(getButton(page, t('media:chooseFromGallery')), photo);
+    await getVisibleText(page, t(`barcode:label.${status}`)).waitFor({ timeout: 40_000 });
+    await auditScreen(page, status);
+    await getButton(page, t('barcode:label.retake')).click();
+  }
 });

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { renderPhoto } from '@tarelka/dev-fakes/labels/renderPhoto';
+import { LABEL_LAYOUTS, SAMPLE_FOOD } from '@tarelka/dev-fakes/labels/sampleLabels';
 import {
   createSampleProduct,
   SAMPLE_PRODUCTS,
@@ -8,6 +10,7 @@ import { saveProducts } from '@tarelka/server/modules/food/products/repository';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { getEntryRow, listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
+import { chooseGalleryPhoto } from './captureSupport';
 import { CAMERA_GRANTED, createCameraLaunchOptions } from './fakeCamera';
 
 const { granola, lemonade } = SAMPLE_PRODUCTS;
@@ -60,7 +63,6 @@ test('without the camera, products are found by typed code or search, and label 
   await getButton(page, 'Enter from the label').click();
   await getField(page, 'Name').fill('Market cheese');
   await getField(page, 'Energy').fill('320');
-  await getButton(page, 'Save').click();
   await getButton(page, /^Add to /).click();
   await expect(getVisibleTestId(page, 'eaten-kcal')).toHaveText('320');
 
@@ -68,14 +70,20 @@ test('without the camera, products are found by typed code or search, and label 
   await typeBarcode(page, UNKNOWN_BARCODE);
   await expect(page.getByRole('heading', { name: 'Market cheese' })).toBeVisible();
 
+  await test.step('correcting the user’s own product logs the typed amount', async () => {
+    await getField(page, 'Amount').fill('50');
+    await getButton(page, 'Correct the figures').click();
+    await getField(page, 'Energy').fill('300');
+    await getButton(page, /^Add to /).click();
+    await expect(getVisibleTestId(page, 'eaten-kcal')).toHaveText('470');
+  });
+
   await test.step('a correction starts from the known figures and wins over them', async () => {
-    await getButton(page, 'Back').click();
     await getButton(page, 'Scan').click();
     await typeBarcode(page, lemonade.barcode);
     await getButton(page, 'Correct the figures').click();
     await expect(getField(page, 'Energy')).toHaveValue('42');
     await getField(page, 'Energy').fill('45');
-    await getButton(page, 'Save').click();
     await getButton(page, /^Add to /).click();
 
     await getButton(page, 'Scan').click();
@@ -135,4 +143,41 @@ test('codes entered offline stay pending across a restart, then resolve in their
 
   await getButton(page, `Remove barcode ${UNKNOWN_BARCODE}`).click();
   await expect(pendingRows).toHaveCount(0);
+});
+
+test('an unknown product is logged from a photo of its label, which queues offline', async ({
+  server,
+  openApp,
+}) => {
+  const { blocks, expected } = LABEL_LAYOUTS.european(SAMPLE_FOOD);
+  const photo = await renderPhoto(blocks);
+  const user = await server.createUser();
+  const page = await openApp({ user });
+  const ocrTimeout = { timeout: 40_000 };
+  await getButton(page, 'Scan').click();
+  await typeBarcode(page, UNKNOWN_BARCODE);
+  await chooseGalleryPhoto(getButton(page, /gallery/), photo);
+  await expect(getField(page, 'Energy')).toHaveValue(String(expected.kcal), ocrTimeout);
+  await getButton(page, /^Add to /).click();
+  await expect(getVisibleTestId(page, 'eaten-kcal')).toHaveText('189');
+  await expect
+    .poll(() => listServerValues(server, 'customFoods', user.id))
+    .toMatchObject([{ barcode: UNKNOWN_BARCODE, photoMediaId: expect.any(String) }]);
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Scan').click();
+  await typeBarcode(page, '2999999999984');
+  await getField(page, 'How much? (optional)').fill('40');
+  await getButton(page, 'Enter from the label').click();
+  await getButton(page, 'Photograph the label').click();
+  await chooseGalleryPhoto(getButton(page, /gallery/), photo);
+  await getField(page, 'Name').fill('Muesli');
+  await getButton(page, 'Done').click();
+  await openTab(page, 'Diary');
+  await page.context().setOffline(false);
+  await getVisibleText(page, 'Label read. Tap to check').click(ocrTimeout);
+  await expect(getField(page, 'Protein')).toHaveValue(String(expected.protein));
+  await getButton(page, /^Add to /).click();
+  await expect(getEntryRow(page, 'Muesli')).toContainText(/40\sg.*168\skcal/);
+  await expect(getVisibleTestId(page, 'pending-barcode')).toHaveCount(0);
 });

@@ -69,7 +69,6 @@ test('water, recent foods, a search, a typed meal and quick add take at most thr
     await getButton(page, 'New food').click();
     await page.getByRole('tab', { name: '100 ml' }).click();
     await getField(page, 'Energy').fill('42');
-    await getButton(page, 'Save').click();
     await getField(page, 'Amount').fill('330');
     await getButton(page, /^Add to (breakfast|lunch|dinner|snacks)/).click();
 

@@ -7,13 +7,14 @@ import {
   createRecipeImportServices,
   type RecipeImportServices,
 } from './modules/cooking/recipeImport/services';
+import { createLabelServices, type LabelServices } from './modules/food/labels/services';
 import { createMediaServices, type MediaServices } from './modules/platform/media/services';
 import type { ServerServices } from './serverModule';
 import { parseSettings, settingsSchema, type Environment } from './settings';
 
 declare module './serverModule' {
   interface ServerServices
-    extends AiServices, BillingServices, MediaServices, RecipeImportServices {
+    extends AiServices, BillingServices, LabelServices, MediaServices, RecipeImportServices {
     mailer: Mailer;
   }
 }
@@ -29,6 +30,7 @@ export async function createServices(environment: Environment): Promise<ServerSe
     ...createAiServices(environment),
     ...createBillingServices(environment),
     ...(await createMediaServices(environment)),
+    ...createLabelServices(),
     ...createRecipeImportServices(),
     database: await openDatabase(settings.DATABASE_URL, {
       size: settings.DATABASE_POOL_SIZE,

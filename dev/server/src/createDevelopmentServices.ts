@@ -3,6 +3,7 @@ import { createServices } from '@tarelka/server/services';
 import type { Environment } from '@tarelka/server/settings';
 import { createAiOverrides } from './overrides/ai';
 import { createBillingOverrides } from './overrides/billing';
+import { createLabelOverrides } from './overrides/labels';
 import { createRecipeImportOverrides } from './overrides/recipeImport';
 
 const DEFAULT_ENVIRONMENT = {
@@ -17,6 +18,7 @@ export async function createDevelopmentServices(environment: Environment): Promi
   return {
     ...services,
     ...createAiOverrides(services),
+    ...createLabelOverrides(),
     ...createRecipeImportOverrides(),
     ...createBillingOverrides(services),
   };

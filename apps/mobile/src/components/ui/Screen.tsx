@@ -102,6 +102,8 @@ interface ScreenBodyProps {
   footer?: ReactNode;
   /** Pass false when the content scrolls itself (a virtualized list); it then has no padding. */
   isScrollable?: boolean;
+  /** Lets a flexible child, such as a viewfinder, fill the height that scrolling content leaves. */
+  isFullHeight?: boolean;
 }
 
 /** The content, the toast and the footer. */
@@ -109,13 +111,17 @@ export function ScreenBody({
   children,
   footer,
   isScrollable = true,
+  isFullHeight,
 }: ScreenBodyProps): ReactElement {
   const { colors } = useTheme();
   return (
     <>
       <View style={styles.flexible}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isFullHeight && styles.fullHeight]}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -137,11 +143,12 @@ export function Screen({
   children,
   footer,
   isScrollable,
+  isFullHeight,
   ...frameProps
 }: ScreenFrameProps & ScreenBodyProps): ReactElement {
   return (
     <ScreenFrame {...frameProps}>
-      <ScreenBody footer={footer} isScrollable={isScrollable}>
+      <ScreenBody footer={footer} isScrollable={isScrollable} isFullHeight={isFullHeight}>
         {children}
       </ScreenBody>
     </ScreenFrame>
@@ -149,6 +156,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
+  fullHeight: { flexGrow: 1 },
   flexible: { flex: 1 },
   frame: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { minHeight: 56, paddingHorizontal: spacing.xs },

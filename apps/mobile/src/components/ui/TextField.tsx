@@ -22,6 +22,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   error?: string | null;
+  /** Marks a value that is allowed but doubtful. */
+  warning?: string;
   hint?: string;
   /** A unit symbol after the value. */
   suffix?: string;
@@ -37,6 +39,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  warning,
   hint,
   suffix,
   icon,
@@ -54,7 +57,8 @@ export function TextField({
     useContext(SheetContext) && Platform.OS !== 'web'
       ? (BottomSheetTextInput as unknown as typeof TextInput)
       : TextInput;
-  const restingBorderColor = isFocused ? colors.accent : colors.border;
+  const blurredBorderColor = warning ? colors.warning : colors.border;
+  const restingBorderColor = isFocused ? colors.accent : blurredBorderColor;
   return (
     <Column gap="xs" isFlexible={isFlexible} style={style}>
       {!isLabelHidden && (
@@ -72,6 +76,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <Input
           aria-label={label}
+          accessibilityHint={warning}
           aria-invalid={Boolean(error)}
           keyboardAppearance={themeName}
           placeholderTextColor={colors.tertiary}
@@ -102,9 +107,9 @@ export function TextField({
           {error}
         </AppText>
       ) : null}
-      {hint && !error ? (
-        <AppText variant="small" color="tertiary">
-          {hint}
+      {(warning ?? hint) && !error ? (
+        <AppText variant="small" color={warning ? 'warning' : 'tertiary'}>
+          {warning ?? hint}
         </AppText>
       ) : null}
     </Column>

@@ -10,6 +10,7 @@ import { remindersMigration } from './009_reminders';
 import { progressMigration } from './010_progress';
 import { userDataMigration } from './011_userData';
 import { phraseCorrectionsMigration } from './012_phraseCorrections';
+import { labelScansMigration } from './013_labelScans';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -25,4 +26,5 @@ export const migrations: readonly string[] = [
   progressMigration,
   userDataMigration,
   phraseCorrectionsMigration,
+  labelScansMigration,
 ];

@@ -17,6 +17,13 @@ export const rows: AuthorizationRow[] = [
     }),
   },
   {
+    route: 'POST /foods/read-label',
+    expected: OWNER_ONLY,
+    prepareRequest: async ({ server, owner }) => ({
+      body: { mediaId: await uploadSamplePhoto(server.context, owner) },
+    }),
+  },
+  {
     route: 'GET /foods/barcode/:code',
     expected: SIGNED_IN,
     async prepareRequest({ server }) {

@@ -2,10 +2,10 @@ import type { Catalog } from '../../food/catalog/catalogTypes';
 import { createNameSearch } from '../../food/catalog/nameSearch';
 import { isStopWord, tokenizeText } from '../../food/catalog/tokenizer';
 import type { Amount } from '../../food/foods/amount';
-import { CUSTOM_FOOD_ID_PREFIX } from '../../food/foods/customFood';
+import { CUSTOM_FOOD_ID_PREFIX, updateServingAmount } from '../../food/foods/customFood';
 import type { Food } from '../../food/foods/food';
 import { type LocalizedText } from '../../platform/common/language';
-import type { EntryDraft } from '../entries/entry';
+import { createFoodDraft, type EntryDraft } from '../entries/entry';
 import { createSnapshotFood } from '../entries/recentFoods';
 
 /** About a month of a full diary; the cost stays constant as the history grows. */
@@ -39,10 +39,31 @@ export function buildUserFoodIndex(sources: UserFoodSources, catalog: Catalog): 
     lastAmounts.set(foodId, food.defaultAmount);
     if (entry.inputMethod !== 'recipe' && !snapshots.has(foodId)) snapshots.set(foodId, food);
   }
+  for (const food of sources.customFoods) {
+    const amount = lastAmounts.get(food.id);
+    if (amount) lastAmounts.set(food.id, updateServingAmount(amount, food));
+  }
   const externalFoods = [...snapshots.values()].filter(
     ({ id }) => !id.startsWith(CUSTOM_FOOD_ID_PREFIX) && !catalog.getFood(id),
   );
   return { userFoods: [...sources.customFoods, ...externalFoods], usageCounts, lastAmounts };
+}
+
+/** Gives repeats of custom foods their current figures and serving, and drops the deleted ones. */
+export function refreshCustomDrafts(
+  drafts: readonly EntryDraft[],
+  customFoods: readonly Food[],
+): EntryDraft[] {
+  const foodsById = new Map(customFoods.map((food) => [food.id, food]));
+  return drafts.flatMap((draft) => {
+    if (!draft.foodId?.startsWith(CUSTOM_FOOD_ID_PREFIX)) return draft;
+    const food = foodsById.get(draft.foodId);
+    if (!food) return [];
+    const { portion } = draft.content;
+    return portion?.ingredients.length === 0
+      ? createFoodDraft(food, updateServingAmount(portion.amount, food), draft.inputMethod)
+      : draft;
+  });
 }
 
 /** Indexes a short list once. The result finds the items whose name has every word of a query. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildNutrients } from '../nutrition/nutrients';
-import { convertLabelToNutrition, findLabelFault } from './customFood';
+import { convertLabelToNutrition, convertNutritionToLabel, findLabelFault } from './customFood';
 import { createFoodContent } from './entryContent';
 import { listFoodUnits } from './foodUnits';
 
@@ -58,4 +58,14 @@ test.each([
   [null, createLabel({ kcal: 130, fat: 14 }, { basis: 'perServing', servingSize: 13.5 })],
 ])('findLabelFault reports %s', (expected, label) => {
   expect(findLabelFault(label)).toBe(expected);
+});
+
+test.each([
+  { basis: 'perServing', servingUnit: 'g', energyUnit: 'kcal', isFiberSeparate: false },
+  { basis: 'perServing', servingUnit: 'ml', energyUnit: 'kj', isFiberSeparate: true },
+  { basis: 'per100ml', servingUnit: 'ml', energyUnit: 'kj', isFiberSeparate: false },
+] as const)('a label reopens as it was entered: %j', (format) => {
+  const values = { kcal: 520, protein: 21.3, carbs: 47, fat: 9.9, sugar: null, fiber: 3.1 };
+  const label = { ...format, servingSize: 370, values };
+  expect(convertNutritionToLabel(convertLabelToNutrition(label))).toEqual(label);
 });

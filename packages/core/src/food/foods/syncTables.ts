@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { localizedNameSchema } from '../../platform/common/language';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { customNutritionSchema } from './customFood';
 import { foodSchema } from './food';
 
 export const foodsSyncTables = {
@@ -12,12 +13,9 @@ export const foodsSyncTables = {
         .string()
         .regex(/^\d{8,14}$/)
         .nullable(),
-      nutrition: foodSchema.pick({
-        per100g: true,
-        units: true,
-        defaultAmount: true,
-        densityGPerMl: true,
-      }),
+      nutrition: customNutritionSchema,
+      /** The photo of its nutrition label. */
+      photoMediaId: z.uuid().nullable().default(null),
     }),
   }),
   /** One record per food id, with a snapshot so that products stay available offline. */

@@ -1,141 +1,180 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import {
   convertLabelToNutrition,
-  ENERGY_UNITS,
-  LABEL_BASES,
-  type FoodLabel,
+  convertNutritionToLabel,
+  getServingUnit,
 } from '@tarelka/core/food/foods/customFood';
 import { createUntranslatedText } from '@tarelka/core/platform/common/language';
-import type { RecordValues } from '@tarelka/core/platform/sync/registry';
-import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLabelScan } from '../../../hooks/diary/scanning/useLabelScan';
 import { customFoodFormSchema } from '../../../hooks/food/foods/customFoodFormSchema';
 import { formatNutrientTexts } from '../../../hooks/food/foods/nutrientsFormSchema';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useDiscardGuard } from '../../../hooks/platform/common/useDiscardGuard';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { NutrientFields } from '../../food/foods/NutrientFields';
+import { useHardwareBack } from '../../../hooks/platform/common/useHardwareBack';
+import { saveLabel, type LabelSource } from '../../../stores/diary/scanning/labelStore';
+import { deleteRecordsWithUndo } from '../../../stores/platform/sync/recordActions';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Section } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
-import { ListGroup, SwitchRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Column, Row } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { LabelCamera } from '../scanning/LabelCamera';
+import { LabelPhotoCard } from '../scanning/LabelPhotoCard';
+import { LabelFields } from './LabelFields';
 
 interface CustomFoodEditorProps {
-  title: string;
-  initialName: string;
-  initialLabel?: FoodLabel;
-  barcode: string | null;
-  /** Once it succeeds, the screen may close without a question. */
-  onSubmit: (values: Omit<RecordValues<'customFoods'>, 'barcode'>) => Promise<void>;
-  /** Given for a stored food, whose editor closes after a save or a deletion. */
-  onDelete?: () => Promise<void>;
+  source: LabelSource;
+  /** Where the food is logged; null only edits it. */
+  section: DiarySection | null;
 }
 
-export function CustomFoodEditor({
-  title,
-  initialName,
-  initialLabel,
-  barcode,
-  onSubmit,
-  onDelete,
-}: CustomFoodEditorProps): ReactElement {
-  const { t } = useTranslation(['addFood', 'common']);
+export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): ReactElement {
+  const { t } = useTranslation(['addFood', 'barcode', 'common', 'diary']);
   const { formatInputNumber } = useFormatters();
-  const { control, handleSubmit, formState } = useForm({
+  const { record, barcode } = source;
+  const nutrition = record?.nutrition ?? source.product;
+  const initialLabel = nutrition && convertNutritionToLabel(nutrition);
+  const fallbackName = barcode
+    ? t('barcode:label.productName', { barcode })
+    : t('barcode:label.foodName');
+  const form = useForm({
     defaultValues: {
       ...formatNutrientTexts(initialLabel?.values),
-      name: initialName,
+      name: source.name || (barcode ? fallbackName : ''),
+      quantity: formatInputNumber(source.quantity),
       basis: initialLabel?.basis ?? 'per100g',
       servingSize: formatInputNumber(initialLabel?.servingSize),
+      servingUnit: initialLabel?.servingUnit ?? 'g',
       energyUnit: initialLabel?.energyUnit ?? 'kcal',
-      isFiberSeparate: false,
+      isFiberSeparate: initialLabel?.isFiberSeparate ?? false,
     },
     resolver: zodResolver(customFoodFormSchema),
   });
-  const basis = useController({ control, name: 'basis' }).field;
-  const energyUnit = useController({ control, name: 'energyUnit' }).field;
-  const isFiberSeparate = useController({ control, name: 'isFiberSeparate' }).field;
-  const hasFiber = useWatch({ control, name: 'fiber' }) !== '';
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const { control, formState } = form;
+  const [kcal, basis, servingSize, servingUnit] = useWatch({
+    control,
+    name: ['kcal', 'basis', 'servingSize', 'servingUnit'],
+  });
+  const scan = useLabelScan(form, source, section);
+  const { photo, pending } = scan;
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  useHardwareBack(isCameraOpen ? () => setIsCameraOpen(false) : undefined);
+  const releaseGuard = useDiscardGuard(
+    formState.isDirty || (!pending && photo !== null && photo.status !== 'stored'),
+  );
   const submission = useAction(async (operation: () => Promise<void>) => {
     await operation();
     releaseGuard();
-    if (onDelete) navigateBack();
+    navigateBack();
   });
-  const submit = handleSubmit(({ name, label }) =>
-    submission.run(() =>
-      onSubmit({ name: createUntranslatedText(name), nutrition: convertLabelToNutrition(label) }),
-    ),
+  const isWaitingForServer = photo?.status === 'queued' && kcal === '';
+
+  function submitFood(targetSection: DiarySection | null): void {
+    void form.handleSubmit(({ name, label, quantity }) => {
+      const values = {
+        name: createUntranslatedText(name),
+        nutrition: convertLabelToNutrition(label),
+        barcode,
+        photoMediaId: photo?.mediaId ?? null,
+      };
+      submission.run(() =>
+        saveLabel({ record, pending }, values, targetSection && { ...targetSection, quantity }),
+      );
+    })();
+  }
+
+  async function submitEntry(targetSection: DiarySection): Promise<void> {
+    if (!isWaitingForServer) submitFood(targetSection);
+    else if (await form.trigger(['name', 'quantity']))
+      submission.run(() => scan.queuePhoto(photo.mediaId, targetSection));
+  }
+
+  function readPhoto(mediaId: string): void {
+    setIsCameraOpen(false);
+    if (!form.getValues('name')) form.setValue('name', fallbackName);
+    scan.readPhoto(mediaId);
+  }
+
+  if (isCameraOpen) {
+    return (
+      <Screen title={t('barcode:label.scan')} isFullHeight onBack={() => setIsCameraOpen(false)}>
+        <LabelCamera onPhoto={readPhoto} />
+      </Screen>
+    );
+  }
+
+  const footer = section ? (
+    <Row align="flex-end">
+      <FormField
+        control={control}
+        name="quantity"
+        label={t('amount')}
+        placeholder={servingSize || '100'}
+        suffix={t(`common:units.${getServingUnit({ basis, servingUnit })}`)}
+        inputMode="decimal"
+        style={styles.quantityField}
+        onSubmitEditing={() => submitEntry(section)}
+      />
+      <Column isFlexible>
+        <Button
+          label={isWaitingForServer ? t('common:actions.done') : t(`diary:addTo.${section.meal}`)}
+          isBusy={submission.isPending}
+          isDisabled={photo?.status === 'reading' && !formState.dirtyFields.kcal}
+          onPress={() => submitEntry(section)}
+        />
+      </Column>
+    </Row>
+  ) : (
+    <Button
+      label={t('common:actions.save')}
+      isBusy={submission.isPending}
+      onPress={() => submitFood(null)}
+    />
   );
 
   return (
-    <Screen
-      title={title}
-      footer={
-        <Button label={t('common:actions.save')} isBusy={submission.isPending} onPress={submit} />
-      }
-    >
-      {barcode && <Notice message={t('customFood.barcodeNote', { barcode })} />}
+    <Screen title={t(record ? 'customFood.editTitle' : 'customFood.title')} footer={footer}>
+      <LabelPhotoCard scan={scan} onOpenCamera={() => setIsCameraOpen(true)} />
       <FormField
         control={control}
         name="name"
         label={t('customFood.name')}
-        autoFocus={!initialName}
+        selectTextOnFocus={!source.name}
       />
-      <Section title={t('customFood.basisTitle')}>
-        <SegmentedControl
-          label={t('customFood.basisTitle')}
-          options={LABEL_BASES.map((value) => ({ value, label: t(`customFood.bases.${value}`) }))}
-          value={basis.value}
-          onChange={basis.onChange}
-        />
-      </Section>
-      <FormField
-        control={control}
-        name="servingSize"
-        label={t('customFood.servingSize')}
-        placeholder={basis.value === 'perServing' ? undefined : t('quickAdd.optional')}
-        inputMode="decimal"
-        suffix={t(basis.value === 'per100ml' ? 'common:units.ml' : 'common:units.g')}
-      />
-      <FormField
-        control={control}
-        name="kcal"
-        label={t('customFood.energy')}
-        inputMode="decimal"
-        trailing={
-          <SegmentedControl
-            label={t('unit')}
-            options={ENERGY_UNITS.map((value) => ({ value, label: t(`common:units.${value}`) }))}
-            value={energyUnit.value}
-            onChange={energyUnit.onChange}
-          />
-        }
-      />
-      <NutrientFields control={control} />
-      {hasFiber && (
-        <ListGroup>
-          <SwitchRow
-            title={t('customFood.fiberSeparate')}
-            subtitle={t('customFood.fiberSeparateHint')}
-            isOn={isFiberSeparate.value}
-            onChange={isFiberSeparate.onChange}
-          />
-        </ListGroup>
+      <LabelFields control={control} doubtfulTexts={scan.doubtfulTexts} />
+      {barcode ? (
+        <AppText variant="small" color="secondary">
+          {t('customFood.barcodeNote', { barcode })}
+        </AppText>
+      ) : null}
+      {section && !pending && (
+        <Button variant="text" label={t('customFood.saveOnly')} onPress={() => submitFood(null)} />
       )}
-      {onDelete && (
+      {record && !section && (
         <Button
           variant="destructive"
           icon="trash-outline"
           label={t('customFood.delete')}
-          onPress={() => submission.run(onDelete)}
+          onPress={() =>
+            submission.run(() =>
+              deleteRecordsWithUndo(
+                'customFoods',
+                [record.id],
+                t('diary:deleted', { name: source.name }),
+              ),
+            )
+          }
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ quantityField: { width: 104 } });

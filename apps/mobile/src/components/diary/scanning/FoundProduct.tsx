@@ -1,4 +1,5 @@
 import { createFoodDraft, type DiarySection } from '@tarelka/core/diary/entries/entry';
+import { getAmountGrams } from '@tarelka/core/food/foods/amount';
 import type { Product } from '@tarelka/core/food/products/product';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -32,6 +33,9 @@ export function FoundProduct({ product, section, onScanAgain }: FoundProductProp
   const input = useAmountInput(product.defaultAmount);
   const { barcode } = product;
   const draft = input.amount && createFoodDraft(product, input.amount, 'barcode');
+  const grams = getAmountGrams(input.amount ?? product.defaultAmount);
+  // An unchanged amount follows the corrected serving.
+  const quantity = grams === getAmountGrams(product.defaultAmount) ? '' : String(grams);
   const saveEntry = useAction(async () => {
     if (!draft) return;
     await logEntries([{ ...draft, ...section }]);
@@ -77,7 +81,7 @@ export function FoundProduct({ product, section, onScanAgain }: FoundProductProp
           variant="text"
           icon="create-outline"
           label={t('product.correct')}
-          onPress={() => router.replace(getLabelEntryRoute(barcode, section))}
+          onPress={() => router.replace(getLabelEntryRoute(section, { barcode, quantity }))}
         />
       ) : null}
       {attribution ? (

@@ -12,28 +12,37 @@ import {
 import { IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/List';
 
+function getStatusKey({
+  status,
+  reading,
+  photoMediaId,
+}: PendingBarcode): 'queued' | 'labelRead' | 'labelUnreadable' | 'notFound' {
+  if (status === 'queued') return 'queued';
+  if (reading) return 'labelRead';
+  return photoMediaId ? 'labelUnreadable' : 'notFound';
+}
+
 function PendingBarcodeRow({ pending }: { pending: PendingBarcode }): ReactElement {
   const { t } = useTranslation('barcode');
   const { formatNumber } = useFormatters();
-  const { barcode, quantity } = pending;
+  const { barcode, quantity, name, photoMediaId } = pending;
   const isQueued = pending.status === 'queued';
-  const queuedText =
-    quantity === null
-      ? t('pending.queued')
-      : t('pending.queuedWithQuantity', { quantity: formatNumber(quantity, 1) });
+  const title = name ?? (barcode ? t('pending.title', { barcode }) : t('label.photo'));
+  const quantityText = quantity && t('pending.quantity', { quantity: formatNumber(quantity, 1) });
+  const sourceIcon = photoMediaId ? 'camera-outline' : 'barcode-outline';
   return (
     <ListRow
       testID="pending-barcode"
-      icon={isQueued ? 'time-outline' : 'barcode-outline'}
+      icon={isQueued ? 'time-outline' : sourceIcon}
       iconColor={isQueued ? 'secondary' : 'warning'}
-      title={t('pending.title', { barcode })}
-      subtitle={isQueued ? queuedText : t('pending.notFound')}
-      onPress={isQueued ? undefined : () => router.push(getLabelEntryRoute(barcode, pending))}
+      title={title}
+      subtitle={[quantityText, t(`pending.${getStatusKey(pending)}`)].filter(Boolean).join(' · ')}
+      onPress={() => router.push(getLabelEntryRoute(pending, { pendingId: pending.id }))}
       trailing={
         <IconButton
           icon="close"
           color="secondary"
-          label={t('pending.remove', { barcode })}
+          label={barcode ? t('pending.remove', { barcode }) : t('pending.removePhoto')}
           onPress={() => removePendingBarcode(pending.id)}
         />
       }
@@ -41,7 +50,7 @@ function PendingBarcodeRow({ pending }: { pending: PendingBarcode }): ReactEleme
   );
 }
 
-/** The barcodes scanned for `section` that have no diary entry yet. */
+/** The barcodes and labels scanned for `section` that have no diary entry yet. */
 export function PendingBarcodeRows({ section }: { section: DiarySection }): ReactNode {
   return usePendingBarcodes()
     .data?.filter(({ date, meal }) => date === section.date && meal === section.meal)

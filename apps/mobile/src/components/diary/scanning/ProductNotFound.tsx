@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLabelEntryRoute } from '../../../hooks/diary/scanning/labelEntry';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { AppText } from '../../ui/AppText';
+import { Button, IconButton } from '../../ui/Button';
+import { Column, Row } from '../../ui/Layout';
 import { ScreenBody } from '../../ui/Screen';
+import { LabelCamera } from './LabelCamera';
 
 interface ProductNotFoundProps {
   barcode: string;
@@ -20,18 +22,34 @@ export function ProductNotFound({
 }: ProductNotFoundProps): ReactElement {
   const { t } = useTranslation('barcode');
   return (
-    <ScreenBody>
-      <EmptyState
-        icon="barcode-outline"
-        title={t('notFound.title')}
-        message={t('notFound.message', { barcode })}
-      >
-        <Button
-          label={t('enterLabel')}
-          onPress={() => router.replace(getLabelEntryRoute(barcode, section))}
+    <ScreenBody isFullHeight>
+      <Row align="flex-start">
+        <Column gap="xs" isFlexible>
+          <AppText role="heading" variant="title">
+            {t('notFound.title')}
+          </AppText>
+          <AppText variant="small" color="secondary">
+            {t('notFound.message', { barcode })}
+          </AppText>
+        </Column>
+        <IconButton
+          variant="secondary"
+          icon="scan-outline"
+          label={t('scanAgain')}
+          onPress={onScanAgain}
         />
-        <Button variant="secondary" label={t('scanAgain')} onPress={onScanAgain} />
-      </EmptyState>
+      </Row>
+      <LabelCamera
+        onPhoto={(photoMediaId) =>
+          router.replace(getLabelEntryRoute(section, { barcode, photoMediaId }))
+        }
+      />
+      <Button
+        variant="text"
+        icon="create-outline"
+        label={t('enterLabel')}
+        onPress={() => router.replace(getLabelEntryRoute(section, { barcode }))}
+      />
     </ScreenBody>
   );
 }

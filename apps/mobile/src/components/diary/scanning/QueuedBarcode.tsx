@@ -87,7 +87,9 @@ export function QueuedBarcode({ pending, section, onScanAgain }: QueuedBarcodePr
           variant="text"
           label={t('enterLabel')}
           onPress={() =>
-            saveForm.run(() => router.replace(getLabelEntryRoute(pending.barcode, section)))
+            saveForm.run(() =>
+              router.replace(getLabelEntryRoute(section, { pendingId: pending.id })),
+            )
           }
         />
       )}

@@ -6,7 +6,7 @@ import {
 } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import { useState, type ReactElement } from 'react';
-import { useFormState, type Control, type FieldPath } from 'react-hook-form';
+import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { NutrientTexts } from '../../../hooks/food/foods/nutrientsFormSchema';
 import { Button } from '../../ui/Button';
@@ -17,22 +17,24 @@ const MAIN_ROWS = splitIntoChunks<NutrientKey>(
   MAIN_NUTRIENT_KEYS.filter((key) => key !== 'kcal'),
   3,
 );
-const ALL_ROWS = [...MAIN_ROWS, ...splitIntoChunks(DETAIL_NUTRIENT_KEYS, 2)];
 
 /** The optional fields of a form that extends `nutrientsFormSchema`. */
 export function NutrientFields<Values extends NutrientTexts, Output>({
   control,
+  getWarning,
 }: {
   control: Control<Values, unknown, Output>;
+  getWarning?: (key: NutrientKey) => string | undefined;
 }): ReactElement {
   const { t } = useTranslation();
-  const { defaultValues } = useFormState({ control });
-  const [isExpanded, setIsExpanded] = useState(
-    DETAIL_NUTRIENT_KEYS.some((key) => (defaultValues as NutrientTexts)[key]),
-  );
+  const texts = useWatch({ control }) as Partial<NutrientTexts>;
+  // A field appears once it has a value, and stays when the user clears it.
+  const [detailKeys, setDetailKeys] = useState<readonly NutrientKey[]>([]);
+  const filledKeys = DETAIL_NUTRIENT_KEYS.filter((key) => texts[key] || detailKeys.includes(key));
+  if (filledKeys.length > detailKeys.length) setDetailKeys(filledKeys);
   return (
     <Column gap="md">
-      {(isExpanded ? ALL_ROWS : MAIN_ROWS).map((keys) => (
+      {[...MAIN_ROWS, ...splitIntoChunks(detailKeys, 2)].map((keys) => (
         <Row key={keys[0]} align="flex-start">
           {keys.map((key) => (
             <FormField
@@ -42,17 +44,18 @@ export function NutrientFields<Values extends NutrientTexts, Output>({
               label={t(`nutrients.${key}`)}
               inputMode="decimal"
               suffix={t(`units.${NUTRIENTS[key].unit}`)}
+              warning={getWarning?.(key)}
               isFlexible
             />
           ))}
         </Row>
       ))}
-      {!isExpanded && (
+      {detailKeys.length < DETAIL_NUTRIENT_KEYS.length && (
         <Button
           variant="text"
           icon="add"
           label={t('moreNutrients')}
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setDetailKeys(DETAIL_NUTRIENT_KEYS)}
         />
       )}
     </Column>

@@ -1,61 +1,70 @@
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
+import type { LabelReading } from '@tarelka/core/food/labels/endpoints';
 import type { SqlReader, SqlTransaction, SqlValue } from '../../../db/LocalDatabase';
 
 export const PENDING_BARCODES_TOPIC = 'pendingBarcodes';
 
-/** A barcode that was scanned while the server was unreachable. It stays on this device. */
+/** One scan of a barcode or a label while the server was unreachable. It stays on this device. */
 export interface PendingBarcode extends DiarySection {
   /** Also the id of the diary entry that it resolves to. */
   id: string;
-  barcode: string;
+  barcode: string | null;
   /** Grams or milliliters; null stands for the product's default amount. */
   quantity: number | null;
+  /** `queued` waits for the server, and `notFound` for the user to confirm a label. */
   status: 'queued' | 'notFound';
   createdAt: string;
+  name: string | null;
+  photoMediaId: string | null;
+  /** What the server read from the photo. */
+  reading: LabelReading | null;
 }
 
-const COLUMNS = 'id, barcode, date, meal, quantity, status, created_at AS createdAt';
+const COLUMNS =
+  'id, barcode, date, meal, quantity, status, created_at AS createdAt, name, photo_media_id AS photoMediaId, reading';
 
-function runMutation(
-  transaction: SqlTransaction,
+async function queryRows(
+  reader: SqlReader,
   sql: string,
-  parameters: readonly SqlValue[],
+  parameters: readonly SqlValue[] = [],
 ): Promise<PendingBarcode[]> {
-  transaction.markChanged(PENDING_BARCODES_TOPIC);
-  return transaction.query(`${sql} RETURNING ${COLUMNS}`, parameters);
+  const rows = await reader.query<Omit<PendingBarcode, 'reading'> & { reading: string | null }>(
+    sql,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    reading: JSON.parse(row.reading ?? 'null') as LabelReading | null,
+  }));
 }
 
 export function listPendingBarcodes(reader: SqlReader): Promise<PendingBarcode[]> {
-  return reader.query(`SELECT ${COLUMNS} FROM pending_barcodes ORDER BY created_at`);
+  return queryRows(reader, `SELECT ${COLUMNS} FROM pending_barcodes ORDER BY created_at`);
 }
 
-/** Returns the stored row, which is the earlier one when its section already has the barcode. */
-export async function insertPendingBarcode(
+export async function findPendingBarcode(
+  reader: SqlReader,
+  id: string,
+): Promise<PendingBarcode | null> {
+  const [pending] = await queryRows(
+    reader,
+    `SELECT ${COLUMNS} FROM pending_barcodes WHERE id = ?`,
+    [id],
+  );
+  return pending ?? null;
+}
+
+export async function upsertPendingBarcode(
   transaction: SqlTransaction,
   pending: PendingBarcode,
-): Promise<PendingBarcode> {
-  const { id, barcode, date, meal, quantity, status, createdAt } = pending;
-  const [stored = pending] = await runMutation(
-    transaction,
-    'INSERT INTO pending_barcodes VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO UPDATE SET status = excluded.status',
-    [id, barcode, date, meal, quantity, status, createdAt],
+): Promise<void> {
+  const { id, barcode, date, meal, quantity, status, createdAt, name, photoMediaId } = pending;
+  const reading = pending.reading && JSON.stringify(pending.reading);
+  transaction.markChanged(PENDING_BARCODES_TOPIC);
+  await transaction.query(
+    'INSERT OR REPLACE INTO pending_barcodes VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    [id, barcode, date, meal, quantity, status, createdAt, name, photoMediaId, reading],
   );
-  return stored;
-}
-
-/** Returns false when the row no longer exists. A move replaces the same barcode in its section. */
-export async function updatePendingBarcode(
-  transaction: SqlTransaction,
-  id: string,
-  patch: Partial<Pick<PendingBarcode, 'date' | 'meal' | 'quantity' | 'status'>>,
-): Promise<boolean> {
-  const assignments = Object.keys(patch).map((column) => `${column} = ?`);
-  const rows = await runMutation(
-    transaction,
-    `UPDATE OR REPLACE pending_barcodes SET ${assignments.join()} WHERE id = ?`,
-    [...Object.values(patch), id],
-  );
-  return rows.length > 0;
 }
 
 /** Returns the deleted row, or null when it was already gone. */
@@ -63,8 +72,11 @@ export async function deletePendingBarcode(
   transaction: SqlTransaction,
   id: string,
 ): Promise<PendingBarcode | null> {
-  const [deleted] = await runMutation(transaction, 'DELETE FROM pending_barcodes WHERE id = ?', [
-    id,
-  ]);
+  transaction.markChanged(PENDING_BARCODES_TOPIC);
+  const [deleted] = await queryRows(
+    transaction,
+    `DELETE FROM pending_barcodes WHERE id = ? RETURNING ${COLUMNS}`,
+    [id],
+  );
   return deleted ?? null;
 }

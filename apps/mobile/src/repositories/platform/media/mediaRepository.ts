@@ -4,6 +4,7 @@ import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
 export const MEDIA_TOPIC = 'mediaFiles';
 /** Reported only when a file enters the upload queue. */
 export const PENDING_MEDIA_TOPIC = 'pendingMedia';
+export const UPLOAD_RESULTS_TOPIC = 'uploadResults';
 
 const MAX_CACHED_IMAGE_COUNT = 300;
 
@@ -57,6 +58,7 @@ export async function saveUploadResult(
   status: 'uploaded' | 'rejected',
 ): Promise<void> {
   await transaction.query('UPDATE media_files SET status = ? WHERE id = ?', [status, id]);
+  transaction.markChanged(UPLOAD_RESULTS_TOPIC);
 }
 
 /** Lists abandoned staged files, and uploaded files other than the newest images. */

@@ -1,67 +1,72 @@
-import { createFoodDraft } from '@tarelka/core/diary/entries/entry';
+import { createFoodDraft, type EntryDraft } from '@tarelka/core/diary/entries/entry';
+import type { Food } from '@tarelka/core/food/foods/food';
+import type { LabelReading } from '@tarelka/core/food/labels/endpoints';
 import { createLabelAmount } from '@tarelka/core/food/products/labelAmount';
 import type { Product } from '@tarelka/core/food/products/product';
-import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
-import {
-  findCustomProduct,
-  findLatestEntry,
-} from '../../../repositories/diary/scanning/knownFoodRepository';
+import { findCustomProduct } from '../../../repositories/diary/scanning/knownFoodRepository';
 import {
   deletePendingBarcode,
-  updatePendingBarcode,
+  findPendingBarcode,
+  upsertPendingBarcode,
   type PendingBarcode,
 } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { lookUpProduct, type LookupSources } from './productLookup';
 
 export type Resolution =
-  { status: 'logged'; product: Product } | { status: 'notFound' | 'skipped' };
+  { status: 'logged'; product: Product } | { status: 'notFound' | 'labelRead' | 'skipped' };
 
-/**
- * Replaces the pending row by its entry in one transaction, so that it is logged exactly once.
- * Returns false when the row is gone or the user has since logged `product` in that meal.
- */
-async function replaceWithEntry(
-  writer: RecordWriter,
-  id: string,
-  product: Product,
-): Promise<boolean> {
-  const pending = await deletePendingBarcode(writer.transaction, id);
-  if (!pending) return false;
-  const { date, meal, quantity, createdAt } = pending;
-  const isAlreadyLogged = (await listEntries(writer, date)).some(
-    (entry) => entry.meal === meal && entry.foodId === product.id && entry.createdAt >= createdAt,
-  );
-  if (isAlreadyLogged) return false;
+export function createScanDraft(
+  food: Food,
+  { quantity, barcode }: Pick<PendingBarcode, 'quantity' | 'barcode'>,
+): EntryDraft {
   const amount =
-    quantity === null ? product.defaultAmount : createLabelAmount(quantity, product.densityGPerMl);
+    quantity === null ? food.defaultAmount : createLabelAmount(quantity, food.densityGPerMl);
+  return createFoodDraft(food, amount, barcode ? 'barcode' : 'search');
+}
+
+/** The entry takes the id of the row, so that one scan is never logged twice. */
+export async function replaceWithEntry(
+  writer: RecordWriter,
+  pending: PendingBarcode,
+  food: Food,
+): Promise<void> {
+  const { id, date, meal, createdAt } = pending;
+  await deletePendingBarcode(writer.transaction, id);
   await writer.saveRecords('diaryEntries', [
-    { ...createFoodDraft(product, amount, 'barcode'), id, date, meal, createdAt },
+    { ...createScanDraft(food, pending), id, date, meal, createdAt },
   ]);
-  return true;
 }
 
 /** A barcode that the server did not know is not requested again; it waits for a custom food. */
+async function findProduct(
+  sources: LookupSources,
+  { barcode, status, photoMediaId }: PendingBarcode,
+): Promise<Product | null> {
+  if (!barcode || photoMediaId) return null;
+  return status === 'queued'
+    ? lookUpProduct(sources, barcode)
+    : findCustomProduct(sources.records, barcode);
+}
+
+/** Logs the product of a barcode, or reads a label photo for the user to confirm. */
 export async function resolvePendingBarcode(
   sources: LookupSources,
   pending: PendingBarcode,
+  readPhoto: (mediaId: string) => Promise<LabelReading | null>,
 ): Promise<Resolution> {
-  const { records } = sources;
-  const isQueued = pending.status === 'queued';
-  const product = isQueued
-    ? await lookUpProduct(sources, pending.barcode)
-    : await findCustomProduct(records, pending.barcode);
-  // A custom food with no entry yet is about to be logged by the label form, not by the queue.
-  if (product && (product.source !== 'user' || (await findLatestEntry(records, product.id)))) {
-    const isLogged = await records.runWrite((writer) =>
-      replaceWithEntry(writer, pending.id, product),
-    );
-    return isLogged ? { status: 'logged', product } : { status: 'skipped' };
-  }
-  const isUpdated =
-    isQueued &&
-    (await records.database.runTransaction((transaction) =>
-      updatePendingBarcode(transaction, pending.id, { status: 'notFound' }),
-    ));
-  return { status: isUpdated ? 'notFound' : 'skipped' };
+  const product = await findProduct(sources, pending);
+  if (!product && pending.status !== 'queued') return { status: 'skipped' };
+  const reading = pending.photoMediaId ? await readPhoto(pending.photoMediaId) : null;
+  return sources.records.runWrite(async (writer): Promise<Resolution> => {
+    // The user may have edited or removed the row during the request.
+    const current = await findPendingBarcode(writer.transaction, pending.id);
+    if (current?.photoMediaId !== pending.photoMediaId) return { status: 'skipped' };
+    if (product) {
+      await replaceWithEntry(writer, current, product);
+      return { status: 'logged', product };
+    }
+    await upsertPendingBarcode(writer.transaction, { ...current, status: 'notFound', reading });
+    return { status: reading ? 'labelRead' : 'notFound' };
+  });
 }

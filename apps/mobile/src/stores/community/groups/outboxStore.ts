@@ -10,7 +10,7 @@ import { getSession, type Session } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { refreshOpenChats } from './Chat';
 
-const OUTBOX_KEY = 'messageOutbox';
+export const OUTBOX_KEY = 'messageOutbox';
 const REFUSAL_STATUSES = [400, 403, 404, 409, 410, 413, 415, 422];
 
 export interface PendingMessage extends MessageInput {

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
 import { getLanguage, i18n } from '../../../i18n';
 import { listPendingBarcodes } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
 import {
@@ -7,6 +8,7 @@ import {
 import { useNetworkStore } from '../../platform/api/networkStore';
 import { showToast } from '../../platform/common/toastStore';
 import type { Session } from '../../platform/sessions/sessionStore';
+import { readLabelPhoto } from './readLabelPhoto';
 
 export const BARCODES_JOB = 'barcodes';
 
@@ -16,6 +18,8 @@ function showResolutionToast(resolutions: readonly Resolution[]): void {
   );
   if (resolutions.some(({ status }) => status === 'notFound'))
     showToast({ message: i18n.t('barcode:pending.missed') });
+  else if (resolutions.some(({ status }) => status === 'labelRead'))
+    showToast({ message: i18n.t('barcode:pending.labelReady') });
   else if (names.length === 1)
     showToast({ message: i18n.t('barcode:pending.resolved', { name: names[0] }) });
   else if (names.length > 1)
@@ -25,8 +29,13 @@ function showResolutionToast(resolutions: readonly Resolution[]): void {
 /** Resolves each barcode by itself, so that one failure blocks no other, then asks for a retry. */
 async function runBarcodesJob(session: Session): Promise<void> {
   const pendingBarcodes = await listPendingBarcodes(session.records.database);
+  const enqueueRead = createSerialQueue();
   const results = await Promise.allSettled(
-    pendingBarcodes.map((pending) => resolvePendingBarcode(session, pending)),
+    pendingBarcodes.map((pending) =>
+      resolvePendingBarcode(session, pending, (mediaId) =>
+        enqueueRead(() => readLabelPhoto(mediaId)),
+      ),
+    ),
   );
   showResolutionToast(
     results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
@@ -36,15 +45,15 @@ async function runBarcodesJob(session: Session): Promise<void> {
 }
 
 /**
- * Resolves pending barcodes at start, when the server answers again, and after a diary change,
- * which may be the label entry for one of them. Returns the stop function.
+ * Resolves pending barcodes at start, when the server answers again, and after a custom food is
+ * saved, which may be the label of one of them. Returns the stop function.
  */
 export function startBarcodeQueue(session: Session): () => void {
   const { jobs, records } = session;
   void jobs.registerJob(BARCODES_JOB, () => runBarcodesJob(session));
   const stopFunctions = [
     records.database.subscribeToChanges((topics) => {
-      if (topics.has('diaryEntries')) jobs.scheduleJob(BARCODES_JOB);
+      if (topics.has('customFoods')) jobs.scheduleJob(BARCODES_JOB);
     }),
     useNetworkStore.subscribe((state, previous) => {
       if (state.isServerReachable && !previous.isServerReachable) jobs.scheduleJob(BARCODES_JOB);

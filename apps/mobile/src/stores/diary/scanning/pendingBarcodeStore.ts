@@ -5,12 +5,13 @@ import { formatInstant } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import {
   deletePendingBarcode,
-  insertPendingBarcode,
+  findPendingBarcode,
   listPendingBarcodes,
   PENDING_BARCODES_TOPIC,
-  updatePendingBarcode,
+  upsertPendingBarcode,
   type PendingBarcode,
 } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
+import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
@@ -26,24 +27,30 @@ export const usePendingBarcodes = defineLocalQuery({
 
 async function savePendingBarcode(pending: PendingBarcode): Promise<PendingBarcode> {
   const { records, jobs } = getSession();
-  const stored = await records.database.runTransaction((transaction) =>
-    insertPendingBarcode(transaction, pending),
-  );
+  await records.database.runTransaction(async (transaction) => {
+    await queueMediaUploads(transaction, [pending.photoMediaId]);
+    await upsertPendingBarcode(transaction, pending);
+  });
   jobs.scheduleJob(BARCODES_JOB);
-  return stored;
+  return pending;
 }
 
-export function queueBarcode(
-  barcode: string,
+/** Adds a row, or replaces the one with the `id` in `values`. */
+export function queueScan(
   { date, meal }: DiarySection,
+  values: Partial<Pick<PendingBarcode, 'id' | 'barcode' | 'quantity' | 'name' | 'photoMediaId'>>,
 ): Promise<PendingBarcode> {
   return savePendingBarcode({
-    id: getSession().records.environment.createId(),
-    barcode,
+    barcode: null,
+    quantity: null,
+    name: null,
+    photoMediaId: null,
+    ...values,
+    id: values.id ?? getSession().records.environment.createId(),
     date,
     meal,
-    quantity: null,
     status: 'queued',
+    reading: null,
     createdAt: formatInstant(getCurrentTime()),
   });
 }
@@ -55,7 +62,9 @@ export function editPendingBarcode(
   quantity: number | null,
 ): Promise<void> {
   return getSession().records.runWrite(async (writer) => {
-    if (await updatePendingBarcode(writer.transaction, id, { date, meal, quantity })) return;
+    const pending = await findPendingBarcode(writer.transaction, id);
+    if (pending)
+      return upsertPendingBarcode(writer.transaction, { ...pending, date, meal, quantity });
     const portion = (await writer.findRecord('diaryEntries', id))?.content.portion;
     if (!portion) return;
     const { unit } = portion.amount;

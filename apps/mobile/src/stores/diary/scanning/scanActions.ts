@@ -3,7 +3,7 @@ import type { Product } from '@tarelka/core/food/products/product';
 import { lookUpProduct } from '../../../services/diary/scanning/productLookup';
 import { isServerUnavailable } from '../../../services/food/products/productApi';
 import { getSession } from '../../platform/sessions/sessionStore';
-import { queueBarcode, type PendingBarcode } from './pendingBarcodeStore';
+import { queueScan, type PendingBarcode } from './pendingBarcodeStore';
 
 export type ScanResult =
   | { status: 'found'; product: Product }
@@ -17,6 +17,6 @@ export async function submitBarcode(barcode: string, section: DiarySection): Pro
     return product ? { status: 'found', product } : { status: 'notFound', barcode };
   } catch (error) {
     if (!isServerUnavailable(error)) throw error;
-    return { status: 'queued', pending: await queueBarcode(barcode, section) };
+    return { status: 'queued', pending: await queueScan(section, { barcode }) };
   }
 }

@@ -2,7 +2,6 @@ import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { SYNC_TOPIC } from '@tarelka/core/platform/api/live';
 import { create } from 'zustand';
 import {
-  countOutboxEntries,
   discardRejectedRow,
   listRejectedRows,
   retryRejectedRow,
@@ -45,10 +44,6 @@ export function useSyncBlockingCode(): string | undefined {
   );
 }
 
-export const useOutboxCounts = defineLocalQuery({
-  topics: [OUTBOX_TOPIC],
-  load: ({ database }) => countOutboxEntries(database),
-});
 export const useRejectedRecords = defineLocalQuery({
   topics: [OUTBOX_TOPIC],
   load: ({ database }) => listRejectedRows(database),

@@ -1,5 +1,5 @@
 import type { LocalizedText } from '@tarelka/core/platform/common/language';
-import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createSyncedIndexes, syncedColumns } from '../../platform/sync/syncedColumns';
 
 export const customFoods = pgTable(
@@ -9,6 +9,7 @@ export const customFoods = pgTable(
     name: jsonb('name').$type<LocalizedText>().notNull(),
     barcode: text('barcode'),
     nutrition: jsonb('nutrition').notNull(),
+    photoMediaId: uuid('photo_media_id'),
   },
   createSyncedIndexes,
 );

@@ -41,7 +41,7 @@ export class WorkerProcess<Tasks extends WorkerTasks> {
       throw new ApiError(
         503,
         `${this.errorCodePrefix}_busy`,
-        `${this.taskCount} imports are pending`,
+        `${this.taskCount} tasks are pending`,
       );
     }
     this.taskCount += 1;

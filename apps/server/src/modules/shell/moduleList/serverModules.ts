@@ -23,6 +23,7 @@ import { entriesModule } from '../../diary/entries/module';
 import { progressModule } from '../../diary/progress/module';
 import { targetsModule } from '../../diary/targets/module';
 import { foodsModule } from '../../food/foods/module';
+import { labelsModule } from '../../food/labels/module';
 import { productsModule } from '../../food/products/module';
 import { coachModule } from '../../health/coach/module';
 import { remindersModule } from '../../health/reminders/module';
@@ -51,6 +52,7 @@ export const serverModules: readonly ServerModule[] = [
   aiModule,
   captureModule,
   productsModule,
+  labelsModule,
   recipesModule,
   recipeImportModule,
   householdModule,

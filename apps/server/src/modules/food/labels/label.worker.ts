@@ -1,0 +1,8 @@
+import { serveWorkerTasks } from '../../platform/workers/serveWorkerTasks';
+import { readLabel } from './readLabel';
+
+const LABEL_TASKS = { readLabel };
+
+export type LabelTasks = typeof LABEL_TASKS;
+
+serveWorkerTasks(LABEL_TASKS);

@@ -1,0 +1,3 @@
+import 'tsx/esm';
+
+await import('@tarelka/server/modules/food/labels/label.worker');
