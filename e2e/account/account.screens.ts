@@ -35,12 +35,15 @@ defineScreenTour('account', async ({ server, openApp, t, auditScreen }) => {
   await page.getByTestId('tab-bar').waitFor();
   await auditScreen(page, 'empty-home');
 
+  for (const deviceName of ['Samsung Galaxy Tab S9 FE', 'iPhone'])
+    await server.createUser({ email, deviceName, profile: null });
   await getButton(page, t('settings:title')).click();
   await auditScreen(page, 'settings');
   for (const [name, titleKey] of Object.entries({
     profile: 'profile.title',
     targets: 'links.targets.title',
     sync: 'links.sync.title',
+    devices: 'devices.subtitle',
   })) {
     await page.getByRole('button', { name: t(`settings:${titleKey}`) }).click();
     await auditScreen(page, name);

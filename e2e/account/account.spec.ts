@@ -1,3 +1,4 @@
+import { requestCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import {
@@ -106,4 +107,33 @@ test('signing out warns about unsynced changes and clears the device', async ({
   await page.context().setOffline(false);
   await signIn(page, server.inbox, user.email);
   await expect(getVisibleTestId(page, 'water-card')).toContainText(/Water0\sml of/);
+});
+
+test('a device signed out from another one keeps its notice and address after a restart', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const revokedPage = await openApp();
+  await signIn(revokedPage, server.inbox, user.email);
+  await getButton(revokedPage, 'Everything is synced').waitFor();
+
+  const page = await openApp({ user });
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Devices/).click();
+  await getButton(page, 'Sign out of Chrome').click();
+  await getButton(page, 'Sign out').click();
+  await expect(getVisibleText(page, /signed in anywhere else/)).toBeVisible();
+
+  await getField(revokedPage, 'Email').waitFor();
+  await revokedPage.reload();
+  await expect(getVisibleText(revokedPage, /Please sign in again/)).toBeVisible();
+  await expect(getField(revokedPage, 'Email')).toHaveValue(user.email);
+
+  // With the hourly codes used up, the long code of the latest mail signs in.
+  for (let index = 0; index < 4; index++)
+    await user.callEndpoint(requestCodeEndpoint, { body: { email: user.email } });
+  await getButton(revokedPage, 'Send code').click();
+  await getField(revokedPage, 'Code').fill(server.inbox.getLatestLongCode(user.email));
+  await getButton(revokedPage, 'Everything is synced').waitFor();
 });

@@ -25,6 +25,7 @@ function createMemoryStorage(): AppServices['storage'] {
 export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
     apiUrl: 'offline://server',
+    deviceName: 'Test device',
     clock: { getTime: getTestTime },
     createId: () => randomUUID(),
     databaseDriver: createSqlJsDriver(),

@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
+import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -12,11 +13,14 @@ import { registerAuthentication } from './http/authentication';
 import { registerConnectionDraining } from './http/connectionDraining';
 import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
+import { createMetrics } from './http/metrics';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
 import { serverModules } from './modules/shell/moduleList/serverModules';
 import type { ServerContext, ServerServices } from './serverModule';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+/** Time to receive a request: a 500 MB video at 2 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 35 * MINUTE_MS;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
 
 /** Builds the HTTP server. Closing it drains requests; the caller then closes the database pool. */
@@ -25,10 +29,16 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   const server = fastify({
     logger: createLoggerOptions(settings),
     logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
   });
-  const context: ServerContext = { ...services, modules: serverModules, logger: server.log };
+  const context: ServerContext = {
+    ...services,
+    modules: serverModules,
+    logger: server.log,
+    metrics: createMetrics(services.database),
+  };
   server.decorate('context', context);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

@@ -3,6 +3,7 @@ import type { RecordValues, SyncRegistry, TableName } from '@tarelka/core/platfo
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { DatabasePool, Transaction } from './database/connection';
+import type { Metrics } from './http/metrics';
 import type { SessionUser } from './modules/platform/sessions/sessionRepository';
 import type { Settings } from './settings';
 
@@ -26,6 +27,7 @@ export interface ServerServices {
 export interface ServerContext extends ServerServices {
   modules: readonly ServerModule[];
   logger: FastifyBaseLogger;
+  metrics: Metrics;
 }
 
 type StoredValues<Table extends TableName> = RecordValues<Table> & { deleted: boolean };

@@ -14,12 +14,14 @@ export interface ReceivedMail {
   text: string;
   /** The first six-digit number in the text. */
   code: string | undefined;
+  longCode: string | undefined;
 }
 
 export interface MailInbox {
   smtpUrl: string;
   messages: ReceivedMail[];
   getLatestCode(recipient: string): string | undefined;
+  getLatestLongCode(recipient: string): string | undefined;
   close(): Promise<void>;
 }
 
@@ -38,6 +40,7 @@ export async function startMailInbox(onMail?: (mail: ReceivedMail) => void): Pro
             subject,
             text,
             code: /\b\d{6}\b/.exec(text)?.[0],
+            longCode: /\d{4}( \d{4}){3}/.exec(text)?.[0].replaceAll(' ', ''),
           };
           messages.push(mail);
           onMail?.(mail);
@@ -51,6 +54,8 @@ export async function startMailInbox(onMail?: (mail: ReceivedMail) => void): Pro
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
     getLatestCode: (recipient) => messages.findLast((mail) => mail.recipient === recipient)?.code,
+    getLatestLongCode: (recipient) =>
+      messages.findLast((mail) => mail.recipient === recipient)?.longCode,
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

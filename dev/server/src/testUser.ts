@@ -32,6 +32,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 const TARGET_HISTORY_DAY_COUNT = 90;
+const DISTANT_FUTURE = new Date('3000-01-01');
 
 export interface TestUserOptions extends Partial<
   Pick<
@@ -41,6 +42,8 @@ export interface TestUserOptions extends Partial<
 > {
   /** Overrides of the sample profile; null leaves the account before onboarding. */
   profile?: Partial<Profile> | null;
+  /** Without a device name the session never expires, so that a test can advance the clock by years. */
+  deviceName?: string;
 }
 
 /** A signed-in account for seeds, tests and benchmarks. */
@@ -72,7 +75,7 @@ function buildTestUser(
   const { context } = server;
 
   async function getSessionUser(): Promise<SessionUser> {
-    const user = await findSessionUser(context.database, token);
+    const user = await findSessionUser(context.database, token, context.clock.getTime());
     if (!user) throw new Error(`session of ${email} was revoked`);
     return user;
   }
@@ -126,7 +129,12 @@ export async function createTestUser(
   server: FastifyInstance,
   options: TestUserOptions = {},
 ): Promise<TestUser> {
-  const { profile, email = `user-${randomUUID().slice(0, 8)}@tarelka.test`, ...columns } = options;
+  const {
+    profile,
+    deviceName,
+    email = `user-${randomUUID().slice(0, 8)}@tarelka.test`,
+    ...columns
+  } = options;
   const now = new Date(server.context.clock.getTime());
   const user = await runTransaction(server.context.database, async (transaction) => {
     const id = await findOrCreateUser(transaction, email, now);
@@ -139,7 +147,13 @@ export async function createTestUser(
       const grant = { source: 'prize', refId: randomUUID(), endsAt: columns.premiumUntil } as const;
       await transaction.insert(premiumGrants).values({ ...grant, userId: id, startsAt: now });
     }
-    return buildTestUser(server, id, email, await createSession(transaction, id, now));
+    const token = await createSession(
+      transaction,
+      id,
+      deviceName ? now : DISTANT_FUTURE,
+      deviceName,
+    );
+    return buildTestUser(server, id, email, token);
   });
   if (profile !== null)
     await saveProfile(user, { ...SAMPLE_PROFILE, ...profile }, getLocalDate(now.getTime()));

@@ -21,7 +21,9 @@ export function registerAuthentication(server: FastifyInstance, context: ServerC
     const { access = 'user' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.user = token ? await findSessionUser(context.database, token) : null;
+    request.user = token
+      ? await findSessionUser(context.database, token, context.clock.getTime())
+      : null;
     if (!request.user)
       throw new ApiError(401, 'unauthorized', 'Authorization header has no valid session token');
     if (access === 'moderator' && request.user.role !== 'moderator') {

@@ -1,8 +1,11 @@
+import type { IncomingMessage } from 'node:http';
+import { finished } from 'node:stream/promises';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { isTransientDatabaseError } from '../database/errors';
 
 const MAX_MESSAGE_LENGTH = 500;
+const DISCARD_TIMEOUT_MS = 10_000;
 
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -15,12 +18,19 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'unexpected', 'internal server error');
 }
 
+/** Closing a connection with unread data resets it, and the client then never sees the response. */
+async function discardRequestBody(request: IncomingMessage): Promise<void> {
+  const signal = AbortSignal.timeout(DISCARD_TIMEOUT_MS);
+  await finished(request.unpipe().resume(), { signal }).catch(() => undefined);
+}
+
 /** Gives every failure the shape `{error: {code, message}}`. */
 export function registerErrorHandlers(server: FastifyInstance): void {
-  server.setErrorHandler((error: FastifyError, request, reply) => {
+  server.setErrorHandler(async (error: FastifyError, request, reply) => {
     const { status, code, message } = convertToApiError(error);
     if (status >= 500 && !(error instanceof ApiError))
       request.log.error({ err: error }, 'request failed');
+    if (status === 413) await discardRequestBody(request.raw);
     return reply
       .status(status)
       .send({ error: { code, message: message.slice(0, MAX_MESSAGE_LENGTH) } });

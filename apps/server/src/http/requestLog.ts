@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@tarelka/core/platform/common/clock';
 import type { FastifyError, FastifyInstance, FastifyLoggerOptions } from 'fastify';
 import { unwrapQueryError } from '../database/errors';
 import type { Settings } from '../settings';
@@ -15,15 +16,16 @@ export function createLoggerOptions(settings: Settings): FastifyLoggerOptions {
   };
 }
 
-/** Logs the route pattern rather than the URL, which can contain link codes and search text. */
+/** Logs and measures by the route pattern rather than the URL, which can contain link codes and search text. */
 export function registerRequestLog(server: FastifyInstance): void {
   server.addHook('onResponse', (request, reply, done) => {
-    request.log.info({
+    const labels = {
       method: request.method,
-      route: request.routeOptions.url,
+      route: request.routeOptions.url ?? '',
       status: reply.statusCode,
-      durationMs: Math.round(reply.elapsedTime),
-    });
+    };
+    request.log.info({ ...labels, durationMs: Math.round(reply.elapsedTime) });
+    server.context.metrics.requestDuration.observe(labels, reply.elapsedTime / SECOND_MS);
     done();
   });
 }

@@ -29,17 +29,20 @@ export async function seedDatabase(server: FastifyInstance): Promise<void> {
     demoUser: await createTestUser(server, {
       email: TEST_LOGINS.demoUser.email,
       name: 'Anna',
+      deviceName: 'Google Pixel 9',
       termsAccepted: true,
     }),
     secondUser: await createTestUser(server, {
       email: TEST_LOGINS.secondUser.email,
       name: 'Boris',
+      deviceName: 'iPhone',
       termsAccepted: true,
       profile: { sex: 'male', heightCm: 181, weightKg: 84 },
     }),
     moderator: await createTestUser(server, {
       email: TEST_LOGINS.moderator.email,
       name: 'Maria',
+      deviceName: 'Firefox',
       termsAccepted: true,
       role: 'moderator',
     }),

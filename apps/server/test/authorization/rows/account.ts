@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { requestCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
-import { expectForEveryone, PUBLIC, SIGNED_IN, type AuthorizationRow } from '../expectations';
+import { listSessionsEndpoint } from '@tarelka/core/platform/sessions/endpoints';
+import {
+  expectForEveryone,
+  OWNER_ONLY,
+  PUBLIC,
+  SIGNED_IN,
+  type AuthorizationRow,
+} from '../expectations';
 
 const createEmail = () => `${randomUUID()}@tarelka.test`;
 
@@ -29,6 +36,14 @@ export const rows: AuthorizationRow[] = [
     route: 'POST /auth/sign-out',
     expected: SIGNED_IN,
     prepareRequest: () => ({ body: { sessions: 'current' } }),
+  },
+  { route: 'GET /auth/sessions', expected: SIGNED_IN },
+  {
+    route: 'DELETE /auth/sessions/:id',
+    expected: OWNER_ONLY,
+    prepareRequest: async ({ owner }) => ({
+      params: (await owner.callEndpoint(listSessionsEndpoint, {})).items[0],
+    }),
   },
   { route: 'GET /me', expected: SIGNED_IN },
   { route: 'PATCH /me', expected: SIGNED_IN, prepareRequest: () => ({ body: { name: 'Sam' } }) },

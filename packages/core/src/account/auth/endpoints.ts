@@ -3,11 +3,17 @@ import { defineEndpoint, emptyResponseSchema } from '../../platform/api/endpoint
 import { timeZoneSchema } from '../../platform/common/dates';
 import { languageSchema } from '../../platform/common/language';
 import { createTextSchema } from '../../platform/common/text';
+import { MAX_DEVICE_NAME_LENGTH } from '../../platform/sessions/endpoints';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+/** Mailed beside the short code when a limit could lock the owner out; too long to guess. */
+export const LONG_SIGN_IN_CODE_LENGTH = 16;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const signInCodeSchema = z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+const signInCodeSchema = z
+  .string()
+  .trim()
+  .regex(new RegExp(`^(\\d{${SIGN_IN_CODE_LENGTH}}|\\d{${LONG_SIGN_IN_CODE_LENGTH}})$`));
 export const displayNameSchema = createTextSchema(40, 0);
 
 export const accountSchema = z.object({
@@ -48,7 +54,11 @@ export const verifyCodeEndpoint = defineEndpoint({
   path: '/auth/verify-code',
   summary: 'Exchange a sign-in code for a session token',
   access: 'public',
-  body: z.object({ email: emailSchema, code: signInCodeSchema }),
+  body: z.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH, 0).default(''),
+  }),
   response: z.object({ token: z.string(), userId: z.uuid() }),
 });
 

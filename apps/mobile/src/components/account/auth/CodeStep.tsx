@@ -1,4 +1,8 @@
-import { SIGN_IN_CODE_LENGTH } from '@tarelka/core/account/auth/endpoints';
+import {
+  LONG_SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+} from '@tarelka/core/account/auth/endpoints';
+import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -12,30 +16,47 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+interface CodeStepProps {
+  email: string;
+  /** No mail was sent; the latest one holds a long code. */
+  isRateLimited: boolean;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, isRateLimited, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation('auth');
   const [code, setCode] = useState('');
   const [error, setError] = useState<string | null>(null);
+  const [needsLongCode, setNeedsLongCode] = useState(isRateLimited);
+  const codeLength = needsLongCode ? LONG_SIGN_IN_CODE_LENGTH : SIGN_IN_CODE_LENGTH;
   useHardwareBack(onBack);
 
   const signIn = useAction(
     async (digits: string) =>
-      digits.length === SIGN_IN_CODE_LENGTH
+      digits.length === codeLength
         ? signInWithCode(email, digits)
-        : setError(t('incompleteCode')),
-    (cause) => setError(translateError(cause)),
+        : setError(t('incompleteCode', { codeLength })),
+    showFailure,
   );
   const resendCode = useAction(async () => {
     await requestSignInCode(email, getLanguage());
+    setNeedsLongCode(false);
     changeCode('');
     showToast({ message: t('codeResent') });
-  });
+  }, showFailure);
+
+  function showFailure(cause: unknown): void {
+    if (needsLongCode || !['long_code_required', 'rate_limited'].includes(getErrorCode(cause)))
+      return setError(translateError(cause));
+    setNeedsLongCode(true);
+    changeCode('');
+  }
 
   function changeCode(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = text.replace(/\D/g, '').slice(0, codeLength);
     setCode(digits);
     setError(null);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) signIn.run(digits);
+    if (digits.length === codeLength && digits !== code) signIn.run(digits);
   }
 
   return (
@@ -50,7 +71,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         {t('codeTitle')}
       </AppText>
       <AppText variant="bodyLarge" color="secondary">
-        {t('codeSent', { email })}
+        {t(needsLongCode ? 'longCodeRequired' : 'codeSent', { email })}
       </AppText>
       <TextField
         autoFocus

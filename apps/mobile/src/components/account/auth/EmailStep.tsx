@@ -4,6 +4,7 @@ import {
   LEGAL_DOCUMENT_NAMES,
   type LegalDocumentName,
 } from '@tarelka/core/account/legal/legalDocument';
+import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ interface EmailStepProps {
   isSessionExpired: boolean;
   onChangeEmail: (email: string) => void;
   onCodeSent: () => void;
+  onRateLimited: () => void;
 }
 
 export function EmailStep({
@@ -36,6 +38,7 @@ export function EmailStep({
   isSessionExpired,
   onChangeEmail,
   onCodeSent,
+  onRateLimited,
 }: EmailStepProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const [error, setError] = useState<string | null>(null);
@@ -53,7 +56,8 @@ export function EmailStep({
       await requestSignInCode(email, getLanguage());
       onCodeSent();
     },
-    (cause) => setError(translateError(cause)),
+    (cause) =>
+      getErrorCode(cause) === 'rate_limited' ? onRateLimited() : setError(translateError(cause)),
   );
 
   if (documentName)

@@ -1,20 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useRememberedLink } from '../../../hooks/platform/common/usePendingLink';
+import { useSessionStore } from '../../../stores/platform/sessions/sessionStore';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }): ReactElement {
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [email, setEmail] = useState(useSessionStore((state) => state.expiredEmail) ?? '');
+  const [step, setStep] = useState<'email' | 'code' | 'earlierCode'>('email');
   useRememberedLink();
-  return isCodeSent ? (
-    <CodeStep email={email.trim()} onBack={() => setIsCodeSent(false)} />
+  return step !== 'email' ? (
+    <CodeStep
+      email={email.trim()}
+      isRateLimited={step === 'earlierCode'}
+      onBack={() => setStep('email')}
+    />
   ) : (
     <EmailStep
       email={email}
       isSessionExpired={isSessionExpired}
       onChangeEmail={setEmail}
-      onCodeSent={() => setIsCodeSent(true)}
+      onCodeSent={() => setStep('code')}
+      onRateLimited={() => setStep('earlierCode')}
     />
   );
 }

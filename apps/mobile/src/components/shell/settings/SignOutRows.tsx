@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
-import { showToast } from '../../../stores/platform/common/toastStore';
-import { signOut, signOutOtherDevices } from '../../../stores/platform/sessions/sessionActions';
+import { signOut } from '../../../stores/platform/sessions/sessionActions';
 import { countUnsyncedItems } from '../../../stores/shell/settings/unsyncedItems';
 import { ListGroup, ListRow } from '../../ui/List';
 
@@ -20,24 +20,13 @@ export function SignOutRows(): ReactElement {
     if (isConfirmed) await signOut();
   }
 
-  async function confirmSignOutOthers(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('signOut.others'),
-      message: t('signOut.othersMessage'),
-      confirmLabel: t('signOut.action'),
-    });
-    if (!isConfirmed) return;
-    await signOutOtherDevices();
-    showToast({ message: t('signOut.othersDone') });
-  }
-
   return (
     <ListGroup>
       <ListRow
         icon="phone-portrait-outline"
-        title={t('signOut.others')}
-        trailing={null}
-        onPress={confirmSignOutOthers}
+        title={t('devices.title')}
+        subtitle={t('devices.subtitle')}
+        onPress={() => router.push('/settings/devices')}
       />
       <ListRow
         icon="log-out-outline"

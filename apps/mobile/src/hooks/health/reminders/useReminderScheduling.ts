@@ -32,7 +32,7 @@ export function useReminderScheduling(): void {
   useForegroundEffect(() => void refreshNotificationPermission());
   useEffect(() => {
     void refreshNotificationPermission();
-    getSession().deviceCleanups.add(cancelReminders);
+    getSession().sessionCleanups.add(cancelReminders);
     return getServices().notifications.subscribeToTaps(openReminderPath);
   }, []);
   useEffect(() => {

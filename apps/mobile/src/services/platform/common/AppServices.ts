@@ -14,6 +14,8 @@ import type { NotificationServices } from '../notifications/types';
 export interface AppServices extends AssetServices, MediaServices, NotificationServices {
   syncRegistry: SyncRegistry;
   apiUrl: string;
+  /** Shown in the account's list of devices. */
+  deviceName: string;
   clock: Clock;
   createId: () => string;
   databaseDriver: DatabaseDriver;

@@ -5,6 +5,7 @@ import {
 import type { AppServices } from '../common/AppServices';
 
 const CREDENTIALS_KEY = 'tarelka.session';
+const EMAIL_KEY = 'tarelka.email';
 
 export interface Credentials {
   token: string;
@@ -41,6 +42,15 @@ export function deleteCredentials(services: StorageServices): Promise<void> {
   return services.secureStorage.removeItem(CREDENTIALS_KEY);
 }
 
+/** The address of the account whose data is on this device; it outlives an expired session. */
+export function readAccountEmail(services: StorageServices): Promise<string | null> {
+  return services.storage.getItem(EMAIL_KEY);
+}
+
+export function writeAccountEmail(services: StorageServices, email: string): Promise<void> {
+  return services.storage.setItem(EMAIL_KEY, email);
+}
+
 /** Opens and migrates the account's own database. */
 export async function openAccountRecords(
   services: StorageServices,
@@ -59,6 +69,7 @@ export async function deleteAccountStorage(
   services: StorageServices,
   userId: string,
 ): Promise<void> {
+  await services.storage.removeItem(EMAIL_KEY);
   await services.databaseDriver.deleteDatabase(getDatabaseName(userId));
   await services.storage.removeItem(getJobQueueKey(userId));
 }

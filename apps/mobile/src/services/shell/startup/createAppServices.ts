@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { createBillingServices } from '../../account/billing/createServices';
 import { createRecipeImportServices } from '../../cooking/recipeImport/createServices';
@@ -21,6 +22,7 @@ export function createAppServices(serverUrl: string): AppServices {
   const apiUrl = serverUrl.replace(/\/+$/, '');
   return {
     apiUrl,
+    deviceName: Constants.deviceName ?? '',
     clock: { getTime: () => Date.now() },
     createId: randomUUID,
     databaseDriver: sqliteDriver,

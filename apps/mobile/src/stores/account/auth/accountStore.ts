@@ -7,8 +7,10 @@ import {
 import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
 import type { RecordRepository } from '../../../repositories/platform/sync/RecordRepository';
+import { writeAccountEmail } from '../../../services/platform/sessions/accountStorage';
+import { getServices } from '../../platform/common/servicesStore';
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
-import { getSession, type Session } from '../../platform/sessions/sessionStore';
+import { getSession, useSessionStore, type Session } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 const ACCOUNT_JOB = 'account';
@@ -45,6 +47,8 @@ async function downloadAccount(session: Session): Promise<void> {
     await session.api.callEndpoint(getAccountEndpoint, {}),
   );
   await cacheAccount(session, account);
+  if (useSessionStore.getState().session === session)
+    await writeAccountEmail(getServices(), account.email);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   if (timeZone !== account.timeZone) await updateAccount({ timeZone }, session);
 }

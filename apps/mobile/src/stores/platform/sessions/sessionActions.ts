@@ -6,6 +6,7 @@ import {
   deleteCredentials,
   getJobQueueKey,
   openAccountRecords,
+  readAccountEmail,
   readCredentials,
   type Credentials,
 } from '../../../services/platform/sessions/accountStorage';
@@ -25,22 +26,32 @@ export function createClient(token?: string, onUnauthorized?: () => void): ApiCl
 }
 
 /** Forgets the token and closes the database; the database file and its outbox stay. */
-async function closeSession(session: Session, status: 'signedOut' | 'expired'): Promise<void> {
+async function closeSession(
+  session: Session,
+  status: 'signedOut' | 'expired',
+  expiredEmail: string | null = null,
+): Promise<void> {
   if (useSessionStore.getState().session !== session) return;
   session.jobs.stopJobs();
-  useSessionStore.setState({ status, session: null });
+  useSessionStore.setState({ status, expiredEmail, session: null });
   await deleteCredentials(getServices());
   await session.records.database.close();
+  await Promise.allSettled([...session.sessionCleanups].map((cleanUp) => cleanUp()));
+}
+
+async function expireSession(session: Session): Promise<void> {
+  await closeSession(session, 'expired', await readAccountEmail(getServices()));
 }
 
 export async function openSession(credentials: Credentials): Promise<void> {
   const services = getServices();
   const session: Session = {
     ...credentials,
-    api: createClient(credentials.token, () => void closeSession(session, 'expired')),
+    api: createClient(credentials.token, () => void expireSession(session)),
     records: await openAccountRecords(services, credentials.userId),
     jobs: new JobQueue(services.storage, getJobQueueKey(credentials.userId), services.clock),
     deviceCleanups: new Set(),
+    sessionCleanups: new Set(),
   };
   useSessionStore.setState({ status: 'signedIn', session });
 }
@@ -49,8 +60,9 @@ export async function restoreSession(): Promise<void> {
   useSessionStore.setState({ status: 'starting' });
   try {
     const credentials = await readCredentials(getServices());
-    if (credentials) await openSession(credentials);
-    else useSessionStore.setState({ status: 'signedOut' });
+    if (credentials) return await openSession(credentials);
+    const expiredEmail = await readAccountEmail(getServices());
+    useSessionStore.setState({ status: expiredEmail ? 'expired' : 'signedOut', expiredEmail });
   } catch (startupError) {
     useSessionStore.setState({ status: 'failed', startupError });
   }
@@ -69,7 +81,7 @@ export async function removeAccountFromDevice(session: Session): Promise<void> {
 export async function signOut(): Promise<void> {
   const session = getSession();
   await removeAccountFromDevice(session);
-  // Offline, the token cannot be revoked; "sign out of other devices" revokes it later.
+  // Offline, the token cannot be revoked; it expires, or is revoked from the list of devices.
   await session.api
     .callEndpoint(
       signOutEndpoint,
@@ -77,8 +89,4 @@ export async function signOut(): Promise<void> {
       { timeout: SIGN_OUT_TIMEOUT_MS },
     )
     .catch(() => undefined);
-}
-
-export async function signOutOtherDevices(): Promise<void> {
-  await getSession().api.callEndpoint(signOutEndpoint, { body: { sessions: 'others' } });
 }

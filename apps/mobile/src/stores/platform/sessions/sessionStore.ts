@@ -12,11 +12,15 @@ export interface Session {
   jobs: JobQueue;
   /** Each runs when the account is removed from the device, to delete files outside SQLite. */
   deviceCleanups: Set<() => Promise<void>>;
+  /** Each runs when the session ends, also by expiry or revocation. */
+  sessionCleanups: Set<() => Promise<void>>;
 }
 
 interface SessionState {
   status: 'starting' | 'failed' | 'signedOut' | 'expired' | 'signedIn';
   session: Session | null;
+  /** The account's address in status `expired`. */
+  expiredEmail: string | null;
   /** The cause of status `failed`. */
   startupError: unknown;
 }
@@ -24,6 +28,7 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   status: 'starting',
   session: null,
+  expiredEmail: null,
   startupError: null,
 }));
 

@@ -1,5 +1,6 @@
 import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { SYNC_TOPIC } from '@tarelka/core/platform/api/live';
+import { SESSIONS_TOPIC } from '@tarelka/core/platform/sessions/endpoints';
 import { create } from 'zustand';
 import {
   discardRejectedRow,
@@ -85,6 +86,10 @@ export function startSync(session: Session): () => void {
     subscribeToLiveTopic(SYNC_TOPIC, () =>
       jobs.scheduleJob(RECORDS_JOB, useSyncStore.getState().isSyncing ? PUSH_DELAY_MS : 0),
     ),
+    // A revoked device learns of it from the 401 reply.
+    subscribeToLiveTopic(SESSIONS_TOPIC, ({ topic }) => {
+      if (topic === SESSIONS_TOPIC) jobs.scheduleJob(RECORDS_JOB);
+    }),
     services.network.subscribeToConnectivity((isConnected) => {
       if (isConnected) jobs.scheduleAllJobs();
     }),

@@ -17,7 +17,7 @@ function removeDeletedAccount(session: Session): Promise<void> {
     removeAccountFromDevice(session).then(() => {
       // A request that was refused first has marked the session as expired.
       if (useSessionStore.getState().status === 'expired')
-        useSessionStore.setState({ status: 'signedOut' });
+        useSessionStore.setState({ status: 'signedOut', expiredEmail: null });
       showToast({ message: i18n.t('userData:deletion.done') });
     });
   removals.set(session, removal);

@@ -4,7 +4,7 @@ import type {
   AiTaskOutput,
   ModelTask,
 } from '@tarelka/core/account/ai/aiService';
-import { ApiError } from '@tarelka/core/platform/api/errors';
+import { ApiError, getErrorCode } from '@tarelka/core/platform/api/errors';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 
@@ -20,7 +20,7 @@ export interface FallbackModel extends AiService<ModelTask> {
 }
 
 export function createFallbackModel(
-  { aiModel, logger }: ServerContext,
+  { aiModel, logger, metrics }: ServerContext,
   user: SessionUser,
 ): FallbackModel {
   const runTask: FallbackModel['runTask'] = async (task, input) => {
@@ -28,11 +28,15 @@ export function createFallbackModel(
       throw new ApiError(503, 'ai_not_configured', `task "${task.name}" requires AI_BASE_URL`);
     if (!user.aiConsent)
       throw new ApiError(403, 'ai_consent_required', `task "${task.name}" requires aiConsent`);
-    return aiModel.runTask(task, input).catch((error: unknown) => {
+    const stopTimer = metrics.modelCallDuration.startTimer({ task: task.name });
+    const output = await aiModel.runTask(task, input).catch((error: unknown) => {
+      stopTimer({ outcome: getErrorCode(error) });
       if (error instanceof ApiError)
         logger.warn({ task: task.name, code: error.code }, error.message);
       throw error;
     });
+    stopTimer({ outcome: 'success' });
+    return output;
   };
   return {
     isAvailable: aiModel !== null && user.aiConsent,

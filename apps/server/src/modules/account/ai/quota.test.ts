@@ -2,7 +2,7 @@ import { getAiStatusEndpoint, IDEMPOTENCY_HEADER } from '@tarelka/core/account/a
 import { updateAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { parseMealTask } from '@tarelka/core/diary/capture/mealTasks';
 import type { ApiError } from '@tarelka/core/platform/api/errors';
-import { HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import { HOUR_MS, SECOND_MS } from '@tarelka/core/platform/common/clock';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import type { TestUser } from '@tarelka/dev-server/testUser';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -100,6 +100,6 @@ test('the reservation of a terminated process expires', async () => {
     reserveCall(transaction, sessionUser, 'hash', server.clock.getTime()),
   );
   expect(await getRemainingCount(user)).toBe(4);
-  server.clock.advanceTime(11 * MINUTE_MS);
+  server.clock.advanceTime(7 * SECOND_MS);
   expect(await countSuccessfulCalls(user, 6)).toBe(5);
 });

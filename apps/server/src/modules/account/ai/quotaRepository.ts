@@ -1,7 +1,7 @@
 import { resolveQuotaDay, type QuotaDay } from '@tarelka/core/account/ai/quotaDay';
 import { FREE_LIMITS, isLimitReached, isPremiumActive } from '@tarelka/core/account/premium/limits';
 import { ApiError } from '@tarelka/core/platform/api/errors';
-import { DAY_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
 import { deleteBatch } from '../../../database/batches';
 import type { Database, Transaction } from '../../../database/connection';
@@ -9,8 +9,9 @@ import type { BatchResult } from '../../../serverModule';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { aiCalls } from './tables';
 
-/** A reservation without a result after this long belongs to a terminated process. */
-const RESERVATION_TIMEOUT_MS = 10 * MINUTE_MS;
+export const RENEWAL_INTERVAL_MS = 1500;
+/** A reservation that was not renewed for this long belongs to a terminated process. */
+const RESERVATION_TIMEOUT_MS = 4 * RENEWAL_INTERVAL_MS;
 /** Longer than any quota day, which a time zone change can extend to 50 hours. */
 const RETENTION_MS = 3 * DAY_MS;
 
@@ -21,7 +22,8 @@ function matchCall(userId: string, requestHash: string): SQL | undefined {
 }
 
 function matchExpiredReservations(timeMs: number): SQL {
-  return sql`(${aiCalls.result} is null and ${lt(aiCalls.createdAt, new Date(timeMs - RESERVATION_TIMEOUT_MS))})`;
+  return sql`(${aiCalls.result} is null
+    and coalesce(${aiCalls.renewedAt}, ${aiCalls.createdAt}) < ${new Date(timeMs - RESERVATION_TIMEOUT_MS)})`;
 }
 
 export async function readUsage(
@@ -75,6 +77,18 @@ export async function reserveCall(
     .insert(aiCalls)
     .values({ ...day, userId: user.id, requestHash, isPremium, createdAt: new Date(timeMs) });
   return { status: 'reserved' };
+}
+
+export async function renewReservation(
+  database: Database,
+  userId: string,
+  requestHash: string,
+  timeMs: number,
+): Promise<void> {
+  await database
+    .update(aiCalls)
+    .set({ renewedAt: new Date(timeMs) })
+    .where(matchCall(userId, requestHash));
 }
 
 export async function completeCall(

@@ -1,7 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
+import type { Socket } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import type { AiTaskOutput, EndpointTask } from '@tarelka/core/account/ai/aiService';
 import { IDEMPOTENCY_HEADER } from '@tarelka/core/account/ai/endpoints';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
@@ -11,7 +13,13 @@ import type { ServerContext } from '../../../serverModule';
 import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/service';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { createFallbackModel, type FallbackModel } from './fallbackModel';
-import { completeCall, refundCall, reserveCall } from './quotaRepository';
+import {
+  completeCall,
+  refundCall,
+  RENEWAL_INTERVAL_MS,
+  renewReservation,
+  reserveCall,
+} from './quotaRepository';
 
 /** Bounds the requests that the quota does not: refunded calls and Premium calls. */
 const REQUEST_RATE_LIMIT: RateLimit = { name: 'aiRequests', maxCount: 600, windowMs: HOUR_MS };
@@ -33,8 +41,9 @@ async function reserveOrReplayCall(
   { database, clock }: ServerContext,
   user: SessionUser,
   requestHash: string,
+  socket: Socket,
 ): Promise<{ output: unknown } | null> {
-  for (;;) {
+  while (!socket.destroyed) {
     const reservation = await runTransaction(database, (transaction) =>
       reserveCall(transaction, user, requestHash, clock.getTime()),
     );
@@ -42,6 +51,7 @@ async function reserveOrReplayCall(
     if (reservation.status === 'reserved') return null;
     await setTimeout(POLL_INTERVAL_MS);
   }
+  throw new ApiError(400, 'invalid_request', 'request was aborted');
 }
 
 /**
@@ -64,9 +74,14 @@ export function registerAiTask<Task extends EndpointTask>(
     const requestHash = createHash('sha256')
       .update(JSON.stringify([task.name, idempotencyKey || randomUUID(), body]))
       .digest('base64url');
-    const replayedCall = await reserveOrReplayCall(context, user, requestHash);
+    const replayedCall = await reserveOrReplayCall(context, user, requestHash, request.socket);
     if (replayedCall) return replayedCall.output;
 
+    const renewalTimer = setInterval(() => {
+      renewReservation(database, user.id, requestHash, clock.getTime()).catch((error: unknown) =>
+        request.log.warn({ err: error }, 'AI reservation renewal failed'),
+      );
+    }, RENEWAL_INTERVAL_MS);
     try {
       const input = body as TaskRequest<Task>['input'];
       const model = createFallbackModel(context, user);
@@ -79,6 +94,8 @@ export function registerAiTask<Task extends EndpointTask>(
     } catch (error) {
       await refundCall(database, user.id, requestHash);
       throw error;
+    } finally {
+      clearInterval(renewalTimer);
     }
   });
 }

@@ -17,6 +17,8 @@ export const aiCalls = pgTable(
     /** Null while the call runs; afterwards replayed to a request with the same hash. */
     result: json('result').$type<{ output: unknown }>(),
     createdAt: createInstantColumn('created_at').notNull(),
+    /** The latest heartbeat of the process that runs the call. */
+    renewedAt: createInstantColumn('renewed_at'),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.requestHash] }),

@@ -1,12 +1,18 @@
+import { once } from 'node:events';
 import { getAccountEndpoint, updateAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
-import { HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
-import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import {
+  listSessionsEndpoint,
+  revokeSessionEndpoint,
+  signOutEndpoint,
+} from '@tarelka/core/platform/sessions/endpoints';
+import { openLiveSocket } from '@tarelka/dev-server/liveSocket';
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 
-const server = await startTestServer();
+const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 afterAll(() => server.close());
-beforeEach(() => server.clock.advanceTime(2 * HOUR_MS));
+beforeEach(() => server.clock.advanceTime(DAY_MS));
 
 const EMAIL = 'user@example.com';
 
@@ -82,6 +88,73 @@ test('an address gets 5 codes an hour', async () => {
   expect((await postCodeRequest(EMAIL)).json().error.code).toBe('rate_limited');
   server.clock.advanceTime(HOUR_MS);
   expect((await postCodeRequest(EMAIL)).statusCode).toBe(200);
+});
+
+const getLongCode = () => server.inbox.getLatestLongCode(EMAIL);
+
+test('after 10 failed guesses only the long code works, until a day has passed', async () => {
+  for (let round = 0; round < 2; round++) {
+    const wrongCode = (await requestCode()) === '000000' ? '000001' : '000000';
+    await Promise.all(Array.from({ length: 8 }, () => verifyCode(wrongCode)));
+    expect(getLongCode()).toBeUndefined();
+  }
+  server.clock.advanceTime(23 * HOUR_MS);
+  expect((await verifyCode(await requestCode())).json().error.code).toBe('long_code_required');
+  const responses = await Promise.all(Array.from({ length: 20 }, () => verifyCode('0'.repeat(16))));
+  expect(countSuccesses(responses)).toBe(0);
+  expect(countSuccesses([await verifyCode(getLongCode()), await verifyCode(getLongCode())])).toBe(
+    1,
+  );
+  server.clock.advanceTime(HOUR_MS);
+  expect((await verifyCode(await requestCode())).statusCode).toBe(200);
+});
+
+test('while no further code can be requested, the latest mail signs in', async () => {
+  for (let index = 0; index < 5; index++) await requestCode();
+  server.clock.advanceTime(59 * MINUTE_MS);
+  expect((await postCodeRequest(EMAIL)).statusCode).toBe(429);
+  expect((await verifyCode(getLongCode())).statusCode).toBe(200);
+});
+
+test('failed sends do not count and keep the earlier code', async () => {
+  const code = await requestCode();
+  const sendMail = vi
+    .spyOn(server.context.mailer, 'sendMail')
+    .mockRejectedValue(new Error('ECONNREFUSED'));
+  for (let index = 0; index < 7; index++)
+    expect((await postCodeRequest(EMAIL)).statusCode).toBe(503);
+  sendMail.mockRestore();
+  expect((await verifyCode(code)).statusCode).toBe(200);
+  expect(
+    countSuccesses(await Promise.all(Array.from({ length: 5 }, () => postCodeRequest(EMAIL)))),
+  ).toBe(4);
+});
+
+test('a session expires after 90 days without a request', async () => {
+  const { token } = (await verifyCode(await requestCode())).json();
+  const statuses = [];
+  for (const dayCount of [89, 89, 90, 0]) {
+    server.clock.advanceTime(dayCount * DAY_MS);
+    const headers = { authorization: `Bearer ${token}` };
+    statuses.push((await server.fastify.inject({ url: '/me', headers })).statusCode);
+  }
+  expect(statuses).toEqual([200, 200, 401, 401]);
+});
+
+test('revoking a listed device closes only its socket', async () => {
+  const phone = await server.createUser();
+  const tablet = await server.createUser({ email: phone.email, deviceName: 'iPad' });
+  const [phoneSocket, tabletSocket] = await Promise.all(
+    [phone, tablet].map(({ token }) => openLiveSocket(server.url, token)),
+  );
+  const { items } = await phone.callEndpoint(listSessionsEndpoint, {});
+  expect(items).toMatchObject([{ isCurrent: true }, { isCurrent: false, deviceName: 'iPad' }]);
+  await Promise.all([
+    once(tabletSocket, 'close'),
+    phone.callEndpoint(revokeSessionEndpoint, { params: items[1] }),
+  ]);
+  await expect(tablet.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject({ status: 401 });
+  expect(phoneSocket.readyState).toBe(phoneSocket.OPEN);
 });
 
 test('an IP address gets 60 codes an hour', async () => {

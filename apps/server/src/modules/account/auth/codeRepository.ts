@@ -1,48 +1,42 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { deleteBatch } from '../../../database/batches';
 import type { Database, Transaction } from '../../../database/connection';
 import type { BatchResult } from '../../../serverModule';
 import { signInCodes } from './tables';
 
-const MAX_ATTEMPT_COUNT = 5;
-
+/** An earlier long code stays valid unless `values` has a new one. */
 export async function replaceCode(
   database: Database,
-  emailHash: string,
-  codeHash: string,
-  expiresAt: Date,
+  values: typeof signInCodes.$inferInsert,
 ): Promise<void> {
-  const values = { codeHash, expiresAt, attemptCount: 0 };
   await database
     .insert(signInCodes)
-    .values({ emailHash, ...values })
+    .values(values)
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: values });
 }
 
-/** Counts one attempt. Returns true and deletes the code when `codeHash` matches a usable code. */
-export async function consumeCode(
+/** Counts one attempt and returns the locked row. */
+export async function recordAttempt(
   transaction: Transaction,
   emailHash: string,
-  codeHash: string,
-  now: Date,
-): Promise<boolean> {
-  const matchesAddress = eq(signInCodes.emailHash, emailHash);
-  const [storedCode] = await transaction
+): Promise<typeof signInCodes.$inferSelect | undefined> {
+  const [row] = await transaction
     .update(signInCodes)
     .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-    .where(
-      and(
-        matchesAddress,
-        lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT),
-        gt(signInCodes.expiresAt, now),
-      ),
-    )
-    .returning({ codeHash: signInCodes.codeHash });
-  if (storedCode?.codeHash !== codeHash) return false;
-  await transaction.delete(signInCodes).where(matchesAddress);
-  return true;
+    .where(eq(signInCodes.emailHash, emailHash))
+    .returning();
+  return row;
+}
+
+export async function deleteCode(database: Database, emailHash: string): Promise<void> {
+  await database.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
 }
 
 export function deleteExpiredCodes(database: Database, now: Date): Promise<BatchResult> {
-  return deleteBatch(database, signInCodes, lt(signInCodes.expiresAt, now));
+  const { expiresAt, longCodeExpiresAt } = signInCodes;
+  return deleteBatch(
+    database,
+    signInCodes,
+    sql`greatest(${expiresAt}, ${longCodeExpiresAt}) < ${now}`,
+  );
 }

@@ -1,8 +1,6 @@
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
-import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
-import { revokeSessions } from '../../platform/sessions/sessionRepository';
 import { deleteExpiredCodes } from './codeRepository';
 import { requestSignInCode, verifySignInCode } from './service';
 
@@ -12,13 +10,7 @@ export const authModule: ServerModule = {
       await requestSignInCode(context, { ...body, ipAddress: request.ip });
       return {};
     });
-    registerEndpoint(server, verifyCodeEndpoint, ({ body }) =>
-      verifySignInCode(context, body.email, body.code),
-    );
-    registerEndpoint(server, signOutEndpoint, async ({ user, body }) => {
-      await revokeSessions(context.database, user, body.sessions);
-      return {};
-    });
+    registerEndpoint(server, verifyCodeEndpoint, ({ body }) => verifySignInCode(context, body));
   },
   jobs: [
     {

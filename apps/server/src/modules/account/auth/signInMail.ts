@@ -1,17 +1,26 @@
 import type { Language } from '@tarelka/core/platform/common/language';
 
 export function composeSignInMail(
-  code: string,
+  { code, longCode }: { code: string; longCode?: string },
   lifetimeMinutes: number,
   language: Language,
 ): { subject: string; text: string } {
-  return language === 'ru'
-    ? {
-        subject: 'Код для входа в Tarelka',
-        text: `Ваш код: ${code}\n\nОн действует ${lifetimeMinutes} минут. Если вы не запрашивали код, просто удалите это письмо.`,
-      }
-    : {
-        subject: 'Your Tarelka sign-in code',
-        text: `Your code is ${code}\n\nIt works for ${lifetimeMinutes} minutes. If you did not ask for it, you can ignore this email.`,
-      };
+  const groups = longCode?.match(/\d{4}/g)?.join(' ');
+  const [subject, ...paragraphs] =
+    language === 'ru'
+      ? [
+          'Код для входа в Tarelka',
+          `Ваш код: ${code}`,
+          `Он действует ${lifetimeMinutes} минут. Если вы не запрашивали код, просто удалите это письмо.`,
+          groups &&
+            `Было много попыток входа. Если Tarelka попросит длинный код, введите ${groups}`,
+        ]
+      : [
+          'Your Tarelka sign-in code',
+          `Your code is ${code}`,
+          `It works for ${lifetimeMinutes} minutes. If you did not ask for it, you can ignore this email.`,
+          groups &&
+            `There have been many attempts to sign in. If Tarelka asks for a long code, enter ${groups}`,
+        ];
+  return { subject, text: paragraphs.filter(Boolean).join('\n\n') };
 }

@@ -45,7 +45,7 @@ const TEXT_WORKER_LIMITS: WorkerLimits = {
   idleTimeoutMs: 15 * SECOND_MS,
 };
 export const DOCUMENT_WORKER_LIMITS: WorkerLimits = {
-  maxTaskCount: 6,
+  maxTaskCount: 10,
   timeoutMs: 1.5 * MINUTE_MS,
   maxResidentMebibytes: 380,
   idleTimeoutMs: 0,
@@ -108,7 +108,7 @@ export class RecipeImportService {
     if (mediaId) return this.importMedia(await getOwnMedia(this.context, call.user, mediaId), call);
     return createResult(
       await refineExtractionWithModel(
-        await this.textWorker.runTask('extractFromText', text),
+        await this.textWorker.runTask('extractFromText', text, call.user.id),
         call.model,
       ),
     );
@@ -126,7 +126,7 @@ export class RecipeImportService {
     const url = parseWebUrl(findUrl(text) ?? '')?.href;
     if (!url) throw createImportError('link_invalid', 'url is not an HTTP or HTTPS URL');
     const linkExtraction = await extractFromLink(url, this.context.fetchLink, (response) =>
-      this.extractFromContent(response, input.language),
+      this.extractFromContent(response, user.id, input.language),
     );
     const extraction = await refineExtractionWithModel(linkExtraction, model);
     const sourceUrl = sourceUrlSchema.safeParse(extraction.sourceUrl ?? url).data ?? null;
@@ -140,30 +140,32 @@ export class RecipeImportService {
 
   private async extractFromContent(
     response: FetchedLink,
+    userId: string,
     language?: Language,
   ): Promise<Extraction> {
     const { bytes, contentType } = response;
     if (Buffer.from(bytes.subarray(0, 5)).toString() === '%PDF-') {
-      return this.extractFromDocument('pdf', bytes, language);
+      return this.extractFromDocument('pdf', bytes, userId, language);
     }
     if (!contentType.startsWith('image/'))
-      return this.textWorker.runTask('extractFromResponse', response);
-    const image = (await reencodeImage(bytes)).openContent() as Uint8Array;
-    return this.extractFromDocument('image', image, language);
+      return this.textWorker.runTask('extractFromResponse', response, userId);
+    const image = (await reencodeImage(bytes, userId)).openContent() as Uint8Array;
+    return this.extractFromDocument('image', image, userId, language);
   }
 
   /** Rendering and OCR are separate tasks, so that their memory use does not add up. */
   private async extractFromDocument(
     kind: 'pdf' | 'image',
     bytes: Uint8Array,
+    userId: string,
     language: Language = 'en',
   ): Promise<Extraction> {
     const content =
       kind === 'pdf'
-        ? await this.documentWorker.runTask('extractFromPdf', bytes)
+        ? await this.documentWorker.runTask('extractFromPdf', bytes, userId)
         : { pageImages: [bytes], pageCount: 1 };
     return 'pageImages' in content
-      ? this.documentWorker.runTask('extractFromImages', { ...content, language })
+      ? this.documentWorker.runTask('extractFromImages', { ...content, language }, userId)
       : content;
   }
 
@@ -175,7 +177,12 @@ export class RecipeImportService {
   private async importMedia(media: MediaRow, call: ImportCall): Promise<ImportResult> {
     if (media.kind === 'video') return this.importVideo(media, call);
     const bytes = await readMediaBytes(this.context, media);
-    const extraction = await this.extractFromDocument(media.kind, bytes, call.input.language);
+    const extraction = await this.extractFromDocument(
+      media.kind,
+      bytes,
+      call.user.id,
+      call.input.language,
+    );
     return createResult(await refineExtractionWithModel(extraction, call.model));
   }
 

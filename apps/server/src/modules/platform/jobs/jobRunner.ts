@@ -17,11 +17,14 @@ export function listJobs({ modules }: ServerContext): Job[] {
 
 function createTask(context: ServerContext, job: Job): Task {
   return async (payload) => {
+    const stopTimer = context.metrics.jobDuration.startTimer({ task: job.name });
     try {
       const result = await job.run(context, payload as object);
       if (result?.hasMore)
         await enqueueJob(context.database, job, { ...(payload as object), cursor: result.cursor });
+      stopTimer({ outcome: 'success' });
     } catch (error) {
+      stopTimer({ outcome: 'failure' });
       // The queue stores and logs the message, which must not list query parameters.
       throw unwrapQueryError(error);
     }

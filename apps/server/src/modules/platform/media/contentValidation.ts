@@ -1,15 +1,17 @@
-import { createReadStream } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import {
   enforceMediaLimits,
   MAX_IMAGE_EDGE_PIXELS,
   type MediaKind,
 } from '@tarelka/core/platform/media/limits';
+import { FairQueue } from '../workers/FairQueue';
 import type { FileContent } from './MediaStore';
+import type { TemporaryFile } from './TemporaryFile';
+import { eraseMp4Metadata } from './video/mp4Metadata';
+import { eraseWebmMetadata } from './video/webmMetadata';
 
 const MAX_IMAGE_PIXEL_COUNT = 64_000_000;
+const LARGE_IMAGE_PIXEL_COUNT = 5_000_000;
 const JPEG_QUALITY = 82;
 /** A PDF header may start anywhere in the first 1,024 bytes. */
 const HEADER_BYTE_COUNT = 1024;
@@ -35,26 +37,39 @@ function decodeHeader(bytes: Uint8Array): string {
   return Buffer.from(bytes.subarray(0, HEADER_BYTE_COUNT)).toString('latin1');
 }
 
-/** Applies the EXIF orientation, downscales and encodes as JPEG without metadata. */
-export async function reencodeImage(source: Uint8Array): Promise<ValidatedContent> {
-  enforceMediaLimits({ kind: 'image', byteCount: source.length });
-  if (!IMAGE_SIGNATURE.test(decodeHeader(source))) throw createUnsupportedError();
+/** Decoding a large image takes up to 400 MB. The app's photos are small and never wait for one. */
+const smallImageQueue = new FairQueue(2);
+const largeImageQueue = new FairQueue(1);
+
+async function convertToJpeg(source: Uint8Array, ownerId: string): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
-  const bytes = await sharp(source, {
+  sharp.cache(false);
+  const image = sharp(source, {
     limitInputPixels: MAX_IMAGE_PIXEL_COUNT,
     autoOrient: true,
     failOn: 'error',
-  })
-    .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer()
-    .catch(() => {
-      throw createUnsupportedError();
-    });
+  });
+  const { width, height } = await image.metadata();
+  const queue = width * height > LARGE_IMAGE_PIXEL_COUNT ? largeImageQueue : smallImageQueue;
+  return queue.runTask(ownerId, () =>
+    image
+      .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: JPEG_QUALITY })
+      .toBuffer(),
+  );
+}
+
+/** Applies the EXIF orientation, downscales and encodes as JPEG without metadata. */
+export async function reencodeImage(source: Uint8Array, ownerId = ''): Promise<ValidatedContent> {
+  enforceMediaLimits({ kind: 'image', byteCount: source.length });
+  if (!IMAGE_SIGNATURE.test(decodeHeader(source))) throw createUnsupportedError();
+  const bytes = await convertToJpeg(source, ownerId).catch(() => {
+    throw createUnsupportedError();
+  });
   return {
     kind: 'image',
     mimeType: 'image/jpeg',
@@ -64,10 +79,15 @@ export async function reencodeImage(source: Uint8Array): Promise<ValidatedConten
 }
 
 async function probeVideo(
-  filePath: string,
+  file: TemporaryFile,
 ): Promise<{ mimeType: string; durationSeconds: number } | null> {
-  const { FilePathSource, Input, MP4, QTFF, WEBM } = await import('mediabunny');
-  const input = new Input({ source: new FilePathSource(filePath), formats: [MP4, QTFF, WEBM] });
+  const { CustomSource, Input, MP4, QTFF, WEBM } = await import('mediabunny');
+  const source = new CustomSource({
+    getSize: () => file.byteCount,
+    read: (start, end) => file.readBytes(start, end),
+    prefetchProfile: 'fileSystem',
+  });
+  const input = new Input({ source, formats: [MP4, QTFF, WEBM] });
   try {
     if (!(await input.getPrimaryVideoTrack())) return null;
     return {
@@ -82,20 +102,27 @@ async function probeVideo(
 }
 
 /** Identifies the file by its bytes, ignoring its declared name and type, and enforces the limits. */
-export async function validateFile(filePath: string): Promise<ValidatedContent> {
-  const { size: byteCount } = await stat(filePath);
-  const header = decodeHeader(await buffer(createReadStream(filePath, { end: HEADER_BYTE_COUNT })));
-  const openContent = (): FileContent => ({ stream: createReadStream(filePath), byteCount });
+export async function validateFile(
+  file: TemporaryFile,
+  ownerId: string,
+): Promise<ValidatedContent> {
+  const { byteCount } = file;
+  const header = decodeHeader(await file.readBytes(0, HEADER_BYTE_COUNT));
+  const openContent = (): FileContent => ({ stream: file.openStream(), byteCount: file.byteCount });
   if (IMAGE_SIGNATURE.test(header)) {
     enforceMediaLimits({ kind: 'image', byteCount });
-    return reencodeImage(await readFile(filePath));
+    return reencodeImage(await file.readBytes(0, byteCount), ownerId);
   }
   if (header.includes('%PDF-')) {
     enforceMediaLimits({ kind: 'pdf', byteCount });
     return { kind: 'pdf', mimeType: 'application/pdf', byteCount, openContent };
   }
-  const video = await probeVideo(filePath);
+  const video = await probeVideo(file);
   if (!video) throw createUnsupportedError();
   enforceMediaLimits({ kind: 'video', byteCount, durationSeconds: video.durationSeconds });
-  return { kind: 'video', mimeType: video.mimeType, byteCount, openContent };
+  const eraseMetadata = video.mimeType === 'video/webm' ? eraseWebmMetadata : eraseMp4Metadata;
+  await eraseMetadata(file).catch((error: NodeJS.ErrnoException) => {
+    throw error.syscall ? error : createUnsupportedError();
+  });
+  return { kind: 'video', mimeType: video.mimeType, byteCount: file.byteCount, openContent };
 }

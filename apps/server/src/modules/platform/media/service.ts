@@ -110,7 +110,7 @@ export async function saveImage(
   ownerId: string,
   bytes: Uint8Array,
 ): Promise<string> {
-  return (await saveMedia(context, ownerId, randomUUID(), await reencodeImage(bytes))).id;
+  return (await saveMedia(context, ownerId, randomUUID(), await reencodeImage(bytes, ownerId))).id;
 }
 
 /** Returns the row of a file that `user` uploaded, or throws 404. */

@@ -1,4 +1,5 @@
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
+import { startStalledUpload } from '@tarelka/dev-server/stalledUpload';
 import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -7,18 +8,25 @@ import { MAX_MEDIA_BYTES } from '@tarelka/core/platform/media/limits';
 import { createSamplePhoto } from '@tarelka/dev-server/samplePhoto';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import {
+  ALL_FORMATS,
+  BufferSource,
   BufferTarget,
   EncodedPacket,
+  EncodedPacketSink,
   EncodedVideoPacketSource,
+  Input,
   MovOutputFormat,
   Mp4OutputFormat,
   Output,
+  TextSubtitleSource,
   WebMOutputFormat,
   type OutputFormat,
 } from 'mediabunny';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { media } from './tables';
+
+const LOCATION = '+55.7558+037.6173/';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const defaultUser = await server.createUser();
@@ -57,9 +65,20 @@ async function createVideo(format: OutputFormat, durationSeconds: number): Promi
   const output = new Output({ format, target: new BufferTarget() });
   const source = new EncodedVideoPacketSource('vp8');
   output.addVideoTrack(source, { frameRate: 1 });
+  const subtitles = new TextSubtitleSource('webvtt');
+  const hasTrace = format instanceof Mp4OutputFormat;
+  if (hasTrace) output.addSubtitleTrack(subtitles);
+  output.setMetadataTags({
+    comment: LOCATION,
+    raw: { '©xyz': LOCATION, 'com.apple.quicktime.location.ISO6709': LOCATION },
+  });
   await output.start();
+  if (hasTrace)
+    await subtitles.add(
+      `WEBVTT\n\n00:00.000 --> 00:01.000\n${LOCATION}\n\n00:01.000 --> 00:02.000\n${LOCATION}\n\n`,
+    );
   for (let second = 0; second < durationSeconds; second++)
-    await source.add(new EncodedPacket(new Uint8Array(16), 'key', second, 1), {
+    await source.add(new EncodedPacket(new Uint8Array(16).fill(second + 1), 'key', second, 1), {
       decoderConfig: { codec: 'vp8', codedWidth: 16, codedHeight: 16 },
     });
   await output.finalize();
@@ -122,6 +141,40 @@ test.each([
   ['a video over 3 minutes', () => createVideo(new Mp4OutputFormat(), 181), 413, 'video_too_long'],
 ])('refuses %s', async (_, createContent, status, code) => {
   expect(await uploadFile(await createContent())).toMatchObject({ status, error: { code } });
+});
+
+test.each([
+  ['an MP4 with a GPS track', new Mp4OutputFormat()],
+  ['a QuickTime video with user data', new MovOutputFormat()],
+  ['a QuickTime video with metadata keys', new MovOutputFormat({ metadataFormat: 'mdta' })],
+  ['a WebM video', new WebMOutputFormat()],
+  ['a streamed WebM video', new WebMOutputFormat({ appendOnly: true })],
+])('%s loses its location and keeps its frames', async (_, format) => {
+  const original = Buffer.from(await createVideo(format, 3));
+  const stored = Buffer.from(await (await fetch((await uploadFile(original)).url)).arrayBuffer());
+  expect([original.includes(LOCATION), stored.includes(LOCATION)]).toEqual([true, false]);
+  const input = new Input({ source: new BufferSource(stored), formats: ALL_FORMATS });
+  const lastBytes = [];
+  for await (const { data } of new EncodedPacketSink(
+    (await input.getPrimaryVideoTrack())!,
+  ).packets())
+    lastBytes.push(data.at(-1));
+  expect(lastBytes).toEqual([1, 2, 3]);
+});
+
+test('stalled uploads hold no database connection, and free their queue when aborted', async () => {
+  const user = await server.createUser();
+  const uploads = Array.from({ length: 10 }, () => startStalledUpload(server.url, user.token));
+  const pool = server.context.database.$client;
+  const countRequests =
+    'select cardinality(request_times) as count from rate_limits where key = $1';
+  await expect
+    .poll(async () => (await pool.query(countRequests, [`mediaUploads:${user.id}`])).rows)
+    .toEqual([{ count: 10 }]);
+  expect((await uploadFile(photo)).status).toBe(200);
+  expect(pool.idleCount).toBe(pool.totalCount);
+  for (const upload of uploads) upload.destroy();
+  expect((await uploadFile(photo, { user })).status).toBe(200);
 });
 
 test('a malformed request gets 400', async () => {

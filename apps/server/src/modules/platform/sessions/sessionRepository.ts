@@ -1,8 +1,20 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, ne } from 'drizzle-orm';
-import type { Database } from '../../../database/connection';
+import { DAY_MS, HOUR_MS } from '@tarelka/core/platform/common/clock';
+import {
+  SESSION_IDLE_DAY_COUNT,
+  SESSIONS_TOPIC,
+  type DeviceSession,
+} from '@tarelka/core/platform/sessions/endpoints';
+import { and, desc, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
+import { BATCH_ROW_COUNT } from '../../../database/batches';
+import type { Database, Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
+import { publishLiveEvent } from '../live/publisher';
 import { sessions, type users } from './tables';
+
+const IDLE_TIMEOUT_MS = SESSION_IDLE_DAY_COUNT * DAY_MS;
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
+const MAX_LISTED_SESSION_COUNT = 100;
 
 /** The caller's account as it was when the request arrived. */
 export type SessionUser = Omit<typeof users.$inferSelect, 'createdAt' | 'householdJoinedAt'> & {
@@ -13,18 +25,27 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
-const selectSessionUser = prepareQuery<SessionUser>(`
+const selectSessionUser = prepareQuery<SessionUser & { idleMs: number }>(`
   select u.id, u.email, u.name, u.role, u.points, u.premium_until as "premiumUntil",
     u.household_id as "householdId", u.time_zone as "timeZone", u.terms_accepted as "termsAccepted",
-    u.ai_consent as "aiConsent", s.token_hash as "tokenHash"
+    u.ai_consent as "aiConsent", s.token_hash as "tokenHash",
+    $2 - 1000 * date_part('epoch', s.last_used_at) as "idleMs"
   from sessions s join users u on u.id = s.user_id where s.token_hash = $1`);
 
+/** Returns the user of an unexpired session, and records its use. */
 export async function findSessionUser(
   database: Database,
   token: string,
+  timeMs: number,
 ): Promise<SessionUser | null> {
-  const [user] = await selectSessionUser(database, [hashToken(token)]);
-  return user ?? null;
+  const [row] = await selectSessionUser(database, [hashToken(token), timeMs]);
+  if (!row || row.idleMs >= IDLE_TIMEOUT_MS) return null;
+  if (row.idleMs >= LAST_USE_RESOLUTION_MS)
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: new Date(timeMs) })
+      .where(eq(sessions.tokenHash, row.tokenHash));
+  return row;
 }
 
 /** Returns a new bearer token; only its hash is stored. */
@@ -32,19 +53,66 @@ export async function createSession(
   database: Database,
   userId: string,
   now: Date,
+  deviceName = '',
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await database.insert(sessions).values({ tokenHash: hashToken(token), userId, createdAt: now });
+  await database
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, deviceName, createdAt: now, lastUsedAt: now });
   return token;
 }
 
-export async function revokeSessions(
+export async function listSessions(
   database: Database,
   user: SessionUser,
-  selection: 'current' | 'others',
-): Promise<void> {
-  const compareHash = selection === 'current' ? eq : ne;
-  await database
-    .delete(sessions)
-    .where(and(eq(sessions.userId, user.id), compareHash(sessions.tokenHash, user.tokenHash)));
+  timeMs: number,
+): Promise<DeviceSession[]> {
+  const rows = await database
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.userId, user.id),
+        gt(sessions.lastUsedAt, new Date(timeMs - IDLE_TIMEOUT_MS)),
+      ),
+    )
+    .orderBy(desc(eq(sessions.tokenHash, user.tokenHash)), desc(sessions.lastUsedAt))
+    .limit(MAX_LISTED_SESSION_COUNT);
+  return rows.map(({ id, deviceName, lastUsedAt, tokenHash }) => ({
+    id,
+    deviceName,
+    lastUsedAt: lastUsedAt.toISOString(),
+    isCurrent: tokenHash === user.tokenHash,
+  }));
 }
+
+/** Ends the sessions that match all of `conditions`, and their sockets. Returns their number. */
+export async function revokeSessions(
+  transaction: Transaction,
+  ...conditions: [SQL, ...SQL[]]
+): Promise<number> {
+  const rows = await transaction
+    .delete(sessions)
+    .where(and(...conditions))
+    .returning({ userId: sessions.userId });
+  const userIds = [...new Set(rows.map(({ userId }) => userId))];
+  await publishLiveEvent(transaction, userIds, { topic: SESSIONS_TOPIC });
+  return rows.length;
+}
+
+export async function revokeExpiredSessions(
+  transaction: Transaction,
+  timeMs: number,
+): Promise<{ hasMore: boolean }> {
+  const expiredHashes = transaction
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(lte(sessions.lastUsedAt, new Date(timeMs - IDLE_TIMEOUT_MS)))
+    .limit(BATCH_ROW_COUNT);
+  const rowCount = await revokeSessions(transaction, inArray(sessions.tokenHash, expiredHashes));
+  return { hasMore: rowCount === BATCH_ROW_COUNT };
+}
+
+/** Lists those of the token hashes in `$1` that have no session. */
+export const selectRevokedHashes = prepareQuery<{ hash: string }>(`
+  select hash from unnest($1::text[]) hash where not exists (select from sessions where token_hash = hash)`);

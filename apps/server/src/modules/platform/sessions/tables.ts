@@ -48,10 +48,13 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text('token_hash').primaryKey(),
+    id: uuid('id').notNull().defaultRandom(),
+    deviceName: text('device_name').notNull().default(''),
+    lastUsedAt: createInstantColumn('last_used_at').notNull().defaultNow(),
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: createInstantColumn('created_at').notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
 );

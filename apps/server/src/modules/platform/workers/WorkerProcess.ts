@@ -1,13 +1,13 @@
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
+import { FairQueue } from './FairQueue';
 import type { WorkerReply, WorkerTasks } from './serveWorkerTasks';
 
 const HEAP_OPTIONS = ['--max-old-space-size=192', '--max-semi-space-size=4'];
 
 export interface WorkerLimits {
-  /** Running and waiting tasks. */
+  /** Running and waiting tasks. As many again are reserved for users who have none. */
   maxTaskCount: number;
   /** Running time of one task, without its wait in the queue. */
   timeoutMs: number;
@@ -22,7 +22,7 @@ export interface WorkerLimits {
  */
 export class WorkerProcess<Tasks extends WorkerTasks> {
   private child: ChildProcess | null = null;
-  private readonly enqueueTask = createSerialQueue();
+  private readonly queue = new FairQueue(1);
   private taskCount = 0;
   private idleTimer: NodeJS.Timeout | undefined;
 
@@ -36,8 +36,10 @@ export class WorkerProcess<Tasks extends WorkerTasks> {
   async runTask<Name extends keyof Tasks & string>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
+    userId = '',
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    if (this.taskCount >= this.limits.maxTaskCount) {
+    const maxTaskCount = this.limits.maxTaskCount * (this.queue.countTasks(userId) > 0 ? 1 : 2);
+    if (this.taskCount >= maxTaskCount) {
       throw new ApiError(
         503,
         `${this.errorCodePrefix}_busy`,
@@ -45,9 +47,9 @@ export class WorkerProcess<Tasks extends WorkerTasks> {
       );
     }
     this.taskCount += 1;
-    const reply = await this.enqueueTask(() => this.sendTask(name, input)).finally(
-      () => (this.taskCount -= 1),
-    );
+    const reply = await this.queue
+      .runTask(userId, () => this.sendTask(name, input))
+      .finally(() => (this.taskCount -= 1));
     if ('errorCode' in reply) throw new ApiError(reply.status, reply.errorCode, reply.message);
     return reply.output as Awaited<ReturnType<Tasks[Name]>>;
   }

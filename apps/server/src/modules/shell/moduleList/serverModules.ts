@@ -31,6 +31,7 @@ import { workoutsModule } from '../../health/workouts/module';
 import { liveModule } from '../../platform/live/module';
 import { mediaModule } from '../../platform/media/module';
 import { rateLimitsModule } from '../../platform/rateLimits/module';
+import { sessionsModule } from '../../platform/sessions/module';
 import { statusModule } from '../../platform/status/module';
 import { syncModule } from '../../platform/sync/module';
 import { accountDeletionModule } from '../../userData/accountDeletion/module';
@@ -40,6 +41,7 @@ import { exportModule } from '../../userData/export/module';
 export const serverModules: readonly ServerModule[] = [
   statusModule,
   rateLimitsModule,
+  sessionsModule,
   authModule,
   accountModule,
   liveModule,

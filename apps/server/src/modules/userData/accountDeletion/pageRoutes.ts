@@ -11,6 +11,7 @@ import { getPageLanguage, PUBLIC_PAGE_OPTIONS } from '../../account/legal/pageLa
 import { renderDeletionPage, type DeletionPageState } from './pageViews';
 import { deleteAccountWithCode } from './service';
 
+const CODE_STEP_ERRORS = ['invalid_code', 'long_code_required', 'rate_limited'];
 const MAX_FORM_BYTES = 4096;
 
 /** The first step sends only `email`. */
@@ -62,7 +63,7 @@ export async function registerDeletionPages(server: FastifyInstance): Promise<vo
           reply.code(error.status);
           return {
             ...request.body,
-            step: error.code === 'invalid_code' ? 'code' : 'email',
+            step: CODE_STEP_ERRORS.includes(error.code) ? 'code' : 'email',
             errorCode: error.code,
           };
         },

@@ -23,6 +23,8 @@ const MESSAGES = {
     errors: {
       invalid_request: 'Enter an email address, like name@example.com.',
       invalid_code: 'That code is wrong or has expired. Check it, or get a new one.',
+      long_code_required:
+        'Too many wrong codes were tried. Enter the 16-digit code from our latest email, or get a new code.',
       not_found: 'No account uses this address. Did you sign in with another one?',
       rate_limited: 'That’s a lot of attempts in a short time. Please try again in an hour.',
     },
@@ -46,6 +48,8 @@ const MESSAGES = {
     unknownError: 'Что-то пошло не так, ничего не удалено. Попробуйте ещё раз.',
     errors: {
       invalid_request: 'Введите адрес почты, например name@example.com.',
+      long_code_required:
+        'Слишком много неверных кодов. Введите код из 16 цифр из последнего письма или получите новый.',
       invalid_code: 'Код неверный или устарел. Проверьте его или получите новый.',
       not_found: 'Аккаунта с таким адресом нет. Может быть, вы входили с другим?',
       rate_limited: 'Слишком много попыток за короткое время. Попробуйте через час.',
@@ -77,7 +81,7 @@ function renderStep(
   if (step === 'code') {
     return renderHtml`<p>${messages.codeSent} <b>${email}</b>.</p>
       <form method="post" action="${url}"><input type="hidden" name="email" value="${email}">
-        <label>${messages.code}<input name="code" inputmode="numeric" autocomplete="one-time-code" maxlength="12" required autofocus></label>
+        <label>${messages.code}<input name="code" inputmode="numeric" autocomplete="one-time-code" maxlength="24" required autofocus></label>
         ${error}
         <label class="choice"><input type="checkbox" name="deletePosts"${deletePosts ? ' checked' : null}>${messages.deletePosts}</label>
         <button class="button destructive">${messages.confirm}</button>

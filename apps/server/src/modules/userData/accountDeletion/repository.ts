@@ -1,7 +1,7 @@
-import { eq, like, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../../database/connection';
 import { signInCodes } from '../../account/auth/tables';
-import { rateLimits } from '../../platform/rateLimits/tables';
+import { resetRateLimits } from '../../platform/rateLimits/service';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { scopes, users } from '../../platform/sessions/tables';
 
@@ -20,8 +20,6 @@ export async function deleteUserRows(
   emailHash: string,
 ): Promise<void> {
   await transaction.delete(scopes).where(eq(scopes.id, userId));
-  await transaction
-    .delete(rateLimits)
-    .where(or(like(rateLimits.key, `%${userId}%`), like(rateLimits.key, `%${emailHash}`)));
+  await resetRateLimits(transaction, [userId, emailHash]);
   await transaction.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
 }

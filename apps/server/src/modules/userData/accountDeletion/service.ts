@@ -2,8 +2,7 @@ import { ApiError } from '@tarelka/core/platform/api/errors';
 import { ACCOUNT_DELETED_TOPIC } from '@tarelka/core/userData/accountDeletion/endpoints';
 import { runTransaction } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
-import { consumeCode } from '../../account/auth/codeRepository';
-import { computeKeyedHash } from '../../account/auth/service';
+import { computeKeyedHash, redeemSignInCode } from '../../account/auth/service';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
@@ -44,16 +43,9 @@ export async function deleteAccountWithCode(
   code: string,
   options: DeletionOptions,
 ): Promise<void> {
-  const isValid = await runTransaction(context.database, (transaction) =>
-    consumeCode(
-      transaction,
-      computeKeyedHash(context, email),
-      computeKeyedHash(context, email, code),
-      new Date(context.clock.getTime()),
-    ),
+  const user = await redeemSignInCode(context, email, code, (transaction) =>
+    findUserByEmail(transaction, email),
   );
-  if (!isValid) throw new ApiError(400, 'invalid_code', 'code is wrong or no longer usable');
-  const user = await findUserByEmail(context.database, email);
   if (!user) throw new ApiError(404, 'not_found', 'email has no account');
   await deleteAccount(context, user, options);
 }
