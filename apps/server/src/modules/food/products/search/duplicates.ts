@@ -142,7 +142,7 @@ export function mergeDuplicates({ rows }: ProductGroup, region: string): Product
   const regionalRows = selectConsensusRows(rows.filter((row) => isSoldInRegion(row, region)));
   const trustedRows = regionalRows.length > 1 ? regionalRows : selectConsensusRows(rows);
   const rateRow = (row: ProductRow): number =>
-    rateCompleteness(row) + 3 * Number(isSoldInRegion(row, region));
+    rateCompleteness(row) + 3 * Number(isSoldInRegion(row, region)) + trustedRows.filter(({ kcal }) => Math.abs(kcal - row.kcal) < 1).length;
   const best = trustedRows.reduce((first, second) =>
     rateRow(second) > rateRow(first) ? second : first,
   );

@@ -16,6 +16,8 @@ const MATCH_COSTS = {
 const WEIGHTS = {
   /** Per word of the name that the query lacks. */
   extraNameWord: 1,
+  /** For a name without such words. */
+  exactName: 0.6,
   /** For a brand that the query does not name. */
   extraBrand: 0.3,
   /** For a brand that the query names completely. */
@@ -99,7 +101,8 @@ export function rankGroups(
       Math.min(MATCH_COSTS.other, ...wordCosts.map((costs) => costs[index] ?? Infinity)),
     );
     const extraWords = nameWords.filter((word) => !isQueried(word) && !brandWords.includes(word));
-    return -matchCost - WEIGHTS.extraNameWord * sumBy(extraWords, rateExtraWord);
+    const isExact = extraWords.every((word) => DEFAULT_VARIETY_STEMS.has(stemWord(word)));
+    return WEIGHTS.exactName * Number(isExact) - matchCost - WEIGHTS.extraNameWord * sumBy(extraWords, rateExtraWord);
   }
 
   function rateBrand(brandWords: readonly string[]): number {
