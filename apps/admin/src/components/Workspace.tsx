@@ -5,9 +5,12 @@ import { ContestsPage } from './events/ContestsPage';
 import { AuditPage } from './moderation/AuditPage';
 import { ReportsPage } from './moderation/ReportsPage';
 import { SuspendedPage } from './moderation/SuspendedPage';
+import { ProductDataNotice } from './products/ProductDataNotice';
+import { ProductsPage } from './products/ProductsPage';
 
 const PAGES = {
   reports: ReportsPage,
+  products: ProductsPage,
   contests: ContestsPage,
   challenges: ChallengesPage,
   suspended: SuspendedPage,
@@ -34,6 +37,7 @@ export function Workspace(): ReactElement {
           </a>
         ))}
       </nav>
+      <ProductDataNotice />
       <Page />
     </>
   );

@@ -122,3 +122,23 @@ nav a[aria-current='page'] {
   background: var(--control);
   opacity: 0.5;
 }
+.figures {
+  max-width: 480px;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+.figures :is(th, td) {
+  padding: 4px 0 4px 12px;
+  border-bottom: 1px solid var(--border);
+  font-weight: 400;
+  text-align: end;
+  overflow-wrap: normal;
+}
+.figures thead th {
+  font-size: 13px;
+  font-weight: 600;
+}
+.figures th:first-child {
+  padding-left: 0;
+  text-align: start;
+}

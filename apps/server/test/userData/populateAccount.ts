@@ -1,4 +1,5 @@
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
+import { saveSampleLabel, SHARED_SAMPLE_BARCODE } from '@tarelka/dev-server/sampleLabels';
 import { randomUUID } from 'node:crypto';
 import { requestCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import {
@@ -76,6 +77,7 @@ async function pushSampleRecords({ user }) {
 
 async function addPrivateData({ server, user, otherUser, privateText, mediaId, entry }) {
   await user.saveRecords('diaryEntries', [entry]);
+  await saveSampleLabel(user, SHARED_SAMPLE_BARCODE);
   const [id] = await user.saveRecords('recipes', [
     createSampleRecipe({ title: privateText, photoMediaIds: [mediaId] }),
   ]);

@@ -30,7 +30,13 @@ export function createSampleEntry(overrides: Partial<DiaryEntryValues> = {}): Di
 }
 
 export const sampleRecords = {
-  customFoods: { name: SAMPLE_FOOD.name, barcode: null, nutrition, photoMediaId: null },
+  customFoods: {
+    name: SAMPLE_FOOD.name,
+    barcode: null,
+    isOffered: false,
+    nutrition,
+    photoMediaId: null,
+  },
   favoriteFoods: { food: SAMPLE_FOOD },
   diaryEntries: createSampleEntry({ photoTitle: null }),
   phraseCorrections: { phrase: 'my granola', result: { food: SAMPLE_FOOD, amount: null } },

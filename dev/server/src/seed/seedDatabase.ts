@@ -2,6 +2,7 @@ import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { users } from '@tarelka/server/modules/platform/sessions/tables';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { saveSampleLabel, SHARED_SAMPLE_BARCODE } from '../sampleLabels';
 import { createTestUser } from '../testUser';
 import { seedCommunity } from './seedCommunity';
 import type { SeedContext } from './seedContext';
@@ -48,6 +49,7 @@ export async function seedDatabase(server: FastifyInstance): Promise<void> {
     }),
   };
   await seedProducts(database);
+  await saveSampleLabel(seed.secondUser, SHARED_SAMPLE_BARCODE);
   await seedDiary(seed);
   await seedRecipes(seed);
   await seedPlanning(seed);

@@ -28,6 +28,7 @@ export function createSampleProduct(
     allergens: [],
     traces: [],
     countries: [],
+    reviewStatus: null,
     ...values,
   };
 }

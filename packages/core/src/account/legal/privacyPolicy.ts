@@ -26,7 +26,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Who can see it',
         paragraphs: [
           'Your diary, weight and health data are private unless you share them in a post or a message. Members of your household see family recipes, food preferences, the meal plan and the shopping list. Anyone with a recipe’s link can read that recipe until you turn the link off.',
-          'Other users see your name, photo, posts, comments and results in challenges and contests, and members of a group see your messages in it. Moderators see content that has been reported.',
+          'Other users see your name, photo, posts, comments and results in challenges and contests, and members of a group see your messages in it. Moderators see content that has been reported. If you offer a product label to everyone, other users get its name and figures without your identity, and only moderators see its photo.',
         ],
       },
       {
@@ -70,7 +70,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Кто это видит',
         paragraphs: [
           'Дневник, вес и данные о здоровье видите только вы, пока сами не поделитесь ими в публикации или сообщении. Членам семьи видны семейные рецепты, предпочтения в еде, меню и список покупок. Рецепт по ссылке может прочитать любой, у кого она есть, пока вы её не отключите.',
-          'Другим пользователям видны ваши имя, фото, публикации, комментарии и результаты в челленджах и конкурсах, а участникам группы — ваши сообщения в ней. Модераторы видят материалы, на которые поступила жалоба.',
+          'Другим пользователям видны ваши имя, фото, публикации, комментарии и результаты в челленджах и конкурсах, а участникам группы — ваши сообщения в ней. Модераторы видят материалы, на которые поступила жалоба. Если вы предложите этикетку всем, другие пользователи получат название и цифры без сведений о вас, а фото увидят только модераторы.',
         ],
       },
       {

@@ -68,3 +68,13 @@ export function normalizeNumericBarcode(text: string): string | null {
   const digits = text.replace(/[\s-]|\.0$/g, '');
   return normalizeBarcode(convertToShortestGtin(digits));
 }
+
+/**
+ * True for a normalized `barcode` in a GS1 range for restricted circulation, which means a
+ * different product in each shop: prefixes 02, 04 and 2, or 0 and 2 in an EAN-8.
+ */
+export function isInStoreBarcode(barcode: string): boolean {
+  return barcode.length === 8
+    ? /^[02]/.test(barcode)
+    : /^\d(2|0[24])/.test(barcode.padStart(14, '0'));
+}

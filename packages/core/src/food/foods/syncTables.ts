@@ -16,6 +16,8 @@ export const foodsSyncTables = {
       nutrition: customNutritionSchema,
       /** The photo of its nutrition label. */
       photoMediaId: z.uuid().nullable().default(null),
+      /** The user offers the label to everyone who scans `barcode`. */
+      isOffered: z.boolean().default(false),
     }),
   }),
   /** One record per food id, with a snapshot so that products stay available offline. */

@@ -20,6 +20,7 @@ import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useHardwareBack } from '../../../hooks/platform/common/useHardwareBack';
 import { saveLabel, type LabelSource } from '../../../stores/diary/scanning/labelStore';
 import { deleteRecordsWithUndo } from '../../../stores/platform/sync/recordActions';
+import { OfferSwitch } from '../../food/products/OfferSwitch';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
@@ -36,7 +37,7 @@ interface CustomFoodEditorProps {
 }
 
 export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): ReactElement {
-  const { t } = useTranslation(['addFood', 'barcode', 'common', 'diary']);
+  const { t } = useTranslation(['addFood', 'barcode', 'common', 'diary', 'products']);
   const { formatInputNumber } = useFormatters();
   const { record, barcode } = source;
   const nutrition = record?.nutrition ?? source.product;
@@ -54,6 +55,7 @@ export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): Re
       servingUnit: initialLabel?.servingUnit ?? 'g',
       energyUnit: initialLabel?.energyUnit ?? 'kcal',
       isFiberSeparate: initialLabel?.isFiberSeparate ?? false,
+      isOffered: record?.isOffered ?? false,
     },
     resolver: zodResolver(customFoodFormSchema),
   });
@@ -77,12 +79,19 @@ export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): Re
   const isWaitingForServer = photo?.status === 'queued' && kcal === '';
 
   function submitFood(targetSection: DiarySection | null): void {
-    void form.handleSubmit(({ name, label, quantity }) => {
+    void form.handleSubmit(({ name, label, quantity, isOffered }) => {
+      if (isOffered && barcode && name.includes(barcode))
+        return form.setError(
+          'name',
+          { message: t('products:offer.nameMissing') },
+          { shouldFocus: true },
+        );
       const values = {
         name: createUntranslatedText(name),
         nutrition: convertLabelToNutrition(label),
         barcode,
         photoMediaId: photo?.mediaId ?? null,
+        isOffered,
       };
       submission.run(() =>
         saveLabel({ record, pending }, values, targetSection && { ...targetSection, quantity }),
@@ -154,6 +163,7 @@ export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): Re
           {t('customFood.barcodeNote', { barcode })}
         </AppText>
       ) : null}
+      {!isWaitingForServer && <OfferSwitch control={control} barcode={barcode} />}
       {section && !pending && (
         <Button variant="text" label={t('customFood.saveOnly')} onPress={() => submitFood(null)} />
       )}

@@ -3,6 +3,7 @@ import { getFoodKey } from '@tarelka/core/diary/entries/recentFoods';
 import { getCustomRecordId } from '@tarelka/core/food/foods/customFood';
 import { createPortionContent, resizePortion } from '@tarelka/core/food/foods/entryContent';
 import type { Food } from '@tarelka/core/food/foods/food';
+import type { Product } from '@tarelka/core/food/products/product';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ const PAGE_SIZE = 20;
 export interface FoodOption {
   /** What the row's add button logs. */
   draft: EntryDraft;
-  food: Food | null | undefined;
+  food: (Food & Pick<Product, 'warning'>) | null | undefined;
 }
 
 export type LogDraft = (draft: EntryDraft) => Promise<void>;
@@ -39,7 +40,7 @@ export function FoodList({
   initialRowCount,
   onLog,
 }: FoodListProps): ReactElement | null {
-  const { t } = useTranslation(['addFood', 'common']);
+  const { t } = useTranslation(['addFood', 'common', 'products']);
   const { language, formatAmount, formatKcal } = useFormatters();
   const [rowCount, setRowCount] = useState(initialRowCount);
   const [selected, setSelected] = useState<FoodOption | null>(null);
@@ -64,7 +65,11 @@ export function FoodList({
               testID="food-option"
               leading={<FoodIcon name={option.draft.name} />}
               title={name}
-              subtitle={[portion && formatAmount(portion.amount), formatKcal(nutrients.kcal)]
+              subtitle={[
+                portion && formatAmount(portion.amount),
+                formatKcal(nutrients.kcal),
+                option.food?.warning && t('products:unconfirmed'),
+              ]
                 .filter(Boolean)
                 .join(' · ')}
               onPress={portion ? () => setSelected(option) : undefined}

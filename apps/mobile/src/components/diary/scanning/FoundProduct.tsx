@@ -15,6 +15,7 @@ import { AmountFields } from '../../food/foods/AmountFields';
 import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { AllergenList } from '../../food/products/AllergenList';
 import { FoodWarnings } from '../../food/products/FoodWarnings';
+import { ProductReportForm } from '../../food/products/ProductReportForm';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
@@ -84,6 +85,7 @@ export function FoundProduct({ product, section, onScanAgain }: FoundProductProp
           onPress={() => router.replace(getLabelEntryRoute(section, { barcode, quantity }))}
         />
       ) : null}
+      {barcode && product.source !== 'user' ? <ProductReportForm barcode={barcode} /> : null}
       {attribution ? (
         <AppText variant="caption" color="tertiary" align="center">
           {attribution}

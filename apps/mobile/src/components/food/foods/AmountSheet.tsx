@@ -1,6 +1,7 @@
 import { getAmountGrams, type Amount } from '@tarelka/core/food/foods/amount';
 import type { Food } from '@tarelka/core/food/foods/food';
 import { computeNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { getProductBarcode } from '@tarelka/core/food/products/product';
 import type { ReactElement, ReactNode } from 'react';
 import { useAmountInput } from '../../../hooks/food/foods/useAmountInput';
 import { useProductDetails } from '../../../hooks/food/products/useProductDetails';
@@ -11,6 +12,7 @@ import { Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
 import { AllergenList } from '../products/AllergenList';
 import { FoodWarnings } from '../products/FoodWarnings';
+import { ProductReportForm } from '../products/ProductReportForm';
 import { AmountFields } from './AmountFields';
 import { NutrientSummary } from './NutrientSummary';
 
@@ -32,6 +34,7 @@ interface AmountSheetProps {
 export function AmountSheet(props: AmountSheetProps): ReactElement {
   const input = useAmountInput(props.initialAmount, props.rangeGrams);
   const food = useProductDetails(props.food);
+  const barcode = food && getProductBarcode(food.id);
   const confirm = useAction(async () => {
     if (!input.amount) return;
     await props.onConfirm(input.amount);
@@ -54,6 +57,7 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
           onPress={confirm.run}
         />
       </Row>
+      {barcode ? <ProductReportForm barcode={barcode} /> : null}
     </Sheet>
   );
 }

@@ -34,10 +34,21 @@ export const customFoodFormSchema = nutrientsFormSchema
     quantity: createOptionalNumberFieldSchema(ENTRY_RANGE_GRAMS),
     energyUnit: z.enum(ENERGY_UNITS),
     isFiberSeparate: z.boolean(),
+    isOffered: z.boolean(),
   })
   .transform(
     (
-      { name, quantity, basis, servingSize, servingUnit, energyUnit, isFiberSeparate, ...amounts },
+      {
+        name,
+        quantity,
+        isOffered,
+        basis,
+        servingSize,
+        servingUnit,
+        energyUnit,
+        isFiberSeparate,
+        ...amounts
+      },
       context,
     ) => {
       const values = buildNutrients((key) => amounts[key]);
@@ -49,7 +60,7 @@ export const customFoodFormSchema = nutrientsFormSchema
           path: [FIELD_BY_FAULT[fault]],
           message: i18n.t(`addFood:customFood.faults.${fault}`),
         });
-      return { name, label, quantity };
+      return { name, label, quantity, isOffered };
     },
   );
 

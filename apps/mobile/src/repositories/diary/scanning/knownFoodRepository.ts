@@ -70,6 +70,13 @@ export async function findCachedProduct(
 }
 
 /** Stores `product` under a new rowid and evicts the products stored least recently. */
+export async function deleteCachedProduct(
+  transaction: SqlTransaction,
+  barcode: string,
+): Promise<void> {
+  await transaction.query('DELETE FROM cached_products WHERE barcode = ?', [barcode]);
+}
+
 export async function saveCachedProduct(
   transaction: SqlTransaction,
   product: Product,

@@ -1,5 +1,6 @@
 import type { Product } from '@tarelka/core/food/products/product';
 import {
+  deleteCachedProduct,
   findCachedProduct,
   findCustomProduct,
   findProductSnapshot,
@@ -19,8 +20,9 @@ async function downloadProduct(
   barcode: string,
 ): Promise<Product | null> {
   const product = await fetchProduct(api, barcode);
-  if (product)
-    await records.database.runTransaction((transaction) => saveCachedProduct(transaction, product));
+  await records.database.runTransaction((transaction) =>
+    product ? saveCachedProduct(transaction, product) : deleteCachedProduct(transaction, barcode),
+  );
   return product;
 }
 

@@ -1,5 +1,5 @@
 import type { LocalizedText } from '@tarelka/core/platform/common/language';
-import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createSyncedIndexes, syncedColumns } from '../../platform/sync/syncedColumns';
 
 export const customFoods = pgTable(
@@ -10,8 +10,9 @@ export const customFoods = pgTable(
     barcode: text('barcode'),
     nutrition: jsonb('nutrition').notNull(),
     photoMediaId: uuid('photo_media_id'),
+    isOffered: boolean('is_offered').notNull().default(false),
   },
-  createSyncedIndexes,
+  (table) => [...createSyncedIndexes(table), index().on(table.barcode)],
 );
 
 export const favoriteFoods = pgTable(

@@ -1,6 +1,6 @@
 import { PRODUCT_DATASETS } from '@tarelka/core/food/products/product';
 import { splitProductWords } from '@tarelka/core/food/products/productName';
-import { and, getTableColumns, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import type { Database } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import { products, type ProductRow } from './tables';
@@ -26,13 +26,15 @@ function listColumns(formatColumn: (name: string, key: string, sqlType: string) 
 
 export const PRODUCT_COLUMNS = listColumns((name, key) => `${name} as "${key}"`);
 
+export const VISIBLE_PREDICATE = `review_status is distinct from 'removed'`;
+
 const selectProduct = prepareQuery<ProductWithDuplicates>(`
   select ${PRODUCT_COLUMNS}, array(
     select kcal from products as duplicate
     where duplicate.search_text = products.search_text and duplicate.id <> products.id
     limit ${MAX_DUPLICATE_COUNT}
   ) as "duplicateKcals"
-  from products where id = $1`);
+  from products where id = $1 and ${VISIBLE_PREDICATE}`);
 
 const DATASET_ORDER = `'{${PRODUCT_DATASETS.join()}}'::text[]`;
 const EXCLUDED_COLUMNS = listColumns((name) => `excluded.${name}`);
@@ -46,6 +48,7 @@ const upsertProductRows = prepareQuery<{ isInserted: boolean }>(`
   on conflict (id) do update set (${listColumns((name) => name)}) = (${EXCLUDED_COLUMNS})
   where (coalesce(array_position(${DATASET_ORDER}, excluded.dataset), 0), excluded.revision)
       >= (coalesce(array_position(${DATASET_ORDER}, products.dataset), 0), products.revision)
+    and coalesce(products.review_status not in ('approved', 'removed'), true)
     and (${EXCLUDED_COLUMNS}) is distinct from (${listColumns((name) => `products.${name}`)})
   returning xmax = 0 as "isInserted"`);
 
@@ -81,4 +84,17 @@ export async function saveProducts(
   const results = await upsertProductRows(database, [JSON.stringify(records)]);
   const insertedCount = results.filter((result) => result.isInserted).length;
   return { insertedCount, updatedCount: results.length - insertedCount };
+}
+
+export async function deleteProduct(database: Database, id: string): Promise<void> {
+  await database.delete(products).where(eq(products.id, id));
+}
+
+/** Stores `row` whatever the precedence of the stored one. */
+export async function replaceProduct(database: Database, row: ProductRow): Promise<void> {
+  const values = { ...row, searchText: buildSearchText(row) };
+  await database
+    .insert(products)
+    .values(values)
+    .onConflictDoUpdate({ target: products.id, set: values });
 }

@@ -56,6 +56,7 @@ function convertProductRow(row: ProductRow): FoodResource {
     dataset,
     allergens,
     traces,
+    warning: row.reviewStatus === 'unconfirmed' ? 'unconfirmed' : undefined,
     source: barcode ? 'barcode' : 'db',
     per100g: { ...buildMainNutrients((key) => row[key]), ...row.detailNutrients },
     units,
@@ -65,14 +66,14 @@ function convertProductRow(row: ProductRow): FoodResource {
   };
 }
 
-async function findProductByBarcode(
+export async function findProductByBarcode(
   database: Database,
   barcode: string,
 ): Promise<FoodResource | null> {
   const row = await findProduct(database, getProductId(barcode));
   if (!row) return null;
   const product = convertProductRow(row);
-  return isEnergyOutlier(row.kcal, row.duplicateKcals)
+  return !row.reviewStatus && isEnergyOutlier(row.kcal, row.duplicateKcals)
     ? { ...product, warning: 'outlier' }
     : product;
 }

@@ -3,6 +3,7 @@ import type { DetailNutrientKey } from '@tarelka/core/food/nutrition/nutrientReg
 import { PURE_FAT_KCAL_PER_100G, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { Allergen } from '@tarelka/core/food/products/allergens';
 import { PRODUCT_DATASETS } from '@tarelka/core/food/products/product';
+import type { ProductLabel } from '@tarelka/core/food/products/sharingEndpoints';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -14,8 +15,11 @@ import {
   pgTable,
   real,
   text,
+  unique,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn, createRangeCheck } from '../../../database/columns';
+import { orderColumns, userColumn } from '../../platform/sessions/columns';
 
 /** The upper bound is the energy of pure animal fat. */
 export const KCAL_RANGE_PER_100G = { min: 0, max: PURE_FAT_KCAL_PER_100G };
@@ -25,11 +29,16 @@ export const POPULAR_PREDICATE = 'scan_count >= 10';
 export const GENERIC_PREDICATE = 'barcode is null';
 export const SAMPLE_PREDICATE = `right(id, 2) < '05'`;
 
+/** Users' labels give the first two. A moderator gives the others, which no import overwrites. */
+const REVIEW_STATUSES = ['unconfirmed', 'confirmed', 'approved', 'removed'] as const;
+const SUBMISSION_KINDS = ['offer', 'report'] as const;
+const SUBMISSION_STATUSES = ['open', 'accepted', 'rejected'] as const;
+
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 /** Whole words and stems. The `russian` configuration stems Latin words as English. */
 const SEARCH_VECTOR = sql`strip(to_tsvector('simple', search_text) || to_tsvector('russian', search_text))`;
 
-/** Imported foods. Nutrients are per 100 g, or per 100 ml when `isLiquid`. */
+/** Imported and shared foods. Nutrients are per 100 g, or per 100 ml when `isLiquid`. */
 export const products = pgTable(
   'products',
   {
@@ -60,6 +69,8 @@ export const products = pgTable(
     traces: text('traces').array().$type<Allergen[]>().notNull().default([]),
     /** ISO 3166-1 codes of the countries of sale; empty when the source names none. */
     countries: text('countries').array().notNull().default([]),
+    /** Null for a row as its dataset has it. */
+    reviewStatus: text('review_status', { enum: REVIEW_STATUSES }),
     /** The case-folded words of `name`, a tab, then those of the translations and the brand. */
     searchText: text('search_text').notNull(),
     searchVector: tsvector('search_vector').generatedAlwaysAs(SEARCH_VECTOR),
@@ -77,11 +88,35 @@ export const products = pgTable(
       .using('gin', table.searchVector)
       .where(sql.raw(GENERIC_PREDICATE)),
     createEnumCheck(table.dataset, PRODUCT_DATASETS),
+    createEnumCheck(table.reviewStatus, REVIEW_STATUSES),
     createRangeCheck(table.kcal, KCAL_RANGE_PER_100G),
   ],
 );
 
 export type ProductRow = Omit<typeof products.$inferSelect, 'searchText' | 'searchVector'>;
+
+/** Offered labels and "Wrong figures" reports. */
+export const productSubmissions = pgTable(
+  'product_submissions',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    ...orderColumns,
+    ...userColumn,
+    barcode: text('barcode').notNull(),
+    kind: text('kind', { enum: SUBMISSION_KINDS }).notNull(),
+    status: text('status', { enum: SUBMISSION_STATUSES }).notNull().default('open'),
+    label: jsonb('label').$type<ProductLabel>(),
+    photoMediaId: uuid('photo_media_id'),
+    note: text('note').notNull().default(''),
+  },
+  (table) => [
+    unique().on(table.barcode, table.userId, table.kind),
+    index().on(table.userId),
+    index().on(table.status, table.position),
+    createEnumCheck(table.kind, SUBMISSION_KINDS),
+    createEnumCheck(table.status, SUBMISSION_STATUSES),
+  ],
+);
 
 export const menuItems = pgTable(
   'menu_items',

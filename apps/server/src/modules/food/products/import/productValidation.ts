@@ -41,7 +41,7 @@ export interface Rejection {
 
 export type ImportResult = ProductRow | Rejection;
 export type SourceNutrients = Record<NutrientKey, number | null>;
-type ProductCandidate = Omit<ProductRow, NutrientKey | 'detailNutrients'> & {
+type ProductCandidate = Omit<ProductRow, NutrientKey | 'detailNutrients' | 'reviewStatus'> & {
   nutrients: SourceNutrients;
 };
 
@@ -94,6 +94,7 @@ export function validateProduct(candidate: ProductCandidate, reference: string):
   return {
     ...columns,
     ...nutrients,
+    reviewStatus: null,
     detailNutrients: pickPlausibleDetails(sourceNutrients),
     kcal: roundTo(sourceNutrients.kcal, 1),
     name: truncateText(name, MAX_NAME_LENGTH),

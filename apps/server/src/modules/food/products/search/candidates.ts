@@ -1,6 +1,6 @@
 import type { Database } from '../../../../database/connection';
 import { prepareQuery } from '../../../../database/preparedQuery';
-import { PRODUCT_COLUMNS } from '../repository';
+import { PRODUCT_COLUMNS, VISIBLE_PREDICATE } from '../repository';
 import { GENERIC_PREDICATE, POPULAR_PREDICATE, SAMPLE_PREDICATE, type ProductRow } from '../tables';
 import { formatTextQueries, TEXT_QUERY_SQL, type QueryTerm } from './queryTerms';
 
@@ -37,7 +37,7 @@ const selectCandidates = prepareQuery<ProductRow>(`
       where (select count(*) from sampled) < ${MAX_SAMPLE_MATCH_COUNT} and ${MATCH_PREDICATE}
       order by length(search_text), id limit 200)
   )
-  select distinct on (id) ${PRODUCT_COLUMNS} from candidates`);
+  select distinct on (id) ${PRODUCT_COLUMNS} from candidates where ${VISIBLE_PREDICATE}`);
 
 export async function findCandidates(
   database: Database,

@@ -116,12 +116,13 @@ export function groupDuplicates(rows: readonly ProductRow[]): ProductGroup[] {
   );
 }
 
-function rateCompleteness(row: ProductRow): number {
+function rateReliability(row: ProductRow): number {
   return (
     MAIN_NUTRIENT_KEYS.filter((key) => row[key] !== null).length +
     2 * Number(row.units.some(({ key }) => key === 'serving')) +
     Number(row.allergens.length > 0) +
-    Math.log1p(row.scanCount)
+    Math.log1p(row.scanCount) -
+    10 * Number(row.reviewStatus === 'unconfirmed')
   );
 }
 
@@ -142,7 +143,9 @@ export function mergeDuplicates({ rows }: ProductGroup, region: string): Product
   const regionalRows = selectConsensusRows(rows.filter((row) => isSoldInRegion(row, region)));
   const trustedRows = regionalRows.length > 1 ? regionalRows : selectConsensusRows(rows);
   const rateRow = (row: ProductRow): number =>
-    rateCompleteness(row) + 3 * Number(isSoldInRegion(row, region)) + trustedRows.filter(({ kcal }) => Math.abs(kcal - row.kcal) < 1).length;
+    rateReliability(row) +
+    3 * Number(isSoldInRegion(row, region)) +
+    trustedRows.filter(({ kcal }) => Math.abs(kcal - row.kcal) < 1).length;
   const best = trustedRows.reduce((first, second) =>
     rateRow(second) > rateRow(first) ? second : first,
   );

@@ -2,7 +2,7 @@ import { isWithinEditDistance } from '@tarelka/core/food/catalog/matchWords';
 import { removePackageSize, splitProductWords } from '@tarelka/core/food/products/productName';
 import type { Database } from '../../../../database/connection';
 import { computePhoneticKey, listAdjacentKeys } from './phoneticKey';
-import { findWords, MAX_WORD_LENGTH, type VocabularyWord } from './vocabulary';
+import { findWords, hasProductWord, MAX_WORD_LENGTH, type VocabularyWord } from './vocabulary';
 
 const MAX_QUERY_WORD_COUNT = 8;
 /** A shorter prefix would match a large share of the index. */
@@ -11,9 +11,7 @@ const MIN_TRANSLITERATED_LENGTH = 3;
 const MIN_CORRECTED_LENGTH = 4;
 const MAX_ALTERNATIVE_COUNT = 3;
 /** The datasets have typos of their own, so a word this rare may be one even though it occurs. */
-const MAX_TYPO_OCCURRENCE_COUNT = 30;
-/** How many times more frequent than the typed word its correction must be. */
-const MIN_CORRECTION_FREQUENCY_RATIO = 15;
+const MAX_TYPO_OCCURRENCE_COUNT = 150;
 
 /** One word of a query with the other spellings that match it. */
 export interface QueryTerm {
@@ -64,6 +62,11 @@ function listReorderings(word: string): string[] {
   ]).flat();
 }
 
+/** The more often a word occurs, the more its correction must outnumber it. */
+function computeMinCorrectionCount(occurrenceCount: number): number {
+  return occurrenceCount * Math.max(15, 3 * occurrenceCount);
+}
+
 /** Adds corrections to a rare `term`, or splits it when it is two words without their space. */
 async function correctTerm(
   database: Database,
@@ -90,7 +93,7 @@ async function correctTerm(
       (entry) =>
         similarKeys.has(entry.phoneticKey) &&
         entry.word.length >= MIN_CORRECTED_LENGTH &&
-        entry.occurrenceCount > occurrenceCount * MIN_CORRECTION_FREQUENCY_RATIO,
+        entry.occurrenceCount > computeMinCorrectionCount(occurrenceCount),
     )
     .sort((first, second) => rateCorrection(second) - rateCorrection(first))
     .slice(0, MAX_ALTERNATIVE_COUNT)
@@ -100,7 +103,7 @@ async function correctTerm(
   const [split] = splits
     .filter((parts) => countSplit(parts) > 0)
     .sort((first, second) => countSplit(second) - countSplit(first));
-  return split && corrections.length === 0
+  return split && corrections.length === 0 && !(await hasProductWord(database, word))
     ? split.map((part, index) => ({ ...term, word: part, isPrefix: term.isPrefix && index > 0 }))
     : [{ ...term, corrections }];
 }

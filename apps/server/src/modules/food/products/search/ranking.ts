@@ -102,7 +102,11 @@ export function rankGroups(
     );
     const extraWords = nameWords.filter((word) => !isQueried(word) && !brandWords.includes(word));
     const isExact = extraWords.every((word) => DEFAULT_VARIETY_STEMS.has(stemWord(word)));
-    return WEIGHTS.exactName * Number(isExact) - matchCost - WEIGHTS.extraNameWord * sumBy(extraWords, rateExtraWord);
+    return (
+      WEIGHTS.exactName * Number(isExact) -
+      matchCost -
+      WEIGHTS.extraNameWord * sumBy(extraWords, rateExtraWord)
+    );
   }
 
   function rateBrand(brandWords: readonly string[]): number {

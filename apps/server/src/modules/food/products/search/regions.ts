@@ -1,3 +1,4 @@
+import { isInStoreBarcode } from '@tarelka/core/food/barcode/barcode';
 import type { ProductRow } from '../tables';
 
 /** The three-digit GS1 prefixes that each national organization assigns, as inclusive ranges. */
@@ -19,7 +20,8 @@ export function isSoldInRegion(
   region: string,
 ): boolean {
   const range = GS1_PREFIX_RANGES[region];
-  if (countries.length > 0 || !barcode || !range) return countries.includes(region);
+  if (countries.length > 0 || !barcode || !range || isInStoreBarcode(barcode))
+    return countries.includes(region);
   const digits = barcode.length === 8 ? barcode : barcode.padStart(14, '0').slice(1);
   const prefix = Number(digits.slice(0, 3));
   return prefix >= range[0] && prefix <= range[1];

@@ -1,0 +1,61 @@
+import { uploadSamplePhoto } from '@tarelka/dev-server/sampleCommunity';
+import { saveSampleLabel, SHARED_SAMPLE_BARCODE } from '@tarelka/dev-server/sampleLabels';
+import { createSampleContext, saveSamplePlan } from '@tarelka/dev-server/samplePlans';
+import { SAMPLE_PRODUCTS, seedProducts } from '@tarelka/dev-server/seed/seedProducts';
+import { saveProducts } from '@tarelka/server/modules/food/products/repository';
+import { openAdminView } from '../community/communityActions';
+import { MONDAY } from '../cooking/planningSupport';
+import { getButton, getField, getVisibleText } from '../support/actions';
+import { defineScreenTour } from '../support/screenAudit';
+
+defineScreenTour('products', async ({ server, openApp, t, auditScreen }) => {
+  const [user, author] = await Promise.all([server.createUser(), server.createUser()]);
+  await seedProducts(server.context.database);
+  await saveProducts(server.context.database, [
+    {
+      ...SAMPLE_PRODUCTS.granola,
+      id: 'product:20000059',
+      barcode: '20000059',
+      units: [{ key: 'package', grams: 700 }],
+    },
+  ]);
+  await saveSamplePlan(user, MONDAY, createSampleContext({ avoid: [{ preset: 'peanuts' }] }));
+  await saveSampleLabel(author, SHARED_SAMPLE_BARCODE, {
+    photoMediaId: await uploadSamplePhoto(server.context, author),
+  });
+
+  const page = await openApp({ user, path: '/add-food' });
+  await getButton(page, t('products:restaurants.title')).click();
+  await getButton(page, /Otto/).waitFor();
+  await auditScreen(page, 'restaurants');
+  await getButton(page, /Otto/).click();
+  await getVisibleText(page, 'House Slaw').waitFor();
+  await auditScreen(page, 'menu');
+  await getVisibleText(page, 'House Slaw').click();
+  await auditScreen(page, 'menu-item');
+
+  const searchPage = await openApp({ user, path: '/add-food' });
+  await getField(searchPage, t('addFood:search')).fill('polyanka');
+  await getVisibleText(searchPage, /^(Honey granola|Гранола с мёдом) /).click();
+  await getButton(searchPage, t('products:report.open')).waitFor();
+  await auditScreen(searchPage, 'avoided');
+
+  const scanPage = await openApp({ user, path: '/add-food?tab=barcode' });
+  await getField(scanPage, t('barcode:code.label')).fill(SHARED_SAMPLE_BARCODE);
+  await getButton(scanPage, t('barcode:code.submit')).click();
+  await getVisibleText(scanPage, t('products:warnings.unconfirmed')).waitFor();
+  await auditScreen(scanPage, 'unconfirmed');
+  await getButton(scanPage, t('products:report.open')).click();
+  await getField(scanPage, t('products:report.note')).fill('450 kcal');
+  await auditScreen(scanPage, 'report');
+  await getButton(scanPage, t('products:report.send')).click();
+  await getVisibleText(scanPage, t('products:report.sent')).waitFor();
+  await getButton(scanPage, t('barcode:product.correct')).click();
+  await getVisibleText(scanPage, t('products:offer.title')).click();
+  await auditScreen(scanPage, 'offer');
+
+  const admin = await openAdminView(openApp, server);
+  await admin.locator('a[href="#products"]').click();
+  await admin.getByRole('article').getByRole('img').waitFor();
+  await auditScreen(admin, 'admin');
+});
