@@ -38,7 +38,7 @@ defineScreenTour('capture', async ({ server, openApp, language, t, auditScreen }
   await pressButton('ai:consent.allow');
   await items.nth(1).getByRole('button').last().click();
   await auditScreen(page, 'photo-review');
-  await pressButton('capture:review.changeInput');
+  await pressButton('capture:review.changePhoto');
   await pressButton('capture:photo.retake');
 
   await selectTab('voice');

@@ -80,6 +80,13 @@ test(
     await expect(getVisibleTestId(page, 'paywall')).toBeVisible();
     await getButton(page, 'Enter it myself').click();
     await expect(page.getByRole('tab', { name: 'Photo', selected: false })).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Keep editing').click();
+    await page.getByRole('textbox', { name: /search/i }).fill('100 g banana');
+    await getButton(page, /^Add 1 item/).click();
+    await expect
+      .poll(() => listSyncedEntries(server, user))
+      .toMatchObject([{ photoMediaId: expect.any(String) }]);
   },
 );
 
@@ -113,8 +120,9 @@ test('a denied camera offers gallery and text, and a failed model opens manual e
   await getButton(page, 'Estimate the meal').click();
   await expect(photoTab).toHaveAttribute('aria-selected', 'false');
   await expect(getVisibleText(page, 'didn’t give a usable answer')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: /search/i })).toHaveValue('no sauce');
+  await expect(getVisibleText(page, 'Photo attached')).toBeVisible();
   await photoTab.click();
-  await expect(getField(page, 'Note (optional)')).toHaveValue('no sauce');
   await expect(page.getByTestId('ai-quota')).toContainText('5 of 5');
 });
 

@@ -30,7 +30,11 @@ const PHOTO_ITEMS: ModelItem[] = [
 ];
 
 export const fakeReplies = [
-  defineFakeReply(identifyPhotoTask, () => ({ items: PHOTO_ITEMS })),
+  defineFakeReply(identifyPhotoTask, () => ({
+    items: PHOTO_ITEMS,
+    titleEn: 'Chicken with rice and broccoli',
+    titleRu: 'Курица с рисом и брокколи',
+  })),
   // Without items, a phrase that the parser does not know stays visibly unrecognized.
   defineFakeReply(identifyPhrasesTask, () => ({ items: [] })),
 ];

@@ -12,6 +12,7 @@ const GLASS_COUNTS = [7, 8, 6, 9, 5, 8];
 const TODAY_GLASS_COUNT = 3;
 const PHOTO_WIDTH_PIXELS = 800;
 const PHOTO_MEAL_TEXT = '140 g chicken breast, 150 g rice, 90 g broccoli';
+const REMEMBERED_PHRASES = { brew: '350 ml americano', творожок: '180 g cottage cheese' };
 
 /** Today ends after a photographed lunch, so that there is something left to log. */
 export async function seedDiary({ server, demoUser, today }: SeedContext): Promise<void> {
@@ -47,4 +48,13 @@ export async function seedDiary({ server, demoUser, today }: SeedContext): Promi
   );
   await demoUser.saveRecords('diaryEntries', entries);
   await demoUser.saveRecords('waterLogs', waterLogs);
+  await demoUser.saveRecords(
+    'phraseCorrections',
+    Object.entries(REMEMBERED_PHRASES).flatMap(([phrase, text]) =>
+      parseMeal(text, { catalog: loadCatalog(), language: 'en' }).items.map(({ food, amount }) => ({
+        phrase,
+        result: { food, amount },
+      })),
+    ),
+  );
 }

@@ -10,6 +10,16 @@ export const rows: AuthorizationRow[] = [
     prepareRequest: () => ({ body: { text: '2 eggs', language: 'en' } }),
   },
   {
+    route: 'POST /ai/estimate-phrases',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ body: { phrases: ['zorblax'], language: 'en' } }),
+  },
+  {
+    route: 'POST /foods/match-phrases',
+    expected: SIGNED_IN,
+    prepareRequest: () => ({ body: { phrases: ['zorblax'], language: 'en' } }),
+  },
+  {
     route: 'POST /ai/estimate-photo',
     expected: OWNER_ONLY,
     prepareRequest: async ({ server, owner }) => ({

@@ -1,79 +1,95 @@
-import { createGramAmount, getAmountGrams, type Amount } from '../../food/foods/amount';
-import { isValidEntryAmount } from '../../food/foods/entryContent';
-import type { Food } from '../../food/foods/food';
-import { computeNutrients, type Nutrients } from '../../food/nutrition/nutrients';
-import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
-import type { MealItem } from '../../food/parsing/parserTypes';
-import { createFoodDraft, type EntryDraft, type InputMethod } from '../entries/entry';
+import type { MealSlot } from '../../food/parsing/parserTypes';
+import { groupBy } from '../../platform/common/collections';
+import { addDays, type LocalDate } from '../../platform/common/dates';
+import type { DiarySection, EntryDraft, InputMethod } from '../entries/entry';
+import { createRowDraft, type ReviewRow, type UnresolvedRow } from './reviewRows';
 
-export interface ReviewItem extends MealItem {
-  /** A removed item stays in the list so that it can be restored. */
-  isRemoved?: boolean;
+const ADDED_ROW_ID_PREFIX = 'added:';
+
+/** What happened to parsed rows, by row id. It stays valid when the text is parsed again. */
+export interface ReviewChanges {
+  /** The rows from the server that replace a parsed row. */
+  refinements: Readonly<Record<string, readonly ReviewRow[]>>;
+  /** The rows that the user changed or added. */
+  edits: Readonly<Record<string, ReviewRow>>;
 }
 
-/** A parsed meal while the user corrects it. */
-export interface MealReview {
-  items: readonly ReviewItem[];
-  unrecognized: readonly string[];
+export const NO_CHANGES: ReviewChanges = { refinements: {}, edits: {} };
+
+export interface ReviewDestination {
+  /** Receives the rows whose text names no meal or date. */
+  section: DiarySection;
+  today: LocalDate;
 }
 
-export function computeItemNutrients({
-  food,
-  amount,
-}: Pick<ReviewItem, 'food' | 'amount'>): Nutrients {
-  return computeNutrients(food.per100g, getAmountGrams(amount));
+export type ReviewEntry = EntryDraft & DiarySection;
+
+export function applyChanges(
+  parsedRows: readonly ReviewRow[],
+  { refinements, edits }: ReviewChanges,
+): ReviewRow[] {
+  return [
+    ...parsedRows.flatMap((parsedRow) =>
+      (refinements[parsedRow.id] ?? [parsedRow]).map((row) => ({
+        ...(edits[row.id] ?? row),
+        meal: parsedRow.meal,
+        dayOffset: parsedRow.dayOffset,
+      })),
+    ),
+    ...Object.values(edits).filter(({ id }) => id.startsWith(ADDED_ROW_ID_PREFIX)),
+  ];
 }
 
-export function listIncludedItems(review: MealReview): ReviewItem[] {
-  return review.items.filter((item) => !item.isRemoved);
+export function addEdit(changes: ReviewChanges, row: ReviewRow): ReviewChanges {
+  return { ...changes, edits: { ...changes.edits, [row.id]: row } };
 }
 
-export function updateReviewItem(
-  review: MealReview,
-  itemIndex: number,
-  patch: Partial<ReviewItem>,
-): MealReview {
-  return {
-    ...review,
-    items: review.items.map((item, index) => (index === itemIndex ? { ...item, ...patch } : item)),
-  };
+/** Ignores the refinement of a row that the user edited while the request was pending. */
+export function addRefinements(
+  changes: ReviewChanges,
+  refinements: ReviewChanges['refinements'],
+): ReviewChanges {
+  const accepted = Object.entries(refinements).filter(([id]) => !changes.edits[id]);
+  return { ...changes, refinements: { ...changes.refinements, ...Object.fromEntries(accepted) } };
 }
 
-/** A stated amount keeps its count when `food` has the same unit, and its mass otherwise. */
-function convertAmount({ amount, isAmountStated }: ReviewItem, food: Food): Amount {
-  if (!isAmountStated) return food.defaultAmount;
-  const unit = food.units.find(({ key }) => key === amount.unit.key);
-  const countedAmount = unit && { quantity: amount.quantity, unit };
-  return countedAmount && isValidEntryAmount(countedAmount)
-    ? countedAmount
-    : createGramAmount(getAmountGrams(amount));
+/** Returns the empty row that a food added to `rows` resolves. */
+export function createAddedRow(rows: readonly ReviewRow[]): UnresolvedRow {
+  const addedCount = rows.filter(({ id }) => id.startsWith(ADDED_ROW_ID_PREFIX)).length;
+  const { meal, dayOffset } = rows.at(-1) ?? {};
+  const id = ADDED_ROW_ID_PREFIX + addedCount;
+  return { kind: 'unresolved', id, text: '', needsReview: true, meal, dayOffset };
 }
 
-export function replaceItemFood(item: ReviewItem, food: Food): ReviewItem {
-  return { ...item, food, amount: convertAmount(item, food), confidence: 'high' };
+export function getRowSection(
+  { meal, dayOffset }: MealSlot,
+  { section, today }: ReviewDestination,
+): DiarySection {
+  const date = dayOffset === undefined ? section.date : addDays(today, dayOffset);
+  return { date, meal: meal ?? section.meal };
 }
 
-/** Appends `food` in place of the unrecognized `phrase`, with the mass that the phrase states. */
-export function addReviewFood(review: MealReview, food: Food, phrase = ''): MealReview {
-  const statedAmount = createGramAmount(parseIngredientLine(phrase).grams ?? 0);
-  const isAmountStated = isValidEntryAmount(statedAmount);
-  const amount = isAmountStated ? statedAmount : food.defaultAmount;
-  const item: ReviewItem = { text: phrase, food, amount, isAmountStated, confidence: 'high' };
-  const phraseIndex = review.unrecognized.indexOf(phrase);
-  return {
-    items: [...review.items, item],
-    unrecognized: review.unrecognized.filter((_, index) => index !== phraseIndex),
-  };
-}
-
-export function createReviewDrafts(
-  review: MealReview,
-  inputMethod: InputMethod,
-  photoMediaId: string | null,
-): EntryDraft[] {
-  return listIncludedItems(review).map(({ food, amount }) => ({
-    ...createFoodDraft(food, amount, inputMethod),
-    isEstimate: true,
-    photoMediaId,
+export function groupRowsBySection(
+  rows: readonly ReviewRow[],
+  destination: ReviewDestination,
+): { section: DiarySection; rows: ReviewRow[] }[] {
+  const groups = groupBy(rows, (row) => JSON.stringify(getRowSection(row, destination)));
+  return [...groups.values()].map((groupRows) => ({
+    section: getRowSection(groupRows[0] ?? {}, destination),
+    rows: groupRows,
   }));
+}
+
+/** Foods from the search field are estimates only when marked; all others always are. */
+export function createReviewEntries(
+  rows: readonly ReviewRow[],
+  destination: ReviewDestination,
+  inputMethod: InputMethod,
+): ReviewEntry[] {
+  return rows.flatMap((row) => {
+    if (row.isRemoved || row.kind === 'unresolved') return [];
+    const entry = { ...createRowDraft(row), ...getRowSection(row, destination) };
+    if (row.kind === 'draft') return entry;
+    return { ...entry, inputMethod, isEstimate: entry.isEstimate || inputMethod !== 'search' };
+  });
 }

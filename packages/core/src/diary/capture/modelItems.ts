@@ -2,43 +2,97 @@ import type { Catalog } from '../../food/catalog/catalogTypes';
 import { createGramAmount } from '../../food/foods/amount';
 import type { Food } from '../../food/foods/food';
 import { parseMeal } from '../../food/parsing/parseMeal';
-import type { MealItem } from '../../food/parsing/parserTypes';
+import type { FoodChoice } from '../../food/parsing/parserTypes';
 import { LANGUAGES, type LocalizedText } from '../../platform/common/language';
 import type { ModelItem } from './modelTasks';
 
-/** A partial name match is accepted when its energy is within this fraction of the model's. */
+/** A catalog food agrees with the model within this fraction of the model's energy. */
 const ENERGY_TOLERANCE = 0.3;
+/** The tolerance for foods with little energy, in kcal per 100 g. */
+const MIN_TOLERANCE_KCAL = 15;
+const MIN_FORM_ENERGY_SHARE = 0.9;
+const SEARCH_RESULT_COUNT = 5;
+const MAX_ALTERNATIVE_COUNT = 3;
 
-function findCatalogFood(
-  catalog: Catalog,
-  name: LocalizedText,
-  kcalPer100g: number,
-): Food | undefined {
-  const matches = LANGUAGES.flatMap((language) => {
-    const { items, unrecognized } = parseMeal(name[language], { catalog, language });
-    return items.length === 1 && unrecognized.length === 0 ? items : [];
-  });
-  const hasSimilarEnergy = ({ food }: MealItem): boolean =>
-    Math.abs(food.per100g.kcal - kcalPer100g) <= kcalPer100g * ENERGY_TOLERANCE;
-  const match =
-    matches.find(({ confidence }) => confidence === 'high') ??
-    matches.find((candidate) => candidate.confidence === 'medium' && hasSimilarEnergy(candidate));
-  return match?.food;
+type ModelNutrients = ModelItem['per100g'];
+
+/** Lists the raw and cooked forms of `foodId`, and dishes that add little but water to it. */
+function listOtherForms(catalog: Catalog, foodId: string): Food[] {
+  const { cookedFoodId, rawFoodId } = catalog.getFood(foodId) ?? {};
+  const isMadeOfFood = ({ ingredients, per100g }: Food): boolean =>
+    ingredients.some(
+      (ingredient) =>
+        ingredient.foodId === foodId &&
+        (ingredient.grams * ingredient.per100g.kcal) / 100 > per100g.kcal * MIN_FORM_ENERGY_SHARE,
+    );
+  return [
+    ...[cookedFoodId, rawFoodId].flatMap((id) => (id && catalog.getFood(id)) || []),
+    ...catalog.listCuratedFoods().filter(isMadeOfFood),
+  ];
 }
 
-/** The model supplies the name and mass. Its nutrients are used only when the catalog has no match. */
-export function resolveModelItem(catalog: Catalog, item: ModelItem, text: string): MealItem {
+/** `exact` foods have the whole `name`, in some form; `similar` foods have a part of it. */
+function listCandidates(
+  catalog: Catalog,
+  name: LocalizedText,
+): Record<'exact' | 'similar', Food[]> {
+  const items = LANGUAGES.flatMap((language) => {
+    const meal = parseMeal(name[language], { catalog, language });
+    return meal.items.length === 1 && meal.unrecognized.length === 0 ? meal.items : [];
+  });
+  const namedFoods = items
+    .filter(({ confidence }) => confidence === 'high')
+    .map(({ food }) => food);
+  return {
+    exact: [...namedFoods, ...namedFoods.flatMap(({ id }) => listOtherForms(catalog, id))],
+    similar: [
+      ...items.filter(({ confidence }) => confidence === 'medium').map(({ food }) => food),
+      ...LANGUAGES.flatMap((language) =>
+        catalog.searchFoods(name[language], { language, limit: SEARCH_RESULT_COUNT }),
+      ),
+    ],
+  };
+}
+
+/** Lists the candidates whose energy agrees with `expected`; a similar name needs agreeing macros too. */
+function listAgreeingFoods(
+  catalog: Catalog,
+  name: LocalizedText,
+  expected: ModelNutrients,
+): Food[] {
+  const toleranceKcal = Math.max(expected.kcal * ENERGY_TOLERANCE, MIN_TOLERANCE_KCAL);
+  const hasSimilarMacros = ({ per100g }: Food): boolean =>
+    4 * Math.abs((per100g.protein ?? 0) - expected.protein) +
+      4 * Math.abs((per100g.carbs ?? 0) - expected.carbs) +
+      9 * Math.abs((per100g.fat ?? 0) - expected.fat) <=
+    toleranceKcal;
+  const { exact, similar } = listCandidates(catalog, name);
+  const foods = [...exact, ...similar.filter(hasSimilarMacros)].filter(
+    ({ per100g }) => Math.abs(per100g.kcal - expected.kcal) <= toleranceKcal,
+  );
+  return [...new Map(foods.map((food) => [food.id, food])).values()];
+}
+
+/** The model supplies the name and mass. Its nutrients are used when no catalog food agrees with them. */
+export function resolveModelItem(
+  catalog: Catalog,
+  item: ModelItem,
+): FoodChoice & { alternatives: FoodChoice[] } {
   const name = { en: item.nameEn, ru: item.nameRu };
   const amount = createGramAmount(Math.round(item.grams));
-  const food = findCatalogFood(catalog, name, item.per100g.kcal) ?? {
-    id: `ai:${item.nameEn}`,
-    name,
-    source: 'ai',
-    per100g: item.per100g,
-    units: [],
-    defaultAmount: amount,
-    densityGPerMl: null,
-    ingredients: [],
+  const [catalogFood, ...otherFoods] = listAgreeingFoods(catalog, name, item.per100g);
+  return {
+    food: catalogFood ?? {
+      id: `ai:${item.nameEn}`,
+      name,
+      source: 'ai',
+      per100g: item.per100g,
+      units: [],
+      defaultAmount: amount,
+      densityGPerMl: null,
+      ingredients: [],
+    },
+    amount,
+    alternatives: otherFoods.slice(0, MAX_ALTERNATIVE_COUNT).map((food) => ({ food, amount })),
   };
-  return { text, food, amount, isAmountStated: true, confidence: item.confidence };
 }

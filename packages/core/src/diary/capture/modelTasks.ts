@@ -64,12 +64,16 @@ food that you know. ${ITEM_RULES}`,
 export const identifyPhotoTask = defineModelTask({
   name: 'identify-photo',
   input: z.object({ photo: attachmentSchema, note: z.string() }),
-  output: z.object({ items: z.array(modelItemSchema).max(MAX_ITEM_COUNT) }),
+  output: z.object({
+    items: z.array(modelItemSchema).max(MAX_ITEM_COUNT),
+    titleEn: createTextSchema(80, 0).nullish(),
+    titleRu: createTextSchema(80, 0).nullish(),
+  }),
   maxOutputTokens: MAX_OUTPUT_TOKENS,
   buildPrompt: ({ photo, note }) => ({
     instructions: `List the foods and drinks in the photo of a meal, sauces and dressings included. Estimate each mass
 from the size of the plate and cutlery. "note" may describe foods or amounts that the photo does not show. List nothing
-if the photo shows no food. ${ITEM_RULES}`,
+if the photo shows no food. Name the whole meal in a few words in English (titleEn) and Russian (titleRu). ${ITEM_RULES}`,
     data: { note },
     images: [photo],
   }),

@@ -1,10 +1,21 @@
+import {
+  createReviewEntries,
+  NO_CHANGES,
+  type ReviewChanges,
+} from '@tarelka/core/diary/capture/mealReview';
+import type { DiarySection } from '@tarelka/core/diary/entries/entry';
+import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/food/parsing/parserTypes';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useTypedMeal } from '../../../hooks/diary/addFood/useTypedMeal';
 import { CAPTURE_TABS, type CaptureTab } from '../../../hooks/diary/capture/useCaptureTabs';
+import { useMealCapture } from '../../../hooks/diary/capture/useMealCapture';
+import { useReviewContext } from '../../../hooks/diary/capture/useParsedReview';
+import { useSectionFormatter } from '../../../hooks/diary/entries/useSectionFormatter';
 import { useSectionParameters } from '../../../hooks/diary/entries/useSectionParameters';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useLatestCallback } from '../../../hooks/platform/common/useLatestCallback';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { ScreenFrame } from '../../ui/Screen';
 import { SearchField } from '../../ui/TextField';
@@ -13,19 +24,29 @@ import { ManualEntry } from './ManualEntry';
 import type { RecipeSearchSlot } from './SearchResults';
 import { SectionButton } from './SectionButton';
 
+function findCommonSection([first, ...others]: readonly DiarySection[]): DiarySection | undefined {
+  return others.every(({ date, meal }) => date === first?.date && meal === first.meal)
+    ? first
+    : undefined;
+}
+
 export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement {
-  const { t } = useTranslation(['addFood', 'common']);
-  const { formatDay } = useFormatters();
+  const { t } = useTranslation('addFood');
+  const formatSection = useSectionFormatter();
   const parameters = useLocalSearchParams();
   const [section, setSection] = useState(useSectionParameters());
   const [tab, setTab] = useState(CAPTURE_TABS.find((name) => name === parameters.tab) ?? null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
-  const clearQuery = useCallback(() => setQuery(''), []);
+  const destination = { section, today: useToday() };
+  const contextQuery = useReviewContext(section);
+  const typedMeal = useTypedMeal(deferredQuery, contextQuery.data);
+  const typedReview = typedMeal.isMeal ? typedMeal.review : null;
 
   function changeQuery(text: string): void {
     setQuery(text);
     setTab(null);
+    if (!text) typedMeal.review.setChanges(NO_CHANGES);
   }
 
   function changeTab(newTab: CaptureTab | null): void {
@@ -33,31 +54,67 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
     setTab(newTab);
   }
 
+  function openManualEntry(text: string, changes: ReviewChanges = NO_CHANGES): void {
+    setTab(null);
+    if (!text.trim()) return;
+    setQuery(text.trim().replace(/[\r\n]+/g, ', '));
+    typedMeal.review.setChanges(changes);
+  }
+
+  const capture = useMealCapture({
+    context: contextQuery.data,
+    destination,
+    tab,
+    onTabChange: changeTab,
+    onManualEntry: openManualEntry,
+  });
+  const handleFoodLogged = useLatestCallback(() => {
+    changeQuery('');
+    capture.markPhotoSaved();
+  });
+  const handleMealLogged = useLatestCallback(() => {
+    changeQuery('');
+    capture.finishLogging({ photo: capture.attachedMediaId !== null, text: false });
+  });
+  const removePhoto = useLatestCallback(() => capture.photo.setMediaId(null));
+  const shownEntries =
+    tab === null
+      ? createReviewEntries(typedReview?.rows ?? [], destination, 'search')
+      : capture.entries;
+  const isReviewShown = tab === null || capture.isReviewShown;
+
   return (
     <ScreenFrame
-      title={`${t(`common:meals.${section.meal}`)} · ${formatDay(section.date, useToday())}`}
+      title={formatSection((isReviewShown && findCommonSection(shownEntries)) || section)}
       actions={<SectionButton section={section} onChange={setSection} />}
       toolbar={
         <SearchField
           label={t('search')}
           autoFocus={!parameters.tab}
+          maxLength={MAX_PARSED_TEXT_LENGTH}
           value={query}
           onChangeText={changeQuery}
         />
       }
     >
       <CaptureTabs
-        section={section}
+        capture={capture}
+        contextQuery={contextQuery}
         tab={tab}
         onTabChange={changeTab}
-        onManualEntry={() => setTab(null)}
+        onMealChange={(meal) => setSection({ ...section, meal })}
       />
       {tab === null && (
         <ManualEntry
           section={section}
           query={deferredQuery}
+          lookupQuery={contextQuery}
+          typedReview={typedReview}
+          photoMediaId={capture.attachedMediaId}
           searchRecipes={searchRecipes}
-          onLogged={clearQuery}
+          onPhotoRemove={removePhoto}
+          onFoodLogged={handleFoodLogged}
+          onMealLogged={handleMealLogged}
         />
       )}
     </ScreenFrame>

@@ -1,33 +1,43 @@
-import { listIncludedItems } from '@tarelka/core/diary/capture/mealReview';
-import {
-  createFoodDraft,
-  type DiarySection,
-  type EntryDraft,
-} from '@tarelka/core/diary/entries/entry';
+import { createReviewEntries } from '@tarelka/core/diary/capture/mealReview';
+import type { DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
+import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
+import { truncateText } from '@tarelka/core/platform/common/text';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
-import { useTypedMeal } from '../../../hooks/diary/addFood/useTypedMeal';
+import type { FoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
+import type { EditableReview } from '../../../hooks/diary/capture/useParsedReview';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { logReview } from '../../../stores/diary/capture/correctionStore';
 import { logEntries } from '../../../stores/diary/entries/diaryStore';
+import { useToday } from '../../../stores/platform/common/clockStore';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
 import { QueryView } from '../../ui/QueryView';
 import { ScreenBody } from '../../ui/Screen';
+import { AttachedPhoto } from '../capture/AttachedPhoto';
 import { ReviewItems } from '../capture/ReviewItems';
 import { RestaurantsButton } from '../restaurants/RestaurantsButton';
+import { UnresolvedCount } from '../capture/UnresolvedPhrase';
 import { FoodSuggestions } from './FoodSuggestions';
 import { SearchResults, type RecipeSearchSlot } from './SearchResults';
 
 interface ManualEntryProps extends RecipeSearchSlot {
   section: DiarySection;
   query: string;
-  onLogged: () => void;
+  lookupQuery: QueryResult<FoodLookup>;
+  /** The meal that `query` describes. */
+  typedReview: EditableReview | null;
+  /** Saved with everything that is logged here. */
+  photoMediaId: string | null;
+  onPhotoRemove: () => void;
+  onFoodLogged: () => void;
+  onMealLogged: () => void;
 }
 
 /** The part of Add Food that needs no network and no quota. */
@@ -35,57 +45,67 @@ export const ManualEntry = memo(function ManualEntry({
   section,
   query,
   searchRecipes,
-  onLogged,
+  lookupQuery,
+  typedReview,
+  photoMediaId,
+  onPhotoRemove,
+  onFoodLogged,
+  onMealLogged,
 }: ManualEntryProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
   const { formatKcal } = useFormatters();
   const [hasLogged, setHasLogged] = useState(false);
-  const lookupQuery = useFoodLookup();
-  const [typedMeal, correctTypedMeal] = useTypedMeal(query, lookupQuery.data);
-  const typedDrafts = typedMeal
-    ? listIncludedItems(typedMeal).map(({ food, amount }) => createFoodDraft(food, amount))
-    : [];
+  const destination = { section, today: useToday() };
+  const typedRows = typedReview?.rows ?? [];
+  const typedEntries = createReviewEntries(typedRows, destination, 'search');
   const logTypedMeal = useAction(async () => {
-    await logEntries(typedDrafts.map((draft) => ({ ...draft, ...section })));
-    navigateBack();
+    await logReview(
+      typedEntries.map((entry) => ({ ...entry, photoMediaId })),
+      typedRows,
+    );
+    onMealLogged();
   });
 
   async function logDraft(draft: EntryDraft): Promise<void> {
-    await logEntries([{ ...draft, ...section }]);
+    await logEntries([{ ...draft, ...section, photoMediaId }]);
     setHasLogged(true);
-    onLogged();
+    onFoodLogged();
   }
 
   function renderFooter(): ReactNode {
-    if (typedDrafts.length === 0)
+    if (typedEntries.length === 0)
       return hasLogged && <Button label={t('common:actions.done')} onPress={navigateBack} />;
-    const kcal = formatKcal(sumBy(typedDrafts, ({ content }) => content.nutrients.kcal));
+    const kcal = formatKcal(sumBy(typedEntries, ({ content }) => content.nutrients.kcal));
     return (
-      <Button
-        label={t('typedMeal.add', { count: typedDrafts.length, kcal })}
-        isBusy={logTypedMeal.isPending}
-        onPress={logTypedMeal.run}
-      />
+      <>
+        <UnresolvedCount rows={typedRows} />
+        <Button
+          label={t('typedMeal.add', { count: typedEntries.length, kcal })}
+          isBusy={logTypedMeal.isPending}
+          onPress={logTypedMeal.run}
+        />
+      </>
     );
   }
 
   return (
     <ScreenBody footer={renderFooter()}>
-      {typedMeal && (
+      <AttachedPhoto mediaId={photoMediaId} onRemove={onPhotoRemove} />
+      {typedReview && (
         <Column testID="typed-meal">
           <Section title={t('typedMeal.title')}>
-            <ReviewItems review={typedMeal} onChange={correctTypedMeal} />
+            <ReviewItems review={typedReview} destination={destination} />
           </Section>
         </Column>
       )}
-      {query !== '' && (typedMeal?.items.length ?? 0) <= 1 && (
+      {query !== '' && typedRows.filter(({ kind }) => kind !== 'unresolved').length <= 1 && (
         <QueryView query={lookupQuery}>
           {(lookup) => (
             <SearchResults
               query={query}
               lookup={lookup}
               searchRecipes={searchRecipes}
-              hasTypedMeal={typedMeal !== null}
+              hasTypedMeal={typedReview !== null}
               onLog={logDraft}
             />
           )}
@@ -104,7 +124,10 @@ export const ManualEntry = memo(function ManualEntry({
           isFlexible
           label={t('customFood.title')}
           onPress={() =>
-            router.push({ pathname: '/custom-food', params: { ...section, name: query } })
+            router.push({
+              pathname: '/custom-food',
+              params: { ...section, name: truncateText(query, MAX_NAME_LENGTH) },
+            })
           }
         />
       </Row>

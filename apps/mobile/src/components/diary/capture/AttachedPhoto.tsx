@@ -2,32 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../../constants/theme';
-import type { MealCapture } from '../../../hooks/diary/capture/useMealCapture';
 import { MediaImage } from '../../platform/media/MediaImage';
 import { IconButton } from '../../ui/Button';
 import { ListGroup, ListRow } from '../../ui/List';
 
-export function PhotoThumbnail({ mediaId }: { mediaId: string }): ReactElement {
-  const { t } = useTranslation('capture');
-  return <MediaImage mediaId={mediaId} label={t('photo.label')} style={styles.thumbnail} />;
+interface AttachedPhotoProps {
+  mediaId: string | null;
+  onRemove: () => void;
 }
 
-/** A photo from the Photo tab, which is saved with a typed or dictated meal. */
-export function AttachedPhoto({ capture }: { capture: MealCapture }): ReactElement | null {
+/** A photo from the Photo tab, which is saved with a typed, dictated or searched meal. */
+export function AttachedPhoto({ mediaId, onRemove }: AttachedPhotoProps): ReactElement | null {
   const { t } = useTranslation('capture');
-  if (!capture.photoMediaId) return null;
+  if (!mediaId) return null;
   return (
     <ListGroup>
       <ListRow
-        leading={<PhotoThumbnail mediaId={capture.photoMediaId} />}
+        leading={<MediaImage mediaId={mediaId} label={t('photo.label')} style={styles.thumbnail} />}
         title={t('photo.attached')}
         trailing={
-          <IconButton
-            icon="close"
-            color="secondary"
-            label={t('photo.remove')}
-            onPress={() => capture.setPhotoMediaId(null)}
-          />
+          <IconButton icon="close" color="secondary" label={t('photo.remove')} onPress={onRemove} />
         }
       />
     </ListGroup>

@@ -1,5 +1,3 @@
-import { createReviewDrafts, type MealReview } from '@tarelka/core/diary/capture/mealReview';
-import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,70 +8,52 @@ import {
   useCaptureTabs,
   type CaptureTab,
 } from '../../../hooks/diary/capture/useCaptureTabs';
-import { useMealCapture } from '../../../hooks/diary/capture/useMealCapture';
-import { navigateBack } from '../../../hooks/platform/common/navigation';
-import { useDiscardGuard } from '../../../hooks/platform/common/useDiscardGuard';
-import { logEntries } from '../../../stores/diary/entries/diaryStore';
+import type { MealCapture } from '../../../hooks/diary/capture/useMealCapture';
+import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { Column } from '../../ui/Layout';
+import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { BarcodeTab } from '../scanning/BarcodeTab';
 import { PhotoTab } from './PhotoTab';
 import { ReviewList } from './ReviewList';
-import { ReviewSource } from './ReviewSource';
 import { TextTab } from './TextTab';
 import { VoiceTab } from './VoiceTab';
 
 interface CaptureTabsProps {
-  section: DiarySection;
+  capture: MealCapture;
+  /** Loads what the Text and Voice tabs need. */
+  contextQuery: QueryResult<unknown>;
   tab: CaptureTab | null;
   /** Receives null when the selected tab is pressed again. */
   onTabChange: (tab: CaptureTab | null) => void;
-  /** Called when the model has failed after its retry, or the paywall was dismissed. */
-  onManualEntry: () => void;
+  onMealChange: (meal: Meal) => void;
 }
 
-/** The four ways to log a meal. It pads itself, and keeps its input while `tab` is null. */
+/** The four ways to log a meal. It pads itself. */
 export function CaptureTabs({
-  section,
+  capture,
+  contextQuery,
   tab: requestedTab,
   onTabChange,
-  onManualEntry,
+  onMealChange,
 }: CaptureTabsProps): ReactElement {
   const { t } = useTranslation('capture');
   const tabs = useCaptureTabs();
   const tab = requestedTab === null || tabs.includes(requestedTab) ? requestedTab : 'text';
-  const capture = useMealCapture(tab, onManualEntry);
-  const releaseDiscardGuard = useDiscardGuard(capture.hasUnsavedInput);
 
-  async function saveReview(
-    review: MealReview,
-    inputMethod: CaptureTab,
-    meal: Meal,
-  ): Promise<void> {
-    const drafts = createReviewDrafts(review, inputMethod, capture.photoMediaId);
-    await logEntries(drafts.map((draft) => ({ ...draft, date: section.date, meal })));
-    releaseDiscardGuard();
-    navigateBack();
+  function describePhoto(): void {
+    const { photo, text } = capture;
+    if (!text.text.trim()) text.setText(photo.note);
+    onTabChange('text');
   }
 
   function renderBody(): ReactElement | null {
-    const { estimate } = capture;
     if (tab === null) return null;
-    if (tab === 'barcode') return <BarcodeTab section={section} />;
-    if (estimate) {
-      return (
-        <ReviewList
-          key={section.meal}
-          header={<ReviewSource capture={capture} estimate={estimate} />}
-          review={estimate.review}
-          defaultMeal={section.meal}
-          onChange={capture.updateReview}
-          onSave={(meal) => saveReview(estimate.review, tab, meal)}
-        />
-      );
-    }
-    if (tab === 'photo')
-      return <PhotoTab capture={capture} onDescribe={() => onTabChange('text')} />;
+    if (tab === 'barcode') return <BarcodeTab section={capture.destination.section} />;
+    if (capture.isReviewShown)
+      return <ReviewList capture={capture} onMealChange={onMealChange} onTabChange={onTabChange} />;
+    if (tab === 'photo') return <PhotoTab photo={capture.photo} onDescribe={describePhoto} />;
+    if (contextQuery.error) return <QueryView query={contextQuery}>{() => null}</QueryView>;
     return tab === 'voice' ? <VoiceTab capture={capture} /> : <TextTab capture={capture} />;
   }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
-import type { MealCapture } from '../../../hooks/diary/capture/useMealCapture';
+import type { PhotoCapture } from '../../../hooks/diary/capture/usePhotoCapture';
 import { useAiStatus } from '../../../stores/account/ai/aiStatusStore';
 import { useIsOffline } from '../../../stores/platform/api/networkStore';
 import { AiQuotaCounter } from '../../account/ai/AiQuotaCounter';
@@ -32,12 +32,12 @@ function FullHeightBody({
 }
 
 interface PhotoTabProps {
-  capture: MealCapture;
+  photo: PhotoCapture;
   /** Opens the Text tab. */
   onDescribe: () => void;
 }
 
-export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
+export function PhotoTab({ photo, onDescribe }: PhotoTabProps): ReactElement {
   const { t } = useTranslation('capture');
   const isOffline = useIsOffline();
   const isModelMissing = useAiStatus()?.isModelConfigured === false;
@@ -45,11 +45,11 @@ export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
     <Notice message={t(isModelMissing ? 'photo.noModel' : 'photo.offline')} />
   );
 
-  if (!capture.photoMediaId) {
+  if (!photo.mediaId) {
     return (
       <FullHeightBody>
         {unavailableNotice}
-        <MealCamera onPhoto={capture.setPhotoMediaId} onDescribe={onDescribe} />
+        <MealCamera onPhoto={photo.setMediaId} onDescribe={onDescribe} />
         {!unavailableNotice && <AiQuotaCounter />}
       </FullHeightBody>
     );
@@ -61,14 +61,14 @@ export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
         unavailableNotice ? (
           <Button icon="create-outline" label={t('photo.describe')} onPress={onDescribe} />
         ) : (
-          <EstimateFooter capture={capture} />
+          <EstimateFooter request={photo.request} onSubmit={photo.submitPhoto} />
         )
       }
     >
-      {unavailableNotice || <EstimateError errorCode={capture.errorCode} />}
+      {unavailableNotice || <EstimateError errorCode={photo.request.errorCode} />}
       <View style={styles.preview}>
         <MediaImage
-          mediaId={capture.photoMediaId}
+          mediaId={photo.mediaId}
           label={t('photo.label')}
           style={StyleSheet.absoluteFill}
         />
@@ -76,12 +76,14 @@ export function PhotoTab({ capture, onDescribe }: PhotoTabProps): ReactElement {
           variant="secondary"
           icon="camera-reverse-outline"
           label={t('photo.retake')}
-          onPress={() => capture.setPhotoMediaId(null)}
+          onPress={() => photo.setMediaId(null)}
         />
       </View>
       {!unavailableNotice && (
         <MealTextField
-          capture={capture}
+          value={photo.note}
+          readOnly={photo.request.isPending}
+          onChangeText={photo.setNote}
           label={t('photo.note')}
           placeholder={t('photo.noteExample')}
           enterKeyHint="done"

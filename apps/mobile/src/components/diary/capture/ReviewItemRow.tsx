@@ -1,27 +1,113 @@
-import { computeItemNutrients, type ReviewItem } from '@tarelka/core/diary/capture/mealReview';
+import {
+  createRowDraft,
+  selectRowFood,
+  type FoodRow,
+  type LoggableRow,
+} from '@tarelka/core/diary/capture/reviewRows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useSectionFormatter } from '../../../hooks/diary/entries/useSectionFormatter';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { FoodIcon } from '../../food/foods/FoodIcon';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
-import { Tag } from '../../ui/Chip';
-import { Row } from '../../ui/Layout';
+import { Chip, Tag } from '../../ui/Chip';
+import { Column, Row } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
 
-interface ReviewItemRowProps {
-  item: ReviewItem;
-  onEdit: () => void;
-  onRemovedChange: (isRemoved: boolean) => void;
+const MAX_ALTERNATIVE_COUNT = 3;
+
+interface RowProps {
+  row: LoggableRow;
+  onChange: (row: LoggableRow) => void;
 }
 
-export function ReviewItemRow({ item, onEdit, onRemovedChange }: ReviewItemRowProps): ReactElement {
+/** Says what a marked row was counted as, or where an unmarked row's figures come from. */
+function RowTag({ row }: Pick<RowProps, 'row'>): ReactElement | null {
+  const { t } = useTranslation('capture');
+  const { language } = useFormatters();
+  const formatSection = useSectionFormatter();
+  if (row.kind === 'draft' && row.replacedRow) {
+    const label = t('review.menuMatch', { text: row.text });
+    return (
+      <Tag
+        color={row.needsReview ? 'warning' : 'secondary'}
+        icon="restaurant-outline"
+        label={label}
+      />
+    );
+  }
+  if (row.needsReview) {
+    const label =
+      row.kind === 'food' && row.phrase
+        ? t('review.countedAs', { name: row.food.name[language] })
+        : t('review.uncertain');
+    return <Tag color="warning" icon="help-circle-outline" label={label} />;
+  }
+  if (row.kind === 'draft') {
+    return row.copiedSection ? (
+      <Tag
+        icon="copy-outline"
+        label={t('review.copiedFrom', { section: formatSection(row.copiedSection) })}
+      />
+    ) : (
+      <Tag icon="create-outline" label={t('review.statedFigures')} />
+    );
+  }
+  if (row.origin === 'correction')
+    return <Tag icon="bookmark-outline" label={t('review.remembered')} />;
+  return row.food.source === 'ai' ? (
+    <Tag icon="sparkles-outline" label={t('review.modelNutrients')} />
+  ) : null;
+}
+
+function listAlternativeRows(row: LoggableRow): FoodRow[] {
+  if (row.kind === 'food')
+    return row.alternatives
+      .slice(0, MAX_ALTERNATIVE_COUNT)
+      .map((choice) => selectRowFood(row, choice));
+  const { replacedRow } = row;
+  return replacedRow?.kind === 'food' ? [selectRowFood(replacedRow, replacedRow)] : [];
+}
+
+/** The one-tap answers to a mark: keep the guess, or take an alternative. */
+function AnswerChips({ row, onChange }: RowProps): ReactElement {
+  const { t } = useTranslation('capture');
+  const { language, formatKcal } = useFormatters();
+  return (
+    <Row isWrapping testID="review-answers" style={styles.answers}>
+      <Chip
+        icon="checkmark"
+        label={t('review.confirm')}
+        onPress={() =>
+          onChange(row.kind === 'food' ? selectRowFood(row, row) : { ...row, needsReview: false })
+        }
+      />
+      {listAlternativeRows(row).map((alternative) => (
+        <Chip
+          key={alternative.food.id}
+          label={`${alternative.food.name[language]} · ${formatKcal(createRowDraft(alternative).content.nutrients.kcal)}`}
+          onPress={() => onChange(alternative)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function ReviewItemRow({
+  row,
+  onEdit,
+  onChange,
+}: RowProps & { onEdit: () => void }): ReactElement {
   const { t } = useTranslation('capture');
   const { language, formatAmount, formatGrams, formatKcal } = useFormatters();
-  const name = item.food.name[language];
+  const draft = createRowDraft(row);
+  const name = draft.name[language];
+  const { portion, nutrients } = draft.content;
 
-  if (item.isRemoved) {
+  if (row.isRemoved) {
     return (
       <Row style={styles.row}>
         <AppText color="tertiary" isFlexible style={styles.removedName}>
@@ -30,33 +116,35 @@ export function ReviewItemRow({ item, onEdit, onRemovedChange }: ReviewItemRowPr
         <IconButton
           icon="arrow-undo-outline"
           label={t('review.restore', { name })}
-          onPress={() => onRemovedChange(false)}
+          onPress={() => onChange({ ...row, isRemoved: false })}
         />
       </Row>
     );
   }
 
-  const nutrients = computeItemNutrients(item);
-  const amount = formatAmount(item.amount);
-  return (
-    <Row gap="xs" testID="review-item" style={styles.row}>
-      <Touchable accessibilityHint={t('review.editHint')} onPress={onEdit} style={styles.content}>
-        <Row align="flex-start">
-          <AppText variant="label" isFlexible>
+  const content = (
+    <>
+      <FoodIcon name={row.kind === 'food' ? row.food.name : draft.name} />
+      <Column gap="xs" isFlexible>
+        <Row align="flex-start" justify="space-between" isWrapping style={styles.titleRow}>
+          <AppText variant="label" style={styles.name}>
             {name}
           </AppText>
           <AppText variant="subtitle" isNumeric>
             {formatKcal(nutrients.kcal)}
           </AppText>
         </Row>
-        <AppText variant="smallStrong" color="accent" isNumeric>
-          {amount}
-          {!item.isAmountStated && (
-            <AppText variant="small" color="tertiary">
-              {` · ${t('review.typicalPortion')}`}
-            </AppText>
-          )}
-        </AppText>
+        <RowTag row={row} />
+        {portion && (
+          <AppText variant="smallStrong" color="accent" isNumeric>
+            {formatAmount(portion.amount)}
+            {row.kind === 'food' && !row.statedAmount && !row.isAmountEdited && (
+              <AppText variant="small" color="tertiary">
+                {` · ${t('review.typicalPortion')}`}
+              </AppText>
+            )}
+          </AppText>
+        )}
         <AppText variant="caption" color="secondary" isNumeric>
           {t('review.macros', {
             protein: formatGrams(nutrients.protein),
@@ -64,28 +152,41 @@ export function ReviewItemRow({ item, onEdit, onRemovedChange }: ReviewItemRowPr
             fat: formatGrams(nutrients.fat),
           })}
         </AppText>
-        {item.confidence === 'low' && (
-          <Tag
-            color="warning"
-            icon="help-circle-outline"
-            label={
-              item.text ? t('review.closestMatch', { text: item.text }) : t('review.uncertain')
-            }
-          />
+      </Column>
+    </>
+  );
+  return (
+    <View testID="review-item">
+      <Row gap="xs" style={styles.row}>
+        {portion ? (
+          <Touchable
+            accessibilityHint={t('review.editHint')}
+            onPress={onEdit}
+            style={styles.content}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
         )}
-      </Touchable>
-      <IconButton
-        icon="close"
-        color="tertiary"
-        label={t('review.remove', { name })}
-        onPress={() => onRemovedChange(true)}
-      />
-    </Row>
+        <IconButton
+          icon="close"
+          color="tertiary"
+          label={t('review.remove', { name })}
+          onPress={() => onChange({ ...row, isRemoved: true })}
+        />
+      </Row>
+      {row.needsReview && <AnswerChips row={row} onChange={onChange} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
+  row: { paddingLeft: spacing.md },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  titleRow: { rowGap: 0 },
+  // On a narrow screen the energy wraps below the name instead of splitting a long word.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  answers: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   removedName: { textDecorationLine: 'line-through' },
 });

@@ -1,14 +1,16 @@
 import {
-  computeItemNutrients,
-  replaceItemFood,
-  type ReviewItem,
-} from '@tarelka/core/diary/capture/mealReview';
+  createRowDraft,
+  selectRowFood,
+  setRowAmount,
+  type FoodRow,
+} from '@tarelka/core/diary/capture/reviewRows';
 import type { Food } from '@tarelka/core/food/foods/food';
 import isDeepEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAmountInput } from '../../../hooks/food/foods/useAmountInput';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { deleteCorrection } from '../../../stores/diary/capture/correctionStore';
 import { AmountFields } from '../../food/foods/AmountFields';
 import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { AppText } from '../../ui/AppText';
@@ -18,31 +20,41 @@ import { Sheet } from '../../ui/Sheet';
 import { FoodPickerSheet } from '../addFood/FoodPickerSheet';
 
 interface ReviewItemSheetProps {
-  item: ReviewItem;
-  onChange: (item: ReviewItem) => void;
+  initialRow: FoodRow;
+  onChange: (row: FoodRow) => void;
   onClose: () => void;
 }
 
 /** Edits the amount or replaces the food. Closing it by any gesture keeps a valid amount. */
-export function ReviewItemSheet({ item, onChange, onClose }: ReviewItemSheetProps): ReactElement {
+export function ReviewItemSheet({
+  initialRow,
+  onChange,
+  onClose,
+}: ReviewItemSheetProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
   const { language } = useFormatters();
-  const input = useAmountInput(item.amount);
+  const [row, setRow] = useState(initialRow);
+  const input = useAmountInput(row.amount);
   const [isReplacing, setIsReplacing] = useState(false);
   const { amount } = input;
-  const editedItem =
-    amount && !isDeepEqual(amount, item.amount) ? { ...item, amount, isAmountStated: true } : item;
+  const editedRow = amount && !isDeepEqual(amount, row.amount) ? setRowAmount(row, amount) : row;
 
   function closeSheet(): void {
-    onChange(editedItem);
+    if (editedRow !== row) onChange(editedRow);
     onClose();
   }
 
   function replaceFood(food: Food): void {
-    const replacement = replaceItemFood(editedItem, food);
+    const replacement = selectRowFood(editedRow, { food });
+    setRow(replacement);
     onChange(replacement);
     input.setAmount(replacement.amount);
     setIsReplacing(false);
+  }
+
+  async function forgetCorrection(): Promise<void> {
+    await deleteCorrection(row.phrase);
+    onClose();
   }
 
   if (isReplacing)
@@ -55,16 +67,16 @@ export function ReviewItemSheet({ item, onChange, onClose }: ReviewItemSheetProp
     );
 
   return (
-    <Sheet title={item.food.name[language]} onClose={closeSheet}>
-      {item.text ? (
+    <Sheet title={row.food.name[language]} onClose={closeSheet}>
+      {row.text ? (
         <AppText variant="small" color="secondary">
-          {t('review.quote', { text: item.text })}
+          {t('review.quote', { text: row.text })}
         </AppText>
       ) : null}
-      <AmountFields input={input} food={item.food} onSubmit={amount ? closeSheet : undefined} />
+      <AmountFields input={input} food={row.food} onSubmit={amount ? closeSheet : undefined} />
       <NutrientSummary
-        nutrients={amount && computeItemNutrients(editedItem)}
-        caption={item.food.source === 'ai' ? t('review.modelNutrients') : undefined}
+        nutrients={amount && createRowDraft(editedRow).content.nutrients}
+        caption={row.food.source === 'ai' ? t('review.modelNutrients') : undefined}
       />
       <Row>
         <Button
@@ -80,6 +92,9 @@ export function ReviewItemSheet({ item, onChange, onClose }: ReviewItemSheetProp
           onPress={closeSheet}
         />
       </Row>
+      {row.origin === 'correction' && (
+        <Button variant="text" label={t('review.forget')} onPress={forgetCorrection} />
+      )}
     </Sheet>
   );
 }

@@ -1,79 +1,123 @@
 import {
-  addReviewFood,
-  updateReviewItem,
-  type MealReview,
+  createAddedRow,
+  groupRowsBySection,
+  type ReviewDestination,
 } from '@tarelka/core/diary/capture/mealReview';
-import { parseIngredientLine } from '@tarelka/core/food/parsing/parseIngredientLine';
+import {
+  getRowPhrase,
+  selectRowFood,
+  setRowAmount,
+  type ReviewRow,
+} from '@tarelka/core/diary/capture/reviewRows';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import type { EditableReview } from '../../../hooks/diary/capture/useParsedReview';
+import { useSectionFormatter } from '../../../hooks/diary/entries/useSectionFormatter';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { AmountSheet } from '../../food/foods/AmountSheet';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { ListGroup, ListRow } from '../../ui/List';
+import { ListGroup } from '../../ui/List';
 import { FoodPickerSheet } from '../addFood/FoodPickerSheet';
 import { ReviewItemRow } from './ReviewItemRow';
 import { ReviewItemSheet } from './ReviewItemSheet';
+import { UnresolvedPhrase } from './UnresolvedPhrase';
 
-export interface ReviewItemsProps {
-  review: MealReview;
-  onChange: (review: MealReview) => void;
+interface ReviewItemsProps {
+  review: EditableReview;
+  destination: ReviewDestination;
 }
 
-export function ReviewItems({ review, onChange }: ReviewItemsProps): ReactElement {
-  const { t } = useTranslation('capture');
-  const [editedIndex, setEditedIndex] = useState(-1);
-  /** The phrase that the open food picker resolves; empty when it adds another food. */
-  const [searchedPhrase, setSearchedPhrase] = useState<string | null>(null);
-  const editedItem = review.items[editedIndex];
+export function ReviewItems({
+  review: { rows, skipped, updateRow },
+  destination,
+}: ReviewItemsProps): ReactElement {
+  const { t } = useTranslation(['capture', 'common']);
+  const { language } = useFormatters();
+  const formatSection = useSectionFormatter();
+  // A snapshot, so that a refinement does not change the food under an open sheet.
+  const [editedRow, setEditedRow] = useState<ReviewRow | null>(null);
+  const hasStatedSection = rows.some(({ meal, dayOffset }) => meal || dayOffset !== undefined);
+  const closeSheet = (): void => setEditedRow(null);
+
+  function renderRow(row: ReviewRow): ReactElement {
+    const openSheet = (): void => setEditedRow(row);
+    if (row.kind === 'unresolved')
+      return <UnresolvedPhrase key={row.id} row={row} onPress={openSheet} />;
+    return <ReviewItemRow key={row.id} row={row} onEdit={openSheet} onChange={updateRow} />;
+  }
+
+  function renderSheet(row: ReviewRow): ReactElement | null {
+    if (row.kind === 'food')
+      return <ReviewItemSheet initialRow={row} onChange={updateRow} onClose={closeSheet} />;
+    if (row.kind === 'unresolved') {
+      return (
+        <FoodPickerSheet
+          title={t('review.addFood')}
+          initialQuery={getRowPhrase(row)}
+          onSelect={(food) => {
+            const resolvedRow = selectRowFood(row, { food });
+            updateRow(resolvedRow);
+            setEditedRow(resolvedRow);
+          }}
+          onClose={closeSheet}
+        />
+      );
+    }
+    const { portion } = row.draft.content;
+    return (
+      portion && (
+        <AmountSheet
+          title={row.draft.name[language]}
+          food={null}
+          per100g={portion.per100g}
+          initialAmount={portion.amount}
+          confirmLabel={t('common:actions.done')}
+          onConfirm={(amount) => updateRow(setRowAmount(row, amount))}
+          onClose={closeSheet}
+        />
+      )
+    );
+  }
 
   return (
     <>
       <ListGroup>
-        {review.unrecognized.map((phrase, index) => (
-          <ListRow
-            key={index}
-            testID="unrecognized-phrase"
-            icon="help"
-            iconColor="warning"
-            title={t('review.quote', { text: phrase })}
-            subtitle={t('review.unrecognized')}
-            onPress={() => setSearchedPhrase(phrase)}
-          />
-        ))}
-        {review.items.map((item, index) => (
-          <ReviewItemRow
-            key={index}
-            item={item}
-            onEdit={() => setEditedIndex(index)}
-            onRemovedChange={(isRemoved) =>
-              onChange(updateReviewItem(review, index, { isRemoved }))
-            }
-          />
-        ))}
+        {groupRowsBySection(rows, destination).flatMap(({ section, rows: sectionRows }) => [
+          hasStatedSection && (
+            <AppText
+              key={section.date + section.meal}
+              role="heading"
+              variant="smallStrong"
+              color="secondary"
+              style={styles.sectionTitle}
+            >
+              {formatSection(section)}
+            </AppText>
+          ),
+          ...sectionRows.map(renderRow),
+        ])}
         <Button
           variant="text"
           icon="add"
           label={t('review.addFood')}
-          onPress={() => setSearchedPhrase('')}
+          onPress={() => setEditedRow(createAddedRow(rows))}
         />
       </ListGroup>
-      {editedItem && (
-        <ReviewItemSheet
-          item={editedItem}
-          onChange={(item) => onChange(updateReviewItem(review, editedIndex, item))}
-          onClose={() => setEditedIndex(-1)}
-        />
+      {skipped.length > 0 && (
+        <AppText variant="small" color="secondary">
+          {t('review.skipped', {
+            phrases: skipped.map((text) => t('review.quote', { text })).join(', '),
+          })}
+        </AppText>
       )}
-      {searchedPhrase !== null && (
-        <FoodPickerSheet
-          title={t('review.addFood')}
-          initialQuery={parseIngredientLine(searchedPhrase).name}
-          onSelect={(food) => {
-            onChange(addReviewFood(review, food, searchedPhrase));
-            setSearchedPhrase(null);
-            setEditedIndex(review.items.length);
-          }}
-          onClose={() => setSearchedPhrase(null)}
-        />
-      )}
+      {editedRow && renderSheet(editedRow)}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionTitle: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});

@@ -1,8 +1,10 @@
-import { computeItemNutrients, listIncludedItems } from '@tarelka/core/diary/capture/mealReview';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
+import { formatPhotoTitle } from '@tarelka/core/diary/entries/photoGroups';
 import { sumNutrients } from '@tarelka/core/food/nutrition/nutrients';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CaptureTab } from '../../../hooks/diary/capture/useCaptureTabs';
+import type { MealCapture } from '../../../hooks/diary/capture/useMealCapture';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { AiQuotaCounter } from '../../account/ai/AiQuotaCounter';
@@ -10,47 +12,81 @@ import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { Button } from '../../ui/Button';
 import { ScreenBody } from '../../ui/Screen';
 import { MealChips } from '../entries/MealChips';
-import { ReviewItems, type ReviewItemsProps } from './ReviewItems';
+import { AttachedPhoto } from './AttachedPhoto';
+import { RequestStatus } from './EstimateControls';
+import { PhotoReviewHeader, TextReviewHeader } from './ReviewHeaders';
+import { ReviewItems } from './ReviewItems';
+import { UnresolvedCount } from './UnresolvedPhrase';
 
-interface ReviewListProps extends ReviewItemsProps {
-  header: ReactNode;
-  defaultMeal: Meal;
-  onSave: (meal: Meal) => Promise<void>;
+interface ReviewListProps {
+  capture: MealCapture;
+  onMealChange: (meal: Meal) => void;
+  onTabChange: (tab: CaptureTab) => void;
 }
 
-export function ReviewList({
-  header,
-  review,
-  defaultMeal,
-  onChange,
-  onSave,
-}: ReviewListProps): ReactElement {
+/** Shows the photo's foods and the described foods together, and logs both. */
+export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListProps): ReactElement {
   const { t } = useTranslation('capture');
-  const { formatKcal } = useFormatters();
-  const [meal, setMeal] = useState(defaultMeal);
-  const save = useAction(onSave);
-  const includedItems = listIncludedItems(review);
-  const count = includedItems.length;
-  const totals = sumNutrients(includedItems.map(computeItemNutrients));
+  const { language, formatKcal } = useFormatters();
+  const { photo, text, destination, entries } = capture;
+  const save = useAction(capture.saveReviews);
+  const rows = [...(photo.review?.rows ?? []), ...(text.review?.rows ?? [])];
+  const count = entries.length;
+  const totals = sumNutrients(entries.map(({ content }) => content.nutrients));
+
+  function editPhoto(): void {
+    photo.closeReview();
+    onTabChange('photo');
+  }
+
+  function editText(): void {
+    text.closeReview();
+    onTabChange(text.inputMethod);
+  }
 
   return (
     <ScreenBody
       footer={
-        <Button
-          label={
-            count > 0
-              ? t('review.save', { count, kcal: formatKcal(totals.kcal) })
-              : t('review.nothingToSave')
-          }
-          isDisabled={count === 0}
-          isBusy={save.isPending}
-          onPress={() => save.run(meal)}
-        />
+        <>
+          <RequestStatus request={photo.request} label={t('review.estimatingPhoto')} />
+          <RequestStatus request={text.request} label={t('review.refining')} />
+          {!text.request.isPending && <UnresolvedCount rows={rows} />}
+          <Button
+            label={
+              count > 0
+                ? t('review.save', { count, kcal: formatKcal(totals.kcal) })
+                : t('review.nothingToSave')
+            }
+            isDisabled={count === 0}
+            isBusy={save.isPending}
+            onPress={save.run}
+          />
+        </>
       }
     >
-      {header}
-      <ReviewItems review={review} onChange={onChange} />
-      <MealChips value={meal} onChange={setMeal} />
+      {photo.review && (
+        <>
+          <PhotoReviewHeader
+            review={photo.review}
+            title={formatPhotoTitle(capture.photoEntries, language)}
+            onEdit={editPhoto}
+          />
+          <ReviewItems review={photo.review} destination={destination} />
+        </>
+      )}
+      {text.review && (
+        <>
+          <TextReviewHeader text={text.text} onEdit={editText} />
+          <AttachedPhoto
+            mediaId={capture.attachedMediaId}
+            onRemove={() => photo.setMediaId(null)}
+          />
+          <ReviewItems review={text.review} destination={destination} />
+        </>
+      )}
+      {rows.some(({ meal }) => !meal) && (
+        <MealChips value={destination.section.meal} onChange={onMealChange} />
+      )}
       {count > 0 && <NutrientSummary nutrients={totals} caption={t('review.total')} />}
       <AiQuotaCounter />
     </ScreenBody>

@@ -17,20 +17,28 @@ import { MealTextField } from './MealTextField';
 export function VoiceTab({ capture }: { capture: MealCapture }): ReactElement {
   const { t } = useTranslation('capture');
   const { colors, tints } = useTheme();
-  const { isListening, errorCode, toggleListening } = useDictation(capture.text, capture.setText);
+  const { text, setText, request, canSubmit, submitText } = capture.text;
+  const { isListening, errorCode, toggleListening } = useDictation(text, setText);
   const [isEditing, setIsEditing] = useState(false);
-  const hasText = capture.text.trim() !== '';
+  const hasText = text.trim() !== '';
   const idleTitle = t(hasText ? 'voice.addMore' : 'voice.prompt');
 
   return (
-    <ScreenBody footer={<EstimateFooter capture={capture} isDisabled={!hasText || isListening} />}>
-      <EstimateError errorCode={capture.errorCode ?? errorCode} />
+    <ScreenBody
+      footer={
+        <EstimateFooter
+          request={request}
+          isDisabled={!canSubmit || isListening}
+          onSubmit={() => submitText('voice')}
+        />
+      }
+    >
+      <EstimateError errorCode={errorCode} />
       <Column gap="sm" align="center" justify="center" style={styles.recorder}>
         <View style={[styles.ring, isListening && { backgroundColor: tints.accent }]}>
           <View style={[styles.ring, { backgroundColor: tints.accent }]}>
             <Touchable
               aria-label={t(isListening ? 'voice.stop' : 'voice.start')}
-              disabled={capture.submission.isPending}
               onPress={toggleListening}
               style={[styles.button, { backgroundColor: colors.accent }]}
             >
@@ -49,14 +57,18 @@ export function VoiceTab({ capture }: { capture: MealCapture }): ReactElement {
       </Column>
       {(hasText || isEditing) && (
         <MealTextField
-          capture={capture}
+          value={text}
+          onChangeText={setText}
           multiline
           label={t('voice.transcript')}
           onFocus={() => setIsEditing(true)}
           onBlur={() => setIsEditing(false)}
         />
       )}
-      <AttachedPhoto capture={capture} />
+      <AttachedPhoto
+        mediaId={capture.attachedMediaId}
+        onRemove={() => capture.photo.setMediaId(null)}
+      />
     </ScreenBody>
   );
 }

@@ -24,6 +24,7 @@ const LINK_GROUPS = {
   ],
   data: [
     { name: 'health', path: '/health/connection', icon: 'heart-outline' },
+    { name: 'corrections', path: '/settings/corrections', icon: 'bookmark-outline' },
     { name: 'sync', path: '/settings/sync', icon: 'cloud-outline' },
     { name: 'data', path: '/data', icon: 'swap-vertical-outline' },
     { name: 'about', path: '/about', icon: 'information-circle-outline' },

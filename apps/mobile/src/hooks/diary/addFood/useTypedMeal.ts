@@ -1,30 +1,64 @@
-import type { MealReview } from '@tarelka/core/diary/capture/mealReview';
-import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
-import { useMemo, useState } from 'react';
-import type { FoodLookup } from './useFoodLookup';
+import { useEffect, useMemo } from 'react';
+import { refineWithProducts } from '../../../stores/diary/capture/captureActions';
+import { useIsOffline } from '../../../stores/platform/api/networkStore';
+import {
+  useParsedReview,
+  type DeviceReviewContext,
+  type TextReview,
+} from '../capture/useParsedReview';
 
-/** Returns null when `query` only names one food, which search handles better. */
-function parseTypedMeal(query: string, lookup: FoodLookup): MealReview | null {
-  const meal = parseMeal(query, lookup);
-  const hasDetails = meal.items.some(
-    ({ food, isAmountStated }) =>
-      isAmountStated || food.ingredients.length !== lookup.findFood(food.id)?.ingredients.length,
-  );
-  return meal.items.length > 1 || hasDetails ? meal : null;
+const LOOKUP_DELAY_MS = 500;
+
+interface TypedMeal {
+  review: TextReview;
+  /** False when the query only names one food, which search handles better. */
+  isMeal: boolean;
 }
 
-/** The meal that the search field describes, with the user's corrections until `query` changes. */
-export function useTypedMeal(
+function isMealDescription(
   query: string,
-  lookup: FoodLookup | undefined,
-): [MealReview | null, (review: MealReview) => void] {
-  const parsedReview = useMemo(
-    () => (lookup && query ? parseTypedMeal(query, lookup) : null),
-    [query, lookup],
+  { rows, skipped }: TextReview,
+  context: DeviceReviewContext,
+): boolean {
+  const [row, ...otherRows] = rows.filter(
+    (item) => item.kind !== 'unresolved' || item.copiedSection,
   );
-  const [correction, setCorrection] = useState<{ query: string; review: MealReview } | null>(null);
-  return [
-    correction?.query === query ? correction.review : parsedReview,
-    (review) => setCorrection({ query, review }),
-  ];
+  if (!row) return rows.length > 1;
+  if (row.kind !== 'food' || otherRows.length + skipped.length > 0) return true;
+  const storedFood = context.findFood(row.food.id) ?? row.food;
+  return (
+    row.text !== row.phrase ||
+    row.statedAmount !== null ||
+    row.origin !== 'parser' ||
+    row.meal !== undefined ||
+    row.dayOffset !== undefined ||
+    row.food.ingredients.length !== storedFood.ingredients.length ||
+    ((row.text !== query || row.needsReview) && context.searchFoods(query, 1).length === 0)
+  );
+}
+
+/** The meal that the search field describes. Its doubtful rows are looked up once typing pauses. */
+export function useTypedMeal(query: string, context: DeviceReviewContext | undefined): TypedMeal {
+  const review = useParsedReview(query, context);
+  const isOffline = useIsOffline();
+  const region = context?.region ?? null;
+  const isMeal = useMemo(
+    () => query !== '' && context !== undefined && isMealDescription(query, review, context),
+    [query, review, context],
+  );
+
+  useEffect(() => {
+    if (!isMeal || isOffline) return;
+    const abortController = new AbortController();
+    const timer = setTimeout(() => {
+      // After a failure the rows stay marked, which is all that the user needs to know.
+      refineWithProducts({ ...review, region, signal: abortController.signal }).catch(() => null);
+    }, LOOKUP_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      abortController.abort();
+    };
+  }, [review, isMeal, isOffline, region]);
+
+  return { review, isMeal };
 }

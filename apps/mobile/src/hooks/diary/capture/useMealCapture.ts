@@ -1,94 +1,106 @@
-import type { MealReview } from '@tarelka/core/diary/capture/mealReview';
-import { getErrorCode } from '@tarelka/core/platform/api/errors';
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { estimateFromPhoto, estimateFromText } from '../../../stores/diary/capture/captureActions';
-import { showErrorToast } from '../../../stores/platform/common/toastStore';
-import { useAction, type Action } from '../../platform/common/useAction';
+import {
+  createReviewEntries,
+  type ReviewChanges,
+  type ReviewDestination,
+  type ReviewEntry,
+} from '@tarelka/core/diary/capture/mealReview';
+import { useState } from 'react';
+import { logReview } from '../../../stores/diary/capture/correctionStore';
+import { navigateBack } from '../../platform/common/navigation';
+import { useDiscardGuard } from '../../platform/common/useDiscardGuard';
 import type { CaptureTab } from './useCaptureTabs';
+import type { DeviceReviewContext } from './useParsedReview';
+import { usePhotoCapture, type PhotoCapture } from './usePhotoCapture';
+import { useTextCapture, type TextCapture } from './useTextCapture';
 
-/** The server has already retried these once. */
-const MODEL_ERROR_CODES = ['ai_invalid_reply', 'ai_unavailable'];
+type InputSource = 'photo' | 'text';
 
-export interface Estimate {
-  review: MealReview;
-  isOnDevice: boolean;
-}
-
-interface StoredEstimate extends Estimate {
-  /** Identifies the input; submitting it again reopens the estimate without another AI call. */
-  inputKey: string;
-  isOpen: boolean;
+interface MealCaptureOptions {
+  context: DeviceReviewContext | undefined;
+  destination: ReviewDestination;
+  tab: CaptureTab | null;
+  onTabChange: (tab: CaptureTab) => void;
+  /** Moves `text` and its corrections to the search field, after the paywall or a model failure. */
+  onManualEntry: (text: string, changes?: ReviewChanges) => void;
 }
 
 export interface MealCapture {
-  /** Typed or dictated; on the Photo tab it is the note to the photo. */
-  text: string;
-  setText: (text: string) => void;
-  photoMediaId: string | null;
-  setPhotoMediaId: (mediaId: string | null) => void;
-  submission: Action<[]>;
-  errorCode: string | null;
-  /** The estimate that the current tab shows instead of its input. */
-  estimate: Estimate | null;
-  updateReview: (review: MealReview) => void;
-  closeEstimate: () => void;
-  hasUnsavedInput: boolean;
+  photo: PhotoCapture;
+  text: TextCapture;
+  destination: ReviewDestination;
+  /** A photo without an estimate, which is saved with the foods that are typed or searched. */
+  attachedMediaId: string | null;
+  /** True when the current tab shows the review list instead of its input. */
+  isReviewShown: boolean;
+  photoEntries: ReviewEntry[];
+  /** What `saveReviews` logs: the foods of both open reviews. */
+  entries: ReviewEntry[];
+  saveReviews: () => Promise<void>;
+  /** Closes the screen after a save, or opens the tab whose input is not in `savedSources`. */
+  finishLogging: (savedSources: Record<InputSource, boolean>) => void;
+  /** Records that an entry has the attached photo, so that leaving no longer discards it. */
+  markPhotoSaved: () => void;
 }
 
 /** State of the Photo, Text and Voice tabs, which outlives a switch between them. */
-export function useMealCapture(tab: CaptureTab | null, onManualEntry: () => void): MealCapture {
-  const [text, setText] = useState('');
-  const [photoMediaId, setPhotoMediaId] = useState<string | null>(null);
-  const [estimates, setEstimates] = useState<Partial<Record<'photo' | 'text', StoredEstimate>>>({});
-  const [failure, setFailure] = useState<{ inputKey: string; errorCode: string } | null>(null);
-  const abortController = useRef<AbortController | null>(null);
-  const source = tab === 'photo' ? 'photo' : 'text';
-  const sourceMediaId = source === 'photo' ? photoMediaId : null;
-  const inputKey = JSON.stringify([sourceMediaId, text.trim()]);
-  const storedEstimate = estimates[source];
+export function useMealCapture(options: MealCaptureOptions): MealCapture {
+  const { context, destination, tab, onTabChange, onManualEntry } = options;
+  const isTextTab = tab === 'text' || tab === 'voice';
+  // A failure on a tab that the user has left does not interrupt them; its input stays there.
+  const text = useTextCapture(context, isTextTab ? onManualEntry : undefined);
+  const photo = usePhotoCapture((note) => {
+    if (tab !== 'photo') return;
+    const sentences = new Set([text.text.trim(), note.trim()].filter(Boolean));
+    onManualEntry([...sentences].join(', '), text.review?.changes);
+    text.clearInput();
+  });
+  const [savedMediaId, setSavedMediaId] = useState<string | null>(null);
+  const hasUnsavedPhoto =
+    photo.mediaId !== null && (photo.mediaId !== savedMediaId || photo.review !== null);
+  const hasUnsavedText = text.text.trim() !== '';
+  const releaseDiscardGuard = useDiscardGuard(hasUnsavedPhoto || hasUnsavedText);
+  const attachedMediaId = photo.review || photo.request.isPending ? null : photo.mediaId;
 
-  useEffect(() => () => abortController.current?.abort(), [tab, inputKey]);
+  const photoEntries = createReviewEntries(photo.review?.rows ?? [], destination, 'photo').map(
+    (entry) => ({ ...entry, photoMediaId: photo.mediaId, photoTitle: photo.review?.title }),
+  );
+  const textRows = text.review?.rows ?? [];
+  const textEntries = createReviewEntries(textRows, destination, text.inputMethod);
+  const entries = [
+    ...photoEntries,
+    ...textEntries.map((entry) => ({ ...entry, photoMediaId: attachedMediaId })),
+  ];
 
-  function storeEstimate(estimate: StoredEstimate): void {
-    setEstimates((previous) => ({ ...previous, [source]: estimate }));
+  function finishLogging(savedSources: Record<InputSource, boolean>): void {
+    const isPhotoLeft = hasUnsavedPhoto && !savedSources.photo;
+    const isTextLeft = hasUnsavedText && !savedSources.text;
+    if (!isPhotoLeft && !isTextLeft) {
+      releaseDiscardGuard();
+      return navigateBack();
+    }
+    if (savedSources.text) text.clearInput();
+    if (savedSources.photo) {
+      photo.setMediaId(null);
+      photo.setNote('');
+    }
+    onTabChange(isPhotoLeft ? 'photo' : 'text');
   }
 
-  async function submitInput(): Promise<void> {
-    Keyboard.dismiss();
-    setFailure(null);
-    if (storedEstimate?.inputKey === inputKey && storedEstimate.review.items.length > 0)
-      return storeEstimate({ ...storedEstimate, isOpen: true });
-    abortController.current = new AbortController();
-    const { signal } = abortController.current;
-    const result = await (sourceMediaId
-      ? estimateFromPhoto(sourceMediaId, text, signal)
-      : estimateFromText(text, signal));
-    if (!result) return onManualEntry();
-    const { meal: review, isOnDevice } = result;
-    if (review.items.length + review.unrecognized.length > 0)
-      storeEstimate({ review, isOnDevice, inputKey, isOpen: true });
-    else setFailure({ inputKey, errorCode: `no_food_in_${source}` });
-  }
-
-  function handleError(error: unknown): void {
-    const errorCode = getErrorCode(error);
-    if (errorCode !== 'cancelled') setFailure({ inputKey, errorCode });
-    if (!MODEL_ERROR_CODES.includes(errorCode)) return;
-    showErrorToast(error);
-    onManualEntry();
+  async function saveReviews(): Promise<void> {
+    await logReview(entries, textRows);
+    finishLogging({ photo: !photo.request.isPending, text: text.review !== null });
   }
 
   return {
+    photo,
     text,
-    setText,
-    photoMediaId,
-    setPhotoMediaId,
-    submission: useAction(submitInput, handleError),
-    errorCode: failure?.inputKey === inputKey ? failure.errorCode : null,
-    estimate: storedEstimate?.isOpen ? storedEstimate : null,
-    updateReview: (review) => storedEstimate && storeEstimate({ ...storedEstimate, review }),
-    closeEstimate: () => storedEstimate && storeEstimate({ ...storedEstimate, isOpen: false }),
-    hasUnsavedInput: text.trim() !== '' || Boolean(estimates.photo?.isOpen),
+    destination,
+    attachedMediaId,
+    isReviewShown: Boolean(isTextTab ? text.review : tab === 'photo' && photo.review),
+    photoEntries,
+    entries,
+    saveReviews,
+    finishLogging,
+    markPhotoSaved: () => setSavedMediaId(attachedMediaId),
   };
 }

@@ -24,7 +24,6 @@ export class HttpAiService implements AiService<EndpointTask> {
     task: Task,
     input: AiTaskInput<Task>,
     signal?: AbortSignal,
-    timeoutMs = TASK_TIMEOUT_MS,
   ): Promise<AiTaskOutput<Task>> {
     const fingerprint = JSON.stringify([task.name, input]);
     if (this.unansweredRequest?.fingerprint !== fingerprint)
@@ -33,7 +32,7 @@ export class HttpAiService implements AiService<EndpointTask> {
     const output = await this.getApi().callEndpoint<EndpointTask['endpoint']>(
       task.endpoint,
       { body: input },
-      { headers, signal, timeout: timeoutMs },
+      { headers, signal, timeout: TASK_TIMEOUT_MS },
     );
     this.unansweredRequest = null;
     return output as AiTaskOutput<Task>;

@@ -22,14 +22,13 @@ export async function runAiTask<Task extends EndpointTask>(
   task: Task,
   input: AiTaskInput<Task>,
   signal?: AbortSignal,
-  timeoutMs?: number,
 ): Promise<AiTaskOutput<Task> | null> {
   if (!useNetworkStore.getState().isConnected)
     throw new ApiError(0, 'offline', `task "${task.name}" requires a connection`);
   const wasConsentRequested = await requestAiConsentOnce();
   do {
     try {
-      return await aiService.runTask(task, input, signal, timeoutMs);
+      return await aiService.runTask(task, input, signal);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       // A user who declined earlier is asked again when a task cannot run without the model.
@@ -38,7 +37,7 @@ export async function runAiTask<Task extends EndpointTask>(
         !wasConsentRequested &&
         (await requestAiConsent())
       )
-        return await runAiTask(task, input, signal, timeoutMs);
+        return await runAiTask(task, input, signal);
       if (error.status !== 402) throw error;
     } finally {
       invalidateAiStatus();
@@ -47,8 +46,11 @@ export async function runAiTask<Task extends EndpointTask>(
   return null;
 }
 
+export async function hasAiQuota(): Promise<boolean> {
+  return (await readIsPremium()) || (await fetchAiStatus()).remainingCount !== 0;
+}
+
 /** Opens the paywall when no call is left, to spare an upload. Resolves to whether one is left. */
 export async function ensureAiQuota(): Promise<boolean> {
-  if ((await readIsPremium()) || (await fetchAiStatus()).remainingCount !== 0) return true;
-  return requestPremium('aiCallsPerDay');
+  return (await hasAiQuota()) || requestPremium('aiCallsPerDay');
 }

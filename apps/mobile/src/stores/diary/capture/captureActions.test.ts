@@ -1,12 +1,15 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { getAiStatusEndpoint } from '@tarelka/core/account/ai/endpoints';
-import { ApiError } from '@tarelka/core/platform/api/errors';
+import { addRefinements, applyChanges, NO_CHANGES } from '@tarelka/core/diary/capture/mealReview';
+import { parseReview } from '@tarelka/core/diary/capture/parseReview';
+import { SAMPLE_MODEL_ITEM } from '@tarelka/dev-server/mockModelServer';
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import type { TestUserOptions } from '@tarelka/dev-server/testUser';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import type { TestUser, TestUserOptions } from '@tarelka/dev-server/testUser';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestSession } from '../../../../test/startTestSession';
 import { usePaywallStore } from '../../account/premium/paywallStore';
 import { useDialogStore } from '../../platform/common/dialogStore';
-import { estimateFromText } from './captureActions';
+import { refineOnline } from './captureActions';
 
 const server = await startTestServer();
 server.clock.setTime('2026-06-12T12:00:00Z');
@@ -19,41 +22,93 @@ async function signIn(options: TestUserOptions = { aiConsent: true }) {
   return { user, session };
 }
 
-test.each([true, false])('consent is asked once, and the answer %s is stored', async (answer) => {
-  const { user } = await signIn({});
-  let questionCount = 0;
-  onTestFinished(
-    useDialogStore.subscribe(({ dialog }) => {
-      if (dialog) questionCount++;
-      dialog?.close(answer);
-    }),
-  );
-  expect((await estimateFromText('2 eggs'))?.meal.items).toHaveLength(1);
-  await estimateFromText('an apple');
-  expect(questionCount).toBe(1);
-  expect((await user.getSessionUser()).aiConsent).toBe(answer);
-});
+const MODEL_REPLY = { items: [{ ...SAMPLE_MODEL_ITEM, phraseIndex: 0 }] };
+const runModelTask = vi.fn();
+server.context.aiModel = { runTask: runModelTask };
+beforeEach(() => void runModelTask.mockReset().mockResolvedValue(MODEL_REPLY));
 
-test('a lost response gives the on-device result, and repeating the call counts once', async () => {
+async function refineText(text: string, signal = new AbortController().signal) {
+  const today = '2026-06-12';
+  const { rows } = parseReview(text, {
+    catalog: loadCatalog(),
+    language: 'en',
+    today,
+    section: { date: today, meal: 'lunch' },
+    entries: [],
+  });
+  let changes = NO_CHANGES;
+  const outcome = await refineOnline({
+    rows,
+    region: 'US',
+    signal,
+    onRefinements: (refinements) => (changes = addRefinements(changes, refinements)),
+  });
+  return { outcome, rows: applyChanges(rows, changes) };
+}
+
+async function getRemainingCount(user: TestUser) {
+  return (await user.callEndpoint(getAiStatusEndpoint, {})).remainingCount;
+}
+
+test.each([
+  [true, 'food', 3],
+  [false, 'unresolved', 5],
+])(
+  'consent is asked once; %s gives a %s row and leaves %d calls',
+  async (answer, kind, expectedCount) => {
+    const { user } = await signIn({});
+    let questionCount = 0;
+    onTestFinished(
+      useDialogStore.subscribe(({ dialog }) => {
+        if (dialog) questionCount++;
+        dialog?.close(answer);
+      }),
+    );
+    expect((await refineText('zorblax')).rows).toMatchObject([{ kind }]);
+    await refineText('an apple and a zorblax');
+    await refineText('an apple');
+    expect(questionCount).toBe(1);
+    expect((await user.getSessionUser()).aiConsent).toBe(answer);
+    expect(await getRemainingCount(user)).toBe(expectedCount);
+  },
+);
+
+test('repeating a call whose response was lost counts once', async () => {
   const { user, session } = await signIn();
   const interceptors = session.api.http.interceptors.response;
-  const interceptorId = interceptors.use(() =>
-    Promise.reject(new ApiError(0, 'offline', 'connection reset')),
+  const interceptorId = interceptors.use((response) =>
+    response.config.url?.includes('estimate-phrases')
+      ? Promise.reject(new Error('connection reset'))
+      : response,
   );
-  expect(await estimateFromText('100 g banana')).toMatchObject({
-    isOnDevice: true,
-    meal: { items: [{ amount: { quantity: 100 } }] },
-  });
+  await expect(refineText('zorblax')).rejects.toThrow();
   interceptors.eject(interceptorId);
-  expect(await estimateFromText('100 g banana')).toMatchObject({ isOnDevice: false });
-  expect((await user.callEndpoint(getAiStatusEndpoint, {})).remainingCount).toBe(4);
+  expect((await refineText('zorblax')).rows).toMatchObject([{ origin: 'model' }]);
+  expect(await getRemainingCount(user)).toBe(4);
 });
 
-test('over the limit, dismissing the paywall gives null and upgrading repeats the call', async () => {
+test('a cancelled call is refunded', async () => {
   const { user } = await signIn();
-  for (let index = 0; index < 5; index++) await estimateFromText('2 eggs');
+  const abortController = new AbortController();
+  let finishModelTask = (): void => {};
+  runModelTask.mockImplementation(() => {
+    abortController.abort();
+    return new Promise((resolve) => (finishModelTask = () => resolve(MODEL_REPLY)));
+  });
+  await expect(refineText('a zorblax', abortController.signal)).rejects.toMatchObject({
+    code: 'cancelled',
+  });
+  await expect.poll(() => getRemainingCount(user)).toBe(5);
+  finishModelTask();
+  expect(await getRemainingCount(user)).toBe(5);
+});
+
+test('over the limit, the paywall can be dismissed, and upgrading repeats the call', async () => {
+  const { user } = await signIn();
+  for (let index = 0; index < 5; index++) await refineText('zorblax');
   const unsubscribe = usePaywallStore.subscribe(({ request }) => request?.close(false));
-  expect(await estimateFromText('2 eggs')).toBeNull();
+  expect((await refineText('2 eggs')).outcome).toBe('finished');
+  expect((await refineText('zorblax')).outcome).toBe('paywallDismissed');
   unsubscribe();
 
   onTestFinished(
@@ -66,5 +121,5 @@ test('over the limit, dismissing the paywall gives null and upgrading repeats th
       request.close(true);
     }),
   );
-  expect(await estimateFromText('2 eggs')).toMatchObject({ isOnDevice: false });
+  expect((await refineText('zorblax')).rows).toMatchObject([{ origin: 'model' }]);
 });

@@ -1,77 +1,108 @@
-import { buildUserFoodIndex, HISTORY_ENTRY_COUNT } from '@tarelka/core/diary/addFood/userFoods';
-import type { MealReview } from '@tarelka/core/diary/capture/mealReview';
-import { estimatePhotoTask, parseMealTask } from '@tarelka/core/diary/capture/mealTasks';
-import { createCustomFood } from '@tarelka/core/food/foods/customFood';
-import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
-import { ApiError } from '@tarelka/core/platform/api/errors';
+import { applyChanges, type ReviewChanges } from '@tarelka/core/diary/capture/mealReview';
+import {
+  estimatePhotoTask,
+  estimatePhrasesTask,
+  matchPhrasesEndpoint,
+} from '@tarelka/core/diary/capture/mealTasks';
+import { createRefinements, listDoubtfulRows } from '@tarelka/core/diary/capture/refinements';
+import type { ReviewRow } from '@tarelka/core/diary/capture/reviewRows';
+import type { LocalizedText } from '@tarelka/core/platform/common/language';
 import { getLanguage } from '../../../i18n';
-import { listLatestEntries } from '../../../repositories/diary/entries/diaryRepository';
-import { ensureAiQuota, runAiTask } from '../../account/ai/aiActions';
-import { getCatalog } from '../../food/catalog/catalogStore';
-import { useNetworkStore } from '../../platform/api/networkStore';
+import { ensureAiQuota, hasAiQuota, runAiTask } from '../../account/ai/aiActions';
+import { requestAiConsentOnce } from '../../account/ai/aiConsentStore';
+import { fetchAiStatus } from '../../account/ai/aiStatusStore';
+import { readAccount } from '../../account/auth/accountStore';
 import { uploadMedia } from '../../platform/media/mediaActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 
-/** How long to wait for the server when the device has recognized every phrase itself. */
-const COMPLETE_PARSE_TIMEOUT_MS = 8000;
-const UNREACHABLE_ERROR_CODES = ['offline', 'server_unavailable'];
-
-interface CaptureResult {
-  meal: MealReview;
-  isOnDevice: boolean;
+interface RefinementRequest {
+  rows: readonly ReviewRow[];
+  region: string | null;
+  signal: AbortSignal;
+  onRefinements: (refinements: ReviewChanges['refinements']) => void;
 }
 
-async function parseOnDevice(text: string): Promise<MealReview> {
-  const { records } = getSession();
-  const catalog = await getCatalog();
-  const sources = {
-    customFoods: (await records.listRecords('customFoods')).map(createCustomFood),
-    favoriteFoods: (await records.listRecords('favoriteFoods')).map(({ food }) => food),
-    entries: await listLatestEntries(records, HISTORY_ENTRY_COUNT),
-  };
-  return parseMeal(text, {
-    ...buildUserFoodIndex(sources, catalog),
-    catalog,
-    language: getLanguage(),
-  });
+export interface PhotoEstimate {
+  title: LocalizedText | null;
+  rows: ReviewRow[];
 }
 
-/** Resolves to the on-device result when the server is unreachable, and to null at the paywall. */
-export async function estimateFromText(
-  text: string,
-  signal?: AbortSignal,
-): Promise<CaptureResult | null> {
-  const deviceResult = { meal: await parseOnDevice(text), isOnDevice: true };
-  if (!useNetworkStore.getState().isServerReachable) return deviceResult;
-  const timeoutMs =
-    deviceResult.meal.unrecognized.length === 0 ? COMPLETE_PARSE_TIMEOUT_MS : undefined;
-  try {
-    const meal = await runAiTask(
-      parseMealTask,
-      { text, language: getLanguage() },
-      signal,
-      timeoutMs,
-    );
-    return meal && { meal, isOnDevice: false };
-  } catch (error) {
-    if (error instanceof ApiError && UNREACHABLE_ERROR_CODES.includes(error.code))
-      return deviceResult;
-    throw error;
-  }
+/** Looks the doubtful rows up in the server's products, for free. Returns the refined `rows`. */
+export async function refineWithProducts({
+  rows,
+  region,
+  signal,
+  onRefinements,
+}: RefinementRequest): Promise<readonly ReviewRow[]> {
+  const phrases = listDoubtfulRows(rows).map(({ text }) => text);
+  if (phrases.length === 0) return rows;
+  const body = { phrases, language: getLanguage(), region };
+  const { matches } = await getSession().api.callEndpoint(
+    matchPhrasesEndpoint,
+    { body },
+    { signal },
+  );
+  const refinements = createRefinements(rows, matches, 'product');
+  if (matches.length > 0) onRefinements(refinements);
+  return applyChanges(rows, { refinements, edits: {} });
+}
+
+/**
+ * Tries the products, then the model if the user allows it. Over the limit, only an unrecognized
+ * phrase opens the paywall: a marked row already has a figure.
+ */
+export async function refineOnline(
+  request: RefinementRequest,
+): Promise<'finished' | 'paywallDismissed'> {
+  const { region, signal, onRefinements } = request;
+  const rows = await refineWithProducts(request);
+  const doubtfulRows = listDoubtfulRows(rows);
+  if (doubtfulRows.length === 0 || !(await fetchAiStatus()).isModelConfigured) return 'finished';
+  const hasUnresolvedRow = doubtfulRows.some(({ kind }) => kind === 'unresolved');
+  if ((!hasUnresolvedRow && !(await hasAiQuota())) || signal.aborted) return 'finished';
+  await requestAiConsentOnce();
+  if (!(await readAccount())?.aiConsent) return 'finished';
+  const phrases = doubtfulRows.map(({ text }) => text);
+  const output = await runAiTask(
+    estimatePhrasesTask,
+    { phrases, language: getLanguage(), region },
+    signal,
+  );
+  if (!output) return 'paywallDismissed';
+  onRefinements(createRefinements(rows, output.matches, 'model'));
+  return 'finished';
 }
 
 /** Resolves to null at the paywall. */
 export async function estimateFromPhoto(
   mediaId: string,
   note: string,
-  signal?: AbortSignal,
-): Promise<CaptureResult | null> {
+  signal: AbortSignal,
+): Promise<PhotoEstimate | null> {
   if (!(await ensureAiQuota())) return null;
   await uploadMedia(mediaId, { signal });
-  const meal = await runAiTask(
+  const output = await runAiTask(
     estimatePhotoTask,
     { mediaId, note, language: getLanguage() },
     signal,
   );
-  return meal && { meal, isOnDevice: false };
+  if (!output) return null;
+  const rows = output.items.map(
+    ({ food, amount, needsReview, alternatives }, index, items): ReviewRow => {
+      const repeatIndex = items.slice(0, index).filter((item) => item.food.id === food.id).length;
+      return {
+        kind: 'food',
+        id: `photo:${food.id}#${repeatIndex}`,
+        text: '',
+        phrase: '',
+        food,
+        amount,
+        statedAmount: amount,
+        origin: 'model',
+        needsReview,
+        alternatives,
+      };
+    },
+  );
+  return { title: output.title, rows };
 }

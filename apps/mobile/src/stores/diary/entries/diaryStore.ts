@@ -6,6 +6,7 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { getLanguage, i18n } from '../../../i18n';
 import { insertEntries, listEntries } from '../../../repositories/diary/entries/diaryRepository';
 import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
+import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
@@ -33,6 +34,7 @@ export const useDiaryEntry = defineLocalQuery({
 /** Saves new entries in one transaction and shows an undo toast. Returns their ids. */
 export async function logEntries(
   entries: readonly (EntryDraft & DiarySection)[],
+  writeRelatedRecords?: (writer: RecordWriter) => Promise<void>,
 ): Promise<string[]> {
   const { records } = getSession();
   const ids = await records.runWrite(async (writer) => {
@@ -40,6 +42,7 @@ export async function logEntries(
       writer.transaction,
       entries.map((entry) => entry.photoMediaId),
     );
+    await writeRelatedRecords?.(writer);
     return insertEntries(writer, entries, getCurrentTime());
   });
   const [onlyEntry] = entries.length === 1 ? entries : [];

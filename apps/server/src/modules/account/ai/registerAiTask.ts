@@ -1,3 +1,4 @@
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import { createHash, randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
@@ -32,8 +33,8 @@ interface TaskRequest<Task extends EndpointTask> {
 }
 
 interface TaskOptions<Task extends EndpointTask> {
-  /** An empty output is returned to the user but refunded. */
-  isOutputEmpty?(output: AiTaskOutput<Task>): boolean;
+  /** True for an output that is returned but not charged, such as an empty one. */
+  shouldRefund?(output: AiTaskOutput<Task>): boolean;
 }
 
 /** Reserves a call and returns null, or waits for and returns the result of an identical call. */
@@ -54,9 +55,21 @@ async function reserveOrReplayCall(
   throw new ApiError(400, 'invalid_request', 'request was aborted');
 }
 
+/** Settles like `task`, unless `socket` closes first. */
+function rejectOnDisconnect<Output>(task: Promise<Output>, socket: Socket): Promise<Output> {
+  return new Promise((resolve, reject) => {
+    const handleClose = (): void =>
+      reject(new ApiError(400, 'invalid_request', 'request was aborted'));
+    if (socket.destroyed) handleClose();
+    socket.once('close', handleClose);
+    void task.then(resolve, reject).finally(() => socket.off('close', handleClose));
+  });
+}
+
 /**
  * Adds `POST /ai/<task.name>` with the daily quota. `handleTask` runs the product's own code first
- * and hands only the remainder to `model`; when it throws, the call is refunded.
+ * and hands only the remainder to `model`; when it throws or the client
+ * has disconnected, the call is refunded.
  */
 export function registerAiTask<Task extends EndpointTask>(
   server: FastifyInstance,
@@ -86,9 +99,9 @@ export function registerAiTask<Task extends EndpointTask>(
       const input = body as TaskRequest<Task>['input'];
       const model = createFallbackModel(context, user);
       const output = task.output.parse(
-        await handleTask({ input, user, model }),
+        await rejectOnDisconnect(handleTask({ input, user, model }), request.socket),
       ) as AiTaskOutput<Task>;
-      if (options.isOutputEmpty?.(output)) await refundCall(database, user.id, requestHash);
+      if (options.shouldRefund?.(output)) await refundCall(database, user.id, requestHash);
       else await completeCall(database, user.id, requestHash, idempotencyKey ? output : null);
       return output;
     } catch (error) {

@@ -59,6 +59,6 @@ export function registerRecipeAiTasks(server: FastifyInstance): void {
         changes: review ? applyLighteningReview(recipe, changes, review, options) : changes,
       };
     },
-    { isOutputEmpty: ({ changes }) => changes.length === 0 },
+    { shouldRefund: ({ changes }) => changes.length === 0 },
   );
 }

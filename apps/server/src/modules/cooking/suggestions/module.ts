@@ -6,7 +6,7 @@ import { suggestFoods } from './suggestionService';
 export const suggestionsModule: ServerModule = {
   registerRoutes(server) {
     registerAiTask(server, suggestFoodsTask, ({ input, model }) => suggestFoods(input, model), {
-      isOutputEmpty: ({ items }) => items.length === 0,
+      shouldRefund: ({ items }) => items.length === 0,
     });
   },
 };

@@ -1,6 +1,10 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { getAiStatusEndpoint } from '@tarelka/core/account/ai/endpoints';
-import { estimatePhotoTask, parseMealTask } from '@tarelka/core/diary/capture/mealTasks';
+import {
+  estimatePhotoTask,
+  matchPhrasesEndpoint,
+  parseMealTask,
+} from '@tarelka/core/diary/capture/mealTasks';
 import { createSampleEntry, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
 import {
   createCompletion,
@@ -8,9 +12,12 @@ import {
   startMockModelServer,
 } from '@tarelka/dev-server/mockModelServer';
 import { createSamplePhoto } from '@tarelka/dev-server/samplePhoto';
+import { createSampleProduct } from '@tarelka/dev-server/seed/seedProducts';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import type { TestUser } from '@tarelka/dev-server/testUser';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { saveMenuItems } from '../../food/products/menuRepository';
+import { saveProducts } from '../../food/products/repository';
 import { saveImage } from '../../platform/media/service';
 
 const mockServer = await startMockModelServer();
@@ -20,6 +27,36 @@ const server = await startTestServer({
 const { aiModel } = server.context;
 const photoBytes = await createSamplePhoto(64);
 const invalidResponse = createCompletion('{}');
+
+await saveProducts(server.context.database, [
+  createSampleProduct({
+    barcode: '2000000000015',
+    brand: 'Vexora',
+    name: 'Zibble',
+    kcal: 410,
+    units: [{ key: 'serving', grams: 40 }],
+  }),
+  createSampleProduct({
+    barcode: '2000000000022',
+    brand: 'Vexora',
+    name: 'Cherry yogurt',
+    kcal: 77,
+  }),
+]);
+await saveMenuItems(
+  server.context.database,
+  Object.entries({ 'Tower Burger': null, 'Nebula Bowl': 400 }).map(([name, servingSize]) => ({
+    id: `menu:${name}`,
+    restaurantId: 'ottos',
+    restaurantName: "Otto's",
+    name,
+    category: null,
+    year: 2022,
+    servingSize,
+    isLiquid: false,
+    perServing: { kcal: 540, protein: 25, fat: 28, carbs: 45, sugar: 9, fiber: 3 },
+  })),
+);
 
 beforeEach(() => {
   server.context.aiModel = aiModel;
@@ -82,15 +119,60 @@ test('only unrecognized phrases reach the model, and those that it omits stay un
   expect(mockServer.requests).toMatchObject([{ body: expect.not.stringContaining('banana') }]);
 });
 
-test('a model failure keeps what the parser found', async () => {
+test('a model failure keeps what the parser found and costs no quota', async () => {
+  const user = await server.createUser({ aiConsent: true });
   mockServer.setResponses(invalidResponse, invalidResponse);
-  expect(
-    await parseText(await server.createUser({ aiConsent: true }), '100 g banana, zorblax'),
-  ).toMatchObject({ items: [{ grams: 100 }], unrecognized: ['zorblax'] });
+  expect(await parseText(user, '100 g banana, zorblax')).toMatchObject({
+    items: [{ grams: 100 }],
+    unrecognized: ['zorblax'],
+    hasModelFailed: true,
+  });
+  expect((await user.callEndpoint(getAiStatusEndpoint, {})).remainingCount).toBe(5);
+});
+
+test('a remembered correction and a product resolve before the model', async () => {
+  const user = await server.createUser({ aiConsent: true });
+  await user.saveRecords('phraseCorrections', [
+    { ...sampleRecords.phraseCorrections, phrase: 'cereal' },
+  ]);
+  expect(await parseText(user, '50 g cereal, 100 g vexora zibble')).toMatchObject({
+    items: [{ name: 'House granola', grams: 50 }, { nutrients: { kcal: 410 } }],
+    unrecognized: [],
+  });
+  expect(mockServer.requests).toEqual([]);
+});
+
+test.each([
+  ['2 vexora zibble', [{ amount: { quantity: 2, unit: { grams: 40 } }, needsReview: false }]],
+  [
+    '150 g vexora cherry yogurt',
+    [{ food: { per100g: { kcal: 77 } }, amount: { quantity: 150 }, needsReview: false }],
+  ],
+  ['vexora cherry yogurt', [{ needsReview: true }]],
+  ['150 g vexora yogurt', [{ food: { per100g: { kcal: 77 } }, needsReview: true }]],
+  ['a zibble', [{ food: { per100g: { kcal: 410 } }, needsReview: true }]],
+  ['2 ottos tower burgers', [{ nutrients: { kcal: 1080 }, needsReview: false }]],
+  ['300 g ottos tower burger', [{ nutrients: { kcal: 540 }, needsReview: true }]],
+  ['ottos nebula bowl', [{ food: { per100g: { kcal: 135 } }, amount: { unit: { grams: 400 } } }]],
+  ['vexora', []],
+  ['zib', []],
+  ['a bucket of yogurt', []],
+])('"%s" is looked up in the products for free', async (phrase, expectedMatches) => {
+  const user = await server.createUser();
+  const { matches } = await user.callEndpoint(matchPhrasesEndpoint, {
+    body: { phrases: [phrase], language: 'en' },
+  });
+  expect(matches).toMatchObject(expectedMatches);
+  expect((await user.callEndpoint(getAiStatusEndpoint, {})).remainingCount).toBe(5);
 });
 
 test('a photo item takes its mass from the model and its nutrients from the catalog', async () => {
-  setModelItems({ nameEn: 'Banana', nameRu: 'Банан', grams: 120 });
+  setModelItems({
+    nameEn: 'Banana',
+    nameRu: 'Банан',
+    grams: 120,
+    per100g: { kcal: 95, protein: 1, fat: 0, carbs: 23, sugar: 12, fiber: 3 },
+  });
   const [banana] = loadCatalog().searchFoods('banana', { language: 'en' });
   const { items } = await estimatePhoto(await server.createUser({ aiConsent: true }));
   expect(items).toMatchObject([{ grams: 120, food: { id: banana!.id, per100g: banana!.per100g } }]);

@@ -1,79 +1,51 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
-import { computeItemNutrients } from '@tarelka/core/diary/capture/mealReview';
 import {
   estimatePhotoTask,
+  estimatePhrasesTask,
+  matchPhrasesEndpoint,
   parseMealTask,
-  type MealEstimate,
 } from '@tarelka/core/diary/capture/mealTasks';
-import { resolveModelItem } from '@tarelka/core/diary/capture/modelItems';
-import { identifyPhotoTask, identifyPhrasesTask } from '@tarelka/core/diary/capture/modelTasks';
-import { getAmountGrams } from '@tarelka/core/food/foods/amount';
-import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
-import type { MealItem } from '@tarelka/core/food/parsing/parserTypes';
 import { ApiError } from '@tarelka/core/platform/api/errors';
-import type { Language } from '@tarelka/core/platform/common/language';
+import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import { getDateInTimeZone } from '@tarelka/core/platform/common/dates';
 import type { FastifyInstance } from 'fastify';
-import type { FallbackModel } from '../../account/ai/fallbackModel';
+import { registerEndpoint } from '../../../http/registerEndpoint';
 import { registerAiTask } from '../../account/ai/registerAiTask';
 import { getOwnMedia, readMediaBytes } from '../../platform/media/service';
-import { loadUserFoodIndex } from './userFoodRepository';
+import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/service';
+import { estimateMealPhoto, estimateMealText } from './mealService';
+import { estimatePhrases, matchPhrasesToProducts } from './phraseService';
+import { loadUserParserOptions } from './userFoodRepository';
 
-const TASK_OPTIONS = { isOutputEmpty: ({ items }: MealEstimate) => items.length === 0 };
-
-interface EstimatedMeal {
-  items: MealItem[];
-  unrecognized: string[];
-}
-
-function serializeMeal({ items, unrecognized }: EstimatedMeal, language: Language): MealEstimate {
-  return {
-    unrecognized,
-    items: items.map((item) => ({
-      ...item,
-      name: item.food.name[language],
-      grams: getAmountGrams(item.amount),
-      nutrients: computeItemNutrients(item),
-    })),
-  };
-}
-
-/** A model failure fails the request only when the parser found nothing either. */
-async function identifyUnrecognizedPhrases(
-  meal: EstimatedMeal,
-  model: FallbackModel,
-): Promise<EstimatedMeal> {
-  const phrases = meal.unrecognized;
-  if (phrases.length === 0 || !model.isAvailable) return meal;
-  const reply = await (meal.items.length > 0
-    ? model.runOptionalTask(identifyPhrasesTask, { phrases })
-    : model.runTask(identifyPhrasesTask, { phrases }));
-  const modelItems = reply?.items ?? [];
-  return {
-    items: [
-      ...meal.items,
-      ...modelItems.map((item) =>
-        resolveModelItem(loadCatalog(), item, phrases[item.phraseIndex] ?? ''),
-      ),
-    ],
-    unrecognized: phrases.filter((_, index) =>
-      modelItems.every((item) => item.phraseIndex !== index),
-    ),
-  };
-}
+const MATCH_RATE_LIMIT: RateLimit = { name: 'phraseMatches', maxCount: 120, windowMs: MINUTE_MS };
 
 export function registerMealRoutes(server: FastifyInstance): void {
   const { context } = server;
+  const { database, clock } = context;
+
+  registerEndpoint(server, matchPhrasesEndpoint, async ({ body: { phrases, ...locale }, user }) => {
+    await enforceRateLimit(database, MATCH_RATE_LIMIT, user.id, clock.getTime());
+    const options = { ...locale, catalog: loadCatalog() };
+    return { matches: await matchPhrasesToProducts(database, phrases, options) };
+  });
+
+  registerAiTask(
+    server,
+    estimatePhrasesTask,
+    async ({ input, model }) => ({ matches: await estimatePhrases(model, input.phrases) }),
+    { shouldRefund: ({ matches }) => matches.length === 0 },
+  );
 
   registerAiTask(
     server,
     parseMealTask,
-    async ({ input: { text, language }, user, model }) => {
+    async ({ input: { text, ...locale }, user, model }) => {
       const catalog = loadCatalog();
-      const userFoodIndex = await loadUserFoodIndex(context, user.id, catalog);
-      const meal = parseMeal(text, { ...userFoodIndex, catalog, language });
-      return serializeMeal(await identifyUnrecognizedPhrases(meal, model), language);
+      const today = getDateInTimeZone(clock.getTime(), user.timeZone);
+      const userOptions = await loadUserParserOptions(context, user.id, catalog);
+      return estimateMealText(database, model, text, { ...userOptions, ...locale, catalog, today });
     },
-    TASK_OPTIONS,
+    { shouldRefund: ({ items, hasModelFailed }) => items.length === 0 || hasModelFailed },
   );
 
   registerAiTask(
@@ -88,10 +60,8 @@ export function registerMealRoutes(server: FastifyInstance): void {
           `media ${mediaId} has kind "${row.kind}"; expected "image"`,
         );
       const photo = { mimeType: row.mimeType, bytes: await readMediaBytes(context, row) };
-      const reply = await model.runTask(identifyPhotoTask, { photo, note });
-      const items = reply.items.map((item) => resolveModelItem(loadCatalog(), item, ''));
-      return serializeMeal({ items, unrecognized: [] }, language);
+      return estimateMealPhoto(model, { photo, note }, language);
     },
-    TASK_OPTIONS,
+    { shouldRefund: ({ items }) => items.length === 0 },
   );
 }

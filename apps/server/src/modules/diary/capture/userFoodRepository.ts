@@ -1,26 +1,25 @@
-import {
-  buildUserFoodIndex,
-  HISTORY_ENTRY_COUNT,
-  type UserFoodIndex,
-} from '@tarelka/core/diary/addFood/userFoods';
+import { buildUserFoodIndex, HISTORY_ENTRY_COUNT } from '@tarelka/core/diary/addFood/userFoods';
+import { indexCorrections } from '@tarelka/core/diary/capture/learnedCorrections';
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import { createCustomFood } from '@tarelka/core/food/foods/customFood';
+import type { ParserOptions } from '@tarelka/core/food/parsing/parserTypes';
 import { and, desc, eq, not } from 'drizzle-orm';
 import type { ServerContext } from '../../../serverModule';
 import { listRecords } from '../../platform/sync/serverRecords';
 import { diaryEntries } from '../entries/tables';
 
-/** Reads the custom, favorite and recently logged foods that the app's own parse also uses. */
-export async function loadUserFoodIndex(
+/** Reads the user's foods and corrections, which the app's own parse also uses. */
+export async function loadUserParserOptions(
   context: ServerContext,
   userId: string,
   catalog: Catalog,
-): Promise<UserFoodIndex> {
+): Promise<Pick<ParserOptions, 'userFoods' | 'usageCounts' | 'corrections'>> {
   const { database } = context;
   const { name, foodId, content, inputMethod, isEstimate, photoMediaId } = diaryEntries;
-  const [customRecords, favoriteRecords, entries] = await Promise.all([
+  const [customRecords, favoriteRecords, correctionRecords, entries] = await Promise.all([
     listRecords(database, context, 'customFoods', userId),
     listRecords(database, context, 'favoriteFoods', userId),
+    listRecords(database, context, 'phraseCorrections', userId),
     database
       .select({ name, foodId, content, inputMethod, isEstimate, photoMediaId })
       .from(diaryEntries)
@@ -30,5 +29,9 @@ export async function loadUserFoodIndex(
   ]);
   const customFoods = customRecords.map(({ id, values }) => createCustomFood({ id, ...values }));
   const favoriteFoods = favoriteRecords.map(({ values }) => values.food);
-  return buildUserFoodIndex({ customFoods, favoriteFoods, entries }, catalog);
+  const corrections = correctionRecords.map(({ values }) => values);
+  return {
+    ...buildUserFoodIndex({ customFoods, favoriteFoods, entries }, catalog),
+    corrections: indexCorrections(corrections, customFoods),
+  };
 }

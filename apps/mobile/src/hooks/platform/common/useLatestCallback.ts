@@ -1,0 +1,10 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/** Returns a function with a constant identity that calls the `callback` of the latest render. */
+export function useLatestCallback(callback: () => void): () => void {
+  const latestCallback = useRef(callback);
+  useLayoutEffect(() => {
+    latestCallback.current = callback;
+  });
+  return useCallback(() => latestCallback.current(), []);
+}

@@ -1,0 +1,174 @@
+import { createGramAmount, getAmountGrams } from '../../food/foods/amount';
+import type { Food } from '../../food/foods/food';
+import { sumNutrients } from '../../food/nutrition/nutrients';
+import { parseMeal } from '../../food/parsing/parseMeal';
+import type {
+  CopyRequest,
+  ParsedMeal,
+  ParsedMealItem,
+  ParsedQuickItem,
+  ParserOptions,
+} from '../../food/parsing/parserTypes';
+import { createPhraseKey } from '../../food/parsing/phraseKey';
+import { addDays } from '../../platform/common/dates';
+import type { DiaryEntryValues } from '../entries/entry';
+import { createRepeatDraft } from '../entries/recentFoods';
+import { getRowSection, type ReviewDestination } from './mealReview';
+import { createPhraseName, createQuickDraft, type ReviewRow } from './reviewRows';
+
+const ARTICLE_PATTERN = /^an?\s+(.+)/i;
+
+export interface ReviewContext extends ParserOptions, Omit<ReviewDestination, 'today'> {
+  today: ReviewDestination['today'];
+  /** Newest first; the source of "same as yesterday". */
+  entries: readonly DiaryEntryValues[];
+}
+
+export interface ParsedReview {
+  rows: readonly ReviewRow[];
+  /** Parts of the text about food that was not eaten. */
+  skipped: readonly string[];
+}
+
+function createFoodRow(item: ParsedMealItem, { corrections }: ParserOptions): ReviewRow {
+  const { text, phrase, food, needsReview, alternatives, meal, dayOffset } = item;
+  const phraseKey = createPhraseKey(phrase);
+  const correction = corrections?.get(phraseKey);
+  const isCorrected = correction?.food.id === food.id;
+  // "A latte" means the user's usual latte, so a remembered amount applies to it.
+  const isStated = item.isAmountStated && ARTICLE_PATTERN.exec(text)?.[1] !== phrase;
+  const rememberedAmount = isCorrected && !isStated ? correction.amount : null;
+  return {
+    kind: 'food',
+    id: `food:${phraseKey}:${food.id}:${getAmountGrams(item.amount)}`,
+    text,
+    phrase,
+    food,
+    amount: rememberedAmount ?? item.amount,
+    statedAmount: isStated ? item.amount : null,
+    isAmountEdited: rememberedAmount !== null,
+    origin: isCorrected ? 'correction' : 'parser',
+    needsReview,
+    alternatives,
+    meal,
+    dayOffset,
+  };
+}
+
+function createQuickRow({ phrase, nutrients, ...item }: ParsedQuickItem): ReviewRow {
+  return {
+    ...item,
+    kind: 'draft',
+    id: `quick:${item.text}`,
+    draft: createQuickDraft(createPhraseName(phrase || item.text), nutrients),
+  };
+}
+
+function createCopyRows(request: CopyRequest, context: ReviewContext): ReviewRow[] {
+  const { sourceDayOffset, sourceMeal, ...row } = request;
+  const destination = getRowSection(request, context);
+  const meal = sourceMeal ?? destination.meal;
+  const namedDate = addDays(context.today, sourceDayOffset);
+  // On yesterday's diary page, "same as yesterday" means the day before that page.
+  const isSelfCopy = namedDate === destination.date && meal === destination.meal;
+  const date = isSelfCopy ? addDays(namedDate, -1) : namedDate;
+  const id = `copy:${date}:${meal}`;
+  const copiedSection = { date, meal };
+  const entries = context.entries.filter((entry) => entry.date === date && entry.meal === meal);
+  if (entries.length === 0)
+    return [{ ...row, kind: 'unresolved', id, copiedSection, needsReview: true }];
+  return entries
+    .reverse()
+    .map((entry) => ({
+      ...row,
+      kind: 'draft',
+      id: `${id}:${entry.createdAt}`,
+      draft: createRepeatDraft(entry),
+      copiedSection,
+      needsReview: false,
+    }));
+}
+
+function createPlaceholderFood(phrase: string): Food {
+  return {
+    id: `unresolved:${createPhraseKey(phrase)}`,
+    name: createPhraseName(phrase),
+    source: 'user',
+    per100g: sumNutrients([]),
+    units: [],
+    defaultAmount: createGramAmount(100),
+    densityGPerMl: null,
+    ingredients: [],
+  };
+}
+
+/** Finds the meal and date of each of `phrases` by parsing `text` as if they were known foods. */
+function createUnresolvedRows(
+  text: string,
+  phrases: readonly string[],
+  options: ParserOptions,
+): ReviewRow[] {
+  if (phrases.length === 0) return [];
+  const corrections = new Map(
+    phrases.map((phrase) => [
+      createPhraseKey(phrase),
+      { food: createPlaceholderFood(phrase), amount: null },
+    ]),
+  );
+  const { items } = parseMeal(text, { ...options, corrections });
+  return phrases.map((phrase) => {
+    const foodId = corrections.get(createPhraseKey(phrase))?.food.id;
+    const itemIndex = items.findIndex(({ food }) => food.id === foodId);
+    const [item] = itemIndex < 0 ? [] : items.splice(itemIndex, 1);
+    const { meal, dayOffset } = item ?? {};
+    return {
+      kind: 'unresolved',
+      id: `unresolved:${phrase}`,
+      text: phrase,
+      needsReview: true,
+      meal,
+      dayOffset,
+    };
+  });
+}
+
+/** Sorts `rows` by their position in `text` and numbers the repeats of an id. */
+function arrangeRows(text: string, rows: readonly ReviewRow[]): ReviewRow[] {
+  const lastOffsets = new Map<string, number>();
+  const idCounts = new Map<string, number>();
+  return rows
+    .map((row) => {
+      const nextOffset = text.indexOf(row.text, lastOffsets.get(row.kind));
+      const offset = nextOffset < 0 ? text.indexOf(row.text) : nextOffset;
+      const repeatIndex = idCounts.get(row.id) ?? 0;
+      lastOffsets.set(row.kind, offset);
+      idCounts.set(row.id, repeatIndex + 1);
+      return { offset, row: { ...row, id: `${row.id}#${repeatIndex}` } };
+    })
+    .sort((first, second) => first.offset - second.offset)
+    .map(({ row }) => row);
+}
+
+/** Converts the items and the unrecognized parts of `meal`, and merges `otherRows` among them. */
+export function createParsedRows(
+  text: string,
+  meal: ParsedMeal,
+  options: ParserOptions,
+  otherRows: readonly ReviewRow[] = [],
+): ReviewRow[] {
+  return arrangeRows(text, [
+    ...meal.items.map((item) => createFoodRow(item, options)),
+    ...createUnresolvedRows(text, meal.unrecognized, options),
+    ...otherRows,
+  ]);
+}
+
+/** Gives every part of `text` that the parser reports a row, or lists it as skipped. */
+export function parseReview(text: string, context: ReviewContext): ParsedReview {
+  const meal = parseMeal(text, context);
+  const draftRows = [
+    ...meal.quickItems.map(createQuickRow),
+    ...meal.copies.flatMap((request) => createCopyRows(request, context)),
+  ];
+  return { rows: createParsedRows(text, meal, context, draftRows), skipped: meal.skipped };
+}
