@@ -1,4 +1,5 @@
 import { serializeCatalog } from '@tarelka/core/food/catalog/catalogFile';
+import { compileVocabulary } from '../src/foods/compileVocabulary';
 import { buildCuratedRecords } from '../src/foods/curatedFoods';
 import { readFoodDefinitions } from '../src/foods/foodDefinitions';
 import { buildReferenceRecord } from '../src/foods/referenceFoods';
@@ -7,20 +8,23 @@ import { generateFile } from './generateFile';
 
 const INPUT_PATHS = [
   'package.json',
-  'data/dishes',
-  'data/foods',
-  'data/usda',
+  ...['brands', 'caffeine', 'dishes', 'foods', 'nouns', 'products', 'senses', 'usda'].map(
+    (name) => `data/${name}`,
+  ),
   'scripts/buildCatalog.ts',
   'src/foods',
-  ...['platform/common', 'food/catalog', 'food/foods', 'food/nutrition'].map(
+  ...['platform/common', 'food/catalog', 'food/foods', 'food/nutrition', 'food/parsing'].map(
     (name) => `../core/src/${name}`,
   ),
 ];
 
 generateFile('foods.catalog', INPUT_PATHS, () => {
   const usdaFoods = readUsdaFoods();
-  return serializeCatalog([
-    ...buildCuratedRecords(readFoodDefinitions(), usdaFoods),
-    ...[...usdaFoods.values()].map(buildReferenceRecord),
-  ]);
+  return serializeCatalog(
+    [
+      ...buildCuratedRecords(readFoodDefinitions(), usdaFoods),
+      ...[...usdaFoods.values()].map(buildReferenceRecord),
+    ],
+    compileVocabulary,
+  );
 });

@@ -1,6 +1,8 @@
 import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
 import { FOOD_GROUPS, type FoodGroup } from '@tarelka/core/food/catalog/catalogTypes';
 import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
+import type { FoodUnit, UnitKey } from '@tarelka/core/food/foods/amount';
+import type { Food } from '@tarelka/core/food/foods/food';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { computeComposition } from './composition';
@@ -15,10 +17,31 @@ function normalizeGroups(groups: readonly FoodGroup[]): FoodGroup[] {
   return FOOD_GROUPS.filter((group) => groups.includes(group) || (group === 'meat' && hasMeat));
 }
 
+const BULK_UNIT_KEYS: UnitKey[] = [
+  'cup',
+  'tbsp',
+  'tsp',
+  'glass',
+  'mug',
+  'bowl',
+  'handful',
+  'scoop',
+  'shot',
+];
+
+/** Lists the units that a product shares with its generic food; pieces only of a loose snack. */
+function listInheritedUnits({ units, defaultAmount }: Food): FoodUnit[] {
+  return units.filter(
+    ({ key }) =>
+      BULK_UNIT_KEYS.includes(key) || (key === 'piece' && defaultAmount.unit.key === 'handful'),
+  );
+}
+
 /** Names are compared by stems, because search and the parser cannot tell inflections apart. */
 function listDuplicateErrors(definitions: readonly FoodDefinition[]): string[] {
   const claims = definitions.flatMap((definition) => {
-    const names = LANGUAGES.flatMap((language) =>
+    // A product may repeat the name of its everyday food, or of its recipe in another region.
+    const names = (definition.product ? [] : LANGUAGES).flatMap((language) =>
       definition[language].map(
         (name) => `${language} name "${tokenizeText(name).map(stemWord).join(' ')}"`,
       ),
@@ -33,7 +56,7 @@ function listDuplicateErrors(definitions: readonly FoodDefinition[]): string[] {
     .map(([key, owners]) => `duplicate ${key}: ${owners.map(({ id }) => id).join(', ')}`);
 }
 
-/** Builds the everyday foods and dishes. Throws one error that lists every invalid definition. */
+/** Builds the everyday foods, dishes and products. Throws one error that lists every invalid definition. */
 export function buildCuratedRecords(
   definitions: readonly FoodDefinition[],
   usdaFoods: ReadonlyMap<string, UsdaFood>,
@@ -47,7 +70,7 @@ export function buildCuratedRecords(
   }
 
   function buildRecord(definition: FoodDefinition, ancestorIds: readonly string[]): CatalogRecord {
-    const { id, kind, aisle, raw, cooked } = definition;
+    const { id, kind, aisle, raw, cooked, product } = definition;
     if (ancestorIds.includes(id)) throw new Error(`"${id}" is an ingredient of itself`);
     const {
       per100g,
@@ -57,6 +80,15 @@ export function buildCuratedRecords(
     } = computeComposition(definition, usdaFoods, (ingredientId) =>
       buildRecord(getDefinition(ingredientId), [...ancestorIds, id]),
     );
+    const genericUnits = product?.genericFoodId
+      ? listInheritedUnits(
+          buildRecord(getDefinition(product.genericFoodId), [...ancestorIds, id]).food,
+        )
+      : [];
+    const portions = resolvePortions(definition.portions, [...usdaUnits, ...genericUnits]);
+    const genericPiece = genericUnits.find(({ key }) => key === 'piece');
+    if (genericPiece && !portions.units.some(({ key }) => key === 'piece'))
+      portions.units.push(genericPiece);
     return {
       isStaple: definition.rank === 'staple',
       food: {
@@ -66,7 +98,8 @@ export function buildCuratedRecords(
         name: { en: definition.en[0], ru: definition.ru[0] },
         synonyms: { en: definition.en.slice(1), ru: definition.ru.slice(1) },
         per100g,
-        ...resolvePortions(definition.portions, usdaUnits),
+        ...portions,
+        product,
         ingredients: kind === 'dish' ? ingredients : [],
         aisle,
         groups: normalizeGroups([...definition.groups, ...inheritedGroups]),

@@ -1,11 +1,14 @@
-import { AISLES, FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
+import { AISLES, FOOD_GROUPS, type CatalogFood } from '@tarelka/core/food/catalog/catalogTypes';
+import { REGIONS } from '@tarelka/core/food/catalog/vocabularyTypes';
 import { DETAIL_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
-import { nutrientsSchema } from '@tarelka/core/food/nutrition/nutrients';
+import { nutrientsSchema, scaleNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
 import { portionDefinitionSchema } from './portions';
 
-function createListSchema<Item>(itemSchema: z.ZodType<Item, string>): z.ZodType<Item[], string> {
+export function createListSchema<Item>(
+  itemSchema: z.ZodType<Item, string>,
+): z.ZodType<Item[], string> {
   return z
     .string()
     .transform((text) => (text ? text.split(';').map((item) => item.trim()) : []))
@@ -28,12 +31,13 @@ const usdaSourceSchema = z
 
 const detailsSchema = z.array(z.tuple([z.enum(DETAIL_NUTRIENT_KEYS), z.coerce.number()]));
 
-/** `typical kcal/protein/fat/carbs/sugar/fiber` per 100 g, then any `<nutrient>=<amount>`; `?` is unknown. */
+/** `typical kcal/protein/fat/carbs/sugar/fiber` per 100 g or `per <grams>`, then any `<nutrient>=<amount>`; `?` is unknown. */
 const typicalSourceSchema = z
   .string()
-  .regex(/^typical [\d.]+(\/([\d.]+|\?)){5}( \w+=[\d.]+)*$/)
+  .regex(/^typical [\d.]+(\/([\d.]+|\?)){5}( per [\d.]+)?( \w+=[\d.]+)*$/)
   .transform((text) => {
-    const [, mainText = '', ...detailTexts] = text.split(' ');
+    const [basisText = '', basisGrams = 100] = / per (\S+)/.exec(text) ?? [];
+    const [, mainText = '', ...detailTexts] = text.replace(basisText, '').split(' ');
     const details = Object.fromEntries(
       detailsSchema.parse(detailTexts.map((pair) => pair.split('='))),
     );
@@ -42,7 +46,11 @@ const typicalSourceSchema = z
       .map((value) => (value === '?' ? null : Number(value)));
     return {
       type: 'typical' as const,
-      per100g: nutrientsSchema.parse({ kcal, protein, fat, carbs, sugar, fiber, ...details }),
+      per100g: scaleNutrients(
+        nutrientsSchema.parse({ kcal, protein, fat, carbs, sugar, fiber, ...details }),
+        100 / Number(basisGrams),
+        2,
+      ),
     };
   });
 
@@ -78,12 +86,25 @@ const foodRowSchema = z.object({
   usdaDescription: z.string().default(''),
 });
 
-export type FoodDefinition = z.infer<typeof foodRowSchema> & { kind: 'everyday' | 'dish' };
+const productRowSchema = foodRowSchema
+  .extend({
+    brand: z.string().min(1),
+    regions: createListSchema(z.enum(REGIONS)),
+    generic: optionalIdSchema,
+  })
+  .transform(({ brand, regions, generic, ...row }) => ({
+    ...row,
+    kind: 'branded' as const,
+    product: { brand, regions, genericFoodId: generic },
+  }));
+
+export type FoodDefinition = z.infer<typeof foodRowSchema> & Pick<CatalogFood, 'kind' | 'product'>;
 
 export function readFoodDefinitions(): FoodDefinition[] {
   const dishRowSchema = foodRowSchema.extend({ source: recipeSourceSchema });
   return [
     ...readDataTables('foods', foodRowSchema).map((row) => ({ ...row, kind: 'everyday' as const })),
     ...readDataTables('dishes', dishRowSchema).map((row) => ({ ...row, kind: 'dish' as const })),
+    ...readDataTables('products', productRowSchema),
   ];
 }

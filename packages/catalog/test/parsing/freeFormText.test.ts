@@ -62,8 +62,8 @@ testSummaries('applies corrections and substitutions', [
 ]);
 
 testSummaries('reads no food in restaurant names and idioms', [
-  ['Burger King fries', 'french-fries'],
-  ['an Olive Garden breadstick', 'breadstick 1 piece'],
+  ['Burger King fries', 'burger-king-french-fries'],
+  ['an Olive Garden breadstick', 'olive-garden-breadstick 1 piece'],
   ['A pear on a chilly day. It hit the spot!', 'pear 1 medium'],
 ]);
 

@@ -1,19 +1,22 @@
 import { recipeIngredientSchema } from '@tarelka/core/cooking/recipes/recipe';
-import { parseCatalog } from '@tarelka/core/food/catalog/parseCatalog';
 import { createFoodContent, entryContentSchema } from '@tarelka/core/food/foods/entryContent';
-import { extendNameIndex } from '@tarelka/core/food/parsing/matching/lexicon';
+import { nutrientsSchema } from '@tarelka/core/food/nutrition/nutrients';
 import { parseIngredientLine } from '@tarelka/core/food/parsing/parseIngredientLine';
 import { parseMeal } from '@tarelka/core/food/parsing/parseMeal';
 import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/food/parsing/parserTypes';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadCatalog } from '../../src/loadCatalog';
-import { readGeneratedFile } from '../../src/readGeneratedFile';
 
 const options = { catalog: loadCatalog(), language: 'en' } as const;
 
 const FRAGMENTS =
   `0|1|2|0.0001|999999999|1/0|0/0|½|1,5|-|x|(|)|,|.|:|/|%|\n|\0|\uD800|🍕|İ|a|half|dozen|of|and|or|with|without|made of|on|for|mg|g|kg|ml|drop|pinch|cup|can|slice|large|each|egg|omelet|sandwich|bread|rice|milk|coffee|salad|cloves|pepper|constructor|__proto__|пол|с|без|из|и|по|ст|л|борща|яиц`.split(
+    '|',
+  );
+
+const STATEMENT_FRAGMENTS =
+  '200 kcal|99999 ккал|0 cal|20g protein|per 100 g|each|кбжу 1/2/3/4|wanted|but|ate|left|shared|same as|yesterday|lunch|the|was|kfc|from|meal|oreo|додо|sandwich|bread|glass of red'.split(
     '|',
   );
 
@@ -23,7 +26,10 @@ const textArbitrary = fc.oneof(
     weight: 6,
     arbitrary: fc
       .tuple(
-        fc.array(fc.constantFrom(...FRAGMENTS), { maxLength: 14, size: 'max' }),
+        fc.array(fc.constantFrom(...FRAGMENTS, ...STATEMENT_FRAGMENTS), {
+          maxLength: 14,
+          size: 'max',
+        }),
         fc.constantFrom(' ', ' ', ' ', ''),
       )
       .map(([fragments, separator]) => fragments.join(separator)),
@@ -34,10 +40,15 @@ test('any text gives valid entries that quote it, and a valid recipe ingredient'
   const amountSchema = recipeIngredientSchema.pick({ quantity: true, unit: true, grams: true });
   fc.assert(
     fc.property(textArbitrary, (text) => {
-      const { items, unrecognized } = parseMeal(text, options);
-      for (const { food, amount } of items)
+      const { items, quickItems, copies, unrecognized, skipped } = parseMeal(text, options);
+      for (const { nutrients } of quickItems) nutrientsSchema.parse(nutrients);
+      for (const { food, amount } of items.flatMap((item) => [item, ...item.alternatives]))
         entryContentSchema.parse(createFoodContent(food, amount));
-      const quotes = [...items.map((item) => item.text), ...unrecognized];
+      const quotes = [
+        ...[...items, ...quickItems, ...copies].map((item) => item.text),
+        ...unrecognized,
+        ...skipped,
+      ];
       expect(quotes.filter((quote) => quote === '' || !text.includes(quote))).toEqual([]);
       expect(quotes.length > 0).toBe(text.trim() !== '');
       amountSchema.parse(parseIngredientLine(text, options));
@@ -58,11 +69,4 @@ test('treats NUL and other control characters as spaces', () => {
   expect(parseMeal('2\0eggs\u0007', options).items).toMatchObject([
     { food: { id: 'egg' }, amount: { quantity: 2 } },
   ]);
-});
-
-test('a parse completes a name index that was only partly built', () => {
-  const catalog = parseCatalog(readGeneratedFile('foods.catalog'));
-  expect(extendNameIndex(catalog, 'ru')).toBe(false);
-  expect(parseMeal('гамбо', { catalog, language: 'ru' }).items[0]?.food.id).toBe('gumbo');
-  expect(extendNameIndex(catalog, 'ru')).toBe(true);
 });

@@ -70,7 +70,7 @@ testSummaries('splits dictated text without punctuation', [
 
 testSummaries('ignores prose', [
   ['This morning I devoured a large, juicy peach at 8:30 before heading to work.', 'peach 1 large'],
-  ['I was at Taco Bell with friends and got 3 tacos', 'beef-taco 3 piece'],
+  ['I was at Taco Bell with friends and got 3 tacos', 'taco-bell-crunchy-taco 3 piece'],
   ['240 g of coffee, with 8 g of sugar in my coffee', 'coffee 240 g, sugar 8 g'],
   ['28 g of tortilla chips (Doritos) as a light snack', 'tortilla-chips 28 g'],
   ['ну в 8 утра на работе я съела яблочко и куриный супчик', 'apple, chicken-soup'],
@@ -212,7 +212,7 @@ test.each(LANGUAGES)('parses nearly all %s names and synonyms back to their food
     );
   const mismatches = names.filter(({ food, text }) => {
     const actualIds = parseText(text, { language })
-      .items.map((item) => item.food.id)
+      .items.map((item) => catalog.getFood(item.food.id)?.product?.genericFoodId ?? item.food.id)
       .join();
     return actualIds !== food.id && actualIds !== food.cookedFoodId;
   });

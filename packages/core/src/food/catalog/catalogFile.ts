@@ -5,6 +5,7 @@ import { buildNutrients } from '../nutrition/nutrients';
 import { type Aisle, type CatalogFood, type FoodGroup } from './catalogTypes';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { listSearchPhrases } from './searchPhrases';
+import type { Vocabulary } from './vocabularyTypes';
 
 export interface CatalogRecord {
   food: CatalogFood;
@@ -13,13 +14,15 @@ export interface CatalogRecord {
 }
 
 /**
- * The first line of a catalog file. Each further line is one `FoodRow`, parsed on first use.
- * Rows are ordered: staples, other curated foods, reference foods.
+ * The first line of a catalog file. The further lines are parsed on first use: one `FoodRow` per food
+ * (staples, other curated foods, branded foods, reference foods), one row per name, the `Vocabulary`.
  */
 export interface CatalogHeader {
   foodIds: string[];
   stapleCount: number;
   curatedCount: number;
+  firstReferenceIndex: number;
+  nameCount: number;
   index: SearchIndex;
 }
 
@@ -38,6 +41,7 @@ export type FoodRow = [
   groups: FoodGroup[] | null,
   rawFoodId: string | null,
   cookedFoodId: string | null,
+  product?: CatalogFood['product'],
 ];
 
 const NUTRIENT_INDEXES = buildRecord(NUTRIENT_KEYS, (key) => NUTRIENT_KEYS.indexOf(key));
@@ -52,7 +56,7 @@ function decodeUnit(row: UnitRow): FoodUnit {
 }
 
 function encodeRecord({ food }: CatalogRecord): FoodRow {
-  return [
+  const row: FoodRow = [
     food.kind,
     [food.name.en, ...food.synonyms.en],
     food.kind === 'reference' ? [] : [food.name.ru, ...food.synonyms.ru],
@@ -66,6 +70,8 @@ function encodeRecord({ food }: CatalogRecord): FoodRow {
     food.rawFoodId,
     food.cookedFoodId,
   ];
+  if (food.product) row.push(food.product);
+  return row;
 }
 
 export function decodeFood(
@@ -86,6 +92,7 @@ export function decodeFood(
     groups,
     rawFoodId,
     cookedFoodId,
+    product,
   ] = row;
   return {
     id,
@@ -106,24 +113,34 @@ export function decodeFood(
     groups,
     rawFoodId,
     cookedFoodId,
+    ...(product && { product }),
   };
 }
 
-export function serializeCatalog(records: readonly CatalogRecord[]): string {
-  const curated = records.filter(({ food }) => food.kind !== 'reference');
+export function serializeCatalog(
+  records: readonly CatalogRecord[],
+  compileNames: (records: CatalogRecord[]) => { vocabulary: Vocabulary; nameRows: unknown[] },
+): string {
+  const curated = records.filter(({ food }) => food.kind === 'everyday' || food.kind === 'dish');
   const staples = curated.filter(({ isStaple }) => isStaple);
-  const ordered = [
+  const named = [
     ...staples,
     ...curated.filter(({ isStaple }) => !isStaple),
-    ...records.filter(({ food }) => food.kind === 'reference'),
+    ...records.filter(({ food }) => food.kind === 'branded'),
   ];
+  const ordered = [...named, ...records.filter(({ food }) => food.kind === 'reference')];
+  const { vocabulary, nameRows } = compileNames(named);
   const header: CatalogHeader = {
     foodIds: ordered.map(({ food }) => food.id),
     stapleCount: staples.length,
     curatedCount: curated.length,
+    firstReferenceIndex: named.length,
+    nameCount: nameRows.length,
     index: buildSearchIndex(
       ordered.flatMap(({ food }, foodIndex) => listSearchPhrases(food, foodIndex)),
     ),
   };
-  return [header, ...ordered.map(encodeRecord)].map((line) => JSON.stringify(line)).join('\n');
+  return [header, ...ordered.map(encodeRecord), ...nameRows, vocabulary]
+    .map((line) => `${JSON.stringify(line)}\n`)
+    .join('');
 }

@@ -1,5 +1,6 @@
 import type { Language } from '../../platform/common/language';
 import type { Food } from '../foods/food';
+import type { Region, Vocabulary } from './vocabularyTypes';
 
 export const AISLES = [
   'produce',
@@ -44,7 +45,9 @@ export type FoodGroup = (typeof FOOD_GROUPS)[number];
 
 export interface CatalogFood extends Food {
   /** `reference` is an SR28 row under its USDA name, with the id `usda:<NDB number>`. */
-  kind: 'everyday' | 'dish' | 'reference';
+  kind: 'everyday' | 'dish' | 'branded' | 'reference';
+  /** Set on a `branded` food, whose nutrients are typical values rather than its label's. */
+  product?: { brand: string; regions: Region[]; genericFoodId: string | null };
   aisle: Aisle;
   /** Includes the groups of a dish's ingredients. Null for a reference food: not classified. */
   groups: FoodGroup[] | null;
@@ -56,8 +59,10 @@ export interface CatalogFood extends Food {
   cookedFoodId: string | null;
 }
 
-interface FoodSearchOptions {
+export interface FoodSearchOptions {
   language: Language;
+  /** The device's ISO 3166 country code. */
+  region?: string | null;
   limit?: number;
   /** How often the user logged each food id; frequent foods rank higher. */
   usageCounts?: ReadonlyMap<string, number>;
@@ -68,5 +73,13 @@ export interface Catalog {
   getFood(id: string): CatalogFood | undefined;
   /** Lists the everyday foods and dishes. */
   listCuratedFoods(): readonly CatalogFood[];
+  /** Lists the food that the meal parser reads in `query`, then the results of `searchNames`. */
   searchFoods(query: string, options: FoodSearchOptions): CatalogFood[];
+  /** Finds the foods whose names have the words of `query`, as prefixes or misspelled. */
+  searchNames(query: string, options: FoodSearchOptions): CatalogFood[];
+  /** Returns the id of the food on row `foodIndex` without decoding the row. */
+  getFoodId(foodIndex: number): string;
+  readVocabulary(): Vocabulary;
+  /** Returns the serialized name to which `Vocabulary.nameIndexes` refers. */
+  readNameRow(nameIndex: number): string;
 }

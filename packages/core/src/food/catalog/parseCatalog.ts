@@ -1,6 +1,8 @@
+import { findNamedFood } from '../parsing/meal/findNamedFood';
 import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
-import type { Catalog, CatalogFood } from './catalogTypes';
+import type { Catalog, CatalogFood, FoodSearchOptions } from './catalogTypes';
 import { rankFoods } from './rankFoods';
+import type { Vocabulary } from './vocabularyTypes';
 
 const DEFAULT_RESULT_LIMIT = 30;
 
@@ -8,8 +10,9 @@ const DEFAULT_RESULT_LIMIT = 30;
 export function parseCatalog(text: string): Catalog {
   const lines = text.split('\n');
   const header = JSON.parse(lines[0] ?? '') as CatalogHeader;
-  if (lines.length - 1 !== header.foodIds.length)
-    throw new Error(`catalog has ${lines.length - 1} rows, expected ${header.foodIds.length}`);
+  const rowCount = header.foodIds.length + header.nameCount + 1;
+  if (lines.length - 2 !== rowCount)
+    throw new Error(`catalog has ${lines.length - 2} rows, expected ${rowCount}`);
 
   const indexesById = new Map<string, number>();
   header.foodIds.forEach((id, foodIndex) => indexesById.set(id, foodIndex));
@@ -31,7 +34,26 @@ export function parseCatalog(text: string): Catalog {
     return foodIndex === undefined ? undefined : getFoodByIndex(foodIndex);
   }
 
-  return {
+  function searchNames(
+    query: string,
+    { language, limit = DEFAULT_RESULT_LIMIT, usageCounts }: FoodSearchOptions,
+    namedFoodId = '',
+  ): CatalogFood[] {
+    const usageCountsByFoodIndex = new Map<number, number>();
+    usageCounts?.forEach((usageCount, id) => {
+      const foodIndex = indexesById.get(id);
+      if (foodIndex !== undefined) usageCountsByFoodIndex.set(foodIndex, usageCount);
+    });
+    const namedFoodIndex = indexesById.get(namedFoodId);
+    return rankFoods(header, query, {
+      language,
+      limit,
+      usageCountsByFoodIndex,
+      namedFoodIndex,
+    }).map(getFoodByIndex);
+  }
+
+  const catalog: Catalog = {
     getFood,
     listCuratedFoods() {
       curatedFoods ??= Array.from({ length: header.curatedCount }, (_, foodIndex) =>
@@ -39,15 +61,12 @@ export function parseCatalog(text: string): Catalog {
       );
       return curatedFoods;
     },
-    searchFoods(query, { language, limit = DEFAULT_RESULT_LIMIT, usageCounts }) {
-      const usageCountsByFoodIndex = new Map<number, number>();
-      usageCounts?.forEach((usageCount, id) => {
-        const foodIndex = indexesById.get(id);
-        if (foodIndex !== undefined) usageCountsByFoodIndex.set(foodIndex, usageCount);
-      });
-      return rankFoods(header, query, { language, limit, usageCountsByFoodIndex }).map(
-        getFoodByIndex,
-      );
-    },
+    searchNames,
+    searchFoods: (query, options) =>
+      searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id),
+    getFoodId: (foodIndex) => header.foodIds[foodIndex] ?? '',
+    readVocabulary: () => JSON.parse(lines[rowCount] ?? '') as Vocabulary,
+    readNameRow: (nameIndex) => lines[1 + header.foodIds.length + nameIndex] ?? '',
   };
+  return catalog;
 }

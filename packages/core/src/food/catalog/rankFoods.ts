@@ -21,38 +21,39 @@ const SCORE_WEIGHTS = {
   leadingWord: 6,
   primaryName: 3,
   interfaceLanguage: 2,
-  queryAlias: 45,
   /** Multiplied by log2(1 + usage count). */
   usage: 16,
   maxUsage: 90,
   /** The user cannot see why such a food is listed: "ban" of "banger" for sausage. */
   partOfSynonym: -14,
+  branded: -16,
   reference: -45,
   unmatchedTokens: -45,
 };
-
-/** What a query usually means where its words alone favor another food. */
-const QUERY_ALIASES = new Map([
-  ['peppers', 'bell pepper'],
-  ['перцы', 'перец болгарский'],
-  ['филе', 'куриное филе'],
-]);
 
 interface RankingOptions {
   language: Language;
   limit: number;
   usageCountsByFoodIndex: ReadonlyMap<number, number>;
+  /** The food that the meal parser reads in the query; only history outranks it. */
+  namedFoodIndex: number | undefined;
 }
 
 interface FoodScores {
   scoresByFoodIndex: Map<number, number>;
-  /** True when an everyday food or dish matches every token. */
+  /** The highest score without the usage bonus. */
+  maxNameScore: number;
+  /** True when an everyday food, dish or branded food matches every token. */
   hasCuratedMatch: boolean;
   hasReferenceMatch: boolean;
 }
 
+function computeUsageBonus(usageCount: number): number {
+  return Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * Math.log2(1 + usageCount));
+}
+
 function scoreFoods(
-  { index, stapleCount, curatedCount }: CatalogHeader,
+  { index, stapleCount, curatedCount, firstReferenceIndex }: CatalogHeader,
   matches: PhraseMatches,
   tokenCount: number,
   { language, limit, usageCountsByFoodIndex }: RankingOptions,
@@ -60,6 +61,7 @@ function scoreFoods(
   const scoresByFoodIndex = new Map<number, number>();
   const languageFlag = language === 'ru' ? PHRASE_FLAGS.russian : 0;
   let hasCuratedMatch = false;
+  let maxNameScore = 0;
 
   function scorePhrase(phraseIndex: number, foodIndex: number): void {
     const matchedCount = matches.matchedTokenCounts[phraseIndex] ?? 0;
@@ -79,15 +81,18 @@ function scoreFoods(
     if (isWholeName) score += SCORE_WEIGHTS.wholeName;
     if (foodIndex < stapleCount)
       score += SCORE_WEIGHTS.staple / (isWholeName || (isLeading && !isSynonym) ? 1 : 2);
-    if (foodIndex >= curatedCount) score += SCORE_WEIGHTS.reference;
+    if (foodIndex >= curatedCount && foodIndex < firstReferenceIndex)
+      score += SCORE_WEIGHTS.branded;
+    if (foodIndex >= firstReferenceIndex) score += SCORE_WEIGHTS.reference;
     else if (!isPartial) hasCuratedMatch = true;
     if (isLeading) score += SCORE_WEIGHTS.leadingWord;
     if (!isSynonym) score += SCORE_WEIGHTS.primaryName;
     else if (isPartial || !isWholeName) score += SCORE_WEIGHTS.partOfSynonym;
     if ((flags & PHRASE_FLAGS.russian) === languageFlag) score += SCORE_WEIGHTS.interfaceLanguage;
+    if (score > maxNameScore) maxNameScore = score;
     // History only reorders good matches: not "chicken egg" for "chicken", nor "apple" for "apple pie".
     if (usageCount && !isPartial && (!isSynonym || coverage === 1))
-      score += Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * Math.log2(1 + usageCount));
+      score += computeUsageBonus(usageCount);
     if (score > (scoresByFoodIndex.get(foodIndex) ?? -Infinity))
       scoresByFoodIndex.set(foodIndex, score);
   }
@@ -95,7 +100,7 @@ function scoreFoods(
   const deferredPhraseIndexes: number[] = [];
   matches.phraseIndexes.forEach((phraseIndex) => {
     const foodIndex = index.phraseFoodIndexes[phraseIndex] ?? 0;
-    if (foodIndex < curatedCount || usageCountsByFoodIndex.has(foodIndex))
+    if (foodIndex < firstReferenceIndex || usageCountsByFoodIndex.has(foodIndex))
       scorePhrase(phraseIndex, foodIndex);
     else if (matches.matchedTokenCounts[phraseIndex] === tokenCount)
       deferredPhraseIndexes.push(phraseIndex);
@@ -107,6 +112,7 @@ function scoreFoods(
   }
   return {
     scoresByFoodIndex,
+    maxNameScore,
     hasCuratedMatch,
     hasReferenceMatch: deferredPhraseIndexes.length > 0,
   };
@@ -169,10 +175,11 @@ function scoreBestInterpretation(
 export function rankFoods(header: CatalogHeader, query: string, options: RankingOptions): number[] {
   const result = scoreBestInterpretation(header, query.slice(0, MAX_QUERY_LENGTH), options);
   const scores = result.scoresByFoodIndex;
-  const queryAlias = QUERY_ALIASES.get(query.trim().toLowerCase());
-  if (queryAlias) {
-    for (const foodIndex of rankFoods(header, queryAlias, { ...options, limit: 1 }))
-      scores.set(foodIndex, (scores.get(foodIndex) ?? 0) + SCORE_WEIGHTS.queryAlias);
-  }
+  const { namedFoodIndex, usageCountsByFoodIndex } = options;
+  if (namedFoodIndex !== undefined)
+    scores.set(
+      namedFoodIndex,
+      result.maxNameScore + 1 + computeUsageBonus(usageCountsByFoodIndex.get(namedFoodIndex) ?? 0),
+    );
   return selectTopFoods(scores, options.limit);
 }

@@ -12,6 +12,8 @@ const IRREGULAR_FORMS: Record<string, string> = {
   bitters: 'bitters',
   code: 'code',
   pasty: 'pasty pasties',
+  grande: 'grande',
+  гранде: 'гранде',
   cane: 'cane canes',
   яйц: 'яиц яичко яичка яички',
   чай: 'чая чаю чаем чае чаи',

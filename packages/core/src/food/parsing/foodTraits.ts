@@ -58,7 +58,8 @@ export function estimateDensity(food: Food): number {
 export function isDrink(food: Food): boolean {
   const aisle = getAisle(food);
   const isPoured = ['glass', 'mug', 'ml'].includes(food.defaultAmount.unit.key);
-  const isCafeDrink = aisle === 'other' && findFoodUnit(food, ['glass']) !== undefined;
+  const isCafeDrink =
+    aisle === 'other' && /glass|mug/.test(findFoodUnit(food, ['glass', 'bowl', 'mug'])?.key ?? '');
   return (
     (aisle === 'drinks' || isPoured || isCafeDrink) && estimateDensity(food) >= MIN_DRINK_DENSITY
   );

@@ -54,6 +54,10 @@ export const MEASURE_UNITS = {
   l: defineVolume('l lt ltr liter litre л литр', 1000),
   flOz: defineVolume('floz', MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
   pint: defineVolume('pt pint пинта', 16 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
+  imperialPint: defineVolume('imperialpint', 568),
+  tall: defineVolume('tall', 355),
+  grande: defineVolume('grande гранде', 473),
+  venti: defineVolume('venti венти', 591),
   quart: defineVolume('qt qts quart', 32 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
   gallon: defineVolume('gal gallon', 128 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
 
@@ -170,6 +174,6 @@ export const findPortionSize = createTermLookup({
   mini: 'mini miniature tiny мини крошечный',
   small: 'small smallish kid child sm маленький небольшой мелкий',
   medium: 'medium med средний',
-  large: 'large lg big huge jumbo giant grande venti большой крупный огромный',
+  large: 'large lg big huge jumbo giant большой крупный огромный',
 });
 export type PortionSize = NonNullable<ReturnType<typeof findPortionSize>>;

@@ -6,7 +6,6 @@ import { usePlanValidation } from '../../../hooks/cooking/planning/usePlanValida
 import { useIncomingShare } from '../../../hooks/cooking/recipeImport/useIncomingShare';
 import { useBarcodeQueue } from '../../../hooks/diary/scanning/useBarcodeQueue';
 import { useCatalogLoading } from '../../../hooks/food/catalog/useCatalogLoading';
-import { useNameIndexing } from '../../../hooks/food/catalog/useNameIndexing';
 import { useHealthRefresh } from '../../../hooks/health/metrics/useHealthRefresh';
 import { useReminderScheduling } from '../../../hooks/health/reminders/useReminderScheduling';
 import { usePendingLink } from '../../../hooks/platform/common/usePendingLink';
@@ -18,7 +17,6 @@ export function BackgroundTasks(): null {
   usePendingLink();
   useAccountDeletionWatch();
   useCatalogLoading();
-  useNameIndexing();
   useMediaUploads();
   useBarcodeQueue();
   useIncomingShare();

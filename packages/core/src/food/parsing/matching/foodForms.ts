@@ -5,14 +5,16 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { Lexicon } from './lexicon';
 
+type MatchedFood = Pick<FoodMatch, 'food' | 'head' | 'unexplainedWords'>;
+
 /** Returns the uncooked form if the same words name it: "rice" does, "french fries" does not. */
 function findRawForm(
-  { food, head, unexplainedWords }: FoodMatch,
+  { food, head, unexplainedWords }: MatchedFood,
   words: readonly Word[],
   lexicon: Lexicon,
 ): Food {
   if (!isCatalogFood(food) || !food.rawFoodId) return food;
-  const rawNames = lexicon.listNames(head).filter((name) => name.food.id === food.rawFoodId);
+  const rawNames = lexicon.listNames(head).filter((name) => name.foodId === food.rawFoodId);
   const hasPreparationWord = words.some(
     (word) =>
       word.wordClass === 'variant' &&
@@ -24,7 +26,8 @@ function findRawForm(
   const isDefaultCookedForm = rawFood?.cookedFoodId === food.id;
   const nouns = words.filter(isContentWord);
   const isSameNoun = rawNames.some(
-    ({ foodTerms }) => nouns.length === 1 || nouns.every(({ term }) => foodTerms.has(term)),
+    ({ foodId }) =>
+      nouns.length === 1 || nouns.every(({ term }) => lexicon.getFoodIds(term).has(foodId)),
   );
   return rawFood && !hasPreparationWord && (isDefaultCookedForm || isSameNoun) ? rawFood : food;
 }
@@ -35,7 +38,7 @@ function findCookedForm(food: Food, lexicon: Lexicon): Food {
 
 /** Chooses the raw or cooked form of the match: the one that `words` state, else `defaultForm`. */
 export function selectFoodForm(
-  match: FoodMatch,
+  match: MatchedFood,
   words: readonly Word[],
   defaultForm: 'raw' | 'cooked',
   lexicon: Lexicon,

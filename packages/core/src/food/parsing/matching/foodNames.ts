@@ -1,24 +1,91 @@
+import type { Catalog } from '../../catalog/catalogTypes';
+import type { FoodNoun } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord, readConnector, type Relation } from '../vocabulary/connectors';
-import { isUnderspecifiedNoun } from '../vocabulary/foodClasses';
-import { classifyToken, isContentWord, negateWord, type Word } from '../vocabulary/wordClasses';
+import {
+  classifyToken,
+  isContentWord,
+  negateWord,
+  type Word,
+  type WordClass,
+} from '../vocabulary/wordClasses';
+
+export type NameWord = Pick<Word, 'text' | 'term' | 'wordClass'>;
 
 /** One name or synonym of a food. */
-export interface FoodName {
-  food: Food;
+export interface NameEntry {
+  foodId: string;
   /** Without connectors and articles. */
-  words: Word[];
+  words: NameWord[];
   /** The term of the noun that says what the food is: "juice" in "apple juice with pulp". */
   head: string;
-  hasUnderspecifiedHead: boolean;
-  /** The content terms of all of the food's names. */
-  foodTerms: ReadonlySet<string>;
   /** The first connector of a name such as "macaroni and cheese" or "чай с сахаром". */
   connector: Relation | undefined;
   /** Lower ranks win ties. */
   rank: number;
+  /** The noun that describes a branded food, whose `head` is its own term. */
+  genericHead?: string;
+}
+
+export interface FoodName extends NameEntry {
+  readonly food: Food;
+  noun: FoodNoun;
+  /** A branded food's name matches only in full. */
+  isBranded?: boolean;
+}
+
+const WORD_CLASSES: readonly WordClass[] = ['content', 'variant', 'neutral', 'filler'];
+
+export type NameRow = [
+  foodIndex: number,
+  words: [term: string, classIndex: number, text?: string][],
+  head: string,
+  connector?: Relation | '',
+  genericHead?: string | null,
+];
+
+/** Keeps the spelling of Russian words only, whose endings the grammar reads. */
+export function encodeName({ rank, words, head, connector, genericHead }: NameEntry): NameRow {
+  const wordRows = words.map(({ text, term, wordClass }): NameRow[1][number] => {
+    const classIndex = WORD_CLASSES.indexOf(wordClass);
+    return isCyrillic(text) && text !== term ? [term, classIndex, text] : [term, classIndex];
+  });
+  return connector || genericHead
+    ? [rank, wordRows, head, connector ?? '', genericHead ?? null]
+    : [rank, wordRows, head];
+}
+
+/** Decodes its food on first use, because most candidate names are only scored. */
+export class CatalogName implements FoodName {
+  readonly foodId: string;
+  readonly rank: number;
+  readonly words: NameWord[];
+  readonly head: string;
+  readonly connector: Relation | undefined;
+  readonly noun: FoodNoun;
+  readonly isBranded: boolean;
+  private readonly catalog: Catalog;
+
+  constructor(row: NameRow, catalog: Catalog, getNoun: (term: string) => FoodNoun) {
+    this.foodId = catalog.getFoodId(row[0]);
+    this.rank = row[0];
+    this.words = row[1].map((word) => ({
+      text: word[2] ?? word[0],
+      term: word[0],
+      wordClass: WORD_CLASSES[word[1]] as WordClass,
+    }));
+    this.head = row[2];
+    this.connector = row[3] === '' ? undefined : row[3];
+    this.noun = getNoun(row[4] ?? row[2]);
+    this.isBranded = typeof row[4] === 'string';
+    this.catalog = catalog;
+  }
+
+  get food(): Food {
+    return this.catalog.getFood(this.foodId) as Food;
+  }
 }
 
 export function isIgnoredInName(word: string): boolean {
@@ -33,12 +100,7 @@ export function selectHeadWord(words: readonly Word[]): Word | undefined {
     : lastWord;
 }
 
-export function createFoodName(
-  food: Food,
-  tokens: readonly Token[],
-  rank: number,
-  foodTerms: ReadonlySet<string>,
-): FoodName {
+export function createNameEntry(foodId: string, tokens: readonly Token[], rank: number): NameEntry {
   let words: Word[] = [];
   let headWord: Word | undefined;
   let connector: Relation | undefined;
@@ -60,14 +122,5 @@ export function createFoodName(
     tokens.slice(1, -2).some(({ text }) => text === 'and') &&
     !tokens.some(({ text }) => text === 'with');
   if (!headWord || hasJoinedModifiers) headWord = selectHeadWord(words.filter(isContentWord));
-  const head = headWord?.term ?? '';
-  return {
-    food,
-    words,
-    head,
-    hasUnderspecifiedHead: isUnderspecifiedNoun(head),
-    foodTerms,
-    connector,
-    rank,
-  };
+  return { foodId, words, head: headWord?.term ?? '', connector, rank };
 }

@@ -1,6 +1,5 @@
 import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
 import { createTermPredicate, isCyrillic } from '../text/terms';
-import { isJuice } from '../vocabulary/foodClasses';
 import { isSugarFreeMarker } from '../vocabulary/modifiers';
 import type { FoodMatch } from './foodMatch';
 
@@ -15,10 +14,10 @@ interface GenericFood {
   isApplicable: (match: FoodMatch) => boolean;
 }
 
-export function isSoftDrink({ food, head }: Pick<FoodMatch, 'food' | 'head'>): boolean {
+export function isSoftDrink({ food, noun }: Pick<FoodMatch, 'food' | 'noun'>): boolean {
   const { carbs, protein } = food.per100g;
   return (
-    isDrink(food) && !isJuice(head) && (carbs ?? 0) > MAX_UNSWEETENED_CARBS && (protein ?? 0) < 1
+    isDrink(food) && !noun.isJuice && (carbs ?? 0) > MAX_UNSWEETENED_CARBS && (protein ?? 0) < 1
   );
 }
 

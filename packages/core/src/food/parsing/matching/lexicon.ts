@@ -1,105 +1,145 @@
-import type { Language } from '../../../platform/common/language';
+import { buildRecord } from '../../../platform/common/collections';
 import type { Catalog, CatalogFood } from '../../catalog/catalogTypes';
+import {
+  NOUN_CLASSES,
+  type BrandAlias,
+  type FoodNoun,
+  type Region,
+  type WordSense,
+} from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
 import type { ParserOptions } from '../parserTypes';
-import { isCyrillic } from '../text/terms';
-import type { FoodName } from './foodNames';
-import { addFood, createNameIndex, type NameIndex } from './nameIndex';
+import { CatalogName, type FoodName, type NameRow } from './foodNames';
+import { addName, createNameIndex, scanStandardTokens } from './nameIndex';
+
+interface NameSource {
+  listNames: (term: string) => readonly FoodName[];
+  listFixedNames: (firstTerm: string) => readonly string[][];
+  hasTerm: (term: string) => boolean;
+  isHead: (term: string) => boolean;
+}
+
+interface Dictionary extends NameSource {
+  /** Returns the ids of the foods that have the content word `term` in any name. */
+  getFoodIds: (term: string) => ReadonlySet<string>;
+  /** Lists the catalog's content terms that start with `letter`. */
+  listTerms: (letter: string) => readonly string[];
+  getNoun: (term: string) => FoodNoun;
+  standardWords: ReadonlyMap<string, string>;
+  senses: ReadonlyMap<string, WordSense[]>;
+  brandAliases: ReadonlyMap<string, BrandAlias[]>;
+}
 
 /** The food names that one parser call can match: the catalog's and the user's. */
-export interface Lexicon {
+export interface Lexicon extends Dictionary {
   catalog: Catalog;
-  listNames(term: string): readonly FoodName[];
-  listFixedNames(firstTerm: string): readonly string[][];
-  /** Lists the catalog's content terms in the script of `term`. */
-  listTerms(term: string): Iterable<string>;
-  hasTerm(term: string): boolean;
-  isHead(term: string): boolean;
+  region: Region;
   getUsageCount(foodId: string): number;
-  /** Returns nothing after `MAX_SEARCH_COUNT` calls, which bounds the time of one parse. */
-  searchReferenceFoods(query: string): CatalogFood[];
+  /** Returns nothing after `maxSearchCount` calls, which bounds the time of one parse. */
+  searchNames(query: string): CatalogFood[];
 }
 
-const INDEX_BATCH_SIZE = 100;
 const MAX_SEARCH_COUNT = 12;
 const NO_USER_FOODS: readonly Food[] = [];
-const catalogIndexes: Record<Language, WeakMap<Catalog, NameIndex>> = {
-  en: new WeakMap(),
-  ru: new WeakMap(),
-};
-const userIndexes = new WeakMap<readonly Food[], NameIndex>();
+const BRITISH_COUNTRY = /^(GB|IE|AU|NZ|ZA)$/i;
+const CIS_COUNTRY = /^(RU|BY|KZ|KG|UZ|TJ|AM|AZ|MD)$/i;
 
-/** Returns the catalog's index after adding up to `maxFoodCount` of the foods that it lacks. */
-function getCatalogIndex(catalog: Catalog, language: Language, maxFoodCount = Infinity): NameIndex {
-  const index = catalogIndexes[language].get(catalog) ?? createNameIndex();
-  const foods = catalog.listCuratedFoods();
-  if (index.foodCount === foods.length) return index;
-  catalogIndexes[language].set(catalog, index);
-  for (const food of foods.slice(index.foodCount, index.foodCount + maxFoodCount))
-    addFood(index, food, [food.name[language], ...food.synonyms[language]], index.foodCount);
-  return index;
+function memoize<Key, Value>(
+  computeValue: (key: Key) => Value,
+  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown } = new Map<
+    Key,
+    Value
+  >(),
+): (key: Key) => Value {
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) cache.set(key, (value = computeValue(key)));
+    return value;
+  };
 }
 
-function getUserIndex(foods: readonly Food[]): NameIndex {
-  const cachedIndex = userIndexes.get(foods);
-  if (cachedIndex) return cachedIndex;
-  const index = createNameIndex();
-  for (const food of foods)
-    addFood(
-      index,
-      food,
-      [...new Set([food.name.en, food.name.ru])],
-      index.foodCount - foods.length,
-    );
-  userIndexes.set(foods, index);
-  return index;
-}
-
-/**
- * Indexes the next few names, so that the first parse need not index them all at once. Returns true
- * when the index is complete.
- */
-export function extendNameIndex(catalog: Catalog, language: Language): boolean {
-  return (
-    getCatalogIndex(catalog, language, INDEX_BATCH_SIZE).foodCount ===
-    catalog.listCuratedFoods().length
+function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
+  const vocabulary = catalog.readVocabulary();
+  const nameIndexes = new Map(vocabulary.nameIndexes);
+  const heads = new Set(vocabulary.heads);
+  const fixedNames = new Map(vocabulary.fixedNames);
+  const nouns = new Map(vocabulary.nouns);
+  const decodeNoun = memoize((term: string): FoodNoun => {
+    const { classes = [], ...properties } = nouns.get(term) ?? {};
+    return { ...properties, ...buildRecord(NOUN_CLASSES, (key) => classes.includes(key)) };
+  });
+  const getNoun = (term: string): FoodNoun => decodeNoun(nouns.has(term) ? term : '');
+  const getName = memoize(
+    (index: number) =>
+      new CatalogName(JSON.parse(catalog.readNameRow(index)) as NameRow, catalog, getNoun),
   );
+  return {
+    listNames: (term) => nameIndexes.get(term)?.map(getName) ?? [],
+    listFixedNames: (term) => fixedNames.get(term) ?? [],
+    listTerms: memoize((letter) => [...nameIndexes.keys()].filter((term) => term[0] === letter)),
+    hasTerm: (term) => nameIndexes.has(term),
+    isHead: (term) => heads.has(term),
+    getNoun,
+    standardWords: new Map(vocabulary.standardWords),
+    senses: new Map(vocabulary.senses),
+    brandAliases: new Map(vocabulary.brandAliases),
+  };
 }
 
-/** Indexes the catalog's names in `language` now, and in the other language on first use. */
-export function createLexicon({
-  catalog,
-  language,
-  userFoods = NO_USER_FOODS,
-  usageCounts,
-}: ParserOptions): Lexicon {
-  const userIndex = getUserIndex(userFoods);
-  const interfaceIndex = getCatalogIndex(catalog, language);
-  let searchCount = 0;
-
-  function selectIndex(term: string): NameIndex {
-    if (isCyrillic(term)) return getCatalogIndex(catalog, 'ru');
-    return /[a-z]{2}/.test(term) ? getCatalogIndex(catalog, 'en') : interfaceIndex;
-  }
-
+function addUserFoods(base: Omit<Dictionary, 'getFoodIds'>, foods: readonly Food[]): Dictionary {
+  const index = createNameIndex();
+  // Negative ranks win ties with the catalog.
+  foods.forEach(({ id, name }, foodIndex) => {
+    for (const text of new Set([name.en, name.ru]))
+      addName(index, id, scanStandardTokens(text, base.standardWords), foodIndex - foods.length);
+  });
+  const hasTerm = (term: string): boolean => base.hasTerm(term) || index.namesByTerm.has(term);
+  const listNames = memoize((term: string): FoodName[] => [
+    ...(index.namesByTerm.get(term) ?? []).map((name) => ({
+      ...name,
+      food: foods[foods.length + name.rank] as Food,
+      noun: base.getNoun(name.head),
+    })),
+    ...base.listNames(term),
+  ]);
+  const getFoodIds = memoize(
+    (term: string) => new Set(listNames(term).map(({ foodId }) => foodId)),
+  );
+  // Unknown terms share one cache entry, so that arbitrary text cannot grow the caches.
   return {
+    ...base,
+    hasTerm,
+    listNames: (term) => listNames(hasTerm(term) ? term : ''),
+    getFoodIds: (term) => getFoodIds(hasTerm(term) ? term : ''),
+    listFixedNames: (term) => [...(index.fixedNames.get(term) ?? []), ...base.listFixedNames(term)],
+    isHead: (term) => base.isHead(term) || index.heads.has(term),
+  };
+}
+
+const getDictionaries = memoize((catalog: Catalog) => {
+  const base = openDictionary(catalog);
+  return memoize(
+    (foods: readonly Food[]) => addUserFoods(base, foods),
+    new WeakMap<readonly Food[], Dictionary>(),
+  );
+}, new WeakMap<Catalog, (foods: readonly Food[]) => Dictionary>());
+
+function selectRegion({ region, language }: ParserOptions): Region {
+  if (BRITISH_COUNTRY.test(region ?? '')) return 'GB';
+  return CIS_COUNTRY.test(region ?? '') || (language === 'ru' && region !== 'US') ? 'RU' : 'US';
+}
+
+export function createLexicon(options: ParserOptions, maxSearchCount = MAX_SEARCH_COUNT): Lexicon {
+  const { catalog, userFoods = NO_USER_FOODS, usageCounts } = options;
+  let searchCount = 0;
+  return {
+    ...getDictionaries(catalog)(userFoods),
     catalog,
-    listNames(term) {
-      const catalogNames = selectIndex(term).namesByTerm.get(term) ?? [];
-      return userIndex.namesByTerm.get(term)?.concat(catalogNames) ?? catalogNames;
-    },
-    listFixedNames: (term) =>
-      (userIndex.fixedNames.get(term) ?? []).concat(selectIndex(term).fixedNames.get(term) ?? []),
-    listTerms: (term) => selectIndex(term).namesByTerm.keys(),
-    hasTerm: (term) => userIndex.namesByTerm.has(term) || selectIndex(term).namesByTerm.has(term),
-    isHead: (term) => userIndex.heads.has(term) || selectIndex(term).heads.has(term),
+    region: selectRegion(options),
     getUsageCount: (foodId) => usageCounts?.get(foodId) ?? 0,
-    searchReferenceFoods(query) {
+    searchNames(query) {
       searchCount += 1;
-      if (searchCount > MAX_SEARCH_COUNT) return [];
-      return catalog
-        .searchFoods(query, { language: 'en' })
-        .filter(({ kind }) => kind === 'reference');
+      return searchCount > maxSearchCount ? [] : catalog.searchNames(query, { language: 'en' });
     },
   };
 }

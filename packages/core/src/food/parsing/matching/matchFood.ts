@@ -1,6 +1,5 @@
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
-import { isBreadDish, isCategoryNoun } from '../vocabulary/foodClasses';
 import { isPlainState } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
@@ -17,10 +16,12 @@ const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
 const MIN_CONFECTION_CARBS = 55;
 
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
-export function isSameKind(specific: FoodName, generic: FoodName): boolean {
-  if (!isCategoryNoun(generic.head)) return false;
-  if (isBreadDish(generic.head))
-    return tokenizeText(specific.food.name.en).map(stemWord).some(isBreadDish);
+export function isSameKind(specific: FoodName, generic: FoodName, lexicon: Lexicon): boolean {
+  if (!generic.noun.isCategoryNoun) return false;
+  if (generic.noun.isBreadDish)
+    return tokenizeText(specific.food.name.en).some(
+      (word) => lexicon.getNoun(stemWord(word)).isBreadDish,
+    );
   // Raisins have a cookie's carbohydrate but not its fat.
   if (
     getAisle(generic.food) === 'snacks' &&
@@ -48,7 +49,7 @@ function matchSpecificName(
   if (!match || !headWord || !match.unexplainedWords.some(isContentWord)) return match;
   const isHeadUnexplained = match.unexplainedWords.includes(headWord);
   const isGeneric =
-    match.name.words.filter(isContentWord).length === 1 && isCategoryNoun(match.name.head);
+    match.name.words.filter(isContentWord).length === 1 && match.name.noun.isCategoryNoun;
   if (!isGeneric && !isHeadUnexplained) return match;
   const specificMatch = matchName(
     words.filter((word) => word !== headWord),
@@ -57,18 +58,22 @@ function matchSpecificName(
   if (!isCompleteMatch(specificMatch)) return match;
   if (isHeadUnexplained)
     return { ...specificMatch, unexplainedWords: [...specificMatch.unexplainedWords, headWord] };
-  return isSameKind(specificMatch.name, match.name) ? specificMatch : match;
+  return isSameKind(specificMatch.name, match.name, lexicon) ? specificMatch : match;
 }
 
-function createFoodMatch({ name, missingWords, unexplainedWords: words }: NameMatch): FoodMatch {
-  const { food, head } = name;
-  const unexplainedWords = words.filter(({ term }) => !name.foodTerms.has(term));
+function createFoodMatch(
+  { name, missingWords, unexplainedWords: words }: NameMatch,
+  lexicon: Lexicon,
+): FoodMatch {
+  const { food, head, noun } = name;
+  const unexplainedWords = words.filter(({ term }) => !lexicon.getFoodIds(term).has(food.id));
   const isApproximate =
     missingWords.length > 0 || unexplainedWords.some(({ term }) => !isPlainState(term));
   const confidence = isApproximate ? 'medium' : 'high';
   return {
     food,
     head,
+    noun,
     confidence: missingWords.some(isContentWord) ? 'low' : confidence,
     unexplainedWords,
   };
@@ -80,7 +85,7 @@ function matchCuratedFood(
   headWord?: Word,
 ): FoodMatch | null {
   const match = matchSpecificName(words, lexicon, headWord);
-  return match && createFoodMatch(match);
+  return match && createFoodMatch(match, lexicon);
 }
 
 function countUnexplainedContent(match: FoodMatch | null): number {
@@ -97,7 +102,8 @@ export function matchFood(
   const match = matchCuratedFood(words, lexicon, headWord);
   const genericName = match && findGenericName(match);
   const genericMatch = genericName && matchCuratedFood(scanWords(genericName, lexicon), lexicon);
-  if (match && genericMatch) return { ...genericMatch, head: match.head, confidence: 'low' };
+  if (match && genericMatch)
+    return { ...genericMatch, head: match.head, noun: match.noun, confidence: 'low' };
   const unexplainedCount = countUnexplainedContent(match);
   if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 
@@ -111,6 +117,7 @@ export function matchFood(
     return {
       food: referenceFood,
       head: match?.head ?? '',
+      noun: lexicon.getNoun(match?.head ?? ''),
       confidence: 'medium',
       unexplainedWords: [],
     };

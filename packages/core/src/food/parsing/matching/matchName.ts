@@ -1,14 +1,13 @@
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
-import { isCompoundHead } from '../vocabulary/foodClasses';
 import { listSubstituteTerms } from '../vocabulary/modifiers';
-import { isContentWord, type Word, type WordClass } from '../vocabulary/wordClasses';
-import { selectHeadWord, type FoodName } from './foodNames';
+import { isContentWord, isProductWord, type Word, type WordClass } from '../vocabulary/wordClasses';
+import { selectHeadWord, type FoodName, type NameWord } from './foodNames';
 import type { Lexicon } from './lexicon';
 
 export interface NameMatch {
   name: FoodName;
   /** The name's words that the phrase lacks. */
-  missingWords: Word[];
+  missingWords: NameWord[];
   /** The phrase's content and variant words that the name lacks. */
   unexplainedWords: Word[];
 }
@@ -65,11 +64,11 @@ export function findHeadWord(words: readonly Word[], lexicon: Lexicon): Word | u
     if (nouns.length > 0 && prepositions.includes(word.text)) break;
     if (isContentWord(word) && lexicon.isHead(word.term)) nouns.push(word);
   }
-  return selectHeadWord(nouns);
+  return nouns.find(isProductWord) ?? selectHeadWord(nouns);
 }
 
 /** True for a noun and its adjective, such as "грибами" and "грибной". */
-function hasCommonRoot(first: Word, second: Word): boolean {
+function hasCommonRoot(first: NameWord, second: NameWord): boolean {
   const prefixLength = Math.min(DERIVATION_PREFIX_LENGTH, first.term.length, second.term.length);
   return (
     first.text.slice(0, prefixLength) === second.text.slice(0, prefixLength) &&
@@ -89,6 +88,7 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
   for (const { term, wordClass } of words) weightsByTerm.set(term, MATCHED_WEIGHTS[wordClass]);
   const russianWords = words.filter((word) => isContentWord(word) && isCyrillic(word.text));
   const prefixes = russianWords.map(({ text }) => text.slice(0, MIN_STEM_LENGTH));
+  const modifier = headWord ? words[words.indexOf(headWord) - 1] : undefined;
   return {
     words,
     weightsByTerm,
@@ -101,11 +101,11 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
     headSynonyms: listSubstituteTerms(headWord?.term ?? '').filter((term) =>
       listSubstituteTerms(term).includes(headWord?.term ?? ''),
     ),
-    headModifier: headWord ? words[words.indexOf(headWord) - 1]?.term : undefined,
+    headModifier: modifier?.kind === 'label' ? undefined : modifier?.term,
   };
 }
 
-function getWordWeight(word: Word, query: Query): number | undefined {
+function getWordWeight(word: NameWord, query: Query): number | undefined {
   const weight = query.weightsByTerm.get(word.term);
   if (weight === undefined && query.percentage !== undefined && word.term.endsWith('%'))
     return (
@@ -135,22 +135,19 @@ function scoreName(name: FoodName, query: Query): number {
   let isComplete = true;
   // An indexed loop: this is the parser's hot path, and iterators are slow without a JIT.
   for (let index = 0; index < name.words.length; index += 1) {
-    const word = name.words[index] as Word;
+    const word = name.words[index] as NameWord;
     const weight = getWordWeight(word, query);
     score += weight ?? -MISSING_WEIGHTS[word.wordClass];
     if (weight === undefined) {
       if (word.wordClass === 'content') isComplete = false;
-      if ((!isComplete && !hasSameHead) || name.hasUnderspecifiedHead) return -Infinity;
+      if ((!isComplete && !hasSameHead) || name.isBranded || name.noun.isUnderspecifiedNoun)
+        return -Infinity;
     }
-    if (
-      word.term === query.headModifier &&
-      word.kind !== 'label' &&
-      name.words[index + 1]?.term === query.head
-    )
+    if (word.term === query.headModifier && name.words[index + 1]?.term === query.head)
       score += SCORE_WEIGHTS.sameHeadModifier;
   }
   // Any dip is closer to "spinach dip" than spinach is; chicken breast is not "goose breast".
-  return hasSameHead && (isComplete || isCompoundHead(name.head))
+  return hasSameHead && (isComplete || name.noun.isCompoundHead)
     ? score + SCORE_WEIGHTS.sameHead
     : score;
 }
@@ -171,33 +168,50 @@ function describeMatch(name: FoodName, query: Query): NameMatch {
   };
 }
 
-/** Finds the name that best describes `words`, whatever their order. A null `headWord` favors no noun. */
+/**
+ * Lists the best name of each of the `limit` foods that best describe `words`, whatever their order.
+ * A null `headWord` favors no noun.
+ */
+export function rankNames(
+  words: readonly Word[],
+  lexicon: Lexicon,
+  limit: number,
+  headWord: Word | null = findHeadWord(words, lexicon) ?? null,
+): NameMatch[] {
+  const query = createQuery(words, headWord);
+  let candidates: { name: FoodName; score: number }[] = [];
+  let minScore = -Infinity;
+  const terms = [...new Set(words.filter(isContentWord).map(({ term }) => term))];
+  const foodIdSets = terms.map(lexicon.getFoodIds);
+  const maxBonus = SCORE_WEIGHTS.termOfFood * terms.length + SCORE_WEIGHTS.maxUsage;
+  terms.forEach((term) => {
+    lexicon.listNames(term).forEach((name) => {
+      let score = scoreName(name, query);
+      if (score + maxBonus <= minScore) return;
+      const { foodId } = name;
+      score += SCORE_WEIGHTS.termOfFood * foodIdSets.filter((ids) => ids.has(foodId)).length;
+      score += Math.min(
+        SCORE_WEIGHTS.maxUsage,
+        SCORE_WEIGHTS.usage * lexicon.getUsageCount(foodId),
+      );
+      if (score <= minScore) return;
+      const sameFood = candidates.find((candidate) => candidate.name.foodId === foodId);
+      if (sameFood && sameFood.score >= score) return;
+      candidates = [...candidates.filter((candidate) => candidate !== sameFood), { name, score }]
+        .sort((first, second) => second.score - first.score)
+        .slice(0, limit);
+      minScore = candidates[limit - 1]?.score ?? -Infinity;
+    });
+  });
+  return candidates.map(({ name }) => describeMatch(name, query));
+}
+
 export function matchName(
   words: readonly Word[],
   lexicon: Lexicon,
-  headWord: Word | null = findHeadWord(words, lexicon) ?? null,
+  headWord?: Word | null,
 ): NameMatch | null {
-  const query = createQuery(words, headWord);
-  let bestName: FoodName | undefined;
-  let bestScore = -Infinity;
-  const terms = [...new Set(words.filter(isContentWord).map(({ term }) => term))];
-  const maxBonus = SCORE_WEIGHTS.termOfFood * terms.length + SCORE_WEIGHTS.maxUsage;
-  terms.forEach((listedTerm) => {
-    lexicon.listNames(listedTerm).forEach((name) => {
-      let score = scoreName(name, query);
-      if (score + maxBonus <= bestScore) return;
-      score += SCORE_WEIGHTS.termOfFood * terms.filter((term) => name.foodTerms.has(term)).length;
-      score += Math.min(
-        SCORE_WEIGHTS.maxUsage,
-        SCORE_WEIGHTS.usage * lexicon.getUsageCount(name.food.id),
-      );
-      if (score > bestScore) {
-        bestName = name;
-        bestScore = score;
-      }
-    });
-  });
-  return bestName ? describeMatch(bestName, query) : null;
+  return rankNames(words, lexicon, 1, headWord)[0] ?? null;
 }
 
 /** True when the phrase has every content word of the name. */

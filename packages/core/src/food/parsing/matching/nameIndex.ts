@@ -1,17 +1,15 @@
-import type { Food } from '../../foods/food';
+import { stemWord } from '../../catalog/tokenizer';
 import { CARDINAL_WORDS, FACTOR_WORDS } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { scanTokens, type Token } from '../text/tokens';
-import { standardizeToken } from '../vocabulary/colloquialisms';
 import { readConnector } from '../vocabulary/connectors';
 import { isFillerWord } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
-import { createFoodName, type FoodName } from './foodNames';
+import { createNameEntry, type NameEntry } from './foodNames';
 
 export interface NameIndex {
-  foodCount: number;
   /** By the term of each content word. */
-  namesByTerm: Map<string, FoodName[]>;
+  namesByTerm: Map<string, NameEntry[]>;
   heads: Set<string>;
   /**
    * By first term: the term sequences of names that the grammar would otherwise break up, such as
@@ -20,7 +18,7 @@ export interface NameIndex {
   fixedNames: Map<string, string[][]>;
 }
 
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+export function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
   const values = map.get(key);
   if (values) values.push(value);
   else map.set(key, [value]);
@@ -50,32 +48,36 @@ function isFixedName(tokens: readonly Token[]): boolean {
 }
 
 export function createNameIndex(): NameIndex {
-  return { foodCount: 0, namesByTerm: new Map(), heads: new Set(), fixedNames: new Map() };
+  return { namesByTerm: new Map(), heads: new Set(), fixedNames: new Map() };
 }
 
-export function addFood(
-  index: NameIndex,
-  food: Food,
-  names: readonly string[],
-  rank: number,
-): void {
-  index.foodCount += 1;
-  const foodTerms = new Set<string>();
-  names.forEach((text) => {
-    const tokens = scanTokens(text)
-      .map(standardizeToken)
-      .filter((token) => token.text !== '-');
-    const name = createFoodName(food, tokens, rank, foodTerms);
-    index.heads.add(name.head);
-    name.words.filter(isContentWord).forEach(({ term }) => {
-      foodTerms.add(term);
-      appendValue(index.namesByTerm, term, name);
-    });
-    if (tokens[0] && isFixedName(tokens))
-      appendValue(
-        index.fixedNames,
-        tokens[0].term,
-        tokens.map(({ term }) => term),
-      );
+/** Tokenizes `text` and replaces abbreviations and slang: "choc milk", "bacon sarnie". */
+export function scanStandardTokens(
+  text: string,
+  standardWords: ReadonlyMap<string, string>,
+): Token[] {
+  return scanTokens(text).map((token) => {
+    const word = token.kind === 'word' && standardWords.get(token.term);
+    return word ? { ...token, text: word, term: stemWord(word) } : token;
   });
+}
+
+export function addName(
+  index: NameIndex,
+  foodId: string,
+  nameTokens: readonly Token[],
+  rank: number,
+): NameEntry {
+  const tokens = nameTokens.filter(({ text }) => text !== '-');
+  const name = createNameEntry(foodId, tokens, rank);
+  index.heads.add(name.head);
+  for (const { term } of name.words.filter(isContentWord))
+    appendValue(index.namesByTerm, term, name);
+  if (tokens[0] && isFixedName(tokens))
+    appendValue(
+      index.fixedNames,
+      tokens[0].term,
+      tokens.map(({ term }) => term),
+    );
+  return name;
 }

@@ -1,7 +1,6 @@
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { createTermPredicate } from '../text/terms';
-import { isCategoryNoun, isCookingMedium } from '../vocabulary/foodClasses';
 import { isPreservationMethod, isVariantModifier } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
@@ -47,7 +46,7 @@ function hasSameSubject(
   const subjectTerms = [...firstPart, ...otherParts.flat()];
   const hasCategory =
     otherParts.length > 0 &&
-    firstPart.every((term) => isCategoryNoun(term) || !lexicon.isHead(term));
+    firstPart.every((term) => lexicon.getNoun(term).isCategoryNoun || !lexicon.isHead(term));
   const isQueryTerm = (subjectTerm: string): boolean =>
     words.some(({ term }) => term === subjectTerm);
   // The word "game" does not name "Game meat, elk".
@@ -66,7 +65,7 @@ function hasSameSubject(
         (subjectTerm) =>
           !lexicon.isHead(subjectTerm) ||
           isVariantModifier(subjectTerm) ||
-          (isCanned && isCookingMedium(subjectTerm)) ||
+          (isCanned && lexicon.getNoun(subjectTerm).isCookingMedium) ||
           isQueryTerm(subjectTerm),
       )
   );
@@ -88,7 +87,8 @@ export function findReferenceFood(
 
   let bestFood: CatalogFood | undefined;
   let bestScore = -Infinity;
-  for (const food of lexicon.searchReferenceFoods(queryWords.join(' '))) {
+  for (const food of lexicon.searchNames(queryWords.join(' '))) {
+    if (food.kind !== 'reference') continue;
     const terms = listTerms(food.name.en);
     const extraTerms = terms.filter((term) => !queryTerms.has(term));
     const score =

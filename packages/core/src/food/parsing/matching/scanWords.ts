@@ -1,12 +1,12 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
-import { getTextAt, scanTokens, skipToken, type Token } from '../text/tokens';
-import { isAdverbialNoun } from '../vocabulary/circumstances';
-import { standardizeToken } from '../vocabulary/colloquialisms';
+import { getTextAt, skipTerms, type Token } from '../text/tokens';
+import { isAdverbialNoun, isSubjectOrMeal } from '../vocabulary/circumstances';
 import { skipFillerPhrase } from '../vocabulary/fillerPhrases';
 import { hasProseEnding } from '../vocabulary/fillerWords';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
+import { scanStandardTokens } from './nameIndex';
 import { findDiminutiveBase, hasNameWithTerms, joinCompoundWords } from './spelling';
 
 /** Foods that are also verbs of eating. */
@@ -30,12 +30,7 @@ function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon
     );
   return lexicon.listFixedNames(firstTerm).reduce((endIndex, terms) => {
     if (terms.length === 1 && isModifier()) return endIndex;
-    let cursor = index;
-    const isMatch = terms.every((term) => {
-      cursor = skipToken(tokens, cursor, '-') + 1;
-      return tokens[cursor - 1]?.term === term;
-    });
-    return isMatch ? Math.max(endIndex, cursor) : endIndex;
+    return Math.max(endIndex, skipTerms(tokens, index, terms));
   }, index);
 }
 
@@ -63,13 +58,18 @@ function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexico
 export function scanWords(text: string, lexicon: Lexicon): Word[] {
   let fixedEndIndex = 0;
   let fillerEndIndex = 0;
-  return joinCompoundWords(scanTokens(text).map(standardizeToken), lexicon).map(
+  return joinCompoundWords(scanStandardTokens(text, lexicon.standardWords), lexicon).map(
     (token, index, tokens) => {
       if (index >= fillerEndIndex) fillerEndIndex = skipFillerPhrase(tokens, index);
       if (index < fillerEndIndex) return { ...token, kind: 'name', wordClass: 'filler' };
       if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
       const word = classifyWithLexicon(token, getTextAt(tokens, index - 1), lexicon);
-      if (index >= fixedEndIndex) return word;
+      // The "breakfast" of "breakfast burrito" is part of a name, not the meal.
+      const isNamePrefix =
+        isSubjectOrMeal(word.text) &&
+        getTextAt(tokens, index - 1) !== 'for' &&
+        hasNameWithTerms(word.term, tokens[index + 1]?.term ?? '', lexicon);
+      if (index >= fixedEndIndex) return isNamePrefix ? { ...word, kind: 'name' } : word;
       return {
         ...word,
         kind: 'name',

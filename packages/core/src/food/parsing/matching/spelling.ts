@@ -41,10 +41,10 @@ export function findDiminutiveBase(term: string, lexicon: Lexicon): string | und
         // A diminutive that names other foods, as "сырок" does, keeps its own meaning.
         lexicon
           .listNames(term)
-          .every(({ food }) =>
+          .every(({ foodId }) =>
             lexicon
               .listNames(candidate)
-              .some((name) => name.food === food && name.words.length === 1),
+              .some((name) => name.foodId === foodId && name.words.length === 1),
           ),
     );
 }
@@ -102,9 +102,7 @@ function splitCompoundWord(word: Word, lexicon: Lexicon): Word[] | null {
 
 function findSimilarTerm({ term, text }: Word, lexicon: Lexicon): string | undefined {
   if (text.length < MIN_LENGTH_FOR_ONE_TYPO) return undefined;
-  const candidates = Array.from(lexicon.listTerms(term)).filter(
-    (candidate) => candidate[0] === term[0],
-  );
+  const candidates = lexicon.listTerms(term.charAt(0));
   const findWithinEditDistance = (editCount: number): string | undefined =>
     candidates.find((candidate) => isWithinEditDistance(term, candidate, editCount, false));
   return (

@@ -14,7 +14,7 @@ export interface Clause {
 }
 
 const NON_FOOD_UNIT =
-  /^(am|pm|oclock|hours?|minutes?|mins?|k?cals?|calories?|km|miles?|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|ккал|калори[ий]|км)$/;
+  /^(am|pm|oclock|hours?|minutes?|mins?|km|miles?|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|км)$/;
 const EGG_DISH = /^(omelet|omelette|scramble|frittata)$/;
 const NON_NUMERIC_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
 
@@ -85,7 +85,7 @@ function expandEggCounts(words: readonly Word[]): Word[] {
 /** True when `word` ends an aside or an omission: "at work", "for lunch", "instead of rice I had". */
 function isClauseEnd({ kind, text, term, wordClass }: Word, relation: Relation): boolean {
   if (kind === 'name') return false;
-  if (relation === 'without') return isSubjectOrMeal(text);
+  if (relation === 'without') return isSubjectOrMeal(text) || /^(just|only|только)$/.test(text);
   return (
     (relation === 'aside' || relation === 'medium') &&
     (text === ':' ||
@@ -97,10 +97,14 @@ function isClauseEnd({ kind, text, term, wordClass }: Word, relation: Relation):
 
 /** True for the negation in "skin not eaten" or "хлеб не ела", which follows its food. */
 function isTrailingNegation(words: readonly Word[], index: number): boolean {
+  const endIndex = skipToken(words, index + 2, 'есть', 'пить', 'брать');
+  const verb = getTextAt(words, index + 1);
   return (
     /^(not|не)$/.test(getTextAt(words, index)) &&
-    isEatingVerb(getTextAt(words, index + 1)) &&
-    (index + 2 === words.length || readConnector(words, index + 2) !== null)
+    (isEatingVerb(verb) || /^((бра|ста|заказыва|трога|добавля|кла)л[аи]?|было)$/.test(verb)) &&
+    (endIndex === words.length ||
+      readConnector(words, endIndex) !== null ||
+      getTextAt(words, endIndex) === 'только')
   );
 }
 

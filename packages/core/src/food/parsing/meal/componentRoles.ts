@@ -4,23 +4,6 @@ import { getAmountGrams } from '../../foods/amount';
 import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
-import {
-  isAssembledDish,
-  isBread,
-  isBreadDish,
-  isBurger,
-  isCompositeDish,
-  isCookingMedium,
-  isDrinkAdditive,
-  isGenericVegetable,
-  isMeatSpecies,
-  isPatty,
-  isSaucedDish,
-  isSideDish,
-  isStandardPart,
-  isTortillaDish,
-  isTortillaFilling,
-} from '../vocabulary/foodClasses';
 import type { Component, DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
 import { hasTrailingMeasure } from './phrase';
@@ -48,14 +31,14 @@ export function isCoveredByMainMeasure({ phrase }: DraftItem, item: DraftItem): 
 }
 
 export function isAdditive(main: DraftItem, item: DraftItem): boolean {
-  return isDrink(main.food) && isDrinkAdditive(item.match.head) && getAisle(item.food) !== 'frozen';
+  return isDrink(main.food) && item.match.noun.isDrinkAdditive && getAisle(item.food) !== 'frozen';
 }
 
 export function isBreadComponent(main: DraftItem, item: DraftItem): boolean {
   return (
-    isBreadDish(main.match.head) &&
+    main.match.noun.isBreadDish &&
     getAisle(item.food) === 'bakery' &&
-    (item.phrase.relation === 'medium' || isBread(item.match.head))
+    (item.phrase.relation === 'medium' || item.match.noun.isBread)
   );
 }
 
@@ -67,15 +50,15 @@ export function isMainFilling({ food, match, amount }: DraftItem): boolean {
 /** True for the icing or nuts of a cake, the patty of a burger and the water or ice of a drink. */
 export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
   if (isDrink(main.food)) return food.per100g.kcal === 0;
-  if (isBurger(main.match.head) && isPatty(match.head))
+  if (main.match.noun.isBurger && match.noun.isPatty)
     return (food.per100g.protein ?? 0) > MIN_PATTY_PROTEIN;
   const isConfection =
     isSweet(main) &&
     ['snacks', 'bakery'].includes(getAisle(main.food)) &&
     main.food.defaultAmount.unit.key !== 'handful';
-  if (isConfection && food.defaultAmount.unit.key === 'handful' && !isSideDish(match.head))
+  if (isConfection && food.defaultAmount.unit.key === 'handful' && !match.noun.isSideDish)
     return true;
-  return isStandardPart(match.head) && (isCompositeDish(main.match.head) || isSweet(main));
+  return match.noun.isStandardPart && (main.match.noun.isCompositeDish || isSweet(main));
 }
 
 /** True for "pad thai with beef": the meat or vegetables only say which kind the dish has. */
@@ -89,9 +72,9 @@ export function isVarietyOf(
     isCatalogFood(main.food) && main.food.groups?.includes('meat') === true && !isMeat(main.food);
   if (isCountable(main.food))
     return (
-      isMainMeat && hasMeatFilling && isMeatSpecies(match.head) && !isCompositeDish(main.match.head)
+      isMainMeat && hasMeatFilling && match.noun.isMeatSpecies && !main.match.noun.isCompositeDish
     );
-  if (!isMainMeat && !isGenericVegetable(match.head)) return false;
+  if (!isMainMeat && !match.noun.isGenericVegetable) return false;
   const grams = sumBy(main.food.ingredients, ({ foodId, grams: ingredientGrams, per100g }) => {
     const ingredient = lexicon.catalog.getFood(foodId ?? '');
     const isSameKind =
@@ -109,24 +92,24 @@ function isAccompaniment(main: DraftItem, item: DraftItem): boolean {
   if (food.ingredients.length > 0 && !isCondiment(food)) return true;
   if (isDrink(main.food))
     return isCountable(food) && getAisle(food) !== 'produce' && !isCondiment(food);
-  if (isSideDish(match.head) || isDrink(food)) return true;
+  if (match.noun.isSideDish || isDrink(food)) return true;
   const aisle = getAisle(food);
-  if (aisle === 'grains') return isSaucedDish(main.match.head) && food.defaultAmount.quantity >= 1;
+  if (aisle === 'grains') return main.match.noun.isSaucedDish && food.defaultAmount.quantity >= 1;
   if (aisle === 'produce')
-    return isSweet(item) && !isAssembledDish(main.match.head) && !isSweet(main);
+    return isSweet(item) && !main.match.noun.isAssembledDish && !isSweet(main);
   return SIDE_AISLES.includes(aisle) && food.per100g.kcal > MAX_VEGETABLE_KCAL;
 }
 
 /** True when the component is part of the main food rather than a side or a topping. */
 export function isInsideDish(main: DraftItem, { relation, item }: Component): boolean {
   const { food, match } = item;
-  if (isDrink(food) && !isDrink(main.food) && !isCookingMedium(match.head)) return false;
+  if (isDrink(food) && !isDrink(main.food) && !match.noun.isCookingMedium) return false;
   if (relation === 'madeOf' || isBreadComponent(main, item)) return true;
   if (relation === 'medium')
     return (
-      isCookingMedium(match.head) || getAisle(food) === 'condiments' || isBreadDish(main.match.head)
+      match.noun.isCookingMedium || getAisle(food) === 'condiments' || main.match.noun.isBreadDish
     );
-  return isCompositeDish(main.match.head) && !isAccompaniment(main, item);
+  return main.match.noun.isCompositeDish && !isAccompaniment(main, item);
 }
 
 /** True when the nutrients of `main` already count a component that is inside it. */
@@ -141,9 +124,9 @@ export function isIncluded(
   return (
     isBreadComponent(main, item) ||
     (relation === 'medium' && getAisle(main.food) === 'canned' && isSweet(main)) ||
-    (isTortillaDish(main.match.head) && isTortillaFilling(item.match.head)) ||
-    (isBreadDish(main.match.head) &&
+    (main.match.noun.isTortillaDish && item.match.noun.isTortillaFilling) ||
+    (main.match.noun.isBreadDish &&
       (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||
-    lexicon.listNames(item.match.head).some(({ food }) => food.id === main.food.id)
+    lexicon.getFoodIds(item.match.head).has(main.food.id)
   );
 }

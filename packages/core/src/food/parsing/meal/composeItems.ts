@@ -3,7 +3,6 @@ import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isExactUnit } from '../measureUnits';
-import { isAssembledDish, isBreadDish, isGarnish } from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
 import {
   isAdditive,
@@ -19,11 +18,12 @@ import type { Component, Dish, DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
 import { distributeMixtureAmount } from './mixtures';
-import { applyOmission, removeFromDish } from './omissions';
+import { applyOmission, removeFromDish, setIngredientAmount } from './omissions';
 import { hasExplicitMeasure } from './phrase';
 
 /** An ingredient with at least this share of a dish determines its size: "a 3-egg omelet". */
 const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
+const MIN_REPLACING_SHARE = 0.65;
 const EXTRA_MARKER = /^(extra|additional|дополнительн.*|двойн.*)$/;
 
 /** True for "a sandwich with 2 slices of bread and 30 g of ham": the parts replace the dish. */
@@ -35,16 +35,23 @@ function isItemizedDish(
   const parts = components.filter((part) => isInsideDish(main, part));
   const measuredParts = parts.filter(({ item }) => item.isAmountStated);
   const [firstPart] = measuredParts;
-  if (!firstPart || measuredParts.length < 2 || isCoveredByMainMeasure(main, firstPart.item))
-    return false;
+  if (!firstPart || isCoveredByMainMeasure(main, firstPart.item)) return false;
   const isMadeOf = firstPart.relation === 'madeOf';
+  // "An omelet of 4 egg whites" has another main ingredient than the catalog's omelet.
+  if (measuredParts.length < 2)
+    return (
+      isMadeOf &&
+      main.food.ingredients.length > 0 &&
+      findIngredients(main.food, firstPart.item.match, lexicon).length === 0 &&
+      getAmountGrams(firstPart.item.amount) > MIN_REPLACING_SHARE * getAmountGrams(main.amount)
+    );
   // In "meatloaf made with beef, a cup of rice and an egg" the amounts belong to further foods.
   if (
     isExactUnit(main.phrase.measure?.unit ?? null) ||
-    (isMadeOf && firstPart !== parts[0] && !isBreadDish(main.match.head))
+    (isMadeOf && firstPart !== parts[0] && !main.match.noun.isBreadDish)
   )
     return false;
-  const { head } = main.match;
+  const { head, noun } = main.match;
   const partTerms = parts.flatMap(({ item }) => item.phrase.words.map(({ term }) => term));
   // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
   const hasEveryNamedPart = main.phrase.words.every(
@@ -55,21 +62,21 @@ function isItemizedDish(
       partTerms.includes(word.term),
   );
   if (!hasEveryNamedPart && !isDrink(main.food)) return false;
-  if (isBreadDish(head) && !measuredParts.some(({ item }) => isBreadComponent(main, item)))
+  if (noun.isBreadDish && !measuredParts.some(({ item }) => isBreadComponent(main, item)))
     return false;
   // A burger's bun and cheese do not replace it, but its bun and weighed patty do.
   const hasMainFilling =
-    isBreadDish(head) &&
+    noun.isBreadDish &&
     measuredParts.some(
       ({ item }) => isMainFilling(item) && isExactUnit(item.phrase.measure?.unit ?? null),
     );
-  return isMadeOf || isAssembledDish(head) || hasMainFilling;
+  return isMadeOf || noun.isAssembledDish || hasMainFilling;
 }
 
 /** Sizes `main` by a component that makes up most of it; returns false for any other component. */
 function inferAmountFromIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
   const gramsPer100g = sumBy(findIngredients(main.food, item.match, lexicon), ({ grams }) => grams);
-  if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !isBreadDish(main.match.head)) {
+  if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !main.match.noun.isBreadDish) {
     main.amount = createGramAmount(Math.round((getAmountGrams(item.amount) * 100) / gramsPer100g));
   } else if (lexicon.catalog.getFood(main.food.id)?.rawFoodId === item.match.food.id) {
     // "яичница из трёх яиц" counts the cooked form of the component.
@@ -107,8 +114,10 @@ function applyUnmeasuredComponent(
     item.amount = getAdditiveAmount(item.food);
     return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
   }
+  // A scoop of powder is mixed into a whole glass.
+  if (main.food.defaultAmount.unit.key === 'scoop' && isDrink(item.food)) return true;
   if (!isInsideDish(main, component)) {
-    if (isGarnish(item.match.head)) item.amount = getFillingAmount(item.food);
+    if (item.match.noun.isGarnish) item.amount = getFillingAmount(item.food);
     // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
     const isBulkDish = !isCountable(main.food) && !isCondiment(item.food);
     return isExtra || !isBulkDish || findIngredients(main.food, item.match, lexicon).length === 0;
@@ -130,7 +139,9 @@ function applyUnmeasuredComponent(
 
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
 export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
-  const additions = components.filter(({ relation }) => relation !== 'without');
+  const additions = components.filter(
+    ({ relation, item }) => relation !== 'without' && !item.phrase.isIngredientAmount,
+  );
   if (isItemizedDish(main, additions, lexicon))
     return additions.map(({ item }) =>
       item.isAmountStated || isDrink(main.food)
@@ -148,7 +159,8 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
         : item.isAmountStated;
     const applyComponent = isMeasured ? applyMeasuredComponent : applyUnmeasuredComponent;
     if (relation === 'without') applyOmission(main, item, lexicon);
-    if (relation !== 'without' && applyComponent(main, component, lexicon)) {
+    if (item.phrase.isIngredientAmount) setIngredientAmount(main, item, lexicon);
+    if (additions.includes(component) && applyComponent(main, component, lexicon)) {
       items.push(item);
     } else {
       main.start = Math.min(main.start, item.start);

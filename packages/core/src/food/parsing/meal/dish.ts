@@ -37,7 +37,7 @@ export function createDraftItem(phrase: Phrase, match: FoodMatch, lexicon: Lexic
       phrase.measure !== null ||
       findStatedSize(phrase.words) !== null ||
       phrase.words.some(({ kind }) => kind === 'length'),
-    ...resolveMealAmount(food, phrase, match.head),
+    ...resolveMealAmount(food, phrase, match),
     ...getPhraseRange(phrase),
   };
 }

@@ -5,7 +5,6 @@ import type { Food, Ingredient } from '../../foods/food';
 import { getAisle, isCatalogFood } from '../foodTraits';
 import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
-import { createTermLookup } from '../text/terms';
 
 /** Units that count whole dishes, which get lighter when an ingredient is removed. */
 const WHOLE_DISH_KEYS: readonly UnitKey[] = [
@@ -17,17 +16,10 @@ const WHOLE_DISH_KEYS: readonly UnitKey[] = [
   'serving',
 ];
 
-const findFoodGroup = createTermLookup({
-  meat: 'meat мясо',
-  fish: 'fish рыба',
-  treeNuts: 'nuts орехи',
-  mushrooms: 'mushrooms грибы',
-});
-
 /** Lists the ingredients of `dish` that are the matched food, another form or a kind of it. */
 export function findIngredients(
   dish: Food,
-  { food, head }: FoodMatch,
+  { food, head, noun }: FoodMatch,
   lexicon: Lexicon,
 ): Ingredient[] {
   const foodIds = new Set([
@@ -38,17 +30,16 @@ export function findIngredients(
       // "Chicken breast" is chicken, but "chicken broth" is not, and peanut butter is not butter.
       .filter(
         (name) =>
-          getAisle(name.food) === getAisle(food) &&
-          (name.head === head || getAisle(food) === 'meat'),
+          (name.head === head || getAisle(food) === 'meat') &&
+          getAisle(name.food) === getAisle(food),
       )
-      .map((name) => name.food.id),
+      .map((name) => name.foodId),
   ]);
-  const group = findFoodGroup(head);
   return dish.ingredients.filter(({ foodId }) => {
     const ingredientFood = lexicon.catalog.getFood(foodId ?? '');
     return (
       (foodId !== null && foodIds.has(foodId)) ||
-      (group !== undefined && ingredientFood?.groups?.includes(group)) ||
+      ingredientFood?.groups?.some((group) => group === noun.group) === true ||
       (getAisle(food) === 'bakery' && ingredientFood?.aisle === 'bakery')
     );
   });

@@ -3,7 +3,6 @@ import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
-import { isBreadDish, isBrewedDrink, isCompositeDish } from '../vocabulary/foodClasses';
 import { isInflected } from './assignMeasures';
 import { isAdditive, isInsideDish } from './componentRoles';
 import { createDraftItem, type Component, type Dish, type DraftItem } from './dish';
@@ -43,7 +42,7 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
   const previous = components[components.length - 1]?.relation ?? main.phrase.innerRelation;
   if (previous === undefined) {
     const isUnmeasuredDrinkAdditive =
-      isBrewedDrink(main.match.head) && isAdditive(main, item) && !phrase.measure;
+      main.match.noun.isBrewedDrink && isAdditive(main, item) && !phrase.measure;
     return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item) ? 'with' : 'separate';
   }
   if (previous === 'without') {
@@ -68,7 +67,7 @@ function isNestedDish(
   const hasComponent = next !== undefined && COMPONENT_RELATIONS.includes(next.relation);
   // In "a sandwich with egg salad on rye" the bread is still the sandwich's.
   const isFilling =
-    isBreadDish(main.match.head) && !isBreadDish(match.head) && next?.relation === 'medium';
+    main.match.noun.isBreadDish && !match.noun.isBreadDish && next?.relation === 'medium';
   if (phrase.relation === 'without' || isFilling) return false;
   const hasLeadingMeasure = phrase.measure !== null && !hasTrailingMeasure(phrase);
   // The eggs in "an omelet of 2 eggs with ham" have no components.
@@ -76,14 +75,14 @@ function isNestedDish(
     hasComponent &&
     hasLeadingMeasure &&
     !next.measure &&
-    !isCompositeDish(main.match.head) &&
+    !main.match.noun.isCompositeDish &&
     phrase.relation !== 'madeOf'
   )
     return true;
   return (
     (hasComponent || phrase.innerRelation !== undefined) &&
     (food.ingredients.length > 0 ||
-      isCompositeDish(match.head) ||
+      match.noun.isCompositeDish ||
       (getAisle(food) === 'frozen' && isCountable(food))) &&
     getAisle(food) !== 'condiments'
   );
@@ -119,7 +118,9 @@ function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean
 
 function moveTrailingMeasure(dish: Dish, lexicon: Lexicon): Dish {
   const { main, components } = dish;
-  const component = components.find(({ item }) => hasExplicitMeasure(item.phrase));
+  const component = components.find(
+    ({ item }) => hasExplicitMeasure(item.phrase) && !item.phrase.isIngredientAmount,
+  );
   if (hasExplicitMeasure(main.phrase) || !component || !hasTrailingMeasure(component.item.phrase))
     return dish;
   const { item, relation } = component;

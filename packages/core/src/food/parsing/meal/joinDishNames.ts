@@ -1,11 +1,10 @@
 import type { Aisle } from '../../catalog/catalogTypes';
-import { getAisle, isCountable, isDrink } from '../foodTraits';
+import { findFoodUnit, getAisle, isCountable, isDrink } from '../foodTraits';
 import type { FoodName } from '../matching/foodNames';
 import { isSoftDrink } from '../matching/genericFoods';
 import type { Lexicon } from '../matching/lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isCompoundHead, isFilledDish, isNamedByFilling } from '../vocabulary/foodClasses';
 import { isPlainState, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
@@ -101,7 +100,7 @@ function hasSameStructure(name: FoodName, others: readonly Phrase[], headWord?: 
   );
   return (
     name.head === headWord.term &&
-    (name.connector !== undefined || isQualified || isNamedByFilling(name.head))
+    (name.connector !== undefined || isQualified || name.noun.isNamedByFilling)
   );
 }
 
@@ -133,8 +132,11 @@ function joinByName(
       words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
   );
 
-  // "2 eggs and bacon" counts eggs, not servings of a dish.
-  const isMiscounted = hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
+  // "2 eggs and bacon" counts eggs, and a scoop measures the powder of a shake.
+  const isMiscounted =
+    first.measure?.unit === 'scoop'
+      ? !findFoodUnit(name.food, ['scoop']) && isDrink(name.food)
+      : hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
   if (
     !hasEveryPhrase ||
     !listReorderedNames(name, lexicon).some((wording) =>
@@ -169,7 +171,10 @@ function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: L
     if (!FILLING_AISLES.includes(getAisle(food)) || food.ingredients.length > 0 || isDrink(food))
       return false;
     const isCounted = first.measure !== null && first.measure.unit === null;
-    return isFilledDish(head) || (isCompoundHead(head) && isCounted && !isCountable(food));
+    return (
+      lexicon.getNoun(head).isFilledDish ||
+      (lexicon.getNoun(head).isCompoundHead && isCounted && !isCountable(food))
+    );
   });
 }
 

@@ -2,6 +2,7 @@ import { roundTo } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, PIECE_KEYS } from '../foodTraits';
+import type { FoodMatch } from '../matching/foodMatch';
 import { findMultiplier } from '../measures/numberWords';
 import type { Measure } from '../measures/readMeasure';
 import {
@@ -22,6 +23,8 @@ import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClass
 import { convertLength } from './lengths';
 import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 import { describeWholeItems, hasWholeItemWord } from './wholeItems';
+
+type NameHead = Pick<FoodMatch, 'head' | 'noun'>;
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 const MIN_BARE_GRAMS = 20;
@@ -67,7 +70,7 @@ function inferUnit(
   food: Food,
   description: AmountDescription,
   phrase: Phrase,
-  headWord?: Word,
+  name: NameHead,
 ): AmountDescription {
   const quantity = description.quantity ?? 1;
   const isTrailing = hasTrailingMeasure(phrase);
@@ -76,11 +79,11 @@ function inferUnit(
   if (
     isDrink(food) &&
     (isTrailing ? quantity <= MAX_BARE_LITERS : quantity < 1) &&
-    isCyrillic(headWord?.text ?? '') &&
+    phrase.words.some(({ text }) => isCyrillic(text)) &&
     phrase.measure?.hasDecimalMark
   )
     return describeAmount(quantity, 'l');
-  return describeWholeItems(food, description, phrase.words, headWord?.term ?? '') ?? description;
+  return describeWholeItems(food, description, phrase.words, name) ?? description;
 }
 
 function resolveDefaultAmount(
@@ -103,9 +106,9 @@ function computeMidpoint({ quantity, maxQuantity }: Measure): number | null {
   return quantity === null ? null : (quantity + (maxQuantity ?? quantity)) / 2;
 }
 
-function resolveMeasure(food: Food, phrase: Phrase, head: string): ResolvedAmount {
+function resolveMeasure(food: Food, phrase: Phrase, name: NameHead): ResolvedAmount {
   const { measure, words } = phrase;
-  const headWord = words.find(({ term }) => term === head);
+  const headWord = words.find(({ term }) => term === name.head);
   const isPlural = !headWord || isPluralWord(headWord);
   const wordSize = findStatedSize(words);
   const unit = measure?.unit ?? findPostposedUnit(words, food);
@@ -131,7 +134,7 @@ function resolveMeasure(food: Food, phrase: Phrase, head: string): ResolvedAmoun
   const wholeItem =
     !measure &&
     hasWholeItemWord(words) &&
-    describeWholeItems(food, describeAmount(1, 'piece', wordSize), words, head);
+    describeWholeItems(food, describeAmount(1, 'piece', wordSize), words, name);
   if (wholeItem) return resolveAmount(food, wholeItem);
   if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, isPlural);
 
@@ -147,26 +150,26 @@ function resolveMeasure(food: Food, phrase: Phrase, head: string): ResolvedAmoun
   };
   return resolveAmount(
     food,
-    unit || measure.equivalent ? description : inferUnit(food, description, phrase, headWord),
+    unit || measure.equivalent ? description : inferUnit(food, description, phrase, name),
   );
 }
 
 /** Resolves the amount of `food` that `phrase` states, or else its default portion. */
-export function resolveMealAmount(food: Food, phrase: Phrase, head: string): ResolvedAmount {
+export function resolveMealAmount(food: Food, phrase: Phrase, name: NameHead): ResolvedAmount {
   const { measure, words } = phrase;
-  if (measure?.unit || measure?.equivalent) return resolveMeasure(food, phrase, head);
+  if (measure?.unit || measure?.equivalent) return resolveMeasure(food, phrase, name);
   const count = (measure && computeMidpoint(measure)) ?? 1;
   const shotCount = words.map(({ term }) => findMultiplier(term)).find(Boolean);
   if (shotCount && food.defaultAmount.unit.key === 'shot')
     return resolveAmount(food, describeAmount(count * shotCount, 'shot'));
-  if (!words.some(({ kind }) => kind === 'length')) return resolveMeasure(food, phrase, head);
-  const item = findPostposedUnit(words, food) ? null : convertLength(words, head);
+  if (!words.some(({ kind }) => kind === 'length')) return resolveMeasure(food, phrase, name);
+  const item = findPostposedUnit(words, food) ? null : convertLength(words, name.noun);
   const { amount } = item
     ? resolveAmount(
         food,
         describeAmount(roundTo(count * item.quantity, item.unit === 'g' ? 0 : 1), item.unit),
       )
-    : resolveMeasure(food, phrase, head);
+    : resolveMeasure(food, phrase, name);
   return { amount, isEstimated: true };
 }
 

@@ -3,11 +3,15 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
-import { isContentWord } from '../vocabulary/wordClasses';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { joinDishNames } from './joinDishNames';
+import { applyLaterAmounts, moveSubjects } from './laterAmounts';
 import { mergeLengths } from './lengths';
+import { applyMenus, expandCombos } from './menus';
 import { hasExplicitMeasure, type Mention, type Phrase } from './phrase';
+import { mergeProductNames } from './productNames';
 import { resolveRestatements } from './restatements';
+import { expandSenses } from './senses';
 import { splitAdjacentFoods } from './splitAdjacentFoods';
 import { splitPhrases } from './splitPhrases';
 
@@ -44,9 +48,14 @@ function isAdverbialPhrase(phrase: Phrase, lexicon: Lexicon): boolean {
   );
 }
 
-/** Lists the foods that `text` mentions, in order. */
-export function listMentions(text: string, lexicon: Lexicon): Mention[] {
-  const words = mergeLengths(scanWords(text, lexicon));
+/** Scans `text`, with implied words spelled out and one word for each product and length. */
+export function scanMealWords(text: string, lexicon: Lexicon): Word[] {
+  const words = moveSubjects(scanWords(text, lexicon));
+  return mergeLengths(mergeProductNames(expandSenses(words, lexicon), lexicon));
+}
+
+/** Lists the foods that the `words` of `text` mention, in order. */
+export function listMentions(words: readonly Word[], text: string, lexicon: Lexicon): Mention[] {
   const joinedPhrases = joinDishNames(splitPhrases(words, lexicon), lexicon);
   const phrases = joinedPhrases.flatMap((phrase) =>
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
@@ -68,5 +77,10 @@ export function listMentions(text: string, lexicon: Lexicon): Mention[] {
         phrase.headWord,
       ),
     }));
-  return resolveRestatements(mentions, text, lexicon);
+  const distinctMentions = applyLaterAmounts(
+    resolveRestatements(mentions, text, lexicon),
+    text,
+    lexicon,
+  );
+  return applyMenus(expandCombos(distinctMentions, lexicon), words, lexicon);
 }

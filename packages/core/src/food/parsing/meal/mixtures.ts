@@ -3,7 +3,6 @@ import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
-import { isBreadDish, isGenericVegetable, isSideDish } from '../vocabulary/foodClasses';
 import type { DraftItem } from './dish';
 import { hasTotalWeight, hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
@@ -21,8 +20,8 @@ function hasBulkMeasure({ measure }: Phrase): boolean {
 
 function canMix(main: DraftItem, item: DraftItem): boolean {
   return (
-    !isSideDish(item.match.head) &&
-    !isBreadDish(item.match.head) &&
+    !item.match.noun.isSideDish &&
+    !item.match.noun.isBreadDish &&
     getAisle(item.food) !== 'bakery' &&
     !isDrink(main.food) &&
     !isDrink(item.food)
@@ -71,7 +70,7 @@ export function distributeMixtureAmount(
   if (
     !isWeighedAfter &&
     !isEvenMixture &&
-    (!(isPartitive(main.phrase) || isGenericVegetable(firstPart.match.head)) || isWeighedMeat)
+    (!(isPartitive(main.phrase) || firstPart.match.noun.isGenericVegetable) || isWeighedMeat)
   )
     return [main, ...additions];
   const getWeight = (item: DraftItem): number =>

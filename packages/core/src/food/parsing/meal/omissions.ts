@@ -1,9 +1,10 @@
+import { sumBy } from '../../../platform/common/numbers';
 import { getAmountGrams } from '../../foods/amount';
+import { computeDishPer100g, ENTRY_RANGE_GRAMS } from '../../foods/entryContent';
 import type { Food } from '../../foods/food';
 import { buildNutrients, scaleNutrients, type Nutrients } from '../../nutrition/nutrients';
-import { findFoodUnit, getAisle, isCatalogFood } from '../foodTraits';
+import { findFoodUnit, getAisle, isCatalogFood, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { isBread, isCompositeDish } from '../vocabulary/foodClasses';
 import type { DraftItem } from './dish';
 import {
   findIngredients,
@@ -37,6 +38,30 @@ export function removeFromDish(main: DraftItem, item: DraftItem, lexicon: Lexico
   if (dish) applyReduction(main, dish);
 }
 
+/** Replaces the ingredient of `main` that `item` names by the stated amount of it. */
+export function setIngredientAmount(main: DraftItem, item: DraftItem, lexicon: Lexicon): void {
+  const replaced = findIngredients(main.food, item.match, lexicon);
+  const grams = (100 * getAmountGrams(item.amount)) / getAmountGrams(main.amount);
+  const remainingShare = 1 + (grams - sumBy(replaced, (part) => part.grams)) / 100;
+  const isBareNoun =
+    item.phrase.words.filter(({ wordClass }) => wordClass !== 'filler').length === 1;
+  const { id: foodId, name, per100g } = item.food;
+  // "The turkey" of a sandwich is its deli turkey; a raw ingredient is weighed as served.
+  const isSameFood =
+    isBareNoun && !lexicon.catalog.getFood(replaced[0]?.foodId ?? '')?.cookedFoodId;
+  const ingredients = [
+    ...main.food.ingredients.filter((part) => !replaced.includes(part)),
+    { foodId, name, per100g, ...(isSameFood && replaced[0]), grams },
+  ].map((part) => ({ ...part, grams: part.grams / remainingShare }));
+  if (remainingShare > 0 && getAmountGrams(main.amount) * remainingShare <= ENTRY_RANGE_GRAMS.max)
+    applyReduction(main, {
+      ingredients,
+      per100g: computeDishPer100g(ingredients, 100),
+      remainingShare,
+    });
+  else main.match = { ...main.match, confidence: 'low' };
+}
+
 /** False when `food` lacks an allergen group of `part`, as a hamburger lacks the milk of cheese. */
 function hasGroupsOf(food: Food, part: Food): boolean {
   const groups = isCatalogFood(food) ? food.groups : null;
@@ -59,15 +84,16 @@ function subtractNutrients(whole: Nutrients, part: Nutrients, partShare: number)
 export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon): void {
   const { food, match } = main;
   if (food.ingredients.length > 0) return removeFromDish(main, item, lexicon);
+  if (isDrink(item.food) || (item.match.noun.isSideDish && !item.match.noun.isBread)) return;
   const piece = findFoodUnit(food, ['piece']);
   const isAssembled =
-    piece !== undefined && (isCompositeDish(match.head) || getAisle(food) === 'other');
+    piece !== undefined && (match.noun.isCompositeDish || getAisle(food) === 'other');
   const partShare =
     getAmountGrams(getFillingAmount(item.food)) /
     (piece?.grams ?? getAmountGrams(food.defaultAmount));
   const partKcal = item.food.per100g.kcal * partShare;
   const isPossiblePart =
-    (hasGroupsOf(food, item.food) || (isAssembled && isBread(item.match.head))) &&
+    (hasGroupsOf(food, item.food) || (isAssembled && item.match.noun.isBread)) &&
     (food.per100g.carbs !== 0 || item.food.per100g.carbs === 0) &&
     partKcal > MIN_PART_KCAL_PER_100G &&
     partKcal < MAX_PART_SHARE * food.per100g.kcal;

@@ -16,6 +16,8 @@ export interface Phrase extends MeasuredWords {
   headWord?: Word;
   /** Set on joined phrases: the relation inside the name, which a following "and" continues. */
   innerRelation?: Relation;
+  /** Set when the measure is that of an ingredient of the food before it. */
+  isIngredientAmount?: boolean;
 }
 
 /** A phrase that names one food, or tries to. */

@@ -3,12 +3,6 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
 import { isExactUnit } from '../measureUnits';
-import { createTermLookup, createTermPredicate } from '../text/terms';
-import {
-  isCompositeDish,
-  isGenericVegetable,
-  isUnderspecifiedNoun,
-} from '../vocabulary/foodClasses';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
 
@@ -17,13 +11,6 @@ const MIN_SUMMARIZED_FOOD_COUNT = 2;
 const LIST_INTRODUCTION = /^[^.,;\n]*:\s*$|\b(including|such as)\b/i;
 const SUMMARY_INTRODUCTION =
   /\b(making|creating|to make|to create|(made|blended) into|(in|on|for) my)\b/i;
-
-const isFoodCategory = createTermPredicate(
-  'fruit berries vegetables veggies nuts cereal drink beverage фрукты ягоды овощи орехи напитки',
-);
-/** By the name of the filling that the dish's own name can also mean. */
-const findFillingName = createTermLookup({ frankfurter: 'dog hotdog', patty: 'burger hamburger' });
-const isBun = createTermPredicate('bun roll');
 
 function getTextBetween(text: string, first: Mention, second: Mention): string {
   return text.slice(getPhraseRange(first).end, getPhraseRange(second).start);
@@ -37,7 +24,7 @@ function getOnlyNoun({ words }: Mention): string {
 
 /** Resolves "a salad of 70 g of kale", "the yolk of an egg" and "a stack of three pancakes". */
 function resolvePartitive(noun: Mention, food: Mention, lexicon: Lexicon): Mention[] {
-  if (isCompositeDish(noun.match?.head ?? '')) return [noun, { ...food, relation: 'madeOf' }];
+  if (noun.match?.noun.isCompositeDish) return [noun, { ...food, relation: 'madeOf' }];
   const words = [...noun.words, ...food.words];
   const match = noun.match && matchFood(words, lexicon);
   const isPart = match?.confidence === 'high' && isCountable(match.food);
@@ -45,13 +32,13 @@ function resolvePartitive(noun: Mention, food: Mention, lexicon: Lexicon): Menti
 }
 
 /** True for "fruit" in "fruit: an apple and a pear" and "cereal" in "cereal with 40 g of Trix". */
-function isCategoryOf(category: Mention, next: Mention, text: string): boolean {
+function isCategoryOf(category: Mention, next: Mention, text: string, lexicon: Lexicon): boolean {
   const noun = getOnlyNoun(category);
   const isSameAisle =
     next.match !== null &&
     (!category.match || getAisle(category.match.food) === getAisle(next.match.food));
   if (
-    !isFoodCategory(noun) ||
+    !lexicon.getNoun(noun).isFoodCategory ||
     category.relation === 'and' ||
     isExactUnit(category.measure?.unit ?? null)
   )
@@ -59,7 +46,9 @@ function isCategoryOf(category: Mention, next: Mention, text: string): boolean {
   if (LIST_INTRODUCTION.test(getTextBetween(text, category, next)))
     return (
       isSameAisle ||
-      (isGenericVegetable(noun) && next.match !== null && getAisle(next.match.food) === 'produce')
+      (lexicon.getNoun(noun).isGenericVegetable &&
+        next.match !== null &&
+        getAisle(next.match.food) === 'produce')
     );
   return (
     isSameAisle &&
@@ -77,11 +66,14 @@ function mergeAppositions(mentions: readonly Mention[], text: string, lexicon: L
     const previous = results.pop();
     if (!previous) {
       results.push(mention);
-    } else if (relation === 'madeOf' && isUnderspecifiedNoun(getOnlyNoun(mention))) {
+    } else if (
+      relation === 'madeOf' &&
+      lexicon.getNoun(getOnlyNoun(mention)).isUnderspecifiedNoun
+    ) {
       results.push(hasTrailingMeasure(mention) ? { ...previous, measure } : previous);
     } else if (measure && previous.words[previous.words.length - 1]?.text === 'of') {
       results.push(...resolvePartitive(previous, mention, lexicon));
-    } else if (isCategoryOf(previous, mention, text)) {
+    } else if (isCategoryOf(previous, mention, text, lexicon)) {
       results.push({ ...mention, relation: previous.relation });
     } else if (relation === 'correction') {
       results.push({
@@ -100,7 +92,11 @@ function mergeAppositions(mentions: readonly Mention[], text: string, lexicon: L
  * Drops the mentions that add no food: "my coffee" after "a coffee", and "a sandwich" in "2 slices
  * of bread and 30 g of ham, making a sandwich".
  */
-function removeBackReferences(mentions: readonly Mention[], text: string): Mention[] {
+function removeBackReferences(
+  mentions: readonly Mention[],
+  text: string,
+  lexicon: Lexicon,
+): Mention[] {
   const heads = new Set<string>();
   let measuredCount = 0;
   return mentions.filter((mention, index) => {
@@ -113,7 +109,7 @@ function removeBackReferences(mentions: readonly Mention[], text: string): Menti
     if (!match || !previous || hasExplicitMeasure(mention)) return true;
     const isDefinition = relation === 'aside' && match.food === previous.match?.food;
     const isSummary =
-      isCompositeDish(noun) &&
+      lexicon.getNoun(noun).isCompositeDish &&
       getAisle(match.food) !== 'bakery' &&
       measuredCount >= MIN_SUMMARIZED_FOOD_COUNT &&
       SUMMARY_INTRODUCTION.test(getTextBetween(text, previous, mention));
@@ -122,21 +118,21 @@ function removeBackReferences(mentions: readonly Mention[], text: string): Menti
 }
 
 /** True for a bun that is listed as a food of its own, unlike the one in "a burger on a bun". */
-function isListedBun(mention: Mention, fillingName: string): boolean {
+function isListedBun(mention: Mention, fillingName: string, lexicon: Lexicon): boolean {
   const { match, relation, words } = mention;
-  if (!isBun(match?.head ?? '') || relation === 'without' || relation === 'madeOf') return false;
+  if (!match?.noun.isBun || relation === 'without' || relation === 'madeOf') return false;
   return relation === 'medium'
     ? hasExplicitMeasure(mention)
-    : words.some(({ term }) => findFillingName(term) === fillingName);
+    : words.some(({ term }) => lexicon.getNoun(term).filling === fillingName);
 }
 
 /** Beside its bun, "hot dog" is the sausage and "burger" the patty. */
 function resolveFilling(mention: Mention, neighbors: Mention[], lexicon: Lexicon): Mention {
   const head = mention.match?.head ?? '';
-  const fillingName = findFillingName(head);
+  const fillingName = lexicon.getNoun(head).filling;
   if (
     !fillingName ||
-    !neighbors.some((other) => isListedBun(other, fillingName)) ||
+    !neighbors.some((other) => isListedBun(other, fillingName, lexicon)) ||
     neighbors.some(({ words }) => words.some(({ text }) => text === fillingName))
   )
     return mention;
@@ -154,7 +150,7 @@ export function resolveRestatements(
   text: string,
   lexicon: Lexicon,
 ): Mention[] {
-  return removeBackReferences(mergeAppositions(mentions, text, lexicon), text).map(
+  return removeBackReferences(mergeAppositions(mentions, text, lexicon), text, lexicon).map(
     (mention, index, others) =>
       resolveFilling(mention, others.slice(Math.max(0, index - 2), index + 3), lexicon),
   );

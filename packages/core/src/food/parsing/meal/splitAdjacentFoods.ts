@@ -1,14 +1,15 @@
+import type { Aisle } from '../../catalog/catalogTypes';
 import { getAisle, isDrink } from '../foodTraits';
 import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
 import { matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isBreadDish, isCompoundHead, isFlavoring } from '../vocabulary/foodClasses';
-import { isContentWord, isPluralWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, isPluralWord, isProductWord, type Word } from '../vocabulary/wordClasses';
 import { hasTrailingMeasure, type Phrase } from './phrase';
 
 const MAX_NAME_WORD_COUNT = 5;
+const FLAVOR_AISLES: readonly Aisle[] = ['produce', 'spices', 'condiments'];
 
 /** The words from the end of the previous span through one whole food name. */
 interface NameSpan {
@@ -53,14 +54,25 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
   return spans;
 }
 
-function isOneFood(first: NameSpan, second: NameSpan, { measure }: Phrase): boolean {
+function isOneFood(
+  first: NameSpan,
+  second: NameSpan,
+  { measure }: Phrase,
+  lexicon: Lexicon,
+): boolean {
   const [firstName, secondName] = [first.match.name, second.match.name];
   const isBakery = getAisle(firstName.food) === 'bakery';
   if (firstName.food === secondName.food || /^(or|of|или)$/.test(second.words[0]?.text ?? ''))
     return true;
+  // Produce, a spice or a sauce beside a product is its flavor: "Doritos ranch".
+  const flavor = [firstName, secondName].filter(({ words }) => !words.some(isProductWord));
+  if (flavor.length < 2)
+    return flavor.some(
+      ({ food, noun }) => noun.isFlavoring || FLAVOR_AISLES.includes(getAisle(food)),
+    );
   if (isCyrillic(firstName.head))
-    return firstName.words.length === 1 && isSameKind(secondName, firstName);
-  if (isSameKind(firstName, secondName))
+    return firstName.words.length === 1 && isSameKind(secondName, firstName, lexicon);
+  if (isSameKind(firstName, secondName, lexicon))
     return measure !== null || !isDrink(firstName.food) || secondName.words.length > 1;
   if (measure?.unit)
     return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
@@ -70,8 +82,8 @@ function isOneFood(first: NameSpan, second: NameSpan, { measure }: Phrase): bool
     firstName.food.ingredients.length === 0;
   return (
     isModifier &&
-    (isFlavoring(firstName.head) ||
-      (isBakery ? isBreadDish(secondName.head) : isCompoundHead(secondName.head)))
+    (firstName.noun.isFlavoring ||
+      (isBakery ? secondName.noun.isBreadDish : secondName.noun.isCompoundHead))
   );
 }
 
@@ -83,7 +95,7 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   const groups: Word[][] = [];
   listNameSpans(words, lexicon).forEach((span, index, spans) => {
     const previous = spans[index - 1];
-    if (previous && isOneFood(previous, span, phrase))
+    if (previous && isOneFood(previous, span, phrase, lexicon))
       groups[groups.length - 1]?.push(...span.words);
     else groups.push([...span.words]);
   });

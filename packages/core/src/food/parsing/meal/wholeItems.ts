@@ -1,24 +1,13 @@
 import type { Food } from '../../foods/food';
 import { findFoodUnit, getAisle } from '../foodTraits';
+import type { FoodMatch } from '../matching/foodMatch';
 import { describeAmount, type AmountDescription } from '../measures/resolveAmount';
 import type { PortionSize } from '../measureUnits';
-import { createTermLookup } from '../text/terms';
 import type { Word } from '../vocabulary/wordClasses';
 
 /** A larger number of sushi rolls counts their pieces. */
 const MAX_ROLL_COUNT = 3;
 const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
-
-/** The edible mass of foods whose usual portion is a small part of one item. */
-const WHOLE_GRAMS = { watermelon: 4500, melon: 800, chicken: 600, loaf: 400 };
-
-const findWholeFood = createTermLookup<keyof typeof WHOLE_GRAMS>({
-  watermelon: 'watermelon арбуз',
-  melon: 'melon cantaloupe honeydew дыня',
-  chicken: 'chicken курица',
-  loaf: 'батон',
-});
-const findSlicedDish = createTermLookup({ pizza: 'pizza пицца', cake: 'cake pie торт пирог' });
 
 export function hasWholeItemWord(words: readonly Word[]): boolean {
   return words.some(
@@ -33,12 +22,12 @@ export function describeWholeItems(
   food: Food,
   description: AmountDescription,
   words: readonly Word[],
-  head: string,
+  { head, noun }: Pick<FoodMatch, 'head' | 'noun'>,
 ): AmountDescription | null {
   const quantity = description.quantity ?? 1;
   const isWhole = quantity < 1 || hasWholeItemWord(words);
-  const slicedDish = food.defaultAmount.unit.key === 'slice' ? findSlicedDish(head) : undefined;
-  if (slicedDish && (isWhole || (slicedDish === 'pizza' && quantity === 1))) {
+  const isSliced = food.defaultAmount.unit.key === 'slice' && noun.isSlicedDish;
+  if (isSliced && (isWhole || (noun.isPizza && quantity === 1))) {
     const isPersonal = words.some(({ text }) => text === 'personal' || text === 'individual');
     const size = isPersonal ? 'mini' : (description.size ?? 'medium');
     return describeAmount(quantity * SLICES_PER_WHOLE[size], 'slice');
@@ -46,8 +35,11 @@ export function describeWholeItems(
   if (head === 'roll' && quantity <= MAX_ROLL_COUNT && findFoodUnit(food, ['serving']))
     return describeAmount(quantity, 'serving');
   if (!isWhole) return null;
-  const wholeFood = food.ingredients.length === 0 ? findWholeFood(head) : undefined;
-  if (wholeFood && getAisle(food) !== 'frozen')
-    return describeAmount(Math.round(quantity * WHOLE_GRAMS[wholeFood]), 'g');
+  if (
+    noun.wholeGrams &&
+    food.ingredients.length === 0 &&
+    !['frozen', 'other'].includes(getAisle(food))
+  )
+    return describeAmount(Math.round(quantity * noun.wholeGrams), 'g');
   return findFoodUnit(food, ['bar']) ? describeAmount(quantity, 'bar', description.size) : null;
 }

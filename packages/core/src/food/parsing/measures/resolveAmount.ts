@@ -128,6 +128,13 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
 function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {
   // A plain spoon of sugar is a teaspoon, and of sour cream a tablespoon.
   if (unit === 'spoon' && food.defaultAmount.unit.key === 'tsp') return food.defaultAmount.unit;
+  // A "стаканчик" of ice cream is one portion.
+  if (
+    unit === 'glass' &&
+    getAisle(food) === 'frozen' &&
+    !food.units.some(({ key }) => key === unit)
+  )
+    return findFoodUnit(food, ['piece', 'package']);
   const { foodKeys, grams = Infinity }: UnitDefinition = MEASURE_UNITS[unit];
   const foodUnit = findFoodUnit(food, foodKeys);
   if (!foodUnit || foodUnit.key === unit) return foodUnit;
@@ -151,7 +158,8 @@ function resolveUnit(food: Food, unit: MeasureUnit | null, count: number): Resol
 function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit | undefined {
   if (unit === 'bag' && food.defaultAmount.unit.key === 'handful')
     return findFoodUnit(food, [size === 'mini' ? 'small' : (size ?? 'small')]);
-  const isWholeItem = unit === null || unit === 'serving' || (unit === 'cup' && isDrink(food));
+  const isWholeItem =
+    unit === null || unit === 'serving' || ((unit === 'cup' || unit === 'glass') && isDrink(food));
   return size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;
 }
 

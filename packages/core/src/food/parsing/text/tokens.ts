@@ -54,6 +54,12 @@ function isDietClaim(firstWord: string, secondWord: string): boolean {
     : CLAIM_PREFIXES.has(firstWord) && CLAIM_SUBJECT.test(secondWord);
 }
 
+/** True for "93/7", the percentages of lean and fat in ground meat. */
+function isLeanRatio(text: string): boolean {
+  const [lean = 0, fat = 0] = text.split('/').map(Number);
+  return fat > 0 && lean > 2 * fat && lean + fat === 100;
+}
+
 function appendWord(tokens: Token[], source: string, start: number): void {
   const word = normalizeText(source.normalize('NFC')).replace(/['’]|[\u0300-\u036F]/g, '');
   const end = start + source.length;
@@ -86,6 +92,8 @@ export function scanTokens(text: string): Token[] {
       appendWord(tokens, word, start);
     } else if (percentage) {
       tokens.push(createToken('label', `${Number(percentage.replace(',', '.'))}%`, start, end));
+    } else if (number && isLeanRatio(number)) {
+      tokens.push(createToken('label', `${parseInt(number, 10)}%`, start, end));
     } else if (number?.startsWith('.') && /[^\s(]/.test(text.charAt(start - 1))) {
       // In "toast.2 eggs" the period ends a sentence.
       tokens.push(
@@ -110,6 +118,20 @@ export function getTextAt(tokens: readonly Token[], index: number): string {
 /** Returns the index after the token at `index` if it is one of `texts`, otherwise `index`. */
 export function skipToken(tokens: readonly Token[], index: number, ...texts: string[]): number {
   return texts.includes(getTextAt(tokens, index)) ? index + 1 : index;
+}
+
+/** Returns the index after `terms` if they start at `index`, hyphens aside; otherwise `index`. */
+export function skipTerms(
+  tokens: readonly Token[],
+  index: number,
+  terms: readonly string[],
+): number {
+  let cursor = index;
+  const isMatch = terms.every((term) => {
+    cursor = skipToken(tokens, cursor, '-') + 1;
+    return tokens[cursor - 1]?.term === term;
+  });
+  return isMatch ? cursor : index;
 }
 
 /** True when no space separates the token at `index` from the previous one. */

@@ -21,12 +21,12 @@ const CONNECTORS: Record<Relation, string> = {
   separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
   and: 'and|&|+|n|but|и|да|но',
   comma: ',|)',
-  with: 'with|w/|mixed with|sweetened with|seasoned with|flavored with|spread with|complete with|including|с|со',
+  with: 'with|w/|w|mixed with|sweetened with|seasoned with|flavored with|spread with|complete with|including|с|со',
   detail: '(',
   madeOf:
     'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|consists of|comprising|comprised of|containing|featuring|using|out of|up of|by blending|by mixing|by combining|that included|that includes|which included|which includes|из',
   without:
-    'without|w/o|no|not|minus|hold|except|skipped|didnt|excluding|instead of|rather than|other than|без|кроме|не|ни|вместо',
+    'without|w/o|no|not|minus|hold|except|skipped|didnt|never|resisted|avoided|refused|declined|passed on|turned down|no to|threw away|gave away|отказался от|отказалась от|excluding|instead of|rather than|other than|без|кроме|не|ни|вместо',
   medium: 'in|on|over|inside|atop|into|onto|в|во|на|под',
   aside:
     'for|at|to|from|by|as|during|after|before|while|because|since|when|which|that|thats|making|creating|giving|providing|until|throughout|для|после|перед|у|от|за|к|ко|чтобы|пока|когда',

@@ -13,6 +13,9 @@ const FILLER_WORDS = new Set(
   just only really very quite pretty too even still again all both each every everything something
   anything nothing things thing stuff much more most less other same own such there here what how
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
+  menu label says wrapper according apparently supposedly basically literally honestly
+  repeat copy left split gonna ended else everyone said thought idk lol tbh ish kinda prob many ton tons loads
+  altogether tomorrow yesterdays days mondays tuesdays wednesdays thursdays fridays saturdays sundays
   today todays tonight tonights yesterday morning afternoon evening night noon midday midnight day
   mornings afternoons evenings nights friend friends family wife husband kids coworkers colleagues
   right affair way note pick filling now later earlier early late last first second next ago time pm oclock daily usual mid post pre
@@ -38,6 +41,9 @@ const FILLER_WORDS = new Set(
   пил пила пили пью выпить выпью буду взял взяла добавь запиши запишите пожалуйста спасибо
   ну вот так там тут же ли бы уже только просто очень совсем тоже вроде типа короче где как
   наверное кажется примерно около приблизительно почти ровно может чуть немного немножко много
+  виде меню этикетке написано бизнес повтори повторить повтор скопируй самое такой такая такое позавчера завтра назад дней итоге итого
+  вчерашний вчерашняя вчерашнее вчерашнюю вчерашнего вчерашней вчерашние позавчерашний двоих пополам
+  хотелось поэтому брать пить брал брала стал стала клал клала доел доела муж жена дети друг вместе
   сегодня вчера утром утра утро днем дня день вечером вечера вечер ночью ночь сейчас сначала позже
   завтрак завтрака завтраком завтраке обед обеда обедом обеде ужин ужина ужином ужине полдник
   перекус перекуса ланч десерт первое второе третье гарнир закуску сверху вприкуску или либо весом вес

@@ -10,6 +10,8 @@ export type WordClass = 'filler' | 'neutral' | 'variant' | 'content';
 
 export interface Word extends Token {
   wordClass: WordClass;
+  /** Set on the name of a restaurant chain: the term that lists its menu. */
+  chainTerm?: string;
 }
 
 /** Units that are also foods or the head noun of foods. */
@@ -35,8 +37,24 @@ export function classifyToken(token: Token): Word {
   return { kind, text, term, start, end, wordClass: getWordClass(token) };
 }
 
-export function isContentWord(word: Word): boolean {
+export function isContentWord(word: Pick<Word, 'wordClass'>): boolean {
   return word.wordClass === 'content';
+}
+
+const PRODUCT_TERM_PREFIX = '#';
+
+/** Returns the term under which the name index lists the products of `brand`. */
+export function createBrandTerm(brand: string): string {
+  return `@${brand}`;
+}
+
+/** Returns the term of the one word that replaces a branded food's name. */
+export function createProductTerm(foodId: string): string {
+  return PRODUCT_TERM_PREFIX + foodId;
+}
+
+export function isProductWord({ term }: Pick<Word, 'term'>): boolean {
+  return term.startsWith(PRODUCT_TERM_PREFIX);
 }
 
 /** Judges by the ending, which in Russian also covers the partitive genitive. */

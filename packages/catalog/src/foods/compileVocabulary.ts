@@ -1,0 +1,162 @@
+import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
+import type { CatalogFood } from '@tarelka/core/food/catalog/catalogTypes';
+import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
+import type { BrandAlias, Vocabulary } from '@tarelka/core/food/catalog/vocabularyTypes';
+import {
+  createNameEntry,
+  encodeName,
+  type NameRow,
+} from '@tarelka/core/food/parsing/matching/foodNames';
+import {
+  addName,
+  appendValue,
+  createNameIndex,
+  scanStandardTokens,
+  type NameIndex,
+} from '@tarelka/core/food/parsing/matching/nameIndex';
+import { skipTerms, type Token } from '@tarelka/core/food/parsing/text/tokens';
+import {
+  classifyToken,
+  createBrandTerm,
+  createProductTerm,
+} from '@tarelka/core/food/parsing/vocabulary/wordClasses';
+import { groupBy } from '@tarelka/core/platform/common/collections';
+import { LANGUAGES } from '@tarelka/core/platform/common/language';
+import { brandRows, nounRows, senseRows } from './vocabularyTables';
+
+const standardWords = new Map(
+  nounRows.flatMap(({ noun, aliases }) => aliases.map((alias) => [stemWord(alias), noun])),
+);
+
+function scanName(text: string): Token[] {
+  return scanStandardTokens(text, standardWords).filter((token) => token.text !== '-');
+}
+
+function listTerms(text: string): string[] {
+  return scanName(text).map(({ term }) => term);
+}
+
+function scanNames({ name, synonyms }: CatalogFood): Token[][] {
+  return LANGUAGES.flatMap((language) => [name[language], ...synonyms[language]]).map(scanName);
+}
+
+/** Groups by first term, the longest sequence first. */
+function groupSequences<Item extends { terms: string[] }>(
+  items: readonly Item[],
+): [string, Item[]][] {
+  const sortedItems = [...items].sort((first, second) => second.terms.length - first.terms.length);
+  return [...groupBy(sortedItems, ({ terms }) => terms[0] ?? '')];
+}
+
+const brandAliases = brandRows.flatMap(({ brand, aliases, traits }) =>
+  [
+    ...new Set(
+      [brand, ...aliases].flatMap((text) => [
+        text,
+        text.replaceAll('.', ''),
+        text.replace(' & ', ' and '),
+      ]),
+    ),
+  ].map((text): BrandAlias => ({
+    terms: listTerms(text),
+    prefix: scanName(text)[0]?.text.replace(/[аеиоуыюяйьesy]+$/, '') ?? '',
+    brandTerm: createBrandTerm(brand),
+    isChain: traits.includes('chain'),
+    isCommonWord: traits.includes('commonWord'),
+  })),
+);
+
+/** Returns `tokens` without the longest of `aliases`; all of them if they have none. */
+function removeBrand(tokens: Token[], aliases: readonly BrandAlias[]): Token[] {
+  return aliases
+    .flatMap(({ terms }) =>
+      tokens.map((_, index) => [
+        ...tokens.slice(0, index),
+        ...tokens.slice(skipTerms(tokens, index, terms)),
+      ]),
+    )
+    .reduce((shortest, other) => (other.length < shortest.length ? other : shortest));
+}
+
+/**
+ * Lists a product's names under its brand, without the brand's words, so that they compete only where
+ * the text names the brand. The staple also has the empty name. Names without the brand are ordinary.
+ */
+function addProduct(
+  index: NameIndex,
+  { food, isStaple }: CatalogRecord,
+  rank: number,
+  genericHead = '',
+): void {
+  const brandTerm = createBrandTerm(food.product?.brand ?? '');
+  const aliases = brandAliases.filter((alias) => alias.brandTerm === brandTerm);
+  if (aliases.length === 0)
+    throw new Error(`${food.id}: brand "${food.product?.brand}" is not in data/brands`);
+  for (const tokens of [
+    ...scanNames(food),
+    ...(isStaple ? [scanName(food.product?.brand ?? '')] : []),
+  ]) {
+    const ownTokens = removeBrand(tokens, aliases);
+    if (ownTokens.length === tokens.length)
+      addName(index, food.id, tokens, rank).genericHead = genericHead;
+    const name = createNameEntry(food.id, ownTokens, rank);
+    // The brand is the noun, so a lone modifier such as "original" stays a modifier.
+    const classes = new Map(ownTokens.map((token) => [token.term, classifyToken(token).wordClass]));
+    const words = name.words.map((word) => ({
+      ...word,
+      wordClass: classes.get(word.term) ?? word.wordClass,
+    }));
+    appendValue(index.namesByTerm, brandTerm, { ...name, words });
+  }
+  const term = createProductTerm(food.id);
+  addName(
+    index,
+    food.id,
+    [{ kind: 'word', text: term, term, start: 0, end: 0 }],
+    rank,
+  ).genericHead = genericHead;
+}
+
+/** Builds the parser's name index and tables. Earlier `records` win ties. */
+export function compileVocabulary(records: readonly CatalogRecord[]): {
+  vocabulary: Vocabulary;
+  nameRows: NameRow[];
+} {
+  const index = createNameIndex();
+  const headsByFoodId = new Map<string, string | undefined>();
+  records.forEach((record, rank) => {
+    const { id, product } = record.food;
+    if (product)
+      return addProduct(index, record, rank, headsByFoodId.get(product.genericFoodId ?? ''));
+    const [name] = scanNames(record.food).map((tokens) => addName(index, id, tokens, rank));
+    headsByFoodId.set(id, name?.head);
+  });
+  const names = [...new Set([...index.namesByTerm.values()].flat())];
+  const indexesByName = new Map(names.map((name, nameIndex) => [name, nameIndex]));
+  const senses = senseRows.flatMap(({ words, after, region, meaning }) =>
+    words.map((text) => ({
+      terms: listTerms(text),
+      contextTerms: after.flatMap(listTerms),
+      region,
+      meaning,
+    })),
+  );
+  return {
+    nameRows: names.map(encodeName),
+    vocabulary: {
+      nameIndexes: Array.from(index.namesByTerm, ([term, termNames]) => [
+        term,
+        termNames.map((name) => indexesByName.get(name) ?? 0),
+      ]),
+      heads: [...index.heads],
+      fixedNames: [...index.fixedNames],
+      nouns: nounRows.map(({ noun, classes, wholeGrams, length, group, filling }) => [
+        stemWord(noun),
+        { classes, wholeGrams, length, group, filling },
+      ]),
+      standardWords: [...standardWords],
+      senses: groupSequences(senses),
+      brandAliases: groupSequences(brandAliases),
+    },
+  };
+}

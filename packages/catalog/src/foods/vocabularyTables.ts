@@ -1,0 +1,62 @@
+import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
+import { NOUN_CLASSES, REGIONS } from '@tarelka/core/food/catalog/vocabularyTypes';
+import { z } from 'zod';
+import { readDataTables } from './dataTables';
+import { createListSchema } from './foodDefinitions';
+
+function createOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+  return z.preprocess((text) => (text === '' ? undefined : text), schema.optional());
+}
+
+const textsSchema = createListSchema(z.string().min(1));
+
+/** `10 in round=72 g`: a round food grows with the square of its length, a `long` one linearly. */
+const lengthSchema = z
+  .string()
+  .transform((text): unknown => /^(\S+) in (round|long)=(\S+) (\w+)$/.exec(text)?.slice(1))
+  .pipe(
+    z.tuple([z.coerce.number(), z.string(), z.coerce.number(), z.enum(['g', 'slice', 'piece'])]),
+  )
+  .transform(([inches, shape, quantity, unit]) => ({
+    inches,
+    quantity,
+    unit,
+    exponent: shape === 'round' ? 2 : 1,
+  }));
+
+const nounClassSchema = z
+  .string()
+  .transform((name) => `is${name.charAt(0).toUpperCase()}${name.slice(1)}`)
+  .pipe(z.enum(NOUN_CLASSES));
+
+export const nounRows = readDataTables(
+  'nouns',
+  z.object({
+    noun: z.string().min(1),
+    aliases: textsSchema,
+    classes: createListSchema(nounClassSchema),
+    wholeGrams: createOptionalSchema(z.coerce.number().positive()),
+    length: createOptionalSchema(lengthSchema),
+    group: createOptionalSchema(z.enum(FOOD_GROUPS)),
+    filling: createOptionalSchema(z.string()),
+  }),
+);
+
+export const senseRows = readDataTables(
+  'senses',
+  z.object({
+    words: textsSchema,
+    after: textsSchema,
+    region: createOptionalSchema(z.enum(REGIONS)),
+    meaning: z.string().min(1),
+  }),
+);
+
+export const brandRows = readDataTables(
+  'brands',
+  z.object({
+    brand: z.string().min(1),
+    aliases: textsSchema,
+    traits: createListSchema(z.enum(['chain', 'commonWord'])),
+  }),
+);

@@ -1,0 +1,261 @@
+import { groupBy } from '../../../platform/common/collections';
+import { sumBy } from '../../../platform/common/numbers';
+import type { BrandAlias } from '../../catalog/vocabularyTypes';
+import { getAmountGrams } from '../../foods/amount';
+import type { Food } from '../../foods/food';
+import { isCatalogFood } from '../foodTraits';
+import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
+import type { Lexicon } from '../matching/lexicon';
+import { matchName } from '../matching/matchName';
+import { hasNameWithTerms } from '../matching/spelling';
+import { readQuantity } from '../measures/quantities';
+import { skipTerms } from '../text/tokens';
+import { readConnector } from '../vocabulary/connectors';
+import { listSubstituteTerms } from '../vocabulary/modifiers';
+import {
+  createProductTerm,
+  isContentWord,
+  isProductWord,
+  type Word,
+  type WordClass,
+} from '../vocabulary/wordClasses';
+
+const MAX_DISTANCE = 8;
+const SCORE_WEIGHTS = { ownWord: 1, genericWord: 0.6, region: 0.45 };
+const MISSING_WEIGHTS: Record<WordClass, number> = {
+  content: 0.2,
+  variant: 0.5,
+  neutral: 0.05,
+  filler: 0.05,
+};
+/** Products whose scores differ by less are equally likely. */
+const MIN_SCORE_MARGIN = 0.1;
+const EQUIVALENCE_TOLERANCE = 0.07;
+const BRAND_PREPOSITION = /^(from|at|by|to|из|в|во|от)$/;
+
+interface ProductMatch {
+  food: Food;
+  /** The words beside the brand that name the product. */
+  words: Word[];
+  /** The other nouns of its phrase. */
+  otherNouns: Word[];
+  missingWeight: number;
+  score: number;
+}
+
+interface BrandSpan extends BrandAlias {
+  index: number;
+  endIndex: number;
+  hasPreposition: boolean;
+  /** True for a chain that says where the foods are from: "at KFC", "KFC: 2 wings". */
+  isSetting: boolean;
+}
+
+/** Lists the words from `index` to the phrase's edge. A connector before one of `joinedTerms` is no edge. */
+function listNeighbors(
+  words: readonly Word[],
+  index: number,
+  step: 1 | -1,
+  joinedTerms: readonly string[],
+): Word[] {
+  const neighbors: Word[] = [];
+  for (let cursor = index; Math.abs(cursor - index) < MAX_DISTANCE; cursor += step) {
+    const word = words[cursor];
+    if (!word || isProductWord(word) || word.text === ':') break;
+    const relation = readConnector(words, cursor)?.relation;
+    if (
+      relation === 'separate' ||
+      (relation && !joinedTerms.includes(words[cursor + step]?.term ?? ''))
+    )
+      break;
+    if (word.kind !== 'symbol' && !isIgnoredInName(word.text)) neighbors.push(word);
+  }
+  return neighbors;
+}
+
+function matchProduct(
+  names: readonly FoodName[],
+  words: readonly Word[],
+  span: BrandSpan,
+  lexicon: Lexicon,
+): ProductMatch {
+  const { food } = names[0] as FoodName;
+  const product = isCatalogFood(food) ? food.product : undefined;
+  const getTerm = ({ term }: NameWord): string => term.replace(/^-/, '');
+  const joinedTerms = names.flatMap((name) => (name.connector ? name.words.map(getTerm) : []));
+  const neighbors = [
+    ...listNeighbors(words, span.index - (span.hasPreposition ? 2 : 1), -1, joinedTerms),
+    ...listNeighbors(words, span.endIndex, 1, joinedTerms),
+  ];
+  const isSameWord = (word: Word, nameWord: NameWord): boolean =>
+    word.term === getTerm(nameWord) || listSubstituteTerms(word.term).includes(nameWord.term);
+  const missingWeights = names.map((name) =>
+    sumBy(name.words, (nameWord) =>
+      neighbors.some((word) => isSameWord(word, nameWord))
+        ? 0
+        : MISSING_WEIGHTS[nameWord.wordClass],
+    ),
+  );
+  // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
+  const ownWords = neighbors.filter((word) =>
+    names.some(
+      (name, index) =>
+        (missingWeights[index] === 0 ||
+          (word.text === '0' && word === words[span.endIndex]) ||
+          ['content', 'variant'].includes(word.wordClass)) &&
+        name.words.some((nameWord) => isSameWord(word, nameWord)) &&
+        (word.kind !== 'number' || name.words.length > 1 || word === words[span.endIndex]),
+    ),
+  );
+  const nouns = neighbors.filter(
+    (word) => isContentWord(word) && !ownWords.includes(word) && !readQuantity([word], 0),
+  );
+  const genericWords = nouns.filter(({ term }) =>
+    lexicon.getFoodIds(term).has(product?.genericFoodId ?? ''),
+  );
+  const isInRegion = product?.regions.includes(lexicon.region) ?? false;
+  const missingWeight = Math.min(...missingWeights);
+  return {
+    food,
+    words: [...ownWords, ...genericWords],
+    otherNouns: nouns.filter((word) => !genericWords.includes(word)),
+    missingWeight,
+    score:
+      SCORE_WEIGHTS.ownWord * ownWords.length +
+      SCORE_WEIGHTS.genericWord * genericWords.length +
+      (isInRegion ? SCORE_WEIGHTS.region : 0) -
+      missingWeight,
+  };
+}
+
+/** True when `words` also name an everyday food with the energy of `product`; its row has more nutrients. */
+function hasEverydayEquivalent(product: Food, words: readonly Word[], lexicon: Lexicon): boolean {
+  const match = matchName(words, lexicon, null);
+  if (match?.missingWords.length !== 0 || match.unexplainedWords.length > 0) return false;
+  const { food } = match.name;
+  const isClose = (first: number, second: number): boolean =>
+    Math.abs(first - second) <= 2 + EQUIVALENCE_TOLERANCE * second;
+  return (
+    food !== product &&
+    isClose(food.per100g.kcal, product.per100g.kcal) &&
+    isClose(getAmountGrams(food.defaultAmount), getAmountGrams(product.defaultAmount))
+  );
+}
+
+/** False for "Oreo milkshake" and "Starbucks oat latte", which are other foods than the product. */
+function isPlausible(
+  { words, otherNouns, missingWeight }: ProductMatch,
+  span: BrandSpan,
+  lexicon: Lexicon,
+): boolean {
+  if (words.length === 0 && (missingWeight > 0 || span.isCommonWord || span.isSetting))
+    return false;
+  return !otherNouns.some(({ term }) => {
+    const noun = lexicon.getNoun(term);
+    return span.isChain || span.isCommonWord
+      ? lexicon.hasTerm(term)
+      : words.length === 0 && !noun.isFlavoring && (noun.isCompoundHead || noun.isBread);
+  });
+}
+
+/** Returns the words that replace the brand's, and the words beside it that they include. */
+function resolveBrand(
+  words: readonly Word[],
+  span: BrandSpan,
+  lexicon: Lexicon,
+): { replacement: Word[]; mergedWords: Word[] } | null {
+  const brandWords = words.slice(span.index, span.endIndex);
+  const matches = [...groupBy(lexicon.listNames(span.brandTerm), ({ foodId }) => foodId).values()]
+    .map((names) => matchProduct(names, words, span, lexicon))
+    .sort((first, second) => second.score - first.score);
+  const [match, nextMatch] = matches.filter((candidate) => isPlausible(candidate, span, lexicon));
+  const mergedWords = [...brandWords, ...(match?.words ?? [])].sort(
+    (first, second) => first.start - second.start,
+  );
+  const word: Word = {
+    kind: 'name',
+    wordClass: 'variant',
+    text: mergedWords.map(({ text }) => text).join(' '),
+    term: `${span.brandTerm}?`,
+    start: mergedWords[0]?.start ?? 0,
+    end: mergedWords[mergedWords.length - 1]?.end ?? 0,
+  };
+  // "Monster Munch" and "Philadelphia roll" are other foods' names.
+  const nextWord = words[span.endIndex];
+  if (
+    nextWord &&
+    !mergedWords.includes(nextWord) &&
+    brandWords.length === 1 &&
+    hasNameWithTerms(nextWord.term, span.terms[0] ?? '', lexicon)
+  )
+    return null;
+  if (match) {
+    if (!span.isChain && hasEverydayEquivalent(match.food, mergedWords, lexicon)) return null;
+    const isGuess =
+      (span.isChain && match.words.length === 0) ||
+      match.missingWeight >= MISSING_WEIGHTS.variant ||
+      (match.missingWeight > 0 && match.score - (nextMatch?.score ?? 0) < MIN_SCORE_MARGIN);
+    const productWord: Word = {
+      ...word,
+      wordClass: 'content',
+      term: createProductTerm(match.food.id),
+      ...(span.isChain && { chainTerm: span.brandTerm }),
+    };
+    // The unexplained brand word marks the item for review.
+    return { replacement: isGuess ? [word, productWord] : [productWord], mergedWords };
+  }
+  const hasFood = [
+    ...listNeighbors(words, span.index - 1, -1, []),
+    ...listNeighbors(words, span.endIndex, 1, []),
+  ].some(isContentWord);
+  if (span.isSetting || (span.isChain && hasFood && !span.isCommonWord))
+    return {
+      replacement: [{ ...word, wordClass: 'filler', chainTerm: span.brandTerm }],
+      mergedWords,
+    };
+  const isKnown = matchName(brandWords, lexicon)?.unexplainedWords.length === 0;
+  if (span.isCommonWord || isKnown) return null;
+  return { replacement: [hasFood ? word : { ...word, wordClass: 'content' }], mergedWords };
+}
+
+/** Replaces each brand and the words that name its product by one word, hidden from the grammar. */
+export function mergeProductNames(
+  sentenceWords: readonly Word[],
+  lexicon: Lexicon,
+): readonly Word[] {
+  let words = sentenceWords;
+  for (let index = 0; index < words.length; index += 1) {
+    const alias = lexicon.brandAliases
+      .get(words[index]?.term ?? '')
+      ?.find(
+        ({ terms, prefix }) =>
+          skipTerms(words, index, terms) > index && words[index]?.text.startsWith(prefix),
+      );
+    if (!alias) continue;
+    const endIndex = skipTerms(words, index, alias.terms);
+    const hasPreposition = BRAND_PREPOSITION.test(words[index - 1]?.text ?? '');
+    const isSetting =
+      alias.isChain && (hasPreposition || /^[:,.\n]$/.test(words[endIndex]?.text ?? ''));
+    const result = resolveBrand(
+      words,
+      { ...alias, index, endIndex, hasPreposition, isSetting },
+      lexicon,
+    );
+    if (!result) continue;
+    const { replacement, mergedWords } = result;
+    const lastWord = mergedWords[mergedWords.length - 1];
+    index = words.indexOf(mergedWords[0] as Word);
+    const innerWords = words.slice(index, words.indexOf(lastWord as Word) + 1);
+    const keptWords = innerWords.filter(
+      (word) =>
+        !mergedWords.includes(word) && word.kind !== 'symbol' && !isIgnoredInName(word.text),
+    );
+    words = [
+      ...words.slice(0, index),
+      ...keptWords,
+      ...replacement,
+      ...words.slice(index + innerWords.length),
+    ];
+  }
+  return words;
+}

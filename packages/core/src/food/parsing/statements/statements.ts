@@ -1,0 +1,40 @@
+import type { TextRange } from '../text/tokens';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+
+/** The words between two punctuation marks or conjunctions. */
+export interface Statement extends TextRange {
+  /** Includes the mark or conjunction that opens the statement. */
+  words: Word[];
+  /** The normalized words, with a space before and after each. */
+  text: string;
+  sentenceIndex: number;
+  hasFood: boolean;
+}
+
+const SENTENCE_END = /^[.;!?\n]$/;
+const CONJUNCTION = /^(,|and|but|so|then|plus|и|но|а|потом|плюс|поэтому)$/;
+
+function isBoundary({ kind, text }: Word): boolean {
+  return kind !== 'name' && (SENTENCE_END.test(text) || CONJUNCTION.test(text));
+}
+
+export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
+  const groups: Word[][] = [];
+  for (const word of sentenceWords) {
+    if (isBoundary(word) || groups.length === 0) groups.push([]);
+    groups[groups.length - 1]?.push(word);
+  }
+  let sentenceIndex = 0;
+  return groups.map((words) => {
+    if (SENTENCE_END.test(words[0]?.text ?? '')) sentenceIndex += 1;
+    const end = Math.max(...words.map((word) => word.end));
+    return {
+      words,
+      text: ` ${words.map(({ text }) => text).join(' ')} `,
+      sentenceIndex,
+      hasFood: words.some(isContentWord),
+      start: words.find((word) => !isBoundary(word))?.start ?? end,
+      end,
+    };
+  });
+}
