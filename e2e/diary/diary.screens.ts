@@ -41,6 +41,9 @@ defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) 
 
   await openTab(page, t('tabs.diary'));
   await auditScreen(page, 'diary');
+  await getVisibleTestId(page, 'photo-meal').getByRole('button').click();
+  await getVisibleTestId(page, 'photo-meal').scrollIntoViewIfNeeded();
+  await auditScreen(page, 'photo-meal');
   await getButton(page, t('diary:mealMenu', { meal: t('meals.lunch') })).click();
   await auditScreen(page, 'meal-menu');
   await getButton(page, t('diary:copy.to')).click();
@@ -52,4 +55,8 @@ defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) 
   await page.context().setOffline(true);
   await getVisibleTestId(page, 'meal-lunch').getByTestId('diary-entry').first().click();
   await auditScreen(page, 'entry');
+  await page.context().setOffline(false);
+  await page.goto('/settings/corrections');
+  await page.getByTestId('correction').first().waitFor();
+  await auditScreen(page, 'corrections');
 });
