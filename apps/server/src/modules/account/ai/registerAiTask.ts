@@ -1,4 +1,3 @@
-import { ApiError } from '@tarelka/core/platform/api/errors';
 import { createHash, randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
