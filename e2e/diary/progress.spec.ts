@@ -86,7 +86,7 @@ test('four weeks of data give charts, a streak and a check-in that changes the t
   await getVisibleTestId(page, 'check-in-banner').click();
   await expect(page.getByTestId('expenditure')).toHaveText('2,090');
   await expect(page.getByTestId('proposal-kcal')).toContainText('2,090 kcal');
-  expect(await listServerValues(server, 'datedTargets', user.id)).toHaveLength(1);
+  expect(await listServerValues(server, 'targetChanges', user.id)).toHaveLength(1);
   await getButton(page, 'Accept new targets').click();
   await expect(getVisibleTestId(page, 'weight-card')).toBeVisible();
   await expect(page.getByTestId('check-in-banner')).toHaveCount(0);

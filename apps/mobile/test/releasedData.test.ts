@@ -2,6 +2,11 @@ import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import { readFileSync } from 'node:fs';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import {
+  findTargets,
+  migrateTargetSnapshots,
+  saveTargetEdit,
+} from '../src/repositories/diary/targets/targetRepository';
 import { countOutboxEntries } from '../src/repositories/platform/sync/outbox';
 import { syncNow } from '../src/stores/platform/sync/syncStore';
 import { runImport } from '../src/stores/userData/import/importStore';
@@ -92,6 +97,27 @@ test('the migrated device database keeps every record and pushes its unsent chan
   const otherDevice = await openTestDevice(server, user);
   await otherDevice.syncRecords();
   await expectExportedRecords(otherDevice.records, { ...exportedRecords, diaryEntries });
+});
+
+test('two upgraded devices keep the figures of past days and derive the later targets alike', async () => {
+  const devices = [await openTestDevice(server, user), await openTestDevice(server, user)];
+  for (const [index, date] of ['2027-01-08', '2027-01-10'].entries()) {
+    await devices[index].syncRecords();
+    await devices[index].records.runWrite((writer) => migrateTargetSnapshots(writer, date));
+  }
+  await devices[0].records.runWrite((writer) =>
+    saveTargetEdit(writer, { inputs: { weightKg: 80 } }, '2027-01-09', timeMs),
+  );
+  for (const index of [0, 1, 0]) await devices[index].syncRecords();
+  for (const { records } of devices) {
+    for (const { date, targets } of exportedRecords.datedTargets)
+      expect((await findTargets(records, date)).values).toEqual(targets.values);
+    for (const date of ['2027-01-09', '2027-01-11'])
+      expect((await findTargets(records, date)).values).toMatchObject({
+        kcal: 1800,
+        proteinG: 128,
+      });
+  }
 });
 
 test('every record of the export imports into a new account', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Profile } from '@tarelka/core/account/profile/profile';
-import { computeTargets } from '@tarelka/core/diary/targets/targets';
+import { bodyProfileSchema } from '@tarelka/core/diary/targets/targetInputs';
 import {
   buildEndpointPath,
   type Endpoint,
@@ -9,7 +9,7 @@ import {
 } from '@tarelka/core/platform/api/endpoint';
 import { ApiError, errorResponseSchema } from '@tarelka/core/platform/api/errors';
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
-import { addDays, getLocalDate, getYear } from '@tarelka/core/platform/common/dates';
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { MAX_PUSH_RECORD_COUNT } from '@tarelka/core/platform/sync/protocol';
 import { type RecordInput, type TableName } from '@tarelka/core/platform/sync/registry';
 import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
@@ -120,9 +120,15 @@ function buildTestUser(
 
 async function saveProfile(user: TestUser, profile: Profile, today: string): Promise<void> {
   const date = addDays(today, -TARGET_HISTORY_DAY_COUNT);
-  const targets = { values: computeTargets(profile, getYear(today)), overrides: {} };
   await user.saveRecords('profiles', [profile]);
-  await user.saveRecords('datedTargets', [{ date, targets }]);
+  await user.saveRecords('targetChanges', [
+    {
+      date,
+      createdAt: `${date}T00:00:00.000Z`,
+      inputs: bodyProfileSchema.parse(profile),
+      overrides: {},
+    },
+  ]);
 }
 
 export async function createTestUser(

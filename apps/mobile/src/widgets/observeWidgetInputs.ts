@@ -1,9 +1,10 @@
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
 import { i18n } from '../i18n';
+import { DAY_TARGET_TOPICS } from '../repositories/diary/targets/dayTargetRepository';
 import { useClockStore } from '../stores/platform/common/clockStore';
 import { observeSessions, useSessionStore } from '../stores/platform/sessions/sessionStore';
 
-const DISPLAYED_TABLES = ['diaryEntries', 'waterLogs', 'datedTargets', 'profiles'];
+const DISPLAYED_TABLES = ['diaryEntries', 'waterLogs', ...DAY_TARGET_TOPICS, 'profiles'];
 
 /**
  * Calls `refreshWidgets` whenever the running app changes something that a widget shows. Calls

@@ -10,7 +10,8 @@ import {
   listEntries,
   listWaterLogs,
 } from '../repositories/diary/entries/diaryRepository';
-import { findTargets } from '../repositories/diary/targets/targetRepository';
+import { findDayTargets } from '../repositories/diary/targets/dayTargetRepository';
+import { loadActivityEnergy } from '../repositories/health/scores/activityEnergy';
 import type { RecordRepository } from '../repositories/platform/sync/RecordRepository';
 import type { AppServices } from '../services/platform/common/AppServices';
 import { openAccountRecords, readCredentials } from '../services/platform/sessions/accountStorage';
@@ -62,7 +63,7 @@ export async function readDayTotals(
 ): Promise<DayTotals | null> {
   const [profile, targets, entries, waterLogs] = await Promise.all([
     findProfile(records),
-    findTargets(records, date),
+    findDayTargets(records, date, loadActivityEnergy),
     listEntries(records, date),
     listWaterLogs(records, date),
   ]);

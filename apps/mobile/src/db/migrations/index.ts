@@ -11,6 +11,7 @@ import { progressMigration } from './010_progress';
 import { userDataMigration } from './011_userData';
 import { phraseCorrectionsMigration } from './012_phraseCorrections';
 import { labelScansMigration } from './013_labelScans';
+import { targetChangesMigration } from './014_targetChanges';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -27,4 +28,5 @@ export const migrations: readonly string[] = [
   userDataMigration,
   phraseCorrectionsMigration,
   labelScansMigration,
+  targetChangesMigration,
 ];

@@ -20,6 +20,7 @@ import diary from './diary/diary.json';
 import onboarding from './diary/onboarding.json';
 import progress from './diary/progress.json';
 import review from './diary/review.json';
+import targets from './diary/targets.json';
 import products from './food/products.json';
 import coach from './health/coach.json';
 import health from './health/health.json';
@@ -63,6 +64,7 @@ export const russian = {
   products,
   gifts,
   review,
+  targets,
   progress,
   userData,
   legal,

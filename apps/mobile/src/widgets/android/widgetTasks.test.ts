@@ -3,7 +3,7 @@ import { requestWidgetUpdate } from 'react-native-android-widget';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { openOfflineAccount } from '../../../test/openOfflineAccount';
 import { listWaterLogs } from '../../repositories/diary/entries/diaryRepository';
-import { patchProfile } from '../../repositories/diary/targets/targetRepository';
+import { patchProfile } from '../../repositories/account/profile/profileRepository';
 import { deleteCredentials } from '../../services/platform/sessions/accountStorage';
 import { logWater } from '../../stores/diary/entries/waterStore';
 import { usePreferencesStore } from '../../stores/platform/common/preferencesStore';
@@ -115,7 +115,7 @@ test('the running app redraws the widgets after a write and after signing out', 
 });
 
 test('a glass is 8 fl oz in imperial units', async () => {
-  await records.runWrite((writer) => patchProfile(writer, { unitSystem: 'imperial' }, TODAY));
+  await records.runWrite((writer) => patchProfile(writer, { unitSystem: 'imperial' }));
   await tapWaterButton();
   await tapWaterButton();
   expect(textsByWidget.WaterWidget.join('|').replace(/\s/g, ' ')).toBe(

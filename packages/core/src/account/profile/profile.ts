@@ -37,6 +37,11 @@ export type BodyProfile = Omit<Profile, 'language' | 'unitSystem'>;
 const MIN_WEIGHT_LOSS_AGE = 18;
 const MIN_WEIGHT_LOSS_BMI = 18.5;
 
+/** The weight at BMI 18.5, which is the lowest goal weight. */
+export function getMinGoalWeightKg(heightCm: number): number {
+  return MIN_WEIGHT_LOSS_BMI * (heightCm / 100) ** 2;
+}
+
 export function isWeightLossAllowed(
   profile: Pick<BodyProfile, 'birthYear' | 'heightCm' | 'weightKg'>,
   currentYear: number,

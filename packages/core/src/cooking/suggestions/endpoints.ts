@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpointTask } from '../../account/ai/aiService';
 import { mealSchema } from '../../diary/entries/meals';
-import { datedTargetsSchema } from '../../diary/targets/targets';
+import { targetsSchema } from '../../diary/targets/targets';
 import { amountSchema } from '../../food/foods/amount';
 import { foodIdSchema, foodSchema } from '../../food/foods/food';
 import { nutrientsSchema } from '../../food/nutrition/nutrients';
@@ -19,7 +19,7 @@ export const suggestFoodsTask = defineEndpointTask({
     language: languageSchema,
     meal: mealSchema,
     totals: nutrientsSchema,
-    targets: datedTargetsSchema.shape.targets.shape.values,
+    targets: targetsSchema,
     avoidList: z.array(foodTermSchema).max(MAX_AVOIDED_TERM_COUNT),
     excludedFoodIds: z.array(foodIdSchema).max(MAX_EXCLUDED_FOOD_COUNT),
   }),

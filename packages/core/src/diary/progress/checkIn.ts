@@ -1,11 +1,10 @@
-import type { BodyProfile } from '../../account/profile/profile';
 import { addDays, getYear, type LocalDate } from '../../platform/common/dates';
 import { clampNumber, roundTo } from '../../platform/common/numbers';
 import {
   computeEnergyBreakdown,
   computeTargets,
   MIN_TARGET_KCAL,
-  type DatedTargets,
+  type FormulaInputs,
   type Targets,
 } from '../targets/targets';
 import { analyzeExpenditure, type ExpenditureAnalysis } from './expenditure';
@@ -18,8 +17,9 @@ const MIN_WEIGHT_STEP_KG = 1;
 
 interface CheckInInputs {
   today: LocalDate;
-  profile: BodyProfile;
-  targets: DatedTargets['targets'];
+  profile: FormulaInputs;
+  /** The targets of an average day: without the weekday's offset and the activity allowance. */
+  targets: { values: Targets; overrides: Partial<Targets> };
   days: readonly { date: LocalDate; kcal: number }[];
   weights: readonly WeightReading[];
   lastCheckInDate: LocalDate | null;
@@ -89,7 +89,7 @@ export function buildCheckIn({
   const hasChange =
     (measuredKcal ?? currentKcal) !== currentKcal ||
     Math.abs(weightKg - profile.weightKg) >= MIN_WEIGHT_STEP_KG;
-  const overrides = applyKcalOverride(targets.overrides, measuredKcal);
+  const overrides = { ...targets.overrides, kcal: measuredKcal ?? targets.overrides.kcal };
   const dueDate = lastCheckInDate && addDays(lastCheckInDate, CHECK_IN_INTERVAL_DAY_COUNT);
   const nextDate = dueDate && dueDate > today ? dueDate : null;
   const hasFullWeek = days.some(({ date }) => date <= addDays(today, -CHECK_IN_INTERVAL_DAY_COUNT));
@@ -109,11 +109,4 @@ export function buildCheckIn({
         }
       : null,
   };
-}
-
-export function applyKcalOverride(
-  overrides: Partial<Targets>,
-  kcal: number | null,
-): Partial<Targets> {
-  return kcal === null ? overrides : { ...overrides, kcal };
 }

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../platform/common/dates';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import { computeMean } from '../../platform/common/statistics';
+import { KCAL_PER_KG } from '../targets/targets';
 import { fitLine, getDayNumber, type RegressionPoint, type WeightReading } from './weights';
 
 export const EXPENDITURE_WINDOW_DAY_COUNT = 28;
@@ -12,7 +13,6 @@ export const MIN_EVIDENCE: Evidence = {
   weighInSpanDayCount: 21,
 };
 
-const KCAL_PER_KG = 7700;
 const MIN_WEIGHT_NOISE_KG = 0.3;
 /** A reading further than this from the fitted line is taken for a typing or scale error. */
 const MAX_RESIDUAL_KG = 2.5;

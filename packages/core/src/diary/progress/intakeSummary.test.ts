@@ -5,13 +5,8 @@ import { summarizeIntake } from './intakeSummary';
 import { getPeriodRange } from './periods';
 
 const today = '2026-03-29';
-const datedTargets = [
-  ['2026-03-25', 2000],
-  ['2026-03-28', 1600],
-].map(([date, kcal]) => ({
-  date,
-  targets: { overrides: {}, values: computeTargets(SAMPLE_PROFILE, 2026, { kcal }) },
-}));
+const getTargets = (date) =>
+  computeTargets(SAMPLE_PROFILE, 2026, { kcal: date < '2026-03-28' ? 2000 : 1600 });
 const days = [
   { date: '2026-03-23', kcal: 2100, protein: 100 },
   { date: '2026-03-28', kcal: 1500, protein: null },
@@ -19,7 +14,7 @@ const days = [
   { date: '2026-03-24', waterMl: 1500 },
 ];
 const summarizePeriod = (dayCount, totals = days) =>
-  summarizeIntake(getPeriodRange(today, dayCount, 0), today, totals, datedTargets);
+  summarizeIntake(getPeriodRange(today, dayCount, 0), today, totals, getTargets);
 
 test('averages leave out today, unlogged days and unknown amounts', () => {
   expect(summarizePeriod(7)).toMatchObject({

@@ -2,7 +2,7 @@ import { MACRO_KEYS } from '../../food/nutrition/nutrients';
 import { buildRecord, groupBy } from '../../platform/common/collections';
 import { addDays, type LocalDate, type DateRange } from '../../platform/common/dates';
 import { computeMean } from '../../platform/common/statistics';
-import { TARGET_KEY_BY_NUTRIENT, type DatedTargets } from '../targets/targets';
+import { TARGET_KEY_BY_NUTRIENT, type Targets } from '../targets/targets';
 import { PERIOD_DAY_COUNTS, selectAveragedItems } from './periods';
 import { getDayNumber } from './weights';
 
@@ -25,21 +25,18 @@ export interface IntakeSummary extends IntakeAverages {
   buckets: IntakeAverages[];
 }
 
-/** `datedTargets` is in date order; dates before its first record use that record. */
 export function summarizeIntake(
   range: DateRange,
   today: LocalDate,
   days: readonly DailyTotals[],
-  datedTargets: readonly DatedTargets[],
+  getTargets: (date: LocalDate) => Targets | undefined,
 ): IntakeSummary {
-  const newestTargetsFirst = [...datedTargets].reverse();
+  const targetsByDate = new Map<LocalDate, Targets | undefined>();
 
   function getTarget(date: LocalDate, metric: IntakeMetric): number {
-    const record =
-      newestTargetsFirst.find((candidate) => candidate.date <= date) ?? datedTargets[0];
-    return (
-      record?.targets.values[metric === 'waterMl' ? metric : TARGET_KEY_BY_NUTRIENT[metric]] ?? 0
-    );
+    const targets = targetsByDate.get(date) ?? getTargets(date);
+    targetsByDate.set(date, targets);
+    return targets?.[metric === 'waterMl' ? metric : TARGET_KEY_BY_NUTRIENT[metric]] ?? 0;
   }
 
   function averageDays(

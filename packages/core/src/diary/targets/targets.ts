@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { isWeightLossAllowed, type BodyProfile, type Goal } from '../../account/profile/profile';
-import { localDateSchema } from '../../platform/common/dates';
+import {
+  isWeightLossAllowed,
+  weightKgSchema,
+  type BodyProfile,
+  type Goal,
+} from '../../account/profile/profile';
 
 export const MIN_TARGET_KCAL = 1200;
+export const KCAL_PER_KG = 7700;
 const GOAL_ADJUSTMENT_KCAL: Record<Goal, number> = { lose: -500, maintain: 0, gain: 300 };
 
 export const TARGET_KEYS = [
@@ -37,18 +42,43 @@ export const OVERRIDE_RANGES: Record<TargetKey, { min: number; max: number }> = 
   waterMl: { min: 0, max: 15_000 },
 };
 
-const targetValueSchema = z.int().min(0).max(20_000);
+export const targetValueSchema = z.int().min(0).max(20_000);
+export const targetsSchema = z.record(z.enum(TARGET_KEYS), targetValueSchema);
 
-/** Targets in force from `date` until the date of the next record. */
-export const datedTargetsSchema = z.object({
-  date: localDateSchema,
-  targets: z.object({
-    values: z.record(z.enum(TARGET_KEYS), targetValueSchema),
-    /** The subset of `values` that the user set; a recomputation keeps it. */
-    overrides: z.partialRecord(z.enum(TARGET_KEYS), targetValueSchema),
-  }),
+export const weightGoalSchema = z.object({
+  weightKg: weightKgSchema,
+  startWeightKg: weightKgSchema,
 });
-export type DatedTargets = z.infer<typeof datedTargetsSchema>;
+export type WeightGoal = z.infer<typeof weightGoalSchema>;
+
+export interface FormulaInputs extends BodyProfile {
+  weightGoal?: WeightGoal | null;
+  /** Null selects the default adjustment of the goal. */
+  paceKgPerWeek?: number | null;
+  isProteinByGoalWeight?: boolean;
+}
+
+/** Null when the stored goal weight does not lie in the direction of `goal`. */
+export function getActiveWeightGoal({ goal, weightGoal }: FormulaInputs): WeightGoal | null {
+  if (!weightGoal || goal === 'maintain') return null;
+  const direction = Math.sign(weightGoal.weightKg - weightGoal.startWeightKg);
+  return direction === Math.sign(GOAL_ADJUSTMENT_KCAL[goal]) ? weightGoal : null;
+}
+
+export function getMaxPaceKgPerWeek(weightKg: number): number {
+  return weightKg / 100;
+}
+
+function computeAdjustmentKcal({ goal, paceKgPerWeek, weightKg }: FormulaInputs): number {
+  if (!paceKgPerWeek) return GOAL_ADJUSTMENT_KCAL[goal];
+  const weeklyKcal = Math.min(paceKgPerWeek, getMaxPaceKgPerWeek(weightKg)) * KCAL_PER_KG;
+  return Math.sign(GOAL_ADJUSTMENT_KCAL[goal]) * Math.round(weeklyKcal / 7);
+}
+
+function computeProteinG(inputs: FormulaInputs): number {
+  const weightGoal = inputs.isProteinByGoalWeight ? getActiveWeightGoal(inputs) : null;
+  return Math.round(1.6 * Math.min(inputs.weightKg, weightGoal?.weightKg ?? Infinity));
+}
 
 /** Basal metabolic rate in kcal a day (Mifflin-St Jeor). */
 export function computeBmr(profile: BodyProfile, currentYear: number): number {
@@ -62,33 +92,29 @@ export interface EnergyBreakdown {
   bmr: number;
   tdee: number;
   adjustmentKcal: number;
-  isFloorApplied: boolean;
   kcal: number;
 }
 
-export function computeEnergyBreakdown(profile: BodyProfile, currentYear: number): EnergyBreakdown {
+export function computeEnergyBreakdown(
+  profile: FormulaInputs,
+  currentYear: number,
+): EnergyBreakdown {
   const bmr = computeBmr(profile, currentYear);
   const tdee = bmr * profile.activity;
   const isGoalAllowed = profile.goal !== 'lose' || isWeightLossAllowed(profile, currentYear);
-  const adjustmentKcal = isGoalAllowed ? GOAL_ADJUSTMENT_KCAL[profile.goal] : 0;
+  const adjustmentKcal = isGoalAllowed ? computeAdjustmentKcal(profile) : 0;
   const adjustedKcal = Math.round(tdee + adjustmentKcal);
-  return {
-    bmr,
-    tdee,
-    adjustmentKcal,
-    isFloorApplied: adjustedKcal < MIN_TARGET_KCAL,
-    kcal: Math.max(MIN_TARGET_KCAL, adjustedKcal),
-  };
+  return { bmr, tdee, adjustmentKcal, kcal: Math.max(MIN_TARGET_KCAL, adjustedKcal) };
 }
 
 /** Computes the daily targets. Values that derive from an overridden value follow the override. */
 export function computeTargets(
-  profile: BodyProfile,
+  profile: FormulaInputs,
   currentYear: number,
   overrides: Partial<Targets> = {},
 ): Targets {
   const kcal = overrides.kcal ?? computeEnergyBreakdown(profile, currentYear).kcal;
-  const proteinG = overrides.proteinG ?? Math.round(1.6 * profile.weightKg);
+  const proteinG = overrides.proteinG ?? computeProteinG(profile);
   const fatG = overrides.fatG ?? Math.round((0.3 * kcal) / 9);
   return {
     kcal,

@@ -1,25 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { Profile } from '@tarelka/core/account/profile/profile';
+import { addActivityAllowance, type DayTargets } from '@tarelka/core/diary/targets/dayTargets';
+import { findTargetConflicts } from '@tarelka/core/diary/targets/targetConflicts';
+import { computeBaseTargets } from '@tarelka/core/diary/targets/targetHistory';
 import {
-  computeTargets,
-  OVERRIDE_RANGES,
-  TARGET_KEYS,
-  type TargetKey,
-  type Targets,
-} from '@tarelka/core/diary/targets/targets';
-import { buildRecord } from '@tarelka/core/platform/common/collections';
+  DEFAULT_TARGET_OPTIONS,
+  type TargetInputs,
+} from '@tarelka/core/diary/targets/targetInputs';
+import { computeTargets, TARGET_KEYS } from '@tarelka/core/diary/targets/targets';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { createOptionalNumberFieldSchema } from '../../../hooks/platform/common/formSchemas';
+import { useVolumeUnit } from '../../../hooks/diary/entries/useVolumeUnit';
+import { formatTargetText, useTargetsForm } from '../../../hooks/diary/targets/useTargetsForm';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
-import { saveTargetOverrides, useTargets } from '../../../stores/diary/targets/targetStore';
+import { updateTargets, useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
+import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -27,77 +25,112 @@ import { Section } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { QueryScreen } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { EnergyBreakdownList } from './EnergyBreakdownList';
-
-const UNIT_BY_TARGET: Partial<Record<TargetKey, 'kcal' | 'ml'>> = { kcal: 'kcal', waterMl: 'ml' };
-
-const overridesFormSchema = z
-  .object(
-    buildRecord(TARGET_KEYS, (key) =>
-      createOptionalNumberFieldSchema({ ...OVERRIDE_RANGES[key], isInteger: true }),
-    ),
-  )
-  .transform((values): Partial<Targets> =>
-    Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)),
-  );
+import { ActivityShareControl } from './ActivityShareControl';
+import { TargetTermList } from './TargetTermList';
+import { WeekdayPlanFields } from './WeekdayPlanFields';
 
 function TargetsEditor({
-  profile,
-  overrides,
+  stored,
+  inputs,
 }: {
-  profile: Profile;
-  overrides: Partial<Targets>;
+  stored: DayTargets;
+  inputs: TargetInputs;
 }): ReactElement {
-  const { t } = useTranslation(['settings', 'onboarding', 'common']);
-  const { formatInputNumber } = useFormatters();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: buildRecord(TARGET_KEYS, (key) => formatInputNumber(overrides[key])),
-    resolver: zodResolver(overridesFormSchema),
-  });
-  const targets = computeTargets(
-    profile,
-    getYear(useToday()),
-    overridesFormSchema.safeParse(useWatch({ control })).data,
+  const { t } = useTranslation(['targets', 'settings', 'onboarding', 'common']);
+  const { formatKcal } = useFormatters();
+  const { symbol, mlPerUnit, formatVolume } = useVolumeUnit();
+  const { form, draft, getEdit } = useTargetsForm(
+    { inputs, overrides: stored.overrides },
+    mlPerUnit,
   );
-  const exitAfter = useEditorExit(formState.isDirty);
-  const save = handleSubmit((newOverrides) =>
+  const targets = addActivityAllowance(
+    computeBaseTargets(draft, stored.date),
+    stored.date,
+    stored.allowance.extraKcal,
+  );
+  const exitAfter = useEditorExit(form.formState.isDirty);
+
+  async function confirmOverrides(): Promise<boolean> {
+    const { kcal, waterMl } = targets.averageValues;
+    const formulaTargets = computeTargets(inputs, getYear(stored.date));
+    const messages = findTargetConflicts(targets.averageValues, formulaTargets).map((conflict) =>
+      t(`conflicts.${conflict.kind}`, {
+        kcal: formatKcal(kcal),
+        otherKcal: formatKcal(
+          conflict.kind === 'macros' ? conflict.macroKcal : formulaTargets.kcal,
+        ),
+        water: formatVolume(waterMl),
+      }),
+    );
+    return (
+      messages.length === 0 ||
+      requestConfirmation({
+        title: t('conflicts.title'),
+        message: messages.join(' '),
+        confirmLabel: t('saveAnyway'),
+        cancelLabel: t('correct'),
+      })
+    );
+  }
+
+  const save = form.handleSubmit(async (values) => {
+    const edit = getEdit(values);
+    if (Object.keys(edit.overrides).length > 0 && !(await confirmOverrides())) return;
     exitAfter.run(async () => {
-      await saveTargetOverrides(newOverrides);
-      showToast({ message: t('targets.saved') });
-    }),
-  );
+      await updateTargets(edit);
+      showToast({ message: t('settings:targets.saved') });
+    });
+  });
   return (
     <Screen
-      title={t('links.targets.title')}
+      title={t('settings:links.targets.title')}
       footer={
         <Button label={t('common:actions.save')} isBusy={exitAfter.isPending} onPress={save} />
       }
     >
       <Section
-        title={t('onboarding:summary.method')}
+        title={t('common:dates.today')}
         action={
           <Button
             variant="text"
-            label={t('targets.changeGoal')}
-            onPress={() => router.push('/settings/profile')}
+            label={t('settings:targets.changeGoal')}
+            onPress={() => router.replace('/settings/profile')}
           />
         }
       >
-        <EnergyBreakdownList profile={profile} />
+        <TargetTermList targets={targets} />
       </Section>
-      <Section title={t('targets.own')}>
+      <Section title={t('activity.title')}>
         <AppText variant="small" color="secondary">
-          {t('targets.explanation')}
+          {t('activity.explanation')}
+        </AppText>
+        <ActivityShareControl
+          value={draft.inputs.activityShare}
+          onChange={(share) => form.setValue('activityShare', share, { shouldDirty: true })}
+        />
+      </Section>
+      <WeekdayPlanFields
+        plan={draft.inputs.weekdayPlan}
+        averageKcal={targets.averageValues.kcal}
+        onChange={(plan) => form.setValue('weekdayPlan', plan, { shouldDirty: true })}
+      />
+      <Section title={t('settings:targets.own')}>
+        <AppText variant="small" color="secondary">
+          {t('settings:targets.explanation')}
         </AppText>
         {TARGET_KEYS.map((key) => (
           <FormField
             key={key}
-            control={control}
-            name={key}
+            control={form.control}
+            name={`overrides.${key}`}
             label={t(`onboarding:targets.${key}`)}
             inputMode="numeric"
-            placeholder={formatInputNumber(targets[key])}
-            suffix={t(`common:units.${UNIT_BY_TARGET[key] ?? 'g'}`)}
+            placeholder={formatTargetText(key, targets.averageValues[key], mlPerUnit)}
+            suffix={
+              key === 'waterMl'
+                ? symbol
+                : t(key === 'kcal' ? 'common:units.kcal' : 'common:units.g')
+            }
           />
         ))}
       </Section>
@@ -105,12 +138,21 @@ function TargetsEditor({
   );
 }
 
+/** Waits for the profile, so that a typed volume is never read in the wrong unit. */
 export function TargetsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const profile = useProfile().data;
   return (
     <QueryScreen title={t('links.targets.title')} query={useTargets(useToday())}>
-      {({ overrides }) => profile && <TargetsEditor profile={profile} overrides={overrides} />}
+      {(targets) =>
+        profile && (
+          <TargetsEditor
+            key={profile.unitSystem}
+            stored={targets}
+            inputs={targets.inputs ?? { ...DEFAULT_TARGET_OPTIONS, ...profile }}
+          />
+        )
+      }
     </QueryScreen>
   );
 }

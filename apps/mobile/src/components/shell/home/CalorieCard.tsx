@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
 import { useDayProgress, type DayProgress } from '../../../hooks/diary/entries/useDayProgress';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { NutrientBar } from '../../diary/entries/NutrientBar';
-import { AppText } from '../../ui/AppText';
+import { TargetButton } from '../../diary/targets/TargetButton';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
@@ -19,8 +18,7 @@ import { CalorieRing } from './CalorieRing';
 const MIN_STACKED_WINDOW_HEIGHT = 740;
 
 export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
-  const { t } = useTranslation(['home', 'diary']);
-  const { formatKcal } = useFormatters();
+  const { t } = useTranslation('diary');
   const isCompact = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
 
   function renderCard({ totals, targets }: DayProgress): ReactElement {
@@ -48,19 +46,17 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
         ) : (
           ring
         )}
-        <AppText
-          testID="target-kcal"
-          variant="small"
-          color="secondary"
-          align={isCompact ? undefined : 'center'}
+        <Column
+          align={isCompact ? 'flex-start' : 'center'}
+          style={[styles.target, isCompact && styles.compactTarget]}
         >
-          {t('target', { kcal: formatKcal(targets.kcal) })}
-        </AppText>
+          <TargetButton date={date} />
+        </Column>
         {!isCompact && bars}
         <Column style={[styles.reviewButton, isCompact ? styles.bottom : styles.top]}>
           <IconButton
             icon="pie-chart-outline"
-            label={t('diary:dailyReview')}
+            label={t('dailyReview')}
             onPress={() => router.push('/review')}
           />
         </Column>
@@ -77,6 +73,8 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero },
+  target: { marginVertical: -spacing.md },
+  compactTarget: { paddingRight: spacing.xl },
   reviewButton: { position: 'absolute', right: spacing.xs },
   top: { top: spacing.xs },
   bottom: { bottom: spacing.xs },

@@ -1,5 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProfileLanguage } from '../../../hooks/account/profile/useProfileLanguage';
+import { useTargetMigration } from '../../../hooks/diary/targets/useTargetMigration';
 import { useForegroundEffect } from '../../../hooks/platform/common/useForegroundEffect';
 import { startAccountSync } from '../../../stores/account/auth/accountStore';
 import { useProfileStatus } from '../../../stores/account/profile/profileStore';
@@ -36,6 +38,8 @@ function ProfileGate({ session, children }: { session: Session; children: ReactN
   useEffect(() => startSync(session), [session]);
   useEffect(() => startAccountSync(session), [session]);
   useForegroundEffect(() => session.jobs.scheduleAllJobs());
+  useProfileLanguage();
+  useTargetMigration();
 
   if (error)
     return (

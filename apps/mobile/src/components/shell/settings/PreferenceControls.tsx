@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitSystem } from '../../../stores/account/profile/profileStore';
-import { updateProfile } from '../../../stores/diary/targets/targetStore';
+import {
+  updateProfilePreferences,
+  useUnitSystem,
+} from '../../../stores/account/profile/profileStore';
 import {
   THEME_PREFERENCES,
   usePreferencesStore,
@@ -16,7 +18,7 @@ export function PreferenceControls(): ReactElement {
   return (
     <>
       <Section title={t('auth:language')}>
-        <LanguageControl onChange={(language) => updateProfile({ language })} />
+        <LanguageControl onChange={(language) => updateProfilePreferences({ language })} />
       </Section>
       <Section title={t('theme.title')}>
         <SegmentedControl
@@ -29,7 +31,7 @@ export function PreferenceControls(): ReactElement {
       <Section title={t('onboarding:units.title')}>
         <UnitSystemControl
           value={useUnitSystem()}
-          onChange={(unitSystem) => updateProfile({ unitSystem })}
+          onChange={(unitSystem) => updateProfilePreferences({ unitSystem })}
         />
       </Section>
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfileForm } from '../../../hooks/account/profile/useProfileForm';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useProfile } from '../../../stores/account/profile/profileStore';
-import { updateProfile } from '../../../stores/diary/targets/targetStore';
+import { updateTargets } from '../../../stores/diary/targets/targetStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { BodyFields } from '../../account/profile/BodyFields';
 import {
@@ -26,7 +26,7 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
   const exitAfter = useEditorExit(form.formState.isDirty);
   const save = form.handleSubmit((values) =>
     exitAfter.run(async () => {
-      await updateProfile(getChanges(values));
+      await updateTargets({ inputs: getChanges(values) });
       showToast({ message: t('profile.saved') });
     }),
   );

@@ -2,7 +2,6 @@ import { buildCheckIn, type CheckIn } from '@tarelka/core/diary/progress/checkIn
 import { EXPENDITURE_WINDOW_DAY_COUNT } from '@tarelka/core/diary/progress/expenditure';
 import { addDays } from '@tarelka/core/platform/common/dates';
 import { useMemo } from 'react';
-import { useProfile } from '../../../stores/account/profile/profileStore';
 import { useFoodTotals, useLastCheckInDate } from '../../../stores/diary/progress/checkInStore';
 import { useWeights } from '../../../stores/diary/progress/weightStore';
 import { useTargets } from '../../../stores/diary/targets/targetStore';
@@ -13,19 +12,18 @@ import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery
 export function useCheckIn(): QueryResult<CheckIn> {
   const today = useToday();
   const startDate = addDays(today, -EXPENDITURE_WINDOW_DAY_COUNT);
-  const profile = useProfile();
   const targets = useTargets(today);
   const days = useFoodTotals({ startDate, endDate: addDays(today, -1) });
   const weights = useWeights(today, startDate);
   const lastDate = useLastCheckInDate(today);
   return useMemo(() => {
-    const queries = [profile, targets, days, weights, lastDate];
+    const queries = [targets, days, weights, lastDate];
     const data =
-      profile.data && targets.data && days.data && weights.data && lastDate.data !== undefined
+      targets.data?.inputs && days.data && weights.data && lastDate.data !== undefined
         ? buildCheckIn({
             today,
-            profile: profile.data,
-            targets: targets.data,
+            profile: targets.data.inputs,
+            targets: { values: targets.data.averageValues, overrides: targets.data.overrides },
             days: days.data,
             weights: [...weights.data].reverse(),
             lastCheckInDate: lastDate.data,
@@ -36,5 +34,5 @@ export function useCheckIn(): QueryResult<CheckIn> {
       error: queries.find(({ error }) => error)?.error,
       refetch: () => Promise.all(queries.map((query) => query.refetch())),
     };
-  }, [today, profile, targets, days, weights, lastDate]);
+  }, [today, targets, days, weights, lastDate]);
 }

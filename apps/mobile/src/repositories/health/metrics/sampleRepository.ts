@@ -12,6 +12,7 @@ import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
 import { DEVICE_WEIGHTS_TOPIC } from '../../diary/progress/weightRepository';
+import { DEVICE_ACTIVITY_TOPIC } from '../../diary/targets/dayTargetRepository';
 
 export const HEALTH_SAMPLES_TOPIC = 'healthSamples';
 const INSERT_CHUNK_SIZE = 2000;
@@ -148,4 +149,5 @@ export async function deleteSamplesOfTypes(
 export function markSamplesChanged(transaction: SqlTransaction): void {
   transaction.markChanged(HEALTH_SAMPLES_TOPIC);
   transaction.markChanged(DEVICE_WEIGHTS_TOPIC);
+  transaction.markChanged(DEVICE_ACTIVITY_TOPIC);
 }

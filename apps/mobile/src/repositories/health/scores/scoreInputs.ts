@@ -11,7 +11,7 @@ import { addDays, listDates, type LocalDate } from '@tarelka/core/platform/commo
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { BASELINE_DAY_COUNT } from '@tarelka/core/platform/common/statistics';
 import { listEntries, listWaterLogs } from '../../diary/entries/diaryRepository';
-import { findTargets } from '../../diary/targets/targetRepository';
+import { loadTargetResolver } from '../../diary/targets/targetRepository';
 import type { RecordRepository } from '../../platform/sync/RecordRepository';
 import { filterDataDates, listSamples } from '../metrics/sampleRepository';
 import { listActivities } from '../workouts/activityRepository';
@@ -40,13 +40,14 @@ export async function listRecentLoggedDays(
   date: LocalDate,
 ): Promise<LoggedDay[]> {
   const range = [addDays(date, -RECENT_DAY_COUNT), addDays(date, -1)] as const;
-  const [entries, waterLogs] = await Promise.all([
+  const [entries, waterLogs, resolveTargets] = await Promise.all([
     listEntries(records, ...range),
     listWaterLogs(records, ...range),
+    loadTargetResolver(records),
   ]);
   const days: LoggedDay[] = [];
   for (const [entryDate, dayEntries] of groupBy(entries, (entry) => entry.date)) {
-    const targets = await findTargets(records, entryDate);
+    const targets = resolveTargets(entryDate);
     if (!targets) continue;
     days.push({
       date: entryDate,

@@ -8,7 +8,7 @@ import {
   type Household,
 } from '../../../repositories/cooking/household/householdRepository';
 import { findWeekStatus, listSlots } from '../../../repositories/cooking/planning/planRepository';
-import { findTargets } from '../../../repositories/diary/targets/targetRepository';
+import { findTargets, TARGET_TOPICS } from '../../../repositories/diary/targets/targetRepository';
 import type { RecordReader } from '../../../repositories/platform/sync/RecordReader';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery, type QueryResult } from '../../platform/sync/defineLocalQuery';
@@ -34,12 +34,12 @@ export async function loadWeekRecords(
     weekStart,
     slots: await listSlots(reader, weekStart, weekEnd),
     storedStatus: await findWeekStatus(reader, weekStart),
-    targets: (await findTargets(reader, weekEnd))?.values ?? REFERENCE_TARGETS,
+    targets: (await findTargets(reader, weekEnd))?.averageValues ?? REFERENCE_TARGETS,
   };
 }
 
 const useWeekRecords = defineLocalQuery({
-  topics: [...HOUSEHOLD_TABLES, 'planSlots', 'planWeeks', 'datedTargets'],
+  topics: [...HOUSEHOLD_TABLES, 'planSlots', 'planWeeks', ...TARGET_TOPICS],
   load: loadWeekRecords,
 });
 

@@ -1,15 +1,16 @@
-import { applyKcalOverride, type TargetProposal } from '@tarelka/core/diary/progress/checkIn';
+import { type TargetProposal } from '@tarelka/core/diary/progress/checkIn';
+import type { TargetEdit } from '@tarelka/core/diary/targets/targetInputs';
 import type { LocalDate, DateRange } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import {
   findLastCheckInDate,
   saveCheckIn,
-  saveTargetInputs,
 } from '../../../repositories/diary/progress/checkInRepository';
 import { listFoodTotals } from '../../../repositories/diary/progress/totalsRepository';
-import { findTargets } from '../../../repositories/diary/targets/targetRepository';
+import { findTargets, saveTargetEdit } from '../../../repositories/diary/targets/targetRepository';
 import { getToday } from '../../platform/common/clockStore';
+import { getServices } from '../../platform/common/servicesStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
@@ -28,24 +29,24 @@ export const useFoodTotals = defineLocalQuery({
 export async function acceptProposal({ weightKg, measuredKcal }: TargetProposal): Promise<void> {
   const { records } = getSession();
   const today = getToday();
+  const { clock } = getServices();
+  const createEdit = (editedWeightKg: number, kcal: number | null): TargetEdit => ({
+    inputs: { weightKg: editedWeightKg },
+    overrides: measuredKcal === null ? {} : { kcal },
+  });
   const previous = await records.runWrite(async (writer) => {
     const [profile, targets] = [await findProfile(writer), await findTargets(writer, today)];
     if (!profile || !targets)
       throw new Error('acceptProposal requires a stored profile and targets');
-    await saveTargetInputs(
-      writer,
-      today,
-      weightKg,
-      applyKcalOverride(targets.overrides, measuredKcal),
-    );
+    await saveTargetEdit(writer, createEdit(weightKg, measuredKcal), today, clock.getTime());
     const checkInIds = await saveCheckIn(writer, today, measuredKcal);
-    return { weightKg: profile.weightKg, overrides: targets.overrides, checkInIds };
+    return { edit: createEdit(profile.weightKg, targets.overrides.kcal ?? null), checkInIds };
   });
   showToast({
     message: i18n.t('progress:checkIn.accepted'),
     onUndo: () =>
       records.runWrite(async (writer) => {
-        await saveTargetInputs(writer, today, previous.weightKg, previous.overrides);
+        await saveTargetEdit(writer, previous.edit, today, clock.getTime());
         await writer.deleteRecords('checkIns', previous.checkInIds);
       }),
   });

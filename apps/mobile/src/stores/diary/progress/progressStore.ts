@@ -15,7 +15,10 @@ import {
   readStreak,
 } from '../../../repositories/diary/progress/totalsRepository';
 import { listWeights, WEIGHT_TOPICS } from '../../../repositories/diary/progress/weightRepository';
-import { listDatedTargets } from '../../../repositories/diary/targets/targetRepository';
+import {
+  DAY_TARGET_TOPICS,
+  loadDayTargetResolver,
+} from '../../../repositories/diary/targets/dayTargetRepository';
 import { getCatalog } from '../../food/catalog/catalogStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
@@ -28,7 +31,7 @@ export interface PeriodSummary extends IntakeSummary {
 
 /** `usePeriodSummary(today, dayCount, periodIndex?)` summarizes the range of `getPeriodRange`. */
 export const usePeriodSummary = defineLocalQuery({
-  topics: ['diaryEntries', 'waterLogs', 'datedTargets', ...WEIGHT_TOPICS],
+  topics: ['diaryEntries', 'waterLogs', ...DAY_TARGET_TOPICS, ...WEIGHT_TOPICS],
   async load(
     records,
     today: LocalDate,
@@ -36,10 +39,10 @@ export const usePeriodSummary = defineLocalQuery({
     periodIndex: number = 0,
   ): Promise<PeriodSummary> {
     const range = getPeriodRange(today, dayCount, periodIndex);
-    const [foodTotals, waterTotals, datedTargets, weights] = await Promise.all([
+    const [foodTotals, waterTotals, resolveTargets, weights] = await Promise.all([
       listFoodTotals(records.database, range),
       listWaterTotals(records.database, range),
-      listDatedTargets(records),
+      loadDayTargetResolver(records, range, getServices().loadActivityEnergy),
       listWeights(
         records.database,
         addDays(range.startDate, -TREND_RADIUS_DAYS),
@@ -49,7 +52,12 @@ export const usePeriodSummary = defineLocalQuery({
     ]);
     const weightTrend = computeWeightTrend(weights, range.startDate);
     return {
-      ...summarizeIntake(range, today, [...foodTotals, ...waterTotals], datedTargets),
+      ...summarizeIntake(
+        range,
+        today,
+        [...foodTotals, ...waterTotals],
+        (date) => resolveTargets(date)?.values,
+      ),
       dayCount,
       weightTrend,
       weightChangeKg: computeTrendChangeKg(weightTrend),

@@ -6,10 +6,7 @@ import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startTestSession } from '../../../../test/startTestSession';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
-import {
-  findLastCheckInDate,
-  clearCheckInOverride,
-} from '../../../repositories/diary/progress/checkInRepository';
+import { findLastCheckInDate } from '../../../repositories/diary/progress/checkInRepository';
 import {
   listFoodTotals,
   listWaterTotals,
@@ -19,7 +16,7 @@ import { listWeights } from '../../../repositories/diary/progress/weightReposito
 import { findTargets } from '../../../repositories/diary/targets/targetRepository';
 import { getServices } from '../../platform/common/servicesStore';
 import { useToastStore } from '../../platform/common/toastStore';
-import { createProfile, saveTargetOverrides, updateProfile } from '../targets/targetStore';
+import { createProfile, updateTargets } from '../targets/targetStore';
 import { acceptProposal, declineProposal } from './checkInStore';
 import { logWeight } from './weightStore';
 
@@ -116,7 +113,7 @@ test('a weight moved onto another date replaces its record, and undo restores bo
 });
 
 test('only an accepted check-in changes the profile and the targets, from today on', async () => {
-  await saveTargetOverrides({ fiberG: 40 });
+  await updateTargets({ overrides: { fiberG: 40 } });
   const initialState = await readTargetState();
   await logWeight({ date: today, weightKg: 65 });
   await declineProposal();
@@ -135,21 +132,20 @@ test('only an accepted check-in changes the profile and the targets, from today 
 });
 
 test('a new goal removes the kcal override of a check-in but not one that the user typed', async () => {
-  const changeGoal = (goal) =>
-    records.runWrite((writer) => clearCheckInOverride(writer, { goal }, today));
+  const changeGoal = (goal) => updateTargets({ inputs: { goal } });
   await acceptProposal({ weightKg: 70, measuredKcal: 2100 });
   await changeGoal('lose');
   expect((await readTargetState()).overrides).toEqual({});
-  await saveTargetOverrides({ kcal: 1800 });
+  await updateTargets({ overrides: { kcal: 1800 } });
   await changeGoal('gain');
   expect((await readTargetState()).overrides).toEqual({ kcal: 1800 });
 });
 
 test('a weight entered in onboarding or in the profile is also a weigh-in', async () => {
-  await updateProfile({ goal: 'gain' });
+  await updateTargets({ inputs: { goal: 'gain' } });
   expect(await readWeights()).toEqual([]);
   await createProfile({ ...SAMPLE_PROFILE, weightKg: 71 });
   expect(await readWeights()).toEqual([[today, 71]]);
-  await updateProfile({ weightKg: 68 });
+  await updateTargets({ inputs: { weightKg: 68 } });
   expect(await readWeights()).toEqual([[today, 68]]);
 });

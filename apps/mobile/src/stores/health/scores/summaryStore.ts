@@ -1,3 +1,4 @@
+import { TARGET_TOPICS } from '../../../repositories/diary/targets/targetRepository';
 import { HEALTH_CONNECTION_TOPIC } from '../../../repositories/health/metrics/connectionRepository';
 import { HEALTH_SAMPLES_TOPIC } from '../../../repositories/health/metrics/sampleRepository';
 import { loadDailySummary } from '../../../services/health/metrics/dailySummary';
@@ -12,7 +13,7 @@ export const useDailySummary = defineLocalQuery({
     'diaryEntries',
     'waterLogs',
     'profiles',
-    'datedTargets',
+    ...TARGET_TOPICS,
   ],
   load: loadDailySummary,
 });

@@ -10,18 +10,28 @@ interface Preferences {
   theme: (typeof THEME_PREFERENCES)[number];
   /** Null follows the language of the device. */
   language: Language | null;
+  /** The profile's language when this device last read it. */
+  profileLanguage: Language | null;
   /** Path of an incoming link that waits for sign-in and onboarding. */
   pendingPath: string | null;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', language: null, pendingPath: null }), {
-    name: 'tarelka.preferences',
-    skipHydration: true,
-    storage: createJSONStorage(() => ({
-      getItem: (key) => getServices().storage.getItem(key),
-      setItem: (key, value) => getServices().storage.setItem(key, value),
-      removeItem: (key) => getServices().storage.removeItem(key),
-    })),
-  }),
+  persist(
+    (): Preferences => ({
+      theme: 'system',
+      language: null,
+      profileLanguage: null,
+      pendingPath: null,
+    }),
+    {
+      name: 'tarelka.preferences',
+      skipHydration: true,
+      storage: createJSONStorage(() => ({
+        getItem: (key) => getServices().storage.getItem(key),
+        setItem: (key, value) => getServices().storage.setItem(key, value),
+        removeItem: (key) => getServices().storage.removeItem(key),
+      })),
+    },
+  ),
 );

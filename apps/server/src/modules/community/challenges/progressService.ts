@@ -27,6 +27,7 @@ import { getLatestDate } from './schedule';
 
 const GOAL_TYPES_BY_TABLE = {
   diaryEntries: ['loggedDays', 'protein'],
+  targetChanges: ['loggedDays'],
   datedTargets: ['loggedDays'],
   waterLogs: ['water'],
   activities: ['workouts', 'activeMinutes'],
@@ -95,7 +96,8 @@ export async function updateProgress(
 
 function listAffectedDates({ table, previous, current }: CountedChange): LocalDate[] {
   // Targets stay in force on the following dates.
-  if (table === 'datedTargets') return listDates(current.date, MAX_CHALLENGE_DAY_COUNT);
+  if (table === 'targetChanges' || table === 'datedTargets')
+    return listDates(current.date, MAX_CHALLENGE_DAY_COUNT);
   return [current.date, (previous ?? current).date];
 }
 

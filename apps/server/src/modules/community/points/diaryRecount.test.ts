@@ -1,13 +1,14 @@
 import { MEALS } from '@tarelka/core/diary/entries/meals';
-import { computeTargets } from '@tarelka/core/diary/targets/targets';
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { pushEndpoint } from '@tarelka/core/platform/sync/protocol';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
-import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import { findTargets } from '@tarelka/mobile/src/repositories/diary/targets/targetRepository';
+import {
+  findTargets,
+  saveTargetEdit,
+} from '@tarelka/mobile/src/repositories/diary/targets/targetRepository';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, test, vi } from 'vitest';
@@ -62,8 +63,7 @@ async function applyWrite(device, { kind, index, date, meal, kcal }, eligibleIds
       if (kind === 'add' && date !== LATE_DATE) eligibleIds.add(id);
     } else if (kind === 'target') {
       const overrides = { kcal: 1200 + 3 * kcal };
-      const targets = { values: computeTargets(SAMPLE_PROFILE, 2026, overrides), overrides };
-      await writer.saveRecords('datedTargets', [{ date, targets }]);
+      await saveTargetEdit(writer, { overrides }, date, getTestTime());
     } else if (kind === 'undo') {
       await writer.restoreRecords('diaryEntries', device.deletedIds.splice(-1));
     } else if (kind === 'delete' && entry) {

@@ -2,16 +2,17 @@ import {
   getEligibleDateRange,
   listDayCredits,
   MAX_CREDITED_ENTRY_COUNT,
+  LOGGED_DAY_MEAL_COUNT,
   type DaySummary,
 } from '@tarelka/core/community/points/rules';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import type { RecordChange, ServerContext } from '../../../serverModule';
+import { loadTargetResolver } from '../../diary/targets/repository';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { addCredits, reverseCredits, type CreditKey } from './ledgerRepository';
 
-const TARGET_SELECTION = `select (targets #>> '{values,kcal}')::int from dated_targets where scope_id = $1 and not deleted`;
 const DAY_CREDITS = `points_credits where user_id = $1 and date = day and reason in ('meal', 'dayLogged')`;
 
 /**
@@ -19,7 +20,7 @@ const DAY_CREDITS = `points_credits where user_id = $1 and date = day and reason
  * see its own writes, so the summary reads the changed entries from RETURNING. Unless $5 says that
  * a credit can be lost, it skips the dates that already have every credit.
  */
-const saveAndSummarize = prepareQuery<DaySummary & { credits: CreditKey[] }>(`
+const saveAndSummarize = prepareQuery<Omit<DaySummary, 'targetKcal'> & { credits: CreditKey[] }>(`
   with incoming as (
     select * from json_to_recordset($2)
       as entry(id uuid, "minDate" date, "maxDate" date, date date, meal text, kcal numeric, "createdAt" timestamptz)
@@ -34,9 +35,6 @@ const saveAndSummarize = prepareQuery<DaySummary & { credits: CreditKey[] }>(`
     returning *
   )
   select day::text as date, totals.*,
-    coalesce(
-      (${TARGET_SELECTION} and date <= day order by date desc limit 1),
-      (${TARGET_SELECTION} order by date limit 1)) as "targetKcal",
     (select coalesce(json_agg(json_build_object('reason', reason, 'refId', ref_id)), '[]') from ${DAY_CREDITS}) as credits
   from unnest($4::date[]) day, lateral (
     select coalesce((array_agg(entry_id order by created_at, entry_id))[:${MAX_CREDITED_ENTRY_COUNT}], '{}') as "entryIds",
@@ -53,7 +51,10 @@ const saveAndSummarize = prepareQuery<DaySummary & { credits: CreditKey[] }>(`
 /** The earliest targets also apply to the dates before them. */
 const selectDatesUnderTargets = prepareQuery<{ date: LocalDate }>(`
   select distinct date::text from eligible_entries
-  where user_id = $1 and date >= case when exists (${TARGET_SELECTION} and date < $2) then $2 else '-infinity' end`);
+  where user_id = $1 and date >= case when exists (
+    select from target_changes where scope_id = $1 and not deleted and date < $2
+    union all select from dated_targets where scope_id = $1 and not deleted and date < $2
+  ) then $2 else '-infinity' end`);
 
 function subtractCredits<Item extends CreditKey>(
   credits: readonly Item[],
@@ -76,7 +77,8 @@ export async function recountDiaryPoints(
   const entries = [];
   let hasEditedEntries = false;
   for (const { table, id, previous, current } of changes) {
-    if (table === 'datedTargets') targetDates.push(current.date, (previous ?? current).date);
+    if (table === 'targetChanges' || table === 'datedTargets')
+      targetDates.push(current.date, (previous ?? current).date);
     if (table !== 'diaryEntries') continue;
     const range = previous ? null : getEligibleDateRange(current, timeMs, user.timeZone);
     if (!previous && !range) continue;
@@ -92,13 +94,20 @@ export async function recountDiaryPoints(
   }
   if (dates.size === 0) return;
 
-  const days = await saveAndSummarize(transaction, [
+  const summaries = await saveAndSummarize(transaction, [
     user.id,
     JSON.stringify(entries),
     entries.map(({ id }) => id),
     [...dates],
     hasEditedEntries || targetDates.length > 0,
   ]);
+  const resolveTargets = summaries.some(({ mealCount }) => mealCount >= LOGGED_DAY_MEAL_COUNT)
+    ? await loadTargetResolver(transaction, user.id)
+    : null;
+  const days = summaries.map((day) => ({
+    ...day,
+    targetKcal: resolveTargets?.(day.date)?.values.kcal ?? null,
+  }));
   const reversed = days.flatMap((day) => subtractCredits(day.credits, listDayCredits(day)));
   const added = days.flatMap((day) => subtractCredits(listDayCredits(day), day.credits));
   // An entry that moved to another date is in both lists, so its reversal must be stored first.

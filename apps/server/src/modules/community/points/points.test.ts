@@ -4,10 +4,8 @@ import { redeemPointsEndpoint } from '@tarelka/core/account/billing/endpoints';
 import { listPointsHistoryEndpoint } from '@tarelka/core/community/points/endpoints';
 import { summarizeHistory } from '@tarelka/core/community/points/history';
 import { getBadgesEndpoint, showBadgeEndpoint } from '@tarelka/core/community/rewards/endpoints';
-import { computeTargets } from '@tarelka/core/diary/targets/targets';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
-import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
@@ -42,9 +40,11 @@ function createEntry({ kcal = 100, ...overrides } = {}) {
   };
 }
 
+let targetChangeCount = 0;
+
 function saveTarget(date, kcal) {
-  const targets = { values: computeTargets(SAMPLE_PROFILE, 2026, { kcal }), overrides: { kcal } };
-  return user.saveRecords('datedTargets', [{ date, targets }]);
+  const createdAt = new Date(server.clock.getTime() + ++targetChangeCount).toISOString();
+  return user.saveRecords('targetChanges', [{ date, createdAt, inputs: {}, overrides: { kcal } }]);
 }
 
 function runLedgerOperation(operation, refId) {

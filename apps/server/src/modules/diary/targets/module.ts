@@ -1,4 +1,6 @@
 import type { ServerModule } from '../../../serverModule';
-import { datedTargets } from './tables';
+import { datedTargets, targetChanges, trackedNutrients } from './tables';
 
-export const targetsModule: ServerModule = { syncedTables: { datedTargets } };
+export const targetsModule: ServerModule = {
+  syncedTables: { targetChanges, datedTargets, trackedNutrients },
+};
