@@ -1,62 +1,40 @@
 import { isStopWord, stemWord, tokenizeText } from '../../food/catalog/tokenizer';
-import { getAmountGrams } from '../../food/foods/amount';
 import { isValidEntryAmount } from '../../food/foods/entryContent';
 import type { Food } from '../../food/foods/food';
 import { isMeasureUnit } from '../../food/foods/foodUnits';
-import { computeNutrients, scaleNutrients } from '../../food/nutrition/nutrients';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import { parseMeal } from '../../food/parsing/parseMeal';
 import type { FoodChoice, ParserOptions } from '../../food/parsing/parserTypes';
-import { LABEL_DENSITY_G_PER_ML } from '../../food/products/labelAmount';
 import type { MenuItem } from '../../food/products/menuItem';
 import type { Product } from '../../food/products/product';
-import { formatProductName } from '../../food/products/productName';
-import { createUntranslatedText } from '../../platform/common/language';
+import type { LocalizedText } from '../../platform/common/language';
+import { createMenuDraft } from '../entries/menuDraft';
+import { createSnapshotFood } from '../entries/recentFoods';
 import type { PhraseMatch } from './mealTasks';
 import { readStatedAmount } from './reviewRows';
 
 /** A product whose name has more words that the phrase lacks is a different food. */
 const MAX_EXTRA_WORD_COUNT = 2;
 const MAX_CHOICE_COUNT = 3;
-const PER_100G_DECIMAL_COUNT = 4;
+/** A larger number before a menu item more often counts its pieces. */
+const MAX_SERVING_COUNT = 3;
 
-interface Candidate {
-  food: Food;
-  brand: string | null;
-  /** False when the serving of `food` has only a nominal mass. */
-  hasMass: boolean;
-}
+/** A menu item whose chain publishes no serving size gives no `food`. */
+type Candidate = { name: LocalizedText; brand: string | null } & (
+  { food: Food } | { menuItem: MenuItem }
+);
 
-function convertMenuItem({
-  id,
-  name,
-  restaurantName,
-  servingSize,
-  isLiquid,
-  perServing,
-}: MenuItem): Candidate {
-  const unit = { key: 'serving', grams: servingSize ?? 100 } as const;
-  return {
-    brand: restaurantName,
-    hasMass: servingSize !== null,
-    food: {
-      id,
-      name: createUntranslatedText(formatProductName(name, restaurantName)),
-      source: 'db',
-      per100g: scaleNutrients(perServing, 100 / unit.grams, PER_100G_DECIMAL_COUNT),
-      units: [unit],
-      defaultAmount: { quantity: 1, unit },
-      densityGPerMl: isLiquid ? LABEL_DENSITY_G_PER_ML : null,
-      ingredients: [],
-    },
-  };
+function convertMenuItem(menuItem: MenuItem): Candidate {
+  const draft = createMenuDraft(menuItem, 1);
+  const food = createSnapshotFood(draft);
+  return { name: draft.name, brand: menuItem.restaurantName, ...(food ? { food } : { menuItem }) };
 }
 
 /** A count in a phrase means servings, so the labelled serving becomes the default amount. */
 function convertProduct(product: Product): Candidate {
   const unit = product.units.find(({ key }) => key === 'serving');
   const food = unit ? { ...product, defaultAmount: { quantity: 1, unit } } : product;
-  return { food, brand: product.brand, hasMass: true };
+  return { food, name: food.name, brand: product.brand };
 }
 
 function listStems(text: string): string[] {
@@ -75,10 +53,7 @@ export function extractProductQuery(text: string, options: ParserOptions): strin
 }
 
 /** Counts the words of the product's name outside `queryStems`; Infinity when it lacks one of them. */
-function countExtraWords(
-  { food: { name }, brand }: Candidate,
-  queryStems: readonly string[],
-): number {
+function countExtraWords({ name, brand }: Candidate, queryStems: readonly string[]): number {
   const brandStems = listStems(brand ?? '');
   return Math.min(
     ...Object.values(name)
@@ -107,36 +82,44 @@ export function matchProduct(
     ...results.products.map(convertProduct),
   ]
     .map((candidate) => ({ ...candidate, extraCount: countExtraWords(candidate, queryStems) }))
+    .filter(({ extraCount }) => extraCount <= maxExtraCount)
     .filter(
-      ({ food, extraCount }) =>
-        extraCount <= maxExtraCount && isValidEntryAmount(food.defaultAmount),
+      (candidate) => 'menuItem' in candidate || isValidEntryAmount(candidate.food.defaultAmount),
     )
     .sort((first, second) => first.extraCount - second.extraCount)
     .slice(0, MAX_CHOICE_COUNT);
   if (!best) return null;
 
-  const createChoice = ({ food }: Candidate): FoodChoice => ({
+  const { quantity, unit, grams } = parseIngredientLine(text);
+  const isExact =
+    best.extraCount === 0 && listStems(best.brand ?? '').some((stem) => queryStems.includes(stem));
+  if ('menuItem' in best) {
+    const isServingCount =
+      (unit ?? 'serving') === 'serving' && (quantity ?? 1) <= MAX_SERVING_COUNT;
+    const { name, content } = createMenuDraft(best.menuItem, isServingCount ? (quantity ?? 1) : 1);
+    return {
+      phraseIndex,
+      name,
+      nutrients: content.nutrients,
+      needsReview: !isExact || !isServingCount,
+    };
+  }
+
+  const createChoice = (food: Food): FoodChoice => ({
     food,
     amount: readStatedAmount(text, food) ?? food.defaultAmount,
   });
-  const { food, amount } = createChoice(best);
-  const { quantity, grams } = parseIngredientLine(text);
-  const isAmountStated = readStatedAmount(text, food) !== null;
-  const isServingCount = !isMeasureUnit(amount.unit) && (isAmountStated || quantity === null);
-  const isBrandNamed = listStems(best.brand ?? '').some((stem) => queryStems.includes(stem));
-  const needsReview =
-    best.extraCount > 0 ||
-    !isBrandNamed ||
-    !(isServingCount || (isAmountStated && grams && best.hasMass));
-  if (!best.hasMass) {
-    const nominalGrams = getAmountGrams(isServingCount ? amount : food.defaultAmount);
-    return {
-      phraseIndex,
-      name: food.name,
-      nutrients: computeNutrients(food.per100g, nominalGrams),
-      needsReview,
-    };
-  }
-  const alternatives = others.filter(({ hasMass }) => hasMass).map(createChoice);
-  return { phraseIndex, food, amount, isAmountStated, needsReview, alternatives };
+  const choice = createChoice(best.food);
+  const isAmountStated = readStatedAmount(text, best.food) !== null;
+  // A labelled serving may hold several pieces, so a bare count above 1 is doubtful.
+  const isServingCount =
+    !isMeasureUnit(choice.amount.unit) &&
+    (unit ? unit === choice.amount.unit.key && isAmountStated : (quantity ?? 1) <= 1);
+  return {
+    ...choice,
+    phraseIndex,
+    isAmountStated,
+    needsReview: !isExact || !(isServingCount || (isAmountStated && grams !== null)),
+    alternatives: others.flatMap((other) => ('food' in other ? createChoice(other.food) : [])),
+  };
 }

@@ -143,7 +143,8 @@ test('a remembered correction and a product resolve before the model', async () 
 });
 
 test.each([
-  ['2 vexora zibble', [{ amount: { quantity: 2, unit: { grams: 40 } }, needsReview: false }]],
+  ['a vexora zibble', [{ amount: { quantity: 1, unit: { grams: 40 } }, needsReview: false }]],
+  ['2 vexora zibble', [{ amount: { quantity: 2, unit: { grams: 40 } }, needsReview: true }]],
   [
     '150 g vexora cherry yogurt',
     [{ food: { per100g: { kcal: 77 } }, amount: { quantity: 150 }, needsReview: false }],
