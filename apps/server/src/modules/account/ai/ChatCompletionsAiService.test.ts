@@ -134,6 +134,72 @@ test.each<[string, MockResponse]>([
   expect(mockServer.requests).toHaveLength(1);
 });
 
+const createRefusal = (message) => ({ status: 400, body: JSON.stringify({ error: { message } }) });
+
+function listSentLimits() {
+  return mockServer.requests.map(({ body }) => {
+    const { max_tokens, max_completion_tokens, reasoning_effort } = JSON.parse(body);
+    return { max_tokens, max_completion_tokens, reasoning_effort };
+  });
+}
+
+test('adapts to the refusals of GPT-5 once, without spending the retry', async () => {
+  const model = createModel();
+  mockServer.setResponses(
+    createRefusal(
+      "Unsupported parameter: 'max_tokens' is not supported with this model. Use 'max_completion_tokens' instead.",
+    ),
+    createRefusal("Unsupported value: 'reasoning_effort' does not support 'none' with this model."),
+    createCompletion('{}'),
+    validResponse,
+  );
+  expect(await model.runTask(identifyPhotoTask, { photo, note: '' })).toEqual(expectedReply);
+  mockServer.setResponses(validResponse);
+  await model.runTask(identifyPhotoTask, { photo, note: '' });
+  expect(listSentLimits()).toEqual([{ max_completion_tokens: 4500, reasoning_effort: 'low' }]);
+});
+
+test('omits reasoning_effort for a model that has no such parameter', async () => {
+  mockServer.setResponses(createRefusal('"gemma3" does not support thinking'), validResponse);
+  await runPhotoTask('', { AI_REASONING_EFFORT: 'medium' });
+  expect(listSentLimits()).toEqual([
+    { max_tokens: 4500, reasoning_effort: 'medium' },
+    { max_tokens: 2500 },
+  ]);
+});
+
+test('a server that refuses every dialect gets four requests', async () => {
+  mockServer.setResponses(
+    ...Array(9).fill(createRefusal('max_completion_tokens, reasoning_effort')),
+  );
+  await expect(runPhotoTask()).rejects.toMatchObject({ code: 'ai_unavailable' });
+  expect(mockServer.requests).toHaveLength(4);
+});
+
+test('a reply that reasoning used up is retried with a larger token limit', async () => {
+  mockServer.setResponses(createCompletion('', 'length'), validResponse);
+  await runPhotoTask();
+  expect(listSentLimits().map((limits) => limits.max_tokens)).toEqual([2500, 8500]);
+});
+
+test('a prompt that Ollama truncated fails and names the setting', async () => {
+  const completion = { ...JSON.parse(validResponse.body), usage: { prompt_tokens: 4096 } };
+  mockServer.setResponses({
+    body: JSON.stringify({ ...completion, system_fingerprint: 'fp_ollama' }),
+  });
+  await expect(runPhotoTask()).rejects.toThrow('OLLAMA_CONTEXT_LENGTH');
+  mockServer.setResponses({ body: JSON.stringify(completion) });
+  expect(await runPhotoTask()).toEqual(expectedReply);
+});
+
+test('the error body is kept for the log, outside the message and without the key', async () => {
+  mockServer.setResponses({ status: 401, body: 'Incorrect key test-key' });
+  await expect(runPhotoTask()).rejects.toMatchObject({
+    message: 'model server responded with status 401',
+    response: { status: 401, body: 'Incorrect key [AI_API_KEY]' },
+  });
+});
+
 describe('a prompt with audio', () => {
   const audioTask = defineModelTask({
     name: 'audio',
@@ -164,10 +230,13 @@ describe('a prompt with audio', () => {
     ]);
   });
 
-  test('continues with its images on a server without transcription', async () => {
-    mockServer.setResponses({ status: 404 }, validResponse);
-    expect(await createModel().runTask(audioTask, {})).toEqual(expectedReply);
-  });
+  test.each([404, 500, 501])(
+    'continues with its images when transcription answers %i',
+    async (status) => {
+      mockServer.setResponses({ status }, validResponse);
+      expect(await createModel().runTask(audioTask, {})).toEqual(expectedReply);
+    },
+  );
 });
 
 test('settings without a URL give no model, and a URL requires a model name', () => {

@@ -6,16 +6,22 @@ import type {
   Attachment,
   ModelTask,
 } from '@tarelka/core/account/ai/aiService';
-import { ApiError } from '@tarelka/core/platform/api/errors';
-import { SECOND_MS } from '@tarelka/core/platform/common/clock';
-import axios, { isAxiosError } from 'axios';
+import axios from 'axios';
 import { z } from 'zod';
-import { buildChatRequest, extractReplyJson } from './chatMessages';
+import {
+  buildChatRequest,
+  extractReplyJson,
+  isPromptTruncated,
+  isReplyTruncated,
+} from './chatMessages';
+import { convertRequestError, ModelError } from './modelErrors';
+import { adaptDialect, type ReasoningEffort, type RequestDialect } from './requestDialect';
 
 const MAX_RESPONSE_BYTES = 2 * 1024 * 1024;
 const MAX_TRANSCRIPT_LENGTH = 10_000;
-const DEFAULT_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
+/** Reasoning tokens count against the same limit as the reply. */
+const REASONING_TOKEN_COUNT = 2000;
+const RETRY_EXTRA_TOKEN_COUNT = 6000;
 
 const transcriptionSchema = z.object({ text: z.string() });
 
@@ -25,38 +31,17 @@ interface ChatCompletionsOptions {
   apiKey?: string;
   model: string;
   transcriptionModel: string;
+  reasoningEffort: ReasoningEffort;
   timeoutMs: number;
-}
-
-class ModelError extends ApiError {
-  /** `retryDelayMs` is null when a retry cannot succeed. */
-  constructor(
-    code: 'ai_invalid_reply' | 'ai_unavailable',
-    message: string,
-    readonly retryDelayMs: number | null,
-  ) {
-    super(code === 'ai_invalid_reply' ? 502 : 503, code, message);
-  }
-}
-
-function convertRequestError(error: unknown): unknown {
-  if (!isAxiosError(error)) return error;
-  if (!error.response)
-    return new ModelError('ai_unavailable', `model server sent no response (${error.code})`, 0);
-  const { status, headers } = error.response;
-  const retryAfterMs = Number(headers['retry-after'] ?? NaN) * SECOND_MS;
-  const delayMs = retryAfterMs >= 0 ? retryAfterMs : DEFAULT_RETRY_DELAY_MS;
-  const isRetryable = (status === 429 || status >= 500) && delayMs <= MAX_RETRY_DELAY_MS;
-  return new ModelError(
-    'ai_unavailable',
-    `model server responded with status ${status}`,
-    isRetryable ? delayMs : null,
-  );
 }
 
 /** Runs tasks on any server that implements the chat-completions API, with one retry per task. */
 export class ChatCompletionsAiService implements AiService<ModelTask> {
-  constructor(private readonly options: ChatCompletionsOptions) {}
+  private dialect: RequestDialect;
+
+  constructor(private readonly options: ChatCompletionsOptions) {
+    this.dialect = { tokenLimitName: 'max_tokens', reasoningEffort: options.reasoningEffort };
+  }
 
   async runTask<Task extends ModelTask>(
     task: Task,
@@ -65,23 +50,37 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
     const input = task.input.parse(taskInput);
     const prompt = task.buildPrompt(input);
     let transcript: string | undefined;
+    let tokenLimit = task.maxOutputTokens;
 
     const runAttempt = async (): Promise<AiTaskOutput<Task>> => {
       if (prompt.audio) {
         transcript ??= await this.transcribeAudio(prompt.audio).catch((error: unknown) => {
           // A server without an audio model can still read the prompt's images.
-          if (prompt.images?.length && error instanceof ModelError && error.retryDelayMs === null)
-            return '';
+          if (prompt.images?.length && error instanceof ModelError) return '';
           throw error;
         });
       }
-      const completion = await this.postRequest(
-        '/chat/completions',
+      const completion = await this.requestCompletion(
         buildChatRequest(this.options.model, task, {
           ...prompt,
           data: { ...prompt.data, transcript },
         }),
+        tokenLimit,
       );
+      if (isPromptTruncated(completion))
+        throw new ModelError(
+          'ai_unavailable',
+          `Ollama truncated the prompt of task "${task.name}"; set OLLAMA_CONTEXT_LENGTH=16384`,
+          null,
+        );
+      if (isReplyTruncated(completion)) {
+        tokenLimit += RETRY_EXTRA_TOKEN_COUNT;
+        throw new ModelError(
+          'ai_invalid_reply',
+          `reply to task "${task.name}" reached the token limit or the server's context length`,
+          0,
+        );
+      }
       const reply = task.output.safeParse(extractReplyJson(completion));
       if (!reply.success || task.isReplyValid?.(reply.data, input) === false)
         throw new ModelError(
@@ -97,6 +96,30 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
       await setTimeout(error.retryDelayMs);
       return runAttempt();
     });
+  }
+
+  /** Repeats the request without each parameter that the server refuses, and keeps what worked. */
+  private async requestCompletion(
+    request: object,
+    tokenLimit: number,
+    dialect = this.dialect,
+  ): Promise<unknown> {
+    const { tokenLimitName, reasoningEffort } = dialect;
+    const isReasoning = reasoningEffort !== undefined && reasoningEffort !== 'none';
+    try {
+      const completion = await this.postRequest('/chat/completions', {
+        ...request,
+        [tokenLimitName]: tokenLimit + (isReasoning ? REASONING_TOKEN_COUNT : 0),
+        reasoning_effort: reasoningEffort,
+      });
+      this.dialect = dialect;
+      return completion;
+    } catch (error) {
+      const nextDialect =
+        error instanceof ModelError && error.response && adaptDialect(dialect, error.response);
+      if (!nextDialect) throw error;
+      return this.requestCompletion(request, tokenLimit, nextDialect);
+    }
   }
 
   private async transcribeAudio({ mimeType, bytes }: Attachment): Promise<string> {
@@ -127,7 +150,7 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
       });
       return response.data;
     } catch (error) {
-      throw convertRequestError(error);
+      throw convertRequestError(error, apiKey);
     }
   }
 }

@@ -7,6 +7,7 @@ import type {
 import { ApiError, getErrorCode } from '@tarelka/core/platform/api/errors';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { ModelError } from './modelErrors';
 
 /** The model as one request may use it. Nothing reaches it without the user's consent. */
 export interface FallbackModel extends AiService<ModelTask> {
@@ -31,8 +32,8 @@ export function createFallbackModel(
     const stopTimer = metrics.modelCallDuration.startTimer({ task: task.name });
     const output = await aiModel.runTask(task, input).catch((error: unknown) => {
       stopTimer({ outcome: getErrorCode(error) });
-      if (error instanceof ApiError)
-        logger.warn({ task: task.name, code: error.code }, error.message);
+      if (error instanceof ModelError)
+        logger.warn({ task: task.name, code: error.code, response: error.response }, error.message);
       throw error;
     });
     stopTimer({ outcome: 'success' });

@@ -2,6 +2,7 @@ import type { AiService, ModelTask } from '@tarelka/core/account/ai/aiService';
 import { z } from 'zod';
 import { parseSettings, type Environment } from '../../../settings';
 import { ChatCompletionsAiService } from './ChatCompletionsAiService';
+import { REASONING_EFFORTS } from './requestDialect';
 
 /** Appends the conventional `/v1` to a URL without a path. */
 function normalizeBaseUrl(url: string): string {
@@ -17,6 +18,7 @@ const aiSettingsSchema = z
     AI_MODEL: z.string().optional(),
     AI_API_KEY: z.string().optional(),
     AI_TRANSCRIPTION_MODEL: z.string().optional(),
+    AI_REASONING_EFFORT: z.enum(REASONING_EFFORTS).default('none'),
     AI_TIMEOUT_MS: z.coerce.number().int().min(1).max(60_000).default(45_000),
   })
   .refine((settings) => !settings.AI_BASE_URL || settings.AI_MODEL, {
@@ -38,6 +40,7 @@ export function createAiServices(environment: Environment): AiServices {
       apiKey: settings.AI_API_KEY,
       model: settings.AI_MODEL,
       transcriptionModel: settings.AI_TRANSCRIPTION_MODEL ?? settings.AI_MODEL,
+      reasoningEffort: settings.AI_REASONING_EFFORT,
       timeoutMs: settings.AI_TIMEOUT_MS,
     }),
   };
