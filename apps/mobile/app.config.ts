@@ -4,11 +4,15 @@ import health from './config/health.json';
 import recipeImport from './config/recipeImport.json';
 import widgets from './config/widgets.json';
 
-const APPLICATION_ID = 'app.tarelka';
+/** The defaults serve the web build; `withReleaseSettings` refuses a native project with them. */
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.tarelka';
+const LINK_HOST = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '')?.hostname ?? 'localhost';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const DARK_PAGE_COLOR = '#0D1117';
 
 /** Paths start above the project so that they also resolve from the development project. */
 const ASSET_DIRECTORY = '../../apps/mobile/assets';
+const CONFIG_DIRECTORY = '../../apps/mobile/config';
 
 const config: ExpoConfig = {
   name: 'Tarelka',
@@ -18,11 +22,37 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${ASSET_DIRECTORY}/icon.png`,
-  locales: { ru: { ...capture.locales.ru, ...widgets.locales.ru } },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  locales: {
+    ru: { ...widgets.locales.ru, ios: { ...capture.locales.ru.ios, ...health.locales.ru.ios } },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: BUILD_NUMBER,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    associatedDomains: [`applinks:${LINK_HOST}`],
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The app's own defaults, and those of the app group that it shares with its extensions.
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
+  },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: LINK_HOST, pathPrefix: '/link/' }],
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: `${ASSET_DIRECTORY}/mark.png`,
       backgroundColor: DARK_PAGE_COLOR,
@@ -42,12 +72,18 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: `${ASSET_DIRECTORY}/mark.png` }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     [
       'expo-splash-screen',
       { image: `${ASSET_DIRECTORY}/mark.png`, imageWidth: 220, backgroundColor: DARK_PAGE_COLOR },
     ],
     '@react-native-community/datetimepicker',
+    `${CONFIG_DIRECTORY}/withLaunchIntents.js`,
+    `${CONFIG_DIRECTORY}/withSceneQuickActions.js`,
+    `${CONFIG_DIRECTORY}/withReleaseSettings.js`,
     ...[capture, health, recipeImport, widgets].flatMap(
       ({ plugins }) => plugins as NonNullable<ExpoConfig['plugins']>,
     ),

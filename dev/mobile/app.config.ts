@@ -9,7 +9,17 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
   return {
     ...production,
     name: 'Tarelka Dev',
-    ios: { ...production.ios, bundleIdentifier: APPLICATION_ID },
-    android: { ...production.android, package: APPLICATION_ID },
+    // `getConfig` has run the plugins, which derived `extra` and `entitlements` from the other id.
+    extra: {},
+    ios: {
+      ...production.ios,
+      bundleIdentifier: APPLICATION_ID,
+      entitlements: {},
+      associatedDomains: undefined,
+    },
+    android: { ...production.android, package: APPLICATION_ID, intentFilters: [] },
+    plugins: production.plugins?.filter(
+      (plugin) => !String(plugin).endsWith('/withReleaseSettings.js'),
+    ),
   };
 }

@@ -6,6 +6,19 @@ export type Environment = Record<string, string | undefined>;
 /** A configuration problem that is reported to the operator without a stack trace. */
 export class StartupError extends Error {}
 
+/** A comma-separated list; unset is the empty list. */
+export function createListSetting(
+  itemSchema: z.ZodType<string, string>,
+): z.ZodType<string[], string | undefined> {
+  return z
+    .string()
+    .default('')
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(itemSchema));
+}
+
+export const applicationIdSchema = z.string().default('app.tarelka');
+
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
 });
@@ -17,6 +30,17 @@ export const settingsSchema = databaseSettingsSchema.extend({
   SECRET_KEY: z.string().min(32),
   OPERATOR_NAME: z.string().optional(),
   CONTACT_EMAIL: z.email().optional(),
+  APPLICATION_ID: applicationIdSchema,
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'expected 10 capital letters or digits')
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSetting(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'expected a SHA-256 fingerprint with colons'),
+  ),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   METRICS_HOST: z.string().default('127.0.0.1'),

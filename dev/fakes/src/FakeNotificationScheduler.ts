@@ -10,6 +10,7 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   readonly maxRequestCount = 60;
   readonly alarms = new Map<string, Alarm>();
   requests: readonly NotificationRequest[] = [];
+  isExact = true;
   private permission: NotificationPermission = 'undetermined';
   private readonly tapListeners = new Set<(path: string) => void>();
 
@@ -27,6 +28,14 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   /** Acts as if the user turned notifications on in the settings. */
   async openSettings(): Promise<void> {
     this.permission = 'granted';
+  }
+
+  canScheduleExactly(): boolean {
+    return this.isExact;
+  }
+
+  openExactAlarmSettings(): void {
+    this.isExact = true;
   }
 
   async replaceRequests(requests: readonly NotificationRequest[]): Promise<void> {

@@ -11,6 +11,8 @@ export const rows: AuthorizationRow[] = [
     prepareRequest: () => ({ body: { email: 'someone@tarelka.test', code: '000000' } }),
   },
   { route: 'GET /legal/privacy', expected: PUBLIC },
+  { route: 'GET /.well-known/apple-app-site-association', expected: PUBLIC },
+  { route: 'GET /.well-known/assetlinks.json', expected: PUBLIC },
   { route: 'GET /legal/terms', expected: PUBLIC },
   { route: 'GET /legal/operator', expected: PUBLIC },
 ];

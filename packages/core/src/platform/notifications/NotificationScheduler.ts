@@ -28,6 +28,9 @@ export interface NotificationScheduler {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
+  /** False while Android may deliver a notification up to an hour late. */
+  canScheduleExactly(): boolean;
+  openExactAlarmSettings(): void;
   /** Makes `requests` the only repeating notifications. */
   replaceRequests(requests: readonly NotificationRequest[]): Promise<void>;
   /** Does nothing without permission. */

@@ -10,15 +10,12 @@ import {
   requestNotificationPermission,
   useNotificationPermissionStore,
 } from '../../../stores/platform/notifications/permissionStore';
+import { ExactAlarmNotice } from '../../platform/notifications/ExactAlarmNotice';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
 /** Explains why some or all of `reminders` will not be delivered on this device. */
-export function PermissionNotice({
-  reminders,
-}: {
-  reminders: readonly Reminder[];
-}): ReactElement | null {
+export function PermissionNotice({ reminders }: { reminders: readonly Reminder[] }): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const { permission } = useNotificationPermissionStore();
   const { skippedIds, hasSchedulingFailed } = useNotificationStore();
@@ -49,5 +46,9 @@ export function PermissionNotice({
         />
       </Notice>
     );
-  return skippedIds.length > 0 ? <Notice tone="warning" message={t('notices.limit')} /> : null;
+  return skippedIds.length > 0 ? (
+    <Notice tone="warning" message={t('notices.limit')} />
+  ) : (
+    <ExactAlarmNotice />
+  );
 }

@@ -29,7 +29,11 @@ export function useReminderScheduling(): void {
   const permission = useNotificationPermissionStore((state) => state.permission);
   const { language } = useFormatters();
 
-  useForegroundEffect(() => void refreshNotificationPermission());
+  useForegroundEffect(() => {
+    void refreshNotificationPermission();
+    // The time zone or the exact-alarm permission may have changed.
+    if (reminders && permission === 'granted') void scheduleReminders(reminders);
+  });
   useEffect(() => {
     void refreshNotificationPermission();
     getSession().sessionCleanups.add(cancelReminders);

@@ -1,7 +1,7 @@
 import { sampleRecords } from '@tarelka/dev-fakes/sampleRecords/reminders';
 import * as library from 'expo-notifications';
 import { Platform } from 'react-native';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTestServices } from '../../../../test/createTestServices';
 import { i18n } from '../../../i18n';
 import {
@@ -12,7 +12,9 @@ import { installServices } from '../../../stores/platform/common/servicesStore';
 import { notifications } from './notifications';
 
 const scheduled = vi.hoisted(() => new Map());
+const exactAlarms = vi.hoisted(() => ({ isAllowed: vi.fn(() => true) }));
 
+vi.mock('expo', () => ({ requireOptionalNativeModule: () => exactAlarms }));
 vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 vi.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
@@ -87,6 +89,48 @@ test('rescheduling touches only what changed and leaves timers alone', async () 
   await i18n.changeLanguage('ru');
   await scheduleReminders([dailyReminder]);
   expect([...scheduled.values()].map(({ content }) => content.title)).toEqual(['Rice', 'Обед']);
+});
+
+describe('a stored Android request', () => {
+  /** Stores a 13:00 request as an earlier process did. */
+  async function storeRequest(id) {
+    const reminder = createReminder(id, { days: [1] });
+    await scheduleReminders([{ ...reminder, id: 'template' }]);
+    const [request] = scheduled.values();
+    const identifier = request.identifier.replace('template', id);
+    scheduled.clear();
+    scheduled.set(identifier, { ...request, identifier });
+    return reminder;
+  }
+
+  async function countNewAlarms(reminder) {
+    library.scheduleNotificationAsync.mockClear();
+    await scheduleReminders([reminder]);
+    return library.scheduleNotificationAsync.mock.calls.length;
+  }
+
+  beforeEach(() => {
+    Platform.OS = 'android';
+    vi.setSystemTime('2026-06-12T13:10');
+    return () => vi.useRealTimers().restoreAllMocks();
+  });
+
+  test('gets an alarm after a restart and after a time-zone change', async () => {
+    const reminder = await storeRequest('restarted');
+    expect([await countNewAlarms(reminder), await countNewAlarms(reminder)]).toEqual([1, 0]);
+    vi.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-345);
+    expect(await countNewAlarms(reminder)).toBe(1);
+  });
+
+  test('keeps an inexact alarm that may be overdue, and replaces it once exact alarms are allowed', async () => {
+    exactAlarms.isAllowed.mockReturnValue(false);
+    const reminder = await storeRequest('inexact');
+    expect(await countNewAlarms(reminder)).toBe(0);
+    vi.setSystemTime('2026-06-12T14:10');
+    expect(await countNewAlarms(reminder)).toBe(1);
+    exactAlarms.isAllowed.mockReturnValue(true);
+    expect(await countNewAlarms(reminder)).toBe(1);
+  });
 });
 
 test('a scheduling failure is reported and a retry completes the schedule', async () => {

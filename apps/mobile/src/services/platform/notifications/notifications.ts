@@ -3,6 +3,7 @@ import type {
   NotificationScheduler,
   RepeatingTrigger,
 } from '@tarelka/core/platform/notifications/NotificationScheduler';
+import { requireOptionalNativeModule } from 'expo';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -27,6 +28,37 @@ const REPEATING_ID_PREFIX = 'repeating:';
 /** iOS keeps 64 pending requests and Android allows 500 alarms. */
 const SYSTEM_REQUEST_LIMIT = Platform.OS === 'ios' ? 64 : 500;
 const RESERVED_ALARM_COUNT = 4;
+const MAX_INEXACT_DELAY_MINUTES = 60;
+const DAY_MINUTES = 24 * 60;
+
+/** Null on iOS, where every notification is exact. */
+const exactAlarms = requireOptionalNativeModule<{ isAllowed(): boolean; openSettings(): void }>(
+  'ExactAlarms',
+);
+
+/**
+ * The conditions under which this process set each Android alarm. The library lists stored requests,
+ * whose alarms are gone after a force stop and keep their instant after a time-zone change.
+ */
+const alarmConditionsById = new Map<string, string>();
+
+function canScheduleExactly(): boolean {
+  return exactAlarms?.isAllowed() ?? true;
+}
+
+function getAlarmConditions(): string {
+  return `${new Date().getTimezoneOffset()}/${canScheduleExactly()}`;
+}
+
+function isAlarmCurrent(identifier: string, { hour, minute }: RepeatingTrigger): boolean {
+  if (Platform.OS !== 'android' || alarmConditionsById.get(identifier) === getAlarmConditions())
+    return true;
+  // Setting an inexact alarm again would drop it while it is due but not yet shown.
+  const now = new Date();
+  const overdueMinutes =
+    ((now.getHours() - hour) * 60 + now.getMinutes() - minute + DAY_MINUTES) % DAY_MINUTES;
+  return !canScheduleExactly() && overdueMinutes < MAX_INEXACT_DELAY_MINUTES;
+}
 
 async function createChannel(channelId: 'reminders' | 'timers'): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -56,6 +88,8 @@ export const notifications: NotificationScheduler = {
   maxRequestCount: SYSTEM_REQUEST_LIMIT - RESERVED_ALARM_COUNT,
   getPermission: async () => convertPermission(await getPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
+  canScheduleExactly,
+  openExactAlarmSettings: () => exactAlarms?.openSettings(),
   cancelAlarm: (id) => cancelScheduledNotificationAsync(id),
 
   async requestPermission() {
@@ -70,19 +104,24 @@ export const notifications: NotificationScheduler = {
     );
     for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
       const request = requestsById.get(identifier);
-      // Rescheduling an unchanged request would drop an inexact alarm that is due but not yet shown.
-      if (request?.title === content.title && request.body === content.body)
+      if (
+        request?.title === content.title &&
+        request.body === content.body &&
+        isAlarmCurrent(identifier, request.trigger)
+      )
         requestsById.delete(identifier);
       else if (identifier.startsWith(REPEATING_ID_PREFIX))
         await cancelScheduledNotificationAsync(identifier);
     }
     if (requestsById.size > 0) await createChannel('reminders');
-    for (const [identifier, { title, body, path, trigger }] of requestsById)
+    for (const [identifier, { title, body, path, trigger }] of requestsById) {
       await scheduleNotificationAsync({
         identifier,
         content: { title, body, sound: true, data: { path } },
         trigger: convertTrigger(trigger),
       });
+      alarmConditionsById.set(identifier, getAlarmConditions());
+    }
   },
 
   async scheduleAlarm({ id, title, body, timeMs }) {

@@ -6,7 +6,10 @@ import { readLocalValue, writeLocalValue } from '../../../repositories/platform/
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { showErrorToast, showToast } from '../../platform/common/toastStore';
-import { requestNotificationPermission } from '../../platform/notifications/permissionStore';
+import {
+  requestNotificationPermission,
+  useNotificationPermissionStore,
+} from '../../platform/notifications/permissionStore';
 import { getSession, observeSessions, type Session } from '../../platform/sessions/sessionStore';
 
 export interface CookTimer {
@@ -48,6 +51,12 @@ function scheduleToast(timer: CookTimer): void {
     );
 }
 
+async function scheduleAlarm(timer: CookTimer): Promise<void> {
+  const { id, endTimeMs: timeMs } = timer;
+  if (timeMs > getCurrentTime())
+    await getServices().notifications.scheduleAlarm({ id, timeMs, ...getAlarmText(timer) });
+}
+
 /** Keeps the last timer of each id. */
 function mergeTimers(timers: readonly CookTimer[]): CookTimer[] {
   return [...new Map(timers.map((timer) => [timer.id, timer])).values()];
@@ -67,21 +76,17 @@ async function restoreTimers({ records }: Session): Promise<void> {
   );
   useCookTimerStore.setState((state) => ({ timers: mergeTimers([...timers, ...state.timers]) }));
   timers.forEach(scheduleToast);
+  // A force stop cancels the alarms on Android.
+  await Promise.all(timers.map(scheduleAlarm));
 }
 
 /** The toast covers a denied notification permission, the alarm a suspended app. */
 async function scheduleTimer(timer: CookTimer): Promise<void> {
-  const { id, endTimeMs } = timer;
   const { timers } = useCookTimerStore.getState();
   scheduleToast(timer);
   await saveTimers(mergeTimers([...timers, timer]));
   await requestNotificationPermission();
-  if (useCookTimerStore.getState().timers.includes(timer))
-    await getServices().notifications.scheduleAlarm({
-      id,
-      ...getAlarmText(timer),
-      timeMs: endTimeMs,
-    });
+  if (useCookTimerStore.getState().timers.includes(timer)) await scheduleAlarm(timer);
 }
 
 /** Starts the timer, or restarts it if the step already has one of this duration. */
@@ -116,6 +121,11 @@ export async function stopCookTimer(id: string): Promise<void> {
   const timers = useCookTimerStore.getState().timers.filter((timer) => timer.id !== id);
   await Promise.all([saveTimers(timers), cancelAlerts(id)]);
 }
+
+useNotificationPermissionStore.subscribe(({ canScheduleExactly }, previous) => {
+  if (canScheduleExactly && !previous.canScheduleExactly)
+    Promise.all(useCookTimerStore.getState().timers.map(scheduleAlarm)).catch(showErrorToast);
+});
 
 observeSessions((session) => {
   void restoreTimers(session)

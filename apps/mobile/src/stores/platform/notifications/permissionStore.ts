@@ -2,13 +2,23 @@ import type { NotificationPermission } from '@tarelka/core/platform/notification
 import { create } from 'zustand';
 import { getServices } from '../common/servicesStore';
 
-/** `permission` is null until the system has been asked. */
-export const useNotificationPermissionStore = create<{ permission: NotificationPermission | null }>(
-  () => ({ permission: null }),
-);
+interface PermissionState {
+  /** Null until the system has been asked. */
+  permission: NotificationPermission | null;
+  canScheduleExactly: boolean;
+}
+
+export const useNotificationPermissionStore = create<PermissionState>(() => ({
+  permission: null,
+  canScheduleExactly: true,
+}));
 
 export async function refreshNotificationPermission(): Promise<void> {
-  const permission = await getServices().notifications.getPermission();
+  const { notifications } = getServices();
+  useNotificationPermissionStore.setState({
+    canScheduleExactly: notifications.canScheduleExactly(),
+  });
+  const permission = await notifications.getPermission();
   // After one refusal Android reports `undetermined` again; the refusal stays visible.
   if (
     permission !== 'undetermined' ||
@@ -28,4 +38,8 @@ export async function requestNotificationPermission(): Promise<void> {
 
 export function openNotificationSettings(): Promise<void> {
   return getServices().notifications.openSettings();
+}
+
+export function openExactAlarmSettings(): void {
+  getServices().notifications.openExactAlarmSettings();
 }

@@ -12,7 +12,7 @@ import {
 import { listGiftsEndpoint, redeemGiftEndpoint } from '@tarelka/core/account/gifts/endpoints';
 import { createFakeReceipt } from '@tarelka/dev-fakes/fakeReceipt';
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { AppStoreVerifier } from './AppStoreVerifier';
 import { createSigningChain } from './test/signingChain';
 
@@ -22,6 +22,7 @@ let user;
 /** The App Store's transactions of one purchase, oldest first. */
 let transactions;
 let renewal;
+let sandboxEmails;
 
 const { rootCertificate, signPayload } = createSigningChain();
 const api = {
@@ -47,6 +48,7 @@ function createVerifier(...environments) {
   return new AppStoreVerifier(async () =>
     environments.map((environment) => ({
       api,
+      allowedEmails: environment === Environment.SANDBOX ? sandboxEmails : undefined,
       verifier: new SignedDataVerifier(
         [rootCertificate],
         false,
@@ -166,6 +168,18 @@ test.each([
 test('a sandbox purchase is granted when that environment is configured', async () => {
   server.context.storeVerifiers.apple = createVerifier(Environment.PRODUCTION, Environment.SANDBOX);
   await submitToken(signPayload(addTransaction({ environment: Environment.SANDBOX })));
+  expect(await readPremiumDate()).toBe('2026-07-01');
+});
+
+test('with a list of sandbox accounts, only a listed account is granted a sandbox purchase', async () => {
+  server.context.storeVerifiers.apple = createVerifier(Environment.PRODUCTION, Environment.SANDBOX);
+  onTestFinished(() => void (sandboxEmails = undefined));
+  const token = signPayload(addTransaction({ environment: Environment.SANDBOX }));
+  sandboxEmails = ['review@example.com'];
+  await expect(submitToken(token)).rejects.toMatchObject({ code: 'purchase_invalid' });
+  expect(await readPremiumDate()).toBeUndefined();
+  sandboxEmails = [user.email];
+  await submitToken(token);
   expect(await readPremiumDate()).toBe('2026-07-01');
 });
 

@@ -24,7 +24,7 @@ const GRACE_PERIOD: Status.BILLING_GRACE_PERIOD = 4;
 const AUTO_RENEW_ON: AutoRenewStatus.ON = 1;
 
 /** The clients of one App Store environment. */
-interface AppStoreClients {
+interface AppStoreClients extends Pick<VerifiedPurchase, 'allowedEmails'> {
   verifier: SignedDataVerifier;
   api: Pick<AppStoreServerAPIClient, 'getTransactionInfo' | 'getAllSubscriptionStatuses'>;
 }
@@ -60,12 +60,12 @@ function convertToPurchase(transaction: JWSTransactionDecodedPayload): VerifiedP
 
 /** A signed transaction stays valid after a refund, so its state is always fetched again. */
 async function readPurchase(
-  { verifier, api }: AppStoreClients,
+  { verifier, api, allowedEmails }: AppStoreClients,
   transactionId = '',
 ): Promise<VerifiedPurchase> {
   const { signedTransactionInfo = '' } = await api.getTransactionInfo(transactionId);
   const transaction = await verifier.verifyAndDecodeTransaction(signedTransactionInfo);
-  const purchase = convertToPurchase(transaction);
+  const purchase = { ...convertToPurchase(transaction), allowedEmails };
   if (PLANS[purchase.plan].isGift) return purchase;
 
   const { data: groups = [] } = await api.getAllSubscriptionStatuses(transactionId);
@@ -81,6 +81,7 @@ async function readPurchase(
   );
   return {
     ...convertToPurchase(latestTransaction),
+    allowedEmails,
     isRenewing: renewal.autoRenewStatus === AUTO_RENEW_ON,
     payments: [...purchase.payments.filter(({ id }) => id !== latestPayment.id), latestPayment],
   };

@@ -6,6 +6,7 @@ import {
   derivePurchaseId,
   findUserId,
   grantPeriod,
+  hasAnyEmail,
   insertRefund,
   listRefundedPaymentIds,
   lockPurchase,
@@ -13,7 +14,12 @@ import {
   savePurchase,
   truncatePeriods,
 } from './repository';
-import type { StorePayment, StoreRefund, VerifiedPurchase } from './storeVerifier';
+import {
+  InvalidPurchaseError,
+  type StorePayment,
+  type StoreRefund,
+  type VerifiedPurchase,
+} from './storeVerifier';
 
 interface PurchaseUpdate {
   store: StoreName;
@@ -47,6 +53,16 @@ export async function applyPurchase(
     claimantId;
   if (claimantId && claimantId !== userId)
     throw new ApiError(409, 'purchase_other_account', 'the purchase is bound to another account');
+  if (
+    purchase.allowedEmails &&
+    !(userId && (await hasAnyEmail(transaction, userId, purchase.allowedEmails)))
+  ) {
+    // A store would repeat a notification that fails.
+    if (!claimantId) return;
+    throw new InvalidPurchaseError(
+      'a sandbox purchase requires an account in APP_STORE_SANDBOX_ACCOUNTS',
+    );
+  }
   if (stored && (stored.isReplaced || stored.checkedAt.getTime() > checkedAtMs)) return;
 
   const refundedIds = await listRefundedPaymentIds(transaction, id);

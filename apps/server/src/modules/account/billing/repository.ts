@@ -143,3 +143,15 @@ export async function findActiveSubscription(
     .limit(1);
   return row?.endsAt ? { ...row.purchase, expiresAt: row.endsAt.toISOString() } : null;
 }
+
+export async function hasAnyEmail(
+  transaction: Transaction,
+  userId: string,
+  emails: readonly string[],
+): Promise<boolean> {
+  const [user] = await transaction
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+  return user !== undefined && emails.includes(user.email);
+}

@@ -1,20 +1,24 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { emailSchema } from '@tarelka/core/account/auth/endpoints';
 import type { StoreName } from '@tarelka/core/account/billing/plans';
 import { z } from 'zod';
-import { parseSettings, type Environment } from '../../../settings';
+import {
+  applicationIdSchema,
+  createListSetting,
+  parseSettings,
+  type Environment,
+} from '../../../settings';
 import { AppStoreVerifier } from './AppStoreVerifier';
 import { GooglePlayVerifier } from './GooglePlayVerifier';
 import type { StoreVerifier } from './storeVerifier';
-
-const APPLICATION_ID = 'app.tarelka';
 
 const filePathSchema = z.string().refine(existsSync, 'file does not exist');
 
 const googlePlaySettingsSchema = z.object({
   GOOGLE_PLAY_KEY_FILE: filePathSchema,
   GOOGLE_PLAY_NOTIFICATION_SECRET: z.string().min(32).max(200),
-  GOOGLE_PLAY_PACKAGE_NAME: z.string().default(APPLICATION_ID),
+  GOOGLE_PLAY_PACKAGE_NAME: applicationIdSchema,
 });
 
 const appStoreSettingsSchema = z.object({
@@ -23,8 +27,9 @@ const appStoreSettingsSchema = z.object({
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_APP_ID: z.coerce.number().int().positive(),
   APP_STORE_ROOT_CERTIFICATE_FILE: filePathSchema,
-  APP_STORE_BUNDLE_ID: z.string().default(APPLICATION_ID),
+  APP_STORE_BUNDLE_ID: applicationIdSchema,
   APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
+  APP_STORE_SANDBOX_ACCOUNTS: createListSetting(emailSchema),
 });
 
 export interface BillingServices {
@@ -39,7 +44,10 @@ function createLazyLoader<Value>(loadValue: () => Promise<Value>): () => Promise
 }
 
 function createGooglePlayVerifier(environment: Environment): StoreVerifier {
-  const settings = parseSettings(googlePlaySettingsSchema, environment);
+  const settings = parseSettings(googlePlaySettingsSchema, {
+    ...environment,
+    GOOGLE_PLAY_PACKAGE_NAME: environment.GOOGLE_PLAY_PACKAGE_NAME || environment.APPLICATION_ID,
+  });
   return new GooglePlayVerifier({
     packageName: settings.GOOGLE_PLAY_PACKAGE_NAME,
     notificationSecret: settings.GOOGLE_PLAY_NOTIFICATION_SECRET,
@@ -58,7 +66,10 @@ function createGooglePlayVerifier(environment: Environment): StoreVerifier {
 }
 
 function createAppStoreVerifier(environment: Environment): StoreVerifier {
-  const settings = parseSettings(appStoreSettingsSchema, environment);
+  const settings = parseSettings(appStoreSettingsSchema, {
+    ...environment,
+    APP_STORE_BUNDLE_ID: environment.APP_STORE_BUNDLE_ID || environment.APPLICATION_ID,
+  });
   const {
     APP_STORE_KEY_ID: keyId,
     APP_STORE_ISSUER_ID: issuerId,
@@ -71,18 +82,20 @@ function createAppStoreVerifier(environment: Environment): StoreVerifier {
       const rootCertificate = await readFile(settings.APP_STORE_ROOT_CERTIFICATE_FILE);
       // The library's other two environments skip signature verification.
       const { PRODUCTION, SANDBOX } = library.Environment;
-      return (settings.APP_STORE_ACCEPT_SANDBOX ? [PRODUCTION, SANDBOX] : [PRODUCTION]).map(
-        (name) => ({
-          verifier: new library.SignedDataVerifier(
-            [rootCertificate],
-            true,
-            name,
-            bundleId,
-            settings.APP_STORE_APP_ID,
-          ),
-          api: new library.AppStoreServerAPIClient(signingKey, keyId, issuerId, bundleId, name),
-        }),
-      );
+      return [PRODUCTION, SANDBOX].map((name) => ({
+        verifier: new library.SignedDataVerifier(
+          [rootCertificate],
+          true,
+          name,
+          bundleId,
+          settings.APP_STORE_APP_ID,
+        ),
+        api: new library.AppStoreServerAPIClient(signingKey, keyId, issuerId, bundleId, name),
+        allowedEmails:
+          name === SANDBOX && !settings.APP_STORE_ACCEPT_SANDBOX
+            ? settings.APP_STORE_SANDBOX_ACCOUNTS
+            : undefined,
+      }));
     }),
   );
 }

@@ -19,6 +19,8 @@ export interface VerifiedPurchase {
   /** The user id that the app passed to the store; null for a purchase made outside the app. */
   accountId: string | null;
   isRenewing: boolean;
+  /** Restricts a sandbox purchase to the accounts with these addresses. */
+  allowedEmails?: readonly string[];
   /** Oldest first. */
   payments: StorePayment[];
   /** The earlier purchase whose entitlement this one takes over. */

@@ -38,6 +38,9 @@ function listLinkedUrls(caption: string, sourceUrl = ''): string[] {
 }
 
 function extractFromPost(post: SocialPost, imageUrl: string | null): Extraction {
+  if (post.isBotCheck && !post.caption) {
+    throw createImportError('link_bot_check', 'platform answered with a bot check');
+  }
   if (post.isPrivate && !post.caption) {
     throw createImportError('link_private', 'post is private or requires sign-in or consent');
   }

@@ -4,6 +4,7 @@ const STATUS_BY_CODE = {
   link_invalid: 400,
   link_unreachable: 422,
   link_private: 422,
+  link_bot_check: 422,
   link_too_large: 422,
   recipe_not_found: 422,
   pdf_unreadable: 422,

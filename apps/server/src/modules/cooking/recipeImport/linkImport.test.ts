@@ -152,6 +152,16 @@ describe('a social post', () => {
     });
   });
 
+  test.each([
+    'Sign in to confirm you’re not a bot',
+    'Войдите в аккаунт, чтобы подтвердить, что вы не бот',
+  ])('behind "%s" is reported as a bot check', async (reason) => {
+    const page = buildYoutubePage({ playabilityStatus: { status: 'LOGIN_REQUIRED', reason } });
+    await expect(
+      importLink(addPublicRoute(`www.youtube.com/shorts/${reason.length}`, page)),
+    ).rejects.toMatchObject({ code: 'link_bot_check' });
+  });
+
   test('is replaced by the recipe page that it links to', async () => {
     const sourceUrl = addPublicRoute('blog.example/soup', buildJsonLd(soup));
     const shortDescription = `My pans: https://shop.example/pans\nFull recipe: ${sourceUrl}`;

@@ -28,6 +28,7 @@ import { productsModule } from '../../food/products/module';
 import { coachModule } from '../../health/coach/module';
 import { remindersModule } from '../../health/reminders/module';
 import { workoutsModule } from '../../health/workouts/module';
+import { appLinksModule } from '../../platform/appLinks/module';
 import { liveModule } from '../../platform/live/module';
 import { mediaModule } from '../../platform/media/module';
 import { rateLimitsModule } from '../../platform/rateLimits/module';
@@ -74,6 +75,7 @@ export const serverModules: readonly ServerModule[] = [
   contestsModule,
   moderationModule,
   legalModule,
+  appLinksModule,
   exportModule,
   accountDeletionModule,
 ];

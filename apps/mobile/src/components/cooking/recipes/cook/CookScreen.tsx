@@ -11,6 +11,7 @@ import {
   startCookTimer,
   useCookTimerStore,
 } from '../../../../stores/cooking/recipes/cookTimerStore';
+import { ExactAlarmNotice } from '../../../platform/notifications/ExactAlarmNotice';
 import { AppText } from '../../../ui/AppText';
 import { Button, IconButton } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/Layout';
@@ -94,6 +95,7 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
             {timers.map((timer) => (
               <TimerRow key={timer.id} timer={timer} />
             ))}
+            {timers.length > 0 && <ExactAlarmNotice />}
           </Column>
         </Column>
       </ScreenBody>

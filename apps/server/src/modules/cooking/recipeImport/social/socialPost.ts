@@ -3,6 +3,7 @@ import { getElementLines, parsePage, type Page } from '../page/parsePage';
 import type { Platform } from './platforms';
 
 const SIGN_IN_URL = /^https?:\/\/(consent\.|[^/]+\/(accounts\/)?(login|checkpoint)\b)/;
+const BOT_CHECK_REASON = /\b(ro)?bot\b|\s(ро)?бот/i;
 const TIKTOK_PRIVATE_STATUS_CODES: unknown[] = [10204, 10216, 10222];
 
 export interface SocialPost {
@@ -12,6 +13,8 @@ export interface SocialPost {
   /** The page that the post was saved from. */
   sourceUrl?: string;
   isPrivate?: boolean;
+  /** The platform withheld a post that may be public, because the request came from a server. */
+  isBotCheck?: boolean;
 }
 
 /** Returns the first non-empty string at `path` under any of `objects`. */
@@ -44,6 +47,7 @@ const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
       caption: findString(objects, 'videoDetails', 'shortDescription'),
       title: findString(objects, 'videoDetails', 'title'),
       isPrivate: findString(objects, 'playabilityStatus', 'status') === 'LOGIN_REQUIRED',
+      isBotCheck: BOT_CHECK_REASON.test(findString(objects, 'playabilityStatus', 'reason') ?? ''),
     };
   },
   facebook(page) {
