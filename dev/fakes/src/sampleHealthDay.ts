@@ -1,5 +1,6 @@
 import {
   createDailyTotalSample,
+  createMeasurements,
   getDayStartMs,
   type HealthSample,
   type RecordedType,
@@ -12,6 +13,11 @@ import { clampNumber, roundTo } from '@tarelka/core/platform/common/numbers';
 import { createSeededRandom, type RandomSource } from '@tarelka/core/platform/common/random';
 
 const EXERCISE_TYPES = ['briskWalking', 'cycling', 'running'] as const;
+const EXERCISE_PROFILES = {
+  briskWalking: { metersPerMinute: 100, heartRate: 112 },
+  cycling: { metersPerMinute: 340, heartRate: 132 },
+  running: { metersPerMinute: 160, heartRate: 151 },
+};
 const EXERCISE_INTERVAL_DAY_COUNT = 3;
 const SHORT_NIGHT_INTERVAL_DAY_COUNT = 6;
 
@@ -93,10 +99,18 @@ export function createSampleHealthDay(
     });
   }
 
+  const activityType = EXERCISE_TYPES[Math.floor(random() * EXERCISE_TYPES.length)] ?? 'running';
+  const { metersPerMinute, heartRate } = EXERCISE_PROFILES[activityType];
+  const effortFactor = 0.96 + 0.02 * (dayNumber % 5);
   const exercise = createSample('exercise', exerciseMinutes, {
     startMs: exerciseStartMs,
     endMs: exerciseStartMs + exerciseMinutes * MINUTE_MS,
-    activityType: EXERCISE_TYPES[Math.floor(random() * EXERCISE_TYPES.length)],
+    activityType,
+    measurements: createMeasurements(
+      exerciseMinutes * metersPerMinute * effortFactor,
+      heartRate * effortFactor,
+      heartRate * effortFactor * 1.13,
+    ),
   });
   return [
     createSample('sleep', (wakeMs - bedMs) / MINUTE_MS, { startMs: bedMs, stages }),

@@ -12,6 +12,7 @@ import { userDataMigration } from './011_userData';
 import { phraseCorrectionsMigration } from './012_phraseCorrections';
 import { labelScansMigration } from './013_labelScans';
 import { targetChangesMigration } from './014_targetChanges';
+import { healthDetailsMigration } from './015_healthDetails';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -29,4 +30,5 @@ export const migrations: readonly string[] = [
   phraseCorrectionsMigration,
   labelScansMigration,
   targetChangesMigration,
+  healthDetailsMigration,
 ];

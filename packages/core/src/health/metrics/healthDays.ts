@@ -4,7 +4,7 @@ import { computeMean } from '../../platform/common/statistics';
 import { summarizeSleep, type SleepNight } from '../scores/sleep';
 import type { Activity } from '../workouts/activity';
 import { mergeSessions, type TrainingSession } from '../workouts/sessions';
-import { isValidSample, type HealthDataType, type HealthSample } from './samples';
+import { isValidSample, type HealthDataType, type HealthSample, type HrvMethod } from './samples';
 
 /** The sample types whose values enter a score. */
 export const SCORED_TYPES = ['sleep', 'hrv', 'restingHr', 'exercise', 'activeKcal'] as const;
@@ -14,6 +14,7 @@ export interface HealthDay {
   date: LocalDate;
   sleep: SleepNight | null;
   rmssd: number | null;
+  sdnn: number | null;
   restingHr: number | null;
   activeKcal: number | null;
   sessions: TrainingSession[];
@@ -48,19 +49,26 @@ export function buildHealthDays(
 
   return dates.map((date, index) => {
     const sleep = summarizeSleep(listSamples('sleep', date));
-    const dateReadings = listSamples('hrv', date);
-    // Readings taken before midnight carry the previous date.
-    const sleepReadings = sleep
-      ? [...listSamples('hrv', dates[index - 1]), ...dateReadings].filter(
-          ({ endMs }) => endMs >= sleep.startMs && endMs <= sleep.endMs,
-        )
-      : [];
+    function computeHrv(method: HrvMethod): number | null {
+      const listReadings = (readingDate?: LocalDate): HealthSample[] =>
+        listSamples('hrv', readingDate).filter(({ hrvMethod = 'rmssd' }) => hrvMethod === method);
+      const dateReadings = listReadings(date);
+      // Readings taken before midnight carry the previous date.
+      const sleepReadings = sleep
+        ? [...listReadings(dates[index - 1]), ...dateReadings].filter(
+            ({ endMs }) => endMs >= sleep.startMs && endMs <= sleep.endMs,
+          )
+        : [];
+      return computeMean(
+        (sleepReadings.length > 0 ? sleepReadings : dateReadings).map(({ value }) => value),
+      );
+    }
+
     return {
       date,
       sleep,
-      rmssd: computeMean(
-        (sleepReadings.length > 0 ? sleepReadings : dateReadings).map(({ value }) => value),
-      ),
+      rmssd: computeHrv('rmssd'),
+      sdnn: computeHrv('sdnn'),
       restingHr: getLatestValue(listSamples('restingHr', date)),
       activeKcal: getLatestValue(listSamples('activeKcal', date)),
       sessions: sessionsByDate.get(date) ?? [],

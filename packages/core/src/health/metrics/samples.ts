@@ -42,6 +42,30 @@ export interface SleepStageInterval {
   endMs: number;
 }
 
+/** What a watch or phone measured during an exercise session. It never leaves the device. */
+export interface SessionMeasurements {
+  distanceMeters: number | null;
+  /** Beats per minute. */
+  averageHeartRate: number | null;
+  maxHeartRate: number | null;
+}
+
+/** Rounds the values. Both health stores report a missing one as 0 or omit it. */
+export function createMeasurements(
+  distanceMeters = 0,
+  averageHeartRate = 0,
+  maxHeartRate = 0,
+): SessionMeasurements {
+  return {
+    distanceMeters: Math.round(distanceMeters) || null,
+    averageHeartRate: Math.round(averageHeartRate) || null,
+    maxHeartRate: Math.round(maxHeartRate) || null,
+  };
+}
+
+/** Health Connect stores RMSSD and HealthKit stores SDNN. Their values are not comparable. */
+export type HrvMethod = 'rmssd' | 'sdnn';
+
 export interface HealthSample {
   /** The source's record id, which its deletions refer to. */
   id: string;
@@ -54,6 +78,9 @@ export interface HealthSample {
   value: number;
   stages?: SleepStageInterval[];
   activityType?: ActivityType;
+  measurements?: SessionMeasurements;
+  /** Defaults to `rmssd`. */
+  hrvMethod?: HrvMethod;
 }
 
 export interface DailyValue {

@@ -18,7 +18,7 @@ interface ComponentRule {
   minStdDev: number;
   /** Compares natural logarithms of the values. */
   isLogarithmic?: boolean;
-  getValue: (day: HealthDay) => number | null;
+  getValue: (day: HealthDay, scoredDay: HealthDay) => number | null;
 }
 
 const COMPONENT_RULES: readonly ComponentRule[] = [
@@ -28,7 +28,8 @@ const COMPONENT_RULES: readonly ComponentRule[] = [
     weight: 0.4,
     minStdDev: 0.1,
     isLogarithmic: true,
-    getValue: (day) => day.rmssd,
+    // The baseline holds only readings of the scored day's method.
+    getValue: (day, scoredDay) => (scoredDay.rmssd === null ? day.sdnn : day.rmssd),
   },
   { metric: 'restingHr', sign: -1, weight: 0.3, minStdDev: 2, getValue: (day) => day.restingHr },
   {
@@ -59,9 +60,9 @@ function computeComponent(
 ): RecoveryComponent | null {
   const { metric, weight, sign, minStdDev, isLogarithmic, getValue } = rule;
   const scaleValue = (value: number): number => (isLogarithmic ? Math.log(value) : value);
-  const value = getValue(day);
+  const value = getValue(day, day);
   const baseline = computeBaseline(
-    previousDays.flatMap((previousDay) => getValue(previousDay) ?? []).map(scaleValue),
+    previousDays.flatMap((previousDay) => getValue(previousDay, day) ?? []).map(scaleValue),
   );
   if (value === null || !baseline) return null;
   const deviation = (scaleValue(value) - baseline.mean) / Math.max(baseline.stdDev, minStdDev);

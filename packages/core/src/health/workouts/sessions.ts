@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../platform/common/clock';
 import { clampNumber, sumBy } from '../../platform/common/numbers';
-import type { HealthSample } from '../metrics/samples';
+import type { HealthSample, SessionMeasurements } from '../metrics/samples';
 import { estimateNetKcal, MET_BY_ACTIVITY_TYPE, type Activity } from './activity';
 
 const DEFAULT_FEELING = 3;
@@ -10,6 +10,8 @@ export interface TrainingSession extends Omit<Activity, 'start' | 'workoutId'> {
   startMs: number;
   endMs: number;
   isImported: boolean;
+  /** From the health source. A session takes those of an import that duplicates it. */
+  measurements?: SessionMeasurements;
 }
 
 export interface SessionTotals {
@@ -57,6 +59,22 @@ function computeCoveredMs(sample: HealthSample, sessions: readonly TrainingSessi
   return coveredMs;
 }
 
+/** Copies missing values from `duplicate` to the session that shares most of its time range. */
+function fillMeasurements(duplicate: HealthSample, sessions: readonly TrainingSession[]): void {
+  const { measurements, startMs, endMs } = duplicate;
+  const session = sessions.find(
+    (candidate) =>
+      computeCoveredMs(duplicate, [candidate]) * 2 >
+      Math.max(endMs - startMs, candidate.endMs - candidate.startMs),
+  );
+  if (!session || !measurements) return;
+  session.measurements = {
+    distanceMeters: session.measurements?.distanceMeters ?? measurements.distanceMeters,
+    averageHeartRate: session.measurements?.averageHeartRate ?? measurements.averageHeartRate,
+    maxHeartRate: session.measurements?.maxHeartRate ?? measurements.maxHeartRate,
+  };
+}
+
 /**
  * Combines logged and imported sessions, newest first, so that an overlap counts once. Logged
  * sessions take precedence, then longer imports. An import that is at least half covered is a
@@ -68,9 +86,12 @@ export function mergeSessions(
 ): TrainingSession[] {
   const sessions = activities.map(convertActivity);
   for (const sample of [...exerciseSamples].sort((first, second) => second.value - first.value)) {
-    const { id, date, startMs, endMs, activityType = 'other' } = sample;
+    const { id, date, startMs, endMs, measurements, activityType = 'other' } = sample;
     const coveredMs = computeCoveredMs(sample, sessions);
-    if (coveredMs * 2 >= endMs - startMs) continue;
+    if (coveredMs * 2 >= endMs - startMs) {
+      fillMeasurements(sample, sessions);
+      continue;
+    }
     const minutes = (endMs - startMs - coveredMs) / MINUTE_MS;
     sessions.push({
       id,
@@ -83,6 +104,7 @@ export function mergeSessions(
       kcal: null,
       feeling: null,
       isImported: true,
+      measurements,
     });
   }
   return sessions.sort((first, second) => second.startMs - first.startMs);

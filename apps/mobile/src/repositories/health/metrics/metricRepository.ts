@@ -31,8 +31,10 @@ export async function listMetricValues(
       endDate,
     );
   const samples = await listSamples(reader, ['sleep', metric], addDays(startDate, -1), endDate);
-  return buildHealthDays(samples).flatMap(({ date, sleep, rmssd }) => {
-    const value = metric === 'sleep' ? sleep?.asleepMinutes : rmssd;
+  const days = buildHealthDays(samples);
+  const hrvMethod = days.some(({ sdnn }) => sdnn !== null) ? 'sdnn' : 'rmssd';
+  return days.flatMap(({ date, sleep, [hrvMethod]: hrv }) => {
+    const value = metric === 'sleep' ? sleep?.asleepMinutes : hrv;
     return value && date >= startDate ? [{ date, value }] : [];
   });
 }

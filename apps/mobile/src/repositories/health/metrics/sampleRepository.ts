@@ -5,6 +5,8 @@ import {
   type DailyValue,
   type HealthDataType,
   type HealthSample,
+  type HrvMethod,
+  type SessionMeasurements,
   type SleepStageInterval,
 } from '@tarelka/core/health/metrics/samples';
 import type { ActivityType } from '@tarelka/core/health/workouts/activity';
@@ -26,6 +28,8 @@ type SampleTuple = [
   value: number,
   stages: SleepStageInterval[] | null,
   activityType: ActivityType | null,
+  measurements: SessionMeasurements | null,
+  hrvMethod: HrvMethod | null,
 ];
 
 /** Reads one JSON value, because a month has thousands of HRV readings and each row has a cost. */
@@ -37,13 +41,14 @@ export async function listSamples(
 ): Promise<HealthSample[]> {
   const [row] = await reader.query<{ samples: string }>(
     `SELECT json_group_array(
-       json_array(id, type, date, start_ms, end_ms, value, json(stages), activity_type)) AS samples
+       json_array(id, type, date, start_ms, end_ms, value, json(stages), activity_type,
+         json(measurements), hrv_method)) AS samples
      FROM health_samples
      WHERE type IN (SELECT value FROM json_each(?)) AND date BETWEEN ? AND ?`,
     [JSON.stringify(types), startDate, endDate],
   );
   return (JSON.parse(row?.samples ?? '[]') as SampleTuple[]).map(
-    ([id, type, date, startMs, endMs, value, stages, activityType]) => ({
+    ([id, type, date, startMs, endMs, value, stages, activityType, measurements, hrvMethod]) => ({
       id,
       type,
       date,
@@ -52,6 +57,8 @@ export async function listSamples(
       value,
       stages: stages ?? undefined,
       activityType: activityType ?? undefined,
+      measurements: measurements ?? undefined,
+      hrvMethod: hrvMethod ?? undefined,
     }),
   );
 }
@@ -103,7 +110,8 @@ export async function upsertSamples(
     await transaction.query(
       `INSERT OR REPLACE INTO health_samples
        SELECT value ->> 'type', value ->> 'date', value ->> 'id', value ->> 'startMs',
-         value ->> 'endMs', value ->> 'value', value ->> 'stages', value ->> 'activityType'
+         value ->> 'endMs', value ->> 'value', value ->> 'stages', value ->> 'activityType',
+         value ->> 'measurements', value ->> 'hrvMethod'
        FROM json_each(?)`,
       [JSON.stringify(chunk)],
     );
