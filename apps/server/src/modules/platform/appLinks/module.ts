@@ -4,15 +4,19 @@ import type { ServerModule } from '../../../serverModule';
 /** Serves the files with which iOS and Android verify that the app may open this host's links. */
 export const appLinksModule: ServerModule = {
   registerRoutes(server, { settings }) {
-    server.get('/.well-known/apple-app-site-association', async () => {
-      const { APPLE_TEAM_ID: teamId, APPLICATION_ID: bundleId } = settings;
-      const detail = {
-        appIDs: [`${teamId}.${bundleId}`],
-        components: [{ '/': `${LINK_PATH_PREFIX}*` }],
-      };
-      return { applinks: { details: teamId ? [detail] : [] } };
-    });
-    server.get('/.well-known/assetlinks.json', async () => {
+    server.get(
+      '/.well-known/apple-app-site-association',
+      { config: { access: 'public' } },
+      async () => {
+        const { APPLE_TEAM_ID: teamId, APPLICATION_ID: bundleId } = settings;
+        const detail = {
+          appIDs: [`${teamId}.${bundleId}`],
+          components: [{ '/': `${LINK_PATH_PREFIX}*` }],
+        };
+        return { applinks: { details: teamId ? [detail] : [] } };
+      },
+    );
+    server.get('/.well-known/assetlinks.json', { config: { access: 'public' } }, async () => {
       const { ANDROID_CERTIFICATE_FINGERPRINTS: fingerprints, APPLICATION_ID: packageName } =
         settings;
       const statement = {
