@@ -98,13 +98,14 @@ export const ManualEntry = memo(function ManualEntry({
           </Section>
         </Column>
       )}
-      {query !== '' && typedRows.filter(({ kind }) => kind !== 'unresolved').length <= 1 && (
+      {query !== '' && (
         <QueryView query={lookupQuery}>
           {(lookup) => (
             <SearchResults
               query={query}
               lookup={lookup}
               searchRecipes={searchRecipes}
+              namesSeveralFoods={typedRows.filter(({ kind }) => kind !== 'unresolved').length > 1}
               hasTypedMeal={typedReview !== null}
               onLog={logDraft}
             />

@@ -22,6 +22,8 @@ interface SearchResultsProps extends RecipeSearchSlot {
   lookup: FoodLookup;
   /** The query already gave a meal, so finding no single food needs no message. */
   hasTypedMeal: boolean;
+  /** Such a query can still be one product, as in "pringles sour cream and onion". */
+  namesSeveralFoods: boolean;
   onLog: LogDraft;
 }
 
@@ -30,18 +32,22 @@ export function SearchResults({
   lookup,
   searchRecipes,
   hasTypedMeal,
+  namesSeveralFoods,
   onLog,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('addFood');
-  const foods = useMemo(() => lookup.searchFoods(query, RESULT_COUNT), [query, lookup]);
-  const recipeOptions = searchRecipes(query)
+  const foods = useMemo(
+    () => (namesSeveralFoods ? [] : lookup.searchFoods(query, RESULT_COUNT)),
+    [query, lookup, namesSeveralFoods],
+  );
+  const recipeOptions = (namesSeveralFoods ? [] : searchRecipes(query))
     .slice(0, RESULT_COUNT)
     .map((draft) => ({ food: null, draft }));
   const { products, menuItems, attribution, isLoading, error } = useProductSearch(query);
   const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
   const isEmpty =
     !hasTypedMeal && recipeOptions.length + foods.length + products.length + menuItems.length === 0;
-  const productNote = error ? t('productsUnavailable') : attribution;
+  const productNote = error && !namesSeveralFoods ? t('productsUnavailable') : attribution;
   return (
     <>
       <FoodList title={t('myRecipes')} options={recipeOptions} initialRowCount={2} onLog={onLog} />

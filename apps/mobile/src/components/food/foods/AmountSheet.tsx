@@ -47,7 +47,6 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
       <NutrientSummary
         nutrients={input.amount && computeNutrients(props.per100g, getAmountGrams(input.amount))}
       />
-      {food && <AllergenList food={food} />}
       <Row>
         {props.children}
         <Button
@@ -57,6 +56,7 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
           onPress={confirm.run}
         />
       </Row>
+      {food && <AllergenList food={food} />}
       {barcode ? <ProductReportForm barcode={barcode} /> : null}
     </Sheet>
   );
