@@ -5,22 +5,27 @@ import { foodSchema } from '@tarelka/core/food/foods/food';
 import { describe, expect, test } from 'vitest';
 import { loadCatalog } from '../loadCatalog';
 import { readGeneratedFile } from '../readGeneratedFile';
+import { readFoodDefinitions } from './foodDefinitions';
 import { readUsdaFoods } from './usdaFoods';
 
 const catalog = loadCatalog();
 const getFood = (id: string) => catalog.getFood(id)!;
 const curatedFoods = catalog.listCuratedFoods();
 const referenceFoods = [...readUsdaFoods().keys()].map((ndbNumber) => getFood(`usda:${ndbNumber}`));
-const allFoods = [...curatedFoods, ...referenceFoods];
+const brandedFoods = readFoodDefinitions().flatMap(({ id, product }) =>
+  product ? getFood(id) : [],
+);
+const allFoods = [...curatedFoods, ...brandedFoods, ...referenceFoods];
 
 function listIds(foods: readonly CatalogFood[], predicate: (food: CatalogFood) => boolean) {
   return foods.filter(predicate).map(({ id }) => id);
 }
 
-test('holds all of SR28, 1,500 everyday foods and 300 dishes', () => {
+test('holds all of SR28, 1,500 everyday foods, 1,500 dishes and 500 products', () => {
   expect(listIds(allFoods, ({ kind }) => kind === 'reference')).toHaveLength(8789);
   expect(listIds(allFoods, ({ kind }) => kind === 'everyday').length).toBeGreaterThanOrEqual(1500);
-  expect(listIds(allFoods, ({ kind }) => kind === 'dish').length).toBeGreaterThanOrEqual(300);
+  expect(listIds(allFoods, ({ kind }) => kind === 'dish').length).toBeGreaterThanOrEqual(1500);
+  expect(listIds(allFoods, ({ kind }) => kind === 'branded').length).toBeGreaterThanOrEqual(500);
 });
 
 test('every food can be logged at its default amount', () => {

@@ -28,6 +28,13 @@ const standardWords = new Map(
   nounRows.flatMap(({ noun, aliases }) => aliases.map((alias) => [stemWord(alias), noun])),
 );
 
+const nounTerms = new Set(nounRows.map(({ noun }) => stemWord(noun)));
+const breadDishTerms = new Set(
+  nounRows
+    .filter(({ classes }) => classes.includes('isBreadDish'))
+    .map(({ noun }) => stemWord(noun)),
+);
+
 function scanName(text: string): Token[] {
   return scanStandardTokens(text, standardWords).filter((token) => token.text !== '-');
 }
@@ -98,7 +105,7 @@ function addProduct(
   ]) {
     const ownTokens = removeBrand(tokens, aliases);
     if (ownTokens.length === tokens.length)
-      addName(index, food.id, tokens, rank).genericHead = genericHead;
+      Object.assign(addName(index, food.id, tokens, rank), { genericHead, isBranded: true });
     const name = createNameEntry(food.id, ownTokens, rank);
     // The brand is the noun, so a lone modifier such as "original" stays a modifier.
     const classes = new Map(ownTokens.map((token) => [token.term, classifyToken(token).wordClass]));
@@ -109,12 +116,10 @@ function addProduct(
     appendValue(index.namesByTerm, brandTerm, { ...name, words });
   }
   const term = createProductTerm(food.id);
-  addName(
-    index,
-    food.id,
-    [{ kind: 'word', text: term, term, start: 0, end: 0 }],
-    rank,
-  ).genericHead = genericHead;
+  Object.assign(
+    addName(index, food.id, [{ kind: 'word', text: term, term, start: 0, end: 0 }], rank),
+    { genericHead, isBranded: true },
+  );
 }
 
 /** Builds the parser's name index and tables. Earlier `records` win ties. */
@@ -128,8 +133,11 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
     const { id, product } = record.food;
     if (product)
       return addProduct(index, record, rank, headsByFoodId.get(product.genericFoodId ?? ''));
-    const [name] = scanNames(record.food).map((tokens) => addName(index, id, tokens, rank));
-    headsByFoodId.set(id, name?.head);
+    const names = scanNames(record.food).map((tokens) => addName(index, id, tokens, rank));
+    const breadDishHead = names.find(({ head }) => breadDishTerms.has(head))?.head;
+    const genericHead = record.food.aisle === 'other' ? breadDishHead : undefined;
+    for (const name of names) if (!nounTerms.has(name.head)) name.genericHead = genericHead;
+    headsByFoodId.set(id, names[0]?.genericHead ?? names[0]?.head);
   });
   const names = [...new Set([...index.namesByTerm.values()].flat())];
   const indexesByName = new Map(names.map((name, nameIndex) => [name, nameIndex]));

@@ -33,7 +33,8 @@ const BULK_UNIT_KEYS: UnitKey[] = [
 function listInheritedUnits({ units, defaultAmount }: Food): FoodUnit[] {
   return units.filter(
     ({ key }) =>
-      BULK_UNIT_KEYS.includes(key) || (key === 'piece' && defaultAmount.unit.key === 'handful'),
+      BULK_UNIT_KEYS.includes(key) ||
+      (key === 'piece' && ['handful', 'g'].includes(defaultAmount.unit.key)),
   );
 }
 

@@ -56,6 +56,7 @@ export const MEASURE_UNITS = {
   pint: defineVolume('pt pint пинта', 16 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
   imperialPint: defineVolume('imperialpint', 568),
   tall: defineVolume('tall', 355),
+  tallboy: defineVolume('tallboy', 473),
   grande: defineVolume('grande гранде', 473),
   venti: defineVolume('venti венти', 591),
   quart: defineVolume('qt qts quart', 32 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
@@ -99,7 +100,7 @@ export const MEASURE_UNITS = {
   block: defineContainer('block брикет', 'package', 'bar'),
 
   piece: defineCount(
-    'piece pc pcs ea item шт штука штук штучка штучек',
+    'piece pc pcs count ct ea item шт штука штук штучка штучек',
     undefined,
     'piece',
     'slice',

@@ -25,15 +25,15 @@ export interface NameEntry {
   connector: Relation | undefined;
   /** Lower ranks win ties. */
   rank: number;
-  /** The noun that describes a branded food, whose `head` is its own term. */
+  /** The noun that describes the food where `head` does not: "sandwich" for "BLT". */
   genericHead?: string;
+  /** A branded food's name matches only in full. */
+  isBranded?: boolean;
 }
 
 export interface FoodName extends NameEntry {
   readonly food: Food;
   noun: FoodNoun;
-  /** A branded food's name matches only in full. */
-  isBranded?: boolean;
 }
 
 const WORD_CLASSES: readonly WordClass[] = ['content', 'variant', 'neutral', 'filler'];
@@ -43,17 +43,25 @@ export type NameRow = [
   words: [term: string, classIndex: number, text?: string][],
   head: string,
   connector?: Relation | '',
-  genericHead?: string | null,
+  genericHead?: string,
+  isBranded?: boolean,
 ];
 
 /** Keeps the spelling of Russian words only, whose endings the grammar reads. */
-export function encodeName({ rank, words, head, connector, genericHead }: NameEntry): NameRow {
+export function encodeName({
+  rank,
+  words,
+  head,
+  connector,
+  genericHead,
+  isBranded = false,
+}: NameEntry): NameRow {
   const wordRows = words.map(({ text, term, wordClass }): NameRow[1][number] => {
     const classIndex = WORD_CLASSES.indexOf(wordClass);
     return isCyrillic(text) && text !== term ? [term, classIndex, text] : [term, classIndex];
   });
-  return connector || genericHead
-    ? [rank, wordRows, head, connector ?? '', genericHead ?? null]
+  return connector || genericHead !== undefined
+    ? [rank, wordRows, head, connector ?? '', genericHead ?? head, isBranded]
     : [rank, wordRows, head];
 }
 
@@ -79,7 +87,7 @@ export class CatalogName implements FoodName {
     this.head = row[2];
     this.connector = row[3] === '' ? undefined : row[3];
     this.noun = getNoun(row[4] ?? row[2]);
-    this.isBranded = typeof row[4] === 'string';
+    this.isBranded = row[5] ?? false;
     this.catalog = catalog;
   }
 

@@ -17,7 +17,11 @@ interface GenericFood {
 export function isSoftDrink({ food, noun }: Pick<FoodMatch, 'food' | 'noun'>): boolean {
   const { carbs, protein } = food.per100g;
   return (
-    isDrink(food) && !noun.isJuice && (carbs ?? 0) > MAX_UNSWEETENED_CARBS && (protein ?? 0) < 1
+    isDrink(food) &&
+    food.ingredients.length === 0 &&
+    !noun.isJuice &&
+    (carbs ?? 0) > MAX_UNSWEETENED_CARBS &&
+    (protein ?? 0) < 1
   );
 }
 

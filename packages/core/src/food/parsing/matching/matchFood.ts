@@ -1,6 +1,7 @@
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
+import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
-import { isPlainState } from '../vocabulary/modifiers';
+import { isLowFatMarker, isMinorVariant, isPlainState, isRawMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
@@ -14,6 +15,9 @@ import { respellWords } from './spelling';
 /** Carbohydrate thresholds, in grams per 100 g. */
 const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
 const MIN_CONFECTION_CARBS = 55;
+/** Per 100 g. */
+const NEGLIGIBLE_GRAMS = 1.5;
+const MIN_DRY_FOOD_KCAL = 320;
 
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName, lexicon: Lexicon): boolean {
@@ -61,6 +65,21 @@ function matchSpecificName(
   return isSameKind(specificMatch.name, match.name, lexicon) ? specificMatch : match;
 }
 
+/** True when the modifier `term`, which the name lacks, agrees with the nutrients of `food`. */
+function isTrueOf({ per100g }: Food, term: string): boolean {
+  if (isPlainState(term) || isMinorVariant(term)) return true;
+  const fat = per100g.fat ?? Infinity;
+  if (term.endsWith('%')) return Math.abs(parseFloat(term) - fat) <= NEGLIGIBLE_GRAMS;
+  if (isRawMarker(term)) return per100g.kcal >= MIN_DRY_FOOD_KCAL;
+  const isSugarFree = (per100g.sugar ?? Infinity) <= NEGLIGIBLE_GRAMS;
+  return (
+    isSugarFree &&
+    (isLowFatMarker(term)
+      ? fat <= NEGLIGIBLE_GRAMS && !per100g.alcohol
+      : term === 'unsweetened' || term.includes('sugar'))
+  );
+}
+
 function createFoodMatch(
   { name, missingWords, unexplainedWords: words }: NameMatch,
   lexicon: Lexicon,
@@ -68,7 +87,8 @@ function createFoodMatch(
   const { food, head, noun } = name;
   const unexplainedWords = words.filter(({ term }) => !lexicon.getFoodIds(term).has(food.id));
   const isApproximate =
-    missingWords.length > 0 || unexplainedWords.some(({ term }) => !isPlainState(term));
+    missingWords.some(({ wordClass }) => wordClass === 'variant') ||
+    !unexplainedWords.every(({ term }) => isTrueOf(food, term));
   const confidence = isApproximate ? 'medium' : 'high';
   return {
     food,

@@ -68,7 +68,9 @@ export function scanWords(text: string, lexicon: Lexicon): Word[] {
       const isNamePrefix =
         isSubjectOrMeal(word.text) &&
         getTextAt(tokens, index - 1) !== 'for' &&
-        hasNameWithTerms(word.term, tokens[index + 1]?.term ?? '', lexicon);
+        lexicon
+          .listNames(tokens[index + 1]?.term ?? '')
+          .some(({ words }) => words.length === 2 && words[0]?.term === word.term);
       if (index >= fixedEndIndex) return isNamePrefix ? { ...word, kind: 'name' } : word;
       return {
         ...word,

@@ -70,6 +70,24 @@ function isMeasureOfPrevious(
   );
 }
 
+/** True for "12 oz ribeye" in "steak 12 oz ribeye", which names the same food more exactly. */
+function isSpecification({ words }: MeasuredWords, previous: Phrase, lexicon: Lexicon): boolean {
+  const [noun, otherNoun] = previous.words.filter(({ wordClass }) => wordClass !== 'filler');
+  if (!noun || otherNoun || previous.measure) return false;
+  const match = matchName(words, lexicon);
+  return (
+    isCompleteMatch(match) &&
+    lexicon
+      .listNames(noun.term)
+      .some(
+        ({ foodId, head }) =>
+          foodId === match.name.foodId &&
+          (head === noun.term || words.some(({ term }) => term === noun.term)),
+      ) &&
+    (lexicon.getNoun(noun.term).isCategoryNoun || lexicon.getNoun(noun.term).isCompositeDish)
+  );
+}
+
 /** Assigns each measure of `clause` to the words before or after it. */
 export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   const { relation, segments } = clause;
@@ -78,6 +96,10 @@ export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   let previous: Phrase | undefined;
   return segments.map((segment) => {
     const phrase: Phrase = { ...segment, relation: previous ? 'separate' : relation };
+    if (previous && !endsWithMeasure && isSpecification(segment, previous, lexicon)) {
+      Object.assign(previous, segment);
+      return { ...phrase, measure: null, words: [] };
+    }
     if (
       previous &&
       segment.measure &&

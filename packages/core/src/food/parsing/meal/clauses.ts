@@ -14,7 +14,7 @@ export interface Clause {
 }
 
 const NON_FOOD_UNIT =
-  /^(am|pm|oclock|hours?|minutes?|mins?|km|miles?|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|км)$/;
+  /^(am|pm|oclock|hours?|minutes?|mins?|km|miles?|friends|people|days?|дней|st|nd|rd|th|утра|вечера|дня|ночи|час(а|ов)?|минуты?|км)$/;
 const EGG_DISH = /^(omelet|omelette|scramble|frittata)$/;
 const NON_NUMERIC_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
 

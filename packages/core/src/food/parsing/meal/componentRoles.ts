@@ -89,7 +89,11 @@ export function isVarietyOf(
 
 function isAccompaniment(main: DraftItem, item: DraftItem): boolean {
   const { food, match } = item;
-  if (food.ingredients.length > 0 && !isCondiment(food)) return true;
+  if (
+    (food.ingredients.length > 0 || match.noun.isBreadDish || match.noun.isPizza) &&
+    !isCondiment(food)
+  )
+    return true;
   if (isDrink(main.food))
     return isCountable(food) && getAisle(food) !== 'produce' && !isCondiment(food);
   if (match.noun.isSideDish || isDrink(food)) return true;

@@ -121,9 +121,15 @@ function moveTrailingMeasure(dish: Dish, lexicon: Lexicon): Dish {
   const component = components.find(
     ({ item }) => hasExplicitMeasure(item.phrase) && !item.phrase.isIngredientAmount,
   );
-  if (hasExplicitMeasure(main.phrase) || !component || !hasTrailingMeasure(component.item.phrase))
-    return dish;
+  if (!component || !hasTrailingMeasure(component.item.phrase)) return dish;
   const { item, relation } = component;
+  // In "a piece of cake with icing weighing 110 g" the weight restates the piece.
+  const isRestated =
+    hasTotalWeight(item.phrase) &&
+    main.phrase.measure?.quantity === null &&
+    item.phrase.measure?.equivalent === null;
+  if (hasExplicitMeasure(main.phrase) && !(isRestated && item.phrase.relation === 'with'))
+    return dish;
   const measuredMain = createDraftItem(
     { ...main.phrase, measure: item.phrase.measure },
     main.match,

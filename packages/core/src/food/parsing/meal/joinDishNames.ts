@@ -7,6 +7,7 @@ import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../mat
 import { isCyrillic } from '../text/terms';
 import { isPlainState, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
+import { isCopula } from './laterAmounts';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
 
 const MAX_JOINED_PHRASE_COUNT = 3;
@@ -33,8 +34,11 @@ function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | 
   const trailingMeasure =
     !hasExplicitMeasure(first) && last && hasTrailingMeasure(last) ? last.measure : null;
   const isJoinable = others.every(
-    ({ relation, measure }) =>
-      relation !== 'separate' && relation !== 'aside' && (!measure || measure === trailingMeasure),
+    ({ relation, measure, words }) =>
+      !(measure && words.some(isCopula)) &&
+      relation !== 'separate' &&
+      relation !== 'aside' &&
+      (!measure || measure === trailingMeasure),
   );
   if (!isJoinable || first.relation === 'without') return null;
   const otherWords = others.flatMap(({ relation, words }) =>

@@ -9,6 +9,10 @@ import { getPhraseRange, hasExplicitMeasure, type Mention } from './phrase';
 const COPULA = /^(was|were|weighed|был[аои]?|весил[аои]?)$/;
 const MAX_PREDICATE_LENGTH = 8;
 
+export function isCopula({ text }: Word): boolean {
+  return COPULA.test(text);
+}
+
 /** Reorders "the bread was 2 slices of rye" as "the was 2 slices of rye bread", which is one phrase. */
 export function moveSubjects(sentenceWords: readonly Word[]): Word[] {
   const words = [...sentenceWords];

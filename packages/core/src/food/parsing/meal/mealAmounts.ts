@@ -89,10 +89,15 @@ function inferUnit(
 function resolveDefaultAmount(
   food: Food,
   size: PortionSize | null,
-  isPlural: boolean,
+  headWord: Word | undefined,
 ): ResolvedAmount {
   const { unit } = food.defaultAmount;
-  const isOnePiece = !isPlural && unit.key === 'piece' && unit.grams >= MIN_SINGLE_PIECE_GRAMS;
+  const isOnePiece =
+    headWord !== undefined &&
+    !isPluralWord(headWord) &&
+    unit.key === 'piece' &&
+    (unit.grams >= MIN_SINGLE_PIECE_GRAMS ||
+      (isCyrillic(headWord.term) && food.defaultAmount.quantity <= 2));
   if (size)
     return resolveAmount(food, {
       ...describeAmount(1, 'serving', size),
@@ -136,7 +141,7 @@ function resolveMeasure(food: Food, phrase: Phrase, name: NameHead): ResolvedAmo
     hasWholeItemWord(words) &&
     describeWholeItems(food, describeAmount(1, 'piece', wordSize), words, name);
   if (wholeItem) return resolveAmount(food, wholeItem);
-  if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, isPlural);
+  if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, headWord);
 
   const isCutPiece =
     unit === 'piece' &&

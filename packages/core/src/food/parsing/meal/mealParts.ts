@@ -28,7 +28,7 @@ export interface MealPart extends TextRange {
 
 const MAX_ALTERNATIVE_COUNT = 4;
 /** More energy in one item without a stated weight suggests a misread count. */
-const MAX_UNWEIGHED_KCAL = 2500;
+const MAX_UNWEIGHED_KCAL = 1600;
 
 function limitAmount(amount: Amount): Amount {
   const { min, max } = ENTRY_RANGE_GRAMS;
@@ -55,26 +55,37 @@ function isAmountDoubtful({ phrase, amount, food, isEstimated }: DraftItem): boo
 }
 
 function listAlternativeFoods(
-  { phrase, food }: DraftItem,
+  { phrase, food, match }: DraftItem,
   needsReview: boolean,
   lexicon: Lexicon,
 ): Food[] {
   const { words, headWord } = phrase;
   const product = isCatalogFood(food) ? food.product : undefined;
-  const foods = product
-    ? [
-        ...[lexicon.catalog.getFood(product.genericFoodId ?? '') ?? []].flat(),
-        ...lexicon.listNames(createBrandTerm(product.brand)).map((name) => name.food),
-      ]
-    : rankNames(words, lexicon, MAX_ALTERNATIVE_COUNT + 2, headWord).map(
-        ({ name, unexplainedWords }) =>
-          selectFoodForm(
-            { food: name.food, head: name.head, unexplainedWords },
-            words,
-            'cooked',
-            lexicon,
-          ),
+  const names = product
+    ? lexicon
+        .listNames(createBrandTerm(product.brand))
+        .map((name) => ({ name, unexplainedWords: [] }))
+    : rankNames(words, lexicon, 2 * MAX_ALTERNATIVE_COUNT, headWord).filter(
+        ({ name, missingWords }) =>
+          (missingWords.length > 0 && name.head === match.head) ||
+          (needsReview && missingWords.length === 0),
       );
+  const foods = [
+    ...[lexicon.catalog.getFood(product?.genericFoodId ?? '') ?? []].flat(),
+    ...names
+      .map(({ name, unexplainedWords }) =>
+        selectFoodForm(
+          { food: name.food, head: name.head, unexplainedWords },
+          words,
+          'cooked',
+          lexicon,
+        ),
+      )
+      .filter(
+        (other) =>
+          !isCatalogFood(other) || (other.product?.regions.includes(lexicon.region) ?? true),
+      ),
+  ];
   if (needsReview && foods.length <= MAX_ALTERNATIVE_COUNT)
     foods.push(
       ...lexicon.searchNames(
@@ -114,7 +125,9 @@ function createItem(
     limitAmount(resolveMealAmount(food, draft.phrase, match).amount);
   const correction = corrections?.get(createPhraseKey(phrase));
   const isAmountInDoubt = isAmountDoubtful(draft);
-  const needsReview = !correction && (match.confidence !== 'high' || isAmountInDoubt);
+  const needsReview =
+    !correction &&
+    (match.confidence !== 'high' || isAmountInDoubt || draft.phrase.isPossibleModifier === true);
   const alternatives = listAlternativeFoods(draft, needsReview, lexicon).map((food) => ({
     food,
     amount: resolveOtherAmount(food),

@@ -82,5 +82,5 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
     text,
     lexicon,
   );
-  return applyMenus(expandCombos(distinctMentions, lexicon), words, lexicon);
+  return applyMenus(expandCombos(distinctMentions, words, lexicon), words, lexicon);
 }

@@ -10,13 +10,22 @@ const COMBO_WORD = /^(meal|combo|комбо)$/;
 const SCOPE_END = /^([.;!?\n]|then|later|home|потом|затем|дома)$/;
 
 /** Adds the fries and the drink of "a Whopper meal", unless the next words name them. */
-export function expandCombos(mentions: readonly Mention[], lexicon: Lexicon): Mention[] {
+export function expandCombos(
+  mentions: readonly Mention[],
+  sentenceWords: readonly Word[],
+  lexicon: Lexicon,
+): Mention[] {
+  const comboWords = sentenceWords.filter(
+    ({ text }, index) => COMBO_WORD.test(text) && sentenceWords[index + 1]?.text !== 'deal',
+  );
   return mentions.flatMap((mention, index) => {
     const { match, words } = mention;
-    const comboWord = words.find(
-      ({ text }, wordIndex) =>
-        COMBO_WORD.test(text) &&
-        (text === 'комбо' || words[wordIndex - 1]?.wordClass === 'content'),
+    const { start, end } = getPhraseRange(mention);
+    // Russian also puts it first: "комбо с воппером".
+    const comboWord = comboWords.find(
+      (word) =>
+        word.start === end + 1 ||
+        (word.text === 'комбо' && word.end < start && start - word.end <= ' со '.length),
     );
     const isMenuItem = match && getAisle(match.food) === 'other' && isCountable(match.food);
     if (!comboWord || !(isMenuItem || match?.noun.isBreadDish || match?.head === 'nugget'))

@@ -18,6 +18,8 @@ export interface Phrase extends MeasuredWords {
   innerRelation?: Relation;
   /** Set when the measure is that of an ingredient of the food before it. */
   isIngredientAmount?: boolean;
+  /** Set on a food split from the next noun, which it may only describe: "banana toast". */
+  isPossibleModifier?: boolean;
 }
 
 /** A phrase that names one food, or tries to. */

@@ -35,10 +35,13 @@ const BRAND_PREPOSITION = /^(from|at|by|to|из|в|во|от)$/;
 
 interface ProductMatch {
   food: Food;
+  genericFoodId: string | null;
   /** The words beside the brand that name the product. */
   words: Word[];
   /** The other nouns of its phrase. */
   otherNouns: Word[];
+  /** True when the phrase has only the brand and an amount. */
+  isAlone: boolean;
   missingWeight: number;
   score: number;
 }
@@ -117,8 +120,13 @@ function matchProduct(
   const missingWeight = Math.min(...missingWeights);
   return {
     food,
+    genericFoodId: product?.genericFoodId ?? null,
     words: [...ownWords, ...genericWords],
     otherNouns: nouns.filter((word) => !genericWords.includes(word)),
+    isAlone:
+      !span.hasPreposition &&
+      words[span.index]?.wordClass !== 'filler' &&
+      neighbors.every((word) => word.wordClass === 'neutral' || readQuantity([word], 0)),
     missingWeight,
     score:
       SCORE_WEIGHTS.ownWord * ownWords.length +
@@ -138,17 +146,21 @@ function hasEverydayEquivalent(product: Food, words: readonly Word[], lexicon: L
   return (
     food !== product &&
     isClose(food.per100g.kcal, product.per100g.kcal) &&
+    isClose(food.defaultAmount.unit.grams, product.defaultAmount.unit.grams) &&
     isClose(getAmountGrams(food.defaultAmount), getAmountGrams(product.defaultAmount))
   );
 }
 
 /** False for "Oreo milkshake" and "Starbucks oat latte", which are other foods than the product. */
 function isPlausible(
-  { words, otherNouns, missingWeight }: ProductMatch,
+  { words, otherNouns, missingWeight, isAlone }: ProductMatch,
   span: BrandSpan,
   lexicon: Lexicon,
 ): boolean {
-  if (words.length === 0 && (missingWeight > 0 || span.isCommonWord || span.isSetting))
+  if (
+    words.length === 0 &&
+    (missingWeight > 0 || (span.isCommonWord && !isAlone) || span.isSetting)
+  )
     return false;
   return !otherNouns.some(({ term }) => {
     const noun = lexicon.getNoun(term);
@@ -191,10 +203,14 @@ function resolveBrand(
     return null;
   if (match) {
     if (!span.isChain && hasEverydayEquivalent(match.food, mergedWords, lexicon)) return null;
+    // "McDonald's fries" lacks only a word that "fries" implies.
+    const isImplied = matchName(match.words, lexicon)?.name.foodId === match.genericFoodId;
     const isGuess =
       (span.isChain && match.words.length === 0) ||
-      match.missingWeight >= MISSING_WEIGHTS.variant ||
-      (match.missingWeight > 0 && match.score - (nextMatch?.score ?? 0) < MIN_SCORE_MARGIN);
+      match.missingWeight >= (isImplied ? MISSING_WEIGHTS.variant : 2 * MISSING_WEIGHTS.content) ||
+      (!isImplied &&
+        match.missingWeight >= MISSING_WEIGHTS.content &&
+        (span.isChain || match.score - (nextMatch?.score ?? 0) < MIN_SCORE_MARGIN));
     const productWord: Word = {
       ...word,
       wordClass: 'content',

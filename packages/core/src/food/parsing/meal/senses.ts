@@ -4,6 +4,7 @@ import { scanWords } from '../matching/scanWords';
 import { hasNameWithTerms } from '../matching/spelling';
 import { readQuantity } from '../measures/quantities';
 import { skipTerms, skipToken, type TextRange } from '../text/tokens';
+import { readConnector } from '../vocabulary/connectors';
 import type { Word } from '../vocabulary/wordClasses';
 
 const CONTEXT_WORD_COUNT = 7;
@@ -35,7 +36,7 @@ function hasSense(
   return (
     endIndex > index &&
     region === lexicon.region &&
-    !(isFoodWord(previous) && !readQuantity(words, index - 1)) &&
+    !(isFoodWord(previous) && !readConnector(words, index) && !readQuantity(words, index - 1)) &&
     !isFoodWord(nextWords.find(({ wordClass }) => wordClass !== 'neutral')) &&
     (contextTerms.length === 0 ||
       (previous?.text !== ',' && context.some(({ term }) => contextTerms.includes(term)))) &&

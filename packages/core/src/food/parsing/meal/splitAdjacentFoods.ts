@@ -1,5 +1,5 @@
 import type { Aisle } from '../../catalog/catalogTypes';
-import { getAisle, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
@@ -8,7 +8,7 @@ import { isCyrillic } from '../text/terms';
 import { isContentWord, isPluralWord, isProductWord, type Word } from '../vocabulary/wordClasses';
 import { hasTrailingMeasure, type Phrase } from './phrase';
 
-const MAX_NAME_WORD_COUNT = 5;
+const MAX_NAME_WORD_COUNT = 6;
 const FLAVOR_AISLES: readonly Aisle[] = ['produce', 'spices', 'condiments'];
 
 /** The words from the end of the previous span through one whole food name. */
@@ -87,17 +87,33 @@ function isOneFood(
   );
 }
 
+function isPossibleModifier(first: NameSpan, second: NameSpan): boolean {
+  const { food, head } = first.match.name;
+  const secondFood = second.match.name.food;
+  return (
+    !isCyrillic(head) &&
+    !first.words.some(isPluralWord) &&
+    !['other', 'bakery'].includes(getAisle(food)) &&
+    !isDrink(food) &&
+    (isDrink(secondFood) ? isCondiment(food) : getAisle(secondFood) === 'other')
+  );
+}
+
 /** Splits a phrase that lists foods without punctuation, as dictated text does. */
 export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   const { measure, words, relation } = phrase;
   if (words.filter((word) => isContentWord(word) && lexicon.isHead(word.term)).length < 2)
     return [phrase];
   const groups: Word[][] = [];
+  const modifierIndexes = new Set<number>();
   listNameSpans(words, lexicon).forEach((span, index, spans) => {
     const previous = spans[index - 1];
-    if (previous && isOneFood(previous, span, phrase, lexicon))
+    if (previous && isOneFood(previous, span, phrase, lexicon)) {
       groups[groups.length - 1]?.push(...span.words);
-    else groups.push([...span.words]);
+      return;
+    }
+    if (previous && isPossibleModifier(previous, span)) modifierIndexes.add(groups.length - 1);
+    groups.push([...span.words]);
   });
   if (groups.length < 2) return [phrase];
   const measuredIndex = hasTrailingMeasure(phrase) ? groups.length - 1 : 0;
@@ -107,5 +123,6 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
     relation: index === 0 || relation === 'aside' ? relation : laterRelation,
     measure: index === measuredIndex ? measure : null,
     words: groupWords,
+    isPossibleModifier: modifierIndexes.has(index),
   }));
 }

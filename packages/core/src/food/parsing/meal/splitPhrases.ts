@@ -2,10 +2,11 @@ import { stemWord } from '../../catalog/tokenizer';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
 import { findPortionSize, isExactUnit } from '../measureUnits';
+import { isEatingVerb } from '../vocabulary/circumstances';
 import type { Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { assignMeasures, attachTrailingMeasure, isDistributive } from './assignMeasures';
-import { splitClauses } from './clauses';
+import { splitClauses, type Clause } from './clauses';
 import { hasExplicitMeasure, isPartitive, type Phrase } from './phrase';
 
 /** Last words of a phrase that only qualifies the food before it: "oatmeal, fruit flavored". */
@@ -93,14 +94,27 @@ function isWeightAfterModifiers(phrase: Phrase, previous: Phrase): boolean {
   );
 }
 
+/** True for "and ate 3 slices", which gives the amount of the food before it. */
+function isEatenAmount({ segments }: Clause): boolean {
+  const words = segments.flatMap((segment) => segment.words);
+  return (
+    segments.some((segment) => hasExplicitMeasure(segment) && !isPartitive(segment)) &&
+    words.some(({ text }) => isEatingVerb(text)) &&
+    words.every(({ wordClass }) => wordClass === 'filler')
+  );
+}
+
 /** Splits a sentence into phrases that each have a content word or an unused measure. */
 export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   let pendingRelation: Relation | null = null;
   for (const clause of splitClauses(sentenceWords)) {
-    const relation = combineRelations(pendingRelation, clause.relation);
+    const relation: Relation =
+      isEatenAmount(clause) && phrases.length > 0
+        ? 'comma'
+        : combineRelations(pendingRelation, clause.relation);
     const isPerUnit = isDistributive(clause);
-    const clausePhrases = assignMeasures({ ...clause, relation }, lexicon).filter(
+    const clausePhrases: Phrase[] = assignMeasures({ ...clause, relation }, lexicon).filter(
       (phrase) => hasExplicitMeasure(phrase) || hasSignificantWord(phrase),
     );
     pendingRelation = clausePhrases.length === 0 ? relation : null;

@@ -110,8 +110,11 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
   const { key } = defaultAmount.unit;
   const isDefaultItem = ITEM_KEYS.includes(key) || (isDrink(food) && key !== 'ml');
   // "10 fries" counts pieces, although the usual portion is a medium one.
+  const isPortionOfPieces =
+    (findFoodUnit(food, ['piece'])?.grams ?? Infinity) * MAX_SUBSTITUTE_RATIO <
+    defaultAmount.unit.grams;
   const unit =
-    PIECE_KEYS.includes(key) && count <= MAX_PORTION_COUNT
+    PIECE_KEYS.includes(key) && count <= (isPortionOfPieces ? 2 : MAX_PORTION_COUNT)
       ? defaultAmount.unit
       : findFoodUnit(food, isDefaultItem ? ['piece', key] : [...PIECE_KEYS, 'slice']);
   // "A salad" is its usual serving, not its large one.
@@ -136,7 +139,11 @@ function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {
   )
     return findFoodUnit(food, ['piece', 'package']);
   const { foodKeys, grams = Infinity }: UnitDefinition = MEASURE_UNITS[unit];
-  const foodUnit = findFoodUnit(food, foodKeys);
+  // A "долька" of chocolate is its square.
+  const foodUnit = findFoodUnit(
+    food,
+    unit === 'wedge' && findFoodUnit(food, ['bar']) ? ['piece'] : foodKeys,
+  );
   if (!foodUnit || foodUnit.key === unit) return foodUnit;
   // A slice of lasagna is its piece, but a slice of persimmon or a cube of melon is not.
   const isTooLarge = CUT_UNITS.includes(unit)

@@ -108,6 +108,8 @@ export function listFigures(source: string): Figures[] {
       values = { ...values, ...next.values };
       end = next.end;
     }
+    // In "30 g protein shake" the macro is also a word of the food's name.
+    if (/^protein (shake|bar)/.test(text.slice(end - 'protein'.length))) end -= 'protein'.length;
     results.push({ start, end, values, basis });
   }
   return results;

@@ -10,6 +10,7 @@ const REFUSAL = / (отказал(ся|ась)|выбросил[аи]?|выки�
 const CONTRAST = /^ (but|so|но|а|поэтому) | (instead|ended up|settled|в итоге) /;
 const LEFTOVER = / (left|leaving|оставил[аи]?|отдал[аи]?|не доел[аи]?|не допил[аи]?) /;
 const HALVED = / ((shared|split) (?!a meal)(a|an|the|it|with)|на двоих|пополам) /;
+const VAGUE_NOUN = /^(things?|stuff)$/;
 const VAGUE_AMOUNT =
   / (finish|lots|loads|a lot|tons?|too (much|many)|buffet|много|куч[ау]|не доел[аи]?|не допил[аи]?) /;
 
@@ -62,7 +63,10 @@ export function readEatenShare(statement: Statement): EatenShare | null {
       return { statement, share: isLeftover ? 1 - fraction : fraction, isCertain: true };
   }
   if (HALVED.test(text)) return { statement, share: 0.5, isCertain: false };
-  return VAGUE_AMOUNT.test(text) || (hasFood && (isLeftover || WISH.test(text)))
+  const isVagueFood = words.some(
+    (word, index) => VAGUE_NOUN.test(word.text) && words[index - 1]?.wordClass === 'content',
+  );
+  return isVagueFood || VAGUE_AMOUNT.test(text) || (hasFood && (isLeftover || WISH.test(text)))
     ? { statement, share: 1, isCertain: false }
     : null;
 }

@@ -104,18 +104,19 @@ function createMarkerLookup<Value>(
   const scopes = markers.map(({ start, value, statement, isHeading }, index) => {
     const previous = markers[index - 1];
     const sentenceStart =
-      statements.find(({ sentenceIndex }) => sentenceIndex === statement.sentenceIndex)?.start ?? 0;
+      statements.find(({ sentenceIndex }) => sentenceIndex === statement.sentenceIndex)
+        ?.previousEnd ?? 0;
     const isIntroduced = isPreviousLeading && (previous?.start ?? -1) >= sentenceStart;
     const hasFoodBetween = (from: number, to: number): boolean =>
       foods.some((food) => food.start >= from && food.start < to);
     const isTrailing =
       !hasFoodBetween(start, markers[index + 1]?.start ?? Infinity) ||
       (!isHeading &&
-        hasFoodBetween(Math.max(statement.start, previous?.end ?? 0), start) &&
+        hasFoodBetween(Math.max(statement.previousEnd, previous?.end ?? 0), start) &&
         !(isIntroduced && previous?.statement === statement));
     isPreviousLeading = !isTrailing;
     const trailingStart = Math.max(
-      isIntroduced ? statement.start : sentenceStart,
+      isIntroduced ? statement.previousEnd : sentenceStart,
       previous?.end ?? 0,
     );
     return { value, start: isTrailing ? trailingStart : start };

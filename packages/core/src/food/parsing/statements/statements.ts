@@ -8,6 +8,8 @@ export interface Statement extends TextRange {
   /** The normalized words, with a space before and after each. */
   text: string;
   sentenceIndex: number;
+  /** The offset at which the previous statement ends. */
+  previousEnd: number;
   hasFood: boolean;
 }
 
@@ -20,18 +22,25 @@ function isBoundary({ kind, text }: Word): boolean {
 
 export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
   const groups: Word[][] = [];
-  for (const word of sentenceWords) {
-    if (isBoundary(word) || groups.length === 0) groups.push([]);
+  for (const [index, word] of sentenceWords.entries()) {
+    // "То же, что вчера" is one statement.
+    const isComparison = /^(что|как)$/.test(sentenceWords[index + 1]?.text ?? '');
+    // Dictation has no commas: "wanted cake ate an apple".
+    const isNewPredicate =
+      /^(ate|съел[аи]?)$/.test(word.text) && sentenceWords[index - 1]?.wordClass === 'content';
+    if ((isBoundary(word) && !isComparison) || isNewPredicate || groups.length === 0)
+      groups.push([]);
     groups[groups.length - 1]?.push(word);
   }
   let sentenceIndex = 0;
-  return groups.map((words) => {
+  return groups.map((words, index) => {
     if (SENTENCE_END.test(words[0]?.text ?? '')) sentenceIndex += 1;
     const end = Math.max(...words.map((word) => word.end));
     return {
       words,
       text: ` ${words.map(({ text }) => text).join(' ')} `,
       sentenceIndex,
+      previousEnd: groups[index - 1]?.at(-1)?.end ?? 0,
       hasFood: words.some(isContentWord),
       start: words.find((word) => !isBoundary(word))?.start ?? end,
       end,

@@ -39,7 +39,7 @@ const SYMBOL_SPELLINGS: Record<string, string> = { '[': '(', ']': ')', '”': '"
 const HALF_PREFIXED_NOUN =
   /^пол(?!ент|б[аы]$|ов|ос|тор[аы]$|тораш|у|н|е[звт]|ит[аыо]|ив|ил|ож|д[нр]|ь).{2,}[аяиыо]$/;
 
-const CLAIM_PREFIXES = new Set(['low', 'lower', 'reduced', 'non', 'full', 'high', 'zero']);
+const CLAIM_PREFIXES = new Set(['low', 'lower', 'reduced', 'non', 'full', 'half', 'high', 'zero']);
 const CLAIM_SUBJECT = /^(fat|sugar|sodium|salt|cal|calorie|carb|fiber|fibre|dairy|alcoholic)s?$/;
 const FREE_SUBJECT =
   /^(fat|sugar|sodium|salt|calorie|dairy|gluten|lactose|caffeine|alcohol|nut|egg|meat|grain|cage)$/;

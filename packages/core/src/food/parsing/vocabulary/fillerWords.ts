@@ -13,7 +13,7 @@ const FILLER_WORDS = new Set(
   just only really very quite pretty too even still again all both each every everything something
   anything nothing things thing stuff much more most less other same own such there here what how
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
-  menu label says wrapper according apparently supposedly basically literally honestly
+  deal cheeky prep menu label says wrapper according apparently supposedly basically literally honestly
   repeat copy left split gonna ended else everyone said thought idk lol tbh ish kinda prob many ton tons loads
   altogether tomorrow yesterdays days mondays tuesdays wednesdays thursdays fridays saturdays sundays
   today todays tonight tonights yesterday morning afternoon evening night noon midday midnight day
@@ -30,7 +30,7 @@ const FILLER_WORDS = new Set(
   flavor flavors flavour than use recipe ingredient ingredients condiments toppings fixings taste sweetness crunch boost hunger thirst craving cravings tooth style brand
   yet either though although however anyway instead ever never always often sometimes once twice
   enough plenty real true sure best better bad super ideal special fancy guilty pleasure comfort
-  indulgent decadent luscious gooey cheesy buttery fruity nutty meaty chocolatey salty sugary smoky
+  indulgent decadent luscious gooey fruity nutty meaty chocolatey salty sugary smoky
   flaky silky velvety moist zingy aromatic fragrant colorful vibrant bright chilly cozy busy lazy
   long hungry thirsty happy full alone ahead between burst twist texture freshness richness
   creaminess goodness hydration refreshment nutrition source fuel bonus finale medley assortment
@@ -41,7 +41,7 @@ const FILLER_WORDS = new Set(
   пил пила пили пью выпить выпью буду взял взяла добавь запиши запишите пожалуйста спасибо
   ну вот так там тут же ли бы уже только просто очень совсем тоже вроде типа короче где как
   наверное кажется примерно около приблизительно почти ровно может чуть немного немножко много
-  виде меню этикетке написано бизнес повтори повторить повтор скопируй самое такой такая такое позавчера завтра назад дней итоге итого
+  что комбо виде меню этикетке написано бизнес повтори повторить повтор скопируй самое такой такая такое позавчера завтра назад дней итоге итого
   вчерашний вчерашняя вчерашнее вчерашнюю вчерашнего вчерашней вчерашние позавчерашний двоих пополам
   хотелось поэтому брать пить брал брала стал стала клал клала доел доела муж жена дети друг вместе
   сегодня вчера утром утра утро днем дня день вечером вечера вечер ночью ночь сейчас сначала позже

@@ -9,7 +9,7 @@ const DRY_COOKING_WORDS = `baked roasted grilled broiled seared barbecued charre
 const FRYING_WORDS = 'fried sauteed жареный жаренный обжаренный поджаренный пожаренный';
 const COOKING_WORDS = `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} ${FRYING_WORDS}`;
 const RAW_WORDS = 'raw uncooked dry dried сырой сухой сушеный';
-const REDUCED_FAT_WORDS = 'light lite lowfat reducedfat нежирный легкий маложирный';
+const REDUCED_FAT_WORDS = 'light lite lowfat reducedfat halffat lighter нежирный легкий маложирный';
 const FAT_FREE_WORDS = 'nonfat fatfree skim skimmed обезжиренный';
 const SUGAR_FREE_WORDS = `diet zero sugarfree zerosugar lowcalorie lowcal zerocalorie
   диетический несладкий зеро`;
@@ -20,6 +20,14 @@ export const isCookingMethod = createTermPredicate(COOKING_WORDS);
 export const isPlainState = createTermPredicate(
   `${MOIST_COOKING_WORDS} ${DRY_COOKING_WORDS} raw uncooked frozen iced сырой`,
 );
+
+/** Variants that select a food where the catalog has one, and otherwise change little. */
+export const isMinorVariant =
+  createTermPredicate(`100% spicy mild smooth soft hard red green yellow golden
+  baby ground decaf decaffeinated caffeinated caffeinefree lactosefree lowsodium reducedsodium enriched
+  fortified seasoned flavored flavoured mixed young oven острый красный зеленый желтый молотый мягкий твердый`);
+
+export const isLowFatMarker = createTermPredicate(`${REDUCED_FAT_WORDS} ${FAT_FREE_WORDS} lean`);
 
 export const isPreservationMethod = createTermPredicate('canned dried pickled');
 
@@ -48,7 +56,7 @@ export const isVariantModifier = createTermPredicate(`
   double triple двойной тройной iced frozen canned tinned smoked pickled breaded battered coated stuffed filled glazed frosted flavored
   flavoured sweetened presweetened unsweetened seasoned marinated mashed scrambled whipped ground instant decaf
   decaffeinated enriched fortified reconstituted whole fat lean liquid skin peel bone pulp crust vitamin calcium caffeine caffeinated high young pan deep air oven part semi dairy meatless chinese mexican thai indian japanese korean asian low reduced sweet sour spicy mild
-  creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
+  cheesy buttery loaded stacked smothered drenched greasy oily creamy crispy smooth soft hard dark white black red green yellow brown golden baby mixed based
   консервированный копченый маринованный соленый малосольный слабосоленый вяленый молотый сладкий
   острый жирный постный цельный белый черный красный зеленый желтый темный светлый мягкий твердый`);
 
@@ -75,6 +83,9 @@ const SUBSTITUTIONS: [words: string, substitutes?: string][] = [
   ['burger hamburger'],
   ['mayonnaise mayo'],
   ['vegetable veggie'],
+  ['vegetarian meatless', 'vegan vegetarian meatless veggie'],
+  ['cheesy', 'cheese'],
+  ['buttery', 'buttered'],
   ['barbecue bbq'],
   ['картофель картошка'],
   ['блины блинчики'],

@@ -59,7 +59,9 @@ export function isProductWord({ term }: Pick<Word, 'term'>): boolean {
 
 /** Judges by the ending, which in Russian also covers the partitive genitive. */
 export function isPluralWord(word: Word): boolean {
-  return isContentWord(word) && /([^su]s|[ыи]|ов|яичниц.*|глазунь.*|болтунь.*)$/.test(word.text);
+  return (
+    isContentWord(word) && /([^su]s|[ыи]|ов|ье|ьем|яичниц.*|глазунь.*|болтунь.*)$/.test(word.text)
+  );
 }
 
 /** Finds the size in "large latte" or "fun size Snickers". */

@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { computeMealTotals, isWithinLabel } from '../../src/mealTotals';
+import { parseText } from './mealSummaries';
+
+const CASES_URL = new URL('../../../../benchmarks/evaluation/cases/', import.meta.url);
+
+test.each([
+  { name: 'hard', minRight: 0.88, maxSilentlyWrong: 0.09, maxNeedlesslyMarked: 0.08 },
+  { name: 'free-form-en', minRight: 0.9, maxSilentlyWrong: 0.08, maxNeedlesslyMarked: 0.15 },
+  { name: 'free-form-ru', minRight: 0.95, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.05 },
+])('accuracy on the $name sentences does not fall', ({ name, ...limits }) => {
+  const results = readFileSync(new URL(`meal-text.${name}.jsonl`, CASES_URL), 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => {
+      const { input, expected } = JSON.parse(line);
+      const actual = computeMealTotals(parseText(input.text, input));
+      return { isRight: isWithinLabel(actual, expected), isMarked: actual.needsReview };
+    });
+  const computeShare = (predicate) => results.filter(predicate).length / results.length;
+
+  expect(computeShare(({ isRight }) => isRight)).toBeGreaterThanOrEqual(limits.minRight);
+  expect(computeShare(({ isRight, isMarked }) => !isRight && !isMarked)).toBeLessThanOrEqual(
+    limits.maxSilentlyWrong,
+  );
+  expect(computeShare(({ isRight, isMarked }) => isRight && isMarked)).toBeLessThanOrEqual(
+    limits.maxNeedlesslyMarked,
+  );
+});
