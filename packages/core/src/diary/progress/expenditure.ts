@@ -89,7 +89,7 @@ export function analyzeExpenditure({
     sumBy(loggedDays, (day) => (day.date < date ? day.kcal - meanIntakeKcal : 0));
   const points = removeOutliers(
     weights
-      .filter(({ date }) => getDayIndex(date) >= 0 && date <= today)
+      .filter(({ date, isOutlier }) => !isOutlier && getDayIndex(date) >= 0 && date <= today)
       .map(({ date, weightKg }) => ({
         x: getDayIndex(date),
         y: weightKg - sumIntakeBefore(date) / KCAL_PER_KG,

@@ -11,6 +11,8 @@ const TREND_SLOPE_PENALTY = 10;
 export interface WeightReading {
   date: LocalDate;
   weightKg: number;
+  /** Set by `markWeightOutliers`. An outlier is listed, but enters no computation. */
+  isOutlier?: boolean;
 }
 
 export interface LoggedWeight extends WeightReading {
@@ -67,13 +69,14 @@ export function fitLine(
 }
 
 /**
- * Smooths `readings` (in date order) by local linear regression, which unlike a moving average
+ * Smooths `allReadings` (in date order) by local linear regression, which unlike a moving average
  * does not lag a steady change. Returns a point for each reading from `startDate` on.
  */
 export function computeWeightTrend(
-  readings: readonly WeightReading[],
+  allReadings: readonly WeightReading[],
   startDate: LocalDate,
 ): TrendPoint[] {
+  const readings = allReadings.filter(({ isOutlier }) => !isOutlier);
   const points = readings.map(({ date, weightKg }) => ({ x: getDayNumber(date), y: weightKg }));
   return readings.flatMap(({ date, weightKg }, index) => {
     if (date < startDate) return [];

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changeUnitSystem, useProfileForm } from '../../../hooks/account/profile/useProfileForm';
+import { useGoalPlan } from '../../../hooks/diary/targets/useGoalPlan';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useHardwareBack } from '../../../hooks/platform/common/useHardwareBack';
 import { useRememberedLink } from '../../../hooks/platform/common/usePendingLink';
@@ -22,6 +23,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
+import { GoalPlanFields } from '../targets/GoalPlanFields';
 import { TargetsSummary } from './TargetsSummary';
 
 const STEPS = [
@@ -30,7 +32,7 @@ const STEPS = [
   { name: 'body', fields: ['height', 'weight'], Content: BodyFields },
   { name: 'activity', fields: ['activity'], Content: ActivityField },
   { name: 'goal', fields: ['goal'], Content: GoalField },
-  { name: 'summary', fields: [], Content: TargetsSummary },
+  { name: 'summary', fields: [], Content: null },
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
@@ -39,15 +41,20 @@ export function OnboardingScreen(): ReactElement {
     unitSystem: useLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
   });
   const values = useWatch({ control: form.control });
+  const plan = useGoalPlan(form);
   const [stepIndex, setStepIndex] = useState(0);
   const { name, fields, Content } = STEPS[stepIndex] ?? STEPS[0];
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   const submitStep = useAction(async () => {
     if (name === 'summary')
       await form.handleSubmit((profile) =>
-        createProfile({ ...profile, language: getLanguage() }),
+        createProfile({ ...profile, language: getLanguage() }, plan.changes),
       )();
-    else if (await form.trigger(fields, { shouldFocus: true })) setStepIndex(stepIndex + 1);
+    else if (
+      (await form.trigger(fields, { shouldFocus: true })) &&
+      (name !== 'goal' || plan.validateWeight())
+    )
+      setStepIndex(stepIndex + 1);
   });
   useRememberedLink();
   useHardwareBack(showPreviousStep);
@@ -93,7 +100,9 @@ export function OnboardingScreen(): ReactElement {
           onChange={(unitSystem) => changeUnitSystem(form, unitSystem)}
         />
       )}
-      <Content form={form} />
+      {Content && <Content form={form} />}
+      {name === 'goal' && <GoalPlanFields plan={plan} />}
+      {name === 'summary' && plan.draft && <TargetsSummary inputs={plan.draft.inputs} />}
     </Screen>
   );
 }

@@ -1,13 +1,10 @@
 import { addActivityAllowance } from '@tarelka/core/diary/targets/dayTargets';
 import { computeBaseTargets } from '@tarelka/core/diary/targets/targetHistory';
-import { DEFAULT_TARGET_OPTIONS } from '@tarelka/core/diary/targets/targetInputs';
+import { type TargetInputs } from '@tarelka/core/diary/targets/targetInputs';
 import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
 import { buildMainNutrients } from '@tarelka/core/food/nutrition/nutrients';
-import { getYear } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createProfileFormSchema } from '../../../hooks/account/profile/profileFormSchema';
-import type { ProfileForm } from '../../../hooks/account/profile/useProfileForm';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { AppText } from '../../ui/AppText';
@@ -15,12 +12,9 @@ import { Section } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { TargetTermList } from '../targets/TargetTermList';
 
-export function TargetsSummary({ form }: { form: ProfileForm }): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+export function TargetsSummary({ inputs }: { inputs: TargetInputs }): ReactElement {
+  const { t } = useTranslation(['onboarding', 'targets', 'common']);
   const today = useToday();
-  const values = form.getValues();
-  const profile = createProfileFormSchema(values.unitSystem, getYear(today)).parse(values);
-  const inputs = { ...DEFAULT_TARGET_OPTIONS, ...profile };
   const targets = addActivityAllowance(
     computeBaseTargets({ inputs, overrides: {} }, today),
     today,
@@ -36,6 +30,9 @@ export function TargetsSummary({ form }: { form: ProfileForm }): ReactElement {
         <TargetTermList targets={targets} />
         <AppText variant="small" color="secondary">
           {t('summary.macroBasis')}
+          {inputs.isProteinByGoalWeight &&
+            inputs.weightGoal &&
+            ` ${t('targets:plan.proteinBasis')}`}
         </AppText>
       </Section>
       <Notice message={t('common:disclaimer')} />

@@ -7,6 +7,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup, ListRow } from '../../ui/List';
+import { GoalCard } from '../targets/GoalCard';
 import { IntakeCard } from './IntakeCard';
 import { StreakCard } from './StreakCard';
 import { WeightCard } from './WeightCard';
@@ -21,6 +22,7 @@ export const PeriodCards = memo(function PeriodCards({
   return (
     <>
       <WeightCard summary={summary} />
+      <GoalCard isDetailed />
       {summary.loggedDayCount === 0 ? (
         <Card>
           <EmptyState

@@ -1,4 +1,5 @@
 import type { TrendPoint } from '@tarelka/core/diary/progress/weights';
+import { getActiveWeightGoal } from '@tarelka/core/diary/targets/targets';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { spacing } from '../../../constants/theme';
 import { useWeightUnit } from '../../../hooks/diary/progress/useWeightUnit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import type { PeriodSummary } from '../../../stores/diary/progress/progressStore';
+import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -16,11 +18,13 @@ import { WeightChart } from './charts/WeightChart';
 import { FigureRow } from './FigureRow';
 
 export function WeightCard({ summary }: { summary: PeriodSummary }): ReactElement {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'targets']);
   const { formatDay } = useFormatters();
   const { formatWeight, formatWeightChange } = useWeightUnit();
   const today = useToday();
   const { weightTrend, weightChangeKg } = summary;
+  const inputs = useTargets(summary.endDate).data?.inputs;
+  const goalWeightKg = inputs ? getActiveWeightGoal(inputs)?.weightKg : undefined;
   const [pressedPoint, setPressedPoint] = useState<TrendPoint>();
   const selectedIndex = weightTrend.findIndex((candidate) => candidate === pressedPoint);
   const point = weightTrend[selectedIndex] ?? weightTrend.at(-1);
@@ -56,6 +60,7 @@ export function WeightCard({ summary }: { summary: PeriodSummary }): ReactElemen
           <WeightChart
             range={summary}
             points={weightTrend}
+            goalWeightKg={goalWeightKg}
             selection={{
               label: t('weight.title'),
               valueText: `${formatDay(point.date, today)}: ${formatWeight(point.weightKg)}`,
@@ -65,6 +70,8 @@ export function WeightCard({ summary }: { summary: PeriodSummary }): ReactElemen
           />
           <AppText variant="caption" color="tertiary">
             {t('weight.legend')}
+            {goalWeightKg !== undefined &&
+              ` ${t('targets:goal.legend', { weight: formatWeight(goalWeightKg) })}`}
           </AppText>
         </>
       ) : (

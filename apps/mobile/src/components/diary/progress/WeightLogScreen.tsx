@@ -17,7 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { WeightSheet } from './WeightSheet';
 
 export function WeightLogScreen(): ReactElement {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'targets']);
   const { formatDate, formatDay } = useFormatters();
   const { formatWeight } = useWeightUnit();
   const today = useToday();
@@ -28,6 +28,11 @@ export function WeightLogScreen(): ReactElement {
   );
   const [sheet, setSheet] = useState<{ weight?: LoggedWeight } | null>(null);
 
+  function describeWeight({ isOutlier, recordId }: LoggedWeight): string | undefined {
+    if (isOutlier) return t('targets:outlier.label');
+    return recordId ? undefined : t('weight.healthSource');
+  }
+
   function renderMonth(month: string, weights: readonly LoggedWeight[]): ReactElement {
     return (
       <Section title={formatDate(`${month}-01`, 'MMMM YYYY')}>
@@ -37,7 +42,7 @@ export function WeightLogScreen(): ReactElement {
               key={weight.date}
               testID="weight-row"
               title={formatDay(weight.date, today)}
-              subtitle={weight.recordId ? undefined : t('weight.healthSource')}
+              subtitle={describeWeight(weight)}
               value={formatWeight(weight.weightKg)}
               onPress={() => setSheet({ weight })}
             />

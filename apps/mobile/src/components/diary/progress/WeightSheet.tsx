@@ -8,6 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createWeightSchema } from '../../../hooks/account/profile/profileFormSchema';
+import { useWeightConfirmation } from '../../../hooks/diary/progress/useWeightConfirmation';
 import { useWeightUnit } from '../../../hooks/diary/progress/useWeightUnit';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -56,9 +57,12 @@ function WeightForm({
     await write();
     onClose();
   });
-  const submit = handleSubmit((reading: WeightReading) =>
-    closeAfter.run(() => logWeight(reading, weight?.date)),
-  );
+  const confirmWeight = useWeightConfirmation();
+  const saveReading = useAction(async (reading: WeightReading) => {
+    if (await confirmWeight(reading, weight?.date))
+      closeAfter.run(() => logWeight(reading, weight?.date));
+  });
+  const submit = handleSubmit((reading) => saveReading.run(reading));
   const recordId = weight?.recordId;
 
   return (

@@ -94,7 +94,7 @@ function TargetsEditor({
           <Button
             variant="text"
             label={t('settings:targets.changeGoal')}
-            onPress={() => router.replace('/settings/profile')}
+            onPress={() => router.push('/settings/goal')}
           />
         }
       >

@@ -6,6 +6,7 @@ import { HomeCommunityTiles } from '../../community/feed/HomeCommunityTiles';
 import { HomePlannedMeals } from '../../cooking/planning/HomePlannedMeals';
 import { WaterCard } from '../../diary/entries/WaterCard';
 import { CheckInBanner } from '../../diary/progress/checkIn/CheckInBanner';
+import { GoalCard } from '../../diary/targets/GoalCard';
 import { HomeCoachCard } from '../../health/coach/HomeCoachCard';
 import { HomeScoreRings } from '../../health/scores/HomeScoreRings';
 import { IconButton } from '../../ui/Button';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
       <HomePlannedMeals />
       <HomeScoreRings />
       <HomeCoachCard />
+      <GoalCard />
       <HomeCommunityTiles />
     </Screen>
   );

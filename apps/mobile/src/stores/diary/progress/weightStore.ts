@@ -1,5 +1,9 @@
+import {
+  findContradictingWeight,
+  OUTLIER_RADIUS_DAYS,
+} from '@tarelka/core/diary/progress/weightOutliers';
 import type { WeightReading } from '@tarelka/core/diary/progress/weights';
-import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import {
   listWeights,
@@ -43,4 +47,21 @@ export async function logWeight(
         await saveWeights(writer, replacedRecords);
       }),
   });
+}
+
+/** Returns a stored weight that makes `reading` implausible, other than the one of `ignoredDate`. */
+export async function findWeightConflict(
+  reading: WeightReading,
+  ignoredDate?: LocalDate,
+): Promise<WeightReading | null> {
+  const weights = await listWeights(
+    getSession().records.database,
+    addDays(reading.date, -OUTLIER_RADIUS_DAYS),
+    addDays(reading.date, OUTLIER_RADIUS_DAYS),
+    getServices().listDeviceWeights,
+  );
+  return findContradictingWeight(
+    reading,
+    weights.filter(({ date }) => date !== ignoredDate),
+  );
 }

@@ -19,8 +19,10 @@ import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-/** The kcal override of a check-in was measured for the previous values of these inputs. */
-const CHECK_IN_INPUTS = ['goal', 'activity', 'paceKgPerWeek'] as const;
+/** True when the user edits `inputs` in order to move the calorie target. */
+export function hasGoalInput(inputs: Partial<TargetInputs>): boolean {
+  return 'goal' in inputs || 'activity' in inputs || 'paceKgPerWeek' in inputs;
+}
 
 /** `useTargets(date)` gives the targets of `date`, with its activity allowance. */
 export const useTargets = defineLocalQuery({
@@ -37,18 +39,24 @@ export function createProfile(profile: Profile, options?: Partial<TargetInputs>)
   });
 }
 
-/** Applies the edited values from today on and logs a new weight. Returns today's base targets. */
-export function updateTargets({ inputs = {}, overrides }: TargetEdit): Promise<BaseTargets | null> {
+/**
+ * Applies the edited values from today on, logs a new weight, and removes a check-in's kcal override
+ * that was measured for another goal. Returns today's base targets.
+ */
+export function updateTargets(
+  { inputs = {}, overrides }: TargetEdit,
+  { isWeighIn } = { isWeighIn: true },
+): Promise<BaseTargets | null> {
   const today = getToday();
   return getSession().records.runWrite(async (writer) => {
-    const isOverrideOutdated =
-      CHECK_IN_INPUTS.some((key) => key in inputs) && (await hasCheckInOverride(writer, today));
+    const isOverrideOutdated = hasGoalInput(inputs) && (await hasCheckInOverride(writer, today));
     const edit = {
       inputs,
       overrides: isOverrideOutdated ? { kcal: null, ...overrides } : overrides,
     };
     await saveTargetEdit(writer, edit, today, getServices().clock.getTime());
-    if (inputs.weightKg) await saveWeights(writer, [{ date: today, weightKg: inputs.weightKg }]);
+    if (inputs.weightKg && isWeighIn)
+      await saveWeights(writer, [{ date: today, weightKg: inputs.weightKg }]);
     return findTargets(writer, today);
   });
 }

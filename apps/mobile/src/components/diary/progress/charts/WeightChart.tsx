@@ -3,7 +3,7 @@ import type { DateRange } from '@tarelka/core/platform/common/dates';
 import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { useWeightUnit } from '../../../../hooks/diary/progress/useWeightUnit';
-import { ChartDots, ChartLine } from '../../../ui/charts/ChartMarks';
+import { ChartDots, ChartGuide, ChartLine } from '../../../ui/charts/ChartMarks';
 import { PeriodChart, type ChartSelection } from '../../../ui/charts/PeriodChart';
 import { createValueScale } from '../../../ui/charts/valueScale';
 
@@ -13,13 +13,21 @@ interface WeightChartProps {
   range: DateRange;
   /** Must not be empty. */
   points: readonly TrendPoint[];
+  goalWeightKg: number | undefined;
   selection: ChartSelection;
 }
 
 /** Readings as dots under the trend line. */
-export function WeightChart({ range, points, selection }: WeightChartProps): ReactElement {
+export function WeightChart({
+  range,
+  points,
+  goalWeightKg,
+  selection,
+}: WeightChartProps): ReactElement {
   const { kgPerUnit } = useWeightUnit();
-  const weightsKg = points.flatMap(({ weightKg, trendKg }) => [weightKg, trendKg]);
+  const weightsKg = points
+    .flatMap(({ weightKg, trendKg }) => [weightKg, trendKg])
+    .concat(goalWeightKg ?? []);
   const scale = createValueScale(
     Math.min(...weightsKg) / kgPerUnit,
     Math.max(...weightsKg) / kgPerUnit,
@@ -41,6 +49,9 @@ export function WeightChart({ range, points, selection }: WeightChartProps): Rea
     >
       {(width) => (
         <>
+          {goalWeightKg !== undefined && (
+            <ChartGuide y={scale.getY(goalWeightKg / kgPerUnit)} width={width} />
+          )}
           <ChartDots
             points={plotPoints.map(({ position, readingY }) => ({
               x: position * width,

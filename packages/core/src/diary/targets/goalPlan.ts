@@ -1,0 +1,136 @@
+import { convertWeightToKg } from '../../account/profile/bodyUnits';
+import type { UnitSystem } from '../../account/profile/profile';
+import { addDays, getYear, type LocalDate } from '../../platform/common/dates';
+import { clampNumber } from '../../platform/common/numbers';
+import {
+  computeEnergyBreakdown,
+  computeTargets,
+  getActiveWeightGoal,
+  getMaxPaceKgPerWeek,
+  KCAL_PER_KG,
+  type FormulaInputs,
+  type Targets,
+} from './targets';
+
+const MAX_PROJECTION_DAY_COUNT = 5 * 365;
+const MAX_PROTEIN_ENERGY_SHARE = 0.35;
+const MAX_MILESTONE_COUNT = 5;
+const MILESTONE_STEPS = [1, 2, 2.5, 5, 10, 20, 25, 50, 100];
+/** Half of the display precision of a weight. */
+const REACHED_TOLERANCE_KG = 0.025;
+
+/** Weekly paces in the unit of each system. */
+const PACE_STEPS: Record<UnitSystem, readonly number[]> = {
+  metric: [0.25, 0.5, 0.75, 1],
+  imperial: [0.5, 1, 1.5, 2],
+};
+const MAX_GAIN_STEP_COUNT = 2;
+
+/** Lists the paces in kg a week, slowest first, that are at most 1% of the weight. */
+export function listPaceOptions(
+  { goal, weightKg }: FormulaInputs,
+  unitSystem: UnitSystem,
+): number[] {
+  return PACE_STEPS[unitSystem]
+    .slice(0, goal === 'gain' ? MAX_GAIN_STEP_COUNT : undefined)
+    .map((pace) => convertWeightToKg(pace, unitSystem))
+    .filter((paceKg) => paceKg <= getMaxPaceKgPerWeek(weightKg));
+}
+
+/** True when the default protein exceeds 35% of the calories and the goal weight would lower it. */
+export function isProteinByGoalWeightOffered(
+  inputs: FormulaInputs,
+  currentYear: number,
+  overrides: Partial<Targets>,
+): boolean {
+  const defaults = computeTargets(
+    { ...inputs, isProteinByGoalWeight: false },
+    currentYear,
+    overrides,
+  );
+  const lowered = computeTargets(
+    { ...inputs, isProteinByGoalWeight: true },
+    currentYear,
+    overrides,
+  );
+  return (
+    4 * defaults.proteinG > MAX_PROTEIN_ENERGY_SHARE * defaults.kcal &&
+    lowered.proteinG < defaults.proteinG
+  );
+}
+
+/**
+ * Returns the date on which eating the target moves `inputs.weightKg` to `goalWeightKg`, or null if
+ * that takes over 5 years. Expenditure follows the weight, so the floor or `fixedKcal` slows the pace.
+ */
+function projectGoalDate(
+  inputs: FormulaInputs,
+  goalWeightKg: number,
+  today: LocalDate,
+  fixedKcal?: number,
+): LocalDate | null {
+  const direction = Math.sign(goalWeightKg - inputs.weightKg);
+  const body = { ...inputs };
+  for (let dayCount = 0; dayCount <= MAX_PROJECTION_DAY_COUNT; dayCount++) {
+    if (direction * (goalWeightKg - body.weightKg) <= REACHED_TOLERANCE_KG)
+      return addDays(today, dayCount);
+    const { kcal, tdee } = computeEnergyBreakdown(body, getYear(today));
+    body.weightKg += ((fixedKcal ?? kcal) - tdee) / KCAL_PER_KG;
+  }
+  return null;
+}
+
+export interface Milestone {
+  weightKg: number;
+  isReached: boolean;
+  /** Null when reached, and when the current target does not lead there. */
+  expectedDate: LocalDate | null;
+}
+
+export interface GoalProgress extends Milestone {
+  startWeightKg: number;
+  currentWeightKg: number;
+  /** From 0 to 1. */
+  completedFraction: number;
+  /** In order; the last is the goal. */
+  milestones: Milestone[];
+}
+
+/** `inputs.weightKg` is the current weight. Null without an active goal weight. */
+export function computeGoalProgress(
+  inputs: FormulaInputs,
+  today: LocalDate,
+  unitSystem: UnitSystem,
+  fixedKcal?: number,
+): GoalProgress | null {
+  const goal = getActiveWeightGoal(inputs);
+  if (!goal) return null;
+  const totalKg = goal.weightKg - goal.startWeightKg;
+  const [direction, kgPerUnit] = [Math.sign(totalKg), convertWeightToKg(1, unitSystem)];
+  const distance = Math.abs(totalKg) / kgPerUnit;
+  const step =
+    MILESTONE_STEPS.find((candidate) => candidate * MAX_MILESTONE_COUNT >= Math.floor(distance)) ??
+    distance;
+
+  function createMilestone(weightKg: number): Milestone {
+    const isReached = direction * (weightKg - inputs.weightKg) <= REACHED_TOLERANCE_KG;
+    return {
+      weightKg,
+      isReached,
+      expectedDate: isReached ? null : projectGoalDate(inputs, weightKg, today, fixedKcal),
+    };
+  }
+
+  const finalMilestone = createMilestone(goal.weightKg);
+  const earlierMilestones = Array.from(
+    { length: Math.max(0, Math.round(distance / step) - 1) },
+    (_, index) => createMilestone(goal.startWeightKg + direction * (index + 1) * step * kgPerUnit),
+  );
+  return {
+    ...finalMilestone,
+    startWeightKg: goal.startWeightKg,
+    currentWeightKg: inputs.weightKg,
+    completedFraction: clampNumber((inputs.weightKg - goal.startWeightKg) / totalKg, 0, 1),
+    milestones: [...earlierMilestones, finalMilestone],
+  };
+}
