@@ -62,7 +62,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerRequestLog(server);
   registerErrorHandlers(server);
   acceptEmptyBodies(server);
-  registerAuthentication(server, context);
+  registerAuthentication(server);
   registerConnectionDraining(server);
   for (const serverModule of serverModules) await serverModule.registerRoutes?.(server, context);
   return server;

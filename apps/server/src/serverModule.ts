@@ -43,6 +43,19 @@ export type RecordChange = {
   };
 }[TableName];
 
+/** Derives data, such as points, from the changes in a user's own scope. */
+export interface ChangeConsumer<Event = unknown> {
+  name: string;
+  /** Returns what `consumeEvents` needs, as JSON, or null when `changes` do not concern it. */
+  createEvent(changes: readonly RecordChange[], user: SessionUser, timeMs: number): Event | null;
+  /** Gets each event once, oldest first, with the scopes of the users locked. */
+  consumeEvents(
+    transaction: Transaction,
+    context: ServerContext,
+    eventsByUserId: ReadonlyMap<string, Event[]>,
+  ): Promise<void>;
+}
+
 export interface BatchResult {
   /** Enqueues the job again, with `cursor` added to its payload. */
   hasMore: boolean;
@@ -72,6 +85,9 @@ export interface ServerModule {
     user: SessionUser,
     changes: readonly RecordChange[],
   ): Promise<void>;
+  /** False for a change that `onRecordsChanged` ignores, which can then be stored without a transaction. */
+  isChangeRelevant?(change: RecordChange): boolean;
+  changeConsumer?: ChangeConsumer;
   /** Runs in the deletion transaction, before foreign keys cascade from the user's row. */
   onAccountDeleting?(
     transaction: Transaction,

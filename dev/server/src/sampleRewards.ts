@@ -22,7 +22,11 @@ export function creditSamplePoints(
     date: null,
   }));
   return runTransaction(database, (transaction) =>
-    addCredits(transaction, userId, credits, clock.getTime()),
+    addCredits(
+      transaction,
+      credits.map((credit) => ({ ...credit, userId })),
+      clock.getTime(),
+    ),
   );
 }
 

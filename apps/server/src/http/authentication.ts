@@ -1,8 +1,7 @@
 import type { Endpoint } from '@tarelka/core/platform/api/endpoint';
 import { ApiError } from '@tarelka/core/platform/api/errors';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findSessionUser, type SessionUser } from '../modules/platform/sessions/sessionRepository';
-import type { ServerContext } from '../serverModule';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -15,19 +14,22 @@ declare module 'fastify' {
 }
 
 /** Checks the bearer token and the role before the request body is read. */
-export function registerAuthentication(server: FastifyInstance, context: ServerContext): void {
+export async function authenticateRequest(request: FastifyRequest): Promise<void> {
+  const { context } = request.server;
+  const { access = 'user' } = request.routeOptions.config;
+  if (access === 'public' || request.is404) return;
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  request.user = token
+    ? await findSessionUser(context.database, token, context.clock.getTime())
+    : null;
+  if (!request.user)
+    throw new ApiError(401, 'unauthorized', 'Authorization header has no valid session token');
+  if (access === 'moderator' && request.user.role !== 'moderator') {
+    throw new ApiError(403, 'forbidden', 'route requires role "moderator"');
+  }
+}
+
+export function registerAuthentication(server: FastifyInstance): void {
   server.decorateRequest('user', null);
-  server.addHook('onRequest', async (request) => {
-    const { access = 'user' } = request.routeOptions.config;
-    if (access === 'public' || request.is404) return;
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.user = token
-      ? await findSessionUser(context.database, token, context.clock.getTime())
-      : null;
-    if (!request.user)
-      throw new ApiError(401, 'unauthorized', 'Authorization header has no valid session token');
-    if (access === 'moderator' && request.user.role !== 'moderator') {
-      throw new ApiError(403, 'forbidden', 'route requires role "moderator"');
-    }
-  });
+  server.addHook('onRequest', authenticateRequest);
 }

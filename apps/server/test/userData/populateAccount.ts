@@ -153,6 +153,17 @@ async function addCommunityData({
   });
 }
 
+async function pushErasedTombstone({ user }) {
+  const change = {
+    table: 'waterLogs',
+    scopeId: user.id,
+    id: crypto.randomUUID(),
+    values: { deleted: true },
+    timestamps: {},
+  };
+  await user.callEndpoint(pushEndpoint, { body: { changes: [change] } });
+}
+
 async function addModerationData({ server, user, otherUser, privateText }) {
   const moderator = await server.createUser({ role: 'moderator', name: 'Maria' });
   await user.callEndpoint(reportEndpoints.user, {
@@ -187,7 +198,13 @@ export async function createPopulatedAccount(server: TestServer) {
     createdAt: formatInstant(getTestTime()),
   });
   const account = { server, user, otherUser, privateText, publicText, mediaId, entry };
-  for (const addData of [pushSampleRecords, addPrivateData, addCommunityData, addModerationData])
+  for (const addData of [
+    pushSampleRecords,
+    pushErasedTombstone,
+    addPrivateData,
+    addCommunityData,
+    addModerationData,
+  ])
     await addData(account);
   return account;
 }

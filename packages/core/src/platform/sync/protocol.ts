@@ -51,7 +51,13 @@ const changeSchema = z.object({
 export type Change = z.infer<typeof changeSchema>;
 
 const rejectionSchema = z.object({
-  code: z.enum(['invalid_record', 'unknown_table', 'scope_forbidden', 'not_author']),
+  code: z.enum([
+    'invalid_record',
+    'unknown_table',
+    'scope_forbidden',
+    'not_author',
+    'quota_exceeded',
+  ]),
   message: z.string(),
 });
 export type Rejection = z.infer<typeof rejectionSchema>;

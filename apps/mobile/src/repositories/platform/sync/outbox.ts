@@ -75,8 +75,14 @@ export async function applyPushResults(
   }
 }
 
-export function retryRejectedRow(transaction: SqlTransaction, row: RecordRow): Promise<void> {
-  return writeOutboxEntries(transaction, row.table, [{ ...row, rejectionCode: null }]);
+/** The rows that exceeded the quota share their cause, so they are retried together. */
+export async function retryRejectedRow(transaction: SqlTransaction, row: RecordRow): Promise<void> {
+  if (row.rejectionCode === 'quota_exceeded')
+    await transaction.query(
+      'UPDATE sync_outbox SET rejection_code = NULL WHERE rejection_code = ?',
+      [row.rejectionCode],
+    );
+  await writeOutboxEntries(transaction, row.table, [{ ...row, rejectionCode: null }]);
 }
 
 /** Drops the local version; the next pull restores the server's version, if there is one. */

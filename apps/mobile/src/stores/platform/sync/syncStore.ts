@@ -36,7 +36,7 @@ export const useSyncStore = create<SyncState>(() => ({
 }));
 
 /** Error codes with which the server refuses to sync although it is reachable. */
-const BLOCKING_ERROR_CODES = ['update_required', 'server_outdated'];
+const BLOCKING_ERROR_CODES = ['update_required', 'server_outdated', 'sync_rate_limited'];
 
 /** Returns the code of the error that blocks syncing, if there is one. */
 export function useSyncBlockingCode(): string | undefined {

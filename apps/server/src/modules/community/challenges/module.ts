@@ -6,7 +6,7 @@ import { registerWriteEndpoint } from '../feed/operation';
 import {
   recountDueProgress,
   deleteExpiredValues,
-  recountChangedDates,
+  progressConsumer,
   reportSteps,
 } from './progressService';
 import { selectChallenge, selectChallenges, selectParticipants } from './repository';
@@ -46,7 +46,7 @@ export const challengesModule: ServerModule = {
       deleteChallenge(operation, params.id),
     );
   },
-  onRecordsChanged: recountChangedDates,
+  changeConsumer: progressConsumer,
   jobs: [
     {
       name: 'createWeeklyChallenges',

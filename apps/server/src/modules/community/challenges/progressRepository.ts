@@ -8,12 +8,12 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { BATCH_ROW_COUNT } from '../../../database/batches';
 import { prepareQuery } from '../../../database/preparedQuery';
 
-const IS_OWN_RECORD = 'r.scope_id = $1 and r.date = day and not r.deleted';
+const IS_OWN_RECORD = 'r.scope_id = "userId" and r.date = day and not r.deleted';
 
-/** The value of user `$1` on date `day`. Step totals are reported, not derived from records. */
+/** The value of user `userId` on date `day`. Step totals are reported, not derived from records. */
 const DAILY_VALUE_SQL: Record<Exclude<GoalType, 'steps'>, string> = {
   loggedDays: `select count(*) from points_credits r
-    where r.user_id = $1 and r.date = day and r.reason = 'dayLogged'`,
+    where r.user_id = "userId" and r.date = day and r.reason = 'dayLogged'`,
   water: `select sum(r.ml) from water_logs r where ${IS_OWN_RECORD}`,
   protein: `select sum((r.content #>> '{nutrients,protein}')::float8) from diary_entries r
     where ${IS_OWN_RECORD} and r.input_method <> 'import'`,
@@ -28,6 +28,7 @@ export interface Participation extends Pick<
   Challenge,
   'id' | 'goalType' | 'goalValue' | 'startDate' | 'endDate'
 > {
+  userId: string;
   progress: number;
   nextValueDate: LocalDate | null;
   dailyValues: DailyValues;
@@ -36,24 +37,28 @@ export interface Participation extends Pick<
 }
 
 /**
- * Lists the uncompleted challenges of user `$1` that still count on date `$2` and have a goal type
- * in `$3`, with the dates in `$4` recounted.
+ * For each request in the JSON `$1`, lists the uncompleted challenges of `userId` that still count
+ * on `today` and have one of `goalTypes`, with `dates` recounted.
  */
 export const selectParticipations = prepareQuery<Participation>(`
-  select c.id, c.goal_type as "goalType", c.goal_value as "goalValue", p.progress,
+  select "userId", c.id, c.goal_type as "goalType", c.goal_value as "goalValue", p.progress,
     c.start_date::text as "startDate", c.end_date::text as "endDate",
     p.daily_values as "dailyValues", p.next_value_date::text as "nextValueDate",
     (select jsonb_object_agg(day, coalesce(case c.goal_type ${DAILY_VALUE_CASES} end, 0))
-      from unnest($4::date[]) day
+      from unnest(dates) day
       where day between c.start_date and c.end_date and c.goal_type <> 'steps') as "recountedValues"
-  from challenge_participants p join challenges c on c.id = p.challenge_id
-  where p.user_id = $1 and p.end_date >= $2::date - ${LATE_SYNC_DAY_COUNT} and not p.is_completed
-    and c.goal_type = any($3)`);
+  from json_to_recordset($1) as requested("userId" uuid, today date, "goalTypes" text[], dates date[]),
+    lateral (select * from challenge_participants
+      where user_id = "userId" and end_date >= today - ${LATE_SYNC_DAY_COUNT} and not is_completed offset 0) p
+    join challenges c on c.id = p.challenge_id
+  where c.goal_type = any("goalTypes")`);
 
-export const updateParticipation = prepareQuery(`
-  update challenge_participants
-  set daily_values = $3, next_value_date = $4, progress = $5, is_completed = $6
-  where user_id = $1 and challenge_id = $2`);
+export const updateParticipations = prepareQuery(`
+  update challenge_participants p
+  set daily_values = "dailyValues", next_value_date = "nextValueDate", progress = changed.progress, is_completed = "isCompleted"
+  from json_to_recordset($1)
+    as changed("userId" uuid, id uuid, "dailyValues" jsonb, "nextValueDate" date, progress int, "isCompleted" boolean)
+  where p.user_id = any($2) and p.user_id = "userId" and p.challenge_id = changed.id`);
 
 /** Lists a batch of the users after id `$2` for whom a date with a stored value is on or before date `$1`. */
 export const selectDueUsers = prepareQuery<{ id: string; timeZone: string }>(`

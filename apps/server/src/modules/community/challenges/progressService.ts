@@ -3,14 +3,19 @@ import {
   getChallengePhase,
   GOAL_TYPES,
   MAX_CHALLENGE_DAY_COUNT,
-  type DailyValues,
   type GoalType,
 } from '@tarelka/core/community/challenges/challenge';
 import { CHALLENGES_TOPIC } from '@tarelka/core/community/challenges/endpoints';
+import { groupBy } from '@tarelka/core/platform/common/collections';
 import { getDateInTimeZone, listDates, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { BATCH_ROW_COUNT } from '../../../database/batches';
 import { runTransaction, type Transaction } from '../../../database/connection';
-import type { BatchResult, RecordChange, ServerContext } from '../../../serverModule';
+import type {
+  BatchResult,
+  ChangeConsumer,
+  RecordChange,
+  ServerContext,
+} from '../../../serverModule';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
@@ -20,7 +25,7 @@ import {
   clearExpiredValues,
   selectDueUsers,
   selectParticipations,
-  updateParticipation,
+  updateParticipations,
   type Participation,
 } from './progressRepository';
 import { getLatestDate } from './schedule';
@@ -42,14 +47,20 @@ interface ProgressUpdate {
   reportedDays?: { date: LocalDate; value: number }[];
 }
 
-/** Resolves to whether this update completed the challenge. */
-async function saveProgress(
-  transaction: Transaction,
-  userId: string,
+type ProgressEvent = ProgressUpdate & { timeZone: string };
+type ChangedParticipation = Pick<
+  Participation,
+  'userId' | 'id' | 'progress' | 'dailyValues' | 'nextValueDate'
+> & { isCompleted: boolean };
+
+/** Returns null when the update changes nothing. */
+function applyUpdate(
   participation: Participation,
-  newValues: DailyValues,
-  today: LocalDate,
-): Promise<boolean> {
+  { today, reportedDays = [] }: ProgressUpdate & { today: LocalDate },
+): ChangedParticipation | null {
+  const newValues = { ...participation.recountedValues };
+  for (const { date, value } of reportedDays)
+    if (getChallengePhase(participation, date) === 'active') newValues[date] = value;
   const dailyValues = { ...participation.dailyValues, ...newValues };
   const { progress, nextValueDate } = computeProgress(participation, dailyValues, today);
   const isUnchanged =
@@ -57,41 +68,52 @@ async function saveProgress(
     Object.entries(newValues).every(
       ([date, value]) => value === (participation.dailyValues[date] ?? 0),
     );
-  if (isUnchanged) return false;
-  const isCompleted = progress >= participation.goalValue;
-  const storedValues = isCompleted ? [{}, null] : [dailyValues, nextValueDate];
-  await updateParticipation(transaction, [
+  if (isUnchanged) return null;
+  const { userId, id, goalValue } = participation;
+  return progress >= goalValue
+    ? { userId, id, progress, isCompleted: true, dailyValues: {}, nextValueDate: null }
+    : { userId, id, progress, isCompleted: false, dailyValues, nextValueDate };
+}
+
+async function updateProgressOfUsers(
+  transaction: Transaction,
+  { clock }: ServerContext,
+  eventsByUserId: ReadonlyMap<string, ProgressEvent[]>,
+): Promise<void> {
+  const timeMs = clock.getTime();
+  const updates = [...eventsByUserId].map(([userId, events]) => ({
     userId,
-    participation.id,
-    ...storedValues,
-    progress,
-    isCompleted,
-  ]);
-  await publishLiveEvent(transaction, [userId], { topic: CHALLENGES_TOPIC });
-  return isCompleted;
+    today: getDateInTimeZone(timeMs, events.at(-1)?.timeZone ?? 'UTC'),
+    goalTypes: [...new Set(events.flatMap(({ goalTypes }) => goalTypes))],
+    dates: [...new Set(events.flatMap(({ dates = [] }) => dates))],
+    reportedDays: events.flatMap(({ reportedDays = [] }) => reportedDays),
+  }));
+  const participations = groupBy(
+    await selectParticipations(transaction, [JSON.stringify(updates)]),
+    ({ userId }) => userId,
+  );
+  const changedRows = updates.flatMap(
+    (update) =>
+      participations
+        .get(update.userId)
+        ?.flatMap((participation) => applyUpdate(participation, update) ?? []) ?? [],
+  );
+  if (changedRows.length === 0) return;
+  const userIds = [...new Set(changedRows.map(({ userId }) => userId))];
+  await updateParticipations(transaction, [JSON.stringify(changedRows), userIds]);
+  await publishLiveEvent(transaction, userIds, { topic: CHALLENGES_TOPIC });
+  for (const { userId, id, isCompleted } of changedRows)
+    if (isCompleted) await creditChallenge(transaction, userId, id, timeMs);
 }
 
 /** Updates the user's challenges and completes each at most once. The user's scope must be locked. */
-export async function updateProgress(
+export function updateProgress(
   transaction: Transaction,
   context: ServerContext,
-  user: Pick<SessionUser, 'id' | 'timeZone'>,
-  { goalTypes, dates = [], reportedDays = [] }: ProgressUpdate,
+  { id, timeZone }: Pick<SessionUser, 'id' | 'timeZone'>,
+  update: ProgressUpdate,
 ): Promise<void> {
-  const timeMs = context.clock.getTime();
-  const today = getDateInTimeZone(timeMs, user.timeZone);
-  for (const participation of await selectParticipations(transaction, [
-    user.id,
-    today,
-    goalTypes,
-    dates,
-  ])) {
-    const newValues = { ...participation.recountedValues };
-    for (const { date, value } of reportedDays)
-      if (getChallengePhase(participation, date) === 'active') newValues[date] = value;
-    if (await saveProgress(transaction, user.id, participation, newValues, today))
-      await creditChallenge(transaction, user.id, participation.id, timeMs);
-  }
+  return updateProgressOfUsers(transaction, context, new Map([[id, [{ ...update, timeZone }]]]));
 }
 
 function listAffectedDates({ table, previous, current }: CountedChange): LocalDate[] {
@@ -101,24 +123,25 @@ function listAffectedDates({ table, previous, current }: CountedChange): LocalDa
   return [current.date, (previous ?? current).date];
 }
 
-export async function recountChangedDates(
-  transaction: Transaction,
-  context: ServerContext,
-  user: SessionUser,
+function createProgressEvent(
   changes: readonly RecordChange[],
-): Promise<void> {
+  user: SessionUser,
+): ProgressEvent | null {
   const countedChanges = changes.filter(
     (change): change is CountedChange =>
       change.table in GOAL_TYPES_BY_TABLE && change.scopeId === user.id,
   );
-  if (countedChanges.length === 0) return;
+  if (countedChanges.length === 0) return null;
   const goalTypes = new Set(countedChanges.flatMap(({ table }) => GOAL_TYPES_BY_TABLE[table]));
   const dates = new Set(countedChanges.flatMap(listAffectedDates));
-  await updateProgress(transaction, context, user, {
-    goalTypes: [...goalTypes],
-    dates: [...dates],
-  });
+  return { timeZone: user.timeZone, goalTypes: [...goalTypes], dates: [...dates] };
 }
+
+export const progressConsumer: ChangeConsumer<ProgressEvent> = {
+  name: 'challengeProgress',
+  createEvent: createProgressEvent,
+  consumeEvents: updateProgressOfUsers,
+};
 
 export async function reportSteps(
   { transaction, context, user }: Operation,

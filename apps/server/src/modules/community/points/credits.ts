@@ -24,8 +24,7 @@ export async function creditChallenge(
   await lockAccount(transaction, userId);
   await addCredits(
     transaction,
-    userId,
-    [{ reason: 'challenge', refId: challengeId, date: null }],
+    [{ userId, reason: 'challenge', refId: challengeId, date: null }],
     timeMs,
   );
 }
@@ -41,7 +40,7 @@ export async function creditPublicRecipe(
   const [latestDay] = await selectLatestRecipeDay(transaction, [userId]);
   const day = resolveQuotaDay(latestDay, account.timeZone, timeMs);
   if (day === latestDay && latestDay.creditCount >= MAX_CREDITED_RECIPES_PER_DAY) return;
-  await addCredits(transaction, userId, [{ ...day, reason: 'recipe', refId: recipeId }], timeMs);
+  await addCredits(transaction, [{ ...day, userId, reason: 'recipe', refId: recipeId }], timeMs);
 }
 
 /** Has no effect if `recipeId` is not credited. */
@@ -52,5 +51,5 @@ export async function reversePublicRecipe(
   timeMs: number,
 ): Promise<void> {
   await lockAccount(transaction, userId);
-  await reverseCredits(transaction, userId, [{ reason: 'recipe', refId: recipeId }], timeMs);
+  await reverseCredits(transaction, [{ userId, reason: 'recipe', refId: recipeId }], timeMs);
 }

@@ -5,8 +5,8 @@ import type { Page } from '@tarelka/core/platform/api/paging';
 import { eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
-import { prepareQuery, type PreparedQuery } from '../../../database/preparedQuery';
-import { LIVE_CHANNEL, publishLiveEvent } from '../../platform/live/publisher';
+import { prepareQuery } from '../../../database/preparedQuery';
+import { publishLiveEvent } from '../../platform/live/publisher';
 import { users } from '../../platform/sessions/tables';
 import { pointsTransactions } from './tables';
 
@@ -14,59 +14,66 @@ const HISTORY_PAGE_SIZE = 60;
 
 export type CreditKey = Pick<Credit, 'reason' | 'refId'>;
 
+type UserCredit<Fields> = Fields & { userId: string };
+type CreditWrite = (
+  transaction: Transaction,
+  rows: readonly object[],
+  timeMs: number,
+) => Promise<void>;
+
 /**
- * Wraps a write to `points_credits` in a statement that appends its returned rows to the ledger,
- * updates the balance and notifies the user's devices. $1 is the user and $2 the time.
+ * Wraps a write to `points_credits` in a statement that appends its returned rows to the ledger and
+ * updates the balances, and notifies the users' devices. $1 is the JSON rows and $2 the time.
  */
-function prepareCreditWrite(creditWrite: string): PreparedQuery<object> {
-  return prepareQuery(`
+function prepareCreditWrite(creditWrite: string): CreditWrite {
+  const writeRows = prepareQuery<{ id: string }>(`
     with changed as (${creditWrite}), appended as (
       insert into points_transactions (user_id, created_at, delta, reason, ref_id, date)
-      select $1, $2, delta, reason, ref_id, date from changed
+      select user_id, $2, delta, reason, ref_id, date from changed
     )
-    update users set points = points + (select sum(delta) from changed)
-    where id = $1 and exists (table changed)
-    returning pg_notify('${LIVE_CHANNEL}', json_build_object(
-      'userIds', array[id], 'event', json_build_object('topic', '${ACCOUNT_TOPIC}'))::text)`);
+    update users set points = points + (select sum(delta) from changed where user_id = users.id)
+    where id = any(array(select user_id from changed))
+    returning id`);
+  return async (transaction, rows, timeMs) => {
+    if (rows.length === 0) return;
+    const changedUsers = await writeRows(transaction, [JSON.stringify(rows), new Date(timeMs)]);
+    await publishLiveEvent(
+      transaction,
+      changedUsers.map(({ id }) => id),
+      { topic: ACCOUNT_TOPIC },
+    );
+  };
 }
 
 const insertCredits = prepareCreditWrite(`
   insert into points_credits (user_id, reason, ref_id, points, date, time_zone)
-  select $1::uuid, * from json_to_recordset($3) as credit(reason text, "refId" text, points int, date date, "timeZone" text)
+  select * from json_to_recordset($1) as credit("userId" uuid, reason text, "refId" text, points int, date date, "timeZone" text)
   on conflict do nothing
   returning *, points as delta`);
 
 const deleteCredits = prepareCreditWrite(`
-  delete from points_credits
-  where user_id = $1 and ref_id = any($4) and (reason, ref_id) in (select * from unnest($3::text[], $4::text[]))
+  delete from points_credits where ctid = any(array(
+    select (select ctid from points_credits where ref_id = "refId" and reason = credit.reason and user_id = "userId")
+    from json_to_recordset($1) as credit("userId" uuid, reason text, "refId" text)))
   returning *, -points as delta`);
 
-/** Skips each of `credits` that the user already has. */
-export async function addCredits(
+/** Skips each of `credits` that its user already has. */
+export function addCredits(
   transaction: Transaction,
-  userId: string,
-  credits: readonly (Credit & { timeZone?: string })[],
+  credits: readonly UserCredit<Credit & { timeZone?: string }>[],
   timeMs: number,
 ): Promise<void> {
-  if (credits.length === 0) return;
   const rows = credits.map((credit) => ({ ...credit, points: POINTS_BY_REASON[credit.reason] }));
-  await insertCredits(transaction, [userId, new Date(timeMs), JSON.stringify(rows)]);
+  return insertCredits(transaction, rows, timeMs);
 }
 
-/** Skips each of `credits` that the user does not have. The balance may become negative. */
-export async function reverseCredits(
+/** Skips each of `credits` that its user does not have. A balance may become negative. */
+export function reverseCredits(
   transaction: Transaction,
-  userId: string,
-  credits: readonly CreditKey[],
+  credits: readonly UserCredit<CreditKey>[],
   timeMs: number,
 ): Promise<void> {
-  if (credits.length === 0) return;
-  await deleteCredits(transaction, [
-    userId,
-    new Date(timeMs),
-    credits.map(({ reason }) => reason),
-    credits.map(({ refId }) => refId),
-  ]);
+  return deleteCredits(transaction, credits, timeMs);
 }
 
 /** The caller holds `lockAccount` and has checked the balance. */

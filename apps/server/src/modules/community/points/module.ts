@@ -2,7 +2,7 @@ import { listPointsHistoryEndpoint } from '@tarelka/core/community/points/endpoi
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { registerRewardRoutes } from '../rewards/routes';
-import { recountDiaryPoints } from './diaryRecount';
+import { diaryPointsConsumer } from './diaryRecount';
 import { listTransactions } from './ledgerRepository';
 
 export const pointsModule: ServerModule = {
@@ -12,5 +12,5 @@ export const pointsModule: ServerModule = {
     );
     registerRewardRoutes(server, context);
   },
-  onRecordsChanged: recountDiaryPoints,
+  changeConsumer: diaryPointsConsumer,
 };

@@ -53,6 +53,7 @@ export const productsModule: ServerModule = {
     });
   },
   onRecordsChanged: applyCustomFoodChanges,
+  isChangeRelevant: ({ table }) => table === 'customFoods',
   onAccountDeleting: withdrawAllOffers,
   mediaAccessRules: { [OFFER_SUBJECT_TYPE]: async (_database, user) => user.role === 'moderator' },
 };

@@ -26,5 +26,5 @@ export async function publishLiveEvent(
   const payloads = splitIntoChunks(userIds, MAX_RECIPIENT_COUNT).map((chunk) =>
     JSON.stringify({ userIds: chunk, event } satisfies LiveNotification),
   );
-  await sendNotifications(database, [payloads]);
+  if (payloads.length > 0) await sendNotifications(database, [payloads]);
 }

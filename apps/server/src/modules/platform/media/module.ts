@@ -3,7 +3,7 @@ import { enqueueJob } from '../jobs/jobQueue';
 import { registerDownloadRoutes } from './downloadRoutes';
 import { deleteAccountFilesJob, deleteFilesJob } from './fileDeletion';
 import { deleteUnreferencedMedia } from './garbageCollection';
-import { updateRecordReferences } from './recordReferences';
+import { hasMediaChanged, updateRecordReferences } from './recordReferences';
 import { registerUploadRoute } from './uploadRoute';
 
 export const mediaModule: ServerModule = {
@@ -12,6 +12,7 @@ export const mediaModule: ServerModule = {
     registerDownloadRoutes(server);
   },
   onRecordsChanged: updateRecordReferences,
+  isChangeRelevant: hasMediaChanged,
   onAccountDeleting: (transaction, _context, user) =>
     enqueueJob(transaction, deleteAccountFilesJob, { ownerId: user.id }),
   jobs: [

@@ -12,6 +12,10 @@ function listMediaIds(values: RecordChange['previous']): string[] {
     .flatMap(([, value]) => (value ?? []) as string | string[]);
 }
 
+export function hasMediaChanged({ previous, current }: RecordChange): boolean {
+  return listMediaIds(current).join() !== listMediaIds(previous).join();
+}
+
 /** Lets a scope read the files in its records' fields named `…MediaId` or `…MediaIds`. */
 export async function updateRecordReferences(
   transaction: Transaction,
@@ -20,12 +24,11 @@ export async function updateRecordReferences(
   changes: readonly RecordChange[],
 ): Promise<void> {
   // A move between scopes must reference the files before its tombstone releases them.
-  const orderedChanges = [...changes].sort(
-    (first, second) => Number(first.current.deleted) - Number(second.current.deleted),
-  );
-  for (const { table, scopeId, id, previous, current } of orderedChanges) {
+  const orderedChanges = changes
+    .filter(hasMediaChanged)
+    .sort((first, second) => Number(first.current.deleted) - Number(second.current.deleted));
+  for (const { table, scopeId, id, current } of orderedChanges) {
     const mediaIds = listMediaIds(current);
-    if (mediaIds.join() === listMediaIds(previous).join()) continue;
     await setMediaReferences(
       transaction,
       context,

@@ -19,6 +19,8 @@ const MAX_LISTED_SESSION_COUNT = 100;
 /** The caller's account as it was when the request arrived. */
 export type SessionUser = Omit<typeof users.$inferSelect, 'createdAt' | 'householdJoinedAt'> & {
   tokenHash: string;
+  /** True when `points` and other derived data lag behind a push. */
+  hasChangeEvents?: boolean;
 };
 
 export function hashToken(token: string): string {
@@ -29,6 +31,7 @@ const selectSessionUser = prepareQuery<SessionUser & { idleMs: number }>(`
   select u.id, u.email, u.name, u.role, u.points, u.premium_until as "premiumUntil",
     u.household_id as "householdId", u.time_zone as "timeZone", u.terms_accepted as "termsAccepted",
     u.ai_consent as "aiConsent", s.token_hash as "tokenHash",
+    exists (select from change_events where user_id = u.id) as "hasChangeEvents",
     $2 - 1000 * date_part('epoch', s.last_used_at) as "idleMs"
   from sessions s join users u on u.id = s.user_id where s.token_hash = $1`);
 

@@ -14,6 +14,12 @@ export const scopes = pgTable(
     version: bigint('version', { mode: 'number' }).notNull().default(0),
     /** The highest row version of each table, so that a pull skips unchanged tables. */
     tableVersions: jsonb('table_versions').$type<Record<string, number>>().notNull().default({}),
+    /** The number and JSON size of the records that are not deleted. */
+    recordCount: integer('record_count').notNull().default(0),
+    byteCount: bigint('byte_count', { mode: 'number' }).notNull().default(0),
+    /** The cost of the pushes in `pushHour`, in hours since 1970. */
+    pushCost: integer('push_cost').notNull().default(0),
+    pushHour: integer('push_hour').notNull().default(0),
   },
   (table) => [createEnumCheck(table.kind, SCOPE_KINDS)],
 );

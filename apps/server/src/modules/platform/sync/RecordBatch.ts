@@ -14,6 +14,9 @@ import {
 import type { Transaction } from '../../../database/connection';
 import type { RecordChange, ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
+import { consumeChangeEvents, createChangeEvents } from './changeEvents';
+import { deleteErasedRow, isErased, mergeIntoErased, upsertErasedRows } from './erasedRecords';
+import { countQuotaBytes } from './pushLimits';
 import { getRecordQueries } from './recordQueries';
 import { saveScopeVersions, type Scope } from './scopeRepository';
 
@@ -60,11 +63,17 @@ export class RecordBatch {
   mergeRecord(key: TableRecordKey, incoming: FieldState, creatorId = this.user.id): SyncRecord {
     const { table, scopeId, id } = key;
     const current = this.getRecord(key);
-    const authorId = this.getScope(scopeId).kind === 'household' ? creatorId : null;
+    const scope = this.getScope(scopeId);
+    const authorId = scope.kind === 'household' ? creatorId : null;
+    const mergeStates = isErased(current) ? mergeIntoErased : mergeFields;
     const merged = current
-      ? mergeFields(current, incoming, this.context.syncRegistry.tables[table].partitions)
+      ? mergeStates(current, incoming, this.context.syncRegistry.tables[table].partitions)
       : { table, scopeId, id, authorId, values: incoming.values, timestamps: incoming.timestamps };
-    if (merged !== current) this.changedRecords.set(formatBatchKey(key), merged);
+    if (merged === current) return merged;
+    this.changedRecords.set(formatBatchKey(key), merged);
+    const [currentByteCount, byteCount] = [countQuotaBytes(current), countQuotaBytes(merged)];
+    scope.recordCount += Math.sign(byteCount) - Math.sign(currentByteCount);
+    scope.byteCount += byteCount - currentByteCount;
     return merged;
   }
 
@@ -84,32 +93,57 @@ export class RecordBatch {
   async saveChanges(): Promise<void> {
     const records = [...this.changedRecords.values()];
     if (records.length === 0) return;
-    for (const [table, tableRecords] of groupBy(records, (record) => record.table)) {
-      const rows = tableRecords.map(({ scopeId, id, authorId, timestamps, values }) => {
-        const scope = this.getScope(scopeId);
-        scope.tableVersions[table] = ++scope.version;
-        return { ...values, scopeId, id, authorId, timestamps, version: scope.version };
-      });
-      await getRecordQueries(this.context, table).upsertRows(this.transaction, [
-        JSON.stringify(rows),
-      ]);
-    }
+    for (const [table, tableRecords] of groupBy(records, (record) => record.table))
+      await this.saveTableRecords(table, tableRecords);
     for (const scopeId of new Set(records.map((record) => record.scopeId))) {
       await saveScopeVersions(this.transaction, this.getScope(scopeId));
     }
-    const changes = records.map((record) => this.describeChange(record));
+    const changes = records
+      .filter((record) => !isErased(record))
+      .map((record) => this.describeChange(record));
     for (const serverModule of this.context.modules) {
       await serverModule.onRecordsChanged?.(this.transaction, this.context, this.user, changes);
     }
+    const events = createChangeEvents(this.context, this.user, changes);
+    const userId = this.user.id;
+    if (events)
+      await consumeChangeEvents(this.transaction, this.context, [userId], [{ userId, events }]);
+  }
+
+  private async saveTableRecords(table: TableName, records: readonly BatchRecord[]): Promise<void> {
+    const rows: object[] = [];
+    const erasedRows: object[] = [];
+    for (const record of records) {
+      const { scopeId, id, authorId, timestamps, values } = record;
+      const scope = this.getScope(scopeId);
+      scope.tableVersions[table] = ++scope.version;
+      (isErased(record) ? erasedRows : rows).push({
+        ...values,
+        scopeId,
+        id,
+        authorId,
+        timestamps,
+        version: scope.version,
+      });
+      if (!isErased(record) && isErased(this.storedRecords.get(formatBatchKey(record))))
+        await deleteErasedRow(this.transaction, [table, scopeId, id]);
+    }
+    if (rows.length > 0)
+      await getRecordQueries(this.context, table).upsertRows(this.transaction, [
+        JSON.stringify(rows),
+      ]);
+    if (erasedRows.length > 0)
+      await upsertErasedRows(this.transaction, [table, JSON.stringify(erasedRows)]);
   }
 
   private describeChange(record: BatchRecord): RecordChange {
     const { table, scopeId, id, values } = record;
-    const previous = this.storedRecords.get(formatBatchKey(record))?.values ?? null;
+    const stored = this.storedRecords.get(formatBatchKey(record));
+    const previous = stored && !isErased(stored) ? stored.values : null;
     return { table, scopeId, id, previous, current: values } as RecordChange;
   }
 
-  private getScope(scopeId: string): Scope {
+  getScope(scopeId: string): Scope {
     const scope = this.lockedScopes.get(scopeId);
     if (!scope) throw new Error(`scope ${scopeId} is not locked by this transaction`);
     return scope;

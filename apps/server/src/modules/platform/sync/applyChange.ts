@@ -1,6 +1,7 @@
 import type { FieldState } from '@tarelka/core/platform/sync/merge';
 import type { PushResult } from '@tarelka/core/platform/sync/protocol';
 import type { ValidChange } from './changeValidation';
+import { checkQuota } from './pushLimits';
 import type { RecordBatch } from './RecordBatch';
 
 function omitTombstone({ values: { deleted, ...values }, timestamps }: FieldState): FieldState {
@@ -24,6 +25,8 @@ function applyMove(batch: RecordBatch, userId: string, change: ValidChange): Pus
 
 /** Merges `change`. An edit from a device that has not pulled a move also reaches the moved record. */
 export function applyChange(batch: RecordBatch, userId: string, change: ValidChange): PushResult {
+  const rejection = checkQuota(batch.getScope(change.scopeId), batch.getRecord(change), change);
+  if (rejection) return { status: 'rejected', rejection };
   if (change.isMove) return applyMove(batch, userId, change);
   const record = batch.mergeRecord(change, change, change.authorId ?? userId);
   const movedRecord = change.otherScopeKey && batch.getRecord(change.otherScopeKey);

@@ -27,11 +27,15 @@ const metadataSchema = z.object({
     ),
 });
 
+export function isValidChange(change: ValidChange | Rejection): change is ValidChange {
+  return !('code' in change);
+}
+
 /** Checks one pushed record against the registry and the scopes that the caller may write. */
 export function validateChange(
   registry: SyncRegistry,
   change: Change,
-  writableScopes: ReadonlyMap<string, Scope>,
+  writableScopes: ReadonlyMap<string, Pick<Scope, 'kind'>>,
 ): ValidChange | Rejection {
   const { table, scopeId, id, movedFromScopeId } = change;
   if (!registry.isTableName(table))
@@ -51,7 +55,8 @@ export function validateChange(
   if (!metadata.success)
     return { code: 'invalid_record', message: formatValidationError(metadata.error) };
   const values = definition.storedSchema.safeParse(change.values);
-  if (!values.success)
+  // A device may know a tombstone only in its erased form.
+  if (!values.success && change.values?.deleted !== true)
     return { code: 'invalid_record', message: formatValidationError(values.error) };
   // The default of a field that the client did not send never overwrites a stored value.
   const timestamps: FieldState['timestamps'] = {};
@@ -67,7 +72,7 @@ export function validateChange(
     table,
     scopeId,
     id,
-    values: values.data,
+    values: values.data ?? { deleted: true },
     timestamps,
     authorId: change.authorId ?? null,
     isMove: sourceScopeId !== scopeId,

@@ -1,10 +1,19 @@
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { pullEndpoint, pushEndpoint, SYNC_VERSION } from '@tarelka/core/platform/sync/protocol';
+import type { FastifyRequest } from 'fastify';
+import { authenticateRequest } from '../../../http/authentication';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
+import { flushChangeEvents } from './changeEvents';
+import { ChangeEventBatcher, flushRemainingEvents } from './changeEventScheduling';
 import { createEpochReader } from './epoch';
+import { eraseExpiredTombstones } from './erasedRecords';
+import { insertNewRecords } from './insertNewRecords';
 import { pullChanges } from './pullService';
 import { pushChanges } from './pushService';
+import { deleteSupersededCaps } from './timestampCaps';
+
+const SYNC_PATHS: readonly string[] = [pushEndpoint.path, pullEndpoint.path];
 
 /** A newer client is refused too, because this server would drop the keys that it does not know. */
 function assertClientVersion(clientVersion: number, minVersion: number): void {
@@ -22,17 +31,33 @@ function assertClientVersion(clientVersion: number, minVersion: number): void {
     );
 }
 
+/** Lets every request but a push or pull see what derives from the caller's earlier pushes. */
+async function flushOwnEvents(request: FastifyRequest): Promise<void> {
+  if (!request.user?.hasChangeEvents || SYNC_PATHS.includes(request.url)) return;
+  await flushChangeEvents(request.server.context, [request.user.id]);
+  await authenticateRequest(request);
+}
+
 export const syncModule: ServerModule = {
   registerRoutes(server, context) {
     const readEpoch = createEpochReader(context);
     const minVersion = context.settings.MIN_CLIENT_VERSION;
+    const eventBatcher = new ChangeEventBatcher(context);
+    server.addHook('onClose', () => eventBatcher.flushUsers());
+    server.addHook('onRequest', flushOwnEvents);
     registerEndpoint(server, pushEndpoint, async ({ user, body }) => {
       assertClientVersion(body.clientVersion, minVersion);
-      return { results: await pushChanges(context, user, body.changes) };
+      const results = await insertNewRecords(context, eventBatcher, user, body.changes);
+      return { results: results ?? (await pushChanges(context, user, body.changes)) };
     });
     registerEndpoint(server, pullEndpoint, async ({ user, body }) => {
       assertClientVersion(body.clientVersion, minVersion);
       return pullChanges(context, user, body, await readEpoch());
     });
   },
+  jobs: [
+    { name: 'flushRemainingEvents', schedule: '* * * * *', run: flushRemainingEvents },
+    { name: 'eraseExpiredTombstones', schedule: '30 3 * * *', run: eraseExpiredTombstones },
+    { name: 'deleteSupersededCaps', schedule: '30 2 * * *', run: deleteSupersededCaps },
+  ],
 };

@@ -1,17 +1,14 @@
-import type { Change, PushResult, Rejection } from '@tarelka/core/platform/sync/protocol';
+import type { Change, PushResult } from '@tarelka/core/platform/sync/protocol';
 import { runTransaction, type Transaction } from '../../../database/connection';
 import { isDataError } from '../../../database/errors';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { applyChange } from './applyChange';
-import { validateChange, type ValidChange } from './changeValidation';
+import { isValidChange, validateChange, type ValidChange } from './changeValidation';
+import { chargePushCost, computePushCost } from './pushLimits';
 import { RecordBatch } from './RecordBatch';
-import { listMemberIds, lockScopes, type Scope } from './scopeRepository';
+import { listMemberIds, lockScopes, savePushCost, type Scope } from './scopeRepository';
 import { resolveTimestampCaps } from './timestampCaps';
-
-function isValidChange(change: ValidChange | Rejection): change is ValidChange {
-  return !('code' in change);
-}
 
 async function lockWritableScopes(
   transaction: Transaction,
@@ -61,6 +58,10 @@ async function applyChanges(
     validateChange(context.syncRegistry, change, scopes),
   );
   const validChanges = validatedChanges.filter(isValidChange);
+  const chargedScope = scopes.get(validChanges[0]?.scopeId ?? '');
+  const initialVersion = chargedScope?.version;
+  if (chargedScope)
+    chargePushCost(chargedScope, computePushCost(validChanges), context.clock.getTime());
 
   const allTimestamps = validChanges.flatMap((change) => Object.values(change.timestamps));
   const caps = await resolveTimestampCaps(
@@ -91,6 +92,8 @@ async function applyChanges(
       : { status: 'rejected', rejection: change },
   );
   await batch.saveChanges();
+  if (chargedScope && chargedScope.version === initialVersion)
+    await savePushCost(transaction, chargedScope);
   return results;
 }
 

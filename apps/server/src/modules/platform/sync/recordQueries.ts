@@ -1,9 +1,12 @@
-import type { SyncRecord } from '@tarelka/core/platform/sync/protocol';
+import { SYNC_TOPIC } from '@tarelka/core/platform/api/live';
+import type { RecordKey, SyncRecord } from '@tarelka/core/platform/sync/protocol';
 import type { TableName } from '@tarelka/core/platform/sync/registry';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { prepareQuery, type PreparedQuery } from '../../../database/preparedQuery';
 import type { ServerContext } from '../../../serverModule';
+import { LIVE_CHANNEL } from '../live/publisher';
+import { MAX_BYTE_COUNT, MAX_HOURLY_PUSH_COST, MAX_RECORD_COUNT } from './pushLimits';
 
 export type VersionedRecord = SyncRecord & { version: number };
 
@@ -18,6 +21,16 @@ interface RecordQueries {
   selectByScope: PreparedQuery<VersionedRecord>;
   /** Parameter: JSON array of flat rows keyed by field name. */
   upsertRows: PreparedQuery<object>;
+  /**
+   * Inserts rows into a user's scope with their change events. Returns no row and writes nothing if
+   * an id exists, a timestamp has a replacement or a limit would be exceeded. Parameters: user id,
+   * JSON rows with versions from 1, row count, byte count, push cost, push hour and events.
+   */
+  insertNewRows: PreparedQuery<object>;
+  /** Parameters: exclusive upper timestamp of the deletion, row limit. */
+  selectExpiredTombstones: PreparedQuery<RecordKey>;
+  /** Parameters: exclusive upper timestamp of the deletion, scope ids, record ids. */
+  eraseTombstones: PreparedQuery<object>;
 }
 
 /** Formats timestamps like `Date.prototype.toISOString`, so that values round-trip unchanged. */
@@ -49,16 +62,29 @@ function buildRecordQueries(
     select '${tableName}' as "table", scope_id as "scopeId", id, author_id as "authorId", version::float8, timestamps,
       json_build_object(${joinColumns(fieldNames, (column, field) => `'${field}', ${buildValueExpression(column)}`)}) as "values"
     from ${sqlName} stored`;
+  const erasedSelection = `
+    select table_name, scope_id, id, author_id, version::float8, timestamps, '{"deleted": true}'
+    from erased_records erased where table_name = '${tableName}'`;
+  const insertedColumns = joinColumns(insertedFields, ({ name }) => `"${name}"`);
+  const incomingColumns = joinColumns(
+    insertedFields,
+    (column, field) => `"${field}" ${column.getSQLType()}`,
+  );
+  const isExpiredTombstone = `deleted and timestamps ->> 'deleted' < $1`;
 
   return {
     // LIMIT keeps the lateral subquery a primary key lookup whatever the table statistics say.
     selectByKeys: prepareQuery(`
       select found.* from unnest($1::uuid[], $2::uuid[]) as keys(key_scope_id, key_id),
-        lateral (${selection} where scope_id = key_scope_id and id = key_id limit 1) found`),
+        lateral (${selection} where scope_id = key_scope_id and id = key_id
+          union all ${erasedSelection} and scope_id = key_scope_id and id = key_id limit 1) found`),
     selectAfterVersion: prepareQuery(`
       select * from (
         select *, (sum(octet_length("values"::text)) over (order by version))::float8 as "cumulativeBytes"
-        from (${selection} where scope_id = $1 and version > $2 order by stored.version limit $3) page
+        from (
+          (${selection} where scope_id = $1 and version > $2 order by stored.version limit $3)
+          union all (${erasedSelection} and scope_id = $1 and version > $2 order by erased.version limit $3)
+          order by version limit $3) page
       ) sized where "cumulativeBytes" - octet_length("values"::text) < $4 order by version`),
     selectFromDate: prepareQuery(
       `${selection} where scope_id = $1 and date >= $2 order by date desc limit $3`,
@@ -67,9 +93,40 @@ function buildRecordQueries(
       `${selection} where scope_id = $1 and not deleted order by stored.version`,
     ),
     upsertRows: prepareQuery(`
-      insert into ${sqlName} (${joinColumns(insertedFields, ({ name }) => `"${name}"`)})
-      select * from jsonb_to_recordset($1) as incoming(${joinColumns(insertedFields, (column, field) => `"${field}" ${column.getSQLType()}`)})
+      insert into ${sqlName} (${insertedColumns})
+      select * from jsonb_to_recordset($1) as incoming(${incomingColumns})
       on conflict (id, scope_id) do update set ${joinColumns(updatedFields, ({ name }) => `"${name}" = excluded."${name}"`)}`),
+    insertNewRows: prepareQuery(`
+      with incoming as (select * from jsonb_to_recordset($2) as incoming(${incomingColumns})),
+      scope as (
+        update scopes set version = version + $3::int, record_count = record_count + $3, byte_count = byte_count + $4,
+          table_versions = table_versions || jsonb_build_object('${tableName}', version + $3),
+          push_cost = case push_hour when $6 then push_cost else 0 end + $5, push_hour = $6
+        where id = $1 and record_count + $3 <= ${MAX_RECORD_COUNT} and byte_count + $4 <= ${MAX_BYTE_COUNT}
+          and (push_hour <> $6 or push_cost + $5 <= ${MAX_HOURLY_PUSH_COST})
+          and not exists (select from incoming, lateral (
+            select from ${sqlName} where id = incoming.id and scope_id = incoming."scopeId"
+            union all select from erased_records where id = incoming.id and scope_id = incoming."scopeId"
+            union all select from capped_timestamps where user_id = $1 and original = incoming.timestamps ->> 'deleted'
+            limit 1) found)
+        returning version
+      ), inserted as (
+        insert into ${sqlName} (${insertedColumns})
+        select ${joinColumns(insertedFields, (_, field) => `incoming."${field}"${field === 'version' ? ' + scope.version - $3' : ''}`)}
+        from incoming, scope
+      ), queued as (
+        insert into change_events (user_id, version, events) select $1, version, $7::json from scope where $7 is not null
+      )
+      select pg_notify('${LIVE_CHANNEL}', '{"userIds": ["' || $1 || '"], "event": {"topic": "${SYNC_TOPIC}"}}') from scope`),
+    selectExpiredTombstones: prepareQuery(
+      `select scope_id as "scopeId", id from ${sqlName} where ${isExpiredTombstone} limit $2`,
+    ),
+    eraseTombstones: prepareQuery(`
+      with erased as (
+        delete from ${sqlName} where ${isExpiredTombstone} and scope_id = any($2) and id = any($3)
+        returning scope_id, id, author_id, version, timestamps)
+      insert into erased_records (table_name, scope_id, id, author_id, version, timestamps)
+      select '${tableName}', * from erased`),
   };
 }
 

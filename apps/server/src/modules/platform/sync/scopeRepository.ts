@@ -9,9 +9,15 @@ export interface Scope {
   kind: ScopeKind;
   version: number;
   tableVersions: Record<string, number>;
+  recordCount: number;
+  byteCount: number;
+  pushCost: number;
+  pushHour: number;
 }
 
-const SCOPE_SELECTION = `select id, kind, version::float8, table_versions as "tableVersions" from scopes where id = any($1)`;
+const SCOPE_SELECTION = `select id, kind, version::float8, table_versions as "tableVersions",
+  record_count as "recordCount", byte_count::float8 as "byteCount", push_cost as "pushCost", push_hour as "pushHour"
+  from scopes where id = any($1)`;
 const selectScopes = prepareQuery<Scope>(SCOPE_SELECTION);
 const selectScopesForUpdate = prepareQuery<Scope>(
   `${SCOPE_SELECTION} order by id for no key update`,
@@ -19,8 +25,13 @@ const selectScopesForUpdate = prepareQuery<Scope>(
 const selectMemberIds = prepareQuery<{ id: string }>(
   'select id from users where household_id = $1',
 );
+const updatePushCost = prepareQuery(
+  'update scopes set push_cost = $2, push_hour = $3 where id = $1',
+);
 const updateVersions = prepareQuery(`
-  update scopes set version = $2, table_versions = $3 where id = $1
+  update scopes set version = $2, table_versions = $3, record_count = greatest($4, 0),
+    byte_count = greatest($5::bigint, 0), push_cost = $6, push_hour = $7
+  where id = $1
   returning pg_notify('${LIVE_CHANNEL}', json_build_object(
     'userIds', case kind when 'user' then array[id] else array(select u.id from users u where u.household_id = $1) end,
     'event', json_build_object('topic', '${SYNC_TOPIC}'))::text)`);
@@ -42,7 +53,19 @@ export async function listMemberIds(database: Database, householdId: string): Pr
   return (await selectMemberIds(database, [householdId])).map(({ id }) => id);
 }
 
-/** Stores the version counters and notifies the scope's members on commit. */
+/** Stores the counters and notifies the scope's members on commit. */
 export async function saveScopeVersions(transaction: Transaction, scope: Scope): Promise<void> {
-  await updateVersions(transaction, [scope.id, scope.version, scope.tableVersions]);
+  await updateVersions(transaction, [
+    scope.id,
+    scope.version,
+    scope.tableVersions,
+    scope.recordCount,
+    scope.byteCount,
+    scope.pushCost,
+    scope.pushHour,
+  ]);
+}
+
+export async function savePushCost(transaction: Transaction, scope: Scope): Promise<void> {
+  await updatePushCost(transaction, [scope.id, scope.pushCost, scope.pushHour]);
 }

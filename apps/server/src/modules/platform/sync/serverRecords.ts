@@ -3,6 +3,7 @@ import type { RecordValues, TableName } from '@tarelka/core/platform/sync/regist
 import type { Database, Transaction } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
+import { isErased } from './erasedRecords';
 import { RecordBatch } from './RecordBatch';
 import { getRecordQueries } from './recordQueries';
 import { lockScopes } from './scopeRepository';
@@ -40,7 +41,7 @@ export async function writeRecords(
       ...patch,
     });
     const isWrittenField = ([field]: [string, unknown]): boolean =>
-      field in patch || !batch.getRecord(write);
+      field in patch || !batch.getRecord(write) || isErased(batch.getRecord(write));
     batch.overwriteFields(write, Object.fromEntries(Object.entries(values).filter(isWrittenField)));
   }
   await batch.saveChanges();

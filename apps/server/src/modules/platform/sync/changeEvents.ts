@@ -1,0 +1,77 @@
+import { groupBy } from '@tarelka/core/platform/common/collections';
+import { runTransaction, type Transaction } from '../../../database/connection';
+import { prepareQuery } from '../../../database/preparedQuery';
+import type { ChangeConsumer, RecordChange, ServerContext } from '../../../serverModule';
+import type { SessionUser } from '../sessions/sessionRepository';
+import { lockScopes } from './scopeRepository';
+
+interface EventRow {
+  userId: string;
+  /** By consumer name. */
+  events: Record<string, unknown>;
+}
+
+const dequeueEvents = prepareQuery<EventRow>(`
+  with dequeued as (delete from change_events where user_id = any($1) returning *)
+  select user_id as "userId", events from dequeued order by version`);
+
+function listConsumers({ modules }: ServerContext): ChangeConsumer[] {
+  return modules.flatMap(({ changeConsumer }) => changeConsumer ?? []);
+}
+
+/** Returns null when `changes` concern no consumer. */
+export function createChangeEvents(
+  context: ServerContext,
+  user: SessionUser,
+  changes: readonly RecordChange[],
+): EventRow['events'] | null {
+  const timeMs = context.clock.getTime();
+  const entries = listConsumers(context)
+    .map((consumer) => [consumer.name, consumer.createEvent(changes, user, timeMs)] as const)
+    .filter(([, event]) => event !== null);
+  return entries.length > 0 ? Object.fromEntries(entries) : null;
+}
+
+/** Consumes the stored events of `userIds`, whose scopes must be locked, followed by `newRows`. */
+export async function consumeChangeEvents(
+  transaction: Transaction,
+  context: ServerContext,
+  userIds: readonly string[],
+  newRows: readonly EventRow[] = [],
+): Promise<void> {
+  const rows = [...(await dequeueEvents(transaction, [userIds])), ...newRows];
+  for (const consumer of listConsumers(context)) {
+    const rowsByUserId = groupBy(
+      rows.filter(({ events }) => consumer.name in events),
+      ({ userId }) => userId,
+    );
+    const eventsByUserId = new Map(
+      [...rowsByUserId].map(([userId, userRows]) => [
+        userId,
+        userRows.map(({ events }) => events[consumer.name]),
+      ]),
+    );
+    if (eventsByUserId.size > 0) await consumer.consumeEvents(transaction, context, eventsByUserId);
+  }
+}
+
+/** Consumes the stored events of `userIds`. After a failure it resolves to false, and they remain. */
+export async function flushChangeEvents(
+  context: ServerContext,
+  userIds: readonly string[],
+): Promise<boolean> {
+  try {
+    await runTransaction(
+      context.database,
+      async (transaction) => {
+        await lockScopes(transaction, userIds);
+        await consumeChangeEvents(transaction, context, userIds);
+      },
+      { reusesPlans: true },
+    );
+    return true;
+  } catch (error) {
+    context.logger.error({ err: error }, 'consuming change events failed');
+    return false;
+  }
+}
