@@ -5,8 +5,16 @@ import { getButton, getField, getVisibleTestId, openTab } from '../support/actio
 import { defineScreenTour } from '../support/screenAudit';
 
 const QUERIES = {
-  en: { food: 'chicken', meal: '2 eggs, toast with butter and a latte' },
-  ru: { food: 'курица', meal: 'тарелка борща со сметаной и 2 куска хлеба' },
+  en: {
+    food: 'chicken',
+    meal: '2 eggs, toast with butter and a latte',
+    day: 'breakfast: 2 keto bagels. lunch: protein bar 200 cal. dinner same as yesterday',
+  },
+  ru: {
+    food: 'курица',
+    meal: 'тарелка борща со сметаной и 2 куска хлеба',
+    day: 'вчера на ужин кето пирог с кроликом и сникерс',
+  },
 };
 
 defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) => {
@@ -25,12 +33,15 @@ defineScreenTour('diary', async ({ server, openApp, language, t, auditScreen }) 
   await auditScreen(page, 'quick-add');
   await clickBackButton();
   await getButton(page, t('addFood:customFood.title')).click();
-  await getButton(page, t('actions.save')).click();
+  await getButton(page, t('diary:addTo.dinner')).click();
   await auditScreen(page, 'custom-food');
   await clickBackButton();
   await getField(page, t('addFood:search')).fill(QUERIES[language].meal);
   await page.getByTestId('typed-meal').waitFor();
   await auditScreen(page, 'typed-meal');
+  await getField(page, t('addFood:search')).fill(QUERIES[language].day);
+  await page.getByTestId('review-answers').first().waitFor();
+  await auditScreen(page, 'typed-day');
   await getField(page, t('addFood:search')).fill(QUERIES[language].food);
   await page.getByTestId('typed-meal').waitFor({ state: 'hidden' });
   await auditScreen(page, 'search');

@@ -1,6 +1,6 @@
 import { SAMPLE_FOOD } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { expect, test } from 'vitest';
-import { parseFoodRow } from '../../../test/diary/reviewContext';
+import { parseFoodRow, parseRows } from '../../../test/diary/reviewContext';
 import { createGramAmount, getAmountGrams } from '../../food/foods/amount';
 import { CUSTOM_FOOD_ID_PREFIX } from '../../food/foods/customFood';
 import { indexCorrections, listLearnedCorrections } from './learnedCorrections';
@@ -14,6 +14,7 @@ function parseAfterCorrection(text: string, editedRow: FoodRow) {
 
 test.each([
   ['cheese', '50 g of Cheese'],
+  ['a zorb', '50 g zorbs'],
   ['каша', '50 г каши'],
 ])('a food chosen for "%s" applies to "%s"', (text, laterText) => {
   const row = parseAfterCorrection(
@@ -32,6 +33,7 @@ test.each([
   ['latte', 'a latte', 410],
   ['a latte', 'latte', 410],
   ['rice', '100 g rice', 100],
+  ['a bowl of borscht', '2 bowls of borscht', 820],
 ])('after "%s" is set to 410 g, "%s" is %d g', (text, laterText, expectedGrams) => {
   const row = parseAfterCorrection(
     laterText,
@@ -45,10 +47,11 @@ test.each(['2 eggs', '100 g rice'])('a quantity that contradicts "%s" is not lea
   expect(listLearnedCorrections([setRowAmount(row, { ...row.amount, quantity: 3 })])).toEqual([]);
 });
 
-test('unchanged and removed rows give no correction', () => {
+test('unchanged rows, removed rows and the parts of a combo give no correction', () => {
   const row = parseFoodRow('cheese');
   const removedRow = { ...selectRowFood(row, { food: SAMPLE_FOOD }), isRemoved: true };
-  expect(listLearnedCorrections([row, removedRow])).toEqual([]);
+  const sideRow = selectRowFood(parseRows('big mac meal').at(-1) as FoodRow, { food: SAMPLE_FOOD });
+  expect(listLearnedCorrections([row, removedRow, sideRow])).toEqual([]);
 });
 
 test('a correction follows the edits and the deletion of its custom food', () => {

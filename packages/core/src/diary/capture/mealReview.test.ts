@@ -157,8 +157,7 @@ describe('a refinement', () => {
     const rows = [markedRow, { ...createAddedRow([]), id: 'word', text: 'keto' }];
     const changes = addRefinements(NO_CHANGES, createRefinements(rows, [match], 'product'));
     expect(applyChanges(rows, changes)).toMatchObject([{ food: match.food }]);
-    expect(listDoubtfulRows([markedRow, { ...markedRow, id: 'side', food: match.food }])).toEqual(
-      [],
-    );
+    const comboRows = parseRows('big mac meal').map((row) => ({ ...row, needsReview: true }));
+    expect(listDoubtfulRows(comboRows)).toMatchObject([{ text: 'big mac' }]);
   });
 });

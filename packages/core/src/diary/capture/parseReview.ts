@@ -156,8 +156,14 @@ export function createParsedRows(
   options: ParserOptions,
   otherRows: readonly ReviewRow[] = [],
 ): ReviewRow[] {
+  // One of several foods from the same words, as in a combo meal, is not what those words mean.
+  const items = meal.items.map((item) =>
+    meal.items.some((other) => other.text === item.text && other.food.id !== item.food.id)
+      ? { ...item, phrase: '' }
+      : item,
+  );
   return arrangeRows(text, [
-    ...meal.items.map((item) => createFoodRow(item, options)),
+    ...items.map((item) => createFoodRow(item, options)),
     ...createUnresolvedRows(text, meal.unrecognized, options),
     ...otherRows,
   ]);

@@ -21,7 +21,7 @@ const MAX_SERVING_COUNT = 3;
 
 /** A menu item whose chain publishes no serving size gives no `food`. */
 type Candidate = { name: LocalizedText; brand: string | null } & (
-  { food: Food } | { menuItem: MenuItem }
+  { food: Food & Pick<Product, 'warning'> } | { menuItem: MenuItem }
 );
 
 function convertMenuItem(menuItem: MenuItem): Candidate {
@@ -119,7 +119,10 @@ export function matchProduct(
     ...choice,
     phraseIndex,
     isAmountStated,
-    needsReview: !isExact || !(isServingCount || (isAmountStated && grams !== null)),
+    needsReview:
+      !isExact ||
+      Boolean(best.food.warning) ||
+      !(isServingCount || (isAmountStated && grams !== null)),
     alternatives: others.flatMap((other) => ('food' in other ? createChoice(other.food) : [])),
   };
 }

@@ -29,11 +29,8 @@ function isDoubtfulRow(row: ReviewRow, rows: readonly ReviewRow[]): row is Doubt
   if (!row.text.trim() || row.text.length > MAX_FOOD_QUERY_LENGTH) return false;
   if (row.kind === 'unresolved')
     return !row.copiedSection && !rows.some((parent) => isNestedRow(row, parent));
-  // A match for a text that gave several foods, such as a combo meal, would count the others twice.
-  const hasSibling = rows.some(
-    (other) => other.kind === 'food' && other.text === row.text && other.food.id !== row.food.id,
-  );
-  return row.origin === 'parser' && !row.isAmountEdited && !hasSibling;
+  // A row without a phrase shares its text with others, which a match would count twice.
+  return row.origin === 'parser' && !row.isAmountEdited && row.phrase !== '';
 }
 
 /** Lists the marked and unrecognized rows whose text the server may resolve. */

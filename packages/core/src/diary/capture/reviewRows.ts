@@ -26,7 +26,7 @@ interface BaseRow extends MealSlot {
 
 export interface FoodRow extends BaseRow, FoodChoice {
   kind: 'food';
-  /** `text` without the amount. */
+  /** `text` without the amount; empty when `text` gave several foods. */
   phrase: string;
   /** What chose `food`. */
   origin: 'parser' | 'correction' | 'product' | 'model' | 'user';

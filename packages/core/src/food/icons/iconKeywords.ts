@@ -12,24 +12,26 @@ export const ICON_KEYWORDS = {
   bellPepper: 'pepper перец',
   beverageBox: 'juice nectar compote kompot mors kissel сок нектар компот морс кисель',
   blueberries:
-    'blueberry berry blackberry currant blackcurrant bilberry ягоды черника голубика смородина ежевика',
+    'gooseberry mulberry cloudberry elderberry acai blueberry berry blackberry currant blackcurrant bilberry ягоды черника голубика смородина ежевика',
   bowlWithSpoon:
-    'porridge oatmeal oat cereal granola muesli flakes cornflakes bran grits yogurt yoghurt skyr quark curd cottage_cheese sour_cream tvorog каша овсянка хлопья гранола мюсли йогурт творог сметана отруби',
+    'cheerios weetabix krispies labneh porridge oatmeal oat cereal granola muesli flakes cornflakes bran grits yogurt yoghurt skyr quark curd cottage_cheese sour_cream tvorog каша овсянка хлопья гранола мюсли йогурт творог сметана отруби',
   bread:
-    'bread toast bun roll crouton crispbread cracker rusk breadcrumb cornbread crumpet хлеб тост булка булочка хлебцы крекер сухари гренки',
+    'pumpernickel focaccia challah brioche sourdough bruschetta bread toast bun roll crouton crispbread cracker rusk breadcrumb cornbread crumpet хлеб тост булка булочка хлебцы крекер сухари гренки',
   broccoli: 'broccoli cauliflower asparagus artichoke брокколи спаржа',
   brownMushroom: 'mushroom chanterelle porcini shiitake гриб шампиньоны лисички',
   burrito:
     'burrito wrap shawarma enchilada spring_roll egg_roll chimichanga буррито шаурма шаверма',
   butter: 'butter margarine ghee spread масло_сливочное сливочное_масло маргарин',
   candy:
-    'candy sweets caramel toffee marshmallow gummy gum halva zefir pastila fudge marmalade nougat lollipop sugar sweetener конфета зефир пастила халва мармелад ирис сахар',
-  carrot: 'carrot parsnip vegetable морковь овощи',
+    'skittles licorice marzipan meringue haribo candy sweets caramel toffee marshmallow gummy gum halva zefir pastila fudge marmalade nougat lollipop sugar sweetener конфета зефир пастила халва мармелад ирис сахар',
+  carrot: 'turnip rutabaga squash pumpkin daikon carrot parsnip vegetable морковь овощи',
   cheeseWedge:
-    'cheese cheddar mozzarella parmesan feta brie camembert gouda ricotta mascarpone halloumi paneer suluguni сыр брынза моцарелла сулугуни',
+    'edam maasdam gruyere burrata pecorino roquefort provolone queso gorgonzola manchego cheese cheddar mozzarella parmesan feta brie camembert gouda ricotta mascarpone halloumi paneer suluguni сыр брынза моцарелла сулугуни',
   cherries: 'cherry cranberry lingonberry pomegranate вишня черешня клюква брусника гранат',
-  chocolateBar: 'chocolate bar brownie шоколад шоколадка батончик сырок',
-  cocktailGlass: 'cocktail martini margarita mojito spritz tonic коктейль мохито',
+  chocolateBar:
+    'snickers twix kit_kat bounty mars chocolate bar brownie шоколад шоколадка батончик сырок',
+  cocktailGlass:
+    'daiquiri colada negroni cosmopolitan cocktail martini margarita mojito spritz tonic коктейль мохито',
   coconut: 'coconut кокос',
   cookedRice:
     'rice risotto buckwheat quinoa bulgur couscous barley millet semolina wheat рис гречка киноа булгур кускус перловка пшено крупа',
@@ -39,41 +41,43 @@ export const ICON_KEYWORDS = {
   croissant: 'croissant pastry danish scone strudel круассан слойка ватрушка',
   cucumber: 'cucumber pickle zucchini gherkin огурец кабачок цукини',
   cupWithStraw:
-    'soda cola coke lemonade drink shake milkshake smoothie kombucha кола газировка лимонад напиток энергетик смузи',
+    'pepsi fanta sprite seltzer slushie gatorade limeade red_bull monster soda cola coke lemonade drink shake milkshake smoothie kombucha кола газировка лимонад напиток энергетик смузи',
   cupcake: 'cupcake muffin кекс маффин пирожное',
-  curryRice: 'curry masala korma biryani pilaf plov vindaloo карри плов',
-  custard: 'pudding custard flan mousse jelly dessert пудинг желе мусс десерт',
+  curryRice: 'aloo rajma keema saag curry masala korma biryani pilaf plov vindaloo карри плов',
+  custard:
+    'trifle brulee panna_cotta pudding custard flan mousse jelly dessert пудинг желе мусс десерт',
   cutOfMeat:
-    'beef steak pork lamb veal meat venison chop mince liver brisket tenderloin sirloin loin tongue heart говядина свинина баранина телятина мясо стейк фарш печень отбивная',
+    'ribeye oxtail schnitzel bulgogi beef steak pork lamb veal meat venison chop mince liver brisket tenderloin sirloin loin tongue heart говядина свинина баранина телятина мясо стейк фарш печень отбивная',
   doughnut: 'doughnut donut churro пончик',
   droplet: 'water ice вода',
   dumpling:
-    'dumpling pelmeni vareniki manti khinkali gyoza wonton pierogi empanada samosa samsa cheburek pirozhok pirozhki pasty пельмени вареники манты хинкали чебурек самса пирожок беляш',
+    'bao jiaozi momo mandu dumpling pelmeni vareniki manti khinkali gyoza wonton pierogi empanada samosa samsa cheburek pirozhok pirozhki pasty пельмени вареники манты хинкали чебурек самса пирожок беляш',
   earOfCorn: 'corn sweetcorn polenta cornmeal кукуруза',
   egg: 'egg yolk яйцо желток',
   eggplant: 'eggplant aubergine баклажан',
   falafel: 'falafel meatball cutlet patty kofta meatloaf фалафель котлета тефтели фрикадельки',
-  fish: 'fish salmon tuna cod trout herring mackerel sardine pollock tilapia haddock halibut anchovy sprat carp pike perch bass hake catfish caviar roe рыба лосось семга тунец треска форель сельдь скумбрия минтай горбуша шпроты икра',
+  fish: 'flounder bream zander snapper grouper eel sturgeon whitefish fish salmon tuna cod trout herring mackerel sardine pollock tilapia haddock halibut anchovy sprat carp pike perch bass hake catfish caviar roe рыба лосось семга тунец треска форель сельдь скумбрия минтай горбуша шпроты икра',
   flatbread:
-    'flatbread pita lavash tortilla naan roti chapati paratha khachapuri quesadilla dough лаваш лепешка пита хачапури тесто',
-  frenchFries: 'fries chips crisps nachos wedges картофель_фри картошка_фри чипсы',
+    'dosa injera arepa lahmacun flatbread pita lavash tortilla naan roti chapati paratha khachapuri quesadilla dough лаваш лепешка пита хачапури тесто',
+  frenchFries:
+    'pringles doritos tots fries chips crisps nachos wedges картофель_фри картошка_фри чипсы',
   garlic: 'garlic чеснок',
   glassOfMilk:
-    'milk kefir cream buttermilk ryazhenka ayran creamer lassi protein_powder whey молоко кефир сливки ряженка айран протеин',
+    'eggnog kumis gainer milk kefir cream buttermilk ryazhenka ayran creamer lassi protein_powder whey молоко кефир сливки ряженка айран протеин',
   grapes: 'grape raisin plum prune date fig виноград изюм слива чернослив финики инжир',
   greenSalad: 'salad coleslaw slaw vinaigrette tabbouleh салат винегрет оливье',
   hamburger: 'burger hamburger cheeseburger whopper big_mac бургер гамбургер чизбургер воппер',
-  herb: 'herb parsley dill basil cilantro mint thyme rosemary oregano sage chives зелень петрушка укроп базилик кинза мята',
+  herb: 'tarragon marjoram coriander ginger herb parsley dill basil cilantro mint thyme rosemary oregano sage chives зелень петрушка укроп базилик кинза мята',
   honeyPot: 'honey syrup jam preserves мед сироп варенье джем сгущенка',
   hotBeverage:
-    'coffee latte cappuccino espresso americano mocha macchiato flat_white cocoa hot_chocolate кофе латте капучино эспрессо американо раф какао',
+    'cold_brew cortado frappuccino affogato coffee latte cappuccino espresso americano mocha macchiato flat_white cocoa hot_chocolate кофе латте капучино эспрессо американо раф какао',
   hotDog:
-    'hot_dog corn_dog sausage frankfurter salami pepperoni chorizo bologna bratwurst сосиска колбаса сарделька салями хот_дог',
+    'servelat mortadella banger hot_dog corn_dog sausage frankfurter salami pepperoni chorizo bologna bratwurst сосиска колбаса сарделька салями хот_дог',
   hotPepper: 'chili_pepper jalapeno paprika cayenne халапеньо',
-  jar: 'sauce ketchup mayonnaise mustard dressing paste salsa pesto gravy dip vinegar chutney pate соус кетчуп майонез горчица уксус паштет аджика',
+  jar: 'sriracha tzatziki horseradish wasabi harissa extract sauce ketchup mayonnaise mustard dressing paste salsa pesto gravy dip vinegar chutney pate соус кетчуп майонез горчица уксус паштет аджика',
   kiwiFruit: 'kiwi киви',
   leafyGreen:
-    'lettuce cabbage spinach kale arugula greens celery sauerkraut kimchi sprout seaweed chard leek choy капуста шпинат руккола сельдерей голубцы cabbage_roll',
+    'sorrel watercress endive radicchio fennel okra nori lettuce cabbage spinach kale arugula greens celery sauerkraut kimchi sprout seaweed chard leek choy капуста шпинат руккола сельдерей голубцы cabbage_roll',
   lemon: 'lemon lime лимон лайм',
   mango: 'mango papaya манго',
   meatOnBone: 'rib kebab shashlik skewer shank ребра шашлык кебаб',
@@ -93,22 +97,22 @@ export const ICON_KEYWORDS = {
   pizza: 'pizza calzone пицца',
   popcorn: 'popcorn попкорн',
   potOfFood:
-    'soup stew borscht broth stock chowder chili goulash shchi solyanka okroshka ukha gumbo tagine суп борщ щи солянка окрошка уха бульон рагу гуляш харчо рассольник',
+    'minestrone gazpacho tom_yum shurpa jjigae soup stew borscht broth stock chowder chili goulash shchi solyanka okroshka ukha gumbo tagine суп борщ щи солянка окрошка уха бульон рагу гуляш харчо рассольник',
   potato: 'potato hash_browns yam cassava картофель картошка пюре батат',
   poultryLeg:
-    'chicken turkey duck goose wing drumstick nugget rabbit курица куриная индейка утка крылья наггетсы грудка',
+    'hen quail pheasant mcnuggets karaage yakitori chicken turkey duck goose wing drumstick nugget rabbit курица куриная индейка утка крылья наггетсы грудка',
   pretzel: 'pretzel крендель',
   redApple: 'apple applesauce яблоко',
   salt: 'salt spice seasoning powder black_pepper cinnamon cumin turmeric nutmeg yeast соль специи приправа корица',
-  sandwich: 'sandwich sub panini toastie blt бутерброд сэндвич',
+  sandwich: 'gyro cheesesteak banh_mi mcmuffin sandwich sub panini toastie blt бутерброд сэндвич',
   shallowPanOfFood:
     'paella casserole stir_fry bake gratin stroganoff jambalaya fajita запеканка жаркое бефстроганов',
   sheafOfRice: 'flour starch мука крахмал',
   shortcake: 'cake cheesecake tiramisu eclair baklava торт чизкейк тирамису эклер',
   shrimp: 'shrimp prawn seafood squid calamari octopus креветки кальмар морепродукты',
-  softIceCream: 'ice_cream gelato sorbet sundae popsicle мороженое пломбир эскимо',
+  softIceCream: 'mcflurry sherbet ice_cream gelato sorbet sundae popsicle мороженое пломбир эскимо',
   spaghetti:
-    'pasta spaghetti macaroni lasagna lasagne carbonara penne fettuccine ravioli gnocchi mac паста макароны спагетти лазанья',
+    'vermicelli tortellini pasta spaghetti macaroni lasagna lasagne carbonara penne fettuccine ravioli gnocchi mac паста макароны спагетти лазанья',
   steamingBowl: 'noodle ramen pho udon soba mein pad_thai lagman лапша рамен лагман',
   strawberry: 'strawberry raspberry fruit клубника малина фрукты',
   sushi: 'sushi sashimi maki nigiri california_roll philadelphia_roll poke суши роллы',

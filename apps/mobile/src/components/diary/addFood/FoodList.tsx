@@ -3,6 +3,7 @@ import { getFoodKey } from '@tarelka/core/diary/entries/recentFoods';
 import { getCustomRecordId } from '@tarelka/core/food/foods/customFood';
 import { createPortionContent, resizePortion } from '@tarelka/core/food/foods/entryContent';
 import type { Food } from '@tarelka/core/food/foods/food';
+import { hasTypicalValues } from '@tarelka/core/food/foods/typicalValues';
 import type { Product } from '@tarelka/core/food/products/product';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -68,6 +69,7 @@ export function FoodList({
               subtitle={[
                 portion && formatAmount(portion.amount),
                 formatKcal(nutrients.kcal),
+                option.food && hasTypicalValues(option.food) && t('typicalValues'),
                 option.food?.warning && t('products:unconfirmed'),
               ]
                 .filter(Boolean)

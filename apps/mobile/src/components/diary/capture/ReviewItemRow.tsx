@@ -4,6 +4,7 @@ import {
   type FoodRow,
   type LoggableRow,
 } from '@tarelka/core/diary/capture/reviewRows';
+import { hasTypicalValues } from '@tarelka/core/food/foods/typicalValues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -101,7 +102,7 @@ export function ReviewItemRow({
   onEdit,
   onChange,
 }: RowProps & { onEdit: () => void }): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['capture', 'addFood']);
   const { language, formatAmount, formatGrams, formatKcal } = useFormatters();
   const draft = createRowDraft(row);
   const name = draft.name[language];
@@ -151,6 +152,7 @@ export function ReviewItemRow({
             carbs: formatGrams(nutrients.carbs),
             fat: formatGrams(nutrients.fat),
           })}
+          {row.kind === 'food' && hasTypicalValues(row.food) && ` · ${t('addFood:typicalValues')}`}
         </AppText>
       </Column>
     </>
@@ -186,7 +188,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   titleRow: { rowGap: 0 },
   // On a narrow screen the energy wraps below the name instead of splitting a long word.
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   answers: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   removedName: { textDecorationLine: 'line-through' },
 });

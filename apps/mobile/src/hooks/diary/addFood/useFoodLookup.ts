@@ -6,6 +6,7 @@ import {
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import type { Food } from '@tarelka/core/food/foods/food';
 import type { Language } from '@tarelka/core/platform/common/language';
+import { useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { useFoodHistory } from '../../../stores/diary/addFood/foodHistoryStore';
 import { useCatalogQuery } from '../../../stores/food/catalog/catalogStore';
@@ -19,29 +20,36 @@ const MAX_USER_RESULT_COUNT = 5;
 export interface FoodLookup extends UserFoodIndex {
   catalog: Catalog;
   language: Language;
+  /** The device's region code. */
+  region: string | null;
   findFood: (id: string | null) => Food | undefined;
   /** The user's own matching foods, then up to `limit` catalog foods. */
   searchFoods: (query: string, limit: number) => Food[];
 }
 
-function createFoodLookup(catalog: Catalog, language: Language, index: UserFoodIndex): FoodLookup {
+function createFoodLookup(
+  catalog: Catalog,
+  locale: Pick<FoodLookup, 'language' | 'region'>,
+  index: UserFoodIndex,
+): FoodLookup {
   const { userFoods, usageCounts } = index;
   const filterUserFoods = createNameFilter(userFoods);
   return {
     ...index,
     catalog,
-    language,
+    ...locale,
     findFood: (id) =>
       id ? (catalog.getFood(id) ?? userFoods.find((food) => food.id === id)) : undefined,
     searchFoods: (query, limit) => [
       ...filterUserFoods(query).slice(0, MAX_USER_RESULT_COUNT),
-      ...catalog.searchFoods(query, { language, limit, usageCounts }),
+      ...catalog.searchFoods(query, { ...locale, limit, usageCounts }),
     ],
   };
 }
 
 export function useFoodLookup(): QueryResult<FoodLookup> {
   const { language } = useFormatters();
+  const region = useLocales()[0].regionCode;
   const catalogQuery = useCatalogQuery();
   const customFoods = useCustomFoods().data;
   const favoriteFoods = useFavoriteFoods().data;
@@ -55,7 +63,9 @@ export function useFoodLookup(): QueryResult<FoodLookup> {
     };
     return {
       ...catalogQuery,
-      data: catalog && createFoodLookup(catalog, language, buildUserFoodIndex(sources, catalog)),
+      data:
+        catalog &&
+        createFoodLookup(catalog, { language, region }, buildUserFoodIndex(sources, catalog)),
     };
-  }, [catalogQuery, language, customFoods, favoriteFoods, entries]);
+  }, [catalogQuery, language, region, customFoods, favoriteFoods, entries]);
 }

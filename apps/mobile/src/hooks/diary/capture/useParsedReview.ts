@@ -13,7 +13,6 @@ import {
 } from '@tarelka/core/diary/capture/parseReview';
 import type { ReviewRow } from '@tarelka/core/diary/capture/reviewRows';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
-import { useLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 import { useFoodHistory } from '../../../stores/diary/addFood/foodHistoryStore';
 import { useCorrections } from '../../../stores/diary/capture/correctionStore';
@@ -23,7 +22,7 @@ import { useFoodLookup, type FoodLookup } from '../addFood/useFoodLookup';
 
 const EMPTY_REVIEW: ParsedReview = { rows: [], skipped: [] };
 
-export type DeviceReviewContext = ReviewContext & FoodLookup & { region: string | null };
+export type DeviceReviewContext = ReviewContext & FoodLookup;
 
 export interface EditableReview extends ParsedReview {
   updateRow: (row: ReviewRow) => void;
@@ -40,16 +39,15 @@ export function useReviewContext(section: DiarySection): QueryResult<DeviceRevie
   const lookupQuery = useFoodLookup();
   const records = useCorrections().data;
   const entries = useFoodHistory().data?.entries;
-  const region = useLocales()[0].regionCode;
   const today = useToday();
   return useMemo(() => {
     const lookup = lookupQuery.data;
     const corrections = indexCorrections(records ?? [], lookup?.userFoods ?? []);
     return {
       ...lookupQuery,
-      data: lookup && { ...lookup, corrections, entries: entries ?? [], region, today, section },
+      data: lookup && { ...lookup, corrections, entries: entries ?? [], today, section },
     };
-  }, [lookupQuery, records, entries, region, today, section]);
+  }, [lookupQuery, records, entries, today, section]);
 }
 
 /** The device's parse of `text`. Edits and refinements stay with their rows when `text` changes. */
