@@ -35,7 +35,7 @@ test('a weight typed in pounds syncs, joins the Health Connect readings and can 
 
   await getButton(page, 'Weight log').click();
   const rows = page.getByTestId('weight-row');
-  await expect(rows.nth(1)).toContainText('Health Connect');
+  await expect(rows.nth(1)).toContainText('Health app');
   await rows.first().click();
   await getField(page, 'Weight').fill('151');
   await getButton(page, 'Save').click();

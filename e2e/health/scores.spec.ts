@@ -52,7 +52,7 @@ test('connecting shows scores, trends and Home rings, and disconnecting hides th
 
   await openTab(page, 'Home');
   await page.getByTestId('score-rings').click();
-  await getButton(page, 'Health Connect').click();
+  await getButton(page, 'Health data').click();
   await getButton(page, 'Disconnect').click();
   await getButton(page.getByRole('dialog'), 'Disconnect').click();
   await expect(getButton(page, 'Connect')).toBeVisible();

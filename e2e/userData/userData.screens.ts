@@ -91,7 +91,7 @@ defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
   await auditScreen(page, 'terms');
 
   const signedOutPage = await openApp({ path: '/legal/privacy' });
-  await signedOutPage.getByRole('heading', { name: 'Health Connect' }).waitFor();
+  await signedOutPage.getByRole('heading', { name: /Health Connect/ }).waitFor();
   await auditScreen(signedOutPage, 'privacy');
   await getButton(signedOutPage, t('common:actions.back')).click();
   await auditScreen(signedOutPage, 'sign-in');

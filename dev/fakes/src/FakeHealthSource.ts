@@ -1,6 +1,12 @@
+import {
+  EXPORT_KINDS,
+  type ExportKind,
+  type HealthExport,
+} from '@tarelka/core/health/metrics/healthExports';
 import type {
   HealthAvailability,
   HealthChanges,
+  HealthProvider,
   HealthSource,
 } from '@tarelka/core/health/metrics/HealthSource';
 import {
@@ -29,6 +35,8 @@ export const HEALTH_SCENARIOS = [
   'twoDays',
   'notInstalled',
   'unsupported',
+  'iphone',
+  'iphoneDenied',
 ] as const;
 export type HealthScenario = (typeof HEALTH_SCENARIOS)[number];
 
@@ -37,10 +45,16 @@ export const HEALTH_SCENARIO_KEY = 'tarelka.dev.health';
 
 const FULL_DAY_COUNT = 35;
 const PARTIAL_TYPES: HealthDataType[] = ['steps', 'restingHr'];
+/** A watch, but no scale or thermometer. */
+const IPHONE_TYPES = HEALTH_DATA_TYPES.filter(
+  (type) => !['weight', 'bodyFat', 'leanMass', 'temp'].includes(type),
+);
+const DENIED_SCENARIOS: HealthScenario[] = ['denied', 'iphoneDenied'];
 
 export class FakeHealthSource implements HealthSource {
   /** Includes the evening on which the first night starts. */
   readonly historyDayCount = FULL_DAY_COUNT + 1;
+  readonly writtenRecords = new Map<string, HealthExport>();
   private isAccessAllowed: boolean | null = null;
   private isInstalled = false;
   private generated: { key: string; samples: HealthSample[] } = { key: '', samples: [] };
@@ -49,6 +63,10 @@ export class FakeHealthSource implements HealthSource {
     private readonly clock: Clock,
     private readonly getScenario: () => HealthScenario | Promise<HealthScenario> = () => 'full',
   ) {}
+
+  async getProvider(): Promise<HealthProvider> {
+    return (await this.getScenario()).startsWith('iphone') ? 'appleHealth' : 'healthConnect';
+  }
 
   async getAvailability(): Promise<HealthAvailability> {
     const scenario = await this.getScenario();
@@ -60,7 +78,8 @@ export class FakeHealthSource implements HealthSource {
     const scenario = await this.getScenario();
     const isAllowed =
       this.isAccessAllowed ?? (scenario !== 'notConnected' && scenario !== 'notInstalled');
-    if (!isAllowed || scenario === 'denied') return [];
+    if (!isAllowed || DENIED_SCENARIOS.includes(scenario)) return [];
+    if (scenario === 'iphone') return IPHONE_TYPES;
     return scenario === 'partial' ? PARTIAL_TYPES : [...HEALTH_DATA_TYPES];
   }
 
@@ -70,6 +89,22 @@ export class FakeHealthSource implements HealthSource {
 
   async revokeAccess(): Promise<void> {
     this.isAccessAllowed = false;
+  }
+
+  async listWritableKinds(): Promise<ExportKind[]> {
+    return DENIED_SCENARIOS.includes(await this.getScenario()) ? [] : [...EXPORT_KINDS];
+  }
+
+  requestWriteAccess(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  async writeRecord(record: HealthExport): Promise<void> {
+    this.writtenRecords.set(record.id, record);
+  }
+
+  async deleteRecord(_kind: ExportKind, id: string): Promise<void> {
+    this.writtenRecords.delete(id);
   }
 
   openSettings(): Promise<void> {
@@ -119,6 +154,9 @@ export class FakeHealthSource implements HealthSource {
       );
       this.generated = { key, samples: samples.filter(({ date }) => date >= startDate) };
     }
-    return this.generated.samples.filter((sample) => sample.type === type);
+    const samples = this.generated.samples.filter((sample) => sample.type === type);
+    return type === 'hrv' && (await this.getProvider()) === 'appleHealth'
+      ? samples.map((sample) => ({ ...sample, hrvMethod: 'sdnn' }))
+      : samples;
   }
 }

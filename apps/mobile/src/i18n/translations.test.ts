@@ -1,3 +1,4 @@
+import { LEGAL_DOCUMENTS } from '@tarelka/core/account/legal/documents';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
@@ -59,3 +60,13 @@ test('each error code is translated in one namespace', () => {
   const codes = Object.values(english).flatMap((messages) => Object.keys(messages.errors ?? {}));
   expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
 });
+
+test.each([english, russian])(
+  'only the store label, which iOS hides, names Android or Google Play',
+  (resources) => {
+    const messages = flattenMessages({ resources, LEGAL_DOCUMENTS }).filter(([, text]) =>
+      /Android|Google Play/.test(text),
+    );
+    expect(messages.map(([key]) => key)).toEqual(['.resources.premium.stores.google']);
+  },
+);

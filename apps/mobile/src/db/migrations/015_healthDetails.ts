@@ -5,9 +5,6 @@ export const healthDetailsMigration = `
   CREATE TABLE health_exports (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL,
-    date TEXT NOT NULL,
     content TEXT,
     version INTEGER NOT NULL
-  ) WITHOUT ROWID;
-
-  CREATE INDEX health_exports_by_date ON health_exports (kind, date);`;
+  ) WITHOUT ROWID;`;

@@ -16,9 +16,9 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         ],
       },
       {
-        heading: 'Health Connect',
+        heading: 'Apple Health and Health Connect',
         paragraphs: [
-          'If you connect it, Tarelka reads only the types that you allow: sleep, steps, resting heart rate and heart rate variability, active calories, breathing rate, blood oxygen, temperature, weight, body composition, VO₂ max and exercise. It uses them for your scores, trends and coaching, and writes nothing back.',
+          'If you connect it, Tarelka reads only the types that you allow: sleep, steps, resting heart rate and heart rate variability, active calories, breathing rate, blood oxygen, temperature, weight, body composition, VO₂ max, and exercise with its distance and heart rate. It uses them for your scores, trends and coaching, and never for advertising. If you turn it on, Tarelka also writes the meals, water, weight and workouts that you log. Those copies stay there after you disconnect or delete your account.',
           'The readings stay on your device for up to 400 days. Only these leave it: your scores and active minutes, when you ask the coach for a plan; daily step totals, while you take part in a step challenge; a weight that you accept for your profile or targets; and figures that you choose to post. Withdrawing a permission removes that type’s readings from Tarelka.',
         ],
       },
@@ -33,7 +33,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Other services',
         paragraphs: [
           'Only with your consent, the text, photo, video or coach summary of an AI request goes to the AI provider that the server’s operator has chosen. You can withdraw consent in Settings.',
-          'Voice input uses your phone’s speech recognition, which may send audio to its maker. An email service delivers sign-in codes. The App Store or Google Play handles payments; Tarelka receives a record of the purchase, never your card details. When you import a recipe from a link, the server requests that page.',
+          'Voice input uses your phone’s speech recognition, which may send audio to its maker. An email service delivers sign-in codes. Your phone’s app store handles payments; Tarelka receives a record of the purchase, never your card details. When you import a recipe from a link, the server requests that page.',
         ],
       },
       {
@@ -60,9 +60,9 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         ],
       },
       {
-        heading: 'Health Connect',
+        heading: 'Apple Health и Health Connect',
         paragraphs: [
-          'После подключения Tarelka читает только разрешённые вами данные: сон, шаги, пульс в покое и вариабельность пульса, активные калории, частоту дыхания, кислород в крови, температуру, вес, состав тела, МПК и тренировки. Они нужны для оценок, графиков и советов тренера. Обратно Tarelka ничего не записывает.',
+          'После подключения Tarelka читает только разрешённые вами данные: сон, шаги, пульс в покое и вариабельность пульса, активные калории, частоту дыхания, кислород в крови, температуру, вес, состав тела, МПК и тренировки с дистанцией и пульсом. Они нужны для оценок, графиков и советов тренера. Для рекламы они не используются. Если вы это включите, Tarelka также сохраняет туда записанные вами еду, воду, вес и тренировки. Эти копии остаются там после отключения или удаления аккаунта.',
           'Измерения хранятся на устройстве до 400 дней. На сервер уходят только оценки и минуты активности, когда вы просите у тренера план; число шагов за день, пока вы участвуете в челлендже по шагам; вес, который вы подтверждаете для профиля или целей; и показатели, которые вы сами публикуете. Если отозвать разрешение, измерения этого типа удалятся из Tarelka.',
         ],
       },
@@ -77,7 +77,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Сторонние сервисы',
         paragraphs: [
           'Только с вашего согласия текст, фото, видео или сводка для тренера из запроса к ИИ передаются поставщику ИИ, которого выбрал оператор сервера. Согласие можно отозвать в настройках.',
-          'Голосовой ввод использует распознавание речи вашего телефона, которое может передавать звук его производителю. Коды для входа доставляет почтовый сервис. Платежи проводят App Store и Google Play: Tarelka получает сведения о покупке, но не данные карты. При импорте рецепта по ссылке страницу запрашивает сервер.',
+          'Голосовой ввод использует распознавание речи вашего телефона, которое может передавать звук его производителю. Коды для входа доставляет почтовый сервис. Платежи проводит магазин приложений: Tarelka получает сведения о покупке, но не данные карты. При импорте рецепта по ссылке страницу запрашивает сервер.',
         ],
       },
       {

@@ -31,7 +31,7 @@ export const TERMS_OF_USE: Record<Language, LegalDocument> = {
       {
         heading: 'Premium and points',
         paragraphs: [
-          'A Premium subscription is billed by the App Store or Google Play at the price shown before you buy. It renews automatically until you cancel it in the store, and refunds follow the store’s rules. Deleting your account or the app does not cancel it.',
+          'A Premium subscription is billed by your phone’s app store at the price shown before you buy. It renews automatically until you cancel it in the store, and refunds follow the store’s rules. Deleting your account or the app does not cancel it.',
           'When Premium ends, nothing that you saved is deleted. Points, prizes and gifts can’t be exchanged for money, and end with the account. Apple and Google do not sponsor Tarelka’s contests.',
         ],
       },
@@ -72,7 +72,7 @@ export const TERMS_OF_USE: Record<Language, LegalDocument> = {
       {
         heading: 'Premium и баллы',
         paragraphs: [
-          'Подписка Premium оплачивается через App Store или Google Play по цене, указанной перед покупкой. Она продлевается автоматически, пока вы не отмените её в магазине; возвраты проходят по правилам магазина. Удаление аккаунта или приложения не отменяет подписку.',
+          'Подписка Premium оплачивается через магазин приложений по цене, указанной перед покупкой. Она продлевается автоматически, пока вы не отмените её в магазине; возвраты проходят по правилам магазина. Удаление аккаунта или приложения не отменяет подписку.',
           'Когда Premium заканчивается, сохранённое не удаляется. Баллы, призы и подарки не обмениваются на деньги и пропадают вместе с аккаунтом. Apple и Google не спонсируют конкурсы Tarelka.',
         ],
       },

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../platform/common/dates';
+import type { ExportKind, HealthExport } from './healthExports';
 import type {
   DailyTotalType,
   DailyValue,
@@ -7,6 +8,7 @@ import type {
   RecordedType,
 } from './samples';
 
+export type HealthProvider = 'healthConnect' | 'appleHealth';
 export type HealthAvailability = 'available' | 'installRequired' | 'unsupported';
 
 export interface HealthChanges {
@@ -16,14 +18,16 @@ export interface HealthChanges {
 }
 
 /**
- * Read access to the device's health store. Calls reject with a CodedError whose code is
+ * Access to the device's health store. Calls reject with a CodedError whose code is
  * `health_permission_revoked`, `health_rate_limited` or `health_read_failed`.
  */
 export interface HealthSource {
   /** The number of dates, today included, that can be read right after access is granted. */
   readonly historyDayCount: number;
-  /** The read and permission methods require a preceding `available` result. */
+  getProvider(): Promise<HealthProvider | null>;
+  /** The read, write and permission methods require a preceding `available` result. */
   getAvailability(): Promise<HealthAvailability>;
+  /** HealthKit hides which reads are granted, so it lists the types that have data. */
   listGrantedTypes(): Promise<HealthDataType[]>;
   /** Shows the system's permission dialog. */
   requestAccess(): Promise<void>;
@@ -41,4 +45,10 @@ export interface HealthSource {
   createChangeToken(type: RecordedType): Promise<string>;
   /** Resolves to null when `token` has expired. */
   readChanges(type: RecordedType, token: string): Promise<HealthChanges | null>;
+  listWritableKinds(): Promise<ExportKind[]>;
+  requestWriteAccess(kind: ExportKind): Promise<void>;
+  /** Inserts `record`, or replaces the one with its id and a lower `version`. No read returns it. */
+  writeRecord(record: HealthExport, version: number): Promise<void>;
+  /** Succeeds when the record does not exist. */
+  deleteRecord(kind: ExportKind, id: string): Promise<void>;
 }

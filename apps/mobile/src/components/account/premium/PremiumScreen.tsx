@@ -6,6 +6,7 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { usePointsFormatter } from '../../../hooks/account/billing/usePointsFormatter';
 import { useRestoreAction } from '../../../hooks/account/billing/useRestoreAction';
 import { useInstantDateFormatter } from '../../../hooks/account/premium/useInstantDateFormatter';
@@ -27,6 +28,11 @@ const MANAGEMENT_URLS: Record<StoreName, string> = {
   google: 'https://play.google.com/store/account/subscriptions',
   apple: 'https://apps.apple.com/account/subscriptions',
 };
+
+/** App Review does not allow an iPhone app to name or link to another store. */
+function isStoreHidden(store: StoreName): boolean {
+  return Platform.OS === 'ios' && store !== 'apple';
+}
 
 function PlanCard({
   subscription,
@@ -59,7 +65,7 @@ function PlanCard({
         <AppText variant="small" color="secondary">
           {t(subscription.isRenewing ? 'status.renewing' : 'status.ending', {
             plan: t(`plans.${subscription.plan}`),
-            store: t(`stores.${subscription.store}`),
+            store: t(`stores.${isStoreHidden(subscription.store) ? 'other' : subscription.store}`),
             date: formatDate(subscription.expiresAt),
           })}
         </AppText>
@@ -104,7 +110,7 @@ export function PremiumScreen({ usage }: { usage: LimitUsage }): ReactElement {
           subtitle={t('links.rewardsMessage', { points: formatPoints(REWARD_PRICES.premiumMonth) })}
           onPress={() => router.push('/rewards')}
         />
-        {managedStore && (
+        {managedStore && !isStoreHidden(managedStore) && (
           <ListRow
             icon="card-outline"
             title={t('links.manage')}

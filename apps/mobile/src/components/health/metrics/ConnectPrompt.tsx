@@ -16,7 +16,7 @@ import { ImportFailureNotice } from './ImportFailureNotice';
 
 /** Replaces the scores while no data type is granted. */
 export function ConnectPrompt({
-  connection: { availability, failure },
+  connection: { provider, availability, failure },
 }: {
   connection: HealthConnection;
 }): ReactElement {
@@ -33,7 +33,9 @@ export function ConnectPrompt({
     <EmptyState
       icon="watch-outline"
       title={t(`prompt.${availability}.title`)}
-      message={t(`prompt.${availability}.message`)}
+      message={t(`prompt.${availability}.message`, {
+        store: provider && t(`providers.${provider}`),
+      })}
     >
       {availability === 'available' && (
         <Button
@@ -53,7 +55,14 @@ export function ConnectPrompt({
         />
       )}
       {isRefused && (
-        <Notice tone="warning" message={t('prompt.refused')}>
+        <Notice
+          tone="warning"
+          message={
+            provider === 'appleHealth'
+              ? `${t('prompt.noData')} ${t('connection.hiddenDenials')}`
+              : t('prompt.refused')
+          }
+        >
           <Button
             variant="secondary"
             label={t('connection.openSettings')}

@@ -18,11 +18,12 @@ import { Card, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { ListGroup, ListRow } from '../../ui/List';
+import { ExportSettings } from './ExportSettings';
 import { TYPE_APPEARANCES } from './healthAppearance';
 import { ImportFailureNotice } from './ImportFailureNotice';
 
 export function ConnectionDetails({
-  connection: { grantedTypes, lastImportMs, failure },
+  connection: { provider, grantedTypes, lastImportMs, failure },
 }: {
   connection: HealthConnection;
 }): ReactElement {
@@ -39,10 +40,11 @@ export function ConnectionDetails({
     });
     if (isConfirmed) await disconnectHealthSource();
   });
+  const context = provider === 'appleHealth' ? provider : undefined;
   const groups = [
-    { title: t('connection.allowed'), types: grantedTypes },
+    { title: t('connection.allowed', { context }), types: grantedTypes },
     {
-      title: t('connection.notAllowed'),
+      title: t('connection.notAllowed', { context }),
       types: HEALTH_DATA_TYPES.filter((type) => !grantedTypes.includes(type)),
     },
   ];
@@ -84,6 +86,7 @@ export function ConnectionDetails({
         />
       </Card>
       {failure && <ImportFailureNotice code={failure.code} />}
+      {provider && <ExportSettings provider={provider} />}
       {groups
         .filter(({ types }) => types.length > 0)
         .map(({ title, types }) => (
@@ -100,6 +103,11 @@ export function ConnectionDetails({
             </ListGroup>
           </Section>
         ))}
+      {context && grantedTypes.length < HEALTH_DATA_TYPES.length && (
+        <AppText variant="small" color="secondary">
+          {t('connection.hiddenDenials')}
+        </AppText>
+      )}
       <Button
         variant="destructive"
         label={t('connection.disconnect')}

@@ -1,16 +1,19 @@
 import { useEffect } from 'react';
 import { refreshHealthData } from '../../../stores/health/metrics/connectionStore';
+import { runHealthExport, startHealthExports } from '../../../stores/health/metrics/exportStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { showErrorToast } from '../../../stores/platform/common/toastStore';
 import { useForegroundEffect } from '../../platform/common/useForegroundEffect';
 
 function startRefresh(): void {
   refreshHealthData().catch(showErrorToast);
+  void runHealthExport();
 }
 
-/** Checks permissions and imports at launch, on each return to the foreground and at midnight. */
+/** Imports and exports at launch, on each return to the foreground and at midnight. */
 export function useHealthRefresh(): void {
   const today = useToday();
   useEffect(startRefresh, [today]);
+  useEffect(startHealthExports, []);
   useForegroundEffect(startRefresh);
 }

@@ -1,4 +1,4 @@
-import type { HealthAvailability } from '@tarelka/core/health/metrics/HealthSource';
+import type { HealthAvailability, HealthProvider } from '@tarelka/core/health/metrics/HealthSource';
 import type { HealthDataType } from '@tarelka/core/health/metrics/samples';
 import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
 import { readLocalValue, writeLocalValue } from '../../platform/common/localValues';
@@ -9,6 +9,7 @@ const CHANGE_TOKENS_KEY = 'healthChangeTokens';
 export interface HealthConnection {
   /** Null until the source has been asked. */
   availability: HealthAvailability | null;
+  provider: HealthProvider | null;
   /** Empty while the source is unavailable or disconnected. */
   grantedTypes: HealthDataType[];
   /** Health Connect reports revoked permissions as granted until the process restarts. */
@@ -22,6 +23,7 @@ export type ChangeTokens = Partial<Record<HealthDataType, string>>;
 
 const INITIAL_CONNECTION: HealthConnection = {
   availability: null,
+  provider: null,
   grantedTypes: [],
   isDisconnected: false,
   lastImportMs: null,
@@ -29,9 +31,10 @@ const INITIAL_CONNECTION: HealthConnection = {
 };
 
 export async function readConnection(reader: SqlReader): Promise<HealthConnection> {
-  return (
-    (await readLocalValue<HealthConnection>(reader, HEALTH_CONNECTION_TOPIC)) ?? INITIAL_CONNECTION
-  );
+  return {
+    ...INITIAL_CONNECTION,
+    ...(await readLocalValue<HealthConnection>(reader, HEALTH_CONNECTION_TOPIC)),
+  };
 }
 
 export async function patchConnection(

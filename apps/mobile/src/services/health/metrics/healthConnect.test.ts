@@ -33,6 +33,9 @@ vi.mock('react-native-health-connect', () => ({
       'readRecords',
       'aggregateGroupByPeriod',
       'getChanges',
+      'aggregateRecord',
+      'insertRecords',
+      'deleteRecordsByUuids',
     ].map((name) => [name, vi.fn()]),
   ),
 }));
@@ -325,7 +328,10 @@ test('disconnecting holds although the library still reports the permissions', a
   expect((await loadDailySummary(records, TODAY)).scores).toBeNull();
   expect(await connectHealthSource()).toBe(true);
   expect(library.requestPermission).toHaveBeenCalledWith(
-    Object.values(RECORD_TYPES).map((recordType) => ({ accessType: 'read', recordType })),
+    [...Object.values(RECORD_TYPES), 'Distance', 'HeartRate'].map((recordType) => ({
+      accessType: 'read',
+      recordType,
+    })),
   );
 });
 
@@ -349,4 +355,60 @@ test('one failing type does not block the others', async () => {
   await advanceClockAndImport(0);
   expect((await readConnection(records.database)).failure.code).toBe('health_permission_revoked');
   expect(await listValues('weight')).toEqual([[TODAY, 70]]);
+});
+
+test('a session gets the distance and heart rate of its app, and own records are not read back', async () => {
+  const session = createRecord('run', {
+    exerciseType: 56,
+    metadata: { id: 'run', dataOrigin: 'watch' },
+  });
+  const ownSession = { ...session, metadata: { id: 'own', clientRecordId: 'tarelka:1' } };
+  mockRecords({ ExerciseSession: [session, ownSession], Distance: [], HeartRate: [] });
+  library.aggregateRecord.mockResolvedValue({
+    DISTANCE: { inMeters: 5000 },
+    BPM_AVG: 150,
+    BPM_MAX: 0,
+  });
+  await refreshHealthData();
+  library.getChanges.mockResolvedValue({
+    ...NO_CHANGES,
+    upsertionChanges: [{ record: ownSession }],
+  });
+  await advanceClockAndImport(2);
+  expect(await listSamples(records.database, ['exercise'], TODAY, TODAY)).toMatchObject([
+    {
+      id: 'run',
+      measurements: { distanceMeters: 5000, averageHeartRate: 150, maxHeartRate: null },
+    },
+  ]);
+  expect(library.aggregateRecord.mock.calls.map(([request]) => request.dataOriginFilter)).toEqual([
+    ['watch'],
+    ['watch'],
+  ]);
+});
+
+test('a meal is upserted and deleted by its client id, without unknown nutrients', async () => {
+  library.insertRecords.mockResolvedValue([]);
+  library.deleteRecordsByUuids.mockResolvedValue();
+  const nutrients = { kcal: 300, carbs: 40, sugar: null, sodium: 120, vitaminD: 2, alcohol: 5 };
+  await healthSource.writeRecord(
+    { id: '1', kind: 'meal', meal: 'dinner', name: 'Soup', nutrients, timeMs },
+    7,
+  );
+  await healthSource.deleteRecord('meal', '1');
+  expect(library.insertRecords).toHaveBeenCalledExactlyOnceWith([
+    {
+      recordType: 'Nutrition',
+      name: 'Soup',
+      mealType: 3,
+      startTime: convertLocalTime(`${TODAY}T12:00:00`),
+      endTime: convertLocalTime(`${TODAY}T12:00:01`),
+      energy: { value: 300, unit: 'kilocalories' },
+      totalCarbohydrate: { value: 40, unit: 'grams' },
+      sodium: { value: 0.12, unit: 'grams' },
+      vitaminD: { value: 2e-6, unit: 'grams' },
+      metadata: { clientRecordId: 'tarelka:1', clientRecordVersion: 7, recordingMethod: 3 },
+    },
+  ]);
+  expect(library.deleteRecordsByUuids).toHaveBeenCalledWith('Nutrition', [], ['tarelka:1']);
 });

@@ -1,9 +1,11 @@
+import { EXPORT_KINDS, type ExportKind } from '@tarelka/core/health/metrics/healthExports';
 import type {
   HealthAvailability,
   HealthChanges,
   HealthSource,
 } from '@tarelka/core/health/metrics/HealthSource';
 import {
+  createMeasurements,
   getDayStartMs,
   HEALTH_DATA_TYPES,
   type DailyTotalType,
@@ -17,10 +19,13 @@ import { addDays, formatInstant, type LocalDate } from '@tarelka/core/platform/c
 import { openURL } from 'expo-linking';
 import {
   aggregateGroupByPeriod,
+  aggregateRecord,
+  deleteRecordsByUuids,
   getChanges,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
+  insertRecords,
   openHealthConnectSettings,
   readRecords,
   requestPermission,
@@ -29,10 +34,17 @@ import {
   type AggregateResult,
   type ReadRecordsOptions,
 } from 'react-native-health-connect';
+import {
+  convertExport,
+  EXPORT_RECORD_TYPES,
+  getClientRecordId,
+  isOwnRecord,
+} from './healthConnectExports';
 import { convertRecord, RECORD_TYPES, type SourceRecord } from './healthConnectRecords';
 
 const INSTALL_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+const MEASUREMENT_RECORD_TYPES = ['Distance', 'HeartRate'] as const;
 
 function throwCodedError({ code, message }: Error & { code?: string }): never {
   // The library has no error code for an exceeded quota.
@@ -56,11 +68,59 @@ async function getAvailability(): Promise<HealthAvailability> {
     : 'unsupported';
 }
 
+async function listGrantedRecordTypes(accessType: 'read' | 'write'): Promise<string[]> {
+  return (await getGrantedPermissions())
+    .filter((permission) => permission.accessType === accessType)
+    .map(({ recordType }) => recordType);
+}
+
 async function listGrantedTypes(): Promise<HealthDataType[]> {
-  const permissions = await getGrantedPermissions();
-  return HEALTH_DATA_TYPES.filter((type) =>
-    permissions.some(
-      ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPES[type],
+  const recordTypes = await listGrantedRecordTypes('read');
+  return HEALTH_DATA_TYPES.filter((type) => recordTypes.includes(RECORD_TYPES[type]));
+}
+
+async function listWritableKinds(): Promise<ExportKind[]> {
+  const recordTypes = await listGrantedRecordTypes('write');
+  return EXPORT_KINDS.filter((kind) => recordTypes.includes(EXPORT_RECORD_TYPES[kind]));
+}
+
+/** Distance and heart rate are separate records that the session's app wrote in its time range. */
+async function convertSession(
+  record: SourceRecord<'exercise'>,
+  grantedRecordTypes: readonly string[],
+): Promise<HealthSample> {
+  const sample = convertRecord('exercise', record);
+  const origin = record.metadata?.dataOrigin;
+  const request = {
+    timeRangeFilter: createTimeFilter(sample.startMs, sample.endMs),
+    dataOriginFilter: origin ? [origin] : [],
+  };
+  const distance = grantedRecordTypes.includes('Distance')
+    ? await aggregateRecord({ ...request, recordType: 'Distance' })
+    : null;
+  const heartRate = grantedRecordTypes.includes('HeartRate')
+    ? await aggregateRecord({ ...request, recordType: 'HeartRate' })
+    : null;
+  return {
+    ...sample,
+    measurements: createMeasurements(
+      distance?.DISTANCE.inMeters,
+      heartRate?.BPM_AVG,
+      heartRate?.BPM_MAX,
+    ),
+  };
+}
+
+async function convertRecords(
+  type: RecordedType,
+  records: readonly SourceRecord<RecordedType>[],
+): Promise<HealthSample[]> {
+  const otherRecords = records.filter((record) => !isOwnRecord(record));
+  if (type !== 'exercise') return otherRecords.map((record) => convertRecord(type, record));
+  const grantedRecordTypes = await listGrantedRecordTypes('read');
+  return Promise.all(
+    otherRecords.map((record) =>
+      convertSession(record as SourceRecord<'exercise'>, grantedRecordTypes),
     ),
   );
 }
@@ -78,7 +138,7 @@ async function readSamples(
       timeRangeFilter,
       ...(pageToken && { pageToken }),
     });
-    samples.push(...page.records.map((record) => convertRecord(type, record)));
+    samples.push(...(await convertRecords(type, page.records)));
     // The last page has a null or an empty token, depending on the Android version.
     pageToken = page.pageToken;
   } while (pageToken);
@@ -118,10 +178,8 @@ async function readChanges(type: RecordedType, token: string): Promise<HealthCha
     if (page.changesTokenExpired) return null;
     // The library loses the order within a page; a record that still has content is kept.
     for (const { recordId } of page.deletionChanges) samplesById.set(recordId, null);
-    for (const { record } of page.upsertionChanges) {
-      const sample = convertRecord(type, record as SourceRecord<RecordedType>);
-      samplesById.set(sample.id, sample);
-    }
+    const records = page.upsertionChanges.map(({ record }) => record as SourceRecord<RecordedType>);
+    for (const sample of await convertRecords(type, records)) samplesById.set(sample.id, sample);
     nextToken = page.nextChangesToken;
     hasMore = page.hasMore;
   }
@@ -134,6 +192,7 @@ async function readChanges(type: RecordedType, token: string): Promise<HealthCha
 
 export const healthSource: HealthSource = {
   historyDayCount: 30,
+  getProvider: () => Promise.resolve('healthConnect'),
   getAvailability: () => getAvailability().catch(throwCodedError),
   listGrantedTypes: () => listGrantedTypes().catch(throwCodedError),
   readSamples: (...parameters) => readSamples(...parameters).catch(throwCodedError),
@@ -145,9 +204,25 @@ export const healthSource: HealthSource = {
   },
   async requestAccess() {
     await requestPermission(
-      Object.values(RECORD_TYPES).map((recordType) => ({ accessType: 'read', recordType })),
+      [...Object.values(RECORD_TYPES), ...MEASUREMENT_RECORD_TYPES].map((recordType) => ({
+        accessType: 'read',
+        recordType,
+      })),
     ).catch(throwCodedError);
   },
+  listWritableKinds: () => listWritableKinds().catch(throwCodedError),
+  async requestWriteAccess(kind) {
+    await requestPermission([{ accessType: 'write', recordType: EXPORT_RECORD_TYPES[kind] }]).catch(
+      throwCodedError,
+    );
+  },
+  async writeRecord(record, version) {
+    await insertRecords([convertExport(record, version)]).catch(throwCodedError);
+  },
+  deleteRecord: (kind, id) =>
+    deleteRecordsByUuids(EXPORT_RECORD_TYPES[kind], [], [getClientRecordId(id)]).catch(
+      throwCodedError,
+    ),
   async revokeAccess() {
     await revokeAllPermissions().catch(throwCodedError);
   },

@@ -2,12 +2,13 @@ import type { HealthSource } from '@tarelka/core/health/metrics/HealthSource';
 import { CodedError } from '@tarelka/core/platform/api/errors';
 
 function rejectCall(): Promise<never> {
-  return Promise.reject(new CodedError('health_read_failed', 'Health Connect requires Android'));
+  return Promise.reject(new CodedError('health_read_failed', 'a browser has no health store'));
 }
 
-/** The source on iOS and the web, which have no Health Connect. */
+/** The source on the web. */
 export const healthSource: HealthSource = {
   historyDayCount: 0,
+  getProvider: () => Promise.resolve(null),
   getAvailability: () => Promise.resolve('unsupported'),
   listGrantedTypes: rejectCall,
   requestAccess: rejectCall,
@@ -18,4 +19,8 @@ export const healthSource: HealthSource = {
   readDailyTotals: rejectCall,
   createChangeToken: rejectCall,
   readChanges: rejectCall,
+  listWritableKinds: rejectCall,
+  requestWriteAccess: rejectCall,
+  writeRecord: rejectCall,
+  deleteRecord: rejectCall,
 };

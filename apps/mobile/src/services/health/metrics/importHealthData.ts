@@ -30,10 +30,12 @@ async function updatePermissions(
   source: HealthSource,
 ): Promise<HealthConnection> {
   const previous = await readConnection(database);
+  const provider = await source.getProvider();
   const availability = await source.getAvailability();
   const grantedTypes =
     availability === 'available' && !previous.isDisconnected ? await source.listGrantedTypes() : [];
   if (
+    provider === previous.provider &&
     availability === previous.availability &&
     grantedTypes.join() === previous.grantedTypes.join()
   )
@@ -49,6 +51,7 @@ async function updatePermissions(
       );
     }
     await patchConnection(transaction, {
+      provider,
       availability,
       grantedTypes,
       lastImportMs: null,
@@ -116,10 +119,13 @@ export async function importHealthData(
     const connection = await updatePermissions(database, source);
     if (connection.grantedTypes.length === 0 || !(isForced || isImportDue(connection, timeMs)))
       return;
+    const tokens = await readChangeTokens(database);
+    // A session's distance and heart rate can arrive or be granted without a change of the session.
+    if (isForced) delete tokens.exercise;
     const { updates, errorCode } = await readUpdates(
       source,
       connection.grantedTypes,
-      await readChangeTokens(database),
+      tokens,
       readWindow,
     );
     await database.runTransaction(async (transaction) => {

@@ -5,6 +5,7 @@ import {
   patchConnection,
   readConnection,
 } from '../../../repositories/health/metrics/connectionRepository';
+import { patchExportState } from '../../../repositories/health/metrics/exportRepository';
 import { importHealthData } from '../../../services/health/metrics/importHealthData';
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
@@ -47,9 +48,13 @@ export async function connectHealthSource(): Promise<boolean> {
   return (await readConnection(database)).grantedTypes.length > 0;
 }
 
-/** Deletes the imported data from the device, then gives up every permission. */
+/** Stops writing, deletes the imported data from the device, then gives up every permission. */
 export async function disconnectHealthSource(): Promise<void> {
-  await setDisconnected(getSession().records.database, true);
+  const { database } = getSession().records;
+  await setDisconnected(database, true);
+  await database.runTransaction((transaction) =>
+    patchExportState(transaction, { startDates: {}, failure: null }),
+  );
   await refreshHealthData();
   await getServices().healthSource.revokeAccess();
 }

@@ -1,0 +1,38 @@
+import type { DiaryEntry } from '../../diary/entries/entry';
+import { getDefaultMeal, type Meal } from '../../diary/entries/meals';
+import type { Nutrients } from '../../food/nutrition/nutrients';
+import { HOUR_MS } from '../../platform/common/clock';
+import { getLocalDate, type LocalDate } from '../../platform/common/dates';
+import type { ActivityType } from '../workouts/activity';
+import { getDayStartMs } from './samples';
+
+/** Each kind has its own switch and write permission. */
+export const EXPORT_KINDS = ['meal', 'water', 'weight', 'workout'] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+/** A record as it is written to the device's health store. `id` is that of the synced record. */
+export type HealthExport = { id: string; timeMs: number } & (
+  | { kind: 'meal'; name: string; meal: Meal; nutrients: Nutrients }
+  | { kind: 'water'; ml: number }
+  | { kind: 'weight'; weightKg: number }
+  | { kind: 'workout'; type: ActivityType; title: string | null; durationMs: number }
+);
+
+const TYPICAL_MEAL_HOURS: Record<Meal, number> = { breakfast: 8, lunch: 13, dinner: 19, snack: 16 };
+
+/** Returns `createdAt` if it falls on `date`, otherwise `fallbackHour` of `date`. */
+export function getTimeOnDate(date: LocalDate, fallbackHour: number, createdAt?: string): number {
+  return createdAt && getLocalDate(Date.parse(createdAt)) === date
+    ? Date.parse(createdAt)
+    : getDayStartMs(date) + fallbackHour * HOUR_MS;
+}
+
+/** An entry has no time of day, so one logged outside its meal's hours gets the typical hour. */
+export function getMealTime({
+  date,
+  meal,
+  createdAt,
+}: Pick<DiaryEntry, 'date' | 'meal' | 'createdAt'>): number {
+  const isLoggedAtMealTime = meal === 'snack' || getDefaultMeal(Date.parse(createdAt)) === meal;
+  return getTimeOnDate(date, TYPICAL_MEAL_HOURS[meal], isLoggedAtMealTime ? createdAt : undefined);
+}
