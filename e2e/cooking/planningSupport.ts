@@ -16,6 +16,10 @@ export function getSlotRow(page: Page, date: string, meal: string): Locator {
   return getVisibleTestId(page, `plan-day-${date}`).getByTestId(`plan-slot-${meal}`);
 }
 
+export function expandDay(page: Page, date: string): Promise<void> {
+  return getVisibleTestId(page, `plan-summary-${date}`).click();
+}
+
 export function getListItem(page: Page, name: string | RegExp): Locator {
   return page.getByRole('checkbox', { name, exact: true });
 }

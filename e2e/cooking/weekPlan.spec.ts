@@ -1,4 +1,5 @@
 import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
+import { listDates } from '@tarelka/core/platform/common/dates';
 import {
   createDinnerSlot,
   createSampleContext,
@@ -7,6 +8,7 @@ import {
 import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
+  expandDay,
   getListItem,
   getSlotRow,
   MONDAY,
@@ -33,6 +35,8 @@ test(
     await getField(page, 'Anything else to avoid').fill('лук');
     await getButton(page, 'Generate plan').click();
 
+    await expect(page.getByTestId('dish-name')).toHaveCount(24);
+    for (const date of listDates(TUESDAY, 6).reverse()) await expandDay(page, date);
     const slots = page.getByTestId(/^plan-slot-/);
     await expect(slots.filter({ hasText: /4\sservings/ })).toHaveCount(28);
     for (const title of await slots.getByTestId('meal-title').allTextContents()) {
@@ -57,8 +61,9 @@ test('a meal is swapped, resized, locked, moved, skipped and logged from Home an
     getSlotRow(page, date, 'dinner'),
   );
 
+  await expandDay(page, TUESDAY);
   await getButton(page, 'Swap: Tuesday, dinner').click();
-  const alternative = page.getByTestId('alternative').first();
+  const alternative = page.getByTestId('alternative').filter({ hasNotText: ' + ' }).first();
   await expect(alternative.getByTestId('kcal-difference')).toHaveText(/^[+−±]\d+kcal$/);
   const title = await alternative.getByTestId('meal-title').textContent();
   await alternative.getByRole('button').click();
@@ -123,6 +128,7 @@ test('an avoided food from another device replaces a meal and blocks its recipe;
   await getButton(page, 'Send to list').waitFor();
   await getButton(page, 'Back').click();
   await openTab(page, 'Plan');
+  await expandDay(page, TUESDAY);
   await expect(getSlotRow(page, TUESDAY, 'breakfast')).toContainText(
     `${servings} servings${shakshuka}`,
   );
@@ -131,4 +137,43 @@ test('an avoided food from another device replaces a meal and blocks its recipe;
   await openTab(page, 'Plan');
   await expect(getListItem(page, /^Egg, \d+\spieces/)).toBeVisible();
   await expect(page.getByTestId('shopping-sources')).toContainText(`${servings} servings`);
+});
+
+test('a recipe is planned for the whole household, and its weighed pot is served to named eaters', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ name: 'Anna' });
+  await saveSamplePlan(user, MONDAY, createSampleContext({ people: 4 }), []);
+  const page = await openApp({ user, path: '/recipes/shakshuka', time: MONDAY_MORNING });
+  await getButton(page, 'Add to plan').click();
+  await page.getByRole('radio', { name: 'Dinner' }).click();
+  await getButton(page, 'Add to plan').click();
+  await getButton(page, 'Send to list').waitFor();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Plan');
+  const dinner = getSlotRow(page, MONDAY, 'dinner');
+  await expect(dinner).toContainText('Cook · 4 servings');
+
+  await getButton(page, 'Household').click();
+  await getButton(page, 'Add myself').click();
+  await page.getByRole('radio', { name: 'My target' }).click();
+  await getButton(page, 'Share portion size').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('eater')).toContainText(/Anna \(you\)Portion ×/);
+  await getButton(page, 'Go to the plan').click();
+
+  await dinner.getByTestId('meal-title').click();
+  await getButton(page, 'Serve').click();
+  await page.getByRole('textbox', { name: /^Shakshuka/ }).fill('1500');
+  await getButton(page, 'Decrease: Person 4').click({ clickCount: 4 });
+  const [, plateGrams] = /(\d+)\sg/.exec(await page.getByTestId('plate').first().textContent());
+  await getButton(page, 'Serve and log mine').click();
+  await expect(dinner).toContainText(`You: ${plateGrams} g`);
+  await expect(dinner.getByRole('img', { name: 'Logged' })).toBeVisible();
+  await openView(page, 'List');
+  await getButton(page, 'Pantry').click();
+  await expect(page.getByTestId('pantry-item')).toContainText(
+    /Shakshuka.*1\sserving.*use by Jun\s11/,
+  );
 });

@@ -5,7 +5,12 @@ import {
   createInviteEndpoint,
   joinHouseholdEndpoint,
 } from '@tarelka/core/cooking/household/endpoints';
-import { PREFERENCE_KINDS, type FoodTerm } from '@tarelka/core/cooking/household/foodTerms';
+import type { Appetite, Eater } from '@tarelka/core/cooking/household/eaters';
+import {
+  EATER_PREFERENCE_KINDS,
+  PREFERENCE_KINDS,
+  type FoodTerm,
+} from '@tarelka/core/cooking/household/foodTerms';
 import {
   DEFAULT_HOUSEHOLD_SETTINGS,
   type HouseholdSettings,
@@ -23,11 +28,15 @@ import {
   type Recipe,
   type SavedRecipeValues,
 } from '@tarelka/core/cooking/recipes/recipe';
+import { MEALS } from '@tarelka/core/diary/entries/meals';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { createUntranslatedText } from '@tarelka/core/platform/common/language';
 import type { TestUser } from './testUser';
 
-interface SampleHousehold extends Partial<HouseholdSettings> {
+interface SampleHousehold
+  extends
+    Partial<HouseholdSettings>,
+    Partial<Pick<PlanContext, 'eaters' | 'pantry' | 'adjacentSlots' | 'servedMeals' | 'today'>> {
   avoid?: FoodTerm[];
   like?: FoodTerm[];
   /** Defaults to the bundled recipes. */
@@ -39,6 +48,11 @@ export function createSampleContext(household: SampleHousehold = {}): PlanContex
   const {
     avoid = [],
     like = [],
+    eaters = [],
+    pantry = [],
+    adjacentSlots = [],
+    servedMeals = [],
+    today = '2000-01-01',
     recipes = loadBundledRecipes('en'),
     targets = { kcal: 1900, proteinG: 110 },
     ...settings
@@ -48,10 +62,36 @@ export function createSampleContext(household: SampleHousehold = {}): PlanContex
       recipesById: indexSharedRecipes(recipes),
       settings: { ...DEFAULT_HOUSEHOLD_SETTINGS, ...settings },
       terms: { avoid, like },
+      eaters,
+      pantry,
+      adjacentSlots,
+      servedMeals,
+      today,
+      language: 'en',
       targets,
     },
     loadCatalog(),
   );
+}
+
+/** An eater without an account who has every meal at home. */
+export function createSampleEater(
+  name: string,
+  appetite: Appetite,
+  { avoid = [], dislike = [], ...overrides }: Partial<Eater & Eater['terms']> = {},
+): Eater {
+  return {
+    id: randomUUID(),
+    name,
+    userId: null,
+    isSelf: false,
+    appetite,
+    weekdayMeals: [...MEALS],
+    weekendMeals: [...MEALS],
+    createdAt: '2026-06-01T08:00:00.000Z',
+    terms: { avoid, dislike },
+    ...overrides,
+  };
 }
 
 /** A family dinner for two whose ingredients are parsed from `lines`. */
@@ -84,7 +124,7 @@ export function createDinnerSlot(date: LocalDate, recipeId: string, isManual = t
   };
 }
 
-/** Stores the settings and terms of `context` and an active week, generated unless `slots` is given. */
+/** Stores the settings, terms and eaters of `context` and an active week, generated unless `slots` is given. */
 export async function saveSamplePlan(
   user: TestUser,
   weekStart: LocalDate,
@@ -96,6 +136,15 @@ export async function saveSamplePlan(
   );
   await user.saveRecords('householdSettings', [context.settings]);
   await user.saveRecords('foodPreferences', preferences);
+  for (const { terms, isSelf, ...eater } of context.eaters) {
+    await user.saveRecords('eaters', [eater]);
+    await user.saveRecords(
+      'foodPreferences',
+      EATER_PREFERENCE_KINDS.flatMap((kind) =>
+        terms[kind].map((term) => ({ kind, term, eaterId: eater.id })),
+      ),
+    );
+  }
   await user.saveRecords('planWeeks', [{ weekStart, status: 'active' }]);
   await user.saveRecords('planSlots', slots);
   return slots;

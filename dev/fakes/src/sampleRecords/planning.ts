@@ -6,7 +6,38 @@ const product = { foodId: null, name: { en: 'Baking paper', ru: 'Бумага д
 
 export const sampleRecords = {
   householdSettings: { ...DEFAULT_HOUSEHOLD_SETTINGS, people: 4 },
-  foodPreferences: { kind: 'avoid', term: { text: 'olives' } },
+  foodPreferences: { kind: 'avoid', term: { text: 'olives' }, eaterId: null },
+  eaters: {
+    name: 'Masha',
+    userId: null,
+    appetite: { kind: 'child', birthYear: 2019 },
+    weekdayMeals: ['breakfast', 'dinner'],
+    weekendMeals: ['breakfast', 'lunch', 'dinner'],
+    createdAt: '2026-06-01T08:00:00.000Z',
+  },
+  servedMeals: {
+    date: '2026-06-12',
+    meal: 'dinner',
+    recipe: {
+      id: 'borscht',
+      name: { en: 'Borscht', ru: 'Борщ' },
+      servings: 6,
+      ingredients: [],
+      cookedGrams: 2400,
+      illustration: 'borscht',
+      isFood: false,
+    },
+    side: null,
+    plates: [{ eaterId: null, portion: 1 }],
+  },
+  pantryItems: {
+    product,
+    grams: 250,
+    addedDate: '2026-06-08',
+    useByDate: null,
+    originKey: null,
+    leftover: null,
+  },
   planWeeks: { weekStart: '2026-06-08', status: 'active' },
   planSlots: {
     ...createEmptySlot({ date: '2026-06-12', meal: 'dinner' }),

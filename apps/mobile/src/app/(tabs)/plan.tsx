@@ -12,7 +12,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { PLAN_VIEWS, usePlanParams } from '../../hooks/cooking/planning/usePlanParams';
 
 export default function PlanRoute(): ReactElement {
-  const { t } = useTranslation(['planning', 'common', 'household']);
+  const { t } = useTranslation(['planning', 'common', 'household', 'pantry']);
   const { view, weekStart } = usePlanParams();
   return (
     <ScreenFrame
@@ -21,6 +21,13 @@ export default function PlanRoute(): ReactElement {
         <>
           {view === 'week' && <WeekMenu weekStart={weekStart} />}
           {view === 'list' && <ShareListButton />}
+          {view !== 'week' && (
+            <IconButton
+              icon="file-tray-outline"
+              label={t('pantry:title')}
+              onPress={() => router.push('/pantry')}
+            />
+          )}
           <IconButton
             icon="people-outline"
             label={t('household:title')}

@@ -9,9 +9,7 @@ export default function AddToPlanRoute(): ReactElement {
   const { query, servings } = useRecipeParams();
   return (
     <QueryScreen title={t('add.title')} query={query}>
-      {(recipe) => (
-        <AddToPlanScreen recipe={recipe} initialServings={servings ?? recipe.servings} />
-      )}
+      {(recipe) => <AddToPlanScreen recipe={recipe} initialServings={servings} />}
     </QueryScreen>
   );
 }

@@ -13,6 +13,7 @@ import { phraseCorrectionsMigration } from './012_phraseCorrections';
 import { labelScansMigration } from './013_labelScans';
 import { targetChangesMigration } from './014_targetChanges';
 import { healthDetailsMigration } from './015_healthDetails';
+import { eatersMigration } from './016_eaters';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -31,4 +32,5 @@ export const migrations: readonly string[] = [
   labelScansMigration,
   targetChangesMigration,
   healthDetailsMigration,
+  eatersMigration,
 ];

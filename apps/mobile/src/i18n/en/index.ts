@@ -9,6 +9,7 @@ import contests from './community/contests.json';
 import groups from './community/groups.json';
 import rewards from './community/rewards.json';
 import household from './cooking/household.json';
+import pantry from './cooking/pantry.json';
 import planning from './cooking/planning.json';
 import recipeImport from './cooking/recipeImport.json';
 import recipes from './cooking/recipes.json';
@@ -49,6 +50,7 @@ export const english = {
   recipeImport,
   household,
   planning,
+  pantry,
   shopping,
   health,
   coach,

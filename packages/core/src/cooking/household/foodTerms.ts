@@ -20,6 +20,12 @@ export const GROUPS_BY_DIET: Partial<Record<NamedPreset, FoodGroup[]>> = {
 export const PREFERENCE_KINDS = ['avoid', 'like'] as const;
 export type PreferenceKind = (typeof PREFERENCE_KINDS)[number];
 
+export const EATER_PREFERENCE_KINDS = ['avoid', 'dislike'] as const;
+export type EaterPreferenceKind = (typeof EATER_PREFERENCE_KINDS)[number];
+
+export const STORED_PREFERENCE_KINDS = [...PREFERENCE_KINDS, 'dislike'] as const;
+export type StoredPreferenceKind = (typeof STORED_PREFERENCE_KINDS)[number];
+
 export const MAX_TERM_LENGTH = 60;
 export const MAX_TERM_COUNT = 100;
 
@@ -34,11 +40,23 @@ export function listPresetGroups(preset: NamedPreset): FoodGroup[] {
   return GROUPS_BY_DIET[preset] ?? [preset as FoodGroup];
 }
 
+function getTermKey(term: FoodTerm): string {
+  return 'preset' in term ? `preset:${term.preset}` : `text:${normalizeText(term.text)}`;
+}
+
 /** Key from which the record id derives, so that two members who add one term share a record. */
-export function getPreferenceKey(kind: PreferenceKind, term: FoodTerm): string {
-  return 'preset' in term
-    ? `${kind}:preset:${term.preset}`
-    : `${kind}:text:${normalizeText(term.text)}`;
+export function getPreferenceKey(kind: StoredPreferenceKind, term: FoodTerm): string {
+  return `${kind}:${getTermKey(term)}`;
+}
+
+/** Lists the distinct `terms` that `excludedTerms` lacks. */
+export function subtractTerms(
+  terms: readonly FoodTerm[],
+  excludedTerms: readonly FoodTerm[],
+): FoodTerm[] {
+  const termsByKey = new Map(terms.map((term) => [getTermKey(term), term]));
+  for (const term of excludedTerms) termsByKey.delete(getTermKey(term));
+  return [...termsByKey.values()];
 }
 
 /** Splits a typed enumeration, such as "onions, olives and liver", into its elements. */

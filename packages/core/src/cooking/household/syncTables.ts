@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
-import { foodTermSchema, getPreferenceKey, PREFERENCE_KINDS } from './foodTerms';
+import { eaterSchema } from './eaters';
+import { foodTermSchema, getPreferenceKey, STORED_PREFERENCE_KINDS } from './foodTerms';
 import { householdSettingsSchema } from './settings';
 
 export const householdSyncTables = {
@@ -9,10 +10,17 @@ export const householdSyncTables = {
     schema: householdSettingsSchema,
     getKey: () => 'settings',
   }),
-  /** One record per element of the avoid list and of the likes. */
+  eaters: defineSyncTable({ scopes: ['household'], schema: eaterSchema }),
+  /** One record per element of an avoid list, of the likes and of an eater's dislikes. */
   foodPreferences: defineSyncTable({
     scopes: ['household'],
-    schema: z.object({ kind: z.enum(PREFERENCE_KINDS), term: foodTermSchema }),
-    getKey: ({ kind, term }) => getPreferenceKey(kind, term),
+    schema: z.object({
+      kind: z.enum(STORED_PREFERENCE_KINDS),
+      term: foodTermSchema,
+      /** Null applies to the whole household. */
+      eaterId: z.uuid().nullable().default(null),
+    }),
+    getKey: ({ kind, term, eaterId }) =>
+      `${eaterId ? `${eaterId}:` : ''}${getPreferenceKey(kind, term)}`,
   }),
 };

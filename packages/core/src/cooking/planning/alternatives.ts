@@ -1,46 +1,72 @@
-import { countDaysBetween, getWeekStart } from '../../platform/common/dates';
-import type { Recipe } from '../recipes/recipe';
-import { buildCandidatePool, fitsMeal, type CandidatePool } from './candidates';
-import type { PlanContext } from './planContext';
-import { listPlannedMeals, type PlannedMeal } from './plannedMeals';
-import { createWeekState } from './searchWeek';
+import { getWeekStart } from '../../platform/common/dates';
+import { getCandidate } from './candidates';
+import { createSideChooser, listSides } from './chooseSide';
+import { createConstraints, fitsMeal, takeAllowed, type SlotGroup } from './constraints';
+import { createRecipeDish, fillSlot } from './editSlots';
+import type { Course, PlanContext } from './planContext';
+import { findPlannedMeal, type PlannedMeal } from './plannedMeals';
+import { listDependentSlots } from './pots';
+import { createTagCost, createTasteCost } from './preferenceCosts';
 import {
-  formatSlotKey,
+  compareSlots,
   getSlot,
   getSlotRecipeId,
   mergeSlots,
   type PlanSlot,
   type SlotKey,
 } from './slots';
-import { createAssignment } from './WeekState';
+import { getPosition, WeekState } from './WeekState';
 
 const ALTERNATIVE_COUNT = 12;
+/** Avoid lists, likes and dislikes read text, so they apply to this many of the best recipes. */
+const SHORTLIST_LENGTH = 48;
 
 export interface Alternative extends PlannedMeal {
   /** Energy of the suggested portion, minus that of the slot's current one. */
   kcalDifference: number;
 }
 
-/** Lists the other valid recipes for `key`, ordered by how well they fit the rest of its week. */
-export function rankRecipes(
+/** Lists up to `count` other valid courses for `group`, by how well they fit the rest of its week. */
+export function rankCourses(
   slots: readonly PlanSlot[],
-  key: SlotKey,
-  pool: CandidatePool,
+  group: SlotGroup,
+  count: number,
   context: PlanContext,
-): Recipe[] {
+): Course[] {
+  const [key] = group.keys;
+  const otherSlots = slots.filter((slot) =>
+    group.keys.every((other) => compareSlots(slot, other) !== 0),
+  );
   const weekStart = getWeekStart(key.date);
-  const otherSlots = slots.filter((slot) => formatSlotKey(slot) !== formatSlotKey(key));
-  const state = createWeekState(weekStart, otherSlots, pool, context);
-  const positions = [{ dayIndex: countDaysBetween(weekStart, key.date), meal: key.meal }];
+  const state = new WeekState(weekStart, otherSlots, context);
+  const positions = group.keys
+    .filter(({ date }) => getWeekStart(date) === weekStart)
+    .map(getPosition);
+  const constraints = createConstraints(group, context);
+  const getTagCost = createTagCost(group, constraints.eaters, context);
+  const getTasteCost = createTasteCost(context);
   const currentId = getSlotRecipeId(getSlot(slots, key));
-  return pool.candidates
-    .filter(({ recipe }) => recipe.id !== currentId && fitsMeal(recipe, key.meal, context))
-    .map((candidate) => ({
-      recipe: candidate.recipe,
-      cost: state.computeMarginalCost(createAssignment(candidate, positions, context.targets)),
+  const options = [...context.recipesById.values()]
+    .filter((recipe) => recipe.id !== currentId && fitsMeal(recipe, constraints))
+    .map((recipe) => {
+      const candidate = getCandidate(recipe, context.catalog);
+      const cost = state.computeMarginalCost(state.createAssignment(candidate, positions));
+      return { recipe, candidate, cost: cost + getTagCost(recipe) };
+    })
+    .sort((first, second) => first.cost - second.cost);
+  let chooseSide: ReturnType<typeof createSideChooser> | undefined;
+  return takeAllowed(options, SHORTLIST_LENGTH, constraints)
+    .map(({ candidate, cost }) => ({
+      candidate,
+      cost: cost + getTasteCost(candidate, constraints.eaters),
     }))
     .sort((first, second) => first.cost - second.cost)
-    .map(({ recipe }) => recipe);
+    .slice(0, count)
+    .map(({ candidate }) => {
+      if (!candidate.needsSide) return { recipe: candidate.recipe, side: null };
+      chooseSide ??= createSideChooser(listSides(context), group, { state, context, getTasteCost });
+      return { recipe: candidate.recipe, side: chooseSide(candidate)?.candidate.recipe ?? null };
+    });
 }
 
 export function listAlternatives(
@@ -48,18 +74,17 @@ export function listAlternatives(
   key: SlotKey,
   context: PlanContext,
 ): Alternative[] {
-  const findPlannedMeal = (weekSlots: readonly PlanSlot[]): PlannedMeal | undefined =>
-    listPlannedMeals(weekSlots, key.date, context).find(({ meal }) => meal === key.meal);
-  const currentKcal = findPlannedMeal(slots)?.nutrients.kcal ?? 0;
-  return rankRecipes(slots, key, buildCandidatePool(context), context)
-    .slice(0, ALTERNATIVE_COUNT)
-    .flatMap(({ id: recipeId }) => {
-      const dish = { kind: 'recipe', recipeId, isManual: true } as const;
-      const meal = findPlannedMeal(
-        mergeSlots(slots, [{ ...getSlot(slots, key), dish, replacement: null }]),
-      );
-      return meal
-        ? { ...meal, kcalDifference: Math.round(meal.nutrients.kcal) - Math.round(currentKcal) }
-        : [];
-    });
+  const dependentSlots = listDependentSlots(slots, key, context);
+  const group: SlotGroup = { keys: [key, ...dependentSlots], isPot: dependentSlots.length > 0 };
+  // A portion depends only on the meals of its own date.
+  const daySlots = slots.filter(({ date }) => date === key.date);
+  const dayInputs = { ...context, adjacentSlots: [] };
+  const currentKcal = findPlannedMeal(daySlots, key, dayInputs)?.nutrients.kcal ?? 0;
+  return rankCourses(slots, group, ALTERNATIVE_COUNT, context).flatMap((course) => {
+    const slot = fillSlot(getSlot(slots, key), createRecipeDish(course, true));
+    const meal = findPlannedMeal(mergeSlots(daySlots, [slot]), key, dayInputs);
+    return meal
+      ? { ...meal, kcalDifference: Math.round(meal.nutrients.kcal) - Math.round(currentKcal) }
+      : [];
+  });
 }

@@ -1,109 +1,83 @@
-import type { Meal } from '../../diary/entries/meals';
-import { createTermMatcher, type TermMatcher } from '../household/termMatcher';
+import type { Catalog } from '../../food/catalog/catalogTypes';
 import type { Recipe } from '../recipes/recipe';
-import { computeRecipeNutrition } from '../recipes/recipeNutrition';
 import { findPurchasedFood, isDefaultStaple, isPerishable } from '../shopping/products';
-import type { PlanContext } from './planContext';
-import type { EmptyReason } from './slots';
+import { hasTrait } from './recipeTraits';
 
 const PROTEIN_GROUPS = ['pork', 'beef', 'poultry', 'fish', 'shellfish', 'egg'] as const;
 /** A smaller amount per serving is a seasoning, and does not make a dish a liked one. */
 const MIN_MAIN_INGREDIENT_GRAMS = 15;
+/** Stands in for the side of a main dish until one is chosen. */
+const TYPICAL_SIDE = { kcal: 190, proteinG: 5 };
 
-/** A recipe that may be planned automatically, with the features that the search scores. */
+/** The features of a recipe that the search scores. They do not depend on the household. */
 export interface Candidate {
   recipe: Recipe;
   servingKcal: number;
   servingProteinG: number;
-  /** Indexes into `CandidatePool.products`. */
-  productIndexes: number[];
+  /** The distinct things to buy, without staples. */
+  products: CandidateProduct[];
+  mainFoodIds: string[];
   proteinGroup: (typeof PROTEIN_GROUPS)[number] | null;
-  isLiked: boolean;
+  needsSide: boolean;
 }
 
-export interface CandidatePool {
-  candidates: Candidate[];
-  /** The distinct things to buy for all candidates, without pantry staples. */
-  products: { isPerishable: boolean }[];
+/** One object per purchased food, so that products compare by identity. */
+export interface CandidateProduct {
+  key: string;
+  isPerishable: boolean;
 }
 
-function fitsCookingTime({ minutes }: Recipe, meal: Meal, { settings }: PlanContext): boolean {
-  return meal !== 'dinner' || (minutes !== null && minutes <= settings.maxMinutes);
+interface FoodFeatures extends Pick<Candidate, 'proteinGroup'> {
+  product: CandidateProduct | null;
 }
 
-/** The hard constraints other than the avoid list. */
-export function fitsMeal(recipe: Recipe, meal: Meal, context: PlanContext): boolean {
-  return recipe.meals.includes(meal) && fitsCookingTime(recipe, meal, context);
+const candidatesByRecipe = new WeakMap<Recipe, Candidate>();
+const featuresByKey = new Map<string, FoodFeatures>();
+const productsByKey = new Map<string, CandidateProduct>();
+
+/** `foodKey` is a food id, or the line of an unmatched ingredient. */
+function computeFoodFeatures(foodKey: string, catalog: Catalog): FoodFeatures {
+  const purchasedFood = findPurchasedFood(foodKey, catalog);
+  const key = purchasedFood?.id ?? foodKey;
+  const product = productsByKey.get(key) ?? { key, isPerishable: isPerishable(purchasedFood) };
+  productsByKey.set(key, product);
+  const groups = catalog.getFood(foodKey)?.groups;
+  const features = {
+    product: isDefaultStaple(key) ? null : product,
+    proteinGroup: PROTEIN_GROUPS.find((group) => groups?.includes(group)) ?? null,
+  };
+  featuresByKey.set(foodKey, features);
+  return features;
 }
 
-/** Names the constraint that leaves `meal` without a candidate. */
-export function findEmptyMealReason(
-  meal: Meal,
-  pool: CandidatePool,
-  context: PlanContext,
-): EmptyReason {
-  if (pool.candidates.some(({ recipe }) => recipe.meals.includes(meal))) return 'cookingTime';
-  const hasRecipes = [...context.recipesById.values()].some(({ meals }) => meals.includes(meal));
-  return hasRecipes ? 'avoidList' : 'noRecipes';
-}
-
-function classifyRecipe(
-  recipe: Recipe,
-  likeMatcher: TermMatcher,
-  { catalog }: PlanContext,
-): Pick<Candidate, 'proteinGroup' | 'isLiked'> {
-  let proteinGroup: Candidate['proteinGroup'] = null;
-  let isLiked = false;
-  for (const { food, grams } of recipe.ingredients) {
-    if (!food || (grams ?? 0) < MIN_MAIN_INGREDIENT_GRAMS * recipe.servings) continue;
-    const groups = catalog.getFood(food.id)?.groups;
-    if (groups?.length)
-      proteinGroup ??= PROTEIN_GROUPS.find((group) => groups.includes(group)) ?? null;
-    isLiked ||= likeMatcher.matchesFoodId(food.id);
+function createCandidate(recipe: Recipe, catalog: Catalog): Candidate {
+  const needsSide = hasTrait(recipe, 'needsSide');
+  const candidate: Candidate = {
+    recipe,
+    servingKcal: needsSide ? TYPICAL_SIDE.kcal : 0,
+    servingProteinG: needsSide ? TYPICAL_SIDE.proteinG : 0,
+    products: [],
+    mainFoodIds: [],
+    proteinGroup: null,
+    needsSide,
+  };
+  for (const { food, line, grams } of recipe.ingredients) {
+    const foodKey = food?.id ?? line;
+    const { product, proteinGroup } =
+      featuresByKey.get(foodKey) ?? computeFoodFeatures(foodKey, catalog);
+    if (product && !candidate.products.includes(product)) candidate.products.push(product);
+    if (!food || !grams) continue;
+    const servingGrams = grams / recipe.servings;
+    candidate.servingKcal += (food.per100g.kcal * servingGrams) / 100;
+    candidate.servingProteinG += ((food.per100g.protein ?? 0) * servingGrams) / 100;
+    if (servingGrams < MIN_MAIN_INGREDIENT_GRAMS) continue;
+    candidate.mainFoodIds.push(food.id);
+    candidate.proteinGroup ??= proteinGroup;
   }
-  const { name, tags } = recipe;
-  isLiked ||= likeMatcher.matchesText(`${name.en} ${name.ru} ${tags.join(' ')}`);
-  return { proteinGroup, isLiked };
+  candidatesByRecipe.set(recipe, candidate);
+  return candidate;
 }
 
-/** Keeps the recipes that have energy and pass the avoid list with every ingredient identified. */
-export function buildCandidatePool(context: PlanContext): CandidatePool {
-  const { catalog, avoidMatcher } = context;
-  const likeMatcher = createTermMatcher(context.terms.like, catalog, 'like');
-  const pool: CandidatePool = { candidates: [], products: [] };
-  const indexesByProductKey = new Map<string, number>();
-
-  function listProductIndexes({ ingredients }: Recipe): number[] {
-    const indexes = new Set<number>();
-    for (const { food, line } of ingredients) {
-      const purchasedFood = food ? findPurchasedFood(food.id, catalog) : undefined;
-      if (purchasedFood && isDefaultStaple(purchasedFood.id)) continue;
-      const key = purchasedFood?.id ?? food?.id ?? line;
-      const index =
-        indexesByProductKey.get(key) ??
-        pool.products.push({ isPerishable: isPerishable(purchasedFood) }) - 1;
-      indexesByProductKey.set(key, index);
-      indexes.add(index);
-    }
-    return [...indexes];
-  }
-
-  for (const recipe of context.recipesById.values()) {
-    if (recipe.meals.length === 0) continue;
-    if (
-      avoidMatcher.findUnidentifiedIngredient(recipe) ??
-      avoidMatcher.findAvoidedIngredient(recipe)
-    )
-      continue;
-    const { kcal, protein } = computeRecipeNutrition(recipe).perServing;
-    if (kcal === 0) continue;
-    pool.candidates.push({
-      recipe,
-      servingKcal: kcal,
-      servingProteinG: protein ?? 0,
-      productIndexes: listProductIndexes(recipe),
-      ...classifyRecipe(recipe, likeMatcher, context),
-    });
-  }
-  return pool;
+export function getCandidate(recipe: Recipe, catalog: Catalog): Candidate {
+  return candidatesByRecipe.get(recipe) ?? createCandidate(recipe, catalog);
 }

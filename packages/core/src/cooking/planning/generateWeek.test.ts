@@ -6,7 +6,7 @@ import {
 } from '@tarelka/dev-server/samplePlans';
 import { expect, test } from 'vitest';
 import { listAlternatives } from './alternatives';
-import { assignRecipe, skipSlot } from './editSlots';
+import { assignDish, createRecipeDish, skipSlot } from './editSlots';
 import { generateWeek } from './generateWeek';
 import { listPlannedDays, listPlannedMeals } from './plannedMeals';
 import { getSlot, getSlotRecipeId, mergeSlots } from './slots';
@@ -69,11 +69,11 @@ test('leftovers double a dinner for the next lunch, which follows a swap of that
     recipe: monday.meals[2].recipe,
   });
 
-  const changedSlots = assignRecipe(
+  const changedSlots = assignDish(
     slots,
     mondayDinner,
-    context.recipesById.get('borscht'),
-    context.avoidMatcher,
+    createDinnerSlot(weekStart, 'borscht').dish,
+    context,
   );
   expect(changedSlots).toMatchObject([mondayDinner, { date: '2026-06-09', meal: 'lunch' }]);
 });
@@ -130,13 +130,13 @@ test('alternatives keep the constraints, avoid repeats and state the change in e
     Math.round(listPlannedMeals(weekSlots, weekStart, context)[2].nutrients.kcal);
   const alternatives = listAlternatives(slots, mondayDinner, context);
   expect(alternatives).toHaveLength(12);
-  for (const { recipe, kcalDifference } of alternatives) {
+  for (const { recipe, side, kcalDifference } of alternatives) {
     expect(recipe.meals).toContain('dinner');
     expect(recipe.minutes).toBeLessThanOrEqual(30);
     expect(slots.map(getSlotRecipeId)).not.toContain(recipe.id);
     const swappedSlots = mergeSlots(
       slots,
-      assignRecipe(slots, mondayDinner, recipe, context.avoidMatcher),
+      assignDish(slots, mondayDinner, createRecipeDish({ recipe, side }, true), context),
     );
     expect(kcalDifference).toBe(getDinnerKcal(swappedSlots) - getDinnerKcal(slots));
   }

@@ -1,103 +1,143 @@
-import type { Meal } from '../../diary/entries/meals';
-import { listDates, type LocalDate } from '../../platform/common/dates';
+import { MEALS } from '../../diary/entries/meals';
+import { addDays, getWeekStart, listDates, type LocalDate } from '../../platform/common/dates';
 import { createSeededRandom } from '../../platform/common/random';
-import type { HouseholdSettings } from '../household/settings';
-import { buildCandidatePool, findEmptyMealReason, fitsMeal } from './candidates';
+import { isAnyoneAtHome } from '../household/eaters';
+import { getDayIndex, isCookingDay, listScheduledMeals } from '../household/settings';
+import {
+  createConstraints,
+  findEmptyReason,
+  fitsMeal,
+  isRecipeAllowed,
+  type SlotGroup,
+} from './constraints';
+import { createRecipeDish, fillSlot } from './editSlots';
+import { groupSlots, isMainMeal } from './groupSlots';
 import type { PlanContext } from './planContext';
-import { createWeekState, searchWeek, type Variable } from './searchWeek';
-import { getSlot, getSlotRecipeId, WEEK_DAY_COUNT, type Dish, type PlanSlot } from './slots';
-import type { Position } from './WeekState';
+import { createTasteCost } from './preferenceCosts';
+import { listReheatOptions, type ReheatOption } from './reheatOptions';
+import { searchWeek } from './searchWeek';
+import {
+  getSlot,
+  getSlotRecipeId,
+  isSlotUsed,
+  mergeSlots,
+  WEEK_DAY_COUNT,
+  type Dish,
+  type PlanSlot,
+  type SlotKey,
+} from './slots';
+import { WeekState } from './WeekState';
 
-/** Distinct recipes in a week; breakfasts and snacks rotate. Dinner is first, as the most constrained. */
-const RECIPE_COUNTS: [Meal, number][] = [
-  ['dinner', 7],
-  ['lunch', 7],
-  ['breakfast', 4],
-  ['snack', 3],
-];
-/** Cost of a recipe that was in the previous week or in the plan being replaced. */
-const RECENT_RECIPE_COST = 3;
+const FRIDAY_INDEX = 4;
 
 interface GenerationRequest {
   weekStart: LocalDate;
-  /** The stored slots of this week and the previous one. */
+  /** The stored slots of the week. */
   slots: readonly PlanSlot[];
   seed: number;
-  /** Planned meals before this date have been eaten, and stay. */
-  today?: LocalDate;
 }
 
-function listVariables(
-  { meals, hasLeftovers }: HouseholdSettings,
-  isOpen: (position: Position) => boolean,
-): Variable[] {
-  const variablesByKey = new Map<string, Variable>();
-  for (const [meal, recipeCount] of RECIPE_COUNTS.filter(([name]) => meals.includes(name))) {
-    for (let dayIndex = 0; dayIndex < WEEK_DAY_COUNT; dayIndex++) {
-      const position = { dayIndex, meal };
-      if (!isOpen(position)) continue;
-      const key = `${meal}:${dayIndex % recipeCount}`;
-      const sharedKey = meal === 'lunch' && hasLeftovers ? `dinner:${dayIndex - 1}` : key;
-      const variable = variablesByKey.get(sharedKey);
-      if (variable) variable.push(position);
-      else variablesByKey.set(key, [position]);
-    }
+/** Lists the weeks that one generation covers: from Friday on, this week and the next go together. */
+export function listGeneratedWeeks(weekStart: LocalDate, today: LocalDate): LocalDate[] {
+  const weekStarts = [getWeekStart(today), getWeekStart(addDays(today, WEEK_DAY_COUNT))];
+  return getDayIndex(today) >= FRIDAY_INDEX && weekStarts.includes(weekStart)
+    ? weekStarts
+    : [weekStart];
+}
+
+function isFixedSlot(slot: PlanSlot, today: LocalDate): boolean {
+  const { date, dish, isLocked } = slot;
+  return (
+    date < today ||
+    dish.kind === 'skipped' ||
+    dish.kind === 'note' ||
+    (isLocked && getSlotRecipeId(slot) !== null)
+  );
+}
+
+/** When no recipe suits all slots of `group`, each slot gets its own. */
+function splitInfeasibleGroup(group: SlotGroup, context: PlanContext): SlotGroup[] {
+  const constraints = createConstraints(group, context);
+  for (const recipe of context.recipesById.values()) {
+    if (fitsMeal(recipe, constraints) && isRecipeAllowed(recipe, constraints)) return [group];
   }
-  return [...variablesByKey.values()];
+  return group.keys.map((key) => ({ keys: [key], isPot: false }));
 }
 
-/** Returns the slots to store. Locked and skipped slots stay; equal inputs give an equal week. */
+function isSuitableLeftover({ cookKey, isSufficient, meal }: ReheatOption): boolean {
+  const isSuitableMeal = meal.recipe.meals.some(
+    (name) => name === meal.meal || (isMainMeal(name) && isMainMeal(meal.meal)),
+  );
+  return cookKey === null && isSufficient && isSuitableMeal;
+}
+
+/**
+ * Returns the slots to store, from `context.today` on. Locked and skipped slots and notes stay;
+ * equal inputs give an equal week.
+ */
 export function generateWeek(
-  { weekStart, slots, seed, today = weekStart }: GenerationRequest,
+  { weekStart, slots, seed }: GenerationRequest,
   context: PlanContext,
 ): PlanSlot[] {
-  const dates = listDates(weekStart, WEEK_DAY_COUNT);
-  const isFixedSlot = (slot: PlanSlot): boolean =>
-    slot.dish.kind === 'skipped' ||
-    ((slot.isLocked || slot.date < today) && getSlotRecipeId(slot) !== null);
-  const getSlotAt = ({ dayIndex, meal }: Position): PlanSlot =>
-    getSlot(slots, { date: dates[dayIndex] ?? weekStart, meal });
-  const fillSlot = (slot: PlanSlot, dish: Dish): PlanSlot => ({
-    ...slot,
-    dish,
-    replacement: null,
-    isLocked: false,
-  });
+  const { settings, today } = context;
+  const fixedSlots = slots.filter((slot) => isFixedSlot(slot, today));
+  const filledSlots: PlanSlot[] = [];
+  const fillKey = (key: SlotKey, dish: Dish): void => {
+    filledSlots.push({ ...fillSlot(getSlot(slots, key), dish), isLocked: false });
+  };
+  const listOptions = (key: SlotKey): ReheatOption[] =>
+    listReheatOptions(mergeSlots(fixedSlots, filledSlots), key, context);
 
-  const pool = buildCandidatePool(context);
-  const { settings } = context;
-  const hasLeftovers =
-    settings.hasLeftovers &&
-    pool.candidates.some(({ recipe }) => fitsMeal(recipe, 'dinner', context));
-  const variables = listVariables(
-    { ...settings, hasLeftovers },
-    (position) => !isFixedSlot(getSlotAt(position)),
-  );
-  const recentIds = new Set(slots.map(getSlotRecipeId));
-  const choices = searchWeek(variables, {
-    state: createWeekState(weekStart, slots.filter(isFixedSlot), pool, context),
-    pool,
-    context,
-    random: createSeededRandom(seed),
-    getExtraCost: ({ recipe }) => (recentIds.has(recipe.id) ? RECENT_RECIPE_COST : 0),
-  });
+  const openKeys: SlotKey[] = [];
+  for (const date of listDates(weekStart, WEEK_DAY_COUNT)) {
+    const hasLeftover = context.pantry.some((item) => item.leftover && item.addedDate < date);
+    for (const meal of MEALS) {
+      const slot = getSlot(slots, { date, meal });
+      if (isFixedSlot(slot, today)) continue;
+      if (
+        !listScheduledMeals(settings, date).includes(meal) ||
+        !isAnyoneAtHome(context, date, meal)
+      ) {
+        if (isSlotUsed(slot)) fillKey(slot, { kind: 'empty', reason: null });
+        continue;
+      }
+      const leftover = hasLeftover && listOptions(slot).find(isSuitableLeftover);
+      if (leftover) fillKey(slot, leftover.dish);
+      else openKeys.push({ date, meal });
+    }
+  }
 
-  const filledSlots = variables.flatMap((positions, index) =>
-    positions.map((position) => {
-      const recipeId = choices[index]?.recipe.id;
-      return fillSlot(
-        getSlotAt(position),
-        recipeId
-          ? { kind: 'recipe', recipeId, isManual: false }
-          : { kind: 'empty', reason: findEmptyMealReason(position.meal, pool, context) },
-      );
-    }),
+  const groups: SlotGroup[] = [];
+  for (const group of groupSlots(openKeys, settings)) {
+    // A day off without a generated pot reheats a locked one, or one of the previous week.
+    const [key] = group.keys;
+    const isDayOff = isMainMeal(key.meal) && !isCookingDay(settings, getDayIndex(key.date));
+    const pots = isDayOff ? listOptions(key).filter(({ cookKey }) => cookKey) : [];
+    const pot = pots.find(({ cookKey }) => cookKey?.meal === key.meal) ?? pots[0];
+    if (pot) fillKey(key, pot.dish);
+    else groups.push(...splitInfeasibleGroup(group, context));
+  }
+
+  const courses = searchWeek(
+    groups,
+    {
+      state: new WeekState(weekStart, [...fixedSlots, ...filledSlots], context),
+      context,
+      getTasteCost: createTasteCost(context),
+    },
+    new Set([...slots, ...context.adjacentSlots].map(getSlotRecipeId)),
+    createSeededRandom(seed),
   );
-  const clearedSlots = slots
-    .filter(
-      (slot) =>
-        dates.includes(slot.date) && !settings.meals.includes(slot.meal) && !isFixedSlot(slot),
-    )
-    .map((slot) => fillSlot(slot, { kind: 'empty', reason: null }));
-  return [...filledSlots, ...clearedSlots];
+  groups.forEach((group, groupIndex) => {
+    const course = courses[groupIndex];
+    group.keys.forEach((key, keyIndex) =>
+      fillKey(
+        key,
+        course
+          ? { ...createRecipeDish(course, false), isReheated: group.isPot && keyIndex > 0 }
+          : { kind: 'empty', reason: findEmptyReason(createConstraints(group, context), context) },
+      ),
+    );
+  });
+  return filledSlots;
 }

@@ -1,24 +1,53 @@
 import type { Targets } from '../../diary/targets/targets';
 import type { Catalog } from '../../food/catalog/catalogTypes';
-import { createUntranslatedText, MAX_NAME_LENGTH } from '../../platform/common/language';
+import type { LocalDate } from '../../platform/common/dates';
+import {
+  createUntranslatedText,
+  MAX_NAME_LENGTH,
+  type Language,
+} from '../../platform/common/language';
 import { truncateText } from '../../platform/common/text';
 import { createAvoidMatcher, type AvoidMatcher } from '../household/avoidMatcher';
+import { listMealEaters, type Eater } from '../household/eaters';
 import type { FoodTerm, PreferenceKind } from '../household/foodTerms';
 import type { HouseholdSettings } from '../household/settings';
+import type { PantryItem } from '../pantry/pantryItems';
 import type { Recipe } from '../recipes/recipe';
-import type { Violation } from './slots';
+import { convertCopyToRecipe, type PlannedRecipe } from './recipeCopy';
+import type { ServedMeal } from './servedMeal';
+import {
+  getActiveReplacement,
+  getSlotRecipeId,
+  getSlotSideId,
+  type PlanSlot,
+  type SlotKey,
+  type Violation,
+} from './slots';
 
 export interface PlanInputs {
   /** The bundled and family recipes. */
   recipesById: ReadonlyMap<string, Recipe>;
   settings: HouseholdSettings;
   terms: Record<PreferenceKind, FoodTerm[]>;
+  eaters: readonly Eater[];
+  pantry: readonly PantryItem[];
+  /** The slots of the weeks before and after, because a pot may span two weeks. */
+  adjacentSlots: readonly PlanSlot[];
+  servedMeals: readonly ServedMeal[];
+  today: LocalDate;
+  language: Language;
   targets: Pick<Targets, 'kcal' | 'proteinG'>;
 }
 
 export interface PlanContext extends PlanInputs {
   catalog: Catalog;
-  avoidMatcher: AvoidMatcher;
+  /** Matches what the household or any of `eaters` avoids. */
+  getAvoidMatcher: (eaters: readonly Eater[]) => AvoidMatcher;
+}
+
+export interface Course {
+  recipe: PlannedRecipe;
+  side: Recipe | null;
 }
 
 /** Slots never refer to personal recipes, because other members cannot read them. */
@@ -28,7 +57,55 @@ export function indexSharedRecipes(recipes: readonly Recipe[]): Map<string, Reci
 }
 
 export function createPlanContext(inputs: PlanInputs, catalog: Catalog): PlanContext {
-  return { ...inputs, catalog, avoidMatcher: createAvoidMatcher(inputs.terms.avoid, catalog) };
+  const matchersByKey = new Map<string, AvoidMatcher>();
+
+  function getAvoidMatcher(eaters: readonly Eater[]): AvoidMatcher {
+    const key = eaters.flatMap(({ id, terms }) => (terms.avoid.length > 0 ? id : [])).join();
+    const matcher =
+      matchersByKey.get(key) ??
+      createAvoidMatcher(
+        [inputs, ...eaters].flatMap(({ terms }) => terms.avoid),
+        catalog,
+      );
+    matchersByKey.set(key, matcher);
+    return matcher;
+  }
+
+  return { ...inputs, catalog, getAvoidMatcher };
+}
+
+export function getSlotMatcher({ date, meal }: SlotKey, context: PlanContext): AvoidMatcher {
+  return context.getAvoidMatcher(listMealEaters(context, date, meal));
+}
+
+/** Returns what is eaten in `slot`, or null if it has no recipe that this device can read. */
+export function findCourse(slot: PlanSlot, { recipesById, language }: PlanInputs): Course | null {
+  const recipe =
+    slot.dish.kind === 'copy' && !getActiveReplacement(slot)
+      ? convertCopyToRecipe(slot.dish.copy, language)
+      : recipesById.get(getSlotRecipeId(slot) ?? '');
+  return recipe ? { recipe, side: recipesById.get(getSlotSideId(slot) ?? '') ?? null } : null;
+}
+
+export function findSlotTitle(slot: PlanSlot, inputs: PlanInputs): string | undefined {
+  return slot.dish.kind === 'note' ? slot.dish.text : findCourse(slot, inputs)?.recipe.title;
+}
+
+export function listCourseRecipes({ recipe, side }: Course): PlannedRecipe[] {
+  return side ? [recipe, side] : [recipe];
+}
+
+/** Returns why the eaters of `slot` may not be served its main dish or side. */
+export function findSlotViolation(slot: PlanSlot, context: PlanContext): Violation | null {
+  if (getSlotRecipeId(slot) === null) return null;
+  const { dish } = slot;
+  const isManual = !getActiveReplacement(slot) && (dish.kind !== 'recipe' || dish.isManual);
+  const matcher = getSlotMatcher(slot, context);
+  const sideId = getSlotSideId(slot);
+  return (
+    findViolation(findCourse(slot, context)?.recipe, isManual, matcher) ??
+    (sideId ? findViolation(context.recipesById.get(sideId), isManual, matcher) : null)
+  );
 }
 
 /** Returns why `recipe` may not be planned. A manual choice may have unidentified ingredients. */

@@ -1,29 +1,40 @@
 import { MEALS, type Meal } from '../../diary/entries/meals';
 import { scaleNutrients, sumNutrients, type Nutrients } from '../../food/nutrition/nutrients';
 import { listDates, type LocalDate } from '../../platform/common/dates';
+import { sumBy } from '../../platform/common/numbers';
+import { listScheduledMeals } from '../household/settings';
 import type { Recipe } from '../recipes/recipe';
-import { computeRecipeNutrition } from '../recipes/recipeNutrition';
-import type { PlanInputs } from './planContext';
-import { suggestPortions } from './portions';
+import { computeRecipeNutrition, getDishGrams } from '../recipes/recipeNutrition';
+import { findCourse, listCourseRecipes, type Course, type PlanInputs } from './planContext';
+import { findOwnPlate, listDayPlates, suggestPortions, sumPortions } from './portions';
+import { getPotAge, listPots, MAX_POT_AGE_DAYS } from './pots';
+import { convertCopyToRecipe } from './recipeCopy';
+import { getServedMealKey, type Plate, type ServedMeal } from './servedMeal';
 import {
-  findLeftoverPair,
+  compareSlots,
   getSlot,
-  getSlotRecipeId,
+  isSlotUsed,
   WEEK_DAY_COUNT,
   type PlanSlot,
   type SlotKey,
 } from './slots';
 
-export interface PlannedMeal extends SlotKey {
-  recipe: Recipe;
-  /** For the whole household. */
+export interface PlannedMeal extends SlotKey, Course {
+  plates: Plate[];
+  /** Eaten at this meal: the sum of `plates`, unless a member edited it. */
   servings: number;
-  /** Servings to cook: 0 for a lunch of leftovers, and both meals' for the dinner before it. */
+  /** The whole pot where it is cooked, and 0 where it is reheated. */
   cookedServings: number;
-  /** The signed-in user's suggested number of servings. */
+  /** Mass of one serving of the recipe, then of the side: weighed if the pot was, else estimated. */
+  servingGrams: number[];
+  /** The signed-in user's number of servings; 0 if they eat elsewhere. */
   portion: number;
   /** Of `portion`. */
   nutrients: Nutrients;
+  /** True once the pot was divided into plates. */
+  isServed: boolean;
+  /** False for a copy whose recipe is not shared. */
+  hasRecipePage: boolean;
 }
 
 export interface PlannedDay {
@@ -33,37 +44,167 @@ export interface PlannedDay {
   totals: Nutrients;
 }
 
-export function findSlotRecipe(
-  slots: readonly PlanSlot[],
-  key: SlotKey,
-  { recipesById }: PlanInputs,
-): Recipe | undefined {
-  return recipesById.get(getSlotRecipeId(getSlot(slots, key)) ?? '');
+interface PlatedSlot extends Pick<PlannedMeal, 'meal' | 'plates' | 'servings'> {
+  slot: PlanSlot;
+  course: Course;
+  servingKcal: number;
 }
 
-/** Lists the meals of `date` that have a recipe. `slots` should include the adjacent dates. */
+const servingNutrientsByRecipe = new WeakMap<Recipe, Nutrients>();
+
+function getServingNutrients(recipe: Recipe): Nutrients {
+  const nutrients =
+    servingNutrientsByRecipe.get(recipe) ?? computeRecipeNutrition(recipe).perServing;
+  servingNutrientsByRecipe.set(recipe, nutrients);
+  return nutrients;
+}
+
+export function getServingKcal({ recipe, side }: Course): number {
+  return getServingNutrients(recipe).kcal + (side ? getServingNutrients(side).kcal : 0);
+}
+
+function computeCourseNutrients({ recipe, side }: Course, portion: number): Nutrients {
+  const nutrients = scaleNutrients(getServingNutrients(recipe), portion);
+  return side
+    ? sumNutrients([nutrients, scaleNutrients(getServingNutrients(side), portion)])
+    : nutrients;
+}
+
+export function listServingGrams(course: Course): number[] {
+  return listCourseRecipes(course).map((recipe) => getDishGrams(recipe) / recipe.servings);
+}
+
+export function convertServedMeal(servedMeal: ServedMeal, inputs: PlanInputs): PlannedMeal {
+  const { date, meal, recipe, side, plates } = servedMeal;
+  const course = {
+    recipe: convertCopyToRecipe(recipe, inputs.language),
+    side: side && convertCopyToRecipe(side, inputs.language),
+  };
+  const portion = findOwnPlate(plates, inputs)?.portion ?? 0;
+  return {
+    date,
+    meal,
+    ...course,
+    plates,
+    servings: sumPortions(plates),
+    cookedServings: sumPortions(plates),
+    servingGrams: listServingGrams(course),
+    portion,
+    nutrients: computeCourseNutrients(course, portion),
+    isServed: true,
+    hasRecipePage: inputs.recipesById.has(recipe.id),
+  };
+}
+
+/** A served meal takes its actual plates, and a reheated one the weight of its pot. */
+function applyServedMeal(meal: PlannedMeal, inputs: PlanInputs): PlannedMeal {
+  const servedMeal = inputs.servedMeals
+    .filter((served) => served.recipe.id === meal.recipe.id && compareSlots(served, meal) <= 0)
+    .sort(compareSlots)
+    .at(-1);
+  if (!servedMeal || servedMeal.side?.id !== meal.side?.id) return meal;
+  const { plates, servingGrams, portion } = convertServedMeal(servedMeal, inputs);
+  if (compareSlots(servedMeal, meal) === 0) {
+    const nutrients = computeCourseNutrients(meal, portion);
+    return { ...meal, plates, servingGrams, portion, nutrients, isServed: true };
+  }
+  const isSamePot =
+    meal.cookedServings === 0 && getPotAge(servedMeal.date, meal.date) <= MAX_POT_AGE_DAYS;
+  return isSamePot ? { ...meal, servingGrams } : meal;
+}
+
+function listPlatedSlots(
+  slots: readonly PlanSlot[],
+  date: LocalDate,
+  inputs: PlanInputs,
+): PlatedSlot[] {
+  const meals = MEALS.flatMap((meal) => {
+    const slot = getSlot(slots, { date, meal });
+    const course = findCourse(slot, inputs);
+    return course ? { meal, slot, course, servingKcal: getServingKcal(course) } : [];
+  });
+  const dayPlates = listDayPlates(meals, date, inputs);
+  return meals.map((meal, index) => {
+    const plates = dayPlates[index] ?? [];
+    return { ...meal, plates, servings: meal.slot.servings ?? sumPortions(plates) };
+  });
+}
+
+/** Returns a function that lists a date's meals, and computes the plates of each date once. */
+export function createMealReader(
+  slots: readonly PlanSlot[],
+  inputs: PlanInputs,
+): (date: LocalDate) => PlannedMeal[] {
+  const allSlots = [...slots, ...inputs.adjacentSlots];
+  const potsByCookSlot = new Map(listPots(slots, inputs).map((pot) => [pot[0], pot]));
+  const platedSlotsByDate = new Map<LocalDate, PlatedSlot[]>();
+  const hasOwnEater = inputs.eaters.some(({ isSelf }) => isSelf);
+
+  function getPlatedSlots(date: LocalDate): PlatedSlot[] {
+    const platedSlots = platedSlotsByDate.get(date) ?? listPlatedSlots(allSlots, date, inputs);
+    platedSlotsByDate.set(date, platedSlots);
+    return platedSlots;
+  }
+
+  function getServings({ date, meal }: SlotKey): number {
+    return getPlatedSlots(date).find((plated) => plated.meal === meal)?.servings ?? 0;
+  }
+
+  return (date) => {
+    const platedSlots = getPlatedSlots(date);
+    const portions = hasOwnEater
+      ? platedSlots.map(({ plates }) => findOwnPlate(plates, inputs)?.portion)
+      : suggestPortions(platedSlots, inputs.targets.kcal);
+    return platedSlots.map(({ meal, slot, course, plates, servings }, index) => {
+      const portion = portions[index] ?? 0;
+      const plannedMeal = {
+        date,
+        meal,
+        ...course,
+        plates,
+        servings,
+        servingGrams: listServingGrams(course),
+        cookedServings: sumBy(potsByCookSlot.get(slot) ?? [], getServings),
+        portion,
+        nutrients: computeCourseNutrients(course, portion),
+        isServed: false,
+        hasRecipePage: inputs.recipesById.has(course.recipe.id),
+      };
+      return applyServedMeal(plannedMeal, inputs);
+    });
+  };
+}
+
+/** Lists the meals of `date` that have a recipe. `slots` are those of its week. */
 export function listPlannedMeals(
   slots: readonly PlanSlot[],
   date: LocalDate,
-  { recipesById, settings, targets }: PlanInputs,
+  inputs: PlanInputs,
 ): PlannedMeal[] {
-  const meals = MEALS.flatMap((meal) => {
-    const slot = getSlot(slots, { date, meal });
-    const recipe = recipesById.get(getSlotRecipeId(slot) ?? '');
-    if (!recipe) return [];
-    const { perServing } = computeRecipeNutrition(recipe);
-    return { meal, slot, recipe, perServing, servingKcal: perServing.kcal };
-  });
-  const portions = suggestPortions(meals, targets.kcal);
-  return meals.map(({ meal, slot, recipe, perServing }, index) => {
-    const servings = slot.servings ?? settings.people;
-    const pairedSlot = findLeftoverPair(slots, slot);
-    const pairedServings = pairedSlot ? (pairedSlot.servings ?? settings.people) : 0;
-    const cookedServings = pairedSlot && meal === 'lunch' ? 0 : servings + pairedServings;
-    const portion = portions[index] ?? 1;
-    const nutrients = scaleNutrients(perServing, portion);
-    return { date, meal, recipe, servings, cookedServings, portion, nutrients };
-  });
+  return createMealReader(slots, inputs)(date);
+}
+
+export function findPlannedMeal(
+  slots: readonly PlanSlot[],
+  key: SlotKey,
+  inputs: PlanInputs,
+): PlannedMeal | undefined {
+  return listPlannedMeals(slots, key.date, inputs).find(({ meal }) => meal === key.meal);
+}
+
+/** Lists the user's plates on `date`: of its `plannedMeals`, and of pots served outside the plan. */
+export function listOwnMeals(
+  plannedMeals: readonly PlannedMeal[],
+  date: LocalDate,
+  inputs: PlanInputs,
+): PlannedMeal[] {
+  const plannedKeys = plannedMeals.map(getServedMealKey);
+  const unplannedMeals = inputs.servedMeals
+    .filter((served) => served.date === date && !plannedKeys.includes(getServedMealKey(served)))
+    .map((served) => convertServedMeal(served, inputs));
+  return [...plannedMeals, ...unplannedMeals]
+    .filter(({ portion }) => portion > 0)
+    .sort(compareSlots);
 }
 
 export function listPlannedDays(
@@ -71,19 +212,22 @@ export function listPlannedDays(
   weekStart: LocalDate,
   inputs: PlanInputs,
 ): PlannedDay[] {
+  const listMeals = createMealReader(slots, inputs);
   return listDates(weekStart, WEEK_DAY_COUNT).map((date) => {
-    const meals = listPlannedMeals(slots, date, inputs);
+    const meals = listMeals(date);
     return { date, meals, totals: sumNutrients(meals.map(({ nutrients }) => nutrients)) };
   });
 }
 
-/** Lists the meals that the household plans, and any other that has a recipe in `slots`. */
+/** Lists the meals that the household plans on `date`, and any other that is used in `slots`. */
 export function listShownMeals(
   slots: readonly PlanSlot[],
-  { meals }: PlanInputs['settings'],
+  date: LocalDate,
+  settings: PlanInputs['settings'],
 ): Meal[] {
   return MEALS.filter(
     (meal) =>
-      meals.includes(meal) || slots.some((slot) => slot.meal === meal && getSlotRecipeId(slot)),
+      listScheduledMeals(settings, date).includes(meal) ||
+      isSlotUsed(getSlot(slots, { date, meal })),
   );
 }

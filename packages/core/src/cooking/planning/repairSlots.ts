@@ -1,18 +1,58 @@
 import { validate as isUuid } from 'uuid';
-import { rankRecipes } from './alternatives';
-import { buildCandidatePool, type CandidatePool } from './candidates';
-import { findViolation, type PlanContext } from './planContext';
+import { rankCourses } from './alternatives';
+import { findSlotViolation, type PlanContext } from './planContext';
+import { findPot } from './pots';
 import {
-  findLeftoverPair,
+  compareSlots,
   getActiveReplacement,
+  getDishId,
   getSlot,
   getSlotRecipeId,
+  getSlotSideId,
   mergeSlots,
   type PlanSlot,
+  type Replacement,
 } from './slots';
 
+/** A bundled recipe of a newer app version cannot be judged here. */
+function hasUnknownBundledRecipe(slot: PlanSlot, { recipesById }: PlanContext): boolean {
+  return [getSlotRecipeId(slot), getSlotSideId(slot)].some(
+    (id) => id !== null && !recipesById.has(id) && !isUuid(id),
+  );
+}
+
+/** Prefers the replacement of an earlier meal of `pot`, then the main dish without its side. */
+function chooseReplacement(
+  slot: PlanSlot,
+  cause: Pick<Replacement, 'originalRecipeId' | 'violation'>,
+  pot: readonly PlanSlot[],
+  slots: readonly PlanSlot[],
+  context: PlanContext,
+): Replacement {
+  const earlierCourses = pot
+    .filter((other) => compareSlots(other, slot) < 0)
+    .map((other) => getSlot([...slots, ...context.adjacentSlots], other))
+    .map((other) => ({ recipeId: getSlotRecipeId(other), sideRecipeId: getSlotSideId(other) }));
+  const replacement = [...earlierCourses, { recipeId: cause.originalRecipeId, sideRecipeId: null }]
+    .map((ids) => ({ ...cause, ...ids }))
+    .find(
+      (option) => option.recipeId && !findSlotViolation({ ...slot, replacement: option }, context),
+    );
+  if (replacement) return replacement;
+
+  const laterSlots = pot.filter((other) => compareSlots(other, slot) > 0);
+  const course =
+    rankCourses(
+      slots,
+      { keys: [slot, ...laterSlots], isPot: laterSlots.length > 0 },
+      1,
+      context,
+    )[0] ?? rankCourses(slots, { keys: [slot], isPot: false }, 1, context)[0];
+  return { ...cause, recipeId: course?.recipe.id ?? null, sideRecipeId: course?.side?.id ?? null };
+}
+
 /**
- * Returns the slots to store so that none holds a removed or avoided recipe.
+ * Returns the slots to store so that none holds a removed recipe or one that its eaters avoid.
  *
  * A recipe that exists again always returns to its slot. One that is no longer avoided returns only
  * with `canRestoreAvoided`: devices with different catalog versions would otherwise undo each
@@ -23,50 +63,40 @@ export function repairSlots(
   context: PlanContext,
   canRestoreAvoided = false,
 ): PlanSlot[] {
-  const { recipesById, avoidMatcher } = context;
-  const isValidRecipe = (recipeId: string | null): boolean =>
-    recipeId !== null && !findViolation(recipesById.get(recipeId), false, avoidMatcher);
-  /** A bundled recipe of a newer app version cannot be judged here. */
-  const isUnknownBundledRecipe = (recipeId: string | null): boolean =>
-    recipeId !== null && !recipesById.has(recipeId) && !isUuid(recipeId);
+  const removeReplacement = (slot: PlanSlot): PlanSlot => ({ ...slot, replacement: null });
   const changedSlots: PlanSlot[] = [];
-  let pool: CandidatePool | undefined;
-
-  function chooseRecipeId(slot: PlanSlot): string | null {
-    const currentSlots = mergeSlots(slots, changedSlots);
-    const dinnerSlot = slot.meal === 'lunch' ? findLeftoverPair(slots, slot) : null;
-    const dinnerRecipeId = dinnerSlot && getSlotRecipeId(getSlot(currentSlots, dinnerSlot));
-    if (isValidRecipe(dinnerRecipeId)) return dinnerRecipeId;
-    pool ??= buildCandidatePool(context);
-    return rankRecipes(currentSlots, slot, pool, context)[0]?.id ?? null;
-  }
-
-  for (const slot of [...slots].sort(
-    (first, second) => Date.parse(first.date) - Date.parse(second.date),
-  )) {
-    const { dish } = slot;
+  for (const slot of [...slots].sort(compareSlots)) {
+    const originalSlot = removeReplacement(slot);
+    const originalRecipeId = getDishId(slot.dish);
+    if (originalRecipeId === null) continue;
+    const violation = findSlotViolation(originalSlot, context);
+    const replacement = getActiveReplacement(slot);
+    const currentViolation = replacement ? findSlotViolation(slot, context) : violation;
     if (
-      dish.kind !== 'recipe' ||
-      [dish.recipeId, getSlotRecipeId(slot)].some(isUnknownBundledRecipe)
+      currentViolation?.kind !== 'avoided' &&
+      [slot, originalSlot].some((version) => hasUnknownBundledRecipe(version, context))
     )
       continue;
-    const violation = findViolation(recipesById.get(dish.recipeId), dish.isManual, avoidMatcher);
-    const replacement = getActiveReplacement(slot);
-    const isRepaired = replacement !== null && isValidRecipe(replacement.recipeId);
     if (!violation) {
-      const isReplacementInvalid = !isRepaired && Boolean(replacement?.recipeId);
       if (
         replacement &&
-        (canRestoreAvoided || isReplacementInvalid || replacement.violation.kind === 'removed')
+        (canRestoreAvoided || currentViolation || replacement.violation.kind === 'removed')
       )
-        changedSlots.push({ ...slot, replacement: null });
-    } else if (!isRepaired) {
-      const recipeId = chooseRecipeId(slot);
-      if (replacement?.recipeId !== recipeId)
-        changedSlots.push({
-          ...slot,
-          replacement: { originalRecipeId: dish.recipeId, recipeId, violation },
-        });
+        changedSlots.push(originalSlot);
+    } else if (currentViolation || replacement?.recipeId === null) {
+      const pot = findPot(slots.map(removeReplacement), slot, {
+        ...context,
+        adjacentSlots: context.adjacentSlots.map(removeReplacement),
+      });
+      const chosen = chooseReplacement(
+        slot,
+        { originalRecipeId, violation },
+        pot,
+        mergeSlots(slots, changedSlots),
+        context,
+      );
+      if (currentViolation || chosen.recipeId !== null)
+        changedSlots.push({ ...slot, replacement: chosen });
     }
   }
   return changedSlots;

@@ -1,102 +1,128 @@
-import { countDaysBetween, type LocalDate } from '../../platform/common/dates';
 import type { RandomSource } from '../../platform/common/random';
-import { fitsMeal, type Candidate, type CandidatePool } from './candidates';
-import type { PlanContext } from './planContext';
-import { getSlotRecipeId, WEEK_DAY_COUNT, type PlanSlot } from './slots';
-import { createAssignment, WeekState, type Assignment, type Position } from './WeekState';
+import type { Recipe } from '../recipes/recipe';
+import { getCandidate } from './candidates';
+import { createSideChooser, listSides, type SearchEnvironment } from './chooseSide';
+import {
+  createConstraints,
+  fitsMeal,
+  takeAllowed,
+  type Constraints,
+  type SlotGroup,
+} from './constraints';
+import type { Course } from './planContext';
+import { createTagCost } from './preferenceCosts';
+import { getPosition, type Assignment } from './WeekState';
 
 const SWEEP_COUNT = 30;
-/** Candidates priced per variable and sweep, which bounds the search for any library size. */
+/** Candidates priced per group and sweep. */
 const SAMPLE_SIZE = 24;
+/** A larger library is sampled, which bounds the avoid checks for any library size. */
+const MAX_DOMAIN_SIZE = 180;
 const START_TEMPERATURE = 2.5;
 const END_TEMPERATURE = 0.3;
 /** Range of a random cost per recipe, so that successive weeks differ. */
 const RECIPE_COST_JITTER = 5;
+/** Cost of a recipe that was in an adjacent week or in the plan being replaced. */
+const RECENT_RECIPE_COST = 3;
 
-/** Positions that get one recipe. The first position decides which recipes qualify. */
-export type Variable = [Position, ...Position[]];
-
-/** Creates the state of the week at `weekStart` with the recipes of `fixedSlots` in it. */
-export function createWeekState(
-  weekStart: LocalDate,
-  fixedSlots: readonly PlanSlot[],
-  pool: CandidatePool,
-  { targets }: PlanContext,
-): WeekState {
-  const state = new WeekState(pool);
-  for (const slot of fixedSlots) {
-    const dayIndex = countDaysBetween(weekStart, slot.date);
-    const recipeId = getSlotRecipeId(slot);
-    const candidate = pool.candidates.find(({ recipe }) => recipe.id === recipeId);
-    if (candidate && dayIndex >= 0 && dayIndex < WEEK_DAY_COUNT)
-      state.addAssignment(createAssignment(candidate, [{ dayIndex, meal: slot.meal }], targets));
-  }
-  return state;
-}
-
-interface SearchOptions {
-  state: WeekState;
-  pool: CandidatePool;
-  context: PlanContext;
-  random: RandomSource;
-  getExtraCost(candidate: Candidate): number;
+interface DomainEntry {
+  recipe: Recipe;
+  extraCost: number;
 }
 
 /**
- * Chooses a candidate for each variable, or null where none qualifies. Annealed Gibbs sampling:
- * each step frees one variable and takes the lowest cost after adding Gumbel noise.
+ * Chooses a course for each group, or null where no recipe qualifies. Annealed Gibbs sampling:
+ * each step frees one group and takes the lowest cost after adding Gumbel noise.
  */
 export function searchWeek(
-  variables: readonly Variable[],
-  options: SearchOptions,
-): (Candidate | null)[] {
-  const { state, pool, context, random } = options;
-  const entries = pool.candidates.map((candidate) => ({
-    candidate,
-    extraCost: options.getExtraCost(candidate) + random() * RECIPE_COST_JITTER,
-  }));
-  const entriesByMeal = new Map(
-    [...new Set(variables.map(([{ meal }]) => meal))].map((meal) => [
-      meal,
-      entries.filter(({ candidate }) => fitsMeal(candidate.recipe, meal, context)),
-    ]),
-  );
-  const searches = variables.map((positions) => ({
-    positions,
-    domain: entriesByMeal.get(positions[0].meal) ?? [],
-    assignments: new Map<number, Assignment>(),
-    selectedIndex: -1,
-  }));
+  groups: readonly SlotGroup[],
+  environment: SearchEnvironment,
+  recentIds: ReadonlySet<string | null>,
+  random: RandomSource,
+): (Course | null)[] {
+  const { state, context, getTasteCost } = environment;
+  const entries = [...context.recipesById.values()]
+    .map((recipe) => ({
+      recipe,
+      extraCost:
+        (recentIds.has(recipe.id) ? RECENT_RECIPE_COST : 0) + random() * RECIPE_COST_JITTER,
+      rank: random(),
+    }))
+    .sort((first, second) => first.rank - second.rank);
+  const domainsByKey = new Map<string, DomainEntry[]>();
 
-  function resampleVariable(search: (typeof searches)[number], temperature: number): void {
-    const { positions, domain, assignments, selectedIndex } = search;
-    const selected = assignments.get(selectedIndex);
+  function getDomain(constraints: Constraints): DomainEntry[] {
+    const { meal, maxMinutes, eaters } = constraints;
+    const key = [meal, maxMinutes, ...eaters.map(({ id }) => id)].join();
+    const domain =
+      domainsByKey.get(key) ??
+      takeAllowed(
+        entries.filter(({ recipe }) => fitsMeal(recipe, constraints)),
+        MAX_DOMAIN_SIZE,
+        constraints,
+      );
+    domainsByKey.set(key, domain);
+    return domain;
+  }
+
+  const searches = groups.map((group) => {
+    const constraints = createConstraints(group, context);
+    return {
+      group,
+      eaters: constraints.eaters,
+      positions: group.keys.map(getPosition),
+      getTagCost: createTagCost(group, constraints.eaters, context),
+      domain: getDomain(constraints),
+      assignments: new Map<DomainEntry, Assignment>(),
+      selected: undefined as Assignment | undefined,
+    };
+  });
+  type Search = (typeof searches)[number];
+
+  function drawAssignment(search: Search): Assignment | undefined {
+    const entry = search.domain[Math.floor(random() * search.domain.length)];
+    if (!entry) return undefined;
+    let assignment = search.assignments.get(entry);
+    if (!assignment) {
+      const candidate = getCandidate(entry.recipe, context.catalog);
+      assignment = state.createAssignment(candidate, search.positions);
+      assignment.fixedCost +=
+        entry.extraCost + search.getTagCost(entry.recipe) + getTasteCost(candidate, search.eaters);
+      search.assignments.set(entry, assignment);
+    }
+    return assignment;
+  }
+
+  function resampleGroup(search: Search, temperature: number): void {
+    const { selected } = search;
     if (selected) state.removeAssignment(selected);
     let lowestCost = Infinity;
     for (let sampleIndex = selected ? -1 : 0; sampleIndex < SAMPLE_SIZE; sampleIndex++) {
-      const index = sampleIndex < 0 ? selectedIndex : Math.floor(random() * domain.length);
-      const entry = domain[index];
-      if (!entry) return;
-      let assignment = assignments.get(index);
-      if (!assignment)
-        assignments.set(
-          index,
-          (assignment = createAssignment(entry.candidate, positions, context.targets)),
-        );
+      const assignment = sampleIndex < 0 ? selected : drawAssignment(search);
+      if (!assignment) return;
       const noise = temperature * Math.log(-Math.log(random() || Number.EPSILON));
-      const cost = state.computeMarginalCost(assignment) + entry.extraCost + noise;
+      const cost = state.computeMarginalCost(assignment) + noise;
       if (cost >= lowestCost) continue;
       lowestCost = cost;
-      search.selectedIndex = index;
+      search.selected = assignment;
     }
-    const best = assignments.get(search.selectedIndex);
-    if (best) state.addAssignment(best);
+    if (search.selected) state.addAssignment(search.selected);
   }
 
   for (let sweepIndex = 0; sweepIndex < SWEEP_COUNT; sweepIndex++) {
     const temperature =
       START_TEMPERATURE * (END_TEMPERATURE / START_TEMPERATURE) ** (sweepIndex / (SWEEP_COUNT - 1));
-    for (const search of searches) resampleVariable(search, temperature);
+    for (const search of searches) resampleGroup(search, temperature);
   }
-  return searches.map(({ domain, selectedIndex }) => domain[selectedIndex]?.candidate ?? null);
+
+  const sides = listSides(context);
+  return searches.map(({ group, selected }) => {
+    if (!selected) return null;
+    const { candidate } = selected;
+    const side = candidate.needsSide
+      ? createSideChooser(sides, group, environment, random)(candidate)
+      : undefined;
+    if (side) state.addAssignment(side);
+    return { recipe: candidate.recipe, side: side?.candidate.recipe ?? null };
+  });
 }

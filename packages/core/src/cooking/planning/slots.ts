@@ -1,10 +1,13 @@
 import { z } from 'zod';
-import { mealSchema } from '../../diary/entries/meals';
+import { MEALS, mealSchema } from '../../diary/entries/meals';
 import { addDays, localDateSchema, type LocalDate } from '../../platform/common/dates';
 import { localizedNameSchema } from '../../platform/common/language';
+import { createTextSchema } from '../../platform/common/text';
 import { RECIPE_SERVINGS_RANGE, recipeIdSchema } from '../recipes/recipe';
+import { recipeCopySchema } from './recipeCopy';
 
 export const WEEK_DAY_COUNT = 7;
+export const MAX_NOTE_LENGTH = 120;
 export const WEEK_STATUSES = ['draft', 'active', 'archived'] as const;
 export type WeekStatus = (typeof WEEK_STATUSES)[number];
 
@@ -12,13 +15,25 @@ const emptyReasonSchema = z.enum(['avoidList', 'cookingTime', 'noRecipes']);
 export type EmptyReason = z.infer<typeof emptyReasonSchema>;
 
 const dishSchema = z.discriminatedUnion('kind', [
-  /** `isManual` marks a recipe that a member chose; it may have unidentified ingredients. */
-  z.object({ kind: z.literal('recipe'), recipeId: recipeIdSchema, isManual: z.boolean() }),
+  z.object({
+    kind: z.literal('recipe'),
+    recipeId: recipeIdSchema,
+    /** A member chose the recipe; it may have unidentified ingredients. */
+    isManual: z.boolean(),
+    sideRecipeId: recipeIdSchema.nullish(),
+    /** Eaten from an earlier pot if there is one. Unset, a lunch reheats the last day's dinner. */
+    isReheated: z.boolean().nullish(),
+    /** The pantry item that is eaten. */
+    leftoverId: z.uuid().nullish(),
+  }),
+  z.object({ kind: z.literal('copy'), copy: recipeCopySchema }),
+  z.object({ kind: z.literal('note'), text: createTextSchema(MAX_NOTE_LENGTH) }),
   z.object({ kind: z.literal('skipped') }),
   /** `reason` is set when generation found no valid recipe. */
   z.object({ kind: z.literal('empty'), reason: emptyReasonSchema.nullable() }),
 ]);
 export type Dish = z.infer<typeof dishSchema>;
+export type RecipeDish = Extract<Dish, { kind: 'recipe' }>;
 
 const violationSchema = z.object({
   kind: z.enum(['avoided', 'unidentified', 'removed']),
@@ -31,6 +46,7 @@ const replacementSchema = z.object({
   originalRecipeId: recipeIdSchema,
   /** Null when no valid recipe exists. */
   recipeId: recipeIdSchema.nullable(),
+  sideRecipeId: recipeIdSchema.nullish(),
   violation: violationSchema,
 });
 export type Replacement = z.infer<typeof replacementSchema>;
@@ -44,7 +60,7 @@ export const planSlotSchema = z.object({
    * `originalRecipeId`, so it never overwrites a member's concurrent edit.
    */
   replacement: replacementSchema.nullable(),
-  /** Null follows the household size. */
+  /** Null follows the eaters' portions. */
   servings: z.int().min(RECIPE_SERVINGS_RANGE.min).max(RECIPE_SERVINGS_RANGE.max).nullable(),
   isLocked: z.boolean(),
 });
@@ -82,29 +98,31 @@ export function mergeSlots(
   ];
 }
 
+/** Orders by date, then by meal. */
+export function compareSlots(first: SlotKey, second: SlotKey): number {
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  return MEALS.indexOf(first.meal) - MEALS.indexOf(second.meal);
+}
+
+/** Returns the id of the recipe or copy in `dish`. */
+export function getDishId(dish: Dish): string | null {
+  if (dish.kind === 'copy') return dish.copy.id;
+  return dish.kind === 'recipe' ? dish.recipeId : null;
+}
+
 export function getActiveReplacement({ dish, replacement }: PlanSlot): Replacement | null {
-  return dish.kind === 'recipe' && replacement?.originalRecipeId === dish.recipeId
-    ? replacement
-    : null;
+  return replacement?.originalRecipeId === getDishId(dish) ? replacement : null;
 }
 
-/** Returns the id of the recipe that the household eats in `slot`. */
+/** Returns the id of the recipe or copy that the household eats in `slot`. */
 export function getSlotRecipeId(slot: PlanSlot): string | null {
-  if (slot.dish.kind !== 'recipe') return null;
-  return (getActiveReplacement(slot) ?? slot.dish).recipeId;
+  const replacement = getActiveReplacement(slot);
+  return replacement ? replacement.recipeId : getDishId(slot.dish);
 }
 
-/** A lunch that repeats the previous day's dinner is its leftovers. Returns the other slot. */
-export function findLeftoverPair(slots: readonly PlanSlot[], slot: PlanSlot): PlanSlot | null {
-  const recipeId = getSlotRecipeId(slot);
-  if (recipeId === null || (slot.meal !== 'lunch' && slot.meal !== 'dinner')) return null;
-  const otherSlot = getSlot(
-    slots,
-    slot.meal === 'dinner'
-      ? { date: addDays(slot.date, 1), meal: 'lunch' }
-      : { date: addDays(slot.date, -1), meal: 'dinner' },
-  );
-  return getSlotRecipeId(otherSlot) === recipeId ? otherSlot : null;
+export function getSlotSideId(slot: PlanSlot): string | null {
+  const source = getActiveReplacement(slot) ?? (slot.dish.kind === 'recipe' ? slot.dish : null);
+  return source?.sideRecipeId ?? null;
 }
 
 export function getWeekEnd(weekStart: LocalDate): LocalDate {

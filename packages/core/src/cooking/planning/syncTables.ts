@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { localDateSchema } from '../../platform/common/dates';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { getServedMealKey, servedMealSchema } from './servedMeal';
 import { formatSlotKey, planSlotSchema, WEEK_STATUSES } from './slots';
 
 export const planningSyncTables = {
@@ -13,6 +14,11 @@ export const planningSyncTables = {
     scopes: ['household'],
     schema: planSlotSchema,
     getKey: formatSlotKey,
+  }),
+  servedMeals: defineSyncTable({
+    scopes: ['household'],
+    schema: servedMealSchema,
+    getKey: getServedMealKey,
   }),
   /** One record per generation, with the date on which it ran; the free limit counts them. */
   planGenerations: defineSyncTable({

@@ -42,7 +42,7 @@ export function getOpenQuantity(line: ListLine): number {
   return Math.max(0, roundTo(quantity - getSettledQuantity(line), 6));
 }
 
-export function getCheckedQuantity({ mark }: ListLine): number {
+export function getCheckedQuantity({ mark }: Pick<ListLine, 'mark'>): number {
   return Math.max(0, roundTo(mark.boughtQuantity - mark.dismissedQuantity, 6));
 }
 

@@ -104,25 +104,27 @@ export function createSentRecipe(recipe: Recipe, servings: number, catalog: Cata
       ...requirement,
       quantity: roundTo((requirement.quantity * servings) / recipe.servings, 3),
     }));
-  return { name: recipe.name, servings, requirements };
+  return { name: recipe.name, servings: Math.ceil(servings), requirements };
 }
 
-/** Lists each recipe that one week's `slots` hold from `startDate` on, with the sum of its servings. */
+/** Lists each recipe that one week's `slots` cook from `startDate` on, with the sum of its servings. */
 export function createWeekContent(
   slots: readonly PlanSlot[],
   startDate: LocalDate,
   inputs: PlanInputs,
   catalog: Catalog,
 ): WeekContent {
-  const meals = listPlannedDays(slots, getWeekStart(startDate), inputs).flatMap((day) =>
-    day.date >= startDate ? day.meals : [],
-  );
-  const recipes = [...groupBy(meals, ({ recipe }) => recipe)].map(([recipe, recipeMeals]) =>
-    createSentRecipe(
+  const pots = listPlannedDays(slots, getWeekStart(startDate), inputs)
+    .flatMap(({ meals }) => meals)
+    .filter(({ date, cookedServings }) => date >= startDate && cookedServings > 0)
+    .flatMap((meal) => (meal.side ? [meal, { ...meal, recipe: meal.side }] : meal));
+  const recipes = [...groupBy(pots, ({ recipe }) => recipe)].map(([recipe, recipePots]) => ({
+    ...createSentRecipe(
       recipe,
-      sumBy(recipeMeals, ({ servings }) => servings),
+      sumBy(recipePots, ({ cookedServings }) => cookedServings),
       catalog,
     ),
-  );
+    cookDate: recipePots.at(-1)?.date,
+  }));
   return { kind: 'week', startDate, recipes };
 }

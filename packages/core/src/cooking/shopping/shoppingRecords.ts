@@ -12,7 +12,10 @@ export const MAX_SHOPPING_QUANTITY = 1e10;
 const quantitySchema = z.number().min(0).max(MAX_SHOPPING_QUANTITY);
 
 /** Something to buy: a catalog food, or anything else by name. */
-const productSchema = z.object({ foodId: foodIdSchema.nullable(), name: localizedNameSchema });
+export const productSchema = z.object({
+  foodId: foodIdSchema.nullable(),
+  name: localizedNameSchema,
+});
 export type Product = z.infer<typeof productSchema>;
 
 /** `g` wherever the mass is known, else the unit of the line; null is an unspecified amount. */
@@ -29,6 +32,8 @@ export type Requirement = z.infer<typeof requirementSchema>;
 const sentRecipeSchema = z.object({
   name: localizedNameSchema,
   servings: z.int().min(1).max(10_000),
+  /** The last date on which a week cooks the recipe. */
+  cookDate: localDateSchema.optional(),
   requirements: z.array(requirementSchema).max(MAX_INGREDIENT_COUNT),
 });
 export type SentRecipe = z.infer<typeof sentRecipeSchema>;
@@ -38,7 +43,7 @@ export const sourceContentSchema = z.discriminatedUnion('kind', [
     kind: z.literal('week'),
     /** The first date sent; the source runs to the end of that date's week. */
     startDate: localDateSchema,
-    recipes: z.array(sentRecipeSchema).max(WEEK_DAY_COUNT * MEALS.length),
+    recipes: z.array(sentRecipeSchema).max(2 * WEEK_DAY_COUNT * MEALS.length),
   }),
   z.object({
     kind: z.literal('recipe'),

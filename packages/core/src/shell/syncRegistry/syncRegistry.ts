@@ -1,5 +1,6 @@
 import { profileSyncTables } from '../../account/profile/syncTables';
 import { householdSyncTables } from '../../cooking/household/syncTables';
+import { pantrySyncTables } from '../../cooking/pantry/syncTables';
 import { planningSyncTables } from '../../cooking/planning/syncTables';
 import { recipesSyncTables } from '../../cooking/recipes/syncTables';
 import { shoppingSyncTables } from '../../cooking/shopping/syncTables';
@@ -23,6 +24,7 @@ const tables = {
   ...householdSyncTables,
   ...recipesSyncTables,
   ...planningSyncTables,
+  ...pantrySyncTables,
   ...shoppingSyncTables,
   ...workoutsSyncTables,
   ...coachSyncTables,

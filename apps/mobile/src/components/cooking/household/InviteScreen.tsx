@@ -1,6 +1,6 @@
 import type { InvitePreview } from '@tarelka/core/cooking/household/endpoints';
 import { getErrorCode } from '@tarelka/core/platform/api/errors';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { returnToPlan } from '../../../hooks/cooking/planning/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -15,6 +15,7 @@ import { ListGroup, ListRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { BroughtRecipes } from './BroughtRecipes';
 
 const EFFECTS = [
   ['shared', 'calendar-outline'],
@@ -61,8 +62,9 @@ function InviteDetails({ invite }: { invite: InvitePreview }): ReactElement {
 export function InviteScreen({ code }: { code: string }): ReactElement {
   const { t } = useTranslation('household');
   const query = useInvitePreview(code);
+  const [personalIds, setPersonalIds] = useState<string[]>([]);
   const joining = useAction(async () => {
-    await joinHousehold(code);
+    await joinHousehold(code, personalIds);
     returnToPlan({ view: 'week' });
     showToast({ message: t('join.done') });
   });
@@ -81,7 +83,14 @@ export function InviteScreen({ code }: { code: string }): ReactElement {
         />
       ) : (
         <QueryView query={query} skeletonHeights={[140, 240]}>
-          {(invite) => <InviteDetails invite={invite} />}
+          {(invite) => (
+            <>
+              <InviteDetails invite={invite} />
+              {!invite.isMember && !invite.isLeavingOthers && (
+                <BroughtRecipes personalIds={personalIds} onChange={setPersonalIds} />
+              )}
+            </>
+          )}
         </QueryView>
       )}
     </Screen>

@@ -1,14 +1,12 @@
 import {
   DIETS,
-  type FoodTerm,
-  type PreferenceKind,
   type Preset,
+  type StoredPreferenceKind,
 } from '@tarelka/core/cooking/household/foodTerms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TermForm } from '../../../hooks/cooking/household/useTermForm';
 import { useAction } from '../../../hooks/platform/common/useAction';
-import { addTerms, removeTerm } from '../../../stores/cooking/household/householdActions';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
@@ -18,7 +16,7 @@ import { Column, Row } from '../../ui/Layout';
 import { TypedTermRow } from './TypedTermRow';
 
 /** `rare` chips appear on request, or while they are selected. */
-const PRESETS: Record<PreferenceKind, { common: Preset[]; rare: Preset[] }> = {
+const PRESETS: Record<StoredPreferenceKind, { common: Preset[]; rare: Preset[] }> = {
   avoid: {
     common: [
       'peanuts',
@@ -35,15 +33,17 @@ const PRESETS: Record<PreferenceKind, { common: Preset[]; rare: Preset[] }> = {
     rare: ['meat', 'beef', 'poultry', 'mushrooms', 'mustard', 'celery', 'honey', 'alcohol'],
   },
   like: { common: ['poultry', 'beef', 'pork', 'fish', 'shellfish', 'egg', 'mushrooms'], rare: [] },
+  dislike: { common: ['fish', 'shellfish', 'mushrooms', 'egg'], rare: [] },
 };
 
 interface PreferenceSectionProps {
-  kind: PreferenceKind;
-  terms: readonly FoodTerm[];
   form: TermForm;
+  /** Replaces the text about the household. */
+  hint?: string;
 }
 
-export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps): ReactElement {
+export function PreferenceSection({ form, hint }: PreferenceSectionProps): ReactElement {
+  const { kind, terms } = form;
   const { t } = useTranslation('household');
   const [isExpanded, setIsExpanded] = useState(false);
   const submission = useAction(form.submitText);
@@ -58,9 +58,7 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
         key={preset}
         label={t(`presets.${preset}`)}
         isSelected={isSelected(preset)}
-        onPress={() =>
-          isSelected(preset) ? removeTerm(kind, { preset }) : addTerms(kind, [{ preset }])
-        }
+        onPress={() => (isSelected(preset) ? form.onRemove({ preset }) : form.onAdd([{ preset }]))}
       />
     );
   }
@@ -69,7 +67,7 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
     <Section title={t(`${kind}.title`)}>
       <Card testID={`preferences-${kind}`}>
         <AppText variant="small" color="secondary">
-          {t(`${kind}.hint`)}
+          {hint ?? t(`${kind}.hint`)}
         </AppText>
         <Row isWrapping>
           {[...common, ...visibleRarePresets].map(renderChip)}
@@ -104,7 +102,7 @@ export function PreferenceSection({ kind, terms, form }: PreferenceSectionProps)
           }
         />
         {terms.map(
-          (term) => 'text' in term && <TypedTermRow key={term.text} kind={kind} text={term.text} />,
+          (term) => 'text' in term && <TypedTermRow key={term.text} list={form} text={term.text} />,
         )}
       </Card>
     </Section>

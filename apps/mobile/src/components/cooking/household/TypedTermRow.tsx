@@ -1,9 +1,9 @@
-import { MAX_TERM_LENGTH, type PreferenceKind } from '@tarelka/core/cooking/household/foodTerms';
+import { MAX_TERM_LENGTH } from '@tarelka/core/cooking/household/foodTerms';
 import { interpretTerm } from '@tarelka/core/cooking/household/interpretTerm';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TermList } from '../../../hooks/cooking/household/useTermForm';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { addTerms, removeTerm } from '../../../stores/cooking/household/householdActions';
 import { useCatalog } from '../../../stores/food/catalog/catalogStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';
@@ -14,12 +14,18 @@ import { Column, Row } from '../../ui/Layout';
 const MAX_NAMED_FOOD_COUNT = 3;
 
 /** A typed term and what it was understood as. */
-export function TypedTermRow({ kind, text }: { kind: PreferenceKind; text: string }): ReactElement {
+export function TypedTermRow({
+  list: { kind, onAdd, onRemove },
+  text,
+}: {
+  list: TermList;
+  text: string;
+}): ReactElement {
   const { t } = useTranslation('household');
   const { language } = useFormatters();
   const catalog = useCatalog();
   const meaning = useMemo(
-    () => catalog && interpretTerm({ text }, catalog, kind),
+    () => catalog && interpretTerm({ text }, catalog, kind === 'like' ? 'like' : 'avoid'),
     [text, catalog, kind],
   );
   const names = meaning && [
@@ -43,13 +49,13 @@ export function TypedTermRow({ kind, text }: { kind: PreferenceKind; text: strin
   }
 
   async function removeWithUndo(): Promise<void> {
-    await removeTerm(kind, { text });
-    showToast({ message: t('terms.removed', { text }), onUndo: () => addTerms(kind, [{ text }]) });
+    await onRemove({ text });
+    showToast({ message: t('terms.removed', { text }), onUndo: async () => onAdd([{ text }]) });
   }
 
   async function replaceText(name: string): Promise<void> {
-    await addTerms(kind, [{ text: name.slice(0, MAX_TERM_LENGTH) }]);
-    await removeTerm(kind, { text });
+    await onAdd([{ text: name.slice(0, MAX_TERM_LENGTH) }]);
+    await onRemove({ text });
   }
 
   return (

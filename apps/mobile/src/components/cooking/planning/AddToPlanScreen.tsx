@@ -1,15 +1,22 @@
-import { findSlotRecipe } from '@tarelka/core/cooking/planning/plannedMeals';
-import type { SlotKey } from '@tarelka/core/cooking/planning/slots';
+import { fillSlot } from '@tarelka/core/cooking/planning/editSlots';
+import {
+  findSlotTitle,
+  findViolation,
+  getSlotMatcher,
+} from '@tarelka/core/cooking/planning/planContext';
+import { findPlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import { copyRecipe } from '@tarelka/core/cooking/planning/recipeCopy';
+import { getSlot, mergeSlots, type SlotKey } from '@tarelka/core/cooking/planning/slots';
 import { RECIPE_SERVINGS_RANGE, type Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { getWeekStart } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAvoidedIngredient } from '../../../hooks/cooking/planning/useAvoidedIngredient';
+import { usePlanContext } from '../../../hooks/cooking/planning/usePlanContext';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
-import { useWeekPlan } from '../../../stores/cooking/planning/planStore';
+import { useWeekPlan, type WeekPlan } from '../../../stores/cooking/planning/planStore';
 import { planRecipe } from '../../../stores/cooking/planning/slotActions';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
@@ -18,17 +25,23 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { Stepper } from '../../ui/Stepper';
 import { RecipeRow } from '../recipes/RecipeRow';
+import { AutosaveStepper } from './AutosaveStepper';
 import { SlotPicker } from './SlotPicker';
 import { WeekStepper } from './WeekStepper';
+
+function computeDefaultServings(recipe: Recipe, key: SlotKey, plan: WeekPlan): number {
+  const slot = fillSlot(getSlot(plan.slots, key), { kind: 'copy', copy: copyRecipe(recipe) });
+  return findPlannedMeal(mergeSlots(plan.slots, [slot]), key, plan)?.servings ?? recipe.servings;
+}
 
 export function AddToPlanScreen({
   recipe,
   initialServings,
 }: {
   recipe: Recipe;
-  initialServings: number;
+  /** Undefined follows the eaters' portions. */
+  initialServings: number | undefined;
 }): ReactElement {
   const { t } = useTranslation('planning');
   const { formatSlot } = usePlanFormatters();
@@ -40,14 +53,15 @@ export function AddToPlanScreen({
   });
   const weekStart = getWeekStart(slotKey.date);
   const query = useWeekPlan(weekStart);
-  const findAvoidedName = useAvoidedIngredient();
-  const ingredient = findAvoidedName?.(recipe);
-  const title = query.data && findSlotRecipe(query.data.slots, slotKey, query.data)?.title;
+  const context = usePlanContext(query.data);
+  const violation = context && findViolation(recipe, true, getSlotMatcher(slotKey, context));
+  const ingredient = context && violation?.ingredientName?.[context.language];
+  const title = context && findSlotTitle(getSlot(context.slots, slotKey), context);
   const addition = useAction(async () => {
-    if (await planRecipe(slotKey, recipe, servings)) navigateBack();
+    if (await planRecipe(slotKey, recipe, { servings })) navigateBack();
   });
 
-  if (ingredient) {
+  if (context && findViolation(recipe, true, context.getAvoidMatcher([]))) {
     return (
       <Screen title={t('add.title')}>
         <EmptyState
@@ -72,15 +86,17 @@ export function AddToPlanScreen({
           <AppText
             aria-live="polite"
             variant="small"
-            color="secondary"
+            color={ingredient ? 'warning' : 'secondary'}
             align="center"
             numberOfLines={3}
           >
-            {t(title ? 'add.replaces' : 'add.free', { slot: formatSlot(slotKey), title })}
+            {ingredient
+              ? t('add.avoidedByEater', { slot: formatSlot(slotKey), ingredient })
+              : t(title ? 'add.replaces' : 'add.free', { slot: formatSlot(slotKey), title })}
           </AppText>
           <Button
             label={t('add.confirm')}
-            isDisabled={!findAvoidedName}
+            isDisabled={!context || Boolean(violation)}
             isBusy={addition.isPending}
             onPress={addition.run}
           />
@@ -90,9 +106,9 @@ export function AddToPlanScreen({
       <ListGroup>
         <RecipeRow recipe={recipe} />
       </ListGroup>
-      <Stepper
+      <AutosaveStepper
         label={t('edit.servings')}
-        value={servings}
+        value={servings ?? (context ? computeDefaultServings(recipe, slotKey, context) : 1)}
         {...RECIPE_SERVINGS_RANGE}
         onChange={setServings}
       />

@@ -1,8 +1,8 @@
 import { listAlternatives } from '@tarelka/core/cooking/planning/alternatives';
-import { createPlanContext } from '@tarelka/core/cooking/planning/planContext';
-import type { SlotKey } from '@tarelka/core/cooking/planning/slots';
-import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
-import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import { createRecipeDish } from '@tarelka/core/cooking/planning/editSlots';
+import type { Course } from '@tarelka/core/cooking/planning/planContext';
+import { listReheatOptions } from '@tarelka/core/cooking/planning/reheatOptions';
+import { getSlot, getSlotRecipeId, type Dish } from '@tarelka/core/cooking/planning/slots';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,26 +10,25 @@ import { spacing } from '../../../constants/theme';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { useRecipeFormatters } from '../../../hooks/cooking/recipes/useRecipeFormatters';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
+import { planDish } from '../../../stores/cooking/planning/slotActions';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
-import { Column } from '../../ui/Layout';
+import { Chip } from '../../ui/Chip';
+import { Column, Row } from '../../ui/Layout';
 import { ListGroup } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
-import { RecipeCover } from '../recipes/RecipeCover';
-import { MEAL_COVER_SIZE, MealRow } from './MealRow';
+import type { DishPickerProps } from './dishPickerProps';
+import { MealCover } from './MealCover';
+import { MealRow } from './MealRow';
+import type { SlotSheetPage } from './SlotEditor';
 
+const MAX_REHEAT_OPTION_COUNT = 3;
 const SIGNS = ['−', '±', '+'];
 
-interface AlternativeListProps {
-  plan: WeekPlan;
-  catalog: Catalog;
-  slotKey: SlotKey;
+interface AlternativeListProps extends DishPickerProps {
   /** False for a slot without a recipe, which has no energy to compare with. */
   isSwap: boolean;
-  onSelect: (recipe: Recipe) => unknown;
-  onBrowse: () => void;
+  onOpenPage: (page: SlotSheetPage) => void;
 }
 
 function KcalDifference({ value }: { value: number }): ReactElement {
@@ -50,22 +49,55 @@ function KcalDifference({ value }: { value: number }): ReactElement {
 
 export function AlternativeList({
   plan,
-  catalog,
   slotKey,
   isSwap,
-  onSelect,
-  onBrowse,
+  onOpenPage,
+  onClose,
 }: AlternativeListProps): ReactElement {
   const { t } = useTranslation('planning');
-  const { formatPortion } = usePlanFormatters();
+  const { formatCourse, formatPortion, formatServings, formatSlot } = usePlanFormatters();
   const { formatDuration } = useRecipeFormatters();
-  const alternatives = useMemo(
-    () => listAlternatives(plan.slots, slotKey, createPlanContext(plan, catalog)),
-    [plan, slotKey, catalog],
-  );
+  const alternatives = useMemo(() => listAlternatives(plan.slots, slotKey, plan), [plan, slotKey]);
+  const reheatOptions = useMemo(() => {
+    const currentId = getSlotRecipeId(getSlot(plan.slots, slotKey));
+    return listReheatOptions(plan.slots, slotKey, plan)
+      .filter(({ dish }) => dish.recipeId !== currentId)
+      .slice(0, MAX_REHEAT_OPTION_COUNT);
+  }, [plan, slotKey]);
+
+  function selectDish(dish: Dish, course: Course): Promise<void> {
+    onClose();
+    return planDish(slotKey, dish, formatCourse(course));
+  }
+
   return (
     <>
-      <Button variant="secondary" icon="search" label={t('swap.browse')} onPress={onBrowse} />
+      <Row isWrapping>
+        <Chip icon="search" label={t('swap.browse')} onPress={() => onOpenPage('pick')} />
+        <Chip icon="nutrition-outline" label={t('swap.food')} onPress={() => onOpenPage('food')} />
+        <Chip icon="create-outline" label={t('swap.note')} onPress={() => onOpenPage('note')} />
+      </Row>
+      {reheatOptions.length > 0 && (
+        <Section title={t('swap.reheat')}>
+          <ListGroup>
+            {reheatOptions.map(({ dish, meal, cookKey, availableServings }, index) => (
+              <MealRow
+                key={index}
+                testID="reheat-option"
+                leading={<MealCover recipe={meal.recipe} />}
+                captions={[
+                  cookKey
+                    ? t('swap.cookMore', { slot: formatSlot(cookKey) })
+                    : t('swap.leftover', { servings: formatServings(availableServings) }),
+                ]}
+                title={formatCourse(meal)}
+                subtitle={formatPortion(meal)}
+                onPress={() => selectDish(dish, meal)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
       {alternatives.length === 0 ? (
         <Notice message={t('swap.none')} />
       ) : (
@@ -75,14 +107,14 @@ export function AlternativeList({
               <MealRow
                 key={alternative.recipe.id}
                 testID="alternative"
-                leading={<RecipeCover recipe={alternative.recipe} size={MEAL_COVER_SIZE} />}
+                leading={<MealCover recipe={alternative.recipe} />}
                 captions={[
                   formatDuration((alternative.recipe.minutes ?? 0) * 60),
                   alternative.recipe.collection === 'family' && t('swap.family'),
                 ]}
-                title={alternative.recipe.title}
+                title={formatCourse(alternative)}
                 subtitle={formatPortion(alternative)}
-                onPress={() => onSelect(alternative.recipe)}
+                onPress={() => selectDish(createRecipeDish(alternative, true), alternative)}
                 trailing={isSwap && <KcalDifference value={alternative.kcalDifference} />}
               />
             ))}

@@ -10,7 +10,9 @@ export function AutosaveStepper({
   const [pendingValue, setPendingValue] = useState<number | null>(null);
   if (pendingValue === value) setPendingValue(null);
 
-  async function saveValue(newValue: number): Promise<void> {
+  /** A step from a fractional value ends on the next whole number. */
+  async function saveValue(steppedValue: number): Promise<void> {
+    const newValue = steppedValue > value ? Math.floor(steppedValue) : Math.ceil(steppedValue);
     setPendingValue(newValue);
     try {
       await onChange(newValue);

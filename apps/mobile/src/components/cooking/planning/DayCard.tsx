@@ -8,25 +8,32 @@ import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormat
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
-import { Column, Row } from '../../ui/Layout';
+import { Row } from '../../ui/Layout';
 import { ListGroup } from '../../ui/List';
 import { ProgressBar } from '../../ui/Progress';
+import { Touchable } from '../../ui/Touchable';
 
 interface DayCardProps {
   day: PlannedDay;
   targets: PlanInputs['targets'];
+  onCollapse: () => void;
   /** The rows of the day's slots. */
   children: ReactNode;
 }
 
-export function DayCard({ day: { date, totals }, targets, children }: DayCardProps): ReactElement {
+export function DayCard({
+  day: { date, totals },
+  targets,
+  onCollapse,
+  children,
+}: DayCardProps): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
   const { formatNumber, formatKcal, formatGrams } = useFormatters();
   const { formatWeekday, formatShortDate } = usePlanFormatters();
   const isToday = date === useToday();
   return (
     <ListGroup testID={`plan-day-${date}`}>
-      <Column gap="sm" style={styles.header}>
+      <Touchable aria-expanded onPress={onCollapse} style={styles.header}>
         <Row justify="space-between" isWrapping>
           <AppText role="heading" variant="title">
             {formatWeekday(date)}
@@ -47,10 +54,10 @@ export function DayCard({ day: { date, totals }, targets, children }: DayCardPro
             })}
           </AppText>
         </Row>
-      </Column>
+      </Touchable>
       {children}
     </ListGroup>
   );
 }
 
-const styles = StyleSheet.create({ header: { padding: spacing.md } });
+const styles = StyleSheet.create({ header: { gap: spacing.sm, padding: spacing.md } });

@@ -11,7 +11,7 @@ interface EmptyWeekProps {
 }
 
 export function EmptyWeek({
-  plan: { isSetUp, settings },
+  plan: { isSetUp, settings, eaters },
   isArchived,
   onPlanManually,
 }: EmptyWeekProps): ReactElement {
@@ -30,7 +30,7 @@ export function EmptyWeek({
       title={t('empty.title')}
       message={
         isSetUp
-          ? t('empty.message', { count: settings.people, minutes: settings.maxMinutes })
+          ? t('empty.message', { count: Math.max(settings.people, eaters.length) })
           : t('empty.firstMessage')
       }
     >

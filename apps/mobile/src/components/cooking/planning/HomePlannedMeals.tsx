@@ -1,3 +1,4 @@
+import { getServedMealKey } from '@tarelka/core/cooking/planning/servedMeal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlannedMeals } from '../../../stores/cooking/planning/planStore';
@@ -14,7 +15,11 @@ export function HomePlannedMeals(): ReactElement | null {
     <Section title={t('plannedToday')}>
       <ListGroup>
         {meals.map((meal) => (
-          <LoggableMealRow key={meal.meal} meal={meal} caption={t(`common:meals.${meal.meal}`)} />
+          <LoggableMealRow
+            key={getServedMealKey(meal)}
+            meal={meal}
+            caption={t(`common:meals.${meal.meal}`)}
+          />
         ))}
       </ListGroup>
     </Section>

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useIsMealLogged } from '../../../hooks/cooking/planning/useIsMealLogged';
 import { useAction } from '../../../hooks/platform/common/useAction';
-import { logRecipeServings } from '../../../stores/cooking/recipes/recipeActions';
+import { logPlannedMeal } from '../../../stores/cooking/planning/serveActions';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 
 /** Logs the suggested portion with one tap, then shows that it is logged. */
 export function LogMealButton({ meal }: { meal: PlannedMeal }): ReactElement {
   const { t } = useTranslation('planning');
-  const logging = useAction(() => logRecipeServings(meal.recipe, meal.portion, meal));
+  const logging = useAction(() => logPlannedMeal(meal));
   return useIsMealLogged(meal) ? (
     <View accessible role="img" aria-label={t('logged')} style={styles.status}>
       <Icon name="checkmark-circle" size={24} color="success" />

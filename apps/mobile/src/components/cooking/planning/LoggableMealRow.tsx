@@ -1,10 +1,11 @@
 import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { openPlannedRecipe } from '../../../hooks/cooking/planning/navigation';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
-import { RecipeCover } from '../recipes/RecipeCover';
 import { LogMealButton } from './LogMealButton';
-import { MEAL_COVER_SIZE, MealRow } from './MealRow';
+import { MealCover } from './MealCover';
+import { MealRow } from './MealRow';
 
 export function LoggableMealRow({
   meal,
@@ -13,15 +14,16 @@ export function LoggableMealRow({
   meal: PlannedMeal;
   caption: string;
 }): ReactElement {
-  const { formatPortion } = usePlanFormatters();
+  const { t } = useTranslation('planning');
+  const { formatCourse, formatPortion } = usePlanFormatters();
   return (
     <MealRow
       testID="planned-meal"
-      leading={<RecipeCover recipe={meal.recipe} size={MEAL_COVER_SIZE} />}
-      captions={[caption]}
-      title={meal.recipe.title}
+      leading={<MealCover recipe={meal.recipe} />}
+      captions={[caption, meal.isServed && t('slot.served')]}
+      title={formatCourse(meal)}
       subtitle={formatPortion(meal)}
-      onPress={() => openPlannedRecipe(meal)}
+      onPress={meal.hasRecipePage ? () => openPlannedRecipe(meal) : undefined}
       trailing={<LogMealButton meal={meal} />}
     />
   );

@@ -1,5 +1,6 @@
-import { findSlotRecipe, type PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
-import { formatSlotKey, type SlotKey } from '@tarelka/core/cooking/planning/slots';
+import { findSlotTitle } from '@tarelka/core/cooking/planning/planContext';
+import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import { formatSlotKey, getSlot, type SlotKey } from '@tarelka/core/cooking/planning/slots';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
@@ -21,7 +22,7 @@ export function MoveMealForm({ plan, source, onClose }: MoveMealFormProps): Reac
   const { formatSlot } = usePlanFormatters();
   const [target, setTarget] = useState<SlotKey>(source);
   const isUnchanged = formatSlotKey(target) === formatSlotKey(source);
-  const title = findSlotRecipe(plan.slots, target, plan)?.title;
+  const title = findSlotTitle(getSlot(plan.slots, target), plan);
   const move = useAction(() => moveMeal(source, target).then(onClose));
   return (
     <>

@@ -1,6 +1,6 @@
 import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsMealLogged } from '../../../hooks/cooking/planning/useIsMealLogged';
 import { usePlannedMeals } from '../../../stores/cooking/planning/planStore';
@@ -17,10 +17,9 @@ function UnloggedMealRow({ meal }: { meal: PlannedMeal }): ReactElement | null {
   ) : null;
 }
 
-/** The meal planned for a section of the diary, until it or, on a past day, any food is logged. */
-export function PlannedMealRow({ section }: { section: DiarySection }): ReactElement | null {
-  const meal = usePlannedMeals(section.date)?.find(
-    (plannedMeal) => plannedMeal.meal === section.meal,
-  );
-  return meal ? <UnloggedMealRow meal={meal} /> : null;
+/** The meal planned or served for a section of the diary, until it or, on a past day, any food is logged. */
+export function PlannedMealRow({ section }: { section: DiarySection }): ReactNode {
+  return usePlannedMeals(section.date)
+    ?.filter(({ meal }) => meal === section.meal)
+    .map((meal) => <UnloggedMealRow key={meal.recipe.id} meal={meal} />);
 }

@@ -1,33 +1,45 @@
+import { listCourseRecipes } from '@tarelka/core/cooking/planning/planContext';
 import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import { getSlot } from '@tarelka/core/cooking/planning/slots';
 import { RECIPE_SERVINGS_RANGE } from '@tarelka/core/cooking/recipes/recipe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPlannedRecipe } from '../../../hooks/cooking/planning/navigation';
+import { openPlannedRecipe, openServeScreen } from '../../../hooks/cooking/planning/navigation';
 import { useIsMealLogged } from '../../../hooks/cooking/planning/useIsMealLogged';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
+import { usePlateNames } from '../../../hooks/cooking/planning/usePlateNames';
+import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
+import { logPlannedMeal } from '../../../stores/cooking/planning/serveActions';
 import {
   setMealLocked,
   setMealServings,
   skipMeal,
 } from '../../../stores/cooking/planning/slotActions';
-import { logRecipeServings } from '../../../stores/cooking/recipes/recipeActions';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Column, Row } from '../../ui/Layout';
 import { ListGroup, ListRow, SwitchRow } from '../../ui/List';
 import type { PressHandler } from '../../ui/Touchable';
-import { RecipeRow } from '../recipes/RecipeRow';
 import { AutosaveStepper } from './AutosaveStepper';
+import { MealCover } from './MealCover';
+import { MealRow } from './MealRow';
 
-export type SlotSheetPage = 'edit' | 'swap' | 'pick' | 'move';
+export type SlotSheetPage = 'edit' | 'swap' | 'pick' | 'move' | 'side' | 'food' | 'note';
 
 interface SlotEditorProps {
   meal: PlannedMeal;
-  isLocked: boolean;
+  plan: WeekPlan;
   onOpenPage: (page: SlotSheetPage) => void;
   onClose: () => void;
 }
 
-export function SlotEditor({ meal, isLocked, onOpenPage, onClose }: SlotEditorProps): ReactElement {
+export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps): ReactElement {
   const { t } = useTranslation('planning');
-  const { formatPortion } = usePlanFormatters();
+  const { formatPlateGrams, formatPortion, formatServings } = usePlanFormatters();
+  const plateNames = usePlateNames(meal.plates, plan);
+  const { dish, isLocked, servings: editedServings } = getSlot(plan.slots, meal);
+  const { cookedServings } = meal;
   const isLogged = useIsMealLogged(meal);
 
   function closeAndRun(handler: PressHandler): unknown {
@@ -38,20 +50,69 @@ export function SlotEditor({ meal, isLocked, onOpenPage, onClose }: SlotEditorPr
   return (
     <>
       <ListGroup>
-        <RecipeRow
-          recipe={meal.recipe}
-          subtitle={formatPortion(meal)}
-          onPress={() => closeAndRun(() => openPlannedRecipe(meal))}
-        />
+        {listCourseRecipes(meal).map((recipe, index) => (
+          <MealRow
+            key={index}
+            testID="slot-recipe"
+            leading={<MealCover recipe={recipe} />}
+            captions={
+              index > 0
+                ? [t('edit.side')]
+                : [
+                    t(cookedServings > 0 ? 'slot.cook' : 'slot.reheat'),
+                    formatServings(cookedServings || meal.servings),
+                  ]
+            }
+            title={recipe.title}
+            subtitle={index === 0 ? formatPortion(meal) : undefined}
+            onPress={
+              meal.hasRecipePage
+                ? () => closeAndRun(() => openPlannedRecipe(meal, recipe.id))
+                : undefined
+            }
+            trailing={
+              meal.hasRecipePage && <Icon name="chevron-forward" size={18} color="tertiary" />
+            }
+          />
+        ))}
       </ListGroup>
+      {plan.eaters.length > 0 && (
+        <Column gap="xs">
+          {meal.plates.map(({ portion }, index) => (
+            <Row key={index} justify="space-between">
+              <AppText variant="small" color="secondary" isFlexible>
+                {plateNames[index]}
+              </AppText>
+              <AppText variant="small" color="secondary" isNumeric>
+                {meal.isServed ? '' : '≈ '}
+                {formatPlateGrams(meal.servingGrams, portion) || formatServings(portion)}
+              </AppText>
+            </Row>
+          ))}
+        </Column>
+      )}
       <AutosaveStepper
         label={t('edit.servings')}
         value={meal.servings}
         {...RECIPE_SERVINGS_RANGE}
         onChange={(servings) => setMealServings(meal, servings)}
       />
+      {editedServings !== null && plan.eaters.length > 0 && (
+        <Button
+          variant="text"
+          label={t('edit.resetServings')}
+          onPress={() => setMealServings(meal, null)}
+        />
+      )}
       <ListGroup>
         <ListRow icon="swap-horizontal" title={t('edit.swap')} onPress={() => onOpenPage('swap')} />
+        {dish.kind === 'recipe' && (
+          <ListRow
+            icon="leaf-outline"
+            title={t(meal.side ? 'edit.changeSide' : 'edit.addSide')}
+            onPress={() => onOpenPage('side')}
+          />
+        )}
         <ListRow
           icon="calendar-outline"
           title={t('edit.move')}
@@ -64,12 +125,19 @@ export function SlotEditor({ meal, isLocked, onOpenPage, onClose }: SlotEditorPr
           isOn={isLocked}
           onChange={(isOn) => setMealLocked(meal, isOn)}
         />
-        {!isLogged && (
+        {cookedServings > 0 && meal.date <= plan.today && (
+          <ListRow
+            icon="restaurant-outline"
+            title={t('serve.title')}
+            onPress={() => closeAndRun(() => openServeScreen(meal))}
+          />
+        )}
+        {!isLogged && meal.portion > 0 && (
           <ListRow
             icon="add-circle-outline"
             title={t('edit.log')}
             trailing={null}
-            onPress={() => closeAndRun(() => logRecipeServings(meal.recipe, meal.portion, meal))}
+            onPress={() => closeAndRun(() => logPlannedMeal(meal))}
           />
         )}
         <ListRow

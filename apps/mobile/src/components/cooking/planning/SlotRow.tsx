@@ -1,6 +1,7 @@
 import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
 import {
   getActiveReplacement,
+  getDishId,
   type EmptyReason,
   type PlanSlot,
 } from '@tarelka/core/cooking/planning/slots';
@@ -11,8 +12,8 @@ import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormat
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { IconButton } from '../../ui/Button';
 import { IconTile } from '../../ui/Icon';
-import { RecipeCover } from '../recipes/RecipeCover';
 import { LogMealButton } from './LogMealButton';
+import { MealCover } from './MealCover';
 import { MEAL_COVER_SIZE, MealRow } from './MealRow';
 import type { SlotSheetPage } from './SlotEditor';
 
@@ -24,18 +25,28 @@ interface SlotRowProps {
 }
 
 function getEmptyReason(slot: PlanSlot): EmptyReason | 'unavailable' | null {
-  if (slot.dish.kind === 'recipe')
+  if (getDishId(slot.dish))
     return getActiveReplacement(slot)?.recipeId === null ? 'avoidList' : 'unavailable';
   return slot.dish.kind === 'empty' ? slot.dish.reason : null;
 }
 
 export function SlotRow({ slot, plannedMeal, onEdit }: SlotRowProps): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
-  const { formatPortion, formatSlot } = usePlanFormatters();
+  const { formatCourse, formatPortion, formatServings, formatSlot } = usePlanFormatters();
   const isToday = slot.date === useToday();
   const mealName = t(`common:meals.${slot.meal}`);
   const testID = `plan-slot-${slot.meal}`;
 
+  if (slot.dish.kind === 'note')
+    return (
+      <MealRow
+        testID={testID}
+        leading={<IconTile name="document-text-outline" color="secondary" size={MEAL_COVER_SIZE} />}
+        captions={[mealName]}
+        title={slot.dish.text}
+        onPress={onEdit && (() => onEdit('swap'))}
+      />
+    );
   if (!plannedMeal) {
     const isSkipped = slot.dish.kind === 'skipped';
     const reason = getEmptyReason(slot);
@@ -70,18 +81,21 @@ export function SlotRow({ slot, plannedMeal, onEdit }: SlotRowProps): ReactEleme
   return (
     <MealRow
       testID={testID}
-      leading={<RecipeCover recipe={recipe} size={MEAL_COVER_SIZE} />}
+      leading={<MealCover recipe={recipe} />}
       captions={[
         mealName,
-        t('servings', { count: servings }),
-        cookedServings === 0 && t('slot.leftovers'),
-        cookedServings > servings && t('slot.extraServings', { extra: cookedServings - servings }),
+        plannedMeal.isServed
+          ? t('slot.served')
+          : t(cookedServings > 0 ? 'slot.cook' : 'slot.reheat'),
+        formatServings(cookedServings || servings),
         slot.isLocked && t('slot.locked'),
       ]}
-      title={recipe.title}
+      title={formatCourse(plannedMeal)}
       subtitle={formatPortion(plannedMeal)}
       onPress={() => (onEdit ? onEdit('edit') : openPlannedRecipe(plannedMeal))}
-      trailing={isToday ? <LogMealButton meal={plannedMeal} /> : swapButton}
+      trailing={
+        isToday && plannedMeal.portion > 0 ? <LogMealButton meal={plannedMeal} /> : swapButton
+      }
     />
   );
 }

@@ -1,16 +1,19 @@
-import { listPlannedMeals } from '@tarelka/core/cooking/planning/plannedMeals';
-import { getSlot, type SlotKey } from '@tarelka/core/cooking/planning/slots';
-import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { findPlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import type { SlotKey } from '@tarelka/core/cooking/planning/slots';
 import { useState, type ReactElement } from 'react';
+import { usePlanContext } from '../../../hooks/cooking/planning/usePlanContext';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
-import { planRecipe } from '../../../stores/cooking/planning/slotActions';
+import type { LoadedPlan } from '../../../stores/cooking/planning/runPlanWrite';
 import { useCatalogQuery } from '../../../stores/food/catalog/catalogStore';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet } from '../../ui/Sheet';
 import { AlternativeList } from './AlternativeList';
+import { FoodPicker } from './FoodPicker';
 import { MoveMealForm } from './MoveMealForm';
+import { NoteForm } from './NoteForm';
 import { RecipePicker } from './RecipePicker';
+import { SidePicker } from './SidePicker';
 import { SlotEditor, type SlotSheetPage } from './SlotEditor';
 
 interface SlotSheetProps {
@@ -22,44 +25,27 @@ interface SlotSheetProps {
 
 export function SlotSheet({ plan, slotKey, initialPage, onClose }: SlotSheetProps): ReactElement {
   const { formatSlot } = usePlanFormatters();
-  const catalogQuery = useCatalogQuery();
+  const contextQuery = { ...useCatalogQuery(), data: usePlanContext(plan) };
   const [page, setPage] = useState(initialPage);
-  const plannedMeal = listPlannedMeals(plan.slots, slotKey.date, plan).find(
-    ({ meal }) => meal === slotKey.meal,
-  );
+  const plannedMeal = findPlannedMeal(plan.slots, slotKey, plan);
 
-  function selectRecipe(recipe: Recipe): Promise<boolean> {
-    onClose();
-    return planRecipe(slotKey, recipe);
+  function renderPicker(context: LoadedPlan): ReactElement {
+    const props = { plan: context, slotKey, onClose };
+    if (page === 'pick') return <RecipePicker {...props} />;
+    if (page === 'food') return <FoodPicker {...props} />;
+    if (page === 'side') return <SidePicker {...props} />;
+    if (page === 'note') return <NoteForm {...props} />;
+    return (
+      <AlternativeList {...props} isSwap={Boolean(plannedMeal?.portion)} onOpenPage={setPage} />
+    );
   }
 
   function renderPage(): ReactElement {
-    if (page === 'pick') return <RecipePicker meal={slotKey.meal} onSelect={selectRecipe} />;
     if (page === 'move' && plannedMeal)
       return <MoveMealForm plan={plan} source={plannedMeal} onClose={onClose} />;
     if (page === 'edit' && plannedMeal)
-      return (
-        <SlotEditor
-          meal={plannedMeal}
-          isLocked={getSlot(plan.slots, slotKey).isLocked}
-          onOpenPage={setPage}
-          onClose={onClose}
-        />
-      );
-    return (
-      <QueryView query={catalogQuery}>
-        {(catalog) => (
-          <AlternativeList
-            plan={plan}
-            catalog={catalog}
-            slotKey={slotKey}
-            isSwap={Boolean(plannedMeal)}
-            onSelect={selectRecipe}
-            onBrowse={() => setPage('pick')}
-          />
-        )}
-      </QueryView>
-    );
+      return <SlotEditor meal={plannedMeal} plan={plan} onOpenPage={setPage} onClose={onClose} />;
+    return <QueryView query={contextQuery}>{renderPicker}</QueryView>;
   }
 
   return (

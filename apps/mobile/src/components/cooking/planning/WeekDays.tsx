@@ -1,17 +1,22 @@
-import { listPlannedDays, listShownMeals } from '@tarelka/core/cooking/planning/plannedMeals';
+import {
+  listPlannedDays,
+  listShownMeals,
+  type PlannedDay,
+} from '@tarelka/core/cooking/planning/plannedMeals';
 import { getSlot, type SlotKey } from '@tarelka/core/cooking/planning/slots';
-import { getWeekStart } from '@tarelka/core/platform/common/dates';
+import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { Column } from '../../ui/Layout';
 import { DayCard } from './DayCard';
+import { DaySummary } from './DaySummary';
+import { PortionFactorNotice } from './PortionFactorNotice';
 import { ReplacementNotice } from './ReplacementNotice';
 import type { SlotSheetPage } from './SlotEditor';
 import { SlotRow } from './SlotRow';
 import { SlotSheet } from './SlotSheet';
-import { WeekGrid } from './WeekGrid';
 
-/** The grid of a week, then its days in detail from the selected one on. */
+/** The dishes of a week by name. A day expands to its portions and controls; today starts expanded. */
 export function WeekDays({
   plan,
   isArchived,
@@ -19,41 +24,52 @@ export function WeekDays({
   plan: WeekPlan;
   isArchived: boolean;
 }): ReactElement {
-  const today = useToday();
-  const [selectedDate, setSelectedDate] = useState(
-    getWeekStart(today) === plan.weekStart ? today : plan.weekStart,
-  );
+  const [expandedDates, setExpandedDates] = useState([plan.today]);
   const [sheet, setSheet] = useState<{ slotKey: SlotKey; initialPage: SlotSheetPage } | null>(null);
   const days = useMemo(() => listPlannedDays(plan.slots, plan.weekStart, plan), [plan]);
-  const shownMeals = listShownMeals(plan.slots, plan.settings);
+
+  function renderDay(day: PlannedDay): ReactElement {
+    const { date } = day;
+    if (!expandedDates.includes(date))
+      return (
+        <DaySummary
+          key={date}
+          plan={plan}
+          day={day}
+          onExpand={() => setExpandedDates([...expandedDates, date])}
+        />
+      );
+    const shownMeals = listShownMeals(plan.slots, date, plan.settings);
+    return (
+      <DayCard
+        key={date}
+        day={day}
+        targets={plan.targets}
+        onCollapse={() => setExpandedDates(expandedDates.filter((other) => other !== date))}
+      >
+        {(shownMeals.length > 0 ? shownMeals : MEALS).map((meal) => (
+          <SlotRow
+            key={meal}
+            slot={getSlot(plan.slots, { date, meal })}
+            plannedMeal={day.meals.find((plannedMeal) => plannedMeal.meal === meal)}
+            onEdit={
+              isArchived
+                ? undefined
+                : (initialPage) => setSheet({ slotKey: { date, meal }, initialPage })
+            }
+          />
+        ))}
+      </DayCard>
+    );
+  }
+
   return (
     <>
       {!isArchived && <ReplacementNotice plan={plan} />}
-      <WeekGrid
-        days={days}
-        meals={shownMeals}
-        targetKcal={plan.targets.kcal}
-        selectedDate={selectedDate}
-        onSelect={setSelectedDate}
-      />
-      {days
-        .filter(({ date }) => date >= selectedDate)
-        .map((day) => (
-          <DayCard key={day.date} day={day} targets={plan.targets}>
-            {shownMeals.map((meal) => (
-              <SlotRow
-                key={meal}
-                slot={getSlot(plan.slots, { date: day.date, meal })}
-                plannedMeal={day.meals.find((plannedMeal) => plannedMeal.meal === meal)}
-                onEdit={
-                  isArchived
-                    ? undefined
-                    : (initialPage) => setSheet({ slotKey: { date: day.date, meal }, initialPage })
-                }
-              />
-            ))}
-          </DayCard>
-        ))}
+      {!isArchived && <PortionFactorNotice plan={plan} />}
+      <Column testID="week-days" gap="sm">
+        {days.map(renderDay)}
+      </Column>
       {sheet && <SlotSheet plan={plan} {...sheet} onClose={() => setSheet(null)} />}
     </>
   );

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import type { PantryOrder } from '../../../hooks/cooking/pantry/usePantryOrder';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
@@ -19,6 +20,7 @@ interface RecipeFiltersProps {
   filter: RecipeFilter;
   /** The tags to offer. */
   tags: readonly string[];
+  pantryOrder: PantryOrder;
   resultCount: number;
   onChange: (filter: RecipeFilter) => void;
 }
@@ -27,10 +29,11 @@ interface RecipeFiltersProps {
 export function RecipeFilters({
   filter,
   tags,
+  pantryOrder,
   resultCount,
   onChange,
 }: RecipeFiltersProps): ReactElement {
-  const { t } = useTranslation(['recipes', 'common']);
+  const { t } = useTranslation(['recipes', 'common', 'pantry']);
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
 
   function renderTagChip(tag: string): ReactElement {
@@ -63,6 +66,14 @@ export function RecipeFilters({
           onPress={() => setIsTagSheetOpen(true)}
         />
         {filter.tags.map(renderTagChip)}
+        {pantryOrder.isAvailable && (
+          <Chip
+            icon="file-tray-outline"
+            label={t('pantry:sort')}
+            isSelected={pantryOrder.isOn}
+            onPress={pantryOrder.toggleOrder}
+          />
+        )}
         {COLLECTIONS.map(({ collection, icon }) => (
           <Chip
             key={collection}

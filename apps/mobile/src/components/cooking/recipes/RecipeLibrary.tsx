@@ -10,6 +10,7 @@ import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactEleme
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { usePantryOrder } from '../../../hooks/cooking/pantry/usePantryOrder';
 import { useRecipes } from '../../../stores/cooking/recipes/recipeStore';
 import { useCatalog } from '../../../stores/food/catalog/catalogStore';
 import { AppText } from '../../ui/AppText';
@@ -27,11 +28,15 @@ const EMPTY_FILTER: RecipeFilter = { collection: null, meal: null, tags: [] };
 
 const openImport = (): void => router.push('/recipes/import');
 
-function renderRecipe({ item }: { item: Recipe }): ReactElement {
+function renderRecipe(item: Recipe, subtitle: string | undefined): ReactElement {
   return (
     <View style={styles.item}>
       <ListGroup>
-        <RecipeRow recipe={item} onPress={() => router.push(`/recipes/${item.id}`)} />
+        <RecipeRow
+          recipe={item}
+          subtitle={subtitle}
+          onPress={() => router.push(`/recipes/${item.id}`)}
+        />
       </ListGroup>
     </View>
   );
@@ -53,11 +58,12 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
     () => filterRecipes(searchRecipes(query), filter),
     [searchRecipes, query, filter],
   );
+  const pantryOrder = usePantryOrder(results);
   const tags = useMemo(() => listTags(recipes), [recipes]);
   const list = useRef<FlatList<Recipe>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
+  }, [query, filter, pantryOrder.isOn]);
 
   function clearFilters(): void {
     setFilter(EMPTY_FILTER);
@@ -69,14 +75,15 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
       <RecipeFilters
         filter={filter}
         tags={tags}
+        pantryOrder={pantryOrder}
         resultCount={results.length}
         onChange={setFilter}
       />
       <FlatList
         ref={list}
-        data={results}
+        data={pantryOrder.recipes}
         keyExtractor={({ id }) => id}
-        renderItem={renderRecipe}
+        renderItem={({ item }) => renderRecipe(item, pantryOrder.describeCoverage(item))}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={8}
         maxToRenderPerBatch={4}

@@ -16,6 +16,7 @@ import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/Progress';
+import { StockOfferRow } from '../pantry/StockOfferRow';
 
 function OutdatedWeekNotice({ content }: { content: WeekContent }): ReactElement | null {
   const { t } = useTranslation('shopping');
@@ -38,6 +39,7 @@ export function ListSummary({ items, sources }: ShoppingList): ReactElement {
         ({ id, content }) =>
           content.kind === 'week' && <OutdatedWeekNotice key={id} content={content} />,
       )}
+      <StockOfferRow items={items} sources={sources} />
       {items.length > 0 && (
         <Column>
           <Row justify="space-between" style={styles.counts}>

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   MAX_TERM_LENGTH,
   splitTermText,
-  type PreferenceKind,
+  type FoodTerm,
+  type StoredPreferenceKind,
 } from '@tarelka/core/cooking/household/foodTerms';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { i18n } from '../../../i18n';
-import { addTerms } from '../../../stores/cooking/household/householdActions';
 
 const formSchema = z.object({
   text: z
@@ -20,27 +20,35 @@ const formSchema = z.object({
     }),
 });
 
-export interface TermForm {
-  control: Control<{ text: string }>;
-  hasText: boolean;
-  /** Adds the typed terms, if any. Resolves to false when the text is invalid. */
-  submitText: () => Promise<boolean>;
+/** A list of terms and its edits, which are either stored at once or kept in a form. */
+export interface TermList {
+  kind: StoredPreferenceKind;
+  terms: readonly FoodTerm[];
+  onAdd: (terms: FoodTerm[]) => Promise<void> | void;
+  onRemove: (term: FoodTerm) => Promise<void> | void;
 }
 
-export function useTermForm(kind: PreferenceKind): TermForm {
+export interface TermForm extends TermList {
+  control: Control<{ text: string }>;
+  hasText: boolean;
+  /** Adds the typed terms, if any. Resolves to them, or to null when the text is invalid. */
+  submitText: () => Promise<FoodTerm[] | null>;
+}
+
+export function useTermForm(list: TermList): TermForm {
   const { control, formState, getValues, reset, trigger } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: '' },
     mode: 'onChange',
   });
 
-  async function submitText(): Promise<boolean> {
-    if (!(await trigger('text', { shouldFocus: true }))) return false;
+  async function submitText(): Promise<FoodTerm[] | null> {
+    if (!(await trigger('text', { shouldFocus: true }))) return null;
     const terms = splitTermText(getValues('text')).map((text) => ({ text }));
-    if (terms.length > 0) await addTerms(kind, terms);
+    if (terms.length > 0) await list.onAdd(terms);
     reset();
-    return true;
+    return terms;
   }
 
-  return { control, hasText: formState.isDirty, submitText };
+  return { ...list, control, hasText: formState.isDirty, submitText };
 }

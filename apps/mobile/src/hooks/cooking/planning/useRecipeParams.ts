@@ -14,6 +14,6 @@ export function useRecipeParams(): {
   }>();
   return {
     query: useRecipe(recipeId),
-    servings: recipeContentSchema.shape.servings.safeParse(Number(servings)).data,
+    servings: recipeContentSchema.shape.servings.safeParse(Math.ceil(Number(servings))).data,
   };
 }

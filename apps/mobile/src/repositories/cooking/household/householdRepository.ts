@@ -1,7 +1,9 @@
+import type { Eater } from '@tarelka/core/cooking/household/eaters';
 import {
   getPreferenceKey,
   type FoodTerm,
   type PreferenceKind,
+  type StoredPreferenceKind,
 } from '@tarelka/core/cooking/household/foodTerms';
 import {
   DEFAULT_HOUSEHOLD_SETTINGS,
@@ -13,6 +15,9 @@ import type { RecordWriter } from '../../platform/sync/RecordWriter';
 export interface Household {
   settings: HouseholdSettings;
   terms: Record<PreferenceKind, FoodTerm[]>;
+  eaters: readonly Eater[];
+  /** What the household and the user's own eater avoid. */
+  ownAvoidList: FoodTerm[];
   /** False until a member has changed a setting or generated a plan. */
   isSetUp: boolean;
 }
@@ -20,11 +25,25 @@ export interface Household {
 export async function findHousehold(reader: RecordReader): Promise<Household> {
   const [settings] = await reader.listRecords('householdSettings');
   const preferences = await reader.listRecords('foodPreferences');
-  const listTerms = (kind: PreferenceKind): FoodTerm[] =>
-    preferences.filter((preference) => preference.kind === kind).map(({ term }) => term);
+  const listTerms = (kind: StoredPreferenceKind, eaterId: string | null = null): FoodTerm[] =>
+    preferences
+      .filter((preference) => preference.kind === kind && preference.eaterId === eaterId)
+      .map(({ term }) => term);
+  const eaterRecords = await reader.listRecords('eaters', { orderBy: 'createdAt, id' });
+  const eaters = eaterRecords.map(({ scope, isOwn, ...eater }) => ({
+    ...eater,
+    isSelf: eater.userId === reader.userId,
+    terms: { avoid: listTerms('avoid', eater.id), dislike: listTerms('dislike', eater.id) },
+  }));
+  const terms = { avoid: listTerms('avoid'), like: listTerms('like') };
   return {
     settings: settings ?? DEFAULT_HOUSEHOLD_SETTINGS,
-    terms: { avoid: listTerms('avoid'), like: listTerms('like') },
+    terms,
+    eaters,
+    ownAvoidList: [
+      ...terms.avoid,
+      ...eaters.flatMap((eater) => (eater.isSelf ? eater.terms.avoid : [])),
+    ],
     isSetUp: settings !== undefined,
   };
 }
@@ -38,23 +57,29 @@ export async function patchSettings(
 
 export async function insertTerms(
   writer: RecordWriter,
-  kind: PreferenceKind,
+  kind: StoredPreferenceKind,
   terms: readonly FoodTerm[],
+  eaterId: string | null = null,
 ): Promise<void> {
   await writer.saveRecords(
     'foodPreferences',
-    terms.map((term) => ({ kind, term })),
+    terms.map((term) => ({ kind, term, eaterId })),
   );
 }
 
 export async function deleteTerm(
   writer: RecordWriter,
-  kind: PreferenceKind,
+  kind: StoredPreferenceKind,
   term: FoodTerm,
+  eaterId: string | null = null,
 ): Promise<void> {
   const key = getPreferenceKey(kind, term);
   const ids = (await writer.listRecords('foodPreferences'))
-    .filter((preference) => getPreferenceKey(preference.kind, preference.term) === key)
+    .filter(
+      (preference) =>
+        preference.eaterId === eaterId &&
+        getPreferenceKey(preference.kind, preference.term) === key,
+    )
     .map(({ id }) => id);
   await writer.deleteRecords('foodPreferences', ids);
 }

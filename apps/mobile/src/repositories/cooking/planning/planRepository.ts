@@ -1,3 +1,4 @@
+import type { ServedMeal } from '@tarelka/core/cooking/planning/servedMeal';
 import { getWeekEnd, type PlanSlot, type WeekStatus } from '@tarelka/core/cooking/planning/slots';
 import { getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
 import type { RecordReader } from '../../platform/sync/RecordReader';
@@ -17,6 +18,17 @@ export async function listSlots(
   };
   const records = await reader.listRecords('planSlots', filter);
   return records.map(({ id, scope, isOwn, ...slot }) => slot);
+}
+
+export function listServedMeals(
+  reader: RecordReader,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<ServedMeal[]> {
+  return reader.listRecords('servedMeals', {
+    where: 'date BETWEEN ? AND ?',
+    parameters: [startDate, endDate],
+  });
 }
 
 /** Creates the new slots and writes only the changed fields of the stored ones. */

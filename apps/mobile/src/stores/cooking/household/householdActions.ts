@@ -2,6 +2,7 @@ import {
   MAX_TERM_COUNT,
   type FoodTerm,
   type PreferenceKind,
+  type StoredPreferenceKind,
 } from '@tarelka/core/cooking/household/foodTerms';
 import type { HouseholdSettings } from '@tarelka/core/cooking/household/settings';
 import { CodedError } from '@tarelka/core/platform/api/errors';
@@ -18,13 +19,25 @@ export function updateHouseholdSettings(patch: Partial<HouseholdSettings>): Prom
   return getSession().records.runWrite((writer) => patchSettings(writer, patch));
 }
 
+/** Reads the stored days in the transaction, so that rapid edits of different days all count. */
+export function setDayMinutes(dayIndex: number, minutes: number): Promise<void> {
+  return getSession().records.runWrite(async (writer) => {
+    const { settings } = await findHousehold(writer);
+    const dayMinutes = settings.dayMinutes?.map((value, index) =>
+      index === dayIndex ? minutes : value,
+    );
+    if (dayMinutes) await patchSettings(writer, { dayMinutes });
+  });
+}
+
+export function assertTermCount(kind: StoredPreferenceKind, termCount: number): void {
+  if (termCount > MAX_TERM_COUNT)
+    throw new CodedError('too_many_terms', `list "${kind}" holds at most ${MAX_TERM_COUNT} terms`);
+}
+
 export function addTerms(kind: PreferenceKind, terms: readonly FoodTerm[]): Promise<void> {
   return getSession().records.runWrite(async (writer) => {
-    if ((await findHousehold(writer)).terms[kind].length + terms.length > MAX_TERM_COUNT)
-      throw new CodedError(
-        'too_many_terms',
-        `list "${kind}" holds at most ${MAX_TERM_COUNT} terms`,
-      );
+    assertTermCount(kind, (await findHousehold(writer)).terms[kind].length + terms.length);
     await insertTerms(writer, kind, terms);
   });
 }

@@ -61,8 +61,15 @@ async function changeMembership(sendRequest: () => Promise<unknown>): Promise<vo
   await Promise.allSettled([syncNow(), refreshAccount()]);
 }
 
-export function joinHousehold(code: string): Promise<void> {
-  return changeMembership(() =>
+/** The family recipes `personalRecipeIds` become personal first, so the new household never sees them. */
+export async function joinHousehold(
+  code: string,
+  personalRecipeIds: readonly string[],
+): Promise<void> {
+  await getSession().records.runWrite(async (writer) => {
+    for (const id of personalRecipeIds) await writer.moveRecord('recipes', id, 'user');
+  });
+  await changeMembership(() =>
     getSession().api.callEndpoint(joinHouseholdEndpoint, { body: { code } }),
   );
 }

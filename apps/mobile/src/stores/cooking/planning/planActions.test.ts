@@ -1,3 +1,4 @@
+import { createInviteEndpoint } from '@tarelka/core/cooking/household/endpoints';
 import { getSlot, getSlotRecipeId } from '@tarelka/core/cooking/planning/slots';
 import { buildShoppingList } from '@tarelka/core/cooking/shopping/shoppingList';
 import { FakeClock } from '@tarelka/dev-fakes/FakeClock';
@@ -25,7 +26,9 @@ import { getToday } from '../../platform/common/clockStore';
 import { useDialogStore } from '../../platform/common/dialogStore';
 import { useToastStore } from '../../platform/common/toastStore';
 import { syncNow } from '../../platform/sync/syncStore';
+import { createEaterDraft, deleteEater, saveEater } from '../household/eaterActions';
 import { addTerms, removeTerm, updateHouseholdSettings } from '../household/householdActions';
+import { joinHousehold, removeMember } from '../household/memberStore';
 import { clearChecked, deleteItem, toggleItem } from '../shopping/itemActions';
 import { submitItemDraft, useItemDraftStore } from '../shopping/itemDraftStore';
 import { sendRecipeToList, sendWeekToList } from '../shopping/sendActions';
@@ -256,4 +259,80 @@ test('planning a personal recipe shares it, and asks first when there are other 
   expect(await planning).toBe(false);
   expect((await records.findRecord('recipes', second.id)).scope).toBe('user');
   expect(await getDinnerId(MONDAY)).toBe(first.id);
+});
+
+test('Undo after planning a personal recipe makes it personal again', async () => {
+  const recipe = createFamilyRecipe('Omelet', ['2 eggs'], { collection: 'personal' });
+  await user.saveRecords('recipes', [recipe]);
+  await syncNow();
+  await planRecipe({ date: MONDAY, meal: 'dinner' }, recipe);
+  await syncNow();
+  await useToastStore.getState().toast.onUndo();
+  await syncNow();
+  expect((await records.findRecord('recipes', recipe.id)).scope).toBe('user');
+  expect(await getDinnerId(MONDAY)).toBeNull();
+});
+
+test('a saved meal is copied into its slot and stays personal', async () => {
+  const meal = createFamilyRecipe('My eggs', ['2 eggs'], { collection: 'personal', servings: 1 });
+  await user.saveRecords('recipes', [meal]);
+  await savePlan([]);
+  await planRecipe({ date: MONDAY, meal: 'breakfast' }, meal);
+  expect((await records.findRecord('recipes', meal.id)).scope).toBe('user');
+  await repairPlans();
+  expect(await readPlannedMeals(MONDAY)).toMatchObject([
+    { recipe: { title: 'My eggs' }, servings: 4 },
+  ]);
+});
+
+test('joining brings the eaters with their allergies, but not a recipe that is kept personal', async () => {
+  const host = await server.createUser();
+  const { code } = await host.callEndpoint(createInviteEndpoint, {});
+  const terms = { avoid: [{ preset: 'egg' }], dislike: [{ text: 'liver' }] };
+  await saveEater({ ...createEaterDraft(), name: 'Masha', terms }, null);
+  await saveEater({ ...createEaterDraft(), name: 'Anna', terms, isSelf: true }, null);
+  await joinHousehold(code, [riceRecipe.id]);
+  const device = await openTestDevice(server, host);
+  const listEaters = async (reader) => (await findHousehold(reader)).eaters;
+  await device.syncRecords();
+  expect(await device.records.listRecords('recipes')).toEqual([]);
+  expect(await listEaters(device.records)).toMatchObject([
+    { terms, isSelf: false },
+    { terms, isSelf: false },
+  ]);
+  expect((await findHousehold(device.records)).ownAvoidList).toEqual([]);
+
+  await removeMember(user.id);
+  await device.syncRecords();
+  expect(await listEaters(device.records)).toMatchObject([{ name: 'Masha', terms }]);
+  expect(await listEaters(records)).toMatchObject([{ name: 'Anna', terms, isSelf: true }]);
+});
+
+test('a named eater replaces an unnamed one, and their allergy repairs the plan', async () => {
+  await savePlan([createDinnerSlot(MONDAY, 'peanut-noodles')]);
+  const eater = {
+    ...createEaterDraft(),
+    name: 'Masha',
+    terms: { avoid: [{ preset: 'peanuts' }], dislike: [] },
+  };
+  await saveEater(eater, null);
+  expect((await readPlannedMeals(MONDAY))[0].plates).toHaveLength(4);
+  expect(await getDinnerId(MONDAY)).not.toBe('peanut-noodles');
+
+  await deleteEater(eater);
+  expect((await readPlannedMeals(MONDAY))[0].plates).toHaveLength(3);
+  await useToastStore.getState().toast.onUndo();
+  expect(await findHousehold(records)).toMatchObject({ settings: { people: 4 }, eaters: [eater] });
+});
+
+test('one generation on a Friday fills the rest of this week and all of the next', async () => {
+  setDate('2026-06-12');
+  await generatePlan(MONDAY);
+  const slots = (await listSlots(records, MONDAY)).filter(getSlotRecipeId);
+  expect([slots.length, slots[0].date, slots.at(-1).date]).toEqual([
+    40,
+    '2026-06-12',
+    '2026-06-21',
+  ]);
+  expect(await records.listRecords('planGenerations')).toHaveLength(1);
 });

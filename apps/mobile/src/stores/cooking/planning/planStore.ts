@@ -1,15 +1,33 @@
 import { indexSharedRecipes, type PlanInputs } from '@tarelka/core/cooking/planning/planContext';
-import { listPlannedMeals, type PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
-import { getWeekEnd, type PlanSlot, type WeekStatus } from '@tarelka/core/cooking/planning/slots';
-import { getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
+import {
+  listOwnMeals,
+  listPlannedMeals,
+  type PlannedMeal,
+} from '@tarelka/core/cooking/planning/plannedMeals';
+import { MAX_POT_AGE_DAYS } from '@tarelka/core/cooking/planning/pots';
+import {
+  getWeekEnd,
+  WEEK_DAY_COUNT,
+  type PlanSlot,
+  type WeekStatus,
+} from '@tarelka/core/cooking/planning/slots';
+import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { addDays, getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useMemo } from 'react';
+import { getLanguage } from '../../../i18n';
 import {
   findHousehold,
   type Household,
 } from '../../../repositories/cooking/household/householdRepository';
-import { findWeekStatus, listSlots } from '../../../repositories/cooking/planning/planRepository';
+import { listPantryItems } from '../../../repositories/cooking/pantry/pantryRepository';
+import {
+  findWeekStatus,
+  listServedMeals,
+  listSlots,
+} from '../../../repositories/cooking/planning/planRepository';
 import { findTargets, TARGET_TOPICS } from '../../../repositories/diary/targets/targetRepository';
 import type { RecordReader } from '../../../repositories/platform/sync/RecordReader';
+import { getToday, useToday } from '../../platform/common/clockStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery, type QueryResult } from '../../platform/sync/defineLocalQuery';
 import { HOUSEHOLD_TABLES } from '../household/householdStore';
@@ -24,46 +42,71 @@ export interface WeekPlan extends PlanInputs, Household {
   storedStatus: WeekStatus | undefined;
 }
 
+type WeekRecords = Omit<WeekPlan, 'recipesById' | 'today' | 'language'>;
+
+export function createWeekPlan(
+  week: WeekRecords,
+  recipes: readonly Recipe[],
+  today: LocalDate,
+): WeekPlan {
+  return { ...week, recipesById: indexSharedRecipes(recipes), today, language: getLanguage() };
+}
+
 export async function loadWeekRecords(
   reader: RecordReader,
   weekStart: LocalDate,
-): Promise<Omit<WeekPlan, 'recipesById'>> {
+): Promise<WeekRecords> {
   const weekEnd = getWeekEnd(weekStart);
+  const slots = await listSlots(
+    reader,
+    addDays(weekStart, -WEEK_DAY_COUNT),
+    addDays(weekEnd, WEEK_DAY_COUNT),
+  );
+  const isInWeek = ({ date }: PlanSlot): boolean => date >= weekStart && date <= weekEnd;
   return {
     ...(await findHousehold(reader)),
     weekStart,
-    slots: await listSlots(reader, weekStart, weekEnd),
+    slots: slots.filter(isInWeek),
+    adjacentSlots: slots.filter((slot) => !isInWeek(slot)),
+    servedMeals: await listServedMeals(reader, addDays(weekStart, -MAX_POT_AGE_DAYS), weekEnd),
+    pantry: await listPantryItems(reader),
     storedStatus: await findWeekStatus(reader, weekStart),
     targets: (await findTargets(reader, weekEnd))?.averageValues ?? REFERENCE_TARGETS,
   };
 }
 
 const useWeekRecords = defineLocalQuery({
-  topics: [...HOUSEHOLD_TABLES, 'planSlots', 'planWeeks', ...TARGET_TOPICS],
+  topics: [
+    ...HOUSEHOLD_TABLES,
+    'planSlots',
+    'planWeeks',
+    'servedMeals',
+    'pantryItems',
+    ...TARGET_TOPICS,
+  ],
   load: loadWeekRecords,
 });
 
 export function useWeekPlan(weekStart: LocalDate): QueryResult<WeekPlan> {
   const week = useWeekRecords(weekStart);
   const recipes = useRecipes();
+  const today = useToday();
   return useMemo(
     () => ({
-      data: week.data &&
-        recipes.data && { ...week.data, recipesById: indexSharedRecipes(recipes.data) },
+      data: week.data && recipes.data && createWeekPlan(week.data, recipes.data, today),
       error: week.error ?? recipes.error,
       refetch: () => Promise.all([week.refetch(), recipes.refetch()]),
     }),
-    [week, recipes],
+    [week, recipes, today],
   );
 }
 
 function listConfirmedMeals(plan: WeekPlan, date: LocalDate): PlannedMeal[] {
-  return (plan.storedStatus ?? 'active') === 'active'
-    ? listPlannedMeals(plan.slots, date, plan)
-    : [];
+  const isActive = (plan.storedStatus ?? 'active') === 'active';
+  return listOwnMeals(isActive ? listPlannedMeals(plan.slots, date, plan) : [], date, plan);
 }
 
-/** The meals planned for `date`, unless its week is a draft. Undefined until loaded. */
+/** The user's served meals and, unless the week is a draft, planned ones. Undefined until loaded. */
 export function usePlannedMeals(date: LocalDate): PlannedMeal[] | undefined {
   const { data: plan } = useWeekPlan(getWeekStart(date));
   return useMemo(() => plan && listConfirmedMeals(plan, date), [plan, date]);
@@ -72,9 +115,6 @@ export function usePlannedMeals(date: LocalDate): PlannedMeal[] | undefined {
 /** The result of `usePlannedMeals` outside React. Do not call it inside a write transaction. */
 export async function readPlannedMeals(date: LocalDate): Promise<PlannedMeal[]> {
   const week = await loadWeekRecords(getSession().records, getWeekStart(date));
-  if (week.slots.length === 0) return [];
-  return listConfirmedMeals(
-    { ...week, recipesById: indexSharedRecipes(await readRecipes()) },
-    date,
-  );
+  if (week.slots.length + week.servedMeals.length === 0) return [];
+  return listConfirmedMeals(createWeekPlan(week, await readRecipes(), getToday()), date);
 }

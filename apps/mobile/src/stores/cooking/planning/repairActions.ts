@@ -4,10 +4,11 @@ import { listSlots, saveSlots } from '../../../repositories/cooking/planning/pla
 import { readPullState } from '../../../repositories/platform/sync/syncState';
 import { getToday } from '../../platform/common/clockStore';
 import { getSession } from '../../platform/sessions/sessionStore';
+import { HOUSEHOLD_TABLES } from '../household/householdStore';
 import { runPlanWrite } from './runPlanWrite';
 
 const REPAIR_JOB = 'planRepair';
-const WATCHED_TABLES = ['foodPreferences', 'recipes', 'planSlots'];
+const WATCHED_TABLES = [...HOUSEHOLD_TABLES, 'recipes', 'planSlots'];
 
 /** Replaces or empties the invalid slots of this week and every later one. */
 export async function repairPlans(canRestoreAvoided = false): Promise<void> {

@@ -1,16 +1,16 @@
 import { isLimitReached } from '@tarelka/core/account/premium/limits';
 import { copyWeek } from '@tarelka/core/cooking/planning/editSlots';
-import { generateWeek } from '@tarelka/core/cooking/planning/generateWeek';
+import { generateWeek, listGeneratedWeeks } from '@tarelka/core/cooking/planning/generateWeek';
 import { repairSlots } from '@tarelka/core/cooking/planning/repairSlots';
 import {
   getSlot,
   getSlotRecipeId,
   getWeekEnd,
   mergeSlots,
-  WEEK_DAY_COUNT,
+  type PlanSlot,
   type WeekStatus,
 } from '@tarelka/core/cooking/planning/slots';
-import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { type LocalDate } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import { patchSettings } from '../../../repositories/cooking/household/householdRepository';
 import {
@@ -25,7 +25,7 @@ import { getCurrentTime, getToday } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
-import { runPlanWrite } from './runPlanWrite';
+import { runPlanTransaction } from './runPlanWrite';
 import { editSlots } from './slotActions';
 
 /** `useGenerationCount(today)` counts the user's generations in this calendar week. */
@@ -44,35 +44,42 @@ export async function generatePlan(weekStart: LocalDate): Promise<boolean> {
   const limit = 'planGenerationsPerWeek';
   if (isLimitReached(limit, count, isPremium) && !(await requestPremium(limit))) return false;
 
-  const previous = await runPlanWrite(weekStart, async (writer, plan) => {
-    const slots = await listSlots(
-      writer,
-      addDays(weekStart, -WEEK_DAY_COUNT),
-      getWeekEnd(weekStart),
-    );
-    const generatedSlots = generateWeek(
-      { weekStart, slots, seed: getCurrentTime(), today: date },
-      plan,
-    );
-    await saveGeneratedWeek(writer, weekStart, generatedSlots);
+  const previousWeeks = await runPlanTransaction(async (writer, loadPlan) => {
+    const weeks: { weekStart: LocalDate; slots: PlanSlot[]; status: WeekStatus }[] = [];
+    let hasRecipe = false;
+    for (const start of listGeneratedWeeks(weekStart, date)) {
+      const plan = await loadPlan(start);
+      if (start !== weekStart && plan.slots.some(getSlotRecipeId)) continue;
+      const slots = generateWeek({ ...plan, seed: getCurrentTime() + weeks.length }, plan);
+      await saveGeneratedWeek(writer, start, slots);
+      hasRecipe ||= slots.some(getSlotRecipeId);
+      weeks.push({
+        weekStart: start,
+        slots: slots.map((slot) => getSlot(plan.slots, slot)),
+        status: plan.storedStatus ?? 'active',
+      });
+    }
     await patchSettings(writer, {});
     // A run that found no recipe at all does not use up the free generation.
-    if (generatedSlots.some(getSlotRecipeId))
-      await writer.saveRecords('planGenerations', [{ date }]);
-    return {
-      slots: generatedSlots.map((slot) => getSlot(slots, slot)),
-      status: plan.storedStatus ?? 'active',
-    };
+    if (hasRecipe) await writer.saveRecords('planGenerations', [{ date }]);
+    return weeks;
   });
-  if (previous.slots.some(getSlotRecipeId)) {
+  const message = i18n.t(
+    previousWeeks.length > 1 ? 'planning:toasts.twoWeeks' : 'planning:toasts.regenerated',
+  );
+  if (previousWeeks.some(({ slots }) => slots.some(getSlotRecipeId))) {
     showToast({
-      message: i18n.t('planning:toasts.regenerated'),
+      message,
       onUndo: () =>
         getSession().records.runWrite(async (writer) => {
-          await saveSlots(writer, previous.slots);
-          await saveWeekStatus(writer, weekStart, previous.status);
+          for (const week of previousWeeks) {
+            await saveSlots(writer, week.slots);
+            await saveWeekStatus(writer, week.weekStart, week.status);
+          }
         }),
     });
+  } else if (previousWeeks.length > 1) {
+    showToast({ message });
   }
   return true;
 }

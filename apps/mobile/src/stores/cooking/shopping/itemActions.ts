@@ -13,6 +13,7 @@ import type { ShoppingMark } from '@tarelka/core/cooking/shopping/shoppingRecord
 import { createTypedProduct } from '@tarelka/core/cooking/shopping/typedItems';
 import type { Aisle } from '@tarelka/core/food/catalog/catalogTypes';
 import { getLanguage, i18n } from '../../../i18n';
+import { recordPurchase } from '../../../repositories/cooking/pantry/pantryRepository';
 import {
   findShoppingRecords,
   patchMarks,
@@ -32,9 +33,13 @@ export interface ItemEdit {
   isStaple?: boolean;
 }
 
-export function toggleItem(item: ShoppingItem): Promise<void> {
+export async function toggleItem(item: ShoppingItem): Promise<void> {
   const marks = item.isChecked ? uncheckItem(item) : checkItem(item);
-  return getSession().records.runWrite((writer) => patchMarks(writer, marks));
+  const catalog = await getCatalog();
+  await getSession().records.runWrite(async (writer) => {
+    await patchMarks(writer, marks);
+    await recordPurchase(writer, item, marks, getToday(), catalog);
+  });
 }
 
 async function dismissWithUndo(
@@ -83,7 +88,8 @@ export async function editItem(
   item: ShoppingItem,
   { name, amount, ...settings }: ItemEdit,
 ): Promise<void> {
-  const product = name ? createTypedProduct(name, await getCatalog()) : item.product;
+  const catalog = await getCatalog();
+  const product = name ? createTypedProduct(name, catalog) : item.product;
   await getSession().records.runWrite(async (writer) => {
     if (name) {
       const { unit, ...quantity } = amount ??
@@ -96,7 +102,9 @@ export async function editItem(
         { content: { kind: 'manual', requirement: { product, ...quantity }, unit } },
       ]);
     } else if (amount) {
-      await patchMarks(writer, overrideAmount(item, amount));
+      const marks = overrideAmount(item, amount);
+      await patchMarks(writer, marks);
+      await recordPurchase(writer, item, marks, getToday(), catalog);
     }
     if (Object.keys(settings).length > 0) await patchProductSettings(writer, product, settings);
   });

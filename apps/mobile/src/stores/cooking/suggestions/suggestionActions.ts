@@ -14,13 +14,13 @@ export async function requestAiCandidates(
   { meal, totals, targets }: SuggestionContext,
   shownIds: readonly string[],
 ): Promise<Candidate[] | null> {
-  const { terms } = await findHousehold(getSession().records);
+  const { ownAvoidList } = await findHousehold(getSession().records);
   const reply = await runAiTask(suggestFoodsTask, {
     language: getLanguage(),
     meal,
     totals,
     targets,
-    avoidList: terms.avoid,
+    avoidList: ownAvoidList,
     excludedFoodIds: shownIds.slice(-MAX_EXCLUDED_FOOD_COUNT),
   });
   return reply && reply.items.map(({ food, amount }) => createFoodCandidate(food, amount));

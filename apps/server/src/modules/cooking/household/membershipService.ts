@@ -8,7 +8,7 @@ import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
 import { getInvite } from './inviteService';
-import { reassignFamilyRecipes, transferRecords } from './recordTransfer';
+import { deleteMemberEaters, reassignFamilyRecipes, transferRecords } from './recordTransfer';
 import {
   deleteHousehold,
   deleteInvites,
@@ -112,6 +112,7 @@ export async function transferOrDeleteHousehold(
   const successor = members.find((member) => member !== caller);
   if (successor) {
     await reassignFamilyRecipes(transaction, context, user.id, successor);
+    await deleteMemberEaters(transaction, context, caller, successor);
     await notifyMembers(transaction, members);
     return;
   }

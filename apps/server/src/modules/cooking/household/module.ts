@@ -2,10 +2,10 @@ import type { ServerModule } from '../../../serverModule';
 import { transferOrDeleteHousehold } from './membershipService';
 import { deleteExpiredInvites } from './repository';
 import { registerHouseholdRoutes } from './routes';
-import { foodPreferences, householdSettings } from './tables';
+import { eaters, foodPreferences, householdSettings } from './tables';
 
 export const householdModule: ServerModule = {
-  syncedTables: { householdSettings, foodPreferences },
+  syncedTables: { householdSettings, eaters, foodPreferences },
   registerRoutes: registerHouseholdRoutes,
   onAccountDeleting: transferOrDeleteHousehold,
   jobs: [

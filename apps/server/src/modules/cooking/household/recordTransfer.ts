@@ -12,6 +12,7 @@ import {
   type ServerRecord,
 } from '../../platform/sync/serverRecords';
 import { recipes } from '../recipes/tables';
+import { listEaterCopies, listEaterRecords, listEaterTombstones } from './eaterTransfer';
 import type { Member } from './repository';
 
 export interface Transfer {
@@ -94,9 +95,9 @@ async function listShoppingCopies(
 }
 
 /**
- * Writes what a member takes to another household. Everyone takes the avoid list. The last member
- * also takes the likes, family recipes, staples and typed items; any other gets personal copies of
- * their own family recipes.
+ * Writes what a member takes to another household. Everyone takes the avoid list and their eater.
+ * The last member also takes the other eaters, likes, family recipes, pantry, staples and typed
+ * items; any other gets personal copies of their own family recipes.
  */
 export async function transferRecords(
   transaction: Transaction,
@@ -104,10 +105,11 @@ export async function transferRecords(
   { member, isLastMember, targetId, targetMemberCount }: Transfer,
 ): Promise<void> {
   const sourceId = member.householdId;
-  const writes: RecordWrite[] = [];
+  const eaterRecords = await listEaterRecords(transaction, context, member, isLastMember);
+  const writes = listEaterCopies(eaterRecords, targetId, context);
 
   for (const { values } of await listRecords(transaction, context, 'foodPreferences', sourceId)) {
-    if (values.kind !== 'avoid' && !isLastMember) continue;
+    if (values.eaterId !== null || (values.kind !== 'avoid' && !isLastMember)) continue;
     const id = context.syncRegistry.deriveId(targetId, 'foodPreferences', values);
     writes.push({ table: 'foodPreferences', scopeId: targetId, id, values });
   }
@@ -117,7 +119,12 @@ export async function transferRecords(
     for (const { id, values } of familyRecipes)
       writes.push({ table: 'recipes', scopeId: targetId, id, values });
     writes.push(...(await listShoppingCopies(transaction, context, sourceId, targetId)));
+    for (const { id, values } of await listRecords(transaction, context, 'pantryItems', sourceId)) {
+      const copyId = context.syncRegistry.deriveId(targetId, 'pantryItems', values) ?? id;
+      writes.push({ table: 'pantryItems', scopeId: targetId, id: copyId, values });
+    }
   } else {
+    writes.push(...listEaterTombstones(eaterRecords));
     const personalRecipes = await listRecords(transaction, context, 'recipes', member.id);
     writes.push(...listPersonalCopies(member.id, familyRecipes, personalRecipes));
   }
@@ -133,6 +140,16 @@ export async function transferRecords(
   }
 
   await writeAsMember(transaction, context, member, writes);
+}
+
+export async function deleteMemberEaters(
+  transaction: Transaction,
+  context: ServerContext,
+  member: Member,
+  successor: Member,
+): Promise<void> {
+  const eaterRecords = await listEaterRecords(transaction, context, member, false);
+  await writeAsMember(transaction, context, successor, listEaterTombstones(eaterRecords));
 }
 
 /** Makes `successor` the author of the family recipes of `authorId`. */

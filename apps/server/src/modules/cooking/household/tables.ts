@@ -1,4 +1,5 @@
-import { PREFERENCE_KINDS, type FoodTerm } from '@tarelka/core/cooking/household/foodTerms';
+import type { Appetite } from '@tarelka/core/cooking/household/eaters';
+import { STORED_PREFERENCE_KINDS, type FoodTerm } from '@tarelka/core/cooking/household/foodTerms';
 import { DINNER_MINUTES_RANGE, PEOPLE_RANGE } from '@tarelka/core/cooking/household/settings';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -14,6 +15,10 @@ export const householdSettings = pgTable(
     maxMinutes: integer('max_minutes').notNull(),
     meals: jsonb('meals').$type<Meal[]>().notNull(),
     hasLeftovers: boolean('has_leftovers').notNull(),
+    weekendMeals: jsonb('weekend_meals').$type<Meal[]>(),
+    isBatchCooking: boolean('is_batch_cooking').notNull().default(false),
+    dayMinutes: jsonb('day_minutes').$type<number[]>(),
+    isBudgetPreferred: boolean('is_budget_preferred').notNull().default(false),
   },
   (table) => [
     ...createSyncedIndexes(table),
@@ -22,14 +27,29 @@ export const householdSettings = pgTable(
   ],
 );
 
+export const eaters = pgTable(
+  'eaters',
+  {
+    ...syncedColumns,
+    name: text('name').notNull(),
+    userId: uuid('user_id'),
+    appetite: jsonb('appetite').$type<Appetite>().notNull(),
+    weekdayMeals: jsonb('weekday_meals').$type<Meal[]>().notNull(),
+    weekendMeals: jsonb('weekend_meals').$type<Meal[]>().notNull(),
+    createdAt: createInstantColumn('created_at').notNull(),
+  },
+  createSyncedIndexes,
+);
+
 export const foodPreferences = pgTable(
   'food_preferences',
   {
     ...syncedColumns,
-    kind: text('kind', { enum: PREFERENCE_KINDS }).notNull(),
+    kind: text('kind', { enum: STORED_PREFERENCE_KINDS }).notNull(),
     term: jsonb('term').$type<FoodTerm>().notNull(),
+    eaterId: uuid('eater_id'),
   },
-  (table) => [...createSyncedIndexes(table), createEnumCheck(table.kind, PREFERENCE_KINDS)],
+  (table) => [...createSyncedIndexes(table), createEnumCheck(table.kind, STORED_PREFERENCE_KINDS)],
 );
 
 export const householdInvites = pgTable(

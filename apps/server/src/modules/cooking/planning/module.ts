@@ -1,6 +1,6 @@
 import type { ServerModule } from '../../../serverModule';
-import { planGenerations, planSlots, planWeeks } from './tables';
+import { planGenerations, planSlots, planWeeks, servedMeals } from './tables';
 
 export const planningModule: ServerModule = {
-  syncedTables: { planWeeks, planSlots, planGenerations },
+  syncedTables: { planWeeks, planSlots, planGenerations, servedMeals },
 };

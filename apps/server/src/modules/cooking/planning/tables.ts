@@ -1,3 +1,5 @@
+import type { RecipeCopy } from '@tarelka/core/cooking/planning/recipeCopy';
+import type { Plate } from '@tarelka/core/cooking/planning/servedMeal';
 import { WEEK_STATUSES, type Dish, type Replacement } from '@tarelka/core/cooking/planning/slots';
 import { RECIPE_SERVINGS_RANGE } from '@tarelka/core/cooking/recipes/recipe';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
@@ -31,6 +33,19 @@ export const planSlots = pgTable(
     createEnumCheck(table.meal, MEALS),
     createRangeCheck(table.servings, RECIPE_SERVINGS_RANGE),
   ],
+);
+
+export const servedMeals = pgTable(
+  'served_meals',
+  {
+    ...syncedColumns,
+    date: date('date').notNull(),
+    meal: text('meal', { enum: MEALS }).notNull(),
+    recipe: jsonb('recipe').$type<RecipeCopy>().notNull(),
+    side: jsonb('side').$type<RecipeCopy>(),
+    plates: jsonb('plates').$type<Plate[]>().notNull(),
+  },
+  (table) => [...createSyncedIndexes(table), createEnumCheck(table.meal, MEALS)],
 );
 
 export const planGenerations = pgTable(

@@ -13,6 +13,7 @@ import { groupsModule } from '../../community/groups/module';
 import { moderationModule } from '../../community/moderation/module';
 import { pointsModule } from '../../community/points/module';
 import { householdModule } from '../../cooking/household/module';
+import { pantryModule } from '../../cooking/pantry/module';
 import { planningModule } from '../../cooking/planning/module';
 import { recipeImportModule } from '../../cooking/recipeImport/module';
 import { recipesModule } from '../../cooking/recipes/module';
@@ -60,6 +61,7 @@ export const serverModules: readonly ServerModule[] = [
   recipeImportModule,
   householdModule,
   planningModule,
+  pantryModule,
   shoppingModule,
   workoutsModule,
   coachModule,

@@ -1,12 +1,12 @@
+import { findStepDurations } from '@tarelka/core/cooking/recipes/durations';
 import { bindQuantitiesToUnits } from '@tarelka/core/cooking/recipes/formatQuantity';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
-import { findStepDurations } from '@tarelka/core/cooking/recipes/durations';
 import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipeFormatters } from '../../../../hooks/cooking/recipes/useRecipeFormatters';
 import { useServingsParameter } from '../../../../hooks/cooking/recipes/useServingsParameter';
-import { navigateBack } from '../../../../hooks/platform/common/navigation';
 import {
   startCookTimer,
   useCookTimerStore,
@@ -40,6 +40,8 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
     (seconds) =>
       !timers.some((timer) => timer.stepNumber === stepNumber && timer.durationSeconds === seconds),
   );
+  const openServeScreen = (): void =>
+    router.replace(`/plan/serve?recipeId=${recipe.id}&servings=${servings}`);
   // A browser may refuse the wake lock, and releasing it would then reject.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -72,7 +74,7 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
             <Button
               label={t(isLastStep ? 'cook.finish' : 'cook.next')}
               isFlexible
-              onPress={isLastStep ? navigateBack : () => setStepNumber(stepNumber + 1)}
+              onPress={isLastStep ? openServeScreen : () => setStepNumber(stepNumber + 1)}
             />
           </Row>
         }

@@ -27,7 +27,8 @@ const SHEETS = { log: LogRecipeSheet, share: ShareSheet, menu: RecipeMenu };
 export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation(['recipes', 'planning']);
   const avoidedIngredient = useAvoidedIngredient()?.(recipe);
-  const [servings = recipe.servings, setServings] = useState(useServingsParameter());
+  const initialServings = useServingsParameter() ?? recipe.servings;
+  const [servings = initialServings, setServings] = useState<number>();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const OpenSheet = sheetName && SHEETS[sheetName];
   const { id, sourceUrl, videoMediaId } = recipe;
@@ -80,7 +81,7 @@ export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement
           message={t('planning:pick.avoided', { ingredient: avoidedIngredient })}
         />
       )}
-      <RecipeShortcuts recipeId={id} servings={servings} />
+      <RecipeShortcuts recipeId={id} servings={servings} isScaled={servings !== initialServings} />
       <RecipeNutritionCard
         recipe={recipe}
         onMatchIngredients={() => router.push(`/recipes/${id}/edit`)}

@@ -11,14 +11,22 @@ import { Row } from '../../../ui/Layout';
 export function RecipeShortcuts({
   recipeId,
   servings,
+  isScaled,
 }: {
   recipeId: string;
   servings: number;
+  /** The user chose `servings`, so they replace the household's portions in the plan. */
+  isScaled: boolean;
 }): ReactElement {
   const { t } = useTranslation('recipes');
   const query = `recipeId=${recipeId}&servings=${servings}`;
+  const planQuery = isScaled ? query : `recipeId=${recipeId}`;
   const shortcuts = [
-    { label: t('detail.addToPlan'), icon: 'calendar-outline', path: `/plan/add-recipe?${query}` },
+    {
+      label: t('detail.addToPlan'),
+      icon: 'calendar-outline',
+      path: `/plan/add-recipe?${planQuery}`,
+    },
     { label: t('detail.sendToList'), icon: 'cart-outline', path: `/shopping/add-recipe?${query}` },
     { label: t('detail.lighten'), icon: 'leaf-outline', path: `/recipes/${recipeId}/lighter` },
   ] as const;

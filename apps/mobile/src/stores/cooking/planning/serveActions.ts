@@ -1,0 +1,87 @@
+import { consumeStock } from '@tarelka/core/cooking/pantry/stock';
+import { listCourseRecipes } from '@tarelka/core/cooking/planning/planContext';
+import { convertServedMeal, type PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import { getServedMealKey, servedMealSchema } from '@tarelka/core/cooking/planning/servedMeal';
+import {
+  createLeftover,
+  createMealEntries,
+  createServedMeal,
+  type ServedPot,
+} from '@tarelka/core/cooking/planning/serving';
+import { createSentRecipe } from '@tarelka/core/cooking/shopping/requirements';
+import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import { i18n } from '../../../i18n';
+import {
+  deletePantryItems,
+  listPantryItems,
+  saveStockLevels,
+} from '../../../repositories/cooking/pantry/pantryRepository';
+import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
+import { logEntries } from '../../diary/entries/diaryStore';
+import { showToast } from '../../platform/common/toastStore';
+import { getSession } from '../../platform/sessions/sessionStore';
+import type { LoadedPlan } from './runPlanWrite';
+
+type Write = (writer: RecordWriter) => Promise<void>;
+
+export function logPlannedMeal(meal: PlannedMeal): Promise<string[]> {
+  return logEntries(createMealEntries(meal));
+}
+
+/** Serving a pot again replaces its plates and leftover only. Returns the inverse write. */
+async function writeServedPot(
+  writer: RecordWriter,
+  pot: ServedPot,
+  catalog: Catalog,
+): Promise<Write> {
+  const servedMeal = createServedMeal(pot);
+  const id = await writer.deriveId('servedMeals', servedMeal);
+  const previousMeal = await writer.findRecord('servedMeals', id);
+  await writer.saveRecords('servedMeals', [servedMeal]);
+
+  const pantry = await listPantryItems(writer);
+  const requirements = listCourseRecipes(pot).flatMap(
+    (recipe) => createSentRecipe(recipe, pot.cookedServings, catalog).requirements,
+  );
+  const consumedItems = previousMeal ? [] : consumeStock(pantry, requirements, pot.date);
+  await saveStockLevels(writer, consumedItems);
+
+  const previousLeftovers = pantry.filter(({ originKey }) => originKey === getServedMealKey(pot));
+  await deletePantryItems(writer, previousLeftovers);
+  const leftover = createLeftover(pot);
+  const leftoverIds = await writer.saveRecords('pantryItems', leftover ? [leftover] : []);
+
+  const previousItems = pantry.filter((item) =>
+    consumedItems.some((consumed) => consumed.id === item.id),
+  );
+  return async (undoWriter) => {
+    await undoWriter.deleteRecords('pantryItems', leftoverIds);
+    await undoWriter.saveRecords('pantryItems', [...previousItems, ...previousLeftovers]);
+    if (previousMeal)
+      await undoWriter.saveRecords('servedMeals', [servedMealSchema.parse(previousMeal)]);
+    else await undoWriter.deleteRecords('servedMeals', [id]);
+  };
+}
+
+/** In one transaction: logs the user's plate, offers the others theirs and updates the pantry. */
+export async function servePot(
+  pot: ServedPot,
+  plan: LoadedPlan,
+  shouldLog: boolean,
+): Promise<void> {
+  const entries = shouldLog
+    ? createMealEntries(convertServedMeal(createServedMeal(pot), plan))
+    : [];
+  let revertPot: Write | undefined;
+  const entryIds = await logEntries(entries, async (writer) => {
+    revertPot = await writeServedPot(writer, pot, plan.catalog);
+  });
+  showToast({
+    message: i18n.t(shouldLog ? 'planning:serve.doneAndLogged' : 'planning:serve.done'),
+    onUndo: () =>
+      getSession().records.runWrite(async (writer) => {
+        await writer.deleteRecords('diaryEntries', entryIds);
+        await revertPot?.(writer);
+      }),
+  });
+}

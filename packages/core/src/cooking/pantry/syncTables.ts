@@ -1,0 +1,10 @@
+import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { pantryItemSchema } from './pantryItems';
+
+export const pantrySyncTables = {
+  pantryItems: defineSyncTable({
+    scopes: ['household'],
+    schema: pantryItemSchema,
+    getKey: ({ originKey, addedDate }) => originKey && `${originKey}:${addedDate}`,
+  }),
+};
