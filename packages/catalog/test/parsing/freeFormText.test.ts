@@ -14,7 +14,7 @@ testSummaries('counts a restated food once', [
   ['the yolk of an egg', 'egg-yolk 1 piece'],
   ['a smoothie by blending a pear and 200 ml of kefir', 'pear 1 medium, kefir 200 ml'],
   ['some fruit: a pear and a peach', 'pear 1 medium, peach 1 medium'],
-  ['40 g of Fritos, which are corn chips', 'corn-chips 40 g'],
+  ['40 g of Fritos, which are corn chips', 'fritos-original 40 g'],
   ['a brownie made from a mix (60 g)', 'brownie 60 g'],
   ['60 g of bread and 40 g of ham, making a sandwich', 'white-bread 60 g, ham 40 g'],
   ['a 50 g hot dog in a 40 g hot dog bun', 'frankfurter 50 g, hot-dog-bun 40 g'],

@@ -28,6 +28,10 @@ test.each([
   ['a bagel but only ate half', 130, 150],
   ['ordered a large pizza and ate 3 slices', 800, 900],
   ['a few fries', 20, 80],
+  ['ужин где-то 500-600 ккал', 550, 550],
+  ['steak 12oz ribeye', 850, 1050],
+  ['turkey and swiss on rye', 300, 400],
+  ['чипсы принглс 40 г', 200, 220],
 ])('"%s" has %d to %d kcal and no mark', (text, minKcal, maxKcal) => {
   const { kcal, needsReview } = computeMealTotals(
     parseText(text, { language: /[а-я]/.test(text) ? 'ru' : 'en' }),
@@ -66,6 +70,7 @@ test.each([
   'cobb salad from chick fil a',
   'pasta at olive garden',
   'kfc',
+  'sandwich 450',
   'I wanted pizza',
   'shared a plate of nachos',
   'those little cheese things',
@@ -100,6 +105,14 @@ test('stated figures give a quick item without a mass, and a food with one', () 
     { amount: { quantity: 150 }, food: { per100g: { kcal: 80 } } },
   ]);
   expect(parseText('yogurt 10 g, 500 kcal').quickItems).toMatchObject([{ needsReview: true }]);
+  expect(parseText('breakfast 300 kcal, lunch 600 kcal').quickItems).toMatchObject([
+    { meal: 'breakfast' },
+    { meal: 'lunch' },
+  ]);
+  expect(parseText('burned 300 calories then had a banana')).toMatchObject({
+    quickItems: [],
+    unrecognized: ['300 calories'],
+  });
   expect(summarizeMeal('30 g protein powder')).toBe('protein-powder 30 g');
 });
 
@@ -107,6 +120,7 @@ test.each([
   ['wanted pizza but had a salad', 'green-salad', 'wanted pizza'],
   ['фри не брал, только чизбургер', 'cheeseburger', 'фри'],
   ['хотела торт съела яблоко', 'apple', 'хотела торт'],
+  ['they were out of bagels so I got a muffin', 'muffin', 'they were out of bagels'],
   ['my wife had pizza, I had a banana', 'banana', 'my wife had pizza'],
   ['от торта отказалась, выпила чай', 'tea', 'от торта отказалась'],
 ])('logs only what was eaten in "%s"', (text, id, skippedText) => {

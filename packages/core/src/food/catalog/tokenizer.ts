@@ -12,6 +12,7 @@ const IRREGULAR_FORMS: Record<string, string> = {
   bitters: 'bitters',
   code: 'code',
   pasty: 'pasty pasties',
+  frosty: 'frosty',
   grande: 'grande',
   гранде: 'гранде',
   cane: 'cane canes',

@@ -1,6 +1,7 @@
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
+import { findMultiplier } from '../measures/numberWords';
 import { isLowFatMarker, isMinorVariant, isPlainState, isRawMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
@@ -66,8 +67,9 @@ function matchSpecificName(
 }
 
 /** True when the modifier `term`, which the name lacks, agrees with the nutrients of `food`. */
-function isTrueOf({ per100g }: Food, term: string): boolean {
+function isTrueOf({ per100g, defaultAmount }: Food, term: string): boolean {
   if (isPlainState(term) || isMinorVariant(term)) return true;
+  if (findMultiplier(term)) return defaultAmount.unit.key === 'shot';
   const fat = per100g.fat ?? Infinity;
   if (term.endsWith('%')) return Math.abs(parseFloat(term) - fat) <= NEGLIGIBLE_GRAMS;
   if (isRawMarker(term)) return per100g.kcal >= MIN_DRY_FOOD_KCAL;

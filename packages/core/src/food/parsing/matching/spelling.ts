@@ -70,6 +70,9 @@ export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): T
       term &&
       lexicon.hasTerm(term) &&
       !findMeasureUnit(first.term) &&
+      !lexicon.brandAliases
+        .get(tokens[index - 1]?.term ?? '')
+        ?.some(({ terms }) => terms[1] === first.term) &&
       // "and a" is grammar, although "anda curry" is a name.
       !(isIgnoredInName(first.text) && isIgnoredInName(second.text)) &&
       !hasNameWithTerms(first.term, second.term, lexicon) &&

@@ -58,6 +58,7 @@ function isMeasureOfPrevious(
   const { measure, words } = segment;
   if (!measure || previous.measure || isPartitive(segment) || !hasExplicitMeasure(segment))
     return false;
+  if (measure.isMultiplier) return true;
   const isWeight = measure.unit
     ? isExactUnit(measure.unit) || measure.unit === 'piece'
     : (measure.quantity ?? 0) >= MIN_WEIGHT_NUMBER;

@@ -10,7 +10,7 @@ const MAX_NAME_LENGTH = 60;
 
 /** Returns the food that the meal parser logs for `text`, if `text` is exactly one food's name. */
 export function findNamedFood(text: string, options: ParserOptions): Food | undefined {
-  if (text.length > MAX_NAME_LENGTH) return undefined;
+  if (text.length > MAX_NAME_LENGTH || text.includes(', ')) return undefined;
   const lexicon = createLexicon(options, 0);
   const words = scanMealWords(text, lexicon);
   if (words.some((word) => isContentWord(word) && !lexicon.hasTerm(word.term))) return undefined;

@@ -56,7 +56,7 @@ function findPostposedUnit(words: readonly Word[], food: Food): MeasureUnit | nu
 function isBareGrams(food: Food, description: AmountDescription, isTrailing: boolean): boolean {
   const quantity = description.quantity ?? 0;
   if (quantity < MIN_BARE_GRAMS)
-    return isTrailing && quantity >= 5 && food.defaultAmount.unit.key === 'g';
+    return isTrailing && quantity >= 5 && !description.size && food.defaultAmount.unit.key === 'g';
   return (
     !isCountable(food) ||
     (isTrailing && food.defaultAmount.unit.key !== 'piece') ||

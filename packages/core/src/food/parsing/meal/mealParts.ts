@@ -2,7 +2,7 @@ import { clampNumber } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import { ENTRY_RANGE_GRAMS, isValidEntryAmount } from '../../foods/entryContent';
 import type { Food } from '../../foods/food';
-import { isCatalogFood, isDrink } from '../foodTraits';
+import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
 import type { Lexicon } from '../matching/lexicon';
 import { rankNames } from '../matching/matchName';
@@ -48,6 +48,11 @@ function isAmountDoubtful({ phrase, amount, food, isEstimated }: DraftItem): boo
       isItemUnit &&
       !isDrink(food) &&
       phrase.words.every(({ kind }) => kind !== 'length')) ||
+    // "Sandwich 450" may state calories.
+    (unit === null &&
+      amount.unit.key === 'g' &&
+      (phrase.measure?.quantity ?? 0) > 2 * getAmountGrams(food.defaultAmount) &&
+      getAisle(food) === 'other') ||
     (isCatalogFood(food) && food.kind === 'reference') ||
     grams > ENTRY_RANGE_GRAMS.max ||
     (grams * food.per100g.kcal) / 100 > MAX_UNWEIGHED_KCAL

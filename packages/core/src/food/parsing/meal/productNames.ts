@@ -1,140 +1,26 @@
 import { groupBy } from '../../../platform/common/collections';
-import { sumBy } from '../../../platform/common/numbers';
-import type { BrandAlias } from '../../catalog/vocabularyTypes';
-import { getAmountGrams } from '../../foods/amount';
+import { getAmountGrams, type UnitKey } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { isCatalogFood } from '../foodTraits';
-import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
+import { findFoodUnit } from '../foodTraits';
+import { isIgnoredInName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
 import { hasNameWithTerms } from '../matching/spelling';
-import { readQuantity } from '../measures/quantities';
 import { skipTerms } from '../text/tokens';
-import { readConnector } from '../vocabulary/connectors';
-import { listSubstituteTerms } from '../vocabulary/modifiers';
+import { createProductTerm, isContentWord, type Word } from '../vocabulary/wordClasses';
 import {
-  createProductTerm,
-  isContentWord,
-  isProductWord,
-  type Word,
-  type WordClass,
-} from '../vocabulary/wordClasses';
+  listNeighbors,
+  matchProduct,
+  MISSING_WEIGHTS,
+  type BrandSpan,
+  type ProductMatch,
+} from './matchProduct';
 
-const MAX_DISTANCE = 8;
-const SCORE_WEIGHTS = { ownWord: 1, genericWord: 0.6, region: 0.45 };
-const MISSING_WEIGHTS: Record<WordClass, number> = {
-  content: 0.2,
-  variant: 0.5,
-  neutral: 0.05,
-  filler: 0.05,
-};
 /** Products whose scores differ by less are equally likely. */
 const MIN_SCORE_MARGIN = 0.1;
 const EQUIVALENCE_TOLERANCE = 0.07;
+const PACKAGE_KEYS: readonly UnitKey[] = ['piece', 'bar', 'can', 'package', 'slice'];
 const BRAND_PREPOSITION = /^(from|at|by|to|из|в|во|от)$/;
-
-interface ProductMatch {
-  food: Food;
-  genericFoodId: string | null;
-  /** The words beside the brand that name the product. */
-  words: Word[];
-  /** The other nouns of its phrase. */
-  otherNouns: Word[];
-  /** True when the phrase has only the brand and an amount. */
-  isAlone: boolean;
-  missingWeight: number;
-  score: number;
-}
-
-interface BrandSpan extends BrandAlias {
-  index: number;
-  endIndex: number;
-  hasPreposition: boolean;
-  /** True for a chain that says where the foods are from: "at KFC", "KFC: 2 wings". */
-  isSetting: boolean;
-}
-
-/** Lists the words from `index` to the phrase's edge. A connector before one of `joinedTerms` is no edge. */
-function listNeighbors(
-  words: readonly Word[],
-  index: number,
-  step: 1 | -1,
-  joinedTerms: readonly string[],
-): Word[] {
-  const neighbors: Word[] = [];
-  for (let cursor = index; Math.abs(cursor - index) < MAX_DISTANCE; cursor += step) {
-    const word = words[cursor];
-    if (!word || isProductWord(word) || word.text === ':') break;
-    const relation = readConnector(words, cursor)?.relation;
-    if (
-      relation === 'separate' ||
-      (relation && !joinedTerms.includes(words[cursor + step]?.term ?? ''))
-    )
-      break;
-    if (word.kind !== 'symbol' && !isIgnoredInName(word.text)) neighbors.push(word);
-  }
-  return neighbors;
-}
-
-function matchProduct(
-  names: readonly FoodName[],
-  words: readonly Word[],
-  span: BrandSpan,
-  lexicon: Lexicon,
-): ProductMatch {
-  const { food } = names[0] as FoodName;
-  const product = isCatalogFood(food) ? food.product : undefined;
-  const getTerm = ({ term }: NameWord): string => term.replace(/^-/, '');
-  const joinedTerms = names.flatMap((name) => (name.connector ? name.words.map(getTerm) : []));
-  const neighbors = [
-    ...listNeighbors(words, span.index - (span.hasPreposition ? 2 : 1), -1, joinedTerms),
-    ...listNeighbors(words, span.endIndex, 1, joinedTerms),
-  ];
-  const isSameWord = (word: Word, nameWord: NameWord): boolean =>
-    word.term === getTerm(nameWord) || listSubstituteTerms(word.term).includes(nameWord.term);
-  const missingWeights = names.map((name) =>
-    sumBy(name.words, (nameWord) =>
-      neighbors.some((word) => isSameWord(word, nameWord))
-        ? 0
-        : MISSING_WEIGHTS[nameWord.wordClass],
-    ),
-  );
-  // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
-  const ownWords = neighbors.filter((word) =>
-    names.some(
-      (name, index) =>
-        (missingWeights[index] === 0 ||
-          (word.text === '0' && word === words[span.endIndex]) ||
-          ['content', 'variant'].includes(word.wordClass)) &&
-        name.words.some((nameWord) => isSameWord(word, nameWord)) &&
-        (word.kind !== 'number' || name.words.length > 1 || word === words[span.endIndex]),
-    ),
-  );
-  const nouns = neighbors.filter(
-    (word) => isContentWord(word) && !ownWords.includes(word) && !readQuantity([word], 0),
-  );
-  const genericWords = nouns.filter(({ term }) =>
-    lexicon.getFoodIds(term).has(product?.genericFoodId ?? ''),
-  );
-  const isInRegion = product?.regions.includes(lexicon.region) ?? false;
-  const missingWeight = Math.min(...missingWeights);
-  return {
-    food,
-    genericFoodId: product?.genericFoodId ?? null,
-    words: [...ownWords, ...genericWords],
-    otherNouns: nouns.filter((word) => !genericWords.includes(word)),
-    isAlone:
-      !span.hasPreposition &&
-      words[span.index]?.wordClass !== 'filler' &&
-      neighbors.every((word) => word.wordClass === 'neutral' || readQuantity([word], 0)),
-    missingWeight,
-    score:
-      SCORE_WEIGHTS.ownWord * ownWords.length +
-      SCORE_WEIGHTS.genericWord * genericWords.length +
-      (isInRegion ? SCORE_WEIGHTS.region : 0) -
-      missingWeight,
-  };
-}
 
 /** True when `words` also name an everyday food with the energy of `product`; its row has more nutrients. */
 function hasEverydayEquivalent(product: Food, words: readonly Word[], lexicon: Lexicon): boolean {
@@ -146,7 +32,10 @@ function hasEverydayEquivalent(product: Food, words: readonly Word[], lexicon: L
   return (
     food !== product &&
     isClose(food.per100g.kcal, product.per100g.kcal) &&
-    isClose(food.defaultAmount.unit.grams, product.defaultAmount.unit.grams) &&
+    product.units.every(
+      ({ key, grams }) =>
+        !PACKAGE_KEYS.includes(key) || isClose(findFoodUnit(food, [key])?.grams ?? 0, grams),
+    ) &&
     isClose(getAmountGrams(food.defaultAmount), getAmountGrams(product.defaultAmount))
   );
 }

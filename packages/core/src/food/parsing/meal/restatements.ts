@@ -107,7 +107,12 @@ function removeBackReferences(
     if (match?.head) heads.add(match.head);
     if (hasExplicitMeasure(mention)) measuredCount += 1;
     if (!match || !previous || hasExplicitMeasure(mention)) return true;
-    const isDefinition = relation === 'aside' && match.food === previous.match?.food;
+    const isDefinition =
+      relation === 'aside' &&
+      [
+        previous.match?.food.id,
+        lexicon.catalog.getFood(previous.match?.food.id ?? '')?.product?.genericFoodId,
+      ].includes(match.food.id);
     const isSummary =
       lexicon.getNoun(noun).isCompositeDish &&
       getAisle(match.food) !== 'bakery' &&

@@ -27,6 +27,8 @@ export interface Measure extends TextRange {
   size: PortionSize | null;
   equivalent: Equivalent | null;
   hasDecimalMark: boolean;
+  /** True for "x2", which counts the food before it. */
+  isMultiplier: boolean;
 }
 
 export interface MeasureReading {
@@ -210,6 +212,7 @@ export function readMeasure(tokens: readonly Token[], index: number): MeasureRea
     size: null,
     equivalent: null,
     hasDecimalMark: /\d[.,]\d/.test(firstToken.text),
+    isMultiplier: MULTIPLICATION_SIGNS.includes(firstToken.text),
     start: firstToken.start,
     end: firstToken.end,
   };

@@ -30,6 +30,10 @@ const NEW_SUBJECT = new RegExp(
 );
 const MEAL_NAME = new RegExp(`^ *(for |на )?(${MEAL})`, 'i');
 const ATTRIBUTE_GAP = new RegExp(`^[ )]*((worth )?of |(${MEAL})(:| of) *)?$`, 'i');
+/** These patterns surround energy that was not eaten: "burned 300 kcal", "500 kcal left". */
+const BALANCE_PREFIX =
+  /(burn(ed|t)|goal|budget|сж[её]г|сожгла|потратил.?|осталось|норма)( \S+)? *$/i;
+const BALANCE_SUFFIX = /^ *(left|remaining|over|under|burned|deficit|осталось)( |,|$)/i;
 const TOTAL_WORD = /total|altogether|in all|всего|итого|вместе/i;
 
 function estimateNutrients(parts: readonly MealPart[]): Nutrients {
@@ -102,7 +106,10 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
     Math.max(0, ...selection.map((part) => part.end)),
   );
   const line = parseIngredientLine(foodText);
-  const phrase = item?.phrase ?? (selection.length === 1 ? line.name : foodText);
+  const phrase =
+    (item?.phrase ?? (selection.length === 1 ? line.name : foodText))
+      .split(source.slice(figures.start, figures.end))[0]
+      ?.trim() ?? '';
   const description = {
     text: source.slice(start, end),
     phrase,
@@ -153,8 +160,18 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
     };
   }
   if (!nutrientsSchema.safeParse(nutrients).success) return { start, end };
+  // "2 bars 200 kcal" may give the energy of one bar, and the "600" of "lunch 600" is no name.
+  const isAmbiguous =
+    (basis === 'total' &&
+      (line.quantity ?? 1) > 1 &&
+      estimate.kcal > nutrients.kcal * Math.sqrt(line.quantity ?? 1)) ||
+    /^\d+$/.test(foodText);
   const needsReview =
-    description.needsReview || basis === 'per100g' || hasMass || nutrients.kcal > MAX_UNMARKED_KCAL;
+    description.needsReview ||
+    isAmbiguous ||
+    basis === 'per100g' ||
+    hasMass ||
+    nutrients.kcal > MAX_UNMARKED_KCAL;
   return { start, end, quickItem: { ...description, nutrients, needsReview } };
 }
 
@@ -164,6 +181,12 @@ export function applyFigures(
   figures: Figures,
   text: string,
 ): MealPart[] {
+  const { start, end } = figures;
+  if (
+    BALANCE_PREFIX.test(text.slice(Math.max(0, start - MAX_NAME_LENGTH), start)) ||
+    BALANCE_SUFFIX.test(text.slice(end))
+  )
+    return [...parts, { start, end }];
   const selection = selectParts(parts, figures, text);
   return [
     ...parts.filter((part) => !selection.includes(part)),

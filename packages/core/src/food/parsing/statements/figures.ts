@@ -26,6 +26,7 @@ const KEY_PATTERNS: [keyof Figures['values'], RegExp][] = [
 
 const FIGURE_START =
   /(?<![a-zа-яё\d]|\d[.,/])(?:\d|cal|kcal|protein|fat|carb|к?бжу|ккал|калор|бел|жир|угл)/g;
+const RANGE_START = new RegExp(`(\\d{2,4})[-–](?=\\d{2,4} *${ENERGY})`, 'y');
 const SEPARATOR = /[ ,;/|(]*(?:(?:and|with|и) )?/y;
 const SLASHED_FIGURES = new RegExp(
   `к?бжу:? *(?:${NUMBER}[/ -]+)?${NUMBER}[/ -]+${NUMBER}[/ -]+${NUMBER}`,
@@ -76,6 +77,10 @@ function readFigure(
     });
     return { values: Object.fromEntries(entries), end: offset + slashed[0].length };
   }
+  const [rangeStart, minText = ''] = matchAt(RANGE_START, text, offset) ?? [];
+  const upperBound = rangeStart ? readFigure(text, offset + rangeStart.length, patterns) : null;
+  if (upperBound?.values.kcal)
+    return { ...upperBound, values: { kcal: (parseNumber(minText) + upperBound.values.kcal) / 2 } };
   for (const pattern of patterns) {
     const [source, first = '', second = ''] = matchAt(pattern, text, offset) ?? [];
     if (!source) continue;

@@ -3,10 +3,13 @@ import { isEatingVerb } from '../vocabulary/circumstances';
 import type { Statement } from './statements';
 
 const WISH =
-  / (wanted|craved|fancied|considered|tempted|planned|planning|(thought|thinking) (about|of)|(was|were) (going to|gonna)|felt like|(almost|nearly) (had|ate|got|ordered|bought)|(?<!(my|a|the|sweet) )craving|хотел[аи]?|хотелось|собирал(ся|ась)|думал[аи]?|планировал[аи]?|чуть не) /;
+  / (wanted|would (love|like)|(should|could) have|(were|was|ran|sold) out of|offered|предлагали|craved|fancied|considered|tempted|planned|planning|(thought|thinking) (about|of)|(was|were) (going to|gonna)|felt like|(almost|nearly) (had|ate|got|ordered|bought)|(?<!(my|a|the|sweet) )craving|хотел[аи]?|хотелось|собирал(ся|ась)|думал[аи]?|планировал[аи]?|чуть не) /;
 const OTHER_EATER =
   /^ (\S+ )?(my |the |мой |моя )?(wife|husband|partner|kids?|son|daughter|friends?|he|she|they|everyone( else)?|муж|жена|сын|дочь|дочка|ребенок|дети|подруга|друг|он|она|они) (had|ate|got|ordered|drank|(съ)?ел[аи]?|взял[аи]?|заказал[аи]?|(вы)?пил[аи]?) /;
-const REFUSAL = / (отказал(ся|ась)|выбросил[аи]?|выкинул[аи]?|пропустил[аи]?) /;
+const REFUSAL =
+  / (threw out|tossed out|gave (my|the) .* to|отказал(ся|ась)|выбросил[аи]?|выкинул[аи]?|пропустил[аи]?) /;
+const DENIAL =
+  / (didnt|did not|resisted|не (стал|взял|съел)[аи]?|удержал(ся|ась))( (take|eat|have|get))?( (any|it|one))? $/;
 const CONTRAST = /^ (but|so|но|а|поэтому) | (instead|ended up|settled|в итоге) /;
 const LEFTOVER = / (left|leaving|оставил[аи]?|отдал[аи]?|не доел[аи]?|не допил[аи]?) /;
 const HALVED = / ((shared|split) (?!a meal)(a|an|the|it|with)|на двоих|пополам) /;
@@ -42,7 +45,8 @@ export function listUneatenStatements(statements: readonly Statement[]): Stateme
       (isContinued ||
         OTHER_EATER.test(text) ||
         REFUSAL.test(text) ||
-        (index < lastContrastIndex && WISH.test(text)));
+        ((index < lastContrastIndex || DENIAL.test(statements[index + 1]?.text ?? '')) &&
+          WISH.test(text)));
     return isUneaten;
   });
 }

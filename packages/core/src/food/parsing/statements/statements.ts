@@ -40,7 +40,7 @@ export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
       words,
       text: ` ${words.map(({ text }) => text).join(' ')} `,
       sentenceIndex,
-      previousEnd: groups[index - 1]?.at(-1)?.end ?? 0,
+      previousEnd: index === 0 ? 0 : (words[0]?.start ?? 0),
       hasFood: words.some(isContentWord),
       start: words.find((word) => !isBoundary(word))?.start ?? end,
       end,
