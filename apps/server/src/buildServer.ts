@@ -15,6 +15,7 @@ import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { createMetrics } from './http/metrics';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
+import { recoverFromRestore } from './modules/platform/journal/recovery';
 import { serverModules } from './modules/shell/moduleList/serverModules';
 import type { ServerContext, ServerServices } from './serverModule';
 
@@ -39,6 +40,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     logger: server.log,
     metrics: createMetrics(services.database),
   };
+  await recoverFromRestore(context);
   server.decorate('context', context);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

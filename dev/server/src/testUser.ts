@@ -1,3 +1,4 @@
+import { computeKeyedHash } from '@tarelka/server/modules/account/auth/service';
 import { randomUUID } from 'node:crypto';
 import type { Profile } from '@tarelka/core/account/profile/profile';
 import { bodyProfileSchema } from '@tarelka/core/diary/targets/targetInputs';
@@ -143,7 +144,12 @@ export async function createTestUser(
   } = options;
   const now = new Date(server.context.clock.getTime());
   const user = await runTransaction(server.context.database, async (transaction) => {
-    const id = await findOrCreateUser(transaction, email, now);
+    const id = await findOrCreateUser(
+      transaction,
+      email,
+      computeKeyedHash(server.context, email),
+      now,
+    );
     await transaction
       .update(users)
       .set({ email, ...columns })

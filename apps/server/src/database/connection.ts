@@ -10,7 +10,7 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 /** Accepted by repositories: the pool, or a transaction from `runTransaction`. */
 export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
-const MIGRATION_LOCK_KEY = 7_267_351;
+const STARTUP_LOCK_KEY = 7_267_351;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** A new connection has to prepare every statement again. */
 const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
@@ -51,24 +51,34 @@ export function createPool(
   return pool;
 }
 
-/** Connects and applies pending migrations, one process at a time. */
-export async function openDatabase(
-  databaseUrl: string,
-  options?: PoolOptions,
-): Promise<DatabasePool> {
-  const pool = createPool(databaseUrl, options);
+/** Runs `operation` in one process at a time. The connection that it receives has no timeouts. */
+export async function runWithStartupLock(
+  pool: pg.Pool,
+  operation: (client: pg.PoolClient) => Promise<void>,
+): Promise<void> {
   const client = await pool.connect().catch((error: unknown) => {
     throw createConnectionError(error);
   });
   try {
     await client.query('reset all');
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
-    await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
-    await migrate(drizzle(client), { migrationsFolder: resolveServerPath('migrations') });
+    await client.query('select pg_advisory_lock($1)', [STARTUP_LOCK_KEY]);
+    await operation(client);
   } finally {
     // Destroying the connection releases the advisory lock.
     client.release(true);
   }
+}
+
+/** Connects and applies pending migrations. */
+export async function openDatabase(
+  databaseUrl: string,
+  options?: PoolOptions,
+): Promise<DatabasePool> {
+  const pool = createPool(databaseUrl, options);
+  await runWithStartupLock(pool, async (client) => {
+    await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
+    await migrate(drizzle(client), { migrationsFolder: resolveServerPath('migrations') });
+  });
   return drizzle(pool);
 }
 

@@ -16,8 +16,9 @@ export function preparePageQuery<Item>(
   selection: string,
   parameterCount: number,
   pageSize = PAGE_SIZE,
+  defineQuery = prepareQuery,
 ): PageQuery<Item> {
-  const selectRows = prepareQuery<Item & { position: string }>(`
+  const selectRows = defineQuery<Item & { position: string }>(`
     select * from (${selection}) page where position < $${parameterCount + 1}
     order by position desc limit ${pageSize + 1}`);
   return async (database, values, cursor) => {

@@ -27,6 +27,7 @@ const TABLES_WITHOUT_USERS = [
   'food_releases',
   'groups',
   'menu_items',
+  'recovered_epochs',
   'products',
   'search_words',
   'snapshot_restores',
@@ -133,6 +134,13 @@ test('a remaining member keeps the family recipes, without the deleted photos', 
     { authorId: member.id, values: { photoMediaIds: [memberMediaId] } },
   ]);
   expect(await listTablesContaining([user.id, mediaId])).toEqual([]);
+});
+
+test('every foreign key has an index, so that a deletion scans no table', async () => {
+  const { rows } = await client.query(`select conname from pg_constraint
+    where contype = 'f' and connamespace = 'public'::regnamespace
+      and not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])`);
+  expect(rows).toEqual([]);
 });
 
 test('a deletion whose commit fails loses no row and no file', async () => {

@@ -34,6 +34,8 @@ const overviewSchema = z.object({
   isSuspended: z.boolean(),
   unreadNotificationCount: z.int(),
   unreadMessageCount: z.int(),
+  /** By group id: the unread count, and the position of the latest message that it covers. */
+  unreadMessages: z.record(z.string(), z.object({ count: z.int(), position: z.int() })),
   groupCount: z.int(),
   openContestCount: z.int(),
 });

@@ -11,11 +11,15 @@ import {
   messageInputSchema,
   messageSchema,
   REACTION_IDS,
+  type MessagePreview,
 } from './group';
 
 /** Live topic: the messages of group `id` changed. */
 export const MESSAGES_TOPIC = 'messages';
-/** Live topic: the settings or members of group `id` changed. */
+export type MessageEventData = { kind: 'message'; preview: MessagePreview } | { kind: 'reaction' };
+/** Live topic: someone joined or left group `id`. */
+export const MEMBERS_TOPIC = 'groupMembers';
+/** Live topic: the settings of group `id`, or the user's own membership, changed. */
 export const GROUP_TOPIC = 'group';
 
 const idRoute = { access: 'user', params: idParamsSchema, response: emptyResponseSchema } as const;

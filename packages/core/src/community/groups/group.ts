@@ -76,11 +76,17 @@ export const messageSchema = messageContentSchema.extend({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+const messagePreviewSchema = messageSchema
+  .pick({ position: true, author: true, createdAt: true })
+  .extend({
+    body: z.string(),
+    attachment: z.object({ kind: z.enum(['photo', 'sticker', 'meal']) }).nullable(),
+  });
+export type MessagePreview = z.infer<typeof messagePreviewSchema>;
+
 export const joinedGroupSchema = groupSchema.extend({
   unreadCount: z.int(),
-  lastMessage: messageSchema
-    .pick({ author: true, body: true, attachment: true, createdAt: true })
-    .nullable(),
+  lastMessage: messagePreviewSchema.nullable(),
 });
 export type JoinedGroup = z.infer<typeof joinedGroupSchema>;
 

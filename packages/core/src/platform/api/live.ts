@@ -5,13 +5,12 @@ export const LIVE_PATH = '/live';
 /** First message of a client; browsers cannot set headers on a WebSocket handshake. */
 export const liveHandshakeSchema = z.object({ token: z.string().max(200) });
 
-/**
- * Tells a client that `topic` changed, optionally for one `id`. Events carry no content: the
- * client fetches it over HTTP, where access is checked.
- */
+/** Tells a client that `topic` changed, optionally for one `id`; the client then fetches it. */
 export interface LiveEvent {
   topic: string;
   id?: string;
+  /** Saves that request. The publisher checks that each recipient may read it. */
+  data?: unknown;
 }
 
 /** Sent after each handshake; clients then refetch whatever they missed. */

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { Chat } from '../../../stores/community/groups/Chat';
-import { markMessagesRead } from '../../../stores/community/groups/groupStore';
+import { markMessagesRead } from '../../../stores/community/groups/unreadMessages';
 import {
   usePendingMessages,
   type PendingMessage,

@@ -99,7 +99,6 @@ export async function applyPullPage(
   const { transaction, registry } = writer;
   const state = await readPullState(transaction);
   await correctClock(transaction, page.serverTimeMs, clockOffsetMs);
-  if (page.isResetRequired) await queueAllRecords(writer);
   for (const [table, records] of groupBy(page.records, (record) => record.table)) {
     if (registry.isTableName(table)) await storeServerRecords(writer, table, records);
   }
@@ -115,4 +114,5 @@ export async function applyPullPage(
   if (!isDeepEqual(state, nextState)) await writePullState(transaction, nextState);
   if (state.householdId && state.householdId !== householdId)
     await removeHouseholdRecords(writer, state.householdId);
+  if (page.isResetRequired) await queueAllRecords(writer);
 }

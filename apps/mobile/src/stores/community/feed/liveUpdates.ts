@@ -3,13 +3,18 @@ import {
   COMMUNITY_TOPIC,
   listNotificationsEndpoint,
 } from '@tarelka/core/community/feed/memberEndpoints';
-import { GROUP_TOPIC, MESSAGES_TOPIC } from '@tarelka/core/community/groups/endpoints';
+import {
+  GROUP_TOPIC,
+  MEMBERS_TOPIC,
+  MESSAGES_TOPIC,
+} from '@tarelka/core/community/groups/endpoints';
 import { refreshActiveQueries, reloadQueries } from '../../platform/api/serverQueries';
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import type { Session } from '../../platform/sessions/sessionStore';
 import { reloadChallenges } from '../challenges/challengeStore';
-import { reloadGroups, reloadUnreadCounts } from '../groups/groupStore';
+import { reloadGroups, reloadMembers } from '../groups/groupStore';
 import { startMessageDelivery } from '../groups/outboxStore';
+import { applyMessageEvent } from '../groups/unreadMessages';
 import { refreshOverview, registerOverviewJob } from './overviewStore';
 import { reloadPost } from './postStore';
 
@@ -24,7 +29,8 @@ export function startCommunityUpdates(session: Session): () => void {
       if (postId) void reloadPost(postId);
       else refreshActiveQueries();
     }),
-    subscribeToLiveTopic(MESSAGES_TOPIC, reloadUnreadCounts),
+    subscribeToLiveTopic(MESSAGES_TOPIC, applyMessageEvent),
+    subscribeToLiveTopic(MEMBERS_TOPIC, () => void reloadMembers()),
     subscribeToLiveTopic(GROUP_TOPIC, () => void reloadGroups()),
     subscribeToLiveTopic(CHALLENGES_TOPIC, () => void reloadChallenges()),
   ];

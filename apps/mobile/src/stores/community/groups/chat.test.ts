@@ -1,3 +1,7 @@
+import {
+  getOverviewEndpoint,
+  setBlockEndpoint,
+} from '@tarelka/core/community/feed/memberEndpoints';
 import { randomUUID } from 'node:crypto';
 import {
   deleteMessageEndpoint,
@@ -19,8 +23,10 @@ import { readLocalValue } from '../../../repositories/platform/common/localValue
 import { openLiveConnection } from '../../../services/platform/live/liveConnection';
 import { dispatchLiveEvent } from '../../platform/live/liveStore';
 import { getSession } from '../../platform/sessions/sessionStore';
+import { startCommunityUpdates } from '../feed/liveUpdates';
 import { Chat } from './Chat';
 import { queueMessage, startMessageDelivery } from './outboxStore';
+import { markMessagesRead } from './unreadMessages';
 
 vi.stubGlobal('WebSocket', WebSocket);
 
@@ -59,6 +65,25 @@ test('a message sent through one server process reaches a client of another', as
   const { listMessages } = await openChat();
   await sendSampleMessage(boris, group.id, 'Hello');
   await expect.poll(listMessages).toMatchObject([{ body: 'Hello', author: { name: 'Boris' } }]);
+});
+
+test('a closed chat counts new messages from their events, except those of a blocked member', async () => {
+  const session = getSession();
+  const readUnreadCount = async () =>
+    (await readLocalValue(session.records.database, 'communityOverview'))?.unreadMessageCount;
+  await anna.callEndpoint(setBlockEndpoint, { params: clara, body: { isBlocked: true } });
+  await connectSocket();
+  onTestFinished(startCommunityUpdates(session));
+  await expect.poll(readUnreadCount).toBe(0);
+  const callEndpoint = vi.spyOn(session.api, 'callEndpoint');
+
+  for (const member of [clara, anna, boris, boris])
+    await sendSampleMessage(member, group.id, 'Hello');
+  await expect.poll(readUnreadCount).toBe(2);
+  const { items } = await boris.callEndpoint(listMessagesEndpoint, { params: group });
+  markMessagesRead(group.id, items[0].position);
+  await expect.poll(readUnreadCount).toBe(0);
+  expect(callEndpoint.mock.calls.map(([{ path }]) => path)).not.toContain(getOverviewEndpoint.path);
 });
 
 test('a client that reconnects misses no message, reaction or deletion', async () => {

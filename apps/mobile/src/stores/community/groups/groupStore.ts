@@ -36,13 +36,13 @@ export function reloadUnreadCounts(): void {
   void reloadQueries(endpoints.listJoinedGroupsEndpoint);
 }
 
-export function reloadGroups(): Promise<void> {
+export function reloadMembers(): Promise<void> {
+  return reloadQueries(endpoints.getGroupEndpoint, endpoints.listGroupMembersEndpoint);
+}
+
+export async function reloadGroups(): Promise<void> {
   reloadUnreadCounts();
-  return reloadQueries(
-    endpoints.searchGroupsEndpoint,
-    endpoints.getGroupEndpoint,
-    endpoints.listGroupMembersEndpoint,
-  );
+  await Promise.all([reloadQueries(endpoints.searchGroupsEndpoint), reloadMembers()]);
 }
 
 export async function createGroup(id: string, settings: GroupSettings): Promise<void> {
@@ -80,11 +80,4 @@ export async function shareInviteLink(id: string): Promise<void> {
 
 export async function resetInviteLink(id: string): Promise<void> {
   await getSession().api.callEndpoint(endpoints.resetInviteLinkEndpoint, { params: { id } });
-}
-
-/** After a failure the messages stay unread until the next message or visit. */
-export function markMessagesRead(id: string, position: number): void {
-  getSession()
-    .api.callEndpoint(endpoints.markMessagesReadEndpoint, { params: { id }, body: { position } })
-    .then(reloadUnreadCounts, () => undefined);
 }

@@ -1,8 +1,10 @@
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
+import { deleteJournalEntry } from '../../platform/journal/journal';
 import { deleteExpiredCodes } from './codeRepository';
 import { requestSignInCode, verifySignInCode } from './service';
+import { accountCreationEntry } from './userRepository';
 
 export const authModule: ServerModule = {
   registerRoutes(server, context) {
@@ -12,6 +14,7 @@ export const authModule: ServerModule = {
     });
     registerEndpoint(server, verifyCodeEndpoint, ({ body }) => verifySignInCode(context, body));
   },
+  onAccountDeleting: (transaction, _context, user) => deleteJournalEntry(transaction, user.id),
   jobs: [
     {
       name: 'deleteExpiredCodes',
@@ -19,4 +22,5 @@ export const authModule: ServerModule = {
       run: ({ database, clock }) => deleteExpiredCodes(database, new Date(clock.getTime())),
     },
   ],
+  journalEntryTypes: [accountCreationEntry],
 };

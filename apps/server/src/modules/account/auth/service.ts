@@ -130,7 +130,12 @@ export function verifySignInCode(
 ): Promise<{ token: string; userId: string }> {
   const now = new Date(context.clock.getTime());
   return redeemSignInCode(context, email, code, async (transaction) => {
-    const userId = await findOrCreateUser(transaction, email, now);
+    const userId = await findOrCreateUser(
+      transaction,
+      email,
+      computeKeyedHash(context, email),
+      now,
+    );
     return { userId, token: await createSession(transaction, userId, now, deviceName) };
   });
 }

@@ -9,7 +9,7 @@ const HISTORY_DAY_COUNT = 28;
 const CHALLENGE_SELECTION = `select c.id, c.title, c.description, c.goal_type as "goalType",
     c.goal_value as "goalValue", c.start_date::text as "startDate", c.end_date::text as "endDate",
     c.is_recurring as "isRecurring", p.progress,
-    (select count(*)::int from challenge_participants where challenge_id = c.id) as "participantCount"
+    c.participant_count as "participantCount"
   from challenges c left join challenge_participants p on p.challenge_id = c.id and p.user_id = $1`;
 
 export const selectChallenge = prepareRowQuery<Challenge>(

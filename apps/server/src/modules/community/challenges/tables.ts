@@ -32,6 +32,8 @@ export const challenges = pgTable(
     goalValue: integer('goal_value').notNull(),
     startDate: date('start_date').notNull(),
     endDate: date('end_date').notNull(),
+    /** Maintained by a trigger. */
+    participantCount: integer('participant_count').notNull().default(0),
   },
   (table) => [
     index().on(table.endDate),
@@ -64,6 +66,9 @@ export const challengeParticipants = pgTable(
     primaryKey({ columns: [table.challengeId, table.userId] }),
     index().on(table.userId, table.endDate),
     index().on(table.challengeId, table.position),
+    index()
+      .on(table.endDate)
+      .where(sql`${table.dailyValues} <> '{}'`),
     index().on(table.nextValueDate).where(isNotNull(table.nextValueDate)),
   ],
 );

@@ -4,8 +4,7 @@ import { prepareQuery } from '../../../database/preparedQuery';
 import { buildRankSql, prepareRowQuery } from '../feed/queries';
 import { buildInstantSql, buildMemberSql, buildVisibilitySql } from '../feed/sqlFragments';
 
-const VOTE_COUNT = '(select count(*)::int from contest_votes where post_id = p.id)';
-const ENTRY_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.card, ${VOTE_COUNT} as "voteCount"`;
+const ENTRY_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.card, e.vote_count as "voteCount"`;
 /** A null viewer ignores blocks. */
 const ENTRY_SOURCE = `from contest_entries e join posts p on p.id = e.post_id
   where e.contest_id = $2 and ${buildVisibilitySql('p')}`;
@@ -16,7 +15,7 @@ export const selectEntries = preparePageQuery<ContestEntry>(
 );
 
 export const selectStandings = preparePageQuery<ContestEntry>(
-  `select ${buildRankSql(VOTE_COUNT, 'e.position')} as position, ${ENTRY_FIELDS} ${ENTRY_SOURCE}`,
+  `select ${buildRankSql('e.vote_count', 'e.position')} as position, ${ENTRY_FIELDS} ${ENTRY_SOURCE}`,
   2,
 );
 
@@ -25,10 +24,9 @@ export const selectEntry = prepareRowQuery<{ postId: string; userId: string }>(
   `select e.post_id as "postId", e.user_id as "userId" ${ENTRY_SOURCE} and p.id = $3 for key share of p`,
 );
 
-/** The entries of contest `c` that a moderator can pick. */
-const ELIGIBLE_ENTRIES = `contest_entries e join posts p on p.id = e.post_id
-  where e.contest_id = c.id and not p.is_hidden
-    and not exists (select from suspensions where user_id = e.user_id)`;
+/** The number of entries of contest `c` that a moderator can pick. */
+const ELIGIBLE_COUNT = `c.entry_count
+  - (select count(*)::int from contest_entries where contest_id = c.id and not is_eligible)`;
 
 /** `$2` is the current time. A hidden entry still counts in a battle, because it can be restored. */
 const CONTEST_SELECTION = `select c.position, c.id, c.kind, c.title, c.description,
@@ -36,11 +34,10 @@ const CONTEST_SELECTION = `select c.position, c.id, c.kind, c.title, c.descripti
     ${buildInstantSql('c.starts_at')} as "startsAt", ${buildInstantSql('least(c.ends_at, c.decided_at)')} as "endsAt",
     case when c.decided_at is not null then 'decided' when c.starts_at > $2 then 'upcoming'
       when c.ends_at > $2 then 'open' else 'judging' end as phase,
-    case c.kind when 'battle' then (select count(*)::int from contest_entries where contest_id = c.id)
-      else (select count(*)::int from ${ELIGIBLE_ENTRIES}) end as "entryCount",
+    case c.kind when 'battle' then c.entry_count else ${ELIGIBLE_COUNT} end as "entryCount",
     (select post_id from contest_entries where contest_id = c.id and user_id = $1) as "ownEntryId",
     (select post_id from contest_votes where contest_id = c.id and user_id = $1) as "votedEntryId",
-    (select to_json(entry) from (select ${ENTRY_FIELDS} from posts p
+    (select to_json(entry) from (select ${ENTRY_FIELDS} from posts p join contest_entries e on e.post_id = p.id
       where p.id = c.winner_post_id and ${buildVisibilitySql('p')}) entry) as winner
   from contests c`;
 
@@ -52,7 +49,7 @@ export const selectContest = prepareRowQuery<Contest>(
 /** Leaves out contests that ended without eligible entries, and next week's recurring one. */
 export const selectUndecidedContests = prepareQuery<Contest>(`${CONTEST_SELECTION}
   where c.decided_at is null and not (c.is_recurring and c.starts_at > $2)
-    and (c.ends_at > $2 or exists (select from ${ELIGIBLE_ENTRIES}))
+    and (c.ends_at > $2 or ${ELIGIBLE_COUNT} > 0)
   order by c.starts_at > $2, c.ends_at <= $2, c.ends_at, c.position`);
 
 export const selectDecidedContests = preparePageQuery<Contest>(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PostComment } from '@tarelka/core/community/feed/post';
 import type { CommentInput } from '@tarelka/core/community/feed/postEndpoints';
 import { and, eq } from 'drizzle-orm';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import {
   lockPostOfComment,
   recountComments,
@@ -59,7 +60,7 @@ export async function updateComment(
 }
 
 async function changeComment(
-  { transaction }: Operation,
+  { transaction }: Pick<Operation, 'transaction'>,
   id: string,
   applyChange: () => Promise<unknown>,
 ): Promise<void> {
@@ -69,8 +70,12 @@ async function changeComment(
 }
 
 /** The caller authorizes the deletion. */
-export function deleteComment(operation: Operation, id: string): Promise<void> {
-  return changeComment(operation, id, () =>
+export async function deleteComment(
+  operation: Pick<Operation, 'transaction'>,
+  id: string,
+): Promise<void> {
+  await appendJournalEntry(operation.transaction, commentDeletionEntry, { id });
+  await changeComment(operation, id, () =>
     operation.transaction.delete(comments).where(eq(comments.id, id)),
   );
 }
@@ -84,3 +89,8 @@ export function setCommentHidden(
     operation.transaction.update(comments).set({ isHidden }).where(eq(comments.id, id)),
   );
 }
+
+export const commentDeletionEntry: JournalEntryType<{ id: string }> = {
+  name: 'commentDeletion',
+  replayEntry: (transaction, _context, { id }) => deleteComment({ transaction }, id),
+};

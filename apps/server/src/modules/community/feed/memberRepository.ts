@@ -2,6 +2,7 @@ import type { Member } from '@tarelka/core/community/feed/member';
 import type { CommunityOverview } from '@tarelka/core/community/feed/memberEndpoints';
 import { MAX_UNREAD_COUNT } from '@tarelka/core/community/groups/group';
 import { UNREAD_COUNT_SQL } from '../groups/groupRepository';
+import { IS_MESSAGE_VISIBLE } from '../groups/messageRepository';
 import { VISIBLE_NOTIFICATIONS_SQL } from './notifications';
 import { prepareMemberPageQuery, prepareRowQuery } from './queries';
 import { buildAuthorVisibilitySql, buildMemberSql } from './sqlFragments';
@@ -26,7 +27,12 @@ export const selectOverview = prepareRowQuery<CommunityOverview>(
       limit ${MAX_UNREAD_COUNT}) unread) as "unreadNotificationCount",
     (select count(*)::int from contests
       where decided_at is null and starts_at <= $2 and ends_at > $2) as "openContestCount",
-    coalesce(sum(${UNREAD_COUNT_SQL}), 0)::int as "unreadMessageCount",
+    coalesce(sum(unread.count), 0)::int as "unreadMessageCount",
+    coalesce(json_object_agg(membership.group_id, unread), '{}') as "unreadMessages",
     count(*)::int as "groupCount"
-  from group_members membership where membership.user_id = $1`,
+  from group_members membership, lateral (
+    select ${UNREAD_COUNT_SQL} as count, coalesce((select m.position from group_messages m
+      where m.group_id = membership.group_id and ${IS_MESSAGE_VISIBLE} order by m.position desc limit 1), 0) as position
+    offset 0) unread
+  where membership.user_id = $1`,
 );

@@ -8,6 +8,7 @@ import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database, Transaction } from '../../../database/connection';
 import { updateUser } from '../../account/auth/userRepository';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { users } from '../../platform/sessions/tables';
@@ -74,15 +75,37 @@ export async function setBlock(
     .for('key share');
   if (!target) throw createNotFoundError('user');
   if (target.id === user.id) throw new ApiError(400, 'invalid_request', 'id must be another user');
-  if (isBlocked)
-    await transaction
-      .insert(userBlocks)
-      .values({ userId: user.id, blockedId, createdAt: now })
-      .onConflictDoNothing();
-  else
-    await transaction
-      .delete(userBlocks)
-      .where(and(eq(userBlocks.userId, user.id), eq(userBlocks.blockedId, blockedId)));
-  const userIds = [user.id, blockedId];
+  await saveBlock(transaction, { userId: user.id, blockedId, isBlocked }, now);
+}
+
+interface BlockChange {
+  userId: string;
+  blockedId: string;
+  isBlocked: boolean;
+}
+
+async function saveBlock(transaction: Transaction, change: BlockChange, now: Date): Promise<void> {
+  const { userId, blockedId, isBlocked } = change;
+  const { rowCount } = await (isBlocked
+    ? transaction
+        .insert(userBlocks)
+        .values({ userId, blockedId, createdAt: now })
+        .onConflictDoNothing()
+    : transaction
+        .delete(userBlocks)
+        .where(and(eq(userBlocks.userId, userId), eq(userBlocks.blockedId, blockedId))));
+  if (rowCount) await appendJournalEntry(transaction, blockChangeEntry, change);
+  const userIds = [userId, blockedId];
   await recountCommentedPosts(transaction, userIds, userIds);
 }
+
+export const blockChangeEntry: JournalEntryType<BlockChange> = {
+  name: 'blockChange',
+  async replayEntry(transaction, { clock }, change) {
+    const userCount = await transaction.$count(
+      users,
+      inArray(users.id, [change.userId, change.blockedId]),
+    );
+    if (userCount === 2) await saveBlock(transaction, change, new Date(clock.getTime()));
+  },
+};

@@ -1,10 +1,12 @@
 import type { ServerModule } from '../../../serverModule';
 import { removeUserPosts } from './accountDeletion';
+import { commentDeletionEntry } from './commentService';
 import { registerMemberRoutes } from './memberRoutes';
-import { canReadAvatar } from './memberService';
+import { blockChangeEntry, canReadAvatar } from './memberService';
 import { readIsSuspended } from './permissions';
 import { canReadPostMedia } from './postRepository';
 import { registerPostRoutes } from './postRoutes';
+import { postDeletionEntry } from './postService';
 
 export const feedModule: ServerModule = {
   registerRoutes(server) {
@@ -19,4 +21,5 @@ export const feedModule: ServerModule = {
       user.id,
       deletePosts || (await readIsSuspended(transaction, user.id)),
     ),
+  journalEntryTypes: [postDeletionEntry, commentDeletionEntry, blockChangeEntry],
 };

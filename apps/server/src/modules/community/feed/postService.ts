@@ -4,6 +4,8 @@ import type { Post, PostInput, PostPatch, PostType } from '@tarelka/core/communi
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
 import { and, eq } from 'drizzle-orm';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
+import { users } from '../../platform/sessions/tables';
 import { lockScopes } from '../../platform/sync/scopeRepository';
 import { selectChallenge } from '../challenges/repository';
 import type { Operation } from './operation';
@@ -105,4 +107,19 @@ export async function deletePost(operation: Operation, id: string): Promise<void
   await detachPhotos(transaction, 'post', [id]);
   await detachPhotos(transaction, 'postRecipe', [id]);
   await transaction.delete(posts).where(eq(posts.id, id));
+  await appendJournalEntry(transaction, postDeletionEntry, { id });
 }
+
+export const postDeletionEntry: JournalEntryType<{ id: string }> = {
+  name: 'postDeletion',
+  async replayEntry(transaction, context, { id }) {
+    const [row] = await transaction
+      .select({ author: users })
+      .from(posts)
+      .innerJoin(users, eq(users.id, posts.authorId))
+      .where(eq(posts.id, id));
+    if (!row) return transaction.delete(posts).where(eq(posts.id, id));
+    const now = new Date(context.clock.getTime());
+    return deletePost({ transaction, context, now, user: { ...row.author, tokenHash: '' } }, id);
+  },
+};

@@ -6,16 +6,13 @@ import {
   type JoinedGroup,
 } from '@tarelka/core/community/groups/group';
 import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
-import type { Page } from '@tarelka/core/platform/api/paging';
-import { eq } from 'drizzle-orm';
+import { PAGE_SIZE, type Page } from '@tarelka/core/platform/api/paging';
 import type { Database } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
-import { prepareQuery } from '../../../database/preparedQuery';
-import { publishLiveEvent } from '../../platform/live/publisher';
+import { definePlannedQuery, prepareQuery } from '../../../database/preparedQuery';
 import { prepareMemberPageQuery, prepareRowQuery } from '../feed/queries';
 import { buildAuthorVisibilitySql, buildInstantSql, buildMemberSql } from '../feed/sqlFragments';
 import { IS_MESSAGE_VISIBLE } from './messageRepository';
-import { groupMembers } from './tables';
 
 /** The owner of the group with alias `g`: the member who joined first. */
 export const OWNER_ID_SQL =
@@ -25,6 +22,13 @@ export const OWNER_ID_SQL =
 export const UNREAD_COUNT_SQL = `(select count(*)::int from (select from group_messages m
   where m.group_id = membership.group_id and m.position > membership.read_position
     and m.author_id is distinct from $1 and ${IS_MESSAGE_VISIBLE} limit ${MAX_UNREAD_COUNT}) unread)`;
+
+const PREVIEW_LENGTH = 120;
+
+/** The `MessagePreview` of the message with alias `m`. */
+export const PREVIEW_FIELDS = `${buildMemberSql('m.author_id')} as author, m.position::float8,
+  left(m.body, ${PREVIEW_LENGTH}) as body, ${buildInstantSql('m.created_at')} as "createdAt",
+  case when m.attachment is not null then json_build_object('kind', m.attachment -> 'kind') end as attachment`;
 
 const GROUP_FIELDS = `g.position, g.id, g.name, g.description, g.icon_id as "iconId",
   g.is_public as "isPublic", g.is_hidden as "isHidden",
@@ -63,17 +67,20 @@ export const selectJoinedGroups = prepareQuery<JoinedGroup>(`
   select ${GROUP_FIELDS}, ${UNREAD_COUNT_SQL} as "unreadCount", to_json(latest) as "lastMessage"
   ${GROUP_SOURCE}
   left join lateral (
-    select ${buildMemberSql('m.author_id')} as author, m.body, m.attachment,
-      ${buildInstantSql('m.created_at')} as "createdAt"
+    select ${PREVIEW_FIELDS}
     from group_messages m where m.group_id = g.id and ${IS_MESSAGE_VISIBLE}
     order by m.position desc limit 1) latest on true
   where ${IS_MEMBER}
   order by greatest(latest."createdAt"::timestamptz, membership.created_at) desc`);
 
-const selectPublicGroups = preparePageQuery<Group>(
-  `${GROUP_SELECTION} where g.is_public and not ${IS_MEMBER} and ${IS_JOINABLE}
-    and not exists (select from unnest($2::text[]) stem where strpos(g.search_text, stem) = 0)`,
+const PUBLIC_GROUP_SELECTION = `${GROUP_SELECTION} where g.is_public and not ${IS_MEMBER} and ${IS_JOINABLE}`;
+const selectPublicGroups = preparePageQuery<Group>(PUBLIC_GROUP_SELECTION, 1);
+/** A rare word is best found through the text index, and a frequent one by position. */
+const selectMatchingGroups = preparePageQuery<Group>(
+  `${PUBLIC_GROUP_SELECTION} and g.search_words @@ $2::tsquery`,
   2,
+  PAGE_SIZE,
+  definePlannedQuery,
 );
 
 export function buildSearchText({ name, description }: GroupSettings): string {
@@ -88,8 +95,12 @@ export function searchPublicGroups(
   searchText: string,
   cursor: string | undefined,
 ): Promise<Page<Group>> {
-  const prefixes = tokenizeText(searchText).map((word) => ` ${stemWord(word)}`);
-  return selectPublicGroups(database, [viewerId, prefixes], cursor);
+  const prefixes = tokenizeText(searchText).map(
+    (word) => `'${stemWord(word).replace(/['\\]/g, '$&$&')}':*`,
+  );
+  return prefixes.length > 0
+    ? selectMatchingGroups(database, [viewerId, prefixes.join(' & ')], cursor)
+    : selectPublicGroups(database, [viewerId], cursor);
 }
 
 /** Ignores blocks, so that an owner can remove a member who blocked them. */
@@ -102,19 +113,3 @@ export const selectGroupMembers = prepareMemberPageQuery<Pick<GroupMember, 'isOw
 
 /** Precedes every write to the members or messages of group `$1`. */
 export const lockGroup = prepareQuery('select from groups where id = $1 for no key update');
-
-export async function publishGroupEvent(
-  database: Database,
-  groupId: string,
-  topic: string,
-): Promise<void> {
-  const members = await database
-    .select({ id: groupMembers.userId })
-    .from(groupMembers)
-    .where(eq(groupMembers.groupId, groupId));
-  await publishLiveEvent(
-    database,
-    members.map(({ id }) => id),
-    { topic, id: groupId },
-  );
-}

@@ -3,18 +3,15 @@ import { GROUP_TOPIC } from '@tarelka/core/community/groups/endpoints';
 import type { Group, GroupSettings } from '@tarelka/core/community/groups/group';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { Transaction } from '../../../database/connection';
+import type { Database, Transaction } from '../../../database/connection';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
+import { users } from '../../platform/sessions/tables';
 import type { Operation } from '../feed/operation';
 import { assertNotSuspended, authorizeAction, authorizePublication } from '../feed/permissions';
 import { detachPhotos } from '../feed/photos';
 import { createNotFoundError } from '../feed/queries';
-import {
-  buildSearchText,
-  lockGroup,
-  publishGroupEvent,
-  selectGroup,
-  selectJoinedGroup,
-} from './groupRepository';
+import { publishGroupEvent, publishMembershipChange } from './groupEvents';
+import { buildSearchText, lockGroup, selectGroup, selectJoinedGroup } from './groupRepository';
 import { groupBans, groupMembers, groupMessages, groups } from './tables';
 
 const MAX_MEMBER_COUNT = 1000;
@@ -47,7 +44,7 @@ async function addMember({ transaction, user, now }: Operation, groupId: string)
       readPosition: selectLatestPosition(groupId),
       createdAt: now,
     });
-  await publishGroupEvent(transaction, groupId, GROUP_TOPIC);
+  await publishMembershipChange(transaction, groupId, user.id);
 }
 
 export async function createGroup(
@@ -100,13 +97,14 @@ export async function updateGroup(
     .update(groups)
     .set({ ...settings, searchText: buildSearchText(settings) })
     .where(eq(groups.id, id));
-  await publishGroupEvent(transaction, id, GROUP_TOPIC);
+  await publishGroupEvent(transaction, id, { topic: GROUP_TOPIC });
 }
 
 export async function resetInviteCode(operation: Operation, groupId: string): Promise<string> {
   await lockOwnedGroup(operation, groupId);
   const inviteCode = createInviteCode();
   await operation.transaction.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
+  await appendJournalEntry(operation.transaction, inviteResetEntry, { groupId });
   return inviteCode;
 }
 
@@ -129,7 +127,8 @@ export async function joinGroup(
 
 export async function deleteGroup(transaction: Transaction, groupId: string): Promise<void> {
   await lockGroup(transaction, [groupId]);
-  await publishGroupEvent(transaction, groupId, GROUP_TOPIC);
+  await publishGroupEvent(transaction, groupId, { topic: GROUP_TOPIC });
+  await appendJournalEntry(transaction, groupDeletionEntry, { groupId });
   const messages = await transaction
     .select({ id: groupMessages.id })
     .from(groupMessages)
@@ -149,7 +148,7 @@ async function deleteMembership(
   userId: string,
 ): Promise<void> {
   await lockGroup(transaction, [groupId]);
-  await publishGroupEvent(transaction, groupId, GROUP_TOPIC);
+  await publishMembershipChange(transaction, groupId, userId);
   await transaction.delete(groupMembers).where(matchMember(groupId, userId));
   if ((await transaction.$count(groupMembers, eq(groupMembers.groupId, groupId))) === 0)
     await deleteGroup(transaction, groupId);
@@ -158,6 +157,11 @@ async function deleteMembership(
 export async function leaveGroup({ transaction, user }: Operation, groupId: string): Promise<void> {
   const { id } = await selectJoinedGroup(transaction, [user.id, groupId]);
   await deleteMembership(transaction, id, user.id);
+  await appendJournalEntry(transaction, groupDepartureEntry, {
+    groupId: id,
+    userId: user.id,
+    isBanned: false,
+  });
 }
 
 export async function banMember(
@@ -171,6 +175,11 @@ export async function banMember(
     throw createNotFoundError('member');
   await transaction.insert(groupBans).values({ groupId: id, userId });
   await deleteMembership(transaction, id, userId);
+  await appendJournalEntry(transaction, groupDepartureEntry, {
+    groupId: id,
+    userId,
+    isBanned: true,
+  });
 }
 
 export async function leaveAllGroups(transaction: Transaction, userId: string): Promise<void> {
@@ -183,15 +192,47 @@ export async function leaveAllGroups(transaction: Transaction, userId: string): 
 }
 
 export async function markMessagesRead(
-  { transaction, user }: Operation,
+  database: Database,
+  userId: string,
   groupId: string,
   position: number,
 ): Promise<void> {
-  const { rowCount } = await transaction
+  const { rowCount } = await database
     .update(groupMembers)
     .set({
       readPosition: sql`greatest(${groupMembers.readPosition}, least(${position}, ${selectLatestPosition(groupId)}))`,
     })
-    .where(matchMember(groupId, user.id));
+    .where(matchMember(groupId, userId));
   if (rowCount === 0) throw createNotFoundError('group');
 }
+
+export const groupDeletionEntry: JournalEntryType<{ groupId: string }> = {
+  name: 'groupDeletion',
+  replayEntry: (transaction, _context, { groupId }) => deleteGroup(transaction, groupId),
+};
+
+export const inviteResetEntry: JournalEntryType<{ groupId: string }> = {
+  name: 'inviteReset',
+  replayEntry: (transaction, _context, { groupId }) =>
+    transaction
+      .update(groups)
+      .set({ inviteCode: createInviteCode() })
+      .where(eq(groups.id, groupId)),
+};
+
+export const groupDepartureEntry: JournalEntryType<{
+  groupId: string;
+  userId: string;
+  isBanned: boolean;
+}> = {
+  name: 'groupDeparture',
+  async replayEntry(transaction, _context, { groupId, userId, isBanned }) {
+    await deleteMembership(transaction, groupId, userId);
+    const ban = transaction
+      .select({ groupId: groups.id, userId: users.id })
+      .from(groups)
+      .innerJoin(users, eq(users.id, userId))
+      .where(eq(groups.id, groupId));
+    if (isBanned) await transaction.insert(groupBans).select(ban).onConflictDoNothing();
+  },
+};

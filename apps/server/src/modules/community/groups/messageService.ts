@@ -1,16 +1,18 @@
-import { MESSAGES_TOPIC } from '@tarelka/core/community/groups/endpoints';
+import { MESSAGES_TOPIC, type MessageEventData } from '@tarelka/core/community/groups/endpoints';
 import type { MessageInput, ReactionId } from '@tarelka/core/community/groups/group';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../../database/connection';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { notifyUser } from '../feed/notifications';
 import type { Operation } from '../feed/operation';
 import { assertNotSuspended, authorizeAction, authorizePublication } from '../feed/permissions';
 import { attachOwnPhotos, detachPhotos } from '../feed/photos';
 import { createIdConflictError } from '../feed/queries';
 import { notifications } from '../feed/tables';
-import { lockGroup, publishGroupEvent, selectJoinedGroup } from './groupRepository';
+import { publishGroupEvent, publishNewMessage } from './groupEvents';
+import { lockGroup, selectJoinedGroup } from './groupRepository';
 import { assignVersions, selectReadableMessage } from './messageRepository';
 import { groupMessages, groups, messageReactions } from './tables';
 
@@ -20,9 +22,10 @@ async function publishChanges(
   transaction: Transaction,
   groupId: string,
   messageIds: string[],
+  data?: MessageEventData,
 ): Promise<void> {
   await assignVersions(transaction, [groupId, messageIds]);
-  await publishGroupEvent(transaction, groupId, MESSAGES_TOPIC);
+  await publishGroupEvent(transaction, groupId, { topic: MESSAGES_TOPIC, data });
 }
 
 /** Applies `values` to the messages that match `condition` and tells the members of their groups. */
@@ -83,7 +86,8 @@ export async function sendMessage(
   }
   if (attachment?.kind === 'photo')
     await attachOwnPhotos(operation, { type: 'message', id: message.id }, [attachment.mediaId]);
-  await publishChanges(transaction, groupId, [message.id]);
+  await assignVersions(transaction, [groupId, [message.id]]);
+  await publishNewMessage(transaction, groupId, message.id);
 }
 
 export async function setMessageReaction(
@@ -105,13 +109,17 @@ export async function setMessageReaction(
     await transaction.insert(messageReactions).values({ messageId, userId: user.id, reactionId });
     await notifyUser(operation, authorId, { kind: 'messageReaction', messageId });
   }
-  await publishChanges(transaction, groupId, [messageId]);
+  await publishChanges(transaction, groupId, [messageId], { kind: 'reaction' });
 }
 
 /** The caller authorizes the deletion. */
-export async function deleteMessage({ transaction }: Operation, id: string): Promise<void> {
+export async function deleteMessage(
+  { transaction }: Pick<Operation, 'transaction'>,
+  id: string,
+): Promise<void> {
   await updateMessages(transaction, eq(groupMessages.id, id), TOMBSTONE);
   await detachPhotos(transaction, 'message', [id]);
+  await appendJournalEntry(transaction, messageDeletionEntry, { id });
 }
 
 export async function deleteMessageAsMember(
@@ -145,3 +153,8 @@ export async function removeUserMessages(
   );
   await updateMessages(transaction, isOwn, { attachment: null, authorId: null });
 }
+
+export const messageDeletionEntry: JournalEntryType<{ id: string }> = {
+  name: 'messageDeletion',
+  replayEntry: (transaction, _context, { id }) => deleteMessage({ transaction }, id),
+};

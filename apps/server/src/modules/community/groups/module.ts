@@ -1,9 +1,14 @@
 import type { ServerModule } from '../../../serverModule';
 import { readIsSuspended } from '../feed/permissions';
-import { leaveAllGroups } from './groupService';
+import {
+  groupDeletionEntry,
+  groupDepartureEntry,
+  inviteResetEntry,
+  leaveAllGroups,
+} from './groupService';
 import { registerInvitePage } from './invitePage';
 import { canReadMessageMedia } from './messageRepository';
-import { removeUserMessages } from './messageService';
+import { messageDeletionEntry, removeUserMessages } from './messageService';
 import { registerGroupRoutes, registerMessageRoutes } from './routes';
 
 export const groupsModule: ServerModule = {
@@ -21,4 +26,10 @@ export const groupsModule: ServerModule = {
     );
     await leaveAllGroups(transaction, user.id);
   },
+  journalEntryTypes: [
+    groupDeletionEntry,
+    groupDepartureEntry,
+    inviteResetEntry,
+    messageDeletionEntry,
+  ],
 };

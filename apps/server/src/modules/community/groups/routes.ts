@@ -92,9 +92,10 @@ export function registerMessageRoutes(server: FastifyInstance): void {
   registerWriteEndpoint(server, endpoints.sendMessageEndpoint, (operation, { params, body }) =>
     sendMessage(operation, params.id, body),
   );
-  registerWriteEndpoint(server, endpoints.markMessagesReadEndpoint, (operation, { params, body }) =>
-    markMessagesRead(operation, params.id, body.position),
-  );
+  registerEndpoint(server, endpoints.markMessagesReadEndpoint, async ({ user, params, body }) => {
+    await markMessagesRead(database, user.id, params.id, body.position);
+    return {};
+  });
   registerWriteEndpoint(
     server,
     endpoints.setMessageReactionEndpoint,

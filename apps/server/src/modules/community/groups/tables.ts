@@ -3,9 +3,11 @@ import {
   REACTION_IDS,
   type MessageAttachment,
 } from '@tarelka/core/community/groups/group';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  customType,
   index,
   jsonb,
   pgTable,
@@ -14,6 +16,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { authorColumn, orderColumns, userColumn } from '../../platform/sessions/columns';
+
+const createTsvectorColumn = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const groups = pgTable(
   'groups',
@@ -27,11 +31,14 @@ export const groups = pgTable(
     /** Members keep a hidden group; nobody else can find or join it. */
     isHidden: boolean('is_hidden').notNull().default(false),
     searchText: text('search_text').notNull(),
+    searchWords: createTsvectorColumn('search_words').generatedAlwaysAs(
+      sql`array_to_tsvector(array_remove(string_to_array(search_text, ' '), ''))`,
+    ),
     inviteCode: text('invite_code').notNull().unique(),
     /** Incremented for each changed message while this row is locked, so versions commit in order. */
     version: bigint('version', { mode: 'number' }).notNull().default(0),
   },
-  (table) => [index().on(table.position)],
+  (table) => [index().on(table.position), index().using('gin', table.searchWords)],
 );
 
 const groupColumn = {

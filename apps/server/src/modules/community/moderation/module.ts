@@ -6,7 +6,13 @@ import { registerWriteEndpoint } from '../feed/operation';
 import { registerAdminView } from './adminView';
 import { selectAuditEntries } from './auditLog';
 import { selectQueue, selectSuspendedMembers } from './repository';
-import { decideReports, reinstateUser, redactModerationRecords, submitReport } from './service';
+import {
+  decideReports,
+  reinstateUser,
+  redactModerationRecords,
+  submitReport,
+  suspensionChangeEntry,
+} from './service';
 
 export const moderationModule: ServerModule = {
   async registerRoutes(server, { database }) {
@@ -33,4 +39,5 @@ export const moderationModule: ServerModule = {
     await server.register(registerAdminView);
   },
   onAccountDeleting: (transaction, _context, user) => redactModerationRecords(transaction, user.id),
+  journalEntryTypes: [suspensionChangeEntry],
 };

@@ -8,8 +8,10 @@ import {
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { and, eq, isNotNull, ne, not, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../../database/connection';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import { revokeSignedUrls } from '../../platform/media/references';
+import { users } from '../../platform/sessions/tables';
 import { recountCommentedPosts } from '../feed/commentRepository';
 import type { Operation } from '../feed/operation';
 import { authorizeAction } from '../feed/permissions';
@@ -74,7 +76,21 @@ export async function submitReport(
 async function propagateSuspensionChange(transaction: Transaction, userId: string): Promise<void> {
   await recountCommentedPosts(transaction, [userId]);
   await publishLiveEvent(transaction, [userId], { topic: COMMUNITY_TOPIC });
+  const isSuspended = (await transaction.$count(suspensions, eq(suspensions.userId, userId))) > 0;
+  await appendJournalEntry(transaction, suspensionChangeEntry, { userId, isSuspended });
 }
+
+export const suspensionChangeEntry: JournalEntryType<{ userId: string; isSuspended: boolean }> = {
+  name: 'suspensionChange',
+  async replayEntry(transaction, { clock }, { userId, isSuspended }) {
+    await transaction.delete(suspensions).where(eq(suspensions.userId, userId));
+    if (isSuspended && (await transaction.$count(users, eq(users.id, userId))) > 0)
+      await transaction
+        .insert(suspensions)
+        .values({ userId, createdAt: new Date(clock.getTime()) });
+    await propagateSuspensionChange(transaction, userId);
+  },
+};
 
 export async function decideReports(operation: Operation, input: DecisionInput): Promise<void> {
   const { transaction, user, now } = operation;

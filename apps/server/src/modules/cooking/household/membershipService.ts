@@ -2,10 +2,13 @@ import { HOUSEHOLD_TOPIC } from '@tarelka/core/cooking/household/endpoints';
 import { PEOPLE_RANGE } from '@tarelka/core/cooking/household/settings';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { ACCOUNT_TOPIC, SYNC_TOPIC } from '@tarelka/core/platform/api/live';
+import { eq } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { scopes, users } from '../../platform/sessions/tables';
 import { lockScopes } from '../../platform/sync/scopeRepository';
 import { getInvite } from './inviteService';
 import { deleteMemberEaters, reassignFamilyRecipes, transferRecords } from './recordTransfer';
@@ -51,6 +54,11 @@ async function moveMember(
   const latestJoinTimeMs = targetMembers.at(-1)?.householdJoinedAt.getTime() ?? 0;
   const joinedAt = new Date(Math.max(context.clock.getTime(), latestJoinTimeMs + 1));
   await updateMembership(transaction, member.id, targetId, joinedAt);
+  await appendJournalEntry(transaction, householdMoveEntry, {
+    userId: member.id,
+    targetId,
+    timeMs: context.clock.getTime(),
+  });
 
   const isLastMember = sourceMembers.length === 1;
   const targetMemberCount = targetMembers.length + 1;
@@ -66,6 +74,27 @@ async function moveMember(
   for (const topic of [ACCOUNT_TOPIC, SYNC_TOPIC])
     await publishLiveEvent(transaction, [member.id], { topic });
 }
+
+export const householdMoveEntry: JournalEntryType<{
+  userId: string;
+  targetId: string;
+  timeMs: number;
+}> = {
+  name: 'householdMove',
+  async replayEntry(transaction, context, { userId, targetId, timeMs }) {
+    const [member] = await transaction.select().from(users).where(eq(users.id, userId));
+    if (!member || member.householdId === targetId) return;
+    await deleteInvites(transaction, member.householdId);
+    await transaction
+      .insert(scopes)
+      .values({ id: targetId, kind: 'household' })
+      .onConflictDoNothing();
+    const members = await listMembers(transaction, member.householdId);
+    // The records that move are the backup's, so they must lose to the ones that devices hold.
+    const clock = { getTime: () => timeMs - 1 };
+    await moveMember(transaction, { ...context, clock }, member, members, targetId);
+  },
+};
 
 export function joinHousehold(
   context: ServerContext,

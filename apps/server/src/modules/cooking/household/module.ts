@@ -1,5 +1,5 @@
 import type { ServerModule } from '../../../serverModule';
-import { transferOrDeleteHousehold } from './membershipService';
+import { householdMoveEntry, transferOrDeleteHousehold } from './membershipService';
 import { deleteExpiredInvites } from './repository';
 import { registerHouseholdRoutes } from './routes';
 import { eaters, foodPreferences, householdSettings } from './tables';
@@ -15,4 +15,5 @@ export const householdModule: ServerModule = {
       run: ({ database, clock }) => deleteExpiredInvites(database, clock.getTime()),
     },
   ],
+  journalEntryTypes: [householdMoveEntry],
 };

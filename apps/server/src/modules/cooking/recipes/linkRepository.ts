@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { Language } from '@tarelka/core/platform/common/language';
 import { and, eq, type SQL } from 'drizzle-orm';
-import type { Database } from '../../../database/connection';
+import type { Database, Transaction } from '../../../database/connection';
+import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { users } from '../../platform/sessions/tables';
 import { recipeLinks } from './tables';
 
@@ -45,8 +46,14 @@ export async function upsertLink(
   return link?.code ?? code;
 }
 
-export async function deleteLink(database: Database, key: LinkKey): Promise<void> {
-  await database.delete(recipeLinks).where(matchLink(key));
+export const linkRevocationEntry: JournalEntryType<LinkKey> = {
+  name: 'linkRevocation',
+  replayEntry: (transaction, _context, key) => deleteLink(transaction, key),
+};
+
+export async function deleteLink(transaction: Transaction, key: LinkKey): Promise<void> {
+  const { rowCount } = await transaction.delete(recipeLinks).where(matchLink(key));
+  if (rowCount) await appendJournalEntry(transaction, linkRevocationEntry, key);
 }
 
 export async function findLinkTarget(

@@ -9,6 +9,7 @@ import { ApiError } from '@tarelka/core/platform/api/errors';
 import { buildPublicLink, LINK_PATH_PREFIX } from '@tarelka/core/platform/api/links';
 import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import type { FastifyInstance } from 'fastify';
+import { runTransaction } from '../../../database/connection';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { getRequestLanguage, sendWebPage } from '../../../http/webPage';
 import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/service';
@@ -41,7 +42,9 @@ export function registerLinkRoutes(server: FastifyInstance): void {
   });
 
   registerEndpoint(server, revokeRecipeLinkEndpoint, async ({ params, user }) => {
-    await deleteLink(database, { userId: user.id, recipeId: params.id });
+    await runTransaction(database, (transaction) =>
+      deleteLink(transaction, { userId: user.id, recipeId: params.id }),
+    );
     return { url: null };
   });
 

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../../serverModule';
 import { registerRecipeAiTasks } from './aiRoutes';
+import { linkRevocationEntry } from './linkRepository';
 import { registerLinkRoutes } from './linkRoutes';
 import { recipes } from './tables';
 
@@ -9,4 +10,5 @@ export const recipesModule: ServerModule = {
     registerLinkRoutes(server);
     registerRecipeAiTasks(server);
   },
+  journalEntryTypes: [linkRevocationEntry],
 };

@@ -30,8 +30,9 @@ export const liveModule: ServerModule = {
     }
 
     const stopListener = await startListener(context.settings.DATABASE_URL, {
-      onNotification({ userIds, event }) {
-        subscriptions.sendEvent(userIds, event);
+      onNotification({ userIds, event, delayMs }) {
+        if (delayMs) setTimeout(() => subscriptions.sendEvent(userIds, event), delayMs).unref();
+        else subscriptions.sendEvent(userIds, event);
         if (event.topic === SESSIONS_TOPIC) void subscriptions.closeRevokedSockets(userIds);
       },
       onConnected() {

@@ -30,6 +30,7 @@ import { coachModule } from '../../health/coach/module';
 import { remindersModule } from '../../health/reminders/module';
 import { workoutsModule } from '../../health/workouts/module';
 import { appLinksModule } from '../../platform/appLinks/module';
+import { journalModule } from '../../platform/journal/module';
 import { liveModule } from '../../platform/live/module';
 import { mediaModule } from '../../platform/media/module';
 import { rateLimitsModule } from '../../platform/rateLimits/module';
@@ -43,6 +44,7 @@ import { exportModule } from '../../userData/export/module';
 export const serverModules: readonly ServerModule[] = [
   statusModule,
   rateLimitsModule,
+  journalModule,
   sessionsModule,
   authModule,
   accountModule,

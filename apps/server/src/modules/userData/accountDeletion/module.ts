@@ -2,7 +2,7 @@ import { deleteAccountEndpoint } from '@tarelka/core/userData/accountDeletion/en
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { registerDeletionPages } from './pageRoutes';
-import { deleteAccount } from './service';
+import { accountDeletionEntry, deleteAccount } from './service';
 
 export const accountDeletionModule: ServerModule = {
   async registerRoutes(server, context) {
@@ -12,4 +12,5 @@ export const accountDeletionModule: ServerModule = {
     });
     await server.register(registerDeletionPages);
   },
+  journalEntryTypes: [accountDeletionEntry],
 };

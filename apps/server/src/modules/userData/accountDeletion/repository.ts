@@ -5,20 +5,23 @@ import { resetRateLimits } from '../../platform/rateLimits/service';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { scopes, users } from '../../platform/sessions/tables';
 
-export async function findUserByEmail(
+export async function findUser(
   database: Database,
-  email: string,
+  column: 'id' | 'email',
+  value: string,
 ): Promise<SessionUser | null> {
-  const [user] = await database.select().from(users).where(eq(users.email, email));
+  const [user] = await database.select().from(users).where(eq(users[column], value));
   return user ? { ...user, tokenHash: '' } : null;
 }
 
-/** Deletes the user's scope, from which foreign keys cascade, and the rows that have no such key. */
+/** Deletes the user and their scope, from which foreign keys cascade, and the rows that have no such key. */
 export async function deleteUserRows(
   transaction: Transaction,
   userId: string,
   emailHash: string,
 ): Promise<void> {
+  // The user references the scope twice, and a restored dump checks foreign keys in another order.
+  await transaction.delete(users).where(eq(users.id, userId));
   await transaction.delete(scopes).where(eq(scopes.id, userId));
   await resetRateLimits(transaction, [userId, emailHash]);
   await transaction.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
