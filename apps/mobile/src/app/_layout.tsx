@@ -1,6 +1,8 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { renderAvoidedFoodNotice } from '../components/cooking/household/AvoidedFoodNotice';
+import { renderTrackedNutrientAmounts } from '../components/diary/review/TrackedNutrientAmounts';
+import { TrackedAmountsContext } from '../components/food/foods/NutrientSummary';
 import { AvoidNoticeContext } from '../components/food/products/FoodWarnings';
 import { AppProviders } from '../components/shell/navigation/AppProviders';
 import { CrashScreen } from '../components/shell/navigation/CrashScreen';
@@ -15,12 +17,14 @@ export function ErrorBoundary(props: ErrorBoundaryProps): ReactElement {
 
 export default function RootLayout(): ReactElement {
   return (
-    <AppProviders>
-      <SessionGate>
-        <AvoidNoticeContext value={renderAvoidedFoodNotice}>
-          <Stack screenOptions={{ headerShown: false }} />
-        </AvoidNoticeContext>
-      </SessionGate>
-    </AppProviders>
+    <TrackedAmountsContext value={renderTrackedNutrientAmounts}>
+      <AppProviders>
+        <SessionGate>
+          <AvoidNoticeContext value={renderAvoidedFoodNotice}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </AvoidNoticeContext>
+        </SessionGate>
+      </AppProviders>
+    </TrackedAmountsContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { Profile } from '@tarelka/core/account/profile/profile';
+import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { GLASS_ML } from '@tarelka/core/diary/entries/water';
 import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
@@ -70,7 +71,7 @@ export async function readDayTotals(
   if (!profile || !targets) return null;
   return {
     unitSystem: profile.unitSystem,
-    eatenKcal: Math.round(sumBy(entries, (entry) => entry.content.nutrients.kcal)),
+    eatenKcal: sumEntryKcal(entries),
     targetKcal: targets.values.kcal,
     waterMl: sumBy(waterLogs, ({ ml }) => ml),
     targetWaterMl: targets.values.waterMl,

@@ -30,6 +30,7 @@ export async function seedDatabase(server: FastifyInstance): Promise<void> {
     demoUser: await createTestUser(server, {
       email: TEST_LOGINS.demoUser.email,
       name: 'Anna',
+      profile: { goal: 'lose' },
       deviceName: 'Google Pixel 9',
       termsAccepted: true,
     }),

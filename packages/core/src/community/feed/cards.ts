@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { recipeContentSchema, type RecipeContent } from '../../cooking/recipes/recipe';
 import { computeRecipeNutrition } from '../../cooking/recipes/recipeNutrition';
 import type { DiaryEntry } from '../../diary/entries/entry';
+import { sumEntryNutrients } from '../../diary/entries/entryTotals';
 import { mealSchema, type Meal } from '../../diary/entries/meals';
 import { getAmountGrams } from '../../food/foods/amount';
-import { sumNutrients } from '../../food/nutrition/nutrients';
 import { localizedNameSchema } from '../../platform/common/language';
 import { GOAL_TYPES } from '../challenges/challenge';
 import { summaryCardSchema } from './summaryCard';
@@ -74,9 +74,7 @@ export function createMealCard(
 ): MealCard | null {
   const entries = dayEntries.filter((entry) => entry.meal === meal);
   if (entries.length === 0) return null;
-  const { kcal, protein, carbs, fat } = sumNutrients(
-    entries.map(({ content }) => content.nutrients),
-  );
+  const { kcal, protein, carbs, fat } = sumEntryNutrients(entries);
   const items = entries
     .slice(0, MAX_MEAL_ITEM_COUNT)
     .map(({ name, content }) => ({

@@ -9,7 +9,12 @@ import {
 } from '../../food/foods/entryContent';
 import { scaleNutrients } from '../../food/nutrition/nutrients';
 import type { Recipe } from './recipe';
-import { computeRecipeNutrition, getDishGrams, listWeighedIngredients } from './recipeNutrition';
+import {
+  computeRecipeNutrition,
+  getDishGrams,
+  listWeighedIngredients,
+  omitUnmeasuredSodium,
+} from './recipeNutrition';
 
 /** The `foodId` of a recipe's entries. A bundled recipe's id alone can equal that of a catalog dish. */
 export function getRecipeFoodId(recipeId: string): string {
@@ -25,7 +30,7 @@ function createDraft(recipe: Recipe, amount: Amount, servingCount: number): Entr
         resizePortion(
           {
             amount: createGramAmount(dishGrams),
-            per100g: computeDishPer100g(ingredients, dishGrams),
+            per100g: omitUnmeasuredSodium(computeDishPer100g(ingredients, dishGrams), recipe),
             ingredients,
           },
           amount,

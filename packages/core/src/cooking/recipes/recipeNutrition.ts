@@ -1,7 +1,15 @@
 import type { Ingredient } from '../../food/foods/food';
-import { scaleNutrients, sumNutrients, type Nutrients } from '../../food/nutrition/nutrients';
+import {
+  buildNutrients,
+  scaleNutrients,
+  sumNutrients,
+  type Nutrients,
+} from '../../food/nutrition/nutrients';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import type { RecipeContent, RecipeIngredient } from './recipe';
+
+/** Salt, soy sauce and stock cubes exceed this, so a small amount changes a dish's sodium. */
+const SEASONING_SODIUM_MG_PER_100G = 2000;
 
 export interface RecipeNutrition {
   perServing: Nutrients;
@@ -20,6 +28,21 @@ export function listWeighedIngredients(content: Pick<RecipeContent, 'ingredients
   );
 }
 
+/** Returns `nutrients` without sodium when a salty ingredient of `content` has no mass. */
+export function omitUnmeasuredSodium(
+  nutrients: Nutrients,
+  content: Pick<RecipeContent, 'ingredients'>,
+): Nutrients {
+  const hasUnmeasuredSalt = content.ingredients.some(
+    ({ food, grams }) =>
+      !grams &&
+      (food?.id === 'salt' || (food?.per100g.sodium ?? 0) >= SEASONING_SODIUM_MG_PER_100G),
+  );
+  return hasUnmeasuredSalt
+    ? buildNutrients((key) => (key === 'sodium' ? null : nutrients[key]))
+    : nutrients;
+}
+
 export function computeRecipeNutrition(
   content: Pick<RecipeContent, 'ingredients' | 'servings'>,
 ): RecipeNutrition {
@@ -27,7 +50,7 @@ export function computeRecipeNutrition(
     scaleNutrients(per100g, grams / 100 / content.servings, 4),
   );
   return {
-    perServing: sumNutrients(contributions),
+    perServing: omitUnmeasuredSodium(sumNutrients(contributions), content),
     unmatchedCount: content.ingredients.filter((item) => !isIngredientMatched(item)).length,
   };
 }

@@ -1,4 +1,4 @@
-import type { MainNutrientKey } from '../../food/nutrition/nutrientRegistry';
+import type { NutrientKey } from '../../food/nutrition/nutrientRegistry';
 import { buildMainNutrients, type Nutrients } from '../../food/nutrition/nutrients';
 import { buildRecord, groupBy } from '../../platform/common/collections';
 import type { LocalizedText } from '../../platform/common/language';
@@ -10,7 +10,7 @@ import { TARGET_KEY_BY_NUTRIENT, TARGET_KEYS, type Targets } from '../targets/ta
 
 const TOP_SOURCE_COUNT = 3;
 
-interface NutrientSources {
+export interface NutrientSources {
   /** Largest first; the entries of one food are added up. */
   topSources: { name: LocalizedText; amount: number }[];
   /** Foods whose amount of the nutrient is unknown. */
@@ -19,10 +19,10 @@ interface NutrientSources {
 
 export function findNutrientSources(
   entries: readonly EntryDraft[],
-  nutrient: MainNutrientKey,
+  nutrient: NutrientKey,
 ): NutrientSources {
   const foods = [...groupBy(entries, getFoodKey).values()].flatMap((foodEntries) => {
-    const amounts = foodEntries.map(({ content }) => content.nutrients[nutrient]);
+    const amounts = foodEntries.map(({ content }) => content.nutrients[nutrient] ?? null);
     const name = foodEntries[0]?.name;
     return name
       ? { name, amount: sumBy(amounts, (amount) => amount ?? 0), isUnknown: amounts.includes(null) }

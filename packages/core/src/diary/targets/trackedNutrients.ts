@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { NUTRIENT_KEYS, type NutrientKey } from '../../food/nutrition/nutrientRegistry';
+import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '../../food/nutrition/nutrientRegistry';
 
 export const LIMIT_KINDS = ['minimum', 'maximum'] as const;
 export const TRACKED_AMOUNT_RANGE = { min: 0, max: 100_000 };
@@ -17,3 +17,22 @@ export const trackedNutrientSchema = z.object({
   isPinned: z.boolean(),
 });
 export type TrackedNutrient = z.infer<typeof trackedNutrientSchema>;
+
+export const MAX_PINNED_COUNT = 3;
+
+export function getDefaultLimitKind(nutrient: TrackableNutrient): TrackedNutrient['kind'] {
+  return nutrient === 'sugar' || NUTRIENTS[nutrient].group === 'limited' ? 'maximum' : 'minimum';
+}
+
+/** Sorts `records` in registry order and unpins those that offline devices pinned beyond the limit. */
+export function normalizeTrackedNutrients<Item extends TrackedNutrient>(
+  records: readonly Item[],
+): Item[] {
+  let pinnedCount = 0;
+  return TRACKABLE_NUTRIENTS.flatMap(
+    (key) => records.find(({ nutrient }) => nutrient === key) ?? [],
+  ).map((record) => ({
+    ...record,
+    isPinned: record.isPinned && ++pinnedCount <= MAX_PINNED_COUNT,
+  }));
+}

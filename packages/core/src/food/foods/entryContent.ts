@@ -97,9 +97,9 @@ export function replaceIngredients(portion: Portion, ingredients: Ingredient[]):
     0.1,
     roundTo(sumBy(ingredients, ({ grams }) => grams) * yieldFactor, 1),
   );
-  return {
-    amount: createGramAmount(cookedGrams),
-    per100g: computeDishPer100g(ingredients, cookedGrams),
-    ingredients,
-  };
+  const per100g = computeDishPer100g(ingredients, cookedGrams);
+  // Sodium that the ingredients have but the portion lacks is unknown because of unmeasured salt.
+  if (!('sodium' in portion.per100g) && 'sodium' in computeDishPer100g(portion.ingredients, 100))
+    delete per100g.sodium;
+  return { amount: createGramAmount(cookedGrams), per100g, ingredients };
 }

@@ -1,7 +1,7 @@
 import { createReviewEntries } from '@tarelka/core/diary/capture/mealReview';
 import type { DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
+import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { truncateText } from '@tarelka/core/platform/common/text';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
@@ -75,7 +75,7 @@ export const ManualEntry = memo(function ManualEntry({
   function renderFooter(): ReactNode {
     if (typedEntries.length === 0)
       return hasLogged && <Button label={t('common:actions.done')} onPress={navigateBack} />;
-    const kcal = formatKcal(sumBy(typedEntries, ({ content }) => content.nutrients.kcal));
+    const kcal = formatKcal(sumEntryKcal(typedEntries));
     return (
       <>
         <UnresolvedCount rows={typedRows} />

@@ -12,12 +12,12 @@ import { useAmountInput } from '../../../hooks/food/foods/useAmountInput';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { deleteCorrection } from '../../../stores/diary/capture/correctionStore';
 import { AmountFields } from '../../food/foods/AmountFields';
-import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
 import { FoodPickerSheet } from '../addFood/FoodPickerSheet';
+import { EntryNutrientSummary } from '../entries/EntryNutrientSummary';
 
 interface ReviewItemSheetProps {
   initialRow: FoodRow;
@@ -74,8 +74,8 @@ export function ReviewItemSheet({
         </AppText>
       ) : null}
       <AmountFields input={input} food={row.food} onSubmit={amount ? closeSheet : undefined} />
-      <NutrientSummary
-        nutrients={amount && createRowDraft(editedRow).content.nutrients}
+      <EntryNutrientSummary
+        entry={amount && createRowDraft(editedRow)}
         caption={row.food.source === 'ai' ? t('review.modelNutrients') : undefined}
       />
       <Row>

@@ -1,6 +1,6 @@
+import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { formatPhotoTitle } from '@tarelka/core/diary/entries/photoGroups';
-import { sumNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CaptureTab } from '../../../hooks/diary/capture/useCaptureTabs';
@@ -32,7 +32,7 @@ export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListPro
   const save = useAction(capture.saveReviews);
   const rows = [...(photo.review?.rows ?? []), ...(text.review?.rows ?? [])];
   const count = entries.length;
-  const totals = sumNutrients(entries.map(({ content }) => content.nutrients));
+  const totals = sumEntryNutrients(entries);
 
   function editPhoto(): void {
     photo.closeReview();

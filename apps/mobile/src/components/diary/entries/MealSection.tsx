@@ -1,7 +1,7 @@
 import type { DiaryEntry, DiarySection } from '@tarelka/core/diary/entries/entry';
+import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { MEAL_SHARES } from '@tarelka/core/diary/entries/meals';
 import { groupEntriesByPhoto } from '@tarelka/core/diary/entries/photoGroups';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function MealSection({
           </AppText>
           <AppText variant="small" color="secondary" isNumeric>
             {t('ofTarget', {
-              value: formatNumber(sumBy(entries, ({ content }) => content.nutrients.kcal)),
+              value: formatNumber(sumEntryKcal(entries)),
               target: formatKcal(dailyTargetKcal * MEAL_SHARES[section.meal]),
             })}
           </AppText>

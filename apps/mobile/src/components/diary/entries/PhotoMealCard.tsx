@@ -1,6 +1,6 @@
 import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
+import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { formatPhotoTitle } from '@tarelka/core/diary/entries/photoGroups';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,7 @@ export function PhotoMealCard({ mediaId, entries }: PhotoMealCardProps): ReactEl
   const { colors } = useTheme();
   const { language, formatKcal } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
-  const kcal = formatKcal(sumBy(entries, ({ content }) => content.nutrients.kcal));
+  const kcal = formatKcal(sumEntryKcal(entries));
   return (
     <View testID="photo-meal" style={[styles.card, { borderColor: colors.border }]}>
       <Touchable

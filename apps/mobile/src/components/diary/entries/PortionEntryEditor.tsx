@@ -19,12 +19,12 @@ import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { AmountFields } from '../../food/foods/AmountFields';
 import { FavoriteButton } from '../../food/foods/FavoriteButton';
-import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { MediaImage } from '../../platform/media/MediaImage';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Tag } from '../../ui/Chip';
 import { Screen } from '../../ui/Screen';
+import { EntryNutrientSummary } from './EntryNutrientSummary';
 import { IngredientList } from './IngredientList';
 import { SectionFields } from './SectionFields';
 
@@ -99,7 +99,7 @@ export function PortionEntryEditor({
         <Tag icon="sparkles-outline" color="accent" label={t('common:estimate')} />
       )}
       <AmountFields input={input} food={food} onSubmit={saveEntry} />
-      <NutrientSummary nutrients={input.amount && values.content.nutrients} />
+      <EntryNutrientSummary entry={input.amount && { ...entry, ...values }} />
       <SectionFields value={section} onChange={setSection} />
       <IngredientList ingredients={portion.ingredients} onChange={changeIngredients} />
       <Button

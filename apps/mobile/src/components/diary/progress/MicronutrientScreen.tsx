@@ -1,7 +1,8 @@
-import type { MicronutrientAverage } from '@tarelka/core/diary/progress/micronutrients';
+import type { KnownAmount } from '@tarelka/core/diary/entries/nutrientCoverage';
 import { getPeriodRange, PERIOD_DAY_COUNTS } from '@tarelka/core/diary/progress/periods';
 import { getReferenceIntakes } from '@tarelka/core/diary/progress/referenceIntakes';
 import { computeTargetPercent } from '@tarelka/core/diary/review/nutrientReview';
+import { getDefaultLimitKind } from '@tarelka/core/diary/targets/trackedNutrients';
 import {
   DETAIL_NUTRIENT_KEYS,
   NUTRIENTS,
@@ -9,6 +10,7 @@ import {
 } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { getYear } from '@tarelka/core/platform/common/dates';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRetainedResult } from '../../../hooks/diary/progress/useRetainedResult';
@@ -16,8 +18,10 @@ import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
 import { useMicronutrientSummary } from '../../../stores/diary/progress/progressStore';
 import { useTargets } from '../../../stores/diary/targets/targetStore';
+import { useTrackedNutrients } from '../../../stores/diary/targets/trackedNutrientStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup } from '../../ui/List';
@@ -28,9 +32,10 @@ import { PeriodStepper } from './PeriodStepper';
 
 const MIN_ROUNDED_REFERENCE = 50;
 
-interface MicronutrientRowProps extends MicronutrientAverage {
+interface MicronutrientRowProps extends KnownAmount {
   nutrient: DetailNutrientKey;
   reference: number;
+  isMaximum: boolean;
 }
 
 function MicronutrientRow({
@@ -38,16 +43,17 @@ function MicronutrientRow({
   amount,
   coverage,
   reference,
+  isMaximum,
 }: MicronutrientRowProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
   const { formatNumber } = useFormatters();
-  const { group, unit } = NUTRIENTS[nutrient];
+  const { unit } = NUTRIENTS[nutrient];
   const decimalCount = reference < MIN_ROUNDED_REFERENCE ? 1 : 0;
   const amountText = amount === null ? '—' : formatNumber(amount, decimalCount);
   const caption =
     amount === null
       ? t('micronutrients.noData')
-      : t(group === 'limited' ? 'micronutrients.limitCaption' : 'micronutrients.referenceCaption', {
+      : t(isMaximum ? 'micronutrients.limitCaption' : 'micronutrients.referenceCaption', {
           percent: computeTargetPercent(amount, reference),
           coverage: computeTargetPercent(coverage, 1),
         });
@@ -58,14 +64,14 @@ function MicronutrientRow({
       valueText={`${amountText} / ${formatNumber(reference, decimalCount)}\u00a0${t(`common:units.${unit}`)}`}
       value={amount ?? 0}
       max={reference}
-      color={group === 'limited' && (amount ?? 0) > reference ? 'warning' : 'accent'}
+      color={isMaximum && (amount ?? 0) > reference ? 'warning' : 'accent'}
       caption={caption}
     />
   );
 }
 
 export function MicronutrientScreen(): ReactElement {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation(['progress', 'targets', 'common']);
   const today = useToday();
   const [periodIndex, setPeriodIndex] = useState(0);
   const range = getPeriodRange(today, PERIOD_DAY_COUNTS.week, periodIndex);
@@ -74,10 +80,18 @@ export function MicronutrientScreen(): ReactElement {
   const targets = useRetainedResult(useTargets(range.endDate)).data;
   const references =
     profile && targets && getReferenceIntakes(profile, getYear(range.endDate), targets.values.kcal);
+  const trackedNutrients = useTrackedNutrients().data;
   const groups = [...groupBy(DETAIL_NUTRIENT_KEYS, (key) => NUTRIENTS[key].group)];
   return (
     <Screen
       title={t('micronutrients.title')}
+      actions={
+        <IconButton
+          icon="options-outline"
+          label={t('targets:nutrients.title')}
+          onPress={() => router.push('/settings/nutrients')}
+        />
+      }
       toolbar={<PeriodStepper range={range} periodIndex={periodIndex} onChange={setPeriodIndex} />}
     >
       <QueryView query={query} skeletonHeights={[40, 170, 420]}>
@@ -97,14 +111,18 @@ export function MicronutrientScreen(): ReactElement {
                 groups.map(([group, keys]) => (
                   <Section key={group} title={t(`micronutrients.kinds.${group}`)}>
                     <ListGroup>
-                      {keys.map((key) => (
-                        <MicronutrientRow
-                          key={key}
-                          nutrient={key}
-                          reference={references[key]}
-                          {...averages[key]}
-                        />
-                      ))}
+                      {keys.map((key) => {
+                        const tracked = trackedNutrients?.find(({ nutrient }) => nutrient === key);
+                        return (
+                          <MicronutrientRow
+                            key={key}
+                            nutrient={key}
+                            reference={tracked?.amount ?? references[key]}
+                            isMaximum={(tracked?.kind ?? getDefaultLimitKind(key)) === 'maximum'}
+                            {...averages[key]}
+                          />
+                        );
+                      })}
                     </ListGroup>
                   </Section>
                 ))}

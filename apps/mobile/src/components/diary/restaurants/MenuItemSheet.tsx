@@ -5,12 +5,12 @@ import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/platform/common/useAction';
-import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { FoodWarnings } from '../../food/products/FoodWarnings';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Stepper } from '../../ui/Stepper';
+import { EntryNutrientSummary } from '../entries/EntryNutrientSummary';
 
 const SERVING_STEP = 0.5;
 const MAX_SERVING_COUNT = 20;
@@ -41,7 +41,7 @@ export function MenuItemSheet({ item, onLog, onClose }: MenuItemSheetProps): Rea
         step={SERVING_STEP}
         onChange={setServingCount}
       />
-      <NutrientSummary nutrients={draft.content.nutrients} />
+      <EntryNutrientSummary entry={draft} />
       <AppText variant="small" color="secondary">
         {t('restaurants.source', { restaurant: item.restaurantName, year: String(item.year) })}
       </AppText>

@@ -1,7 +1,7 @@
+import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { findGaps, isGapTimeReached } from '@tarelka/core/diary/review/gaps';
 import { computeMealTargets } from '@tarelka/core/diary/review/nutrientReview';
-import { sumNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, type ComponentType, type ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { useWaterDay } from '../../../stores/diary/entries/waterStore';
 import { useClockStore } from '../../../stores/platform/common/clockStore';
 import { Button } from '../../ui/Button';
 import { GapList } from './GapList';
+import { NutrientReportSection } from './NutrientReportSection';
 import { PlateCard } from './PlateCard';
 import { SourceSection } from './SourceSection';
 
@@ -29,7 +30,7 @@ export interface SuggestionSlot {
 function selectMeal(day: DayProgress, meal: Meal | undefined): DayProgress {
   if (!meal) return day;
   const entries = day.entries.filter((entry) => entry.meal === meal);
-  const totals = sumNutrients(entries.map(({ content }) => content.nutrients));
+  const totals = sumEntryNutrients(entries);
   return { entries, totals, targets: computeMealTargets(day.targets, meal) };
 }
 
@@ -60,6 +61,7 @@ export function DayReview({
           gaps={findGaps({ date, nutrients: totals, waterMl }, targets, minuteTimeMs)}
         />
       )}
+      {!meal && <NutrientReportSection date={date} />}
       {date < today ? (
         <Button
           variant="text"

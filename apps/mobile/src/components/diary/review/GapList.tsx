@@ -2,6 +2,7 @@ import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import { GAP_PERCENT, GAP_START_HOUR, type NutrientGap } from '@tarelka/core/diary/review/gaps';
 import { findNutrientSources } from '@tarelka/core/diary/review/nutrientReview';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVolumeUnit } from '../../../hooks/diary/entries/useVolumeUnit';
@@ -26,13 +27,16 @@ export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): R
   const { t } = useTranslation(['review', 'common']);
   const { language, formatDate } = useFormatters();
   const formatAmount = useNutrientFormatter();
-  const { glassMl } = useVolumeUnit();
+  const { glassMl, mlPerUnit } = useVolumeUnit();
   const sugarGap = gaps.find(({ nutrient }) => nutrient === 'sugar');
   const shortfalls = gaps.filter((gap) => gap !== sugarGap);
 
   function describeShortfall({ nutrient, consumed, target }: NutrientGap): string {
+    // Subtracts the whole numbers that the bars show.
+    const unitSize = nutrient === 'water' ? mlPerUnit : 1;
+    const shortfall = unitSize * (roundTo(target / unitSize, 0) - roundTo(consumed / unitSize, 0));
     const amounts = {
-      amount: formatAmount(nutrient, target - consumed),
+      amount: formatAmount(nutrient, shortfall),
       target: formatAmount(nutrient, target),
     };
     const unknownNames =

@@ -1,40 +1,39 @@
-import { findNutrientSources } from '@tarelka/core/diary/review/nutrientReview';
-import type { MainNutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
-import type { ReactElement } from 'react';
+import type { NutrientSources } from '@tarelka/core/diary/review/nutrientReview';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
-import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
-import { useNutrientFormatter } from '../../../hooks/diary/review/useNutrientFormatter';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
-import { NutrientBar } from '../entries/NutrientBar';
 
 interface NutrientSourcesRowProps {
-  nutrient: MainNutrientKey;
-  selection: DayProgress;
+  sources: NutrientSources;
+  formatAmount: (amount: number) => string;
+  /** The nutrient's bar. */
+  children: ReactNode;
+  testID: string;
 }
 
 export function NutrientSourcesRow({
-  nutrient,
-  selection: { entries, totals, targets },
+  sources: { topSources, unknownNames },
+  formatAmount,
+  children,
+  testID,
 }: NutrientSourcesRowProps): ReactElement {
   const { t } = useTranslation('review');
   const { language } = useFormatters();
-  const formatAmount = useNutrientFormatter();
-  const { topSources, unknownNames } = findNutrientSources(entries, nutrient);
   return (
-    <Column testID={`sources-${nutrient}`} gap="sm" style={styles.row}>
-      <NutrientBar nutrient={nutrient} totals={totals} targets={targets} />
+    <Column testID={testID} gap="sm" style={styles.row}>
+      {children}
       {topSources.map(({ name, amount }, index) => (
         <Row key={index} accessible align="flex-start">
           <AppText variant="small" color="secondary" numberOfLines={2} isFlexible>
             {name[language]}
           </AppText>
           <AppText variant="small" color="secondary" isNumeric>
-            {formatAmount(nutrient, amount)}
+            {formatAmount(amount)}
           </AppText>
         </Row>
       ))}

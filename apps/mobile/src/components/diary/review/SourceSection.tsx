@@ -1,11 +1,14 @@
+import { findNutrientSources } from '@tarelka/core/diary/review/nutrientReview';
 import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useVolumeUnit } from '../../../hooks/diary/entries/useVolumeUnit';
+import { useNutrientFormatter } from '../../../hooks/diary/review/useNutrientFormatter';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { Section } from '../../ui/Card';
 import { ListGroup } from '../../ui/List';
+import { NutrientBar } from '../entries/NutrientBar';
 import { MeterRow } from '../progress/MeterRow';
 import { NutrientSourcesRow } from './NutrientSourcesRow';
 
@@ -22,12 +25,24 @@ export const SourceSection = memo(function SourceSection({
 }: SourceSectionProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { formatNumber } = useFormatters();
+  const formatAmount = useNutrientFormatter();
   const { mlPerUnit, formatVolume } = useVolumeUnit();
   return (
     <Section title={t('sources.title')}>
       <ListGroup>
         {MAIN_NUTRIENT_KEYS.map((nutrient) => (
-          <NutrientSourcesRow key={nutrient} nutrient={nutrient} selection={selection} />
+          <NutrientSourcesRow
+            key={nutrient}
+            testID={`sources-${nutrient}`}
+            sources={findNutrientSources(selection.entries, nutrient)}
+            formatAmount={(amount) => formatAmount(nutrient, amount)}
+          >
+            <NutrientBar
+              nutrient={nutrient}
+              totals={selection.totals}
+              targets={selection.targets}
+            />
+          </NutrientSourcesRow>
         ))}
         {waterMl !== undefined && (
           <MeterRow

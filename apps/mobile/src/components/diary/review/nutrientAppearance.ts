@@ -1,4 +1,5 @@
 import type { GapNutrient } from '@tarelka/core/diary/review/gaps';
+import type { NutrientReport } from '@tarelka/core/diary/review/nutrientLimits';
 import type { ColorName } from '../../../constants/theme';
 import type { IconName } from '../../ui/Icon';
 
@@ -11,3 +12,8 @@ export const NUTRIENT_APPEARANCES: Record<GapNutrient, { icon: IconName; iconCol
   water: { icon: 'water-outline', iconColor: 'water' },
   sugar: { icon: 'cube-outline', iconColor: 'sugar' },
 };
+
+export function getReportColor({ kind, difference, isExceeded }: NutrientReport): ColorName {
+  if (isExceeded) return 'warning';
+  return kind === 'minimum' && difference !== null && difference >= 0 ? 'success' : 'accent';
+}

@@ -12,7 +12,6 @@ import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { logEntries } from '../../../stores/diary/entries/diaryStore';
 import { AmountFields } from '../../food/foods/AmountFields';
-import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { AllergenList } from '../../food/products/AllergenList';
 import { FoodWarnings } from '../../food/products/FoodWarnings';
 import { ProductReportForm } from '../../food/products/ProductReportForm';
@@ -20,6 +19,7 @@ import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
 import { ScreenBody } from '../../ui/Screen';
+import { EntryNutrientSummary } from '../entries/EntryNutrientSummary';
 
 interface FoundProductProps {
   product: Product;
@@ -75,7 +75,7 @@ export function FoundProduct({ product, section, onScanAgain }: FoundProductProp
       </Row>
       <FoodWarnings food={product} />
       <AmountFields input={input} food={product} autoFocus onSubmit={saveEntry.run} />
-      <NutrientSummary nutrients={draft?.content.nutrients ?? null} />
+      <EntryNutrientSummary entry={draft} />
       <AllergenList food={product} />
       {barcode ? (
         <Button

@@ -45,6 +45,7 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
       {food && <FoodWarnings food={food} />}
       <AmountFields input={input} food={props.food} onSubmit={confirm.run} />
       <NutrientSummary
+        hasDetails
         nutrients={input.amount && computeNutrients(props.per100g, getAmountGrams(input.amount))}
       />
       <Row>

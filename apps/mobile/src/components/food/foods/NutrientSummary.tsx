@@ -1,5 +1,5 @@
 import { MACRO_KEYS, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
@@ -11,15 +11,27 @@ import { Column, Row } from '../../ui/Layout';
 
 const MINOR_KEYS = ['sugar', 'fiber'] as const;
 
+/** Renders the nutrients that the user tracks, which a later area knows. */
+export const TrackedAmountsContext = createContext<(nutrients: Nutrients | null) => ReactNode>(
+  () => null,
+);
+
 interface NutrientSummaryProps {
   /** Null shows dashes, for an amount that is not valid yet. */
   nutrients: Nutrients | null;
   /** Says what the values are for, such as "per serving". */
   caption?: string;
+  /** `nutrients` has every known nutrient of a portion, so the tracked ones are listed. */
+  hasDetails?: boolean;
 }
 
-export function NutrientSummary({ nutrients, caption }: NutrientSummaryProps): ReactElement {
+export function NutrientSummary({
+  nutrients,
+  caption,
+  hasDetails,
+}: NutrientSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const renderTrackedAmounts = useContext(TrackedAmountsContext);
   const { tints } = useTheme();
   const { formatKcal, formatGrams } = useFormatters();
   return (
@@ -51,6 +63,7 @@ export function NutrientSummary({ nutrients, caption }: NutrientSummaryProps): R
           (key) => `${t(`nutrients.${key}`)} ${formatGrams(nutrients?.[key] ?? null)}`,
         ).join(' · ')}
       </AppText>
+      {hasDetails && renderTrackedAmounts(nutrients)}
     </Card>
   );
 }

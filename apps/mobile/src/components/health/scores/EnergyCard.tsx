@@ -12,6 +12,10 @@ import { InputRow } from './ScoreCard';
 export function EnergyCard({ energy }: { energy: EnergyBalance }): ReactElement {
   const { t } = useTranslation(['health', 'common']);
   const { formatSigned } = useHealthFormatters();
+  // The last row takes the rounding difference, so that the rows add up to the balance.
+  const [intakeKcal, restingKcal] = [Math.round(energy.intakeKcal), Math.round(energy.restingKcal)];
+  const movementKcal = intakeKcal - restingKcal - energy.balanceKcal;
+  const activityKcal = energy.everydayKcal > 0 ? Math.round(energy.activityKcal) : movementKcal;
   return (
     <Card testID="energy-card">
       <Row gap="lg">
@@ -26,14 +30,11 @@ export function EnergyCard({ energy }: { energy: EnergyBalance }): ReactElement 
           >{`${formatSigned(energy.balanceKcal)} ${t('common:units.kcal')}`}</AppText>
         </Column>
       </Row>
-      <InputRow label={t('energy.intake')} value={formatSigned(energy.intakeKcal)} />
-      <InputRow label={t('energy.resting')} value={formatSigned(-energy.restingKcal)} />
-      <InputRow
-        label={t(`energy.${energy.activitySource}`)}
-        value={formatSigned(-energy.activityKcal)}
-      />
+      <InputRow label={t('energy.intake')} value={formatSigned(intakeKcal)} />
+      <InputRow label={t('energy.resting')} value={formatSigned(-restingKcal)} />
+      <InputRow label={t(`energy.${energy.activitySource}`)} value={formatSigned(-activityKcal)} />
       {energy.everydayKcal > 0 && (
-        <InputRow label={t('energy.everyday')} value={formatSigned(-energy.everydayKcal)} />
+        <InputRow label={t('energy.everyday')} value={formatSigned(activityKcal - movementKcal)} />
       )}
       <AppText variant="caption" color="tertiary">
         {t('energy.scale')}

@@ -6,6 +6,7 @@ import { HomeCommunityTiles } from '../../community/feed/HomeCommunityTiles';
 import { HomePlannedMeals } from '../../cooking/planning/HomePlannedMeals';
 import { WaterCard } from '../../diary/entries/WaterCard';
 import { CheckInBanner } from '../../diary/progress/checkIn/CheckInBanner';
+import { PinnedNutrientsCard } from '../../diary/review/PinnedNutrientsCard';
 import { GoalCard } from '../../diary/targets/GoalCard';
 import { HomeCoachCard } from '../../health/coach/HomeCoachCard';
 import { HomeScoreRings } from '../../health/scores/HomeScoreRings';
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactElement {
       <CalorieCard date={today} />
       <RecentFoodsStrip date={today} />
       <WaterCard date={today} />
+      <PinnedNutrientsCard date={today} />
       <CheckInBanner />
       <HomePlannedMeals />
       <HomeScoreRings />

@@ -18,6 +18,7 @@ const LINK_GROUPS = {
   ],
   plan: [
     { name: 'targets', path: '/settings/targets', icon: 'flag-outline' },
+    { name: 'nutrients', path: '/settings/nutrients', icon: 'leaf-outline' },
     { name: 'progress', path: '/progress', icon: 'stats-chart-outline' },
     { name: 'household', path: '/household', icon: 'home-outline' },
     { name: 'reminders', path: '/reminders', icon: 'notifications-outline' },

@@ -2,7 +2,8 @@ import type { DailyTotals } from '@tarelka/core/diary/progress/intakeSummary';
 import type { LocalDate, DateRange } from '@tarelka/core/platform/common/dates';
 import type { SqlReader } from '../../../db/LocalDatabase';
 
-// Each summed expression and `NOT deleted` must equal its counterpart in the `_totals` indexes.
+// The kcal of each entry are rounded first, as in `sumEntryKcal`.
+// Each JSON expression and `NOT deleted` must equal its counterpart in the `_totals` indexes.
 
 interface Streak {
   /** Consecutive dates with a diary entry that end today or yesterday. */
@@ -16,7 +17,7 @@ export function listFoodTotals(
 ): Promise<(DailyTotals & { kcal: number })[]> {
   return reader.query(
     `SELECT date,
-       sum(fields ->> '$.content.nutrients.kcal') AS kcal,
+       sum(CAST((fields ->> '$.content.nutrients.kcal') + 0.5 AS INTEGER)) AS kcal,
        sum(fields ->> '$.content.nutrients.protein') AS protein,
        sum(fields ->> '$.content.nutrients.carbs') AS carbs,
        sum(fields ->> '$.content.nutrients.fat') AS fat

@@ -1,5 +1,5 @@
+import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import { RECENT_DAY_COUNT, type LoggedDay } from '@tarelka/core/diary/review/recentGaps';
-import { sumNutrients } from '@tarelka/core/food/nutrition/nutrients';
 import {
   buildHealthDays,
   SCORED_TYPES,
@@ -52,7 +52,7 @@ export async function listRecentLoggedDays(
     days.push({
       date: entryDate,
       targets: targets.values,
-      nutrients: sumNutrients(dayEntries.map((entry) => entry.content.nutrients)),
+      nutrients: sumEntryNutrients(dayEntries),
       waterMl: sumBy(waterLogs, (log) => (log.date === entryDate ? log.ml : 0)),
     });
   }

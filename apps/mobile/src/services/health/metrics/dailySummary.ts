@@ -1,4 +1,5 @@
 import type { Profile } from '@tarelka/core/account/profile/profile';
+import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import type { NutrientGap } from '@tarelka/core/diary/review/gaps';
 import { findRecentGaps } from '@tarelka/core/diary/review/recentGaps';
@@ -15,7 +16,6 @@ import type { SleepNight } from '@tarelka/core/health/scores/sleep';
 import { ACUTE_DAY_COUNT, computeFatigue } from '@tarelka/core/health/scores/trainingLoad';
 import type { TrainingSession } from '@tarelka/core/health/workouts/sessions';
 import { addDays, getYear, listDates, type LocalDate } from '@tarelka/core/platform/common/dates';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { selectWindow } from '@tarelka/core/platform/common/statistics';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
@@ -76,11 +76,7 @@ export async function loadDailySummary(
       ...scores,
       night: findDay(date)?.sleep ?? null,
       sessions: findDay(date)?.sessions ?? [],
-      energy: computeEnergyBalance(
-        findDay(date),
-        sumBy(entries, (entry) => entry.content.nutrients.kcal),
-        body,
-      ),
+      energy: computeEnergyBalance(findDay(date), sumEntryKcal(entries), body),
       fatigueHistory: listDates(addDays(date, 1 - ACUTE_DAY_COUNT), ACUTE_DAY_COUNT).map(
         (chartDate) => ({ date: chartDate, score: computeFatigue(days, chartDate)?.score ?? null }),
       ),

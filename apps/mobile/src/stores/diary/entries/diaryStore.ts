@@ -1,7 +1,8 @@
 import type { DiaryEntry, DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
+import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { createRepeatDraft } from '@tarelka/core/diary/entries/recentFoods';
-import { sumNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
+import { type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { getLanguage, i18n } from '../../../i18n';
 import { insertEntries, listEntries } from '../../../repositories/diary/entries/diaryRepository';
@@ -22,7 +23,7 @@ export const useDiaryDay = defineLocalQuery({
   hasPriority: true,
   async load(records, date: LocalDate): Promise<DiaryDay> {
     const entries = await listEntries(records, date);
-    return { entries, totals: sumNutrients(entries.map((entry) => entry.content.nutrients)) };
+    return { entries, totals: sumEntryNutrients(entries) };
   },
 });
 

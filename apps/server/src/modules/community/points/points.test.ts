@@ -1,3 +1,5 @@
+import { bodyProfileSchema } from '@tarelka/core/diary/targets/targetInputs';
+import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { randomUUID } from 'node:crypto';
 import { updateAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { redeemPointsEndpoint } from '@tarelka/core/account/billing/endpoints';
@@ -44,7 +46,8 @@ let targetChangeCount = 0;
 
 function saveTarget(date, kcal) {
   const createdAt = new Date(server.clock.getTime() + ++targetChangeCount).toISOString();
-  return user.saveRecords('targetChanges', [{ date, createdAt, inputs: {}, overrides: { kcal } }]);
+  const inputs = bodyProfileSchema.parse(SAMPLE_PROFILE);
+  return user.saveRecords('targetChanges', [{ date, createdAt, inputs, overrides: { kcal } }]);
 }
 
 function runLedgerOperation(operation, refId) {

@@ -9,8 +9,8 @@ import { useSectionParameters } from '../../../../hooks/diary/entries/useSection
 import { useAction } from '../../../../hooks/platform/common/useAction';
 import { updateRecipe } from '../../../../stores/cooking/recipes/recipeActions';
 import { logEntries } from '../../../../stores/diary/entries/diaryStore';
+import { EntryNutrientSummary } from '../../../diary/entries/EntryNutrientSummary';
 import { SectionFields } from '../../../diary/entries/SectionFields';
-import { NutrientSummary } from '../../../food/foods/NutrientSummary';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
@@ -70,8 +70,8 @@ export function LogRecipeSheet({
           </AppText>
         </>
       )}
-      <NutrientSummary
-        nutrients={draft?.content.nutrients ?? null}
+      <EntryNutrientSummary
+        entry={draft}
         caption={draft?.isEstimate ? t('log.partial') : undefined}
       />
       <SectionFields value={section} onChange={setSection} />

@@ -1,0 +1,1 @@
+export { TrackedNutrientsScreen as default } from '../../components/diary/targets/TrackedNutrientsScreen';

@@ -1,0 +1,50 @@
+import {
+  getDefaultLimits,
+  listTrackedLimits,
+  reportNutrients,
+  type DefaultLimits,
+  type NutrientLimit,
+  type NutrientReport,
+} from '@tarelka/core/diary/review/nutrientLimits';
+import { getYear, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { useMemo } from 'react';
+import { useProfile } from '../../../stores/account/profile/profileStore';
+import { useDiaryDay } from '../../../stores/diary/entries/diaryStore';
+import { useTargets } from '../../../stores/diary/targets/targetStore';
+import { useTrackedNutrients } from '../../../stores/diary/targets/trackedNutrientStore';
+import { useCatalog } from '../../../stores/food/catalog/catalogStore';
+
+interface DayLimits {
+  defaults: DefaultLimits;
+  trackedLimits: NutrientLimit[];
+}
+
+/** Undefined while loading. */
+export function useNutrientLimits(date: LocalDate): DayLimits | undefined {
+  const [profile, targets, trackedNutrients] = [
+    useProfile().data,
+    useTargets(date).data,
+    useTrackedNutrients().data,
+  ];
+  return useMemo(() => {
+    if (!profile || !targets || !trackedNutrients) return undefined;
+    const defaults = getDefaultLimits(profile, getYear(date), targets.values);
+    return { defaults, trackedLimits: listTrackedLimits(trackedNutrients, defaults) };
+  }, [date, profile, targets, trackedNutrients]);
+}
+
+/** Undefined while loading. */
+export function useNutrientReports(date: LocalDate): NutrientReport[] | undefined {
+  const [limits, entries, catalog] = [
+    useNutrientLimits(date),
+    useDiaryDay(date).data?.entries,
+    useCatalog(),
+  ];
+  return useMemo(
+    () =>
+      limits && entries && catalog
+        ? reportNutrients(entries, limits.trackedLimits, limits.defaults, catalog)
+        : undefined,
+    [limits, entries, catalog],
+  );
+}
