@@ -2,6 +2,7 @@ import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
 import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
+import { createScenarioOptions } from '../health/healthActions';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
@@ -55,7 +56,7 @@ test('the target shows its sum and adds activity; own targets are questioned and
   await user.saveRecords('activities', [
     createSampleActivity({ date: today, minutes: 120, kcal: 1043 }),
   ]);
-  const page = await openApp({ user, time: `${today}T16:00` });
+  const page = await openApp({ user, time: `${today}T16:00`, ...createScenarioOptions('denied') });
   await page.getByTestId('target-kcal').click();
   await expect(getVisibleText(page, /Today you used 800\skcal more/)).toBeVisible();
   await page.getByRole('tab', { name: 'Half' }).click();

@@ -15,13 +15,18 @@ function getDetailedPer100g(portion: Portion, foodId: string | null, catalog: Ca
     hasDetails(per100g) ? per100g : { ...catalog.getFood(id ?? '')?.per100g, ...per100g };
   if (portion.ingredients.length === 0 || hasDetails(portion.per100g))
     return addDetails(portion.per100g, foodId);
-  return computeDishPer100g(
+  const per100g = computeDishPer100g(
     portion.ingredients.map((part) => ({
       grams: part.grams,
       per100g: addDetails(part.per100g, part.foodId),
     })),
     getAmountGrams(portion.amount),
   );
+  // A recipe's snapshot omits salt "to taste", so only weighed salt shows that its sodium is complete.
+  const isRecipe = foodId !== null && !catalog.getFood(foodId);
+  if (isRecipe && !portion.ingredients.some((part) => part.foodId === 'salt'))
+    delete per100g.sodium;
+  return per100g;
 }
 
 /** Returns every known nutrient of an entry. */

@@ -12,6 +12,7 @@ function createCheckIn({
   weightKg = 70,
   overrides = {},
   lastCheckInDate = null,
+  allowanceKcal = 0,
   loggedDayCount = dates.length,
   ...profileFields
 }) {
@@ -23,6 +24,7 @@ function createCheckIn({
     days: dates.slice(-loggedDayCount).map((date) => ({ date, kcal: intakeKcal })),
     weights: dates.map((date) => ({ date, weightKg })),
     lastCheckInDate,
+    allowanceKcal,
   });
 }
 
@@ -48,6 +50,10 @@ test('a target at the floor, or within 50 kcal of the ideal, stays', () => {
     createCheckIn({ goal: 'lose', intakeKcal: 1300, overrides: { kcal: 1200 } }).proposal,
   ).toBeNull();
   expect(createCheckIn({ intakeKcal: 1950 })).toMatchObject({ isDue: true, proposal: null });
+});
+
+test('activity that the allowance adds daily is left out of the proposal', () => {
+  expect(createCheckIn({ intakeKcal: 2200, allowanceKcal: 150 }).proposal.measuredKcal).toBe(2050);
 });
 
 test('the deficit ends when the trend falls under BMI 18.5', () => {

@@ -23,6 +23,8 @@ interface CheckInInputs {
   days: readonly { date: LocalDate; kcal: number }[];
   weights: readonly WeightReading[];
   lastCheckInDate: LocalDate | null;
+  /** The mean daily activity allowance, which the measured expenditure already contains. */
+  allowanceKcal?: number;
 }
 
 export interface TargetProposal {
@@ -42,6 +44,7 @@ export interface CheckIn extends ExpenditureAnalysis {
   nextDate: LocalDate | null;
   /** What the goal adds to the expenditure. */
   adjustmentKcal: number;
+  allowanceKcal: number;
   current: { weightKg: number; targets: Targets };
   /** Null when the current targets still fit. */
   proposal: TargetProposal | null;
@@ -69,6 +72,7 @@ export function buildCheckIn({
   days,
   weights,
   lastCheckInDate,
+  allowanceKcal = 0,
 }: CheckInInputs): CheckIn {
   const [currentYear, currentKcal] = [getYear(today), targets.values.kcal];
   const { evidence, estimate } = analyzeExpenditure({
@@ -84,7 +88,7 @@ export function buildCheckIn({
   const updatedProfile = { ...profile, weightKg };
   const { adjustmentKcal } = computeEnergyBreakdown(updatedProfile, currentYear);
   const { measuredKcal, limit } = estimate
-    ? limitTarget(estimate.expenditureKcal + adjustmentKcal, currentKcal)
+    ? limitTarget(estimate.expenditureKcal + adjustmentKcal - allowanceKcal, currentKcal)
     : { measuredKcal: null, limit: null };
   const hasChange =
     (measuredKcal ?? currentKcal) !== currentKcal ||
@@ -97,6 +101,7 @@ export function buildCheckIn({
     evidence,
     estimate,
     adjustmentKcal,
+    allowanceKcal,
     nextDate,
     isDue: nextDate === null && hasFullWeek && (estimate !== null || hasChange),
     current: { weightKg: profile.weightKg, targets: targets.values },

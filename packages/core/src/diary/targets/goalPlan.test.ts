@@ -24,7 +24,7 @@ test.each([
 });
 
 test('offered paces are at most 1% of the weight', () => {
-  expect(listPaceOptions(INPUTS, 'metric')).toEqual([0.25, 0.5]);
+  expect(listPaceOptions(INPUTS, 'metric')).toEqual([0.25, 0.5, 0.7]);
   expect(listPaceOptions({ ...INPUTS, weightKg: 100 }, 'metric')).toEqual([0.25, 0.5, 0.75, 1]);
 });
 

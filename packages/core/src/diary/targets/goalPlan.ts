@@ -31,10 +31,12 @@ export function listPaceOptions(
   { goal, weightKg }: FormulaInputs,
   unitSystem: UnitSystem,
 ): number[] {
-  return PACE_STEPS[unitSystem]
+  const maxPace =
+    Math.floor((10 * getMaxPaceKgPerWeek(weightKg)) / convertWeightToKg(1, unitSystem)) / 10;
+  const paces = PACE_STEPS[unitSystem]
     .slice(0, goal === 'gain' ? MAX_GAIN_STEP_COUNT : undefined)
-    .map((pace) => convertWeightToKg(pace, unitSystem))
-    .filter((paceKg) => paceKg <= getMaxPaceKgPerWeek(weightKg));
+    .map((pace) => convertWeightToKg(Math.min(pace, maxPace), unitSystem));
+  return [...new Set(paces)];
 }
 
 /** True when the default protein exceeds 35% of the calories and the goal weight would lower it. */

@@ -54,8 +54,9 @@ export function TargetTermList({ targets }: { targets: DayTargets }): ReactEleme
           }),
         };
       case 'override':
+        return { title: t('terms.override'), subtitle: t('terms.overrideBasis') };
       case 'snapshot':
-        return { title: t(`terms.${kind}`) };
+        return { title: t('terms.snapshot') };
     }
   }
 

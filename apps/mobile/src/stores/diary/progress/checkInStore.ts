@@ -1,6 +1,12 @@
 import { type TargetProposal } from '@tarelka/core/diary/progress/checkIn';
 import type { TargetEdit } from '@tarelka/core/diary/targets/targetInputs';
-import type { LocalDate, DateRange } from '@tarelka/core/platform/common/dates';
+import {
+  countDaysBetween,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '@tarelka/core/platform/common/dates';
+import { computeMean } from '@tarelka/core/platform/common/statistics';
 import { i18n } from '../../../i18n';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import {
@@ -8,6 +14,10 @@ import {
   saveCheckIn,
 } from '../../../repositories/diary/progress/checkInRepository';
 import { listFoodTotals } from '../../../repositories/diary/progress/totalsRepository';
+import {
+  DAY_TARGET_TOPICS,
+  loadDayTargetResolver,
+} from '../../../repositories/diary/targets/dayTargetRepository';
 import { findTargets, saveTargetEdit } from '../../../repositories/diary/targets/targetRepository';
 import { getToday } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
@@ -23,6 +33,20 @@ export const useLastCheckInDate = defineLocalQuery({
 export const useFoodTotals = defineLocalQuery({
   topics: ['diaryEntries'],
   load: ({ database }, range: DateRange) => listFoodTotals(database, range),
+});
+
+/** `useMeanExtraActivity(range)` gives the daily mean of the kcal beyond the activity level. */
+export const useMeanExtraActivity = defineLocalQuery({
+  topics: DAY_TARGET_TOPICS,
+  async load(records, range: DateRange): Promise<number> {
+    const resolveTargets = await loadDayTargetResolver(
+      records,
+      range,
+      getServices().loadActivityEnergy,
+    );
+    const dates = listDates(range.startDate, countDaysBetween(range.startDate, range.endDate) + 1);
+    return computeMean(dates.map((date) => resolveTargets(date)?.allowance.extraKcal ?? 0)) ?? 0;
+  },
 });
 
 /** Applies `proposal` from today on and completes the check-in, with an undo toast. */

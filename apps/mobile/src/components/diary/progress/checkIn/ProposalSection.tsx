@@ -24,10 +24,10 @@ function getReasonKey({
 }
 
 export function ProposalSection({ checkIn }: { checkIn: CheckIn }): ReactElement {
-  const { t } = useTranslation(['progress', 'onboarding']);
+  const { t } = useTranslation(['progress', 'onboarding', 'targets']);
   const formatAmount = useNutrientFormatter();
   const { formatWeight } = useWeightUnit();
-  const { proposal, current, adjustmentKcal } = checkIn;
+  const { proposal, current, adjustmentKcal, allowanceKcal, estimate } = checkIn;
   if (!proposal)
     return (
       <Notice
@@ -56,6 +56,9 @@ export function ProposalSection({ checkIn }: { checkIn: CheckIn }): ReactElement
         {t(`checkIn.reasons.${getReasonKey(checkIn)}`, {
           kcal: formatAmount('kcal', Math.abs(adjustmentKcal)),
         })}
+        {estimate &&
+          allowanceKcal > 0 &&
+          ` ${t('targets:activity.checkIn', { kcal: formatAmount('kcal', allowanceKcal) })}`}
       </AppText>
       {proposal.limit && (
         <Notice
