@@ -73,7 +73,7 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero },
-  target: { marginVertical: -spacing.md },
+  target: { marginVertical: -spacing.sm },
   compactTarget: { paddingRight: spacing.xl },
   reviewButton: { position: 'absolute', right: spacing.xs },
   top: { top: spacing.xs },

@@ -7,6 +7,8 @@ import { NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../platform/common/useFormatters';
 
+const MIN_ROUNDED_AMOUNT = 10;
+
 type LimitBasis = Pick<NutrientLimit, 'nutrient' | 'kind' | 'limit'>;
 
 interface LimitFormatters {
@@ -24,7 +26,7 @@ export function useLimitFormatters(): LimitFormatters {
   const formatLimitAmount: LimitFormatters['formatLimitAmount'] = ({ nutrient, limit }, amount) =>
     amount === null
       ? '—'
-      : `${formatNumber(amount, getLimitDecimalCount(limit))}\u00a0${t(`common:units.${NUTRIENTS[nutrient].unit}`)}`;
+      : `${formatNumber(amount, amount < MIN_ROUNDED_AMOUNT ? 1 : getLimitDecimalCount(limit))}\u00a0${t(`common:units.${NUTRIENTS[nutrient].unit}`)}`;
   return {
     formatLimitAmount,
     formatLimit: (basis) =>
