@@ -9,7 +9,7 @@ import { readConnector } from '../vocabulary/connectors';
 import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { isContentWord, isProductWord, type Word, type WordClass } from '../vocabulary/wordClasses';
 
-const MAX_DISTANCE = 8;
+export const MAX_DISTANCE = 8;
 const SCORE_WEIGHTS = { ownWord: 1, genericWord: 0.6, region: 0.45, defaultRegion: 0.01 };
 export const MISSING_WEIGHTS: Record<WordClass, number> = {
   content: 0.2,

@@ -1,16 +1,18 @@
 import { groupBy } from '../../../platform/common/collections';
 import { getAmountGrams, type UnitKey } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { findFoodUnit } from '../foodTraits';
-import { isIgnoredInName } from '../matching/foodNames';
+import { findFoodUnit, isCatalogFood } from '../foodTraits';
+import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
 import { hasNameWithTerms } from '../matching/spelling';
 import { skipTerms } from '../text/tokens';
+import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { createProductTerm, isContentWord, type Word } from '../vocabulary/wordClasses';
 import {
   listNeighbors,
   matchProduct,
+  MAX_DISTANCE,
   MISSING_WEIGHTS,
   type BrandSpan,
   type ProductMatch,
@@ -66,7 +68,18 @@ function resolveBrand(
   lexicon: Lexicon,
 ): { replacement: Word[]; mergedWords: Word[] } | null {
   const brandWords = words.slice(span.index, span.endIndex);
+  const nearbyTerms = words
+    .slice(Math.max(0, span.index - MAX_DISTANCE), span.endIndex + MAX_DISTANCE)
+    .flatMap(({ term }) => [term, ...listSubstituteTerms(term)]);
+  const nearbyFoodIds = nearbyTerms.map(lexicon.getFoodIds);
+  const isCandidate = ({ food, words: nameWords }: FoodName, index: number): boolean =>
+    nameWords.length === 0 ||
+    nameWords.some(({ term }) => nearbyTerms.includes(term.replace('-', ''))) ||
+    (index === 0 &&
+      isCatalogFood(food) &&
+      nearbyFoodIds.some((ids) => ids.has(food.product?.genericFoodId ?? '')));
   const matches = [...groupBy(lexicon.listNames(span.brandTerm), ({ foodId }) => foodId).values()]
+    .filter((names) => names.some(isCandidate))
     .map((names) => matchProduct(names, words, span, lexicon))
     .sort((first, second) => second.score - first.score);
   const [match, nextMatch] = matches.filter((candidate) => isPlausible(candidate, span, lexicon));
