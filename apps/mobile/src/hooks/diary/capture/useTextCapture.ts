@@ -47,10 +47,14 @@ export function useTextCapture(
     setIsReviewOpen(false);
   }
 
+  function changeText(newText: string): void {
+    setText(newText);
+    if (!newText) review.setChanges(NO_CHANGES);
+  }
+
   function clearInput(): void {
     closeReview();
-    setText('');
-    review.setChanges(NO_CHANGES);
+    changeText('');
   }
 
   const openManualEntry = useLatestCallback(() => {
@@ -90,7 +94,7 @@ export function useTextCapture(
 
   return {
     text,
-    setText,
+    setText: changeText,
     inputMethod,
     canSubmit: context !== undefined && text.trim() !== '',
     submitText,
