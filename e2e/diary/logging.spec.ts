@@ -168,6 +168,7 @@ test('a double tap adds two glasses of water, but one food from search', async (
   await expect(page.getByTestId('water-card')).toContainText('500 ml of');
   await searchFromHome(page, 'banana');
   await getButton(page, 'Add Banana').dblclick({ delay: 100 });
+  await getButton(page, 'Done').waitFor();
   await page.goto('/diary');
   await expect(getVisibleTestId(page, 'diary-entry')).toHaveCount(1);
 });

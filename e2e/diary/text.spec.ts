@@ -61,7 +61,7 @@ test('a typed meal is corrected on the review list and logged as estimates', asy
   await test.step('offline, a typed meal is parsed on the device and syncs later', async () => {
     await getButton(page, 'Add food').click();
     await page.getByRole('tab', { name: 'Text' }).click();
-    await getField(page, 'What did you eat?').fill('zorblax');
+    await getField(page, 'What did you eat?').fill('qwxzv');
     await getButton(page, 'Estimate the meal').click();
     await expect(getButton(page, 'Nothing to log yet')).toBeDisabled();
     await getButton(page, 'Change the description').click();
