@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import capture from './config/capture.json';
 import health from './config/health.json';
+import quickActions from './config/quickActions.json';
 import recipeImport from './config/recipeImport.json';
 import widgets from './config/widgets.json';
 
@@ -14,6 +15,10 @@ const DARK_PAGE_COLOR = '#0D1117';
 const ASSET_DIRECTORY = '../../apps/mobile/assets';
 const CONFIG_DIRECTORY = '../../apps/mobile/config';
 
+function getQuickActionTitles(language: 'en' | 'ru'): Record<string, string> {
+  return Object.fromEntries(quickActions.map(({ name, titles }) => [name, titles[language]]));
+}
+
 const config: ExpoConfig = {
   name: 'Tarelka',
   slug: 'tarelka',
@@ -23,7 +28,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: `${ASSET_DIRECTORY}/icon.png`,
   locales: {
-    ru: { ...widgets.locales.ru, ios: { ...capture.locales.ru.ios, ...health.locales.ru.ios } },
+    en: { ios: getQuickActionTitles('en') },
+    ru: {
+      android: { ...widgets.locales.ru.android, ...getQuickActionTitles('ru') },
+      ios: { ...capture.locales.ru.ios, ...health.locales.ru.ios, ...getQuickActionTitles('ru') },
+    },
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -82,7 +91,7 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
     `${CONFIG_DIRECTORY}/withLaunchIntents.js`,
-    `${CONFIG_DIRECTORY}/withSceneQuickActions.js`,
+    `${CONFIG_DIRECTORY}/withQuickActions.js`,
     `${CONFIG_DIRECTORY}/withReleaseSettings.js`,
     ...[capture, health, recipeImport, widgets].flatMap(
       ({ plugins }) => plugins as NonNullable<ExpoConfig['plugins']>,

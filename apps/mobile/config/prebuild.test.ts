@@ -7,6 +7,7 @@ import { HEALTH_DATA_TYPES } from '@tarelka/core/health/metrics/samples';
 import { LINK_PATH_PREFIX } from '@tarelka/core/platform/api/links';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { WIDGET_NAMES } from '../src/widgets/widgetNames';
+import quickActions from './quickActions.json';
 import { assertReleaseSettings } from './releaseSettings';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
@@ -125,21 +126,19 @@ describe.each([
       expect.arrayContaining([
         'react-native-android-widget',
         'react-native-health-connect',
-        'expo-quick-actions',
         'exact-alarms',
       ]),
     );
     expect(packageNames).not.toContain('expo-widgets');
   });
 
-  test('iOS links the widgets, HealthKit and quick actions', async () => {
+  test('iOS links the widgets and HealthKit', async () => {
     expect(await listLinkedPackages(project, 'ios')).toEqual(
       expect.arrayContaining([
         'expo-widgets',
         '@kingstinct/react-native-healthkit',
         '@react-native-healthkit/core',
         'react-native-nitro-modules',
-        'expo-quick-actions',
       ]),
     );
   });
@@ -217,8 +216,26 @@ describe.each([
     expect(delegateSource).toContain('ExpoReactNativeFactoryProvider');
     expect(delegateSource).not.toContain('startReactNative');
     expect(delegateSource.match(/RCTLinkingManager.application/g)).toHaveLength(2);
-    expect(delegateSource).toContain('[.shortcutItem: shortcutItem]');
+    expect(delegateSource).toContain('performActionFor shortcutItem');
   });
+
+  test.each(quickActions)(
+    '$name has a link and both titles on both platforms',
+    async ({ name, path: route, titles }) => {
+      const expectedTextByFile = {
+        'android/app/src/main/AndroidManifest.xml': '@xml/shortcuts',
+        'android/app/src/main/res/xml/shortcuts.xml': `"tarelka://${route}"`,
+        [`android/app/src/main/res/drawable/${name}.xml`]: '<vector',
+        'android/app/src/main/res/values/strings.xml': titles.en,
+        'android/app/src/main/res/values-b+ru/strings.xml': titles.ru,
+        [`ios/${targetName}/Info.plist`]: `<string>tarelka://${route}</string>`,
+        [`ios/${targetName}/Supporting/en.lproj/InfoPlist.strings`]: `${name} = "${titles.en}"`,
+        [`ios/${targetName}/Supporting/ru.lproj/InfoPlist.strings`]: `${name} = "${titles.ru}"`,
+      };
+      for (const [fileName, expectedText] of Object.entries(expectedTextByFile))
+        expect(await readOutput(fileName)).toContain(expectedText);
+    },
+  );
 
   test('iOS has one app group and declares the reason for its defaults', async () => {
     const entitlements = await readOutput(`ios/${targetName}/${targetName}.entitlements`);

@@ -126,9 +126,9 @@ describe('sheets', () => {
 
   test('the photo source sheet is closed while the system picker is open', async () => {
     const pickPhoto = jest.fn(() => new Promise(() => undefined));
-    await renderApp('/recipes/new', { photos: { pickPhoto } });
+    await renderApp('/recipes/new', { photos: { pickPhoto, takePendingPhoto: async () => null } });
     fireEvent.press((await openSheet(/photo/i)).getByRole('button', { name: /gallery/i }));
-    expect(pickPhoto).toHaveBeenCalledWith('gallery');
+    await waitFor(() => expect(pickPhoto).toHaveBeenCalledWith('gallery'));
     expect(listModals().length).toBe(0);
   });
 

@@ -14,6 +14,10 @@ export function createMediaTestServices(): MediaServices {
       deleteFile: async (id) => void urisById.delete(id),
       deleteAllFiles: async () => urisById.clear(),
     }),
-    photos: { pickPhoto: async () => null, downscalePhoto: async (uri) => uri },
+    photos: {
+      pickPhoto: async () => null,
+      takePendingPhoto: async () => null,
+      downscalePhoto: async (uri) => uri,
+    },
   };
 }

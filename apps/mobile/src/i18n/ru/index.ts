@@ -2,6 +2,7 @@ import ai from './account/ai.json';
 import auth from './account/auth.json';
 import gifts from './account/gifts.json';
 import legal from './account/legal.json';
+import sources from './account/sources.json';
 import premium from './account/premium.json';
 import challenges from './community/challenges.json';
 import community from './community/community.json';
@@ -70,4 +71,5 @@ export const russian = {
   progress,
   userData,
   legal,
+  sources,
 };

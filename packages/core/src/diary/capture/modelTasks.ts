@@ -63,18 +63,24 @@ food that you know. ${ITEM_RULES}`,
 
 export const identifyPhotoTask = defineModelTask({
   name: 'identify-photo',
-  input: z.object({ photo: attachmentSchema, note: z.string() }),
+  input: z.object({
+    photo: attachmentSchema,
+    note: z.string(),
+    usualFoods: z.array(z.object({ name: z.string(), grams: z.number() })).optional(),
+  }),
   output: z.object({
     items: z.array(modelItemSchema).max(MAX_ITEM_COUNT),
     titleEn: createTextSchema(80, 0).nullish(),
     titleRu: createTextSchema(80, 0).nullish(),
   }),
   maxOutputTokens: MAX_OUTPUT_TOKENS,
-  buildPrompt: ({ photo, note }) => ({
+  buildPrompt: ({ photo, note, usualFoods }) => ({
     instructions: `List the foods and drinks in the photo of a meal, sauces and dressings included. Estimate each mass
 from the size of the plate and cutlery. "note" may describe foods or amounts that the photo does not show. List nothing
-if the photo shows no food. Name the whole meal in a few words in English (titleEn) and Russian (titleRu). ${ITEM_RULES}`,
-    data: { note },
+if the photo shows no food. Name the whole meal in a few words in English (titleEn) and Russian (titleRu).
+"usualFoods" lists what this person often eats, with the usual grams. Use it to tell similar foods apart and when a
+mass is unclear; never list a food only because it is there. ${ITEM_RULES}`,
+    data: { note, usualFoods },
     images: [photo],
   }),
   isReplyValid: ({ items }) => items.every(isPhysicallyPossible),

@@ -20,7 +20,7 @@ const DOCUMENT_ICONS = {
 } as const;
 
 export function AboutScreen(): ReactElement {
-  const { t } = useTranslation(['legal', 'common']);
+  const { t } = useTranslation(['legal', 'common', 'sources']);
   return (
     <Screen title={t('about')}>
       <Column gap="sm" align="center" style={styles.identity}>
@@ -46,6 +46,11 @@ export function AboutScreen(): ReactElement {
             onPress={() => router.push(buildLegalPath(name))}
           />
         ))}
+        <ListRow
+          icon="library-outline"
+          title={t('sources:link')}
+          onPress={() => router.push('/sources')}
+        />
       </ListGroup>
       <OperatorContact />
       {CREDIT_GROUPS.map(({ group, credits }) => (

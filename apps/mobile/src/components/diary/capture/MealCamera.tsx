@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSectionParameters } from '../../../hooks/diary/entries/useSectionParameters';
 import { Button } from '../../ui/Button';
 import { PhotoCamera } from './PhotoCamera';
 
@@ -10,6 +11,7 @@ interface MealCameraProps {
 
 export function MealCamera({ onPhoto, onDescribe }: MealCameraProps): ReactElement {
   const { t } = useTranslation('capture');
+  const { date, meal } = useSectionParameters();
   return (
     <PhotoCamera
       guideText={t('camera.guide')}
@@ -22,6 +24,7 @@ export function MealCamera({ onPhoto, onDescribe }: MealCameraProps): ReactEleme
           onPress={onDescribe}
         />
       }
+      resumePath={`/add-food?tab=photo&date=${date}&meal=${meal}`}
       onPhoto={onPhoto}
     />
   );

@@ -40,6 +40,8 @@ interface PhotoCameraProps {
   /** Shown under the gallery button when the camera is unavailable. */
   alternativeButton?: ReactNode;
   maxEdgePixels?: number;
+  /** A route with a query, which gets `mediaId` if the app restarts behind the gallery. */
+  resumePath?: string;
   /** Receives the media id of the staged photo, or null when the gallery was dismissed. */
   onPhoto: (mediaId: string | null) => void;
 }
@@ -49,6 +51,7 @@ export function PhotoCamera({
   alternativesText,
   alternativeButton,
   maxEdgePixels,
+  resumePath,
   onPhoto,
 }: PhotoCameraProps): ReactElement {
   const { t } = useTranslation(['capture', 'media', 'common']);
@@ -58,7 +61,9 @@ export function PhotoCamera({
   const camera = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const gallery = useAction(async () => onPhoto(await pickPhoto('gallery', maxEdgePixels)));
+  const gallery = useAction(async () =>
+    onPhoto(await pickPhoto('gallery', maxEdgePixels, resumePath)),
+  );
   const shutter = useAction(async () => {
     if (camera.current) onPhoto(await stagePhoto(await takePicture(camera.current), maxEdgePixels));
   });

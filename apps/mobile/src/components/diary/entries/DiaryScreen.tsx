@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { DateStepper } from './DateStepper';
 import { DayTotalsCard } from './DayTotalsCard';
 import { DiaryMenu } from './DiaryMenu';
+import { LinkedWaterSheet } from './LinkedWaterSheet';
 import { MealSection } from './MealSection';
 import { WaterCard } from './WaterCard';
 
@@ -93,6 +94,7 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
           </>
         )}
       </QueryView>
+      <LinkedWaterSheet />
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import { useMicronutrientSummary } from '../../../stores/diary/progress/progress
 import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useTrackedNutrients } from '../../../stores/diary/targets/trackedNutrientStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
+import { SourcesLink } from '../../account/legal/SourcesLink';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -129,6 +130,7 @@ export function MicronutrientScreen(): ReactElement {
               <AppText variant="caption" color="tertiary" align="center">
                 {`${t('micronutrients.source')} ${t('common:disclaimer')}`}
               </AppText>
+              <SourcesLink />
             </>
           )
         }

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useSectionParameters } from '../../../hooks/diary/entries/useSectionParameters';
+import { SourcesLink } from '../../account/legal/SourcesLink';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
@@ -71,6 +72,7 @@ export function ReviewScreen({ Suggestions }: SuggestionSlot): ReactElement {
       <AppText variant="caption" color="tertiary" align="center">
         {t('common:disclaimer')}
       </AppText>
+      <SourcesLink />
     </Screen>
   );
 }

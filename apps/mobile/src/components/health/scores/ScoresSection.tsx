@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { DailySummary } from '../../../services/health/metrics/dailySummary';
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
+import { SourcesLink } from '../../account/legal/SourcesLink';
 import { AppText } from '../../ui/AppText';
 import { ListGroup, ListRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
@@ -87,6 +88,7 @@ export function ScoresSection(): ReactElement {
       <AppText variant="caption" color="tertiary" align="center">
         {t('disclaimer')}
       </AppText>
+      <SourcesLink />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useHealthRefresh } from '../../../hooks/health/metrics/useHealthRefresh
 import { useReminderScheduling } from '../../../hooks/health/reminders/useReminderScheduling';
 import { usePendingLink } from '../../../hooks/platform/common/usePendingLink';
 import { useMediaUploads } from '../../../hooks/platform/media/useMediaUploads';
+import { usePhotoRecovery } from '../../../hooks/platform/media/usePhotoRecovery';
 import { useAccountDeletionWatch } from '../../../hooks/userData/accountDeletion/useAccountDeletionWatch';
 
 /** Runs each subject's background work while an account with a profile is signed in. */
@@ -18,6 +19,7 @@ export function BackgroundTasks(): null {
   useAccountDeletionWatch();
   useCatalogLoading();
   useMediaUploads();
+  usePhotoRecovery();
   useBarcodeQueue();
   useIncomingShare();
   usePlanValidation();

@@ -10,6 +10,7 @@ import type { PhotoSource } from '../../../services/platform/media/types';
 import { createTextSource } from '../../../stores/cooking/recipeImport/importActions';
 import { consumeSharedSource } from '../../../stores/cooking/recipeImport/incomingShareStore';
 import { getServices } from '../../../stores/platform/common/servicesStore';
+import { pickPhotoUri } from '../../../stores/platform/media/photoRecovery';
 import { createTextFieldSchema } from '../../platform/common/formSchemas';
 import { useDiscardGuard } from '../../platform/common/useDiscardGuard';
 import type { RecipeImport } from './useRecipeImport';
@@ -73,7 +74,7 @@ export function useImportForm({ startImport, resetImport }: RecipeImport): Impor
       startImport(kind === 'link' ? { kind, text: link } : createTextSource(text)),
     ),
     async importPhoto(source) {
-      const uri = await getServices().photos.pickPhoto(source);
+      const uri = await pickPhotoUri(source);
       if (uri) await startImport({ kind: 'image', uri });
     },
     async importFile(fileKind) {

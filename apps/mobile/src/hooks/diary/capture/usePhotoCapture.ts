@@ -1,8 +1,10 @@
 import { addEdit, applyChanges, NO_CHANGES } from '@tarelka/core/diary/capture/mealReview';
 import { scaleRow, unscaleRow } from '@tarelka/core/diary/capture/reviewRows';
 import { ApiError } from '@tarelka/core/platform/api/errors';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { z } from 'zod';
 import {
   estimateFromPhoto,
   type PhotoEstimate,
@@ -33,7 +35,8 @@ export interface PhotoCapture {
 }
 
 export function usePhotoCapture(onManualEntry?: (note: string) => void): PhotoCapture {
-  const [mediaId, setMediaId] = useState<string | null>(null);
+  const parameters = useLocalSearchParams();
+  const [mediaId, setMediaId] = useState(() => z.uuid().safeParse(parameters.mediaId).data ?? null);
   const [note, setNote] = useState('');
   const [estimate, setEstimate] = useState<(PhotoEstimate & { note: string }) | null>(null);
   const [isReviewOpen, setIsReviewOpen] = useState(false);

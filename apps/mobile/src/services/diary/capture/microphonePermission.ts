@@ -1,8 +1,9 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { getPermissionStatus } from './permissionStatus';
 import type { PermissionStatus } from './types';
 
 export async function getMicrophonePermission(): Promise<PermissionStatus> {
-  return (await ExpoSpeechRecognitionModule.getPermissionsAsync()).status;
+  return getPermissionStatus(await ExpoSpeechRecognitionModule.getPermissionsAsync());
 }
 
 export async function requestMicrophonePermission(): Promise<PermissionStatus> {

@@ -1,6 +1,7 @@
 import { CodedError } from '@tarelka/core/platform/api/errors';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -21,6 +22,12 @@ export const photos: PhotoService = {
     await waitForModalDismissal();
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     return (await launchPicker({ mediaTypes: 'images' })).assets?.[0]?.uri ?? null;
+  },
+
+  async takePendingPhoto() {
+    const result = await getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : null;
+    return asset?.type === 'image' ? asset.uri : null;
   },
 
   async downscalePhoto(uri, maxEdgePixels) {

@@ -14,6 +14,8 @@ export type PhotoSource = 'camera' | 'gallery';
 export interface PhotoService {
   /** Opens the system camera or gallery. Resolves to the photo's URI, or null if cancelled. */
   pickPhoto(source: PhotoSource): Promise<string | null>;
+  /** Resolves, once, to the URI of a photo that was picked after Android had ended the app. */
+  takePendingPhoto(): Promise<string | null>;
   /** Returns the URI of a JPEG copy whose longer edge is at most `maxEdgePixels`. */
   downscalePhoto(uri: string, maxEdgePixels: number): Promise<string>;
 }

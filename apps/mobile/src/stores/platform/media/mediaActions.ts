@@ -14,6 +14,7 @@ import { getCurrentTime } from '../common/clockStore';
 import { getServices } from '../common/servicesStore';
 import { showToast } from '../common/toastStore';
 import { getSession, type Session } from '../sessions/sessionStore';
+import { pickPhotoUri } from './photoRecovery';
 
 const UPLOAD_JOB = 'mediaUploads';
 const DEFAULT_PHOTO_EDGE_PIXELS = 1280;
@@ -52,8 +53,9 @@ export async function stagePhoto(
 export async function pickPhoto(
   source: PhotoSource,
   maxEdgePixels?: number,
+  resumePath?: string,
 ): Promise<string | null> {
-  const uri = await getServices().photos.pickPhoto(source);
+  const uri = await pickPhotoUri(source, resumePath);
   return uri === null ? null : stagePhoto(uri, maxEdgePixels);
 }
 

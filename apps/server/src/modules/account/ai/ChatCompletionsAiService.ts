@@ -122,7 +122,7 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
     }
   }
 
-  private async transcribeAudio({ mimeType, bytes }: Attachment): Promise<string> {
+  async transcribeAudio({ mimeType, bytes }: Attachment): Promise<string> {
     const form = new FormData();
     form.append('model', this.options.transcriptionModel);
     form.append(

@@ -31,17 +31,19 @@ export interface AiServices {
   aiModel: AiService<ModelTask> | null;
 }
 
-export function createAiServices(environment: Environment): AiServices {
+export function createModelClient(environment: Environment): ChatCompletionsAiService | null {
   const settings = parseSettings(aiSettingsSchema, environment);
-  if (!settings.AI_BASE_URL || !settings.AI_MODEL) return { aiModel: null };
-  return {
-    aiModel: new ChatCompletionsAiService({
-      baseUrl: settings.AI_BASE_URL,
-      apiKey: settings.AI_API_KEY,
-      model: settings.AI_MODEL,
-      transcriptionModel: settings.AI_TRANSCRIPTION_MODEL ?? settings.AI_MODEL,
-      reasoningEffort: settings.AI_REASONING_EFFORT,
-      timeoutMs: settings.AI_TIMEOUT_MS,
-    }),
-  };
+  if (!settings.AI_BASE_URL || !settings.AI_MODEL) return null;
+  return new ChatCompletionsAiService({
+    baseUrl: settings.AI_BASE_URL,
+    apiKey: settings.AI_API_KEY,
+    model: settings.AI_MODEL,
+    transcriptionModel: settings.AI_TRANSCRIPTION_MODEL ?? settings.AI_MODEL,
+    reasoningEffort: settings.AI_REASONING_EFFORT,
+    timeoutMs: settings.AI_TIMEOUT_MS,
+  });
+}
+
+export function createAiServices(environment: Environment): AiServices {
+  return { aiModel: createModelClient(environment) };
 }

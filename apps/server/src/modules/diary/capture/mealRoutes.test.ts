@@ -5,6 +5,7 @@ import {
   matchPhrasesEndpoint,
   parseMealTask,
 } from '@tarelka/core/diary/capture/mealTasks';
+import { createPortionContent } from '@tarelka/core/food/foods/entryContent';
 import { createSampleEntry, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/diary';
 import {
   createCompletion,
@@ -178,6 +179,32 @@ test('a photo item takes its mass from the model and its nutrients from the cata
   const { items } = await estimatePhoto(await server.createUser({ aiConsent: true }));
   expect(items).toMatchObject([{ grams: 120, food: { id: banana!.id, per100g: banana!.per100g } }]);
   expect(mockServer.requests[0]!.body).toContain('data:image/jpeg;base64,');
+});
+
+test('a photo is sent with the median portion of each food that the user logged repeatedly', async () => {
+  const user = await server.createUser({ aiConsent: true });
+  const entry = createSampleEntry();
+  const createEntry = ([name, quantity]) => ({
+    ...entry,
+    name: { en: name, ru: name },
+    content: createPortionContent({
+      ...entry.content.portion,
+      amount: { quantity, unit: { key: 'g', grams: 1 } },
+    }),
+  });
+  await user.saveRecords(
+    'diaryEntries',
+    [
+      ['Kasha', 150],
+      ['Kasha', 600],
+      ['Kasha', 180],
+      ['Cake', 90],
+    ].map(createEntry),
+  );
+  setModelItems({});
+  await estimatePhoto(user);
+  const [{ text }] = JSON.parse(mockServer.requests[0]!.body).messages[1].content;
+  expect(JSON.parse(text).usualFoods).toEqual([{ name: 'Kasha', grams: 180 }]);
 });
 
 test('without consent nothing reaches the model', async () => {

@@ -16,6 +16,7 @@ import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/serv
 import { estimateMealPhoto, estimateMealText } from './mealService';
 import { estimatePhrases, matchPhrasesToProducts } from './phraseService';
 import { loadUserParserOptions } from './userFoodRepository';
+import { listUsualFoods } from './usualFoodRepository';
 
 const MATCH_RATE_LIMIT: RateLimit = { name: 'phraseMatches', maxCount: 120, windowMs: MINUTE_MS };
 
@@ -60,7 +61,8 @@ export function registerMealRoutes(server: FastifyInstance): void {
           `media ${mediaId} has kind "${row.kind}"; expected "image"`,
         );
       const photo = { mimeType: row.mimeType, bytes: await readMediaBytes(context, row) };
-      return estimateMealPhoto(model, { photo, note }, language);
+      const usualFoods = await listUsualFoods(context.database, user.id);
+      return estimateMealPhoto(model, { photo, note, usualFoods }, language);
     },
     { shouldRefund: ({ items }) => items.length === 0 },
   );

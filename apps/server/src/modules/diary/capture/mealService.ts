@@ -21,6 +21,7 @@ import type { Language } from '@tarelka/core/platform/common/language';
 import type { Database } from '../../../database/connection';
 import type { FallbackModel } from '../../account/ai/fallbackModel';
 import { estimatePhrases, matchPhrasesToProducts } from './phraseService';
+import type { UsualFood } from './usualFoodRepository';
 
 function describeChoice(
   { food, amount }: FoodChoice,
@@ -76,7 +77,7 @@ export async function estimateMealText(
 
 export async function estimateMealPhoto(
   model: FallbackModel,
-  input: { photo: Attachment; note: string },
+  input: { photo: Attachment; note: string; usualFoods: UsualFood[] },
   language: Language,
 ): Promise<AiTaskOutput<typeof estimatePhotoTask>> {
   const { items, titleEn, titleRu } = await model.runTask(identifyPhotoTask, input);

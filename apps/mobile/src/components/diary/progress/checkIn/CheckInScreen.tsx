@@ -6,6 +6,7 @@ import { navigateBack } from '../../../../hooks/platform/common/navigation';
 import { useAction } from '../../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
 import { acceptProposal, declineProposal } from '../../../../stores/diary/progress/checkInStore';
+import { SourcesLink } from '../../../account/legal/SourcesLink';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/Layout';
@@ -65,6 +66,7 @@ export function CheckInScreen(): ReactElement {
             <AppText variant="caption" color="tertiary" align="center">
               {t('common:disclaimer')}
             </AppText>
+            <SourcesLink />
           </>
         )}
       </QueryView>
