@@ -62,6 +62,25 @@ defineScreenTour('health', async ({ server, openApp, t, auditScreen }) => {
   );
 });
 
+defineScreenTour('apple-health', async ({ server, openApp, t, auditScreen }) => {
+  const options = { user: await server.createUser(), path: '/health/connection' };
+  const page = await openApp({ ...options, ...createScenarioOptions('iphone') });
+  await page.getByText(t('health:connection.hiddenDenials')).waitFor();
+  await page.getByRole('switch').first().click();
+  await page.getByRole('switch', { checked: true }).waitFor();
+  await auditScreen(page, 'connection');
+  await page.goto('/health');
+  await page.getByTestId('metric-hrv').waitFor();
+  await getButton(page, t('sources:link')).click();
+  await page.getByText(t('sources:topics.energy.title')).waitFor();
+  await auditScreen(page, 'sources');
+
+  const deniedPage = await openApp({ ...options, ...createScenarioOptions('iphoneDenied') });
+  await getButton(deniedPage, t('health:prompt.available.action')).click();
+  await getButton(deniedPage, t('health:connection.openSettings')).waitFor();
+  await auditScreen(deniedPage, 'no-data');
+});
+
 defineScreenTour('workouts', async ({ server, openApp, t, auditScreen }) => {
   const page = await openApp({
     user: await createActiveUser(server),

@@ -53,6 +53,11 @@ describe('startup', () => {
     expect(await screen.findByTestId('tab-bar')).toBeOnTheScreen();
   });
 
+  test('the water quick action opens its sheet at a cold start', async () => {
+    await renderApp('/diary?action=logWater');
+    expect(within(await screen.findByTestId('sheet')).getByText('Water')).toBeOnTheScreen();
+  });
+
   test("the share sheet's launch URL opens the tabs", async () => {
     await renderApp('/expo-sharing');
     expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();

@@ -32,7 +32,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'Other services',
         paragraphs: [
-          'Only with your consent, the text, photo, video or coach summary of an AI request goes to the AI provider that the server’s operator has chosen. You can withdraw consent in Settings.',
+          'Only with your consent, the text, photo, video or coach summary of an AI request goes to the AI provider that the server’s operator has chosen. A meal photo goes with the names and portions of the foods that you log most often. You can withdraw consent in Settings.',
           'Voice input uses your phone’s speech recognition, which may send audio to its maker. An email service delivers sign-in codes. Your phone’s app store handles payments; Tarelka receives a record of the purchase, never your card details. When you import a recipe from a link, the server requests that page.',
         ],
       },
@@ -76,7 +76,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
       {
         heading: 'Сторонние сервисы',
         paragraphs: [
-          'Только с вашего согласия текст, фото, видео или сводка для тренера из запроса к ИИ передаются поставщику ИИ, которого выбрал оператор сервера. Согласие можно отозвать в настройках.',
+          'Только с вашего согласия текст, фото, видео или сводка для тренера из запроса к ИИ передаются поставщику ИИ, которого выбрал оператор сервера. К фото еды добавляются названия и порции продуктов, которые вы записываете чаще всего. Согласие можно отозвать в настройках.',
           'Голосовой ввод использует распознавание речи вашего телефона, которое может передавать звук его производителю. Коды для входа доставляет почтовый сервис. Платежи проводит магазин приложений: Tarelka получает сведения о покупке, но не данные карты. При импорте рецепта по ссылке страницу запрашивает сервер.',
         ],
       },

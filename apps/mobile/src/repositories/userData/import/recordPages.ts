@@ -80,6 +80,6 @@ export async function mapDiaryPages<Result>(
 
 export function listHealthSampleRows(reader: SqlReader): Promise<object[]> {
   return reader.query(
-    'SELECT type, date, start_ms AS startMs, end_ms AS endMs, value, stages, activity_type AS activityType FROM health_samples',
+    'SELECT type, date, start_ms AS startMs, end_ms AS endMs, value, stages, activity_type AS activityType, measurements, hrv_method AS hrvMethod FROM health_samples',
   );
 }

@@ -1,8 +1,7 @@
 import { Camera } from 'expo-camera';
-import { getPermissionStatus } from './permissionStatus';
 import type { CameraService } from './types';
 
 export const camera: CameraService = {
-  getPermission: async () => getPermissionStatus(await Camera.getCameraPermissionsAsync()),
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
 };

@@ -1,9 +1,10 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import { getPermissionStatus } from './permissionStatus';
 import type { PermissionStatus } from './types';
 
 export async function getMicrophonePermission(): Promise<PermissionStatus> {
-  return getPermissionStatus(await ExpoSpeechRecognitionModule.getPermissionsAsync());
+  const { status, canAskAgain } = await ExpoSpeechRecognitionModule.getPermissionsAsync();
+  // Android reports an expired "only this time" grant as denied, although it would ask again.
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
 
 export async function requestMicrophonePermission(): Promise<PermissionStatus> {

@@ -21,6 +21,8 @@ describe.runIf(serverPath)('llama.cpp', () => {
       max_tokens: 60,
       reasoning_effort: 'none',
       seed: 1,
+      // Bans the tokens of the bytes above 127, because the server fails on invalid UTF-8.
+      logit_bias: Array.from({ length: 128 }, (_, index) => [132 + index, false]),
     };
   }
 
@@ -54,6 +56,7 @@ describe.runIf(serverPath)('llama.cpp', () => {
   test.each(tasks)('compiles the schema of $name', async (task) => {
     const { status, data } = await client.post('/chat/completions', buildRequest(task));
     expect({ status, error: data.error }).toEqual({ status: 200 });
+    expect(data.choices[0].message.content).toContain(`"${Object.keys(task.output.shape)[0]}"`);
   });
 
   test('refuses a recipe schema that keeps its large bounds', async () => {
