@@ -12,6 +12,8 @@ await build({
   entryPoints,
   outdir: 'dist',
   bundle: true,
+  // Without it, the external imports of a dynamically imported module load at start.
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -6,6 +6,7 @@ import { recipeDraftSchema } from '../recipes/recipe';
 
 const MAX_IMPORT_URL_LENGTH = 2000;
 export const MAX_IMPORT_TEXT_LENGTH = 50_000;
+export const MAX_DOUBTFUL_AMOUNT_COUNT = 20;
 export const VIDEO_FRAME_COUNT = 6;
 
 export const importTextSchema = createTextSchema(MAX_IMPORT_TEXT_LENGTH);
@@ -28,12 +29,21 @@ const importRequestSchema = z
   );
 export type ImportRequest = z.infer<typeof importRequestSchema>;
 
+/** A line of a picture whose amount may be misread, with that part of the picture as a data URI. */
+const doubtfulAmountSchema = z.object({
+  line: z.string(),
+  cropUri: z.string(),
+  aspectRatio: z.number(),
+});
+export type DoubtfulAmount = z.infer<typeof doubtfulAmountSchema>;
+
 const importResultSchema = z.object({
   recipe: recipeDraftSchema,
   /** What produced `recipe`. */
   method: z.enum(['page', 'caption', 'text', 'ocr', 'model']),
   /** The text that `recipe` was read from; empty for a video. */
   sourceText: z.string(),
+  doubtfulAmounts: z.array(doubtfulAmountSchema).optional(),
   /** `truncated`: the source has more pages, ingredients or steps than were imported. */
   warnings: z.array(z.enum(['missingIngredients', 'missingSteps', 'missingServings', 'truncated'])),
 });

@@ -20,6 +20,7 @@ export const CREDIT_GROUPS = [
         name: 'Fluent Emoji',
         url: 'https://github.com/microsoft/fluentui-emoji',
       },
+      { key: 'paddleOcr', name: 'PaddleOCR', url: 'https://github.com/PaddlePaddle/PaddleOCR' },
       { key: 'tesseract', name: 'Tesseract', url: 'https://github.com/naptha/tesseract.js' },
       { key: 'pdfJs', name: 'PDF.js', url: 'https://github.com/mozilla/pdf.js' },
     ],

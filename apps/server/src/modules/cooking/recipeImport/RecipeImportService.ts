@@ -47,7 +47,7 @@ const TEXT_WORKER_LIMITS: WorkerLimits = {
 export const DOCUMENT_WORKER_LIMITS: WorkerLimits = {
   maxTaskCount: 10,
   timeoutMs: 1.5 * MINUTE_MS,
-  maxResidentMebibytes: 380,
+  maxResidentMebibytes: 900,
   idleTimeoutMs: 0,
 };
 
@@ -83,6 +83,7 @@ function createResult(extraction: Extraction, values: Partial<RecipeContent> = {
   return {
     recipe: { ...recipe, ...values },
     method: extraction.method,
+    doubtfulAmounts: extraction.method === 'ocr' ? extraction.doubtfulAmounts : undefined,
     sourceText: sanitizeText(extraction.sourceText, MAX_IMPORT_TEXT_LENGTH),
     warnings,
   };

@@ -122,6 +122,22 @@ describe('a PDF', () => {
   });
 });
 
+test('fractions and percent signs in a photo are read, each on its own line', async () => {
+  const lines = ['½ tsp salt', '¾ cup butter', '1½ cups flour', '⅓ cup 2% milk', '12 eggs'];
+  const photo = await createTextPhoto(
+    ['Pie', 'Ingredients', ...lines, 'Method', 'Mix and bake.'].join('\n'),
+  );
+  const { recipe, doubtfulAmounts } = await importRecipe({ mediaId: await uploadFile(photo) });
+  expect(recipe.ingredients.map(({ line }) => line)).toEqual([
+    '1/2 tsp salt',
+    '3/4 cup butter',
+    '1 1/2 cups flour',
+    '1/3 cup 2% milk',
+    '12 eggs',
+  ]);
+  expect(doubtfulAmounts).toEqual([]);
+});
+
 test('the frames and the sound track of a video go to the model', async () => {
   const mediaId = await uploadFile(await createVideo(3));
   const frameMediaIds = [

@@ -15,7 +15,7 @@ test.each([
   ['russianSentence', -7],
 ] as const)(
   'a %s label turned by %i degrees is read without Premium or AI consent',
-  { timeout: 90_000 },
+
   async (layout, rotationDegrees) => {
     const { blocks, expected } = LABEL_LAYOUTS[layout](SAMPLE_FOOD);
     const mediaId = await saveImage(

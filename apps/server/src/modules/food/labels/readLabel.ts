@@ -1,8 +1,8 @@
 import type { LabelReading } from '@tarelka/core/food/labels/endpoints';
 import type { Language } from '@tarelka/core/platform/common/language';
-import { runWithCyrillicReader } from '../../platform/ocr/cyrillicOcr';
 import { mergeReadings } from '../../platform/ocr/homoglyphs';
 import { readTextLines, recognizeLines, type CroppedLine } from '../../platform/ocr/paddleOcr';
+import { runWithTesseract } from '../../platform/ocr/tesseractOcr';
 import type { TextLine } from '../../platform/ocr/textLine';
 import { findMinimum } from './findMinimum';
 import { parseLabel } from './parseLabel';
@@ -22,7 +22,7 @@ async function readStretched(lines: readonly CroppedLine[]): Promise<TextLine[][
 }
 
 function readCyrillic(lines: readonly CroppedLine[]): Promise<TextLine[][]> {
-  return runWithCyrillicReader(async (readLine) => {
+  return runWithTesseract('ru', async (readLine) => {
     const [mergedLines, cyrillicLines]: [TextLine[], TextLine[]] = [[], []];
     for (const line of lines) {
       const isNumeric = /^[\d.,% ]+[gr]?$/.test(line.text);

@@ -6,7 +6,7 @@ const LATIN_HOMOGLYPHS: Record<string, string> = {
   ч: '4y', ш: 'w', щ: 'wu', ы: 'b', ь: 'b', э: '3', я: 'ra',
 };
 /** Tesseract writes these letters for digits and fractions. */
-const DIGIT_LIKE_WORD = /^[ЗзОбУЧИЙ]+$/;
+const DIGIT_LIKE_WORD = /(?<!\p{L})(?!Ч\.)(?:[ЗзОбУЧИЙ]+|[YV][a-z]?|(?<=%)[a-z])(?!\p{L})/gu;
 const NUMERIC_TEXT = /^[^\p{L}]*\d[^\p{L}]*$/u;
 
 /** Both arguments are single lower-case characters. */
@@ -17,9 +17,9 @@ export function isSameGlyph(expectedCharacter: string, recognizedCharacter: stri
   );
 }
 
-/** Returns, for each offset of `cyrillicText`, the first and last offsets of `latinText` aligned with it. */
-function alignOffsets(cyrillicText: string, latinText: string): [number, number][] {
-  const [source, target] = [cyrillicText.toLowerCase(), latinText.toLowerCase()];
+/** Returns, for each offset of `wordText`, the first and last offsets of `latinText` aligned with it. */
+function alignOffsets(wordText: string, latinText: string): [number, number][] {
+  const [source, target] = [wordText.toLowerCase(), latinText.toLowerCase()];
   const rowLength = target.length + 1;
   const costs = new Float64Array((source.length + 1) * rowLength);
   const getCost = (row: number, column: number): number =>
@@ -49,25 +49,46 @@ function alignOffsets(cyrillicText: string, latinText: string): [number, number]
   return offsets;
 }
 
+/**
+ * Replaces each gap between the words of `wordText`, where numbers are printed. `resolveGap` also
+ * receives that gap in each of `latinTexts`, which are other readings of the same line.
+ */
+export function replaceGaps(
+  wordText: string,
+  latinTexts: readonly string[],
+  resolveGap: (gap: string, latinGaps: string[]) => string,
+): string {
+  const text = ` ${wordText} `;
+  const readings = latinTexts.map((latinText) => ({
+    latinText,
+    offsets: alignOffsets(text, latinText),
+  }));
+  return text
+    .replace(DIGIT_LIKE_WORD, (word) => '0'.repeat(word.length))
+    .replace(/\P{L}+/gu, ({ length }, start: number) =>
+      resolveGap(
+        text.slice(start, start + length),
+        readings.map(({ latinText, offsets }) =>
+          latinText.slice(offsets[start]?.[0], offsets[start + length]?.[1]),
+        ),
+      ),
+    )
+    .trim();
+}
+
+function countSeparators(text: string): number {
+  return text.match(/\d[.,/](?=\d)/g)?.length ?? 0;
+}
+
 /** Combines two readings of one line: the words of `cyrillicText` and the numbers of `latinText`. */
 export function mergeReadings(cyrillicText: string, latinText: string): string {
-  const offsets = alignOffsets(cyrillicText, latinText);
-  const maskedText = cyrillicText.replace(/[а-яё]+/gi, (word) =>
-    DIGIT_LIKE_WORD.test(word) ? '?'.repeat(word.length) : word,
-  );
-  return maskedText
-    .replace(/[^а-яё]+/gi, (maskedGap, start: number) => {
-      const end = start + maskedGap.length;
-      const gap = cyrillicText.slice(start, end);
-      const latinGap = latinText
-        .slice(offsets[start]?.[0], offsets[end]?.[1])
-        .replace(/^\p{L}+|\p{L}+$/gu, '');
-      if (!NUMERIC_TEXT.test(latinGap) || !/[^\s.,:;()—–-]/.test(gap)) return gap;
-      // Each engine drops separators, so the reading that keeps more of them is the better one.
-      const hasSameDigits = gap.replace(/\D/g, '') === latinGap.replace(/\D/g, '');
-      const countSeparators = (text: string): number => text.match(/\d[.,/](?=\d)/g)?.length ?? 0;
-      if (hasSameDigits && countSeparators(gap) >= countSeparators(latinGap)) return gap;
-      return ` ${latinGap.trim()} `;
-    })
-    .trim();
+  return replaceGaps(cyrillicText, [latinText], (gap, [alignedText = '']) => {
+    const latinGap = alignedText.replace(/^\p{L}+|\p{L}+$/gu, '');
+    if (!NUMERIC_TEXT.test(latinGap) || !/[^\s.,:;()—–-]/.test(gap)) return gap;
+    // Each engine drops separators, so the reading that keeps more of them is the better one.
+    const hasSameDigits = gap.replace(/\D/g, '') === latinGap.replace(/\D/g, '');
+    return hasSameDigits && countSeparators(gap) >= countSeparators(latinGap)
+      ? gap
+      : ` ${latinGap.trim()} `;
+  });
 }

@@ -79,7 +79,7 @@ export function openPixels({ data, width, height }: Image): Sharp {
   return sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
-async function readPixels(pipeline: Sharp): Promise<Image> {
+export async function readPixels(pipeline: Sharp): Promise<Image> {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return new Image(info.width, info.height, CHANNEL_COUNT, data);
 }

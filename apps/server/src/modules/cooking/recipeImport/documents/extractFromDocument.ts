@@ -5,7 +5,6 @@ import {
 import type { Language } from '@tarelka/core/platform/common/language';
 import { extractFromText } from '../extractFromResponse';
 import type { Extraction } from '../extraction';
-import { recognizeText } from './ocr';
 import { readPdf } from './pdf';
 
 export interface PageImages {
@@ -45,9 +44,13 @@ export async function extractFromImages({
   pageCount,
   language,
 }: PageImages & { language: Language }): Promise<Extraction> {
-  const { pageTexts, isReliable } = await recognizeText(pageImages, language);
+  // The process that reads links and texts never loads the OCR libraries.
+  const { recognizeText } = await import('./ocr');
+  const { pageTexts, isReliable, doubtfulAmounts } = await recognizeText(pageImages, language);
+  const extraction = extractFromPages(pageTexts, pageCount);
   return {
-    ...extractFromPages(pageTexts, pageCount),
+    ...extraction,
+    doubtfulAmounts: doubtfulAmounts.filter(({ line }) => extraction.sourceText.includes(line)),
     method: 'ocr',
     lowConfidenceImages: isReliable ? [] : pageImages,
   };

@@ -1,126 +1,129 @@
-import { createRequire } from 'node:module';
-import path from 'node:path';
+import {
+  MAX_DOUBTFUL_AMOUNT_COUNT,
+  type DoubtfulAmount,
+} from '@tarelka/core/cooking/recipeImport/endpoints';
 import { LANGUAGES, type Language } from '@tarelka/core/platform/common/language';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
-import type { Page } from 'tesseract.js';
-import { resolveServerPath } from '../../../../paths';
+import {
+  openPixels,
+  readTextLines,
+  recognizeLine,
+  type CroppedLine,
+} from '../../../platform/ocr/paddleOcr';
+import { runWithTesseract } from '../../../platform/ocr/tesseractOcr';
+import { computeMeanConfidence } from '../../../platform/ocr/textLine';
+import { voteOnAmounts, type VotedLine } from './amountVoting';
+import { expandFractions } from './expandFractions';
 import { correctRecognizedText } from './ocrCorrections';
-import { formatInReadingOrder } from './readingOrder';
+import { formatInReadingOrder, groupIntoParagraphs } from './readingOrder';
 
 /** Text of the other language scores well below this, so reaching it ends the search. */
-const MIN_RELIABLE_CONFIDENCE = 80;
-const PAGE_EDGE_PIXELS = 2048;
-/** The paper's brightness is the median over a window of a few text lines. */
-const BACKGROUND_EDGE_PIXELS = 400;
-const BACKGROUND_WINDOW_PIXELS = 25;
-const WHITE_LEVEL = 255;
+const MIN_RELIABLE_CONFIDENCE = 0.8;
+/** PaddleOCR scores Cyrillic text below this. */
+const MIN_LATIN_CONFIDENCE = 0.9;
+const MIN_LINE_CONFIDENCE = 0.55;
+/** The small digits of a fraction are read better when the line is stretched. */
+const STRETCH_FACTORS = [2, 2.8];
+const CROP_SIZE_PIXELS = { width: 900, height: 72 };
 
-const LANGUAGE_DATA: Record<Language, { code: string; directory: string }> = {
-  en: {
-    code: 'eng',
-    directory: path.dirname(
-      createRequire(import.meta.url).resolve(
-        '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
-      ),
-    ),
-  },
-  ru: { code: 'rus', directory: resolveServerPath('assets/ocr') },
-};
+/** `text` is Tesseract's, which keeps spaces and reads Cyrillic; PaddleOCR reads numbers better. */
+interface DoubleReadLine extends CroppedLine {
+  latinText: string;
+  printedCrop: CroppedLine['crop'];
+}
 
 interface Recognition {
   pageTexts: string[];
-  /** Mean word confidence, from 0 to 100. */
-  confidence: number;
+  isReliable: boolean;
+  doubtfulAmounts: DoubtfulAmount[];
 }
 
-/** Produces dark text on white at a size that Tesseract reads well, without shadows. */
-async function preparePageImage(image: Uint8Array): Promise<Buffer> {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  const { data: levels, info } = await sharp(image)
-    .resize(PAGE_EDGE_PIXELS, PAGE_EDGE_PIXELS, { fit: 'inside' })
-    .grayscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const thumbnail = await sharp(image)
-    .resize(BACKGROUND_EDGE_PIXELS, BACKGROUND_EDGE_PIXELS, { fit: 'fill' })
-    .grayscale()
-    .png()
-    .toBuffer();
-  const paper = await sharp(thumbnail).median(BACKGROUND_WINDOW_PIXELS).toBuffer();
-  const paperLevels = await sharp(paper)
-    .resize(info.width, info.height, { fit: 'fill' })
-    .grayscale()
-    .raw()
-    .toBuffer();
-  // Ink is lighter than its background in a screenshot of a dark theme.
-  const isInverted =
-    levels.reduce((sum, level, index) => sum + level - (paperLevels[index] ?? 0), 0) > 0;
-  const normalizedLevels = levels.map((level, index) => {
-    const paperLevel = paperLevels[index] ?? 0;
-    return Math.min(
-      WHITE_LEVEL,
-      WHITE_LEVEL *
-        (isInverted ? (WHITE_LEVEL - level) / (WHITE_LEVEL - paperLevel) : level / paperLevel),
-    );
-  });
-  return sharp(normalizedLevels, { raw: info })
-    .toColorspace('b-w')
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-}
-
-function readPageText({ blocks }: Page): string {
-  const paragraphs = (blocks ?? []).flatMap((block) => block.paragraphs);
-  return correctRecognizedText(formatInReadingOrder(paragraphs.map(({ lines }) => lines)));
-}
-
-async function recognizeInLanguage(
-  images: readonly Buffer[],
-  language: Language,
-): Promise<Recognition> {
-  const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
-  const { code, directory } = LANGUAGE_DATA[language];
-  const worker = await createWorker(code, OEM.LSTM_ONLY, {
-    langPath: directory,
-    cacheMethod: 'none',
-  });
-  try {
-    await worker.setParameters({
-      tessedit_pageseg_mode: PSM.AUTO,
-
-      user_defined_dpi: '200',
-    });
-    const pages = [];
-    for (const image of images)
-      pages.push(
-        (await worker.recognize(image, { rotateAuto: true }, { text: true, blocks: true })).data,
-      );
-    const textLength = Math.max(
-      1,
-      sumBy(pages, ({ text }) => text.length),
-    );
-    return {
-      pageTexts: pages.map(readPageText),
-      confidence: sumBy(pages, ({ text, confidence }) => text.length * confidence) / textLength,
-    };
-  } finally {
-    await worker.terminate();
+async function readLatinLines(image: Uint8Array): Promise<DoubleReadLine[]> {
+  const lines = [];
+  for (const printedLine of await readTextLines(image)) {
+    const line = await expandFractions(printedLine);
+    lines.push({ ...line, latinText: line.text, printedCrop: printedLine.crop });
   }
+  return lines;
+}
+
+function readWords(
+  pages: readonly DoubleReadLine[][],
+  language: Language,
+): Promise<DoubleReadLine[][]> {
+  return runWithTesseract(language, async (readLine) => {
+    const results = [];
+    for (const page of pages) {
+      const lines = [];
+      for (const latinLine of page) {
+        const line = await readLine(latinLine);
+        const isLatinBetter =
+          line.confidence < MIN_LINE_CONFIDENCE &&
+          latinLine.confidence >= MIN_LATIN_CONFIDENCE &&
+          (language === 'en' || !/[a-z]/i.test(latinLine.text));
+        const isNoise =
+          Math.max(line.confidence, latinLine.confidence) < MIN_LINE_CONFIDENCE &&
+          line.text.length < 4;
+        const text = correctRecognizedText(isLatinBetter ? latinLine.text : line.text);
+        if (!isNoise) lines.push({ ...latinLine, text, confidence: line.confidence });
+      }
+      results.push(lines);
+    }
+    return results;
+  });
+}
+
+async function readAmounts(line: DoubleReadLine): Promise<DoubleReadLine & VotedLine> {
+  const latinTexts = [line.latinText];
+  if (!voteOnAmounts(line.text, latinTexts).isUnanimous) {
+    for (const factor of STRETCH_FACTORS) latinTexts.push((await recognizeLine(line, factor)).text);
+  }
+  const vote = voteOnAmounts(line.text, latinTexts);
+  return { ...line, ...vote, text: correctRecognizedText(vote.text) };
+}
+
+async function createDoubtfulAmount({
+  text,
+  printedCrop: crop,
+}: DoubleReadLine): Promise<DoubtfulAmount> {
+  const jpeg = await openPixels(crop)
+    .resize({ ...CROP_SIZE_PIXELS, fit: 'inside' })
+    .jpeg()
+    .toBuffer();
+  return {
+    line: text,
+    cropUri: `data:image/jpeg;base64,${jpeg.toString('base64')}`,
+    aspectRatio: crop.width / crop.height,
+  };
 }
 
 /** Loads one language at a time: a combined model confuses Latin and Cyrillic look-alike letters. */
 export async function recognizeText(
   images: readonly Uint8Array[],
   preferredLanguage: Language,
-): Promise<{ pageTexts: string[]; isReliable: boolean }> {
-  const preparedImages = [];
-  for (const image of images) preparedImages.push(await preparePageImage(image));
-  let best: Recognition = { pageTexts: [], confidence: 0 };
-  for (const language of new Set([preferredLanguage, ...LANGUAGES])) {
-    const recognition = await recognizeInLanguage(preparedImages, language);
-    if (recognition.confidence > best.confidence) best = recognition;
-    if (best.confidence >= MIN_RELIABLE_CONFIDENCE) break;
+): Promise<Recognition> {
+  const latinPages = [];
+  for (const image of images) latinPages.push(await readLatinLines(image));
+  const isLatin = computeMeanConfidence(latinPages.flat()) >= MIN_LATIN_CONFIDENCE;
+  let best: { pages: DoubleReadLine[][]; confidence: number } = { pages: [], confidence: 0 };
+  for (const language of new Set([isLatin ? 'en' : preferredLanguage, ...LANGUAGES] as const)) {
+    const pages = await readWords(latinPages, language);
+    const confidence = computeMeanConfidence(pages.flat());
+    if (confidence > best.confidence) best = { pages, confidence };
+    if (confidence >= MIN_RELIABLE_CONFIDENCE) break;
   }
-  return { pageTexts: best.pageTexts, isReliable: best.confidence >= MIN_RELIABLE_CONFIDENCE };
+  const pageTexts = [];
+  const doubtfulLines = [];
+  for (const page of best.pages) {
+    const lines = [];
+    for (const line of page) lines.push(await readAmounts(line));
+    pageTexts.push(formatInReadingOrder(groupIntoParagraphs(lines)));
+    doubtfulLines.push(...lines.filter(({ isDoubtful }) => isDoubtful));
+  }
+  return {
+    pageTexts,
+    isReliable: best.confidence >= MIN_RELIABLE_CONFIDENCE,
+    doubtfulAmounts: await Promise.all(
+      doubtfulLines.slice(0, MAX_DOUBTFUL_AMOUNT_COUNT).map(createDoubtfulAmount),
+    ),
+  };
 }

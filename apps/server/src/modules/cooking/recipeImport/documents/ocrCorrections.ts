@@ -1,8 +1,8 @@
 const CORRECTIONS: readonly [RegExp, string][] = [
   // A list bullet
-  [/^(?:[«»°®©¢=_.]|[eе](?= \d)) /gm, '• '],
-  // One half, which the language data lacks
-  [/(?<=^|[\d ])[¥YV]2(?= )/gm, '½'],
+  [/^(?:[«»°®©¢=_.,‚·*+]{1,2}(?: |(?=\d\/))|[eе] (?=[\d%YУ]))/gm, '• '],
+  // Pounds
+  [/(?:(?<!\p{L})[|I]|(?<=\d )1)b(?=s?\b)/gu, 'lb'],
   // The digit 1 before a unit
   [/^(• )?[Il|] (?=cup|tbsp|tsp|tablespoon|teaspoon|large|small|medium|lb|kg)/gm, '$11 '],
   // The digits 3 and 0 as a step number or before a unit

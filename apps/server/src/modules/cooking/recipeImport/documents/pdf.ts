@@ -5,7 +5,6 @@ const MAX_TEXT_PAGE_COUNT = 30;
 const MAX_SCANNED_PAGE_COUNT = 4;
 /** A scan often has a short text layer, such as the scanner app's name. */
 const MIN_TEXT_LAYER_LENGTH = 60;
-const MAX_EMBEDDED_IMAGE_PIXEL_COUNT = 40_000_000;
 const RENDERED_EDGE_PIXELS = 2048;
 /** Text this close to the top or bottom edge is a running header or footer. */
 const MARGIN_FRACTION = 0.035;
@@ -94,7 +93,6 @@ export async function readPdf(bytes: Uint8Array): Promise<PdfContent> {
   const { createIsomorphicCanvasFactory } = await import('unpdf');
   const { results: pageImages } = await readPages(bytes, MAX_SCANNED_PAGE_COUNT, renderPage, {
     CanvasFactory: await createIsomorphicCanvasFactory(() => import('@napi-rs/canvas')),
-    maxImageSize: MAX_EMBEDDED_IMAGE_PIXEL_COUNT,
   });
   return { pageCount, pageImages };
 }

@@ -1,8 +1,13 @@
 import { isBareAmount } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { deskewBoxes, groupIntoRows, type TextLine } from '../../../platform/ocr/textLine';
 
 /** In line heights. */
 const MIN_GUTTER_WIDTH = 1.5;
 const MIN_GUTTER_LINE_COUNT = 3;
+/** In multiples of the usual distance between rows. */
+const MIN_PARAGRAPH_DISTANCE = 1.4;
+/** The detector pads each side of a line by this share of its height. */
+const BOX_PADDING = 0.2;
 
 interface Box {
   x0: number;
@@ -46,7 +51,32 @@ function findGutter(lines: readonly RecognizedLine[]): number | null {
   return best && best.lineCount >= MIN_GUTTER_LINE_COUNT ? best.position : null;
 }
 
-/** Tesseract reads aligned columns as the rows of a table; this puts the left column first. */
+function convertToWord({ text, x, y, width, height }: TextLine): Word {
+  const [halfWidth, halfHeight] = [width / 2 - BOX_PADDING * height, (0.5 - BOX_PADDING) * height];
+  return {
+    text,
+    bbox: { x0: x - halfWidth, x1: x + halfWidth, y0: y - halfHeight, y1: y + halfHeight },
+  };
+}
+
+/** Joins the detected lines into rows, and starts a paragraph after each wide vertical gap. */
+export function groupIntoParagraphs(lines: readonly TextLine[]): RecognizedLine[][] {
+  const rows = groupIntoRows(deskewBoxes(lines.filter(({ text }) => text)));
+  const distances = rows.map(
+    (row, index) => (row[0]?.y ?? 0) - (rows[index - 1]?.[0]?.y ?? -Infinity),
+  );
+  const medianDistance =
+    [...distances].sort((first, second) => first - second)[rows.length >> 1] ?? 0;
+  const paragraphs: RecognizedLine[][] = [];
+  rows.forEach((row, index) => {
+    if ((distances[index] ?? 0) >= MIN_PARAGRAPH_DISTANCE * medianDistance) paragraphs.push([]);
+    const words = row.map(convertToWord);
+    if (words[0]) paragraphs.at(-1)?.push({ words, bbox: words[0].bbox });
+  });
+  return paragraphs;
+}
+
+/** Aligned columns share their rows; this puts the left column first. */
 export function formatInReadingOrder(paragraphs: readonly (readonly RecognizedLine[])[]): string {
   const gutter = findGutter(paragraphs.flat());
   if (gutter === null) {
