@@ -7,6 +7,7 @@ import { createTestUser } from '../testUser';
 import { seedCommunity } from './seedCommunity';
 import type { SeedContext } from './seedContext';
 import { seedDiary } from './seedDiary';
+import { seedLabel } from './seedLabel';
 import { seedPlanning } from './seedPlanning';
 import { seedProducts } from './seedProducts';
 import { seedProgress } from './seedProgress';
@@ -52,6 +53,7 @@ export async function seedDatabase(server: FastifyInstance): Promise<void> {
   await seedProducts(database);
   await saveSampleLabel(seed.secondUser, SHARED_SAMPLE_BARCODE);
   await seedDiary(seed);
+  await seedLabel(seed);
   await seedRecipes(seed);
   await seedPlanning(seed);
   await seedWorkouts(seed);

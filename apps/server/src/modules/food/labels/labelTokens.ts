@@ -20,11 +20,12 @@ const NUMBER_PATTERN = /[1-3] \d{3}(?= ?[kк][jд])|\d+(?:[.,]\d+|[.,] \d(?= ?[g
 const MISREADINGS: readonly [RegExp, string][] = [
   [/\([9o0q]\)/gi, '(g)'],
   [
-    /(?<!\p{L})[oо](?=[.,]\d|\d| ?m?[gг]|$)|(?<=\d[.,]?[oо]?)[oо](?![a-fh-lnp-qs-zа-вд-нп-я])/giu,
+    /(?<!\p{L})[oо](?=[.,]\d|\d| ?(?:m?[gг]|kcal|kj)|$)|(?<=\d[.,]?[oо]?)[oо](?![a-fh-lnp-qs-zа-вд-нп-я])/giu,
     '0',
   ],
   [/(?<=\d)[oо](?=0)/gi, '0'],
   [/(?<![\p{L}\d])[Il](?=[.,]?\d|m?g\b)|(?<=\d[.,])[Il]/gu, '1'],
+  [/(?<=\d[.,]\d+ |#, ?)9$/g, 'g'],
   [/(?<=\d)[:·'](?=\d)/g, '.'],
 ];
 const HEADING_TERMS: readonly Term[] = [

@@ -5,6 +5,7 @@ import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { getOwnMedia, readMediaBytes } from '../../platform/media/service';
 import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/service';
+import { FairQueue } from '../../platform/workers/FairQueue';
 import { WorkerProcess, type WorkerLimits } from '../../platform/workers/WorkerProcess';
 import type { LabelTasks } from './label.worker';
 
@@ -19,6 +20,8 @@ const WORKER_LIMITS: WorkerLimits = {
 export const labelsModule: ServerModule = {
   registerRoutes(server, context) {
     const worker = new WorkerProcess<LabelTasks>(context.labelWorkerPath, WORKER_LIMITS, 'label');
+    // Each user has one photo at a time in the worker's queue.
+    const queue = new FairQueue(Infinity);
     server.addHook('onClose', async () => worker.stopProcess());
     registerEndpoint(server, readLabelEndpoint, async ({ body: { mediaId, language }, user }) => {
       await enforceRateLimit(context.database, READ_RATE_LIMIT, user.id, context.clock.getTime());
@@ -30,8 +33,10 @@ export const labelsModule: ServerModule = {
           `media ${mediaId} has kind "${media.kind}"; expected "image"`,
         );
       }
-      const image = await readMediaBytes(context, media);
-      return { reading: await worker.runTask('readLabel', { image, language }) };
+      const reading = await queue.runTask(user.id, async () =>
+        worker.runTask('readLabel', { image: await readMediaBytes(context, media), language }),
+      );
+      return { reading };
     });
   },
 };

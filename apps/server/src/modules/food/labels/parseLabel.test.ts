@@ -87,6 +87,15 @@ test.each([
   [['В 100 г', 'Белки  Жиры  Углеводы  Калории', '2,9    3,2   4,7       58']],
   [['В 100 г', 'Белки  Жиры  Углеводы  ккал', '2,9    3,2   4,7       58']],
   [['На 100 г: белки/жиры/углеводы, г: 2,9/3,2/4,7', '58 ккал']],
+  [
+    [
+      'Per 100 g',
+      'Energy, kcal  58',
+      'Protein,9     2.9',
+      'Carbs, g      4.7 9',
+      'Fat, g        3.2',
+    ],
+  ],
   [['100 g contain 58 kcal, 2.9 g protein, 3.2 g fat and 4.7 g carbs']],
   [['Pour 100 g: Énergie 58 kcal, Matières grasses 3,2 g,', 'Glucides 4,7 g, Protéines 2,9 g']],
   [
@@ -121,7 +130,7 @@ test('energy in kJ alone is converted, and a juice has only carbohydrate', () =>
 
 test.each([
   ['Per 100 g: 58 kcal, fat 32 g, carbs 4.7 g, protein 2.9 g', MILK, ['fat']],
-  ['Per 100 g: 58 kcal, fat 3.2 g, carbs 4.7 g, protein', { fat: 3.2 }, ['protein']],
+  ['Per 100 g: 58 kcal, protein, fat 3.2 g, carbs 4.7 g', { fat: 3.2 }, ['protein']],
   ['58 kcal, fat 3.2 g, carbs 4.7 g, protein 2.9 g', MILK, ['basis']],
   [
     'Per 100 g: 98 kcal, fat 3.2 g, carbs 4.7 g, protein 2.9 g',
@@ -130,6 +139,12 @@ test.each([
   ],
 ])('"%s" has doubtful fields', (text, amounts, doubtfulFields) => {
   expect(parseRows([text])).toMatchObject({ amounts, doubtfulFields });
+});
+
+test('zeros read as letters are restored', () => {
+  expect(
+    parseRows(['Per 100 ml', 'Energy   Okcal', 'Fat      Og', 'Carbs    og', 'Protein  O g']),
+  ).toMatchObject({ amounts: { kcal: 0, fat: 0, carbs: 0, protein: 0 }, doubtfulFields: [] });
 });
 
 test('text without nutrition figures gives no reading', () => {

@@ -13,6 +13,8 @@ import { listValueSets } from './valueSets';
 /** A column per 100 g is rounded less than one per serving. */
 const PER_SERVING_COST = 1.5;
 const DOUBTFUL_FIELD_COST = 0.2;
+/** A reading within this cost of the best one is as plausible. */
+const RIVAL_COST_MARGIN = 0.6;
 const IMPOSSIBLE_MASS_COST = 3;
 /** Allows for rounding, and for syrups sold by volume. */
 const MAX_MACRO_GRAMS_PER_UNIT = { g: 1.1, ml: 1.45 };
@@ -131,8 +133,21 @@ function createParsedLabel(
 export function parseLabel(lines: readonly TextLine[]): ParsedLabel | undefined {
   const layout = tokenizeLabel(lines);
   const candidates = listValueSets(layout).flatMap((valueSet) => resolveValues(valueSet) ?? []);
-  return findMinimum(
-    candidates.map((values) => createParsedLabel(values, candidates, layout.tokens)),
-    ({ cost }) => cost,
-  );
+  const labels = candidates.map((values) => createParsedLabel(values, candidates, layout.tokens));
+  const best = findMinimum(labels, ({ cost }) => cost);
+  if (!best) return undefined;
+  const { amounts, doubtfulFields } = best.reading;
+  const disputedKeys = labels
+    .filter(
+      ({ cost, reading }) =>
+        cost < best.cost + RIVAL_COST_MARGIN && reading.amounts.kcal === amounts.kcal,
+    )
+    .flatMap(({ reading }) => MACRO_KEYS.filter((key) => reading.amounts[key] !== amounts[key]));
+  return {
+    ...best,
+    reading: {
+      ...best.reading,
+      doubtfulFields: [...new Set([...doubtfulFields, ...disputedKeys])],
+    },
+  };
 }

@@ -46,6 +46,7 @@ const MISSING_CANDIDATE: Candidate = { amount: undefined, cost: MISSING_VALUE_CO
 /** Lists the amounts that `source` may show, given that OCR reads "g" as 9 and drops periods. */
 function listMassCandidates(source: PrintedValue, { values }: ValueSet): Candidate[] {
   const { digits, unit } = source.number;
+  if (!unit && digits === '9') return [{ source, amount: 9, cost: REPAIR_COST }];
   const isUnitExpected = !unit && values.filter(({ number }) => number.unit === 'g').length >= 2;
   const decimalShare =
     values.filter(({ number }) => number.digits.includes('.')).length / values.length;
