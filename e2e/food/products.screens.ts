@@ -1,4 +1,5 @@
-import { saveSampleLabel, SHARED_SAMPLE_BARCODE } from '@tarelka/dev-server/sampleLabels';
+import { appendCheckDigit } from '@tarelka/core/food/barcode/barcode';
+import { saveSampleLabel } from '@tarelka/dev-server/sampleLabels';
 import { createSampleContext, saveSamplePlan } from '@tarelka/dev-server/samplePlans';
 import { SAMPLE_PRODUCTS, seedProducts } from '@tarelka/dev-server/seed/seedProducts';
 import { saveProducts } from '@tarelka/server/modules/food/products/repository';
@@ -6,8 +7,12 @@ import { MONDAY } from '../cooking/planningSupport';
 import { getButton, getField, getVisibleText } from '../support/actions';
 import { defineScreenTour } from '../support/screenAudit';
 
+let tourCount = 0;
+
 defineScreenTour('products', async ({ server, openApp, t, auditScreen }) => {
   const [user, author] = await Promise.all([server.createUser(), server.createUser()]);
+  // The variants share a server, where a second offer of one barcode would confirm it.
+  const sharedBarcode = appendCheckDigit(String(952_000_000_100 + tourCount++));
   await seedProducts(server.context.database);
   await saveProducts(server.context.database, [
     {
@@ -18,7 +23,7 @@ defineScreenTour('products', async ({ server, openApp, t, auditScreen }) => {
     },
   ]);
   await saveSamplePlan(user, MONDAY, createSampleContext({ avoid: [{ preset: 'peanuts' }] }));
-  await saveSampleLabel(author, SHARED_SAMPLE_BARCODE);
+  await saveSampleLabel(author, sharedBarcode);
 
   const page = await openApp({ user, path: '/add-food' });
   await getButton(page, t('products:restaurants.title')).click();
@@ -37,7 +42,7 @@ defineScreenTour('products', async ({ server, openApp, t, auditScreen }) => {
   await auditScreen(searchPage, 'avoided');
 
   const scanPage = await openApp({ user, path: '/add-food?tab=barcode' });
-  await getField(scanPage, t('barcode:code.label')).fill(SHARED_SAMPLE_BARCODE);
+  await getField(scanPage, t('barcode:code.label')).fill(sharedBarcode);
   await getButton(scanPage, t('barcode:code.submit')).click();
   await getVisibleText(scanPage, t('products:warnings.unconfirmed')).waitFor();
   await auditScreen(scanPage, 'unconfirmed');

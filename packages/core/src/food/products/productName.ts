@@ -32,7 +32,7 @@ const PACKAGE_SIZE_PATTERN =
 
 /** Removes sizes such as "12 fl oz" and "6x330ml", which distinguish packages but not products. */
 export function removePackageSize(name: string): string {
-  const remainder = name.replace(PACKAGE_SIZE_PATTERN, '');
+  const remainder = /\d/.test(name) ? name.replace(PACKAGE_SIZE_PATTERN, '') : name;
   if (remainder === name || !/\p{L}/u.test(remainder)) return name;
   return remainder
     .replace(/\([\s,/]*\)|\s+each$/gi, '')

@@ -46,7 +46,7 @@ const MENUSTAT_COLUMNS: TableColumns = {
 
 /** A size that cannot hold `kcal`, or that no diary entry can have, counts as unknown. */
 function readServing(row: TableRow, kcal: number): Measure | null {
-  const serving = parseMeasure(`${row.serving_size} ${row.serving_size_unit}`);
+  const serving = parseMeasure(`${readNumber(row.serving_size)} ${row.serving_size_unit}`);
   const minGrams = Math.max(ENTRY_RANGE_GRAMS.min, (100 * kcal) / PURE_FAT_KCAL_PER_100G);
   return serving && serving.quantity >= minGrams && serving.quantity <= ENTRY_RANGE_GRAMS.max
     ? serving

@@ -73,7 +73,8 @@ function formatWordSet(words: readonly string[]): string {
 }
 
 /** Of groups with one name, merges those of one brand; the unbranded joins the largest that agrees. */
-function mergeBrandVariants(groups: readonly ProductGroup[]): ProductGroup[] {
+function mergeBrandVariants(groups: ProductGroup[]): ProductGroup[] {
+  if (groups.length === 1) return groups;
   const merged = [...groupBy(groups, ({ brandWords }) => stemWord(brandWords[0] ?? '')).values()]
     .map(mergeGroups)
     .sort((first, second) => second.rows.length - first.rows.length);
@@ -92,6 +93,7 @@ function mergeBrandVariants(groups: readonly ProductGroup[]): ProductGroup[] {
 }
 
 function mergeGroups(groups: readonly ProductGroup[]): ProductGroup {
+  if (groups[0] && groups.length === 1) return groups[0];
   const { nameWords = [], brandWords = [] } = groups[0] ?? {};
   return { nameWords, brandWords, rows: groups.flatMap(({ rows }) => rows) };
 }

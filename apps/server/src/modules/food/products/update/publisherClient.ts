@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import { createWriteStream, existsSync, statSync } from 'node:fs';
+import { appendFileSync, existsSync, statSync, writeFileSync } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 /** Consecutive requests that may add no bytes before a download fails. */
 const MAX_STALLED_ATTEMPT_COUNT = 3;
@@ -59,17 +58,16 @@ export class PublisherClient {
     let byteCount = isResumed ? offset : 0;
     const contentLength = response.headers.get('content-length');
     const totalByteCount = contentLength ? byteCount + Number(contentLength) : null;
-    await pipeline(
-      async function* countBytes() {
-        for await (const chunk of response.body ?? []) {
-          onProgress((byteCount += chunk.length), totalByteCount);
-          yield chunk;
-        }
-      },
-      createWriteStream(partialPath, { flags: isResumed ? 'a' : 'w' }),
-    ).catch((error: Error) => {
-      throw new Error(`The download stopped at byte ${byteCount}: ${String(error.cause ?? error)}`);
-    });
+    if (!isResumed) writeFileSync(partialPath, '');
+    try {
+      for await (const chunk of response.body ?? []) {
+        // A write stream would discard its buffered bytes when the connection fails.
+        appendFileSync(partialPath, chunk);
+        onProgress((byteCount += chunk.length), totalByteCount);
+      }
+    } catch (error) {
+      throw new Error(`The download stopped at byte ${byteCount}: ${String((error as Error).cause ?? error)}`);
+    }
   }
 
   /**
