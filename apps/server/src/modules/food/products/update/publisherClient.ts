@@ -66,7 +66,9 @@ export class PublisherClient {
         onProgress((byteCount += chunk.length), totalByteCount);
       }
     } catch (error) {
-      throw new Error(`The download stopped at byte ${byteCount}: ${String((error as Error).cause ?? error)}`);
+      throw new Error(
+        `The download stopped at byte ${byteCount}: ${String((error as Error).cause ?? error)}`,
+      );
     }
   }
 
