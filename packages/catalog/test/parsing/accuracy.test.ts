@@ -6,7 +6,7 @@ import { parseText } from './mealSummaries';
 const CASES_URL = new URL('../../../../benchmarks/evaluation/cases/', import.meta.url);
 
 test.each([
-  { name: 'hard', minRight: 0.88, maxSilentlyWrong: 0.09, maxNeedlesslyMarked: 0.08 },
+  { name: 'hard', minRight: 0.92, maxSilentlyWrong: 0.06, maxNeedlesslyMarked: 0.04 },
   { name: 'free-form-en', minRight: 0.9, maxSilentlyWrong: 0.08, maxNeedlesslyMarked: 0.15 },
   { name: 'free-form-ru', minRight: 0.95, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.05 },
 ])('accuracy on the $name sentences does not fall', ({ name, ...limits }) => {

@@ -61,7 +61,7 @@ function readMealMeasure(
   const isUnitPosition =
     lastWord?.text === 'of' ||
     isCyrillic(text) ||
-    /^(tall|grande|venti)$/.test(text) ||
+    /^(tall|grande|venti|pint)$/.test(text) ||
     (!segment.measure && !segment.words.some(isContentWord));
   return isUnitPosition && text.length > 2 && !NON_NUMERIC_AMOUNT.test(text) ? reading : null;
 }

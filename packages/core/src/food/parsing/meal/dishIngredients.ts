@@ -14,6 +14,8 @@ const WHOLE_DISH_KEYS: readonly UnitKey[] = [
   'large',
   'slice',
   'serving',
+  'bowl',
+  'plate',
 ];
 
 /** Lists the ingredients of `dish` that are the matched food, another form or a kind of it. */
@@ -31,7 +33,8 @@ export function findIngredients(
       .filter(
         (name) =>
           (name.head === head || getAisle(food) === 'meat') &&
-          getAisle(name.food) === getAisle(food),
+          (getAisle(name.food) === getAisle(food) ||
+            (name.head === head && getAisle(name.food) === 'other')),
       )
       .map((name) => name.foodId),
   ]);

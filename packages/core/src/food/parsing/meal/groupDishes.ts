@@ -46,7 +46,10 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
     return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item) ? 'with' : 'separate';
   }
   if (previous === 'without') {
-    const isRemovable = isIngredient || isAdditive(main, item);
+    const isRemovable =
+      isIngredient ||
+      isAdditive(main, item) ||
+      (isCondiment(item.food) && !isNominative(item, lexicon));
     return phrase.relation === 'and' && !phrase.measure && isRemovable ? previous : 'separate';
   }
   // The "and" of "with rice and cheese, an apple" closed the list of components.

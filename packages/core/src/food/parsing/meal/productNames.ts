@@ -33,6 +33,7 @@ function hasEverydayEquivalent(product: Food, words: readonly Word[], lexicon: L
     Math.abs(first - second) <= 2 + EQUIVALENCE_TOLERANCE * second;
   return (
     food !== product &&
+    words.every(({ wordClass }) => wordClass !== 'neutral') &&
     isClose(food.per100g.kcal, product.per100g.kcal) &&
     product.units.every(
       ({ key, grams }) =>
@@ -104,7 +105,7 @@ function resolveBrand(
   )
     return null;
   if (match) {
-    if (!span.isChain && hasEverydayEquivalent(match.food, mergedWords, lexicon)) return null;
+    if (!span.isChain && match.otherNouns.length === 0 && hasEverydayEquivalent(match.food, mergedWords, lexicon)) return null;
     // "McDonald's fries" lacks only a word that "fries" implies.
     const isImplied = matchName(match.words, lexicon)?.name.foodId === match.genericFoodId;
     const isGuess =

@@ -64,6 +64,9 @@ function isOneFood(
   const isBakery = getAisle(firstName.food) === 'bakery';
   if (firstName.food === secondName.food || /^(or|of|или)$/.test(second.words[0]?.text ?? ''))
     return true;
+  // "Lactaid milk" repeats the noun of the first food's other names.
+  const isOwnNoun = ({ foodId, head }: FoodName): boolean => foodId === firstName.foodId && head === secondName.head;
+  if (secondName.words.length === 1 && lexicon.listNames(secondName.head).some(isOwnNoun)) return true;
   // Produce, a spice or a sauce beside a product is its flavor: "Doritos ranch".
   const flavor = [firstName, secondName].filter(({ words }) => !words.some(isProductWord));
   if (flavor.length < 2)
@@ -90,6 +93,8 @@ function isOneFood(
 function isPossibleModifier(first: NameSpan, second: NameSpan): boolean {
   const { food, head } = first.match.name;
   const secondFood = second.match.name.food;
+  // "Snickers almond" may be one variety.
+  if (first.words.some(isProductWord) && !isDrink(food) && !isDrink(secondFood)) return true;
   return (
     !isCyrillic(head) &&
     !first.words.some(isPluralWord) &&

@@ -127,6 +127,13 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
         phrase.relation = 'detail';
       }
       const previous = phrases[phrases.length - 1];
+      // In "латте без сахара большой" the size is the drink's.
+      if (
+        previous &&
+        phrase.relation === 'without' &&
+        findPortionSize(phrase.words.at(-1)?.term ?? '')
+      )
+        previous.words.push(...phrase.words.splice(-1));
       // In "a large, ripe banana" the first phrase waits for its noun.
       const isPreviousOpen = previous !== undefined && !previous.words.some(isContentWord);
       if (isPreviousOpen && !phrase.measure && phrase.relation !== 'separate')

@@ -13,6 +13,7 @@ const DENIAL =
 const CONTRAST = /^ (but|so|но|а|поэтому) | (instead|ended up|settled|в итоге) /;
 const LEFTOVER = / (left|leaving|оставил[аи]?|отдал[аи]?|не доел[аи]?|не допил[аи]?) /;
 const HALVED = / ((shared|split) (?!a meal)(a|an|the|it|with)|на двоих|пополам) /;
+const UNATTACHED_WORD = /(^ (and|и)( an?)?| no| without( the)?) \S+ $/;
 const VAGUE_NOUN = /^(things?|stuff)$/;
 const VAGUE_AMOUNT =
   / (finish|lots|loads|a lot|tons?|too (much|many)|buffet|много|куч[ау]|не доел[аи]?|не допил[аи]?) /;
@@ -70,7 +71,16 @@ export function readEatenShare(statement: Statement): EatenShare | null {
   const isVagueFood = words.some(
     (word, index) => VAGUE_NOUN.test(word.text) && words[index - 1]?.wordClass === 'content',
   );
-  return isVagueFood || VAGUE_AMOUNT.test(text) || (hasFood && (isLeftover || WISH.test(text)))
+  // The grammar attaches the last word of "beer and a shot" or "pizza no crust" to no food.
+  const lastWord = words.at(-1);
+  const isUnattached =
+    UNATTACHED_WORD.test(text) &&
+    ((lastWord?.wordClass === 'variant' && !/^(skin|peel|fat|fried)$/.test(lastWord.text)) ||
+      /^(shot|pint|glass|slice)s?$/.test(lastWord?.text ?? ''));
+  return isVagueFood ||
+    isUnattached ||
+    VAGUE_AMOUNT.test(text) ||
+    (hasFood && (isLeftover || WISH.test(text)))
     ? { statement, share: 1, isCertain: false }
     : null;
 }

@@ -5,7 +5,7 @@ import { skipTerms, type Token } from '../text/tokens';
 const FILLER_PHRASES = `whole foods, hit the spot, hits the spot, hitting the spot,
   sweet tooth, energy boost, protein boost, protein packed, sugar rush, coffee break, coffee shop,
   caffeine containing, little spice, medium crust,
-  regular crust, tea time, salad bar, на заправке`
+  regular crust, tea time, salad bar, extra shot, на заправке`
   .split(',')
   .map((phrase) => phrase.trim().split(' ').map(stemWord));
 

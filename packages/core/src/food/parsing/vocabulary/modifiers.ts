@@ -23,7 +23,7 @@ export const isPlainState = createTermPredicate(
 
 /** Variants that select a food where the catalog has one, and otherwise change little. */
 export const isMinorVariant =
-  createTermPredicate(`100% spicy mild smooth soft hard red green yellow golden
+  createTermPredicate(`100% spicy mild smooth soft red green yellow golden
   baby ground decaf decaffeinated caffeinated caffeinefree lactosefree lowsodium reducedsodium enriched
   fortified seasoned flavored flavoured mixed young oven острый красный зеленый желтый молотый мягкий твердый`);
 
