@@ -49,7 +49,9 @@ function isAmountDoubtful({ phrase, amount, food, isEstimated }: DraftItem): boo
       !isDrink(food) &&
       phrase.words.every(({ kind }) => kind !== 'length')) ||
     // A "small can" that the food does not define is only a scaled usual one.
-    (getUnitKind(unit) === 'container' && Boolean(phrase.measure?.size) && !Number.isInteger(amount.quantity)) ||
+    (getUnitKind(unit) === 'container' &&
+      Boolean(phrase.measure?.size) &&
+      !Number.isInteger(amount.quantity)) ||
     // "Sandwich 450" may state calories.
     (unit === null &&
       amount.unit.key === 'g' &&

@@ -105,7 +105,12 @@ function resolveBrand(
   )
     return null;
   if (match) {
-    if (!span.isChain && match.otherNouns.length === 0 && hasEverydayEquivalent(match.food, mergedWords, lexicon)) return null;
+    if (
+      !span.isChain &&
+      match.otherNouns.length === 0 &&
+      hasEverydayEquivalent(match.food, mergedWords, lexicon)
+    )
+      return null;
     // "McDonald's fries" lacks only a word that "fries" implies.
     const isImplied = matchName(match.words, lexicon)?.name.foodId === match.genericFoodId;
     const isGuess =

@@ -65,8 +65,10 @@ function isOneFood(
   if (firstName.food === secondName.food || /^(or|of|или)$/.test(second.words[0]?.text ?? ''))
     return true;
   // "Lactaid milk" repeats the noun of the first food's other names.
-  const isOwnNoun = ({ foodId, head }: FoodName): boolean => foodId === firstName.foodId && head === secondName.head;
-  if (secondName.words.length === 1 && lexicon.listNames(secondName.head).some(isOwnNoun)) return true;
+  const isOwnNoun = ({ foodId, head }: FoodName): boolean =>
+    foodId === firstName.foodId && head === secondName.head;
+  if (secondName.words.length === 1 && lexicon.listNames(secondName.head).some(isOwnNoun))
+    return true;
   // Produce, a spice or a sauce beside a product is its flavor: "Doritos ranch".
   const flavor = [firstName, secondName].filter(({ words }) => !words.some(isProductWord));
   if (flavor.length < 2)
