@@ -39,7 +39,8 @@ test(
     for (const date of listDates(TUESDAY, 6).reverse()) await expandDay(page, date);
     const slots = page.getByTestId(/^plan-slot-/);
     await expect(slots.filter({ hasText: /4\sservings/ })).toHaveCount(28);
-    for (const title of await slots.getByTestId('meal-title').allTextContents()) {
+    const courses = await slots.getByTestId('meal-title').allTextContents();
+    for (const title of courses.flatMap((course) => course.split(' + '))) {
       const { ingredients } = loadBundledRecipes('en').find((recipe) => recipe.title === title);
       expect(ingredients.map(({ line }) => line).join()).not.toMatch(/peanut|satay|onion/i);
     }

@@ -12,7 +12,7 @@ import { WEEK_DAY_COUNT, type PlanSlot, type SlotKey } from './slots';
 const WEIGHTS = {
   perishableProduct: 1.5,
   /** Scales the cost of each product in a week of batch cooking. */
-  batchProduct: 1.5,
+  batchProduct: 2,
   /** Scales the cost of a shelf-stable product that is in the pantry. */
   stockedProduct: 0.5,
   /** Times the square root of the number of pantry perishables that a recipe is first to use. */

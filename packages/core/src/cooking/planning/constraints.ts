@@ -21,7 +21,7 @@ export interface Constraints {
   avoidMatcher: AvoidMatcher;
 }
 
-const resultsByMatcher = new WeakMap<AvoidMatcher, Map<Recipe, boolean>>();
+const resultsByMatcher = new WeakMap<AvoidMatcher, WeakMap<Recipe, boolean>>();
 
 export function createConstraints({ keys, isPot }: SlotGroup, context: PlanContext): Constraints {
   const eaters = context.eaters.filter((eater) =>
@@ -52,7 +52,7 @@ export function fitsMeal(recipe: Recipe, constraints: Constraints): boolean {
  */
 export function isRecipeAllowed(recipe: Recipe, { avoidMatcher }: Constraints): boolean {
   let results = resultsByMatcher.get(avoidMatcher);
-  if (!results) resultsByMatcher.set(avoidMatcher, (results = new Map<Recipe, boolean>()));
+  if (!results) resultsByMatcher.set(avoidMatcher, (results = new WeakMap<Recipe, boolean>()));
   let isAllowed = results.get(recipe);
   if (isAllowed === undefined) {
     isAllowed =

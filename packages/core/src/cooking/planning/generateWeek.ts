@@ -13,6 +13,7 @@ import {
 import { createRecipeDish, fillSlot } from './editSlots';
 import { groupSlots, isMainMeal } from './groupSlots';
 import type { PlanContext } from './planContext';
+import { isPotCooked, listPots } from './pots';
 import { createTasteCost } from './preferenceCosts';
 import { listReheatOptions, type ReheatOption } from './reheatOptions';
 import { searchWeek } from './searchWeek';
@@ -72,15 +73,20 @@ function isSuitableLeftover({ cookKey, isSufficient, meal }: ReheatOption): bool
 }
 
 /**
- * Returns the slots to store, from `context.today` on. Locked and skipped slots and notes stay;
- * equal inputs give an equal week.
+ * Returns the slots to store, from `context.today` on. Notes, locked and skipped slots and the
+ * meals of cooked pots stay; equal inputs give an equal week.
  */
 export function generateWeek(
   { weekStart, slots, seed }: GenerationRequest,
   context: PlanContext,
 ): PlanSlot[] {
   const { settings, today } = context;
-  const fixedSlots = slots.filter((slot) => isFixedSlot(slot, today));
+  const cookedSlots = listPots(slots, context)
+    .filter(([cookSlot]) => isPotCooked(cookSlot, context))
+    .flat();
+  const isKept = (slot: PlanSlot): boolean =>
+    isFixedSlot(slot, today) || cookedSlots.includes(slot);
+  const fixedSlots = slots.filter(isKept);
   const filledSlots: PlanSlot[] = [];
   const fillKey = (key: SlotKey, dish: Dish): void => {
     filledSlots.push({ ...fillSlot(getSlot(slots, key), dish), isLocked: false });
@@ -93,7 +99,7 @@ export function generateWeek(
     const hasLeftover = context.pantry.some((item) => item.leftover && item.addedDate < date);
     for (const meal of MEALS) {
       const slot = getSlot(slots, { date, meal });
-      if (isFixedSlot(slot, today)) continue;
+      if (isKept(slot)) continue;
       if (
         !listScheduledMeals(settings, date).includes(meal) ||
         !isAnyoneAtHome(context, date, meal)

@@ -179,6 +179,22 @@ test('a pot lasts 3 days, is bought once, and is cooked later when its first mea
   ]);
 });
 
+test('generating again keeps the meals of a cooked pot, up to the use-by date of its rest', () => {
+  const slots = createPotSlots('borscht', [MONDAY, TUESDAY, WEDNESDAY]);
+  const getFirstNewDinner = (pantry) =>
+    generateWeek(
+      { weekStart: MONDAY, slots, seed: 1 },
+      createSampleContext({ today: TUESDAY, meals: ['dinner'], pantry }),
+    )[0].date;
+  const rest = createPantryItem(null, TUESDAY, {
+    recipeId: 'borscht',
+    sideRecipeId: null,
+    servings: 2,
+  });
+  expect(getFirstNewDinner([])).toBe(THURSDAY);
+  expect(getFirstNewDinner([{ ...rest, originKey: `${MONDAY}:dinner:borscht` }])).toBe(WEDNESDAY);
+});
+
 test('a side joins the whole pot and the list, and is dropped alone once it is avoided', () => {
   const context = createSampleContext();
   const slots = assignSide(

@@ -13,6 +13,7 @@ import type { FoodTerm, PreferenceKind } from '../household/foodTerms';
 import type { HouseholdSettings } from '../household/settings';
 import type { PantryItem } from '../pantry/pantryItems';
 import type { Recipe } from '../recipes/recipe';
+import { memoizeByTerms } from './memoizeByTerms';
 import { convertCopyToRecipe, type PlannedRecipe } from './recipeCopy';
 import type { ServedMeal } from './servedMeal';
 import {
@@ -50,6 +51,8 @@ export interface Course {
   side: Recipe | null;
 }
 
+const getListMatcher = memoizeByTerms(createAvoidMatcher);
+
 /** Slots never refer to personal recipes, because other members cannot read them. */
 export function indexSharedRecipes(recipes: readonly Recipe[]): Map<string, Recipe> {
   const sharedRecipes = recipes.filter(({ collection }) => collection !== 'personal');
@@ -57,20 +60,11 @@ export function indexSharedRecipes(recipes: readonly Recipe[]): Map<string, Reci
 }
 
 export function createPlanContext(inputs: PlanInputs, catalog: Catalog): PlanContext {
-  const matchersByKey = new Map<string, AvoidMatcher>();
-
-  function getAvoidMatcher(eaters: readonly Eater[]): AvoidMatcher {
-    const key = eaters.flatMap(({ id, terms }) => (terms.avoid.length > 0 ? id : [])).join();
-    const matcher =
-      matchersByKey.get(key) ??
-      createAvoidMatcher(
-        [inputs, ...eaters].flatMap(({ terms }) => terms.avoid),
-        catalog,
-      );
-    matchersByKey.set(key, matcher);
-    return matcher;
-  }
-
+  const getAvoidMatcher = (eaters: readonly Eater[]): AvoidMatcher =>
+    getListMatcher(
+      [inputs, ...eaters].flatMap(({ terms }) => terms.avoid),
+      catalog,
+    );
   return { ...inputs, catalog, getAvoidMatcher };
 }
 

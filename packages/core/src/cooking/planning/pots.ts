@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../platform/common/dates';
 import { isUsableOn } from '../pantry/pantryItems';
 import type { PlanInputs } from './planContext';
+import { getServedMealKey } from './servedMeal';
 import {
   compareSlots,
   getSlot,
@@ -30,6 +31,17 @@ function isReheatedFrom({ date, meal, dish }: PlanSlot, cookSlot: PlanSlot): boo
   return (dish.isReheated ?? isLunchAfterDinner) && age <= MAX_POT_AGE_DAYS;
 }
 
+/** True when the rest of a served pot was given a use-by date before `date`. */
+function isRestExpired(
+  cookSlot: PlanSlot,
+  id: string,
+  date: LocalDate,
+  { pantry }: PlanInputs,
+): boolean {
+  const originKey = getServedMealKey({ ...cookSlot, recipe: { id } });
+  return pantry.some((item) => item.originKey === originKey && !isUsableOn(item, date));
+}
+
 /** A leftover that has left the pantry counts as eaten up to today, and as discarded after it. */
 function isEatenFromPantry(slot: PlanSlot, { pantry, today }: PlanInputs): boolean {
   const { dish, date } = slot;
@@ -51,7 +63,11 @@ export function listPots(slots: readonly PlanSlot[], inputs: PlanInputs): Pot[] 
     if (recipeId === null || isEatenFromPantry(slot, inputs)) continue;
     const courseKey = `${recipeId}:${getSlotSideId(slot)}`;
     const latestPot = latestPotsByCourse.get(courseKey);
-    if (latestPot && isReheatedFrom(slot, latestPot[0])) {
+    if (
+      latestPot &&
+      isReheatedFrom(slot, latestPot[0]) &&
+      !isRestExpired(latestPot[0], recipeId, slot.date, inputs)
+    ) {
       latestPot.push(slot);
     } else {
       const pot: Pot = [slot];
@@ -60,6 +76,17 @@ export function listPots(slots: readonly PlanSlot[], inputs: PlanInputs): Pot[] 
     }
   }
   return pots;
+}
+
+/** True once the pot that starts at `cookSlot` was served or its day has passed. */
+export function isPotCooked(cookSlot: PlanSlot, { servedMeals, today }: PlanInputs): boolean {
+  return (
+    cookSlot.date < today ||
+    servedMeals.some(
+      (served) =>
+        compareSlots(served, cookSlot) === 0 && served.recipe.id === getSlotRecipeId(cookSlot),
+    )
+  );
 }
 
 export function findPot(slots: readonly PlanSlot[], key: SlotKey, inputs: PlanInputs): Pot {

@@ -3,6 +3,7 @@ import { createTermMatcher } from '../household/termMatcher';
 import type { Recipe } from '../recipes/recipe';
 import type { Candidate } from './candidates';
 import type { SlotGroup } from './constraints';
+import { memoizeByTerms } from './memoizeByTerms';
 import type { PlanContext } from './planContext';
 import { hasTrait } from './recipeTraits';
 
@@ -20,14 +21,23 @@ const WEIGHTS = {
   untaggedPot: 3,
 };
 
+const getLikeMatcher = memoizeByTerms((terms, catalog) =>
+  createTermMatcher(terms, catalog, 'like'),
+);
+const getDislikeMatcher = memoizeByTerms((terms, catalog) =>
+  createTermMatcher(terms, catalog, 'avoid'),
+);
+
 type CostFunction = (candidate: Candidate) => number;
 
-function memoizeCost(computeCost: CostFunction): CostFunction {
-  const costs = new Map<Candidate, number>();
-  return (candidate) => {
-    let cost = costs.get(candidate);
-    if (cost === undefined) costs.set(candidate, (cost = computeCost(candidate)));
-    return cost;
+function memoizeResults<Input, Result>(
+  compute: (input: Input) => Result,
+): (input: Input) => Result {
+  const results = new Map<Input, Result>();
+  return (input) => {
+    let result = results.get(input);
+    if (result === undefined) results.set(input, (result = compute(input)));
+    return result;
   };
 }
 
@@ -50,27 +60,33 @@ export function createTagCost(
   };
 }
 
+/** The lower bound of a `TasteCost`. */
+export function getMinTasteCost({ terms }: PlanContext): number {
+  return terms.like.length > 0 ? WEIGHTS.likedRecipe : 0;
+}
+
 export type TasteCost = (candidate: Candidate, eaters: readonly Eater[]) => number;
 
 /** Returns a function that prices the household's likes and the dislikes of `eaters`. */
 export function createTasteCost({ terms, eaters: allEaters, catalog }: PlanContext): TasteCost {
-  const likeMatcher = createTermMatcher(terms.like, catalog, 'like');
-  const getLikeCost = memoizeCost(({ recipe: { name, tags }, mainFoodIds }) =>
+  const likeMatcher = getLikeMatcher(terms.like, catalog);
+  const isTextLiked = memoizeResults((text: string) => likeMatcher.matchesText(text));
+  const getLikeCost: CostFunction = memoizeResults(({ recipe: { name, tags }, mainFoodIds }) =>
     mainFoodIds.some((id) => likeMatcher.matchesFoodId(id)) ||
-    likeMatcher.matchesText(`${name.en} ${name.ru} ${tags.join(' ')}`)
+    [...tags, name.en, name.ru].some(isTextLiked)
       ? WEIGHTS.likedRecipe
       : 0,
   );
   const dislikeCostsByEater = new Map<Eater, CostFunction>();
   for (const eater of allEaters) {
     if (eater.terms.dislike.length === 0) continue;
-    const matcher = createTermMatcher(eater.terms.dislike, catalog, 'avoid');
+    const matcher = getDislikeMatcher(eater.terms.dislike, catalog);
     const computeCost: CostFunction = ({ recipe: { ingredients, title } }) =>
       ingredients.some(({ food }) => food && matcher.matchesFoodId(food.id)) ||
       matcher.matchesText(title)
         ? WEIGHTS.dislikedRecipe
         : 0;
-    dislikeCostsByEater.set(eater, memoizeCost(computeCost));
+    dislikeCostsByEater.set(eater, memoizeResults(computeCost));
   }
   return (candidate, eaters) => {
     let cost = terms.like.length > 0 ? getLikeCost(candidate) : 0;

@@ -4,8 +4,7 @@ import { createRecipeDish, fillSlot } from './editSlots';
 import { isMainMeal } from './groupSlots';
 import { findCourse, findSlotViolation, type PlanContext, type PlanInputs } from './planContext';
 import { createMealReader, findPlannedMeal, type PlannedMeal } from './plannedMeals';
-import { getPotAge, listPots, MAX_POT_AGE_DAYS } from './pots';
-import { getServedMealKey } from './servedMeal';
+import { getPotAge, isPotCooked, listPots, MAX_POT_AGE_DAYS } from './pots';
 import {
   compareSlots,
   getSlot,
@@ -37,11 +36,15 @@ function listLeftoverMeals(
   inputs: PlanInputs,
 ): PlannedMeal[] {
   const listMeals = createMealReader(slots, inputs);
+  const isEatingItem = ({ date, dish }: PlanSlot): boolean =>
+    dish.kind === 'recipe' && dish.leftoverId
+      ? dish.leftoverId === item.id
+      : date >= item.addedDate && getPotAge(item.addedDate, date) <= MAX_POT_AGE_DAYS;
   return [...slots, ...inputs.adjacentSlots]
     .filter(
       (slot) =>
         getSlotRecipeId(slot) === item.leftover?.recipeId &&
-        slot.date >= item.addedDate &&
+        isEatingItem(slot) &&
         isUsableOn(item, slot.date),
     )
     .flatMap((slot) =>
@@ -67,7 +70,7 @@ export function listRemainingStock(slots: readonly PlanSlot[], inputs: PlanInput
   });
 }
 
-/** Lists the pantry's leftovers, oldest first, then the pots from today on that could last until `key`. */
+/** Lists the pantry's leftovers, oldest first, then the uncooked pots that could last until `key`. */
 export function listReheatOptions(
   slots: readonly PlanSlot[],
   key: SlotKey,
@@ -103,12 +106,11 @@ export function listReheatOptions(
         servings - plannedServings,
       );
     });
-  const servedKeys = context.servedMeals.map(getServedMealKey);
   const potOptions = listPots(otherSlots, context)
     .reverse()
     .flatMap(([cookSlot]) => {
       const isInReach =
-        cookSlot.date >= context.today &&
+        !isPotCooked(cookSlot, context) &&
         compareSlots(cookSlot, key) < 0 &&
         getPotAge(cookSlot.date, key.date) <= MAX_POT_AGE_DAYS;
       const course =
@@ -116,8 +118,7 @@ export function listReheatOptions(
         isMainMeal(cookSlot.meal) &&
         isMainMeal(key.meal) &&
         findCourse(cookSlot, context);
-      // A served pot cannot grow; its rest is in the pantry.
-      if (!course || servedKeys.includes(getServedMealKey({ ...cookSlot, ...course }))) return [];
+      if (!course) return [];
       return createOption(
         { ...createRecipeDish(course, false), isReheated: true },
         cookSlot,

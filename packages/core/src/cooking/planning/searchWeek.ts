@@ -5,18 +5,18 @@ import { createSideChooser, listSides, type SearchEnvironment } from './chooseSi
 import {
   createConstraints,
   fitsMeal,
-  takeAllowed,
+  isRecipeAllowed,
   type Constraints,
   type SlotGroup,
 } from './constraints';
 import type { Course } from './planContext';
-import { createTagCost } from './preferenceCosts';
+import { createTagCost, getMinTasteCost } from './preferenceCosts';
 import { getPosition, type Assignment } from './WeekState';
 
-const SWEEP_COUNT = 30;
+const SWEEP_COUNT = 24;
 /** Candidates priced per group and sweep. */
 const SAMPLE_SIZE = 24;
-/** A larger library is sampled, which bounds the avoid checks for any library size. */
+/** Samples come from the start of a shuffled domain, which bounds the work for any library size. */
 const MAX_DOMAIN_SIZE = 180;
 const START_TEMPERATURE = 2.5;
 const END_TEMPERATURE = 0.3;
@@ -30,6 +30,13 @@ interface DomainEntry {
   extraCost: number;
 }
 
+/** Avoid lists and tastes read text, so an option is assumed allowed and liked until it would win. */
+interface Option {
+  entry: DomainEntry;
+  assignment: Assignment;
+  isVerified: boolean;
+}
+
 /**
  * Chooses a course for each group, or null where no recipe qualifies. Annealed Gibbs sampling:
  * each step frees one group and takes the lowest cost after adding Gumbel noise.
@@ -41,6 +48,7 @@ export function searchWeek(
   random: RandomSource,
 ): (Course | null)[] {
   const { state, context, getTasteCost } = environment;
+  const minTasteCost = getMinTasteCost(context);
   const entries = [...context.recipesById.values()]
     .map((recipe) => ({
       recipe,
@@ -55,12 +63,7 @@ export function searchWeek(
     const { meal, maxMinutes, eaters } = constraints;
     const key = [meal, maxMinutes, ...eaters.map(({ id }) => id)].join();
     const domain =
-      domainsByKey.get(key) ??
-      takeAllowed(
-        entries.filter(({ recipe }) => fitsMeal(recipe, constraints)),
-        MAX_DOMAIN_SIZE,
-        constraints,
-      );
+      domainsByKey.get(key) ?? entries.filter(({ recipe }) => fitsMeal(recipe, constraints));
     domainsByKey.set(key, domain);
     return domain;
   }
@@ -69,44 +72,63 @@ export function searchWeek(
     const constraints = createConstraints(group, context);
     return {
       group,
-      eaters: constraints.eaters,
+      constraints,
       positions: group.keys.map(getPosition),
       getTagCost: createTagCost(group, constraints.eaters, context),
       domain: getDomain(constraints),
-      assignments: new Map<DomainEntry, Assignment>(),
-      selected: undefined as Assignment | undefined,
+      options: new Map<DomainEntry, Option>(),
+      selected: undefined as Option | undefined,
     };
   });
   type Search = (typeof searches)[number];
 
-  function drawAssignment(search: Search): Assignment | undefined {
-    const entry = search.domain[Math.floor(random() * search.domain.length)];
+  function drawOption(search: Search): Option | undefined {
+    const { domain, options } = search;
+    const entry = domain[Math.floor(random() * Math.min(domain.length, MAX_DOMAIN_SIZE))];
     if (!entry) return undefined;
-    let assignment = search.assignments.get(entry);
-    if (!assignment) {
-      const candidate = getCandidate(entry.recipe, context.catalog);
-      assignment = state.createAssignment(candidate, search.positions);
-      assignment.fixedCost +=
-        entry.extraCost + search.getTagCost(entry.recipe) + getTasteCost(candidate, search.eaters);
-      search.assignments.set(entry, assignment);
+    let option = options.get(entry);
+    if (!option) {
+      const assignment = state.createAssignment(
+        getCandidate(entry.recipe, context.catalog),
+        search.positions,
+      );
+      assignment.fixedCost += entry.extraCost + search.getTagCost(entry.recipe) + minTasteCost;
+      options.set(entry, (option = { entry, assignment, isVerified: false }));
     }
-    return assignment;
+    return option;
+  }
+
+  /** Gives `option` its true cost, or removes its recipe from the domain. */
+  function verifyOption(option: Option, { domain, constraints }: Search): void {
+    const { entry, assignment } = option;
+    option.isVerified = isRecipeAllowed(entry.recipe, constraints);
+    if (option.isVerified)
+      assignment.fixedCost += getTasteCost(assignment.candidate, constraints.eaters) - minTasteCost;
+    else domain.splice(domain.indexOf(entry), 1);
   }
 
   function resampleGroup(search: Search, temperature: number): void {
     const { selected } = search;
-    if (selected) state.removeAssignment(selected);
+    if (selected) state.removeAssignment(selected.assignment);
     let lowestCost = Infinity;
-    for (let sampleIndex = selected ? -1 : 0; sampleIndex < SAMPLE_SIZE; sampleIndex++) {
-      const assignment = sampleIndex < 0 ? selected : drawAssignment(search);
-      if (!assignment) return;
+    for (
+      let sampleIndex = selected ? -1 : 0;
+      sampleIndex < SAMPLE_SIZE || !search.selected;
+      sampleIndex++
+    ) {
+      const option = sampleIndex < 0 ? selected : drawOption(search);
+      if (!option) break;
       const noise = temperature * Math.log(-Math.log(random() || Number.EPSILON));
-      const cost = state.computeMarginalCost(assignment) + noise;
-      if (cost >= lowestCost) continue;
+      let cost = state.computeMarginalCost(option.assignment) + noise;
+      if (cost < lowestCost && !option.isVerified) {
+        verifyOption(option, search);
+        cost = state.computeMarginalCost(option.assignment) + noise;
+      }
+      if (cost >= lowestCost || !option.isVerified) continue;
       lowestCost = cost;
-      search.selected = assignment;
+      search.selected = option;
     }
-    if (search.selected) state.addAssignment(search.selected);
+    if (search.selected) state.addAssignment(search.selected.assignment);
   }
 
   for (let sweepIndex = 0; sweepIndex < SWEEP_COUNT; sweepIndex++) {
@@ -118,7 +140,7 @@ export function searchWeek(
   const sides = listSides(context);
   return searches.map(({ group, selected }) => {
     if (!selected) return null;
-    const { candidate } = selected;
+    const { candidate } = selected.assignment;
     const side = candidate.needsSide
       ? createSideChooser(sides, group, environment, random)(candidate)
       : undefined;

@@ -71,7 +71,10 @@ export function createServedMeal({
   plates,
 }: ServedPot): ServedMeal {
   const copyWeighedRecipe = (source: PlannedRecipe, grams = 0): RecipeCopy =>
-    copyRecipe({ ...source, cookedGrams: Math.round(grams * source.servings) || null });
+    copyRecipe({
+      ...source,
+      cookedGrams: grams * source.servings >= 1 ? roundTo(grams * source.servings, 3) : null,
+    });
   return {
     date,
     meal,

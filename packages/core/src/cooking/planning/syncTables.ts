@@ -19,6 +19,7 @@ export const planningSyncTables = {
     scopes: ['household'],
     schema: servedMealSchema,
     getKey: getServedMealKey,
+    isHistory: true,
   }),
   /** One record per generation, with the date on which it ran; the free limit counts them. */
   planGenerations: defineSyncTable({

@@ -31,8 +31,6 @@ import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { PlateRow } from './PlateRow';
 
-const POT_GRAMS_RULE = { ...RECIPE_GRAMS_RANGE, min: 1 };
-const potGramsSchema = createOptionalNumberFieldSchema(POT_GRAMS_RULE);
 /** A weight this many times above or below the estimate may include the pot, or be in kilograms. */
 const DOUBTFUL_WEIGHT_RATIO = 2;
 
@@ -55,7 +53,11 @@ export function ServeScreen({
   const defaultServingGrams = plannedMeal?.servingGrams ?? listServingGrams(course);
   const weights = listCourseRecipes(course).map((recipe, index) => {
     const estimatedGrams = (defaultServingGrams[index] ?? 0) * cookedServings;
-    const { data, error } = potGramsSchema.safeParse(weightTexts[index] ?? '');
+    // The stored weight is that of the recipe as written.
+    const max = Math.floor(RECIPE_GRAMS_RANGE.max * Math.min(1, cookedServings / recipe.servings));
+    const { data, error } = createOptionalNumberFieldSchema({ min: 1, max }).safeParse(
+      weightTexts[index] ?? '',
+    );
     const grams = data ?? estimatedGrams;
     const isDoubtful =
       estimatedGrams > 0 &&

@@ -17,7 +17,7 @@ export function SourceSection({
 }): ReactElement | null {
   const { t } = useTranslation(['shopping', 'planning']);
   const { language } = useFormatters();
-  const { formatWeekRange } = usePlanFormatters();
+  const { formatServings, formatWeekRange } = usePlanFormatters();
   const rows = sources.flatMap(
     ({ id, content }): { id: string; title: string; subtitle: string }[] => {
       if (content.kind === 'manual') return [];
@@ -26,7 +26,7 @@ export function SourceSection({
           {
             id,
             title: content.recipe.name[language],
-            subtitle: t('planning:servings', { count: content.recipe.servings }),
+            subtitle: formatServings(content.recipe.servings),
           },
         ];
       const range = formatWeekRange(getWeekStart(content.startDate), content.startDate);

@@ -57,11 +57,13 @@ export async function loadWeekRecords(
   weekStart: LocalDate,
 ): Promise<WeekRecords> {
   const weekEnd = getWeekEnd(weekStart);
-  const slots = await listSlots(
-    reader,
+  const pantry = await listPantryItems(reader);
+  // The meals that eat a frozen leftover can be weeks apart.
+  const startDate = pantry.reduce(
+    (date, { leftover, addedDate }) => (leftover && addedDate < date ? addedDate : date),
     addDays(weekStart, -WEEK_DAY_COUNT),
-    addDays(weekEnd, WEEK_DAY_COUNT),
   );
+  const slots = await listSlots(reader, startDate, addDays(weekEnd, WEEK_DAY_COUNT));
   const isInWeek = ({ date }: PlanSlot): boolean => date >= weekStart && date <= weekEnd;
   return {
     ...(await findHousehold(reader)),
@@ -69,7 +71,7 @@ export async function loadWeekRecords(
     slots: slots.filter(isInWeek),
     adjacentSlots: slots.filter((slot) => !isInWeek(slot)),
     servedMeals: await listServedMeals(reader, addDays(weekStart, -MAX_POT_AGE_DAYS), weekEnd),
-    pantry: await listPantryItems(reader),
+    pantry,
     storedStatus: await findWeekStatus(reader, weekStart),
     targets: (await findTargets(reader, weekEnd))?.averageValues ?? REFERENCE_TARGETS,
   };

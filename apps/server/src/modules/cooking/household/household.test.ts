@@ -7,6 +7,7 @@ import {
 } from '@tarelka/core/cooking/household/endpoints';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { pullEndpoint, pushEndpoint } from '@tarelka/core/platform/sync/protocol';
+import { sampleRecords } from '@tarelka/dev-fakes/sampleRecords/planning';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { addHouseholdMember, createDinnerSlot } from '@tarelka/dev-server/samplePlans';
@@ -199,4 +200,20 @@ test('shared data passes to the remaining member on account deletion, and goes w
 
   await deleteAccount(guest);
   expect(await countScopes(householdId)).toBe(0);
+});
+
+test('account deletion erases the eater of the account and keeps the others', async () => {
+  const { host, guest } = await createTwoMemberHousehold();
+  const appetite = { kind: 'target', factor: 0.7 };
+  const eater = { ...sampleRecords.eaters, id: host.id, name: 'Anya', userId: host.id, appetite };
+  await host.saveRecords('eaters', [sampleRecords.eaters, eater]);
+  await host.saveRecords('foodPreferences', [
+    { kind: 'avoid', term: { text: 'kiwi' }, eaterId: eater.id },
+  ]);
+  const { cursors } = await guest.callEndpoint(pullEndpoint, { body: { cursors: {} } });
+  await deleteAccount(host);
+  const { records } = await guest.callEndpoint(pullEndpoint, { body: { cursors } });
+  expect(records.filter(({ values }) => values.deleted)).toHaveLength(2);
+  expect(JSON.stringify(records)).not.toMatch(/Anya|kiwi|factor/);
+  expect(await pullField(guest, 'eaters', 'name')).toEqual(['Masha']);
 });
