@@ -1,3 +1,4 @@
+import { DEFAULT_DIARY_SETTINGS } from '@tarelka/core/diary/entries/diarySettings';
 import { createFoodDraft, type DiaryEntryValues } from '@tarelka/core/diary/entries/entry';
 import type { Food } from '@tarelka/core/food/foods/food';
 import type { SampleRecords } from '../sampleRecordTypes';
@@ -38,7 +39,22 @@ export const sampleRecords = {
     photoMediaId: null,
   },
   favoriteFoods: { food: SAMPLE_FOOD },
-  diaryEntries: createSampleEntry({ photoTitle: null }),
+  diaryEntries: createSampleEntry({ photoTitle: null, time: '08:00' }),
+  diarySettings: DEFAULT_DIARY_SETTINGS,
+  savedMeals: {
+    name: 'Granola breakfast',
+    meal: 'breakfast',
+    items: [
+      {
+        name: SAMPLE_FOOD.name,
+        foodId: SAMPLE_FOOD.id,
+        content: createSampleEntry().content,
+        inputMethod: 'search',
+        isEstimate: false,
+      },
+    ],
+    createdAt: '2026-06-12T08:00:00.000Z',
+  },
   phraseCorrections: { phrase: 'my granola', result: { food: SAMPLE_FOOD, amount: null } },
   waterLogs: { date: '2026-06-12', ml: 250, createdAt: '2026-06-12T08:00:00.000Z' },
 } satisfies SampleRecords;

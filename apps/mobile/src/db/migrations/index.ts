@@ -14,6 +14,7 @@ import { labelScansMigration } from './013_labelScans';
 import { targetChangesMigration } from './014_targetChanges';
 import { healthDetailsMigration } from './015_healthDetails';
 import { eatersMigration } from './016_eaters';
+import { savedMealsMigration } from './017_savedMeals';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -33,4 +34,5 @@ export const migrations: readonly string[] = [
   targetChangesMigration,
   healthDetailsMigration,
   eatersMigration,
+  savedMealsMigration,
 ];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Amount } from '../../food/foods/amount';
 import { createFoodContent, entryContentSchema } from '../../food/foods/entryContent';
 import { foodIdSchema, type Food } from '../../food/foods/food';
-import { instantSchema, localDateSchema } from '../../platform/common/dates';
+import { instantSchema, localDateSchema, localTimeSchema } from '../../platform/common/dates';
 import { localizedNameSchema } from '../../platform/common/language';
 import { mealSchema } from './meals';
 
@@ -21,6 +21,8 @@ export type InputMethod = (typeof INPUT_METHODS)[number];
 export const diaryEntrySchema = z.object({
   date: localDateSchema,
   meal: mealSchema,
+  /** The wall-clock time of eating; `getEntryTime` covers an entry without one. */
+  time: localTimeSchema.nullish(),
   name: localizedNameSchema,
   /** Id of the food or recipe that was logged; the entry never reads nutrients through it. */
   foodId: foodIdSchema.nullable(),

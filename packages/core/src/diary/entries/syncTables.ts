@@ -2,10 +2,18 @@ import { z } from 'zod';
 import type { Nutrients } from '../../food/nutrition/nutrients';
 import { instantSchema, localDateSchema } from '../../platform/common/dates';
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
+import { diarySettingsSchema } from './diarySettings';
 import { diaryEntrySchema } from './entry';
+import { savedMealSchema } from './savedMeal';
 import { WATER_RANGE_ML } from './water';
 
 export const entriesSyncTables = {
+  diarySettings: defineSyncTable({
+    scopes: ['user'],
+    schema: diarySettingsSchema,
+    getKey: () => 'settings',
+  }),
+  savedMeals: defineSyncTable({ scopes: ['user'], schema: savedMealSchema }),
   diaryEntries: defineSyncTable({
     scopes: ['user'],
     schema: diaryEntrySchema,

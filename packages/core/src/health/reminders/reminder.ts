@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mealSchema } from '../../diary/entries/meals';
+import { localTimeSchema } from '../../platform/common/dates';
 import { createTextSchema } from '../../platform/common/text';
 
 export const REMINDER_KINDS = ['meal', 'water', 'workout', 'weighIn', 'custom'] as const;
@@ -18,7 +19,7 @@ export const reminderSchema = z.object({
   /** Used when `kind` is `custom`. */
   text: reminderTextSchema,
   /** Wall-clock time as `hh:mm`, in whichever time zone the device is. */
-  time: z.iso.time({ precision: -1 }),
+  time: localTimeSchema,
   days: z
     .array(z.literal(WEEKDAYS))
     .min(1)

@@ -14,6 +14,9 @@ export const localDateSchema = z.iso.date().refine(isSupportedYear, 'year must b
 /** A UTC instant in the format of `Date.prototype.toISOString`. */
 export const instantSchema = z.iso.datetime().refine(isSupportedYear, 'year must be 1900-2199');
 
+/** A wall-clock time as `hh:mm`. */
+export const localTimeSchema = z.iso.time({ precision: -1 });
+
 export function formatInstant(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }

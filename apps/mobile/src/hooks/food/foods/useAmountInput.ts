@@ -1,11 +1,23 @@
 import { getAmountGrams, type Amount, type FoodUnit } from '@tarelka/core/food/foods/amount';
 import { ENTRY_RANGE_GRAMS } from '@tarelka/core/food/foods/entryContent';
 import { getUnitId, isMeasureUnit } from '@tarelka/core/food/foods/foodUnits';
-import { parseDecimal, roundTo } from '@tarelka/core/platform/common/numbers';
+import {
+  convertGramsToQuantity,
+  shouldConvertTypedAmount,
+} from '@tarelka/core/food/foods/unitChange';
+import { parseDecimal } from '@tarelka/core/platform/common/numbers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getNumberError, type NumberRule } from '../../platform/common/formSchemas';
 import { useFormatters } from '../../platform/common/useFormatters';
+
+/** A larger initial amount does not make a larger literal amount plausible. */
+const MAX_USUAL_GRAMS = 150;
+
+interface PresetAmount extends Amount {
+  /** The mass before a conversion rounded `quantity`, so that converting back is exact. */
+  exactGrams?: number;
+}
 
 export interface AmountInput {
   text: string;
@@ -25,7 +37,7 @@ export function useAmountInput(
 ): AmountInput {
   const { t } = useTranslation('addFood');
   const { formatInputNumber, formatNumber, formatGrams } = useFormatters();
-  const [{ quantity, unit }, setPresetAmount] = useState(initialAmount);
+  const [{ quantity, unit, exactGrams }, setPreset] = useState<PresetAmount>(initialAmount);
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? formatInputNumber(quantity);
   const amount = {
@@ -43,18 +55,29 @@ export function useAmountInput(
     });
   }
 
-  /** A typed number stays. Otherwise a measure keeps the mass and a portion starts at 1. */
+  /** A plausible typed number stays. Without one, a measure keeps the mass and a portion starts at 1. */
   function selectUnit(newUnit: FoodUnit): void {
     if (getUnitId(newUnit) === getUnitId(unit)) return;
-    const convertedQuantity = roundTo(
-      (quantity * unit.grams) / newUnit.grams,
-      newUnit.grams > 5 ? 2 : 1,
-    );
-    setPresetAmount({ quantity: isMeasureUnit(newUnit) ? convertedQuantity : 1, unit: newUnit });
+    const isConverted =
+      typedText === null
+        ? isMeasureUnit(newUnit)
+        : shouldConvertTypedAmount(
+            amount,
+            newUnit,
+            Math.min(getAmountGrams(initialAmount), MAX_USUAL_GRAMS),
+          );
+    if (!isConverted) return setPreset({ quantity: 1, unit: newUnit });
+    const grams = (typedText === null ? exactGrams : undefined) ?? getAmountGrams(amount);
+    setPreset({
+      quantity: convertGramsToQuantity(grams, newUnit),
+      unit: newUnit,
+      exactGrams: grams,
+    });
+    setTypedText(null);
   }
 
   function setAmount(newAmount: Amount): void {
-    setPresetAmount(newAmount);
+    setPreset(newAmount);
     setTypedText(null);
   }
 

@@ -1,4 +1,6 @@
 import type { ServerModule } from '../../../serverModule';
-import { diaryEntries, waterLogs } from './tables';
+import { diaryEntries, diarySettings, savedMeals, waterLogs } from './tables';
 
-export const entriesModule: ServerModule = { syncedTables: { diaryEntries, waterLogs } };
+export const entriesModule: ServerModule = {
+  syncedTables: { diaryEntries, diarySettings, savedMeals, waterLogs },
+};
