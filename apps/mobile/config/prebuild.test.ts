@@ -243,6 +243,11 @@ describe.each([
     expect(await readOutput(`ios/${targetName}/PrivacyInfo.xcprivacy`)).toContain('1C8F.1');
   });
 
+  test('the app and both extensions bundle the privacy manifest', async () => {
+    const xcodeProject = await readOutput(`ios/${targetName}.xcodeproj/project.pbxproj`);
+    expect(xcodeProject.match(/PrivacyInfo.xcprivacy in Resources \*\/,/g)).toHaveLength(3);
+  });
+
   test('iOS has the HealthKit entitlement and its purpose strings in both languages', async () => {
     expect(await readOutput(`ios/${targetName}/${targetName}.entitlements`)).toContain(
       '<key>com.apple.developer.healthkit</key>',
