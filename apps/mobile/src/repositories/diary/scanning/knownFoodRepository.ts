@@ -26,7 +26,7 @@ export async function findCustomProduct(
   return record ? attachBarcode(createCustomFood(record), barcode) : null;
 }
 
-export async function findLatestEntry(
+async function findLatestEntry(
   reader: RecordReader,
   foodId: string,
 ): Promise<DiaryEntry | undefined> {
