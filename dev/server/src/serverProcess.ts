@@ -1,12 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 import { resolveServerPath } from '@tarelka/server/paths';
 import type { Environment } from '@tarelka/server/settings';
 
 const ENTRY_ARGUMENTS = {
   source: ['--import', 'tsx', resolveServerPath('src/main.ts')],
   /** Equals `npm start`, and requires `npm run build`. */
-  bundle: ['--max-old-space-size=1024', resolveServerPath('dist/main.js')],
+  bundle: [
+    '--max-old-space-size=1024',
+    '--heap-growing-percent=50',
+    resolveServerPath('dist/main.js'),
+  ],
+  baseline: ['--import', 'tsx', fileURLToPath(new URL('./baselineServer.ts', import.meta.url))],
 };
 
 export interface ServerProcess {

@@ -20,8 +20,6 @@ import { createPopulatedAccount } from './populateAccount';
 /** Every other table must hold an identifier of the populated account. */
 const TABLES_WITHOUT_USERS = [
   'challenges',
-  // The user's next request empties it.
-  'change_events',
   'contests',
   'food_import_checkpoints',
   'food_releases',

@@ -31,7 +31,7 @@ const selectSessionUser = prepareQuery<SessionUser & { idleMs: number }>(`
   select u.id, u.email, u.name, u.role, u.points, u.premium_until as "premiumUntil",
     u.household_id as "householdId", u.time_zone as "timeZone", u.terms_accepted as "termsAccepted",
     u.ai_consent as "aiConsent", s.token_hash as "tokenHash",
-    exists (select from change_events where user_id = u.id) as "hasChangeEvents",
+    (select change_events is not null from scopes where id = u.id) as "hasChangeEvents",
     $2 - 1000 * date_part('epoch', s.last_used_at) as "idleMs"
   from sessions s join users u on u.id = s.user_id where s.token_hash = $1`);
 

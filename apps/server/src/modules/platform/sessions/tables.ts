@@ -17,6 +17,8 @@ export const scopes = pgTable(
     /** The number and JSON size of the records that are not deleted. */
     recordCount: integer('record_count').notNull().default(0),
     byteCount: bigint('byte_count', { mode: 'number' }).notNull().default(0),
+    /** The events of each push, by consumer name, until they are consumed. */
+    changeEvents: jsonb('change_events').$type<Record<string, unknown>[]>(),
     /** The cost of the pushes in `pushHour`, in hours since 1970. */
     pushCost: integer('push_cost').notNull().default(0),
     pushHour: integer('push_hour').notNull().default(0),

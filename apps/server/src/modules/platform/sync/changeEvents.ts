@@ -12,8 +12,8 @@ interface EventRow {
 }
 
 const dequeueEvents = prepareQuery<EventRow>(`
-  with dequeued as (delete from change_events where user_id = any($1) returning *)
-  select user_id as "userId", events from dequeued order by version`);
+  with cleared as (update scopes set change_events = null where id = any($1) and change_events is not null)
+  select id as "userId", jsonb_array_elements(change_events) as events from scopes where id = any($1)`);
 
 function listConsumers({ modules }: ServerContext): ChangeConsumer[] {
   return modules.flatMap(({ changeConsumer }) => changeConsumer ?? []);
@@ -55,11 +55,11 @@ export async function consumeChangeEvents(
   }
 }
 
-/** Consumes the stored events of `userIds`. After a failure it resolves to false, and they remain. */
+/** Consumes the stored events of `userIds`. After a failure they remain. */
 export async function flushChangeEvents(
   context: ServerContext,
   userIds: readonly string[],
-): Promise<boolean> {
+): Promise<void> {
   try {
     await runTransaction(
       context.database,
@@ -69,9 +69,7 @@ export async function flushChangeEvents(
       },
       { reusesPlans: true },
     );
-    return true;
   } catch (error) {
     context.logger.error({ err: error }, 'consuming change events failed');
-    return false;
   }
 }

@@ -6,7 +6,7 @@ import { isDataError } from '../../../database/errors';
 import type { RecordChange, ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { createChangeEvents } from './changeEvents';
-import type { ChangeEventBatcher } from './changeEventScheduling';
+import type { ChangeEventBatcher } from './ChangeEventBatcher';
 import { isValidChange, validateChange, type ValidChange } from './changeValidation';
 import { computePushCost, countQuotaBytes, getPushHour } from './pushLimits';
 import { getRecordQueries } from './recordQueries';
@@ -71,7 +71,7 @@ export async function insertNewRecords(
       sumBy(records, countQuotaBytes),
       computePushCost(records),
       getPushHour(timeMs),
-      events,
+      events && JSON.stringify([events]),
     ])
     .catch((error: unknown) => {
       if (isDataError(error)) return [];

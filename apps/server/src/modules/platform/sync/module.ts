@@ -5,7 +5,7 @@ import { authenticateRequest } from '../../../http/authentication';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
 import { flushChangeEvents } from './changeEvents';
-import { ChangeEventBatcher, flushRemainingEvents } from './changeEventScheduling';
+import { ChangeEventBatcher } from './ChangeEventBatcher';
 import { createEpochReader } from './epoch';
 import { eraseExpiredTombstones } from './erasedRecords';
 import { insertNewRecords } from './insertNewRecords';
@@ -56,7 +56,6 @@ export const syncModule: ServerModule = {
     });
   },
   jobs: [
-    { name: 'flushRemainingEvents', schedule: '* * * * *', run: flushRemainingEvents },
     { name: 'eraseExpiredTombstones', schedule: '30 3 * * *', run: eraseExpiredTombstones },
     { name: 'deleteSupersededCaps', schedule: '30 2 * * *', run: deleteSupersededCaps },
   ],

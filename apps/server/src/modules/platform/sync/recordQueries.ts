@@ -24,7 +24,8 @@ interface RecordQueries {
   /**
    * Inserts rows into a user's scope with their change events. Returns no row and writes nothing if
    * an id exists, a timestamp has a replacement or a limit would be exceeded. Parameters: user id,
-   * JSON rows with versions from 1, row count, byte count, push cost, push hour and events.
+   * JSON rows with versions from 1, row count, byte count, push cost, push hour and a JSON array of
+   * the events.
    */
   insertNewRows: PreparedQuery<object>;
   /** Parameters: exclusive upper timestamp of the deletion, row limit. */
@@ -101,7 +102,8 @@ function buildRecordQueries(
       scope as (
         update scopes set version = version + $3::int, record_count = record_count + $3, byte_count = byte_count + $4,
           table_versions = table_versions || jsonb_build_object('${tableName}', version + $3),
-          push_cost = case push_hour when $6 then push_cost else 0 end + $5, push_hour = $6
+          push_cost = case push_hour when $6 then push_cost else 0 end + $5, push_hour = $6,
+          change_events = coalesce(change_events || $7::jsonb, $7, change_events)
         where id = $1 and record_count + $3 <= ${MAX_RECORD_COUNT} and byte_count + $4 <= ${MAX_BYTE_COUNT}
           and (push_hour <> $6 or push_cost + $5 <= ${MAX_HOURLY_PUSH_COST})
           and not exists (select from incoming, lateral (
@@ -114,8 +116,6 @@ function buildRecordQueries(
         insert into ${sqlName} (${insertedColumns})
         select ${joinColumns(insertedFields, (_, field) => `incoming."${field}"${field === 'version' ? ' + scope.version - $3' : ''}`)}
         from incoming, scope
-      ), queued as (
-        insert into change_events (user_id, version, events) select $1, version, $7::json from scope where $7 is not null
       )
       select pg_notify('${LIVE_CHANNEL}', '{"userIds": ["' || $1 || '"], "event": {"topic": "${SYNC_TOPIC}"}}') from scope`),
     selectExpiredTombstones: prepareQuery(

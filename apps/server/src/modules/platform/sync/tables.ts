@@ -1,7 +1,6 @@
 import { isNotNull } from 'drizzle-orm';
-import { bigint, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../../../database/columns';
-import { userColumn } from '../sessions/columns';
 import { users } from '../sessions/tables';
 import { recordKeyColumns } from './syncedColumns';
 
@@ -28,18 +27,6 @@ export const erasedRecords = pgTable(
     index().on(table.scopeId, table.tableName, table.version),
     index().on(table.authorId).where(isNotNull(table.authorId)),
   ],
-);
-
-/** The events of one push, by consumer name, until they are consumed. */
-export const changeEvents = pgTable(
-  'change_events',
-  {
-    ...userColumn,
-    /** The version of the user's scope after the push. */
-    version: bigint('version', { mode: 'number' }).notNull(),
-    events: json('events').$type<Record<string, unknown>>().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.version] })],
 );
 
 /** An operator inserts a row after restoring a disk snapshot, which changes the sync epoch. */

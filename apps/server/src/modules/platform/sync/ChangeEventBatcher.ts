@@ -1,17 +1,15 @@
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
-import { prepareQuery } from '../../../database/preparedQuery';
-import type { BatchResult, ServerContext } from '../../../serverModule';
+import type { ServerContext } from '../../../serverModule';
 import { flushChangeEvents } from './changeEvents';
 
-const FLUSH_DELAY_MS = 250;
+const FLUSH_DELAY_MS = 500;
 /** A batch holds the scope locks of its users. */
 const BATCH_USER_COUNT = 100;
 
-const selectPendingUsers = prepareQuery<{ id: string }>(`
-  select distinct user_id as id from change_events where $1::uuid is null or user_id > $1
-  order by user_id limit ${BATCH_USER_COUNT}`);
-
-/** Consumes the events of the users who pushed within `FLUSH_DELAY_MS` in shared transactions. */
+/**
+ * Consumes the events of the users who pushed within `FLUSH_DELAY_MS` in shared transactions.
+ * What a killed process or a failed batch leaves is consumed before its user's next request.
+ */
 export class ChangeEventBatcher {
   private readonly userIds = new Set<string>();
   private timer: NodeJS.Timeout | undefined;
@@ -33,14 +31,4 @@ export class ChangeEventBatcher {
       for (const batch of batches) await flushChangeEvents(this.context, batch);
     }));
   }
-}
-
-/** Consumes what a killed process or a failed batch left, user by user, so that a failure is isolated. */
-export async function flushRemainingEvents(
-  context: ServerContext,
-  { cursor }: { cursor?: string },
-): Promise<BatchResult> {
-  const users = await selectPendingUsers(context.database, [cursor]);
-  for (const { id } of users) await flushChangeEvents(context, [id]);
-  return { hasMore: users.length === BATCH_USER_COUNT, cursor: users.at(-1)?.id };
 }
