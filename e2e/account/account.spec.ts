@@ -64,10 +64,10 @@ test('settings change units, targets from today on, and the language', async ({
   await page.getByRole('tab', { name: 'Imperial' }).click();
   await page.getByRole('tab', { name: 'Imperial', selected: true }).waitFor();
   await page.getByTestId('profile-row').click();
-  await getField(page, 'Weight').fill('187');
+  await getField(page, 'Weight').fill('157');
   await getButton(page, 'Save').click();
   await page.getByTestId('profile-row').click();
-  await expect(getField(page, 'Weight')).toHaveValue('187');
+  await expect(getField(page, 'Weight')).toHaveValue('157');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Daily targets/).click();
