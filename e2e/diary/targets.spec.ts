@@ -4,7 +4,7 @@ import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts'
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createScenarioOptions } from '../health/healthActions';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
-import { listServerValues } from '../support/diaryActions';
+import { answerOnboarding, listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 
 const today = getLocalDate(getTestTime());
@@ -46,6 +46,45 @@ test('a goal replaces an override on request, ignores a mistyped weight and ends
   await getButton(page, 'Switch to maintenance').click();
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('target-kcal')).toContainText('1,884');
+});
+
+test('onboarding takes a goal weight, and the targets form follows a removed override', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser({ profile: null });
+  const page = await openApp({ user, time, ...createScenarioOptions('denied') });
+  await answerOnboarding(page, 'Female');
+  await getButton(page, 'Back').click();
+  await getField(page, 'Goal weight').fill('60');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Start tracking').click();
+  await expect(page.getByTestId('goal-card')).toContainText('10 kg to your goal of 60 kg');
+
+  await user.saveRecords('targetChanges', [
+    {
+      date: today,
+      createdAt: `${addDays(today, 2)}T00:00:00.000Z`,
+      inputs: {},
+      overrides: { kcal: 1800 },
+    },
+  ]);
+  await page.getByTestId('target-kcal').click();
+  await getButton(page, 'Change targets').click();
+  await expect(getField(page, 'Calories')).toHaveValue('1800');
+  await page.getByRole('checkbox', { name: 'Sa' }).click();
+  await getButton(page, 'Change goal').click();
+  await page.getByRole('radio', { name: 'Maintain weight' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Use 1,912/).click();
+  await expect(getField(page, 'Calories')).toHaveValue('');
+  await expect(page.getByTestId('weekday-targets')).toContainText('Sa2,112 kcal');
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(async () =>
+      (await listServerValues(server, 'targetChanges', user.id)).map(({ inputs }) => inputs),
+    )
+    .toContainEqual({ weekdayPlan: { higherDayIndexes: [5], extraKcal: 200 } });
 });
 
 test('the target shows its sum and adds activity; own targets are questioned and use fluid ounces', async ({

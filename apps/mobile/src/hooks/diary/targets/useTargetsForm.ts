@@ -9,7 +9,6 @@ import { OVERRIDE_RANGES, TARGET_KEYS, type TargetKey } from '@tarelka/core/diar
 import { weekdayPlanSchema } from '@tarelka/core/diary/targets/weekdayPlan';
 import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
-import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { createOptionalNumberFieldSchema } from '../../platform/common/formSchemas';
@@ -55,13 +54,15 @@ export function useTargetsForm(
   const overridesSchema = z.object(
     buildRecord(TARGET_KEYS, (key) => createOverrideSchema(key, mlPerUnit)),
   );
-  const [defaultValues] = useState<FormInput>(() => ({
+  const storedValues: FormInput = {
     weekdayPlan: inputs.weekdayPlan,
     activityShare: inputs.activityShare,
     overrides: buildRecord(TARGET_KEYS, (key) => formatTargetText(key, overrides[key], mlPerUnit)),
-  }));
+  };
   const form = useForm<FormInput, unknown, FormOutput>({
-    defaultValues,
+    // Untouched fields follow the store, which the goal screen changes while this form is open.
+    values: storedValues,
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(
       z.object({
         weekdayPlan: weekdayPlanSchema,
@@ -84,9 +85,9 @@ export function useTargetsForm(
       ),
     },
     getEdit: ({ overrides: editedOverrides, ...options }) => ({
-      inputs: pickChangedFields(defaultValues, options),
+      inputs: pickChangedFields(storedValues, options),
       overrides: pickChangedFields(
-        overridesSchema.safeParse(defaultValues.overrides).data ?? {},
+        overridesSchema.safeParse(storedValues.overrides).data ?? {},
         editedOverrides,
       ),
     }),
