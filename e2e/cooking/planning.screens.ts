@@ -101,7 +101,7 @@ defineScreenTour('planning', async ({ server, openApp, t, auditScreen }) => {
   await scrollTo(page.getByText(t('household:cookingDays')));
   await auditScreen(page, 'household-cooking');
   await getField(page, t('household:avoid.field')).fill(
-    `${t('household:avoid.placeholder')}, ${t('household:presets.fish')}, brocolli`,
+    `${t('household:avoid.placeholder')}, ${t('household:presets.fish')}, brocolli, onion`,
   );
   await pressButton('household:avoid.add');
   await scrollTo(page.getByTestId('typed-term').nth(1));

@@ -13,6 +13,8 @@ const WEIGHTS = {
   perishableProduct: 1.5,
   /** Scales the cost of each product in a week of batch cooking. */
   batchProduct: 2,
+  /** Added for each product beyond `BATCH_PRODUCT_COUNT`. */
+  excessProduct: 2,
   /** Scales the cost of a shelf-stable product that is in the pantry. */
   stockedProduct: 0.5,
   /** Times the square root of the number of pantry perishables that a recipe is first to use. */
@@ -32,7 +34,13 @@ const WEIGHTS = {
   repeatedDinner: 100,
   sameRecipeOnAdjacentDays: 12,
   sameProteinInSuccession: 2.5,
+  /** Per other recipe with the same starch; scales with the products, which it counteracts. */
+  repeatedStarch: 1.5,
+  sameStarchOnOneDay: 6,
 };
+
+/** A soft limit on the products of a week of batch cooking, before its sides. */
+const BATCH_PRODUCT_COUNT = 28;
 
 interface Position {
   dayIndex: number;
@@ -79,10 +87,13 @@ export class WeekState {
   /** Of the mean eater; the user's targets stand in for unnamed ones. */
   private readonly targets: { kcal: number; proteinG: number };
   private readonly productWeight: number;
+  private readonly productLimit: number;
+  private productCount = 0;
   private readonly stockedKeys = new Set<string>();
   private readonly useByDayIndexes = new Map<string, number>();
   private readonly productUseCounts = new Map<CandidateProduct, number>();
   private readonly perishableUseCounts = new Map<CandidateProduct, number>();
+  private readonly starchCounts = new Map<CandidateProduct, number>();
   private readonly useCounts = new Map<Candidate, number>();
   private readonly dinnerCounts = new Map<Candidate, number>();
   private readonly energyErrors = new Array<number>(WEEK_DAY_COUNT).fill(0);
@@ -102,6 +113,7 @@ export class WeekState {
       proteinG: targets.kcal > 0 ? (targets.proteinG * kcal) / targets.kcal : 0,
     };
     this.productWeight = context.settings.isBatchCooking ? WEIGHTS.batchProduct : 1;
+    this.productLimit = context.settings.isBatchCooking ? BATCH_PRODUCT_COUNT : Infinity;
 
     for (const {
       product: { foodId },
@@ -161,6 +173,8 @@ export class WeekState {
     const { candidate, fixedCost, cells } = assignment;
     const useCount = this.useCounts.get(candidate) ?? 0;
     let cost = fixedCost + useCount * WEIGHTS.repeatedRecipe + this.computeProductCost(assignment);
+    const starchCount = (candidate.starch && this.starchCounts.get(candidate.starch)) ?? 0;
+    cost += starchCount * WEIGHTS.repeatedStarch * this.productWeight;
     for (const { dayIndex, meal, cellIndex, energyError, proteinError } of cells) {
       const dayEnergyError = this.energyErrors[dayIndex] ?? 0;
       const dayProteinError = this.proteinErrors[dayIndex] ?? 0;
@@ -173,6 +187,10 @@ export class WeekState {
         for (let index = cellIndex - MEALS.length; index <= cellIndex + MEALS.length; index++) {
           if (this.getCell(index) === candidate) cost += WEIGHTS.sameRecipeOnAdjacentDays;
         }
+      }
+      for (let index = 0; starchCount > 0 && index < MEALS.length; index++) {
+        if (this.cells[dayIndex * MEALS.length + index]?.starch === candidate.starch)
+          cost += WEIGHTS.sameStarchOnOneDay;
       }
       if (!candidate.proteinGroup) continue;
       for (const offset of NEIGHBOR_OFFSETS[meal]) {
@@ -198,8 +216,10 @@ export class WeekState {
 
   private computeProductCost({ candidate, perishables }: Assignment): number {
     let cost = 0;
+    let productCount = this.productCount;
     for (const product of candidate.products) {
       if (this.productUseCounts.get(product)) continue;
+      if (++productCount > this.productLimit) cost += WEIGHTS.excessProduct;
       if (this.stockedKeys.has(product.key)) cost += WEIGHTS.stockedProduct;
       else cost += product.isPerishable ? WEIGHTS.perishableProduct : 1;
     }
@@ -215,7 +235,12 @@ export class WeekState {
   private updateTotals({ candidate, perishables, cells }: Assignment, sign: 1 | -1): void {
     const { energyErrors, proteinErrors } = this;
     addCount(this.useCounts, candidate, sign);
-    for (const product of candidate.products) addCount(this.productUseCounts, product, sign);
+    if (candidate.starch) addCount(this.starchCounts, candidate.starch, sign);
+    for (const product of candidate.products) {
+      const useCount = this.productUseCounts.get(product) ?? 0;
+      this.productUseCounts.set(product, useCount + sign);
+      if (useCount === 0 || useCount + sign === 0) this.productCount += sign;
+    }
     for (const product of perishables) addCount(this.perishableUseCounts, product, sign);
     for (const { dayIndex, meal, cellIndex, energyError, proteinError } of cells) {
       energyErrors[dayIndex] = (energyErrors[dayIndex] ?? 0) + sign * energyError;

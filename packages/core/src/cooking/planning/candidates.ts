@@ -4,6 +4,7 @@ import { findPurchasedFood, isDefaultStaple, isPerishable } from '../shopping/pr
 import { hasTrait } from './recipeTraits';
 
 const PROTEIN_GROUPS = ['pork', 'beef', 'poultry', 'fish', 'shellfish', 'egg'] as const;
+const POTATO_ID = 'potato-raw';
 /** A smaller amount per serving is a seasoning, and does not make a dish a liked one. */
 const MIN_MAIN_INGREDIENT_GRAMS = 15;
 /** Stands in for the side of a main dish until one is chosen. */
@@ -18,6 +19,8 @@ export interface Candidate {
   products: CandidateProduct[];
   mainFoodIds: string[];
   proteinGroup: (typeof PROTEIN_GROUPS)[number] | null;
+  /** The grain, pasta or potato on which the dish is based. */
+  starch: CandidateProduct | null;
   needsSide: boolean;
 }
 
@@ -27,7 +30,7 @@ export interface CandidateProduct {
   isPerishable: boolean;
 }
 
-interface FoodFeatures extends Pick<Candidate, 'proteinGroup'> {
+interface FoodFeatures extends Pick<Candidate, 'proteinGroup' | 'starch'> {
   product: CandidateProduct | null;
 }
 
@@ -44,6 +47,7 @@ function computeFoodFeatures(foodKey: string, catalog: Catalog): FoodFeatures {
   const groups = catalog.getFood(foodKey)?.groups;
   const features = {
     product: isDefaultStaple(key) ? null : product,
+    starch: purchasedFood?.aisle === 'grains' || key === POTATO_ID ? product : null,
     proteinGroup: PROTEIN_GROUPS.find((group) => groups?.includes(group)) ?? null,
   };
   featuresByKey.set(foodKey, features);
@@ -59,11 +63,12 @@ function createCandidate(recipe: Recipe, catalog: Catalog): Candidate {
     products: [],
     mainFoodIds: [],
     proteinGroup: null,
+    starch: null,
     needsSide,
   };
   for (const { food, line, grams } of recipe.ingredients) {
     const foodKey = food?.id ?? line;
-    const { product, proteinGroup } =
+    const { product, proteinGroup, starch } =
       featuresByKey.get(foodKey) ?? computeFoodFeatures(foodKey, catalog);
     if (product && !candidate.products.includes(product)) candidate.products.push(product);
     if (!food || !grams) continue;
@@ -73,6 +78,7 @@ function createCandidate(recipe: Recipe, catalog: Catalog): Candidate {
     if (servingGrams < MIN_MAIN_INGREDIENT_GRAMS) continue;
     candidate.mainFoodIds.push(food.id);
     candidate.proteinGroup ??= proteinGroup;
+    candidate.starch ??= starch;
   }
   candidatesByRecipe.set(recipe, candidate);
   return candidate;

@@ -35,7 +35,10 @@ function StockOfferSheet({
 
   function renderOffer(offer: StockOffer): ReactElement {
     const { key, product, amounts } = offer.item;
-    const [stocked, required] = [formatStock(product, offer.stockGrams), formatAmounts(amounts)];
+    const [stocked, required] = [
+      formatStock(product, offer.stockGrams, amounts[0]?.unit),
+      formatAmounts(amounts),
+    ];
     return (
       <SwitchRow
         key={key}

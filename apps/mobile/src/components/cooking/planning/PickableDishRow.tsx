@@ -38,7 +38,7 @@ export function PickableDishRow({
       }
       captions={[caption]}
       title={recipe.title}
-      subtitle={ingredient && t('pick.avoided', { ingredient })}
+      subtitle={ingredient && t(recipe.isFood ? 'food.avoided' : 'pick.avoided', { ingredient })}
       onPress={ingredient ? undefined : onPress}
     />
   );

@@ -37,7 +37,8 @@ interface SlotEditorProps {
 export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps): ReactElement {
   const { t } = useTranslation('planning');
   const { formatPlateGrams, formatPortion, formatServings } = usePlanFormatters();
-  const plateNames = usePlateNames(meal.plates, plan);
+  const namedPlates = meal.plates.filter(({ eaterId }) => eaterId !== null);
+  const plateNames = usePlateNames(namedPlates, plan);
   const { dish, isLocked, servings: editedServings } = getSlot(plan.slots, meal);
   const { cookedServings } = meal;
   const isLogged = useIsMealLogged(meal);
@@ -76,9 +77,9 @@ export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps)
           />
         ))}
       </ListGroup>
-      {plan.eaters.length > 0 && (
+      {namedPlates.length > 0 && (
         <Column gap="xs">
-          {meal.plates.map(({ portion }, index) => (
+          {namedPlates.map(({ portion }, index) => (
             <Row key={index} justify="space-between">
               <AppText variant="small" color="secondary" isFlexible>
                 {plateNames[index]}

@@ -84,9 +84,10 @@ export function SlotRow({ slot, plannedMeal, onEdit }: SlotRowProps): ReactEleme
       leading={<MealCover recipe={recipe} />}
       captions={[
         mealName,
-        plannedMeal.isServed
-          ? t('slot.served')
-          : t(cookedServings > 0 ? 'slot.cook' : 'slot.reheat'),
+        !recipe.isFood &&
+          (plannedMeal.isServed
+            ? t('slot.served')
+            : t(cookedServings > 0 ? 'slot.cook' : 'slot.reheat')),
         formatServings(cookedServings || servings),
         slot.isLocked && t('slot.locked'),
       ]}
