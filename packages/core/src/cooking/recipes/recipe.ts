@@ -25,12 +25,36 @@ export const RECIPE_LIMITS = {
 };
 export const RECIPE_VISIBILITIES = ['private', 'public'] as const;
 
+export const recipeIdSchema = z.string().regex(/^[a-z0-9-]{1,100}$/);
 export const ingredientLineSchema = createTextSchema(RECIPE_LIMITS.lineLength);
 const recipeStepSchema = createTextSchema(RECIPE_LIMITS.stepLength);
 const recipeTagSchema = createTextSchema(RECIPE_LIMITS.tagLength);
 export const sourceUrlSchema = createTextSchema(2000).regex(/^https?:\/\/\S+$/i);
 
 const gramsSchema = z.number().min(RECIPE_GRAMS_RANGE.min).max(RECIPE_GRAMS_RANGE.max);
+
+/** The part of an ingredient's mass that is eaten. `manual` is the user's figure; the others are inferred. */
+const eatenPartSchema = z.object({
+  share: z.number().min(0).max(1),
+  reason: z.enum(['frying', 'marinade', 'coating', 'discarded', 'refuse', 'notFood', 'manual']),
+});
+export type EatenPart = z.infer<typeof eatenPartSchema>;
+
+export const MAX_PUBLISHED_VALUE = 20_000;
+const publishedValueSchema = z.number().min(0).max(MAX_PUBLISHED_VALUE);
+
+/** The figures that the source of a recipe states for one serving. */
+const publishedNutritionSchema = z.object({
+  kcal: publishedValueSchema.positive(),
+  protein: publishedValueSchema.nullable(),
+  fat: publishedValueSchema.nullable(),
+  carbs: publishedValueSchema.nullable(),
+  /** The yield that the figures assume; null if the source states none. */
+  servings: z.int().min(1).nullable(),
+  /** Whether the user chose these figures over the computed ones; null before a choice. */
+  isSelected: z.boolean().nullable(),
+});
+export type PublishedNutrition = z.infer<typeof publishedNutritionSchema>;
 
 export const recipeIngredientSchema = z.object({
   /** The line as its author wrote it. */
@@ -44,6 +68,10 @@ export const recipeIngredientSchema = z.object({
   grams: gramsSchema.nullable(),
   /** Snapshot of the matched food, so that nutrition needs no catalog. */
   food: foodSchema.pick({ id: true, name: true, per100g: true }).nullable(),
+  /** Absent when all of `grams` is eaten. */
+  eaten: eatenPartSchema.optional(),
+  /** True when the food or the mass is a guess that the user has not corrected. */
+  isUncertain: z.boolean().optional(),
 });
 export type RecipeIngredient = z.infer<typeof recipeIngredientSchema>;
 export type RecipeFood = NonNullable<RecipeIngredient['food']>;
@@ -68,6 +96,11 @@ export const recipeContentSchema = z.object({
   photoMediaIds: z.array(z.uuid()).max(RECIPE_LIMITS.photoCount),
   videoMediaId: z.uuid().nullable(),
   sourceUrl: sourceUrlSchema.nullable(),
+  /** Who is credited: the author of the imported page, or the user whose recipe was copied. */
+  sourceAuthor: nameSchema.nullable().default(null),
+  /** The recipe that this one was copied from, through a share link or a post. */
+  sourceRecipeId: recipeIdSchema.nullable().default(null),
+  publishedNutrition: publishedNutritionSchema.nullable().default(null),
 });
 export type RecipeContent = z.infer<typeof recipeContentSchema>;
 
@@ -95,8 +128,6 @@ export interface Recipe extends RecipeContent {
   visibility: SavedRecipeValues['visibility'];
 }
 
-export const recipeIdSchema = z.string().regex(/^[a-z0-9-]{1,100}$/);
-
 export function convertRecordToRecipe(
   record: SavedRecipeValues & { id: string; scope: ScopeKind; isOwn: boolean },
 ): Recipe {
@@ -122,6 +153,9 @@ export function createEmptyContent(language: Language): RecipeContent {
     photoMediaIds: [],
     videoMediaId: null,
     sourceUrl: null,
+    sourceAuthor: null,
+    sourceRecipeId: null,
+    publishedNutrition: null,
   };
 }
 

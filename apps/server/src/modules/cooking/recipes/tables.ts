@@ -2,6 +2,7 @@ import {
   RECIPE_MINUTES_RANGE,
   RECIPE_SERVINGS_RANGE,
   RECIPE_VISIBILITIES,
+  type PublishedNutrition,
   type RecipeIngredient,
 } from '@tarelka/core/cooking/recipes/recipe';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
@@ -28,6 +29,9 @@ export const recipes = pgTable(
     photoMediaIds: jsonb('photo_media_ids').$type<string[]>().notNull(),
     videoMediaId: uuid('video_media_id'),
     sourceUrl: text('source_url'),
+    sourceAuthor: text('source_author'),
+    sourceRecipeId: text('source_recipe_id'),
+    publishedNutrition: jsonb('published_nutrition').$type<PublishedNutrition>(),
     visibility: text('visibility', { enum: RECIPE_VISIBILITIES }).notNull(),
     createdAt: createInstantColumn('created_at').notNull(),
   },

@@ -56,6 +56,9 @@ const RECIPE: RecipeContent = {
   photoMediaIds: [],
   videoMediaId: null,
   sourceUrl: null,
+  sourceAuthor: null,
+  sourceRecipeId: null,
+  publishedNutrition: null,
 };
 
 export interface TaskSample {
