@@ -113,7 +113,7 @@ defineScreenTour('planning', async ({ server, openApp, t, auditScreen }) => {
   await auditScreen(page, 'week-notice');
 
   await openTab(page, t('tabs.home'));
-  await scrollTo(getVisibleTestId(page, 'planned-meal').nth(1));
+  await scrollTo(getVisibleTestId(page, 'planned-meal').last());
   await auditScreen(page, 'home');
   await openTab(page, t('tabs.diary'));
   await auditScreen(page, 'diary');

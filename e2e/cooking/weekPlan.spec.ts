@@ -83,12 +83,12 @@ test('a meal is swapped, resized, locked, moved, skipped and logged from Home an
   await getButton(page, 'Undo').click();
 
   await openTab(page, 'Home');
-  const plannedMeal = getVisibleTestId(page, 'planned-meal').filter({ hasText: title });
+  const plannedMeal = getVisibleTestId(page, 'next-meal').getByTestId('planned-meal');
   const [, kcal] = /(\d+)\skcal/.exec(await plannedMeal.textContent());
-  await getButton(page, `Log ${title}`).click();
+  await getButton(plannedMeal, /^Log /).click();
   await expect(page.getByTestId('eaten-kcal')).toHaveText(kcal);
   await openTab(page, 'Diary');
-  await getButton(getVisibleTestId(page, 'meal-breakfast'), /^Log /).click();
+  await getButton(getVisibleTestId(page, 'meal-dinner'), `Log ${title}`).click();
   await expect(getVisibleTestId(page, 'diary-entry')).toHaveCount(2);
   await expect(getVisibleTestId(page, 'planned-meal')).toHaveCount(2);
 });

@@ -1,21 +1,16 @@
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
-import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
+import {
+  countActions,
+  getButton,
+  getField,
+  getVisibleTestId,
+  getVisibleText,
+  openTab,
+} from '../support/actions';
 import { getEntryRow, searchFromHome } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
-
-/** Returns the number of taps and typed values that `operation` sends to `page`. */
-async function countActions(page, operation) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { count: 0 };
-    for (const type of ['pointerdown', 'input'])
-      document.addEventListener(type, () => state.count++, true);
-    return state;
-  });
-  await operation();
-  return counter.evaluate(({ count }) => count);
-}
 
 test('water, recent foods, a search, a typed meal and quick add take at most three actions', async ({
   server,

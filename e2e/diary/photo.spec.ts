@@ -39,7 +39,7 @@ test(
     await getButton(items.nth(2), /^Remove/).click();
     await getButton(items.nth(1), /^Remove/).click();
     await getButton(page, 'Log 1 food · 330 kcal').click();
-    await expect(getVisibleTestId(page, 'calorie-ring')).toContainText('330');
+    await expect(getVisibleTestId(page, 'eaten-kcal')).toContainText('330');
 
     await openTab(page, 'Diary');
     await getVisibleTestId(page, 'photo-meal').getByRole('button').click();
@@ -51,7 +51,7 @@ test(
     await expect(getVisibleTestId(page, 'nutrient-summary')).toContainText(/165\skcal.*31\sg/);
     await getButton(page, 'Save').click();
     await openTab(page, 'Home');
-    await expect(getVisibleTestId(page, 'calorie-ring')).toContainText('165');
+    await expect(getVisibleTestId(page, 'eaten-kcal')).toContainText('165');
     await expect
       .poll(() => listSyncedEntries(server, user))
       .toMatchObject([

@@ -25,3 +25,15 @@ export function getField(page: Page | Locator, name: string | RegExp): Locator {
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByTestId('tab-bar').getByRole('tab', { name }).click();
 }
+
+/** Returns the number of taps and typed values that `operation` sends to `page`. */
+export async function countActions(page: Page, operation: () => Promise<unknown>): Promise<number> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { count: 0 };
+    for (const type of ['pointerdown', 'input'])
+      document.addEventListener(type, () => state.count++, true);
+    return state;
+  });
+  await operation();
+  return counter.evaluate(({ count }) => count);
+}

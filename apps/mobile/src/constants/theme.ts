@@ -64,24 +64,55 @@ const lightColors: Colors = {
   bandHigh: '#9B5548',
 };
 
+/** Text needs the dark `lightColors` for contrast, but rings, bars and charts do not. */
+const lightFills: Partial<Colors> = {
+  accent: '#3B82F6',
+  protein: '#3B82F6',
+  carbs: '#22B45A',
+  fat: '#F59E0B',
+  sugar: '#EC4899',
+  fiber: '#8B5CF6',
+  water: '#0EA5E9',
+  success: '#22B45A',
+  warning: '#F59E0B',
+  error: '#EF4444',
+  premium: '#D9A032',
+  bandLow: '#E07A5F',
+  bandNear: '#DDA15E',
+  bandOnTarget: '#4DB363',
+  bandHigh: '#D9705C',
+};
+
 export interface Theme {
   name: 'light' | 'dark';
   colors: Colors;
   /** Each color as a translucent background for text of the same color. */
   tints: Colors;
+  /** Each color for rings, bars and chart marks, which carry no text. */
+  fills: Colors;
 }
 
-function createTheme(name: Theme['name'], colors: Colors, tintAlpha: string): Theme {
+function createTheme(
+  name: Theme['name'],
+  colors: Colors,
+  tintAlpha: string,
+  fills?: Partial<Colors>,
+): Theme {
   const tintEntries = Object.entries(colors).map(([key, color]) => [
     key,
     color.slice(0, 7) + tintAlpha,
   ]);
-  return { name, colors, tints: Object.fromEntries(tintEntries) as Colors };
+  return {
+    name,
+    colors,
+    fills: { ...colors, ...fills },
+    tints: Object.fromEntries(tintEntries) as Colors,
+  };
 }
 
 export const themes = {
   dark: createTheme('dark', darkColors, '26'),
-  light: createTheme('light', lightColors, '1A'),
+  light: createTheme('light', lightColors, '1A', lightFills),
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

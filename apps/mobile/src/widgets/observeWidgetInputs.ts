@@ -4,7 +4,13 @@ import { DAY_TARGET_TOPICS } from '../repositories/diary/targets/dayTargetReposi
 import { useClockStore } from '../stores/platform/common/clockStore';
 import { observeSessions, useSessionStore } from '../stores/platform/sessions/sessionStore';
 
-const DISPLAYED_TABLES = ['diaryEntries', 'waterLogs', ...DAY_TARGET_TOPICS, 'profiles'];
+const DISPLAYED_TABLES = [
+  'diaryEntries',
+  'waterLogs',
+  ...DAY_TARGET_TOPICS,
+  'profiles',
+  'diarySettings',
+];
 
 /**
  * Calls `refreshWidgets` whenever the running app changes something that a widget shows. Calls

@@ -1,7 +1,7 @@
 import type { Profile } from '@tarelka/core/account/profile/profile';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { GLASS_ML } from '@tarelka/core/diary/entries/water';
-import { formatInstant, getLocalDate, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { formatInstant, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
 import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
@@ -11,6 +11,7 @@ import {
   listEntries,
   listWaterLogs,
 } from '../repositories/diary/entries/diaryRepository';
+import { readDiaryDate } from '../repositories/diary/entries/diarySettingsRepository';
 import { findDayTargets } from '../repositories/diary/targets/dayTargetRepository';
 import { loadActivityEnergy } from '../repositories/health/scores/activityEnergy';
 import type { RecordRepository } from '../repositories/platform/sync/RecordRepository';
@@ -84,7 +85,8 @@ async function readGlassMl(records: RecordRepository): Promise<number> {
 
 export async function logGlass(records: RecordRepository, timeMs: number): Promise<void> {
   const ml = await readGlassMl(records);
-  await records.runWrite((writer) => insertWaterLog(writer, getLocalDate(timeMs), ml, timeMs));
+  const date = await readDiaryDate(records, timeMs);
+  await records.runWrite((writer) => insertWaterLog(writer, date, ml, timeMs));
 }
 
 /** Logs one glass per tap. Ids derive from the tap times, so importing a tap again has no effect. */
@@ -97,7 +99,7 @@ export async function importGlassTaps(
     for (const timeMs of tapTimesMs) {
       const id = deriveRecordId(writer.userId, 'waterLogs', `widget:${timeMs}`);
       await writer.saveDefaults('waterLogs', [
-        { id, date: getLocalDate(timeMs), ml, createdAt: formatInstant(timeMs) },
+        { id, date: await readDiaryDate(writer, timeMs), ml, createdAt: formatInstant(timeMs) },
       ]);
     }
   });

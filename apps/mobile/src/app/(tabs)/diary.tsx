@@ -6,10 +6,11 @@ import { DiaryScreen } from '../../components/diary/entries/DiaryScreen';
 import { PendingBarcodeRows } from '../../components/diary/scanning/PendingBarcodeRows';
 
 export default function DiaryRoute(): ReactElement {
-  const date = localDateSchema.safeParse(useLocalSearchParams().date).data ?? null;
+  const parameters = useLocalSearchParams();
+  const date = localDateSchema.safeParse(parameters.date).data ?? null;
   return (
     <DiaryScreen
-      key={date}
+      key={[date, parameters.openedAt].join()}
       initialDate={date}
       renderExtraRows={(section) => (
         <>

@@ -10,11 +10,14 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Uses the theme's brighter fill color, for a solid glyph. */
+  isFill?: boolean;
 }
 
 /** Decorative; the control that contains it carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'secondary' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+export function Icon({ name, size = 20, color = 'secondary', isFill }: IconProps): ReactElement {
+  const { colors, fills } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={(isFill ? fills : colors)[color]} />;
 }
 
 export function IconTile({ name, size = 36, color = 'accent' }: IconProps): ReactElement {

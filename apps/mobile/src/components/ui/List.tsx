@@ -78,6 +78,9 @@ function RowContent({
 
 interface ListRowProps extends RowContentProps {
   onPress?: PressHandler;
+  onLongPress?: () => void;
+  /** Makes a pressable row a checkbox. */
+  isChecked?: boolean;
   /** Controls beside the pressable area. Without this prop a pressable row shows a chevron. */
   trailing?: ReactNode;
   testID?: string;
@@ -85,6 +88,8 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({
   onPress,
+  onLongPress,
+  isChecked,
   trailing,
   testID,
   ...contentProps
@@ -97,7 +102,13 @@ export function ListRow({
   return (
     <View testID={testID} style={[styles.row, trailing ? styles.rowWithTrailing : null]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={contentStyle}>
+        <Touchable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={contentStyle}
+        >
           <RowContent {...contentProps} />
           {trailing === undefined && <Icon name="chevron-forward" size={18} color="tertiary" />}
         </Touchable>

@@ -23,7 +23,7 @@ export function ProgressBar({
   color = 'accent',
   thickness = 8,
 }: ProgressProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors.track }]}>
       <View
@@ -32,12 +32,19 @@ export function ProgressBar({
           {
             height: thickness,
             width: `${computeFraction(value, max) * 100}%`,
-            backgroundColor: colors[color],
+            backgroundColor: fills[color],
           },
         ]}
       />
     </View>
   );
+}
+
+interface ProgressRingProps extends ProgressProps {
+  size: number;
+  /** Draws the part of `value` above `max` as a second lap. */
+  excessColor?: ColorName;
+  children?: ReactNode;
 }
 
 export function ProgressRing({
@@ -46,9 +53,10 @@ export function ProgressRing({
   color = 'accent',
   thickness = 12,
   size,
+  excessColor,
   children,
-}: ProgressProps & { size: number; children?: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+}: ProgressRingProps): ReactElement {
+  const { colors, fills } = useTheme();
   const center = size / 2;
   const circle = {
     cx: center,
@@ -58,20 +66,28 @@ export function ProgressRing({
     fill: 'none',
   };
   const circumference = 2 * Math.PI * circle.r;
-  const fraction = computeFraction(value, max);
+
+  function renderArc(arcValue: number, arcColor: ColorName): ReactNode {
+    const fraction = computeFraction(arcValue, max);
+    return (
+      fraction > 0 && (
+        <Circle
+          {...circle}
+          stroke={fills[arcColor]}
+          strokeLinecap="round"
+          strokeDasharray={`${circumference * fraction} ${circumference}`}
+          transform={`rotate(-90 ${center} ${center})`}
+        />
+      )
+    );
+  }
+
   return (
     <View style={{ width: size, height: size }}>
       <Svg aria-hidden width={size} height={size}>
         <Circle {...circle} stroke={colors.track} />
-        {fraction > 0 && (
-          <Circle
-            {...circle}
-            stroke={colors[color]}
-            strokeLinecap="round"
-            strokeDasharray={`${circumference * fraction} ${circumference}`}
-            transform={`rotate(-90 ${center} ${center})`}
-          />
-        )}
+        {renderArc(value, color)}
+        {excessColor && renderArc(value - max, excessColor)}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.ringContent, { padding: thickness }]}>
         {children}

@@ -57,13 +57,39 @@ function WhenFocused({ children }: { children: ReactElement }): ReactElement | n
   return useIsFocused() ? children : null;
 }
 
+/**
+ * The toast shares the header's space, between Back and the last action. Both take part in layout,
+ * so a taller toast moves the content down instead of covering it.
+ */
+function HeaderWithToast(props: HeaderProps): ReactElement {
+  const hasHeader = props.title !== undefined;
+  const hasBackButton = !useContext(TabScreenContext) && hasHeader;
+  return (
+    <View style={styles.headerLayers}>
+      <View style={styles.headerLayer}>{hasHeader && <ScreenHeader {...props} />}</View>
+      <View
+        style={[
+          styles.headerLayer,
+          styles.toastLayer,
+          hasHeader && styles.besideAction,
+          hasBackButton && styles.betweenButtons,
+        ]}
+      >
+        <WhenFocused>
+          <ToastHost />
+        </WhenFocused>
+      </View>
+    </View>
+  );
+}
+
 interface ScreenFrameProps extends HeaderProps {
   children: ReactNode;
   /** Fixed under the header, for a search field or a segmented control. */
   toolbar?: ReactNode;
 }
 
-/** Safe areas, header, offline banner and keyboard avoidance around one `ScreenBody`. */
+/** Safe areas, header, toast, offline banner and keyboard avoidance around one `ScreenBody`. */
 export function ScreenFrame({ children, toolbar, ...headerProps }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -88,7 +114,7 @@ export function ScreenFrame({ children, toolbar, ...headerProps }: ScreenFramePr
         <WhenFocused>
           <OfflineBanner />
         </WhenFocused>
-        {headerProps.title !== undefined && <ScreenHeader {...headerProps} />}
+        <HeaderWithToast {...headerProps} />
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {children}
       </View>
@@ -106,7 +132,7 @@ interface ScreenBodyProps {
   isFullHeight?: boolean;
 }
 
-/** The content, the toast and the footer. */
+/** The content and the footer. */
 export function ScreenBody({
   children,
   footer,
@@ -127,9 +153,6 @@ export function ScreenBody({
         ) : (
           children
         )}
-        <WhenFocused>
-          <ToastHost />
-        </WhenFocused>
       </View>
       {footer ? (
         <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
@@ -159,6 +182,20 @@ const styles = StyleSheet.create({
   fullHeight: { flexGrow: 1 },
   flexible: { flex: 1 },
   frame: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  headerLayers: { flexDirection: 'row' },
+  headerLayer: { width: '100%' },
+  toastLayer: {
+    marginLeft: '-100%',
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  besideAction: { paddingRight: MIN_TOUCH_SIZE + spacing.lg },
+  betweenButtons: {
+    paddingLeft: MIN_TOUCH_SIZE + spacing.xs,
+    paddingRight: MIN_TOUCH_SIZE + spacing.xs,
+  },
   header: { minHeight: 56, paddingHorizontal: spacing.xs },
   tabHeader: { minHeight: 64, paddingLeft: spacing.lg, paddingRight: spacing.md },
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
@@ -168,7 +205,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: 72,
+    paddingBottom: spacing.xl,
   },
   footer: {
     gap: spacing.sm,

@@ -5,11 +5,11 @@ import { radii, spacing, themes } from '../../constants/theme';
 import { ThemeContext, useTheme } from '../../hooks/platform/common/useTheme';
 import { dismissToast, useToastStore } from '../../stores/platform/common/toastStore';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { Touchable } from './Touchable';
 
-/** Shows the current toast in the opposite theme, above the screen's footer. */
+/** Shows the current toast in the opposite theme. Undo leads, so that it lies over a header's title. */
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const inverseTheme = useTheme().name === 'dark' ? themes.light : themes.dark;
@@ -31,18 +31,26 @@ export function ToastHost(): ReactElement | null {
       <Row
         role="alert"
         testID="toast"
+        gap="xs"
         style={[styles.toast, { backgroundColor: inverseTheme.colors.card }]}
       >
-        {toast.isError && <Icon name="alert-circle" color="error" />}
-        <AppText
-          variant="label"
-          numberOfLines={toast.onUndo ? 2 : 5}
-          isFlexible
-          style={styles.message}
-        >
-          {toast.message}
-        </AppText>
-        {toast.onUndo && <Button variant="text" label={t('actions.undo')} onPress={undoAction} />}
+        <Row isFlexible style={styles.message}>
+          {toast.isError && <Icon name="alert-circle" color="error" />}
+          <AppText variant="small" numberOfLines={toast.onUndo ? 2 : 8} isFlexible>
+            {toast.message}
+          </AppText>
+        </Row>
+        {toast.onUndo && (
+          <Touchable
+            isRepeatable={false}
+            onPress={undoAction}
+            style={[styles.undo, { borderColor: inverseTheme.colors.border }]}
+          >
+            <AppText variant="smallStrong" color="accent" maxFontSizeMultiplier={1.3}>
+              {t('actions.undo')}
+            </AppText>
+          </Touchable>
+        )}
       </Row>
     </ThemeContext>
   );
@@ -50,15 +58,15 @@ export function ToastHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: spacing.sm,
-    minHeight: 52,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    flexDirection: 'row-reverse',
+    minHeight: 48,
     borderRadius: radii.card,
     pointerEvents: 'box-none',
   },
-  message: { marginVertical: spacing.sm },
+  message: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, pointerEvents: 'none' },
+  undo: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRightWidth: StyleSheet.hairlineWidth,
+  },
 });

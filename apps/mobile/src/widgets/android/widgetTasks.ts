@@ -1,5 +1,5 @@
-import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { requestWidgetUpdate, type WidgetTaskHandlerProps } from 'react-native-android-widget';
+import { readDiaryDate } from '../../repositories/diary/entries/diarySettingsRepository';
 import type { AppServices } from '../../services/platform/common/AppServices';
 import { readWidgetLanguage } from '../widgetContent';
 import { logGlass, readDayTotals, runWithAccountRecords } from '../widgetData';
@@ -14,7 +14,7 @@ export async function refreshAndroidWidgets(
   const timeMs = services.clock.getTime();
   const totals = await runWithAccountRecords(services, async (records) => {
     if (isGlassAdded) await logGlass(records, timeMs);
-    return readDayTotals(records, getLocalDate(timeMs));
+    return readDayTotals(records, await readDiaryDate(records, timeMs));
   });
   const language = await readWidgetLanguage();
   for (const widgetName of WIDGET_NAMES)
@@ -32,8 +32,8 @@ export async function handleWidgetTask(
   if (widgetAction === 'WIDGET_DELETED') return;
   if (widgetAction === 'WIDGET_CLICK')
     return refreshAndroidWidgets(services, { isGlassAdded: clickAction === ADD_GLASS_ACTION });
-  const totals = await runWithAccountRecords(services, (records) =>
-    readDayTotals(records, getLocalDate(services.clock.getTime())),
+  const totals = await runWithAccountRecords(services, async (records) =>
+    readDayTotals(records, await readDiaryDate(records, services.clock.getTime())),
   );
   renderWidget(renderAndroidWidget(widgetInfo, totals, await readWidgetLanguage()));
 }

@@ -1,8 +1,10 @@
 import { GLASS_ML } from '@tarelka/core/diary/entries/water';
 import { getDayStartMs } from '@tarelka/core/health/metrics/samples';
-import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
+import { addDays } from '@tarelka/core/platform/common/dates';
+import { getDiaryDate } from '@tarelka/core/platform/common/dayStart';
 import type { Widget } from 'expo-widgets';
 import { themes, type Colors } from '../../constants/theme';
+import { readDiarySettings } from '../../repositories/diary/entries/diarySettingsRepository';
 import type { AppServices } from '../../services/platform/common/AppServices';
 import {
   buildCalorieContent,
@@ -37,13 +39,13 @@ type Timeline = Pick<Widget<IosWidgetProps>, 'getTimeline' | 'updateTimeline'>;
 
 /**
  * Imports the taps that the extension recorded, since it cannot open the database, and publishes
- * one entry per date, so that the widgets reset at midnight without the app.
+ * one entry per date, so that the widgets reset at the day start without the app.
  */
 export async function refreshIosWidgets(
   services: AppServices,
   widgets: Record<'calories' | 'water', Timeline>,
 ): Promise<void> {
-  const today = getLocalDate(services.clock.getTime());
+  const timeMs = services.clock.getTime();
   const language = await readWidgetLanguage();
   const commonProps = {
     colors: { light: themes.light.colors, dark: themes.dark.colors },
@@ -57,13 +59,16 @@ export async function refreshIosWidgets(
   const account = await runWithAccountRecords(services, async (records) => {
     if (pendingTaps.userId === records.userId)
       await importGlassTaps(records, pendingTaps.tapTimesMs);
+    const { dayStartHour } = await readDiarySettings(records);
     const days = await Promise.all(
       Array.from({ length: TIMELINE_DAY_COUNT }, (_, index) =>
-        readDayTotals(records, addDays(today, index)),
+        readDayTotals(records, addDays(getDiaryDate(timeMs, dayStartHour), index)),
       ),
     );
-    return { userId: records.userId, days: days.filter((totals) => totals !== null) };
+    return { userId: records.userId, dayStartHour, days: days.filter((totals) => totals !== null) };
   });
+  const startHour = account?.dayStartHour ?? 0;
+  const today = getDiaryDate(timeMs, startHour);
 
   function publishTimeline(
     widget: Timeline,
@@ -81,7 +86,7 @@ export async function refreshIosWidgets(
       : [pendingTaps];
     widget.updateTimeline(
       entryProps.map((props, index) => ({
-        date: new Date(getDayStartMs(addDays(today, index))),
+        date: new Date(new Date(getDayStartMs(addDays(today, index))).setHours(startHour)),
         props: { ...commonProps, ...props },
       })),
     );

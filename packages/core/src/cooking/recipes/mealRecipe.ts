@@ -1,13 +1,22 @@
 import type { DiaryEntry } from '../../diary/entries/entry';
 import type { Meal } from '../../diary/entries/meals';
+import type { SavedMeal } from '../../diary/entries/savedMeal';
 import { getAmountGrams } from '../../food/foods/amount';
 import { MAX_INGREDIENT_COUNT, type Ingredient } from '../../food/foods/food';
 import type { Language } from '../../platform/common/language';
 import { roundTo } from '../../platform/common/numbers';
-import { createEmptyContent, type RecipeContent, type RecipeIngredient } from './recipe';
+import {
+  convertRecordToRecipe,
+  createEmptyContent,
+  type Recipe,
+  type RecipeContent,
+  type RecipeIngredient,
+} from './recipe';
 import { createWeighedIngredient } from './weighedIngredient';
 
-function convertEntry(entry: DiaryEntry, language: Language): RecipeIngredient[] {
+type MealEntry = Pick<DiaryEntry, 'id' | 'meal' | 'name' | 'foodId' | 'content'>;
+
+function convertEntry(entry: MealEntry, language: Language): RecipeIngredient[] {
   const { name, foodId, content } = entry;
   const { portion } = content;
   if (!portion) {
@@ -32,7 +41,7 @@ function convertEntry(entry: DiaryEntry, language: Language): RecipeIngredient[]
 
 /** An untitled one-serving recipe with the nutrients of `entries`. Dishes give their ingredients. */
 export function createMealContent(
-  entries: readonly DiaryEntry[],
+  entries: readonly MealEntry[],
   meal: Meal,
   language: Language,
 ): RecipeContent {
@@ -45,4 +54,21 @@ export function createMealContent(
       .flatMap((entry) => convertEntry(entry, language))
       .slice(0, MAX_INGREDIENT_COUNT),
   };
+}
+
+/** The recipe is not stored; the plan keeps a copy of it. */
+export function convertSavedMealToRecipe(
+  { id, name, meal, items, createdAt }: SavedMeal,
+  language: Language,
+): Recipe {
+  const entries = items.map((item, index) => ({ ...item, id: `${id}-${index}`, meal }));
+  return convertRecordToRecipe({
+    ...createMealContent(entries, meal, language),
+    id,
+    title: name,
+    visibility: 'private',
+    createdAt,
+    scope: 'user',
+    isOwn: true,
+  });
 }

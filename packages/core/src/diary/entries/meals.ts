@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getDayHour } from '../../platform/common/dayStart';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS);
@@ -23,10 +24,28 @@ export function listRemainingMeals<Item extends { meal: Meal }>(
 }
 
 /** Returns the default meal for `timeMs` in the time zone of the device. */
-export function getDefaultMeal(timeMs: number): Meal {
-  const hour = new Date(timeMs).getHours();
+export function getDefaultMeal(timeMs: number, dayStartHour = 0): Meal {
+  return getMealAtHour(getDayHour(timeMs, dayStartHour));
+}
+
+function getMealAtHour(hour: number): Meal {
   if (hour >= 4 && hour < MEAL_END_HOURS.breakfast) return 'breakfast';
   if (hour >= 11 && hour < MEAL_END_HOURS.lunch) return 'lunch';
   if (hour >= 17 && hour < MEAL_END_HOURS.dinner) return 'dinner';
   return 'snack';
+}
+
+export function isMealTimeOver(meal: Meal, hour: number): boolean {
+  return meal !== 'snack' && hour >= MEAL_END_HOURS[meal];
+}
+
+/** Orders the meals at `hour`: the current one, the later ones, then those whose time is over. */
+export function listMealsFromHour(hour: number): Meal[] {
+  return [
+    ...new Set([
+      getMealAtHour(hour),
+      ...MEALS.filter((meal) => !isMealTimeOver(meal, hour)),
+      ...MEALS,
+    ]),
+  ];
 }

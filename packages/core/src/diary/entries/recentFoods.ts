@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '../../platform/common/clock';
 import { groupBy } from '../../platform/common/collections';
 import { sumBy } from '../../platform/common/numbers';
 import type { DiaryEntryValues, EntryDraft } from './entry';
+import { revertIngredientEdits } from './ingredientEdits';
 import type { Meal } from './meals';
 
 const SCORE_HALF_LIFE_MS = 7 * DAY_MS;
@@ -18,14 +19,15 @@ export function getFoodKey(entry: Pick<EntryDraft, 'foodId' | 'name'>): string {
 }
 
 /** The draft that logs `entry` again. A repeat of an imported entry is the user's own. */
-export function createRepeatDraft(entry: EntryDraft): EntryDraft {
+export function createRepeatDraft(entry: Omit<EntryDraft, 'photoMediaId'>): EntryDraft {
   const { name, foodId, content, isEstimate } = entry;
   const inputMethod = entry.inputMethod === 'import' ? 'search' : entry.inputMethod;
   return { name, foodId, content, isEstimate, inputMethod, photoMediaId: null };
 }
 
 /** Rebuilds a food from the snapshot in `entry`; null without a food id or a mass. */
-export function createSnapshotFood({ foodId, name, content, isEstimate }: EntryDraft): Food | null {
+export function createSnapshotFood(entry: EntryDraft): Food | null {
+  const { foodId, name, content, isEstimate } = revertIngredientEdits(entry);
   if (!foodId || !content.portion) return null;
   const { amount } = content.portion;
   const { per100g, ingredients } = resizePortion(content.portion, createGramAmount(100));
@@ -52,7 +54,7 @@ function computeScore(entries: readonly DiaryEntryValues[], meal: Meal, timeMs: 
 
 /**
  * Ranks the distinct foods of `entries` (newest first) by how recently and how often they were
- * eaten at `meal`. Each draft repeats the last amount logged at that meal.
+ * eaten at `meal`. Each draft repeats the last amount logged at that meal, without ingredient edits.
  */
 export function rankRecentFoods(
   entries: readonly DiaryEntryValues[],
@@ -69,5 +71,5 @@ export function rankRecentFoods(
     .flatMap(
       ({ foodEntries }) => foodEntries.find((entry) => entry.meal === meal) ?? foodEntries[0] ?? [],
     )
-    .map(createRepeatDraft);
+    .map((entry) => createRepeatDraft(revertIngredientEdits(entry)));
 }

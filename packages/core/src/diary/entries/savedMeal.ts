@@ -25,3 +25,4 @@ export const savedMealSchema = z.object({
   createdAt: instantSchema,
 });
 export type SavedMealValues = z.infer<typeof savedMealSchema>;
+export type SavedMeal = SavedMealValues & { id: string };

@@ -40,6 +40,8 @@ export const entryContentSchema = z.object({
   portion: portionSchema.nullable(),
   /** With a portion, only the main nutrients; `getEntryNutrients` derives the others. */
   nutrients: nutrientsSchema,
+  /** The portion before the user edited its ingredients. */
+  basePortion: portionSchema.optional(),
 });
 export type EntryContent = z.infer<typeof entryContentSchema>;
 

@@ -1,8 +1,10 @@
 import type { DiaryEntry } from '../../diary/entries/entry';
+import { TYPICAL_MEAL_HOURS } from '../../diary/entries/entryTime';
 import { getDefaultMeal, type Meal } from '../../diary/entries/meals';
 import type { Nutrients } from '../../food/nutrition/nutrients';
 import { HOUR_MS } from '../../platform/common/clock';
 import { getLocalDate, type LocalDate } from '../../platform/common/dates';
+import { getDiaryTimeMs } from '../../platform/common/dayStart';
 import type { ActivityType } from '../workouts/activity';
 import { getDayStartMs } from './samples';
 
@@ -18,8 +20,6 @@ export type HealthExport = { id: string; timeMs: number } & (
   | { kind: 'workout'; type: ActivityType; title: string | null; durationMs: number }
 );
 
-const TYPICAL_MEAL_HOURS: Record<Meal, number> = { breakfast: 8, lunch: 13, dinner: 19, snack: 16 };
-
 /** Returns `createdAt` if it falls on `date`, otherwise `fallbackHour` of `date`. */
 export function getTimeOnDate(date: LocalDate, fallbackHour: number, createdAt?: string): number {
   return createdAt && getLocalDate(Date.parse(createdAt)) === date
@@ -27,12 +27,12 @@ export function getTimeOnDate(date: LocalDate, fallbackHour: number, createdAt?:
     : getDayStartMs(date) + fallbackHour * HOUR_MS;
 }
 
-/** An entry has no time of day, so one logged outside its meal's hours gets the typical hour. */
-export function getMealTime({
-  date,
-  meal,
-  createdAt,
-}: Pick<DiaryEntry, 'date' | 'meal' | 'createdAt'>): number {
+/** An entry without a time that was logged outside its meal's hours gets the typical hour. */
+export function getMealTime(
+  { date, meal, time, createdAt }: Pick<DiaryEntry, 'date' | 'meal' | 'time' | 'createdAt'>,
+  dayStartHour = 0,
+): number {
+  if (time) return getDiaryTimeMs(date, time, dayStartHour);
   const isLoggedAtMealTime = meal === 'snack' || getDefaultMeal(Date.parse(createdAt)) === meal;
   return getTimeOnDate(date, TYPICAL_MEAL_HOURS[meal], isLoggedAtMealTime ? createdAt : undefined);
 }

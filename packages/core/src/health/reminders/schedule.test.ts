@@ -50,3 +50,27 @@ test.each([
 ])('%o is rejected', (overrides) => {
   expect(reminderSchema.safeParse(createReminder(overrides)).success).toBe(false);
 });
+
+// 3 June 2026 is a Wednesday, which is weekday 4.
+test.each([
+  ['the meal is logged', { meals: ['lunch'] }, [2, 3, 5, 6, 7, 1]],
+  ['another meal is logged', { meals: ['breakfast'] }, [null]],
+  ['its time has passed', { meals: ['lunch'], time: '09:00' }, [null]],
+  [
+    'it is due before the next day start',
+    { meals: ['lunch'], time: '01:00', dayStartHour: 3 },
+    [2, 3, 4, 6, 7, 1],
+  ],
+  ['weekly triggers exceed the limit', { meals: ['lunch'], limit: 5 }, [null]],
+])(
+  'the triggers of a daily meal reminder when %s',
+  (_name, { meals, time = '13:00', dayStartHour = 0, limit = IOS_REQUEST_LIMIT }, expected) => {
+    const reminder = createReminder({ kind: 'meal', meal: 'lunch', time, days: [...WEEKDAYS] });
+    const { entries } = buildReminderSchedule([reminder], limit, {
+      meals,
+      dayStartHour,
+      timeMs: Date.parse('2026-06-03T12:00'),
+    });
+    expect(entries.map(({ trigger }) => trigger.weekday)).toEqual(expected);
+  },
+);

@@ -4,7 +4,7 @@ import { countDaysBetween } from '@tarelka/core/platform/common/dates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { Card } from '../../ui/Card';
 import { Tag } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
@@ -20,7 +20,7 @@ interface ChallengeCardProps {
 export function ChallengeCard({ challenge, onPress, children }: ChallengeCardProps): ReactElement {
   const { t } = useTranslation('challenges');
   const { formatDate } = useFormatters();
-  const today = useToday();
+  const today = useCalendarDate();
   const phase = getChallengePhase(challenge, today);
   const captions = {
     upcoming: t('starts', { date: formatDate(challenge.startDate) }),

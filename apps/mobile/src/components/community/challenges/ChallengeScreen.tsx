@@ -16,7 +16,7 @@ import {
   useParticipants,
 } from '../../../stores/community/challenges/challengeStore';
 import { useMetricValues } from '../../../stores/health/metrics/metricStore';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
@@ -32,7 +32,7 @@ import { ChallengeCard } from './ChallengeCard';
 
 function MissingStepsNotice(): ReactElement | null {
   const { t } = useTranslation('challenges');
-  const today = useToday();
+  const today = useCalendarDate();
   if (useMetricValues('steps', addDays(today, -6), today).data?.length !== 0) return null;
   return (
     <Notice tone="warning" message={t('noSteps')}>
@@ -76,7 +76,7 @@ function ChallengeHeader({ challenge }: { challenge: Challenge }): ReactElement 
 function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation('challenges');
   const { id, progress, goalValue } = challenge;
-  const isEnded = getChallengePhase(challenge, useToday()) === 'ended';
+  const isEnded = getChallengePhase(challenge, useCalendarDate()) === 'ended';
   const joining = useAction(() => setParticipation(id, true));
 
   async function leaveChallenge(): Promise<void> {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChallenges } from '../../../stores/community/challenges/challengeStore';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
@@ -15,7 +15,7 @@ const SECTIONS = ['joined', 'open', 'ended'] as const;
 
 function ChallengeSections({ challenges }: { challenges: readonly Challenge[] }): ReactNode {
   const { t } = useTranslation('challenges');
-  const today = useToday();
+  const today = useCalendarDate();
   if (challenges.length === 0)
     return <EmptyState icon="flag-outline" {...t('empty', { returnObjects: true })} />;
   const challengesBySection = groupBy(challenges, (challenge): (typeof SECTIONS)[number] => {

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { usePointsHistory } from '../../../stores/community/rewards/rewardStore';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -51,7 +51,7 @@ function HistoryDays({
   transactions: readonly PointsTransaction[];
 }): ReactElement[] {
   const { formatDay } = useFormatters();
-  const today = useToday();
+  const today = useCalendarDate();
   return [
     ...groupBy(transactions, ({ date, createdAt }) => date ?? getLocalDate(Date.parse(createdAt))),
   ]

@@ -10,15 +10,18 @@ import { MealRow } from './MealRow';
 export function LoggableMealRow({
   meal,
   caption,
+  isCompact,
 }: {
   meal: PlannedMeal;
   caption: string;
+  isCompact?: boolean;
 }): ReactElement {
   const { t } = useTranslation('planning');
   const { formatCourse, formatPortion } = usePlanFormatters();
   return (
     <MealRow
       testID="planned-meal"
+      isCompact={isCompact}
       leading={<MealCover recipe={meal.recipe} />}
       captions={[caption, meal.isServed && t('slot.served')]}
       title={formatCourse(meal)}

@@ -16,6 +16,8 @@ interface MealRowProps {
   onPress?: PressHandler;
   trailing?: ReactNode;
   testID: string;
+  /** Keeps the title to one line and reduces the padding. */
+  isCompact?: boolean;
 }
 
 /** The compact row of every list of planned or suggested meals. */
@@ -27,7 +29,9 @@ export function MealRow({
   onPress,
   trailing,
   testID,
+  isCompact,
 }: MealRowProps): ReactElement {
+  const contentStyle = [styles.content, isCompact && styles.compactContent];
   const content = (
     <>
       {leading}
@@ -35,7 +39,7 @@ export function MealRow({
         <AppText variant="caption" color="tertiary">
           {captions.filter(Boolean).join(' · ')}
         </AppText>
-        <AppText testID="meal-title" variant="label" numberOfLines={3}>
+        <AppText testID="meal-title" variant="label" numberOfLines={isCompact ? 1 : 3}>
           {title}
         </AppText>
         {subtitle ? (
@@ -49,11 +53,11 @@ export function MealRow({
   return (
     <View testID={testID} style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -62,6 +66,7 @@ export function MealRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  compactContent: { paddingVertical: spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,12 +1,15 @@
 import { getSlotMatcher } from '@tarelka/core/cooking/planning/planContext';
+import { convertSavedMealToRecipe } from '@tarelka/core/cooking/recipes/mealRecipe';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { createRecipeSearch } from '@tarelka/core/cooking/recipes/recipeSearch';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useRecipeFormatters } from '../../../hooks/cooking/recipes/useRecipeFormatters';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { planRecipe } from '../../../stores/cooking/planning/slotActions';
 import { useRecipes } from '../../../stores/cooking/recipes/recipeStore';
+import { useSavedMeals } from '../../../stores/diary/entries/savedMealStore';
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Layout';
 import { ListGroup } from '../../ui/List';
@@ -22,7 +25,17 @@ export function RecipePicker({ plan, slotKey, onClose }: DishPickerProps): React
   const { t } = useTranslation('planning');
   const { formatRecipeSummary } = useRecipeFormatters();
   const { height } = useWindowDimensions();
-  const { data: recipes } = useRecipes();
+  const { language } = useFormatters();
+  const [storedRecipes, savedMeals] = [useRecipes().data, useSavedMeals().data];
+  const recipes = useMemo(
+    () =>
+      storedRecipes &&
+      savedMeals && [
+        ...savedMeals.map((savedMeal) => convertSavedMealToRecipe(savedMeal, language)),
+        ...storedRecipes,
+      ],
+    [storedRecipes, savedMeals, language],
+  );
   const { catalog } = plan;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();

@@ -1,19 +1,35 @@
-import type { Meal } from '@tarelka/core/diary/entries/meals';
+import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { createSnapshotFood } from '@tarelka/core/diary/entries/recentFoods';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
+import { useMealOffers, useSavedMealOffers } from '../../../hooks/diary/addFood/useMealOffers';
 import { useRecentFoods } from '../../../hooks/diary/addFood/useRecentFoods';
 import { useCustomFoods, useFavoriteFoods } from '../../../stores/food/foods/userFoodStore';
+import { useToday } from '../../../stores/platform/common/clockStore';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
-import { FoodList, type LogDraft } from './FoodList';
+import { FoodList } from './FoodList';
 import { createFoodOptions } from './foodOptions';
+import { MealOfferList, type LogDrafts } from './MealOfferList';
 
 /** What Add Food offers before anything is typed. */
-export function FoodSuggestions({ meal, onLog }: { meal: Meal; onLog: LogDraft }): ReactElement {
+export function FoodSuggestions({
+  section: { date, meal },
+  onLog,
+}: {
+  section: DiarySection;
+  onLog: LogDrafts;
+}): ReactElement {
   const { t } = useTranslation('addFood');
   const lookup = useFoodLookup().data;
+  const today = useToday();
+  const sectionOffers = (useMealOffers(date)?.[meal] ?? []).filter(
+    ({ kind }) => kind !== 'yesterday' || date === today,
+  );
+  const otherOffers = useSavedMealOffers().filter(
+    ({ id }) => !sectionOffers.some((offer) => offer.id === id),
+  );
   const customFoods = useCustomFoods().data ?? [];
   const favoriteFoods = (useFavoriteFoods().data ?? []).flatMap((food) =>
     lookup ? (lookup.findFood(food.id) ?? []) : food,
@@ -31,6 +47,7 @@ export function FoodSuggestions({ meal, onLog }: { meal: Meal; onLog: LogDraft }
             initialRowCount={6}
             onLog={onLog}
           />
+          <MealOfferList offers={[...sectionOffers, ...otherOffers]} onLog={onLog} />
           <FoodList
             title={t('favorites')}
             options={createFoodOptions(favoriteFoods, lookup)}

@@ -12,7 +12,7 @@ import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { logReview } from '../../../stores/diary/capture/correctionStore';
-import { logEntries } from '../../../stores/diary/entries/diaryStore';
+import { logEntries, useLogCountStore } from '../../../stores/diary/entries/diaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { Button } from '../../ui/Button';
@@ -54,7 +54,8 @@ export const ManualEntry = memo(function ManualEntry({
 }: ManualEntryProps): ReactElement {
   const { t } = useTranslation(['addFood', 'common']);
   const { formatKcal } = useFormatters();
-  const [hasLogged, setHasLogged] = useState(false);
+  const logCount = useLogCountStore((state) => state.logCount);
+  const [initialLogCount] = useState(logCount);
   const destination = { section, today: useToday() };
   const typedRows = typedReview?.rows ?? [];
   const typedEntries = createReviewEntries(typedRows, destination, 'search');
@@ -66,15 +67,18 @@ export const ManualEntry = memo(function ManualEntry({
     onMealLogged();
   });
 
-  async function logDraft(draft: EntryDraft): Promise<void> {
-    await logEntries([{ ...draft, ...section, photoMediaId }]);
-    setHasLogged(true);
+  async function logDrafts(...drafts: EntryDraft[]): Promise<void> {
+    await logEntries(drafts.map((draft) => ({ ...draft, ...section, photoMediaId })));
     onFoodLogged();
   }
 
   function renderFooter(): ReactNode {
     if (typedEntries.length === 0)
-      return hasLogged && <Button label={t('common:actions.done')} onPress={navigateBack} />;
+      return (
+        logCount > initialLogCount && (
+          <Button label={t('common:actions.done')} onPress={navigateBack} />
+        )
+      );
     const kcal = formatKcal(sumEntryKcal(typedEntries));
     return (
       <>
@@ -107,12 +111,12 @@ export const ManualEntry = memo(function ManualEntry({
               searchRecipes={searchRecipes}
               namesSeveralFoods={typedRows.filter(({ kind }) => kind !== 'unresolved').length > 1}
               hasTypedMeal={typedReview !== null}
-              onLog={logDraft}
+              onLog={logDrafts}
             />
           )}
         </QueryView>
       )}
-      {query === '' && <FoodSuggestions meal={section.meal} onLog={logDraft} />}
+      {query === '' && <FoodSuggestions section={section} onLog={logDrafts} />}
       <Row align="stretch">
         <Button
           variant="secondary"

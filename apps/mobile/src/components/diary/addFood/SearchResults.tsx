@@ -2,13 +2,16 @@ import type { EntryDraft } from '@tarelka/core/diary/entries/entry';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
+import { useSavedMealOffers } from '../../../hooks/diary/addFood/useMealOffers';
+import { useNamedEntrySearch } from '../../../hooks/diary/addFood/useNamedEntrySearch';
 import { useProductSearch } from '../../../hooks/food/products/useProductSearch';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { Skeleton } from '../../ui/Skeleton';
 import { MenuSearchResults } from '../restaurants/MenuSearchResults';
-import { FoodList, type LogDraft } from './FoodList';
+import { FoodList } from './FoodList';
 import { createFoodOptions } from './foodOptions';
+import { MealOfferList, type LogDrafts } from './MealOfferList';
 
 const RESULT_COUNT = 30;
 
@@ -24,7 +27,7 @@ interface SearchResultsProps extends RecipeSearchSlot {
   hasTypedMeal: boolean;
   /** Such a query can still be one product, as in "pringles sour cream and onion". */
   namesSeveralFoods: boolean;
-  onLog: LogDraft;
+  onLog: LogDrafts;
 }
 
 export function SearchResults({
@@ -43,13 +46,26 @@ export function SearchResults({
   const recipeOptions = (namesSeveralFoods ? [] : searchRecipes(query))
     .slice(0, RESULT_COUNT)
     .map((draft) => ({ food: null, draft }));
+  const mealOffers = useSavedMealOffers(query);
+  const searchEntries = useNamedEntrySearch();
+  const entryOptions = searchEntries(query).map((draft) => ({ food: null, draft }));
   const { products, menuItems, attribution, isLoading, error } = useProductSearch(query);
   const newProducts = products.filter(({ id }) => !foods.some((food) => food.id === id));
   const isEmpty =
-    !hasTypedMeal && recipeOptions.length + foods.length + products.length + menuItems.length === 0;
+    !hasTypedMeal &&
+    [mealOffers, entryOptions, recipeOptions, foods, products, menuItems].every(
+      ({ length }) => length === 0,
+    );
   const productNote = error && !namesSeveralFoods ? t('productsUnavailable') : attribution;
   return (
     <>
+      <MealOfferList offers={mealOffers} onLog={onLog} />
+      <FoodList
+        title={t('loggedBefore')}
+        options={entryOptions}
+        initialRowCount={2}
+        onLog={onLog}
+      />
       <FoodList title={t('myRecipes')} options={recipeOptions} initialRowCount={2} onLog={onLog} />
       <FoodList
         title={t('results')}

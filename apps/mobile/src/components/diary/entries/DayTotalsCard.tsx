@@ -1,17 +1,29 @@
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MACRO_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
 import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Layout';
+import { TargetButton } from '../targets/TargetButton';
 import { NutrientBar } from './NutrientBar';
 
-const NUTRIENT_ROWS = [MACRO_KEYS, ['sugar', 'fiber']] as const;
-
-export function DayTotalsCard({ totals, targets }: Omit<DayProgress, 'entries'>): ReactElement {
+export function DayTotalsCard({
+  date,
+  totals,
+  targets,
+}: Omit<DayProgress, 'entries'> & { date: LocalDate }): ReactElement {
+  const nutrientRows = [
+    orderMacros(MACRO_KEYS, useFormatters().language),
+    ['sugar', 'fiber'],
+  ] as const;
   return (
     <Card testID="day-totals">
       <NutrientBar nutrient="kcal" totals={totals} targets={targets} />
-      {NUTRIENT_ROWS.map((nutrients) => (
+      {nutrientRows.map((nutrients) => (
         <Row key={nutrients[0]} gap="md" align="flex-end">
           {nutrients.map((nutrient) => (
             <NutrientBar
@@ -25,6 +37,11 @@ export function DayTotalsCard({ totals, targets }: Omit<DayProgress, 'entries'>)
           ))}
         </Row>
       ))}
+      <Row style={styles.target}>
+        <TargetButton date={date} />
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ target: { marginVertical: -spacing.md } });

@@ -4,10 +4,11 @@ import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteEntries } from '../../../stores/diary/entries/diaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
-import { deleteRecordsWithUndo } from '../../../stores/platform/sync/recordActions';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { CopySheet, type CopyDirection } from './CopySheet';
+import { NewSavedMealSheet } from './SavedMealSheet';
 
 interface DiaryMenuProps {
   title: string;
@@ -15,14 +16,24 @@ interface DiaryMenuProps {
   /** Without a meal the menu applies to the whole day. */
   meal?: Meal;
   entries: readonly DiaryEntry[];
+  onSelect: () => void;
   onClose: () => void;
 }
 
-export function DiaryMenu({ title, date, meal, entries, onClose }: DiaryMenuProps): ReactElement {
+export function DiaryMenu({
+  title,
+  date,
+  meal,
+  entries,
+  onSelect,
+  onClose,
+}: DiaryMenuProps): ReactElement {
   const { t } = useTranslation('diary');
   const today = useToday();
   const [copyDirection, setCopyDirection] = useState<CopyDirection | null>(null);
+  const [isSavingMeal, setIsSavingMeal] = useState(false);
 
+  if (isSavingMeal) return <NewSavedMealSheet entries={entries} onClose={onClose} />;
   if (copyDirection) {
     const destinationDate = date < today ? today : addDays(date, 1);
     return (
@@ -37,6 +48,12 @@ export function DiaryMenu({ title, date, meal, entries, onClose }: DiaryMenuProp
 
   const openRoute = (pathname: string) => () => router.push({ pathname, params: { date, meal } });
   const mealItems: MenuItem[] = [
+    {
+      title: t('savedMeal.create'),
+      icon: 'bookmark-outline',
+      keepsMenuOpen: true,
+      onPress: () => setIsSavingMeal(true),
+    },
     { title: t('menu.saveAsRecipe'), icon: 'book-outline', onPress: openRoute('/recipes/new') },
     {
       title: t('menu.shareCard'),
@@ -45,6 +62,7 @@ export function DiaryMenu({ title, date, meal, entries, onClose }: DiaryMenuProp
     },
   ];
   const entryItems: MenuItem[] = [
+    { title: t('selection.start'), icon: 'checkmark-circle-outline', onPress: onSelect },
     {
       title: t('copy.to'),
       icon: 'copy-outline',
@@ -57,12 +75,7 @@ export function DiaryMenu({ title, date, meal, entries, onClose }: DiaryMenuProp
       title: t('menu.clear'),
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () =>
-        deleteRecordsWithUndo(
-          'diaryEntries',
-          entries.map(({ id }) => id),
-          t('deletedCount', { count: entries.length }),
-        ),
+      onPress: () => deleteEntries(entries),
     },
   ];
   const items: MenuItem[] = [

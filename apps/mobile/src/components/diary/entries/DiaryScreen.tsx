@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
+import { useEntrySelection } from '../../../hooks/diary/entries/useEntrySelection';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { usePullProgress } from '../../../stores/platform/sync/syncStore';
@@ -17,6 +18,7 @@ import { DayTotalsCard } from './DayTotalsCard';
 import { DiaryMenu } from './DiaryMenu';
 import { LinkedWaterSheet } from './LinkedWaterSheet';
 import { MealSection } from './MealSection';
+import { SelectionBar } from './SelectionBar';
 import { WaterCard } from './WaterCard';
 
 interface DiaryScreenProps {
@@ -35,6 +37,13 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
   const date = selectedDate ?? today;
   const query = useDayProgress(date);
   const isHistoryLoading = usePullProgress().data?.isHistoryComplete === false;
+  const selection = useEntrySelection();
+  const selectedEntries = query.data?.entries.filter(({ id }) => selection.ids?.includes(id)) ?? [];
+
+  function changeDate(newDate: LocalDate): void {
+    selection.endSelection();
+    setSelectedDate(newDate === today ? null : newDate);
+  }
 
   return (
     <Screen
@@ -45,7 +54,7 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
             <IconButton
               icon="today-outline"
               label={t('goToToday')}
-              onPress={() => setSelectedDate(null)}
+              onPress={() => changeDate(today)}
             />
           )}
           <IconButton
@@ -60,24 +69,25 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
           />
         </>
       }
-      toolbar={
-        <DateStepper
-          date={date}
-          onChange={(newDate) => setSelectedDate(newDate === today ? null : newDate)}
-        />
+      toolbar={<DateStepper date={date} onChange={changeDate} />}
+      footer={
+        selection.ids && (
+          <SelectionBar date={date} entries={selectedEntries} onClose={selection.endSelection} />
+        )
       }
     >
       {isHistoryLoading && date < today && <Notice message={t('historyLoading')} />}
       <QueryView query={query} skeletonHeights={[170, 68, 68, 68, 68]}>
         {({ entries, totals, targets }) => (
           <>
-            <DayTotalsCard totals={totals} targets={targets} />
+            <DayTotalsCard date={date} totals={totals} targets={targets} />
             {MEALS.map((meal) => (
               <MealSection
                 key={meal}
                 section={{ date, meal }}
                 entries={entries.filter((entry) => entry.meal === meal)}
                 dailyTargetKcal={targets.kcal}
+                selection={selection}
               >
                 {renderExtraRows({ date, meal })}
               </MealSection>
@@ -88,6 +98,7 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
                 title={formatDay(date, today)}
                 date={date}
                 entries={entries}
+                onSelect={() => selection.selectEntries([])}
                 onClose={() => setIsMenuOpen(false)}
               />
             )}

@@ -1,4 +1,5 @@
 import type { DiaryEntry, DiarySection } from '@tarelka/core/diary/entries/entry';
+import { findEarliestTimeMs } from '@tarelka/core/diary/entries/entryTime';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { MEAL_SHARES } from '@tarelka/core/diary/entries/meals';
 import { groupEntriesByPhoto } from '@tarelka/core/diary/entries/photoGroups';
@@ -7,7 +8,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import type { EntrySelection } from '../../../hooks/diary/entries/useEntrySelection';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useDayStartHour } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -20,6 +23,7 @@ interface MealSectionProps {
   section: DiarySection;
   entries: readonly DiaryEntry[];
   dailyTargetKcal: number;
+  selection: EntrySelection;
   /** Rows below the entries. */
   children: ReactNode;
 }
@@ -28,19 +32,28 @@ export function MealSection({
   section,
   entries,
   dailyTargetKcal,
+  selection,
   children,
 }: MealSectionProps): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
-  const { formatNumber, formatKcal } = useFormatters();
+  const { formatNumber, formatKcal, formatTime } = useFormatters();
+  const timeMs = findEarliestTimeMs(entries, useDayStartHour());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const mealName = t(`common:meals.${section.meal}`);
   return (
     <Card testID={`meal-${section.meal}`} style={styles.card}>
       <Row gap="xs" style={styles.header}>
         <Column isFlexible>
-          <AppText role="heading" variant="title">
-            {mealName}
-          </AppText>
+          <Row align="baseline" isWrapping style={styles.title}>
+            <AppText role="heading" variant="title">
+              {mealName}
+            </AppText>
+            {timeMs !== null && (
+              <AppText variant="caption" color="tertiary" isNumeric>
+                {formatTime(timeMs)}
+              </AppText>
+            )}
+          </Row>
           <AppText variant="small" color="secondary" isNumeric>
             {t('ofTarget', {
               value: formatNumber(sumEntryKcal(entries)),
@@ -64,8 +77,13 @@ export function MealSection({
       </Row>
       {groupEntriesByPhoto(entries).flatMap((group) => {
         const mediaId = group[0]?.photoMediaId;
-        if (mediaId) return <PhotoMealCard key={mediaId} mediaId={mediaId} entries={group} />;
-        return group.map((entry) => <EntryRow key={entry.id} entry={entry} />);
+        if (mediaId && !selection.ids)
+          return (
+            <PhotoMealCard key={mediaId} mediaId={mediaId} entries={group} selection={selection} />
+          );
+        return group.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} selection={selection} />
+        ));
       })}
       {children}
       {isMenuOpen && (
@@ -73,6 +91,7 @@ export function MealSection({
           {...section}
           title={mealName}
           entries={entries}
+          onSelect={() => selection.selectEntries(entries)}
           onClose={() => setIsMenuOpen(false)}
         />
       )}
@@ -82,5 +101,6 @@ export function MealSection({
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
+  title: { rowGap: 0 },
   header: { padding: spacing.md, paddingLeft: spacing.lg },
 });

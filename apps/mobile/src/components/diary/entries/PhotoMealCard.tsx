@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
+import type { EntrySelection } from '../../../hooks/diary/entries/useEntrySelection';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useTheme } from '../../../hooks/platform/common/useTheme';
 import { MediaImage } from '../../platform/media/MediaImage';
@@ -17,10 +18,11 @@ import { EntryRow } from './EntryRow';
 interface PhotoMealCardProps {
   mediaId: string;
   entries: readonly DiaryEntry[];
+  selection: EntrySelection;
 }
 
 /** The entries of one photo as a single row, which expands to the photo and each entry. */
-export function PhotoMealCard({ mediaId, entries }: PhotoMealCardProps): ReactElement {
+export function PhotoMealCard({ mediaId, entries, selection }: PhotoMealCardProps): ReactElement {
   const { t } = useTranslation(['diary', 'capture']);
   const { colors } = useTheme();
   const { language, formatKcal } = useFormatters();
@@ -48,7 +50,7 @@ export function PhotoMealCard({ mediaId, entries }: PhotoMealCardProps): ReactEl
         <>
           <MediaImage mediaId={mediaId} label={t('capture:photo.label')} style={styles.photo} />
           {entries.map((entry) => (
-            <EntryRow key={entry.id} entry={entry} />
+            <EntryRow key={entry.id} entry={entry} selection={selection} />
           ))}
         </>
       )}

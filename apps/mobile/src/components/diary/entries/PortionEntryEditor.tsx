@@ -1,4 +1,5 @@
 import type { DiaryEntry, DiaryEntryValues } from '@tarelka/core/diary/entries/entry';
+import { findBasePortion } from '@tarelka/core/diary/entries/ingredientEdits';
 import { createSnapshotFood } from '@tarelka/core/diary/entries/recentFoods';
 import { getAmountGrams } from '@tarelka/core/food/foods/amount';
 import {
@@ -26,10 +27,10 @@ import { Tag } from '../../ui/Chip';
 import { Screen } from '../../ui/Screen';
 import { EntryNutrientSummary } from './EntryNutrientSummary';
 import { IngredientList } from './IngredientList';
-import { SectionFields } from './SectionFields';
+import { SectionFields, type TimedSection } from './SectionFields';
 
 interface PortionEntryEditorProps {
-  entry: DiaryEntry;
+  entry: DiaryEntry & { time: string };
   initialPortion: Portion;
   onSubmit: (values: Partial<DiaryEntryValues>) => Promise<void>;
   onDelete: () => Promise<void>;
@@ -44,17 +45,24 @@ export function PortionEntryEditor({
   const { t } = useTranslation(['diary', 'common']);
   const { language } = useFormatters();
   const food = useFoodLookup().data?.findFood(entry.foodId) ?? createSnapshotFood(entry);
-  const [section, setSection] = useState({ date: entry.date, meal: entry.meal });
+  const [section, setSection] = useState<TimedSection>({
+    date: entry.date,
+    meal: entry.meal,
+    time: entry.time,
+  });
+  const [basePortion, setBasePortion] = useState(() => findBasePortion(entry));
   // The typed amount always scales this portion, so that typing accumulates no rounding error.
-  const [basePortion, setBasePortion] = useState(initialPortion);
+  const [sourcePortion, setSourcePortion] = useState(initialPortion);
   const input = useAmountInput(initialPortion.amount);
-  const portion = input.amount ? resizePortion(basePortion, input.amount) : basePortion;
+  const portion = input.amount ? resizePortion(sourcePortion, input.amount) : sourcePortion;
   const isPortionEdited =
-    Object.keys(pickChangedFields(initialPortion, { ...basePortion, amount: portion.amount }))
+    Object.keys(pickChangedFields(initialPortion, { ...sourcePortion, amount: portion.amount }))
       .length > 0;
   const values = {
     ...section,
-    content: isPortionEdited ? createPortionContent(portion) : entry.content,
+    content: isPortionEdited
+      ? { ...createPortionContent(portion), ...(basePortion && { basePortion }) }
+      : entry.content,
   };
   const exitAfter = useEditorExit(
     !input.amount || Object.keys(pickChangedFields(entry, values)).length > 0,
@@ -73,7 +81,8 @@ export function PortionEntryEditor({
       portion,
       portion.ingredients.length > 0 ? ingredients : [plainFood, ...ingredients],
     );
-    setBasePortion(newPortion);
+    setBasePortion(basePortion ?? portion);
+    setSourcePortion(newPortion);
     input.setAmount(newPortion.amount);
   }
 

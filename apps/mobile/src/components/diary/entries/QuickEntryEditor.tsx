@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
+import {
+  computeTypedMacroEnergy,
+  findQuickEntryWarning,
+} from '@tarelka/core/diary/entries/quickEntryChecks';
 import { buildNutrients, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
 import { createTextSchema } from '@tarelka/core/platform/common/text';
@@ -12,18 +16,20 @@ import {
 } from '../../../hooks/food/foods/nutrientsFormSchema';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
 import { NutrientFields } from '../../food/foods/NutrientFields';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
-import { SectionFields } from './SectionFields';
+import { SectionFields, type TimedSection } from './SectionFields';
 
 const formSchema = nutrientsFormSchema.extend({
   name: createTextFieldSchema(createTextSchema(MAX_NAME_LENGTH, 0)),
 });
 
-export interface QuickEntry extends DiarySection {
+export interface QuickEntry extends TimedSection {
   /** Empty when the user gave none. */
   name: string;
   nutrients: Nutrients;
@@ -47,21 +53,35 @@ export function QuickEntryEditor({
   onDelete,
 }: QuickEntryEditorProps): ReactElement {
   const { t } = useTranslation(['addFood', 'diary', 'common']);
-  const [editedSection, setEditedSection] = useState<DiarySection | null>(null);
-  const { date, meal } = editedSection ?? initialValues;
+  const { formatKcal } = useFormatters();
+  const [editedSection, setEditedSection] = useState<TimedSection | null>(null);
+  const { name: initialName = '', nutrients: initialNutrients, ...initialSection } = initialValues;
+  const section = editedSection ?? initialSection;
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
-      name: initialValues.name ?? '',
-      ...formatNutrientTexts(initialValues.nutrients),
-    },
+    defaultValues: { name: initialName, ...formatNutrientTexts(initialNutrients) },
     resolver: zodResolver(formSchema),
   });
   const exitAfter = useEditorExit(formState.isDirty || editedSection !== null);
-  const submit = handleSubmit(({ name, ...amounts }) =>
-    exitAfter.run(() =>
-      onSubmit({ date, meal, name, nutrients: buildNutrients((key) => amounts[key]) }),
-    ),
-  );
+
+  async function confirmNutrients(nutrients: Nutrients): Promise<boolean> {
+    const warning = formState.isDirty && findQuickEntryWarning(nutrients);
+    if (!warning) return true;
+    return requestConfirmation({
+      title: t('quickAdd.check.title'),
+      message: t(`quickAdd.check.${warning}`, {
+        kcal: formatKcal(nutrients.kcal),
+        macroKcal: formatKcal(computeTypedMacroEnergy(nutrients)),
+      }),
+      confirmLabel: t('quickAdd.check.confirm'),
+      cancelLabel: t('common:actions.edit'),
+    });
+  }
+
+  const submit = handleSubmit(async ({ name, ...amounts }) => {
+    const nutrients = buildNutrients((key) => amounts[key]);
+    if (await confirmNutrients(nutrients))
+      exitAfter.run(() => onSubmit({ ...section, name, nutrients }));
+  });
   return (
     <Screen
       title={title}
@@ -73,10 +93,10 @@ export function QuickEntryEditor({
         label={t('common:nutrients.kcal')}
         inputMode="decimal"
         suffix={t('common:units.kcal')}
-        autoFocus={!initialValues.nutrients}
+        autoFocus={!initialNutrients}
         onSubmitEditing={() => void submit()}
       />
-      <SectionFields value={{ date, meal }} onChange={setEditedSection} />
+      <SectionFields value={section} onChange={setEditedSection} />
       <Section title={t('quickAdd.optional')}>
         <FormField control={control} name="name" label={t('customFood.name')} />
         <NutrientFields control={control} />

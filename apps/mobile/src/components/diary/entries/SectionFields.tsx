@@ -5,26 +5,34 @@ import { DateTimeField } from '../../ui/DateTimeField';
 import { Column } from '../../ui/Layout';
 import { MealChips } from './MealChips';
 
+/** With a `time`, the fields include it. */
+export type TimedSection = DiarySection & { time?: string };
+
 interface SectionFieldsProps {
-  value: DiarySection;
-  onChange: (section: DiarySection) => void;
+  value: TimedSection;
+  onChange: (section: TimedSection) => void;
 }
 
-/** Chooses the meal and the date of an entry. */
-export function SectionFields({
-  value: { date, meal },
-  onChange,
-}: SectionFieldsProps): ReactElement {
+/** Chooses the meal, the date and the time of an entry. */
+export function SectionFields({ value, onChange }: SectionFieldsProps): ReactElement {
   const { t } = useTranslation('diary');
   return (
     <Column gap="md">
-      <MealChips value={meal} onChange={(newMeal) => onChange({ date, meal: newMeal })} />
+      <MealChips value={value.meal} onChange={(meal) => onChange({ ...value, meal })} />
       <DateTimeField
         mode="date"
         label={t('date')}
-        value={date}
-        onChange={(newDate) => onChange({ date: newDate, meal })}
+        value={value.date}
+        onChange={(date) => onChange({ ...value, date })}
       />
+      {value.time !== undefined && (
+        <DateTimeField
+          mode="time"
+          label={t('time')}
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+        />
+      )}
     </Column>
   );
 }

@@ -23,7 +23,7 @@ export function WaterCard({ date }: { date: LocalDate }): ReactElement {
   const totalMl = useWaterDay(date).data?.totalMl;
   const targetMl = useTargets(date).data?.values.waterMl;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (totalMl === undefined || targetMl === undefined) return <Skeleton heights={[84]} />;
+  if (totalMl === undefined || targetMl === undefined) return <Skeleton heights={[62]} />;
 
   function addGlass(): Promise<void> {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -31,16 +31,18 @@ export function WaterCard({ date }: { date: LocalDate }): ReactElement {
   }
 
   return (
-    <Card testID="water-card">
+    <Card testID="water-card" style={styles.card}>
       <Row gap="md">
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
-          <IconTile name="water" size={42} color="water" />
+          <IconTile name="water" color="water" />
           <Column gap="xs" isFlexible>
-            <AppText variant="subtitle">{t('common:nutrients.water')}</AppText>
-            <AppText variant="small" color="secondary" isNumeric>
-              {t('ofTarget', { value: formatVolume(totalMl), target: formatVolume(targetMl) })}
-            </AppText>
-            <ProgressBar value={totalMl} max={targetMl} color="water" thickness={4} />
+            <Row align="baseline" justify="space-between" isWrapping style={styles.caption}>
+              <AppText variant="subtitle">{t('common:nutrients.water')}</AppText>
+              <AppText variant="small" color="secondary" isNumeric>
+                {t('ofTarget', { value: formatVolume(totalMl), target: formatVolume(targetMl) })}
+              </AppText>
+            </Row>
+            <ProgressBar value={totalMl} max={targetMl} color="water" thickness={6} />
           </Column>
         </Touchable>
         <IconButton variant="primary" icon="add" label={t('water.addGlass')} onPress={addGlass} />
@@ -51,5 +53,7 @@ export function WaterCard({ date }: { date: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  caption: { rowGap: 0 },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -21,6 +21,7 @@ import { UnitSystemControl } from '../../account/profile/UnitSystemControl';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
+import { ListGroup, SwitchRow } from '../../ui/List';
 import { ProgressBar } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
 import { GoalPlanFields } from '../targets/GoalPlanFields';
@@ -35,7 +36,11 @@ const STEPS = [
   { name: 'summary', fields: [], Content: null },
 ] as const;
 
-export function OnboardingScreen(): ReactElement {
+export function OnboardingScreen({
+  onRemindersAccepted,
+}: {
+  onRemindersAccepted: () => Promise<void>;
+}): ReactElement {
   const { t } = useTranslation(['onboarding', 'auth', 'common']);
   const { form } = useProfileForm({
     unitSystem: useLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
@@ -43,13 +48,15 @@ export function OnboardingScreen(): ReactElement {
   const values = useWatch({ control: form.control });
   const plan = useGoalPlan(form);
   const [stepIndex, setStepIndex] = useState(0);
+  const [hasReminders, setHasReminders] = useState(false);
   const { name, fields, Content } = STEPS[stepIndex] ?? STEPS[0];
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   const submitStep = useAction(async () => {
     if (name === 'summary')
-      await form.handleSubmit((profile) =>
-        createProfile({ ...profile, language: getLanguage() }, plan.changes),
-      )();
+      await form.handleSubmit(async (profile) => {
+        await createProfile({ ...profile, language: getLanguage() }, plan.changes);
+        if (hasReminders) await onRemindersAccepted();
+      })();
     else if (
       (await form.trigger(fields, { shouldFocus: true })) &&
       (name !== 'goal' || plan.validateWeight())
@@ -102,7 +109,18 @@ export function OnboardingScreen(): ReactElement {
       )}
       {Content && <Content form={form} />}
       {name === 'goal' && <GoalPlanFields plan={plan} />}
-      {name === 'summary' && plan.draft && <TargetsSummary inputs={plan.draft.inputs} />}
+      {name === 'summary' && plan.draft && (
+        <TargetsSummary inputs={plan.draft.inputs}>
+          <ListGroup>
+            <SwitchRow
+              title={t('reminders.title')}
+              subtitle={t('reminders.subtitle')}
+              isOn={hasReminders}
+              onChange={setHasReminders}
+            />
+          </ListGroup>
+        </TargetsSummary>
+      )}
     </Screen>
   );
 }

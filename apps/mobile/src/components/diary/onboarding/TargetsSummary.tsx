@@ -3,7 +3,7 @@ import { computeBaseTargets } from '@tarelka/core/diary/targets/targetHistory';
 import { type TargetInputs } from '@tarelka/core/diary/targets/targetInputs';
 import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
 import { buildMainNutrients } from '@tarelka/core/food/nutrition/nutrients';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { NutrientSummary } from '../../food/foods/NutrientSummary';
@@ -12,7 +12,14 @@ import { Section } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { TargetTermList } from '../targets/TargetTermList';
 
-export function TargetsSummary({ inputs }: { inputs: TargetInputs }): ReactElement {
+/** `children` go between the targets and their explanation. */
+export function TargetsSummary({
+  inputs,
+  children,
+}: {
+  inputs: TargetInputs;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation(['onboarding', 'targets', 'common']);
   const today = useToday();
   const targets = addActivityAllowance(
@@ -26,6 +33,7 @@ export function TargetsSummary({ inputs }: { inputs: TargetInputs }): ReactEleme
         nutrients={buildMainNutrients((key) => targets.values[TARGET_KEY_BY_NUTRIENT[key]])}
         caption={t('summary.perDay')}
       />
+      {children}
       <Section title={t('summary.method')}>
         <TargetTermList targets={targets} />
         <AppText variant="small" color="secondary">

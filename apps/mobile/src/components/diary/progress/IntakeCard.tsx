@@ -19,7 +19,7 @@ import { FigureRow } from './FigureRow';
 interface IntakeCardProps {
   title: string;
   /** Several metrics get a control that switches between them. */
-  metrics: readonly [IntakeMetric, ...IntakeMetric[]];
+  metrics: readonly IntakeMetric[];
   summary: IntakeSummary;
 }
 
@@ -32,7 +32,7 @@ export function IntakeCard({ title, metrics, summary }: IntakeCardProps): ReactE
   const formatAmount = useNutrientFormatter();
   const formatRange = useRangeFormatter();
   const { mlPerUnit } = useVolumeUnit();
-  const [metric, setMetric] = useState(metrics[0]);
+  const [metric, setMetric] = useState(metrics[0] ?? 'kcal');
   const [pressedBucket, setPressedBucket] = useState<IntakeAverages>();
   const selectedIndex = summary.buckets.findIndex((bucket) => bucket === pressedBucket);
   const selection = summary.buckets[selectedIndex] ?? summary;

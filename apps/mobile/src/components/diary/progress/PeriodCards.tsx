@@ -1,7 +1,9 @@
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MACRO_KEYS } from '@tarelka/core/food/nutrition/nutrients';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import type { PeriodSummary } from '../../../stores/diary/progress/progressStore';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -19,6 +21,7 @@ export const PeriodCards = memo(function PeriodCards({
   summary: PeriodSummary;
 }): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
+  const { language } = useFormatters();
   return (
     <>
       <WeightCard summary={summary} />
@@ -34,7 +37,11 @@ export const PeriodCards = memo(function PeriodCards({
       ) : (
         <>
           <IntakeCard title={t('common:nutrients.kcal')} metrics={['kcal']} summary={summary} />
-          <IntakeCard title={t('intake.macros')} metrics={MACRO_KEYS} summary={summary} />
+          <IntakeCard
+            title={t('intake.macros')}
+            metrics={orderMacros(MACRO_KEYS, language)}
+            summary={summary}
+          />
         </>
       )}
       <IntakeCard title={t('common:nutrients.water')} metrics={['waterMl']} summary={summary} />

@@ -20,7 +20,9 @@ export function StreakCard({ summary }: { summary: PeriodSummary }): ReactElemen
                 : t('streak.none')
             }
             subtitle={
-              longestDayCount > 0 ? t('streak.longest', { count: longestDayCount }) : undefined
+              longestDayCount > 0
+                ? `${t('streak.longest', { count: longestDayCount })}. ${t('streak.rule')}`
+                : undefined
             }
           />
           <ListRow

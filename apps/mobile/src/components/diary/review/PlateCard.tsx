@@ -2,9 +2,11 @@ import { MEAL_SHARES, type Meal } from '@tarelka/core/diary/entries/meals';
 import { GAP_PERCENT } from '@tarelka/core/diary/review/gaps';
 import {
   computeTargetPercent,
+  PLATE_NUTRIENTS,
   type PlateNutrient,
 } from '@tarelka/core/diary/review/nutrientReview';
 import { TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import type { ReactElement } from 'react';
@@ -40,7 +42,8 @@ export function PlateCard({
   hasBandColors,
 }: PlateCardProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const { formatNumber, formatKcal } = useFormatters();
+  const { language, formatNumber, formatKcal } = useFormatters();
+  const plateNutrients = orderMacros(PLATE_NUTRIENTS, language);
   const percents = buildRecord(MAIN_NUTRIENT_KEYS, (key) =>
     computeTargetPercent(totals[key], targets[TARGET_KEY_BY_NUTRIENT[key]]),
   );
@@ -78,9 +81,9 @@ export function PlateCard({
   return (
     <Card testID="plate">
       <Column>
-        {renderLabels(['protein', 'carbs'])}
-        <PlatePicture percents={percents} />
-        {renderLabels(['fat', 'fiber'])}
+        {renderLabels(plateNutrients.slice(0, 2))}
+        <PlatePicture nutrients={plateNutrients} percents={percents} />
+        {renderLabels(plateNutrients.slice(2))}
       </Column>
       <Column gap="xs">
         <AppText variant="title" align="center" isNumeric>

@@ -1,4 +1,4 @@
-import { PLATE_NUTRIENTS, type PlateNutrient } from '@tarelka/core/diary/review/nutrientReview';
+import { type PlateNutrient } from '@tarelka/core/diary/review/nutrientReview';
 import { clampNumber } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,19 +15,11 @@ const FORK_PATH = 'M-137 -58V-32Q-137 -20 -129 -20T-121 -32V-58M-129 -58V62';
 const KNIFE_PATH = 'M132 62V-58Q121 -42 122 4H132';
 
 /** The pieces are a fish, a slice of bread, a drop of oil and a leaf. */
-const COMPARTMENTS: Record<PlateNutrient, { signX: number; signY: number; piecePath: string }> = {
-  protein: {
-    signX: -1,
-    signY: -1,
-    piecePath: 'M-9 0C-6 -6.5 2 -6.5 4.5 -1.5L9 -5V5L4.5 1.5C2 6.5 -6 6.5 -9 0Z',
-  },
-  carbs: { signX: 1, signY: -1, piecePath: 'M-5.5 7V-1C-9.5 -3 -7 -7 0 -7S9.5 -3 5.5 -1V7Z' },
-  fat: {
-    signX: -1,
-    signY: 1,
-    piecePath: 'M0 -8.5C3 -4 6 -1 6 2.5A6 5.8 0 0 1 -6 2.5C-6 -1 -3 -4 0 -8.5Z',
-  },
-  fiber: { signX: 1, signY: 1, piecePath: 'M-7 7C-8 -3 -2 -8 7.5 -7.5C8 2 3 8 -7 7Z' },
+const PIECE_PATHS: Record<PlateNutrient, string> = {
+  protein: 'M-9 0C-6 -6.5 2 -6.5 4.5 -1.5L9 -5V5L4.5 1.5C2 6.5 -6 6.5 -9 0Z',
+  carbs: 'M-5.5 7V-1C-9.5 -3 -7 -7 0 -7S9.5 -3 5.5 -1V7Z',
+  fat: 'M0 -8.5C3 -4 6 -1 6 2.5A6 5.8 0 0 1 -6 2.5C-6 -1 -3 -4 0 -8.5Z',
+  fiber: 'M-7 7C-8 -3 -2 -8 7.5 -7.5C8 2 3 8 -7 7Z',
 };
 
 /** Ten positions in a quarter circle, in arcs of 1, 2, 3 and 4 from the center outward. */
@@ -40,13 +32,15 @@ const PIECE_POSITIONS = [1, 2, 3, 4].flatMap((pieceCount) =>
 );
 
 interface PlatePictureProps {
+  /** The four compartments in reading order. */
+  nutrients: readonly PlateNutrient[];
   /** Percent of each target; null is unknown. */
   percents: Record<PlateNutrient | 'kcal', number | null>;
 }
 
 /** A divided plate: the rim is the calorie ring, and each piece is a tenth of a target. Decorative. */
-export function PlatePicture({ percents }: PlatePictureProps): ReactElement {
-  const { colors, tints } = useTheme();
+export function PlatePicture({ nutrients, percents }: PlatePictureProps): ReactElement {
+  const { colors, fills, tints } = useTheme();
   const rimFraction = clampNumber((percents.kcal ?? 0) / 100, 0, 1);
   return (
     <View aria-hidden style={styles.frame}>
@@ -64,15 +58,19 @@ export function PlatePicture({ percents }: PlatePictureProps): ReactElement {
           <Circle
             r={RIM_RADIUS}
             fill="none"
-            stroke={colors.accent}
+            stroke={fills.accent}
             strokeWidth={RIM_WIDTH}
             strokeLinecap="round"
             strokeDasharray={`${RIM_LENGTH * rimFraction} ${RIM_LENGTH}`}
             transform="rotate(-90)"
           />
         )}
-        {PLATE_NUTRIENTS.map((nutrient) => {
-          const { signX, signY, piecePath } = COMPARTMENTS[nutrient];
+        {nutrients.map((nutrient, compartmentIndex) => {
+          const [signX, signY] = [
+            compartmentIndex % 2 === 0 ? -1 : 1,
+            compartmentIndex < 2 ? -1 : 1,
+          ];
+          const piecePath = PIECE_PATHS[nutrient];
           const filledCount = Math.round(
             ((percents[nutrient] ?? 0) / 100) * PIECE_POSITIONS.length,
           );
@@ -87,7 +85,7 @@ export function PlatePicture({ percents }: PlatePictureProps): ReactElement {
                 <Path
                   key={index}
                   d={piecePath}
-                  fill={(index < filledCount ? colors : tints)[nutrient]}
+                  fill={(index < filledCount ? fills : tints)[nutrient]}
                   transform={`translate(${x * signX} ${y * signY})`}
                 />
               ))}

@@ -1,4 +1,5 @@
 import { findNutrientSources } from '@tarelka/core/diary/review/nutrientReview';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +25,13 @@ export const SourceSection = memo(function SourceSection({
   waterMl,
 }: SourceSectionProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const { formatNumber } = useFormatters();
+  const { language, formatNumber } = useFormatters();
   const formatAmount = useNutrientFormatter();
   const { mlPerUnit, formatVolume } = useVolumeUnit();
   return (
     <Section title={t('sources.title')}>
       <ListGroup>
-        {MAIN_NUTRIENT_KEYS.map((nutrient) => (
+        {orderMacros(MAIN_NUTRIENT_KEYS, language).map((nutrient) => (
           <NutrientSourcesRow
             key={nutrient}
             testID={`sources-${nutrient}`}

@@ -12,7 +12,13 @@ import { Touchable } from '../../ui/Touchable';
 import { TargetSheet } from './TargetSheet';
 
 /** The calorie target of `date`; a press opens its sum. */
-export function TargetButton({ date }: { date: LocalDate }): ReactElement | null {
+export function TargetButton({
+  date,
+  testID,
+}: {
+  date: LocalDate;
+  testID?: string;
+}): ReactElement | null {
   const { t } = useTranslation('targets');
   const { formatKcal, formatNumber } = useFormatters();
   const targets = useTargets(date).data;
@@ -28,7 +34,7 @@ export function TargetButton({ date }: { date: LocalDate }): ReactElement | null
         style={styles.button}
       >
         <Column style={styles.text}>
-          <AppText testID="target-kcal" variant="small" color="secondary" isNumeric>
+          <AppText testID={testID} variant="small" color="secondary" isNumeric>
             {t('button.target', { kcal: formatKcal(targets.values.kcal) })}
           </AppText>
           {extraKcal > 0 && (

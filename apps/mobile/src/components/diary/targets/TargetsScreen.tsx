@@ -6,6 +6,7 @@ import {
   type TargetInputs,
 } from '@tarelka/core/diary/targets/targetInputs';
 import { computeTargets, TARGET_KEYS } from '@tarelka/core/diary/targets/targets';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -37,7 +38,7 @@ function TargetsEditor({
   inputs: TargetInputs;
 }): ReactElement {
   const { t } = useTranslation(['targets', 'settings', 'onboarding', 'common']);
-  const { formatKcal } = useFormatters();
+  const { language, formatKcal } = useFormatters();
   const { symbol, mlPerUnit, formatVolume } = useVolumeUnit();
   const { form, draft, getEdit } = useTargetsForm(
     { inputs, overrides: stored.overrides },
@@ -118,7 +119,7 @@ function TargetsEditor({
         <AppText variant="small" color="secondary">
           {t('settings:targets.explanation')}
         </AppText>
-        {TARGET_KEYS.map((key) => (
+        {orderMacros(TARGET_KEYS, language).map((key) => (
           <FormField
             key={key}
             control={form.control}

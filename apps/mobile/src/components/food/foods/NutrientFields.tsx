@@ -1,3 +1,4 @@
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import {
   DETAIL_NUTRIENT_KEYS,
   MAIN_NUTRIENT_KEYS,
@@ -9,14 +10,12 @@ import { useState, type ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { NutrientTexts } from '../../../hooks/food/foods/nutrientsFormSchema';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { Column, Row } from '../../ui/Layout';
 
-const MAIN_ROWS = splitIntoChunks<NutrientKey>(
-  MAIN_NUTRIENT_KEYS.filter((key) => key !== 'kcal'),
-  3,
-);
+const MAIN_KEYS = MAIN_NUTRIENT_KEYS.filter((key) => key !== 'kcal');
 
 /** The optional fields of a form that extends `nutrientsFormSchema`. */
 export function NutrientFields<Values extends NutrientTexts, Output>({
@@ -27,6 +26,10 @@ export function NutrientFields<Values extends NutrientTexts, Output>({
   getWarning?: (key: NutrientKey) => string | undefined;
 }): ReactElement {
   const { t } = useTranslation();
+  const mainRows = splitIntoChunks<NutrientKey>(
+    orderMacros(MAIN_KEYS, useFormatters().language),
+    3,
+  );
   const texts = useWatch({ control }) as Partial<NutrientTexts>;
   // A field appears once it has a value, and stays when the user clears it.
   const [detailKeys, setDetailKeys] = useState<readonly NutrientKey[]>([]);
@@ -34,7 +37,7 @@ export function NutrientFields<Values extends NutrientTexts, Output>({
   if (filledKeys.length > detailKeys.length) setDetailKeys(filledKeys);
   return (
     <Column gap="md">
-      {[...MAIN_ROWS, ...splitIntoChunks(detailKeys, 2)].map((keys) => (
+      {[...mainRows, ...splitIntoChunks(detailKeys, 2)].map((keys) => (
         <Row key={keys[0]} align="flex-start">
           {keys.map((key) => (
             <FormField

@@ -1,3 +1,4 @@
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MACRO_KEYS, type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function NutrientSummary({
   const { t } = useTranslation();
   const renderTrackedAmounts = useContext(TrackedAmountsContext);
   const { tints } = useTheme();
-  const { formatKcal, formatGrams } = useFormatters();
+  const { language, formatKcal, formatGrams } = useFormatters();
   return (
     <Card testID="nutrient-summary">
       <Column>
@@ -47,7 +48,7 @@ export function NutrientSummary({
         ) : null}
       </Column>
       <Row align="stretch">
-        {MACRO_KEYS.map((key) => (
+        {orderMacros(MACRO_KEYS, language).map((key) => (
           <Column key={key} align="center" style={[styles.macro, { backgroundColor: tints[key] }]}>
             <AppText variant="subtitle" color={key} isNumeric>
               {formatGrams(nutrients?.[key] ?? null)}

@@ -10,7 +10,7 @@ import {
   openHealthSettings,
   refreshHealthData,
 } from '../../../stores/health/metrics/connectionStore';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
@@ -29,7 +29,7 @@ export function ConnectionDetails({
 }): ReactElement {
   const { t } = useTranslation('health');
   const { formatTime } = useFormatters();
-  const today = useToday();
+  const today = useCalendarDate();
   const refresh = useAction(() => refreshHealthData({ isForced: true }));
   const disconnect = useAction(async () => {
     const isConfirmed = await requestConfirmation({

@@ -33,8 +33,8 @@ function FatigueLine({
   history: ScoreReport['fatigueHistory'];
   width: number;
 }): ReactElement {
-  const { colors } = useTheme();
-  const color = colors[SCORE_APPEARANCES.fatigue.color];
+  const { colors, fills } = useTheme();
+  const color = fills[SCORE_APPEARANCES.fatigue.color];
   const points = history.flatMap(({ score }, index) =>
     score === null ? [] : { timestamp: ((index + 0.5) * width) / history.length, value: score },
   );

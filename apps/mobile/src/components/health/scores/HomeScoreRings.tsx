@@ -2,6 +2,8 @@ import { compareScore, STABLE_DATA_DAY_COUNT } from '@tarelka/core/health/scores
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
@@ -24,20 +26,22 @@ export function HomeScoreRings(): ReactElement | null {
   }
 
   return (
-    <Card testID="score-rings" onPress={() => router.navigate('/health?section=scores')}>
-      <Row align="flex-start">
+    <Card
+      testID="score-rings"
+      style={styles.card}
+      onPress={() => router.navigate('/health?section=scores')}
+    >
+      <Row isWrapping>
         {RING_NAMES.map((name) => (
-          <Column key={name} gap="sm" align="center" isFlexible>
-            <ScoreRing name={name} score={scores[name]?.score} />
-            <Column>
-              <AppText variant="smallStrong" align="center">
-                {t(`${name}.title`)}
-              </AppText>
-              <AppText variant="caption" color="secondary" align="center">
+          <Row key={name} style={styles.score}>
+            <ScoreRing name={name} score={scores[name]?.score} isCompact />
+            <Column style={styles.caption}>
+              <AppText variant="smallStrong">{t(`${name}.title`)}</AppText>
+              <AppText variant="caption" color="secondary">
                 {getCaption(name, scores[name]?.score)}
               </AppText>
             </Column>
-          </Column>
+          </Row>
         ))}
       </Row>
       {scores.dataDayCount < STABLE_DATA_DAY_COUNT && (
@@ -48,3 +52,9 @@ export function HomeScoreRings(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  score: { flexGrow: 1, maxWidth: '100%' },
+  caption: { flexShrink: 1, maxWidth: 160 },
+});

@@ -14,7 +14,7 @@ import { SLEEP_STAGE_COLORS } from '../metrics/healthAppearance';
 /** One labelled timeline per stage, so that no meaning depends on color. */
 export function SleepStageChart({ night }: { night: SleepNight }): ReactElement {
   const { t } = useTranslation('health');
-  const { colors, tints } = useTheme();
+  const { fills, tints } = useTheme();
   const { formatTime } = useFormatters();
   const { formatDuration } = useHealthFormatters();
   const getPercent = (durationMs: number): `${number}%` =>
@@ -40,7 +40,7 @@ export function SleepStageChart({ night }: { night: SleepNight }): ReactElement 
                     {
                       left: getPercent(startMs - night.startMs),
                       width: getPercent(endMs - startMs),
-                      backgroundColor: colors[color],
+                      backgroundColor: fills[color],
                     },
                   ]}
                 />

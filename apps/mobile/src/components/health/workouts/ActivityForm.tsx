@@ -9,7 +9,7 @@ import {
   type ActivityValues,
 } from '@tarelka/core/health/workouts/activity';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
-import { formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
+import { formatInstant } from '@tarelka/core/platform/common/dates';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -23,7 +23,11 @@ import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
 import { deleteActivity, logActivity } from '../../../stores/health/workouts/activityStore';
-import { getCurrentTime, useClockStore } from '../../../stores/platform/common/clockStore';
+import {
+  getCurrentTime,
+  getDateAtTime,
+  useClockStore,
+} from '../../../stores/platform/common/clockStore';
 import { saveRecordEdit } from '../../../stores/platform/sync/recordActions';
 import { Button, IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -78,7 +82,7 @@ export function ActivityForm({
   const startMs = pickedStartMs ?? nowMs - minutes * MINUTE_MS;
   // A stored date stays as it is, even if the device has changed its time zone since.
   const date =
-    activity && startMs === Date.parse(activity.start) ? activity.date : getLocalDate(startMs);
+    activity && startMs === Date.parse(activity.start) ? activity.date : getDateAtTime(startMs);
   const time = moment(startMs).format('HH:mm');
   const estimatedKcal = estimateNetKcal(type, minutes, useProfile().data?.weightKg ?? 0);
   const exitEditor = useEditorExit(formState.isDirty);

@@ -5,34 +5,32 @@ import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Layout';
 import { ProgressRing } from '../../ui/Progress';
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.15;
+const MIN_FIVE_DIGIT_KCAL = 10_000;
 
-interface CalorieRingProps {
+/** Leads with what is left; an excess is a second lap. */
+export function CalorieRing({
+  eatenKcal,
+  targetKcal,
+}: {
   eatenKcal: number;
   targetKcal: number;
-  isCompact: boolean;
-}
-
-export function CalorieRing({ eatenKcal, targetKcal, isCompact }: CalorieRingProps): ReactElement {
+}): ReactElement {
   const { t } = useTranslation('home');
   const { formatNumber } = useFormatters();
-  const remainingKcal = targetKcal - Math.round(eatenKcal);
+  const differenceKcal = Math.abs(targetKcal - eatenKcal);
   return (
-    <Column accessible testID="calorie-ring" align="center">
-      <ProgressRing size={isCompact ? 140 : 180} value={eatenKcal} max={targetKcal}>
-        <AppText variant="overline" color="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {t('eaten')}
-        </AppText>
+    <Column accessible testID="calorie-ring">
+      <ProgressRing size={108} thickness={9} value={eatenKcal} max={targetKcal} excessColor="fiber">
         <AppText
-          testID="eaten-kcal"
-          variant={isCompact ? 'display' : 'metric'}
+          variant={differenceKcal < MIN_FIVE_DIGIT_KCAL ? 'heading' : 'title'}
           isNumeric
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
-          {formatNumber(eatenKcal)}
+          {formatNumber(differenceKcal)}
         </AppText>
-        <AppText variant="small" color="secondary" isNumeric maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {t(remainingKcal < 0 ? 'over' : 'left', { kcal: formatNumber(Math.abs(remainingKcal)) })}
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {t(eatenKcal > targetKcal ? 'over' : 'left')}
         </AppText>
       </ProgressRing>
     </Column>

@@ -4,61 +4,43 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { radii, spacing } from '../../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
 import { useRecentFoods } from '../../../hooks/diary/addFood/useRecentFoods';
 import { useDefaultMeal } from '../../../hooks/diary/entries/useDefaultMeal';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { logEntries } from '../../../stores/diary/entries/diaryStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { QueryView } from '../../ui/QueryView';
-import type { PressHandler } from '../../ui/Touchable';
+import { LogTile, TileStrip } from './LogTile';
 
 const TILE_COUNT = 8;
-
-function RecentFoodTile({
-  draft,
-  onPress,
-}: {
-  draft: EntryDraft;
-  onPress: PressHandler;
-}): ReactElement {
-  const { t } = useTranslation('addFood');
-  const { language, formatQuantity, formatKcal } = useFormatters();
-  const { portion, nutrients } = draft.content;
-  return (
-    <Card
-      testID="recent-food"
-      accessibilityLabel={t('addItem', { name: draft.name[language] })}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      <Column style={styles.tileText}>
-        <AppText variant="smallStrong" numberOfLines={1}>
-          {draft.name[language]}
-        </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {[portion && formatQuantity(portion.amount), formatKcal(nutrients.kcal)]
-            .filter(Boolean)
-            .join(' · ')}
-        </AppText>
-      </Column>
-      <Icon name="add-circle" size={24} color="accent" />
-    </Card>
-  );
-}
 
 /** Logs a recent food to the current meal with one tap. */
 export function RecentFoodsStrip({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['home', 'addFood']);
   const meal = useDefaultMeal();
+  const { language, formatQuantity, formatKcal } = useFormatters();
+
+  function renderTile(draft: EntryDraft): ReactElement {
+    const { portion, nutrients } = draft.content;
+    const figures = [portion && formatQuantity(portion.amount), formatKcal(nutrients.kcal)];
+    return (
+      <LogTile
+        key={getFoodKey(draft)}
+        testID="recent-food"
+        title={draft.name[language]}
+        captions={[figures.filter(Boolean).join(' · ')]}
+        onPress={() => logEntries([{ ...draft, date, meal }])}
+      />
+    );
+  }
+
   return (
-    <Column style={styles.section}>
-      <Row>
+    <Column>
+      <Row style={styles.header}>
         <AppText role="heading" variant="overline" color="secondary" isFlexible>
           {t(`addFood:recentFor.${meal}`)}
         </AppText>
@@ -69,27 +51,14 @@ export function RecentFoodsStrip({ date }: { date: LocalDate }): ReactElement {
           onPress={() => router.push('/quick-add')}
         />
       </Row>
-      <QueryView query={useRecentFoods(meal)} skeletonHeights={[60]}>
+      <QueryView query={useRecentFoods(meal)} skeletonHeights={[52]}>
         {(drafts) =>
           drafts.length === 0 ? (
             <AppText variant="small" color="secondary">
               {t('noRecentFoods')}
             </AppText>
           ) : (
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              style={styles.strip}
-              contentContainerStyle={styles.stripContent}
-            >
-              {drafts.slice(0, TILE_COUNT).map((draft) => (
-                <RecentFoodTile
-                  key={getFoodKey(draft)}
-                  draft={draft}
-                  onPress={() => logEntries([{ ...draft, date, meal }])}
-                />
-              ))}
-            </ScrollView>
+            <TileStrip>{drafts.slice(0, TILE_COUNT).map(renderTile)}</TileStrip>
           )
         }
       </QueryView>
@@ -97,17 +66,4 @@ export function RecentFoodsStrip({ date }: { date: LocalDate }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  tileText: { flexShrink: 1 },
-  section: { marginTop: -spacing.sm },
-  strip: { marginHorizontal: -spacing.lg },
-  stripContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: 240,
-    padding: spacing.md,
-    borderRadius: radii.card,
-  },
-});
+const styles = StyleSheet.create({ header: { marginTop: -spacing.md, marginBottom: -spacing.xs } });

@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileLanguage } from '../../../hooks/account/profile/useProfileLanguage';
+import { useDayStartSetting } from '../../../hooks/diary/entries/useDayStartSetting';
 import { useTargetMigration } from '../../../hooks/diary/targets/useTargetMigration';
 import { useForegroundEffect } from '../../../hooks/platform/common/useForegroundEffect';
 import { startAccountSync } from '../../../stores/account/auth/accountStore';
 import { useProfileStatus } from '../../../stores/account/profile/profileStore';
+import { createMealReminders } from '../../../stores/health/reminders/reminderStore';
 import { restoreSession, signOut } from '../../../stores/platform/sessions/sessionActions';
 import { useSessionStore, type Session } from '../../../stores/platform/sessions/sessionStore';
 import { startSync, syncNow, useSyncStore } from '../../../stores/platform/sync/syncStore';
@@ -38,6 +40,7 @@ function ProfileGate({ session, children }: { session: Session; children: ReactN
   useEffect(() => startSync(session), [session]);
   useEffect(() => startAccountSync(session), [session]);
   useForegroundEffect(() => session.jobs.scheduleAllJobs());
+  const isDayStartReady = useDayStartSetting();
   useProfileLanguage();
   useTargetMigration();
 
@@ -47,9 +50,10 @@ function ProfileGate({ session, children }: { session: Session; children: ReactN
         <ErrorState error={error} onRetry={refetch} />
       </Screen>
     );
-  if (profileStatus === undefined) return null;
+  if (profileStatus === undefined || !isDayStartReady) return null;
   if (profileStatus === 'unknown') return <FirstSyncScreen />;
-  if (profileStatus === 'missing') return <OnboardingScreen />;
+  if (profileStatus === 'missing')
+    return <OnboardingScreen onRemindersAccepted={createMealReminders} />;
   return (
     <>
       {children}

@@ -22,6 +22,7 @@ const LINK_GROUPS = {
     { name: 'progress', path: '/progress', icon: 'stats-chart-outline' },
     { name: 'household', path: '/household', icon: 'home-outline' },
     { name: 'reminders', path: '/reminders', icon: 'notifications-outline' },
+    { name: 'home', path: '/settings/home', icon: 'options-outline' },
   ],
   data: [
     { name: 'health', path: '/health/connection', icon: 'heart-outline' },

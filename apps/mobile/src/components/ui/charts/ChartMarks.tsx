@@ -31,14 +31,14 @@ export function ChartBars({
     const topEdge = `q0 ${-radius} ${radius} ${-radius}h${barWidth - 2 * radius}q${radius} 0 ${radius} ${radius}`;
     return `M${x - barWidth / 2} ${baselineY}V${y + radius}${topEdge}V${baselineY}Z`;
   });
-  return <Path d={barPaths.join('')} fill={useTheme().colors[color]} opacity={opacity} />;
+  return <Path d={barPaths.join('')} fill={useTheme().fills[color]} opacity={opacity} />;
 }
 
 export function ChartDots({ points, color, size }: MarkProps & { size: number }): ReactElement {
   return (
     <Path
       d={points.map(({ x, y }) => `M${x} ${y}h0.01`).join('')}
-      stroke={useTheme().colors[color]}
+      stroke={useTheme().fills[color]}
       strokeWidth={size}
       strokeLinecap="round"
     />
@@ -55,7 +55,7 @@ export function ChartLine({
     <Path
       d={points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`).join('')}
       fill="none"
-      stroke={useTheme().colors[color]}
+      stroke={useTheme().fills[color]}
       strokeWidth={isGuide ? 1.5 : 2.5}
       strokeDasharray={isGuide ? '4 4' : undefined}
       strokeLinecap={isGuide ? 'butt' : 'round'}

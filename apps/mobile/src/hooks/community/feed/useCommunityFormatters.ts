@@ -1,7 +1,7 @@
 import type { Member } from '@tarelka/core/community/feed/member';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { useFormatters } from '../../platform/common/useFormatters';
 
 interface CommunityFormatters {
@@ -13,7 +13,7 @@ interface CommunityFormatters {
 export function useCommunityFormatters(): CommunityFormatters {
   const { t } = useTranslation('community');
   const { formatDay, formatTime } = useFormatters();
-  const today = useToday();
+  const today = useCalendarDate();
   return {
     formatName: (member) => (member ? member.name || t('member.unnamed') : t('member.deleted')),
     formatTimestamp({ createdAt, isEdited }) {

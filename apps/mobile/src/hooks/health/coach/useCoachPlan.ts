@@ -12,7 +12,7 @@ import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useStoredCoachItems, type CoachPlan } from '../../../stores/health/coach/coachStore';
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
-import { useClockStore, useToday } from '../../../stores/platform/common/clockStore';
+import { useDayHour, useToday } from '../../../stores/platform/common/clockStore';
 import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 
 function buildContext(
@@ -53,7 +53,7 @@ function buildContext(
 /** Today's stored plan, or else the one that the rules derive from the current data. */
 export function useCoachPlan(): QueryResult<CoachPlan> {
   const today = useToday();
-  const hour = useClockStore(({ minuteTimeMs }) => new Date(minuteTimeMs).getHours());
+  const hour = useDayHour();
   const summary = useDailySummary(today);
   const storedItems = useStoredCoachItems(today);
   const plannedMeals = usePlannedMeals(today);

@@ -1,7 +1,14 @@
+import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useDiaryDay } from '../../../stores/diary/entries/diaryStore';
 import { scheduleReminders } from '../../../stores/health/reminders/notificationStore';
 import { useReminders } from '../../../stores/health/reminders/reminderStore';
+import {
+  getCurrentTime,
+  useDayStartHour,
+  useToday,
+} from '../../../stores/platform/common/clockStore';
 import { getServices } from '../../../stores/platform/common/servicesStore';
 import {
   refreshNotificationPermission,
@@ -11,6 +18,7 @@ import { getSession } from '../../../stores/platform/sessions/sessionStore';
 import { openTabPath } from '../../platform/common/openTabPath';
 import { useForegroundEffect } from '../../platform/common/useForegroundEffect';
 import { useFormatters } from '../../platform/common/useFormatters';
+import { useLatestCallback } from '../../platform/common/useLatestCallback';
 
 const TAB_PATH_PATTERN = /^\/(diary|health)?(\?|$)/;
 
@@ -28,18 +36,31 @@ export function useReminderScheduling(): void {
   const reminders = useReminders().data;
   const permission = useNotificationPermissionStore((state) => state.permission);
   const { language } = useFormatters();
+  const [today, dayStartHour] = [useToday(), useDayStartHour()];
+  const entries = useDiaryDay(today).data?.entries;
+  const meals = entries && MEALS.filter((meal) => entries.some((entry) => entry.meal === meal));
+  const mealsKey = meals?.join();
+  const refreshSchedule = useLatestCallback(() => {
+    if (reminders && meals && permission)
+      void scheduleReminders(permission === 'granted' ? reminders : [], {
+        meals,
+        timeMs: getCurrentTime(),
+        dayStartHour,
+      });
+  });
 
   useForegroundEffect(() => {
     void refreshNotificationPermission();
     // The time zone or the exact-alarm permission may have changed.
-    if (reminders && permission === 'granted') void scheduleReminders(reminders);
+    refreshSchedule();
   });
   useEffect(() => {
     void refreshNotificationPermission();
     getSession().sessionCleanups.add(cancelReminders);
     return getServices().notifications.subscribeToTaps(openReminderPath);
   }, []);
-  useEffect(() => {
-    if (reminders && permission) void scheduleReminders(permission === 'granted' ? reminders : []);
-  }, [reminders, permission, language]);
+  useEffect(
+    () => refreshSchedule(),
+    [refreshSchedule, reminders, permission, language, mealsKey, today, dayStartHour],
+  );
 }

@@ -23,6 +23,18 @@ export function listLatestEntries(reader: RecordReader, limit: number): Promise<
   return reader.listRecords('diaryEntries', { orderBy: 'date DESC, createdAt DESC', limit });
 }
 
+/** Lists the latest quick entry of each name, newest first. */
+export function listQuickEntries(reader: RecordReader, limit: number): Promise<DiaryEntry[]> {
+  // Beside max(), SQLite takes a bare column from the row that holds the maximum.
+  return reader.listRecords('diaryEntries', {
+    where: `rowid IN (SELECT entry_rowid FROM (
+      SELECT rowid AS entry_rowid, max(createdAt) FROM diary_entries INDEXED BY diary_entries_quick
+      WHERE NOT deleted AND fields ->> '$.inputMethod' = 'quickAdd' GROUP BY fields ->> '$.name.en'))`,
+    orderBy: 'createdAt DESC',
+    limit,
+  });
+}
+
 /** Inserts entries 1 ms apart, so that every device shows them in the same order. */
 export function insertEntries(
   writer: RecordWriter,

@@ -1,15 +1,10 @@
 import type { DailyTotals } from '@tarelka/core/diary/progress/intakeSummary';
+import { computeStreak, type LoggedRun, type Streak } from '@tarelka/core/diary/progress/streak';
 import type { LocalDate, DateRange } from '@tarelka/core/platform/common/dates';
 import type { SqlReader } from '../../../db/LocalDatabase';
 
 // The kcal of each entry are rounded first, as in `sumEntryKcal`.
 // Each JSON expression and `NOT deleted` must equal its counterpart in the `_totals` indexes.
-
-interface Streak {
-  /** Consecutive dates with a diary entry that end today or yesterday. */
-  currentDayCount: number;
-  longestDayCount: number;
-}
 
 export function listFoodTotals(
   reader: SqlReader,
@@ -40,18 +35,28 @@ export function listWaterTotals(
 
 export async function readStreak(reader: SqlReader, today: LocalDate): Promise<Streak> {
   // Consecutive dates have the same difference between day number and row number.
-  const [streak] = await reader.query<Streak>(
-    `WITH dates AS (
-       SELECT DISTINCT date FROM diary_entries INDEXED BY diary_entries_totals WHERE NOT deleted AND date <= ?
-     ), runs AS (
-       SELECT count(*) AS day_count, max(date) AS end_date
-       FROM (SELECT date, julianday(date) - row_number() OVER (ORDER BY date) AS run_key FROM dates)
-       GROUP BY run_key
+  const runs = await reader.query<LoggedRun>(
+    `WITH days AS (
+       SELECT CAST(julianday(date) - julianday(?) AS INTEGER) AS day_offset FROM (
+         SELECT DISTINCT date FROM diary_entries INDEXED BY diary_entries_totals WHERE NOT deleted AND date <= ?)
      )
-     SELECT coalesce(max(day_count) FILTER (WHERE end_date >= date(?, '-1 day')), 0) AS currentDayCount,
-       max(day_count) AS longestDayCount
-     FROM runs HAVING count(*) > 0`,
+     SELECT min(day_offset) AS startOffset, max(day_offset) AS endOffset
+     FROM (SELECT day_offset, day_offset - row_number() OVER (ORDER BY day_offset) AS run_key FROM days)
+     GROUP BY run_key ORDER BY run_key`,
     [today, today],
   );
-  return streak ?? { currentDayCount: 0, longestDayCount: 0 };
+  return computeStreak(runs);
+}
+
+/** Returns the last date before `date` that has an entry. */
+export async function findPreviousLoggedDate(
+  reader: SqlReader,
+  date: LocalDate,
+): Promise<LocalDate | null> {
+  const [row] = await reader.query<{ date: LocalDate }>(
+    `SELECT date FROM diary_entries INDEXED BY diary_entries_totals
+     WHERE NOT deleted AND date < ? ORDER BY date DESC LIMIT 1`,
+    [date],
+  );
+  return row?.date ?? null;
 }

@@ -33,10 +33,11 @@ interface ExportContext {
   getCatalog: () => Promise<Catalog>;
   language: Language;
   timeMs: number;
+  dayStartHour: number;
 }
 
 async function buildExport(
-  { getCatalog, language }: ExportContext,
+  { getCatalog, language, dayStartHour }: ExportContext,
   kind: ExportKind,
   id: string,
   content: string,
@@ -52,7 +53,7 @@ async function buildExport(
         nutrients,
         name: entry.name[language],
         meal: entry.meal,
-        timeMs: getMealTime(entry),
+        timeMs: getMealTime(entry, dayStartHour),
       };
     }
     case 'water': {

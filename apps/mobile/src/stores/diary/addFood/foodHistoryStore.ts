@@ -1,7 +1,12 @@
 import { HISTORY_ENTRY_COUNT } from '@tarelka/core/diary/addFood/userFoods';
-import { listLatestEntries } from '../../../repositories/diary/entries/diaryRepository';
+import {
+  listLatestEntries,
+  listQuickEntries,
+} from '../../../repositories/diary/entries/diaryRepository';
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
+
+const MAX_QUICK_ENTRY_NAME_COUNT = 1000;
 
 /** The newest diary entries, and the time at which they were read. */
 export const useFoodHistory = defineLocalQuery({
@@ -10,4 +15,9 @@ export const useFoodHistory = defineLocalQuery({
     entries: await listLatestEntries(records, HISTORY_ENTRY_COUNT),
     timeMs: getCurrentTime(),
   }),
+});
+
+export const useQuickEntries = defineLocalQuery({
+  topics: ['diaryEntries'],
+  load: (records) => listQuickEntries(records, MAX_QUICK_ENTRY_NAME_COUNT),
 });

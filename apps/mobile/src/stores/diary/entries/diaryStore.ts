@@ -1,17 +1,20 @@
 import type { DiaryEntry, DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
+import { findEntryTime } from '@tarelka/core/diary/entries/entryTime';
 import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { createRepeatDraft } from '@tarelka/core/diary/entries/recentFoods';
 import { type Nutrients } from '@tarelka/core/food/nutrition/nutrients';
-import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { formatInstant, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { create } from 'zustand';
 import { getLanguage, i18n } from '../../../i18n';
 import { insertEntries, listEntries } from '../../../repositories/diary/entries/diaryRepository';
 import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
-import { getCurrentTime } from '../../platform/common/clockStore';
+import { getCurrentTime, getDayStartHour } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
+import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
 
 export interface DiaryDay {
   entries: DiaryEntry[];
@@ -32,6 +35,9 @@ export const useDiaryEntry = defineLocalQuery({
   load: (records, id: string): Promise<DiaryEntry | null> => records.findRecord('diaryEntries', id),
 });
 
+/** Counts the calls of `logEntries`, so that a screen notices what a screen above it logged. */
+export const useLogCountStore = create<{ logCount: number }>(() => ({ logCount: 0 }));
+
 /** Saves new entries in one transaction and shows an undo toast. Returns their ids. */
 export async function logEntries(
   entries: readonly (EntryDraft & DiarySection)[],
@@ -44,8 +50,14 @@ export async function logEntries(
       entries.map((entry) => entry.photoMediaId),
     );
     await writeRelatedRecords?.(writer);
-    return insertEntries(writer, entries, getCurrentTime());
+    const timeMs = getCurrentTime();
+    const timedEntries = entries.map((entry) => ({
+      ...entry,
+      time: findEntryTime({ ...entry, createdAt: formatInstant(timeMs) }, getDayStartHour()),
+    }));
+    return insertEntries(writer, timedEntries, timeMs);
   });
+  useLogCountStore.setState(({ logCount }) => ({ logCount: logCount + 1 }));
   const [onlyEntry] = entries.length === 1 ? entries : [];
   showToast({
     message: onlyEntry
@@ -64,5 +76,31 @@ export function copyEntries(
   const { date, meal } = destination;
   return logEntries(
     entries.map((entry) => ({ ...createRepeatDraft(entry), date, meal: meal ?? entry.meal })),
+  );
+}
+
+/** Moves `entries` in one transaction; without `destination.meal` each keeps its meal. */
+export async function moveEntries(
+  entries: readonly DiaryEntry[],
+  destination: { date: LocalDate; meal?: Meal },
+): Promise<void> {
+  const { records } = getSession();
+  const saveSections = (getSection: (entry: DiaryEntry) => DiarySection): Promise<void> =>
+    records.runWrite(async (writer) => {
+      for (const entry of entries)
+        await writer.updateRecord('diaryEntries', entry.id, getSection(entry));
+    });
+  await saveSections(({ meal }) => ({ date: destination.date, meal: destination.meal ?? meal }));
+  showToast({
+    message: i18n.t('diary:selection.moved', { count: entries.length }),
+    onUndo: () => saveSections(({ date, meal }) => ({ date, meal })),
+  });
+}
+
+export function deleteEntries(entries: readonly DiaryEntry[]): Promise<void> {
+  return deleteRecordsWithUndo(
+    'diaryEntries',
+    entries.map(({ id }) => id),
+    i18n.t('diary:deletedCount', { count: entries.length }),
   );
 }

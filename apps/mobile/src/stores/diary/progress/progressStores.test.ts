@@ -79,7 +79,7 @@ test.each([listFoodTotals, listWaterTotals])(
   },
 );
 
-test('a streak lasts through today, ignores future dates and ends after an unlogged day', async () => {
+test('a streak lasts through today, ignores future dates and forgives one day in seven', async () => {
   expect(await readStreak(records.database, today)).toEqual({
     currentDayCount: 0,
     longestDayCount: 0,
@@ -90,13 +90,13 @@ test('a streak lasts through today, ignores future dates and ends after an unlog
     ),
   );
   expect(await readStreak(records.database, today)).toEqual({
-    currentDayCount: 2,
-    longestDayCount: 3,
+    currentDayCount: 5,
+    longestDayCount: 5,
   });
   await deleteEntry(yesterdayId);
   expect(await readStreak(records.database, today)).toEqual({
-    currentDayCount: 0,
-    longestDayCount: 3,
+    currentDayCount: 1,
+    longestDayCount: 4,
   });
 });
 

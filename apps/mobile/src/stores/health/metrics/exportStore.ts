@@ -9,7 +9,7 @@ import {
 } from '../../../repositories/health/metrics/exportRepository';
 import { exportHealthData } from '../../../services/health/metrics/exportHealthData';
 import { getCatalog } from '../../food/catalog/catalogStore';
-import { getCurrentTime, getToday } from '../../platform/common/clockStore';
+import { getCurrentTime, getDayStartHour, getToday } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { showErrorToast } from '../../platform/common/toastStore';
 import { getSession, useSessionStore } from '../../platform/sessions/sessionStore';
@@ -31,6 +31,7 @@ export function runHealthExport(): Promise<void> {
       getCatalog,
       language: getLanguage(),
       timeMs: getCurrentTime(),
+      dayStartHour: getDayStartHour(),
     }),
   ).catch((error: unknown) => {
     // Signing out closes the database under a running export.

@@ -1,5 +1,5 @@
 import type { Reminder, ReminderValues } from '@tarelka/core/health/reminders/reminder';
-import { buildReminderSchedule } from '@tarelka/core/health/reminders/schedule';
+import { buildReminderSchedule, type LoggedMeals } from '@tarelka/core/health/reminders/schedule';
 import { createSerialQueue } from '@tarelka/core/platform/common/serialQueue';
 import type { NotificationRequest } from '@tarelka/core/platform/notifications/NotificationScheduler';
 import { create } from 'zustand';
@@ -35,9 +35,16 @@ function getReminderPath({ kind, meal }: ReminderValues): string {
 }
 
 /** Replaces the scheduled reminders. Calls run in order, and a failure is kept in the store. */
-export function scheduleReminders(reminders: readonly Reminder[]): Promise<void> {
+export function scheduleReminders(
+  reminders: readonly Reminder[],
+  loggedMeals?: LoggedMeals,
+): Promise<void> {
   const { notifications } = getServices();
-  const { entries, skippedIds } = buildReminderSchedule(reminders, notifications.maxRequestCount);
+  const { entries, skippedIds } = buildReminderSchedule(
+    reminders,
+    notifications.maxRequestCount,
+    loggedMeals,
+  );
   const requests = entries.map(({ reminder, trigger }): NotificationRequest => ({
     id: [reminder.id, reminder.time, trigger.weekday ?? 'daily'].join('/'),
     title: getReminderTitle(reminder),

@@ -1,4 +1,9 @@
-import type { Reminder, ReminderValues } from '@tarelka/core/health/reminders/reminder';
+import {
+  WEEKDAYS,
+  type Reminder,
+  type ReminderValues,
+} from '@tarelka/core/health/reminders/reminder';
+import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
 import { i18n } from '../../../i18n';
 import type { OriginalRecord } from '../../../repositories/platform/sync/recordEdits';
 import { showErrorToast } from '../../platform/common/toastStore';
@@ -6,6 +11,12 @@ import { requestNotificationPermission } from '../../platform/notifications/perm
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { deleteRecordsWithUndo, saveRecordEdit } from '../../platform/sync/recordActions';
+
+const DEFAULT_MEAL_TIMES = [
+  { meal: 'breakfast', time: '09:00' },
+  { meal: 'lunch', time: '13:30' },
+  { meal: 'dinner', time: '19:30' },
+] as const;
 
 /** Lists the reminders by time of day. */
 export const useReminders = defineLocalQuery({
@@ -21,6 +32,25 @@ export const useReminder = defineLocalQuery({
 
 export async function createReminder(values: ReminderValues): Promise<void> {
   await getSession().records.runWrite((writer) => writer.saveRecords('reminders', [values]));
+  requestNotificationPermission().catch(showErrorToast);
+}
+
+/** The ids derive from the meals, so that onboarding on two devices creates each reminder once. */
+export async function createMealReminders(): Promise<void> {
+  await getSession().records.runWrite((writer) =>
+    writer.saveRecords(
+      'reminders',
+      DEFAULT_MEAL_TIMES.map(({ meal, time }) => ({
+        id: deriveRecordId(writer.userId, 'reminders', meal),
+        kind: 'meal',
+        meal,
+        text: '',
+        time,
+        days: [...WEEKDAYS],
+        enabled: true,
+      })),
+    ),
+  );
   requestNotificationPermission().catch(showErrorToast);
 }
 

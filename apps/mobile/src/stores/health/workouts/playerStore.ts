@@ -5,11 +5,11 @@ import {
   type PlayerState,
 } from '@tarelka/core/health/workouts/player';
 import { ACTIVITY_TYPE_BY_CATEGORY, type Workout } from '@tarelka/core/health/workouts/workout';
-import { formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
+import { formatInstant } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import { insertActivity } from '../../../repositories/health/workouts/activityRepository';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
-import { getCurrentTime } from '../../platform/common/clockStore';
+import { getCurrentTime, getDateAtTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
@@ -62,7 +62,7 @@ export async function saveFinishedWorkout(
       workoutId,
       title,
       type: ACTIVITY_TYPE_BY_CATEGORY[category],
-      date: getLocalDate(startMs),
+      date: getDateAtTime(startMs),
       start: formatInstant(startMs),
       kcal: null,
     });

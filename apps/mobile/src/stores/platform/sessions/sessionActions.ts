@@ -12,6 +12,7 @@ import {
 } from '../../../services/platform/sessions/accountStorage';
 import { useNetworkStore } from '../api/networkStore';
 import { getServices } from '../common/servicesStore';
+import { dismissToast } from '../common/toastStore';
 import { getSession, useSessionStore, type Session } from './sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
@@ -33,6 +34,7 @@ async function closeSession(
 ): Promise<void> {
   if (useSessionStore.getState().session !== session) return;
   session.jobs.stopJobs();
+  dismissToast();
   useSessionStore.setState({ status, expiredEmail, session: null });
   await deleteCredentials(getServices());
   await session.records.database.close();

@@ -2,6 +2,7 @@ import type { SharedRecipe } from '@tarelka/core/cooking/recipes/endpoints';
 import { listIngredientSections } from '@tarelka/core/cooking/recipes/ingredientSections';
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MACRO_KEYS } from '@tarelka/core/food/nutrition/nutrients';
 import { buildAppLink } from '@tarelka/core/platform/api/links';
 import type { Language } from '@tarelka/core/platform/common/language';
@@ -50,7 +51,7 @@ function renderNutrition(content: RecipeContent): SafeHtml | null {
   const messages = MESSAGES[language];
   const { perServing, unmatchedCount } = computeRecipeNutrition(content);
   if (unmatchedCount === content.ingredients.length) return null;
-  const macros = MACRO_KEYS.flatMap((key) => {
+  const macros = orderMacros(MACRO_KEYS, language).flatMap((key) => {
     const grams = perServing[key];
     return grams === null
       ? []

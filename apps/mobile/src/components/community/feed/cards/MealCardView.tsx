@@ -1,4 +1,5 @@
 import type { MealCard } from '@tarelka/core/community/feed/cards';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MACRO_KEYS } from '@tarelka/core/food/nutrition/nutrients';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +44,7 @@ export function MealCardView({ card }: { card: MealCard }): ReactElement {
         )}
       </Column>
       <Row gap="xs" isWrapping>
-        {MACRO_KEYS.map((key) => (
+        {orderMacros(MACRO_KEYS, language).map((key) => (
           <Tag
             key={key}
             color={key}

@@ -7,7 +7,7 @@ import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
 import { useOwnUserId } from '../../../../stores/community/feed/memberStore';
 import type { Chat } from '../../../../stores/community/groups/Chat';
 import type { PendingMessage } from '../../../../stores/community/groups/outboxStore';
-import { useToday } from '../../../../stores/platform/common/clockStore';
+import { useCalendarDate } from '../../../../stores/platform/common/clockStore';
 import { AppText } from '../../../ui/AppText';
 import { MessageBubble } from './MessageBubble';
 import { MessageMenu, PendingMessageMenu } from './MessageMenu';
@@ -26,7 +26,7 @@ interface MessageListProps {
 
 export function MessageList({ chat, messages, isGroupOwner }: MessageListProps): ReactElement {
   const { formatDay } = useFormatters();
-  const today = useToday();
+  const today = useCalendarDate();
   const userId = useOwnUserId();
   const listRef = useRef<FlatList<ListedMessage>>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -1,5 +1,6 @@
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export function NutritionComparison(
   props: Record<'original' | 'changed', RecipeContent>,
 ): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
-  const { formatKcal, formatGrams } = useFormatters();
+  const { language, formatKcal, formatGrams } = useFormatters();
   const columns = [
     {
       title: t('lighten.before'),
@@ -40,7 +41,7 @@ export function NutritionComparison(
             </AppText>
           ))}
         </Row>
-        {MAIN_NUTRIENT_KEYS.map((key) => (
+        {orderMacros(MAIN_NUTRIENT_KEYS, language).map((key) => (
           <Row key={key} testID={`comparison-${key}`}>
             <AppText variant="label" color={key === 'kcal' ? 'text' : key} isFlexible>
               {t(`common:nutrients.${key}`)}

@@ -1,0 +1,1 @@
+export { HomeLayoutScreen as default } from '../../components/shell/home/HomeLayoutScreen';
