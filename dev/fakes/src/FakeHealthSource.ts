@@ -1,4 +1,8 @@
 import {
+  ENERGY_BUCKET_MINUTES,
+  type EnergyBucket,
+} from '@tarelka/core/health/metrics/energyBuckets';
+import {
   EXPORT_KINDS,
   type ExportKind,
   type HealthExport,
@@ -17,13 +21,14 @@ import {
   type HealthSample,
   type RecordedType,
 } from '@tarelka/core/health/metrics/samples';
-import type { Clock } from '@tarelka/core/platform/common/clock';
+import { MINUTE_MS, type Clock } from '@tarelka/core/platform/common/clock';
 import {
   addDays,
   getLocalDate,
   listDates,
   type LocalDate,
 } from '@tarelka/core/platform/common/dates';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createSampleHealthDay } from './sampleHealthDay';
 
 /** `notConnected` grants everything on request; `denied` refuses every request. */
@@ -129,6 +134,25 @@ export class FakeHealthSource implements HealthSource {
     return (await this.listSamples(type)).filter(
       ({ date }) => date >= startDate && date <= endDate,
     );
+  }
+
+  /** Spreads the date's total over its elapsed time, with a peak during its exercise session. */
+  async readEnergyBuckets(startMs: number, endMs: number): Promise<EnergyBucket[]> {
+    const date = getLocalDate(startMs);
+    const [total] = await this.readDailyTotals('activeKcal', date, date);
+    const [exercise] = await this.readSamples('exercise', startMs, endMs);
+    const bucketMs = ENERGY_BUCKET_MINUTES * MINUTE_MS;
+    const length = Math.ceil((Math.min(endMs, this.clock.getTime()) - startMs) / bucketMs);
+    const weights = Array.from({ length }, (_, index): number => {
+      const timeMs = startMs + index * bucketMs;
+      if (exercise && timeMs >= exercise.startMs && timeMs < exercise.endMs) return 250;
+      return new Date(timeMs).getHours() >= 7 ? 10 : 1;
+    });
+    const kcalPerWeight = (total?.value ?? 0) / sumBy(weights, (weight) => weight);
+    return weights.map((weight, index) => ({
+      startMs: startMs + index * bucketMs,
+      kcal: weight * kcalPerWeight,
+    }));
   }
 
   /** A token expires when the date or the scenario changes, which makes the app read again. */

@@ -15,6 +15,7 @@ import { targetChangesMigration } from './014_targetChanges';
 import { healthDetailsMigration } from './015_healthDetails';
 import { eatersMigration } from './016_eaters';
 import { savedMealsMigration } from './017_savedMeals';
+import { energyBucketsMigration } from './018_energyBuckets';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -35,4 +36,5 @@ export const migrations: readonly string[] = [
   healthDetailsMigration,
   eatersMigration,
   savedMealsMigration,
+  energyBucketsMigration,
 ];

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../platform/common/dates';
+import type { EnergyBucket } from './energyBuckets';
 import type { ExportKind, HealthExport } from './healthExports';
 import type {
   DailyTotalType,
@@ -41,6 +42,8 @@ export interface HealthSource {
     startDate: LocalDate,
     endDate: LocalDate,
   ): Promise<DailyValue[]>;
+  /** The active energy of a time range of up to one day, without duplicates across devices. */
+  readEnergyBuckets(startMs: number, endMs: number): Promise<EnergyBucket[]>;
   /** Starts tracking the changes of `type` from now. */
   createChangeToken(type: RecordedType): Promise<string>;
   /** Resolves to null when `token` has expired. */

@@ -1,6 +1,7 @@
 import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts';
 import { expect, test } from 'vitest';
 import { computeEnergyBalance } from '../scores/energyBalance';
+import { packEnergyBuckets } from './energyBuckets';
 import { buildHealthDays } from './healthDays';
 import { buildMetricTrend } from './metricTrend';
 
@@ -39,6 +40,82 @@ test('one night recorded by two devices counts once', () => {
   ]);
   expect(sleep).toMatchObject({ asleepMinutes: 480, napMinutes: 0 });
 });
+
+test.each([
+  [
+    '11T23:00',
+    '12T03:00',
+    '12T03:20',
+    { asleepMinutes: 460, napMinutes: 0, efficiency: 460 / 480 },
+  ],
+  ['11T22:00', '11T23:50', '12T00:10', { asleepMinutes: 520, napMinutes: 0 }],
+  ['11T23:00', '12T04:00', '12T03:00', { asleepMinutes: 480, efficiency: 1 }],
+  ['11T23:00', '12T03:00', '12T04:30', { asleepMinutes: 390, napMinutes: 0 }],
+  ['11T23:00', '12T03:00', '12T04:31', { asleepMinutes: 240, napMinutes: 149 }],
+])('sleep from %s to %s and from %s to 07:00 gives %o', (start, end, secondStart, expected) => {
+  const days = buildHealthDays([
+    createSample('sleep', secondStart, '12T07:00'),
+    createSample('sleep', start, end),
+  ]);
+  expect(days.filter(({ sleep }) => sleep)).toMatchObject([{ date: DATE, sleep: expected }]);
+});
+
+test('an awake stage that two devices recorded is subtracted once', () => {
+  const { startMs, endMs } = createSample('sleep', '12T02:00', '12T02:30');
+  const stages = [{ stage: 'awake', startMs, endMs }];
+  const { sleep } = buildDay([
+    createSample('sleep', '11T23:00', '12T07:00'),
+    createSample('sleep', '11T23:30', '12T06:00', { stages }),
+    createSample('sleep', '12T00:00', '12T06:00', { stages }),
+  ]);
+  expect(sleep.asleepMinutes).toBe(450);
+});
+
+test.each([
+  ['stretching', 'cycling', 2],
+  ['cardio', 'cycling', 1],
+  ['jogging', 'running', 1],
+  ['stretching', undefined, 1],
+  ['other', 'cycling', 1],
+])(
+  '%s logged during an import of type %s gives %i sessions',
+  (type, activityType, expectedCount) => {
+    const { sessions } = buildDay(
+      [createSample('exercise', '12T12:00', '12T13:00', { activityType })],
+      [{ id: 'logged', ...createSampleActivity({ date: DATE, type, minutes: 45 }) }],
+    );
+    expect(sessions).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  ['without the watch', { 100: 177 }, 150, 327],
+  ['without the watch, above the device total', { 100: 177 }, 400, 577],
+  ['partly recorded', { 100: 117, 144: 40, 149: 20 }, 150, 267],
+  ['fully recorded', { 100: 17, 145: 160 }, 150, 177],
+  ['with only a daily total', Array(288).fill(177 / 288), 150, 177],
+])(
+  'a session at noon adds what a device with 177 kcal missed: %s',
+  (_, kcalByIndex, kcal, expectedKcal) => {
+    const sample = createSample('activeKcal', '12T00:00', '12T23:59', { value: 177 });
+    const buckets = Object.entries(kcalByIndex).map(([index, value]) => ({
+      startMs: sample.startMs + index * 300_000,
+      kcal: value,
+    }));
+    const day = buildDay(
+      [{ ...sample, bucketKcal: packEnergyBuckets(buckets, sample.startMs) }],
+      [
+        {
+          id: 'swim',
+          ...createSampleActivity({ date: DATE, type: 'swimming', minutes: 30, kcal }),
+        },
+      ],
+    );
+    expect(computeEnergyBalance(day, 0, { bmr: 1400, weightKg: 70 }).activityKcal).toBe(
+      expectedKcal,
+    );
+  },
+);
 
 test('HRV is the mean during the night, across midnight, or else of the date', () => {
   const readings = [

@@ -1,9 +1,11 @@
 import { groupBy } from '../../platform/common/collections';
 import type { LocalDate } from '../../platform/common/dates';
+import { sumBy } from '../../platform/common/numbers';
 import { computeMean } from '../../platform/common/statistics';
-import { summarizeSleep, type SleepNight } from '../scores/sleep';
+import { summarizeNights, type SleepNight } from '../scores/sleep';
 import type { Activity } from '../workouts/activity';
 import { mergeSessions, type TrainingSession } from '../workouts/sessions';
+import { sumBucketKcal } from './energyBuckets';
 import { isValidSample, type HealthDataType, type HealthSample, type HrvMethod } from './samples';
 
 /** The sample types whose values enter a score. */
@@ -18,6 +20,8 @@ export interface HealthDay {
   restingHr: number | null;
   activeKcal: number | null;
   sessions: TrainingSession[];
+  /** The device's active energy during each of `sessions`; null with only a daily total. */
+  sessionDeviceKcal: number[] | null;
 }
 
 function getLatestValue(samples: readonly HealthSample[]): number | null {
@@ -39,6 +43,7 @@ export function buildHealthDays(
     ),
     (session) => session.date,
   );
+  const nightsByDate = summarizeNights(validSamples.filter(({ type }) => type === 'sleep'));
   const dates = [
     ...new Set([...samplesByDate.keys(), ...sessionsByDate.keys(), ...otherDataDates]),
   ].sort();
@@ -48,7 +53,14 @@ export function buildHealthDays(
   }
 
   return dates.map((date, index) => {
-    const sleep = summarizeSleep(listSamples('sleep', date));
+    const sleep = nightsByDate.get(date) ?? null;
+    const sessions = sessionsByDate.get(date) ?? [];
+    const energySamples = listSamples('activeKcal', date);
+    // A session can run past midnight.
+    const sumDeviceKcal = (session: TrainingSession): number =>
+      sumBy([...energySamples, ...listSamples('activeKcal', dates[index + 1])], (sample) =>
+        sumBucketKcal(sample, session),
+      );
     function computeHrv(method: HrvMethod): number | null {
       const listReadings = (readingDate?: LocalDate): HealthSample[] =>
         listSamples('hrv', readingDate).filter(({ hrvMethod = 'rmssd' }) => hrvMethod === method);
@@ -70,8 +82,11 @@ export function buildHealthDays(
       rmssd: computeHrv('rmssd'),
       sdnn: computeHrv('sdnn'),
       restingHr: getLatestValue(listSamples('restingHr', date)),
-      activeKcal: getLatestValue(listSamples('activeKcal', date)),
-      sessions: sessionsByDate.get(date) ?? [],
+      activeKcal: getLatestValue(energySamples),
+      sessions,
+      sessionDeviceKcal: energySamples.some(({ bucketKcal }) => bucketKcal?.length)
+        ? sessions.map(sumDeviceKcal)
+        : null,
     };
   });
 }

@@ -81,6 +81,8 @@ export interface HealthSample {
   measurements?: SessionMeasurements;
   /** Defaults to `rmssd`. */
   hrvMethod?: HrvMethod;
+  /** For `activeKcal`: consecutive buckets from `startMs`; empty if only the total is known. */
+  bucketKcal?: number[];
 }
 
 export interface DailyValue {

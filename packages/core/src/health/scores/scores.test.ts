@@ -6,7 +6,7 @@ import { addDays } from '../../platform/common/dates';
 import { buildHealthDays } from '../metrics/healthDays';
 import { findContributors } from './contributors';
 import { computeEnergyBalance } from './energyBalance';
-import { computeDailyScores } from './scores';
+import { compareWithBaseline, computeDailyScores } from './scores';
 
 const BODY = { weightKg: 70, bmr: 1390.25 };
 
@@ -96,7 +96,7 @@ describe('reference vectors', () => {
       balanceKcal: -200,
       activityKcal: 310,
       everydayKcal: 0,
-      activitySource: 'device',
+      deviceKcal: 310,
     });
   });
 
@@ -118,6 +118,25 @@ describe('reference vectors', () => {
       { cause: 'fatigue', value: 100, reference: 50 },
     ]);
   });
+});
+
+const WALK_DAY = { activity: { type: 'walking', minutes: 30, feeling: 3 } };
+const RUN_DAY = { activity: { type: 'running', minutes: 40, feeling: 3 } };
+
+test.each([
+  [
+    'three walks',
+    [...Array(25).fill({ restingHr: 60 }), ...Array(3).fill(WALK_DAY)],
+    ['unknown', 'unknown'],
+  ],
+  ['no activity', Array(28).fill({ restingHr: 60 }), ['unknown', 'unknown']],
+  ['a first week of runs', Array(7).fill(RUN_DAY), ['usual', 'unknown']],
+  ['a month of runs', Array(28).fill(RUN_DAY), ['usual', 'usual']],
+])('load and fatigue are compared only with a personal baseline: %s', (_, inputs, expected) => {
+  const { details } = computeLastDay(inputs);
+  expect(['load', 'fatigue'].map((name) => compareWithBaseline(name, details[name]))).toEqual(
+    expected,
+  );
 });
 
 test('a zero reading is missing, today and in the baseline', () => {

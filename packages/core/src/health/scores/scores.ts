@@ -51,6 +51,14 @@ export function compareScore(name: keyof typeof BASELINE_SCORE_RANGES, score: nu
   return compareWithRange(score, BASELINE_SCORE_RANGES[name]);
 }
 
+/** Like `compareScore`, but `unknown` for a score that was computed against a floor. */
+export function compareWithBaseline(
+  name: keyof typeof BASELINE_SCORE_RANGES,
+  { score, hasBaseline = true }: { score: number; hasBaseline?: boolean },
+): Comparison | 'unknown' {
+  return hasBaseline ? compareScore(name, score) : 'unknown';
+}
+
 function computeSleepScore(
   { asleepMinutes, efficiency }: SleepNight,
   previousDays: readonly HealthDay[],

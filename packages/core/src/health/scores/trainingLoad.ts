@@ -22,12 +22,16 @@ export interface LoadScore {
   todayLoad: number;
   /** The divisor of the score, with its floor applied. */
   typicalLoad: number;
+  /** False while the floor applies, so that the score is no comparison with the user's own days. */
+  hasBaseline: boolean;
 }
 
 export interface FatigueScore {
   score: number;
   acuteLoad: number;
   chronicLoad: number;
+  /** False while the floor applies or both windows hold the same days. */
+  hasBaseline: boolean;
 }
 
 function computeDayLoad(day: HealthDay): number {
@@ -40,11 +44,13 @@ export function computeLoad(days: readonly HealthDay[], date: LocalDate): LoadSc
   const trainingDayLoads = selectBaselineWindow(days, date)
     .map(computeDayLoad)
     .filter((load) => load > 0);
-  const typicalLoad = Math.max(MIN_TYPICAL_LOAD, computeMean(trainingDayLoads) ?? 0);
+  const meanLoad = computeMean(trainingDayLoads) ?? 0;
+  const typicalLoad = Math.max(MIN_TYPICAL_LOAD, meanLoad);
   return {
     score: roundScore((BASELINE_LOAD_SCORE * todayLoad) / typicalLoad),
     todayLoad,
     typicalLoad,
+    hasBaseline: meanLoad >= MIN_TYPICAL_LOAD,
   };
 }
 
@@ -62,5 +68,6 @@ export function computeFatigue(days: readonly HealthDay[], date: LocalDate): Fat
     score: roundScore((BASELINE_LOAD_SCORE * acuteLoad) / Math.max(MIN_CHRONIC_LOAD, chronicLoad)),
     acuteLoad,
     chronicLoad,
+    hasBaseline: chronicLoad >= MIN_CHRONIC_LOAD && dayCount > ACUTE_DAY_COUNT,
   };
 }

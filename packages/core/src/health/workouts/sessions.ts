@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../platform/common/clock';
 import { clampNumber, sumBy } from '../../platform/common/numbers';
 import type { HealthSample, SessionMeasurements } from '../metrics/samples';
 import { estimateNetKcal, MET_BY_ACTIVITY_TYPE, type Activity } from './activity';
+import { areTypesRelated } from './relatedTypes';
 
 const DEFAULT_FEELING = 3;
 
@@ -77,8 +78,8 @@ function fillMeasurements(duplicate: HealthSample, sessions: readonly TrainingSe
 
 /**
  * Combines logged and imported sessions, newest first, so that an overlap counts once. Logged
- * sessions take precedence, then longer imports. An import that is at least half covered is a
- * duplicate; otherwise only its uncovered minutes count.
+ * sessions take precedence, then longer imports. An import that is at least half covered by
+ * sessions of a related type is a duplicate; otherwise only its uncovered minutes count.
  */
 export function mergeSessions(
   activities: readonly Activity[],
@@ -87,9 +88,15 @@ export function mergeSessions(
   const sessions = activities.map(convertActivity);
   for (const sample of [...exerciseSamples].sort((first, second) => second.value - first.value)) {
     const { id, date, startMs, endMs, measurements, activityType = 'other' } = sample;
-    const coveredMs = computeCoveredMs(sample, sessions);
+    const relatedSessions = sessions.filter(
+      (session) =>
+        session.startMs < endMs &&
+        session.endMs > startMs &&
+        areTypesRelated(session.type, activityType),
+    );
+    const coveredMs = computeCoveredMs(sample, relatedSessions);
     if (coveredMs * 2 >= endMs - startMs) {
-      fillMeasurements(sample, sessions);
+      fillMeasurements(sample, relatedSessions);
       continue;
     }
     const minutes = (endMs - startMs - coveredMs) / MINUTE_MS;

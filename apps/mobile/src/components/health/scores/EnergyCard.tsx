@@ -16,6 +16,8 @@ export function EnergyCard({ energy }: { energy: EnergyBalance }): ReactElement 
   const [intakeKcal, restingKcal] = [Math.round(energy.intakeKcal), Math.round(energy.restingKcal)];
   const movementKcal = intakeKcal - restingKcal - energy.balanceKcal;
   const activityKcal = energy.everydayKcal > 0 ? Math.round(energy.activityKcal) : movementKcal;
+  const sessionKcal = Math.round(energy.activityKcal - energy.deviceKcal);
+  const hasDeviceKcal = energy.deviceKcal > 0;
   return (
     <Card testID="energy-card">
       <Row gap="lg">
@@ -32,7 +34,16 @@ export function EnergyCard({ energy }: { energy: EnergyBalance }): ReactElement 
       </Row>
       <InputRow label={t('energy.intake')} value={formatSigned(intakeKcal)} />
       <InputRow label={t('energy.resting')} value={formatSigned(-restingKcal)} />
-      <InputRow label={t(`energy.${energy.activitySource}`)} value={formatSigned(-activityKcal)} />
+      {hasDeviceKcal && (
+        <InputRow label={t('energy.device')} value={formatSigned(sessionKcal - activityKcal)} />
+      )}
+      {(!hasDeviceKcal || sessionKcal > 0) && (
+        <InputRow
+          label={t('energy.sessions')}
+          detail={hasDeviceKcal ? t('energy.unrecorded') : undefined}
+          value={formatSigned(-sessionKcal)}
+        />
+      )}
       {energy.everydayKcal > 0 && (
         <InputRow label={t('energy.everyday')} value={formatSigned(activityKcal - movementKcal)} />
       )}

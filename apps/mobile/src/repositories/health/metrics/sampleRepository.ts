@@ -30,6 +30,7 @@ type SampleTuple = [
   activityType: ActivityType | null,
   measurements: SessionMeasurements | null,
   hrvMethod: HrvMethod | null,
+  bucketKcal: number[] | null,
 ];
 
 /** Reads one JSON value, because a month has thousands of HRV readings and each row has a cost. */
@@ -42,13 +43,25 @@ export async function listSamples(
   const [row] = await reader.query<{ samples: string }>(
     `SELECT json_group_array(
        json_array(id, type, date, start_ms, end_ms, value, json(stages), activity_type,
-         json(measurements), hrv_method)) AS samples
+         json(measurements), hrv_method, json(bucket_kcal))) AS samples
      FROM health_samples
      WHERE type IN (SELECT value FROM json_each(?)) AND date BETWEEN ? AND ?`,
     [JSON.stringify(types), startDate, endDate],
   );
   return (JSON.parse(row?.samples ?? '[]') as SampleTuple[]).map(
-    ([id, type, date, startMs, endMs, value, stages, activityType, measurements, hrvMethod]) => ({
+    ([
+      id,
+      type,
+      date,
+      startMs,
+      endMs,
+      value,
+      stages,
+      activityType,
+      measurements,
+      hrvMethod,
+      bucketKcal,
+    ]) => ({
       id,
       type,
       date,
@@ -59,6 +72,7 @@ export async function listSamples(
       activityType: activityType ?? undefined,
       measurements: measurements ?? undefined,
       hrvMethod: hrvMethod ?? undefined,
+      bucketKcal: bucketKcal ?? undefined,
     }),
   );
 }
@@ -111,7 +125,7 @@ export async function upsertSamples(
       `INSERT OR REPLACE INTO health_samples
        SELECT value ->> 'type', value ->> 'date', value ->> 'id', value ->> 'startMs',
          value ->> 'endMs', value ->> 'value', value ->> 'stages', value ->> 'activityType',
-         value ->> 'measurements', value ->> 'hrvMethod'
+         value ->> 'measurements', value ->> 'hrvMethod', value ->> 'bucketKcal'
        FROM json_each(?)`,
       [JSON.stringify(chunk)],
     );

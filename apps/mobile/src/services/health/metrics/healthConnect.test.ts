@@ -31,6 +31,7 @@ vi.mock('react-native-health-connect', () => ({
       'requestPermission',
       'revokeAllPermissions',
       'readRecords',
+      'aggregateGroupByDuration',
       'aggregateGroupByPeriod',
       'getChanges',
       'aggregateRecord',
@@ -229,7 +230,18 @@ test('steps and active calories come from the daily aggregate, not from the sum 
           },
         ],
   );
+  library.aggregateGroupByDuration.mockResolvedValue([
+    {
+      startTime: convertLocalTime(`${TODAY}T00:10`),
+      result: { ACTIVE_CALORIES_TOTAL: { inKilocalories: 310 } },
+    },
+  ]);
   await advanceClockAndImport(0);
+  await advanceClockAndImport(2);
+  expect(await listSamples(records.database, ['activeKcal'], TODAY, TODAY)).toMatchObject([
+    { bucketKcal: [0, 0, 310] },
+  ]);
+  expect(library.aggregateGroupByDuration).toHaveBeenCalledOnce();
   expect([await listValues('steps'), await listValues('activeKcal')]).toEqual([
     [[TODAY, 6200]],
     [[TODAY, 310]],

@@ -1,3 +1,7 @@
+import {
+  ENERGY_BUCKET_MINUTES,
+  type EnergyBucket,
+} from '@tarelka/core/health/metrics/energyBuckets';
 import { EXPORT_KINDS, type ExportKind } from '@tarelka/core/health/metrics/healthExports';
 import type {
   HealthAvailability,
@@ -18,6 +22,7 @@ import { CodedError } from '@tarelka/core/platform/api/errors';
 import { addDays, formatInstant, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { openURL } from 'expo-linking';
 import {
+  aggregateGroupByDuration,
   aggregateGroupByPeriod,
   aggregateRecord,
   deleteRecordsByUuids,
@@ -168,6 +173,19 @@ async function readDailyTotals(
     .filter(({ value }) => value > 0);
 }
 
+async function readEnergyBuckets(startMs: number, endMs: number): Promise<EnergyBucket[]> {
+  const groups = await aggregateGroupByDuration({
+    recordType: 'ActiveCaloriesBurned',
+    timeRangeFilter: createTimeFilter(startMs, endMs),
+    timeRangeSlicer: { duration: 'MINUTES', length: ENERGY_BUCKET_MINUTES },
+  });
+  // Unlike that of a period, this `startTime` is an instant.
+  return groups.map(({ startTime, result }) => ({
+    startMs: Date.parse(startTime),
+    kcal: result.ACTIVE_CALORIES_TOTAL.inKilocalories,
+  }));
+}
+
 async function readChanges(type: RecordedType, token: string): Promise<HealthChanges | null> {
   /** The last change of each record id; null is a deletion. */
   const samplesById = new Map<string, HealthSample | null>();
@@ -197,6 +215,7 @@ export const healthSource: HealthSource = {
   listGrantedTypes: () => listGrantedTypes().catch(throwCodedError),
   readSamples: (...parameters) => readSamples(...parameters).catch(throwCodedError),
   readDailyTotals: (...parameters) => readDailyTotals(...parameters).catch(throwCodedError),
+  readEnergyBuckets: (...parameters) => readEnergyBuckets(...parameters).catch(throwCodedError),
   readChanges: (...parameters) => readChanges(...parameters).catch(throwCodedError),
   async createChangeToken(type) {
     const page = await getChanges({ recordTypes: [RECORD_TYPES[type]] }).catch(throwCodedError);

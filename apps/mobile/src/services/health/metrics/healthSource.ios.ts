@@ -7,6 +7,10 @@ import {
   requestAuthorization,
   type DateFilter,
 } from '@kingstinct/react-native-healthkit';
+import {
+  ENERGY_BUCKET_MINUTES,
+  type EnergyBucket,
+} from '@tarelka/core/health/metrics/energyBuckets';
 import { EXPORT_KINDS } from '@tarelka/core/health/metrics/healthExports';
 import type { HealthChanges, HealthSource } from '@tarelka/core/health/metrics/HealthSource';
 import {
@@ -76,6 +80,24 @@ async function readDailyTotals(
     .filter((total) => total.value > 0 && total.date >= startDate);
 }
 
+async function readEnergyBuckets(startMs: number, endMs: number): Promise<EnergyBucket[]> {
+  const { identifier, unit } = QUANTITY_TYPES.activeKcal;
+  const date = { startDate: new Date(startMs), endDate: new Date(endMs) };
+  const buckets = await queryStatisticsCollectionForQuantity(
+    identifier,
+    ['cumulativeSum'],
+    date.startDate,
+    { minute: ENERGY_BUCKET_MINUTES },
+    { unit, filter: { date } },
+  );
+  return buckets
+    .map(({ startDate, sumQuantity }) => ({
+      startMs: startDate?.getTime() ?? 0,
+      kcal: sumQuantity?.quantity ?? 0,
+    }))
+    .filter((bucket) => bucket.startMs < endMs);
+}
+
 async function readChanges(type: RecordedType, anchor: string): Promise<HealthChanges | null> {
   const { sourceSampleCount, ...changes } = await querySamples(type, {
     anchor,
@@ -92,6 +114,7 @@ export const healthSource: HealthSource = {
   getAvailability: async () => (isHealthDataAvailable() ? 'available' : 'unsupported'),
   listGrantedTypes: () => listGrantedTypes().catch(throwCodedError),
   readDailyTotals: (...parameters) => readDailyTotals(...parameters).catch(throwCodedError),
+  readEnergyBuckets: (...parameters) => readEnergyBuckets(...parameters).catch(throwCodedError),
   readChanges: (...parameters) => readChanges(...parameters).catch(throwCodedError),
   async readSamples(type, startMs, endMs) {
     // The extra day keeps the end of a night that began before `startMs` from becoming a session.

@@ -17,6 +17,7 @@ export const healthSource: HealthSource = {
   openInstallPage: rejectCall,
   readSamples: rejectCall,
   readDailyTotals: rejectCall,
+  readEnergyBuckets: rejectCall,
   createChangeToken: rejectCall,
   readChanges: rejectCall,
   listWritableKinds: rejectCall,

@@ -15,6 +15,7 @@ import {
   deleteSamples,
   deleteSamplesFrom,
   deleteSamplesOfTypes,
+  listSamples,
   markSamplesChanged,
   upsertSamples,
 } from '../../../repositories/health/metrics/sampleRepository';
@@ -122,10 +123,16 @@ export async function importHealthData(
     const tokens = await readChangeTokens(database);
     // A session's distance and heart rate can arrive or be granted without a change of the session.
     if (isForced) delete tokens.exercise;
+    const energySamples = await listSamples(
+      database,
+      ['activeKcal'],
+      readWindow.startDate,
+      endDate,
+    );
     const { updates, errorCode } = await readUpdates(
       source,
       connection.grantedTypes,
-      tokens,
+      { tokens, energySamples },
       readWindow,
     );
     await database.runTransaction(async (transaction) => {

@@ -1,0 +1,1 @@
+export const energyBucketsMigration = 'ALTER TABLE health_samples ADD COLUMN bucket_kcal TEXT';
