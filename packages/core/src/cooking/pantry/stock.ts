@@ -4,7 +4,7 @@ import { addDays, type LocalDate } from '../../platform/common/dates';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import { getCandidate } from '../planning/candidates';
 import type { Recipe } from '../recipes/recipe';
-import { getProductKey } from '../shopping/products';
+import { getProductAisle, getProductKey } from '../shopping/products';
 import type { Product, Requirement } from '../shopping/shoppingRecords';
 import { parseTypedItems } from '../shopping/typedItems';
 import { isUsableOn, type PantryItem, type PantryItemValues } from './pantryItems';
@@ -34,10 +34,10 @@ export const LONG_LIFE_FOOD_IDS = [
 const RETENTION_DAYS = { afterUseBy: 14, afterPurchase: 90 };
 const MIN_STOCK_GRAMS = 1;
 
-function estimateUseByDate(food: CatalogFood, date: LocalDate): LocalDate | null {
+function estimateUseByDate(product: Product, food: CatalogFood, date: LocalDate): LocalDate | null {
   const dayCount = LONG_LIFE_FOOD_IDS.includes(food.id)
     ? LONG_SHELF_LIFE_DAYS
-    : SHELF_LIFE_DAYS[food.aisle];
+    : SHELF_LIFE_DAYS[getProductAisle(product, food)];
   return dayCount === undefined ? null : addDays(date, dayCount);
 }
 
@@ -48,7 +48,7 @@ export function createStockItem(
   catalog: Catalog,
 ): PantryItemValues {
   const food = catalog.getFood(product.foodId ?? '');
-  const useByDate = food ? estimateUseByDate(food, addedDate) : null;
+  const useByDate = food ? estimateUseByDate(product, food, addedDate) : null;
   return { product, grams, addedDate, useByDate, originKey: null, leftover: null };
 }
 

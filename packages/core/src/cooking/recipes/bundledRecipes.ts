@@ -37,6 +37,7 @@ export function listBundledRecipes(bundle: RecipeBundle, language: Language): Re
       section: null,
       food: bundle.foods[foodId] ?? null,
     })),
+    localizedLines: recipe.ingredients.map(({ line }) => line),
     steps: recipe.steps[language],
     illustration: recipe.id,
     collection: 'bundled',

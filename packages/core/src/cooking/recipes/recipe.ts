@@ -122,6 +122,8 @@ export interface Recipe extends RecipeContent {
   id: string;
   /** `title` in both languages; they differ only for a bundled recipe. */
   name: LocalizedText;
+  /** The ingredient lines of a bundled recipe in both languages. */
+  localizedLines?: LocalizedText[];
   collection: SavedCollection | 'bundled';
   /** True when the signed-in user saved the recipe. */
   isOwn: boolean;

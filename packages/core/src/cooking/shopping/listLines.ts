@@ -11,11 +11,16 @@ import type {
   SourceContent,
 } from './shoppingRecords';
 
+/** A line of a recipe that asks for a product. */
+export interface LineOrigin extends Pick<Requirement, 'line'>, Pick<SentRecipe, 'scale'> {
+  recipeName: LocalizedText;
+}
+
 /** One product of one source in one measure, with its mark. */
 export interface ListLine {
   mark: ShoppingMark;
   requiredQuantity: number;
-  recipeNames: LocalizedText[];
+  origins: LineOrigin[];
   isManual: boolean;
   typedUnit: FoodUnit | null;
 }
@@ -50,6 +55,14 @@ export function isLineVisible(line: ListLine): boolean {
   return getOpenQuantity(line) + getCheckedQuantity(line) > 0;
 }
 
+/** True when a required line is off the list although it was not bought. */
+export function isLineOmitted(line: ListLine): boolean {
+  const { dismissedQuantity, boughtQuantity } = line.mark;
+  return (
+    line.requiredQuantity > 0 && dismissedQuantity > boughtQuantity && getOpenQuantity(line) === 0
+  );
+}
+
 /** A week leaves the list when it ends. */
 export function isSourceCurrent({ content }: ShoppingSource, today: LocalDate): boolean {
   return content.kind !== 'week' || content.startDate >= getWeekStart(today);
@@ -75,7 +88,7 @@ export function listLines(
     const line = linesByKey.get(key) ?? {
       mark,
       requiredQuantity: 0,
-      recipeNames: [],
+      origins: [],
       isManual,
       typedUnit,
     };
@@ -92,8 +105,13 @@ export function listLines(
       return line;
     };
     if (content.kind === 'manual') addRequirement(content.requirement);
-    for (const { name, requirements } of listSourceRecipes(content)) {
-      for (const requirement of requirements) addRequirement(requirement).recipeNames.push(name);
+    for (const { name, scale, requirements } of listSourceRecipes(content)) {
+      for (const requirement of requirements)
+        addRequirement(requirement).origins.push({
+          recipeName: name,
+          scale,
+          line: requirement.line,
+        });
     }
   }
   for (const mark of marks) {

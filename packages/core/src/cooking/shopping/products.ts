@@ -5,6 +5,7 @@ import { normalizeText, truncateText } from '../../platform/common/text';
 import type { Product } from './shoppingRecords';
 
 const PERISHABLE_AISLES: readonly Aisle[] = ['produce', 'bakery', 'meat', 'seafood', 'dairy'];
+const VARIANT_AISLES: readonly Aisle[] = ['canned', 'frozen'];
 
 export const TAP_WATER_ID = 'water';
 const DEFAULT_STAPLE_IDS = [TAP_WATER_ID, 'salt', 'black-pepper'];
@@ -45,7 +46,14 @@ export function isPerishable(food: CatalogFood | undefined): boolean {
   return food !== undefined && PERISHABLE_AISLES.includes(food.aisle);
 }
 
-/** Products with equal keys share a row: one food in any language, or one name in any inflection. */
-export function getProductKey({ foodId, name }: Product): string {
-  return foodId ?? `name:${normalizeText(name.en).split(/\s+/).map(stemWord).join(' ')}`;
+/** Returns the aisle of a catalog product; a canned or frozen variant is not beside the fresh food. */
+export function getProductAisle({ variant }: Product, food: CatalogFood): Aisle {
+  return VARIANT_AISLES.find((aisle) => variant?.includes(aisle)) ?? food.aisle;
+}
+
+/** Products with equal keys share a row: one variant of a food in any language, or one name in any inflection. */
+export function getProductKey({ foodId, name, variant = [] }: Product): string {
+  return foodId
+    ? [foodId, ...variant].join('+')
+    : `name:${normalizeText(name.en).split(/\s+/).map(stemWord).join(' ')}`;
 }

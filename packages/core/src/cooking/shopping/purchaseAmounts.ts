@@ -1,6 +1,7 @@
 import type { UnitSystem } from '../../account/profile/profile';
 import type { Aisle, CatalogFood } from '../../food/catalog/catalogTypes';
 import { GRAM_UNIT, type FoodUnit, type UnitKey } from '../../food/foods/amount';
+import { convertGramsToQuantity, shouldConvertTypedAmount } from '../../food/foods/unitChange';
 import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '../../food/nutrition/conversions';
 
 /** Units in which an aisle's foods are counted, in order of preference. The rest is weighed. */
@@ -116,4 +117,32 @@ export function listEditableUnits(
     { ...amount, quantity: (amount.unit?.grams ?? 1) * (scaledUnit?.size ?? 1) },
     ...otherUnits,
   ];
+}
+
+/** Returns one `unit` as a quantity of the measure of `amount`, or null when the two are unrelated. */
+function findUnitSize(unit: ListAmount, amount: ListAmount): number | null {
+  if (unit.measure === amount.measure) return unit.quantity;
+  if (unit.measure === amount.unit?.key) return amount.unit.grams;
+  const isMetric = ({ measure }: ListAmount): boolean => measure === 'g' || measure === 'ml';
+  return isMetric(unit) && isMetric(amount) ? 1 : null;
+}
+
+/**
+ * Returns the count to show when the unit of the item with `amount` changes. As in the diary, an
+ * untouched count is converted, and a typed one only when it is implausible in `newUnit`.
+ */
+export function convertEditedCount(
+  edited: { count: number; unit: ListAmount; isTyped: boolean },
+  newUnit: ListAmount,
+  amount: ListAmount,
+): number {
+  const { count, unit, isTyped } = edited;
+  const [size, newSize] = [findUnitSize(unit, amount), findUnitSize(newUnit, amount)];
+  if (newSize === null) return isTyped ? count : 1;
+  if (size === null)
+    return isTyped ? count : convertGramsToQuantity(amount.quantity, { grams: newSize });
+  const typed = { quantity: count, unit: { grams: size } };
+  return !isTyped || shouldConvertTypedAmount(typed, { grams: newSize }, amount.quantity)
+    ? convertGramsToQuantity(count * size, { grams: newSize })
+    : count;
 }

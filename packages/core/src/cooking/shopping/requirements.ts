@@ -1,7 +1,6 @@
 import type { Aisle, Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import { GRAM_UNIT, type FoodUnit, type UnitKey } from '../../food/foods/amount';
 import { MEASURE_UNITS, type UnitDefinition } from '../../food/parsing/measureUnits';
-import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import { groupBy } from '../../platform/common/collections';
 import { getWeekStart, type LocalDate } from '../../platform/common/dates';
 import { roundTo, sumBy } from '../../platform/common/numbers';
@@ -9,9 +8,11 @@ import type { PlanInputs } from '../planning/planContext';
 import { listPlannedDays } from '../planning/plannedMeals';
 import type { PlanSlot } from '../planning/slots';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
-import { createFoodProduct, createNamedProduct, findPurchasedFood, TAP_WATER_ID } from './products';
+import { identifyProduct } from './identifyProduct';
+import { createFoodProduct, findPurchasedFood, getProductKey, TAP_WATER_ID } from './products';
 import { selectFoodUnits } from './purchaseAmounts';
 import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
+import { splitIngredient } from './splitIngredient';
 
 /** Foods of these aisles gain or lose much water in cooking. */
 const YIELD_AISLES: readonly Aisle[] = ['grains', 'meat', 'seafood'];
@@ -72,19 +73,28 @@ function convertJuiceToFruit(
   };
 }
 
-function createRequirement(ingredient: RecipeIngredient, catalog: Catalog): Requirement {
-  const { food, line, quantity, grams } = ingredient;
+function createRequirement(
+  ingredient: RecipeIngredient,
+  isBundled: boolean,
+  catalog: Catalog,
+): Requirement {
+  const { food, quantity, grams } = ingredient;
   const catalogFood = food ? catalog.getFood(food.id) : undefined;
   const purchasedFood = food ? findPurchasedFood(food.id, catalog) : undefined;
-  const product = purchasedFood
-    ? createFoodProduct(purchasedFood)
-    : ((food && { foodId: food.id, name: food.name }) ??
-      createNamedProduct(parseIngredientLine(line).name || line));
+  const product =
+    isBundled && purchasedFood
+      ? createFoodProduct(purchasedFood)
+      : identifyProduct(ingredient, catalog);
 
   const definition = getUnitDefinition(ingredient.unit);
   const writtenAmount = quantity === null ? null : normalizeQuantity(quantity, definition);
+  // `grams` follows from the portions of the nutrient food, which another product may not share.
   const isMassAssumed =
-    definition.milliliters && writtenAmount && !findConversion(catalogFood, writtenAmount.measure);
+    product.foodId !== (purchasedFood ?? food)?.id ||
+    product.variant?.includes('canned') ||
+    (definition.milliliters &&
+      writtenAmount &&
+      !findConversion(catalogFood, writtenAmount.measure));
   if (grams && !isMassAssumed) {
     const fruit = catalogFood && convertJuiceToFruit(catalogFood, grams, catalog);
     if (fruit) return fruit;
@@ -92,19 +102,45 @@ function createRequirement(ingredient: RecipeIngredient, catalog: Catalog): Requ
       catalogFood && purchasedFood ? computeRawMassRatio(catalogFood, purchasedFood) : 1;
     return { product, measure: 'g', quantity: grams * ratio };
   }
-  return { product, ...(writtenAmount ?? { measure: null, quantity: 1 }) };
+  const unit =
+    writtenAmount &&
+    !product.variant &&
+    findConversion(catalog.getFood(product.foodId ?? ''), writtenAmount.measure);
+  return unit
+    ? { product, measure: 'g', quantity: writtenAmount.quantity * unit.grams }
+    : { product, ...(writtenAmount ?? { measure: null, quantity: 1 }) };
 }
 
 /** Lists what `servings` of `recipe` take. */
 export function createSentRecipe(recipe: Recipe, servings: number, catalog: Catalog): SentRecipe {
+  const isBundled = recipe.collection === 'bundled';
+  const scale = servings / recipe.servings;
   const requirements = recipe.ingredients
-    .filter(({ food }) => food?.id !== TAP_WATER_ID)
-    .map((ingredient) => createRequirement(ingredient, catalog))
-    .map((requirement) => ({
-      ...requirement,
-      quantity: roundTo((requirement.quantity * servings) / recipe.servings, 3),
-    }));
-  return { name: recipe.name, servings: Math.ceil(servings), requirements };
+    .flatMap((ingredient, index) =>
+      (isBundled ? [ingredient] : splitIngredient(ingredient, catalog))
+        .map((part) => createRequirement(part, isBundled, catalog))
+        .map((requirement) => ({
+          ...requirement,
+          quantity: roundTo(requirement.quantity * scale, 3),
+          line: recipe.localizedLines?.[index] ?? { [recipe.language]: ingredient.line },
+        })),
+    )
+    .filter(({ product }) => product.foodId !== TAP_WATER_ID);
+  return { name: recipe.name, servings: Math.ceil(servings), scale, requirements };
+}
+
+/** Reduces `content` to what must be bought, so that two snapshots compare without their wording. */
+export function summarizeWeekContent({ recipes }: WeekContent): unknown[] {
+  return recipes.map(({ name, servings, cookDate, requirements }) => [
+    name,
+    servings,
+    cookDate,
+    requirements.map(({ product, measure, quantity }) => [
+      getProductKey(product),
+      measure,
+      quantity,
+    ]),
+  ]);
 }
 
 /** Lists each recipe that one week's `slots` cook from `startDate` on, with the sum of its servings. */

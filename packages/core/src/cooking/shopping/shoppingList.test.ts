@@ -1,3 +1,4 @@
+import { loadBundledRecipes } from '@tarelka/catalog/loadBundledRecipes';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { createFamilyRecipe } from '@tarelka/dev-server/samplePlans';
 import { expect, test } from 'vitest';
@@ -9,7 +10,12 @@ import {
   overrideAmount,
   uncheckItem,
 } from './editItems';
-import { findScaledUnit, getDisplayedAmount, listEditableUnits } from './purchaseAmounts';
+import {
+  convertEditedCount,
+  findScaledUnit,
+  getDisplayedAmount,
+  listEditableUnits,
+} from './purchaseAmounts';
 import { createSentRecipe } from './requirements';
 import { buildShoppingList } from './shoppingList';
 import { parseTypedItems } from './typedItems';
@@ -160,3 +166,114 @@ test.each([
     expect(unit.quantity).toBeCloseTo(expectedGrams, 1);
   },
 );
+
+const listNames = (lines) =>
+  listItems([createSource('Dish', lines)]).map(({ product }) => product.name.en);
+
+test.each([
+  ['400 g plant-based mince', '400 g beef mince', 'Plant-based mince'],
+  ['2 tbsp gluten-free soy sauce', '2 tbsp soy sauce', 'Gluten-free soy sauce'],
+  ['2 tbsp soy sauce (gluten-free)', '2 tbsp soy sauce', 'Soy sauce, gluten-free'],
+  ['100 g vegan cheese', '100 g cheese', 'Vegan cheese'],
+  ['200 ml oat cream', '200 ml cream', 'Oat cream'],
+  ['200 g spicy tofu crumbles', '200 g apple crisp', 'Spicy tofu crumbles'],
+  ['1 tsp green cardamom seeds', '1 tsp mixed seeds', 'Green cardamom seeds'],
+  ['1 chicken stock cube', '500 ml chicken stock', 'Chicken stock cube'],
+  ['500 g boneless chicken', '1 whole chicken', 'Boneless chicken'],
+  ['400 g canned black beans', '200 g dried black beans', 'Canned black beans'],
+  ['1 can black beans, drained', '200 g dried black beans', 'Canned black beans'],
+  ['1 vanilla bean', '1 tsp vanilla extract', 'Vanilla bean'],
+  ['200 g orzo', '200 g penne', 'Orzo'],
+])('"%s" keeps its words and does not merge with "%s"', (line, otherLine, expectedName) => {
+  const names = listNames([line, otherLine]);
+  expect(names).toHaveLength(2);
+  expect(names).toContain(expectedName);
+});
+
+test.each([
+  ['3 scallions, sliced', '2 green onions'],
+  ['1 large ripe tomato', '2 помидора'],
+  ['2 garlic cloves, minced', '3 зубчика чеснока'],
+  ['1 tsp ground cumin', '1 tsp cumin'],
+  ['2 tbsp gluten-free soy sauce', 'Соевый соус без глютена — 2 ст. л.'],
+  ['2 boneless skinless chicken breasts', '300 г куриной грудки'],
+  ['500 ml chicken or vegetable stock', '500 ml chicken broth'],
+])('"%s" and "%s" are one product', (...lines) => {
+  expect(listItems(lines.map((line) => createSource(line, [line])))).toHaveLength(1);
+});
+
+test.each([
+  ['1 carrot and 1 parsnip', ['Carrot', 'Parsnip']],
+  ['1 морковь и 2 луковицы', ['Carrot', 'Onion']],
+  ['salt and pepper, to taste', ['Black pepper', 'Salt']],
+  ['1 onion, peeled and chopped', ['Onion']],
+  ['1 and 1/2 cups flour', ['Flour']],
+  ['200 g peas and carrots', [expect.stringMatching(/^Peas and carrots/)]],
+])('"%s" lists %j', (line, expectedNames) => {
+  expect(listNames([line])).toEqual(expectedNames);
+});
+
+test('the nutrient food that a user picked does not change the product', () => {
+  const recipe = createFamilyRecipe('Dish', ['2 shallots']);
+  recipe.ingredients[0].food = catalog.getFood('leek');
+  expect(createSentRecipe(recipe, 2, catalog).requirements).toMatchObject([
+    { product: { foodId: 'shallot' } },
+  ]);
+});
+
+test('a typed variant merges with the same variant of a recipe', () => {
+  const sources = [
+    createSource('Dish', ['2 tbsp gluten-free soy sauce']),
+    ...createTypedSources('gluten free soy sauce'),
+  ];
+  expect(listItems(sources)).toMatchObject([{ key: 'soy-sauce+glutenFree' }]);
+});
+
+test('a bundled recipe asks for its own foods, and equally in both languages', () => {
+  const [english, russian] = (['en', 'ru'] as const).map((language) =>
+    loadBundledRecipes(language).map((recipe) => createSentRecipe(recipe, 2, catalog)),
+  );
+  expect(russian).toEqual(english);
+  const listedIds = new Set(
+    english.flatMap(({ requirements }) => requirements.map(({ product }) => product.foodId)),
+  );
+  const foodIds = loadBundledRecipes('en').flatMap(({ ingredients }) =>
+    ingredients.map(({ food }) => food.id),
+  );
+  expect(new Set(foodIds.filter((id) => !listedIds.has(id)))).toEqual(
+    new Set(['water', 'lemon-juice', 'lime-juice']),
+  );
+});
+
+test('a row keeps the lines that it came from', () => {
+  const [item] = listItems([
+    createSource('Soup', ['2 onions, sliced'], 4),
+    createSource('Щи', ['1 луковица']),
+  ]);
+  expect(item.origins).toMatchObject([
+    { recipeName: { en: 'Soup' }, line: { en: '2 onions, sliced' }, scale: 2 },
+    { line: { ru: '1 луковица' }, scale: 1 },
+  ]);
+});
+
+test('an item typed without an amount shows as more than the recipes need', () => {
+  const source = createSource('Dish', ['150 g cheese']);
+  expect(listItems([source])).toMatchObject([{ hasUnmeasuredExtra: false }]);
+  expect(listItems([source, ...createTypedSources('cheese')])).toMatchObject([
+    { amounts: [{ quantity: 150 }], hasUnmeasuredExtra: true },
+  ]);
+});
+
+test.each([
+  [1.1, false, 'g', 1100],
+  [1.5, true, 'g', 1500],
+  [800, true, 'g', 800],
+  [1.1, false, 'package', 1],
+  [2, true, 'package', 2],
+] as const)('%d kg (typed: %s) changed to %s is %d', (count, isTyped, measure, expectedCount) => {
+  const amount = { measure: 'g', quantity: 1100, unit: null } as const;
+  const edited = { count, isTyped, unit: { ...amount, quantity: 1000 } };
+  expect(convertEditedCount(edited, { measure, quantity: 1, unit: null }, amount)).toBe(
+    expectedCount,
+  );
+});

@@ -14,9 +14,16 @@ import {
   getOpenQuantity,
   isLineVisible,
   listLines,
+  type LineOrigin,
   type ListLine,
 } from './listLines';
-import { findPurchasedFood, getProductKey, isDefaultStaple } from './products';
+import {
+  createFoodProduct,
+  findPurchasedFood,
+  getProductAisle,
+  getProductKey,
+  isDefaultStaple,
+} from './products';
 import { findPurchaseUnit, roundUpAmount, type ListAmount } from './purchaseAmounts';
 import type { Product, ProductSettings, ShoppingMark, ShoppingSource } from './shoppingRecords';
 
@@ -44,7 +51,10 @@ export interface ShoppingItem {
   amounts: ListAmount[];
   /** What was bought of an item that needs more. */
   boughtAmounts: ListAmount[];
+  /** True when the item was also typed without an amount, so that `amounts` is not all to buy. */
+  hasUnmeasuredExtra: boolean;
   recipeNames: LocalizedText[];
+  origins: LineOrigin[];
   lines: ListLine[];
 }
 
@@ -70,10 +80,14 @@ function sumAmounts(
   });
 }
 
-/** "Sourdough bread from the market" goes where bread is. */
+/** "Sourdough bread from the market" goes where bread is, and "oat cream" where cream is. */
 function inferAisle({ name }: Product, catalog: Catalog): Aisle {
   if (NON_FOOD_PATTERN.test(name.en)) return 'other';
-  const [food] = findMentions(listStems(name.en), catalog).flatMap((mention) => mention.food ?? []);
+  const listFoods = (text: string): CatalogFood[] =>
+    findMentions(listStems(text), catalog).flatMap((mention) => mention.food ?? []);
+  // The head noun ends an English name.
+  const headFood = listFoods(name.en.replace(/[,(а-я].*| (?:with|from|for|in|of) .*/i, '')).at(-1);
+  const food = headFood ?? listFoods(name.en)[0];
   return (food && findPurchasedFood(food.id, catalog))?.aisle ?? 'other';
 }
 
@@ -96,22 +110,32 @@ export function buildShoppingList(
     const food = catalog.getFood(product.foodId ?? '');
     const settings = settingsByKey.get(key);
     const isChecked = lines.every((line) => getOpenQuantity(line) === 0);
-    const isStaple = settings?.isStaple ?? isDefaultStaple(product.foodId);
+    const isStaple = settings?.isStaple ?? isDefaultStaple(key);
     const checkedAmounts = sumAmounts(lines, getCheckedQuantity, food);
-    const recipeNames = new Map(
-      lines.flatMap((line) => line.recipeNames.map((name) => [name.en, name])),
+    const amounts = isChecked ? checkedAmounts : sumAmounts(lines, getOpenQuantity, food);
+    const origins = lines.flatMap((line) => line.origins);
+    const recipeNames = new Map(origins.map(({ recipeName }) => [recipeName.en, recipeName]));
+    const hasSeveralNames = lines.some(
+      ({ mark, isManual }) => !isManual && mark.product.name[language] !== product.name[language],
     );
     return {
       key,
-      product,
-      aisle: settings?.aisle ?? food?.aisle ?? inferAisle(product, catalog),
+      product: food && hasSeveralNames && !product.variant ? createFoodProduct(food) : product,
+      aisle:
+        settings?.aisle ?? (food ? getProductAisle(product, food) : inferAisle(product, catalog)),
       isChecked,
       isStaple,
       isInPantry: isStaple && !lines.some((line) => line.isManual),
       isManual: lines.every((line) => line.isManual),
-      amounts: isChecked ? checkedAmounts : sumAmounts(lines, getOpenQuantity, food),
+      amounts,
       boughtAmounts: isChecked ? [] : checkedAmounts,
+      hasUnmeasuredExtra:
+        amounts.length > 0 &&
+        lines.some(
+          (line) => line.isManual && line.mark.measure === null && getOpenQuantity(line) > 0,
+        ),
       recipeNames: [...recipeNames.values()],
+      origins,
       lines: allLines,
     };
   });

@@ -4,10 +4,13 @@ import { AISLES } from '../../food/catalog/catalogTypes';
 import { foodUnitSchema, UNIT_KEYS } from '../../food/foods/amount';
 import { foodIdSchema, MAX_INGREDIENT_COUNT } from '../../food/foods/food';
 import { localDateSchema } from '../../platform/common/dates';
-import { localizedNameSchema } from '../../platform/common/language';
+import { languageSchema, localizedNameSchema } from '../../platform/common/language';
+import { createTextSchema } from '../../platform/common/text';
 import { WEEK_DAY_COUNT } from '../planning/slots';
+import { ingredientLineSchema } from '../recipes/recipe';
 
 export const MAX_SHOPPING_QUANTITY = 1e10;
+export const MAX_LINE_PRODUCT_COUNT = 5;
 
 const quantitySchema = z.number().min(0).max(MAX_SHOPPING_QUANTITY);
 
@@ -15,6 +18,8 @@ const quantitySchema = z.number().min(0).max(MAX_SHOPPING_QUANTITY);
 export const productSchema = z.object({
   foodId: foodIdSchema.nullable(),
   name: localizedNameSchema,
+  /** Keys of the qualifiers that make it another product than the plain food, such as `glutenFree`. */
+  variant: z.array(createTextSchema(40)).max(40).optional(),
 });
 export type Product = z.infer<typeof productSchema>;
 
@@ -25,6 +30,8 @@ const requirementSchema = z.object({
   product: productSchema,
   measure: measureSchema,
   quantity: quantitySchema,
+  /** The recipe's line as written; only a bundled recipe has it in both languages. */
+  line: z.partialRecord(languageSchema, ingredientLineSchema).optional(),
 });
 export type Requirement = z.infer<typeof requirementSchema>;
 
@@ -34,7 +41,10 @@ const sentRecipeSchema = z.object({
   servings: z.int().min(1).max(10_000),
   /** The last date on which a week cooks the recipe. */
   cookDate: localDateSchema.optional(),
-  requirements: z.array(requirementSchema).max(MAX_INGREDIENT_COUNT),
+  /** The sent servings divided by those that the recipe's lines are written for. */
+  scale: z.number().positive().optional(),
+  /** A line may list several products. */
+  requirements: z.array(requirementSchema).max(MAX_LINE_PRODUCT_COUNT * MAX_INGREDIENT_COUNT),
 });
 export type SentRecipe = z.infer<typeof sentRecipeSchema>;
 

@@ -2,6 +2,7 @@ import type { Catalog } from '../../food/catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import { CodedError } from '../../platform/api/errors';
+import { detectTextLanguage, findCatalogProduct } from './identifyProduct';
 import { createFoodProduct, createNamedProduct, findPurchasedFood } from './products';
 import { findConversion, getUnitDefinition, normalizeQuantity } from './requirements';
 import type { Product, SourceContent } from './shoppingRecords';
@@ -19,7 +20,7 @@ function isSameName(text: string, name: string): boolean {
 
 /** Finds the food that has `text` as a name or synonym, in any inflection and with no other word. */
 function findNamedProduct(text: string, catalog: Catalog): Product | null {
-  const language = /[а-яё]/i.test(text) ? 'ru' : 'en';
+  const language = detectTextLanguage(text);
   for (const food of catalog.searchFoods(text, { language, limit: CANDIDATE_COUNT })) {
     const name = [food.name[language], ...food.synonyms[language]].find((candidate) =>
       isSameName(text, candidate),
@@ -35,7 +36,8 @@ function findNamedProduct(text: string, catalog: Catalog): Product | null {
 }
 
 export function createTypedProduct(name: string, catalog: Catalog): Product {
-  return findNamedProduct(name, catalog) ?? createNamedProduct(name);
+  const product = findCatalogProduct(name, catalog);
+  return product?.variant ? product : (findNamedProduct(name, catalog) ?? createNamedProduct(name));
 }
 
 /** A note that continues the name, as in "корм для кота", gets no comma. */

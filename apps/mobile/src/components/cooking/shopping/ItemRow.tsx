@@ -1,3 +1,4 @@
+import { isLineVisible } from '@tarelka/core/cooking/shopping/listLines';
 import type { ShoppingItem } from '@tarelka/core/cooking/shopping/shoppingList';
 import Checkbox from 'expo-checkbox';
 import type { ReactElement } from 'react';
@@ -30,11 +31,14 @@ export function ItemRow({
   const formatAmounts = useAmountFormatter();
   const { isChecked, boughtAmounts } = item;
   const name = item.product.name[language];
-  const amount = formatAmounts(item.amounts);
+  const amount = formatAmounts(item.amounts, item.hasUnmeasuredExtra);
+  const isAlsoTyped =
+    !item.isManual && item.lines.some((line) => line.isManual && isLineVisible(line));
   const details = [
     ...(boughtAmounts.length > 0
       ? [t('alreadyBought', { amount: formatAmounts(boughtAmounts) })]
       : []),
+    ...(isAlsoTyped ? [t('addedByHand')] : []),
     ...item.recipeNames.map((recipeName) => recipeName[language]),
   ].join(' · ');
   return (

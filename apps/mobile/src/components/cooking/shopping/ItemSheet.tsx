@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  convertEditedCount,
   findScaledUnit,
   getDisplayedAmount,
   listEditableUnits,
@@ -21,14 +22,13 @@ import {
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useUnitSystem } from '../../../stores/account/profile/profileStore';
 import { deleteItem, editItem } from '../../../stores/cooking/shopping/itemActions';
-import { showErrorToast } from '../../../stores/platform/common/toastStore';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
 import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Layout';
 import { ListGroup, ListRow, SwitchRow } from '../../ui/List';
 import { Sheet } from '../../ui/Sheet';
+import { ItemOrigins } from './ItemOrigins';
 
 const COUNT_RULE = { min: 0.01, max: 100_000 };
 
@@ -59,6 +59,8 @@ export function ItemSheet({
   const [units] = useState(() => listEditableUnits(amount, scaledUnit));
   const { size = 1, fractionDigitCount = 2 } = scaledUnit ?? {};
   const [isAisleOpen, setIsAisleOpen] = useState(false);
+  /** The count that the latest unit change wrote; any other text was typed. */
+  const [convertedText, setConvertedText] = useState<string | null>(null);
   const { control, handleSubmit, watch, setValue, formState } = useForm({
     resolver: zodResolver(amount ? quantifiedFormSchema : formSchema),
     defaultValues: {
@@ -88,18 +90,22 @@ export function ItemSheet({
     onClose();
   });
 
-  /** Dismissing the sheet keeps valid edits, so that a stray swipe loses no typing. */
-  function dismissSheet(): void {
-    void saveItem().catch(showErrorToast).finally(onClose);
+  function changeUnit(unitIndex: number): void {
+    const [unit, newUnit] = [units[values.unitIndex], units[unitIndex]];
+    const count = formSchema.shape.count.safeParse(values.count).data;
+    setValue('unitIndex', unitIndex);
+    if (!amount || !unit || !newUnit || !count) return;
+    const isTyped = values.count !== (convertedText ?? defaultValues?.count);
+    const newCount = convertEditedCount({ count, unit, isTyped }, newUnit, amount);
+    if (isTyped && newCount === count) return;
+    const text = formatInputNumber(newCount);
+    setConvertedText(text);
+    setValue('count', text, { shouldDirty: true });
   }
 
   return (
-    <Sheet title={item.product.name[language]} onClose={dismissSheet}>
-      {item.recipeNames.length > 0 && (
-        <AppText variant="small" color="secondary">
-          {t('edit.recipes', { list: item.recipeNames.map((name) => name[language]).join(' · ') })}
-        </AppText>
-      )}
+    <Sheet title={item.product.name[language]} onClose={onClose}>
+      {item.origins.length > 0 && <ItemOrigins origins={item.origins} />}
       {item.isManual && <FormField control={control} name="name" label={t('edit.name')} />}
       <FormField
         control={control}
@@ -122,7 +128,7 @@ export function ItemSheet({
               : formatUnit(getDisplayedAmount(unit)),
         }))}
         value={values.unitIndex}
-        onChange={(unitIndex) => setValue('unitIndex', unitIndex)}
+        onChange={changeUnit}
       />
       <ListGroup>
         <SwitchRow

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../../constants/theme';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { clearChecked } from '../../../stores/cooking/shopping/itemActions';
-import { sendWeekToList } from '../../../stores/cooking/shopping/sendActions';
+import { updateWeekOnList } from '../../../stores/cooking/shopping/sendActions';
 import {
   useIsWeekOutdated,
   type ShoppingList,
@@ -25,7 +25,7 @@ function OutdatedWeekNotice({ content }: { content: WeekContent }): ReactElement
   if (!useIsWeekOutdated(content)) return null;
   return (
     <Notice message={t('outdated', { range: formatWeekRange(weekStart, content.startDate) })}>
-      <Button label={t('update')} onPress={() => sendWeekToList(weekStart)} />
+      <Button label={t('update')} onPress={() => updateWeekOnList(weekStart)} />
     </Notice>
   );
 }

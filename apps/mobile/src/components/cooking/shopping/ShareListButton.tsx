@@ -17,8 +17,10 @@ export function ShareListButton(): ReactElement | null {
 
   function shareList(): Promise<void> {
     const sections = [...groupBy(openItems, ({ aisle }) => aisle)].map(([aisle, aisleItems]) => {
-      const lines = aisleItems.map(({ product, amounts }) =>
-        [`• ${product.name[language]}`, formatAmounts(amounts)].filter(Boolean).join(' — '),
+      const lines = aisleItems.map(({ product, amounts, hasUnmeasuredExtra }) =>
+        [`• ${product.name[language]}`, formatAmounts(amounts, hasUnmeasuredExtra)]
+          .filter(Boolean)
+          .join(' — '),
       );
       return [t(`aisles.${aisle}`), ...lines].join('\n');
     });

@@ -11,8 +11,11 @@ import { useFormatters } from '../../platform/common/useFormatters';
 /** Russian has different words for a head of cabbage and a head of garlic. */
 const MIN_LARGE_HEAD_GRAMS = 150;
 
-/** Returns a formatter of an item's amounts, such as "1.5 kg" or "200 g + 1 cup". */
-export function useAmountFormatter(): (amounts: readonly ListAmount[]) => string {
+/** Returns a formatter of an item's amounts, such as "1.5 kg" or "200 g + 1 cup + more". */
+export function useAmountFormatter(): (
+  amounts: readonly ListAmount[],
+  hasUnmeasuredExtra?: boolean,
+) => string {
   const { t } = useTranslation(['shopping', 'common']);
   const { formatNumber, formatUnit } = useFormatters();
   const unitSystem = useUnitSystem();
@@ -29,5 +32,9 @@ export function useAmountFormatter(): (amounts: readonly ListAmount[]) => string
     return [formatNumber(count, 2), formatUnit({ key }, count)];
   }
 
-  return (amounts) => amounts.map((amount) => listAmountParts(amount).join('\u00a0')).join(' + ');
+  return (amounts, hasUnmeasuredExtra) =>
+    [
+      ...amounts.map((amount) => listAmountParts(amount).join('\u00a0')),
+      ...(hasUnmeasuredExtra ? [t('extra')] : []),
+    ].join(' + ');
 }

@@ -53,12 +53,13 @@ export async function saveMarks(
 /**
  * Creates or replaces the source of a week or a recipe. A source that had left the list starts
  * without marks, and a recipe that is sent again gets its cleared and deleted items back.
+ * Returns the source's id.
  */
 export async function saveSource(
   writer: RecordWriter,
   content: SourceContent,
   today: LocalDate,
-): Promise<void> {
+): Promise<string> {
   const sources = await writer.listRecords('shoppingSources');
   const [id = ''] = await writer.saveRecords('shoppingSources', [{ content }]);
   const isNew = !sources.some((source) => source.id === id);
@@ -74,6 +75,7 @@ export async function saveSource(
     'shoppingSources',
     expiredSources.map((source) => source.id),
   );
+  return id;
 }
 
 export async function patchProductSettings(

@@ -23,8 +23,9 @@ import { useToastStore } from '../../platform/common/toastStore';
 import { syncNow } from '../../platform/sync/syncStore';
 import { createWeekPlan, loadWeekRecords } from '../planning/planStore';
 import { servePot } from '../planning/serveActions';
-import { editItem, toggleItem } from '../shopping/itemActions';
-import { sendWeekToList } from '../shopping/sendActions';
+import { deleteItem, editItem, toggleItem } from '../shopping/itemActions';
+import { submitItemDraft, useItemDraftStore } from '../shopping/itemDraftStore';
+import { sendWeekToList, updateWeekOnList } from '../shopping/sendActions';
 import { addTypedStock, resolveStockOffers } from './pantryStore';
 
 const [MONDAY, THURSDAY, FRIDAY, NEXT_MONDAY] = [
@@ -110,6 +111,39 @@ test('the list skips stock only once confirmed, and never stock that expires bef
   await resolveStockOffers([], await listOffers());
   expect(await listQuantities()).toEqual([300, 200]);
   expect(await listStockGrams()).toEqual([500]);
+});
+
+test('a deleted item is named by an update and returns when the week is sent again', async () => {
+  await sendWeekToList(MONDAY);
+  await deleteItem(await findRice());
+  await updateWeekOnList(MONDAY);
+  expect(await findRice()).toBeUndefined();
+  expect(useToastStore.getState().toast.message).toMatch(/except: Rice/);
+  await sendWeekToList(MONDAY);
+  expect(await listQuantities()).toEqual([300, 200]);
+  expect(useToastStore.getState().toast.message).not.toMatch(/except/);
+});
+
+test('an item skipped for the pantry stays off the list when the week is sent again', async () => {
+  await addTypedStock('500 g rice');
+  await sendWeekToList(MONDAY);
+  await resolveStockOffers(await listOffers(), []);
+  await sendWeekToList(MONDAY);
+  expect(await findRice()).toBeUndefined();
+  expect(useToastStore.getState().toast.message).toMatch(/except: Rice/);
+});
+
+test('renaming a checked item keeps it checked and replaces its stock', async () => {
+  useItemDraftStore.setState({ text: '900 g rice' });
+  await submitItemDraft();
+  await toggleItem(await findRice());
+  await editItem(await findRice(), { name: 'bulgur' });
+  expect(await listItems()).toMatchObject([
+    { key: 'bulgur-dry', isChecked: true, amounts: [{ quantity: 900 }] },
+  ]);
+  expect(await listPantryItems(records)).toMatchObject([
+    { product: { foodId: 'bulgur-dry' }, grams: 900 },
+  ]);
 });
 
 test('what was bought for this week is not offered for the next', async () => {

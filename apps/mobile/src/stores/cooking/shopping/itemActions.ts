@@ -9,9 +9,9 @@ import {
 import { getMarkKey } from '@tarelka/core/cooking/shopping/listLines';
 import type { ListAmount } from '@tarelka/core/cooking/shopping/purchaseAmounts';
 import { buildShoppingList, type ShoppingItem } from '@tarelka/core/cooking/shopping/shoppingList';
-import type { ShoppingMark } from '@tarelka/core/cooking/shopping/shoppingRecords';
+import type { Product, ShoppingMark } from '@tarelka/core/cooking/shopping/shoppingRecords';
 import { createTypedProduct } from '@tarelka/core/cooking/shopping/typedItems';
-import type { Aisle } from '@tarelka/core/food/catalog/catalogTypes';
+import type { Aisle, Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import { getLanguage, i18n } from '../../../i18n';
 import { recordPurchase } from '../../../repositories/cooking/pantry/pantryRepository';
 import {
@@ -20,6 +20,7 @@ import {
   patchProductSettings,
   saveMarks,
 } from '../../../repositories/cooking/shopping/shoppingRepository';
+import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { getCatalog } from '../../food/catalog/catalogStore';
 import { getToday } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
@@ -36,10 +37,7 @@ export interface ItemEdit {
 export async function toggleItem(item: ShoppingItem): Promise<void> {
   const marks = item.isChecked ? uncheckItem(item) : checkItem(item);
   const catalog = await getCatalog();
-  await getSession().records.runWrite(async (writer) => {
-    await patchMarks(writer, marks);
-    await recordPurchase(writer, item, marks, getToday(), catalog);
-  });
+  await getSession().records.runWrite((writer) => saveBoughtMarks(writer, item, marks, catalog));
 }
 
 async function dismissWithUndo(
@@ -83,7 +81,39 @@ export function clearChecked(items: readonly ShoppingItem[]): Promise<void> {
   return dismissWithUndo(items, clearCheckedItems(items), i18n.t('shopping:cleared', { count }));
 }
 
-/** Only a typed item can be renamed, which replaces its sources with a new one. */
+async function saveBoughtMarks(
+  writer: RecordWriter,
+  item: ShoppingItem,
+  marks: readonly ShoppingMark[],
+  catalog: Catalog,
+): Promise<void> {
+  await patchMarks(writer, marks);
+  await recordPurchase(writer, item, marks, getToday(), catalog);
+}
+
+/** Replaces the sources of a typed item with one for `product`. A checked item stays checked. */
+async function renameItem(
+  writer: RecordWriter,
+  item: ShoppingItem,
+  { product, amount }: { product: Product; amount: ListAmount | undefined },
+  catalog: Catalog,
+): Promise<void> {
+  const { unit, ...quantity } = amount ?? { measure: null, quantity: 1, unit: null };
+  const content = { kind: 'manual', requirement: { product, ...quantity }, unit } as const;
+  await writer.deleteRecords(
+    'shoppingSources',
+    item.lines.filter(({ isManual }) => isManual).map(({ mark }) => mark.sourceId),
+  );
+  const [id = ''] = await writer.saveRecords('shoppingSources', [{ content }]);
+  if (!item.isChecked) return;
+  await recordPurchase(writer, item, uncheckItem(item), getToday(), catalog);
+  const productSettings = await writer.listRecords('shoppingProducts');
+  const records = { sources: [{ id, content }], marks: [], productSettings };
+  for (const renamedItem of buildShoppingList(records, catalog, getLanguage()))
+    await saveBoughtMarks(writer, renamedItem, checkItem(renamedItem), catalog);
+}
+
+/** Only a typed item can be renamed. */
 export async function editItem(
   item: ShoppingItem,
   { name, amount, ...settings }: ItemEdit,
@@ -91,21 +121,9 @@ export async function editItem(
   const catalog = await getCatalog();
   const product = name ? createTypedProduct(name, catalog) : item.product;
   await getSession().records.runWrite(async (writer) => {
-    if (name) {
-      const { unit, ...quantity } = amount ??
-        item.amounts[0] ?? { measure: null, quantity: 1, unit: null };
-      await writer.deleteRecords(
-        'shoppingSources',
-        item.lines.filter(({ isManual }) => isManual).map(({ mark }) => mark.sourceId),
-      );
-      await writer.saveRecords('shoppingSources', [
-        { content: { kind: 'manual', requirement: { product, ...quantity }, unit } },
-      ]);
-    } else if (amount) {
-      const marks = overrideAmount(item, amount);
-      await patchMarks(writer, marks);
-      await recordPurchase(writer, item, marks, getToday(), catalog);
-    }
+    if (name)
+      await renameItem(writer, item, { product, amount: amount ?? item.amounts[0] }, catalog);
+    else if (amount) await saveBoughtMarks(writer, item, overrideAmount(item, amount), catalog);
     if (Object.keys(settings).length > 0) await patchProductSettings(writer, product, settings);
   });
 }

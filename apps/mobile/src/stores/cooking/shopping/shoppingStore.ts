@@ -1,4 +1,7 @@
-import { createWeekContent } from '@tarelka/core/cooking/shopping/requirements';
+import {
+  createWeekContent,
+  summarizeWeekContent,
+} from '@tarelka/core/cooking/shopping/requirements';
 import { buildShoppingList, type ShoppingItem } from '@tarelka/core/cooking/shopping/shoppingList';
 import type { ShoppingSource, WeekContent } from '@tarelka/core/cooking/shopping/shoppingRecords';
 import { getWeekStart } from '@tarelka/core/platform/common/dates';
@@ -46,5 +49,7 @@ export function useIsWeekOutdated(content: WeekContent): boolean {
     () => plan && catalog && createWeekContent(plan.slots, content.startDate, plan, catalog),
     [plan, catalog, content.startDate],
   );
-  return Boolean(currentContent) && !isDeepEqual(currentContent, content);
+  return currentContent
+    ? !isDeepEqual(summarizeWeekContent(currentContent), summarizeWeekContent(content))
+    : false;
 }

@@ -1,0 +1,128 @@
+import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
+import type { Language } from '../../platform/common/language';
+import { normalizeText } from '../../platform/common/text';
+import { findMentions, listNameStems, listStems } from '../household/foodNameIndex';
+import type { RecipeIngredient } from '../recipes/recipe';
+import { createFoodProduct, createNamedProduct, findPurchasedFood } from './products';
+import { listProductStems, PRODUCT_QUALIFIERS, trimProductName } from './productWords';
+import type { Product } from './shoppingRecords';
+
+export function detectTextLanguage(text: string): Language {
+  return /[а-яё]/i.test(text) ? 'ru' : 'en';
+}
+
+/** Lists the purchased form of `food`, then the forms that share its names. */
+function listFoodForms(food: CatalogFood, catalog: Catalog): [CatalogFood, ...CatalogFood[]] {
+  const purchasedFood = findPurchasedFood(food.id, catalog) ?? food;
+  const cookedFood = catalog.getFood(purchasedFood.cookedFoodId ?? '');
+  return [purchasedFood, food, ...(cookedFood ? [cookedFood] : [])];
+}
+
+function listFormStems(food: CatalogFood | undefined, catalog: Catalog): string[] {
+  return food ? listFoodForms(food, catalog).flatMap(listNameStems).flat() : [];
+}
+
+function removeQualifiers(text: string): string {
+  return PRODUCT_QUALIFIERS.reduce(
+    (rest, { pattern, isName }) => (isName ? rest : rest.replace(pattern, ' ')),
+    text,
+  );
+}
+
+/** Finds the food whose names account for every product word of `text`, preferring `likelyFood`. */
+function findWordedFood(
+  text: string,
+  catalog: Catalog,
+  likelyFood?: CatalogFood,
+): CatalogFood | undefined {
+  const productStems = listProductStems(text);
+  const stems = productStems.length > 0 ? productStems : listStems(text);
+  const likelyStems = listFormStems(likelyFood, catalog);
+  if (stems.every((stem) => likelyStems.includes(stem))) return likelyFood;
+  for (const candidate of [listStems(text), listStems(trimProductName(text.trim()))]) {
+    const [mention] = findMentions(candidate, catalog);
+    if (mention?.food && mention.stems.length === candidate.length) return mention.food;
+  }
+  return undefined;
+}
+
+/** Keeps the recipe's word, such as "scallions", in the catalog's spelling and case. */
+function applySynonym(product: Product, name: string, forms: readonly CatalogFood[]): Product {
+  const language = detectTextLanguage(name);
+  const stems = listProductStems(name);
+  const primaryStems = listStems(product.name[language]);
+  if (stems.every((stem) => primaryStems.includes(stem))) return product;
+  const getWordKey = (text: string): string => listProductStems(text).sort().join(' ');
+  const wordKey = getWordKey(name);
+  const synonym = forms
+    .flatMap(({ synonyms }) => synonyms[language])
+    .find((candidate) => getWordKey(candidate) === wordKey);
+  // A Russian name in a line is often in the genitive, so only its catalog form can be shown.
+  const shownName = language === 'en' ? trimProductName(name) : synonym;
+  if (!shownName) return product;
+  return {
+    ...product,
+    name: { ...product.name, [language]: createNamedProduct(shownName).name[language] },
+  };
+}
+
+/** Returns the catalog food that `name` means, with its variant; null when a word is unaccounted for. */
+export function findCatalogProduct(
+  name: string,
+  catalog: Catalog,
+  likelyFood?: CatalogFood,
+): Product | null {
+  const text = normalizeText(name);
+  const food =
+    findWordedFood(text, catalog, likelyFood) ??
+    findWordedFood(removeQualifiers(text), catalog, likelyFood);
+  if (!food) return null;
+  const forms = listFoodForms(food, catalog);
+  const [purchasedFood] = forms;
+  const primaryNames = normalizeText(`${purchasedFood.name.en} ${purchasedFood.name.ru}`);
+  const variant = PRODUCT_QUALIFIERS.filter(
+    ({ pattern, isDistinctive }) =>
+      pattern.test(text) && !pattern.test(primaryNames) && (isDistinctive?.(purchasedFood) ?? true),
+  ).map(({ key }) => key);
+  return variant.length > 0
+    ? { ...createNamedProduct(trimProductName(name)), foodId: purchasedFood.id, variant }
+    : applySynonym(createFoodProduct(purchasedFood), name, forms);
+}
+
+/** Reads the name of `line` with the notes that are qualifiers, as in "soy sauce (gluten-free)". */
+function readProductName(line: string): { name: string; isCanned: boolean } {
+  const { name, note, unit } = parseIngredientLine(line);
+  const qualifierNotes = (note?.split(', ') ?? []).filter((part) =>
+    /^\s+$/.test(removeQualifiers(normalizeText(part))),
+  );
+  return { name: [name || line, ...qualifierNotes].join(', '), isCanned: unit === 'can' };
+}
+
+/**
+ * Returns what to buy for an ingredient. The words of its line decide; its nutrient food only
+ * resolves an ambiguous word such as "pepper".
+ */
+export function identifyProduct({ line, food }: RecipeIngredient, catalog: Catalog): Product {
+  const catalogFood = catalog.getFood(food?.id ?? '');
+  const likelyFood = catalogFood?.kind === 'reference' ? undefined : catalogFood;
+  if (food && !likelyFood && Object.values(food.name).some((name) => line.includes(name)))
+    return { foodId: food.id, name: food.name };
+
+  const { name, isCanned } = readProductName(line);
+  const [firstAlternative = name] = likelyFood ? name.split(/ (?:or|или) /i) : [];
+  const cannedName =
+    detectTextLanguage(name) === 'en'
+      ? `canned ${firstAlternative}`
+      : `${firstAlternative}, консервы`;
+  const cannedProduct = isCanned ? findCatalogProduct(cannedName, catalog, likelyFood) : null;
+  const product = findCatalogProduct(firstAlternative, catalog, likelyFood);
+  if (cannedProduct?.variant?.includes('canned') && !product?.variant?.includes('canned'))
+    return cannedProduct;
+  const namedProduct = createNamedProduct(trimProductName(name));
+  if (!product || firstAlternative === name) return product ?? namedProduct;
+  // In "chicken or vegetable stock", the first alternative is only half of a name.
+  return product.foodId === findPurchasedFood(likelyFood?.id ?? '', catalog)?.id
+    ? { ...product, name: namedProduct.name }
+    : namedProduct;
+}
