@@ -25,6 +25,7 @@ export const sampleRecords = {
       ingredients: [],
       cookedGrams: 2400,
       illustration: 'borscht',
+      publishedNutrition: null,
       isFood: false,
     },
     side: null,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { reviewRecipeNutrition } from '../../cooking/recipes/nutritionReview';
 import { recipeContentSchema, type RecipeContent } from '../../cooking/recipes/recipe';
 import { computeRecipeNutrition } from '../../cooking/recipes/recipeNutrition';
 import type { DiaryEntry } from '../../diary/entries/entry';
@@ -95,7 +96,9 @@ export function createMealCard(
 export function createRecipeCard(recipe: RecipeContent): RecipeCard {
   const { title, minutes, illustration, meals, photoMediaIds } = recipe;
   const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
-  const kcalPerServing = unmatchedCount === 0 && perServing.kcal > 0 ? perServing.kcal : null;
+  const isPlausible = reviewRecipeNutrition(recipe).doubt !== 'implausible';
+  const kcalPerServing =
+    unmatchedCount === 0 && isPlausible && perServing.kcal > 0 ? perServing.kcal : null;
   return { kind: 'recipe', title, minutes, illustration, meals, photoMediaIds, kcalPerServing };
 }
 

@@ -12,7 +12,13 @@ import { createWeighedIngredient } from '../recipes/weighedIngredient';
 
 /** A snapshot of a food, a saved meal or a served recipe that every member can read. */
 export const recipeCopySchema = recipeContentSchema
-  .pick({ servings: true, ingredients: true, cookedGrams: true, illustration: true })
+  .pick({
+    servings: true,
+    ingredients: true,
+    cookedGrams: true,
+    illustration: true,
+    publishedNutrition: true,
+  })
   .extend({ id: recipeIdSchema, name: localizedNameSchema, isFood: z.boolean().default(false) });
 export type RecipeCopy = z.infer<typeof recipeCopySchema>;
 
@@ -37,6 +43,7 @@ export function copyFood(food: Food, id: string, language: Language): RecipeCopy
     ingredients: [createWeighedIngredient(food, getAmountGrams(food.defaultAmount), language)],
     cookedGrams: null,
     illustration: null,
+    publishedNutrition: null,
     isFood: true,
   };
 }

@@ -45,7 +45,15 @@ const importResultSchema = z.object({
   sourceText: z.string(),
   doubtfulAmounts: z.array(doubtfulAmountSchema).optional(),
   /** `truncated`: the source has more pages, ingredients or steps than were imported. */
-  warnings: z.array(z.enum(['missingIngredients', 'missingSteps', 'missingServings', 'truncated'])),
+  warnings: z.array(
+    z.enum([
+      'missingIngredients',
+      'ingredientsFromSteps',
+      'missingSteps',
+      'missingServings',
+      'truncated',
+    ]),
+  ),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 

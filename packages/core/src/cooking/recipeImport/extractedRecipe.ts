@@ -1,3 +1,5 @@
+import type { PublishedNutrition } from '../recipes/recipe';
+
 export interface IngredientText {
   line: string;
   /** The heading above the line, such as "For the sauce". */
@@ -14,6 +16,9 @@ export interface ExtractedRecipe {
   /** Courses and cuisines that the source names. */
   categories: string[];
   imageUrl: string | null;
+  author?: string;
+  /** Per serving. */
+  nutrition?: Pick<PublishedNutrition, 'kcal' | 'protein' | 'fat' | 'carbs'>;
 }
 
 export const EMPTY_RECIPE: ExtractedRecipe = {
@@ -44,5 +49,7 @@ export function mergeRecipes(recipe: ExtractedRecipe, fallback: ExtractedRecipe)
     minutes: recipe.minutes ?? fallback.minutes,
     categories: recipe.categories.length > 0 ? recipe.categories : fallback.categories,
     imageUrl: recipe.imageUrl ?? fallback.imageUrl,
+    author: recipe.author ?? fallback.author,
+    nutrition: recipe.nutrition ?? fallback.nutrition,
   };
 }

@@ -3,6 +3,8 @@ import type { Catalog } from '../../food/catalog/catalogTypes';
 import { MAX_INGREDIENT_COUNT } from '../../food/foods/food';
 import { MAX_NAME_LENGTH } from '../../platform/common/language';
 import { clampNumber } from '../../platform/common/numbers';
+import { capitalizeText } from '../../platform/common/text';
+import { applyCookingMethod } from '../recipes/cookingMethod';
 import { matchIngredientLine } from '../recipes/ingredientLines';
 import {
   createEmptyContent,
@@ -15,10 +17,14 @@ import { detectRecipeLanguage } from '../recipes/recipeLanguage';
 import type { ImportResult } from './endpoints';
 import type { ExtractedRecipe, IngredientText } from './extractedRecipe';
 import { isListSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
+import { extractProseIngredients } from './proseIngredients';
+import { splitRunOnSteps } from './runOnSteps';
 import { getSectionKind } from './sectionHeadings';
 import { splitNumberedSteps } from './textLines';
 
 const MAX_IMPORTED_TAG_COUNT = 4;
+/** Shorter words in capitals are abbreviations, such as MSG and EVOO. */
+const UPPER_CASE_HEADING = /^[\p{Lu} &'-]{5,40}$/u;
 const MEAL_CATEGORIES: Record<Meal, RegExp> = {
   breakfast: /^(breakfast|brunch|завтрак)/i,
   lunch: /^(lunch|main|обед|вторые блюда|основн)/i,
@@ -40,8 +46,13 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
   let subheading = '';
   return ingredients.flatMap((ingredient, index) => {
     const line = sanitizeText(ingredient.line, RECIPE_LIMITS.lineLength);
-    const isSubheading = isListSubheading(line, index < ingredients.length - 1);
-    if (isSubheading) subheading = removeTrailingColon(line);
+    const nextLine = ingredients[index + 1]?.line;
+    const isUpperCaseHeading = UPPER_CASE_HEADING.test(line) && /\p{Ll}/u.test(nextLine ?? '');
+    const isSubheading = isUpperCaseHeading || isListSubheading(line, nextLine !== undefined);
+    if (isSubheading)
+      subheading = removeTrailingColon(
+        isUpperCaseHeading ? capitalizeText(line.toLowerCase()) : line,
+      );
     const section = sanitizeText(ingredient.section ?? subheading, MAX_NAME_LENGTH) || null;
     return line && !isSubheading ? { line, section } : [];
   });
@@ -50,9 +61,8 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
 function normalizeSteps(steps: readonly string[]): string[] {
   const maxLength = RECIPE_LIMITS.stepLength;
   const chunkPattern = new RegExp(`[^]{1,${maxLength - 2}}(?:$|[.!?] )|[^]{1,${maxLength}}`, 'g');
-  return steps
-    .flatMap(splitNumberedSteps)
-    .flatMap((step) => removeStepNumber(step).match(chunkPattern) ?? [])
+  return splitRunOnSteps(steps.flatMap(splitNumberedSteps).map(removeStepNumber))
+    .flatMap((step) => step.match(chunkPattern) ?? [])
     .map((step) => sanitizeText(step, maxLength))
     .filter((step) => step && getSectionKind(step) !== 'steps');
 }
@@ -71,10 +81,14 @@ export function createImportDraft(
   catalog: Catalog,
 ): Pick<ImportResult, 'recipe' | 'warnings'> {
   const extracted = source.recipe;
-  const { servings, minutes, categories } = extracted;
+  const { servings, minutes, categories, nutrition } = extracted;
   const language = detectRecipeLanguage({ ...extracted, language: 'en' });
-  const ingredients = applySubheadings(extracted.ingredients);
   const steps = normalizeSteps(extracted.steps);
+  const listedIngredients = applySubheadings(extracted.ingredients);
+  const ingredients =
+    listedIngredients.length > 0
+      ? listedIngredients
+      : extractProseIngredients(steps.slice(0, RECIPE_LIMITS.stepCount), { catalog, language });
   const recipe: RecipeContent = {
     ...createEmptyContent(language),
     ...(servings && {
@@ -84,6 +98,10 @@ export function createImportDraft(
     minutes: minutes && minutes <= RECIPE_MINUTES_RANGE.max ? minutes : null,
     meals: MEALS.filter((meal) => categories.some((name) => MEAL_CATEGORIES[meal].test(name))),
     tags: listTags(categories),
+    sourceAuthor: sanitizeText(extracted.author ?? '', MAX_NAME_LENGTH) || null,
+    publishedNutrition: nutrition
+      ? { ...nutrition, servings: servings || null, isSelected: null }
+      : null,
     ingredients: ingredients
       .slice(0, MAX_INGREDIENT_COUNT)
       .map(({ line, section }) => ({
@@ -99,8 +117,9 @@ export function createImportDraft(
     extracted.ingredients.some(({ line }) => line.length > RECIPE_LIMITS.lineLength);
   const warnings: ImportResult['warnings'] = [];
   if (ingredients.length === 0) warnings.push('missingIngredients');
+  else if (listedIngredients.length === 0) warnings.push('ingredientsFromSteps');
   if (steps.length === 0) warnings.push('missingSteps');
   if (!servings) warnings.push('missingServings');
   if (isTruncated) warnings.push('truncated');
-  return { recipe, warnings };
+  return { recipe: { ...recipe, ingredients: applyCookingMethod(recipe, catalog) }, warnings };
 }

@@ -110,7 +110,9 @@ export function isSubheading(line: string): boolean {
   return (
     line.length <= MAX_SUBHEADING_LENGTH &&
     !hasLeadingQuantity(line) &&
-    /:$|^(?:for the|для) [^\d,.:–—-]+$/i.test(line)
+    /:$|^(?:for the|для) [^\d,.:–—-]+$|^(?:to|for) (?:serv|garnish|finish|decorat|assembl)[a-z]*$/i.test(
+      line,
+    )
   );
 }
 

@@ -13,6 +13,7 @@ import {
   removeTrailingColon,
   splitEnumeration,
 } from './lineFeatures';
+import { findPublishedNutrition } from './publishedNutrition';
 import { findRecipeFacts, isFactLine } from './recipeFacts';
 import { splitIntoTextLines, type TextLine } from './textLines';
 import { assignSections } from './textSections';
@@ -138,6 +139,7 @@ export function parseRecipeText(text: string): ExtractedRecipe {
   return {
     ...EMPTY_RECIPE,
     ...findRecipeFacts(lines.flatMap((line) => (isNumbered(line) ? [] : line.text))),
+    nutrition: findPublishedNutrition(text.split('\n')),
     title: sections.steps[0] === lines[0] ? '' : readTitle(sections.introduction),
     ingredients: readIngredients(sections.ingredients),
     steps: readSteps(sections.steps),

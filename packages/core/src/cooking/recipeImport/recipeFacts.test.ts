@@ -22,6 +22,13 @@ test.each([
   ['4-6', 4],
   ['1 loaf (8 servings)', 8],
   ['Makes 2 loaves', 2],
+  ['2 dozen', 24],
+  ['2; two dozen cookies', 24],
+  ['one 9-inch pie', null],
+  ['1 9x13-inch pan', null],
+  ['1 loaf', null],
+  ['1 loaf (12 slices)', 12],
+  ['Makes 1 loaf (12 slices)', 12],
   ['Yield: 150 g', null],
   ['Makes 1000 ml', null],
   ['Makes 1.5 liters', null],
@@ -43,6 +50,8 @@ test.each([
   ['На 6 порций, 50 минут', 50],
   ['Serves 6 | 1 hr 10 min', 70],
   ['1,5 часа · 6 порций', 90],
+  ['Serves 6 · Prep 15 min · Cook 55 min', 70],
+  ['Cook 55 min | Serves 6', 55],
   ['Serves 6, bake 20 minutes', null],
 ])('"%s" gives 6 servings and %s minutes', (line, minutes) => {
   expect(findRecipeFacts([line, '10 minutes'])).toEqual({ servings: 6, minutes });

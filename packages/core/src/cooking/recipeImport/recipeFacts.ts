@@ -8,12 +8,15 @@ const MEASURE = String.raw` ?(?:k?g|gr|grams?|m?l|lit(?:er|re)s?|oz|lbs?|k?cal(?
 /** A whole number that is not a mass, a volume or an energy. */
 const COUNT = String.raw`(?<!\d[.,]?)(\d{1,3})(?:\.0+)?(?![.,]?\d|${MEASURE})(?: ?(?:[-–]|to) ?\d{1,3})?`;
 
+/** "Cook 55 min" is a fact in a list of facts, and otherwise an instruction. */
+const LISTED_STAGE = String.raw`(?:cook|bake|chill|rest)(?:(?<=(?:[·|•] ?|prep.{4,30})\p{L}{4,5})|(?=[^·|•]{4,20}[·|•]))`;
+
 const TOTAL_TIME = new RegExp(
   String.raw`(?:total(?: time)?|ready in|takes|^\P{L}*time|общее время|время(?: приготовления| готовки)?)${SEPARATOR}${DURATION}`,
   'giu',
 );
 const PARTIAL_TIME = new RegExp(
-  String.raw`(?:(?:prep(?:aration)?|cook(?:ing)?|baking|active|rest(?:ing)?|chill(?:ing)?)(?: time|:)|prep|(?:время )?(?:подготовк[аи]|готовка|приготовление:))${SEPARATOR}${DURATION}`,
+  String.raw`(?:(?:prep(?:aration)?|cook(?:ing)?|baking|active|rest(?:ing)?|chill(?:ing)?)(?: time|:)|prep|${LISTED_STAGE}|(?:время )?(?:подготовк[аи]|готовка|приготовление:))${SEPARATOR}${DURATION}`,
   'giu',
 );
 /** An unlabelled duration that fills one segment of a line, as in "Serves 4, 50 minutes". */
@@ -30,21 +33,55 @@ const SERVING_FIGURE = new RegExp(
     String.raw`|(?<!\d )(?:serving|portion|yields?|makes|выход|порци[ия])${SEPARATOR}\d[\d.,]*${MEASURE}`,
   'giu',
 );
+const YIELD_LINE = /^(?:yields?|makes):? (?:about )?(?:\d|one |an? )[^.!·|•]{0,50}$/i;
 const FIRST_COUNT = new RegExp(String.raw`^\D*${COUNT}`, 'iu');
+const DOZENS =
+  /(?:(\d{1,2}(?:\.5)?)( ?½| 1\/2)?(?: ?(?:[-–]|to) ?\d{1,2})?|(\p{L}+)(?: a)?)[ -]dozen/iu;
+const DOZEN_COUNTS: Record<string, number> = {
+  half: 0.5,
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+};
+const PIECE_COUNT = new RegExp(
+  String.raw`${COUNT} (?:\p{L}+ )?(?:slices|pieces|squares|bars|wedges|кус[а-я]+|ломт[а-я]+)`,
+  'iu',
+);
+const DIMENSION =
+  /\d[\d.½]{0,3}(?:["”]? ?(?:[x×х]|-?by-?) ?\d{1,2})?[ -]?(?:inch(?:es)?|in\b|["”]|cm|см)/gi;
+/** One of these is shared by an unknown number of people. */
+const WHOLE_DISH = /loaf|pie|cake|tart|pizza|batch|pan\b|jar|pot\b|пирог|торт|буханк|банк|против/i;
+
+function countDozens(text: string): number | null {
+  const [match, digits, half, word = ''] = DOZENS.exec(text) ?? [];
+  if (!match) return null;
+  return (
+    12 * (digits ? Number(digits) + (half ? 0.5 : 0) : (DOZEN_COUNTS[word.toLowerCase()] ?? 1)) ||
+    null
+  );
+}
 
 function findServings(text: string): number | null {
   const [match] = text.replace(SERVING_FIGURE, '').matchAll(SERVINGS);
   return Number(match?.[1] ?? match?.[2]) || null;
 }
 
-/** Parses a yield such as "6 servings", "4-6" or "1 loaf (8 servings)". A mass is not a count. */
-export function parseYield(text: string): number | null {
-  return findServings(text) ?? (Number(FIRST_COUNT.exec(text)?.[1]) || null);
+/** Parses a yield such as "6 servings", "4-6", "2 dozen" or "1 loaf (12 slices)". A mass or a size is not a count. */
+export function parseYield(yieldText: string): number | null {
+  const text = yieldText.slice(0, MAX_FACT_LINE_LENGTH).replace(DIMENSION, '');
+  const count =
+    findServings(text.replace(/yields?|makes/gi, '')) ??
+    countDozens(text) ??
+    (Number((PIECE_COUNT.exec(text) ?? FIRST_COUNT.exec(text))?.[1]) || null);
+  return count === 1 && WHOLE_DISH.test(text) ? null : count;
 }
 
 /** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */
 export function isFactLine(line: string): boolean {
   if (line.length > MAX_FACT_LINE_LENGTH || !/\d/.test(line)) return false;
+  if (YIELD_LINE.test(line)) return true;
   const remainder = [PARTIAL_TIME, TOTAL_TIME, SERVING_FIGURE, SERVINGS].reduce(
     (text, pattern) => text.replace(pattern, ''),
     line,
@@ -68,7 +105,9 @@ export function findRecipeFacts(lines: readonly string[]): {
       .map((match) => parseMinutes(match[1] ?? '') ?? 0);
   return {
     servings:
-      [...factLines, ...shortLines].map(findServings).find((count) => count !== null) ?? null,
+      [...factLines, ...shortLines]
+        .map((line) => (YIELD_LINE.test(line) ? parseYield(line) : findServings(line)))
+        .find((count) => count !== null) ?? null,
     minutes:
       listDurations(TOTAL_TIME)[0] ||
       sumBy(listDurations(PARTIAL_TIME), (minutes) => minutes) ||

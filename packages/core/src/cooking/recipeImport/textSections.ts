@@ -1,3 +1,4 @@
+import { splitSentences } from '../recipes/sentences';
 import {
   endsSentence,
   hasCookingInstruction,
@@ -102,7 +103,10 @@ export function assignSections(lines: readonly TextLine[]): Sections {
 
   if (sections.steps.length === 0) {
     const instructions = sections.introduction.filter(({ text }) => hasCookingInstruction(text));
-    if (instructions.length >= 2) sections.steps = instructions;
+    const sentences = instructions.flatMap(({ text }) => splitSentences(text));
+    const isProseRecipe =
+      sentences.filter(hasCookingInstruction).length >= 2 && sentences.some(hasMeasure);
+    if (instructions.length >= 2 || isProseRecipe) sections.steps = instructions;
   }
   return sections;
 }

@@ -6,14 +6,24 @@ import { RECIPE_GRAMS_RANGE, type RecipeFood, type RecipeIngredient } from './re
 
 const SECTION_HEADING_PATTERN = /^(\D.{0,198}):$/;
 
-function createFoodSnapshot({ id, name, per100g }: Food): RecipeFood {
+export function createFoodSnapshot({ id, name, per100g }: Food): RecipeFood {
   return { id, name, per100g };
 }
 
 /** Parses `line` and matches its food. */
 export function matchIngredientLine(line: string, options: ParserOptions): RecipeIngredient {
-  const { quantity, unit, grams, food } = parseIngredientLine(line, options);
-  return { line, section: null, quantity, unit, grams, food: food && createFoodSnapshot(food) };
+  const parsed = parseIngredientLine(line, options);
+  const { quantity, unit, grams, food } = parsed;
+  return {
+    line,
+    section: null,
+    quantity,
+    unit,
+    grams,
+    food: food && createFoodSnapshot(food),
+    ...(parsed.isEquipment && { eaten: { share: 0, reason: 'notFood' } }),
+    ...((parsed.confidence === 'low' || parsed.isMassEstimated) && { isUncertain: true }),
+  };
 }
 
 /** Matches each non-empty line. A line that ends in ":" is the section of the lines below it. */
@@ -50,6 +60,8 @@ export function reviseIngredientLine(
   const scaledGrams = roundTo((ingredient.grams ?? Infinity) * factor, 2);
   return {
     ...revised,
+    ...(ingredient.eaten?.reason === 'manual' && { eaten: ingredient.eaten }),
+    ...(ingredient.isUncertain === false && { isUncertain: false }),
     food: ingredient.food ?? revised.food,
     grams:
       isMassCorrected && hasSameMeasure && scaledGrams <= RECIPE_GRAMS_RANGE.max
@@ -60,8 +72,10 @@ export function reviseIngredientLine(
 
 /** Sets the food that the user picked, and converts the amount of the line to grams of it. */
 export function assignIngredientFood(ingredient: RecipeIngredient, food: Food): RecipeIngredient {
+  const { eaten, ...wholeIngredient } = ingredient;
   return {
-    ...ingredient,
+    ...(eaten?.reason === 'notFood' ? wholeIngredient : ingredient),
+    isUncertain: false,
     food: createFoodSnapshot(food),
     grams: computeLineGrams(ingredient.line, food) ?? ingredient.grams,
   };

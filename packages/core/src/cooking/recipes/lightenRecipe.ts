@@ -38,6 +38,7 @@ function replaceFood(
   const originalName = original.food?.name[language].toLowerCase();
   return {
     ...replacement,
+    ...(original.eaten && { eaten: original.eaten }),
     section: original.section,
     line: `${replacement.line} (${REPLACEMENT_LABELS[language]} ${originalName})`,
   };

@@ -70,7 +70,7 @@ export const recipeIngredientSchema = z.object({
   food: foodSchema.pick({ id: true, name: true, per100g: true }).nullable(),
   /** Absent when all of `grams` is eaten. */
   eaten: eatenPartSchema.optional(),
-  /** True when the food or the mass is a guess that the user has not corrected. */
+  /** True when the food or the mass is a guess; false once the user has set either. */
   isUncertain: z.boolean().optional(),
 });
 export type RecipeIngredient = z.infer<typeof recipeIngredientSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nameSchema } from '../../platform/common/language';
-import { recipeIngredientSchema, type RecipeContent, type RecipeIngredient } from './recipe';
+import { recipeIngredientSchema, type RecipeContent } from './recipe';
+import { computeIngredientKcal } from './recipeNutrition';
 
 const TITLE_SUFFIXES = { en: ' (lighter)', ru: ' (лёгкая версия)' };
 /** The steps still name the original ingredient, so the new line refers to it. */
@@ -18,13 +19,10 @@ export const ingredientChangeSchema = z.object({
 });
 export type IngredientChange = z.infer<typeof ingredientChangeSchema>;
 
-function computeIngredientKcal(ingredient: RecipeIngredient | undefined): number {
-  return ((ingredient?.food?.per100g.kcal ?? 0) * (ingredient?.grams ?? 0)) / 100;
-}
-
 /** The energy that `change` removes from one serving. */
 export function computeSavedKcal(recipe: RecipeContent, change: IngredientChange): number {
-  const originalKcal = computeIngredientKcal(recipe.ingredients[change.index]);
+  const original = recipe.ingredients[change.index];
+  const originalKcal = original ? computeIngredientKcal(original) : 0;
   return (originalKcal - computeIngredientKcal(change.ingredient)) / recipe.servings;
 }
 
@@ -41,5 +39,6 @@ export function createLighterContent(
         changes.find((change) => change.index === index)?.ingredient ?? ingredient,
     ),
     cookedGrams: null,
+    publishedNutrition: null,
   };
 }

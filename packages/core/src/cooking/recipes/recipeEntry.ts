@@ -7,7 +7,9 @@ import {
   resizePortion,
   type EntryContent,
 } from '../../food/foods/entryContent';
-import { scaleNutrients } from '../../food/nutrition/nutrients';
+import { MACRO_KEYS, PURE_FAT_KCAL_PER_100G, scaleNutrients } from '../../food/nutrition/nutrients';
+import { sumBy } from '../../platform/common/numbers';
+import { reviewRecipeNutrition } from './nutritionReview';
 import type { Recipe } from './recipe';
 import {
   computeRecipeNutrition,
@@ -21,28 +23,33 @@ export function getRecipeFoodId(recipeId: string): string {
   return `recipe:${recipeId}`;
 }
 
-function createDraft(recipe: Recipe, amount: Amount, servingCount: number): EntryDraft {
-  const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
-  const ingredients = listWeighedIngredients(recipe);
+function createContent(recipe: Recipe, amount: Amount, servingCount: number): EntryContent {
+  const { perServing } = computeRecipeNutrition(recipe);
+  const quickContent = { portion: null, nutrients: scaleNutrients(perServing, servingCount) };
+  if (!isValidEntryAmount(amount)) return quickContent;
   const dishGrams = getDishGrams(recipe);
-  const content: EntryContent = isValidEntryAmount(amount)
-    ? createPortionContent(
-        resizePortion(
-          {
-            amount: createGramAmount(dishGrams),
-            per100g: omitUnmeasuredSodium(computeDishPer100g(ingredients, dishGrams), recipe),
-            ingredients,
-          },
-          amount,
-        ),
-      )
-    : { portion: null, nutrients: scaleNutrients(perServing, servingCount) };
+  if (recipe.publishedNutrition?.isSelected) {
+    const per100g = scaleNutrients(perServing, (100 * recipe.servings) / dishGrams, 4);
+    // With uncounted lines, the known mass can be too small to hold the published nutrients.
+    const isPossible =
+      per100g.kcal <= PURE_FAT_KCAL_PER_100G &&
+      sumBy(MACRO_KEYS, (key) => per100g[key] ?? 0) <= 100;
+    return isPossible ? createPortionContent({ amount, per100g, ingredients: [] }) : quickContent;
+  }
+  const ingredients = listWeighedIngredients(recipe);
+  const per100g = omitUnmeasuredSodium(computeDishPer100g(ingredients, dishGrams), recipe);
+  return createPortionContent(
+    resizePortion({ amount: createGramAmount(dishGrams), per100g, ingredients }, amount),
+  );
+}
+
+function createDraft(recipe: Recipe, amount: Amount, servingCount: number): EntryDraft {
   return {
     name: recipe.name,
     foodId: getRecipeFoodId(recipe.id),
-    content,
+    content: createContent(recipe, amount, servingCount),
     inputMethod: 'recipe',
-    isEstimate: unmatchedCount > 0,
+    isEstimate: reviewRecipeNutrition(recipe).doubt !== null,
     photoMediaId: null,
   };
 }

@@ -1,5 +1,6 @@
 import type { Ingredient } from '../../food/foods/food';
 import {
+  buildMainNutrients,
   buildNutrients,
   scaleNutrients,
   sumNutrients,
@@ -11,6 +12,9 @@ import type { RecipeContent, RecipeIngredient } from './recipe';
 /** Salt, soy sauce and stock cubes exceed this, so a small amount changes a dish's sodium. */
 const SEASONING_SODIUM_MG_PER_100G = 2000;
 
+export type NutritionSource = Pick<RecipeContent, 'ingredients' | 'servings'> &
+  Partial<Pick<RecipeContent, 'publishedNutrition'>>;
+
 export interface RecipeNutrition {
   perServing: Nutrients;
   /** Lines without a food or a mass; `perServing` is partial while this is above 0. */
@@ -18,14 +22,25 @@ export interface RecipeNutrition {
 }
 
 export function isIngredientMatched(ingredient: RecipeIngredient): boolean {
-  return ingredient.food !== null && ingredient.grams !== null;
+  return ingredient.eaten?.share === 0 || (ingredient.food !== null && ingredient.grams !== null);
 }
 
-/** Lists the ingredients that have a food and a mass above 0, with grams for the whole recipe. */
+function getEatenGrams({ grams, eaten }: RecipeIngredient): number {
+  return (grams ?? 0) * (eaten?.share ?? 1);
+}
+
+/** The energy that `ingredient` adds to the whole recipe. */
+export function computeIngredientKcal(ingredient: RecipeIngredient): number {
+  return ((ingredient.food?.per100g.kcal ?? 0) * getEatenGrams(ingredient)) / 100;
+}
+
+/** Lists the ingredients that have a food and a mass above 0, with the grams eaten of the whole recipe. */
 export function listWeighedIngredients(content: Pick<RecipeContent, 'ingredients'>): Ingredient[] {
-  return content.ingredients.flatMap(({ food, grams }) =>
-    food && grams ? { foodId: food.id, name: food.name, grams, per100g: food.per100g } : [],
-  );
+  return content.ingredients.flatMap((ingredient) => {
+    const { food } = ingredient;
+    const grams = getEatenGrams(ingredient);
+    return food && grams ? { foodId: food.id, name: food.name, grams, per100g: food.per100g } : [];
+  });
 }
 
 /** Returns `nutrients` without sodium when a salty ingredient of `content` has no mass. */
@@ -43,9 +58,8 @@ export function omitUnmeasuredSodium(
     : nutrients;
 }
 
-export function computeRecipeNutrition(
-  content: Pick<RecipeContent, 'ingredients' | 'servings'>,
-): RecipeNutrition {
+/** Sums the ingredients, whatever the source of the recipe states. */
+export function computeIngredientNutrition(content: NutritionSource): RecipeNutrition {
   const contributions = listWeighedIngredients(content).map(({ per100g, grams }) =>
     scaleNutrients(per100g, grams / 100 / content.servings, 4),
   );
@@ -55,13 +69,35 @@ export function computeRecipeNutrition(
   };
 }
 
-/** Mass of the whole dish: `cookedGrams` if it was weighed, else the sum of the ingredients. */
-export function getDishGrams(content: Pick<RecipeContent, 'ingredients' | 'cookedGrams'>): number {
-  return (
-    content.cookedGrams ??
-    roundTo(
-      sumBy(content.ingredients, ({ grams }) => grams ?? 0),
-      1,
-    )
+/** Converts the published figures to the recipe's servings. A missing macro follows `computed`. */
+export function getPublishedNutrients(
+  { publishedNutrition: published, servings }: NutritionSource,
+  computed: Nutrients,
+): Nutrients | null {
+  if (!published) return null;
+  const estimate =
+    computed.kcal > 0 ? scaleNutrients(computed, published.kcal / computed.kcal) : null;
+  return scaleNutrients(
+    {
+      ...buildMainNutrients(() => null),
+      kcal: published.kcal,
+      protein: published.protein ?? estimate?.protein ?? null,
+      fat: published.fat ?? estimate?.fat ?? null,
+      carbs: published.carbs ?? estimate?.carbs ?? null,
+    },
+    (published.servings ?? servings) / servings,
   );
+}
+
+/** The figures that the diary and the plan use: the published ones if the user selected them. */
+export function computeRecipeNutrition(content: NutritionSource): RecipeNutrition {
+  const computed = computeIngredientNutrition(content);
+  const published =
+    content.publishedNutrition?.isSelected && getPublishedNutrients(content, computed.perServing);
+  return published ? { perServing: published, unmatchedCount: 0 } : computed;
+}
+
+/** Mass of the whole dish: `cookedGrams` if it was weighed, else the sum of the eaten masses. */
+export function getDishGrams(content: Pick<RecipeContent, 'ingredients' | 'cookedGrams'>): number {
+  return content.cookedGrams ?? roundTo(sumBy(content.ingredients, getEatenGrams), 1);
 }

@@ -1,5 +1,10 @@
 import type { Food } from '../foods/food';
-import { computeIngredientGrams } from './ingredients/ingredientGrams';
+import { isEquipmentName } from './ingredients/equipment';
+import {
+  computeIngredientMass,
+  MAX_INGREDIENT_GRAMS,
+  type IngredientMass,
+} from './ingredients/ingredientGrams';
 import { readLineStructure } from './ingredients/lineStructure';
 import { matchIngredient } from './ingredients/matchIngredient';
 import { createLexicon } from './matching/lexicon';
@@ -9,7 +14,7 @@ import { MAX_PARSED_TEXT_LENGTH, type MatchConfidence, type ParserOptions } from
 import { scanTokens, type Token } from './text/tokens';
 import { classifyToken } from './vocabulary/wordClasses';
 
-export interface ParsedIngredientLine {
+export interface ParsedIngredientLine extends IngredientMass {
   /** Positive; the lower bound of a range. Null when the line has no number. */
   quantity: number | null;
   maxQuantity: number | null;
@@ -18,12 +23,15 @@ export interface ParsedIngredientLine {
   /** Preparation, alternatives and remarks. */
   note: string | null;
   food: Food | null;
-  /** 0 is negligible ("to taste") and null is unknown. */
-  grams: number | null;
+  /** True for skewers, parchment and other supplies; they have no food and a mass of 0. */
+  isEquipment: boolean;
   confidence: MatchConfidence | null;
 }
 
 const MAX_QUANTITY = 1_000_000;
+/** Captures the two terms of "3 eggs + 1 yolk". */
+const EGG_SUM =
+  /^([^+]{0,30}(?:eggs?|я[йи]ц[оа]?)[^+]{0,30}?)(?:\+| plus | and | и )\s?(\d[^+]{0,25}?(?:yolk|white|желт|бел[ко])[a-zа-я]*|желт[^+]{1,20})/i;
 
 function joinSourceText(text: string, tokens: readonly Token[]): string {
   return tokens
@@ -39,13 +47,24 @@ function validateQuantity(quantity: number | null | undefined): number | null {
   return quantity && quantity <= MAX_QUANTITY ? quantity : null;
 }
 
+function parseEggSum(line: string, options: ParserOptions): ParsedIngredientLine | null {
+  const [eggs, parts] = (EGG_SUM.exec(line)?.slice(1) ?? []).map((term) =>
+    parseIngredientLine(term, options),
+  );
+  if (!eggs?.grams || !parts?.grams || !parts.food?.id.startsWith('egg')) return null;
+  return { ...eggs, grams: Math.min(eggs.grams + parts.grams, MAX_INGREDIENT_GRAMS) };
+}
+
 /** Parses one line of a recipe. With `options`, also matches its food. Never throws. */
 export function parseIngredientLine(text: string, options?: ParserOptions): ParsedIngredientLine {
   const line = text.slice(0, MAX_PARSED_TEXT_LENGTH);
+  const eggSum = options && parseEggSum(line, options);
+  if (eggSum) return eggSum;
   const lexicon = options && createLexicon(options);
   const words = lexicon ? scanWords(line, lexicon) : scanTokens(line).map(classifyToken);
   const structure = readLineStructure(words);
-  const match = lexicon ? matchIngredient(structure, words, lexicon) : null;
+  const isEquipment = isEquipmentName(structure.nameWords);
+  const match = lexicon && !isEquipment ? matchIngredient(structure, words, lexicon) : null;
   const { measure, nameWords, noteRuns } = structure;
   return {
     quantity: validateQuantity(measure?.quantity),
@@ -55,7 +74,9 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
     note:
       noteRuns.map((run) => line.slice(run[0]?.start, run[run.length - 1]?.end)).join(', ') || null,
     food: match?.food ?? null,
-    grams: computeIngredientGrams(structure, words, match?.food ?? null),
+    ...computeIngredientMass(structure, words, match?.food ?? null),
+    ...(isEquipment && { grams: 0 }),
+    isEquipment,
     confidence: match?.confidence ?? null,
   };
 }
@@ -63,5 +84,5 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
 /** Returns the mass of the line `text` when its ingredient is `food`; see `grams` above. */
 export function computeLineGrams(text: string, food: Food): number | null {
   const words = scanTokens(text.slice(0, MAX_PARSED_TEXT_LENGTH)).map(classifyToken);
-  return computeIngredientGrams(readLineStructure(words), words, food);
+  return computeIngredientMass(readLineStructure(words), words, food).grams;
 }

@@ -1,14 +1,22 @@
 import { roundTo } from '../../../platform/common/numbers';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle } from '../foodTraits';
+import { getAisle, isCountable } from '../foodTraits';
 import type { Measure } from '../measures/readMeasure';
 import { resolveAmount } from '../measures/resolveAmount';
 import { MEASURE_UNITS, type MeasureUnit, type UnitDefinition } from '../measureUnits';
-import { findStatedSize, type Word } from '../vocabulary/wordClasses';
+import type { Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
+import { refineMeasure } from './refineMeasure';
 
-const MAX_INGREDIENT_GRAMS = 100_000;
+export interface IngredientMass {
+  /** 0 is negligible ("to taste") and null is unknown. */
+  grams: number | null;
+  /** True when the food lacks the unit of the line, so that a generic mass was used. */
+  isMassEstimated: boolean;
+}
+
+export const MAX_INGREDIENT_GRAMS = 100_000;
 /** From this value, a number without a unit is grams: "500 rhubarb". */
 const MIN_BARE_GRAMS = 100;
 /** The share of a can's net weight that remains after draining. */
@@ -34,17 +42,26 @@ function getStatedGrams({ quantity, unit, equivalent }: Measure): number | null 
   return equivalent.quantity * equivalentGrams * (equivalent.isPerUnit ? (quantity ?? 1) : 1);
 }
 
-function computeMeasureGrams(
-  measure: Measure,
-  nameWords: readonly Word[],
+function computeMeasureMass(
+  structure: Pick<LineStructure, 'measure' | 'nameWords'>,
+  lineWords: readonly Word[],
   food: Food | null,
-): number | null {
-  if (!food) return getStatedGrams(measure);
-  const { quantity, unit, equivalent } = measure;
-  if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS) return quantity;
-  const size =
-    measure.size ?? (unit === null || unit === 'piece' ? findStatedSize(nameWords) : null);
-  return getAmountGrams(resolveAmount(food, { ...measure, size }).amount);
+): IngredientMass {
+  const description = food && refineMeasure(structure, lineWords, food);
+  if (!description)
+    return {
+      grams: structure.measure && getStatedGrams(structure.measure),
+      isMassEstimated: false,
+    };
+  const { quantity, unit, equivalent } = description;
+  if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS)
+    return { grams: quantity, isMassEstimated: true };
+  const { amount, isEstimated } = resolveAmount(food, description);
+  const isCount = !equivalent && (unit === null || unit === 'piece');
+  return {
+    grams: getAmountGrams(amount),
+    isMassEstimated: isEstimated || (isCount && !(structure.measure && isCountable(food))),
+  };
 }
 
 /** True when the line gives a can's net weight, but its liquid is not used. */
@@ -54,27 +71,29 @@ function isDrainedCan(measure: Measure, lineWords: readonly Word[]): boolean {
     !hasWord(lineWords, /^(baked|refried|undrained|sauce|liquid)$/);
   return (
     getStatedGrams(measure) !== null &&
-    hasWord(lineWords, /^(can|tin)s?$/) &&
+    (hasWord(lineWords, /^(can|tin)s?$/) ||
+      (measure.unit === 'oz' && hasWord(lineWords, /^canned$/))) &&
     (isPackedInWater || hasWord(lineWords, /^drained$/))
   );
 }
 
-/** Returns the ingredient's mass: 0 when it is negligible, null when it is unknown. */
-export function computeIngredientGrams(
+export function computeIngredientMass(
   { measure, addend, nameWords }: LineStructure,
   lineWords: readonly Word[],
   food: Food | null,
-): number | null {
-  if (!measure) {
+): IngredientMass {
+  const { grams, isMassEstimated } = computeMeasureMass({ measure, nameWords }, lineWords, food);
+  if (grams === null) {
     const isSeasoning = food !== null && (getAisle(food) === 'spices' || food.per100g.kcal === 0);
-    return isSeasoning || hasWord(lineWords, NEGLIGIBLE_AMOUNT) ? 0 : null;
+    const isNegligible = !measure && (isSeasoning || hasWord(lineWords, NEGLIGIBLE_AMOUNT));
+    return { grams: isNegligible ? 0 : null, isMassEstimated };
   }
-  const grams = computeMeasureGrams(measure, nameWords, food);
-  if (grams === null) return null;
-  const usedGrams = isDrainedCan(measure, lineWords) ? grams * DRAINED_SHARE : grams;
-  const addendGrams = addend ? (computeMeasureGrams(addend, nameWords, food) ?? 0) : 0;
+  const usedGrams = measure && isDrainedCan(measure, lineWords) ? grams * DRAINED_SHARE : grams;
+  const addendGrams =
+    (addend && computeMeasureMass({ measure: addend, nameWords }, lineWords, food).grams) ?? 0;
   // An equivalent after a sum, as in "1 cup plus 2 tbsp (140 g)", states the total.
   const totalGrams =
-    addend?.equivalent && !measure.equivalent ? addendGrams : usedGrams + addendGrams;
-  return totalGrams > MAX_INGREDIENT_GRAMS ? null : roundTo(totalGrams, totalGrams < 100 ? 1 : 0);
+    addend?.equivalent && !measure?.equivalent ? addendGrams : usedGrams + addendGrams;
+  const roundedGrams = roundTo(totalGrams, totalGrams < 100 ? 1 : 0);
+  return { grams: totalGrams > MAX_INGREDIENT_GRAMS ? null : roundedGrams, isMassEstimated };
 }

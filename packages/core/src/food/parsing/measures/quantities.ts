@@ -31,9 +31,9 @@ function readDigits(tokens: readonly Token[], index: number): NumberReading {
 
   const isSmallUnitAt = (unitIndex: number): boolean =>
     ['g', 'ml'].includes(findMeasureUnit(tokens[unitIndex]?.term ?? '') ?? '');
-  // "1,500 g" and "1 500 г" group thousands; "1,500 кг" has a decimal comma.
-  if (isAmbiguousDecimal(text) && isSmallUnitAt(index + 1))
-    return { value: Number(text.replace(',', '')), endIndex: index + 1 };
+  // "1,500 g", "1.500 g" and "1 500 г" group thousands; "1,500 кг" has a decimal comma.
+  if (isAmbiguousDecimal(text.replace('.', ',')) && isSmallUnitAt(index + 1))
+    return { value: Number(text.replace(/[.,]/, '')), endIndex: index + 1 };
   const nextText = getTextAt(tokens, index + 1);
   if (/^\d$/.test(text) && /^0\d\d$/.test(nextText) && isSmallUnitAt(index + 2))
     return { value: Number(text + nextText), endIndex: index + 2 };

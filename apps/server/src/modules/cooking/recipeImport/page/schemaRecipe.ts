@@ -1,5 +1,6 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { removeStepNumber } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { parsePublishedNutrition } from '@tarelka/core/cooking/recipeImport/publishedNutrition';
 import { parseYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { getSectionKind } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
 import { parseMinutes } from '@tarelka/core/cooking/recipes/durations';
@@ -81,6 +82,26 @@ function readImageUrl(value: unknown): string | null {
   return listTexts(isJsonObject(image) ? (image.url ?? image.contentUrl) : image)[0] ?? null;
 }
 
+function readAuthor(value: unknown): string | undefined {
+  const [author] = convertToArray(value);
+  return listSingleLines(isJsonObject(author) ? author.name : author).find(
+    (name) => !name.startsWith('http'),
+  );
+}
+
+function readNutrition(value: unknown): ExtractedRecipe['nutrition'] {
+  const [nutrition] = convertToArray(value);
+  if (!isJsonObject(nutrition)) return undefined;
+  const readText = (key: string): string | undefined => listSingleLines(nutrition[key])[0];
+  return parsePublishedNutrition({
+    kcal: readText('calories'),
+    protein: readText('proteinContent'),
+    fat: readText('fatContent'),
+    carbs: readText('carbohydrateContent'),
+    basis: readText('servingSize'),
+  });
+}
+
 /** Reads a schema.org `Recipe` object, from JSON-LD or converted from microdata. */
 export function readSchemaRecipe(recipe: JsonObject): ExtractedRecipe {
   const properties = Object.fromEntries(
@@ -103,5 +124,7 @@ export function readSchemaRecipe(recipe: JsonObject): ExtractedRecipe {
       (text) => text.split(/[,;/] ?/),
     ),
     imageUrl: readImageUrl(properties.image),
+    author: readAuthor(properties.author),
+    nutrition: readNutrition(properties.nutrition),
   };
 }

@@ -1,0 +1,159 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { describe, expect, test } from 'vitest';
+import { applyCookingMethod } from './cookingMethod';
+import { assignIngredientFood, matchIngredientLines } from './ingredientLines';
+import { reviewRecipeNutrition } from './nutritionReview';
+import { createEmptyContent } from './recipe';
+import { createServingsDraft } from './recipeEntry';
+import { computeRecipeNutrition } from './recipeNutrition';
+
+const catalog = loadCatalog();
+
+function createRecipe(lines, steps = [], servings = 1) {
+  const ingredients = matchIngredientLines(lines, { catalog, language: 'en' });
+  return {
+    ...createEmptyContent('en'),
+    servings,
+    steps,
+    ingredients: applyCookingMethod({ ingredients, steps }, catalog),
+  };
+}
+
+test.each([
+  ['3 eggs + 1 yolk', 167],
+  ['2 яйца и 2 желтка', 134],
+  ['1 sheet puff pastry', 245],
+  ['1 лист слоёного теста', 245],
+  ['1.000 g flour', 1000],
+  ['1.250 kg flour', 1250],
+  ['2-inch piece ginger', 15],
+  ['имбирь 5 см', 14.8],
+  ['9-inch pie crust', 200],
+  ['4 (6-inch) flour tortillas', 120],
+  ['4 (1 lb) chicken breasts', 454],
+  ['4 (6 oz) chicken breasts', 680],
+])('"%s" weighs %d g', (line, expectedGrams) => {
+  expect(createRecipe([line]).ingredients[0].grams).toBe(expectedGrams);
+});
+
+test.each([
+  ['8 wooden skewers', true],
+  ['parchment paper', true],
+  ['12 paper muffin cases', true],
+  ['Деревянные шпажки — 8 шт.', true],
+  ['Бумага для выпечки', true],
+  ['4 chicken skewers', false],
+  ['8 sheets rice paper', false],
+  ['1 tbsp butter, for the parchment', false],
+])('"%s" is equipment: %s', (line, isEquipment) => {
+  const recipe = createRecipe([line]);
+  expect(recipe.ingredients[0].food === null).toBe(isEquipment);
+  expect(computeRecipeNutrition(recipe).unmatchedCount).toBe(0);
+});
+
+describe('the eaten part of the last line', () => {
+  test.each([
+    [['500 g potatoes', '1 quart oil, for frying'], '', 'frying', 0.046],
+    [['500 g potatoes', '500 g oil'], 'Deep-fry the potatoes.', 'frying', 0.08],
+    [['500 г картофеля', '400 г растительного масла'], 'Обжарьте во фритюре.', 'frying', 0.1],
+    [['3 lb bone-in chicken thighs'], '', 'refuse', 0.73],
+    [['2 lb mussels in shells'], '', 'refuse', 0.35],
+    [['Куриные крылья — 1 кг'], '', 'refuse', 0.62],
+    [['1 kg pork', 'Brine:', '100 g sugar'], '', 'marinade', 0.1],
+    [
+      ['1 kg pork', '100 g honey'],
+      'Marinate the pork in the honey. Discard the marinade.',
+      'marinade',
+      0.25,
+    ],
+    [['500 g cod', '200 g flour'], 'Dredge the cod in the flour.', 'coating', 0.2],
+    [['200 g pasta', '2 l water'], 'Boil the water. Add the pasta, then drain.', 'discarded', 0],
+    [['2 l water', '20 g salt'], 'Boil the water with the salt. Drain.', 'discarded', 0.1],
+  ])('of %j with "%s" is %s', (lines, step, reason, share) => {
+    expect(createRecipe(lines, [step]).ingredients.at(-1).eaten).toEqual({ reason, share });
+  });
+
+  test.each([
+    [['300 g flour', '1 cup oil'], 'Preheat the oven. Mix the oil and flour. Cool on a wire rack.'],
+    [['2 eggs', '1 tbsp oil, for frying'], 'Fry the eggs.'],
+    [['2 lb boneless chicken thighs'], ''],
+    [['4 chicken drumsticks'], ''],
+    [['1 kg pork', 'Marinade:', '100 g honey'], 'Marinate. Add the marinade to the pan.'],
+    [['500 г творога', '150 г муки'], 'Замесите тесто с мукой. Обваляйте в муке.'],
+    [['500 g potatoes', '2 l water'], 'Simmer the potatoes in the water and blend.'],
+  ])('of %j with "%s" is all of it', (lines, step) => {
+    expect(createRecipe(lines, [step]).ingredients.at(-1).eaten).toBeUndefined();
+  });
+
+  test('follows edited steps, unless the user set it', () => {
+    const recipe = createRecipe(['500 g potatoes', '500 g oil'], ['Deep-fry the potatoes.']);
+    expect(applyCookingMethod(recipe, catalog)).toStrictEqual(recipe.ingredients);
+    expect(applyCookingMethod({ ...recipe, steps: [] }, catalog)[1].eaten).toBeUndefined();
+    recipe.ingredients[1].eaten = { share: 0.2, reason: 'manual' };
+    expect(applyCookingMethod(recipe, catalog)[1].eaten.share).toBe(0.2);
+  });
+});
+
+describe('pulses', () => {
+  test.each([
+    ['2 cups chickpeas', 'Toss the chickpeas with the dressing.', 'chickpeas-boiled'],
+    ['2 cups chickpeas', 'Add the chickpeas and simmer for 10 minutes.', 'chickpeas-boiled'],
+    ['2 cups chickpeas', 'Soak the chickpeas overnight.', 'chickpeas-dry'],
+    ['2 cups dried chickpeas', 'Grind.', 'chickpeas-dry'],
+    ['200 г фасоли', 'Фасоль отварить до мягкости.', 'kidney-beans-dry'],
+    ['1 cup lentils', 'Add the lentils. Simmer for 25 minutes.', 'lentils-dry'],
+  ])('"%s" with "%s" is %s', (line, step, expectedId) => {
+    expect(createRecipe([line], [step]).ingredients[0].food.id).toBe(expectedId);
+  });
+
+  test('keep the form that the user picked', () => {
+    const [cooked] = createRecipe(['2 cups chickpeas']).ingredients;
+    const ingredients = [assignIngredientFood(cooked, catalog.getFood('chickpeas-dry'))];
+    expect(applyCookingMethod({ ingredients, steps: [] }, catalog)).toEqual(ingredients);
+  });
+});
+
+describe('review', () => {
+  const published = {
+    kcal: 100,
+    protein: 2,
+    fat: null,
+    carbs: null,
+    servings: 4,
+    isSelected: null,
+  };
+  const recipe = createRecipe(['500 g apples', '200 g sugar'], [], 4);
+
+  test.each([
+    [['1 kg butter'], 'implausible'],
+    [['100 g rice', '2 tbsp zorblax'], 'partial'],
+    [['500 g potatoes', '1 quart oil, for frying'], 'uncertain'],
+    [['100 g rice'], null],
+  ])('marks %j as %s', (lines, expectedDoubt) => {
+    expect(reviewRecipeNutrition(createRecipe(lines, [], 2)).doubt).toBe(expectedDoubt);
+  });
+
+  test('reports a published figure only when it differs by over 25%', () => {
+    expect(reviewRecipeNutrition({ ...recipe, publishedNutrition: published })).toEqual({
+      computedKcal: 258.5,
+      publishedKcal: 100,
+      doubt: 'disputed',
+      doubtfulIndexes: [1, 0],
+    });
+    expect(
+      reviewRecipeNutrition({ ...recipe, publishedNutrition: { ...published, kcal: 230 } }),
+    ).toMatchObject({ publishedKcal: null, doubt: null });
+  });
+
+  test('selected published figures are logged, converted to the current servings', () => {
+    const selected = {
+      ...recipe,
+      servings: 2,
+      publishedNutrition: { ...published, isSelected: true },
+    };
+    expect(createServingsDraft(selected, 1.5)).toMatchObject({
+      isEstimate: false,
+      content: { nutrients: { kcal: 300, protein: 6 } },
+    });
+  });
+});

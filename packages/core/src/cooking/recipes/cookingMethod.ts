@@ -1,0 +1,84 @@
+import type { Catalog } from '../../food/catalog/catalogTypes';
+import { computeLineGrams } from '../../food/parsing/parseIngredientLine';
+import { inferEatenPart, type IngredientUse } from './eatenParts';
+import { createFoodSnapshot } from './ingredientLines';
+import { createMentionFinder } from './ingredientMentions';
+import type { RecipeContent, RecipeIngredient } from './recipe';
+import { splitSentences } from './sentences';
+
+const DRY_PULSE_ID = /(beans|chickpeas|lentils)-dry$/;
+const STATED_FORM =
+  /\b(dry|dried|uncooked|raw|soak\w*|picked|cooked|boiled|cans?|canned|tins?|tinned|drained)\b|сух|суш[её]|замоч|вар[её]н|отвар|консерв|банк/i;
+const SOAKING = /soak|pressure|instant pot|замоч|замач|скороварк/;
+const BOILING = /boil|simmer|\bcook|вар(и|ят|е)|туш[иа]|кип/;
+/** Canned beans are also simmered, so only a long time or boiling them by name implies dry ones. */
+const LONG_COOKING = /hours?\b|\b[4-9]\d min|час|[4-9]\d мин/;
+const PULSE_BOILING =
+  /\b(boil|cook) (the )?(\w+ )?(beans|chickpeas)|вар[а-я]+ (фасоль|нут)|(фасоль|нут) [а-я, ]{0,20}вар/;
+
+/** True when `sentences`, which start at the first mention of a pulse, cook it from dry. */
+function isCookedFromDry(foodId: string, sentences: readonly string[]): boolean {
+  const text = sentences.join('\n');
+  if (foodId.startsWith('lentils')) return SOAKING.test(text) || BOILING.test(text);
+  return (
+    SOAKING.test(sentences.slice(0, 2).join('\n')) ||
+    PULSE_BOILING.test(text) ||
+    sentences.some((sentence) => BOILING.test(sentence) && LONG_COOKING.test(sentence))
+  );
+}
+
+/** Chooses the dry or cooked form of a pulse whose line names neither, unless the user chose. */
+function selectPulseForm(
+  ingredient: RecipeIngredient,
+  sentences: readonly string[],
+  catalog: Catalog,
+): RecipeIngredient {
+  const { line, grams, isUncertain } = ingredient;
+  const food = catalog.getFood(ingredient.food?.id ?? '');
+  const dryFood = catalog.getFood(food?.rawFoodId ?? '') ?? food;
+  if (!food || !dryFood || !DRY_PULSE_ID.test(dryFood.id) || STATED_FORM.test(line))
+    return ingredient;
+  if (isUncertain === false || grams !== computeLineGrams(line, food)) return ingredient;
+  const form = isCookedFromDry(dryFood.id, sentences)
+    ? dryFood
+    : (catalog.getFood(dryFood.cookedFoodId ?? '') ?? dryFood);
+  return form.id === food.id
+    ? ingredient
+    : { ...ingredient, food: createFoodSnapshot(form), grams: computeLineGrams(line, form) };
+}
+
+/**
+ * Returns the ingredients with what the rest of the recipe implies: the form of each pulse and the
+ * part of each mass that is eaten. It is idempotent and keeps the user's corrections.
+ */
+export function applyCookingMethod(
+  { ingredients, steps }: Pick<RecipeContent, 'ingredients' | 'steps'>,
+  catalog: Catalog,
+): RecipeIngredient[] {
+  const sentences = steps.flatMap(splitSentences).map((sentence) => sentence.toLowerCase());
+  const findMentions = createMentionFinder(ingredients);
+  const mentionedIndexes = sentences.map(
+    (sentence) => new Set(findMentions(sentence).flatMap((mention) => mention.ingredientIndexes)),
+  );
+  const entries = ingredients.map((original, index) => {
+    const sentenceIndexes = mentionedIndexes.flatMap((indexes, sentenceIndex) =>
+      indexes.has(index) ? sentenceIndex : [],
+    );
+    const ingredient = selectPulseForm(original, sentences.slice(sentenceIndexes[0]), catalog);
+    const { line, section, food, grams } = ingredient;
+    const label = `${section ?? ''}|${line}`.toLowerCase();
+    const use: IngredientUse | null =
+      food && grams
+        ? { line, label, food, grams, sentenceIndexes, aisle: catalog.getFood(food.id)?.aisle }
+        : null;
+    return { ingredient, use };
+  });
+  const uses = entries.flatMap(({ use }) => use ?? []);
+  const method = { uses, sentences, text: sentences.join('\n') };
+  return entries.map(({ ingredient, use }) => {
+    const { eaten: previousPart, ...wholeIngredient } = ingredient;
+    if (previousPart?.reason === 'manual' || previousPart?.reason === 'notFood') return ingredient;
+    const eaten = use && inferEatenPart(use, method);
+    return eaten ? { ...wholeIngredient, eaten } : wholeIngredient;
+  });
+}

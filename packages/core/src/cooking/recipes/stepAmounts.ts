@@ -1,0 +1,31 @@
+import { findTextAmounts, type TextAmount } from './textAmounts';
+
+const CONTEXT_LENGTH = 60;
+/** Precedes the size or number of the parts: "cut into 8 pieces", "по 1 ст. л.". */
+const PARTITION_PREFIX = /(?:^|[ (])(?:into|every|each with|step|mark|по|шаге?) (?:about )?$/i;
+const DISTRIBUTION_PREFIX = /(?:\beach|кажд[а-я]+) [^,.;]*$/i;
+const DISTRIBUTION_SUFFIX =
+  /^(?:(?! and | then )[^,.;\d])*(?:at a time|\bper\b|(?:in|into|on|onto|over|for|to|of) each|на кажд|в кажд)|^ each(?! (?:of )?[a-z]+(?:,| and))/i;
+const VESSEL_SUFFIX =
+  /^[ -](?:(?!(?:to|in|into|on|a|the|of) )[a-z-]+ ){0,2}(?:(?:sauce)?pans?|pots?|dish|skillet|bowl|oven|cooker|casserole|ramekins?|mou?lds?|muffin|measur\w+|scoop|ladle|capacity|balls|portions|mounds)\b/i;
+
+/** Finds the amounts of `step` that grow with the recipe, unlike a pan's size or a dose per item. */
+export function findStepAmounts(step: string): TextAmount[] {
+  return findTextAmounts(step).filter(({ start, end, unit, isNumeral, values: [value = 0] }) => {
+    const prefix = step.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+    const suffix = step.slice(end, end + CONTEXT_LENGTH);
+    // "Half the onions" and "1/3 of the cheese" are shares at any scale.
+    const isShare = !unit && value < 1 && (!isNumeral || /^ (?:of|the) /.test(suffix));
+    const isRussianPartition =
+      /(?:^| )на $/i.test(prefix) && !['tbsp', 'tsp', 'g', 'ml'].includes(unit ?? '');
+    return !(
+      isShare ||
+      isRussianPartition ||
+      /объ[её]мом $/.test(prefix) ||
+      PARTITION_PREFIX.test(prefix) ||
+      DISTRIBUTION_PREFIX.test(prefix) ||
+      DISTRIBUTION_SUFFIX.test(suffix) ||
+      VESSEL_SUFFIX.test(suffix)
+    );
+  });
+}
