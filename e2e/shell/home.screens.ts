@@ -1,4 +1,5 @@
 import { addDays, getLocalDate, getWeekStart } from '@tarelka/core/platform/common/dates';
+import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createSampleContext, saveSamplePlan } from '@tarelka/dev-server/samplePlans';
 import { seedDiary } from '@tarelka/dev-server/seed/seedDiary';
@@ -52,5 +53,10 @@ defineScreenTour('home', async ({ server, openApp, language, t, auditScreen }) =
   await page.clock.fastForward('01:00');
   await getVisibleTestId(page, 'welcome-back').scrollIntoViewIfNeeded();
   await page.getByTestId('recent-food').first().click();
+  await expect(page.getByTestId('home-streak')).toHaveAccessibleName(
+    t('progress:streak.current', { count: 1 }),
+  );
+  await user.saveRecords('diaryEntries', [createQuickEntry(addDays(today, 4), { kcal: 2300 })]);
+  await expect(page.getByTestId('calorie-ring')).toContainText(t('home:over'));
   await auditScreen(page, 'welcome-back');
 });

@@ -21,7 +21,7 @@ import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { servePot } from '../../../stores/cooking/planning/serveActions';
-import { getCurrentTime } from '../../../stores/platform/common/clockStore';
+import { getCurrentTime, getDayStartHour } from '../../../stores/platform/common/clockStore';
 import { MealChips } from '../../diary/entries/MealChips';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -45,7 +45,9 @@ export function ServeScreen({
   const { t } = useTranslation(['planning', 'common']);
   const { formatGrams, language } = useFormatters();
   const { formatPlateGrams, formatServings, formatShortDate } = usePlanFormatters();
-  const [meal, setMeal] = useState(() => plannedMeal?.meal ?? getDefaultMeal(getCurrentTime()));
+  const [meal, setMeal] = useState(
+    () => plannedMeal?.meal ?? getDefaultMeal(getCurrentTime(), getDayStartHour()),
+  );
   const [weightTexts, setWeightTexts] = useState<Record<number, string>>({});
   const [editedPlates, setEditedPlates] = useState<Plate[] | null>(null);
   const isLogged = useIsMealLogged({ date, meal, recipe: course.recipe });

@@ -2,7 +2,7 @@ import { compareScore, STABLE_DATA_DAY_COUNT } from '@tarelka/core/health/scores
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
@@ -12,9 +12,12 @@ import { Column, Row } from '../../ui/Layout';
 import { ScoreRing } from './ScoreRing';
 
 const RING_NAMES = ['recovery', 'load'] as const;
+/** A longer caption wraps, which keeps both rings in one row on a 390 dp screen. */
+const MAX_CAPTION_WIDTH = 110;
 
 export function HomeScoreRings(): ReactElement | null {
   const { t } = useTranslation('health');
+  const { fontScale } = useWindowDimensions();
   const scores = useDailySummary(useToday()).data?.scores;
   if (!scores || (!scores.recovery && !scores.load)) return null;
 
@@ -35,9 +38,13 @@ export function HomeScoreRings(): ReactElement | null {
         {RING_NAMES.map((name) => (
           <Row key={name} style={styles.score}>
             <ScoreRing name={name} score={scores[name]?.score} isCompact />
-            <Column style={styles.caption}>
+            <Column style={styles.text}>
               <AppText variant="smallStrong">{t(`${name}.title`)}</AppText>
-              <AppText variant="caption" color="secondary">
+              <AppText
+                variant="caption"
+                color="secondary"
+                style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
+              >
                 {getCaption(name, scores[name]?.score)}
               </AppText>
             </Column>
@@ -56,5 +63,5 @@ export function HomeScoreRings(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
   score: { flexGrow: 1, maxWidth: '100%' },
-  caption: { flexShrink: 1, maxWidth: 160 },
+  text: { flexShrink: 1 },
 });

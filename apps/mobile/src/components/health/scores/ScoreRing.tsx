@@ -12,7 +12,7 @@ interface ScoreRingProps {
 export function ScoreRing({ name, score, isCompact }: ScoreRingProps): ReactElement {
   return (
     <ProgressRing
-      size={isCompact ? 46 : 64}
+      size={isCompact ? 42 : 64}
       thickness={isCompact ? 5 : 7}
       value={score ?? 0}
       max={100}

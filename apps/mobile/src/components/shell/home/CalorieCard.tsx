@@ -4,7 +4,7 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
 import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -15,18 +15,22 @@ import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
 import { QueryView } from '../../ui/QueryView';
-import { CalorieRing } from './CalorieRing';
+import { CALORIE_RING_SIZE, CalorieRing } from './CalorieRing';
+
+/** On a narrower screen the target needs the space that would center the total under the ring. */
+const MIN_ALIGNED_FOOTER_WIDTH = 360;
 
 export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['home', 'diary']);
   const { language, formatNumber } = useFormatters();
+  const isWide = useWindowDimensions().width >= MIN_ALIGNED_FOOTER_WIDTH;
   return (
-    <QueryView query={useDayProgress(date)} skeletonHeights={[164]}>
+    <QueryView query={useDayProgress(date)} skeletonHeights={[166]}>
       {({ totals, targets }) => (
         <Card style={styles.card}>
           <Row gap="md">
             <CalorieRing eatenKcal={totals.kcal} targetKcal={targets.kcal} />
-            <Column gap="sm" isFlexible>
+            <Column gap="xs" isFlexible>
               {orderMacros(MACRO_KEYS, language).map((nutrient) => (
                 <NutrientBar
                   key={nutrient}
@@ -39,7 +43,12 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
             </Column>
           </Row>
           <Row gap="xs" style={styles.footer}>
-            <AppText variant="small" color="secondary" align="center" style={styles.eaten}>
+            <AppText
+              variant="small"
+              color="secondary"
+              align="center"
+              style={[styles.eaten, isWide && styles.underRing]}
+            >
               {t('eaten')}{' '}
               <AppText testID="eaten-kcal" variant="smallStrong" isNumeric>
                 {formatNumber(totals.kcal)}
@@ -63,5 +72,6 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.md, paddingBottom: 0, borderRadius: radii.hero },
   footer: { marginRight: -spacing.sm },
-  eaten: { width: 108, marginRight: spacing.sm },
+  eaten: { marginRight: spacing.sm },
+  underRing: { minWidth: CALORIE_RING_SIZE },
 });

@@ -5,6 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Layout';
 import { ProgressRing } from '../../ui/Progress';
 
+export const CALORIE_RING_SIZE = 108;
 const MAX_TEXT_SCALE = 1.15;
 const MIN_FIVE_DIGIT_KCAL = 10_000;
 
@@ -21,7 +22,13 @@ export function CalorieRing({
   const differenceKcal = Math.abs(targetKcal - eatenKcal);
   return (
     <Column accessible testID="calorie-ring">
-      <ProgressRing size={108} thickness={9} value={eatenKcal} max={targetKcal} excessColor="fiber">
+      <ProgressRing
+        size={CALORIE_RING_SIZE}
+        thickness={9}
+        value={eatenKcal}
+        max={targetKcal}
+        excessColor="fiber"
+      >
         <AppText
           variant={differenceKcal < MIN_FIVE_DIGIT_KCAL ? 'heading' : 'title'}
           isNumeric

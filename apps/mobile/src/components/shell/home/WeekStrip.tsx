@@ -125,7 +125,7 @@ export function WeekStrip({ date: today }: { date: LocalDate }): ReactElement {
   }
 
   return (
-    <Column testID="week-strip" gap="xs">
+    <Column testID="week-strip" gap="xs" style={styles.strip}>
       <View style={styles.days}>
         {listDates(weekStart, PERIOD_DAY_COUNTS.week).map(renderDay)}
         {isSingleRow && (
@@ -140,6 +140,7 @@ export function WeekStrip({ date: today }: { date: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  strip: { marginVertical: -spacing.xs },
   days: { flexDirection: 'row', marginHorizontal: -spacing.md },
   cell: {
     flex: 1,
