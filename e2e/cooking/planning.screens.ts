@@ -118,9 +118,9 @@ defineScreenTour('planning', async ({ server, openApp, t, auditScreen }) => {
   await openTab(page, t('tabs.diary'));
   await auditScreen(page, 'diary');
   for (const [name, path] of [
-    ['add-recipe', '/plan/add-recipe?recipeId=borscht&servings=4'],
+    ['add-recipe', '/plan/add-recipe?recipeId=plain-buckwheat&servings=4'],
     ['add-recipe-refused', '/plan/add-recipe?recipeId=peanut-noodles'],
-    ['serve', '/plan/serve?recipeId=borscht&servings=8'],
+    ['serve', '/plan/serve?recipeId=plain-buckwheat&servings=8'],
     ['send-recipe', '/shopping/add-recipe?recipeId=borscht&servings=4'],
   ]) {
     await page.goto(path, { waitUntil: 'networkidle' });

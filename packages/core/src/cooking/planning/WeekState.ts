@@ -37,6 +37,7 @@ const WEIGHTS = {
   /** Per other recipe with the same starch; scales with the products, which it counteracts. */
   repeatedStarch: 1.5,
   sameStarchOnOneDay: 6,
+  secondSoupOnOneDay: 15,
 };
 
 /** A soft limit on the products of a week of batch cooking, before its sides. */
@@ -188,8 +189,10 @@ export class WeekState {
           if (this.getCell(index) === candidate) cost += WEIGHTS.sameRecipeOnAdjacentDays;
         }
       }
-      for (let index = 0; starchCount > 0 && index < MEALS.length; index++) {
-        if (this.cells[dayIndex * MEALS.length + index]?.starch === candidate.starch)
+      for (let index = 0; (starchCount > 0 || candidate.isSoup) && index < MEALS.length; index++) {
+        const other = this.cells[dayIndex * MEALS.length + index];
+        if (candidate.isSoup && other?.isSoup) cost += WEIGHTS.secondSoupOnOneDay;
+        if (starchCount > 0 && other?.starch === candidate.starch)
           cost += WEIGHTS.sameStarchOnOneDay;
       }
       if (!candidate.proteinGroup) continue;

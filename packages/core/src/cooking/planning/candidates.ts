@@ -21,6 +21,7 @@ export interface Candidate {
   proteinGroup: (typeof PROTEIN_GROUPS)[number] | null;
   /** The grain, pasta or potato on which the dish is based. */
   starch: CandidateProduct | null;
+  isSoup: boolean;
   needsSide: boolean;
 }
 
@@ -64,6 +65,7 @@ function createCandidate(recipe: Recipe, catalog: Catalog): Candidate {
     mainFoodIds: [],
     proteinGroup: null,
     starch: null,
+    isSoup: hasTrait(recipe, 'soup'),
     needsSide,
   };
   for (const { food, line, grams } of recipe.ingredients) {

@@ -6,6 +6,7 @@ export const TRAIT_TAGS = {
   budget: ['Budget', 'Недорого'],
   childFriendly: ['Kid-friendly', 'Нравится детям'],
   batch: ['Batch cooking', 'На несколько дней'],
+  soup: ['Soup', 'Суп'],
   side: ['Side dish', 'Гарнир'],
   needsSide: ['Serve with a side', 'Нужен гарнир'],
 };
