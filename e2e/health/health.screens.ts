@@ -128,7 +128,7 @@ defineScreenTour('workouts', async ({ server, openApp, t, auditScreen }) => {
   await pressButton('workouts:builder.addExercise');
   await waitForSheet();
   await auditScreen(page, 'picker');
-  await page.getByTestId('sheet').getByRole('button').nth(2).click();
+  await page.getByTestId('exercise-choice').first().click();
   await auditScreen(page, 'builder');
 });
 

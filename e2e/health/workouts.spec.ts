@@ -1,4 +1,7 @@
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createVideo } from '@tarelka/dev-fakes/recipeImport/sampleDocuments';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
+import { createStrengthHistory } from '@tarelka/dev-server/seed/strengthHistory';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
@@ -19,7 +22,7 @@ test('a library workout survives a restart, ends with a rating and raises today�
   await page.getByRole('checkbox', { name: 'Intermediate' }).click();
   await expect(page.getByTestId('workout')).toHaveCount(2);
   await openWorkout(page, 'Dumbbell strength');
-  await getButton(page, 'Start workout').click();
+  await getButton(page, 'Follow with a timer').click();
 
   await expect(page.getByRole('heading', { name: 'Arm circles' })).toBeVisible();
   await page.clock.fastForward(4000);
@@ -74,13 +77,15 @@ test('without health access, an activity is logged, totalled, edited and deleted
   await page.getByLabel('Time', { exact: true }).fill('23:00');
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Enter a value from 1 to 1440.')).toBeVisible();
-  await expect(getVisibleText(page, 'The start is in the future')).toBeVisible();
+  await expect(getVisibleText(page, 'would end in the future')).toBeVisible();
   await getField(page, 'Duration').fill('45');
   await page.getByLabel('Time', { exact: true }).fill('08:00');
   await expect(getVisibleText(page, 'estimate of 315 kcal')).toBeVisible();
+  await getField(page, 'Distance (optional)').fill('18');
   await page.getByRole('radio', { name: 'Great' }).click();
   await getButton(page, 'Save').click();
   await expect(getVisibleTestId(page, 'week-totals')).toContainText('45 min1 session · 315 kcal');
+  await expect(getVisibleTestId(page, 'week-totals')).toContainText('Cycling18 km · 24 km/h');
 
   await getButton(page, 'History').click();
   await getButton(page, /Cycling.*8:00 AM.*Felt great/s).click();
@@ -109,7 +114,7 @@ test('a built workout with its own video syncs to another device and plays to th
   await getField(page, 'Workout name').fill('Garage');
   await getButton(page, 'Add an exercise').click();
   await getField(page, 'Search exercises').fill('push ups');
-  await getButton(page, 'Push-up').click();
+  await getButton(page, /^Push-up/).click();
   await getButton(page, 'Decrease: Sets').click({ clickCount: 2 });
   await getField(page, 'Video link (optional)').fill('not a link');
 
@@ -143,4 +148,44 @@ test('a built workout with its own video syncs to another device and plays to th
   await getButton(otherPage, 'Set done').click();
   await getButton(otherPage, 'Save workout').click();
   await expect(getVisibleTestId(page, 'week-totals')).toContainText('1 session');
+});
+
+test('an empty workout repeats the last sets in one tap each and reports a record', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  await user.saveRecords(
+    'activities',
+    createStrengthHistory(addDays(getLocalDate(getTestTime()), -2), 1),
+  );
+  const page = await openApp({ user, path: WORKOUTS_PATH, time: getLocalNoon() });
+  await getButton(page, 'Exercise records').waitFor();
+  await getButton(page, 'Start an empty workout').click();
+  await getButton(page, 'Add an exercise').click();
+  await getField(page, 'Search exercises').fill('bench press');
+  await getButton(page, /^Barbell bench press/).click();
+  await page.getByRole('checkbox', { name: 'Set 1 done' }).click();
+  await expect(page.getByRole('timer')).toHaveText(/^1:\d\d$/);
+  await getField(page, 'Set 2: Weight, kg').fill('45');
+  await expect(getField(page, 'Set 3: Weight, kg')).toHaveValue('45');
+
+  await page.goto(WORKOUTS_PATH);
+  await getButton(page, /Continue workout/).click();
+  await page.getByRole('checkbox', { name: 'Set 2 done' }).click();
+  await page.getByRole('timer').waitFor();
+  await getButton(page, 'Finish workout').click();
+  await expect(page.getByTestId('new-records')).toContainText('Estimated one-rep max: 52.5 kg');
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, /Rate and save/).click();
+  await expect(page.getByRole('radio', { name: 'Good' })).toBeChecked();
+  await getButton(page, 'Save workout').click();
+
+  await getButton(page, 'Exercise records').click();
+  await getButton(page, /^Barbell bench press/).click();
+  await getButton(page, /^Today/).click();
+  await getField(page, 'Set 2: Reps').fill('10');
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('personal-records')).toContainText('60 kg');
 });

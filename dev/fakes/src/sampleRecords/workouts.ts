@@ -13,6 +13,10 @@ export function createSampleActivity(overrides: Partial<ActivityValues> = {}): A
     kcal: null,
     feeling: 3,
     workoutId: null,
+    bodyWeightKg: null,
+    distanceMeters: null,
+    averageHeartRate: null,
+    exercises: [],
     ...overrides,
   };
 }

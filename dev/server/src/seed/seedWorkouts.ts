@@ -8,6 +8,7 @@ import { addDays, listDates } from '@tarelka/core/platform/common/dates';
 import { sampleRecords as reminderSamples } from '@tarelka/dev-fakes/sampleRecords/reminders';
 import { createSampleActivity, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/workouts';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
+import { createStrengthHistory } from './strengthHistory';
 
 const SEEDED_FEELINGS = [4, 3, 5, 4, 2] as const;
 
@@ -29,7 +30,16 @@ function createActivities(date: string, dayIndex: number): ActivityValues[] {
     ];
   }
   return dayIndex % 7 === 1
-    ? [createSampleActivity({ date, feeling, type: 'swimming', minutes: 40 })]
+    ? [
+        createSampleActivity({
+          date,
+          feeling,
+          type: 'swimming',
+          minutes: 40,
+          distanceMeters: 1500,
+          averageHeartRate: 132,
+        }),
+      ]
     : [];
 }
 
@@ -38,6 +48,13 @@ export async function seedWorkouts({ demoUser, today }: SeedContext): Promise<vo
   await demoUser.saveRecords(
     'activities',
     listDates(addDays(today, -SEEDED_DAY_COUNT), SEEDED_DAY_COUNT).flatMap(createActivities),
+  );
+  await demoUser.saveRecords(
+    'activities',
+    createStrengthHistory(addDays(today, -2), 9).map((activity) => ({
+      ...activity,
+      start: new Date(`${activity.date}T20:00`).toISOString(),
+    })),
   );
   await demoUser.saveRecords('customWorkouts', [sampleRecords.customWorkouts]);
   await demoUser.saveRecords('reminders', [

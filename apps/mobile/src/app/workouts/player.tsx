@@ -1,7 +1,9 @@
+import { isSetLog } from '@tarelka/core/health/workouts/activeWorkout';
 import { getCurrentStep } from '@tarelka/core/health/workouts/player';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SetLogScreen } from '../../components/health/workouts/setLog/SetLogScreen';
 import { WorkoutPlayer } from '../../components/health/workouts/WorkoutPlayer';
 import { WorkoutSummary } from '../../components/health/workouts/WorkoutSummary';
 import { Button } from '../../components/ui/Button';
@@ -31,6 +33,8 @@ export default function WorkoutPlayerRoute(): ReactElement {
   return (
     <QueryScreen title={t('title')} query={playerState}>
       {(state) => {
+        if (isSetLog(state))
+          return state.hasEnded ? <WorkoutSummary state={state} /> : <SetLogScreen state={state} />;
         const step = getCurrentStep(state);
         return step ? (
           <WorkoutPlayer state={state} step={step} />

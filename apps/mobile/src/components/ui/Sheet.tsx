@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -29,6 +29,7 @@ import { Notice } from './Notice';
 /** True inside a sheet, where text fields must cooperate with its keyboard handling. */
 export const SheetContext = createContext(false);
 
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION = { duration: 200 };
 /** A browser scrolls `overflow: hidden` to a field that takes focus while the sheet slides in. */
 const CONTAINER_STYLE = Platform.select({
@@ -39,10 +40,18 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Pass false when `children` include a virtualized list; the sheet then has its full height. */
+  isScrollable?: boolean;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
+}
+
+function ScrollingBody({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+  );
 }
 
 function SheetHandle(): ReactElement {
@@ -53,7 +62,12 @@ function SheetHandle(): ReactElement {
  * A modal bottom sheet that is open while it is rendered. Android's back button closes it.
  * `children` unmount while another route covers the screen, so input state belongs to the caller.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  isScrollable = true,
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -64,6 +78,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
     IS_DIALOG_INSIDE_SHEET && isTopmost ? state.dialog : null,
   );
   if (!isPresented) return null;
+  const Body = isScrollable ? ScrollingBody : Fragment;
   return (
     <Modal
       transparent
@@ -85,6 +100,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableDynamicSizing={isScrollable}
+          snapPoints={isScrollable ? undefined : FULL_HEIGHT_SNAP_POINTS}
           keyboardBlurBehavior="restore"
           containerStyle={CONTAINER_STYLE}
           animationConfigs={ANIMATION}
@@ -93,10 +110,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
           handleComponent={SheetHandle}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Body>
             <View
               testID="sheet"
-              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+              style={[
+                styles.content,
+                !isScrollable && styles.root,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
             >
               <Row>
                 <AppText role="heading" variant="title" isFlexible style={styles.title}>
@@ -112,7 +133,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
               {errorMessage && <Notice tone="error" message={errorMessage} />}
               <SheetContext value>{children}</SheetContext>
             </View>
-          </BottomSheetScrollView>
+          </Body>
         </BottomSheet>
         {dialog && <DialogOverlay dialog={dialog} />}
       </GestureHandlerRootView>

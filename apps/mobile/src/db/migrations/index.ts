@@ -16,6 +16,7 @@ import { healthDetailsMigration } from './015_healthDetails';
 import { eatersMigration } from './016_eaters';
 import { savedMealsMigration } from './017_savedMeals';
 import { energyBucketsMigration } from './018_energyBuckets';
+import { exerciseLogsMigration } from './019_exerciseLogs';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -37,4 +38,5 @@ export const migrations: readonly string[] = [
   eatersMigration,
   savedMealsMigration,
   energyBucketsMigration,
+  exerciseLogsMigration,
 ];

@@ -1,7 +1,13 @@
 import { z } from 'zod';
+import { WEIGHT_RANGE_KG } from '../../account/profile/profile';
 import { instantSchema, localDateSchema } from '../../platform/common/dates';
 import { localizedNameSchema } from '../../platform/common/language';
 import { createTextSchema } from '../../platform/common/text';
+import {
+  DISTANCE_RANGE_METERS,
+  loggedExerciseSchema,
+  MAX_LOGGED_EXERCISE_COUNT,
+} from './loggedExercise';
 
 export const ACTIVITY_TYPES = [
   'walking',
@@ -35,6 +41,7 @@ export const MET_BY_ACTIVITY_TYPE: Record<ActivityType, number> = {
 
 export const ACTIVITY_MINUTES_RANGE = { min: 1, max: 1440 };
 export const ACTIVITY_KCAL_RANGE = { min: 0, max: 20_000 };
+export const HEART_RATE_RANGE = { min: 30, max: 240 };
 /** 1 is exhausted and 5 is great. */
 export const FEELINGS = [1, 2, 3, 4, 5] as const;
 export type Feeling = (typeof FEELINGS)[number];
@@ -52,6 +59,27 @@ export const activitySchema = z.object({
   kcal: z.int().min(ACTIVITY_KCAL_RANGE.min).max(ACTIVITY_KCAL_RANGE.max).nullable(),
   feeling: z.literal(FEELINGS).nullable(),
   workoutId: workoutIdSchema.nullable(),
+  /** The weight for `estimateNetKcal`, fixed when logging; null uses the weight history. */
+  bodyWeightKg: z
+    .number()
+    .min(WEIGHT_RANGE_KG.min)
+    .max(WEIGHT_RANGE_KG.max)
+    .nullable()
+    .default(null),
+  /** Entered by the user, like `averageHeartRate`. Values of the health source never sync. */
+  distanceMeters: z
+    .number()
+    .min(DISTANCE_RANGE_METERS.min)
+    .max(DISTANCE_RANGE_METERS.max)
+    .nullable()
+    .default(null),
+  averageHeartRate: z
+    .int()
+    .min(HEART_RATE_RANGE.min)
+    .max(HEART_RATE_RANGE.max)
+    .nullable()
+    .default(null),
+  exercises: z.array(loggedExerciseSchema).max(MAX_LOGGED_EXERCISE_COUNT).default([]),
 });
 export type ActivityValues = z.infer<typeof activitySchema>;
 export type Activity = ActivityValues & { id: string };

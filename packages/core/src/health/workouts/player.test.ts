@@ -1,12 +1,11 @@
 import { sampleRecords } from '@tarelka/dev-fakes/sampleRecords/workouts';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../platform/common/clock';
+import { getActiveMinutes, getActivityStartMs, listCompletedExercises } from './activeWorkout';
 import {
   advancePlayer,
   createPlayerState,
   endWorkout,
-  getActiveMinutes,
-  getActivityStartMs,
   getCurrentStep,
   getStepElapsedMs,
   listPlayerSteps,
@@ -91,4 +90,10 @@ test('the workout ends with its last timed set and ignores later steps', () => {
   const state = advancePlayer(createStateAt(LAST_REST_INDEX + 1), 30_000);
   expect(getCurrentStep(state)).toBeUndefined();
   expect(moveToNextStep(state, HOUR_MS)).toBe(state);
+});
+
+test('an early finish logs only the sets of repetitions that were confirmed', () => {
+  expect(listCompletedExercises(endWorkout(createStateAt(3), 0))).toMatchObject([
+    { exerciseKey: 'squat', sets: [{ reps: 12, weightKg: null }] },
+  ]);
 });

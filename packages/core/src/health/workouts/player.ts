@@ -1,6 +1,4 @@
 import { MINUTE_MS, SECOND_MS } from '../../platform/common/clock';
-import { clampNumber } from '../../platform/common/numbers';
-import { ACTIVITY_MINUTES_RANGE } from './activity';
 import type { Workout, WorkoutExercise } from './workout';
 
 const PREPARATION_MS = 5 * SECOND_MS;
@@ -28,6 +26,8 @@ export interface PlayerState {
   pauseStartMs: number | null;
   /** Time spent in the steps that have ended, without pauses. */
   activeMs: number;
+  /** The step at which the user finished early. */
+  endStepIndex?: number;
 }
 
 export function listPlayerSteps({ exercises, restSeconds }: Workout): PlayerStep[] {
@@ -93,7 +93,10 @@ export function moveToPreviousSet(state: PlayerState, timeMs: number): PlayerSta
 }
 
 export function endWorkout(state: PlayerState, timeMs: number): PlayerState {
-  return moveToStep(state, listPlayerSteps(state.workout).length, timeMs);
+  return {
+    endStepIndex: state.stepIndex,
+    ...moveToStep(state, listPlayerSteps(state.workout).length, timeMs),
+  };
 }
 
 export function pausePlayer(state: PlayerState, timeMs: number): PlayerState {
@@ -120,17 +123,4 @@ export function advancePlayer(state: PlayerState, timeMs: number): PlayerState {
       pauseStartMs: nextStep.durationMs === null ? null : timeMs,
     };
   return advancePlayer(nextState, timeMs);
-}
-
-export function getActiveMinutes(state: PlayerState): number {
-  return clampNumber(
-    Math.round(state.activeMs / MINUTE_MS),
-    ACTIVITY_MINUTES_RANGE.min,
-    ACTIVITY_MINUTES_RANGE.max,
-  );
-}
-
-/** Counts back from the end, so that a workout resumed on a later date is logged on that date. */
-export function getActivityStartMs(endedState: PlayerState, minutes: number): number {
-  return endedState.stepStartMs - minutes * MINUTE_MS;
 }

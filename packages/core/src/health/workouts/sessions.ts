@@ -7,11 +7,14 @@ import { areTypesRelated } from './relatedTypes';
 const DEFAULT_FEELING = 3;
 
 /** A logged activity or an exercise session from the health source. */
-export interface TrainingSession extends Omit<Activity, 'start' | 'workoutId'> {
+export interface TrainingSession
+  extends
+    Pick<Activity, 'id' | 'date' | 'type' | 'title' | 'minutes' | 'kcal' | 'feeling'>,
+    Partial<Pick<Activity, 'bodyWeightKg' | 'exercises'>> {
   startMs: number;
   endMs: number;
   isImported: boolean;
-  /** From the health source. A session takes those of an import that duplicates it. */
+  /** Typed or from the health source. A duplicate import fills the values that were not typed. */
   measurements?: SessionMeasurements;
 }
 
@@ -30,6 +33,10 @@ function convertActivity({
   minutes,
   kcal,
   feeling,
+  bodyWeightKg,
+  exercises,
+  distanceMeters,
+  averageHeartRate,
 }: Activity): TrainingSession {
   const startMs = Date.parse(start);
   return {
@@ -43,6 +50,12 @@ function convertActivity({
     startMs,
     endMs: startMs + minutes * MINUTE_MS,
     isImported: false,
+    bodyWeightKg,
+    exercises,
+    measurements:
+      distanceMeters || averageHeartRate
+        ? { distanceMeters, averageHeartRate, maxHeartRate: null }
+        : undefined,
   };
 }
 
@@ -123,8 +136,12 @@ export function computeSessionLoad({ type, minutes, feeling }: TrainingSession):
   return minutes * clampNumber(MET_BY_ACTIVITY_TYPE[type] * feelingFactor, 1, 10);
 }
 
-export function getSessionKcal({ type, minutes, kcal }: TrainingSession, weightKg: number): number {
-  return kcal ?? estimateNetKcal(type, minutes, weightKg);
+/** `weightKg` applies to a session without `bodyWeightKg`. */
+export function getSessionKcal(
+  { type, minutes, kcal, bodyWeightKg }: TrainingSession,
+  weightKg: number,
+): number {
+  return kcal ?? estimateNetKcal(type, minutes, bodyWeightKg ?? weightKg);
 }
 
 export function sumSessions(sessions: readonly TrainingSession[], weightKg: number): SessionTotals {

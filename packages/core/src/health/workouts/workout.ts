@@ -47,7 +47,23 @@ export const workoutSchema = z.object({
   exercises: z.array(workoutExerciseSchema).min(1).max(MAX_EXERCISE_COUNT),
 });
 export type WorkoutValues = z.infer<typeof workoutSchema>;
-export type Workout = WorkoutValues & { id: string; description?: LocalizedText };
+
+/** Repetitions rise from the exercise's `amount` to `maxReps`, then the weight by `incrementKg`. */
+export interface Progression {
+  maxReps: number;
+  incrementKg: number;
+}
+
+export interface PlannedExercise extends WorkoutExercise {
+  /** Present in the workouts of a program. */
+  progression?: Progression;
+}
+
+export type Workout = Omit<WorkoutValues, 'exercises'> & {
+  id: string;
+  description?: LocalizedText;
+  exercises: PlannedExercise[];
+};
 
 function countSets(workout: Pick<WorkoutValues, 'exercises'>): number {
   return sumBy(workout.exercises, (exercise) => exercise.sets);

@@ -12,6 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { i18n } from '../../../i18n';
@@ -51,12 +52,18 @@ const NEW_REMINDER: ReminderValues = {
   enabled: true,
 };
 
-const formSchema = reminderSchema
+const visibleFieldsSchema = reminderSchema
   .extend({ text: createTextFieldSchema(reminderTextSchema) })
   .refine(({ kind, text }) => kind !== 'custom' || text !== '', {
     path: ['text'],
     error: () => i18n.t('validation.required'),
   });
+
+/** The text field is hidden for the other kinds, so its content must not block a save. */
+const formSchema = z
+  .custom<ReminderValues>()
+  .transform((values) => (values.kind === 'custom' ? values : { ...values, text: '' }))
+  .pipe(visibleFieldsSchema);
 
 /** Edits `reminder`, or creates one without it. */
 export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElement {

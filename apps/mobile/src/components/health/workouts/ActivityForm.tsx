@@ -1,33 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  ACTIVITY_KCAL_RANGE,
-  ACTIVITY_MINUTES_RANGE,
   ACTIVITY_TYPES,
-  activitySchema,
   estimateNetKcal,
   type Activity,
   type ActivityValues,
 } from '@tarelka/core/health/workouts/activity';
-import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
+import { resolveActivityTiming } from '@tarelka/core/health/workouts/activityTiming';
+import {
+  convertDistanceFromMeters,
+  SPORT_BY_ACTIVITY_TYPE,
+} from '@tarelka/core/health/workouts/endurance';
+import { convertFromDrafts, convertToDrafts } from '@tarelka/core/health/workouts/exerciseDrafts';
+import { isSetValid } from '@tarelka/core/health/workouts/loggedExercise';
 import { formatInstant } from '@tarelka/core/platform/common/dates';
 import moment from 'moment';
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import {
-  createNumberFieldSchema,
-  createOptionalNumberFieldSchema,
-} from '../../../hooks/platform/common/formSchemas';
+  createActivityFormSchema,
+  minutesFieldSchema,
+  type ActivityFormInput,
+  type ActivityFormOutput,
+} from '../../../hooks/health/workouts/activityForm';
+import { useWorkoutStart } from '../../../hooks/health/workouts/useWorkoutStart';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { useProfile } from '../../../stores/account/profile/profileStore';
-import { deleteActivity, logActivity } from '../../../stores/health/workouts/activityStore';
+import { useProfile, useUnitSystem } from '../../../stores/account/profile/profileStore';
 import {
-  getCurrentTime,
-  getDateAtTime,
-  useClockStore,
-} from '../../../stores/platform/common/clockStore';
+  deleteActivity,
+  logActivity,
+  useBodyWeightKg,
+} from '../../../stores/health/workouts/activityStore';
+import { createAdHocWorkout } from '../../../stores/health/workouts/playerStore';
+import { getDateAtTime, useClockStore } from '../../../stores/platform/common/clockStore';
 import { saveRecordEdit } from '../../../stores/platform/sync/recordActions';
 import { Button, IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -36,20 +43,12 @@ import { DateTimeField } from '../../ui/DateTimeField';
 import { FormField } from '../../ui/FormField';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { EnduranceFields } from './EnduranceFields';
 import { FeelingRating } from './FeelingRating';
+import { ExerciseListEditor } from './setLog/ExerciseListEditor';
 
 const DEFAULT_MINUTES_TEXT = '30';
 const MARK_DIRTY = { shouldDirty: true, shouldValidate: true };
-
-const formSchema = activitySchema.pick({ type: true, feeling: true }).extend({
-  minutes: createNumberFieldSchema({ ...ACTIVITY_MINUTES_RANGE, isInteger: true }),
-  kcal: createOptionalNumberFieldSchema({ ...ACTIVITY_KCAL_RANGE, isInteger: true }),
-  /** Null until the user picks a start: the activity then ends now. */
-  startMs: z
-    .number()
-    .refine((startMs) => startMs <= getCurrentTime())
-    .nullable(),
-});
 
 interface ActivityFormProps {
   /** Without it the form logs a new activity. */
@@ -63,37 +62,78 @@ export function ActivityForm({
 }: ActivityFormProps): ReactElement {
   const { t } = useTranslation(['workouts', 'common']);
   const { language, formatKcal, formatNumber, formatInputNumber } = useFormatters();
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(formSchema),
+  const unitSystem = useUnitSystem();
+  const originalSport = activity && SPORT_BY_ACTIVITY_TYPE[activity.type];
+  const originalDistanceText = formatInputNumber(
+    originalSport &&
+      activity.distanceMeters &&
+      convertDistanceFromMeters(activity.distanceMeters, originalSport, unitSystem),
+  );
+  const [originalDrafts] = useState(() => convertToDrafts(activity?.exercises ?? []));
+  const [drafts, setDrafts] = useState(originalDrafts);
+  const invalidDraft = drafts.find(({ sets }) => !sets.every(isSetValid));
+  const startRepeat = useWorkoutStart('replace');
+  const { control, handleSubmit, setValue, getValues, formState } = useForm<
+    ActivityFormInput,
+    unknown,
+    ActivityFormOutput
+  >({
+    resolver: (values, context, options) =>
+      zodResolver(createActivityFormSchema(values.type, unitSystem))(values, context, options),
     defaultValues: {
       type: activity?.type ?? 'walking',
       feeling: activity?.feeling ?? null,
       minutes: activity ? formatInputNumber(activity.minutes) : initialMinutesText,
       kcal: formatInputNumber(activity?.kcal),
-      startMs: activity ? Date.parse(activity.start) : null,
+      distanceMeters: originalDistanceText,
+      averageHeartRate: formatInputNumber(activity?.averageHeartRate),
+      startMs: null,
     },
   });
   const [type, feeling, minutesText, pickedStartMs] = useWatch({
     control,
     name: ['type', 'feeling', 'minutes', 'startMs'],
   });
-  const minutes = formSchema.shape.minutes.safeParse(minutesText).data ?? 0;
+  const minutes = minutesFieldSchema.safeParse(minutesText).data ?? 0;
+  const sport = SPORT_BY_ACTIVITY_TYPE[type];
   const nowMs = useClockStore((state) => state.minuteTimeMs);
-  const startMs = pickedStartMs ?? nowMs - minutes * MINUTE_MS;
+  const { startMs, endsInFuture } = resolveActivityTiming({
+    original: activity,
+    pickedStartMs,
+    minutes,
+    nowMs,
+  });
   // A stored date stays as it is, even if the device has changed its time zone since.
   const date =
     activity && startMs === Date.parse(activity.start) ? activity.date : getDateAtTime(startMs);
   const time = moment(startMs).format('HH:mm');
-  const estimatedKcal = estimateNetKcal(type, minutes, useProfile().data?.weightKg ?? 0);
-  const exitEditor = useEditorExit(formState.isDirty);
+  const datedWeightKg = useBodyWeightKg(date).data;
+  const bodyWeightKg = activity?.bodyWeightKg ?? null;
+  const profileWeightKg = useProfile().data?.weightKg ?? 0;
+  const estimatedKcal = estimateNetKcal(
+    type,
+    minutes,
+    bodyWeightKg ?? datedWeightKg ?? profileWeightKg,
+  );
+  // The title and the workout describe the original type only.
+  const { title = null, workoutId = null } = type === activity?.type ? activity : {};
+  const isDirty = formState.isDirty || drafts !== originalDrafts;
+  const exitEditor = useEditorExit(isDirty);
 
   const submitForm = handleSubmit(({ startMs: _startMs, ...fields }) => {
+    if (endsInFuture || invalidDraft) return;
+    // The field shows a rounded distance, which must not replace the stored one.
+    const keepsDistance =
+      activity && sport === originalSport && getValues('distanceMeters') === originalDistanceText;
     const values: ActivityValues = {
       ...fields,
       date,
+      title,
+      workoutId,
+      bodyWeightKg,
       start: formatInstant(startMs),
-      title: activity?.title ?? null,
-      workoutId: activity?.workoutId ?? null,
+      distanceMeters: keepsDistance ? activity.distanceMeters : fields.distanceMeters,
+      exercises: convertFromDrafts(drafts, () => true),
     };
     exitEditor.run(() =>
       activity ? saveRecordEdit('activities', activity, values) : logActivity(values),
@@ -106,7 +146,7 @@ export function ActivityForm({
 
   return (
     <Screen
-      title={activity?.title?.[language] ?? t(activity ? 'activity.title' : 'activity.log')}
+      title={title?.[language] ?? t(activity ? 'activity.title' : 'activity.log')}
       actions={
         activity && (
           <IconButton
@@ -119,7 +159,13 @@ export function ActivityForm({
       }
       footer={
         <>
-          {formState.errors.startMs && <Notice tone="error" message={t('activity.futureStart')} />}
+          {endsInFuture && <Notice tone="error" message={t('activity.futureEnd')} />}
+          {formState.isSubmitted && invalidDraft && (
+            <Notice
+              tone="error"
+              message={t('log.invalidSet', { name: invalidDraft.name[language] })}
+            />
+          )}
           <Button
             label={t('common:actions.save')}
             isBusy={exitEditor.isPending}
@@ -128,6 +174,15 @@ export function ActivityForm({
         </>
       }
     >
+      {originalDrafts.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="repeat"
+          label={t('activity.repeat')}
+          isDisabled={isDirty}
+          onPress={() => startRepeat.run(createAdHocWorkout(activity), 'setLog')}
+        />
+      )}
       <ChipGroup
         label={t('activity.title')}
         value={type}
@@ -142,6 +197,12 @@ export function ActivityForm({
         inputMode="numeric"
         selectTextOnFocus
       />
+      {sport && <EnduranceFields control={control} sport={sport} minutes={minutes} />}
+      {(type === 'strength' || drafts.length > 0) && (
+        <Section title={t('exercises')}>
+          <ExerciseListEditor drafts={drafts} onChange={setDrafts} />
+        </Section>
+      )}
       <FormField
         control={control}
         name="kcal"

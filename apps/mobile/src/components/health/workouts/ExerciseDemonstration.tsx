@@ -62,7 +62,7 @@ export function ExerciseDemonstration({
   exercise: { exerciseId, videoUrl, videoMediaId },
   color,
 }: {
-  exercise: WorkoutExercise;
+  exercise: Pick<WorkoutExercise, 'exerciseId' | 'videoUrl' | 'videoMediaId'>;
   color: ColorName;
 }): ReactElement {
   const { t } = useTranslation('workouts');

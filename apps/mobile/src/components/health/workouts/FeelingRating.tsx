@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/Touchable';
 
 interface FeelingRatingProps {
   value: Feeling | null;
-  onChange: (feeling: Feeling | null) => void;
+  onChange: (feeling: Feeling | null) => unknown;
 }
 
 /**

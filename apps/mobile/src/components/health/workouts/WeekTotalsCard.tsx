@@ -16,6 +16,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
+import { SportTotals } from './SportTotals';
 
 const BAR_HEIGHT = 40;
 const MIN_FULL_BAR_MINUTES = 30;
@@ -73,6 +74,7 @@ export function WeekTotalsCard({
           </Column>
         ))}
       </Row>
+      <SportTotals sessions={sessions} />
       <Button
         variant="secondary"
         icon="add"

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ExerciseChoice } from '@tarelka/core/health/workouts/exerciseDrafts';
 import {
   MAX_EXERCISE_COUNT,
   REST_SECONDS_RANGE,
@@ -7,6 +8,8 @@ import {
   type Workout,
   type WorkoutValues,
 } from '@tarelka/core/health/workouts/workout';
+import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
+import { truncateText } from '@tarelka/core/platform/common/text';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
@@ -15,6 +18,7 @@ import {
   createFormValues,
   workoutFormSchema,
   type ExerciseFormValues,
+  createExerciseFormValues,
 } from '../../../hooks/health/workouts/workoutForm';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -47,7 +51,16 @@ export function WorkoutBuilder({ template, isEditing }: WorkoutBuilderProps): Re
   const { language } = useFormatters();
   const form = useForm({
     resolver: zodResolver(workoutFormSchema),
-    defaultValues: createFormValues(template, language),
+    defaultValues: {
+      ...createFormValues(template, language),
+      ...(template &&
+        !isEditing && {
+          title: truncateText(
+            t('builder.copyTitle', { title: template.title[language] }),
+            MAX_NAME_LENGTH,
+          ),
+        }),
+    },
   });
   const { control, formState, setValue } = form;
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'exercises' });
@@ -71,8 +84,8 @@ export function WorkoutBuilder({ template, isEditing }: WorkoutBuilderProps): Re
     },
   );
 
-  function addExercise(exercise: ExerciseFormValues): void {
-    append(exercise, { shouldFocus: false });
+  function addExercise(choice: ExerciseChoice): void {
+    append(createExerciseFormValues(choice, language), { shouldFocus: false });
     setExpandedIndex(fields.length);
     setIsPickerOpen(false);
   }
@@ -157,7 +170,11 @@ export function WorkoutBuilder({ template, isEditing }: WorkoutBuilderProps): Re
         )}
       </Section>
       {isPickerOpen && (
-        <ExercisePickerSheet onSelect={addExercise} onClose={() => setIsPickerOpen(false)} />
+        <ExercisePickerSheet
+          title={t('builder.addExercise')}
+          onSelect={addExercise}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Screen>
   );

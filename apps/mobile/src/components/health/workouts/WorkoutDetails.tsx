@@ -10,15 +10,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkoutText } from '../../../hooks/health/workouts/useWorkoutText';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
-import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
-import { startWorkout, usePlayerState } from '../../../stores/health/workouts/playerStore';
 import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
 import { deleteCustomWorkout } from '../../../stores/health/workouts/workoutStore';
-import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
 import { AppText } from '../../ui/AppText';
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { Tag } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Layout';
@@ -28,6 +25,7 @@ import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { ExerciseDemonstration } from './ExerciseDemonstration';
 import { ExerciseIllustration, ExerciseThumbnail } from './ExerciseIllustration';
+import { StartButtons } from './StartButtons';
 import { CATEGORY_COLORS } from './workoutAppearance';
 import { getCoverExerciseId } from './WorkoutList';
 
@@ -73,34 +71,6 @@ function WorkoutMenu({ workout: { id, title } }: { workout: Workout }): ReactEle
   );
 }
 
-function StartButton({ workout }: { workout: Workout }): ReactElement {
-  const { t } = useTranslation('workouts');
-  const { language } = useFormatters();
-  const { data: playerState } = usePlayerState();
-  const isInProgress = playerState?.workout.id === workout.id;
-  const start = useAction(async () => {
-    if (playerState && !isInProgress) {
-      const isConfirmed = await requestConfirmation({
-        title: t('details.replaceTitle'),
-        message: t('details.replaceMessage', { title: playerState.workout.title[language] }),
-        confirmLabel: t('details.replace'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-    }
-    if (!isInProgress) await startWorkout(workout);
-    router.replace('/workouts/player');
-  });
-  return (
-    <Button
-      icon="play"
-      label={t(isInProgress && !start.isPending ? 'player.continue' : 'details.start')}
-      isDisabled={playerState === undefined}
-      onPress={start.run}
-    />
-  );
-}
-
 export function WorkoutDetails({ workout }: { workout: Workout }): ReactElement {
   const { t } = useTranslation('workouts');
   const { language, formatKcal } = useFormatters();
@@ -124,7 +94,7 @@ export function WorkoutDetails({ workout }: { workout: Workout }): ReactElement 
     <Screen
       title={workout.title[language]}
       actions={<WorkoutMenu workout={workout} />}
-      footer={<StartButton workout={workout} />}
+      footer={<StartButtons workout={workout} />}
     >
       <ExerciseIllustration exerciseId={getCoverExerciseId(workout)} color={color} />
       <Column gap="xs">

@@ -15,6 +15,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlayerTimer } from '../../../hooks/health/workouts/usePlayerTimer';
+import { formatMinutesAndSeconds } from '../../../hooks/health/workouts/useTrainingFormatters';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { updatePlayer } from '../../../stores/health/workouts/playerStore';
 import { useExercise } from '../../../stores/health/workouts/workoutBundleStore';
@@ -32,14 +33,11 @@ interface PlayerProps {
   step: PlayerStep;
 }
 
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** Separate from the screen, so that a tick renders only the ring. */
-function StepRing({ state, step: { phase, durationMs, exercise } }: PlayerProps): ReactElement {
+function StepRing({ state, step }: PlayerProps): ReactElement {
+  const { phase, durationMs, exercise } = step;
   const { t } = useTranslation('workouts');
-  const remainingSeconds = usePlayerTimer(state, durationMs);
+  const remainingSeconds = usePlayerTimer(state, step);
   const caption =
     remainingSeconds === null
       ? t('player.reps', { count: exercise.amount })
@@ -53,7 +51,7 @@ function StepRing({ state, step: { phase, durationMs, exercise } }: PlayerProps)
       color={phase === 'work' ? CATEGORY_COLORS[state.workout.category] : 'secondary'}
     >
       <AppText role="timer" variant="metric" maxFontSizeMultiplier={1.2} isNumeric>
-        {remainingSeconds === null ? exercise.amount : formatCountdown(remainingSeconds)}
+        {remainingSeconds === null ? exercise.amount : formatMinutesAndSeconds(remainingSeconds)}
       </AppText>
       <AppText
         aria-live="polite"

@@ -1,20 +1,20 @@
 import {
-  ACTIVITY_MINUTES_RANGE,
-  estimateNetKcal,
-  type Feeling,
-} from '@tarelka/core/health/workouts/activity';
-import { getActiveMinutes, type PlayerState } from '@tarelka/core/health/workouts/player';
+  getActiveMinutes,
+  isSetLog,
+  type ActiveWorkout,
+} from '@tarelka/core/health/workouts/activeWorkout';
+import { ACTIVITY_MINUTES_RANGE, estimateNetKcal } from '@tarelka/core/health/workouts/activity';
 import { ACTIVITY_TYPE_BY_CATEGORY } from '@tarelka/core/health/workouts/workout';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { confirmDiscard } from '../../../hooks/health/workouts/workoutConfirmations';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
-import { discardWorkout, saveFinishedWorkout } from '../../../stores/health/workouts/playerStore';
-import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
+import { saveFinishedWorkout, editSummary } from '../../../stores/health/workouts/playerStore';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -23,30 +23,18 @@ import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
 import { FeelingRating } from './FeelingRating';
+import { SetLogResults } from './SetLogResults';
 
-export function WorkoutSummary({ state }: { state: PlayerState }): ReactElement {
+export function WorkoutSummary({ state }: { state: ActiveWorkout }): ReactElement {
   const { t } = useTranslation('workouts');
   const { language, formatKcal } = useFormatters();
-  const [minutes, setMinutes] = useState(getActiveMinutes(state));
-  const [feeling, setFeeling] = useState<Feeling | null>(null);
+  const minutes = getActiveMinutes(state);
   const kcal = estimateNetKcal(
     ACTIVITY_TYPE_BY_CATEGORY[state.workout.category],
     minutes,
     useProfile().data?.weightKg ?? 0,
   );
-  const save = useAction(() => saveFinishedWorkout({ minutes, feeling }).then(navigateBack));
-
-  async function confirmDiscard(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: t('summary.discardTitle'),
-        message: t('summary.discardMessage'),
-        confirmLabel: t('summary.discard'),
-        isDestructive: true,
-      })
-    )
-      await discardWorkout().then(navigateBack);
-  }
+  const save = useAction(() => saveFinishedWorkout().then(navigateBack));
 
   return (
     <Screen
@@ -56,7 +44,7 @@ export function WorkoutSummary({ state }: { state: PlayerState }): ReactElement 
           icon="trash-outline"
           color="error"
           label={t('summary.discard')}
-          onPress={confirmDiscard}
+          onPress={() => confirmDiscard(navigateBack)}
         />
       }
       footer={<Button label={t('summary.save')} isBusy={save.isPending} onPress={save.run} />}
@@ -70,13 +58,17 @@ export function WorkoutSummary({ state }: { state: PlayerState }): ReactElement 
           {t('aboutKcal', { kcal: formatKcal(kcal) })}
         </AppText>
       </Column>
-      <FeelingRating value={feeling} onChange={setFeeling} />
+      {isSetLog(state) && <SetLogResults state={state} />}
+      <FeelingRating
+        value={state.summaryEdits?.feeling ?? null}
+        onChange={(feeling) => editSummary({ feeling })}
+      />
       <Card>
         <Stepper
           label={t('summary.minutes')}
           value={minutes}
           {...ACTIVITY_MINUTES_RANGE}
-          onChange={setMinutes}
+          onChange={(value) => editSummary({ minutes: value })}
         />
       </Card>
     </Screen>

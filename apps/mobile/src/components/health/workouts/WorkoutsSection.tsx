@@ -1,4 +1,3 @@
-import { getCurrentStep } from '@tarelka/core/health/workouts/player';
 import {
   WORKOUT_CATEGORIES,
   WORKOUT_LEVELS,
@@ -10,9 +9,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useWorkoutStart } from '../../../hooks/health/workouts/useWorkoutStart';
 import { useWeekSessions } from '../../../stores/health/workouts/activityStore';
-import { usePlayerState } from '../../../stores/health/workouts/playerStore';
+import { useExerciseUsages } from '../../../stores/health/workouts/exerciseLogStore';
+import { createAdHocWorkout } from '../../../stores/health/workouts/playerStore';
 import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
 import { useCustomWorkouts } from '../../../stores/health/workouts/workoutStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
@@ -20,6 +20,8 @@ import { Section } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { ListGroup, ListRow } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
+import { ActiveWorkoutRow } from './ActiveWorkoutRow';
+import { ProgramList } from './programs/ProgramList';
 import { WeekTotalsCard } from './WeekTotalsCard';
 import { WorkoutList } from './WorkoutList';
 
@@ -71,21 +73,11 @@ function WorkoutLibrary(): ReactElement {
 
 export function WorkoutsSection(): ReactElement {
   const { t } = useTranslation('workouts');
-  const { language } = useFormatters();
-  const playerState = usePlayerState().data;
+  const start = useWorkoutStart('push');
+  const hasExerciseLogs = Boolean(useExerciseUsages().data?.length);
   return (
     <>
-      {playerState && (
-        <ListGroup>
-          <ListRow
-            icon="play"
-            iconColor="success"
-            title={t(getCurrentStep(playerState) ? 'player.continue' : 'summary.pending')}
-            subtitle={playerState.workout.title[language]}
-            onPress={() => router.push('/workouts/player')}
-          />
-        </ListGroup>
-      )}
+      <ActiveWorkoutRow />
       <QueryView query={useWeekSessions(useToday())} skeletonHeights={[226]}>
         {(sessions) => <WeekTotalsCard sessions={sessions} />}
       </QueryView>
@@ -95,12 +87,25 @@ export function WorkoutsSection(): ReactElement {
         </QueryView>
         <ListGroup>
           <ListRow
+            icon="play-outline"
+            title={t('log.startEmpty')}
+            onPress={() => start.run(createAdHocWorkout())}
+          />
+          <ListRow
             icon="add"
             title={t('builder.create')}
             onPress={() => router.push('/workouts/edit')}
           />
+          {hasExerciseLogs && (
+            <ListRow
+              icon="trophy-outline"
+              title={t('records.listTitle')}
+              onPress={() => router.push('/workouts/records')}
+            />
+          )}
         </ListGroup>
       </Section>
+      <ProgramList />
       <WorkoutLibrary />
     </>
   );

@@ -2,52 +2,42 @@ import {
   advancePlayer,
   getStepElapsedMs,
   type PlayerState,
+  type PlayerStep,
 } from '@tarelka/core/health/workouts/player';
 import { SECOND_MS } from '@tarelka/core/platform/common/clock';
-import {
-  impactAsync,
-  ImpactFeedbackStyle,
-  notificationAsync,
-  NotificationFeedbackType,
-} from 'expo-haptics';
-import { useEffect, useReducer } from 'react';
-import { AppState, Platform } from 'react-native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { updatePlayer } from '../../../stores/health/workouts/playerStore';
-import { getCurrentTime } from '../../../stores/platform/common/clockStore';
+import { setRestAlarm } from '../../../stores/health/workouts/restAlarm';
 import { showErrorToast } from '../../../stores/platform/common/toastStore';
-
-const TICK_INTERVAL_MS = 200;
-const COUNTDOWN_CUE_SECONDS = 3;
-/** Browsers block vibration that does not follow a tap. */
-const HAS_TIMED_HAPTICS = Platform.OS !== 'web';
+import { useCountdown } from './useCountdown';
 
 /**
- * Returns the seconds left in the current step, or null for an untimed one. It reads the wall
- * clock on every tick, gives haptic cues and advances the player when the step is over.
+ * Returns the seconds left in the current step, or null for an untimed one. It advances the player
+ * when the step is over, and sets an alarm for a rest that continues in the background.
  */
-export function usePlayerTimer(state: PlayerState, durationMs: number | null): number | null {
-  const [, handleTick] = useReducer((tickCount: number) => tickCount + 1, 0);
-  const isRunning = durationMs !== null && state.pauseStartMs === null;
-  const elapsedMs = getStepElapsedMs(state, getCurrentTime());
-  const remainingSeconds =
-    durationMs === null ? null : Math.max(0, Math.ceil((durationMs - elapsedMs) / SECOND_MS));
+export function usePlayerTimer(
+  state: PlayerState,
+  { phase, durationMs }: PlayerStep,
+): number | null {
+  const { stepIndex, stepStartMs, pauseStartMs } = state;
+  const endMs = durationMs === null || pauseStartMs !== null ? null : stepStartMs + durationMs;
+  const remainingSeconds = useCountdown(endMs);
 
   useEffect(() => {
-    if (!isRunning) return;
-    const timer = setInterval(() => {
-      if (AppState.currentState !== 'background') handleTick();
-    }, TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isRunning]);
+    if (remainingSeconds === 0) updatePlayer(advancePlayer, stepIndex).catch(showErrorToast);
+  }, [remainingSeconds, stepIndex]);
 
   useEffect(() => {
-    if (!isRunning || remainingSeconds === null || remainingSeconds > COUNTDOWN_CUE_SECONDS) return;
-    if (remainingSeconds === 0) updatePlayer(advancePlayer, state.stepIndex).catch(showErrorToast);
-    if (HAS_TIMED_HAPTICS)
-      void (remainingSeconds === 0
-        ? notificationAsync(NotificationFeedbackType.Success)
-        : impactAsync(ImpactFeedbackStyle.Medium));
-  }, [isRunning, remainingSeconds, state]);
+    if (phase !== 'rest') return;
+    const subscription = AppState.addEventListener(
+      'change',
+      (status) => void setRestAlarm(status === 'active' ? null : endMs),
+    );
+    return () => subscription.remove();
+  }, [phase, endMs]);
 
-  return remainingSeconds;
+  return durationMs === null || pauseStartMs === null
+    ? remainingSeconds
+    : Math.max(0, Math.ceil((durationMs - getStepElapsedMs(state, pauseStartMs)) / SECOND_MS));
 }

@@ -1,6 +1,6 @@
 import {
   estimateWorkoutMinutes,
-  type WorkoutExercise,
+  type PlannedExercise,
   type WorkoutValues,
 } from '@tarelka/core/health/workouts/workout';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,9 @@ import { useHealthFormatters } from '../metrics/useHealthFormatters';
 
 interface WorkoutText {
   /** For example "3 × 12 reps". */
-  formatSets: (exercise: Pick<WorkoutExercise, 'sets' | 'amount' | 'unit'>) => string;
+  formatSets: (
+    exercise: Pick<PlannedExercise, 'sets' | 'amount' | 'unit' | 'progression'>,
+  ) => string;
   /** For example "20 min · Strength · Beginner". */
   formatWorkoutFacts: (workout: WorkoutValues) => string;
 }
@@ -17,8 +19,11 @@ export function useWorkoutText(): WorkoutText {
   const { t } = useTranslation('workouts');
   const { formatDuration } = useHealthFormatters();
   return {
-    formatSets: ({ sets, amount, unit }) =>
-      `${sets > 1 ? `${sets} × ` : ''}${t(`amounts.${unit}`, { count: amount })}`,
+    formatSets({ sets, amount, unit, progression }) {
+      const maxAmount = progression?.maxReps ?? amount;
+      const rangeStart = maxAmount > amount ? `${amount}–` : '';
+      return `${sets > 1 ? `${sets} × ` : ''}${rangeStart}${t(`amounts.${unit}`, { count: maxAmount })}`;
+    },
     formatWorkoutFacts: (workout) =>
       [
         formatDuration(estimateWorkoutMinutes(workout)),

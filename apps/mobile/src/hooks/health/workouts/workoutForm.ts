@@ -1,3 +1,4 @@
+import type { ExerciseChoice } from '@tarelka/core/health/workouts/exerciseDrafts';
 import {
   EXERCISE_AMOUNT_RANGE,
   videoUrlSchema,
@@ -71,18 +72,16 @@ export function createFormValues(
   };
 }
 
-/** A hold starts as a timed exercise and a movement as repetitions. */
 export function createExerciseFormValues(
-  exerciseId: string | null,
-  name: string,
-  isHold = false,
+  { exerciseId, name, unit }: ExerciseChoice,
+  language: Language,
 ): ExerciseFormValues {
   return {
     exerciseId,
-    name,
+    name: name[language],
     sets: 3,
-    amount: isHold ? '30' : '10',
-    unit: isHold ? 'seconds' : 'reps',
+    amount: unit === 'seconds' ? '30' : '10',
+    unit,
     videoUrl: '',
     videoMediaId: null,
   };

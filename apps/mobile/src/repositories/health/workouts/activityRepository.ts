@@ -6,12 +6,16 @@ import type { RecordRepository } from '../../platform/sync/RecordRepository';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
 import { completeMovementItems } from '../coach/coachRepository';
 import { listSamples } from '../metrics/sampleRepository';
+import { loadBodyWeightResolver } from './bodyWeightHistory';
 
+/** A null `bodyWeightKg` is stored as the weight on the activity's date. */
 export async function insertActivity(
   writer: RecordWriter,
   activity: ActivityValues,
 ): Promise<void> {
-  await writer.saveRecords('activities', [activity]);
+  const bodyWeightKg =
+    activity.bodyWeightKg ?? (await loadBodyWeightResolver(writer))(activity.date);
+  await writer.saveRecords('activities', [{ ...activity, bodyWeightKg }]);
   await completeMovementItems(writer, activity);
 }
 
@@ -35,9 +39,15 @@ export async function listSessions(
 ): Promise<TrainingSession[]> {
   // A session of the previous date can run past midnight and cover an import.
   const range = [addDays(startDate, -1), endDate] as const;
-  const [activities, samples] = await Promise.all([
+  const [activities, samples, getBodyWeightKg] = await Promise.all([
     listActivities(records, ...range),
     listSamples(records.database, ['exercise'], ...range),
+    loadBodyWeightResolver(records),
   ]);
-  return mergeSessions(activities, samples).filter(({ date }) => date >= startDate);
+  return mergeSessions(activities, samples)
+    .filter(({ date }) => date >= startDate)
+    .map((session) => ({
+      ...session,
+      bodyWeightKg: session.bodyWeightKg ?? getBodyWeightKg(session.date),
+    }));
 }

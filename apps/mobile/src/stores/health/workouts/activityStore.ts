@@ -2,17 +2,19 @@ import { ACUTE_DAY_COUNT } from '@tarelka/core/health/scores/trainingLoad';
 import type { Activity, ActivityValues } from '@tarelka/core/health/workouts/activity';
 import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
+import { TARGET_TOPICS } from '../../../repositories/diary/targets/targetRepository';
 import { HEALTH_SAMPLES_TOPIC } from '../../../repositories/health/metrics/sampleRepository';
 import {
   insertActivity,
   listSessions,
 } from '../../../repositories/health/workouts/activityRepository';
+import { loadBodyWeightResolver } from '../../../repositories/health/workouts/bodyWeightHistory';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
 
-const SESSION_TOPICS = ['activities', HEALTH_SAMPLES_TOPIC];
+const SESSION_TOPICS = ['activities', HEALTH_SAMPLES_TOPIC, ...TARGET_TOPICS];
 
 /** `useWeekSessions(today)` lists the sessions of the last 7 days. */
 export const useWeekSessions = defineLocalQuery({
@@ -29,6 +31,11 @@ export const useSessionHistory = defineLocalQuery({
 export const useActivity = defineLocalQuery({
   topics: ['activities'],
   load: (records, id: string): Promise<Activity | null> => records.findRecord('activities', id),
+});
+
+export const useBodyWeightKg = defineLocalQuery({
+  topics: TARGET_TOPICS,
+  load: async (records, date: LocalDate) => (await loadBodyWeightResolver(records))(date),
 });
 
 export async function logActivity(values: ActivityValues): Promise<void> {

@@ -1,18 +1,19 @@
 import type { Exercise } from '@tarelka/core/health/workouts/exercise';
+import type { Program } from '@tarelka/core/health/workouts/program';
 import type { Workout } from '@tarelka/core/health/workouts/workout';
 import { createAssetStore } from '../../platform/assets/createAssetStore';
 
 interface WorkoutBundle {
   exercisesById: ReadonlyMap<string | null, Exercise>;
   workouts: Workout[];
+  programs: Program[];
 }
 
 function parseBundle(text: string): WorkoutBundle {
-  const { exercises, workouts } = JSON.parse(text) as {
+  const { exercises, ...lists } = JSON.parse(text) as Omit<WorkoutBundle, 'exercisesById'> & {
     exercises: Record<string, Exercise>;
-    workouts: Workout[];
   };
-  return { exercisesById: new Map(Object.entries(exercises)), workouts };
+  return { exercisesById: new Map(Object.entries(exercises)), ...lists };
 }
 
 export const { loadAsset: loadWorkoutBundle, useAsset: useWorkoutBundle } = createAssetStore(

@@ -1,6 +1,8 @@
+import { listProgramWorkouts } from '@tarelka/core/health/workouts/program';
 import type { Workout, WorkoutValues } from '@tarelka/core/health/workouts/workout';
 import { i18n } from '../../../i18n';
 import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
+import type { RecordReader } from '../../../repositories/platform/sync/RecordReader';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { getServices } from '../../platform/common/servicesStore';
 import { stageMedia } from '../../platform/media/mediaActions';
@@ -17,12 +19,15 @@ export const useCustomWorkouts = defineLocalQuery({
     }),
 });
 
-export const useWorkout = defineLocalQuery({
-  topics: ['customWorkouts'],
-  load: async (records, id: string): Promise<Workout | null> =>
-    (await loadWorkoutBundle()).workouts.find((workout) => workout.id === id) ??
-    records.findRecord('customWorkouts', id),
-});
+export async function findWorkout(reader: RecordReader, id: string): Promise<Workout | null> {
+  const { workouts, programs } = await loadWorkoutBundle();
+  return (
+    [...workouts, ...programs.flatMap(listProgramWorkouts)].find((workout) => workout.id === id) ??
+    reader.findRecord('customWorkouts', id)
+  );
+}
+
+export const useWorkout = defineLocalQuery({ topics: ['customWorkouts'], load: findWorkout });
 
 /** Saves the fields that differ from `original`, or creates a workout without it. */
 export function saveCustomWorkout(values: WorkoutValues, original?: Workout): Promise<void> {

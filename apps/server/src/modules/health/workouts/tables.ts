@@ -3,7 +3,12 @@ import {
   ACTIVITY_MINUTES_RANGE,
   ACTIVITY_TYPES,
   FEELINGS,
+  HEART_RATE_RANGE,
 } from '@tarelka/core/health/workouts/activity';
+import {
+  DISTANCE_RANGE_METERS,
+  type LoggedExercise,
+} from '@tarelka/core/health/workouts/loggedExercise';
 import {
   REST_SECONDS_RANGE,
   WORKOUT_CATEGORIES,
@@ -11,7 +16,7 @@ import {
   type WorkoutExercise,
 } from '@tarelka/core/health/workouts/workout';
 import type { LocalizedText } from '@tarelka/core/platform/common/language';
-import { date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn, createRangeCheck } from '../../../database/columns';
 import { createSyncedIndexes, syncedColumns } from '../../platform/sync/syncedColumns';
 
@@ -27,6 +32,10 @@ export const activities = pgTable(
     kcal: integer('kcal'),
     feeling: integer('feeling'),
     workoutId: text('workout_id'),
+    bodyWeightKg: doublePrecision('body_weight_kg'),
+    distanceMeters: doublePrecision('distance_meters'),
+    averageHeartRate: integer('average_heart_rate'),
+    exercises: jsonb('exercises').$type<LoggedExercise[]>().notNull().default([]),
   },
   (table) => [
     ...createSyncedIndexes(table),
@@ -35,6 +44,8 @@ export const activities = pgTable(
     createEnumCheck(table.feeling, FEELINGS),
     createRangeCheck(table.minutes, ACTIVITY_MINUTES_RANGE),
     createRangeCheck(table.kcal, ACTIVITY_KCAL_RANGE),
+    createRangeCheck(table.distanceMeters, DISTANCE_RANGE_METERS),
+    createRangeCheck(table.averageHeartRate, HEART_RATE_RANGE),
   ],
 );
 

@@ -1,0 +1,1 @@
+export { ExerciseListScreen as default } from '../../components/health/workouts/records/ExerciseListScreen';

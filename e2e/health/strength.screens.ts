@@ -1,0 +1,42 @@
+import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
+import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts';
+import { getTestTime } from '@tarelka/dev-fakes/testTime';
+import { createStrengthHistory } from '@tarelka/dev-server/seed/strengthHistory';
+import { getButton } from '../support/actions';
+import { defineScreenTour } from '../support/screenAudit';
+import { getLocalNoon } from './healthActions';
+
+defineScreenTour('strength', async ({ server, openApp, t, auditScreen }) => {
+  const user = await server.createUser();
+  const date = addDays(getLocalDate(getTestTime()), -1);
+  await user.saveRecords('activities', [
+    ...createStrengthHistory(addDays(date, -1), 10),
+    createSampleActivity({ date, distanceMeters: 5200, averageHeartRate: 148 }),
+  ]);
+  const page = await openApp({ user, path: '/health?section=workouts', time: getLocalNoon() });
+  await getButton(page, t('workouts:records.listTitle')).waitFor();
+  await page.getByTestId('program').first().click();
+  await auditScreen(page, 'program');
+  await getButton(page, t('workouts:programs.next')).click();
+  await page.getByTestId('set').getByRole('checkbox').first().click();
+  await page.getByRole('timer').waitFor();
+  await auditScreen(page, 'set-log');
+  await getButton(page, t('workouts:builder.addExercise')).click();
+  await getButton(page, t('actions.close')).click({ trial: true });
+  await auditScreen(page, 'picker');
+  await getButton(page, t('actions.close')).click();
+  await page.getByTestId('set').getByRole('checkbox').nth(1).click();
+  await getButton(page, t('workouts:log.finish')).click();
+  await page.getByTestId('new-records').waitFor();
+  await auditScreen(page, 'summary');
+
+  await page.goto('/workouts/records');
+  await page.getByTestId('logged-exercise').first().click();
+  await page.getByTestId('plot').waitFor();
+  await auditScreen(page, 'exercise-history');
+  await page.getByTestId('exercise-log').first().click();
+  await auditScreen(page, 'saved-sets');
+  await page.goto('/activities');
+  await page.getByTestId('week-summary').first().waitFor();
+  await auditScreen(page, 'weekly-totals');
+});
