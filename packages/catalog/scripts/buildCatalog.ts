@@ -11,6 +11,7 @@ const INPUT_PATHS = [
   ...['brands', 'caffeine', 'dishes', 'foods', 'nouns', 'products', 'senses', 'usda'].map(
     (name) => `data/${name}`,
   ),
+  ...['cues', 'substitutes', 'words'].map((name) => `data/${name}`),
   'scripts/buildCatalog.ts',
   'src/foods',
   ...['platform/common', 'food/catalog', 'food/foods', 'food/nutrition', 'food/parsing'].map(

@@ -22,7 +22,8 @@ import {
 } from '@tarelka/core/food/parsing/vocabulary/wordClasses';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
-import { brandRows, nounRows, senseRows } from './vocabularyTables';
+import { compileWordTables } from './compileWordTables';
+import { brandRows, nounRows, senseRows, wordRows } from './vocabularyTables';
 
 const standardWords = new Map(
   nounRows.flatMap(({ noun, aliases }) => aliases.map((alias) => [stemWord(alias), noun])),
@@ -149,6 +150,7 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
       meaning,
     })),
   );
+  const idioms = wordRows.flatMap(({ list, words }) => (list === 'idiom' ? words : []));
   return {
     nameRows: names.map(encodeName),
     vocabulary: {
@@ -163,6 +165,8 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
         { classes, wholeGrams, length, group, filling },
       ]),
       standardWords: [...standardWords],
+      ...compileWordTables(),
+      idioms: groupSequences(idioms.map((text) => ({ terms: listTerms(text) }))),
       senses: groupSequences(senses),
       brandAliases: groupSequences(brandAliases),
     },

@@ -1,5 +1,10 @@
 import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
-import { NOUN_CLASSES, REGIONS } from '@tarelka/core/food/catalog/vocabularyTypes';
+import {
+  CUES,
+  NOUN_CLASSES,
+  REGIONS,
+  WORD_LISTS,
+} from '@tarelka/core/food/catalog/vocabularyTypes';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
 import { createListSchema } from './foodDefinitions';
@@ -50,6 +55,21 @@ export const senseRows = readDataTables(
     region: createOptionalSchema(z.enum(REGIONS)),
     meaning: z.string().min(1),
   }),
+);
+
+export const wordRows = readDataTables(
+  'words',
+  z.object({ list: z.enum(WORD_LISTS), words: textsSchema }),
+);
+
+export const substituteRows = readDataTables(
+  'substitutes',
+  z.object({ words: textsSchema, substitutes: textsSchema }),
+);
+
+export const cueRows = readDataTables(
+  'cues',
+  z.object({ cue: z.enum(CUES), phrases: textsSchema }),
 );
 
 export const brandRows = readDataTables(

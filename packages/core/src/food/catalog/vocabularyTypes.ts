@@ -44,6 +44,8 @@ export const NOUN_CLASSES = [
   'isBun',
   'isPizza',
   'isSlicedDish',
+  /** Its kinds differ so much in energy that the noun alone is a guess: "a sandwich". */
+  'isVagueDish',
 ] as const;
 type NounClass = (typeof NOUN_CLASSES)[number];
 
@@ -82,6 +84,45 @@ export interface BrandAlias {
   isCommonWord: boolean;
 }
 
+export const WORD_LISTS = [
+  /** Says where, when or how a food was eaten. */
+  'adverbialNoun',
+  /** A Russian verb of having or preparing a whole portion. */
+  'mealVerb',
+  /** Several words that are neither foods nor grammar: "sweet tooth". */
+  'idiom',
+  /** Adds nothing to a food, so that a name need not have it. */
+  'plainState',
+  /** Selects a food where the catalog has one, and otherwise changes little. */
+  'minorVariant',
+  /** A participle that names a form of its food even before a preposition: "canned in oil". */
+  'preparation',
+  'lowFat',
+  'sugarFree',
+  'raw',
+  'preserved',
+  /** A USDA row with such a word matches only a phrase that has it. */
+  'nonDefaultForm',
+  'dietVariant',
+] as const;
+export type WordList = (typeof WORD_LISTS)[number];
+
+/** What a wording says about the foods of its statement. */
+export const CUES = [
+  'wish',
+  'refusal',
+  'purchase',
+  /** Negates the statement before it. */
+  'denial',
+  'contrast',
+  'leftover',
+  'halved',
+  'vagueAmount',
+  'vagueFood',
+  'copy',
+] as const;
+export type Cue = (typeof CUES)[number];
+
 type Entries<Value> = [term: string, value: Value][];
 
 /** The parser's tables, compiled by the catalog build. Sequences are keyed by their first term. */
@@ -92,6 +133,12 @@ export interface Vocabulary {
   nouns: Entries<NounRow>;
   /** Abbreviations and slang with their standard word: "choc", "бутер". */
   standardWords: Entries<string>;
+  wordLists: Entries<WordList[]>;
+  idioms: Entries<{ terms: string[] }[]>;
+  /** The terms that may stand in for a term; closer ones occur more than once. */
+  substitutes: Entries<string[]>;
+  /** The source of a regular expression over a statement's text. */
+  cuePatterns: Record<Cue, string>;
   senses: Entries<WordSense[]>;
   brandAliases: Entries<BrandAlias[]>;
 }

@@ -28,11 +28,17 @@ const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
 };
 const MIN_BULK_DENSITY = 0.25;
 const DENSITY_PER_DENSE_SHARE = 1.2;
+/** The share of a cup that pieces, such as dumplings, fill. */
+const PIECE_PACKING_SHARE = 0.6;
 const MAX_CONDIMENT_GRAMS = 15;
 const MIN_DRINK_DENSITY = 0.85;
 
 export function isCatalogFood(food: Food): food is CatalogFood {
   return 'aisle' in food;
+}
+
+export function isProduct(food: Food): boolean {
+  return isCatalogFood(food) && food.kind === 'branded';
 }
 
 export function getAisle(food: Food): Aisle {
@@ -48,10 +54,11 @@ export function estimateDensity(food: Food): number {
   const { protein, fat, carbs, sugar } = food.per100g;
   // Water and sugar pack densely; starch, protein and fat leave air.
   const denseShare = 1 - ((protein ?? 0) + (fat ?? 0) + (carbs ?? 0) - (sugar ?? 0)) / 100;
+  const packing = isCountable(food) && getAisle(food) === 'other' ? PIECE_PACKING_SHARE : 1;
   return (
     food.densityGPerMl ??
     BULK_DENSITIES[getAisle(food)] ??
-    clampNumber(DENSITY_PER_DENSE_SHARE * denseShare, MIN_BULK_DENSITY, 1)
+    clampNumber(DENSITY_PER_DENSE_SHARE * denseShare * packing, MIN_BULK_DENSITY, 1)
   );
 }
 
@@ -67,6 +74,10 @@ export function isDrink(food: Food): boolean {
 
 export function isMeat(food: Food): boolean {
   return ['meat', 'seafood'].includes(getAisle(food));
+}
+
+export function isCookedStarch(food: Food): boolean {
+  return isCatalogFood(food) && food.aisle === 'grains' && food.rawFoodId !== null;
 }
 
 /** True when a number without a unit can count pieces of `food`. */

@@ -59,6 +59,7 @@ export const MEASURE_UNITS = {
   tallboy: defineVolume('tallboy', 473),
   grande: defineVolume('grande гранде', 473),
   venti: defineVolume('venti венти', 591),
+  magnum: defineVolume('полторашка', 1500),
   quart: defineVolume('qt qts quart', 32 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
   gallon: defineVolume('gal gallon', 128 * MILLILITERS_PER_FLUID_OUNCE, 'flOz'),
 
@@ -81,7 +82,7 @@ export const MEASURE_UNITS = {
   ladle: defineHousehold('ladle ladleful половник поварешка', 150),
   dollop: defineHousehold('dollop', 30),
   splash: defineHousehold('splash glug', 15),
-  drizzle: defineHousehold('drizzle squeeze squirt smear dab', 7),
+  drizzle: defineHousehold('drizzle squeeze squirt smear dab pump', 7),
   sprinkle: defineHousehold('sprinkle sprinkling dusting', 5),
   sip: defineHousehold('sip gulp глоток глотка', 20),
   dash: defineHousehold('dash', 0.6),
@@ -113,7 +114,7 @@ export const MEASURE_UNITS = {
   plate: defineCount('plate plateful тарелка тарелок тарелочка', undefined, 'plate', 'bowl'),
   bar: defineCount('bar плитка плиток', undefined, 'bar', 'piece'),
   slice: defineCount(
-    'slice sl rasher ломтик ломоть ломтя кусок куска кусочек кусочка слайс кружочек кружочка',
+    'slice sl rasher ломтик ломоть ломтя кус кусок куска кусочек кусочка слайс кружочек кружочка',
     30,
     'slice',
     'piece',
@@ -144,6 +145,7 @@ export const MEASURE_UNITS = {
   sheet: defineCount('sheet пласт пластина', 20, 'piece', 'leaf'),
   loaf: defineCount('loaf loaves буханка', 500),
   sleeve: defineCount('sleeve', 100),
+  skewer: defineCount('шампур', 200),
   rack: defineCount('rack', 420),
   envelope: defineCount('envelope', 7, 'package'),
   sachet: defineCount('sachet пакетик пак', 10, 'package'),

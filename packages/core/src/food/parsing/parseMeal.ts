@@ -42,11 +42,13 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   );
 
   const statements = splitStatements(scanMealWords(foodText, lexicon));
-  const uneaten = listUneatenStatements(statements);
+  const uneaten = listUneatenStatements(statements, lexicon);
   const eaten = statements.filter((statement) => !uneaten.includes(statement));
-  const copies = eaten.map((statement) => readCopyRequest(statement, source, options.today));
+  const copies = eaten.map((statement) =>
+    readCopyRequest(statement, source, lexicon, options.today),
+  );
   const logged = eaten.filter((_, index) => !copies[index]);
-  const shares = logged.map(readEatenShare);
+  const shares = logged.map((statement) => readEatenShare(statement, lexicon));
   const words = logged.flatMap((statement, index) =>
     shares[index]?.isCertain ? [] : statement.words,
   );

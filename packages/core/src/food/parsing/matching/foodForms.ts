@@ -1,6 +1,6 @@
 import type { Food } from '../../foods/food';
 import { isCatalogFood } from '../foodTraits';
-import { isCookingMethod, isRawMarker } from '../vocabulary/modifiers';
+import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { Lexicon } from './lexicon';
@@ -18,7 +18,7 @@ function findRawForm(
   const hasPreparationWord = words.some(
     (word) =>
       word.wordClass === 'variant' &&
-      !isRawMarker(word.term) &&
+      !lexicon.isInList(word.term, 'raw') &&
       !unexplainedWords.includes(word) &&
       !rawNames.some((name) => name.words.some(({ term }) => term === word.term)),
   );
@@ -44,6 +44,7 @@ export function selectFoodForm(
   lexicon: Lexicon,
 ): Food {
   const isCooked = words.some(({ term }) => isCookingMethod(term));
-  const isRaw = !isCooked && (defaultForm === 'raw' || words.some(({ term }) => isRawMarker(term)));
+  const isRaw =
+    !isCooked && (defaultForm === 'raw' || words.some(({ term }) => lexicon.isInList(term, 'raw')));
   return isRaw ? findRawForm(match, words, lexicon) : findCookedForm(match.food, lexicon);
 }

@@ -1,7 +1,7 @@
 import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
 import { createTermPredicate, isCyrillic } from '../text/terms';
-import { isSugarFreeMarker } from '../vocabulary/modifiers';
 import type { FoodMatch } from './foodMatch';
+import type { Lexicon } from './lexicon';
 
 /** Per 100 g; drinks with more carbohydrate are sweetened, and produce with more sugar is fruit. */
 const MAX_UNSWEETENED_CARBS = 3;
@@ -10,7 +10,7 @@ const MAX_LEAN_FISH_KCAL = 170;
 
 interface GenericFood {
   name: { en: string; ru: string };
-  isModifier: (term: string) => boolean;
+  isModifier: (term: string, lexicon: Lexicon) => boolean;
   isApplicable: (match: FoodMatch) => boolean;
 }
 
@@ -37,7 +37,7 @@ function isFruit({ food }: FoodMatch): boolean {
 const GENERIC_FOODS: GenericFood[] = [
   {
     name: { en: 'diet soda', ru: 'кола зеро' },
-    isModifier: isSugarFreeMarker,
+    isModifier: (term, lexicon) => lexicon.isInList(term, 'sugarFree'),
     isApplicable: isSoftDrink,
   },
   {
@@ -62,10 +62,10 @@ const GENERIC_FOODS: GenericFood[] = [
  * Names a generic food that is closer than the match, whose name lacks a decisive modifier: "diet
  * ginger ale" is nearer to any diet soda than to ginger ale.
  */
-export function findGenericName(match: FoodMatch): string | undefined {
+export function findGenericName(match: FoodMatch, lexicon: Lexicon): string | undefined {
   const genericFood = GENERIC_FOODS.find(
     ({ isModifier, isApplicable }) =>
-      match.unexplainedWords.some(({ term }) => isModifier(term)) && isApplicable(match),
+      match.unexplainedWords.some(({ term }) => isModifier(term, lexicon)) && isApplicable(match),
   );
   return genericFood?.name[isCyrillic(match.head) ? 'ru' : 'en'];
 }

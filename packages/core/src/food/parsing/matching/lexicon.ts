@@ -3,8 +3,10 @@ import type { Catalog, CatalogFood } from '../../catalog/catalogTypes';
 import {
   NOUN_CLASSES,
   type BrandAlias,
+  type Cue,
   type FoodNoun,
   type Region,
+  type WordList,
   type WordSense,
 } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
@@ -25,6 +27,12 @@ interface Dictionary extends NameSource {
   /** Lists the catalog's content terms that start with `letter`. */
   listTerms: (letter: string) => readonly string[];
   getNoun: (term: string) => FoodNoun;
+  isInList: (term: string, list: WordList) => boolean;
+  /** Lists the terms that may stand in for `term`; closer terms occur more than once. */
+  listSubstitutes: (term: string) => readonly string[];
+  /** `text` is normalized words with a space before and after each. */
+  hasCue: (text: string, cue: Cue) => boolean;
+  idioms: ReadonlyMap<string, { terms: string[] }[]>;
   standardWords: ReadonlyMap<string, string>;
   senses: ReadonlyMap<string, WordSense[]>;
   brandAliases: ReadonlyMap<string, BrandAlias[]>;
@@ -64,6 +72,9 @@ function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
   const heads = new Set(vocabulary.heads);
   const fixedNames = new Map(vocabulary.fixedNames);
   const nouns = new Map(vocabulary.nouns);
+  const wordLists = new Map(vocabulary.wordLists);
+  const substitutes = new Map(vocabulary.substitutes);
+  const getCuePattern = memoize((cue: Cue) => new RegExp(vocabulary.cuePatterns[cue]));
   const decodeNoun = memoize((term: string): FoodNoun => {
     const { classes = [], ...properties } = nouns.get(term) ?? {};
     return { ...properties, ...buildRecord(NOUN_CLASSES, (key) => classes.includes(key)) };
@@ -80,6 +91,10 @@ function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
     hasTerm: (term) => nameIndexes.has(term),
     isHead: (term) => heads.has(term),
     getNoun,
+    isInList: (term, list) => wordLists.get(term)?.includes(list) ?? false,
+    listSubstitutes: (term) => substitutes.get(term) ?? [],
+    hasCue: (text, cue) => getCuePattern(cue).test(text),
+    idioms: new Map(vocabulary.idioms),
     standardWords: new Map(vocabulary.standardWords),
     senses: new Map(vocabulary.senses),
     brandAliases: new Map(vocabulary.brandAliases),

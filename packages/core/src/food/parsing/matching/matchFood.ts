@@ -2,7 +2,6 @@ import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import { findMultiplier } from '../measures/numberWords';
-import { isLowFatMarker, isMinorVariant, isPlainState, isRawMarker } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
@@ -67,16 +66,16 @@ function matchSpecificName(
 }
 
 /** True when the modifier `term`, which the name lacks, agrees with the nutrients of `food`. */
-function isTrueOf({ per100g, defaultAmount }: Food, term: string): boolean {
-  if (isPlainState(term) || isMinorVariant(term)) return true;
+function isTrueOf({ per100g, defaultAmount }: Food, term: string, lexicon: Lexicon): boolean {
+  if (lexicon.isInList(term, 'plainState') || lexicon.isInList(term, 'minorVariant')) return true;
   if (findMultiplier(term)) return defaultAmount.unit.key === 'shot';
   const fat = per100g.fat ?? Infinity;
   if (term.endsWith('%')) return Math.abs(parseFloat(term) - fat) <= NEGLIGIBLE_GRAMS;
-  if (isRawMarker(term)) return per100g.kcal >= MIN_DRY_FOOD_KCAL;
+  if (lexicon.isInList(term, 'raw')) return per100g.kcal >= MIN_DRY_FOOD_KCAL;
   const isSugarFree = (per100g.sugar ?? Infinity) <= NEGLIGIBLE_GRAMS;
   return (
     isSugarFree &&
-    (isLowFatMarker(term)
+    (lexicon.isInList(term, 'lowFat')
       ? fat <= NEGLIGIBLE_GRAMS && !per100g.alcohol
       : term === 'unsweetened' || term.includes('sugar'))
   );
@@ -90,7 +89,7 @@ function createFoodMatch(
   const unexplainedWords = words.filter(({ term }) => !lexicon.getFoodIds(term).has(food.id));
   const isApproximate =
     missingWords.some(({ wordClass }) => wordClass === 'variant') ||
-    !unexplainedWords.every(({ term }) => isTrueOf(food, term));
+    !unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
   const confidence = isApproximate ? 'medium' : 'high';
   return {
     food,
@@ -122,7 +121,7 @@ export function matchFood(
 ): FoodMatch | null {
   if (!words.some(isContentWord)) return null;
   const match = matchCuratedFood(words, lexicon, headWord);
-  const genericName = match && findGenericName(match);
+  const genericName = match && findGenericName(match, lexicon);
   const genericMatch = genericName && matchCuratedFood(scanWords(genericName, lexicon), lexicon);
   if (match && genericMatch)
     return { ...genericMatch, head: match.head, noun: match.noun, confidence: 'low' };

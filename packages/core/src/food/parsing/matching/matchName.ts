@@ -1,5 +1,4 @@
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
-import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { isContentWord, isProductWord, type Word, type WordClass } from '../vocabulary/wordClasses';
 import { selectHeadWord, type FoodName, type NameWord } from './foodNames';
 import type { Lexicon } from './lexicon';
@@ -78,11 +77,11 @@ function hasCommonRoot(first: NameWord, second: NameWord): boolean {
   );
 }
 
-function createQuery(words: readonly Word[], headWord: Word | null): Query {
+function createQuery(words: readonly Word[], headWord: Word | null, lexicon: Lexicon): Query {
   const weightsByTerm = new Map<string, number>();
   for (const word of words) {
     const weight = isContentWord(word) ? SCORE_WEIGHTS.synonym : SCORE_WEIGHTS.substituteModifier;
-    for (const term of listSubstituteTerms(word.term))
+    for (const term of lexicon.listSubstitutes(word.term))
       weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + weight);
   }
   for (const { term, wordClass } of words) weightsByTerm.set(term, MATCHED_WEIGHTS[wordClass]);
@@ -98,9 +97,9 @@ function createQuery(words: readonly Word[], headWord: Word | null): Query {
       term.endsWith('%') && term !== '100%' ? parseFloat(term) : [],
     )[0],
     head: headWord?.term,
-    headSynonyms: listSubstituteTerms(headWord?.term ?? '').filter((term) =>
-      listSubstituteTerms(term).includes(headWord?.term ?? ''),
-    ),
+    headSynonyms: lexicon
+      .listSubstitutes(headWord?.term ?? '')
+      .filter((term) => lexicon.listSubstitutes(term).includes(headWord?.term ?? '')),
     headModifier: modifier?.kind === 'label' ? undefined : modifier?.term,
   };
 }
@@ -152,9 +151,9 @@ function scoreName(name: FoodName, query: Query): number {
     : score;
 }
 
-function describeMatch(name: FoodName, query: Query): NameMatch {
+function describeMatch(name: FoodName, query: Query, lexicon: Lexicon): NameMatch {
   const isExplained = (word: Word): boolean => {
-    const terms = [word.term, ...listSubstituteTerms(word.term)];
+    const terms = [word.term, ...lexicon.listSubstitutes(word.term)];
     return name.words.some(
       (nameWord) => terms.includes(nameWord.term) || hasCommonRoot(nameWord, word),
     );
@@ -178,7 +177,7 @@ export function rankNames(
   limit: number,
   headWord: Word | null = findHeadWord(words, lexicon) ?? null,
 ): NameMatch[] {
-  const query = createQuery(words, headWord);
+  const query = createQuery(words, headWord, lexicon);
   let candidates: { name: FoodName; score: number }[] = [];
   let minScore = -Infinity;
   const terms = [...new Set(words.filter(isContentWord).map(({ term }) => term))];
@@ -203,7 +202,7 @@ export function rankNames(
       minScore = candidates[limit - 1]?.score ?? -Infinity;
     });
   });
-  return candidates.map(({ name }) => describeMatch(name, query));
+  return candidates.map(({ name }) => describeMatch(name, query, lexicon));
 }
 
 export function matchName(

@@ -58,7 +58,9 @@ export function scanStandardTokens(
 ): Token[] {
   return scanTokens(text).map((token) => {
     const word = token.kind === 'word' && standardWords.get(token.term);
-    return word ? { ...token, text: word, term: stemWord(word) } : token;
+    if (!word) return token;
+    const pluralEnding = /[^s]s$/.test(token.text) ? 's' : '';
+    return { ...token, text: word + pluralEnding, term: stemWord(word) };
   });
 }
 

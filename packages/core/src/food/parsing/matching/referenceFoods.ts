@@ -1,7 +1,6 @@
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
-import { createTermPredicate } from '../text/terms';
-import { isPreservationMethod, isVariantModifier } from '../vocabulary/modifiers';
+import { isVariantModifier } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
@@ -9,12 +8,6 @@ const MAX_QUERY_WORD_COUNT = 5;
 /** A USDA name states the food in its first comma-separated parts; the rest are details. */
 const SUBJECT_PART_COUNT = 3;
 const SCORE_WEIGHTS = { matchedWord: 5, extraWord: -1, unrequestedRaw: -4 };
-
-/** Forms that nobody means without saying so. */
-const isNonDefaultForm = createTermPredicate(`babyfood infant formula dry dehydrated powder mix
-  concentrate undiluted unprepared condensed dough imitation flour oil leaves`);
-
-const isDietVariant = createTermPredicate('light lite low reduced diet free');
 
 function listTerms(text: string): string[] {
   return tokenizeText(text).map(stemWord);
@@ -56,7 +49,7 @@ function hasSameSubject(
     (head ? hasCategory || firstPart.includes(head) : hasWholePart) &&
     words.every(
       (word) =>
-        !(isContentWord(word) || isPreservationMethod(word.term)) ||
+        !(isContentWord(word) || lexicon.isInList(word.term, 'preserved')) ||
         subjectTerms.includes(word.term),
     ) &&
     subjectTerms
@@ -96,11 +89,13 @@ export function findReferenceFood(
       SCORE_WEIGHTS.extraWord * extraTerms.length +
       (extraTerms.includes('raw') ? SCORE_WEIGHTS.unrequestedRaw : 0);
     const isReadyToEat =
-      terms.includes('prepared') || terms.includes('cooked') || !extraTerms.some(isNonDefaultForm);
+      terms.includes('prepared') ||
+      terms.includes('cooked') ||
+      !extraTerms.some((term) => lexicon.isInList(term, 'nonDefaultForm'));
     if (
       score > bestScore &&
       isReadyToEat &&
-      !extraTerms.some(isDietVariant) &&
+      !extraTerms.some((term) => lexicon.isInList(term, 'dietVariant')) &&
       !isOtherBrand(food, queryTerms, lexicon) &&
       hasSameSubject(food, words, head, lexicon)
     ) {

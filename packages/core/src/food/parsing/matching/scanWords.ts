@@ -1,9 +1,10 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
 import { getTextAt, skipTerms, type Token } from '../text/tokens';
-import { isAdverbialNoun, isSubjectOrMeal } from '../vocabulary/circumstances';
-import { skipFillerPhrase } from '../vocabulary/fillerPhrases';
+import { isSubjectOrMeal } from '../vocabulary/circumstances';
+import { readConnector } from '../vocabulary/connectors';
 import { hasProseEnding } from '../vocabulary/fillerWords';
+import { isCookingMethod } from '../vocabulary/modifiers';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 import { scanStandardTokens } from './nameIndex';
@@ -34,8 +35,23 @@ function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon
   }, index);
 }
 
-function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexicon): Word {
-  const word = classifyToken(token);
+/** True for the verb of "dipped in honey" and "loaded with cheese". */
+function isLinkingParticiple({ text, term }: Token, nextText: string): boolean {
+  return (
+    /[a-z]{3}[^e]ed$/.test(text) &&
+    /^(in|into|with|around)$/.test(nextText) &&
+    !isCookingMethod(term)
+  );
+}
+
+function classifyWithLexicon(tokens: readonly Token[], index: number, lexicon: Lexicon): Word {
+  const word = classifyToken(tokens[index] as Token);
+  const previousText = getTextAt(tokens, index - 1);
+  if (
+    isLinkingParticiple(word, getTextAt(tokens, index + 1)) &&
+    !lexicon.isInList(word.term, 'preparation')
+  )
+    return { ...word, wordClass: 'filler' };
   // "tender" is prose in "a tender steak", but the noun of "a chicken tender".
   if (
     word.wordClass === 'filler' &&
@@ -48,22 +64,27 @@ function classifyWithLexicon(token: Token, previousText: string, lexicon: Lexico
   if (baseTerm) return { ...word, term: baseTerm };
   const isVerb =
     /^(i|we)$/.test(previousText) || (previousText === 'to' && FOOD_VERB.test(word.text));
-  const isProse = hasProseEnding(word.text) || isAdverbialNoun(word.term);
-  return isVerb || (isProse && !lexicon.hasTerm(word.term))
+  const isProse = hasProseEnding(word.text) || lexicon.isInList(word.term, 'adverbialNoun');
+  const isBrand =
+    previousText === 'a' &&
+    lexicon.brandAliases.has(word.term) &&
+    (!tokens[index + 1] || readConnector(tokens, index + 1) !== null);
+  return isVerb || (isProse && !lexicon.hasTerm(word.term) && !isBrand)
     ? { ...word, wordClass: 'filler' }
     : word;
 }
 
-/** Tokenizes and classifies `text`. The tokens of a fixed name or filler phrase get the kind `name`. */
+/** Tokenizes and classifies `text`. The tokens of a fixed name or an idiom get the kind `name`. */
 export function scanWords(text: string, lexicon: Lexicon): Word[] {
   let fixedEndIndex = 0;
   let fillerEndIndex = 0;
   return joinCompoundWords(scanStandardTokens(text, lexicon.standardWords), lexicon).map(
     (token, index, tokens) => {
-      if (index >= fillerEndIndex) fillerEndIndex = skipFillerPhrase(tokens, index);
+      for (const { terms } of lexicon.idioms.get(token.term) ?? [])
+        fillerEndIndex = Math.max(fillerEndIndex, skipTerms(tokens, index, terms));
       if (index < fillerEndIndex) return { ...token, kind: 'name', wordClass: 'filler' };
       if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
-      const word = classifyWithLexicon(token, getTextAt(tokens, index - 1), lexicon);
+      const word = classifyWithLexicon(tokens, index, lexicon);
       // The "breakfast" of "breakfast burrito" is part of a name, not the meal.
       const isNamePrefix =
         isSubjectOrMeal(word.text) &&

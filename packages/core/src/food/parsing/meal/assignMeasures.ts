@@ -96,9 +96,12 @@ export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   const isPerUnit = isDistributive(clause);
   let previous: Phrase | undefined;
   return segments.map((segment) => {
-    const phrase: Phrase = { ...segment, relation: previous ? 'separate' : relation };
+    const phrase: Phrase = previous
+      ? { ...segment, relation: 'separate', isAdjacent: true }
+      : { ...segment, relation };
     if (previous && !endsWithMeasure && isSpecification(segment, previous, lexicon)) {
-      Object.assign(previous, segment);
+      const generalWords = previous.words.map((word) => ({ ...word, wordClass: 'neutral' }));
+      Object.assign(previous, segment, { words: [...segment.words, ...generalWords] });
       return { ...phrase, measure: null, words: [] };
     }
     if (

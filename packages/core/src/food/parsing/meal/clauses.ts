@@ -1,8 +1,9 @@
+import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
 import { readMeasure, type MeasureReading } from '../measures/readMeasure';
 import { isCyrillic } from '../text/terms';
 import { getTextAt, skipToken } from '../text/tokens';
-import { isAdverbialNoun, isEatingVerb, isSubjectOrMeal } from '../vocabulary/circumstances';
+import { isEatingVerb, isSubjectOrMeal } from '../vocabulary/circumstances';
 import { readConnector, type Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { MeasuredWords } from './phrase';
@@ -47,7 +48,7 @@ function readMealMeasure(
     measure.unit &&
     lastWord &&
     /^(rib|clov|bar)$/.test(lastWord.term) &&
-    (!nextWord || readConnector(words, endIndex))
+    (!nextWord || readConnector(words, endIndex) || readQuantity(words, endIndex))
   )
     return readMeasure(words.slice(0, endIndex - 1), index);
   if (
@@ -84,15 +85,19 @@ function expandEggCounts(words: readonly Word[]): Word[] {
 }
 
 /** True when `word` ends an aside or an omission: "at work", "for lunch", "instead of rice I had". */
-function isClauseEnd({ kind, text, term, wordClass }: Word, relation: Relation): boolean {
+function isClauseEnd(
+  { kind, text, term, wordClass }: Word,
+  relation: Relation,
+  lexicon: Lexicon,
+): boolean {
   if (kind === 'name') return false;
-  if (relation === 'without') return isSubjectOrMeal(text) || /^(just|only|только)$/.test(text);
+  if (relation === 'without') return isSubjectOrMeal(text) || /^(just|only|so|только)$/.test(text);
   return (
     (relation === 'aside' || relation === 'medium') &&
     (text === ':' ||
       isSubjectOrMeal(text) ||
       isEatingVerb(text) ||
-      (wordClass === 'filler' && isAdverbialNoun(term)))
+      (wordClass === 'filler' && lexicon.isInList(term, 'adverbialNoun')))
   );
 }
 
@@ -109,8 +114,20 @@ function isTrailingNegation(words: readonly Word[], index: number): boolean {
   );
 }
 
+/** True for the "extra" of "cheeseburger extra bacon", which implies "with". */
+function isAddition(words: readonly Word[], index: number, lexicon: Lexicon): boolean {
+  const nextTerm = words[index + 1]?.term ?? '';
+  return (
+    /^(extra|double|add)$/.test(getTextAt(words, index)) &&
+    words[index - 1]?.wordClass === 'content' &&
+    words[index + 2]?.wordClass !== 'content' &&
+    lexicon.isHead(nextTerm) &&
+    !lexicon.getNoun(nextTerm).isCompositeDish
+  );
+}
+
 /** Splits a sentence at its connectors and reads the measures in each part. */
-export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
+export function splitClauses(sentenceWords: readonly Word[], lexicon: Lexicon): Clause[] {
   const words = expandEggCounts(sentenceWords);
   const clauses: Clause[] = [];
   let segment: MeasuredWords = { measure: null, words: [] };
@@ -134,8 +151,9 @@ export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
       if (clause.relation === 'detail' && getTextAt(words, index) !== ')') clause.relation = 'with';
       if (isTrailingNegation(words, index)) clause.relation = 'without';
       startClause(connector.relation);
-      if (getTextAt(words, index) === 'from') segment.words.push(words[index] as Word);
-      index = connector.endIndex;
+      const isSource = getTextAt(words, index) === 'from';
+      if (isSource) segment.words.push(words[index] as Word);
+      index = isSource ? skipToken(words, connector.endIndex, 'a') : connector.endIndex;
     } else if (reading) {
       const { measure } = reading;
       segment = {
@@ -146,7 +164,8 @@ export function splitClauses(sentenceWords: readonly Word[]): Clause[] {
       index = reading.endIndex;
     } else {
       const word = words[index] as Word;
-      if (isClauseEnd(word, clause.relation)) startClause('separate');
+      if (isAddition(words, index, lexicon)) startClause('with');
+      if (isClauseEnd(word, clause.relation, lexicon)) startClause('separate');
       else if (word.kind !== 'symbol') segment.words.push(word);
       index += 1;
     }

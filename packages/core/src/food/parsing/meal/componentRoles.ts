@@ -1,7 +1,15 @@
 import { sumBy } from '../../../platform/common/numbers';
 import type { Aisle } from '../../catalog/catalogTypes';
 import { getAmountGrams } from '../../foods/amount';
-import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
+import {
+  getAisle,
+  isCatalogFood,
+  isCondiment,
+  isCountable,
+  isDrink,
+  isMeat,
+  isProduct,
+} from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import type { Component, DraftItem } from './dish';
@@ -47,6 +55,15 @@ export function isMainFilling({ food, match, amount }: DraftItem): boolean {
   return (isMeat(food) || match.head === 'egg') && getAmountGrams(amount) > MAX_TOPPING_GRAMS;
 }
 
+export function isTopping({ food, match, amount }: DraftItem): boolean {
+  return (
+    isCondiment(food) ||
+    (getAmountGrams(amount) <= MAX_TOPPING_GRAMS &&
+      !match.noun.isSideDish &&
+      (!SIDE_AISLES.includes(getAisle(food)) || amount.unit.key === 'handful'))
+  );
+}
+
 /** True for the icing or nuts of a cake, the patty of a burger and the water or ice of a drink. */
 export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): boolean {
   if (isDrink(main.food)) return food.per100g.kcal === 0;
@@ -85,6 +102,14 @@ export function isVarietyOf(
     return isSameKind ? ingredientGrams : 0;
   });
   return grams >= VARIETY_GRAMS.min && grams <= VARIETY_GRAMS.max;
+}
+
+/** True when the component may name a kind of the main food: «котлета из нута», «Эпика с манго». */
+export function isPossibleKind(main: DraftItem, { relation, item }: Component): boolean {
+  if (isDrink(item.food) || isCondiment(item.food)) return false;
+  return relation === 'madeOf'
+    ? !main.match.noun.isAssembledDish
+    : isProduct(main.food) && isSweet(main) && getAisle(item.food) === 'produce';
 }
 
 function isAccompaniment(main: DraftItem, item: DraftItem): boolean {

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../platform/common/numbers';
+import { clampNumber, sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
@@ -11,10 +11,12 @@ import {
   isIncluded,
   isInsideDish,
   isMainFilling,
+  isPossibleKind,
+  isTopping,
   isVarietyOf,
   isCoveredByMainMeasure,
 } from './componentRoles';
-import type { Component, Dish, DraftItem } from './dish';
+import { computePortionRatio, type Component, type Dish, type DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
 import { distributeMixtureAmount } from './mixtures';
@@ -24,7 +26,8 @@ import { hasExplicitMeasure } from './phrase';
 /** An ingredient with at least this share of a dish determines its size: "a 3-egg omelet". */
 const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
 const MIN_REPLACING_SHARE = 0.65;
-const EXTRA_MARKER = /^(extra|additional|дополнительн.*|двойн.*)$/;
+const MAX_TOPPING_FACTOR = 4;
+const EXTRA_MARKER = /^(extra|double|additional|дополнительн.*|двойн.*)$/;
 
 /** True for "a sandwich with 2 slices of bread and 30 g of ham": the parts replace the dish. */
 function isItemizedDish(
@@ -137,6 +140,18 @@ function applyUnmeasuredComponent(
   );
 }
 
+/** Scales a topping by the portions of its main food, in halves: 3 toasts have 3 pats of butter. */
+function scaleTopping(main: DraftItem, item: DraftItem): DraftItem {
+  if (!hasExplicitMeasure(main.phrase) || item.isAmountStated || !isTopping(item)) return item;
+  const minFactor = isCountable(main.food) && main.amount.quantity >= 1 ? 1 : 0.5;
+  const factor = clampNumber(
+    Math.round(2 * computePortionRatio(main)) / 2,
+    minFactor,
+    MAX_TOPPING_FACTOR,
+  );
+  return { ...item, amount: { ...item.amount, quantity: item.amount.quantity * factor } };
+}
+
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
 export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
   const additions = components.filter(
@@ -161,7 +176,8 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
     if (relation === 'without') applyOmission(main, item, lexicon);
     if (item.phrase.isIngredientAmount) setIngredientAmount(main, item, lexicon);
     if (additions.includes(component) && applyComponent(main, component, lexicon)) {
-      items.push(item);
+      items.push(scaleTopping(main, item));
+      main.isGuess ||= !isMeasured && isPossibleKind(main, component);
     } else {
       main.start = Math.min(main.start, item.start);
       main.end = Math.max(main.end, item.end);

@@ -1,3 +1,4 @@
+import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { selectFoodForm } from '../matching/foodForms';
 import type { FoodMatch } from '../matching/foodMatch';
@@ -14,6 +15,8 @@ export interface DraftItem extends ResolvedAmount, TextRange {
   match: FoodMatch;
   food: Food;
   isAmountStated: boolean;
+  /** Set when the way in which a component changes the item is a guess. */
+  isGuess?: boolean;
 }
 
 /** A food that follows its main item after "with", "without", "made of" or "on". */
@@ -25,6 +28,11 @@ export interface Component {
 export interface Dish {
   main: DraftItem;
   components: Component[];
+}
+
+/** Returns the amount of `item` in its food's default portions. */
+export function computePortionRatio({ amount, food }: DraftItem): number {
+  return getAmountGrams(amount) / getAmountGrams(food.defaultAmount);
 }
 
 export function createDraftItem(phrase: Phrase, match: FoodMatch, lexicon: Lexicon): DraftItem {

@@ -1,11 +1,16 @@
-import { getAmountGrams } from '../../foods/amount';
 import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
 import { isInflected } from './assignMeasures';
 import { isAdditive, isInsideDish } from './componentRoles';
-import { createDraftItem, type Component, type Dish, type DraftItem } from './dish';
+import {
+  computePortionRatio,
+  createDraftItem,
+  type Component,
+  type Dish,
+  type DraftItem,
+} from './dish';
 import { findIngredients } from './dishIngredients';
 import { isCoordinatedMixture } from './mixtures';
 import {
@@ -37,6 +42,8 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
   // "an omelet from three eggs".
   if (phrase.relation === 'aside')
     return isIngredient && hasExplicitMeasure(phrase) ? 'madeOf' : 'separate';
+  if (phrase.isAdjacent && main.match.noun.isCompositeDish && !main.isAmountStated && isIngredient)
+    return hasTrailingMeasure(phrase) ? 'separate' : 'madeOf';
   if (!isCoordinated(phrase)) return phrase.relation;
 
   const previous = components[components.length - 1]?.relation ?? main.phrase.innerRelation;
@@ -91,16 +98,12 @@ function isNestedDish(
   );
 }
 
-function computePortionRatio({ amount, food }: DraftItem): number {
-  return getAmountGrams(amount) / getAmountGrams(food.defaultAmount);
-}
-
 /** In "liver with onions 150 g" the measure is the dish's; in "tea with milk 30 ml" it is not. */
 function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean {
   const { item, relation } = component;
   if (relation === 'without' || (relation === 'madeOf' && isCondiment(measuredMain.food)))
     return true;
-  if (item.phrase.relation === 'comma') return false;
+  if (item.phrase.relation === 'comma' && !item.phrase.headWord) return false;
   if (hasTotalWeight(item.phrase) && !isDrink(item.food) && !isCondiment(item.food)) return true;
   const unitKey = measuredMain.amount.unit.key;
   if (!['g', 'ml', 'oz', 'flOz'].includes(unitKey))
@@ -128,7 +131,7 @@ function moveTrailingMeasure(dish: Dish, lexicon: Lexicon): Dish {
   const { item, relation } = component;
   // In "a piece of cake with icing weighing 110 g" the weight restates the piece.
   const isRestated =
-    hasTotalWeight(item.phrase) &&
+    (hasTotalWeight(item.phrase) || findIngredients(main.food, item.match, lexicon).length > 0) &&
     main.phrase.measure?.quantity === null &&
     item.phrase.measure?.equivalent === null;
   if (hasExplicitMeasure(main.phrase) && !(isRestated && item.phrase.relation === 'with'))
@@ -154,6 +157,7 @@ export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dis
   let dish: Dish | undefined;
   for (const [index, mention] of mentions.entries()) {
     if (!mention.match) {
+      if (dish && mention.relation === 'without') dish.main.isGuess = true;
       // The components of an unknown food do not belong to the food before it.
       const isListed = isCoordinated(mention) && dish?.components.length === 0;
       if (isListed || mention.relation === 'separate') dish = undefined;

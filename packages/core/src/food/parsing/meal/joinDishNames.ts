@@ -5,7 +5,6 @@ import { isSoftDrink } from '../matching/genericFoods';
 import type { Lexicon } from '../matching/lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isPlainState, isSugarFreeMarker } from '../vocabulary/modifiers';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
 import { isCopula } from './laterAmounts';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
@@ -120,7 +119,7 @@ function joinByName(
     ? undefined
     : findHeadWord(first.words, lexicon);
   const match = matchName(joined.words, lexicon, headWord ?? null);
-  const plainWords = joined.words.filter(({ term }) => !isPlainState(term));
+  const plainWords = joined.words.filter(({ term }) => !lexicon.isInList(term, 'plainState'));
   // The name "cooked rice" would otherwise outscore "rice with milk" in "cooked rice with milk".
   if (match?.unexplainedWords.some(isContentWord) && plainWords.length < joined.words.length)
     return joinByName(first, others, { ...joined, words: plainWords }, lexicon);
@@ -193,7 +192,7 @@ function joinPhrases(first: Phrase, others: readonly Phrase[], lexicon: Lexicon)
   const isDetail = others.every(({ relation }) => relation === 'detail');
   const isSugarRemoved =
     others.length === 1 &&
-    joined.words.some(({ term }) => term.startsWith('-') && isSugarFreeMarker(term));
+    joined.words.some(({ term }) => term.startsWith('-') && lexicon.isInList(term, 'sugarFree'));
   const firstMatch = isDetail || isSugarRemoved ? matchName(first.words, lexicon) : null;
   if (!isDetail && !(firstMatch && isSoftDrink(firstMatch.name))) return null;
   // "corn snacks (Cheetos)" is named by its parenthesis, "milk (oat)" by its noun.

@@ -5,8 +5,8 @@ import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
 import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
+import { findMeasureUnit } from '../measureUnits';
 import { readConnector } from '../vocabulary/connectors';
-import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { isContentWord, isProductWord, type Word, type WordClass } from '../vocabulary/wordClasses';
 
 export const MAX_DISTANCE = 8;
@@ -92,7 +92,7 @@ export function matchProduct(
     ...listNeighbors(words, span.endIndex, 1, joinedTerms),
   ];
   const isSameWord = (word: Word, nameWord: NameWord): boolean =>
-    word.term === getTerm(nameWord) || listSubstituteTerms(word.term).includes(nameWord.term);
+    word.term === getTerm(nameWord) || lexicon.listSubstitutes(word.term).includes(nameWord.term);
   const missingWeights = names.map((name) =>
     sumBy(name.words, (nameWord) =>
       neighbors.some((word) => isSameWord(word, nameWord))
@@ -106,7 +106,7 @@ export function matchProduct(
       (name, index) =>
         (missingWeights[index] === 0 ||
           (word.text === '0' && word === words[span.endIndex]) ||
-          ['content', 'variant'].includes(word.wordClass)) &&
+          (['content', 'variant'].includes(word.wordClass) && !findMeasureUnit(word.term))) &&
         name.words.some((nameWord) => isSameWord(word, nameWord)) &&
         (word.kind !== 'number' || name.words.length > 1 || word === words[span.endIndex]),
     ),

@@ -2,11 +2,10 @@ import { clampNumber } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import { ENTRY_RANGE_GRAMS, isValidEntryAmount } from '../../foods/entryContent';
 import type { Food } from '../../foods/food';
-import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
+import { isCatalogFood } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
 import type { Lexicon } from '../matching/lexicon';
 import { rankNames } from '../matching/matchName';
-import { getUnitKind, isExactUnit } from '../measureUnits';
 import type { ParsedMealItem, ParsedQuickItem, ParserOptions } from '../parserTypes';
 import { createPhraseKey } from '../phraseKey';
 import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
@@ -17,6 +16,7 @@ import type { DraftItem } from './dish';
 import { groupDishes } from './groupDishes';
 import { resolveMealAmount } from './mealAmounts';
 import { getPhraseRange, hasExplicitMeasure, type Mention } from './phrase';
+import { isDoubtful } from './reviewMarks';
 
 /** A range of the input and what it was read as; with neither item, it is unrecognized. */
 export interface MealPart extends TextRange {
@@ -27,40 +27,12 @@ export interface MealPart extends TextRange {
 }
 
 const MAX_ALTERNATIVE_COUNT = 4;
-/** More energy in one item without a stated weight suggests a misread count. */
-const MAX_UNWEIGHED_KCAL = 1600;
 
 function limitAmount(amount: Amount): Amount {
   const { min, max } = ENTRY_RANGE_GRAMS;
   return isValidEntryAmount(amount)
     ? amount
     : createGramAmount(clampNumber(getAmountGrams(amount), min, max));
-}
-
-/** True for a count or package of unknown mass; a generic spoon or handful is as exact as any. */
-function isAmountDoubtful({ phrase, amount, food, isEstimated }: DraftItem): boolean {
-  const unit = phrase.measure?.equivalent?.unit ?? phrase.measure?.unit ?? null;
-  const grams = getAmountGrams(amount);
-  if (isExactUnit(unit)) return grams > ENTRY_RANGE_GRAMS.max;
-  const isItemUnit = unit === null || unit === 'piece' || getUnitKind(unit) === 'container';
-  return (
-    (isEstimated &&
-      isItemUnit &&
-      !isDrink(food) &&
-      phrase.words.every(({ kind }) => kind !== 'length')) ||
-    // A "small can" that the food does not define is only a scaled usual one.
-    (getUnitKind(unit) === 'container' &&
-      Boolean(phrase.measure?.size) &&
-      !Number.isInteger(amount.quantity)) ||
-    // "Sandwich 450" may state calories.
-    (unit === null &&
-      amount.unit.key === 'g' &&
-      (phrase.measure?.quantity ?? 0) > 2 * getAmountGrams(food.defaultAmount) &&
-      getAisle(food) === 'other') ||
-    (isCatalogFood(food) && food.kind === 'reference') ||
-    grams > ENTRY_RANGE_GRAMS.max ||
-    (grams * food.per100g.kcal) / 100 > MAX_UNWEIGHED_KCAL
-  );
 }
 
 function listAlternativeFoods(
@@ -133,10 +105,7 @@ function createItem(
   const resolveOtherAmount = (food: Food): Amount =>
     limitAmount(resolveMealAmount(food, draft.phrase, match).amount);
   const correction = corrections?.get(createPhraseKey(phrase));
-  const isAmountInDoubt = isAmountDoubtful(draft);
-  const needsReview =
-    !correction &&
-    (match.confidence !== 'high' || isAmountInDoubt || draft.phrase.isPossibleModifier === true);
+  const needsReview = !correction && isDoubtful(draft, lexicon);
   const alternatives = listAlternativeFoods(draft, needsReview, lexicon).map((food) => ({
     food,
     amount: resolveOtherAmount(food),

@@ -11,6 +11,7 @@ import { applyMenus, expandCombos } from './menus';
 import { hasExplicitMeasure, type Mention, type Phrase } from './phrase';
 import { mergeProductNames } from './productNames';
 import { resolveRestatements } from './restatements';
+import { markDroppedWords } from './reviewMarks';
 import { expandSenses } from './senses';
 import { splitAdjacentFoods } from './splitAdjacentFoods';
 import { splitPhrases } from './splitPhrases';
@@ -61,22 +62,20 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );
   // Splitting can expose further names: "toast mac and cheese".
-  const mentions = (
+  const foodPhrases = (
     phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases
-  )
-    .filter(
-      (phrase, index) =>
-        (index > 0 && isUnknownMedium(phrase, text, lexicon)) ||
-        !isAdverbialPhrase(phrase, lexicon),
-    )
-    .map((phrase) => ({
-      ...phrase,
-      match: matchFood(
-        resolveHomonym(phrase.words, phrase.measure, lexicon),
-        lexicon,
-        phrase.headWord,
-      ),
-    }));
+  ).filter(
+    (phrase, index) =>
+      (index > 0 && isUnknownMedium(phrase, text, lexicon)) || !isAdverbialPhrase(phrase, lexicon),
+  );
+  const mentions = markDroppedWords(foodPhrases, words, lexicon).map((phrase) => ({
+    ...phrase,
+    match: matchFood(
+      resolveHomonym(phrase.words, phrase.measure, lexicon),
+      lexicon,
+      phrase.headWord,
+    ),
+  }));
   const distinctMentions = applyLaterAmounts(
     resolveRestatements(mentions, text, lexicon),
     text,

@@ -2,7 +2,7 @@ import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink } from '../f
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { findPortionSize, isExactUnit } from '../measureUnits';
-import type { Word } from '../vocabulary/wordClasses';
+import { createBrandTerm, type Word } from '../vocabulary/wordClasses';
 import { getPhraseRange, type Mention } from './phrase';
 import { scanImpliedWords } from './senses';
 
@@ -61,8 +61,12 @@ export function expandCombos(
 
 function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
   const { match, measure, words, relation } = mention;
-  if (!match || relation === 'without' || (isCatalogFood(match.food) && match.food.product))
-    return mention;
+  if (!match || relation === 'without') return mention;
+  const brand = isCatalogFood(match.food) && match.food.product?.brand;
+  if (brand)
+    return getAisle(match.food) === 'other' && createBrandTerm(brand) !== chain.chainTerm
+      ? { ...mention, isGuess: true }
+      : mention;
   const menuFoods = lexicon
     .listNames(chain.chainTerm ?? '')
     .map(({ food }) => food)

@@ -1,17 +1,12 @@
 import { sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
-import type { Food } from '../../foods/food';
-import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
+import { getAisle, isCondiment, isCookedStarch, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
 import type { DraftItem } from './dish';
 import { hasTotalWeight, hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
 /** The weight of each part of a mixture, relative to its main food. */
 const PART_WEIGHTS = { coordinated: 1, added: 0.33 };
-
-function isCookedStarch(food: Food): boolean {
-  return isCatalogFood(food) && food.aisle === 'grains' && food.rawFoodId !== null;
-}
 
 function hasBulkMeasure({ measure }: Phrase): boolean {
   const unit = measure?.unit ?? null;
@@ -93,7 +88,7 @@ export function distributeMixtureAmount(
     Math.round(totalGrams - sumBy(parts, (item) => gramsByPart.get(item) ?? 0)),
   );
   return [
-    isTotal ? { ...main, amount: mainAmount, isEstimated: true } : main,
+    isTotal ? { ...main, amount: mainAmount, isEstimated: true, isGuess: true } : main,
     ...additions.map((item) => {
       const grams = gramsByPart.get(item);
       return grams === undefined ? item : { ...item, amount: createGramAmount(grams) };

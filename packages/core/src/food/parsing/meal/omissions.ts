@@ -3,7 +3,7 @@ import { getAmountGrams } from '../../foods/amount';
 import { computeDishPer100g, ENTRY_RANGE_GRAMS } from '../../foods/entryContent';
 import type { Food } from '../../foods/food';
 import { buildNutrients, scaleNutrients, type Nutrients } from '../../nutrition/nutrients';
-import { findFoodUnit, getAisle, isCatalogFood, isDrink } from '../foodTraits';
+import { findFoodUnit, getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import type { DraftItem } from './dish';
 import {
@@ -83,7 +83,12 @@ function subtractNutrients(whole: Nutrients, part: Nutrients, partShare: number)
  */
 export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon): void {
   const { food, match } = main;
-  if (food.ingredients.length > 0) return removeFromDish(main, item, lexicon);
+  if (food.ingredients.length > 0) {
+    removeFromDish(main, item, lexicon);
+    // The recipe may have the omitted sauce under another name.
+    main.isGuess ||= main.food === food && isCondiment(item.food) && !isDrink(food);
+    return;
+  }
   if (isDrink(item.food) || (item.match.noun.isSideDish && !item.match.noun.isBread)) return;
   const piece = findFoodUnit(food, ['piece']);
   const isAssembled =
@@ -93,7 +98,8 @@ export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon
     (piece?.grams ?? getAmountGrams(food.defaultAmount));
   const partKcal = item.food.per100g.kcal * partShare;
   const isPossiblePart =
-    (hasGroupsOf(food, item.food) || (isAssembled && item.match.noun.isBread)) &&
+    (hasGroupsOf(food, item.food) ||
+      (isAssembled && (item.match.noun.isBread || isCondiment(item.food)))) &&
     (food.per100g.carbs !== 0 || item.food.per100g.carbs === 0) &&
     partKcal > MIN_PART_KCAL_PER_100G &&
     partKcal < MAX_PART_SHARE * food.per100g.kcal;

@@ -18,8 +18,10 @@ export interface Phrase extends MeasuredWords {
   innerRelation?: Relation;
   /** Set when the measure is that of an ingredient of the food before it. */
   isIngredientAmount?: boolean;
-  /** Set on a food split from the next noun, which it may only describe: "banana toast". */
-  isPossibleModifier?: boolean;
+  /** Set on a measured food that follows another with no connector: "omelet 2 eggs". */
+  isAdjacent?: boolean;
+  /** Set when the words around the phrase allow another reading. */
+  isGuess?: boolean;
 }
 
 /** A phrase that names one food, or tries to. */

@@ -7,7 +7,6 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
 import { hasNameWithTerms } from '../matching/spelling';
 import { skipTerms } from '../text/tokens';
-import { listSubstituteTerms } from '../vocabulary/modifiers';
 import { createProductTerm, isContentWord, type Word } from '../vocabulary/wordClasses';
 import {
   listNeighbors,
@@ -71,7 +70,7 @@ function resolveBrand(
   const brandWords = words.slice(span.index, span.endIndex);
   const nearbyTerms = words
     .slice(Math.max(0, span.index - MAX_DISTANCE), span.endIndex + MAX_DISTANCE)
-    .flatMap(({ term }) => [term, ...listSubstituteTerms(term)]);
+    .flatMap(({ term }) => [term, ...lexicon.listSubstitutes(term)]);
   const nearbyFoodIds = nearbyTerms.map(lexicon.getFoodIds);
   const isCandidate = ({ food, words: nameWords }: FoodName, index: number): boolean =>
     nameWords.length === 0 ||

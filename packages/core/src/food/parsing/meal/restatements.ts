@@ -9,6 +9,7 @@ import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } 
 const MIN_SUMMARIZED_FOOD_COUNT = 2;
 /** These patterns apply to the text between two mentions. */
 const LIST_INTRODUCTION = /^[^.,;\n]*:\s*$|\b(including|such as)\b/i;
+const ALIAS_INTRODUCTION = /\b(known as|aka|also called)\b/i;
 const SUMMARY_INTRODUCTION =
   /\b(making|creating|to make|to create|(made|blended) into|(in|on|for) my)\b/i;
 
@@ -71,7 +72,7 @@ function mergeAppositions(mentions: readonly Mention[], text: string, lexicon: L
       lexicon.getNoun(getOnlyNoun(mention)).isUnderspecifiedNoun
     ) {
       results.push(hasTrailingMeasure(mention) ? { ...previous, measure } : previous);
-    } else if (measure && previous.words[previous.words.length - 1]?.text === 'of') {
+    } else if (measure && previous.words.at(-1)?.text === 'of' && !hasTrailingMeasure(previous)) {
       results.push(...resolvePartitive(previous, mention, lexicon));
     } else if (isCategoryOf(previous, mention, text, lexicon)) {
       results.push({ ...mention, relation: previous.relation });
@@ -107,6 +108,8 @@ function removeBackReferences(
     if (match?.head) heads.add(match.head);
     if (hasExplicitMeasure(mention)) measuredCount += 1;
     if (!match || !previous || hasExplicitMeasure(mention)) return true;
+    const textBefore = getTextBetween(text, previous, mention);
+    if (ALIAS_INTRODUCTION.test(textBefore)) return false;
     const isDefinition =
       relation === 'aside' &&
       [
@@ -117,7 +120,7 @@ function removeBackReferences(
       lexicon.getNoun(noun).isCompositeDish &&
       getAisle(match.food) !== 'bakery' &&
       measuredCount >= MIN_SUMMARIZED_FOOD_COUNT &&
-      SUMMARY_INTRODUCTION.test(getTextBetween(text, previous, mention));
+      SUMMARY_INTRODUCTION.test(textBefore);
     return !isSummary && (measure !== null || !(isRepeated || isDefinition));
   });
 }

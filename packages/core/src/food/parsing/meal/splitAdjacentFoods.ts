@@ -92,17 +92,18 @@ function isOneFood(
   );
 }
 
-function isPossibleModifier(first: NameSpan, second: NameSpan): boolean {
-  const { food, head } = first.match.name;
-  const secondFood = second.match.name.food;
-  // "Snickers almond" may be one variety.
-  if (first.words.some(isProductWord) && !isDrink(food) && !isDrink(secondFood)) return true;
+/** True when the spans may be one food that the catalog lacks: "falafel pita", "Snickers almond". */
+function isPossibleName(first: NameSpan, second: NameSpan): boolean {
+  const [firstName, secondName] = [first.match.name, second.match.name];
+  if (isDrink(firstName.food) || isDrink(secondName.food))
+    return isCondiment(firstName.food) && !isCyrillic(firstName.head);
   return (
-    !isCyrillic(head) &&
-    !first.words.some(isPluralWord) &&
-    !['other', 'bakery'].includes(getAisle(food)) &&
-    !isDrink(food) &&
-    (isDrink(secondFood) ? isCondiment(food) : getAisle(secondFood) === 'other')
+    first.words.some(isProductWord) ||
+    firstName.noun.isCompositeDish ||
+    (getAisle(firstName.food) === 'other' && secondName.noun.isMeatSpecies) ||
+    (!first.words.some(isPluralWord) &&
+      (secondName.noun.isCompoundHead ||
+        (!isCyrillic(firstName.head) && ['other', 'bakery'].includes(getAisle(secondName.food)))))
   );
 }
 
@@ -112,14 +113,14 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   if (words.filter((word) => isContentWord(word) && lexicon.isHead(word.term)).length < 2)
     return [phrase];
   const groups: Word[][] = [];
-  const modifierIndexes = new Set<number>();
+  const guessIndexes = new Set<number>();
   listNameSpans(words, lexicon).forEach((span, index, spans) => {
     const previous = spans[index - 1];
     if (previous && isOneFood(previous, span, phrase, lexicon)) {
       groups[groups.length - 1]?.push(...span.words);
       return;
     }
-    if (previous && isPossibleModifier(previous, span)) modifierIndexes.add(groups.length - 1);
+    if (previous && isPossibleName(previous, span)) guessIndexes.add(groups.length - 1);
     groups.push([...span.words]);
   });
   if (groups.length < 2) return [phrase];
@@ -130,6 +131,6 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
     relation: index === 0 || relation === 'aside' ? relation : laterRelation,
     measure: index === measuredIndex ? measure : null,
     words: groupWords,
-    isPossibleModifier: modifierIndexes.has(index),
+    isGuess: guessIndexes.has(index),
   }));
 }

@@ -48,7 +48,10 @@ function extendPreviousPhrase(
     previous.words.push(...words.filter(({ term }) => !findPortionSize(term)));
     return true;
   }
-  if (measure && hasSignificantWord(phrase) && relation !== 'without') return isAdverbialPhrase;
+  // "oatmeal (40 g dry)".
+  if (measure && relation === 'detail') previous.words.push(...words);
+  else if (measure && hasSignificantWord(phrase) && relation !== 'without')
+    return isAdverbialPhrase;
   // "on a plate" is not an amount.
   if (measure && (measure.quantity !== null || !isAdverbialPhrase))
     attachTrailingMeasure(previous, measure, isPerUnit);
@@ -108,7 +111,7 @@ function isEatenAmount({ segments }: Clause): boolean {
 export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   let pendingRelation: Relation | null = null;
-  for (const clause of splitClauses(sentenceWords)) {
+  for (const clause of splitClauses(sentenceWords, lexicon)) {
     const relation: Relation =
       isEatenAmount(clause) && phrases.length > 0
         ? 'comma'

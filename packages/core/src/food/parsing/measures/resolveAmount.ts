@@ -8,7 +8,14 @@ import {
 } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '../../nutrition/conversions';
-import { estimateDensity, findFoodUnit, getAisle, isDrink, PIECE_KEYS } from '../foodTraits';
+import {
+  estimateDensity,
+  findFoodUnit,
+  getAisle,
+  isCondiment,
+  isDrink,
+  PIECE_KEYS,
+} from '../foodTraits';
 import {
   getUnitKind,
   isExactUnit,
@@ -128,7 +135,7 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
         amount: createGramAmount(getAmountGrams(defaultAmount) / PIECES_PER_PORTION),
         isEstimated: true,
       }
-    : { amount: defaultAmount, isEstimated: false };
+    : { amount: defaultAmount, isEstimated: count > 1 && !isDefaultItem && !isCondiment(food) };
 }
 
 function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {

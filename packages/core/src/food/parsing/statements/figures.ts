@@ -34,12 +34,16 @@ const SLASHED_FIGURES = new RegExp(
 );
 /** Before any other word a macro starts a food's name: "30 g protein powder", "20 g fat free milk". */
 const FOOD_SUFFIX = `(?![ -](?!(?:and|with|for|in|each|per|total|shake|bar|и|на|в|с)${END}|fat|carb|k?cal|жир|угл)[a-zа-яё])`;
+/** A number that ends its clause is energy after these: "dinner 850", "the label said 420". */
+const ENERGY_INTRODUCTION =
+  '(?:(?:^|[,.;\\n] ?)(?:breakfast|lunch|dinner|snack|завтрак|обед|ужин|перекус|первое|второе):?|said|says) ';
 const NUMBER_FIRST = [
+  `(?<=${ENERGY_INTRODUCTION})(\\d{3,4})(?=$|[;)\\n]|[,.](?!\\d))`,
   `${NUMBER}[ -]*${ENERGY}`,
   `${NUMBER} *${GRAMS} *(?:of )?${MACRO}${FOOD_SUFFIX}`,
 ];
 const LABEL_FIRST = [
-  `${ENERGY} *[:=-]? *${NUMBER}`,
+  `${ENERGY} *(?:[:=-]|на)? *${NUMBER}`,
   `${MACRO} *[:=] *${NUMBER}(?: *${GRAMS}${END})?`,
 ];
 const FIRST_PATTERNS = [...NUMBER_FIRST, ...LABEL_FIRST].map((source) => new RegExp(source, 'y'));

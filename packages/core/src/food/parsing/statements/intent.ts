@@ -1,22 +1,11 @@
+import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
+import { findMeasureUnit, isExactUnit } from '../measureUnits';
+import { isCyrillic } from '../text/terms';
 import { isEatingVerb } from '../vocabulary/circumstances';
+import { hasProseEnding, isFillerWord } from '../vocabulary/fillerWords';
+import type { Word } from '../vocabulary/wordClasses';
 import type { Statement } from './statements';
-
-const WISH =
-  / (wanted|would (love|like)|(should|could) have|(were|was|ran|sold) out of|offered|предлагали|craved|fancied|considered|tempted|planned|planning|(thought|thinking) (about|of)|(was|were) (going to|gonna)|felt like|(almost|nearly) (had|ate|got|ordered|bought)|(?<!(my|a|the|sweet) )craving|хотел[аи]?|хотелось|собирал(ся|ась)|думал[аи]?|планировал[аи]?|чуть не) /;
-const OTHER_EATER =
-  /^ (\S+ )?(my |the |мой |моя )?(wife|husband|partner|kids?|son|daughter|friends?|he|she|they|everyone( else)?|муж|жена|сын|дочь|дочка|ребенок|дети|подруга|друг|он|она|они) (had|ate|got|ordered|drank|(съ)?ел[аи]?|взял[аи]?|заказал[аи]?|(вы)?пил[аи]?) /;
-const REFUSAL =
-  / (threw out|tossed out|gave (my|the) .* to|отказал(ся|ась)|выбросил[аи]?|выкинул[аи]?|пропустил[аи]?) /;
-const DENIAL =
-  / (didnt|did not|resisted|не (стал|взял|съел)[аи]?|удержал(ся|ась))( (take|eat|have|get))?( (any|it|one))? $/;
-const CONTRAST = /^ (but|so|но|а|поэтому) | (instead|ended up|settled|в итоге) /;
-const LEFTOVER = / (left|leaving|оставил[аи]?|отдал[аи]?|не доел[аи]?|не допил[аи]?) /;
-const HALVED = / ((shared|split) (?!a meal)(a|an|the|it|with)|на двоих|пополам) /;
-const UNATTACHED_WORD = /(^ (and|и)( an?)?| no| without( the)?) \S+ $/;
-const VAGUE_NOUN = /^(things?|stuff)$/;
-const VAGUE_AMOUNT =
-  / (finish|lots|loads|a lot|tons?|too (much|many)|buffet|много|куч[ау]|не доел[аи]?|не допил[аи]?) /;
 
 /** The share of the foods in `statement`, or else of the food before it, that the user ate. */
 export interface EatenShare {
@@ -30,32 +19,49 @@ function hasEatingVerb({ words }: Statement): boolean {
 }
 
 /** Lists the statements about food that the user did not eat: "wanted pizza but had a salad". */
-export function listUneatenStatements(statements: readonly Statement[]): Statement[] {
+export function listUneatenStatements(
+  statements: readonly Statement[],
+  { hasCue }: Lexicon,
+): Statement[] {
   const lastFoodIndex = statements.findLastIndex(({ hasFood }) => hasFood);
   const lastContrastIndex = statements.findLastIndex(
     (statement, index) =>
-      index <= lastFoodIndex && (CONTRAST.test(statement.text) || hasEatingVerb(statement)),
+      index <= lastFoodIndex && (hasCue(statement.text, 'contrast') || hasEatingVerb(statement)),
   );
   let isUneaten = false;
   return statements.filter((statement, index) => {
     const { text, hasFood } = statement;
     const isContinued =
       isUneaten && /^ (and|и) /.test(text) && !hasEatingVerb(statement) && !/ (i|я) /.test(text);
+    const isDenied = hasCue(statements[index + 1]?.text ?? '', 'denial');
     isUneaten =
       hasFood &&
       (isContinued ||
-        OTHER_EATER.test(text) ||
-        REFUSAL.test(text) ||
-        ((index < lastContrastIndex || DENIAL.test(statements[index + 1]?.text ?? '')) &&
-          WISH.test(text)));
+        hasCue(text, 'refusal') ||
+        (isDenied && hasCue(text, 'purchase')) ||
+        ((isDenied || index < lastContrastIndex) && hasCue(text, 'wish')));
     return isUneaten;
   });
 }
 
+/** True for a Russian verb that may mean something other than eating a portion: "откусила". */
+function isUnknownVerb({ text, term, wordClass }: Word, lexicon: Lexicon): boolean {
+  return (
+    wordClass === 'filler' &&
+    isCyrillic(text) &&
+    hasProseEnding(text) &&
+    !isFillerWord(text) &&
+    !isEatingVerb(text) &&
+    !lexicon.isInList(term, 'mealVerb') &&
+    !lexicon.isInList(term, 'adverbialNoun')
+  );
+}
+
 /** Reads "only ate half", "shared a pizza" and the wishes and vague amounts that need a review. */
-export function readEatenShare(statement: Statement): EatenShare | null {
+export function readEatenShare(statement: Statement, lexicon: Lexicon): EatenShare | null {
   const { words, text, hasFood } = statement;
-  const isLeftover = LEFTOVER.test(text);
+  const { hasCue } = lexicon;
+  const isLeftover = hasCue(text, 'leftover');
   const hasOnlyProse = words.every(
     (word, index) => word.wordClass === 'filler' || readQuantity(words, index) !== null,
   );
@@ -67,20 +73,13 @@ export function readEatenShare(statement: Statement): EatenShare | null {
     if (fraction < 1)
       return { statement, share: isLeftover ? 1 - fraction : fraction, isCertain: true };
   }
-  if (HALVED.test(text)) return { statement, share: 0.5, isCertain: false };
-  const isVagueFood = words.some(
-    (word, index) => VAGUE_NOUN.test(word.text) && words[index - 1]?.wordClass === 'content',
-  );
-  // The grammar attaches the last word of "beer and a shot" or "pizza no crust" to no food.
-  const lastWord = words.at(-1);
-  const isUnattached =
-    UNATTACHED_WORD.test(text) &&
-    ((lastWord?.wordClass === 'variant' && !/^(skin|peel|fat|fried)$/.test(lastWord.text)) ||
-      /^(shot|pint|glass|slice)s?$/.test(lastWord?.text ?? ''));
-  return isVagueFood ||
-    isUnattached ||
-    VAGUE_AMOUNT.test(text) ||
-    (hasFood && (isLeftover || WISH.test(text)))
-    ? { statement, share: 1, isCertain: false }
-    : null;
+  if (hasCue(text, 'halved') && !text.includes(' a meal '))
+    return { statement, share: 0.5, isCertain: false };
+  const isDoubtful =
+    hasCue(text, 'vagueFood') ||
+    (hasCue(text, 'vagueAmount') &&
+      !words.some(({ term }) => isExactUnit(findMeasureUnit(term) ?? null))) ||
+    (hasFood &&
+      (isLeftover || hasCue(text, 'wish') || words.some((word) => isUnknownVerb(word, lexicon))));
+  return isDoubtful ? { statement, share: 1, isCertain: false } : null;
 }

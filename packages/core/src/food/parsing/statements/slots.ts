@@ -1,3 +1,4 @@
+import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
 import type { CopyRequest, MealSlot } from '../parserTypes';
 import type { TextRange } from '../text/tokens';
@@ -23,8 +24,6 @@ const WEEKDAY_PATTERNS = [
   /^(saturdays?|суббот[ау])$/,
 ];
 const MAX_DAY_COUNT = 365;
-const COPY_REQUEST =
-  / (same|repeat|copy|again|как|то же|тоже самое|так(ой|ая|ое)? же|тот же|повтор[а-я]*|скопируй) /;
 /** After these, a meal or day says when something else happened: "pizza from yesterday". */
 const REFERENCE_WORD =
   /^(as|from|after|before|since|skipped|no|как|что|после|перед|до|от|без|вместо)$/;
@@ -60,10 +59,11 @@ function readDayOffset(words: readonly Word[], index: number, today?: string): n
 export function readCopyRequest(
   statement: Statement,
   text: string,
+  lexicon: Lexicon,
   today?: string,
 ): CopyRequest | null {
   const { words, start, end } = statement;
-  if (statement.hasFood || !COPY_REQUEST.test(statement.text)) return null;
+  if (statement.hasFood || !lexicon.hasCue(statement.text, 'copy')) return null;
   const dayOffsets = words.map((_, index) => readDayOffset(words, index, today) ?? 0);
   const dayIndex = dayOffsets.findLastIndex((dayOffset) => dayOffset < 0);
   const meals = words.map(readMeal);

@@ -28,7 +28,9 @@ export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
     // Dictation has no commas: "wanted cake ate an apple".
     const isNewPredicate =
       /^(ate|съел[аи]?)$/.test(word.text) && sentenceWords[index - 1]?.wordClass === 'content';
-    if ((isBoundary(word) && !isComparison) || isNewPredicate || groups.length === 0)
+    // A comma and the conjunction after it open one statement.
+    const isOpened = sentenceWords[index - 1]?.text === ',' && /^(but|но)$/.test(word.text);
+    if ((isBoundary(word) && !isComparison && !isOpened) || isNewPredicate || groups.length === 0)
       groups.push([]);
     groups[groups.length - 1]?.push(word);
   }

@@ -27,7 +27,7 @@ const CONNECTORS: Record<Relation, string> = {
     'made with|made of|made from|prepared with|filled with|stuffed with|coated with|coated in|consisting of|consisted of|composed of|consists of|comprising|comprised of|containing|featuring|using|out of|up of|by blending|by mixing|by combining|that included|that includes|which included|which includes|из',
   without:
     'without|w/o|no|not|minus|hold|except|skipped|didnt|never|resisted|avoided|refused|declined|passed on|turned down|no to|threw away|gave away|отказался от|отказалась от|excluding|instead of|rather than|other than|без|кроме|не|ни|вместо',
-  medium: 'in|on|over|inside|atop|into|onto|в|во|на|под',
+  medium: 'in|on|over|inside|between|atop|into|onto|в|во|на|под',
   aside:
     'for|at|to|from|by|as|during|after|before|while|because|since|when|which|that|thats|making|creating|giving|providing|until|throughout|для|после|перед|у|от|за|к|ко|чтобы|пока|когда',
   correction:

@@ -29,6 +29,7 @@ const FILLER_WORDS = new Set(
   succulent cool warm cold rich extra additional basic ordinary traditional convenient handy
   flavor flavors flavour than use recipe ingredient ingredients condiments toppings fixings taste sweetness crunch boost hunger thirst craving cravings tooth style brand
   yet either though although however anyway instead ever never always often sometimes once twice
+  till far lil known aka sat tore ran dug woke spent meant
   enough plenty real true sure best better bad super ideal special fancy guilty pleasure comfort
   indulgent decadent luscious gooey fruity nutty meaty chocolatey salty sugary smoky
   flaky silky velvety moist zingy aromatic fragrant colorful vibrant bright chilly cozy busy lazy
@@ -39,6 +40,7 @@ const FILLER_WORDS = new Set(
   я мы мне меня мой моя мое мои мою моей моим себе себя свой свою своей он она они его ее их это
   этот эта эту этого то тот все всего всю весь был была было были есть ел ела ели ем съесть съем
   пил пила пили пью выпить выпью буду взял взяла добавь запиши запишите пожалуйста спасибо
+  сам сама ничего гарнира другом
   ну вот так там тут же ли бы уже только просто очень совсем тоже вроде типа короче где как
   наверное кажется примерно около приблизительно почти ровно может чуть немного немножко много
   что комбо виде меню этикетке написано бизнес повтори повторить повтор скопируй самое такой такая такое позавчера завтра назад дней итоге итого

@@ -1,0 +1,60 @@
+import { getAmountGrams } from '@tarelka/core/food/foods/amount';
+import { expect, test } from 'vitest';
+import { parseText, testSummaries } from './mealSummaries';
+
+function hasMarkedItem(text: string): boolean {
+  return parseText(text).items.some(({ needsReview }) => needsReview);
+}
+
+test.each([
+  ['an unexplained diet word', 'кето пирог с кроликом', 'пирог с яблоками'],
+  ['a dropped food word', 'пицца на курином тесте', 'пицца на работе'],
+  ['an unknown verb', 'откусила пиццу', 'поужинала пиццей'],
+  ['a name split into foods', 'falafel pita', 'eggs toast coffee'],
+  ['a dish made of another food', 'котлета из нута', 'котлета с гречкой'],
+  ['a dish of no stated kind', 'a sandwich', 'a ham sandwich'],
+  ['an omitted sauce that the recipe lacks', 'tuna melt no ketchup', 'caesar salad no croutons'],
+  ['the item of another chain', 'tim hortons double double', 'in n out double double'],
+  ['a package of several servings', 'пачка пельменей', 'a can of cola'],
+  ['a vague amount', 'most of a large fries', 'a large fries'],
+  ['a grain weight that may be dry', 'rice 60 g', 'cooked rice 60 g'],
+  ['a unit that suits another sense', 'a bowl of cava', 'a glass of cava'],
+  ['the pieces of a similar food', '10 gummy worms', '10 gummy bears'],
+])('%s is marked: "%s", unlike "%s"', (_reason, doubtfulText, certainText) => {
+  expect(hasMarkedItem(doubtfulText)).toBe(true);
+  expect(hasMarkedItem(certainText)).toBe(false);
+});
+
+testSummaries('reads additions and preparations', [
+  ['cheeseburger extra bacon', 'bacon-cheeseburger'],
+  ['брокколи на пару', 'broccoli-boiled'],
+  ['rice (70 g dry)', 'rice-dry 70 g'],
+  ['omelet 3 eggs', 'omelette 210 g'],
+  ['an apple dipped in 30 g of honey', 'apple 1 medium, honey 30 g'],
+  ['a bagel of 90 grams with 7 grams of butter', 'bagel 90 g, butter 7 g'],
+]);
+
+testSummaries('skips food that was bought or made for later or for others', [
+  ['made a cake for my coworkers but only had an apple', 'apple 1 medium'],
+  ['купила торт, но не ела. съела грушу', 'pear'],
+  ['все ели пиццу, а я яблоко', 'apple'],
+]);
+
+test('a topping grows with the amount of its main food', () => {
+  const getToppingGrams = (text: string) => getAmountGrams(parseText(text).items[1].amount);
+  expect(getToppingGrams('3 bagels with jam')).toBe(3 * getToppingGrams('a bagel with jam'));
+});
+
+test('a grande drink of a chain weighs its volume', () => {
+  const [{ amount }] = parseText('grande starbucks latte').items;
+  expect(getAmountGrams(amount)).toBeCloseTo(475, -1);
+});
+
+test.each([
+  ['500 kcal lunch', { meal: 'lunch', nutrients: { kcal: 500 } }],
+  ['dinner 850', { meal: 'dinner', nutrients: { kcal: 850 } }],
+  ['muffin (label said 420)', { nutrients: { kcal: 420 } }],
+  ['перекус калорий на 200', { meal: 'snack', nutrients: { kcal: 200 } }],
+])('"%s" states energy', (text, expected) => {
+  expect(parseText(text)).toMatchObject({ items: [], quickItems: [expected] });
+});
