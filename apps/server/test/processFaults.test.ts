@@ -1,6 +1,10 @@
 import { createTestTimeScript, getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
-import { requestCodeEndpoint, verifyCodeEndpoint } from '@tarelka/core/account/auth/endpoints';
+import {
+  getAccountEndpoint,
+  requestCodeEndpoint,
+  verifyCodeEndpoint,
+} from '@tarelka/core/account/auth/endpoints';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
@@ -178,12 +182,13 @@ test('two processes keep the points ledger exact', async () => {
     countAcceptedRequests('/points/redeem', { reward: 'premiumMonth' }, user.token),
     ...devices.map((device) => device.syncRecords()),
   ]);
+  const account = await user.callEndpoint(getAccountEndpoint, {});
   const { rows } = await server.context.database.$client.query(
     'select sum(delta)::int as points from points_transactions where user_id = $1',
     [user.id],
   );
   expect(redemptionCount).toBe(1);
-  expect([await user.getSessionUser(), ...rows]).toMatchObject([{ points: 10 }, { points: 10 }]);
+  expect([account, ...rows]).toMatchObject([{ points: 10 }, { points: 10 }]);
 });
 
 test('the log holds no address, code, token, body measurement or search text', async () => {

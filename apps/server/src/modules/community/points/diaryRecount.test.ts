@@ -1,3 +1,4 @@
+import { getAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
 import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
@@ -122,11 +123,12 @@ test(
         for (const deviceIndex of [0, 1, 0]) await devices[deviceIndex].syncRecords();
 
         const expectedBalance = await recountBalance(devices[0], eligibleIds);
+        const { points } = await user.callEndpoint(getAccountEndpoint, {});
         const ledger = await server.context.database
           .select()
           .from(pointsTransactions)
           .where(eq(pointsTransactions.userId, user.id));
-        expect((await user.getSessionUser()).points).toBe(expectedBalance);
+        expect(points).toBe(expectedBalance);
         expect(sumBy(ledger, ({ delta }) => delta)).toBe(expectedBalance);
         for (const { refId, reason, delta } of ledger) {
           expect([0, Math.abs(delta)]).toContain(
