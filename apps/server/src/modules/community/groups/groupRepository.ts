@@ -7,7 +7,7 @@ import {
 } from '@tarelka/core/community/groups/group';
 import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
 import { PAGE_SIZE, type Page } from '@tarelka/core/platform/api/paging';
-import type { Database } from '../../../database/connection';
+import { runTransaction, type DatabasePool } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
 import { definePlannedQuery, prepareQuery } from '../../../database/preparedQuery';
 import { prepareMemberPageQuery, prepareRowQuery } from '../feed/queries';
@@ -75,7 +75,17 @@ export const selectJoinedGroups = prepareQuery<JoinedGroup>(`
 
 const PUBLIC_GROUP_SELECTION = `${GROUP_SELECTION} where g.is_public and not ${IS_MEMBER} and ${IS_JOINABLE}`;
 const selectPublicGroups = preparePageQuery<Group>(PUBLIC_GROUP_SELECTION, 1);
-/** A rare word is best found through the text index, and a frequent one by position. */
+const selectPublicGroupsByIds = preparePageQuery<Group>(
+  `${PUBLIC_GROUP_SELECTION} and g.id = any($2)`,
+  2,
+  PAGE_SIZE,
+  definePlannedQuery,
+);
+/** With more matches than this, reading the groups by position fills a page sooner than the text index. */
+const MAX_INDEXED_MATCH_COUNT = 200;
+const selectMatchingIds = prepareQuery<{ id: string }>(
+  `select id from groups where search_words @@ $1::tsquery limit ${MAX_INDEXED_MATCH_COUNT + 1}`,
+);
 const selectMatchingGroups = preparePageQuery<Group>(
   `${PUBLIC_GROUP_SELECTION} and g.search_words @@ $2::tsquery`,
   2,
@@ -89,8 +99,8 @@ export function buildSearchText({ name, description }: GroupSettings): string {
 }
 
 /** Each stem of `searchText` must start a word of the name or the description. */
-export function searchPublicGroups(
-  database: Database,
+export async function searchPublicGroups(
+  database: DatabasePool,
   viewerId: string,
   searchText: string,
   cursor: string | undefined,
@@ -98,9 +108,17 @@ export function searchPublicGroups(
   const prefixes = tokenizeText(searchText).map(
     (word) => `'${stemWord(word).replace(/['\\]/g, '$&$&')}':*`,
   );
-  return prefixes.length > 0
-    ? selectMatchingGroups(database, [viewerId, prefixes.join(' & ')], cursor)
-    : selectPublicGroups(database, [viewerId], cursor);
+  if (prefixes.length === 0) return selectPublicGroups(database, [viewerId], cursor);
+  const textQuery = prefixes.join(' & ');
+  // The planner overestimates the matches of a rare prefix, and would scan every group for it.
+  const matches = await runTransaction(
+    database,
+    (transaction) => selectMatchingIds(transaction, [textQuery]),
+    { reusesPlans: true },
+  );
+  return matches.length > MAX_INDEXED_MATCH_COUNT
+    ? selectMatchingGroups(database, [viewerId, textQuery], cursor)
+    : selectPublicGroupsByIds(database, [viewerId, matches.map(({ id }) => id)], cursor);
 }
 
 /** Ignores blocks, so that an owner can remove a member who blocked them. */
