@@ -35,10 +35,17 @@ defineScreenTour('health', async ({ server, openApp, t, auditScreen }) => {
   await getButton(page, t('actions.back')).click();
 
   await openTab(page, t('tabs.health'));
-  for (const testId of ['recovery-card', 'sleep-card', 'fatigue-card', 'metric-sleep']) {
-    await scrollToTop(page.getByTestId(testId));
-    await auditScreen(page, testId);
+  await page.getByTestId('metric-sleep').waitFor();
+  await auditScreen(page, 'overview');
+  for (const testId of ['recovery-ring', 'sleep-ring', 'fatigue-row', 'energy-row']) {
+    const cardId = testId.replace(/-.*/, '-card');
+    await page.getByTestId(testId).click();
+    await page.getByTestId(cardId).waitFor();
+    await auditScreen(page, cardId);
+    await getButton(page, t('actions.back')).click();
   }
+  await scrollToTop(page.getByTestId('metric-sleep'));
+  await auditScreen(page, 'metric-sleep');
   for (const metric of ['hrv', 'sleep']) {
     await page.getByTestId(`metric-${metric}`).click();
     await page.getByTestId('trend-chart').waitFor();

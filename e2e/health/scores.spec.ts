@@ -2,8 +2,8 @@ import { getButton, getVisibleTestId, getVisibleText, openTab } from '../support
 import { expect, test } from '../support/fixtures';
 import { createScenarioOptions, getLocalNoon } from './healthActions';
 
-const SCORE_NAMES = ['recovery', 'sleep', 'load', 'fatigue'];
-const SCORE_CARD_PATTERN = /^(recovery|sleep|load|fatigue|energy)-(card|score)$/;
+const RING_NAMES = ['recovery', 'sleep', 'load'];
+const SCORE_CARD_PATTERN = /^(recovery|sleep|load|fatigue|energy)-(card|score|ring|row)$/;
 
 test(
   'with health access denied, Health shows the connect prompt and no scores',
@@ -35,10 +35,14 @@ test('connecting shows scores, trends and Home rings, and disconnecting hides th
   });
   await getButton(page, 'Get Health Connect').click();
   await getButton(page, 'Connect').click();
-  for (const name of SCORE_NAMES)
+  for (const name of RING_NAMES)
     await expect(getVisibleTestId(page, `${name}-score`)).toHaveText(/^\d+$/);
+  await page.getByTestId('sleep-ring').click();
   await expect(page.getByTestId('sleep-stages')).toContainText(/REM.*Light.*Deep/);
+  await getButton(page, 'Back').click();
+  await getButton(page, /7-day fatigue/).click();
   await expect(page.getByTestId('fatigue-chart').locator('circle')).toHaveCount(7);
+  await getButton(page, 'Back').click();
   await expect(page.getByTestId(/^metric-/)).toHaveCount(13);
 
   await page.getByTestId('metric-restingHr').click();
@@ -70,8 +74,10 @@ test('partial permissions show only the granted metrics and the scores they allo
   });
   await expect(page.getByTestId(/^metric-/)).toHaveText([/Steps/, /Resting heart rate/]);
   await expect(getVisibleTestId(page, 'recovery-score')).toHaveText(/^\d+$/);
+  await expect(page.getByTestId('sleep-ring')).toContainText('Not enough data');
+  await page.getByTestId('recovery-ring').click();
   await expect(page.getByTestId('recovery-card')).not.toContainText('HRV');
-  await expect(page.getByTestId('sleep-card')).toContainText('Not enough data');
+  await getButton(page, 'Back').click();
   await getButton(page, /Connect more data.*2 of 14/).click();
   await expect(page.getByRole('heading', { name: 'Not allowed' })).toBeVisible();
 });
@@ -86,8 +92,8 @@ test('two days of data show metrics but "Not enough data" for every score', asyn
     ...createScenarioOptions('twoDays'),
   });
   await expect(getVisibleText(page, 'Days with data: 2 of 3')).toBeVisible();
-  for (const name of SCORE_NAMES)
-    await expect(page.getByTestId(`${name}-card`)).toContainText('Not enough data');
+  for (const name of RING_NAMES)
+    await expect(page.getByTestId(`${name}-ring`)).toContainText('Not enough data');
   await expect(page.getByTestId('metric-sleep')).toContainText('No baseline yet');
   await openTab(page, 'Home');
   await expect(page.getByTestId('coach-card')).toBeVisible();

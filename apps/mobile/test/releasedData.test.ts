@@ -24,6 +24,10 @@ function readReleasedFile(fileName) {
 
 const { user, timeMs, unsentEntryIds } = JSON.parse(readReleasedFile('account.json'));
 const exportedRecords = JSON.parse(readReleasedFile('export.json')).records;
+// Migrations erase the coach's reasons, which quoted scores.
+const ERASED_REASON = { code: 'custom' };
+for (const { suggestion } of exportedRecords.coachItems)
+  suggestion.reason = { ...ERASED_REASON, value: undefined };
 const serverDump = readReleasedFile('server.sql');
 
 const server = await startTestServer({ databaseDump: serverDump, timeMs });
@@ -61,6 +65,11 @@ test('the migrated server database keeps every row and column', async () => {
     (await selectRows('released.scheduled_file_deletions')).length,
   );
   await client.query('drop table released.scheduled_file_deletions');
+  await client.query(
+    `update released.coach_items set suggestion = jsonb_set(suggestion, '{reason}', $1)`,
+    [ERASED_REASON],
+  );
+  expect((await selectRows('public.coach_items'))[0].suggestion.reason).toEqual(ERASED_REASON);
   const { rows: tables } = await client.query(
     `select tablename from pg_tables where schemaname = 'released'`,
   );
@@ -97,6 +106,26 @@ test('the migrated device database keeps every record and pushes its unsent chan
   const otherDevice = await openTestDevice(server, user);
   await otherDevice.syncRecords();
   await expectExportedRecords(otherDevice.records, { ...exportedRecords, diaryEntries });
+});
+
+test('the migrations erase a model-written task that quotes a score', async () => {
+  const text = 'Восстановление — 38, отдохните';
+  const insertTask = (dump) =>
+    dump.replace(
+      /\{"code": ?"walk", ?"value": ?20\}/,
+      JSON.stringify({ code: 'custom', text: { en: text, ru: text } }),
+    );
+  const otherServer = await startTestServer({ databaseDump: insertTask(serverDump), timeMs });
+  onTestFinished(() => otherServer.close());
+  const newDevice = await openTestDevice(otherServer, user);
+  await newDevice.syncRecords();
+  const migratedDevice = await openTestDevice(otherServer, user, otherServer.clock, {
+    databaseDump: insertTask(readReleasedFile('device.sql')),
+  });
+  for (const { records } of [newDevice, migratedDevice])
+    expect((await records.listRecords('coachItems'))[0].suggestion.task).toEqual({
+      code: 'custom',
+    });
 });
 
 test('two upgraded devices keep the figures of past days and derive the later targets alike', async () => {

@@ -21,6 +21,10 @@ const EXERCISE_PROFILES = {
 const EXERCISE_INTERVAL_DAY_COUNT = 3;
 const SHORT_NIGHT_INTERVAL_DAY_COUNT = 6;
 
+export function hasShortNight(wakeDate: LocalDate): boolean {
+  return (Date.parse(wakeDate) / DAY_MS) % SHORT_NIGHT_INTERVAL_DAY_COUNT === 0;
+}
+
 /** Deep sleep shortens and REM lengthens from one cycle to the next. */
 function createSleepStages(
   random: RandomSource,
@@ -61,7 +65,7 @@ export function createSampleHealthDay(
     roundTo(mean + (random() + random() - 1) * spread, 1);
   const dayStartMs = getDayStartMs(date);
   const elapsedFraction = clampNumber((timeMs - dayStartMs) / DAY_MS, 0.02, 1);
-  const strain = dayNumber % SHORT_NIGHT_INTERVAL_DAY_COUNT === 0 ? 1 : 0;
+  const strain = Number(hasShortNight(date));
   const wakeMs = Math.min(dayStartMs + Math.round(drawValue(430, 40)) * MINUTE_MS, timeMs);
   const stages = createSleepStages(random, 5 - strain, wakeMs);
   const bedMs = stages[0]?.startMs ?? wakeMs;

@@ -4,37 +4,34 @@ import { defineFakeReply } from '../FakeAiService';
 const ITEMS = [
   {
     kind: 'move',
+    action: 'workout',
     text: {
       en: 'Do a short session at an easy pace',
       ru: 'Позанимайтесь недолго в спокойном темпе',
     },
-    reason: { en: 'It fits into a busy day.', ru: 'Это получится даже в загруженный день.' },
   },
   {
     kind: 'food',
+    action: 'addFood',
     text: { en: 'Build dinner around vegetables', ru: 'Сделайте овощи основой ужина' },
-    reason: {
-      en: 'They add fiber and volume.',
-      ru: 'В них много клетчатки, и они хорошо насыщают.',
-    },
   },
   {
     kind: 'habit',
-    text: { en: 'Put screens away before bed', ru: 'Отложите телефон перед сном' },
-    reason: {
-      en: 'A quiet evening makes it easier to fall asleep.',
-      ru: 'После спокойного вечера легче уснуть.',
-    },
+    action: 'water',
+    text: { en: 'Drink 2 liters of water', ru: 'Выпейте 2 литра воды' },
   },
 ] as const;
 
 export const fakeReplies = [
   defineFakeReply(coachModelTask, ({ language, workouts }) => ({
-    items: ITEMS.map(({ kind, text, reason }) => ({
+    items: ITEMS.map(({ kind, action, text }) => ({
       kind,
+      action,
       text: text[language],
-      reason: reason[language],
-      workoutId: (kind === 'move' && workouts[0]?.id) || null,
+      workoutId: (action === 'workout' && workouts[0]?.id) || null,
+      walkMinutes: null,
+      waterMl: action === 'water' ? 2000 : null,
+      nutrient: action === 'addFood' ? ('fiber' as const) : null,
     })),
   })),
 ];

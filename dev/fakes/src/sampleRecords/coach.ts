@@ -9,6 +9,8 @@ export const SAMPLE_COACH_CONTEXT: CoachContext = {
   recovery: 60,
   fatigue: 50,
   sleep: 85,
+  isPoorNight: false,
+  load: 0,
   todayActiveMinutes: 0,
   weekActiveMinutes: 120,
   hasRecentStrengthSession: false,
@@ -25,9 +27,10 @@ export const sampleRecords = {
     suggestion: {
       kind: 'move',
       task: { code: 'walk', value: 20 },
-      reason: { code: 'lowRecovery', value: 38 },
+      reason: { code: 'custom' },
       action: { type: 'walk', minutes: 20 },
     },
     done: false,
   },
+  plannedSessions: { date: '2026-06-12', type: 'running', time: '18:00', minutes: 90 },
 } satisfies SampleRecords;

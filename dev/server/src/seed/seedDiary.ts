@@ -8,6 +8,7 @@ import { HOUR_MS } from '@tarelka/core/platform/common/clock';
 import { addDays, formatInstant, listDates } from '@tarelka/core/platform/common/dates';
 import { setCardVisibility } from '@tarelka/core/shell/home/homeLayout';
 import { generateSampleDiary } from '@tarelka/dev-fakes/sampleDiary';
+import { hasShortNight } from '@tarelka/dev-fakes/sampleHealthDay';
 import { uploadSamplePhoto } from '../sampleCommunity';
 import { SEEDED_DAY_COUNT, type SeedContext } from './seedContext';
 
@@ -31,6 +32,9 @@ export async function seedDiary({ server, demoUser, today }: SeedContext): Promi
   const entries = generateSampleDiary(loadCatalog(), dates).filter(
     ({ date, meal }) => date < today || meal === 'breakfast',
   );
+  // Late dinners precede the short nights of the fake health source, which gives a finding.
+  for (const entry of entries)
+    if (entry.meal === 'dinner' && hasShortNight(addDays(entry.date, 1))) entry.time = '21:40';
   const photoMediaId = await uploadSamplePhoto(server.context, demoUser, PHOTO_WIDTH_PIXELS);
   const { items } = parseMeal(PHOTO_MEAL_TEXT, { catalog: loadCatalog(), language: 'en' });
   for (const [index, { food, amount }] of items.entries()) {

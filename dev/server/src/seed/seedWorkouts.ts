@@ -57,6 +57,10 @@ export async function seedWorkouts({ demoUser, today }: SeedContext): Promise<vo
     })),
   );
   await demoUser.saveRecords('customWorkouts', [sampleRecords.customWorkouts]);
+  await demoUser.saveRecords('plannedSessions', [
+    { date: addDays(today, 1), type: 'running', time: '18:00', minutes: 75 },
+    { date: addDays(today, 4), type: 'cycling', time: '10:00', minutes: 120 },
+  ]);
   await demoUser.saveRecords('reminders', [
     reminder,
     { ...reminder, kind: 'workout', time: '18:30', days: [1, 3, 5] },

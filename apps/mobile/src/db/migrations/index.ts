@@ -17,6 +17,7 @@ import { eatersMigration } from './016_eaters';
 import { savedMealsMigration } from './017_savedMeals';
 import { energyBucketsMigration } from './018_energyBuckets';
 import { exerciseLogsMigration } from './019_exerciseLogs';
+import { computedCoachMigration } from './020_computedCoach';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -39,4 +40,5 @@ export const migrations: readonly string[] = [
   savedMealsMigration,
   energyBucketsMigration,
   exerciseLogsMigration,
+  computedCoachMigration,
 ];

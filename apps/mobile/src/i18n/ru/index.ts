@@ -25,6 +25,7 @@ import review from './diary/review.json';
 import targets from './diary/targets.json';
 import products from './food/products.json';
 import coach from './health/coach.json';
+import findings from './health/findings.json';
 import health from './health/health.json';
 import reminders from './health/reminders.json';
 import workouts from './health/workouts.json';
@@ -55,6 +56,7 @@ export const russian = {
   shopping,
   health,
   coach,
+  findings,
   workouts,
   reminders,
   widgets,

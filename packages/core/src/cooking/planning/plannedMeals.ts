@@ -29,6 +29,8 @@ export interface PlannedMeal extends SlotKey, Course {
   servingGrams: number[];
   /** The signed-in user's number of servings; 0 if they eat elsewhere. */
   portion: number;
+  /** The part of `portion` that the activity allowance adds. */
+  extraPortion?: number;
   /** Of `portion`. */
   nutrients: Nutrients;
   /** True once the pot was divided into plates. */
@@ -63,7 +65,7 @@ export function getServingKcal({ recipe, side }: Course): number {
   return getServingNutrients(recipe).kcal + (side ? getServingNutrients(side).kcal : 0);
 }
 
-function computeCourseNutrients({ recipe, side }: Course, portion: number): Nutrients {
+export function computeCourseNutrients({ recipe, side }: Course, portion: number): Nutrients {
   const nutrients = scaleNutrients(getServingNutrients(recipe), portion);
   return side
     ? sumNutrients([nutrients, scaleNutrients(getServingNutrients(side), portion)])

@@ -12,7 +12,7 @@ import type { Plate } from './servedMeal';
 const PORTION_RANGE = { min: 0.5, max: 2 };
 /** A named eater ranges from a toddler to an athlete, and the pot grows with their portion. */
 const EATER_PORTION_RANGE = { min: 0.25, max: 3 };
-const PORTION_STEP = 0.25;
+export const PORTION_STEP = 0.25;
 /** Weight of each meal's distance from its share, relative to the distance of the day's total. */
 const MEAL_BALANCE_WEIGHT = 0.15;
 

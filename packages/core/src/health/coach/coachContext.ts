@@ -15,6 +15,8 @@ export const coachContextSchema = z.object({
   recovery: scoreSchema,
   fatigue: scoreSchema,
   sleep: scoreSchema,
+  isPoorNight: z.boolean().default(false),
+  load: scoreSchema.default(null),
   todayActiveMinutes: amountSchema,
   weekActiveMinutes: amountSchema,
   /** True after a strength session yesterday or today. */
@@ -33,6 +35,8 @@ export const coachContextSchema = z.object({
         title: localizedNameSchema,
         kcal: amountSchema,
         protein: amountSchema,
+        /** The user's portion includes a part of the activity allowance. */
+        isEnlarged: z.boolean().default(false),
         isLogged: z.boolean(),
       }),
     )

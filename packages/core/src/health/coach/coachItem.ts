@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { mealSchema } from '../../diary/entries/meals';
-import { localDateSchema } from '../../platform/common/dates';
+import { localDateSchema, localTimeSchema, type LocalDate } from '../../platform/common/dates';
 import { localizedNameSchema } from '../../platform/common/language';
-import { workoutIdSchema } from '../workouts/activity';
+import { createTextSchema } from '../../platform/common/text';
+import { ACTIVITY_TYPES, workoutIdSchema } from '../workouts/activity';
 
 export const COACH_KINDS = ['move', 'food', 'habit'] as const;
 export type CoachKind = (typeof COACH_KINDS)[number];
+export const COACH_NUTRIENTS = ['protein', 'kcal', 'fiber', 'sugar'] as const;
 export const MAX_COACH_ITEM_COUNT = 10;
 
 const TASK_CODES = [
@@ -26,6 +28,9 @@ const TASK_CODES = [
   'weighIn',
   'movementBreaks',
   'planMeals',
+  'plannedSession',
+  'trainingCarbs',
+  'trainingFluid',
 ] as const;
 const REASON_CODES = [
   'custom',
@@ -51,22 +56,52 @@ const REASON_CODES = [
   'weighInBenefit',
   'breakBenefit',
   'noPlannedMeals',
+  'poorNight',
+  'largerPortion',
+  'allowance',
+  'noAllowance',
+  'carbsGuideline',
+  'fluidGuideline',
+  'requested',
+  'logged',
+  'checked',
 ] as const;
 
 /** The app translates a message's `code` with these values; code `custom` shows `text` alone. */
 const messageValues = {
   text: localizedNameSchema.optional(),
   meal: mealSchema.optional(),
+  activityType: z.enum(ACTIVITY_TYPES).optional(),
+  time: localTimeSchema.optional(),
   value: z.number().min(0).max(1e9).optional(),
   target: z.number().min(0).max(1e9).optional(),
 };
 
+export const walkMinutesSchema = z.int().min(1).max(240);
+export const waterMlSchema = z.int().min(100).max(5000);
+
 const coachActionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('workout'), workoutId: workoutIdSchema }),
-  z.object({ type: z.literal('walk'), minutes: z.int().min(1).max(240) }),
-  z.object({ type: z.literal('addFood'), meal: mealSchema.optional() }),
+  z.object({ type: z.literal('walk'), minutes: walkMinutesSchema }),
   z.object({
-    type: z.enum(['workouts', 'diary', 'plan', 'review', 'logWeight', 'reminders', 'sleep']),
+    type: z.literal('addFood'),
+    meal: mealSchema.optional(),
+    nutrient: z.enum(COACH_NUTRIENTS).optional(),
+  }),
+  /** Without `ml`, the amount is the day's target. */
+  z.object({ type: z.literal('water'), ml: waterMlSchema.optional() }),
+  z.object({
+    type: z.enum([
+      'workouts',
+      'diary',
+      'plan',
+      'review',
+      'logWeight',
+      'reminders',
+      'sleep',
+      'training',
+      'none',
+    ]),
   }),
 ]);
 export type CoachAction = z.infer<typeof coachActionSchema>;
@@ -79,36 +114,59 @@ export const coachSuggestionSchema = z.object({
 });
 export type CoachSuggestion = z.infer<typeof coachSuggestionSchema>;
 
-/** One record per item, so that items checked on different devices all stay checked. */
-export const coachItemSchema = z.object({
+export type UnexplainedSuggestion = Omit<CoachSuggestion, 'reason'>;
+
+/** A check mark if `done`, otherwise an item of a plan that the user requested. */
+export const coachRecordSchema = z.object({
   date: localDateSchema,
-  /** The kind and the index within it, such as `food:1`; unique for a date. */
-  slot: z.string().regex(/^(move|food|habit):\d$/),
-  suggestion: coachSuggestionSchema,
+  /** Unique for a date: the task key of a check mark, or a kind and an index, such as `food:1`. */
+  slot: createTextSchema(300),
+  suggestion: coachSuggestionSchema.extend({
+    /** A reason can quote a score, so parsing replaces any reason with the empty one. */
+    reason: z.object({ code: z.literal('custom').catch('custom') }),
+  }),
   done: z.boolean(),
 });
-export type CoachItem = z.infer<typeof coachItemSchema>;
+export type CoachRecord = z.infer<typeof coachRecordSchema>;
 
-/** Gives each suggestion the first slot of its kind that `keptItems` do not occupy. */
-export function createCoachItems(
-  date: string,
-  suggestions: readonly CoachSuggestion[],
-  keptItems: readonly CoachItem[] = [],
-): CoachItem[] {
-  const usedSlots = new Set(keptItems.map(({ slot }) => slot));
+/** Equal for the suggestions of one task, whatever their amounts are. */
+export function getTaskKey({ task }: UnexplainedSuggestion): string {
+  return [task.code, task.meal ?? '', task.text?.en ?? ''].join(':');
+}
+
+/** Drops the reason, and each amount that can derive from imported health data. */
+function createStoredSuggestion({
+  kind,
+  task: { code, text, meal, value },
+  action,
+}: UnexplainedSuggestion): CoachRecord['suggestion'] {
+  const hasFixedValue = code === 'workout' || code === 'walk';
+  return {
+    kind,
+    action,
+    task: { code, text, meal, value: hasFixedValue ? value : undefined },
+    reason: { code: 'custom' },
+  };
+}
+
+/** Its slot differs from those of requested items, so no plan from another device replaces it. */
+export function createCheckMark(date: LocalDate, suggestion: UnexplainedSuggestion): CoachRecord {
+  const slot = getTaskKey(suggestion);
+  return { date, slot, suggestion: createStoredSuggestion(suggestion), done: true };
+}
+
+/** Gives each suggestion the first slot of its kind that `keptRecords` do not occupy. */
+export function createRequestedRecords(
+  date: LocalDate,
+  suggestions: readonly UnexplainedSuggestion[],
+  keptRecords: readonly CoachRecord[] = [],
+): CoachRecord[] {
+  const usedSlots = new Set(keptRecords.map(({ slot }) => slot));
   return suggestions.map((suggestion) => {
     let index = 0;
     while (usedSlots.has(`${suggestion.kind}:${index}`)) index += 1;
     const slot = `${suggestion.kind}:${index}`;
     usedSlots.add(slot);
-    return { date, slot, suggestion, done: false };
+    return { date, slot, suggestion: createStoredSuggestion(suggestion), done: false };
   });
-}
-
-/** Orders items as movement, food, habits. */
-export function compareCoachItems(first: CoachItem, second: CoachItem): number {
-  return (
-    COACH_KINDS.indexOf(first.suggestion.kind) - COACH_KINDS.indexOf(second.suggestion.kind) ||
-    (first.slot < second.slot ? -1 : 1)
-  );
 }

@@ -2,7 +2,8 @@ import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
 import { SAMPLE_COACH_CONTEXT } from '@tarelka/dev-fakes/sampleRecords/coach';
 import { expect, test } from 'vitest';
 import { createUntranslatedText } from '../../platform/common/language';
-import { buildCoachPlan, isSameTask } from './coachPlan';
+import { getTaskKey } from './coachItem';
+import { buildCoachPlan } from './coachPlan';
 
 function buildPlan(overrides = {}, previousPlan = []) {
   return buildCoachPlan({ ...SAMPLE_COACH_CONTEXT, ...overrides }, BUNDLED_WORKOUTS, previousPlan);
@@ -26,6 +27,8 @@ function listProposedValues(overrides, field) {
 test.each([
   [{ recovery: 44 }, 'lowRecovery'],
   [{ recovery: 90, fatigue: 80 }, 'highFatigue'],
+  [{ sleep: 45, isPoorNight: true }, 'poorNight'],
+  [{ todayActiveMinutes: 25, load: 78 }, 'activeToday'],
   [{ todayActiveMinutes: 45 }, 'activeToday'],
 ])('%o allows only gentle movement', (overrides, expectedReason) => {
   expect(buildPlan(overrides)[0].reason.code).toBe(expectedReason);
@@ -106,7 +109,9 @@ test('another plan shares no task with the previous one', () => {
     plans
       .slice(1)
       .flatMap((plan, index) =>
-        plan.filter((item) => plans[index].some((previous) => isSameTask(previous, item))),
+        plan.filter((item) =>
+          plans[index].some((previous) => getTaskKey(previous) === getTaskKey(item)),
+        ),
       ),
   ).toEqual([]);
 });

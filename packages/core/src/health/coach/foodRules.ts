@@ -24,13 +24,13 @@ export function listPlannedMealCandidates(context: CoachContext): CoachSuggestio
   return context.plannedMeals
     .filter(({ isLogged }) => !isLogged)
     .sort((first, second) => (hasProteinGap ? second.protein - first.protein : 0))
-    .map(({ meal, title, kcal, protein }) => ({
+    .map(({ meal, title, kcal, protein, isEnlarged }) => ({
       kind: 'food',
       task: { code: 'plannedMeal', meal, text: title },
       reason:
         hasProteinGap && protein > 0
           ? { code: 'plannedProtein', value: protein }
-          : { code: 'planned', value: kcal },
+          : { code: isEnlarged ? 'largerPortion' : 'planned', value: kcal },
       // The diary shows each planned meal with a button that logs it.
       action: { type: 'diary' },
     }));

@@ -1,10 +1,8 @@
+import { SHORT_SLEEP_SCORE } from './bodyState';
 import type { CoachContext } from './coachContext';
 import type { CoachAction, CoachSuggestion } from './coachItem';
 import { findRecentGap } from './foodRules';
 import { rotateByDate } from './rotation';
-
-/** The score of 6.5 hours of efficient sleep. */
-const SHORT_SLEEP_SCORE = 70;
 
 function createHabitSuggestion(
   task: CoachSuggestion['task'],
@@ -42,11 +40,11 @@ export function listHabitCandidates(context: CoachContext): CoachSuggestion[] {
       createHabitSuggestion(
         waterTask,
         { code: 'waterGap', value: waterGap.consumed },
-        { type: 'diary' },
+        { type: 'water' },
       ),
     );
   else if (waterTargetMl > 0)
-    routines.push(createHabitSuggestion(waterTask, { code: 'waterTarget' }, { type: 'diary' }));
+    routines.push(createHabitSuggestion(waterTask, { code: 'waterTarget' }, { type: 'water' }));
 
   if (goal !== 'maintain')
     routines.push(

@@ -1,50 +1,20 @@
-import { compareScore } from '../scores/scores';
 import { estimateWorkoutMinutes, type Workout, type WorkoutLevel } from '../workouts/workout';
+import { findRestReason, getMovementReason } from './bodyState';
 import type { CoachContext } from './coachContext';
 import type { CoachSuggestion } from './coachItem';
 import { rotateByDate } from './rotation';
 
-const ACTIVE_DAY_MINUTES = 30;
 const ACTIVE_WEEK_MINUTES = 90;
 const VERY_ACTIVE_WEEK_MINUTES = 200;
 const MODERATE_ACTIVITY_LEVEL = 1.55;
 const WALK_MINUTES = { restDay: 20, trainingDay: 30 };
-
-/** Null when nothing speaks against training today. */
-function findRestReason({
-  recovery,
-  fatigue,
-  todayActiveMinutes,
-}: CoachContext): CoachSuggestion['reason'] | null {
-  if (recovery !== null && compareScore('recovery', recovery) === 'below')
-    return { code: 'lowRecovery', value: recovery };
-  if (fatigue !== null && compareScore('fatigue', fatigue) === 'above')
-    return { code: 'highFatigue', value: fatigue };
-  return todayActiveMinutes >= ACTIVE_DAY_MINUTES
-    ? { code: 'activeToday', value: todayActiveMinutes }
-    : null;
-}
-
-function getTrainingReason({
-  recovery,
-  weekActiveMinutes,
-}: CoachContext): CoachSuggestion['reason'] {
-  if (recovery !== null)
-    return {
-      code: compareScore('recovery', recovery) === 'above' ? 'highRecovery' : 'usualRecovery',
-      value: recovery,
-    };
-  return weekActiveMinutes > 0
-    ? { code: 'weeklyMinutes', value: weekActiveMinutes }
-    : { code: 'noActivity' };
-}
 
 function selectLevel(context: CoachContext): WorkoutLevel {
   const { activity, weekActiveMinutes } = context;
   if (
     activity >= MODERATE_ACTIVITY_LEVEL &&
     weekActiveMinutes >= VERY_ACTIVE_WEEK_MINUTES &&
-    getTrainingReason(context).code === 'highRecovery'
+    getMovementReason(context).code === 'highRecovery'
   )
     return 'advanced';
   return activity >= MODERATE_ACTIVITY_LEVEL || weekActiveMinutes >= ACTIVE_WEEK_MINUTES
@@ -73,9 +43,8 @@ export function listMovementCandidates(
   context: CoachContext,
   workouts: readonly Workout[],
 ): CoachSuggestion[] {
-  const restReason = findRestReason(context);
-  const reason = restReason ?? getTrainingReason(context);
-  const minutes = WALK_MINUTES[restReason ? 'restDay' : 'trainingDay'];
+  const reason = getMovementReason(context);
+  const minutes = WALK_MINUTES[findRestReason(context) ? 'restDay' : 'trainingDay'];
   return [
     ...rotateByDate(listSuitableWorkouts(context, workouts), context.date).map(
       (workout): CoachSuggestion => ({

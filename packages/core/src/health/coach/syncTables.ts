@@ -1,11 +1,18 @@
 import { defineSyncTable } from '../../platform/sync/tableDefinition';
-import { coachItemSchema } from './coachItem';
+import { coachRecordSchema } from './coachItem';
+import { plannedSessionSchema } from './plannedSession';
 
 export const coachSyncTables = {
   coachItems: defineSyncTable({
     scopes: ['user'],
-    schema: coachItemSchema,
+    schema: coachRecordSchema,
     getKey: ({ date, slot }) => `${date}:${slot}`,
+    isHistory: true,
+  }),
+  plannedSessions: defineSyncTable({
+    scopes: ['user'],
+    schema: plannedSessionSchema,
+    getKey: ({ date }) => date,
     isHistory: true,
   }),
 };

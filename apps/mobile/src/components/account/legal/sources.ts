@@ -100,4 +100,19 @@ export const SOURCE_TOPICS = [
       },
     ],
   },
+  {
+    topic: 'fuel',
+    citations: [
+      {
+        title: 'Carbohydrates for training and competition',
+        publication: 'Burke et al., J Sports Sci, 2011',
+        url: 'https://doi.org/10.1080/02640414.2011.585473',
+      },
+      {
+        title: 'Nutrition and athletic performance',
+        publication: 'Thomas et al., Med Sci Sports Exerc, 2016',
+        url: 'https://doi.org/10.1249/MSS.0000000000000852',
+      },
+    ],
+  },
 ] as const;

@@ -1,15 +1,14 @@
-import type { CoachItem, CoachKind } from '@tarelka/core/health/coach/coachItem';
+import type { CoachAction, CoachKind } from '@tarelka/core/health/coach/coachItem';
+import type { CoachItem } from '@tarelka/core/health/coach/resolveItems';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing, type ColorName } from '../../../constants/theme';
 import { useCoachText } from '../../../hooks/health/coach/useCoachText';
-import {
-  storeCoachPlan,
-  toggleCoachItem,
-  type CoachPlan,
-} from '../../../stores/health/coach/coachStore';
+import { toggleCoachItem } from '../../../stores/health/coach/coachStore';
+import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
@@ -17,13 +16,16 @@ import { Touchable } from '../../ui/Touchable';
 
 const KIND_COLORS: Record<CoachKind, ColorName> = { move: 'fat', food: 'carbs', habit: 'fiber' };
 
-function getActionPath({ date, suggestion: { action } }: CoachItem): string {
+function getActionPath(action: CoachAction, date: LocalDate): string | null {
   if (action.type === 'workout') return `/workouts/${encodeURIComponent(action.workoutId)}`;
   if (action.type === 'walk') return `/activities/new?minutes=${action.minutes}`;
   if (action.type === 'addFood') return action.meal ? `/add-food?meal=${action.meal}` : '/add-food';
   return {
     workouts: '/health?section=workouts',
     diary: '/diary',
+    water: '/diary',
+    training: `/health/training/${date}`,
+    none: null,
     plan: '/plan?view=week',
     review: `/review?date=${date}`,
     logWeight: '/progress?action=logWeight',
@@ -32,44 +34,49 @@ function getActionPath({ date, suggestion: { action } }: CoachItem): string {
   }[action.type];
 }
 
-export function CoachItemRow({ plan, item }: { plan: CoachPlan; item: CoachItem }): ReactElement {
+export function CoachItemRow({ date, item }: { date: LocalDate; item: CoachItem }): ReactElement {
   const { t } = useTranslation('coach');
-  const { taskText, reasonText } = useCoachText(item.suggestion);
-  const { kind } = item.suggestion;
+  const { taskText, reasonText } = useCoachText(item);
+  const { kind, status } = item;
+  const isDone = status !== 'open';
+  const path = getActionPath(item.action, date);
 
-  function openAction(): Promise<void> {
-    router.navigate(getActionPath(item));
-    return storeCoachPlan(plan);
+  async function toggleCheckMark(): Promise<void> {
+    if (status === 'logged') showToast({ message: t('followsRecords') });
+    else await toggleCoachItem(date, item);
   }
 
   return (
     <Row gap="xs" testID={`coach-${kind}`}>
       <Touchable
         role="checkbox"
-        aria-checked={item.done}
+        aria-checked={isDone}
         aria-label={taskText}
-        onPress={() => toggleCoachItem(plan, item)}
+        onPress={toggleCheckMark}
         style={styles.checkbox}
       >
         <Icon
-          name={item.done ? 'checkmark-circle' : 'ellipse-outline'}
+          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
           size={26}
-          color={item.done ? 'success' : 'tertiary'}
+          color={isDone ? 'success' : 'tertiary'}
         />
       </Touchable>
-      <Touchable onPress={openAction} style={styles.content}>
+      <Touchable
+        onPress={path ? () => router.navigate(path) : toggleCheckMark}
+        style={styles.content}
+      >
         <Column isFlexible>
-          <AppText variant="overline" color={item.done ? 'tertiary' : KIND_COLORS[kind]}>
+          <AppText variant="overline" color={isDone ? 'tertiary' : KIND_COLORS[kind]}>
             {t(`kinds.${kind}`)}
           </AppText>
-          <AppText variant="label" color={item.done ? 'tertiary' : 'text'}>
+          <AppText variant="label" color={isDone ? 'tertiary' : 'text'}>
             {taskText}
           </AppText>
-          <AppText variant="small" color={item.done ? 'tertiary' : 'secondary'}>
+          <AppText variant="small" color={isDone ? 'tertiary' : 'secondary'}>
             {reasonText}
           </AppText>
         </Column>
-        <Icon name="chevron-forward" size={18} color="tertiary" />
+        {path && <Icon name="chevron-forward" size={18} color="tertiary" />}
       </Touchable>
     </Row>
   );

@@ -16,14 +16,12 @@ import { Column, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { TYPE_APPEARANCES } from './healthAppearance';
+import { MetricSparkline } from './MetricSparkline';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
-function MetricTile({
-  trend: { metric, latest, comparison },
-}: {
-  trend: MetricTrend;
-}): ReactElement {
+function MetricTile({ trend }: { trend: MetricTrend }): ReactElement {
+  const { metric, latest, comparison } = trend;
   const { t } = useTranslation('health');
   const { formatDay } = useFormatters();
   const [amount, unit] = useHealthFormatters().formatMetricParts(metric, latest.value);
@@ -50,6 +48,7 @@ function MetricTile({
           {unit}
         </AppText>
       </AppText>
+      <MetricSparkline trend={trend} />
       <AppText variant="caption" color="tertiary">
         {latest.date === today ? t(`comparisons.${comparison}`) : formatDay(latest.date, today)}
       </AppText>

@@ -23,9 +23,6 @@ export function EnergyCard({ energy }: { energy: EnergyBalance }): ReactElement 
       <Row gap="lg">
         <IconTile name={SCORE_APPEARANCES.energy.icon} size={56} />
         <Column isFlexible>
-          <AppText role="heading" variant="title">
-            {t('energy.title')}
-          </AppText>
           <AppText
             variant="heading"
             isNumeric
@@ -47,9 +44,6 @@ export function EnergyCard({ energy }: { energy: EnergyBalance }): ReactElement 
       {energy.everydayKcal > 0 && (
         <InputRow label={t('energy.everyday')} value={formatSigned(activityKcal - movementKcal)} />
       )}
-      <AppText variant="caption" color="tertiary">
-        {t('energy.scale')}
-      </AppText>
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { compareScore } from '@tarelka/core/health/scores/scores';
 import { BASELINE_LOAD_SCORE } from '@tarelka/core/health/scores/trainingLoad';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,22 +78,12 @@ function FatigueLine({
   );
 }
 
-export function FatigueCard({
-  fatigue,
-  fatigueHistory,
-}: Pick<ScoreReport, 'fatigue' | 'fatigueHistory'>): ReactElement {
+export function FatigueCard({ scores }: { scores: ScoreReport }): ReactElement {
+  const { fatigue, fatigueHistory } = scores;
   const { t } = useTranslation('health');
   const { formatDate, formatNumber } = useFormatters();
   return (
-    <ScoreCard
-      name="fatigue"
-      result={
-        fatigue && {
-          score: fatigue.score,
-          summary: t(`fatigue.${compareScore('fatigue', fatigue.score)}`),
-        }
-      }
-    >
+    <ScoreCard name="fatigue" scores={scores}>
       {fatigue && (
         <>
           <Column gap="xs" testID="fatigue-chart">

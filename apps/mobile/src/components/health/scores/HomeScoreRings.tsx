@@ -1,9 +1,10 @@
-import { compareScore, STABLE_DATA_DAY_COUNT } from '@tarelka/core/health/scores/scores';
+import { STABLE_DATA_DAY_COUNT, type DailyScores } from '@tarelka/core/health/scores/scores';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useScoreSummary, type RingScoreName } from '../../../hooks/health/scores/useScoreSummary';
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
@@ -15,18 +16,37 @@ const RING_NAMES = ['recovery', 'load'] as const;
 /** A longer caption wraps, which keeps both rings in one row on a 390 dp screen. */
 const MAX_CAPTION_WIDTH = 110;
 
-export function HomeScoreRings(): ReactElement | null {
+function CompactScore({
+  name,
+  scores,
+}: {
+  name: RingScoreName;
+  scores: DailyScores;
+}): ReactElement {
   const { t } = useTranslation('health');
   const { fontScale } = useWindowDimensions();
+  const { caption } = useScoreSummary(scores, name);
+  return (
+    <Row style={styles.score}>
+      <ScoreRing name={name} score={scores[name]?.score} size="small" />
+      <Column style={styles.text}>
+        <AppText variant="smallStrong">{t(`${name}.title`)}</AppText>
+        <AppText
+          variant="caption"
+          color="secondary"
+          style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
+        >
+          {caption}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function HomeScoreRings(): ReactElement | null {
+  const { t } = useTranslation('health');
   const scores = useDailySummary(useToday()).data?.scores;
   if (!scores || (!scores.recovery && !scores.load)) return null;
-
-  function getCaption(name: (typeof RING_NAMES)[number], score: number | undefined): string {
-    if (score === undefined) return t('notEnoughData');
-    return name === 'load' && score === 0
-      ? t('load.none')
-      : t(`comparisons.${compareScore(name, score)}`);
-  }
 
   return (
     <Card
@@ -36,19 +56,7 @@ export function HomeScoreRings(): ReactElement | null {
     >
       <Row isWrapping>
         {RING_NAMES.map((name) => (
-          <Row key={name} style={styles.score}>
-            <ScoreRing name={name} score={scores[name]?.score} isCompact />
-            <Column style={styles.text}>
-              <AppText variant="smallStrong">{t(`${name}.title`)}</AppText>
-              <AppText
-                variant="caption"
-                color="secondary"
-                style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
-              >
-                {getCaption(name, scores[name]?.score)}
-              </AppText>
-            </Column>
-          </Row>
+          <CompactScore key={name} name={name} scores={scores} />
         ))}
       </Row>
       {scores.dataDayCount < STABLE_DATA_DAY_COUNT && (

@@ -1,30 +1,22 @@
-import { compareScore } from '@tarelka/core/health/scores/scores';
-import type { LoadScore } from '@tarelka/core/health/scores/trainingLoad';
 import { computeSessionLoad, type TrainingSession } from '@tarelka/core/health/workouts/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import type { ScoreReport } from '../../../services/health/metrics/dailySummary';
 import { InputRow, ScoreCard } from './ScoreCard';
 
 export function LoadCard({
-  load,
+  scores,
   sessions,
 }: {
-  load: LoadScore | null;
+  scores: ScoreReport;
   sessions: readonly TrainingSession[];
 }): ReactElement {
+  const { load } = scores;
   const { t } = useTranslation(['health', 'workouts']);
   const { language, formatNumber } = useFormatters();
   return (
-    <ScoreCard
-      name="load"
-      result={
-        load && {
-          score: load.score,
-          summary: t(`load.${sessions.length > 0 ? compareScore('load', load.score) : 'none'}`),
-        }
-      }
-    >
+    <ScoreCard name="load" scores={scores}>
       {load && (
         <>
           {sessions.map((session) => (
@@ -40,7 +32,9 @@ export function LoadCard({
           ))}
           <InputRow
             label={t('load.today')}
-            detail={t('load.typical', { value: formatNumber(load.typicalLoad) })}
+            detail={t(load.hasBaseline ? 'load.typical' : 'load.floor', {
+              value: formatNumber(load.typicalLoad),
+            })}
             value={formatNumber(load.todayLoad)}
           />
         </>

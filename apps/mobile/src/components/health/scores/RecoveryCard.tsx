@@ -1,23 +1,15 @@
-import type { RecoveryScore } from '@tarelka/core/health/scores/recovery';
-import { compareScore } from '@tarelka/core/health/scores/scores';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHealthFormatters } from '../../../hooks/health/metrics/useHealthFormatters';
+import type { ScoreReport } from '../../../services/health/metrics/dailySummary';
 import { InputRow, ScoreCard } from './ScoreCard';
 
-export function RecoveryCard({ recovery }: { recovery: RecoveryScore | null }): ReactElement {
+export function RecoveryCard({ scores }: { scores: ScoreReport }): ReactElement {
+  const { recovery } = scores;
   const { t } = useTranslation('health');
   const { formatMetric } = useHealthFormatters();
   return (
-    <ScoreCard
-      name="recovery"
-      result={
-        recovery && {
-          score: recovery.score,
-          summary: t(`comparisons.${compareScore('recovery', recovery.score)}`),
-        }
-      }
-    >
+    <ScoreCard name="recovery" scores={scores}>
       {recovery?.components.map(({ metric, value, usualValue }) => (
         <InputRow
           key={metric}

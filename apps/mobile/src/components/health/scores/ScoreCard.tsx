@@ -1,38 +1,38 @@
+import type { DailyScores } from '@tarelka/core/health/scores/scores';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useScoreSummary, type RingScoreName } from '../../../hooks/health/scores/useScoreSummary';
 import { useTheme } from '../../../hooks/platform/common/useTheme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
-import type { ScoreName } from '../metrics/healthAppearance';
 import { ScoreRing } from './ScoreRing';
 
 interface ScoreCardProps {
-  name: Exclude<ScoreName, 'energy'>;
-  /** Null shows "Not enough data" and what the score requires. */
-  result: { score: number; summary: string } | null;
+  name: RingScoreName;
+  scores: DailyScores;
   children: ReactNode;
 }
 
-export function ScoreCard({ name, result, children }: ScoreCardProps): ReactElement {
+export function ScoreCard({ name, scores, children }: ScoreCardProps): ReactElement {
   const { t } = useTranslation('health');
+  const { summary } = useScoreSummary(scores, name);
   return (
     <Card testID={`${name}-card`}>
       <Row gap="lg">
-        <ScoreRing name={name} score={result?.score} />
-        <Column isFlexible>
-          <AppText role="heading" variant="title">
-            {t(`${name}.title`)}
-          </AppText>
-          <AppText color="secondary">{result?.summary ?? t('notEnoughData')}</AppText>
-        </Column>
+        <ScoreRing name={name} score={scores[name]?.score} />
+        <AppText role="heading" variant="title" isFlexible>
+          {summary}
+        </AppText>
       </Row>
       {children}
-      <AppText variant="caption" color="tertiary">
-        {t(`${name}.${result ? 'scale' : 'requirement'}`)}
-      </AppText>
+      {!scores[name] && (
+        <AppText variant="small" color="secondary">
+          {t(`${name}.requirement`)}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -3,24 +3,30 @@ import { AppText } from '../../ui/AppText';
 import { ProgressRing } from '../../ui/Progress';
 import { SCORE_APPEARANCES, type ScoreName } from '../metrics/healthAppearance';
 
+const RING_SIZES = {
+  small: { size: 42, thickness: 5, variant: 'smallStrong' },
+  medium: { size: 64, thickness: 7, variant: 'title' },
+  large: { size: 76, thickness: 8, variant: 'heading' },
+} as const;
+
 interface ScoreRingProps {
   name: ScoreName;
   score: number | undefined;
-  isCompact?: boolean;
+  size?: keyof typeof RING_SIZES;
 }
 
-export function ScoreRing({ name, score, isCompact }: ScoreRingProps): ReactElement {
+export function ScoreRing({ name, score, size = 'medium' }: ScoreRingProps): ReactElement {
+  const { variant, ...dimensions } = RING_SIZES[size];
   return (
     <ProgressRing
-      size={isCompact ? 42 : 64}
-      thickness={isCompact ? 5 : 7}
+      {...dimensions}
       value={score ?? 0}
       max={100}
       color={SCORE_APPEARANCES[name].color}
     >
       <AppText
         testID={`${name}-score`}
-        variant={isCompact ? 'smallStrong' : 'title'}
+        variant={variant}
         color={score === undefined ? 'tertiary' : 'text'}
         maxFontSizeMultiplier={1.3}
         isNumeric

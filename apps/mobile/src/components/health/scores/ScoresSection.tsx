@@ -4,7 +4,9 @@ import { MIN_DATA_DAY_COUNT } from '@tarelka/core/health/scores/trainingLoad';
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DailySummary } from '../../../services/health/metrics/dailySummary';
+import { useHealthFormatters } from '../../../hooks/health/metrics/useHealthFormatters';
+import { useScoreSummary } from '../../../hooks/health/scores/useScoreSummary';
+import type { DailySummary, ScoreReport } from '../../../services/health/metrics/dailySummary';
 import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { SourcesLink } from '../../account/legal/SourcesLink';
@@ -16,27 +18,80 @@ import { Skeleton } from '../../ui/Skeleton';
 import { ConnectPrompt } from '../metrics/ConnectPrompt';
 import { ImportFailureNotice } from '../metrics/ImportFailureNotice';
 import { MetricGrid } from '../metrics/MetricGrid';
-import { ContributorsCard } from './ContributorsCard';
-import { EnergyCard } from './EnergyCard';
-import { FatigueCard } from './FatigueCard';
-import { LoadCard } from './LoadCard';
-import { RecoveryCard } from './RecoveryCard';
-import { SleepCard } from './SleepCard';
+import { SCORE_APPEARANCES } from '../metrics/healthAppearance';
+import { ScoreOverview } from './ScoreOverview';
 
 const SKELETON_HEIGHTS = [280, 280];
 
-function ScoreCards({ summary: { connection, scores } }: { summary: DailySummary }): ReactElement {
+function SecondaryScores({ scores }: { scores: ScoreReport }): ReactElement {
+  const { t } = useTranslation('health');
+  const { formatSigned } = useHealthFormatters();
+  const { summary } = useScoreSummary(scores, 'fatigue');
+  return (
+    <ListGroup>
+      <ListRow
+        testID="fatigue-row"
+        icon={SCORE_APPEARANCES.fatigue.icon}
+        iconColor={SCORE_APPEARANCES.fatigue.color}
+        title={t('fatigue.title')}
+        subtitle={summary}
+        value={scores.fatigue?.score.toString()}
+        onPress={() => router.push('/health/score/fatigue')}
+      />
+      <ListRow
+        testID="energy-row"
+        icon={SCORE_APPEARANCES.energy.icon}
+        title={t('energy.title')}
+        subtitle={t('energy.summary', { kcal: formatSigned(scores.energy.balanceKcal) })}
+        onPress={() => router.push('/health/score/energy')}
+      />
+    </ListGroup>
+  );
+}
+
+/** These work without health permission too. */
+function FeatureLinks(): ReactElement {
+  const { t } = useTranslation(['coach', 'findings']);
+  return (
+    <ListGroup>
+      <ListRow
+        icon="bulb-outline"
+        iconColor="carbs"
+        title={t('findings:title')}
+        subtitle={t('findings:subtitle')}
+        onPress={() => router.push('/health/findings')}
+      />
+      <ListRow
+        icon="calendar-outline"
+        iconColor="fat"
+        title={t('training.title')}
+        subtitle={t('training.subtitle')}
+        onPress={() => router.push('/health/training')}
+      />
+    </ListGroup>
+  );
+}
+
+function ScoreCards({ summary }: { summary: DailySummary }): ReactElement {
+  const { connection, scores, bodyState } = summary;
   const { t } = useTranslation('health');
   // The first render stops after the cards that fit the screen, so that the tab opens sooner.
   const isFirstRender = useDeferredValue(false, true);
-  if (!scores) return <ConnectPrompt connection={connection} />;
+  if (!scores)
+    return (
+      <>
+        <ConnectPrompt connection={connection} />
+        <FeatureLinks />
+      </>
+    );
   if (connection.lastImportMs === null && !connection.failure)
     return <Skeleton heights={SKELETON_HEIGHTS} />;
-  const { dataDayCount, contributors } = scores;
+  const { dataDayCount } = scores;
   const grantedCount = connection.grantedTypes.length;
   return (
     <>
       {connection.failure && <ImportFailureNotice code={connection.failure.code} />}
+      <ScoreOverview scores={scores} bodyState={bodyState} />
       {dataDayCount < STABLE_DATA_DAY_COUNT && (
         <Notice
           message={
@@ -46,21 +101,9 @@ function ScoreCards({ summary: { connection, scores } }: { summary: DailySummary
           }
         />
       )}
-      <RecoveryCard recovery={scores.recovery} />
-      {(scores.recovery !== null || contributors.length > 0) && (
-        <ContributorsCard contributors={contributors} />
-      )}
-      <SleepCard sleep={scores.sleep} night={scores.night} />
-      {isFirstRender ? (
-        <Skeleton heights={SKELETON_HEIGHTS} />
-      ) : (
-        <>
-          <LoadCard load={scores.load} sessions={scores.sessions} />
-          <FatigueCard fatigue={scores.fatigue} fatigueHistory={scores.fatigueHistory} />
-          <EnergyCard energy={scores.energy} />
-          <MetricGrid />
-        </>
-      )}
+      <SecondaryScores scores={scores} />
+      <FeatureLinks />
+      {isFirstRender ? <Skeleton heights={SKELETON_HEIGHTS} /> : <MetricGrid />}
       {grantedCount < HEALTH_DATA_TYPES.length && (
         <ListGroup>
           <ListRow

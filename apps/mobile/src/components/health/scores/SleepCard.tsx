@@ -1,25 +1,16 @@
-import type { SleepScore } from '@tarelka/core/health/scores/scores';
-import type { SleepNight } from '@tarelka/core/health/scores/sleep';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHealthFormatters } from '../../../hooks/health/metrics/useHealthFormatters';
+import type { ScoreReport } from '../../../services/health/metrics/dailySummary';
 import { InputRow, ScoreCard } from './ScoreCard';
 import { SleepStageChart } from './SleepStageChart';
 
-export function SleepCard({
-  sleep,
-  night,
-}: {
-  sleep: SleepScore | null;
-  night: SleepNight | null;
-}): ReactElement {
+export function SleepCard({ scores }: { scores: ScoreReport }): ReactElement {
+  const { sleep, night } = scores;
   const { t } = useTranslation('health');
   const { formatDuration } = useHealthFormatters();
   return (
-    <ScoreCard
-      name="sleep"
-      result={sleep && { score: sleep.score, summary: t(`sleep.${sleep.comparison}`) }}
-    >
+    <ScoreCard name="sleep" scores={scores}>
       {night && (
         <>
           {night.stages.length > 0 && <SleepStageChart night={night} />}
@@ -28,7 +19,7 @@ export function SleepCard({
             value={formatDuration(night.asleepMinutes)}
             detail={sleep ? t('usually', { value: formatDuration(sleep.usualMinutes) }) : undefined}
           />
-          {night.stages.length > 0 && (
+          {(night.stages.length > 0 || night.efficiency < 1) && (
             <InputRow
               label={t('sleep.efficiency')}
               detail={t('sleep.efficiencyDetail')}

@@ -1,3 +1,4 @@
+import { enlargeOwnPortions } from '@tarelka/core/cooking/planning/allowancePortions';
 import { listCourseRecipes, type Course } from '@tarelka/core/cooking/planning/planContext';
 import { listPlannedMeals, type PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
 import { getWeekStart, localDateSchema, type LocalDate } from '@tarelka/core/platform/common/dates';
@@ -5,6 +6,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useWeekPlan } from '../../../stores/cooking/planning/planStore';
 import type { LoadedPlan } from '../../../stores/cooking/planning/runPlanWrite';
 import { useRecipe } from '../../../stores/cooking/recipes/recipeStore';
+import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useCatalogQuery } from '../../../stores/food/catalog/catalogStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
@@ -29,11 +31,13 @@ export function useCookedPot(): QueryResult<CookedPot | null> {
   const servings = useServingsParameter();
   const planQuery = useWeekPlan(getWeekStart(date));
   const recipeQuery = useRecipe(recipeId);
+  const allowanceKcal = useTargets(date).data?.allowance.kcal ?? 0;
   const plan = usePlanContext(planQuery.data);
   const query = [useCatalogQuery(), recipeQuery].find(({ error }) => error) ?? planQuery;
   if (!plan || recipeQuery.data === undefined) return { ...query, data: undefined };
 
-  const plannedMeal = listPlannedMeals(plan.slots, date, plan).find(
+  const meals = enlargeOwnPortions(listPlannedMeals(plan.slots, date, plan), allowanceKcal, plan);
+  const plannedMeal = meals.find(
     (candidate) =>
       candidate.cookedServings > 0 &&
       candidate.meal === (parameters.meal ?? candidate.meal) &&

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { expirePlannedSession } from '../../../stores/health/coach/trainingStore';
 import { refreshHealthData } from '../../../stores/health/metrics/connectionStore';
 import { runHealthExport, startHealthExports } from '../../../stores/health/metrics/exportStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
@@ -14,6 +15,7 @@ function startRefresh(): void {
 export function useHealthRefresh(): void {
   const today = useToday();
   useEffect(startRefresh, [today]);
+  useEffect(() => void expirePlannedSession(today).catch(showErrorToast), [today]);
   useEffect(startHealthExports, []);
   useForegroundEffect(startRefresh);
 }

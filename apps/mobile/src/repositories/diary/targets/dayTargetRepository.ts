@@ -9,7 +9,12 @@ import type { RecordRepository } from '../../platform/sync/RecordRepository';
 import { loadTargetResolver, TARGET_TOPICS } from './targetRepository';
 
 export const DEVICE_ACTIVITY_TOPIC = 'deviceActivity';
-export const DAY_TARGET_TOPICS = [...TARGET_TOPICS, 'activities', DEVICE_ACTIVITY_TOPIC];
+export const DAY_TARGET_TOPICS = [
+  ...TARGET_TOPICS,
+  'activities',
+  'plannedSessions',
+  DEVICE_ACTIVITY_TOPIC,
+];
 
 /** Loads the sessions and the phone's active energy of `range`. */
 export type ActivityEnergyLoader = (

@@ -1,72 +1,112 @@
+import type { CoachDay } from '@tarelka/core/health/coach/coachDay';
 import {
-  compareCoachItems,
-  createCoachItems,
-  MAX_COACH_ITEM_COUNT,
-  type CoachItem,
+  createCheckMark,
+  createRequestedRecords,
+  getTaskKey,
+  type CoachRecord,
   type CoachSuggestion,
 } from '@tarelka/core/health/coach/coachItem';
-import { isSameTask } from '@tarelka/core/health/coach/coachPlan';
-import type { ActivityValues } from '@tarelka/core/health/workouts/activity';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
+import { listWaterLogs } from '../../diary/entries/diaryRepository';
 import type { LocalRecord, RecordReader } from '../../platform/sync/RecordReader';
+import type { RecordRepository } from '../../platform/sync/RecordRepository';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
+import { listSamples } from '../metrics/sampleRepository';
+import { listActivities } from '../workouts/activityRepository';
 
-export async function listCoachItems(
+export interface CoachInputs extends Pick<
+  CoachDay,
+  'playedWorkoutIds' | 'waterMl' | 'hasWeighIn' | 'plannedSession'
+> {
+  coachRecords: CoachRecord[];
+}
+
+function listCoachRecords(
   reader: RecordReader,
   date: LocalDate,
 ): Promise<LocalRecord<'coachItems'>[]> {
-  return (await reader.listRecords('coachItems', { where: 'date = ?', parameters: [date] })).sort(
-    compareCoachItems,
+  return reader.listRecords('coachItems', {
+    where: 'date = ?',
+    parameters: [date],
+    orderBy: "fields ->> '$.slot'",
+  });
+}
+
+export function listPlannedSessions(
+  reader: RecordReader,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<LocalRecord<'plannedSessions'>[]> {
+  return reader.listRecords('plannedSessions', {
+    where: 'date BETWEEN ? AND ?',
+    parameters: [startDate, endDate],
+    orderBy: 'date',
+  });
+}
+
+export async function loadCoachInputs(
+  records: RecordRepository,
+  date: LocalDate,
+): Promise<CoachInputs> {
+  const [coachRecords, plannedSessions, activities, waterLogs, weights, deviceWeights] =
+    await Promise.all([
+      listCoachRecords(records, date),
+      listPlannedSessions(records, date, date),
+      listActivities(records, date, date),
+      listWaterLogs(records, date, date),
+      records.listRecords('weights', { where: 'date = ?', parameters: [date] }),
+      listSamples(records.database, ['weight'], date, date),
+    ]);
+  return {
+    coachRecords,
+    plannedSession: plannedSessions[0] ?? null,
+    playedWorkoutIds: activities.flatMap(({ workoutId }) => workoutId ?? []),
+    waterMl: sumBy(waterLogs, ({ ml }) => ml),
+    hasWeighIn: weights.length + deviceWeights.length > 0,
+  };
+}
+
+export async function writeCheckMark(
+  writer: RecordWriter,
+  date: LocalDate,
+  suggestion: CoachSuggestion,
+  isChecked: boolean,
+): Promise<void> {
+  if (isChecked) {
+    await writer.saveRecords('coachItems', [createCheckMark(date, suggestion)]);
+    return;
+  }
+  const marks = (await listCoachRecords(writer, date)).filter(
+    (record) => record.done && getTaskKey(record.suggestion) === getTaskKey(suggestion),
+  );
+  await writer.deleteRecords(
+    'coachItems',
+    marks.map(({ id }) => id),
   );
 }
 
-/** Stores generated items with the minimum timestamp, so that they never overwrite an edit. */
-export async function insertGeneratedItems(
-  writer: RecordWriter,
-  items: readonly CoachItem[],
-): Promise<void> {
-  await writer.saveDefaults('coachItems', items);
-}
-
-/** Also stamps the suggestion, so that a check mark stays with the item that the user saw. */
-export async function saveCoachItems(
-  writer: RecordWriter,
-  items: readonly CoachItem[],
-): Promise<void> {
-  await writer.saveRecords('coachItems', items);
-}
-
-/** Replaces the unchecked items of `date` with `suggestions`; checked items stay. */
-export async function replaceOpenItems(
+/** Replaces the requested items of `date` with `suggestions`, except those of `doneSuggestions`. */
+export async function replaceRequestedItems(
   writer: RecordWriter,
   date: LocalDate,
   suggestions: readonly CoachSuggestion[],
+  doneSuggestions: readonly CoachSuggestion[],
 ): Promise<void> {
-  const storedItems = await listCoachItems(writer, date);
-  const doneItems = storedItems.filter(({ done }) => done);
-  const newSuggestions = suggestions
-    .filter((suggestion) => !doneItems.some((item) => isSameTask(item.suggestion, suggestion)))
-    .slice(0, Math.max(0, MAX_COACH_ITEM_COUNT - doneItems.length));
+  const doneKeys = new Set(doneSuggestions.map(getTaskKey));
+  const isKept = ({ done, suggestion }: CoachRecord): boolean =>
+    done || doneKeys.has(getTaskKey(suggestion));
+  const storedRecords = await listCoachRecords(writer, date);
   await writer.deleteRecords(
     'coachItems',
-    storedItems.filter(({ done }) => !done).map(({ id }) => id),
+    storedRecords.filter((record) => !isKept(record)).map(({ id }) => id),
   );
-  await saveCoachItems(writer, createCoachItems(date, newSuggestions, doneItems));
-}
-
-/** Checks off the movement items that `activity` fulfils. */
-export async function completeMovementItems(
-  writer: RecordWriter,
-  activity: ActivityValues,
-): Promise<void> {
-  const isWalk = activity.type === 'walking' || activity.type === 'briskWalking';
-  const fulfilledItems = (await listCoachItems(writer, activity.date)).filter(
-    ({ suggestion: { action } }) =>
-      (action.type === 'workout' && action.workoutId === activity.workoutId) ||
-      (action.type === 'walk' && isWalk && activity.minutes >= action.minutes),
-  );
-  await saveCoachItems(
-    writer,
-    fulfilledItems.map((item) => ({ ...item, done: true })),
+  await writer.saveRecords(
+    'coachItems',
+    createRequestedRecords(
+      date,
+      suggestions.filter((suggestion) => !doneKeys.has(getTaskKey(suggestion))),
+      storedRecords.filter(isKept),
+    ),
   );
 }

@@ -4,7 +4,6 @@ import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 import type { RecordRepository } from '../../platform/sync/RecordRepository';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
-import { completeMovementItems } from '../coach/coachRepository';
 import { listSamples } from '../metrics/sampleRepository';
 import { loadBodyWeightResolver } from './bodyWeightHistory';
 
@@ -16,7 +15,6 @@ export async function insertActivity(
   const bodyWeightKg =
     activity.bodyWeightKg ?? (await loadBodyWeightResolver(writer))(activity.date);
   await writer.saveRecords('activities', [{ ...activity, bodyWeightKg }]);
-  await completeMovementItems(writer, activity);
 }
 
 export function listActivities(

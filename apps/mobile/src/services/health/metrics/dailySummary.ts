@@ -1,9 +1,14 @@
 import type { Profile } from '@tarelka/core/account/profile/profile';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
-import type { Meal } from '@tarelka/core/diary/entries/meals';
 import type { NutrientGap } from '@tarelka/core/diary/review/gaps';
 import { findRecentGaps } from '@tarelka/core/diary/review/recentGaps';
 import { computeBmr } from '@tarelka/core/diary/targets/targets';
+import {
+  buildBodyState,
+  listEarlierBodyStates,
+  type BodyState,
+} from '@tarelka/core/health/coach/bodyState';
+import type { CoachDay } from '@tarelka/core/health/coach/coachDay';
 import type { HealthDay } from '@tarelka/core/health/metrics/healthDays';
 import { getDayStartMs } from '@tarelka/core/health/metrics/samples';
 import { findContributors, type Contributor } from '@tarelka/core/health/scores/contributors';
@@ -16,7 +21,6 @@ import type { SleepNight } from '@tarelka/core/health/scores/sleep';
 import { ACUTE_DAY_COUNT, computeFatigue } from '@tarelka/core/health/scores/trainingLoad';
 import type { TrainingSession } from '@tarelka/core/health/workouts/sessions';
 import { addDays, getYear, listDates, type LocalDate } from '@tarelka/core/platform/common/dates';
-import { selectWindow } from '@tarelka/core/platform/common/statistics';
 import { findProfile } from '../../../repositories/account/profile/profileRepository';
 import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
 import {
@@ -31,7 +35,6 @@ import type { RecordRepository } from '../../../repositories/platform/sync/Recor
 
 export interface ScoreReport extends DailyScores {
   night: SleepNight | null;
-  sessions: TrainingSession[];
   energy: EnergyBalance;
   /** The last 7 dates in order. */
   fatigueHistory: { date: LocalDate; score: number | null }[];
@@ -43,10 +46,12 @@ export interface DailySummary {
   /** Null without any health permission. */
   scores: ScoreReport | null;
   profile: Profile;
-  weekSessions: TrainingSession[];
+  sessions: TrainingSession[];
+  bodyState: BodyState;
+  earlierBodyStates: BodyState[];
   recentGaps: NutrientGap[];
   hasRecentDiary: boolean;
-  loggedMeals: Meal[];
+  entries: CoachDay['entries'];
 }
 
 /** Computes everything that the Health tab, the Home rings and the coach show for `date`. */
@@ -75,7 +80,6 @@ export async function loadDailySummary(
     return {
       ...scores,
       night: findDay(date)?.sleep ?? null,
-      sessions: findDay(date)?.sessions ?? [],
       energy: computeEnergyBalance(findDay(date), sumEntryKcal(entries), body),
       fatigueHistory: listDates(addDays(date, 1 - ACUTE_DAY_COUNT), ACUTE_DAY_COUNT).map(
         (chartDate) => ({ date: chartDate, score: computeFatigue(days, chartDate)?.score ?? null }),
@@ -84,13 +88,16 @@ export async function loadDailySummary(
     };
   }
 
+  const report = connection.grantedTypes.length > 0 ? buildScoreReport() : null;
   return {
     connection,
     profile,
     recentGaps,
-    scores: connection.grantedTypes.length > 0 ? buildScoreReport() : null,
-    weekSessions: selectWindow(days, date, ACUTE_DAY_COUNT).flatMap((day) => day.sessions),
+    scores: report,
+    sessions: findDay(date)?.sessions ?? [],
+    bodyState: buildBodyState(days, date, report),
+    earlierBodyStates: listEarlierBodyStates(days, date, report),
     hasRecentDiary: loggedDays.length > 0,
-    loggedMeals: [...new Set(entries.map((entry) => entry.meal))],
+    entries: entries.map(({ meal, foodId }) => ({ meal, foodId })),
   };
 }

@@ -1,3 +1,4 @@
+import { enlargeOwnPortions } from '@tarelka/core/cooking/planning/allowancePortions';
 import { indexSharedRecipes, type PlanInputs } from '@tarelka/core/cooking/planning/planContext';
 import {
   listOwnMeals,
@@ -25,9 +26,12 @@ import {
   listServedMeals,
   listSlots,
 } from '../../../repositories/cooking/planning/planRepository';
+import { findDayTargets } from '../../../repositories/diary/targets/dayTargetRepository';
 import { findTargets, TARGET_TOPICS } from '../../../repositories/diary/targets/targetRepository';
 import type { RecordReader } from '../../../repositories/platform/sync/RecordReader';
+import { useTargets } from '../../diary/targets/targetStore';
 import { getToday, useToday } from '../../platform/common/clockStore';
+import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery, type QueryResult } from '../../platform/sync/defineLocalQuery';
 import { HOUSEHOLD_TABLES } from '../household/householdStore';
@@ -103,20 +107,28 @@ export function useWeekPlan(weekStart: LocalDate): QueryResult<WeekPlan> {
   );
 }
 
-function listConfirmedMeals(plan: WeekPlan, date: LocalDate): PlannedMeal[] {
+function listConfirmedMeals(plan: WeekPlan, date: LocalDate, allowanceKcal = 0): PlannedMeal[] {
   const isActive = (plan.storedStatus ?? 'active') === 'active';
-  return listOwnMeals(isActive ? listPlannedMeals(plan.slots, date, plan) : [], date, plan);
+  const meals = isActive ? listPlannedMeals(plan.slots, date, plan) : [];
+  return listOwnMeals(enlargeOwnPortions(meals, allowanceKcal, plan), date, plan);
 }
 
 /** The user's served meals and, unless the week is a draft, planned ones. Undefined until loaded. */
 export function usePlannedMeals(date: LocalDate): PlannedMeal[] | undefined {
   const { data: plan } = useWeekPlan(getWeekStart(date));
-  return useMemo(() => plan && listConfirmedMeals(plan, date), [plan, date]);
+  const allowanceKcal = useTargets(date).data?.allowance.kcal;
+  return useMemo(
+    () => plan && listConfirmedMeals(plan, date, allowanceKcal),
+    [plan, date, allowanceKcal],
+  );
 }
 
 /** The result of `usePlannedMeals` outside React. Do not call it inside a write transaction. */
 export async function readPlannedMeals(date: LocalDate): Promise<PlannedMeal[]> {
-  const week = await loadWeekRecords(getSession().records, getWeekStart(date));
+  const { records } = getSession();
+  const week = await loadWeekRecords(records, getWeekStart(date));
   if (week.slots.length + week.servedMeals.length === 0) return [];
-  return listConfirmedMeals(createWeekPlan(week, await readRecipes(), getToday()), date);
+  const targets = await findDayTargets(records, date, getServices().loadActivityEnergy);
+  const plan = createWeekPlan(week, await readRecipes(), getToday());
+  return listConfirmedMeals(plan, date, targets?.allowance.kcal);
 }

@@ -1,57 +1,62 @@
-import type { CoachContext } from '@tarelka/core/health/coach/coachContext';
-import { MAX_COACH_ITEM_COUNT, type CoachItem } from '@tarelka/core/health/coach/coachItem';
+import { buildCoachContext, type CoachDay } from '@tarelka/core/health/coach/coachDay';
+import { MAX_COACH_ITEM_COUNT } from '@tarelka/core/health/coach/coachItem';
+import type { CoachOffers } from '@tarelka/core/health/coach/coachOffers';
 import { coachTask } from '@tarelka/core/health/coach/endpoints';
+import type { CoachItem } from '@tarelka/core/health/coach/resolveItems';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { getLanguage } from '../../../i18n';
 import {
-  insertGeneratedItems,
-  listCoachItems,
-  replaceOpenItems,
-  saveCoachItems,
+  loadCoachInputs,
+  replaceRequestedItems,
+  writeCheckMark,
 } from '../../../repositories/health/coach/coachRepository';
+import { HEALTH_SAMPLES_TOPIC } from '../../../repositories/health/metrics/sampleRepository';
 import { runAiTask } from '../../account/ai/aiActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export interface CoachPlan {
-  context: CoachContext;
+  day: CoachDay;
   items: CoachItem[];
+  offers: CoachOffers;
 }
 
-/** `useStoredCoachItems(date)` is empty until the user acts on the plan of `date`. */
-export const useStoredCoachItems = defineLocalQuery({
-  topics: ['coachItems'],
-  load: listCoachItems,
+/** `useCoachInputs(date)` gives the parts of a `CoachDay` that only the coach reads. */
+export const useCoachInputs = defineLocalQuery({
+  topics: [
+    'coachItems',
+    'plannedSessions',
+    'activities',
+    'waterLogs',
+    'weights',
+    HEALTH_SAMPLES_TOPIC,
+  ],
+  load: loadCoachInputs,
 });
 
-/** Stores `plan`, so that it no longer changes with its inputs. */
-export function storeCoachPlan(plan: CoachPlan): Promise<void> {
-  return getSession().records.runWrite((writer) => insertGeneratedItems(writer, plan.items));
+export function toggleCoachItem(date: LocalDate, item: CoachItem): Promise<void> {
+  return getSession().records.runWrite((writer) =>
+    writeCheckMark(writer, date, item, item.status === 'open'),
+  );
 }
 
-export function toggleCoachItem(plan: CoachPlan, item: CoachItem): Promise<void> {
-  return getSession().records.runWrite(async (writer) => {
-    await insertGeneratedItems(writer, plan.items);
-    await saveCoachItems(writer, [{ ...item, done: !item.done }]);
-  });
-}
-
-/** Replaces the unchecked items through `/ai/coach`. False when the paywall was dismissed. */
+/** Replaces the open items through `/ai/coach`. False when the paywall was dismissed. */
 export async function requestAnotherPlan(
-  { context, items }: CoachPlan,
+  { day, items }: CoachPlan,
   preference: string,
 ): Promise<boolean> {
   const { records } = getSession();
-  const previousPlan = [...items]
-    .sort((first, second) => Number(first.done) - Number(second.done))
-    .slice(0, MAX_COACH_ITEM_COUNT)
-    .map((item) => item.suggestion);
+  const openItems = items.filter(({ status }) => status === 'open');
+  const doneItems = items.filter(({ status }) => status !== 'open');
   const reply = await runAiTask(coachTask, {
-    context,
+    context: buildCoachContext(day),
     preference,
-    previousPlan,
+    previousPlan: [...openItems, ...doneItems].slice(0, MAX_COACH_ITEM_COUNT),
     language: getLanguage(),
   });
   if (reply)
-    await records.runWrite((writer) => replaceOpenItems(writer, context.date, reply.items));
+    await records.runWrite((writer) =>
+      replaceRequestedItems(writer, day.date, reply.items, doneItems),
+    );
   return reply !== null;
 }

@@ -1,9 +1,10 @@
 import { getAiStatusEndpoint } from '@tarelka/core/account/ai/endpoints';
 import { coachTask } from '@tarelka/core/health/coach/endpoints';
-import { coachModelTask } from '@tarelka/core/health/coach/modelTask';
-import { SAMPLE_COACH_CONTEXT } from '@tarelka/dev-fakes/sampleRecords/coach';
+import { coachModelTask, createModelContext } from '@tarelka/core/health/coach/modelTask';
+import { SAMPLE_COACH_CONTEXT, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/coach';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { coachItems } from './tables';
 
 let server;
 beforeAll(async () => {
@@ -33,7 +34,7 @@ test('each request gives a different plan from the rules, until the daily limit'
 
 test('a preference goes to the model, which is offered only workouts that suit the day', async () => {
   const user = await server.createUser({ aiConsent: true });
-  const [movement] = await requestPlan(user, {
+  const [movement, , habit] = await requestPlan(user, {
     preference: 'Мало времени',
     language: 'ru',
     context: { ...SAMPLE_COACH_CONTEXT, recovery: 20 },
@@ -41,7 +42,34 @@ test('a preference goes to the model, which is offered only workouts that suit t
   expect(movement).toMatchObject({
     task: { code: 'custom', text: { ru: expect.stringMatching(/[а-я]/) } },
     action: { workoutId: 'morningMobility' },
+    reason: { code: 'lowRecovery', value: 20 },
   });
+  expect(habit.action).toEqual({ type: 'water', ml: 2000 });
+});
+
+test('the model receives no score and no imported minutes', () => {
+  const values = {
+    recovery: 38,
+    fatigue: 83,
+    sleep: 47,
+    load: 91,
+    todayActiveMinutes: 77,
+    weekActiveMinutes: 444,
+  };
+  const context = createModelContext({ ...SAMPLE_COACH_CONTEXT, ...values });
+  expect(context.isRestDay).toBe(true);
+  expect(JSON.stringify(context)).not.toMatch(new RegExp(Object.values(values).join('|')));
+});
+
+test('the server stores no reason that a client pushes', async () => {
+  const user = await server.createUser();
+  const record = sampleRecords.coachItems;
+  const reason = { code: 'lowRecovery', value: 38 };
+  await user.saveRecords('coachItems', [
+    { ...record, suggestion: { ...record.suggestion, reason } },
+  ]);
+  const rows = await server.context.database.select().from(coachItems);
+  expect(rows.map(({ suggestion }) => suggestion.reason)).toEqual([{ code: 'custom' }]);
 });
 
 test('a preference without consent is refused and not counted', async () => {

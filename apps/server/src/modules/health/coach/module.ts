@@ -2,10 +2,10 @@ import { coachTask } from '@tarelka/core/health/coach/endpoints';
 import type { ServerModule } from '../../../serverModule';
 import { registerAiTask } from '../../account/ai/registerAiTask';
 import { proposePlan } from './service';
-import { coachItems } from './tables';
+import { coachItems, plannedSessions } from './tables';
 
 export const coachModule: ServerModule = {
-  syncedTables: { coachItems },
+  syncedTables: { coachItems, plannedSessions },
   registerRoutes(server) {
     registerAiTask(server, coachTask, async ({ input, model }) => ({
       items: await proposePlan(input, model),

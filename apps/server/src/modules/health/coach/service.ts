@@ -2,7 +2,11 @@ import { BUNDLED_WORKOUTS } from '@tarelka/catalog/workouts/bundledWorkouts';
 import type { CoachSuggestion } from '@tarelka/core/health/coach/coachItem';
 import { buildCoachPlan } from '@tarelka/core/health/coach/coachPlan';
 import type { coachTask } from '@tarelka/core/health/coach/endpoints';
-import { coachModelTask, convertModelItem } from '@tarelka/core/health/coach/modelTask';
+import {
+  coachModelTask,
+  convertModelItem,
+  createModelContext,
+} from '@tarelka/core/health/coach/modelTask';
 import { listSuitableWorkouts } from '@tarelka/core/health/coach/movementRules';
 import { estimateWorkoutMinutes } from '@tarelka/core/health/workouts/workout';
 import type { z } from 'zod';
@@ -21,10 +25,10 @@ export async function proposePlan(
     exercises: workout.exercises.map(({ name }) => name[language]),
   }));
   const { items } = await model.runTask(coachModelTask, {
-    context,
+    context: createModelContext(context),
     language,
     preference,
     workouts,
   });
-  return items.map(convertModelItem);
+  return items.map((item) => convertModelItem(item, context));
 }
