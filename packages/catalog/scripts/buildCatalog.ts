@@ -3,15 +3,26 @@ import { compileVocabulary } from '../src/foods/compileVocabulary';
 import { buildCuratedRecords } from '../src/foods/curatedFoods';
 import { readFoodDefinitions } from '../src/foods/foodDefinitions';
 import { buildReferenceRecord } from '../src/foods/referenceFoods';
+import { compileTaxonomy } from '../src/foods/taxonomy';
 import { readUsdaFoods } from '../src/foods/usdaFoods';
 import { generateFile } from './generateFile';
 
 const INPUT_PATHS = [
   'package.json',
-  ...['brands', 'caffeine', 'dishes', 'foods', 'nouns', 'products', 'senses', 'usda'].map(
-    (name) => `data/${name}`,
-  ),
-  ...['cues', 'substitutes', 'words'].map((name) => `data/${name}`),
+  ...[
+    'brands',
+    'caffeine',
+    'cues',
+    'dishes',
+    'foods',
+    'nouns',
+    'products',
+    'senses',
+    'substitutes',
+    'taxonomy',
+    'usda',
+    'words',
+  ].map((name) => `data/${name}`),
   'scripts/buildCatalog.ts',
   'src/foods',
   ...['platform/common', 'food/catalog', 'food/foods', 'food/nutrition', 'food/parsing'].map(
@@ -21,11 +32,10 @@ const INPUT_PATHS = [
 
 generateFile('foods.catalog', INPUT_PATHS, () => {
   const usdaFoods = readUsdaFoods();
+  const curatedRecords = buildCuratedRecords(readFoodDefinitions(), usdaFoods);
   return serializeCatalog(
-    [
-      ...buildCuratedRecords(readFoodDefinitions(), usdaFoods),
-      ...[...usdaFoods.values()].map(buildReferenceRecord),
-    ],
+    [...curatedRecords, ...[...usdaFoods.values()].map(buildReferenceRecord)],
     compileVocabulary,
+    compileTaxonomy(curatedRecords),
   );
 });

@@ -1,11 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { createFamilyRecipe } from '@tarelka/dev-server/samplePlans';
 import { expect, test } from 'vitest';
 import { createAvoidMatcher } from './avoidMatcher';
 import { COMPONENT_IDS_BY_FOOD_ID } from './foodComponents';
+import { findMentions, listStems } from './foodNameIndex';
 import { splitTermText } from './foodTerms';
-import { interpretTerm } from './interpretTerm';
-import { CATEGORIES } from './presetNames';
 
 const catalog = loadCatalog();
 const findAvoidedLine = (text, line) =>
@@ -108,12 +108,56 @@ test('an enumeration splits on the separators that people type', () => {
   ]);
 });
 
-test('every member of a category is a known food or group', () => {
-  const unknownNames = CATEGORIES.flatMap(([, members]) => members.split(',')).filter((text) => {
-    const { foods, groups } = interpretTerm({ text }, catalog);
-    return foods.length + groups.length === 0;
-  });
-  expect(unknownNames).toEqual([]);
+test('every labelled pair of a term and a line is judged correctly', () => {
+  const url = new URL(
+    '../../../../../benchmarks/evaluation/cases/avoid-list.jsonl',
+    import.meta.url,
+  );
+  const cases = readFileSync(url, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(cases.length).toBeGreaterThanOrEqual(300);
+  expect(
+    cases
+      .filter(
+        ({ input, expected }) =>
+          Boolean(findAvoidedLine(input.avoid, input.line)) !== expected.isAvoided,
+      )
+      .map(({ input }) => `${input.avoid}: ${input.line}`),
+  ).toEqual([]);
+});
+
+test('no two kinds of the taxonomy share a name, and no group hides one', () => {
+  const hiddenNames = catalog.readTaxonomy().flatMap(({ names }) =>
+    names.filter((name) => {
+      const [{ kind, presets }] = findMentions(listStems(name), catalog);
+      return presets.length > 0 || !kind?.names.includes(name);
+    }),
+  );
+  expect(hiddenNames).toEqual([]);
+});
+
+test.each([
+  ['100 g vegan cheese', ['treeNuts'], true],
+  ['100 g vegan cheese', ['milk', 'soy'], true],
+  ['100 g vegan cheese', ['vegan'], false],
+  ['400 g plant-based mince', ['vegetarian'], false],
+  ['400 g plant-based mince', ['vegetarian', 'gluten'], true],
+  ['200 ml oat cream', ['milk'], false],
+  ['200 ml oat cream', ['soy'], true],
+  ['200 ml oat milk', ['soy'], false],
+  ['4 slices gluten-free bread', ['sesame'], true],
+  ['2 tbsp gluten-free soy sauce', ['gluten', 'peanuts'], false],
+  ['2 ст. л. растительного масла', ['treeNuts'], false],
+] as const)('"%s" with %j avoided is unidentified: %s', (line, presets, isUnidentified) => {
+  const matcher = createAvoidMatcher(
+    presets.map((preset) => ({ preset })),
+    catalog,
+  );
+  const recipe = createFamilyRecipe('Dish', [line]);
+  expect(matcher.findAvoidedIngredient(recipe)).toBeNull();
+  expect(matcher.findUnidentifiedIngredient(recipe) !== null).toBe(isUnidentified);
 });
 
 test('every composed food and component is in the catalog', () => {

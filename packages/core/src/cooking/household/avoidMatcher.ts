@@ -1,11 +1,13 @@
-import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import type { Aisle, Catalog, CatalogFood, FoodGroup } from '../../food/catalog/catalogTypes';
 import type { Food } from '../../food/foods/food';
 import type { Allergen } from '../../food/products/allergens';
 import type { LocalizedText } from '../../platform/common/language';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
 import { findMentions, listNameStems, listStems } from './foodNameIndex';
 import type { FoodTerm } from './foodTerms';
-import { createTermMatcher } from './termMatcher';
+import { containsPhrase, interpretTerm, type ResolvedTerm } from './interpretTerm';
+import { FLESH_GROUPS, splitClaimedLine, type AbsenceClaim, type LineClause } from './lineClauses';
+import { createResolvedMatcher, type TermMatcher } from './termMatcher';
 
 type CheckedRecipe = Pick<Recipe, 'ingredients'> & Partial<Pick<Recipe, 'collection'>>;
 
@@ -27,6 +29,12 @@ const UNGROUPED_ALLERGEN_NAMES = {
   sulfites: 'sulfites, sulphites, сульфиты',
 };
 
+const ANIMAL_GROUPS: readonly FoodGroup[] = [...FLESH_GROUPS, 'milk', 'egg'];
+const ANIMAL_AISLES: readonly Aisle[] = ['meat', 'seafood', 'dairy'];
+/** Here gluten-free means another recipe; for oats or soy sauce it means only a purer product. */
+const FLOUR_AISLES: readonly Aisle[] = ['bakery', 'baking', 'snacks'];
+const NEVER_IN_SUBSTITUTES = { groups: [...FLESH_GROUPS, 'alcohol'] } as const;
+
 const mixtureFlagsByFood = new WeakMap<CatalogFood, boolean>();
 
 function isMixtureName(stems: readonly string[]): boolean {
@@ -45,30 +53,135 @@ function isUnknownMixture(line: string, food: CatalogFood, catalog: Catalog): bo
   return mentions.length > 0 && mentions.every(({ stems }) => isMixtureName(stems));
 }
 
+/** True when `food` matched only a part of a neutral phrase, as kidney beans do in "coffee beans". */
+function isSpuriousMatch(line: string, food: CatalogFood, catalog: Catalog): boolean {
+  const foodStems = listNameStems(food).flat();
+  const lineStems = listStems(line);
+  const sharedStems = lineStems.filter((stem) => foodStems.includes(stem));
+  return findMentions(lineStems, catalog).some(
+    ({ food: namedFood, kind, presets, stems }) =>
+      !namedFood &&
+      !kind &&
+      presets.length === 0 &&
+      sharedStems.length === 1 &&
+      containsPhrase(stems, [sharedStems]),
+  );
+}
+
+/** Returns the clause that names `food`, which is the first unless only another shares its words. */
+function findFoodClause(clauses: readonly LineClause[], food: CatalogFood): LineClause | undefined {
+  const foodStems = listNameStems(food).flat();
+  return (
+    clauses.find(({ text }) => listStems(text).some((stem) => foodStems.includes(stem))) ??
+    clauses[0]
+  );
+}
+
+/** True when `clause` replaces a food with a product of unknown contents: vegan cheese may be cashews. */
+function isUnknownSubstitute(clause: LineClause, food: CatalogFood, catalog: Catalog): boolean {
+  const namedFoods = findMentions(listStems(clause.text), catalog).flatMap(
+    (mention) => mention.food ?? [],
+  );
+  return clause.claims.some(({ groups, namesBase }) =>
+    (namesBase ? [food] : [food, ...namedFoods]).some(
+      (original) =>
+        original.groups?.some((group) => groups.includes(group)) &&
+        (!groups.includes('gluten') || FLOUR_AISLES.includes(original.aisle)),
+    ),
+  );
+}
+
+/** Removes `absentGroups` from a term, and its foods if it names an animal product of those groups. */
+function subtractGroups(meaning: ResolvedTerm, absentGroups: readonly FoodGroup[]): ResolvedTerm {
+  const groups = meaning.groups.filter((group) => !absentGroups.includes(group));
+  const [food] = meaning.foods;
+  const isAbsent =
+    food &&
+    ANIMAL_AISLES.includes(food.aisle) &&
+    food.groups?.some((group) => ANIMAL_GROUPS.includes(group)) &&
+    food.groups.every((group) => !ANIMAL_GROUPS.includes(group) || absentGroups.includes(group));
+  return isAbsent ? { groups, foods: [], phrases: [] } : { ...meaning, groups };
+}
+
 export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Catalog): AvoidMatcher {
-  const matcher = createTermMatcher(avoidList, catalog, 'avoid');
+  const entries = avoidList.map((term) => ({
+    text: 'text' in term ? term.text : '',
+    meaning: interpretTerm(term, catalog),
+  }));
+  const matchersByClaims = new Map<string, TermMatcher>();
+
+  /** Lists what remains to be avoided in a food of which `claims` hold. */
+  function listRemainingTerms(
+    claims: readonly Pick<AbsenceClaim, 'groups' | 'termPattern'>[],
+  ): ResolvedTerm[] {
+    const absentGroups = claims.flatMap(({ groups }) => groups);
+    return entries
+      .filter(({ text }) => !claims.some(({ termPattern }) => termPattern?.test(text)))
+      .map(({ meaning }) => subtractGroups(meaning, absentGroups))
+      .filter(({ groups, foods, phrases }) => groups.length + foods.length + phrases.length > 0);
+  }
+
+  function getMatcher(claims: readonly AbsenceClaim[] = []): TermMatcher {
+    const key = claims.map(({ pattern }) => pattern.source).join();
+    const claimMatcher =
+      matchersByClaims.get(key) ?? createResolvedMatcher(listRemainingTerms(claims), catalog);
+    matchersByClaims.set(key, claimMatcher);
+    return claimMatcher;
+  }
+  const matcher = getMatcher();
 
   function findClassifiedFood(foodId: string | null | undefined): CatalogFood | undefined {
     const food = foodId ? catalog.getFood(foodId) : undefined;
     return food?.groups ? food : undefined;
   }
 
+  /** Returns the catalog food of a saved recipe's line, unless it would be avoided only by mistake. */
+  function findLineFood({ food, line }: RecipeIngredient): CatalogFood | undefined {
+    const lineFood = findClassifiedFood(food?.id);
+    return lineFood &&
+      matcher.matchesFoodId(lineFood.id) &&
+      isSpuriousMatch(line, lineFood, catalog)
+      ? undefined
+      : lineFood;
+  }
+
+  /** `text` can name more than its matched `food`, as in "almonds or peanuts". */
+  function isTextAvoided(text: string, food?: CatalogFood): boolean {
+    const isMatch = (food && matcher.matchesFoodId(food.id)) || matcher.matchesText(text, food);
+    const clauses = isMatch ? splitClaimedLine(text) : null;
+    if (!clauses) return isMatch;
+    const foodClause = food && findFoodClause(clauses, food);
+    if (food && getMatcher(foodClause?.claims).matchesFoodId(food.id)) return true;
+    return clauses.some((clause) =>
+      getMatcher(clause.claims).matchesText(clause.text, clause === foodClause ? food : undefined),
+    );
+  }
+
   function isNamedFoodAvoided(foodId: string | null, name: LocalizedText): boolean {
     const food = findClassifiedFood(foodId);
-    return food
-      ? matcher.matchesFoodId(food.id)
-      : matcher.matchesText(name.en) || matcher.matchesText(name.ru);
+    return food ? matcher.matchesFoodId(food.id) : isTextAvoided(name.en) || isTextAvoided(name.ru);
   }
 
-  /** A typed line can name more than its matched food, as in "almonds or peanuts". */
-  function isIngredientAvoided({ food, line }: RecipeIngredient, isBundled: boolean): boolean {
-    if (food && isNamedFoodAvoided(food.id, food.name)) return true;
-    return !isBundled && matcher.matchesText(line, findClassifiedFood(food?.id));
+  function isIngredientAvoided(ingredient: RecipeIngredient, isBundled: boolean): boolean {
+    const { food, line } = ingredient;
+    if (
+      food &&
+      (isBundled || !findClassifiedFood(food.id)) &&
+      isNamedFoodAvoided(food.id, food.name)
+    )
+      return true;
+    return !isBundled && isTextAvoided(line, findLineFood(ingredient));
   }
 
-  function isIngredientUnidentified({ food, line }: RecipeIngredient): boolean {
-    const classifiedFood = findClassifiedFood(food?.id);
-    return !classifiedFood || isUnknownMixture(line, classifiedFood, catalog);
+  function isIngredientUnidentified(ingredient: RecipeIngredient, isBundled: boolean): boolean {
+    const food = findLineFood(ingredient);
+    if (!food || isUnknownMixture(ingredient.line, food, catalog)) return true;
+    const clauses = isBundled ? null : splitClaimedLine(ingredient.line);
+    const clause = clauses && findFoodClause(clauses, food);
+    return (
+      Boolean(clause && isUnknownSubstitute(clause, food, catalog)) &&
+      listRemainingTerms([...(clause?.claims ?? []), NEVER_IN_SUBSTITUTES]).length > 0
+    );
   }
 
   return {
@@ -82,7 +195,11 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
     findAvoidedIngredient: ({ ingredients, collection }) =>
       ingredients.find((ingredient) => isIngredientAvoided(ingredient, collection === 'bundled')) ??
       null,
-    findUnidentifiedIngredient: ({ ingredients }) =>
-      avoidList.length === 0 ? null : (ingredients.find(isIngredientUnidentified) ?? null),
+    findUnidentifiedIngredient: ({ ingredients, collection }) =>
+      avoidList.length === 0
+        ? null
+        : (ingredients.find((ingredient) =>
+            isIngredientUnidentified(ingredient, collection === 'bundled'),
+          ) ?? null),
   };
 }

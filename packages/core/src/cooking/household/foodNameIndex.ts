@@ -1,7 +1,7 @@
-import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import type { Catalog, CatalogFood, FoodKind } from '../../food/catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
 import type { NamedPreset } from './foodTerms';
-import { CATEGORIES, NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
+import { NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
 
 /** A node of a trie over word stems. */
 interface NameNode {
@@ -14,8 +14,7 @@ export interface Mention {
   stems: string[];
   food?: CatalogFood;
   presets: NamedPreset[];
-  /** For the name of a category, its comma-separated foods. */
-  members?: string;
+  kind?: FoodKind;
 }
 
 const MAX_CACHED_WORD_COUNT = 50_000;
@@ -72,8 +71,8 @@ function buildTrie(catalog: Catalog): NameNode {
     for (const name of names.split(','))
       insertName(root, listStems(name)).presets.push(preset as NamedPreset);
   }
-  for (const [names, members] of CATEGORIES) {
-    for (const name of names.split(',')) insertName(root, listStems(name)).members = members;
+  for (const kind of catalog.readTaxonomy()) {
+    for (const name of kind.names) insertName(root, listStems(name)).kind = kind;
   }
   for (const phrase of NEUTRAL_PHRASES.split(',')) insertName(root, listStems(phrase));
   return root;
@@ -95,8 +94,8 @@ export function findMentions(stems: readonly string[], catalog: Catalog): Mentio
       endIndex = index + 1;
     }
     if (meaning) {
-      const { food, presets, members } = meaning;
-      mentions.push({ food, presets, members, stems: stems.slice(startIndex, endIndex) });
+      const { food, presets, kind } = meaning;
+      mentions.push({ food, presets, kind, stems: stems.slice(startIndex, endIndex) });
     }
     startIndex = endIndex;
   }

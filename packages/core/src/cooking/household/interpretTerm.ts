@@ -23,7 +23,7 @@ export const NEGATED_WORD_PATTERN =
 
 export interface ResolvedTerm {
   groups: FoodGroup[];
-  /** The foods whose name contains the term, the closest first. */
+  /** The foods of the term's kind, or whose name contains the term, the closest first. */
   foods: CatalogFood[];
   /** Word stems that must all occur in a text for it to match. */
   phrases: string[][];
@@ -69,17 +69,14 @@ function findTermMentions(term: FoodTerm, catalog: Catalog): Mention[] {
   const stems = listStems(term.text.replace(NEGATED_WORD_PATTERN, '$1$2')).filter(
     (stem) => !fillerStems.includes(stem),
   );
-  const mentions = findMentions(stems, catalog).flatMap(
-    (mention) =>
-      mention.members?.split(',').flatMap((name) => findMentions(listStems(name), catalog)) ??
-      mention,
-  );
+  const mentions = findMentions(stems, catalog);
   return mentions.length > 0 || stems.length === 0 ? mentions : [{ stems, presets: [] }];
 }
 
 /**
- * Resolves `term` to groups, and to foods by their names in both languages. A diet means the groups
- * that it excludes on the avoid list, and only its name, as in a recipe's tag, among the likes.
+ * Resolves `term` to groups, to kinds of the taxonomy, and otherwise to foods by their names in both
+ * languages. A diet means the groups that it excludes on the avoid list, and only its name, as in
+ * a recipe's tag, among the likes.
  */
 export function interpretTerm(
   term: FoodTerm,
@@ -90,16 +87,22 @@ export function interpretTerm(
   const presets = mentions.flatMap((mention) => mention.presets);
   const likedDiets = presets.filter((preset) => kind === 'like' && preset in GROUPS_BY_DIET);
   const foodMentions = mentions.filter((mention) => mention.presets.length === 0);
-  const phrases = foodMentions.flatMap(listPhrases).filter((phrase) => phrase.length > 0);
+  const foodKinds = foodMentions.flatMap((mention) => mention.kind ?? []);
+  const phrases = foodMentions
+    .filter((mention) => !mention.kind)
+    .flatMap(listPhrases)
+    .filter((phrase) => phrase.length > 0);
   return {
     groups: [
-      ...new Set(
-        presets.filter((preset) => !likedDiets.includes(preset)).flatMap(listPresetGroups),
-      ),
+      ...new Set([
+        ...presets.filter((preset) => !likedDiets.includes(preset)).flatMap(listPresetGroups),
+        ...foodKinds.flatMap(({ groups }) => groups),
+      ]),
     ],
     foods: [
       ...new Set([
         ...foodMentions.flatMap(({ food }) => food ?? []),
+        ...foodKinds.flatMap(({ foodIds }) => foodIds.flatMap((id) => catalog.getFood(id) ?? [])),
         ...listNamedFoods(phrases, catalog),
       ]),
     ],

@@ -31,27 +31,9 @@ export const PRESET_NAMES: Record<NamedPreset, string> = {
   kosher: 'kosher, кошер, кошерный, кашрут',
 };
 
-/** Names of kinds of food that the catalog has no group for, and the foods of each kind. */
-export const CATEGORIES: [names: string, members: string][] = [
-  ['red meat, красное мясо', 'beef, veal, pork, lamb, venison'],
-  ['red fish, красная рыба', 'salmon, trout'],
-  ['fermented dairy, кисломолочное', 'kefir, yogurt, ryazhenka, sour cream, tvorog, buttermilk'],
-  ['offal, organ meat, субпродукты', 'liver, tongue, gizzard, chicken heart, beef heart'],
-  ['citrus, citrus fruit, цитрусовые', 'orange, lemon, lime, grapefruit, tangerine'],
-  ['legume, pulse, бобовые', 'beans, lentils, chickpeas, peas, soy, peanuts'],
-  [
-    'berry, ягоды',
-    'mixed berries, strawberry, raspberry, blueberry, blackberry, cranberry, currant',
-  ],
-  ['nightshade, паслёновые', 'tomato, potato, eggplant, bell pepper, chili pepper, paprika'],
-  [
-    'spicy, spicy food, острое',
-    'chili pepper, chili powder, chili flakes, cayenne, jalapeno, hot sauce, sriracha',
-  ],
-];
-
 /** Phrases that contain the name of a food without meaning that food. */
 export const NEUTRAL_PHRASES =
   'egg plant, chicken egg, olive oil, pasta sauce, sweet potato, soy cheese, lambs lettuce, butter bean, ' +
+  'coffee bean, cocoa bean, bean curd, паста том ям, паста мисо, паста карри, ' +
   'butter lettuce, cream of tartar, cocoa butter, crab meat, coconut meat, куриное яйцо, оливковое масло, ' +
   'сладкий картофель, соевый сыр, сыр тофу, мускатный орех, кокосовый орех';

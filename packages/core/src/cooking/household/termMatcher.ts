@@ -1,8 +1,13 @@
 import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import { COMPONENT_IDS_BY_FOOD_ID } from './foodComponents';
 import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
-import { GROUPS_BY_DIET, type FoodTerm, type NamedPreset, type PreferenceKind } from './foodTerms';
-import { containsPhrase, interpretTerm, NEGATED_WORD_PATTERN } from './interpretTerm';
+import type { FoodTerm, NamedPreset, PreferenceKind } from './foodTerms';
+import {
+  containsPhrase,
+  interpretTerm,
+  NEGATED_WORD_PATTERN,
+  type ResolvedTerm,
+} from './interpretTerm';
 
 export interface TermMatcher {
   matchesGroup(group: NamedPreset): boolean;
@@ -12,24 +17,21 @@ export interface TermMatcher {
   matchesText(text: string, knownFood?: CatalogFood): boolean;
 }
 
-/** Lists the groups that `text` declares absent: milk in "dairy-free butter" and "vegan butter". */
-function listAbsentGroups(text: string, catalog: Catalog): NamedPreset[] {
-  const listPresets = (words: string): NamedPreset[] =>
-    findMentions(listStems(words), catalog).flatMap(({ presets }) => presets);
-  return [
-    ...[...text.matchAll(NEGATED_WORD_PATTERN)].flatMap((match) =>
-      listPresets(match[1] ?? match[2] ?? ''),
-    ),
-    ...listPresets(text).flatMap((preset) => GROUPS_BY_DIET[preset] ?? []),
-  ];
-}
-
 export function createTermMatcher(
   terms: readonly FoodTerm[],
   catalog: Catalog,
   kind: PreferenceKind,
 ): TermMatcher {
-  const meanings = terms.map((term) => interpretTerm(term, catalog, kind));
+  return createResolvedMatcher(
+    terms.map((term) => interpretTerm(term, catalog, kind)),
+    catalog,
+  );
+}
+
+export function createResolvedMatcher(
+  meanings: readonly ResolvedTerm[],
+  catalog: Catalog,
+): TermMatcher {
   const groups = new Set<NamedPreset>(meanings.flatMap((meaning) => meaning.groups));
   const phrases = meanings.flatMap((meaning) => meaning.phrases);
   const namedFoodIds = new Set(meanings.flatMap(({ foods }) => foods.map(({ id }) => id)));
@@ -52,17 +54,18 @@ export function createTermMatcher(
         food !== undefined &&
         (food.groups?.some((group) => groups.has(group)) ||
           matchesFoodId(food.rawFoodId) ||
-          containsNamedFood(foodId) ||
+          containsNamedFood(food.product?.genericFoodId ?? foodId) ||
           food.ingredients.some((ingredient) => matchesFoodId(ingredient.foodId)));
       resultsByFoodId.set(foodId, isMatch);
     }
     return isMatch;
   }
 
-  function matchesMention({ food, presets }: Mention): boolean {
-    return presets.length > 0
-      ? presets.some((preset) => groups.has(preset))
-      : matchesFoodId(food?.id ?? null);
+  function matchesMention({ food, presets, kind }: Mention): boolean {
+    if (presets.length > 0) return presets.some((preset) => groups.has(preset));
+    return (
+      matchesFoodId(food?.id ?? null) || Boolean(kind?.foodIds.every((id) => namedFoodIds.has(id)))
+    );
   }
 
   function listMatches(text: string): Mention[] {
@@ -75,26 +78,12 @@ export function createTermMatcher(
     ];
   }
 
-  /** `text` is one alternative of a line, so that "vegan spread or butter" still names butter. */
-  function hasOtherFoodName(text: string, knownStems: readonly string[]): boolean {
-    const absentGroups = listAbsentGroups(text, catalog);
-    return listMatches(text.replace(NEGATED_WORD_PATTERN, ' ')).some(({ stems, presets, food }) => {
-      const matchedGroups = [...presets, ...(food?.groups ?? [])].filter((group) =>
-        groups.has(group),
-      );
-      const isSubstitute =
-        matchedGroups.length > 0 && matchedGroups.every((group) => absentGroups.includes(group));
-      return !isSubstitute && !containsPhrase(knownStems, [stems]);
-    });
-  }
-
   function matchesText(text: string, knownFood?: CatalogFood): boolean {
-    if (terms.length === 0 || listMatches(text).length === 0) return false;
-    if (!knownFood) return true;
+    if (meanings.length === 0) return false;
+    const matches = listMatches(text.replace(NEGATED_WORD_PATTERN, ' '));
+    if (!knownFood || matches.length === 0) return matches.length > 0;
     const knownStems = listNameStems(knownFood).flat();
-    return text
-      .split(/[ (](?:or|или) /i)
-      .some((alternative) => hasOtherFoodName(alternative, knownStems));
+    return matches.some(({ stems }) => !containsPhrase(knownStems, [stems]));
   }
 
   return { matchesGroup: (group) => groups.has(group), matchesFoodId, matchesText };

@@ -2,7 +2,7 @@ import { buildRecord } from '../../platform/common/collections';
 import type { FoodUnit, UnitKey } from '../foods/amount';
 import { NUTRIENT_KEYS } from '../nutrition/nutrientRegistry';
 import { buildNutrients } from '../nutrition/nutrients';
-import { type Aisle, type CatalogFood, type FoodGroup } from './catalogTypes';
+import { type Aisle, type CatalogFood, type FoodGroup, type FoodKind } from './catalogTypes';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { listSearchPhrases } from './searchPhrases';
 import type { Vocabulary } from './vocabularyTypes';
@@ -15,7 +15,8 @@ export interface CatalogRecord {
 
 /**
  * The first line of a catalog file. The further lines are parsed on first use: one `FoodRow` per food
- * (staples, other curated foods, branded foods, reference foods), one row per name, the `Vocabulary`.
+ * (staples, other curated foods, branded foods, reference foods), one row per name, the taxonomy and
+ * the `Vocabulary`.
  */
 export interface CatalogHeader {
   foodIds: string[];
@@ -120,6 +121,7 @@ export function decodeFood(
 export function serializeCatalog(
   records: readonly CatalogRecord[],
   compileNames: (records: CatalogRecord[]) => { vocabulary: Vocabulary; nameRows: unknown[] },
+  taxonomy: readonly FoodKind[],
 ): string {
   const curated = records.filter(({ food }) => food.kind === 'everyday' || food.kind === 'dish');
   const staples = curated.filter(({ isStaple }) => isStaple);
@@ -140,7 +142,7 @@ export function serializeCatalog(
       ordered.flatMap(({ food }, foodIndex) => listSearchPhrases(food, foodIndex)),
     ),
   };
-  return [header, ...ordered.map(encodeRecord), ...nameRows, vocabulary]
+  return [header, ...ordered.map(encodeRecord), ...nameRows, taxonomy, vocabulary]
     .map((line) => `${JSON.stringify(line)}\n`)
     .join('');
 }

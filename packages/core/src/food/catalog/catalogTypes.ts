@@ -59,6 +59,15 @@ export interface CatalogFood extends Food {
   cookedFoodId: string | null;
 }
 
+/** A node of the taxonomy: everything that a word such as "pasta" or "крупы" stands for. */
+export interface FoodKind {
+  /** In both languages. */
+  names: string[];
+  /** The everyday foods of the kind and of its subkinds. */
+  foodIds: string[];
+  groups: FoodGroup[];
+}
+
 export interface FoodSearchOptions {
   language: Language;
   /** The device's ISO 3166 country code. */
@@ -80,6 +89,7 @@ export interface Catalog {
   /** Returns the id of the food on row `foodIndex` without decoding the row. */
   getFoodId(foodIndex: number): string;
   readVocabulary(): Vocabulary;
+  readTaxonomy(): FoodKind[];
   /** Returns the serialized name to which `Vocabulary.nameIndexes` refers. */
   readNameRow(nameIndex: number): string;
 }

@@ -1,6 +1,6 @@
 import { findNamedFood } from '../parsing/meal/findNamedFood';
 import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
-import type { Catalog, CatalogFood, FoodSearchOptions } from './catalogTypes';
+import type { Catalog, CatalogFood, FoodKind, FoodSearchOptions } from './catalogTypes';
 import { rankFoods } from './rankFoods';
 import type { Vocabulary } from './vocabularyTypes';
 
@@ -10,7 +10,7 @@ const DEFAULT_RESULT_LIMIT = 30;
 export function parseCatalog(text: string): Catalog {
   const lines = text.split('\n');
   const header = JSON.parse(lines[0] ?? '') as CatalogHeader;
-  const rowCount = header.foodIds.length + header.nameCount + 1;
+  const rowCount = header.foodIds.length + header.nameCount + 2;
   if (lines.length - 2 !== rowCount)
     throw new Error(`catalog has ${lines.length - 2} rows, expected ${rowCount}`);
 
@@ -66,6 +66,7 @@ export function parseCatalog(text: string): Catalog {
       searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id),
     getFoodId: (foodIndex) => header.foodIds[foodIndex] ?? '',
     readVocabulary: () => JSON.parse(lines[rowCount] ?? '') as Vocabulary,
+    readTaxonomy: () => JSON.parse(lines[rowCount - 1] ?? '') as FoodKind[],
     readNameRow: (nameIndex) => lines[1 + header.foodIds.length + nameIndex] ?? '',
   };
   return catalog;
