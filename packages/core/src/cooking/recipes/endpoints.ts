@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpointTask } from '../../account/ai/aiService';
-import { defineEndpoint } from '../../platform/api/endpoint';
+import { defineEndpoint, emptyResponseSchema } from '../../platform/api/endpoint';
 import { languageSchema } from '../../platform/common/language';
 import { createTextSchema } from '../../platform/common/text';
 import { recipeContentSchema, recipeIdSchema } from './recipe';
@@ -33,6 +33,27 @@ export const revokeRecipeLinkEndpoint = defineEndpoint({
   ...recipeLinkRoute,
   method: 'DELETE',
   summary: 'Revoke the share link of a recipe',
+});
+
+const memberLinkSchema = z.object({ userId: z.uuid(), url: z.string() });
+export type MemberLink = z.infer<typeof memberLinkSchema>;
+
+export const listMemberLinksEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/recipes/:id/member-links',
+  summary: 'List the share links that other household members made to a recipe of the user',
+  access: 'user',
+  params: recipeLinkRoute.params,
+  response: z.object({ links: z.array(memberLinkSchema) }),
+});
+
+export const revokeMemberLinkEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/recipes/:id/member-links/:userId',
+  summary: 'Revoke the share link that another household member made to a recipe of the user',
+  access: 'user',
+  params: recipeLinkRoute.params.extend({ userId: z.uuid() }),
+  response: emptyResponseSchema,
 });
 
 const sharedRecipeSchema = z.object({

@@ -4,6 +4,9 @@ import { getLatestTimestamp, MIN_TIMESTAMP, type Timestamp } from './timestamp';
 type Timestamps = Record<string, Timestamp>;
 type Parts = Record<string, unknown>;
 
+/** With more part timestamps a field is written as a whole, which also discards them. */
+const MAX_PART_TIMESTAMP_COUNT = 100;
+
 /**
  * A record's field values, each with the timestamp of its last write. A field that was edited by
  * part also has a timestamp `<field>.<part>` per edited part and `<field>.*` for the other parts.
@@ -64,6 +67,12 @@ function getPartTimestamp({ timestamps }: FieldState, field: string, part: strin
   );
 }
 
+function limitPartTimestamps(timestamps: Timestamps, field: string): Timestamps {
+  return Object.keys(timestamps).length > MAX_PART_TIMESTAMP_COUNT
+    ? { [field]: timestamps[field] ?? MIN_TIMESTAMP }
+    : timestamps;
+}
+
 function listChangedParts(first: Parts, second: Parts): string[] {
   return Object.keys({ ...first, ...second }).filter(
     (part) => !isDeepEqual(first[part], second[part]),
@@ -85,7 +94,7 @@ export function stampChangedParts(
   timestamps[`${field}.*`] = getPartTimestamp(current, field, '*');
   for (const part of listChangedParts(currentParts, parts))
     timestamps[`${field}.${part}`] = timestamp;
-  return { ...timestamps, [field]: timestamp };
+  return limitPartTimestamps({ ...timestamps, [field]: timestamp }, field);
 }
 
 /** Applies the parts in which `edited` differs from `original` to `current`. */
@@ -122,7 +131,15 @@ function mergeParts(
   );
   const timestamps = { [`${field}.*`]: baseTimestamp };
   const parts: Parts = {};
-  for (const part of Object.keys({ ...currentParts, ...incomingParts })) {
+  // A removed part keeps its timestamp, so that an older copy cannot bring it back.
+  const stampedParts = states
+    .flatMap((state) => Object.keys(pickFieldTimestamps(state.timestamps, field)))
+    .map((key) => key.slice(field.length + 1))
+    .filter((part) => part !== '' && part !== '*');
+  for (const part of new Set([
+    ...Object.keys({ ...currentParts, ...incomingParts }),
+    ...stampedParts,
+  ])) {
     const currentTimestamp = getPartTimestamp(current, field, part);
     const timestamp = getLatestTimestamp([
       currentTimestamp,
@@ -133,7 +150,10 @@ function mergeParts(
     if (timestamp > baseTimestamp) timestamps[`${field}.${part}`] = timestamp;
   }
   timestamps[field] = getLatestTimestamp(states.flatMap((state) => state.timestamps[field] ?? []));
-  return { values: { [field]: partition.setParts(current.values[field], parts) }, timestamps };
+  return {
+    values: { [field]: partition.setParts(current.values[field], parts) },
+    timestamps: limitPartTimestamps(timestamps, field),
+  };
 }
 
 /** Applies the fields and parts that `incoming` wins; a tie keeps `current`, which is returned if nothing changes. */

@@ -21,12 +21,17 @@ interface SyncTableOptions<Schema extends z.ZodObject, Key extends string | null
   partitions?: { [Field in keyof z.output<Schema>]?: FieldPartition<z.output<Schema>[Field]> };
   /** The table grows daily and has a `date` field: it is pulled last, recent dates first. */
   isHistory?: boolean;
+  /** Only its author deletes or restores a household record, for as long as they are a member. */
+  isDeletedByAuthor?: boolean;
 }
 
 export interface SyncTableDefinition<
   Schema extends z.ZodObject = z.ZodObject,
   Key extends string | null = string | null,
-> extends Pick<SyncTableOptions<Schema, Key>, 'scopes' | 'schema' | 'isHistory'> {
+> extends Pick<
+  SyncTableOptions<Schema, Key>,
+  'scopes' | 'schema' | 'isHistory' | 'isDeletedByAuthor'
+> {
   /** `schema` plus the `deleted` tombstone field. */
   storedSchema: z.ZodObject<Record<string, z.ZodType>>;
   fieldNames: string[];

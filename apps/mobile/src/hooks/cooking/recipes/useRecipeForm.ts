@@ -8,11 +8,10 @@ import type {
 } from '@tarelka/core/cooking/recipes/recipe';
 import { detectRecipeLanguage } from '@tarelka/core/cooking/recipes/recipeLanguage';
 import { appendTags } from '@tarelka/core/cooking/recipes/recipeTags';
-import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createRecipe, updateRecipe } from '../../../stores/cooking/recipes/recipeActions';
+import { createRecipe, saveRecipeEdit } from '../../../stores/cooking/recipes/recipeActions';
 import { getCatalog } from '../../../stores/food/catalog/catalogStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { useAction, type Action } from '../../platform/common/useAction';
@@ -81,17 +80,9 @@ export function useRecipeForm(options: RecipeFormOptions, onInvalid: () => void)
   async function saveValues(values: RecipeFormOutput): Promise<void> {
     const { collection } = values;
     const content = await buildContent(values);
-    if (recipe) {
-      const patch = pickChangedFields(draft, content);
-      // The weighed mass of the dish belongs to the previous ingredients.
-      if (patch.ingredients) patch.cookedGrams = null;
-      await updateRecipe(
-        recipe.id,
-        patch,
-        collection === initialCollection ? undefined : collection,
-      );
-    }
-    const id = recipe?.id ?? (await createRecipe(content, collection));
+    const id = await (recipe
+      ? saveRecipeEdit(recipe, content, collection)
+      : createRecipe(content, collection));
     if (id === null) return;
     releaseGuard();
     showToast({ message: t('saved') });

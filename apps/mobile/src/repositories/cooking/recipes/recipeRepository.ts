@@ -6,8 +6,10 @@ import {
   type RecipeContent,
   type SavedCollection,
 } from '@tarelka/core/cooking/recipes/recipe';
+import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { formatInstant } from '@tarelka/core/platform/common/dates';
 import { queueMediaUploads } from '../../platform/media/mediaRepository';
+import { writeRecordEdit } from '../../platform/sync/recordEdits';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
 
@@ -46,9 +48,28 @@ export async function patchRecipe(
   patch: Partial<RecipeContent>,
   collection?: SavedCollection,
 ): Promise<void> {
-  // Another device may have deleted the recipe while its editor was open.
-  await writer.restoreRecords('recipes', [id]);
   await writer.updateRecord('recipes', id, patch);
   if (collection) await writer.moveRecord('recipes', id, COLLECTION_SCOPES[collection]);
   await queueMediaUploads(writer.transaction, patch.photoMediaIds ?? []);
+}
+
+/**
+ * Writes what an editor changed in `original`, keeping the lines that others changed meanwhile.
+ * Returns false and writes nothing when another member has deleted it or made it personal.
+ */
+export async function writeRecipeEdit(
+  writer: RecordWriter,
+  original: Recipe,
+  content: RecipeContent,
+  collection?: SavedCollection,
+): Promise<boolean> {
+  const { id } = original;
+  if (!original.isOwn && !(await writer.findRecord('recipes', id))) return false;
+  const patch = pickChangedFields(original, content);
+  // The weighed mass of the dish belongs to the previous ingredients.
+  if (patch.ingredients) patch.cookedGrams = null;
+  await writeRecordEdit(writer, 'recipes', original, patch);
+  if (collection) await writer.moveRecord('recipes', id, COLLECTION_SCOPES[collection]);
+  await queueMediaUploads(writer.transaction, patch.photoMediaIds ?? []);
+  return true;
 }

@@ -66,6 +66,15 @@ export class RecordReader {
     return record ?? null;
   }
 
+  /** Returns who created a household record, which may be a former member. */
+  async findAuthorId(table: TableName, id: string): Promise<string | null> {
+    const [row] = await this.reader.query<{ author_id: string | null }>(
+      `SELECT author_id FROM ${getSqlTableName(table)} WHERE id = ? AND scope_id = ?`,
+      [id, await this.findScopeId('household')],
+    );
+    return row?.author_id ?? null;
+  }
+
   protected async listScopeIds(table: TableName): Promise<string[]> {
     const scopeIds = await Promise.all(
       this.registry.tables[table].scopes.map((scope) => this.findScopeId(scope)),

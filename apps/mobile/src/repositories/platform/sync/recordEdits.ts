@@ -8,7 +8,8 @@ export type OriginalRecord<Table extends TableName> = Partial<RecordValues<Table
 
 /**
  * Writes the fields and parts in which `edited` differs from `original`. The edit wins over an
- * earlier deletion, pulled or not. Returns true when the record was deleted on this device.
+ * earlier deletion, pulled or not, unless only the record's author may restore it. Returns true when
+ * the record was deleted on this device.
  */
 export async function writeRecordEdit<Table extends TableName>(
   writer: RecordWriter,
@@ -18,9 +19,11 @@ export async function writeRecordEdit<Table extends TableName>(
 ): Promise<boolean> {
   const originalValues: Record<string, unknown> = original;
   const patch = pickChangedFields<Record<string, unknown>>(originalValues, edited);
-  const wasDeleted = !(await writer.findRecord(table, original.id));
+  const stored = await writer.findRecord(table, original.id);
+  const wasDeleted = !stored;
   if (!wasDeleted && Object.keys(patch).length === 0) return false;
-  await writer.restampFields(table, original.id, { deleted: false });
+  if (!writer.registry.tables[table].isDeletedByAuthor || stored?.isOwn !== false)
+    await writer.restampFields(table, original.id, { deleted: false });
   const current: Record<string, unknown> | null = await writer.findRecord(table, original.id);
   for (const [field, partition] of Object.entries(writer.registry.tables[table].partitions))
     if (partition && field in patch)

@@ -8,6 +8,7 @@ import { openTestDevice } from '../../../../test/testDevice';
 import {
   listSavedRecipes,
   patchRecipe,
+  writeRecipeEdit,
 } from '../../../repositories/cooking/recipes/recipeRepository';
 import { countOutboxEntries } from '../../../repositories/platform/sync/outbox';
 
@@ -37,6 +38,28 @@ async function createAuthor(scope, host?) {
 async function expectRecipes(device, expected) {
   await device.syncRecords();
   expect(await listSavedRecipes(device.records)).toMatchObject(expected);
+}
+
+/** Returns the function that saves an editor which opens now. */
+async function openEditor(device) {
+  const [original] = await listSavedRecipes(device.records);
+  return (getPatch) => {
+    server.clock.advanceTime(MINUTE_MS);
+    const content = { ...original, ...getPatch(original) };
+    return device.records.runWrite((writer) => writeRecipeEdit(writer, original, content));
+  };
+}
+
+const appendLine =
+  (line) =>
+  ({ ingredients }) => ({
+    ingredients: [...ingredients, ...createFamilyRecipe('', [line]).ingredients],
+  });
+
+async function listLines(device) {
+  await device.syncRecords();
+  const [{ ingredients }] = await listSavedRecipes(device.records);
+  return ingredients.map(({ line }) => line);
 }
 
 test.each(['edit', 'move'])(
@@ -83,19 +106,124 @@ test.each([
   },
 );
 
-test('leaving again copies only a recipe that differs from its first copy', async () => {
+test.each([
+  ['is unchanged', {}, undefined, ['Soup']],
+  ['was moved to the family', {}, 'family', ['Soup']],
+  ['was edited', { title: 'Onion soup' }, undefined, ['Onion soup', 'Soup']],
+] as const)('rejoining with a copy that %s', async (_, patch, collection, expectedTitles) => {
   const host = await server.createUser();
-  const { user, phone, editRecipe } = await createAuthor('household');
-  for (const title of ['Soup', 'Soup', 'Onion soup']) {
-    await addHouseholdMember(host, user);
-    await phone.syncRecords();
-    await editRecipe(phone, { title });
-    await phone.syncRecords();
-    await user.callEndpoint(removeMemberEndpoint, { params: { id: user.id } });
-  }
+  const { user, phone, editRecipe } = await createAuthor('household', host);
+  const hostDevice = await openSyncedDevice(host);
+  await user.callEndpoint(removeMemberEndpoint, { params: { id: user.id } });
+  await editRecipe(hostDevice, { servings: 6 });
+  await hostDevice.syncRecords();
   await phone.syncRecords();
-  const titles = (await listSavedRecipes(phone.records)).map(({ title }) => title);
-  expect(titles.sort()).toEqual(['Onion soup', 'Soup']);
+  const [copy] = await listSavedRecipes(phone.records);
+  await phone.records.runWrite((writer) => patchRecipe(writer, copy.id, patch, collection));
+  await phone.syncRecords();
+
+  async function listTitles() {
+    await phone.syncRecords();
+    return (await listSavedRecipes(phone.records)).map(({ title }) => title).sort();
+  }
+  await addHouseholdMember(host, user);
+  expect(await listTitles()).toEqual(expectedTitles);
+  await user.callEndpoint(removeMemberEndpoint, { params: { id: user.id } });
+  expect(await listTitles()).toEqual(expectedTitles);
+});
+
+test.each([true, false])(
+  'lines added in two open editors both stay (pulled first: %s)',
+  async (isPulled) => {
+    const host = await server.createUser();
+    const { phone } = await createAuthor('household', host);
+    const hostDevice = await openSyncedDevice(host);
+    const [saveOnPhone, saveOnHost] = [await openEditor(phone), await openEditor(hostDevice)];
+    await saveOnPhone(appendLine('1 carrot'));
+    await phone.syncRecords();
+    if (isPulled) await hostDevice.syncRecords();
+    await saveOnHost(appendLine('2 potatoes'));
+    for (const device of [hostDevice, phone])
+      expect(await listLines(device)).toEqual(['1 onion', '1 carrot', '2 potatoes']);
+  },
+);
+
+test('a line that was removed does not return with an offline edit of another line', async () => {
+  const { phone, tablet } = await createAuthor('household');
+  await (
+    await openEditor(phone)
+  )(appendLine('1 carrot'));
+  for (const device of [phone, tablet]) await device.syncRecords();
+  for (const getPatch of [
+    ({ ingredients }) => ({ ingredients: ingredients.slice(0, 1) }),
+    appendLine('1 leek'),
+  ]) {
+    await (
+      await openEditor(phone)
+    )(getPatch);
+    await phone.syncRecords();
+  }
+  await (
+    await openEditor(tablet)
+  )(appendLine('2 potatoes'));
+  expect(await listLines(tablet)).toEqual(['1 onion', '1 leek', '2 potatoes']);
+});
+
+test('a recipe still syncs after more offline line edits than a push has timestamps for', async () => {
+  const { phone, tablet } = await createAuthor('household');
+  const [ingredient] = createFamilyRecipe('', ['1 onion']).ingredients;
+  const createLines = (round) =>
+    Array.from({ length: 10 }, (_, index) => `${round}${index} g onion`);
+  for (let round = 1; round <= 15; round++)
+    await (
+      await openEditor(phone)
+    )(() => ({ ingredients: createLines(round).map((line) => ({ ...ingredient, line })) }));
+  for (const device of [phone, tablet]) expect(await listLines(device)).toEqual(createLines(15));
+});
+
+test.each([true, false])(
+  'a member’s open editor cannot undo a move to Personal (pulled first: %s)',
+  async (isPulled) => {
+    const host = await server.createUser();
+    const { phone, editRecipe } = await createAuthor('household', host);
+    const hostDevice = await openSyncedDevice(host);
+    const saveOnHost = await openEditor(hostDevice);
+    await editRecipe(phone, {}, 'personal');
+    await phone.syncRecords();
+    if (isPulled) await hostDevice.syncRecords();
+    expect(await saveOnHost(() => ({ title: 'Host soup' }))).toBe(!isPulled);
+    await expectRecipes(hostDevice, []);
+    await expectRecipes(phone, [{ title: 'Soup', collection: 'personal' }]);
+    expect(await countOutboxEntries(hostDevice.records.database)).toMatchObject({
+      rejectedCount: isPulled ? 0 : 1,
+    });
+  },
+);
+
+test('the author’s open editor follows a move to Personal that it has not pulled', async () => {
+  const { phone, tablet, editRecipe } = await createAuthor('household');
+  const saveOnTablet = await openEditor(tablet);
+  await editRecipe(phone, {}, 'personal');
+  await phone.syncRecords();
+  await saveOnTablet(() => ({ title: 'Onion soup' }));
+  for (const device of [tablet, phone])
+    await expectRecipes(device, [{ title: 'Onion soup', collection: 'personal' }]);
+});
+
+test('another member deletes a family recipe only after its author has left', async () => {
+  const host = await server.createUser();
+  const { user, recipe, phone } = await createAuthor('household', host);
+  async function deleteAsHost() {
+    const device = await openSyncedDevice(host);
+    server.clock.advanceTime(MINUTE_MS);
+    await device.records.runWrite((writer) => writer.deleteRecords('recipes', [recipe.id]));
+    await device.syncRecords();
+  }
+  await deleteAsHost();
+  await expectRecipes(phone, [{ collection: 'family' }]);
+  await user.callEndpoint(removeMemberEndpoint, { params: { id: user.id } });
+  await deleteAsHost();
+  await expectRecipes(await openSyncedDevice(host), []);
 });
 
 test('an offline edit follows a family recipe into the household that its author joined', async () => {

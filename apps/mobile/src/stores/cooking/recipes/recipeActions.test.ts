@@ -20,6 +20,7 @@ import {
   deleteRecipe,
   logRecipeServings,
   moveRecipe,
+  saveRecipeEdit,
   updateRecipe,
 } from './recipeActions';
 import { createRecipeLink } from './recipeLinkStore';
@@ -95,8 +96,9 @@ test('a copy of a bundled recipe is private, moves to the family and returns aft
 test('an edit is kept when the recipe was deleted while its editor was open', async () => {
   await signIn();
   const id = await createRecipe(createSampleRecipe());
-  await deleteRecipe(await readRecipe(id));
-  await updateRecipe(id, { title: 'Edited' });
+  const original = await readRecipe(id);
+  await deleteRecipe(original);
+  await saveRecipeEdit(original, { ...original, title: 'Edited' }, 'personal');
   expect(await readRecipe(id)).toMatchObject({ title: 'Edited' });
 });
 

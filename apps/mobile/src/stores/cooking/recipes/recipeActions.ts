@@ -11,10 +11,12 @@ import {
   countOwnRecipes,
   insertRecipe,
   patchRecipe,
+  writeRecipeEdit,
 } from '../../../repositories/cooking/recipes/recipeRepository';
 import { readIsPremium, requestPremium } from '../../account/premium/paywallStore';
 import { logEntries } from '../../diary/entries/diaryStore';
 import { getCurrentTime } from '../../platform/common/clockStore';
+import { requestConfirmation } from '../../platform/common/dialogStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { deleteRecordsWithUndo } from '../../platform/sync/recordActions';
@@ -48,6 +50,28 @@ export function updateRecipe(
   collection?: SavedCollection,
 ): Promise<void> {
   return getSession().records.runWrite((writer) => patchRecipe(writer, id, patch, collection));
+}
+
+/**
+ * Saves the editor's `content` of `original`. If its author has withdrawn it, offers to save a
+ * personal copy instead. Returns the id that was saved, or null if the user declined.
+ */
+export async function saveRecipeEdit(
+  original: Recipe,
+  content: RecipeContent,
+  collection: SavedCollection,
+): Promise<string | null> {
+  const newCollection = collection === original.collection ? undefined : collection;
+  const isWritten = await getSession().records.runWrite((writer) =>
+    writeRecipeEdit(writer, original, content, newCollection),
+  );
+  if (isWritten) return original.id;
+  const isCopyConfirmed = await requestConfirmation({
+    title: i18n.t('recipes:withdrawn.title'),
+    message: i18n.t('recipes:withdrawn.message'),
+    confirmLabel: i18n.t('recipes:withdrawn.saveCopy'),
+  });
+  return isCopyConfirmed ? createRecipe(content) : null;
 }
 
 export function moveRecipe(id: string, collection: SavedCollection): Promise<void> {

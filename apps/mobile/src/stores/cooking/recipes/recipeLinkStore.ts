@@ -4,7 +4,10 @@ import {
   createRecipeLinkEndpoint,
   getRecipeLinkEndpoint,
   getSharedRecipeEndpoint,
+  listMemberLinksEndpoint,
+  revokeMemberLinkEndpoint,
   revokeRecipeLinkEndpoint,
+  type MemberLink,
   type SharedRecipe,
 } from '@tarelka/core/cooking/recipes/endpoints';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
@@ -22,6 +25,8 @@ export function useRecipeLink(id: string): QueryResult<{ url: string | null }> {
   return useQuery({
     queryKey: getLinkQueryKey(id),
     queryFn: () => getSession().api.callEndpoint(getRecipeLinkEndpoint, { params: { id } }),
+    // The recipe's author may have revoked the link.
+    staleTime: 0,
   });
 }
 
@@ -41,6 +46,20 @@ export async function revokeRecipeLink(id: string): Promise<void> {
     getLinkQueryKey(id),
     await getSession().api.callEndpoint(revokeRecipeLinkEndpoint, { params: { id } }),
   );
+}
+
+/** The links that other members made to a family recipe of the user. */
+export function useMemberLinks(id: string): QueryResult<{ links: MemberLink[] }> {
+  return useQuery({
+    queryKey: ['memberLinks', id],
+    queryFn: () => getSession().api.callEndpoint(listMemberLinksEndpoint, { params: { id } }),
+    staleTime: 0,
+  });
+}
+
+export async function revokeMemberLink(id: string, userId: string): Promise<void> {
+  await getSession().api.callEndpoint(revokeMemberLinkEndpoint, { params: { id, userId } });
+  await queryClient.invalidateQueries({ queryKey: ['memberLinks', id] });
 }
 
 export function useSharedRecipe(code: string): QueryResult<SharedRecipe> {

@@ -56,6 +56,23 @@ function listPersonalCopies(
     });
 }
 
+/** A copy is written with one timestamp, so any other one marks an edit. A move stamps only `deleted`. */
+function isCopyUnedited({
+  timestamps: { deleted, ...timestamps },
+}: ServerRecord<'recipes'>): boolean {
+  return new Set(Object.values(timestamps)).size === 1;
+}
+
+/** Lists the copies from an earlier departure that add nothing to the originals in `targetRecipes`. */
+function listRedundantCopies(
+  memberId: string,
+  memberRecipes: readonly ServerRecord<'recipes'>[],
+  targetRecipes: readonly ServerRecord<'recipes'>[],
+): ServerRecord<'recipes'>[] {
+  const copyIds = new Set(targetRecipes.map(({ id }) => deriveCopyId(memberId, 'recipes', id)));
+  return memberRecipes.filter((recipe) => copyIds.has(recipe.id) && isCopyUnedited(recipe));
+}
+
 /** Typed items with their marks, and the staples and aisles that `targetId` has not set itself. */
 async function listShoppingCopies(
   transaction: Transaction,
@@ -97,7 +114,8 @@ async function listShoppingCopies(
 /**
  * Writes what a member takes to another household. Everyone takes the avoid list and their eater.
  * The last member also takes the other eaters, likes, family recipes, pantry, staples and typed
- * items; any other gets personal copies of their own family recipes.
+ * items; any other gets personal copies of their own family recipes. Returning to the originals
+ * deletes the copies that were not edited.
  */
 export async function transferRecords(
   transaction: Transaction,
@@ -115,8 +133,15 @@ export async function transferRecords(
   }
 
   const familyRecipes = await listRecords(transaction, context, 'recipes', sourceId);
+  const personalRecipes = await listRecords(transaction, context, 'recipes', member.id);
+  const targetRecipes = await listRecords(transaction, context, 'recipes', targetId);
+  for (const { id } of listRedundantCopies(member.id, personalRecipes, targetRecipes))
+    writes.push({ table: 'recipes', scopeId: member.id, id, values: { deleted: true } });
   if (isLastMember) {
-    for (const { id, values } of familyRecipes)
+    const redundantCopies = listRedundantCopies(member.id, familyRecipes, targetRecipes);
+    for (const { id, values } of familyRecipes.filter(
+      (recipe) => !redundantCopies.includes(recipe),
+    ))
       writes.push({ table: 'recipes', scopeId: targetId, id, values });
     writes.push(...(await listShoppingCopies(transaction, context, sourceId, targetId)));
     for (const { id, values } of await listRecords(transaction, context, 'pantryItems', sourceId)) {
@@ -125,7 +150,6 @@ export async function transferRecords(
     }
   } else {
     writes.push(...listEaterTombstones(eaterRecords));
-    const personalRecipes = await listRecords(transaction, context, 'recipes', member.id);
     writes.push(...listPersonalCopies(member.id, familyRecipes, personalRecipes));
   }
 

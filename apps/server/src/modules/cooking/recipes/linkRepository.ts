@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import type { Language } from '@tarelka/core/platform/common/language';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../../database/connection';
 import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { users } from '../../platform/sessions/tables';
-import { recipeLinks } from './tables';
+import { recipeLinks, recipes } from './tables';
 
 const CODE_BYTE_COUNT = 16;
 
@@ -29,6 +29,31 @@ export async function findLinkCode(database: Database, key: LinkKey): Promise<st
     .from(recipeLinks)
     .where(matchLink(key));
   return link?.code ?? null;
+}
+
+/** Lists the links that other members made to the family recipe `recipeId`, if `user` is its author. */
+export function listMemberLinks(
+  database: Database,
+  user: LinkTarget['owner'],
+  recipeId: string,
+): Promise<{ userId: string; code: string }[]> {
+  return database
+    .select({ userId: recipeLinks.userId, code: recipeLinks.code })
+    .from(recipeLinks)
+    .innerJoin(users, eq(users.id, recipeLinks.userId))
+    .innerJoin(
+      recipes,
+      and(eq(recipes.scopeId, user.householdId), eq(sql`${recipes.id}::text`, recipeId)),
+    )
+    .where(
+      and(
+        eq(recipeLinks.recipeId, recipeId),
+        eq(recipes.authorId, user.id),
+        eq(users.householdId, user.householdId),
+        ne(users.id, user.id),
+      ),
+    )
+    .orderBy(users.householdJoinedAt);
 }
 
 /** Returns the code of the link, which is new unless the link exists. */

@@ -8,11 +8,14 @@ import {
   createRecipeLinkEndpoint,
   getRecipeLinkEndpoint,
   getSharedRecipeEndpoint,
+  listMemberLinksEndpoint,
+  revokeMemberLinkEndpoint,
   revokeRecipeLinkEndpoint,
 } from '@tarelka/core/cooking/recipes/endpoints';
 import { getMediaEndpoint } from '@tarelka/core/platform/media/endpoints';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createSamplePhoto } from '@tarelka/dev-server/samplePhoto';
+import { addHouseholdMember } from '@tarelka/dev-server/samplePlans';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { load as parseHtml } from 'cheerio';
 import { afterAll, expect, test } from 'vitest';
@@ -116,6 +119,25 @@ test('a user shares only readable recipes, and a family link ends when its creat
   expect(await getStatus(url)).toBe(200);
   await author.callEndpoint(removeMemberEndpoint, { params: { id: member.id } });
   expect(await getStatus(url)).toBe(404);
+});
+
+test('only the author sees and revokes the links that other members made', async () => {
+  const [host, member] = [await server.createUser(), await server.createUser()];
+  const [id] = await host.saveRecords('recipes', [createSampleRecipe()], 'household');
+  await addHouseholdMember(host, member);
+  const [hostLink, memberLink] = [await createLink(host, id), await createLink(member, id)];
+  const listLinks = async (user) =>
+    (await user.callEndpoint(listMemberLinksEndpoint, { params: { id } })).links;
+  const revokeLink = (user, userId) =>
+    user.callEndpoint(revokeMemberLinkEndpoint, { params: { id, userId } });
+
+  expect(await listLinks(host)).toEqual([{ userId: member.id, url: memberLink.url }]);
+  // A personal recipe with the same id does not make its owner the author of the family one.
+  await member.saveRecords('recipes', [{ ...createSampleRecipe(), id }]);
+  expect(await listLinks(member)).toEqual([]);
+  await expect(revokeLink(member, host.id)).rejects.toMatchObject({ status: 404 });
+  await revokeLink(host, member.id);
+  expect([await getStatus(hostLink.url), await getStatus(memberLink.url)]).toEqual([200, 404]);
 });
 
 test('a bundled recipe is shared in the chosen language', async () => {

@@ -3,6 +3,8 @@ import {
   createRecipeLinkEndpoint,
   getRecipeLinkEndpoint,
   getSharedRecipeEndpoint,
+  listMemberLinksEndpoint,
+  revokeMemberLinkEndpoint,
   revokeRecipeLinkEndpoint,
 } from '@tarelka/core/cooking/recipes/endpoints';
 import { ApiError } from '@tarelka/core/platform/api/errors';
@@ -13,7 +15,7 @@ import { runTransaction } from '../../../database/connection';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { getRequestLanguage, sendWebPage } from '../../../http/webPage';
 import { enforceRateLimit, type RateLimit } from '../../platform/rateLimits/service';
-import { deleteLink, findLinkCode, upsertLink } from './linkRepository';
+import { deleteLink, findLinkCode, listMemberLinks, upsertLink } from './linkRepository';
 import { copySharedRecipe, getSharedRecipe } from './linkService';
 import { snapshotRecipe } from './recipeSnapshots';
 import { renderRecipePage, renderUnavailablePage } from './sharePage';
@@ -28,6 +30,25 @@ export function registerLinkRoutes(server: FastifyInstance): void {
   registerEndpoint(server, getRecipeLinkEndpoint, async ({ params, user }) => {
     const code = await findLinkCode(database, { userId: user.id, recipeId: params.id });
     return { url: code && buildUrl(code) };
+  });
+
+  registerEndpoint(server, listMemberLinksEndpoint, async ({ params, user }) => {
+    const links = await listMemberLinks(database, user, params.id);
+    return { links: links.map(({ userId, code }) => ({ userId, url: buildUrl(code) })) };
+  });
+
+  registerEndpoint(server, revokeMemberLinkEndpoint, async ({ params: { id, userId }, user }) => {
+    const links = await listMemberLinks(database, user, id);
+    if (!links.some((link) => link.userId === userId))
+      throw new ApiError(
+        404,
+        'not_found',
+        `user ${userId} has no link to a recipe "${id}" of the caller`,
+      );
+    await runTransaction(database, (transaction) =>
+      deleteLink(transaction, { userId, recipeId: id }),
+    );
+    return {};
   });
 
   registerEndpoint(server, createRecipeLinkEndpoint, async ({ params, body, user }) => {

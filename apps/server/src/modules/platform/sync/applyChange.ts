@@ -23,14 +23,42 @@ function applyMove(batch: RecordBatch, userId: string, change: ValidChange): Pus
   return { status: 'accepted', record: batch.mergeRecord(change, omitTombstone(source)) };
 }
 
-/** Merges `change`. An edit from a device that has not pulled a move also reaches the moved record. */
-export function applyChange(batch: RecordBatch, userId: string, change: ValidChange): PushResult {
-  const rejection = checkQuota(batch.getScope(change.scopeId), batch.getRecord(change), change);
+/** True when `change` would delete, restore or edit after its deletion a record of `guardedAuthorIds`. */
+function isAuthorOverruled(
+  batch: RecordBatch,
+  change: ValidChange,
+  guardedAuthorIds: readonly string[],
+): boolean {
+  const stored = batch.getRecord(change);
+  return (
+    guardedAuthorIds.includes(stored?.authorId ?? '') &&
+    stored?.values.deleted !== change.values.deleted
+  );
+}
+
+/**
+ * Merges `change`. An edit from a device that has not pulled a move reaches the moved record and
+ * leaves the source deleted. Only they may delete or restore the records of `guardedAuthorIds`.
+ */
+export function applyChange(
+  batch: RecordBatch,
+  userId: string,
+  change: ValidChange,
+  guardedAuthorIds: readonly string[],
+): PushResult {
+  const stored = batch.getRecord(change);
+  const rejection = checkQuota(batch.getScope(change.scopeId), stored, change);
   if (rejection) return { status: 'rejected', rejection };
+  if (isAuthorOverruled(batch, change, guardedAuthorIds)) {
+    const message = `only the author of record ${change.id} may delete or restore it`;
+    return { status: 'rejected', rejection: { code: 'not_author', message } };
+  }
   if (change.isMove) return applyMove(batch, userId, change);
   const record = batch.mergeRecord(change, change, change.authorId ?? userId);
   const movedRecord = change.otherScopeKey && batch.getRecord(change.otherScopeKey);
-  if (record.values.deleted && !change.values.deleted && movedRecord?.values.deleted === false)
-    batch.mergeRecord(movedRecord, omitTombstone(change));
-  return { status: 'accepted', record };
+  if (!stored?.values.deleted || change.values.deleted || movedRecord?.values.deleted !== false)
+    return { status: 'accepted', record };
+  batch.mergeRecord(movedRecord, omitTombstone(change));
+  if (!record.values.deleted) batch.overwriteFields(change, { deleted: true });
+  return { status: 'accepted', record: batch.getRecord(change) ?? record };
 }

@@ -47,6 +47,18 @@ async function discardUnknownAuthors(
     change.authorId = memberIds.find((id) => id === change.authorId) ?? null;
 }
 
+/** Lists the other members, if `changes` touch a record that only one of them may delete. */
+async function listGuardedAuthorIds(
+  transaction: Transaction,
+  user: SessionUser,
+  batch: RecordBatch,
+  changes: readonly ValidChange[],
+): Promise<string[]> {
+  if (changes.every((change) => (batch.getRecord(change)?.authorId ?? user.id) === user.id))
+    return [];
+  return (await listMemberIds(transaction, user.householdId)).filter((id) => id !== user.id);
+}
+
 async function applyChanges(
   transaction: Transaction,
   context: ServerContext,
@@ -86,9 +98,17 @@ async function applyChanges(
     user,
     validChanges.filter((change) => !batch.getRecord(change)),
   );
+  const isGuarded = ({ table }: ValidChange): boolean =>
+    context.syncRegistry.tables[table].isDeletedByAuthor === true;
+  const guardedAuthorIds = await listGuardedAuthorIds(
+    transaction,
+    user,
+    batch,
+    validChanges.filter(isGuarded),
+  );
   const results = validatedChanges.map((change): PushResult =>
     isValidChange(change)
-      ? applyChange(batch, user.id, change)
+      ? applyChange(batch, user.id, change, isGuarded(change) ? guardedAuthorIds : [])
       : { status: 'rejected', rejection: change },
   );
   await batch.saveChanges();

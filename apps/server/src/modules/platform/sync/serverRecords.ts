@@ -1,3 +1,4 @@
+import type { FieldState } from '@tarelka/core/platform/sync/merge';
 import type { RecordKey } from '@tarelka/core/platform/sync/protocol';
 import type { RecordValues, TableName } from '@tarelka/core/platform/sync/registry';
 import type { Database, Transaction } from '../../../database/connection';
@@ -19,6 +20,7 @@ export type RecordWrite = {
 export type ServerRecord<Table extends TableName> = RecordKey & {
   authorId: string | null;
   values: RecordValues<Table>;
+  timestamps: FieldState['timestamps'];
 };
 
 /**

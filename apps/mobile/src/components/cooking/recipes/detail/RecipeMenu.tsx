@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateBack } from '../../../../hooks/platform/common/navigation';
 import { deleteRecipe, moveRecipe } from '../../../../stores/cooking/recipes/recipeActions';
+import { useRecipeAuthor } from '../../../../stores/cooking/recipes/recipeAuthorStore';
 import { getTranslationLanguage } from '../../../../stores/cooking/recipes/recipeRewriteStore';
 import { showToast } from '../../../../stores/platform/common/toastStore';
 import { MenuSheet, type MenuItem } from '../../../ui/MenuSheet';
@@ -18,6 +19,7 @@ export function RecipeMenu({
   const { t } = useTranslation(['recipes', 'common']);
   const { id, collection, isOwn } = recipe;
   const isSaved = collection !== 'bundled';
+  const hasAuthorLeft = useRecipeAuthor(id) === null;
   const [origin, destination] =
     collection === 'family' ? (['family', 'personal'] as const) : (['personal', 'family'] as const);
 
@@ -57,7 +59,7 @@ export function RecipeMenu({
       icon: destination === 'family' ? 'people-outline' : 'person-outline',
       onPress: moveWithUndo,
     },
-    isSaved && {
+    (isOwn || hasAuthorLeft) && {
       title: t('common:actions.delete'),
       icon: 'trash-outline',
       isDestructive: true,

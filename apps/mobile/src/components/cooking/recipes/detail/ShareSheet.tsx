@@ -14,6 +14,7 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { QueryView } from '../../../ui/QueryView';
 import { Sheet } from '../../../ui/Sheet';
+import { AuthorNotice, MemberLinks } from './MemberLinks';
 
 export function ShareSheet({
   recipe,
@@ -24,6 +25,7 @@ export function ShareSheet({
 }): ReactElement {
   const { t } = useTranslation('recipes');
   const link = useRecipeLink(recipe.id);
+  const isFamily = recipe.collection === 'family';
   const send = useAction(async () => {
     await shareText(await createRecipeLink(recipe));
     onClose();
@@ -36,6 +38,7 @@ export function ShareSheet({
   return (
     <Sheet title={t('detail.share')} onClose={onClose}>
       <AppText color="secondary">{t('share.message')}</AppText>
+      {isFamily && !recipe.isOwn && <AuthorNotice recipe={recipe} />}
       <QueryView query={link} skeletonHeights={[48]}>
         {({ url }) => (
           <>
@@ -63,6 +66,7 @@ export function ShareSheet({
           </>
         )}
       </QueryView>
+      {isFamily && recipe.isOwn && <MemberLinks recipe={recipe} />}
     </Sheet>
   );
 }
