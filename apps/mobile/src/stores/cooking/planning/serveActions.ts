@@ -18,8 +18,10 @@ import {
 } from '../../../repositories/cooking/pantry/pantryRepository';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { logEntries } from '../../diary/entries/diaryStore';
+import { requestConfirmation } from '../../platform/common/dialogStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
+import { readHasOtherMembers } from '../household/memberStore';
 import type { LoadedPlan } from './runPlanWrite';
 
 type Write = (writer: RecordWriter) => Promise<void>;
@@ -63,6 +65,16 @@ async function writeServedPot(
   };
 }
 
+/** Other members would see the name and ingredients of a personal recipe. */
+async function confirmPotSharing({ recipe }: ServedPot): Promise<boolean> {
+  if (recipe.collection !== 'personal' || !(await readHasOtherMembers())) return true;
+  return requestConfirmation({
+    title: i18n.t('planning:serve.shareTitle'),
+    message: i18n.t('planning:serve.shareMessage', { title: recipe.title }),
+    confirmLabel: i18n.t('planning:serve.shareConfirm'),
+  });
+}
+
 /** In one transaction: logs the user's plate, offers the others theirs and updates the pantry. */
 export async function servePot(
   pot: ServedPot,
@@ -72,9 +84,10 @@ export async function servePot(
   const entries = shouldLog
     ? createMealEntries(convertServedMeal(createServedMeal(pot), plan))
     : [];
+  const isShared = await confirmPotSharing(pot);
   let revertPot: Write | undefined;
   const entryIds = await logEntries(entries, async (writer) => {
-    revertPot = await writeServedPot(writer, pot, plan.catalog);
+    if (isShared) revertPot = await writeServedPot(writer, pot, plan.catalog);
   });
   showToast({
     message: i18n.t(shouldLog ? 'planning:serve.doneAndLogged' : 'planning:serve.done'),
