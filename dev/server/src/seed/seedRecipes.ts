@@ -1,4 +1,5 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { applyCookingMethod } from '@tarelka/core/cooking/recipes/cookingMethod';
 import { matchIngredientLines } from '@tarelka/core/cooking/recipes/ingredientLines';
 import {
   COLLECTION_SCOPES,
@@ -83,17 +84,46 @@ const RECIPES: SeedRecipe[] = [
       'Chop the eggs and cucumber and mix with the mayonnaise, dill and salt. Pack the bread separately.',
     ],
   },
+  {
+    collection: 'personal',
+    title: 'Crispy fried drumsticks',
+    servings: 4,
+    minutes: 40,
+    tags: ['Weekend'],
+    sourceAuthor: 'Example Kitchen',
+    publishedNutrition: {
+      kcal: 980,
+      protein: 38,
+      fat: 72,
+      carbs: 40,
+      servings: 4,
+      isSelected: null,
+    },
+    lines: [
+      '1 kg chicken drumsticks',
+      '1 tsp salt',
+      '2 tsp paprika',
+      '200 g flour, for dredging',
+      '1 l sunflower oil, for frying',
+    ],
+    steps: [
+      'Rub the drumsticks with the salt and 2 tsp paprika, then dredge them in the flour.',
+      'Heat the oil to 170 °C and fry the drumsticks in batches for 14 minutes.',
+      'Drain on a rack for 5 minutes.',
+    ],
+  },
 ];
 
 export async function seedRecipes({ demoUser, today }: SeedContext): Promise<void> {
   for (const [index, { collection, lines, language = 'en', ...fields }] of RECIPES.entries()) {
+    const ingredients = matchIngredientLines(lines, { catalog: loadCatalog(), language });
+    const content = { ...createEmptyContent(language), ...fields, ingredients };
     await demoUser.saveRecords(
       'recipes',
       [
         {
-          ...createEmptyContent(language),
-          ...fields,
-          ingredients: matchIngredientLines(lines, { catalog: loadCatalog(), language }),
+          ...content,
+          ingredients: applyCookingMethod(content, loadCatalog()),
           visibility: 'private',
           createdAt: `${addDays(today, index - RECIPES.length)}T12:00:00.000Z`,
         },

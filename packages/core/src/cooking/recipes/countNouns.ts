@@ -1,14 +1,16 @@
+import { inflectRussianPhrase, isAdjective } from './russianAgreement';
+
 /** Singular and plural. A noun without a slash takes "s". */
 const ENGLISH_NOUNS = `cup teaspoon tablespoon ounce pound gram liter litre pint quart clove can tin jar
   package packet bottle slice stick stalk sprig head handful piece sheet scoop fillet breast thigh
   drumstick chop steak sausage egg yolk onion shallot scallion leek carrot beet pepper cucumber
   eggplant avocado mushroom apple pear banana orange lemon lime kiwi date tortilla pita bun
-  cake potato/potatoes tomato/tomatoes mango/mangoes radish/radishes peach/peaches bunch/bunches
+  cake sleeve envelope bulb rib parsnip turnip cube potato/potatoes tomato/tomatoes mango/mangoes radish/radishes peach/peaches bunch/bunches
   pinch/pinches dash/dashes glass/glasses leaf/leaves loaf/loaves chili/chilies`;
 
 /** The forms after 1, after 2 to 4 (also after a fraction) and after 5. */
 const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/чашки/чашек ложка/ложки/ложек
-  столовая/столовые/столовых чайная/чайные/чайных щепотка/щепотки/щепоток зубчик/зубчика/зубчиков
+  щепотка/щепотки/щепоток зубчик/зубчика/зубчиков
   долька/дольки/долек ломтик/ломтика/ломтиков кусок/куска/кусков кусочек/кусочка/кусочков
   пучок/пучка/пучков веточка/веточки/веточек стебель/стебля/стеблей головка/головки/головок
   кочан/кочана/кочанов лист/листа/листов банка/банки/банок пачка/пачки/пачек
@@ -25,7 +27,6 @@ const ENGLISH_PHRASE_END = /^(of|or|and|for|to|in|with|g|kg|ml|l|oz|lbs?|c|t|tbs
 /** A count noun before one of these is its modifier: "egg whites", "lemon wedges". */
 const ENGLISH_HEAD_NOUN = /^(whites?|wedges?|halves|half|rings?|cubes?|zest|juice)$/i;
 const ENGLISH_PART_NOUN = /^(yolks?|slices?|leaf|leaves|sticks?)$/i;
-const RUSSIAN_SPOON_ADJECTIVE = /^(столов|чайн)/i;
 
 function indexForms(nouns: string): Map<string, string[]> {
   return new Map(
@@ -37,23 +38,13 @@ function indexForms(nouns: string): Map<string, string[]> {
 }
 
 const englishForms = indexForms(ENGLISH_NOUNS);
-const russianForms = indexForms(RUSSIAN_NOUNS);
+/** A feminine noun gains its accusative as a fourth form, as in "добавьте 1 луковицу". */
+const russianForms = indexForms(RUSSIAN_NOUNS.replace(/([а-я]+)а\/[а-я]+\/[а-я]+/g, '$&/$1у'));
 
-function getRussianFormIndex(count: number): number {
-  if (!Number.isInteger(count)) return 1;
-  const lastDigit = count % 100 >= 11 && count % 100 <= 14 ? 0 : count % 10;
-  if (lastDigit === 1) return 0;
-  return lastDigit >= 2 && lastDigit <= 4 ? 1 : 2;
-}
-
-function inflectWords(words: readonly string[], count: number): string[] {
-  const [firstWord = ''] = words;
-  if (russianForms.has(firstWord)) {
-    const wordCount = RUSSIAN_SPOON_ADJECTIVE.test(firstWord) ? 2 : 1;
-    return words.map((word, index) =>
-      index < wordCount ? (russianForms.get(word)?.[getRussianFormIndex(count)] ?? word) : word,
-    );
-  }
+function inflectWords(words: readonly string[], count: number, isObject: boolean): string[] {
+  const russianIndex = words.findIndex((word) => russianForms.has(word) || !isAdjective(word));
+  const forms = russianForms.get(words[russianIndex] ?? '');
+  if (forms) return inflectRussianPhrase(words, russianIndex, forms, count, isObject);
   const nounIndex = words.slice(0, MAX_ENGLISH_WORD_COUNT).findIndex((word, index) => {
     const nextWord = words[index + 1] ?? '';
     const isModifier =
@@ -68,12 +59,12 @@ function inflectWords(words: readonly string[], count: number): string[] {
 
 /**
  * Makes the counted noun at the start of `text` agree with `count`. `text` is what follows a
- * quantity; an unknown noun stays as written.
+ * quantity; an unknown noun stays as written. `isObject` selects the Russian accusative.
  */
-export function inflectCountNoun(text: string, count: number): string {
+export function inflectCountNoun(text: string, count: number, isObject = false): string {
   return text.replace(
     /^( +(?:\([^)]*\) +)?)([a-zа-яё-]+(?: [a-zа-яё-]+)*)/i,
     (_, prefix: string, phrase: string) =>
-      prefix + inflectWords(phrase.split(' '), count).join(' '),
+      prefix + inflectWords(phrase.split(' '), count, isObject).join(' '),
   );
 }

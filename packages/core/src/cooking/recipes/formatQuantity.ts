@@ -11,7 +11,7 @@ const FRACTIONS = [
   [3 / 4, '¾'],
   [1, ''],
 ] as const;
-const MAX_RELATIVE_ERROR = 0.05;
+const MIN_FRACTION = 1 / 8;
 const DECIMAL_UNITS: readonly (string | null)[] = ['g', 'kg', 'ml', 'l'];
 
 export interface FormattedQuantity {
@@ -20,13 +20,12 @@ export interface FormattedQuantity {
   value: number;
 }
 
-function formatFraction(quantity: number): FormattedQuantity | null {
+function formatFraction(quantity: number): FormattedQuantity {
   const wholePart = Math.floor(quantity);
   const getError = (fraction: number): number => Math.abs(wholePart + fraction - quantity);
   const [fraction, symbol] = FRACTIONS.reduce((nearest, candidate) =>
     getError(candidate[0]) < getError(nearest[0]) ? candidate : nearest,
   );
-  if (getError(fraction) > quantity * MAX_RELATIVE_ERROR) return null;
   const value = wholePart + fraction;
   return { value, text: `${Math.floor(value) || ''}${symbol}` };
 }
@@ -37,8 +36,8 @@ export function formatQuantity(
   unit: string | null,
   language: Language,
 ): FormattedQuantity {
-  const fraction = quantity < 10 && !DECIMAL_UNITS.includes(unit) && formatFraction(quantity);
-  if (fraction) return fraction;
+  if (quantity < 10 && !DECIMAL_UNITS.includes(unit))
+    return formatFraction(Math.max(quantity, MIN_FRACTION));
   const value =
     quantity < 1 ? Number(quantity.toPrecision(2)) : roundTo(quantity, quantity < 10 ? 2 : 0);
   return { value, text: String(value).replace('.', language === 'ru' ? ',' : '.') };

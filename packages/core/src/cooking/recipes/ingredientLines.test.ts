@@ -101,6 +101,17 @@ describe('scaleIngredient', () => {
     ['1 tsp black pepper', 2, '2 tsp black pepper'],
     ['1 cup plus 2 tbsp 2% milk', 2, '2 cups plus 4 tbsp 2% milk'],
     ['a handful of spinach', 2, 'a handful of spinach × 2'],
+    ['1/8 tsp cayenne', 0.5, '1 pinch cayenne'],
+    ['3/4 cup milk', 0.5, '6 tbsp milk'],
+    ['1 tablespoon oil', 1 / 3, '1 tsp oil'],
+    ['2 tsp cumin', 3, '2 tbsp cumin'],
+    ['6 tbsp (3/4 stick) butter', 3, '1 cup + 2 tbsp (2¼ sticks) butter'],
+    ['1 lb beef', 1 / 8, '2 oz beef'],
+    ['3 eggs + 1 yolk', 2, '6 eggs + 2 yolks'],
+    ['2 tbsp lemon juice (from 1 lemon)', 2, '4 tbsp lemon juice (from 2 lemons)'],
+    ['1 tbsp thyme or 1 tsp dried', 2, '2 tbsp thyme or 2 tsp dried'],
+    ['2 x 400 g / 14 oz cans tomatoes', 2, '4 x 400 g / 14 oz cans tomatoes'],
+    ['1 lemon, cut into 8 wedges', 2, '2 lemons, cut into 8 wedges'],
     ['Salt, to taste', 2, 'Salt, to taste'],
   ])('scales "%s" by %d', (line, factor, expected) => {
     expect(scaleIngredient(matchIngredientLine(line, options), factor, 'en').line).toBe(expected);
@@ -111,6 +122,13 @@ describe('scaleIngredient', () => {
     ['1 яйцо', 5, '5 яиц'],
     ['Чеснок — 2 зубчика', 0.5, 'Чеснок — 1 зубчик'],
     ['1 столовая ложка сахара', 2, '2 столовые ложки сахара'],
+    ['1 крупная луковица', 2, '2 крупные луковицы'],
+    ['1 средняя луковица', 5, '5 средних луковиц'],
+    ['1 крупная красная луковица', 0.5, '½ крупной красной луковицы'],
+    ['2 больших свежих огурца', 0.5, '1 большой свежий огурец'],
+    ['2 куриных яйца', 0.5, '1 куриное яйцо'],
+    ['Мука — 0,5 кг', 1 / 3, 'Мука — 167 г'],
+    ['Масло — 1 ст. л.', 1 / 3, 'Масло — 1 ч. л.'],
     ['полстакана муки', 4, '2 стакана муки'],
   ])('scales "%s" by %d', (line, factor, expected) => {
     expect(scaleIngredient(matchIngredientLine(line, options), factor, 'ru').line).toBe(expected);

@@ -4,6 +4,7 @@ import type { ParserOptions } from '../../food/parsing/parserTypes';
 import { roundTo } from '../../platform/common/numbers';
 import { RECIPE_GRAMS_RANGE, type RecipeFood, type RecipeIngredient } from './recipe';
 
+const EQUIPMENT_PART = { share: 0, reason: 'notFood' } as const;
 const SECTION_HEADING_PATTERN = /^(\D.{0,198}):$/;
 
 export function createFoodSnapshot({ id, name, per100g }: Food): RecipeFood {
@@ -21,7 +22,7 @@ export function matchIngredientLine(line: string, options: ParserOptions): Recip
     unit,
     grams,
     food: food && createFoodSnapshot(food),
-    ...(parsed.isEquipment && { eaten: { share: 0, reason: 'notFood' } }),
+    ...(parsed.isEquipment && { eaten: EQUIPMENT_PART }),
     ...((parsed.confidence === 'low' || parsed.isMassEstimated) && { isUncertain: true }),
   };
 }
@@ -79,4 +80,16 @@ export function assignIngredientFood(ingredient: RecipeIngredient, food: Food): 
     food: createFoodSnapshot(food),
     grams: computeLineGrams(ingredient.line, food) ?? ingredient.grams,
   };
+}
+
+/** Sets the share of the mass that is eaten. A null `share` returns to the inferred one. */
+export function assignEatenShare(
+  ingredient: RecipeIngredient,
+  share: number | null,
+): RecipeIngredient {
+  if (share !== null) return { ...ingredient, eaten: { share, reason: 'manual' } };
+  const { eaten, ...wholeIngredient } = ingredient;
+  return !ingredient.food && parseIngredientLine(ingredient.line).isEquipment
+    ? { ...ingredient, eaten: EQUIPMENT_PART }
+    : wholeIngredient;
 }

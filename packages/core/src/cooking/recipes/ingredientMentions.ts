@@ -19,6 +19,7 @@ const TERM_ALIASES: readonly (readonly [RegExp, string])[] = [
 const RUSSIAN_ADJECTIVE = /(ый|ий|ой|ая|яя|ое|ее|ые|ие|ого|его|ых|их)$/;
 /** Nouns that name an ingredient only together with another word of its name. */
 const GENERIC_TERM = /^(mix|blend|powder|extract|смес)$/;
+const UTENSIL = /^(pan|tin|pot|tray|sheet|cup|cooker)s?$|^dish/;
 
 interface IngredientName {
   terms: Set<string>;
@@ -63,6 +64,10 @@ function readIngredientName({ line, food }: RecipeIngredient): IngredientName {
   };
 }
 
+function isEnglishNoun(word: Word): boolean {
+  return UTENSIL.test(word.text) || (isContentWord(word) && !isCyrillic(word.text));
+}
+
 /** The whole part is the number of words of `name` from `startIndex`; the fraction breaks ties. */
 function scoreMention(name: IngredientName, words: readonly Word[], startIndex: number): number {
   let endIndex = startIndex;
@@ -74,7 +79,7 @@ function scoreMention(name: IngredientName, words: readonly Word[], startIndex: 
   const hasHead = terms.includes(name.headTerm ?? '');
   const nextWord = words[endIndex];
   // "Cake pan" does not mention cake flour.
-  const isAttribute = !hasHead && nextWord && isContentWord(nextWord) && !isCyrillic(nextWord.text);
+  const isAttribute = !hasHead && nextWord && isEnglishNoun(nextWord);
   if (nounCount === 0 || isAttribute || terms.every((term) => GENERIC_TERM.test(term))) return 0;
   return terms.length + Math.min(1, nounCount / name.nounTerms.size) / 2 + (hasHead ? 0.25 : 0);
 }

@@ -1,61 +1,40 @@
 import { readLineStructure } from '../../food/parsing/ingredients/lineStructure';
-import { readQuantity } from '../../food/parsing/measures/quantities';
+import { getUnitKind, isExactUnit } from '../../food/parsing/measureUnits';
 import { scanTokens } from '../../food/parsing/text/tokens';
 import { classifyToken } from '../../food/parsing/vocabulary/wordClasses';
 import type { Language } from '../../platform/common/language';
 import { roundTo } from '../../platform/common/numbers';
-import { inflectCountNoun } from './countNouns';
 import { formatQuantity } from './formatQuantity';
 import type { RecipeIngredient } from './recipe';
+import { scaleTextAmounts } from './scaleText';
+import { findStepAmounts } from './stepAmounts';
+import { findTextAmounts, type TextAmount } from './textAmounts';
 
-interface QuantitySpan {
-  start: number;
-  end: number;
-  /** The number, or both bounds of a range. */
-  values: number[];
-  unit: string | null;
-}
+/** Introduces a second count of the same ingredient: "(about 2 lemons)", "+ 1 yolk". */
+const COUNT_PREFIX = /(?:[(+~]|[ (](?:about|from|or|and|plus|of|или|и|около|примерно)) ?$/i;
 
 /** Finds the numbers that grow with the recipe. The "14 oz" of "1 (14 oz) can" does not. */
-function findQuantitySpans(line: string): QuantitySpan[] {
-  const tokens = scanTokens(line).map(classifyToken);
-  const { measure, addend } = readLineStructure(tokens);
-  const amounts = [measure, addend].flatMap((amount) => {
-    if (!amount) return [];
-    const { equivalent, start } = amount;
-    return equivalent && !equivalent.isPerUnit ? [amount, { ...equivalent, start }] : [amount];
+function findLineAmounts(line: string): TextAmount[] {
+  const { measure } = readLineStructure(scanTokens(line).map(classifyToken));
+  const mainAmount = findTextAmounts(line).find(
+    ({ start, values }) => measure && start >= measure.start && values[0] === measure.quantity,
+  );
+  if (!measure || !mainAmount) return [];
+  const furtherAmounts = findStepAmounts(line).filter(({ start, end, unit, isNumeral }) => {
+    if (start <= mainAmount.start || !isNumeral || /^ each/.test(line.slice(end))) return false;
+    if (isExactUnit(unit)) return !measure.equivalent?.isPerUnit;
+    if (getUnitKind(unit) !== 'count') return true;
+    return COUNT_PREFIX.test(line.slice(0, start)) && (unit !== null || line[end] === ' ');
   });
-  let nextIndex = 0;
-  return amounts.flatMap(({ quantity, unit, start }) => {
-    for (const [index, token] of tokens.entries()) {
-      const reading =
-        index >= nextIndex && token.start >= start ? readQuantity(tokens, index) : null;
-      if (!reading || reading.value !== quantity) continue;
-      nextIndex = reading.endIndex;
-      const values = reading.maxValue === null ? [quantity] : [quantity, reading.maxValue];
-      return { start: token.start, end: tokens[nextIndex - 1]?.end ?? token.end, values, unit };
-    }
-    return [];
-  });
+  return [mainAmount, ...furtherAmounts];
 }
 
 function scaleLine({ line, grams }: RecipeIngredient, factor: number, language: Language): string {
-  const spans = findQuantitySpans(line);
+  const amounts = findLineAmounts(line);
   // An amount without a number, as in "a handful of basil".
-  if (spans.length === 0 && grams)
-    return `${line} × ${formatQuantity(factor, null, language).text}`;
-  return spans.reduceRight((text, { start, end, values, unit }) => {
-    const bounds = values.map((value) => formatQuantity(value * factor, unit, language));
-    // "Полстакана" has no space after its number.
-    const remainder = /пол$/i.test(text.slice(start, end))
-      ? text.slice(end).replace(/^[ -]?/, ' ')
-      : text.slice(end);
-    return (
-      text.slice(0, start) +
-      bounds.map((bound) => bound.text).join('–') +
-      inflectCountNoun(remainder, Math.max(...bounds.map((bound) => bound.value)))
-    );
-  }, line);
+  return amounts.length === 0 && grams
+    ? `${line} × ${formatQuantity(factor, null, language).text}`
+    : scaleTextAmounts(line, amounts, factor, { language, isObject: false });
 }
 
 /** Multiplies the amount by `factor`, in the text of the line too. */

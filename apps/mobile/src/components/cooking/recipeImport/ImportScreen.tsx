@@ -12,10 +12,11 @@ export function ImportScreen(): ReactElement {
   const recipeImport = useRecipeImport();
   const { state } = recipeImport;
   if (state.status !== 'completed') return <ImportForm recipeImport={recipeImport} />;
+  const { recipe, warnings } = state.result;
   return (
     <RecipeEditor
       title={t('draft.title')}
-      draft={state.result.recipe}
+      draft={warnings.includes('missingServings') ? { ...recipe, servings: 0 } : recipe}
       notice={<DraftNotice result={state.result} />}
       source={<DraftSource result={state.result} />}
       onSaved={(id) => router.replace(`/recipes/${id}`)}

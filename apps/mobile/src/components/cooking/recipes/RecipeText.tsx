@@ -1,7 +1,11 @@
 import { bindQuantitiesToUnits } from '@tarelka/core/cooking/recipes/formatQuantity';
-import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
-import { isIngredientMatched } from '@tarelka/core/cooking/recipes/recipeNutrition';
+import type { RecipeContent, RecipeIngredient } from '@tarelka/core/cooking/recipes/recipe';
+import {
+  computeIngredientKcal,
+  isIngredientMatched,
+} from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { scaleIngredient } from '@tarelka/core/cooking/recipes/scaleIngredient';
+import { scaleSteps } from '@tarelka/core/cooking/recipes/scaleSteps';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,6 +26,11 @@ interface RecipeProps {
   recipe: RecipeContent;
 }
 
+interface ScaledRecipeProps extends RecipeProps {
+  /** Defaults to the servings of `recipe`. */
+  servings?: number;
+}
+
 /** The title, time, yield and meal types. `children` are further tags. */
 export function RecipeHeading({
   recipe,
@@ -40,6 +49,9 @@ export function RecipeHeading({
         {recipe.title}
       </AppText>
       <AppText color="secondary">{facts.filter(Boolean).join(' · ')}</AppText>
+      {recipe.sourceAuthor ? (
+        <AppText color="secondary">{t('detail.author', { name: recipe.sourceAuthor })}</AppText>
+      ) : null}
       {recipe.tags.length > 0 || children ? (
         <Row gap="xs" isWrapping>
           {children}
@@ -52,13 +64,42 @@ export function RecipeHeading({
   );
 }
 
-/** The lines scaled to `servings`, with the mass of each amount that is not metric. */
+/** A line with its energy, the mass of an amount that is not metric, and the share that is eaten. */
+function IngredientLine({ ingredient }: { ingredient: RecipeIngredient }): ReactElement {
+  const { t } = useTranslation('recipes');
+  const { formatGrams, formatKcal } = useFormatters();
+  const { formatEatenPart } = useRecipeFormatters();
+  const { line, unit, eaten } = ingredient;
+  const grams = METRIC_UNITS.includes(unit) ? 0 : Math.round(ingredient.grams ?? 0);
+  const details = [grams > 0 && formatGrams(grams), eaten && formatEatenPart(eaten)].filter(
+    Boolean,
+  );
+  const kcal = Math.round(computeIngredientKcal(ingredient));
+  const isMatched = isIngredientMatched(ingredient);
+  return (
+    <Row testID="ingredient-line" style={styles.ingredient}>
+      <Column isFlexible>
+        <AppText>{bindQuantitiesToUnits(line)}</AppText>
+        {details.length > 0 && (
+          <AppText variant="small" color="secondary" isNumeric>
+            {details.join(' · ')}
+          </AppText>
+        )}
+      </Column>
+      {(kcal > 0 || !isMatched) && (
+        <AppText variant="small" color={isMatched ? 'secondary' : 'warning'} isNumeric>
+          {isMatched && ingredient.isUncertain ? '≈' : ''}
+          {isMatched ? formatKcal(kcal) : t('nutrition.notCounted')}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
 export function IngredientLines({
   recipe,
   servings = recipe.servings,
-}: RecipeProps & { servings?: number }): ReactElement {
-  const { t } = useTranslation('recipes');
-  const { formatGrams } = useFormatters();
+}: ScaledRecipeProps): ReactElement {
   const ingredients = useMemo(
     () =>
       recipe.ingredients.map((item) =>
@@ -69,29 +110,24 @@ export function IngredientLines({
   return (
     <IngredientSections
       ingredients={ingredients}
-      renderRow={(ingredient) => {
-        const grams = METRIC_UNITS.includes(ingredient.unit)
-          ? 0
-          : Math.round(ingredient.grams ?? 0);
-        const isMatched = isIngredientMatched(ingredient);
-        return (
-          <Row testID="ingredient-line" style={styles.ingredient}>
-            <AppText isFlexible>{bindQuantitiesToUnits(ingredient.line)}</AppText>
-            {(grams > 0 || !isMatched) && (
-              <AppText variant="small" color={isMatched ? 'secondary' : 'warning'} isNumeric>
-                {isMatched ? formatGrams(grams) : t('nutrition.notCounted')}
-              </AppText>
-            )}
-          </Row>
-        );
-      }}
+      renderRow={(ingredient) => <IngredientLine ingredient={ingredient} />}
     />
   );
 }
 
-export function StepList({ recipe: { steps } }: RecipeProps): ReactElement | null {
+export function StepList({
+  recipe,
+  servings = recipe.servings,
+}: ScaledRecipeProps): ReactElement | null {
   const { t } = useTranslation('recipes');
   const { tints } = useTheme();
+  const steps = useMemo(
+    () =>
+      servings === recipe.servings
+        ? recipe.steps
+        : scaleSteps(recipe, servings).map(({ text }) => text),
+    [recipe, servings],
+  );
   if (steps.length === 0) return null;
   return (
     <Section title={t('steps')}>

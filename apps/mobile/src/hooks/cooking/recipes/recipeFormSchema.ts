@@ -81,13 +81,14 @@ export type RecipeFormValues = z.input<typeof recipeFormSchema>;
 export type RecipeFormOutput = z.output<typeof recipeFormSchema>;
 export type RecipeForm = UseFormReturn<RecipeFormValues, unknown, RecipeFormOutput>;
 
+/** `draft.servings` of 0 leaves the field empty, so that saving asks for it. */
 export function createFormValues(
   draft: RecipeContent,
   collection: SavedCollection,
 ): RecipeFormValues {
   return {
     ...draft,
-    servings: String(draft.servings),
+    servings: String(draft.servings || ''),
     minutes: String(draft.minutes ?? ''),
     steps: (draft.steps.length > 0 ? draft.steps : ['']).map((text) => ({ text })),
     sourceUrl: draft.sourceUrl ?? '',

@@ -1,4 +1,5 @@
 import {
+  assignEatenShare,
   assignIngredientFood,
   reviseIngredientLine,
 } from '@tarelka/core/cooking/recipes/ingredientLines';
@@ -10,6 +11,7 @@ import {
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import type { Food } from '@tarelka/core/food/foods/food';
 import { nameSchema } from '@tarelka/core/platform/common/language';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 import { useRef, useState } from 'react';
 import {
   createOptionalNumberFieldSchema,
@@ -19,14 +21,16 @@ import { useFormatters } from '../../platform/common/useFormatters';
 
 const lineFieldSchema = createTextFieldSchema(ingredientLineSchema);
 const gramsFieldSchema = createOptionalNumberFieldSchema(RECIPE_GRAMS_RANGE);
+const percentFieldSchema = createOptionalNumberFieldSchema({ min: 0, max: 100 });
 
 interface TextInputState {
   value: string;
+  placeholder?: string;
   error?: string;
   onChangeText: (text: string) => void;
 }
 
-interface IngredientInput extends Record<'line' | 'grams' | 'section', TextInputState> {
+interface IngredientInput extends Record<'line' | 'grams' | 'share' | 'section', TextInputState> {
   selectFood: (food: Food) => void;
 }
 
@@ -41,6 +45,11 @@ export function useIngredientInput(
   const [sectionText, setSectionText] = useState(ingredient.section ?? '');
   /** Null shows the mass that was derived from the line. */
   const [gramsText, setGramsText] = useState<string | null>(null);
+  const percentText = formatInputNumber(roundTo(100 * (ingredient.eaten?.share ?? 1), 1));
+  /** Empty leaves the share to `applyCookingMethod`. */
+  const [shareText, setShareText] = useState(
+    ingredient.eaten?.reason === 'manual' ? percentText : '',
+  );
   /** Line edits start from the latest correction, which a half-typed line would otherwise reset. */
   const correctedIngredient = useRef(ingredient);
 
@@ -67,7 +76,18 @@ export function useIngredientInput(
       onChangeText(text) {
         setGramsText(text);
         const { data: grams } = gramsFieldSchema.safeParse(text);
-        applyCorrection({ ...ingredient, grams: grams ?? null });
+        applyCorrection({ ...ingredient, grams: grams ?? null, isUncertain: false });
+      },
+    },
+    share: {
+      value: shareText,
+      placeholder: percentText,
+      error: percentFieldSchema.safeParse(shareText).error?.issues[0]?.message,
+      onChangeText(text) {
+        setShareText(text);
+        const { data: percent } = percentFieldSchema.safeParse(text);
+        if (percent !== undefined)
+          applyCorrection(assignEatenShare(ingredient, percent && percent / 100));
       },
     },
     section: {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { applyCookingMethod } from '@tarelka/core/cooking/recipes/cookingMethod';
 import { matchIngredientLines } from '@tarelka/core/cooking/recipes/ingredientLines';
 import type {
   Recipe,
@@ -63,7 +64,11 @@ async function buildContent(values: RecipeFormOutput): Promise<RecipeContent> {
     steps: fields.steps.map(({ text }) => text).filter(Boolean),
     tags: appendTags(fields.tags, newTags),
   };
-  return { ...content, language: detectRecipeLanguage(content) };
+  return {
+    ...content,
+    ingredients: applyCookingMethod(content, await getCatalog()),
+    language: detectRecipeLanguage(content),
+  };
 }
 
 export function useRecipeForm(options: RecipeFormOptions, onInvalid: () => void): RecipeFormState {

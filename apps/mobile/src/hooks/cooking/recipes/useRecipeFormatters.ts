@@ -1,4 +1,5 @@
-import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
+import { reviewRecipeNutrition } from '@tarelka/core/cooking/recipes/nutritionReview';
+import type { EatenPart, RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../platform/common/useFormatters';
@@ -8,6 +9,8 @@ interface RecipeFormatters {
   formatDuration: (seconds: number) => string;
   /** The time and the energy of a serving, such as "25 min · 480 kcal". */
   formatRecipeSummary: (recipe: RecipeContent) => string;
+  /** For example "8% absorbed". */
+  formatEatenPart: (part: EatenPart) => string;
 }
 
 export function useRecipeFormatters(): RecipeFormatters {
@@ -27,15 +30,21 @@ export function useRecipeFormatters(): RecipeFormatters {
   }
 
   function formatRecipeSummary(recipe: RecipeContent): string {
-    const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
+    const { perServing } = computeRecipeNutrition(recipe);
     const kcal = formatKcal(perServing.kcal);
+    const { doubt } = reviewRecipeNutrition(recipe);
+    const qualifier = doubt === 'partial' ? 'atLeast' : 'about';
     return [
       recipe.minutes && formatDuration(recipe.minutes * 60),
-      perServing.kcal > 0 && (unmatchedCount > 0 ? t('nutrition.atLeast', { kcal }) : kcal),
+      perServing.kcal > 0 && (doubt ? t(`nutrition.${qualifier}`, { kcal }) : kcal),
     ]
       .filter(Boolean)
       .join(' · ');
   }
 
-  return { formatDuration, formatRecipeSummary };
+  function formatEatenPart({ reason, share }: EatenPart): string {
+    return t(`eaten.${reason}`, { percent: Math.round(100 * share) });
+  }
+
+  return { formatDuration, formatEatenPart, formatRecipeSummary };
 }

@@ -6,7 +6,7 @@ import {
   type PostReaction,
 } from '@tarelka/core/community/feed/post';
 import * as endpoints from '@tarelka/core/community/feed/postEndpoints';
-import { createRecipe } from '../../cooking/recipes/recipeActions';
+import { saveRecipeCopy } from '../../cooking/recipes/recipeActions';
 import { uploadMedia } from '../../platform/media/mediaActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { reloadContests } from '../contests/contestStore';
@@ -50,9 +50,9 @@ export async function deletePost(id: string): Promise<void> {
   void reloadContests();
 }
 
-/** Saves a personal copy. Returns its id, or null if the user declined the paywall. */
+/** Saves a personal copy once. Returns its id, or null if the user declined the paywall. */
 export async function savePostRecipe(id: string): Promise<string | null> {
-  return createRecipe(
+  return saveRecipeCopy(
     await getSession().api.callEndpoint(endpoints.copyPostRecipeEndpoint, { params: { id } }),
   );
 }

@@ -5,11 +5,13 @@ import {
   type SavedCollection,
 } from '@tarelka/core/cooking/recipes/recipe';
 import { createServingsDraft } from '@tarelka/core/cooking/recipes/recipeEntry';
+import { findRecipeCopy } from '@tarelka/core/cooking/recipes/recipeSource';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { i18n } from '../../../i18n';
 import {
   countOwnRecipes,
   insertRecipe,
+  listSavedRecipes,
   patchRecipe,
   writeRecipeEdit,
 } from '../../../repositories/cooking/recipes/recipeRepository';
@@ -41,6 +43,12 @@ export async function createRecipe(
     insertRecipe(writer, { ...content, id }, collection, getCurrentTime()),
   );
   return id;
+}
+
+/** Like `createRecipe` for the content of a link or a post, but returns an existing copy's id. */
+export async function saveRecipeCopy(content: RecipeContent): Promise<string | null> {
+  const recipes = await listSavedRecipes(getSession().records);
+  return findRecipeCopy(recipes, content.sourceRecipeId)?.id ?? createRecipe(content);
 }
 
 /** Writes `patch` and, given a `collection`, moves the recipe there in the same transaction. */

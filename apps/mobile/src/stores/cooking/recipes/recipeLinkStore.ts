@@ -15,7 +15,7 @@ import { queryClient } from '../../platform/api/queryClient';
 import { getSession } from '../../platform/sessions/sessionStore';
 import type { QueryResult } from '../../platform/sync/defineLocalQuery';
 import { syncNow } from '../../platform/sync/syncStore';
-import { createRecipe } from './recipeActions';
+import { saveRecipeCopy } from './recipeActions';
 
 function getLinkQueryKey(recipeId: string): string[] {
   return ['recipeLink', recipeId];
@@ -71,9 +71,9 @@ export function useSharedRecipe(code: string): QueryResult<SharedRecipe> {
   });
 }
 
-/** Saves a personal copy. Returns its id, or null if the user declined the paywall. */
+/** Saves a personal copy once. Returns its id, or null if the user declined the paywall. */
 export async function saveSharedRecipe(code: string): Promise<string | null> {
-  return createRecipe(
+  return saveRecipeCopy(
     await getSession().api.callEndpoint(copySharedRecipeEndpoint, { params: { code } }),
   );
 }

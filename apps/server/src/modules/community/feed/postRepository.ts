@@ -50,9 +50,16 @@ export const selectPost = prepareRowQuery<Post>(
 );
 
 /** `$3` is true for a moderator, who must be able to judge an entry despite a block. */
-export const selectPostRecipe = prepareRowQuery<{ id: string; recipe: RecipeContent }>(
+export const selectPostRecipe = prepareRowQuery<{
+  id: string;
+  recipe: RecipeContent;
+  recipeId: string | null;
+  authorName: string | null;
+}>(
   'recipe post',
-  `select p.id, p.recipe from posts p
+  `select p.id, p.recipe, p.recipe_id as "recipeId",
+    (select name from users where id = p.author_id and p.recipe_id is not null) as "authorName"
+  from posts p
   where p.id = $2 and p.recipe is not null and (${IS_OWN_OR_VISIBLE} or $3 and not p.is_hidden)`,
 );
 

@@ -1,4 +1,5 @@
 import * as endpoints from '@tarelka/core/community/feed/postEndpoints';
+import { creditRecipeSource } from '@tarelka/core/cooking/recipes/recipeSource';
 import type { FastifyInstance } from 'fastify';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { grantSubjectMedia } from '../../platform/media/references';
@@ -39,9 +40,13 @@ export function registerPostRoutes(server: FastifyInstance): void {
     return (await selectPostRecipe(database, [user.id, params.id, isModerator])).recipe;
   });
   registerEndpoint(server, endpoints.copyPostRecipeEndpoint, async ({ user, params }) => {
-    const { id, recipe } = await selectPostRecipe(database, [user.id, params.id, false]);
+    const { id, recipe, recipeId, authorName } = await selectPostRecipe(database, [
+      user.id,
+      params.id,
+      false,
+    ]);
     await grantSubjectMedia(database, { type: 'postRecipe', id }, user.id);
-    return recipe;
+    return creditRecipeSource(recipe, { recipeId: recipeId ?? id, authorName });
   });
 
   registerEndpoint(server, endpoints.listCommentsEndpoint, async ({ user, params, query }) => {

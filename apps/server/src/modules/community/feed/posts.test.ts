@@ -166,7 +166,13 @@ test('a posted recipe is a public snapshot that earns points until its last post
   await anna.saveRecords('recipes', [{ id: recipeId, title: 'Private rename' }]);
   expect(
     await boris.callEndpoint(endpoints.copyPostRecipeEndpoint, { params: posts[0] }),
-  ).toMatchObject({ title: 'Toasted granola', tags: [], photoMediaIds: [photoId] });
+  ).toMatchObject({
+    title: 'Toasted granola',
+    tags: [],
+    photoMediaIds: [photoId],
+    sourceRecipeId: recipeId,
+    sourceAuthor: (await anna.getSessionUser()).name,
+  });
 
   const states = [];
   for (const post of posts) {

@@ -84,7 +84,7 @@ describe('text', () => {
     const { recipe, warnings } = await importRecipe({ text: formatSampleText('en', oversized) });
     expect([recipe.ingredients.length, recipe.steps.length, warnings]).toEqual([
       100,
-      2,
+      28,
       ['truncated'],
     ]);
     expect(recipe.steps.join(' ')).toBe(longStep);

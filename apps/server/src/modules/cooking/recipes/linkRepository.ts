@@ -16,7 +16,7 @@ interface LinkKey {
 interface LinkTarget {
   recipeId: string;
   language: Language;
-  owner: { id: string; householdId: string };
+  owner: { id: string; householdId: string; name: string };
 }
 
 function matchLink({ userId, recipeId }: LinkKey): SQL | undefined {
@@ -89,7 +89,7 @@ export async function findLinkTarget(
     .select({
       recipeId: recipeLinks.recipeId,
       language: recipeLinks.language,
-      owner: { id: users.id, householdId: users.householdId },
+      owner: { id: users.id, householdId: users.householdId, name: users.name },
     })
     .from(recipeLinks)
     .innerJoin(users, eq(users.id, recipeLinks.userId))

@@ -1,5 +1,6 @@
 import type { SharedRecipe } from '@tarelka/core/cooking/recipes/endpoints';
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
+import { creditRecipeSource } from '@tarelka/core/cooking/recipes/recipeSource';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { Database } from '../../../database/connection';
 import type { ServerContext } from '../../../serverModule';
@@ -14,6 +15,8 @@ interface LinkedRecipe {
   /** The synced record as a subject of media references; null for a bundled recipe. */
   mediaSubject: { type: string; id: string } | null;
   photos: SignableFile[];
+  /** `authorName` is null when the owner of the link did not write the recipe. */
+  source: { recipeId: string; authorName: string | null };
 }
 
 /** A link shows the recipe as its owner sees it now, so it ends with the owner's access. */
@@ -24,7 +27,11 @@ async function resolveLink(database: Database, code: string): Promise<LinkedReci
   if (!snapshot)
     throw new ApiError(404, 'recipe_link_not_found', 'code matches no link with a readable recipe');
   const { content, record } = snapshot;
-  if (!record) return { content, mediaSubject: null, photos: [] };
+  const source = {
+    recipeId: target.recipeId,
+    authorName: record?.isOwn ? target.owner.name : null,
+  };
+  if (!record) return { content, mediaSubject: null, photos: [], source };
 
   const mediaSubject = { type: 'recipes', id: `${record.scopeId}/${record.id}` };
   const files = await listSubjectMedia(database, mediaSubject.type, [mediaSubject.id]);
@@ -35,6 +42,7 @@ async function resolveLink(database: Database, code: string): Promise<LinkedReci
     photos,
     content: { ...content, photoMediaIds: photos.map(({ id }) => id) },
     mediaSubject,
+    source,
   };
 }
 
@@ -49,7 +57,7 @@ export async function copySharedRecipe(
   code: string,
   userId: string,
 ): Promise<RecipeContent> {
-  const { content, mediaSubject } = await resolveLink(database, code);
+  const { content, mediaSubject, source } = await resolveLink(database, code);
   if (mediaSubject) await grantSubjectMedia(database, mediaSubject, userId, content.photoMediaIds);
-  return content;
+  return creditRecipeSource(content, source);
 }

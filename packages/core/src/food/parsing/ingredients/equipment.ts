@@ -3,21 +3,24 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 
 const isEquipmentTerm = createTermPredicate(`
   skewer toothpick parchment paper foil tinfoil twine cheesecloth muslin clingfilm film plastic
-  liner case thermometer ramekin wooden popsicle lollipop lolly piping ziploc mason charcoal
+  liner case thermometer ramekin skillet springform wooden popsicle lollipop lolly piping ziploc mason charcoal
   шпажка шпажек шампур шампуров зубочистка зубочисток пергамент бумага фольга пленка марля нить нитка
   шпагат рукав формочка формочек`);
 const isEquipmentQualifier = createTermPredicate(`
   bamboo metal wood steel aluminum aluminium kitchen butcher butchers baking wax waxed greaseproof
   cling wrap towel muffin cupcake candy cocktail cotton nonstick non duty heavy inch cm craft roll
+  pan dish tray cake pie bundt x
   деревянный бамбуковый металлический алюминиевый пищевой пекарский пергаментный кулинарный бумажный
   силиконовый см`);
 
 /** True for "wooden skewers" and "parchment paper", but not for "chicken skewers" or "rice paper". */
 export function isEquipmentName(nameWords: readonly Word[]): boolean {
-  const isConfection = /^(popsicle|lollipop|lolly)s?$/.test(nameWords.at(-1)?.text ?? '');
+  const lastText = nameWords.at(-1)?.text ?? '';
+  const isConfection = /^(popsicle|lollipop|lolly)s?$/.test(lastText);
+  const isBakeware = /^(pans?|dish|trays?)$/.test(lastText);
   return (
     !isConfection &&
-    nameWords.some(({ term }) => isEquipmentTerm(term)) &&
+    (isBakeware || nameWords.some(({ term }) => isEquipmentTerm(term))) &&
     nameWords
       .filter(isContentWord)
       .every(({ term }) => isEquipmentTerm(term) || isEquipmentQualifier(term))

@@ -1,7 +1,7 @@
 import { roundTo } from '../../../platform/common/numbers';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle, isCountable } from '../foodTraits';
+import { getAisle, isCountable, isMeat } from '../foodTraits';
 import type { Measure } from '../measures/readMeasure';
 import { resolveAmount } from '../measures/resolveAmount';
 import { MEASURE_UNITS, type MeasureUnit, type UnitDefinition } from '../measureUnits';
@@ -12,7 +12,7 @@ import { refineMeasure } from './refineMeasure';
 export interface IngredientMass {
   /** 0 is negligible ("to taste") and null is unknown. */
   grams: number | null;
-  /** True when the food lacks the unit of the line, so that a generic mass was used. */
+  /** True when a generic mass was used for the unit of the line. */
   isMassEstimated: boolean;
 }
 
@@ -58,9 +58,11 @@ function computeMeasureMass(
     return { grams: quantity, isMassEstimated: true };
   const { amount, isEstimated } = resolveAmount(food, description);
   const isCount = !equivalent && (unit === null || unit === 'piece');
+  // Pieces of meat and fish vary too much for their usual mass to be certain.
+  const hasKnownPiece = structure.measure !== null && isCountable(food) && !isMeat(food);
   return {
     grams: getAmountGrams(amount),
-    isMassEstimated: isEstimated || (isCount && !(structure.measure && isCountable(food))),
+    isMassEstimated: isEstimated || (isCount && !hasKnownPiece),
   };
 }
 

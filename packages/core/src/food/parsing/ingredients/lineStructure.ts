@@ -168,7 +168,8 @@ export function readLineStructure(words: readonly Word[]): LineStructure {
   if (reading?.measure.unit) {
     const nextIndex = skipToken(words, endIndex, 'plus', '+', 'and', '/');
     const next = readMeasure(words, nextIndex);
-    if (next?.measure.unit && words.slice(next.endIndex).some(isContentWord)) {
+    const hasPlusSign = getTextAt(words, endIndex) === '+';
+    if (next?.measure.unit && (hasPlusSign || words.slice(next.endIndex).some(isContentWord))) {
       // After "500 g/1 lb", "2 oz" continues the equivalent. In "14 oz can", the can adds nothing.
       const isSum =
         nextIndex > endIndex

@@ -1,9 +1,10 @@
 import { findStepDurations } from '@tarelka/core/cooking/recipes/durations';
 import { bindQuantitiesToUnits } from '@tarelka/core/cooking/recipes/formatQuantity';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { scaleSteps } from '@tarelka/core/cooking/recipes/scaleSteps';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipeFormatters } from '../../../../hooks/cooking/recipes/useRecipeFormatters';
 import { useServingsParameter } from '../../../../hooks/cooking/recipes/useServingsParameter';
@@ -14,14 +15,16 @@ import {
 import { ExactAlarmNotice } from '../../../platform/notifications/ExactAlarmNotice';
 import { AppText } from '../../../ui/AppText';
 import { Button, IconButton } from '../../../ui/Button';
+import { Section } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/Layout';
 import { ProgressBar } from '../../../ui/Progress';
 import { ScreenBody, ScreenFrame } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
 import { IngredientLines } from '../RecipeText';
+import { StepIngredients } from './StepIngredients';
 import { TimerRow } from './TimerRow';
 
-/** One step at a time, with a timer for each duration that the step names. */
+/** One step at a time, with its ingredients and a timer for each duration that it names. */
 export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation('recipes');
   const { formatDuration } = useRecipeFormatters();
@@ -34,7 +37,9 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
   // The screen opens at the step of the latest stored timer, and then no longer follows timers.
   if (selectedStepNumber === null && isRestored) setStepNumber(stepNumber);
   const [isIngredientSheetOpen, setIsIngredientSheetOpen] = useState(false);
-  const step = recipe.steps[stepNumber - 1] ?? '';
+  const steps = useMemo(() => scaleSteps(recipe, servings), [recipe, servings]);
+  const { text: step = '', ingredients = [] } = steps[stepNumber - 1] ?? {};
+  const nextStep = steps[stepNumber];
   const isLastStep = stepNumber === stepCount;
   const unstartedDurations = findStepDurations(step).filter(
     (seconds) =>
@@ -100,6 +105,14 @@ export function CookScreen({ recipe }: { recipe: Recipe }): ReactElement {
             {timers.length > 0 && <ExactAlarmNotice />}
           </Column>
         </Column>
+        <StepIngredients ingredients={ingredients} />
+        {nextStep && (
+          <Section title={t('cook.nextStep')}>
+            <AppText testID="next-step" variant="bodyLarge" color="secondary" numberOfLines={4}>
+              {bindQuantitiesToUnits(nextStep.text)}
+            </AppText>
+          </Section>
+        )}
       </ScreenBody>
       {isIngredientSheetOpen && (
         <Sheet

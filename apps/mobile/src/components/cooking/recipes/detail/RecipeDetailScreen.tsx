@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAvoidedIngredient } from '../../../../hooks/cooking/planning/useAvoidedIngredient';
 import { useServingsParameter } from '../../../../hooks/cooking/recipes/useServingsParameter';
+import { updateRecipe } from '../../../../stores/cooking/recipes/recipeActions';
 import { Button, IconButton } from '../../../ui/Button';
 import { Section } from '../../../ui/Card';
 import { Tag } from '../../../ui/Chip';
@@ -84,6 +85,7 @@ export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement
       <RecipeShortcuts recipeId={id} servings={servings} isScaled={servings !== initialServings} />
       <RecipeNutritionCard
         recipe={recipe}
+        onChangePublished={(publishedNutrition) => updateRecipe(id, { publishedNutrition })}
         onMatchIngredients={() => router.push(`/recipes/${id}/edit`)}
       />
       {recipe.ingredients.length > 0 && (
@@ -97,7 +99,7 @@ export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement
           <IngredientLines recipe={recipe} servings={servings} />
         </Section>
       )}
-      <StepList recipe={recipe} />
+      <StepList recipe={recipe} servings={servings} />
       {videoMediaId !== null && <RecipeVideo mediaId={videoMediaId} />}
       {sourceUrl !== null && (
         <ListGroup>

@@ -1,11 +1,15 @@
 import type { RecipeIngredient } from '@tarelka/core/cooking/recipes/recipe';
-import { isIngredientMatched } from '@tarelka/core/cooking/recipes/recipeNutrition';
-import { computeNutrients } from '@tarelka/core/food/nutrition/nutrients';
+import {
+  computeIngredientKcal,
+  isIngredientMatched,
+} from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { parseDecimal } from '@tarelka/core/platform/common/numbers';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RecipeForm } from '../../../../hooks/cooking/recipes/recipeFormSchema';
+import { useCookedIngredients } from '../../../../hooks/cooking/recipes/useCookedIngredients';
+import { useRecipeFormatters } from '../../../../hooks/cooking/recipes/useRecipeFormatters';
 import type { Action } from '../../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
 import { showToast } from '../../../../stores/platform/common/toastStore';
@@ -27,15 +31,18 @@ function IngredientRow({
 }): ReactElement {
   const { t } = useTranslation('recipes');
   const { language, formatGrams, formatKcal } = useFormatters();
+  const { formatEatenPart } = useRecipeFormatters();
 
-  function describeMatch({ food, grams }: RecipeIngredient): string {
+  function describeMatch({ food, grams, eaten }: RecipeIngredient): string {
+    if (eaten?.share === 0) return formatEatenPart(eaten);
     if (!food) return t('editor.chooseFood');
     const name = food.name[language];
     if (grams === null) return t('editor.enterGrams', { name });
     if (grams === 0) return name;
-    return [name, formatGrams(grams), formatKcal(computeNutrients(food.per100g, grams).kcal)].join(
-      ' · ',
-    );
+    const kcal = formatKcal(computeIngredientKcal(ingredient));
+    return [name, formatGrams(grams), eaten && formatEatenPart(eaten), kcal]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   return (
@@ -58,9 +65,10 @@ interface IngredientFieldsProps {
 
 export function IngredientFields({ form, addIngredients }: IngredientFieldsProps): ReactElement {
   const { t } = useTranslation('recipes');
-  const [ingredients, servingsText] = useWatch({
+  const ingredients = useCookedIngredients(form);
+  const [servingsText, publishedNutrition] = useWatch({
     control: form.control,
-    name: ['ingredients', 'servings'],
+    name: ['servings', 'publishedNutrition'],
   });
   const [editedIndex, setEditedIndex] = useState(-1);
   const editedIngredient = ingredients[editedIndex];
@@ -114,7 +122,14 @@ export function IngredientFields({ form, addIngredients }: IngredientFieldsProps
         isBusy={addIngredients.isPending}
         onPress={addIngredients.run}
       />
-      {servings >= 1 && <RecipeNutritionCard recipe={{ ingredients, servings }} />}
+      {servings >= 1 && (
+        <RecipeNutritionCard
+          recipe={{ ingredients, servings, publishedNutrition }}
+          onChangePublished={(value) =>
+            form.setValue('publishedNutrition', value, { shouldDirty: true })
+          }
+        />
+      )}
       {editedIngredient && (
         <IngredientSheet
           ingredient={editedIngredient}

@@ -59,6 +59,12 @@ function IngredientForm({
         inputMode="decimal"
         {...input.grams}
       />
+      <TextField
+        label={t('ingredient.share')}
+        hint={t('ingredient.shareHint')}
+        inputMode="decimal"
+        {...input.share}
+      />
       <TextField label={t('ingredient.section')} maxLength={200} {...input.section} />
       <Row>
         <IconButton
@@ -83,7 +89,7 @@ function IngredientForm({
         />
         <Button
           label={t('common:actions.done')}
-          isDisabled={Boolean(input.line.error ?? input.grams.error)}
+          isDisabled={Boolean(input.line.error ?? input.grams.error ?? input.share.error)}
           isFlexible
           onPress={onClose}
         />
@@ -103,7 +109,7 @@ function IngredientForm({
   );
 }
 
-/** Corrects the line, food and mass of one ingredient. */
+/** Corrects the line, food, mass and eaten share of one ingredient. */
 export function IngredientSheet(props: IngredientSheetProps): ReactElement {
   const { t } = useTranslation('recipes');
   return (

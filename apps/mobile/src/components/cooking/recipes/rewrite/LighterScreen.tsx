@@ -38,7 +38,7 @@ function ChangeReview({
       <AppText role="heading" variant="heading">
         {recipe.title}
       </AppText>
-      <NutritionComparison original={recipe} changed={content} />
+      <NutritionComparison original={{ ...recipe, publishedNutrition: null }} changed={content} />
       <Section title={t('lighten.changes')}>
         <ListGroup>
           {changes.map((change) => (

@@ -123,3 +123,23 @@ describe('page structure', () => {
     expect(() => parsePage('<div>'.repeat(100_000))).toThrow(/depth exceeds/);
   });
 });
+
+test('markup gives its author and nutrition, and one of two lists in different units', () => {
+  const markup = {
+    '@type': 'Recipe',
+    name: 'Pancakes',
+    author: { '@type': 'Person', name: 'Anna Petrova', description: 'Cooks on Sundays' },
+    nutrition: { calories: '320 calories', proteinContent: '9 g' },
+    recipeIngredient: ['250 g flour', '200 ml milk', '9 oz flour', '7 fl oz milk'],
+    recipeInstructions: 'Whisk everything and fry.',
+  };
+  expect(
+    extractPageRecipe(
+      parsePage(`<script type="application/ld+json">${JSON.stringify(markup)}</script>`),
+    ),
+  ).toMatchObject({
+    author: 'Anna Petrova',
+    nutrition: { kcal: 320, protein: 9, fat: null },
+    ingredients: [{ line: '250 g flour' }, { line: '200 ml milk' }],
+  });
+});

@@ -31,12 +31,24 @@ function prependStepName([text = '', ...otherTexts]: string[], name: unknown): s
   return [isRedundant ? text : `${title.replace(/[.:]$/, '')}: ${text}`, ...otherTexts];
 }
 
-/** A page that renders its recipe twice has every property twice. */
-function removeRepetition(lines: string[]): string[] {
-  const firstHalf = lines.slice(0, lines.length / 2);
-  return firstHalf.length > 1 && firstHalf.join() === lines.slice(firstHalf.length).join()
-    ? firstHalf
+/** A page that renders its recipe twice has every property twice. Lines are compared by `keys`. */
+function removeRepetition(lines: string[], keys: readonly string[] = lines): string[] {
+  const count = Math.floor(lines.length / 2);
+  return count > 1 && keys.slice(0, count).join() === keys.slice(count).join()
+    ? lines.slice(0, count)
     : lines;
+}
+
+/** Removes a second copy of the list in other units. Two layers of a cake use the same units. */
+function removeConvertedList(lines: string[]): string[] {
+  const hasImperialUnit = (line: string): boolean => /[\d ](?:oz|lbs?)\b/i.test(line);
+  const count = lines.length / 2;
+  if (lines.slice(0, count).some(hasImperialUnit) === lines.slice(count).some(hasImperialUnit))
+    return lines;
+  return removeRepetition(
+    lines,
+    lines.map((line) => line.slice(line.lastIndexOf(' ') + 1)),
+  );
 }
 
 /** Flattens strings, arrays, `ItemList`, `HowToSection` and `HowToStep` values into their texts. */
@@ -69,7 +81,7 @@ function listIngredientLines(value: unknown): string[] {
   const texts = listTexts(items);
   return texts.length === 1
     ? texts.flatMap(convertMarkupToLines)
-    : removeRepetition(listSingleLines(texts));
+    : removeConvertedList(removeRepetition(listSingleLines(texts)));
 }
 
 function readMinutes(value: unknown): number {

@@ -24,6 +24,8 @@ interface StepRun {
   rows: [PageRow, ...PageRow[]];
   /** The steps heading just above the run. */
   heading: PageRow | undefined;
+  /** True below a label such as "Step 1". */
+  hasStepLabel: boolean;
   /** True below a heading such as "Notes" or "Comments". */
   isInOtherSection: boolean;
 }
@@ -45,6 +47,10 @@ function findStepHeading(rows: readonly PageRow[], index: number): PageRow | und
       ({ sectionKind, headingLevel }) => sectionKind === 'steps' && headingLevel,
     ) ?? heading
   );
+}
+
+function isStepLabel({ text }: PageRow): boolean {
+  return /\p{L}/u.test(text) && removeStepNumber(text) === '';
 }
 
 function continuesRun(rows: readonly PageRow[], run: StepRun, index: number): boolean {
@@ -91,6 +97,7 @@ function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | nul
         endIndex: index + 1,
         rows: [row],
         heading,
+        hasStepLabel: listPrecedingRows(rows, index).some(isStepLabel),
         isInOtherSection,
       };
       runs.push(newRun);
@@ -109,7 +116,7 @@ function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
     run.rows.filter(isMatch).length / run.rows.length;
   const distance = run.startIndex - (ingredientList?.endIndex ?? Infinity);
   const evidence =
-    (run.heading ? 3 : 0) -
+    (run.heading || run.hasStepLabel ? 3 : 0) -
     (run.isInOtherSection ? 2 : 0) +
     2 * computeShare(({ hint }) => hint === 'steps') +
     computeShare(isNumbered) +

@@ -1,0 +1,70 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { expect, test } from 'vitest';
+import { matchIngredientLines } from './ingredientLines';
+import { createEmptyContent } from './recipe';
+import { scaleSteps } from './scaleSteps';
+
+const LINES = {
+  en: ['200 g spaghetti', '2 large eggs', '1 tbsp olive oil', '2 cloves garlic', '10 olives'],
+  ru: ['2 крупные луковицы', 'Куриное филе — 400 г', 'Масло сливочное — 20 г', 'Соль — 1 ч. л.'],
+};
+
+function createRecipe(language, steps, lines = LINES[language]) {
+  const ingredients = matchIngredientLines(lines, { catalog: loadCatalog(), language });
+  return { ...createEmptyContent(language), servings: 2, ingredients, steps };
+}
+
+function listStepLines(recipe, servings) {
+  return scaleSteps(recipe, servings).map(({ ingredients }) => ingredients.map(({ line }) => line));
+}
+
+test.each([
+  ['Boil 200 g spaghetti for 8-10 minutes.', 'Boil 600 g spaghetti for 8-10 minutes.'],
+  ['Beat two large eggs with 1 clove garlic.', 'Beat 6 large eggs with 3 cloves garlic.'],
+  ['Reserve 1/2 cup of the water.', 'Reserve 1½ cups of the water.'],
+  ['Add 1 tbsp oil to a 2-quart saucepan.', 'Add 3 tbsp oil to a 2-quart saucepan.'],
+])('"%s" is tripled', (step, expected) => {
+  expect(scaleSteps(createRecipe('en', [step]), 6)[0].text).toBe(expected);
+});
+
+test.each([
+  'Bake at 180 C (350°F, gas 4) in a 9x13-inch pan for 1 hour.',
+  'Add the eggs one at a time, then half the olives and 1/3 of the spaghetti.',
+  'Add the oil 1 tbsp at a time.',
+  'Spoon 2 tbsp filling into each case and cut into 8 pieces.',
+  'Use 1/4 cup batter per pancake.',
+])('"%s" does not scale', (step) => {
+  expect(scaleSteps(createRecipe('en', [step]), 6)[0].text).toBe(step);
+});
+
+test('a Russian step keeps its grammar, times and temperatures', () => {
+  const step = 'Обжарьте 2 крупные луковицы на 20 г масла 5 минут, запекайте 1 ч при 180 °С.';
+  expect(scaleSteps(createRecipe('ru', [step]), 1)[0].text).toBe(
+    'Обжарьте 1 крупную луковицу на 10 г масла 5 минут, запекайте 1 ч при 180 °С.',
+  );
+});
+
+test('each step lists the scaled ingredients that it names', () => {
+  expect(
+    listStepLines(
+      createRecipe('en', ['Fry the garlic in olive oil.', 'Add the olives.', 'Serve.']),
+      4,
+    ),
+  ).toEqual([['2 tbsp olive oil', '4 cloves garlic'], ['20 olives'], []]);
+  expect(
+    listStepLines(createRecipe('ru', ['Обжарьте лук на масле.', 'Курицу посолите.']), 2),
+  ).toEqual([
+    ['2 крупные луковицы', 'Масло сливочное — 20 г'],
+    ['Куриное филе — 400 г', 'Соль — 1 ч. л.'],
+  ]);
+});
+
+test('equally named ingredients go to the steps in order', () => {
+  const lines = ['100 g butter', '200 g cake flour', 'Icing:', '50 g butter'];
+  const steps = ['Line a cake pan.', 'Rub the butter into the flour.', 'Beat the butter.'];
+  expect(listStepLines(createRecipe('en', steps, lines), 2)).toEqual([
+    [],
+    ['100 g butter', '200 g cake flour'],
+    ['50 g butter'],
+  ]);
+});
