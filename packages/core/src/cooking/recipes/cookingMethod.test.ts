@@ -24,6 +24,7 @@ test.each([
   ['2 яйца и 2 желтка', 134],
   ['1 sheet puff pastry', 245],
   ['1 лист слоёного теста', 245],
+  ['Сахар — 100 г + 20 г', 120],
   ['1.000 g flour', 1000],
   ['1.250 kg flour', 1250],
   ['2-inch piece ginger', 15],
@@ -83,6 +84,14 @@ describe('the eaten part of the last line', () => {
     [['500 g potatoes', '2 l water'], 'Simmer the potatoes in the water and blend.'],
   ])('of %j with "%s" is all of it', (lines, step) => {
     expect(createRecipe(lines, [step]).ingredients.at(-1).eaten).toBeUndefined();
+  });
+
+  test('of meat whose fat is drained keeps its protein', () => {
+    const [whole, drained] = ['Brown the beef.', 'Brown the beef and drain off the fat.'].map(
+      (step) => computeRecipeNutrition(createRecipe(['100 g ground beef'], [step])).perServing,
+    );
+    expect(drained).toMatchObject({ protein: whole.protein, fat: 9 });
+    expect(whole.kcal - drained.kcal).toBeCloseTo(54, 0);
   });
 
   test('follows edited steps, unless the user set it', () => {

@@ -67,9 +67,10 @@ export function applyCookingMethod(
     const ingredient = selectPulseForm(original, sentences.slice(sentenceIndexes[0]), catalog);
     const { line, section, food, grams } = ingredient;
     const label = `${section ?? ''}|${line}`.toLowerCase();
+    const { aisle, cookedFoodId } = catalog.getFood(food?.id ?? '') ?? {};
     const use: IngredientUse | null =
       food && grams
-        ? { line, label, food, grams, sentenceIndexes, aisle: catalog.getFood(food.id)?.aisle }
+        ? { line, label, food, grams, sentenceIndexes, aisle, isRaw: Boolean(cookedFoodId) }
         : null;
     return { ingredient, use };
   });

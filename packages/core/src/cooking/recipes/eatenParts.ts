@@ -10,6 +10,7 @@ export interface IngredientUse {
   label: string;
   food: RecipeFood;
   aisle: Aisle | undefined;
+  isRaw: boolean;
   grams: number;
   /** Indexes into `RecipeMethod.sentences`, ascending. */
   sentenceIndexes: number[];
@@ -28,6 +29,8 @@ type EatenPartRule = (use: IngredientUse, method: RecipeMethod) => EatenPart | n
 /** Typical uptake, in grams per gram of the fried or coated food. */
 const UPTAKE_RATIOS = { oil: 0.08, flour: 0.08, crumbs: 0.15 };
 const SHARES = { brine: 0.1, drainedMarinade: 0.25, marinade: 0.5, coating: 0.5, bones: 0.1 };
+const FAT_RETENTION = { bacon: 0.4, meat: 0.6 };
+const MIN_RENDERING_FAT_GRAMS = 12;
 const MIN_OIL_FAT_GRAMS = 95;
 /** Less oil than this stays in the dish. */
 const MIN_FRYING_GRAMS = { labelled: 60, unlabelled: 150 };
@@ -41,6 +44,10 @@ const FRYING = /\bfr(y|ied|ying)\b|hot oil|oil (to|reaches|registers) \d|жар/
 const OIL_HEATING = /heat|fry|hot\b|грей|греть|гревае|кали|жар|фритюр/;
 const OIL_DRAINING =
   /drain|paper[ -]towel|kitchen (paper|towel)|slotted|excess oil|wire rack|салфет|бумажн|шумовк/;
+const FAT_DISCARDING =
+  /\b(drain|discard|skim|trim|(pour|spoon|tip)\w* (off|out))\w*\b[^,\n]{0,35}\b(fat|grease|drippings)\b|(remove|removing) (\w+ ){0,2}(fat|grease)\b|(bacon|beef|sausage)[^\n]{0,60}(\bdrain(?! the)|towel[ -]lined)|(сл(ей|ить|ива)|срез|среж|удал)[а-я]* ([а-я]+ )?жир|жир сл[еи]/;
+const FAT_REUSE = /(leav\w+|keep\w*|reserv\w+|in) (the |all the )?(\w+ )?(drippings|grease|fat)\b/;
+const GRILLING = /\bgrill|barbecue|skewer|грил|мангал|шампур/;
 const BRINE_LABEL = /^[^|]*(brine|pickling|рассол).*\||for (the )?brin|для (рассол|засол)/;
 const MARINADE_LABEL = /^[^|]*(marinade|маринад).*\||for (the )?marina|для марин/;
 const SOAKING = /marinat|\bbrin(e|ing)\b|марину|маринов|рассол/;
@@ -109,15 +116,23 @@ const inferEdiblePart: EatenPartRule = (use) =>
     ? { reason: 'refuse', share: SHARES.bones }
     : { reason: 'refuse', share: getEdibleGrams(use) / use.grams };
 
+const inferRenderedPart: EatenPartRule = ({ aisle, isRaw, food }, { text }) => {
+  const isFatty = aisle === 'meat' && isRaw && (food.per100g.fat ?? 0) >= MIN_RENDERING_FAT_GRAMS;
+  if (!isFatty || !FAT_DISCARDING.test(text) || FAT_REUSE.test(text)) return null;
+  return { reason: 'rendered', share: FAT_RETENTION[food.id.includes('bacon') ? 'bacon' : 'meat'] };
+};
+
 const inferMarinadePart: EatenPartRule = (use, { sentences, text }) => {
   if (isMainFood(use)) return null;
   if (BRINE_LABEL.test(use.label)) return { reason: 'marinade', share: SHARES.brine };
   const isLabelled = MARINADE_LABEL.test(use.label);
   if (!(isLabelled || SOAKING.test(text)) || MARINADE_REUSE.test(text)) return null;
-  if (!LIQUID_DISCARDING.test(text))
-    return isLabelled ? { reason: 'marinade', share: SHARES.marinade } : null;
   const soakingIndex = sentences.findIndex((sentence) => SOAKING.test(sentence));
   if (!isLabelled && (use.sentenceIndexes.at(-1) ?? Infinity) > soakingIndex) return null;
+  if (!LIQUID_DISCARDING.test(text))
+    return isLabelled || GRILLING.test(text)
+      ? { reason: 'marinade', share: SHARES.marinade }
+      : null;
   const isBrine = !isLabelled && /brine|рассол/.test(text);
   return { reason: 'marinade', share: isBrine ? SHARES.brine : SHARES.drainedMarinade };
 };
@@ -160,6 +175,7 @@ const inferDrainedPart: EatenPartRule = (use, method) => {
 const RULES = [
   inferFryingPart,
   inferEdiblePart,
+  inferRenderedPart,
   inferDrainedPart,
   inferCoatingPart,
   inferMarinadePart,

@@ -35,8 +35,18 @@ const gramsSchema = z.number().min(RECIPE_GRAMS_RANGE.min).max(RECIPE_GRAMS_RANG
 
 /** The part of an ingredient's mass that is eaten. `manual` is the user's figure; the others are inferred. */
 const eatenPartSchema = z.object({
+  /** For `rendered`, the share of the fat alone that stays in the meat. */
   share: z.number().min(0).max(1),
-  reason: z.enum(['frying', 'marinade', 'coating', 'discarded', 'refuse', 'notFood', 'manual']),
+  reason: z.enum([
+    'frying',
+    'marinade',
+    'coating',
+    'discarded',
+    'refuse',
+    'rendered',
+    'notFood',
+    'manual',
+  ]),
 });
 export type EatenPart = z.infer<typeof eatenPartSchema>;
 

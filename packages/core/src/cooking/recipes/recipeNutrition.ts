@@ -2,6 +2,7 @@ import type { Ingredient } from '../../food/foods/food';
 import {
   buildMainNutrients,
   buildNutrients,
+  PURE_FAT_KCAL_PER_100G,
   scaleNutrients,
   sumNutrients,
   type Nutrients,
@@ -11,6 +12,7 @@ import type { RecipeContent, RecipeIngredient } from './recipe';
 
 /** Salt, soy sauce and stock cubes exceed this, so a small amount changes a dish's sodium. */
 const SEASONING_SODIUM_MG_PER_100G = 2000;
+const MAX_LOST_FAT_PER_100G = 90;
 
 export type NutritionSource = Pick<RecipeContent, 'ingredients' | 'servings'> &
   Partial<Pick<RecipeContent, 'publishedNutrition'>>;
@@ -25,21 +27,37 @@ export function isIngredientMatched(ingredient: RecipeIngredient): boolean {
   return ingredient.eaten?.share === 0 || (ingredient.food !== null && ingredient.grams !== null);
 }
 
-function getEatenGrams({ grams, eaten }: RecipeIngredient): number {
-  return (grams ?? 0) * (eaten?.share ?? 1);
+/** Returns the mass and the composition of what is eaten of `ingredient`. */
+function getEatenPortion({ food, grams, eaten }: RecipeIngredient): {
+  grams: number;
+  per100g?: Nutrients;
+} {
+  if (!food || eaten?.reason !== 'rendered')
+    return { grams: (grams ?? 0) * (eaten?.share ?? 1), per100g: food?.per100g };
+  const { kcal, fat, saturatedFat } = food.per100g;
+  const lostFat = Math.min(MAX_LOST_FAT_PER_100G, (fat ?? 0) * (1 - eaten.share));
+  const remainder = {
+    ...food.per100g,
+    kcal: Math.max(0, kcal - (lostFat * PURE_FAT_KCAL_PER_100G) / 100),
+    fat: fat && fat - lostFat,
+    saturatedFat: saturatedFat && saturatedFat * eaten.share,
+  };
+  const massShare = 1 - lostFat / 100;
+  return { grams: (grams ?? 0) * massShare, per100g: scaleNutrients(remainder, 1 / massShare, 2) };
 }
 
 /** The energy that `ingredient` adds to the whole recipe. */
 export function computeIngredientKcal(ingredient: RecipeIngredient): number {
-  return ((ingredient.food?.per100g.kcal ?? 0) * getEatenGrams(ingredient)) / 100;
+  const { grams, per100g } = getEatenPortion(ingredient);
+  return ((per100g?.kcal ?? 0) * grams) / 100;
 }
 
 /** Lists the ingredients that have a food and a mass above 0, with the grams eaten of the whole recipe. */
 export function listWeighedIngredients(content: Pick<RecipeContent, 'ingredients'>): Ingredient[] {
   return content.ingredients.flatMap((ingredient) => {
     const { food } = ingredient;
-    const grams = getEatenGrams(ingredient);
-    return food && grams ? { foodId: food.id, name: food.name, grams, per100g: food.per100g } : [];
+    const { grams, per100g } = getEatenPortion(ingredient);
+    return food && grams && per100g ? { foodId: food.id, name: food.name, grams, per100g } : [];
   });
 }
 
@@ -99,5 +117,11 @@ export function computeRecipeNutrition(content: NutritionSource): RecipeNutritio
 
 /** Mass of the whole dish: `cookedGrams` if it was weighed, else the sum of the eaten masses. */
 export function getDishGrams(content: Pick<RecipeContent, 'ingredients' | 'cookedGrams'>): number {
-  return content.cookedGrams ?? roundTo(sumBy(content.ingredients, getEatenGrams), 1);
+  return (
+    content.cookedGrams ??
+    roundTo(
+      sumBy(content.ingredients, (item) => getEatenPortion(item).grams),
+      1,
+    )
+  );
 }

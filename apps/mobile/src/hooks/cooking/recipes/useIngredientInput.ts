@@ -81,7 +81,7 @@ export function useIngredientInput(
     },
     share: {
       value: shareText,
-      placeholder: percentText,
+      placeholder: ingredient.eaten?.reason === 'rendered' ? undefined : percentText,
       error: percentFieldSchema.safeParse(shareText).error?.issues[0]?.message,
       onChangeText(text) {
         setShareText(text);
