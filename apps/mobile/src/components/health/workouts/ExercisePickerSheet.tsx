@@ -48,6 +48,8 @@ export function ExercisePickerSheet({
       [...namesByKey].map(([key, name]) => ({ key, name, exercise: exercisesById?.get(key) })),
       ({ name, exercise }) => [
         name.en,
+        // The stemmer does not reduce a plural as short as the one in "push ups".
+        `${name.en}s`,
         name.ru,
         ...(exercise?.synonyms.en ?? []),
         ...(exercise?.synonyms.ru ?? []),

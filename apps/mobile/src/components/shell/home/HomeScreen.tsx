@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiarySettings } from '../../../stores/diary/entries/diarySettingsStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { WelcomeBackCard } from '../../diary/progress/WelcomeBackCard';
+import { ActiveWorkoutRow } from '../../health/workouts/ActiveWorkoutRow';
 import { Button, IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { AccountButton } from '../settings/AccountButton';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
       }
       footer={<LogShortcuts />}
     >
+      <ActiveWorkoutRow />
       <WelcomeBackCard date={today} />
       {cards.slice(0, IMMEDIATE_CARD_COUNT)}
       <AfterFirstLoad>
