@@ -15,9 +15,9 @@ export const exerciseLogsMigration = `
     date TEXT NOT NULL,
     workout_id TEXT,
     name TEXT NOT NULL,
-    sets TEXT NOT NULL
-  );
-  CREATE INDEX exercise_logs_by_exercise ON exercise_logs (exercise_key, start);
+    sets TEXT NOT NULL,
+    PRIMARY KEY (exercise_key, start DESC, activity_id, position)
+  ) WITHOUT ROWID;
   CREATE INDEX exercise_logs_by_activity ON exercise_logs (activity_id);
 
   CREATE TRIGGER activities_after_insert AFTER INSERT ON activities BEGIN ${INSERT_NEW_ROWS} END;

@@ -17,17 +17,21 @@ export async function listExerciseLogs(
   exerciseKey: string,
   maxRowCount = -1,
 ): Promise<ExerciseLog[]> {
-  const rows = await reader.query<Omit<ExerciseLog, 'sets'> & { sets: string }>(
-    `SELECT activity_id AS activityId, date, workout_id AS workoutId, sets FROM exercise_logs
-     WHERE exercise_key = ? ORDER BY start DESC, activity_id, position LIMIT ?`,
+  // One JSON document crosses the driver faster than hundreds of rows.
+  const [result] = await reader.query<{ rows: string }>(
+    `SELECT json_group_array(json_object(
+       'activityId', activity_id, 'date', date, 'workoutId', workout_id, 'sets', json(sets)
+     )) AS "rows" FROM (
+       SELECT * FROM exercise_logs WHERE exercise_key = ?
+       ORDER BY start DESC, activity_id, position LIMIT ?
+     )`,
     [exerciseKey, maxRowCount],
   );
   const logs: ExerciseLog[] = [];
-  for (const row of rows) {
-    const sets = JSON.parse(row.sets) as LoggedSet[];
+  for (const row of JSON.parse(result?.rows ?? '[]') as ExerciseLog[]) {
     const lastLog = logs.at(-1);
-    if (lastLog?.activityId === row.activityId) lastLog.sets.push(...sets);
-    else logs.push({ ...row, sets });
+    if (lastLog?.activityId === row.activityId) lastLog.sets.push(...row.sets);
+    else logs.push(row);
   }
   return logs;
 }
@@ -57,7 +61,7 @@ export async function listExerciseUsages(reader: SqlReader): Promise<ExerciseUsa
 /** The number of the program's most recently logged session, or 0. */
 export async function findLastSessionNumber(reader: SqlReader, programId: string): Promise<number> {
   const [row] = await reader.query<{ workoutId: string }>(
-    'SELECT workout_id AS workoutId FROM exercise_logs WHERE workout_id GLOB ? ORDER BY start DESC, rowid DESC LIMIT 1',
+    'SELECT workout_id AS workoutId FROM exercise_logs WHERE workout_id GLOB ? ORDER BY start DESC LIMIT 1',
     [`${programId}-*`],
   );
   return parseProgramWorkoutId(row?.workoutId ?? null)?.sessionNumber ?? 0;

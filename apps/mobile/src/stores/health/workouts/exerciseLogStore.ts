@@ -128,14 +128,15 @@ export async function loadPlannedDrafts(
   workout: Workout,
   today: LocalDate,
 ): Promise<ExerciseDraft[]> {
-  const unitSystem = (await findProfile(getSession().records))?.unitSystem ?? 'metric';
-  const context = { workoutId: workout.id, today, unitSystem };
-  const drafts = await Promise.all(
-    workout.exercises.map(async (plan) => {
-      const logs = await listRecentLogs(plan);
-      const proposal = plan.progression && proposeLoad(plan, plan.progression, logs, context);
-      return createPlannedDraft(plan, logs[0]?.sets ?? [], proposal);
-    }),
-  );
+  const [profile, logsByIndex] = await Promise.all([
+    findProfile(getSession().records),
+    Promise.all(workout.exercises.map(listRecentLogs)),
+  ]);
+  const context = { workoutId: workout.id, today, unitSystem: profile?.unitSystem ?? 'metric' };
+  const drafts = workout.exercises.map((plan, index) => {
+    const logs = logsByIndex[index] ?? [];
+    const proposal = plan.progression && proposeLoad(plan, plan.progression, logs, context);
+    return createPlannedDraft(plan, logs[0]?.sets ?? [], proposal);
+  });
   return drafts.reduce<ExerciseDraft[]>(appendDraft, []);
 }
