@@ -13,6 +13,9 @@ test('a reminder is scheduled for its days, opens its screen, and can be switche
 }) => {
   const page = await openApp({ user: await server.createUser(), path: '/reminders' });
   await getButton(page, 'Add a reminder').click();
+  await page.getByRole('radio', { name: 'Something else' }).click();
+  await getField(page, 'Reminder text').fill('a'.repeat(101));
+  await page.getByRole('radio').first().click();
   await page.getByRole('radio', { name: 'Dinner' }).click();
   await page.getByLabel('Time', { exact: true }).fill('19:45');
   for (const day of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'])

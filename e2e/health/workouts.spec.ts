@@ -170,10 +170,17 @@ test('an empty workout repeats the last sets in one tap each and reports a recor
   await getField(page, 'Set 2: Weight, kg').fill('45');
   await expect(getField(page, 'Set 3: Weight, kg')).toHaveValue('45');
 
-  await page.goto(WORKOUTS_PATH);
+  await page.goto('/');
   await getButton(page, /Continue workout/).click();
   await page.getByRole('checkbox', { name: 'Set 2 done' }).click();
-  await page.getByRole('timer').waitFor();
+  await getButton(page, 'Actions: Barbell bench press').click();
+  await getButton(page, 'Swap exercise').click();
+  await getButton(page, /^Push-up/).click();
+  await getButton(page, 'Actions: Push-up').click();
+  await getButton(page, 'Skip exercise').click();
+  await expect(getVisibleText(page, 'Sets done: 2 of 2')).toBeVisible();
+  await getButton(page, 'Skip rest').click();
+  await expect(page.getByRole('timer')).toBeHidden();
   await getButton(page, 'Finish workout').click();
   await expect(page.getByTestId('new-records')).toContainText('Estimated one-rep max: 52.5 kg');
   await page.getByRole('radio', { name: 'Good' }).click();
@@ -181,8 +188,9 @@ test('an empty workout repeats the last sets in one tap each and reports a recor
   await getButton(page, /Rate and save/).click();
   await expect(page.getByRole('radio', { name: 'Good' })).toBeChecked();
   await getButton(page, 'Save workout').click();
+  await expect(getVisibleText(page, 'Added to your activity')).toBeVisible();
 
-  await getButton(page, 'Exercise records').click();
+  await page.goto('/workouts/records');
   await getButton(page, /^Barbell bench press/).click();
   await getButton(page, /^Today/).click();
   await getField(page, 'Set 2: Reps').fill('10');

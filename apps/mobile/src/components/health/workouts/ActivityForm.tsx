@@ -12,7 +12,7 @@ import {
 } from '@tarelka/core/health/workouts/endurance';
 import { convertFromDrafts, convertToDrafts } from '@tarelka/core/health/workouts/exerciseDrafts';
 import { isSetValid } from '@tarelka/core/health/workouts/loggedExercise';
-import { formatInstant } from '@tarelka/core/platform/common/dates';
+import { formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
@@ -106,6 +106,8 @@ export function ActivityForm({
   // A stored date stays as it is, even if the device has changed its time zone since.
   const date =
     activity && startMs === Date.parse(activity.start) ? activity.date : getDateAtTime(startMs);
+  // Differs from `date` between midnight and the user's start of day.
+  const calendarDate = getLocalDate(startMs);
   const time = moment(startMs).format('HH:mm');
   const datedWeightKg = useBodyWeightKg(date).data;
   const bodyWeightKg = activity?.bodyWeightKg ?? null;
@@ -217,14 +219,14 @@ export function ActivityForm({
         <DateTimeField
           mode="date"
           label={t('activity.date')}
-          value={date}
+          value={calendarDate}
           onChange={(value) => setStart(value, time)}
         />
         <DateTimeField
           mode="time"
           label={t('activity.time')}
           value={time}
-          onChange={(value) => setStart(date, value)}
+          onChange={(value) => setStart(calendarDate, value)}
         />
       </Section>
     </Screen>

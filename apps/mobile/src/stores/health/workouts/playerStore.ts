@@ -14,11 +14,11 @@ import { isWorkingSet } from '@tarelka/core/health/workouts/loggedExercise';
 import { createPlayerState, type PlayerState } from '@tarelka/core/health/workouts/player';
 import { createSetLogState, type SetLogState } from '@tarelka/core/health/workouts/setLog';
 import { ACTIVITY_TYPE_BY_CATEGORY, type Workout } from '@tarelka/core/health/workouts/workout';
-import { formatInstant, getLocalDate } from '@tarelka/core/platform/common/dates';
+import { formatInstant } from '@tarelka/core/platform/common/dates';
 import { i18n } from '../../../i18n';
 import { insertActivity } from '../../../repositories/health/workouts/activityRepository';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
-import { getCurrentTime } from '../../platform/common/clockStore';
+import { getCurrentTime, getDateAtTime } from '../../platform/common/clockStore';
 import { showToast } from '../../platform/common/toastStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
@@ -96,7 +96,7 @@ export async function startWorkout(workout: Workout, mode?: WorkoutMode): Promis
   const state =
     (mode ?? getDefaultMode(workout, (await loadWorkoutBundle()).exercisesById)) === 'guided'
       ? createPlayerState(workout, timeMs)
-      : createSetLogState(workout, await loadPlannedDrafts(workout, getLocalDate(timeMs)), timeMs);
+      : createSetLogState(workout, await loadPlannedDrafts(workout, getDateAtTime(timeMs)), timeMs);
   await changeActiveWorkout(() => state);
 }
 
@@ -150,7 +150,7 @@ export async function saveFinishedWorkout(): Promise<void> {
       feeling: state.summaryEdits?.feeling ?? null,
       workoutId: id === AD_HOC_WORKOUT_ID ? null : id,
       type: ACTIVITY_TYPE_BY_CATEGORY[category],
-      date: getLocalDate(startMs),
+      date: getDateAtTime(startMs),
       start: formatInstant(startMs),
       kcal: null,
       bodyWeightKg: null,
