@@ -15,7 +15,7 @@ test('a recipe written offline is corrected, logged, edited, found, synced and d
   const page = await openApp({ user, path: LIBRARY_PATH });
   // A synonym matches only once the catalog has loaded.
   await getField(page, 'Title or ingredient').fill('aubergine');
-  await expect(getVisibleTestId(page, 'recipe-row')).toContainText([/Ratatouille/]);
+  await expect(getVisibleTestId(page, 'library-card')).toContainText([/Ratatouille/]);
   await page.context().setOffline(true);
 
   await chooseMenuItem(page, 'Write a recipe', 'Add a recipe');
@@ -63,12 +63,12 @@ test('a recipe written offline is corrected, logged, edited, found, synced and d
   await getButton(page, 'Tags').click();
   await page.getByRole('checkbox', { name: 'Weeknight' }).click();
   await getButton(page, 'Show 1 recipe').click();
-  await expect(getVisibleTestId(page, 'recipe-row')).toHaveText([/House soup/]);
-  await getRow(page, 'recipe-row', 'House soup').click();
+  await expect(getVisibleTestId(page, 'library-card')).toHaveText([/House soup/]);
+  await getRow(page, 'library-card', 'House soup').click();
   await chooseMenuItem(page, 'Delete');
   await expect(getVisibleText(page, 'No recipes match')).toBeVisible();
   await getButton(page, 'Undo').click();
-  await expect(getRow(page, 'recipe-row', 'House soup')).toBeVisible();
+  await expect(getRow(page, 'library-card', 'House soup')).toBeVisible();
 });
 
 test('a diary meal becomes a draft, which survives the paywall of the 51st recipe', async ({

@@ -34,7 +34,7 @@ defineScreenTour('recipes', async ({ server, openApp, language, t, auditScreen }
     await pressButton('actions.close');
   };
 
-  await getVisibleTestId(page, 'recipe-row').first().waitFor();
+  await getVisibleTestId(page, 'library-card').first().waitFor();
   await auditScreen(page, 'library');
   await pressButton('recipes:library.add');
   await auditSheet('add-menu');
@@ -42,7 +42,7 @@ defineScreenTour('recipes', async ({ server, openApp, language, t, auditScreen }
   await auditSheet('tags');
   await getField(page, t('recipes:library.search')).fill(texts.query);
   await page.getByText(t('recipes:library.count', { count: 1 }), { exact: true }).waitFor();
-  await getVisibleTestId(page, 'recipe-row').first().click();
+  await getVisibleTestId(page, 'library-card').first().click();
   await getButton(page, t('recipes:detail.cook')).waitFor();
   await auditScreen(page, 'detail');
   await getVisibleTestId(page, 'ingredient-line').nth(3).scrollIntoViewIfNeeded();

@@ -45,6 +45,10 @@ test(
     await getButton(page, 'Delete').click();
     await expect(getListItem(page, 'Dish soap')).toBeHidden();
     await getButton(page, 'Undo').click();
+    await getButton(page, 'Edit Onion').click();
+    await expect(page.getByTestId('item-origins')).toContainText('Омлет с луком');
+    await getField(page, 'Amount').fill('9');
+    await getButton(page, 'Close').click();
     await getButton(page, /^Edit Rice/).click();
     await page.getByRole('switch', { name: 'Pantry staple' }).click();
     await getButton(page, 'Save').click();

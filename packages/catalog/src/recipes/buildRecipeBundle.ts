@@ -1,21 +1,20 @@
 import type { RecipeBundle } from '@tarelka/core/cooking/recipes/bundledRecipes';
-import type { Cover } from '@tarelka/core/cooking/recipes/recipeCover';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import type { Catalog, CatalogFood, FoodGroup } from '@tarelka/core/food/catalog/catalogTypes';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createIngredientResolver } from './bundledIngredients';
-import { collectShapes, composeCover } from './covers';
+import { composeCovers, type CoverDefinition } from './covers/composeCover';
 import { readRecipeDefinitions, readTagNames, type RecipeDefinition } from './recipeDefinitions';
 
 const MAX_QUICK_MINUTES = 20;
 const MIN_HIGH_PROTEIN_GRAMS = 30;
 
 /** Covers of the recipes that have neither a photo nor an illustration. */
-const MEAL_COVERS: Record<Meal, Cover> = {
-  breakfast: composeCover(['plate', 'bowl-with-spoon'], ['hot-beverage', 'spoon'], 2),
-  lunch: composeCover(['plate', 'fork-and-knife'], ['herb', 'salt'], 1),
-  dinner: composeCover(['plate', 'fork-and-knife'], ['salt', 'herb'], 0),
-  snack: composeCover(['plate', 'teacup-without-handle'], ['herb', 'spoon'], 3),
+const MEAL_COVERS: Record<Meal, CoverDefinition> = {
+  dinner: { dish: ['plate', 'all fork-and-knife'], sideIcons: ['salt', 'herb'] },
+  lunch: { dish: ['plate', 'all fork-and-knife'], sideIcons: ['herb', 'salt'] },
+  breakfast: { dish: ['plate', 'all bowl-with-spoon'], sideIcons: ['hot-beverage', 'spoon'] },
+  snack: { dish: ['plate', 'all teacup-without-handle'], sideIcons: ['herb', 'spoon'] },
 };
 
 function deriveTagKeys(
@@ -49,11 +48,11 @@ export function buildRecipeBundle(catalog: Catalog): RecipeBundle {
   const resolveIngredient = createIngredientResolver();
   const tagNames = readTagNames();
   const foods: RecipeBundle['foods'] = {};
-  const covers: RecipeBundle['covers'] = { ...MEAL_COVERS };
+  const covers = new Map(Object.entries(MEAL_COVERS));
 
-  const recipes = readRecipeDefinitions().map((definition, index) => {
+  const recipes = readRecipeDefinitions().map((definition) => {
     const { id, servings, minutes, meals, en, ru } = definition;
-    if (covers[id]) throw new Error(`recipe id "${id}" is not unique`);
+    if (covers.has(id)) throw new Error(`recipe id "${id}" is not unique`);
     const ingredients = definition.ingredients.map(resolveIngredient);
     const portions = ingredients.map(({ foodId, grams }) => {
       const food = catalog.getFood(foodId);
@@ -61,11 +60,7 @@ export function buildRecipeBundle(catalog: Catalog): RecipeBundle {
       foods[foodId] = { id: foodId, name: food.name, per100g: food.per100g };
       return { food, grams: grams ?? 0 };
     });
-    covers[id] = composeCover(
-      definition.cover,
-      ingredients.map(({ shape }) => shape),
-      index,
-    );
+    covers.set(id, { dish: definition.cover, sideIcons: ingredients.map(({ shape }) => shape) });
     return {
       id,
       name: { en: en.title, ru: ru.title },
@@ -80,5 +75,5 @@ export function buildRecipeBundle(catalog: Catalog): RecipeBundle {
       steps: { en: en.steps, ru: ru.steps },
     };
   });
-  return { foods, recipes, covers, shapes: collectShapes(Object.values(covers)) };
+  return { foods, recipes, ...composeCovers(covers) };
 }

@@ -146,6 +146,10 @@ test('every recipe has its own cover, and other recipes get the cover of their m
     expect(bundle.covers[recipe.id].dishLayers.length, recipe.id).toBeGreaterThan(1);
     expect(renderCoverSvg(bundle, findCover(bundle, recipe), true)).not.toContain('undefined');
   }
+  const foodLayers = recipes.map(({ id }) => JSON.stringify(bundle.covers[id].dishLayers.slice(1)));
+  expect(
+    recipes.filter((_, index) => foodLayers.indexOf(foodLayers[index]) < index).map(({ id }) => id),
+  ).toEqual([]);
   for (const meal of MEALS)
     expect(findCover(bundle, { illustration: 'constructor', meals: [meal] })).toHaveProperty(
       'dishLayers',

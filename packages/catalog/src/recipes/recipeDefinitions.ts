@@ -21,7 +21,7 @@ const definitionSchema = z.strictObject({
   meals: z.array(mealSchema),
   /** Keys of tags.yaml. */
   tags: z.array(z.string()),
-  /** The vessel, then the shapes on it; without shapes, those of the first ingredients. */
+  /** See `CoverDefinition.dish`. */
   cover: z.tuple([z.string()], z.string()),
   /** `[quantity [unit]] key`, with a key of ingredients.psv. */
   ingredients: z.array(z.string()).min(1),

@@ -3,7 +3,7 @@ potato-mince-bake:
   minutes: 60
   meals: [lunch, dinner]
   tags: [russian, oven, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all melted-cheese potato-slice, bottom mince]
   ingredients: [900 g potatoes, 450 g ground-turkey, 1 onion, 150 g sour-cream, 2 egg, 80 g cheese, 1 tbsp oil, salt]
   en: |
     Potato and turkey bake
@@ -21,7 +21,7 @@ baked-ziti:
   minutes: 45
   meals: [dinner]
   tags: [italian, pasta, oven, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all red-penne mozzarella parsley]
   ingredients: [320 g pasta, 400 g ground-beef, 800 g canned-tomatoes, 180 g mozzarella, 1 onion, 2 clove garlic, 2 tsp oregano, 1 tbsp olive-oil, salt]
   en: |
     Baked pasta with beef and mozzarella
@@ -39,7 +39,7 @@ tuna-pasta-bake:
   minutes: 40
   meals: [lunch, dinner]
   tags: [pasta, oven, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all cheese-penne tuna corn]
   ingredients: [260 g pasta, 260 g tuna, 150 g corn, 500 ml milk, 100 g cheese, 30 g butter, 30 g flour, salt]
   en: |
     Tuna and corn pasta bake
@@ -57,7 +57,7 @@ chicken-broccoli-rice-bake:
   minutes: 55
   meals: [lunch, dinner]
   tags: [oven, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all melted-cheese chicken broccoli]
   ingredients: [500 g chicken-breast, 220 g rice, 350 g broccoli, 150 ml cream, 100 g cheese, 450 ml water, 2 clove garlic, salt]
   en: |
     Chicken, broccoli and rice bake
@@ -75,7 +75,7 @@ lentil-shepherds-pie:
   minutes: 60
   meals: [dinner]
   tags: [oven, budget, batch]
-  cover: [bake]
+  cover: [dish, all browned-mash, right lentil-stew pea diced-carrot]
   ingredients: [220 g lentils, 900 g potatoes, 2 carrot, 1 onion, 120 g peas, 2 tbsp tomato-paste, 4 tbsp olive-oil, 1 tsp thyme, 650 ml water, salt]
   en: |
     Lentil shepherd's pie
@@ -93,7 +93,7 @@ bean-enchiladas:
   minutes: 35
   meals: [dinner]
   tags: [mexican, oven, budget, batch]
-  cover: [bake]
+  cover: [dish, all tomato-sauce enchilada*4 parsley]
   ingredients: [4 tortilla, 480 g kidney-beans, 150 g corn, 400 g canned-tomatoes, 120 g cheese, 1 onion, 2 tsp cumin, 2 tsp paprika, 1 tbsp oil, salt]
   en: |
     Bean enchiladas
@@ -111,7 +111,7 @@ fish-pie:
   minutes: 60
   meals: [dinner]
   tags: [oven, budget, childFriendly]
-  cover: [bake]
+  cover: [dish, all browned-mash dill, right cream-sauce fish pea]
   ingredients: [600 g pollock, 950 g potatoes, 150 g peas, 500 ml milk, 50 g butter, 30 g flour, 60 g cheese, 10 g dill, salt]
   en: |
     Fish pie with a potato crust
@@ -129,7 +129,7 @@ stuffed-zucchini:
   minutes: 50
   meals: [dinner]
   tags: [oven, batch]
-  cover: [bake]
+  cover: [dish, all tomato-sauce zucchini-boat*3]
   ingredients: [4 zucchini, 500 g ground-turkey, 140 g rice, 200 g canned-tomatoes, 100 g cheese, 1 onion, 1.5 tbsp oil, salt]
   en: |
     Stuffed zucchini boats
@@ -147,7 +147,7 @@ moussaka:
   minutes: 60
   meals: [dinner]
   tags: [mediterranean, oven, batch]
-  cover: [bake]
+  cover: [dish, all baked-curd eggplant-slice, bottom ragu]
   ingredients: [2 eggplant, 450 g ground-beef, 400 g canned-tomatoes, 1 onion, 250 g yogurt, 2 egg, 70 g cheese, 3 tbsp olive-oil, 0.5 tsp cinnamon, salt]
   en: |
     Easy moussaka
@@ -165,7 +165,7 @@ cabbage-pie:
   minutes: 60
   meals: [lunch, dinner]
   tags: [russian, oven, budget, batch]
-  cover: [bake]
+  cover: [board, all pie*1 cuts*1 dill]
   ingredients: [600 g cabbage, 300 ml kefir, 230 g flour, 4 egg, 60 g butter, 2 tsp baking-powder, 15 g dill, salt]
   en: |
     Cabbage pie with kefir batter
@@ -183,7 +183,7 @@ potato-mushroom-gratin:
   minutes: 60
   meals: [dinner]
   tags: [oven, budget, batch]
-  cover: [bake]
+  cover: [dish, all baked-curd potato-slice mushroom]
   ingredients: [1000 g potatoes, 400 g mushrooms, 1 onion, 200 ml cream, 250 ml milk, 110 g cheese, 2 clove garlic, 1 tbsp oil, salt]
   en: |
     Potato and mushroom gratin
@@ -201,7 +201,7 @@ sausage-tray-bake:
   minutes: 45
   meals: [dinner]
   tags: [oven, onePan, childFriendly]
-  cover: [bake]
+  cover: [tray, all potato-wedge pepper red-onion, center grilled-sausage*3]
   ingredients: [350 g sausage, 850 g potatoes, 2 bell-pepper, 1 red-onion, 1.5 tbsp oil, 1 tsp paprika, salt]
   en: |
     Sausage and potato tray bake
@@ -217,7 +217,7 @@ spinach-tvorog-pasta-bake:
   minutes: 40
   meals: [lunch, dinner]
   tags: [pasta, oven, batch]
-  cover: [bake]
+  cover: [dish, all tomato-cheese spinach]
   ingredients: [280 g pasta, 300 g tvorog, 200 g spinach, 600 g canned-tomatoes, 125 g mozzarella, 2 clove garlic, 1 tbsp olive-oil, 1 tsp oregano, salt]
   en: |
     Spinach and tvorog pasta bake
@@ -235,7 +235,7 @@ pumpkin-chickpea-tray:
   minutes: 40
   meals: [lunch, dinner]
   tags: [oven, onePan, budget, batch]
-  cover: [bake]
+  cover: [tray, all pumpkin chickpea red-onion seeds]
   ingredients: [800 g pumpkin, 720 g chickpeas, 2 red-onion, 50 g pumpkin-seeds, 4 tbsp olive-oil, 2 tsp cumin, 2 tsp paprika, 2 tbsp lemon-juice, salt]
   en: |
     Roasted pumpkin with chickpeas

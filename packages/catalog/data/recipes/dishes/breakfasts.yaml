@@ -3,7 +3,7 @@ syrniki:
   minutes: 25
   meals: [breakfast]
   tags: [russian, childFriendly]
-  cover: [plate, fritters, dollop, strawberry]
+  cover: [plate, all syrnik*4, middle sour-cream*1, bottom strawberry*2]
   ingredients: [350 g tvorog, 1 egg, 50 g flour, 1 tbsp sugar, 1 tbsp oil, 2 tbsp sour-cream, 100 g strawberries, salt]
   en: |
     Syrniki with strawberries
@@ -23,7 +23,7 @@ blini:
   minutes: 45
   meals: [breakfast]
   tags: [russian, childFriendly]
-  cover: [plate, pancakes]
+  cover: [plate, all crepe*3, middle sour-cream*1, bottom blueberry]
   ingredients: [500 ml milk, 3 egg, 200 g flour, 1 tbsp sugar, 2 tbsp oil, 4 tbsp sour-cream, 200 g blueberries, salt]
   en: |
     Thin blini with sour cream
@@ -43,7 +43,7 @@ oladyi:
   minutes: 30
   meals: [breakfast]
   tags: [russian, budget, childFriendly]
-  cover: [plate, fritters, red-apple, dollop]
+  cover: [plate, all pancake*6, middle sour-cream*1, bottom apple*2]
   ingredients: [250 ml kefir, 1 egg, 180 g flour, 1 apple, 1 tbsp sugar, 2 tsp baking-powder, 2 tbsp oil, 3 tbsp sour-cream, salt]
   en: |
     Kefir oladyi with apple
@@ -63,7 +63,7 @@ tvorog-bake:
   minutes: 60
   meals: [breakfast]
   tags: [russian, oven, childFriendly, batch]
-  cover: [plate, shortcake]
+  cover: [dish, all baked-curd raisin, middle strawberry*3]
   ingredients: [500 g tvorog, 2 egg, 45 g semolina, 2 tbsp sugar, 4 tbsp sour-cream, 40 g raisins, 5 g butter, 100 g strawberries]
   en: |
     Tvorog bake with raisins
@@ -83,7 +83,7 @@ lazy-vareniki:
   minutes: 20
   meals: [breakfast]
   tags: [russian, childFriendly]
-  cover: [plate, dumpling, dollop, blueberries]
+  cover: [plate, all dumpling-piece, middle sour-cream*1, top blueberry]
   ingredients: [300 g tvorog, 1 egg, 80 g flour, 1 tbsp sugar, 2 tbsp sour-cream, 100 g blueberries, salt]
   en: |
     Lazy vareniki
@@ -103,7 +103,7 @@ tvorog-bowl:
   minutes: 10
   meals: [breakfast]
   tags: [russian, noCook, childFriendly]
-  cover: [cream]
+  cover: [bowl, all tvorog banana blueberry walnut]
   ingredients: [360 g tvorog, 1 banana, 120 g blueberries, 25 g walnuts, 2 tbsp sour-cream, 1 tbsp honey]
   en: |
     Tvorog with berries and walnuts
@@ -121,7 +121,7 @@ banana-oatmeal:
   minutes: 10
   meals: [breakfast]
   tags: [porridge, childFriendly]
-  cover: [oats]
+  cover: [bowl, all oatmeal, left banana, bottom walnut, right honey*1]
   ingredients: [100 g oats, 300 ml milk, 200 ml water, 1 banana, 25 g walnuts, 2 tsp honey, salt]
   en: |
     Oatmeal with banana and walnuts
@@ -139,7 +139,7 @@ overnight-oats:
   minutes: 10
   meals: [breakfast]
   tags: [noCook, makeAhead, childFriendly]
-  cover: [oats]
+  cover: [cup, all oatmeal strawberry blueberry chia]
   ingredients: [100 g oats, 200 g yogurt, 200 ml milk, 150 g strawberries, 80 g blueberries, 1 tbsp chia, 1 tbsp honey]
   en: |
     Overnight oats with berries
@@ -157,7 +157,7 @@ baked-apple-oats:
   minutes: 40
   meals: [breakfast]
   tags: [oven, makeAhead, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all baked-oats apple almond cinnamon]
   ingredients: [200 g oats, 2 apple, 40 g almonds, 2 tbsp honey, 400 ml milk, 2 egg, 1 tsp cinnamon, 1 tsp baking-powder, 5 g butter]
   en: |
     Baked oats with apple and cinnamon
@@ -175,7 +175,7 @@ semolina-porridge:
   minutes: 10
   meals: [breakfast]
   tags: [russian, porridge, childFriendly]
-  cover: [cream]
+  cover: [bowl, all semolina, center strawberry*3]
   ingredients: [600 ml milk, 60 g semolina, 150 g strawberries, 15 g butter, 1 tbsp sugar, salt]
   en: |
     Semolina porridge with strawberries
@@ -193,7 +193,7 @@ rice-porridge:
   minutes: 35
   meals: [breakfast]
   tags: [russian, porridge, budget, childFriendly]
-  cover: [rice]
+  cover: [bowl, all rice-pudding, center apricot, middle butter*1]
   ingredients: [100 g rice, 200 ml water, 400 ml milk, 50 g dried-apricots, 15 g butter, 2 tsp sugar, salt]
   en: |
     Milk rice porridge with apricots
@@ -211,7 +211,7 @@ pumpkin-millet:
   minutes: 35
   meals: [breakfast]
   tags: [russian, porridge, budget, childFriendly, batch]
-  cover: [golden]
+  cover: [pot, all pumpkin-porridge pumpkin raisin seeds]
   ingredients: [120 g millet, 300 g pumpkin, 40 g raisins, 25 g pumpkin-seeds, 500 ml water, 2 tsp sugar, 0.5 tsp cinnamon, salt]
   en: |
     Millet porridge with pumpkin
@@ -229,7 +229,7 @@ apple-buckwheat:
   minutes: 20
   meals: [breakfast]
   tags: [porridge, budget, childFriendly]
-  cover: [buckwheat]
+  cover: [bowl, all buckwheat raisin, center apple*4]
   ingredients: [130 g buckwheat, 1 apple, 40 g raisins, 30 g sunflower-seeds, 350 ml water, 0.5 tsp cinnamon, salt]
   en: |
     Buckwheat with apple and raisins
@@ -247,7 +247,7 @@ berry-quinoa:
   minutes: 20
   meals: [breakfast]
   tags: [porridge]
-  cover: [oats]
+  cover: [bowl, all quinoa seeds, left blueberry, right banana*3]
   ingredients: [130 g quinoa, 150 g blueberries, 1 banana, 25 g pumpkin-seeds, 380 ml water, 0.5 tsp cinnamon, salt]
   en: |
     Quinoa porridge with blueberries
@@ -265,7 +265,7 @@ pear-polenta:
   minutes: 20
   meals: [breakfast]
   tags: [porridge, childFriendly]
-  cover: [golden]
+  cover: [bowl, all polenta raisin, center pear*3]
   ingredients: [110 g cornmeal, 1 pear, 50 g dates, 30 g sunflower-seeds, 550 ml water, 0.5 tsp cinnamon, salt]
   en: |
     Cornmeal porridge with pear and dates
@@ -283,7 +283,7 @@ potato-bean-hash:
   minutes: 20
   meals: [breakfast]
   tags: [onePan, budget]
-  cover: [pan]
+  cover: [pan, all fried-potato kidney-bean pepper parsley]
   ingredients: [400 g potatoes, 200 g kidney-beans, 1 bell-pepper, 0.5 onion, 1.5 tbsp olive-oil, 1 tsp paprika, 10 g parsley, salt]
   en: |
     Potato and bean hash
@@ -301,7 +301,7 @@ smoothie-bowl:
   minutes: 10
   meals: [breakfast]
   tags: [noCook, childFriendly]
-  cover: [berry]
+  cover: [bowl, all smoothie chia, left banana*4, top blueberry, right strawberry*3]
   ingredients: [3 banana, 200 g strawberries, 150 g blueberries, 2 tbsp chia, 35 g pumpkin-seeds, 80 ml water]
   en: |
     Berry smoothie bowl
@@ -319,7 +319,7 @@ breakfast-tacos:
   minutes: 15
   meals: [breakfast]
   tags: [mexican]
-  cover: [plate, taco]
+  cover: [plate, all bean-taco*2, top avocado*1, bottom lime*1]
   ingredients: [4 corn-tortilla, 240 g kidney-beans, 1 avocado, 1 tomato, 2 tsp olive-oil, 0.5 tsp cumin, 1 tbsp lime-juice, salt]
   en: |
     Bean and avocado breakfast tacos
@@ -337,7 +337,7 @@ cocoa-buckwheat:
   minutes: 20
   meals: [breakfast]
   tags: [porridge, childFriendly]
-  cover: [cocoa]
+  cover: [bowl, all dark-buckwheat banana strawberry]
   ingredients: [120 g buckwheat, 2 banana, 100 g strawberries, 2 tbsp cocoa, 25 g sunflower-seeds, 420 ml water, salt]
   en: |
     Chocolate and banana buckwheat
@@ -355,7 +355,7 @@ spinach-omelette:
   minutes: 15
   meals: [breakfast]
   tags: [onePan]
-  cover: [omelette, leafy-green, cubes, tomato]
+  cover: [plate, all folded-omelette*1, bottom tomato*2]
   ingredients: [5 egg, 100 g spinach, 60 g feta, 1 tomato, 10 g butter, 2 slice bread, salt, pepper]
   en: |
     Spinach and feta omelette
@@ -375,7 +375,7 @@ mushroom-scramble:
   minutes: 15
   meals: [breakfast]
   tags: [onePan, budget]
-  cover: [omelette, brown-mushroom, bread, herb]
+  cover: [plate, left rye-bread*1, right scramble mushroom scallion]
   ingredients: [5 egg, 200 g mushrooms, 20 g butter, 15 g scallions, 3 slice rye-bread, salt, pepper]
   en: |
     Scrambled eggs with mushrooms
@@ -393,7 +393,7 @@ shakshuka:
   minutes: 25
   meals: [breakfast, lunch]
   tags: [middleEastern, onePan, budget]
-  cover: [tomato]
+  cover: [pan, all tomato-sauce pepper, center fried-egg*3 parsley]
   ingredients: [4 egg, 1 bell-pepper, 10 g parsley, 400 g canned-tomatoes, 1 onion, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp cumin, 1 tsp paprika, 4 slice bread, salt]
   en: |
     Shakshuka
@@ -413,7 +413,7 @@ avocado-egg-toast:
   minutes: 15
   meals: [breakfast]
   tags: [sandwich]
-  cover: [plate]
+  cover: [plate, all avocado-toast*1, center fried-egg*1, top cherry-tomato*2]
   ingredients: [4 slice bread, 1 avocado, 4 egg, 100 g cherry-tomatoes, 2 tsp lemon-juice, salt, pepper]
   en: |
     Avocado toast with soft eggs
@@ -431,7 +431,7 @@ bacon-and-eggs:
   minutes: 15
   meals: [breakfast]
   tags: [onePan]
-  cover: [pan]
+  cover: [plate, left fried-egg*2, right bacon-rasher*3, bottom tomato*1]
   ingredients: [4 egg, 80 g bacon, 2 tomato, 2 slice bread, salt, pepper]
   en: |
     Fried eggs with bacon and tomatoes
@@ -449,7 +449,7 @@ vegetable-frittata:
   minutes: 35
   meals: [breakfast]
   tags: [italian, oven, makeAhead, batch]
-  cover: [omelette]
+  cover: [pan, all omelette broccoli pepper]
   ingredients: [200 g broccoli, 1 bell-pepper, 60 g cheese, 300 g potatoes, 7 egg, 1 tbsp olive-oil, salt, pepper]
   en: |
     Broccoli and potato frittata
@@ -469,7 +469,7 @@ salmon-rye-toast:
   minutes: 10
   meals: [breakfast]
   tags: [sandwich, noCook]
-  cover: [plate]
+  cover: [board, all rye-toast*1, center smoked-salmon*2 dill, top cucumber*1]
   ingredients: [6 slice rye-bread, 120 g smoked-salmon, 1 cucumber, 60 g cream-cheese, 5 g dill, 1 tsp lemon-juice, pepper]
   en: |
     Rye bread with smoked salmon
@@ -487,7 +487,7 @@ breakfast-burrito:
   minutes: 15
   meals: [breakfast]
   tags: [mexican, budget]
-  cover: [plate, burrito]
+  cover: [plate, all burrito*2]
   ingredients: [2 tortilla, 3 egg, 120 g kidney-beans, 1 tomato, 30 g cheese, 1 tsp oil, 0.5 tsp paprika, salt]
   en: |
     Egg and bean burrito
@@ -507,7 +507,7 @@ banana-pancakes:
   minutes: 20
   meals: [breakfast]
   tags: [childFriendly]
-  cover: [plate, pancakes]
+  cover: [plate, all pancake*3, middle banana*3, top blueberry]
   ingredients: [2 banana, 2 egg, 90 g oats, 100 g blueberries, 120 g yogurt, 1 tsp baking-powder, 2 tsp oil]
   en: |
     Banana oat pancakes
@@ -525,7 +525,7 @@ yogurt-parfait:
   minutes: 10
   meals: [breakfast]
   tags: [childFriendly]
-  cover: [cream]
+  cover: [cup, all yogurt, center strawberry almond, middle granola]
   ingredients: [400 g yogurt, 200 g strawberries, 30 g almonds, 1.5 tbsp honey, 60 g oats]
   en: |
     Yogurt with pan granola
@@ -543,7 +543,7 @@ peanut-banana-toast:
   minutes: 10
   meals: [breakfast]
   tags: [sandwich, childFriendly]
-  cover: [plate]
+  cover: [plate, all peanut-toast*1, center banana*5 chia]
   ingredients: [4 slice bread, 2 banana, 3 tbsp peanut-butter, 2 tsp chia, 0.25 tsp cinnamon]
   en: |
     Peanut butter and banana toast
@@ -559,7 +559,7 @@ tofu-scramble:
   minutes: 15
   meals: [breakfast]
   tags: [onePan]
-  cover: [pan]
+  cover: [plate, all scramble spinach cherry-tomato]
   ingredients: [300 g tofu, 80 g spinach, 150 g cherry-tomatoes, 1 tbsp olive-oil, 0.5 tsp turmeric, 3 slice bread, salt, pepper]
   en: |
     Tofu scramble with spinach
@@ -577,7 +577,7 @@ ham-cheese-toastie:
   minutes: 10
   meals: [breakfast]
   tags: [sandwich, childFriendly]
-  cover: [plate, sandwich]
+  cover: [board, all toastie*2, top tomato*1]
   ingredients: [4 slice bread, 100 g ham, 60 g cheese, 1 tomato, 10 g butter, 1 tsp mustard]
   en: |
     Hot ham and cheese sandwich
@@ -593,7 +593,7 @@ milk-buckwheat:
   minutes: 25
   meals: [breakfast]
   tags: [russian, porridge, budget, childFriendly]
-  cover: [buckwheat, herb]
+  cover: [bowl, all milk, center buckwheat, middle butter*1]
   ingredients: [130 g buckwheat, 300 ml water, 400 ml milk, 10 g butter, 3 tsp sugar, salt]
   en: |
     Buckwheat with milk
@@ -609,7 +609,7 @@ friendship-porridge:
   minutes: 35
   meals: [breakfast]
   tags: [russian, porridge, budget, childFriendly, batch]
-  cover: [golden, herb]
+  cover: [pot, all mixed-porridge, middle butter*1]
   ingredients: [80 g rice, 80 g millet, 600 ml milk, 300 ml water, 25 g butter, 1.5 tbsp sugar, salt]
   en: |
     Rice and millet porridge
@@ -625,7 +625,7 @@ milk-noodles:
   minutes: 15
   meals: [breakfast]
   tags: [russian, budget, childFriendly]
-  cover: [cream, herb]
+  cover: [bowl, all milk, center spaghetti]
   ingredients: [100 g spaghetti, 550 ml milk, 10 g butter, 3 tsp sugar, salt]
   en: |
     Sweet milk noodles
@@ -641,7 +641,7 @@ apple-cinnamon-oatmeal:
   minutes: 12
   meals: [breakfast]
   tags: [porridge, budget, childFriendly]
-  cover: [oats]
+  cover: [bowl, all oatmeal diced-apple raisin cinnamon]
   ingredients: [120 g oats, 500 ml water, 1.5 apple, 30 g raisins, 25 g sunflower-seeds, 1 tsp cinnamon, salt]
   en: |
     Apple and cinnamon oatmeal
@@ -657,7 +657,7 @@ chocolate-oatmeal:
   minutes: 10
   meals: [breakfast]
   tags: [porridge, budget, childFriendly]
-  cover: [cocoa]
+  cover: [bowl, all chocolate-oatmeal, center banana*5]
   ingredients: [100 g oats, 400 ml milk, 100 ml water, 1.5 tbsp cocoa, 1.5 banana, 2 tsp honey]
   en: |
     Chocolate oatmeal
@@ -673,7 +673,7 @@ coconut-rice-pudding:
   minutes: 30
   meals: [breakfast]
   tags: [porridge, childFriendly, batch]
-  cover: [rice]
+  cover: [cup, all rice-pudding, middle strawberry*2]
   ingredients: [150 g rice, 250 ml coconut-milk, 450 ml water, 2 tbsp sugar, 250 g strawberries, salt]
   en: |
     Coconut rice pudding with strawberries
@@ -689,7 +689,7 @@ apricot-millet:
   minutes: 30
   meals: [breakfast]
   tags: [porridge, budget, batch]
-  cover: [golden]
+  cover: [bowl, all millet-porridge apricot orange seeds]
   ingredients: [130 g millet, 500 ml water, 60 g dried-apricots, 1 orange, 25 g pumpkin-seeds, salt]
   en: |
     Millet with dried apricots and orange
@@ -705,7 +705,7 @@ baked-omelette:
   minutes: 40
   meals: [breakfast]
   tags: [russian, oven, budget, childFriendly]
-  cover: [bake]
+  cover: [dish, all omelette, bottom cucumber*2]
   ingredients: [7 egg, 350 ml milk, 20 g butter, 3 slice bread, 1 cucumber, salt]
   en: |
     Tall baked omelette
@@ -721,7 +721,7 @@ french-toast:
   minutes: 15
   meals: [breakfast]
   tags: [childFriendly]
-  cover: [plate]
+  cover: [plate, all french-toast*2, middle blueberry, top blueberry]
   ingredients: [4 slice bread, 2 egg, 120 ml milk, 15 g butter, 1 tbsp honey, 120 g blueberries, 0.5 tsp cinnamon]
   en: |
     French toast with blueberries
@@ -737,7 +737,7 @@ egg-in-a-hole:
   minutes: 10
   meals: [breakfast]
   tags: [onePan, budget, childFriendly]
-  cover: [plate]
+  cover: [pan, all toast*1, middle fried-egg*1, bottom tomato*1]
   ingredients: [4 slice bread, 4 egg, 1 tbsp oil, 2 tomato, salt]
   en: |
     Egg in a hole
@@ -753,7 +753,7 @@ egg-muffins:
   minutes: 30
   meals: [breakfast]
   tags: [oven, makeAhead, childFriendly, batch]
-  cover: [plate]
+  cover: [tray, all egg-muffin*7 scallion]
   ingredients: [7 egg, 100 g ham, 1 bell-pepper, 60 g cheese, 20 g scallions, 2 tsp oil, 3 slice bread, salt]
   en: |
     Ham and pepper egg muffins
@@ -769,7 +769,7 @@ oat-crepe:
   minutes: 15
   meals: [breakfast]
   tags: [onePan, budget]
-  cover: [plate]
+  cover: [plate, all oat-crepe*1]
   ingredients: [70 g oats, 4 egg, 70 ml milk, 50 g cheese, 1 tomato, 1 tsp oil, salt]
   en: |
     Oat crêpe with cheese and tomato
@@ -787,7 +787,7 @@ fluffy-pancakes:
   minutes: 25
   meals: [breakfast]
   tags: [childFriendly]
-  cover: [plate]
+  cover: [plate, all pancake*1, center honey*1, middle butter*1, bottom strawberry*2]
   ingredients: [230 g flour, 300 ml milk, 2 egg, 35 g butter, 1 tbsp sugar, 3 tsp baking-powder, 2 tbsp honey, 200 g strawberries, salt]
   en: |
     Fluffy pancakes
@@ -805,7 +805,7 @@ banana-oat-fritters:
   minutes: 20
   meals: [breakfast]
   tags: [childFriendly]
-  cover: [plate]
+  cover: [plate, all oat-fritter*5, middle strawberry*1]
   ingredients: [120 g oats, 2 banana, 160 ml water, 1.5 tsp baking-powder, 1 tbsp oil, 120 g strawberries, salt]
   en: |
     Egg-free banana oat fritters
@@ -821,7 +821,7 @@ homemade-granola:
   minutes: 35
   meals: [breakfast]
   tags: [oven, makeAhead, childFriendly]
-  cover: [oats]
+  cover: [bowl, all yogurt, right granola almond raisin]
   ingredients: [270 g oats, 60 g almonds, 4 tbsp honey, 2 tbsp oil, 60 g raisins, 1 tsp cinnamon, 750 g yogurt]
   en: |
     Homemade granola with yogurt
@@ -839,7 +839,7 @@ lazy-khachapuri:
   minutes: 20
   meals: [breakfast]
   tags: [georgian, onePan, childFriendly]
-  cover: [pan]
+  cover: [pan, all cheese-pie*1 cuts*1 dill]
   ingredients: [200 g tvorog, 120 g cheese, 2 egg, 100 ml kefir, 80 g flour, 1 tsp baking-powder, 10 g dill, 2 tsp oil, salt]
   en: |
     Skillet khachapuri
@@ -855,7 +855,7 @@ beans-on-toast:
   minutes: 12
   meals: [breakfast]
   tags: [onePan, budget, childFriendly]
-  cover: [plate]
+  cover: [plate, all toast*1, center tomato-sauce baked-bean white-bean]
   ingredients: [300 g white-beans, 2 tbsp tomato-paste, 120 ml water, 1 tsp sugar, 1 tsp paprika, 1 tbsp olive-oil, 4 slice bread, salt]
   en: |
     Beans on toast
@@ -871,7 +871,7 @@ buckwheat-with-egg:
   minutes: 20
   meals: [breakfast]
   tags: [russian, budget]
-  cover: [buckwheat]
+  cover: [plate, left buckwheat scallion, right fried-egg*1, bottom cucumber*2]
   ingredients: [120 g buckwheat, 280 ml water, 4 egg, 1 tbsp oil, 1 cucumber, 15 g scallions, salt]
   en: |
     Buckwheat with fried eggs
@@ -887,7 +887,7 @@ spanish-tortilla:
   minutes: 40
   meals: [breakfast]
   tags: [mediterranean, onePan, makeAhead, budget, childFriendly, batch]
-  cover: [omelette]
+  cover: [plate, all tortilla-pie*1 cuts*1 parsley]
   ingredients: [700 g potatoes, 7 egg, 1 onion, 4 tbsp olive-oil, 10 g parsley, salt]
   en: |
     Spanish potato omelette
@@ -905,7 +905,7 @@ sweet-potato-chickpea-hash:
   minutes: 25
   meals: [breakfast]
   tags: [onePan]
-  cover: [pan]
+  cover: [pan, all sweet-potato chickpea spinach]
   ingredients: [400 g sweet-potatoes, 200 g chickpeas, 80 g spinach, 0.5 red-onion, 1.5 tbsp olive-oil, 1 tsp paprika, salt]
   en: |
     Sweet potato and chickpea hash
@@ -921,7 +921,7 @@ lapshevnik:
   minutes: 50
   meals: [breakfast]
   tags: [russian, oven, budget, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all creamy-penne cinnamon, middle sour-cream*1]
   ingredients: [180 g pasta, 360 g tvorog, 3 egg, 80 g sour-cream, 3 tbsp sugar, 10 g butter, salt]
   en: |
     Sweet noodle and tvorog bake
@@ -939,7 +939,7 @@ tvorog-flatbread-parcels:
   minutes: 12
   meals: [breakfast]
   tags: [onePan, childFriendly]
-  cover: [plate]
+  cover: [plate, all parcel*2 dill, bottom tomato*1]
   ingredients: [2 tortilla, 200 g tvorog, 40 g cheese, 10 g dill, 1 tomato, 1 tsp oil, salt]
   en: |
     Crisp tvorog and herb parcels

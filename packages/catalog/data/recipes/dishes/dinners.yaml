@@ -3,7 +3,7 @@ beef-stroganoff:
   minutes: 35
   meals: [dinner]
   tags: [russian, batch]
-  cover: [buckwheat]
+  cover: [plate, left buckwheat, right mushroom-sauce beef-strip mushroom]
   ingredients: [550 g beef, 300 g mushrooms, 200 g sour-cream, 2 onion, 15 g flour, 2 tsp mustard, 2 tbsp oil, 220 g buckwheat, 200 ml water, salt, pepper]
   en: |
     Beef Stroganoff with buckwheat
@@ -23,7 +23,7 @@ kotlety-with-mash:
   minutes: 45
   meals: [dinner]
   tags: [russian, childFriendly, batch]
-  cover: [plate, meatballs, potato, cucumber]
+  cover: [plate, left mash, right cutlet*2, bottom pickle-slice*3]
   ingredients: [300 g ground-beef, 200 g ground-pork, 800 g potatoes, 1 onion, 2 slice bread, 250 ml milk, 1 tbsp oil, 20 g butter, 200 g pickles, salt, pepper]
   en: |
     Kotlety with mashed potatoes
@@ -43,7 +43,7 @@ lazy-cabbage-rolls:
   minutes: 60
   meals: [dinner]
   tags: [russian, oven, childFriendly, batch]
-  cover: [bake]
+  cover: [plate, all red-curry cabbage-roll*3, middle sour-cream*1]
   ingredients: [500 g ground-beef, 400 g cabbage, 1 carrot, 130 g rice, 1 onion, 1 egg, 150 g sour-cream, 3 tbsp tomato-paste, 300 ml water, salt, pepper]
   en: |
     Lazy cabbage rolls
@@ -63,7 +63,7 @@ chicken-plov:
   minutes: 60
   meals: [dinner]
   tags: [onePan, budget, childFriendly, batch]
-  cover: [golden]
+  cover: [plate, all plov chicken carrot-strip]
   ingredients: [600 g chicken-thighs, 5 carrot, 8 clove garlic, 300 g rice, 2 onion, 4 tbsp oil, 2 tsp cumin, 600 ml water, salt]
   en: |
     Chicken plov
@@ -83,7 +83,7 @@ stuffed-peppers:
   minutes: 60
   meals: [dinner]
   tags: [russian, childFriendly, batch]
-  cover: [tomato]
+  cover: [pot, all red-curry stuffed-pepper*4, middle sour-cream*1]
   ingredients: [8 bell-pepper, 550 g ground-turkey, 2 carrot, 140 g rice, 1 onion, 400 g canned-tomatoes, 2 tbsp oil, 300 ml water, 4 tbsp sour-cream, salt, pepper]
   en: |
     Stuffed peppers
@@ -103,7 +103,7 @@ pork-zharkoye:
   minutes: 60
   meals: [dinner]
   tags: [russian, onePan, budget, childFriendly, batch]
-  cover: [broth]
+  cover: [pot, all gravy pork potato carrot]
   ingredients: [600 g pork-shoulder, 900 g potatoes, 2 carrot, 2 onion, 3 clove garlic, 1 tbsp tomato-paste, 1 tbsp oil, 2 bay-leaf, 500 ml water, salt, pepper]
   en: |
     Pork and potato zharkoye
@@ -121,7 +121,7 @@ merchant-buckwheat:
   minutes: 35
   meals: [dinner]
   tags: [russian, onePan, budget, childFriendly, batch]
-  cover: [buckwheat]
+  cover: [pan, all buckwheat chicken diced-carrot dill]
   ingredients: [550 g chicken-thighs, 2 carrot, 1 onion, 280 g buckwheat, 2 clove garlic, 2 tbsp tomato-paste, 2 tbsp oil, 600 ml water, 10 g dill, salt, pepper]
   en: |
     Merchant-style buckwheat with chicken
@@ -139,7 +139,7 @@ tefteli:
   minutes: 50
   meals: [dinner]
   tags: [russian, childFriendly, batch]
-  cover: [tomato]
+  cover: [plate, left mash, right tomato-sauce meatball*4 parsley]
   ingredients: [500 g ground-beef, 10 g parsley, 1 carrot, 80 g rice, 2 onion, 400 g canned-tomatoes, 1 tbsp oil, 250 ml water, 700 g potatoes, salt, pepper]
   en: |
     Tefteli in tomato sauce
@@ -159,7 +159,7 @@ braised-cabbage-with-sausage:
   minutes: 45
   meals: [dinner]
   tags: [russian, onePan, budget, batch]
-  cover: [pan]
+  cover: [pan, all braised-cabbage sausage potato]
   ingredients: [900 g cabbage, 350 g sausage, 2 carrot, 500 g potatoes, 1 onion, 2 tbsp tomato-paste, 1 tbsp oil, 200 ml water, 1 bay-leaf, salt, pepper]
   en: |
     Braised cabbage with sausage
@@ -177,7 +177,7 @@ french-style-pork:
   minutes: 60
   meals: [dinner]
   tags: [russian, oven]
-  cover: [bake]
+  cover: [plate, left potato-wedge, right gratin-fillet*1, bottom tomato*1]
   ingredients: [550 g pork-tenderloin, 2 tomato, 120 g cheese, 750 g potatoes, 2 onion, 120 g sour-cream, 1 tbsp oil, salt, pepper]
   en: |
     Pork and potato bake with cheese
@@ -195,7 +195,7 @@ fried-potatoes-with-mushrooms:
   minutes: 35
   meals: [dinner]
   tags: [russian, onePan, budget]
-  cover: [pan]
+  cover: [pan, all potato-slice mushroom fried-potato dill]
   ingredients: [700 g potatoes, 350 g mushrooms, 1 onion, 3 tbsp oil, 10 g dill, 150 g sauerkraut, salt, pepper]
   en: |
     Fried potatoes with mushrooms
@@ -213,7 +213,7 @@ potato-vareniki:
   minutes: 60
   meals: [dinner]
   tags: [russian, budget, childFriendly]
-  cover: [plate, dumpling, dumpling, dollop]
+  cover: [plate, all varenik*6, middle sour-cream*1, top fried-onion]
   ingredients: [320 g flour, 170 ml water, 600 g potatoes, 2 onion, 3 tbsp oil, 6 tbsp sour-cream, salt, pepper]
   en: |
     Vareniki with potato and onion
@@ -233,7 +233,7 @@ chakhokhbili:
   minutes: 45
   meals: [dinner]
   tags: [georgian, batch]
-  cover: [tomato]
+  cover: [pan, all tomato-sauce chicken yellow-pepper parsley]
   ingredients: [750 g chicken-thighs, 30 g cilantro, 1 bell-pepper, 600 g canned-tomatoes, 3 onion, 4 clove garlic, 1.5 tbsp oil, 2 tsp coriander, 0.5 tsp chili, 200 g rice, salt]
   en: |
     Chakhokhbili with rice
@@ -251,7 +251,7 @@ sheet-pan-chicken:
   minutes: 50
   meals: [dinner]
   tags: [oven, onePan, childFriendly]
-  cover: [bake]
+  cover: [tray, all potato-wedge carrot red-onion, center chicken-fillet*2]
   ingredients: [750 g chicken-thighs, 900 g potatoes, 3 carrot, 2 red-onion, 4 clove garlic, 3 tbsp olive-oil, 2 tsp paprika, 1 tsp thyme, salt, pepper]
   en: |
     Sheet-pan chicken and potatoes
@@ -269,7 +269,7 @@ coconut-chicken-curry:
   minutes: 35
   meals: [dinner]
   tags: [indian, batch]
-  cover: [pumpkin]
+  cover: [plate, left rice, right curry chicken pepper parsley]
   ingredients: [600 g chicken-breast, 300 ml coconut-milk, 1 bell-pepper, 240 g rice, 200 g canned-tomatoes, 1 onion, 15 g ginger, 1 tbsp curry, 1 tbsp oil, 10 g cilantro, salt]
   en: |
     Coconut chicken curry
@@ -287,7 +287,7 @@ spaghetti-bolognese:
   minutes: 50
   meals: [dinner]
   tags: [italian, pasta, childFriendly, batch]
-  cover: [noodles, sauce]
+  cover: [plate, all spaghetti, center ragu parmesan]
   ingredients: [300 g spaghetti, 420 g ground-beef, 600 g canned-tomatoes, 1 carrot, 1 onion, 1 stalk celery, 2 clove garlic, 1 tbsp olive-oil, 1 tsp oregano, 40 g parmesan, salt, pepper]
   en: |
     Spaghetti Bolognese
@@ -305,7 +305,7 @@ chili-con-carne:
   minutes: 45
   meals: [dinner]
   tags: [mexican, makeAhead, batch]
-  cover: [tomato, beans, hot-pepper, meatballs]
+  cover: [bowl, all ragu kidney-bean pepper, top rice]
   ingredients: [420 g ground-beef, 400 g kidney-beans, 600 g canned-tomatoes, 1 bell-pepper, 1 onion, 3 clove garlic, 2 tsp cumin, 2 tsp paprika, 0.5 tsp chili, 2 tsp oil, 180 g rice, salt]
   en: |
     Chili con carne
@@ -323,7 +323,7 @@ cottage-pie:
   minutes: 60
   meals: [dinner]
   tags: [oven, makeAhead, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all browned-mash, right mince pea diced-carrot]
   ingredients: [900 g potatoes, 150 g peas, 2 carrot, 480 g ground-beef, 1 onion, 2 tbsp tomato-paste, 1 tsp thyme, 200 ml water, 120 ml milk, 30 g butter, salt, pepper]
   en: |
     Cottage pie
@@ -341,7 +341,7 @@ turkey-burgers:
   minutes: 25
   meals: [dinner]
   tags: [sandwich, childFriendly]
-  cover: [plate, hamburger]
+  cover: [board, all burger*1]
   ingredients: [550 g ground-turkey, 2 tomato, 80 g cheese, 4 bun, 1 red-onion, 60 g lettuce, 80 g pickles, 2 tbsp mayonnaise, 2 tsp mustard, 1 tbsp oil, salt, pepper]
   en: |
     Turkey cheeseburgers
@@ -359,7 +359,7 @@ steak-with-potatoes:
   minutes: 40
   meals: [dinner]
   tags: [oven]
-  cover: [plate]
+  cover: [plate, left potato-wedge, bottom green-bean, right steak*1]
   ingredients: [360 g beef, 450 g potatoes, 200 g green-beans, 1.5 tbsp olive-oil, 2 clove garlic, 0.5 tsp thyme, salt, pepper]
   en: |
     Steak with potato wedges
@@ -377,7 +377,7 @@ lamb-kofta:
   minutes: 35
   meals: [dinner]
   tags: [middleEastern]
-  cover: [golden]
+  cover: [plate, left bulgur parsley, right kofta*3, top tomato*1, bottom cucumber*2]
   ingredients: [480 g ground-lamb, 3 tomato, 1 cucumber, 220 g bulgur, 1 onion, 20 g parsley, 2 tsp cumin, 1 tsp coriander, 160 g yogurt, 460 ml water, salt, pepper]
   en: |
     Lamb kofta with bulgur
@@ -397,7 +397,7 @@ baked-salmon:
   minutes: 40
   meals: [dinner]
   tags: [oven, onePan, childFriendly]
-  cover: [bake]
+  cover: [plate, left broccoli new-potato, right salmon-fillet*1, bottom lemon*1]
   ingredients: [280 g salmon, 250 g broccoli, 2 tbsp lemon-juice, 400 g potatoes, 1 tbsp olive-oil, 5 g dill, salt, pepper]
   en: |
     Baked salmon with potatoes and broccoli
@@ -415,7 +415,7 @@ cod-under-marinade:
   minutes: 45
   meals: [dinner]
   tags: [russian, batch]
-  cover: [pumpkin]
+  cover: [plate, left new-potato*4, right white-fillet*1 carrot-strip]
   ingredients: [700 g cod, 5 carrot, 2 onion, 3 tbsp tomato-paste, 4 tbsp oil, 1 tbsp vinegar, 2 tsp sugar, 2 bay-leaf, 250 ml water, 850 g potatoes, salt, pepper]
   en: |
     Cod under a carrot marinade
@@ -433,7 +433,7 @@ baked-mackerel:
   minutes: 30
   meals: [dinner]
   tags: [oven, budget]
-  cover: [bake]
+  cover: [tray, all mackerel*2, top lemon-slice*1, bottom tomato*1]
   ingredients: [300 g mackerel, 2 tbsp lemon-juice, 2 tomato, 1 onion, 2 tsp mustard, 110 g rice, salt, pepper]
   en: |
     Mustard-baked mackerel with rice
@@ -451,7 +451,7 @@ shrimp-paella:
   minutes: 40
   meals: [dinner]
   tags: [mediterranean, onePan]
-  cover: [golden]
+  cover: [pan, all yellow-rice shrimp pea pepper, top lemon*1]
   ingredients: [500 g shrimp, 1 bell-pepper, 2 tbsp lemon-juice, 300 g rice, 150 g peas, 2 tomato, 1 onion, 3 clove garlic, 3 tbsp olive-oil, 2 tsp paprika, 0.5 tsp turmeric, 800 ml water, salt]
   en: |
     Shrimp paella
@@ -469,7 +469,7 @@ mushroom-risotto:
   minutes: 40
   meals: [dinner]
   tags: [italian]
-  cover: [rice]
+  cover: [plate, all oatmeal mushroom parmesan parsley]
   ingredients: [320 g risotto-rice, 450 g mushrooms, 70 g parmesan, 10 g parsley, 1 onion, 2 clove garlic, 2 tbsp olive-oil, 35 g butter, 1.2 l water, salt, pepper]
   en: |
     Mushroom risotto
@@ -487,7 +487,7 @@ ratatouille:
   minutes: 50
   meals: [dinner]
   tags: [mediterranean, makeAhead, batch]
-  cover: [tomato]
+  cover: [pot, all tomato-sauce zucchini eggplant-slice tomato yellow-pepper]
   ingredients: [1 eggplant, 2 zucchini, 2 bell-pepper, 480 g chickpeas, 400 g canned-tomatoes, 1 onion, 3 clove garlic, 4 tbsp olive-oil, 1 tsp thyme, 180 g quinoa, salt]
   en: |
     Ratatouille with chickpeas and quinoa
@@ -505,7 +505,7 @@ cauliflower-mac-and-cheese:
   minutes: 40
   meals: [dinner]
   tags: [pasta, oven, budget, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all cheese-penne cauliflower]
   ingredients: [260 g pasta, 170 g cheese, 450 g cauliflower, 500 ml milk, 30 g butter, 30 g flour, 1 tsp mustard, salt, pepper]
   en: |
     Macaroni and cheese with cauliflower
@@ -523,7 +523,7 @@ margherita-pizza:
   minutes: 35
   meals: [dinner]
   tags: [italian, oven, childFriendly]
-  cover: [plate, pizza]
+  cover: [board, all pizza*1 cuts*1, center mozzarella basil]
   ingredients: [170 g flour, 160 g yogurt, 1.5 tsp baking-powder, 150 g canned-tomatoes, 125 g mozzarella, 5 g basil, 2 tsp olive-oil, 0.5 tsp oregano, salt]
   en: |
     Margherita pizza on quick dough

@@ -3,7 +3,7 @@ olivier-salad:
   minutes: 40
   meals: [lunch]
   tags: [russian, salad, budget, childFriendly]
-  cover: [oats, pea-pod, carrot, fried-egg]
+  cover: [bowl, all cream-sauce potato diced-carrot pea pickle egg]
   ingredients: [350 g chicken-breast, 500 g potatoes, 2 carrot, 4 egg, 200 g pickles, 200 g peas, 5 tbsp mayonnaise, 20 g scallions, salt, pepper]
   en: |
     Olivier salad with chicken
@@ -23,7 +23,7 @@ vinegret:
   minutes: 35
   meals: [lunch]
   tags: [russian, salad, makeAhead, budget]
-  cover: [beet]
+  cover: [bowl, all beet diced-carrot beet white-bean dill]
   ingredients: [400 g potatoes, 2 carrot, 360 g white-beans, 350 g beets, 150 g sauerkraut, 0.5 red-onion, 4 tbsp oil, 10 g dill, salt]
   en: |
     Vinegret with white beans
@@ -41,7 +41,7 @@ herring-with-potatoes:
   minutes: 25
   meals: [lunch, dinner]
   tags: [russian, budget]
-  cover: [plate]
+  cover: [plate, left new-potato*4 dill, right mackerel*3 red-onion]
   ingredients: [200 g herring, 500 g potatoes, 1 red-onion, 1 tbsp vinegar, 1 tbsp oil, 10 g dill, salt]
   en: |
     Herring with dill potatoes
@@ -59,7 +59,7 @@ chickpea-avocado-salad:
   minutes: 10
   meals: [lunch, dinner]
   tags: [mediterranean, salad, noCook]
-  cover: [salad]
+  cover: [bowl, all chickpea avocado cherry-tomato diced-cucumber]
   ingredients: [400 g chickpeas, 1 avocado, 200 g cherry-tomatoes, 1 cucumber, 0.5 red-onion, 1 tbsp olive-oil, 2 tbsp lemon-juice, 15 g parsley, salt, pepper]
   en: |
     Chickpea and avocado salad
@@ -77,7 +77,7 @@ quinoa-tabbouleh:
   minutes: 25
   meals: [lunch]
   tags: [middleEastern, salad, makeAhead]
-  cover: [oats]
+  cover: [bowl, all quinoa diced-tomato diced-cucumber parsley scallion]
   ingredients: [120 g quinoa, 50 g parsley, 2 tomato, 1 cucumber, 200 g chickpeas, 20 g scallions, 2 tbsp olive-oil, 3 tbsp lemon-juice, salt]
   en: |
     Quinoa tabbouleh with chickpeas
@@ -95,7 +95,7 @@ lentil-beet-salad:
   minutes: 35
   meals: [lunch]
   tags: [salad, oven, makeAhead, budget]
-  cover: [buckwheat]
+  cover: [plate, all spinach-bed, center lentils beet]
   ingredients: [140 g lentils, 300 g beets, 60 g spinach, 25 g pumpkin-seeds, 2 tbsp olive-oil, 2 tbsp lemon-juice, 0.5 tsp cumin, salt]
   en: |
     Warm lentil and roasted beet salad
@@ -113,7 +113,7 @@ sweet-potato-bowl:
   minutes: 35
   meals: [lunch, dinner]
   tags: [mexican, oven]
-  cover: [salad]
+  cover: [bowl, all lettuce, left sweet-potato, right kidney-bean, top corn, bottom avocado*2]
   ingredients: [450 g sweet-potatoes, 240 g kidney-beans, 1 avocado, 100 g corn, 60 g lettuce, 1 tbsp olive-oil, 1 tsp paprika, 2 tbsp lime-juice, salt]
   en: |
     Sweet potato and bean bowl
@@ -131,7 +131,7 @@ warm-potato-salad:
   minutes: 25
   meals: [lunch]
   tags: [mediterranean, salad, budget]
-  cover: [plate]
+  cover: [plate, all new-potato green-bean white-bean olive dill]
   ingredients: [450 g potatoes, 200 g green-beans, 40 g olives, 240 g white-beans, 0.5 red-onion, 2 tbsp olive-oil, 2 tbsp lemon-juice, 10 g dill, salt, pepper]
   en: |
     Warm potato and two-bean salad
@@ -149,7 +149,7 @@ mujadara:
   minutes: 45
   meals: [lunch, dinner]
   tags: [middleEastern, makeAhead, budget, batch]
-  cover: [buckwheat]
+  cover: [plate, all lentil-rice, middle fried-onion, top tomato*1]
   ingredients: [220 g lentils, 180 g rice, 4 onion, 2 tomato, 1 cucumber, 4 tbsp olive-oil, 2 tsp cumin, 900 ml water, salt]
   en: |
     Mujadara: lentils and rice with fried onions
@@ -167,7 +167,7 @@ greek-salad:
   minutes: 15
   meals: [lunch]
   tags: [mediterranean, salad]
-  cover: [salad]
+  cover: [bowl, all cucumber tomato feta olive red-onion]
   ingredients: [3 tomato, 120 g feta, 50 g olives, 1 cucumber, 1 bell-pepper, 0.5 red-onion, 2 tbsp olive-oil, 1 tsp oregano, 2 pita]
   en: |
     Greek salad with pita
@@ -185,7 +185,7 @@ chicken-caesar:
   minutes: 20
   meals: [lunch, dinner]
   tags: [salad]
-  cover: [salad]
+  cover: [plate, all lettuce chicken crouton parmesan]
   ingredients: [300 g chicken-breast, 3 slice bread, 30 g parmesan, 200 g lettuce, 1.5 tbsp olive-oil, 80 g yogurt, 1 tsp mustard, 1 tbsp lemon-juice, 1 clove garlic, salt, pepper]
   en: |
     Chicken Caesar salad
@@ -205,7 +205,7 @@ nicoise-salad:
   minutes: 25
   meals: [lunch]
   tags: [mediterranean, salad]
-  cover: [salad]
+  cover: [plate, all lettuce tuna boiled-egg olive cherry-tomato]
   ingredients: [180 g tuna, 3 egg, 2 tomato, 350 g potatoes, 150 g green-beans, 40 g olives, 60 g lettuce, 2 tbsp olive-oil, 1 tbsp lemon-juice, 1 tsp mustard, salt]
   en: |
     Niçoise salad
@@ -225,7 +225,7 @@ tuna-bean-salad:
   minutes: 10
   meals: [lunch, dinner]
   tags: [italian, salad, noCook]
-  cover: [salad]
+  cover: [bowl, all white-bean tuna cherry-tomato red-onion parsley]
   ingredients: [220 g tuna, 400 g white-beans, 200 g cherry-tomatoes, 0.5 red-onion, 2.5 tbsp olive-oil, 2 tbsp lemon-juice, 15 g parsley, salt, pepper]
   en: |
     Tuna and white bean salad
@@ -243,7 +243,7 @@ shrimp-avocado-bowl:
   minutes: 20
   meals: [lunch, dinner]
   tags: [salad]
-  cover: [oats]
+  cover: [bowl, all quinoa, left shrimp*3, right avocado*3, top orange*1, bottom spinach]
   ingredients: [280 g shrimp, 1 avocado, 1 orange, 110 g quinoa, 60 g spinach, 1 tbsp olive-oil, 1 tbsp lime-juice, 0.5 tsp paprika, salt]
   en: |
     Shrimp, avocado and orange bowl
@@ -261,7 +261,7 @@ chicken-wrap:
   minutes: 20
   meals: [lunch, dinner]
   tags: [middleEastern, sandwich, childFriendly]
-  cover: [plate, burrito]
+  cover: [board, all chicken-wrap*2]
   ingredients: [320 g chicken-breast, 1 tomato, 1 cucumber, 2 tortilla, 100 g cabbage, 120 g yogurt, 1 clove garlic, 1 tbsp oil, 1 tsp cumin, 1 tsp paprika, salt]
   en: |
     Chicken shawarma wrap
@@ -279,7 +279,7 @@ falafel-pita:
   minutes: 35
   meals: [lunch, dinner]
   tags: [middleEastern, sandwich]
-  cover: [plate, stuffed-flatbread]
+  cover: [plate, all falafel-pita*1, bottom cucumber*2]
   ingredients: [480 g chickpeas, 2 tomato, 1 cucumber, 4 pita, 30 g parsley, 2 clove garlic, 30 g flour, 2 tsp cumin, 3 tbsp oil, 3 tbsp tahini, 2 tbsp lemon-juice, salt]
   en: |
     Pan-fried falafel in pita
@@ -299,7 +299,7 @@ hummus-wrap:
   minutes: 10
   meals: [lunch]
   tags: [sandwich, noCook]
-  cover: [plate, burrito]
+  cover: [plate, all veggie-wrap*2, top avocado*1, bottom spinach*2]
   ingredients: [2 tortilla, 1 avocado, 1 carrot, 1 bell-pepper, 160 g hummus, 40 g spinach, 20 g sunflower-seeds]
   en: |
     Hummus and crunchy vegetable wrap
@@ -317,7 +317,7 @@ tuna-sandwich:
   minutes: 15
   meals: [lunch]
   tags: [sandwich]
-  cover: [plate, sandwich]
+  cover: [plate, all tuna-sandwich*2, top pickle-slice*3]
   ingredients: [200 g tuna, 60 g cheese, 60 g pickles, 4 slice bread, 2 tbsp mayonnaise, 15 g scallions, 10 g butter, pepper]
   en: |
     Tuna melt
@@ -335,7 +335,7 @@ bean-quesadilla:
   minutes: 15
   meals: [lunch, dinner]
   tags: [mexican, budget, childFriendly]
-  cover: [plate, flatbread, cheese-wedge, ear-of-corn]
+  cover: [board, all quesadilla*4, middle sour-cream*1]
   ingredients: [2 tortilla, 240 g kidney-beans, 100 g cheese, 100 g corn, 1 tomato, 20 g scallions, 0.5 tsp cumin, 2 tbsp sour-cream]
   en: |
     Bean and corn quesadillas
@@ -353,7 +353,7 @@ pesto-pasta-salad:
   minutes: 20
   meals: [lunch]
   tags: [italian, pasta, salad, makeAhead]
-  cover: [noodles]
+  cover: [bowl, all green-penne cherry-tomato mozzarella]
   ingredients: [150 g pasta, 200 g cherry-tomatoes, 100 g mozzarella, 40 g spinach, 3 tbsp pesto, salt]
   en: |
     Pesto pasta salad with mozzarella
@@ -369,7 +369,7 @@ couscous-feta-salad:
   minutes: 15
   meals: [lunch]
   tags: [mediterranean, salad, makeAhead]
-  cover: [golden]
+  cover: [plate, all couscous feta pepper diced-cucumber]
   ingredients: [130 g couscous, 80 g feta, 1 bell-pepper, 1 cucumber, 40 g dried-apricots, 20 g almonds, 1 tbsp olive-oil, 2 tbsp lemon-juice, 170 ml water, salt]
   en: |
     Couscous with feta and apricots
@@ -387,7 +387,7 @@ salmon-rice-bowl:
   minutes: 20
   meals: [lunch, dinner]
   tags: [asian]
-  cover: [rice]
+  cover: [bowl, all rice, left salmon, right avocado*3, top cucumber*2, bottom grated-carrot]
   ingredients: [140 g rice, 160 g smoked-salmon, 1 avocado, 1 cucumber, 1 carrot, 1 tbsp soy-sauce, 1 tbsp vinegar, 2 tsp sesame-seeds]
   en: |
     Salmon and avocado rice bowl
@@ -405,7 +405,7 @@ peanut-noodles:
   minutes: 15
   meals: [lunch, dinner]
   tags: [asian, budget]
-  cover: [noodles]
+  cover: [bowl, all soy-noodles carrot-strip diced-cucumber, top lime*1]
   ingredients: [150 g rice-noodles, 3 tbsp peanut-butter, 1 carrot, 1 cucumber, 100 g cabbage, 2 tbsp soy-sauce, 2 tbsp lime-juice, 2 tsp sesame-oil, 1 tsp sugar, 0.25 tsp chili]
   en: |
     Peanut noodles with crunchy vegetables
@@ -423,7 +423,7 @@ draniki:
   minutes: 30
   meals: [lunch, dinner]
   tags: [russian, budget, childFriendly]
-  cover: [plate, fritters, dollop, herb]
+  cover: [plate, all draniki*3, middle sour-cream*1 dill]
   ingredients: [600 g potatoes, 1 onion, 1 egg, 25 g flour, 2 tbsp oil, 4 tbsp sour-cream, 5 g dill, salt, pepper]
   en: |
     Draniki with sour cream
@@ -441,7 +441,7 @@ zucchini-fritters:
   minutes: 30
   meals: [lunch]
   tags: [russian, childFriendly]
-  cover: [plate, fritters, cucumber, dollop]
+  cover: [plate, all green-fritter*4, middle sour-cream*1]
   ingredients: [2 zucchini, 2 egg, 70 g feta, 70 g flour, 10 g dill, 2 tbsp oil, 120 g yogurt, 1 clove garlic, salt]
   en: |
     Zucchini fritters with garlic yogurt
@@ -461,7 +461,7 @@ lobio:
   minutes: 20
   meals: [lunch, dinner]
   tags: [georgian, onePan, batch]
-  cover: [cocoa]
+  cover: [pot, all gravy kidney-bean walnut parsley]
   ingredients: [480 g kidney-beans, 20 g cilantro, 1 onion, 45 g walnuts, 2 clove garlic, 1 tbsp oil, 1 tbsp tomato-paste, 1 tsp coriander, 2 tsp vinegar, 150 ml water, salt]
   en: |
     Lobio with walnuts
@@ -479,7 +479,7 @@ chicken-quesadilla:
   minutes: 20
   meals: [lunch, dinner]
   tags: [mexican, childFriendly]
-  cover: [plate]
+  cover: [plate, all cheese-quesadilla*3, middle pepper]
   ingredients: [2 tortilla, 220 g chicken-breast, 90 g cheese, 1 bell-pepper, 1 tsp paprika, 2 tsp oil, 40 g sour-cream, salt]
   en: |
     Chicken quesadilla
@@ -497,7 +497,7 @@ egg-salad-sandwich:
   minutes: 15
   meals: [lunch]
   tags: [sandwich, budget, childFriendly]
-  cover: [plate]
+  cover: [board, all egg-sandwich*2, top boiled-egg*1]
   ingredients: [5 egg, 4 slice bread, 2 tbsp mayonnaise, 1 tsp mustard, 15 g scallions, 40 g lettuce, 1 cucumber, salt]
   en: |
     Egg salad sandwich
@@ -513,7 +513,7 @@ tuna-rice-salad:
   minutes: 20
   meals: [lunch]
   tags: [salad, makeAhead, childFriendly]
-  cover: [rice]
+  cover: [bowl, all rice tuna corn diced-cucumber]
   ingredients: [190 g rice, 260 g tuna, 200 g corn, 2 cucumber, 3 tbsp olive-oil, 1.5 tbsp lemon-juice, 10 g dill, salt]
   en: |
     Tuna, rice and corn salad
@@ -529,7 +529,7 @@ potato-zrazy:
   minutes: 60
   meals: [lunch, dinner]
   tags: [russian, budget, batch]
-  cover: [plate]
+  cover: [plate, all zraza*3 dill, bottom mushroom*2]
   ingredients: [1100 g potatoes, 400 g mushrooms, 2 onion, 110 g flour, 5 tbsp oil, 10 g dill, salt]
   en: |
     Potato zrazy with mushrooms
@@ -547,7 +547,7 @@ bean-burgers:
   minutes: 25
   meals: [lunch, dinner]
   tags: [sandwich]
-  cover: [plate]
+  cover: [plate, all bean-burger*1]
   ingredients: [520 g kidney-beans, 70 g oats, 4 bun, 1 red-onion, 1 tbsp tomato-paste, 2 tsp cumin, 2.5 tbsp oil, 1 avocado, 1 tomato, 50 g lettuce, salt]
   en: |
     Bean burgers
@@ -565,7 +565,7 @@ salmon-potato-cakes:
   minutes: 40
   meals: [lunch, dinner]
   tags: [budget, childFriendly, batch]
-  cover: [plate]
+  cover: [plate, all salmon-cake*3, bottom cucumber*2]
   ingredients: [300 g canned-salmon, 650 g potatoes, 1 egg, 3 tbsp starch, 20 g scallions, 2.5 tbsp oil, 2 cucumber, 1 tbsp lemon-juice, salt]
   en: |
     Salmon and potato cakes

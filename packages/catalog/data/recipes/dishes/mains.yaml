@@ -3,7 +3,7 @@ chopped-chicken-patties:
   minutes: 25
   meals: [lunch, dinner]
   tags: [russian, needsSide, budget, childFriendly, batch]
-  cover: [plate]
+  cover: [plate, all chicken-cutlet*5]
   ingredients: [550 g chicken-breast, 2 egg, 3 tbsp starch, 60 g sour-cream, 10 g dill, 2 tbsp oil, salt]
   en: |
     Chopped chicken patties
@@ -19,7 +19,7 @@ baked-chicken-nuggets:
   minutes: 30
   meals: [lunch, dinner]
   tags: [oven, needsSide, budget, childFriendly]
-  cover: [plate]
+  cover: [board, all nugget*6, middle ketchup*1]
   ingredients: [550 g chicken-breast, 90 g breadcrumbs, 1 egg, 2 tbsp oil, 1 tsp paprika, salt]
   en: |
     Baked chicken nuggets
@@ -37,7 +37,7 @@ chicken-in-sour-cream:
   minutes: 25
   meals: [lunch, dinner]
   tags: [russian, onePan, needsSide, budget, childFriendly, batch]
-  cover: [cream]
+  cover: [pan, all cream-sauce chicken onion dill]
   ingredients: [600 g chicken-breast, 1 onion, 160 g sour-cream, 15 g flour, 200 ml water, 1.5 tbsp oil, 10 g dill, salt]
   en: |
     Chicken in sour cream sauce
@@ -53,7 +53,7 @@ honey-mustard-chicken:
   minutes: 35
   meals: [dinner]
   tags: [oven, needsSide, childFriendly, batch]
-  cover: [bake]
+  cover: [dish, all curry chicken-fillet*2]
   ingredients: [750 g chicken-thighs, 2 tbsp honey, 1 tbsp mustard, 2 clove garlic, 1.5 tbsp oil, salt]
   en: |
     Honey mustard chicken thighs
@@ -69,7 +69,7 @@ pork-goulash:
   minutes: 60
   meals: [lunch, dinner]
   tags: [russian, onePan, needsSide, budget, batch]
-  cover: [tomato]
+  cover: [plate, all gravy pork diced-carrot parsley]
   ingredients: [600 g pork-shoulder, 2 onion, 1 carrot, 2 tbsp tomato-paste, 20 g flour, 2 tsp paprika, 1 tbsp oil, 400 ml water, salt, pepper]
   en: |
     Pork goulash with gravy
@@ -87,7 +87,7 @@ pork-schnitzel:
   minutes: 25
   meals: [dinner]
   tags: [needsSide, childFriendly]
-  cover: [plate]
+  cover: [plate, all schnitzel*1, bottom lemon*1]
   ingredients: [550 g pork-tenderloin, 90 g breadcrumbs, 2 egg, 30 g flour, 4 tbsp oil, 1 tbsp lemon-juice, salt, pepper]
   en: |
     Pork schnitzel
@@ -105,7 +105,7 @@ turkey-meatballs-in-cream:
   minutes: 30
   meals: [lunch, dinner]
   tags: [onePan, needsSide, childFriendly, batch]
-  cover: [cream]
+  cover: [pan, all cream-sauce pale-meatball*7 parsley]
   ingredients: [500 g ground-turkey, 40 g breadcrumbs, 1 onion, 150 ml cream, 200 ml water, 10 g flour, 1 tbsp oil, 10 g parsley, salt]
   en: |
     Turkey meatballs in cream sauce
@@ -123,7 +123,7 @@ meatloaf:
   minutes: 60
   meals: [dinner]
   tags: [oven, needsSide, childFriendly, batch]
-  cover: [bake]
+  cover: [plate, all meatloaf*3 parsley]
   ingredients: [600 g ground-beef, 1 onion, 1 carrot, 1 egg, 50 g oats, 2 tbsp tomato-paste, 2 tsp honey, salt, pepper]
   en: |
     Glazed meatloaf
@@ -141,7 +141,7 @@ fish-fingers:
   minutes: 25
   meals: [lunch, dinner]
   tags: [oven, needsSide, budget, childFriendly]
-  cover: [plate]
+  cover: [plate, all fish-finger*4, top lemon*1]
   ingredients: [600 g pollock, 100 g breadcrumbs, 2 egg, 30 g flour, 2 tbsp oil, 1 tbsp lemon-juice, salt]
   en: |
     Homemade fish fingers
@@ -157,7 +157,7 @@ pollock-patties:
   minutes: 35
   meals: [lunch, dinner]
   tags: [russian, needsSide, budget, childFriendly]
-  cover: [plate]
+  cover: [plate, all fish-cake*4 dill]
   ingredients: [600 g pollock, 2 slice bread, 80 ml milk, 1 onion, 1 egg, 50 g breadcrumbs, 3 tbsp oil, 10 g dill, salt]
   en: |
     Pollock patties
@@ -175,7 +175,7 @@ pollock-in-sour-cream:
   minutes: 30
   meals: [dinner]
   tags: [russian, onePan, needsSide, budget]
-  cover: [pan]
+  cover: [dish, all cream-sauce white-fillet*2 carrot-strip]
   ingredients: [750 g pollock, 2 carrot, 2 onion, 180 g sour-cream, 2 tbsp oil, 100 ml water, salt, pepper]
   en: |
     Pollock braised with carrots and sour cream
@@ -193,7 +193,7 @@ lemon-butter-salmon:
   minutes: 15
   meals: [dinner]
   tags: [onePan, needsSide]
-  cover: [plate]
+  cover: [pan, all salmon-fillet*2 parsley, middle lemon-slice*1]
   ingredients: [560 g salmon, 20 g butter, 2 tbsp lemon-juice, 2 clove garlic, 1 tsp oil, 10 g parsley, salt]
   en: |
     Pan-fried salmon with lemon butter
@@ -209,7 +209,7 @@ chicken-paprikash:
   minutes: 40
   meals: [dinner]
   tags: [onePan, needsSide, batch]
-  cover: [tomato]
+  cover: [pot, all red-curry chicken pepper, middle sour-cream*1]
   ingredients: [650 g chicken-thighs, 2 bell-pepper, 2 onion, 200 g canned-tomatoes, 120 g sour-cream, 1.5 tbsp paprika, 1 tbsp oil, 150 ml water, salt]
   en: |
     Chicken paprikash
@@ -227,7 +227,7 @@ sweet-and-sour-chicken:
   minutes: 20
   meals: [dinner]
   tags: [asian, onePan, needsSide, childFriendly]
-  cover: [pan]
+  cover: [plate, all glazed-chicken yellow-pepper glazed-chicken sesame]
   ingredients: [600 g chicken-breast, 2 bell-pepper, 3 tbsp starch, 2 tbsp tomato-paste, 2 tbsp sugar, 2 tbsp vinegar, 2 tbsp oil, 150 ml water, salt]
   en: |
     Sweet and sour chicken
@@ -245,7 +245,7 @@ chicken-with-tomato-and-cheese:
   minutes: 35
   meals: [dinner]
   tags: [oven, needsSide, childFriendly]
-  cover: [bake]
+  cover: [tray, all gratin-fillet*2, middle tomato*1]
   ingredients: [600 g chicken-breast, 2 tomato, 120 g cheese, 40 g sour-cream, 1 clove garlic, 1 tsp oil, salt]
   en: |
     Chicken baked with tomato and cheese
@@ -263,7 +263,7 @@ chicken-skewers:
   minutes: 45
   meals: [dinner]
   tags: [oven, needsSide, childFriendly]
-  cover: [plate]
+  cover: [plate, all chicken-skewer*3]
   ingredients: [700 g chicken-thighs, 2 bell-pepper, 1 red-onion, 2 tbsp oil, 2 tbsp lemon-juice, 2 tsp paprika, salt]
   en: |
     Oven chicken skewers
@@ -281,7 +281,7 @@ turkey-zucchini-patties:
   minutes: 35
   meals: [lunch, dinner]
   tags: [oven, needsSide, childFriendly, batch]
-  cover: [plate]
+  cover: [pan, all chicken-cutlet*4, middle zucchini*1]
   ingredients: [600 g ground-turkey, 1 zucchini, 1 onion, 2 tbsp starch, 1.5 tbsp oil, 10 g dill, salt]
   en: |
     Baked turkey and zucchini patties
@@ -299,7 +299,7 @@ liver-pancakes:
   minutes: 25
   meals: [lunch, dinner]
   tags: [russian, needsSide, budget, batch]
-  cover: [plate]
+  cover: [plate, all liver-cake*5]
   ingredients: [500 g chicken-liver, 1 onion, 1 carrot, 1 egg, 70 g flour, 2.5 tbsp oil, salt, pepper]
   en: |
     Chicken liver pancakes
@@ -315,7 +315,7 @@ lentil-patties:
   minutes: 45
   meals: [lunch, dinner]
   tags: [needsSide, budget, batch]
-  cover: [plate]
+  cover: [plate, all lentil-cutlet*4 parsley]
   ingredients: [220 g red-lentils, 450 ml water, 1 carrot, 1 onion, 3 tbsp starch, 3 tbsp oil, 1 tsp cumin, salt]
   en: |
     Red lentil patties
@@ -333,7 +333,7 @@ mushroom-stroganoff:
   minutes: 25
   meals: [lunch, dinner]
   tags: [russian, onePan, needsSide, budget, batch]
-  cover: [cream]
+  cover: [pan, all mushroom-sauce mushroom white-bean paprika]
   ingredients: [700 g mushrooms, 240 g white-beans, 2 onion, 180 g sour-cream, 2 tbsp oil, 2 tsp mustard, 1 tsp paprika, 100 ml water, salt]
   en: |
     Mushroom and bean Stroganoff
@@ -349,7 +349,7 @@ beans-in-tomato-sauce:
   minutes: 20
   meals: [lunch, dinner]
   tags: [onePan, needsSide, budget, childFriendly, batch]
-  cover: [tomato]
+  cover: [bowl, all tomato-sauce white-bean baked-bean diced-carrot]
   ingredients: [720 g white-beans, 400 g canned-tomatoes, 1 onion, 1 carrot, 2 tbsp oil, 2 tsp sugar, 1 tsp paprika, salt]
   en: |
     Beans in tomato sauce
@@ -365,7 +365,7 @@ cabbage-patties:
   minutes: 45
   meals: [lunch, dinner]
   tags: [russian, needsSide, budget, batch]
-  cover: [plate]
+  cover: [pan, all fish-cake*5 dill]
   ingredients: [800 g cabbage, 1 onion, 80 g semolina, 40 g flour, 50 g breadcrumbs, 4 tbsp oil, 10 g dill, salt]
   en: |
     Cabbage patties

@@ -3,7 +3,7 @@ chickpea-spinach-curry:
   minutes: 20
   meals: [dinner]
   tags: [indian, budget, batch]
-  cover: [pumpkin]
+  cover: [plate, left rice, right red-curry chickpea spinach]
   ingredients: [300 g chickpeas, 100 g spinach, 300 g canned-tomatoes, 120 g rice, 1 onion, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 1 tsp coriander, 0.5 tsp turmeric, salt]
   en: |
     Chickpea and spinach curry
@@ -21,7 +21,7 @@ red-lentil-dal:
   minutes: 20
   meals: [dinner]
   tags: [indian, budget, batch]
-  cover: [pumpkin]
+  cover: [bowl, all dal diced-tomato parsley, left rice]
   ingredients: [140 g red-lentils, 100 g rice, 2 tomato, 10 g ginger, 10 g cilantro, 2 clove garlic, 1.5 tbsp oil, 1 tsp cumin, 0.5 tsp turmeric, 500 ml water, salt]
   en: |
     Red lentil dal with rice
@@ -39,7 +39,7 @@ mushroom-buckwheat:
   minutes: 20
   meals: [dinner]
   tags: [russian, budget, batch]
-  cover: [buckwheat]
+  cover: [plate, all buckwheat mushroom diced-carrot dill]
   ingredients: [180 g buckwheat, 350 g mushrooms, 1 onion, 10 g dill, 1 carrot, 2 tbsp oil, 380 ml water, salt, pepper]
   en: |
     Buckwheat with mushrooms and onion
@@ -57,7 +57,7 @@ bean-chili:
   minutes: 20
   meals: [dinner]
   tags: [mexican, onePan, batch]
-  cover: [tomato]
+  cover: [bowl, all tomato-sauce kidney-bean corn, middle avocado*2]
   ingredients: [400 g kidney-beans, 150 g corn, 1 avocado, 400 g canned-tomatoes, 1 bell-pepper, 1 onion, 1 tbsp olive-oil, 2 tsp paprika, 1 tsp cumin, 0.25 tsp chili, salt]
   en: |
     Quick bean and corn chili
@@ -75,7 +75,7 @@ mushroom-bean-tacos:
   minutes: 15
   meals: [dinner]
   tags: [mexican]
-  cover: [plate, taco]
+  cover: [board, all mushroom-taco*3]
   ingredients: [6 corn-tortilla, 300 g kidney-beans, 200 g mushrooms, 1 avocado, 120 g cabbage, 1 tbsp oil, 2 tbsp lime-juice, 1 tsp paprika, 1 tsp cumin, salt]
   en: |
     Mushroom and bean tacos
@@ -93,7 +93,7 @@ green-quinoa:
   minutes: 20
   meals: [dinner]
   tags: [onePan]
-  cover: [oats]
+  cover: [bowl, all quinoa broccoli pea seeds]
   ingredients: [140 g quinoa, 250 g broccoli, 150 g peas, 2 tbsp lemon-juice, 30 g pumpkin-seeds, 2 clove garlic, 1.5 tbsp olive-oil, 350 ml water, salt]
   en: |
     Lemon quinoa with broccoli and peas
@@ -111,7 +111,7 @@ ginger-rice-noodles:
   minutes: 15
   meals: [dinner]
   tags: [asian, budget]
-  cover: [noodles]
+  cover: [bowl, all rice-noodles broccoli pepper carrot]
   ingredients: [160 g rice-noodles, 200 g broccoli, 1 bell-pepper, 1 carrot, 150 g peas, 15 g ginger, 2 clove garlic, 2 tbsp oil, 2 tbsp lime-juice, 1 tsp sugar, 0.25 tsp chili, salt]
   en: |
     Ginger and lime vegetable noodles
@@ -129,7 +129,7 @@ spanish-rice-and-beans:
   minutes: 20
   meals: [dinner]
   tags: [mediterranean, budget]
-  cover: [golden]
+  cover: [pan, all red-rice kidney-bean olive parsley]
   ingredients: [140 g rice, 240 g kidney-beans, 1 bell-pepper, 40 g olives, 1 onion, 2 tbsp tomato-paste, 1.5 tbsp olive-oil, 2 tsp paprika, 10 g parsley, salt]
   en: |
     Paprika rice with beans and olives
@@ -147,7 +147,7 @@ polenta-with-beans:
   minutes: 20
   meals: [dinner]
   tags: [italian]
-  cover: [golden]
+  cover: [plate, all polenta, center cherry-tomato white-bean zucchini]
   ingredients: [120 g cornmeal, 250 g cherry-tomatoes, 240 g white-beans, 1 zucchini, 2 clove garlic, 2 tbsp olive-oil, 1 tsp oregano, 600 ml water, salt, pepper]
   en: |
     Soft polenta with tomatoes and beans
@@ -165,7 +165,7 @@ aloo-gobi:
   minutes: 20
   meals: [dinner]
   tags: [indian, budget, batch]
-  cover: [pan]
+  cover: [pan, all fried-potato golden-cauliflower chickpea parsley]
   ingredients: [400 g potatoes, 240 g chickpeas, 1 tomato, 300 g cauliflower, 10 g ginger, 2 tbsp oil, 1 tsp cumin, 1 tsp turmeric, 10 g cilantro, salt]
   en: |
     Spiced potatoes, cauliflower and chickpeas
@@ -183,7 +183,7 @@ sweet-potato-lentil-stew:
   minutes: 20
   meals: [dinner]
   tags: [onePan, batch]
-  cover: [pumpkin]
+  cover: [bowl, all dal sweet-potato spinach]
   ingredients: [350 g sweet-potatoes, 130 g red-lentils, 80 g spinach, 1 tbsp lemon-juice, 2 clove garlic, 1 tbsp tomato-paste, 1.5 tbsp olive-oil, 1 tsp coriander, 0.25 tsp cinnamon, 600 ml water, salt]
   en: |
     Sweet potato and lentil stew
@@ -201,7 +201,7 @@ chicken-stir-fry:
   minutes: 20
   meals: [dinner]
   tags: [asian]
-  cover: [rice]
+  cover: [pan, all chicken broccoli pepper cashew]
   ingredients: [300 g chicken-breast, 250 g broccoli, 1 bell-pepper, 120 g rice, 30 g cashews, 3 tbsp soy-sauce, 2 tsp honey, 10 g ginger, 1 tbsp oil]
   en: |
     Chicken, broccoli and cashew stir-fry
@@ -219,7 +219,7 @@ lemon-chicken-couscous:
   minutes: 20
   meals: [dinner]
   tags: [mediterranean]
-  cover: [golden]
+  cover: [plate, all couscous chicken zucchini, top lemon*1]
   ingredients: [320 g chicken-breast, 2 tbsp lemon-juice, 1 zucchini, 120 g couscous, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp oregano, 160 ml water, salt, pepper]
   en: |
     Lemon chicken with couscous
@@ -237,7 +237,7 @@ creamy-chicken-pasta:
   minutes: 20
   meals: [dinner]
   tags: [pasta, childFriendly]
-  cover: [noodles]
+  cover: [plate, all creamy-penne chicken mushroom]
   ingredients: [150 g pasta, 250 g chicken-breast, 200 g mushrooms, 20 g parmesan, 120 ml cream, 2 clove garlic, 2 tsp olive-oil, salt, pepper]
   en: |
     Creamy chicken and mushroom pasta
@@ -255,7 +255,7 @@ chicken-fajitas:
   minutes: 20
   meals: [dinner]
   tags: [mexican, onePan]
-  cover: [pan]
+  cover: [pan, all chicken pepper yellow-pepper red-onion, top lime*1]
   ingredients: [320 g chicken-breast, 2 bell-pepper, 1 red-onion, 6 corn-tortilla, 1.5 tbsp oil, 2 tsp paprika, 1 tsp cumin, 2 tbsp lime-juice, salt]
   en: |
     Chicken fajitas
@@ -273,7 +273,7 @@ turkey-buckwheat-skillet:
   minutes: 20
   meals: [dinner]
   tags: [childFriendly]
-  cover: [buckwheat]
+  cover: [pan, all buckwheat boiled-chicken green-bean cherry-tomato]
   ingredients: [320 g turkey, 200 g green-beans, 150 g cherry-tomatoes, 130 g buckwheat, 2 clove garlic, 1.5 tbsp olive-oil, 1 tsp paprika, 280 ml water, salt]
   en: |
     Turkey with green beans and buckwheat
@@ -291,7 +291,7 @@ navy-style-pasta:
   minutes: 20
   meals: [dinner]
   tags: [russian, pasta, childFriendly, batch]
-  cover: [noodles]
+  cover: [plate, all penne, center mince parsley]
   ingredients: [160 g pasta, 250 g ground-beef, 1 onion, 10 g parsley, 1 tbsp tomato-paste, 1 tsp oil, salt, pepper]
   en: |
     Navy-style pasta
@@ -309,7 +309,7 @@ beef-noodle-stir-fry:
   minutes: 20
   meals: [dinner]
   tags: [asian]
-  cover: [noodles]
+  cover: [pan, all soy-noodles beef pepper scallion]
   ingredients: [280 g beef, 1 bell-pepper, 1 carrot, 130 g rice-noodles, 30 g scallions, 2 clove garlic, 3 tbsp soy-sauce, 1 tsp sugar, 1 tbsp oil, 2 tsp sesame-seeds]
   en: |
     Beef and pepper noodles
@@ -327,7 +327,7 @@ pork-with-apples:
   minutes: 20
   meals: [dinner]
   tags: []
-  cover: [golden]
+  cover: [plate, left bulgur, right pork apple red-onion]
   ingredients: [320 g pork-tenderloin, 1 apple, 1 red-onion, 120 g bulgur, 1.5 tbsp oil, 2 tsp mustard, 0.5 tsp thyme, 260 ml water, salt, pepper]
   en: |
     Pork medallions with apple and bulgur
@@ -345,7 +345,7 @@ chicken-liver-in-sour-cream:
   minutes: 20
   meals: [dinner]
   tags: [russian, budget]
-  cover: [buckwheat]
+  cover: [plate, left buckwheat, right cream-sauce liver dill]
   ingredients: [320 g chicken-liver, 1 onion, 5 tbsp sour-cream, 120 g buckwheat, 1 tbsp oil, 260 ml water, 5 g dill, salt, pepper]
   en: |
     Chicken liver in sour cream
@@ -363,7 +363,7 @@ teriyaki-salmon:
   minutes: 20
   meals: [dinner]
   tags: [asian, childFriendly]
-  cover: [rice]
+  cover: [bowl, all rice, right broccoli, left glazed-salmon*1 sesame]
   ingredients: [280 g salmon, 250 g broccoli, 10 g ginger, 120 g rice, 3 tbsp soy-sauce, 1 tbsp honey, 1 tsp oil, 1 tsp sesame-seeds]
   en: |
     Teriyaki salmon with rice
@@ -381,7 +381,7 @@ cod-in-tomato-sauce:
   minutes: 20
   meals: [dinner]
   tags: [mediterranean]
-  cover: [tomato]
+  cover: [pan, all tomato-sauce olive, center white-fillet*2 parsley]
   ingredients: [350 g cod, 40 g olives, 10 g parsley, 400 g canned-tomatoes, 120 g rice, 3 clove garlic, 1.5 tbsp olive-oil, 1 tsp oregano, salt]
   en: |
     Cod with tomatoes and olives
@@ -399,7 +399,7 @@ garlic-shrimp-spaghetti:
   minutes: 15
   meals: [dinner]
   tags: [italian, pasta]
-  cover: [noodles]
+  cover: [plate, all spaghetti shrimp parsley]
   ingredients: [170 g spaghetti, 280 g shrimp, 4 clove garlic, 2 tbsp lemon-juice, 2 tbsp olive-oil, 0.25 tsp chili, 15 g parsley, salt]
   en: |
     Garlic shrimp spaghetti
@@ -417,7 +417,7 @@ tuna-tomato-pasta:
   minutes: 15
   meals: [dinner]
   tags: [italian, pasta]
-  cover: [noodles]
+  cover: [plate, all red-penne tuna olive]
   ingredients: [170 g pasta, 180 g tuna, 300 g canned-tomatoes, 30 g olives, 2 clove garlic, 1.5 tbsp olive-oil, salt, pepper]
   en: |
     Pasta with tuna and tomatoes
@@ -435,7 +435,7 @@ carbonara:
   minutes: 20
   meals: [dinner]
   tags: [italian, pasta]
-  cover: [noodles]
+  cover: [plate, all spaghetti bacon parmesan chia]
   ingredients: [170 g spaghetti, 90 g bacon, 2 egg, 40 g parmesan, salt, pepper]
   en: |
     Spaghetti carbonara
@@ -453,7 +453,7 @@ spaghetti-pomodoro:
   minutes: 20
   meals: [dinner]
   tags: [italian, pasta, childFriendly]
-  cover: [noodles, sauce]
+  cover: [plate, all red-spaghetti diced-tomato, middle basil*2]
   ingredients: [190 g spaghetti, 400 g canned-tomatoes, 10 g basil, 3 clove garlic, 2 tbsp olive-oil, salt]
   en: |
     Spaghetti with tomato and basil
@@ -471,7 +471,7 @@ egg-fried-rice:
   minutes: 20
   meals: [dinner]
   tags: [asian, budget, childFriendly]
-  cover: [golden]
+  cover: [bowl, all fried-rice egg pea diced-carrot]
   ingredients: [140 g rice, 4 egg, 150 g peas, 1 carrot, 30 g scallions, 2 tbsp soy-sauce, 1 tbsp oil, 1 tsp sesame-oil]
   en: |
     Egg fried rice
@@ -489,7 +489,7 @@ sesame-tofu:
   minutes: 20
   meals: [dinner]
   tags: [asian]
-  cover: [rice]
+  cover: [plate, left rice, right tofu green-bean sesame]
   ingredients: [300 g tofu, 200 g green-beans, 2 clove garlic, 120 g rice, 1 tbsp starch, 3 tbsp soy-sauce, 2 tsp sugar, 1.5 tbsp oil, 2 tsp sesame-seeds]
   en: |
     Sticky sesame tofu
@@ -507,7 +507,7 @@ fish-tacos:
   minutes: 20
   meals: [dinner]
   tags: [mexican]
-  cover: [plate, taco]
+  cover: [board, all fish-taco*2, top lime*1, bottom avocado*1]
   ingredients: [320 g cod, 1 avocado, 2 tbsp lime-juice, 6 corn-tortilla, 150 g cabbage, 80 g yogurt, 1 tbsp oil, 2 tsp paprika, salt]
   en: |
     Fish tacos with lime slaw
@@ -525,7 +525,7 @@ wieners-with-pasta:
   minutes: 15
   meals: [lunch, dinner]
   tags: [russian, pasta, budget, childFriendly]
-  cover: [noodles]
+  cover: [plate, left penne, right wiener*2, bottom pea]
   ingredients: [220 g pasta, 250 g wieners, 150 g peas, 15 g butter, 30 g cheese, salt]
   en: |
     Pasta with wieners and peas
@@ -541,7 +541,7 @@ broccoli-cheese-pasta:
   minutes: 15
   meals: [lunch, dinner]
   tags: [pasta, childFriendly]
-  cover: [noodles]
+  cover: [bowl, all creamy-penne broccoli grated-cheese]
   ingredients: [270 g pasta, 350 g broccoli, 100 g cream-cheese, 50 g cheese, 1 clove garlic, salt]
   en: |
     Creamy broccoli pasta
@@ -557,7 +557,7 @@ one-pot-cheeseburger-pasta:
   minutes: 25
   meals: [dinner]
   tags: [pasta, onePan, childFriendly, batch]
-  cover: [pan]
+  cover: [pot, all cheese-penne pickle-slice, middle mince]
   ingredients: [350 g ground-beef, 300 g pasta, 1 onion, 3 tbsp tomato-paste, 2 tsp mustard, 90 g cheese, 800 ml water, 60 g pickles, salt]
   en: |
     One-pot cheeseburger pasta
@@ -575,7 +575,7 @@ aglio-e-olio:
   minutes: 15
   meals: [dinner]
   tags: [italian, pasta, budget]
-  cover: [noodles]
+  cover: [plate, all spaghetti paprika parsley]
   ingredients: [190 g spaghetti, 4 clove garlic, 3 tbsp olive-oil, 0.5 tsp chili, 15 g parsley, salt]
   en: |
     Spaghetti with garlic and olive oil
@@ -591,7 +591,7 @@ cabbage-noodles:
   minutes: 25
   meals: [lunch, dinner]
   tags: [pasta, budget]
-  cover: [noodles]
+  cover: [plate, all penne cabbage onion, middle tvorog]
   ingredients: [240 g pasta, 600 g cabbage, 1 onion, 45 g butter, 150 g tvorog, salt, pepper]
   en: |
     Noodles with buttered cabbage
@@ -607,7 +607,7 @@ chicken-corn-rice:
   minutes: 20
   meals: [lunch, dinner]
   tags: [asian, budget, childFriendly]
-  cover: [rice]
+  cover: [plate, all rice chicken corn pepper]
   ingredients: [350 g chicken-breast, 210 g rice, 150 g corn, 1 bell-pepper, 30 g scallions, 2 clove garlic, 2.5 tbsp oil, salt]
   en: |
     Chicken and corn fried rice
@@ -625,7 +625,7 @@ korean-beef-bowl:
   minutes: 20
   meals: [lunch, dinner]
   tags: [asian, childFriendly]
-  cover: [rice]
+  cover: [bowl, all rice, left mince sesame, right cucumber*3, top grated-carrot]
   ingredients: [480 g ground-beef, 270 g rice, 4 tbsp soy-sauce, 1.5 tbsp sugar, 3 clove garlic, 10 g ginger, 2 cucumber, 2 carrot, 3 tsp sesame-seeds]
   en: |
     Korean-style beef bowl
@@ -643,7 +643,7 @@ pork-cabbage-stir-fry:
   minutes: 20
   meals: [dinner]
   tags: [asian, budget]
-  cover: [pan]
+  cover: [pan, all rice-noodles cabbage carrot-strip, middle mince]
   ingredients: [420 g ground-pork, 600 g cabbage, 2 carrot, 220 g rice-noodles, 4 tbsp soy-sauce, 15 g ginger, 2 clove garlic, 1 tbsp oil]
   en: |
     Pork and cabbage noodles
@@ -661,7 +661,7 @@ tomato-egg-rice:
   minutes: 15
   meals: [lunch, dinner]
   tags: [asian, budget, childFriendly]
-  cover: [rice]
+  cover: [bowl, all rice, center scramble diced-tomato scallion]
   ingredients: [4 egg, 3 tomato, 130 g rice, 20 g scallions, 1.5 tbsp oil, 1 tsp sugar, salt]
   en: |
     Tomato and egg stir-fry with rice
@@ -677,7 +677,7 @@ turkey-tacos:
   minutes: 20
   meals: [dinner]
   tags: [mexican, childFriendly]
-  cover: [plate]
+  cover: [plate, all meat-taco*3]
   ingredients: [500 g ground-turkey, 12 corn-tortilla, 2 tbsp tomato-paste, 2 tsp paprika, 1 tsp cumin, 1 tbsp oil, 100 ml water, 2 tomato, 120 g lettuce, 100 g cheese, salt]
   en: |
     Turkey tacos
@@ -693,7 +693,7 @@ pita-pizzas:
   minutes: 15
   meals: [lunch, dinner]
   tags: [oven, childFriendly]
-  cover: [plate]
+  cover: [plate, all pizza*1, center ham yellow-pepper grated-cheese]
   ingredients: [3 pita, 3 tbsp tomato-paste, 130 g mozzarella, 80 g ham, 0.5 bell-pepper, 1 tsp oregano]
   en: |
     Pita pizzas
@@ -709,7 +709,7 @@ sloppy-joes:
   minutes: 20
   meals: [dinner]
   tags: [sandwich, childFriendly]
-  cover: [plate]
+  cover: [plate, all sloppy-joe*2, top pickle-slice*3]
   ingredients: [480 g ground-beef, 4 bun, 1 onion, 1 bell-pepper, 4 tbsp tomato-paste, 1 tbsp sugar, 1 tbsp vinegar, 1 tbsp oil, 150 ml water, 120 g pickles, salt]
   en: |
     Sloppy joes
@@ -725,7 +725,7 @@ coconut-fish-curry:
   minutes: 20
   meals: [dinner]
   tags: [indian]
-  cover: [pumpkin]
+  cover: [bowl, all curry fish diced-tomato parsley, top lime*1]
   ingredients: [600 g pollock, 350 ml coconut-milk, 250 g rice, 2 tomato, 1 onion, 3 tsp curry, 1 tbsp oil, 1 tbsp lime-juice, 10 g cilantro, salt]
   en: |
     Coconut fish curry
@@ -743,7 +743,7 @@ tofu-vegetable-curry:
   minutes: 20
   meals: [dinner]
   tags: [asian, batch]
-  cover: [pumpkin]
+  cover: [bowl, all curry tofu green-bean pepper]
   ingredients: [400 g tofu, 300 ml coconut-milk, 250 g green-beans, 1 bell-pepper, 220 g rice, 3 tsp curry, 15 g ginger, 1 tbsp oil, 150 ml water, salt]
   en: |
     Tofu and green bean curry
@@ -759,7 +759,7 @@ chickpea-couscous-skillet:
   minutes: 15
   meals: [lunch, dinner]
   tags: [middleEastern, onePan, budget]
-  cover: [golden]
+  cover: [pan, all couscous chickpea zucchini carrot]
   ingredients: [190 g couscous, 300 g chickpeas, 1 zucchini, 1 carrot, 30 g raisins, 2.5 tbsp olive-oil, 2 tsp cumin, 280 ml water, salt]
   en: |
     Couscous with chickpeas and zucchini
@@ -775,7 +775,7 @@ buckwheat-with-mince:
   minutes: 25
   meals: [lunch, dinner]
   tags: [russian, onePan, budget, childFriendly, batch]
-  cover: [buckwheat]
+  cover: [plate, all buckwheat diced-carrot, center mince parsley]
   ingredients: [400 g ground-beef, 280 g buckwheat, 1 onion, 2 carrot, 1 tbsp oil, 620 ml water, 10 g parsley, salt]
   en: |
     Buckwheat with ground beef

@@ -3,7 +3,7 @@ mashed-potatoes:
   minutes: 30
   meals: []
   tags: [side, budget, childFriendly, batch]
-  cover: [cream]
+  cover: [plate, all mash, middle butter*1]
   ingredients: [800 g potatoes, 150 ml milk, 30 g butter, salt]
   en: |
     Mashed potatoes
@@ -19,7 +19,7 @@ dill-potatoes:
   minutes: 25
   meals: []
   tags: [russian, side, budget, childFriendly]
-  cover: [plate]
+  cover: [bowl, all new-potato*7 dill]
   ingredients: [800 g potatoes, 1.5 tbsp oil, 15 g dill, 1 clove garlic, salt]
   en: |
     Boiled potatoes with dill
@@ -35,7 +35,7 @@ potato-wedges:
   minutes: 45
   meals: []
   tags: [oven, side, budget, childFriendly]
-  cover: [plate]
+  cover: [tray, all potato-wedge paprika]
   ingredients: [800 g potatoes, 2 tbsp oil, 2 tsp paprika, salt]
   en: |
     Oven potato wedges
@@ -51,7 +51,7 @@ steamed-rice:
   minutes: 20
   meals: []
   tags: [side, budget, childFriendly]
-  cover: [rice, herb]
+  cover: [bowl, all rice]
   ingredients: [220 g rice, 400 ml water, 1 tsp oil, salt]
   en: |
     Fluffy rice
@@ -67,7 +67,7 @@ plain-buckwheat:
   minutes: 20
   meals: []
   tags: [russian, side, budget, childFriendly, batch]
-  cover: [buckwheat, herb]
+  cover: [bowl, all buckwheat, middle butter*1]
   ingredients: [220 g buckwheat, 500 ml water, 1 tbsp oil, salt]
   en: |
     Fluffy buckwheat
@@ -83,7 +83,7 @@ buttered-pasta:
   minutes: 15
   meals: []
   tags: [side, budget, childFriendly]
-  cover: [noodles, herb]
+  cover: [plate, all penne, middle butter*1]
   ingredients: [240 g pasta, 20 g butter, salt]
   en: |
     Buttered pasta
@@ -99,7 +99,7 @@ bulgur-pilaf:
   minutes: 25
   meals: []
   tags: [middleEastern, side, budget, batch]
-  cover: [golden]
+  cover: [bowl, all bulgur onion paprika]
   ingredients: [200 g bulgur, 1 onion, 1 tbsp tomato-paste, 1.5 tbsp olive-oil, 450 ml water, salt]
   en: |
     Tomato bulgur pilaf
@@ -115,7 +115,7 @@ herb-couscous:
   minutes: 10
   meals: []
   tags: [mediterranean, side, budget]
-  cover: [golden]
+  cover: [bowl, all couscous parsley, top lemon*1]
   ingredients: [200 g couscous, 250 ml water, 1 tbsp olive-oil, 1 tbsp lemon-juice, 15 g parsley, salt]
   en: |
     Lemon and parsley couscous
@@ -131,7 +131,7 @@ barley-with-onions:
   minutes: 55
   meals: []
   tags: [russian, side, budget, batch]
-  cover: [oats]
+  cover: [bowl, all barley diced-carrot, middle fried-onion]
   ingredients: [190 g barley, 1 onion, 1 carrot, 2 tbsp oil, salt]
   en: |
     Pearl barley with fried onion
@@ -147,7 +147,7 @@ creamy-polenta:
   minutes: 20
   meals: []
   tags: [italian, side, budget, childFriendly]
-  cover: [omelette]
+  cover: [bowl, all polenta parmesan]
   ingredients: [150 g cornmeal, 550 ml water, 200 ml milk, 40 g cheese, 10 g butter, salt]
   en: |
     Creamy polenta
@@ -163,7 +163,7 @@ rice-with-vegetables:
   minutes: 25
   meals: []
   tags: [side, budget, childFriendly]
-  cover: [rice]
+  cover: [plate, all rice diced-carrot pea corn]
   ingredients: [170 g rice, 1 carrot, 100 g peas, 100 g corn, 1 tbsp oil, 350 ml water, salt]
   en: |
     Rice with peas and corn
@@ -179,7 +179,7 @@ garlic-quinoa:
   minutes: 20
   meals: []
   tags: [side, batch]
-  cover: [oats]
+  cover: [plate, all quinoa parsley]
   ingredients: [200 g quinoa, 400 ml water, 1 clove garlic, 1 tbsp olive-oil, 10 g parsley, salt]
   en: |
     Garlic quinoa
@@ -195,7 +195,7 @@ pea-mash:
   minutes: 60
   meals: []
   tags: [russian, side, budget, batch]
-  cover: [omelette]
+  cover: [bowl, all pea-puree, middle fried-onion]
   ingredients: [220 g split-peas, 700 ml water, 1 onion, 1.5 tbsp oil, salt]
   en: |
     Split pea mash
@@ -211,7 +211,7 @@ roasted-sweet-potatoes:
   minutes: 35
   meals: []
   tags: [oven, side, childFriendly]
-  cover: [plate]
+  cover: [tray, all sweet-wedge]
   ingredients: [750 g sweet-potatoes, 2 tbsp olive-oil, 1 tsp paprika, salt]
   en: |
     Roasted sweet potatoes
@@ -227,7 +227,7 @@ braised-cabbage:
   minutes: 40
   meals: []
   tags: [russian, side, budget, batch]
-  cover: [pan]
+  cover: [plate, all braised-cabbage carrot-strip]
   ingredients: [800 g cabbage, 1 carrot, 1 onion, 2 tbsp tomato-paste, 2 tbsp oil, 150 ml water, 1 bay-leaf, salt]
   en: |
     Braised cabbage
@@ -243,7 +243,7 @@ roasted-vegetables:
   minutes: 40
   meals: []
   tags: [mediterranean, oven, side, budget, batch]
-  cover: [bake]
+  cover: [tray, all zucchini pepper red-onion yellow-pepper]
   ingredients: [2 zucchini, 2 bell-pepper, 1 red-onion, 2 tbsp olive-oil, 1 tsp oregano, salt]
   en: |
     Roasted zucchini and peppers
@@ -259,7 +259,7 @@ garlic-green-beans:
   minutes: 15
   meals: []
   tags: [side]
-  cover: [plate]
+  cover: [plate, all green-bean sesame, bottom lemon*1]
   ingredients: [600 g green-beans, 2 clove garlic, 1.5 tbsp olive-oil, 2 tsp lemon-juice, salt]
   en: |
     Garlic green beans
@@ -275,7 +275,7 @@ steamed-broccoli:
   minutes: 10
   meals: []
   tags: [side, childFriendly]
-  cover: [plate]
+  cover: [plate, all broccoli]
   ingredients: [600 g broccoli, 1.5 tbsp olive-oil, 2 tsp lemon-juice, salt]
   en: |
     Steamed broccoli
@@ -291,7 +291,7 @@ glazed-carrots:
   minutes: 20
   meals: []
   tags: [side, budget, childFriendly]
-  cover: [plate]
+  cover: [plate, all carrot]
   ingredients: [8 carrot, 20 g butter, 2 tsp honey, 120 ml water, salt]
   en: |
     Honey-glazed carrots
@@ -307,7 +307,7 @@ roasted-cauliflower:
   minutes: 35
   meals: []
   tags: [oven, side, budget]
-  cover: [bake]
+  cover: [tray, all golden-cauliflower]
   ingredients: [750 g cauliflower, 2 tbsp oil, 1 tsp cumin, 0.5 tsp turmeric, salt]
   en: |
     Golden roasted cauliflower
@@ -323,7 +323,7 @@ buttered-peas:
   minutes: 10
   meals: []
   tags: [side, budget, childFriendly]
-  cover: [plate]
+  cover: [bowl, all pea, middle butter*1]
   ingredients: [450 g peas, 20 g butter, 5 g dill, salt]
   en: |
     Buttered peas
@@ -339,7 +339,7 @@ cabbage-carrot-salad:
   minutes: 10
   meals: []
   tags: [russian, salad, noCook, side, budget]
-  cover: [salad]
+  cover: [bowl, all slaw]
   ingredients: [450 g cabbage, 2 carrot, 2 tbsp oil, 1 tbsp vinegar, 1 tsp sugar, salt]
   en: |
     Cabbage and carrot slaw
@@ -355,7 +355,7 @@ tomato-cucumber-salad:
   minutes: 10
   meals: []
   tags: [salad, noCook, side, budget, childFriendly]
-  cover: [plate]
+  cover: [bowl, all tomato cucumber red-onion dill]
   ingredients: [4 tomato, 3 cucumber, 0.5 red-onion, 10 g dill, 2 tbsp oil, salt]
   en: |
     Tomato and cucumber salad
@@ -371,7 +371,7 @@ beet-garlic-salad:
   minutes: 60
   meals: []
   tags: [russian, salad, side, batch]
-  cover: [beet]
+  cover: [bowl, all grated-beet, center walnut]
   ingredients: [550 g beets, 1 clove garlic, 80 g sour-cream, 25 g walnuts, salt]
   en: |
     Beet salad with garlic and walnuts
@@ -387,7 +387,7 @@ radish-cucumber-salad:
   minutes: 10
   meals: []
   tags: [russian, salad, noCook, side, budget]
-  cover: [salad]
+  cover: [bowl, all cucumber radish scallion]
   ingredients: [300 g radishes, 3 cucumber, 30 g scallions, 120 g sour-cream, salt]
   en: |
     Radish and cucumber salad

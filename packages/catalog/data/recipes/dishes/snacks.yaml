@@ -3,7 +3,7 @@ roasted-chickpeas:
   minutes: 35
   meals: [snack]
   tags: [oven, budget]
-  cover: [plate, chickpeas]
+  cover: [bowl, all roasted-chickpea paprika]
   ingredients: [240 g chickpeas, 2 tsp olive-oil, 1 tsp paprika, 0.5 tsp cumin, salt]
   en: |
     Crunchy paprika chickpeas
@@ -21,7 +21,7 @@ date-cocoa-bites:
   minutes: 15
   meals: [snack]
   tags: [noCook, makeAhead, childFriendly]
-  cover: [plate, meatballs, chocolate-bar]
+  cover: [plate, all truffle*7]
   ingredients: [180 g dates, 80 g sunflower-seeds, 2 tbsp cocoa, salt]
   en: |
     Date and cocoa bites
@@ -39,7 +39,7 @@ fruit-salad:
   minutes: 10
   meals: [snack]
   tags: [noCook, childFriendly]
-  cover: [plate]
+  cover: [bowl, all orange apple banana blueberry]
   ingredients: [1 orange, 1 apple, 1 banana, 100 g blueberries, 1 tbsp lime-juice]
   en: |
     Fruit salad with lime
@@ -55,7 +55,7 @@ guacamole:
   minutes: 10
   meals: [snack]
   tags: [mexican, noCook]
-  cover: [green]
+  cover: [bowl, all guacamole diced-tomato parsley, top lime*1]
   ingredients: [1 avocado, 2 carrot, 1 tbsp lime-juice, 1 tomato, 1 cucumber, 5 g cilantro, salt]
   en: |
     Guacamole with vegetable sticks
@@ -71,7 +71,7 @@ white-bean-dip:
   minutes: 10
   meals: [snack]
   tags: [noCook, makeAhead, budget]
-  cover: [cream]
+  cover: [plate, left cream-sauce dill, right pepper-stick*4]
   ingredients: [240 g white-beans, 2 bell-pepper, 1 tbsp lemon-juice, 1 clove garlic, 1.5 tbsp olive-oil, 5 g dill, salt]
   en: |
     White bean dip with peppers
@@ -87,7 +87,7 @@ stovetop-popcorn:
   minutes: 10
   meals: [snack]
   tags: [budget]
-  cover: [plate, popcorn]
+  cover: [pot, all popcorn]
   ingredients: [60 g popcorn-kernels, 1 tbsp oil, 0.5 tsp paprika, salt]
   en: |
     Stovetop popcorn
@@ -105,7 +105,7 @@ baked-apples:
   minutes: 40
   meals: [snack]
   tags: [russian, oven, budget, childFriendly]
-  cover: [bake]
+  cover: [dish, all baked-apple*4]
   ingredients: [2 apple, 30 g raisins, 20 g pumpkin-seeds, 2 tsp sugar, 0.5 tsp cinnamon]
   en: |
     Baked apples with raisins
@@ -123,7 +123,7 @@ seed-trail-mix:
   minutes: 10
   meals: [snack]
   tags: [makeAhead, budget]
-  cover: [plate]
+  cover: [bowl, all granola apricot raisin seeds sunflower-seeds]
   ingredients: [50 g pumpkin-seeds, 60 g dried-apricots, 40 g raisins, 40 g sunflower-seeds, salt]
   en: |
     Seed and dried fruit mix
@@ -139,7 +139,7 @@ avocado-rice-cakes:
   minutes: 10
   meals: [snack]
   tags: [noCook]
-  cover: [plate]
+  cover: [board, all avocado-cake*3]
   ingredients: [1 avocado, 100 g cherry-tomatoes, 1 tsp lemon-juice, 4 rice-cake, salt, pepper]
   en: |
     Rice cakes with avocado
@@ -155,7 +155,7 @@ hummus-with-carrots:
   minutes: 10
   meals: [snack]
   tags: [middleEastern, noCook, makeAhead, childFriendly]
-  cover: [cream]
+  cover: [plate, left hummus oil*1 paprika, right carrot-stick*4]
   ingredients: [240 g chickpeas, 4 carrot, 2 tbsp lemon-juice, 2 tbsp tahini, 1 clove garlic, 1 tbsp olive-oil, 60 ml water, 0.5 tsp cumin, salt]
   en: |
     Hummus with carrot sticks
@@ -173,7 +173,7 @@ apple-peanut-butter:
   minutes: 10
   meals: [snack]
   tags: [noCook, budget, childFriendly]
-  cover: [plate]
+  cover: [plate, all apple*6, middle peanut-butter*1]
   ingredients: [2 apple, 2 tbsp peanut-butter, 15 g raisins, 0.25 tsp cinnamon]
   en: |
     Apple rings with peanut butter
@@ -189,7 +189,7 @@ kefir-smoothie:
   minutes: 10
   meals: [snack]
   tags: [noCook, childFriendly]
-  cover: [berry]
+  cover: [cup, all pink-smoothie, middle strawberry*1]
   ingredients: [400 ml kefir, 150 g strawberries, 1 banana, 2 tsp honey]
   en: |
     Strawberry kefir smoothie
@@ -205,7 +205,7 @@ tzatziki:
   minutes: 10
   meals: [snack]
   tags: [mediterranean, budget]
-  cover: [cream]
+  cover: [bowl, all yogurt diced-cucumber dill, right pita*2]
   ingredients: [200 g yogurt, 1 cucumber, 1 pita, 5 g dill, 1 clove garlic, 2 tsp olive-oil, salt]
   en: |
     Tzatziki with warm pita
@@ -223,7 +223,7 @@ herbed-tvorog-toast:
   minutes: 10
   meals: [snack]
   tags: [russian, sandwich, noCook, budget]
-  cover: [plate, bread, dollop, cucumber]
+  cover: [plate, all rye-toast*2, top cucumber*2]
   ingredients: [150 g tvorog, 2 slice rye-bread, 1 cucumber, 1 tbsp sour-cream, 10 g dill, salt, pepper]
   en: |
     Rye bread with herbed tvorog
@@ -239,7 +239,7 @@ deviled-eggs:
   minutes: 20
   meals: [snack]
   tags: [budget]
-  cover: [plate, fried-egg, fried-egg, herb]
+  cover: [board, all deviled-egg*7 scallion]
   ingredients: [4 egg, 1 tbsp mayonnaise, 1 tsp mustard, 10 g scallions, 0.25 tsp paprika, salt]
   en: |
     Deviled eggs
@@ -257,7 +257,7 @@ tomato-bruschetta:
   minutes: 10
   meals: [snack]
   tags: [italian, sandwich]
-  cover: [plate]
+  cover: [board, all bruschetta*4]
   ingredients: [3 slice bread, 2 tomato, 5 g basil, 1 clove garlic, 1 tbsp olive-oil, salt]
   en: |
     Tomato bruschetta
@@ -275,7 +275,7 @@ carrot-apple-salad:
   minutes: 10
   meals: [snack]
   tags: [russian, salad, noCook, childFriendly]
-  cover: [plate]
+  cover: [bowl, all grated-carrot, center walnut]
   ingredients: [2 carrot, 1 apple, 20 g walnuts, 2 tbsp sour-cream, 1 tsp honey]
   en: |
     Carrot and apple salad
@@ -291,7 +291,7 @@ banana-oat-cookies:
   minutes: 25
   meals: [snack]
   tags: [oven, makeAhead, childFriendly]
-  cover: [plate, cookie, cookie, banana]
+  cover: [tray, all cookie*7]
   ingredients: [2 banana, 120 g oats, 30 g chocolate, 0.5 tsp cinnamon]
   en: |
     Banana oat cookies
@@ -309,7 +309,7 @@ tuna-cucumber-bites:
   minutes: 10
   meals: [snack]
   tags: [noCook]
-  cover: [plate]
+  cover: [plate, all cucumber-bite*7]
   ingredients: [140 g tuna, 2 cucumber, 5 g dill, 50 g cream-cheese, 1 tsp lemon-juice, pepper]
   en: |
     Tuna and cucumber bites
@@ -325,7 +325,7 @@ caprese:
   minutes: 10
   meals: [snack]
   tags: [italian, salad, noCook]
-  cover: [plate, tomato, dollop, herb]
+  cover: [plate, all tomato*6, center mozzarella*5, middle basil*3]
   ingredients: [2 tomato, 100 g mozzarella, 5 g basil, 2 tsp olive-oil, salt, pepper]
   en: |
     Caprese salad
@@ -341,7 +341,7 @@ sharlotka:
   minutes: 55
   meals: [snack]
   tags: [russian, oven, makeAhead, budget, childFriendly]
-  cover: [bake]
+  cover: [plate, all pie*1, center apple*6 cinnamon]
   ingredients: [4 apple, 4 egg, 140 g sugar, 160 g flour, 1 tsp baking-powder, 10 g butter, 1 tsp cinnamon]
   en: |
     Apple sharlotka
@@ -359,7 +359,7 @@ banana-muffins:
   minutes: 35
   meals: [snack]
   tags: [oven, makeAhead, budget, childFriendly]
-  cover: [plate]
+  cover: [board, all muffin*5, middle banana*1]
   ingredients: [3 banana, 210 g flour, 2 egg, 60 g sugar, 5 tbsp oil, 2 tsp baking-powder, 1 tsp cinnamon]
   en: |
     Banana muffins
@@ -375,7 +375,7 @@ peanut-oat-bars:
   minutes: 60
   meals: [snack]
   tags: [makeAhead, budget, childFriendly]
-  cover: [plate]
+  cover: [tray, all oat-bar*3]
   ingredients: [200 g oats, 9 tbsp peanut-butter, 5 tbsp honey, 70 g raisins, salt]
   en: |
     Peanut and oat bars
@@ -393,7 +393,7 @@ strawberry-kissel:
   minutes: 15
   meals: [snack]
   tags: [russian, makeAhead, childFriendly]
-  cover: [berry]
+  cover: [cup, all kissel]
   ingredients: [350 g strawberries, 750 ml water, 4 tbsp sugar, 5 tbsp starch]
   en: |
     Strawberry kissel
@@ -409,7 +409,7 @@ tvorog-berry-cream:
   minutes: 10
   meals: [snack]
   tags: [noCook, childFriendly]
-  cover: [berry]
+  cover: [cup, all berry-cream, middle blueberry]
   ingredients: [220 g tvorog, 60 g yogurt, 120 g blueberries, 2 tsp honey]
   en: |
     Whipped tvorog with blueberries
@@ -425,7 +425,7 @@ hot-cocoa:
   minutes: 10
   meals: [snack]
   tags: [budget, childFriendly]
-  cover: [cocoa]
+  cover: [cup, all cocoa, middle cream-swirl*1]
   ingredients: [500 ml milk, 2 tbsp cocoa, 4 tsp sugar]
   en: |
     Hot cocoa
@@ -441,7 +441,7 @@ cheese-apple-skewers:
   minutes: 10
   meals: [snack]
   tags: [noCook, budget, childFriendly]
-  cover: [plate]
+  cover: [board, all cheese-skewer*3]
   ingredients: [70 g cheese, 1 apple, 1 tsp lemon-juice]
   en: |
     Cheese and apple skewers
@@ -457,7 +457,7 @@ garlic-rye-croutons:
   minutes: 20
   meals: [snack]
   tags: [russian, oven, makeAhead, budget]
-  cover: [plate]
+  cover: [plate, all rye-stick*5]
   ingredients: [5 slice rye-bread, 1.5 tbsp oil, 2 clove garlic, 5 g dill, salt]
   en: |
     Garlic rye croutons
@@ -473,7 +473,7 @@ chips-and-salsa:
   minutes: 20
   meals: [snack]
   tags: [mexican, oven, budget]
-  cover: [plate]
+  cover: [plate, all chip, middle tomato-sauce diced-tomato parsley]
   ingredients: [6 corn-tortilla, 1 tbsp oil, 2 tomato, 0.5 red-onion, 10 g cilantro, 1 tbsp lime-juice, salt]
   en: |
     Baked tortilla chips with salsa
@@ -489,7 +489,7 @@ green-smoothie:
   minutes: 10
   meals: [snack]
   tags: [noCook, budget]
-  cover: [green]
+  cover: [cup, all green-puree, middle banana*1]
   ingredients: [1.5 banana, 1 pear, 1 orange, 50 g spinach, 200 ml water]
   en: |
     Green pear smoothie
@@ -505,7 +505,7 @@ broccoli-cheese-bites:
   minutes: 35
   meals: [snack]
   tags: [oven, childFriendly]
-  cover: [plate]
+  cover: [tray, all green-fritter*7]
   ingredients: [300 g broccoli, 80 g cheese, 1 egg, 50 g breadcrumbs, salt]
   en: |
     Broccoli and cheese bites
@@ -521,7 +521,7 @@ baked-pears:
   minutes: 30
   meals: [snack]
   tags: [oven]
-  cover: [bake]
+  cover: [dish, all baked-pear*4 cinnamon]
   ingredients: [2 pear, 20 g walnuts, 2 tsp honey, 0.5 tsp cinnamon]
   en: |
     Baked pears with walnuts

@@ -3,7 +3,7 @@ borscht:
   minutes: 60
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [beet, dollop, herb, beetroot]
+  cover: [bowl, all beet-broth beet-strip potato boiled-chicken dill, middle sour-cream*1]
   ingredients: [500 g chicken-thighs, 1.5 l water, 300 g beets, 300 g cabbage, 400 g potatoes, 1 carrot, 1 onion, 2 tbsp tomato-paste, 2 tbsp oil, 1 tbsp vinegar, 2 clove garlic, 4 tbsp sour-cream, 4 slice rye-bread, 10 g dill, salt]
   en: |
     Borscht with chicken
@@ -25,7 +25,7 @@ bean-borscht:
   minutes: 45
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [beet]
+  cover: [bowl, all beet-broth cabbage kidney-bean potato dill]
   ingredients: [400 g beets, 600 g kidney-beans, 15 g dill, 500 g potatoes, 300 g cabbage, 2 carrot, 1 onion, 2 tbsp tomato-paste, 3 tbsp oil, 1 tbsp lemon-juice, 2 clove garlic, 1.5 l water, salt]
   en: |
     Lenten borscht with beans
@@ -45,7 +45,7 @@ shchi:
   minutes: 60
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [broth]
+  cover: [bowl, all amber-broth cabbage pork carrot-strip, middle sour-cream*1]
   ingredients: [450 g pork-shoulder, 400 g sauerkraut, 1 carrot, 450 g potatoes, 1 onion, 1 tbsp tomato-paste, 1 tbsp oil, 1.5 l water, 2 bay-leaf, 4 tbsp sour-cream, 4 slice rye-bread, salt]
   en: |
     Sauerkraut shchi with pork
@@ -65,7 +65,7 @@ solyanka:
   minutes: 45
   meals: [lunch]
   tags: [russian, soup, batch]
-  cover: [tomato, lemon, olive, dollop]
+  cover: [bowl, all red-broth sausage olive pickle, middle lemon-slice*1]
   ingredients: [350 g chicken-thighs, 200 g sausage, 150 g ham, 200 g pickles, 2 onion, 3 tbsp tomato-paste, 1 tbsp oil, 60 g olives, 1.6 l water, 2 tbsp lemon-juice, 4 tbsp sour-cream, 4 slice rye-bread]
   en: |
     Meat solyanka
@@ -85,7 +85,7 @@ rassolnik:
   minutes: 60
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [broth]
+  cover: [bowl, all broth pickle potato diced-carrot sunflower-seeds, middle sour-cream*1]
   ingredients: [500 g chicken-thighs, 250 g pickles, 450 g potatoes, 120 g barley, 2 carrot, 1 onion, 2 tbsp oil, 2 l water, 4 tbsp sour-cream, 10 g dill, salt]
   en: |
     Rassolnik with pearl barley
@@ -105,7 +105,7 @@ ukha:
   minutes: 35
   meals: [lunch]
   tags: [russian, soup]
-  cover: [broth, fish, carrot, herb]
+  cover: [pot, all broth salmon fish carrot dill]
   ingredients: [400 g salmon, 300 g cod, 600 g potatoes, 2 carrot, 1 onion, 70 g millet, 1.5 l water, 2 bay-leaf, 15 g dill, salt, pepper]
   en: |
     Ukha with salmon and cod
@@ -125,7 +125,7 @@ okroshka:
   minutes: 35
   meals: [lunch]
   tags: [russian, soup, budget]
-  cover: [cream]
+  cover: [bowl, all milk diced-cucumber radish ham egg dill]
   ingredients: [2 cucumber, 5 egg, 20 g dill, 550 g potatoes, 350 g ham, 150 g radishes, 40 g scallions, 1.2 l kefir, 300 ml water, 2 tsp mustard, salt]
   en: |
     Cold okroshka with kefir
@@ -145,7 +145,7 @@ chicken-noodle-soup:
   minutes: 40
   meals: [lunch, dinner]
   tags: [soup, budget, childFriendly]
-  cover: [broth]
+  cover: [bowl, all broth boiled-chicken carrot, center spaghetti parsley]
   ingredients: [600 g chicken-thighs, 2 carrot, 10 g parsley, 170 g pasta, 300 g potatoes, 1 onion, 1.5 tbsp oil, 1.8 l water, 1 bay-leaf, salt, pepper]
   en: |
     Chicken noodle soup
@@ -165,7 +165,7 @@ meatball-soup:
   minutes: 40
   meals: [lunch, dinner]
   tags: [russian, soup, childFriendly, batch]
-  cover: [broth]
+  cover: [bowl, all broth pale-meatball carrot dill]
   ingredients: [550 g ground-turkey, 2 carrot, 10 g dill, 550 g potatoes, 100 g rice, 2 onion, 2 tbsp oil, 1.8 l water, salt, pepper]
   en: |
     Turkey meatball soup
@@ -185,7 +185,7 @@ split-pea-soup:
   minutes: 60
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [pumpkin]
+  cover: [bowl, all pea-puree bacon diced-carrot]
   ingredients: [280 g split-peas, 150 g bacon, 2 carrot, 350 g potatoes, 1 onion, 1.8 l water, 1 bay-leaf, salt, pepper]
   en: |
     Split pea soup with bacon
@@ -203,7 +203,7 @@ mushroom-barley-soup:
   minutes: 55
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [broth]
+  cover: [bowl, all brown-broth mushroom potato sunflower-seeds dill]
   ingredients: [500 g mushrooms, 600 g potatoes, 15 g dill, 170 g barley, 2 carrot, 2 onion, 45 g butter, 2 l water, 6 tbsp sour-cream, salt, pepper]
   en: |
     Mushroom and barley soup
@@ -223,7 +223,7 @@ kharcho:
   minutes: 60
   meals: [lunch, dinner]
   tags: [georgian, soup, batch]
-  cover: [tomato]
+  cover: [bowl, all red-broth beef sesame parsley]
   ingredients: [500 g beef, 20 g cilantro, 4 clove garlic, 120 g rice, 60 g walnuts, 400 g canned-tomatoes, 2 onion, 1 tbsp oil, 2 tsp coriander, 0.5 tsp chili, 1.6 l water, salt]
   en: |
     Beef kharcho
@@ -243,7 +243,7 @@ red-lentil-soup:
   minutes: 30
   meals: [lunch, dinner]
   tags: [middleEastern, soup, budget, batch]
-  cover: [pumpkin]
+  cover: [bowl, all red-curry paprika, middle lemon*1]
   ingredients: [350 g red-lentils, 2 carrot, 3 tbsp lemon-juice, 1 onion, 250 g potatoes, 2 tbsp tomato-paste, 3 tbsp olive-oil, 2 tsp cumin, 1 tsp paprika, 1.7 l water, salt]
   en: |
     Turkish red lentil soup
@@ -261,7 +261,7 @@ pumpkin-soup:
   minutes: 35
   meals: [lunch]
   tags: [soup, budget, childFriendly, batch]
-  cover: [pumpkin, chickpeas, seeds, ginger-root]
+  cover: [bowl, all pumpkin-puree seeds, middle chickpea]
   ingredients: [1000 g pumpkin, 480 g chickpeas, 60 g pumpkin-seeds, 350 g potatoes, 1 onion, 15 g ginger, 3 tbsp olive-oil, 1 tsp paprika, 1 l water, salt]
   en: |
     Pumpkin soup with crisp chickpeas
@@ -279,7 +279,7 @@ minestrone:
   minutes: 40
   meals: [lunch, dinner]
   tags: [italian, soup, batch]
-  cover: [tomato]
+  cover: [bowl, all red-broth zucchini white-bean carrot noodle]
   ingredients: [480 g white-beans, 2 carrot, 1 zucchini, 160 g pasta, 400 g canned-tomatoes, 2 stalk celery, 1 onion, 2 clove garlic, 3 tbsp olive-oil, 1 tsp oregano, 1.5 l water, 40 g parmesan, salt]
   en: |
     Minestrone
@@ -299,7 +299,7 @@ broccoli-cheese-soup:
   minutes: 30
   meals: [lunch]
   tags: [soup, budget, childFriendly, batch]
-  cover: [green]
+  cover: [bowl, all pale-green-puree, center broccoli crouton grated-cheese]
   ingredients: [600 g broccoli, 130 g cheese, 4 slice bread, 450 g potatoes, 1 onion, 25 g butter, 400 ml milk, 700 ml water, salt, pepper]
   en: |
     Broccoli and cheese soup
@@ -319,7 +319,7 @@ finnish-salmon-soup:
   minutes: 30
   meals: [lunch, dinner]
   tags: [soup, childFriendly]
-  cover: [cream]
+  cover: [bowl, all chowder salmon potato dill]
   ingredients: [500 g salmon, 2 carrot, 20 g dill, 600 g potatoes, 1 onion, 20 g butter, 250 ml cream, 1 l water, salt, pepper]
   en: |
     Creamy Finnish salmon soup
@@ -337,7 +337,7 @@ tomato-bean-soup:
   minutes: 20
   meals: [lunch, dinner]
   tags: [italian, soup, onePan, budget, batch]
-  cover: [tomato]
+  cover: [bowl, all red-broth white-bean spinach]
   ingredients: [480 g white-beans, 100 g spinach, 3 clove garlic, 400 g canned-tomatoes, 1 onion, 2.5 tbsp olive-oil, 1 tsp oregano, 400 ml water, salt, pepper]
   en: |
     Tuscan tomato and bean soup
@@ -355,7 +355,7 @@ coconut-shrimp-soup:
   minutes: 20
   meals: [lunch, dinner]
   tags: [asian, soup]
-  cover: [cream]
+  cover: [bowl, all chowder shrimp mushroom paprika, top lime*1]
   ingredients: [250 g shrimp, 150 g mushrooms, 2 tbsp lime-juice, 100 g rice-noodles, 200 ml coconut-milk, 15 g ginger, 0.5 tsp chili, 600 ml water, 10 g cilantro, salt]
   en: |
     Coconut noodle soup with shrimp
@@ -373,7 +373,7 @@ fresh-cabbage-shchi:
   minutes: 50
   meals: [lunch]
   tags: [russian, soup, budget, batch]
-  cover: [broth]
+  cover: [bowl, all broth cabbage diced-tomato boiled-chicken, bottom rye-bread*1]
   ingredients: [500 g chicken-thighs, 450 g cabbage, 500 g potatoes, 1 carrot, 1 onion, 1 tomato, 2 tbsp oil, 2 l water, 80 g sour-cream, 4 slice rye-bread, salt]
   en: |
     Fresh cabbage shchi
@@ -391,7 +391,7 @@ chicken-buckwheat-soup:
   minutes: 40
   meals: [lunch, dinner]
   tags: [russian, soup, budget, childFriendly, batch]
-  cover: [broth]
+  cover: [bowl, all broth boiled-chicken potato carrot, middle buckwheat]
   ingredients: [600 g chicken-thighs, 150 g buckwheat, 500 g potatoes, 2 carrot, 1 onion, 2 tbsp oil, 2 l water, 10 g parsley, salt]
   en: |
     Chicken and buckwheat soup
@@ -407,7 +407,7 @@ turkey-rice-soup:
   minutes: 35
   meals: [lunch, dinner]
   tags: [soup, childFriendly, batch]
-  cover: [broth]
+  cover: [bowl, all broth boiled-chicken pea diced-carrot, middle rice]
   ingredients: [550 g turkey, 150 g rice, 400 g potatoes, 2 carrot, 1 onion, 120 g peas, 2.5 tbsp oil, 2 l water, salt]
   en: |
     Turkey and rice soup
@@ -423,7 +423,7 @@ chicken-cheese-soup:
   minutes: 35
   meals: [lunch, dinner]
   tags: [soup, childFriendly, batch]
-  cover: [cream]
+  cover: [bowl, all chowder chicken diced-carrot dill]
   ingredients: [450 g chicken-breast, 650 g potatoes, 200 g cream-cheese, 1 carrot, 1 onion, 20 g butter, 1.5 l water, 10 g dill, salt]
   en: |
     Creamy cheese soup with chicken
@@ -439,7 +439,7 @@ dumpling-soup:
   minutes: 45
   meals: [lunch, dinner]
   tags: [russian, soup, budget, childFriendly]
-  cover: [broth]
+  cover: [bowl, all amber-broth dumpling-piece carrot dill]
   ingredients: [550 g chicken-thighs, 400 g potatoes, 140 g flour, 2 egg, 50 ml milk, 1 carrot, 1 onion, 1.5 tbsp oil, 2 l water, 10 g dill, salt]
   en: |
     Chicken soup with dumplings
@@ -457,7 +457,7 @@ canned-salmon-soup:
   minutes: 30
   meals: [lunch, dinner]
   tags: [russian, soup, budget, batch]
-  cover: [broth]
+  cover: [bowl, all broth tuna potato dill, bottom rye-bread*1]
   ingredients: [400 g canned-salmon, 650 g potatoes, 80 g rice, 1 carrot, 1 onion, 2 tbsp oil, 1.75 l water, 1 bay-leaf, 10 g dill, 4 slice rye-bread, salt]
   en: |
     Canned salmon soup
@@ -473,7 +473,7 @@ kidney-bean-soup:
   minutes: 35
   meals: [lunch, dinner]
   tags: [russian, soup, budget, batch]
-  cover: [tomato]
+  cover: [bowl, all amber-broth kidney-bean potato parsley]
   ingredients: [720 g kidney-beans, 650 g potatoes, 2 carrot, 1 onion, 2 tbsp tomato-paste, 4 tbsp oil, 2 clove garlic, 1.5 l water, 10 g parsley, salt]
   en: |
     Red bean and potato soup
@@ -491,7 +491,7 @@ cream-of-mushroom-soup:
   minutes: 35
   meals: [lunch]
   tags: [soup, budget, batch]
-  cover: [cream]
+  cover: [bowl, all mushroom-sauce, center cream-swirl*1, middle mushroom*3]
   ingredients: [650 g mushrooms, 550 g potatoes, 2 onion, 250 ml cream, 35 g butter, 800 ml water, 6 slice bread, salt, pepper]
   en: |
     Cream of mushroom soup
@@ -509,7 +509,7 @@ potato-bacon-soup:
   minutes: 35
   meals: [lunch, dinner]
   tags: [soup, budget, childFriendly, batch]
-  cover: [cream]
+  cover: [bowl, all cream-sauce, center bacon grated-cheese scallion]
   ingredients: [1100 g potatoes, 130 g bacon, 1 onion, 400 ml milk, 80 g cheese, 700 ml water, 20 g scallions, salt]
   en: |
     Potato soup with bacon
@@ -527,7 +527,7 @@ tomato-soup-with-toasties:
   minutes: 30
   meals: [lunch, dinner]
   tags: [soup, budget, childFriendly]
-  cover: [tomato]
+  cover: [bowl, all tomato-sauce, left cream-swirl*1, right cheese-quesadilla*1]
   ingredients: [1000 g canned-tomatoes, 1 onion, 1 carrot, 2 tbsp olive-oil, 100 ml cream, 400 ml water, 8 slice bread, 160 g cheese, 15 g butter, salt]
   en: |
     Tomato soup with grilled cheese
@@ -543,7 +543,7 @@ carrot-lentil-soup:
   minutes: 35
   meals: [lunch, dinner]
   tags: [soup, childFriendly, batch]
-  cover: [pumpkin]
+  cover: [bowl, all pumpkin-puree, center cream-swirl*1 seeds]
   ingredients: [8 carrot, 280 g red-lentils, 250 ml coconut-milk, 1 onion, 15 g ginger, 1.5 tbsp oil, 1.25 l water, 20 g pumpkin-seeds, salt]
   en: |
     Carrot and coconut soup
@@ -561,7 +561,7 @@ corn-chowder:
   minutes: 30
   meals: [lunch, dinner]
   tags: [soup, budget, childFriendly, batch]
-  cover: [cream]
+  cover: [bowl, all chowder corn diced-tomato scallion]
   ingredients: [500 g corn, 750 g potatoes, 1 bell-pepper, 1 onion, 500 ml milk, 35 g butter, 100 g cheese, 500 ml water, 20 g scallions, salt]
   en: |
     Corn chowder
@@ -577,7 +577,7 @@ green-pea-soup:
   minutes: 20
   meals: [lunch]
   tags: [soup, budget, childFriendly, batch]
-  cover: [green]
+  cover: [bowl, all green-puree sunflower-seeds, middle pea]
   ingredients: [700 g peas, 400 g potatoes, 1 onion, 3 tbsp olive-oil, 900 ml water, 35 g sunflower-seeds, 1 tbsp lemon-juice, salt]
   en: |
     Green pea soup
@@ -593,7 +593,7 @@ cauliflower-bean-soup:
   minutes: 30
   meals: [lunch]
   tags: [soup, budget, batch]
-  cover: [cream]
+  cover: [bowl, all cream-sauce paprika seeds, middle golden-cauliflower*2]
   ingredients: [800 g cauliflower, 600 g white-beans, 400 g potatoes, 1 onion, 3 clove garlic, 4 tbsp olive-oil, 1.25 l water, 40 g pumpkin-seeds, 1 tsp paprika, salt]
   en: |
     Cauliflower and white bean soup
@@ -609,7 +609,7 @@ green-shchi:
   minutes: 40
   meals: [lunch]
   tags: [russian, soup]
-  cover: [green]
+  cover: [bowl, all green-broth spinach potato, middle boiled-egg*1]
   ingredients: [500 g chicken-thighs, 700 g potatoes, 250 g spinach, 4 egg, 1 carrot, 1 onion, 1.5 tbsp oil, 2 tbsp lemon-juice, 1.75 l water, 100 g sour-cream, salt]
   en: |
     Green shchi with egg
@@ -627,7 +627,7 @@ cold-beet-soup:
   minutes: 60
   meals: [lunch]
   tags: [russian, soup, makeAhead, budget]
-  cover: [berry]
+  cover: [bowl, all cold-beet diced-cucumber dill, middle boiled-egg*1]
   ingredients: [500 g beets, 1 l kefir, 3 cucumber, 4 egg, 700 g potatoes, 100 g sour-cream, 30 g scallions, 15 g dill, 300 ml water, salt]
   en: |
     Chilled beet soup
@@ -645,7 +645,7 @@ chicken-tortilla-soup:
   minutes: 30
   meals: [lunch, dinner]
   tags: [mexican, soup, batch]
-  cover: [tomato]
+  cover: [bowl, all red-broth corn boiled-chicken avocado, middle chip*3]
   ingredients: [450 g chicken-breast, 300 g kidney-beans, 200 g corn, 400 g canned-tomatoes, 1 onion, 2 tsp cumin, 2 tbsp oil, 1 l water, 4 corn-tortilla, 1 avocado, 1 tbsp lime-juice, salt]
   en: |
     Chicken tortilla soup
@@ -663,7 +663,7 @@ lagman:
   minutes: 55
   meals: [lunch, dinner]
   tags: [asian, soup, batch]
-  cover: [noodles]
+  cover: [bowl, all red-broth, center spaghetti beef pepper parsley]
   ingredients: [450 g beef, 240 g spaghetti, 2 bell-pepper, 2 tomato, 1 carrot, 1 onion, 3 clove garlic, 2 tbsp tomato-paste, 1 tsp cumin, 2 tbsp oil, 1 l water, 10 g cilantro, salt]
   en: |
     Beef lagman
@@ -681,7 +681,7 @@ goulash-soup:
   minutes: 60
   meals: [lunch, dinner]
   tags: [soup, batch]
-  cover: [tomato]
+  cover: [pot, all red-broth beef potato pepper]
   ingredients: [520 g beef, 750 g potatoes, 2 bell-pepper, 2 onion, 1 carrot, 2 tbsp paprika, 2 tbsp tomato-paste, 2 tbsp oil, 1.5 l water, salt]
   en: |
     Hungarian goulash soup
@@ -699,7 +699,7 @@ pasta-e-ceci:
   minutes: 25
   meals: [lunch, dinner]
   tags: [italian, soup, onePan, budget, childFriendly]
-  cover: [tomato]
+  cover: [bowl, all amber-broth chickpea, center red-penne]
   ingredients: [600 g chickpeas, 190 g pasta, 3 tbsp tomato-paste, 1 carrot, 1 onion, 3 clove garlic, 3 tbsp olive-oil, 1 tsp thyme, 1.25 l water, salt]
   en: |
     Chickpea and pasta soup
@@ -717,7 +717,7 @@ lemon-lentil-soup:
   minutes: 45
   meals: [lunch, dinner]
   tags: [middleEastern, soup, budget, batch]
-  cover: [green]
+  cover: [bowl, all green-broth spinach, center lentils, middle lemon-slice*1]
   ingredients: [320 g lentils, 400 g potatoes, 150 g spinach, 2 onion, 3 clove garlic, 2 tsp cumin, 4 tbsp olive-oil, 3 tbsp lemon-juice, 1.75 l water, salt]
   en: |
     Lentil soup with spinach and lemon

@@ -3,7 +3,7 @@ chicken-potato-stew:
   minutes: 45
   meals: [lunch, dinner]
   tags: [russian, onePan, childFriendly, batch]
-  cover: [broth]
+  cover: [pot, all amber-broth chicken potato carrot dill]
   ingredients: [650 g chicken-thighs, 1000 g potatoes, 2 carrot, 1 onion, 3 tbsp oil, 450 ml water, 1 bay-leaf, 10 g dill, salt]
   en: |
     Chicken and potato stew
@@ -19,7 +19,7 @@ vegetable-ragout:
   minutes: 45
   meals: [lunch, dinner]
   tags: [russian, onePan, budget, batch]
-  cover: [tomato]
+  cover: [plate, all red-curry potato zucchini cabbage carrot]
   ingredients: [800 g potatoes, 2 zucchini, 300 g cabbage, 480 g white-beans, 2 carrot, 1 onion, 2 tbsp tomato-paste, 4 tbsp oil, 350 ml water, salt]
   en: |
     Vegetable ragout with beans
@@ -37,7 +37,7 @@ lentil-sausage-stew:
   minutes: 45
   meals: [lunch, dinner]
   tags: [onePan, budget, batch]
-  cover: [cocoa]
+  cover: [pot, all lentil-stew sausage diced-carrot]
   ingredients: [300 g lentils, 220 g sausage, 2 carrot, 1 onion, 400 g canned-tomatoes, 1 tbsp oil, 900 ml water, 1 tsp thyme, salt]
   en: |
     Lentil and sausage stew
@@ -55,7 +55,7 @@ bigos:
   minutes: 60
   meals: [lunch, dinner]
   tags: [onePan, batch]
-  cover: [pan]
+  cover: [pot, all braised-cabbage pork sausage]
   ingredients: [400 g pork-shoulder, 150 g sausage, 400 g sauerkraut, 400 g cabbage, 1 onion, 1 apple, 2 tbsp tomato-paste, 1 tbsp oil, 300 ml water, 6 slice rye-bread, pepper]
   en: |
     Bigos
@@ -73,7 +73,7 @@ butter-chicken:
   minutes: 35
   meals: [dinner]
   tags: [indian, childFriendly, batch]
-  cover: [pumpkin]
+  cover: [bowl, all red-curry chicken, center cream-swirl*1, top rice]
   ingredients: [600 g chicken-thighs, 400 g canned-tomatoes, 150 ml cream, 30 g butter, 1 onion, 15 g ginger, 2 clove garlic, 3 tsp curry, 240 g rice, salt]
   en: |
     Mild butter chicken
@@ -91,7 +91,7 @@ chickpea-potato-curry:
   minutes: 35
   meals: [lunch, dinner]
   tags: [indian, onePan, batch]
-  cover: [pumpkin]
+  cover: [pan, all curry potato chickpea pea]
   ingredients: [480 g chickpeas, 600 g potatoes, 300 ml coconut-milk, 150 g peas, 1 onion, 2 tbsp tomato-paste, 3 tsp curry, 1 tbsp oil, 300 ml water, salt]
   en: |
     Chickpea and potato curry
@@ -109,7 +109,7 @@ rajma:
   minutes: 30
   meals: [lunch, dinner]
   tags: [indian, budget, batch]
-  cover: [tomato]
+  cover: [plate, left rice, right tomato-sauce kidney-bean]
   ingredients: [600 g kidney-beans, 400 g canned-tomatoes, 2 onion, 15 g ginger, 3 clove garlic, 2 tsp cumin, 2 tsp curry, 2 tbsp oil, 200 ml water, 240 g rice, salt]
   en: |
     Kidney bean curry with rice
@@ -127,7 +127,7 @@ keema-with-peas:
   minutes: 35
   meals: [dinner]
   tags: [indian, onePan, batch]
-  cover: [pan]
+  cover: [pan, all mince pea potato]
   ingredients: [500 g ground-beef, 650 g potatoes, 200 g peas, 400 g canned-tomatoes, 1 onion, 2 clove garlic, 3 tsp curry, 1 tbsp oil, 250 ml water, salt]
   en: |
     Beef keema with potatoes and peas
@@ -145,7 +145,7 @@ turkey-bean-chili:
   minutes: 35
   meals: [lunch, dinner]
   tags: [mexican, onePan, budget, childFriendly, batch]
-  cover: [tomato]
+  cover: [pot, all ragu white-bean corn]
   ingredients: [500 g ground-turkey, 480 g white-beans, 250 g corn, 400 g canned-tomatoes, 1 bell-pepper, 1 onion, 2 tsp paprika, 1 tsp cumin, 2 tbsp oil, 200 ml water, salt]
   en: |
     Mild turkey chili
@@ -161,7 +161,7 @@ lentil-bolognese:
   minutes: 35
   meals: [lunch, dinner]
   tags: [italian, pasta, budget, childFriendly, batch]
-  cover: [noodles]
+  cover: [bowl, all spaghetti, center lentil-stew diced-carrot]
   ingredients: [170 g red-lentils, 300 g spaghetti, 400 g canned-tomatoes, 2 carrot, 1 onion, 2 clove garlic, 2 tbsp olive-oil, 2 tsp oregano, 500 ml water, salt]
   en: |
     Lentil Bolognese
@@ -179,7 +179,7 @@ moroccan-chicken:
   minutes: 40
   meals: [dinner]
   tags: [middleEastern, batch]
-  cover: [golden]
+  cover: [plate, all couscous, center gravy chicken apricot chickpea]
   ingredients: [500 g chicken-thighs, 240 g chickpeas, 80 g dried-apricots, 2 carrot, 1 onion, 400 g canned-tomatoes, 2 tsp cumin, 0.5 tsp cinnamon, 2 tbsp olive-oil, 200 ml water, 180 g couscous, salt]
   en: |
     Moroccan chicken with apricots
@@ -197,7 +197,7 @@ peanut-sweet-potato-stew:
   minutes: 35
   meals: [lunch, dinner]
   tags: [onePan, batch]
-  cover: [pumpkin]
+  cover: [pot, all red-curry sweet-potato chickpea spinach]
   ingredients: [700 g sweet-potatoes, 400 g chickpeas, 6 tbsp peanut-butter, 400 g canned-tomatoes, 100 g spinach, 1 onion, 15 g ginger, 1 tbsp oil, 500 ml water, salt]
   en: |
     Sweet potato and peanut stew
@@ -215,7 +215,7 @@ pork-barley-stew:
   minutes: 60
   meals: [lunch, dinner]
   tags: [russian, onePan, budget, batch]
-  cover: [oats]
+  cover: [pot, all barley pork carrot]
   ingredients: [450 g pork-shoulder, 250 g barley, 2 carrot, 2 onion, 1.5 tbsp oil, 900 ml water, 1 bay-leaf, salt, pepper]
   en: |
     Pearl barley with pork
@@ -233,7 +233,7 @@ chicken-cacciatore:
   minutes: 40
   meals: [dinner]
   tags: [italian, onePan, batch]
-  cover: [tomato]
+  cover: [pot, all tomato-sauce chicken mushroom olive]
   ingredients: [650 g chicken-thighs, 480 g white-beans, 250 g mushrooms, 400 g canned-tomatoes, 1 bell-pepper, 1 onion, 50 g olives, 2.5 tbsp olive-oil, 2 tsp oregano, salt]
   en: |
     Chicken cacciatore with white beans
@@ -249,7 +249,7 @@ pumpkin-lentil-curry:
   minutes: 30
   meals: [lunch, dinner]
   tags: [indian, onePan, batch]
-  cover: [pumpkin]
+  cover: [pot, all dal pumpkin parsley]
   ingredients: [600 g pumpkin, 300 g red-lentils, 300 ml coconut-milk, 1 onion, 2 clove garlic, 3 tsp curry, 1 tbsp oil, 750 ml water, 1 tbsp lemon-juice, 10 g cilantro, salt]
   en: |
     Pumpkin and lentil curry
@@ -267,7 +267,7 @@ azu:
   minutes: 60
   meals: [dinner]
   tags: [russian, onePan, batch]
-  cover: [tomato]
+  cover: [plate, all gravy beef-strip fried-potato pickle]
   ingredients: [500 g beef, 800 g potatoes, 180 g pickles, 2 onion, 2 tbsp tomato-paste, 2 clove garlic, 3 tbsp oil, 400 ml water, salt, pepper]
   en: |
     Tatar beef azu
@@ -285,7 +285,7 @@ chickpea-plov:
   minutes: 45
   meals: [lunch, dinner]
   tags: [middleEastern, onePan, budget, batch]
-  cover: [golden]
+  cover: [pot, all plov chickpea carrot-strip raisin]
   ingredients: [280 g rice, 360 g chickpeas, 4 carrot, 2 onion, 40 g raisins, 4 tbsp oil, 2 tsp cumin, 4 clove garlic, 550 ml water, salt]
   en: |
     Chickpea plov with raisins
@@ -303,7 +303,7 @@ pork-and-bean-stew:
   minutes: 60
   meals: [lunch, dinner]
   tags: [onePan, budget, batch]
-  cover: [tomato]
+  cover: [pot, all tomato-sauce pork kidney-bean carrot]
   ingredients: [500 g pork-shoulder, 650 g kidney-beans, 400 g canned-tomatoes, 2 carrot, 1 onion, 3 clove garlic, 2 tsp paprika, 1 tbsp oil, 250 ml water, salt]
   en: |
     Pork and bean stew
@@ -321,7 +321,7 @@ lentil-mushroom-stew:
   minutes: 45
   meals: [lunch, dinner]
   tags: [onePan, budget, batch]
-  cover: [cocoa]
+  cover: [bowl, all lentil-stew mushroom potato]
   ingredients: [280 g lentils, 400 g mushrooms, 500 g potatoes, 2 carrot, 1 onion, 2 tbsp tomato-paste, 3 tbsp oil, 1 tsp thyme, 1 l water, salt]
   en: |
     Lentil and mushroom stew
@@ -339,7 +339,7 @@ chicken-cabbage-rice:
   minutes: 40
   meals: [lunch, dinner]
   tags: [russian, onePan, budget, childFriendly, batch]
-  cover: [pan]
+  cover: [pan, all red-rice chicken cabbage]
   ingredients: [550 g chicken-thighs, 600 g cabbage, 220 g rice, 1 carrot, 1 onion, 2 tbsp tomato-paste, 2.5 tbsp oil, 500 ml water, salt]
   en: |
     Chicken braised with cabbage and rice
@@ -355,7 +355,7 @@ japanese-chicken-curry:
   minutes: 40
   meals: [dinner]
   tags: [asian, budget, childFriendly, batch]
-  cover: [rice]
+  cover: [plate, left rice, right gravy chicken potato carrot]
   ingredients: [500 g chicken-thighs, 400 g potatoes, 2 carrot, 1 onion, 1 apple, 3 tsp curry, 25 g flour, 2 tbsp soy-sauce, 2 tbsp oil, 600 ml water, 220 g rice]
   en: |
     Japanese chicken curry
@@ -373,7 +373,7 @@ turkey-bulgur-pot:
   minutes: 30
   meals: [lunch, dinner]
   tags: [onePan, childFriendly, batch]
-  cover: [golden]
+  cover: [pot, all bulgur boiled-chicken pepper]
   ingredients: [550 g turkey, 280 g bulgur, 1 bell-pepper, 1 carrot, 1 onion, 1 tbsp tomato-paste, 3 tbsp oil, 600 ml water, salt]
   en: |
     One-pot turkey with bulgur
@@ -389,7 +389,7 @@ eggplant-chickpea-stew:
   minutes: 40
   meals: [lunch, dinner]
   tags: [middleEastern, onePan, budget, batch]
-  cover: [tomato]
+  cover: [pan, all tomato-sauce eggplant chickpea parsley]
   ingredients: [1.5 eggplant, 720 g chickpeas, 600 g canned-tomatoes, 2 onion, 3 clove garlic, 5 tbsp olive-oil, 2 tsp cumin, 15 g parsley, salt]
   en: |
     Lebanese eggplant and chickpea stew

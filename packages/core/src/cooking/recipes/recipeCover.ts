@@ -6,7 +6,7 @@ export type CoverLayer = [shapeKey: string, transform: string];
 export interface Cover {
   /** Selects the background from the palette of the renderer, modulo its length. */
   tintIndex: number;
-  /** The plate or bowl, in a square from -50 to 50. */
+  /** The dish as it is served, in a square from -50 to 50. */
   dishLayers: CoverLayer[];
   /** Ingredients beside the dish, visible only on a wide cover. */
   sideLayers: CoverLayer[];
@@ -34,5 +34,5 @@ export function renderCoverSvg({ shapes }: CoverSet, cover: Cover, isWide: boole
     ([shapeKey, transform]) => `<g transform="${transform}">${shapes[shapeKey]}</g>`,
   );
   const viewBox = isWide ? '-100 -50 200 100' : '-50 -50 100 100';
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${groups.join('')}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}"><g stroke-linecap="round" stroke-linejoin="round">${groups.join('')}</g></svg>`;
 }

@@ -12,8 +12,8 @@ const TINT_COLORS: readonly ColorName[] = ['accent', 'carbs', 'fat', 'sugar', 'f
 
 interface RecipeCoverProps {
   recipe: Pick<RecipeContent, 'illustration' | 'meals' | 'photoMediaIds'>;
-  /** Side of a square cover. Without it the cover is wide and fills the width of its parent. */
-  size?: number;
+  /** Side of a square cover; `fill` is the width of the parent. Without it the cover is wide. */
+  size?: number | 'fill';
 }
 
 /** The first photo of a recipe, or its illustration. Decorative: the title is always beside it. */
@@ -27,7 +27,10 @@ export function RecipeCover({ recipe, size }: RecipeCoverProps): ReactElement {
     [bundle, cover, isWide],
   );
   const tintColor = TINT_COLORS[(cover?.tintIndex ?? 0) % TINT_COLORS.length] ?? 'accent';
-  const frameStyle = [styles.frame, isWide ? styles.wide : { width: size, height: size }];
+  const frameStyle = [
+    styles.frame,
+    typeof size === 'number' ? { width: size, height: size } : styles[size ?? 'wide'],
+  ];
   const [photoMediaId] = recipe.photoMediaIds;
   if (photoMediaId) return <MediaImage mediaId={photoMediaId} style={frameStyle} />;
   return (
@@ -39,5 +42,6 @@ export function RecipeCover({ recipe, size }: RecipeCoverProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.card, overflow: 'hidden' },
+  fill: { width: '100%', aspectRatio: 1, borderRadius: 0 },
   wide: { width: '100%', aspectRatio: 2, borderRadius: radii.hero },
 });

@@ -8,8 +8,9 @@ import { listTags } from '@tarelka/core/cooking/recipes/recipeTags';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useRecipeAvoidance } from '../../../hooks/cooking/household/useRecipeAvoidance';
 import { usePantryOrder } from '../../../hooks/cooking/pantry/usePantryOrder';
 import { useRecipes } from '../../../stores/cooking/recipes/recipeStore';
 import { useCatalog } from '../../../stores/food/catalog/catalogStore';
@@ -17,30 +18,17 @@ import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/Layout';
-import { ListGroup } from '../../ui/List';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { QueryView } from '../../ui/QueryView';
 import { SearchField } from '../../ui/TextField';
+import { RecipeCard } from './RecipeCard';
 import { RecipeFilters } from './RecipeFilters';
-import { RecipeRow } from './RecipeRow';
 
 const EMPTY_FILTER: RecipeFilter = { collection: null, meal: null, tags: [] };
+/** With larger text, a title no longer fits half of the screen. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 const openImport = (): void => router.push('/recipes/import');
-
-function renderRecipe(item: Recipe, subtitle: string | undefined): ReactElement {
-  return (
-    <View style={styles.item}>
-      <ListGroup>
-        <RecipeRow
-          recipe={item}
-          subtitle={subtitle}
-          onPress={() => router.push(`/recipes/${item.id}`)}
-        />
-      </ListGroup>
-    </View>
-  );
-}
 
 interface RecipeListProps {
   recipes: readonly Recipe[];
@@ -59,6 +47,8 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
     [searchRecipes, query, filter],
   );
   const pantryOrder = usePantryOrder(results);
+  const findAvoidance = useRecipeAvoidance();
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   const tags = useMemo(() => listTags(recipes), [recipes]);
   const list = useRef<FlatList<Recipe>>(null);
   useEffect(() => {
@@ -80,23 +70,29 @@ function RecipeList({ recipes, query, onClearQuery }: RecipeListProps): ReactEle
         onChange={setFilter}
       />
       <FlatList
+        key={columnCount}
         ref={list}
         data={pantryOrder.recipes}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => renderRecipe(item, pantryOrder.describeCoverage(item))}
+        numColumns={columnCount}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <RecipeCard
+              recipe={item}
+              avoidance={findAvoidance(item)}
+              isWide={columnCount === 1}
+              subtitle={pantryOrder.describeCoverage(item)}
+            />
+          </View>
+        )}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
         windowSize={5}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           results.length > 0 ? (
-            <AppText
-              aria-live="polite"
-              variant="overline"
-              color="secondary"
-              style={[styles.item, styles.count]}
-            >
+            <AppText aria-live="polite" variant="overline" color="secondary" style={styles.cell}>
               {t('library.count', { count: results.length })}
             </AppText>
           ) : null
@@ -185,6 +181,6 @@ export function RecipeLibrary(): ReactElement {
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  count: { paddingTop: spacing.xs },
-  list: { paddingBottom: 72 },
+  cell: { padding: spacing.md / 2 },
+  list: { paddingHorizontal: spacing.lg - spacing.md / 2, paddingBottom: 72 },
 });
