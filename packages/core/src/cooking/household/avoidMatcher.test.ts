@@ -49,6 +49,8 @@ test.each([
   ['chickpeas', '100 g hummus'],
   ['pine nuts', '2 tbsp pesto'],
   ['walnuts', '100 g mixed nuts'],
+  ['dairy', '2 slices almond cheesecake'],
+  ['dairy', '100 g almond milk chocolate'],
   ['zhoug', '2 tbsp zhoug'],
 ])('"%s" excludes "%s"', (text, line) => {
   expect(findAvoidedLine(text, line)).toBe(line);

@@ -35,7 +35,7 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
   { pattern: /(?:dairy|milk)[- ]?free|non[- ]?dairy|безмолочн\S*|без молока/, groups: ['milk'] },
   {
     pattern:
-      /(?<=\b(?:oat|soya?|cashew|hemp|almond|plant)[- ])(?:milk|cream cheese|cheese)|(?<=\b(?:oat|soya?|cashew|plant)[- ])(?:(?:sour )?cream(?:er)?|yogh?urt)|(?<=(?:овсян|соев)\S* )(?:молок|слив[ко]|йогурт|сметан)\S*/,
+      /(?<=\b(?:oat|soya?|cashew|hemp|almond|plant)[- ])(?:milk|cream cheese|cheese)(?![- ]?[a-z])|(?<=\b(?:oat|soya?|cashew|plant)[- ])(?:(?:sour )?cream(?:er)?|yogh?urt)(?![- ]?[a-z])|(?<=(?:овсян|соев)\S* )(?:молок|слив[ко]|сметан)\S*/,
     groups: ['milk'],
     namesBase: true,
   },
