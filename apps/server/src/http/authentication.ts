@@ -1,7 +1,12 @@
 import type { Endpoint } from '@tarelka/core/platform/api/endpoint';
 import { ApiError } from '@tarelka/core/platform/api/errors';
+import { ACCOUNT_DELETED_CODE } from '@tarelka/core/platform/sessions/endpoints';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { findSessionUser, type SessionUser } from '../modules/platform/sessions/sessionRepository';
+import {
+  findSessionUser,
+  isDeletedAccountToken,
+  type SessionUser,
+} from '../modules/platform/sessions/sessionRepository';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -22,6 +27,8 @@ export async function authenticateRequest(request: FastifyRequest): Promise<void
   request.user = token
     ? await findSessionUser(context.database, token, context.clock.getTime())
     : null;
+  if (!request.user && token && (await isDeletedAccountToken(context.database, token)))
+    throw new ApiError(401, ACCOUNT_DELETED_CODE, 'the account of this session was deleted');
   if (!request.user)
     throw new ApiError(401, 'unauthorized', 'Authorization header has no valid session token');
   if (access === 'moderator' && request.user.role !== 'moderator') {

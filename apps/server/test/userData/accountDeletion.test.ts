@@ -21,6 +21,7 @@ import { createPopulatedAccount } from './populateAccount';
 const TABLES_WITHOUT_USERS = [
   'challenges',
   'contests',
+  'deleted_account_sessions',
   'food_import_checkpoints',
   'food_releases',
   'groups',
@@ -103,7 +104,10 @@ test.each([
       files.filter((file) => identifiers.some((identifier) => file.includes(identifier))),
     ).toEqual([]);
     expect(files.join()).toContain(otherMediaId);
-    await expect(user.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject({ status: 401 });
+    await expect(user.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
   },
 );
 

@@ -18,6 +18,7 @@ import { savedMealsMigration } from './017_savedMeals';
 import { energyBucketsMigration } from './018_energyBuckets';
 import { exerciseLogsMigration } from './019_exerciseLogs';
 import { computedCoachMigration } from './020_computedCoach';
+import { replacedRecordsMigration } from './021_replacedRecords';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -41,4 +42,5 @@ export const migrations: readonly string[] = [
   energyBucketsMigration,
   exerciseLogsMigration,
   computedCoachMigration,
+  replacedRecordsMigration,
 ];

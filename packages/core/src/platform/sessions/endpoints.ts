@@ -42,3 +42,6 @@ export const signOutEndpoint = defineEndpoint({
   body: z.object({ sessions: z.enum(['current', 'others']) }),
   response: emptyResponseSchema,
 });
+
+/** The code of the only 401 response after which a device erases its copy of the account. */
+export const ACCOUNT_DELETED_CODE = 'account_deleted';

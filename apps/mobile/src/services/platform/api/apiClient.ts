@@ -22,7 +22,7 @@ export interface ApiClient {
 interface ApiClientOptions {
   baseUrl: string;
   token?: string;
-  onUnauthorized?(): void;
+  onUnauthorized?(code: string | undefined): void;
   /** Reports after each request whether the server answered. */
   onReachabilityChange?(isReachable: boolean): void;
 }
@@ -47,8 +47,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const { response } = error;
       options.onReachabilityChange?.(Boolean(response));
       if (!response) throw new ApiError(0, 'offline', error.message);
-      if (response.status === 401) options.onUnauthorized?.();
       const body = errorResponseSchema.safeParse(response.data).data?.error;
+      if (response.status === 401) options.onUnauthorized?.(body?.code);
       throw new ApiError(
         response.status,
         body?.code ?? 'server_unavailable',

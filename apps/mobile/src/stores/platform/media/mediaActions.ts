@@ -82,7 +82,6 @@ function showRejection(error: unknown): void {
 
 /** Uploads what an earlier launch left pending, then each newly queued file. Returns the stop function. */
 export function startMediaUploads(session: Session): () => void {
-  session.deviceCleanups.add(() => getServices().openMediaFiles(session.userId).deleteAllFiles());
   void session.jobs.registerJob(UPLOAD_JOB, async () => {
     await createUploader(session).uploadPendingFiles(showRejection);
     await evictLocalCopies(session);

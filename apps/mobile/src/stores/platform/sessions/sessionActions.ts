@@ -1,4 +1,5 @@
-import { signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
+import { ACCOUNT_DELETED_CODE, signOutEndpoint } from '@tarelka/core/platform/sessions/endpoints';
+import { i18n } from '../../../i18n';
 import { createApiClient, type ApiClient } from '../../../services/platform/api/apiClient';
 import { JobQueue } from '../../../services/platform/jobs/JobQueue';
 import {
@@ -12,12 +13,15 @@ import {
 } from '../../../services/platform/sessions/accountStorage';
 import { useNetworkStore } from '../api/networkStore';
 import { getServices } from '../common/servicesStore';
-import { dismissToast } from '../common/toastStore';
+import { dismissToast, showErrorToast, showToast } from '../common/toastStore';
 import { getSession, useSessionStore, type Session } from './sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
-export function createClient(token?: string, onUnauthorized?: () => void): ApiClient {
+export function createClient(
+  token?: string,
+  onUnauthorized?: (code: string | undefined) => void,
+): ApiClient {
   return createApiClient({
     baseUrl: getServices().apiUrl,
     token,
@@ -49,10 +53,13 @@ export async function openSession(credentials: Credentials): Promise<void> {
   const services = getServices();
   const session: Session = {
     ...credentials,
-    api: createClient(credentials.token, () => void expireSession(session)),
+    api: createClient(credentials.token, (code) => {
+      if (code === ACCOUNT_DELETED_CODE) removeDeletedAccount(session).catch(showErrorToast);
+      else void expireSession(session);
+    }),
     records: await openAccountRecords(services, credentials.userId),
     jobs: new JobQueue(services.storage, getJobQueueKey(credentials.userId), services.clock),
-    deviceCleanups: new Set(),
+    deviceCleanups: new Set([() => services.openMediaFiles(credentials.userId).deleteAllFiles()]),
     sessionCleanups: new Set(),
   };
   useSessionStore.setState({ status: 'signedIn', session });
@@ -78,6 +85,19 @@ export async function removeAccountFromDevice(session: Session): Promise<void> {
     deleteAccountStorage(getServices(), session.userId),
     ...cleanups.map((cleanUp) => cleanUp()),
   ]);
+}
+
+/** A device can learn of a deletion several times: from the reply, the event and each 401. */
+const removals = new WeakMap<Session, Promise<void>>();
+
+export function removeDeletedAccount(session: Session): Promise<void> {
+  const removal =
+    removals.get(session) ??
+    removeAccountFromDevice(session).then(() => {
+      showToast({ message: i18n.t('errors.account_deleted') });
+    });
+  removals.set(session, removal);
+  return removal;
 }
 
 export async function signOut(): Promise<void> {

@@ -10,7 +10,7 @@ import { BATCH_ROW_COUNT } from '../../../database/batches';
 import type { Database, Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import { publishLiveEvent } from '../live/publisher';
-import { sessions, type users } from './tables';
+import { deletedAccountSessions, sessions, type users } from './tables';
 
 const IDLE_TIMEOUT_MS = SESSION_IDLE_DAY_COUNT * DAY_MS;
 const LAST_USE_RESOLUTION_MS = HOUR_MS;
@@ -119,3 +119,8 @@ export async function revokeExpiredSessions(
 /** Lists those of the token hashes in `$1` that have no session. */
 export const selectRevokedHashes = prepareQuery<{ hash: string }>(`
   select hash from unnest($1::text[]) hash where not exists (select from sessions where token_hash = hash)`);
+
+export async function isDeletedAccountToken(database: Database, token: string): Promise<boolean> {
+  const condition = eq(deletedAccountSessions.tokenHash, hashToken(token));
+  return (await database.$count(deletedAccountSessions, condition)) > 0;
+}

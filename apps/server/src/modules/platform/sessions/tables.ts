@@ -66,3 +66,8 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
 );
+
+/** The sessions that ended because their account was deleted. No column identifies the account. */
+export const deletedAccountSessions = pgTable('deleted_account_sessions', {
+  tokenHash: text('token_hash').primaryKey(),
+});

@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../../database/connection';
 import { signInCodes } from '../../account/auth/tables';
 import { resetRateLimits } from '../../platform/rateLimits/service';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
-import { scopes, users } from '../../platform/sessions/tables';
+import { deletedAccountSessions, scopes, sessions, users } from '../../platform/sessions/tables';
 
 export async function findUser(
   database: Database,
@@ -25,4 +25,20 @@ export async function deleteUserRows(
   await transaction.delete(scopes).where(eq(scopes.id, userId));
   await resetRateLimits(transaction, [userId, emailHash]);
   await transaction.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
+}
+
+export async function listTokenHashes(transaction: Transaction, userId: string): Promise<string[]> {
+  const rows = await transaction.select().from(sessions).where(eq(sessions.userId, userId));
+  return rows.map(({ tokenHash }) => tokenHash);
+}
+
+export async function insertDeletedAccountSessions(
+  transaction: Transaction,
+  tokenHashes: readonly string[],
+): Promise<void> {
+  if (tokenHashes.length === 0) return;
+  await transaction
+    .insert(deletedAccountSessions)
+    .values(tokenHashes.map((tokenHash) => ({ tokenHash })))
+    .onConflictDoNothing();
 }

@@ -7,7 +7,12 @@ import { appendJournalEntry, type JournalEntryType } from '../../platform/journa
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
-import { deleteUserRows, findUser } from './repository';
+import {
+  deleteUserRows,
+  findUser,
+  insertDeletedAccountSessions,
+  listTokenHashes,
+} from './repository';
 import { detachSharedRecipeMedia, findSharedRecipeMedia } from './sharedRecipes';
 
 interface DeletionOptions {
@@ -28,17 +33,26 @@ async function deleteAccountRows(
     ...sharedMedia.scopeIds,
   ]);
   if (!lockedScopes.has(user.id)) return;
+  const tokenHashes = await listTokenHashes(transaction, user.id);
+  await insertDeletedAccountSessions(transaction, tokenHashes);
   await detachSharedRecipeMedia(transaction, context, user, sharedMedia);
   for (const serverModule of context.modules)
     await serverModule.onAccountDeleting?.(transaction, context, user, options);
   await deleteUserRows(transaction, user.id, computeKeyedHash(context, user.email));
   await publishLiveEvent(transaction, [user.id], { topic: ACCOUNT_DELETED_TOPIC });
-  await appendJournalEntry(transaction, accountDeletionEntry, { ...options, userId: user.id });
+  await appendJournalEntry(transaction, accountDeletionEntry, {
+    ...options,
+    userId: user.id,
+    tokenHashes,
+  });
 }
 
-export const accountDeletionEntry: JournalEntryType<DeletionOptions & { userId: string }> = {
+export const accountDeletionEntry: JournalEntryType<
+  DeletionOptions & { userId: string; tokenHashes: string[] }
+> = {
   name: 'accountDeletion',
-  async replayEntry(transaction, context, { userId, ...options }) {
+  async replayEntry(transaction, context, { userId, tokenHashes, ...options }) {
+    await insertDeletedAccountSessions(transaction, tokenHashes);
     const user = await findUser(transaction, 'id', userId);
     if (user) await deleteAccountRows(transaction, context, user, options);
   },
