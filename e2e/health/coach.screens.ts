@@ -45,4 +45,11 @@ defineScreenTour('coach', async ({ server, openApp, t, auditScreen }) => {
     .getByTestId('coach-card')
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
   await auditScreen(page, 'training-day');
+
+  const wakeDate = listDates(addDays(getLocalDate(getTestTime()), -6), 6).find(hasShortNight);
+  const poorNightPage = await openApp({ user, time: new Date(`${wakeDate}T12:00`).toISOString() });
+  await poorNightPage.getByTestId('poor-night-offers').scrollIntoViewIfNeeded();
+  await auditScreen(poorNightPage, 'poor-night');
+  await getButton(poorNightPage, t('coach:offers.startWorkout')).click();
+  await expect(poorNightPage).toHaveURL(/workouts\/player/);
 });

@@ -12,7 +12,7 @@ export const QUICK_DINNER_MINUTES = 20;
 
 /** Changes to the day that take one tap. */
 export interface CoachOffers {
-  /** After a poor night, in place of the day's training. */
+  /** After a poor night, or in place of a planned session at low recovery or high fatigue. */
   lighterWorkout?: Workout;
   /** After a poor night, a dinner that takes longer than `QUICK_DINNER_MINUTES` to cook. */
   slowDinner?: PlannedMeal;
@@ -29,11 +29,12 @@ function findLighterWorkout(
   const movementItems = items.filter(({ kind }) => kind === 'move');
   const isPlanGentle =
     plannedSession && MET_BY_ACTIVITY_TYPE[plannedSession.type] <= MET_BY_ACTIVITY_TYPE.stretching;
-  if (
-    findRestReason(bodyState)?.code !== 'poorNight' ||
-    isPlanGentle ||
-    movementItems.some(({ status }) => status !== 'open')
-  )
+  const restCode = findRestReason(bodyState)?.code;
+  const isAdvised =
+    restCode === 'poorNight' ||
+    (plannedSession !== null &&
+      (bodyState.isPoorNight || restCode === 'lowRecovery' || restCode === 'highFatigue'));
+  if (!isAdvised || isPlanGentle || movementItems.some(({ status }) => status !== 'open'))
     return undefined;
   const [workoutId] = [
     ...movementItems,

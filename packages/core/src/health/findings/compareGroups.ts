@@ -1,6 +1,6 @@
 import { computeBaseline } from '../../platform/common/statistics';
 
-export interface GroupSummary {
+interface GroupSummary {
   mean: number;
   dayCount: number;
 }

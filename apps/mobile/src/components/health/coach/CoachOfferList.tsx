@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
 
 export function CoachOfferList({ plan: { day, offers } }: { plan: CoachPlan }): ReactElement {
-  const { t } = useTranslation(['coach', 'common']);
+  const { t } = useTranslation('coach');
   const isPlayerIdle = usePlayerState().data === null;
   const workout = isPlayerIdle ? offers.lighterWorkout : undefined;
   return (
@@ -21,7 +21,7 @@ export function CoachOfferList({ plan: { day, offers } }: { plan: CoachPlan }): 
       {(workout ?? offers.slowDinner) && (
         <Column gap="sm" testID="poor-night-offers">
           <AppText variant="small" color="secondary">
-            {t('offers.poorNight')}
+            {t(day.bodyState.isPoorNight ? 'offers.poorNight' : 'offers.restDay')}
           </AppText>
           {workout && (
             <Button

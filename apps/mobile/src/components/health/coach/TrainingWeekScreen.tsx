@@ -9,6 +9,7 @@ import { useToday } from '../../../stores/platform/common/clockStore';
 import { updateTargets, useTargets } from '../../../stores/diary/targets/targetStore';
 import { ActivityShareControl } from '../../diary/targets/ActivityShareControl';
 import { AppText } from '../../ui/AppText';
+import { Section } from '../../ui/Card';
 import { ListGroup, ListRow } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -50,10 +51,12 @@ export function TrainingWeekScreen(): ReactElement {
         )}
       </QueryView>
       {targetInputs && (
-        <ActivityShareControl
-          value={targetInputs.activityShare}
-          onChange={(activityShare) => updateTargets({ inputs: { activityShare } })}
-        />
+        <Section title={t('training.share')}>
+          <ActivityShareControl
+            value={targetInputs.activityShare}
+            onChange={(activityShare) => updateTargets({ inputs: { activityShare } })}
+          />
+        </Section>
       )}
     </Screen>
   );

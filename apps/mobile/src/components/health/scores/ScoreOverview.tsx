@@ -2,7 +2,7 @@ import { getMovementReason, type BodyState } from '@tarelka/core/health/coach/bo
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useScoreSummary, type RingScoreName } from '../../../hooks/health/scores/useScoreSummary';
 import { useTheme } from '../../../hooks/platform/common/useTheme';
@@ -15,9 +15,11 @@ import { Touchable } from '../../ui/Touchable';
 import { ScoreRing } from './ScoreRing';
 
 const RING_NAMES = ['sleep', 'recovery', 'load'] as const;
+const MIN_LARGE_RING_WINDOW_WIDTH = 360;
 
 function RingButton({ name, scores }: { name: RingScoreName; scores: ScoreReport }): ReactElement {
   const { t } = useTranslation('health');
+  const { width } = useWindowDimensions();
   const { caption } = useScoreSummary(scores, name);
   return (
     <Touchable
@@ -25,7 +27,11 @@ function RingButton({ name, scores }: { name: RingScoreName; scores: ScoreReport
       onPress={() => router.push(`/health/score/${name}`)}
       style={styles.ring}
     >
-      <ScoreRing name={name} score={scores[name]?.score} size="large" />
+      <ScoreRing
+        name={name}
+        score={scores[name]?.score}
+        size={width < MIN_LARGE_RING_WINDOW_WIDTH ? 'medium' : 'large'}
+      />
       <AppText variant="smallStrong" align="center">
         {t(name === 'load' ? 'load.shortTitle' : `${name}.title`)}
       </AppText>
@@ -74,10 +80,10 @@ export function ScoreOverview({ scores, bodyState }: ScoreOverviewProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0 },
+  card: { paddingHorizontal: spacing.xs },
   rings: { columnGap: 0 },
   ring: { alignItems: 'center', gap: spacing.xs },
-  caption: { maxWidth: 84 },
+  caption: { maxWidth: 80 },
   advice: {
     paddingTop: spacing.md,
     marginHorizontal: spacing.lg,

@@ -15,7 +15,7 @@ import type { RecordWriter } from '../../platform/sync/RecordWriter';
 import { listSamples } from '../metrics/sampleRepository';
 import { listActivities } from '../workouts/activityRepository';
 
-export interface CoachInputs extends Pick<
+interface CoachInputs extends Pick<
   CoachDay,
   'playedWorkoutIds' | 'waterMl' | 'hasWeighIn' | 'plannedSession'
 > {
