@@ -174,6 +174,7 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
   }
 
   function isIngredientUnidentified(ingredient: RecipeIngredient, isBundled: boolean): boolean {
+    if (ingredient.eaten?.reason === 'notFood') return false;
     const food = findLineFood(ingredient);
     if (!food || isUnknownMixture(ingredient.line, food, catalog)) return true;
     const clauses = isBundled ? null : splitClaimedLine(ingredient.line);

@@ -106,6 +106,8 @@ describe('scaleIngredient', () => {
     ['1 tablespoon oil', 1 / 3, '1 tsp oil'],
     ['2 tsp cumin', 3, '2 tbsp cumin'],
     ['6 tbsp (3/4 stick) butter', 3, '1 cup + 2 tbsp (2¼ sticks) butter'],
+    ['400g tin chickpeas', 2, '2 × 400g tin chickpeas'],
+    ['1 cup butter (cold, 2 sticks)', 1.5, '1½ cups butter (cold, 3 sticks)'],
     ['1 lb beef', 1 / 8, '2 oz beef'],
     ['3 eggs + 1 yolk', 2, '6 eggs + 2 yolks'],
     ['2 tbsp lemon juice (from 1 lemon)', 2, '4 tbsp lemon juice (from 2 lemons)'],

@@ -47,7 +47,7 @@ function isClose(rounded: number, exact: number): boolean {
 function convertTeaspoons(teaspoons: number, preferred: Utensil, cup: Utensil): AmountTerm[] {
   if (teaspoons < PINCH_TEASPOONS) return [{ value: 1, unit: 'pinch' }];
   if (teaspoons < 1)
-    return [{ value: roundToFraction(teaspoons, [...QUARTERS, 1 / 8]), unit: 'tsp' }];
+    return [{ value: roundToFraction(teaspoons, [...CUP.fractions, 1 / 8]), unit: 'tsp' }];
   for (const { unit, fractions, range, ...utensil } of [preferred, cup, TABLESPOON, TEASPOON]) {
     const exact = teaspoons / utensil.teaspoons;
     const value = roundToFraction(exact, fractions);

@@ -13,6 +13,7 @@ const MAX_PUBLISHED_DEVIATION = 0.25;
 const MAX_UNCERTAIN_ENERGY_SHARE = 0.25;
 const MAX_SERVING = { kcal: 1000, grams: 1200 };
 const MAX_DOUBTFUL_LINE_COUNT = 3;
+const MIN_DOUBTFUL_ENERGY_SHARE = 0.03;
 /** A guessed line is ranked like a certain one with this multiple of its energy. */
 const UNCERTAINTY_WEIGHT = 4;
 /** The share of the recipe's energy that an uncounted line is assumed to have, for ranking. */
@@ -33,7 +34,8 @@ function isGuessed({ isUncertain, eaten }: RecipeIngredient): boolean {
 }
 
 function listDoubtfulIndexes(ingredients: readonly RecipeIngredient[]): number[] {
-  const unmatchedKcal = UNMATCHED_ENERGY_SHARE * sumBy(ingredients, computeIngredientKcal) || 1;
+  const totalKcal = sumBy(ingredients, computeIngredientKcal);
+  const unmatchedKcal = UNMATCHED_ENERGY_SHARE * totalKcal || 1;
   return ingredients
     .map((ingredient, index) => ({
       index,
@@ -41,7 +43,7 @@ function listDoubtfulIndexes(ingredients: readonly RecipeIngredient[]): number[]
         ? computeIngredientKcal(ingredient) * (isGuessed(ingredient) ? UNCERTAINTY_WEIGHT : 1)
         : unmatchedKcal * UNCERTAINTY_WEIGHT,
     }))
-    .filter(({ score }) => score > 0)
+    .filter(({ score }) => score > MIN_DOUBTFUL_ENERGY_SHARE * totalKcal)
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_DOUBTFUL_LINE_COUNT)
     .map(({ index }) => index);

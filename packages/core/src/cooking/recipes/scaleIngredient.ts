@@ -11,7 +11,11 @@ import { findStepAmounts } from './stepAmounts';
 import { findTextAmounts, type TextAmount } from './textAmounts';
 
 /** Introduces a second count of the same ingredient: "(about 2 lemons)", "+ 1 yolk". */
-const COUNT_PREFIX = /(?:[(+~]|[ (](?:about|from|or|and|plus|of|или|и|около|примерно)) ?$/i;
+const COUNT_PREFIX =
+  /(?:[(+~]|\([^)]*,|[ (](?:about|from|or|and|plus|of|или|и|около|примерно)) ?$/i;
+
+/** A package that is named by its size: "400 g tin chickpeas". */
+const SIZED_PACKAGE = /^[\d.]+[ -]?(?:g|ml|oz|ounce)\.? (?:can|tin|jar|pack(?:age|et)?|bag|box)\b/i;
 
 /** Finds the numbers that grow with the recipe. The "14 oz" of "1 (14 oz) can" does not. */
 function findLineAmounts(line: string): TextAmount[] {
@@ -30,10 +34,12 @@ function findLineAmounts(line: string): TextAmount[] {
 }
 
 function scaleLine({ line, grams }: RecipeIngredient, factor: number, language: Language): string {
+  const factorText = formatQuantity(factor, null, language).text;
+  if (SIZED_PACKAGE.test(line)) return `${factorText} × ${line}`;
   const amounts = findLineAmounts(line);
   // An amount without a number, as in "a handful of basil".
   return amounts.length === 0 && grams
-    ? `${line} × ${formatQuantity(factor, null, language).text}`
+    ? `${line} × ${factorText}`
     : scaleTextAmounts(line, amounts, factor, { language, isObject: false });
 }
 

@@ -21,6 +21,7 @@ function listStepLines(recipe, servings) {
 test.each([
   ['Boil 200 g spaghetti for 8-10 minutes.', 'Boil 600 g spaghetti for 8-10 minutes.'],
   ['Beat two large eggs with 1 clove garlic.', 'Beat 6 large eggs with 3 cloves garlic.'],
+  ['Add half a cup of water.', 'Add 1½ cups of water.'],
   ['Reserve 1/2 cup of the water.', 'Reserve 1½ cups of the water.'],
   ['Add 1 tbsp oil to a 2-quart saucepan.', 'Add 3 tbsp oil to a 2-quart saucepan.'],
 ])('"%s" is tripled', (step, expected) => {
@@ -32,6 +33,7 @@ test.each([
   'Add the eggs one at a time, then half the olives and 1/3 of the spaghetti.',
   'Add the oil 1 tbsp at a time.',
   'Spoon 2 tbsp filling into each case and cut into 8 pieces.',
+  'Place 1 teaspoon of the filling in the middle.',
   'Use 1/4 cup batter per pancake.',
 ])('"%s" does not scale', (step) => {
   expect(scaleSteps(createRecipe('en', [step]), 6)[0].text).toBe(step);
@@ -57,6 +59,13 @@ test('each step lists the scaled ingredients that it names', () => {
     ['2 крупные луковицы', 'Масло сливочное — 20 г'],
     ['Куриное филе — 400 г', 'Соль — 1 ч. л.'],
   ]);
+});
+
+test('a step that says "spices" lists those that no step names', () => {
+  const lines = ['1 tsp cumin', '1 tsp paprika', '1 tsp turmeric'];
+  expect(
+    listStepLines(createRecipe('en', ['Toast the cumin.', 'Add the spices.'], lines), 2),
+  ).toEqual([['1 tsp cumin'], ['1 tsp paprika', '1 tsp turmeric']]);
 });
 
 test('equally named ingredients go to the steps in order', () => {

@@ -9,9 +9,28 @@ import type { TextAmount } from './textAmounts';
 /** What may separate an amount from its ingredient: up to two modifiers, as in "2 large ripe". */
 const MODIFIER_GAP = /^ (?:(?!(?:and|or|then|with|in|to|for|the|и|с|в|на) )[a-zа-яё-]+ ){0,2}$/i;
 
+/** Words by which a step refers to ingredients without naming them, and the ids of their foods. */
+const GROUP_REFERENCES = [
+  { words: /\bseason|salted|приправ|подсол/i, foodIds: /^(salt|black-pepper)$/ },
+  {
+    words: /spices|seasonings|специ|прянос/i,
+    foodIds:
+      /cumin|paprika|turmeric|coriander|cinnamon|nutmeg|cayenne|pepper-flakes|(chili|curry|garlic|onion)-powder/,
+  },
+  { words: /dry ingredients|сухие ингредиент/i, foodIds: /flour$|^baking-|^salt$|cocoa-powder/ },
+  { words: /herbs|зелень/i, foodIds: /^(dill|parsley|cilantro|basil|thyme|oregano|chives)/ },
+  { words: /berries|ягод/i, foodIds: /berries$/ },
+  { words: /mushroom|гриб/i, foodIds: /mushroom/ },
+  {
+    words: /\bfish\b|рыб/i,
+    foodIds: /\b(cod|pollock|salmon|trout|hake|haddock|tilapia|halibut|mackerel)\b/,
+  },
+  { words: /\bmeat\b|\bbeef\b|мяс[оаеу]/i, foodIds: /(beef|pork|lamb|veal|steak).*raw$/ },
+];
+
 export interface ScaledStep {
   text: string;
-  /** The scaled ingredients that the step names, in the order of the recipe. */
+  /** The scaled ingredients that the step refers to, in the order of the recipe. */
   ingredients: RecipeIngredient[];
 }
 
@@ -35,6 +54,11 @@ function isFoodAmount(
   );
 }
 
+function findGroupStepIndex({ food }: RecipeIngredient, steps: readonly string[]): number {
+  const groups = GROUP_REFERENCES.filter(({ foodIds }) => foodIds.test(food?.id ?? ''));
+  return steps.findIndex((step) => groups.some(({ words }) => words.test(step)));
+}
+
 /** Returns the steps for `servings`, each with its ingredients. Times and temperatures stay. */
 export function scaleSteps(recipe: RecipeContent, servings: number): ScaledStep[] {
   const { ingredients, language } = recipe;
@@ -42,8 +66,13 @@ export function scaleSteps(recipe: RecipeContent, servings: number): ScaledStep[
   const findMentions = createMentionFinder(ingredients);
   const scaledIngredients = ingredients.map((item) => scaleIngredient(item, factor, language));
   const usedIndexes = new Set<number>();
-  return recipe.steps.map((step) => {
-    const mentions = findMentions(step);
+  const stepMentions = recipe.steps.map(findMentions);
+  const namedIndexes = new Set(stepMentions.flat().flatMap((mention) => mention.ingredientIndexes));
+  const groupStepIndexes = ingredients.map((item, index) =>
+    namedIndexes.has(index) ? -1 : findGroupStepIndex(item, recipe.steps),
+  );
+  return recipe.steps.map((step, stepIndex) => {
+    const mentions = stepMentions[stepIndex] ?? [];
     const amounts = findStepAmounts(step).filter((amount) => isFoodAmount(step, amount, mentions));
     // Of equally named lines, the step means the one with its amount, else the first unused one.
     const indexes = mentions.flatMap((mention) => {
@@ -59,7 +88,9 @@ export function scaleSteps(recipe: RecipeContent, servings: number): ScaledStep[
     return {
       text:
         factor === 1 ? step : scaleTextAmounts(step, amounts, factor, { language, isObject: true }),
-      ingredients: scaledIngredients.filter((_, index) => indexes.includes(index)),
+      ingredients: scaledIngredients.filter(
+        (_, index) => indexes.includes(index) || groupStepIndexes[index] === stepIndex,
+      ),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { getUnitKind } from '../../food/parsing/measureUnits';
 import { findTextAmounts, type TextAmount } from './textAmounts';
 
 const CONTEXT_LENGTH = 60;
@@ -6,6 +7,8 @@ const PARTITION_PREFIX = /(?:^|[ (])(?:into|every|each with|step|mark|по|ша�
 const DISTRIBUTION_PREFIX = /(?:\beach|кажд[а-я]+) [^,.;]*$/i;
 const DISTRIBUTION_SUFFIX =
   /^(?:(?! and | then )[^,.;\d])*(?:at a time|\bper\b|(?:in|into|on|onto|over|for|to|of) each|на кажд|в кажд)|^ each(?! (?:of )?[a-z]+(?:,| and))/i;
+/** A spoonful of these is the size of one dumpling or cookie. */
+const PORTIONED_MIXTURE = /^\.? (?:of )?(?:the )?(?:filling|batter|dough|начинки|теста)/i;
 const VESSEL_SUFFIX =
   /^[ -](?:(?!(?:to|in|into|on|a|the|of) )[a-z-]+ ){0,2}(?:(?:sauce)?pans?|pots?|dish|skillet|bowl|oven|cooker|casserole|ramekins?|mou?lds?|muffin|measur\w+|scoop|ladle|capacity|balls|portions|mounds)\b/i;
 
@@ -25,6 +28,7 @@ export function findStepAmounts(step: string): TextAmount[] {
       PARTITION_PREFIX.test(prefix) ||
       DISTRIBUTION_PREFIX.test(prefix) ||
       DISTRIBUTION_SUFFIX.test(suffix) ||
+      (getUnitKind(unit) === 'household' && PORTIONED_MIXTURE.test(suffix)) ||
       VESSEL_SUFFIX.test(suffix)
     );
   });

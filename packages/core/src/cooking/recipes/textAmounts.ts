@@ -40,7 +40,10 @@ export function findTextAmounts(text: string): TextAmount[] {
     // "180 C" is a temperature and "2 C" are cups.
     const isCelsius = value >= MIN_CELSIUS && /^ ?[cс](?![a-zа-я])/i.test(suffix);
     if (value <= 0 || isCelsius || NON_FOOD_SUFFIX.test(suffix)) return;
-    const unit = readUnit(tokens, skipToken(tokens, endIndex, '-'));
+    const unit = readUnit(
+      tokens,
+      skipToken(tokens, endIndex, '-', ...(value < 1 ? ['a', 'an'] : [])),
+    );
     amounts.push({
       start,
       numberEnd,

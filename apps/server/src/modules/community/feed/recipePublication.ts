@@ -42,6 +42,7 @@ export async function publishRecipe(
     );
   assertTextAllowed([
     content.title,
+    content.sourceAuthor ?? '',
     ...content.steps,
     ...content.ingredients.flatMap(({ line, section }) => [line, section ?? '']),
   ]);

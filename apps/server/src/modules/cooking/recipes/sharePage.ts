@@ -1,5 +1,6 @@
 import type { SharedRecipe } from '@tarelka/core/cooking/recipes/endpoints';
 import { listIngredientSections } from '@tarelka/core/cooking/recipes/ingredientSections';
+import { reviewRecipeNutrition } from '@tarelka/core/cooking/recipes/nutritionReview';
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
@@ -22,6 +23,7 @@ const MESSAGES = {
     carbs: 'Carbs',
     fat: 'Fat',
     partial: 'Partial: some ingredients aren’t counted.',
+    estimate: 'A rough estimate: check the servings and amounts.',
     ingredients: 'Ingredients',
     steps: 'Steps',
     source: 'Source',
@@ -38,6 +40,7 @@ const MESSAGES = {
     carbs: 'Углеводы',
     fat: 'Жиры',
     partial: 'Неполный расчёт: учтены не все ингредиенты.',
+    estimate: 'Примерный расчёт: проверьте число порций и количества.',
     ingredients: 'Ингредиенты',
     steps: 'Приготовление',
     source: 'Источник',
@@ -51,6 +54,10 @@ function renderNutrition(content: RecipeContent): SafeHtml | null {
   const messages = MESSAGES[language];
   const { perServing, unmatchedCount } = computeRecipeNutrition(content);
   if (unmatchedCount === content.ingredients.length) return null;
+  const note =
+    unmatchedCount > 0
+      ? messages.partial
+      : reviewRecipeNutrition(content).doubt && messages.estimate;
   const macros = orderMacros(MACRO_KEYS, language).flatMap((key) => {
     const grams = perServing[key];
     return grams === null
@@ -59,7 +66,7 @@ function renderNutrition(content: RecipeContent): SafeHtml | null {
   });
   return renderHtml`<div class="card"><strong>${Math.round(perServing.kcal)} ${messages.kcal}</strong>
 <div class="secondary">${macros.join(' · ')}</div>
-${unmatchedCount > 0 ? renderHtml`<div class="secondary">${messages.partial}</div>` : null}</div>`;
+${note ? renderHtml`<div class="secondary">${note}</div>` : null}</div>`;
 }
 
 function renderIngredients({ ingredients, language }: RecipeContent): SafeHtml | null {

@@ -1,12 +1,13 @@
 import type { SharedRecipe } from '@tarelka/core/cooking/recipes/endpoints';
+import { reviewRecipeNutrition } from '@tarelka/core/cooking/recipes/nutritionReview';
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { SafeHtml } from '../../../http/webPage';
 
-/** Partial nutrition is left out, because schema.org cannot mark it as such. */
+/** Doubtful nutrition is left out, because schema.org cannot mark it as such. */
 function buildNutritionInformation(content: RecipeContent): object | undefined {
-  const { perServing, unmatchedCount } = computeRecipeNutrition(content);
-  if (unmatchedCount > 0 || content.ingredients.length === 0) return undefined;
+  const { perServing } = computeRecipeNutrition(content);
+  if (reviewRecipeNutrition(content).doubt || content.ingredients.length === 0) return undefined;
   const formatMass = (grams: number | null): string | undefined =>
     grams === null ? undefined : `${grams} g`;
   return {
