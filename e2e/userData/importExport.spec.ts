@@ -7,7 +7,7 @@ import { createSamplePhoto } from '@tarelka/dev-server/samplePhoto';
 import { getButton, getField, getVisibleTestId, getVisibleText } from '../support/actions';
 import { getEntryRow, listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
-import { chooseFile, downloadText } from './userDataActions';
+import { chooseFile, downloadFile } from './userDataActions';
 
 test('an import asks about dates and units, adds nothing twice and can be undone', async ({
   server,
@@ -80,13 +80,22 @@ test('Paprika recipes keep their photo, and those over the free limit are named'
   await getButton(page, /^Over the free recipe limit/).click();
   await expect(getVisibleText(page, 'Potato pancakes 51')).toBeVisible();
   await expect.poll(() => listServerValues(server, 'recipes', user.id)).toHaveLength(50);
-  const countFiles = async () =>
+  const countFiles = async (owner = user) =>
     (
       await server.context.database.$client.query('select from media where owner_id = $1', [
-        user.id,
+        owner.id,
       ])
     ).rowCount;
   await expect.poll(countFiles).toBe(1);
+
+  const secondDevice = await openApp({ user, path: '/data' });
+  const archive = await downloadFile(getButton(secondDevice, /^Export all data/));
+  const otherUser = await server.createUser();
+  const otherPage = await openApp({ user: otherUser, path: '/data/import' });
+  await chooseFile(otherPage, 'tarelka.zip', archive);
+  await expect(otherPage.getByTestId('import-count-photos')).toContainText('1');
+  await getButton(otherPage, 'Import').click();
+  await expect.poll(() => countFiles(otherUser)).toBe(1);
 });
 
 test('after an edit of a past entry, the exports equal the screen', async ({ server, openApp }) => {
@@ -110,16 +119,16 @@ test('after an edit of a past entry, the exports equal the screen', async ({ ser
   ]);
 
   await page.goto('/data');
-  const csvLines = (await downloadText(getButton(page, /^Export the diary/))).split('\r\n');
+  const csvLines = String(await downloadFile(getButton(page, /^Export the diary/))).split(/,*\r\n/);
   expect(csvLines.filter((line) => line.startsWith('2025-05-06'))).toEqual([
-    '2025-05-06,Breakfast,"Yogurt, Plain",300 g,300,184,10.4,14,9.8,14,',
-    '2025-05-06,Snack,Kiwi,,,42,0.8,10.1,0.4,,',
-    '2025-05-06,Snack,Kiwi,,,42,0.8,10.1,0.4,,',
+    '2025-05-06,Breakfast,"Yogurt, Plain",300 g,300,184,10.4,14,9.8,14',
+    '2025-05-06,Snack,Kiwi,,,42,0.8,10.1,0.4',
+    '2025-05-06,Snack,Kiwi,,,42,0.8,10.1,0.4',
   ]);
 
-  const json = await downloadText(getButton(page, /^Export all data/));
+  const archive = await downloadFile(getButton(page, /^Export all data/));
   const otherPage = await openApp({ user: await server.createUser(), path: '/data/import', time });
-  await chooseFile(otherPage, 'tarelka.json', json);
+  await chooseFile(otherPage, 'tarelka.zip', archive);
   await getButton(otherPage, 'Import').click();
   await expect(getVisibleText(otherPage, 'Import complete')).toBeVisible();
   await otherPage.goto('/diary');

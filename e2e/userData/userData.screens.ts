@@ -18,6 +18,7 @@ test.use({
 
 defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
   const user = await server.createUser({ premiumUntil: new Date('2020-01-01') });
+  await user.saveRecords('weights', [{ date: '2025-05-20', weightKg: 72 }]);
   const page = await openApp({ user, path: '/data' });
   const clickButton = (key: string) =>
     page
@@ -32,6 +33,21 @@ defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
   await importFile(createZipArchive({ 'xl/workbook.xml': '' }));
   await page.getByRole('alert').waitFor();
   await auditScreen(page, 'refused');
+
+  await importFile('When;Morning;Evening\n20.05.2025;70,5 kg;71,2 kg');
+  await getButton(page, t('userData:columns.assign')).waitFor();
+  await auditScreen(page, 'unknown-columns');
+  await clickButton('userData:columns.assign');
+  await clickButton('userData:columns.names.weight');
+  await page.getByRole('radio', { name: 'Morning' }).waitFor();
+  await auditScreen(page, 'column-choice');
+  await page.getByRole('radio', { name: 'Morning' }).click();
+  await auditScreen(page, 'columns');
+  await clickButton('common:actions.continue');
+  await page.getByRole('switch', { name: t('userData:choices.conflict.title') }).click();
+  await page.getByTestId('import-count-updated').waitFor();
+  await auditScreen(page, 'conflict');
+  await clickButton('common:actions.back');
 
   await importFile(
     createZipArchive({

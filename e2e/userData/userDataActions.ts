@@ -19,7 +19,7 @@ export async function chooseFile(
   });
 }
 
-export async function downloadText(control: Locator): Promise<string> {
+export async function downloadFile(control: Locator): Promise<Buffer> {
   const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
-  return readFile(await download.path(), 'utf8');
+  return readFile(await download.path());
 }

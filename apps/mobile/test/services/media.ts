@@ -11,6 +11,10 @@ export function createMediaTestServices(): MediaServices {
         const uri = urisById.get(id);
         return uri ? (await fetch(uri)).blob() : null;
       },
+      async readBytes(id) {
+        const uri = urisById.get(id);
+        return uri ? new Uint8Array(await (await fetch(uri)).arrayBuffer()) : null;
+      },
       deleteFile: async (id) => void urisById.delete(id),
       deleteAllFiles: async () => urisById.clear(),
     }),

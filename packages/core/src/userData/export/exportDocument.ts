@@ -5,9 +5,10 @@ import { ImportError } from '../import/importTypes';
 const EXPORT_FORMAT = 'tarelka-export';
 /**
  * A new table or a field with a default needs no new version. Any other change of a record does,
- * together with a conversion of the earlier versions in `parseExportDocument`.
+ * together with a conversion of the earlier versions in `parseExportDocument`. Version 2 is in a
+ * ZIP file beside its photos; its records need no conversion from version 1.
  */
-const EXPORT_VERSION = 1;
+const EXPORT_VERSION = 2;
 
 const headerSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.int().min(1) });
 
@@ -41,7 +42,7 @@ export function serializePage(items: readonly unknown[]): string {
 }
 
 /** The results of `serializePage`, by list name. */
-export type SerializedLists = Record<string, readonly string[]>;
+type SerializedLists = Record<string, readonly string[]>;
 
 function joinLists(lists: SerializedLists): string[] {
   return Object.entries(lists).flatMap(([name, pages], listIndex) => [
@@ -51,7 +52,7 @@ function joinLists(lists: SerializedLists): string[] {
   ]);
 }
 
-interface ExportParts {
+export interface ExportParts {
   exportedAt: string;
   account: ExportDocument['account'];
   /** The synced tables, which an import restores. */

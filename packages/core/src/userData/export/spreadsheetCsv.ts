@@ -28,3 +28,8 @@ export function formatCsvRows(rows: readonly (readonly CsvCell[])[], language: L
     { delimiter },
   )}\r\n`;
 }
+
+/** Removes the apostrophes that `formatCsvRows` put before formulas. */
+export function unescapeCsvText(text: string): string {
+  return text.replace(/(^|[,;\t\r\n])'(?=[\s"]*[=+\-@＝＋－＠])/g, '$1');
+}

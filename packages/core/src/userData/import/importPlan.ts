@@ -1,15 +1,22 @@
-import type { DiarySection } from '../../diary/entries/entry';
+import { groupBy } from '../../platform/common/collections';
 import type { LocalDate } from '../../platform/common/dates';
+import { listPhotoIds } from '../../platform/media/mediaFields';
 import type { TableName } from '../../platform/sync/registry';
-import type { SkipReason } from './importTypes';
+import type { EntryRecord, StoredEntry } from './planning/matchEntries';
+import { planDay } from './planning/planDay';
+import { planRecord, type Decision } from './planning/planRecord';
+import { createTargetRestoration, type RestoreMoment } from './planning/restoredTargets';
 import { scaleProgress, visitInBatches, type ProgressReporter } from './progress';
 import type { ImportCandidates } from './records/buildImportRecords';
-import type { ImportRecord } from './records/importRecord';
+import { findTotalKind } from './records/entryRecords';
+import type { StoredRecord } from './records/importRecord';
+
+const DAY_BATCH_SIZE = 5;
 
 /** What the account holds before the import. */
-export interface StoredData {
-  recordIds: ReadonlySet<string>;
-  entries: readonly (DiarySection & { id: string })[];
+export interface StoredData extends RestoreMoment {
+  /** By id, with the records that the user deleted. */
+  records: { [Table in TableName]?: ReadonlyMap<string, StoredRecord<Table>> };
   /** How many more recipes may be saved. */
   recipeCapacity: number;
 }
@@ -18,98 +25,135 @@ export interface ImportedDay {
   date: LocalDate;
   entryCount: number;
   kcal: number;
-  /** The diary already has entries on this date that are not from this file. */
+  /** The diary already has foods on this date that are not from this file. */
   hasOtherEntries: boolean;
 }
 
-/** `records` holds only what the import will add. */
+/** `records` holds only what the import will add or replace. */
 export interface ImportPlan extends ImportCandidates {
+  /** The added records. */
   recordCounts: Partial<Record<TableName, number>>;
+  updatedCount: number;
+  photoCount: number;
   /** The number of records that the account already has. */
   duplicateCount: number;
+  /** The number of records on which each option decides. */
+  choiceCounts: Record<NonNullable<Decision['choice']>, number>;
   /** The dates that get diary entries, newest first. */
   days: ImportedDay[];
 }
 
-/** Returns the dates, and the `date:meal` pairs, of stored entries that the file does not hold. */
-async function listOccupiedSections(
-  records: readonly ImportRecord[],
-  entries: StoredData['entries'],
+async function decideRecords(
+  { records, options }: ImportCandidates,
+  stored: StoredData,
+  entriesByDate: ReadonlyMap<LocalDate | undefined, StoredEntry[]>,
   reportProgress: ProgressReporter,
-): Promise<Set<string>> {
-  const candidateIds = new Set<string>();
-  const sections = new Set<string>();
-  await visitInBatches(records, reportProgress, ({ id }) => candidateIds.add(id));
-  await visitInBatches(entries, reportProgress, ({ id, date, meal }) => {
-    if (!candidateIds.has(id)) sections.add(date).add(`${date}:${meal}`);
+): Promise<Decision[]> {
+  const decisions: Decision[] = [];
+  const tableEntries: EntryRecord[] = [];
+  const visitedKeys = new Set<string>();
+  await visitInBatches(records, reportProgress, (record) => {
+    const { table, id } = record;
+    if (record.table === 'diaryEntries' && !record.isRestored) tableEntries.push(record);
+    else if (visitedKeys.has(table + id))
+      decisions.push({ record, outcome: table === 'weights' ? 'repeatedDate' : 'duplicate' });
+    else {
+      visitedKeys.add(table + id);
+      decisions.push(planRecord(record, stored.records[table]?.get(id), options));
+    }
   });
-  return sections;
+  const { diaryEntries = new Map<string, StoredEntry>(), targetChanges } = stored.records;
+  await visitInBatches(
+    [...groupBy(tableEntries, ({ values }) => values.date)],
+    reportProgress,
+    ([date, dayRecords]) => {
+      for (const decision of planDay(
+        dayRecords,
+        entriesByDate.get(date) ?? [],
+        diaryEntries,
+        options,
+      ))
+        decisions.push(decision);
+    },
+    DAY_BATCH_SIZE,
+  );
+  const record = targetChanges && createTargetRestoration(records, targetChanges.values(), stored);
+  if (record)
+    decisions.push({
+      record,
+      outcome: options.replacesConflicts ? 'write' : 'kept',
+      choice: 'conflict',
+    });
+  return decisions;
 }
 
-/** Selects the records to add. An import never changes a record that the account already has. */
+/** Selects the records to add and to replace. */
 export async function planImport(
   candidates: ImportCandidates,
   stored: StoredData,
   reportProgress: ProgressReporter,
 ): Promise<ImportPlan> {
-  const occupiedSections = await listOccupiedSections(
-    candidates.records,
-    stored.entries,
-    scaleProgress(reportProgress, 0, 0),
+  const entriesByDate = groupBy(
+    stored.records.diaryEntries?.values() ?? [],
+    ({ values }) => values?.date,
+  );
+  const decisions = await decideRecords(
+    candidates,
+    stored,
+    entriesByDate,
+    scaleProgress(reportProgress, 0, 0.8),
   );
   const plan: ImportPlan = {
     ...candidates,
     records: [],
     skippedItems: [...candidates.skippedItems],
     recordCounts: {},
+    updatedCount: 0,
+    photoCount: 0,
     duplicateCount: 0,
+    choiceCounts: { conflict: 0, deleted: 0 },
     days: [],
   };
-  // An archive can hold one day both as foods and as totals.
-  const itemizedDates = new Set<LocalDate>();
-  for (const { table, values, totalOf } of candidates.records)
-    if (table === 'diaryEntries' && !totalOf) itemizedDates.add(values.date);
-  const plannedIds = new Set<string>();
+  const decidedIds = new Set<string>();
+  const photoIds = new Set<string>();
   const daysByDate = new Map<LocalDate, ImportedDay>();
 
-  function findSkipReason({
-    table,
-    id,
-    values,
-    totalOf,
-  }: ImportRecord): SkipReason | 'duplicate' | null {
-    if (stored.recordIds.has(id)) return 'duplicate';
-    if (plannedIds.has(id)) return table === 'weights' ? 'repeatedDate' : 'duplicate';
-    if (table === 'recipes' && (plan.recordCounts.recipes ?? 0) >= stored.recipeCapacity)
-      return 'recipeLimit';
-    if (table !== 'diaryEntries' || !totalOf) return null;
-    const section = totalOf === 'day' ? values.date : `${values.date}:${values.meal}`;
-    return occupiedSections.has(section) || itemizedDates.has(values.date) ? 'alreadyLogged' : null;
-  }
-
-  function addRecord(record: ImportRecord): void {
+  function addRecord({ record, isSideEffect }: Decision): void {
     plan.records.push(record);
-    plannedIds.add(record.id);
-    plan.recordCounts[record.table] = (plan.recordCounts[record.table] ?? 0) + 1;
-    if (record.table !== 'diaryEntries') return;
+    if (record.replacedTimestamp) plan.updatedCount += 1;
+    else plan.recordCounts[record.table] = (plan.recordCounts[record.table] ?? 0) + 1;
+    for (const id of plan.photos.size > 0 ? listPhotoIds(record.values) : [])
+      if (plan.photos.has(id)) photoIds.add(id);
+    if (record.table !== 'diaryEntries' || isSideEffect) return;
     const { date, content } = record.values;
-    const day = daysByDate.get(date) ?? {
-      date,
-      entryCount: 0,
-      kcal: 0,
-      hasOtherEntries: occupiedSections.has(date),
-    };
+    const day = daysByDate.get(date) ?? { date, entryCount: 0, kcal: 0, hasOtherEntries: false };
     day.entryCount += 1;
     day.kcal += content.nutrients.kcal;
     daysByDate.set(date, day);
   }
 
-  await visitInBatches(candidates.records, reportProgress, (record) => {
-    const reason = findSkipReason(record);
-    if (reason === null) addRecord(record);
-    else if (reason === 'duplicate') plan.duplicateCount += 1;
-    else plan.skippedItems.push({ ...record.origin, reason });
+  await visitInBatches(decisions, scaleProgress(reportProgress, 0.8, 1), (decision) => {
+    const { record, outcome, choice } = decision;
+    decidedIds.add(record.id);
+    if (choice) plan.choiceCounts[choice] += 1;
+    const isOverLimit =
+      record.table === 'recipes' &&
+      !record.replacedTimestamp &&
+      (plan.recordCounts.recipes ?? 0) >= stored.recipeCapacity;
+    if (outcome === 'write' && !isOverLimit) addRecord(decision);
+    else if (outcome === 'duplicate') plan.duplicateCount += 1;
+    else if (outcome !== 'kept')
+      plan.skippedItems.push({
+        ...record.origin,
+        reason: outcome === 'write' ? 'recipeLimit' : outcome,
+      });
   });
+  for (const day of daysByDate.values())
+    day.hasOtherEntries = (entriesByDate.get(day.date) ?? []).some(
+      ({ id, values, isDeleted }) =>
+        values && !isDeleted && !decidedIds.has(id) && !findTotalKind(values.name),
+    );
   plan.days = [...daysByDate.values()].sort((first, second) => (first.date < second.date ? 1 : -1));
+  plan.photoCount = photoIds.size;
   return plan;
 }

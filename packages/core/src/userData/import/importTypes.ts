@@ -5,6 +5,13 @@ export const SOURCE_NAMES = {
   cronometer: 'Cronometer',
   loseit: 'Lose It!',
   macrofactor: 'MacroFactor',
+  fatsecret: 'FatSecret',
+  withings: 'Withings',
+  zepp: 'Zepp',
+  openscale: 'openScale',
+  renpho: 'Renpho',
+  /** A table that matches no preset. */
+  csv: 'CSV',
   paprika: 'Paprika',
   mealie: 'Mealie',
   tarelka: 'Tarelka',
@@ -33,6 +40,7 @@ export type SkipReason =
   | 'unknownFile'
   | 'repeatedDate'
   | 'alreadyLogged'
+  | 'editedHere'
   | 'recipeLimit';
 
 /** Identifies a row, recipe or archive member to the user. */
@@ -53,6 +61,7 @@ type ImportErrorCode =
   | 'data_file_encoding'
   | 'data_file_workbook'
   | 'data_file_unrecognized'
+  | 'data_file_exercise'
   | 'data_file_too_new'
   | 'missing_nutrient_columns';
 

@@ -5,12 +5,15 @@ import { scaleProgress, type ProgressReporter } from './progress';
 import type { SourceRecipe } from './recipes/sourceRecipe';
 import { convertTables, type TableContent } from './tables/convertTables';
 import type { DateOrder } from './tables/dateCells';
+import type { ColumnOverrides, TableColumns } from './tables/layouts';
 
 /** What a file holds, in the terms of the app that wrote it. */
 export interface ImportContent extends TableContent {
   source: SourceApp;
   recipes: SourceRecipe[];
   exportDocuments: ExportDocument[];
+  photos: ImportFileReader['photos'];
+  tableColumns: TableColumns[];
 }
 
 /** Recognizes `file` by its content. Throws ImportError when the whole file is unusable. */
@@ -18,8 +21,9 @@ export async function readImportContent(
   file: NamedFile,
   askDateOrder: (example: string) => Promise<DateOrder>,
   reportProgress: ProgressReporter,
+  overridesByFile: ReadonlyMap<string, ColumnOverrides> = new Map(),
 ): Promise<ImportContent> {
-  const reader = new ImportFileReader(file);
+  const reader = new ImportFileReader(file, overridesByFile);
   const source = await reader.readContent(scaleProgress(reportProgress, 0, 0.5));
   const { tables, recipes, exportDocuments, skippedItems } = reader;
   const content = await convertTables(tables, askDateOrder, scaleProgress(reportProgress, 0.5, 1));
@@ -28,6 +32,8 @@ export async function readImportContent(
     source,
     recipes,
     exportDocuments,
+    photos: reader.photos,
+    tableColumns: tables.map(({ rows, ...layout }) => layout),
     skippedItems: skippedItems.concat(content.skippedItems),
   };
 }

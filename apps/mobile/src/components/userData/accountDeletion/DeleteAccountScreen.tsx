@@ -63,7 +63,7 @@ export function DeleteAccountScreen(): ReactElement {
       </ListGroup>
       <Section title={t('deletion.keepCopy')}>
         <ListGroup>
-          <ExportRow format="json" />
+          <ExportRow format="zip" />
         </ListGroup>
       </Section>
     </Screen>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/platform/common/useAction';
-import { exportAllData, exportDiary } from '../../../stores/userData/export/exportActions';
+import { exportDiary } from '../../../stores/userData/export/diaryExport';
+import { exportAllData } from '../../../stores/userData/export/exportActions';
 import { ListRow } from '../../ui/List';
 import { RowSpinner } from '../import/RowSpinner';
 
 const FORMATS = {
-  json: { icon: 'archive-outline', exportFile: exportAllData },
+  zip: { icon: 'archive-outline', exportFile: exportAllData },
   csv: { icon: 'grid-outline', exportFile: exportDiary },
 } as const;
 

@@ -1,4 +1,8 @@
 import { SOURCE_NAMES, type SourceApp } from '@tarelka/core/userData/import/importTypes';
+import {
+  UnassignedColumnsError,
+  type TableColumns,
+} from '@tarelka/core/userData/import/tables/layouts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../i18n/translateError';
@@ -10,7 +14,10 @@ import { Notice } from '../../ui/Notice';
 import { ScreenBody } from '../../ui/Screen';
 
 const SOURCE_GROUPS = [
-  { name: 'diary', sources: ['myfitnesspal', 'cronometer', 'loseit', 'macrofactor'] },
+  {
+    name: 'diary',
+    sources: ['myfitnesspal', 'cronometer', 'loseit', 'macrofactor', 'fatsecret', 'csv'],
+  },
   { name: 'recipes', sources: ['paprika', 'mealie'] },
   { name: 'everything', sources: ['tarelka'] },
 ] as const satisfies { name: string; sources: SourceApp[] }[];
@@ -19,15 +26,27 @@ interface ChooseFileStepProps {
   /** Why the previous file was refused. */
   error: unknown;
   onChoose: () => Promise<void>;
+  onEditColumns: (table: TableColumns) => void;
 }
 
-export function ChooseFileStep({ error, onChoose }: ChooseFileStepProps): ReactElement {
+export function ChooseFileStep({
+  error,
+  onChoose,
+  onEditColumns,
+}: ChooseFileStepProps): ReactElement {
   const { t } = useTranslation('userData');
   return (
     <ScreenBody
       footer={
         <>
           {error !== undefined && <Notice tone="error" message={translateError(error)} />}
+          {error instanceof UnassignedColumnsError && (
+            <Button
+              variant="secondary"
+              label={t('columns.assign')}
+              onPress={() => onEditColumns(error.table)}
+            />
+          )}
           <Button icon="document-outline" label={t('choose.action')} onPress={onChoose} />
         </>
       }
@@ -39,7 +58,7 @@ export function ChooseFileStep({ error, onChoose }: ChooseFileStepProps): ReactE
             {sources.map((source) => (
               <ListRow
                 key={source}
-                title={SOURCE_NAMES[source]}
+                title={source === 'csv' ? t('choose.anyTable') : SOURCE_NAMES[source]}
                 subtitle={t(`choose.sources.${source}`)}
                 trailing={null}
                 onPress={onChoose}

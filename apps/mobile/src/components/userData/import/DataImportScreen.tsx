@@ -5,6 +5,7 @@ import { useHardwareBack } from '../../../hooks/platform/common/useHardwareBack'
 import { useImportFlow } from '../../../hooks/userData/import/useImportFlow';
 import { ScreenFrame } from '../../ui/Screen';
 import { ChooseFileStep } from './ChooseFileStep';
+import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
 import { DateOrderStep, UnitSystemStep } from './QuestionSteps';
@@ -17,13 +18,27 @@ export function DataImportScreen(): ReactElement {
   const canLeaveScreen =
     step.name === 'choose' || step.name === 'done' || step.name === 'interrupted';
   const leaveStep = step.name === 'saving' ? flow.stopSaving : flow.restartFlow;
-  const onBack = canLeaveScreen ? undefined : leaveStep;
+  const goBack = step.name === 'columns' ? step.onBack : leaveStep;
+  const onBack = canLeaveScreen ? undefined : goBack;
   useHardwareBack(useIsFocused() ? onBack : undefined);
 
   function renderStep(): ReactElement {
     switch (step.name) {
       case 'choose':
-        return <ChooseFileStep error={step.error} onChoose={flow.chooseFile} />;
+        return (
+          <ChooseFileStep
+            error={step.error}
+            onChoose={flow.chooseFile}
+            onEditColumns={flow.editColumns}
+          />
+        );
+      case 'columns':
+        return (
+          <ColumnsStep
+            table={step.table}
+            onApply={(overrides) => flow.applyColumns(step.table.fileName, overrides)}
+          />
+        );
       case 'reading':
       case 'saving':
         return <ProgressStep task={step.name} percent={flow.percent} onCancel={leaveStep} />;
@@ -37,6 +52,8 @@ export function DataImportScreen(): ReactElement {
             plan={step.plan}
             onImport={() => flow.savePlan(step.candidates, step.plan)}
             onUpgrade={() => flow.requestPremiumUpgrade(step.candidates)}
+            onChangeOptions={(options) => flow.changeOptions(step.candidates, options)}
+            onEditColumns={flow.editColumns}
             onRestart={flow.restartFlow}
           />
         );

@@ -25,7 +25,7 @@ export function DataScreen(): ReactElement {
       </Section>
       <Section title={t('export.title')}>
         <ListGroup>
-          <ExportRow format="json" />
+          <ExportRow format="zip" />
           <ExportRow format="csv" />
         </ListGroup>
       </Section>

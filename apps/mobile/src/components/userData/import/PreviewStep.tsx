@@ -1,5 +1,4 @@
 import { FREE_LIMITS } from '@tarelka/core/account/premium/limits';
-import type { ImportPlan } from '@tarelka/core/userData/import/importPlan';
 import { SOURCE_NAMES } from '@tarelka/core/userData/import/importTypes';
 import { RECIPE_WARNINGS } from '@tarelka/core/userData/import/records/importRecord';
 import type { ReactElement } from 'react';
@@ -9,14 +8,14 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { ScreenBody } from '../../ui/Screen';
+import { PlanSettings, type PlanSettingsProps } from './PlanSettings';
 import { RecordCounts } from './RecordCounts';
 import { RecordSamples } from './RecordSamples';
 import { SkippedItems } from './SkippedItems';
 
 const MAX_NAMED_RECIPE_COUNT = 3;
 
-interface PreviewStepProps {
-  plan: ImportPlan;
+interface PreviewStepProps extends PlanSettingsProps {
   onImport: () => Promise<void>;
   onUpgrade: () => Promise<void>;
   onRestart: () => void;
@@ -64,6 +63,7 @@ export function PreviewStep({
   onImport,
   onUpgrade,
   onRestart,
+  ...settingsProps
 }: PreviewStepProps): ReactElement {
   const { t } = useTranslation('userData');
   const isEmpty = plan.records.length === 0;
@@ -88,6 +88,7 @@ export function PreviewStep({
         </AppText>
       </Column>
       <RecordCounts plan={plan} />
+      <PlanSettings plan={plan} {...settingsProps} />
       <PlanNotices plan={plan} onUpgrade={onUpgrade} />
       <SkippedItems items={plan.skippedItems} />
       <RecordSamples plan={plan} />

@@ -1,5 +1,9 @@
-import { convertWeightToKg, WEIGHT_UNITS } from '@tarelka/core/account/profile/bodyUnits';
+import { WEIGHT_UNITS } from '@tarelka/core/account/profile/bodyUnits';
 import { UNIT_SYSTEMS, type UnitSystem } from '@tarelka/core/account/profile/profile';
+import {
+  convertToKilograms,
+  type WeightSystem,
+} from '@tarelka/core/userData/import/records/buildImportRecords';
 import {
   DATE_ORDERS,
   parseDateCell,
@@ -13,6 +17,9 @@ import { Button } from '../../ui/Button';
 import type { ChoiceProps } from '../../ui/choice';
 import { RadioCards } from '../../ui/RadioCards';
 import { ScreenBody } from '../../ui/Screen';
+
+/** Stones are offered only for a value that could be a body weight in them. */
+const MAX_STONE_COUNT = 40;
 
 interface QuestionStepProps<Answer> extends Pick<ChoiceProps<Answer>, 'options'> {
   question: string;
@@ -76,21 +83,24 @@ export function UnitSystemStep({
   onAnswer,
 }: {
   example: number;
-  onAnswer: (unitSystem: UnitSystem) => void;
+  onAnswer: (unitSystem: WeightSystem) => void;
 }): ReactElement {
   const { t } = useTranslation(['userData', 'common']);
   const { formatNumber } = useFormatters();
   const formatWeight = (value: number, unitSystem: UnitSystem): string =>
     `${formatNumber(value, 1)}\u00a0${t(`common:units.${WEIGHT_UNITS[unitSystem]}`)}`;
+  const systems: readonly WeightSystem[] =
+    example < MAX_STONE_COUNT ? [...UNIT_SYSTEMS, 'stones'] : UNIT_SYSTEMS;
   const descriptions = {
     metric: formatWeight(example, 'metric'),
-    imperial: `${formatWeight(example, 'imperial')} = ${formatWeight(convertWeightToKg(example, 'imperial'), 'metric')}`,
+    imperial: `${formatWeight(example, 'imperial')} = ${formatWeight(convertToKilograms(example, 'imperial'), 'metric')}`,
+    stones: formatWeight(convertToKilograms(example, 'stones'), 'metric'),
   };
   return (
     <QuestionStep
       question={t('unitSystem.question')}
       reason={t('unitSystem.reason', { example: formatNumber(example, 1) })}
-      options={UNIT_SYSTEMS.map((value) => ({
+      options={systems.map((value) => ({
         value,
         label: t(`unitSystem.${value}`),
         description: descriptions[value],

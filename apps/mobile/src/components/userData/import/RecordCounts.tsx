@@ -20,14 +20,17 @@ export function RecordCounts({ plan }: { plan: ImportPlan }): ReactElement | nul
       {
         name: 'other',
         icon: 'albums-outline',
-        count: plan.records.length - diaryEntries - weights - recipes,
+        count: plan.records.length - plan.updatedCount - diaryEntries - weights - recipes,
       },
+      { name: 'photos', icon: 'image-outline', count: plan.photoCount },
+      { name: 'updated', icon: 'sync-outline', count: plan.updatedCount },
       { name: 'duplicates', icon: 'checkmark-done-outline', count: plan.duplicateCount },
     ] as const
   ).filter(({ count }) => count > 0);
   const subtitles: Partial<Record<(typeof rows)[number]['name'], string>> = {
     entries: dateRange,
     other: t('counts.otherSubtitle'),
+    updated: t('counts.updatedSubtitle'),
     duplicates: t('counts.duplicatesSubtitle'),
   };
   if (rows.length === 0) return null;

@@ -1,9 +1,7 @@
 import { CodedError } from '@tarelka/core/platform/api/errors';
+import { createTimeSlicer } from '@tarelka/core/platform/common/timeSlicer';
 import type { ProgressReporter } from '@tarelka/core/userData/import/progress';
 import { useEffect, useRef, useState } from 'react';
-
-/** How long a task may compute before it lets the screen draw and handle touches. */
-const TIME_SLICE_MS = 20;
 
 interface ProgressTask {
   /** 0-100 */
@@ -24,14 +22,13 @@ export function useProgressTask(): ProgressTask {
   useEffect(() => cancelTask, []);
 
   function startTask(): ProgressReporter {
-    let sliceStartMs = performance.now();
+    const yieldIfDue = createTimeSlicer();
     const reportProgress: ProgressReporter = async (fraction) => {
       if (activeReporter.current !== reportProgress)
         throw new CodedError('cancelled', 'task was cancelled');
-      if (performance.now() - sliceStartMs < TIME_SLICE_MS) return;
-      setPercent((previous) => Math.max(previous, Math.floor(fraction * 100)));
-      await new Promise((resolve) => setTimeout(resolve));
-      sliceStartMs = performance.now();
+      await yieldIfDue(() =>
+        setPercent((previous) => Math.max(previous, Math.floor(fraction * 100))),
+      );
     };
     activeReporter.current = reportProgress;
     setPercent(0);

@@ -128,6 +128,20 @@ export class RecordWriter extends RecordReader {
     return this.patchRecords(table, ids, { deleted: true });
   }
 
+  /** Deletes records and stamps all their fields, which tells an undone creation from a deletion. */
+  async retractRecords(table: TableName, ids: readonly string[]): Promise<void> {
+    const rows = await this.findRows(table, ids);
+    await this.writeFields(
+      table,
+      rows.map(({ id, scopeId, values }) => ({
+        id,
+        scopeId,
+        values: { ...values, deleted: true },
+      })),
+      'given',
+    );
+  }
+
   restoreRecords(table: TableName, ids: readonly string[]): Promise<void> {
     return this.patchRecords(table, ids, { deleted: false });
   }

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@tarelka/core/platform/common/timeSlicer';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -14,7 +15,11 @@ export const sharing: SharingService = {
   async shareFile({ name, mimeType, chunks }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    for (const chunk of chunks) file.write(chunk, { append: true });
+    const yieldIfDue = createTimeSlicer();
+    for (const chunk of chunks) {
+      await yieldIfDue();
+      file.write(chunk, { append: true });
+    }
     await waitForModalDismissal();
     await shareAsync(file.uri, { mimeType });
   },

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@tarelka/core/platform/common/timeSlicer';
 import { setStringAsync } from 'expo-clipboard';
 import type { SharingService } from './types';
 
@@ -7,7 +8,14 @@ export const sharing: SharingService = {
     return 'copied';
   },
   async shareFile({ name, mimeType, chunks }) {
-    const url = URL.createObjectURL(new Blob([...chunks], { type: mimeType }));
+    // A Blob copies strings and bytes, but only refers to other Blobs.
+    const parts: Blob[] = [];
+    const yieldIfDue = createTimeSlicer();
+    for (const chunk of chunks) {
+      await yieldIfDue();
+      parts.push(new Blob([chunk]));
+    }
+    const url = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     Object.assign(document.createElement('a'), { href: url, download: name }).click();
     URL.revokeObjectURL(url);
   },

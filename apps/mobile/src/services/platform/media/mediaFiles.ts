@@ -34,6 +34,7 @@ export function openMediaFiles(userId: string): MediaFileStore {
         file && ({ uri: file.uri, name: id, type: 'application/octet-stream' } as unknown as Blob)
       );
     },
+    readBytes: async (id) => (await findFile(id)?.bytes()) ?? null,
     deleteFile: async (id) => findFile(id)?.delete(),
     async deleteAllFiles() {
       if (directory.exists) directory.delete();

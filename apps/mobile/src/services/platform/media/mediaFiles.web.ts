@@ -25,6 +25,10 @@ export function openMediaFiles(userId: string): MediaFileStore {
       return objectUrl;
     },
     getFormPart: getBlob,
+    async readBytes(id) {
+      const blob = await getBlob(id);
+      return blob && new Uint8Array(await blob.arrayBuffer());
+    },
     deleteFile: (id) => deleteBlob(keyPrefix + id),
     async deleteAllFiles() {
       const accountKeys = (await keys<string>(store)).filter((key) => key.startsWith(keyPrefix));

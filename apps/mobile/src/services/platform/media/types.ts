@@ -5,6 +5,8 @@ export interface MediaFileStore {
   getUri(id: string): Promise<string | null>;
   /** Returns the file as this platform's `FormData` accepts it, or null when it is missing. */
   getFormPart(id: string): Promise<Blob | null>;
+  /** Resolves to null when the file is missing. */
+  readBytes(id: string): Promise<Uint8Array | null>;
   deleteFile(id: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }

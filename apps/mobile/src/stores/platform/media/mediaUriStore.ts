@@ -16,10 +16,17 @@ const useLocalUri = defineLocalQuery({
     getServices().openMediaFiles(records.environment.userId).getUri(id),
 });
 
-/** The URL is rebased because the app can reach the server at another address than `PUBLIC_URL`. */
-async function fetchSignedUrl(id: string): Promise<string> {
+/** The origin is removed because the app can reach the server at another address than `PUBLIC_URL`. */
+async function fetchSignedPath(id: string): Promise<string> {
   const { url } = await getSession().api.callEndpoint(getMediaEndpoint, { params: { id } });
-  return getServices().apiUrl + url.slice(url.lastIndexOf('/media/'));
+  return url.slice(url.lastIndexOf('/media/'));
+}
+
+export async function downloadMedia(id: string): Promise<Uint8Array> {
+  const { data } = await getSession().api.http.get<ArrayBuffer>(await fetchSignedPath(id), {
+    responseType: 'arraybuffer',
+  });
+  return new Uint8Array(data);
 }
 
 /** Returns the local copy's URI or a signed URL: undefined while loading, null if unavailable. */
@@ -27,7 +34,7 @@ export function useMediaUri(id: string): string | null | undefined {
   const local = useLocalUri(id);
   const remote = useQuery({
     queryKey: ['mediaUrl', id],
-    queryFn: () => fetchSignedUrl(id),
+    queryFn: async () => getServices().apiUrl + (await fetchSignedPath(id)),
     enabled: local.data === null || local.error !== null,
     staleTime: SIGNED_URL_PERIOD_MS / 2,
     refetchInterval: ({ state }) =>

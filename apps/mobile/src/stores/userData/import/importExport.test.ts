@@ -7,59 +7,34 @@ import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
 import {
   createPaprikaArchive,
   createZipArchive,
+  readZipText,
   SAMPLE_TABLES,
 } from '@tarelka/dev-fakes/sampleAppExports';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { loadSampleRecords } from '@tarelka/dev-server/loadSampleRecords';
 import { createSamplePost } from '@tarelka/dev-server/sampleCommunity';
-import { startTestServer } from '@tarelka/dev-server/testServer';
-import { afterAll, expect, test, vi } from 'vitest';
-import { startTestSession } from '../../../../test/startTestSession';
+import { expect, test, vi } from 'vitest';
+import {
+  ignoreProgress,
+  importFile,
+  previewFile,
+  startImportServer,
+} from '../../../../test/importSession';
 import { saveWeights } from '../../../repositories/diary/progress/weightRepository';
 import { listImports } from '../../../repositories/userData/import/importRepository';
-import { getSession } from '../../platform/sessions/sessionStore';
 import { syncNow } from '../../platform/sync/syncStore';
 import { countUnsyncedItems } from '../../shell/settings/unsyncedItems';
 import { exportAllData } from '../export/exportActions';
 import { runImport, undoImport } from './importStore';
-import { pickFileToImport, previewImport, readImportCandidates } from './prepareImport';
+import { pickFileToImport } from './prepareImport';
 
 const VERSION_1_PATH = new URL(
   '../../../../../../packages/core/test/userData/exportVersion1.json',
   import.meta.url,
 );
-const ANSWERS = { askDateOrder: async () => 'monthFirst', askUnitSystem: async () => 'imperial' };
-const ignoreProgress = async () => undefined;
-
-const server = await startTestServer();
+const { server, sharedFiles, signInAs } = await startImportServer();
 const sampleRecords = await loadSampleRecords();
-let sharedText = '';
-let stopSession;
-afterAll(async () => {
-  await stopSession?.();
-  await server.close();
-});
-
-async function signInAs(user, overrides = {}) {
-  await stopSession?.();
-  const sharing = { shareFile: async ({ chunks }) => void (sharedText = chunks.join('')) };
-  ({ stopSession } = await startTestSession(server, user, { sharing, ...overrides }));
-  return getSession().records;
-}
-
-async function previewFile(content: string | Uint8Array) {
-  const candidates = await readImportCandidates(
-    { name: 'export', bytes: Buffer.from(content) },
-    ANSWERS,
-    ignoreProgress,
-  );
-  return previewImport(candidates, ignoreProgress);
-}
-
-async function importFile(content: string | Uint8Array) {
-  return runImport(await previewFile(content), ignoreProgress);
-}
 
 test('imported entries sync, get a meal from its name or time, and earn no points', async () => {
   const user = await server.createUser();
@@ -182,8 +157,8 @@ test('an export holds every table and restores into another account under its de
   await createSamplePost(user, 'My first week');
   await signInAs(user);
   await exportAllData();
-  expect(JSON.parse(sharedText)).toMatchObject({
-    version: 1,
+  expect(JSON.parse(readZipText(sharedFiles[0], 'tarelka.json'))).toMatchObject({
+    version: 2,
     account: { email: user.email },
     records: Object.fromEntries(syncRegistry.tableNames.map((table) => [table, [samples[table]]])),
     readOnly: { posts: [{ body: 'My first week' }] },
@@ -191,7 +166,7 @@ test('an export holds every table and restores into another account under its de
 
   const otherUser = await server.createUser({ profile: null });
   const records = await signInAs(otherUser);
-  await importFile(sharedText);
+  await importFile(sharedFiles[0]);
   await syncNow();
   const newSourceId = deriveRecordId(
     (await otherUser.getSessionUser()).householdId,
@@ -209,7 +184,10 @@ test('an export holds every table and restores into another account under its de
     expect(await records.listRecords(table), table).toMatchObject(
       table === 'planGenerations' ? [] : [{ ...samples[table], ...expectedChanges[table] }],
     );
-  expect([await countUnsyncedItems(), (await previewFile(sharedText)).records]).toEqual([0, []]);
+  expect([await countUnsyncedItems(), (await previewFile(sharedFiles[0])).records]).toEqual([
+    0,
+    [],
+  ]);
 });
 
 test('in the same account an export restores only what was deleted, with its photo', async () => {
@@ -222,7 +200,7 @@ test('in the same account an export restores only what was deleted, with its pho
   const records = await signInAs(user);
   await exportAllData();
   await records.runWrite((writer) => writer.deleteRecords('diaryEntries', [id]));
-  expect((await importFile(sharedText)).recordCount).toBe(1);
+  expect((await importFile(sharedFiles[0])).recordCount).toBe(1);
   expect(await records.findRecord('diaryEntries', id)).toMatchObject({ photoMediaId });
 });
 

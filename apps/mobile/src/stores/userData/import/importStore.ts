@@ -1,8 +1,6 @@
-import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { groupBy, splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import type { ImportPlan } from '@tarelka/core/userData/import/importPlan';
 import type { ProgressReporter } from '@tarelka/core/userData/import/progress';
-import type { ImportRecord } from '@tarelka/core/userData/import/records/importRecord';
 import {
   IMPORTS_TOPIC,
   insertImportBatch,
@@ -12,9 +10,9 @@ import {
 } from '../../../repositories/userData/import/importRepository';
 import { getCurrentTime } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
-import { stagePhoto } from '../../platform/media/mediaActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
+import { createPhotoAttacher } from './importPhotos';
 
 /** Each batch is one transaction, whose validation blocks the JavaScript thread. */
 const BATCH_SIZE = 500;
@@ -24,20 +22,6 @@ export const usePastImports = defineLocalQuery({
   topics: [IMPORTS_TOPIC],
   load: ({ database }) => listImports(database),
 });
-
-/** A recipe whose photo cannot be decoded is imported without it. */
-async function attachPhoto(record: ImportRecord): Promise<ImportRecord> {
-  if (record.table !== 'recipes' || !record.photoUrl) return record;
-  try {
-    return {
-      ...record,
-      values: { ...record.values, photoMediaIds: [await stagePhoto(record.photoUrl)] },
-    };
-  } catch (error) {
-    if (getErrorCode(error) === 'media_unsupported') return record;
-    throw error;
-  }
-}
 
 /**
  * Saves the plan in batches. After an interruption the saved part can be undone, and importing
@@ -49,13 +33,16 @@ export async function runImport(
 ): Promise<PastImport> {
   const { records } = getSession();
   const run = { id: getServices().createId(), source: plan.source, createdAtMs: getCurrentTime() };
+  const attachPhotos = createPhotoAttacher(plan.photos);
   let savedCount = 0;
   for (const group of groupBy(plan.records, ({ table, scope }) => `${table}/${scope}`).values()) {
     const hasRecipes = group[0]?.table === 'recipes';
     for (const chunk of splitIntoChunks(group, hasRecipes ? RECIPE_BATCH_SIZE : BATCH_SIZE)) {
       await reportProgress(savedCount / plan.records.length);
-      if (hasRecipes)
-        for (const [index, record] of chunk.entries()) chunk[index] = await attachPhoto(record);
+      for (const [index, record] of chunk.entries())
+        chunk[index] = await attachPhotos(record, () =>
+          reportProgress((savedCount + index) / plan.records.length),
+        );
       await records.runWrite((writer) => insertImportBatch(writer, run, chunk));
       savedCount += chunk.length;
     }
@@ -63,7 +50,7 @@ export async function runImport(
   return { ...run, recordCount: savedCount };
 }
 
-/** Deletes the records of the import, except those that were edited afterwards. */
+/** Deletes what the import added and restores what it replaced, except records edited since. */
 export async function undoImport(importId: string): Promise<void> {
   const { records } = getSession();
   let revertedCount: number;

@@ -1,5 +1,4 @@
 import { FREE_LIMITS } from '@tarelka/core/account/premium/limits';
-import type { UnitSystem } from '@tarelka/core/account/profile/profile';
 import {
   planImport,
   type ImportPlan,
@@ -12,23 +11,22 @@ import { readImportContent } from '@tarelka/core/userData/import/readImportConte
 import {
   buildImportRecords,
   type ImportCandidates,
+  type WeightSystem,
 } from '@tarelka/core/userData/import/records/buildImportRecords';
 import type { DateOrder } from '@tarelka/core/userData/import/tables/dateCells';
+import type { ColumnOverrides } from '@tarelka/core/userData/import/tables/layouts';
 import { countOwnRecipes } from '../../../repositories/cooking/recipes/recipeRepository';
-import {
-  listEntrySections,
-  listRecordIds,
-} from '../../../repositories/userData/import/recordPages';
+import { readStoredRecords } from '../../../repositories/userData/import/recordPages';
 import { readIsPremium } from '../../account/premium/paywallStore';
 import { getCatalog } from '../../food/catalog/catalogStore';
-import { getCurrentTime } from '../../platform/common/clockStore';
+import { getCurrentTime, getToday } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { ensureCompleteHistory } from '../export/completeHistory';
 
 export interface ImportQuestions {
   askDateOrder(example: string): Promise<DateOrder>;
-  askUnitSystem(exampleWeight: number): Promise<UnitSystem>;
+  askUnitSystem(exampleWeight: number): Promise<WeightSystem>;
 }
 
 /** Resolves to null if the user cancelled. An oversized file is refused before it is read. */
@@ -47,12 +45,14 @@ export async function readImportCandidates(
   file: NamedFile,
   questions: ImportQuestions,
   reportProgress: ProgressReporter,
+  overridesByFile?: ReadonlyMap<string, ColumnOverrides>,
 ): Promise<ImportCandidates> {
   const session = getSession();
   const content = await readImportContent(
     file,
     questions.askDateOrder,
     scaleProgress(reportProgress, 0, 0.6),
+    overridesByFile,
   );
   const scopeIds = await ensureCompleteHistory(session);
   const environment = {
@@ -65,26 +65,37 @@ export async function readImportCandidates(
   return buildImportRecords(content, environment, scaleProgress(reportProgress, 0.6, 1));
 }
 
-async function readStoredData(candidates: ImportCandidates): Promise<StoredData> {
-  const { records } = getSession();
-  const { database } = records;
+async function readStoredData(
+  candidates: ImportCandidates,
+  onPage: () => Promise<void>,
+): Promise<StoredData> {
+  const session = getSession();
+  const { records, userId } = session;
+  const scopeIds = await ensureCompleteHistory(session);
   const tables = new Set(candidates.records.map(({ table }) => table));
-  const entries = tables.has('diaryEntries') ? await listEntrySections(database) : [];
-  const recordIds = new Set<string>();
-  for (const table of tables) {
-    for (const { id } of table === 'diaryEntries' ? entries : await listRecordIds(database, table))
-      recordIds.add(id);
-  }
+  if (tables.has('profiles')) tables.add('targetChanges');
+  const storedRecords: StoredData['records'] = {};
+  for (const table of tables)
+    Object.assign(storedRecords, {
+      [table]: await readStoredRecords(records, table, scopeIds, onPage),
+    });
   const isLimited = tables.has('recipes') && !(await readIsPremium());
   const recipeCapacity = isLimited
     ? FREE_LIMITS.savedRecipes - (await countOwnRecipes(records))
     : Infinity;
-  return { recordIds, entries, recipeCapacity };
+  return {
+    records: storedRecords,
+    recipeCapacity,
+    userId,
+    today: getToday(),
+    timeMs: getCurrentTime(),
+  };
 }
 
 export async function previewImport(
   candidates: ImportCandidates,
   reportProgress: ProgressReporter,
 ): Promise<ImportPlan> {
-  return planImport(candidates, await readStoredData(candidates), reportProgress);
+  const stored = await readStoredData(candidates, () => reportProgress(0));
+  return planImport(candidates, stored, reportProgress);
 }

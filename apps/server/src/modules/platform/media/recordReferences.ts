@@ -1,9 +1,8 @@
+import { MEDIA_FIELD_PATTERN } from '@tarelka/core/platform/media/mediaFields';
 import type { Transaction } from '../../../database/connection';
 import type { RecordChange, ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { setMediaReferences } from './references';
-
-const MEDIA_FIELD_PATTERN = /(^m|M)ediaIds?$/;
 
 function listMediaIds(values: RecordChange['previous']): string[] {
   if (!values || values.deleted) return [];

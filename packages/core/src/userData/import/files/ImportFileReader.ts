@@ -1,5 +1,5 @@
-import { strFromU8 } from 'fflate';
 import { sumBy } from '../../../platform/common/numbers';
+import { parsePhotoPath } from '../../export/ExportArchive';
 import {
   isExportDocument,
   parseExportDocument,
@@ -11,9 +11,11 @@ import { scaleProgress, visitInBatches, type ProgressReporter } from '../progres
 import { isMealieRecipe, parseMealieRecipe } from '../recipes/mealie';
 import { isPaprikaRecipe, parsePaprikaRecipe } from '../recipes/paprika';
 import type { SourceRecipe } from '../recipes/sourceRecipe';
+import type { ColumnOverrides } from '../tables/layouts';
 import { readTable, type Table } from '../tables/readTable';
 import {
   detectArchiveFormat,
+  extractImageUrl,
   extractMember,
   listArchiveMembers,
   type ArchiveMember,
@@ -26,6 +28,7 @@ const IGNORED_MEMBER = /(^|\/)(__MACOSX\/|\.[^/.]|(custom-)?exercise[^/]{0,100}\
 const WORKBOOK_MEMBER = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 /** Paths of a Mealie recipe's photo relative to its JSON file, the smaller copy first. */
 const MEALIE_PHOTO_PATHS = ['images/min-original.webp', 'images/original.webp', 'original.webp'];
+const UNKNOWN_CONTENT_CODES = ['data_file_unrecognized', 'data_file_empty', 'data_file_exercise'];
 /** The part of a member's work that its extraction takes. */
 const EXTRACTION_FRACTION = 0.3;
 
@@ -36,11 +39,16 @@ export class ImportFileReader {
   readonly tables: Table[] = [];
   readonly recipes: SourceRecipe[] = [];
   readonly exportDocuments: ExportDocument[] = [];
+  /** The photos of a Tarelka export, by media id. */
+  readonly photos = new Map<string, ArchiveMember>();
   readonly skippedItems: SkippedItem[] = [];
   private readonly memberErrors: ImportError[] = [];
   private readonly usage = { memberCount: 0, extractedBytes: 0, rowCount: 0, recipeCount: 0 };
 
-  constructor(private readonly file: NamedFile) {}
+  constructor(
+    private readonly file: NamedFile,
+    private readonly overridesByFile: ReadonlyMap<string, ColumnOverrides>,
+  ) {}
 
   /** Returns the source app, or throws ImportError when nothing in the file is recognized. */
   async readContent(reportProgress: ProgressReporter): Promise<SourceApp> {
@@ -79,9 +87,9 @@ export class ImportFileReader {
     const prefix = decodePrefix(file);
     if (/^\s*(\[\s*)?\{/.test(prefix) || (/\.json$/i.test(file.name) && prefix.trim()))
       return this.readDocument(file, reportProgress);
-    const table = await readTable(file, reportProgress);
+    const table = await readTable(file, reportProgress, this.overridesByFile.get(file.name));
     this.addUsage('rowCount', table.rows.length);
-    this.source ??= table.source;
+    if (this.source === null || this.source === 'csv') this.source = table.source;
     this.tables.push(table);
   }
 
@@ -133,6 +141,12 @@ export class ImportFileReader {
         method === 'gzip' || (DATA_MEMBER.test(name) && !IGNORED_MEMBER.test(name)),
     );
     this.reserveExtraction(members);
+    for (const member of allMembers) {
+      const mediaId = parsePhotoPath(member.name);
+      if (!mediaId) continue;
+      this.reserveExtraction([member]);
+      this.photos.set(mediaId, member);
+    }
     for (const [index, member] of members.entries()) {
       const reportMember = scaleProgress(
         reportProgress,
@@ -159,19 +173,15 @@ export class ImportFileReader {
     }
   }
 
-  private async readPhoto(
-    member: ArchiveMember,
-    reportProgress: ProgressReporter,
-  ): Promise<string> {
+  private readPhoto(member: ArchiveMember, reportProgress: ProgressReporter): Promise<string> {
     this.reserveExtraction([member]);
-    const { bytes } = await extractMember(member, reportProgress);
-    return `data:image/webp;base64,${btoa(strFromU8(bytes, true))}`;
+    return extractImageUrl(member, reportProgress);
   }
 
   /** One unreadable member does not fail its archive, but an exceeded limit does. */
   private skipMember(name: string, error: unknown): void {
     if (!(error instanceof ImportError) || error.code === 'data_file_too_large') throw error;
-    const isUnknown = error.code === 'data_file_unrecognized' || error.code === 'data_file_empty';
+    const isUnknown = UNKNOWN_CONTENT_CODES.includes(error.code);
     if (!isUnknown) this.memberErrors.push(error);
     this.skippedItems.push({ reason: isUnknown ? 'unknownFile' : 'unreadableFile', text: name });
   }

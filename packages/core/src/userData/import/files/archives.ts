@@ -1,4 +1,4 @@
-import { Gunzip, Inflate, unzipSync, type UnzipFileInfo } from 'fflate';
+import { Gunzip, Inflate, strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
 import { ImportError, type NamedFile } from '../importTypes';
 import { enforceImportLimit } from '../limits';
 import type { ProgressReporter } from '../progress';
@@ -102,4 +102,14 @@ export async function extractMember(
   if (writtenCount !== byteCount)
     throw new ImportError('data_file_damaged', `${name} has ${writtenCount} of ${byteCount} bytes`);
   return { name, bytes };
+}
+
+/** Returns an image member as a `data:` URL, with the media type that its extension names. */
+export async function extractImageUrl(
+  member: ArchiveMember,
+  reportProgress: ProgressReporter,
+): Promise<string> {
+  const { name, bytes } = await extractMember(member, reportProgress);
+  const subtype = /\.(png|webp)$/.exec(name)?.[1] ?? 'jpeg';
+  return `data:image/${subtype};base64,${btoa(strFromU8(bytes, true))}`;
 }

@@ -5,11 +5,20 @@ import { type SyncRegistry } from '../../../platform/sync/registry';
 import type { SkippedItem, SourceApp } from '../importTypes';
 import { visitInBatches, type ProgressReporter } from '../progress';
 import type { ImportContent } from '../readImportContent';
+import { POUNDS_PER_STONE } from '../tables/rowValues';
 import type { SourceWeight } from '../tables/weightRows';
 import { createEntryConverter } from './entryRecords';
 import type { ImportRecord, ScopeIds, TableRecord } from './importRecord';
 import { convertRecipe } from './recipeRecords';
 import { createRecordRestorer, describeExportedItem, listExportedItems } from './restoredRecords';
+
+export type WeightSystem = UnitSystem | 'stones';
+
+export function convertToKilograms(value: number, system: WeightSystem): number {
+  return system === 'stones'
+    ? convertWeightToKg(value * POUNDS_PER_STONE, 'imperial')
+    : convertWeightToKg(value, system);
+}
 
 export interface RecordEnvironment {
   registry: SyncRegistry;
@@ -18,12 +27,21 @@ export interface RecordEnvironment {
   /** Called only for a file with recipes. */
   getCatalog(): Promise<Catalog>;
   /** Called only when the file does not name the unit of a weight. */
-  askUnitSystem(exampleWeight: number): Promise<UnitSystem>;
+  askUnitSystem(exampleWeight: number): Promise<WeightSystem>;
+}
+
+/** The user's choices in the preview. */
+export interface ImportOptions {
+  /** The file's version wins where the account has another one. */
+  replacesConflicts: boolean;
+  /** Records that the user deleted are added again. */
+  restoresDeleted: boolean;
 }
 
 /** The valid records of a file, before they are compared with the stored ones. */
-export interface ImportCandidates {
+export interface ImportCandidates extends Pick<ImportContent, 'photos' | 'tableColumns'> {
   source: SourceApp;
+  options: ImportOptions;
   records: ImportRecord[];
   skippedItems: SkippedItem[];
 }
@@ -31,11 +49,11 @@ export interface ImportCandidates {
 function convertWeight(
   weight: SourceWeight,
   { registry, scopeIds }: RecordEnvironment,
-  unitSystem: UnitSystem,
+  unitSystem: WeightSystem,
 ): TableRecord<'weights'> {
   const { date, value, kilogramsPerUnit, rowNumber } = weight;
   const weightKg =
-    kilogramsPerUnit === null ? convertWeightToKg(value, unitSystem) : value * kilogramsPerUnit;
+    kilogramsPerUnit === null ? convertToKilograms(value, unitSystem) : value * kilogramsPerUnit;
   return {
     table: 'weights',
     id: registry.deriveId(scopeIds.user, 'weights', { date, weightKg }),
@@ -77,12 +95,18 @@ export async function buildImportRecords(
     );
   }
   for (const document of content.exportDocuments) {
-    const restoreRecord = createRecordRestorer(registry, document, scopeIds);
+    const restoreRecord = createRecordRestorer(registry, document, scopeIds, content.photos);
     await visitInBatches(listExportedItems(registry, document), reportProgress, (item) => {
       const record = restoreRecord(item);
       if (record) records.push(record);
       else skippedItems.push({ reason: 'invalidRecord', text: describeExportedItem(item) });
     });
   }
-  return { source: content.source, records, skippedItems };
+  const { source, photos, tableColumns, exportDocuments } = content;
+  const options = {
+    // In the account that made the export, a differing record is the newer one.
+    replacesConflicts: exportDocuments.some(({ account }) => account.id !== scopeIds.user),
+    restoresDeleted: exportDocuments.length > 0,
+  };
+  return { source, records, skippedItems, photos, tableColumns, options };
 }

@@ -3,7 +3,7 @@ import { getDefaultMeal, type Meal } from '../../../diary/entries/meals';
 import { createGramAmount } from '../../../food/foods/amount';
 import { isValidEntryAmount, type EntryContent } from '../../../food/foods/entryContent';
 import { MAIN_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
-import { scaleNutrients } from '../../../food/nutrition/nutrients';
+import { buildMainNutrients, scaleNutrients } from '../../../food/nutrition/nutrients';
 import { formatInstant, type LocalDate } from '../../../platform/common/dates';
 import {
   createUntranslatedText,
@@ -13,7 +13,7 @@ import {
 import { deriveRecordId } from '../../../platform/sync/registry';
 import { SOURCE_NAMES } from '../importTypes';
 import type { SourceEntry } from '../tables/entryRows';
-import type { TableRecord } from './importRecord';
+import type { TableRecord, TotalKind } from './importRecord';
 
 /** In order of precedence: "Morning Snacks" is a snack. */
 const MEAL_PATTERNS: readonly [Meal, RegExp][] = [
@@ -22,7 +22,9 @@ const MEAL_PATTERNS: readonly [Meal, RegExp][] = [
   ['lunch', /lunch|обед/i],
   ['dinner', /dinner|supper|evening|ужин/i],
 ];
-const STANDARD_MEAL_NAME = /^(breakfast|lunch|dinner|snacks?)$/i;
+const STANDARD_MEAL_NAME = /^(breakfast|lunch|dinner|snacks?|завтрак|обед|ужин|перекус)$/i;
+const TOTAL_NAME = /^(Day|Meal) total from (.+)$|\(([^()]+)\)$/;
+const APP_NAMES = new Set<string | undefined>(Object.values(SOURCE_NAMES));
 const DEFAULT_TIME = '12:00';
 const MAX_MEAL_NAME_LENGTH = 100;
 /** No food has more kcal or grams of a nutrient per 100 g; above it, the mass must be wrong. */
@@ -43,6 +45,23 @@ function buildName({ source, foodName, mealName }: SourceEntry): LocalizedText {
   return createUntranslatedText(`${cleanName(mealName, MAX_MEAL_NAME_LENGTH)} (${appName})`);
 }
 
+function findNamedMeal(text: string): Meal | undefined {
+  return MEAL_PATTERNS.find(([, pattern]) => pattern.test(text.normalize('NFKC')))?.[0];
+}
+
+/** Recognizes a total by the name that `buildName` gave it. */
+export function findTotalKind({ en: name }: LocalizedText): TotalKind | undefined {
+  const [, kind, appName, groupAppName] = TOTAL_NAME.exec(name) ?? [];
+  if (!APP_NAMES.has(appName ?? groupAppName)) return undefined;
+  if (kind === 'Day') return 'day';
+  return kind || findNamedMeal(name) ? 'meal' : 'group';
+}
+
+/** True for an id that `deriveEntryId` made for `date`. */
+export function isImportedEntryId(id: string, date: LocalDate): boolean {
+  return id.startsWith(date.replaceAll('-', ''));
+}
+
 function buildContent({ grams, nutrients }: SourceEntry): EntryContent {
   const content = { portion: null, nutrients: scaleNutrients(nutrients, 1) };
   if (grams === null) return content;
@@ -50,7 +69,10 @@ function buildContent({ grams, nutrients }: SourceEntry): EntryContent {
   const per100g = scaleNutrients(nutrients, 100 / grams, PER_100G_DECIMAL_COUNT);
   const isPlausible = MAIN_NUTRIENT_KEYS.every((key) => (per100g[key] ?? 0) <= MAX_VALUE_PER_100G);
   return isValidEntryAmount(amount) && isPlausible
-    ? { ...content, portion: { amount, per100g, ingredients: [] } }
+    ? {
+        portion: { amount, per100g, ingredients: [] },
+        nutrients: buildMainNutrients((key) => content.nutrients[key]),
+      }
     : content;
 }
 
@@ -77,28 +99,23 @@ export function createEntryConverter(
   return (entry) => {
     const { source, date, time, mealName, foodName, rowNumber } = entry;
     const timeMs = new Date(`${date}T${time ?? DEFAULT_TIME}:00`).getTime();
-    const namedMeal = MEAL_PATTERNS.find(([, pattern]) =>
-      pattern.test(mealName?.normalize('NFKC') ?? ''),
-    )?.[0];
+    const namedMeal = findNamedMeal(mealName ?? '');
     const meal = namedMeal ?? (time === null ? 'snack' : getDefaultMeal(timeMs));
     const name = buildName(entry);
     const content = buildContent(entry);
     // Changing this key would duplicate the entries of every file that is imported again.
-    const key = [
-      'import',
-      source,
-      date,
-      namedMeal,
-      foodName && name.en,
-      Math.round(content.nutrients.kcal),
-    ].join('|');
+    const key = ['import', source, date, namedMeal, foodName && name.en].join('|');
+    const energyKey = `${key}|${Math.round(content.nutrients.kcal)}`;
+    const energyKeyCount = incrementCount(energyKey);
     return {
       table: 'diaryEntries',
-      id: deriveEntryId(userId, date, `${key}|${incrementCount(key)}`),
+      id: deriveEntryId(userId, date, `${key}#${incrementCount(key)}`),
+      getEnergyBasedId: () => deriveEntryId(userId, date, `${energyKey}|${energyKeyCount}`),
       scope: 'user',
       values: {
         date,
         meal,
+        time,
         name,
         content,
         foodId: null,
@@ -109,7 +126,7 @@ export function createEntryConverter(
         createdAt: formatInstant(timeMs + incrementCount(date)),
       },
       origin: { rowNumber, text: foodName ?? [date, mealName].filter(Boolean).join(' · ') },
-      ...(foodName === null && { totalOf: mealName === null ? 'day' : 'meal' }),
+      ...(foodName === null && { totalOf: findTotalKind(name) }),
     };
   };
 }

@@ -1,5 +1,10 @@
 import { z } from 'zod';
+import { MEALS } from '../../../diary/entries/meals';
+import { buildRecord } from '../../../platform/common/collections';
+import { formatInstant } from '../../../platform/common/dates';
+import { mapMediaIds } from '../../../platform/media/mediaFields';
 import {
+  deriveRecordId,
   type RecordValues,
   type SyncRegistry,
   type TableName,
@@ -19,17 +24,42 @@ const FIELD_OVERRIDES: { [Table in TableName]?: Partial<RecordValues<Table>> } =
   recipes: { visibility: 'private' },
 };
 
-/** Media files stay with the account that uploaded them. */
-const MEDIA_REMOVERS: {
-  [Table in TableName]?: (values: RecordValues<Table>) => Partial<RecordValues<Table>>;
-} = {
-  diaryEntries: () => ({ photoMediaId: null }),
-  recipes: () => ({ photoMediaIds: [], videoMediaId: null }),
-  customWorkouts: ({ exercises }) => ({
-    videoMediaIds: [],
-    exercises: exercises.map((exercise) => ({ ...exercise, videoMediaId: null })),
-  }),
-};
+const OFFSET_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?[+-]\d\d:\d\d$/;
+/** No record schema nests deeper. */
+const MAX_VALUE_DEPTH = 16;
+
+function mapStrings(value: unknown, convertText: (text: string) => string, depth = 0): unknown {
+  if (typeof value === 'string') return convertText(value);
+  if (typeof value !== 'object' || value === null || depth > MAX_VALUE_DEPTH) return value;
+  const convertItem = (item: unknown): unknown => mapStrings(item, convertText, depth + 1);
+  return Array.isArray(value)
+    ? value.map(convertItem)
+    : Object.fromEntries(Object.entries(value).map(([key, item]) => [key, convertItem(item)]));
+}
+
+function convertToUtc(text: string): string {
+  const timeMs = OFFSET_TIME.test(text) ? Date.parse(text) : NaN;
+  return Number.isNaN(timeMs) ? text : formatInstant(timeMs);
+}
+
+/** Returns the values with which `record` replaces a record that has `storedValues`. */
+export function mergeWithStoredValues(
+  { table, values }: ImportRecord,
+  storedValues: Record<string, unknown>,
+): Record<string, unknown> {
+  const keptFields = Object.keys(FIELD_OVERRIDES[table] ?? {});
+  return { ...values, ...buildRecord(keptFields, (field) => storedValues[field]) };
+}
+
+/** Maps the ids that derive from the account's id although their table has no natural key. */
+function mapAccountIds(oldUserId: string, newUserId: string): Map<string, string> {
+  if (!z.uuid().safeParse(oldUserId).success) return new Map();
+  const reminderIds = MEALS.map((meal): [string, string] => [
+    deriveRecordId(oldUserId, 'reminders', meal),
+    deriveRecordId(newUserId, 'reminders', meal),
+  ]);
+  return new Map(reminderIds).set(oldUserId, newUserId);
+}
 
 export interface ExportedItem {
   tableName: string;
@@ -58,29 +88,29 @@ export function createRecordRestorer(
   registry: SyncRegistry,
   document: ExportDocument,
   scopeIds: ScopeIds,
+  photoIds: Pick<ReadonlySet<string>, 'has'>,
 ): (exportedItem: ExportedItem) => ImportRecord | null {
   const isSameAccount = document.account.id === scopeIds.user;
-  const newSourceIds = new Map<string, string>();
+  const newIds = mapAccountIds(document.account.id, scopeIds.user);
 
   return (exportedItem) => {
-    const { tableName: table, item } = exportedItem;
+    const { tableName: table } = exportedItem;
     if (!registry.isTableName(table)) return null;
     const { schema, scopes } = registry.tables[table];
+    const item = mapStrings(exportedItem.item, (text) => newIds.get(text) ?? convertToUtc(text));
     const envelope = envelopeSchema.safeParse(item).data;
-    const values = schema.safeParse(item).data;
-    if (!envelope || !values || !scopes.includes(envelope.scope)) return null;
+    const parsedValues = schema.safeParse(item).data;
+    if (!envelope || !parsedValues || !scopes.includes(envelope.scope)) return null;
 
-    Object.assign(
-      values,
-      FIELD_OVERRIDES[table],
-      !isSameAccount && MEDIA_REMOVERS[table]?.(values as never),
-    );
-    if ('sourceId' in values)
-      values.sourceId = newSourceIds.get(values.sourceId) ?? values.sourceId;
+    // A file that the export lacks stays with the account that uploaded it.
+    const values = isSameAccount
+      ? parsedValues
+      : mapMediaIds(parsedValues, (mediaId) => (photoIds.has(mediaId) ? mediaId : null));
+    Object.assign(values, FIELD_OVERRIDES[table]);
     // A record without a natural key keeps its id, and with it the references to it.
     const id = registry.deriveId(scopeIds[envelope.scope], table, values) ?? envelope.id;
-    if (table === 'shoppingSources') newSourceIds.set(envelope.id, id);
+    if (id !== envelope.id) newIds.set(envelope.id, id);
     const origin = { text: describeExportedItem(exportedItem) };
-    return { table, id, scope: envelope.scope, values, origin } as ImportRecord;
+    return { table, id, scope: envelope.scope, values, origin, isRestored: true } as ImportRecord;
   };
 }

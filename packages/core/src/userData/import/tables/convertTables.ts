@@ -3,22 +3,19 @@ import type { SkippedItem } from '../importTypes';
 import { scaleProgress, visitInBatches, type ProgressReporter } from '../progress';
 import { DateOrderDetector, type DateOrder } from './dateCells';
 import { convertEntryRow, type SourceEntry } from './entryRows';
-import type { ColumnName } from './layouts';
+import type { ColumnName } from './headers';
 import { detectDecimalMark, type DecimalMark } from './numberCells';
-import type { Table, TableRow } from './readTable';
-import { RowRejection } from './rowValues';
+import type { Table } from './readTable';
+import { hasValue, RowRejection, type TableRow } from './rowValues';
 import { convertWeightRow, type SourceWeight } from './weightRows';
 
 const NUMBER_COLUMNS: readonly ColumnName[] = [
   ...MAIN_NUTRIENT_KEYS,
-  'kilojoules',
   'amount',
-  'quantity',
+  'grams',
   'servingCount',
   'servingGrams',
   'weight',
-  'weightKg',
-  'weightLb',
 ];
 /** The part of the work that format detection takes. */
 const DETECTION_FRACTION = 0.3;
@@ -44,6 +41,16 @@ function describeRejection(
 ): SkippedItem {
   const parts = new Set([cells.name ?? cells.date, cellText]);
   return { reason, rowNumber, text: [...parts].filter(Boolean).join(' · ') };
+}
+
+function catchRejection(convertRow: () => unknown): RowRejection | null {
+  try {
+    convertRow();
+    return null;
+  } catch (error) {
+    if (error instanceof RowRejection) return error;
+    throw error;
+  }
 }
 
 /** `askDateOrder` is called only when the dates of `tables` have two readings. */
@@ -80,13 +87,17 @@ export async function convertTables(
     scaleProgress(reportProgress, DETECTION_FRACTION, 1),
     ({ table, row, detectedMarks }) => {
       const format = { dateOrder, decimalMark: selectDecimalMark(table, detectedMarks) };
-      try {
-        if (table.kind === 'weights') content.weights.push(convertWeightRow(row, format));
-        else content.entries.push(convertEntryRow(table, row, format));
-      } catch (error) {
-        if (!(error instanceof RowRejection)) throw error;
-        content.skippedItems.push(describeRejection(row, error));
-      }
+      const { weight, kcal } = table.columnIndexes;
+      // A table with both columns may fill either in a row.
+      const isWeight = weight !== undefined && (kcal === undefined || hasValue(row.cells.weight));
+      const isEntry = !isWeight || hasValue(row.cells.kcal);
+      const weightRejection =
+        isWeight &&
+        catchRejection(() => content.weights.push(convertWeightRow(table, row, format)));
+      const entryRejection =
+        isEntry && catchRejection(() => content.entries.push(convertEntryRow(table, row, format)));
+      const rejection = weightRejection || entryRejection;
+      if (rejection) content.skippedItems.push(describeRejection(row, rejection));
     },
   );
   return content;

@@ -1,15 +1,22 @@
 import { DAY_MS } from '../../../platform/common/clock';
-import { localDateSchema, type LocalDate } from '../../../platform/common/dates';
+import { getLocalDate, localDateSchema, type LocalDate } from '../../../platform/common/dates';
+import { getLocalTime } from '../../../platform/common/dayStart';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?=$|[T\s,])/;
-const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})(?=$|[\s,])/;
+const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})(?=$|[\s,г])/;
 const DAY_BEFORE_NAME =
-  /^(?:[a-z]{3,9},? )?(\d{1,2})(?:st|nd|rd|th)?[-. ]{1,2}([a-zа-я]{3,9})[-., ]{1,2}(\d{4}|\d{2})(?![\d:])/;
-const NAME_BEFORE_DAY =
-  /^(?:[a-z]{3,9},? )?([a-z]{3,9})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})(?!\d)/;
+  /^(\d{1,2})(?:st|nd|rd|th)?[-. ]{1,2}([a-zа-я]{3,9})[-., ]{1,2}(\d{4}|\d{2})(?![\d:])/;
+const NAME_BEFORE_DAY = /^([a-zа-я]{3,9})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})(?!\d)/;
+const WEEKDAY_PREFIX =
+  /^(mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|чт|чет|пт|пят|сб|суб|вс|вос)[a-zа-я]{0,8}\.?,?\s+/i;
+const UNIX_TIME = /^\d{10}(\d{3})?$/;
+/** Midnight UTC is how programs write a date without a time. */
+const UTC_TIME = /^(\d{4}-\d\d-\d\d)[T ](?!00:00:00)(\d\d:\d\d:\d\d)(?:\.\d+)? ?(?:Z|\+00:?00)$/;
+/** As in POSIX, a two-digit year from this one on is in the 20th century. */
+const FIRST_PAST_CENTURY_YEAR = 69;
 const SERIAL_NUMBER = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 /** Day 0 of spreadsheet serial dates. */
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -34,7 +41,8 @@ function padNumber(value: number | string): string {
 }
 
 function buildDate(year = '', month: number | string = '', day = ''): LocalDate | null {
-  const date = `${year.padStart(4, '20')}-${padNumber(month)}-${padNumber(day)}`;
+  const century = Number(year) < FIRST_PAST_CENTURY_YEAR ? '20' : '19';
+  const date = `${year.padStart(4, century)}-${padNumber(month)}-${padNumber(day)}`;
   return localDateSchema.safeParse(date).data ?? null;
 }
 
@@ -42,8 +50,19 @@ function findMonthNumber(name = ''): number {
   return MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
 }
 
-/** Parses the date at the start of `text`. `order` applies to numeric dates that end in the year. */
-export function parseDateCell(text: string, order: DateOrder): LocalDate | null {
+/** Removes a weekday, and converts a time in UTC to the device's time zone. */
+function normalizeCell(text: string): string {
+  const [, date, time] = UTC_TIME.exec(text) ?? [];
+  let timeMs = date ? Date.parse(`${date}T${time}Z`) : NaN;
+  if (UNIX_TIME.test(text)) timeMs = Number(text.padEnd(13, '0'));
+  return Number.isNaN(timeMs)
+    ? text.replace(WEEKDAY_PREFIX, '')
+    : `${getLocalDate(timeMs)} ${getLocalTime(timeMs)}`;
+}
+
+/** Parses the date at the start of `cell`. `order` applies to numeric dates that end in the year. */
+export function parseDateCell(cell: string, order: DateOrder): LocalDate | null {
+  const text = normalizeCell(cell);
   let match = YEAR_FIRST.exec(text);
   if (match) return buildDate(match[1], match[2], match[3]);
   match = YEAR_LAST.exec(text);
@@ -62,7 +81,7 @@ export function parseDateCell(text: string, order: DateOrder): LocalDate | null 
 
 /** Returns the time of day in `text` as `hh:mm`, or null. */
 export function parseTimeCell(text: string): string | null {
-  const [, hourText, minute, period] = CLOCK_TIME.exec(text) ?? [];
+  const [, hourText, minute, period] = CLOCK_TIME.exec(normalizeCell(text)) ?? [];
   const hour = period
     ? (Number(hourText) % 12) + (period.toLowerCase() === 'p' ? 12 : 0)
     : Number(hourText);
@@ -75,7 +94,7 @@ export class DateOrderDetector {
   private ambiguousText: string | null = null;
 
   addCell(text: string): void {
-    const dateText = YEAR_LAST.exec(text)?.[0];
+    const dateText = YEAR_LAST.exec(normalizeCell(text))?.[0];
     if (!dateText) return;
     const [dayFirstDate, monthFirstDate] = DATE_ORDERS.map((order) =>
       parseDateCell(dateText, order),

@@ -1,28 +1,36 @@
 import { KILOJOULES_PER_KCAL } from '../../../food/nutrition/conversions';
 import {
+  DETAIL_NUTRIENT_KEYS,
+  NUTRIENTS,
+  type NutrientKey,
+} from '../../../food/nutrition/nutrientRegistry';
+import {
   buildMainNutrients,
+  convertGramsToNutrientUnit,
   nutrientsSchema,
   type Nutrients,
 } from '../../../food/nutrition/nutrients';
 import type { LocalDate } from '../../../platform/common/dates';
 import { roundTo } from '../../../platform/common/numbers';
+import { unescapeCsvText } from '../../export/spreadsheetCsv';
 import type { SourceApp } from '../importTypes';
 import { parseTimeCell } from './dateCells';
+import { findUnit } from './headers';
+import type { TableLayout } from './layouts';
 import { parseNumberCell, resolveNumber, type DecimalMark } from './numberCells';
-import type { Table, TableRow } from './readTable';
 import {
   findGramsPerUnit,
+  isTotalLabel,
   readMeasurement,
   readRowDate,
   RowRejection,
   type CellFormat,
+  type TableRow,
 } from './rowValues';
 
-const UNIT_PATTERNS = {
-  grams: /^(g|г)?$/,
-  kcal: /^(k?cal|calories|ккал)?$/,
-  kilojoules: /^(kj|кдж)?$/,
-};
+const VITAMIN_D_IU_PER_MICROGRAM = 40;
+const EXERCISE_LABEL =
+  /^(exercises?|workout|activity|cardio|упражнени[ея]|тренировка|активность)\.?$/i;
 
 export interface SourceEntry {
   source: SourceApp;
@@ -38,15 +46,35 @@ export interface SourceEntry {
   nutrients: Nutrients;
 }
 
-function readNumber(
-  text: string | undefined,
-  unit: keyof typeof UNIT_PATTERNS,
+/** Converts the cell from its own unit, or else the header's, to the unit of nutrient `key`. */
+function readMass(
+  table: TableLayout,
+  { cells }: TableRow,
+  key: NutrientKey,
   decimalMark: DecimalMark | null,
 ): number | null {
-  const measurement = readMeasurement(text, decimalMark);
-  if (measurement && !UNIT_PATTERNS[unit].test(measurement.unit))
-    throw new RowRejection('unknownUnit', text);
-  return measurement?.value ?? null;
+  const measurement = readMeasurement(cells[key], decimalMark);
+  if (!measurement) return null;
+  const { value } = measurement;
+  const unit = measurement.unit || table.units[key];
+  if (!unit || unit === NUTRIENTS[key].unit) return value;
+  if (key === 'vitaminD' && findUnit(unit) === 'iu') return value / VITAMIN_D_IU_PER_MICROGRAM;
+  const gramsPerUnit = findGramsPerUnit(unit);
+  if (gramsPerUnit === null) throw new RowRejection('unknownUnit', cells[key]);
+  return roundTo(convertGramsToNutrientUnit(key, value * gramsPerUnit), 6);
+}
+
+function readEnergy(
+  table: TableLayout,
+  { cells }: TableRow,
+  decimalMark: DecimalMark | null,
+): number | null {
+  const measurement = readMeasurement(cells.kcal, decimalMark);
+  if (!measurement) return null;
+  const unit = measurement.unit ? findUnit(measurement.unit) : (table.units.kcal ?? 'kcal');
+  if ((unit !== 'kcal' && unit !== 'kj') || unit !== (table.units.kcal ?? unit))
+    throw new RowRejection('unknownUnit', cells.kcal);
+  return unit === 'kj' ? roundTo(measurement.value / KILOJOULES_PER_KCAL, 1) : measurement.value;
 }
 
 /**
@@ -54,33 +82,41 @@ function readNumber(
  * unchanged. The energy of the macronutrients tells the two readings apart.
  */
 function readKcal(
-  { cells }: TableRow,
+  table: TableLayout,
+  row: TableRow,
   macroKcal: number,
   decimalMark: DecimalMark | null,
 ): number | null {
-  if (cells.kcal === undefined) {
-    const kilojoules = readNumber(cells.kilojoules, 'kilojoules', decimalMark);
-    return kilojoules === null ? null : roundTo(kilojoules / KILOJOULES_PER_KCAL, 1);
-  }
-  if (macroKcal === 0) return readNumber(cells.kcal, 'kcal', decimalMark);
-  const [pointValue, commaValue] = [
-    readNumber(cells.kcal, 'kcal', '.'),
-    readNumber(cells.kcal, 'kcal', ','),
-  ];
+  if (macroKcal === 0) return readEnergy(table, row, decimalMark);
+  const [pointValue, commaValue] = [readEnergy(table, row, '.'), readEnergy(table, row, ',')];
   if (pointValue === null || commaValue === null) return null;
   const getDistance = (value: number): number => Math.abs(Math.log(value / macroKcal));
   return getDistance(commaValue) < getDistance(pointValue) ? commaValue : pointValue;
 }
 
-function readNutrients(table: Table, row: TableRow, decimalMark: DecimalMark | null): Nutrients {
+function readNutrients(
+  table: TableLayout,
+  row: TableRow,
+  decimalMark: DecimalMark | null,
+): Nutrients {
   const nutrients = buildMainNutrients((key) =>
-    key === 'kcal' ? 0 : readNumber(row.cells[key], 'grams', decimalMark),
+    key === 'kcal' ? 0 : readMass(table, row, key, decimalMark),
   );
+  for (const key of DETAIL_NUTRIENT_KEYS) {
+    try {
+      const value = readMass(table, row, key, decimalMark);
+      if (value !== null && value >= 0) nutrients[key] = value;
+    } catch (error) {
+      // A cell such as "trace" leaves the nutrient unknown and keeps the food.
+      if (!(error instanceof RowRejection)) throw error;
+    }
+  }
   const macroKcal =
     4 * ((nutrients.protein ?? 0) + (nutrients.carbs ?? 0)) + 9 * (nutrients.fat ?? 0);
-  const kcal = readKcal(row, macroKcal, decimalMark);
+  const kcal = readKcal(table, row, macroKcal, decimalMark);
   // Cronometer leaves the energy of supplements empty.
-  const isSupplement = table.source === 'cronometer' && table.kind === 'foods' && macroKcal === 0;
+  const isSupplement =
+    table.source === 'cronometer' && row.cells.name !== undefined && macroKcal === 0;
   if (kcal === null && !isSupplement) throw new RowRejection('missingValue');
   nutrients.kcal = kcal ?? 0;
   if (!nutrientsSchema.safeParse(nutrients).success) throw new RowRejection('outOfRange');
@@ -88,7 +124,11 @@ function readNutrients(table: Table, row: TableRow, decimalMark: DecimalMark | n
 }
 
 /** The mass is optional, so a portion that is not a plain mass gives null. */
-function readGrams({ cells }: TableRow, decimalMark: DecimalMark | null): number | null {
+function readGrams(
+  { units }: TableLayout,
+  { cells }: TableRow,
+  decimalMark: DecimalMark | null,
+): number | null {
   const parseFactor = (text: string | undefined, defaultUnit: string): number => {
     const cell = parseNumberCell(text ?? '');
     if (!cell) return 0;
@@ -100,26 +140,35 @@ function readGrams({ cells }: TableRow, decimalMark: DecimalMark | null): number
   const [count, portion] = cells.amount?.includes(' x ')
     ? cells.amount.split(' x ')
     : [cells.servingCount, cells.servingGrams];
-  const grams = count
+  const amountGrams = count
     ? parseFactor(count, 'g') * parseFactor(portion, cells.amount ? '' : 'g')
-    : parseFactor(cells.amount ?? cells.quantity, cells.unit ?? '');
+    : parseFactor(cells.amount, cells.unit ?? units.amount ?? '');
+  const grams = parseFactor(cells.grams, units.grams ?? 'g') || amountGrams;
   return grams > 0 && Number.isFinite(grams) ? roundTo(grams, 2) : null;
 }
 
-export function convertEntryRow(table: Table, row: TableRow, format: CellFormat): SourceEntry {
+export function convertEntryRow(
+  table: TableLayout,
+  row: TableRow,
+  format: CellFormat,
+): SourceEntry {
   const { cells, rowNumber } = row;
   const date = readRowDate(row, format);
-  if (table.source === 'loseit' && /^exercises?\.?$/i.test(cells.meal ?? ''))
+  // MyFitnessPal's users name their own meals, and it exports exercise separately.
+  if (table.source !== 'myfitnesspal' && EXERCISE_LABEL.test(cells.meal ?? ''))
     throw new RowRejection('exercise');
-  if (table.kind === 'foods' && cells.name === undefined) throw new RowRejection('missingValue');
+  if (table.source === 'csv' && isTotalLabel(cells.name ?? '')) throw new RowRejection('total');
+  if (table.columnIndexes.name !== undefined && cells.name === undefined)
+    throw new RowRejection('missingValue');
   return {
     source: table.source,
     rowNumber,
     date,
     time: parseTimeCell(cells.time ?? cells.date ?? ''),
     mealName: cells.meal ?? null,
-    foodName: cells.name ?? null,
-    grams: readGrams(row, format.decimalMark),
+    foodName:
+      cells.name && table.source === 'tarelka' ? unescapeCsvText(cells.name) : (cells.name ?? null),
+    grams: cells.name === undefined ? null : readGrams(table, row, format.decimalMark),
     nutrients: readNutrients(table, row, format.decimalMark),
   };
 }

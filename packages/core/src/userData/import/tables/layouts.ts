@@ -1,80 +1,184 @@
-import type { SourceApp } from '../importTypes';
+import { decodePrefix } from '../files/textChunks';
+import { ImportError, type NamedFile } from '../importTypes';
+import { parseRows, removeSpaceBeforeQuotes } from './csvRows';
+import { DATE_ORDERS, parseDateCell } from './dateCells';
+import { detectColumns, type ColumnIndexes } from './detectColumns';
+import { parseHeader, type ColumnName, type ColumnUnit } from './headers';
+import { findPreset, type TablePreset } from './presets';
 
-/** Header texts, as `normalizeHeader` returns them. */
-const COLUMN_HEADERS = {
-  date: ['date', 'day'],
-  time: ['time'],
-  meal: ['meal', 'group', 'type'],
-  name: ['food name', 'name', 'food'],
-  amount: ['amount'],
-  quantity: ['quantity'],
-  unit: ['units', 'unit'],
-  servingCount: ['serving qty'],
-  servingGrams: ['serving weight g'],
-  kcal: ['calories', 'calories kcal', 'energy kcal'],
-  kilojoules: ['kilojoules', 'energy kj'],
-  protein: ['protein g', 'protein'],
-  fat: ['fat g', 'fat'],
-  carbs: ['carbs g', 'carbohydrates g', 'carbs', 'carbohydrates'],
-  sugar: ['sugars g', 'sugar g', 'sugars', 'sugar'],
-  fiber: ['fiber g', 'fibre g', 'fiber', 'fibre'],
-  deleted: ['deleted'],
-  metric: ['metric'],
-  weight: ['weight'],
-  weightKg: ['weight kg'],
-  weightLb: ['weight lb', 'weight lbs'],
-};
-export type ColumnName = keyof typeof COLUMN_HEADERS;
+/** The comma is last because it also occurs in the numbers of other dialects. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const MAX_HEADER_LINE_COUNT = 100;
+const MAX_COLUMN_COUNT = 500;
 
-export interface TableLayout {
-  source: SourceApp;
-  /** A row of `totals` sums a meal or a day. */
-  kind: 'foods' | 'totals' | 'weights';
-  columnIndexes: Map<ColumnName, number>;
+export const EDITABLE_COLUMNS = [
+  'date',
+  'weight',
+  'kcal',
+  'name',
+  'meal',
+  'time',
+  'grams',
+  'protein',
+  'fat',
+  'carbs',
+] as const satisfies ColumnName[];
+export type EditableColumn = (typeof EDITABLE_COLUMNS)[number];
+
+/** The user's corrections of one table; null leaves a column unassigned. */
+export type ColumnOverrides = Partial<Record<EditableColumn, number | null>>;
+
+/** What the user needs to check and correct the columns of a table. */
+export interface TableColumns {
+  fileName: string;
+  /** Empty texts for a table without a header row. */
+  headers: string[];
+  /** The first value of each column. */
+  samples: string[];
+  columnIndexes: ColumnIndexes;
 }
 
-function normalizeHeader(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s()[\],_]+/g, ' ')
-    .trim();
+export interface TableLayout extends TableColumns, Pick<TablePreset, 'source' | 'isOutline'> {
+  units: Partial<Record<ColumnName, ColumnUnit>>;
+  delimiter: string;
+  hasSpaceAfterDelimiter: boolean;
+  /** The number of lines above the first data row. */
+  headerLineCount: number;
 }
 
-function identifyTable(
-  columns: TableLayout['columnIndexes'],
-  headers: readonly string[],
-): Pick<TableLayout, 'source' | 'kind'> | null {
-  if (columns.has('metric') && columns.has('amount'))
-    return { source: 'cronometer', kind: 'weights' };
-  if (columns.has('name')) {
-    if (columns.has('amount')) return { source: 'cronometer', kind: 'foods' };
-    if (columns.has('servingCount')) return { source: 'macrofactor', kind: 'foods' };
-    return columns.has('quantity') ? { source: 'loseit', kind: 'foods' } : null;
+/** A table that can be read once the user has assigned its columns. */
+export class UnassignedColumnsError extends ImportError {
+  constructor(
+    code: ConstructorParameters<typeof ImportError>[0],
+    readonly table: TableLayout,
+  ) {
+    super(
+      code,
+      `${table.fileName} needs a date column and a weight or energy column`,
+      table.source,
+    );
   }
-  if (columns.has('amount') || columns.has('servingCount') || columns.has('quantity')) return null;
-  if (columns.has('kcal') || columns.has('kilojoules')) {
-    if (headers.includes('meal')) return { source: 'myfitnesspal', kind: 'totals' };
-    if (headers.includes('calories kcal')) return { source: 'macrofactor', kind: 'totals' };
-    return headers.some((header) => header.startsWith('energy'))
-      ? { source: 'cronometer', kind: 'totals' }
-      : null;
-  }
-  if (columns.has('weightKg') || columns.has('weightLb'))
-    return { source: 'macrofactor', kind: 'weights' };
-  if (!columns.has('weight')) return null;
-  const isLoseIt = columns.has('deleted') || headers.includes('last updated');
-  return { source: isLoseIt ? 'loseit' : 'myfitnesspal', kind: 'weights' };
 }
 
-/** Returns null when `cells` is not the header row of a known export. */
-export function matchLayout(cells: readonly string[]): TableLayout | null {
-  const headers = cells.map(normalizeHeader);
-  const columnIndexes: TableLayout['columnIndexes'] = new Map();
-  for (const [column, aliases] of Object.entries(COLUMN_HEADERS)) {
-    const header = aliases.find((alias) => headers.includes(alias));
-    if (header) columnIndexes.set(column as ColumnName, headers.indexOf(header));
+export function hasRequiredColumns({ date, weight, kcal }: ColumnIndexes): boolean {
+  return date !== undefined && (weight ?? kcal) !== undefined;
+}
+
+/** The columns that describe a food matter only beside an energy column. */
+export function listRelevantColumns({ kcal }: ColumnIndexes): readonly EditableColumn[] {
+  return kcal === undefined ? ['date', 'weight', 'kcal'] : EDITABLE_COLUMNS;
+}
+
+/** An assigned index leaves the column that had it. */
+export function applyColumnOverrides(
+  columns: ColumnIndexes,
+  overrides: ColumnOverrides,
+): ColumnIndexes {
+  const assignedIndexes = Object.values(overrides);
+  const keptColumns = Object.entries(columns).filter(
+    ([, index]) => !assignedIndexes.includes(index),
+  );
+  return Object.fromEntries(
+    Object.entries({ ...Object.fromEntries(keptColumns), ...overrides }).filter(
+      ([, index]) => typeof index === 'number',
+    ),
+  );
+}
+
+function splitLine(line: string, delimiter: string): string[] {
+  if (!line.includes(delimiter)) return [];
+  const [row] = parseRows(removeSpaceBeforeQuotes(line, delimiter), delimiter);
+  return row?.values.slice(0, MAX_COLUMN_COUNT).map((value) => value.trim()) ?? [];
+}
+
+/** A plain number is not taken for a serial date here. */
+function isDateText(text: string): boolean {
+  return !/^\d+([.,]\d+)?$/.test(text) && DATE_ORDERS.some((order) => parseDateCell(text, order));
+}
+
+type HeaderRow = Pick<TableLayout, 'headers' | 'delimiter' | 'headerLineCount'>;
+
+/** Prefers a row with date and value headers, then with either, then the row above the first date. */
+function findHeaderRow(lines: readonly string[], fileName: string): HeaderRow | undefined {
+  let partialRow: HeaderRow | undefined;
+  let unknownRow: HeaderRow | undefined;
+  for (const [index, line] of lines.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const headers = splitLine(line, delimiter);
+      if (headers.length < 2) continue;
+      if (headers.some(isDateText)) {
+        const previousCells = splitLine(lines[index - 1] ?? '', delimiter);
+        const length = Math.max(headers.length, previousCells.length);
+        const unknownHeaders = Array.from(
+          { length },
+          (_, cellIndex) => previousCells[cellIndex] ?? '',
+        );
+        unknownRow ??= { headers: unknownHeaders, delimiter, headerLineCount: index };
+        continue;
+      }
+      const { date, time, weight, kcal } = detectColumns(
+        headers.map(parseHeader),
+        fileName,
+      ).columns;
+      const row = { headers, delimiter, headerLineCount: index + 1 };
+      if (hasRequiredColumns({ date: date ?? time, weight, kcal })) return row;
+      if ((date ?? weight ?? kcal) !== undefined) partialRow ??= row;
+    }
   }
-  const identity = columnIndexes.has('date') ? identifyTable(columnIndexes, headers) : null;
-  return identity && { ...identity, columnIndexes };
+  return partialRow ?? unknownRow;
+}
+
+function createMissingHeaderError({ name }: NamedFile, prefix: string): ImportError {
+  if (prefix.trim() === '') return new ImportError('data_file_empty', `${name} is empty`);
+  if (/^\uFFFD{2}/.test(prefix) && prefix.includes('\0'))
+    return new ImportError('data_file_encoding', `${name} is UTF-16`);
+  // Headers in a legacy code page decode to replacement characters.
+  if (/\uFFFD.*[,;\t]/.test(prefix) && !prefix.includes('\0'))
+    return new ImportError('data_file_encoding', `${name} is not valid UTF-8`);
+  return new ImportError('data_file_unrecognized', `${name} has no known header row`);
+}
+
+/** Finds the header row and the meaning of its columns. Throws ImportError when it cannot. */
+export function detectLayout(file: NamedFile, overrides: ColumnOverrides): TableLayout {
+  const prefix = decodePrefix(file);
+  const lines = prefix.split(/\r\n?|\n/, 2 * MAX_HEADER_LINE_COUNT);
+  const headerRow = findHeaderRow(lines, file.name);
+  if (!headerRow || headerRow.headers.join().includes('\uFFFD'))
+    throw createMissingHeaderError(file, prefix);
+  const { delimiter, headerLineCount } = headerRow;
+  const sampleRows = lines.slice(headerLineCount).map((line) => splitLine(line, delimiter));
+  const samples = headerRow.headers.map(
+    (_, index) => sampleRows.find((cells) => cells[index])?.[index] ?? '',
+  );
+
+  const headers = headerRow.headers.map(parseHeader);
+  const { source, isOutline, columnOrder, units: presetUnits } = findPreset(headers);
+  const { columns, hasExerciseColumn } = detectColumns(headers, file.name);
+  columnOrder?.forEach((column, index) => (columns[column] ??= index));
+  columns.date ??= samples.some(isDateText) ? samples.findIndex(isDateText) : columns.time;
+  const columnIndexes = applyColumnOverrides(columns, overrides);
+  const units = { ...presetUnits };
+  for (const [column, index] of Object.entries(columnIndexes)) {
+    const unit = headers[index]?.unit;
+    if (unit) units[column as ColumnName] = unit;
+  }
+
+  const firstLine = lines[Math.max(0, headerLineCount - 1)] ?? '';
+  const layout: TableLayout = {
+    ...headerRow,
+    fileName: file.name,
+    source,
+    isOutline,
+    samples,
+    columnIndexes,
+    units,
+    hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
+  };
+  if (hasRequiredColumns(columnIndexes)) return layout;
+  if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);
+  const hasFoods = columns.name !== undefined && (source !== 'csv' || columns.meal !== undefined);
+  throw new UnassignedColumnsError(
+    hasFoods ? 'missing_nutrient_columns' : 'data_file_unrecognized',
+    layout,
+  );
 }

@@ -2,21 +2,32 @@ import { GRAMS_PER_OUNCE, KILOGRAMS_PER_POUND } from '../../../food/nutrition/co
 import type { LocalDate } from '../../../platform/common/dates';
 import type { SkipReason } from '../importTypes';
 import { parseDateCell, type DateOrder } from './dateCells';
+import { findUnit, type ColumnName, type ColumnUnit } from './headers';
 import { parseNumberCell, resolveNumber, type DecimalMark } from './numberCells';
-import type { TableRow } from './readTable';
 
-const POUNDS_PER_STONE = 14;
-const GRAMS_PER_UNIT: readonly [RegExp, number][] = [
-  [/^(g|gr|grams?|г)\.?$/i, 1],
-  [/^(kgs?|kilograms?|кг)\.?$/i, 1000],
-  [/^(oz|ounces?)\.?$/i, GRAMS_PER_OUNCE],
-  [/^(lbs?|pounds?)\.?$/i, KILOGRAMS_PER_POUND * 1000],
-  [/^(st|stones?)\.?$/i, POUNDS_PER_STONE * KILOGRAMS_PER_POUND * 1000],
-];
+export const POUNDS_PER_STONE = 14;
+const GRAMS_PER_UNIT: Partial<Record<ColumnUnit, number>> = {
+  mcg: 1e-6,
+  mg: 1e-3,
+  g: 1,
+  kg: 1000,
+  oz: GRAMS_PER_OUNCE,
+  lb: KILOGRAMS_PER_POUND * 1000,
+  st: POUNDS_PER_STONE * KILOGRAMS_PER_POUND * 1000,
+};
 const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|[-–—]{1,2})$/i;
-const TOTAL_LABEL = /^((grand |daily |sub)?totals?|sum|average|итого?|всего)[.:]?$/i;
+const TOTAL_LABEL =
+  /^((grand |daily |day |sub)?totals?|sum|average|среднее|сумма|(итого?|всего)( за \S+| дня)?)[.:]?$/i;
 const FALSE_VALUE = /^(0([.,]0+)?(e\+?0+)?|false|no|ложь|нет)\.?$/i;
 const TRUE_VALUE = /^(1([.,]0+)?(e\+?0+)?|true|yes|истина|да)\.?$/i;
+
+export interface TableRow {
+  rowNumber: number;
+  /** The trimmed, non-empty cells of the known columns. */
+  cells: Partial<Record<ColumnName, string>>;
+  /** The cells do not line up with the header. */
+  isMalformed: boolean;
+}
 
 export interface CellFormat {
   dateOrder: DateOrder;
@@ -34,15 +45,19 @@ export class RowRejection {
 }
 
 export function findGramsPerUnit(unit: string): number | null {
-  return GRAMS_PER_UNIT.find(([pattern]) => pattern.test(unit))?.[1] ?? null;
+  const knownUnit = findUnit(unit);
+  return (knownUnit && GRAMS_PER_UNIT[knownUnit]) ?? null;
+}
+
+export function isTotalLabel(text: string): boolean {
+  return TOTAL_LABEL.test(text);
 }
 
 /** Returns the date of a data row, and rejects every other row. */
 export function readRowDate({ cells, isMalformed }: TableRow, format: CellFormat): LocalDate {
   const { date: dateText = '', meal = '', name = '', deleted } = cells;
   const date = parseDateCell(dateText, format.dateOrder);
-  if ((date ? [meal] : [meal, dateText, name]).some((text) => TOTAL_LABEL.test(text)))
-    throw new RowRejection('total');
+  if ((date ? [meal] : [meal, dateText, name]).some(isTotalLabel)) throw new RowRejection('total');
   if (isMalformed) throw new RowRejection('malformedRow');
   if (!date) throw new RowRejection('invalidDate', cells.date);
   if (deleted !== undefined && !FALSE_VALUE.test(deleted))
@@ -52,12 +67,16 @@ export function readRowDate({ cells, isMalformed }: TableRow, format: CellFormat
   return date;
 }
 
+export function hasValue(text: string | undefined): text is string {
+  return text !== undefined && !UNKNOWN_VALUE.test(text);
+}
+
 /** Returns a number and its unit text, or null for an empty or unknown value. */
 export function readMeasurement(
   text: string | undefined,
   decimalMark: DecimalMark | null,
 ): { value: number; unit: string } | null {
-  if (text === undefined || UNKNOWN_VALUE.test(text)) return null;
+  if (!hasValue(text)) return null;
   const cell = parseNumberCell(text);
   if (!cell) throw new RowRejection('invalidNumber', text);
   const value = resolveNumber(cell, decimalMark);

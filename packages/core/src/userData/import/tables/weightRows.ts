@@ -1,15 +1,20 @@
 import type { LocalDate } from '../../../platform/common/dates';
-import type { TableRow } from './readTable';
+import type { TableLayout } from './layouts';
 import {
   findGramsPerUnit,
+  POUNDS_PER_STONE,
   readMeasurement,
   readRowDate,
   RowRejection,
   type CellFormat,
+  type TableRow,
 } from './rowValues';
 
 /** Cronometer appends the device, as in "Weight (Withings)". */
-const WEIGHT_METRIC = /^weight(\s?\(.*\)|\.)?$/i;
+const WEIGHT_METRIC = /^((body )?weight|вес|масса тела)(\s?\(.*\)|\.)?$/i;
+/** "12 st 4 lb", or "12:4" in a column of stones. */
+const STONES_AND_POUNDS =
+  /^(\d{1,2})(?:\s?(st|stones?)\.?,?\s?|[\s:])(\d{1,2}(?:[.,]\d{1,2})?)\s?(?:lbs?|pounds?)?\.?$/i;
 
 export interface SourceWeight {
   rowNumber: number;
@@ -19,24 +24,40 @@ export interface SourceWeight {
   kilogramsPerUnit: number | null;
 }
 
-export function convertWeightRow(row: TableRow, format: CellFormat): SourceWeight {
+function readWeight(
+  { units }: TableLayout,
+  { cells }: TableRow,
+  { decimalMark }: CellFormat,
+): { value: number; unit: string | undefined } {
+  const columnUnit = units.weight ?? cells.unit;
+  const [, stones, stoneUnit, pounds] = STONES_AND_POUNDS.exec(cells.weight ?? '') ?? [];
+  const isCompound = stones !== undefined && /^st/i.test(stoneUnit ?? columnUnit ?? '');
+  const measurement = readMeasurement(isCompound ? `${stones} st` : cells.weight, decimalMark);
+  // Scales write 0 for a missing reading.
+  if (!measurement?.value) throw new RowRejection('missingValue');
+  const { value, unit } = measurement;
+  const poundCount = readMeasurement(isCompound ? pounds : cells.pounds, decimalMark)?.value ?? 0;
+  if (isCompound && poundCount >= POUNDS_PER_STONE)
+    throw new RowRejection('outOfRange', cells.weight);
+  // A column of pounds beside the stones can also repeat the whole weight.
+  const isRemainder = poundCount < POUNDS_PER_STONE && Number.isInteger(value);
+  return {
+    value: value + (isRemainder ? poundCount / POUNDS_PER_STONE : 0),
+    unit: unit || columnUnit,
+  };
+}
+
+export function convertWeightRow(
+  table: TableLayout,
+  row: TableRow,
+  format: CellFormat,
+): SourceWeight {
   const { cells, rowNumber } = row;
   const date = readRowDate(row, format);
-  if ((cells.metric ?? cells.amount) !== undefined && !WEIGHT_METRIC.test(cells.metric ?? ''))
+  if (table.columnIndexes.metric !== undefined && !WEIGHT_METRIC.test(cells.metric ?? ''))
     throw new RowRejection('otherMetric', cells.metric);
-  const measurement = readMeasurement(
-    cells.weightKg ?? cells.weightLb ?? cells.weight ?? cells.amount,
-    format.decimalMark,
-  );
-  if (!measurement) throw new RowRejection('missingValue');
-  const unit =
-    measurement.unit || (cells.weightKg && 'kg') || (cells.weightLb && 'lb') || cells.unit;
+  const { value, unit } = readWeight(table, row, format);
   const gramsPerUnit = unit ? findGramsPerUnit(unit) : null;
   if (unit && gramsPerUnit === null) throw new RowRejection('unknownUnit', unit);
-  return {
-    rowNumber,
-    date,
-    value: measurement.value,
-    kilogramsPerUnit: gramsPerUnit && gramsPerUnit / 1000,
-  };
+  return { rowNumber, date, value, kilogramsPerUnit: gramsPerUnit && gramsPerUnit / 1000 };
 }

@@ -1,0 +1,102 @@
+import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
+import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
+import { expect, test } from 'vitest';
+import { importFile, previewFile, startImportServer } from '../../../../test/importSession';
+import { getSession } from '../../platform/sessions/sessionStore';
+import { syncNow } from '../../platform/sync/syncStore';
+import { undoImport } from './importStore';
+
+const { server, signInAs } = await startImportServer();
+
+const createSummary = (kcal: number) => `Date,Energy (kcal),Completed\n2025-05-06,${kcal},true`;
+const createServings = (...foods: string[]) =>
+  `Day,Group,Amount,Food Name,Energy (kcal)\n${foods.map((food) => `2025-05-06,Lunch,1 cup,${food}\n`).join('')}`;
+
+async function listKcal() {
+  const entries = await getSession().records.listRecords('diaryEntries');
+  return entries
+    .map(({ content }) => content.nutrients.kcal)
+    .sort((first, second) => first - second);
+}
+
+test('foods reduce an imported total to its remainder, and undo restores it', async () => {
+  await signInAs(await server.createUser());
+  const summary = await importFile(createSummary(1850));
+  const servings = await importFile(createServings('Soup,294', 'Bread,200'));
+  expect(await listKcal()).toEqual([200, 294, 1356]);
+  expect((await previewFile(createSummary(1850))).records).toEqual([]);
+  const feast = await importFile(createServings('Cake,2000'));
+  expect(await listKcal()).toEqual([0, 200, 294, 2000]);
+  await syncNow();
+  await undoImport(feast.id);
+  await undoImport(servings.id);
+  expect(await listKcal()).toEqual([1850]);
+  await undoImport(summary.id);
+  expect(await listKcal()).toEqual([]);
+});
+
+test('a total that follows its foods adds only the remainder', async () => {
+  await signInAs(await server.createUser());
+  await importFile(createServings('Soup,494'));
+  await importFile(createSummary(1850));
+  expect(await listKcal()).toEqual([494, 1356]);
+});
+
+test('on another device, a newer export updates entries unless they were edited or deleted', async () => {
+  const user = await server.createUser();
+  const records = await signInAs(user);
+  await importFile(createServings('Soup,600', 'Bread,200', 'Tea,30'));
+  await importFile('Date,Meal,Calories\n2025-05-07,Dinner,180');
+  await undoImport((await importFile(createServings('Plum,25'))).id);
+  const [, bread, tea] = await records.listRecords('diaryEntries');
+  await records.runWrite(async (writer) => {
+    await writer.updateRecord('diaryEntries', bread.id, { meal: 'dinner' });
+    await writer.deleteRecords('diaryEntries', [tea.id]);
+  });
+  await syncNow();
+
+  await signInAs(user);
+  const newerExport = createServings('Soup,400', 'Bread,250', 'Tea,35', 'Plum,25');
+  expect(await previewFile(newerExport)).toMatchObject({
+    updatedCount: 1,
+    choiceCounts: { deleted: 1 },
+    skippedItems: [{ reason: 'editedHere', text: 'Bread' }],
+  });
+  await importFile(newerExport);
+  await importFile('Date,Meal,Calories\n2025-05-07,Dinner,430');
+  expect(await listKcal()).toEqual([25, 200, 400, 430]);
+  await importFile(newerExport, { restoresDeleted: true });
+  expect(await listKcal()).toEqual([25, 35, 200, 400, 430]);
+});
+
+test('a row inserted above another of the same name is added once', async () => {
+  await signInAs(await server.createUser());
+  await importFile(createServings('Kiwi,42'));
+  await importFile(createServings('Kiwi,84', 'Kiwi,42'));
+  await importFile(createServings('Kiwi,84', 'Kiwi,42'));
+  expect(await listKcal()).toEqual([42, 84]);
+});
+
+test('entries with the ids of release 1.0.0 are recognized and updated', async () => {
+  const user = await server.createUser();
+  const createEntry = (name: string, kcal: number, storedName = name) => ({
+    ...createSampleEntry({
+      date: '2025-05-06',
+      meal: 'lunch',
+      name: { en: storedName, ru: storedName },
+      inputMethod: 'import',
+      content: {
+        portion: null,
+        nutrients: { kcal, protein: null, carbs: null, fat: null, sugar: null, fiber: null },
+      },
+    }),
+    id: `20250506${deriveRecordId(user.id, 'diaryEntries', `import|cronometer|2025-05-06|lunch|${name}|${kcal}|1`).slice(8)}`,
+  });
+  await user.saveRecords('diaryEntries', [
+    createEntry('Soup', 600),
+    createEntry('Bread', 200, 'Rye'),
+  ]);
+  await signInAs(user);
+  await importFile(createServings('Soup,400', 'Bread,200'));
+  expect(await listKcal()).toEqual([200, 400]);
+});
