@@ -50,7 +50,7 @@ test('a contest runs from creation to prize', async ({ server, openApp }) => {
   await expect(admin.getByText('Winner: Anna')).toBeVisible();
 
   await getButton(anna, 'Back').click();
-  await getButton(anna, 'Replies and reactions').click();
+  await getButton(anna, 'Notifications').click();
   await expect(anna.getByTestId('notification')).toContainText('Your recipe won');
   await getButton(anna, 'Back').click();
   await expect(getItem(anna, 'winner', 'Honey granola')).toContainText('Anna');

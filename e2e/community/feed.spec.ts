@@ -104,7 +104,7 @@ test('a posted recipe is liked, saved, copied and discussed, and its author can 
   await getButton(oleg, 'Send').click();
 
   await expect(getVisibleTestId(nina, 'unread-badge')).toHaveText('3');
-  await getButton(nina, 'Replies and reactions').click();
+  await getButton(nina, 'Notifications').click();
   await getItem(nina, 'notification', 'Oleg commented').click();
   await getButton(nina, 'Reply').click();
   await getField(nina, 'Add a comment').fill('it does');

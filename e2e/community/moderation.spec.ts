@@ -1,3 +1,8 @@
+import {
+  createPostEndpoint,
+  getPostEndpoint,
+  updatePostEndpoint,
+} from '@tarelka/core/community/feed/postEndpoints';
 import { reportEndpoints } from '@tarelka/core/community/moderation/report';
 import {
   createMembers,
@@ -66,6 +71,41 @@ test(
     ]);
   },
 );
+
+test('a moderator sees the reported version with its card, removes the post and undoes that', async ({
+  server,
+  openApp,
+}) => {
+  const [author, reporter] = await createMembers(server.fastify, 'Editor', 'Anna');
+  const mediaIds = [await uploadSamplePhoto(server.context, author)];
+  const card = { kind: 'summary', dayCount: 7, values: { weightChangeKg: -9.5 } };
+  const post = await author.callEndpoint(createPostEndpoint, {
+    body: { type: 'progress', body: 'Eat nothing', mediaIds, card },
+  });
+  await reporter.callEndpoint(reportEndpoints.post, { params: post, body: { reason: 'harmful' } });
+  await author.callEndpoint(updatePostEndpoint, {
+    params: post,
+    body: { body: 'A good week', mediaIds: [] },
+  });
+
+  const admin = await openAdminView(openApp, server);
+  const item = admin.getByRole('article').filter({ hasText: 'Editor' });
+  await expect(item).toContainText(
+    /When reportedEat nothing.*Weight change: -9.5 kgNowA good week/,
+  );
+  await expect(item.getByRole('img')).toHaveJSProperty('naturalWidth', 40);
+  await getButton(item, 'Remove').click();
+  await expect(admin.getByLabel('Reason shown to the author')).toHaveValue('harmful');
+  await getDialogButton(admin, 'Remove').click();
+  await expect(item).toHaveCount(0);
+  await admin.getByRole('link', { name: 'Removed' }).click();
+  await getButton(item, 'Undo the removal').click();
+  await getDialogButton(admin, 'Undo the removal').click();
+  await expect(item).toHaveCount(0);
+  expect(await reporter.callEndpoint(getPostEndpoint, { params: post })).toMatchObject({
+    body: 'A good week',
+  });
+});
 
 test('the admin view refuses an account without the moderator role', async ({
   server,

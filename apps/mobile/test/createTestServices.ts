@@ -32,7 +32,11 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     network: { subscribeToConnectivity: () => () => undefined },
-    sharing: { shareText: async () => 'shared', shareFile: async () => undefined },
+    sharing: {
+      shareText: async () => 'shared',
+      copyText: async () => undefined,
+      shareFile: async () => undefined,
+    },
     connectLiveEvents: () => () => undefined,
     ...areaConnections,
     ...createBillingTestServices(),

@@ -70,6 +70,16 @@ test('the migrated server database keeps every row and column', async () => {
     [ERASED_REASON],
   );
   expect((await selectRows('public.coach_items'))[0].suggestion.reason).toEqual(ERASED_REASON);
+  // The text of an open report moved into its snapshot.
+  expectRows(
+    await selectRows('public.reports'),
+    (await selectRows('released.reports')).map(({ position, is_open, reported_text: text }) => ({
+      position,
+      snapshot: is_open ? { text } : null,
+    })),
+    'reports',
+  );
+  await client.query('alter table released.reports drop column reported_text');
   const { rows: tables } = await client.query(
     `select tablename from pg_tables where schemaname = 'released'`,
   );

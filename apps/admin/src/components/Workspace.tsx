@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChallengesPage } from './events/ChallengesPage';
 import { ContestsPage } from './events/ContestsPage';
 import { AuditPage } from './moderation/AuditPage';
+import { RemovalsPage } from './moderation/RemovalsPage';
 import { ReportsPage } from './moderation/ReportsPage';
 import { SuspendedPage } from './moderation/SuspendedPage';
 import { ProductDataNotice } from './products/ProductDataNotice';
@@ -13,6 +14,7 @@ const PAGES = {
   products: ProductsPage,
   contests: ContestsPage,
   challenges: ChallengesPage,
+  removals: RemovalsPage,
   suspended: SuspendedPage,
   audit: AuditPage,
 };

@@ -9,20 +9,22 @@ export type PageQuery<Item> = (
 ) => Promise<Page<Item>>;
 
 /**
- * Pages `selection` by its bigint column `position`, highest first. `parameterCount` is the
- * number of parameters that `selection` uses.
+ * Pages `selection` by its bigint column `position`, by default highest first. `parameterCount`
+ * is the number of parameters that `selection` uses.
  */
 export function preparePageQuery<Item>(
   selection: string,
   parameterCount: number,
   pageSize = PAGE_SIZE,
   defineQuery = prepareQuery,
+  order: 'asc' | 'desc' = 'desc',
 ): PageQuery<Item> {
+  const [operator, firstCursor] = order === 'asc' ? ['>', 0] : ['<', Number.MAX_SAFE_INTEGER];
   const selectRows = defineQuery<Item & { position: string }>(`
-    select * from (${selection}) page where position < $${parameterCount + 1}
-    order by position desc limit ${pageSize + 1}`);
+    select * from (${selection}) page where position ${operator} $${parameterCount + 1}
+    order by position ${order} limit ${pageSize + 1}`);
   return async (database, values, cursor) => {
-    const rows = await selectRows(database, [...values, cursor ?? Number.MAX_SAFE_INTEGER]);
+    const rows = await selectRows(database, [...values, cursor ?? firstCursor]);
     const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
     return { items: rows.slice(0, pageSize), nextCursor: lastRow?.position ?? null };
   };

@@ -24,16 +24,16 @@ async function discardRequestBody(request: IncomingMessage): Promise<void> {
   await finished(request.unpipe().resume(), { signal }).catch(() => undefined);
 }
 
-/** Gives every failure the shape `{error: {code, message}}`. */
+/** Gives every failure the shape `{error: {code, message, parameters?}}`. */
 export function registerErrorHandlers(server: FastifyInstance): void {
   server.setErrorHandler(async (error: FastifyError, request, reply) => {
-    const { status, code, message } = convertToApiError(error);
+    const { status, code, message, parameters } = convertToApiError(error);
     if (status >= 500 && !(error instanceof ApiError))
       request.log.error({ err: error }, 'request failed');
     if (status === 413) await discardRequestBody(request.raw);
     return reply
       .status(status)
-      .send({ error: { code, message: message.slice(0, MAX_MESSAGE_LENGTH) } });
+      .send({ error: { code, message: message.slice(0, MAX_MESSAGE_LENGTH), parameters } });
   });
   server.setNotFoundHandler((request) => {
     throw new ApiError(404, 'not_found', `no ${request.method} route matches the path`);

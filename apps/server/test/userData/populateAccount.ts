@@ -17,6 +17,7 @@ import {
 import {
   createCommentEndpoint,
   createPostEndpoint,
+  deletePostEndpoint,
   setPostReactionEndpoint,
 } from '@tarelka/core/community/feed/postEndpoints';
 import {
@@ -164,7 +165,7 @@ async function pushErasedTombstone({ user }) {
   await user.callEndpoint(pushEndpoint, { body: { changes: [change] } });
 }
 
-async function addModerationData({ server, user, otherUser, privateText }) {
+async function addModerationData({ server, user, otherUser, privateText, mediaId }) {
   const moderator = await server.createUser({ role: 'moderator', name: 'Maria' });
   await user.callEndpoint(reportEndpoints.user, {
     params: otherUser,
@@ -174,6 +175,14 @@ async function addModerationData({ server, user, otherUser, privateText }) {
   await user.callEndpoint(setBlockEndpoint, {
     params: await server.createUser({ name: 'Lev' }),
     body: { isBlocked: true },
+  });
+  const reportedPost = await createSamplePost(user, privateText, [mediaId]);
+  const removedPost = await createSamplePost(user, privateText, [mediaId]);
+  for (const params of [reportedPost, removedPost])
+    await otherUser.callEndpoint(reportEndpoints.post, { params, body: { reason: 'spam' } });
+  await user.callEndpoint(deletePostEndpoint, { params: reportedPost });
+  await moderator.callEndpoint(decideReportsEndpoint, {
+    body: { targetType: 'post', targetId: removedPost.id, decision: 'remove' },
   });
   await moderator.callEndpoint(decideReportsEndpoint, {
     body: { targetType: 'user', targetId: user.id, decision: 'suspend', note: privateText },

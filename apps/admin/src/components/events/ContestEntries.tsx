@@ -69,6 +69,8 @@ function EntryCard({ contest, entry }: { contest: Contest; entry: ContestEntry }
           {contest.phase === 'open' && <p className="notice warning">{t('contests.endsEarly')}</p>}
         </DialogButton>
       </div>
+      {entry.body && <p className="user-text">{entry.body}</p>}
+      <Photos mediaIds={entry.mediaIds} />
       {isExpanded && <EntryRecipe id={entry.id} />}
     </section>
   );

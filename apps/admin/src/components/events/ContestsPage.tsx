@@ -80,7 +80,10 @@ function ContestCard({ contest }: { contest: Contest }): ReactElement {
       </div>
       {winner && (
         <strong>
-          {t('contests.winner', { name: formatName(winner.author), title: winner.card.title })}
+          {t(winner.card ? 'contests.winner' : 'contests.winnerWithoutPost', {
+            name: formatName(winner.author),
+            title: winner.card?.title,
+          })}
         </strong>
       )}
       {isUndecided && entryCount > 0 && <ContestEntries contest={contest} />}

@@ -18,11 +18,22 @@ export function AuditPage(): ReactElement {
         fetchPage={(query) => callEndpoint(listAuditLogEndpoint, { query })}
         emptyState={<EmptyState title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />}
       >
-        {({ id, action, targetType, affectedUser, excerpt, note, moderator, createdAt }) => (
+        {({
+          id,
+          action,
+          targetType,
+          affectedUser,
+          excerpt,
+          reason,
+          note,
+          moderator,
+          createdAt,
+        }) => (
           <article key={id} className="card">
             <div className="row">
               <strong>{t(`audit.actions.${action}`)}</strong>
               <span className="tag accent">{t(`targets.${targetType}`)}</span>
+              {reason && <span className="tag secondary">{t(`reports.reasons.${reason}`)}</span>}
               <span className="flexible">{affectedUser && formatName(affectedUser)}</span>
               <span className="secondary small">
                 {t('audit.byline', { name: formatName(moderator), time: formatInstant(createdAt) })}

@@ -4,7 +4,11 @@ import {
   type Decision,
   type QueueItem,
 } from '@tarelka/core/community/moderation/endpoints';
-import { MAX_NOTE_LENGTH } from '@tarelka/core/community/moderation/report';
+import {
+  MAX_NOTE_LENGTH,
+  REMOVAL_RETENTION_DAY_COUNT,
+  REPORT_REASONS,
+} from '@tarelka/core/community/moderation/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callEndpoint } from '../../api/client';
@@ -13,7 +17,7 @@ import { DialogButton } from '../ui/DialogButton';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { PageHeading } from '../ui/PageHeading';
-import { Photos } from '../ui/Photos';
+import { SnapshotView } from './SnapshotView';
 
 interface DecisionButtonProps {
   item: QueueItem;
@@ -23,7 +27,7 @@ interface DecisionButtonProps {
 }
 
 function DecisionButton({
-  item: { targetType, targetId },
+  item: { targetType, targetId, mainReason },
   decision,
   textKey = decision,
 }: DecisionButtonProps): ReactElement {
@@ -34,11 +38,44 @@ function DecisionButton({
       className={decision === 'restore' ? undefined : 'error'}
       onSubmit={(readField) =>
         callEndpoint(decideReportsEndpoint, {
-          body: { targetType, targetId, decision, note: readField('note') },
+          body: {
+            targetType,
+            targetId,
+            decision,
+            reason: REPORT_REASONS.find((reason) => reason === readField('reason')),
+            note: readField('note'),
+            removesGroup: readField('groupOutcome') === 'remove',
+          },
         })
       }
     >
-      <p className="secondary">{t(`reports.decisions.${textKey}.effect`)}</p>
+      <p className="secondary">
+        {t(`reports.decisions.${textKey}.effect`, {
+          context: targetType,
+          days: REMOVAL_RETENTION_DAY_COUNT,
+        })}
+      </p>
+      {decision === 'suspend' && targetType === 'group' && (
+        <label>
+          {t('targets.group')}
+          <select name="groupOutcome">
+            <option value="transfer">{t('reports.groupOutcomes.transfer')}</option>
+            <option value="remove">{t('reports.groupOutcomes.remove')}</option>
+          </select>
+        </label>
+      )}
+      {decision !== 'restore' && (
+        <label>
+          {t('reports.reason')}
+          <select name="reason" defaultValue={mainReason}>
+            {REPORT_REASONS.map((reason) => (
+              <option key={reason} value={reason}>
+                {t(`reports.reasons.${reason}`)}
+              </option>
+            ))}
+          </select>
+        </label>
+      )}
       <label>
         {t('reports.note')}
         <input name="note" maxLength={MAX_NOTE_LENGTH} />
@@ -47,26 +84,27 @@ function DecisionButton({
   );
 }
 
-function ReportedContent({ item: { content, reportedText } }: { item: QueueItem }): ReactElement {
+function ReportedContent({
+  item: { content, reportedVersions },
+}: {
+  item: QueueItem;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <div className="card">
-      {content?.text && <p className="user-text">{content.text}</p>}
-      {content && <Photos mediaIds={content.mediaIds} />}
-      {content && content.detailLines.length > 0 && (
-        <ul className="secondary">
-          {[...new Set(content.detailLines)].map((line) => (
-            <li key={line}>{line}</li>
-          ))}
-        </ul>
+    <>
+      {reportedVersions.map((snapshot, index) => (
+        <SnapshotView key={index} snapshot={snapshot}>
+          <strong className="warning">{t('reports.reportedVersion')}</strong>
+        </SnapshotView>
+      ))}
+      {content ? (
+        <SnapshotView snapshot={content}>
+          {reportedVersions.length > 0 && <strong>{t('reports.currentVersion')}</strong>}
+        </SnapshotView>
+      ) : (
+        <p className="secondary">{t('reports.deleted')}</p>
       )}
-      {!content && <p className="secondary">{t('reports.deleted')}</p>}
-      {reportedText && reportedText !== content?.text && (
-        <p className="user-text">
-          <strong className="warning">{t('reports.originalText')}</strong> {reportedText}
-        </p>
-      )}
-    </div>
+    </>
   );
 }
 

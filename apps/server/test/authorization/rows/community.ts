@@ -2,6 +2,7 @@ import {
   createCommentEndpoint,
   createPostEndpoint,
 } from '@tarelka/core/community/feed/postEndpoints';
+import { createSampleRecipe } from '@tarelka/dev-fakes/sampleRecords/recipes';
 import { createSamplePost } from '@tarelka/dev-server/sampleCommunity';
 import { NOT_BLOCKED, OWNER_ONLY, SIGNED_IN, type AuthorizationRow } from '../expectations';
 
@@ -32,6 +33,12 @@ async function prepareRecipePost({ owner }) {
   };
 }
 
+async function preparePostedRecipe({ owner }) {
+  const [id] = await owner.saveRecords('recipes', [createSampleRecipe()]);
+  await owner.callEndpoint(createPostEndpoint, { body: { type: 'recipe', recipeId: id } });
+  return { params: { id } };
+}
+
 export const rows: AuthorizationRow[] = [
   { route: 'GET /posts', expected: SIGNED_IN, prepareRequest: targetPost() },
   { route: 'GET /saved-posts', expected: SIGNED_IN },
@@ -59,6 +66,11 @@ export const rows: AuthorizationRow[] = [
     expected: NOT_BLOCKED,
     prepareRequest: prepareRecipePost,
   },
+  ...['GET', 'PUT', 'DELETE'].map((method) => ({
+    route: `${method} /recipes/:id/publication`,
+    expected: OWNER_ONLY,
+    prepareRequest: preparePostedRecipe,
+  })),
   { route: 'GET /posts/:id/comments', expected: NOT_BLOCKED, prepareRequest: targetPost() },
   {
     route: 'POST /posts/:id/comments',

@@ -1,4 +1,8 @@
-import { decideReportsEndpoint } from '@tarelka/core/community/moderation/endpoints';
+import { updatePublicProfileEndpoint } from '@tarelka/core/community/feed/memberEndpoints';
+import {
+  decideReportsEndpoint,
+  listRemovalsEndpoint,
+} from '@tarelka/core/community/moderation/endpoints';
 import { reportEndpoints } from '@tarelka/core/community/moderation/report';
 import { expect } from 'vitest';
 import { expectForEveryone, MODERATOR_ONLY, type AuthorizationRow } from '../expectations';
@@ -20,6 +24,16 @@ async function prepareSuspension(actors) {
   return { params: actors.owner };
 }
 
+async function prepareRemoval(actors) {
+  const { body } = await prepareDecision(actors);
+  await actors.owner.callEndpoint(updatePublicProfileEndpoint, { body: { name: 'Sam' } });
+  await actors.moderator.callEndpoint(decideReportsEndpoint, {
+    body: { ...body, decision: 'remove' },
+  });
+  const { items } = await actors.moderator.callEndpoint(listRemovalsEndpoint, {});
+  return { params: items.find(({ targetId }) => targetId === actors.owner.id) };
+}
+
 export const rows: AuthorizationRow[] = [
   { route: 'GET /admin', expected: STATIC_FILE },
   { route: 'GET /admin/', expected: STATIC_FILE },
@@ -33,6 +47,12 @@ export const rows: AuthorizationRow[] = [
     route: 'POST /moderation/decisions',
     expected: MODERATOR_ONLY,
     prepareRequest: prepareDecision,
+  },
+  { route: 'GET /moderation/removals', expected: MODERATOR_ONLY, prepareRequest: prepareRemoval },
+  {
+    route: 'DELETE /moderation/removals/:id',
+    expected: MODERATOR_ONLY,
+    prepareRequest: prepareRemoval,
   },
   {
     route: 'GET /moderation/suspended-users',

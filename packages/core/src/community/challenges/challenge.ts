@@ -40,6 +40,10 @@ export const announcementSchema = z.object({
 });
 export type Announcement = z.infer<typeof announcementSchema>;
 
+export const announcementLinkSchema = announcementSchema
+  .pick({ title: true })
+  .extend({ id: z.uuid() });
+
 const challengeFieldsSchema = announcementSchema.extend({
   goalType: z.enum(GOAL_TYPES),
   /** The total to reach from `startDate` through `endDate`. */
@@ -69,7 +73,7 @@ export const challengeSchema = challengeFieldsSchema.extend({
   id: z.uuid(),
   isRecurring: z.boolean(),
   participantCount: z.int(),
-  /** Null unless the user joined. It stays at `goalValue` once the challenge is completed. */
+  /** Null unless the user joined. It equals `goalValue` while the challenge is completed. */
   progress: z.int().nullable(),
 });
 export type Challenge = z.infer<typeof challengeSchema>;

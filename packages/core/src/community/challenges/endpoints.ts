@@ -10,7 +10,7 @@ import {
   MAX_CHALLENGE_DAY_COUNT,
 } from './challenge';
 
-/** Live topic: the recipient's progress changed. */
+/** Live topic: the recipient's progress changed. `id` names a challenge that this completed. */
 export const CHALLENGES_TOPIC = 'challenges';
 export const MAX_STEP_DAY_COUNT = MAX_CHALLENGE_DAY_COUNT + LATE_SYNC_DAY_COUNT;
 

@@ -26,6 +26,8 @@ export const entrySchema = z.object({
   /** The id of the recipe post. */
   id: z.uuid(),
   author: authorSchema,
+  body: z.string(),
+  mediaIds: z.array(z.uuid()),
   card: recipeCardSchema,
   voteCount: z.int(),
 });
@@ -39,8 +41,11 @@ export const contestSchema = contestFieldsSchema.extend({
   entryCount: z.int(),
   ownEntryId: z.uuid().nullable(),
   votedEntryId: z.uuid().nullable(),
-  /** Null until the contest is decided, and when the winning post is no longer visible. */
-  winner: entrySchema.nullable(),
+  /**
+   * Null until the contest is decided, and while a block or a suspension hides the winner. `card`
+   * is null when the winning post is hidden or deleted.
+   */
+  winner: z.object({ author: authorSchema, card: recipeCardSchema.nullable() }).nullable(),
 });
 export type Contest = z.infer<typeof contestSchema>;
 

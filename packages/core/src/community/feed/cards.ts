@@ -46,6 +46,8 @@ export const recipeCardSchema = recipeContentSchema
     kind: z.literal('recipe'),
     /** Null unless every ingredient is counted. */
     kcalPerServing: z.number().nullable(),
+    /** Absent when the author of the post wrote the recipe. */
+    sourceAuthor: z.string().optional(),
   });
 export type RecipeCard = z.infer<typeof recipeCardSchema>;
 
@@ -94,12 +96,21 @@ export function createMealCard(
 }
 
 export function createRecipeCard(recipe: RecipeContent): RecipeCard {
-  const { title, minutes, illustration, meals, photoMediaIds } = recipe;
+  const { title, minutes, illustration, meals, photoMediaIds, sourceAuthor } = recipe;
   const { perServing, unmatchedCount } = computeRecipeNutrition(recipe);
   const isPlausible = reviewRecipeNutrition(recipe).doubt !== 'implausible';
   const kcalPerServing =
     unmatchedCount === 0 && isPlausible && perServing.kcal > 0 ? perServing.kcal : null;
-  return { kind: 'recipe', title, minutes, illustration, meals, photoMediaIds, kcalPerServing };
+  return {
+    kind: 'recipe',
+    title,
+    minutes,
+    illustration,
+    meals,
+    photoMediaIds,
+    kcalPerServing,
+    ...(sourceAuthor && { sourceAuthor }),
+  };
 }
 
 /** Returns null for a challenge that the user has not joined. */

@@ -2,10 +2,19 @@ import { z } from 'zod';
 import { displayNameSchema } from '../../account/auth/endpoints';
 import { defineEndpoint, emptyResponseSchema, idParamsSchema } from '../../platform/api/endpoint';
 import { createPageSchema, pageQuerySchema } from '../../platform/api/paging';
+import { announcementLinkSchema } from '../challenges/challenge';
+import { REPORT_REASONS, targetSchema } from '../moderation/report';
 import { authorSchema, memberSchema } from './member';
 
 /** Live topic: the recipient's notifications or community status changed. */
 export const COMMUNITY_TOPIC = 'community';
+
+const NOTICE_KINDS = ['hidden', 'removed', 'restored', 'suspended', 'reinstated'] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** Names neither the reporters nor the moderator. */
+const noticeSchema = targetSchema.extend({ reason: z.enum(REPORT_REASONS).nullable() });
+export type ModerationNotice = z.infer<typeof noticeSchema>;
 
 export const NOTIFICATION_KINDS = [
   'like',
@@ -14,15 +23,19 @@ export const NOTIFICATION_KINDS = [
   'reply',
   'messageReaction',
   'prize',
+  'challenge',
+  ...NOTICE_KINDS,
 ] as const;
 
 const notificationSchema = z.object({
   id: z.string(),
   kind: z.enum(NOTIFICATION_KINDS),
-  /** Null for a prize. */
+  /** Null for a prize, a completed challenge and a moderation notice. */
   actor: authorSchema,
   postId: z.uuid().nullable(),
   groupId: z.uuid().nullable(),
+  challenge: announcementLinkSchema.nullable(),
+  notice: noticeSchema.nullable(),
   excerpt: z.string(),
   isUnread: z.boolean(),
   createdAt: z.iso.datetime(),
@@ -98,7 +111,7 @@ export const listBlockedEndpoint = defineEndpoint({
 export const listNotificationsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/notifications',
-  summary: 'List the replies and reactions to the user, newest first',
+  summary: 'List the replies, reactions, awards and moderation notices of the user, newest first',
   access: 'user',
   query: pageQuerySchema,
   response: createPageSchema(notificationSchema),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { recipeIdSchema } from '../../cooking/recipes/recipe';
 import { languageSchema } from '../../platform/common/language';
 import { createTextSchema } from '../../platform/common/text';
+import { announcementLinkSchema } from '../challenges/challenge';
 import { cardSchema, mealCardSchema } from './cards';
 import { authorSchema } from './member';
 import { summaryCardSchema } from './summaryCard';
@@ -22,7 +23,7 @@ export const commentBodySchema = createTextSchema(MAX_COMMENT_LENGTH);
 const photoIdsSchema = z.array(z.uuid()).max(MAX_POST_PHOTO_COUNT);
 
 const baseInputSchema = z.object({
-  /** Repeating a request with the same `id` returns the first post. */
+  /** Repeating a request with the same `id` replaces the content of the first post. */
   id: z.uuid().optional(),
   body: postBodySchema.default(''),
   mediaIds: photoIdsSchema.default([]),
@@ -63,6 +64,8 @@ export const postSchema = z.object({
   body: z.string(),
   mediaIds: z.array(z.uuid()),
   card: cardSchema.nullable(),
+  /** The contest in which the post is an entry. */
+  contest: announcementLinkSchema.extend({ endsAt: z.iso.datetime() }).nullable(),
   likeCount: z.int(),
   encourageCount: z.int(),
   commentCount: z.int(),

@@ -93,17 +93,45 @@ export const copyPostRecipeEndpoint = defineEndpoint({
   response: recipeContentSchema,
 });
 
+const publicationRoute = {
+  ...postRoute,
+  path: '/recipes/:id/publication',
+  response: emptyResponseSchema,
+} as const;
+
+const publicationSchema = z.object({ postId: z.uuid(), recipe: recipeContentSchema });
+export type RecipePublication = z.infer<typeof publicationSchema>;
+
+export const getPublicationEndpoint = defineEndpoint({
+  ...publicationRoute,
+  method: 'GET',
+  summary: 'Read the earliest own post of a recipe, with the version that it shows',
+  response: publicationSchema,
+});
+
+export const updatePublicationEndpoint = defineEndpoint({
+  ...publicationRoute,
+  method: 'PUT',
+  summary: 'Update the own posts of a recipe to its current version',
+});
+
+export const deletePublicationEndpoint = defineEndpoint({
+  ...publicationRoute,
+  method: 'DELETE',
+  summary: 'Delete the own posts of a recipe',
+});
+
 export const listCommentsEndpoint = defineEndpoint({
   ...postRoute,
   method: 'GET',
   path: '/posts/:id/comments',
-  summary: 'List the comments of a post, newest first',
+  summary: 'List the comments of a post, oldest first',
   query: pageQuerySchema,
   response: createPageSchema(commentSchema),
 });
 
 const commentInputSchema = z.object({
-  /** Repeating a request with the same `id` returns the first comment. */
+  /** Repeating a request with the same `id` replaces the text of the first comment. */
   id: z.uuid().optional(),
   body: commentBodySchema,
   replyToId: z.uuid().optional(),

@@ -41,7 +41,9 @@ export type GroupSettings = z.infer<typeof groupSettingsSchema>;
 export const groupSchema = groupSettingsSchema.extend({
   id: z.uuid(),
   memberCount: z.int(),
-  /** The owner is the member who joined first. */
+  /** Closed to new members until a moderator reviews its reports. */
+  isHidden: z.boolean(),
+  /** The owner is the earliest member who is not suspended. */
   role: z.enum(['owner', 'member']).nullable(),
 });
 export type Group = z.infer<typeof groupSchema>;

@@ -3,12 +3,22 @@ const BARE_URL = /^(?:[a-zа-яё\d-]+\.)+[a-zа-яё]{2,}(?:[/?#:]\S*)?$/i;
 const MAX_LINK_MESSAGE_LENGTH = 200;
 const MAX_LINK_MESSAGE_LINE_COUNT = 3;
 
+const URL_PATTERN = /((?:https?:\/\/|\bwww\.)[^\s<>"«»]{1,2000})/i;
+
+/** Splits `text` into links and the text between them; the parts concatenate to `text`. */
+export function splitTextAtUrls(text: string): { text: string; url?: string }[] {
+  return text.split(URL_PATTERN).flatMap((part, index) => {
+    if (index % 2 === 0) return [{ text: part }];
+    const link = part.replace(part.includes('(') ? /[.,;:!?]{1,5}$/ : /[.,;:!?)\]]{1,5}$/, '');
+    return [
+      { text: link, url: link.replace(/^www\./i, 'https://www.') },
+      { text: part.slice(link.length) },
+    ];
+  });
+}
+
 export function listUrls(text: string): string[] {
-  return (text.match(/(?:https?:\/\/|\bwww\.)[^\s<>"«»]{1,2000}/gi) ?? []).map((url) =>
-    url
-      .replace(url.includes('(') ? /[.,;:!?]{1,5}$/ : /[.,;:!?)\]]{1,5}$/, '')
-      .replace(/^www\./i, 'https://www.'),
-  );
+  return splitTextAtUrls(text).flatMap(({ url }) => url ?? []);
 }
 
 /** Finds the link in typed or pasted text, which may omit the scheme or surround it with words. */

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 export const errorResponseSchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    parameters: z.record(z.string(), z.string()).optional(),
+  }),
 });
 
 /** A failure with a snake_case `code` that the app translates; `message` is for developers. */
@@ -9,6 +13,8 @@ export class CodedError extends Error {
   constructor(
     readonly code: string,
     message: string,
+    /** Values for the placeholders of the translated message. */
+    readonly parameters?: Record<string, string>,
   ) {
     super(message);
   }
@@ -20,8 +26,9 @@ export class ApiError extends CodedError {
     readonly status: number,
     code: string,
     message: string,
+    parameters?: Record<string, string>,
   ) {
-    super(code, message);
+    super(code, message, parameters);
   }
 }
 

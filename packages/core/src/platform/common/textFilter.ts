@@ -21,7 +21,7 @@ const BLOCKED_WORD_PATTERN = new RegExp(
     'bitch(?:es)?',
     '(?:ass|arse)holes?',
     'cocksuckers?',
-    `${RUSSIAN_PREFIX}(?:ху[йеяию]|пизд|еб[аеилнуы]).*`,
+    `${RUSSIAN_PREFIX}(?:ху[йеяию]|пизд|еб(?!ур[гж])[аеилнуы]).*`,
     `${RUSSIAN_PREFIX}еб(?:ок|ки|ков)?`,
     'спизд.*',
     'бля(?:[дт].*)?',
@@ -32,13 +32,24 @@ const BLOCKED_WORD_PATTERN = new RegExp(
   ].join('|')})$`,
 );
 
-export function hasBlockedWord(text: string): boolean {
-  return normalizeText(text)
+function isBlockedWord(word: string): boolean {
+  return normalizeText(word)
     .split(/[^a-zа-я]+/)
-    .some((word) => BLOCKED_WORD_PATTERN.test(word));
+    .some((part) => BLOCKED_WORD_PATTERN.test(part));
+}
+
+/** Returns the first blocked word as `text` spells it. */
+export function findBlockedWord(text: string): string | undefined {
+  return text.match(/\p{L}+/gu)?.find(isBlockedWord);
 }
 
 export function assertTextAllowed(texts: readonly string[]): void {
-  if (texts.some(hasBlockedWord))
-    throw new ApiError(422, 'text_not_allowed', 'the text or the display name has a blocked word');
+  const word = findBlockedWord(texts.join('\n'));
+  if (word)
+    throw new ApiError(
+      422,
+      'text_not_allowed',
+      `the text or the display name has the blocked word "${word}"`,
+      { word },
+    );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { RecipeDetailScreen } from '../../../components/cooking/recipes/detail/RecipeDetailScreen';
+import { PostableRecipeScreen } from '../../../components/community/feed/detail/PostableRecipeScreen';
 import { RecipeRoute } from '../../../components/cooking/recipes/RecipeRoute';
 
 export default function RecipeDetailRoute(): ReactElement {
-  return <RecipeRoute isLive>{(recipe) => <RecipeDetailScreen recipe={recipe} />}</RecipeRoute>;
+  return <RecipeRoute isLive>{(recipe) => <PostableRecipeScreen recipe={recipe} />}</RecipeRoute>;
 }

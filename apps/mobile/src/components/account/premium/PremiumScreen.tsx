@@ -17,10 +17,12 @@ import { useIsPremium } from '../../../stores/account/premium/paywallStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
+import { ErrorState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { ListGroup, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
+import { Skeleton } from '../../ui/Skeleton';
 import { BenefitCard } from './BenefitCard';
 import { UsageCard } from './UsageCard';
 
@@ -80,6 +82,17 @@ export function PremiumScreen({ usage }: { usage: LimitUsage }): ReactElement {
   const isPremium = useIsPremium();
   const subscription = usePlanStatus().data?.subscription;
   const restoration = useRestoreAction();
+  const account = useAccount();
+  if (!account.data)
+    return (
+      <Screen title={t('title')}>
+        {account.error ? (
+          <ErrorState error={account.error} onRetry={account.refetch} />
+        ) : (
+          <Skeleton heights={[80, 220]} />
+        )}
+      </Screen>
+    );
   const deviceStore = getBillingService().store;
   const managedStore = subscription?.store ?? deviceStore;
   const footer = (!isPremium || subscription === null) && (

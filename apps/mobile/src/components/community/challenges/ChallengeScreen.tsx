@@ -10,11 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { useGoalFormatters } from '../../../hooks/community/challenges/useGoalFormatters';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useAccount } from '../../../stores/account/auth/accountStore';
 import {
   setParticipation,
   useChallenge,
   useParticipants,
 } from '../../../stores/community/challenges/challengeStore';
+import { useCommunityOverview } from '../../../stores/community/feed/overviewStore';
 import { useMetricValues } from '../../../stores/health/metrics/metricStore';
 import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
@@ -28,6 +30,7 @@ import { ContentScreen } from '../feed/shared/ContentScreen';
 import { ListHeading, ListNote } from '../feed/shared/ListText';
 import { MemberLink } from '../feed/shared/MemberLink';
 import { PagedList } from '../feed/shared/PagedList';
+import { useTermsGate } from '../moderation/useTermsGate';
 import { ChallengeCard } from './ChallengeCard';
 
 function MissingStepsNotice(): ReactElement | null {
@@ -78,6 +81,10 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
   const { id, progress, goalValue } = challenge;
   const isEnded = getChallengePhase(challenge, useCalendarDate()) === 'ended';
   const joining = useAction(() => setParticipation(id, true));
+  const { runAfterTerms, termsSheet } = useTermsGate();
+  const isSuspended = useCommunityOverview().data?.isSuspended;
+  // Other participants see the name, unless the user is suspended.
+  const needsName = useAccount().data?.name === '' && !isSuspended;
 
   async function leaveChallenge(): Promise<void> {
     await setParticipation(id, false);
@@ -102,7 +109,13 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
       }
       footer={
         progress === null ? (
-          !isEnded && <Button label={t('join')} isBusy={joining.isPending} onPress={joining.run} />
+          !isEnded && (
+            <Button
+              label={t('join')}
+              isBusy={joining.isPending}
+              onPress={() => (needsName ? runAfterTerms(joining.run) : joining.run())}
+            />
+          )
         ) : (
           <Button
             label={t('postProgress')}
@@ -126,6 +139,7 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
           </Row>
         )}
       </PagedList>
+      {termsSheet}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { isContestFull, type Contest } from '@tarelka/core/community/contests/co
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useContestRefresh } from '../../../hooks/community/contests/useContestRefresh';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useContest, useContestEntries } from '../../../stores/community/contests/contestStore';
 import { AppText } from '../../ui/AppText';
@@ -54,6 +55,7 @@ function ContestDetail({ contest }: { contest: Contest }): ReactElement {
   const { t } = useTranslation('contests');
   const isBattle = contest.kind === 'battle';
   const isAcceptingEntries = contest.phase === 'open' && !isContestFull(contest);
+  useContestRefresh(contest);
   return (
     <Screen
       title={t('title')}
@@ -71,6 +73,7 @@ function ContestDetail({ contest }: { contest: Contest }): ReactElement {
       <PagedList
         query={useContestEntries(contest.id)}
         itemHeight={200}
+        isAnchored
         header={
           <>
             <ContestCard contest={contest} />

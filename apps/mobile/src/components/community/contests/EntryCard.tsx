@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { castVote } from '../../../stores/community/contests/contestStore';
+import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Chip, Tag } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
 import { RecipeCardView } from '../feed/cards/RecipeCardView';
+import { PostPhotos } from '../feed/feed/PostPhotos';
 import { MemberLink } from '../feed/shared/MemberLink';
 import { ContentMenuButton } from '../moderation/ContentMenu';
 
@@ -18,7 +20,7 @@ export function EntryCard({
   entry: ContestEntry;
 }): ReactElement {
   const { t } = useTranslation('contests');
-  const { id, author, card, voteCount } = entry;
+  const { id, author, body, mediaIds, card, voteCount } = entry;
   const isOwn = id === contest.ownEntryId;
   const hasOwnVote = id === contest.votedEntryId;
   return (
@@ -38,6 +40,8 @@ export function EntryCard({
           ]}
         />
       </Row>
+      {body !== '' && <AppText>{body}</AppText>}
+      {mediaIds.length > 0 && <PostPhotos mediaIds={mediaIds} />}
       <RecipeCardView card={card} postId={id} isCompact />
       {isOwn && <Tag color="accent" label={t('ownEntry')} />}
       {contest.phase === 'open' && !isOwn && (

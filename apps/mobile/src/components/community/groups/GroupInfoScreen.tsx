@@ -15,6 +15,7 @@ import {
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ListHeading } from '../feed/shared/ListText';
 import { MemberLink } from '../feed/shared/MemberLink';
@@ -47,7 +48,11 @@ function MemberRow({ group, member }: { group: Group; member: GroupMember }): Re
   );
 }
 
-function GroupMenuButton({ group: { id, role, memberCount } }: { group: Group }): ReactElement {
+function GroupMenuButton({
+  group: { id, role, memberCount, isHidden },
+}: {
+  group: Group;
+}): ReactElement {
   const { t } = useTranslation('groups');
   const isOwner = role === 'owner';
   const reset = t('info.linkReset', { returnObjects: true });
@@ -74,16 +79,18 @@ function GroupMenuButton({ group: { id, role, memberCount } }: { group: Group })
       author={null}
       isReportable={!isOwner}
       items={[
-        isOwner && {
-          title: t('form.editTitle'),
-          icon: 'create-outline',
-          onPress: () => router.push(`/community/groups/${id}/edit`),
-        },
-        isOwner && {
-          title: reset.confirmLabel,
-          icon: 'refresh-outline',
-          onPress: () => confirmAction(reset, replaceLink),
-        },
+        isOwner &&
+          !isHidden && {
+            title: t('form.editTitle'),
+            icon: 'create-outline',
+            onPress: () => router.push(`/community/groups/${id}/edit`),
+          },
+        isOwner &&
+          !isHidden && {
+            title: reset.confirmLabel,
+            icon: 'refresh-outline',
+            onPress: () => confirmAction(reset, replaceLink),
+          },
         {
           title: leaving.confirmLabel,
           icon: 'exit-outline',
@@ -103,11 +110,15 @@ export function GroupInfoScreen({ group }: { group: Group }): ReactElement {
       isScrollable={false}
       actions={<GroupMenuButton group={group} />}
       footer={
-        <Button
-          icon="share-outline"
-          label={t('info.invite')}
-          onPress={() => shareInviteLink(group.id)}
-        />
+        group.isHidden ? (
+          <Notice tone="warning" message={t('errors.group_under_review')} />
+        ) : (
+          <Button
+            icon="share-outline"
+            label={t('info.invite')}
+            onPress={() => shareInviteLink(group.id)}
+          />
+        )
       }
     >
       <PagedList

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ContentScreen } from '../feed/shared/ContentScreen';
+import { useTermsGate } from '../moderation/useTermsGate';
 import { GroupHeading } from './GroupHeading';
 
 export function JoinGroupScreen({
@@ -18,6 +19,7 @@ export function JoinGroupScreen({
   inviteCode?: string;
 }): ReactElement {
   const { t } = useTranslation('groups');
+  const { runAfterTerms, termsSheet } = useTermsGate();
   const joining = useAction(async () => {
     if (!group.role) await joinGroup(group.id, inviteCode);
     if (inviteCode) router.replace(`/community/groups/${group.id}`);
@@ -29,12 +31,13 @@ export function JoinGroupScreen({
         <Button
           label={t(group.role ? 'join.openChat' : 'join.action')}
           isBusy={joining.isPending}
-          onPress={joining.run}
+          onPress={() => (group.role ? joining.run() : runAfterTerms(joining.run))}
         />
       }
     >
       <GroupHeading group={group} />
       <Notice message={t(group.role ? 'join.alreadyMember' : 'join.privacy')} />
+      {termsSheet}
     </Screen>
   );
 }

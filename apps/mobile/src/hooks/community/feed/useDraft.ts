@@ -1,3 +1,4 @@
+import { isTextRevision } from '@tarelka/core/community/feed/revisions';
 import { useEffect, useRef, useState } from 'react';
 import {
   createDraft,
@@ -10,8 +11,12 @@ import { showErrorToast } from '../../../stores/platform/common/toastStore';
 interface DraftState<Values> {
   draft: Draft<Values>;
   updateDraft: (patch: Partial<Values>) => void;
-  /** Empties `draft`, unless the user has edited it since this render. */
+  /** Empties `draft`. If the user has edited it since this render, only its id is replaced. */
   clearDraft: () => void;
+}
+
+function getBody(values: object): string {
+  return 'body' in values ? String(values.body) : '';
 }
 
 /** Input that survives leaving the screen and restarting the app. `key` must not change. */
@@ -35,9 +40,13 @@ export function useDraft<Values>(key: string, emptyValues: Values): DraftState<V
 
   return {
     draft,
-    updateDraft: (patch) => replaceDraft(createDraft({ ...latestDraft.current, ...patch })),
+    updateDraft(patch) {
+      const newDraft = { ...latestDraft.current, ...patch };
+      const isRevision = isTextRevision(getBody(latestDraft.current), getBody(newDraft));
+      replaceDraft(isRevision ? newDraft : createDraft(newDraft));
+    },
     clearDraft() {
-      if (latestDraft.current === draft) replaceDraft(null);
+      replaceDraft(latestDraft.current === draft ? null : createDraft(latestDraft.current));
     },
   };
 }

@@ -53,6 +53,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         response.status,
         body?.code ?? 'server_unavailable',
         body?.message ?? error.message,
+        body?.parameters,
       );
     },
   );

@@ -1,4 +1,5 @@
 import { createTimeSlicer } from '@tarelka/core/platform/common/timeSlicer';
+import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -12,6 +13,7 @@ export const sharing: SharingService = {
     await Share.share({ message: text });
     return 'shared';
   },
+  copyText: setStringAsync,
   async shareFile({ name, mimeType, chunks }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });

@@ -7,6 +7,7 @@ export const sharing: SharingService = {
     await setStringAsync(text);
     return 'copied';
   },
+  copyText: setStringAsync,
   async shareFile({ name, mimeType, chunks }) {
     // A Blob copies strings and bytes, but only refers to other Blobs.
     const parts: Blob[] = [];

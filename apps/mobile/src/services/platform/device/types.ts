@@ -19,6 +19,7 @@ export interface SharedFile {
 export interface SharingService {
   /** Opens the share sheet, or copies `text` to the clipboard where there is none. */
   shareText(text: string): Promise<'shared' | 'copied'>;
+  copyText(text: string): Promise<unknown>;
   /** Opens the share sheet with a file, or downloads it in a browser. */
   shareFile(file: SharedFile): Promise<void>;
 }

@@ -2,7 +2,10 @@ import { readLocalValue, writeLocalValue } from '../../../repositories/platform/
 import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 
-/** `id` is sent with the content, so that retrying an unchanged draft never publishes it twice. */
+/**
+ * `id` is sent with the content and survives corrections, so that a retry after a lost response
+ * updates what was published. Text that is replaced entirely gets a new `id`.
+ */
 export type Draft<Values> = Values & { id: string };
 
 export function createDraft<Values>(values: Values): Draft<Values> {

@@ -12,6 +12,7 @@ import { refreshActiveQueries, reloadQueries } from '../../platform/api/serverQu
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import type { Session } from '../../platform/sessions/sessionStore';
 import { reloadChallenges } from '../challenges/challengeStore';
+import { announceCompletion } from '../challenges/completionMessage';
 import { reloadGroups, reloadMembers } from '../groups/groupStore';
 import { startMessageDelivery } from '../groups/outboxStore';
 import { applyMessageEvent } from '../groups/unreadMessages';
@@ -32,7 +33,10 @@ export function startCommunityUpdates(session: Session): () => void {
     subscribeToLiveTopic(MESSAGES_TOPIC, applyMessageEvent),
     subscribeToLiveTopic(MEMBERS_TOPIC, () => void reloadMembers()),
     subscribeToLiveTopic(GROUP_TOPIC, () => void reloadGroups()),
-    subscribeToLiveTopic(CHALLENGES_TOPIC, () => void reloadChallenges()),
+    subscribeToLiveTopic(CHALLENGES_TOPIC, ({ id: completedId }) => {
+      void reloadChallenges();
+      if (completedId) void announceCompletion(session, completedId);
+    }),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -36,7 +36,7 @@ export function usePostRecipe(id: string): QueryResult<RecipeContent> {
   return useEndpointQuery(getPostRecipeEndpoint, { params: { id } });
 }
 
-export function useComments(postId: string): PagedResult<PostComment> {
+export function useComments(postId: string): PagedResult<PostComment> & { hasMore: boolean } {
   return usePagedQuery(listCommentsEndpoint, { params: { id: postId }, query: {} });
 }
 

@@ -1,7 +1,11 @@
 import { enterContestEndpoint } from '@tarelka/core/community/contests/endpoints';
 import type { SharedCard } from '@tarelka/core/community/feed/cards';
 import type { PostInput } from '@tarelka/core/community/feed/post';
-import { createPostEndpoint, listPostsEndpoint } from '@tarelka/core/community/feed/postEndpoints';
+import {
+  createPostEndpoint,
+  getPublicationEndpoint,
+  listPostsEndpoint,
+} from '@tarelka/core/community/feed/postEndpoints';
 import type { SummaryCard, SummaryMetric } from '@tarelka/core/community/feed/summaryCard';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { CodedError } from '@tarelka/core/platform/api/errors';
@@ -57,5 +61,5 @@ export async function publishPost(
     await api.callEndpoint(enterContestEndpoint, { params: { id: contestId }, body });
     await reloadContests();
   } else await api.callEndpoint(createPostEndpoint, { body });
-  void queryClient.resetQueries(matchEndpoints(listPostsEndpoint));
+  void queryClient.resetQueries(matchEndpoints(listPostsEndpoint, getPublicationEndpoint));
 }

@@ -1,8 +1,8 @@
 import { sendMessageEndpoint } from '@tarelka/core/community/groups/endpoints';
 import type { MessageInput } from '@tarelka/core/community/groups/group';
-import { ApiError, CodedError } from '@tarelka/core/platform/api/errors';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import { CONNECTED_TOPIC } from '@tarelka/core/platform/api/live';
-import { hasBlockedWord } from '@tarelka/core/platform/common/textFilter';
+import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
 import { readLocalValue, writeLocalValue } from '../../../repositories/platform/common/localValues';
 import { subscribeToLiveTopic } from '../../platform/live/liveStore';
 import { uploadMedia } from '../../platform/media/mediaActions';
@@ -70,8 +70,7 @@ export function startMessageDelivery(session: Session): () => void {
 
 /** Resolves once the message is stored on the device. Queueing the same id again retries it. */
 export async function queueMessage(message: Omit<PendingMessage, 'errorCode'>): Promise<void> {
-  if (hasBlockedWord(message.body))
-    throw new CodedError('text_not_allowed', 'body has a blocked word');
+  assertTextAllowed([message.body]);
   const session = getSession();
   await replacePendingMessage(session, message.id, { ...message, errorCode: null });
   session.jobs.scheduleJob(OUTBOX_KEY);

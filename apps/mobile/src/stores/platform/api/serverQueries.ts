@@ -11,12 +11,14 @@ import type {
 } from '@tarelka/core/platform/api/endpoint';
 import { getErrorCode } from '@tarelka/core/platform/api/errors';
 import { CURSOR_PAGING_OPTIONS, type Page } from '@tarelka/core/platform/api/paging';
+import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { useMemo } from 'react';
 import { getSession } from '../sessions/sessionStore';
 import type { QueryResult } from '../sync/defineLocalQuery';
 import { queryClient } from './queryClient';
 
 const ROOT_KEY = 'community';
+const MAX_EAGER_PAGE_COUNT = 5;
 
 export interface PagedResult<Item> extends QueryResult<Item[]> {
   isLoadingMore: boolean;
@@ -86,14 +88,16 @@ export function reloadAllQueries(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [ROOT_KEY] });
 }
 
-/** Skips a list that was scrolled past its first page, where new items would shift the content. */
+/** Each loaded page costs a request, so a long list is refreshed at most once a minute. */
 export function refreshActiveQueries(): void {
   void queryClient.refetchQueries(
     {
       queryKey: [ROOT_KEY],
       type: 'active',
-      predicate: ({ state }) =>
-        ((state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1) === 1,
+      predicate(query) {
+        const data = query.state.data as Partial<InfiniteData<unknown>> | undefined;
+        return (data?.pages?.length ?? 1) <= MAX_EAGER_PAGE_COUNT || query.isStaleByTime(MINUTE_MS);
+      },
     },
     { cancelRefetch: false },
   );

@@ -27,3 +27,22 @@ export function showErrorToast(error: unknown): void {
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+/** Resolves once no toast has been visible for `idleMs`, so that a new one hides no Undo button. */
+export function waitUntilToastsIdle(idleMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    let idleTimer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = useToastStore.subscribe(restartTimer);
+
+    function restartTimer(): void {
+      clearTimeout(idleTimer);
+      if (useToastStore.getState().toast) return;
+      idleTimer = setTimeout(() => {
+        unsubscribe();
+        resolve();
+      }, idleMs);
+    }
+
+    restartTimer();
+  });
+}

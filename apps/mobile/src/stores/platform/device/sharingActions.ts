@@ -7,3 +7,8 @@ export async function shareText(text: string): Promise<void> {
   if ((await getServices().sharing.shareText(text)) === 'copied')
     showToast({ message: i18n.t('copied') });
 }
+
+export async function copyText(text: string): Promise<void> {
+  await getServices().sharing.copyText(text);
+  showToast({ message: i18n.t('copied') });
+}

@@ -1,5 +1,6 @@
 import * as endpoints from '@tarelka/core/community/challenges/endpoints';
 import { createWeeklyChallenge } from '@tarelka/core/community/challenges/weeklyChallenge';
+import { listNotificationsEndpoint } from '@tarelka/core/community/feed/memberEndpoints';
 import { createPostEndpoint } from '@tarelka/core/community/feed/postEndpoints';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts';
@@ -94,6 +95,27 @@ test('a challenge completes once despite simultaneous pushes, deletions and rejo
   expect(
     (await user.callEndpoint(endpoints.listParticipantsEndpoint, { params: challenge })).items,
   ).toMatchObject([{ name: 'Anna', percent: 100 }]);
+});
+
+test('a completion is reversed with its record while the challenge runs, and is final afterwards', async () => {
+  const challenge = await joinNewChallenge('water', 1000);
+  await user.saveRecords('waterLogs', [createWaterLog(YESTERDAY, 400)]);
+  const [id] = await user.saveRecords('waterLogs', [createWaterLog(TODAY, 2500)]);
+  const readState = async () => [
+    await getProgress(challenge),
+    (await user.getSessionUser()).points,
+    (await user.callEndpoint(listNotificationsEndpoint, {})).items.map((item) => item.challenge.id),
+  ];
+  const completedState = [1000, 20, [challenge.id]];
+  expect(await readState()).toEqual(completedState);
+  await user.saveRecords('waterLogs', [{ id, deleted: true }]);
+  expect(await readState()).toEqual([400, 0, []]);
+  const [secondId] = await user.saveRecords('waterLogs', [createWaterLog(TODAY, 600)]);
+  await user.saveRecords('waterLogs', [createWaterLog(TODAY, 100)]);
+  expect(await readState()).toEqual(completedState);
+  server.clock.setTime('2026-06-15T11:00:00Z');
+  await user.saveRecords('waterLogs', [{ id: secondId, deleted: true }]);
+  expect(await readState()).toEqual(completedState);
 });
 
 test('a record logged ahead counts when its date arrives', async () => {

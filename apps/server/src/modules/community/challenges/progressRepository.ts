@@ -30,6 +30,7 @@ export interface Participation extends Pick<
 > {
   userId: string;
   progress: number;
+  isCompleted: boolean;
   nextValueDate: LocalDate | null;
   dailyValues: DailyValues;
   /** Null for a step challenge, and when no requested date lies in the challenge. */
@@ -37,11 +38,13 @@ export interface Participation extends Pick<
 }
 
 /**
- * For each request in the JSON `$1`, lists the uncompleted challenges of `userId` that still count
- * on `today` and have one of `goalTypes`, with `dates` recounted.
+ * For each request in the JSON `$1`, lists the challenges of `userId` that still count on `today`
+ * and have one of `goalTypes`, with `dates` recounted. A completion is final after the end date,
+ * and at once for steps.
  */
 export const selectParticipations = prepareQuery<Participation>(`
   select "userId", c.id, c.goal_type as "goalType", c.goal_value as "goalValue", p.progress,
+    p.is_completed as "isCompleted",
     c.start_date::text as "startDate", c.end_date::text as "endDate",
     p.daily_values as "dailyValues", p.next_value_date::text as "nextValueDate",
     (select jsonb_object_agg(day, coalesce(case c.goal_type ${DAILY_VALUE_CASES} end, 0))
@@ -49,9 +52,10 @@ export const selectParticipations = prepareQuery<Participation>(`
       where day between c.start_date and c.end_date and c.goal_type <> 'steps') as "recountedValues"
   from json_to_recordset($1) as requested("userId" uuid, today date, "goalTypes" text[], dates date[]),
     lateral (select * from challenge_participants
-      where user_id = "userId" and end_date >= today - ${LATE_SYNC_DAY_COUNT} and not is_completed offset 0) p
+      where user_id = "userId" and end_date >= today - ${LATE_SYNC_DAY_COUNT} offset 0) p
     join challenges c on c.id = p.challenge_id
-  where c.goal_type = any("goalTypes")`);
+  where c.goal_type = any("goalTypes")
+    and (not p.is_completed or c.end_date >= today and c.goal_type <> 'steps')`);
 
 export const updateParticipations = prepareQuery(`
   update challenge_participants p

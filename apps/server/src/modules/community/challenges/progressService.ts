@@ -19,8 +19,8 @@ import type {
 import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { lockScopes } from '../../platform/sync/scopeRepository';
-import type { Operation } from '../feed/operation';
-import { creditChallenge } from '../points/credits';
+import { createSystemOperation, type Operation } from '../feed/operation';
+import { awardCompletion, revokeCompletion } from './completion';
 import {
   clearExpiredValues,
   selectDueUsers,
@@ -50,8 +50,8 @@ interface ProgressUpdate {
 type ProgressEvent = ProgressUpdate & { timeZone: string };
 type ChangedParticipation = Pick<
   Participation,
-  'userId' | 'id' | 'progress' | 'dailyValues' | 'nextValueDate'
-> & { isCompleted: boolean };
+  'userId' | 'id' | 'progress' | 'dailyValues' | 'nextValueDate' | 'isCompleted'
+> & { wasCompleted: boolean };
 
 /** Returns null when the update changes nothing. */
 function applyUpdate(
@@ -69,18 +69,21 @@ function applyUpdate(
       ([date, value]) => value === (participation.dailyValues[date] ?? 0),
     );
   if (isUnchanged) return null;
-  const { userId, id, goalValue } = participation;
-  return progress >= goalValue
-    ? { userId, id, progress, isCompleted: true, dailyValues: {}, nextValueDate: null }
-    : { userId, id, progress, isCompleted: false, dailyValues, nextValueDate };
+  const { userId, id, goalType, goalValue, isCompleted: wasCompleted } = participation;
+  const row = { userId, id, progress, isCompleted: progress >= goalValue, wasCompleted };
+  // Step totals are health data, which the server keeps no longer than it needs.
+  return row.isCompleted && goalType === 'steps'
+    ? { ...row, dailyValues: {}, nextValueDate: null }
+    : { ...row, dailyValues, nextValueDate };
 }
 
 async function updateProgressOfUsers(
   transaction: Transaction,
-  { clock }: ServerContext,
+  context: ServerContext,
   eventsByUserId: ReadonlyMap<string, ProgressEvent[]>,
 ): Promise<void> {
-  const timeMs = clock.getTime();
+  const operation = createSystemOperation(transaction, context);
+  const timeMs = operation.now.getTime();
   const updates = [...eventsByUserId].map(([userId, events]) => ({
     userId,
     today: getDateInTimeZone(timeMs, events.at(-1)?.timeZone ?? 'UTC'),
@@ -102,11 +105,13 @@ async function updateProgressOfUsers(
   const userIds = [...new Set(changedRows.map(({ userId }) => userId))];
   await updateParticipations(transaction, [JSON.stringify(changedRows), userIds]);
   await publishLiveEvent(transaction, userIds, { topic: CHALLENGES_TOPIC });
-  for (const { userId, id, isCompleted } of changedRows)
-    if (isCompleted) await creditChallenge(transaction, userId, id, timeMs);
+  for (const { userId, id, isCompleted, wasCompleted } of changedRows) {
+    if (isCompleted && !wasCompleted) await awardCompletion(operation, userId, id);
+    if (!isCompleted && wasCompleted) await revokeCompletion(operation, userId, id);
+  }
 }
 
-/** Updates the user's challenges and completes each at most once. The user's scope must be locked. */
+/** Updates the user's challenges and their completions. The user's scope must be locked. */
 export function updateProgress(
   transaction: Transaction,
   context: ServerContext,

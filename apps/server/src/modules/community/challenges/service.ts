@@ -12,7 +12,7 @@ import { and, eq, not } from 'drizzle-orm';
 import type { ServerContext } from '../../../serverModule';
 import { lockScopes } from '../../platform/sync/scopeRepository';
 import type { Operation } from '../feed/operation';
-import { authorizeAction } from '../feed/permissions';
+import { enforceActionLimit } from '../feed/permissions';
 import { appendAuditEntry } from '../moderation/auditLog';
 import { updateProgress } from './progressService';
 import { selectChallenge } from './repository';
@@ -27,7 +27,7 @@ function assertNotEnded({ user, now }: Operation, challenge: ChallengeDefinition
 export async function joinChallenge(operation: Operation, challengeId: string): Promise<Challenge> {
   const { transaction, context, user, now } = operation;
   await lockScopes(transaction, [user.id]);
-  await authorizeAction(operation, 'join');
+  await enforceActionLimit(operation, 'join');
   const challenge = await selectChallenge(transaction, [user.id, challengeId]);
   assertNotEnded(operation, challenge);
   await transaction

@@ -55,7 +55,7 @@ export const challengeParticipants = pgTable(
     ...orderColumns,
     /** Copied from the challenge, so that a push finds current rows without reading past ones. */
     endDate: date('end_date').notNull(),
-    /** Lets a push recount only the dates that it changed. Emptied on completion or expiry. */
+    /** Lets a push recount only the dates that it changed. Emptied once it can no longer change. */
     dailyValues: jsonb('daily_values').$type<DailyValues>().notNull().default({}),
     /** The earliest date in `dailyValues` that has not arrived yet. */
     nextValueDate: date('next_value_date'),

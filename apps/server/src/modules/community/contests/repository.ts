@@ -2,9 +2,16 @@ import type { Contest, ContestEntry } from '@tarelka/core/community/contests/con
 import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
 import { buildRankSql, prepareRowQuery } from '../feed/queries';
-import { buildInstantSql, buildMemberSql, buildVisibilitySql } from '../feed/sqlFragments';
+import {
+  buildAuthorVisibilitySql,
+  buildInstantSql,
+  buildMemberSql,
+  buildRemovedSql,
+  buildVisibilitySql,
+} from '../feed/sqlFragments';
 
-const ENTRY_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.card, e.vote_count as "voteCount"`;
+const ENTRY_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.body, p.card,
+  p.media_ids as "mediaIds", e.vote_count as "voteCount"`;
 /** A null viewer ignores blocks. */
 const ENTRY_SOURCE = `from contest_entries e join posts p on p.id = e.post_id
   where e.contest_id = $2 and ${buildVisibilitySql('p')}`;
@@ -28,17 +35,30 @@ export const selectEntry = prepareRowQuery<{ postId: string; userId: string }>(
 const ELIGIBLE_COUNT = `c.entry_count
   - (select count(*)::int from contest_entries where contest_id = c.id and not is_eligible)`;
 
-/** `$2` is the current time. A hidden entry still counts in a battle, because it can be restored. */
+const IS_ENTRY_REMOVED = `not e.is_eligible and ${buildRemovedSql('post', 'e.post_id')}`;
+
+/** An entry keeps its slot in a battle while it is hidden, and releases it when it is removed. */
+const OCCUPIED_SLOT_COUNT = `c.entry_count
+  - (select count(*)::int from contest_entries e where e.contest_id = c.id and ${IS_ENTRY_REMOVED})`;
+
+/** Deletes the removed entries whose slot a new entry of user `$1` in contest `$2` takes. */
+export const deleteReplacedEntries = prepareQuery(`
+  delete from contest_entries e using contests c
+  where c.id = $2 and e.contest_id = c.id and (c.kind = 'battle' or e.user_id = $1) and ${IS_ENTRY_REMOVED}`);
+
+/** `$2` is the current time. */
 const CONTEST_SELECTION = `select c.position, c.id, c.kind, c.title, c.description,
     c.is_recurring as "isRecurring", c.prize_month_count as "prizeMonthCount",
     ${buildInstantSql('c.starts_at')} as "startsAt", ${buildInstantSql('least(c.ends_at, c.decided_at)')} as "endsAt",
     case when c.decided_at is not null then 'decided' when c.starts_at > $2 then 'upcoming'
       when c.ends_at > $2 then 'open' else 'judging' end as phase,
-    case c.kind when 'battle' then c.entry_count else ${ELIGIBLE_COUNT} end as "entryCount",
-    (select post_id from contest_entries where contest_id = c.id and user_id = $1) as "ownEntryId",
+    case c.kind when 'battle' then ${OCCUPIED_SLOT_COUNT} else ${ELIGIBLE_COUNT} end as "entryCount",
+    (select post_id from contest_entries e
+      where contest_id = c.id and user_id = $1 and not (${IS_ENTRY_REMOVED})) as "ownEntryId",
     (select post_id from contest_votes where contest_id = c.id and user_id = $1) as "votedEntryId",
-    (select to_json(entry) from (select ${ENTRY_FIELDS} from posts p join contest_entries e on e.post_id = p.id
-      where p.id = c.winner_post_id and ${buildVisibilitySql('p')}) entry) as winner
+    case when c.decided_at is not null and ${buildAuthorVisibilitySql('c.winner_id')} then json_build_object(
+      'author', ${buildMemberSql('c.winner_id')},
+      'card', (select p.card from posts p where p.id = c.winner_post_id and ${buildVisibilitySql('p')})) end as winner
   from contests c`;
 
 export const selectContest = prepareRowQuery<Contest>(

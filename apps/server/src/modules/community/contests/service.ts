@@ -16,10 +16,10 @@ import { notifyUser } from '../feed/notifications';
 import type { Operation } from '../feed/operation';
 import { authorizeAction } from '../feed/permissions';
 import { selectPost } from '../feed/postRepository';
-import { createPost, getOwnPost } from '../feed/postService';
+import { assertOriginalRecipe, createPost, getOwnPost } from '../feed/postService';
 import { createIdConflictError } from '../feed/queries';
 import { appendAuditEntry } from '../moderation/auditLog';
-import { selectContest, selectEntry } from './repository';
+import { deleteReplacedEntries, selectContest, selectEntry } from './repository';
 import { contestEntries, contests, contestVotes } from './tables';
 
 async function lockContest(
@@ -49,21 +49,21 @@ export async function enterContest(
   await lockScopes(transaction, [user.id, user.householdId]);
   await authorizeAction(operation, 'join');
   const contest = await lockContest(operation, contestId, 'update');
-  if (contest.ownEntryId === input.id) return selectPost(transaction, [user.id, input.id]);
+  if (contest.ownEntryId === input.id) return createPost(operation, input);
   assertOpen(contest);
   if (contest.ownEntryId)
     throw new ApiError(409, 'already_entered', `user has an entry in contest ${contestId}`);
   if (isContestFull(contest))
     throw new ApiError(409, 'battle_full', `battle ${contestId} has both entries`);
   const post = await createPost(operation, input);
-  if (!(await getOwnPost(operation, post.id)).recipeId)
-    throw new ApiError(403, 'recipe_not_own', 'recipeId must be a recipe that the user saved');
+  assertOriginalRecipe(await getOwnPost(operation, post.id));
+  await deleteReplacedEntries(transaction, [user.id, contestId]);
   const { rowCount } = await transaction
     .insert(contestEntries)
     .values({ contestId, userId: user.id, postId: post.id, createdAt: now })
     .onConflictDoNothing();
   if (rowCount === 0) throw createIdConflictError('contest entry');
-  return post;
+  return selectPost(transaction, [user.id, post.id]);
 }
 
 export async function castVote(
@@ -97,7 +97,7 @@ export async function pickWinner(
     throw new ApiError(403, 'own_entry', 'entryId is the entry of the moderator');
   await transaction
     .update(contests)
-    .set({ decidedAt: now, winnerPostId: postId })
+    .set({ decidedAt: now, winnerId: userId, winnerPostId: postId })
     .where(eq(contests.id, contestId));
   await grantPremiumMonths(
     transaction,

@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createEnumCheck, createInstantColumn, createRangeCheck } from '../../../database/columns';
 import { orderColumns, userColumn } from '../../platform/sessions/columns';
+import { users } from '../../platform/sessions/tables';
 import { announcementColumns } from '../challenges/tables';
 import { buildRankSql } from '../feed/queries';
 import { postColumn, posts } from '../feed/tables';
@@ -27,6 +28,7 @@ export const contests = pgTable(
     endsAt: createInstantColumn('ends_at').notNull(),
     /** Set with the prize, and kept when the winning post is deleted. */
     decidedAt: createInstantColumn('decided_at'),
+    winnerId: uuid('winner_id').references(() => users.id, { onDelete: 'set null' }),
     winnerPostId: uuid('winner_post_id').references(() => posts.id, { onDelete: 'set null' }),
     /** Maintained by a trigger. */
     entryCount: integer('entry_count').notNull().default(0),
@@ -37,6 +39,7 @@ export const contests = pgTable(
       .where(sql`${table.isRecurring}`),
     index().on(table.endsAt).where(isNull(table.decidedAt)),
     index().on(table.position),
+    index().on(table.winnerId),
     index().on(table.winnerPostId),
     createEnumCheck(table.kind, CONTEST_KINDS),
     createRangeCheck(table.prizeMonthCount, PRIZE_MONTH_RANGE),

@@ -89,6 +89,6 @@ test('open reports by and about a deleted account stay without its words', async
   const moderator = await server.createUser({ role: 'moderator' });
   expect((await moderator.callEndpoint(listReportsEndpoint, {})).items).toMatchObject([
     { targetId: friendPost.id, reports: [{ reporter: null, note: '' }] },
-    { author: null, content: null, reportedText: '' },
+    { author: null, content: null, reportedVersions: [] },
   ]);
 });

@@ -1,4 +1,5 @@
 import type { PostComment } from '@tarelka/core/community/feed/post';
+import { PAGE_SIZE } from '@tarelka/core/platform/api/paging';
 import type { Transaction } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
@@ -14,6 +15,15 @@ import {
 /** The author of a post cannot delete a comment that a block hides, so nobody else sees it either. */
 const IS_UNBLOCKED = buildNoBlockSql('p.author_id', 'c.author_id');
 
+const COUNTED_COMMENT_SOURCE = `from comments c where c.post_id = p.id and not c.is_hidden and ${IS_UNBLOCKED}
+  and not exists (select from suspensions where user_id = c.author_id)`;
+const BLOCKED_USER_IDS = `array(select blocked_id from user_blocks where user_id = $1
+  union all select user_id from user_blocks where blocked_id = $1)`;
+
+/** The number of comments on post `p` that the viewer sees. A viewer without blocks reads no comment. */
+export const VISIBLE_COMMENT_COUNT_SQL = `p.comment_count - case when ${BLOCKED_USER_IDS} = '{}' then 0
+  else (select count(*)::int ${COUNTED_COMMENT_SOURCE} and c.author_id = any(${BLOCKED_USER_IDS})) end`;
+
 const COMMENT_SELECTION = `select c.position, c.id, c.post_id as "postId", c.body,
     ${buildMemberSql('c.author_id')} as author,
     case when ${buildAuthorVisibilitySql('c.addressee_id')} then ${buildMemberSql('c.addressee_id')} end as addressee,
@@ -24,6 +34,9 @@ const COMMENT_SELECTION = `select c.position, c.id, c.post_id as "postId", c.bod
 export const selectComments = preparePageQuery<PostComment>(
   `${COMMENT_SELECTION} and c.post_id = $2`,
   2,
+  PAGE_SIZE,
+  prepareQuery,
+  'asc',
 );
 
 export const selectComment = prepareRowQuery<PostComment>(
@@ -48,9 +61,7 @@ export const lockPostOfComment = prepareQuery<{ id: string }>(
 
 /** `$1` lists post ids; an earlier statement must have locked them. */
 export const recountComments = prepareQuery(`
-  update posts p set comment_count = (
-    select count(*) from comments c where c.post_id = p.id and not c.is_hidden and ${IS_UNBLOCKED}
-      and not exists (select from suspensions where user_id = c.author_id))
+  update posts p set comment_count = (select count(*) ${COUNTED_COMMENT_SOURCE})
   where p.id = any($1)`);
 
 const lockCommentedPosts = prepareQuery<{ id: string }>(`

@@ -34,7 +34,7 @@ export async function createComment(
     .onConflictDoNothing();
   const comment = await selectComment(transaction, [user.id, postId, id]);
   if (comment.author?.id !== user.id) throw createIdConflictError('comment');
-  if (rowCount === 0) return comment;
+  if (rowCount === 0) return comment.body === body ? comment : updateComment(operation, id, body);
 
   await recountComments(transaction, [[postId]]);
   await notifyUser(operation, addresseeId, { kind: 'reply', postId, commentId: id });
@@ -81,7 +81,7 @@ export async function deleteComment(
 }
 
 export function setCommentHidden(
-  operation: Operation,
+  operation: Pick<Operation, 'transaction'>,
   id: string,
   isHidden: boolean,
 ): Promise<void> {

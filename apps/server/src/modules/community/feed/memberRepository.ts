@@ -5,7 +5,7 @@ import { UNREAD_COUNT_SQL } from '../groups/groupRepository';
 import { IS_MESSAGE_VISIBLE } from '../groups/messageRepository';
 import { VISIBLE_NOTIFICATIONS_SQL } from './notifications';
 import { prepareMemberPageQuery, prepareRowQuery } from './queries';
-import { buildAuthorVisibilitySql, buildMemberSql } from './sqlFragments';
+import { buildAuthorVisibilitySql, buildMemberSql, buildRemovedSql } from './sqlFragments';
 
 export const selectMember = prepareRowQuery<{ member: Member }>(
   'user',
@@ -34,5 +34,5 @@ export const selectOverview = prepareRowQuery<CommunityOverview>(
     select ${UNREAD_COUNT_SQL} as count, coalesce((select m.position from group_messages m
       where m.group_id = membership.group_id and ${IS_MESSAGE_VISIBLE} order by m.position desc limit 1), 0) as position
     offset 0) unread
-  where membership.user_id = $1`,
+  where membership.user_id = $1 and not ${buildRemovedSql('group', 'membership.group_id')}`,
 );

@@ -2,6 +2,7 @@ import {
   COMMUNITY_TOPIC,
   type PublicProfilePatch,
 } from '@tarelka/core/community/feed/memberEndpoints';
+import type { ContentSnapshot } from '@tarelka/core/community/moderation/endpoints';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { ACCOUNT_TOPIC } from '@tarelka/core/platform/api/live';
 import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
@@ -13,9 +14,9 @@ import { publishLiveEvent } from '../../platform/live/publisher';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { users } from '../../platform/sessions/tables';
 import { recountCommentedPosts } from './commentRepository';
-import type { Operation } from './operation';
+import type { Operation, SystemOperation } from './operation';
 import { authorizeAction } from './permissions';
-import { attachOwnPhotos, detachPhotos } from './photos';
+import { attachOwnPhotos, detachPhotos, retainPhotos } from './photos';
 import { createNotFoundError } from './queries';
 import { avatars, suspensions, userBlocks } from './tables';
 
@@ -45,11 +46,27 @@ export async function updatePublicProfile(
 }
 
 export async function clearPublicProfile(
-  { transaction }: Operation,
+  { transaction }: SystemOperation,
   userId: string,
 ): Promise<void> {
   await saveName(transaction, userId, '');
   await deleteAvatar(transaction, userId);
+}
+
+/** Undoes `clearPublicProfile`, but keeps a name or avatar that the user has set since. */
+export async function restorePublicProfile(
+  { transaction }: SystemOperation,
+  userId: string,
+  { text: name, mediaIds: [mediaId] }: ContentSnapshot,
+): Promise<void> {
+  if ((await transaction.$count(users, and(eq(users.id, userId), eq(users.name, '')))) > 0)
+    await saveName(transaction, userId, name);
+  if (!mediaId) return;
+  const { rowCount } = await transaction
+    .insert(avatars)
+    .values({ userId, mediaId })
+    .onConflictDoNothing();
+  if (rowCount) await retainPhotos(transaction, { type: 'avatar', id: userId }, [mediaId]);
 }
 
 export async function canReadAvatar(

@@ -7,10 +7,12 @@ import { readIsSuspended } from './permissions';
 import { canReadPostMedia } from './postRepository';
 import { registerPostRoutes } from './postRoutes';
 import { postDeletionEntry } from './postService';
+import { registerPublicationRoutes } from './publicationRoutes';
 
 export const feedModule: ServerModule = {
   registerRoutes(server) {
     registerPostRoutes(server);
+    registerPublicationRoutes(server);
     registerMemberRoutes(server);
   },
   mediaAccessRules: { post: canReadPostMedia, postRecipe: canReadPostMedia, avatar: canReadAvatar },

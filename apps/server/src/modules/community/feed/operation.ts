@@ -9,12 +9,23 @@ import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 
-/** One user's write in progress. */
-export interface Operation {
+/** A write in progress that needs no acting user, so a job or a journal replay can run it too. */
+export interface SystemOperation {
   transaction: Transaction;
   context: ServerContext;
-  user: SessionUser;
   now: Date;
+}
+
+/** One user's write in progress. */
+export interface Operation extends SystemOperation {
+  user: SessionUser;
+}
+
+export function createSystemOperation(
+  transaction: Transaction,
+  context: ServerContext,
+): SystemOperation {
+  return { transaction, context, now: new Date(context.clock.getTime()) };
 }
 
 type WriteResult<Response> = Record<string, never> extends Response ? void : Response;
@@ -34,10 +45,8 @@ export function registerWriteEndpoint<
   registerEndpoint(server, endpoint, (request) =>
     runTransaction(context.database, async (transaction) => {
       const operation = {
-        transaction,
-        context,
+        ...createSystemOperation(transaction, context),
         user: request.user as SessionUser,
-        now: new Date(context.clock.getTime()),
       };
       return ((await handleRequest(operation, request)) ?? {}) as EndpointResponse<Definition>;
     }),

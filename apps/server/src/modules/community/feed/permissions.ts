@@ -28,18 +28,18 @@ export async function assertNotSuspended(database: Database, userId: string): Pr
     throw new ApiError(403, 'account_suspended', `user ${userId} is suspended`);
 }
 
-/** Refuses a suspended user and counts `action` against its rate limit. */
-export async function authorizeAction(
+export function enforceActionLimit(
   { transaction, user, now }: Operation,
   action: ActionName,
-): Promise<void> {
-  await assertNotSuspended(transaction, user.id);
-  await enforceRateLimit(
-    transaction,
-    { name: `community.${action}`, ...RATE_LIMITS[action] },
-    user.id,
-    now.getTime(),
-  );
+): Promise<unknown> {
+  const rateLimit = { name: `community.${action}`, ...RATE_LIMITS[action] };
+  return enforceRateLimit(transaction, rateLimit, user.id, now.getTime());
+}
+
+/** Refuses a suspended user and counts `action` against its rate limit. */
+export async function authorizeAction(operation: Operation, action: ActionName): Promise<void> {
+  await assertNotSuspended(operation.transaction, operation.user.id);
+  await enforceActionLimit(operation, action);
 }
 
 /** Like `authorizeAction`, for an action that shows `texts` to other users. */

@@ -6,7 +6,7 @@ import type { Operation } from './operation';
 import { createNotFoundError } from './queries';
 
 export interface PhotoSubject {
-  type: 'post' | 'postRecipe' | 'message' | 'avatar';
+  type: 'post' | 'postRecipe' | 'message' | 'avatar' | 'report' | 'removal';
   id: string;
 }
 
@@ -46,6 +46,21 @@ export async function attachReadablePhotos(
     subject,
     mediaIds.filter((id) => imageIds.includes(id)),
   );
+}
+
+/** Adds `mediaIds` to the photos of `subject` without an access check. */
+export async function retainPhotos(
+  database: Database,
+  subject: PhotoSubject,
+  mediaIds: string[],
+): Promise<void> {
+  const rows = (await listImages(database, mediaIds)).map(({ id, ownerId }) => ({
+    subjectType: subject.type,
+    subjectId: subject.id,
+    mediaId: id,
+    ownerId,
+  }));
+  if (rows.length > 0) await database.insert(mediaReferences).values(rows).onConflictDoNothing();
 }
 
 export async function detachPhotos(

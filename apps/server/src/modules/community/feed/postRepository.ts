@@ -7,14 +7,24 @@ import type { Database } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
+import { VISIBLE_COMMENT_COUNT_SQL } from './commentRepository';
 import { prepareRowQuery } from './queries';
-import { buildInstantSql, buildMemberSql, buildVisibilitySql } from './sqlFragments';
+import {
+  buildInstantSql,
+  buildMemberSql,
+  buildRemovedSql,
+  buildVisibilitySql,
+} from './sqlFragments';
 
 const IS_VISIBLE = buildVisibilitySql('p');
-const IS_OWN_OR_VISIBLE = `(p.author_id = $1 or ${IS_VISIBLE})`;
+const IS_OWN_OR_VISIBLE = `(p.author_id = $1 and not ${buildRemovedSql('post', 'p.id')} or ${IS_VISIBLE})`;
+const ENTERED_CONTEST = `case p.type when 'recipe' then (
+  select json_build_object('id', c.id, 'title', c.title, 'endsAt', ${buildInstantSql('least(c.ends_at, c.decided_at)')})
+  from contest_entries e join contests c on c.id = e.contest_id where e.post_id = p.id) end`;
 const POST_FIELDS = `p.id, ${buildMemberSql('p.author_id')} as author, p.type, p.body, p.card,
   p.media_ids as "mediaIds", p.like_count as "likeCount", p.encourage_count as "encourageCount",
-  p.comment_count as "commentCount", p.is_hidden as "isHidden", p.is_edited as "isEdited",
+  ${VISIBLE_COMMENT_COUNT_SQL} as "commentCount", ${ENTERED_CONTEST} as contest,
+  p.is_hidden as "isHidden", p.is_edited as "isEdited",
   array(select reaction from post_reactions where post_id = p.id and user_id = $1) as "ownReactions",
   ${buildInstantSql('p.created_at')} as "createdAt"`;
 const POST_SELECTION = `select p.position, ${POST_FIELDS} from posts p`;

@@ -3,15 +3,16 @@ import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { Language } from '@tarelka/core/platform/common/language';
 import { assertTextAllowed } from '@tarelka/core/platform/common/textFilter';
-import { and, eq, ne } from 'drizzle-orm';
-import { snapshotRecipe } from '../../cooking/recipes/recipeSnapshots';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { snapshotRecipe, type RecipeSnapshot } from '../../cooking/recipes/recipeSnapshots';
 import { users } from '../../platform/sessions/tables';
 import { lockScopes } from '../../platform/sync/scopeRepository';
 import { writeRecords } from '../../platform/sync/serverRecords';
-import { creditPublicRecipe, reversePublicRecipe } from '../points/credits';
-import type { Operation } from './operation';
+import { creditPublicRecipe, reverseCredit } from '../points/credits';
+import type { Operation, SystemOperation } from './operation';
 import { attachReadablePhotos } from './photos';
 import { createNotFoundError } from './queries';
+import { buildRemovedSql } from './sqlFragments';
 import { posts, type PostRow } from './tables';
 
 function setVisibility(
@@ -24,13 +25,34 @@ function setVisibility(
   ]);
 }
 
+/** A copy of another user's recipe earns no points. */
+async function markRecipePublic(
+  operation: Operation,
+  { content, record }: RecipeSnapshot,
+): Promise<void> {
+  if (!record) return;
+  const { transaction, user, now } = operation;
+  await setVisibility(operation, record, 'public');
+  if (!content.sourceRecipeId)
+    await creditPublicRecipe(transaction, user.id, record.id, now.getTime());
+}
+
+/** Leaves out the posts that a moderator removed. */
+export function matchRecipePosts(authorId: string, recipeId: string): SQL | undefined {
+  return and(
+    eq(posts.authorId, authorId),
+    eq(posts.recipeId, recipeId),
+    sql.raw(`not ${buildRemovedSql('post', 'posts.id')}`),
+  );
+}
+
 /** Makes the recipe public and returns the columns of its post. The user's scopes must be locked. */
 export async function publishRecipe(
   operation: Operation,
   postId: string,
   { recipeId, language }: { recipeId: string; language: Language },
 ): Promise<Pick<PostRow, 'card' | 'recipe' | 'recipeId'>> {
-  const { transaction, user, now } = operation;
+  const { transaction, user } = operation;
   const snapshot = await snapshotRecipe(transaction, user, recipeId, language);
   if (!snapshot) throw createNotFoundError('recipe');
   const { content, record } = snapshot;
@@ -53,31 +75,50 @@ export async function publishRecipe(
   );
   // Tags are the author's private filing.
   const recipe = { ...content, photoMediaIds, tags: [] };
-  if (record) {
-    await setVisibility(operation, record, 'public');
-    await creditPublicRecipe(transaction, user.id, record.id, now.getTime());
-  }
+  await markRecipePublic(operation, snapshot);
   return { recipe, card: createRecipeCard(recipe), recipeId: record?.id ?? null };
 }
 
-/** Undoes `publishRecipe` when `postId` is the last post of its recipe. */
-export async function unpublishRecipe(operation: Operation, postId: string): Promise<void> {
-  const { transaction, now } = operation;
+/** Locks the scopes of the author and acts as them. Returns null unless the post has a saved recipe. */
+async function lockPostedRecipe(
+  operation: SystemOperation,
+  postId: string,
+): Promise<{
+  authorOperation: Operation;
+  recipeId: string;
+  snapshot: RecipeSnapshot | null;
+} | null> {
+  const { transaction } = operation;
   const [post] = await transaction
-    .select({ recipeId: posts.recipeId, author: { id: users.id, householdId: users.householdId } })
+    .select({ recipeId: posts.recipeId, author: users })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
     .where(eq(posts.id, postId));
-  if (!post?.recipeId) return;
+  if (!post?.recipeId) return null;
   const { recipeId, author } = post;
   await lockScopes(transaction, [author.id, author.householdId]);
-  const isOtherPost = and(
-    eq(posts.authorId, author.id),
-    eq(posts.recipeId, recipeId),
-    ne(posts.id, postId),
-  );
+  return {
+    authorOperation: { ...operation, user: { ...author, tokenHash: '' } },
+    recipeId,
+    snapshot: await snapshotRecipe(transaction, author, recipeId, 'en'),
+  };
+}
+
+/** Undoes `publishRecipe` when `postId` is the last post of its recipe. */
+export async function unpublishRecipe(operation: SystemOperation, postId: string): Promise<void> {
+  const postedRecipe = await lockPostedRecipe(operation, postId);
+  if (!postedRecipe) return;
+  const { authorOperation, recipeId, snapshot } = postedRecipe;
+  const { transaction, user, now } = authorOperation;
+  const isOtherPost = and(matchRecipePosts(user.id, recipeId), ne(posts.id, postId));
   if ((await transaction.$count(posts, isOtherPost)) > 0) return;
-  const record = (await snapshotRecipe(transaction, author, recipeId, 'en'))?.record;
-  if (record) await setVisibility(operation, record, 'private');
-  await reversePublicRecipe(transaction, author.id, recipeId, now.getTime());
+  if (snapshot?.record) await setVisibility(authorOperation, snapshot.record, 'private');
+  await reverseCredit(transaction, user.id, { reason: 'recipe', refId: recipeId }, now.getTime());
+}
+
+/** Undoes `unpublishRecipe`. */
+export async function republishRecipe(operation: SystemOperation, postId: string): Promise<void> {
+  const postedRecipe = await lockPostedRecipe(operation, postId);
+  if (postedRecipe?.snapshot)
+    await markRecipePublic(postedRecipe.authorOperation, postedRecipe.snapshot);
 }

@@ -1,3 +1,4 @@
+import type { TargetType } from '@tarelka/core/community/moderation/report';
 import { buildShownBadgeSql } from '../rewards/badgeRepository';
 
 // In every fragment and in the queries that use them, `$1` is the id of the viewing user.
@@ -24,6 +25,17 @@ export function buildAuthorVisibilitySql(idColumn: string): string {
 /** True when the viewer may see the post, comment or message with table alias `alias`. */
 export function buildVisibilitySql(alias: string): string {
   return `not ${alias}.is_hidden and ${buildAuthorVisibilitySql(`${alias}.author_id`)}`;
+}
+
+/** True from a moderator's removal of the target in `idColumn` until it is undone or deleted. */
+export function buildRemovedSql(targetType: TargetType, idColumn: string): string {
+  return `exists (select from removals where target_id = ${idColumn} and target_type = '${targetType}')`;
+}
+
+/** True when the viewer may read the chat of the group in `idColumn`. */
+export function buildMembershipSql(idColumn: string): string {
+  return `exists (select from group_members where group_id = ${idColumn} and user_id = $1)
+    and not ${buildRemovedSql('group', idColumn)}`;
 }
 
 export function buildInstantSql(column: string): string {

@@ -1,5 +1,8 @@
 import type { SharedCard } from '@tarelka/core/community/feed/cards';
-import { NOTIFICATION_KINDS } from '@tarelka/core/community/feed/memberEndpoints';
+import {
+  NOTIFICATION_KINDS,
+  type ModerationNotice,
+} from '@tarelka/core/community/feed/memberEndpoints';
 import { POST_REACTIONS, POST_TYPES } from '@tarelka/core/community/feed/post';
 import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { sql } from 'drizzle-orm';
@@ -17,6 +20,7 @@ import { createEnumCheck } from '../../../database/columns';
 import { media } from '../../platform/media/tables';
 import { authorColumn, orderColumns, userColumn } from '../../platform/sessions/columns';
 import { users } from '../../platform/sessions/tables';
+import { challenges } from '../challenges/tables';
 import { groupMessages } from '../groups/tables';
 
 const contentColumns = {
@@ -96,6 +100,9 @@ export const notifications = pgTable(
     postId: uuid('post_id').references(() => posts.id, { onDelete: 'cascade' }),
     commentId: uuid('comment_id').references(() => comments.id, { onDelete: 'cascade' }),
     messageId: uuid('message_id').references(() => groupMessages.id, { onDelete: 'cascade' }),
+    challengeId: uuid('challenge_id').references(() => challenges.id, { onDelete: 'cascade' }),
+    /** Has no foreign key, because it outlives its target. */
+    notice: jsonb('notice').$type<ModerationNotice & { excerpt: string }>(),
     isUnread: boolean('is_unread').notNull().default(true),
   },
   (table) => [
@@ -107,6 +114,7 @@ export const notifications = pgTable(
     index().on(table.postId, table.actorId),
     index().on(table.commentId),
     index().on(table.messageId),
+    index().on(table.challengeId, table.userId),
     createEnumCheck(table.kind, NOTIFICATION_KINDS),
   ],
 );

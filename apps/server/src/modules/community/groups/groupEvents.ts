@@ -21,18 +21,26 @@ const selectPreview = prepareQuery<MessagePreview>(
   `select ${PREVIEW_FIELDS} from group_messages m where m.id = $1`,
 );
 
+const selectGroupIds = prepareQuery<{ id: string }>(
+  'select group_id as id from group_members where user_id = $1',
+);
+
+export async function listRecipientIds(
+  database: Database,
+  groupId: string,
+  authorId?: string,
+): Promise<string[]> {
+  return (await selectRecipients(database, [groupId, authorId])).map(({ id }) => id);
+}
+
 export async function publishGroupEvent(
   database: Database,
   groupId: string,
   event: LiveEvent,
   authorId?: string,
 ): Promise<void> {
-  const recipients = await selectRecipients(database, [groupId, authorId]);
-  await broadcastLiveEvent(
-    database,
-    recipients.map(({ id }) => id),
-    { ...event, id: groupId },
-  );
+  const recipientIds = await listRecipientIds(database, groupId, authorId);
+  await broadcastLiveEvent(database, recipientIds, { ...event, id: groupId });
 }
 
 export async function publishMembershipChange(
@@ -42,6 +50,12 @@ export async function publishMembershipChange(
 ): Promise<void> {
   await publishLiveEvent(database, [userId], { topic: GROUP_TOPIC, id: groupId });
   await publishGroupEvent(database, groupId, { topic: MEMBERS_TOPIC });
+}
+
+/** Makes each group of `userId` reload its members and its owner. */
+export async function publishMemberStatusChange(database: Database, userId: string): Promise<void> {
+  for (const { id } of await selectGroupIds(database, [userId]))
+    await publishGroupEvent(database, id, { topic: MEMBERS_TOPIC });
 }
 
 export async function publishNewMessage(

@@ -6,17 +6,25 @@ import {
   type JoinedGroup,
 } from '@tarelka/core/community/groups/group';
 import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import { PAGE_SIZE, type Page } from '@tarelka/core/platform/api/paging';
-import { runTransaction, type DatabasePool } from '../../../database/connection';
+import { runTransaction, type Database, type DatabasePool } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
 import { definePlannedQuery, prepareQuery } from '../../../database/preparedQuery';
 import { prepareMemberPageQuery, prepareRowQuery } from '../feed/queries';
-import { buildAuthorVisibilitySql, buildInstantSql, buildMemberSql } from '../feed/sqlFragments';
+import {
+  buildAuthorVisibilitySql,
+  buildInstantSql,
+  buildMemberSql,
+  buildRemovedSql,
+} from '../feed/sqlFragments';
 import { IS_MESSAGE_VISIBLE } from './messageRepository';
 
-/** The owner of the group with alias `g`: the member who joined first. */
-export const OWNER_ID_SQL =
-  '(select user_id from group_members where group_id = g.id order by position limit 1)';
+/** The owner of group `g`: the earliest member who is not suspended, or else the earliest member. */
+export const OWNER_ID_SQL = `coalesce(
+  (select user_id from group_members candidate where group_id = g.id
+    and not exists (select from suspensions where user_id = candidate.user_id) order by position limit 1),
+  (select user_id from group_members where group_id = g.id order by position limit 1))`;
 
 /** The unread messages of the row of `group_members` with alias `membership`. */
 export const UNREAD_COUNT_SQL = `(select count(*)::int from (select from group_messages m
@@ -35,29 +43,37 @@ const GROUP_FIELDS = `g.position, g.id, g.name, g.description, g.icon_id as "ico
   (select count(*)::int from group_members where group_id = g.id) as "memberCount",
   case when membership.user_id = ${OWNER_ID_SQL} then 'owner'
     when membership.user_id is not null then 'member' end as role`;
-const GROUP_SOURCE = `from groups g
+const GROUP_SOURCE = `from (select * from groups where not ${buildRemovedSql('group', 'groups.id')}) g
   left join group_members membership on membership.group_id = g.id and membership.user_id = $1`;
 const GROUP_SELECTION = `select ${GROUP_FIELDS} ${GROUP_SOURCE}`;
 const IS_MEMBER = 'membership.user_id is not null';
-const IS_JOINABLE = `not g.is_hidden and ${buildAuthorVisibilitySql(OWNER_ID_SQL)}
-  and not exists (select from group_bans where group_id = g.id and user_id = $1)`;
+const IS_BANNED = 'exists (select from group_bans where group_id = g.id and user_id = $1)';
+const IS_JOINABLE = `not g.is_hidden and ${buildAuthorVisibilitySql(OWNER_ID_SQL)} and not ${IS_BANNED}`;
 
 export const selectGroup = prepareRowQuery<Group>(
   'group',
   `${GROUP_SELECTION} where g.id = $2 and (${IS_MEMBER} or g.is_public and ${IS_JOINABLE})`,
 );
 
-const INVITED_GROUP_SELECTION = `${GROUP_SELECTION}
-  where g.invite_code = $2 and (${IS_MEMBER} or ${IS_JOINABLE})`;
+/** `$1` is null for an anonymous viewer. */
+export const selectInvitedGroups = prepareQuery<Group>(`${GROUP_SELECTION}
+  where g.invite_code = $2 and (${IS_MEMBER} or ${IS_JOINABLE})`);
 
-export const selectInvitedGroup = prepareRowQuery<Group>('group invite', INVITED_GROUP_SELECTION);
+const selectInviteRefusal = prepareRowQuery<{ isBanned: boolean }>(
+  'group invite',
+  `select ${IS_BANNED} as "isBanned" from groups g where g.invite_code = $2`,
+);
 
-/** Returns no row instead of throwing; `$1` is null for an anonymous viewer. */
-export const selectInvitedGroups = prepareQuery<Group>(INVITED_GROUP_SELECTION);
+/** `values` are the user id and the invite code. Only an unknown code fails with `not_found`. */
+export async function selectInvitedGroup(database: Database, values: unknown[]): Promise<Group> {
+  const [group] = await selectInvitedGroups(database, values);
+  if (group) return group;
+  throw (await selectInviteRefusal(database, values)).isBanned
+    ? new ApiError(404, 'removed_from_group', 'the owner removed the user from the invited group')
+    : new ApiError(404, 'group_closed', 'the invited group does not accept the user');
+}
 
-export const selectJoinedGroup = prepareRowQuery<
-  Group & { isHidden: boolean; inviteCode: string; version: number }
->(
+export const selectJoinedGroup = prepareRowQuery<Group & { inviteCode: string; version: number }>(
   'group',
   `select ${GROUP_FIELDS}, g.invite_code as "inviteCode", g.version::float8 ${GROUP_SOURCE}
   where g.id = $2 and ${IS_MEMBER}`,

@@ -100,8 +100,25 @@ export async function updateGroup(
   await publishGroupEvent(transaction, id, { topic: GROUP_TOPIC });
 }
 
+function assertAcceptingMembers({ id, isHidden }: Group): void {
+  if (isHidden)
+    throw new ApiError(409, 'group_under_review', `group ${id} accepts no members until review`);
+}
+
+/** Refuses while nobody could join with the code. */
+export async function getInviteCode(
+  database: Database,
+  userId: string,
+  groupId: string,
+): Promise<string> {
+  const group = await selectJoinedGroup(database, [userId, groupId]);
+  assertAcceptingMembers(group);
+  await assertNotSuspended(database, userId);
+  return group.inviteCode;
+}
+
 export async function resetInviteCode(operation: Operation, groupId: string): Promise<string> {
-  await lockOwnedGroup(operation, groupId);
+  assertAcceptingMembers(await lockOwnedGroup(operation, groupId));
   const inviteCode = createInviteCode();
   await operation.transaction.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
   await appendJournalEntry(operation.transaction, inviteResetEntry, { groupId });
@@ -123,6 +140,15 @@ export async function joinGroup(
     throw new ApiError(409, 'group_full', `a group may have ${MAX_MEMBER_COUNT} members`);
   await addMember(operation, group.id);
   return selectGroup(transaction, [user.id, group.id]);
+}
+
+export async function setGroupHidden(
+  transaction: Transaction,
+  groupId: string,
+  isHidden: boolean,
+): Promise<void> {
+  await transaction.update(groups).set({ isHidden }).where(eq(groups.id, groupId));
+  await publishGroupEvent(transaction, groupId, { topic: GROUP_TOPIC });
 }
 
 export async function deleteGroup(transaction: Transaction, groupId: string): Promise<void> {

@@ -72,6 +72,9 @@ test('a removed member can neither read nor return', async () => {
     endpoints.acceptGroupInviteEndpoint,
   ])
     await expect(boris.callEndpoint(endpoint, { params: group })).rejects.toMatchObject(NOT_FOUND);
+  await expect(
+    boris.callEndpoint(endpoints.getGroupInviteEndpoint, { params: group }),
+  ).rejects.toMatchObject({ code: 'removed_from_group' });
 });
 
 test('a group passes to the next member and ends with the last', async () => {

@@ -5,13 +5,17 @@ import { preparePageQuery } from '../../../database/pageQuery';
 import { prepareQuery } from '../../../database/preparedQuery';
 import type { SessionUser } from '../../platform/sessions/sessionRepository';
 import { prepareRowQuery } from '../feed/queries';
-import { buildInstantSql, buildMemberSql, buildVisibilitySql } from '../feed/sqlFragments';
+import {
+  buildInstantSql,
+  buildMembershipSql,
+  buildMemberSql,
+  buildVisibilitySql,
+} from '../feed/sqlFragments';
 
 const MAX_CHANGE_COUNT = 100;
 
 export const IS_MESSAGE_VISIBLE = `not m.is_deleted and ${buildVisibilitySql('m')}`;
-const IS_READABLE = `${IS_MESSAGE_VISIBLE}
-  and exists (select from group_members where group_id = m.group_id and user_id = $1)`;
+const IS_READABLE = `${IS_MESSAGE_VISIBLE} and ${buildMembershipSql('m.group_id')}`;
 const MESSAGE_FIELDS = `m.id, m.position, ${buildMemberSql('m.author_id')} as author, m.body,
   m.attachment, ${buildInstantSql('m.created_at')} as "createdAt",
   array(select json_build_object('reactionId', reaction_id, 'count', count(*), 'isOwn', bool_or(user_id = $1))
@@ -76,18 +80,14 @@ export const assignVersions = prepareQuery(`
   update group_messages m set version = counter.version - changed.index + 1
   from counter, unnest($2::uuid[]) with ordinality changed(id, index) where m.id = changed.id`);
 
-const selectAccessibleIds = prepareQuery(`
-  select m.id from group_messages m where m.id = any($2) and (${IS_READABLE} or $3 and exists (
-    select from reports where target_type = 'message' and target_id = m.id and is_open))`);
+const selectReadableIds = prepareQuery(
+  `select m.id from group_messages m where m.id = any($2) and ${IS_READABLE}`,
+);
 
-/** A moderator outside the group sees a photo only while its message has an open report. */
 export async function canReadMessageMedia(
   database: Database,
   user: SessionUser,
   messageIds: string[],
 ): Promise<boolean> {
-  return (
-    (await selectAccessibleIds(database, [user.id, messageIds, user.role === 'moderator'])).length >
-    0
-  );
+  return (await selectReadableIds(database, [user.id, messageIds])).length > 0;
 }

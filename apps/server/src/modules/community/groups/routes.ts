@@ -14,6 +14,7 @@ import {
 import {
   banMember,
   createGroup,
+  getInviteCode,
   joinGroup,
   leaveGroup,
   markMessagesRead,
@@ -60,7 +61,7 @@ export function registerGroupRoutes(server: FastifyInstance): void {
   );
 
   registerEndpoint(server, endpoints.getInviteLinkEndpoint, async ({ user, params }) =>
-    buildLink((await selectJoinedGroup(database, [user.id, params.id])).inviteCode),
+    buildLink(await getInviteCode(database, user.id, params.id)),
   );
   registerWriteEndpoint(server, endpoints.resetInviteLinkEndpoint, async (operation, { params }) =>
     buildLink(await resetInviteCode(operation, params.id)),

@@ -12,7 +12,7 @@ export async function appendAuditEntry(
 }
 
 export const selectAuditEntries = preparePageQuery<AuditEntry>(
-  `select e.position, e.position as id, e.action, e.target_type as "targetType", e.excerpt, e.note,
+  `select e.position, e.position as id, e.action, e.target_type as "targetType", e.excerpt, e.reason, e.note,
     ${buildMemberSql('e.moderator_id')} as moderator,
     ${buildMemberSql('e.affected_user_id')} as "affectedUser",
     ${buildInstantSql('e.created_at')} as "createdAt"

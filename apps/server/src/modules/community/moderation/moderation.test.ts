@@ -109,7 +109,9 @@ test('three distinct reports hide a post from every list, its direct link and it
   expect((await findQueueItem(post.id)).content).toEqual({
     isHidden: true,
     text: '',
-    detailLines: ['Toasted granola', '200 g granola', 'Toast in a dry pan for 5 minutes.'],
+    card: expect.objectContaining({ title: 'Toasted granola' }),
+    stickerId: null,
+    detailLines: ['200 g granola', 'Toast in a dry pan for 5 minutes.'],
     mediaIds: [photo.id],
   });
   expect(
@@ -137,7 +139,7 @@ test('the queue keeps the reported text after its author deletes it', async () =
   await author.callEndpoint(posts.deletePostEndpoint, { params: post });
   expect(await findQueueItem(post.id)).toMatchObject({
     content: null,
-    reportedText: 'Buy my tea',
+    reportedVersions: [{ text: 'Buy my tea' }],
     author: { id: author.id },
   });
   await submitDecision('remove', 'post', post.id);
@@ -217,7 +219,10 @@ test('a report after a dismissed one of the same user reaches the queue', async 
   await submitReports([reader], 'user', author.id);
   await submitDecision('restore', 'user', author.id);
   await submitReports([reader, reader], 'user', author.id);
-  expect(await findQueueItem(author.id)).toMatchObject({ reportCount: 1, reportedText: 'Author' });
+  expect(await findQueueItem(author.id)).toMatchObject({
+    reportCount: 1,
+    content: { text: 'Author' },
+  });
 });
 
 test('a reporter who deletes the account and signs up again hides nothing', async () => {

@@ -1,8 +1,21 @@
-import { AUDIT_ACTIONS, AUDIT_TARGET_TYPES } from '@tarelka/core/community/moderation/endpoints';
+import {
+  AUDIT_ACTIONS,
+  AUDIT_TARGET_TYPES,
+  type ContentSnapshot,
+} from '@tarelka/core/community/moderation/endpoints';
 import { REPORT_REASONS, TARGET_TYPES } from '@tarelka/core/community/moderation/report';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { createEnumCheck } from '../../../database/columns';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createEnumCheck, createInstantColumn } from '../../../database/columns';
 import { authorColumn, orderColumns } from '../../platform/sessions/columns';
 import { users } from '../../platform/sessions/tables';
 
@@ -15,7 +28,8 @@ export const reports = pgTable(
     /** No foreign key: deleting the target must not erase its reports. */
     targetId: uuid('target_id').notNull(),
     ...authorColumn,
-    reportedText: text('reported_text').notNull(),
+    /** The reported version. Null once the report is closed or its author's account is deleted. */
+    snapshot: jsonb('snapshot').$type<ContentSnapshot>(),
     reporterId: uuid('reporter_id').references(() => users.id, { onDelete: 'set null' }),
     reason: text('reason', { enum: REPORT_REASONS }).notNull(),
     note: text('note').notNull(),
@@ -36,6 +50,29 @@ export const reports = pgTable(
   ],
 );
 
+/** A removed target stays in its table, inaccessible, until `expiresAt`. */
+export const removals = pgTable(
+  'removals',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    ...orderColumns,
+    targetType: text('target_type', { enum: TARGET_TYPES }).notNull(),
+    targetId: uuid('target_id').notNull(),
+    ...authorColumn,
+    snapshot: jsonb('snapshot').$type<ContentSnapshot>().notNull(),
+    reason: text('reason', { enum: REPORT_REASONS }).notNull(),
+    expiresAt: createInstantColumn('expires_at').notNull(),
+  },
+  (table) => [
+    unique().on(table.targetId, table.targetType),
+    index().on(table.position),
+    index().on(table.authorId),
+    index().on(table.expiresAt),
+    createEnumCheck(table.targetType, TARGET_TYPES),
+    createEnumCheck(table.reason, REPORT_REASONS),
+  ],
+);
+
 export const auditEntries = pgTable(
   'audit_entries',
   {
@@ -47,6 +84,7 @@ export const auditEntries = pgTable(
     targetId: uuid('target_id'),
     affectedUserId: uuid('affected_user_id').references(() => users.id, { onDelete: 'set null' }),
     excerpt: text('excerpt').notNull().default(''),
+    reason: text('reason', { enum: REPORT_REASONS }),
     note: text('note').notNull().default(''),
   },
   (table) => [

@@ -1,20 +1,31 @@
-import type { TargetType } from '@tarelka/core/community/moderation/report';
+import type { ContentSnapshot } from '@tarelka/core/community/moderation/endpoints';
+import type { ReportTarget, TargetType } from '@tarelka/core/community/moderation/report';
 import { eq } from 'drizzle-orm';
+import { revokeSignedUrls } from '../../platform/media/references';
 import { deleteComment, setCommentHidden } from '../feed/commentService';
-import { clearPublicProfile } from '../feed/memberService';
-import type { Operation } from '../feed/operation';
+import { clearPublicProfile, restorePublicProfile } from '../feed/memberService';
+import type { SystemOperation } from '../feed/operation';
 import type { PhotoSubject } from '../feed/photos';
 import { deletePost } from '../feed/postService';
+import { republishRecipe, unpublishRecipe } from '../feed/recipePublication';
 import { posts } from '../feed/tables';
-import { deleteGroup } from '../groups/groupService';
+import { deleteGroup, setGroupHidden } from '../groups/groupService';
 import { deleteMessage, updateMessages } from '../groups/messageService';
-import { groupMessages, groups } from '../groups/tables';
+import { groupMessages } from '../groups/tables';
 
-/** Both actions do nothing when the target no longer exists. */
+/** Each action does nothing when the target no longer exists. */
 interface TargetActions {
   /** Missing for a user, whom reports alone never hide. */
-  setHidden?: (operation: Operation, id: string, isHidden: boolean) => Promise<void>;
-  removeTarget: (operation: Operation, id: string) => Promise<void>;
+  setHidden?: (operation: SystemOperation, id: string, isHidden: boolean) => Promise<void>;
+  /** What a removal does besides hiding the target. */
+  onRemove?: (operation: SystemOperation, id: string) => Promise<void>;
+  onUndoRemoval?: (
+    operation: SystemOperation,
+    id: string,
+    snapshot: ContentSnapshot,
+  ) => Promise<void>;
+  /** Runs when the removal expires. */
+  deleteTarget?: (operation: SystemOperation, id: string) => Promise<void>;
   photoSubjectTypes?: readonly PhotoSubject['type'][];
 }
 
@@ -23,21 +34,41 @@ export const TARGET_ACTIONS: Record<TargetType, TargetActions> = {
     async setHidden({ transaction }, id, isHidden) {
       await transaction.update(posts).set({ isHidden }).where(eq(posts.id, id));
     },
-    removeTarget: deletePost,
+    onRemove: unpublishRecipe,
+    onUndoRemoval: republishRecipe,
+    deleteTarget: deletePost,
     photoSubjectTypes: ['post', 'postRecipe'],
   },
-  comment: { setHidden: setCommentHidden, removeTarget: deleteComment },
+  comment: { setHidden: setCommentHidden, deleteTarget: deleteComment },
   message: {
     setHidden: ({ transaction }, id, isHidden) =>
       updateMessages(transaction, eq(groupMessages.id, id), { isHidden }),
-    removeTarget: deleteMessage,
+    deleteTarget: deleteMessage,
     photoSubjectTypes: ['message'],
   },
   group: {
-    async setHidden({ transaction }, id, isHidden) {
-      await transaction.update(groups).set({ isHidden }).where(eq(groups.id, id));
-    },
-    removeTarget: ({ transaction }, id) => deleteGroup(transaction, id),
+    setHidden: ({ transaction }, id, isHidden) => setGroupHidden(transaction, id, isHidden),
+    deleteTarget: ({ transaction }, id) => deleteGroup(transaction, id),
   },
-  user: { removeTarget: clearPublicProfile, photoSubjectTypes: ['avatar'] },
+  user: {
+    onRemove: clearPublicProfile,
+    onUndoRemoval: restorePublicProfile,
+    photoSubjectTypes: ['avatar'],
+  },
 };
+
+/** The subject that keeps the photos of a target's snapshots stored, and readable by moderators. */
+export function getSnapshotSubject(
+  type: 'report' | 'removal',
+  { targetType, targetId }: ReportTarget,
+): PhotoSubject {
+  return { type, id: `${targetType}/${targetId.toLowerCase()}` };
+}
+
+export async function revokePhotoUrls(
+  { transaction }: SystemOperation,
+  { targetType, targetId }: ReportTarget,
+): Promise<void> {
+  for (const type of TARGET_ACTIONS[targetType].photoSubjectTypes ?? [])
+    await revokeSignedUrls(transaction, { type, id: targetId });
+}

@@ -4,7 +4,7 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import { lockAccount } from '../../account/premium/accountLock';
-import { addCredits, reverseCredits } from './ledgerRepository';
+import { addCredits, reverseCredits, type CreditKey } from './ledgerRepository';
 
 const selectLatestRecipeDay = prepareQuery<{
   date: LocalDate;
@@ -43,13 +43,13 @@ export async function creditPublicRecipe(
   await addCredits(transaction, [{ ...day, userId, reason: 'recipe', refId: recipeId }], timeMs);
 }
 
-/** Has no effect if `recipeId` is not credited. */
-export async function reversePublicRecipe(
+/** Has no effect if the user does not have `credit`. */
+export async function reverseCredit(
   transaction: Transaction,
   userId: string,
-  recipeId: string,
+  credit: CreditKey,
   timeMs: number,
 ): Promise<void> {
   await lockAccount(transaction, userId);
-  await reverseCredits(transaction, [{ userId, reason: 'recipe', refId: recipeId }], timeMs);
+  await reverseCredits(transaction, [{ ...credit, userId }], timeMs);
 }

@@ -13,9 +13,12 @@ import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { runTransaction } from '../../../database/connection';
 import { buildShownBadgeSql } from '../rewards/badgeRepository';
-import { creditChallenge, creditPublicRecipe, reversePublicRecipe } from './credits';
+import { creditChallenge, creditPublicRecipe, reverseCredit } from './credits';
 
 const TODAY = '2026-06-12';
+
+const reversePublicRecipe = (transaction, userId, refId, timeMs) =>
+  reverseCredit(transaction, userId, { reason: 'recipe', refId }, timeMs);
 
 const server = await startTestServer();
 afterAll(() => server.close());

@@ -41,8 +41,8 @@ export const productsModule: ServerModule = {
     registerEndpoint(server, listSubmissionsEndpoint, ({ query }) =>
       listSubmissions(database, query.cursor),
     );
-    registerEndpoint(server, decideSubmissionEndpoint, async ({ params, body }) => {
-      await decideSubmission(database, params.id, body);
+    registerEndpoint(server, decideSubmissionEndpoint, async ({ user, params, body }) => {
+      await decideSubmission(context, user, params.id, body);
       return {};
     });
     server.addHook('onListen', async () => {

@@ -24,6 +24,7 @@ export function RecipeCardView({ card, postId, isCompact }: RecipeCardViewProps)
   const { formatKcal } = useFormatters();
   const { formatDuration } = useRecipeFormatters();
   const facts = [
+    card.sourceAuthor && t('cards.author', { name: card.sourceAuthor }),
     card.minutes && formatDuration(card.minutes * 60),
     card.kcalPerServing && t('cards.perServing', { kcal: formatKcal(card.kcalPerServing) }),
   ].filter(Boolean);

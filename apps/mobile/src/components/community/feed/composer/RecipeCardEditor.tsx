@@ -1,6 +1,6 @@
 import { createRecipeCard } from '@tarelka/core/community/feed/cards';
 import { createRecipeSearch } from '@tarelka/core/cooking/recipes/recipeSearch';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipe, useRecipes } from '../../../../stores/cooking/recipes/recipeStore';
@@ -16,12 +16,23 @@ import { CardPreview, type CardEditorProps } from './CardPreview';
 
 const MAX_RESULT_COUNT = 10;
 
-function OwnRecipeList({ onSelect }: { onSelect: (recipeId: string) => void }): ReactElement {
+interface OwnRecipeListProps {
+  includesCopies: boolean;
+  onSelect: (recipeId: string) => void;
+}
+
+function OwnRecipeList({ includesCopies, onSelect }: OwnRecipeListProps): ReactElement {
   const { t } = useTranslation('community');
   const query = useRecipes();
   const catalog = useCatalog();
   const [searchText, setSearchText] = useState('');
-  const recipes = useMemo(() => query.data?.filter(({ isOwn }) => isOwn) ?? [], [query.data]);
+  const recipes = useMemo(
+    () =>
+      query.data?.filter(
+        ({ isOwn, sourceRecipeId }) => isOwn && (includesCopies || !sourceRecipeId),
+      ) ?? [],
+    [query.data, includesCopies],
+  );
   const searchRecipes = useMemo(() => createRecipeSearch(recipes, catalog), [recipes, catalog]);
   const results = searchRecipes(useDeferredValue(searchText)).slice(0, MAX_RESULT_COUNT);
   return (
@@ -42,7 +53,9 @@ function OwnRecipeList({ onSelect }: { onSelect: (recipeId: string) => void }): 
               ))}
             </ListGroup>
           ) : (
-            <Notice message={t('composer.noRecipes')}>
+            <Notice
+              message={t(includesCopies ? 'composer.noRecipes' : 'composer.noOriginalRecipes')}
+            >
               <Button
                 variant="text"
                 label={t('composer.writeRecipe')}
@@ -63,6 +76,7 @@ export function RecipeCardEditor({
   onCardChange,
 }: CardEditorProps<'recipe'>): ReactElement {
   const { t } = useTranslation('community');
+  const { contestId } = useLocalSearchParams<{ contestId?: string }>();
   const query = useRecipe(source.recipeId);
   const recipe = query.data;
   const card = useMemo(
@@ -70,7 +84,7 @@ export function RecipeCardEditor({
     [recipe],
   );
   const selectRecipe = (recipeId: string): void => onSourceChange({ kind: 'recipe', recipeId });
-  if (recipe === null) return <OwnRecipeList onSelect={selectRecipe} />;
+  if (recipe === null) return <OwnRecipeList includesCopies={!contestId} onSelect={selectRecipe} />;
   return (
     <>
       <CardPreview
@@ -80,6 +94,7 @@ export function RecipeCardEditor({
         onCardChange={onCardChange}
       />
       {recipe?.isOwn && <ListNote message={t('composer.recipeBecomesPublic')} />}
+      {recipe?.sourceRecipeId ? <Notice message={t('composer.recipeIsCopy')} /> : null}
       <Button variant="text" label={t('composer.changeRecipe')} onPress={() => selectRecipe('')} />
     </>
   );

@@ -2,12 +2,13 @@ import { MAX_COMMENT_LENGTH, type Post, type PostComment } from '@tarelka/core/c
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { FlatList, TextInput } from 'react-native';
 import { useCommunityFormatters } from '../../../../hooks/community/feed/useCommunityFormatters';
 import { useDraft } from '../../../../hooks/community/feed/useDraft';
 import { useAction } from '../../../../hooks/platform/common/useAction';
 import { createComment } from '../../../../stores/community/feed/postActions';
 import { useComments, usePost } from '../../../../stores/community/feed/postStore';
+import { showToast } from '../../../../stores/platform/common/toastStore';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
@@ -30,10 +31,13 @@ function PostDetail({ post }: { post: Post }): ReactElement {
   const { runAfterTerms, termsSheet } = useTermsGate();
   const comments = useComments(post.id);
   const inputRef = useRef<TextInput>(null);
+  const listRef = useRef<FlatList<PostComment>>(null);
   const submission = useAction(async () => {
     await createComment(post.id, { id, body, replyToId: parent?.id });
     clearDraft();
     inputRef.current?.blur();
+    if (comments.hasMore) showToast({ message: t('comments.added') });
+    else requestAnimationFrame(() => listRef.current?.scrollToEnd());
   });
 
   function startComment(newParent: PostComment | null): void {
@@ -76,6 +80,7 @@ function PostDetail({ post }: { post: Post }): ReactElement {
   return (
     <Screen title={t('post.title')} isScrollable={false} footer={!post.isHidden && footer}>
       <PagedList
+        ref={listRef}
         query={comments}
         header={
           <>

@@ -40,6 +40,7 @@ export function FeedView(): ReactElement {
       <PagedList
         query={query}
         itemHeight={220}
+        isAnchored
         emptyState={emptyState}
         header={
           <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>

@@ -14,6 +14,7 @@ import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
 import { Touchable } from '../../../ui/Touchable';
+import { ContestLink } from '../../contests/ContestLink';
 import { ContentMenuButton } from '../../moderation/ContentMenu';
 import { SharedCardView } from '../cards/SharedCardView';
 import { MemberLink } from '../shared/MemberLink';
@@ -75,6 +76,7 @@ export function PostCard({ post, onComment }: PostCardProps): ReactElement {
       {body !== '' && bodyText}
       {mediaIds.length > 0 && <PostPhotos mediaIds={mediaIds} />}
       {card && <SharedCardView card={card} postId={id} />}
+      {post.contest && <ContestLink contest={post.contest} />}
       {post.isHidden ? (
         <Notice tone="warning" message={t('post.hidden')} />
       ) : (

@@ -1,5 +1,7 @@
+import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateError } from '../../../../i18n/translateError';
 import { isNotFound } from '../../../../stores/platform/api/serverQueries';
 import type { QueryResult } from '../../../../stores/platform/sync/defineLocalQuery';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -9,7 +11,7 @@ import { Screen } from '../../../ui/Screen';
 interface ContentScreenProps<Data> {
   title: string;
   query: QueryResult<Data>;
-  /** Replaces the general explanation of a 404. */
+  /** Replaces the general explanation of `not_found`. */
   unavailableMessage?: string;
   children: (data: Data) => ReactNode;
 }
@@ -20,14 +22,19 @@ export function ContentScreen<Data>({
   ...screenProps
 }: ContentScreenProps<Data>): ReactNode {
   const { t } = useTranslation('community');
-  if (!isNotFound(screenProps.query.error))
+  const { error } = screenProps.query;
+  if (!(error instanceof ApiError && error.status === 404))
     return <QueryScreen<Data> skeletonHeights={[220, 64]} {...screenProps} />;
   return (
     <Screen title={screenProps.title}>
       <EmptyState
         icon="eye-off-outline"
         title={t('unavailable.title')}
-        message={unavailableMessage ?? t('unavailable.message')}
+        message={
+          isNotFound(error)
+            ? (unavailableMessage ?? t('unavailable.message'))
+            : translateError(error)
+        }
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../../../constants/theme';
@@ -12,22 +12,29 @@ import { QueryView } from '../../../ui/QueryView';
 import { Skeleton } from '../../../ui/Skeleton';
 
 const RENDERED_SCREEN_COUNT = 7;
+/** Items that a refresh adds or removes above the viewport do not move it, except near the top. */
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 };
 
 interface PagedListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
   query: PagedResult<Item>;
   header?: ReactNode;
   emptyState?: ReactNode;
   /** The usual height of an item, for the skeleton and the first render. */
   itemHeight?: number;
+  /** For a list that gains items at its top. */
+  isAnchored?: boolean;
   children: (item: Item, index: number) => ReactNode;
 }
 
 /** A padded list that fills its parent, loads pages while scrolling and reloads on a pull. */
 export function PagedList<Item extends { id: string }>({
+  ref,
   query,
   header,
   emptyState,
   itemHeight = 64,
+  isAnchored,
   children,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +42,9 @@ export function PagedList<Item extends { id: string }>({
   const refresh = useAction(reloadAllQueries);
   return (
     <FlatList
+      ref={ref}
       data={query.data}
+      maintainVisibleContentPosition={isAnchored ? SCROLL_ANCHORING : undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <Column gap="md" style={styles.item}>

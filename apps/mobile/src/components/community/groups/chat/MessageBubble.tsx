@@ -1,4 +1,5 @@
 import type { Message, MessageAttachment } from '@tarelka/core/community/groups/group';
+import { splitTextAtUrls } from '@tarelka/core/cooking/recipeImport/links';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +25,23 @@ function Attachment({ attachment }: { attachment: MessageAttachment }): ReactEle
   if (attachment.kind === 'sticker') return <Sticker id={attachment.stickerId} size={96} />;
   return (
     <MediaImage mediaId={attachment.mediaId} label={t('attachments.photo')} style={styles.photo} />
+  );
+}
+
+/** Links are only marked: a press on the bubble opens the menu that has their actions. */
+function MessageText({ body }: { body: string }): ReactElement {
+  return (
+    <AppText>
+      {splitTextAtUrls(body).map(({ text, url }, index) =>
+        url ? (
+          <AppText key={index} style={styles.link}>
+            {text}
+          </AppText>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
   );
 }
 
@@ -107,7 +125,7 @@ export function MessageBubble({
           <MemberName member={message.author} variant="smallStrong" color="accent" />
         )}
         {attachment && <Attachment attachment={attachment} />}
-        {body ? <AppText>{body}</AppText> : null}
+        {body ? <MessageText body={body} /> : null}
         {isStored ? <MessageFooter message={message} /> : <DeliveryStatus message={message} />}
       </Touchable>
     </Row>
@@ -126,5 +144,6 @@ const styles = StyleSheet.create({
   wideBubble: { width: 300, paddingTop: spacing.md },
   photo: { aspectRatio: 4 / 3, borderRadius: radii.card },
   reaction: { paddingHorizontal: 6, paddingVertical: 2, borderWidth: 1, borderRadius: radii.full },
+  link: { textDecorationLine: 'underline' },
   time: { marginLeft: 'auto' },
 });

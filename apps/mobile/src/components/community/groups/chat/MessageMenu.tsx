@@ -1,6 +1,7 @@
 import { REACTION_IDS, type Message, type ReactionId } from '@tarelka/core/community/groups/group';
+import { listMessageLinks, type MessageLink } from '@tarelka/core/community/groups/messageLinks';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../../hooks/community/feed/confirmAction';
 import { translateErrorCode } from '../../../../i18n/translateError';
@@ -11,11 +12,13 @@ import {
   queueMessage,
   type PendingMessage,
 } from '../../../../stores/community/groups/outboxStore';
-import { MenuSheet } from '../../../ui/MenuSheet';
+import { copyText } from '../../../../stores/platform/device/sharingActions';
+import { MenuSheet, type MenuItem } from '../../../ui/MenuSheet';
 import { Notice } from '../../../ui/Notice';
 import { UncroppedPhoto } from '../../feed/feed/PostPhotos';
 import { ContentMenu } from '../../moderation/ContentMenu';
 import { StickerGrid } from '../Sticker';
+import { listLinkMenuItems } from './linkMenuItems';
 
 export function PendingMessageMenu({
   message,
@@ -67,9 +70,23 @@ export function MessageMenu({
   onClose,
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
-  const { id, author, attachment, reactions } = message;
+  const { id, author, body, attachment, reactions } = message;
   const isOwn = useOwnUserId() === author?.id;
   const ownReactionId = reactions.find((reaction) => reaction.isOwn)?.reactionId ?? null;
+  const [selectedLink, setSelectedLink] = useState<MessageLink | null>(null);
+  const links = selectedLink ? [selectedLink] : listMessageLinks(body);
+  const linkItems = links.flatMap((link): MenuItem[] =>
+    links.length === 1
+      ? listLinkMenuItems(link)
+      : [
+          {
+            title: link.url,
+            icon: 'link-outline',
+            keepsMenuOpen: true,
+            onPress: () => setSelectedLink(link),
+          },
+        ],
+  );
 
   function toggleReaction(reactionId: ReactionId): Promise<void> {
     onClose();
@@ -83,6 +100,12 @@ export function MessageMenu({
       author={author}
       onClose={onClose}
       items={[
+        ...linkItems,
+        body !== '' && {
+          title: t('chat.copyText'),
+          icon: 'copy-outline',
+          onPress: () => copyText(body),
+        },
         author !== null &&
           !isOwn && {
             title: t('chat.openProfile'),

@@ -1,6 +1,6 @@
 import { RECIPE_SERVINGS_RANGE, type Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAvoidedIngredient } from '../../../../hooks/cooking/planning/useAvoidedIngredient';
@@ -25,7 +25,18 @@ import { ShareSheet } from './ShareSheet';
 
 const SHEETS = { log: LogRecipeSheet, share: ShareSheet, menu: RecipeMenu };
 
-export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement {
+interface RecipeDetailScreenProps {
+  recipe: Recipe;
+  /** Shown under the heading. */
+  notice?: ReactNode;
+  onBeforeDelete?: () => Promise<void>;
+}
+
+export function RecipeDetailScreen({
+  recipe,
+  notice,
+  ...menuProps
+}: RecipeDetailScreenProps): ReactElement {
   const { t } = useTranslation(['recipes', 'planning']);
   const avoidedIngredient = useAvoidedIngredient()?.(recipe);
   const initialServings = useServingsParameter() ?? recipe.servings;
@@ -76,6 +87,7 @@ export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement
           <Tag icon="people-outline" color="accent" label={t('detail.familyRecipe')} />
         )}
       </RecipeHeading>
+      {notice}
       {avoidedIngredient !== undefined && (
         <Notice
           tone="warning"
@@ -111,7 +123,7 @@ export function RecipeDetailScreen({ recipe }: { recipe: Recipe }): ReactElement
           />
         </ListGroup>
       )}
-      {OpenSheet && <OpenSheet recipe={recipe} onClose={() => setSheetName(null)} />}
+      {OpenSheet && <OpenSheet {...menuProps} recipe={recipe} onClose={() => setSheetName(null)} />}
     </Screen>
   );
 }

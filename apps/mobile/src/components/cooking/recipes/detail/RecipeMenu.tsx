@@ -11,9 +11,12 @@ import { MenuSheet, type MenuItem } from '../../../ui/MenuSheet';
 
 export function RecipeMenu({
   recipe,
+  onBeforeDelete,
   onClose,
 }: {
   recipe: Recipe;
+  /** A rejection cancels the deletion. */
+  onBeforeDelete?: () => Promise<void>;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation(['recipes', 'common']);
@@ -32,7 +35,8 @@ export function RecipeMenu({
   }
 
   /** Leaves first, so that the screen never shows its not-found state. */
-  function closeAndDelete(): Promise<void> {
+  async function closeAndDelete(): Promise<void> {
+    await onBeforeDelete?.();
     navigateBack();
     return deleteRecipe(recipe);
   }

@@ -7,14 +7,31 @@ import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { Page } from '@tarelka/core/platform/api/paging';
 import { DAY_MS } from '@tarelka/core/platform/common/clock';
 import { and, eq } from 'drizzle-orm';
-import { runTransaction, type Database, type DatabasePool } from '../../../../database/connection';
+import { runTransaction, type Database, type Transaction } from '../../../../database/connection';
 import { preparePageQuery } from '../../../../database/pageQuery';
 import type { ServerContext } from '../../../../serverModule';
 import { enforceRateLimit } from '../../../platform/rateLimits/service';
+import type { SessionUser } from '../../../platform/sessions/sessionRepository';
 import { findProduct, replaceProduct } from '../repository';
 import { findProductByBarcode, getProduct } from '../service';
 import { productSubmissions, type ProductRow } from '../tables';
 import { convertLabelToProduct, lockBarcode, reconcileProduct } from './sharedProducts';
+
+declare module '../../../../serverModule' {
+  interface ServerModule {
+    /** Runs in the transaction of the decision. `description` has the product's name and barcode. */
+    onProductDecided?(
+      transaction: Transaction,
+      context: ServerContext,
+      moderator: SessionUser,
+      event: {
+        submissionId: string;
+        decision: SubmissionDecision['decision'];
+        description: string;
+      },
+    ): Promise<void>;
+  }
+}
 
 const REPORT_RATE_LIMIT = { name: 'productReport', maxCount: 100, windowMs: DAY_MS };
 
@@ -67,11 +84,12 @@ function applyLabel(product: ProductRow | null, labelRow: ProductRow): ProductRo
 }
 
 export function decideSubmission(
-  database: DatabasePool,
+  context: ServerContext,
+  moderator: SessionUser,
   id: string,
   body: SubmissionDecision,
 ): Promise<void> {
-  return runTransaction(database, async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     const isOpen = eq(productSubmissions.status, 'open');
     const [target] = await transaction
       .select()
@@ -105,5 +123,9 @@ export function decideSubmission(
         .where(and(eq(productSubmissions.barcode, barcode), isOpen));
     }
     await reconcileProduct(transaction, barcode);
+    const description = [(product ?? labelRow)?.name, barcode].filter(Boolean).join(' · ');
+    const event = { submissionId: id, decision: body.decision, description };
+    for (const serverModule of context.modules)
+      await serverModule.onProductDecided?.(transaction, context, moderator, event);
   });
 }

@@ -9,6 +9,13 @@ import type { SessionUser } from '../../../platform/sessions/sessionRepository';
 import { productSubmissions } from '../tables';
 import { convertLabelToProduct, lockBarcode, reconcileProduct } from './sharedProducts';
 
+declare module '../../../../serverModule' {
+  interface ServerModule {
+    /** True while `userId` may not show content to other users. */
+    isPublishingDenied?(transaction: Transaction, userId: string): Promise<boolean>;
+  }
+}
+
 export const OFFER_SUBJECT_TYPE = 'productOffer';
 const MAX_DAILY_SUBMISSION_COUNT = 200;
 
@@ -45,6 +52,8 @@ async function saveOffer(
   );
   // An error here would block the user's sync, so such a label only stays private.
   if (recentCount >= MAX_DAILY_SUBMISSION_COUNT || !convertLabelToProduct(barcode, label)) return;
+  for (const serverModule of context.modules)
+    if (await serverModule.isPublishingDenied?.(transaction, user.id)) return;
   const offers = await transaction
     .insert(productSubmissions)
     .values({
