@@ -58,7 +58,7 @@ export function ScoreOverview({ scores, bodyState }: ScoreOverviewProps): ReactE
   const { colors } = useTheme();
   return (
     <Card testID="score-overview" style={styles.card}>
-      <Row align="flex-start" justify="space-around" isWrapping style={styles.rings}>
+      <Row align="flex-start" justify="space-around" isWrapping gap="xs">
         {RING_NAMES.map((name) => (
           <RingButton key={name} name={name} scores={scores} />
         ))}
@@ -80,8 +80,7 @@ export function ScoreOverview({ scores, bodyState }: ScoreOverviewProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.xs },
-  rings: { columnGap: 0 },
+  card: { paddingHorizontal: 0 },
   ring: { alignItems: 'center', gap: spacing.xs },
   caption: { maxWidth: 80 },
   advice: {

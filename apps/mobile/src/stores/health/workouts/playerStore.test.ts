@@ -1,4 +1,5 @@
 import { setFieldValue } from '@tarelka/core/health/workouts/exerciseDrafts';
+import { moveToNextStep } from '@tarelka/core/health/workouts/player';
 import { getSessionKcal } from '@tarelka/core/health/workouts/sessions';
 import { endSetLog, extendRest, markSet } from '@tarelka/core/health/workouts/setLog';
 import { FakeNotificationScheduler } from '@tarelka/dev-fakes/FakeNotificationScheduler';
@@ -22,6 +23,7 @@ import {
   restartWorkout,
   saveFinishedWorkout,
   startWorkout,
+  updatePlayer,
   updateSetLog,
 } from './playerStore';
 import { findWorkout } from './workoutStore';
@@ -76,6 +78,12 @@ test('the exercise history follows a deletion and its undo', async () => {
   expect(await listExerciseUsages(records.database)).toMatchObject([
     { exerciseKey: 'barbellSquat', sessionCount: 1, lastDate: today },
   ]);
+});
+
+test('a double tap in the guided player advances one step', async () => {
+  await startWorkout(await findWorkout(records, 'morningMobility'));
+  await Promise.all([updatePlayer(moveToNextStep, 0), updatePlayer(moveToNextStep, 0)]);
+  expect((await readState()).stepIndex).toBe(1);
 });
 
 test('the rest alarm follows the timer', async () => {
