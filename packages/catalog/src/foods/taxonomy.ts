@@ -9,6 +9,7 @@ const rowSchema = z.object({
   names: createListSchema(z.string().min(1)),
   members: z.string().regex(/^[a-z0-9*@ -]+$/),
   groups: createListSchema(z.enum(FOOD_GROUPS)),
+  varieties: createListSchema(z.string().min(1)),
 });
 
 /** Compiles data/taxonomy. Throws when a member matches no everyday food or earlier kind. */
@@ -22,7 +23,7 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): FoodKind[] {
     return everydayIds.filter((id) => expression.test(id));
   }
 
-  return readDataTables('taxonomy', rowSchema).map(({ id, names, members, groups }) => {
+  return readDataTables('taxonomy', rowSchema).map(({ id, members, ...kind }) => {
     const foodIds = new Set<string>();
     for (const member of members.split(' ')) {
       const isRemoval = member.startsWith('-');
@@ -32,6 +33,6 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): FoodKind[] {
       for (const foodId of matchingIds) foodIds[isRemoval ? 'delete' : 'add'](foodId);
     }
     foodIdsByKindId.set(id, [...foodIds]);
-    return { names, groups, foodIds: [...foodIds] };
+    return { ...kind, foodIds: [...foodIds] };
   });
 }

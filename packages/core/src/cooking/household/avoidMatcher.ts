@@ -53,18 +53,14 @@ function isUnknownMixture(line: string, food: CatalogFood, catalog: Catalog): bo
   return mentions.length > 0 && mentions.every(({ stems }) => isMixtureName(stems));
 }
 
-/** True when `food` matched only a part of a neutral phrase, as kidney beans do in "coffee beans". */
+/** True when `food` matched only one word of a longer name, as kidney beans do in "coffee beans". */
 function isSpuriousMatch(line: string, food: CatalogFood, catalog: Catalog): boolean {
   const foodStems = listNameStems(food).flat();
   const lineStems = listStems(line);
   const sharedStems = lineStems.filter((stem) => foodStems.includes(stem));
   return findMentions(lineStems, catalog).some(
-    ({ food: namedFood, kind, presets, stems }) =>
-      !namedFood &&
-      !kind &&
-      presets.length === 0 &&
-      sharedStems.length === 1 &&
-      containsPhrase(stems, [sharedStems]),
+    ({ stems }) =>
+      stems.length > 1 && sharedStems.length === 1 && containsPhrase(stems, [sharedStems]),
   );
 }
 

@@ -15,6 +15,8 @@ export interface Mention {
   food?: CatalogFood;
   presets: NamedPreset[];
   kind?: FoodKind;
+  /** The kind of which the name is a variety. */
+  parentKind?: FoodKind;
 }
 
 const MAX_CACHED_WORD_COUNT = 50_000;
@@ -73,6 +75,7 @@ function buildTrie(catalog: Catalog): NameNode {
   }
   for (const kind of catalog.readTaxonomy()) {
     for (const name of kind.names) insertName(root, listStems(name)).kind = kind;
+    for (const name of kind.varieties) insertName(root, listStems(name)).parentKind = kind;
   }
   for (const phrase of NEUTRAL_PHRASES.split(',')) insertName(root, listStems(phrase));
   return root;
@@ -94,8 +97,8 @@ export function findMentions(stems: readonly string[], catalog: Catalog): Mentio
       endIndex = index + 1;
     }
     if (meaning) {
-      const { food, presets, kind } = meaning;
-      mentions.push({ food, presets, kind, stems: stems.slice(startIndex, endIndex) });
+      const { food, presets, kind, parentKind } = meaning;
+      mentions.push({ food, presets, kind, parentKind, stems: stems.slice(startIndex, endIndex) });
     }
     startIndex = endIndex;
   }

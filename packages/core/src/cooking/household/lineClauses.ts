@@ -23,13 +23,13 @@ export const FLESH_GROUPS: readonly FoodGroup[] = [...MEAT_GROUPS, 'fish', 'shel
 const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
   {
     pattern:
-      /\bvegan\b|plant[- ]based|веганск\S*|растительн\S*(?= (?:молок|слив|сыр|фарш|йогурт|мяс))|(?<=(?:молок|слив[ко]|сыр|фарш|йогурт)\S* )растительн\S*/,
+      /\bvegan\b|plant[- ]based|\bplant(?= butter)|веганск\S*|растительн\S*(?= (?:молок|слив|сыр|фарш|йогурт|мяс))|(?<=(?:молок|слив[ко]|сыр|фарш|йогурт)\S* )растительн\S*/,
     groups: [...FLESH_GROUPS, 'milk', 'egg', 'honey'],
   },
   { pattern: /\bvegetarian\b|вегетарианск\S*/, groups: FLESH_GROUPS },
   {
     pattern:
-      /\bmeatless\b|meat[- ]?free|\bquorn\b|без мяса|(?<=\bsoya? )mince|(?<=соев\S* )фарш\S*/,
+      /\bmeatless\b|meat[- ]?free|\bquorn\b|\b(?:beyond|impossible)(?= (?:meat|beef|burger|sausage))|без мяса|(?<=\bsoya? )mince|(?<=соев\S* )фарш\S*/,
     groups: MEAT_GROUPS,
   },
   { pattern: /(?:dairy|milk)[- ]?free|non[- ]?dairy|безмолочн\S*|без молока/, groups: ['milk'] },
@@ -39,7 +39,7 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
     groups: ['milk'],
     namesBase: true,
   },
-  { pattern: /gluten[- ]?free|безглютен\S*|без глютена/, groups: ['gluten'] },
+  { pattern: /gluten[- ]?free|\bgf\b|безглютен\S*|без глютена/, groups: ['gluten'] },
   { pattern: /egg[- ]?free|\beggless\b|без яиц/, groups: ['egg'] },
   { pattern: /\b(?<!tree[- ])nut[- ]?free|без орехов/, groups: ['treeNuts', 'peanuts'] },
   { pattern: /tree[- ]nut[- ]?free/, groups: ['treeNuts'] },
@@ -57,7 +57,7 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
 
 /** Every claim contains one of these; the test spares most lines the patterns above. */
 const CLAIM_HINT_PATTERN =
-  /free|less|veg[ae]|plant|non|quorn|oat|soy|cashew|hemp|almond|без|вег[ае]|растительн|соев|овсян/i;
+  /free|less|veg[ae]|plant|non|gf|quorn|beyond|impossible|oat|soy|cashew|hemp|almond|без|вег[ае]|растительн|соев|овсян/i;
 /** Group 1 is a conjunction: the text after it is about another food. */
 const BOUNDARY_PATTERN = /[\s,;()]+(or|and|with|plus|или|либо|и|с|со)\s|[,;()]|\s[-–—]\s/;
 /** "Vegan if needed" leaves the choice to the cook, so it promises nothing. */

@@ -34,6 +34,6 @@ export const PRESET_NAMES: Record<NamedPreset, string> = {
 /** Phrases that contain the name of a food without meaning that food. */
 export const NEUTRAL_PHRASES =
   'egg plant, chicken egg, olive oil, pasta sauce, sweet potato, soy cheese, lambs lettuce, butter bean, ' +
-  'coffee bean, cocoa bean, bean curd, паста том ям, паста мисо, паста карри, ' +
+  'coffee bean, cocoa bean, tonka bean, bean curd, lemon thyme, lemon balm, lemon verbena, паста том ям, паста карри, ' +
   'butter lettuce, cream of tartar, cocoa butter, crab meat, coconut meat, куриное яйцо, оливковое масло, ' +
   'сладкий картофель, соевый сыр, сыр тофу, мускатный орех, кокосовый орех';

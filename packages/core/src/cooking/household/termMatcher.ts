@@ -61,7 +61,7 @@ export function createResolvedMatcher(
     return isMatch;
   }
 
-  function matchesMention({ food, presets, kind }: Mention): boolean {
+  function matchesMention({ food, presets, parentKind, kind = parentKind }: Mention): boolean {
     if (presets.length > 0) return presets.some((preset) => groups.has(preset));
     return (
       matchesFoodId(food?.id ?? null) || Boolean(kind?.foodIds.every((id) => namedFoodIds.has(id)))
@@ -83,7 +83,10 @@ export function createResolvedMatcher(
     const matches = listMatches(text.replace(NEGATED_WORD_PATTERN, ' '));
     if (!knownFood || matches.length === 0) return matches.length > 0;
     const knownStems = listNameStems(knownFood).flat();
-    return matches.some(({ stems }) => !containsPhrase(knownStems, [stems]));
+    // The taxonomy knows a variety better than the nutrient match does.
+    return matches.some(
+      ({ stems, parentKind }) => parentKind !== undefined || !containsPhrase(knownStems, [stems]),
+    );
   }
 
   return { matchesGroup: (group) => groups.has(group), matchesFoodId, matchesText };

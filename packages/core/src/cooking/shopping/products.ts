@@ -14,14 +14,12 @@ const DEFAULT_STAPLE_IDS = [TAP_WATER_ID, 'salt', 'black-pepper'];
 const EQUIVALENT_FOOD_IDS = new Map([['milk-2-5', 'milk']]);
 const RAW_QUALIFIER_PATTERN = /, raw$|,? сыр(ой|ая|ое|ые)$/;
 
+export function removeRawQualifier(name: string): string {
+  return name.replace(RAW_QUALIFIER_PATTERN, '');
+}
+
 export function createFoodProduct({ id, name }: CatalogFood): Product {
-  return {
-    foodId: id,
-    name: {
-      en: name.en.replace(RAW_QUALIFIER_PATTERN, ''),
-      ru: name.ru.replace(RAW_QUALIFIER_PATTERN, ''),
-    },
-  };
+  return { foodId: id, name: { en: removeRawQualifier(name.en), ru: removeRawQualifier(name.ru) } };
 }
 
 export function createNamedProduct(name: string): Product {

@@ -66,6 +66,8 @@ export interface FoodKind {
   /** The everyday foods of the kind and of its subkinds. */
   foodIds: string[];
   groups: FoodGroup[];
+  /** Names of further members, which need not be catalog foods: "taleggio". */
+  varieties: string[];
 }
 
 export interface FoodSearchOptions {

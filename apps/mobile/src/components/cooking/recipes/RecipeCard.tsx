@@ -1,4 +1,5 @@
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { removeRawQualifier } from '@tarelka/core/cooking/shopping/products';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ function AvoidanceBadge({ ingredientName, eaterNames }: RecipeAvoidance): ReactE
       <AppText variant="caption" color="warning" numberOfLines={2} style={styles.badgeText}>
         {eaterNames.length > 0
           ? t('library.avoidedBy', { names: eaterNames.join(', '), count: eaterNames.length })
-          : t('library.avoided', { ingredient: ingredientName[language].replace(/, .*/, '') })}
+          : t('library.avoided', { ingredient: removeRawQualifier(ingredientName[language]) })}
       </AppText>
     </Row>
   );
