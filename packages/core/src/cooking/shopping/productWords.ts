@@ -17,7 +17,7 @@ const INCIDENTAL_WORDS = `a an the of some few more extra additional about your 
   очищенный растопленный размягченный мелко вареный отварной готовый сырой листья веточка стебель
   зубчик головка пучок филе ломтик долька кусок мякоть`;
 
-export interface ProductQualifier {
+interface ProductQualifier {
   /** The same in every language. */
   key: string;
   /** Matches normalized text. */

@@ -47,6 +47,7 @@ test('a logged soup is unchanged after its recipe is edited and deleted', async 
   const id = await createRecipe(createSampleRecipe({ title: 'Soup' }));
   await logRecipeServings(await readRecipe(id), 1, { date: '2026-06-12', meal: 'lunch' });
   await syncNow();
+  await syncNow();
   const entries = await listEntries(session.records, '2026-06-12');
   expect(entries).toMatchObject([
     { name: { en: 'Soup' }, inputMethod: 'recipe', content: { nutrients: { kcal: 400 } } },
