@@ -4,7 +4,8 @@ import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
 import type { BrandAlias, Vocabulary } from '@tarelka/core/food/catalog/vocabularyTypes';
 import {
   createNameEntry,
-  encodeName,
+  WORD_CLASSES,
+  type NameEntry,
   type NameRow,
 } from '@tarelka/core/food/parsing/matching/foodNames';
 import {
@@ -14,6 +15,7 @@ import {
   scanStandardTokens,
   type NameIndex,
 } from '@tarelka/core/food/parsing/matching/nameIndex';
+import { isCyrillic } from '@tarelka/core/food/parsing/text/terms';
 import { skipTerms, type Token } from '@tarelka/core/food/parsing/text/tokens';
 import {
   classifyToken,
@@ -121,6 +123,24 @@ function addProduct(
     addName(index, food.id, [{ kind: 'word', text: term, term, start: 0, end: 0 }], rank),
     { genericHead, isBranded: true },
   );
+}
+
+/** Keeps the spelling of Russian words only, whose endings the grammar reads. */
+function encodeName({
+  rank,
+  words,
+  head,
+  connector,
+  genericHead,
+  isBranded = false,
+}: NameEntry): NameRow {
+  const wordRows = words.map(({ text, term, wordClass }): NameRow[1][number] => {
+    const classIndex = WORD_CLASSES.indexOf(wordClass);
+    return isCyrillic(text) && text !== term ? [term, classIndex, text] : [term, classIndex];
+  });
+  return connector || genericHead !== undefined
+    ? [rank, wordRows, head, connector ?? '', genericHead ?? head, isBranded]
+    : [rank, wordRows, head];
 }
 
 /** Builds the parser's name index and tables. Earlier `records` win ties. */

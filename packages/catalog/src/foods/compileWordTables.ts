@@ -1,7 +1,7 @@
 import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
-import { CUES, type Vocabulary } from '@tarelka/core/food/catalog/vocabularyTypes';
+import { CUES, type GenericFood, type Vocabulary } from '@tarelka/core/food/catalog/vocabularyTypes';
 import { buildRecord, groupBy } from '@tarelka/core/platform/common/collections';
-import { cueRows, substituteRows, wordRows } from './vocabularyTables';
+import { cueRows, genericFoodRows, substituteRows, wordRows } from './vocabularyTables';
 
 /**
  * Converts a cue phrase to a pattern over space-delimited words. `/` separates alternatives, `*`
@@ -24,7 +24,7 @@ function groupByTerm<Value>(pairs: readonly (readonly [string, Value])[]): [stri
   );
 }
 
-export function compileWordTables(): Pick<Vocabulary, 'wordLists' | 'substitutes' | 'cuePatterns'> {
+export function compileWordTables(): Pick<Vocabulary, 'wordLists' | 'substitutes' | 'genericFoods' | 'cuePatterns'> {
   return {
     wordLists: groupByTerm(
       wordRows
@@ -39,6 +39,9 @@ export function compileWordTables(): Pick<Vocabulary, 'wordLists' | 'substitutes
           ),
         ),
       ),
+    ),
+    genericFoods: genericFoodRows.flatMap(({ modifiers, kind, food }) =>
+      modifiers.map((word): [string, GenericFood] => [stemWord(word), { kind, foodId: food }]),
     ),
     cuePatterns: buildRecord(CUES, (cue) => {
       const phrases = cueRows.flatMap((row) => (row.cue === cue ? row.phrases : []));

@@ -1,6 +1,6 @@
 import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
 import {
-  CUES,
+  CUES, FOOD_KINDS,
   NOUN_CLASSES,
   REGIONS,
   WORD_LISTS,
@@ -65,6 +65,11 @@ export const wordRows = readDataTables(
 export const substituteRows = readDataTables(
   'substitutes',
   z.object({ words: textsSchema, substitutes: textsSchema }),
+);
+
+export const genericFoodRows = readDataTables(
+  'substitutes/foods',
+  z.object({ modifiers: textsSchema, kind: z.enum(FOOD_KINDS), food: z.string().min(1) }),
 );
 
 export const cueRows = readDataTables(

@@ -1,5 +1,7 @@
 import { getAmountGrams } from '@tarelka/core/food/foods/amount';
 import { expect, test } from 'vitest';
+import { genericFoodRows } from '../../src/foods/vocabularyTables';
+import { loadCatalog } from '../../src/loadCatalog';
 import { parseText, testSummaries } from './mealSummaries';
 
 function hasMarkedItem(text: string): boolean {
@@ -29,6 +31,13 @@ testSummaries('reads additions and preparations', [
   ['cheeseburger extra bacon', 'bacon-cheeseburger'],
   ['брокколи на пару', 'broccoli-boiled'],
   ['rice (70 g dry)', 'rice-dry 70 g'],
+  ['30 g of plain (Fritos) corn chips', 'fritos-original 30 g'],
+  ['chicken or turkey sausage', 'chicken-sausage'],
+  ['90 g of english muffin with raisins', 'english-muffin 90 g'],
+  ['200 g of tamarind drink', 'fruit-punch 200 g'],
+  ['oatmeal made with butter, and an orange', 'oatmeal, butter, orange 1 medium'],
+  ['2 bagels with 1 tbsp of jam each', 'bagel 2 piece, jam 2 tbsp'],
+  ['orange juice from 3 oranges', 'orange-juice'],
   ['omelet 3 eggs', 'omelette 210 g'],
   ['an apple dipped in 30 g of honey', 'apple 1 medium, honey 30 g'],
   ['a bagel of 90 grams with 7 grams of butter', 'bagel 90 g, butter 7 g'],
@@ -45,6 +54,14 @@ test('a topping grows with the amount of its main food', () => {
   expect(getToppingGrams('3 bagels with jam')).toBe(3 * getToppingGrams('a bagel with jam'));
 });
 
+test.each([
+  ['eggs', 100],
+  ['hash browns', 55],
+  ['milk in my coffee', 31],
+])('"%s" starts with a default portion of %d g', (text, expected) => {
+  expect(getAmountGrams(parseText(text).items[0].amount)).toBeCloseTo(expected, 0);
+});
+
 test('a grande drink of a chain weighs its volume', () => {
   const [{ amount }] = parseText('grande starbucks latte').items;
   expect(getAmountGrams(amount)).toBeCloseTo(475, -1);
@@ -57,4 +74,8 @@ test.each([
   ['перекус калорий на 200', { meal: 'snack', nutrients: { kcal: 200 } }],
 ])('"%s" states energy', (text, expected) => {
   expect(parseText(text)).toMatchObject({ items: [], quickItems: [expected] });
+});
+
+test.each(genericFoodRows)('the generic food $food is in the catalog', ({ food }) => {
+  expect(loadCatalog().getFood(food)).toBeDefined();
 });

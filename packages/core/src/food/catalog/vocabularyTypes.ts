@@ -31,6 +31,9 @@ export const NOUN_CLASSES = [
   'isSideDish',
   /** Served over rice, pasta or potatoes rather than made with them. */
   'isSaucedDish',
+  'isSauce',
+  /** Baked or mixed into bread and snacks rather than added: "bagel with raisins". */
+  'isInclusion',
   'isGarnish',
   'isTortillaDish',
   'isTortillaFilling',
@@ -123,6 +126,14 @@ export const CUES = [
 ] as const;
 export type Cue = (typeof CUES)[number];
 
+export const FOOD_KINDS = ['softDrink', 'leanFish', 'fruit', 'vegetable', 'meat', 'solid'] as const;
+
+/** Replaces a food of `kind` whose names lack a modifier: any diet soda is like diet cola. */
+export interface GenericFood {
+  kind: (typeof FOOD_KINDS)[number];
+  foodId: string;
+}
+
 type Entries<Value> = [term: string, value: Value][];
 
 /** The parser's tables, compiled by the catalog build. Sequences are keyed by their first term. */
@@ -137,6 +148,7 @@ export interface Vocabulary {
   idioms: Entries<{ terms: string[] }[]>;
   /** The terms that may stand in for a term; closer ones occur more than once. */
   substitutes: Entries<string[]>;
+  genericFoods: Entries<GenericFood>;
   /** The source of a regular expression over a statement's text. */
   cuePatterns: Record<Cue, string>;
   senses: Entries<WordSense[]>;

@@ -30,6 +30,8 @@ const MIN_BULK_DENSITY = 0.25;
 const DENSITY_PER_DENSE_SHARE = 1.2;
 /** The share of a cup that pieces, such as dumplings, fill. */
 const PIECE_PACKING_SHARE = 0.6;
+/** Per 100 g. */
+export const MAX_SAVORY_SUGAR = 8;
 const MAX_CONDIMENT_GRAMS = 15;
 const MIN_DRINK_DENSITY = 0.85;
 
@@ -54,7 +56,8 @@ export function estimateDensity(food: Food): number {
   const { protein, fat, carbs, sugar } = food.per100g;
   // Water and sugar pack densely; starch, protein and fat leave air.
   const denseShare = 1 - ((protein ?? 0) + (fat ?? 0) + (carbs ?? 0) - (sugar ?? 0)) / 100;
-  const packing = isCountable(food) && getAisle(food) === 'other' ? PIECE_PACKING_SHARE : 1;
+  const isInPieces = isCountable(food) && getAisle(food) === 'other' && (sugar ?? 0) <= MAX_SAVORY_SUGAR;
+  const packing = isInPieces ? PIECE_PACKING_SHARE : 1;
   return (
     food.densityGPerMl ??
     BULK_DENSITIES[getAisle(food)] ??

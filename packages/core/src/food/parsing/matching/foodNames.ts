@@ -36,7 +36,7 @@ export interface FoodName extends NameEntry {
   noun: FoodNoun;
 }
 
-const WORD_CLASSES: readonly WordClass[] = ['content', 'variant', 'neutral', 'filler'];
+export const WORD_CLASSES: readonly WordClass[] = ['content', 'variant', 'neutral', 'filler'];
 
 export type NameRow = [
   foodIndex: number,
@@ -46,24 +46,6 @@ export type NameRow = [
   genericHead?: string,
   isBranded?: boolean,
 ];
-
-/** Keeps the spelling of Russian words only, whose endings the grammar reads. */
-export function encodeName({
-  rank,
-  words,
-  head,
-  connector,
-  genericHead,
-  isBranded = false,
-}: NameEntry): NameRow {
-  const wordRows = words.map(({ text, term, wordClass }): NameRow[1][number] => {
-    const classIndex = WORD_CLASSES.indexOf(wordClass);
-    return isCyrillic(text) && text !== term ? [term, classIndex, text] : [term, classIndex];
-  });
-  return connector || genericHead !== undefined
-    ? [rank, wordRows, head, connector ?? '', genericHead ?? head, isBranded]
-    : [rank, wordRows, head];
-}
 
 /** Decodes its food on first use, because most candidate names are only scored. */
 export class CatalogName implements FoodName {

@@ -1,5 +1,6 @@
+import type { GenericFood } from '../../catalog/vocabularyTypes';
+import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isDrink } from '../foodTraits';
-import { createTermPredicate, isCyrillic } from '../text/terms';
 import type { FoodMatch } from './foodMatch';
 import type { Lexicon } from './lexicon';
 
@@ -7,12 +8,6 @@ import type { Lexicon } from './lexicon';
 const MAX_UNSWEETENED_CARBS = 3;
 const MAX_VEGETABLE_SUGAR = 7;
 const MAX_LEAN_FISH_KCAL = 170;
-
-interface GenericFood {
-  name: { en: string; ru: string };
-  isModifier: (term: string, lexicon: Lexicon) => boolean;
-  isApplicable: (match: FoodMatch) => boolean;
-}
 
 export function isSoftDrink({ food, noun }: Pick<FoodMatch, 'food' | 'noun'>): boolean {
   const { carbs, protein } = food.per100g;
@@ -34,38 +29,19 @@ function isFruit({ food }: FoodMatch): boolean {
   );
 }
 
-const GENERIC_FOODS: GenericFood[] = [
-  {
-    name: { en: 'diet soda', ru: 'кола зеро' },
-    isModifier: (term, lexicon) => lexicon.isInList(term, 'sugarFree'),
-    isApplicable: isSoftDrink,
-  },
-  {
-    name: { en: 'fried fish', ru: 'рыба жареная' },
-    isModifier: createTermPredicate('fried breaded battered coated жареный'),
-    isApplicable: ({ food }) =>
-      getAisle(food) === 'seafood' && food.per100g.kcal < MAX_LEAN_FISH_KCAL,
-  },
-  {
-    name: { en: 'dried fruit', ru: 'сухофрукты' },
-    isModifier: createTermPredicate('dried сушеный вяленый'),
-    isApplicable: isFruit,
-  },
-  {
-    name: { en: 'canned fruit', ru: 'персики консервированные' },
-    isModifier: createTermPredicate('canned консервированный'),
-    isApplicable: isFruit,
-  },
-];
+const KIND_PREDICATES: Record<GenericFood['kind'], (match: FoodMatch) => boolean> = {
+  softDrink: isSoftDrink,
+  leanFish: ({ food }) => getAisle(food) === 'seafood' && food.per100g.kcal < MAX_LEAN_FISH_KCAL,
+  fruit: isFruit,
+  vegetable: (match) => getAisle(match.food) === 'produce' && !isFruit(match),
+  meat: ({ food }) => getAisle(food) === 'meat' && food.per100g.carbs === 0,
+  solid: ({ food }) => !isDrink(food) && !['drinks', 'dairy'].includes(getAisle(food)),
+};
 
-/**
- * Names a generic food that is closer than the match, whose name lacks a decisive modifier: "diet
- * ginger ale" is nearer to any diet soda than to ginger ale.
- */
-export function findGenericName(match: FoodMatch, lexicon: Lexicon): string | undefined {
-  const genericFood = GENERIC_FOODS.find(
-    ({ isModifier, isApplicable }) =>
-      match.unexplainedWords.some(({ term }) => isModifier(term, lexicon)) && isApplicable(match),
-  );
-  return genericFood?.name[isCyrillic(match.head) ? 'ru' : 'en'];
+/** Finds a food that is closer than `match`, whose names lack a decisive modifier. */
+export function findGenericFood(match: FoodMatch, lexicon: Lexicon): Food | undefined {
+  const genericFood = match.unexplainedWords
+    .flatMap(({ term }) => lexicon.genericFoods.get(term) ?? [])
+    .find(({ kind }) => KIND_PREDICATES[kind](match));
+  return genericFood && lexicon.catalog.getFood(genericFood.foodId);
 }

@@ -5,6 +5,7 @@ import {
   type BrandAlias,
   type Cue,
   type FoodNoun,
+  type GenericFood,
   type Region,
   type WordList,
   type WordSense,
@@ -32,6 +33,7 @@ interface Dictionary extends NameSource {
   listSubstitutes: (term: string) => readonly string[];
   /** `text` is normalized words with a space before and after each. */
   hasCue: (text: string, cue: Cue) => boolean;
+  genericFoods: ReadonlyMap<string, GenericFood>;
   idioms: ReadonlyMap<string, { terms: string[] }[]>;
   standardWords: ReadonlyMap<string, string>;
   senses: ReadonlyMap<string, WordSense[]>;
@@ -94,6 +96,7 @@ function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
     isInList: (term, list) => wordLists.get(term)?.includes(list) ?? false,
     listSubstitutes: (term) => substitutes.get(term) ?? [],
     hasCue: (text, cue) => getCuePattern(cue).test(text),
+    genericFoods: new Map(vocabulary.genericFoods),
     idioms: new Map(vocabulary.idioms),
     standardWords: new Map(vocabulary.standardWords),
     senses: new Map(vocabulary.senses),

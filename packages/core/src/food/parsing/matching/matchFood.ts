@@ -1,11 +1,10 @@
-import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import type { Food } from '../../foods/food';
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import { findMultiplier } from '../measures/numberWords';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
-import { findGenericName } from './genericFoods';
+import { findGenericFood } from './genericFoods';
 import type { Lexicon } from './lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
@@ -22,10 +21,7 @@ const MIN_DRY_FOOD_KCAL = 320;
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName, lexicon: Lexicon): boolean {
   if (!generic.noun.isCategoryNoun) return false;
-  if (generic.noun.isBreadDish)
-    return tokenizeText(specific.food.name.en).some(
-      (word) => lexicon.getNoun(stemWord(word)).isBreadDish,
-    );
+  if (generic.noun.isBreadDish) return specific.noun.isBreadDish;
   // Raisins have a cookie's carbohydrate but not its fat.
   if (
     getAisle(generic.food) === 'snacks' &&
@@ -121,10 +117,8 @@ export function matchFood(
 ): FoodMatch | null {
   if (!words.some(isContentWord)) return null;
   const match = matchCuratedFood(words, lexicon, headWord);
-  const genericName = match && findGenericName(match, lexicon);
-  const genericMatch = genericName && matchCuratedFood(scanWords(genericName, lexicon), lexicon);
-  if (match && genericMatch)
-    return { ...genericMatch, head: match.head, noun: match.noun, confidence: 'low' };
+  const genericFood = match && findGenericFood(match, lexicon);
+  if (genericFood) return { ...match, food: genericFood, unexplainedWords: [], confidence: 'low' };
   const unexplainedCount = countUnexplainedContent(match);
   if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 

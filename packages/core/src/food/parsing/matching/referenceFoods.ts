@@ -44,7 +44,6 @@ function hasSameSubject(
     words.some(({ term }) => term === subjectTerm);
   // The word "game" does not name "Game meat, elk".
   const hasWholePart = [firstPart, ...otherParts].some((part) => part.every(isQueryTerm));
-  const isCanned = subjectTerms.includes('canned');
   return (
     (head ? hasCategory || firstPart.includes(head) : hasWholePart) &&
     words.every(
@@ -58,7 +57,6 @@ function hasSameSubject(
         (subjectTerm) =>
           !lexicon.isHead(subjectTerm) ||
           isVariantModifier(subjectTerm) ||
-          (isCanned && lexicon.getNoun(subjectTerm).isCookingMedium) ||
           isQueryTerm(subjectTerm),
       )
   );

@@ -11,9 +11,9 @@ import { hasExplicitMeasure, isPartitive, type MeasuredWords, type Phrase } from
 const MIN_WEIGHT_NUMBER = 30;
 const DISTRIBUTIVE_WORD = /^(each|apiece|по|кажд..)$/;
 
-/** True when a weight in `clause` applies to each piece: "2 sausages, 50 g each". */
-export function isDistributive({ segments }: Clause): boolean {
-  return segments.some(({ words }) => words.some(({ text }) => DISTRIBUTIVE_WORD.test(text)));
+/** True when an amount applies to each piece: "2 sausages, 50 g each". */
+export function isDistributive({ words }: MeasuredWords): boolean {
+  return words.some(({ text }) => DISTRIBUTIVE_WORD.test(text));
 }
 
 /** Infers the unit of the second number in "2 eggs 120" or "2 бутылки по 0,5". */
@@ -93,7 +93,7 @@ function isSpecification({ words }: MeasuredWords, previous: Phrase, lexicon: Le
 export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   const { relation, segments } = clause;
   const endsWithMeasure = segments.slice(-1).some(isMeasureOnly);
-  const isPerUnit = isDistributive(clause);
+  const isPerUnit = segments.some(isDistributive);
   let previous: Phrase | undefined;
   return segments.map((segment) => {
     const phrase: Phrase = previous

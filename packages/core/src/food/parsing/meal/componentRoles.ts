@@ -8,8 +8,7 @@ import {
   isCountable,
   isDrink,
   isMeat,
-  isProduct,
-} from '../foodTraits';
+  isProduct, MAX_SAVORY_SUGAR } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import type { Component, DraftItem } from './dish';
@@ -18,7 +17,6 @@ import { hasTrailingMeasure } from './phrase';
 
 /** Thresholds per 100 g. */
 const MAX_VEGETABLE_KCAL = 70;
-const MAX_SAVORY_SUGAR = 8;
 const MIN_PATTY_PROTEIN = 10;
 const VARIETY_GRAMS = { min: 8, max: 45 };
 const MAX_TOPPING_GRAMS = 50;
@@ -51,8 +49,8 @@ export function isBreadComponent(main: DraftItem, item: DraftItem): boolean {
 }
 
 /** True for the meat or egg of a sandwich, as opposed to a topping such as bacon. */
-export function isMainFilling({ food, match, amount }: DraftItem): boolean {
-  return (isMeat(food) || match.head === 'egg') && getAmountGrams(amount) > MAX_TOPPING_GRAMS;
+export function isMainFilling({ food, amount }: DraftItem): boolean {
+  return isMeat(food) && getAmountGrams(amount) > MAX_TOPPING_GRAMS;
 }
 
 export function isTopping({ food, match, amount }: DraftItem): boolean {
@@ -69,9 +67,11 @@ export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): bool
   if (isDrink(main.food)) return food.per100g.kcal === 0;
   if (main.match.noun.isBurger && match.noun.isPatty)
     return (food.per100g.protein ?? 0) > MIN_PATTY_PROTEIN;
+  const isBakedOrSnack = ['snacks', 'bakery'].includes(getAisle(main.food));
+  if (isBakedOrSnack && match.noun.isInclusion) return true;
   const isConfection =
     isSweet(main) &&
-    ['snacks', 'bakery'].includes(getAisle(main.food)) &&
+    isBakedOrSnack &&
     main.food.defaultAmount.unit.key !== 'handful';
   if (isConfection && food.defaultAmount.unit.key === 'handful' && !match.noun.isSideDish)
     return true;
@@ -115,7 +115,7 @@ export function isPossibleKind(main: DraftItem, { relation, item }: Component): 
 function isAccompaniment(main: DraftItem, item: DraftItem): boolean {
   const { food, match } = item;
   if (
-    (food.ingredients.length > 0 || match.noun.isBreadDish || match.noun.isPizza) &&
+    food.ingredients.length > 0 &&
     !isCondiment(food)
   )
     return true;
@@ -152,7 +152,6 @@ export function isIncluded(
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
     isBreadComponent(main, item) ||
-    (relation === 'medium' && getAisle(main.food) === 'canned' && isSweet(main)) ||
     (main.match.noun.isTortillaDish && item.match.noun.isTortillaFilling) ||
     (main.match.noun.isBreadDish &&
       (relation === 'medium' || item.food.per100g.kcal <= MAX_VEGETABLE_KCAL)) ||

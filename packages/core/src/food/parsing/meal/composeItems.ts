@@ -4,6 +4,7 @@ import { isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isExactUnit } from '../measureUnits';
 import { isContentWord } from '../vocabulary/wordClasses';
+import { isDistributive } from './assignMeasures';
 import {
   isAdditive,
   isBreadComponent,
@@ -40,6 +41,8 @@ function isItemizedDish(
   const [firstPart] = measuredParts;
   if (!firstPart || isCoveredByMainMeasure(main, firstPart.item)) return false;
   const isMadeOf = firstPart.relation === 'madeOf';
+  // In "oatmeal made with water, and an orange" the amount belongs to a further food.
+  if (isMadeOf && firstPart !== parts[0] && !main.match.noun.isBreadDish) return false;
   // "An omelet of 4 egg whites" has another main ingredient than the catalog's omelet.
   if (measuredParts.length < 2)
     return (
@@ -48,12 +51,6 @@ function isItemizedDish(
       findIngredients(main.food, firstPart.item.match, lexicon).length === 0 &&
       getAmountGrams(firstPart.item.amount) > MIN_REPLACING_SHARE * getAmountGrams(main.amount)
     );
-  // In "meatloaf made with beef, a cup of rice and an egg" the amounts belong to further foods.
-  if (
-    isExactUnit(main.phrase.measure?.unit ?? null) ||
-    (isMadeOf && firstPart !== parts[0] && !main.match.noun.isBreadDish)
-  )
-    return false;
   const { head, noun } = main.match;
   const partTerms = parts.flatMap(({ item }) => item.phrase.words.map(({ term }) => term));
   // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
@@ -61,7 +58,7 @@ function isItemizedDish(
     (word) =>
       word.term === head ||
       !isContentWord(word) ||
-      !(isMadeOf ? lexicon.isHead(word.term) : lexicon.hasTerm(word.term)) ||
+      !lexicon.hasTerm(word.term) ||
       partTerms.includes(word.term),
   );
   if (!hasEveryNamedPart && !isDrink(main.food)) return false;
@@ -95,7 +92,6 @@ function inferAmountFromIngredient(main: DraftItem, item: DraftItem, lexicon: Le
 /** Applies a component with a stated amount; returns whether it remains an item of its own. */
 function applyMeasuredComponent(main: DraftItem, component: Component, lexicon: Lexicon): boolean {
   const { item } = component;
-  if (isImpliedPart(main, item) && !item.phrase.measure?.unit) return false;
   if (!isInsideDish(main, component) || isCoveredByMainMeasure(main, item)) return true;
   if (isBreadComponent(main, item) && main.food.ingredients.length === 0)
     return component.relation === 'with';
@@ -114,9 +110,13 @@ function applyUnmeasuredComponent(
   const isExtra = item.phrase.words.some(({ text }) => EXTRA_MARKER.test(text));
   if (isImpliedPart(main, item) || isVarietyOf(main, item, lexicon)) return isExtra;
   if (isAdditive(main, item)) {
+    if (relation === 'madeOf' && !main.match.noun.isBrewedDrink) return false;
     item.amount = getAdditiveAmount(item.food);
     return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
   }
+  // "milk in my coffee".
+  if (relation === 'medium' && !main.isAmountStated && isAdditive(item, main))
+    main.amount = getAdditiveAmount(main.food);
   // A scoop of powder is mixed into a whole glass.
   if (main.food.defaultAmount.unit.key === 'scoop' && isDrink(item.food)) return true;
   if (!isInsideDish(main, component)) {
@@ -128,28 +128,19 @@ function applyUnmeasuredComponent(
   item.amount = getFillingAmount(item.food);
   const isInWeight =
     isCoveredByMainMeasure(main, item) && !(relation === 'with' && isCondiment(item.food));
-  const isInCondiment = relation === 'madeOf' && isCondiment(main.food);
-  return (
-    isExtra ||
-    !(
-      isInWeight ||
-      isInCondiment ||
-      isIncluded(main, component, lexicon) ||
-      item.food.per100g.kcal === 0
-    )
-  );
+  return isExtra || !(isInWeight || isIncluded(main, component, lexicon));
 }
 
-/** Scales a topping by the portions of its main food, in halves: 3 toasts have 3 pats of butter. */
-function scaleTopping(main: DraftItem, item: DraftItem): DraftItem {
-  if (!hasExplicitMeasure(main.phrase) || item.isAmountStated || !isTopping(item)) return item;
+/** Returns how many of `item` go with `main`, in halves: 3 toasts have 3 pats of butter. */
+function computeToppingFactor(main: DraftItem, item: DraftItem): number {
+  if (!hasExplicitMeasure(main.phrase)) return 1;
+  if (item.isAmountStated)
+    return isDistributive(item.phrase) && !item.phrase.measure?.equivalent && !main.phrase.measure?.unit
+      ? (main.phrase.measure?.quantity ?? 1)
+      : 1;
+  if (!isTopping(item)) return 1;
   const minFactor = isCountable(main.food) && main.amount.quantity >= 1 ? 1 : 0.5;
-  const factor = clampNumber(
-    Math.round(2 * computePortionRatio(main)) / 2,
-    minFactor,
-    MAX_TOPPING_FACTOR,
-  );
-  return { ...item, amount: { ...item.amount, quantity: item.amount.quantity * factor } };
+  return clampNumber(Math.round(2 * computePortionRatio(main)) / 2, minFactor, MAX_TOPPING_FACTOR);
 }
 
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
@@ -176,7 +167,8 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
     if (relation === 'without') applyOmission(main, item, lexicon);
     if (item.phrase.isIngredientAmount) setIngredientAmount(main, item, lexicon);
     if (additions.includes(component) && applyComponent(main, component, lexicon)) {
-      items.push(scaleTopping(main, item));
+      const quantity = item.amount.quantity * computeToppingFactor(main, item);
+      items.push({ ...item, amount: { ...item.amount, quantity } });
       main.isGuess ||= !isMeasured && isPossibleKind(main, component);
     } else {
       main.start = Math.min(main.start, item.start);

@@ -1,4 +1,4 @@
-import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
@@ -36,7 +36,7 @@ function isNominative({ phrase, match }: DraftItem, lexicon: Lexicon): boolean {
 }
 
 /** Resolves "and" and commas, which continue the relation before them. */
-function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: Lexicon): Relation {
+function resolveRelation(item: DraftItem, next: Mention | undefined, { main, components }: Dish, lexicon: Lexicon): Relation {
   const { phrase } = item;
   const isIngredient = findIngredients(main.food, item.match, lexicon).length > 0;
   // "an omelet from three eggs".
@@ -50,7 +50,7 @@ function resolveRelation(item: DraftItem, { main, components }: Dish, lexicon: L
   if (previous === undefined) {
     const isUnmeasuredDrinkAdditive =
       main.match.noun.isBrewedDrink && isAdditive(main, item) && !phrase.measure;
-    return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item) ? 'with' : 'separate';
+    return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item, next) ? 'with' : 'separate';
   }
   if (previous === 'without') {
     const isRemovable =
@@ -79,21 +79,10 @@ function isNestedDish(
   const isFilling =
     main.match.noun.isBreadDish && !match.noun.isBreadDish && next?.relation === 'medium';
   if (phrase.relation === 'without' || isFilling) return false;
-  const hasLeadingMeasure = phrase.measure !== null && !hasTrailingMeasure(phrase);
-  // The eggs in "an omelet of 2 eggs with ham" have no components.
-  if (
-    hasComponent &&
-    hasLeadingMeasure &&
-    !next.measure &&
-    !main.match.noun.isCompositeDish &&
-    phrase.relation !== 'madeOf'
-  )
-    return true;
   return (
     (hasComponent || phrase.innerRelation !== undefined) &&
     (food.ingredients.length > 0 ||
-      match.noun.isCompositeDish ||
-      (getAisle(food) === 'frozen' && isCountable(food))) &&
+      match.noun.isCompositeDish) &&
     getAisle(food) !== 'condiments'
   );
 }
@@ -101,9 +90,7 @@ function isNestedDish(
 /** In "liver with onions 150 g" the measure is the dish's; in "tea with milk 30 ml" it is not. */
 function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean {
   const { item, relation } = component;
-  if (relation === 'without' || (relation === 'madeOf' && isCondiment(measuredMain.food)))
-    return true;
-  if (item.phrase.relation === 'comma' && !item.phrase.headWord) return false;
+  if (relation === 'without') return true;
   if (hasTotalWeight(item.phrase) && !isDrink(item.food) && !isCondiment(item.food)) return true;
   const unitKey = measuredMain.amount.unit.key;
   if (!['g', 'ml', 'oz', 'flOz'].includes(unitKey))
@@ -114,8 +101,7 @@ function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean
   const isPartOfMain =
     isInsideDish(measuredMain, component) ||
     // "rice with chicken and peas 300 g" does not weigh only the last of three foods.
-    (item.phrase.relation === 'and' && !isDrink(item.food) && mainRatio > 1) ||
-    isCoordinatedMixture(measuredMain, { ...item, isAmountStated: false });
+    (item.phrase.relation === 'and' && !isDrink(item.food) && mainRatio > 1);
   return (
     (isPartOfMain && mainRatio >= MIN_WHOLE_DISH_SHARE) ||
     Math.abs(Math.log(mainRatio)) <= Math.abs(Math.log(computePortionRatio(item)))
@@ -157,14 +143,21 @@ export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dis
   let dish: Dish | undefined;
   for (const [index, mention] of mentions.entries()) {
     if (!mention.match) {
-      if (dish && mention.relation === 'without') dish.main.isGuess = true;
       // The components of an unknown food do not belong to the food before it.
       const isListed = isCoordinated(mention) && dish?.components.length === 0;
       if (isListed || mention.relation === 'separate') dish = undefined;
       continue;
     }
     const item = createDraftItem(mention, mention.match, lexicon);
-    const relation = dish ? resolveRelation(item, dish, lexicon) : 'separate';
+    // The oranges of "orange juice from 3 oranges" are no further food.
+    if (
+      mention.relation === 'aside' &&
+      dish?.main.phrase.words.some(({ term }) => term === item.match.head && term !== dish?.main.match.head)
+    ) {
+      dish.main.isGuess = true;
+      continue;
+    }
+    const relation = dish ? resolveRelation(item, mentions[index + 1], dish, lexicon) : 'separate';
     if (dish && relation !== 'separate' && !isNestedDish(item, mentions[index + 1], dish)) {
       dish.components.push({ relation, item });
     } else if (mention.relation !== 'without') {

@@ -12,16 +12,7 @@ import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } fr
 const MAX_JOINED_PHRASE_COUNT = 3;
 /** A name with this many content words does not match two phrases by chance. */
 const MIN_DISTINCTIVE_WORD_COUNT = 3;
-const FILLING_AISLES: readonly Aisle[] = [
-  'meat',
-  'seafood',
-  'dairy',
-  'produce',
-  'grains',
-  'canned',
-  'condiments',
-  'spices',
-];
+const NON_FILLING_AISLES: readonly Aisle[] = ['other', 'bakery', 'frozen', 'snacks'];
 
 function isDistinctive({ words }: FoodName): boolean {
   return words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;
@@ -61,7 +52,7 @@ function isFullyExplained(
 ): boolean {
   const unmatchedWords = unexplainedWords.filter((word) =>
     first.words.includes(word)
-      ? isContentWord(word) && lexicon.hasTerm(word.term)
+      ? isContentWord(word) && lexicon.hasTerm(word.term) && !first.words.some(({ text }) => text === 'filled')
       : word.text !== 'fat',
   );
 
@@ -159,6 +150,7 @@ function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: L
   if (
     !head ||
     isCyrillic(head) ||
+    !lexicon.getNoun(head).isFilledDish ||
     last.relation !== 'and' ||
     last.words.filter(({ term }) => lexicon.isHead(term)).length < 2
   )
@@ -171,13 +163,7 @@ function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: L
       (phrase !== first && phrase.relation !== 'comma')
     )
       return false;
-    if (!FILLING_AISLES.includes(getAisle(food)) || food.ingredients.length > 0 || isDrink(food))
-      return false;
-    const isCounted = first.measure !== null && first.measure.unit === null;
-    return (
-      lexicon.getNoun(head).isFilledDish ||
-      (lexicon.getNoun(head).isCompoundHead && isCounted && !isCountable(food))
-    );
+    return !NON_FILLING_AISLES.includes(getAisle(food)) && !isDrink(food);
   });
 }
 

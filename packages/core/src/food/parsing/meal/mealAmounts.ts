@@ -1,7 +1,7 @@
 import { roundTo } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, PIECE_KEYS } from '../foodTraits';
+import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, isProduct, PIECE_KEYS } from '../foodTraits';
 import type { FoodMatch } from '../matching/foodMatch';
 import { findMultiplier } from '../measures/numberWords';
 import type { Measure } from '../measures/readMeasure';
@@ -36,6 +36,7 @@ const MIN_SINGLE_PIECE_GRAMS = 30;
 /** "A piece" of a heavier food, such as a melon, is a slice of it. */
 const MAX_WHOLE_PIECE_GRAMS = 450;
 const MIN_SERVING_PIECE_GRAMS = 40;
+const MAX_PAIRED_PIECE_GRAMS = 100;
 const DRINK_ADDITIVE_GRAMS = 30;
 const FILLING_GRAMS = { meat: 50, other: 30 };
 
@@ -103,7 +104,14 @@ function resolveDefaultAmount(
       ...describeAmount(1, 'serving', size),
       ...(isOnePiece && { unit: null }),
     });
-  const quantity = Math.min(food.defaultAmount.quantity, isOnePiece ? 1 : Infinity);
+  // "Eggs" are at least two, unlike "hash browns", whose name is a plural.
+  const isSeveralPieces =
+    headWord?.text.endsWith('s') === true &&
+    unit.key === 'piece' &&
+    unit.grams <= MAX_PAIRED_PIECE_GRAMS &&
+    !food.name.en.toLowerCase().replaceAll("'", '').includes(headWord.text) &&
+    !isProduct(food);
+  const quantity = isOnePiece ? Math.min(food.defaultAmount.quantity, 1) : Math.max(food.defaultAmount.quantity, isSeveralPieces ? 2 : 0);
   return { amount: { quantity, unit }, isEstimated: false };
 }
 

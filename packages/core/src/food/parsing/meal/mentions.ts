@@ -3,7 +3,9 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { readQuantity } from '../measures/quantities';
+import { getTextAt } from '../text/tokens';
+import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
 import { joinDishNames } from './joinDishNames';
 import { applyLaterAmounts, moveSubjects } from './laterAmounts';
 import { mergeLengths } from './lengths';
@@ -43,21 +45,40 @@ function isAdverbialPhrase(phrase: Phrase, lexicon: Lexicon): boolean {
   const match = matchName(words, lexicon);
   if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
   const lastContentWord = words.filter(isContentWord).pop();
-  const hasTrailingProse = relation === 'aside' && lastContentWord !== words[words.length - 1];
-  return match.unexplainedWords.some((word) =>
-    hasTrailingProse ? isContentWord(word) : word === lastContentWord,
-  );
+  return match.unexplainedWords.some((word) => word === lastContentWord);
+}
+
+/** Removes the parentheses inside a name: "sugar-free (Monster) energy drink". */
+function removeInnerParentheses(words: readonly Word[]): Word[] {
+  const removedIndexes = new Set<number>();
+  let openIndex = -1;
+  words.forEach(({ kind, text }, index) => {
+    if (text === ')' && openIndex >= 0 && isFoodWord(words[index + 1]))
+      removedIndexes.add(openIndex).add(index);
+    if (kind === 'symbol' || kind === 'number') openIndex = text === '(' ? index : -1;
+  });
+  return words.filter((_, index) => !removedIndexes.has(index));
+}
+
+/** Keeps the first of two alternative nouns: "chicken or turkey sausage". */
+function removeAlternatives(words: readonly Word[]): Word[] {
+  const isAlternativeAt = (index: number): boolean =>
+    /^(or|или)$/.test(getTextAt(words, index)) &&
+    [index - 1, index + 1].every(
+      (nounIndex) => words[nounIndex]?.wordClass === 'content' && !readQuantity(words, nounIndex),
+    );
+  return words.filter((_, index) => !isAlternativeAt(index) && !isAlternativeAt(index - 1));
 }
 
 /** Scans `text`, with implied words spelled out and one word for each product and length. */
 export function scanMealWords(text: string, lexicon: Lexicon): Word[] {
-  const words = moveSubjects(scanWords(text, lexicon));
+  const words = moveSubjects(removeInnerParentheses(scanWords(text, lexicon)));
   return mergeLengths(mergeProductNames(expandSenses(words, lexicon), lexicon));
 }
 
 /** Lists the foods that the `words` of `text` mention, in order. */
 export function listMentions(words: readonly Word[], text: string, lexicon: Lexicon): Mention[] {
-  const joinedPhrases = joinDishNames(splitPhrases(words, lexicon), lexicon);
+  const joinedPhrases = joinDishNames(splitPhrases(removeAlternatives(words), lexicon), lexicon);
   const phrases = joinedPhrases.flatMap((phrase) =>
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );

@@ -3,10 +3,11 @@ import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { getAisle, isCondiment, isCookedStarch, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
 import type { DraftItem } from './dish';
-import { hasTotalWeight, hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
+import { hasTotalWeight, hasTrailingMeasure, isCoordinated, isPartitive, type Mention, type Phrase } from './phrase';
 
 /** The weight of each part of a mixture, relative to its main food. */
 const PART_WEIGHTS = { coordinated: 1, added: 0.33 };
+const SAUCED_MIXTURE_GRAMS_PER_CUP = 230;
 
 function hasBulkMeasure({ measure }: Phrase): boolean {
   const unit = measure?.unit ?? null;
@@ -24,13 +25,14 @@ function canMix(main: DraftItem, item: DraftItem): boolean {
 }
 
 /** "A cup of beef and noodles" is one mixture, but "6 oz of salmon and rice" is two foods. */
-export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean {
+export function isCoordinatedMixture(main: DraftItem, item: DraftItem, next?: Mention): boolean {
   if (item.phrase.relation !== 'and' || !canMix(main, item)) return false;
-  const areStarches = isCookedStarch(main.food) && isCookedStarch(item.food);
+  const hasSauce = next?.match?.noun.isSauce === true && !isCoordinated(next) && next.relation !== 'separate';
+  const isOneDish = isCookedStarch(item.food) && (isCookedStarch(main.food) || (hasSauce && isPartitive(main.phrase)));
   if (item.isAmountStated)
     return (
       !main.isAmountStated &&
-      (areStarches ? hasTrailingMeasure(item.phrase) : hasTotalWeight(item.phrase))
+      (isOneDish ? hasTrailingMeasure(item.phrase) : hasTotalWeight(item.phrase))
     );
   const areVegetables = [main, item].every(({ food }) =>
     ['produce', 'frozen'].includes(getAisle(food)),
@@ -39,7 +41,7 @@ export function isCoordinatedMixture(main: DraftItem, item: DraftItem): boolean 
     item.food.defaultAmount.unit.key === 'cup' || isCookedStarch(item.food) || areVegetables;
   return (
     hasBulkMeasure(main.phrase) &&
-    (areStarches ||
+    (isOneDish ||
       (isPartitive(main.phrase) && main.phrase.measure?.unit === 'cup' && isServedByCup))
   );
 }
@@ -60,17 +62,25 @@ export function distributeMixtureAmount(
   if (!firstPart || !measure || !hasBulkMeasure(main.phrase)) return [main, ...additions];
   const isWeighedAfter = measure.start > firstPart.start;
   const isWeighedMeat = isMeat(main.food) && measure.unit !== 'cup';
+  const isMeasureOfAll =
+    isPartitive(main.phrase) ||
+    firstPart.match.noun.isGenericVegetable ||
+    (main.match.noun.isSaucedDish && !hasTrailingMeasure(main.phrase));
   const isEvenMixture =
     firstPart === additions[0] && firstPart.phrase.relation === 'and' && !main.phrase.innerRelation;
   if (
     !isWeighedAfter &&
     !isEvenMixture &&
-    (!(isPartitive(main.phrase) || firstPart.match.noun.isGenericVegetable) || isWeighedMeat)
+    (!isMeasureOfAll || isWeighedMeat)
   )
     return [main, ...additions];
   const getWeight = (item: DraftItem): number =>
     PART_WEIGHTS[item === firstPart && isEvenMixture ? 'coordinated' : 'added'];
-  const totalGrams = getAmountGrams(main.amount);
+  const hasSauce = additions.some(({ food }) => getAisle(food) === 'condiments');
+  const totalGrams =
+    isEvenMixture && hasSauce && measure.unit === 'cup'
+      ? main.amount.quantity * SAUCED_MIXTURE_GRAMS_PER_CUP
+      : getAmountGrams(main.amount);
   const gramsPerWeight = totalGrams / (1 + sumBy(parts, getWeight));
   const gramsByPart = new Map(
     parts.map((item) => [

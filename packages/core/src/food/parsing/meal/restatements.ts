@@ -45,12 +45,7 @@ function isCategoryOf(category: Mention, next: Mention, text: string, lexicon: L
   )
     return false;
   if (LIST_INTRODUCTION.test(getTextBetween(text, category, next)))
-    return (
-      isSameAisle ||
-      (lexicon.getNoun(noun).isGenericVegetable &&
-        next.match !== null &&
-        getAisle(next.match.food) === 'produce')
-    );
+    return isSameAisle || lexicon.getNoun(noun).isGenericVegetable;
   return (
     isSameAisle &&
     /^(fruit|cereal)$/.test(noun) &&

@@ -14,6 +14,7 @@ import {
 } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { findMeasureUnit, getUnitKind, isExactUnit, type MeasureUnit } from '../measureUnits';
+import { isCyrillic } from '../text/terms';
 import { isCookingMethod, isNeutralModifier } from '../vocabulary/modifiers';
 import { findStatedSize, isContentWord, type Word } from '../vocabulary/wordClasses';
 import { computePortionRatio, type DraftItem } from './dish';
@@ -74,6 +75,7 @@ function isContainerDoubtful(item: DraftItem): boolean {
 
 /** True for "a tall pike" and "a cava bowl", whose unit suggests another sense of the noun. */
 function isUnitImplausible(food: Food, unit: MeasureUnit | null): boolean {
+  if (unit === 'scoop') return isDrink(food);
   return unit === 'bowl' || unit === 'plate' || unit === 'slice'
     ? getAisle(food) === 'drinks'
     : getUnitKind(unit) === 'volume' && isMeat(food);
@@ -105,6 +107,8 @@ function isAmountDoubtful(item: DraftItem): boolean {
   return (
     (size !== 'medium' && size !== amount.unit.key && isProduct(food)) ||
     isPieceOfOtherFood(item) ||
+    // «Кусок мяса» is a slice or a whole portion.
+    (unit === 'slice' && isCyrillic(item.match.head) && item.match.noun.isMeatSpecies) ||
     (grams > MAX_UNWEIGHED.grams && amount.quantity > 2) ||
     ((isEstimated || FRAGMENT_UNITS.includes(unit)) &&
       getUnitKind(unit) === 'count' &&

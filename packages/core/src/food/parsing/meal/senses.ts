@@ -5,7 +5,7 @@ import { hasNameWithTerms } from '../matching/spelling';
 import { readQuantity } from '../measures/quantities';
 import { skipTerms, skipToken, type TextRange } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
-import type { Word } from '../vocabulary/wordClasses';
+import { isFoodWord, type Word } from '../vocabulary/wordClasses';
 
 const CONTEXT_WORD_COUNT = 7;
 
@@ -16,10 +16,6 @@ export function scanImpliedWords(
   lexicon: Lexicon,
 ): Word[] {
   return scanWords(text, lexicon).map((word) => ({ ...word, start, end }));
-}
-
-function isFoodWord(word: Word | undefined): boolean {
-  return word?.wordClass === 'content' || word?.wordClass === 'variant';
 }
 
 function hasSense(

@@ -77,10 +77,8 @@ function isOneFood(
     );
   if (isCyrillic(firstName.head))
     return firstName.words.length === 1 && isSameKind(secondName, firstName, lexicon);
-  if (isSameKind(firstName, secondName, lexicon))
-    return measure !== null || !isDrink(firstName.food) || secondName.words.length > 1;
-  if (measure?.unit)
-    return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
+  if (isSameKind(firstName, secondName, lexicon)) return measure !== null || !isDrink(firstName.food);
+  if (measure?.unit) return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
   const isModifier =
     !first.words.some(isPluralWord) &&
     !isDrink(firstName.food) &&

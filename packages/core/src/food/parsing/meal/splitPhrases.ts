@@ -116,7 +116,7 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
       isEatenAmount(clause) && phrases.length > 0
         ? 'comma'
         : combineRelations(pendingRelation, clause.relation);
-    const isPerUnit = isDistributive(clause);
+    const isPerUnit = clause.segments.some(isDistributive);
     const clausePhrases: Phrase[] = assignMeasures({ ...clause, relation }, lexicon).filter(
       (phrase) => hasExplicitMeasure(phrase) || hasSignificantWord(phrase),
     );

@@ -160,12 +160,11 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
     };
   }
   if (!nutrientsSchema.safeParse(nutrients).success) return { start, end };
-  // "2 bars 200 kcal" may give the energy of one bar, and the "600" of "lunch 600" is no name.
+  // "2 bars 200 kcal" may give the energy of one bar.
   const isAmbiguous =
     (basis === 'total' &&
       (line.quantity ?? 1) > 1 &&
-      estimate.kcal > nutrients.kcal * Math.sqrt(line.quantity ?? 1)) ||
-    /^\d+$/.test(foodText);
+      estimate.kcal > nutrients.kcal * Math.sqrt(line.quantity ?? 1));
   const needsReview =
     description.needsReview ||
     isAmbiguous ||

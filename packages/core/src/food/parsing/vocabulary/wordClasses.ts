@@ -41,6 +41,11 @@ export function isContentWord(word: Pick<Word, 'wordClass'>): boolean {
   return word.wordClass === 'content';
 }
 
+/** True for a word that names a food or changes its nutrients. */
+export function isFoodWord(word: Word | undefined): boolean {
+  return word?.wordClass === 'content' || word?.wordClass === 'variant';
+}
+
 const PRODUCT_TERM_PREFIX = '#';
 
 /** Returns the term under which the name index lists the products of `brand`. */
