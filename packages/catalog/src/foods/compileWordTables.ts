@@ -1,5 +1,9 @@
 import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
-import { CUES, type GenericFood, type Vocabulary } from '@tarelka/core/food/catalog/vocabularyTypes';
+import {
+  CUES,
+  type GenericFood,
+  type Vocabulary,
+} from '@tarelka/core/food/catalog/vocabularyTypes';
 import { buildRecord, groupBy } from '@tarelka/core/platform/common/collections';
 import { cueRows, genericFoodRows, substituteRows, wordRows } from './vocabularyTables';
 
@@ -24,7 +28,10 @@ function groupByTerm<Value>(pairs: readonly (readonly [string, Value])[]): [stri
   );
 }
 
-export function compileWordTables(): Pick<Vocabulary, 'wordLists' | 'substitutes' | 'genericFoods' | 'cuePatterns'> {
+export function compileWordTables(): Pick<
+  Vocabulary,
+  'wordLists' | 'substitutes' | 'genericFoods' | 'cuePatterns'
+> {
   return {
     wordLists: groupByTerm(
       wordRows

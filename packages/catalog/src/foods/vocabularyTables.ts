@@ -1,6 +1,7 @@
 import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
 import {
-  CUES, FOOD_KINDS,
+  CUES,
+  FOOD_KINDS,
   NOUN_CLASSES,
   REGIONS,
   WORD_LISTS,

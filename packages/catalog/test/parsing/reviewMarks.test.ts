@@ -18,6 +18,7 @@ test.each([
   ['an omitted sauce that the recipe lacks', 'tuna melt no ketchup', 'caesar salad no croutons'],
   ['the item of another chain', 'tim hortons double double', 'in n out double double'],
   ['a package of several servings', 'пачка пельменей', 'a can of cola'],
+  ['a zero after a name', 'yogurt 0 with honey', 'yogurt with honey'],
   ['a vague amount', 'most of a large fries', 'a large fries'],
   ['a grain weight that may be dry', 'rice 60 g', 'cooked rice 60 g'],
   ['a unit that suits another sense', 'a bowl of cava', 'a glass of cava'],
@@ -38,6 +39,9 @@ testSummaries('reads additions and preparations', [
   ['oatmeal made with butter, and an orange', 'oatmeal, butter, orange 1 medium'],
   ['2 bagels with 1 tbsp of jam each', 'bagel 2 piece, jam 2 tbsp'],
   ['orange juice from 3 oranges', 'orange-juice'],
+  ['грудка индейки 180 г в сыром виде', 'turkey-breast-raw 180 g'],
+  ['scrambled eggs with cheese, 3 eggs', 'scrambled-eggs 3 piece, cheese'],
+  ["an apple around three o'clock", 'apple 1 medium'],
   ['omelet 3 eggs', 'omelette 210 g'],
   ['an apple dipped in 30 g of honey', 'apple 1 medium, honey 30 g'],
   ['a bagel of 90 grams with 7 grams of butter', 'bagel 90 g, butter 7 g'],
@@ -69,6 +73,7 @@ test('a grande drink of a chain weighs its volume', () => {
 
 test.each([
   ['500 kcal lunch', { meal: 'lunch', nutrients: { kcal: 500 } }],
+  ['burrito 310 calories x2', { nutrients: { kcal: 620 } }],
   ['dinner 850', { meal: 'dinner', nutrients: { kcal: 850 } }],
   ['muffin (label said 420)', { nutrients: { kcal: 420 } }],
   ['перекус калорий на 200', { meal: 'snack', nutrients: { kcal: 200 } }],

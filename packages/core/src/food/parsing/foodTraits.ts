@@ -56,7 +56,8 @@ export function estimateDensity(food: Food): number {
   const { protein, fat, carbs, sugar } = food.per100g;
   // Water and sugar pack densely; starch, protein and fat leave air.
   const denseShare = 1 - ((protein ?? 0) + (fat ?? 0) + (carbs ?? 0) - (sugar ?? 0)) / 100;
-  const isInPieces = isCountable(food) && getAisle(food) === 'other' && (sugar ?? 0) <= MAX_SAVORY_SUGAR;
+  const isInPieces =
+    isCountable(food) && getAisle(food) === 'other' && (sugar ?? 0) <= MAX_SAVORY_SUGAR;
   const packing = isInPieces ? PIECE_PACKING_SHARE : 1;
   return (
     food.densityGPerMl ??

@@ -45,6 +45,8 @@ export function selectFoodForm(
 ): Food {
   const isCooked = words.some(({ term }) => isCookingMethod(term));
   const isRaw =
-    !isCooked && (defaultForm === 'raw' || words.some(({ term, wordClass }) => wordClass !== 'filler' && lexicon.isInList(term, 'raw')));
+    !isCooked &&
+    (defaultForm === 'raw' ||
+      words.some(({ term, wordClass }) => wordClass !== 'filler' && lexicon.isInList(term, 'raw')));
   return isRaw ? findRawForm(match, words, lexicon) : findCookedForm(match.food, lexicon);
 }

@@ -8,7 +8,6 @@ import { findGenericFood } from './genericFoods';
 import type { Lexicon } from './lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
-import { scanWords } from './scanWords';
 import { respellWords } from './spelling';
 
 /** Carbohydrate thresholds, in grams per 100 g. */
@@ -19,7 +18,7 @@ const NEGLIGIBLE_GRAMS = 1.5;
 const MIN_DRY_FOOD_KCAL = 320;
 
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
-export function isSameKind(specific: FoodName, generic: FoodName, lexicon: Lexicon): boolean {
+export function isSameKind(specific: FoodName, generic: FoodName): boolean {
   if (!generic.noun.isCategoryNoun) return false;
   if (generic.noun.isBreadDish) return specific.noun.isBreadDish;
   // Raisins have a cookie's carbohydrate but not its fat.
@@ -58,7 +57,7 @@ function matchSpecificName(
   if (!isCompleteMatch(specificMatch)) return match;
   if (isHeadUnexplained)
     return { ...specificMatch, unexplainedWords: [...specificMatch.unexplainedWords, headWord] };
-  return isSameKind(specificMatch.name, match.name, lexicon) ? specificMatch : match;
+  return isSameKind(specificMatch.name, match.name) ? specificMatch : match;
 }
 
 /** True when the modifier `term`, which the name lacks, agrees with the nutrients of `food`. */

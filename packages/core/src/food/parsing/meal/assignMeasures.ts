@@ -25,6 +25,11 @@ function inferEquivalentUnit({ quantity, unit, hasDecimalMark }: Measure): Measu
 
 /** Applies a measure that follows its food: "rice 200 g", "2 slices of bread, 30 g each". */
 export function attachTrailingMeasure(phrase: Phrase, measure: Measure, isPerUnit: boolean): void {
+  // The zero of "Fage 0" is a variety, not an amount.
+  if (measure.quantity === 0 && !measure.unit) {
+    phrase.isGuess = true;
+    return;
+  }
   const unit = inferEquivalentUnit(measure);
   phrase.measure =
     phrase.measure && hasExplicitMeasure(phrase) && unit

@@ -1,4 +1,5 @@
 import type { Lexicon } from '../matching/lexicon';
+import { CARDINAL_WORDS } from '../measures/numberWords';
 import { readQuantity } from '../measures/quantities';
 import { readMeasure, type MeasureReading } from '../measures/readMeasure';
 import { isCyrillic } from '../text/terms';
@@ -23,7 +24,10 @@ const NON_NUMERIC_AMOUNT = /^(little|side|touch|hint|lot|bit)$/;
 function skipNonFoodNumber(words: readonly Word[], index: number): number {
   const previousText = getTextAt(words, index - 1);
   const nextText = getTextAt(words, index + 1);
-  if (words[index]?.kind !== 'number') return index;
+  if (words[index]?.kind !== 'number')
+    return CARDINAL_WORDS.has(getTextAt(words, index)) && NON_FOOD_UNIT.test(nextText)
+      ? index + 2
+      : index;
   if (nextText === ':' && /^\d\d$/.test(getTextAt(words, index + 2))) return index + 3;
   const isListMarker = (index === 0 || previousText === '\n') && ['.', ')'].includes(nextText);
   if (isListMarker || NON_FOOD_UNIT.test(nextText)) return index + 2;

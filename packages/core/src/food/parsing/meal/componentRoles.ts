@@ -8,7 +8,9 @@ import {
   isCountable,
   isDrink,
   isMeat,
-  isProduct, MAX_SAVORY_SUGAR } from '../foodTraits';
+  isProduct,
+  MAX_SAVORY_SUGAR,
+} from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import type { Component, DraftItem } from './dish';
@@ -70,9 +72,7 @@ export function isImpliedPart(main: DraftItem, { food, match }: DraftItem): bool
   const isBakedOrSnack = ['snacks', 'bakery'].includes(getAisle(main.food));
   if (isBakedOrSnack && match.noun.isInclusion) return true;
   const isConfection =
-    isSweet(main) &&
-    isBakedOrSnack &&
-    main.food.defaultAmount.unit.key !== 'handful';
+    isSweet(main) && isBakedOrSnack && main.food.defaultAmount.unit.key !== 'handful';
   if (isConfection && food.defaultAmount.unit.key === 'handful' && !match.noun.isSideDish)
     return true;
   return match.noun.isStandardPart && (main.match.noun.isCompositeDish || isSweet(main));
@@ -114,11 +114,7 @@ export function isPossibleKind(main: DraftItem, { relation, item }: Component): 
 
 function isAccompaniment(main: DraftItem, item: DraftItem): boolean {
   const { food, match } = item;
-  if (
-    food.ingredients.length > 0 &&
-    !isCondiment(food)
-  )
-    return true;
+  if (food.ingredients.length > 0 && !isCondiment(food)) return true;
   if (isDrink(main.food))
     return isCountable(food) && getAisle(food) !== 'produce' && !isCondiment(food);
   if (match.noun.isSideDish || isDrink(food)) return true;

@@ -135,7 +135,9 @@ function applyUnmeasuredComponent(
 function computeToppingFactor(main: DraftItem, item: DraftItem): number {
   if (!hasExplicitMeasure(main.phrase)) return 1;
   if (item.isAmountStated)
-    return isDistributive(item.phrase) && !item.phrase.measure?.equivalent && !main.phrase.measure?.unit
+    return isDistributive(item.phrase) &&
+      !item.phrase.measure?.equivalent &&
+      !main.phrase.measure?.unit
       ? (main.phrase.measure?.quantity ?? 1)
       : 1;
   if (!isTopping(item)) return 1;

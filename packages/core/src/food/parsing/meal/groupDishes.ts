@@ -36,7 +36,12 @@ function isNominative({ phrase, match }: DraftItem, lexicon: Lexicon): boolean {
 }
 
 /** Resolves "and" and commas, which continue the relation before them. */
-function resolveRelation(item: DraftItem, next: Mention | undefined, { main, components }: Dish, lexicon: Lexicon): Relation {
+function resolveRelation(
+  item: DraftItem,
+  next: Mention | undefined,
+  { main, components }: Dish,
+  lexicon: Lexicon,
+): Relation {
   const { phrase } = item;
   const isIngredient = findIngredients(main.food, item.match, lexicon).length > 0;
   // "an omelet from three eggs".
@@ -50,7 +55,9 @@ function resolveRelation(item: DraftItem, next: Mention | undefined, { main, com
   if (previous === undefined) {
     const isUnmeasuredDrinkAdditive =
       main.match.noun.isBrewedDrink && isAdditive(main, item) && !phrase.measure;
-    return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item, next) ? 'with' : 'separate';
+    return isUnmeasuredDrinkAdditive || isCoordinatedMixture(main, item, next)
+      ? 'with'
+      : 'separate';
   }
   if (previous === 'without') {
     const isRemovable =
@@ -81,8 +88,7 @@ function isNestedDish(
   if (phrase.relation === 'without' || isFilling) return false;
   return (
     (hasComponent || phrase.innerRelation !== undefined) &&
-    (food.ingredients.length > 0 ||
-      match.noun.isCompositeDish) &&
+    (food.ingredients.length > 0 || match.noun.isCompositeDish) &&
     getAisle(food) !== 'condiments'
   );
 }
@@ -152,7 +158,9 @@ export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dis
     // The oranges of "orange juice from 3 oranges" are no further food.
     if (
       mention.relation === 'aside' &&
-      dish?.main.phrase.words.some(({ term }) => term === item.match.head && term !== dish?.main.match.head)
+      dish?.main.phrase.words.some(
+        ({ term }) => term === item.match.head && term !== dish?.main.match.head,
+      )
     ) {
       dish.main.isGuess = true;
       continue;

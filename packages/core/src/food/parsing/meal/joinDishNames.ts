@@ -52,7 +52,9 @@ function isFullyExplained(
 ): boolean {
   const unmatchedWords = unexplainedWords.filter((word) =>
     first.words.includes(word)
-      ? isContentWord(word) && lexicon.hasTerm(word.term) && !first.words.some(({ text }) => text === 'filled')
+      ? isContentWord(word) &&
+        lexicon.hasTerm(word.term) &&
+        !first.words.some(({ text }) => text === 'filled')
       : word.text !== 'fat',
   );
 

@@ -2,7 +2,7 @@ import type { Lexicon } from '../matching/lexicon';
 import { getTextAt } from '../text/tokens';
 import { isSubjectOrMeal } from '../vocabulary/circumstances';
 import { isConnectorWord, readConnector } from '../vocabulary/connectors';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
 import { findIngredients } from './dishIngredients';
 import { getPhraseRange, hasExplicitMeasure, type Mention } from './phrase';
 
@@ -58,7 +58,13 @@ export function applyLaterAmounts(
   const results: Mention[] = [];
   for (const mention of mentions) {
     const { match, measure } = mention;
-    if (!match || !hasExplicitMeasure(mention) || !isBackReference(mention, text)) {
+    // "scrambled eggs with cheese, 3 eggs".
+    const isRepeated =
+      mention.relation === 'comma' &&
+      mention.words.filter(isFoodWord).length === 1 &&
+      mention.words.every(({ text: word }) => !isSubjectOrMeal(word)) &&
+      results.slice(-2).some((other) => !other.measure && other.match?.head === match?.head);
+    if (!match || !hasExplicitMeasure(mention) || !(isRepeated || isBackReference(mention, text))) {
       results.push(mention);
       continue;
     }

@@ -1,7 +1,15 @@
 import { roundTo } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { findFoodUnit, getAisle, isCountable, isDrink, isMeat, isProduct, PIECE_KEYS } from '../foodTraits';
+import {
+  findFoodUnit,
+  getAisle,
+  isCountable,
+  isDrink,
+  isMeat,
+  isProduct,
+  PIECE_KEYS,
+} from '../foodTraits';
 import type { FoodMatch } from '../matching/foodMatch';
 import { findMultiplier } from '../measures/numberWords';
 import type { Measure } from '../measures/readMeasure';
@@ -111,7 +119,9 @@ function resolveDefaultAmount(
     unit.grams <= MAX_PAIRED_PIECE_GRAMS &&
     !food.name.en.toLowerCase().replaceAll("'", '').includes(headWord.text) &&
     !isProduct(food);
-  const quantity = isOnePiece ? Math.min(food.defaultAmount.quantity, 1) : Math.max(food.defaultAmount.quantity, isSeveralPieces ? 2 : 0);
+  const quantity = isOnePiece
+    ? Math.min(food.defaultAmount.quantity, 1)
+    : Math.max(food.defaultAmount.quantity, isSeveralPieces ? 2 : 0);
   return { amount: { quantity, unit }, isEstimated: false };
 }
 

@@ -3,7 +3,14 @@ import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { getAisle, isCondiment, isCookedStarch, isDrink, isMeat } from '../foodTraits';
 import { getUnitKind } from '../measureUnits';
 import type { DraftItem } from './dish';
-import { hasTotalWeight, hasTrailingMeasure, isCoordinated, isPartitive, type Mention, type Phrase } from './phrase';
+import {
+  hasTotalWeight,
+  hasTrailingMeasure,
+  isCoordinated,
+  isPartitive,
+  type Mention,
+  type Phrase,
+} from './phrase';
 
 /** The weight of each part of a mixture, relative to its main food. */
 const PART_WEIGHTS = { coordinated: 1, added: 0.33 };
@@ -27,8 +34,11 @@ function canMix(main: DraftItem, item: DraftItem): boolean {
 /** "A cup of beef and noodles" is one mixture, but "6 oz of salmon and rice" is two foods. */
 export function isCoordinatedMixture(main: DraftItem, item: DraftItem, next?: Mention): boolean {
   if (item.phrase.relation !== 'and' || !canMix(main, item)) return false;
-  const hasSauce = next?.match?.noun.isSauce === true && !isCoordinated(next) && next.relation !== 'separate';
-  const isOneDish = isCookedStarch(item.food) && (isCookedStarch(main.food) || (hasSauce && isPartitive(main.phrase)));
+  const hasSauce =
+    next?.match?.noun.isSauce === true && !isCoordinated(next) && next.relation !== 'separate';
+  const isOneDish =
+    isCookedStarch(item.food) &&
+    (isCookedStarch(main.food) || (hasSauce && isPartitive(main.phrase)));
   if (item.isAmountStated)
     return (
       !main.isAmountStated &&
@@ -68,11 +78,7 @@ export function distributeMixtureAmount(
     (main.match.noun.isSaucedDish && !hasTrailingMeasure(main.phrase));
   const isEvenMixture =
     firstPart === additions[0] && firstPart.phrase.relation === 'and' && !main.phrase.innerRelation;
-  if (
-    !isWeighedAfter &&
-    !isEvenMixture &&
-    (!isMeasureOfAll || isWeighedMeat)
-  )
+  if (!isWeighedAfter && !isEvenMixture && (!isMeasureOfAll || isWeighedMeat))
     return [main, ...additions];
   const getWeight = (item: DraftItem): number =>
     PART_WEIGHTS[item === firstPart && isEvenMixture ? 'coordinated' : 'added'];

@@ -24,6 +24,8 @@ import { getPhraseRange, type Phrase } from './phrase';
 const MAX_UNWEIGHED = { kcal: 1600, grams: 600 };
 /** A smaller weight beside a drink is more often its protein: "Core Power 42 g". */
 const MIN_DRINK_PORTION_RATIO = 0.15;
+/** A larger weight after a topping may be that of its main food. */
+const MAX_TOPPING_RATIO = 5;
 const MAX_SINGLE_SERVING_RATIO = 1.5;
 /** A smaller weight of a grain is more often its dry weight. */
 const MIN_COOKED_GRAIN_GRAMS = 90;
@@ -46,6 +48,9 @@ function isWeightDoubtful(item: DraftItem): boolean {
   const isPorridge = isCatalogFood(food) && food.kind === 'dish' && food.rawFoodId !== null;
   return (
     grams > ENTRY_RANGE_GRAMS.max ||
+    (phrase.relation === 'with' &&
+      isCondiment(food) &&
+      computePortionRatio(item) > MAX_TOPPING_RATIO) ||
     (getAisle(food) === 'drinks' &&
       amount.unit.key === 'g' &&
       computePortionRatio(item) < MIN_DRINK_PORTION_RATIO) ||
@@ -76,6 +81,7 @@ function isContainerDoubtful(item: DraftItem): boolean {
 /** True for "a tall pike" and "a cava bowl", whose unit suggests another sense of the noun. */
 function isUnitImplausible(food: Food, unit: MeasureUnit | null): boolean {
   if (unit === 'scoop') return isDrink(food);
+  if (unit === 'glass') return isMeat(food) || (isCondiment(food) && getAisle(food) === 'produce');
   return unit === 'bowl' || unit === 'plate' || unit === 'slice'
     ? getAisle(food) === 'drinks'
     : getUnitKind(unit) === 'volume' && isMeat(food);
@@ -105,7 +111,7 @@ function isAmountDoubtful(item: DraftItem): boolean {
   if (isDrink(food) || words.some(({ kind }) => kind === 'length')) return false;
   const size = measure?.size ?? findStatedSize(words) ?? 'medium';
   return (
-    (size !== 'medium' && size !== amount.unit.key && isProduct(food)) ||
+    (size !== 'medium' && size !== amount.unit.key && (isProduct(food) || size === 'mini')) ||
     isPieceOfOtherFood(item) ||
     // «Кусок мяса» is a slice or a whole portion.
     (unit === 'slice' && isCyrillic(item.match.head) && item.match.noun.isMeatSpecies) ||

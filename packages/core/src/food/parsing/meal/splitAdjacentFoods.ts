@@ -76,9 +76,10 @@ function isOneFood(
       ({ food, noun }) => noun.isFlavoring || FLAVOR_AISLES.includes(getAisle(food)),
     );
   if (isCyrillic(firstName.head))
-    return firstName.words.length === 1 && isSameKind(secondName, firstName, lexicon);
-  if (isSameKind(firstName, secondName, lexicon)) return measure !== null || !isDrink(firstName.food);
-  if (measure?.unit) return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
+    return firstName.words.length === 1 && isSameKind(secondName, firstName);
+  if (isSameKind(firstName, secondName)) return measure !== null || !isDrink(firstName.food);
+  if (measure?.unit)
+    return !isDrink(secondName.food) || !(isBakery || first.words.some(isPluralWord));
   const isModifier =
     !first.words.some(isPluralWord) &&
     !isDrink(firstName.food) &&

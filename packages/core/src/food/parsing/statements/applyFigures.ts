@@ -105,10 +105,11 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
     selection[0]?.start ?? 0,
     Math.max(0, ...selection.map((part) => part.end)),
   );
-  const line = parseIngredientLine(foodText);
+  const figuresText = source.slice(figures.start, figures.end);
+  const line = parseIngredientLine(foodText.replace(figuresText, ''));
   const phrase =
     (item?.phrase ?? (selection.length === 1 ? line.name : foodText))
-      .split(source.slice(figures.start, figures.end))[0]
+      .split(figuresText)[0]
       ?.trim() ?? '';
   const description = {
     text: source.slice(start, end),
@@ -162,9 +163,9 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
   if (!nutrientsSchema.safeParse(nutrients).success) return { start, end };
   // "2 bars 200 kcal" may give the energy of one bar.
   const isAmbiguous =
-    (basis === 'total' &&
-      (line.quantity ?? 1) > 1 &&
-      estimate.kcal > nutrients.kcal * Math.sqrt(line.quantity ?? 1));
+    basis === 'total' &&
+    (line.quantity ?? 1) > 1 &&
+    estimate.kcal > nutrients.kcal * Math.sqrt(line.quantity ?? 1);
   const needsReview =
     description.needsReview ||
     isAmbiguous ||

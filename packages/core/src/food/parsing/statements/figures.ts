@@ -27,6 +27,7 @@ const KEY_PATTERNS: [keyof Figures['values'], RegExp][] = [
 const FIGURE_START =
   /(?<![a-zа-яё\d]|\d[.,/])(?:\d|cal|kcal|protein|fat|carb|к?бжу|ккал|калор|бел|жир|угл)/g;
 const RANGE_START = new RegExp(`(\\d{2,4})[-–](?=\\d{2,4} *${ENERGY})`, 'y');
+const MULTIPLIER = / *[x×х*] ?\d/y;
 const SEPARATOR = /[ ,;/|(]*(?:(?:and|with|и) )?/y;
 const SLASHED_FIGURES = new RegExp(
   `к?бжу:? *(?:${NUMBER}[/ -]+)?${NUMBER}[/ -]+${NUMBER}[/ -]+${NUMBER}`,
@@ -117,6 +118,7 @@ export function listFigures(source: string): Figures[] {
       values = { ...values, ...next.values };
       end = next.end;
     }
+    if (basis === 'total' && matchAt(MULTIPLIER, text, end)) basis = 'each';
     // In "30 g protein shake" the macro is also a word of the food's name.
     if (/^protein (shake|bar)/.test(text.slice(end - 'protein'.length))) end -= 'protein'.length;
     results.push({ start, end, values, basis });

@@ -13,7 +13,7 @@ const FILLER_WORDS = new Set(
   just only really very quite pretty too even still again all both each every everything something
   anything nothing things thing stuff much more most less other same own such there here what how
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
-  deal cheeky prep menu label says wrapper according apparently supposedly basically literally honestly
+  deal cheeky prep menu label app says wrapper according apparently supposedly basically literally honestly
   repeat copy left split gonna ended else everyone said thought idk lol tbh ish kinda prob many ton tons loads
   altogether tomorrow yesterdays days mondays tuesdays wednesdays thursdays fridays saturdays sundays
   today todays tonight tonights yesterday morning afternoon evening night noon midday midnight day
@@ -29,7 +29,7 @@ const FILLER_WORDS = new Set(
   succulent cool warm cold rich extra additional basic ordinary traditional convenient handy
   flavor flavors flavour than use recipe ingredient ingredients condiments toppings fixings taste sweetness crunch boost hunger thirst craving cravings tooth style brand
   yet either though although however anyway instead ever never always often sometimes once twice
-  till far lil known aka sat tore ran dug woke spent meant
+  till far lil known aka sat tore ran dug woke spent meant built share
   enough plenty real true sure best better bad super ideal special fancy guilty pleasure comfort
   indulgent decadent luscious gooey fruity nutty meaty chocolatey salty sugary smoky
   flaky silky velvety moist zingy aromatic fragrant colorful vibrant bright chilly cozy busy lazy
