@@ -58,6 +58,7 @@ testSummaries('tells a brand from other uses of its words', [
   ['oreo milkshake', 'cookies-and-cream-milkshake'],
   ['chipotle mayo', 'spicy-mayo'],
   ['some kind of soup', 'vegetable-soup'],
+  ['балтика 7 две банки', 'baltika-7-export 2 can'],
   ['корень сельдерея', 'celeriac'],
   ['mcdonalds: cheeseburger and fries', 'mcdonalds-cheeseburger, mcdonalds-french-fries'],
 ]);

@@ -61,7 +61,7 @@ function classifyWithLexicon(tokens: readonly Token[], index: number, lexicon: L
     return { ...word, wordClass: 'content' };
   if (!isContentWord(word)) return word;
   const baseTerm = findDiminutiveBase(word.term, lexicon);
-  if (baseTerm) return { ...word, term: baseTerm };
+  if (baseTerm && !lexicon.brandAliases.has(word.term)) return { ...word, term: baseTerm };
   const isVerb =
     /^(i|we)$/.test(previousText) || (previousText === 'to' && FOOD_VERB.test(word.text));
   const isProse = hasProseEnding(word.text) || lexicon.isInList(word.term, 'adverbialNoun');
