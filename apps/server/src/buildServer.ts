@@ -13,6 +13,7 @@ import { registerAuthentication } from './http/authentication';
 import { registerConnectionDraining } from './http/connectionDraining';
 import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
+import { registerFanOutQueue } from './http/fanOutQueue';
 import { createMetrics } from './http/metrics';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
 import { recoverFromRestore } from './modules/platform/journal/recovery';
@@ -64,6 +65,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerRequestLog(server);
   registerErrorHandlers(server);
   acceptEmptyBodies(server);
+  registerFanOutQueue(server);
   registerAuthentication(server);
   registerConnectionDraining(server);
   for (const serverModule of serverModules) await serverModule.registerRoutes?.(server, context);

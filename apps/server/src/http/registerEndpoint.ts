@@ -22,7 +22,7 @@ export function registerEndpoint<Definition extends Endpoint>(
     method: endpoint.method,
     url: endpoint.path,
     bodyLimit: endpoint.maxBodyBytes,
-    config: { access: endpoint.access },
+    config: { access: endpoint.access, isFanOut: endpoint.isFanOut },
     schema: {
       summary: endpoint.summary,
       security: endpoint.access === 'public' ? [] : [{ session: [] }],

@@ -143,6 +143,7 @@ export const listMessageChangesEndpoint = defineEndpoint({
   ...idRoute,
   method: 'GET',
   path: '/groups/:id/changes',
+  isFanOut: true,
   summary: 'List the messages that changed after version `since`',
   query: z.object({ since: z.coerce.number<number>().int().min(0) }),
   response: messageChangesSchema,
@@ -160,6 +161,7 @@ export const markMessagesReadEndpoint = defineEndpoint({
   ...idRoute,
   method: 'PUT',
   path: '/groups/:id/read',
+  isFanOut: true,
   summary: 'Mark the messages up to `position` as read',
   body: z.object({ position: z.int().min(0) }),
 });

@@ -13,6 +13,8 @@ export interface Endpoint {
   response: z.ZodType;
   /** Overrides the server's default request body limit. */
   maxBodyBytes?: number;
+  /** One live event makes many clients call it at once, so other requests take precedence. */
+  isFanOut?: boolean;
 }
 
 type RequestPart = 'params' | 'query' | 'body';
