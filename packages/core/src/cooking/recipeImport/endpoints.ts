@@ -49,6 +49,7 @@ const importResultSchema = z.object({
     z.enum([
       'missingIngredients',
       'ingredientsFromSteps',
+      'scaledAmounts',
       'missingSteps',
       'missingServings',
       'truncated',

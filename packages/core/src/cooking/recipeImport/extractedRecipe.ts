@@ -10,6 +10,8 @@ export interface IngredientText {
 export interface ExtractedRecipe {
   title: string;
   ingredients: IngredientText[];
+  /** True when the source's amounts appeared to be per serving and were multiplied by `servings`. */
+  hasScaledAmounts?: boolean;
   steps: string[];
   servings: number | null;
   minutes: number | null;
@@ -41,9 +43,11 @@ export function hasRecipeContent({ ingredients, steps }: ExtractedRecipe): boole
 
 /** Fills each empty field of `recipe` from `fallback`. */
 export function mergeRecipes(recipe: ExtractedRecipe, fallback: ExtractedRecipe): ExtractedRecipe {
+  const { ingredients, hasScaledAmounts } = recipe.ingredients.length > 0 ? recipe : fallback;
   return {
     title: recipe.title || fallback.title,
-    ingredients: recipe.ingredients.length > 0 ? recipe.ingredients : fallback.ingredients,
+    ingredients,
+    hasScaledAmounts,
     steps: recipe.steps.length > 0 ? recipe.steps : fallback.steps,
     servings: recipe.servings ?? fallback.servings,
     minutes: recipe.minutes ?? fallback.minutes,

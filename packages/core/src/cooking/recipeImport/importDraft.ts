@@ -118,6 +118,7 @@ export function createImportDraft(
   const warnings: ImportResult['warnings'] = [];
   if (ingredients.length === 0) warnings.push('missingIngredients');
   else if (listedIngredients.length === 0) warnings.push('ingredientsFromSteps');
+  if (extracted.hasScaledAmounts) warnings.push('scaledAmounts');
   if (steps.length === 0) warnings.push('missingSteps');
   if (!servings) warnings.push('missingServings');
   if (isTruncated) warnings.push('truncated');

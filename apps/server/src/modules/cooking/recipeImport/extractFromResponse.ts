@@ -13,7 +13,7 @@ import type { FetchedLink } from './linkFetcher';
 import { extractPageRecipe } from './page/extractPageRecipe';
 import { parsePage, splitTextLines, type Page } from './page/parsePage';
 import { findPlatform } from './social/platforms';
-import { readOembedCaption, readSocialPost, type SocialPost } from './social/socialPost';
+import { readOembedPost, readSocialPost, type SocialPost } from './social/socialPost';
 import { parseWebUrl } from './webUrl';
 
 /** Bounds the work that is left for the server process. */
@@ -46,7 +46,12 @@ function extractFromPost(post: SocialPost, imageUrl: string | null): Extraction 
   }
   const { recipe, sourceText } = extractFromText(post.caption ?? '');
   return {
-    recipe: { ...recipe, title: post.title ?? recipe.title, imageUrl },
+    recipe: {
+      ...recipe,
+      title: post.title ?? recipe.title,
+      author: post.author ?? recipe.author,
+      imageUrl,
+    },
     method: 'caption',
     sourceText,
     linkedUrls: listLinkedUrls(sourceText, post.sourceUrl),
@@ -90,7 +95,7 @@ export function extractFromResponse({ url, contentType, bytes }: FetchedLink): E
   });
   const platform = findPlatform(url);
   if (platform && text.trimStart().startsWith('{')) {
-    return extractFromPost({ caption: readOembedCaption(platform, text) }, null);
+    return extractFromPost(readOembedPost(platform, text), null);
   }
   if (contentType.startsWith('text/plain')) return extractFromText(text);
   const page = parsePage(text);

@@ -119,19 +119,25 @@ describe('a social post', () => {
     Object.entries({
       'www.instagram.com/p/1/': `<meta property="og:description" content="5 likes - cook on May 3, 2026: &quot;${caption}&quot;. ">`,
       'www.tiktok.com/@cook/video/1': buildJsonScript({
-        'webapp.video-detail': { itemInfo: { itemStruct: { desc: caption } } },
+        'webapp.video-detail': {
+          itemInfo: { itemStruct: { desc: caption, author: { nickname: 'cook' } } },
+        },
       }),
       'www.youtube.com/watch': buildYoutubePage({
-        videoDetails: { title: soup.title, shortDescription: caption },
+        videoDetails: { title: soup.title, shortDescription: caption, author: 'cook' },
       }),
       'www.facebook.com/cook/posts/1':
+        '<meta property="og:title" content="Red lentil soup | cook">' +
         '<meta property="og:description" content="Red lentil soup Serves...">' +
         buildJsonScript([{ message: { text: 'Another post' } }, { message: { text: caption } }]),
-      'ru.pinterest.com/pin/1/': buildJsonScript({ data: { gridTitle: '', description: caption } }),
+      'ru.pinterest.com/pin/1/': buildJsonScript({
+        data: { gridTitle: '', description: caption, pinner: { fullName: 'cook' } },
+      }),
     }),
-  )('at %s is read from its caption', async (address, html) => {
+  )('at %s is read from its caption and credits its author', async (address, html) => {
     const result = await importLink(addPublicRoute(address, html));
     expect(result).toMatchObject({ method: 'caption', sourceText: caption, recipe: expectedSoup });
+    expect(result.recipe.sourceAuthor).toBe('cook');
   });
 
   test.each(

@@ -143,3 +143,51 @@ test('markup gives its author and nutrition, and one of two lists in different u
     ingredients: [{ line: '250 g flour' }, { line: '200 ml milk' }],
   });
 });
+
+describe('amounts in application state', () => {
+  function extractStateRecipe(rows) {
+    const ingredients = rows.map(([amount, unit, singular, plural, suffix]) => ({
+      amount,
+      unit,
+      suffix,
+      ingredient: { name_singular: singular, name_plural: plural },
+    }));
+    const state = { title: 'Soup', servings: 4, ingredients, steps: ['Boil it all for an hour.'] };
+    return extractRecipe(
+      `<script type="application/json">${JSON.stringify(state)}</script>`,
+      'Soup',
+    );
+  }
+
+  test('are multiplied when they are stored per serving', () => {
+    expect(
+      extractStateRecipe([
+        [0.25, 'piece', 'leek', 'leeks'],
+        [0.5, '', 'carrot', 'carrots', 'in cubes'],
+        [62.5, 'g', 'rice'],
+      ]),
+    ).toMatchObject({
+      ingredients: ['1 leek', '2 carrots in cubes', '250 g rice'],
+      hasScaledAmounts: true,
+    });
+  });
+
+  test('stay when the fractions are of cups and spoons', () => {
+    expect(
+      extractStateRecipe([
+        [0.25, 'cup', 'oil'],
+        [0.75, 'tsp', 'salt'],
+        [0.5, '', 'onion'],
+      ]),
+    ).toMatchObject({
+      ingredients: ['0.25 cup oil', '0.75 tsp salt', '0.5 onion'],
+      hasScaledAmounts: false,
+    });
+  });
+});
+
+test('a visible list that is repeated in other units is read once', () => {
+  const lines = ['9 oz flour', '7 fl oz milk', '250 g flour', '200 ml milk'];
+  const list = `<h2>Ingredients</h2><ul><li>${lines.join('</li><li>')}</li></ul>`;
+  expect(extractRecipe(list).ingredients).toEqual(lines.slice(0, 2));
+});

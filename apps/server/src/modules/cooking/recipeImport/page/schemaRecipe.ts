@@ -40,7 +40,7 @@ function removeRepetition(lines: string[], keys: readonly string[] = lines): str
 }
 
 /** Removes a second copy of the list in other units. Two layers of a cake use the same units. */
-function removeConvertedList(lines: string[]): string[] {
+export function removeConvertedList(lines: string[]): string[] {
   const hasImperialUnit = (line: string): boolean => /[\d ](?:oz|lbs?)\b/i.test(line);
   const count = lines.length / 2;
   if (lines.slice(0, count).some(hasImperialUnit) === lines.slice(count).some(hasImperialUnit))

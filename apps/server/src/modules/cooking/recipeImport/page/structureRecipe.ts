@@ -3,6 +3,7 @@ import { findRecipeFacts } from '@tarelka/core/cooking/recipeImport/recipeFacts'
 import { findIngredientList } from './ingredientList';
 import { listPageRows, type PageRow } from './pageRows';
 import { collapseWhitespace, keepLettersAndDigits, type Page } from './parsePage';
+import { removeConvertedList } from './schemaRecipe';
 import { findSteps } from './stepList';
 
 const FACT_SEARCH_ROW_COUNT = 25;
@@ -39,7 +40,11 @@ function findTitle(page: Page, rows: readonly PageRow[], listIndex: number): str
 export function readStructureRecipe(page: Page): ExtractedRecipe {
   const rows = listPageRows(page);
   const ingredientList = findIngredientList(rows);
-  const { startIndex = rows.length, endIndex = rows.length } = ingredientList ?? {};
+  const {
+    ingredients = [],
+    startIndex = rows.length,
+    endIndex = rows.length,
+  } = ingredientList ?? {};
   const nearbyTexts = rows
     .slice(Math.max(0, startIndex - FACT_SEARCH_ROW_COUNT), endIndex + 1)
     .map(({ text }) => text);
@@ -50,7 +55,10 @@ export function readStructureRecipe(page: Page): ExtractedRecipe {
   return {
     ...findRecipeFacts(factLines),
     title: findTitle(page, rows, startIndex),
-    ingredients: ingredientList?.ingredients ?? [],
+    ingredients: ingredients.slice(
+      0,
+      removeConvertedList(ingredients.map(({ line }) => line)).length,
+    ),
     steps: findSteps(rows, ingredientList),
     categories: [],
     imageUrl: page.metadata.get('og:image') ?? null,

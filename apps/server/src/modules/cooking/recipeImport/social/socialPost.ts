@@ -10,6 +10,7 @@ export interface SocialPost {
   caption: string | null;
   /** Only videos on YouTube and pins have a title apart from the caption. */
   title?: string | null;
+  author?: string | null;
   /** The page that the post was saved from. */
   sourceUrl?: string;
   isPrivate?: boolean;
@@ -26,11 +27,26 @@ function findString(objects: readonly unknown[], ...path: string[]): string | nu
   return null;
 }
 
+/** The title of a post is its author, and that of a video is "caption | author". */
+function findFacebookAuthor({ metadata }: Page): string | null {
+  const name = metadata
+    .get('og:title')
+    ?.split(' | ')
+    .findLast((segment) => segment !== 'Facebook');
+  const isCaption = metadata
+    .get('og:description')
+    ?.startsWith(name?.replace(/(…|\.{3})$/, '') ?? '');
+  return name && !isCaption ? name : null;
+}
+
 const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
   instagram({ metadata }) {
     const description = metadata.get('og:description') ?? metadata.get('description') ?? '';
     return {
       caption: /^[^"“«]*: ["“«](.+)["”»]/s.exec(description)?.[1] ?? null,
+      author:
+        /^(.{1,100}?) \S+ Instagram(?::|$)/.exec(metadata.get('og:title') ?? '')?.[1] ??
+        /^[^"“«]{0,100}? - ([\w.]+) /.exec(description)?.[1],
       isPrivate: !metadata.has('og:description'),
     };
   },
@@ -38,6 +54,9 @@ const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
     const objects = listEmbeddedObjects(page, /webapp\.[a-z.-]*detail/);
     return {
       caption: findString(objects, 'itemStruct', 'desc'),
+      author:
+        findString(objects, 'itemStruct', 'author', 'nickname') ??
+        findString(objects, 'itemStruct', 'author', 'uniqueId'),
       isPrivate: objects.some(({ statusCode }) => TIKTOK_PRIVATE_STATUS_CODES.includes(statusCode)),
     };
   },
@@ -46,6 +65,7 @@ const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
     return {
       caption: findString(objects, 'videoDetails', 'shortDescription'),
       title: findString(objects, 'videoDetails', 'title'),
+      author: findString(objects, 'videoDetails', 'author'),
       isPrivate: findString(objects, 'playabilityStatus', 'status') === 'LOGIN_REQUIRED',
       isBotCheck: BOT_CHECK_REASON.test(findString(objects, 'playabilityStatus', 'reason') ?? ''),
     };
@@ -57,7 +77,7 @@ const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
     const message = listEmbeddedObjects(page, /"message":\s*\{/)
       .map((object) => findString([object], 'message', 'text'))
       .find((text) => text?.startsWith(firstWord));
-    return { caption: message ?? description };
+    return { caption: message ?? description, author: findFacebookAuthor(page) };
   },
   pinterest(page) {
     const pins = listEmbeddedObjects(page, /"grid_?title"/i).filter(
@@ -66,6 +86,10 @@ const POST_READERS: Record<Platform, (page: Page) => SocialPost> = {
     return {
       caption: findString(pins, 'description'),
       title: findString(pins, 'gridTitle') ?? findString(pins, 'grid_title'),
+      author:
+        findString(pins, 'nativeCreator', 'fullName') ??
+        findString(pins, 'pinner', 'fullName') ??
+        findString(pins, 'pinner', 'full_name'),
       sourceUrl: page.metadata.get('og:see_also'),
     };
   },
@@ -76,11 +100,18 @@ export function readSocialPost(platform: Platform, page: Page, url: string): Soc
   return SIGN_IN_URL.test(url) ? { caption: null, isPrivate: true } : POST_READERS[platform](page);
 }
 
-export function readOembedCaption(platform: Platform, json: string): string | null {
-  const reply = parseJson(json);
+function readOembedCaption(platform: Platform, reply: unknown): string | null {
   if (platform === 'tiktok') return findString([reply], 'title');
   if (platform !== 'facebook') return null;
   const embed = parsePage(findString([reply], 'html') ?? '');
   const paragraphs = embed.elements.filter(({ name }) => name === 'p');
   return paragraphs.flatMap((element) => getElementLines(embed, element)).join('\n') || null;
+}
+
+export function readOembedPost(platform: Platform, json: string): SocialPost {
+  const reply = parseJson(json);
+  return {
+    caption: readOembedCaption(platform, reply),
+    author: findString([reply], 'author_name'),
+  };
 }
