@@ -15,7 +15,7 @@ export const DISTANCE_RANGE_METERS = { min: 1, max: 1_000_000 };
 export const MAX_LOGGED_SET_COUNT = 100;
 export const MAX_LOGGED_EXERCISE_COUNT = 60;
 
-export const loggedSetSchema = z.object({
+const loggedSetSchema = z.object({
   type: z.enum(SET_TYPES),
   /** For a bodyweight exercise, the added weight. */
   weightKg: z.number().min(SET_WEIGHT_RANGE_KG.min).max(SET_WEIGHT_RANGE_KG.max).nullable(),

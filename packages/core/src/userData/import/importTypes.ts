@@ -10,6 +10,8 @@ export const SOURCE_NAMES = {
   zepp: 'Zepp',
   openscale: 'openScale',
   renpho: 'Renpho',
+  strong: 'Strong',
+  hevy: 'Hevy',
   /** A table that matches no preset. */
   csv: 'CSV',
   paprika: 'Paprika',

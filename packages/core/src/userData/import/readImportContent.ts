@@ -6,6 +6,7 @@ import type { SourceRecipe } from './recipes/sourceRecipe';
 import { convertTables, type TableContent } from './tables/convertTables';
 import type { DateOrder } from './tables/dateCells';
 import type { ColumnOverrides, TableColumns } from './tables/layouts';
+import { isSetTable } from './workouts/setColumns';
 
 /** What a file holds, in the terms of the app that wrote it. */
 export interface ImportContent extends TableContent {
@@ -33,7 +34,7 @@ export async function readImportContent(
     recipes,
     exportDocuments,
     photos: reader.photos,
-    tableColumns: tables.map(({ rows, ...layout }) => layout),
+    tableColumns: tables.filter((table) => !isSetTable(table)).map(({ rows, ...layout }) => layout),
     skippedItems: skippedItems.concat(content.skippedItems),
   };
 }

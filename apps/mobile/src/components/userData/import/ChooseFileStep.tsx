@@ -19,6 +19,7 @@ const SOURCE_GROUPS = [
     sources: ['myfitnesspal', 'cronometer', 'loseit', 'macrofactor', 'fatsecret', 'csv'],
   },
   { name: 'recipes', sources: ['paprika', 'mealie'] },
+  { name: 'workouts', sources: ['strong', 'hevy'] },
   { name: 'everything', sources: ['tarelka'] },
 ] as const satisfies { name: string; sources: SourceApp[] }[];
 

@@ -45,7 +45,13 @@ export function DataImportScreen(): ReactElement {
       case 'dateOrder':
         return <DateOrderStep example={step.example} onAnswer={step.onAnswer} />;
       case 'unitSystem':
-        return <UnitSystemStep example={step.example} onAnswer={step.onAnswer} />;
+        return (
+          <UnitSystemStep
+            example={step.example}
+            isLifted={step.isLifted}
+            onAnswer={step.onAnswer}
+          />
+        );
       case 'preview':
         return (
           <PreviewStep

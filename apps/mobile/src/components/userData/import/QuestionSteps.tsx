@@ -80,9 +80,12 @@ export function DateOrderStep({
 
 export function UnitSystemStep({
   example,
+  isLifted,
   onAnswer,
 }: {
   example: number;
+  /** `example` is the weight of a set, not a body weight. */
+  isLifted?: boolean;
   onAnswer: (unitSystem: WeightSystem) => void;
 }): ReactElement {
   const { t } = useTranslation(['userData', 'common']);
@@ -90,7 +93,7 @@ export function UnitSystemStep({
   const formatWeight = (value: number, unitSystem: UnitSystem): string =>
     `${formatNumber(value, 1)}\u00a0${t(`common:units.${WEIGHT_UNITS[unitSystem]}`)}`;
   const systems: readonly WeightSystem[] =
-    example < MAX_STONE_COUNT ? [...UNIT_SYSTEMS, 'stones'] : UNIT_SYSTEMS;
+    !isLifted && example < MAX_STONE_COUNT ? [...UNIT_SYSTEMS, 'stones'] : UNIT_SYSTEMS;
   const descriptions = {
     metric: formatWeight(example, 'metric'),
     imperial: `${formatWeight(example, 'imperial')} = ${formatWeight(convertToKilograms(example, 'imperial'), 'metric')}`,
@@ -99,7 +102,9 @@ export function UnitSystemStep({
   return (
     <QuestionStep
       question={t('unitSystem.question')}
-      reason={t('unitSystem.reason', { example: formatNumber(example, 1) })}
+      reason={t(isLifted ? 'unitSystem.liftedReason' : 'unitSystem.reason', {
+        example: formatNumber(example, 1),
+      })}
       options={systems.map((value) => ({
         value,
         label: t(`unitSystem.${value}`),

@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from '../../ui/List';
 export function RecordCounts({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { t } = useTranslation('userData');
   const { formatDate, formatNumber } = useFormatters();
-  const { diaryEntries = 0, weights = 0, recipes = 0 } = plan.recordCounts;
+  const { diaryEntries = 0, weights = 0, recipes = 0, activities = 0 } = plan.recordCounts;
   const boundaryDates = new Set([plan.days.at(-1), plan.days[0]].flatMap((day) => day?.date ?? []));
   const dateRange = [...boundaryDates]
     .map((date) => formatDate(date).replaceAll(' ', '\u00a0'))
@@ -17,10 +17,12 @@ export function RecordCounts({ plan }: { plan: ImportPlan }): ReactElement | nul
       { name: 'entries', icon: 'book-outline', count: diaryEntries },
       { name: 'weights', icon: 'scale-outline', count: weights },
       { name: 'recipes', icon: 'restaurant-outline', count: recipes },
+      { name: 'workouts', icon: 'barbell-outline', count: activities },
       {
         name: 'other',
         icon: 'albums-outline',
-        count: plan.records.length - plan.updatedCount - diaryEntries - weights - recipes,
+        count:
+          plan.records.length - plan.updatedCount - diaryEntries - weights - recipes - activities,
       },
       { name: 'photos', icon: 'image-outline', count: plan.photoCount },
       { name: 'updated', icon: 'sync-outline', count: plan.updatedCount },

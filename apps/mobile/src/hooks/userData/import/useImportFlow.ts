@@ -30,7 +30,12 @@ type ImportStep =
   | { name: 'choose'; error?: unknown }
   | { name: 'reading' | 'saving' }
   | { name: 'dateOrder'; example: string; onAnswer: (order: DateOrder) => void }
-  | { name: 'unitSystem'; example: number; onAnswer: (unitSystem: WeightSystem) => void }
+  | {
+      name: 'unitSystem';
+      example: number;
+      isLifted?: boolean;
+      onAnswer: (unitSystem: WeightSystem) => void;
+    }
   | { name: 'preview'; candidates: ImportCandidates; plan: ImportPlan }
   | { name: 'columns'; table: TableColumns; onBack: () => void }
   | { name: 'interrupted'; candidates: ImportCandidates; error: unknown }
@@ -73,8 +78,8 @@ export function useImportFlow(): ImportFlow {
   const questions: ImportQuestions = {
     askDateOrder: (example) =>
       promptUser<DateOrder>((onAnswer) => ({ name: 'dateOrder', example, onAnswer })),
-    askUnitSystem: (example) =>
-      promptUser<WeightSystem>((onAnswer) => ({ name: 'unitSystem', example, onAnswer })),
+    askUnitSystem: (example, isLifted) =>
+      promptUser<WeightSystem>((onAnswer) => ({ name: 'unitSystem', example, isLifted, onAnswer })),
   };
 
   function showReadingError(error: unknown): void {

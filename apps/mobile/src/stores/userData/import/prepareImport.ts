@@ -19,6 +19,7 @@ import { countOwnRecipes } from '../../../repositories/cooking/recipes/recipeRep
 import { readStoredRecords } from '../../../repositories/userData/import/recordPages';
 import { readIsPremium } from '../../account/premium/paywallStore';
 import { getCatalog } from '../../food/catalog/catalogStore';
+import { loadWorkoutBundle } from '../../health/workouts/workoutBundleStore';
 import { getCurrentTime, getToday } from '../../platform/common/clockStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
@@ -26,7 +27,7 @@ import { ensureCompleteHistory } from '../export/completeHistory';
 
 export interface ImportQuestions {
   askDateOrder(example: string): Promise<DateOrder>;
-  askUnitSystem(exampleWeight: number): Promise<WeightSystem>;
+  askUnitSystem(exampleWeight: number, isLifted?: boolean): Promise<WeightSystem>;
 }
 
 /** Resolves to null if the user cancelled. An oversized file is refused before it is read. */
@@ -60,6 +61,7 @@ export async function readImportCandidates(
     scopeIds,
     timeMs: getCurrentTime(),
     getCatalog,
+    getExercises: async () => (await loadWorkoutBundle()).exercisesById,
     askUnitSystem: questions.askUnitSystem,
   };
   return buildImportRecords(content, environment, scaleProgress(reportProgress, 0.6, 1));

@@ -2,6 +2,7 @@ import { deriveRecordId } from '@tarelka/core/platform/sync/registry';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { expect, test } from 'vitest';
 import { importFile, previewFile, startImportServer } from '../../../../test/importSession';
+import { listExerciseLogs } from '../../../repositories/health/workouts/exerciseLogRepository';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { syncNow } from '../../platform/sync/syncStore';
 import { undoImport } from './importStore';
@@ -99,4 +100,18 @@ test('entries with the ids of release 1.0.0 are recognized and updated', async (
   await signInAs(user);
   await importFile(createServings('Soup,400', 'Bread,200'));
   expect(await listKcal()).toEqual([200, 400]);
+});
+
+test('Strong sets reach the exercise history of another device, which imports nothing twice', async () => {
+  const text =
+    'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps\n2025-02-24 15:10:32,Push,1h,Bench Press (Barbell),1,135,5';
+  const user = await server.createUser();
+  await signInAs(user);
+  await importFile(text);
+  await syncNow();
+  const { database } = await signInAs(user);
+  expect(await previewFile(text)).toMatchObject({ records: [], duplicateCount: 1 });
+  expect(await listExerciseLogs(database, 'barbellBenchPress')).toMatchObject([
+    { date: '2025-02-24', sets: [{ weightKg: expect.closeTo(61.235), reps: 5 }] },
+  ]);
 });

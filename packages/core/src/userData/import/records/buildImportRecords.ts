@@ -1,12 +1,14 @@
 import { convertWeightToKg } from '../../../account/profile/bodyUnits';
 import type { UnitSystem } from '../../../account/profile/profile';
 import type { Catalog } from '../../../food/catalog/catalogTypes';
+import type { Exercise } from '../../../health/workouts/exercise';
 import { type SyncRegistry } from '../../../platform/sync/registry';
 import type { SkippedItem, SourceApp } from '../importTypes';
 import { visitInBatches, type ProgressReporter } from '../progress';
 import type { ImportContent } from '../readImportContent';
 import { POUNDS_PER_STONE } from '../tables/rowValues';
 import type { SourceWeight } from '../tables/weightRows';
+import { buildActivityRecords } from '../workouts/activityRecords';
 import { createEntryConverter } from './entryRecords';
 import type { ImportRecord, ScopeIds, TableRecord } from './importRecord';
 import { convertRecipe } from './recipeRecords';
@@ -26,8 +28,10 @@ export interface RecordEnvironment {
   timeMs: number;
   /** Called only for a file with recipes. */
   getCatalog(): Promise<Catalog>;
+  /** Called only for a file with sets. */
+  getExercises(): Promise<ReadonlyMap<string | null, Exercise>>;
   /** Called only when the file does not name the unit of a weight. */
-  askUnitSystem(exampleWeight: number): Promise<WeightSystem>;
+  askUnitSystem(exampleWeight: number, isLifted?: boolean): Promise<WeightSystem>;
 }
 
 /** The user's choices in the preview. */
@@ -85,6 +89,15 @@ export async function buildImportRecords(
   await visitInBatches(content.weights, reportProgress, (weight) =>
     addRecord(convertWeight(weight, environment, unitSystem)),
   );
+  const askUnitSystem = async (example: number): Promise<UnitSystem> =>
+    (await environment.askUnitSystem(example, true)) === 'metric' ? 'metric' : 'imperial';
+  const activities = await buildActivityRecords(
+    content.sets,
+    { ...environment, askUnitSystem },
+    reportProgress,
+    (item) => skippedItems.push(item),
+  );
+  await visitInBatches(activities, reportProgress, addRecord);
   if (content.recipes.length > 0) {
     const catalog = await environment.getCatalog();
     await visitInBatches(

@@ -1,6 +1,8 @@
 import { MAIN_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
 import type { SkippedItem } from '../importTypes';
 import { scaleProgress, visitInBatches, type ProgressReporter } from '../progress';
+import { DECIMAL_SET_COLUMNS, isSetTable } from '../workouts/setColumns';
+import { convertSetRow, type SourceSet } from '../workouts/setRows';
 import { DateOrderDetector, type DateOrder } from './dateCells';
 import { convertEntryRow, type SourceEntry } from './entryRows';
 import type { ColumnName } from './headers';
@@ -11,6 +13,7 @@ import { convertWeightRow, type SourceWeight } from './weightRows';
 
 const NUMBER_COLUMNS: readonly ColumnName[] = [
   ...MAIN_NUTRIENT_KEYS,
+  ...DECIMAL_SET_COLUMNS,
   'amount',
   'grams',
   'servingCount',
@@ -23,6 +26,7 @@ const DETECTION_FRACTION = 0.3;
 export interface TableContent {
   entries: SourceEntry[];
   weights: SourceWeight[];
+  sets: SourceSet[];
   skippedItems: SkippedItem[];
 }
 
@@ -81,12 +85,17 @@ export async function convertTables(
   const dateOrder =
     'order' in detection ? detection.order : await askDateOrder(detection.ambiguousText);
 
-  const content: TableContent = { entries: [], weights: [], skippedItems: [] };
+  const content: TableContent = { entries: [], weights: [], sets: [], skippedItems: [] };
   await visitInBatches(
     items,
     scaleProgress(reportProgress, DETECTION_FRACTION, 1),
     ({ table, row, detectedMarks }) => {
       const format = { dateOrder, decimalMark: selectDecimalMark(table, detectedMarks) };
+      if (isSetTable(table)) {
+        const rejection = catchRejection(() => content.sets.push(...convertSetRow(row, format)));
+        if (rejection) content.skippedItems.push(describeRejection(row, rejection));
+        return;
+      }
       const { weight, kcal } = table.columnIndexes;
       // A table with both columns may fill either in a row.
       const isWeight = weight !== undefined && (kcal === undefined || hasValue(row.cells.weight));

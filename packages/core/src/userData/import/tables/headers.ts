@@ -1,4 +1,5 @@
 import type { NutrientKey } from '../../../food/nutrition/nutrientRegistry';
+import type { SetColumnName } from '../workouts/setColumns';
 
 function compilePatterns<Key extends string>(sources: Record<Key, string>): [Key, RegExp[]][] {
   return (Object.keys(sources) as Key[]).map((key) => [
@@ -66,7 +67,7 @@ const COLUMN_LABELS = {
 export const COLUMN_PATTERNS = compilePatterns(COLUMN_LABELS);
 
 /** `pounds` holds the remainder of a `weight` in stones. */
-export type ColumnName = keyof typeof COLUMN_LABELS | 'kcal' | 'weight' | 'pounds';
+export type ColumnName = keyof typeof COLUMN_LABELS | 'kcal' | 'weight' | 'pounds' | SetColumnName;
 
 export interface Header {
   /** In lower case, without punctuation and without the unit. */

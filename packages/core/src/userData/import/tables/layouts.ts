@@ -1,5 +1,6 @@
 import { decodePrefix } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
+import { detectSetLayout } from '../workouts/setColumns';
 import { parseRows, removeSpaceBeforeQuotes } from './csvRows';
 import { DATE_ORDERS, parseDateCell } from './dateCells';
 import { detectColumns, type ColumnIndexes } from './detectColumns';
@@ -121,7 +122,8 @@ function findHeaderRow(lines: readonly string[], fileName: string): HeaderRow | 
         fileName,
       ).columns;
       const row = { headers, delimiter, headerLineCount: index + 1 };
-      if (hasRequiredColumns({ date: date ?? time, weight, kcal })) return row;
+      if (hasRequiredColumns({ date: date ?? time, weight, kcal }) || detectSetLayout(headers))
+        return row;
       if ((date ?? weight ?? kcal) !== undefined) partialRow ??= row;
     }
   }
@@ -174,6 +176,8 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     units,
     hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
   };
+  const setLayout = detectSetLayout(headerRow.headers);
+  if (setLayout) return { ...layout, ...setLayout };
   if (hasRequiredColumns(columnIndexes)) return layout;
   if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);
   const hasFoods = columns.name !== undefined && (source !== 'csv' || columns.meal !== undefined);
