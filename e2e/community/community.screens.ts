@@ -122,7 +122,7 @@ defineScreenTour('admin', async ({ server, openApp, language, auditScreen }) => 
   await codeField.waitFor();
   await codeField.fill(server.inbox.getLatestCode(moderator.email));
   await page.keyboard.press('Enter');
-  for (const name of ['reports', 'suspended', 'audit', 'challenges', 'contests']) {
+  for (const name of ['reports', 'removals', 'suspended', 'audit', 'challenges', 'contests']) {
     await page.locator(`a[href="#${name}"]`).click();
     await page.locator(`a[href="#${name}"][aria-current="page"]`).waitFor();
     await auditScreen(page, name);

@@ -9,6 +9,7 @@ import {
   createPostEndpoint,
   setPostReactionEndpoint,
 } from '@tarelka/core/community/feed/postEndpoints';
+import { decideReportsEndpoint } from '@tarelka/core/community/moderation/endpoints';
 import { reportEndpoints } from '@tarelka/core/community/moderation/report';
 import { recipeContentSchema, type RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { createFoodDraft } from '@tarelka/core/diary/entries/entry';
@@ -118,6 +119,7 @@ async function seedChallenge({
 
 async function seedFeed({
   server,
+  moderator,
   demoUser,
   secondUser,
   olga,
@@ -184,6 +186,18 @@ async function seedFeed({
       params: { id: spam.id },
       body: { reason },
     });
+
+  const { id: targetId } = await createSamplePost(
+    spammer,
+    'Two packs for the price of one, today only!',
+  );
+  await olga.callEndpoint(reportEndpoints.post, {
+    params: { id: targetId },
+    body: { reason: 'spam' },
+  });
+  await moderator.callEndpoint(decideReportsEndpoint, {
+    body: { decision: 'remove', targetType: 'post', targetId },
+  });
 }
 
 async function seedGroups({

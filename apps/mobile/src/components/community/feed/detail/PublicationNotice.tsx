@@ -31,10 +31,11 @@ export function PublicationNotice({ recipe }: { recipe: Recipe }): ReactElement 
       tone={isOutdated ? 'warning' : 'info'}
       message={t(isOutdated ? 'publication.outdated' : 'publication.posted')}
     >
-      <Row isWrapping>
+      <Row>
         {isOutdated && (
           <Button
-            variant="secondary"
+            variant="text"
+            isFlexible
             label={t('publication.update')}
             isBusy={update.isPending}
             onPress={update.run}
@@ -42,13 +43,15 @@ export function PublicationNotice({ recipe }: { recipe: Recipe }): ReactElement 
         )}
         {publication && !isOutdated && (
           <Button
-            variant="secondary"
+            variant="text"
+            isFlexible
             label={t('publication.open')}
             onPress={() => router.push(`/community/posts/${publication.postId}`)}
           />
         )}
         <Button
-          variant="secondary"
+          variant="text"
+          isFlexible
           label={deletion.confirmLabel}
           onPress={() => confirmAction(deletion, () => deletePublication(recipe.id))}
         />
