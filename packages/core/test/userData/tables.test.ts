@@ -64,7 +64,7 @@ describe.each(Object.entries(SAMPLE_TABLES))('%s', (_name, text) => {
   test.each([
     [
       'semicolons and decimal commas',
-      resaveTable(text, ';', (cell) => cell.replace(/(\d)\.(\d)/g, '$1,$2')),
+      resaveTable(text, ';', (cell) => cell.replace(/(?<![\d.])(\d+)\.(\d+)(?![\d.])/g, '$1,$2')),
     ],
     ['tabs', resaveTable(text, '\t')],
     ['a space after each delimiter', resaveTable(text, ', ').replace('1,340', '"1,340"')],
