@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import type { AppServices } from './services/platform/common/AppServices';
+import { configureListScheduling } from './services/platform/device/listScheduling';
 import { installServices } from './stores/platform/common/servicesStore';
 import { registerWidgets } from './widgets/registerWidgets';
 
@@ -14,6 +15,7 @@ function Root(): ReactElement {
 
 /** Starts the app and its home screen widgets with the services of an entry point. */
 export function registerApp(services: AppServices): void {
+  configureListScheduling();
   installServices(services);
   void preventAutoHideAsync();
   registerRootComponent(Root);

@@ -1,0 +1,3 @@
+export function configureListScheduling(): void {
+  // Native lists need no configuration.
+}
