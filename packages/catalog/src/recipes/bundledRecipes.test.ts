@@ -4,6 +4,7 @@ import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutr
 import { scaleIngredient } from '@tarelka/core/cooking/recipes/scaleIngredient';
 import { findStepDurations } from '@tarelka/core/cooking/recipes/durations';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
+import { getUnitKind, MEASURE_UNITS } from '@tarelka/core/food/parsing/measureUnits';
 import { parseIngredientLine } from '@tarelka/core/food/parsing/parseIngredientLine';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { describe, expect, test } from 'vitest';
@@ -59,13 +60,18 @@ describe.each(LANGUAGES)('bundled recipes in %s', (language) => {
     const ingredients = new Map(
       localizedRecipes.flatMap((recipe) => recipe.ingredients.map((item) => [item.line, item])),
     );
+    const getUnitSize = (unit) =>
+      MEASURE_UNITS[unit]?.milliliters ?? MEASURE_UNITS[unit]?.grams ?? 1;
     const mismatches = [...ingredients.values()]
       .flatMap((ingredient) => [ingredient, scaleIngredient(ingredient, 3, language)])
       .filter(({ line, quantity, unit }) => {
-        const parsed = parseIngredientLine(line);
+        // Scaling converts to the nearest kitchen measure, as from 18 tbsp to 1 cup + 2 tbsp.
+        const terms = line.split(' + ').map((term) => parseIngredientLine(term));
+        const size = terms.reduce((sum, term) => sum + term.quantity * getUnitSize(term.unit), 0);
+        const tolerance = (terms[0].unit ?? 'piece') === (unit ?? 'piece') ? 1e-6 : 0.06;
         return (
-          Math.abs(parsed.quantity - quantity) > 1e-6 ||
-          (parsed.unit ?? 'piece') !== (unit ?? 'piece')
+          terms.some((term) => getUnitKind(term.unit) !== getUnitKind(unit)) ||
+          Math.abs(size / (quantity * getUnitSize(unit)) - 1) > tolerance
         );
       });
     expect(mismatches.map(({ line }) => line)).toEqual([]);

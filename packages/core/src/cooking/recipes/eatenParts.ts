@@ -31,6 +31,7 @@ const UPTAKE_RATIOS = { oil: 0.08, flour: 0.08, crumbs: 0.15 };
 const SHARES = { brine: 0.1, drainedMarinade: 0.25, marinade: 0.5, coating: 0.5, bones: 0.1 };
 const FAT_RETENTION = { bacon: 0.4, meat: 0.6 };
 const MIN_RENDERING_FAT_GRAMS = 12;
+const MIN_WHOLE_BIRD_GRAMS = 900;
 const MIN_OIL_FAT_GRAMS = 95;
 /** Less oil than this stays in the dish. */
 const MIN_FRYING_GRAMS = { labelled: 60, unlabelled: 150 };
@@ -47,6 +48,15 @@ const OIL_DRAINING =
 const FAT_DISCARDING =
   /\b(drain|discard|skim|trim|(pour|spoon|tip)\w* (off|out))\w*\b[^,\n]{0,35}\b(fat|grease|drippings)\b|(remove|removing) (\w+ ){0,2}(fat|grease)\b|(bacon|beef|sausage)[^\n]{0,60}(\bdrain(?! the)|towel[ -]lined)|(сл(ей|ить|ива)|срез|среж|удал)[а-я]* ([а-я]+ )?жир|жир сл[еи]/;
 const FAT_REUSE = /(leav\w+|keep\w*|reserv\w+|in) (the |all the )?(\w+ )?(drippings|grease|fat)\b/;
+const BACON_REMOVAL =
+  /\b(remove|transfer|crumble)\w* (the )?(cooked |crispy? )?bacon|bacon[^\n]{0,60}\b(set aside|remove)/;
+const OPEN_RACK_COOKING =
+  /\b(on|onto|to) (the|a|your) (\w+ )?(grill|barbecue)\b|\bsmoker\b|roasting rack|на (грил|мангал|угл[яи])/;
+const ROASTING = /\broast|\bbake|\boven\b|запек|запеч|духовк/;
+const SKIN_DISCARDING =
+  /\b(remove|discard)\w* (the )?(bones and )?skin\b|(сним|снять|удал)[а-я]* кожу/;
+const POULTRY_ID = /^(chicken|duck|goose|turkey)/;
+const WHOLE_BIRD_ID = /^(chicken-whole|duck|goose)\b/;
 const GRILLING = /\bgrill|barbecue|skewer|грил|мангал|шампур/;
 const BRINE_LABEL = /^[^|]*(brine|pickling|рассол).*\||for (the )?brin|для (рассол|засол)/;
 const MARINADE_LABEL = /^[^|]*(marinade|маринад).*\||for (the )?marina|для марин/;
@@ -116,9 +126,23 @@ const inferEdiblePart: EatenPartRule = (use) =>
     ? { reason: 'refuse', share: SHARES.bones }
     : { reason: 'refuse', share: getEdibleGrams(use) / use.grams };
 
-const inferRenderedPart: EatenPartRule = ({ aisle, isRaw, food }, { text }) => {
+/** True when the method separates the melted fat from the meat without a step that discards it. */
+function isFatSeparated(use: IngredientUse, method: RecipeMethod): boolean {
+  const { food, grams } = use;
+  if (food.id.includes('bacon')) return BACON_REMOVAL.test(method.text);
+  const isWholeBird = WHOLE_BIRD_ID.test(food.id) && grams >= MIN_WHOLE_BIRD_GRAMS;
+  return (
+    OPEN_RACK_COOKING.test(method.text) ||
+    (SKIN_DISCARDING.test(method.text) && POULTRY_ID.test(food.id)) ||
+    (isWholeBird && ROASTING.test(method.text))
+  );
+}
+
+const inferRenderedPart: EatenPartRule = (use, method) => {
+  const { aisle, isRaw, food } = use;
   const isFatty = aisle === 'meat' && isRaw && (food.per100g.fat ?? 0) >= MIN_RENDERING_FAT_GRAMS;
-  if (!isFatty || !FAT_DISCARDING.test(text) || FAT_REUSE.test(text)) return null;
+  if (!isFatty || FAT_REUSE.test(method.text)) return null;
+  if (!FAT_DISCARDING.test(method.text) && !isFatSeparated(use, method)) return null;
   return { reason: 'rendered', share: FAT_RETENTION[food.id.includes('bacon') ? 'bacon' : 'meat'] };
 };
 
@@ -185,7 +209,9 @@ const RULES = [
 export function inferEatenPart(use: IngredientUse, method: RecipeMethod): EatenPart | null {
   for (const inferPart of RULES) {
     const part = inferPart(use, method);
-    if (part && part.share < 1) return { ...part, share: Number(part.share.toPrecision(2)) };
+    if (!part || part.share >= 1) continue;
+    const fatShare = part.reason === 'refuse' && inferRenderedPart(use, method)?.share;
+    return { ...part, share: Number(part.share.toPrecision(2)), ...(fatShare && { fatShare }) };
   }
   return null;
 }

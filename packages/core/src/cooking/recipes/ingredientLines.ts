@@ -2,6 +2,7 @@ import type { Food } from '../../food/foods/food';
 import { computeLineGrams, parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { ParserOptions } from '../../food/parsing/parserTypes';
 import { roundTo } from '../../platform/common/numbers';
+import { isLineUncertain } from './lineUncertainty';
 import { RECIPE_GRAMS_RANGE, type RecipeFood, type RecipeIngredient } from './recipe';
 
 const EQUIPMENT_PART = { share: 0, reason: 'notFood' } as const;
@@ -23,7 +24,7 @@ export function matchIngredientLine(line: string, options: ParserOptions): Recip
     grams,
     food: food && createFoodSnapshot(food),
     ...(parsed.isEquipment && { eaten: EQUIPMENT_PART }),
-    ...((parsed.confidence === 'low' || parsed.isMassEstimated) && { isUncertain: true }),
+    ...(isLineUncertain(line, parsed) && { isUncertain: true }),
   };
 }
 

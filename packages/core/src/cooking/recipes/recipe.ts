@@ -47,6 +47,8 @@ const eatenPartSchema = z.object({
     'notFood',
     'manual',
   ]),
+  /** For `refuse`, the share of the edible part's fat that remains after rendering. */
+  fatShare: z.number().min(0).max(1).optional(),
 });
 export type EatenPart = z.infer<typeof eatenPartSchema>;
 

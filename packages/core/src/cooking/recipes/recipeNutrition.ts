@@ -32,18 +32,20 @@ function getEatenPortion({ food, grams, eaten }: RecipeIngredient): {
   grams: number;
   per100g?: Nutrients;
 } {
-  if (!food || eaten?.reason !== 'rendered')
-    return { grams: (grams ?? 0) * (eaten?.share ?? 1), per100g: food?.per100g };
+  const isRendered = eaten?.reason === 'rendered';
+  const edibleGrams = (grams ?? 0) * (isRendered ? 1 : (eaten?.share ?? 1));
+  const fatShare = isRendered ? eaten.share : eaten?.fatShare;
+  if (!food || fatShare === undefined) return { grams: edibleGrams, per100g: food?.per100g };
   const { kcal, fat, saturatedFat } = food.per100g;
-  const lostFat = Math.min(MAX_LOST_FAT_PER_100G, (fat ?? 0) * (1 - eaten.share));
+  const lostFat = Math.min(MAX_LOST_FAT_PER_100G, (fat ?? 0) * (1 - fatShare));
   const remainder = {
     ...food.per100g,
     kcal: Math.max(0, kcal - (lostFat * PURE_FAT_KCAL_PER_100G) / 100),
     fat: fat && fat - lostFat,
-    saturatedFat: saturatedFat && saturatedFat * eaten.share,
+    saturatedFat: saturatedFat && saturatedFat * fatShare,
   };
   const massShare = 1 - lostFat / 100;
-  return { grams: (grams ?? 0) * massShare, per100g: scaleNutrients(remainder, 1 / massShare, 2) };
+  return { grams: edibleGrams * massShare, per100g: scaleNutrients(remainder, 1 / massShare, 2) };
 }
 
 /** The energy that `ingredient` adds to the whole recipe. */

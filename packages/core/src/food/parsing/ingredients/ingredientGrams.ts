@@ -21,6 +21,8 @@ export const MAX_INGREDIENT_GRAMS = 100_000;
 const MIN_BARE_GRAMS = 100;
 /** The share of a can's net weight that remains after draining. */
 const DRAINED_SHARE = 0.6;
+/** Counts another recipe, whose mass is unknown: "1 batch biscuits". */
+const SUBRECIPE_UNIT = /^(batch|batches|recipe)$/;
 const NEGLIGIBLE_AMOUNT =
   /^(taste|garnish|garnishing|optional|needed|desired|dusting|greasing|sprinkling|drizzling|brushing|spray|вкусу|желанию|украшения|смазывания|посыпки|кончике)$/;
 
@@ -62,7 +64,10 @@ function computeMeasureMass(
   const hasKnownPiece = structure.measure !== null && isCountable(food) && !isMeat(food);
   return {
     grams: getAmountGrams(amount),
-    isMassEstimated: isEstimated || (isCount && !hasKnownPiece),
+    isMassEstimated:
+      isEstimated ||
+      (isCount && !hasKnownPiece) ||
+      (!equivalent && hasWord(lineWords.slice(0, 3), SUBRECIPE_UNIT)),
   };
 }
 

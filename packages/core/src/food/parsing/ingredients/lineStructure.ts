@@ -29,6 +29,8 @@ const POSTPOSED_UNITS: readonly MeasureUnit[] = [
 ];
 const NOTE_INTRODUCER =
   /^(for|to|plus|as|if|at|such|like|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
+/** Modifiers in which "cut" belongs to the name: "steel cut oats". */
+const CUT_MODIFIER = /^(steel|cent(er|re)|crinkle|french|cross) cut$/;
 
 function listDepths(words: readonly Word[]): number[] {
   let depth = 0;
@@ -105,8 +107,9 @@ function selectNameWords(words: readonly Word[], isExcluded: (index: number) => 
   for (const [index, word] of words.entries()) {
     if (isExcluded(index)) continue;
     const text = getTextAt(words, index);
-    if (hasContent && (text === ',' || isSeparator(words, index) || NOTE_INTRODUCER.test(text)))
-      break;
+    const startsNote =
+      NOTE_INTRODUCER.test(text) && !CUT_MODIFIER.test(`${getTextAt(words, index - 1)} ${text}`);
+    if (hasContent && (text === ',' || isSeparator(words, index) || startsNote)) break;
     if (nameWords.length > 0 || word.kind !== 'symbol') nameWords.push(word);
     hasContent ||= isContentWord(word);
   }

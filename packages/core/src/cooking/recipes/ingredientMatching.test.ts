@@ -1,0 +1,73 @@
+import { loadCatalog } from '@tarelka/catalog/loadCatalog';
+import { expect, test } from 'vitest';
+import { applyCookingMethod } from './cookingMethod';
+import { matchIngredientLine } from './ingredientLines';
+import { computeIngredientKcal } from './recipeNutrition';
+
+const catalog = loadCatalog();
+const matchLine = (line) => matchIngredientLine(line, { catalog, language: 'en' });
+
+test.each([
+  ['3 cups shredded chicken', 'chicken-cooked', 420],
+  ['200 g leftover rice', 'rice-boiled', 200],
+  ['2 cups quinoa (measured after cooking)', 'quinoa-boiled', 370],
+  ['2 pears (or 4 canned pear halves)', 'pear', 356],
+  ['100 g sour cream (reduced fat)', 'sour-cream-light', 100],
+  ['100 g sour cream (or low fat)', 'sour-cream', 100],
+  ['500 g ground beef (15% fat)', 'ground-beef-raw', 500],
+  ['500 g 5% fat ground beef', 'ground-beef-95-lean-raw', 500],
+  ['500 g 20% fat beef mince', 'ground-beef-80-lean-raw', 500],
+  ['100 g butter (82% fat)', 'butter', 100],
+  ['100 g cottage cheese (4%)', 'cottage-cheese', 100],
+  ['500 g ground beef (lean, 90%)', 'ground-beef-90-lean-raw', 500],
+  ['100 g bacon (fat reserved)', 'bacon-raw', 100],
+  ['8 small tortillas flour or corn', 'flour-tortilla', 240],
+  ['1 kg beef short ribs', 'beef-short-ribs-raw', 1000],
+  ['500 g goat meat', 'goat-meat-raw', 500],
+  ['500 g chuck steak', 'beef-chuck-raw', 500],
+  ['100 g white chocolate bar', 'white-chocolate', 100],
+  ['80 g steel cut oats', 'steel-cut-oats', 80],
+  ['1 cup sliced almonds', 'sliced-almonds', 92],
+  ['1 cup almonds', 'almonds', 143],
+  ['10 pearl onions', 'pearl-onions', 150],
+  ['10 chiles de arbol', 'arbol-chili', 5],
+  ['400 g fresh rice noodles', 'fresh-rice-noodles', 400],
+  ['400 g rice noodles', 'rice-noodles-dry', 400],
+  ['1 container ricotta', 'ricotta', 425],
+])('"%s" is %s, %d g', (line, id, grams) => {
+  const ingredient = matchLine(line);
+  expect([ingredient.food.id, ingredient.grams]).toEqual([id, grams]);
+});
+
+test.each([
+  ['1-2 pounds ground beef', true],
+  ['200 g walnuts (optional)', true],
+  ['200 g vegan cheddar', true],
+  ['1 batch buttermilk biscuits', true],
+  ['2-3 garlic cloves', undefined],
+  ['1 tsp sugar (optional)', undefined],
+  ['200 g vegan sausages', undefined],
+])('isUncertain of "%s" is %s', (line, expected) => {
+  expect(matchLine(line).isUncertain).toBe(expected);
+});
+
+test.each([
+  ['4 slices bacon', 'Fry the bacon until crisp and set aside.', 0.4],
+  ['500 g ground beef', 'Shape into patties and cook on the grill.', 0.6],
+  ['1 whole chicken', 'Roast the chicken for an hour.', 0.6],
+  ['1 whole chicken', 'Poach the chicken, then remove the skin.', 0.6],
+  ['1 whole chicken', 'Simmer the chicken in the soup.', undefined],
+])('"%s" with the step "%s" has the eaten share %s', (line, step, expectedShare) => {
+  const [{ eaten }] = applyCookingMethod(
+    { ingredients: [matchLine(line)], steps: [step] },
+    catalog,
+  );
+  expect(eaten?.share).toBe(expectedShare);
+});
+
+test('a roasted bird loses both its bones and its rendered fat', () => {
+  const ingredients = [matchLine('1 whole duck (2 kg)')];
+  const [duck] = applyCookingMethod({ ingredients, steps: ['Roast for 2 hours.'] }, catalog);
+  expect(duck.eaten).toEqual({ reason: 'refuse', share: 0.72, fatShare: 0.6 });
+  expect(computeIngredientKcal(duck)).toBeCloseTo(3780, -2);
+});

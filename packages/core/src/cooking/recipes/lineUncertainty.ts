@@ -1,0 +1,24 @@
+import type { ParsedIngredientLine } from '../../food/parsing/parseIngredientLine';
+
+/** A choice that the line leaves to the cook is ignored while it changes the recipe by less. */
+const MIN_OPEN_CHOICE_KCAL = 150;
+const MIN_WIDE_RANGE_RATIO = 1.5;
+const OPEN_CHOICE = /\boptional\b|if desired|of (your )?choice|по желанию|на выбор/i;
+const EXTRA_AMOUNT = /\b(more|extra|additional) (for|to|if)\b.*/i;
+const PLANT_QUALIFIER = /\b(vegan|plant[ -]based|dairy[ -]free|non-?dairy|meatless)\b|веганск/i;
+
+function isSubstituteMatchedToOriginal({ name, food }: ParsedIngredientLine): boolean {
+  return food !== null && PLANT_QUALIFIER.test(name) && (food.per100g.cholesterol ?? 0) > 0;
+}
+
+/** True when the food or the mass of `line` is a guess, or the line leaves it to the cook. */
+export function isLineUncertain(line: string, parsed: ParsedIngredientLine): boolean {
+  const { confidence, isMassEstimated, quantity, maxQuantity, food, grams } = parsed;
+  if (confidence === 'low' || isMassEstimated || isSubstituteMatchedToOriginal(parsed)) return true;
+  const kcal = ((food?.per100g.kcal ?? 0) * (grams ?? 0)) / 100;
+  const rangeRatio = quantity && maxQuantity ? maxQuantity / quantity : 1;
+  return (
+    (OPEN_CHOICE.test(line.replace(EXTRA_AMOUNT, '')) && kcal >= MIN_OPEN_CHOICE_KCAL) ||
+    (rangeRatio >= MIN_WIDE_RANGE_RATIO && kcal * (rangeRatio - 1) >= MIN_OPEN_CHOICE_KCAL)
+  );
+}
