@@ -61,7 +61,9 @@ function matchSpecificName(
 }
 
 /** True when the modifier `term`, which the name lacks, agrees with the nutrients of `food`. */
-function isTrueOf({ per100g, defaultAmount }: Food, term: string, lexicon: Lexicon): boolean {
+function isTrueOf(food: Food, term: string, lexicon: Lexicon): boolean {
+  const { per100g, defaultAmount } = food;
+  if (term === 'sweet') return getAisle(food) === 'produce';
   if (lexicon.isInList(term, 'plainState') || lexicon.isInList(term, 'minorVariant')) return true;
   if (findMultiplier(term)) return defaultAmount.unit.key === 'shot';
   const fat = per100g.fat ?? Infinity;
@@ -85,14 +87,9 @@ function createFoodMatch(
   const isApproximate =
     missingWords.some(({ wordClass }) => wordClass === 'variant') ||
     !unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
-  const confidence = isApproximate ? 'medium' : 'high';
-  return {
-    food,
-    head,
-    noun,
-    confidence: missingWords.some(isContentWord) ? 'low' : confidence,
-    unexplainedWords,
-  };
+  const completeMatchConfidence = isApproximate ? 'medium' : 'high';
+  const confidence = missingWords.some(isContentWord) ? 'low' : completeMatchConfidence;
+  return { food, head, noun, confidence, unexplainedWords };
 }
 
 function matchCuratedFood(

@@ -18,7 +18,7 @@ export type Relation =
   | 'correction';
 
 const CONNECTORS: Record<Relation, string> = {
-  separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
+  separate: `.|;|!|?|\n|then|plus|also|alongside|along with|together with|as well|followed by|accompanied by|accompanied with|complemented by|paired with|served with|washed|washing|afterwards|finally|didnt finish|ничего кроме|потом|затем|еще|также|плюс|а|запил|запила|запивая|вместе с`,
   and: 'and|&|+|n|but|и|да|но',
   comma: ',|)',
   with: 'with|w/|w|mixed with|sweetened with|seasoned with|flavored with|spread with|complete with|including|с|со',

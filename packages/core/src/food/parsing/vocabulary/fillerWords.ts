@@ -13,7 +13,7 @@ const FILLER_WORDS = new Set(
   just only really very quite pretty too even still again all both each every everything something
   anything nothing things thing stuff much more most less other same own such there here what how
   about around approximately approx roughly maybe probably perhaps almost nearly exactly total
-  deal cheeky prep menu label app says wrapper according apparently supposedly basically literally honestly
+  fri win wins deal cheeky prep menu label app says wrapper according apparently supposedly basically literally honestly
   repeat copy left split gonna ended else everyone said thought idk lol tbh ish kinda prob many ton tons loads
   altogether tomorrow yesterdays days mondays tuesdays wednesdays thursdays fridays saturdays sundays
   today todays tonight tonights yesterday morning afternoon evening night noon midday midnight day
@@ -40,7 +40,8 @@ const FILLER_WORDS = new Set(
   я мы мне меня мой моя мое мои мою моей моим себе себя свой свою своей он она они его ее их это
   этот эта эту этого то тот все всего всю весь был была было были есть ел ела ели ем съесть съем
   пил пила пили пью выпить выпью буду взял взяла добавь запиши запишите пожалуйста спасибо
-  сам сама ничего гарнира другом
+  сам сама ничего гарнира другом какая какие каком такие таких таким такого кому далее пора будни
+  папа папой кот коту собака собаке кино машей саша сашей коля колей лена леной галя галей дала
   ну вот так там тут же ли бы уже только просто очень совсем тоже вроде типа короче где как
   наверное кажется примерно около приблизительно почти ровно может чуть немного немножко много
   что комбо виде меню этикетке написано бизнес повтори повторить повтор скопируй самое такой такая такое позавчера завтра назад дней итоге итого

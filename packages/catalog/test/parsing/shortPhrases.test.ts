@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+import { computeMealTotals } from '../../src/mealTotals';
+import { parseText } from './mealSummaries';
+
+test.each([
+  ['thin bagel', 100, 130],
+  ['1 cup of fat free cottage cheese', 150, 180],
+  ['8 pc spicy tuna', 260, 380],
+  ['bagel w cc', 340, 420],
+  ['chiken nugets', 250, 320],
+  ['a cup of chicken fried rice', 310, 390],
+  ['155 grams of sweet watermelon', 40, 55],
+  ['me and my wife had pizza', 450, 650],
+  ['my sister had nachos and I had a coke', 130, 160],
+  ['горбушка', 60, 110],
+  ['пакетик сока', 80, 110],
+  ['творог 9 пачка', 280, 330],
+  ['сотка водки', 210, 240],
+  ['омлет из 3 яиц с молоком', 260, 340],
+  ['ничего кроме кофе', 1, 5],
+  ['пили чай с папой', 1, 5],
+])('reads "%s" as %i-%i kcal without a review mark', (text, minKcal, maxKcal) => {
+  const { kcal, needsReview } = computeMealTotals(parseText(text));
+
+  expect(kcal).toBeGreaterThanOrEqual(minKcal);
+  expect(kcal).toBeLessThanOrEqual(maxKcal);
+  expect(needsReview).toBe(false);
+});
+
+test.each([
+  'my coworker had a donut',
+  'forgot to eat my apple',
+  'need to buy milk',
+  'кот съел сосиску',
+  'съела бы пиццу',
+  'не притронулась к картошке',
+])('skips "%s" as not eaten', (text) => {
+  expect(parseText(text)).toMatchObject({ items: [], skipped: [text] });
+});
+
+test.each([
+  'spilled my latte',
+  "didn't finish my fries",
+  'bought a dozen eggs',
+  'сет роллов',
+  'молоко 2.5 стакан',
+])('marks the amount of "%s" for review', (text) => {
+  expect(parseText(text).items).toMatchObject([{ needsReview: true }]);
+});
