@@ -84,7 +84,7 @@ function isUnitImplausible(food: Food, unit: MeasureUnit | null): boolean {
   if (unit === 'glass') return isMeat(food) || (isCondiment(food) && getAisle(food) === 'produce');
   return unit === 'bowl' || unit === 'plate' || unit === 'slice'
     ? getAisle(food) === 'drinks'
-    : getUnitKind(unit) === 'volume' && isMeat(food);
+    : (getUnitKind(unit) === 'volume' || unit === 'mug') && isMeat(food);
 }
 
 /** True for "10 gummy worms", which counts the pieces of a food that has it only as a synonym. */
