@@ -6,10 +6,11 @@ import { parseText } from './mealSummaries';
 const CASES_URL = new URL('../../../../benchmarks/evaluation/cases/', import.meta.url);
 
 test.each([
-  { name: 'hard', minRight: 0.92, maxSilentlyWrong: 0.06, maxNeedlesslyMarked: 0.06 },
+  { name: 'hard', minRight: 0.93, maxSilentlyWrong: 0.055, maxNeedlesslyMarked: 0.06 },
   { name: 'hard-2', minRight: 0.78, maxSilentlyWrong: 0.1, maxNeedlesslyMarked: 0.13 },
-  { name: 'hard-3', minRight: 0.82, maxSilentlyWrong: 0.1, maxNeedlesslyMarked: 0.1 },
-  { name: 'prose', minRight: 0.9, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.6 },
+  { name: 'hard-3', minRight: 0.84, maxSilentlyWrong: 0.09, maxNeedlesslyMarked: 0.1 },
+  { name: 'hard-4', minRight: 0.84, maxSilentlyWrong: 0.07, maxNeedlesslyMarked: 0.16 },
+  { name: 'prose', minRight: 0.9, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.35 },
   { name: 'free-form-en', minRight: 0.9, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.15 },
   { name: 'free-form-ru', minRight: 0.95, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.11 },
 ])('accuracy on the $name sentences does not fall', ({ name, ...limits }) => {
