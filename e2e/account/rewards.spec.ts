@@ -1,3 +1,4 @@
+import { getAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import { joinChallengeEndpoint } from '@tarelka/core/community/challenges/endpoints';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
@@ -59,7 +60,7 @@ test(
       await expect
         .poll(() => listServerValues(server, 'waterLogs', user.id), { intervals: [100] })
         .toHaveLength(glassCount);
-      expect((await user.getSessionUser()).points).toBe(expectedBalance);
+      expect((await user.callEndpoint(getAccountEndpoint, {})).points).toBe(expectedBalance);
     }
     await getButton(page, 'Settings').click();
     await getButton(page, /^Rewards/).click();

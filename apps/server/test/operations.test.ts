@@ -65,7 +65,7 @@ test('a stalled upload has no file that a kill would leave, and does not prevent
   await expect.poll(async () => (await selectLimit()).rowCount).toBe(1);
   await fetch(`${instance.url}/healthz`);
   await expect.poll(async () => (await readdir(directory)).join()).not.toContain('upload');
-  expect(await instance.stop()).toBe(0);
+  expect(await instance.stop(), instance.readLog()).toBe(0);
   expect(await uploadError).toMatchObject([{ code: 'ECONNRESET' }]);
 });
 

@@ -70,6 +70,7 @@ interface IconButtonProps extends Pick<
 > {
   icon: IconName;
   color?: ColorName;
+  isRepeatable?: boolean;
 }
 
 /** A round button; `label` is read by screen readers only. */
@@ -80,6 +81,7 @@ export function IconButton({
   variant = 'text',
   color,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
@@ -87,6 +89,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.iconButton, background && { backgroundColor: colors[background] }]}
     >

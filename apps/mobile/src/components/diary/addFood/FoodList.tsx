@@ -80,6 +80,7 @@ export function FoodList({
                   variant="secondary"
                   color="accent"
                   icon="add"
+                  isRepeatable={false}
                   label={t('addItem', { name })}
                   onPress={() => onLog(option.draft)}
                 />

@@ -50,6 +50,7 @@ export function MealOfferList({
                   variant="secondary"
                   color="accent"
                   icon="add"
+                  isRepeatable={false}
                   label={t('addItem', { name: title })}
                   onPress={() => onLog(...offer.drafts)}
                 />

@@ -9,6 +9,7 @@ import { enqueueJob } from './jobQueue';
 
 /** One connection listens for new jobs and one claims them; handlers use the server's pool. */
 const POOL_SIZE = 2;
+const POOL_POLL_INTERVAL_MS = 10;
 const RESTART_DELAY_MS = 5000;
 
 export function listJobs({ modules }: ServerContext): Job[] {
@@ -64,6 +65,8 @@ async function processJobs(context: ServerContext, stopRequest: Promise<unknown>
     });
     if (await Promise.race([runner.promise, stopRequest])) await runner.stop();
   } finally {
+    // The runner does not await the query that completes a job, and an ended pool rejects it.
+    while (pgPool.waitingCount > 0) await setTimeout(POOL_POLL_INTERVAL_MS);
     await pgPool.end();
   }
 }
