@@ -53,8 +53,9 @@ test('a library workout survives a restart, ends with a rating and raises todayâ
 
   await page.getByRole('tab', { name: 'Scores' }).click();
   await expect(getVisibleTestId(page, 'load-score')).toHaveText(/^[1-9]\d*$/);
+  await getVisibleTestId(page, 'load-score').click();
   await expect(page.getByTestId('load-card')).toContainText(
-    /Dumbbell strength1\d min Ã— intensity 4.2/,
+    /Dumbbell strength1\d\smin at intensity 4/,
   );
   await expect
     .poll(() => listServerValues(server, 'activities', user.id))
