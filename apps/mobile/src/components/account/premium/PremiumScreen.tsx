@@ -11,7 +11,7 @@ import { usePointsFormatter } from '../../../hooks/account/billing/usePointsForm
 import { useRestoreAction } from '../../../hooks/account/billing/useRestoreAction';
 import { useInstantDateFormatter } from '../../../hooks/account/premium/useInstantDateFormatter';
 import { useTheme } from '../../../hooks/platform/common/useTheme';
-import { useAccount } from '../../../stores/account/auth/accountStore';
+import { refreshAccount, useAccount } from '../../../stores/account/auth/accountStore';
 import { getBillingService, usePlanStatus } from '../../../stores/account/billing/billingStore';
 import { useIsPremium } from '../../../stores/account/premium/paywallStore';
 import { AppText } from '../../ui/AppText';
@@ -80,14 +80,19 @@ export function PremiumScreen({ usage }: { usage: LimitUsage }): ReactElement {
   const { t } = useTranslation('premium');
   const formatPoints = usePointsFormatter();
   const isPremium = useIsPremium();
-  const subscription = usePlanStatus().data?.subscription;
+  const planStatus = usePlanStatus();
+  const subscription = planStatus.data?.subscription;
   const restoration = useRestoreAction();
   const account = useAccount();
+  const error = account.error ?? planStatus.error;
   if (!account.data)
     return (
       <Screen title={t('title')}>
-        {account.error ? (
-          <ErrorState error={account.error} onRetry={account.refetch} />
+        {error ? (
+          <ErrorState
+            error={error}
+            onRetry={() => Promise.all([planStatus.refetch(), refreshAccount()])}
+          />
         ) : (
           <Skeleton heights={[80, 220]} />
         )}
