@@ -1,4 +1,4 @@
-import type { ExerciseLog, LoggedSet } from '@tarelka/core/health/workouts/loggedExercise';
+import type { ExerciseLog } from '@tarelka/core/health/workouts/loggedExercise';
 import { parseProgramWorkoutId } from '@tarelka/core/health/workouts/program';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { LocalizedText } from '@tarelka/core/platform/common/language';
