@@ -23,7 +23,7 @@ const MAX_CACHED_WORD_COUNT = 50_000;
 
 const stemsByWord = new Map<string, string>();
 const nameStemsByFood = new WeakMap<CatalogFood, string[][]>();
-const triesByCatalog = new WeakMap<Catalog, NameNode>();
+const triesByCatalog = new WeakMap<Catalog, { root: NameNode; loadedStems: Set<string> }>();
 
 /** Lists the stems of the words of `text`, without its numbers. */
 export function listStems(text: string): string[] {
@@ -57,18 +57,23 @@ function insertName(root: NameNode, stems: readonly string[]): NonNullable<NameN
   return (node.meaning ??= { presets: [] });
 }
 
-function buildTrie(catalog: Catalog): NameNode {
-  const root: NameNode = {};
-  const foods = catalog.listCuratedFoods();
-  for (const food of foods) {
-    for (const stems of listNameStems(food)) insertName(root, stems).food ??= food;
-  }
+/** Inserts the food names that contain `stem`, so that only the foods of a text are decoded. */
+function insertFoodNames(root: NameNode, stem: string, catalog: Catalog): void {
+  const names = catalog.listFoodsByStem(stem).flatMap((food) =>
+    listNameStems(food)
+      .filter((stems) => stems.includes(stem))
+      .map((stems) => ({ food, stems })),
+  );
+  for (const { food, stems } of names) insertName(root, stems).food ??= food;
   // A Russian adjective may precede or follow its noun.
-  for (const food of foods) {
-    for (const [first = '', second, third] of listNameStems(food)) {
-      if (first >= 'а' && second && !third) insertName(root, [second, first]).food ??= food;
-    }
+  for (const { food, stems } of names) {
+    const [first = '', second, third] = stems;
+    if (first >= 'а' && second && !third) insertName(root, [second, first]).food ??= food;
   }
+}
+
+function buildGroupTrie(catalog: Catalog): NameNode {
+  const root: NameNode = {};
   for (const [preset, names] of Object.entries(PRESET_NAMES)) {
     for (const name of names.split(','))
       insertName(root, listStems(name)).presets.push(preset as NamedPreset);
@@ -83,8 +88,17 @@ function buildTrie(catalog: Catalog): NameNode {
 
 /** Finds the food and group names in `stems`. The longest wins: "coconut milk" is not "milk". */
 export function findMentions(stems: readonly string[], catalog: Catalog): Mention[] {
-  const root = triesByCatalog.get(catalog) ?? buildTrie(catalog);
-  triesByCatalog.set(catalog, root);
+  const trie = triesByCatalog.get(catalog) ?? {
+    root: buildGroupTrie(catalog),
+    loadedStems: new Set<string>(),
+  };
+  triesByCatalog.set(catalog, trie);
+  const { root, loadedStems } = trie;
+  if (loadedStems.size > MAX_CACHED_WORD_COUNT) loadedStems.clear();
+  for (const stem of stems) {
+    if (!loadedStems.has(stem)) insertFoodNames(root, stem, catalog);
+    loadedStems.add(stem);
+  }
   const mentions: Mention[] = [];
   for (let startIndex = 0; startIndex < stems.length;) {
     let node: NameNode | undefined = root;

@@ -50,13 +50,12 @@ function listNamedFoods(phrases: readonly string[][], catalog: Catalog): Catalog
     .split(',')
     .map(listStems)
     .filter((unrelated) => !phrases.some((phrase) => containsPhrase(phrase, [unrelated])));
-  return catalog
-    .listCuratedFoods()
-    .filter((food) =>
-      listNameStems(food).some(
-        (stems) => containsPhrase(stems, phrases) && !containsPhrase(stems, unrelatedPhrases),
-      ),
-    );
+  const candidates = new Set(phrases.flat().flatMap((stem) => catalog.listFoodsByStem(stem)));
+  return [...candidates].filter((food) =>
+    listNameStems(food).some(
+      (stems) => containsPhrase(stems, phrases) && !containsPhrase(stems, unrelatedPhrases),
+    ),
+  );
 }
 
 function listPresetPhrases(preset: NamedPreset): string[][] {

@@ -84,6 +84,8 @@ export interface Catalog {
   getFood(id: string): CatalogFood | undefined;
   /** Lists the everyday foods and dishes. */
   listCuratedFoods(): readonly CatalogFood[];
+  /** Lists the curated foods that have a word with `stem`, other than a stop word, in a name. */
+  listFoodsByStem(stem: string): CatalogFood[];
   /** Lists the food that the meal parser reads in `query`, then the results of `searchNames`. */
   searchFoods(query: string, options: FoodSearchOptions): CatalogFood[];
   /** Finds the foods whose names have the words of `query`, as prefixes or misspelled. */

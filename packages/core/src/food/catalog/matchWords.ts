@@ -53,6 +53,17 @@ export function isIndexedWord({ words }: SearchIndex, word: string): boolean {
   return words[findLowerBound(words, word)] === word;
 }
 
+/** Lists, in ascending order, the foods that have a word with `stem` in a name. */
+export function findStemFoodIndexes(index: SearchIndex, stem: string): number[] {
+  const stemIndex = findLowerBound(index.stems, stem);
+  const wordIndexes = index.stems[stemIndex] === stem ? index.stemWordIndexes[stemIndex] : [];
+  const postings = (wordIndexes ?? []).flatMap((wordIndex) => index.postings[wordIndex] ?? []);
+  const foodIndexes = new Set(
+    postings.map((posting) => index.phraseFoodIndexes[posting >> 1] ?? 0),
+  );
+  return [...foodIndexes].sort((first, second) => first - second);
+}
+
 /** Finds the indexed words that equal `token`, share its stem or start with it. */
 export function matchWords(index: SearchIndex, token: string): WordMatches {
   const matches: WordMatches = new Map();

@@ -1,6 +1,7 @@
 import { findNamedFood } from '../parsing/meal/findNamedFood';
 import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
 import type { Catalog, CatalogFood, FoodKind, FoodSearchOptions } from './catalogTypes';
+import { findStemFoodIndexes } from './matchWords';
 import { rankFoods } from './rankFoods';
 import type { Vocabulary } from './vocabularyTypes';
 
@@ -61,6 +62,10 @@ export function parseCatalog(text: string): Catalog {
       );
       return curatedFoods;
     },
+    listFoodsByStem: (stem) =>
+      findStemFoodIndexes(header.index, stem)
+        .filter((foodIndex) => foodIndex < header.curatedCount)
+        .map(getFoodByIndex),
     searchNames,
     searchFoods: (query, options) =>
       searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id),
