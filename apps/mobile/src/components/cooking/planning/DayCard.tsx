@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Layout';
@@ -15,7 +16,8 @@ import { Touchable } from '../../ui/Touchable';
 
 interface DayCardProps {
   day: PlannedDay;
-  targets: PlanInputs['targets'];
+  /** Shown until the day's own targets have loaded. */
+  averageTargets: PlanInputs['targets'];
   onCollapse: () => void;
   /** The rows of the day's slots. */
   children: ReactNode;
@@ -23,13 +25,14 @@ interface DayCardProps {
 
 export function DayCard({
   day: { date, totals },
-  targets,
+  averageTargets,
   onCollapse,
   children,
 }: DayCardProps): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
   const { formatNumber, formatKcal, formatGrams } = useFormatters();
   const { formatWeekday, formatShortDate } = usePlanFormatters();
+  const targets = useTargets(date).data?.values ?? averageTargets;
   const isToday = date === useToday();
   return (
     <ListGroup testID={`plan-day-${date}`}>

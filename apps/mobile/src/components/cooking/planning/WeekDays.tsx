@@ -44,7 +44,7 @@ export function WeekDays({
       <DayCard
         key={date}
         day={day}
-        targets={plan.targets}
+        averageTargets={plan.targets}
         onCollapse={() => setExpandedDates(expandedDates.filter((other) => other !== date))}
       >
         {(shownMeals.length > 0 ? shownMeals : MEALS).map((meal) => (
