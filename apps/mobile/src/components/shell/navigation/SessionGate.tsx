@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileLanguage } from '../../../hooks/account/profile/useProfileLanguage';
+import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useDayStartSetting } from '../../../hooks/diary/entries/useDayStartSetting';
 import { useTargetMigration } from '../../../hooks/diary/targets/useTargetMigration';
 import { useForegroundEffect } from '../../../hooks/platform/common/useForegroundEffect';
 import { startAccountSync } from '../../../stores/account/auth/accountStore';
 import { useProfileStatus } from '../../../stores/account/profile/profileStore';
 import { createMealReminders } from '../../../stores/health/reminders/reminderStore';
+import { useToday } from '../../../stores/platform/common/clockStore';
 import { restoreSession, signOut } from '../../../stores/platform/sessions/sessionActions';
 import { useSessionStore, type Session } from '../../../stores/platform/sessions/sessionStore';
 import { startSync, syncNow, useSyncStore } from '../../../stores/platform/sync/syncStore';
@@ -36,6 +38,8 @@ function FirstSyncScreen(): ReactElement {
 }
 
 function ProfileGate({ session, children }: { session: Session; children: ReactNode }): ReactNode {
+  // Reads Home's ring ahead of every other query, so that its first render has it.
+  useDayProgress(useToday());
   const { data: profileStatus, error, refetch } = useProfileStatus();
   useEffect(() => startSync(session), [session]);
   useEffect(() => startAccountSync(session), [session]);
