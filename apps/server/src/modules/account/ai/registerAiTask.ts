@@ -34,6 +34,8 @@ interface TaskRequest<Task extends EndpointTask> {
 interface TaskOptions<Task extends EndpointTask> {
   /** True for an output that is returned but not charged, such as an empty one. */
   shouldRefund?(output: AiTaskOutput<Task>): boolean;
+  /** Removes what must not be stored from the output that answers a repeated request. */
+  redactOutput?(output: AiTaskOutput<Task>): AiTaskOutput<Task>;
 }
 
 /** Reserves a call and returns null, or waits for and returns the result of an identical call. */
@@ -100,8 +102,9 @@ export function registerAiTask<Task extends EndpointTask>(
       const output = task.output.parse(
         await rejectOnDisconnect(handleTask({ input, user, model }), request.socket),
       ) as AiTaskOutput<Task>;
+      const storedOutput = idempotencyKey ? (options.redactOutput?.(output) ?? output) : null;
       if (options.shouldRefund?.(output)) await refundCall(database, user.id, requestHash);
-      else await completeCall(database, user.id, requestHash, idempotencyKey ? output : null);
+      else await completeCall(database, user.id, requestHash, storedOutput);
       return output;
     } catch (error) {
       await refundCall(database, user.id, requestHash);

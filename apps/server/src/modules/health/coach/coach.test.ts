@@ -1,9 +1,10 @@
-import { getAiStatusEndpoint } from '@tarelka/core/account/ai/endpoints';
+import { getAiStatusEndpoint, IDEMPOTENCY_HEADER } from '@tarelka/core/account/ai/endpoints';
 import { coachTask } from '@tarelka/core/health/coach/endpoints';
 import { coachModelTask, createModelContext } from '@tarelka/core/health/coach/modelTask';
 import { SAMPLE_COACH_CONTEXT, sampleRecords } from '@tarelka/dev-fakes/sampleRecords/coach';
 import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { aiCalls } from '../../account/ai/tables';
 import { coachItems } from './tables';
 
 let server;
@@ -70,6 +71,19 @@ test('the server stores no reason that a client pushes', async () => {
   ]);
   const rows = await server.context.database.select().from(coachItems);
   expect(rows.map(({ suggestion }) => suggestion.reason)).toEqual([{ code: 'custom' }]);
+});
+
+test('the reply that is stored for a repeated request quotes no score', async () => {
+  const user = await server.createUser();
+  const { items } = await user.callEndpoint(
+    coachTask.endpoint,
+    { body: { context: { ...SAMPLE_COACH_CONTEXT, recovery: 38 }, language: 'en' } },
+    { [IDEMPOTENCY_HEADER]: 'key' },
+  );
+  const rows = await server.context.database.select().from(aiCalls);
+  expect(rows.find(({ userId }) => userId === user.id).result.output.items).toEqual(
+    items.map((item) => ({ ...item, reason: { code: 'requested' } })),
+  );
 });
 
 test('a preference without consent is refused and not counted', async () => {

@@ -7,8 +7,16 @@ import { coachItems, plannedSessions } from './tables';
 export const coachModule: ServerModule = {
   syncedTables: { coachItems, plannedSessions },
   registerRoutes(server) {
-    registerAiTask(server, coachTask, async ({ input, model }) => ({
-      items: await proposePlan(input, model),
-    }));
+    registerAiTask(
+      server,
+      coachTask,
+      async ({ input, model }) => ({ items: await proposePlan(input, model) }),
+      {
+        // A reason can quote a score.
+        redactOutput: ({ items }) => ({
+          items: items.map((item) => ({ ...item, reason: { code: 'requested' as const } })),
+        }),
+      },
+    );
   },
 };
