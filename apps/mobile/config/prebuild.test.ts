@@ -180,6 +180,12 @@ describe.each([
     );
   });
 
+  test('a link that restarts a killed process becomes the initial URL', async () => {
+    expect(await readOutput(`${sourceDirectory}/MainActivity.kt`)).toMatch(
+      /setIntent\(intent\)\s+super\.onNewIntent/,
+    );
+  });
+
   test('Android has the API level for Health Connect, exact alarms and no overlay permission', async () => {
     const manifest = await readManifest();
     expect(await readOutput('android/gradle.properties')).toContain('android.minSdkVersion=26');

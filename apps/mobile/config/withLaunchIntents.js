@@ -22,6 +22,7 @@ function createKotlinSource(policyUrl) {
 
   override fun onNewIntent(intent: android.content.Intent) {
     redirectHealthRationale(intent)
+    setIntent(intent)
     super.onNewIntent(intent)
   }
 
@@ -31,9 +32,10 @@ ${ON_CREATE_SIGNATURE}
 }
 
 /**
- * Rewrites two kinds of intent before any library reads them:
+ * Corrects the activity's intent before any library reads it:
  * - Health Connect asks for the privacy policy without a URL, which React Native does not report.
  * - A recreated activity gets its first intent again, which would repeat a share or a quick action.
+ * - React Native drops a link that restarts a killed process, unless it is the activity's intent.
  */
 module.exports = function withLaunchIntents(config) {
   return withMainActivity(config, (activityConfig) => {
