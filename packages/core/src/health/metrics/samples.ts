@@ -74,7 +74,7 @@ export interface HealthSample {
   date: LocalDate;
   startMs: number;
   endMs: number;
-  /** Metric units; the length in minutes for sessions; the deviation in °C for `skinTemp`. */
+  /** Metric units; minutes for sessions, without pauses; the deviation in °C for `skinTemp`. */
   value: number;
   stages?: SleepStageInterval[];
   activityType?: ActivityType;

@@ -1,5 +1,4 @@
 import type { UnitSystem } from '../../account/profile/profile';
-import { SECOND_MS } from '../../platform/common/clock';
 import { sumBy } from '../../platform/common/numbers';
 import type { ActivityType } from './activity';
 import type { TrainingSession } from './sessions';
@@ -67,18 +66,14 @@ export function isSpeedPlausible({ sport, distanceMeters, seconds }: DistanceEff
   return distanceMeters <= seconds * MAX_METERS_PER_SECOND[sport];
 }
 
-/** Uses the whole interval, because `minutes` omits an overlap with another session. */
 export function getSessionEffort({
   type,
   measurements,
-  startMs,
-  endMs,
+  activeSeconds,
 }: TrainingSession): DistanceEffort | null {
   const sport = SPORT_BY_ACTIVITY_TYPE[type];
   const distanceMeters = measurements?.distanceMeters;
-  return sport && distanceMeters
-    ? { sport, distanceMeters, seconds: (endMs - startMs) / SECOND_MS }
-    : null;
+  return sport && distanceMeters ? { sport, distanceMeters, seconds: activeSeconds } : null;
 }
 
 /** Sessions without a distance are left out, so that they do not slow the average pace. */

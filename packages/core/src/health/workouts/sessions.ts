@@ -13,6 +13,8 @@ export interface TrainingSession
     Partial<Pick<Activity, 'bodyWeightKg' | 'exercises'>> {
   startMs: number;
   endMs: number;
+  /** Excludes pauses. Unlike `minutes`, it includes an overlap with another session. */
+  activeSeconds: number;
   isImported: boolean;
   /** Typed or from the health source. A duplicate import fills the values that were not typed. */
   measurements?: SessionMeasurements;
@@ -49,6 +51,7 @@ function convertActivity({
     feeling,
     startMs,
     endMs: startMs + minutes * MINUTE_MS,
+    activeSeconds: minutes * 60,
     isImported: false,
     bodyWeightKg,
     exercises,
@@ -100,7 +103,7 @@ export function mergeSessions(
 ): TrainingSession[] {
   const sessions = activities.map(convertActivity);
   for (const sample of [...exerciseSamples].sort((first, second) => second.value - first.value)) {
-    const { id, date, startMs, endMs, measurements, activityType = 'other' } = sample;
+    const { id, date, startMs, endMs, value, measurements, activityType = 'other' } = sample;
     const relatedSessions = sessions.filter(
       (session) =>
         session.startMs < endMs &&
@@ -112,7 +115,7 @@ export function mergeSessions(
       fillMeasurements(sample, relatedSessions);
       continue;
     }
-    const minutes = (endMs - startMs - coveredMs) / MINUTE_MS;
+    const minutes = (value * (endMs - startMs - coveredMs)) / (endMs - startMs);
     sessions.push({
       id,
       date,
@@ -123,6 +126,7 @@ export function mergeSessions(
       title: null,
       kcal: null,
       feeling: null,
+      activeSeconds: value * 60,
       isImported: true,
       measurements,
     });

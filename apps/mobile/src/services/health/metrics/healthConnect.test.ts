@@ -372,6 +372,15 @@ test('one failing type does not block the others', async () => {
 test('a session gets the distance and heart rate of its app, and own records are not read back', async () => {
   const session = createRecord('run', {
     exerciseType: 56,
+    startTime: convertLocalTime(`${TODAY}T07:00:00`),
+    endTime: convertLocalTime(`${TODAY}T07:50:00`),
+    segments: [
+      {
+        segmentType: 39,
+        startTime: convertLocalTime(`${TODAY}T07:10:00`),
+        endTime: convertLocalTime(`${TODAY}T07:30:00`),
+      },
+    ],
     metadata: { id: 'run', dataOrigin: 'watch' },
   });
   const ownSession = { ...session, metadata: { id: 'own', clientRecordId: 'tarelka:1' } };
@@ -390,6 +399,7 @@ test('a session gets the distance and heart rate of its app, and own records are
   expect(await listSamples(records.database, ['exercise'], TODAY, TODAY)).toMatchObject([
     {
       id: 'run',
+      value: 30,
       measurements: { distanceMeters: 5000, averageHeartRate: 150, maxHeartRate: null },
     },
   ]);
@@ -423,4 +433,14 @@ test('a meal is upserted and deleted by its client id, without unknown nutrients
     },
   ]);
   expect(library.deleteRecordsByUuids).toHaveBeenCalledWith('Nutrition', [], ['tarelka:1']);
+});
+
+test('deleting a record that the user has already deleted succeeds, unless the service is unreachable', async () => {
+  const error = Object.assign(new Error('Request contains invalid UID'), {
+    code: 'UNDERLYING_ERROR',
+  });
+  library.deleteRecordsByUuids.mockRejectedValue(error);
+  await expect(healthSource.deleteRecord('meal', '1')).resolves.toBeUndefined();
+  library.getGrantedPermissions.mockRejectedValue(error);
+  await expect(healthSource.deleteRecord('meal', '1')).rejects.toThrow('UNDERLYING_ERROR');
 });

@@ -7,6 +7,7 @@ import type {
 import type { ActivityType } from '@tarelka/core/health/workouts/activity';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
+import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { computeMean } from '@tarelka/core/platform/common/statistics';
 import type { RecordResult, RecordType } from 'react-native-health-connect';
 
@@ -41,10 +42,18 @@ const SLEEP_STAGE_BY_CODE: Record<number, SleepStage> = {
 const ACTIVITY_TYPE_BY_CODE: Record<number, ActivityType> = {
   8: 'cycling',
   9: 'cycling',
+  10: 'cardio',
   13: 'strength',
+  25: 'cardio',
   36: 'cardio',
+  37: 'briskWalking',
+  48: 'yoga',
+  53: 'cardio',
+  54: 'cardio',
   56: 'running',
   57: 'running',
+  68: 'cardio',
+  69: 'cardio',
   70: 'strength',
   71: 'stretching',
   73: 'swimming',
@@ -53,6 +62,8 @@ const ACTIVITY_TYPE_BY_CODE: Record<number, ActivityType> = {
   81: 'strength',
   83: 'yoga',
 };
+
+const PAUSE_SEGMENT_CODE = 39;
 
 export type SourceRecord<Type extends RecordedType> = RecordResult<(typeof RECORD_TYPES)[Type]>;
 type Reading = Omit<HealthSample, 'type' | 'date'>;
@@ -78,6 +89,18 @@ function readInterval({
   return { id: metadata?.id ?? '', startMs, endMs, value: (endMs - startMs) / MINUTE_MS };
 }
 
+function readSession(record: SourceRecord<'exercise'>): Reading {
+  const interval = readInterval(record);
+  const pauseMinutes = sumBy(record.segments ?? [], (segment) =>
+    segment.segmentType === PAUSE_SEGMENT_CODE ? readInterval(segment).value : 0,
+  );
+  return {
+    ...interval,
+    value: interval.value - pauseMinutes,
+    activityType: ACTIVITY_TYPE_BY_CODE[record.exerciseType] ?? 'other',
+  };
+}
+
 const READERS: { [Type in RecordedType]: (record: SourceRecord<Type>) => Reading } = {
   restingHr: (record) => readInstant(record, record.beatsPerMinute),
   hrv: (record) => readInstant(record, record.heartRateVariabilityMillis),
@@ -93,10 +116,7 @@ const READERS: { [Type in RecordedType]: (record: SourceRecord<Type>) => Reading
     ...readInterval(record),
     value: computeMean(record.deltas.map(({ delta }) => delta.inCelsius)) ?? NaN,
   }),
-  exercise: (record) => ({
-    ...readInterval(record),
-    activityType: ACTIVITY_TYPE_BY_CODE[record.exerciseType] ?? 'other',
-  }),
+  exercise: readSession,
   sleep: (record) => ({
     ...readInterval(record),
     stages: (record.stages ?? []).map(({ stage, startTime, endTime }) => ({

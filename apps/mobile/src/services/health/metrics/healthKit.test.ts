@@ -41,7 +41,7 @@ vi.mock('@kingstinct/react-native-healthkit', () => {
     queryStatisticsCollectionForQuantity: vi.fn(),
     saveQuantitySample: vi.fn(),
     saveWorkoutSample: vi.fn(),
-    deleteObjects: vi.fn(),
+    deleteObjects: vi.fn(async () => 1),
   };
 });
 
@@ -138,16 +138,21 @@ test('a locked phone keeps the samples, and a denial, which looks like no data, 
   expect(await importValues('restingHr')).toEqual([]);
 });
 
-test('a workout has its type, distance and heart rate', async () => {
+test('a workout has its type, distance, heart rate and duration without pauses', async () => {
   const getStatistic = async () => ({
     averageQuantity: { quantity: 151.2 },
     maximumQuantity: { quantity: 172 },
   });
   addSample(
     'Workout',
-    { workoutActivityType: 37, totalDistance: { quantity: 5210 }, getStatistic },
+    {
+      workoutActivityType: 37,
+      duration: { quantity: 1800 },
+      totalDistance: { quantity: 5210 },
+      getStatistic,
+    },
     '12T07:00',
-    '12T07:30',
+    '12T07:50',
   );
   await importHealthData(database, healthSource, timeMs);
   expect(await listSamples(database, ['exercise'], TODAY, TODAY)).toMatchObject([
@@ -185,4 +190,15 @@ test('a meal replaces its earlier samples and skips the nutrients that are not a
     HKExternalUUID: '1',
     HKMetadataKeySyncVersion: 7,
   });
+});
+
+test.each([
+  ['Code=11 "No data available for the specified predicate."', 1],
+  ['Code=6 "Protected health data is inaccessible"', 0],
+])('after a deletion that fails with %s, %i samples are saved', async (message, expected) => {
+  library.deleteObjects.mockRejectedValue(new Error(`Error Domain=com.apple.healthkit ${message}`));
+  await Promise.allSettled([
+    healthSource.writeRecord({ id: '1', kind: 'meal', nutrients: { kcal: 300 }, timeMs }, 7),
+  ]);
+  expect(library.saveQuantitySample).toHaveBeenCalledTimes(expected);
 });

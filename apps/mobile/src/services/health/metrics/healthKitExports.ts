@@ -65,12 +65,17 @@ export function isWritable(identifier: SampleTypeIdentifierWriteable): boolean {
   return authorizationStatusFor(identifier) === AuthorizationStatus.sharingAuthorized;
 }
 
+/** HealthKit fails with `errorNoData` when a deletion matches nothing. */
+function ignoreNoDataError(error: Error): void {
+  if (!/com\.apple\.healthkit Code=11\b/.test(error.message)) throw error;
+}
+
 export async function deleteExport(kind: ExportKind, id: string): Promise<void> {
   const filter = { metadata: { withMetadataKey: 'HKExternalUUID', value: id } };
   await Promise.all(
     EXPORT_IDENTIFIERS[kind]
       .filter(isWritable)
-      .map((identifier) => deleteObjects(identifier, filter)),
+      .map((identifier) => deleteObjects(identifier, filter).catch(ignoreNoDataError)),
   );
 }
 

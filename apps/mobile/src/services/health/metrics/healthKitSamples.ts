@@ -18,7 +18,6 @@ import {
   type HealthSample,
 } from '@tarelka/core/health/metrics/samples';
 import type { ActivityType } from '@tarelka/core/health/workouts/activity';
-import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { computeMean } from '@tarelka/core/platform/common/statistics';
 import { buildSleepSessions } from './healthKitSleep';
@@ -53,16 +52,25 @@ export const READ_IDENTIFIERS = [
 
 /** Keys are values of `HKWorkoutActivityType`. */
 const ACTIVITY_TYPE_BY_CODE: Record<number, ActivityType> = {
+  11: 'cardio',
   13: 'cycling',
+  16: 'cardio',
   20: 'strength',
+  24: 'briskWalking',
+  35: 'cardio',
   37: 'running',
+  44: 'cardio',
   46: 'swimming',
   50: 'strength',
   52: 'walking',
   57: 'yoga',
+  59: 'strength',
   62: 'stretching',
   63: 'cardio',
+  64: 'cardio',
+  66: 'yoga',
   73: 'cardio',
+  80: 'stretching',
 };
 
 interface SampleQuery {
@@ -96,9 +104,8 @@ function convertSample(
 
 async function convertWorkout(workout: WorkoutProxyTyped): Promise<HealthSample> {
   const heartRate = await workout.getStatistic(HEART_RATE_IDENTIFIER, 'count/min');
-  const minutes = (workout.endDate.getTime() - workout.startDate.getTime()) / MINUTE_MS;
   return {
-    ...convertSample('exercise', workout, minutes),
+    ...convertSample('exercise', workout, workout.duration.quantity / 60),
     activityType: ACTIVITY_TYPE_BY_CODE[workout.workoutActivityType] ?? 'other',
     measurements: createMeasurements(
       workout.totalDistance?.quantity,

@@ -51,9 +51,16 @@ const INSTALL_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 const MEASUREMENT_RECORD_TYPES = ['Distance', 'HeartRate'] as const;
 
-function throwCodedError({ code, message }: Error & { code?: string }): never {
-  // The library has no error code for an exceeded quota.
-  if (/quota/i.test(message)) throw new CodedError('health_rate_limited', message);
+type LibraryError = Error & { code?: string };
+
+/** The library has no error code for an exceeded quota. */
+function isQuotaError({ message }: LibraryError): boolean {
+  return /quota/i.test(message);
+}
+
+function throwCodedError(error: LibraryError): never {
+  const { code, message } = error;
+  if (isQuotaError(error)) throw new CodedError('health_rate_limited', message);
   throw new CodedError(
     code === 'PERMISSION_ERROR' ? 'health_permission_revoked' : 'health_read_failed',
     `${code}: ${message}`,
@@ -208,6 +215,16 @@ async function readChanges(type: RecordedType, token: string): Promise<HealthCha
   };
 }
 
+async function deleteRecord(kind: ExportKind, id: string): Promise<void> {
+  await deleteRecordsByUuids(EXPORT_RECORD_TYPES[kind], [], [getClientRecordId(id)]).catch(
+    async (error: LibraryError) => {
+      if (error.code !== 'UNDERLYING_ERROR' || isQuotaError(error)) throw error;
+      // An unknown id has the code of an IPC failure. After a real one, this call rejects too.
+      await getGrantedPermissions();
+    },
+  );
+}
+
 export const healthSource: HealthSource = {
   historyDayCount: 30,
   getProvider: () => Promise.resolve('healthConnect'),
@@ -238,10 +255,7 @@ export const healthSource: HealthSource = {
   async writeRecord(record, version) {
     await insertRecords([convertExport(record, version)]).catch(throwCodedError);
   },
-  deleteRecord: (kind, id) =>
-    deleteRecordsByUuids(EXPORT_RECORD_TYPES[kind], [], [getClientRecordId(id)]).catch(
-      throwCodedError,
-    ),
+  deleteRecord: (...parameters) => deleteRecord(...parameters).catch(throwCodedError),
   async revokeAccess() {
     await revokeAllPermissions().catch(throwCodedError);
   },
