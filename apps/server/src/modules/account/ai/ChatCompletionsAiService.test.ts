@@ -176,21 +176,48 @@ test('a server that refuses every dialect gets four requests', async () => {
   expect(mockServer.requests).toHaveLength(4);
 });
 
-test('a reply that reasoning used up is retried with a larger token limit', async () => {
-  mockServer.setResponses(createCompletion('', 'length'), validResponse);
+test.each([
+  ['finish_reason', createCompletion('', 'length')],
+  [
+    'status 400',
+    createRefusal(
+      'Could not finish the message because max_tokens or model output limit was reached.',
+    ),
+  ],
+])('a token limit reported by %s is larger in the retry', async (_, response) => {
+  mockServer.setResponses(response, validResponse);
   await runPhotoTask();
   expect(listSentLimits().map((limits) => limits.max_tokens)).toEqual([2500, 8500]);
 });
 
-test('a prompt that Ollama truncated fails and names the setting', async () => {
-  const completion = { ...JSON.parse(validResponse.body), usage: { prompt_tokens: 4096 } };
-  mockServer.setResponses({
-    body: JSON.stringify({ ...completion, system_fingerprint: 'fp_ollama' }),
-  });
-  await expect(runPhotoTask()).rejects.toThrow('OLLAMA_CONTEXT_LENGTH');
-  mockServer.setResponses({ body: JSON.stringify(completion) });
-  expect(await runPhotoTask()).toEqual(expectedReply);
-});
+test.each([
+  ['fp_ollama', 4096, 20_000, 'OLLAMA_CONTEXT_LENGTH'],
+  ['fp_ollama', 2050, 20_000, 'OLLAMA_CONTEXT_LENGTH'],
+  ['fp_ollama', 2050, 7000, 'accepted'],
+  ['fp_other', 4096, 20_000, 'accepted'],
+])(
+  '%s reporting %i tokens for %i characters gives %s',
+  async (fingerprint, tokenCount, length, expected) => {
+    const task = {
+      ...identifyPhotoTask,
+      buildPrompt: () => ({ instructions: 'a'.repeat(length) }),
+    };
+    mockServer.setResponses({
+      body: JSON.stringify({
+        ...JSON.parse(validResponse.body),
+        system_fingerprint: fingerprint,
+        usage: { prompt_tokens: tokenCount },
+      }),
+    });
+    const result = await createModel()
+      .runTask(task, { photo, note: '' })
+      .then(
+        () => 'accepted',
+        ({ message }) => message,
+      );
+    expect(result).toContain(expected);
+  },
+);
 
 test('the error body is kept for the log, outside the message and without the key', async () => {
   mockServer.setResponses({ status: 401, body: 'Incorrect key test-key' });

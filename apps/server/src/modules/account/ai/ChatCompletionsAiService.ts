@@ -22,6 +22,7 @@ const MAX_TRANSCRIPT_LENGTH = 10_000;
 /** Reasoning tokens count against the same limit as the reply. */
 const REASONING_TOKEN_COUNT = 2000;
 const RETRY_EXTRA_TOKEN_COUNT = 6000;
+const TRUNCATED_COMPLETION = { choices: [{ finish_reason: 'length' }] };
 
 const transcriptionSchema = z.object({ text: z.string() });
 
@@ -60,14 +61,12 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
           throw error;
         });
       }
+      const fullPrompt = { ...prompt, data: { ...prompt.data, transcript } };
       const completion = await this.requestCompletion(
-        buildChatRequest(this.options.model, task, {
-          ...prompt,
-          data: { ...prompt.data, transcript },
-        }),
+        buildChatRequest(this.options.model, task, fullPrompt),
         tokenLimit,
       );
-      if (isPromptTruncated(completion))
+      if (isPromptTruncated(completion, fullPrompt))
         throw new ModelError(
           'ai_unavailable',
           `Ollama truncated the prompt of task "${task.name}"; set OLLAMA_CONTEXT_LENGTH=16384`,
@@ -115,8 +114,10 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
       this.dialect = dialect;
       return completion;
     } catch (error) {
-      const nextDialect =
-        error instanceof ModelError && error.response && adaptDialect(dialect, error.response);
+      const response = error instanceof ModelError ? error.response : undefined;
+      // OpenAI answers 400 when reasoning uses the whole token limit.
+      if (response?.body.includes('output limit was reached')) return TRUNCATED_COMPLETION;
+      const nextDialect = response && adaptDialect(dialect, response);
       if (!nextDialect) throw error;
       return this.requestCompletion(request, tokenLimit, nextDialect);
     }

@@ -6,7 +6,13 @@ const DATA_RULE =
 
 /** llama.cpp expands a bound into that many grammar rules, and refuses a grammar with too many. */
 const MAX_GRAMMAR_BOUND = 200;
-const OLLAMA_DEFAULT_CONTEXT_TOKENS = 4096;
+/** Early Ollama releases cut a long prompt to the default context length, and later ones to half. */
+const OLLAMA_FULL_CONTEXT_TOKEN_COUNTS = [4095, 4096];
+const OLLAMA_HALF_CONTEXT_TOKEN_COUNT = 2050;
+/** An intact prompt can have the half length by chance, but its estimate is then below this. */
+const MIN_TRUNCATED_TOKEN_ESTIMATE = 3000;
+const ESTIMATED_CHARACTERS_PER_TOKEN = 3;
+const ESTIMATED_TOKENS_PER_IMAGE = 1000;
 
 const completionSchema = z.object({
   choices: z.array(
@@ -18,20 +24,27 @@ const truncatedReplySchema = z.object({
   choices: z.array(z.object({ finish_reason: z.literal('length') })).min(1),
 });
 
-/** Ollama cuts a longer prompt to its context length, or one token less, and reports no error. */
-const truncatedPromptSchema = z.object({
+const ollamaUsageSchema = z.object({
   system_fingerprint: z.literal('fp_ollama'),
-  usage: z.object({
-    prompt_tokens: z.literal([OLLAMA_DEFAULT_CONTEXT_TOKENS - 1, OLLAMA_DEFAULT_CONTEXT_TOKENS]),
-  }),
+  usage: z.object({ prompt_tokens: z.number() }),
 });
 
 export function isReplyTruncated(completion: unknown): boolean {
   return truncatedReplySchema.safeParse(completion).success;
 }
 
-export function isPromptTruncated(completion: unknown): boolean {
-  return truncatedPromptSchema.safeParse(completion).success;
+/** Ollama reports no error for a prompt that exceeds its context length. */
+export function isPromptTruncated(
+  completion: unknown,
+  { instructions, data, images = [] }: ModelPrompt,
+): boolean {
+  const tokenCount = ollamaUsageSchema.safeParse(completion).data?.usage.prompt_tokens ?? 0;
+  if (tokenCount !== OLLAMA_HALF_CONTEXT_TOKEN_COUNT)
+    return OLLAMA_FULL_CONTEXT_TOKEN_COUNTS.includes(tokenCount);
+  const estimatedTokenCount =
+    (instructions + JSON.stringify(data)).length / ESTIMATED_CHARACTERS_PER_TOKEN +
+    images.length * ESTIMATED_TOKENS_PER_IMAGE;
+  return estimatedTokenCount >= MIN_TRUNCATED_TOKEN_ESTIMATE;
 }
 
 /** Large length bounds are left to the validation of the reply. */
