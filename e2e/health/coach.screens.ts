@@ -27,6 +27,7 @@ defineScreenTour('coach', async ({ server, openApp, t, auditScreen }) => {
   const page = await openApp({ user, path: '/health', time: getLocalNoon() });
   await getButton(page, new RegExp(t('findings:title'))).click();
   await expect(page.getByTestId('finding-weekend')).toContainText('400');
+  await page.getByTestId('finding-lateMeal').waitFor();
   await auditScreen(page, 'findings');
   await getButton(page, t('actions.back')).click();
 

@@ -10,6 +10,7 @@ export function createSampleActivity(overrides: Partial<ActivityValues> = {}): A
     title: null,
     start: new Date(`${date}T12:00`).toISOString(),
     minutes: 30,
+    extraSeconds: null,
     kcal: null,
     feeling: 3,
     workoutId: null,

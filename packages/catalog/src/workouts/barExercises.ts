@@ -174,4 +174,58 @@ export const BAR_EXERCISES = {
     ],
     equipmentParts: ['dipBars'],
   },
+  assistedPullUp: {
+    name: { en: 'Assisted pull-up', ru: 'Подтягивания в гравитроне' },
+    synonyms: { en: ['Pull Up (Assisted)'], ru: ['Подтягивания с противовесом'] },
+    instructions: {
+      en: 'Kneel on the pad and pull your chin above the handles. A larger weight makes it easier.',
+      ru: 'Встаньте коленями на платформу и подтянитесь выше рукоятей. Чем больше вес, тем легче.',
+    },
+    muscleGroup: 'back',
+    equipment: 'machine',
+    measurement: 'weightAndReps',
+    poses: [
+      { torso: -90, head: -110, arm: [-78, -82], leg: [88, 180], handHeight: 100 },
+      { torso: -98, arm: [60, -72], leg: [82, 180], handHeight: 100 },
+    ],
+    equipmentParts: ['pullUpBarSide', 'kneePlatform'],
+  },
+  assistedDip: {
+    name: { en: 'Assisted dip', ru: 'Отжимания в гравитроне' },
+    synonyms: {
+      en: ['Chest Dip (Assisted)', 'Triceps Dip (Assisted)'],
+      ru: ['Брусья с противовесом'],
+    },
+    instructions: {
+      en: 'Kneel on the pad, bend your elbows to a right angle and press up. A larger weight makes it easier.',
+      ru: 'Встаньте коленями на платформу, согните локти до прямого угла и поднимитесь. Чем больше вес, тем легче.',
+    },
+    muscleGroup: 'triceps',
+    equipment: 'machine',
+    measurement: 'weightAndReps',
+    poses: [
+      { torso: -87, arm: [85, 85], leg: [88, 180], handHeight: 60 },
+      { torso: -82, arm: [160, 55], leg: [88, 180], handHeight: 60 },
+    ],
+    equipmentParts: ['dipBars', 'kneePlatform'],
+  },
+  supportedKneeRaise: {
+    name: { en: 'Knee raise on parallel bars', ru: 'Подъёмы коленей на брусьях' },
+    synonyms: {
+      en: ['Knee Raise (Captain’s Chair)', 'Knee Raise Parallel Bars'],
+      ru: ['Пресс на брусьях'],
+    },
+    instructions: {
+      en: 'Keep your shoulders down, lift your knees above your hips and lower them slowly.',
+      ru: 'Не проваливаясь в плечах, поднимите колени выше таза и медленно опустите.',
+    },
+    muscleGroup: 'core',
+    equipment: 'dipBars',
+    measurement: 'reps',
+    poses: [
+      { torso: -90, arm: [88, 88], leg: [90, 92], handHeight: 60 },
+      { torso: -96, arm: [88, 88], leg: [-25, 80], handHeight: 60 },
+    ],
+    equipmentParts: ['dipBars'],
+  },
 } satisfies Record<string, Exercise>;

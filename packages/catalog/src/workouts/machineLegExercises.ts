@@ -18,6 +18,44 @@ export const MACHINE_LEG_EXERCISES = {
     ],
     equipmentParts: ['inclineBench', 'legPressSled'],
   },
+  seatedLegPress: {
+    name: { en: 'Seated leg press', ru: 'Жим ногами сидя' },
+    synonyms: {
+      en: ['Seated Leg Press (Machine)', 'Leg Press Horizontal (Machine)'],
+      ru: ['Горизонтальный жим ногами'],
+    },
+    instructions: {
+      en: 'Keep your back on the seat and push the plate away without locking your knees.',
+      ru: 'Прижмитесь к спинке и выжмите платформу, не выпрямляя колени до упора.',
+    },
+    muscleGroup: 'quadriceps',
+    equipment: 'machine',
+    measurement: 'weightAndReps',
+    poses: [
+      { torso: -108, arm: [80, 60], leg: [-58, 38], lift: 24 },
+      { torso: -108, arm: [80, 60], leg: [-18, 4], lift: 24 },
+    ],
+    equipmentParts: ['seat', 'backrest', 'footPlate'],
+  },
+  legPressCalfRaise: {
+    name: { en: 'Leg press calf raise', ru: 'Жим носками в тренажёре' },
+    synonyms: {
+      en: ['Calf Press on Leg Press', 'Calf Press (Machine)'],
+      ru: ['Икры в жиме ногами'],
+    },
+    instructions: {
+      en: 'With the balls of your feet on the edge of the platform, press it away from your ankles.',
+      ru: 'Поставьте носки на край платформы и выжимайте её только стопами.',
+    },
+    muscleGroup: 'calves',
+    equipment: 'machine',
+    measurement: 'weightAndReps',
+    poses: [
+      { ...ON_INCLINE_BENCH, arm: [45, 20], leg: [-44, -40], feet: -135, lift: 10 },
+      { ...ON_INCLINE_BENCH, arm: [45, 20], leg: [-44, -40], feet: -75, lift: 10 },
+    ],
+    equipmentParts: ['inclineBench', 'legPressSled'],
+  },
   hackSquat: {
     name: { en: 'Hack squat', ru: 'Гакк-приседания' },
     synonyms: { en: ['Hack Squat (Machine)'], ru: ['Приседания в гакк-машине'] },

@@ -35,7 +35,8 @@ test('a unitless Strong file takes the answered units', async () => {
       '2025-02-24 15:10:32,"Push, heavy",1h 5m,Bench Press (Barbell),W,45,10,0,0,,,',
       '2025-02-24 15:10:32,"Push, heavy",1h 5m,Tire Flip,1,0,6,0,0,,,',
       '2025-02-24 15:10:32,"Push, heavy",1h 5m,Bench Press (Barbell),F,225,3,0,0,,,9',
-      '2025-02-26 07:00:00,Morning,35m,Running (Treadmill),1,0,0,3,1800,,,',
+      '2025-02-26 07:00:00,Morning,35m,Running (Treadmill),1,0,0,3,1845,,,',
+      '2025-02-27 07:00:00,Morning,20m,Rowing (Machine),1,0,0,2,900,,,',
     ],
     'imperial',
   );
@@ -56,7 +57,14 @@ test('a unitless Strong file takes the answered units', async () => {
         { exerciseKey: 'name:tire flip', sets: [{ weightKg: null, reps: 6 }] },
       ],
     },
-    { type: 'running', minutes: 30, distanceMeters: expect.closeTo(4828.032), exercises: [] },
+    {
+      type: 'running',
+      minutes: 30,
+      extraSeconds: 45,
+      distanceMeters: expect.closeTo(4828.032),
+      exercises: [],
+    },
+    { type: 'cardio', minutes: 15 },
   ]);
 });
 
@@ -74,6 +82,29 @@ test('a Strong file with semicolons names its units, and its notes and rest time
       exercises: [{ exerciseKey: 'barbellBenchPress', sets: [{ weightKg: 62.5, reps: 8 }] }],
     },
   ]);
+});
+
+test('translated Strong headers are read by position, and a translated rest timer is not a set', async () => {
+  const { activities, skippedItems } = await importLines(
+    [
+      'Datum,Workout-Name,Dauer,Name der Übung,Reihenfolge festlegen,Gewicht,Wiederh.,Entfernung,Sekunden,Notizen,Workout-Notizen,RPE',
+      '2025-02-24 15:10:32,Brust,1h 5min,Bench Press (Barbell),1,62.5,8.0,0,0.0,,,',
+      '2025-02-24 15:10:32,Brust,1h 5min,Bench Press (Barbell),Ruhezeit,0,0.0,0,120.0,,,',
+    ],
+    'metric',
+  );
+  expect(skippedItems).toEqual([]);
+  expect(activities).toMatchObject([
+    { minutes: 65, exercises: [{ sets: [{ weightKg: 62.5, reps: 8 }] }] },
+  ]);
+});
+
+test('an early Strong file has units as its headers', async () => {
+  const { activities } = await importLines([
+    'Date;Workout Name;Exercise Name;Set Order;lbs;Reps;mi.;Seconds;Notes;Workout Notes',
+    '2018-02-24 15:10:32;Push;Bench Press (Barbell);1;100;5;;;;',
+  ]);
+  expect(activities[0].exercises[0].sets).toMatchObject([{ weightKg: expect.closeTo(45.359) }]);
 });
 
 test.each([

@@ -40,6 +40,7 @@ export const MET_BY_ACTIVITY_TYPE: Record<ActivityType, number> = {
 };
 
 export const ACTIVITY_MINUTES_RANGE = { min: 1, max: 1440 };
+export const EXTRA_SECONDS_RANGE = { min: 0, max: 59 };
 export const ACTIVITY_KCAL_RANGE = { min: 0, max: 20_000 };
 export const HEART_RATE_RANGE = { min: 30, max: 240 };
 /** 1 is exhausted and 5 is great. */
@@ -55,6 +56,13 @@ export const activitySchema = z.object({
   title: localizedNameSchema.nullable(),
   start: instantSchema,
   minutes: z.int().min(ACTIVITY_MINUTES_RANGE.min).max(ACTIVITY_MINUTES_RANGE.max),
+  /** The seconds beyond `minutes`. Only the pace uses them. */
+  extraSeconds: z
+    .int()
+    .min(EXTRA_SECONDS_RANGE.min)
+    .max(EXTRA_SECONDS_RANGE.max)
+    .nullable()
+    .default(null),
   /** Entered by the user; null uses `estimateNetKcal`. */
   kcal: z.int().min(ACTIVITY_KCAL_RANGE.min).max(ACTIVITY_KCAL_RANGE.max).nullable(),
   feeling: z.literal(FEELINGS).nullable(),

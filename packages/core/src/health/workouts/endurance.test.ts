@@ -38,6 +38,24 @@ test('totals combine jogging with running and omit sessions without a distance',
   ]);
 });
 
+test('the pace includes typed seconds and excludes the pauses of an import', () => {
+  const pausedRide = {
+    activityType: 'cycling',
+    startMs: getTime('07:00'),
+    endMs: getTime('08:00'),
+    value: 40,
+    measurements: { distanceMeters: 20_000 },
+  };
+  const sessions = mergeSessions(
+    [createSampleActivity({ minutes: 24, extraSeconds: 35, distanceMeters: 5000 })],
+    [pausedRide],
+  );
+  expect(sessions.map(({ minutes }) => minutes)).toEqual([24, 40]);
+  expect(sumEffortsBySport(sessions).map((effort) => computePace(effort, 'metric').value)).toEqual([
+    295, 30,
+  ]);
+});
+
 test.each([
   [600, true],
   [9, true],

@@ -176,6 +176,7 @@ export const EQUIPMENT_SHAPES = {
     createLine('frame', ['hand', 0, 0], ['hand', -30, 0], ['hand', -30, 'floor']),
     createHandle('hand'),
   ],
+  kneePlatform: createBench(['foot', -2, 6], ['knee', 3, 6]),
   lowBar: [createPost('hand', 0, -12), createHandle('hand')],
   dipBars: [
     createPost('hand', -18, 3),
@@ -239,6 +240,7 @@ export const EQUIPMENT_SHAPES = {
     createLine('load', ['foot', -4, -11], ['foot', 11, 8]),
     createCircle('load', ['foot', 8, -5], 4),
   ],
+  footPlate: [createPost('foot', 7, 0), createLine('load', ['foot', 5, -12], ['foot', 5, 10])],
   hackSquatSled: [
     createLine('frame', ['foot', -14, 'floor'], ['foot', -47, 'head'], ['foot', -47, 'floor']),
     createLine('pad', ['hip', -7, 2], ['shoulder', -9, -3]),

@@ -1,5 +1,11 @@
 import type { LocalDate } from '../../platform/common/dates';
-import { isWorkingSet, sumVolumeKg, type ExerciseLog, type LoggedSet } from './loggedExercise';
+import {
+  isWorkingSet,
+  sumVolumeKg,
+  type ExerciseLog,
+  type LoggedSet,
+  type WeightKind,
+} from './loggedExercise';
 
 /** In order of significance. */
 const RECORD_KINDS = ['oneRepMax', 'weight', 'reps', 'seconds', 'volume'] as const;
@@ -32,23 +38,23 @@ export function getEpleyFactor(reps: number): number {
 }
 
 /**
- * The best value of each kind among the working sets, or 0. With `isBodyweight` the logged weight
- * is only part of the load, so there is no estimate and no volume.
+ * The best value of each kind among the working sets, or 0. Only a `total` weight gives an
+ * estimate and a volume, and `assistance` sets no weight record.
  */
 export function computeSessionBests(
   sets: readonly LoggedSet[],
-  isBodyweight: boolean,
+  weightKind: WeightKind,
 ): Record<RecordKind, number> {
   const bests = {
     oneRepMax: 0,
     weight: 0,
     reps: 0,
     seconds: 0,
-    volume: isBodyweight ? 0 : sumVolumeKg(sets),
+    volume: weightKind === 'total' ? sumVolumeKg(sets) : 0,
   };
   for (const set of sets.filter(isWorkingSet)) {
-    if (!isBodyweight) bests.oneRepMax = Math.max(bests.oneRepMax, estimateOneRepMax(set));
-    bests.weight = Math.max(bests.weight, set.weightKg ?? 0);
+    if (weightKind === 'total') bests.oneRepMax = Math.max(bests.oneRepMax, estimateOneRepMax(set));
+    if (weightKind !== 'assistance') bests.weight = Math.max(bests.weight, set.weightKg ?? 0);
     bests.reps = Math.max(bests.reps, set.reps ?? 0);
     bests.seconds = Math.max(bests.seconds, set.seconds ?? 0);
   }
@@ -58,11 +64,11 @@ export function computeSessionBests(
 /** `logs` are newest first. A record belongs to the first session that reached it. */
 export function computePersonalRecords(
   logs: readonly ExerciseLog[],
-  isBodyweight: boolean,
+  weightKind: WeightKind,
 ): PersonalRecord[] {
   const recordsByKind: Partial<Record<RecordKind, PersonalRecord>> = {};
   for (const { sets, date, activityId } of [...logs].reverse()) {
-    const bests = computeSessionBests(sets, isBodyweight);
+    const bests = computeSessionBests(sets, weightKind);
     for (const kind of RECORD_KINDS)
       if (bests[kind] > (recordsByKind[kind]?.value ?? 0) * MIN_IMPROVEMENT_FACTOR)
         recordsByKind[kind] = { kind, value: bests[kind], date, activityId };

@@ -5,6 +5,7 @@ import type { LocalDate } from '../../platform/common/dates';
 import { localizedNameSchema, type LocalizedText } from '../../platform/common/language';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import { createTextSchema, normalizeText } from '../../platform/common/text';
+import type { SetMeasurement } from './exercise';
 
 export const SET_TYPES = ['normal', 'warmup', 'drop', 'failure'] as const;
 export type SetType = (typeof SET_TYPES)[number];
@@ -69,6 +70,22 @@ export function isWorkingSet({ type }: LoggedSet): boolean {
 export function isSetValid(set: LoggedSet): boolean {
   return (
     Boolean(set.reps ?? set.seconds ?? set.distanceMeters) && loggedSetSchema.safeParse(set).success
+  );
+}
+
+/** What the weight of a set is: the whole load, an addition to body weight, or a counterweight. */
+export type WeightKind = 'total' | 'added' | 'assistance';
+
+/** `measurement` is undefined for an exercise that the user named. */
+export function getWeightKind(exerciseKey: string, measurement?: SetMeasurement): WeightKind {
+  if (/\bassisted|гравитрон/.test(exerciseKey)) return 'assistance';
+  return measurement === 'reps' ? 'added' : 'total';
+}
+
+/** The volume of `exercises`, without counterweights. */
+export function sumLiftedKg(exercises: readonly LoggedExercise[]): number {
+  return sumBy(exercises, ({ exerciseKey, sets }) =>
+    getWeightKind(exerciseKey) === 'assistance' ? 0 : sumVolumeKg(sets),
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from './exerciseDrafts';
 import { computePersonalRecords, estimateOneRepMax } from './exerciseRecords';
 import { proposeLoad } from './loadProposal';
-import { getExerciseKey } from './loggedExercise';
+import { getExerciseKey, getWeightKind, sumLiftedKg } from './loggedExercise';
 import { createSetLogState, endSetLog, markSet } from './setLog';
 
 const name = { en: 'Squat', ru: 'Присед' };
@@ -42,14 +42,33 @@ describe('records', () => {
       }),
       createLog(90, [10], { date: '2026-06-01' }),
     ];
-    expect(computePersonalRecords(logs, false)).toMatchObject([
+    expect(computePersonalRecords(logs, 'total')).toMatchObject([
       { kind: 'oneRepMax', value: 120, date: '2026-06-01' },
       { kind: 'weight', value: 100, date: '2026-06-10' },
       { kind: 'reps', value: 10, date: '2026-06-01' },
       { kind: 'volume', value: 1000, date: '2026-06-10' },
     ]);
-    expect(computePersonalRecords(logs, true).map(({ kind }) => kind)).toEqual(['weight', 'reps']);
+    expect(computePersonalRecords(logs, 'added').map(({ kind }) => kind)).toEqual([
+      'weight',
+      'reps',
+    ]);
   });
+
+  test.each(['assistedPullUp', 'name:chin up (assisted)'])(
+    'the weight of %s is not lifted',
+    (exerciseKey) => {
+      const log = createLog(40, [10]);
+      expect(computePersonalRecords([log], getWeightKind(exerciseKey))).toMatchObject([
+        { kind: 'reps' },
+      ]);
+      expect(
+        sumLiftedKg([
+          { exerciseKey, sets: log.sets },
+          { exerciseKey: 'barbellRow', sets: log.sets },
+        ]),
+      ).toBe(400);
+    },
+  );
 
   test('names that differ in case or spacing share a key', () => {
     const [first, second] = ['Tire  Flip', 'tire flip'].map((en) =>

@@ -41,6 +41,7 @@ import { Section } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { FormField } from '../../ui/FormField';
+import { Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { EnduranceFields } from './EnduranceFields';
@@ -84,6 +85,7 @@ export function ActivityForm({
       type: activity?.type ?? 'walking',
       feeling: activity?.feeling ?? null,
       minutes: activity ? formatInputNumber(activity.minutes) : initialMinutesText,
+      extraSeconds: formatInputNumber(activity?.extraSeconds),
       kcal: formatInputNumber(activity?.kcal),
       distanceMeters: originalDistanceText,
       averageHeartRate: formatInputNumber(activity?.averageHeartRate),
@@ -191,14 +193,28 @@ export function ActivityForm({
         options={ACTIVITY_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
         onChange={(value) => setValue('type', value, MARK_DIRTY)}
       />
-      <FormField
-        control={control}
-        name="minutes"
-        label={t('activity.duration')}
-        suffix={t('common:units.min')}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
+      <Row gap="md" align="flex-start">
+        <FormField
+          control={control}
+          name="minutes"
+          label={t('activity.duration')}
+          suffix={t('common:units.min')}
+          inputMode="numeric"
+          selectTextOnFocus
+          isFlexible
+        />
+        {sport && (
+          <FormField
+            control={control}
+            name="extraSeconds"
+            label={t('log.fields.seconds')}
+            placeholder={formatNumber(0)}
+            inputMode="numeric"
+            selectTextOnFocus
+            isFlexible
+          />
+        )}
+      </Row>
       {sport && <EnduranceFields control={control} sport={sport} minutes={minutes} />}
       {(type === 'strength' || drafts.length > 0) && (
         <Section title={t('exercises')}>

@@ -8,6 +8,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   createDistanceFieldSchema,
+  extraSecondsFieldSchema,
   type ActivityFormInput,
   type ActivityFormOutput,
 } from '../../../hooks/health/workouts/activityForm';
@@ -25,10 +26,13 @@ export function EnduranceFields({ control, sport, minutes }: EnduranceFieldsProp
   const { t } = useTranslation('workouts');
   const { formatPace } = useTrainingFormatters();
   const unitSystem = useUnitSystem();
-  const distanceText = useWatch({ control, name: 'distanceMeters' });
+  const [distanceText, secondsText] = useWatch({
+    control,
+    name: ['distanceMeters', 'extraSeconds'],
+  });
+  const seconds = minutes * 60 + (extraSecondsFieldSchema.safeParse(secondsText).data ?? 0);
   const distanceMeters = createDistanceFieldSchema(sport, unitSystem).safeParse(distanceText).data;
-  const effort =
-    distanceMeters && minutes ? { sport, distanceMeters, seconds: minutes * 60 } : undefined;
+  const effort = distanceMeters && minutes ? { sport, distanceMeters, seconds } : undefined;
   const pace = effort && formatPace(effort);
   return (
     <>

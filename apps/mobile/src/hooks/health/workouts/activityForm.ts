@@ -3,6 +3,7 @@ import {
   ACTIVITY_KCAL_RANGE,
   ACTIVITY_MINUTES_RANGE,
   activitySchema,
+  EXTRA_SECONDS_RANGE,
   HEART_RATE_RANGE,
   type ActivityType,
   type ActivityValues,
@@ -19,7 +20,7 @@ import {
   createOptionalNumberFieldSchema,
 } from '../../platform/common/formSchemas';
 
-type NumberFieldName = 'minutes' | 'kcal' | 'distanceMeters' | 'averageHeartRate';
+type NumberFieldName = 'minutes' | 'extraSeconds' | 'kcal' | 'distanceMeters' | 'averageHeartRate';
 
 /** The text of `distanceMeters` is in the unit that `getDistanceUnit` returns. */
 export type ActivityFormInput = Pick<ActivityValues, 'type' | 'feeling'> &
@@ -32,6 +33,11 @@ export type ActivityFormOutput = Pick<ActivityValues, 'type' | 'feeling' | Numbe
 
 export const minutesFieldSchema = createNumberFieldSchema({
   ...ACTIVITY_MINUTES_RANGE,
+  isInteger: true,
+});
+
+export const extraSecondsFieldSchema = createOptionalNumberFieldSchema({
+  ...EXTRA_SECONDS_RANGE,
   isInteger: true,
 });
 
@@ -55,14 +61,16 @@ export function createActivityFormSchema(
   type: ActivityType,
   unitSystem: UnitSystem,
 ): z.ZodType<ActivityFormOutput, ActivityFormInput> {
+  const isEndurance = type in SPORT_BY_ACTIVITY_TYPE;
   return activitySchema
     .pick({ type: true, feeling: true })
     .extend({
       startMs: z.number().nullable(),
       minutes: minutesFieldSchema,
+      extraSeconds: isEndurance ? extraSecondsFieldSchema : hiddenFieldSchema,
       kcal: createOptionalNumberFieldSchema({ ...ACTIVITY_KCAL_RANGE, isInteger: true }),
       distanceMeters: createDistanceFieldSchema(type, unitSystem),
-      averageHeartRate: SPORT_BY_ACTIVITY_TYPE[type]
+      averageHeartRate: isEndurance
         ? createOptionalNumberFieldSchema({ ...HEART_RATE_RANGE, isInteger: true })
         : hiddenFieldSchema,
     });

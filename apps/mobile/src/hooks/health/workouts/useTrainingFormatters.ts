@@ -9,7 +9,7 @@ import {
 import type { RecordKind } from '@tarelka/core/health/workouts/exerciseRecords';
 import {
   convertSetWeightFromKg,
-  sumVolumeKg,
+  sumLiftedKg,
   type LoggedExercise,
   type LoggedSet,
 } from '@tarelka/core/health/workouts/loggedExercise';
@@ -80,7 +80,7 @@ export function useTrainingFormatters(): TrainingFormatters {
     },
     formatSetTotals(exercises) {
       const sets = exercises.flatMap((exercise) => exercise.sets);
-      const volumeKg = sumVolumeKg(sets);
+      const volumeKg = sumLiftedKg(exercises);
       return (
         t('log.setCount', { count: sets.length }) +
         (volumeKg > 0 ? ` · ${formatWeight(volumeKg, 0)}` : '')

@@ -13,9 +13,11 @@ import {
 import { proposeLoad } from '@tarelka/core/health/workouts/loadProposal';
 import {
   getExerciseKey,
+  getWeightKind,
   type ExerciseIdentity,
   type ExerciseLog,
   type LoggedExercise,
+  type WeightKind,
 } from '@tarelka/core/health/workouts/loggedExercise';
 import type { Workout } from '@tarelka/core/health/workouts/workout';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
@@ -38,7 +40,7 @@ const UNSAVED_ACTIVITY_ID = 'unsaved';
 export interface ExerciseHistory {
   exerciseKey: string;
   name: LocalizedText;
-  isBodyweight: boolean;
+  weightKind: WeightKind;
   /** Newest first. */
   logs: ExerciseLog[];
   personalRecords: PersonalRecord[];
@@ -51,14 +53,14 @@ async function loadExerciseHistory(
   const exercise = (await loadWorkoutBundle()).exercisesById.get(exerciseKey);
   const name = exercise?.name ?? (await findExerciseName(database, exerciseKey));
   const logs = await listExerciseLogs(database, exerciseKey);
-  const isBodyweight = exercise?.measurement === 'reps';
+  const weightKind = getWeightKind(exerciseKey, exercise?.measurement);
   return (
     name && {
       exerciseKey,
       name,
-      isBodyweight,
+      weightKind,
       logs,
-      personalRecords: computePersonalRecords(logs, isBodyweight),
+      personalRecords: computePersonalRecords(logs, weightKind),
     }
   );
 }
@@ -85,7 +87,7 @@ export const useNewRecords = defineLocalQuery({
         exercise.exerciseKey === exerciseKey ? exercise.sets : [],
       );
       const log = { activityId: UNSAVED_ACTIVITY_ID, date, workoutId: null, sets };
-      const record = computePersonalRecords([log, ...history.logs], history.isBodyweight).find(
+      const record = computePersonalRecords([log, ...history.logs], history.weightKind).find(
         ({ activityId, kind }) =>
           activityId === UNSAVED_ACTIVITY_ID &&
           history.personalRecords.some((previous) => previous.kind === kind),

@@ -152,6 +152,7 @@ export async function saveFinishedWorkout(): Promise<void> {
       type: ACTIVITY_TYPE_BY_CATEGORY[category],
       date: getDateAtTime(startMs),
       start: formatInstant(startMs),
+      extraSeconds: null,
       kcal: null,
       bodyWeightKg: null,
       distanceMeters: null,

@@ -2,6 +2,7 @@ import {
   ACTIVITY_KCAL_RANGE,
   ACTIVITY_MINUTES_RANGE,
   ACTIVITY_TYPES,
+  EXTRA_SECONDS_RANGE,
   FEELINGS,
   HEART_RATE_RANGE,
 } from '@tarelka/core/health/workouts/activity';
@@ -29,6 +30,7 @@ export const activities = pgTable(
     title: jsonb('title').$type<LocalizedText>(),
     start: createInstantColumn('start').notNull(),
     minutes: integer('minutes').notNull(),
+    extraSeconds: integer('extra_seconds'),
     kcal: integer('kcal'),
     feeling: integer('feeling'),
     workoutId: text('workout_id'),
@@ -43,6 +45,7 @@ export const activities = pgTable(
     createEnumCheck(table.type, ACTIVITY_TYPES),
     createEnumCheck(table.feeling, FEELINGS),
     createRangeCheck(table.minutes, ACTIVITY_MINUTES_RANGE),
+    createRangeCheck(table.extraSeconds, EXTRA_SECONDS_RANGE),
     createRangeCheck(table.kcal, ACTIVITY_KCAL_RANGE),
     createRangeCheck(table.distanceMeters, DISTANCE_RANGE_METERS),
     createRangeCheck(table.averageHeartRate, HEART_RATE_RANGE),

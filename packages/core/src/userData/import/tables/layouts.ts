@@ -176,7 +176,7 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     units,
     hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
   };
-  const setLayout = detectSetLayout(headerRow.headers);
+  const setLayout = detectSetLayout(headerRow.headers, samples);
   if (setLayout) return { ...layout, ...setLayout };
   if (hasRequiredColumns(columnIndexes)) return layout;
   if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);

@@ -29,11 +29,14 @@ const DEFAULT_TIME = '12:00';
 const ESTIMATED_SET_MINUTES = 3;
 /** A workout that exceeds its estimate by more than this was left running. */
 const MAX_EXCESS_MINUTES = 180;
-const ENDURANCE_PATTERNS: readonly [RegExp, ActivityType][] = [
+const ACTIVITY_TYPE_PATTERNS: readonly [RegExp, ActivityType][] = [
   [/^(running|treadmill|бег)( \(|$)/i, 'running'],
   [/^(walking|hiking|ходьба)( \(|$)/i, 'walking'],
   [/^(cycling|spinning|велосипед)( \(|$)/i, 'cycling'],
   [/^(swimming|плавание)( \(|$)/i, 'swimming'],
+  [/^(rowing|elliptical|stair|aerobics|jump rope)( machine| trainer)?( \(|$)/i, 'cardio'],
+  [/^(yoga|pilates|йога)$/i, 'yoga'],
+  [/^(stretching|растяжка)$/i, 'stretching'],
 ];
 
 interface WorkoutEnvironment {
@@ -113,14 +116,14 @@ function convertSet(
   return isSetValid(set) ? set : 'outOfRange';
 }
 
-/** A workout of one run, walk, ride or swim becomes an endurance activity. */
+/** A workout whose only exercise names an activity type, such as a run, gets that type and no sets. */
 function convertWorkout({ firstSet, exercisesByKey }: SourceWorkout): ActivityValues {
   const { date, startMs, workoutName, workoutMinutes, exerciseName } = firstSet;
   const exercises = [...exercisesByKey.values()];
   const sets = exercises.flatMap((exercise) => exercise.sets);
-  const enduranceType =
+  const activityType =
     exercises.length === 1 && !firstSet.reps
-      ? ENDURANCE_PATTERNS.find(([pattern]) => pattern.test(exerciseName))?.[1]
+      ? ACTIVITY_TYPE_PATTERNS.find(([pattern]) => pattern.test(exerciseName))?.[1]
       : undefined;
   const estimatedMinutes = sumBy(sets, ({ seconds }) =>
     seconds ? seconds / 60 : ESTIMATED_SET_MINUTES,
@@ -129,16 +132,19 @@ function convertWorkout({ firstSet, exercisesByKey }: SourceWorkout): ActivityVa
     workoutMinutes === null ||
     workoutMinutes < 0 ||
     workoutMinutes > estimatedMinutes + MAX_EXCESS_MINUTES ||
-    (enduranceType && sets.every(({ seconds }) => seconds));
+    (activityType && sets.every(({ seconds }) => seconds));
   const title = createName(workoutName);
+  const minutes = Math.max(1, usesEstimate ? estimatedMinutes : workoutMinutes);
+  const seconds = activityType ? Math.round(minutes * 60) : Math.round(minutes) * 60;
   return {
     date,
-    type: enduranceType ?? 'strength',
+    type: activityType ?? 'strength',
     title: title.en ? title : null,
     start: formatInstant(startMs ?? new Date(`${date}T${DEFAULT_TIME}:00`).getTime()),
-    minutes: Math.max(1, Math.round(usesEstimate ? estimatedMinutes : workoutMinutes)),
-    distanceMeters: (enduranceType && sumBy(sets, (set) => set.distanceMeters ?? 0)) || null,
-    exercises: enduranceType ? [] : exercises,
+    minutes: Math.floor(seconds / 60),
+    extraSeconds: seconds % 60 || null,
+    distanceMeters: (activityType && sumBy(sets, (set) => set.distanceMeters ?? 0)) || null,
+    exercises: activityType ? [] : exercises,
     kcal: null,
     feeling: null,
     workoutId: null,

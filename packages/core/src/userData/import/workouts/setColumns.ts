@@ -14,13 +14,13 @@ const SET_COLUMN_HEADERS = {
   setSeconds: ['seconds', 'durationseconds'],
   setWeight: ['weight'],
   setWeightUnit: ['weightunit'],
-  setWeightKg: ['weightkg'],
-  setWeightLb: ['weightlb', 'weightlbs'],
+  setWeightKg: ['weightkg', 'kg'],
+  setWeightLb: ['weightlb', 'weightlbs', 'lbs'],
   distance: ['distance'],
   distanceUnit: ['distanceunit'],
   distanceMeters: ['distancemeters', 'distancem'],
-  distanceKm: ['distancekm'],
-  distanceMiles: ['distancemiles', 'distancemi'],
+  distanceKm: ['distancekm', 'km'],
+  distanceMiles: ['distancemiles', 'distancemi', 'mi'],
 };
 export type SetColumnName = keyof typeof SET_COLUMN_HEADERS;
 
@@ -33,6 +33,21 @@ export const DECIMAL_SET_COLUMNS: readonly SetColumnName[] = [
   'distanceKm',
   'distanceMiles',
 ];
+
+/** On iPhone, Strong translates every header but the last, `RPE`, and keeps this order. */
+const STRONG_COLUMN_ORDER: readonly SetColumnName[] = [
+  'date',
+  'workoutName',
+  'duration',
+  'exerciseName',
+  'setOrder',
+  'setWeight',
+  'reps',
+  'distance',
+  'setSeconds',
+];
+/** Matches the tab-separated values of `STRONG_COLUMN_ORDER`. */
+const STRONG_ROW_PATTERN = /^\d[^\t]*(\t[^\t]*){2}\t[^\t]*\p{L}[^\t]*\t[^\t]+(\t[\d.,]+){4}\t/u;
 
 interface SetLayout {
   source: SourceApp;
@@ -50,8 +65,22 @@ export function isSetTable({ source }: { source: SourceApp }): boolean {
   return source === 'strong' || source === 'hevy';
 }
 
-/** Null unless `headers` are those of a Strong or Hevy file. */
-export function detectSetLayout(headers: readonly string[]): SetLayout | null {
+function detectTranslatedLayout(
+  labels: readonly string[],
+  samples: readonly string[],
+): SetLayout | null {
+  if (labels.at(-1) !== 'rpe' || !STRONG_ROW_PATTERN.test(samples.join('\t'))) return null;
+  return {
+    source: 'strong',
+    columnIndexes: Object.fromEntries(STRONG_COLUMN_ORDER.map((column, index) => [column, index])),
+  };
+}
+
+/** Null unless the table is a Strong or Hevy file. `samples` holds the first value of each column. */
+export function detectSetLayout(
+  headers: readonly string[],
+  samples: readonly string[] = [],
+): SetLayout | null {
   const labels = headers.map(normalizeHeader);
   const columnIndexes: SetLayout['columnIndexes'] = {};
   for (const [column, aliases] of Object.entries(SET_COLUMN_HEADERS)) {
@@ -69,6 +98,6 @@ export function detectSetLayout(headers: readonly string[]): SetLayout | null {
       setWeight ?? setWeightKg ?? setWeightLb,
     ].includes(undefined)
   )
-    return null;
+    return detectTranslatedLayout(labels, samples);
   return { source: setOrder === undefined ? 'hevy' : 'strong', columnIndexes };
 }

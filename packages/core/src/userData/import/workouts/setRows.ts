@@ -18,7 +18,6 @@ const SET_TYPE_PATTERNS: readonly [RegExp, SetType][] = [
   [/^d(rop.?set)?$/, 'drop'],
   [/^f(ailure)?$/, 'failure'],
 ];
-const NON_SET_LABEL = /^(rest\stimer|note)$/;
 const DISTANCE_UNIT_PATTERNS: readonly [RegExp, number][] = [
   [/^(km|км)\.?$/i, METERS_PER_UNIT.km],
   [/^mi(les?)?\.?$/i, METERS_PER_UNIT.mi],
@@ -113,9 +112,10 @@ export function convertSetRow(row: TableRow, format: CellFormat): SourceSet[] {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\.$/, '');
-  if (NON_SET_LABEL.test(label)) return [];
-  const date = readRowDate(row, format);
   const type = SET_TYPE_PATTERNS.find(([pattern]) => pattern.test(label))?.[1];
+  // Strong marks a set type with one letter, and any other row with a translated word.
+  if (!type && label.length > 1 && !readCount(cells.reps, format)) return [];
+  const date = readRowDate(row, format);
   if (!type) throw new RowRejection('malformedRow', label);
   if (!cells.exerciseName) throw new RowRejection('missingValue');
   return [

@@ -23,7 +23,7 @@ const MAX_DOT_COUNT = 40;
 
 /** The best value of `kind` per session, over the year up to the latest one. Needs two dates. */
 export function ExerciseChart({
-  history: { logs, isBodyweight },
+  history: { logs, weightKind },
   kind,
 }: {
   history: ExerciseHistory;
@@ -38,10 +38,10 @@ export function ExerciseChart({
     const minDate = logs[0] ? addDays(logs[0].date, -MAX_DAY_COUNT) : '';
     return logs
       .filter(({ date }) => date > minDate)
-      .map(({ date, sets }) => ({ date, value: computeSessionBests(sets, isBodyweight)[kind] }))
+      .map(({ date, sets }) => ({ date, value: computeSessionBests(sets, weightKind)[kind] }))
       .filter(({ value }) => value > 0)
       .reverse();
-  }, [logs, isBodyweight, kind]);
+  }, [logs, weightKind, kind]);
   const [first, last] = [sessions[0], sessions.at(-1)];
   if (!first || !last || first.date >= last.date) return null;
 

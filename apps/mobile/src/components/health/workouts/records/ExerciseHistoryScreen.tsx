@@ -22,9 +22,9 @@ function HistoryHeader({ history }: { history: ExerciseHistory }): ReactElement 
   const { t } = useTranslation('workouts');
   const { language, formatDate } = useFormatters();
   const { formatRecord } = useTrainingFormatters();
-  const { exerciseKey, personalRecords, logs, isBodyweight } = history;
+  const { exerciseKey, personalRecords, logs, weightKind } = history;
   const exercise = useExercise(exerciseKey);
-  const chartKind = isBodyweight ? 'reps' : personalRecords[0]?.kind;
+  const chartKind = weightKind === 'total' ? personalRecords[0]?.kind : 'reps';
   if (logs.length === 0)
     return (
       <Column gap="md">

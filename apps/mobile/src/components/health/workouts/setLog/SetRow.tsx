@@ -4,7 +4,7 @@ import {
   type ExerciseDraft,
   type SetDraft,
 } from '@tarelka/core/health/workouts/exerciseDrafts';
-import { isSetValid } from '@tarelka/core/health/workouts/loggedExercise';
+import { getWeightKind, isSetValid } from '@tarelka/core/health/workouts/loggedExercise';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -32,6 +32,7 @@ interface SetRowProps extends SetEditorHandlers {
 }
 
 const MAX_FONT_SCALE = 1.3;
+const WEIGHT_SIGNS = { total: '', added: '+', assistance: '−' };
 
 function NumberCell({
   label,
@@ -73,7 +74,7 @@ export function SetTableHeader({
 }): ReactElement {
   const { t } = useTranslation('workouts');
   const { weightUnit } = useTrainingFormatters();
-  const isBodyweight = useExercise(draft.exerciseKey)?.measurement === 'reps';
+  const weightKind = getWeightKind(draft.exerciseKey, useExercise(draft.exerciseKey)?.measurement);
   const textProps = {
     variant: 'caption',
     color: 'tertiary',
@@ -91,7 +92,7 @@ export function SetTableHeader({
         </AppText>
       )}
       <AppText {...textProps} style={styles.weightColumn}>
-        {isBodyweight ? `+${weightUnit}` : weightUnit}
+        {WEIGHT_SIGNS[weightKind] + weightUnit}
       </AppText>
       <AppText {...textProps} style={styles.amountColumn}>
         {t(`log.columns.${draft.unit}`)}

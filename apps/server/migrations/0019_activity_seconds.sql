@@ -1,0 +1,2 @@
+ALTER TABLE "activities" ADD COLUMN "extra_seconds" integer;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "extra_seconds_range" CHECK ("activities"."extra_seconds" between 0 and 59);
