@@ -4,12 +4,13 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
+import { useDayProgress, type DayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useEntrySelection } from '../../../hooks/diary/entries/useEntrySelection';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { usePullProgress } from '../../../stores/platform/sync/syncStore';
 import { IconButton } from '../../ui/Button';
+import { AfterFirstRender, DeferredWhileHidden } from '../../ui/DeferredRendering';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -20,6 +21,8 @@ import { LinkedWaterSheet } from './LinkedWaterSheet';
 import { MealSection } from './MealSection';
 import { SelectionBar } from './SelectionBar';
 import { WaterCard } from './WaterCard';
+
+const IMMEDIATE_SECTION_COUNT = 2;
 
 interface DiaryScreenProps {
   initialDate: LocalDate | null;
@@ -43,6 +46,39 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
   function changeDate(newDate: LocalDate): void {
     selection.endSelection();
     setSelectedDate(newDate === today ? null : newDate);
+  }
+
+  function renderDay({ entries, totals, targets }: DayProgress): ReactElement {
+    const sections = MEALS.map((meal) => (
+      <MealSection
+        key={meal}
+        section={{ date, meal }}
+        entries={entries.filter((entry) => entry.meal === meal)}
+        dailyTargetKcal={targets.kcal}
+        selection={selection}
+      >
+        {renderExtraRows({ date, meal })}
+      </MealSection>
+    ));
+    return (
+      <>
+        <DayTotalsCard date={date} totals={totals} targets={targets} />
+        {sections.slice(0, IMMEDIATE_SECTION_COUNT)}
+        <AfterFirstRender>
+          {sections.slice(IMMEDIATE_SECTION_COUNT)}
+          <WaterCard date={date} />
+        </AfterFirstRender>
+        {isMenuOpen && (
+          <DiaryMenu
+            title={formatDay(date, today)}
+            date={date}
+            entries={entries}
+            onSelect={() => selection.selectEntries([])}
+            onClose={() => setIsMenuOpen(false)}
+          />
+        )}
+      </>
+    );
   }
 
   return (
@@ -77,34 +113,11 @@ export function DiaryScreen({ initialDate, renderExtraRows }: DiaryScreenProps):
       }
     >
       {isHistoryLoading && date < today && <Notice message={t('historyLoading')} />}
-      <QueryView query={query} skeletonHeights={[170, 68, 68, 68, 68]}>
-        {({ entries, totals, targets }) => (
-          <>
-            <DayTotalsCard date={date} totals={totals} targets={targets} />
-            {MEALS.map((meal) => (
-              <MealSection
-                key={meal}
-                section={{ date, meal }}
-                entries={entries.filter((entry) => entry.meal === meal)}
-                dailyTargetKcal={targets.kcal}
-                selection={selection}
-              >
-                {renderExtraRows({ date, meal })}
-              </MealSection>
-            ))}
-            <WaterCard date={date} />
-            {isMenuOpen && (
-              <DiaryMenu
-                title={formatDay(date, today)}
-                date={date}
-                entries={entries}
-                onSelect={() => selection.selectEntries([])}
-                onClose={() => setIsMenuOpen(false)}
-              />
-            )}
-          </>
-        )}
-      </QueryView>
+      <DeferredWhileHidden>
+        <QueryView query={query} skeletonHeights={[170, 68, 68, 68, 68]}>
+          {renderDay}
+        </QueryView>
+      </DeferredWhileHidden>
       <LinkedWaterSheet />
     </Screen>
   );

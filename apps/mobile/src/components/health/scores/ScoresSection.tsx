@@ -2,7 +2,7 @@ import { HEALTH_DATA_TYPES } from '@tarelka/core/health/metrics/samples';
 import { STABLE_DATA_DAY_COUNT } from '@tarelka/core/health/scores/scores';
 import { MIN_DATA_DAY_COUNT } from '@tarelka/core/health/scores/trainingLoad';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHealthFormatters } from '../../../hooks/health/metrics/useHealthFormatters';
 import { useScoreSummary } from '../../../hooks/health/scores/useScoreSummary';
@@ -11,6 +11,7 @@ import { useDailySummary } from '../../../stores/health/scores/summaryStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { SourcesLink } from '../../account/legal/SourcesLink';
 import { AppText } from '../../ui/AppText';
+import { AfterFirstRender } from '../../ui/DeferredRendering';
 import { ListGroup, ListRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
@@ -75,8 +76,6 @@ function FeatureLinks(): ReactElement {
 function ScoreCards({ summary }: { summary: DailySummary }): ReactElement {
   const { connection, scores, bodyState } = summary;
   const { t } = useTranslation('health');
-  // The first render stops after the cards that fit the screen, so that the tab opens sooner.
-  const isFirstRender = useDeferredValue(false, true);
   if (!scores)
     return (
       <>
@@ -103,7 +102,9 @@ function ScoreCards({ summary }: { summary: DailySummary }): ReactElement {
       )}
       <SecondaryScores scores={scores} />
       <FeatureLinks />
-      {isFirstRender ? <Skeleton heights={SKELETON_HEIGHTS} /> : <MetricGrid />}
+      <AfterFirstRender fallback={<Skeleton heights={SKELETON_HEIGHTS} />}>
+        <MetricGrid />
+      </AfterFirstRender>
       {grantedCount < HEALTH_DATA_TYPES.length && (
         <ListGroup>
           <ListRow
