@@ -118,7 +118,7 @@ defineScreenTour('workouts', async ({ server, openApp, t, auditScreen }) => {
   await waitForSheet();
   await auditScreen(page, 'menu');
   await pressButton('actions.close');
-  await pressButton('workouts:details.start');
+  await pressButton('workouts:details.modes.guided');
   await pressButton('workouts:player.next.work');
   await getButton(page, t('workouts:player.next.rest')).waitFor();
   await auditScreen(page, 'player-rest');

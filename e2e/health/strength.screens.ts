@@ -2,7 +2,8 @@ import { addDays, getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleActivity } from '@tarelka/dev-fakes/sampleRecords/workouts';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { createStrengthHistory } from '@tarelka/dev-server/seed/strengthHistory';
-import { getButton } from '../support/actions';
+import { getButton, getVisibleTestId } from '../support/actions';
+import { expect } from '../support/fixtures';
 import { defineScreenTour } from '../support/screenAudit';
 import { getLocalNoon } from './healthActions';
 
@@ -17,6 +18,12 @@ defineScreenTour('strength', async ({ server, openApp, t, auditScreen }) => {
   await getButton(page, t('workouts:records.listTitle')).waitFor();
   await page.getByTestId('program').first().click();
   await auditScreen(page, 'program');
+  await getVisibleTestId(page, 'workout').first().click();
+  await getButton(page, t('workouts:details.more')).click();
+  await getButton(page, t('workouts:details.copy')).waitFor();
+  await expect(getButton(page, t('actions.delete'))).toHaveCount(0);
+  await getButton(page, t('actions.close')).click();
+  await getButton(page, t('actions.back')).click();
   await getButton(page, t('workouts:programs.next')).click();
   await page.getByTestId('set').getByRole('checkbox').first().click();
   await page.getByRole('timer').waitFor();

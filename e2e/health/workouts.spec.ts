@@ -179,7 +179,7 @@ test('an empty workout repeats the last sets in one tap each and reports a recor
   await getButton(page, /^Push-up/).click();
   await getButton(page, 'Actions: Push-up').click();
   await getButton(page, 'Skip exercise').click();
-  await expect(getVisibleText(page, 'Sets done: 2 of 2')).toBeVisible();
+  await expect(page.getByTestId('set-log-totals')).toContainText(/425\skg.*2 of 2/);
   await getButton(page, 'Skip rest').click();
   await expect(page.getByRole('timer')).toBeHidden();
   await getButton(page, 'Finish workout').click();

@@ -40,7 +40,7 @@ export const BARBELL_LEG_EXERCISES = {
   barbellDeadlift: {
     name: { en: 'Deadlift', ru: 'Становая тяга' },
     synonyms: {
-      en: ['Deadlift (Barbell)', 'Conventional deadlift'],
+      en: ['Deadlift (Barbell)', 'Conventional deadlift', 'Conventional dead lift'],
       ru: ['Классическая становая'],
     },
     instructions: {
@@ -89,7 +89,7 @@ export const BARBELL_LEG_EXERCISES = {
     name: { en: 'Barbell Romanian deadlift', ru: 'Румынская тяга со штангой' },
     synonyms: {
       en: ['Romanian Deadlift (Barbell)', 'Romanian deadlift', 'RDL'],
-      ru: ['Румынская тяга'],
+      ru: ['Румынская тяга', 'Румынка'],
     },
     instructions: {
       en: 'With soft knees, push your hips back and slide the bar below your knees. Stand up tall.',

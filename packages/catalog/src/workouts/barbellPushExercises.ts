@@ -10,7 +10,10 @@ import {
 export const BARBELL_PUSH_EXERCISES = {
   barbellBenchPress: {
     name: { en: 'Barbell bench press', ru: 'Жим штанги лёжа' },
-    synonyms: { en: ['Bench Press (Barbell)', 'Bench press'], ru: ['Жим лёжа'] },
+    synonyms: {
+      en: ['Bench Press (Barbell)', 'Bench press'],
+      ru: ['Жим лёжа', 'Жим лёжа (штанга)'],
+    },
     instructions: {
       en: 'Lower the bar to your lower chest with your shoulder blades squeezed, then press it up.',
       ru: 'Сведите лопатки, опустите гриф к низу груди и выжмите вверх.',

@@ -5,7 +5,12 @@ export const CABLE_EXERCISES = {
   latPulldown: {
     name: { en: 'Lat pulldown', ru: 'Тяга верхнего блока' },
     synonyms: {
-      en: ['Lat Pulldown (Cable)', 'Lat Pulldown (Machine)', 'Lat Pulldown - Wide Grip (Cable)'],
+      en: [
+        'Lat Pulldown (Cable)',
+        'Lat Pulldown (Machine)',
+        'Lat Pulldown - Wide Grip (Cable)',
+        'Cable lat pull down',
+      ],
       ru: ['Вертикальная тяга'],
     },
     instructions: {

@@ -51,7 +51,7 @@ export const DUMBBELL_PUSH_EXERCISES = {
   },
   dumbbellFly: {
     name: { en: 'Dumbbell fly', ru: 'Разведение гантелей лёжа' },
-    synonyms: { en: ['Chest Fly (Dumbbell)'], ru: ['Разводка'] },
+    synonyms: { en: ['Chest Fly (Dumbbell)', 'Dumbbell flyes'], ru: ['Разводка'] },
     instructions: {
       en: 'With slightly bent elbows, open your arms to chest level and bring them back together.',
       ru: 'Слегка согнув локти, разведите руки до уровня груди и сведите обратно.',

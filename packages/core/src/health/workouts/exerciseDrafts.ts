@@ -38,8 +38,16 @@ export interface ExerciseChoice extends ExerciseIdentity {
   unit: WorkoutExercise['unit'];
 }
 
+/** A pending set drops an imported distance, which no field shows or edits. */
 function createSetDrafts(sets: readonly LoggedSet[], isDone: boolean): SetDraft[] {
-  return sets.slice(0, MAX_LOGGED_SET_COUNT).map((set, id) => ({ ...set, id, isDone }));
+  return sets
+    .slice(0, MAX_LOGGED_SET_COUNT)
+    .map(({ distanceMeters, ...set }, id) => ({
+      ...set,
+      ...(isDone && distanceMeters && { distanceMeters }),
+      id,
+      isDone,
+    }));
 }
 
 function findUnit(sets: readonly LoggedSet[]): WorkoutExercise['unit'] | undefined {
@@ -161,6 +169,17 @@ export function insertDraft(
 ): ExerciseDraft[] {
   const otherDrafts = drafts.filter(({ id }) => id !== draft.id);
   return [...otherDrafts.slice(0, index), draft, ...otherDrafts.slice(index)];
+}
+
+/** Undoes a removal from `original`, and keeps the later changes to its remaining sets. */
+export function restoreDraft(
+  drafts: readonly ExerciseDraft[],
+  original: ExerciseDraft,
+  index: number,
+): ExerciseDraft[] {
+  const current = drafts.find(({ id }) => id === original.id) ?? original;
+  const setsById = new Map([...original.sets, ...current.sets].map((set) => [set.id, set]));
+  return insertDraft(drafts, { ...current, sets: [...setsById.values()] }, index);
 }
 
 /** Switches between repetitions and seconds, keeping the numbers. */

@@ -1,11 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '../../platform/common/clock';
 import { clampNumber } from '../../platform/common/numbers';
 import { patchSet, updateDraft, type ExerciseDraft } from './exerciseDrafts';
-import { isSetValid } from './loggedExercise';
+import { isSetValid, isWorkingSet } from './loggedExercise';
 import type { Workout } from './workout';
 
 /** A longer interval between two sets is an absence, and its remainder is not exercise. */
 const MAX_SET_INTERVAL_MS = 15 * MINUTE_MS;
+const MAX_WARMUP_REST_SECONDS = 60;
 
 /** A workout whose sets the user checks off in any order. */
 export interface SetLogState {
@@ -52,13 +53,20 @@ export function markSet(
   if (!set || set.isDone === isDone || (isDone && !isSetValid(set))) return state;
   const drafts = updateDraft(state.drafts, draftId, (draft) => patchSet(draft, setId, { isDone }));
   if (!isDone) return { ...state, drafts, restEndMs: null };
+  const restSeconds = isWorkingSet(set)
+    ? state.restSeconds
+    : Math.min(state.restSeconds, MAX_WARMUP_REST_SECONDS);
   const isPlanComplete = state.workout.exercises.length > 0 && countPendingSets(drafts) === 0;
   return {
     ...creditTime(state, timeMs, MAX_SET_INTERVAL_MS + (set.seconds ?? 0) * SECOND_MS),
     drafts,
-    restEndMs:
-      isPlanComplete || state.restSeconds === 0 ? null : timeMs + state.restSeconds * SECOND_MS,
+    restEndMs: isPlanComplete || restSeconds === 0 ? null : timeMs + restSeconds * SECOND_MS,
   };
+}
+
+/** The time of exercise if a set were completed at `timeMs`. */
+export function getElapsedMs(state: SetLogState, timeMs: number): number {
+  return creditTime(state, timeMs, MAX_SET_INTERVAL_MS).activeMs;
 }
 
 export function countPendingSets(drafts: readonly ExerciseDraft[]): number {

@@ -7,6 +7,8 @@ import {
   createPlannedDraft,
   createUnplannedDraft,
   listLinkedSetIds,
+  patchSet,
+  restoreDraft,
   swapDraft,
 } from './exerciseDrafts';
 import { computePersonalRecords, estimateOneRepMax } from './exerciseRecords';
@@ -121,8 +123,10 @@ describe('set log', () => {
     ]);
   });
 
-  test('every set but the last starts a rest', () => {
-    expect(markSet(state, draftId, 0, true, 1000).restEndMs).toBe(121_000);
+  test('every set but the last starts a rest, which is short after a warm-up', () => {
+    expect([0, 1].map((setId) => markSet(state, draftId, setId, true, 1000).restEndMs)).toEqual([
+      61_000, 121_000,
+    ]);
     const completed = [0, 1, 2, 3].reduce(
       (current, setId) => markSet(current, draftId, setId, true, 0),
       state,
@@ -141,6 +145,23 @@ describe('set log', () => {
     expect(listCompletedExercises({ ...state, drafts: swapped })).toEqual([
       { exerciseKey: 'barbellSquat', name, sets: [createSet(80, 5)] },
     ]);
+  });
+
+  test('undoing the removal of a set keeps a set that was completed since', () => {
+    const changed = patchSet({ ...drafts[0], sets: drafts[0].sets.slice(1) }, 1, { isDone: true });
+    expect(restoreDraft([changed], drafts[0], 0)[0].sets.map(({ isDone }) => isDone)).toEqual([
+      false,
+      true,
+      false,
+      false,
+    ]);
+  });
+
+  test('an imported distance is not repeated', () => {
+    const { sets } = createUnplannedDraft(plan, [
+      { ...createSet(null, null), seconds: 600, distanceMeters: 2000 },
+    ]);
+    expect(sets[0]).not.toHaveProperty('distanceMeters');
   });
 
   test('a workout that was left open ends with its last set', () => {

@@ -1,61 +1,28 @@
 import {
-  findFuelGuideline,
   PLANNED_MINUTES_RANGE,
   type PlannedSession,
 } from '@tarelka/core/health/coach/plannedSession';
-import { ACTIVITY_TYPES, estimateNetKcal } from '@tarelka/core/health/workouts/activity';
+import { ACTIVITY_TYPES } from '@tarelka/core/health/workouts/activity';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVolumeUnit } from '../../../hooks/diary/entries/useVolumeUnit';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
 import {
   deletePlannedSession,
   savePlannedSession,
 } from '../../../stores/health/coach/trainingStore';
-import { AppText } from '../../ui/AppText';
+import { useToday } from '../../../stores/platform/common/clockStore';
 import { Button, IconButton } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
+import { FuelCard } from './FuelCard';
 
 const DEFAULT_SESSION = { type: 'running', time: '18:00', minutes: 60 } as const;
-
-function FuelCard({
-  session,
-  weightKg,
-}: {
-  session: PlannedSession;
-  weightKg: number;
-}): ReactElement {
-  const { t } = useTranslation('coach');
-  const { formatNumber, formatKcal } = useFormatters();
-  const { formatVolume } = useVolumeUnit();
-  const guideline = findFuelGuideline(session, weightKg);
-  const kcal = formatKcal(estimateNetKcal(session.type, session.minutes, weightKg));
-  return (
-    <Card testID="fuel-card">
-      <AppText variant="subtitle">{t('training.energy', { kcal })}</AppText>
-      {guideline ? (
-        (['dayCarbsG', 'fluidBeforeMl', 'fluidDuringMl'] as const).map((key) => {
-          const formatAmount = key === 'dayCarbsG' ? formatNumber : formatVolume;
-          const [min, max] = guideline[key];
-          return (
-            <AppText key={key} color="secondary">
-              {t(`training.${key}`, { min: formatAmount(min), max: formatAmount(max) })}
-            </AppText>
-          );
-        })
-      ) : (
-        <AppText color="secondary">{t('training.noFuel')}</AppText>
-      )}
-    </Card>
-  );
-}
 
 interface PlannedSessionFormProps {
   title: string;
@@ -71,7 +38,9 @@ export function PlannedSessionForm({
   const { t } = useTranslation(['coach', 'workouts', 'common']);
   const weightKg = useProfile().data?.weightKg;
   const [edits, setEdits] = useState<Partial<PlannedSession>>({});
-  const exitEditor = useEditorExit(Object.keys(edits).length > 0);
+  const isDirty = Object.keys(edits).length > 0;
+  const exitEditor = useEditorExit(isDirty);
+  const isToday = useToday() === date;
   const { type, time, minutes } = { ...DEFAULT_SESSION, ...storedSession, ...edits };
   const session = { date, type, time, minutes };
   return (
@@ -95,6 +64,15 @@ export function PlannedSessionForm({
         />
       }
     >
+      {storedSession && isToday && (
+        <Button
+          variant="secondary"
+          icon="checkmark"
+          label={t('training.log')}
+          isDisabled={isDirty}
+          onPress={() => router.replace(`/activities/new?type=${type}&minutes=${minutes}`)}
+        />
+      )}
       <Section title={t('training.type')}>
         <ChipGroup
           label={t('training.type')}

@@ -13,6 +13,7 @@ import { Section } from '../../ui/Card';
 import { ListGroup, ListRow } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { ACTIVITY_ICONS } from '../workouts/workoutAppearance';
 
 export function TrainingWeekScreen(): ReactElement {
   const { t } = useTranslation(['coach', 'workouts']);
@@ -32,7 +33,7 @@ export function TrainingWeekScreen(): ReactElement {
                 <ListRow
                   key={date}
                   testID="training-day"
-                  icon={session ? 'barbell-outline' : 'add'}
+                  icon={session ? ACTIVITY_ICONS[session.type] : 'add'}
                   iconColor={session ? 'fat' : undefined}
                   title={formatDay(date, today)}
                   subtitle={

@@ -19,7 +19,7 @@ const MIN_LARGE_RING_WINDOW_WIDTH = 360;
 
 function RingButton({ name, scores }: { name: RingScoreName; scores: ScoreReport }): ReactElement {
   const { t } = useTranslation('health');
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_RING_WINDOW_WIDTH;
   const { caption } = useScoreSummary(scores, name);
   return (
     <Touchable
@@ -27,11 +27,7 @@ function RingButton({ name, scores }: { name: RingScoreName; scores: ScoreReport
       onPress={() => router.push(`/health/score/${name}`)}
       style={styles.ring}
     >
-      <ScoreRing
-        name={name}
-        score={scores[name]?.score}
-        size={width < MIN_LARGE_RING_WINDOW_WIDTH ? 'medium' : 'large'}
-      />
+      <ScoreRing name={name} score={scores[name]?.score} size={isNarrow ? 'medium' : 'large'} />
       <AppText variant="smallStrong" align="center">
         {t(name === 'load' ? 'load.shortTitle' : `${name}.title`)}
       </AppText>
@@ -40,7 +36,7 @@ function RingButton({ name, scores }: { name: RingScoreName; scores: ScoreReport
         color="secondary"
         align="center"
         maxFontSizeMultiplier={1.1}
-        style={styles.caption}
+        style={isNarrow ? styles.narrowCaption : styles.caption}
       >
         {caption}
       </AppText>
@@ -70,7 +66,7 @@ export function ScoreOverview({ scores, bodyState }: ScoreOverviewProps): ReactE
         {scores.contributors.length > 0 && (
           <Button
             variant="text"
-            label={`${t('contributors.title')}: ${scores.contributors.length}`}
+            label={t('contributors.link')}
             onPress={() => router.push('/health/score/recovery')}
           />
         )}
@@ -82,7 +78,8 @@ export function ScoreOverview({ scores, bodyState }: ScoreOverviewProps): ReactE
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0 },
   ring: { alignItems: 'center', gap: spacing.xs },
-  caption: { maxWidth: 80 },
+  caption: { maxWidth: 96 },
+  narrowCaption: { maxWidth: 70 },
   advice: {
     paddingTop: spacing.md,
     marginHorizontal: spacing.lg,

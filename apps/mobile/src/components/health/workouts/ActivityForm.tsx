@@ -3,6 +3,7 @@ import {
   ACTIVITY_TYPES,
   estimateNetKcal,
   type Activity,
+  type ActivityType,
   type ActivityValues,
 } from '@tarelka/core/health/workouts/activity';
 import { resolveActivityTiming } from '@tarelka/core/health/workouts/activityTiming';
@@ -54,11 +55,13 @@ const MARK_DIRTY = { shouldDirty: true, shouldValidate: true };
 interface ActivityFormProps {
   /** Without it the form logs a new activity. */
   activity?: Activity;
+  initialType?: ActivityType;
   initialMinutesText?: string;
 }
 
 export function ActivityForm({
   activity,
+  initialType = 'walking',
   initialMinutesText = DEFAULT_MINUTES_TEXT,
 }: ActivityFormProps): ReactElement {
   const { t } = useTranslation(['workouts', 'common']);
@@ -82,7 +85,7 @@ export function ActivityForm({
     resolver: (values, context, options) =>
       zodResolver(createActivityFormSchema(values.type, unitSystem))(values, context, options),
     defaultValues: {
-      type: activity?.type ?? 'walking',
+      type: activity?.type ?? initialType,
       feeling: activity?.feeling ?? null,
       minutes: activity ? formatInputNumber(activity.minutes) : initialMinutesText,
       extraSeconds: formatInputNumber(activity?.extraSeconds),
@@ -148,6 +151,13 @@ export function ActivityForm({
     setValue('startMs', moment(`${nextDate}T${nextTime}`).valueOf(), MARK_DIRTY);
   }
 
+  const hasStoredSets = originalDrafts.length > 0;
+  const exerciseSection = (
+    <Section title={t('exercises')}>
+      <ExerciseListEditor drafts={drafts} onChange={setDrafts} />
+    </Section>
+  );
+
   return (
     <Screen
       title={title?.[language] ?? t(activity ? 'activity.title' : 'activity.log')}
@@ -178,7 +188,7 @@ export function ActivityForm({
         </>
       }
     >
-      {originalDrafts.length > 0 && (
+      {hasStoredSets && (
         <Button
           variant="secondary"
           icon="repeat"
@@ -187,6 +197,7 @@ export function ActivityForm({
           onPress={() => startRepeat.run(createAdHocWorkout(activity), 'setLog')}
         />
       )}
+      {hasStoredSets && exerciseSection}
       <ChipGroup
         label={t('activity.title')}
         value={type}
@@ -216,11 +227,7 @@ export function ActivityForm({
         )}
       </Row>
       {sport && <EnduranceFields control={control} sport={sport} minutes={minutes} />}
-      {(type === 'strength' || drafts.length > 0) && (
-        <Section title={t('exercises')}>
-          <ExerciseListEditor drafts={drafts} onChange={setDrafts} />
-        </Section>
-      )}
+      {!hasStoredSets && (type === 'strength' || drafts.length > 0) && exerciseSection}
       <FormField
         control={control}
         name="kcal"

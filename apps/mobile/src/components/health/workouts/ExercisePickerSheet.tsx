@@ -1,16 +1,14 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { createNameSearch } from '@tarelka/core/food/catalog/nameSearch';
 import { MUSCLE_GROUPS, type MuscleGroup } from '@tarelka/core/health/workouts/exercise';
 import type { ExerciseChoice } from '@tarelka/core/health/workouts/exerciseDrafts';
 import { createUntranslatedText, MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { spacing } from '../../../constants/theme';
+import { useExerciseSearch } from '../../../hooks/health/workouts/useExerciseSearch';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
-import { useExerciseUsages } from '../../../stores/health/workouts/exerciseLogStore';
-import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
 import { AppText } from '../../ui/AppText';
 import { Chip } from '../../ui/Chip';
 import { ListRow } from '../../ui/List';
@@ -36,27 +34,7 @@ export function ExercisePickerSheet({
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState(initialMuscleGroup);
   const typedName = query.trim();
-  const exercisesById = useWorkoutBundle().data?.exercisesById;
-  const usages = useExerciseUsages().data;
-  const searchChoices = useMemo(() => {
-    // Recently trained exercises come first, including those that the user named.
-    const namesByKey = new Map<string | null, ExerciseChoice['name']>(
-      usages?.map(({ exerciseKey, name }) => [exerciseKey, name]),
-    );
-    exercisesById?.forEach(({ name }, id) => namesByKey.set(id, name));
-    return createNameSearch(
-      [...namesByKey].map(([key, name]) => ({ key, name, exercise: exercisesById?.get(key) })),
-      ({ name, exercise }) => [
-        name.en,
-        // The stemmer does not reduce a plural as short as the one in "push ups".
-        `${name.en}s`,
-        name.ru,
-        ...(exercise?.synonyms.en ?? []),
-        ...(exercise?.synonyms.ru ?? []),
-      ],
-    );
-  }, [exercisesById, usages]);
-  const matches = searchChoices(query).filter(
+  const matches = useExerciseSearch(typedName).filter(
     ({ exercise }) => typedName || !muscleGroup || exercise?.muscleGroup === muscleGroup,
   );
   const muscleGroups = new Set([initialMuscleGroup ?? MUSCLE_GROUPS[0], ...MUSCLE_GROUPS]);

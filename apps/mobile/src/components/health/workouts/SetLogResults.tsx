@@ -7,31 +7,33 @@ import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useNewRecords } from '../../../stores/health/workouts/exerciseLogStore';
 import { updateSetLog } from '../../../stores/health/workouts/playerStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
-import { Section } from '../../ui/Card';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
 import { ListGroup, ListRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
+import { SetLogTotals } from './setLog/SetLogTotals';
 
 /** The totals and new records of an ended set log, with a way back to its sets. */
 export function SetLogResults({ state }: { state: SetLogState }): ReactElement {
   const { t } = useTranslation('workouts');
   const { language } = useFormatters();
-  const { formatRecord, formatSetTotals } = useTrainingFormatters();
+  const { formatRecord } = useTrainingFormatters();
   const exercises = listCompletedExercises(state);
   const newRecords = useNewRecords(exercises, useToday()).data ?? [];
   const pendingCount = countPendingSets(state.drafts);
   return (
     <>
-      {pendingCount > 0 && (
-        <Notice tone="warning" message={t('summary.pendingSets', { count: pendingCount })} />
-      )}
-      <ListGroup>
-        <ListRow
-          icon="barbell-outline"
-          title={formatSetTotals(exercises)}
-          subtitle={t('summary.back')}
+      <Card>
+        <SetLogTotals state={state} />
+        {pendingCount > 0 && (
+          <Notice tone="warning" message={t('summary.pendingSets', { count: pendingCount })} />
+        )}
+        <Button
+          variant="secondary"
+          label={t('summary.back')}
           onPress={() => updateSetLog((current) => ({ ...current, hasEnded: false }))}
         />
-      </ListGroup>
+      </Card>
       {newRecords.length > 0 && (
         <Section title={t('summary.newRecords')}>
           <ListGroup testID="new-records">

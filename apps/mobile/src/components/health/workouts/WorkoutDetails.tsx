@@ -13,7 +13,10 @@ import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
 import { useWorkoutBundle } from '../../../stores/health/workouts/workoutBundleStore';
-import { deleteCustomWorkout } from '../../../stores/health/workouts/workoutStore';
+import {
+  deleteCustomWorkout,
+  useCustomWorkouts,
+} from '../../../stores/health/workouts/workoutStore';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -33,7 +36,7 @@ function WorkoutMenu({ workout: { id, title } }: { workout: Workout }): ReactEle
   const { t } = useTranslation(['workouts', 'common']);
   const { language } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const isBundled = useWorkoutBundle().data?.workouts.some((workout) => workout.id === id);
+  const isCustom = useCustomWorkouts().data?.some((workout) => workout.id === id);
   const copyItem: MenuItem = {
     title: t('details.copy'),
     icon: 'copy-outline',
@@ -63,7 +66,7 @@ function WorkoutMenu({ workout: { id, title } }: { workout: Workout }): ReactEle
       {isOpen && (
         <MenuSheet
           title={title[language]}
-          items={isBundled ? [copyItem] : ownItems}
+          items={isCustom ? ownItems : [copyItem]}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -25,6 +25,17 @@ import { Stepper } from '../../ui/Stepper';
 import { FeelingRating } from './FeelingRating';
 import { SetLogResults } from './SetLogResults';
 
+const MINUTES_STEP = 5;
+
+/** Returns the first multiple of `MINUTES_STEP` on the way from `previous` to `value`. */
+function snapMinutes(value: number, previous: number): number {
+  const stepCount =
+    value > previous
+      ? Math.floor(previous / MINUTES_STEP) + 1
+      : Math.ceil(previous / MINUTES_STEP) - 1;
+  return Math.max(ACTIVITY_MINUTES_RANGE.min, stepCount * MINUTES_STEP);
+}
+
 export function WorkoutSummary({ state }: { state: ActiveWorkout }): ReactElement {
   const { t } = useTranslation('workouts');
   const { language, formatKcal } = useFormatters();
@@ -68,11 +79,12 @@ export function WorkoutSummary({ state }: { state: ActiveWorkout }): ReactElemen
           label={t('summary.minutes')}
           value={minutes}
           {...ACTIVITY_MINUTES_RANGE}
-          onChange={(value) => editSummary({ minutes: value })}
+          step={MINUTES_STEP}
+          onChange={(value) => editSummary({ minutes: snapMinutes(value, minutes) })}
         />
       </Card>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({ header: { paddingVertical: spacing.sm } });

@@ -18,6 +18,7 @@ import { restoreSession } from '../../platform/sessions/sessionActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { logActivity } from './activityStore';
 import {
+  createAdHocWorkout,
   discardWorkout,
   editSummary,
   restartWorkout,
@@ -123,4 +124,12 @@ test('a weight change leaves the energy of earlier sessions unchanged', async ()
   await records.runWrite((writer) => writer.saveRecords('targetChanges', [change]));
   expect(expected).toHaveLength(2);
   expect(await listKcal(60)).toEqual(expected);
+});
+
+test('an empty workout starts with the rest of the previous one', async () => {
+  await startWorkout(createAdHocWorkout());
+  await updateSetLog((state) => ({ ...state, restSeconds: 180 }));
+  await saveFinishedWorkout();
+  await startWorkout(createAdHocWorkout());
+  expect((await readState()).restSeconds).toBe(180);
 });

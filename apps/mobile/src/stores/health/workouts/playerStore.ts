@@ -29,7 +29,8 @@ import { findWorkout } from './workoutStore';
 
 const PLAYER_KEY = 'workoutPlayer';
 const AD_HOC_WORKOUT_ID = 'adHoc';
-const AD_HOC_REST_SECONDS = 90;
+const AD_HOC_REST_KEY = 'adHocRestSeconds';
+const DEFAULT_REST_SECONDS = 90;
 
 /** The workout in progress, or null. It is stored after every change, so it survives a restart. */
 export const usePlayerState = defineLocalQuery({
@@ -64,7 +65,7 @@ export function createAdHocWorkout(activity?: Activity): Workout {
     title: activity?.title ?? { en: translateTitle('en'), ru: translateTitle('ru') },
     category: 'strength',
     level: 'intermediate',
-    restSeconds: AD_HOC_REST_SECONDS,
+    restSeconds: DEFAULT_REST_SECONDS,
     exercises: convertToDrafts(activity?.exercises ?? []).map(
       ({ exerciseKey, name, unit, sets }) => ({
         exerciseId: exerciseKey,
@@ -90,13 +91,28 @@ export function getDefaultMode(
   return hasWeights || exercises.length === 0 ? 'setLog' : 'guided';
 }
 
+/** A workout outside the library starts with the rest that the previous such workout ended with. */
+async function loadSetLogState(workout: Workout, timeMs: number): Promise<SetLogState> {
+  const [drafts, restSeconds] = await Promise.all([
+    loadPlannedDrafts(workout, getDateAtTime(timeMs)),
+    workout.id === AD_HOC_WORKOUT_ID
+      ? readLocalValue<number>(getSession().records.database, AD_HOC_REST_KEY)
+      : null,
+  ]);
+  return createSetLogState(
+    { ...workout, restSeconds: restSeconds ?? workout.restSeconds },
+    drafts,
+    timeMs,
+  );
+}
+
 /** Replaces any workout in progress. */
 export async function startWorkout(workout: Workout, mode?: WorkoutMode): Promise<void> {
   const timeMs = getCurrentTime();
   const state =
     (mode ?? getDefaultMode(workout, (await loadWorkoutBundle()).exercisesById)) === 'guided'
       ? createPlayerState(workout, timeMs)
-      : createSetLogState(workout, await loadPlannedDrafts(workout, getDateAtTime(timeMs)), timeMs);
+      : await loadSetLogState(workout, timeMs);
   await changeActiveWorkout(() => state);
 }
 
@@ -159,6 +175,8 @@ export async function saveFinishedWorkout(): Promise<void> {
       averageHeartRate: null,
       exercises: listCompletedExercises(state),
     });
+    if (id === AD_HOC_WORKOUT_ID && isSetLog(state))
+      await writeLocalValue(writer.transaction, AD_HOC_REST_KEY, state.restSeconds);
     await writeLocalValue(writer.transaction, PLAYER_KEY, null);
   });
   showToast({ message: i18n.t('workouts:summary.saved') });

@@ -46,8 +46,8 @@ const STRONG_COLUMN_ORDER: readonly SetColumnName[] = [
   'distance',
   'setSeconds',
 ];
-/** Matches the tab-separated values of `STRONG_COLUMN_ORDER`. */
-const STRONG_ROW_PATTERN = /^\d[^\t]*(\t[^\t]*){2}\t[^\t]*\p{L}[^\t]*\t[^\t]+(\t[\d.,]+){4}\t/u;
+/** Matches a date, a name, a duration such as `35min`, a name and a set order, joined by tabs. */
+const STRONG_ROW_PATTERN = /^\d[^\t]*\t[^\t]*\t\d+\s?\p{L}[^\t]*\t[^\t]+\t(\d+|\p{L})\t/u;
 
 interface SetLayout {
   source: SourceApp;
@@ -69,7 +69,11 @@ function detectTranslatedLayout(
   labels: readonly string[],
   samples: readonly string[],
 ): SetLayout | null {
-  if (labels.at(-1) !== 'rpe' || !STRONG_ROW_PATTERN.test(samples.join('\t'))) return null;
+  if (
+    labels.indexOf('rpe') < STRONG_COLUMN_ORDER.length ||
+    !STRONG_ROW_PATTERN.test(samples.join('\t'))
+  )
+    return null;
   return {
     source: 'strong',
     columnIndexes: Object.fromEntries(STRONG_COLUMN_ORDER.map((column, index) => [column, index])),

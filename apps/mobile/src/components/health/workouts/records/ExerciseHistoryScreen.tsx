@@ -60,6 +60,9 @@ function HistoryHeader({ history }: { history: ExerciseHistory }): ReactElement 
           )}
         </Section>
       )}
+      <AppText role="heading" variant="overline" color="secondary">
+        {t('history.open')}
+      </AppText>
     </Column>
   );
 }

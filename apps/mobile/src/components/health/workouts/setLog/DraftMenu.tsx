@@ -2,6 +2,7 @@ import {
   insertDraft,
   patchSet,
   removePendingSets,
+  restoreDraft,
   swapDraft,
   toggleDraftUnit,
   updateDraft,
@@ -54,7 +55,7 @@ export function DraftMenu({
     if (undoMessage)
       showToast({
         message: undoMessage,
-        onUndo: async () => onChange((drafts) => insertDraft(drafts, draft, draftIndex)),
+        onUndo: async () => onChange((drafts) => restoreDraft(drafts, draft, draftIndex)),
       });
   }
 

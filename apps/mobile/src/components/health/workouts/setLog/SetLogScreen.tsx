@@ -19,16 +19,14 @@ import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
 import { updateSetLog } from '../../../../stores/health/workouts/playerStore';
 import { showErrorToast } from '../../../../stores/platform/common/toastStore';
 import { ExactAlarmNotice } from '../../../platform/notifications/ExactAlarmNotice';
-import { AppText } from '../../../ui/AppText';
 import { Button, IconButton } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { Column } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
-import { ProgressBar } from '../../../ui/Progress';
 import { Screen } from '../../../ui/Screen';
 import { Stepper } from '../../../ui/Stepper';
 import { ExerciseListEditor } from './ExerciseListEditor';
 import { REST_STEP_SECONDS, RestBar } from './RestBar';
+import { SetLogTotals } from './SetLogTotals';
 
 function changeDrafts(transform: DraftsTransform): void {
   updateSetLog((state) => ({ ...state, drafts: transform(state.drafts) })).catch(showErrorToast);
@@ -93,12 +91,7 @@ export function SetLogScreen({ state }: { state: SetLogState }): ReactElement {
           message={t('log.emptyMessage')}
         />
       ) : (
-        <Column gap="xs">
-          <ProgressBar value={doneCount} max={setCount} color="success" thickness={4} />
-          <AppText variant="caption" color="secondary" isNumeric>
-            {t('log.progress', { done: doneCount, total: setCount })}
-          </AppText>
-        </Column>
+        <SetLogTotals state={state} />
       )}
       <ExerciseListEditor drafts={drafts} onChange={changeDrafts} onMarkSet={handleMarkSet} />
       <Stepper
