@@ -1,38 +1,104 @@
 import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
-import { FOOD_GROUPS, type FoodKind } from '@tarelka/core/food/catalog/catalogTypes';
+import {
+  FOOD_GROUPS,
+  type Taxonomy,
+  type TaxonomyName,
+} from '@tarelka/core/food/catalog/catalogTypes';
+import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
+import { groupBy } from '@tarelka/core/platform/common/collections';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
 import { createListSchema } from './foodDefinitions';
 
-const rowSchema = z.object({
-  id: z.string().min(1),
-  names: createListSchema(z.string().min(1)),
-  members: z.string().regex(/^[a-z0-9*@ -]+$/),
-  groups: createListSchema(z.enum(FOOD_GROUPS)),
-  varieties: createListSchema(z.string().min(1)),
-});
+const namesSchema = createListSchema(z.string().min(1));
+const membersSchema = z.string().regex(/^[a-z0-9*@ -]*$/);
+const groupsSchema = createListSchema(z.enum(FOOD_GROUPS));
 
-/** Compiles data/taxonomy. Throws when a member matches no everyday food or earlier kind. */
-export function compileTaxonomy(records: readonly CatalogRecord[]): FoodKind[] {
+const kindSchema = z.object({
+  id: z.string().min(1),
+  names: namesSchema,
+  members: membersSchema,
+  groups: groupsSchema,
+});
+const ingredientSchema = z.object({
+  names: namesSchema,
+  foods: membersSchema,
+  groups: groupsSchema,
+});
+const componentSchema = z.object({ foods: membersSchema, components: membersSchema });
+
+/** Expands "{red, gray} mullet" to "red mullet" and "gray mullet". */
+function expandBraces(name: string): string[] {
+  const [braces, options] = /\{([^}]*)\}/.exec(name) ?? [];
+  return braces && options
+    ? options.split(', ').flatMap((option) => expandBraces(name.replace(braces, option)))
+    : [name];
+}
+
+function compileName(name: string): Pick<TaxonomyName, 'stems' | 'misleadingStems'>[] {
+  const stems = tokenizeText(name).map(stemWord);
+  const bracketedText = name.match(/\[.*?\]/g)?.join(' ');
+  const misleadingStems = bracketedText ? tokenizeText(bracketedText).map(stemWord) : undefined;
+  // A Russian adjective may precede or follow its noun.
+  const orders = /^\S*[а-я]\S* \S+$/.test(name) ? [stems, [...stems].reverse()] : [stems];
+  return orders.map((orderedStems) => ({ stems: orderedStems, misleadingStems }));
+}
+
+/** Compiles data/taxonomy. Throws when a member matches no food or earlier kind, or a name repeats. */
+export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
+  const allIds = new Set(records.map(({ food }) => food.id));
   const everydayIds = records.flatMap(({ food }) => (food.kind === 'everyday' ? food.id : []));
   const foodIdsByKindId = new Map<string, string[]>();
 
   function listMatchingIds(pattern: string): string[] {
     if (pattern.startsWith('@')) return foodIdsByKindId.get(pattern.slice(1)) ?? [];
+    if (allIds.has(pattern)) return [pattern];
     const expression = new RegExp(`^${pattern.replaceAll('*', '.*')}$`);
     return everydayIds.filter((id) => expression.test(id));
   }
 
-  return readDataTables('taxonomy', rowSchema).map(({ id, members, ...kind }) => {
+  function resolveMembers(members: string): string[] {
     const foodIds = new Set<string>();
-    for (const member of members.split(' ')) {
+    for (const member of members.match(/\S+/g) ?? []) {
       const isRemoval = member.startsWith('-');
       const matchingIds = listMatchingIds(isRemoval ? member.slice(1) : member);
-      if (matchingIds.length === 0)
-        throw new Error(`taxonomy kind "${id}": member "${member}" matches no food`);
+      if (matchingIds.length === 0) throw new Error(`taxonomy member "${member}" matches no food`);
       for (const foodId of matchingIds) foodIds[isRemoval ? 'delete' : 'add'](foodId);
     }
-    foodIdsByKindId.set(id, [...foodIds]);
-    return { ...kind, foodIds: [...foodIds] };
+    return [...foodIds];
+  }
+
+  const kinds = readDataTables('taxonomy', kindSchema).map(({ id, members, ...row }) => {
+    const foodIds = resolveMembers(members);
+    foodIdsByKindId.set(id, foodIds);
+    return { ...row, foodIds, type: 'kind' as const };
   });
+  const ingredients = readDataTables('taxonomy/ingredients', ingredientSchema).map(
+    ({ foods, ...row }) => ({ ...row, foodIds: resolveMembers(foods), type: 'ingredient' as const }),
+  );
+  const rows = [...kinds, ...ingredients];
+  const names = rows.flatMap(({ names: rowNames, type }, setIndex) =>
+    rowNames
+      .flatMap(expandBraces)
+      .flatMap(compileName)
+      .map((name) => ({ ...name, type, setIndex })),
+  );
+  const repeatedNames = [...groupBy(names, ({ stems }) => stems.join(' '))]
+    .filter(([, homonyms]) => new Set(homonyms.map(({ setIndex }) => setIndex)).size > 1)
+    .map(([key]) => key);
+  if (repeatedNames.length > 0)
+    throw new Error(`taxonomy names occur in several rows: ${repeatedNames.join('; ')}`);
+
+  const componentIdsByFoodId = new Map<string, string[]>();
+  for (const { foods, components } of readDataTables('taxonomy/components', componentSchema)) {
+    const componentIds = resolveMembers(components);
+    for (const foodId of resolveMembers(foods))
+      componentIdsByFoodId.set(foodId, componentIds.concat(componentIdsByFoodId.get(foodId) ?? []));
+  }
+
+  return {
+    foodSets: rows.map(({ foodIds, groups }) => ({ foodIds, groups })),
+    namesByFirstStem: groupBy(names, ({ stems }) => stems[0] ?? ''),
+    componentIdsByFoodId,
+  };
 }

@@ -3,10 +3,11 @@ import type { Food } from '../../food/foods/food';
 import type { Allergen } from '../../food/products/allergens';
 import type { LocalizedText } from '../../platform/common/language';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
-import { findMentions, listNameStems, listStems } from './foodNameIndex';
+import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
 import type { FoodTerm } from './foodTerms';
-import { containsPhrase, interpretTerm, type ResolvedTerm } from './interpretTerm';
+import { interpretTerm, type ResolvedTerm } from './interpretTerm';
 import { FLESH_GROUPS, splitClaimedLine, type AbsenceClaim, type LineClause } from './lineClauses';
+import { findCorrectingMention, isGuessedMatch, isUnknownMixture } from './nutrientMatches';
 import { createResolvedMatcher, type TermMatcher } from './termMatcher';
 
 type CheckedRecipe = Pick<Recipe, 'ingredients'> & Partial<Pick<Recipe, 'collection'>>;
@@ -20,9 +21,6 @@ export interface AvoidMatcher {
   findUnidentifiedIngredient(recipe: CheckedRecipe): RecipeIngredient | null;
 }
 
-/** Stems of the words that name a kind of mixture without telling what is in it. */
-const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
-
 /** These allergens have no catalog group, so only a typed term avoids them. */
 const UNGROUPED_ALLERGEN_NAMES = {
   lupin: 'lupin, люпин',
@@ -34,35 +32,6 @@ const ANIMAL_AISLES: readonly Aisle[] = ['meat', 'seafood', 'dairy'];
 /** Here gluten-free means another recipe; for oats or soy sauce it means only a purer product. */
 const FLOUR_AISLES: readonly Aisle[] = ['bakery', 'baking', 'snacks'];
 const NEVER_IN_SUBSTITUTES = { groups: [...FLESH_GROUPS, 'alcohol'] } as const;
-
-const mixtureFlagsByFood = new WeakMap<CatalogFood, boolean>();
-
-function isMixtureName(stems: readonly string[]): boolean {
-  return stems.length === 1 && MIXTURE_STEMS.includes(stems[0] ?? '');
-}
-
-/** True when `line` names `food` only by such a word: "romesco sauce" for the plain tomato sauce. */
-function isUnknownMixture(line: string, food: CatalogFood, catalog: Catalog): boolean {
-  let hasMixtureName = mixtureFlagsByFood.get(food);
-  if (hasMixtureName === undefined)
-    mixtureFlagsByFood.set(food, (hasMixtureName = listNameStems(food).some(isMixtureName)));
-  if (!hasMixtureName) return false;
-  const mentions = findMentions(listStems(line), catalog).filter(
-    (mention) => mention.food?.id === food.id,
-  );
-  return mentions.length > 0 && mentions.every(({ stems }) => isMixtureName(stems));
-}
-
-/** True when `food` matched only one word of a longer name, as kidney beans do in "coffee beans". */
-function isSpuriousMatch(line: string, food: CatalogFood, catalog: Catalog): boolean {
-  const foodStems = listNameStems(food).flat();
-  const lineStems = listStems(line);
-  const sharedStems = lineStems.filter((stem) => foodStems.includes(stem));
-  return findMentions(lineStems, catalog).some(
-    ({ stems }) =>
-      stems.length > 1 && sharedStems.length === 1 && containsPhrase(stems, [sharedStems]),
-  );
-}
 
 /** Returns the clause that names `food`, which is the first unless only another shares its words. */
 function findFoodClause(clauses: readonly LineClause[], food: CatalogFood): LineClause | undefined {
@@ -131,14 +100,12 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
     return food?.groups ? food : undefined;
   }
 
-  /** Returns the catalog food of a saved recipe's line, unless it would be avoided only by mistake. */
-  function findLineFood({ food, line }: RecipeIngredient): CatalogFood | undefined {
+  /** Returns the name in the line that overrides its nutrient food, where that food is avoided. */
+  function findCorrection({ food, line, isUncertain }: RecipeIngredient): Mention | undefined {
     const lineFood = findClassifiedFood(food?.id);
-    return lineFood &&
-      matcher.matchesFoodId(lineFood.id) &&
-      isSpuriousMatch(line, lineFood, catalog)
-      ? undefined
-      : lineFood;
+    return lineFood && isUncertain !== false && matcher.matchesFoodId(lineFood.id)
+      ? findCorrectingMention(line, lineFood, catalog)
+      : undefined;
   }
 
   /** `text` can name more than its matched `food`, as in "almonds or peanuts". */
@@ -166,14 +133,17 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
       isNamedFoodAvoided(food.id, food.name)
     )
       return true;
-    return !isBundled && isTextAvoided(line, findLineFood(ingredient));
+    if (isBundled) return false;
+    return isTextAvoided(line, findCorrection(ingredient) ? undefined : findClassifiedFood(food?.id));
   }
 
   function isIngredientUnidentified(ingredient: RecipeIngredient, isBundled: boolean): boolean {
     if (ingredient.eaten?.reason === 'notFood') return false;
-    const food = findLineFood(ingredient);
-    if (!food || isUnknownMixture(ingredient.line, food, catalog)) return true;
-    const clauses = isBundled ? null : splitClaimedLine(ingredient.line);
+    const food = findClassifiedFood(ingredient.food?.id);
+    if (!food || isBundled) return !food;
+    if (isGuessedMatch(ingredient, food, catalog) || isUnknownMixture(ingredient, food, catalog))
+      return true;
+    const clauses = splitClaimedLine(ingredient.line);
     const clause = clauses && findFoodClause(clauses, food);
     return (
       Boolean(clause && isUnknownSubstitute(clause, food, catalog)) &&

@@ -1,7 +1,7 @@
-import type { Catalog, CatalogFood, FoodKind } from '../../food/catalog/catalogTypes';
+import type { Catalog, CatalogFood, FoodSet } from '../../food/catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
 import type { NamedPreset } from './foodTerms';
-import { NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
+import { PRESET_NAMES } from './presetNames';
 
 /** A node of a trie over word stems. */
 interface NameNode {
@@ -14,9 +14,10 @@ export interface Mention {
   stems: string[];
   food?: CatalogFood;
   presets: NamedPreset[];
-  kind?: FoodKind;
-  /** The kind of which the name is a variety. */
-  parentKind?: FoodKind;
+  /** Everything that a word such as "pasta" stands for. */
+  kind?: FoodSet;
+  /** The contents of an ingredient that only the taxonomy knows. */
+  ingredient?: FoodSet;
 }
 
 const MAX_CACHED_WORD_COUNT = 50_000;
@@ -72,31 +73,58 @@ function insertFoodNames(root: NameNode, stem: string, catalog: Catalog): void {
   }
 }
 
-function buildGroupTrie(catalog: Catalog): NameNode {
+function insertTaxonomyNames(root: NameNode, firstStem: string, catalog: Catalog): void {
+  const { namesByFirstStem, foodSets } = catalog.getTaxonomy();
+  for (const { stems, type, setIndex } of namesByFirstStem.get(firstStem) ?? [])
+    insertName(root, stems)[type] = foodSets[setIndex];
+}
+
+function buildPresetTrie(): NameNode {
   const root: NameNode = {};
   for (const [preset, names] of Object.entries(PRESET_NAMES)) {
     for (const name of names.split(','))
       insertName(root, listStems(name)).presets.push(preset as NamedPreset);
   }
-  for (const kind of catalog.readTaxonomy()) {
-    for (const name of kind.names) insertName(root, listStems(name)).kind = kind;
-    for (const name of kind.varieties) insertName(root, listStems(name)).parentKind = kind;
-  }
-  for (const phrase of NEUTRAL_PHRASES.split(',')) insertName(root, listStems(phrase));
   return root;
+}
+
+/** True when `stems` has every stem of one of `phrases`, other than as "crab" is in "crab apple". */
+export function containsPhrase(
+  stems: readonly string[],
+  phrases: readonly string[][],
+  catalog: Catalog,
+): boolean {
+  const { namesByFirstStem } = catalog.getTaxonomy();
+  const isMisleading = (phrase: readonly string[]): boolean =>
+    stems.some((firstStem, startIndex) =>
+      namesByFirstStem
+        .get(firstStem)
+        ?.some(
+          (name) =>
+            includesAll(name.misleadingStems ?? [], phrase) &&
+            name.stems.every((stem, offset) => stem === stems[startIndex + offset]),
+        ),
+    );
+  return phrases.some((phrase) => includesAll(stems, phrase) && !isMisleading(phrase));
+}
+
+export function includesAll(stems: readonly string[], requiredStems: readonly string[]): boolean {
+  return requiredStems.every((stem) => stems.includes(stem));
 }
 
 /** Finds the food and group names in `stems`. The longest wins: "coconut milk" is not "milk". */
 export function findMentions(stems: readonly string[], catalog: Catalog): Mention[] {
   const trie = triesByCatalog.get(catalog) ?? {
-    root: buildGroupTrie(catalog),
+    root: buildPresetTrie(),
     loadedStems: new Set<string>(),
   };
   triesByCatalog.set(catalog, trie);
   const { root, loadedStems } = trie;
   if (loadedStems.size > MAX_CACHED_WORD_COUNT) loadedStems.clear();
   for (const stem of stems) {
-    if (!loadedStems.has(stem)) insertFoodNames(root, stem, catalog);
+    if (loadedStems.has(stem)) continue;
+    insertFoodNames(root, stem, catalog);
+    insertTaxonomyNames(root, stem, catalog);
     loadedStems.add(stem);
   }
   const mentions: Mention[] = [];
@@ -111,8 +139,8 @@ export function findMentions(stems: readonly string[], catalog: Catalog): Mentio
       endIndex = index + 1;
     }
     if (meaning) {
-      const { food, presets, kind, parentKind } = meaning;
-      mentions.push({ food, presets, kind, parentKind, stems: stems.slice(startIndex, endIndex) });
+      const { food, presets, kind, ingredient } = meaning;
+      mentions.push({ food, presets, kind, ingredient, stems: stems.slice(startIndex, endIndex) });
     }
     startIndex = endIndex;
   }

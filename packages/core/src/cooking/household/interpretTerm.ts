@@ -1,5 +1,7 @@
 import type { Catalog, CatalogFood, FoodGroup } from '../../food/catalog/catalogTypes';
-import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
+import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import { normalizeText } from '../../platform/common/text';
+import { containsPhrase, findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
 import {
   GROUPS_BY_DIET,
   listPresetGroups,
@@ -7,15 +9,17 @@ import {
   type NamedPreset,
   type PreferenceKind,
 } from './foodTerms';
-import { NEUTRAL_PHRASES, PRESET_NAMES } from './presetNames';
+import { PRESET_NAMES, TERM_ALIASES } from './presetNames';
+import { correctSpelling } from './termSpelling';
 
 /** Words around a food in a typed term, as in "no onions" or "аллергия на арахис". */
 const FILLER_WORDS =
   'no not any all without free allergy allergic intolerance intolerant to of i we hate dislike like love eat dont ' +
-  'без не нет нельзя на аллергия непереносимость все любой люблю любим ем едим';
+  'doesnt cant wont never avoid severe anything containing please my son daughter kid child ' +
+  'без не нет нельзя на аллергия непереносимость все любой люблю любим любит ем ест едим у сын дочь дочка муж жена ребенок';
 
 /** A name with one of these, such as "sugar-free syrup", mentions a food that is absent. */
-const NEGATIONS = 'free, without, no, без';
+const NEGATIONS = 'free without no без';
 
 /** "gluten-free", "without nuts" or "безлактозный"; group 1 or 2 is the absent food. */
 export const NEGATED_WORD_PATTERN =
@@ -27,10 +31,6 @@ export interface ResolvedTerm {
   foods: CatalogFood[];
   /** Word stems that must all occur in a text for it to match. */
   phrases: string[][];
-}
-
-export function containsPhrase(stems: readonly string[], phrases: readonly string[][]): boolean {
-  return phrases.some((phrase) => phrase.every((stem) => stems.includes(stem)));
 }
 
 /** Returns the name of `food` in the other language, without a qualifier that `stems` lacks. */
@@ -46,14 +46,11 @@ function listPhrases({ stems, food }: Mention): string[][] {
 
 function listNamedFoods(phrases: readonly string[][], catalog: Catalog): CatalogFood[] {
   if (phrases.length === 0) return [];
-  const unrelatedPhrases = `${NEUTRAL_PHRASES}, ${NEGATIONS}`
-    .split(',')
-    .map(listStems)
-    .filter((unrelated) => !phrases.some((phrase) => containsPhrase(phrase, [unrelated])));
+  const negationStems = listStems(NEGATIONS).filter((stem) => !phrases.flat().includes(stem));
   const candidates = new Set(phrases.flat().flatMap((stem) => catalog.listFoodsByStem(stem)));
   return [...candidates].filter((food) =>
     listNameStems(food).some(
-      (stems) => containsPhrase(stems, phrases) && !containsPhrase(stems, unrelatedPhrases),
+      (stems) => containsPhrase(stems, phrases, catalog) && !negationStems.some((stem) => stems.includes(stem)),
     ),
   );
 }
@@ -65,11 +62,17 @@ function listPresetPhrases(preset: NamedPreset): string[][] {
 function findTermMentions(term: FoodTerm, catalog: Catalog): Mention[] {
   if ('preset' in term) return [{ stems: [], presets: [term.preset] }];
   const fillerStems = listStems(FILLER_WORDS);
-  const stems = listStems(term.text.replace(NEGATED_WORD_PATTERN, '$1$2')).filter(
-    (stem) => !fillerStems.includes(stem),
+  const text = TERM_ALIASES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    normalizeText(term.text).replace(NEGATED_WORD_PATTERN, '$1$2'),
   );
-  const mentions = findMentions(stems, catalog);
-  return mentions.length > 0 || stems.length === 0 ? mentions : [{ stems, presets: [] }];
+  const words = tokenizeText(text).filter(
+    (word) => word >= 'a' && !fillerStems.includes(stemWord(word)),
+  );
+  const stems = words.map(stemWord);
+  const isRecognized = stems.length === 0 || findMentions(stems, catalog).length > 0;
+  const correctedStems = words.map((word) => correctSpelling(word, catalog));
+  return [...findMentions(correctedStems, catalog), ...(isRecognized ? [] : [{ stems, presets: [] }])];
 }
 
 /**

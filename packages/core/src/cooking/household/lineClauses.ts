@@ -20,26 +20,57 @@ export interface LineClause {
 const MEAT_GROUPS: readonly FoodGroup[] = ['meat', 'pork', 'beef', 'poultry'];
 export const FLESH_GROUPS: readonly FoodGroup[] = [...MEAT_GROUPS, 'fish', 'shellfish'];
 
+const GRAIN_BASES = 'oat|soya?|rice|hemp|plant';
+const NUT_BASES = 'almond|cashew|macadamia|hazelnut|walnut|pecan|pistachio|nut';
+const CREAM_TYPES = 'sour|whipping|whipped|heavy|double|single|cooking';
+
+/** Matches an animal product that ends a name and follows its plant base: "milk" in "oat milk". */
+function createSubstitutePattern(pairs: readonly [bases: string, products: string][]): RegExp {
+  return new RegExp(
+    pairs
+      .map(([bases, products]) => `(?<=(?:^|[^a-z])(?:${bases})[- ])(?:${products})(?![- ]?[a-z])`)
+      .join('|'),
+  );
+}
+
 const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
   {
     pattern:
-      /\bvegan\b|plant[- ]based|\bplant(?= butter)|веганск\S*|растительн\S*(?= (?:молок|слив|сыр|фарш|йогурт|мяс))|(?<=(?:молок|слив[ко]|сыр|фарш|йогурт)\S* )растительн\S*/,
+      /\bvegan\b|plant[- ]based|\b(?:violife|daiya|alpro|oatly|miyoko\S*|earth balance|nemoloko|just(?= egg\b(?! [wy])))|немолоко|\bplant(?= butter)|веганск\S*|постн\S*(?= (?:майонез|сметан|сыр|тест))|(?<=(?:майонез|тест)\S* )постн\S*|растительн\S*(?= (?:молок|слив|сыр|фарш|йогурт|мяс))|(?<=(?:молок|слив[ко]|сыр|фарш|йогурт)\S* )растительн\S*/,
     groups: [...FLESH_GROUPS, 'milk', 'egg', 'honey'],
   },
   { pattern: /\bvegetarian\b|вегетарианск\S*/, groups: FLESH_GROUPS },
   {
     pattern:
-      /\bmeatless\b|meat[- ]?free|\bquorn\b|\b(?:beyond|impossible)(?= (?:meat|beef|burger|sausage))|без мяса|(?<=\bsoya? )mince|(?<=соев\S* )фарш\S*/,
+      /\bmeatless\b|meat[- ]?free|\bquorn\b|\b(?:beyond|impossible)(?= (?:meat|beef|burger|sausage))|без мяса/,
     groups: MEAT_GROUPS,
   },
   { pattern: /(?:dairy|milk)[- ]?free|non[- ]?dairy|безмолочн\S*|без молока/, groups: ['milk'] },
   {
-    pattern:
-      /(?<=\b(?:oat|soya?|cashew|hemp|almond|plant)[- ])(?:milk|cream cheese|cheese)(?![- ]?[a-z])|(?<=\b(?:oat|soya?|cashew|plant)[- ])(?:(?:sour )?cream(?:er)?|yogh?urt)(?![- ]?[a-z])|(?<=(?:овсян|соев)\S* )(?:молок|слив[ко]|сметан)\S*/,
+    pattern: createSubstitutePattern([
+      [`${GRAIN_BASES}|${NUT_BASES}|coconut|pea|flax|quinoa`, 'milk'],
+      [`${GRAIN_BASES}|cashew|almond|macadamia`, 'cream cheese|cheese'],
+      [`${GRAIN_BASES}|cashew`, `(?:(?:${CREAM_TYPES}) )?cream(?:er)?|yogh?urt|kefir`],
+      ['coconut', `(?:${CREAM_TYPES}) cream|creamer|kefir`],
+      [`${NUT_BASES}|seed|soy`, 'butter'],
+      ['(?:овсян|соев)\\S*', '(?:молок|слив[ко]|сметан|йогурт)\\S*'],
+      ['(?:фундучн|орехов|конопл|кедров|гречнев)\\S*', 'молок\\S*'],
+    ]),
     groups: ['milk'],
     namesBase: true,
   },
-  { pattern: /gluten[- ]?free|\bgf\b|безглютен\S*|без глютена/, groups: ['gluten'] },
+  {
+    pattern: createSubstitutePattern([
+      [
+        'soya?|tofu|tempeh|seitan|veggie|vegetable|jackfruit|lentil',
+        '(?:mince|bacon|chorizo|sausage|steak|burger|meatball|meat|ham|nugget|hot dog)s?',
+      ],
+      ['(?:соев|чечевичн|нутов)\\S*', '(?:фарш|сосис|колбас|котлет|гуляш)\\S*'],
+    ]),
+    groups: MEAT_GROUPS,
+    namesBase: true,
+  },
+  { pattern: /gluten[- ]?free|\bgf\b|(?:100 ?%|pure)(?= buckwheat)|безглютен\S*|без глютена/, groups: ['gluten'] },
   { pattern: /egg[- ]?free|\beggless\b|без яиц/, groups: ['egg'] },
   { pattern: /\b(?<!tree[- ])nut[- ]?free|без орехов/, groups: ['treeNuts', 'peanuts'] },
   { pattern: /tree[- ]nut[- ]?free/, groups: ['treeNuts'] },
@@ -57,7 +88,7 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
 
 /** Every claim contains one of these; the test spares most lines the patterns above. */
 const CLAIM_HINT_PATTERN =
-  /free|less|veg[ae]|plant|non|gf|quorn|beyond|impossible|oat|soy|cashew|hemp|almond|без|вег[ае]|растительн|соев|овсян/i;
+  /free|less|veg[aeg]|plant|non|gf|buckw|quorn|beyond|impossible|violife|daiya|alpro|oat|miyoko|earth|just|[- ](?:milk|ch|cr|yog|kef|but)|soy|tofu|tempeh|seitan|jackfruit|lentil|nemol|без|вег[ае]|растительн|соев|овсян|молок|постн|чечевичн|нутов/i;
 /** Group 1 is a conjunction: the text after it is about another food. */
 const BOUNDARY_PATTERN = /[\s,;()]+(or|and|with|plus|или|либо|и|с|со)\s|[,;()]|\s[-–—]\s/;
 /** "Vegan if needed" leaves the choice to the cook, so it promises nothing. */

@@ -1,9 +1,7 @@
 import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
-import { COMPONENT_IDS_BY_FOOD_ID } from './foodComponents';
-import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
+import { containsPhrase, findMentions, includesAll, listNameStems, listStems, type Mention } from './foodNameIndex';
 import type { FoodTerm, NamedPreset, PreferenceKind } from './foodTerms';
 import {
-  containsPhrase,
   interpretTerm,
   NEGATED_WORD_PATTERN,
   type ResolvedTerm,
@@ -41,7 +39,7 @@ export function createResolvedMatcher(
   function containsNamedFood(foodId: string): boolean {
     return (
       namedFoodIds.has(foodId) ||
-      Boolean(COMPONENT_IDS_BY_FOOD_ID.get(foodId)?.some(containsNamedFood))
+      Boolean(namedFoodIds.size > 0 && catalog.getTaxonomy().componentIdsByFoodId.get(foodId)?.some(containsNamedFood))
     );
   }
 
@@ -61,10 +59,13 @@ export function createResolvedMatcher(
     return isMatch;
   }
 
-  function matchesMention({ food, presets, parentKind, kind = parentKind }: Mention): boolean {
+  function matchesMention({ food, presets, kind, ingredient }: Mention): boolean {
     if (presets.length > 0) return presets.some((preset) => groups.has(preset));
-    return (
-      matchesFoodId(food?.id ?? null) || Boolean(kind?.foodIds.every((id) => namedFoodIds.has(id)))
+    return Boolean(
+      matchesFoodId(food?.id ?? null) ||
+        kind?.foodIds.every((id) => namedFoodIds.has(id)) ||
+        ingredient?.foodIds.some(matchesFoodId) ||
+        ingredient?.groups.some((group) => groups.has(group)),
     );
   }
 
@@ -72,7 +73,7 @@ export function createResolvedMatcher(
     const stems = listStems(text);
     return [
       ...phrases
-        .filter((phrase) => containsPhrase(stems, [phrase]))
+        .filter((phrase) => containsPhrase(stems, [phrase], catalog))
         .map((phrase) => ({ stems: phrase, presets: [] })),
       ...findMentions(stems, catalog).filter(matchesMention),
     ];
@@ -83,9 +84,9 @@ export function createResolvedMatcher(
     const matches = listMatches(text.replace(NEGATED_WORD_PATTERN, ' '));
     if (!knownFood || matches.length === 0) return matches.length > 0;
     const knownStems = listNameStems(knownFood).flat();
-    // The taxonomy knows a variety better than the nutrient match does.
+    // The taxonomy knows its ingredients better than the nutrient match does.
     return matches.some(
-      ({ stems, parentKind }) => parentKind !== undefined || !containsPhrase(knownStems, [stems]),
+      ({ stems, ingredient }) => ingredient !== undefined || !includesAll(knownStems, stems),
     );
   }
 

@@ -2,7 +2,8 @@ import { buildRecord } from '../../platform/common/collections';
 import type { FoodUnit, UnitKey } from '../foods/amount';
 import { NUTRIENT_KEYS } from '../nutrition/nutrientRegistry';
 import { buildNutrients } from '../nutrition/nutrients';
-import { type Aisle, type CatalogFood, type FoodGroup, type FoodKind } from './catalogTypes';
+import { type Aisle, type CatalogFood, type FoodGroup, type Taxonomy } from './catalogTypes';
+import { encodeTaxonomy } from './taxonomyRow';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { listSearchPhrases } from './searchPhrases';
 import type { Vocabulary } from './vocabularyTypes';
@@ -121,7 +122,7 @@ export function decodeFood(
 export function serializeCatalog(
   records: readonly CatalogRecord[],
   compileNames: (records: CatalogRecord[]) => { vocabulary: Vocabulary; nameRows: unknown[] },
-  taxonomy: readonly FoodKind[],
+  taxonomy: Taxonomy,
 ): string {
   const curated = records.filter(({ food }) => food.kind === 'everyday' || food.kind === 'dish');
   const staples = curated.filter(({ isStaple }) => isStaple);
@@ -142,7 +143,7 @@ export function serializeCatalog(
       ordered.flatMap(({ food }, foodIndex) => listSearchPhrases(food, foodIndex)),
     ),
   };
-  return [header, ...ordered.map(encodeRecord), ...nameRows, taxonomy, vocabulary]
+  return [header, ...ordered.map(encodeRecord), ...nameRows, encodeTaxonomy(taxonomy), vocabulary]
     .map((line) => `${JSON.stringify(line)}\n`)
     .join('');
 }

@@ -59,15 +59,26 @@ export interface CatalogFood extends Food {
   cookedFoodId: string | null;
 }
 
-/** A node of the taxonomy: everything that a word such as "pasta" or "крупы" stands for. */
-export interface FoodKind {
-  /** In both languages. */
-  names: string[];
-  /** The everyday foods of the kind and of its subkinds. */
+export interface FoodSet {
   foodIds: string[];
   groups: FoodGroup[];
-  /** Names of further members, which need not be catalog foods: "taleggio". */
-  varieties: string[];
+}
+
+export interface TaxonomyName {
+  stems: string[];
+  /** A kind, such as "pasta", stands for every food of its set. An ingredient contains them. */
+  type: 'kind' | 'ingredient';
+  /** Index into `Taxonomy.foodSets`. */
+  setIndex: number;
+  /** The stems that do not mean their food here, as "crab" in "crab apple". */
+  misleadingStems?: string[];
+}
+
+export interface Taxonomy {
+  foodSets: FoodSet[];
+  namesByFirstStem: ReadonlyMap<string, TaxonomyName[]>;
+  /** The usual components of composed foods that are not dishes. */
+  componentIdsByFoodId: ReadonlyMap<string, string[]>;
 }
 
 export interface FoodSearchOptions {
@@ -93,7 +104,7 @@ export interface Catalog {
   /** Returns the id of the food on row `foodIndex` without decoding the row. */
   getFoodId(foodIndex: number): string;
   readVocabulary(): Vocabulary;
-  readTaxonomy(): FoodKind[];
+  getTaxonomy(): Taxonomy;
   /** Returns the serialized name to which `Vocabulary.nameIndexes` refers. */
   readNameRow(nameIndex: number): string;
 }

@@ -1,8 +1,9 @@
 import { findNamedFood } from '../parsing/meal/findNamedFood';
 import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
-import type { Catalog, CatalogFood, FoodKind, FoodSearchOptions } from './catalogTypes';
+import type { Catalog, CatalogFood, FoodSearchOptions, Taxonomy } from './catalogTypes';
 import { findStemFoodIndexes } from './matchWords';
 import { rankFoods } from './rankFoods';
+import { decodeTaxonomy, type TaxonomyRow } from './taxonomyRow';
 import type { Vocabulary } from './vocabularyTypes';
 
 const DEFAULT_RESULT_LIMIT = 30;
@@ -19,6 +20,7 @@ export function parseCatalog(text: string): Catalog {
   header.foodIds.forEach((id, foodIndex) => indexesById.set(id, foodIndex));
   const decodedFoods = new Map<number, CatalogFood>();
   let curatedFoods: CatalogFood[] | undefined;
+  let taxonomy: Taxonomy | undefined;
 
   function getFoodByIndex(foodIndex: number): CatalogFood {
     let food = decodedFoods.get(foodIndex);
@@ -71,7 +73,8 @@ export function parseCatalog(text: string): Catalog {
       searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id),
     getFoodId: (foodIndex) => header.foodIds[foodIndex] ?? '',
     readVocabulary: () => JSON.parse(lines[rowCount] ?? '') as Vocabulary,
-    readTaxonomy: () => JSON.parse(lines[rowCount - 1] ?? '') as FoodKind[],
+    getTaxonomy: () =>
+      (taxonomy ??= decodeTaxonomy(JSON.parse(lines[rowCount - 1] ?? '') as TaxonomyRow)),
     readNameRow: (nameIndex) => lines[1 + header.foodIds.length + nameIndex] ?? '',
   };
   return catalog;

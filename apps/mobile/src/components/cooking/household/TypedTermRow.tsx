@@ -1,4 +1,3 @@
-import { MAX_TERM_LENGTH } from '@tarelka/core/cooking/household/foodTerms';
 import { interpretTerm } from '@tarelka/core/cooking/household/interpretTerm';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { useCatalog } from '../../../stores/food/catalog/catalogStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Layout';
 
 const MAX_NAMED_FOOD_COUNT = 3;
@@ -33,13 +31,6 @@ export function TypedTermRow({
     ...meaning.foods.map((food) => food.name[language]),
   ];
   const isUnknown = names?.length === 0;
-  const suggestion = useMemo(
-    () =>
-      isUnknown && kind === 'avoid'
-        ? catalog?.searchFoods(text, { language, limit: 1 })[0]
-        : undefined,
-    [isUnknown, kind, catalog, text, language],
-  )?.name[language].replace(/,.*/, '');
 
   function describeNames(allNames: readonly string[]): string {
     if (allNames.length === 0) return t(`${kind}.unknown`);
@@ -53,24 +44,13 @@ export function TypedTermRow({
     showToast({ message: t('terms.removed', { text }), onUndo: async () => onAdd([{ text }]) });
   }
 
-  async function replaceText(name: string): Promise<void> {
-    await onAdd([{ text: name.slice(0, MAX_TERM_LENGTH) }]);
-    await onRemove({ text });
-  }
-
   return (
     <Row testID="typed-term">
-      <Column gap="xs" align="flex-start" isFlexible>
+      <Column gap="xs" isFlexible>
         <AppText variant="label">{text}</AppText>
         <AppText variant="small" color={isUnknown && kind === 'avoid' ? 'warning' : 'secondary'}>
           {names && describeNames(names)}
         </AppText>
-        {suggestion && suggestion.toLowerCase() !== text.toLowerCase() ? (
-          <Chip
-            label={t('terms.suggestion', { name: suggestion })}
-            onPress={() => replaceText(suggestion)}
-          />
-        ) : null}
       </Column>
       <IconButton
         icon="close"
