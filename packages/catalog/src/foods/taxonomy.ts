@@ -26,6 +26,12 @@ const ingredientSchema = z.object({
   groups: groupsSchema,
 });
 const componentSchema = z.object({ foods: membersSchema, components: membersSchema });
+const varietyNamesSchema = namesSchema.pipe(z.tuple([z.string()], z.string()));
+const varietySchema = z.object({ id: z.string().min(1), en: varietyNamesSchema, ru: varietyNamesSchema });
+
+function listStems(name: string): string[] {
+  return tokenizeText(name).map(stemWord);
+}
 
 /** Expands "{red, gray} mullet" to "red mullet" and "gray mullet". */
 function expandBraces(name: string): string[] {
@@ -36,9 +42,9 @@ function expandBraces(name: string): string[] {
 }
 
 function compileName(name: string): Pick<TaxonomyName, 'stems' | 'misleadingStems'>[] {
-  const stems = tokenizeText(name).map(stemWord);
+  const stems = listStems(name);
   const bracketedText = name.match(/\[.*?\]/g)?.join(' ');
-  const misleadingStems = bracketedText ? tokenizeText(bracketedText).map(stemWord) : undefined;
+  const misleadingStems = bracketedText ? listStems(bracketedText) : undefined;
   // A Russian adjective may precede or follow its noun.
   const orders = /^\S*[а-я]\S* \S+$/.test(name) ? [stems, [...stems].reverse()] : [stems];
   return orders.map((orderedStems) => ({ stems: orderedStems, misleadingStems }));
@@ -100,5 +106,10 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
     foodSets: rows.map(({ foodIds, groups }) => ({ foodIds, groups })),
     namesByFirstStem: groupBy(names, ({ stems }) => stems[0] ?? ''),
     componentIdsByFoodId,
+    varieties: readDataTables('taxonomy/varieties', varietySchema).map(({ id, en, ru }) => ({
+      id,
+      name: { en: en[0], ru: ru[0] },
+      phrases: [...en, ...ru].map(listStems),
+    })),
   };
 }

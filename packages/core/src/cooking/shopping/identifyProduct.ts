@@ -1,12 +1,15 @@
-import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import type { Catalog, CatalogFood, Variety } from '../../food/catalog/catalogTypes';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { Language } from '../../platform/common/language';
 import { normalizeText } from '../../platform/common/text';
-import { findMentions, listNameStems, listStems } from '../household/foodNameIndex';
+import { findMentions, includesAll, listNameStems, listStems } from '../household/foodNameIndex';
 import type { RecipeIngredient } from '../recipes/recipe';
 import { createFoodProduct, createNamedProduct, findPurchasedFood } from './products';
 import { listProductStems, PRODUCT_QUALIFIERS, trimProductName } from './productWords';
 import type { Product } from './shoppingRecords';
+
+const ZEST_AND_JUICE_PATTERN =
+  /^.{0,20}?(?:zest|rind|juice|цедра|сок) (?:and|&|и) (?:zest|rind|juice|цедра|сок) (?:of |from )?/i;
 
 export function detectTextLanguage(text: string): Language {
   return /[а-яё]/i.test(text) ? 'ru' : 'en';
@@ -25,7 +28,7 @@ function listFormStems(food: CatalogFood | undefined, catalog: Catalog): string[
 
 function removeQualifiers(text: string): string {
   return PRODUCT_QUALIFIERS.reduce(
-    (rest, { pattern, isName }) => (isName ? rest : rest.replace(pattern, ' ')),
+    (rest, { pattern }) => rest.replace(pattern, ' '),
     text,
   );
 }
@@ -58,13 +61,43 @@ function applySynonym(product: Product, name: string, forms: readonly CatalogFoo
   const synonym = forms
     .flatMap(({ synonyms }) => synonyms[language])
     .find((candidate) => getWordKey(candidate) === wordKey);
-  // A Russian name in a line is often in the genitive, so only its catalog form can be shown.
-  const shownName = language === 'en' ? trimProductName(name) : synonym;
+  // A Russian name after an amount is in the genitive, so only its catalog form can be shown.
+  const russianName = synonym ?? (/^\p{Lu}/u.test(name) ? name : undefined);
+  const shownName = language === 'en' ? trimProductName(name) : russianName;
   if (!shownName) return product;
   return {
     ...product,
     name: { ...product.name, [language]: createNamedProduct(shownName).name[language] },
   };
+}
+
+/** Finds the food of a variety that the catalog names in one language only. */
+function findVarietyFood(text: string, catalog: Catalog): CatalogFood | undefined {
+  const stems = listProductStems(text);
+  const variety = catalog
+    .getTaxonomy()
+    .varieties.find(({ phrases }) =>
+      phrases.some((phrase) => phrase.length === stems.length && includesAll(stems, phrase)),
+    );
+  return (
+    variety &&
+    (findWordedFood(variety.name.en, catalog) ?? findWordedFood(variety.name.ru, catalog))
+  );
+}
+
+/** Finds the variety of `food` with the longest name in `text`. */
+function findVariety(text: string, food: CatalogFood, catalog: Catalog): Variety | undefined {
+  const stems = listStems(text);
+  const primaryStems = listStems(`${food.name.en} ${food.name.ru}`);
+  if (includesAll(primaryStems, listProductStems(text))) return undefined;
+  return catalog
+    .getTaxonomy()
+    .varieties.flatMap((variety) =>
+      variety.phrases
+        .filter((phrase) => includesAll(stems, phrase) && !includesAll(primaryStems, phrase))
+        .map(({ length }) => ({ variety, length })),
+    )
+    .sort((first, second) => second.length - first.length)[0]?.variety;
 }
 
 /** Returns the catalog food that `name` means, with its variant; null when a word is unaccounted for. */
@@ -76,18 +109,28 @@ export function findCatalogProduct(
   const text = normalizeText(name);
   const food =
     findWordedFood(text, catalog, likelyFood) ??
-    findWordedFood(removeQualifiers(text), catalog, likelyFood);
+    findWordedFood(removeQualifiers(text), catalog, likelyFood) ??
+    findVarietyFood(text, catalog);
   if (!food) return null;
   const forms = listFoodForms(food, catalog);
   const [purchasedFood] = forms;
-  const primaryNames = normalizeText(`${purchasedFood.name.en} ${purchasedFood.name.ru}`);
-  const variant = PRODUCT_QUALIFIERS.filter(
+  const variety = findVariety(text, purchasedFood, catalog);
+  const { en, ru } = (variety ?? purchasedFood).name;
+  const primaryNames = normalizeText(`${en} ${ru}`);
+  const qualifierKeys = PRODUCT_QUALIFIERS.filter(
     ({ pattern, isDistinctive }) =>
       pattern.test(text) && !pattern.test(primaryNames) && (isDistinctive?.(purchasedFood) ?? true),
   ).map(({ key }) => key);
-  return variant.length > 0
-    ? { ...createNamedProduct(trimProductName(name)), foodId: purchasedFood.id, variant }
-    : applySynonym(createFoodProduct(purchasedFood), name, forms);
+  const cannedFood =
+    !variety && qualifierKeys.join() === 'canned' && findWordedFood(`canned ${en.replace(/,.*/, '')}`, catalog);
+  if (cannedFood && cannedFood.aisle === 'canned') return createFoodProduct(cannedFood);
+  if (!variety && qualifierKeys.length === 0)
+    return applySynonym(createFoodProduct(purchasedFood), name, forms);
+  return {
+    foodId: purchasedFood.id,
+    name: (qualifierKeys.length === 0 && variety ? variety : createNamedProduct(trimProductName(name))).name,
+    variant: variety ? [...qualifierKeys, variety.id] : qualifierKeys,
+  };
 }
 
 /** Reads the name of `line` with the notes that are qualifiers, as in "soy sauce (gluten-free)". */
@@ -96,7 +139,7 @@ function readProductName(line: string): { name: string; isCanned: boolean } {
   const qualifierNotes = (note?.split(', ') ?? []).filter((part) =>
     /^\s+$/.test(removeQualifiers(normalizeText(part))),
   );
-  return { name: [name || line, ...qualifierNotes].join(', '), isCanned: unit === 'can' };
+  return { name: [(name || line).replace(ZEST_AND_JUICE_PATTERN, ''), ...qualifierNotes].join(', '), isCanned: unit === 'can' };
 }
 
 /**

@@ -12,7 +12,7 @@ import type {
 } from './shoppingRecords';
 
 /** A line of a recipe that asks for a product. */
-export interface LineOrigin extends Pick<Requirement, 'line'>, Pick<SentRecipe, 'scale'> {
+export interface LineOrigin extends Requirement {
   recipeName: LocalizedText;
 }
 
@@ -105,13 +105,9 @@ export function listLines(
       return line;
     };
     if (content.kind === 'manual') addRequirement(content.requirement);
-    for (const { name, scale, requirements } of listSourceRecipes(content)) {
+    for (const { name, requirements } of listSourceRecipes(content)) {
       for (const requirement of requirements)
-        addRequirement(requirement).origins.push({
-          recipeName: name,
-          scale,
-          line: requirement.line,
-        });
+        addRequirement(requirement).origins.push({ ...requirement, recipeName: name });
     }
   }
   for (const mark of marks) {

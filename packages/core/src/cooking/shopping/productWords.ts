@@ -11,19 +11,19 @@ const INCIDENTAL_WORDS = `a an the of some few more extra additional about your 
   raw uncooked thawed juiced zested julienned snipped shaved finely coarsely roughly thinly thickly
   lightly loosely firmly well fine coarse heaping heaped level scant generous leaf sprig stalk rib
   clove head bulb bunch fillet filet slice wedge piece chunk floret half handful sm med lg smallish iced
-  unbleached thin thick quantity grinding
+  unbleached thin thick quantity grinding to from temp cage pre filtered tap blanched pastured
+  grass fed sustainable approx approximately just top high little bit baby thumb knob inch cm
   крупный средний мелкий большой небольшой маленький свежий спелый обычный теплый горячий холодный
   охлажденный кипяченый комнатной температуры нарезанный тертый натертый измельченный рубленый
   очищенный растопленный размягченный мелко вареный отварной готовый сырой листья веточка стебель
-  зубчик головка пучок филе ломтик долька кусок мякоть`;
+  зубчик головка пучок филе ломтик долька кусок мякоть некрупный просеянный рафинированный
+  нарубленный порезанный нашинкованный промытый фильтрованный питьевой ледяной хороший качественный`;
 
 interface ProductQualifier {
   /** The same in every language. */
   key: string;
   /** Matches normalized text. */
   pattern: RegExp;
-  /** True when the qualifier is itself the name of the food, as "penne" is. */
-  isName?: boolean;
   /** False for a food that is the same product with or without the qualifier. */
   isDistinctive?: (food: CatalogFood) => boolean;
 }
@@ -37,26 +37,13 @@ const isSpice = createAislePredicate('spices');
 const isSoldOnBone = ({ name }: CatalogFood): boolean =>
   /whole|with skin|leg|drumstick|wing|ribs|chop|shank/i.test(name.en);
 
-/** The catalog has one nutrient row for all of these, but a shop has one product each. */
-const VARIETY_NAMES = [
-  ['penne', 'пенне'],
-  ['fusilli', 'фузилли'],
-  ['rigatoni', 'ригатони'],
-  ['farfalle', 'фарфалле'],
-  ['orzo', 'орзо'],
-  ['orecchiette', 'орекьетте'],
-  ['linguine', 'лингвини'],
-  ['fettuccine', 'феттучине'],
-  ['tagliatelle', 'тальятелле'],
-  ['jasmine', 'жасмин'],
-] as const;
-
 export const PRODUCT_QUALIFIERS: readonly ProductQualifier[] = [
   { key: 'glutenFree', pattern: /gluten[- ]?free|безглютен\S*|без глютена/ },
   { key: 'lactoseFree', pattern: /lactose[- ]?free|безлактоз\S*|без лактозы/ },
   { key: 'sugarFree', pattern: /sugar[- ]?free|без сахара/ },
   { key: 'lowSodium', pattern: /(low|lower|reduced|less)[- ](sodium|salt)/ },
   { key: 'plantBased', pattern: /vegan|plant[- ]based|dairy[- ]?free|non[- ]?dairy|веганск\S*/ },
+  { key: 'fullFat', pattern: /full[- ]fat/, isDistinctive: createAislePredicate('dairy') },
   {
     key: 'canned',
     pattern: /\b(canned|tinned)\b|консерв\S*/,
@@ -83,15 +70,8 @@ export const PRODUCT_QUALIFIERS: readonly ProductQualifier[] = [
     pattern: /\b(whole|seeds?|pods?|sticks?|peppercorns?)\b|горошком|семена|семян|палоч\S*/,
     isDistinctive: isSpice,
   },
-  { key: 'vanillaBean', pattern: /vanilla (bean|pod)|струч\S* ванили/, isName: true },
-  { key: 'redWine', pattern: /red[- ]wine vinegar/, isName: true },
   { key: 'boneless', pattern: /\bboneless\b|без кост\S*/, isDistinctive: isSoldOnBone },
   { key: 'skinless', pattern: /\bskinless\b|без кожи/, isDistinctive: isSoldOnBone },
-  ...VARIETY_NAMES.map(([key, russianName]) => ({
-    key,
-    isName: true,
-    pattern: new RegExp(`${key}|${russianName}`),
-  })),
 ];
 
 let incidentalStems: Set<string> | undefined;

@@ -16,11 +16,19 @@ import { splitIngredient } from './splitIngredient';
 
 /** Foods of these aisles gain or lose much water in cooking. */
 const YIELD_AISLES: readonly Aisle[] = ['grains', 'meat', 'seafood'];
-/** Juices that cooks squeeze themselves; the catalog's piece of one is the yield of a fruit. */
-const FRUIT_IDS_BY_JUICE_ID = new Map([
+/** Parts that cooks take from a whole food; the catalog's piece of a part is the yield of one. */
+const WHOLE_IDS_BY_PART_ID = new Map([
   ['lemon-juice', 'lemon'],
+  ['lemon-zest', 'lemon'],
   ['lime-juice', 'lime'],
+  ['lime-zest', 'lime'],
+  ['orange-zest', 'orange'],
+  ['egg-white', 'egg'],
+  ['egg-yolk', 'egg'],
 ]);
+
+/** `partId` is the food of the line when its product is the whole from which that is taken. */
+type LineRequirement = Requirement & { partId?: string };
 
 export function getUnitDefinition(unit: string | null): UnitDefinition {
   return Object.entries(MEASURE_UNITS).find(([key]) => key === unit)?.[1] ?? MEASURE_UNITS.piece;
@@ -57,27 +65,41 @@ function computeRawMassRatio(food: CatalogFood, purchasedFood: CatalogFood): num
     : 1;
 }
 
-function convertJuiceToFruit(
-  juice: CatalogFood,
+function convertPartToWhole(
+  part: CatalogFood,
   grams: number,
   catalog: Catalog,
-): Requirement | null {
-  const fruit = catalog.getFood(FRUIT_IDS_BY_JUICE_ID.get(juice.id) ?? '');
-  if (!fruit) return null;
-  const [fruitUnit, juiceUnit] = [fruit, juice].map((food) => findConversion(food, 'piece'));
-  if (!fruitUnit || !juiceUnit) return null;
+): LineRequirement | null {
+  const whole = catalog.getFood(WHOLE_IDS_BY_PART_ID.get(part.id) ?? '');
+  if (!whole) return null;
+  const [wholeUnit, partUnit] = [whole, part].map((food) => findConversion(food, 'piece'));
+  if (!wholeUnit || !partUnit) return null;
   return {
-    product: createFoodProduct(fruit),
+    product: createFoodProduct(whole),
     measure: 'g',
-    quantity: (grams / juiceUnit.grams) * fruitUnit.grams,
+    quantity: (grams / partUnit.grams) * wholeUnit.grams,
+    partId: part.id,
   };
+}
+
+/** One lemon gives both zest and juice, so only the part that takes the most lemons counts. */
+function shareWholeFoods(requirements: readonly LineRequirement[]): Requirement[] {
+  const partTotals = [...groupBy(requirements, ({ partId }) => partId ?? '')]
+    .map(([partId, group]) => ({ partId, total: sumBy(group, ({ quantity }) => quantity) }))
+    .sort((first, second) => second.total - first.total);
+  return requirements.map(({ partId, ...requirement }) => {
+    const largestPart = partTotals.find(
+      (part) => WHOLE_IDS_BY_PART_ID.get(part.partId) === requirement.product.foodId,
+    );
+    return partId && partId !== largestPart?.partId ? { ...requirement, quantity: 0 } : requirement;
+  });
 }
 
 function createRequirement(
   ingredient: RecipeIngredient,
   isBundled: boolean,
   catalog: Catalog,
-): Requirement {
+): LineRequirement {
   const { food, quantity, grams } = ingredient;
   const catalogFood = food ? catalog.getFood(food.id) : undefined;
   const purchasedFood = food ? findPurchasedFood(food.id, catalog) : undefined;
@@ -96,8 +118,8 @@ function createRequirement(
       writtenAmount &&
       !findConversion(catalogFood, writtenAmount.measure));
   if (grams && !isMassAssumed) {
-    const fruit = catalogFood && convertJuiceToFruit(catalogFood, grams, catalog);
-    if (fruit) return fruit;
+    const whole = catalogFood && convertPartToWhole(catalogFood, grams, catalog);
+    if (whole) return whole;
     const ratio =
       catalogFood && purchasedFood ? computeRawMassRatio(catalogFood, purchasedFood) : 1;
     return { product, measure: 'g', quantity: grams * ratio };
@@ -126,7 +148,7 @@ export function createSentRecipe(recipe: Recipe, servings: number, catalog: Cata
         })),
     )
     .filter(({ product }) => product.foodId !== TAP_WATER_ID);
-  return { name: recipe.name, servings: Math.ceil(servings), scale, requirements };
+  return { name: recipe.name, servings: Math.ceil(servings), requirements: shareWholeFoods(requirements) };
 }
 
 /** Reduces `content` to what must be bought, so that two snapshots compare without their wording. */

@@ -41,8 +41,6 @@ const sentRecipeSchema = z.object({
   servings: z.int().min(1).max(10_000),
   /** The last date on which a week cooks the recipe. */
   cookDate: localDateSchema.optional(),
-  /** The sent servings divided by those that the recipe's lines are written for. */
-  scale: z.number().positive().optional(),
   /** A line may list several products. */
   requirements: z.array(requirementSchema).max(MAX_LINE_PRODUCT_COUNT * MAX_INGREDIENT_COUNT),
 });

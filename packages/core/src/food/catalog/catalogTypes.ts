@@ -1,4 +1,4 @@
-import type { Language } from '../../platform/common/language';
+import type { Language, LocalizedText } from '../../platform/common/language';
 import type { Food } from '../foods/food';
 import type { Region, Vocabulary } from './vocabularyTypes';
 
@@ -74,11 +74,20 @@ export interface TaxonomyName {
   misleadingStems?: string[];
 }
 
+/** A product that shares the nutrients of a catalog food but is bought apart from it: Thai basil. */
+export interface Variety {
+  id: string;
+  name: LocalizedText;
+  /** The stems of each of its names. */
+  phrases: string[][];
+}
+
 export interface Taxonomy {
   foodSets: FoodSet[];
   namesByFirstStem: ReadonlyMap<string, TaxonomyName[]>;
   /** The usual components of composed foods that are not dishes. */
   componentIdsByFoodId: ReadonlyMap<string, string[]>;
+  varieties: Variety[];
 }
 
 export interface FoodSearchOptions {

@@ -1,15 +1,22 @@
-import type { FoodSet, Taxonomy, TaxonomyName } from './catalogTypes';
+import type { Taxonomy, TaxonomyName } from './catalogTypes';
 
-export type TaxonomyRow = [
-  foodSets: FoodSet[],
-  names: [firstStem: string, names: TaxonomyName[]][],
-  components: [foodId: string, componentIds: string[]][],
-];
-
-export function encodeTaxonomy(taxonomy: Taxonomy): TaxonomyRow {
-  return [taxonomy.foodSets, [...taxonomy.namesByFirstStem], [...taxonomy.componentIdsByFoodId]];
+export interface TaxonomyRow extends Pick<Taxonomy, 'foodSets' | 'varieties'> {
+  namesByFirstStem: [string, TaxonomyName[]][];
+  componentIdsByFoodId: [string, string[]][];
 }
 
-export function decodeTaxonomy([foodSets, names, components]: TaxonomyRow): Taxonomy {
-  return { foodSets, namesByFirstStem: new Map(names), componentIdsByFoodId: new Map(components) };
+export function encodeTaxonomy(taxonomy: Taxonomy): TaxonomyRow {
+  return {
+    ...taxonomy,
+    namesByFirstStem: [...taxonomy.namesByFirstStem],
+    componentIdsByFoodId: [...taxonomy.componentIdsByFoodId],
+  };
+}
+
+export function decodeTaxonomy(row: TaxonomyRow): Taxonomy {
+  return {
+    ...row,
+    namesByFirstStem: new Map(row.namesByFirstStem),
+    componentIdsByFoodId: new Map(row.componentIdsByFoodId),
+  };
 }

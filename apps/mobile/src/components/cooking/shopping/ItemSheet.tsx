@@ -105,7 +105,7 @@ export function ItemSheet({
 
   return (
     <Sheet title={item.product.name[language]} onClose={onClose}>
-      {item.origins.length > 0 && <ItemOrigins origins={item.origins} />}
+      {item.origins.length > 0 && <ItemOrigins item={item} />}
       {item.isManual && <FormField control={control} name="name" label={t('edit.name')} />}
       <FormField
         control={control}
