@@ -27,7 +27,11 @@ const ingredientSchema = z.object({
 });
 const componentSchema = z.object({ foods: membersSchema, components: membersSchema });
 const varietyNamesSchema = namesSchema.pipe(z.tuple([z.string()], z.string()));
-const varietySchema = z.object({ id: z.string().min(1), en: varietyNamesSchema, ru: varietyNamesSchema });
+const varietySchema = z.object({
+  id: z.string().min(1),
+  en: varietyNamesSchema,
+  ru: varietyNamesSchema,
+});
 
 function listStems(name: string): string[] {
   return tokenizeText(name).map(stemWord);
@@ -80,7 +84,11 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
     return { ...row, foodIds, type: 'kind' as const };
   });
   const ingredients = readDataTables('taxonomy/ingredients', ingredientSchema).map(
-    ({ foods, ...row }) => ({ ...row, foodIds: resolveMembers(foods), type: 'ingredient' as const }),
+    ({ foods, ...row }) => ({
+      ...row,
+      foodIds: resolveMembers(foods),
+      type: 'ingredient' as const,
+    }),
   );
   const rows = [...kinds, ...ingredients];
   const names = rows.flatMap(({ names: rowNames, type }, setIndex) =>

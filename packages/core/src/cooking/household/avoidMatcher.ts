@@ -134,7 +134,10 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
     )
       return true;
     if (isBundled) return false;
-    return isTextAvoided(line, findCorrection(ingredient) ? undefined : findClassifiedFood(food?.id));
+    return isTextAvoided(
+      line,
+      findCorrection(ingredient) ? undefined : findClassifiedFood(food?.id),
+    );
   }
 
   function isIngredientUnidentified(ingredient: RecipeIngredient, isBundled: boolean): boolean {

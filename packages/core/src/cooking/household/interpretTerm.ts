@@ -1,7 +1,13 @@
 import type { Catalog, CatalogFood, FoodGroup } from '../../food/catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
 import { normalizeText } from '../../platform/common/text';
-import { containsPhrase, findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
+import {
+  containsPhrase,
+  findMentions,
+  listNameStems,
+  listStems,
+  type Mention,
+} from './foodNameIndex';
 import {
   GROUPS_BY_DIET,
   listPresetGroups,
@@ -50,7 +56,9 @@ function listNamedFoods(phrases: readonly string[][], catalog: Catalog): Catalog
   const candidates = new Set(phrases.flat().flatMap((stem) => catalog.listFoodsByStem(stem)));
   return [...candidates].filter((food) =>
     listNameStems(food).some(
-      (stems) => containsPhrase(stems, phrases, catalog) && !negationStems.some((stem) => stems.includes(stem)),
+      (stems) =>
+        containsPhrase(stems, phrases, catalog) &&
+        !negationStems.some((stem) => stems.includes(stem)),
     ),
   );
 }
@@ -72,7 +80,10 @@ function findTermMentions(term: FoodTerm, catalog: Catalog): Mention[] {
   const stems = words.map(stemWord);
   const isRecognized = stems.length === 0 || findMentions(stems, catalog).length > 0;
   const correctedStems = words.map((word) => correctSpelling(word, catalog));
-  return [...findMentions(correctedStems, catalog), ...(isRecognized ? [] : [{ stems, presets: [] }])];
+  return [
+    ...findMentions(correctedStems, catalog),
+    ...(isRecognized ? [] : [{ stems, presets: [] }]),
+  ];
 }
 
 /**

@@ -70,7 +70,10 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
     groups: MEAT_GROUPS,
     namesBase: true,
   },
-  { pattern: /gluten[- ]?free|\bgf\b|(?:100 ?%|pure)(?= buckwheat)|безглютен\S*|без глютена/, groups: ['gluten'] },
+  {
+    pattern: /gluten[- ]?free|\bgf\b|(?:100 ?%|pure)(?= buckwheat)|безглютен\S*|без глютена/,
+    groups: ['gluten'],
+  },
   { pattern: /egg[- ]?free|\beggless\b|без яиц/, groups: ['egg'] },
   { pattern: /\b(?<!tree[- ])nut[- ]?free|без орехов/, groups: ['treeNuts', 'peanuts'] },
   { pattern: /tree[- ]nut[- ]?free/, groups: ['treeNuts'] },

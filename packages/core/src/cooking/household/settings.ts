@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MEALS, mealSchema, type Meal } from '../../diary/entries/meals';
+import { getWeekdayIndex } from '../../diary/targets/weekdayPlan';
 import type { LocalDate } from '../../platform/common/dates';
 
 export const PEOPLE_RANGE = { min: 1, max: 12 };
@@ -42,13 +43,8 @@ export const DEFAULT_HOUSEHOLD_SETTINGS: HouseholdSettings = {
 export const DAY_OFF_MINUTES = 15;
 const SATURDAY_INDEX = 5;
 
-/** Returns 0 for Monday and 6 for Sunday. */
-export function getDayIndex(date: LocalDate): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
-}
-
 export function isWeekend(date: LocalDate): boolean {
-  return getDayIndex(date) >= SATURDAY_INDEX;
+  return getWeekdayIndex(date) >= SATURDAY_INDEX;
 }
 
 export function listScheduledMeals(settings: HouseholdSettings, date: LocalDate): Meal[] {
@@ -61,7 +57,7 @@ export function isCookingDay({ dayMinutes }: HouseholdSettings, dayIndex: number
 
 /** Returns the time limit of a generated dish, or Infinity. */
 export function getMaxMinutes(settings: HouseholdSettings, date: LocalDate, meal: Meal): number {
-  const minutes = settings.dayMinutes?.[getDayIndex(date)];
+  const minutes = settings.dayMinutes?.[getWeekdayIndex(date)];
   if (minutes !== undefined) return minutes === 0 ? DAY_OFF_MINUTES : minutes;
   return meal === 'dinner' ? settings.maxMinutes : Infinity;
 }

@@ -1,11 +1,14 @@
 import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
-import { containsPhrase, findMentions, includesAll, listNameStems, listStems, type Mention } from './foodNameIndex';
-import type { FoodTerm, NamedPreset, PreferenceKind } from './foodTerms';
 import {
-  interpretTerm,
-  NEGATED_WORD_PATTERN,
-  type ResolvedTerm,
-} from './interpretTerm';
+  containsPhrase,
+  findMentions,
+  includesAll,
+  listNameStems,
+  listStems,
+  type Mention,
+} from './foodNameIndex';
+import type { FoodTerm, NamedPreset, PreferenceKind } from './foodTerms';
+import { interpretTerm, NEGATED_WORD_PATTERN, type ResolvedTerm } from './interpretTerm';
 
 export interface TermMatcher {
   matchesGroup(group: NamedPreset): boolean;
@@ -39,7 +42,10 @@ export function createResolvedMatcher(
   function containsNamedFood(foodId: string): boolean {
     return (
       namedFoodIds.has(foodId) ||
-      Boolean(namedFoodIds.size > 0 && catalog.getTaxonomy().componentIdsByFoodId.get(foodId)?.some(containsNamedFood))
+      Boolean(
+        namedFoodIds.size > 0 &&
+        catalog.getTaxonomy().componentIdsByFoodId.get(foodId)?.some(containsNamedFood),
+      )
     );
   }
 
@@ -63,9 +69,9 @@ export function createResolvedMatcher(
     if (presets.length > 0) return presets.some((preset) => groups.has(preset));
     return Boolean(
       matchesFoodId(food?.id ?? null) ||
-        kind?.foodIds.every((id) => namedFoodIds.has(id)) ||
-        ingredient?.foodIds.some(matchesFoodId) ||
-        ingredient?.groups.some((group) => groups.has(group)),
+      kind?.foodIds.every((id) => namedFoodIds.has(id)) ||
+      ingredient?.foodIds.some(matchesFoodId) ||
+      ingredient?.groups.some((group) => groups.has(group)),
     );
   }
 

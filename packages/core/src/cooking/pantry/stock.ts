@@ -1,10 +1,12 @@
 import type { Aisle, Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import { GRAM_UNIT, type FoodUnit } from '../../food/foods/amount';
 import { groupBy } from '../../platform/common/collections';
 import { addDays, type LocalDate } from '../../platform/common/dates';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import { getCandidate } from '../planning/candidates';
 import type { Recipe } from '../recipes/recipe';
 import { getProductAisle, getProductKey } from '../shopping/products';
+import { findPurchaseUnit } from '../shopping/purchaseAmounts';
 import type { Product, Requirement } from '../shopping/shoppingRecords';
 import { parseTypedItems } from '../shopping/typedItems';
 import { isUsableOn, type PantryItem, type PantryItemValues } from './pantryItems';
@@ -18,7 +20,18 @@ const SHELF_LIFE_DAYS: Partial<Record<Aisle, number>> = {
   produce: 7,
 };
 const LONG_SHELF_LIFE_DAYS = 21;
+const CURED_SHELF_LIFE_DAYS = 5;
+const CURED_FOOD_PATTERN =
+  /\b(bacon|ham|salami|pepperoni|chorizo|servelat|frankfurter|milk-sausage|smoked)\b/;
 export const LONG_LIFE_FOOD_IDS = [
+  'cheese',
+  'cheddar',
+  'parmesan',
+  'red-onion',
+  'sweet-potato-raw',
+  'ginger',
+  'orange',
+  'lime',
   'egg',
   'onion',
   'garlic',
@@ -35,10 +48,10 @@ const RETENTION_DAYS = { afterUseBy: 14, afterPurchase: 90 };
 const MIN_STOCK_GRAMS = 1;
 
 function estimateUseByDate(product: Product, food: CatalogFood, date: LocalDate): LocalDate | null {
-  const dayCount = LONG_LIFE_FOOD_IDS.includes(food.id)
-    ? LONG_SHELF_LIFE_DAYS
-    : SHELF_LIFE_DAYS[getProductAisle(product, food)];
-  return dayCount === undefined ? null : addDays(date, dayCount);
+  const dayCount = SHELF_LIFE_DAYS[getProductAisle(product, food)];
+  if (dayCount === undefined || product.variant?.includes('dried')) return null;
+  if (LONG_LIFE_FOOD_IDS.includes(food.id)) return addDays(date, LONG_SHELF_LIFE_DAYS);
+  return addDays(date, CURED_FOOD_PATTERN.test(food.id) ? CURED_SHELF_LIFE_DAYS : dayCount);
 }
 
 export function createStockItem(
@@ -95,6 +108,16 @@ export function groupStock(pantry: readonly PantryItem[]): StockGroup[] {
   return [...groups.values()].flatMap((items) =>
     items[0] ? { ...items[0], grams: sumBy(items, ({ grams }) => grams ?? 0) || null, items } : [],
   );
+}
+
+/** Expresses `grams` of `food` in `unit`, or in grams if that would round to nothing. */
+export function measureStock(
+  food: CatalogFood | undefined,
+  grams: number,
+  unit: FoodUnit = findPurchaseUnit(food, grams),
+): { count: number; unit: FoodUnit } {
+  const count = roundTo(grams / unit.grams, unit.key === 'g' || unit.key === 'ml' ? 0 : 1);
+  return count === 0 && grams > 0 ? { count: roundTo(grams, 1), unit: GRAM_UNIT } : { count, unit };
 }
 
 /** Takes `grams` from `items` in their order. Returns the changed ones; 0 g means used up. */

@@ -1,8 +1,8 @@
 import { MEAL_SHARES, MEALS, type Meal } from '../../diary/entries/meals';
+import { getWeekdayIndex } from '../../diary/targets/weekdayPlan';
 import { countDaysBetween, type LocalDate } from '../../platform/common/dates';
 import { sumBy } from '../../platform/common/numbers';
 import { countUnnamedEaters, getAppetiteKcal } from '../household/eaters';
-import { getDayIndex } from '../household/settings';
 import { getCandidate, type Candidate, type CandidateProduct } from './candidates';
 import { findCourse, type PlanContext } from './planContext';
 import { computeIdealPortion } from './portions';
@@ -37,11 +37,15 @@ const WEIGHTS = {
   /** Per other recipe with the same starch; scales with the products, which it counteracts. */
   repeatedStarch: 1.5,
   sameStarchOnOneDay: 6,
+  /** Per meal beyond `MAX_MEALS_PER_PROTEIN` with one main protein; scales with the products. */
+  overusedProtein: 1,
   secondSoupOnOneDay: 15,
 };
 
 /** A soft limit on the products of a week of batch cooking, before its sides. */
 const BATCH_PRODUCT_COUNT = 28;
+
+const MAX_MEALS_PER_PROTEIN = 6;
 
 interface Position {
   dayIndex: number;
@@ -70,7 +74,7 @@ const NEIGHBOR_OFFSETS: Record<Meal, number[]> = {
 };
 
 export function getPosition({ date, meal }: SlotKey): Position {
-  const dayIndex = getDayIndex(date);
+  const dayIndex = getWeekdayIndex(date);
   return { dayIndex, meal, cellIndex: dayIndex * MEALS.length + MEALS.indexOf(meal) };
 }
 
@@ -95,6 +99,7 @@ export class WeekState {
   private readonly productUseCounts = new Map<CandidateProduct, number>();
   private readonly perishableUseCounts = new Map<CandidateProduct, number>();
   private readonly starchCounts = new Map<CandidateProduct, number>();
+  private readonly proteinMealCounts = new Map<Candidate['proteinGroup'], number>();
   private readonly useCounts = new Map<Candidate, number>();
   private readonly dinnerCounts = new Map<Candidate, number>();
   private readonly energyErrors = new Array<number>(WEEK_DAY_COUNT).fill(0);
@@ -175,7 +180,10 @@ export class WeekState {
     const useCount = this.useCounts.get(candidate) ?? 0;
     let cost = fixedCost + useCount * WEIGHTS.repeatedRecipe + this.computeProductCost(assignment);
     const starchCount = (candidate.starch && this.starchCounts.get(candidate.starch)) ?? 0;
-    cost += starchCount * WEIGHTS.repeatedStarch * this.productWeight;
+    const excessCount = this.countExcessMeals(candidate, cells.length);
+    cost +=
+      (starchCount * WEIGHTS.repeatedStarch + excessCount * WEIGHTS.overusedProtein) *
+      this.productWeight;
     for (const { dayIndex, meal, cellIndex, energyError, proteinError } of cells) {
       const dayEnergyError = this.energyErrors[dayIndex] ?? 0;
       const dayProteinError = this.proteinErrors[dayIndex] ?? 0;
@@ -231,6 +239,13 @@ export class WeekState {
     return cost * this.productWeight + WEIGHTS.usedPerishables * Math.sqrt(firstUseCount);
   }
 
+  private countExcessMeals({ proteinGroup }: Candidate, addedCount: number): number {
+    if (!proteinGroup) return 0;
+    const excessCount =
+      (this.proteinMealCounts.get(proteinGroup) ?? 0) + addedCount - MAX_MEALS_PER_PROTEIN;
+    return excessCount > 0 ? Math.min(addedCount, excessCount) : 0;
+  }
+
   private getCell(index: number): Candidate | undefined {
     return index < 0 ? undefined : this.cells[index];
   }
@@ -238,6 +253,7 @@ export class WeekState {
   private updateTotals({ candidate, perishables, cells }: Assignment, sign: 1 | -1): void {
     const { energyErrors, proteinErrors } = this;
     addCount(this.useCounts, candidate, sign);
+    addCount(this.proteinMealCounts, candidate.proteinGroup, sign * cells.length);
     if (candidate.starch) addCount(this.starchCounts, candidate.starch, sign);
     for (const product of candidate.products) {
       const useCount = this.productUseCounts.get(product) ?? 0;

@@ -4,6 +4,11 @@ import { findPurchasedFood, isDefaultStaple, isPerishable } from '../shopping/pr
 import { hasTrait } from './recipeTraits';
 
 const PROTEIN_GROUPS = ['pork', 'beef', 'poultry', 'fish', 'shellfish', 'egg'] as const;
+/** Sources of protein that no group identifies, with the ids of their foods. */
+const OTHER_PROTEINS = [
+  ['legumes', /(?<!green-)beans|lentils|chickpeas|split-peas/],
+  ['milk', /^milk$/],
+] as const;
 const POTATO_ID = 'potato-raw';
 /** A smaller amount per serving is a seasoning, and does not make a dish a liked one. */
 const MIN_MAIN_INGREDIENT_GRAMS = 15;
@@ -18,7 +23,7 @@ export interface Candidate {
   /** The distinct things to buy, without staples. */
   products: CandidateProduct[];
   mainFoodIds: string[];
-  proteinGroup: (typeof PROTEIN_GROUPS)[number] | null;
+  proteinGroup: (typeof PROTEIN_GROUPS)[number] | (typeof OTHER_PROTEINS)[number][0] | null;
   /** The grain, pasta or potato on which the dish is based. */
   starch: CandidateProduct | null;
   isSoup: boolean;
@@ -46,10 +51,14 @@ function computeFoodFeatures(foodKey: string, catalog: Catalog): FoodFeatures {
   const product = productsByKey.get(key) ?? { key, isPerishable: isPerishable(purchasedFood) };
   productsByKey.set(key, product);
   const groups = catalog.getFood(foodKey)?.groups;
-  const features = {
+  const isStarch = purchasedFood?.aisle === 'grains' || key === POTATO_ID;
+  const features: FoodFeatures = {
     product: isDefaultStaple(key) ? null : product,
-    starch: purchasedFood?.aisle === 'grains' || key === POTATO_ID ? product : null,
-    proteinGroup: PROTEIN_GROUPS.find((group) => groups?.includes(group)) ?? null,
+    starch: isStarch ? product : null,
+    proteinGroup:
+      PROTEIN_GROUPS.find((group) => groups?.includes(group)) ??
+      OTHER_PROTEINS.find(([, pattern]) => pattern.test(key))?.[0] ??
+      null,
   };
   featuresByKey.set(foodKey, features);
   return features;

@@ -1,6 +1,6 @@
+import { getWeekdayIndex } from '../../diary/targets/weekdayPlan';
 import { CodedError } from '../../platform/api/errors';
 import { addDays, type LocalDate } from '../../platform/common/dates';
-import { getDayIndex } from '../household/settings';
 import { findSlotViolation, type Course, type PlanContext } from './planContext';
 import { findPot, listDependentSlots } from './pots';
 import {
@@ -112,7 +112,7 @@ export function copyWeek(slots: readonly PlanSlot[], weekStart: LocalDate): Plan
     .map(({ dish, ...slot }) => ({
       ...slot,
       dish: dish.kind === 'recipe' && dish.leftoverId ? { ...dish, leftoverId: null } : dish,
-      date: addDays(weekStart, getDayIndex(slot.date)),
+      date: addDays(weekStart, getWeekdayIndex(slot.date)),
       isLocked: false,
     }));
 }

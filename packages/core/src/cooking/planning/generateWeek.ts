@@ -1,8 +1,9 @@
 import { MEALS } from '../../diary/entries/meals';
+import { getWeekdayIndex } from '../../diary/targets/weekdayPlan';
 import { addDays, getWeekStart, listDates, type LocalDate } from '../../platform/common/dates';
 import { createSeededRandom } from '../../platform/common/random';
 import { isAnyoneAtHome } from '../household/eaters';
-import { getDayIndex, isCookingDay, listScheduledMeals } from '../household/settings';
+import { isCookingDay, listScheduledMeals } from '../household/settings';
 import {
   createConstraints,
   findEmptyReason,
@@ -41,7 +42,7 @@ interface GenerationRequest {
 /** Lists the weeks that one generation covers: from Friday on, this week and the next go together. */
 export function listGeneratedWeeks(weekStart: LocalDate, today: LocalDate): LocalDate[] {
   const weekStarts = [getWeekStart(today), getWeekStart(addDays(today, WEEK_DAY_COUNT))];
-  return getDayIndex(today) >= FRIDAY_INDEX && weekStarts.includes(weekStart)
+  return getWeekdayIndex(today) >= FRIDAY_INDEX && weekStarts.includes(weekStart)
     ? weekStarts
     : [weekStart];
 }
@@ -117,7 +118,7 @@ export function generateWeek(
   for (const group of groupSlots(openKeys, settings)) {
     // A day off without a generated pot reheats a locked one, or one of the previous week.
     const [key] = group.keys;
-    const isDayOff = isMainMeal(key.meal) && !isCookingDay(settings, getDayIndex(key.date));
+    const isDayOff = isMainMeal(key.meal) && !isCookingDay(settings, getWeekdayIndex(key.date));
     const pots = isDayOff ? listOptions(key).filter(({ cookKey }) => cookKey) : [];
     const pot = pots.find(({ cookKey }) => cookKey?.meal === key.meal) ?? pots[0];
     if (pot) fillKey(key, pot.dish);

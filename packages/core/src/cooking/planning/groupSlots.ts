@@ -1,6 +1,7 @@
 import type { Meal } from '../../diary/entries/meals';
+import { getWeekdayIndex } from '../../diary/targets/weekdayPlan';
 import { groupBy } from '../../platform/common/collections';
-import { getDayIndex, isCookingDay, type HouseholdSettings } from '../household/settings';
+import { isCookingDay, type HouseholdSettings } from '../household/settings';
 import type { SlotGroup } from './constraints';
 import { getPotAge, MAX_POT_AGE_DAYS } from './pots';
 import { WEEK_DAY_COUNT, type SlotKey } from './slots';
@@ -23,7 +24,7 @@ function countFollowingDaysOff(settings: HouseholdSettings, dayIndex: number): n
 
 /** Splits the rest of the week evenly. Lunch and dinner round apart, which staggers their cooking. */
 function countBatchDays({ date, meal }: SlotKey): number {
-  const remainingCount = WEEK_DAY_COUNT - getDayIndex(date);
+  const remainingCount = WEEK_DAY_COUNT - getWeekdayIndex(date);
   const dayCount = remainingCount / Math.ceil(remainingCount / BATCH_DAY_COUNT);
   return meal === 'lunch' ? Math.ceil(dayCount) : Math.floor(dayCount);
 }
@@ -34,11 +35,11 @@ function findReheatedPot(
   pots: readonly SlotGroup[],
   settings: HouseholdSettings,
 ): SlotGroup | undefined {
-  const dayIndex = getDayIndex(key.date);
+  const dayIndex = getWeekdayIndex(key.date);
   const getAge = ({ keys }: SlotGroup): number => getPotAge(keys[0].date, key.date);
   const usablePots = pots.filter(
     (pot) =>
-      getAge(pot) <= MAX_POT_AGE_DAYS && isCookingDay(settings, getDayIndex(pot.keys[0].date)),
+      getAge(pot) <= MAX_POT_AGE_DAYS && isCookingDay(settings, getWeekdayIndex(pot.keys[0].date)),
   );
   const sameMealPot = usablePots.find(({ keys }) => keys[0].meal === key.meal);
   if (!isCookingDay(settings, dayIndex)) return sameMealPot ?? usablePots[0];
@@ -63,14 +64,14 @@ export function groupSlots(keys: readonly SlotKey[], settings: HouseholdSettings
       pot.isPot = true;
       continue;
     }
-    const dayIndex = getDayIndex(key.date);
+    const dayIndex = getWeekdayIndex(key.date);
     const feedsNextWeek =
       isCookingDay(settings, dayIndex) &&
       dayIndex + countFollowingDaysOff(settings, dayIndex) >= WEEK_DAY_COUNT;
     pots.unshift({ keys: [key], isPot: feedsNextWeek });
   }
   const rotations = groupBy(keys, ({ date, meal }) =>
-    isMainMeal(meal) ? null : `${meal}:${getDayIndex(date) % rotationLengths[meal]}`,
+    isMainMeal(meal) ? null : `${meal}:${getWeekdayIndex(date) % rotationLengths[meal]}`,
   );
   rotations.delete(null);
   return [

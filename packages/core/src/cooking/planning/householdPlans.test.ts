@@ -8,7 +8,6 @@ import {
 import { expect, test } from 'vitest';
 import { listDates } from '../../platform/common/dates';
 import { sumBy } from '../../platform/common/numbers';
-import { computePortionFactor, getAppetiteKcal } from '../household/eaters';
 import { createWeekContent } from '../shopping/requirements';
 import { assignDish, assignSide, copyWeek, moveSlot, skipSlot } from './editSlots';
 import { generateWeek } from './generateWeek';
@@ -18,7 +17,7 @@ import { copyFood } from './recipeCopy';
 import { hasTrait, TRAIT_TAGS } from './recipeTraits';
 import { listReheatOptions, listRemainingStock } from './reheatOptions';
 import { repairSlots } from './repairSlots';
-import { createMealEntries, suggestPlates } from './serving';
+import { createMealEntries } from './serving';
 import { mergeSlots } from './slots';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY, NEXT_MONDAY] = listDates(
@@ -74,13 +73,6 @@ test.each(Object.keys(TRAIT_TAGS))(
     expect(russian).toEqual(english);
   },
 );
-
-test('a portion factor is rounded to a tenth, and a child’s appetite follows their age', () => {
-  expect([1412, 1499, 2550].map(computePortionFactor)).toEqual([0.7, 0.7, 1.3]);
-  expect(
-    [2024, 2016, 2005].map((birthYear) => getAppetiteKcal({ kind: 'child', birthYear }, MONDAY)),
-  ).toEqual([1000, 1800, 2400]);
-});
 
 test('a pot is the sum of its eaters’ plates, and is equal on every member’s device', () => {
   const context = createSampleContext({ eaters, people: 4 });
@@ -289,18 +281,4 @@ test('a perishable in the pantry is cooked by its use-by date, and an expired on
     SEEDS.length - 1,
   );
   expect(generateWith([createPantryItem('broccoli', '2026-06-07')])).toEqual(generateWith([]));
-});
-
-test('plates shrink to fit a small pot, and an eater gets none of a dish that they avoid', () => {
-  const context = createSampleContext({ eaters });
-  const pot = {
-    ...getDinnerKey(MONDAY),
-    recipe: context.recipesById.get('shakshuka'),
-    side: null,
-    cookedServings: 2,
-  };
-  const [annaPlate, borisPlate, mashaPlate] = suggestPlates(pot, undefined, context);
-  expect(annaPlate.portion + borisPlate.portion).toBeCloseTo(2, 1);
-  expect(borisPlate.portion).toBeGreaterThan(1.5 * annaPlate.portion);
-  expect(mashaPlate.portion).toBe(0);
 });

@@ -8,7 +8,7 @@ import {
 } from '../../platform/common/language';
 import { truncateText } from '../../platform/common/text';
 import { createAvoidMatcher, type AvoidMatcher } from '../household/avoidMatcher';
-import { listMealEaters, type Eater } from '../household/eaters';
+import { listMealEaters, type Eater, type WeekEnergyTarget } from '../household/eaters';
 import type { FoodTerm, PreferenceKind } from '../household/foodTerms';
 import type { HouseholdSettings } from '../household/settings';
 import type { PantryItem } from '../pantry/pantryItems';
@@ -37,7 +37,7 @@ export interface PlanInputs {
   servedMeals: readonly ServedMeal[];
   today: LocalDate;
   language: Language;
-  targets: Pick<Targets, 'kcal' | 'proteinG'>;
+  targets: WeekEnergyTarget & Pick<Targets, 'proteinG'>;
 }
 
 export interface PlanContext extends PlanInputs {
@@ -59,13 +59,23 @@ export function indexSharedRecipes(recipes: readonly Recipe[]): Map<string, Reci
   return new Map(sharedRecipes.map((recipe) => [recipe.id, recipe]));
 }
 
+/** Matches what any of `owners`, a household or eaters, avoids. */
+export function getCombinedMatcher(
+  owners: readonly { terms: { avoid: readonly FoodTerm[] } }[],
+  catalog: Catalog,
+): AvoidMatcher {
+  return getListMatcher(
+    owners.flatMap(({ terms }) => terms.avoid),
+    catalog,
+  );
+}
+
 export function createPlanContext(inputs: PlanInputs, catalog: Catalog): PlanContext {
-  const getAvoidMatcher = (eaters: readonly Eater[]): AvoidMatcher =>
-    getListMatcher(
-      [inputs, ...eaters].flatMap(({ terms }) => terms.avoid),
-      catalog,
-    );
-  return { ...inputs, catalog, getAvoidMatcher };
+  return {
+    ...inputs,
+    catalog,
+    getAvoidMatcher: (eaters) => getCombinedMatcher([inputs, ...eaters], catalog),
+  };
 }
 
 export function getSlotMatcher({ date, meal }: SlotKey, context: PlanContext): AvoidMatcher {

@@ -1,4 +1,5 @@
 import { MEALS, type Meal } from '../../diary/entries/meals';
+import { getWeekdayIndex } from '../../diary/targets/weekdayPlan';
 import { scaleNutrients, sumNutrients, type Nutrients } from '../../food/nutrition/nutrients';
 import { listDates, type LocalDate } from '../../platform/common/dates';
 import { sumBy } from '../../platform/common/numbers';
@@ -140,6 +141,7 @@ export function createMealReader(
   const allSlots = [...slots, ...inputs.adjacentSlots];
   const potsByCookSlot = new Map(listPots(slots, inputs).map((pot) => [pot[0], pot]));
   const platedSlotsByDate = new Map<LocalDate, PlatedSlot[]>();
+  const { kcal, dayKcal } = inputs.targets;
   const hasOwnEater = inputs.eaters.some(({ isSelf }) => isSelf);
 
   function getPlatedSlots(date: LocalDate): PlatedSlot[] {
@@ -156,7 +158,7 @@ export function createMealReader(
     const platedSlots = getPlatedSlots(date);
     const portions = hasOwnEater
       ? platedSlots.map(({ plates }) => findOwnPlate(plates, inputs)?.portion)
-      : suggestPortions(platedSlots, inputs.targets.kcal);
+      : suggestPortions(platedSlots, dayKcal?.[getWeekdayIndex(date)] ?? kcal);
     return platedSlots.map(({ meal, slot, course, plates, servings }, index) => {
       const portion = portions[index] ?? 0;
       const plannedMeal = {
@@ -209,6 +211,13 @@ export function listOwnMeals(
     .sort(compareSlots);
 }
 
+/** Adds the energy of the meals as it is displayed, in whole kcal. */
+export function sumMealNutrients(meals: readonly PlannedMeal[]): Nutrients {
+  return sumNutrients(
+    meals.map(({ nutrients }) => ({ ...nutrients, kcal: Math.round(nutrients.kcal) })),
+  );
+}
+
 export function listPlannedDays(
   slots: readonly PlanSlot[],
   weekStart: LocalDate,
@@ -217,7 +226,7 @@ export function listPlannedDays(
   const listMeals = createMealReader(slots, inputs);
   return listDates(weekStart, WEEK_DAY_COUNT).map((date) => {
     const meals = listMeals(date);
-    return { date, meals, totals: sumNutrients(meals.map(({ nutrients }) => nutrients)) };
+    return { date, meals, totals: sumMealNutrients(meals) };
   });
 }
 

@@ -1,8 +1,11 @@
 import type { DiarySection, EntryDraft } from '../../diary/entries/entry';
+import { MEAL_SHARES } from '../../diary/entries/meals';
 import { createGramAmount } from '../../food/foods/amount';
 import { createPortionContent, isValidEntryAmount } from '../../food/foods/entryContent';
 import { addDays } from '../../platform/common/dates';
+import { createUntranslatedText } from '../../platform/common/language';
 import { roundTo, sumBy } from '../../platform/common/numbers';
+import { countUnnamedEaters, REFERENCE_KCAL } from '../household/eaters';
 import type { PantryItemValues } from '../pantry/pantryItems';
 import { createServingsDraft, getRecipeFoodId } from '../recipes/recipeEntry';
 import { findViolation, listCourseRecipes, type Course, type PlanContext } from './planContext';
@@ -10,6 +13,7 @@ import { getServingKcal, type PlannedMeal } from './plannedMeals';
 import { listDayPlates, sumPortions } from './portions';
 import { MAX_POT_AGE_DAYS } from './pots';
 import { copyRecipe, type PlannedRecipe, type RecipeCopy } from './recipeCopy';
+import { hasTrait } from './recipeTraits';
 import { getServedMealKey, type Plate, type ServedMeal } from './servedMeal';
 import type { SlotKey, Violation } from './slots';
 
@@ -46,11 +50,12 @@ export function suggestPlates(
   plannedPlates: readonly Plate[] | undefined,
   context: PlanContext,
 ): Plate[] {
-  const [mealPlates = []] = listDayPlates(
-    [{ meal: pot.meal, servingKcal: getServingKcal(pot) }],
-    pot.date,
-    context,
-  );
+  // One serving is a usual appetite's portion of a side, and of what an unnamed eater shares.
+  const servingKcal =
+    hasTrait(pot.recipe, 'side') || countUnnamedEaters(context) > 0
+      ? MEAL_SHARES[pot.meal] * REFERENCE_KCAL
+      : getServingKcal(pot);
+  const [mealPlates = []] = listDayPlates([{ meal: pot.meal, servingKcal }], pot.date, context);
   const plates = (plannedPlates ?? mealPlates).map(({ eaterId, portion }) => ({
     eaterId,
     portion: eaterId && findPlateViolation(pot, eaterId, context) ? 0 : portion,
@@ -82,6 +87,18 @@ export function createServedMeal({
     side: side && copyWeighedRecipe(side, servingGrams[1]),
     plates,
   };
+}
+
+/** Keeps only the fact that a recipe was served, for one that later members must not read. */
+export function redactServedMeal(meal: ServedMeal): ServedMeal {
+  const recipe = {
+    ...meal.recipe,
+    name: createUntranslatedText('-'),
+    ingredients: [],
+    illustration: null,
+    publishedNutrition: null,
+  };
+  return { ...meal, recipe, plates: [] };
 }
 
 /** Returns what the plates leave of `pot`, or null. */

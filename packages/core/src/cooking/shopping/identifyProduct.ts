@@ -4,7 +4,12 @@ import type { Language } from '../../platform/common/language';
 import { normalizeText } from '../../platform/common/text';
 import { findMentions, includesAll, listNameStems, listStems } from '../household/foodNameIndex';
 import type { RecipeIngredient } from '../recipes/recipe';
-import { createFoodProduct, createNamedProduct, findPurchasedFood } from './products';
+import {
+  createFoodProduct,
+  createNamedProduct,
+  findPurchasedFood,
+  getProductAisle,
+} from './products';
 import { listProductStems, PRODUCT_QUALIFIERS, trimProductName } from './productWords';
 import type { Product } from './shoppingRecords';
 
@@ -27,10 +32,7 @@ function listFormStems(food: CatalogFood | undefined, catalog: Catalog): string[
 }
 
 function removeQualifiers(text: string): string {
-  return PRODUCT_QUALIFIERS.reduce(
-    (rest, { pattern }) => rest.replace(pattern, ' '),
-    text,
-  );
+  return PRODUCT_QUALIFIERS.reduce((rest, { pattern }) => rest.replace(pattern, ' '), text);
 }
 
 /** Finds the food whose names account for every product word of `text`, preferring `likelyFood`. */
@@ -122,15 +124,25 @@ export function findCatalogProduct(
       pattern.test(text) && !pattern.test(primaryNames) && (isDistinctive?.(purchasedFood) ?? true),
   ).map(({ key }) => key);
   const cannedFood =
-    !variety && qualifierKeys.join() === 'canned' && findWordedFood(`canned ${en.replace(/,.*/, '')}`, catalog);
+    !variety &&
+    qualifierKeys.join() === 'canned' &&
+    findWordedFood(`canned ${en.replace(/,.*/, '')}`, catalog);
   if (cannedFood && cannedFood.aisle === 'canned') return createFoodProduct(cannedFood);
   if (!variety && qualifierKeys.length === 0)
     return applySynonym(createFoodProduct(purchasedFood), name, forms);
   return {
     foodId: purchasedFood.id,
-    name: (qualifierKeys.length === 0 && variety ? variety : createNamedProduct(trimProductName(name))).name,
+    name: (qualifierKeys.length === 0 && variety
+      ? variety
+      : createNamedProduct(trimProductName(name))
+    ).name,
     variant: variety ? [...qualifierKeys, variety.id] : qualifierKeys,
   };
+}
+
+function isCannedProduct(product: Product | null, catalog: Catalog): boolean {
+  const food = catalog.getFood(product?.foodId ?? '');
+  return Boolean(product && food && getProductAisle(product, food) === 'canned');
 }
 
 /** Reads the name of `line` with the notes that are qualifiers, as in "soy sauce (gluten-free)". */
@@ -139,7 +151,10 @@ function readProductName(line: string): { name: string; isCanned: boolean } {
   const qualifierNotes = (note?.split(', ') ?? []).filter((part) =>
     /^\s+$/.test(removeQualifiers(normalizeText(part))),
   );
-  return { name: [(name || line).replace(ZEST_AND_JUICE_PATTERN, ''), ...qualifierNotes].join(', '), isCanned: unit === 'can' };
+  return {
+    name: [(name || line).replace(ZEST_AND_JUICE_PATTERN, ''), ...qualifierNotes].join(', '),
+    isCanned: unit === 'can',
+  };
 }
 
 /**
@@ -160,7 +175,11 @@ export function identifyProduct({ line, food }: RecipeIngredient, catalog: Catal
       : `${firstAlternative}, консервы`;
   const cannedProduct = isCanned ? findCatalogProduct(cannedName, catalog, likelyFood) : null;
   const product = findCatalogProduct(firstAlternative, catalog, likelyFood);
-  if (cannedProduct?.variant?.includes('canned') && !product?.variant?.includes('canned'))
+  if (
+    cannedProduct &&
+    isCannedProduct(cannedProduct, catalog) &&
+    !isCannedProduct(product, catalog)
+  )
     return cannedProduct;
   const namedProduct = createNamedProduct(trimProductName(name));
   if (!product || firstAlternative === name) return product ?? namedProduct;

@@ -13,6 +13,8 @@ const COUNT_UNITS: Partial<Record<Aisle, readonly UnitKey[]>> = {
 /** Smaller produce, such as berries and mushrooms, is sold by weight. */
 const MIN_PRODUCE_PIECE_GRAMS = 40;
 const MAX_PRODUCE_PIECE_COUNT = 12;
+/** More bread than a loaf is bought by weight. */
+const MAX_SLICE_COUNT = 16;
 /** Produce with a heavier bunch or stalk, such as broccoli, is sold by weight. */
 const MAX_BUNCH_GRAMS = 300;
 const MAX_STALK_GRAMS = 100;
@@ -65,7 +67,10 @@ export function findPurchaseUnit(food: CatalogFood | undefined, grams: number): 
     return { key: 'ml', grams: food.densityGPerMl };
   const isEgg = food.aisle === 'dairy' && food.groups?.includes('egg');
   const countUnit = selectFoodUnits(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? [])).find(
-    (unit) => food.aisle !== 'produce' || isCountableProduce(unit, grams),
+    (unit) =>
+      food.aisle === 'produce'
+        ? isCountableProduce(unit, grams)
+        : unit.key !== 'slice' || grams <= MAX_SLICE_COUNT * unit.grams,
   );
   return countUnit ?? GRAM_UNIT;
 }

@@ -148,7 +148,11 @@ export function createSentRecipe(recipe: Recipe, servings: number, catalog: Cata
         })),
     )
     .filter(({ product }) => product.foodId !== TAP_WATER_ID);
-  return { name: recipe.name, servings: Math.ceil(servings), requirements: shareWholeFoods(requirements) };
+  return {
+    name: recipe.name,
+    servings: Math.ceil(servings),
+    requirements: shareWholeFoods(requirements),
+  };
 }
 
 /** Reduces `content` to what must be bought, so that two snapshots compare without their wording. */

@@ -79,6 +79,11 @@ test.each([
   ]);
 });
 
+test('the parts of a food are bought as the fewest whole ones that yield them', () => {
+  const lines = ['3 egg yolks', '2 egg whites', '1 egg', 'zest of 1 lemon', 'juice of 2 lemons'];
+  expect(listRows([createSource('Pie', lines)])).toEqual(['Lemon: 2 piece', 'Egg: 4 piece']);
+});
+
 test('rows are ordered by aisle and name their recipes', () => {
   const items = listItems([
     createSource('Soup', ['2 eggs', '1 carrot', '1 tsp salt']),
@@ -184,6 +189,8 @@ test.each([
   ['1 can black beans, drained', '200 g dried black beans', 'Canned black beans'],
   ['1 vanilla bean', '1 tsp vanilla extract', 'Vanilla bean'],
   ['200 g orzo', '200 g penne', 'Orzo'],
+  ['1 tsp ras el hanout', '1 tsp garam masala', 'Ras el hanout'],
+  ['2 tbsp red curry paste', '2 tbsp green curry paste', 'Red curry paste'],
 ])('"%s" keeps its words and does not merge with "%s"', (line, otherLine, expectedName) => {
   const names = listNames([line, otherLine]);
   expect(names).toHaveLength(2);
@@ -195,6 +202,9 @@ test.each([
   ['1 large ripe tomato', '2 помидора'],
   ['2 garlic cloves, minced', '3 зубчика чеснока'],
   ['1 tsp ground cumin', '1 tsp cumin'],
+  ['1 cup Thai basil', 'Базилик тайский — 10 г'],
+  ['1 can garbanzo beans', '400 g tin chickpeas'],
+  ['zest and juice of 1 orange', '2 oranges'],
   ['2 tbsp gluten-free soy sauce', 'Соевый соус без глютена — 2 ст. л.'],
   ['2 boneless skinless chicken breasts', '300 г куриной грудки'],
   ['500 ml chicken or vegetable stock', '500 ml chicken broth'],
@@ -251,8 +261,8 @@ test('a row keeps the lines that it came from', () => {
     createSource('Щи', ['1 луковица']),
   ]);
   expect(item.origins).toMatchObject([
-    { recipeName: { en: 'Soup' }, line: { en: '2 onions, sliced' }, scale: 2 },
-    { line: { ru: '1 луковица' }, scale: 1 },
+    { recipeName: { en: 'Soup' }, line: { en: '2 onions, sliced' }, quantity: 440 },
+    { line: { ru: '1 луковица' }, quantity: 110 },
   ]);
 });
 

@@ -2,11 +2,12 @@ import {
   APPETITE_SIZES,
   CHILD_AGE_RANGE,
   type Appetite,
+  type TargetAppetite,
 } from '@tarelka/core/cooking/household/eaters';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useFactorFormatter } from '../../../hooks/cooking/household/useFactorFormatter';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { requestConfirmation } from '../../../stores/platform/common/dialogStore';
 import { AppText } from '../../ui/AppText';
@@ -19,32 +20,36 @@ type AppetiteChoice = (typeof APPETITE_SIZES)[number] | 'child' | 'target';
 
 interface AppetiteFieldsProps {
   value: Appetite;
-  /** The factor of the user's target, which only their own eater may take. */
-  ownFactor: number | null;
+  /** The appetite for the user's target, which only their own eater may take. */
+  ownAppetite: TargetAppetite | null;
   onChange: (appetite: Appetite) => void;
 }
 
-export function AppetiteFields({ value, ownFactor, onChange }: AppetiteFieldsProps): ReactElement {
+export function AppetiteFields({
+  value,
+  ownAppetite,
+  onChange,
+}: AppetiteFieldsProps): ReactElement {
   const { t } = useTranslation('household');
-  const { formatNumber } = useFormatters();
+  const formatFactor = useFactorFormatter();
   const year = getYear(useToday());
   const choices: AppetiteChoice[] =
-    ownFactor === null ? [...APPETITE_SIZES, 'child'] : ['target', ...APPETITE_SIZES];
+    ownAppetite === null ? [...APPETITE_SIZES, 'child'] : ['target', ...APPETITE_SIZES];
 
-  async function shareFactor(factor: number): Promise<void> {
+  async function shareFactor(appetite: TargetAppetite): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('eater.share.title'),
-      message: t('eater.share.message', { factor: formatNumber(factor, 1) }),
+      message: t('eater.share.message', { factor: formatFactor(appetite) }),
       confirmLabel: t('eater.share.confirm'),
     });
-    if (isConfirmed) onChange({ kind: 'target', factor });
+    if (isConfirmed) onChange(appetite);
   }
 
   async function selectChoice(choice: AppetiteChoice): Promise<void> {
     if (choice === value.kind) return;
     if (choice === 'child') onChange({ kind: 'child', birthYear: year - DEFAULT_CHILD_AGE });
     else if (choice !== 'target') onChange({ kind: 'size', size: choice });
-    else if (ownFactor !== null) await shareFactor(ownFactor);
+    else if (ownAppetite !== null) await shareFactor(ownAppetite);
   }
 
   return (
@@ -65,7 +70,7 @@ export function AppetiteFields({ value, ownFactor, onChange }: AppetiteFieldsPro
       )}
       <AppText variant="small" color="secondary">
         {value.kind === 'target'
-          ? t('eater.share.message', { factor: formatNumber(value.factor, 1) })
+          ? t('eater.share.message', { factor: formatFactor(value) })
           : t(`eater.hints.${value.kind}`)}
       </AppText>
     </>

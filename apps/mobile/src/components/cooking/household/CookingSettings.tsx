@@ -4,7 +4,7 @@ import {
   type HouseholdSettings,
 } from '@tarelka/core/cooking/household/settings';
 import { WEEK_DAY_COUNT } from '@tarelka/core/cooking/planning/slots';
-import { getWeekStart, listDates } from '@tarelka/core/platform/common/dates';
+import { getWeekStart, listDates, type LocalDate } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
@@ -16,9 +16,9 @@ import { useToday } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { AppText } from '../../ui/AppText';
 import { Card, Section } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Layout';
+import { Column } from '../../ui/Layout';
 import { ListGroup, SwitchRow } from '../../ui/List';
+import { WeekdayToggles } from '../../ui/WeekdayToggles';
 import { AutosaveStepper } from '../planning/AutosaveStepper';
 import { MealSchedule } from './MealSchedule';
 
@@ -38,27 +38,30 @@ function CookingDays({
     dayIndex,
     minutes: dayMinutes[dayIndex] ?? 0,
   }));
+  const cookingDays = days.filter(({ minutes }) => minutes > 0);
+
+  async function selectDates(dates: readonly LocalDate[]): Promise<void> {
+    const day = days.find(({ date, minutes }) => dates.includes(date) !== minutes > 0);
+    if (day) await setDayMinutes(day.dayIndex, day.minutes > 0 ? 0 : defaultMinutes);
+  }
+
   return (
-    <Card testID="cooking-days">
-      <Row isWrapping>
-        {days.map(({ date, dayIndex, minutes }) => (
-          <Chip
-            key={date}
-            label={formatShortWeekday(date)}
-            isSelected={minutes > 0}
-            onPress={() => setDayMinutes(dayIndex, minutes > 0 ? 0 : defaultMinutes)}
-          />
-        ))}
-      </Row>
-      <AppText variant="small" color="secondary">
-        {t('daysOffHint', { minutes: DAY_OFF_MINUTES })}
-      </AppText>
-      <AppText variant="smallStrong" color="secondary">
-        {t('minutesPerDish')}
-      </AppText>
-      {days
-        .filter(({ minutes }) => minutes > 0)
-        .map(({ date, dayIndex, minutes }) => (
+    <Column testID="cooking-days" gap="md">
+      <WeekdayToggles
+        label={t('cookingDays')}
+        weekdays={days.map(({ date }) => date)}
+        days={cookingDays.map(({ date }) => date)}
+        getDayLabel={formatShortWeekday}
+        onChange={selectDates}
+      />
+      <Card>
+        <AppText variant="small" color="secondary">
+          {t('daysOffHint', { minutes: DAY_OFF_MINUTES })}
+        </AppText>
+        <AppText variant="smallStrong" color="secondary">
+          {t('minutesPerDish')}
+        </AppText>
+        {cookingDays.map(({ date, dayIndex, minutes }) => (
           <AutosaveStepper
             key={date}
             label={formatWeekday(date)}
@@ -68,7 +71,8 @@ function CookingDays({
             onChange={(newMinutes) => setDayMinutes(dayIndex, newMinutes)}
           />
         ))}
-    </Card>
+      </Card>
+    </Column>
   );
 }
 

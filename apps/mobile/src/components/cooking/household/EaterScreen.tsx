@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  computePortionFactor,
+  createTargetAppetite,
   eaterSchema,
   type Eater,
 } from '@tarelka/core/cooking/household/eaters';
@@ -148,7 +148,7 @@ export function EaterScreen({ plan, storedEater, ownName }: EaterScreenProps): R
           ) : (
             <AppetiteFields
               value={eater.appetite}
-              ownFactor={eater.isSelf ? computePortionFactor(plan.targets.kcal) : null}
+              ownAppetite={eater.isSelf ? createTargetAppetite(plan.targets) : null}
               onChange={(appetite) => patchEater({ appetite })}
             />
           )}

@@ -9,7 +9,7 @@ import { getYear } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useFactorFormatter } from '../../../hooks/cooking/household/useFactorFormatter';
 import { updateHouseholdSettings } from '../../../stores/cooking/household/householdActions';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
@@ -21,7 +21,7 @@ import { AutosaveStepper } from '../planning/AutosaveStepper';
 /** The head count and the people who are named in it. */
 export function EaterSection(roster: EaterRoster): ReactElement {
   const { t } = useTranslation('household');
-  const { formatNumber } = useFormatters();
+  const formatFactor = useFactorFormatter();
   const year = getYear(useToday());
   const { eaters } = roster;
   const unnamedCount = countUnnamedEaters(roster);
@@ -30,7 +30,7 @@ export function EaterSection(roster: EaterRoster): ReactElement {
     if (appetite.kind === 'child') return t('eater.age', { count: year - appetite.birthYear });
     return appetite.kind === 'size'
       ? t(`eater.sizes.${appetite.size}`)
-      : t('eater.factor', { factor: formatNumber(appetite.factor, 1) });
+      : t('eater.factor', { factor: formatFactor(appetite) });
   }
 
   function describeEater({ appetite, terms }: Eater): string {

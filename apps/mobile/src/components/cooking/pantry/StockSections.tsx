@@ -2,26 +2,30 @@ import { isUsableOn } from '@tarelka/core/cooking/pantry/pantryItems';
 import { groupStock, type StockGroup } from '@tarelka/core/cooking/pantry/stock';
 import { listRemainingStock } from '@tarelka/core/cooking/planning/reheatOptions';
 import { groupBy } from '@tarelka/core/platform/common/collections';
-import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStockFormatter } from '../../../hooks/cooking/pantry/useStockFormatter';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { removeStock } from '../../../stores/cooking/pantry/pantryStore';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
+import { FoodIcon } from '../../food/foods/FoodIcon';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup, ListRow } from '../../ui/List';
+import { RecipeCover } from '../recipes/RecipeCover';
 import { StockSheet } from './StockSheet';
 
+const COVER_SIZE = 36;
+const USE_FIRST_DAY_COUNT = 7;
 const SECTIONS = ['leftovers', 'perishable', 'stable', 'expired'] as const;
 
 function getSection(group: StockGroup, today: LocalDate): (typeof SECTIONS)[number] {
   if (!isUsableOn(group, today)) return 'expired';
   if (group.leftover) return 'leftovers';
-  return group.useByDate ? 'perishable' : 'stable';
+  return isUsableOn(group, addDays(today, USE_FIRST_DAY_COUNT + 1)) ? 'stable' : 'perishable';
 }
 
 export function StockSections({ plan }: { plan: WeekPlan }): ReactElement {
@@ -38,6 +42,7 @@ export function StockSections({ plan }: { plan: WeekPlan }): ReactElement {
   function renderGroup(group: StockGroup): ReactElement {
     const { id, product, grams, leftover, useByDate } = group;
     const name = product.name[plan.language];
+    const recipe = plan.recipesById.get(leftover?.recipeId ?? '');
     const details = [
       leftover && formatServings(leftover.servings),
       formatStock(product, grams),
@@ -47,6 +52,13 @@ export function StockSections({ plan }: { plan: WeekPlan }): ReactElement {
       <ListRow
         key={id}
         testID="pantry-item"
+        leading={
+          recipe ? (
+            <RecipeCover recipe={recipe} size={COVER_SIZE} />
+          ) : (
+            <FoodIcon name={product.name} />
+          )
+        }
         title={name}
         subtitle={details.filter(Boolean).join(' · ')}
         onPress={() => setEditedGroup(group)}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StockGroup } from '@tarelka/core/cooking/pantry/stock';
+import { measureStock, type StockGroup } from '@tarelka/core/cooking/pantry/stock';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { createOptionalNumberFieldSchema } from '../../../hooks/platform/common/
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { updateStock } from '../../../stores/cooking/pantry/pantryStore';
+import { useCatalog } from '../../../stores/food/catalog/catalogStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { Button } from '../../ui/Button';
 import { DateTimeField } from '../../ui/DateTimeField';
@@ -15,9 +16,11 @@ import { FormField } from '../../ui/FormField';
 import { ListGroup, SwitchRow } from '../../ui/List';
 import { Sheet } from '../../ui/Sheet';
 
-const formSchema = z.object({ grams: createOptionalNumberFieldSchema({ min: 1, max: 1_000_000 }) });
+const formSchema = z.object({
+  count: createOptionalNumberFieldSchema({ min: 0.1, max: 1_000_000 }),
+});
 
-/** Edits the mass and the use-by date of a pantry row. Closing discards the changes. */
+/** Edits the amount and the use-by date of a pantry row. Closing discards the changes. */
 export function StockSheet({
   group,
   onClose,
@@ -26,19 +29,23 @@ export function StockSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation(['pantry', 'common']);
-  const { language } = useFormatters();
+  const { language, formatInputNumber, formatUnit } = useFormatters();
   const today = useToday();
   const [useByDate, setUseByDate] = useState(group.useByDate);
-  const initialGrams = group.grams && Math.ceil(group.grams);
+  const catalog = useCatalog();
+  const [{ unit, count: initialCount }] = useState(() =>
+    measureStock(catalog?.getFood(group.product.foodId ?? ''), group.grams ?? 0),
+  );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { grams: String(initialGrams ?? '') },
+    defaultValues: { count: formatInputNumber(initialCount || undefined) },
   });
   const saving = useAction(() =>
-    handleSubmit(({ grams }) =>
-      updateStock(group.items, { useByDate, ...(grams !== initialGrams && { grams }) }).then(
-        onClose,
-      ),
+    handleSubmit(({ count }) =>
+      updateStock(group.items, {
+        useByDate,
+        ...((count ?? 0) !== initialCount && { grams: count && count * unit.grams }),
+      }).then(onClose),
     )(),
   );
   return (
@@ -46,9 +53,9 @@ export function StockSheet({
       {!group.leftover && (
         <FormField
           control={control}
-          name="grams"
+          name="count"
           label={t('amount')}
-          suffix={t('common:units.g')}
+          suffix={formatUnit(unit, initialCount)}
           inputMode="decimal"
         />
       )}

@@ -1,11 +1,15 @@
-import type { PlanInputs } from '@tarelka/core/cooking/planning/planContext';
-import type { PlannedDay } from '@tarelka/core/cooking/planning/plannedMeals';
-import type { ReactElement, ReactNode } from 'react';
+import { listShownMeals, sumMealNutrients } from '@tarelka/core/cooking/planning/plannedMeals';
+import { getSlot, type SlotKey } from '@tarelka/core/cooking/planning/slots';
+import { MEALS } from '@tarelka/core/diary/entries/meals';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useDayMeals } from '../../../hooks/cooking/planning/useDayMeals';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
 import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
@@ -13,26 +17,25 @@ import { Row } from '../../ui/Layout';
 import { ListGroup } from '../../ui/List';
 import { ProgressBar } from '../../ui/Progress';
 import { Touchable } from '../../ui/Touchable';
+import type { SlotSheetPage } from './SlotEditor';
+import { SlotRow } from './SlotRow';
 
 interface DayCardProps {
-  day: PlannedDay;
-  /** Shown until the day's own targets have loaded. */
-  averageTargets: PlanInputs['targets'];
+  plan: WeekPlan;
+  date: LocalDate;
   onCollapse: () => void;
-  /** The rows of the day's slots. */
-  children: ReactNode;
+  /** Undefined in an archived week. */
+  onEdit?: (slotKey: SlotKey, page: SlotSheetPage) => void;
 }
 
-export function DayCard({
-  day: { date, totals },
-  averageTargets,
-  onCollapse,
-  children,
-}: DayCardProps): ReactElement {
+export function DayCard({ plan, date, onCollapse, onEdit }: DayCardProps): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
   const { formatNumber, formatKcal, formatGrams } = useFormatters();
   const { formatWeekday, formatShortDate } = usePlanFormatters();
-  const targets = useTargets(date).data?.values ?? averageTargets;
+  const targets = useTargets(date).data?.values ?? plan.targets;
+  const meals = useDayMeals(plan, date);
+  const totals = sumMealNutrients(meals);
+  const shownMeals = listShownMeals(plan.slots, date, plan.settings);
   const isToday = date === useToday();
   return (
     <ListGroup testID={`plan-day-${date}`}>
@@ -58,7 +61,14 @@ export function DayCard({
           </AppText>
         </Row>
       </Touchable>
-      {children}
+      {(shownMeals.length > 0 ? shownMeals : MEALS).map((meal) => (
+        <SlotRow
+          key={meal}
+          slot={getSlot(plan.slots, { date, meal })}
+          plannedMeal={meals.find((plannedMeal) => plannedMeal.meal === meal)}
+          onEdit={onEdit && ((page) => onEdit({ date, meal }, page))}
+        />
+      ))}
     </ListGroup>
   );
 }

@@ -55,7 +55,7 @@ export function DaySummary({
         style={styles.row}
       >
         <DayLabel date={date} />
-        <Column isFlexible>
+        <Column gap="xs" isFlexible>
           {lines.length === 0 && (
             <AppText variant="small" color="tertiary">
               {t('slot.empty')}
@@ -67,7 +67,7 @@ export function DaySummary({
                 testID="dish-name"
                 variant={preparation === 'cook' ? 'smallStrong' : 'small'}
                 color={isMainMeal(meal) ? 'text' : 'secondary'}
-                numberOfLines={1}
+                numberOfLines={isMainMeal(meal) ? 2 : 1}
                 isFlexible
               >
                 {title}

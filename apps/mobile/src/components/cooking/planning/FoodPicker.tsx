@@ -1,4 +1,4 @@
-import { getSlotMatcher } from '@tarelka/core/cooking/planning/planContext';
+import { listMealEaters } from '@tarelka/core/cooking/household/eaters';
 import { convertCopyToRecipe, copyFood } from '@tarelka/core/cooking/planning/recipeCopy';
 import { getAmountGrams } from '@tarelka/core/food/foods/amount';
 import type { Food } from '@tarelka/core/food/foods/food';
@@ -43,7 +43,8 @@ export function FoodPicker({ plan, slotKey, onClose }: DishPickerProps): ReactEl
         key={food.id}
         recipe={convertCopyToRecipe(copyFood(food, food.id, language), language)}
         caption={`${formatGrams(grams)} · ${formatKcal(computeNutrients(food.per100g, grams).kcal)}`}
-        avoidMatcher={getSlotMatcher(slotKey, plan)}
+        plan={plan}
+        eaters={listMealEaters(plan, slotKey.date, slotKey.meal)}
         onPress={() => planFood(slotKey, food).then(onClose)}
       />
     );

@@ -1,9 +1,9 @@
-import type { AvoidMatcher } from '@tarelka/core/cooking/household/avoidMatcher';
-import { findViolation } from '@tarelka/core/cooking/planning/planContext';
+import type { Eater } from '@tarelka/core/cooking/household/eaters';
+import { findRecipeAvoidance } from '@tarelka/core/cooking/planning/avoidance';
+import type { PlanContext } from '@tarelka/core/cooking/planning/planContext';
 import type { PlannedRecipe } from '@tarelka/core/cooking/planning/recipeCopy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useAvoidanceFormatter } from '../../../hooks/cooking/household/useAvoidanceFormatter';
 import { IconTile } from '../../ui/Icon';
 import type { PressHandler } from '../../ui/Touchable';
 import { MealCover } from './MealCover';
@@ -12,25 +12,27 @@ import { MEAL_COVER_SIZE, MealRow } from './MealRow';
 interface PickableDishRowProps {
   recipe: PlannedRecipe;
   caption: string;
-  avoidMatcher: AvoidMatcher;
+  plan: PlanContext;
+  /** Those who would eat the dish. */
+  eaters: readonly Eater[];
   onPress: PressHandler;
 }
 
-/** An avoided dish is listed with its ingredient and cannot be chosen. */
+/** An avoided dish is listed with who avoids what in it, and cannot be chosen. */
 export function PickableDishRow({
   recipe,
   caption,
-  avoidMatcher,
+  plan: { terms, catalog },
+  eaters,
   onPress,
 }: PickableDishRowProps): ReactElement {
-  const { t } = useTranslation('planning');
-  const { language } = useFormatters();
-  const ingredient = findViolation(recipe, true, avoidMatcher)?.ingredientName?.[language];
+  const formatAvoidance = useAvoidanceFormatter();
+  const avoidance = findRecipeAvoidance(recipe, { terms, eaters }, catalog);
   return (
     <MealRow
       testID="pickable-recipe"
       leading={
-        ingredient ? (
+        avoidance ? (
           <IconTile name="ban" color="warning" size={MEAL_COVER_SIZE} />
         ) : (
           <MealCover recipe={recipe} />
@@ -38,8 +40,8 @@ export function PickableDishRow({
       }
       captions={[caption]}
       title={recipe.title}
-      subtitle={ingredient && t(recipe.isFood ? 'food.avoided' : 'pick.avoided', { ingredient })}
-      onPress={ingredient ? undefined : onPress}
+      subtitle={avoidance ? formatAvoidance(avoidance) : undefined}
+      onPress={avoidance ? undefined : onPress}
     />
   );
 }

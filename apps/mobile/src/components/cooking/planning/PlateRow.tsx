@@ -1,3 +1,4 @@
+import { PORTION_STEP } from '@tarelka/core/cooking/planning/portions';
 import { clampNumber, roundTo } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,6 @@ import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormat
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
-
-const PORTION_STEP = 0.25;
 
 interface PlateRowProps {
   name: string;

@@ -1,4 +1,4 @@
-import { getSlotMatcher } from '@tarelka/core/cooking/planning/planContext';
+import { listMealEaters } from '@tarelka/core/cooking/household/eaters';
 import { convertSavedMealToRecipe } from '@tarelka/core/cooking/recipes/mealRecipe';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { createRecipeSearch } from '@tarelka/core/cooking/recipes/recipeSearch';
@@ -65,7 +65,8 @@ export function RecipePicker({ plan, slotKey, onClose }: DishPickerProps): React
               key={recipe.id}
               recipe={recipe}
               caption={formatRecipeSummary(recipe)}
-              avoidMatcher={getSlotMatcher(slotKey, plan)}
+              plan={plan}
+              eaters={listMealEaters(plan, slotKey.date, slotKey.meal)}
               onPress={() => selectRecipe(recipe)}
             />
           ))}

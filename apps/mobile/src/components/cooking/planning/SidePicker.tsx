@@ -16,7 +16,7 @@ export function SidePicker({ plan, slotKey, onClose }: DishPickerProps): ReactEl
   const { t } = useTranslation('planning');
   const { formatRecipeSummary } = useRecipeFormatters();
   const pot = findPot(plan.slots, slotKey, plan);
-  const { avoidMatcher } = createConstraints({ keys: pot, isPot: true }, plan);
+  const { eaters } = createConstraints({ keys: pot, isPot: true }, plan);
   const selectSide = (id: string | null): Promise<void> => setMealSide(slotKey, id).then(onClose);
   return (
     <>
@@ -29,7 +29,8 @@ export function SidePicker({ plan, slotKey, onClose }: DishPickerProps): ReactEl
             key={recipe.id}
             recipe={recipe}
             caption={formatRecipeSummary(recipe)}
-            avoidMatcher={avoidMatcher}
+            plan={plan}
+            eaters={eaters}
             onPress={() => selectSide(recipe.id)}
           />
         ))}

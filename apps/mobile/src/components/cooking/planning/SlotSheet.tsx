@@ -1,6 +1,6 @@
-import { findPlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
 import type { SlotKey } from '@tarelka/core/cooking/planning/slots';
 import { useState, type ReactElement } from 'react';
+import { useDayMeals } from '../../../hooks/cooking/planning/useDayMeals';
 import { usePlanContext } from '../../../hooks/cooking/planning/usePlanContext';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
@@ -27,7 +27,7 @@ export function SlotSheet({ plan, slotKey, initialPage, onClose }: SlotSheetProp
   const { formatSlot } = usePlanFormatters();
   const contextQuery = { ...useCatalogQuery(), data: usePlanContext(plan) };
   const [page, setPage] = useState(initialPage);
-  const plannedMeal = findPlannedMeal(plan.slots, slotKey, plan);
+  const plannedMeal = useDayMeals(plan, slotKey.date).find(({ meal }) => meal === slotKey.meal);
 
   function renderPicker(context: LoadedPlan): ReactElement {
     const props = { plan: context, slotKey, onClose };

@@ -1,10 +1,5 @@
-import {
-  listPlannedDays,
-  listShownMeals,
-  type PlannedDay,
-} from '@tarelka/core/cooking/planning/plannedMeals';
-import { getSlot, type SlotKey } from '@tarelka/core/cooking/planning/slots';
-import { MEALS } from '@tarelka/core/diary/entries/meals';
+import { listPlannedDays, type PlannedDay } from '@tarelka/core/cooking/planning/plannedMeals';
+import type { SlotKey } from '@tarelka/core/cooking/planning/slots';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
 import { Column } from '../../ui/Layout';
@@ -13,7 +8,6 @@ import { DaySummary } from './DaySummary';
 import { PortionFactorNotice } from './PortionFactorNotice';
 import { ReplacementNotice } from './ReplacementNotice';
 import type { SlotSheetPage } from './SlotEditor';
-import { SlotRow } from './SlotRow';
 import { SlotSheet } from './SlotSheet';
 
 /** The dishes of a week by name. A day expands to its portions and controls; today starts expanded. */
@@ -39,27 +33,16 @@ export function WeekDays({
           onExpand={() => setExpandedDates([...expandedDates, date])}
         />
       );
-    const shownMeals = listShownMeals(plan.slots, date, plan.settings);
     return (
       <DayCard
         key={date}
-        day={day}
-        averageTargets={plan.targets}
+        plan={plan}
+        date={date}
         onCollapse={() => setExpandedDates(expandedDates.filter((other) => other !== date))}
-      >
-        {(shownMeals.length > 0 ? shownMeals : MEALS).map((meal) => (
-          <SlotRow
-            key={meal}
-            slot={getSlot(plan.slots, { date, meal })}
-            plannedMeal={day.meals.find((plannedMeal) => plannedMeal.meal === meal)}
-            onEdit={
-              isArchived
-                ? undefined
-                : (initialPage) => setSheet({ slotKey: { date, meal }, initialPage })
-            }
-          />
-        ))}
-      </DayCard>
+        onEdit={
+          isArchived ? undefined : (slotKey, initialPage) => setSheet({ slotKey, initialPage })
+        }
+      />
     );
   }
 

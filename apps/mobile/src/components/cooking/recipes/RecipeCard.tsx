@@ -1,3 +1,4 @@
+import type { RecipeAvoidance } from '@tarelka/core/cooking/planning/avoidance';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
 import { removeRawQualifier } from '@tarelka/core/cooking/shopping/products';
 import { router } from 'expo-router';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
-import type { RecipeAvoidance } from '../../../hooks/cooking/household/useRecipeAvoidance';
 import { useRecipeFormatters } from '../../../hooks/cooking/recipes/useRecipeFormatters';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useTheme } from '../../../hooks/platform/common/useTheme';

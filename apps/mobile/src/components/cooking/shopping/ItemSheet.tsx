@@ -23,6 +23,7 @@ import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useUnitSystem } from '../../../stores/account/profile/profileStore';
 import { deleteItem, editItem } from '../../../stores/cooking/shopping/itemActions';
 import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
 import { ChipGroup } from '../../ui/Chip';
 import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Layout';
@@ -105,7 +106,6 @@ export function ItemSheet({
 
   return (
     <Sheet title={item.product.name[language]} onClose={onClose}>
-      {item.origins.length > 0 && <ItemOrigins item={item} />}
       {item.isManual && <FormField control={control} name="name" label={t('edit.name')} />}
       <FormField
         control={control}
@@ -163,6 +163,11 @@ export function ItemSheet({
         />
         <Button label={t('common:actions.save')} isFlexible onPress={saveItem} />
       </Row>
+      {item.origins.length > 0 && (
+        <Section title={t('edit.origins')}>
+          <ItemOrigins item={item} />
+        </Section>
+      )}
     </Sheet>
   );
 }

@@ -4,7 +4,6 @@ import { buildShoppingList, type ShoppingItem } from '@tarelka/core/cooking/shop
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAvoidedIngredient } from '../../../hooks/cooking/planning/useAvoidedIngredient';
 import { useAmountFormatter } from '../../../hooks/cooking/shopping/useAmountFormatter';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -19,6 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
+import { AvoidedRecipeNotice } from '../household/AvoidedRecipeNotice';
 import { RecipeRow } from '../recipes/RecipeRow';
 
 export function SendRecipeScreen({
@@ -33,7 +33,6 @@ export function SendRecipeScreen({
   const formatAmounts = useAmountFormatter();
   const catalogQuery = useCatalogQuery();
   const [servings, setServings] = useState(initialServings);
-  const ingredient = useAvoidedIngredient()?.(recipe);
   const hasIngredients = recipe.ingredients.length > 0;
   const sending = useAction(async () => {
     await sendRecipeToList(recipe, servings);
@@ -70,9 +69,7 @@ export function SendRecipeScreen({
       <ListGroup>
         <RecipeRow recipe={recipe} />
       </ListGroup>
-      {ingredient ? (
-        <Notice tone="warning" message={t('planning:pick.avoided', { ingredient })} />
-      ) : null}
+      <AvoidedRecipeNotice recipe={recipe} />
       <Stepper
         label={t('planning:edit.servings')}
         value={servings}

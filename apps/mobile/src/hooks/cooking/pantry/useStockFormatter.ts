@@ -1,7 +1,6 @@
-import { findPurchaseUnit } from '@tarelka/core/cooking/shopping/purchaseAmounts';
+import { measureStock } from '@tarelka/core/cooking/pantry/stock';
 import type { Product } from '@tarelka/core/cooking/shopping/shoppingRecords';
 import type { FoodUnit } from '@tarelka/core/food/foods/amount';
-import { roundTo } from '@tarelka/core/platform/common/numbers';
 import { useCatalog } from '../../../stores/food/catalog/catalogStore';
 import { useAmountFormatter } from '../shopping/useAmountFormatter';
 
@@ -15,12 +14,11 @@ export function useStockFormatter(): (
   const catalog = useCatalog();
   return ({ foodId }, grams, preferredUnit) => {
     if (!grams) return '';
-    const unit = preferredUnit ?? findPurchaseUnit(catalog?.getFood(foodId ?? ''), grams);
-    const count = roundTo(grams / unit.grams, unit.key === 'g' || unit.key === 'ml' ? 0 : 1);
-    return formatAmounts([
-      count > 0
-        ? { measure: 'g', quantity: count * unit.grams, unit }
-        : { measure: 'g', quantity: grams, unit: null },
-    ]);
+    const { count, unit } = measureStock(
+      catalog?.getFood(foodId ?? ''),
+      grams,
+      preferredUnit ?? undefined,
+    );
+    return formatAmounts([{ measure: 'g', quantity: count * unit.grams, unit }]);
   };
 }

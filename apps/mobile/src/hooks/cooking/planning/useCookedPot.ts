@@ -1,16 +1,15 @@
-import { enlargeOwnPortions } from '@tarelka/core/cooking/planning/allowancePortions';
 import { listCourseRecipes, type Course } from '@tarelka/core/cooking/planning/planContext';
-import { listPlannedMeals, type PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
+import type { PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
 import { getWeekStart, localDateSchema, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useLocalSearchParams } from 'expo-router';
 import { useWeekPlan } from '../../../stores/cooking/planning/planStore';
 import type { LoadedPlan } from '../../../stores/cooking/planning/runPlanWrite';
 import { useRecipe } from '../../../stores/cooking/recipes/recipeStore';
-import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useCatalogQuery } from '../../../stores/food/catalog/catalogStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import type { QueryResult } from '../../../stores/platform/sync/defineLocalQuery';
 import { useServingsParameter } from '../recipes/useServingsParameter';
+import { useDayMeals } from './useDayMeals';
 import { usePlanContext } from './usePlanContext';
 
 export interface CookedPot {
@@ -31,12 +30,11 @@ export function useCookedPot(): QueryResult<CookedPot | null> {
   const servings = useServingsParameter();
   const planQuery = useWeekPlan(getWeekStart(date));
   const recipeQuery = useRecipe(recipeId);
-  const allowanceKcal = useTargets(date).data?.allowance.kcal ?? 0;
+  const meals = useDayMeals(planQuery.data, date);
   const plan = usePlanContext(planQuery.data);
   const query = [useCatalogQuery(), recipeQuery].find(({ error }) => error) ?? planQuery;
   if (!plan || recipeQuery.data === undefined) return { ...query, data: undefined };
 
-  const meals = enlargeOwnPortions(listPlannedMeals(plan.slots, date, plan), allowanceKcal, plan);
   const plannedMeal = meals.find(
     (candidate) =>
       candidate.cookedServings > 0 &&

@@ -1,4 +1,8 @@
-import type { Eater } from '@tarelka/core/cooking/household/eaters';
+import {
+  computeHeadCount,
+  type Eater,
+  type TargetAppetite,
+} from '@tarelka/core/cooking/household/eaters';
 import { EATER_PREFERENCE_KINDS, subtractTerms } from '@tarelka/core/cooking/household/foodTerms';
 import { PEOPLE_RANGE } from '@tarelka/core/cooking/household/settings';
 import { MEALS } from '@tarelka/core/diary/entries/meals';
@@ -52,8 +56,7 @@ export async function saveEater(eater: Eater, original: Eater | null): Promise<v
       for (const term of subtractTerms(originalTerms, terms[kind]))
         await deleteTerm(writer, kind, term, id);
     }
-    const { settings, eaters } = await findHousehold(writer);
-    await saveHeadCount(writer, Math.max(settings.people, eaters.length));
+    if (!original) await saveHeadCount(writer, computeHeadCount(await findHousehold(writer)));
   });
   await repairPlans(true);
 }
@@ -77,8 +80,8 @@ export async function deleteEater({ id, name }: Eater): Promise<void> {
   });
 }
 
-export function sharePortionFactor(eaterId: string, factor: number): Promise<void> {
+export function sharePortionFactor(eaterId: string, appetite: TargetAppetite): Promise<void> {
   return getSession().records.runWrite((writer) =>
-    writer.updateRecord('eaters', eaterId, { appetite: { kind: 'target', factor } }),
+    writer.updateRecord('eaters', eaterId, { appetite }),
   );
 }

@@ -198,3 +198,11 @@ test('another member is offered their plate, and nothing is written to their dia
   expect([offer.meal, getAmountGrams(offer.content.portion.amount)]).toEqual(['lunch', 400]);
   expect(await device.records.listRecords('diaryEntries')).toEqual([]);
 });
+
+test('a personal recipe served alone uses up stock, and a later member cannot read its lines', async () => {
+  await addTypedStock('1 kg rice');
+  await servePot({ ...pot, recipe: { ...recipe, collection: 'personal' } }, context, true);
+  expect(await listStockGrams()).toEqual([600, 800]);
+  expect(await records.listRecords('diaryEntries')).toHaveLength(1);
+  expect(JSON.stringify(await records.listRecords('servedMeals'))).not.toMatch(/rice/i);
+});

@@ -13,6 +13,7 @@ import {
   type WeekStatus,
 } from '@tarelka/core/cooking/planning/slots';
 import type { Recipe } from '@tarelka/core/cooking/recipes/recipe';
+import { computeWeekdayOffsets } from '@tarelka/core/diary/targets/weekdayPlan';
 import { addDays, getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useMemo } from 'react';
 import { getLanguage } from '../../../i18n';
@@ -56,6 +57,16 @@ export function createWeekPlan(
   return { ...week, recipesById: indexSharedRecipes(recipes), today, language: getLanguage() };
 }
 
+async function loadWeekTargets(
+  reader: RecordReader,
+  weekEnd: LocalDate,
+): Promise<PlanInputs['targets']> {
+  const { averageValues = REFERENCE_TARGETS, inputs } = (await findTargets(reader, weekEnd)) ?? {};
+  const { kcal, proteinG } = averageValues;
+  const offsets = inputs ? computeWeekdayOffsets(kcal, inputs.weekdayPlan) : [];
+  return { kcal, proteinG, dayKcal: offsets.map((offset) => kcal + offset) };
+}
+
 export async function loadWeekRecords(
   reader: RecordReader,
   weekStart: LocalDate,
@@ -77,7 +88,7 @@ export async function loadWeekRecords(
     servedMeals: await listServedMeals(reader, addDays(weekStart, -MAX_POT_AGE_DAYS), weekEnd),
     pantry,
     storedStatus: await findWeekStatus(reader, weekStart),
-    targets: (await findTargets(reader, weekEnd))?.averageValues ?? REFERENCE_TARGETS,
+    targets: await loadWeekTargets(reader, weekEnd),
   };
 }
 

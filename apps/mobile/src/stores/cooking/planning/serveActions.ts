@@ -1,11 +1,16 @@
 import { consumeStock } from '@tarelka/core/cooking/pantry/stock';
 import { listCourseRecipes } from '@tarelka/core/cooking/planning/planContext';
 import { convertServedMeal, type PlannedMeal } from '@tarelka/core/cooking/planning/plannedMeals';
-import { getServedMealKey, servedMealSchema } from '@tarelka/core/cooking/planning/servedMeal';
+import {
+  getServedMealKey,
+  servedMealSchema,
+  type ServedMeal,
+} from '@tarelka/core/cooking/planning/servedMeal';
 import {
   createLeftover,
   createMealEntries,
   createServedMeal,
+  redactServedMeal,
   type ServedPot,
 } from '@tarelka/core/cooking/planning/serving';
 import { createSentRecipe } from '@tarelka/core/cooking/shopping/requirements';
@@ -34,9 +39,9 @@ export function logPlannedMeal(meal: PlannedMeal): Promise<string[]> {
 async function writeServedPot(
   writer: RecordWriter,
   pot: ServedPot,
+  servedMeal: ServedMeal,
   catalog: Catalog,
 ): Promise<Write> {
-  const servedMeal = createServedMeal(pot);
   const id = await writer.deriveId('servedMeals', servedMeal);
   const previousMeal = await writer.findRecord('servedMeals', id);
   await writer.saveRecords('servedMeals', [servedMeal]);
@@ -66,8 +71,7 @@ async function writeServedPot(
 }
 
 /** Other members would see the name and ingredients of a personal recipe. */
-async function confirmPotSharing({ recipe }: ServedPot): Promise<boolean> {
-  if (recipe.collection !== 'personal' || !(await readHasOtherMembers())) return true;
+function confirmPotSharing({ recipe }: ServedPot): Promise<boolean> {
   return requestConfirmation({
     title: i18n.t('planning:serve.shareTitle'),
     message: i18n.t('planning:serve.shareMessage', { title: recipe.title }),
@@ -81,13 +85,15 @@ export async function servePot(
   plan: LoadedPlan,
   shouldLog: boolean,
 ): Promise<void> {
-  const entries = shouldLog
-    ? createMealEntries(convertServedMeal(createServedMeal(pot), plan))
-    : [];
-  const isShared = await confirmPotSharing(pot);
+  const servedMeal = createServedMeal(pot);
+  const entries = shouldLog ? createMealEntries(convertServedMeal(servedMeal, plan)) : [];
+  const isPersonal = pot.recipe.collection === 'personal';
+  const isRedacted = isPersonal && !(await readHasOtherMembers());
+  const isStored = !isPersonal || isRedacted || (await confirmPotSharing(pot));
+  const storedMeal = isRedacted ? redactServedMeal(servedMeal) : servedMeal;
   let revertPot: Write | undefined;
   const entryIds = await logEntries(entries, async (writer) => {
-    if (isShared) revertPot = await writeServedPot(writer, pot, plan.catalog);
+    if (isStored) revertPot = await writeServedPot(writer, pot, storedMeal, plan.catalog);
   });
   showToast({
     message: i18n.t(shouldLog ? 'planning:serve.doneAndLogged' : 'planning:serve.done'),

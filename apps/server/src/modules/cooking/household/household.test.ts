@@ -217,3 +217,19 @@ test('account deletion erases the eater of the account and keeps the others', as
   expect(JSON.stringify(records)).not.toMatch(/Anya|kiwi|factor/);
   expect(await pullField(guest, 'eaters', 'name')).toEqual(['Masha']);
 });
+
+test('the head count covers the children that a member brings, and drops when their eater leaves', async () => {
+  const [host, guest] = await Promise.all([server.createUser(), server.createUser()]);
+  const appetite = { kind: 'size', size: 'large' };
+  await guest.saveRecords('eaters', [
+    sampleRecords.eaters,
+    { ...sampleRecords.eaters, id: guest.id, name: 'Boris', userId: guest.id, appetite },
+  ]);
+  await addHouseholdMember(host, guest);
+  expect(await pullField(host, 'householdSettings', 'people')).toEqual([3]);
+  await removeMember(guest, guest);
+  expect(await pullField(host, 'householdSettings', 'people')).toEqual([2]);
+  await addHouseholdMember(host, guest);
+  expect(await pullField(host, 'householdSettings', 'people')).toEqual([3]);
+  expect((await pullField(host, 'eaters', 'name')).sort()).toEqual(['Boris', 'Masha']);
+});

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { DEFAULT_HOUSEHOLD_SETTINGS } from '@tarelka/core/cooking/household/settings';
 import { deriveCopyId } from '@tarelka/core/platform/sync/registry';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../../database/connection';
@@ -13,6 +12,7 @@ import {
 } from '../../platform/sync/serverRecords';
 import { recipes } from '../recipes/tables';
 import { listEaterCopies, listEaterRecords, listEaterTombstones } from './eaterTransfer';
+import { countPeople, listHeadCountWrites } from './headCount';
 import type { Member } from './repository';
 
 export interface Transfer {
@@ -150,18 +150,24 @@ export async function transferRecords(
     }
   } else {
     writes.push(...listEaterTombstones(eaterRecords));
+    writes.push(
+      ...(await listHeadCountWrites(
+        transaction,
+        context,
+        sourceId,
+        (people) => people - eaterRecords.eaters.length,
+      )),
+    );
     writes.push(...listPersonalCopies(member.id, familyRecipes, personalRecipes));
   }
 
-  const [settings] = await listRecords(transaction, context, 'householdSettings', targetId);
-  if ((settings?.values ?? DEFAULT_HOUSEHOLD_SETTINGS).people < targetMemberCount) {
-    writes.push({
-      table: 'householdSettings',
-      scopeId: targetId,
-      id: context.syncRegistry.deriveId(targetId, 'householdSettings', DEFAULT_HOUSEHOLD_SETTINGS),
-      values: { ...(!settings && DEFAULT_HOUSEHOLD_SETTINGS), people: targetMemberCount },
-    });
-  }
+  const targetEaters = await listRecords(transaction, context, 'eaters', targetId);
+  const minHeadCount = countPeople([...targetEaters, ...eaterRecords.eaters], targetMemberCount);
+  writes.push(
+    ...(await listHeadCountWrites(transaction, context, targetId, (people) =>
+      Math.max(people, minHeadCount),
+    )),
+  );
 
   await writeAsMember(transaction, context, member, writes);
 }

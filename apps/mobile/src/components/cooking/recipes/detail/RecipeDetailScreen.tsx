@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useAvoidedIngredient } from '../../../../hooks/cooking/planning/useAvoidedIngredient';
 import { useServingsParameter } from '../../../../hooks/cooking/recipes/useServingsParameter';
 import { updateRecipe } from '../../../../stores/cooking/recipes/recipeActions';
 import { Button, IconButton } from '../../../ui/Button';
@@ -11,9 +10,9 @@ import { Section } from '../../../ui/Card';
 import { Tag } from '../../../ui/Chip';
 import { Row } from '../../../ui/Layout';
 import { ListGroup, ListRow } from '../../../ui/List';
-import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Stepper } from '../../../ui/Stepper';
+import { AvoidedRecipeNotice } from '../../household/AvoidedRecipeNotice';
 import { RecipeVideo } from '../../recipeImport/RecipeVideo';
 import { RecipeNutritionCard } from '../RecipeNutritionCard';
 import { IngredientLines, RecipeHeading, StepList } from '../RecipeText';
@@ -38,7 +37,6 @@ export function RecipeDetailScreen({
   ...menuProps
 }: RecipeDetailScreenProps): ReactElement {
   const { t } = useTranslation(['recipes', 'planning']);
-  const avoidedIngredient = useAvoidedIngredient()?.(recipe);
   const initialServings = useServingsParameter() ?? recipe.servings;
   const [servings = initialServings, setServings] = useState<number>();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
@@ -88,12 +86,7 @@ export function RecipeDetailScreen({
         )}
       </RecipeHeading>
       {notice}
-      {avoidedIngredient !== undefined && (
-        <Notice
-          tone="warning"
-          message={t('planning:pick.avoided', { ingredient: avoidedIngredient })}
-        />
-      )}
+      <AvoidedRecipeNotice recipe={recipe} />
       <RecipeShortcuts recipeId={id} servings={servings} isScaled={servings !== initialServings} />
       <RecipeNutritionCard
         recipe={recipe}
