@@ -4,6 +4,7 @@ import { MAX_PUBLISHED_VALUE } from '../recipes/recipe';
 import type { ExtractedRecipe } from './extractedRecipe';
 
 const MAX_FIGURE_LINE_LENGTH = 300;
+const MAX_NUTRITION_TEXT_LENGTH = 2000;
 /** The macros are on the line of the energy or this many lines below it. */
 const MAX_MACRO_LINE_OFFSET = 5;
 const NUMBER = String.raw`\d{1,5}(?:[.,]\d{1,3})?`;
@@ -44,6 +45,27 @@ export function parsePublishedNutrition(texts: FigureTexts): ExtractedRecipe['nu
   };
 }
 
+/** Parses a text that holds only the figures of a serving: "Calories: 420, Protein: 30 g". */
+export function parseNutritionText(nutritionText: string): ExtractedRecipe['nutrition'] {
+  const text = nutritionText.slice(0, MAX_NUTRITION_TEXT_LENGTH);
+  const isNumberFirst = /\d ?[gг] (?:protein|белк)/i.test(text) && !/(protein|белки):/i.test(text);
+  const findMacro = (key: keyof typeof MACRO_NAMES): string | undefined =>
+    new RegExp(
+      isNumberFirst
+        ? `(${NUMBER}) ?[gг] (?:total )?(?:${MACRO_NAMES[key]})`
+        : `(?<!saturated |trans |net |from )(?:${MACRO_NAMES[key]})[ :—–-]{1,3}(${NUMBER})`,
+      'i',
+    ).exec(text)?.[1];
+  const energy = ENERGY.exec(text);
+  return parsePublishedNutrition({
+    kcal: energy?.[1] ?? energy?.[2],
+    protein: findMacro('protein'),
+    fat: findMacro('fat'),
+    carbs: findMacro('carbs'),
+    basis: PER_SERVING.test(text) ? '' : text,
+  });
+}
+
 /** Finds the figures that `lines` state for a serving: "Per serving: 420 kcal, 30 g protein". */
 export function findPublishedNutrition(lines: readonly string[]): ExtractedRecipe['nutrition'] {
   const shortLines = lines.filter((line) => line.length <= MAX_FIGURE_LINE_LENGTH);
@@ -54,20 +76,6 @@ export function findPublishedNutrition(lines: readonly string[]): ExtractedRecip
       PER_SERVING.test(`${shortLines[index - 1] ?? ''} ${line}`),
   );
   if (lineIndex < 0) return undefined;
-  const text = shortLines.slice(lineIndex, lineIndex + MAX_MACRO_LINE_OFFSET + 1).join('\n');
-  const isNumberFirst = /\d ?[gг] (?:protein|белк)/i.test(text) && !/(protein|белки):/i.test(text);
-  const findMacro = (key: keyof typeof MACRO_NAMES): string | undefined =>
-    new RegExp(
-      isNumberFirst
-        ? `(${NUMBER}) ?[gг] (?:${MACRO_NAMES[key]})`
-        : `(?:${MACRO_NAMES[key]})[ :—–-]{1,3}(${NUMBER})`,
-      'i',
-    ).exec(text)?.[1];
-  const energy = ENERGY.exec(text);
-  return parsePublishedNutrition({
-    kcal: energy?.[1] ?? energy?.[2],
-    protein: findMacro('protein'),
-    fat: findMacro('fat'),
-    carbs: findMacro('carbs'),
-  });
+  const figureLines = shortLines.slice(lineIndex, lineIndex + MAX_MACRO_LINE_OFFSET + 1);
+  return parseNutritionText(['Per serving', ...figureLines].join('\n'));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { IngredientText } from '../../../cooking/recipeImport/extractedRecipe';
+import { parsePublishedNutrition } from '../../../cooking/recipeImport/publishedNutrition';
 import { parseDecimal, roundTo } from '../../../platform/common/numbers';
 import { convertKeysToCamelCase } from '../camelCaseKeys';
 import {
@@ -49,6 +50,22 @@ const ingredientSchema = createItemSchema(
     originalText: optionalTextSchema,
   }),
 );
+const nutritionSchema = createItemSchema(
+  'calories',
+  z.object({
+    calories: optionalTextSchema,
+    proteinContent: optionalTextSchema,
+    fatContent: optionalTextSchema,
+    carbohydrateContent: optionalTextSchema,
+  }),
+).transform(({ calories, proteinContent, fatContent, carbohydrateContent }) =>
+  parsePublishedNutrition({
+    kcal: calories,
+    protein: proteinContent,
+    fat: fatContent,
+    carbs: carbohydrateContent,
+  }),
+);
 type MealieIngredient = z.infer<typeof ingredientSchema>;
 
 const mealieRecipeSchema = z.object({
@@ -66,6 +83,7 @@ const mealieRecipeSchema = z.object({
   recipeIngredient: createListSchema(ingredientSchema),
   recipeInstructions: createListSchema(textItemSchema),
   notes: createListSchema(textItemSchema),
+  nutrition: nutritionSchema.optional().catch(undefined),
   orgURL: optionalTextSchema,
   orgUrl: optionalTextSchema,
 });
@@ -122,6 +140,7 @@ export function parseMealieRecipe(document: object): SourceRecipe | null {
     minutes: computeTotalMinutes(recipe.totalTime, [recipe.prepTime, recipe.performTime]),
     categories: [...recipe.recipeCategory, ...recipe.tags].map(({ name }) => name),
     imageUrl: null,
+    nutrition: recipe.nutrition,
     sourceUrl: recipe.orgURL || recipe.orgUrl,
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseNutritionText } from '../../../cooking/recipeImport/publishedNutrition';
 import {
   computeTotalMinutes,
   createListSchema,
@@ -20,6 +21,7 @@ const paprikaRecipeSchema = z.object({
   cook_time: optionalTextSchema,
   total_time: optionalTextSchema,
   source_url: optionalTextSchema,
+  nutritional_info: optionalTextSchema,
   categories: createListSchema(optionalTextSchema),
   /** A JPEG in Base64. */
   photo_data: z.string().nullish(),
@@ -44,5 +46,6 @@ export function parsePaprikaRecipe(document: object): SourceRecipe | null {
     categories: recipe.categories,
     imageUrl: recipe.photo_data ? `data:image/jpeg;base64,${recipe.photo_data}` : null,
     sourceUrl: recipe.source_url,
+    nutrition: parseNutritionText(recipe.nutritional_info),
   };
 }
