@@ -191,3 +191,35 @@ test('a visible list that is repeated in other units is read once', () => {
   const list = `<h2>Ingredients</h2><ul><li>${lines.join('</li><li>')}</li></ul>`;
   expect(extractRecipe(list).ingredients).toEqual(lines.slice(0, 2));
 });
+
+describe('the visible page completes its markup', () => {
+  const createList = (items) => `<ul>${items.map((item) => `<li>${item}</li>`).join('')}</ul>`;
+  const lines = ['200 g sifted flour', '2 tbsp melted butter', '100 ml warm milk'];
+
+  test('with its word order and the diet in its heading', () => {
+    const markup = {
+      '@type': 'Recipe',
+      name: 'Scones',
+      recipeIngredient: ['200 g flour sifted', '2 tbsp butter melted', '100 ml milk warm'],
+      recipeInstructions: 'Mix everything and bake.',
+    };
+    const html = `<script type="application/ld+json">${JSON.stringify(markup)}</script>
+      <h1>Egg-free scones</h1><h2>Ingredients</h2>${createList(lines)}`;
+    expect(extractPageRecipe(parsePage(html))).toMatchObject({
+      title: 'Egg-free scones',
+      ingredients: lines.map((line) => ({ line })),
+    });
+  });
+
+  test('with pantry staples and labelled steps in differing markup', () => {
+    const steps = ['Rub the butter into the flour.', 'Bake until the scones are golden.'];
+    const html = `<h1>Scones</h1><h2>Ingredients</h2>${createList(lines)}
+      <p>From your pantry</p><ul class="staples"><li>salt</li></ul>
+      <p>Step 1</p><ul class="open"><li>${steps[0]}</li></ul>
+      <p>Step 2</p><ul class="collapsed"><li>${steps[1]}</li></ul>`;
+    expect(extractPageRecipe(parsePage(html))).toMatchObject({
+      ingredients: [...lines, 'salt'].map((line) => ({ line })),
+      steps,
+    });
+  });
+});

@@ -6,6 +6,7 @@ import {
   type IngredientText,
 } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { hasLeadingQuantity } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { RECIPE_LIMITS } from '@tarelka/core/cooking/recipes/recipe';
 import { listApplicationStateRecipes } from './applicationStateRecipe';
 import {
   listEmbeddedObjects,
@@ -19,6 +20,9 @@ import { hasSchemaType, readSchemaRecipe } from './schemaRecipe';
 import { readStructureRecipe } from './structureRecipe';
 
 const MIN_STEPS_LENGTH = 12;
+const MIN_REORDERED_LINE_COUNT = 3;
+const MAX_COMPARED_LINE_COUNT = 40;
+const DIET_QUALIFIER = /^(?:\w+[ -]free|vegan|vegetarian|keto|low[ -](?:carb|fat)|постн[а-я]+) /i;
 
 function listSchemaRecipes(objects: readonly JsonObject[]): ExtractedRecipe[] {
   return objects.filter((object) => hasSchemaType(object, 'recipe')).map(readSchemaRecipe);
@@ -76,6 +80,34 @@ function computeShare(
   return ingredients.filter(({ line }) => isMatch(line)).length / Math.max(1, ingredients.length);
 }
 
+function listLineWords(ingredients: readonly IngredientText[]): string[][] {
+  return ingredients
+    .filter(({ line }) => hasLeadingQuantity(line))
+    .slice(0, MAX_COMPARED_LINE_COUNT)
+    .map(({ line }) => [
+      ...new Set(
+        line
+          .slice(0, RECIPE_LIMITS.lineLength)
+          .toLowerCase()
+          .match(/[\p{L}\p{N}]+/gu),
+      ),
+    ]);
+}
+
+/** Counts the lines of `visible` whose words `markup` has in another order, that of its database fields. */
+function countReorderedLines(
+  markup: readonly IngredientText[],
+  visible: readonly IngredientText[],
+): number {
+  const markupLines = listLineWords(markup);
+  return listLineWords(visible).filter((words) =>
+    markupLines.some((markupWords) => {
+      const sharedWords = markupWords.filter((word) => words.includes(word));
+      return sharedWords.length === words.length && sharedWords.join() !== words.join();
+    }),
+  ).length;
+}
+
 /** Markup often omits amounts and subheadings, or joins every ingredient into one string. */
 function selectIngredients(markup: IngredientText[], visible: IngredientText[]): IngredientText[] {
   if (visible.length < 0.7 * markup.length) return markup;
@@ -84,6 +116,7 @@ function selectIngredients(markup: IngredientText[], visible: IngredientText[]):
   );
   if (isMissingAmounts || (markup.length === 1 && visible.length > 2)) return visible;
   if (markup.length !== visible.length) return markup;
+  if (countReorderedLines(markup, visible) >= MIN_REORDERED_LINE_COUNT) return visible;
   return markup.map(({ line }, index) => ({ line, section: visible[index]?.section ?? null }));
 }
 
@@ -95,13 +128,25 @@ function selectSteps(markup: string[], visible: string[]): string[] {
   return isTruncated && visibleText.length > 2 * markupText.length ? visible : markup;
 }
 
+/** Markup may shorten the heading, but the diet that a recipe suits is worth keeping. */
+function selectTitle(markup: string, visible: string): string {
+  const isShortened =
+    keepLettersAndDigits(visible.replace(DIET_QUALIFIER, '')) === keepLettersAndDigits(markup);
+  return isShortened && DIET_QUALIFIER.test(visible) ? visible : markup;
+}
+
 /** Reads JSON-LD, microdata and embedded JSON, and completes them from the page's structure. */
 export function extractPageRecipe(page: Page): ExtractedRecipe {
   const visible = readStructureRecipe(page);
   const markup = readMarkupRecipe(page, visible);
   const ingredients = selectIngredients(markup.ingredients, visible.ingredients);
   const recipe = mergeRecipes(
-    { ...markup, ingredients, steps: selectSteps(markup.steps, visible.steps) },
+    {
+      ...markup,
+      title: selectTitle(markup.title, visible.title),
+      ingredients,
+      steps: selectSteps(markup.steps, visible.steps),
+    },
     visible,
   );
   // Numbered instructions alone also occur on pages that have nothing to do with food.

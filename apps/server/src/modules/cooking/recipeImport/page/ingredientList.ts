@@ -18,6 +18,9 @@ const MAX_HEADING_DISTANCE = 8;
 const MAX_GAP_ROW_COUNT = 2;
 const MIN_LIST_SCORE = 6;
 const MIN_NUTRITION_ROW_COUNT = 3;
+/** Meal kits list the staples that they do not deliver apart from the other ingredients. */
+const PANTRY_HEADING =
+  /^(?:(?:from|in) your (?:pantry|kitchen|cupboard)|pantry (?:staples|items)|not included(?: in your \w+)?|(?:должно быть|понадобится) дома|dans votre cuisine|aus deiner küche|zelf toevoegen):?$/i;
 
 /** Adjacent entries with one signature. `endIndex` is exclusive. */
 interface RowGroup {
@@ -40,6 +43,7 @@ function isListEntry({
   listItem,
   hint,
 }: PageRow): boolean {
+  if (PANTRY_HEADING.test(text)) return false;
   if (sectionKind || isSubheading(text) || isFactLine(text) || isBareAmount(text)) return false;
   if (isHeading || (isControl && !listItem)) return hasMeasure(text) && !isProse(text);
   return (hint === 'ingredients' && listItem !== null) || !isProse(removeStepNumber(text));
@@ -146,7 +150,8 @@ function readGroup(
 export function findIngredientList(rows: readonly PageRow[]): IngredientList | null {
   const lists: RowGroup[][] = [];
   const latestLists = new Map<string, RowGroup[]>();
-  for (const group of listGroups(rows)) {
+  const groups = listGroups(rows);
+  for (const group of groups) {
     const list = latestLists.get(group.rows[0].signature);
     if (list && continuesList(rows, list, group)) list.push(group);
     else {
@@ -159,9 +164,16 @@ export function findIngredientList(rows: readonly PageRow[]): IngredientList | n
     .map((list) => ({ list, score: scoreList(rows, list) }))
     .sort((first, second) => second.score - first.score);
   if (!best || best.score < MIN_LIST_SCORE) return null;
+  const endIndex = best.list.at(-1)?.endIndex ?? 0;
+  const pantryGroup = groups.find(
+    ({ startIndex }) =>
+      startIndex > endIndex && PANTRY_HEADING.test(rows[startIndex - 1]?.text ?? ''),
+  );
   return {
-    ingredients: best.list.flatMap((group) => readGroup(rows, group, best.list.length === 1)),
+    ingredients: best.list
+      .concat(pantryGroup ?? [])
+      .flatMap((group) => readGroup(rows, group, best.list.length === 1)),
     startIndex: best.list[0]?.startIndex ?? 0,
-    endIndex: best.list.at(-1)?.endIndex ?? 0,
+    endIndex,
   };
 }

@@ -69,6 +69,18 @@ function continuesRun(rows: readonly PageRow[], run: StepRun, index: number): bo
   });
 }
 
+/** Finds the run that the list item at `index` continues below a label such as "Step 2", in other markup. */
+function findLabelledRun(
+  rows: readonly PageRow[],
+  runs: readonly StepRun[],
+  index: number,
+): StepRun | undefined {
+  if (!rows[index]?.listItem || !listPrecedingRows(rows, index).some(isStepLabel)) return undefined;
+  return runs
+    .slice(-MAX_GAP_ROW_COUNT)
+    .findLast(({ hasStepLabel, rows: [firstRow] }) => hasStepLabel && firstRow.listItem);
+}
+
 function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | null): StepRun[] {
   const runs: StepRun[] = [];
   const latestRuns = new Map<string, StepRun>();
@@ -81,11 +93,12 @@ function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | nul
     const isLabel = row.sectionKind || row.isControl || (row.isHeading && !endsSentence(text));
     if (isLabel || !/\p{L}/u.test(text) || isFactLine(text)) return;
     const isSentence = isProse(text) || endsSentence(text);
-    const run = latestRuns.get(row.signature);
+    const run = latestRuns.get(row.signature) ?? findLabelledRun(rows, runs, index);
     if (run && continuesRun(rows, run, index)) {
       if (!isSentence && (!row.listItem || row.listItem === run.rows.at(-1)?.listItem)) return;
       run.rows.push(row);
       run.endIndex = index + 1;
+      latestRuns.set(row.signature, run);
     } else if (isSentence || row.listItem?.parent?.name === 'ol') {
       const heading = findStepHeading(rows, index);
       const isInOtherSection =
