@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipeImport } from '../../../hooks/cooking/recipeImport/useRecipeImport';
@@ -11,6 +11,7 @@ export function ImportScreen(): ReactElement {
   const { t } = useTranslation('recipeImport');
   const recipeImport = useRecipeImport();
   const { state } = recipeImport;
+  if (state.status === 'duplicate') return <Redirect href={`/recipes/${state.savedRecipeId}`} />;
   if (state.status !== 'completed') return <ImportForm recipeImport={recipeImport} />;
   const { recipe, warnings } = state.result;
   return (

@@ -5,9 +5,11 @@ import {
   type ImportResult,
 } from '@tarelka/core/cooking/recipeImport/endpoints';
 import { findSharedUrl } from '@tarelka/core/cooking/recipeImport/links';
+import { findRecipeByUrl } from '@tarelka/core/cooking/recipes/recipeSource';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { MAX_IMAGE_EDGE_PIXELS } from '@tarelka/core/platform/media/limits';
 import { getLanguage } from '../../../i18n';
+import { listSavedRecipes } from '../../../repositories/cooking/recipes/recipeRepository';
 import type { ImportFile, ImportSource } from '../../../services/cooking/recipeImport/types';
 import { ensureAiQuota, runAiTask } from '../../account/ai/aiActions';
 import { requestAiConsent } from '../../account/ai/aiConsentStore';
@@ -16,6 +18,7 @@ import { readAccount } from '../../account/auth/accountStore';
 import { useNetworkStore } from '../../platform/api/networkStore';
 import { getServices } from '../../platform/common/servicesStore';
 import { stageMedia, stagePhoto, uploadMedia } from '../../platform/media/mediaActions';
+import { getSession } from '../../platform/sessions/sessionStore';
 import { ensureRecipeCapacity } from '../recipes/recipeActions';
 
 const FRAME_EDGE_PIXELS = 896;
@@ -32,6 +35,11 @@ export interface CompletedImport extends ImportResult {
   source: ImportSource;
   /** The uploaded copy of a file source. */
   mediaId?: string;
+}
+
+/** The source is an address that the cookbook already has. */
+interface DuplicateImport {
+  savedRecipeId: string;
 }
 
 /** Treats a text that only passes on a link as that link. */
@@ -95,11 +103,18 @@ async function uploadFile(
   return staged;
 }
 
+async function findDuplicate(url: string | null): Promise<DuplicateImport | undefined> {
+  const recipe = findRecipeByUrl(await listSavedRecipes(getSession().records), url);
+  return recipe && { savedRecipeId: recipe.id };
+}
+
 /** Reads a draft from `source`. Resolves to null if the user dismissed the paywall. */
 export async function importRecipe(
   source: ImportSource,
   options: ImportOptions,
-): Promise<CompletedImport | null> {
+): Promise<CompletedImport | DuplicateImport | null> {
+  const duplicate = source.kind === 'link' && (await findDuplicate(source.text));
+  if (duplicate) return duplicate;
   if (!useNetworkStore.getState().isConnected) {
     throw new ApiError(0, 'offline', 'recipe import requires a connection');
   }
@@ -116,5 +131,13 @@ export async function importRecipe(
     { ...request, language: getLanguage() },
     options.signal,
   );
-  return result && { ...result, source, mediaId: request.mediaId };
+  if (!result) return null;
+  // A short link or a redirect reveals its address only in the reply.
+  return (
+    (await findDuplicate(result.recipe.sourceUrl)) ?? {
+      ...result,
+      source,
+      mediaId: request.mediaId,
+    }
+  );
 }

@@ -18,13 +18,18 @@ export async function extractFromLink(
   fetchLink: LinkFetcher,
   extractFromContent: (response: FetchedLink) => Promise<Extraction>,
 ): Promise<Extraction> {
+  async function readResponse(response: FetchedLink): Promise<Extraction> {
+    const content = await extractFromContent(response);
+    // Without a recipe, the redirect may have led to a sign-in page.
+    return isCompleteRecipe(content.recipe) ? { ...content, sourceUrl: response.url } : content;
+  }
   const readOptionalUrl = async (optionalUrl: string | null): Promise<Extraction | null> =>
-    optionalUrl ? fetchLink(optionalUrl).then(extractFromContent).catch(ignoreApiError) : null;
+    optionalUrl ? fetchLink(optionalUrl).then(readResponse).catch(ignoreApiError) : null;
 
   let extraction: Extraction;
   try {
     const response = await fetchLink(url);
-    extraction = await extractFromContent(response);
+    extraction = await readResponse(response);
     if (!extraction.sourceText) {
       extraction = (await readOptionalUrl(buildOembedUrl(response.url))) ?? extraction;
     }
@@ -37,8 +42,7 @@ export async function extractFromLink(
 
   for (const linkedUrl of extraction.linkedUrls?.slice(0, MAX_FOLLOWED_LINK_COUNT) ?? []) {
     const linkedPage = await readOptionalUrl(linkedUrl);
-    if (linkedPage && isCompleteRecipe(linkedPage.recipe))
-      return { ...linkedPage, sourceUrl: linkedUrl };
+    if (linkedPage && isCompleteRecipe(linkedPage.recipe)) return linkedPage;
   }
   return extraction;
 }
