@@ -31,7 +31,7 @@ export interface ParsedIngredientLine extends IngredientMass {
 const MAX_QUANTITY = 1_000_000;
 /** Captures the two terms of "3 eggs + 1 yolk". */
 const EGG_SUM =
-  /^([^+]{0,30}(?:eggs?|я[йи]ц[оа]?)[^+]{0,30}?)(?:\+| plus | and | и )\s?(\d[^+]{0,25}?(?:yolk|white|желт|бел[ко])[a-zа-я]*|желт[^+]{1,20})/i;
+  /^([^+]{0,30}(?:eggs?|я[йи]ц[оа]?)[^+]{0,30}?)(?:\+| plus | and | и )\s?(\d[^+]{0,25}?(?:yolk|white|желт|бел[ко])[a-zа-я]*)/i;
 
 function joinSourceText(text: string, tokens: readonly Token[]): string {
   return tokens
@@ -63,7 +63,7 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
   const lexicon = options && createLexicon(options);
   const words = lexicon ? scanWords(line, lexicon) : scanTokens(line).map(classifyToken);
   const structure = readLineStructure(words);
-  const isEquipment = isEquipmentName(structure.nameWords);
+  const isEquipment = isEquipmentName(structure.nameWords, words);
   const match = lexicon && !isEquipment ? matchIngredient(structure, words, lexicon) : null;
   const { measure, nameWords, noteRuns } = structure;
   return {

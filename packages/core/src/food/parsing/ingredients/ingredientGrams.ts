@@ -1,13 +1,15 @@
 import { roundTo } from '../../../platform/common/numbers';
+import type { Aisle } from '../../catalog/catalogTypes';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle, isCountable, isMeat } from '../foodTraits';
+import { getAisle, isCountable } from '../foodTraits';
 import type { Measure } from '../measures/readMeasure';
 import { resolveAmount } from '../measures/resolveAmount';
 import { MEASURE_UNITS, type MeasureUnit, type UnitDefinition } from '../measureUnits';
 import type { Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
-import { refineMeasure } from './refineMeasure';
+import { hasWord } from './lineWords';
+import { refineMeasure, type MeasuredLine } from './refineMeasure';
 
 export interface IngredientMass {
   /** 0 is negligible ("to taste") and null is unknown. */
@@ -17,18 +19,20 @@ export interface IngredientMass {
 }
 
 export const MAX_INGREDIENT_GRAMS = 100_000;
-/** From this value, a number without a unit is grams: "500 rhubarb". */
-const MIN_BARE_GRAMS = 100;
+/** From this value, a number without a unit is grams: "500 rhubarb", "80 sugar". */
+const MIN_BARE_GRAMS = { countable: 100, bulk: 30 };
 /** The share of a can's net weight that remains after draining. */
 const DRAINED_SHARE = 0.6;
 /** Counts another recipe, whose mass is unknown: "1 batch biscuits". */
 const SUBRECIPE_UNIT = /^(batch|batches|recipe)$/;
+/** Unlike cans, these come in many sizes. */
+const UNSIZED_CONTAINERS: readonly (MeasureUnit | null)[] = ['package', 'bag', 'box', 'jar'];
+/** Chops, fillets, rolls and tortillas vary too much for their usual mass to be certain. */
+const VARIABLE_PIECE_AISLES: readonly Aisle[] = ['meat', 'seafood', 'bakery', 'frozen'];
+/** A food whose usual portion has less energy, such as a herb or vinegar, needs no amount. */
+const MAX_SEASONING_KCAL = 10;
 const NEGLIGIBLE_AMOUNT =
   /^(taste|garnish|garnishing|optional|needed|desired|dusting|greasing|sprinkling|drizzling|brushing|spray|вкусу|желанию|украшения|смазывания|посыпки|кончике)$/;
-
-function hasWord(words: readonly Word[], pattern: RegExp): boolean {
-  return words.some(({ text }) => pattern.test(text));
-}
 
 function getUnitGrams(unit: MeasureUnit | null): number | undefined {
   const definition: UnitDefinition | null = unit && MEASURE_UNITS[unit];
@@ -45,7 +49,7 @@ function getStatedGrams({ quantity, unit, equivalent }: Measure): number | null 
 }
 
 function computeMeasureMass(
-  structure: Pick<LineStructure, 'measure' | 'nameWords'>,
+  structure: MeasuredLine,
   lineWords: readonly Word[],
   food: Food | null,
 ): IngredientMass {
@@ -56,19 +60,29 @@ function computeMeasureMass(
       isMassEstimated: false,
     };
   const { quantity, unit, equivalent } = description;
-  if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS)
+  const isBulk = !isCountable(food) || getAisle(food) === 'baking';
+  if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS[isBulk ? 'bulk' : 'countable'])
     return { grams: quantity, isMassEstimated: true };
   const { amount, isEstimated } = resolveAmount(food, description);
   const isCount = !equivalent && (unit === null || unit === 'piece');
-  // Pieces of meat and fish vary too much for their usual mass to be certain.
-  const hasKnownPiece = structure.measure !== null && isCountable(food) && !isMeat(food);
+  const hasKnownPiece =
+    structure.measure !== null &&
+    isCountable(food) &&
+    !VARIABLE_PIECE_AISLES.includes(getAisle(food));
   return {
     grams: getAmountGrams(amount),
     isMassEstimated:
       isEstimated ||
       (isCount && !hasKnownPiece) ||
-      (!equivalent && hasWord(lineWords.slice(0, 3), SUBRECIPE_UNIT)),
+      (!equivalent &&
+        (UNSIZED_CONTAINERS.includes(unit) || hasWord(lineWords.slice(0, 3), SUBRECIPE_UNIT))),
   };
+}
+
+function isSeasoning(food: Food | null): boolean {
+  if (!food) return false;
+  const portionKcal = (food.per100g.kcal * getAmountGrams(food.defaultAmount)) / 100;
+  return getAisle(food) === 'spices' || portionKcal < MAX_SEASONING_KCAL;
 }
 
 /** True when the line gives a can's net weight, but its liquid is not used. */
@@ -85,19 +99,19 @@ function isDrainedCan(measure: Measure, lineWords: readonly Word[]): boolean {
 }
 
 export function computeIngredientMass(
-  { measure, addend, nameWords }: LineStructure,
+  structure: LineStructure,
   lineWords: readonly Word[],
   food: Food | null,
 ): IngredientMass {
-  const { grams, isMassEstimated } = computeMeasureMass({ measure, nameWords }, lineWords, food);
+  const { measure, addend } = structure;
+  const { grams, isMassEstimated } = computeMeasureMass(structure, lineWords, food);
   if (grams === null) {
-    const isSeasoning = food !== null && (getAisle(food) === 'spices' || food.per100g.kcal === 0);
-    const isNegligible = !measure && (isSeasoning || hasWord(lineWords, NEGLIGIBLE_AMOUNT));
+    const isNegligible = !measure && (isSeasoning(food) || hasWord(lineWords, NEGLIGIBLE_AMOUNT));
     return { grams: isNegligible ? 0 : null, isMassEstimated };
   }
   const usedGrams = measure && isDrainedCan(measure, lineWords) ? grams * DRAINED_SHARE : grams;
   const addendGrams =
-    (addend && computeMeasureMass({ measure: addend, nameWords }, lineWords, food).grams) ?? 0;
+    (addend && computeMeasureMass({ ...structure, measure: addend }, lineWords, food).grams) ?? 0;
   // An equivalent after a sum, as in "1 cup plus 2 tbsp (140 g)", states the total.
   const totalGrams =
     addend?.equivalent && !measure?.equivalent ? addendGrams : usedGrams + addendGrams;

@@ -141,7 +141,7 @@ function completeMeasure(
     : undefined;
   const unit = measure.unit ?? (lastUnit && POSTPOSED_UNITS.includes(lastUnit) ? lastUnit : null);
   if (measure.equivalent || isExactUnit(unit)) return { ...measure, unit };
-  const alternativeIndex = laterWords.findIndex(({ text }) => /^(or|plus|или)$/.test(text));
+  const alternativeIndex = laterWords.findIndex(({ text }) => /^(or|plus|from|или|из)$/.test(text));
   const candidates = alternativeIndex < 0 ? laterWords : laterWords.slice(0, alternativeIndex);
   for (let index = 0; index < candidates.length; index += 1) {
     const weight =
