@@ -34,6 +34,10 @@ test.each([
     'Обжарьте 2 луковицы на 1 ст. л. масла. Добавьте 500 г фарша и тушите 15 минут.',
     ['2 луковицы', '1 ст. л. масла', '500 г фарша'],
   ],
+  [
+    'Fry an onion in a tablespoon of ghee in a large pan. Add 200 g lentils and a can of coconut milk, then bring to a boil.',
+    ['an onion', 'a tablespoon of ghee', '200 g lentils', 'a can of coconut milk'],
+  ],
 ])('the prose "%s" gives its ingredients', (text, expectedLines) => {
   const { recipe, warnings } = createDraft(parseRecipeText(text));
   expect(recipe.ingredients.map(({ line }) => line)).toEqual(expectedLines);

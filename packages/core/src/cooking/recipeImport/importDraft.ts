@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../../platform/common/language';
 import { clampNumber } from '../../platform/common/numbers';
 import { capitalizeText } from '../../platform/common/text';
 import { applyCookingMethod } from '../recipes/cookingMethod';
-import { matchIngredientLine } from '../recipes/ingredientLines';
+import { matchLineFoods } from '../recipes/ingredientLines';
 import {
   createEmptyContent,
   RECIPE_LIMITS,
@@ -49,11 +49,10 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
     const nextLine = ingredients[index + 1]?.line;
     const isUpperCaseHeading = UPPER_CASE_HEADING.test(line) && /\p{Ll}/u.test(nextLine ?? '');
     const isSubheading = isUpperCaseHeading || isListSubheading(line, nextLine !== undefined);
-    if (isSubheading)
-      subheading = removeTrailingColon(
-        isUpperCaseHeading ? capitalizeText(line.toLowerCase()) : line,
-      );
-    const section = sanitizeText(ingredient.section ?? subheading, MAX_NAME_LENGTH) || null;
+    if (isSubheading) subheading = removeTrailingColon(line);
+    const heading = sanitizeText(ingredient.section ?? subheading, MAX_NAME_LENGTH);
+    const section =
+      (UPPER_CASE_HEADING.test(heading) ? capitalizeText(heading.toLowerCase()) : heading) || null;
     return line && !isSubheading ? { line, section } : [];
   });
 }
@@ -89,6 +88,11 @@ export function createImportDraft(
     listedIngredients.length > 0
       ? listedIngredients
       : extractProseIngredients(steps.slice(0, RECIPE_LIMITS.stepCount), { catalog, language });
+  const matchedIngredients = ingredients
+    .slice(0, MAX_INGREDIENT_COUNT + 1)
+    .flatMap(({ line, section }) =>
+      matchLineFoods(line, { catalog, language }).map((ingredient) => ({ ...ingredient, section })),
+    );
   const recipe: RecipeContent = {
     ...createEmptyContent(language),
     ...(servings && {
@@ -102,17 +106,12 @@ export function createImportDraft(
     publishedNutrition: nutrition
       ? { ...nutrition, servings: servings || null, isSelected: null }
       : null,
-    ingredients: ingredients
-      .slice(0, MAX_INGREDIENT_COUNT)
-      .map(({ line, section }) => ({
-        ...matchIngredientLine(line, { catalog, language }),
-        section,
-      })),
+    ingredients: matchedIngredients.slice(0, MAX_INGREDIENT_COUNT),
     steps: steps.slice(0, RECIPE_LIMITS.stepCount),
   };
   const isTruncated =
     source.isTruncated ||
-    ingredients.length > recipe.ingredients.length ||
+    matchedIngredients.length > recipe.ingredients.length ||
     steps.length > recipe.steps.length ||
     extracted.ingredients.some(({ line }) => line.length > RECIPE_LIMITS.lineLength);
   const warnings: ImportResult['warnings'] = [];

@@ -1,4 +1,5 @@
-import { MAX_INGREDIENT_COUNT } from '../../food/foods/food';
+import { MAX_INGREDIENT_COUNT, type Food } from '../../food/foods/food';
+import { getAisle, isCountable } from '../../food/parsing/foodTraits';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { ParserOptions } from '../../food/parsing/parserTypes';
 import { findStepAmounts } from '../recipes/stepAmounts';
@@ -8,10 +9,32 @@ const MAX_NAME_LENGTH = 60;
 const NAME_END =
   /[,.;:!?()]|\s(?:and|or|in|into|with|to|for|on|onto|over|until|till|then|at|from|by|together|through|as|if|when|и|или|в|во|с|со|на|до|для|к|по|под|пока|затем)(?:\s|$)/i;
 
-function listAmountPhrases(step: string): string[] {
-  return findStepAmounts(step).map(({ start, end }) => {
+/** An amount without a number: "a can of tomatoes", "an onion", "щепотку соли". */
+const SINGLE_AMOUNT =
+  /(?<!half |of )\ban? (?!\d)|(?<![а-яё.\d]|[\d½-¾] |(?:две|два|три|одну|один|[оы][вй][ун]ю) )(?:щепотку|стакан|банку|пачку|пучок|горсть|зубчик|(?:столовую |чайную )?ложку)(?= )/gi;
+
+const VESSEL_UNITS = ['tub', 'bowl', 'plate'];
+
+function isCountedByPiece(food: Food): boolean {
+  return food.id === 'egg' || (getAisle(food) === 'produce' && isCountable(food));
+}
+
+/** Finds the amounts of `step` in their order. */
+function findProseAmounts(step: string): { start: number; end: number; isImplied: boolean }[] {
+  const statedAmounts = findStepAmounts(step).map((amount) => ({ ...amount, isImplied: false }));
+  const impliedAmounts = [...step.matchAll(SINGLE_AMOUNT)]
+    .map(({ 0: text, index }) => ({ start: index, end: index + text.length, isImplied: true }))
+    .filter(
+      ({ start, end }) => !statedAmounts.some((other) => other.start <= end && start < other.end),
+    );
+  return [...statedAmounts, ...impliedAmounts].sort((first, second) => first.start - second.start);
+}
+
+function listAmountPhrases(step: string): { line: string; isImplied: boolean }[] {
+  return findProseAmounts(step).map(({ start, end, isImplied }) => {
     const remainder = step.slice(end, end + MAX_NAME_LENGTH).split(/\d(?![\d.,]*%)/)[0] ?? '';
-    return (step.slice(start, end) + (remainder.split(NAME_END)[0] ?? '')).trim();
+    const line = step.slice(start, end) + (remainder.split(NAME_END)[0] ?? '');
+    return { line: line.trim(), isImplied };
   });
 }
 
@@ -23,9 +46,15 @@ export function extractProseIngredients(
   return steps
     .flatMap(listAmountPhrases)
     .slice(0, 2 * MAX_INGREDIENT_COUNT)
-    .filter((line) => {
+    .filter(({ line, isImplied }) => {
       const { name, unit, food, confidence } = parseIngredientLine(line, options);
+      // "A large pot of water" and "a smooth paste" are no amounts.
+      if (isImplied)
+        return (
+          confidence === 'high' &&
+          (unit ? !VESSEL_UNITS.includes(unit) : food !== null && isCountedByPiece(food))
+        );
       return name !== '' && (unit !== null || (food !== null && confidence !== 'low'));
     })
-    .map((line) => ({ line, section: null }));
+    .map(({ line }) => ({ line, section: null }));
 }

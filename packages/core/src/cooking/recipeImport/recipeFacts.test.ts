@@ -21,7 +21,7 @@ test.each([
   ['4.0', 4],
   ['4-6', 4],
   ['1 loaf (8 servings)', 8],
-  ['Makes 2 loaves', 2],
+  ['Makes 2 loaves', null],
   ['2 dozen', 24],
   ['2; two dozen cookies', 24],
   ['one 9-inch pie', null],
@@ -55,4 +55,24 @@ test.each([
   ['Serves 6, bake 20 minutes', null],
 ])('"%s" gives 6 servings and %s minutes', (line, minutes) => {
   expect(findRecipeFacts([line, '10 minutes'])).toEqual({ servings: 6, minutes });
+});
+
+test.each([
+  ['Serves four', 4],
+  ['half a dozen', 6],
+  ['2 десятка', 20],
+  ['2 loaves (24 slices)', 24],
+  ['2; 2 loaves', null],
+  ['two 8-inch cakes', null],
+  ['Makes about 2 cups', null],
+  ['12 peanut butter cups', 12],
+])('the yield "%s" is %s servings', (text, expectedServings) => {
+  expect(parseYield(text)).toBe(expectedServings);
+});
+
+test('"1h30" and a yield that ends a paragraph are facts', () => {
+  expect(findRecipeFacts(['Total: 1h30', 'Simmer until soft. Serves four.'])).toEqual({
+    servings: 4,
+    minutes: 90,
+  });
 });

@@ -1,5 +1,7 @@
 import { sumBy } from '../../platform/common/numbers';
 import { DURATION_PART, parseMinutes } from '../recipes/durations';
+import { convertNumeralsToDigits } from '../recipes/numerals';
+import { splitSentences } from '../recipes/sentences';
 
 const MAX_FACT_LINE_LENGTH = 140;
 const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART}\.? ?){1,4})`;
@@ -36,31 +38,25 @@ const SERVING_FIGURE = new RegExp(
 const YIELD_LINE = /^(?:yields?|makes):? (?:about )?(?:\d|one |an? )[^.!·|•]{0,50}$/i;
 const FIRST_COUNT = new RegExp(String.raw`^\D*${COUNT}`, 'iu');
 const DOZENS =
-  /(?:(\d{1,2}(?:\.5)?)( ?½| 1\/2)?(?: ?(?:[-–]|to) ?\d{1,2})?|(\p{L}+)(?: a)?)[ -]dozen/iu;
-const DOZEN_COUNTS: Record<string, number> = {
-  half: 0.5,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-};
+  /(?:(\d{1,2}(?:\.5)?)( ?½| 1\/2)?(?: ?(?:[-–]|to) ?\d{1,2})?[ -]|(half(?: a)?[ -]|пол))?(?:dozen|дюжин|(десят[ко]))/iu;
 const PIECE_COUNT = new RegExp(
   String.raw`${COUNT} (?:\p{L}+ )?(?:slices|pieces|squares|bars|wedges|кус[а-я]+|ломт[а-я]+)`,
   'iu',
 );
 const DIMENSION =
   /\d[\d.½]{0,3}(?:["”]? ?(?:[x×х]|-?by-?) ?\d{1,2})?[ -]?(?:inch(?:es)?|in\b|["”]|cm|см)/gi;
-/** One of these is shared by an unknown number of people. */
-const WHOLE_DISH = /loaf|pie|cake|tart|pizza|batch|pan\b|jar|pot\b|пирог|торт|буханк|банк|против/i;
+const MAX_WHOLE_DISH_COUNT = 2;
+/** Up to `MAX_WHOLE_DISH_COUNT` of these are shared by an unknown number of people. */
+const WHOLE_DISH = /\b(loaf|pie|cake|tart|pizza|batch|pan|pot)s?\b|пирог|торт|против/i;
+
+/** No count of these is a number of servings. Markup may repeat the count first: "2; 2 loaves". */
+const BULK_YIELD =
+  /(?:^(\d+); (?=\1 ))?\d[\d./ –½-]{0,8}(?:\p{L}+ )?(?:loaves|jars?|(?<=[\d½] )cups?|pints?|quarts?|batches|бухан[а-я]+|банк[аи]|банок)(?!\p{L})/giu;
 
 function countDozens(text: string): number | null {
-  const [match, digits, half, word = ''] = DOZENS.exec(text) ?? [];
+  const [match, digits = '1', extraHalf, half, tens] = DOZENS.exec(text) ?? [];
   if (!match) return null;
-  return (
-    12 * (digits ? Number(digits) + (half ? 0.5 : 0) : (DOZEN_COUNTS[word.toLowerCase()] ?? 1)) ||
-    null
-  );
+  return (tens ? 10 : 12) * (half ? 0.5 : Number(digits) + (extraHalf ? 0.5 : 0)) || null;
 }
 
 function findServings(text: string): number | null {
@@ -70,17 +66,26 @@ function findServings(text: string): number | null {
 
 /** Parses a yield such as "6 servings", "4-6", "2 dozen" or "1 loaf (12 slices)". A mass or a size is not a count. */
 export function parseYield(yieldText: string): number | null {
-  const text = yieldText.slice(0, MAX_FACT_LINE_LENGTH).replace(DIMENSION, '');
+  const text = convertNumeralsToDigits(yieldText.slice(0, MAX_FACT_LINE_LENGTH))
+    .replace(DIMENSION, '')
+    .replace(BULK_YIELD, '');
+  const servings = findServings(text.replace(/yields?|makes/gi, ''));
+  if (servings) return servings;
   const count =
-    findServings(text.replace(/yields?|makes/gi, '')) ??
-    countDozens(text) ??
-    (Number((PIECE_COUNT.exec(text) ?? FIRST_COUNT.exec(text))?.[1]) || null);
-  return count === 1 && WHOLE_DISH.test(text) ? null : count;
+    countDozens(text) ?? (Number((PIECE_COUNT.exec(text) ?? FIRST_COUNT.exec(text))?.[1]) || null);
+  return count !== null && count <= MAX_WHOLE_DISH_COUNT && WHOLE_DISH.test(text) ? null : count;
+}
+
+/** Rewrites "Serves four" as "Serves 4". */
+function convertYieldNumerals(line: string): string {
+  return line.replace(/^(?:serves|makes) \p{L}+|^на \p{L}+(?= порци)/iu, convertNumeralsToDigits);
 }
 
 /** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */
-export function isFactLine(line: string): boolean {
-  if (line.length > MAX_FACT_LINE_LENGTH || !/\d/.test(line)) return false;
+export function isFactLine(sourceLine: string): boolean {
+  if (sourceLine.length > MAX_FACT_LINE_LENGTH) return false;
+  const line = convertYieldNumerals(sourceLine);
+  if (!/\d/.test(line)) return false;
   if (YIELD_LINE.test(line)) return true;
   const remainder = [PARTIAL_TIME, TOTAL_TIME, SERVING_FIGURE, SERVINGS].reduce(
     (text, pattern) => text.replace(pattern, ''),
@@ -95,7 +100,13 @@ export function findRecipeFacts(lines: readonly string[]): {
   servings: number | null;
   minutes: number | null;
 } {
-  const shortLines = [...new Set(lines)].filter(
+  // Prose may end with its yield: "Simmer for an hour. Serves 4."
+  const lastSentence = lines
+    .slice(-1)
+    .filter((line) => !isFactLine(line))
+    .flatMap((line) => splitSentences(line).slice(-1))
+    .filter(isFactLine);
+  const shortLines = [...new Set([...lines, ...lastSentence].map(convertYieldNumerals))].filter(
     (line) => line.length <= MAX_FACT_LINE_LENGTH && /\d/.test(line),
   );
   const factLines = shortLines.filter(isFactLine);

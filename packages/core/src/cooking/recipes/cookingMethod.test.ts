@@ -1,7 +1,7 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { describe, expect, test } from 'vitest';
 import { applyCookingMethod } from './cookingMethod';
-import { assignIngredientFood, matchIngredientLines } from './ingredientLines';
+import { assignIngredientFood, matchIngredientLine, matchIngredientLines } from './ingredientLines';
 import { reviewRecipeNutrition } from './nutritionReview';
 import { createEmptyContent } from './recipe';
 import { createServingsDraft } from './recipeEntry';
@@ -22,6 +22,7 @@ function createRecipe(lines, steps = [], servings = 1) {
 test.each([
   ['3 eggs + 1 yolk', 167],
   ['2 яйца и 2 желтка', 134],
+  ['thumb-sized piece of ginger', 15],
   ['1 sheet puff pastry', 245],
   ['1 лист слоёного теста', 245],
   ['Сахар — 100 г + 20 г', 120],
@@ -34,10 +35,45 @@ test.each([
   ['4 (1 lb) chicken breasts', 454],
   ['4 (6 oz) chicken breasts', 680],
 ])('"%s" weighs %d g', (line, expectedGrams) => {
-  expect(createRecipe([line]).ingredients[0].grams).toBe(expectedGrams);
+  expect(matchIngredientLine(line, { catalog, language: 'en' }).grams).toBe(expectedGrams);
 });
 
 test.each([
+  ['3 eggs + 1 yolk', { '3 eggs': 150, '1 yolk': 17 }],
+  ['1 carrot and 1 parsnip, diced', { '1 carrot': 70, '1 parsnip, diced': 120 }],
+  ['Морковь — 1 шт, лук — 2 шт', { 'Морковь — 1 шт': 70, 'лук — 2 шт': 220 }],
+  ['1 and 1/2 cups flour', { '1 and 1/2 cups flour': 188 }],
+  ['2 onions, 1 sliced and 1 diced', { '2 onions, 1 sliced and 1 diced': 220 }],
+  ['50 g honey or 30 g sugar + 20 g water', { '50 g honey or 30 g sugar + 20 g water': 50 }],
+])('"%s" gives the lines %j', (text, expectedGrams) => {
+  const { ingredients } = createRecipe([text]);
+  expect(ingredients.map(({ line, grams }) => [line, grams])).toEqual(
+    Object.entries(expectedGrams),
+  );
+});
+
+test('a line that offers a substitute for its neighbor is not counted', () => {
+  expect(computeRecipeNutrition(createRecipe(['100 g butter', 'or 80 g lard']))).toEqual(
+    computeRecipeNutrition(createRecipe(['100 g butter'])),
+  );
+});
+
+test.each([
+  [['500 г картофеля', 'Масло для жарки'], 'Обжарьте картофель.', 25],
+  [['2 kg potatoes', 'oil'], 'Deep-fry the potatoes in the oil.', 100],
+  [['2 kg potatoes', 'oil, for frying'], 'Fry the potatoes.', 42],
+  [['2 kg potatoes', 'oil, for greasing'], 'Heat the oven and oil the tray.', 0],
+])('unmeasured oil in %j with "%s" adds %d g of fat', (lines, step, expectedGrams) => {
+  const [withOil, withoutOil] = [lines, lines.slice(0, 1)].map((recipeLines) =>
+    computeRecipeNutrition(createRecipe(recipeLines, [step])),
+  );
+  expect(withOil.perServing.fat - withoutOil.perServing.fat).toBeCloseTo(expectedGrams, 0);
+  expect(withOil.unmatchedCount).toBe(0);
+});
+
+test.each([
+  ['12 corn husks', true],
+  ['Рукав для запекания', true],
   ['8 wooden skewers', true],
   ['parchment paper', true],
   ['12 paper muffin cases', true],
@@ -54,9 +90,19 @@ test.each([
 
 describe('the eaten part of the last line', () => {
   test.each([
-    [['500 g potatoes', '1 quart oil, for frying'], '', 'frying', 0.046],
-    [['500 g potatoes', '500 g oil'], 'Deep-fry the potatoes.', 'frying', 0.08],
-    [['500 г картофеля', '400 г растительного масла'], 'Обжарьте во фритюре.', 'frying', 0.1],
+    [['500 g potatoes', '1 quart oil, for frying'], '', 'frying', 0.029],
+    [['500 g potatoes', '500 g oil'], 'Deep-fry the potatoes.', 'frying', 0.05],
+    [['500 г картофеля', '400 г растительного масла'], 'Обжарьте во фритюре.', 'frying', 0.063],
+    [
+      ['200 g flour', '1 kg oil'],
+      'Knead the flour. Heat the oil in a wok to 350F.',
+      'frying',
+      0.05,
+    ],
+    [['1 kg potatoes, peeled'], '', 'refuse', 0.75],
+    [['Картофель — 1 кг'], 'Почистите картофель.', 'refuse', 0.75],
+    [['Курица — 1,5 кг'], '', 'refuse', 0.68],
+    [['Карп — 1 кг'], '', 'refuse', 0.55],
     [['3 lb bone-in chicken thighs'], '', 'refuse', 0.73],
     [['2 lb mussels in shells'], '', 'refuse', 0.35],
     [['Куриные крылья — 1 кг'], '', 'refuse', 0.62],
@@ -79,6 +125,8 @@ describe('the eaten part of the last line', () => {
     [['2 eggs', '1 tbsp oil, for frying'], 'Fry the eggs.'],
     [['2 lb boneless chicken thighs'], ''],
     [['4 chicken drumsticks'], ''],
+    [['1 kg peeled potatoes'], ''],
+    [['Филе судака — 1 кг'], ''],
     [['1 kg pork', 'Marinade:', '100 g honey'], 'Marinate. Add the marinade to the pan.'],
     [['500 г творога', '150 г муки'], 'Замесите тесто с мукой. Обваляйте в муке.'],
     [['500 g potatoes', '2 l water'], 'Simmer the potatoes in the water and blend.'],
@@ -137,6 +185,7 @@ describe('review', () => {
     [['1 kg butter'], 'implausible'],
     [['100 g rice', '2 tbsp zorblax'], 'partial'],
     [['500 g potatoes', '1 quart oil, for frying'], 'uncertain'],
+    [['100 g rice', 'fresh dill'], null],
     [['100 g rice'], null],
   ])('marks %j as %s', (lines, expectedDoubt) => {
     expect(reviewRecipeNutrition(createRecipe(lines, [], 2)).doubt).toBe(expectedDoubt);

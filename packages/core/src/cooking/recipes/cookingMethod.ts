@@ -1,12 +1,18 @@
 import type { Catalog } from '../../food/catalog/catalogTypes';
 import { computeLineGrams } from '../../food/parsing/parseIngredientLine';
-import { inferEatenPart, type IngredientUse } from './eatenParts';
+import { inferEatenPart } from './eatenParts/inferEatenPart';
+import type { IngredientUse } from './eatenParts/ingredientUse';
 import { createFoodSnapshot } from './ingredientLines';
 import { createMentionFinder } from './ingredientMentions';
-import type { RecipeContent, RecipeIngredient } from './recipe';
+import type { EatenPart, RecipeContent, RecipeIngredient } from './recipe';
 import { splitSentences } from './sentences';
 
-const DRY_PULSE_ID = /(beans|chickpeas|lentils)-dry$/;
+const STEP_INDEPENDENT_REASONS: readonly EatenPart['reason'][] = [
+  'manual',
+  'notFood',
+  'alternative',
+];
+const DRY_PULSE_ID = /(beans|chickpeas|eyed-peas|lentils)-dry$/;
 const STATED_FORM =
   /\b(dry|dried|uncooked|raw|soak\w*|picked|cooked|boiled|cans?|canned|tins?|tinned|drained)\b|сух|суш[её]|замоч|вар[её]н|отвар|консерв|банк/i;
 const SOAKING = /soak|pressure|instant pot|замоч|замач|скороварк/;
@@ -68,17 +74,22 @@ export function applyCookingMethod(
     const { line, section, food, grams } = ingredient;
     const label = `${section ?? ''}|${line}`.toLowerCase();
     const { aisle, cookedFoodId } = catalog.getFood(food?.id ?? '') ?? {};
-    const use: IngredientUse | null =
-      food && grams
-        ? { line, label, food, grams, sentenceIndexes, aisle, isRaw: Boolean(cookedFoodId) }
-        : null;
+    const use: IngredientUse | null = food && {
+      line,
+      label,
+      food,
+      grams: grams ?? 0,
+      sentenceIndexes,
+      aisle,
+      isRaw: Boolean(cookedFoodId),
+    };
     return { ingredient, use };
   });
   const uses = entries.flatMap(({ use }) => use ?? []);
   const method = { uses, sentences, text: sentences.join('\n') };
   return entries.map(({ ingredient, use }) => {
     const { eaten: previousPart, ...wholeIngredient } = ingredient;
-    if (previousPart?.reason === 'manual' || previousPart?.reason === 'notFood') return ingredient;
+    if (previousPart && STEP_INDEPENDENT_REASONS.includes(previousPart.reason)) return ingredient;
     const eaten = use && inferEatenPart(use, method);
     return eaten ? { ...wholeIngredient, eaten } : wholeIngredient;
   });

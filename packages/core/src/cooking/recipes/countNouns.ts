@@ -3,10 +3,12 @@ import { inflectRussianPhrase, isAdjective } from './russianAgreement';
 /** Singular and plural. A noun without a slash takes "s". */
 const ENGLISH_NOUNS = `cup teaspoon tablespoon ounce pound gram liter litre pint quart clove can tin jar
   package packet bottle slice stick stalk sprig head handful piece sheet scoop fillet breast thigh
-  drumstick chop steak sausage egg yolk onion shallot scallion leek carrot beet pepper cucumber
+  drumstick chop steak sausage egg white yolk onion shallot scallion leek carrot beet pepper cucumber
   eggplant avocado mushroom apple pear banana orange lemon lime kiwi date tortilla pita bun
   cake sleeve envelope bulb rib parsnip turnip cube potato/potatoes tomato/tomatoes mango/mangoes radish/radishes peach/peaches bunch/bunches
-  pinch/pinches dash/dashes glass/glasses leaf/leaves loaf/loaves chili/chilies`;
+  pinch/pinches dash/dashes glass/glasses leaf/leaves loaf/loaves chili/chilies chilli/chillies
+  courgette aubergine apricot fig nectarine rasher wedge roll bagel
+  block bag sachet knob drop ear box/boxes splash/splashes`;
 
 /** The forms after 1, after 2 to 4 (also after a fraction) and after 5. */
 const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/чашки/чашек ложка/ложки/ложек
@@ -19,7 +21,18 @@ const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/�
   луковица/луковицы/луковиц морковка/морковки/морковок морковь/моркови/морковок
   картофелина/картофелины/картофелин помидор/помидора/помидоров огурец/огурца/огурцов
   перец/перца/перцев кабачок/кабачка/кабачков баклажан/баклажана/баклажанов яблоко/яблока/яблок
-  груша/груши/груш банан/банана/бананов лимон/лимона/лимонов апельсин/апельсина/апельсинов`;
+  груша/груши/груш банан/банана/бананов лимон/лимона/лимонов апельсин/апельсина/апельсинов
+  свёкла/свёклы/свёкол свекла/свеклы/свёкол тыква/тыквы/тыкв редька/редьки/редек репа/репы/реп
+  картошка/картошки/картошек томат/томата/томатов гриб/гриба/грибов перчик/перчика/перчиков
+  шампиньон/шампиньона/шампиньонов корень/корня/корней стручок/стручка/стручков
+  горошина/горошины/горошин палочка/палочки/палочек капля/капли/капель кубик/кубика/кубиков
+  лайм/лайма/лаймов мандарин/мандарина/мандаринов персик/персика/персиков слива/сливы/слив
+  абрикос/абрикоса/абрикосов гранат/граната/гранатов финик/финика/фиников курица/курицы/куриц
+  грудка/грудки/грудок ножка/ножки/ножек голень/голени/голеней бедро/бедра/бёдер тушка/тушки/тушек
+  окорочок/окорочка/окорочков крылышко/крылышка/крылышек стейк/стейка/стейков
+  сосиска/сосиски/сосисок колбаска/колбаски/колбасок сырок/сырка/сырков лаваш/лаваша/лавашей
+  булочка/булочки/булочек лепёшка/лепёшки/лепёшек батон/батона/батонов пласт/пласта/пластов
+  плитка/плитки/плиток бутылка/бутылки/бутылок килограмм/килограмма/килограммов`;
 
 const MAX_ENGLISH_WORD_COUNT = 4;
 /** After one of these the quantity no longer counts the noun: "2 tbsp pepper", "1 slice of lemon". */
@@ -50,6 +63,8 @@ function inflectWords(words: readonly string[], count: number, isObject: boolean
     const isModifier =
       ENGLISH_PART_NOUN.test(nextWord) ||
       (ENGLISH_HEAD_NOUN.test(nextWord) && index + 2 === words.length);
+    // "White" is a noun only in "egg white".
+    if (/^whites?$/.test(word)) return words[index - 1] === 'egg';
     return ENGLISH_PHRASE_END.test(word) || (englishForms.has(word) && !isModifier);
   });
   return words.map((word, index) =>

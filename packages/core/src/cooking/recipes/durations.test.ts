@@ -26,3 +26,18 @@ test.each([
 ])('"%s" has the timers %j', (step, expected) => {
   expect(findStepDurations(step)).toEqual(expected);
 });
+
+test.each([
+  ['a quarter of an hour', 15],
+  ['three quarters of an hour', 45],
+  ['an hour and a quarter', 75],
+  ['one and a half hours', 90],
+  ['5 or so minutes', 5],
+  ['1:30 hours', 90],
+  ['четверть часа', 15],
+  ['1ч20м', 80],
+  ['минуток 5', 5],
+  ['в течение 10-ти минут', 10],
+])('"%s" gives a timer of %d minutes', (text, expectedMinutes) => {
+  expect(findStepDurations(text)).toEqual([60 * expectedMinutes]);
+});

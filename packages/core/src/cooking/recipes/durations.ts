@@ -1,4 +1,5 @@
 import { sumBy } from '../../platform/common/numbers';
+import { convertNumeralsToDigits } from './numerals';
 
 const FRACTION_VALUES: Record<string, number> = { '½': 0.5, '¼': 0.25, '¾': 0.75 };
 const MAX_TIMER_SECONDS = 12 * 3600;
@@ -15,8 +16,8 @@ const UNITS = [
 /** Excludes longer words and «ч. л.», a teaspoon. */
 const UNIT_END = String.raw`(?![a-zа-яё]|\.? ?л(?:\.|ожк|(?![а-яё])))`;
 
-/** Regular expression source for one number with its unit. */
-export const DURATION_PART = `(?:${NUMBER}) ?(?:${UNITS.map(({ names }) => names).join('|')})${UNIT_END}`;
+/** Regular expression source for one number with its unit, or for "1h30". */
+export const DURATION_PART = `(?:${NUMBER}) ?(?:${UNITS.map(({ names }) => names).join('|')})${UNIT_END}(?:(?<=[hч])[0-5]\\d(?!\\d| ?[mм]))?`;
 
 const DURATION_PATTERN = new RegExp(
   String.raw`(?<![\d/]|\d[.,])(${NUMBER})(?:${RANGE_SEPARATOR}(${NUMBER}))?[ -]?(?:more )?(?:${UNITS.map(({ names }) => `(${names})`).join('|')})${UNIT_END}`,
@@ -26,33 +27,27 @@ const RANGE_GAP_PATTERN = /^\.? ?([-–—]|to|до) ?$/;
 const ISO_DURATION_PATTERN =
   /^P(?:\d+Y)?(?:\d+M)?(?:([\d.]+)D)?(?:T(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?)?$/i;
 
-/** Compound numerals precede their parts. */
-// prettier-ignore
-const NUMERALS: readonly [string, number][] = [
-  ['twenty[ -]five|двадцать пять', 25], ['thirty[ -]five|тридцать пять', 35], ['forty[ -]five|сорок пять', 45],
-  ['two|a couple(?: of)?|дв[ае]|двух|пару', 2], ['three|три|тр[её]х', 3], ['four|четыре', 4], ['five|пят[ьи]', 5],
-  ['six|шест[ьи]', 6], ['seven|сем[ьи]', 7], ['eight|восемь', 8], ['nine|девят[ьи]', 9], ['ten|десят[ьи]', 10],
-  ['twelve|двенадцат[ьи]', 12], ['fifteen|пятнадцат[ьи]', 15], ['twenty|двадцат[ьи]', 20], ['thirty|тридцат[ьи]', 30],
-  ['forty|сорока?', 40], ['fifty|пятьдесят', 50], ['sixty', 60], ['ninety', 90],
-];
-
 /** Other spellings of a duration, and their equivalent as digits before a unit. */
 const REWRITES: readonly [RegExp, string][] = [
+  [/\b(an|one) hour and a quarter/gi, '75 min'],
+  [/\b3[ -]quarters of an hour|3 четверти часа/gi, '45 min'],
+  [/\bquarter(?: of an|-| ) ?hour|четверт[ьи] часа/gi, '15 min'],
+  [/\b(a|one) minute and a half|полторы минуты/gi, '90 sec'],
+  [/\bone(?= and a half| (?:or|to) \d)/gi, '1'],
+  [/(\d)(?: or so|-?(?:ти|х|ми)(?= ))/gi, '$1'],
+  [/(\d):([0-5]\d) ?(?:hours?|hrs?|h|ч)(?![a-zа-я])/gi, '$1 h $2 min'],
+  [/минуток/gi, 'минут'],
   [/\ban hour and a half|полтора часа|полутора часов|часа полтора/gi, '90 min'],
   [/\bhalf an hour|полчаса|получаса/gi, '30 min'],
   [/\bhalf a minute|полминуты/gi, '30 sec'],
   [/\b(an|one) hour|(около|в течение) часа|на час(?![а-яё])/gi, '1 hour'],
   [/\b(a|one|another) minute|(около|в течение) минуты|(ещё|еще|одну|на) минуту/gi, '1 min'],
-  ...NUMERALS.map(([words, value]): [RegExp, string] => [
-    new RegExp(`(?<![a-zа-яё])(?:${words})(?![a-zа-яё])`, 'gi'),
-    String(value),
-  ]),
   [/(\d) and a half/gi, '$1½'],
   [
     /(?<![\d½¼¾] ?)(минуты?|секунды?|часа|часов) (?:на |по |через )?(\d{1,3}(?: ?[-–—] ?\d{1,3})?)/gi,
     '$2 $1',
   ],
-  [/(\d ?[hч]) ?([0-5]\d)(?!\d| ?[mм°])/gi, '$1 $2 min'],
+  [/(\d ?(?:hrs?|[hч])) ?([0-5]\d)(?: ?м(?![а-я])|(?!\d| ?[mм°]))/gi, '$1 $2 min'],
 ];
 
 interface DurationRange {
@@ -71,7 +66,7 @@ function parseNumber(text: string): number {
 function findDurations(sourceText: string): DurationRange[] {
   const text = REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    sourceText.replace(/\s+/g, ' '),
+    convertNumeralsToDigits(sourceText.replace(/\s+/g, ' ')),
   );
   const durations: DurationRange[] = [];
   let previous = { endIndex: 0, unitSeconds: 0, isUpperBound: false };

@@ -100,7 +100,7 @@ describe('scaleIngredient', () => {
     ['2 egg whites', 2, '4 egg whites'],
     ['1 tsp black pepper', 2, '2 tsp black pepper'],
     ['1 cup plus 2 tbsp 2% milk', 2, '2 cups plus 4 tbsp 2% milk'],
-    ['a handful of spinach', 2, 'a handful of spinach × 2'],
+    ['a handful of spinach', 2, '2 handfuls of spinach'],
     ['1/8 tsp cayenne', 0.5, '1 pinch cayenne'],
     ['3/4 cup milk', 0.5, '6 tbsp milk'],
     ['1 tablespoon oil', 1 / 3, '1 tsp oil'],

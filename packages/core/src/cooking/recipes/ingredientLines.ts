@@ -3,19 +3,38 @@ import { computeLineGrams, parseIngredientLine } from '../../food/parsing/parseI
 import type { ParserOptions } from '../../food/parsing/parserTypes';
 import { roundTo } from '../../platform/common/numbers';
 import { isLineUncertain } from './lineUncertainty';
-import { RECIPE_GRAMS_RANGE, type RecipeFood, type RecipeIngredient } from './recipe';
+import {
+  RECIPE_GRAMS_RANGE,
+  type EatenPart,
+  type RecipeFood,
+  type RecipeIngredient,
+} from './recipe';
 
-const EQUIPMENT_PART = { share: 0, reason: 'notFood' } as const;
+/** A line that offers a substitute for its neighbor. */
+const ALTERNATIVE_LINE = /^\(?(or|или|либо) | (or|или|либо):?$/i;
+/** A conjunction outside parentheses, before an amount or a Russian name with one. */
+const FOOD_SEPARATOR =
+  /(?:,? (?:and|plus|и|&|\+) |[,;] )(?=[\d¼-¾⅐-⅞]|[а-яё ]{3,30}[—–-] ?\d)(?![^(]{0,200}\))/i;
+/** The amounts after these words describe a substitute or a preparation, not further ingredients. */
+const QUALIFYING_CLAUSE = / (or|from|with|или|из) [^(]{0,80}\d/i;
+const MAX_LINE_FOOD_COUNT = 6;
 const SECTION_HEADING_PATTERN = /^(\D.{0,198}):$/;
 
 export function createFoodSnapshot({ id, name, per100g }: Food): RecipeFood {
   return { id, name, per100g };
 }
 
+/** Returns the part of a line that adds nothing to the dish, whatever the steps say. */
+function findExcludedPart(line: string, isEquipment: boolean): EatenPart | null {
+  if (isEquipment) return { share: 0, reason: 'notFood' };
+  return ALTERNATIVE_LINE.test(line) ? { share: 0, reason: 'alternative' } : null;
+}
+
 /** Parses `line` and matches its food. */
 export function matchIngredientLine(line: string, options: ParserOptions): RecipeIngredient {
   const parsed = parseIngredientLine(line, options);
   const { quantity, unit, grams, food } = parsed;
+  const eaten = findExcludedPart(line, parsed.isEquipment);
   return {
     line,
     section: null,
@@ -23,9 +42,19 @@ export function matchIngredientLine(line: string, options: ParserOptions): Recip
     unit,
     grams,
     food: food && createFoodSnapshot(food),
-    ...(parsed.isEquipment && { eaten: EQUIPMENT_PART }),
+    ...(eaten && { eaten }),
     ...(isLineUncertain(line, parsed) && { isUncertain: true }),
   };
+}
+
+/** Matches `line`, or each part of a line that gives amounts of several foods: "1 carrot and 1 leek". */
+export function matchLineFoods(line: string, options: ParserOptions): RecipeIngredient[] {
+  const texts = line.split(FOOD_SEPARATOR);
+  const isList =
+    texts.length > 1 && texts.length <= MAX_LINE_FOOD_COUNT && !QUALIFYING_CLAUSE.test(line);
+  const parts = isList ? texts.map((text) => matchIngredientLine(text.trim(), options)) : [];
+  const foodIds = parts.flatMap(({ food, quantity }) => (food && quantity ? food.id : []));
+  return new Set(foodIds).size === texts.length ? parts : [matchIngredientLine(line, options)];
 }
 
 /** Matches each non-empty line. A line that ends in ":" is the section of the lines below it. */
@@ -39,7 +68,8 @@ export function matchIngredientLines(
     const line = text.replace(/^\s*(?:[-–—*]\s|[•·▢□☐])/, '').trim();
     const heading = SECTION_HEADING_PATTERN.exec(line)?.[1]?.trim();
     if (heading) section = heading;
-    return heading || line === '' ? [] : { ...matchIngredientLine(line, options), section };
+    if (heading || line === '') return [];
+    return matchLineFoods(line, options).map((ingredient) => ({ ...ingredient, section }));
   });
 }
 
@@ -90,7 +120,7 @@ export function assignEatenShare(
 ): RecipeIngredient {
   if (share !== null) return { ...ingredient, eaten: { share, reason: 'manual' } };
   const { eaten, ...wholeIngredient } = ingredient;
-  return !ingredient.food && parseIngredientLine(ingredient.line).isEquipment
-    ? { ...ingredient, eaten: EQUIPMENT_PART }
-    : wholeIngredient;
+  const { line, food } = ingredient;
+  const excludedPart = findExcludedPart(line, !food && parseIngredientLine(line).isEquipment);
+  return excludedPart ? { ...ingredient, eaten: excludedPart } : wholeIngredient;
 }

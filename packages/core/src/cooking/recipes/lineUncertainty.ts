@@ -1,11 +1,12 @@
+import { PLANT_QUALIFIER } from '../../food/parsing/ingredients/ingredientForm';
 import type { ParsedIngredientLine } from '../../food/parsing/parseIngredientLine';
 
 /** A choice that the line leaves to the cook is ignored while it changes the recipe by less. */
 const MIN_OPEN_CHOICE_KCAL = 150;
 const MIN_WIDE_RANGE_RATIO = 1.5;
-const OPEN_CHOICE = /\boptional\b|if desired|of (your )?choice|по желанию|на выбор/i;
+const OPEN_CHOICE =
+  /\boptional\b|if desired|of (your )?choice|your favou?rite|по желанию|на выбор/i;
 const EXTRA_AMOUNT = /\b(more|extra|additional) (for|to|if)\b.*/i;
-const PLANT_QUALIFIER = /\b(vegan|plant[ -]based|dairy[ -]free|non-?dairy|meatless)\b|веганск/i;
 
 function isSubstituteMatchedToOriginal({ name, food }: ParsedIngredientLine): boolean {
   return food !== null && PLANT_QUALIFIER.test(name) && (food.per100g.cholesterol ?? 0) > 0;

@@ -45,10 +45,13 @@ const eatenPartSchema = z.object({
     'refuse',
     'rendered',
     'notFood',
+    'alternative',
     'manual',
   ]),
   /** For `refuse`, the share of the edible part's fat that remains after rendering. */
   fatShare: z.number().min(0).max(1).optional(),
+  /** For `frying`, the estimated mass when the line states no amount. */
+  grams: gramsSchema.optional(),
 });
 export type EatenPart = z.infer<typeof eatenPartSchema>;
 

@@ -23,8 +23,8 @@ export interface RecipeNutrition {
   unmatchedCount: number;
 }
 
-export function isIngredientMatched(ingredient: RecipeIngredient): boolean {
-  return ingredient.eaten?.share === 0 || (ingredient.food !== null && ingredient.grams !== null);
+export function isIngredientMatched({ food, grams, eaten }: RecipeIngredient): boolean {
+  return eaten?.share === 0 || (food !== null && (eaten?.grams ?? grams) !== null);
 }
 
 /** Returns the mass and the composition of what is eaten of `ingredient`. */
@@ -33,7 +33,7 @@ function getEatenPortion({ food, grams, eaten }: RecipeIngredient): {
   per100g?: Nutrients;
 } {
   const isRendered = eaten?.reason === 'rendered';
-  const edibleGrams = (grams ?? 0) * (isRendered ? 1 : (eaten?.share ?? 1));
+  const edibleGrams = eaten?.grams ?? (grams ?? 0) * (isRendered ? 1 : (eaten?.share ?? 1));
   const fatShare = isRendered ? eaten.share : eaten?.fatShare;
   if (!food || fatShare === undefined) return { grams: edibleGrams, per100g: food?.per100g };
   const { kcal, fat, saturatedFat } = food.per100g;

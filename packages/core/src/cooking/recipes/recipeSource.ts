@@ -1,6 +1,7 @@
 import type { Recipe, RecipeContent } from './recipe';
 
-const TRACKING_PARAMETER = /^(utm_\w+|fbclid|gclid|yclid|igsh(id)?|si|ref|feature)(=|$)/;
+const TRACKING_PARAMETER =
+  /^(utm_\w+|fbclid|gclid|yclid|igsh(id)?|si|ref|feature|mc_[ce]id|_[rt]|is_from_webapp|sender_device|mibextid|smid)(=|$)/;
 
 /** Equal for addresses that differ only in scheme, "www.", fragment or tracking parameters. */
 function getUrlKey(url: string): string {

@@ -21,7 +21,8 @@ const SIZED_PACKAGE = /^[\d.]+[ -]?(?:g|ml|oz|ounce)\.? (?:can|tin|jar|pack(?:ag
 function findLineAmounts(line: string): TextAmount[] {
   const { measure } = readLineStructure(scanTokens(line).map(classifyToken));
   const mainAmount = findTextAmounts(line).find(
-    ({ start, values }) => measure && start >= measure.start && values[0] === measure.quantity,
+    ({ start, values }) =>
+      measure && start >= measure.start && values[0] === (measure.quantity ?? 1),
   );
   if (!measure || !mainAmount) return [];
   const furtherAmounts = findStepAmounts(line).filter(({ start, end, unit, isNumeral }) => {
@@ -37,7 +38,7 @@ function scaleLine({ line, grams }: RecipeIngredient, factor: number, language: 
   const factorText = formatQuantity(factor, null, language).text;
   if (SIZED_PACKAGE.test(line)) return `${factorText} × ${line}`;
   const amounts = findLineAmounts(line);
-  // An amount without a number, as in "a handful of basil".
+  // An amount without a number, as in "handful of basil".
   return amounts.length === 0 && grams
     ? `${line} × ${factorText}`
     : scaleTextAmounts(line, amounts, factor, { language, isObject: false });
@@ -50,11 +51,12 @@ export function scaleIngredient(
   language: Language,
 ): RecipeIngredient {
   if (factor === 1) return ingredient;
-  const { quantity, grams } = ingredient;
+  const { quantity, grams, eaten } = ingredient;
   return {
     ...ingredient,
     line: scaleLine(ingredient, factor, language),
     quantity: quantity && quantity * factor,
     grams: grams && roundTo(grams * factor, 2),
+    ...(eaten?.grams && { eaten: { ...eaten, grams: Math.round(eaten.grams * factor) } }),
   };
 }

@@ -22,6 +22,7 @@ test.each([
   ['Boil 200 g spaghetti for 8-10 minutes.', 'Boil 600 g spaghetti for 8-10 minutes.'],
   ['Beat two large eggs with 1 clove garlic.', 'Beat 6 large eggs with 3 cloves garlic.'],
   ['Add half a cup of water.', 'Add 1½ cups of water.'],
+  ['Add a cup of water and 2 of the olives.', 'Add 3 cups of water and 6 of the olives.'],
   ['Reserve 1/2 cup of the water.', 'Reserve 1½ cups of the water.'],
   ['Add 1 tbsp oil to a 2-quart saucepan.', 'Add 3 tbsp oil to a 2-quart saucepan.'],
 ])('"%s" is tripled', (step, expected) => {

@@ -7,7 +7,8 @@ import { findStepAmounts } from './stepAmounts';
 import type { TextAmount } from './textAmounts';
 
 /** What may separate an amount from its ingredient: up to two modifiers, as in "2 large ripe". */
-const MODIFIER_GAP = /^ (?:(?!(?:and|or|then|with|in|to|for|the|и|с|в|на) )[a-zа-яё-]+ ){0,2}$/i;
+const MODIFIER_GAP =
+  /^ (?:of the )?(?:(?!(?:and|or|then|with|in|to|for|the|и|с|в|на) )[a-zа-яё-]+ ){0,2}$/i;
 
 /** Words by which a step refers to ingredients without naming them, and the ids of their foods. */
 const GROUP_REFERENCES = [

@@ -15,7 +15,7 @@ interface RecipeFormatters {
 
 export function useRecipeFormatters(): RecipeFormatters {
   const { t } = useTranslation('recipes');
-  const { formatKcal } = useFormatters();
+  const { formatGrams, formatKcal } = useFormatters();
 
   function formatDuration(seconds: number): string {
     const parts = [
@@ -42,7 +42,8 @@ export function useRecipeFormatters(): RecipeFormatters {
       .join(' · ');
   }
 
-  function formatEatenPart({ reason, share }: EatenPart): string {
+  function formatEatenPart({ reason, share, grams }: EatenPart): string {
+    if (grams !== undefined) return t('eaten.estimate', { mass: formatGrams(grams) });
     return t(`eaten.${reason}`, { percent: Math.round(100 * share) });
   }
 

@@ -37,10 +37,10 @@ function IngredientRow({
     if (eaten?.share === 0) return formatEatenPart(eaten);
     if (!food) return t('editor.chooseFood');
     const name = food.name[language];
-    if (grams === null) return t('editor.enterGrams', { name });
-    if (grams === 0) return name;
+    if (!isIngredientMatched(ingredient)) return t('editor.enterGrams', { name });
+    if (!grams && !eaten?.grams) return name;
     const kcal = formatKcal(computeIngredientKcal(ingredient));
-    return [name, formatGrams(grams), eaten && formatEatenPart(eaten), kcal]
+    return [name, grams && formatGrams(grams), eaten && formatEatenPart(eaten), kcal]
       .filter(Boolean)
       .join(' · ');
   }
