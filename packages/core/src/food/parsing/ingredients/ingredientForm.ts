@@ -45,8 +45,10 @@ export function selectIngredientForm(
   lexicon: Lexicon,
 ): FoodMatch {
   const name = joinWords(nameWords);
-  const substituteId = PLANT_QUALIFIER.test(name) && findPlantSubstituteId(match.food);
-  const substitute = lexicon.catalog.getFood(substituteId || '');
+  // "Vegan or regular butter" may be dairy.
+  const isPlantBased = PLANT_QUALIFIER.test(name) && !hasWord(lineWords, /^(or|или)$/);
+  const substitute =
+    isPlantBased && lexicon.catalog.getFood(findPlantSubstituteId(match.food) ?? '');
   if (substitute) return { ...match, food: substitute, confidence: 'low' };
   const isPrecooked =
     PRECOOKED_FOOD.test(joinWords(lineWords)) ||
