@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getDayHour } from '../../platform/common/dayStart';
+import { sumBy } from '../../platform/common/numbers';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS);
@@ -12,6 +13,13 @@ export const MEAL_SHARES: Record<Meal, number> = {
   dinner: 0.3,
   snack: 0.1,
 };
+
+/** Returns the integer share of `dailyAmount` for `meal`. The four shares add up to `dailyAmount`. */
+export function computeMealShare(dailyAmount: number, meal: Meal): number {
+  const sumShares = (mealCount: number): number =>
+    Math.round(dailyAmount * sumBy(MEALS.slice(0, mealCount), (name) => MEAL_SHARES[name]));
+  return sumShares(MEALS.indexOf(meal) + 1) - sumShares(MEALS.indexOf(meal));
+}
 
 const MEAL_END_HOURS: Record<Meal, number> = { breakfast: 11, lunch: 16, dinner: 22, snack: 24 };
 

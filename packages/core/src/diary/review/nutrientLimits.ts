@@ -27,7 +27,11 @@ export interface NutrientReport extends NutrientLimit, KnownAmount, NutrientSour
   isExceeded: boolean;
 }
 
-const MIN_WHOLE_NUMBER_LIMIT = 20;
+const MIN_WHOLE_NUMBER_LIMIT = 50;
+/** Cholesterol is left out: two eggs exceed its reference, which is no longer a dietary guideline. */
+const ALWAYS_CHECKED_NUTRIENTS = DETAIL_NUTRIENT_KEYS.filter(
+  (key) => NUTRIENTS[key].group === 'limited' && key !== 'cholesterol',
+);
 
 /** Amounts are shown and compared with this many decimals. */
 export function getLimitDecimalCount(limit: number): number {
@@ -87,9 +91,8 @@ export function reportNutrients(
     };
   }
 
-  const untrackedReports = DETAIL_NUTRIENT_KEYS.filter(
-    (key) =>
-      NUTRIENTS[key].group === 'limited' && !trackedLimits.some(({ nutrient }) => nutrient === key),
+  const untrackedReports = ALWAYS_CHECKED_NUTRIENTS.filter(
+    (key) => !trackedLimits.some(({ nutrient }) => nutrient === key),
   ).map((nutrient) =>
     buildReport({ nutrient, kind: 'maximum', isPinned: false, limit: defaults[nutrient] }),
   );

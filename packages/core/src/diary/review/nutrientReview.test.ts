@@ -1,5 +1,6 @@
 import { createQuickEntry } from '@tarelka/dev-fakes/quickEntries';
 import { expect, test } from 'vitest';
+import { MEALS } from '../entries/meals';
 import {
   computeMealTargets,
   computeTargetPercent,
@@ -52,6 +53,16 @@ test('an unknown amount is imputed from the energy of its entry', () => {
 
 test('a meal is compared with its share of the targets', () => {
   expect(computeMealTargets(targets, 'lunch')).toMatchObject({ kcal: 700, proteinG: 35 });
+});
+
+test('the meal targets add up to the daily target', () => {
+  const shares = MEALS.map((meal) => computeMealTargets({ ...targets, kcal: 1410 }, meal).kcal);
+  expect(shares).toEqual([353, 493, 423, 141]);
+});
+
+test('the energy of a source is the sum that its entries show', () => {
+  const entry = createQuickEntry(date, { kcal: 77.5 }, 'Rye bread');
+  expect(findNutrientSources([entry, entry], 'kcal').topSources[0].amount).toBe(78 + 78);
 });
 
 test('a percent rounds down and is null without an amount or a target', () => {

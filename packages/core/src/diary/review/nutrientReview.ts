@@ -4,7 +4,8 @@ import { buildRecord, groupBy } from '../../platform/common/collections';
 import type { LocalizedText } from '../../platform/common/language';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import type { EntryDraft } from '../entries/entry';
-import { MEAL_SHARES, type Meal } from '../entries/meals';
+import { sumEntryKcal } from '../entries/entryTotals';
+import { computeMealShare, type Meal } from '../entries/meals';
 import { getFoodKey } from '../entries/recentFoods';
 import { TARGET_KEY_BY_NUTRIENT, TARGET_KEYS, type Targets } from '../targets/targets';
 
@@ -24,9 +25,9 @@ export function findNutrientSources(
   const foods = [...groupBy(entries, getFoodKey).values()].flatMap((foodEntries) => {
     const amounts = foodEntries.map(({ content }) => content.nutrients[nutrient] ?? null);
     const name = foodEntries[0]?.name;
-    return name
-      ? { name, amount: sumBy(amounts, (amount) => amount ?? 0), isUnknown: amounts.includes(null) }
-      : [];
+    const amount =
+      nutrient === 'kcal' ? sumEntryKcal(foodEntries) : sumBy(amounts, (value) => value ?? 0);
+    return name ? { name, amount, isUnknown: amounts.includes(null) } : [];
   });
   return {
     topSources: foods
@@ -56,7 +57,7 @@ export function imputeTotals(entries: readonly EntryDraft[], targets: Targets): 
 }
 
 export function computeMealTargets(targets: Targets, meal: Meal): Targets {
-  return buildRecord(TARGET_KEYS, (key) => Math.round(targets[key] * MEAL_SHARES[meal]));
+  return buildRecord(TARGET_KEYS, (key) => computeMealShare(targets[key], meal));
 }
 
 /** Rounds down, so that a gap never reads as 70%. Null for an unknown amount or a target of 0. */

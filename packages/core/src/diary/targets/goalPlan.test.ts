@@ -23,9 +23,16 @@ test.each([
   expect(computeTargets({ ...INPUTS, ...inputs }, 2026).kcal).toBe(expected);
 });
 
-test('offered paces are at most 1% of the weight', () => {
-  expect(listPaceOptions(INPUTS, 'metric')).toEqual([0.25, 0.5, 0.7]);
-  expect(listPaceOptions({ ...INPUTS, weightKg: 100 }, 'metric')).toEqual([0.25, 0.5, 0.75, 1]);
+test.each([
+  ['are at most 1% of the weight', { activity: 1.9 }, 'metric', [0.25, 0.45, 0.5, 0.7]],
+  ['reach 1 kg at 100 kg', { weightKg: 100 }, 'metric', [0.25, 0.45, 0.5, 0.75, 1]],
+  ['end at the calorie floor', { activity: 1.2 }, 'metric', [0.25, 0.43]],
+  ['list 1 lb once', { activity: 1.9, paceKgPerWeek: null }, 'imperial', [0.23, 0.45, 0.68]],
+])('offered paces %s', (_name, inputs, unitSystem, expected) => {
+  const options = listPaceOptions({ ...INPUTS, ...inputs }, 2026, unitSystem);
+  expect(options.map(({ actualKgPerWeek }) => actualKgPerWeek)).toEqual(
+    expected.map((pace) => expect.closeTo(pace, 1.9)),
+  );
 });
 
 test('10 kg at 0.5 kg a week take 20 weeks, and longer at the floor', () => {

@@ -25,18 +25,45 @@ const PACE_STEPS: Record<UnitSystem, readonly number[]> = {
   imperial: [0.5, 1, 1.5, 2],
 };
 const MAX_GAIN_STEP_COUNT = 2;
+/** Paces whose targets differ by less are offered as one. */
+const MIN_PACE_DIFFERENCE_KCAL = 25;
 
 /** Lists the paces in kg a week, slowest first, that are at most 1% of the weight. */
-export function listPaceOptions(
-  { goal, weightKg }: FormulaInputs,
-  unitSystem: UnitSystem,
-): number[] {
+function listAllowedPaces({ goal, weightKg }: FormulaInputs, unitSystem: UnitSystem): number[] {
   const maxPace =
     Math.floor((10 * getMaxPaceKgPerWeek(weightKg)) / convertWeightToKg(1, unitSystem)) / 10;
   const paces = PACE_STEPS[unitSystem]
     .slice(0, goal === 'gain' ? MAX_GAIN_STEP_COUNT : undefined)
     .map((pace) => convertWeightToKg(Math.min(pace, maxPace), unitSystem));
   return [...new Set(paces)];
+}
+
+interface PaceOption {
+  /** Null selects the default adjustment of the goal. */
+  paceKgPerWeek: number | null;
+  kcal: number;
+  /** The pace that `kcal` gives, which the floor may reduce. */
+  actualKgPerWeek: number;
+}
+
+/** Lists the paces to offer, slowest first. Of similar ones the selected pace wins, then the default. */
+export function listPaceOptions(
+  inputs: FormulaInputs,
+  currentYear: number,
+  unitSystem: UnitSystem,
+): PaceOption[] {
+  const options: PaceOption[] = [];
+  for (const paceKgPerWeek of [
+    inputs.paceKgPerWeek ?? null,
+    null,
+    ...listAllowedPaces(inputs, unitSystem),
+  ]) {
+    const { kcal, tdee } = computeEnergyBreakdown({ ...inputs, paceKgPerWeek }, currentYear);
+    if (options.some((other) => Math.abs(other.kcal - kcal) < MIN_PACE_DIFFERENCE_KCAL)) continue;
+    const changeKcal = Math.max(0, inputs.goal === 'lose' ? tdee - kcal : kcal - tdee);
+    options.push({ paceKgPerWeek, kcal, actualKgPerWeek: (7 * changeKcal) / KCAL_PER_KG });
+  }
+  return options.sort((first, second) => first.actualKgPerWeek - second.actualKgPerWeek);
 }
 
 /** True when the default protein exceeds 35% of the calories and the goal weight would lower it. */
@@ -89,6 +116,22 @@ export interface Milestone {
   expectedDate: LocalDate | null;
 }
 
+/** `inputs.weightKg` is the current weight, and `inputs.goal` the direction to `weightKg`. */
+export function projectMilestone(
+  inputs: FormulaInputs,
+  weightKg: number,
+  today: LocalDate,
+  fixedKcal?: number,
+): Milestone {
+  const direction = inputs.goal === 'gain' ? 1 : -1;
+  const isReached = direction * (weightKg - inputs.weightKg) <= REACHED_TOLERANCE_KG;
+  return {
+    weightKg,
+    isReached,
+    expectedDate: isReached ? null : projectGoalDate(inputs, weightKg, today, fixedKcal),
+  };
+}
+
 export interface GoalProgress extends Milestone {
   startWeightKg: number;
   currentWeightKg: number;
@@ -113,16 +156,8 @@ export function computeGoalProgress(
   const step =
     MILESTONE_STEPS.find((candidate) => candidate * MAX_MILESTONE_COUNT >= Math.floor(distance)) ??
     distance;
-
-  function createMilestone(weightKg: number): Milestone {
-    const isReached = direction * (weightKg - inputs.weightKg) <= REACHED_TOLERANCE_KG;
-    return {
-      weightKg,
-      isReached,
-      expectedDate: isReached ? null : projectGoalDate(inputs, weightKg, today, fixedKcal),
-    };
-  }
-
+  const createMilestone = (weightKg: number): Milestone =>
+    projectMilestone(inputs, weightKg, today, fixedKcal);
   const finalMilestone = createMilestone(goal.weightKg);
   const earlierMilestones = Array.from(
     { length: Math.max(0, Math.round(distance / step) - 1) },

@@ -12,3 +12,15 @@ export function orderMacros<Key extends string>(
     .filter((key) => key !== fatKey)
     .flatMap((key) => (key === carbsKey ? [fatKey, key] : [key]));
 }
+
+/** Applies `orderMacros` to `items`, which have distinct nutrients. */
+export function orderByNutrient<Item extends { nutrient: string }>(
+  items: readonly Item[],
+  language: Language,
+): Item[] {
+  const keys = orderMacros(
+    items.map(({ nutrient }) => nutrient),
+    language,
+  );
+  return keys.flatMap((key) => items.find(({ nutrient }) => nutrient === key) ?? []);
+}

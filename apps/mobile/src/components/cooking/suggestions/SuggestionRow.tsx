@@ -12,12 +12,12 @@ import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { logEntries } from '../../../stores/diary/entries/diaryStore';
 import { AmountSheet } from '../../food/foods/AmountSheet';
+import { FoodIcon } from '../../food/foods/FoodIcon';
 import { IconButton } from '../../ui/Button';
-import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/List';
 import { RecipeCover } from '../recipes/RecipeCover';
 
-const PICTURE_SIZE = 36;
+const PICTURE_SIZE = 32;
 const SHOWN_NUTRIENT_COUNT = 2;
 
 interface SuggestionRowProps {
@@ -71,7 +71,7 @@ export function SuggestionRow({
         subtitle={subtitleLines.join('\n')}
         leading={
           isFood ? (
-            <IconTile name="restaurant-outline" color={suppliedNutrients[0]} size={PICTURE_SIZE} />
+            <FoodIcon name={portion.food.name} />
           ) : (
             <RecipeCover recipe={portion.recipe} size={PICTURE_SIZE} />
           )

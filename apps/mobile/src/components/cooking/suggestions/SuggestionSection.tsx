@@ -65,9 +65,9 @@ export function SuggestionSection({ date, meal, day }: SuggestionSectionProps): 
   const query = useSuggestions(section, day, aiCandidates);
   const remainingKcal = day.targets.kcal - Math.round(day.totals.kcal);
 
-  const aiSuggestionRequest = useAction(async ({ context, ruleSuggestions }: SuggestionList) => {
+  const aiSuggestionRequest = useAction(async ({ ruleSuggestions }: SuggestionList) => {
     const candidates = await requestAiCandidates(
-      context,
+      section,
       [...aiCandidates, ...ruleSuggestions].map(({ id }) => id),
     );
     if (candidates?.length === 0) showToast({ message: t('suggestions.noAiResult') });

@@ -1,13 +1,13 @@
 import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
-import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteEntries } from '../../../stores/diary/entries/diaryStore';
-import { useToday } from '../../../stores/platform/common/clockStore';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
-import { CopySheet, type CopyDirection } from './CopySheet';
+import { CopySourceSheet } from './CopySourceSheet';
+import { DestinationSheet } from './DestinationSheet';
 import { NewSavedMealSheet } from './SavedMealSheet';
 
 interface DiaryMenuProps {
@@ -29,22 +29,21 @@ export function DiaryMenu({
   onClose,
 }: DiaryMenuProps): ReactElement {
   const { t } = useTranslation('diary');
-  const today = useToday();
-  const [copyDirection, setCopyDirection] = useState<CopyDirection | null>(null);
-  const [isSavingMeal, setIsSavingMeal] = useState(false);
+  const [sheet, setSheet] = useState<'saveMeal' | 'copyFrom' | 'copyTo' | null>(null);
 
-  if (isSavingMeal) return <NewSavedMealSheet entries={entries} onClose={onClose} />;
-  if (copyDirection) {
-    const destinationDate = date < today ? today : addDays(date, 1);
+  if (sheet === 'saveMeal') return <NewSavedMealSheet entries={entries} onClose={onClose} />;
+  if (sheet === 'copyFrom')
+    return <CopySourceSheet destination={{ date, meal }} onClose={onClose} />;
+  if (sheet === 'copyTo')
     return (
-      <CopySheet
-        direction={copyDirection}
-        selection={{ date, meal }}
-        initialDate={copyDirection === 'from' ? addDays(date, -1) : destinationDate}
+      <DestinationSheet
+        operation="copy"
+        sourceDate={date}
+        entries={entries}
+        onDone={onClose}
         onClose={onClose}
       />
     );
-  }
 
   const openRoute = (pathname: string) => () => router.push({ pathname, params: { date, meal } });
   const mealItems: MenuItem[] = [
@@ -52,7 +51,7 @@ export function DiaryMenu({
       title: t('savedMeal.create'),
       icon: 'bookmark-outline',
       keepsMenuOpen: true,
-      onPress: () => setIsSavingMeal(true),
+      onPress: () => setSheet('saveMeal'),
     },
     { title: t('menu.saveAsRecipe'), icon: 'book-outline', onPress: openRoute('/recipes/new') },
     {
@@ -67,7 +66,7 @@ export function DiaryMenu({
       title: t('copy.to'),
       icon: 'copy-outline',
       keepsMenuOpen: true,
-      onPress: () => setCopyDirection('to'),
+      onPress: () => setSheet('copyTo'),
     },
     { title: t('menu.showPlate'), icon: 'pie-chart-outline', onPress: openRoute('/review') },
     ...(meal ? mealItems : []),
@@ -83,7 +82,7 @@ export function DiaryMenu({
       title: t('copy.from'),
       icon: 'repeat-outline',
       keepsMenuOpen: true,
-      onPress: () => setCopyDirection('from'),
+      onPress: () => setSheet('copyFrom'),
     },
     ...(entries.length > 0 ? entryItems : []),
   ];

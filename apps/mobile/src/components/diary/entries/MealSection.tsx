@@ -1,7 +1,7 @@
 import type { DiaryEntry, DiarySection } from '@tarelka/core/diary/entries/entry';
 import { findEarliestTimeMs } from '@tarelka/core/diary/entries/entryTime';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
-import { MEAL_SHARES } from '@tarelka/core/diary/entries/meals';
+import { computeMealShare } from '@tarelka/core/diary/entries/meals';
 import { groupEntriesByPhoto } from '@tarelka/core/diary/entries/photoGroups';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -57,7 +57,7 @@ export function MealSection({
           <AppText variant="small" color="secondary" isNumeric>
             {t('ofTarget', {
               value: formatNumber(sumEntryKcal(entries)),
-              target: formatKcal(dailyTargetKcal * MEAL_SHARES[section.meal]),
+              target: formatKcal(computeMealShare(dailyTargetKcal, section.meal)),
             })}
           </AppText>
         </Column>

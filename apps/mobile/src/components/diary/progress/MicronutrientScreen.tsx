@@ -1,6 +1,7 @@
 import type { KnownAmount } from '@tarelka/core/diary/entries/nutrientCoverage';
 import { getPeriodRange, PERIOD_DAY_COUNTS } from '@tarelka/core/diary/progress/periods';
 import { getReferenceIntakes } from '@tarelka/core/diary/progress/referenceIntakes';
+import { getLimitDecimalCount } from '@tarelka/core/diary/review/nutrientLimits';
 import { computeTargetPercent } from '@tarelka/core/diary/review/nutrientReview';
 import { getDefaultLimitKind } from '@tarelka/core/diary/targets/trackedNutrients';
 import {
@@ -31,8 +32,6 @@ import { Screen } from '../../ui/Screen';
 import { MeterRow } from './MeterRow';
 import { PeriodStepper } from './PeriodStepper';
 
-const MIN_ROUNDED_REFERENCE = 50;
-
 interface MicronutrientRowProps extends KnownAmount {
   nutrient: DetailNutrientKey;
   reference: number;
@@ -49,7 +48,7 @@ function MicronutrientRow({
   const { t } = useTranslation(['progress', 'common']);
   const { formatNumber } = useFormatters();
   const { unit } = NUTRIENTS[nutrient];
-  const decimalCount = reference < MIN_ROUNDED_REFERENCE ? 1 : 0;
+  const decimalCount = getLimitDecimalCount(reference);
   const amountText = amount === null ? '—' : formatNumber(amount, decimalCount);
   const caption =
     amount === null

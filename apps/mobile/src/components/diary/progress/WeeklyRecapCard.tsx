@@ -9,7 +9,7 @@ import {
   updateDiarySettings,
   useDiarySettings,
 } from '../../../stores/diary/entries/diarySettingsStore';
-import { useWeeklyRecap } from '../../../stores/diary/progress/weekStore';
+import { useWeeklyRecap } from '../../../stores/diary/progress/progressStore';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -18,11 +18,11 @@ import { FigureRow } from './FigureRow';
 
 const MIN_LOGGED_DAY_COUNT = 2;
 
-function RecapContent({ weekStart }: { weekStart: LocalDate }): ReactElement | null {
+function RecapContent({ today }: { today: LocalDate }): ReactElement | null {
   const { t } = useTranslation('progress');
   const { language, formatDate, formatGrams, formatKcal } = useFormatters();
   const { formatWeightChange } = useWeightUnit();
-  const recap = useWeeklyRecap(weekStart).data;
+  const recap = useWeeklyRecap(today).data;
   if (!recap || recap.loggedDayCount < MIN_LOGGED_DAY_COUNT) return null;
   const { averages, targets, loggedDayCount, weightChangeKg } = recap;
   const [kcal, targetKcal] = [Math.round(averages.kcal ?? 0), Math.round(targets.kcal)];
@@ -35,7 +35,7 @@ function RecapContent({ weekStart }: { weekStart: LocalDate }): ReactElement | n
             {t('recap.title')}
           </AppText>
           <AppText variant="small" color="secondary">
-            {[weekStart, recap.endDate]
+            {[recap.startDate, recap.endDate]
               .map((date) => formatDate(date, SHORT_DATE_FORMATS[language]))
               .join(' – ')}
           </AppText>
@@ -44,7 +44,7 @@ function RecapContent({ weekStart }: { weekStart: LocalDate }): ReactElement | n
           icon="close"
           color="secondary"
           label={t('recap.dismiss')}
-          onPress={() => updateDiarySettings({ dismissedRecapDate: weekStart })}
+          onPress={() => updateDiarySettings({ dismissedRecapDate: recap.startDate })}
         />
       </Row>
       <AppText>
@@ -75,5 +75,5 @@ function RecapContent({ weekStart }: { weekStart: LocalDate }): ReactElement | n
 export function WeeklyRecapCard({ date }: { date: LocalDate }): ReactElement | null {
   const weekStart = addDays(getWeekStart(date), -PERIOD_DAY_COUNTS.week);
   const isDismissed = useDiarySettings().data?.dismissedRecapDate === weekStart;
-  return isDismissed ? null : <RecapContent weekStart={weekStart} />;
+  return isDismissed ? null : <RecapContent today={date} />;
 }

@@ -1,7 +1,7 @@
 import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import { GAP_PERCENT, GAP_START_HOUR, type NutrientGap } from '@tarelka/core/diary/review/gaps';
 import { findNutrientSources } from '@tarelka/core/diary/review/nutrientReview';
-import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
+import { orderByNutrient } from '@tarelka/core/food/nutrition/macroOrder';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { roundTo } from '@tarelka/core/platform/common/numbers';
 import type { ReactElement } from 'react';
@@ -30,10 +30,7 @@ export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): R
   const formatAmount = useNutrientFormatter();
   const { glassMl, mlPerUnit } = useVolumeUnit();
   const sugarGap = gaps.find(({ nutrient }) => nutrient === 'sugar');
-  const shortfalls = orderMacros(
-    gaps.map(({ nutrient }) => nutrient),
-    useFormatters().language,
-  ).flatMap((nutrient) => gaps.filter((gap) => gap.nutrient === nutrient && gap !== sugarGap));
+  const shortfalls = orderByNutrient(gaps, language).filter((gap) => gap !== sugarGap);
 
   function describeShortfall({ nutrient, consumed, target }: NutrientGap): string {
     // Subtracts the whole numbers that the bars show.

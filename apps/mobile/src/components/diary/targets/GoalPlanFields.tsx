@@ -1,16 +1,11 @@
 import { convertWeightToKg, WEIGHT_UNITS } from '@tarelka/core/account/profile/bodyUnits';
 import { isWeightLossAllowed } from '@tarelka/core/account/profile/profile';
 import {
-  computeGoalProgress,
   isProteinByGoalWeightOffered,
   listPaceOptions,
+  projectMilestone,
 } from '@tarelka/core/diary/targets/goalPlan';
-import {
-  computeEnergyBreakdown,
-  computeTargets,
-  KCAL_PER_KG,
-  MIN_TARGET_KCAL,
-} from '@tarelka/core/diary/targets/targets';
+import { computeTargets, MIN_TARGET_KCAL } from '@tarelka/core/diary/targets/targets';
 import { getYear } from '@tarelka/core/platform/common/dates';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,22 +38,28 @@ export function GoalPlanFields({ plan }: { plan: GoalPlan }): ReactElement | nul
     return null;
 
   const symbol = t(`common:units.${WEIGHT_UNITS[plan.unitSystem]}`);
-  const selectedPace = inputs.paceKgPerWeek ?? DEFAULT_PACE;
-  // Paces that the floor reduces to the same target are listed once, by their actual pace.
-  const paces = [selectedPace, DEFAULT_PACE, ...listPaceOptions(inputs, plan.unitSystem)]
-    .map((value) => {
-      const { kcal, tdee } = computeEnergyBreakdown({ ...inputs, paceKgPerWeek: value }, year);
-      const changeKcal = inputs.goal === 'lose' ? tdee - kcal : kcal - tdee;
-      return { value, kcal, actualKg: (7 * Math.max(0, changeKcal)) / KCAL_PER_KG };
-    })
-    .filter(({ kcal }, index, all) => all.findIndex((other) => other.kcal === kcal) === index)
-    .sort((first, second) => first.actualKg - second.actualKg);
+  const kgPerUnit = convertWeightToKg(1, plan.unitSystem);
+  const formatWeight = (weightKg: number, maxDecimalCount: number): string =>
+    `${formatNumber(weightKg / kgPerUnit, maxDecimalCount)}\u00a0${symbol}`;
   const goalWeightKg = inputs.weightGoal?.weightKg;
-  const progress = computeGoalProgress(
-    { ...inputs, weightKg: currentWeightKg },
-    today,
-    plan.unitSystem,
-  );
+
+  function describePace(paceKgPerWeek: number | null, kcal: number): string {
+    const kcalText = t(kcal === MIN_TARGET_KCAL ? 'plan.floorKcal' : 'plan.dailyKcal', {
+      kcal: formatKcal(kcal),
+    });
+    if (goalWeightKg === undefined) return kcalText;
+    const { isReached, expectedDate } = projectMilestone(
+      { ...inputs, paceKgPerWeek, weightKg: currentWeightKg },
+      goalWeightKg,
+      today,
+    );
+    if (isReached) return kcalText;
+    const forecast = expectedDate
+      ? t('goal.expected', { date: formatDate(expectedDate) })
+      : t('goal.unreachable');
+    return `${kcalText}\n${forecast}`;
+  }
+
   const formatProtein = (isProteinByGoalWeight: boolean): string =>
     formatGrams(computeTargets({ ...inputs, isProteinByGoalWeight }, year).proteinG);
   const isProteinOffered =
@@ -70,7 +71,7 @@ export function GoalPlanFields({ plan }: { plan: GoalPlan }): ReactElement | nul
       <TextField
         ref={weightInput}
         label={t('plan.weight')}
-        hint={t('plan.weightHint')}
+        hint={t('plan.weightHint', { weight: formatWeight(currentWeightKg, 1) })}
         inputMode="decimal"
         suffix={symbol}
         value={plan.weightText}
@@ -81,30 +82,21 @@ export function GoalPlanFields({ plan }: { plan: GoalPlan }): ReactElement | nul
       <Section title={t('plan.pace')}>
         <RadioCards
           label={t('plan.pace')}
-          value={selectedPace}
+          value={inputs.paceKgPerWeek ?? DEFAULT_PACE}
           onChange={(pace) =>
             plan.updateFields({ paceKgPerWeek: pace === DEFAULT_PACE ? null : pace })
           }
-          options={paces.map(({ value, kcal, actualKg }) => ({
-            value,
-            label: t(value === DEFAULT_PACE ? 'plan.defaultPace' : 'plan.weeklyPace', {
-              weight: `${formatNumber(actualKg / convertWeightToKg(1, plan.unitSystem), 2)}\u00a0${symbol}`,
+          options={listPaceOptions(inputs, year, plan.unitSystem).map(
+            ({ paceKgPerWeek, kcal, actualKgPerWeek }) => ({
+              value: paceKgPerWeek ?? DEFAULT_PACE,
+              label: t(paceKgPerWeek === null ? 'plan.defaultPace' : 'plan.weeklyPace', {
+                weight: formatWeight(actualKgPerWeek, 2),
+              }),
+              description: describePace(paceKgPerWeek, kcal),
             }),
-            description: t(kcal === MIN_TARGET_KCAL ? 'plan.floorKcal' : 'plan.dailyKcal', {
-              kcal: formatKcal(kcal),
-            }),
-          }))}
+          )}
         />
       </Section>
-      {progress && !progress.isReached && (
-        <Notice
-          message={
-            progress.expectedDate
-              ? t('plan.expected', { date: formatDate(progress.expectedDate, 'LL') })
-              : t('goal.unreachable')
-          }
-        />
-      )}
       {fixedKcal !== undefined && (
         <Notice tone="warning" message={t('override.notice', { kcal: formatKcal(fixedKcal) })} />
       )}

@@ -6,6 +6,7 @@ import {
   type TrackableNutrient,
   type TrackedNutrient,
 } from '@tarelka/core/diary/targets/trackedNutrients';
+import { orderByNutrient, orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import { NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { capitalizeText } from '@tarelka/core/platform/common/text';
@@ -13,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLimitFormatters } from '../../../hooks/diary/review/useLimitFormatters';
 import { useNutrientLimits } from '../../../hooks/diary/review/useNutrientReports';
+import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useTrackedNutrients } from '../../../stores/diary/targets/trackedNutrientStore';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
@@ -32,12 +34,13 @@ function NutrientChooser({
   defaults: DefaultLimits;
 }): ReactElement {
   const { t } = useTranslation(['targets', 'progress', 'common']);
+  const { language } = useFormatters();
   const { formatLimit } = useLimitFormatters();
   const [selection, setSelection] = useState<{
     nutrient: TrackableNutrient;
     record: TrackedRecord | undefined;
   } | null>(null);
-  const untrackedNutrients = TRACKABLE_NUTRIENTS.filter(
+  const untrackedNutrients = orderMacros(TRACKABLE_NUTRIENTS, language).filter(
     (key) => !records.some(({ nutrient }) => nutrient === key),
   );
   const otherPinnedRecords = records.filter(
@@ -68,7 +71,7 @@ function NutrientChooser({
       {records.length > 0 && (
         <Section title={t('nutrients.tracked')}>
           <ListGroup testID="tracked-nutrients">
-            {records.map((record) => renderRow(record.nutrient, record))}
+            {orderByNutrient(records, language).map((record) => renderRow(record.nutrient, record))}
           </ListGroup>
         </Section>
       )}

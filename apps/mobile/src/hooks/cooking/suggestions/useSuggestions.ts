@@ -7,7 +7,6 @@ import {
   composeSuggestions,
   rateCandidate,
   type Suggestion,
-  type SuggestionContext,
 } from '@tarelka/core/cooking/suggestions/suggestions';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { imputeTotals } from '@tarelka/core/diary/review/nutrientReview';
@@ -20,7 +19,6 @@ import { useFoodLookup } from '../../diary/addFood/useFoodLookup';
 import type { DayProgress } from '../../diary/entries/useDayProgress';
 
 export interface SuggestionList {
-  context: SuggestionContext;
   ruleSuggestions: Suggestion[];
   aiSuggestions: Suggestion[];
 }
@@ -71,7 +69,7 @@ export function useSuggestions(
       .filter(
         ({ portion }) => portion.kind === 'food' && !avoidMatcher.isFoodAvoided(portion.food),
       );
-    return { context, ruleSuggestions, aiSuggestions };
+    return { ruleSuggestions, aiSuggestions };
   }, [lookup, avoidMatcher, recipeCandidates, aiCandidates, entries, targets, meal]);
 
   return {

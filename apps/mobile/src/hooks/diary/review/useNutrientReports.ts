@@ -6,6 +6,7 @@ import {
   type NutrientLimit,
   type NutrientReport,
 } from '@tarelka/core/diary/review/nutrientLimits';
+import { orderByNutrient } from '@tarelka/core/food/nutrition/macroOrder';
 import { getYear, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useMemo } from 'react';
 import { useProfile } from '../../../stores/account/profile/profileStore';
@@ -13,6 +14,7 @@ import { useDiaryDay } from '../../../stores/diary/entries/diaryStore';
 import { useTargets } from '../../../stores/diary/targets/targetStore';
 import { useTrackedNutrients } from '../../../stores/diary/targets/trackedNutrientStore';
 import { useCatalog } from '../../../stores/food/catalog/catalogStore';
+import { useFormatters } from '../../platform/common/useFormatters';
 
 interface DayLimits {
   defaults: DefaultLimits;
@@ -21,6 +23,7 @@ interface DayLimits {
 
 /** Undefined while loading. */
 export function useNutrientLimits(date: LocalDate): DayLimits | undefined {
+  const { language } = useFormatters();
   const [profile, targets, trackedNutrients] = [
     useProfile().data,
     useTargets(date).data,
@@ -29,8 +32,11 @@ export function useNutrientLimits(date: LocalDate): DayLimits | undefined {
   return useMemo(() => {
     if (!profile || !targets || !trackedNutrients) return undefined;
     const defaults = getDefaultLimits(profile, getYear(date), targets.values);
-    return { defaults, trackedLimits: listTrackedLimits(trackedNutrients, defaults) };
-  }, [date, profile, targets, trackedNutrients]);
+    return {
+      defaults,
+      trackedLimits: listTrackedLimits(orderByNutrient(trackedNutrients, language), defaults),
+    };
+  }, [date, language, profile, targets, trackedNutrients]);
 }
 
 /** Undefined while loading. */

@@ -3,23 +3,35 @@ import {
   MAX_EXCLUDED_FOOD_COUNT,
   suggestFoodsTask,
 } from '@tarelka/core/cooking/suggestions/endpoints';
-import type { SuggestionContext } from '@tarelka/core/cooking/suggestions/suggestions';
+import type { DiarySection } from '@tarelka/core/diary/entries/entry';
+import { imputeTotals } from '@tarelka/core/diary/review/nutrientReview';
 import { getLanguage } from '../../../i18n';
 import { findHousehold } from '../../../repositories/cooking/household/householdRepository';
+import { listEntries } from '../../../repositories/diary/entries/diaryRepository';
+import { findTargets } from '../../../repositories/diary/targets/targetRepository';
 import { runAiTask } from '../../account/ai/aiActions';
 import { getSession } from '../../platform/sessions/sessionStore';
 
-/** Sends the device's avoid list, which may not have synced yet. Null when the paywall was dismissed. */
+/**
+ * Sends the device's avoid list, which may not have synced yet, and the base targets, because the
+ * activity allowance derives from health data. Null when the paywall was dismissed.
+ */
 export async function requestAiCandidates(
-  { meal, totals, targets }: SuggestionContext,
+  { date, meal }: DiarySection,
   shownIds: readonly string[],
 ): Promise<Candidate[] | null> {
-  const { ownAvoidList } = await findHousehold(getSession().records);
+  const { records } = getSession();
+  const [{ ownAvoidList }, targets, entries] = await Promise.all([
+    findHousehold(records),
+    findTargets(records, date),
+    listEntries(records, date),
+  ]);
+  if (!targets) throw new Error(`requestAiCandidates found no targets for date ${date}`);
   const reply = await runAiTask(suggestFoodsTask, {
     language: getLanguage(),
     meal,
-    totals,
-    targets,
+    totals: imputeTotals(entries, targets.values),
+    targets: targets.values,
     avoidList: ownAvoidList,
     excludedFoodIds: shownIds.slice(-MAX_EXCLUDED_FOOD_COUNT),
   });

@@ -40,6 +40,18 @@ test('undoing a move returns each entry to its own meal', async () => {
   expect(await listEntries(records, date)).toEqual(entries);
 });
 
+test.each([
+  [{ date, meal: 'snack' }, '08:10'],
+  [{ date: '2026-06-11' }, '08:10'],
+  [{ date: '2026-06-11', meal: 'dinner' }, null],
+])('a breakfast moved to %o has the time %s', async (destination, expected) => {
+  await logEntries([createSampleEntry({ date, meal: 'breakfast', time: '08:10' })]);
+  await moveEntries(await listEntries(records, date), destination);
+  expect(await listEntries(records, destination.date)).toMatchObject([{ time: expected }]);
+  await useToastStore.getState().toast.onUndo();
+  expect(await listEntries(records, date)).toMatchObject([{ time: '08:10' }]);
+});
+
 test('each quick entry name is listed once, with its latest figures', async () => {
   await records.runWrite((writer) =>
     writer.saveRecords('diaryEntries', [

@@ -1,4 +1,9 @@
-import type { DiaryEntry, DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
+import type {
+  DiaryEntry,
+  DiaryEntryValues,
+  DiarySection,
+  EntryDraft,
+} from '@tarelka/core/diary/entries/entry';
 import { findEntryTime } from '@tarelka/core/diary/entries/entryTime';
 import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
@@ -79,21 +84,27 @@ export function copyEntries(
   );
 }
 
-/** Moves `entries` in one transaction; without `destination.meal` each keeps its meal. */
+/**
+ * Moves `entries` in one transaction; without `destination.meal` each keeps its meal. An entry that
+ * changes both its date and its meal loses its time.
+ */
 export async function moveEntries(
   entries: readonly DiaryEntry[],
   destination: { date: LocalDate; meal?: Meal },
 ): Promise<void> {
   const { records } = getSession();
-  const saveSections = (getSection: (entry: DiaryEntry) => DiarySection): Promise<void> =>
+  const savePatches = (getPatch: (entry: DiaryEntry) => Partial<DiaryEntryValues>): Promise<void> =>
     records.runWrite(async (writer) => {
       for (const entry of entries)
-        await writer.updateRecord('diaryEntries', entry.id, getSection(entry));
+        await writer.updateRecord('diaryEntries', entry.id, getPatch(entry));
     });
-  await saveSections(({ meal }) => ({ date: destination.date, meal: destination.meal ?? meal }));
+  await savePatches((entry) => {
+    const { date, meal = entry.meal } = destination;
+    return { date, meal, ...(date !== entry.date && meal !== entry.meal && { time: null }) };
+  });
   showToast({
     message: i18n.t('diary:selection.moved', { count: entries.length }),
-    onUndo: () => saveSections(({ date, meal }) => ({ date, meal })),
+    onUndo: () => savePatches(({ date, meal, time = null }) => ({ date, meal, time })),
   });
 }
 

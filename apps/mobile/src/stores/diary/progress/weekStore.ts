@@ -1,10 +1,4 @@
-import { summarizeIntake } from '@tarelka/core/diary/progress/intakeSummary';
 import { PERIOD_DAY_COUNTS } from '@tarelka/core/diary/progress/periods';
-import {
-  computeTrendChangeKg,
-  computeWeightTrend,
-  TREND_RADIUS_DAYS,
-} from '@tarelka/core/diary/progress/weights';
 import {
   addDays,
   countDaysBetween,
@@ -16,7 +10,6 @@ import {
   findPreviousLoggedDate,
   listFoodTotals,
 } from '../../../repositories/diary/progress/totalsRepository';
-import { listWeights, WEIGHT_TOPICS } from '../../../repositories/diary/progress/weightRepository';
 import {
   DAY_TARGET_TOPICS,
   loadDayTargetResolver,
@@ -24,15 +17,11 @@ import {
 import { getServices } from '../../platform/common/servicesStore';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
-function getWeekRange(weekStart: LocalDate): DateRange {
-  return { startDate: weekStart, endDate: addDays(weekStart, PERIOD_DAY_COUNTS.week - 1) };
-}
-
 /** The energy of each day of a week; `kcal` is null for a day without entries. */
 export const useWeekEnergy = defineLocalQuery({
   topics: ['diaryEntries', ...DAY_TARGET_TOPICS],
   async load(records, weekStart: LocalDate) {
-    const range = getWeekRange(weekStart);
+    const range = { startDate: weekStart, endDate: addDays(weekStart, PERIOD_DAY_COUNTS.week - 1) };
     const [totals, resolveTargets] = await Promise.all([
       listFoodTotals(records.database, range),
       loadDayTargetResolver(records, range, getServices().loadActivityEnergy),
@@ -41,34 +30,6 @@ export const useWeekEnergy = defineLocalQuery({
       kcal: totals.find((day) => day.date === date)?.kcal ?? null,
       targetKcal: resolveTargets(date)?.values.kcal ?? 0,
     }));
-  },
-});
-
-/** The averages and the weight change of a completed week. */
-export const useWeeklyRecap = defineLocalQuery({
-  topics: ['diaryEntries', ...DAY_TARGET_TOPICS, ...WEIGHT_TOPICS],
-  async load(records, weekStart: LocalDate) {
-    const range = getWeekRange(weekStart);
-    const { loadActivityEnergy, listDeviceWeights } = getServices();
-    const [totals, resolveTargets, weights] = await Promise.all([
-      listFoodTotals(records.database, range),
-      loadDayTargetResolver(records, range, loadActivityEnergy),
-      listWeights(
-        records.database,
-        addDays(weekStart, -TREND_RADIUS_DAYS),
-        range.endDate,
-        listDeviceWeights,
-      ),
-    ]);
-    return {
-      ...summarizeIntake(
-        range,
-        addDays(range.endDate, 1),
-        totals,
-        (date) => resolveTargets(date)?.values,
-      ),
-      weightChangeKg: computeTrendChangeKg(computeWeightTrend(weights, weekStart)),
-    };
   },
 });
 

@@ -1,12 +1,14 @@
 import { MAX_TARGET_STEP_KCAL, type CheckIn } from '@tarelka/core/diary/progress/checkIn';
 import { GAP_NUTRIENTS } from '@tarelka/core/diary/review/gaps';
 import { MIN_TARGET_KCAL, TARGET_KEY_BY_NUTRIENT } from '@tarelka/core/diary/targets/targets';
+import { orderMacros } from '@tarelka/core/food/nutrition/macroOrder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../../constants/theme';
 import { useWeightUnit } from '../../../../hooks/diary/progress/useWeightUnit';
 import { useNutrientFormatter } from '../../../../hooks/diary/review/useNutrientFormatter';
+import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
 import { AppText } from '../../../ui/AppText';
 import { Section } from '../../../ui/Card';
 import { ListGroup, ListRow } from '../../../ui/List';
@@ -25,6 +27,7 @@ function getReasonKey({
 
 export function ProposalSection({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation(['progress', 'onboarding', 'targets']);
+  const { language } = useFormatters();
   const formatAmount = useNutrientFormatter();
   const { formatWeight } = useWeightUnit();
   const { proposal, current, adjustmentKcal, allowanceKcal, estimate } = checkIn;
@@ -35,7 +38,7 @@ export function ProposalSection({ checkIn }: { checkIn: CheckIn }): ReactElement
         message={t('checkIn.unchanged', { kcal: formatAmount('kcal', current.targets.kcal) })}
       />
     );
-  const targetRows = GAP_NUTRIENTS.map((nutrient) => {
+  const targetRows = orderMacros(GAP_NUTRIENTS, language).map((nutrient) => {
     const key = nutrient === 'water' ? 'waterMl' : TARGET_KEY_BY_NUTRIENT[nutrient];
     return {
       key,

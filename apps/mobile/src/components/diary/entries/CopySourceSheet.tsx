@@ -1,5 +1,5 @@
 import type { Meal } from '@tarelka/core/diary/entries/meals';
-import type { LocalDate } from '@tarelka/core/platform/common/dates';
+import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -11,26 +11,17 @@ import { DateTimeField } from '../../ui/DateTimeField';
 import { Sheet } from '../../ui/Sheet';
 import { MealChips } from './MealChips';
 
-export type CopyDirection = 'from' | 'to';
-
-interface CopySheetProps {
-  /** Whether the user picks the source or the destination; `selection` is the other one. */
-  direction: CopyDirection;
-  selection: { date: LocalDate; meal?: Meal };
-  initialDate: LocalDate;
+interface CopySourceSheetProps {
+  /** Without a meal, a whole day is copied. */
+  destination: { date: LocalDate; meal?: Meal };
   onClose: () => void;
 }
 
-export function CopySheet({
-  direction,
-  selection,
-  initialDate,
-  onClose,
-}: CopySheetProps): ReactElement {
+/** Copies the entries of a chosen day or meal to `destination`. */
+export function CopySourceSheet({ destination, onClose }: CopySourceSheetProps): ReactElement {
   const { t } = useTranslation('diary');
   const { language } = useFormatters();
-  const [picked, setPicked] = useState({ ...selection, date: initialDate });
-  const [source, destination] = direction === 'from' ? [picked, selection] : [selection, picked];
+  const [source, setSource] = useState({ ...destination, date: addDays(destination.date, -1) });
   const entries = useDiaryDay(source.date).data?.entries.filter(
     (entry) => !source.meal || entry.meal === source.meal,
   );
@@ -39,15 +30,15 @@ export function CopySheet({
     onClose();
   });
   return (
-    <Sheet title={t(`copy.${direction}`)} onClose={onClose}>
+    <Sheet title={t('copy.from')} onClose={onClose}>
       <DateTimeField
         mode="date"
         label={t('date')}
-        value={picked.date}
-        onChange={(date) => setPicked({ ...picked, date })}
+        value={source.date}
+        onChange={(date) => setSource({ ...source, date })}
       />
-      {picked.meal && (
-        <MealChips value={picked.meal} onChange={(meal) => setPicked({ ...picked, meal })} />
+      {source.meal && (
+        <MealChips value={source.meal} onChange={(meal) => setSource({ ...source, meal })} />
       )}
       <AppText color="secondary" numberOfLines={4}>
         {entries?.length === 0
