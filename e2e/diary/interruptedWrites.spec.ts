@@ -43,13 +43,13 @@ test('closing the app during a migration or a write keeps every acknowledged rec
 
   await page.route('**/sync/push', (route) => route.abort());
   await getButton(page, 'Add a glass of water').click();
-  await expect(page.getByTestId('water-card')).toContainText('250 ml of');
+  await expect(page.getByTestId('water-card')).toContainText('250 /');
   await page.evaluate(() => (sessionStorage.interruptedSql = '"ml":250'));
   await getButton(page, 'Add a glass of water').click();
   await restartAfterInterruption(page);
   await page.unrouteAll();
 
-  await expect(page.getByTestId('water-card')).toContainText('250 ml of');
+  await expect(page.getByTestId('water-card')).toContainText('250 /');
   await expect(getButton(page, 'Everything is synced')).toBeVisible();
   expect(await listServerValues(server, 'waterLogs', user.id)).toHaveLength(1);
 });

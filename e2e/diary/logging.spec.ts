@@ -26,9 +26,9 @@ test('water, recent foods, a search, a typed meal and quick add take at most thr
   const eatenKcal = page.getByTestId('eaten-kcal');
 
   expect(await countActions(page, () => getButton(page, 'Add a glass of water').click())).toBe(1);
-  await expect(page.getByTestId('water-card')).toContainText('250 ml of');
+  await expect(page.getByTestId('water-card')).toContainText('250 /');
   await getButton(page, 'Undo').click();
-  await expect(page.getByTestId('water-card')).toContainText(/Water0\sml of/);
+  await expect(page.getByTestId('water-card')).toContainText('Water0 /');
 
   expect(await countActions(page, () => getButton(page, 'Add House granola').click())).toBe(1);
   await expect(eatenKcal).toHaveText('120');
@@ -160,7 +160,7 @@ test('a double tap adds two glasses of water, but one food from search', async (
 }) => {
   const page = await openApp({ user: await server.createUser() });
   await getButton(page, 'Add a glass of water').dblclick({ delay: 60 });
-  await expect(page.getByTestId('water-card')).toContainText('500 ml of');
+  await expect(page.getByTestId('water-card')).toContainText('500 /');
   await searchFromHome(page, 'banana');
   await getButton(page, 'Add Banana').dblclick({ delay: 100 });
   await getButton(page, 'Done').waitFor();

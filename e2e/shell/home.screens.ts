@@ -33,7 +33,10 @@ defineScreenTour('home', async ({ server, openApp, language, t, auditScreen }) =
     await expect.soft(page.getByTestId('score-rings')).toBeInViewport({ ratio: 1 });
 
   await getButton(page, t('progress:fasting.start')).click();
+  await page.getByTestId('fasting-card').getByRole('button').first().click();
   await page.getByLabel(t('progress:fasting.startTime')).fill('13:20');
+  await auditScreen(page, 'fasting-sheet');
+  await getButton(page, t('actions.done')).click();
   await page.getByTestId('fasting-card').evaluate((element) => element.scrollIntoView());
   await auditScreen(page, 'fasting-and-recap');
   await getButton(page, t('home:layout.title')).click();

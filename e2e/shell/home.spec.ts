@@ -205,6 +205,7 @@ test('onboarding sets meal reminders in one tap, a logged meal is skipped, and c
   ]);
   await expect(page.getByTestId('water-card')).toHaveCount(0);
   await getButton(page, 'Start fasting').click();
+  await getButton(page, /^Fasting for 0/).click();
   await page.getByLabel('Started at').fill('20:00');
   await expect(page.getByTestId('fasting-card')).toContainText('Reached 16 h at 12:00 PM');
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -138,13 +138,15 @@ export function ScreenBody({
   footer,
   isScrollable = true,
   isFullHeight,
-}: ScreenBodyProps): ReactElement {
+  scrollRef,
+}: ScreenBodyProps & { scrollRef?: Ref<ScrollView> }): ReactElement {
   const { colors } = useTheme();
   return (
     <>
       <View style={styles.flexible}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, isFullHeight && styles.fullHeight]}
           >

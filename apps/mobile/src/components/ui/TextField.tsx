@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   Platform,
   StyleSheet,
   TextInput,
@@ -17,6 +18,14 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { SheetContext } from './Sheet';
 
+/** react-native-web suppresses the line break only with `blurOnSubmit` and a submit handler. */
+const GROWING_PROPS: TextInputProps = {
+  multiline: true,
+  scrollEnabled: true,
+  blurOnSubmit: true,
+  onSubmitEditing: () => Keyboard.dismiss(),
+};
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps `label` for screen readers only. */
@@ -30,6 +39,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   trailing?: ReactNode;
   isFlexible?: boolean;
+  /** Starts as one line and grows to three as the text wraps. Enter adds no line break. */
+  isGrowing?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -45,6 +56,7 @@ export function TextField({
   icon,
   trailing,
   isFlexible,
+  isGrowing,
   style,
   onFocus,
   onBlur,
@@ -84,7 +96,12 @@ export function TextField({
           // iOS keeps the caret above the keyboard only in a field that does not scroll itself.
           scrollEnabled={!inputProps.multiline || inputProps.numberOfLines !== undefined}
           selectTextOnFocus={inputProps.inputMode === 'decimal'}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isGrowing && styles.growing,
+            { color: colors.text },
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -93,6 +110,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...(isGrowing && GROWING_PROPS)}
           {...inputProps}
         />
         {suffix ? (
@@ -161,5 +179,11 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 104, paddingVertical: spacing.md, verticalAlign: 'top' },
+  growing: {
+    maxHeight: 3 * typography.bodyLarge.lineHeight + 2 * spacing.md,
+    paddingVertical: spacing.md,
+    lineHeight: typography.bodyLarge.lineHeight,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   suffix: { flexShrink: 0, maxWidth: '50%' },
 });

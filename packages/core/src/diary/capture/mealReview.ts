@@ -69,6 +69,16 @@ export function getRowSection(
   return { date, meal: meal ?? section.meal };
 }
 
+/** Returns the section of all of `entries`; null when they have several or none. */
+export function findCommonSection([
+  first,
+  ...others
+]: readonly DiarySection[]): DiarySection | null {
+  return first && others.every(({ date, meal }) => date === first.date && meal === first.meal)
+    ? { date: first.date, meal: first.meal }
+    : null;
+}
+
 export function groupRowsBySection(
   rows: readonly ReviewRow[],
   destination: ReviewDestination,

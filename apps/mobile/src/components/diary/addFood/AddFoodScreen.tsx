@@ -1,9 +1,9 @@
 import {
   createReviewEntries,
+  findCommonSection,
   NO_CHANGES,
   type ReviewChanges,
 } from '@tarelka/core/diary/capture/mealReview';
-import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/food/parsing/parserTypes';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -24,12 +24,6 @@ import { ManualEntry } from './ManualEntry';
 import type { RecipeSearchSlot } from './SearchResults';
 import { SectionButton } from './SectionButton';
 
-function findCommonSection([first, ...others]: readonly DiarySection[]): DiarySection | undefined {
-  return others.every(({ date, meal }) => date === first?.date && meal === first.meal)
-    ? first
-    : undefined;
-}
-
 export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement {
   const { t } = useTranslation('addFood');
   const formatSection = useSectionFormatter();
@@ -49,15 +43,20 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
     if (!text) typedMeal.review.setChanges(NO_CHANGES);
   }
 
+  /** The query moves to an empty Text tab, where the model can refine it. */
   function changeTab(newTab: CaptureTab | null): void {
     Keyboard.dismiss();
+    if (newTab === 'text' && query && !capture.text.text) {
+      capture.text.setInput(query, typedMeal.review.changes);
+      changeQuery('');
+    }
     setTab(newTab);
   }
 
   function openManualEntry(text: string, changes: ReviewChanges = NO_CHANGES): void {
     setTab(null);
     if (!text.trim()) return;
-    setQuery(text.trim().replace(/[\r\n]+/g, ', '));
+    setQuery(text.trim());
     typedMeal.review.setChanges(changes);
   }
 
@@ -65,6 +64,7 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
     context: contextQuery.data,
     destination,
     tab,
+    hasTypedMeal: (typedReview?.rows.length ?? 0) > 1,
     onTabChange: changeTab,
     onManualEntry: openManualEntry,
   });
@@ -74,7 +74,7 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
   });
   const handleMealLogged = useLatestCallback(() => {
     changeQuery('');
-    capture.finishLogging({ photo: capture.attachedMediaId !== null, text: false });
+    capture.finishLogging({ photo: capture.attachedMediaId !== null, text: false, search: true });
   });
   const removePhoto = useLatestCallback(() => capture.photo.setMediaId(null));
   const shownEntries =
@@ -90,6 +90,7 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
       toolbar={
         <SearchField
           label={t('search')}
+          isGrowing
           autoFocus={!parameters.tab}
           maxLength={MAX_PARSED_TEXT_LENGTH}
           value={query}

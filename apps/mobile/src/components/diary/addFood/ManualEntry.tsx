@@ -1,11 +1,12 @@
-import { createReviewEntries } from '@tarelka/core/diary/capture/mealReview';
+import { createReviewEntries, findCommonSection } from '@tarelka/core/diary/capture/mealReview';
 import type { DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
 import { truncateText } from '@tarelka/core/platform/common/text';
 import { router } from 'expo-router';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import type { FoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
 import type { EditableReview } from '../../../hooks/diary/capture/useParsedReview';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
@@ -66,9 +67,13 @@ export const ManualEntry = memo(function ManualEntry({
     );
     onMealLogged();
   });
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [query]);
 
+  /** A search result goes to the section that the header shows. */
   async function logDrafts(...drafts: EntryDraft[]): Promise<void> {
-    await logEntries(drafts.map((draft) => ({ ...draft, ...section, photoMediaId })));
+    const shownSection = findCommonSection(typedEntries) ?? section;
+    await logEntries(drafts.map((draft) => ({ ...draft, ...shownSection, photoMediaId })));
     onFoodLogged();
   }
 
@@ -93,7 +98,7 @@ export const ManualEntry = memo(function ManualEntry({
   }
 
   return (
-    <ScreenBody footer={renderFooter()}>
+    <ScreenBody scrollRef={scrollView} footer={renderFooter()}>
       <AttachedPhoto mediaId={photoMediaId} onRemove={onPhotoRemove} />
       {typedReview && (
         <Column testID="typed-meal">

@@ -7,7 +7,7 @@ import { spacing } from '../../../constants/theme';
 import type { DayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { TargetButton } from '../targets/TargetButton';
 import { NutrientBar } from './NutrientBar';
 
@@ -21,8 +21,10 @@ export function DayTotalsCard({
     ['sugar', 'fiber'],
   ] as const;
   return (
-    <Card testID="day-totals">
-      <NutrientBar nutrient="kcal" totals={totals} targets={targets} />
+    <Card testID="day-totals" style={styles.card}>
+      <TargetButton date={date}>
+        <NutrientBar nutrient="kcal" totals={totals} targets={targets} />
+      </TargetButton>
       {nutrientRows.map((nutrients) => (
         <Row key={nutrients[0]} gap="md" align="flex-end">
           {nutrients.map((nutrient) => (
@@ -35,13 +37,11 @@ export function DayTotalsCard({
               isFlexible
             />
           ))}
+          {nutrients.length < MACRO_KEYS.length && <Column isFlexible />}
         </Row>
       ))}
-      <Row style={styles.target}>
-        <TargetButton date={date} />
-      </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ target: { marginVertical: -spacing.md } });
+const styles = StyleSheet.create({ card: { paddingTop: spacing.sm } });

@@ -33,6 +33,7 @@ export function PhotoMealCard({ mediaId, entries, selection }: PhotoMealCardProp
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
+        onLongPress={() => selection.selectEntries(entries)}
         style={styles.header}
       >
         <MediaImage mediaId={mediaId} style={styles.thumbnail} />

@@ -19,7 +19,7 @@ import { WaterSheet } from './WaterSheet';
 
 export function WaterCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['diary', 'common']);
-  const { glassMl, formatVolume } = useVolumeUnit();
+  const { glassMl, formatVolumeProgress } = useVolumeUnit();
   const totalMl = useWaterDay(date).data?.totalMl;
   const targetMl = useTargets(date).data?.values.waterMl;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -39,13 +39,19 @@ export function WaterCard({ date }: { date: LocalDate }): ReactElement {
             <Row align="baseline" justify="space-between" isWrapping style={styles.caption}>
               <AppText variant="subtitle">{t('common:nutrients.water')}</AppText>
               <AppText variant="small" color="secondary" isNumeric>
-                {t('ofTarget', { value: formatVolume(totalMl), target: formatVolume(targetMl) })}
+                {formatVolumeProgress(totalMl, targetMl)}
               </AppText>
             </Row>
             <ProgressBar value={totalMl} max={targetMl} color="water" thickness={6} />
           </Column>
         </Touchable>
-        <IconButton variant="primary" icon="add" label={t('water.addGlass')} onPress={addGlass} />
+        <IconButton
+          variant="secondary"
+          color="accent"
+          icon="add"
+          label={t('water.addGlass')}
+          onPress={addGlass}
+        />
       </Row>
       {isSheetOpen && <WaterSheet date={date} onClose={() => setIsSheetOpen(false)} />}
     </Card>

@@ -25,9 +25,9 @@ export const SourceSection = memo(function SourceSection({
   waterMl,
 }: SourceSectionProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const { language, formatNumber } = useFormatters();
+  const { language } = useFormatters();
   const formatAmount = useNutrientFormatter();
-  const { mlPerUnit, formatVolume } = useVolumeUnit();
+  const { formatVolumeProgress } = useVolumeUnit();
   return (
     <Section title={t('sources.title')}>
       <ListGroup>
@@ -48,7 +48,7 @@ export const SourceSection = memo(function SourceSection({
         {waterMl !== undefined && (
           <MeterRow
             title={t('common:nutrients.water')}
-            valueText={`${formatNumber(waterMl / mlPerUnit)} / ${formatVolume(selection.targets.waterMl)}`}
+            valueText={formatVolumeProgress(waterMl, selection.targets.waterMl)}
             value={waterMl}
             max={selection.targets.waterMl}
             color="water"

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
@@ -11,16 +11,16 @@ import { Column } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
 import { TargetSheet } from './TargetSheet';
 
-/** The calorie target of `date`; a press opens its sum. */
+/** `children` show the calorie target of `date`; a press opens its sum. */
 export function TargetButton({
   date,
-  testID,
+  children,
 }: {
   date: LocalDate;
-  testID?: string;
+  children: ReactNode;
 }): ReactElement | null {
   const { t } = useTranslation('targets');
-  const { formatKcal, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const targets = useTargets(date).data;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!targets) return null;
@@ -28,15 +28,12 @@ export function TargetButton({
   return (
     <>
       <Touchable
-        role="button"
         accessibilityHint={t('button.hint')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
         <Column style={styles.text}>
-          <AppText testID={testID} variant="small" color="secondary" isNumeric>
-            {t('button.target', { kcal: formatKcal(targets.values.kcal) })}
-          </AppText>
+          {children}
           {extraKcal > 0 && (
             <AppText variant="caption" color="accent" isNumeric>
               {t(kcal > 0 ? 'button.activityAdded' : 'button.activityNotAdded', {
@@ -53,6 +50,6 @@ export function TargetButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,33 +4,45 @@ import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
 import { useDayProgress } from '../../../hooks/diary/entries/useDayProgress';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { useTheme } from '../../../hooks/platform/common/useTheme';
 import { NutrientBar } from '../../diary/entries/NutrientBar';
 import { TargetButton } from '../../diary/targets/TargetButton';
 import { AppText } from '../../ui/AppText';
-import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { QueryView } from '../../ui/QueryView';
-import { CALORIE_RING_SIZE, CalorieRing } from './CalorieRing';
+import { Touchable } from '../../ui/Touchable';
+import { CalorieRing } from './CalorieRing';
 
-/** On a narrower screen the target needs the space that would center the total under the ring. */
-const MIN_ALIGNED_FOOTER_WIDTH = 360;
+function KcalFigure({ name, kcal }: { name: 'eaten' | 'target'; kcal: number }): ReactElement {
+  const { t } = useTranslation('home');
+  const { formatNumber } = useFormatters();
+  return (
+    <AppText variant="small" color="secondary">
+      {t(name)}{' '}
+      <AppText testID={`${name}-kcal`} variant="smallStrong" isNumeric>
+        {formatNumber(kcal)}
+      </AppText>
+    </AppText>
+  );
+}
 
 export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation(['home', 'diary']);
-  const { language, formatNumber } = useFormatters();
-  const isWide = useWindowDimensions().width >= MIN_ALIGNED_FOOTER_WIDTH;
+  const { language } = useFormatters();
+  const { colors } = useTheme();
   return (
-    <QueryView query={useDayProgress(date)} skeletonHeights={[166]}>
+    <QueryView query={useDayProgress(date)} skeletonHeights={[183]}>
       {({ totals, targets }) => (
         <Card style={styles.card}>
-          <Row gap="md">
+          <Row gap="lg">
             <CalorieRing eatenKcal={totals.kcal} targetKcal={targets.kcal} />
-            <Column gap="xs" isFlexible>
+            <Column gap="sm" isFlexible>
               {orderMacros(MACRO_KEYS, language).map((nutrient) => (
                 <NutrientBar
                   key={nutrient}
@@ -42,26 +54,21 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
               ))}
             </Column>
           </Row>
-          <Row gap="xs" style={styles.footer}>
-            <AppText
-              variant="small"
-              color="secondary"
-              align="center"
-              style={[styles.eaten, isWide && styles.underRing]}
-            >
-              {t('eaten')}{' '}
-              <AppText testID="eaten-kcal" variant="smallStrong" isNumeric>
-                {formatNumber(totals.kcal)}
-              </AppText>
-            </AppText>
-            <Row isFlexible>
-              <TargetButton date={date} testID="target-kcal" />
-            </Row>
-            <IconButton
-              icon="pie-chart-outline"
-              label={t('diary:dailyReview')}
+          <Row justify="space-between" style={[styles.footer, { borderColor: colors.border }]}>
+            <KcalFigure name="eaten" kcal={totals.kcal} />
+            <TargetButton date={date}>
+              <KcalFigure name="target" kcal={targets.kcal} />
+            </TargetButton>
+            <Touchable
+              aria-label={t('diary:dailyReview')}
               onPress={() => router.push('/review')}
-            />
+              style={styles.reviewLink}
+            >
+              <AppText variant="smallStrong" color="accent">
+                {t('review')}
+              </AppText>
+              <Icon name="chevron-forward" size={14} color="accent" />
+            </Touchable>
           </Row>
         </Card>
       )}
@@ -70,8 +77,7 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: spacing.md, paddingBottom: 0, borderRadius: radii.hero },
-  footer: { marginRight: -spacing.sm },
-  eaten: { marginRight: spacing.sm },
-  underRing: { minWidth: CALORIE_RING_SIZE },
+  card: { padding: spacing.md, paddingBottom: 0, borderRadius: radii.hero },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingLeft: spacing.xs },
+  reviewLink: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -5,8 +5,8 @@ import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Layout';
 import { ProgressRing } from '../../ui/Progress';
 
-export const CALORIE_RING_SIZE = 108;
-const MAX_TEXT_SCALE = 1.15;
+const RING_SIZE = 112;
+const MAX_TEXT_SCALE = 1.1;
 const MIN_FIVE_DIGIT_KCAL = 10_000;
 
 /** Leads with what is left; an excess is a second lap. */
@@ -23,14 +23,14 @@ export function CalorieRing({
   return (
     <Column accessible testID="calorie-ring">
       <ProgressRing
-        size={CALORIE_RING_SIZE}
+        size={RING_SIZE}
         thickness={9}
         value={eatenKcal}
         max={targetKcal}
         excessColor="fiber"
       >
         <AppText
-          variant={differenceKcal < MIN_FIVE_DIGIT_KCAL ? 'heading' : 'title'}
+          variant={differenceKcal < MIN_FIVE_DIGIT_KCAL ? 'display' : 'heading'}
           isNumeric
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import { HomeCommunityTiles } from '../../community/feed/HomeCommunityTiles';
 import { WaterCard } from '../../diary/entries/WaterCard';
 import { CheckInBanner } from '../../diary/progress/checkIn/CheckInBanner';
-import { FastingCard } from '../../diary/progress/FastingCard';
+import { FastingCard } from '../../diary/progress/fasting/FastingCard';
 import { WeeklyRecapCard } from '../../diary/progress/WeeklyRecapCard';
 import { PinnedNutrientsCard } from '../../diary/review/PinnedNutrientsCard';
 import { GoalCard } from '../../diary/targets/GoalCard';

@@ -12,7 +12,7 @@ export function useOfferFormatter(): (
   const formatEntryName = useEntryNameFormatter();
   return (offer) => ({
     title: offer.kind === 'saved' ? offer.savedMeal.name : t(`offers.${offer.kind}`),
-    foods: offer.drafts.map(formatEntryName).join(', '),
+    foods: offer.drafts.map(formatEntryName).join(' + '),
     kcal: formatKcal(sumEntryKcal(offer.drafts)),
   });
 }

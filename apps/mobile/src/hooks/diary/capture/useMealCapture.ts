@@ -13,13 +13,15 @@ import type { DeviceReviewContext } from './useParsedReview';
 import { usePhotoCapture, type PhotoCapture } from './usePhotoCapture';
 import { useTextCapture, type TextCapture } from './useTextCapture';
 
-type InputSource = 'photo' | 'text';
+type InputSource = 'photo' | 'text' | 'search';
 
 interface MealCaptureOptions {
   context: DeviceReviewContext | undefined;
   destination: ReviewDestination;
   tab: CaptureTab | null;
-  onTabChange: (tab: CaptureTab) => void;
+  /** True when the search field holds several foods, which leaving would discard. */
+  hasTypedMeal: boolean;
+  onTabChange: (tab: CaptureTab | null) => void;
   /** Moves `text` and its corrections to the search field, after the paywall or a model failure. */
   onManualEntry: (text: string, changes?: ReviewChanges) => void;
 }
@@ -44,7 +46,7 @@ export interface MealCapture {
 
 /** State of the Photo, Text and Voice tabs, which outlives a switch between them. */
 export function useMealCapture(options: MealCaptureOptions): MealCapture {
-  const { context, destination, tab, onTabChange, onManualEntry } = options;
+  const { context, destination, tab, hasTypedMeal, onTabChange, onManualEntry } = options;
   const isTextTab = tab === 'text' || tab === 'voice';
   // A failure on a tab that the user has left does not interrupt them; its input stays there.
   const text = useTextCapture(context, isTextTab ? onManualEntry : undefined);
@@ -58,7 +60,7 @@ export function useMealCapture(options: MealCaptureOptions): MealCapture {
   const hasUnsavedPhoto =
     photo.mediaId !== null && (photo.mediaId !== savedMediaId || photo.review !== null);
   const hasUnsavedText = text.text.trim() !== '';
-  const releaseDiscardGuard = useDiscardGuard(hasUnsavedPhoto || hasUnsavedText);
+  const releaseDiscardGuard = useDiscardGuard(hasUnsavedPhoto || hasUnsavedText || hasTypedMeal);
   const attachedMediaId = photo.review || photo.request.isPending ? null : photo.mediaId;
 
   const photoEntries = createReviewEntries(photo.review?.rows ?? [], destination, 'photo').map(
@@ -74,7 +76,7 @@ export function useMealCapture(options: MealCaptureOptions): MealCapture {
   function finishLogging(savedSources: Record<InputSource, boolean>): void {
     const isPhotoLeft = hasUnsavedPhoto && !savedSources.photo;
     const isTextLeft = hasUnsavedText && !savedSources.text;
-    if (!isPhotoLeft && !isTextLeft) {
+    if (!isPhotoLeft && !isTextLeft && (!hasTypedMeal || savedSources.search)) {
       releaseDiscardGuard();
       return navigateBack();
     }
@@ -83,12 +85,13 @@ export function useMealCapture(options: MealCaptureOptions): MealCapture {
       photo.setMediaId(null);
       photo.setNote('');
     }
-    onTabChange(isPhotoLeft ? 'photo' : 'text');
+    if (isPhotoLeft) onTabChange('photo');
+    else onTabChange(isTextLeft ? 'text' : null);
   }
 
   async function saveReviews(): Promise<void> {
     await logReview(entries, textRows);
-    finishLogging({ photo: !photo.request.isPending, text: text.review !== null });
+    finishLogging({ photo: !photo.request.isPending, text: text.review !== null, search: false });
   }
 
   return {

@@ -19,6 +19,8 @@ export interface TextCapture {
   /** Typed or dictated. */
   text: string;
   setText: (text: string) => void;
+  /** Replaces the text together with the edits of its rows. */
+  setInput: (text: string, changes: ReviewChanges) => void;
   inputMethod: 'text' | 'voice';
   /** False until the catalog has loaded and `text` has content. */
   canSubmit: boolean;
@@ -95,6 +97,10 @@ export function useTextCapture(
   return {
     text,
     setText: changeText,
+    setInput(newText, changes) {
+      setText(newText);
+      review.setChanges(changes);
+    },
     inputMethod,
     canSubmit: context !== undefined && text.trim() !== '',
     submitText,

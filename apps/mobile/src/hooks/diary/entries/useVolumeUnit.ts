@@ -9,6 +9,8 @@ interface VolumeUnit {
   mlPerUnit: number;
   glassMl: number;
   formatVolume: (ml: number) => string;
+  /** For example "750 / 2,100 ml". */
+  formatVolumeProgress: (totalMl: number, targetMl: number) => string;
 }
 
 /** The unit in which the user reads and enters water. */
@@ -19,10 +21,13 @@ export function useVolumeUnit(): VolumeUnit {
   const isMetric = unitSystem === 'metric';
   const symbol = t(isMetric ? 'units.ml' : 'units.flOz');
   const mlPerUnit = isMetric ? 1 : MILLILITERS_PER_FLUID_OUNCE;
+  const formatVolume = (ml: number): string => `${formatNumber(ml / mlPerUnit)}\u00a0${symbol}`;
   return {
     symbol,
     mlPerUnit,
     glassMl: GLASS_ML[unitSystem],
-    formatVolume: (ml) => `${formatNumber(ml / mlPerUnit)}\u00a0${symbol}`,
+    formatVolume,
+    formatVolumeProgress: (totalMl, targetMl) =>
+      `${formatNumber(totalMl / mlPerUnit)} / ${formatVolume(targetMl)}`,
   };
 }

@@ -1,14 +1,19 @@
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestSession } from '../../../../test/startTestSession';
 import { findDayTargets } from '../../../repositories/diary/targets/dayTargetRepository';
 import { updateTargets } from '../../diary/targets/targetStore';
 import { getToday } from '../../platform/common/clockStore';
 import { requestAiCandidates } from './suggestionActions';
 
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
 test('a suggestion request omits the activity allowance', async () => {
-  const server = await startTestServer();
-  onTestFinished(() => server.close());
   const loadActivityEnergy = () => Promise.resolve(() => 1321);
   const { session, stopSession } = await startTestSession(
     server,

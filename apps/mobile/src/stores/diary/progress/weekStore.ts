@@ -3,7 +3,6 @@ import {
   addDays,
   countDaysBetween,
   listDates,
-  type DateRange,
   type LocalDate,
 } from '@tarelka/core/platform/common/dates';
 import {
