@@ -56,6 +56,11 @@ test('a correction survives more text and the paywall, is remembered and can be 
   await getButton(page, 'Forget “banana”').click();
   await expect(getVisibleText(page, 'Nothing remembered yet')).toBeVisible();
   await expect(secondDevice.getByTestId('review-item').first()).toContainText('105 kcal');
+
+  await getButton(secondDevice, 'Back').click();
+  await getButton(secondDevice, 'Keep editing').click();
+  await secondDevice.getByRole('tab', { name: 'Text' }).click();
+  await expect(getField(secondDevice, 'What did you eat?')).toHaveValue('banana and an apple');
 });
 
 test('a slow model blocks nothing, and the photo and the text are logged together', async ({

@@ -27,6 +27,9 @@ test.each([
   ['Chips', 'Картофель фри', 312, 3.4, 15, 41, /fries/i],
   ['Chips', 'Чипсы', 536, 7, 34, 53, /chips|crisps/i],
   ['Buckwheat', 'Гречневая крупа', 100, 4, 1, 20, /buckwheat/i],
+  ['Milk', 'Молоко', 35, 3.4, 0.1, 5, /skim|1%/i],
+  ['Biscuit', 'Печенье', 480, 6, 20, 68, /cookie|digestive/i],
+  ['Cottage cheese', 'Творог', 160, 17, 9, 2, /9%/],
   ['Black coffee', 'Чёрный кофе', 0, 0, 0, 0, /coffee/i],
 ])(
   '%s (%s) at %d kcal is the catalog food that agrees',

@@ -14,6 +14,11 @@ const MIN_FORM_ENERGY_SHARE = 0.9;
 const SEARCH_RESULT_COUNT = 5;
 const MAX_ALTERNATIVE_COUNT = 3;
 
+const CANDIDATE_KINDS = ['exact', 'otherForm', 'similar'] as const;
+type CandidateKind = (typeof CANDIDATE_KINDS)[number];
+/** The fraction of the tolerance by which a weaker name must be closer to rank first. */
+const NAME_PENALTIES: Record<CandidateKind, number> = { exact: 0, otherForm: 0.4, similar: 0.5 };
+
 type ModelNutrients = ModelItem['per100g'];
 
 /** Lists the raw and cooked forms of `foodId`, and dishes that add little but water to it. */
@@ -31,11 +36,8 @@ function listOtherForms(catalog: Catalog, foodId: string): Food[] {
   ];
 }
 
-/** `exact` foods have the whole `name`, in some form; `similar` foods have a part of it. */
-function listCandidates(
-  catalog: Catalog,
-  name: LocalizedText,
-): Record<'exact' | 'similar', Food[]> {
+/** `exact` foods have the whole `name`, and `similar` foods a part of it. */
+function listCandidates(catalog: Catalog, name: LocalizedText): Record<CandidateKind, Food[]> {
   const items = LANGUAGES.flatMap((language) => {
     const meal = parseMeal(name[language], { catalog, language });
     return meal.items.length === 1 && meal.unrecognized.length === 0 ? meal.items : [];
@@ -44,7 +46,8 @@ function listCandidates(
     .filter(({ confidence }) => confidence === 'high')
     .map(({ food }) => food);
   return {
-    exact: [...namedFoods, ...namedFoods.flatMap(({ id }) => listOtherForms(catalog, id))],
+    exact: namedFoods,
+    otherForm: namedFoods.flatMap(({ id }) => listOtherForms(catalog, id)),
     similar: [
       ...items.filter(({ confidence }) => confidence === 'medium').map(({ food }) => food),
       ...LANGUAGES.flatMap((language) =>
@@ -54,22 +57,37 @@ function listCandidates(
   };
 }
 
-/** Lists the candidates whose energy agrees with `expected`; a similar name needs agreeing macros too. */
+/** Returns the energy, per 100 g, of the macros by which `food` differs from `expected`. */
+function computeMacroDistance({ per100g }: Food, expected: ModelNutrients): number {
+  return (
+    4 * Math.abs((per100g.protein ?? 0) - expected.protein) +
+    4 * Math.abs((per100g.carbs ?? 0) - expected.carbs) +
+    9 * Math.abs((per100g.fat ?? 0) - expected.fat)
+  );
+}
+
+/**
+ * Lists the candidates whose energy agrees with `expected`, closest first. A similar name needs
+ * agreeing macros too.
+ */
 function listAgreeingFoods(
   catalog: Catalog,
   name: LocalizedText,
   expected: ModelNutrients,
 ): Food[] {
   const toleranceKcal = Math.max(expected.kcal * ENERGY_TOLERANCE, MIN_TOLERANCE_KCAL);
-  const hasSimilarMacros = ({ per100g }: Food): boolean =>
-    4 * Math.abs((per100g.protein ?? 0) - expected.protein) +
-      4 * Math.abs((per100g.carbs ?? 0) - expected.carbs) +
-      9 * Math.abs((per100g.fat ?? 0) - expected.fat) <=
-    toleranceKcal;
-  const { exact, similar } = listCandidates(catalog, name);
-  const foods = [...exact, ...similar.filter(hasSimilarMacros)].filter(
-    ({ per100g }) => Math.abs(per100g.kcal - expected.kcal) <= toleranceKcal,
-  );
+  const candidates = listCandidates(catalog, name);
+  const foods = CANDIDATE_KINDS.flatMap((kind) =>
+    candidates[kind].flatMap((food) => {
+      const distanceKcal = computeMacroDistance(food, expected);
+      const isAgreeing =
+        Math.abs(food.per100g.kcal - expected.kcal) <= toleranceKcal &&
+        (kind !== 'similar' || distanceKcal <= toleranceKcal);
+      return isAgreeing ? { food, cost: distanceKcal + NAME_PENALTIES[kind] * toleranceKcal } : [];
+    }),
+  )
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ food }) => food);
   return [...new Map(foods.map((food) => [food.id, food])).values()];
 }
 

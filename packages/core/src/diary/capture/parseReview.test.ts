@@ -2,6 +2,7 @@ import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { expect, test } from 'vitest';
 import { context, parseFoodRow, parseRows } from '../../../test/diary/reviewContext';
 import { createUntranslatedText } from '../../platform/common/language';
+import { createFoodDraft } from '../entries/entry';
 import { createReviewEntries } from './mealReview';
 import { parseReview } from './parseReview';
 
@@ -58,6 +59,30 @@ test.each(['same as yesterday', 'как вчера'])(
     );
   },
 );
+
+test.each([
+  ['same as yesterday but no banana', ['kept', 'removed', 'kept']],
+  ['как вчера, только без банана', ['kept', 'removed', 'kept']],
+  ['same as yesterday but no bread', ['marked', 'kept', 'kept']],
+  ['same as yesterday but no coffee', ['marked', 'marked', 'marked']],
+])('"%s" excludes or marks the copied food', (text, expected) => {
+  const copiedEntries = ['latte', 'banana', 'rye bread'].map((name) =>
+    createSampleEntry({
+      ...createFoodDraft(parseFoodRow(name).food),
+      date: '2026-06-11',
+      meal: 'lunch',
+    }),
+  );
+  const states = parseRows(text, { entries: copiedEntries }).map(({ isRemoved, needsReview }) => {
+    if (isRemoved) return 'removed';
+    return needsReview ? 'marked' : 'kept';
+  });
+  expect(states).toEqual(expected);
+});
+
+test('stated macros that exceed the stated energy are marked', () => {
+  expect(parseRows('10 kcal 300g protein')).toMatchObject([{ kind: 'draft', needsReview: true }]);
+});
 
 test('a meal is never copied onto itself', () => {
   expect(

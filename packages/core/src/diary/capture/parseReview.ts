@@ -3,26 +3,19 @@ import type { Food } from '../../food/foods/food';
 import { sumNutrients } from '../../food/nutrition/nutrients';
 import { parseMeal } from '../../food/parsing/parseMeal';
 import type {
-  CopyRequest,
   ParsedMeal,
   ParsedMealItem,
   ParsedQuickItem,
   ParserOptions,
 } from '../../food/parsing/parserTypes';
 import { createPhraseKey } from '../../food/parsing/phraseKey';
-import { addDays } from '../../platform/common/dates';
-import type { DiaryEntryValues } from '../entries/entry';
-import { createRepeatDraft } from '../entries/recentFoods';
-import { getRowSection, type ReviewDestination } from './mealReview';
+import { findQuickEntryWarning } from '../entries/quickEntryChecks';
+import { createCopyRows, type CopyContext } from './copyRows';
 import { createPhraseName, createQuickDraft, type ReviewRow } from './reviewRows';
 
 const ARTICLE_PATTERN = /^an?\s+(.+)/i;
 
-export interface ReviewContext extends ParserOptions, Omit<ReviewDestination, 'today'> {
-  today: ReviewDestination['today'];
-  /** Newest first; the source of "same as yesterday". */
-  entries: readonly DiaryEntryValues[];
-}
+export type ReviewContext = ParserOptions & CopyContext;
 
 export interface ParsedReview {
   rows: readonly ReviewRow[];
@@ -60,33 +53,9 @@ function createQuickRow({ phrase, nutrients, ...item }: ParsedQuickItem): Review
     ...item,
     kind: 'draft',
     id: `quick:${item.text}`,
+    needsReview: item.needsReview || findQuickEntryWarning(nutrients) !== null,
     draft: createQuickDraft(createPhraseName(phrase || item.text), nutrients),
   };
-}
-
-function createCopyRows(request: CopyRequest, context: ReviewContext): ReviewRow[] {
-  const { sourceDayOffset, sourceMeal, ...row } = request;
-  const destination = getRowSection(request, context);
-  const meal = sourceMeal ?? destination.meal;
-  const namedDate = addDays(context.today, sourceDayOffset);
-  // On yesterday's diary page, "same as yesterday" means the day before that page.
-  const isSelfCopy = namedDate === destination.date && meal === destination.meal;
-  const date = isSelfCopy ? addDays(namedDate, -1) : namedDate;
-  const id = `copy:${date}:${meal}`;
-  const copiedSection = { date, meal };
-  const entries = context.entries.filter((entry) => entry.date === date && entry.meal === meal);
-  if (entries.length === 0)
-    return [{ ...row, kind: 'unresolved', id, copiedSection, needsReview: true }];
-  return entries
-    .reverse()
-    .map((entry) => ({
-      ...row,
-      kind: 'draft',
-      id: `${id}:${entry.createdAt}`,
-      draft: createRepeatDraft(entry),
-      copiedSection,
-      needsReview: false,
-    }));
 }
 
 function createPlaceholderFood(phrase: string): Food {
@@ -174,7 +143,7 @@ export function parseReview(text: string, context: ReviewContext): ParsedReview 
   const meal = parseMeal(text, context);
   const draftRows = [
     ...meal.quickItems.map(createQuickRow),
-    ...meal.copies.flatMap((request) => createCopyRows(request, context)),
+    ...meal.copies.flatMap((request) => createCopyRows(request, meal.skipped, context)),
   ];
   return { rows: createParsedRows(text, meal, context, draftRows), skipped: meal.skipped };
 }

@@ -31,14 +31,24 @@ test('a change on the sign-up day leaves the previous day unchanged', () => {
   expect(resolveTargets('2026-01-08').values.kcal).toBe(1412);
 });
 
-test('a later change with an earlier local date wins on both dates', () => {
+test('changes made on the 9th and then, further west, on the 8th give one target', () => {
   const resolveTargets = createResolver([
     SIGN_UP,
     { date: '2026-01-09', inputs: { weightKg: 80, goal: 'lose' } },
     { date: '2026-01-08', inputs: { goal: 'gain' } },
   ]);
-  expect(resolveTargets('2026-01-08').values.kcal).toBe(2212);
+  expect(resolveTargets('2026-01-07').values.kcal).toBe(1912);
+  expect(resolveTargets('2026-01-08').values.kcal).toBe(2349);
   expect(resolveTargets('2026-01-09').values.kcal).toBe(2349);
+});
+
+test('a change from a device whose date is weeks behind brings no other change forward', () => {
+  const resolveTargets = createResolver([
+    SIGN_UP,
+    { date: '2026-02-01', inputs: { weightKg: 80 } },
+    { date: '2026-01-10', inputs: { goal: 'gain' } },
+  ]);
+  expect(resolveTargets('2026-01-31').values.kcal).toBe(2212);
 });
 
 test('the age follows the year of the date', () => {

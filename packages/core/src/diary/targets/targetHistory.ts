@@ -1,4 +1,4 @@
-import { getYear, type LocalDate } from '../../platform/common/dates';
+import { addDays, getYear, type LocalDate } from '../../platform/common/dates';
 import {
   bodyProfileSchema,
   DEFAULT_TARGET_OPTIONS,
@@ -60,6 +60,21 @@ function mergeChanges(changes: readonly TargetChange[]): TargetSettings | null {
   };
 }
 
+/**
+ * Lists the changes up to `changeDate`. They include one of the next date that was created earlier,
+ * in a time zone further east.
+ */
+function listChangesInForce(
+  sortedChanges: readonly TargetChange[],
+  changeDate: LocalDate,
+): TargetChange[] {
+  const lastIndex = sortedChanges.findLastIndex(({ date }) => date <= changeDate);
+  const maxDate = addDays(changeDate, 1);
+  return sortedChanges
+    .slice(0, lastIndex + 1)
+    .filter(({ date }, index) => index === 0 || date <= maxDate);
+}
+
 /** The first change, or the first snapshot, also applies to all dates before it. */
 export function createTargetResolver(history: TargetHistory): TargetResolver {
   const changes = [...history.changes].sort(
@@ -84,7 +99,7 @@ export function createTargetResolver(history: TargetHistory): TargetResolver {
       return { ...snapshot.targets, averageValues: snapshot.targets.values, inputs: null };
     const settings =
       settingsByChangeDate.get(changeDate) ??
-      mergeChanges(changes.filter((change, index) => index === 0 || change.date <= date));
+      mergeChanges(changeDate ? listChangesInForce(changes, changeDate) : changes.slice(0, 1));
     settingsByChangeDate.set(changeDate, settings);
     return settings && computeBaseTargets(settings, date);
   };

@@ -51,5 +51,5 @@ export function TargetButton({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: spacing.xs },
 });

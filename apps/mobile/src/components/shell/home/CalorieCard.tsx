@@ -23,7 +23,7 @@ function KcalFigure({ name, kcal }: { name: 'eaten' | 'target'; kcal: number }):
   const { t } = useTranslation('home');
   const { formatNumber } = useFormatters();
   return (
-    <AppText variant="small" color="secondary">
+    <AppText variant="small" color="secondary" style={styles.figure}>
       {t(name)}{' '}
       <AppText testID={`${name}-kcal`} variant="smallStrong" isNumeric>
         {formatNumber(kcal)}
@@ -79,5 +79,6 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.md, paddingBottom: 0, borderRadius: radii.hero },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingLeft: spacing.xs },
+  figure: { flexShrink: 0 },
   reviewLink: { flexDirection: 'row', alignItems: 'center' },
 });
