@@ -69,7 +69,7 @@ test('a table without headers is read once its columns are assigned', async () =
   });
   const { weights } = await readImportContent(
     { name: 'a.csv', bytes: Buffer.from(text) },
-    async () => 'dayFirst',
+    {},
     ignoreProgress,
     new Map([['a.csv', { weight: 1 }]]),
   );

@@ -30,6 +30,7 @@ export type SkipReason =
   | 'exercise'
   | 'total'
   | 'otherMetric'
+  | 'otherTable'
   | 'invalidDate'
   | 'invalidNumber'
   | 'ambiguousNumber'

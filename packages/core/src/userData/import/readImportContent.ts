@@ -4,8 +4,8 @@ import type { NamedFile, SourceApp } from './importTypes';
 import { scaleProgress, type ProgressReporter } from './progress';
 import type { SourceRecipe } from './recipes/sourceRecipe';
 import { convertTables, type TableContent } from './tables/convertTables';
-import type { DateOrder } from './tables/dateCells';
 import type { ColumnOverrides, TableColumns } from './tables/layouts';
+import type { DateQuestions } from './tables/resolveDates';
 import { isSetTable } from './workouts/setColumns';
 
 /** What a file holds, in the terms of the app that wrote it. */
@@ -20,14 +20,14 @@ export interface ImportContent extends TableContent {
 /** Recognizes `file` by its content. Throws ImportError when the whole file is unusable. */
 export async function readImportContent(
   file: NamedFile,
-  askDateOrder: (example: string) => Promise<DateOrder>,
+  questions: DateQuestions,
   reportProgress: ProgressReporter,
   overridesByFile: ReadonlyMap<string, ColumnOverrides> = new Map(),
 ): Promise<ImportContent> {
   const reader = new ImportFileReader(file, overridesByFile);
   const source = await reader.readContent(scaleProgress(reportProgress, 0, 0.5));
   const { tables, recipes, exportDocuments, skippedItems } = reader;
-  const content = await convertTables(tables, askDateOrder, scaleProgress(reportProgress, 0.5, 1));
+  const content = await convertTables(tables, questions, scaleProgress(reportProgress, 0.5, 1));
   return {
     ...content,
     source,

@@ -8,7 +8,7 @@ import { ChooseFileStep } from './ChooseFileStep';
 import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
-import { DateOrderStep, UnitSystemStep } from './QuestionSteps';
+import { DateOrderStep, UnitSystemStep, YearStep } from './QuestionSteps';
 import { DoneStep, InterruptedStep } from './ResultSteps';
 
 export function DataImportScreen(): ReactElement {
@@ -42,6 +42,8 @@ export function DataImportScreen(): ReactElement {
       case 'reading':
       case 'saving':
         return <ProgressStep task={step.name} percent={flow.percent} onCancel={leaveStep} />;
+      case 'year':
+        return <YearStep example={step.example} onAnswer={step.onAnswer} />;
       case 'dateOrder':
         return <DateOrderStep example={step.example} onAnswer={step.onAnswer} />;
       case 'unitSystem':

@@ -12,6 +12,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
+import { getToday } from '../../../stores/platform/common/clockStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import type { ChoiceProps } from '../../ui/choice';
@@ -20,6 +21,7 @@ import { ScreenBody } from '../../ui/Screen';
 
 /** Stones are offered only for a value that could be a body weight in them. */
 const MAX_STONE_COUNT = 40;
+const OFFERED_YEAR_COUNT = 10;
 
 interface QuestionStepProps<Answer> extends Pick<ChoiceProps<Answer>, 'options'> {
   question: string;
@@ -52,6 +54,26 @@ function QuestionStep<Answer extends string>({
       <AppText color="secondary">{reason}</AppText>
       <RadioCards label={question} options={options} value={answer} onChange={setAnswer} />
     </ScreenBody>
+  );
+}
+
+export function YearStep({
+  example,
+  onAnswer,
+}: {
+  example: string;
+  onAnswer: (year: number) => void;
+}): ReactElement {
+  const { t } = useTranslation('userData');
+  const currentYear = parseInt(getToday(), 10);
+  const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => `${currentYear - index}`);
+  return (
+    <QuestionStep
+      question={t('year.question', { example })}
+      reason={t('year.reason')}
+      options={years.map((year) => ({ value: year, label: year }))}
+      onAnswer={(year) => onAnswer(Number(year))}
+    />
   );
 }
 

@@ -29,6 +29,7 @@ const MAX_INLINE_RECORD_COUNT = 2000;
 type ImportStep =
   | { name: 'choose'; error?: unknown }
   | { name: 'reading' | 'saving' }
+  | { name: 'year'; example: string; onAnswer: (year: number) => void }
   | { name: 'dateOrder'; example: string; onAnswer: (order: DateOrder) => void }
   | {
       name: 'unitSystem';
@@ -76,6 +77,7 @@ export function useImportFlow(): ImportFlow {
   }
 
   const questions: ImportQuestions = {
+    askYear: (example) => promptUser<number>((onAnswer) => ({ name: 'year', example, onAnswer })),
     askDateOrder: (example) =>
       promptUser<DateOrder>((onAnswer) => ({ name: 'dateOrder', example, onAnswer })),
     askUnitSystem: (example, isLifted) =>

@@ -13,8 +13,8 @@ import {
   type ImportCandidates,
   type WeightSystem,
 } from '@tarelka/core/userData/import/records/buildImportRecords';
-import type { DateOrder } from '@tarelka/core/userData/import/tables/dateCells';
 import type { ColumnOverrides } from '@tarelka/core/userData/import/tables/layouts';
+import type { DateQuestions } from '@tarelka/core/userData/import/tables/resolveDates';
 import { countOwnRecipes } from '../../../repositories/cooking/recipes/recipeRepository';
 import { readStoredRecords } from '../../../repositories/userData/import/recordPages';
 import { readIsPremium } from '../../account/premium/paywallStore';
@@ -25,8 +25,7 @@ import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { ensureCompleteHistory } from '../export/completeHistory';
 
-export interface ImportQuestions {
-  askDateOrder(example: string): Promise<DateOrder>;
+export interface ImportQuestions extends DateQuestions {
   askUnitSystem(exampleWeight: number, isLifted?: boolean): Promise<WeightSystem>;
 }
 
@@ -51,7 +50,7 @@ export async function readImportCandidates(
   const session = getSession();
   const content = await readImportContent(
     file,
-    questions.askDateOrder,
+    questions,
     scaleProgress(reportProgress, 0, 0.6),
     overridesByFile,
   );

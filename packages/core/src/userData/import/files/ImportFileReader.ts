@@ -12,6 +12,7 @@ import { isMealieRecipe, parseMealieRecipe } from '../recipes/mealie';
 import { isPaprikaRecipe, parsePaprikaRecipe } from '../recipes/paprika';
 import type { SourceRecipe } from '../recipes/sourceRecipe';
 import type { ColumnOverrides } from '../tables/layouts';
+import { findSourceByFileName } from '../tables/presets';
 import { readTable, type Table } from '../tables/readTable';
 import {
   detectArchiveFormat,
@@ -54,7 +55,7 @@ export class ImportFileReader {
   async readContent(reportProgress: ProgressReporter): Promise<SourceApp> {
     enforceImportLimit('fileBytes', this.file.bytes.length);
     await this.readFile(this.file, 0, reportProgress);
-    if (this.source) return this.source;
+    if (this.source) return this.source === 'csv' ? findSourceByFileName(this.file.name) : this.source;
     throw (
       this.memberErrors[0] ??
       new ImportError('data_file_unrecognized', `${this.file.name} has no known content`)

@@ -1,5 +1,5 @@
 import { sanitizeText } from '../../../cooking/recipeImport/importDraft';
-import { getDefaultMeal, type Meal } from '../../../diary/entries/meals';
+import { getDefaultMeal } from '../../../diary/entries/meals';
 import { createGramAmount } from '../../../food/foods/amount';
 import { isValidEntryAmount, type EntryContent } from '../../../food/foods/entryContent';
 import { MAIN_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
@@ -13,15 +13,9 @@ import {
 import { deriveRecordId } from '../../../platform/sync/registry';
 import { SOURCE_NAMES } from '../importTypes';
 import type { SourceEntry } from '../tables/entryRows';
+import { findNamedMeal } from '../tables/rowLabels';
 import type { TableRecord, TotalKind } from './importRecord';
 
-/** In order of precedence: "Morning Snacks" is a snack. */
-const MEAL_PATTERNS: readonly [Meal, RegExp][] = [
-  ['snack', /snack|перекус|полдник|закуск/i],
-  ['breakfast', /breakfast|brunch|morning|завтрак/i],
-  ['lunch', /lunch|обед/i],
-  ['dinner', /dinner|supper|evening|ужин/i],
-];
 const STANDARD_MEAL_NAME = /^(breakfast|lunch|dinner|snacks?|завтрак|обед|ужин|перекус)$/i;
 const TOTAL_NAME = /^(Day|Meal) total from (.+)$|\(([^()]+)\)$/;
 const APP_NAMES = new Set<string | undefined>(Object.values(SOURCE_NAMES));
@@ -43,10 +37,6 @@ function buildName({ source, foodName, mealName }: SourceEntry): LocalizedText {
   if (STANDARD_MEAL_NAME.test(mealName))
     return { en: `Meal total from ${appName}`, ru: `Приём пищи из ${appName}` };
   return createUntranslatedText(`${cleanName(mealName, MAX_MEAL_NAME_LENGTH)} (${appName})`);
-}
-
-function findNamedMeal(text: string): Meal | undefined {
-  return MEAL_PATTERNS.find(([, pattern]) => pattern.test(text.normalize('NFKC')))?.[0];
 }
 
 /** Recognizes a total by the name that `buildName` gave it. */

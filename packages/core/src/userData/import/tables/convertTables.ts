@@ -3,11 +3,11 @@ import type { SkippedItem } from '../importTypes';
 import { scaleProgress, visitInBatches, type ProgressReporter } from '../progress';
 import { DECIMAL_SET_COLUMNS, isSetTable } from '../workouts/setColumns';
 import { convertSetRow, type SourceSet } from '../workouts/setRows';
-import { DateOrderDetector, type DateOrder } from './dateCells';
 import { convertEntryRow, type SourceEntry } from './entryRows';
 import type { ColumnName } from './headers';
 import { detectDecimalMark, type DecimalMark } from './numberCells';
 import type { Table } from './readTable';
+import { resolveDates, type DateQuestions } from './resolveDates';
 import { hasValue, RowRejection, type TableRow } from './rowValues';
 import { convertWeightRow, type SourceWeight } from './weightRows';
 
@@ -57,23 +57,25 @@ function catchRejection(convertRow: () => unknown): RowRejection | null {
   }
 }
 
-/** `askDateOrder` is called only when the dates of `tables` have two readings. */
 export async function convertTables(
   tables: readonly Table[],
-  askDateOrder: (example: string) => Promise<DateOrder>,
+  questions: DateQuestions,
   reportProgress: ProgressReporter,
 ): Promise<TableContent> {
   const items = tables.flatMap((table) => {
     const detectedMarks = new Set<DecimalMark>();
     return table.rows.map((row) => ({ table, row, detectedMarks }));
   });
-  const detector = new DateOrderDetector();
+  const dateOrder = await resolveDates(
+    tables.flatMap(({ rows }) => rows),
+    questions,
+    scaleProgress(reportProgress, 0, DETECTION_FRACTION / 2),
+  );
   await visitInBatches(
     items,
-    scaleProgress(reportProgress, 0, DETECTION_FRACTION),
+    scaleProgress(reportProgress, DETECTION_FRACTION / 2, DETECTION_FRACTION),
     ({ row, detectedMarks }) => {
-      if (row.isMalformed) return;
-      detector.addCell(row.cells.date ?? '');
+      if (row.skipReason) return;
       for (const column of NUMBER_COLUMNS) {
         const text = row.cells[column];
         const mark = text && detectDecimalMark(text);
@@ -81,9 +83,6 @@ export async function convertTables(
       }
     },
   );
-  const detection = detector.getResult();
-  const dateOrder =
-    'order' in detection ? detection.order : await askDateOrder(detection.ambiguousText);
 
   const content: TableContent = { entries: [], weights: [], sets: [], skippedItems: [] };
   await visitInBatches(

@@ -6,12 +6,28 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?=$|[T\s,])/;
-const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})(?=$|[\s,г])/;
+const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)(?=$|[T\s])/;
+const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})(?=\.?$|[\s,г])/;
 const DAY_BEFORE_NAME =
   /^(\d{1,2})(?:st|nd|rd|th)?[-. ]{1,2}([a-zа-я]{3,9})[-., ]{1,2}(\d{4}|\d{2})(?![\d:])/;
 const NAME_BEFORE_DAY = /^([a-zа-я]{3,9})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})(?!\d)/;
 const WEEKDAY_PREFIX =
   /^(mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|чт|чет|пт|пят|сб|суб|вс|вос)[a-zа-я]{0,8}\.?,?\s+/i;
+/** In the order of `Date.getUTCDay`. */
+const WEEKDAYS = [
+  'sun(day)?|вс|воскресенье',
+  'mon(day)?|пн|понедельник',
+  'tue(s|sday)?|вт|вторник',
+  'wed(nesday)?|ср|среда',
+  'thu(rs?|rsday)?|чт|четверг',
+  'fri(day)?|пт|пятница',
+  'sat(urday)?|сб|суббота',
+].map((names) => new RegExp(`^(${names})\\.?$`, 'i'));
+const NUMERIC_DAY_AND_MONTH = /^\d{1,2}([-/.])\d{1,2}(?=\.?$|,? )/;
+const NAMED_DAY_AND_MONTH =
+  /^(\d{1,2}(st|nd|rd|th)?[-. ][a-zа-я]{3,9}|[a-zа-я]{3,9}\.? \d{1,2}(st|nd|rd|th)?)(?=\.?$|,? )/i;
+/** Any year that has 29 February. */
+export const LEAP_YEAR = 2000;
 const UNIX_TIME = /^\d{10}(\d{3})?$/;
 /** Midnight UTC is how programs write a date without a time. */
 const UTC_TIME = /^(\d{4}-\d\d-\d\d)[T ](?!00:00:00)(\d\d:\d\d:\d\d)(?:\.\d+)? ?(?:Z|\+00:?00)$/;
@@ -20,21 +36,12 @@ const FIRST_PAST_CENTURY_YEAR = 69;
 const SERIAL_NUMBER = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 /** Day 0 of spreadsheet serial dates. */
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
-const MONTH_PATTERNS = [
-  /^(jan|янв)/,
-  /^(feb|фев)/,
-  /^(mar|мар)/,
-  /^(apr|апр)/,
-  /^(may|ма[йя])/,
-  /^(jun|июн)/,
-  /^(jul|июл)/,
-  /^(aug|авг)/,
-  /^(sep|сен)/,
-  /^(oct|окт)/,
-  /^(nov|ноя)/,
-  /^(dec|дек)/,
+// prettier-ignore
+const MONTH_PREFIXES = [
+  ['jan', 'янв'], ['feb', 'фев'], ['mar', 'мар'], ['apr', 'апр'], ['may', 'май', 'мая'], ['jun', 'июн'],
+  ['jul', 'июл'], ['aug', 'авг'], ['sep', 'сен'], ['oct', 'окт'], ['nov', 'ноя'], ['dec', 'дек'],
 ];
-const CLOCK_TIME = /(?:^|[T\s])(\d{1,2}):([0-5]\d)(?::\d\d(?:\.\d{1,9})?)?\s?(?:([ap])\.?m)?/i;
+const CLOCK_TIME = /(?:^|[T\s])(\d{1,2})(?::([0-5]\d)(?::\d\d(?:\.\d{1,9})?)?|(?=\s?[ap]\.?m\b))\s?(?:([ap])\.?m)?/i;
 
 function padNumber(value: number | string): string {
   return String(value).padStart(2, '0');
@@ -47,7 +54,7 @@ function buildDate(year = '', month: number | string = '', day = ''): LocalDate 
 }
 
 function findMonthNumber(name = ''): number {
-  return MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
+  return MONTH_PREFIXES.findIndex((prefixes) => prefixes.includes(name.slice(0, 3))) + 1;
 }
 
 /** Removes a weekday, and converts a time in UTC to the device's time zone. */
@@ -63,7 +70,7 @@ function normalizeCell(text: string): string {
 /** Parses the date at the start of `cell`. `order` applies to numeric dates that end in the year. */
 export function parseDateCell(cell: string, order: DateOrder): LocalDate | null {
   const text = normalizeCell(cell);
-  let match = YEAR_FIRST.exec(text);
+  let match = YEAR_FIRST.exec(text) ?? COMPACT_DATE.exec(text);
   if (match) return buildDate(match[1], match[2], match[3]);
   match = YEAR_LAST.exec(text);
   if (match) {
@@ -79,9 +86,45 @@ export function parseDateCell(cell: string, order: DateOrder): LocalDate | null 
   return match && new Date(SERIAL_EPOCH_MS + Number(match[1]) * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** A plain number is not taken for a serial date here. */
+export function isDateText(text: string): boolean {
+  return !/^\d+([.,]\d+)?$/.test(text) && DATE_ORDERS.some((order) => parseDateCell(text, order));
+}
+
+/** True when `text` is a time of day, or the weekday of `dateText`. */
+export function isPartOfDay(text: string, dateText: string): boolean {
+  const weekday = WEEKDAYS.findIndex((pattern) => pattern.test(text));
+  if (weekday < 0) return /^\d{1,2}(:\d\d){1,2}\s?([ap]m)?$/i.test(text);
+  return DATE_ORDERS.some(
+    (order) => new Date(parseDateCell(dateText, order) ?? NaN).getUTCDay() === weekday,
+  );
+}
+
+/** Returns `cell` with `year` after its day and month, or null unless it is a date without one. */
+export function insertYear(cell: string, year: number): string | null {
+  const text = cell.replace(WEEKDAY_PREFIX, '');
+  const numericMatch = NUMERIC_DAY_AND_MONTH.exec(text);
+  const [dayAndMonth] = numericMatch ?? NAMED_DAY_AND_MONTH.exec(text) ?? [];
+  if (!dayAndMonth || isDateText(text)) return null;
+  const formatDate = (value: number): string =>
+    `${dayAndMonth}${numericMatch?.[1] ?? ' '}${value}${text.slice(dayAndMonth.length)}`;
+  return isDateText(formatDate(LEAP_YEAR)) ? formatDate(year) : null;
+}
+
+/** True for any form that a date column can hold, serial numbers and dates without a year included. */
+export function isDateCell(text: string): boolean {
+  const dateText = insertYear(text, LEAP_YEAR) ?? text;
+  return DATE_ORDERS.some((order) => parseDateCell(dateText, order));
+}
+
+/** Joins the cells of a day column and a month column into a date that has one reading. */
+export function joinDayAndMonth(day: string, month: string): string {
+  return `${day} ${MONTH_PREFIXES[Number(month) - 1]?.[0] ?? month}`;
+}
+
 /** Returns the time of day in `text` as `hh:mm`, or null. */
 export function parseTimeCell(text: string): string | null {
-  const [, hourText, minute, period] = CLOCK_TIME.exec(normalizeCell(text)) ?? [];
+  const [, hourText, minute = '00', period] = CLOCK_TIME.exec(normalizeCell(text)) ?? [];
   const hour = period
     ? (Number(hourText) % 12) + (period.toLowerCase() === 'p' ? 12 : 0)
     : Number(hourText);

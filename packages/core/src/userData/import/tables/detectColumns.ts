@@ -1,114 +1,117 @@
 import { DETAIL_NUTRIENT_KEYS, NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
-import { COLUMN_PATTERNS, type ColumnName, type ColumnUnit, type Header } from './headers';
-
-export type ColumnIndexes = Partial<Record<ColumnName, number>>;
+import { COLUMN_PATTERNS, type ColumnUnit } from './headers';
+import { findPortionColumns } from './portionColumns';
+import { isExerciseLabel, isMealLabel, isWeightMetric } from './rowLabels';
+import { findColumn, type ColumnIndexes, type SampledColumn } from './sampledColumns';
+import { detectTableSubject, type TableSubject } from './tableSubject';
 
 const BODY_WEIGHT =
-  /^((body|scale|morning|my|current) ?(weight|mass)|(вес|масса) тела|(мой|утренний|текущий) вес|вес утром)$/;
-const ANY_WEIGHT = /^(weight|mass|вес|масса)$/;
+  /^((weight & )?(body|scale|morning|am|my|current) ?(weight|mass)|weight (morning|am)|weigh( in)?|(вес|масса) (тела|утро|утром|с утра|натощак)|(мой|утренний|текущий) вес|взвешивание)$/;
+const ANY_WEIGHT = /^(weight|wt|mass|вес|масса|)$/;
 const PORTION_WEIGHT = /^((portion|food) (weight|mass)|(вес|масса) (порции|продукта|блюда))$/;
 const EATEN_ENERGY =
-  /^((calories?|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|(съедено|потреблено)( калорий)?)$/;
+  /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|потреблено|потребление|приход)( калорий)?)$/;
 const ANY_ENERGY =
-  /^(calories?|cals|energy|кал|калори[ий]|калорийность|энергия|энергетическая ценность)$/;
-const UNIT_ONLY = /^$/;
-
-/** Headers that show what a plain `Weight` or `Calories` column means. */
-const STRENGTH_MARKER =
-  /^(reps?|repetitions|sets?|rpe|1rm|lift)\b|^exercise( name| title)?$|^(повтор|подход|упражнени)/;
-const ACTIVITY_MARKER =
-  /^(exercise|workout|activity|sport|duration|distance|steps|minutes|pace|type$|упражнени|трениров|активност|длительност|дистанци|расстояни|шаг|тип$)|heart rate|пульс/;
-const BODY_MARKER = /^(bmi|bmr|body ?fat|visceral|bone|muscle|имт|мышц|мышечн|костн)/;
-const ACTIVITY_FILE_NAME = /exercise|workout|activit|burn|трениров|активност|расход/i;
-const STRENGTH_FILE_NAME = /exercise|workout|lift|bench|squat|трениров|жим|присед/i;
+  /^(calories?|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
+const BODY_WEIGHT_UNITS = ['kg', 'st', 'lb', null] as const;
+/** No portion weighs this many kilograms or pounds. */
+const MIN_BODY_WEIGHT = 20;
 
 /** Apps give these as a percentage of the daily value when the header names no unit. */
 const UNIT_REQUIRED_KEYS = DETAIL_NUTRIENT_KEYS.filter((key) =>
   /^(vitamin|calcium|iron)/.test(key),
 );
 
-function findColumn(
-  headers: readonly Header[],
-  pattern: RegExp,
-  units?: readonly (ColumnUnit | null)[],
-): number | undefined {
-  for (const expectedUnit of units ?? [undefined]) {
-    const index = headers.findIndex(
-      ({ label, unit }) =>
-        (expectedUnit === undefined || unit === expectedUnit) && pattern.test(label),
-    );
-    if (index >= 0) return index;
+type Columns = readonly SampledColumn[];
+
+function findLabeledColumns(columns: Columns): ColumnIndexes {
+  const indexes: ColumnIndexes = {};
+  for (const [name, patterns] of COLUMN_PATTERNS) {
+    const units: (ColumnUnit | null)[] = ['g', 'mg', 'mcg'];
+    if (name === 'vitaminD') units.push('iu');
+    if (!UNIT_REQUIRED_KEYS.some((key) => key === name)) units.push(null);
+    if (!NUTRIENT_KEYS.some((key) => key === name)) units.push('oz');
+    for (const pattern of patterns) indexes[name] ??= findColumn(columns, pattern, units);
   }
-  return undefined;
+  return indexes;
 }
 
-function findLabeledColumns(headers: readonly Header[]): ColumnIndexes {
-  const columns: ColumnIndexes = {};
-  for (const [column, patterns] of COLUMN_PATTERNS) {
-    const units: (ColumnUnit | null)[] = ['g', 'mg', 'mcg'];
-    if (column === 'vitaminD') units.push('iu');
-    if (!UNIT_REQUIRED_KEYS.some((key) => key === column)) units.push(null);
-    if (!NUTRIENT_KEYS.some((key) => key === column)) units.push('oz');
-    for (const pattern of patterns) columns[column] ??= findColumn(headers, pattern, units);
-  }
-  return columns;
+function findEnergyColumn(columns: Columns): number | undefined {
+  // With one column for each meal, `Total` is the day's energy.
+  const totalColumn = columns.some(({ label }) => isMealLabel(label))
+    ? columns.find(({ label, unit, hasQualifier }) => hasQualifier && !label && !unit)
+    : undefined;
+  return (
+    findColumn(columns, ANY_ENERGY, ['kcal', null]) ??
+    findColumn(columns, ANY_ENERGY, ['kj']) ??
+    totalColumn?.index
+  );
+}
+
+/** True when the plain weight column `weight` holds the mass of each food. */
+function isPortionWeight(
+  columns: Columns,
+  { weight = -1, name, meal, kcal }: ColumnIndexes,
+  subject: TableSubject,
+): boolean {
+  const foodColumn = columns[name ?? meal ?? -1];
+  if (!foodColumn || subject.isBodyComposition) return false;
+  // `Name` can also be the person who was weighed, and `Description` a note.
+  if (!subject.isFood && kcal === undefined)
+    return foodColumn.index < weight && new Set(foodColumn.cells.filter(Boolean)).size > 1;
+  const weightColumn = columns[weight];
+  return weightColumn?.unit
+    ? weightColumn.unit !== 'st' &&
+        !weightColumn.cells.some((cell) => parseFloat(cell) >= MIN_BODY_WEIGHT)
+    : foodColumn.index < weight;
+}
+
+/** A table of measurements has one row for each, with its name and its value. */
+function findMetricColumns(columns: Columns, indexes: ColumnIndexes): ColumnIndexes {
+  const metric = indexes.metric ?? columns.find(({ cells }) => cells.some(isWeightMetric))?.index;
+  const weight = indexes.amount ?? findColumn(columns, /^(value|значение)$/);
+  return metric === undefined || weight === undefined ? {} : { metric, weight };
 }
 
 interface ColumnDetection {
-  columns: ColumnIndexes;
+  indexes: ColumnIndexes;
   /** A weight or energy column was left out because it describes exercise. */
   hasExerciseColumn: boolean;
 }
 
-/** Assigns columns by their headers. Lifted weights and burned energy get no column. */
-export function detectColumns(headers: readonly Header[], filePath: string): ColumnDetection {
-  const columns = findLabeledColumns(headers);
-  const fileName = filePath.slice(filePath.lastIndexOf('/') + 1);
-  const hasHeader = (pattern: RegExp): boolean => findColumn(headers, pattern) !== undefined;
-  const isScaleTable = hasHeader(BODY_MARKER);
-  const isFoodTable =
-    columns.carbs !== undefined ||
-    hasHeader(/^(meal|food|dish|прием пищи|продукт|блюдо|еда)/) ||
-    (columns.protein !== undefined && !isScaleTable);
-  const isActivityTable =
-    !isFoodTable && (hasHeader(ACTIVITY_MARKER) || ACTIVITY_FILE_NAME.test(fileName));
-  const isStrengthTable =
-    !isScaleTable && (hasHeader(STRENGTH_MARKER) || STRENGTH_FILE_NAME.test(fileName));
+/** Assigns columns by their headers and first cells. Lifted weights and burned energy get none. */
+export function detectColumns(columns: Columns, fileName: string): ColumnDetection {
+  const indexes = findLabeledColumns(columns);
+  const anyEnergy = findEnergyColumn(columns);
+  const anyWeight = findColumn(columns, ANY_WEIGHT, BODY_WEIGHT_UNITS);
+  const candidates = { ...indexes, kcal: anyEnergy, weight: anyWeight };
+  const subject = detectTableSubject(columns, candidates, fileName);
+  const { isFood, isActivity, isStrength, isBodyComposition } = subject;
+  const otherColumns = columns.filter(({ index }) => index !== indexes.name);
 
-  const findEnergy = (units: ColumnUnit[], hasDefaultUnit: boolean): number | undefined =>
-    findColumn(headers, ANY_ENERGY, hasDefaultUnit ? [...units, null] : units) ??
-    findColumn(headers, UNIT_ONLY, units);
-  const anyEnergy = findEnergy(['kcal'], true) ?? findEnergy(['kj'], false);
-  const isEaten = isFoodTable || !(isActivityTable || isStrengthTable || isScaleTable);
-  const eatenEnergy = headers.findIndex(
-    ({ label, unit }, index) =>
-      index !== columns.name && EATEN_ENERGY.test(label) && ['kcal', 'kj', null].includes(unit),
-  );
-  if (eatenEnergy >= 0) columns.kcal = eatenEnergy;
-  else if (isEaten) columns.kcal = anyEnergy;
+  indexes.kcal = findColumn(otherColumns, EATEN_ENERGY, ['kcal', null, 'kj']);
+  if (isFood || !(isActivity || isStrength || isBodyComposition)) indexes.kcal ??= anyEnergy;
 
-  // Beside a food or a meal, `Weight` is the mass of the portion.
-  const hasPortions = !isScaleTable && (columns.name ?? columns.meal) !== undefined;
-  const bodyUnits = ['kg', 'st', 'lb'] as const;
-  const anyWeight =
-    findColumn(headers, ANY_WEIGHT, [...bodyUnits, null]) ??
-    findColumn(headers, UNIT_ONLY, bodyUnits);
-  columns.weight = findColumn(headers, BODY_WEIGHT, [...bodyUnits, null]);
-  if (!hasPortions && !isStrengthTable) columns.weight ??= anyWeight;
-  if (columns.metric !== undefined)
-    columns.weight ??= columns.amount ?? findColumn(headers, /^(value|значение)$/);
-  if (headers[columns.weight ?? -1]?.unit === 'st')
-    columns.pounds = findColumn(headers, /^(weight)?$/, ['lb']);
-  if (hasPortions)
-    columns.grams ??=
-      findColumn(headers, PORTION_WEIGHT) ??
-      findColumn(headers, ANY_WEIGHT, ['g', 'oz', null]) ??
-      findColumn(headers, UNIT_ONLY, ['g']);
+  indexes.weight = findColumn(columns, BODY_WEIGHT, BODY_WEIGHT_UNITS);
+  if (!isStrength && !isPortionWeight(columns, candidates, subject)) indexes.weight ??= anyWeight;
+  if (indexes.weight === undefined) Object.assign(indexes, findMetricColumns(columns, indexes));
+  if (columns[indexes.weight ?? -1]?.unit === 'st')
+    indexes.pounds = findColumn(columns, ANY_WEIGHT, ['lb']);
   // Beside a body weight alone, `Fat` is body fat.
-  if (columns.weight !== undefined && !isFoodTable) delete columns.fat;
-  if (columns.name !== undefined) columns.meal ??= findColumn(headers, /^(type|тип)$/);
+  if (indexes.weight !== undefined && !isFood) delete indexes.fat;
+
+  if ((indexes.name ?? indexes.meal) !== undefined) {
+    const massColumns = columns.filter(({ index }) => index !== indexes.weight);
+    indexes.grams ??=
+      findColumn(massColumns, PORTION_WEIGHT) ??
+      findColumn(massColumns, ANY_WEIGHT, ['g', 'oz', null, 'kg', 'lb']);
+    indexes.meal ??=
+      findColumn(columns, /^(type|тип)$/) ??
+      otherColumns.find(({ cells }) => cells.some(isMealLabel) && cells.every((cell) => !cell || isMealLabel(cell) || isExerciseLabel(cell)))?.index;
+    Object.assign(indexes, findPortionColumns(columns, indexes));
+  }
 
   const hasExerciseColumn =
-    (isStrengthTable && anyWeight !== undefined) || (isActivityTable && anyEnergy !== undefined);
-  return { columns, hasExerciseColumn };
+    (isStrength && anyWeight !== undefined) || (isActivity && anyEnergy !== undefined);
+  return { indexes, hasExerciseColumn };
 }

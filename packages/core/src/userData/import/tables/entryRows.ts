@@ -1,6 +1,7 @@
 import { KILOJOULES_PER_KCAL } from '../../../food/nutrition/conversions';
 import {
   DETAIL_NUTRIENT_KEYS,
+  NUTRIENT_KEYS,
   NUTRIENTS,
   type NutrientKey,
 } from '../../../food/nutrition/nutrientRegistry';
@@ -18,9 +19,9 @@ import { parseTimeCell } from './dateCells';
 import { findUnit } from './headers';
 import type { TableLayout } from './layouts';
 import { parseNumberCell, resolveNumber, type DecimalMark } from './numberCells';
+import { isExerciseLabel } from './rowLabels';
 import {
   findGramsPerUnit,
-  isTotalLabel,
   readMeasurement,
   readRowDate,
   RowRejection,
@@ -29,8 +30,6 @@ import {
 } from './rowValues';
 
 const VITAMIN_D_IU_PER_MICROGRAM = 40;
-const EXERCISE_LABEL =
-  /^(exercises?|workout|activity|cardio|упражнени[ея]|тренировка|активность)\.?$/i;
 
 export interface SourceEntry {
   source: SourceApp;
@@ -94,6 +93,50 @@ function readKcal(
   return getDistance(commaValue) < getDistance(pointValue) ? commaValue : pointValue;
 }
 
+/** The mass is optional, so a portion that is not a plain mass gives null. */
+function readGrams(
+  { units }: TableLayout,
+  { cells }: TableRow,
+  decimalMark: DecimalMark | null,
+): number | null {
+  const parseFactor = (text: string | undefined, defaultUnit: string): number => {
+    const cell = parseNumberCell(text ?? '');
+    if (!cell) return 0;
+    return (
+      (resolveNumber(cell, decimalMark) ?? 0) * (findGramsPerUnit(cell.suffix || defaultUnit) ?? 0)
+    );
+  };
+  // Cronometer writes a multiple of a portion as "2.00 x 30.0 g".
+  const [count, portion] = cells.amount?.includes(' x ')
+    ? cells.amount.split(' x ')
+    : [cells.servingCount, cells.servingGrams];
+  const amountGrams = count
+    ? parseFactor(count, 'g') * parseFactor(portion, cells.amount ? '' : 'g')
+    : parseFactor(cells.amount, cells.unit ?? units.amount ?? '');
+  const grams = parseFactor(cells.grams, units.grams ?? 'g') || amountGrams;
+  return grams > 0 && Number.isFinite(grams) ? roundTo(grams, 2) : null;
+}
+
+/** Converts the nutrients whose header says "per 100 g" or "per serving" to the amount eaten. */
+function scaleToPortion(
+  table: TableLayout,
+  row: TableRow,
+  nutrients: Nutrients,
+  decimalMark: DecimalMark | null,
+): void {
+  for (const key of NUTRIENT_KEYS) {
+    const [basis, value] = [table.bases[key], nutrients[key]];
+    if (!basis || typeof value !== 'number') continue;
+    const grams = readGrams(table, row, decimalMark);
+    const amount = basis === 'perServing' ? readMeasurement(row.cells.amount, decimalMark) : null;
+    const isMass = findGramsPerUnit(amount?.unit || (row.cells.unit ?? table.units.amount ?? ''));
+    const servingCount = amount && !isMass ? amount.value : 1;
+    const factor = basis === 'per100Grams' ? grams && grams / 100 : servingCount;
+    if (factor === null) throw new RowRejection('missingValue');
+    nutrients[key] = roundTo(value * factor, 6);
+  }
+}
+
 function readNutrients(
   table: TableLayout,
   row: TableRow,
@@ -119,32 +162,9 @@ function readNutrients(
     table.source === 'cronometer' && row.cells.name !== undefined && macroKcal === 0;
   if (kcal === null && !isSupplement) throw new RowRejection('missingValue');
   nutrients.kcal = kcal ?? 0;
+  scaleToPortion(table, row, nutrients, decimalMark);
   if (!nutrientsSchema.safeParse(nutrients).success) throw new RowRejection('outOfRange');
   return nutrients;
-}
-
-/** The mass is optional, so a portion that is not a plain mass gives null. */
-function readGrams(
-  { units }: TableLayout,
-  { cells }: TableRow,
-  decimalMark: DecimalMark | null,
-): number | null {
-  const parseFactor = (text: string | undefined, defaultUnit: string): number => {
-    const cell = parseNumberCell(text ?? '');
-    if (!cell) return 0;
-    return (
-      (resolveNumber(cell, decimalMark) ?? 0) * (findGramsPerUnit(cell.suffix || defaultUnit) ?? 0)
-    );
-  };
-  // Cronometer writes a multiple of a portion as "2.00 x 30.0 g".
-  const [count, portion] = cells.amount?.includes(' x ')
-    ? cells.amount.split(' x ')
-    : [cells.servingCount, cells.servingGrams];
-  const amountGrams = count
-    ? parseFactor(count, 'g') * parseFactor(portion, cells.amount ? '' : 'g')
-    : parseFactor(cells.amount, cells.unit ?? units.amount ?? '');
-  const grams = parseFactor(cells.grams, units.grams ?? 'g') || amountGrams;
-  return grams > 0 && Number.isFinite(grams) ? roundTo(grams, 2) : null;
 }
 
 export function convertEntryRow(
@@ -155,9 +175,8 @@ export function convertEntryRow(
   const { cells, rowNumber } = row;
   const date = readRowDate(row, format);
   // MyFitnessPal's users name their own meals, and it exports exercise separately.
-  if (table.source !== 'myfitnesspal' && EXERCISE_LABEL.test(cells.meal ?? ''))
+  if (table.source !== 'myfitnesspal' && [cells.meal ?? '', cells.name ?? ''].some(isExerciseLabel))
     throw new RowRejection('exercise');
-  if (table.source === 'csv' && isTotalLabel(cells.name ?? '')) throw new RowRejection('total');
   if (table.columnIndexes.name !== undefined && cells.name === undefined)
     throw new RowRejection('missingValue');
   return {

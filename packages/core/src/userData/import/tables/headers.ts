@@ -26,9 +26,9 @@ const UNIT_PATTERNS = compilePatterns(UNIT_NAMES);
 
 /** Patterns of a header without its unit. ` > ` separates them in order of preference. */
 const NUTRIENT_LABELS: Record<Exclude<NutrientKey, 'kcal'>, string> = {
-  protein: 'proteins?|prot|белки|белок|белк|б',
-  carbs: 'carbs?|carbohydrates?|углеводы|углев|угл|у',
-  fat: 'fats?|жиры?|ж',
+  protein: 'proteins?|prot|белки|белок|белк|б > p',
+  carbs: 'carbs?|carbohydrates?|углеводы|углев|угл|у > c',
+  fat: 'fats?|жиры?|ж > f',
   sugar: 'sugars?|сахара?',
   fiber: '(dietary )?fib(er|re)|клетчатка|клетч|пищевые волокна',
   sodium: 'sodium|sod|натрий?',
@@ -52,11 +52,13 @@ const NUTRIENT_LABELS: Record<Exclude<NutrientKey, 'kcal'>, string> = {
 
 const COLUMN_LABELS = {
   date: 'date|дата > date ?(/|and|&)? ?time|(entry|log|measurement|weigh in) date|(date|time) of measurement|дата ?(/|и)? ?время|(дата|время) (измерения|взвешивания|замера|записи) > day|день|число',
-  time: 'time|время|timestamp',
+  month: 'month|месяц',
+  year: 'year|год',
+  time: 'time|время|time ?stamp',
   meal: 'meal( name| type)?|прием пищи|прием > group',
-  name: 'food name > foods?|food item|dish|product|продукты?|блюдо|еда > item|name|название|наименование > description',
+  name: 'food name > (meal ?/ ?)?(foods?|dish|product)( (items?|name|eaten|description)| ?(/|&|and|or) ?(drinks?|beverages?|meal))?|(продукты?|блюд[оа]|еда)( ?(/|и|или) ?(продукты?|блюд[оа]|напит(ок|ки)))?|(название|наименование) (продукта|блюда)|what( i)? ate|что (я )?(съ)?ел( ?[аи])? > item( name)?|name|название|наименование > description|описание',
   grams: 'grams|граммовка',
-  amount: 'amount|количество|кол во > quantity|qty > portion|serving|порция',
+  amount: 'amount|количество|кол во > quantity|qty > portions?|servings?|порци[яий] > (serving|portion) size|размер порции',
   unit: 'units?|ед( изм)?|единиц[аы]',
   servingCount: 'serving qty',
   servingGrams: 'serving weight',
@@ -69,10 +71,23 @@ export const COLUMN_PATTERNS = compilePatterns(COLUMN_LABELS);
 /** `pounds` holds the remainder of a `weight` in stones. */
 export type ColumnName = keyof typeof COLUMN_LABELS | 'kcal' | 'weight' | 'pounds' | SetColumnName;
 
+/** The amount of food that a column's values refer to, when it is not the amount eaten. */
+export type NutrientBasis = 'per100Grams' | 'perServing';
+
+const BASIS_PATTERNS: readonly [NutrientBasis, RegExp][] = [
+  ['per100Grams', /( (per|на|в) | ?\/ ?| )100 ?(g|gr|grams?|г|гр|грамм)?(?= |$)/],
+  ['perServing', /( per | ?\/ ?)(serving|unit|item|шт)(?= |$)| each$/],
+];
+/** Words that leave the meaning of a header unchanged. */
+const QUALIFIERS =
+  /(^| )(total|daily|per day|actual|average|avg|estimated|est|approx|всего|итого?|за день|в день|факт|фактически[а-я]?)(?= |$)|\/(day|день)$/g;
+
 export interface Header {
-  /** In lower case, without punctuation and without the unit. */
+  /** In lower case, without punctuation, qualifiers, the basis and the unit. */
   label: string;
   unit: ColumnUnit | null;
+  basis: NutrientBasis | null;
+  hasQualifier: boolean;
 }
 
 export function findUnit(text: string): ColumnUnit | null {
@@ -80,18 +95,38 @@ export function findUnit(text: string): ColumnUnit | null {
   return UNIT_PATTERNS.find(([, [pattern]]) => pattern?.test(name))?.[0] ?? null;
 }
 
-/** A header that is only a unit, such as `Calories` or `kg`, has an empty label. */
-export function parseHeader(text: string): Header {
-  const words = text
+function normalizeHeader(text: string): string {
+  return text
     .normalize('NFKC')
+    .replace(/([a-z]{2})(?=[A-Z])/g, '$1 ')
     .toLowerCase()
     .replaceAll('ё', 'е')
-    .replace(/[\s()[\],_.:*"'\u200b-]+/g, ' ')
+    .replace(/[^\p{L}\d%/&+]+/gu, ' ')
     .trim()
-    .replace(/^(total|daily|всего|итого) | (total|per day|за день|в день)$|\/(day|день)$/g, '')
-    .replace(/\bst(ones?)? ?(\/|&|\+|and)? ?(lbs?|pounds)$/, 'st')
-    .split(/ |\/(?=[^/ ]*$)|(?=%)/);
-  const unit = findUnit(words.at(-1) ?? '');
-  const label = (unit ? words.slice(0, -1) : words).join(' ');
-  return { label: unit ? label.replace(/ (in|в)$/, '') : label, unit };
+    .replace(/\bst(ones?)? ?(\/|&|\+|and)? ?(lbs?|pounds)$/, 'st');
+}
+
+/** A header that is only a unit, such as `Calories` or `kg`, has an empty label. */
+export function parseHeader(text: string): Header {
+  const fullText = normalizeHeader(text);
+  const [basis = null, basisPattern = ''] =
+    BASIS_PATTERNS.find(([, pattern]) => pattern.test(fullText)) ?? [];
+  const plainText = fullText.replace(basisPattern, '').replace(QUALIFIERS, '').trim();
+  const words = plainText.split(' ');
+  const lastWords = words.at(-1)?.split('/') ?? [];
+  if (findUnit(lastWords.at(-1) ?? '')) words.splice(-1, 1, ...lastWords);
+  // Before another word, as in "Calories burned", an energy unit is part of the label.
+  const units = words.map((word, index) => {
+    const unit = findUnit(word);
+    return unit === 'kcal' && index < words.length - 1 ? null : unit;
+  });
+  const unitIndex = units.map(Boolean).lastIndexOf(true);
+  const unit = units[unitIndex] ?? null;
+  const label = words.filter((_, index) => index !== unitIndex).join(' ');
+  return {
+    label: unit ? label.replace(/ (in|в|\/)$/, '') : label,
+    unit,
+    basis,
+    hasQualifier: plainText !== fullText,
+  };
 }

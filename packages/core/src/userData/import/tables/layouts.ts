@@ -2,10 +2,12 @@ import { decodePrefix } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
 import { detectSetLayout } from '../workouts/setColumns';
 import { parseRows, removeSpaceBeforeQuotes } from './csvRows';
-import { DATE_ORDERS, parseDateCell } from './dateCells';
-import { detectColumns, type ColumnIndexes } from './detectColumns';
-import { parseHeader, type ColumnName, type ColumnUnit } from './headers';
+import { isDateCell, isDateText } from './dateCells';
+import { detectColumns } from './detectColumns';
+import type { ColumnName, ColumnUnit, NutrientBasis } from './headers';
 import { findPreset, type TablePreset } from './presets';
+import { findNamedMeal } from './rowLabels';
+import { sampleColumns, type ColumnIndexes, type SampledColumn } from './sampledColumns';
 
 /** The comma is last because it also occurs in the numbers of other dialects. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -41,6 +43,9 @@ export interface TableColumns {
 
 export interface TableLayout extends TableColumns, Pick<TablePreset, 'source' | 'isOutline'> {
   units: Partial<Record<ColumnName, ColumnUnit>>;
+  bases: Partial<Record<ColumnName, NutrientBasis>>;
+  /** The offset of each copy of the columns, for a sheet that sets its periods side by side. */
+  blockOffsets: number[];
   delimiter: string;
   hasSpaceAfterDelimiter: boolean;
   /** The number of lines above the first data row. */
@@ -92,11 +97,6 @@ function splitLine(line: string, delimiter: string): string[] {
   return row?.values.slice(0, MAX_COLUMN_COUNT).map((value) => value.trim()) ?? [];
 }
 
-/** A plain number is not taken for a serial date here. */
-function isDateText(text: string): boolean {
-  return !/^\d+([.,]\d+)?$/.test(text) && DATE_ORDERS.some((order) => parseDateCell(text, order));
-}
-
 type HeaderRow = Pick<TableLayout, 'headers' | 'delimiter' | 'headerLineCount'>;
 
 /** Prefers a row with date and value headers, then with either, then the row above the first date. */
@@ -117,10 +117,7 @@ function findHeaderRow(lines: readonly string[], fileName: string): HeaderRow | 
         unknownRow ??= { headers: unknownHeaders, delimiter, headerLineCount: index };
         continue;
       }
-      const { date, time, weight, kcal } = detectColumns(
-        headers.map(parseHeader),
-        fileName,
-      ).columns;
+      const { date, time, weight, kcal } = detectColumns(sampleColumns(headers, []), fileName).indexes;
       const row = { headers, delimiter, headerLineCount: index + 1 };
       if (hasRequiredColumns({ date: date ?? time, weight, kcal }) || detectSetLayout(headers))
         return row;
@@ -140,29 +137,50 @@ function createMissingHeaderError({ name }: NamedFile, prefix: string): ImportEr
   return new ImportError('data_file_unrecognized', `${name} has no known header row`);
 }
 
+function findBlockOffsets(headers: readonly string[], columnIndexes: ColumnIndexes): number[] {
+  const indexes = Object.values(columnIndexes);
+  return [...headers.keys()].filter(
+    (offset) =>
+      offset === 0 ||
+      indexes.every((index) => headers[index] && headers[index] === headers[index + offset]),
+  );
+}
+
+/** In a sheet without a food column, people also write the food under `Meal`. */
+function moveMealToName(columns: readonly SampledColumn[], indexes: ColumnIndexes): void {
+  const cells = columns[indexes.meal ?? -1]?.cells ?? [];
+  if (indexes.name === undefined && !cells.some(findNamedMeal))
+    Object.assign(indexes, { name: indexes.meal, meal: undefined });
+}
+
 /** Finds the header row and the meaning of its columns. Throws ImportError when it cannot. */
 export function detectLayout(file: NamedFile, overrides: ColumnOverrides): TableLayout {
   const prefix = decodePrefix(file);
   const lines = prefix.split(/\r\n?|\n/, 2 * MAX_HEADER_LINE_COUNT);
-  const headerRow = findHeaderRow(lines, file.name);
+  const baseName = file.name.slice(file.name.lastIndexOf('/') + 1);
+  const headerRow = findHeaderRow(lines, baseName);
   if (!headerRow || headerRow.headers.join().includes('\uFFFD'))
     throw createMissingHeaderError(file, prefix);
   const { delimiter, headerLineCount } = headerRow;
   const sampleRows = lines.slice(headerLineCount).map((line) => splitLine(line, delimiter));
-  const samples = headerRow.headers.map(
-    (_, index) => sampleRows.find((cells) => cells[index])?.[index] ?? '',
-  );
+  const columns = sampleColumns(headerRow.headers, sampleRows);
+  const samples = columns.map(({ cells }) => cells.find(Boolean) ?? '');
 
-  const headers = headerRow.headers.map(parseHeader);
-  const { source, isOutline, columnOrder, units: presetUnits } = findPreset(headers);
-  const { columns, hasExerciseColumn } = detectColumns(headers, file.name);
-  columnOrder?.forEach((column, index) => (columns[column] ??= index));
-  columns.date ??= samples.some(isDateText) ? samples.findIndex(isDateText) : columns.time;
-  const columnIndexes = applyColumnOverrides(columns, overrides);
+  const { source, isOutline, columnOrder, units: presetUnits } = findPreset(columns);
+  const { indexes, hasExerciseColumn } = detectColumns(columns, baseName);
+  columnOrder?.forEach((column, index) => (indexes[column] ??= index));
+  if (source === 'csv') moveMealToName(columns, indexes);
+  // A `Day` column can hold weekdays or a counter, with the dates under another header.
+  if (!columns[indexes.date ?? -1]?.cells.some(isDateCell) && samples.some(isDateText))
+    indexes.date = samples.findIndex(isDateText);
+  indexes.date ??= indexes.time;
+  const columnIndexes = applyColumnOverrides(indexes, overrides);
   const units = { ...presetUnits };
-  for (const [column, index] of Object.entries(columnIndexes)) {
-    const unit = headers[index]?.unit;
-    if (unit) units[column as ColumnName] = unit;
+  const bases: TableLayout['bases'] = {};
+  for (const [name, index] of Object.entries(columnIndexes) as [ColumnName, number][]) {
+    const { unit, basis } = columns[index] ?? {};
+    if (unit) units[name] = unit;
+    if (basis) bases[name] = basis;
   }
 
   const firstLine = lines[Math.max(0, headerLineCount - 1)] ?? '';
@@ -174,13 +192,15 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     samples,
     columnIndexes,
     units,
+    bases,
+    blockOffsets: findBlockOffsets(headerRow.headers, columnIndexes),
     hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
   };
   const setLayout = detectSetLayout(headerRow.headers, samples);
   if (setLayout) return { ...layout, ...setLayout };
   if (hasRequiredColumns(columnIndexes)) return layout;
   if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);
-  const hasFoods = columns.name !== undefined && (source !== 'csv' || columns.meal !== undefined);
+  const hasFoods = indexes.name !== undefined && (source !== 'csv' || (indexes.meal ?? indexes.grams ?? indexes.protein) !== undefined);
   throw new UnassignedColumnsError(
     hasFoods ? 'missing_nutrient_columns' : 'data_file_unrecognized',
     layout,

@@ -1,5 +1,7 @@
+import { insertYear, isDateCell, isPartOfDay, joinDayAndMonth, parseTimeCell } from './dateCells';
 import type { TableLayout } from './layouts';
-import { isTotalLabel, type TableRow } from './rowValues';
+import { isMealLabel, isTotalLabel } from './rowLabels';
+import { hasValue, type TableRow } from './rowValues';
 
 /** `values` are all cells of the row, untrimmed. */
 type RowAppender = (row: TableRow, values: readonly string[]) => void;
@@ -38,20 +40,48 @@ function createOutlineAppender(
   };
 }
 
-/** People write a date or a meal once, in a merged cell, for all the rows that it covers. */
-function createFillDownAppender(rows: TableRow[]): RowAppender {
+/** Joins a date that is spread over day, month and year columns. */
+function joinDateParts({ date = '', month, year }: TableRow['cells']): string {
+  const text = month && /^\d{1,2}$/.test(date) ? joinDayAndMonth(date, month) : date;
+  return (year && insertYear(text, parseInt(year, 10))) || text;
+}
+
+/**
+ * People write a date or a meal once for all the rows that it covers: in a merged cell, or as a
+ * heading on a row of its own.
+ */
+function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]): RowAppender {
+  const hasDatesAmongNames = columnIndexes.date === columnIndexes.name;
+  const hasRowLabels = (columnIndexes.name ?? columnIndexes.meal) !== undefined;
+  const current: TableRow['cells'] = {};
   return (row) => {
     const { cells } = row;
-    const { date, meal } = rows.at(-1)?.cells ?? {};
-    if (date && !isTotalLabel(date) && (cells.name ?? cells.meal)) cells.date ??= date;
-    if (meal && !isTotalLabel(meal) && cells.name && !cells.time && cells.date === date)
-      cells.meal ??= meal;
-    rows.push(row);
+    if (hasDatesAmongNames) delete cells[isDateCell(cells.date ?? '') ? 'name' : 'date'];
+    if ([cells.date, cells.meal, cells.name].some((text) => text && isTotalLabel(text))) {
+      rows.push({ ...row, skipReason: 'total' });
+      return;
+    }
+    const continuesDay = isPartOfDay(cells.date ?? '', current.date ?? '');
+    if (continuesDay) cells.time ??= parseTimeCell(cells.date ?? '') ?? undefined;
+    current.year = cells.year ?? current.year;
+    current.month = cells.month ?? current.month;
+    if (cells.date && !continuesDay) {
+      cells.date = joinDateParts({ ...current, date: cells.date });
+      if (cells.date !== current.date) Object.assign(current, { date: cells.date, meal: undefined });
+    } else if (cells.name ?? cells.meal ?? cells.time) cells.date = current.date ?? cells.date;
+    else if (hasRowLabels && current.date) row.skipReason ??= 'total';
+
+    const hasAmounts = [cells.kcal, cells.weight, cells.protein].some(hasValue);
+    const isMealHeading = !hasAmounts && isMealLabel(cells.name ?? '');
+    if (cells.name && !cells.time) cells.meal ??= current.meal;
+    current.meal = isMealHeading ? cells.name : cells.meal;
+    const isHeading = isMealHeading || (!hasAmounts && !cells.name && isDateCell(cells.date ?? ''));
+    if (!isHeading) rows.push(row);
   };
 }
 
 /** Returns a function that appends a row to `rows` with the cells that it inherits from above. */
 export function createRowAppender(layout: TableLayout, rows: TableRow[]): RowAppender {
   if (layout.isOutline) return createOutlineAppender(layout, rows);
-  return layout.source === 'csv' ? createFillDownAppender(rows) : (row) => void rows.push(row);
+  return layout.source === 'csv' ? createFillDownAppender(layout, rows) : (row) => void rows.push(row);
 }

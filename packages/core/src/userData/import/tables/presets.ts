@@ -6,6 +6,8 @@ export interface TablePreset {
   source: SourceApp;
   /** Each list holds header labels that together identify the app. */
   signatures: readonly (readonly string[])[];
+  /** Matches the names of the app's files. */
+  fileName?: RegExp;
   /** The units of all headers in order, which identify the app when the third header is fat. */
   unitSignature?: string;
   /** The columns in order, for a table that matches `unitSignature`. */
@@ -30,26 +32,32 @@ const PRESETS: readonly TablePreset[] = [
   { source: 'tarelka', signatures: [['meal', 'item', 'amount', 'mass'], ['прием пищи', 'продукт', 'количество', 'масса']] },
   { source: 'cronometer', signatures: [['food name', 'amount'], ['metric', 'amount'], ['energy', 'completed']] },
   { source: 'macrofactor', signatures: [['serving qty'], ['trend weight']], unitSignature: ',kg,percent' },
-  { source: 'loseit', signatures: [['name', 'quantity', 'units'], ['weight', 'last updated']] },
-  { source: 'myfitnesspal', signatures: [['meal', 'carbohydrates', 'note']] },
+  { source: 'loseit', signatures: [['name', 'quantity', 'units'], ['weight', 'last updated']], fileName: /lose[ _-]?it/i },
+  { source: 'myfitnesspal', signatures: [['meal', 'carbohydrates', 'note']], fileName: /myfitnesspal|^measurement-summary-\d{4}/i },
   { source: 'withings', signatures: [['fat mass', 'hydration']] },
-  { source: 'zepp', signatures: [['fatrate', 'bodywaterrate']], units: { weight: 'kg' } },
+  { source: 'zepp', signatures: [['fat rate', 'body water rate']], units: { weight: 'kg' } },
   { source: 'renpho', signatures: [['time of measurement'], ['bmi', 'subcutaneous fat'], ['bmi', 'fat free body weight']] },
-  { source: 'openscale', signatures: [['datetime', 'weight', 'fat'], ['weight', 'lbm'], ['weight', 'caliper 1']] },
+  { source: 'openscale', signatures: [['date time', 'weight', 'fat'], ['weight', 'lbm'], ['weight', 'caliper 1']] },
 ];
 
 /** `columnOrder` is absent unless the headers are in the app's own order. */
 export function findPreset(headers: readonly Header[]): TablePreset {
-  const labels = new Set(headers.map(({ label }) => label));
+  const removeSpaces = (label: string): string => label.replaceAll(' ', '');
+  const labels = new Set(headers.map(({ label }) => removeSpaces(label)));
   const units = headers
     .map(({ unit }) => unit)
     .join()
     .replace(/,+$/, '');
   const preset = PRESETS.find(
     ({ signatures, unitSignature }) =>
-      signatures.some((signature) => signature.every((label) => labels.has(label))) ||
+      signatures.some((signature) => signature.every((label) => labels.has(removeSpaces(label)))) ||
       (units === unitSignature && /^(fat|жир)/.test(headers[2]?.label ?? '')),
   );
   if (!preset) return GENERIC_PRESET;
   return units === preset.unitSignature ? preset : { ...preset, columnOrder: undefined };
+}
+
+/** Names the app of a table whose headers, such as `Date,Weight`, could come from anywhere. */
+export function findSourceByFileName(name: string): SourceApp {
+  return (PRESETS.find(({ fileName }) => fileName?.test(name)) ?? GENERIC_PRESET).source;
 }

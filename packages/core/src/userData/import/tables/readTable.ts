@@ -1,36 +1,14 @@
-import { DETAIL_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
 import { visitTextChunks } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
 import { enforceImportLimit, IMPORT_LIMITS } from '../limits';
 import type { ProgressReporter } from '../progress';
-import { parseChunk, parseRows, removeSpaceBeforeQuotes, type ParsedRow } from './csvRows';
-import type { ColumnName } from './headers';
+import { parseChunk, parseRows, removeSpaceBeforeQuotes } from './csvRows';
 import { detectLayout, type ColumnOverrides, type TableLayout } from './layouts';
-import { createRowAppender } from './nestedRows';
+import { createRowCollector } from './rowCollector';
 import type { TableRow } from './rowValues';
-
-/** A row may end before these columns. */
-const OPTIONAL_COLUMNS: ReadonlySet<ColumnName> = new Set(DETAIL_NUTRIENT_KEYS);
 
 export interface Table extends TableLayout {
   rows: TableRow[];
-}
-
-function createCellSelector({
-  columnIndexes,
-  headers,
-}: TableLayout): (parsedRow: ParsedRow, rowNumber: number) => TableRow {
-  const columns = Object.entries(columnIndexes) as [ColumnName, number][];
-  return ({ values, hasQuoteError }, rowNumber) => {
-    const isMalformed = hasQuoteError || values.length > headers.length;
-    const row: TableRow = { rowNumber, cells: {}, isMalformed };
-    for (const [column, index] of columns) {
-      const text = values[index]?.trim();
-      if (text) row.cells[column] = text;
-      else if (text === undefined && !OPTIONAL_COLUMNS.has(column)) row.isMalformed = true;
-    }
-    return row;
-  };
 }
 
 /** Reads the non-empty rows below the header of a delimited text file. */
@@ -40,10 +18,9 @@ export async function readTable(
   overrides: ColumnOverrides = {},
 ): Promise<Table> {
   const layout = detectLayout(file, overrides);
-  const { delimiter, headers, headerLineCount } = layout;
+  const { delimiter, headerLineCount } = layout;
   const rows: TableRow[] = [];
-  const selectCells = createCellSelector(layout);
-  const appendRow = createRowAppender(layout, rows);
+  const collectors = layout.blockOffsets.map((offset) => createRowCollector(layout, offset, rows));
   let rowNumber = headerLineCount;
   let remainder: string | null = null;
 
@@ -56,11 +33,11 @@ export async function readTable(
     const result = isLast
       ? { rows: parseRows(text, delimiter), remainder: '' }
       : parseChunk(text, delimiter);
+    // The appended line break makes the last row empty.
+    const unterminatedRow = isLast && !/[\r\n]$/.test(chunk) ? result.rows.at(-2) : undefined;
     for (const row of result.rows) {
       rowNumber += 1;
-      // Joined files repeat the header.
-      if (row.values.some((value, index) => value.trim() && value.trim() !== headers[index]))
-        appendRow(selectCells(row, rowNumber), row.values);
+      for (const collectRow of collectors) collectRow(row, rowNumber, row === unterminatedRow);
     }
     remainder = result.remainder;
     if (remainder.length > IMPORT_LIMITS.rowLength)

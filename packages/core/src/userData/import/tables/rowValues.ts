@@ -4,6 +4,7 @@ import type { SkipReason } from '../importTypes';
 import { parseDateCell, type DateOrder } from './dateCells';
 import { findUnit, type ColumnName, type ColumnUnit } from './headers';
 import { parseNumberCell, resolveNumber, type DecimalMark } from './numberCells';
+import { isTotalLabel } from './rowLabels';
 
 export const POUNDS_PER_STONE = 14;
 const GRAMS_PER_UNIT: Partial<Record<ColumnUnit, number>> = {
@@ -15,9 +16,7 @@ const GRAMS_PER_UNIT: Partial<Record<ColumnUnit, number>> = {
   lb: KILOGRAMS_PER_POUND * 1000,
   st: POUNDS_PER_STONE * KILOGRAMS_PER_POUND * 1000,
 };
-const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|[-–—]{1,2})$/i;
-const TOTAL_LABEL =
-  /^((grand |daily |day |sub)?totals?|sum|average|среднее|сумма|(итого?|всего)( за \S+| дня)?)[.:]?$/i;
+const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|[-–—?]{1,2})$/i;
 const FALSE_VALUE = /^(0([.,]0+)?(e\+?0+)?|false|no|ложь|нет)\.?$/i;
 const TRUE_VALUE = /^(1([.,]0+)?(e\+?0+)?|true|yes|истина|да)\.?$/i;
 
@@ -25,8 +24,8 @@ export interface TableRow {
   rowNumber: number;
   /** The trimmed, non-empty cells of the known columns. */
   cells: Partial<Record<ColumnName, string>>;
-  /** The cells do not line up with the header. */
-  isMalformed: boolean;
+  /** Set when the shape or position of the row rules it out. */
+  skipReason?: SkipReason;
 }
 
 export interface CellFormat {
@@ -49,16 +48,12 @@ export function findGramsPerUnit(unit: string): number | null {
   return (knownUnit && GRAMS_PER_UNIT[knownUnit]) ?? null;
 }
 
-export function isTotalLabel(text: string): boolean {
-  return TOTAL_LABEL.test(text);
-}
-
 /** Returns the date of a data row, and rejects every other row. */
-export function readRowDate({ cells, isMalformed }: TableRow, format: CellFormat): LocalDate {
+export function readRowDate({ cells, skipReason }: TableRow, format: CellFormat): LocalDate {
   const { date: dateText = '', meal = '', name = '', deleted } = cells;
   const date = parseDateCell(dateText, format.dateOrder);
   if ((date ? [meal] : [meal, dateText, name]).some(isTotalLabel)) throw new RowRejection('total');
-  if (isMalformed) throw new RowRejection('malformedRow');
+  if (skipReason) throw new RowRejection(skipReason);
   if (!date) throw new RowRejection('invalidDate', cells.date);
   if (deleted !== undefined && !FALSE_VALUE.test(deleted))
     throw TRUE_VALUE.test(deleted)

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../../platform/common/dates';
 import type { TableLayout } from './layouts';
+import { isWeightMetric } from './rowLabels';
 import {
   findGramsPerUnit,
   POUNDS_PER_STONE,
@@ -10,8 +11,6 @@ import {
   type TableRow,
 } from './rowValues';
 
-/** Cronometer appends the device, as in "Weight (Withings)". */
-const WEIGHT_METRIC = /^((body )?weight|вес|масса тела)(\s?\(.*\)|\.)?$/i;
 /** "12 st 4 lb", or "12:4" in a column of stones. */
 const STONES_AND_POUNDS =
   /^(\d{1,2})(?:\s?(st|stones?)\.?,?\s?|[\s:])(\d{1,2}(?:[.,]\d{1,2})?)\s?(?:lbs?|pounds?)?\.?$/i;
@@ -54,7 +53,7 @@ export function convertWeightRow(
 ): SourceWeight {
   const { cells, rowNumber } = row;
   const date = readRowDate(row, format);
-  if (table.columnIndexes.metric !== undefined && !WEIGHT_METRIC.test(cells.metric ?? ''))
+  if (table.columnIndexes.metric !== undefined && !isWeightMetric(cells.metric ?? ''))
     throw new RowRejection('otherMetric', cells.metric);
   const { value, unit } = readWeight(table, row, format);
   const gramsPerUnit = unit ? findGramsPerUnit(unit) : null;

@@ -1,0 +1,60 @@
+import { isMealLabel } from './rowLabels';
+import type { ColumnIndexes, SampledColumn } from './sampledColumns';
+
+const FOOD_HEADER = /^(meal|food|dish|прием пищи|продукт|блюдо|еда|what( i)? ate|что (я )?(съ)?ел)|(продукта|блюда)$/;
+const FOOD_CELL = /^(food|еда|питание)$/i;
+const BODY_HEADER = /^(bmi|bmr|body ?fat|visceral|bone|muscle(?! group)|имт|мышц|мышечн(?!ая группа)|костн)/;
+const SET_HEADER = /\b(reps?|repetitions|sets?|rpe|rir|1rm)\b|повтор|подход/;
+const EXERCISE_HEADER =
+  /^((exercise|workout|movement|lift|machine)( name| title)?|упражнени[ея]|тренажер|тренировка)$/;
+const LIFT_NAME = /bench|squat|deadlift|press|curl|\brow\b|pull|lunge|жим|присед|тяга|выпад/i;
+const FLAG_OR_NUMBER = /^(y|yes|n|no|true|false|x|да|нет|\d.*|[^a-zа-я]*)$/i;
+const ACTIVITY_HEADER =
+  /^(exercise|workout|activity|sport|type$|упражнени|трениров|активност|тип$)|\b(duration|distance|steps?|minutes|mins?|pace|speed|miles|km|watts|cadence|laps|elevation|heart rate|hr|bpm)\b|(^| )(длительност|продолжительност|дистанци|расстояни|шаг|пульс|скорость|(км|мин|минуты|темп|спорта)$)/;
+const ACTIVITY_NAME =
+  /\b(run|running|ride|cycling|walk|walking|swim|swimming|hike|yoga|treadmill|elliptical)$|^(бег|ходьба|плавание|велосипед|йога|эллипс)$/i;
+const ACTIVITY_FILE_NAME = /exercise|workout|activit|burn|трениров|активност|расход/i;
+const STRENGTH_FILE_NAME = /exercise|workout|lift|bench|squat|трениров|(^|[^а-я])жим|присед/i;
+
+/** What a table is about, which decides the meaning of a plain `Weight` or `Calories` column. */
+export interface TableSubject {
+  isFood: boolean;
+  isBodyComposition: boolean;
+  isStrength: boolean;
+  isActivity: boolean;
+}
+
+/** A weight diary can have an `Exercise` column too, after the weight or as a flag. */
+function namesLifts({ label, cells, index }: SampledColumn, weightIndex = -1): boolean {
+  const isBeforeWeight = index < weightIndex;
+  const hasLiftName = cells.some((cell) => LIFT_NAME.test(cell));
+  if (!EXERCISE_HEADER.test(label)) return isBeforeWeight && hasLiftName;
+  return hasLiftName || (isBeforeWeight && !cells.every((cell) => FLAG_OR_NUMBER.test(cell)));
+}
+
+/** `weight` is the index of a weight column whose meaning is still open. */
+export function detectTableSubject(
+  columns: readonly SampledColumn[],
+  { carbs, protein, weight }: ColumnIndexes,
+  fileName: string,
+): TableSubject {
+  const hasHeader = (pattern: RegExp): boolean => columns.some(({ label }) => pattern.test(label));
+  const cells = columns.flatMap((column) => column.cells);
+  const isBodyComposition = hasHeader(BODY_HEADER);
+  const isFood =
+    carbs !== undefined ||
+    (protein !== undefined && !isBodyComposition) ||
+    hasHeader(FOOD_HEADER) ||
+    columns.some(({ label }) => isMealLabel(label)) ||
+    cells.some((cell) => isMealLabel(cell) || FOOD_CELL.test(cell));
+  const isStrength =
+    hasHeader(SET_HEADER) ||
+    (!isFood && columns.some((column) => namesLifts(column, weight))) ||
+    (!isBodyComposition && STRENGTH_FILE_NAME.test(fileName));
+  const isActivity =
+    !isFood &&
+    (hasHeader(ACTIVITY_HEADER) ||
+      ACTIVITY_FILE_NAME.test(fileName) ||
+      (weight === undefined && cells.some((cell) => ACTIVITY_NAME.test(cell))));
+  return { isFood, isBodyComposition, isStrength, isActivity };
+}
