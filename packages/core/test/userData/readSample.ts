@@ -4,9 +4,13 @@ import type { DateOrder } from '@tarelka/core/userData/import/tables/dateCells';
 export const ignoreProgress = async () => undefined;
 
 /** Without `dateOrder`, a question about it fails the test. A missing year is 2025. */
-export function readSample(content: string | Uint8Array, dateOrder?: DateOrder) {
+export function readSample(content: string | Uint8Array, dateOrder?: DateOrder, name = 'export') {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   const askDateOrder = async (example: string) =>
     dateOrder ?? Promise.reject(new Error(`asked about ${example}`));
-  return readImportContent({ name: 'export', bytes }, { askDateOrder, askYear: async () => 2025 }, ignoreProgress);
+  return readImportContent(
+    { name, bytes },
+    { askDateOrder, askYear: async () => 2025 },
+    ignoreProgress,
+  );
 }

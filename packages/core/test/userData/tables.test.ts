@@ -118,10 +118,8 @@ test.each([
 });
 
 test('a number with two readings is skipped when nothing in the file decides it', async () => {
-  const { skippedItems } = await readSample('Date;Meal;Calories\n2025-05-06;Lunch;1,250');
-  expect(skippedItems).toEqual([
-    { reason: 'ambiguousNumber', rowNumber: 2, text: '2025-05-06 · 1,250' },
-  ]);
+  const { skippedItems } = await readSample('Date;Food;Calories\n2025-05-06;Tea;1,250');
+  expect(skippedItems).toEqual([{ reason: 'ambiguousNumber', rowNumber: 2, text: 'Tea · 1,250' }]);
 });
 
 test('rows, characters and CRLF pairs that span two chunks stay whole', async () => {

@@ -21,7 +21,8 @@ import {
   listArchiveMembers,
   type ArchiveMember,
 } from './archives';
-import { decodePrefix, readJson } from './textChunks';
+import { readJson } from './readJson';
+import { decodePrefix } from './textChunks';
 
 const DATA_MEMBER = /\.(csv|tsv|txt|json|zip|gz|paprikarecipes?)$/i;
 /** Metadata of macOS, and exercise logs, whose columns equal those of a Lose It! food log. */
@@ -55,7 +56,8 @@ export class ImportFileReader {
   async readContent(reportProgress: ProgressReporter): Promise<SourceApp> {
     enforceImportLimit('fileBytes', this.file.bytes.length);
     await this.readFile(this.file, 0, reportProgress);
-    if (this.source) return this.source === 'csv' ? findSourceByFileName(this.file.name) : this.source;
+    if (this.source)
+      return this.source === 'csv' ? findSourceByFileName(this.file.name) : this.source;
     throw (
       this.memberErrors[0] ??
       new ImportError('data_file_unrecognized', `${this.file.name} has no known content`)

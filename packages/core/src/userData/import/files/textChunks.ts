@@ -27,16 +27,3 @@ export async function visitTextChunks(
     visitChunk(text, isLast);
   }
 }
-
-export async function readJson(
-  file: NamedFile,
-  reportProgress: ProgressReporter,
-): Promise<unknown> {
-  const chunks: string[] = [];
-  await visitTextChunks(file, reportProgress, (text) => chunks.push(text));
-  try {
-    return JSON.parse(chunks.join(''));
-  } catch (error) {
-    throw new ImportError('data_file_damaged', `${file.name}: ${String(error)}`);
-  }
-}

@@ -41,7 +41,8 @@ const MONTH_PREFIXES = [
   ['jan', 'янв'], ['feb', 'фев'], ['mar', 'мар'], ['apr', 'апр'], ['may', 'май', 'мая'], ['jun', 'июн'],
   ['jul', 'июл'], ['aug', 'авг'], ['sep', 'сен'], ['oct', 'окт'], ['nov', 'ноя'], ['dec', 'дек'],
 ];
-const CLOCK_TIME = /(?:^|[T\s])(\d{1,2})(?::([0-5]\d)(?::\d\d(?:\.\d{1,9})?)?|(?=\s?[ap]\.?m\b))\s?(?:([ap])\.?m)?/i;
+const CLOCK_TIME =
+  /(?:^|[T\s])(\d{1,2})(?::([0-5]\d)(?::\d\d(?:\.\d{1,9})?)?|(?=\s?[ap]\.?m\b))\s?(?:([ap])\.?m)?/i;
 
 function padNumber(value: number | string): string {
   return String(value).padStart(2, '0');

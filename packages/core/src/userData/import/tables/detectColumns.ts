@@ -6,7 +6,7 @@ import { findColumn, type ColumnIndexes, type SampledColumn } from './sampledCol
 import { detectTableSubject, type TableSubject } from './tableSubject';
 
 const BODY_WEIGHT =
-  /^((weight & )?(body|scale|morning|am|my|current) ?(weight|mass)|weight (morning|am)|weigh( in)?|(вес|масса) (тела|утро|утром|с утра|натощак)|(мой|утренний|текущий) вес|взвешивание)$/;
+  /^((weight & |what is )?(body|scale|morning|am|my|your|current) ?(weight|mass)( today)?|weight (morning|am|today)|weigh( in)?|(вес|масса) (тела|утро|утром|с утра|натощак|сегодня)|(мой|ваш|утренний|текущий) вес|взвешивание)$/;
 const ANY_WEIGHT = /^(weight|wt|mass|вес|масса|)$/;
 const PORTION_WEIGHT = /^((portion|food) (weight|mass)|(вес|масса) (порции|продукта|блюда))$/;
 const EATEN_ENERGY =
@@ -44,7 +44,8 @@ function findEnergyColumn(columns: Columns): number | undefined {
   return (
     findColumn(columns, ANY_ENERGY, ['kcal', null]) ??
     findColumn(columns, ANY_ENERGY, ['kj']) ??
-    totalColumn?.index
+    totalColumn?.index ??
+    columns.find(({ label, unit }) => unit === 'kcal' && isMealLabel(label))?.index
   );
 }
 
@@ -107,7 +108,11 @@ export function detectColumns(columns: Columns, fileName: string): ColumnDetecti
       findColumn(massColumns, ANY_WEIGHT, ['g', 'oz', null, 'kg', 'lb']);
     indexes.meal ??=
       findColumn(columns, /^(type|тип)$/) ??
-      otherColumns.find(({ cells }) => cells.some(isMealLabel) && cells.every((cell) => !cell || isMealLabel(cell) || isExerciseLabel(cell)))?.index;
+      otherColumns.find(
+        ({ cells }) =>
+          cells.some(isMealLabel) &&
+          cells.every((cell) => !cell || isMealLabel(cell) || isExerciseLabel(cell)),
+      )?.index;
     Object.assign(indexes, findPortionColumns(columns, indexes));
   }
 

@@ -29,6 +29,7 @@ import {
   type TableRow,
 } from './rowValues';
 
+const TYPICAL_TOTAL_KCAL = 1000;
 const VITAMIN_D_IU_PER_MICROGRAM = 40;
 
 export interface SourceEntry {
@@ -78,7 +79,7 @@ function readEnergy(
 
 /**
  * Lose It! writes 1120 kcal as the text `1,120`, which a spreadsheet with a decimal comma saves
- * unchanged. The energy of the macronutrients tells the two readings apart.
+ * unchanged. The energy of the macronutrients, or of a typical total, tells the two readings apart.
  */
 function readKcal(
   table: TableLayout,
@@ -86,10 +87,11 @@ function readKcal(
   macroKcal: number,
   decimalMark: DecimalMark | null,
 ): number | null {
-  if (macroKcal === 0) return readEnergy(table, row, decimalMark);
+  const expectedKcal = macroKcal || (row.cells.name === undefined ? TYPICAL_TOTAL_KCAL : 0);
+  if (expectedKcal === 0) return readEnergy(table, row, decimalMark);
   const [pointValue, commaValue] = [readEnergy(table, row, '.'), readEnergy(table, row, ',')];
   if (pointValue === null || commaValue === null) return null;
-  const getDistance = (value: number): number => Math.abs(Math.log(value / macroKcal));
+  const getDistance = (value: number): number => Math.abs(Math.log(value / expectedKcal));
   return getDistance(commaValue) < getDistance(pointValue) ? commaValue : pointValue;
 }
 

@@ -58,7 +58,8 @@ const COLUMN_LABELS = {
   meal: 'meal( name| type)?|прием пищи|прием > group',
   name: 'food name > (meal ?/ ?)?(foods?|dish|product)( (items?|name|eaten|description)| ?(/|&|and|or) ?(drinks?|beverages?|meal))?|(продукты?|блюд[оа]|еда)( ?(/|и|или) ?(продукты?|блюд[оа]|напит(ок|ки)))?|(название|наименование) (продукта|блюда)|what( i)? ate|что (я )?(съ)?ел( ?[аи])? > item( name)?|name|название|наименование > description|описание',
   grams: 'grams|граммовка',
-  amount: 'amount|количество|кол во > quantity|qty > portions?|servings?|порци[яий] > (serving|portion) size|размер порции',
+  amount:
+    'amount|количество|кол во > quantity|qty > portions?|servings?|порци[яий] > (serving|portion) size|размер порции',
   unit: 'units?|ед( изм)?|единиц[аы]',
   servingCount: 'serving qty',
   servingGrams: 'serving weight',

@@ -1,6 +1,7 @@
 import { decodePrefix } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
 import { detectSetLayout } from '../workouts/setColumns';
+import { findColumnBlocks, type ColumnBlock } from './columnBlocks';
 import { parseRows, removeSpaceBeforeQuotes } from './csvRows';
 import { isDateCell, isDateText } from './dateCells';
 import { detectColumns } from './detectColumns';
@@ -44,8 +45,7 @@ export interface TableColumns {
 export interface TableLayout extends TableColumns, Pick<TablePreset, 'source' | 'isOutline'> {
   units: Partial<Record<ColumnName, ColumnUnit>>;
   bases: Partial<Record<ColumnName, NutrientBasis>>;
-  /** The offset of each copy of the columns, for a sheet that sets its periods side by side. */
-  blockOffsets: number[];
+  blocks: ColumnBlock[];
   delimiter: string;
   hasSpaceAfterDelimiter: boolean;
   /** The number of lines above the first data row. */
@@ -117,7 +117,10 @@ function findHeaderRow(lines: readonly string[], fileName: string): HeaderRow | 
         unknownRow ??= { headers: unknownHeaders, delimiter, headerLineCount: index };
         continue;
       }
-      const { date, time, weight, kcal } = detectColumns(sampleColumns(headers, []), fileName).indexes;
+      const { date, time, weight, kcal } = detectColumns(
+        sampleColumns(headers, []),
+        fileName,
+      ).indexes;
       const row = { headers, delimiter, headerLineCount: index + 1 };
       if (hasRequiredColumns({ date: date ?? time, weight, kcal }) || detectSetLayout(headers))
         return row;
@@ -135,15 +138,6 @@ function createMissingHeaderError({ name }: NamedFile, prefix: string): ImportEr
   if (/\uFFFD.*[,;\t]/.test(prefix) && !prefix.includes('\0'))
     return new ImportError('data_file_encoding', `${name} is not valid UTF-8`);
   return new ImportError('data_file_unrecognized', `${name} has no known header row`);
-}
-
-function findBlockOffsets(headers: readonly string[], columnIndexes: ColumnIndexes): number[] {
-  const indexes = Object.values(columnIndexes);
-  return [...headers.keys()].filter(
-    (offset) =>
-      offset === 0 ||
-      indexes.every((index) => headers[index] && headers[index] === headers[index + offset]),
-  );
 }
 
 /** In a sheet without a food column, people also write the food under `Meal`. */
@@ -193,14 +187,16 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     columnIndexes,
     units,
     bases,
-    blockOffsets: findBlockOffsets(headerRow.headers, columnIndexes),
+    blocks: findColumnBlocks(columns, columnIndexes),
     hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
   };
   const setLayout = detectSetLayout(headerRow.headers, samples);
-  if (setLayout) return { ...layout, ...setLayout };
+  if (setLayout) return { ...layout, ...setLayout, blocks: [setLayout] };
   if (hasRequiredColumns(columnIndexes)) return layout;
   if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);
-  const hasFoods = indexes.name !== undefined && (source !== 'csv' || (indexes.meal ?? indexes.grams ?? indexes.protein) !== undefined);
+  const hasFoods =
+    indexes.name !== undefined &&
+    (source !== 'csv' || (indexes.meal ?? indexes.grams ?? indexes.protein) !== undefined);
   throw new UnassignedColumnsError(
     hasFoods ? 'missing_nutrient_columns' : 'data_file_unrecognized',
     layout,

@@ -54,10 +54,15 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
   const hasDatesAmongNames = columnIndexes.date === columnIndexes.name;
   const hasRowLabels = (columnIndexes.name ?? columnIndexes.meal) !== undefined;
   const current: TableRow['cells'] = {};
+  function enterDate(date: string | undefined): void {
+    if (date !== current.date) Object.assign(current, { date, meal: undefined });
+  }
+
   return (row) => {
     const { cells } = row;
     if (hasDatesAmongNames) delete cells[isDateCell(cells.date ?? '') ? 'name' : 'date'];
     if ([cells.date, cells.meal, cells.name].some((text) => text && isTotalLabel(text))) {
+      if (isDateCell(cells.date ?? '')) enterDate(cells.date);
       rows.push({ ...row, skipReason: 'total' });
       return;
     }
@@ -67,7 +72,7 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
     current.month = cells.month ?? current.month;
     if (cells.date && !continuesDay) {
       cells.date = joinDateParts({ ...current, date: cells.date });
-      if (cells.date !== current.date) Object.assign(current, { date: cells.date, meal: undefined });
+      enterDate(cells.date);
     } else if (cells.name ?? cells.meal ?? cells.time) cells.date = current.date ?? cells.date;
     else if (hasRowLabels && current.date) row.skipReason ??= 'total';
 
@@ -83,5 +88,7 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
 /** Returns a function that appends a row to `rows` with the cells that it inherits from above. */
 export function createRowAppender(layout: TableLayout, rows: TableRow[]): RowAppender {
   if (layout.isOutline) return createOutlineAppender(layout, rows);
-  return layout.source === 'csv' ? createFillDownAppender(layout, rows) : (row) => void rows.push(row);
+  return layout.source === 'csv'
+    ? createFillDownAppender(layout, rows)
+    : (row) => void rows.push(row);
 }

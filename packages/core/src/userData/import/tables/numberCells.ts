@@ -1,7 +1,8 @@
 export type DecimalMark = '.' | ',';
 
 const MAX_CELL_LENGTH = 200;
-const NUMBER_WITH_SUFFIX = /^(?:[~≈] ?)?([-+]?[.,]?\d(?:[\d.,]|[ '’](?=\d{3}(?!\d)))*(?:e[-+]?\d+)?) ?(.*)$/;
+const NUMBER_WITH_SUFFIX =
+  /^(?:[~≈] ?)?([-+]?[.,]?\d(?:[\d.,]|[ '’](?=\d{3}(?!\d)))*(?:e[-+]?\d+)?) ?(.*)$/;
 const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
   '.': /^[-+]?(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/,
   ',': /^[-+]?(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?(e[-+]?\d+)?$/,

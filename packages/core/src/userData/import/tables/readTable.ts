@@ -3,24 +3,29 @@ import { ImportError, type NamedFile } from '../importTypes';
 import { enforceImportLimit, IMPORT_LIMITS } from '../limits';
 import type { ProgressReporter } from '../progress';
 import { parseChunk, parseRows, removeSpaceBeforeQuotes } from './csvRows';
-import { detectLayout, type ColumnOverrides, type TableLayout } from './layouts';
+import {
+  detectLayout,
+  UnassignedColumnsError,
+  type ColumnOverrides,
+  type TableLayout,
+} from './layouts';
 import { createRowCollector } from './rowCollector';
 import type { TableRow } from './rowValues';
+import { transposeTable } from './transposedTables';
 
 export interface Table extends TableLayout {
   rows: TableRow[];
 }
 
-/** Reads the non-empty rows below the header of a delimited text file. */
-export async function readTable(
+async function readRows(
   file: NamedFile,
   reportProgress: ProgressReporter,
-  overrides: ColumnOverrides = {},
+  overrides: ColumnOverrides,
 ): Promise<Table> {
   const layout = detectLayout(file, overrides);
   const { delimiter, headerLineCount } = layout;
   const rows: TableRow[] = [];
-  const collectors = layout.blockOffsets.map((offset) => createRowCollector(layout, offset, rows));
+  const collectors = layout.blocks.map((block) => createRowCollector(layout, block, rows));
   let rowNumber = headerLineCount;
   let remainder: string | null = null;
 
@@ -49,4 +54,26 @@ export async function readTable(
     enforceImportLimit('rowCount', rowNumber - headerLineCount - 1);
   });
   return { ...layout, rows };
+}
+
+/** Returns the delimiter of a table whose columns are not recognized, or else null. */
+function findUnassignedDelimiter(file: NamedFile): string | null {
+  try {
+    detectLayout(file, {});
+    return null;
+  } catch (error) {
+    if (error instanceof UnassignedColumnsError) return error.table.delimiter;
+    throw error;
+  }
+}
+
+/** Reads the non-empty rows below the header of a delimited text file. */
+export async function readTable(
+  file: NamedFile,
+  reportProgress: ProgressReporter,
+  overrides: ColumnOverrides = {},
+): Promise<Table> {
+  const delimiter = findUnassignedDelimiter(file);
+  const transposedFile = delimiter && (await transposeTable(file, delimiter, reportProgress));
+  return readRows(transposedFile || file, reportProgress, overrides);
 }

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { DETAIL_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
+import type { ColumnBlock } from './columnBlocks';
 import type { ParsedRow } from './csvRows';
 import { parseHeader, type ColumnName } from './headers';
 import type { TableLayout } from './layouts';
@@ -51,32 +52,30 @@ function compareHeaderRow(
   );
 }
 
-/** Returns a function that appends the data rows of the column block at `offset` to `rows`. */
+/** Returns a function that appends the data rows of one column block to `rows`. */
 export function createRowCollector(
   tableLayout: TableLayout,
-  offset: number,
+  { columnIndexes, mealName }: ColumnBlock,
   rows: TableRow[],
 ): RowCollector {
-  const layout = { ...tableLayout, headers: tableLayout.headers.slice(offset) };
-  const columns = Object.entries(layout.columnIndexes) as [ColumnName, number][];
+  const layout = { ...tableLayout, columnIndexes };
+  const columns = Object.entries(columnIndexes) as [ColumnName, number][];
   const hasValidShape = createShapeValidator(layout);
   const appendRow = createRowAppender(layout, rows);
   let isInOtherTable = false;
-  return (parsedRow, rowNumber, isUnterminated) => {
-    const values = parsedRow.values.slice(offset);
+  return ({ values, hasQuoteError }, rowNumber, isUnterminated) => {
     if (!values.some((value) => value.trim())) return;
     const isSameHeader = compareHeaderRow(layout, values);
     if (isSameHeader !== null) {
       isInOtherTable = !isSameHeader;
       return;
     }
-    const row: TableRow = { rowNumber, cells: {} };
+    const row: TableRow = { rowNumber, cells: { meal: mealName } };
     for (const [column, index] of columns) {
       const text = values[index]?.trim();
       if (text) row.cells[column] = text;
     }
-    if (parsedRow.hasQuoteError || !hasValidShape(values, isUnterminated))
-      row.skipReason = 'malformedRow';
+    if (hasQuoteError || !hasValidShape(values, isUnterminated)) row.skipReason = 'malformedRow';
     if (isInOtherTable) rows.push({ ...row, skipReason: 'otherTable' });
     else appendRow(row, values);
   };

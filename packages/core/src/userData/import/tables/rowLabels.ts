@@ -7,7 +7,8 @@ const MEAL_PATTERNS: readonly [Meal, RegExp][] = [
   ['lunch', /lunch|обед|ланч/i],
   ['dinner', /dinner|supper|evening|ужин/i],
 ];
-const MEAL_WORDS = 'breakfast|brunch|lunch|dinner|supper|snacks?|завтрака?|обеда?|ужина?|полдника?|перекус[аы]?';
+const MEAL_WORDS =
+  'breakfast|brunch|lunch|dinner|supper|snacks?|завтрака?|обеда?|ужина?|полдника?|перекус[аы]?';
 const MEAL_LABEL = new RegExp(
   `^((morning|afternoon|evening|second|второй|поздний) )?(${MEAL_WORDS})( \\d)?:?$`,
   'i',

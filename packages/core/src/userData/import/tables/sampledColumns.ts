@@ -26,9 +26,14 @@ export function findColumn(
   units?: readonly (ColumnUnit | null)[],
 ): number | undefined {
   const getRank = ({ hasQualifier, basis, unit }: Header): number =>
-    Number(hasQualifier) + Number(basis !== null) + (units ? units.indexOf(unit) / units.length : 0);
+    Number(hasQualifier) +
+    Number(basis !== null) +
+    (units ? units.indexOf(unit) / units.length : 0);
   return columns
-    .filter(({ label, unit }) => (label || unit) && pattern.test(label) && (!units || units.includes(unit)))
+    .filter(
+      ({ label, unit }) =>
+        (label || unit) && pattern.test(label) && (!units || units.includes(unit)),
+    )
     .sort((first, second) => getRank(first) - getRank(second) || first.index - second.index)[0]
     ?.index;
 }

@@ -1,16 +1,18 @@
 import { isMealLabel } from './rowLabels';
 import type { ColumnIndexes, SampledColumn } from './sampledColumns';
 
-const FOOD_HEADER = /^(meal|food|dish|прием пищи|продукт|блюдо|еда|what( i)? ate|что (я )?(съ)?ел)|(продукта|блюда)$/;
+const FOOD_HEADER =
+  /^(meal|food|dish|прием пищи|продукт|блюдо|еда|what( i)? ate|что (я )?(съ)?ел)|(продукта|блюда)$/;
 const FOOD_CELL = /^(food|еда|питание)$/i;
-const BODY_HEADER = /^(bmi|bmr|body ?fat|visceral|bone|muscle(?! group)|имт|мышц|мышечн(?!ая группа)|костн)/;
+const BODY_HEADER =
+  /^(bmi|bmr|body ?fat|visceral|bone|muscle(?! group)|имт|мышц|мышечн(?!ая группа)|костн)/;
 const SET_HEADER = /\b(reps?|repetitions|sets?|rpe|rir|1rm)\b|повтор|подход/;
 const EXERCISE_HEADER =
   /^((exercise|workout|movement|lift|machine)( name| title)?|упражнени[ея]|тренажер|тренировка)$/;
 const LIFT_NAME = /bench|squat|deadlift|press|curl|\brow\b|pull|lunge|жим|присед|тяга|выпад/i;
 const FLAG_OR_NUMBER = /^(y|yes|n|no|true|false|x|да|нет|\d.*|[^a-zа-я]*)$/i;
 const ACTIVITY_HEADER =
-  /^(exercise|workout|activity|sport|type$|упражнени|трениров|активност|тип$)|\b(duration|distance|steps?|minutes|mins?|pace|speed|miles|km|watts|cadence|laps|elevation|heart rate|hr|bpm)\b|(^| )(длительност|продолжительност|дистанци|расстояни|шаг|пульс|скорость|(км|мин|минуты|темп|спорта)$)/;
+  /^(exercise|workout|activity|sport|type$|упражнени|трениров|активност|тип$)|\b(duration|distance|steps?|minutes|mins?|pace|speed|miles|km|met(er|re)s|strokes?|watts|cadence|laps|elevation|heart rate|hr|bpm)\b|(^| )(длительност|продолжительност|дистанци|расстояни|шаг|пульс|скорость|(км|мин|минуты|темп|спорта)$)/;
 const ACTIVITY_NAME =
   /\b(run|running|ride|cycling|walk|walking|swim|swimming|hike|yoga|treadmill|elliptical)$|^(бег|ходьба|плавание|велосипед|йога|эллипс)$/i;
 const ACTIVITY_FILE_NAME = /exercise|workout|activit|burn|трениров|активност|расход/i;
