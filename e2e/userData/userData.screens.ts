@@ -49,6 +49,13 @@ defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
   await auditScreen(page, 'conflict');
   await clickButton('common:actions.back');
 
+  await importFile('Date,Weight (kg)\n20-May,70.5');
+  await page.getByRole('radio', { name: '2025' }).click();
+  await auditScreen(page, 'year');
+  await clickButton('common:actions.continue');
+  await page.getByRole('switch').waitFor();
+  await clickButton('common:actions.back');
+
   await importFile(
     createZipArchive({
       'foods.csv': SAMPLE_TABLES.loseItFoods.replaceAll('05/20', '05/09'),

@@ -1,3 +1,4 @@
+import { inheritRecipeSource } from '@tarelka/core/cooking/recipes/derivedRecipe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewRecipeEditor } from '../../../components/cooking/recipes/editor/NewRecipeScreen';
@@ -11,7 +12,7 @@ export default function EditRecipeRoute(): ReactElement {
     <RecipeRoute>
       {(recipe) =>
         recipe.collection === 'bundled' ? (
-          <NewRecipeEditor draft={recipe} />
+          <NewRecipeEditor draft={inheritRecipeSource(recipe, recipe)} />
         ) : (
           <RecipeEditor
             title={t('editor.editTitle')}

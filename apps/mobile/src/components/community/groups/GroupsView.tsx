@@ -36,7 +36,7 @@ function GroupCard({ group }: { group: Group & Partial<JoinedGroup> }): ReactEle
             {group.name}
           </AppText>
           {preview ? (
-            <AppText variant="small" color="secondary" numberOfLines={lastMessage ? 1 : 2}>
+            <AppText variant="small" color="secondary" numberOfLines={2}>
               {preview}
             </AppText>
           ) : null}

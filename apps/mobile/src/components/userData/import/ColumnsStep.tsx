@@ -2,12 +2,12 @@ import { buildRecord } from '@tarelka/core/platform/common/collections';
 import {
   applyColumnOverrides,
   EDITABLE_COLUMNS,
-  hasRequiredColumns,
   listRelevantColumns,
   type ColumnOverrides,
   type EditableColumn,
   type TableColumns,
 } from '@tarelka/core/userData/import/tables/layouts';
+import { hasRequiredColumns } from '@tarelka/core/userData/import/tables/sampledColumns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../ui/AppText';

@@ -1,4 +1,5 @@
 import { isLimitReached } from '@tarelka/core/account/premium/limits';
+import { inheritRecipeSource } from '@tarelka/core/cooking/recipes/derivedRecipe';
 import {
   type Recipe,
   type RecipeContent,
@@ -79,7 +80,7 @@ export async function saveRecipeEdit(
     message: i18n.t('recipes:withdrawn.message'),
     confirmLabel: i18n.t('recipes:withdrawn.saveCopy'),
   });
-  return isCopyConfirmed ? createRecipe(content) : null;
+  return isCopyConfirmed ? createRecipe(inheritRecipeSource(content, original)) : null;
 }
 
 export function moveRecipe(id: string, collection: SavedCollection): Promise<void> {

@@ -46,7 +46,7 @@ export async function exportAllData(): Promise<void> {
     await visitRecordPages(records, table, (page) =>
       writer.addRecords(
         table,
-        page.map(({ isOwn, ...record }) => record),
+        page.map(({ isOwn, ...record }) => (isOwn ? record : { ...record, isOwn })),
       ),
     );
   for (const [name, items] of Object.entries(serverData))

@@ -16,14 +16,39 @@ import type { ImportRecord, ScopeIds } from './importRecord';
 /** It counts uses of the free tier, which belong to the account that made them. */
 const UNRESTORED_TABLE: TableName = 'planGenerations';
 
-const envelopeSchema = z.object({ id: z.uuid().toLowerCase(), scope: z.enum(SCOPE_KINDS) });
+const envelopeSchema = z.object({ id: z.uuid().toLowerCase(), scope: z.enum(SCOPE_KINDS),
+/** False for a record that another household member wrote. */
+isOwn: z.boolean().default(true) });
+type Envelope = z.infer<typeof envelopeSchema>;
 
-/** A restored entry earns no points, and a restored recipe has no post. */
-const FIELD_OVERRIDES: { [Table in TableName]?: Partial<RecordValues<Table>> } = {
-  diaryEntries: { inputMethod: 'import' },
-  recipes: { visibility: 'private' },
+/** Returns the fields whose value depends on the account that holds the record. */
+type AccountFieldSelector<Table extends TableName> = (
+  values: RecordValues<Table>,
+  envelope: Pick<Envelope, 'id' | 'isOwn'>,
+  userId: string | null,
+) => Partial<RecordValues<Table>>;
+
+const ACCOUNT_FIELD_SELECTORS: { [Table in TableName]?: AccountFieldSelector<Table> } = {
+  // A restored entry earns no points.
+  diaryEntries: () => ({ inputMethod: 'import' }),
+  // A restored recipe has no post, and is a copy if another member wrote it.
+  recipes: ({ sourceRecipeId }, { id, isOwn }) => ({
+    visibility: 'private',
+    sourceRecipeId: sourceRecipeId ?? (isOwn ? null : id),
+  }),
+  // The other members become people without an account.
+  eaters: (eater, _envelope, userId) => ({ userId: eater.userId === userId ? userId : null }),
 };
 
+function selectAccountFields<Table extends TableName>(
+  table: Table,
+  ...parameters: Parameters<AccountFieldSelector<Table>>
+): Partial<RecordValues<Table>> {
+  return ACCOUNT_FIELD_SELECTORS[table]?.(...parameters) ?? {};
+}
+
+/** An id can be part of a key, such as the `originKey` of a pantry item. */
+const EMBEDDED_ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 const OFFSET_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?[+-]\d\d:\d\d$/;
 /** No record schema nests deeper. */
 const MAX_VALUE_DEPTH = 16;
@@ -44,10 +69,10 @@ function convertToUtc(text: string): string {
 
 /** Returns the values with which `record` replaces a record that has `storedValues`. */
 export function mergeWithStoredValues(
-  { table, values }: ImportRecord,
+  { table, id, values }: ImportRecord,
   storedValues: Record<string, unknown>,
 ): Record<string, unknown> {
-  const keptFields = Object.keys(FIELD_OVERRIDES[table] ?? {});
+  const keptFields = Object.keys(selectAccountFields(table, values, { id, isOwn: true }, null));
   return { ...values, ...buildRecord(keptFields, (field) => storedValues[field]) };
 }
 
@@ -97,7 +122,7 @@ export function createRecordRestorer(
     const { tableName: table } = exportedItem;
     if (!registry.isTableName(table)) return null;
     const { schema, scopes } = registry.tables[table];
-    const item = mapStrings(exportedItem.item, (text) => newIds.get(text) ?? convertToUtc(text));
+    const item = mapStrings(exportedItem.item, (text) => convertToUtc(text).replace(EMBEDDED_ID, (id) => newIds.get(id) ?? id));
     const envelope = envelopeSchema.safeParse(item).data;
     const parsedValues = schema.safeParse(item).data;
     if (!envelope || !parsedValues || !scopes.includes(envelope.scope)) return null;
@@ -106,7 +131,7 @@ export function createRecordRestorer(
     const values = isSameAccount
       ? parsedValues
       : mapMediaIds(parsedValues, (mediaId) => (photoIds.has(mediaId) ? mediaId : null));
-    Object.assign(values, FIELD_OVERRIDES[table]);
+    Object.assign(values, selectAccountFields(table, values, envelope, scopeIds.user));
     // A record without a natural key keeps its id, and with it the references to it.
     const id = registry.deriveId(scopeIds[envelope.scope], table, values) ?? envelope.id;
     if (id !== envelope.id) newIds.set(envelope.id, id);

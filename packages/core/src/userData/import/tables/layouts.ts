@@ -2,18 +2,13 @@ import { decodePrefix } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
 import { detectSetLayout } from '../workouts/setColumns';
 import { findColumnBlocks, type ColumnBlock } from './columnBlocks';
-import { parseRows, removeSpaceBeforeQuotes } from './csvRows';
 import { isDateCell, isDateText } from './dateCells';
 import { detectColumns } from './detectColumns';
+import { findHeaderRow, MAX_HEADER_LINE_COUNT, splitLine, type HeaderRow } from './headerRow';
 import type { ColumnName, ColumnUnit, NutrientBasis } from './headers';
 import { findPreset, type TablePreset } from './presets';
 import { findNamedMeal } from './rowLabels';
-import { sampleColumns, type ColumnIndexes, type SampledColumn } from './sampledColumns';
-
-/** The comma is last because it also occurs in the numbers of other dialects. */
-const DELIMITERS = ['\t', ';', '|', ','];
-const MAX_HEADER_LINE_COUNT = 100;
-const MAX_COLUMN_COUNT = 500;
+import { hasRequiredColumns, sampleColumns, type ColumnIndexes, type SampledColumn } from './sampledColumns';
 
 export const EDITABLE_COLUMNS = [
   'date',
@@ -42,14 +37,11 @@ export interface TableColumns {
   columnIndexes: ColumnIndexes;
 }
 
-export interface TableLayout extends TableColumns, Pick<TablePreset, 'source' | 'isOutline'> {
+export interface TableLayout extends TableColumns, HeaderRow, Pick<TablePreset, 'source' | 'isOutline'> {
   units: Partial<Record<ColumnName, ColumnUnit>>;
   bases: Partial<Record<ColumnName, NutrientBasis>>;
   blocks: ColumnBlock[];
-  delimiter: string;
   hasSpaceAfterDelimiter: boolean;
-  /** The number of lines above the first data row. */
-  headerLineCount: number;
 }
 
 /** A table that can be read once the user has assigned its columns. */
@@ -64,10 +56,6 @@ export class UnassignedColumnsError extends ImportError {
       table.source,
     );
   }
-}
-
-export function hasRequiredColumns({ date, weight, kcal }: ColumnIndexes): boolean {
-  return date !== undefined && (weight ?? kcal) !== undefined;
 }
 
 /** The columns that describe a food matter only beside an energy column. */
@@ -89,45 +77,6 @@ export function applyColumnOverrides(
       ([, index]) => typeof index === 'number',
     ),
   );
-}
-
-function splitLine(line: string, delimiter: string): string[] {
-  if (!line.includes(delimiter)) return [];
-  const [row] = parseRows(removeSpaceBeforeQuotes(line, delimiter), delimiter);
-  return row?.values.slice(0, MAX_COLUMN_COUNT).map((value) => value.trim()) ?? [];
-}
-
-type HeaderRow = Pick<TableLayout, 'headers' | 'delimiter' | 'headerLineCount'>;
-
-/** Prefers a row with date and value headers, then with either, then the row above the first date. */
-function findHeaderRow(lines: readonly string[], fileName: string): HeaderRow | undefined {
-  let partialRow: HeaderRow | undefined;
-  let unknownRow: HeaderRow | undefined;
-  for (const [index, line] of lines.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
-    for (const delimiter of DELIMITERS) {
-      const headers = splitLine(line, delimiter);
-      if (headers.length < 2) continue;
-      if (headers.some(isDateText)) {
-        const previousCells = splitLine(lines[index - 1] ?? '', delimiter);
-        const length = Math.max(headers.length, previousCells.length);
-        const unknownHeaders = Array.from(
-          { length },
-          (_, cellIndex) => previousCells[cellIndex] ?? '',
-        );
-        unknownRow ??= { headers: unknownHeaders, delimiter, headerLineCount: index };
-        continue;
-      }
-      const { date, time, weight, kcal } = detectColumns(
-        sampleColumns(headers, []),
-        fileName,
-      ).indexes;
-      const row = { headers, delimiter, headerLineCount: index + 1 };
-      if (hasRequiredColumns({ date: date ?? time, weight, kcal }) || detectSetLayout(headers))
-        return row;
-      if ((date ?? weight ?? kcal) !== undefined) partialRow ??= row;
-    }
-  }
-  return partialRow ?? unknownRow;
 }
 
 function createMissingHeaderError({ name }: NamedFile, prefix: string): ImportError {

@@ -37,3 +37,8 @@ export function findColumn(
     .sort((first, second) => getRank(first) - getRank(second) || first.index - second.index)[0]
     ?.index;
 }
+
+export function hasRequiredColumns({ date, weight, kcal }: ColumnIndexes): boolean {
+  return date !== undefined && (weight ?? kcal) !== undefined;
+}
+

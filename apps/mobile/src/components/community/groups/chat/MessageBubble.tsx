@@ -124,9 +124,11 @@ export function MessageBubble({
         {isIncoming && isAuthorShown && (
           <MemberName member={message.author} variant="smallStrong" color="accent" />
         )}
-        {attachment && <Attachment attachment={attachment} />}
+        <View style={[styles.content, isSticker && styles.stickerContent]}>
+{attachment && <Attachment attachment={attachment} />}
         {body ? <MessageText body={body} /> : null}
         {isStored ? <MessageFooter message={message} /> : <DeliveryStatus message={message} />}
+</View>
       </Touchable>
     </Row>
   );
@@ -141,6 +143,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.panel,
   },
+  content: { gap: spacing.xs },
+  stickerContent: { alignSelf: 'flex-start' },
   wideBubble: { width: 300, paddingTop: spacing.md },
   photo: { aspectRatio: 4 / 3, borderRadius: radii.card },
   reaction: { paddingHorizontal: 6, paddingVertical: 2, borderWidth: 1, borderRadius: radii.full },

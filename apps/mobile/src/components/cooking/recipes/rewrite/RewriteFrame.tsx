@@ -1,4 +1,5 @@
-import type { RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
+import { inheritRecipeSource } from '@tarelka/core/cooking/recipes/derivedRecipe';
+import type { Recipe, RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,14 +63,16 @@ export function RewriteFrame<Result>({
 }
 
 export function SaveCopyButton({
+  original,
   content,
   isDisabled,
 }: {
+  original: Recipe;
   content: RecipeContent;
   isDisabled?: boolean;
 }): ReactElement {
   const { t } = useTranslation('recipes');
-  const save = useCopySaving(() => createRecipe(content));
+  const save = useCopySaving(() => createRecipe(inheritRecipeSource(content, original)));
   return (
     <Button
       label={t('saveCopy')}

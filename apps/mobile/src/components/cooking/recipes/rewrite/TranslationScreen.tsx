@@ -16,7 +16,7 @@ export function TranslationScreen({ recipe }: { recipe: Recipe }): ReactElement 
       query={useRecipeTranslation(recipe)}
     >
       {(translation) => (
-        <ScreenBody footer={<SaveCopyButton content={translation} />}>
+        <ScreenBody footer={<SaveCopyButton original={recipe} content={translation} />}>
           {recipe.collection !== 'bundled' && <Notice message={t('translate.notice')} />}
           <RecipePreview recipe={translation} />
         </ScreenBody>
