@@ -94,10 +94,13 @@ test('a moderator sees the reported version with its card, removes the post and 
     /When reportedEat nothing.*Weight change: -9.5 kgNowA good week/,
   );
   await expect(item.getByRole('img')).toHaveJSProperty('naturalWidth', 40);
-  await getButton(item, 'Remove').click();
+  let decisionCount = 0;
+  admin.on('request', (request) => (decisionCount += Number(request.method() === 'POST')));
+  await getButton(item, 'Remove').dblclick();
   await expect(admin.getByLabel('Reason shown to the author')).toHaveValue('harmful');
-  await getDialogButton(admin, 'Remove').click();
+  await getDialogButton(admin, 'Remove').dblclick();
   await expect(item).toHaveCount(0);
+  expect(decisionCount).toBe(1);
   await admin.getByRole('link', { name: 'Removed' }).click();
   await getButton(item, 'Undo the removal').click();
   await getDialogButton(admin, 'Undo the removal').click();

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { roundTo } from '@tarelka/core/platform/common/numbers';
-import { UnassignedColumnsError } from '@tarelka/core/userData/import/tables/layouts';
+import { ImportError } from '@tarelka/core/userData/import/importTypes';
 import { expect, test } from 'vitest';
 import { readSample } from './readSample';
 
@@ -33,7 +33,7 @@ test.each(SHEETS.filter(({ expected }) => expected !== 'refused'))(
 test.each(SHEETS.filter(({ expected }) => expected === 'refused'))(
   '$name gives neither weights nor foods',
   async ({ name, text }) => {
-    await expect(readSample(text, 'dayFirst', name)).rejects.toBeInstanceOf(UnassignedColumnsError);
+    await expect(readSample(text, 'dayFirst', name)).rejects.toBeInstanceOf(ImportError);
   },
 );
 

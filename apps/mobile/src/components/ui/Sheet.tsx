@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, Fragment, type ReactElement, type ReactNode } from 'react';
+import { createContext, Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -71,8 +71,11 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // The sheet covers the screen's toast, so it repeats an error itself.
-  const errorMessage = useToastStore(({ toast }) => (toast?.isError ? toast.message : null));
+  // The sheet covers the screen's toast, so it repeats an error that occurs while it is open.
+  const [initialToast] = useState(() => useToastStore.getState().toast);
+  const errorMessage = useToastStore(({ toast }) =>
+    toast?.isError && toast !== initialToast ? toast.message : null,
+  );
   const { isPresented, isTopmost } = useSheetPresentation();
   const dialog = useDialogStore((state) =>
     IS_DIALOG_INSIDE_SHEET && isTopmost ? state.dialog : null,

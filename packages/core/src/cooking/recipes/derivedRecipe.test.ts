@@ -6,5 +6,8 @@ test.each([
   [{ id: 'saved', isOwn: true, sourceRecipeId: 'posted' }, 'posted'],
   [{ id: 'family', isOwn: false, sourceRecipeId: null }, 'family'],
 ])('a recipe made from %j has the source %s', (original, sourceRecipeId) => {
-  expect(inheritRecipeSource({ title: 'Soup' }, original)).toEqual({ title: 'Soup', sourceRecipeId });
+  expect(inheritRecipeSource({ title: 'Soup' }, original)).toEqual({
+    title: 'Soup',
+    sourceRecipeId,
+  });
 });

@@ -14,7 +14,10 @@ import { remindersSyncTables } from '../../health/reminders/syncTables';
 import { workoutsSyncTables } from '../../health/workouts/syncTables';
 import { createSyncRegistry, type SyncRegistry } from '../../platform/sync/registry';
 
-/** `profiles` is first so that the first pulled page decides on onboarding. */
+/**
+ * `profiles` is first so that the first pulled page decides on onboarding. A table follows those
+ * whose derived ids it stores, because a restore maps ids in this order.
+ */
 const tables = {
   ...profileSyncTables,
   ...targetsSyncTables,
@@ -24,8 +27,8 @@ const tables = {
   ...householdSyncTables,
   ...recipesSyncTables,
   ...planningSyncTables,
-  ...pantrySyncTables,
   ...shoppingSyncTables,
+  ...pantrySyncTables,
   ...workoutsSyncTables,
   ...coachSyncTables,
   ...remindersSyncTables,

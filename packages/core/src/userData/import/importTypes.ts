@@ -65,6 +65,7 @@ type ImportErrorCode =
   | 'data_file_workbook'
   | 'data_file_unrecognized'
   | 'data_file_exercise'
+  | 'data_file_several_people'
   | 'data_file_too_new'
   | 'missing_nutrient_columns';
 

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunityFormatters } from '../../../hooks/community/feed/useCommunityFormatters';
+import { useIsSuspended } from '../../../stores/community/feed/overviewStore';
 import { useJoinedGroups, usePublicGroups } from '../../../stores/community/groups/groupStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -92,15 +93,18 @@ function GroupList({ joinedGroups }: { joinedGroups: readonly JoinedGroup[] }): 
 export function GroupsView(): ReactElement {
   const { t } = useTranslation('groups');
   const query = useJoinedGroups();
+  const isSuspended = useIsSuspended();
   return (
     <ScreenBody
       isScrollable={!query.data}
       footer={
-        <Button
-          icon="add"
-          label={t('form.newTitle')}
-          onPress={() => router.push('/community/groups/new')}
-        />
+        !isSuspended && (
+          <Button
+            icon="add"
+            label={t('form.newTitle')}
+            onPress={() => router.push('/community/groups/new')}
+          />
+        )
       }
     >
       <QueryView query={query}>{({ items }) => <GroupList joinedGroups={items} />}</QueryView>

@@ -21,6 +21,10 @@ export const useCommunityOverview = defineLocalQuery({
   load: ({ database }) => readLocalValue<CommunityOverview>(database, OVERVIEW_KEY),
 });
 
+export function useIsSuspended(): boolean {
+  return useCommunityOverview().data?.isSuspended ?? false;
+}
+
 export function registerOverviewJob({ api, jobs, records }: Session): Promise<void> {
   return jobs.registerJob(OVERVIEW_KEY, async () => {
     isDownloading = true;

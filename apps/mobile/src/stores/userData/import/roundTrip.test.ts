@@ -1,7 +1,10 @@
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
-import { listPhotoIds, mapMediaIds } from '@tarelka/core/platform/media/mediaFields';
+import { listPhotoIds } from '@tarelka/core/platform/media/mediaFields';
 import { syncRegistry } from '@tarelka/core/shell/syncRegistry/syncRegistry';
-import { createInviteEndpoint, joinHouseholdEndpoint } from '@tarelka/core/cooking/household/endpoints';
+import {
+  createInviteEndpoint,
+  joinHouseholdEndpoint,
+} from '@tarelka/core/cooking/household/endpoints';
 import { getTestTime } from '@tarelka/dev-fakes/testTime';
 import { loadSampleRecords } from '@tarelka/dev-server/loadSampleRecords';
 import { uploadSamplePhoto } from '@tarelka/dev-server/sampleCommunity';
@@ -31,20 +34,23 @@ async function saveSampleRecords(user) {
   }
 }
 
-/** Lists all records, with keys in place of derived ids and bytes in place of photo ids. */
+/** Returns all records by id, with natural keys in place of derived ids and bytes in place of photo ids. */
 async function readPortableRecords(records, readPhoto) {
   const replacements = new Map([[records.userId, 'user']]);
-  const lines = [];
+  const recordsById = {};
   for (const table of RESTORED_TABLES)
-    for (const { id, scope, isOwn, inputMethod, ...record } of await records.listRecords(table)) {
+    for (const { id, isOwn, inputMethod, ...record } of await records.listRecords(table)) {
       const key = syncRegistry.tables[table].getKey(record);
       if (key) replacements.set(id, `${table}:${key}`);
-      const photos = new Map();
-      for (const photoId of listPhotoIds(record)) photos.set(photoId, Buffer.from(await readPhoto(photoId)).toString('base64'));
-      const values = mapMediaIds(record, (photoId) => photos.get(photoId) ?? null);
-      lines.push(JSON.stringify([table, key ? null : id, scope, values]));
+      for (const photoId of listPhotoIds(record))
+        replacements.set(photoId, Buffer.from(await readPhoto(photoId)).toString('base64'));
+      recordsById[id] = record;
     }
-  return lines.map((line) => line.replace(/[\da-f-]{36}/g, (id) => replacements.get(id) ?? id)).sort();
+  const replaceIds = (text) =>
+    text.replace(/[\da-f-]{36}/g, (id) =>
+      replacements.has(id) ? replaceIds(replacements.get(id)) : id,
+    );
+  return JSON.parse(replaceIds(JSON.stringify(recordsById)));
 }
 
 test('a new account gets every table with its photos and its references between records', async () => {
@@ -53,8 +59,12 @@ test('a new account gets every table with its photos and its references between 
   await seedPlanning({ server: server.fastify, today, demoUser: user });
   await saveSampleRecords(user);
   const records = await signInAs(user);
-  const [{ id: sourceId }] = (await records.listRecords('shoppingSources')).filter(({ content }) => content.kind === 'week');
-  await user.saveRecords('pantryItems', [{ ...sampleRecords.pantryItems, originKey: `${sourceId}:oats` }]);
+  const [{ id: sourceId }] = (await records.listRecords('shoppingSources')).filter(
+    ({ content }) => content.kind === 'week',
+  );
+  await user.saveRecords('pantryItems', [
+    { ...sampleRecords.pantryItems, originKey: `${sourceId}:oats` },
+  ]);
   await syncNow();
   const expectedRecords = await readPortableRecords(records, downloadMedia);
   await exportAllData();
@@ -62,12 +72,16 @@ test('a new account gets every table with its photos and its references between 
   const newRecords = await signInAs(await server.createUser({ profile: null }));
   await importFile(sharedFiles[0]);
   const mediaFiles = getServices().openMediaFiles(newRecords.userId);
-  expect(await readPortableRecords(newRecords, (id) => mediaFiles.readBytes(id))).toEqual(expectedRecords);
+  expect(await readPortableRecords(newRecords, (id) => mediaFiles.readBytes(id))).toEqual(
+    expectedRecords,
+  );
 });
 
 test("in a new account, another member's recipe is a copy and their eater has no account", async () => {
   const [user, member] = [await server.createUser(), await server.createUser()];
-  await member.callEndpoint(joinHouseholdEndpoint, { body: await user.callEndpoint(createInviteEndpoint, {}) });
+  await member.callEndpoint(joinHouseholdEndpoint, {
+    body: await user.callEndpoint(createInviteEndpoint, {}),
+  });
   const [id] = await member.saveRecords('recipes', [sampleRecords.recipes], 'household');
   await member.saveRecords('eaters', [{ ...sampleRecords.eaters, userId: member.id }]);
   await signInAs(user);

@@ -16,9 +16,12 @@ import type { ImportRecord, ScopeIds } from './importRecord';
 /** It counts uses of the free tier, which belong to the account that made them. */
 const UNRESTORED_TABLE: TableName = 'planGenerations';
 
-const envelopeSchema = z.object({ id: z.uuid().toLowerCase(), scope: z.enum(SCOPE_KINDS),
-/** False for a record that another household member wrote. */
-isOwn: z.boolean().default(true) });
+const envelopeSchema = z.object({
+  id: z.uuid().toLowerCase(),
+  scope: z.enum(SCOPE_KINDS),
+  /** False for a record that another household member wrote. */
+  isOwn: z.boolean().default(true),
+});
 type Envelope = z.infer<typeof envelopeSchema>;
 
 /** Returns the fields whose value depends on the account that holds the record. */
@@ -122,7 +125,9 @@ export function createRecordRestorer(
     const { tableName: table } = exportedItem;
     if (!registry.isTableName(table)) return null;
     const { schema, scopes } = registry.tables[table];
-    const item = mapStrings(exportedItem.item, (text) => convertToUtc(text).replace(EMBEDDED_ID, (id) => newIds.get(id) ?? id));
+    const item = mapStrings(exportedItem.item, (text) =>
+      convertToUtc(text).replace(EMBEDDED_ID, (id) => newIds.get(id) ?? id),
+    );
     const envelope = envelopeSchema.safeParse(item).data;
     const parsedValues = schema.safeParse(item).data;
     if (!envelope || !parsedValues || !scopes.includes(envelope.scope)) return null;

@@ -8,7 +8,7 @@ export interface ColumnBlock {
   mealName?: string;
 }
 
-/** A sheet can have an energy column for each meal, or set copies of its columns side by side. */
+/** A sheet can have an energy column for each meal, or several tables side by side. */
 export function findColumnBlocks(
   columns: readonly SampledColumn[],
   columnIndexes: ColumnIndexes,
@@ -21,6 +21,18 @@ export function findColumnBlocks(
         columnIndexes: index === kcal ? columnIndexes : { date, kcal: index },
         mealName: label,
       }));
+  const { weight = -1, ...foodIndexes } = columnIndexes;
+  const [foodDate, weightDate] = [kcal, weight].map(
+    (valueIndex) =>
+      columns
+        .filter(({ index, label }) => index < valueIndex && label && label === columns[date]?.label)
+        .at(-1)?.index ?? date,
+  );
+  if (kcal >= 0 && weight >= 0 && foodDate !== weightDate)
+    return [
+      { columnIndexes: { ...foodIndexes, date: foodDate } },
+      { columnIndexes: { weight, date: weightDate } },
+    ];
   const entries = Object.entries(columnIndexes);
   const isCopy = (index: number, offset: number): boolean => {
     const [column, copy] = [columns[index], columns[index + offset]];

@@ -6,13 +6,17 @@ import { findColumn, type ColumnIndexes, type SampledColumn } from './sampledCol
 import { detectTableSubject, type TableSubject } from './tableSubject';
 
 const BODY_WEIGHT =
-  /^((weight & |what is )?(body|scale|morning|am|my|your|current) ?(weight|mass)( today)?|weight (morning|am|today)|weigh( in)?|(вес|масса) (тела|утро|утром|с утра|натощак|сегодня)|(мой|ваш|утренний|текущий) вес|взвешивание)$/;
+  /^((weight & |what is )?(body|scale|morning|am|my|your|current) ?(weight|mass)( today)?|weight (morning|am|today)|weigh( in)?|bw|(вес|масса) (тела|утро|утром|с утра|натощак|сегодня)|(мой|ваш|утренний|текущий) вес|взвешивание)$/;
 const ANY_WEIGHT = /^(weight|wt|mass|вес|масса|)$/;
 const PORTION_WEIGHT = /^((portion|food) (weight|mass)|(вес|масса) (порции|продукта|блюда))$/;
 const EATEN_ENERGY =
-  /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|потреблено|потребление|приход)( калорий)?)$/;
+  /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|съел[аи]?|потреблено|потребление|приход)( калорий)?)$/;
 const ANY_ENERGY =
-  /^(calories?|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
+  /^(calories?|(no|number) of|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
+const PERSON_HEADER =
+  /^((user|member|profile|person)( ?name)?|family members?|who|пользователь|имя|кто)$/;
+const CONTEXT_HEADER =
+  /^$|day|week|zone|note|comment|mood|phase|source|device|день|недел|заметк|коммент|примечан|самочувств/;
 const BODY_WEIGHT_UNITS = ['kg', 'st', 'lb', null] as const;
 /** No portion weighs this many kilograms or pounds. */
 const MIN_BODY_WEIGHT = 20;
@@ -67,6 +71,27 @@ function isPortionWeight(
     : foodColumn.index < weight;
 }
 
+/** A column of text with an unknown header, such as `Machine`, says what the value after it measures. */
+function followsUnknownLabel(columns: Columns, indexes: ColumnIndexes, valueIndex = 0): boolean {
+  if (indexes.name !== undefined) return false;
+  const knownIndexes = Object.values(indexes);
+  return columns
+    .slice((indexes.date ?? indexes.time ?? valueIndex) + 1, valueIndex)
+    .some(
+      ({ index, label, cells }) =>
+        !knownIndexes.includes(index) &&
+        !CONTEXT_HEADER.test(label) &&
+        !PERSON_HEADER.test(label) &&
+        cells.some((cell) => /^\p{L}.{3}/u.test(cell)),
+    );
+}
+
+export function hasSeveralPeople(columns: Columns): boolean {
+  return columns.some(
+    ({ label, cells }) => PERSON_HEADER.test(label) && new Set(cells.filter(Boolean)).size > 1,
+  );
+}
+
 /** A table of measurements has one row for each, with its name and its value. */
 function findMetricColumns(columns: Columns, indexes: ColumnIndexes): ColumnIndexes {
   const metric = indexes.metric ?? columns.find(({ cells }) => cells.some(isWeightMetric))?.index;
@@ -91,10 +116,19 @@ export function detectColumns(columns: Columns, fileName: string): ColumnDetecti
   const otherColumns = columns.filter(({ index }) => index !== indexes.name);
 
   indexes.kcal = findColumn(otherColumns, EATEN_ENERGY, ['kcal', null, 'kj']);
-  if (isFood || !(isActivity || isStrength || isBodyComposition)) indexes.kcal ??= anyEnergy;
+  const isOtherEnergy =
+    isActivity ||
+    isStrength ||
+    isBodyComposition ||
+    followsUnknownLabel(columns, candidates, anyEnergy);
+  if (isFood || !isOtherEnergy) indexes.kcal ??= anyEnergy;
 
   indexes.weight = findColumn(columns, BODY_WEIGHT, BODY_WEIGHT_UNITS);
-  if (!isStrength && !isPortionWeight(columns, candidates, subject)) indexes.weight ??= anyWeight;
+  const isOtherWeight =
+    isStrength ||
+    isPortionWeight(columns, candidates, subject) ||
+    (!isFood && !isBodyComposition && followsUnknownLabel(columns, candidates, anyWeight));
+  if (!isOtherWeight) indexes.weight ??= anyWeight;
   if (indexes.weight === undefined) Object.assign(indexes, findMetricColumns(columns, indexes));
   if (columns[indexes.weight ?? -1]?.unit === 'st')
     indexes.pounds = findColumn(columns, ANY_WEIGHT, ['lb']);

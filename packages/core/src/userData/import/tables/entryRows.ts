@@ -109,11 +109,10 @@ function readGrams(
     );
   };
   // Cronometer writes a multiple of a portion as "2.00 x 30.0 g".
-  const [count, portion] = cells.amount?.includes(' x ')
-    ? cells.amount.split(' x ')
-    : [cells.servingCount, cells.servingGrams];
+  const multiple = cells.amount?.includes(' x ') ? cells.amount.split(' x ') : null;
+  const [count, portion] = multiple ?? [cells.servingCount, cells.servingGrams];
   const amountGrams = count
-    ? parseFactor(count, 'g') * parseFactor(portion, cells.amount ? '' : 'g')
+    ? parseFactor(count, 'g') * parseFactor(portion, multiple ? '' : 'g')
     : parseFactor(cells.amount, cells.unit ?? units.amount ?? '');
   const grams = parseFactor(cells.grams, units.grams ?? 'g') || amountGrams;
   return grams > 0 && Number.isFinite(grams) ? roundTo(grams, 2) : null;

@@ -26,7 +26,9 @@ export interface HeaderRow {
 /** Adds to the headers the units that `nextLine` lists under them, if it is such a row. */
 function mergeUnitRow(row: HeaderRow, nextLine = ''): HeaderRow {
   const cells = splitLine(nextLine, row.delimiter);
-  const units = cells.map(parseHeader).map(({ label, unit }, index) => (unit && !label ? cells[index] : ''));
+  const units = cells
+    .map(parseHeader)
+    .map(({ label, unit }, index) => (unit && !label ? cells[index] : ''));
   if (!units.some(Boolean) || cells.some((cell) => /\d/.test(cell))) return row;
   const headers = row.headers.map((header, index) => `${header} ${units[index] ?? ''}`.trim());
   return { ...row, headers, headerLineCount: row.headerLineCount + 1 };
@@ -62,4 +64,3 @@ export function findHeaderRow(lines: readonly string[], fileName: string): Heade
   }
   return partialRow ?? unknownRow;
 }
-

@@ -3,12 +3,17 @@ import { ImportError, type NamedFile } from '../importTypes';
 import { detectSetLayout } from '../workouts/setColumns';
 import { findColumnBlocks, type ColumnBlock } from './columnBlocks';
 import { isDateCell, isDateText } from './dateCells';
-import { detectColumns } from './detectColumns';
+import { detectColumns, hasSeveralPeople } from './detectColumns';
 import { findHeaderRow, MAX_HEADER_LINE_COUNT, splitLine, type HeaderRow } from './headerRow';
 import type { ColumnName, ColumnUnit, NutrientBasis } from './headers';
 import { findPreset, type TablePreset } from './presets';
 import { findNamedMeal } from './rowLabels';
-import { hasRequiredColumns, sampleColumns, type ColumnIndexes, type SampledColumn } from './sampledColumns';
+import {
+  hasRequiredColumns,
+  sampleColumns,
+  type ColumnIndexes,
+  type SampledColumn,
+} from './sampledColumns';
 
 export const EDITABLE_COLUMNS = [
   'date',
@@ -37,7 +42,8 @@ export interface TableColumns {
   columnIndexes: ColumnIndexes;
 }
 
-export interface TableLayout extends TableColumns, HeaderRow, Pick<TablePreset, 'source' | 'isOutline'> {
+export interface TableLayout
+  extends TableColumns, HeaderRow, Pick<TablePreset, 'source' | 'isOutline'> {
   units: Partial<Record<ColumnName, ColumnUnit>>;
   bases: Partial<Record<ColumnName, NutrientBasis>>;
   blocks: ColumnBlock[];
@@ -141,7 +147,10 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
   };
   const setLayout = detectSetLayout(headerRow.headers, samples);
   if (setLayout) return { ...layout, ...setLayout, blocks: [setLayout] };
-  if (hasRequiredColumns(columnIndexes)) return layout;
+  if (hasRequiredColumns(columnIndexes)) {
+    if (!hasSeveralPeople(columns)) return layout;
+    throw new ImportError('data_file_several_people', `${file.name} has rows of several people`);
+  }
   if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);
   const hasFoods =
     indexes.name !== undefined &&

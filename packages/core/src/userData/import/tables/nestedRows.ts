@@ -60,6 +60,7 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
 
   return (row) => {
     const { cells } = row;
+    if (!hasValue(cells.date)) delete cells.date;
     if (hasDatesAmongNames) delete cells[isDateCell(cells.date ?? '') ? 'name' : 'date'];
     if ([cells.date, cells.meal, cells.name].some((text) => text && isTotalLabel(text))) {
       if (isDateCell(cells.date ?? '')) enterDate(cells.date);

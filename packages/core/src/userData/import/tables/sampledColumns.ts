@@ -41,4 +41,3 @@ export function findColumn(
 export function hasRequiredColumns({ date, weight, kcal }: ColumnIndexes): boolean {
   return date !== undefined && (weight ?? kcal) !== undefined;
 }
-

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../../constants/theme';
+import { useIsSuspended } from '../../../../stores/community/feed/overviewStore';
 import { usePosts } from '../../../../stores/community/feed/postStore';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
@@ -17,6 +18,7 @@ const FILTERS = ['all', 'saved', 'recipe', 'mealCard', 'progress', 'photo'] as c
 export function FeedView(): ReactElement {
   const { t } = useTranslation('community');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const isSuspended = useIsSuspended();
   const query = usePosts(
     filter === 'saved' ? filter : { type: filter === 'all' ? undefined : filter },
   );
@@ -30,11 +32,13 @@ export function FeedView(): ReactElement {
     <ScreenBody
       isScrollable={false}
       footer={
-        <Button
-          icon="create-outline"
-          label={t('composer.title')}
-          onPress={() => router.push('/community/new-post')}
-        />
+        !isSuspended && (
+          <Button
+            icon="create-outline"
+            label={t('composer.title')}
+            onPress={() => router.push('/community/new-post')}
+          />
+        )
       }
     >
       <PagedList

@@ -3,16 +3,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChat } from '../../../../hooks/community/groups/useChat';
+import { useIsSuspended } from '../../../../stores/community/feed/overviewStore';
 import { shareInviteLink } from '../../../../stores/community/groups/groupStore';
 import { Button, IconButton } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 
 export function ChatScreen({ group: { id, name, role } }: { group: Group }): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'community']);
+  const isSuspended = useIsSuspended();
   const { chat, query, messages } = useChat(id);
   return (
     <Screen
@@ -25,7 +28,13 @@ export function ChatScreen({ group: { id, name, role } }: { group: Group }): Rea
         />
       }
       isScrollable={messages.length === 0}
-      footer={<MessageComposer groupId={id} />}
+      footer={
+        isSuspended ? (
+          <Notice tone="warning" message={t('community:errors.account_suspended')} />
+        ) : (
+          <MessageComposer groupId={id} />
+        )
+      }
     >
       {messages.length > 0 ? (
         <MessageList chat={chat} messages={messages} isGroupOwner={role === 'owner'} />

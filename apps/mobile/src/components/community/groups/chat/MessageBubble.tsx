@@ -125,10 +125,10 @@ export function MessageBubble({
           <MemberName member={message.author} variant="smallStrong" color="accent" />
         )}
         <View style={[styles.content, isSticker && styles.stickerContent]}>
-{attachment && <Attachment attachment={attachment} />}
-        {body ? <MessageText body={body} /> : null}
-        {isStored ? <MessageFooter message={message} /> : <DeliveryStatus message={message} />}
-</View>
+          {attachment && <Attachment attachment={attachment} />}
+          {body ? <MessageText body={body} /> : null}
+          {isStored ? <MessageFooter message={message} /> : <DeliveryStatus message={message} />}
+        </View>
       </Touchable>
     </Row>
   );

@@ -33,7 +33,13 @@ function ChangeReview({
   const content = createLighterContent(recipe, selectedChanges);
   return (
     <ScreenBody
-      footer={<SaveCopyButton original={recipe} content={content} isDisabled={selectedChanges.length === 0} />}
+      footer={
+        <SaveCopyButton
+          original={recipe}
+          content={content}
+          isDisabled={selectedChanges.length === 0}
+        />
+      }
     >
       <AppText role="heading" variant="heading">
         {recipe.title}
