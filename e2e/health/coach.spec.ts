@@ -30,7 +30,12 @@ test('coach items give reasons, open their action, stay checked and can be repla
   await expect(card).toContainText('1 of 3');
 
   await getButton(page, 'Ask for another plan').click();
-  await getButton(page, 'Get another plan').click();
+  const [request] = await Promise.all([
+    page.waitForRequest('**/ai/coach'),
+    getButton(page, 'Get another plan').click(),
+  ]);
+  expect(request.postDataJSON().context).toHaveProperty('guidance');
+  expect(request.postData()).not.toContain('noActivity');
   await expect(getVisibleText(page, 'Your plan is updated')).toBeVisible();
   await expect(movement).not.toHaveText(firstMovementText);
   await expect(page.getByRole('checkbox', { name: /Drink 2,100/ })).toBeChecked();

@@ -19,7 +19,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Apple Health and Health Connect',
         paragraphs: [
           'If you connect it, Tarelka reads only the types that you allow: sleep, steps, resting heart rate and heart rate variability, active calories, breathing rate, blood oxygen, temperature, weight, body composition, VO₂ max, and exercise with its distance and heart rate. It uses them for your scores, trends and coaching, and never for advertising. If you turn it on, Tarelka also writes the meals, water, weight and workouts that you log. Those copies stay there after you disconnect or delete your account.',
-          'The readings stay on your device for up to 400 days. Only these leave it: your scores and active minutes, when you ask the coach for a plan; daily step totals, while you take part in a step challenge; a weight that you accept for your profile or targets; and figures that you choose to post. Withdrawing a permission removes that type’s readings from Tarelka.',
+          'The readings stay on your device for up to 400 days. Only these leave it: what kind of training and rest suits your day, without any score, when you ask the coach for a plan; daily step totals, while you take part in a step challenge; a weight that you accept for your profile or targets; and figures that you choose to post. Withdrawing a permission removes that type’s readings from Tarelka.',
         ],
       },
       {
@@ -63,7 +63,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         heading: 'Apple Health и Health Connect',
         paragraphs: [
           'После подключения Tarelka читает только разрешённые вами данные: сон, шаги, пульс в покое и вариабельность пульса, активные калории, частоту дыхания, кислород в крови, температуру, вес, состав тела, МПК и тренировки с дистанцией и пульсом. Они нужны для оценок, графиков и советов тренера. Для рекламы они не используются. Если вы это включите, Tarelka также сохраняет туда записанные вами еду, воду, вес и тренировки. Эти копии остаются там после отключения или удаления аккаунта.',
-          'Измерения хранятся на устройстве до 400 дней. На сервер уходят только оценки и минуты активности, когда вы просите у тренера план; число шагов за день, пока вы участвуете в челлендже по шагам; вес, который вы подтверждаете для профиля или целей; и показатели, которые вы сами публикуете. Если отозвать разрешение, измерения этого типа удалятся из Tarelka.',
+          'Измерения хранятся на устройстве до 400 дней. На сервер уходят только вывод о подходящих нагрузке и отдыхе, без самих оценок, когда вы просите у тренера план; число шагов за день, пока вы участвуете в челлендже по шагам; вес, который вы подтверждаете для профиля или целей; и показатели, которые вы сами публикуете. Если отозвать разрешение, измерения этого типа удалятся из Tarelka.',
         ],
       },
       {

@@ -4,6 +4,7 @@ import { MEALS, mealSchema } from '../../diary/entries/meals';
 import { GAP_NUTRIENTS } from '../../diary/review/gaps';
 import { localDateSchema } from '../../platform/common/dates';
 import { localizedNameSchema } from '../../platform/common/language';
+import { WORKOUT_LEVELS } from '../workouts/workout';
 
 const scoreSchema = z.int().min(0).max(100).nullable();
 const amountSchema = z.number().min(0).max(1e9);
@@ -21,6 +22,10 @@ export const coachContextSchema = z.object({
   weekActiveMinutes: amountSchema,
   /** True after a strength session yesterday or today. */
   hasRecentStrengthSession: z.boolean(),
+  /** Takes the place of the health values above in a request, so that they stay on the device. */
+  guidance: z
+    .object({ isRestDay: z.boolean(), level: z.enum(WORKOUT_LEVELS), hasShortSleep: z.boolean() })
+    .optional(),
   hasRecentDiary: z.boolean(),
   recentGaps: z
     .array(

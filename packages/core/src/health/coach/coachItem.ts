@@ -134,6 +134,16 @@ export function getTaskKey({ task }: UnexplainedSuggestion): string {
   return [task.code, task.meal ?? '', task.text?.en ?? ''].join(':');
 }
 
+/** Replaces each reason, which can quote a score. */
+export function redactReasons(suggestions: readonly CoachSuggestion[]): CoachSuggestion[] {
+  return suggestions.map(({ kind, task, action }) => ({
+    kind,
+    task,
+    action,
+    reason: { code: 'requested' },
+  }));
+}
+
 /** Drops the reason, and each amount that can derive from imported health data. */
 function createStoredSuggestion({
   kind,

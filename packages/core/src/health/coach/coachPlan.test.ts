@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { createUntranslatedText } from '../../platform/common/language';
 import { getTaskKey } from './coachItem';
 import { buildCoachPlan } from './coachPlan';
+import { explainSuggestion } from './explainSuggestion';
 
 function buildPlan(overrides = {}, previousPlan = []) {
   return buildCoachPlan({ ...SAMPLE_COACH_CONTEXT, ...overrides }, BUNDLED_WORKOUTS, previousPlan);
@@ -114,4 +115,14 @@ test('another plan shares no task with the previous one', () => {
         ),
       ),
   ).toEqual([]);
+});
+
+test.each([
+  [2100, 'waterTarget'],
+  [2000, 'requested'],
+])('with a target of 2,100 ml, a task of %i ml has the reason %s', (ml, code) => {
+  const context = { ...SAMPLE_COACH_CONTEXT, waterTargetMl: 2100, recentGaps: [] };
+  expect(explainSuggestion({ kind: 'habit', action: { type: 'water', ml } }, context)).toEqual({
+    code,
+  });
 });

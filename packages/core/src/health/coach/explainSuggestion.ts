@@ -18,5 +18,9 @@ export function explainSuggestion(
   const habit = listHabitCandidates(context).find(
     (candidate) => candidate.action.type === action.type && action.type !== 'reminders',
   );
-  return habit?.reason ?? { code: 'requested' };
+  const hasOwnAmount =
+    action.type === 'water' && (action.ml ?? context.waterTargetMl) !== context.waterTargetMl;
+  return !habit || (hasOwnAmount && habit.reason.code === 'waterTarget')
+    ? { code: 'requested' }
+    : habit.reason;
 }

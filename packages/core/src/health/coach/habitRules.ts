@@ -1,7 +1,7 @@
-import { SHORT_SLEEP_SCORE } from './bodyState';
 import type { CoachContext } from './coachContext';
 import type { CoachAction, CoachSuggestion } from './coachItem';
 import { findRecentGap } from './foodRules';
+import { getGuidance } from './guidance';
 import { rotateByDate } from './rotation';
 
 function createHabitSuggestion(
@@ -24,11 +24,11 @@ export function listHabitCandidates(context: CoachContext): CoachSuggestion[] {
       { type: 'reminders' },
     ),
   ];
-  if (sleep !== null && sleep < SHORT_SLEEP_SCORE)
+  if (getGuidance(context).hasShortSleep)
     findings.push(
       createHabitSuggestion(
         { code: 'earlyBedtime' },
-        { code: 'shortSleep', value: sleep },
+        { code: 'shortSleep', value: sleep ?? undefined },
         { type: 'sleep' },
       ),
     );

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { defineModelTask } from '../../account/ai/aiService';
 import { createUntranslatedText, languageSchema, nameSchema } from '../../platform/common/language';
 import { workoutIdSchema } from '../workouts/activity';
-import { findRestReason } from './bodyState';
 import { coachContextSchema, type CoachContext } from './coachContext';
 import {
   COACH_KINDS,
@@ -13,6 +12,7 @@ import {
   type CoachSuggestion,
 } from './coachItem';
 import { explainSuggestion } from './explainSuggestion';
+import { getGuidance } from './guidance';
 
 const DEFAULT_WALK_MINUTES = 20;
 
@@ -30,7 +30,7 @@ const modelContextSchema = coachContextSchema
   .extend({ isRestDay: z.boolean() });
 
 export function createModelContext(context: CoachContext): z.infer<typeof modelContextSchema> {
-  return modelContextSchema.parse({ ...context, isRestDay: findRestReason(context) !== null });
+  return modelContextSchema.parse({ ...context, isRestDay: getGuidance(context).isRestDay });
 }
 
 const modelItemSchema = z.object({

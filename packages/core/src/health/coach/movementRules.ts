@@ -1,38 +1,23 @@
-import { estimateWorkoutMinutes, type Workout, type WorkoutLevel } from '../workouts/workout';
-import { findRestReason, getMovementReason } from './bodyState';
+import { estimateWorkoutMinutes, type Workout } from '../workouts/workout';
+import { getMovementReason } from './bodyState';
 import type { CoachContext } from './coachContext';
 import type { CoachSuggestion } from './coachItem';
+import { getGuidance } from './guidance';
 import { rotateByDate } from './rotation';
 
-const ACTIVE_WEEK_MINUTES = 90;
-const VERY_ACTIVE_WEEK_MINUTES = 200;
-const MODERATE_ACTIVITY_LEVEL = 1.55;
 const WALK_MINUTES = { restDay: 20, trainingDay: 30 };
-
-function selectLevel(context: CoachContext): WorkoutLevel {
-  const { activity, weekActiveMinutes } = context;
-  if (
-    activity >= MODERATE_ACTIVITY_LEVEL &&
-    weekActiveMinutes >= VERY_ACTIVE_WEEK_MINUTES &&
-    getMovementReason(context).code === 'highRecovery'
-  )
-    return 'advanced';
-  return activity >= MODERATE_ACTIVITY_LEVEL || weekActiveMinutes >= ACTIVE_WEEK_MINUTES
-    ? 'intermediate'
-    : 'beginner';
-}
 
 /** Lists the workouts that suit today; neither the rules nor a model may propose another. */
 export function listSuitableWorkouts(
   context: CoachContext,
   workouts: readonly Workout[],
 ): Workout[] {
-  if (findRestReason(context))
+  const { isRestDay, level: targetLevel } = getGuidance(context);
+  if (isRestDay)
     return workouts.filter(
       ({ category, level }) =>
         level === 'beginner' && (category === 'recovery' || category === 'mobility'),
     );
-  const targetLevel = selectLevel(context);
   const categories = ['cardio', context.hasRecentStrengthSession ? 'mobility' : 'strength'];
   return workouts.filter(
     ({ category, level }) => level === targetLevel && categories.includes(category),
@@ -44,7 +29,7 @@ export function listMovementCandidates(
   workouts: readonly Workout[],
 ): CoachSuggestion[] {
   const reason = getMovementReason(context);
-  const minutes = WALK_MINUTES[findRestReason(context) ? 'restDay' : 'trainingDay'];
+  const minutes = WALK_MINUTES[getGuidance(context).isRestDay ? 'restDay' : 'trainingDay'];
   return [
     ...rotateByDate(listSuitableWorkouts(context, workouts), context.date).map(
       (workout): CoachSuggestion => ({

@@ -4,9 +4,9 @@ import type { LocalDate } from '../../platform/common/dates';
 import { sumBy } from '../../platform/common/numbers';
 import type { HealthSample, SleepStage, SleepStageInterval } from '../metrics/samples';
 
-const MAX_GAP_MS = 90 * MINUTE_MS;
+export const MAX_SLEEP_GAP_MS = 90 * MINUTE_MS;
 
-/** Sessions that are at most `MAX_GAP_MS` apart. `date` is that of the last one to end. */
+/** Sessions that are at most `MAX_SLEEP_GAP_MS` apart. `date` is that of the last one to end. */
 interface SleepPeriod {
   date: LocalDate;
   startMs: number;
@@ -43,7 +43,7 @@ function groupIntoPeriods(sessions: readonly HealthSample[]): SleepPeriod[] {
   for (const session of [...sessions].sort((first, second) => first.startMs - second.startMs)) {
     const { date, startMs, endMs } = session;
     const period = periods.at(-1);
-    if (!period || startMs - period.endMs > MAX_GAP_MS) {
+    if (!period || startMs - period.endMs > MAX_SLEEP_GAP_MS) {
       periods.push({ date, startMs, endMs, sessions: [session] });
       continue;
     }

@@ -15,6 +15,8 @@ import { IconTile } from '../../ui/Icon';
 
 const THUMBNAIL_SIZE = 56;
 const CROP_MARGIN = 14;
+const UPRIGHT_DEGREES = -90;
+const MAX_LEAN_DEGREES = 10;
 
 interface PoseFigureProps {
   pose: Pose;
@@ -84,6 +86,13 @@ export function ExerciseIllustration({
   );
 }
 
+/** The end pose, except for a lift that ends upright after a bent start, which shows it better. */
+function selectThumbnailPose({ poses: [startPose, endPose = startPose] }: Exercise): Pose {
+  const isUpright = ({ torso }: Pose): boolean =>
+    Math.abs(torso - UPRIGHT_DEGREES) < MAX_LEAN_DEGREES;
+  return isUpright(endPose) && !isUpright(startPose) ? startPose : endPose;
+}
+
 export function ExerciseThumbnail({
   exerciseId,
   color = 'accent',
@@ -94,7 +103,7 @@ export function ExerciseThumbnail({
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: tints[color] }]}>
       <PoseFigure
-        pose={exercise.poses[1] ?? exercise.poses[0]}
+        pose={selectThumbnailPose(exercise)}
         equipmentParts={exercise.equipmentParts}
         color={color}
         isCropped

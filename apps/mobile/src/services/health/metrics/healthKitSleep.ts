@@ -3,12 +3,10 @@ import type {
   SleepStage,
   SleepStageInterval,
 } from '@tarelka/core/health/metrics/samples';
+import { MAX_SLEEP_GAP_MS } from '@tarelka/core/health/scores/sleep';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { getLocalDate } from '@tarelka/core/platform/common/dates';
-
-/** A longer interval without any sample starts another session. */
-const MAX_GAP_MS = 90 * MINUTE_MS;
 
 /** Keys are values of `HKCategoryValueSleepAnalysis`; 0, in bed, names no stage. */
 const STAGE_BY_VALUE: Record<number, SleepStage> = {
@@ -68,7 +66,7 @@ function buildSourceSessions(intervals: readonly SleepInterval[]): HealthSample[
   const sessions: (SleepInterval & { parts: SleepInterval[] })[] = [];
   for (const interval of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
     const session = sessions.at(-1);
-    if (session && interval.startMs - session.endMs <= MAX_GAP_MS) {
+    if (session && interval.startMs - session.endMs <= MAX_SLEEP_GAP_MS) {
       session.endMs = Math.max(session.endMs, interval.endMs);
       session.parts.push(interval);
     } else {

@@ -1,7 +1,8 @@
 import { buildCoachContext, type CoachDay } from '@tarelka/core/health/coach/coachDay';
-import { MAX_COACH_ITEM_COUNT } from '@tarelka/core/health/coach/coachItem';
+import { MAX_COACH_ITEM_COUNT, redactReasons } from '@tarelka/core/health/coach/coachItem';
 import type { CoachOffers } from '@tarelka/core/health/coach/coachOffers';
 import { coachTask } from '@tarelka/core/health/coach/endpoints';
+import { redactContext } from '@tarelka/core/health/coach/guidance';
 import type { CoachItem } from '@tarelka/core/health/coach/resolveItems';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import { getLanguage } from '../../../i18n';
@@ -49,9 +50,9 @@ export async function requestAnotherPlan(
   const openItems = items.filter(({ status }) => status === 'open');
   const doneItems = items.filter(({ status }) => status !== 'open');
   const reply = await runAiTask(coachTask, {
-    context: buildCoachContext(day),
+    context: redactContext(buildCoachContext(day)),
     preference,
-    previousPlan: [...openItems, ...doneItems].slice(0, MAX_COACH_ITEM_COUNT),
+    previousPlan: redactReasons([...openItems, ...doneItems]).slice(0, MAX_COACH_ITEM_COUNT),
     language: getLanguage(),
   });
   if (reply)

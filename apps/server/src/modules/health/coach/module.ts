@@ -1,3 +1,4 @@
+import { redactReasons } from '@tarelka/core/health/coach/coachItem';
 import { coachTask } from '@tarelka/core/health/coach/endpoints';
 import type { ServerModule } from '../../../serverModule';
 import { registerAiTask } from '../../account/ai/registerAiTask';
@@ -10,13 +11,12 @@ export const coachModule: ServerModule = {
     registerAiTask(
       server,
       coachTask,
-      async ({ input, model }) => ({ items: await proposePlan(input, model) }),
-      {
-        // A reason can quote a score.
-        redactOutput: ({ items }) => ({
-          items: items.map((item) => ({ ...item, reason: { code: 'requested' as const } })),
-        }),
+      async ({ input, model }) => {
+        const items = await proposePlan(input, model);
+        // True reasons require the health values that `guidance` replaces.
+        return { items: input.context.guidance ? redactReasons(items) : items };
       },
+      { redactOutput: ({ items }) => ({ items: redactReasons(items) }) },
     );
   },
 };

@@ -48,7 +48,7 @@ export function ExerciseListEditor({
       ))}
       {drafts.length < MAX_LOGGED_EXERCISE_COUNT ? (
         <Button
-          variant="secondary"
+          variant={onMarkSet && drafts.length === 0 ? 'primary' : 'secondary'}
           icon="add"
           label={t('builder.addExercise')}
           onPress={() => setIsPickerOpen(true)}
