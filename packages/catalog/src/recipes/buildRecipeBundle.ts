@@ -11,10 +11,13 @@ const MIN_HIGH_PROTEIN_GRAMS = 30;
 
 /** Covers of the recipes that have neither a photo nor an illustration. */
 const MEAL_COVERS: Record<Meal, CoverDefinition> = {
-  dinner: { dish: ['plate', 'all fork-and-knife'], sideIcons: ['salt', 'herb'] },
-  lunch: { dish: ['plate', 'all fork-and-knife'], sideIcons: ['herb', 'salt'] },
-  breakfast: { dish: ['plate', 'all bowl-with-spoon'], sideIcons: ['hot-beverage', 'spoon'] },
-  snack: { dish: ['plate', 'all teacup-without-handle'], sideIcons: ['herb', 'spoon'] },
+  dinner: { dish: ['covered-pot'], sideIcons: ['garlic', 'herb', 'tomato', 'salt'] },
+  lunch: { dish: ['covered-pot'], sideIcons: ['carrot', 'herb', 'salt', 'onion'] },
+  breakfast: {
+    dish: ['covered-pot'],
+    sideIcons: ['strawberry', 'honey-pot', 'spoon', 'tangerine'],
+  },
+  snack: { dish: ['covered-pot'], sideIcons: ['red-apple', 'blueberries', 'lemon', 'spoon'] },
 };
 
 function deriveTagKeys(

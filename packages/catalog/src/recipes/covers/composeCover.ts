@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { readRecipeDataFile } from '../recipeDefinitions';
 import { coverFoods } from './coverFoods';
 import { arrangePieces, drawPieces, scatterPieces, type Piece, type Scatter } from './pieces';
-import { drawSurface, SURFACE_RADIUS, type Outline } from './surfaces';
+import { drawLiquidFilm, drawSurface, SURFACE_RADIUS, TEXTURES, type Outline } from './surfaces';
 import { GLAZES, VESSELS } from './vessels';
 
 export interface CoverDefinition {
@@ -54,7 +54,7 @@ function drawIcon(
   { x, y, size, degrees }: (typeof SIDE_PLACEMENTS)[number],
 ): DrawnLayer {
   const shape = ownIcons[name] ?? emojiIcons[name]?.body;
-  if (!shape) throw new Error(`cover food or icon "${name}" is not defined`);
+  if (!shape) throw new Error(`cover icon "${name}" is not defined`);
   const offset = -ICON_SIZE / 2;
   return [
     shape,
@@ -67,6 +67,7 @@ function drawHelping(names: readonly string[], region: Region, isOnFood: boolean
   const { x, y, radius, outline = 'mound' } = region;
   const { surfaces, pieces, garnishes } = coverFoods;
   const translation = `translate(${x} ${y})`;
+  const surfaceTransform = `${translation} scale(${roundTo(radius / SURFACE_RADIUS, 2)})`;
   const scatteredNames = names.filter((name) => name in pieces);
   const isHeap = !isOnFood && scatteredNames[0] === names[0];
   const slotCount =
@@ -77,16 +78,10 @@ function drawHelping(names: readonly string[], region: Region, isOnFood: boolean
   const drawScatter = (piece: Piece, scatter: Scatter): string =>
     drawPieces(piece, scatterPieces(piece, scatter));
 
-  return names.flatMap((text, nameIndex): DrawnLayer[] => {
+  const layersByName = names.map((text, nameIndex): DrawnLayer[] => {
     const [name = '', count] = text.split('*');
     const [surface, piece, garnish] = [surfaces[name], pieces[name], garnishes[name]];
-    if (surface)
-      return [
-        [
-          drawSurface(surface.texture, surface.colors, outline),
-          `${translation} scale(${roundTo(radius / SURFACE_RADIUS, 2)})`,
-        ],
-      ];
+    if (surface) return [[drawSurface(surface.texture, surface.colors, outline), surfaceTransform]];
     if (garnish) {
       const scatter = {
         areaRadius: 0.85 * radius,
@@ -96,7 +91,7 @@ function drawHelping(names: readonly string[], region: Region, isOnFood: boolean
       };
       return [[drawScatter(garnish, scatter), `${translation} rotate(${70 * nameIndex + 40})`]];
     }
-    if (!piece) return [drawIcon(name, { x, y, size: 1.5 * radius, degrees: 0 })];
+    if (!piece) throw new Error(`cover food "${name}" is not defined`);
     if (count)
       return arrangePieces(piece, Number(count), radius).map((placement) => [
         drawPieces(piece, [placement]),
@@ -109,6 +104,13 @@ function drawHelping(names: readonly string[], region: Region, isOnFood: boolean
         translation,
       ]);
   });
+  const base = surfaces[names[0] ?? ''];
+  if (base?.texture === TEXTURES.liquid)
+    layersByName[names.findLastIndex((name) => name in pieces)]?.push([
+      drawLiquidFilm(base.colors[0], outline),
+      surfaceTransform,
+    ]);
+  return layersByName.flat();
 }
 
 function drawDish([vesselName, ...helpings]: CoverDefinition['dish'], glaze: string): DrawnLayer[] {

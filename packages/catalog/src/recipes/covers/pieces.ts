@@ -1,12 +1,13 @@
+import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { createSeededRandom } from '@tarelka/core/platform/common/random';
 import {
   listDiscPoints,
   OUTLINE_WIDTH,
   renderPart,
-  selectSlot,
   shadeColor,
   transformPath,
   type Placement,
+  type Point,
 } from './drawing';
 import { FORM_RADIUS, PIECE_FORMS, ROW_PITCHES, type FormName } from './pieceForms';
 
@@ -73,6 +74,20 @@ const CLUSTER_OFFSETS = [
   [0, 1.1],
 ] as const;
 
+/** Deals `points` evenly to `slotCount` slots, each point to the slot whose points are farthest from it. */
+function interleavePoints(points: readonly Point[], slotCount: number): Point[][] {
+  const slots = Array.from({ length: slotCount }, (): Point[] => []);
+  points.forEach((point, index) => {
+    const computeCrowding = (slot: readonly Point[]): number =>
+      sumBy(slot, ([x, y]) => Math.hypot(x - point[0], y - point[1]) ** -3);
+    const openSlots = slots.filter(({ length }) => length <= index / slotCount + 0.5);
+    openSlots
+      .sort((first, second) => computeCrowding(first) - computeCrowding(second))[0]
+      ?.push(point);
+  });
+  return slots;
+}
+
 /** Places `piece` on every `slotCount`th point of a lattice. A small piece comes in clusters. */
 export function scatterPieces(
   { radius, form }: Piece,
@@ -85,7 +100,7 @@ export function scatterPieces(
   const random = createSeededRandom(count + slotIndex);
   const isClustered = radius < 4 && (form === 'ball' || form === 'bean' || form === 'cube');
   const points = listDiscPoints(count, Math.max(areaRadius - LATTICE_PIECE_RADIUS, areaRadius / 2));
-  return selectSlot(points, slotIndex, slotCount).flatMap(([x, y]) =>
+  return (interleavePoints(points, slotCount)[slotIndex] ?? []).flatMap(([x, y]) =>
     (isClustered ? CLUSTER_OFFSETS : [[0, 0] as const]).map(([offsetX, offsetY]) => ({
       x: x + offsetX * radius * (1 + random() / 2),
       y: y + offsetY * radius * (1 + random() / 2),

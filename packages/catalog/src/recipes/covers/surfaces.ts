@@ -74,6 +74,7 @@ const SHADE_PATHS: Record<Outline, string> = {
   rectangle: 'M-39 25L-39 -25Q-39 -35 -29 -35L29 -35L30 -32L-26 -31Q-35 -31 -35 -22Z',
   mound: 'M33 -14C46 20 6 50 -24 26C4 36 34 18 33 -14',
 };
+const FILM_OPACITY = 0.22;
 const PASS_SHADES = [-0.14, 0.02, 0.3];
 
 function createStrokePath([x, y]: Point, radians: number, { length, curvature }: Texture): string {
@@ -120,4 +121,9 @@ export function drawSurface(
   ]
     .map(renderPart)
     .join('');
+}
+
+/** Draws a translucent layer of a liquid, under which the pieces in it look submerged. */
+export function drawLiquidFilm(color: string, outline: Outline): string {
+  return renderPart({ path: OUTLINE_PATHS[outline], fill: color, opacity: FILM_OPACITY });
 }

@@ -16,6 +16,8 @@ const drawDiscShadow = (radius: number): string =>
   `<circle cx="1.2" cy="2.2" r="${radius}" fill="#000" opacity=".16"/>`;
 const drawRectangle = (width: number, height: number, radius: number, fill: string): string =>
   `<rect x="${-width / 2}" y="${-height / 2}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
+const drawPotBody = (glaze: string): string =>
+  drawDiscShadow(43) + drawRectangle(99, 22, 7, shadeColor(glaze, -0.25)) + drawDisc(43, glaze);
 
 const RECTANGLE_SHADOW =
   '<rect x="-43" y="-38" width="88" height="80" rx="12" fill="#000" opacity=".16"/>';
@@ -36,11 +38,21 @@ export const VESSELS: Record<string, Vessel> = {
     radius: 38,
   },
   pot: {
+    drawShape: (glaze) => drawPotBody(glaze) + drawDisc(40, '#3b3632'),
+    outline: 'disc',
+    radius: 38,
+  },
+  'covered-pot': {
     drawShape: (glaze) =>
-      drawDiscShadow(43) +
-      drawRectangle(99, 22, 7, shadeColor(glaze, -0.25)) +
-      drawDisc(43, glaze) +
-      drawDisc(40, '#3b3632'),
+      drawPotBody(glaze) +
+      drawDisc(39.5, shadeColor(glaze, -0.25)) +
+      drawDisc(38, glaze) +
+      drawDisc(28, shadeColor(glaze, 0.1)) +
+      drawDisc(18, shadeColor(glaze, 0.2)) +
+      `<g transform="scale(.78)">${RIM_GLOSS}</g>` +
+      drawDiscShadow(8) +
+      drawDisc(8, '#c9ced6') +
+      drawDisc(5.5, '#eef0f4'),
     outline: 'disc',
     radius: 38,
   },
