@@ -60,9 +60,10 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
   const everydayIds = records.flatMap(({ food }) => (food.kind === 'everyday' ? food.id : []));
   const foodIdsByKindId = new Map<string, string[]>();
 
+  /** A food's id also selects its raw form. */
   function listMatchingIds(pattern: string): string[] {
     if (pattern.startsWith('@')) return foodIdsByKindId.get(pattern.slice(1)) ?? [];
-    if (allIds.has(pattern)) return [pattern];
+    if (allIds.has(pattern)) return [pattern, `${pattern}-raw`].filter((id) => allIds.has(id));
     const expression = new RegExp(`^${pattern.replaceAll('*', '.*')}$`);
     return everydayIds.filter((id) => expression.test(id));
   }

@@ -45,6 +45,7 @@ test.each([
   ['2 beef stock cubes', 'bouillon-cube', 20],
   ['500 g boneless chicken', 'chicken-thigh-raw', 500],
   ['200 g dried red kidney beans', 'kidney-beans-dry', 200],
+  ['500 g swordfish', 'swordfish-raw', 500],
   ['100 g vegan mozzarella', 'dairy-free-slices', 100],
   ['100 g dairy-free milk', 'soy-milk', 100],
   ['4 lettuce leaves', 'lettuce', 40],
