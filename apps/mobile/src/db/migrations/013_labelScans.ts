@@ -10,8 +10,9 @@ export const labelScansMigration = `
     created_at TEXT NOT NULL,
     name TEXT,
     photo_media_id TEXT,
-    reading TEXT
+    reading TEXT,
+    is_offered INTEGER NOT NULL
   );
-  INSERT INTO pending_scans SELECT *, NULL, NULL, NULL FROM pending_barcodes;
+  INSERT INTO pending_scans SELECT *, NULL, NULL, NULL, 0 FROM pending_barcodes;
   DROP TABLE pending_barcodes;
   ALTER TABLE pending_scans RENAME TO pending_barcodes;`;

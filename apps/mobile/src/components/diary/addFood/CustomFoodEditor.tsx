@@ -55,7 +55,7 @@ export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): Re
       servingUnit: initialLabel?.servingUnit ?? 'g',
       energyUnit: initialLabel?.energyUnit ?? 'kcal',
       isFiberSeparate: initialLabel?.isFiberSeparate ?? false,
-      isOffered: record?.isOffered ?? false,
+      isOffered: source.pending?.isOffered || (record?.isOffered ?? false),
     },
     resolver: zodResolver(customFoodFormSchema),
   });
@@ -163,7 +163,7 @@ export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): Re
           {t('customFood.barcodeNote', { barcode })}
         </AppText>
       ) : null}
-      {!isWaitingForServer && <OfferSwitch control={control} barcode={barcode} />}
+      <OfferSwitch control={control} barcode={barcode} />
       {section && !pending && (
         <Button variant="text" label={t('customFood.saveOnly')} onPress={() => submitFood(null)} />
       )}

@@ -26,7 +26,7 @@ export interface LabelScan {
   doubtfulTexts: Partial<Record<LabelReading['doubtfulFields'][number], string>>;
   pending: PendingBarcode | null;
   readPhoto: (mediaId: string) => void;
-  /** Stores the photo with the form's name and amount, to be read when the server is reachable. */
+  /** Stores the photo with the form's name, amount and offer, to be read on reconnection. */
   queuePhoto: (mediaId: string, section: DiarySection) => Promise<void>;
 }
 
@@ -60,6 +60,7 @@ export function useLabelScan(
         name,
         quantity,
         photoMediaId,
+        isOffered: form.getValues('isOffered'),
       }),
     );
   }

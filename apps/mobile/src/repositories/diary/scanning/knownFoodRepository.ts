@@ -2,11 +2,10 @@ import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import { createSnapshotFood } from '@tarelka/core/diary/entries/recentFoods';
 import { createCustomFood } from '@tarelka/core/food/foods/customFood';
 import type { Food } from '@tarelka/core/food/foods/food';
-import { getProductId, type Product } from '@tarelka/core/food/products/product';
-import type { SqlReader, SqlTransaction } from '../../../db/LocalDatabase';
+import { getProductBarcode, getProductId, type Product } from '@tarelka/core/food/products/product';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 
-const MAX_CACHED_PRODUCT_COUNT = 5000;
+const RECENT_ENTRY_COUNT = 200;
 
 function attachBarcode(food: Food, barcode: string): Product {
   return { ...food, barcode, brand: null, dataset: null };
@@ -58,36 +57,13 @@ export async function findProductSnapshot(
     : null;
 }
 
-export async function findCachedProduct(
-  reader: SqlReader,
-  barcode: string,
-): Promise<Product | null> {
-  const [row] = await reader.query<{ product: string }>(
-    'SELECT product FROM cached_products WHERE barcode = ?',
-    [barcode],
-  );
-  return row ? (JSON.parse(row.product) as Product) : null;
-}
-
-/** Stores `product` under a new rowid and evicts the products stored least recently. */
-export async function deleteCachedProduct(
-  transaction: SqlTransaction,
-  barcode: string,
-): Promise<void> {
-  await transaction.query('DELETE FROM cached_products WHERE barcode = ?', [barcode]);
-}
-
-export async function saveCachedProduct(
-  transaction: SqlTransaction,
-  product: Product,
-): Promise<void> {
-  await transaction.query('INSERT OR REPLACE INTO cached_products VALUES (?, ?)', [
-    product.barcode,
-    JSON.stringify(product),
-  ]);
-  await transaction.query(
-    `DELETE FROM cached_products
-     WHERE rowid <= (SELECT rowid FROM cached_products ORDER BY rowid DESC LIMIT 1 OFFSET ?)`,
-    [MAX_CACHED_PRODUCT_COUNT],
-  );
+/** Lists the barcodes of the favorite products and of those in the latest diary entries. */
+export async function listRepeatedBarcodes(reader: RecordReader): Promise<string[]> {
+  const favorites = await reader.listRecords('favoriteFoods');
+  const entries = await reader.listRecords('diaryEntries', {
+    orderBy: 'date DESC',
+    limit: RECENT_ENTRY_COUNT,
+  });
+  const foodIds = [...favorites.map(({ food }) => food.id), ...entries.map(({ foodId }) => foodId)];
+  return [...new Set(foodIds)].flatMap((foodId) => getProductBarcode(foodId ?? '') ?? []);
 }

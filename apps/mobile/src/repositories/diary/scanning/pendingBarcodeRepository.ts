@@ -18,23 +18,29 @@ export interface PendingBarcode extends DiarySection {
   photoMediaId: string | null;
   /** What the server read from the photo. */
   reading: LabelReading | null;
+  /** The label is offered to everyone once the user confirms it. */
+  isOffered: boolean;
 }
 
+type PendingBarcodeRow = Omit<PendingBarcode, 'reading' | 'isOffered'> & {
+ reading: string | null; isOffered: number };
+
 const COLUMNS =
-  'id, barcode, date, meal, quantity, status, created_at AS createdAt, name, photo_media_id AS photoMediaId, reading';
+  'id, barcode, date, meal, quantity, status, created_at AS createdAt, name, photo_media_id AS photoMediaId, reading, is_offered AS isOffered';
 
 async function queryRows(
   reader: SqlReader,
   sql: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<PendingBarcode[]> {
-  const rows = await reader.query<Omit<PendingBarcode, 'reading'> & { reading: string | null }>(
+  const rows = await reader.query<PendingBarcodeRow>(
     sql,
     parameters,
   );
   return rows.map((row) => ({
     ...row,
     reading: JSON.parse(row.reading ?? 'null') as LabelReading | null,
+    isOffered: Boolean(row.isOffered),
   }));
 }
 
@@ -62,8 +68,8 @@ export async function upsertPendingBarcode(
   const reading = pending.reading && JSON.stringify(pending.reading);
   transaction.markChanged(PENDING_BARCODES_TOPIC);
   await transaction.query(
-    'INSERT OR REPLACE INTO pending_barcodes VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
-    [id, barcode, date, meal, quantity, status, createdAt, name, photoMediaId, reading],
+    'INSERT OR REPLACE INTO pending_barcodes VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    [id, barcode, date, meal, quantity, status, createdAt, name, photoMediaId, reading, Number(pending.isOffered)],
   );
 }
 

@@ -1,30 +1,7 @@
 import type { Product } from '@tarelka/core/food/products/product';
-import {
-  deleteCachedProduct,
-  findCachedProduct,
-  findCustomProduct,
-  findProductSnapshot,
-  saveCachedProduct,
-} from '../../../repositories/diary/scanning/knownFoodRepository';
-import type { RecordRepository } from '../../../repositories/platform/sync/RecordRepository';
-import { fetchProduct } from '../../food/products/productApi';
-import type { ApiClient } from '../../platform/api/apiClient';
-
-export interface LookupSources {
-  records: RecordRepository;
-  api: ApiClient;
-}
-
-async function downloadProduct(
-  { records, api }: LookupSources,
-  barcode: string,
-): Promise<Product | null> {
-  const product = await fetchProduct(api, barcode);
-  await records.database.runTransaction((transaction) =>
-    product ? saveCachedProduct(transaction, product) : deleteCachedProduct(transaction, barcode),
-  );
-  return product;
-}
+import { findCustomProduct, findProductSnapshot } from '../../../repositories/diary/scanning/knownFoodRepository';
+import { findCachedProduct } from '../../../repositories/food/products/productCacheRepository';
+import { downloadProduct, type LookupSources } from '../../food/products/downloadProduct';
 
 /**
  * Finds the product with the normalized `barcode`: the user's own figures first, then the cache,

@@ -11,7 +11,8 @@ import {
   type PendingBarcode,
 } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
-import { lookUpProduct, type LookupSources } from './productLookup';
+import type { LookupSources } from '../../food/products/downloadProduct';
+import { lookUpProduct } from './productLookup';
 
 export type Resolution =
   { status: 'logged'; product: Product } | { status: 'notFound' | 'labelRead' | 'skipped' };

@@ -29,6 +29,7 @@ import {
   type PendingBarcode,
   removePendingBarcode,
 } from './pendingBarcodeStore';
+import { PRODUCT_PREFETCH_JOB, startProductPrefetch } from './productPrefetch';
 import { readLabelPhoto } from './readLabelPhoto';
 import { submitBarcode } from './scanActions';
 
@@ -116,6 +117,19 @@ test('a product that was scanned, logged or marked as a favorite is found offlin
     });
 });
 
+test('the allergens of a product that was logged without a scan are known offline', async () => {
+  const session = getSession();
+  const stopPrefetch = startProductPrefetch(session);
+  const product = (await fetchProduct(session.api, granola.barcode))!;
+  await logEntries([{ ...createFoodDraft(product), ...SECTION }]);
+  await session.jobs.runJob(PRODUCT_PREFETCH_JOB);
+  stopPrefetch();
+  setOnline(false);
+  expect(await submitBarcode(granola.barcode, SECTION)).toMatchObject({
+    product: { allergens: granola.allergens },
+  });
+});
+
 test('each queued scan is logged once, in its date and meal, despite repeated runs', async () => {
   await scanOffline(lemonade.barcode);
   const pending = await scanOffline(lemonade.barcode);
@@ -183,8 +197,8 @@ test('a label saved after its scan has resolved replaces that entry', async () =
   expect(await readEntries()).toMatchObject([{ content: { nutrients: { kcal: 90 } } }]);
 });
 
-test('a queued photo that cannot be read waits for the user with its amount', async () => {
-  const scan = { barcode: granola.barcode, photoMediaId: crypto.randomUUID(), quantity: 40 };
+test('a queued photo that cannot be read waits for the user with its amount and offer', async () => {
+  const scan = { barcode: granola.barcode, photoMediaId: crypto.randomUUID(), quantity: 40, isOffered: true };
   await queueScan(SECTION, scan);
   await runQueueOnline();
   expect(await readPendingBarcodes()).toMatchObject([

@@ -6,7 +6,6 @@ import type { RecordValues } from '@tarelka/core/platform/sync/registry';
 import { z } from 'zod';
 import { getLanguage, i18n } from '../../../i18n';
 import {
-  findCachedProduct,
   findCustomProduct,
 } from '../../../repositories/diary/scanning/knownFoodRepository';
 import {
@@ -14,6 +13,7 @@ import {
   PENDING_BARCODES_TOPIC,
   type PendingBarcode,
 } from '../../../repositories/diary/scanning/pendingBarcodeRepository';
+import { findCachedProduct } from '../../../repositories/food/products/productCacheRepository';
 import { queueMediaUploads } from '../../../repositories/platform/media/mediaRepository';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import {

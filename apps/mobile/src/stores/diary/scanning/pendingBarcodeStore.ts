@@ -38,13 +38,14 @@ async function savePendingBarcode(pending: PendingBarcode): Promise<PendingBarco
 /** Adds a row, or replaces the one with the `id` in `values`. */
 export function queueScan(
   { date, meal }: DiarySection,
-  values: Partial<Pick<PendingBarcode, 'id' | 'barcode' | 'quantity' | 'name' | 'photoMediaId'>>,
+  values: Partial<Pick<PendingBarcode, 'id' | 'barcode' | 'quantity' | 'name' | 'photoMediaId' | 'isOffered'>>,
 ): Promise<PendingBarcode> {
   return savePendingBarcode({
     barcode: null,
     quantity: null,
     name: null,
     photoMediaId: null,
+    isOffered: false,
     ...values,
     id: values.id ?? getSession().records.environment.createId(),
     date,
