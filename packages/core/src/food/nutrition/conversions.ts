@@ -1,4 +1,5 @@
 export const KILOJOULES_PER_KCAL = 4.184;
+export const SALT_GRAMS_PER_SODIUM_GRAM = 2.5;
 export const KILOGRAMS_PER_POUND = 0.45359237;
 export const GRAMS_PER_OUNCE = 28.349523125;
 export const CENTIMETERS_PER_INCH = 2.54;

@@ -23,7 +23,9 @@ export interface PendingBarcode extends DiarySection {
 }
 
 type PendingBarcodeRow = Omit<PendingBarcode, 'reading' | 'isOffered'> & {
- reading: string | null; isOffered: number };
+  reading: string | null;
+  isOffered: number;
+};
 
 const COLUMNS =
   'id, barcode, date, meal, quantity, status, created_at AS createdAt, name, photo_media_id AS photoMediaId, reading, is_offered AS isOffered';
@@ -33,10 +35,7 @@ async function queryRows(
   sql: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<PendingBarcode[]> {
-  const rows = await reader.query<PendingBarcodeRow>(
-    sql,
-    parameters,
-  );
+  const rows = await reader.query<PendingBarcodeRow>(sql, parameters);
   return rows.map((row) => ({
     ...row,
     reading: JSON.parse(row.reading ?? 'null') as LabelReading | null,
@@ -69,7 +68,19 @@ export async function upsertPendingBarcode(
   transaction.markChanged(PENDING_BARCODES_TOPIC);
   await transaction.query(
     'INSERT OR REPLACE INTO pending_barcodes VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
-    [id, barcode, date, meal, quantity, status, createdAt, name, photoMediaId, reading, Number(pending.isOffered)],
+    [
+      id,
+      barcode,
+      date,
+      meal,
+      quantity,
+      status,
+      createdAt,
+      name,
+      photoMediaId,
+      reading,
+      Number(pending.isOffered),
+    ],
   );
 }
 

@@ -1,5 +1,8 @@
 import type { Product } from '@tarelka/core/food/products/product';
-import { findCustomProduct, findProductSnapshot } from '../../../repositories/diary/scanning/knownFoodRepository';
+import {
+  findCustomProduct,
+  findProductSnapshot,
+} from '../../../repositories/diary/scanning/knownFoodRepository';
 import { findCachedProduct } from '../../../repositories/food/products/productCacheRepository';
 import { downloadProduct, type LookupSources } from '../../food/products/downloadProduct';
 

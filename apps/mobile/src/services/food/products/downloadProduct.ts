@@ -1,5 +1,8 @@
 import type { Product } from '@tarelka/core/food/products/product';
-import { deleteCachedProduct, saveCachedProduct } from '../../../repositories/food/products/productCacheRepository';
+import {
+  deleteCachedProduct,
+  saveCachedProduct,
+} from '../../../repositories/food/products/productCacheRepository';
 import type { RecordRepository } from '../../../repositories/platform/sync/RecordRepository';
 import type { ApiClient } from '../../platform/api/apiClient';
 import { fetchProduct } from './productApi';
@@ -20,4 +23,3 @@ export async function downloadProduct(
   );
   return product;
 }
-

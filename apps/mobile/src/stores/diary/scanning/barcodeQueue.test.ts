@@ -198,7 +198,12 @@ test('a label saved after its scan has resolved replaces that entry', async () =
 });
 
 test('a queued photo that cannot be read waits for the user with its amount and offer', async () => {
-  const scan = { barcode: granola.barcode, photoMediaId: crypto.randomUUID(), quantity: 40, isOffered: true };
+  const scan = {
+    barcode: granola.barcode,
+    photoMediaId: crypto.randomUUID(),
+    quantity: 40,
+    isOffered: true,
+  };
   await queueScan(SECTION, scan);
   await runQueueOnline();
   expect(await readPendingBarcodes()).toMatchObject([

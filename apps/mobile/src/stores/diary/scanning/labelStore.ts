@@ -5,9 +5,7 @@ import type { Product } from '@tarelka/core/food/products/product';
 import type { RecordValues } from '@tarelka/core/platform/sync/registry';
 import { z } from 'zod';
 import { getLanguage, i18n } from '../../../i18n';
-import {
-  findCustomProduct,
-} from '../../../repositories/diary/scanning/knownFoodRepository';
+import { findCustomProduct } from '../../../repositories/diary/scanning/knownFoodRepository';
 import {
   findPendingBarcode,
   PENDING_BARCODES_TOPIC,

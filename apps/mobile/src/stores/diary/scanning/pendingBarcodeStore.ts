@@ -38,7 +38,9 @@ async function savePendingBarcode(pending: PendingBarcode): Promise<PendingBarco
 /** Adds a row, or replaces the one with the `id` in `values`. */
 export function queueScan(
   { date, meal }: DiarySection,
-  values: Partial<Pick<PendingBarcode, 'id' | 'barcode' | 'quantity' | 'name' | 'photoMediaId' | 'isOffered'>>,
+  values: Partial<
+    Pick<PendingBarcode, 'id' | 'barcode' | 'quantity' | 'name' | 'photoMediaId' | 'isOffered'>
+  >,
 ): Promise<PendingBarcode> {
   return savePendingBarcode({
     barcode: null,

@@ -1,4 +1,7 @@
-import { findCachedProduct, PRODUCT_CACHE_TOPIC } from '../../../repositories/food/products/productCacheRepository';
+import {
+  findCachedProduct,
+  PRODUCT_CACHE_TOPIC,
+} from '../../../repositories/food/products/productCacheRepository';
 import { defineLocalQuery } from '../../platform/sync/defineLocalQuery';
 
 export const useCachedProduct = defineLocalQuery({

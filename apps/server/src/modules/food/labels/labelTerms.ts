@@ -1,30 +1,29 @@
 import { isSameGlyph } from '../../platform/ocr/homoglyphs';
 
-/**
- * English, Russian, German, French, Spanish, Italian, Portuguese, Dutch and Polish wordings, in
- * lower case without spaces or accents, since the recognizer drops both.
- */
+/** Wordings in lower case without spaces or accents, since the recognizer drops both. */
 // prettier-ignore
 const WORDINGS = {
-  energy: 'energy calories энергетическая калорийность калории энергия energie brennwert energia energetico energetique energetyczna',
-  protein: 'protein белки белок белка белков eiweiss eiweib eiwitten bialko',
-  fat: 'fat fats totalfat жиры жир жира жиров fett matieresgrasses lipides graisses grasas grassi lipidos gorduras vetten vet tluszcz',
-  carbs: 'carbohydrate totalcarbohydrate totalcarb carbs углеводы углеводов kohlenhydrate glucides hidratosdecarbono carbohidratos carboidrati koolhydraten weglowodany',
-  sugar: 'sugar totalsugars сахар сахара сахароза zucker sucres azucares zuccheri acucares suikers cukry',
+  energy: 'energy calories энергетическая калорийность калории энергия energie brennwert energia energetico energetique energetyczna energi enerji',
+  protein: 'protein белки белок белка белков eiweiss eiweib eiwitten bialko bilkoviny',
+  fat: 'fat fats totalfat жиры жир жира жиров fett matieresgrasses lipides graisses grasas grassi lipidos gorduras vetten vet tluszcz fedt rasva tuky grasimi yag',
+  carbs: 'carbohydrate totalcarbohydrate totalcarb carbs углеводы углеводов kohlenhydrate glucides hidratosdecarbono carbohidratos carboidrati koolhydraten weglowodany kolhydrat kulhydrat karbohydrat hiilihydraat sacharidy karbonhidrat',
+  sugar: 'sugar totalsugars сахар сахара сахароза zucker sucres azucares zuccheri acucares suikers cukry sockerarter sukkerarter sokereita zaharuri seker',
   fiber: 'fiber fibre dietaryfiber волокна клетчатка ballaststoffe fibra vezels blonnik',
-  saturatedFat: 'saturated saturates satfat насыщенные gesattigte satures saturadas saturados saturi verzadigde nasycone',
-  salt: 'salt соль salz sel sal sale zout sol',
+  saturatedFat: 'saturated saturates satfat насыщенные gesattigte satures saturadas saturados saturi verzadigde nasycone mattat mttede mettede tyydyttyn nasycene doymus',
+  salt: 'salt соль salz sel sal sale zout sol suola sul sare tuz',
   sodium: 'sodium натрий natrium sodio',
   cholesterol: 'cholesterol cholest холестерин',
   calcium: 'calcium кальций',
   iron: 'iron lron железо',
   potassium: 'potassium калий',
   fattyAcids: 'fattyacids жирныекислоты кислоты fettsauren acidesgras acidigrassi vetzuren kwasytluszczowe',
-  other: 'trans transfat unsaturated monounsaturate polyunsaturate added addedsugars includes alcohol polyols starch fromfat fatcal vitamin soluble lactose omega трансжиры ненасыщенные добавленный витамин крахмал жирность ungesattigte insatures',
+  other: 'trans transfat unsaturated monounsaturate polyunsaturate added addedsugars includes alcohol polyols starch fromfat fatcal mufa pufa solidsnotfat gluten vitamin soluble lactose omega трансжиры ненасыщенные добавленный витамин крахмал жирность ungesattigte insatures',
   servingSize: 'servingsize servesize servsize portionsize размерпорции массапорции portionsgrosse',
   servingCount: 'servings servingsper servingper servingspercontainer servingpercontainer servingsperpack portions',
   perServing: 'perserving perserve serving perpack percontainer perbar perpot percan perbottle perslice perbiscuit portion porcion porzione porcao portie porcja порция порции порцию',
-  netWeight: 'netwt netweight netquantity нетто',
+  netWeight: 'netwt netweight netquantity netqty netcontent poidsnet pesoneto нетто',
+  qualifier: 'notmorethan notlessthan неболее неменее',
+  negligible: 'negligible notasignificant',
   reference: 'referenceintake averageadult basedon суточной',
 };
 
@@ -55,31 +54,33 @@ interface Occurrence {
   editCount: number;
 }
 
-/** Approximate substring search: returns the best occurrence that ends at each offset of `text`. */
-function listOccurrences(wording: string, text: string): Occurrence[] {
-  let row = Array.from({ length: text.length + 1 }, (_, end) => ({
-    start: end,
-    end,
-    editCount: 0,
-  }));
+/** Approximate substring search: lists the best occurrence that ends at each offset of `text`. */
+function listOccurrences(wording: string, text: string, maxEditCount: number): Occurrence[] {
+  const starts = new Int32Array(text.length + 1).map((_, end) => end);
+  const editCounts = new Int32Array(text.length + 1);
   for (const character of wording) {
-    const nextRow: Occurrence[] = [];
-    for (const { start, end, editCount } of row) {
-      const best = { start, end, editCount: editCount + 1 };
-      const steps = [
-        [nextRow[end - 1], 1],
-        [row[end - 1], isSameGlyph(character, text.charAt(end - 1)) ? 0 : 1],
-      ] as const;
-      for (const [previous, cost] of steps) {
-        if (!previous || previous.editCount + cost > best.editCount) continue;
-        best.start = previous.start;
-        best.editCount = previous.editCount + cost;
-      }
-      nextRow.push(best);
+    let [diagonalStart, diagonalCount, minCount] = [0, Infinity, Infinity];
+    for (let end = 0; end <= text.length; end++) {
+      const upperStart = starts[end] ?? 0;
+      const upperCount = editCounts[end] ?? 0;
+      const insertionCount = end > 0 ? (editCounts[end - 1] ?? 0) + 1 : Infinity;
+      const substitutionCount =
+        diagonalCount + Number(!isSameGlyph(character, text.charAt(end - 1)));
+      const editCount = Math.min(upperCount + 1, insertionCount, substitutionCount);
+      if (editCount === substitutionCount) starts[end] = diagonalStart;
+      else if (editCount === insertionCount) starts[end] = starts[end - 1] ?? 0;
+      editCounts[end] = editCount;
+      minCount = Math.min(minCount, editCount);
+      diagonalStart = upperStart;
+      diagonalCount = upperCount;
     }
-    row = nextRow;
+    if (minCount > maxEditCount) return [];
   }
-  return row;
+  return Array.from(editCounts, (editCount, end) => ({
+    start: starts[end] ?? 0,
+    end,
+    editCount,
+  })).filter(({ editCount }) => editCount <= maxEditCount);
 }
 
 function isWholeWord(text: string, { start, end }: TermMatch): boolean {
@@ -99,9 +100,9 @@ export function findTerms(text: string): TermMatch[] {
     .join('');
   if (!/\p{L}{2}/u.test(compactText)) return [];
   const candidates = PATTERNS.flatMap(({ term, wording, maxEditCount }) =>
-    listOccurrences(wording, compactText).flatMap(({ start, end, editCount }) => {
+    listOccurrences(wording, compactText, maxEditCount).flatMap(({ start, end, editCount }) => {
       // A trailing digit belongs to the value.
-      if (editCount > maxEditCount || /\d/.test(compactText.charAt(end - 1))) return [];
+      if (/\d/.test(compactText.charAt(end - 1))) return [];
       const match = {
         term,
         start: characters[start]?.index ?? 0,

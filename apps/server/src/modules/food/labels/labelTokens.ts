@@ -16,7 +16,20 @@ const UNIT_PATTERNS = {
   ml: /^(?:m[l1inj]|мл)/i,
   g: /^(?:[gг]|[qrт](?![a-zа-я]{2}))/i,
 };
-const NUMBER_PATTERN = /[1-3] \d{3}(?= ?[kк][jд])|\d+(?:[.,]\d+|[.,] \d(?= ?[gгr]|$))?/gi;
+const NUMBER_PATTERN = new RegExp(
+  [
+    /[1-3] \d{3}(?= ?[kк][jд])/,
+    // The recognizer joins the cells of narrow columns: "59.641.7" is 59.6 and 41.7.
+    /\d+[.,]\d\d(?=\d+[.,]\d\d(?![\d.,]))/,
+    /\d+[.,]\d(?=\d+[.,]\d)/,
+    /\d+(?:[.,]\d+|[.,] \d(?= ?[gгr]|$))?/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'gi',
+);
+const ROW_NUMBER_PATTERN = /^\d{1,2}[.)] ?(?=\p{L}{3})/u;
+const UPPER_BOUND_PATTERN = /(?:<|less ?than) ?$/i;
 const MISREADINGS: readonly [RegExp, string][] = [
   [/\([9o0q]\)/gi, '(g)'],
   [
@@ -33,6 +46,7 @@ const HEADING_TERMS: readonly Term[] = [
   'servingCount',
   'perServing',
   'netWeight',
+  'negligible',
   'reference',
 ];
 /** The first name of each pair absorbs the second when they are adjacent: "trans fat" is not fat. */
@@ -61,6 +75,8 @@ export interface TermToken extends BaseToken {
 export interface NumberToken extends BaseToken {
   /** With a period as the decimal separator. */
   digits: string;
+  /** Printed as "<0.5" or "less than 1". */
+  isUpperBound: boolean;
 }
 export type Token = TermToken | NumberToken;
 
@@ -82,7 +98,9 @@ function parseUnit(suffix: string): Unit | null {
 }
 
 function tokenizeLine(line: TextLine): Token[] {
-  const sourceText = line.text.replace(/\b(?:traces?|nil)\b(?! of)|следы$/gi, '0g');
+  const sourceText = line.text
+    .replace(ROW_NUMBER_PATTERN, '')
+    .replace(/\b(?:traces?|nil|blq|bdl|nd|absent)\b(?! of)|следы$/gi, '0g');
   // A cell that holds only a unit of energy names its row or column.
   const isEnergyHeading = /^\(?(?:kcal|kj|ккал|кдж|kka[nj]i?)\)?$/i.test(sourceText);
   const terms = isEnergyHeading
@@ -98,10 +116,13 @@ function tokenizeLine(line: TextLine): Token[] {
   );
   const numbers = [...text.matchAll(NUMBER_PATTERN)].map(({ 0: digits, index }) => ({
     digits: digits.replace(',', '.').replace(' ', ''),
+    isUpperBound: UPPER_BOUND_PATTERN.test(text.slice(0, index)),
     start: index,
     end: index + digits.length,
   }));
-  const spans = [...terms, ...numbers].sort((first, second) => first.start - second.start);
+  const spans = [...terms.filter(({ term }) => term !== 'qualifier'), ...numbers].sort(
+    (first, second) => first.start - second.start,
+  );
   return spans.map(({ start, end, ...content }, index) => {
     const suffix = text.slice(end, spans[index + 1]?.start);
     const unit = parseUnit('term' in content ? suffix.replace(/^\p{L}*[ ,([]+/u, '') : suffix);
@@ -133,6 +154,15 @@ function isAbsorbed(token: Token, neighbor: Token | undefined): boolean {
   );
 }
 
+/** The names in "negligible amounts of fat and protein" have no figures. */
+function removeNegligibleNames(tokens: readonly Token[]): Token[] {
+  let isNegligible = false;
+  return tokens.filter((token) => {
+    isNegligible = isTermToken(token) && (isNegligible || token.term === 'negligible');
+    return !isNegligible;
+  });
+}
+
 export interface LabelLayout {
   lines: TextLine[];
   /** In reading order. */
@@ -154,5 +184,5 @@ export function tokenizeLabel(recognizedLines: readonly TextLine[]): LabelLayout
     if (token.term === 'fattyAcids' && terms[index - 1]?.term === 'saturatedFat')
       token.term = 'saturatedFat';
   });
-  return { lines: rows.flat(), tokens };
+  return { lines: rows.flat(), tokens: removeNegligibleNames(tokens) };
 }

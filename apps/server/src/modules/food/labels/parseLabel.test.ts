@@ -116,6 +116,25 @@ test.each([
       'Carbohydrate  4.7 g     Calcium  120 mg',
     ],
   ],
+  [
+    [
+      '               Energy   Protein  Fat   Carbs',
+      'Per 200 g      116kcal  5.8g     6.4g  9.4g',
+      'Per 100 g      58kcal   2.9g     3.2g  4.7g',
+    ],
+  ],
+  [
+    [
+      'Per 100 g',
+      '1. Energy   58 kcal',
+      '2. Carbs    4.7 g',
+      '3. Fat      3.2 g',
+      '4. Protein  2.9 g',
+    ],
+  ],
+  [['Per 100 g: 58 kcal', 'Protein (g)  2.95.8', 'Fat (g)      3.26.4', 'Carbs (g)    4.79.4']],
+  [['Ha100r:6enOK,HeMeHee-2,9r;WMp,He6onee-3,2r', 'yrneBoAbl-4,7r 58KKan']],
+  [['Per 100 g: Energi 58 kcal, Fedt 3,2 g, Kulhydrat 4,7 g, Protein 2,9 g']],
 ])('%j is read', (rows) => {
   expect(parseRows(rows)).toMatchObject({ basis: 'per100g', amounts: MILK, doubtfulFields: [] });
 });
@@ -139,6 +158,37 @@ test.each([
   ],
 ])('"%s" has doubtful fields', (text, amounts, doubtfulFields) => {
   expect(parseRows([text])).toMatchObject({ amounts, doubtfulFields });
+});
+
+test.each([
+  [
+    [
+      'Nutrition per 200 g',
+      'Energy   58 kcal',
+      'Fat      3.2 g',
+      'Carbs    4.7 g',
+      'Protein  2.9 g',
+      'Net Qty: 100 g',
+    ],
+  ],
+  [
+    [
+      '         100g    200g',
+      'Energy           58kcal',
+      'Fat      1.6g    3.2g',
+      'Carbs            4.7g',
+      'Protein  1.5g    2.9g',
+    ],
+  ],
+])('%j is not taken as per 100 g', (rows) => {
+  expect(parseRows(rows)).toMatchObject({ basis: 'perServing', servingSize: 200, amounts: MILK });
+});
+
+test.each([
+  ['21 kcal, fat <0.5 g, carbs 5 g, protein less than 0.2 g', { fat: 0.25, protein: 0.1 }],
+  ['21 kcal, carbs 5 g. Negligible amounts of fat and protein. 500 ml', { fat: 0, protein: 0 }],
+])('the trace amounts in "%s" are read', (text, amounts) => {
+  expect(parseRows(['Per 100 ml', text])).toMatchObject({ amounts, doubtfulFields: [] });
 });
 
 test('zeros read as letters are restored', () => {

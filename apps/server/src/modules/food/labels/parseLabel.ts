@@ -1,29 +1,25 @@
-import type { LabelReading } from '@tarelka/core/food/labels/endpoints';
 import { computeMacroEnergy } from '@tarelka/core/food/labels/energyCheck';
 import { NUTRIENT_KEYS, type NutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { MACRO_KEYS } from '@tarelka/core/food/nutrition/nutrients';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
 import type { TextLine } from '../../platform/ocr/textLine';
 import { findMinimum } from './findMinimum';
-import { findBasis, type SiblingColumn } from './labelBasis';
+import { canHoldMacros, findBasis, type SiblingColumn } from './labelBasis';
 import { isTermToken, tokenizeLabel, type Token } from './labelTokens';
 import { REQUIRED_KEYS, resolveValues, type ResolvedValues } from './resolveValues';
+import { selectReading, type RatedReading } from './selectReading';
 import { listValueSets } from './valueSets';
 
 /** A column per 100 g is rounded less than one per serving. */
 const PER_SERVING_COST = 1.5;
 const DOUBTFUL_FIELD_COST = 0.2;
-/** A reading within this cost of the best one is as plausible. */
-const RIVAL_COST_MARGIN = 0.6;
+const MISSING_SERVING_COST = 0.25;
 const IMPOSSIBLE_MASS_COST = 3;
-/** Allows for rounding, and for syrups sold by volume. */
-const MAX_MACRO_GRAMS_PER_UNIT = { g: 1.1, ml: 1.45 };
+const MAX_UNEXPLAINED_KCAL = 3;
 const MAX_USUAL_SERVING_KCAL = 700;
 
-export interface ParsedLabel {
-  reading: LabelReading;
-  /** Lower for a more plausible reading. */
-  cost: number;
+interface ParsedLabel extends RatedReading {
+  /** The text of the lines that state the energy, the macronutrients and the serving. */
+  sourceTexts: string[];
 }
 
 /** Lists the nutrients that the two columns state in a proportion other than `ratio`. */
@@ -64,18 +60,21 @@ function findSibling(
   return findMinimum(siblings, (sibling) => sibling.values.cost);
 }
 
-/** Juices and oils name only the macronutrient that they have; it then explains all the energy. */
-function fillOmittedMacros(
-  { amounts }: ResolvedValues,
-  tokens: readonly Token[],
-): ResolvedValues['amounts'] {
-  const omittedKeys = MACRO_KEYS.filter(
-    (key) => !tokens.some((token) => isTermToken(token) && token.term === key),
-  );
-  const isExplained = Math.abs((amounts.kcal ?? Infinity) - computeMacroEnergy(amounts)) <= 2;
-  return isExplained && omittedKeys.length === 2
-    ? { ...Object.fromEntries(omittedKeys.map((key) => [key, 0])), ...amounts }
+/** A label may omit the macronutrients that the food lacks; the others then explain its energy. */
+function fillOmittedMacros({ amounts }: ResolvedValues): ResolvedValues['amounts'] {
+  const { kcal = NaN } = amounts;
+  return Math.abs(kcal - computeMacroEnergy(amounts)) <= Math.max(MAX_UNEXPLAINED_KCAL, 0.01 * kcal)
+    ? { protein: 0, carbs: 0, fat: 0, ...amounts }
     : amounts;
+}
+
+/** Juices and oils name one macronutrient. Any other omission may be a row that OCR missed. */
+function listMissingKeys(values: ResolvedValues, tokens: readonly Token[]): NutrientKey[] {
+  const namedKeys = MACRO_KEYS.filter((key) =>
+    tokens.some((token) => isTermToken(token) && token.term === key),
+  );
+  const amounts = namedKeys.length === 1 ? fillOmittedMacros(values) : values.amounts;
+  return REQUIRED_KEYS.filter((key) => amounts[key] === undefined);
 }
 
 /** US labels count fiber in "Total Carbohydrate"; those that state salt or kJ do not. */
@@ -97,19 +96,17 @@ function createParsedLabel(
   tokens: readonly Token[],
 ): ParsedLabel {
   const sibling = findSibling(values, candidates);
-  const basis = findBasis(values, sibling, tokens);
-  const amounts = fillOmittedMacros(values, tokens);
+  const { cost: basisCost, servingText, ...basis } = findBasis(values, sibling, tokens);
+  const amounts = fillOmittedMacros(values);
   const isPerServing = basis.basis === 'perServing';
   const doubtfulFields = new Set([
     ...basis.doubtfulFields,
     ...values.doubtfulKeys,
-    ...REQUIRED_KEYS.filter((key) => amounts[key] === undefined),
+    ...listMissingKeys(values, tokens),
     ...(sibling ? listDisagreements(values, sibling) : []),
   ]);
   const basisSize = isPerServing ? (basis.servingSize ?? Infinity) : 100;
-  const isMassImpossible =
-    sumBy(MACRO_KEYS, (key) => amounts[key] ?? 0) >
-    basisSize * MAX_MACRO_GRAMS_PER_UNIT[basis.servingUnit];
+  const isMassImpossible = !canHoldMacros(basisSize, basis.servingUnit, values);
   if (isMassImpossible) doubtfulFields.add(isPerServing ? 'servingSize' : 'basis');
   if (((amounts.kcal ?? 0) * (basis.servingSize ?? 0)) / basisSize > MAX_USUAL_SERVING_KCAL)
     doubtfulFields.add('servingSize');
@@ -120,9 +117,15 @@ function createParsedLabel(
       isFiberSeparate: isFiberSeparate(tokens),
       doubtfulFields: [...doubtfulFields],
     },
+    sourceTexts: [
+      ...values.sources.map(({ number }) => number.line.text),
+      servingText ?? [],
+    ].flat(),
     cost:
       values.cost +
+      basisCost +
       DOUBTFUL_FIELD_COST * doubtfulFields.size +
+      (basis.servingSize ? 0 : MISSING_SERVING_COST) +
       // Of two columns per serving and per container, the smaller is the serving.
       (isPerServing ? PER_SERVING_COST * (sibling && sibling.ratio < 1 ? 2 : 1) : 0) +
       (isMassImpossible ? IMPOSSIBLE_MASS_COST : 0),
@@ -133,21 +136,7 @@ function createParsedLabel(
 export function parseLabel(lines: readonly TextLine[]): ParsedLabel | undefined {
   const layout = tokenizeLabel(lines);
   const candidates = listValueSets(layout).flatMap((valueSet) => resolveValues(valueSet) ?? []);
-  const labels = candidates.map((values) => createParsedLabel(values, candidates, layout.tokens));
-  const best = findMinimum(labels, ({ cost }) => cost);
-  if (!best) return undefined;
-  const { amounts, doubtfulFields } = best.reading;
-  const disputedKeys = labels
-    .filter(
-      ({ cost, reading }) =>
-        cost < best.cost + RIVAL_COST_MARGIN && reading.amounts.kcal === amounts.kcal,
-    )
-    .flatMap(({ reading }) => MACRO_KEYS.filter((key) => reading.amounts[key] !== amounts[key]));
-  return {
-    ...best,
-    reading: {
-      ...best.reading,
-      doubtfulFields: [...new Set([...doubtfulFields, ...disputedKeys])],
-    },
-  };
+  return selectReading(
+    candidates.map((values) => createParsedLabel(values, candidates, layout.tokens)),
+  );
 }

@@ -1,25 +1,26 @@
 import type { LabelReading } from '@tarelka/core/food/labels/endpoints';
 import type { Language } from '@tarelka/core/platform/common/language';
+import { readCurvedLines } from '../../platform/ocr/curvedLines';
 import { mergeReadings } from '../../platform/ocr/homoglyphs';
-import { readTextLines, recognizeLines, type CroppedLine } from '../../platform/ocr/paddleOcr';
+import {
+  readTextPage,
+  recognizeLine,
+  type CroppedLine,
+  type TextPage,
+} from '../../platform/ocr/paddleOcr';
 import { runWithTesseract } from '../../platform/ocr/tesseractOcr';
 import type { TextLine } from '../../platform/ocr/textLine';
-import { findMinimum } from './findMinimum';
+import { extractLabelRegion } from './labelRegion';
 import { parseLabel } from './parseLabel';
+import { REQUIRED_KEYS } from './resolveValues';
+import { listDifferences, selectReading, type RatedReading } from './selectReading';
 
-const STRETCH_FACTOR = 1.7;
-
-/** Returns alternative transcripts of the same lines. */
-type RecognitionPass = (lines: readonly CroppedLine[]) => Promise<TextLine[][]>;
-
-async function readStretched(lines: readonly CroppedLine[]): Promise<TextLine[][]> {
-  const stretchedLines = await recognizeLines(lines, STRETCH_FACTOR);
-  const mostConfidentLines = stretchedLines.map((line, index) => {
-    const original = lines[index] ?? line;
-    return original.confidence > line.confidence ? original : line;
-  });
-  return [mostConfidentLines, stretchedLines];
-}
+const VERIFICATION_WIDTH_FACTOR = 1.7;
+const REGION_WIDTH_FACTORS = [1.4, 2.2];
+/** Subtracted from the cost of a reading for each transcript that gives the same figures. */
+const AGREEMENT_GAIN = 0.65;
+/** Further transcripts are unlikely to change a reading on which this many agree. */
+const SUFFICIENT_AGREEMENT_COUNT = 3;
 
 function readCyrillic(lines: readonly CroppedLine[]): Promise<TextLine[][]> {
   return runWithTesseract('ru', async (readLine) => {
@@ -39,7 +40,52 @@ function readCyrillic(lines: readonly CroppedLine[]): Promise<TextLine[][]> {
   });
 }
 
-/** Reads a photo of a nutrition label. Further passes run only while a field is in doubt. */
+/** Reads the lines with one of `texts` again, stretched, which exposes most misread digits. */
+async function verifyLines(
+  lines: readonly CroppedLine[],
+  texts: readonly string[],
+): Promise<TextLine[]> {
+  const results = [];
+  for (const line of lines)
+    results.push(
+      texts.includes(line.text) ? await recognizeLine(line, VERIFICATION_WIDTH_FACTOR) : line,
+    );
+  return results;
+}
+
+/** Yields batches of transcripts of `page`, the cheapest first. */
+async function* generateTranscripts(
+  page: TextPage,
+  language: Language,
+): AsyncGenerator<TextLine[][]> {
+  const isLatin = (lines: readonly TextLine[]): boolean =>
+    lines.some(({ text }) => /prote|hydrat/i.test(text));
+  const sourceTexts = parseLabel(page.lines)?.sourceTexts;
+  if (sourceTexts) yield [page.lines, await verifyLines(page.lines, sourceTexts)];
+  if (language === 'ru' && !isLatin(page.lines)) yield await readCyrillic(page.lines);
+  const region = await extractLabelRegion(page);
+  for (const [index, widthFactor] of REGION_WIDTH_FACTORS.entries()) {
+    const lines = await readCurvedLines(region, widthFactor);
+    yield [lines];
+    if (index === 0 && !isLatin(lines)) yield await readCyrillic(lines);
+  }
+}
+
+function countAgreements(reading: LabelReading, results: readonly RatedReading[]): number {
+  return results.filter((other) => listDifferences(reading, other.reading).length === 0).length;
+}
+
+/** The main fields decide the energy and macronutrients per 100 g. */
+export function hasDoubtfulMainField({ basis, doubtfulFields }: LabelReading): boolean {
+  const mainFields = [
+    ...REQUIRED_KEYS,
+    'basis',
+    ...(basis === 'perServing' ? ['servingSize'] : []),
+  ];
+  return doubtfulFields.some((field) => mainFields.includes(field));
+}
+
+/** Reads a photo of a nutrition label, and again in other ways while a main field is in doubt. */
 export async function readLabel({
   image,
   language,
@@ -47,19 +93,19 @@ export async function readLabel({
   image: Uint8Array;
   language: Language;
 }): Promise<LabelReading | null> {
-  const lines = await readTextLines(image);
-  if (lines.length === 0) return null;
-  const passes: RecognitionPass[] =
-    language === 'ru' ? [readCyrillic, readStretched] : [readStretched, readCyrillic];
-  let best = parseLabel(lines);
-  for (const runPass of passes) {
-    if (best?.reading.doubtfulFields.length === 0) break;
-    const isLatinLabel = best && lines.some(({ text }) => /prote|hydrat/i.test(text));
-    if (runPass === readCyrillic && isLatinLabel) continue;
-    const results = [best, ...(await runPass(lines)).map(parseLabel)].flatMap(
-      (result) => result ?? [],
-    );
-    best = findMinimum(results, ({ cost }) => cost);
+  const results: RatedReading[] = [];
+  let best: LabelReading | undefined;
+  for await (const transcripts of generateTranscripts(await readTextPage(image), language)) {
+    results.push(...transcripts.flatMap((lines) => parseLabel(lines) ?? []));
+    best = selectReading(
+      results.map(({ reading, cost }) => ({
+        reading,
+        cost: cost - AGREEMENT_GAIN * countAgreements(reading, results),
+      })),
+    )?.reading;
+    if (!best) continue;
+    if (!hasDoubtfulMainField(best) || countAgreements(best, results) >= SUFFICIENT_AGREEMENT_COUNT)
+      break;
   }
-  return best?.reading ?? null;
+  return best ?? null;
 }

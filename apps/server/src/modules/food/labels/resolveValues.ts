@@ -1,5 +1,8 @@
-import { computeEnergyMismatch } from '@tarelka/core/food/labels/energyCheck';
-import { KILOJOULES_PER_KCAL } from '@tarelka/core/food/nutrition/conversions';
+import { computeEnergyMismatch, computeMacroEnergy } from '@tarelka/core/food/labels/energyCheck';
+import {
+  KILOJOULES_PER_KCAL,
+  SALT_GRAMS_PER_SODIUM_GRAM,
+} from '@tarelka/core/food/nutrition/conversions';
 import {
   GRAMS_PER_NUTRIENT_UNIT,
   NUTRIENTS,
@@ -11,11 +14,10 @@ import { findMinimum } from './findMinimum';
 import type { Term } from './labelTerms';
 import type { PrintedValue, ValueSet } from './valueSets';
 
-const SALT_GRAMS_PER_SODIUM_GRAM = 2.5;
 const MIN_CONFIDENCE = 0.75;
 /** A candidate that costs this much is a guess, which the user is asked to check. */
 const REPAIR_COST = 1;
-const MISSING_VALUE_COST = 3;
+const MISSING_VALUE_COST = 5;
 const ENERGY_MISMATCH_COST = 3.5;
 const MAX_GRAMS = 300;
 const MAX_KCAL = 1900;
@@ -45,23 +47,33 @@ const MISSING_CANDIDATE: Candidate = { amount: undefined, cost: MISSING_VALUE_CO
 
 /** Lists the amounts that `source` may show, given that OCR reads "g" as 9 and drops periods. */
 function listMassCandidates(source: PrintedValue, { values }: ValueSet): Candidate[] {
-  const { digits, unit } = source.number;
+  const { digits, unit, isUpperBound } = source.number;
   if (!unit && digits === '9') return [{ source, amount: 9, cost: REPAIR_COST }];
   const isUnitExpected = !unit && values.filter(({ number }) => number.unit === 'g').length >= 2;
   const decimalShare =
     values.filter(({ number }) => number.digits.includes('.')).length / values.length;
+  const hasHundredths = values.some(({ number }) => /[1-9]\d*\.\d\d$/.test(number.digits));
   const spellings = [{ text: digits, cost: isUnitExpected ? 0.5 : 0 }];
   if (!unit && /\d9$/.test(digits))
     spellings.push({ text: digits.slice(0, -1), cost: isUnitExpected ? 0.1 : 0.7 });
   if (isUnitExpected && /\d[0-8]$/.test(digits))
     spellings.push({ text: digits.slice(0, -1), cost: REPAIR_COST });
-  return spellings.flatMap(({ text, cost }) => {
+  const candidates = spellings.flatMap(({ text, cost }) => {
     if (/^0\d+$/.test(text)) return { source, cost, amount: Number(`0.${text.slice(1)}`) };
     const candidate = { source, cost, amount: Number(text) };
     if (!/^\d{2,}$/.test(text)) return candidate;
     const repairCost = cost + REPAIR_COST + (decimalShare > 0.25 ? 0 : 0.5);
-    return [candidate, { source, cost: repairCost, amount: Number(text) / 10 }];
+    const divisors = hasHundredths && text.length > 2 ? [100, 10] : [10];
+    return [
+      candidate,
+      ...divisors.map((divisor) => ({ source, cost: repairCost, amount: Number(text) / divisor })),
+    ];
   });
+  // An amount below a bound counts as half of it.
+  return candidates.map((candidate) => ({
+    ...candidate,
+    amount: candidate.amount / (isUpperBound ? 2 : 1),
+  }));
 }
 
 function listCandidates(term: Term, valueSet: ValueSet, maxAmount = MAX_GRAMS): Candidate[] {
@@ -146,6 +158,14 @@ function readMineral(key: (typeof MINERAL_KEYS)[number], valueSet: ValueSet): Ca
   };
 }
 
+/** A missing figure explains any mismatch, except macronutrients that exceed the energy. */
+function computeKnownMismatch(amounts: ResolvedValues['amounts']): number {
+  const isComplete = REQUIRED_KEYS.every((key) => amounts[key] !== undefined);
+  return isComplete || computeMacroEnergy(amounts) > (amounts.kcal ?? Infinity)
+    ? computeEnergyMismatch(amounts)
+    : 0;
+}
+
 /** Chooses the reading of each number under which the energy agrees best with the macronutrients. */
 export function resolveValues(valueSet: ValueSet): ResolvedValues | undefined {
   const fiber = selectCandidate('fiber', valueSet, 60);
@@ -157,7 +177,7 @@ export function resolveValues(valueSet: ValueSet): ResolvedValues | undefined {
       carbohydrates.flatMap((carbs) =>
         fats.map((fat) => {
           const required = { kcal, protein, carbs, fat };
-          const mismatch = computeEnergyMismatch({
+          const mismatch = computeKnownMismatch({
             kcal: kcal.amount,
             protein: protein.amount,
             carbs: carbs.amount,

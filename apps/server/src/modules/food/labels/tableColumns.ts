@@ -11,8 +11,8 @@ import {
 } from './labelTokens';
 
 /** Vertical shifts of a column against its names to try, in line heights. Packages bend. */
-const COLUMN_SHIFTS = [0, -0.7, 0.7];
-const MAX_ROW_OFFSET = 1.6;
+const COLUMN_SHIFTS = [0, -0.7, 0.7, -1.4, 1.4];
+const MAX_ROW_OFFSET = 2.2;
 const MAX_SEED_COUNT = 24;
 
 /** One number, or the same energy in kJ and kcal. */

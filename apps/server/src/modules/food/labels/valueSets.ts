@@ -1,5 +1,4 @@
 import { computeHorizontalOverlap } from '../../platform/ocr/textLine';
-import { findMinimum } from './findMinimum';
 import type { Term } from './labelTerms';
 import {
   isNumberToken,
@@ -97,16 +96,22 @@ function listValuesInSeries(name: TermToken, tokens: readonly Token[]): PrintedV
 }
 
 /** A table whose names are its column headings. */
-function listValuesBelow(name: TermToken, tokens: readonly Token[]): PrintedValue[] {
-  const number = findMinimum(
-    tokens
-      .filter(isNumberToken)
-      .filter(
-        (token) => token.y - name.y > name.height / 2 && computeHorizontalOverlap(token, name) > 0,
-      ),
-    ({ x, y }) => y + Math.abs(x - name.x) / 4,
-  );
-  return selectValues(name, number ? [number] : []);
+function listValuesBelow(name: TermToken, tokens: readonly Token[], rowIndex = 0): PrintedValue[] {
+  const getDistance = ({ x, y }: Token): number => y + Math.abs(x - name.x) / 4;
+  const numbers = tokens
+    .filter(isNumberToken)
+    .filter(
+      (token) => token.y - name.y > name.height / 2 && computeHorizontalOverlap(token, name) > 0,
+    )
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return selectValues(name, numbers.slice(rowIndex, rowIndex + 1));
+}
+
+function listValuesInSecondRow(name: TermToken, tokens: readonly Token[]): PrintedValue[] {
+  const headingCount = tokens.filter(
+    (token) => isNutrientName(token) && Math.abs(token.y - name.y) < name.height / 2,
+  ).length;
+  return headingCount > 1 ? listValuesBelow(name, tokens, 1) : [];
 }
 
 /** Adds the first energy in each unit that `values` lacks: a unit identifies it without a name. */
@@ -132,15 +137,19 @@ export function listValueSets(layout: LabelLayout): ValueSet[] {
       cells.flatMap(({ numbers }) => numbers),
     ),
   }));
-  const textSets = [listValuesAfter, listValuesBelow, listValuesBefore, listValuesInSeries].map(
-    (listValues, index) => ({
-      cost: 0.4 * (index + 1),
-      isColumn: false,
-      values: addEnergyValues(
-        tokens.filter(isNutrientName).flatMap((name) => listValues(name, tokens)),
-        tokens.filter(isNumberToken),
-      ),
-    }),
-  );
+  const textSets = [
+    listValuesAfter,
+    listValuesBelow,
+    listValuesBefore,
+    listValuesInSecondRow,
+    listValuesInSeries,
+  ].map((listValues, index) => ({
+    cost: 0.4 * (index + 1),
+    isColumn: false,
+    values: addEnergyValues(
+      tokens.filter(isNutrientName).flatMap((name) => listValues(name, tokens)),
+      tokens.filter(isNumberToken),
+    ),
+  }));
   return [...columnSets, ...textSets];
 }

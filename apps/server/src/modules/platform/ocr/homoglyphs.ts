@@ -1,7 +1,7 @@
 /** What the Latin recognizer writes for each Cyrillic letter of either case, in lower case. */
 // prettier-ignore
 const LATIN_HOMOGLYPHS: Record<string, string> = {
-  а: 'a', б: '6b5', в: 'b8', г: 'rt', д: 'ad', е: 'e', ё: 'e', ж: 'kx', з: '3', и: 'unmh', й: 'unmi',
+  а: 'a', б: '6b5', в: 'b8', г: 'rt', д: 'ad', е: 'e', ё: 'e', ж: 'kxw', з: '3', и: 'unmh', й: 'unmi',
   к: 'k', л: 'nj', м: 'm', н: 'h', о: 'o0', п: 'n', р: 'p', с: 'c', т: 't', у: 'y', х: 'x', ц: 'u',
   ч: '4y', ш: 'w', щ: 'wu', ы: 'b', ь: 'b', э: '3', я: 'ra',
 };

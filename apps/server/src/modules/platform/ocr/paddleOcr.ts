@@ -26,12 +26,19 @@ const MIN_UPRIGHT_CONFIDENCE = 0.8;
 const MIN_FLIP_CONFIDENCE_GAIN = 0.05;
 
 type Corners = NonNullable<Box['points']>;
+export type Point = Corners[number];
 
 /** A recognized line with its straightened pixels. */
 export interface CroppedLine extends TextLine {
   crop: Image;
 }
-type CroppedBox = TextBox & Pick<CroppedLine, 'crop'>;
+export type CroppedBox = TextBox & Pick<CroppedLine, 'crop'>;
+
+/** An image that was turned upright, and its lines in the same coordinates. */
+export interface TextPage {
+  image: Image;
+  lines: CroppedLine[];
+}
 
 interface Models {
   detector: DetectionService;
@@ -94,23 +101,35 @@ function convertCornersToBox([topLeft, topRight, bottomRight]: Corners): TextBox
   };
 }
 
-async function detectCorners(image: Image): Promise<Corners[]> {
-  const scale = Math.min(2, Math.sqrt(DETECTION_PIXEL_COUNT / (image.width * image.height)));
+/**
+ * Returns the outline of each line of `image`: a rectangle, or a polygon that follows its curve.
+ * The detector sees the image stretched by `widthFactor`.
+ */
+export async function detectOutlines(
+  image: Image,
+  boxType: 'quad' | 'poly',
+  widthFactor = 1,
+): Promise<Point[][]> {
+  const width = image.width * widthFactor;
+  const scale = Math.min(2, Math.sqrt(DETECTION_PIXEL_COUNT / (width * image.height)));
   const scaleEdge = (edge: number): number =>
     Math.ceil((edge * scale) / DETECTION_STRIDE_PIXELS) * DETECTION_STRIDE_PIXELS;
   const input = await readPixels(
-    openPixels(image).resize(scaleEdge(image.width), scaleEdge(image.height), { fit: 'fill' }),
+    openPixels(image).resize(scaleEdge(width), scaleEdge(image.height), { fit: 'fill' }),
   );
-  const boxes = await (await loadModels()).detector.run(input);
+  const boxes = await (await loadModels()).detector.run(input, { boxType });
   return boxes
     .slice(0, MAX_LINE_COUNT)
-    .map(
-      ({ points = [] }) =>
-        points.map(({ x, y }) => ({
-          x: (x * image.width) / input.width,
-          y: (y * image.height) / input.height,
-        })) as Corners,
+    .map(({ points = [], polygon = points }) =>
+      polygon.map(({ x, y }) => ({
+        x: (x * image.width) / input.width,
+        y: (y * image.height) / input.height,
+      })),
     );
+}
+
+async function detectCorners(image: Image): Promise<Corners[]> {
+  return (await detectOutlines(image, 'quad')) as Corners[];
 }
 
 /** `widthFactor` stretches the crop, which separates the glyphs of condensed type. */
@@ -156,16 +175,16 @@ function cropBox(image: Image, corners: Corners): CroppedBox {
   return { ...box, crop: isTurned ? crop.rotateClockwise() : crop };
 }
 
-function flipBox(box: CroppedBox): CroppedBox {
-  return { ...box, x: -box.x, y: -box.y, crop: box.crop.rotate180() };
+function flipBox(box: CroppedBox, { width, height }: Image): CroppedBox {
+  return { ...box, x: width - box.x, y: height - box.y, crop: box.crop.rotate180() };
 }
 
-async function isUpsideDown(lines: readonly CroppedLine[]): Promise<boolean> {
+async function isUpsideDown({ image, lines }: TextPage): Promise<boolean> {
   if (computeMeanConfidence(lines) >= MIN_UPRIGHT_CONFIDENCE) return false;
   const samples = [...lines]
     .sort((first, second) => second.width - first.width)
     .slice(0, ORIENTATION_SAMPLE_COUNT);
-  const flippedSamples = await recognizeLines(samples.map(flipBox));
+  const flippedSamples = await recognizeLines(samples.map((line) => flipBox(line, image)));
   return (
     computeMeanConfidence(flippedSamples) >
     computeMeanConfidence(samples) + MIN_FLIP_CONFIDENCE_GAIN
@@ -173,7 +192,7 @@ async function isUpsideDown(lines: readonly CroppedLine[]): Promise<boolean> {
 }
 
 /** Finds the text of an image in any orientation, and reads it as Latin letters and digits. */
-export async function readTextLines(imageBytes: Uint8Array): Promise<CroppedLine[]> {
+export async function readTextPage(imageBytes: Uint8Array): Promise<TextPage> {
   let image = await readPixels(
     sharp(imageBytes, { autoOrient: true })
       .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, {
@@ -189,5 +208,9 @@ export async function readTextLines(imageBytes: Uint8Array): Promise<CroppedLine
     detectedCorners = await detectCorners(image);
   }
   const lines = await recognizeLines(detectedCorners.map((corners) => cropBox(image, corners)));
-  return (await isUpsideDown(lines)) ? recognizeLines(lines.map(flipBox)) : lines;
+  if (!(await isUpsideDown({ image, lines }))) return { image, lines };
+  return {
+    image: image.rotate180(),
+    lines: await recognizeLines(lines.map((line) => flipBox(line, image))),
+  };
 }

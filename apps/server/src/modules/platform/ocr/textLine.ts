@@ -23,7 +23,7 @@ export function computeMeanConfidence(lines: readonly TextLine[]): number {
 }
 
 /** Returns the median angle of `boxes`, weighted by how elongated each one is. */
-function computeSkewAngle(boxes: readonly TextBox[]): number {
+export function computeSkewAngle(boxes: readonly TextBox[]): number {
   const getWeight = ({ width, height }: TextBox): number => Math.max(0, width / height - 1.5);
   let remainingWeight = sumBy(boxes, getWeight) / 2;
   return (
@@ -34,8 +34,10 @@ function computeSkewAngle(boxes: readonly TextBox[]): number {
 }
 
 /** Rotates the coordinates of `boxes` so that most of the text is horizontal. */
-export function deskewBoxes<Box extends TextBox>(boxes: readonly Box[]): Box[] {
-  const skewAngle = computeSkewAngle(boxes);
+export function deskewBoxes<Box extends TextBox>(
+  boxes: readonly Box[],
+  skewAngle = computeSkewAngle(boxes),
+): Box[] {
   const [cosine, sine] = [Math.cos(skewAngle), Math.sin(skewAngle)];
   return boxes.map((box) => ({
     ...box,

@@ -5,7 +5,7 @@ import {
 import { LANGUAGES, type Language } from '@tarelka/core/platform/common/language';
 import {
   openPixels,
-  readTextLines,
+  readTextPage,
   recognizeLine,
   type CroppedLine,
 } from '../../../platform/ocr/paddleOcr';
@@ -39,7 +39,7 @@ interface Recognition {
 
 async function readLatinLines(image: Uint8Array): Promise<DoubleReadLine[]> {
   const lines = [];
-  for (const printedLine of await readTextLines(image)) {
+  for (const printedLine of (await readTextPage(image)).lines) {
     const line = await expandFractions(printedLine);
     lines.push({ ...line, latinText: line.text, printedCrop: printedLine.crop });
   }
