@@ -31,7 +31,7 @@ const selectCandidates = prepareQuery<ProductRow>(`
     (select * from products where ${GENERIC_PREDICATE} and ${MATCH_PREDICATE}
       order by length(search_text) limit 10)
     union all
-    select * from sampled
+    select * from sampled where (select count(*) from sampled) = ${MAX_SAMPLE_MATCH_COUNT}
     union all
     (select * from products
       where (select count(*) from sampled) < ${MAX_SAMPLE_MATCH_COUNT} and ${MATCH_PREDICATE}

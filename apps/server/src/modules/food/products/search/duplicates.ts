@@ -1,10 +1,11 @@
-import { isStopWord, stemWord } from '@tarelka/core/food/catalog/tokenizer';
+import { isStopWord } from '@tarelka/core/food/catalog/tokenizer';
 import type { FoodUnit } from '@tarelka/core/food/foods/amount';
 import { MAIN_NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { removePackageSize, splitProductWords } from '@tarelka/core/food/products/productName';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import type { ProductRow } from '../tables';
 import { isSoldInRegion } from './regions';
+import { getStem } from './wordStems';
 
 const ENERGY_TOLERANCE = { ratio: 0.08, kcal: 5 };
 const OUTLIER_TOLERANCE = { ratio: 0.3, kcal: 20 };
@@ -69,13 +70,13 @@ function selectConsensusRows(rows: readonly ProductRow[]): ProductRow[] {
 /** Numbers keep their order, because "2,5%" is split into two words. */
 function formatWordSet(words: readonly string[]): string {
   const numbers = words.filter((word) => /^\d/.test(word));
-  return [...new Set([...numbers, ...words.map(stemWord).sort()])].join(' ');
+  return [...new Set([...numbers, ...words.map(getStem).sort()])].join(' ');
 }
 
 /** Of groups with one name, merges those of one brand; the unbranded joins the largest that agrees. */
 function mergeBrandVariants(groups: ProductGroup[]): ProductGroup[] {
   if (groups.length === 1) return groups;
-  const merged = [...groupBy(groups, ({ brandWords }) => stemWord(brandWords[0] ?? '')).values()]
+  const merged = [...groupBy(groups, ({ brandWords }) => getStem(brandWords[0] ?? '')).values()]
     .map(mergeGroups)
     .sort((first, second) => second.rows.length - first.rows.length);
   const unbranded = merged.find(({ brandWords }) => brandWords.length === 0);

@@ -1,17 +1,12 @@
-import { isStopWord, stemWord } from '@tarelka/core/food/catalog/tokenizer';
+import { isStopWord } from '@tarelka/core/food/catalog/tokenizer';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { listSignificantWords, type ProductGroup } from './duplicates';
 import type { QueryTerm } from './queryTerms';
 import { isSoldInRegion } from './regions';
+import { getStem } from './wordStems';
 
 /** The cost of matching a query word in each way; the word itself costs nothing. */
-const MATCH_COSTS = {
-  inflection: 0.2,
-  transliteration: 0.4,
-  correction: 1,
-  prefix: 1.5,
-  other: 2.5,
-};
+const MATCH_COSTS = { inflection: 0.2, equivalent: 0.4, correction: 1, prefix: 1.5, other: 2.5 };
 
 const WEIGHTS = {
   /** Per word of the name that the query lacks. */
@@ -20,6 +15,10 @@ const WEIGHTS = {
   exactName: 0.6,
   /** For a brand that the query does not name. */
   extraBrand: 0.3,
+  /** Added to `extraBrand` in proportion to the matches of the brand that the query does name. */
+  rivalBrand: 1.5,
+  /** For a name that is the query's words in their order. */
+  phrase: 0.4,
   /** For a brand that the query names completely. */
   namedBrand: 0.8,
   region: 1.2,
@@ -37,7 +36,7 @@ const MAX_COUNTED_PACKAGE_COUNT = 8;
 const DEFAULT_VARIETY_STEMS = new Set(
   'original classic regular plain flavored flavour flavor nfs классический оригинальный'
     .split(' ')
-    .map(stemWord),
+    .map(getStem),
 );
 
 type WordMatcher = (word: string) => number;
@@ -46,15 +45,15 @@ type WordMatcher = (word: string) => number;
 function createWordMatcher(term: QueryTerm): WordMatcher {
   const costsByStem = new Map([
     ...term.corrections
-      .map((word, index) => [stemWord(word), MATCH_COSTS.correction * (1 + index)] as const)
+      .map((word, index) => [getStem(word), MATCH_COSTS.correction * (1 + index)] as const)
       .reverse(),
-    ...term.transliterations.map((word) => [stemWord(word), MATCH_COSTS.transliteration] as const),
-    [stemWord(term.word), MATCH_COSTS.inflection],
+    ...term.equivalents.map((word) => [getStem(word), MATCH_COSTS.equivalent] as const),
+    [getStem(term.word), MATCH_COSTS.inflection],
   ]);
   return (word) => {
     if (word === term.word) return 0;
     const prefixCost = term.isPrefix && word.startsWith(term.word) ? MATCH_COSTS.prefix : Infinity;
-    return Math.min(prefixCost, costsByStem.get(stemWord(word)) ?? Infinity);
+    return Math.min(prefixCost, costsByStem.get(getStem(word)) ?? Infinity);
   };
 }
 
@@ -67,7 +66,7 @@ function computeStemShares(groups: readonly ProductGroup[]): Map<string, number>
   const rowCount = sumBy(groups, countPackages);
   const shares = new Map<string, number>();
   for (const group of groups) {
-    for (const stem of new Set(group.nameWords.map(stemWord)))
+    for (const stem of new Set(group.nameWords.map(getStem)))
       shares.set(stem, (shares.get(stem) ?? 0) + countPackages(group) / rowCount);
   }
   return shares;
@@ -80,6 +79,7 @@ export function rankGroups(
   region: string,
 ): ProductGroup[] {
   const matchers = terms.filter(({ word }) => !isStopWord(word)).map(createWordMatcher);
+  const termIndexes = [...matchers.keys()];
   const stemShares = computeStemShares(groups);
   const costsByWord = new Map<string, number[]>();
 
@@ -91,27 +91,42 @@ export function rankGroups(
   const isQueried = (word: string): boolean => getMatchCosts(word).some(Number.isFinite);
 
   function rateExtraWord(word: string): number {
-    const stem = stemWord(word);
+    const stem = getStem(word);
     return DEFAULT_VARIETY_STEMS.has(stem) ? 0.1 : 1 - 0.8 * Math.sqrt(stemShares.get(stem) ?? 0);
   }
 
   function rateName(nameWords: readonly string[], brandWords: readonly string[]): number {
     const wordCosts = [...nameWords, ...brandWords].map(getMatchCosts);
-    const matchCost = sumBy([...matchers.keys()], (index) =>
-      Math.min(MATCH_COSTS.other, ...wordCosts.map((costs) => costs[index] ?? Infinity)),
+    const matchCost = sumBy(termIndexes, (index) =>
+      wordCosts.reduce(
+        (minCost, costs) => Math.min(minCost, costs[index] ?? Infinity),
+        MATCH_COSTS.other,
+      ),
     );
+    const isPhrase =
+      termIndexes.length > 1 &&
+      nameWords.length === termIndexes.length &&
+      termIndexes.every((index) => Number.isFinite(wordCosts[index]?.[index]));
     const extraWords = nameWords.filter((word) => !isQueried(word) && !brandWords.includes(word));
-    const isExact = extraWords.every((word) => DEFAULT_VARIETY_STEMS.has(stemWord(word)));
+    const isExact = extraWords.every((word) => DEFAULT_VARIETY_STEMS.has(getStem(word)));
     return (
-      WEIGHTS.exactName * Number(isExact) -
+      WEIGHTS.exactName * Number(isExact) +
+      WEIGHTS.phrase * Number(isPhrase) -
       matchCost -
       WEIGHTS.extraNameWord * sumBy(extraWords, rateExtraWord)
     );
   }
 
+  const isNamedBrand = (words: readonly string[]): boolean =>
+    words.length > 0 && words.every(isQueried);
+  const namedBrandShare =
+    groups.filter(({ brandWords }) => isNamedBrand(brandWords)).length / groups.length;
+
   function rateBrand(brandWords: readonly string[]): number {
     if (brandWords.length === 0) return 0;
-    return brandWords.every(isQueried) ? WEIGHTS.namedBrand : -WEIGHTS.extraBrand;
+    return isNamedBrand(brandWords)
+      ? WEIGHTS.namedBrand
+      : -WEIGHTS.extraBrand - WEIGHTS.rivalBrand * namedBrandShare;
   }
 
   function rateGroup(group: ProductGroup): number {

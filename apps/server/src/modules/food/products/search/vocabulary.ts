@@ -24,13 +24,19 @@ const selectWords = prepareQuery<VocabularyWord>(`
   from search_words where phonetic_key = any((select string_to_array($1, ' '))::text[])
   order by occurrence_count desc, word`);
 
-const selectWordMatch = prepareQuery(`
-  select from products where search_vector @@ (select to_tsquery('simple', $1 || ':*'))
-  having count(*) > 0`);
+const selectPhraseMatch = prepareQuery(`
+  select from products
+  where search_vector @@ (select to_tsquery('simple', $1)) and strpos(search_text, $2) > 0
+  having count(*) >= $3`);
 
-/** Also finds incomplete words, and those of products shared since the vocabulary was built. */
-export async function hasProductWord(database: Database, word: string): Promise<boolean> {
-  return (await selectWordMatch(database, [word])).length > 0;
+/** True when at least `minCount` products have `words` in sequence; the last may be incomplete. */
+export async function hasPhraseInProducts(
+  database: Database,
+  words: readonly string[],
+  minCount: number,
+): Promise<boolean> {
+  const values = [`${words.join(' & ')}:*`, words.join(' '), minCount];
+  return (await selectPhraseMatch(database, values)).length > 0;
 }
 
 /** Returns the words that have one of `phoneticKeys`, the most frequent first. */
