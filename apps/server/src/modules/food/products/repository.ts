@@ -60,6 +60,11 @@ export async function findProduct(
   return row ?? null;
 }
 
+export async function isProductRemoved(database: Database, id: string): Promise<boolean> {
+  const condition = and(eq(products.id, id), eq(products.reviewStatus, 'removed'));
+  return (await database.$count(products, condition)) > 0;
+}
+
 export async function hasImportedProducts(database: Database): Promise<boolean> {
   const rows = await database
     .select({ id: products.id })

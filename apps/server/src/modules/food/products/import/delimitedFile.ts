@@ -31,14 +31,32 @@ function unquoteCell(cell: string): string {
   return content.replaceAll('""', '').includes('"') ? cell : content.replaceAll('""', '"');
 }
 
+function normalizeColumnName(name: string): string {
+  return unquoteCell(name.trim()).trim().toLowerCase().replace(/[ -]/g, '_');
+}
+
+/** Spreadsheets that write semicolons and decimal commas also write 1250 as "1.250". */
+function createNumberFormatCheck(file: SourceFile): (row: TableRow) => void {
+  let commaValue: string | undefined;
+  let periodValue: string | undefined;
+  return (row) => {
+    const cells = Object.values(row);
+    commaValue ??= cells.find((cell = '') => /^\d+,\d+$/.test(cell));
+    periodValue ??= cells.find((cell = '') => /^[1-9]\d{0,2}(\.\d{3})+$/.test(cell));
+    if (commaValue && periodValue)
+      throw new StartupError(
+        `${file.path} has the decimal comma in "${commaValue}", so "${periodValue}" is ambiguous. ` +
+          'Save it without thousands separators.',
+      );
+  };
+}
+
 async function findHeader(file: SourceFile, required: readonly string[]): Promise<TableHeader> {
   let lineNumber = 0;
   for await (const line of readLines(file)) {
     if (++lineNumber > MAX_HEADER_LINE_NUMBER || line.includes('\r')) break;
     for (const delimiter of DELIMITERS) {
-      const names = line
-        .split(delimiter)
-        .map((name) => unquoteCell(name.trim()).trim().toLowerCase().replaceAll(' ', '_'));
+      const names = line.split(delimiter).map(normalizeColumnName);
       if (required.every((name) => names.includes(name))) return { delimiter, names, lineNumber };
     }
   }
@@ -89,8 +107,9 @@ export async function* readTableRows(
   const header = await findHeader(file, columns.required);
   const columnCount = header.names.findLastIndex(Boolean) + 1;
   const selectedColumns = [...columns.required, ...columns.optional]
-    .map((name) => ({ name, index: header.names.indexOf(name) }))
+    .map((name) => ({ name, index: header.names.indexOf(normalizeColumnName(name)) }))
     .filter(({ index }) => index >= 0);
+  const checkNumberFormat = createNumberFormatCheck(file);
   try {
     for await (const cells of readCells(file, header, onProgress)) {
       if (cells.every((cell) => cell.trim() === '')) continue;
@@ -100,6 +119,7 @@ export async function* readTableRows(
       }
       const row: TableRow = {};
       for (const { name, index } of selectedColumns) row[name] = cells[index]?.trim();
+      if (header.delimiter === ';') checkNumberFormat(row);
       yield row;
     }
   } catch (error) {

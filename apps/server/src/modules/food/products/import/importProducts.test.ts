@@ -121,3 +121,8 @@ test('the command prints its summary and exits with status 1 for a missing path'
     stderr: expect.stringContaining('absent.csv does not exist'),
   });
 });
+
+test('a thousands period beside decimal commas stops the import', async () => {
+  const rows = [createRow(0, { fat_100g: '12,5' }), createRow(1, { energy_100g: '1.250' })];
+  await expect(importFile(formatTable(rows, ';'))).rejects.toThrow('"1.250" is ambiguous');
+});

@@ -1,4 +1,5 @@
 import { normalizeNumericBarcode } from '@tarelka/core/food/barcode/barcode';
+import { SALT_GRAMS_PER_SODIUM_GRAM } from '@tarelka/core/food/nutrition/conversions';
 import { NUTRIENT_KEYS, NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { convertGramsToNutrientUnit } from '@tarelka/core/food/nutrition/nutrients';
 import { getProductId } from '@tarelka/core/food/products/product';
@@ -32,7 +33,6 @@ const NUTRIENT_NAMES = [
   'salt',
   ...NUTRIENT_KEYS.map((key) => NUTRIENTS[key].openFoodFactsName),
 ];
-const SODIUM_MG_PER_SALT_GRAM = 400;
 /** Alcohol is stated in percent by volume. */
 const ETHANOL_DENSITY_G_PER_ML = 0.789;
 const MAX_SCAN_COUNT = 1_000_000_000;
@@ -135,7 +135,9 @@ function readNutrients(readNutrient: NutrientReader, isFiberIncluded: boolean): 
     ...nutrients,
     kcal: nutrients.kcal ?? convertToKcal(readNutrient('energy-kj') ?? readNutrient('energy')),
     carbs: readNutrient('carbohydrates-total') ?? carbs,
-    sodium: nutrients.sodium ?? (saltGrams && saltGrams * SODIUM_MG_PER_SALT_GRAM),
+    sodium:
+      nutrients.sodium ??
+      (saltGrams && convertGramsToNutrientUnit('sodium', saltGrams / SALT_GRAMS_PER_SODIUM_GRAM)),
     alcohol: alcohol && alcohol * ETHANOL_DENSITY_G_PER_ML,
   };
 }

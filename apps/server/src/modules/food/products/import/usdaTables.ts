@@ -81,17 +81,20 @@ export async function* readUsdaTables(
   const client = await database.$client.connect();
   try {
     await client.query(CREATE_STAGING_TABLE);
-    await writeInBatches(readStagedRows(download, listeners), (batch) =>
-      client.query(INSERT_STAGED_ROWS, [
+    let foodCount = 0;
+    await writeInBatches(readStagedRows(download, listeners), (batch) => {
+      foodCount += batch.filter(([table]) => table === 'food').length;
+      return client.query(INSERT_STAGED_ROWS, [
         batch.map(([, row]) => readCount(row.fdc_id)),
         batch.map(([table]) => table === 'food'),
         batch.map((stagedRow) => JSON.stringify(stagedRow)).join('\n'),
-      ]),
-    );
+      ]);
+    });
     await client.query(DECLARE_FOOD_CURSOR);
-    for (;;) {
+    for (let fetchedCount = 0; ;) {
       const { rows } = await client.query<{ content: string }>('fetch 1000 from usda_foods');
       if (rows.length === 0) return;
+      listeners.onProgress(download.path, (fetchedCount += rows.length) / foodCount);
       for (const { content } of rows) {
         const stagedRows = JSON.parse(content) as StagedRow[];
         yield convertUsdaRecord((name) =>

@@ -51,7 +51,8 @@ async function saveOffer(
     ),
   );
   // An error here would block the user's sync, so such a label only stays private.
-  if (recentCount >= MAX_DAILY_SUBMISSION_COUNT || !convertLabelToProduct(barcode, label)) return;
+  if (recentCount >= MAX_DAILY_SUBMISSION_COUNT || !convertLabelToProduct(barcode, label))
+    return withdrawOffer(transaction, context, user, barcode);
   for (const serverModule of context.modules)
     if (await serverModule.isPublishingDenied?.(transaction, user.id)) return;
   const offers = await transaction

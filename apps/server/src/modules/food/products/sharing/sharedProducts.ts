@@ -7,7 +7,7 @@ import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../../database/connection';
 import { customFoods } from '../../foods/tables';
 import { validateProduct } from '../import/productValidation';
-import { deleteProduct, findProduct, replaceProduct } from '../repository';
+import { deleteProduct, findProduct, isProductRemoved, replaceProduct } from '../repository';
 import { productSubmissions, type ProductRow } from '../tables';
 
 /** Covers the rounding of a label that one user entered per serving and another per 100 g. */
@@ -39,7 +39,8 @@ export function convertLabelToProduct(barcode: string, label: ProductLabel): Pro
       brand: null,
       nutrients: buildRecord(NUTRIENT_KEYS, (key) => label.per100g[key] ?? null),
       isLiquid: label.densityGPerMl !== null,
-      units: label.units,
+      // A unit's label is free text that no moderator sees.
+      units: label.units.map(({ key, grams }) => ({ key, grams })),
       scanCount: 0,
       allergens: [],
       traces: [],
@@ -58,8 +59,8 @@ export async function lockBarcode(transaction: Transaction, barcode: string): Pr
 }
 
 /**
- * Derives the product with the locked `barcode` from its open offers. A dataset's row or a confirmed
- * one stays, and the offers that contradict it remain open for a moderator.
+ * Derives the product with the locked `barcode` from its open offers. A dataset's row, a confirmed
+ * one or a removal stays, and the offers that contradict it remain open for a moderator.
  */
 export async function reconcileProduct(transaction: Transaction, barcode: string): Promise<void> {
   const submissions = await transaction
@@ -84,6 +85,7 @@ export async function reconcileProduct(transaction: Transaction, barcode: string
   const product = await findProduct(transaction, getProductId(barcode));
   if (product && product.reviewStatus !== 'unconfirmed') return acceptMatchingOffers(product);
   if (!offers[0]) return product ? deleteProduct(transaction, product.id) : undefined;
+  if (await isProductRemoved(transaction, getProductId(barcode))) return;
 
   const ownLabels = await transaction
     .select({

@@ -89,6 +89,12 @@ test('withdrawing the offer or deleting the account removes an unconfirmed produ
   expect(await scanProduct()).toBe('product_not_found');
 });
 
+test('a label that is edited into an unpublishable one is withdrawn', async () => {
+  const id = await saveSampleLabel(author, barcode);
+  await saveSampleLabel(author, barcode, { id, kcal: 5 });
+  expect(await scanProduct()).toBe('product_not_found');
+});
+
 test('a rejected label is not published by offering it again', async () => {
   const id = await saveSampleLabel(author, barcode);
   await decideLatest({ decision: 'reject' });
@@ -124,6 +130,8 @@ test('a report lets a moderator correct or remove the product', async () => {
 
   await sendReport('Not a food');
   await decideLatest({ decision: 'remove' });
+  await saveSampleLabel(author, barcode);
+  expect(await listQueue()).toHaveLength(1);
   await importProduct(2);
   expect(await scanProduct()).toBe('product_not_found');
   const query = { q: 'product', scope: 'products' } as const;
