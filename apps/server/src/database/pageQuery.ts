@@ -16,11 +16,10 @@ export function preparePageQuery<Item>(
   selection: string,
   parameterCount: number,
   pageSize = PAGE_SIZE,
-  defineQuery = prepareQuery,
   order: 'asc' | 'desc' = 'desc',
 ): PageQuery<Item> {
   const [operator, firstCursor] = order === 'asc' ? ['>', 0] : ['<', Number.MAX_SAFE_INTEGER];
-  const selectRows = defineQuery<Item & { position: string }>(`
+  const selectRows = prepareQuery<Item & { position: string }>(`
     select * from (${selection}) page where position ${operator} $${parameterCount + 1}
     order by position ${order} limit ${pageSize + 1}`);
   return async (database, values, cursor) => {

@@ -11,8 +11,3 @@ export function prepareQuery<Row extends QueryResultRow>(text: string): Prepared
   return async (database, values) =>
     (await database.$client.query<Row>({ name, text, values })).rows;
 }
-
-/** Defines a statement that is planned for the values of each call. */
-export function definePlannedQuery<Row extends QueryResultRow>(text: string): PreparedQuery<Row> {
-  return async (database, values) => (await database.$client.query<Row>(text, values)).rows;
-}

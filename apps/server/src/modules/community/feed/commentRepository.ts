@@ -35,7 +35,6 @@ export const selectComments = preparePageQuery<PostComment>(
   `${COMMENT_SELECTION} and c.post_id = $2`,
   2,
   PAGE_SIZE,
-  prepareQuery,
   'asc',
 );
 

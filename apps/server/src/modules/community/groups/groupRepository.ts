@@ -10,7 +10,7 @@ import { ApiError } from '@tarelka/core/platform/api/errors';
 import { PAGE_SIZE, type Page } from '@tarelka/core/platform/api/paging';
 import { runTransaction, type Database, type DatabasePool } from '../../../database/connection';
 import { preparePageQuery } from '../../../database/pageQuery';
-import { definePlannedQuery, prepareQuery } from '../../../database/preparedQuery';
+import { prepareQuery } from '../../../database/preparedQuery';
 import { prepareMemberPageQuery, prepareRowQuery } from '../feed/queries';
 import {
   buildAuthorVisibilitySql,
@@ -91,22 +91,19 @@ export const selectJoinedGroups = prepareQuery<JoinedGroup>(`
 
 const PUBLIC_GROUP_SELECTION = `${GROUP_SELECTION} where g.is_public and not ${IS_MEMBER} and ${IS_JOINABLE}`;
 const selectPublicGroups = preparePageQuery<Group>(PUBLIC_GROUP_SELECTION, 1);
-const selectPublicGroupsByIds = preparePageQuery<Group>(
-  `${PUBLIC_GROUP_SELECTION} and g.id = any($2)`,
-  2,
-  PAGE_SIZE,
-  definePlannedQuery,
-);
-/** With more matches than this, reading the groups by position fills a page sooner than the text index. */
-const MAX_INDEXED_MATCH_COUNT = 200;
-const selectMatchingIds = prepareQuery<{ id: string }>(
-  `select id from groups where search_words @@ $1::tsquery limit ${MAX_INDEXED_MATCH_COUNT + 1}`,
-);
+/** A common word fills a page from this many groups, and the text index is then never read. */
+const SCANNED_GROUP_COUNT = 200;
+/** Parameters: the viewer, the text query and, as `$3`, the cursor. */
 const selectMatchingGroups = preparePageQuery<Group>(
-  `${PUBLIC_GROUP_SELECTION} and g.search_words @@ $2::tsquery`,
+  `with scanned as (
+    select id, position, search_words from groups where position < $3 order by position desc limit ${SCANNED_GROUP_COUNT}
+  ), indexed as materialized (select id, position from groups where search_words @@ $2::tsquery)
+  select found.* from (
+    select id from scanned where search_words @@ $2::tsquery
+    union all (select id from indexed where position < (select min(position) from scanned) order by position desc)
+  ) matches, lateral (${PUBLIC_GROUP_SELECTION} and g.id = matches.id limit 1) found
+  limit ${PAGE_SIZE + 1}`,
   2,
-  PAGE_SIZE,
-  definePlannedQuery,
 );
 
 export function buildSearchText({ name, description }: GroupSettings): string {
@@ -125,16 +122,12 @@ export async function searchPublicGroups(
     (word) => `'${stemWord(word).replace(/['\\]/g, '$&$&')}':*`,
   );
   if (prefixes.length === 0) return selectPublicGroups(database, [viewerId], cursor);
-  const textQuery = prefixes.join(' & ');
   // The planner overestimates the matches of a rare prefix, and would scan every group for it.
-  const matches = await runTransaction(
+  return runTransaction(
     database,
-    (transaction) => selectMatchingIds(transaction, [textQuery]),
+    (transaction) => selectMatchingGroups(transaction, [viewerId, prefixes.join(' & ')], cursor),
     { reusesPlans: true },
   );
-  return matches.length > MAX_INDEXED_MATCH_COUNT
-    ? selectMatchingGroups(database, [viewerId, textQuery], cursor)
-    : selectPublicGroupsByIds(database, [viewerId, matches.map(({ id }) => id)], cursor);
 }
 
 /** Ignores blocks, so that an owner can remove a member who blocked them. */

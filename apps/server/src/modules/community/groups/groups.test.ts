@@ -42,6 +42,29 @@ test('search finds public groups by prefix and inflected form, and never a priva
   expect(await findNames('секрет')).toEqual([]);
 });
 
+test('search pages through the matches among the newest groups and those before them', async () => {
+  await server.context.database.$client.query(
+    `with inserted as (
+      insert into groups (id, name, description, icon_id, is_public, search_text, invite_code, created_at)
+      select gen_random_uuid(), n, '', 'soup', n % 50 <> 0, case n % 5 when 0 then ' rowing' else ' chess' end, md5(n::text), now()
+      from generate_series(1, 400) n returning id)
+    insert into group_members (group_id, user_id, read_position, created_at) select id, $1, 0, now() from inserted`,
+    [anna.id],
+  );
+  const numbers = [];
+  let cursor;
+  do {
+    const page = await boris.callEndpoint(endpoints.searchGroupsEndpoint, {
+      query: { q: 'row', cursor },
+    });
+    numbers.push(...page.items.map(({ name }) => Number(name)));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(numbers).toEqual(
+    Array.from({ length: 80 }, (_, index) => 400 - 5 * index).filter((number) => number % 50 !== 0),
+  );
+});
+
 test('a replaced invite link stops working, and its page escapes the name', async () => {
   const group = await createSampleGroup(anna, [], { name: '<b>Cooks</b>' });
   const pageUrl = `${server.url}/link/group/${group.code}`;
