@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { getAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
+import { getAccountEndpoint, updateAccountEndpoint } from '@tarelka/core/account/auth/endpoints';
 import {
   listBlockedEndpoint,
   setBlockEndpoint,
@@ -9,6 +9,7 @@ import {
   joinGroupEndpoint,
   listMessagesEndpoint,
   removeGroupMemberEndpoint,
+  updateGroupEndpoint,
 } from '@tarelka/core/community/groups/endpoints';
 import { removeMemberEndpoint } from '@tarelka/core/cooking/household/endpoints';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
@@ -72,6 +73,8 @@ test('nobody regains access that they lost after the backup', async () => {
   await addHouseholdMember(host, member);
   await host.saveRecords('recipes', [createSampleRecipe()], 'household');
   const group = await createSampleGroup(host, [member]);
+  const closedGroup = await createSampleGroup(host, [], { isPublic: true });
+  await host.callEndpoint(updateAccountEndpoint, { body: { aiConsent: true } });
   const messageId = await sendSampleMessage(host, group.id, 'Deleted');
   const memberDevice = await openDevice(member);
   const restoreBackup = createBackup();
@@ -82,6 +85,11 @@ test('nobody regains access that they lost after the backup', async () => {
   });
   await host.callEndpoint(deleteMessageEndpoint, { params: { id: messageId } });
   await host.callEndpoint(setBlockEndpoint, { params: member, body: { isBlocked: true } });
+  await host.callEndpoint(updateGroupEndpoint, {
+    params: closedGroup,
+    body: { name: 'Lunch club', description: '', iconId: 'salad', isPublic: false },
+  });
+  await host.callEndpoint(updateAccountEndpoint, { body: { aiConsent: false } });
   await leaver.callEndpoint(deleteAccountEndpoint, { body: {} });
   const hostDevice = await openDevice(host, (writer) =>
     writer.saveRecords('recipes', [createSampleRecipe()], 'household'),
@@ -97,8 +105,13 @@ test('nobody regains access that they lost after the backup', async () => {
   const restoredMember = await signInAndSync(restored, member, memberDevice);
   expect(await hostDevice.records.listRecords('recipes')).toHaveLength(2);
   expect(await memberDevice.records.listRecords('recipes')).toEqual([]);
-  for (const endpoint of [listMessagesEndpoint, joinGroupEndpoint])
-    await expect(restoredMember.callEndpoint(endpoint, { params: group })).rejects.toMatchObject({
+  expect(await restoredHost.getSessionUser()).toMatchObject({ aiConsent: false });
+  for (const [endpoint, params] of [
+    [listMessagesEndpoint, group],
+    [joinGroupEndpoint, group],
+    [joinGroupEndpoint, closedGroup],
+  ])
+    await expect(restoredMember.callEndpoint(endpoint, { params })).rejects.toMatchObject({
       status: 404,
     });
   expect((await restoredHost.callEndpoint(listMessagesEndpoint, { params: group })).items).toEqual(

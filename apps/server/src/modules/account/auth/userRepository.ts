@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AccountPatch } from '@tarelka/core/account/auth/endpoints';
 import { eq } from 'drizzle-orm';
-import type { Database, Transaction } from '../../../database/connection';
+import type { Transaction } from '../../../database/connection';
 import { appendJournalEntry, type JournalEntryType } from '../../platform/journal/journal';
 import { scopes, users } from '../../platform/sessions/tables';
 
@@ -69,11 +69,17 @@ export async function findOrCreateUser(
   return creation.id;
 }
 
+export const consentWithdrawalEntry: JournalEntryType<{ userId: string }> = {
+  name: 'consentWithdrawal',
+  replayEntry: (transaction, _context, { userId }) =>
+    updateUser(transaction, userId, { aiConsent: false }),
+};
+
 export async function updateUser(
-  database: Database,
+  transaction: Transaction,
   userId: string,
   patch: AccountPatch,
 ): Promise<void> {
   if (Object.keys(patch).length > 0)
-    await database.update(users).set(patch).where(eq(users.id, userId));
+    await transaction.update(users).set(patch).where(eq(users.id, userId));
 }

@@ -97,6 +97,8 @@ export async function updateGroup(
     .update(groups)
     .set({ ...settings, searchText: buildSearchText(settings) })
     .where(eq(groups.id, id));
+  if (isPublic && !settings.isPublic)
+    await appendJournalEntry(transaction, groupPrivacyEntry, { groupId: id });
   await publishGroupEvent(transaction, id, { topic: GROUP_TOPIC });
 }
 
@@ -235,6 +237,12 @@ export async function markMessagesRead(
 export const groupDeletionEntry: JournalEntryType<{ groupId: string }> = {
   name: 'groupDeletion',
   replayEntry: (transaction, _context, { groupId }) => deleteGroup(transaction, groupId),
+};
+
+export const groupPrivacyEntry: JournalEntryType<{ groupId: string }> = {
+  name: 'groupPrivacy',
+  replayEntry: (transaction, _context, { groupId }) =>
+    transaction.update(groups).set({ isPublic: false }).where(eq(groups.id, groupId)),
 };
 
 export const inviteResetEntry: JournalEntryType<{ groupId: string }> = {

@@ -3,6 +3,7 @@ import { readIsSuspended } from '../feed/permissions';
 import {
   groupDeletionEntry,
   groupDepartureEntry,
+  groupPrivacyEntry,
   inviteResetEntry,
   leaveAllGroups,
 } from './groupService';
@@ -29,6 +30,7 @@ export const groupsModule: ServerModule = {
   journalEntryTypes: [
     groupDeletionEntry,
     groupDepartureEntry,
+    groupPrivacyEntry,
     inviteResetEntry,
     messageDeletionEntry,
   ],

@@ -5,10 +5,12 @@ const EPOCH_CACHE_MS = 10_000;
 
 /**
  * A restored dump has another table OID or cluster identifier, and point-in-time recovery starts
- * another timeline. Only a disk snapshot keeps all three; it needs a `snapshot_restores` row.
+ * another timeline, which the checkpoint names only minutes after a promotion. Only a disk snapshot
+ * keeps all three; it needs a `snapshot_restores` row.
  */
 const selectEpoch = prepareQuery<{ epoch: string }>(`
-  select md5(concat_ws(':', (pg_control_system()).system_identifier, (pg_control_checkpoint()).timeline_id,
+  select md5(concat_ws(':', (pg_control_system()).system_identifier,
+    greatest((pg_control_checkpoint()).timeline_id, (pg_control_recovery()).min_recovery_end_timeline),
     to_regclass('scopes')::oid, (select extract(epoch from max(restored_at)) from snapshot_restores))) as epoch`);
 
 /** Returns a function that reads the sync epoch, which changes after a restore from backup. */
