@@ -1,22 +1,19 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MINUTE_MS } from '@tarelka/core/platform/common/clock';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { registerAuthentication } from './http/authentication';
+import { registerSchemaCompilers } from './http/compiledSchemas';
 import { registerConnectionDraining } from './http/connectionDraining';
 import { acceptEmptyBodies } from './http/emptyBodies';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerFanOutQueue } from './http/fanOutQueue';
 import { createMetrics } from './http/metrics';
 import { createLoggerOptions, registerRequestLog } from './http/requestLog';
-import { recoverFromRestore } from './modules/platform/journal/recovery';
+import { registerRecovery } from './modules/platform/journal/recovery';
 import { serverModules } from './modules/shell/moduleList/serverModules';
 import type { ServerContext, ServerServices } from './serverModule';
 
@@ -41,15 +38,16 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     logger: server.log,
     metrics: createMetrics(services.database),
   };
-  await recoverFromRestore(context);
   server.decorate('context', context);
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  registerSchemaCompilers(server);
 
-  await server.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Sessions are bearer tokens, never cookies, so any origin may call the API.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await server.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
@@ -66,6 +64,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerErrorHandlers(server);
   acceptEmptyBodies(server);
   registerFanOutQueue(server);
+  await registerRecovery(server);
   registerAuthentication(server);
   registerConnectionDraining(server);
   for (const serverModule of serverModules) await serverModule.registerRoutes?.(server, context);

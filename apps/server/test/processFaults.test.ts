@@ -1,5 +1,6 @@
 import { createTestTimeScript, getTestTime } from '@tarelka/dev-fakes/testTime';
 import { randomUUID } from 'node:crypto';
+import { getAiStatusEndpoint, IDEMPOTENCY_HEADER } from '@tarelka/core/account/ai/endpoints';
 import {
   getAccountEndpoint,
   requestCodeEndpoint,
@@ -9,6 +10,7 @@ import { getLocalDate } from '@tarelka/core/platform/common/dates';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { SAMPLE_PROFILE } from '@tarelka/dev-fakes/sampleRecords/profile';
 import { startMailInbox } from '@tarelka/dev-server/mailInbox';
+import { startMockModelServer } from '@tarelka/dev-server/mockModelServer';
 import { creditSamplePoints } from '@tarelka/dev-server/sampleRewards';
 import { startServerProcess } from '@tarelka/dev-server/serverProcess';
 import { startTestServer } from '@tarelka/dev-server/testServer';
@@ -113,6 +115,31 @@ test('a server killed during a push loses and duplicates nothing', async () => {
   await push.releaseLock();
   expect(await push.outcome).toBe('offline');
   await expectEntriesStoredOnce(push);
+});
+
+test('the retry of an AI call whose process was killed gets a result and is charged once', async () => {
+  const model = await startMockModelServer();
+  onTestFinished(() => model.close());
+  model.setResponses({ isStalled: true });
+  const serverProcess = await startDisposableProcess({ AI_BASE_URL: model.url, AI_MODEL: 'test' });
+  const user = await server.createUser({ aiConsent: true });
+  const parseMeal = ({ url }) =>
+    fetch(`${url}/ai/parse-meal`, {
+      method: 'POST',
+      headers: {
+        'content-type': 'application/json',
+        authorization: `Bearer ${user.token}`,
+        [IDEMPOTENCY_HEADER]: user.id,
+      },
+      body: JSON.stringify({ text: '2 eggs and 200 g zorblax', language: 'en' }),
+    });
+  const firstCall = Promise.allSettled([parseMeal(serverProcess)]);
+  await expect.poll(() => model.requests).toHaveLength(1);
+  await serverProcess.stop('SIGKILL');
+  expect(await firstCall).toMatchObject([{ status: 'rejected' }]);
+  expect((await (await parseMeal(processes[0])).json()).items).toHaveLength(1);
+  const api = createApiClient({ baseUrl: processes[0].url, token: user.token });
+  expect(await api.callEndpoint(getAiStatusEndpoint, {})).toMatchObject({ remainingCount: 4 });
 });
 
 test('losing every database connection during a push gives a retryable error', async () => {

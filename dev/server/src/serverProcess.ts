@@ -3,15 +3,13 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { resolveServerPath } from '@tarelka/server/paths';
 import type { Environment } from '@tarelka/server/settings';
+import manifest from '../../../package.json' with { type: 'json' };
 
+const PRODUCTION_FLAGS = manifest.scripts.start.match(/--(?!env-file)\S+/g) ?? [];
 const ENTRY_ARGUMENTS = {
   source: ['--import', 'tsx', resolveServerPath('src/main.ts')],
   /** Equals `npm start`, and requires `npm run build`. */
-  bundle: [
-    '--max-old-space-size=1024',
-    '--heap-growing-percent=50',
-    resolveServerPath('dist/main.js'),
-  ],
+  bundle: [...PRODUCTION_FLAGS, resolveServerPath('dist/main.js')],
   baseline: ['--import', 'tsx', fileURLToPath(new URL('./baselineServer.ts', import.meta.url))],
 };
 

@@ -1,8 +1,10 @@
 import type { IncomingMessage } from 'node:http';
+import { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { isTransientDatabaseError } from '../database/errors';
+import { BodyThrottle } from './bodyThrottle';
 
 const MAX_MESSAGE_LENGTH = 500;
 const DISCARD_TIMEOUT_MS = 10_000;
@@ -18,10 +20,17 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'unexpected', 'internal server error');
 }
 
+const discardThrottle = new BodyThrottle();
+
 /** Closing a connection with unread data resets it, and the client then never sees the response. */
 async function discardRequestBody(request: IncomingMessage): Promise<void> {
   const signal = AbortSignal.timeout(DISCARD_TIMEOUT_MS);
-  await finished(request.unpipe().resume(), { signal }).catch(() => undefined);
+  const sink = new Writable({
+    write: (chunk: Buffer, _encoding, done) =>
+      void discardThrottle.chargeChunk(chunk).then(() => done()),
+  });
+  request.unpipe().pipe(sink);
+  await finished(request, { signal }).catch(() => undefined);
 }
 
 /** Gives every failure the shape `{error: {code, message, parameters?}}`. */

@@ -6,6 +6,7 @@ import type {
 import { errorResponseSchema } from '@tarelka/core/platform/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { SessionUser } from '../modules/platform/sessions/sessionRepository';
+import type { SerializedJson } from './compiledSchemas';
 
 type HandlerInput<Definition extends Endpoint> = EndpointRequest<Definition> & {
   user: Definition['access'] extends 'public' ? null : SessionUser;
@@ -16,7 +17,9 @@ type HandlerInput<Definition extends Endpoint> = EndpointRequest<Definition> & {
 export function registerEndpoint<Definition extends Endpoint>(
   server: FastifyInstance,
   endpoint: Definition,
-  handleRequest: (input: HandlerInput<Definition>) => Promise<EndpointResponse<Definition>>,
+  handleRequest: (
+    input: HandlerInput<Definition>,
+  ) => Promise<EndpointResponse<Definition> | SerializedJson>,
 ): void {
   server.route({
     method: endpoint.method,

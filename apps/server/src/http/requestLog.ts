@@ -1,12 +1,21 @@
 import { SECOND_MS } from '@tarelka/core/platform/common/clock';
 import type { FastifyError, FastifyInstance, FastifyLoggerOptions } from 'fastify';
+import { destination } from 'pino';
 import { unwrapQueryError } from '../database/errors';
 import type { Settings } from '../settings';
+
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 100;
 
 /** Errors are logged without their attached properties, which hold query parameters and headers. */
 export function createLoggerOptions(settings: Settings): FastifyLoggerOptions {
   return {
     level: settings.LOG_LEVEL,
+    stream: destination({
+      sync: false,
+      minLength: LOG_BUFFER_BYTES,
+      periodicFlush: LOG_FLUSH_INTERVAL_MS,
+    }),
     serializers: {
       err: (error) => {
         const { name, message, code, stack = '' } = unwrapQueryError(error) as FastifyError;

@@ -1,5 +1,6 @@
 import { json } from 'node:stream/consumers';
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
+import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { BATCH_ROW_COUNT } from '../../../database/batches';
 import { runTransaction, runWithStartupLock } from '../../../database/connection';
@@ -38,15 +39,22 @@ async function readMissingEntries({
   return entries.sort((first, second) => first.time - second.time);
 }
 
-/** After a restore, replays the journal and ends every session. Must precede the first request. */
-export function recoverFromRestore(context: ServerContext): Promise<void> {
+/** Returns null when recovery has completed for the current epoch. */
+async function findUnrecoveredEpoch(context: ServerContext): Promise<string | null> {
+  const epoch = await createEpochReader(context)();
+  const [recovered] = await context.database.select().from(recoveredEpochs);
+  return recovered?.epoch === epoch ? null : epoch;
+}
+
+/** After a restore, replays the journal and ends every session. */
+async function recoverFromRestore(context: ServerContext): Promise<void> {
   const { database, logger } = context;
-  return runWithStartupLock(database.$client, async () => {
-    const epoch = await createEpochReader(context)();
-    const [recovered] = await database.select().from(recoveredEpochs);
-    if (recovered?.epoch === epoch) return;
+  if (!(await findUnrecoveredEpoch(context))) return;
+  await runWithStartupLock(database.$client, async () => {
+    const epoch = await findUnrecoveredEpoch(context);
+    if (!epoch) return;
     const entries = await readMissingEntries(context);
-    if (recovered || entries.length > 0) {
+    if (entries.length > 0 || (await database.$count(recoveredEpochs)) > 0) {
       logger.warn({ entryCount: entries.length }, 'database was restored; replaying the journal');
       await database.$client.query('truncate sessions');
     }
@@ -58,5 +66,25 @@ export function recoverFromRestore(context: ServerContext): Promise<void> {
       await transaction.delete(recoveredEpochs);
       await transaction.insert(recoveredEpochs).values({ epoch });
     });
+  });
+}
+
+/**
+ * Recovers now, and again before the first request after a pool connection has closed, because a
+ * failover replaces the database under a running server.
+ */
+export async function registerRecovery(server: FastifyInstance): Promise<void> {
+  let recovery = recoverFromRestore(server.context);
+  await recovery;
+  let isCheckDue = false;
+  const scheduleCheck = (): void => void (isCheckDue = true);
+  server.context.database.$client.on('remove', scheduleCheck);
+  server.addHook('onRequest', () => {
+    if (isCheckDue) {
+      isCheckDue = false;
+      recovery = Promise.allSettled([recovery]).then(() => recoverFromRestore(server.context));
+      recovery.catch(scheduleCheck);
+    }
+    return recovery;
   });
 }

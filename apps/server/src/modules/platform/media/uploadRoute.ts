@@ -6,6 +6,7 @@ import { uploadMediaEndpoint } from '@tarelka/core/platform/media/endpoints';
 import { MAX_MEDIA_BYTES } from '@tarelka/core/platform/media/limits';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { BodyThrottle } from '../../../http/bodyThrottle';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { FairQueue } from '../workers/FairQueue';
@@ -29,6 +30,7 @@ const mediaIdSchema = z.uuid().default(randomUUID);
 async function receiveUpload(request: FastifyRequest, file: TemporaryFile): Promise<string> {
   let idField: unknown;
   let hasFile = false;
+  const throttle = new BodyThrottle();
   const stallTimer = setTimeout(() => request.raw.destroy(), STALL_TIMEOUT_MS);
   try {
     for await (const part of request.parts()) {
@@ -36,6 +38,7 @@ async function receiveUpload(request: FastifyRequest, file: TemporaryFile): Prom
         for await (const chunk of part.file) {
           stallTimer.refresh();
           await file.writeBytes(chunk as Buffer);
+          await throttle.chargeChunk(chunk as Buffer);
         }
         hasFile = true;
       } else if (part.fieldname === 'id') idField = part.value;

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@tarelka/core/platform/common/clock';
+import { groupBy } from '@tarelka/core/platform/common/collections';
 import {
   SESSION_IDLE_DAY_COUNT,
   SESSIONS_TOPIC,
@@ -7,7 +8,8 @@ import {
 } from '@tarelka/core/platform/sessions/endpoints';
 import { and, desc, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 import { BATCH_ROW_COUNT } from '../../../database/batches';
-import type { Database, Transaction } from '../../../database/connection';
+import { defineCoalescedQuery } from '../../../database/coalescedQuery';
+import type { Database, DatabasePool, Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import { publishLiveEvent } from '../live/publisher';
 import { deletedAccountSessions, sessions, type users } from './tables';
@@ -27,23 +29,31 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
-const selectSessionUser = prepareQuery<SessionUser & { idleMs: number }>(`
+const selectSessionUsers = prepareQuery<SessionUser & { lastUsedAtMs: number }>(`
   select u.id, u.email, u.name, u.role, u.points, u.premium_until as "premiumUntil",
     u.household_id as "householdId", u.time_zone as "timeZone", u.terms_accepted as "termsAccepted",
     u.ai_consent as "aiConsent", s.token_hash as "tokenHash",
     (select change_events is not null from scopes where id = u.id) as "hasChangeEvents",
-    $2 - 1000 * date_part('epoch', s.last_used_at) as "idleMs"
-  from sessions s join users u on u.id = s.user_id where s.token_hash = $1`);
+    1000 * date_part('epoch', s.last_used_at) as "lastUsedAtMs"
+  from json_array_elements_text($1) hash,
+    lateral (select * from sessions where token_hash = hash limit 1) s,
+    lateral (select * from users where id = s.user_id limit 1) u`);
+
+const loadSessionUser = defineCoalescedQuery(async (database, hashes: string[]) => {
+  const rows = await selectSessionUsers(database, [JSON.stringify(hashes)]);
+  const rowsByHash = groupBy(rows, ({ tokenHash }) => tokenHash);
+  return hashes.map((hash) => rowsByHash.get(hash)?.pop());
+});
 
 /** Returns the user of an unexpired session, and records its use. */
 export async function findSessionUser(
-  database: Database,
+  database: DatabasePool,
   token: string,
   timeMs: number,
 ): Promise<SessionUser | null> {
-  const [row] = await selectSessionUser(database, [hashToken(token), timeMs]);
-  if (!row || row.idleMs >= IDLE_TIMEOUT_MS) return null;
-  if (row.idleMs >= LAST_USE_RESOLUTION_MS)
+  const row = await loadSessionUser(database, hashToken(token));
+  if (!row || timeMs - row.lastUsedAtMs >= IDLE_TIMEOUT_MS) return null;
+  if (timeMs - row.lastUsedAtMs >= LAST_USE_RESOLUTION_MS)
     await database
       .update(sessions)
       .set({ lastUsedAt: new Date(timeMs) })

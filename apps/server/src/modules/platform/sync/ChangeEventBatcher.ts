@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@tarelka/core/platform/common/collections';
 import type { ServerContext } from '../../../serverModule';
-import { flushChangeEvents } from './changeEvents';
+import { flushEventBatch } from './changeEvents';
 
 const FLUSH_DELAY_MS = 500;
 /** A batch holds the scope locks of its users. */
@@ -28,7 +28,7 @@ export class ChangeEventBatcher {
     return (this.lastFlush = this.lastFlush.then(async () => {
       const batches = splitIntoChunks([...this.userIds], BATCH_USER_COUNT);
       this.userIds.clear();
-      for (const batch of batches) await flushChangeEvents(this.context, batch);
+      for (const batch of batches) await flushEventBatch(this.context, batch);
     }));
   }
 }

@@ -3,7 +3,7 @@ import { runTransaction, type Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import type { ChangeConsumer, RecordChange, ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
-import { lockScopes } from './scopeRepository';
+import { lockAvailableScopes, lockScopes } from './scopeRepository';
 
 interface EventRow {
   userId: string;
@@ -55,21 +55,41 @@ export async function consumeChangeEvents(
   }
 }
 
-/** Consumes the stored events of `userIds`. After a failure they remain. */
-export async function flushChangeEvents(
+/** Consumes the stored events of the users whose scopes `lockUsers` locks. After a failure they remain. */
+async function flushEvents(
   context: ServerContext,
-  userIds: readonly string[],
-): Promise<void> {
+  lockUsers: (transaction: Transaction) => Promise<string[]>,
+): Promise<string[]> {
   try {
-    await runTransaction(
+    return await runTransaction(
       context.database,
       async (transaction) => {
-        await lockScopes(transaction, userIds);
+        const userIds = await lockUsers(transaction);
         await consumeChangeEvents(transaction, context, userIds);
+        return userIds;
       },
       { reusesPlans: true },
     );
   } catch (error) {
     context.logger.error({ err: error }, 'consuming change events failed');
+    return [];
   }
+}
+
+export async function flushUserEvents(context: ServerContext, userId: string): Promise<void> {
+  await flushEvents(context, async (transaction) => [
+    ...(await lockScopes(transaction, [userId])).keys(),
+  ]);
+}
+
+/** Shares one transaction. A locked scope or a failure moves a user to a transaction of their own. */
+export async function flushEventBatch(
+  context: ServerContext,
+  userIds: readonly string[],
+): Promise<void> {
+  const flushedIds = await flushEvents(context, async (transaction) =>
+    (await lockAvailableScopes(transaction, [userIds])).map(({ id }) => id),
+  );
+  for (const userId of userIds)
+    if (!flushedIds.includes(userId)) await flushUserEvents(context, userId);
 }

@@ -4,6 +4,7 @@ import type { Change, Rejection } from '@tarelka/core/platform/sync/protocol';
 import type { SyncRegistry } from '@tarelka/core/platform/sync/registry';
 import { timestampSchema } from '@tarelka/core/platform/sync/timestamp';
 import { z } from 'zod';
+import { getCompiledSchema } from '../../../http/compiledSchemas';
 import type { TableRecordKey } from './RecordBatch';
 import type { Scope } from './scopeRepository';
 
@@ -51,10 +52,10 @@ export function validateChange(
       };
     }
   }
-  const metadata = metadataSchema.safeParse(change);
+  const metadata = getCompiledSchema(metadataSchema).safeParse(change);
   if (!metadata.success)
     return { code: 'invalid_record', message: formatValidationError(metadata.error) };
-  const values = definition.storedSchema.safeParse(change.values);
+  const values = getCompiledSchema(definition.storedSchema).safeParse(change.values);
   // A device may know a tombstone only in its erased form.
   if (!values.success && change.values?.deleted !== true)
     return { code: 'invalid_record', message: formatValidationError(values.error) };

@@ -1,15 +1,64 @@
+import { groupBy } from '@tarelka/core/platform/common/collections';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import type { Change, PushResult } from '@tarelka/core/platform/sync/protocol';
 import { MIN_TIMESTAMP } from '@tarelka/core/platform/sync/timestamp';
 import { isFutureTimestamp } from '@tarelka/core/platform/sync/timestampCap';
+import { defineCoalescedQuery } from '../../../database/coalescedQuery';
+import type { DatabasePool } from '../../../database/connection';
 import { isDataError } from '../../../database/errors';
 import type { RecordChange, ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { createChangeEvents } from './changeEvents';
 import type { ChangeEventBatcher } from './ChangeEventBatcher';
 import { isValidChange, validateChange, type ValidChange } from './changeValidation';
-import { computePushCost, countQuotaBytes, getPushHour } from './pushLimits';
-import { getRecordQueries } from './recordQueries';
+import { computePushCost, countBytes, getPushHour } from './pushLimits';
+import { getRecordQueries, type RecordQueries } from './recordQueries';
+
+/** A larger push gets a statement of its own, so that it delays no other. */
+const MAX_COALESCED_BYTE_COUNT = 32_000;
+
+interface PushSummary {
+  scopeId: string;
+  rowCount: number;
+  byteCount: number;
+  cost: number;
+  hour: number;
+  events: object[] | null;
+}
+
+interface Insertion {
+  queries: RecordQueries;
+  summary: PushSummary;
+  rows: object[];
+}
+
+/** Runs one statement per table, for at most one insertion per scope. Returns which were stored. */
+async function storeInsertions(
+  database: DatabasePool,
+  insertions: readonly Insertion[],
+): Promise<boolean[]> {
+  const insertionsByScopeId = new Map(insertions.map((item) => [item.summary.scopeId, item]));
+  const storedInsertions = new Set<Insertion | undefined>();
+  for (const [queries, batch] of groupBy(
+    [...insertionsByScopeId.values()],
+    (item) => item.queries,
+  )) {
+    const [result] = await queries
+      .insertNewRows(database, [
+        JSON.stringify(batch.map(({ summary }) => summary)),
+        JSON.stringify(batch.flatMap(({ rows }) => rows)),
+      ])
+      .catch((error: unknown) => {
+        if (isDataError(error)) return [];
+        throw error;
+      });
+    for (const scopeId of result?.scopeIds ?? [])
+      storedInsertions.add(insertionsByScopeId.get(scopeId));
+  }
+  return insertions.map((insertion) => storedInsertions.has(insertion));
+}
+
+const storeCoalescedInsertion = defineCoalescedQuery(storeInsertions);
 
 /** True for a record that was written once, by a device whose clock is not ahead. */
 function isFirstWrite({ values, timestamps }: ValidChange, timeMs: number): boolean {
@@ -24,8 +73,8 @@ function isFirstWrite({ values, timestamps }: ValidChange, timeMs: number): bool
 }
 
 /**
- * Stores the usual push, new records of one personal table, in one statement. For any other push it
- * stores nothing and resolves to null.
+ * Stores the usual push, new records of one personal table, in one statement that concurrent pushes
+ * share. For any other push it stores nothing and resolves to null.
  */
 export async function insertNewRecords(
   context: ServerContext,
@@ -63,21 +112,21 @@ export async function insertNewRecords(
     timestamps,
     version: index + 1,
   }));
-  const updatedScopes = await getRecordQueries(context, table)
-    .insertNewRows(database, [
-      user.id,
-      JSON.stringify(rows),
-      rows.length,
-      sumBy(records, countQuotaBytes),
-      computePushCost(records),
-      getPushHour(timeMs),
-      events && JSON.stringify([events]),
-    ])
-    .catch((error: unknown) => {
-      if (isDataError(error)) return [];
-      throw error;
-    });
-  if (updatedScopes.length === 0) return null;
+  const byteCount = sumBy(records, countBytes);
+  const summary = {
+    scopeId: user.id,
+    rowCount: rows.length,
+    byteCount,
+    cost: computePushCost(rows.length, byteCount),
+    hour: getPushHour(timeMs),
+    events: events && [events],
+  };
+  const insertion = { queries: getRecordQueries(context, table), summary, rows };
+  const isStored =
+    byteCount > MAX_COALESCED_BYTE_COUNT
+      ? (await storeInsertions(database, [insertion]))[0]
+      : await storeCoalescedInsertion(database, insertion);
+  if (!isStored) return null;
   if (events) eventBatcher.addUser(user.id);
   return records.map(({ scopeId, id, values, timestamps }) => ({
     status: 'accepted',

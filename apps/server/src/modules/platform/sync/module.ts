@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { authenticateRequest } from '../../../http/authentication';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { ServerModule } from '../../../serverModule';
-import { flushChangeEvents } from './changeEvents';
+import { flushUserEvents } from './changeEvents';
 import { ChangeEventBatcher } from './ChangeEventBatcher';
 import { createEpochReader } from './epoch';
 import { eraseExpiredTombstones } from './erasedRecords';
@@ -34,7 +34,7 @@ function assertClientVersion(clientVersion: number, minVersion: number): void {
 /** Lets every request but a push or pull see what derives from the caller's earlier pushes. */
 async function flushOwnEvents(request: FastifyRequest): Promise<void> {
   if (!request.user?.hasChangeEvents || SYNC_PATHS.includes(request.url)) return;
-  await flushChangeEvents(request.server.context, [request.user.id]);
+  await flushUserEvents(request.server.context, request.user.id);
   await authenticateRequest(request);
 }
 

@@ -4,15 +4,17 @@ import {
   type Cursors,
   type PullRequest,
   type PullResponse,
-  type SyncRecord,
 } from '@tarelka/core/platform/sync/protocol';
 import type { SyncRegistry, TableName } from '@tarelka/core/platform/sync/registry';
+import { SerializedJson } from '../../../http/compiledSchemas';
 import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { getRecordQueries } from './recordQueries';
-import { listScopes, type Scope } from './scopeRepository';
+import { findScope, type Scope } from './scopeRepository';
 
-type Page = Pick<PullResponse, 'records' | 'cursors' | 'hasMore'>;
+interface Page extends Pick<PullResponse, 'cursors' | 'hasMore'> {
+  records: { json: string }[];
+}
 
 function listHistoryTables({ tables, tableNames }: SyncRegistry): TableName[] {
   return tableNames.filter((table) => tables[table].isHistory);
@@ -28,7 +30,7 @@ async function readPage(
   scopes: readonly Scope[],
   requestCursors: Cursors,
 ): Promise<Page> {
-  const records: SyncRecord[] = [];
+  const records: Page['records'] = [];
   const positions = scopes.map((scope) => ({ scope, versions: { ...requestCursors[scope.id] } }));
   const cursors = Object.fromEntries(positions.map(({ scope, versions }) => [scope.id, versions]));
   let remainingBytes = PULL_PAGE_BYTES;
@@ -56,8 +58,8 @@ async function readRecentHistory(
   context: ServerContext,
   scopes: readonly Scope[],
   recentDate: string,
-): Promise<SyncRecord[]> {
-  const records: SyncRecord[] = [];
+): Promise<Page['records']> {
+  const records: Page['records'] = [];
   for (const scope of scopes) {
     for (const table of listHistoryTables(context.syncRegistry).filter(
       (name) => scope.tableVersions[name],
@@ -85,22 +87,27 @@ export async function pullChanges(
   user: SessionUser,
   request: PullRequest,
   epoch: string,
-): Promise<PullResponse> {
-  const scopes = await listScopes(context.database, [user.id, user.householdId]);
+): Promise<SerializedJson> {
+  const scopes = (
+    await Promise.all([user.id, user.householdId].map((id) => findScope(context.database, id)))
+  ).filter((scope) => scope !== undefined);
   const isResetRequired =
     (request.epoch ?? epoch) !== epoch ||
     scopes.some((scope) => isCursorAhead(context, scope, request.cursors));
-  const page: Page = isResetRequired
+  const { records, ...page }: Page = isResetRequired
     ? { records: [], cursors: {}, hasMore: true }
     : await readPage(context, scopes, request.cursors);
   if (request.recentDate && page.hasMore && !isResetRequired) {
-    page.records.push(...(await readRecentHistory(context, scopes, request.recentDate)));
+    records.push(...(await readRecentHistory(context, scopes, request.recentDate)));
   }
-  return {
+  const metadata: Omit<PullResponse, 'records'> = {
     ...page,
     epoch,
     isResetRequired,
     serverTimeMs: context.clock.getTime(),
     scopeIds: { user: user.id, household: user.householdId },
   };
+  return new SerializedJson(
+    `{"records":[${records.map(({ json }) => json).join()}],${JSON.stringify(metadata).slice(1)}`,
+  );
 }

@@ -1,6 +1,5 @@
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { HOUR_MS } from '@tarelka/core/platform/common/clock';
-import { sumBy } from '@tarelka/core/platform/common/numbers';
 import type { FieldState } from '@tarelka/core/platform/sync/merge';
 import type { Rejection } from '@tarelka/core/platform/sync/protocol';
 import type { Scope } from './scopeRepository';
@@ -12,7 +11,7 @@ export const MAX_HOURLY_PUSH_COST = 500_000;
 const MIN_PUSH_COST = 25;
 const BYTES_PER_COST_UNIT = 1000;
 
-function countBytes({ values }: FieldState): number {
+export function countBytes({ values }: FieldState): number {
   return Buffer.byteLength(JSON.stringify(values));
 }
 
@@ -21,12 +20,8 @@ export function countQuotaBytes(record: FieldState | undefined): number {
   return !record || record.values.deleted ? 0 : countBytes(record);
 }
 
-export function computePushCost(changes: readonly FieldState[]): number {
-  return Math.max(
-    MIN_PUSH_COST,
-    changes.length,
-    Math.ceil(sumBy(changes, countBytes) / BYTES_PER_COST_UNIT),
-  );
+export function computePushCost(recordCount: number, byteCount: number): number {
+  return Math.max(MIN_PUSH_COST, recordCount, Math.ceil(byteCount / BYTES_PER_COST_UNIT));
 }
 
 export function getPushHour(timeMs: number): number {

@@ -1,3 +1,4 @@
+import { sumBy } from '@tarelka/core/platform/common/numbers';
 import type { Change, PushResult } from '@tarelka/core/platform/sync/protocol';
 import { runTransaction, type Transaction } from '../../../database/connection';
 import { isDataError } from '../../../database/errors';
@@ -5,7 +6,7 @@ import type { ServerContext } from '../../../serverModule';
 import type { SessionUser } from '../sessions/sessionRepository';
 import { applyChange } from './applyChange';
 import { isValidChange, validateChange, type ValidChange } from './changeValidation';
-import { chargePushCost, computePushCost } from './pushLimits';
+import { chargePushCost, computePushCost, countBytes } from './pushLimits';
 import { RecordBatch } from './RecordBatch';
 import { listMemberIds, lockScopes, savePushCost, type Scope } from './scopeRepository';
 import { resolveTimestampCaps } from './timestampCaps';
@@ -72,8 +73,8 @@ async function applyChanges(
   const validChanges = validatedChanges.filter(isValidChange);
   const chargedScope = scopes.get(validChanges[0]?.scopeId ?? '');
   const initialVersion = chargedScope?.version;
-  if (chargedScope)
-    chargePushCost(chargedScope, computePushCost(validChanges), context.clock.getTime());
+  const cost = computePushCost(validChanges.length, sumBy(validChanges, countBytes));
+  if (chargedScope) chargePushCost(chargedScope, cost, context.clock.getTime());
 
   const allTimestamps = validChanges.flatMap((change) => Object.values(change.timestamps));
   const caps = await resolveTimestampCaps(

@@ -8,26 +8,30 @@ import type { ServerContext } from '../../../serverModule';
 import { LIVE_CHANNEL } from '../live/publisher';
 import { MAX_BYTE_COUNT, MAX_HOURLY_PUSH_COST, MAX_RECORD_COUNT } from './pushLimits';
 
-export type VersionedRecord = SyncRecord & { version: number };
+type VersionedRecord = SyncRecord & { version: number };
 
-interface RecordQueries {
+/** A `SyncRecord` as JSON text, which a pull sends without parsing it. */
+const RECORD_JSON = `(select row_to_json(record)::text
+  from (select "table", "scopeId", id, "authorId", "values", timestamps) record) as json`;
+
+export interface RecordQueries {
   /** Parameters: scope ids and record ids, pairwise. */
   selectByKeys: PreparedQuery<VersionedRecord>;
   /** Parameters: scope id, exclusive lower version, row limit, and a byte limit that the last row may cross. */
-  selectAfterVersion: PreparedQuery<VersionedRecord & { cumulativeBytes: number }>;
+  selectAfterVersion: PreparedQuery<{ json: string; version: number; cumulativeBytes: number }>;
   /** History tables only. Parameters: scope id, inclusive lower date, row limit. */
-  selectFromDate: PreparedQuery<VersionedRecord>;
+  selectFromDate: PreparedQuery<{ json: string }>;
   /** Parameter: scope id. Excludes tombstones. */
   selectByScope: PreparedQuery<VersionedRecord>;
   /** Parameter: JSON array of flat rows keyed by field name. */
   upsertRows: PreparedQuery<object>;
   /**
-   * Inserts rows into a user's scope with their change events. Returns no row and writes nothing if
-   * an id exists, a timestamp has a replacement or a limit would be exceeded. Parameters: user id,
-   * JSON rows with versions from 1, row count, byte count, push cost, push hour and a JSON array of
-   * the events.
+   * Inserts rows into the scopes of users with their change events, and returns the ids of these
+   * scopes. Skips a scope if it is locked, an id exists, a timestamp has a replacement or a limit
+   * would be exceeded. Parameters: a JSON array of one `PushSummary` per scope, and JSON rows with
+   * versions from 1 in each scope.
    */
-  insertNewRows: PreparedQuery<object>;
+  insertNewRows: PreparedQuery<{ scopeIds: string[] }>;
   /** Parameters: exclusive upper timestamp of the deletion, row limit. */
   selectExpiredTombstones: PreparedQuery<RecordKey>;
   /** Parameters: exclusive upper timestamp of the deletion, scope ids, record ids. */
@@ -80,7 +84,7 @@ function buildRecordQueries(
         lateral (${selection} where scope_id = key_scope_id and id = key_id
           union all ${erasedSelection} and scope_id = key_scope_id and id = key_id limit 1) found`),
     selectAfterVersion: prepareQuery(`
-      select * from (
+      select ${RECORD_JSON}, version, "cumulativeBytes" from (
         select *, (sum(octet_length("values"::text)) over (order by version))::float8 as "cumulativeBytes"
         from (
           (${selection} where scope_id = $1 and version > $2 order by stored.version limit $3)
@@ -88,7 +92,7 @@ function buildRecordQueries(
           order by version limit $3) page
       ) sized where "cumulativeBytes" - octet_length("values"::text) < $4 order by version`),
     selectFromDate: prepareQuery(
-      `${selection} where scope_id = $1 and date >= $2 order by date desc limit $3`,
+      `select ${RECORD_JSON} from (${selection} where scope_id = $1 and date >= $2 order by date desc limit $3) page`,
     ),
     selectByScope: prepareQuery(
       `${selection} where scope_id = $1 and not deleted order by stored.version`,
@@ -99,25 +103,36 @@ function buildRecordQueries(
       on conflict (id, scope_id) do update set ${joinColumns(updatedFields, ({ name }) => `"${name}" = excluded."${name}"`)}`),
     insertNewRows: prepareQuery(`
       with incoming as (select * from jsonb_to_recordset($2) as incoming(${incomingColumns})),
-      scope as (
-        update scopes set version = version + $3::int, record_count = record_count + $3, byte_count = byte_count + $4,
-          table_versions = table_versions || jsonb_build_object('${tableName}', version + $3),
-          push_cost = case push_hour when $6 then push_cost else 0 end + $5, push_hour = $6,
-          change_events = coalesce(change_events || $7::jsonb, $7, change_events)
-        where id = $1 and record_count + $3 <= ${MAX_RECORD_COUNT} and byte_count + $4 <= ${MAX_BYTE_COUNT}
-          and (push_hour <> $6 or push_cost + $5 <= ${MAX_HOURLY_PUSH_COST})
-          and not exists (select from incoming, lateral (
-            select from ${sqlName} where id = incoming.id and scope_id = incoming."scopeId"
-            union all select from erased_records where id = incoming.id and scope_id = incoming."scopeId"
-            union all select from capped_timestamps where user_id = $1 and original = incoming.timestamps ->> 'deleted'
-            limit 1) found)
-        returning version
+      conflicts as (
+        select "scopeId" from incoming, lateral (
+          select from ${sqlName} where id = incoming.id and scope_id = "scopeId"
+          union all select from erased_records where id = incoming.id and scope_id = "scopeId"
+          union all select from capped_timestamps where user_id = "scopeId" and original = incoming.timestamps ->> 'deleted'
+          limit 1) found
+      ), pushes as (
+        select push.* from json_to_recordset($1)
+            as push("scopeId" uuid, "rowCount" int, "byteCount" int, cost int, hour int, events jsonb),
+          lateral (select from scopes where id = "scopeId" for no key update skip locked) unlocked
+        where "scopeId" <> all(array(table conflicts))
+      ), scope as (
+        update scopes set version = version + "rowCount", record_count = record_count + "rowCount",
+          byte_count = byte_count + "byteCount",
+          table_versions = table_versions || jsonb_build_object('${tableName}', version + "rowCount"),
+          push_cost = case push_hour when hour then push_cost else 0 end + cost, push_hour = hour,
+          change_events = coalesce(change_events || events, events, change_events)
+        from pushes
+        where id = any(array(select "scopeId" from pushes)) and id = "scopeId"
+          and record_count + "rowCount" <= ${MAX_RECORD_COUNT} and byte_count + "byteCount" <= ${MAX_BYTE_COUNT}
+          and (push_hour <> hour or push_cost + cost <= ${MAX_HOURLY_PUSH_COST})
+        returning id, version - "rowCount" as base_version
       ), inserted as (
         insert into ${sqlName} (${insertedColumns})
-        select ${joinColumns(insertedFields, (_, field) => `incoming."${field}"${field === 'version' ? ' + scope.version - $3' : ''}`)}
-        from incoming, scope
+        select ${joinColumns(insertedFields, (_, field) => `incoming."${field}"${field === 'version' ? ' + base_version' : ''}`)}
+        from incoming join scope on scope.id = incoming."scopeId"
       )
-      select pg_notify('${LIVE_CHANNEL}', '{"userIds": ["' || $1 || '"], "event": {"topic": "${SYNC_TOPIC}"}}') from scope`),
+      select json_agg(id) as "scopeIds", pg_notify('${LIVE_CHANNEL}',
+        json_build_object('userIds', json_agg(id), 'event', json_build_object('topic', '${SYNC_TOPIC}'))::text)
+      from scope having count(*) > 0`),
     selectExpiredTombstones: prepareQuery(
       `select scope_id as "scopeId", id from ${sqlName} where ${isExpiredTombstone} limit $2`,
     ),

@@ -1,5 +1,6 @@
 import { SYNC_TOPIC } from '@tarelka/core/platform/api/live';
 import type { ScopeKind } from '@tarelka/core/platform/sync/tableDefinition';
+import { defineCoalescedQuery } from '../../../database/coalescedQuery';
 import type { Database, Transaction } from '../../../database/connection';
 import { prepareQuery } from '../../../database/preparedQuery';
 import { LIVE_CHANNEL } from '../live/publisher';
@@ -17,10 +18,11 @@ export interface Scope {
 
 const SCOPE_SELECTION = `select id, kind, version::float8, table_versions as "tableVersions",
   record_count as "recordCount", byte_count::float8 as "byteCount", push_cost as "pushCost", push_hour as "pushHour"
-  from scopes where id = any($1)`;
-const selectScopes = prepareQuery<Scope>(SCOPE_SELECTION);
+  from scopes`;
+const selectScopes = prepareQuery<Scope>(`select found.* from json_array_elements_text($1) scope_id,
+  lateral (${SCOPE_SELECTION} where id = scope_id::uuid limit 1) found`);
 const selectScopesForUpdate = prepareQuery<Scope>(
-  `${SCOPE_SELECTION} order by id for no key update`,
+  `${SCOPE_SELECTION} where id = any($1) order by id for no key update`,
 );
 const selectMemberIds = prepareQuery<{ id: string }>(
   'select id from users where household_id = $1',
@@ -36,9 +38,15 @@ const updateVersions = prepareQuery(`
     'userIds', case kind when 'user' then array[id] else array(select u.id from users u where u.household_id = $1) end,
     'event', json_build_object('topic', '${SYNC_TOPIC}'))::text)`);
 
-export function listScopes(database: Database, scopeIds: readonly string[]): Promise<Scope[]> {
-  return selectScopes(database, [scopeIds]);
-}
+export const findScope = defineCoalescedQuery(async (database, scopeIds: string[]) => {
+  const scopes = await selectScopes(database, [JSON.stringify(scopeIds)]);
+  return scopeIds.map((scopeId) => scopes.find(({ id }) => id === scopeId));
+});
+
+/** Locks those of the scopes with the ids in `$1` that no other transaction has locked. */
+export const lockAvailableScopes = prepareQuery<{ id: string }>(
+  'select id from scopes where id = any($1) for no key update skip locked',
+);
 
 /** Locks in id order, so a transaction that needs several scopes must lock them in one call. */
 export async function lockScopes(
