@@ -29,6 +29,7 @@ defineScreenTour('account', async ({ server, openApp, t, auditScreen }) => {
   await page.getByRole('radio', { name: t('onboarding:activity.light.label') }).click();
   await auditStep('activity');
   await page.getByRole('radio', { name: t('onboarding:goal.lose.label') }).click();
+  await getField(page, t('targets:plan.weight')).fill('140');
   await auditStep('goal');
   await auditScreen(page, 'summary');
   await getButton(page, t('onboarding:start')).click();

@@ -58,6 +58,7 @@ test('onboarding takes a goal weight, and the targets form follows a removed ove
   await getButton(page, 'Back').click();
   await getField(page, 'Goal weight').fill('60');
   await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'goal weight around February 17, 2027')).toBeVisible();
   await getButton(page, 'Start tracking').click();
   await expect(page.getByTestId('goal-card')).toContainText('10 kg to your goal of 60 kg');
 

@@ -10,7 +10,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** Uses the theme's brighter fill color, for a solid glyph. */
+  /** Uses the theme's brighter fill color, for a glyph that only decorates its label. */
   isFill?: boolean;
 }
 
@@ -24,7 +24,7 @@ export function IconTile({ name, size = 36, color = 'accent' }: IconProps): Reac
   const { tints } = useTheme();
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: tints[color] }]}>
-      <Icon name={name} size={Math.round(size * 0.55)} color={color} />
+      <Icon name={name} size={Math.round(size * 0.55)} color={color} isFill />
     </View>
   );
 }

@@ -64,3 +64,13 @@ export function createCopyRows(
     isRemoved: exclusions.some(({ certain }) => certain.includes(entry)),
   }));
 }
+
+/** Gives a row without a meal that of the copy before it: "same breakfast as yesterday plus a banana". */
+export function applyCopiedMeals(rows: readonly ReviewRow[]): ReviewRow[] {
+  let copyMeal: ReviewRow['meal'];
+  return rows.map((row) => {
+    if (row.kind === 'food' || !row.copiedSection) return { ...row, meal: row.meal ?? copyMeal };
+    copyMeal = row.meal;
+    return row;
+  });
+}

@@ -84,6 +84,13 @@ test('stated macros that exceed the stated energy are marked', () => {
   expect(parseRows('10 kcal 300g protein')).toMatchObject([{ kind: 'draft', needsReview: true }]);
 });
 
+test.each(['same dinner as yesterday plus a banana', 'ужин как вчера и банан'])(
+  '"%s" is one meal',
+  (text) => {
+    expect(listLoggedEntries(text)).toMatchObject([{ meal: 'dinner' }, { meal: 'dinner' }]);
+  },
+);
+
 test('a meal is never copied onto itself', () => {
   expect(
     listLoggedEntries('same as yesterday', { date: '2026-06-11', meal: 'lunch' }),

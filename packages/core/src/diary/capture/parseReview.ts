@@ -10,7 +10,7 @@ import type {
 } from '../../food/parsing/parserTypes';
 import { createPhraseKey } from '../../food/parsing/phraseKey';
 import { findQuickEntryWarning } from '../entries/quickEntryChecks';
-import { createCopyRows, type CopyContext } from './copyRows';
+import { applyCopiedMeals, createCopyRows, type CopyContext } from './copyRows';
 import { createPhraseName, createQuickDraft, type ReviewRow } from './reviewRows';
 
 const ARTICLE_PATTERN = /^an?\s+(.+)/i;
@@ -145,5 +145,8 @@ export function parseReview(text: string, context: ReviewContext): ParsedReview 
     ...meal.quickItems.map(createQuickRow),
     ...meal.copies.flatMap((request) => createCopyRows(request, meal.skipped, context)),
   ];
-  return { rows: createParsedRows(text, meal, context, draftRows), skipped: meal.skipped };
+  return {
+    rows: applyCopiedMeals(createParsedRows(text, meal, context, draftRows)),
+    skipped: meal.skipped,
+  };
 }

@@ -28,6 +28,21 @@ test('an untracked nutrient is reported only over its reference maximum', () => 
   ]);
 });
 
+test('cholesterol is reported only when it is tracked', () => {
+  const entries = [createEntry('egg', 100)];
+  expect(buildReports(entries)).toEqual([]);
+  expect(
+    buildReports(entries, [{ nutrient: 'cholesterol', kind: 'maximum', amount: null }]),
+  ).toMatchObject([{ isExceeded: true }]);
+});
+
+test('a fiber total keeps the decimal that its sources show', () => {
+  const entries = [3.5, 2.9].map((fiber) => createQuickEntry('2026-03-01', { kcal: 100, fiber }));
+  expect(buildReports(entries, [{ nutrient: 'fiber', kind: 'minimum', amount: 22 }])).toMatchObject(
+    [{ amount: 6.4, difference: -15.6 }],
+  );
+});
+
 test('a minimum uses the own value and names the food without data', () => {
   const entries = [
     createEntry('orange', 200),

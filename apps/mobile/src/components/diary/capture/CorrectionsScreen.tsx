@@ -1,10 +1,12 @@
 import type { LearnedCorrection } from '@tarelka/core/diary/capture/learnedCorrections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { deleteCorrection, useCorrections } from '../../../stores/diary/capture/correctionStore';
 import { FoodIcon } from '../../food/foods/FoodIcon';
+import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/List';
@@ -42,6 +44,13 @@ export function CorrectionsScreen(): ReactElement {
             data={corrections}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <CorrectionRow phrase={item.phrase} result={item.result} />}
+            ListHeaderComponent={
+              corrections.length > 0 ? (
+                <AppText color="secondary" style={styles.hint}>
+                  {t('corrections.hint')}
+                </AppText>
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="bookmark-outline"
@@ -55,3 +64,7 @@ export function CorrectionsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useEntryNameFormatter } from '../../../hooks/diary/entries/useEntryNameFormatter';
 import { useSectionFormatter } from '../../../hooks/diary/entries/useSectionFormatter';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { FoodIcon } from '../../food/foods/FoodIcon';
@@ -103,9 +104,10 @@ export function ReviewItemRow({
   onChange,
 }: RowProps & { onEdit: () => void }): ReactElement {
   const { t } = useTranslation(['capture', 'addFood']);
-  const { language, formatAmount, formatGrams, formatKcal } = useFormatters();
+  const { formatAmount, formatGrams, formatKcal } = useFormatters();
+  const formatEntryName = useEntryNameFormatter();
   const draft = createRowDraft(row);
-  const name = draft.name[language];
+  const name = formatEntryName(draft);
   const { portion, nutrients } = draft.content;
 
   if (row.isRemoved) {

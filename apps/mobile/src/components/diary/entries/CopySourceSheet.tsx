@@ -2,8 +2,8 @@ import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEntryNameFormatter } from '../../../hooks/diary/entries/useEntryNameFormatter';
 import { useAction } from '../../../hooks/platform/common/useAction';
-import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { copyEntries, useDiaryDay } from '../../../stores/diary/entries/diaryStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -20,7 +20,7 @@ interface CopySourceSheetProps {
 /** Copies the entries of a chosen day or meal to `destination`. */
 export function CopySourceSheet({ destination, onClose }: CopySourceSheetProps): ReactElement {
   const { t } = useTranslation('diary');
-  const { language } = useFormatters();
+  const formatEntryName = useEntryNameFormatter();
   const [source, setSource] = useState({ ...destination, date: addDays(destination.date, -1) });
   const entries = useDiaryDay(source.date).data?.entries.filter(
     (entry) => !source.meal || entry.meal === source.meal,
@@ -41,9 +41,7 @@ export function CopySourceSheet({ destination, onClose }: CopySourceSheetProps):
         <MealChips value={source.meal} onChange={(meal) => setSource({ ...source, meal })} />
       )}
       <AppText color="secondary" numberOfLines={4}>
-        {entries?.length === 0
-          ? t('copy.empty')
-          : entries?.map(({ name }) => name[language]).join(' · ')}
+        {entries?.length === 0 ? t('copy.empty') : entries?.map(formatEntryName).join(' · ')}
       </AppText>
       <Button
         label={t('copy.confirm')}

@@ -30,6 +30,7 @@ export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): R
   const formatAmount = useNutrientFormatter();
   const { glassMl, mlPerUnit } = useVolumeUnit();
   const sugarGap = gaps.find(({ nutrient }) => nutrient === 'sugar');
+  const sugarExcess = sugarGap ? sugarGap.consumed - sugarGap.target : 0;
   const shortfalls = orderByNutrient(gaps, language).filter((gap) => gap !== sugarGap);
 
   function describeShortfall({ nutrient, consumed, target }: NutrientGap): string {
@@ -54,7 +55,7 @@ export function GapList({ date, isDayAssessed, entries, gaps }: GapListProps): R
         <Notice
           tone="warning"
           message={t('gaps.sugar', {
-            excess: formatAmount('sugar', sugarGap.consumed - sugarGap.target),
+            excess: formatAmount('sugar', roundTo(sugarExcess, 0) || sugarExcess),
             maximum: formatAmount('sugar', sugarGap.target),
           })}
         />

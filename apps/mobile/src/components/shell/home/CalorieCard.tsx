@@ -37,7 +37,7 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
   const { language } = useFormatters();
   const { colors } = useTheme();
   return (
-    <QueryView query={useDayProgress(date)} skeletonHeights={[183]}>
+    <QueryView query={useDayProgress(date)} skeletonHeights={[179]}>
       {({ totals, targets }) => (
         <Card style={styles.card}>
           <Row gap="lg">
@@ -77,7 +77,7 @@ export function CalorieCard({ date }: { date: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, paddingBottom: 0, borderRadius: radii.hero },
+  card: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0, borderRadius: radii.hero },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingLeft: spacing.xs },
   figure: { flexShrink: 0 },
   reviewLink: { flexDirection: 'row', alignItems: 'center' },

@@ -47,7 +47,7 @@ export function NextMealCard({ date }: { date: LocalDate }): ReactElement | null
   const dishWidth =
     contentWidth - (next.dishes.length + next.offers.length > 1 ? NEXT_TILE_PEEK_WIDTH : 0);
   return (
-    <Column key={next.meal} testID="next-meal" gap="sm">
+    <Column key={next.meal} testID="next-meal" gap="xs">
       <AppText role="heading" variant="overline" color="secondary">
         {t(isMealTimeOver(next.meal, hour) ? 'earlierMeal' : 'nextMeal', {
           meal: t(`common:meals.${next.meal}`),

@@ -55,7 +55,7 @@ function FastingTimer({ settings }: { settings: DiarySettings }): ReactElement {
       <Row gap="md">
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
           <ProgressRing size={44} thickness={5} value={elapsedMs} max={goalMs} color="success">
-            <Icon name={isGoalReached ? 'checkmark' : 'timer-outline'} color="success" />
+            <Icon name={isGoalReached ? 'checkmark' : 'timer-outline'} color="success" isFill />
           </ProgressRing>
           <Column isFlexible>
             <AppText variant="subtitle" isNumeric>
