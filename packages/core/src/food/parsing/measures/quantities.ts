@@ -1,7 +1,7 @@
 import { isAmbiguousDecimal } from '../../../platform/common/numbers';
 import { findMeasureUnit } from '../measureUnits';
 import { getTextAt, skipToken, type Token } from '../text/tokens';
-import { CARDINAL_WORDS, FACTOR_WORDS } from './numberWords';
+import { CARDINAL_WORDS, FACTOR_WORDS, parseFraction } from './numberWords';
 
 interface NumberReading {
   value: number;
@@ -18,11 +18,6 @@ const RANGE_SEPARATORS = ['-', 'to', 'or', 'или', 'до'];
 
 function isFraction(token: Token | undefined): token is Token {
   return token?.kind === 'number' && /[^\d.,]/.test(token.text);
-}
-
-function parseFraction(text: string): number {
-  const [numerator, denominator] = text.normalize('NFKD').split(/[/⁄∕]/);
-  return Number(numerator) / Number(denominator);
 }
 
 function readDigits(tokens: readonly Token[], index: number): NumberReading {

@@ -7,6 +7,7 @@ import {
 } from '../measureUnits';
 import { createTermLookup, createTermPredicate } from '../text/terms';
 import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens';
+import measures from '../vocabulary/measures.json';
 import { findMultiplier } from './numberWords';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
 import { readUnit, skipContainer, skipDimension } from './readUnit';
@@ -41,28 +42,10 @@ const MAX_UNIT_MODIFIER_COUNT = 6;
 const MAX_RANGE_RATIO = 6;
 const MULTIPLICATION_SIGNS = ['x', 'х', '×', '*'];
 const ARTICLES = ['a', 'an', 'another'];
-const APPROXIMATIONS = [
-  'about',
-  'approximately',
-  'approx',
-  'around',
-  'roughly',
-  'около',
-  'примерно',
-];
-
-const isUnitModifier = createTermPredicate(`
-  - heaping heaped level rounded scant generous good full whole entire packed tightly loosely lightly
-  firmly thin thick extra very regular standard single individual size sized fat plump fresh
-  little nice tall cold cool warm hot steaming refreshing delicious tasty hearty light modest typical average personal snack fun king fast food school restaurant prepackaged more additional us or
-  полный неполный целый тонкий толстый глубокий обычный стандартный граненый щедрый хороший`);
-
+const isApproximation = createTermPredicate(measures.approximations);
+const isUnitModifier = createTermPredicate(...measures.unitModifiers);
 /** Modifiers that state a size only before a unit: "a thick slice", "a fun-size bag". */
-const findUnitSize = createTermLookup({
-  mini: 'fun',
-  small: 'thin тонкий',
-  large: 'thick толстый',
-});
+const findUnitSize = createTermLookup(measures.unitSizes);
 
 function readEquivalent(
   tokens: readonly Token[],
@@ -71,8 +54,7 @@ function readEquivalent(
 ): { equivalent: Equivalent; endIndex: number } | null {
   const isParenthesized = getTextAt(tokens, index) === '(';
   let cursor = skipToken(tokens, index, '(', '/', '-');
-  if (APPROXIMATIONS.includes(getTextAt(tokens, cursor)))
-    cursor = skipToken(tokens, cursor + 1, '.');
+  if (isApproximation(tokens[cursor]?.term ?? '')) cursor = skipToken(tokens, cursor + 1, '.');
   const quantityIndex = skipToken(tokens, cursor, 'по');
   const quantity = readQuantity(tokens, quantityIndex);
   const unit = quantity && readUnit(tokens, skipToken(tokens, quantity.endIndex, '-'));

@@ -1,17 +1,13 @@
 import { findMeasureUnit, type MeasureUnit } from '../measureUnits';
 import { createTermLookup, isCyrillic } from '../text/terms';
 import { getTextAt, isAttached, skipToken, type Token } from '../text/tokens';
+import measures from '../vocabulary/measures.json';
 import { readQuantity } from './quantities';
 
 const MAX_ABBREVIATION_LENGTH = 4;
 const MILLIMETERS_PER_INCH = 25.4;
 
-const findSpoonUnit = createTermLookup({
-  tbsp: 'table ст стол столовая столовых',
-  tsp: 'tea ч чайн чайная',
-  dessertspoon: 'dessert д дес десертная',
-  scoop: 'мерная',
-});
+const findSpoonUnit = createTermLookup(measures.spoons);
 
 const LENGTH_UNIT = /^(inch|inches|"|cm|mm|centimet(er|re)s?|см|мм)$/;
 

@@ -28,7 +28,7 @@ export function createTermLookup<Key extends string>(
 }
 
 /** Returns a membership test for the whitespace-separated `words`, in any inflection. */
-export function createTermPredicate(words: string): (term: string) => boolean {
-  const findKey = createTermLookup({ member: words });
+export function createTermPredicate(...words: string[]): (term: string) => boolean {
+  const findKey = createTermLookup({ member: words.join(' ') });
   return (term) => findKey(term) !== undefined;
 }
