@@ -24,8 +24,9 @@ import {
 } from '@tarelka/core/food/parsing/vocabulary/wordClasses';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
+import { compileRewrites } from './compileRewrites';
 import { compileWordTables } from './compileWordTables';
-import { brandRows, nounRows, senseRows, wordRows } from './vocabularyTables';
+import { brandRows, nounRows } from './vocabularyTables';
 
 const standardWords = new Map(
   nounRows.flatMap(({ noun, aliases }) => aliases.map((alias) => [stemWord(alias), noun])),
@@ -43,7 +44,7 @@ function scanName(text: string): Token[] {
 }
 
 function listTerms(text: string): string[] {
-  return scanName(text).map(({ term }) => term);
+  return text === '-' ? [text] : scanName(text).map(({ term }) => term);
 }
 
 function scanNames({ name, synonyms }: CatalogFood): Token[][] {
@@ -162,15 +163,6 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
   });
   const names = [...new Set([...index.namesByTerm.values()].flat())];
   const indexesByName = new Map(names.map((name, nameIndex) => [name, nameIndex]));
-  const senses = senseRows.flatMap(({ words, after, region, meaning }) =>
-    words.map((text) => ({
-      terms: listTerms(text),
-      contextTerms: after.flatMap(listTerms),
-      region,
-      meaning,
-    })),
-  );
-  const idioms = wordRows.flatMap(({ list, words }) => (list === 'idiom' ? words : []));
   return {
     nameRows: names.map(encodeName),
     vocabulary: {
@@ -180,14 +172,13 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
       ]),
       heads: [...index.heads],
       fixedNames: [...index.fixedNames],
-      nouns: nounRows.map(({ noun, classes, wholeGrams, length, group, filling }) => [
+      nouns: nounRows.map(({ noun, classes, wholeGrams, length, group, filling, counted }) => [
         stemWord(noun),
-        { classes, wholeGrams, length, group, filling },
+        { classes, wholeGrams, length, group, filling, counted },
       ]),
       standardWords: [...standardWords],
       ...compileWordTables(),
-      idioms: groupSequences(idioms.map((text) => ({ terms: listTerms(text) }))),
-      senses: groupSequences(senses),
+      ...compileRewrites(listTerms),
       brandAliases: groupSequences(brandAliases),
     },
   };

@@ -1,11 +1,7 @@
 import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
-import {
-  CUES,
-  type GenericFood,
-  type Vocabulary,
-} from '@tarelka/core/food/catalog/vocabularyTypes';
+import { CUES, type Vocabulary } from '@tarelka/core/food/catalog/vocabularyTypes';
 import { buildRecord, groupBy } from '@tarelka/core/platform/common/collections';
-import { cueRows, genericFoodRows, substituteRows, wordRows } from './vocabularyTables';
+import { cueRows, modifierRows, substituteRows, wordRows } from './vocabularyTables';
 
 /**
  * Converts a cue phrase to a pattern over space-delimited words. `/` separates alternatives, `*`
@@ -30,13 +26,13 @@ function groupByTerm<Value>(pairs: readonly (readonly [string, Value])[]): [stri
 
 export function compileWordTables(): Pick<
   Vocabulary,
-  'wordLists' | 'substitutes' | 'genericFoods' | 'cuePatterns'
+  'wordLists' | 'substitutes' | 'modifierRules' | 'cuePatterns'
 > {
   return {
     wordLists: groupByTerm(
-      wordRows
-        .filter(({ list }) => list !== 'idiom')
-        .flatMap(({ list, words }) => words.map((word) => [word, list] as const)),
+      wordRows.flatMap(({ list, words }) =>
+        list === 'idiom' ? [] : words.map((word) => [word, list] as const),
+      ),
     ),
     substitutes: groupByTerm(
       substituteRows.flatMap(({ words, substitutes }) =>
@@ -47,8 +43,16 @@ export function compileWordTables(): Pick<
         ),
       ),
     ),
-    genericFoods: genericFoodRows.flatMap(({ modifiers, kind, food }) =>
-      modifiers.map((word): [string, GenericFood] => [stemWord(word), { kind, foodId: food }]),
+    modifierRules: groupByTerm(
+      modifierRows.flatMap(({ modifiers, categories, conditions, food, review }) => {
+        const rule = {
+          categories,
+          rangesPer100g: conditions,
+          foodId: food,
+          isGuess: review === 'yes',
+        };
+        return modifiers.map((word) => [word, rule] as const);
+      }),
     ),
     cuePatterns: buildRecord(CUES, (cue) => {
       const phrases = cueRows.flatMap((row) => (row.cue === cue ? row.phrases : []));

@@ -1,11 +1,11 @@
-import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
+import { AISLES, FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
 import {
   CUES,
-  FOOD_KINDS,
   NOUN_CLASSES,
   REGIONS,
   WORD_LISTS,
 } from '@tarelka/core/food/catalog/vocabularyTypes';
+import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
 import { createListSchema } from './foodDefinitions';
@@ -45,6 +45,7 @@ export const nounRows = readDataTables(
     length: createOptionalSchema(lengthSchema),
     group: createOptionalSchema(z.enum(FOOD_GROUPS)),
     filling: createOptionalSchema(z.string()),
+    counted: createOptionalSchema(z.string()),
   }),
 );
 
@@ -60,7 +61,7 @@ export const senseRows = readDataTables(
 
 export const wordRows = readDataTables(
   'words',
-  z.object({ list: z.enum(WORD_LISTS), words: textsSchema }),
+  z.object({ list: z.enum([...WORD_LISTS, 'idiom']), words: textsSchema }),
 );
 
 export const substituteRows = readDataTables(
@@ -68,9 +69,35 @@ export const substituteRows = readDataTables(
   z.object({ words: textsSchema, substitutes: textsSchema }),
 );
 
-export const genericFoodRows = readDataTables(
-  'substitutes/foods',
-  z.object({ modifiers: textsSchema, kind: z.enum(FOOD_KINDS), food: z.string().min(1) }),
+/** `fat>10` or `sugar<1.5`, per 100 g. */
+const rangeSchema = z
+  .string()
+  .transform((text): unknown => text.split(/([<>])/))
+  .pipe(
+    z.tuple([z.enum(NUTRIENT_KEYS), z.string(), z.coerce.number()]),
+  )
+  .transform(([nutrient, sign, limit]): [typeof nutrient, number, number] =>
+    sign === '<' ? [nutrient, 0, limit] : [nutrient, limit, Number.MAX_SAFE_INTEGER],
+  );
+
+export const modifierRows = readDataTables(
+  'modifiers',
+  z.object({
+    modifiers: textsSchema,
+    categories: createListSchema(z.enum([...AISLES, 'dish', 'branded'])),
+    conditions: createListSchema(rangeSchema),
+    food: createOptionalSchema(z.string()),
+    review: z.enum(['', 'yes']),
+  }),
+);
+
+export const rewriteRows = readDataTables(
+  'rewrites',
+  z.object({
+    pattern: z.string().min(1),
+    replacement: z.string(),
+    region: createOptionalSchema(z.enum(REGIONS)),
+  }),
 );
 
 export const cueRows = readDataTables(

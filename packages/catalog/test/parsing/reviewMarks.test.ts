@@ -1,6 +1,6 @@
 import { getAmountGrams } from '@tarelka/core/food/foods/amount';
 import { expect, test } from 'vitest';
-import { genericFoodRows } from '../../src/foods/vocabularyTables';
+import { modifierRows } from '../../src/foods/vocabularyTables';
 import { loadCatalog } from '../../src/loadCatalog';
 import { parseText, testSummaries } from './mealSummaries';
 
@@ -81,6 +81,9 @@ test.each([
   expect(parseText(text)).toMatchObject({ items: [], quickItems: [expected] });
 });
 
-test.each(genericFoodRows)('the generic food $food is in the catalog', ({ food }) => {
-  expect(loadCatalog().getFood(food)).toBeDefined();
-});
+test.each(modifierRows.filter(({ food }) => food))(
+  'the generic food $food is in the catalog',
+  ({ food }) => {
+    expect(loadCatalog().getFood(food)).toBeDefined();
+  },
+);

@@ -1,3 +1,5 @@
+import type { Nutrients } from '../nutrition/nutrients';
+
 /** The markets whose words and brand recipes the catalog distinguishes. */
 export const REGIONS = ['US', 'GB', 'RU'] as const;
 export type Region = (typeof REGIONS)[number];
@@ -61,19 +63,32 @@ interface NounProperties {
   group?: string;
   /** What the noun means beside its listed bun. */
   filling?: string;
+  /** What the noun alone means in the plural or beside a count: "2 peppers". */
+  counted?: string;
 }
 
 /** What all foods with one head noun share. */
 export type FoodNoun = Record<NounClass, boolean> & NounProperties;
 export type NounRow = NounProperties & { classes: NounClass[] };
 
-/** A phrase that consists of `terms` means `meaning`: "a glass of red", British "chips". */
-export interface WordSense {
-  terms: string[];
-  /** One of these must precede the phrase, unless the list is empty. */
-  contextTerms: string[];
+/** A tag is a term, or `$` and a class of words. A negated element matches all other words. */
+export type PatternElement = [
+  tags: string[],
+  minCount: number,
+  maxCount: number,
+  isNegated: boolean,
+];
+
+/** Replaces `words` between `before` (nearest element first) and `after`: "a glass of red". */
+export interface Rewrite {
+  before: PatternElement[];
+  words: PatternElement[];
+  after: PatternElement[];
+  /** Set when `words` must be the whole name of a food. */
+  isWholeName?: boolean;
   region?: Region;
-  meaning: string;
+  /** Text to scan, or the index of an element whose words to keep. Empty makes `words` filler. */
+  replacement: (string | number)[];
 }
 
 export interface BrandAlias {
@@ -92,17 +107,15 @@ export const WORD_LISTS = [
   'adverbialNoun',
   /** A Russian verb of having or preparing a whole portion. */
   'mealVerb',
-  /** Several words that are neither foods nor grammar: "sweet tooth". */
-  'idiom',
   /** Adds nothing to a food, so that a name need not have it. */
   'plainState',
   /** Selects a food where the catalog has one, and otherwise changes little. */
   'minorVariant',
   /** A participle that names a form of its food even before a preposition: "canned in oil". */
   'preparation',
-  'lowFat',
   'sugarFree',
   'raw',
+  'spiceForm',
   'preserved',
   /** A USDA row with such a word matches only a phrase that has it. */
   'nonDefaultForm',
@@ -122,16 +135,27 @@ export const CUES = [
   'halved',
   'vagueAmount',
   'vagueFood',
+  /** Suggests more than a default portion: "at a restaurant". */
+  'largePortion',
   'copy',
+  /** The cues below apply to the words from one food through the next. */
+  'newOccasion',
+  /** The next food is the only one eaten. */
+  'exclusive',
+  /** The next food is made of those before it. */
+  'summary',
+  'alias',
 ] as const;
 export type Cue = (typeof CUES)[number];
 
-export const FOOD_KINDS = ['softDrink', 'leanFish', 'fruit', 'vegetable', 'meat', 'solid'] as const;
-
-/** Replaces a food of `kind` whose names lack a modifier: any diet soda is like diet cola. */
-export interface GenericFood {
-  kind: (typeof FOOD_KINDS)[number];
-  foodId: string;
+/** What a word that a food's names lack means for the foods that meet the conditions. */
+export interface ModifierRule {
+  /** Aisles and catalog kinds, of which the food must have one; empty for any food. */
+  categories: string[];
+  rangesPer100g: [nutrient: keyof Nutrients, min: number, max: number][];
+  /** The food that replaces the match. Without it, the word already holds for the match. */
+  foodId?: string;
+  isGuess: boolean;
 }
 
 type Entries<Value> = [term: string, value: Value][];
@@ -145,12 +169,13 @@ export interface Vocabulary {
   /** Abbreviations and slang with their standard word: "choc", "бутер". */
   standardWords: Entries<string>;
   wordLists: Entries<WordList[]>;
-  idioms: Entries<{ terms: string[] }[]>;
   /** The terms that may stand in for a term; closer ones occur more than once. */
   substitutes: Entries<string[]>;
-  genericFoods: Entries<GenericFood>;
+  modifierRules: Entries<ModifierRule[]>;
   /** The source of a regular expression over a statement's text. */
   cuePatterns: Record<Cue, string>;
-  senses: Entries<WordSense[]>;
+  rewrites: Rewrite[];
+  /** By each tag of a rewrite's first element. */
+  rewriteIndexes: Entries<number[]>;
   brandAliases: Entries<BrandAlias[]>;
 }

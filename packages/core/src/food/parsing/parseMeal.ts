@@ -56,7 +56,8 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
     ({ measure }) => (measure?.maxQuantity ?? measure?.quantity) !== 0,
   );
 
-  let parts = listMealParts(mentions, source, lexicon, options.corrections);
+  const eatenMentions = mentions.filter(({ isSkipped }) => !isSkipped);
+  let parts = listMealParts(eatenMentions, source, lexicon, options.corrections);
   for (const share of shares) if (share) parts = applyEatenShare(parts, share);
   for (const figure of figures) parts = applyFigures(parts, figure, source);
 
@@ -67,7 +68,7 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
     options.today,
   );
   const omitted = mentions
-    .filter(({ relation, match }) => relation === 'without' && match)
+    .filter(({ relation, match, isSkipped }) => isSkipped ?? (relation === 'without' && match))
     .map(getPhraseRange)
     .filter(({ start }) => !parts.some((part) => part.start <= start && start < part.end));
   const meal = {

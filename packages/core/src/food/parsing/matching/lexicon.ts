@@ -5,24 +5,21 @@ import {
   type BrandAlias,
   type Cue,
   type FoodNoun,
-  type GenericFood,
+  type ModifierRule,
   type Region,
+  type Rewrite,
   type WordList,
-  type WordSense,
 } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
 import type { ParserOptions } from '../parserTypes';
 import { CatalogName, type FoodName, type NameRow } from './foodNames';
 import { addName, createNameIndex, scanStandardTokens } from './nameIndex';
 
-interface NameSource {
+interface Dictionary {
   listNames: (term: string) => readonly FoodName[];
   listFixedNames: (firstTerm: string) => readonly string[][];
   hasTerm: (term: string) => boolean;
   isHead: (term: string) => boolean;
-}
-
-interface Dictionary extends NameSource {
   /** Returns the ids of the foods that have the content word `term` in any name. */
   getFoodIds: (term: string) => ReadonlySet<string>;
   /** Lists the catalog's content terms that start with `letter`. */
@@ -33,10 +30,9 @@ interface Dictionary extends NameSource {
   listSubstitutes: (term: string) => readonly string[];
   /** `text` is normalized words with a space before and after each. */
   hasCue: (text: string, cue: Cue) => boolean;
-  genericFoods: ReadonlyMap<string, GenericFood>;
-  idioms: ReadonlyMap<string, { terms: string[] }[]>;
+  modifierRules: ReadonlyMap<string, ModifierRule[]>;
   standardWords: ReadonlyMap<string, string>;
-  senses: ReadonlyMap<string, WordSense[]>;
+  listRewrites: (firstTag: string) => Rewrite[];
   brandAliases: ReadonlyMap<string, BrandAlias[]>;
 }
 
@@ -69,7 +65,8 @@ function memoize<Key, Value>(
 }
 
 function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
-  const vocabulary = catalog.readVocabulary();
+  const { rewrites, ...vocabulary } = catalog.readVocabulary();
+  const rewriteIndexes = new Map(vocabulary.rewriteIndexes);
   const nameIndexes = new Map(vocabulary.nameIndexes);
   const heads = new Set(vocabulary.heads);
   const fixedNames = new Map(vocabulary.fixedNames);
@@ -96,10 +93,9 @@ function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
     isInList: (term, list) => wordLists.get(term)?.includes(list) ?? false,
     listSubstitutes: (term) => substitutes.get(term) ?? [],
     hasCue: (text, cue) => getCuePattern(cue).test(text),
-    genericFoods: new Map(vocabulary.genericFoods),
-    idioms: new Map(vocabulary.idioms),
+    modifierRules: new Map(vocabulary.modifierRules),
     standardWords: new Map(vocabulary.standardWords),
-    senses: new Map(vocabulary.senses),
+    listRewrites: (tag) => rewriteIndexes.get(tag)?.flatMap((index) => rewrites[index] ?? []) ?? [],
     brandAliases: new Map(vocabulary.brandAliases),
   };
 }

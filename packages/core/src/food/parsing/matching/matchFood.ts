@@ -1,10 +1,9 @@
+import type { ModifierRule } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
-import { getAisle, isCondiment, isDrink } from '../foodTraits';
-import { findMultiplier } from '../measures/numberWords';
+import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
-import { findGenericFood } from './genericFoods';
 import type { Lexicon } from './lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
@@ -15,7 +14,8 @@ const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
 const MIN_CONFECTION_CARBS = 55;
 /** Per 100 g. */
 const NEGLIGIBLE_GRAMS = 1.5;
-const MIN_DRY_FOOD_KCAL = 320;
+/** A shorter unknown word may be another food rather than a misspelling. */
+const MIN_CERTAIN_TYPO_LENGTH = 8;
 
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName): boolean {
@@ -60,21 +60,31 @@ function matchSpecificName(
   return isSameKind(specificMatch.name, match.name) ? specificMatch : match;
 }
 
-/** True when the modifier `term`, which the name lacks, agrees with the nutrients of `food`. */
+/** Finds what the word `term`, which the names of `food` lack, means for it. */
+export function findModifierRule(
+  food: Food,
+  term: string,
+  lexicon: Lexicon,
+): ModifierRule | undefined {
+  const ownCategories: string[] = isCatalogFood(food) ? [food.aisle, food.kind] : [];
+  return lexicon.modifierRules.get(term)?.find(
+    ({ categories, rangesPer100g }) =>
+      (categories.length === 0 || categories.some((name) => ownCategories.includes(name))) &&
+      rangesPer100g.every(([key, min, max]) => {
+        const value = food.per100g[key] ?? 0;
+        return value >= min && value <= max;
+      }),
+  );
+}
+
+/** True when the word `term`, which the name lacks, agrees with the nutrients or recipe of `food`. */
 function isTrueOf(food: Food, term: string, lexicon: Lexicon): boolean {
-  const { per100g, defaultAmount } = food;
-  if (term === 'sweet') return getAisle(food) === 'produce';
   if (lexicon.isInList(term, 'plainState') || lexicon.isInList(term, 'minorVariant')) return true;
-  if (findMultiplier(term)) return defaultAmount.unit.key === 'shot';
-  const fat = per100g.fat ?? Infinity;
-  if (term.endsWith('%')) return Math.abs(parseFloat(term) - fat) <= NEGLIGIBLE_GRAMS;
-  if (lexicon.isInList(term, 'raw')) return per100g.kcal >= MIN_DRY_FOOD_KCAL;
-  const isSugarFree = (per100g.sugar ?? Infinity) <= NEGLIGIBLE_GRAMS;
+  if (term.endsWith('%'))
+    return Math.abs(parseFloat(term) - (food.per100g.fat ?? Infinity)) <= NEGLIGIBLE_GRAMS;
   return (
-    isSugarFree &&
-    (lexicon.isInList(term, 'lowFat')
-      ? fat <= NEGLIGIBLE_GRAMS && !per100g.alcohol
-      : term === 'unsweetened' || term.includes('sugar'))
+    findModifierRule(food, term, lexicon)?.isGuess === false ||
+    food.ingredients.some(({ foodId }) => lexicon.getFoodIds(term).has(foodId ?? ''))
   );
 }
 
@@ -113,8 +123,12 @@ export function matchFood(
 ): FoodMatch | null {
   if (!words.some(isContentWord)) return null;
   const match = matchCuratedFood(words, lexicon, headWord);
-  const genericFood = match && findGenericFood(match, lexicon);
-  if (genericFood) return { ...match, food: genericFood, unexplainedWords: [], confidence: 'low' };
+  const rule = match?.unexplainedWords
+    .map(({ term }) => findModifierRule(match.food, term, lexicon))
+    .find((candidate) => candidate?.foodId);
+  const food = lexicon.catalog.getFood(rule?.foodId ?? '');
+  if (match && food)
+    return { ...match, food, unexplainedWords: [], confidence: rule?.isGuess ? 'low' : 'high' };
   const unexplainedCount = countUnexplainedContent(match);
   if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 
@@ -133,14 +147,16 @@ export function matchFood(
       unexplainedWords: [],
     };
 
-  if (words.some((word) => isContentWord(word) && !lexicon.hasTerm(word.term))) {
+  const unknownWords = words.filter((word) => isContentWord(word) && !lexicon.hasTerm(word.term));
+  if (unknownWords.length > 0) {
+    const isCertain = unknownWords.every(({ text }) => text.length >= MIN_CERTAIN_TYPO_LENGTH);
     const respelledMatch = matchCuratedFood(respellWords(words, lexicon), lexicon);
     if (
       respelledMatch &&
       respelledMatch.confidence !== 'low' &&
       countUnexplainedContent(respelledMatch) < unexplainedCount
     )
-      return { ...respelledMatch, confidence: 'low' };
+      return isCertain ? respelledMatch : { ...respelledMatch, confidence: 'low' };
   }
   return match;
 }

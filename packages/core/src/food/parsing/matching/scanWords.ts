@@ -1,17 +1,12 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
 import { getTextAt, skipTerms, type Token } from '../text/tokens';
-import { isSubjectOrMeal } from '../vocabulary/circumstances';
-import { readConnector } from '../vocabulary/connectors';
-import { hasProseEnding } from '../vocabulary/fillerWords';
+import { hasProseEnding, isSubjectOrMeal } from '../vocabulary/fillerWords';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 import { scanStandardTokens } from './nameIndex';
 import { findDiminutiveBase, hasNameWithTerms, joinCompoundWords } from './spelling';
-
-/** Foods that are also verbs of eating. */
-const FOOD_VERB = /^(drink|dip|spread|spice|mix|shake)$/;
 
 /** Returns the index after the longest fixed name at `index`, or `index` if there is none. */
 function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon): number {
@@ -62,13 +57,9 @@ function classifyWithLexicon(tokens: readonly Token[], index: number, lexicon: L
   if (!isContentWord(word)) return word;
   const baseTerm = findDiminutiveBase(word.term, lexicon);
   if (baseTerm && !lexicon.brandAliases.has(word.term)) return { ...word, term: baseTerm };
-  const isVerb =
-    /^(i|we)$/.test(previousText) || (previousText === 'to' && FOOD_VERB.test(word.text));
+  const isVerb = /^(i|we)$/.test(previousText);
   const isProse = hasProseEnding(word.text) || lexicon.isInList(word.term, 'adverbialNoun');
-  const isBrand =
-    previousText === 'a' &&
-    lexicon.brandAliases.has(word.term) &&
-    (!tokens[index + 1] || readConnector(tokens, index + 1) !== null);
+  const isBrand = previousText === 'a' && lexicon.brandAliases.has(word.term) && !tokens[index + 1];
   return isVerb || (isProse && !lexicon.hasTerm(word.term) && !isBrand)
     ? { ...word, wordClass: 'filler' }
     : word;
@@ -77,12 +68,8 @@ function classifyWithLexicon(tokens: readonly Token[], index: number, lexicon: L
 /** Tokenizes and classifies `text`. The tokens of a fixed name or an idiom get the kind `name`. */
 export function scanWords(text: string, lexicon: Lexicon): Word[] {
   let fixedEndIndex = 0;
-  let fillerEndIndex = 0;
   return joinCompoundWords(scanStandardTokens(text, lexicon.standardWords), lexicon).map(
-    (token, index, tokens) => {
-      for (const { terms } of lexicon.idioms.get(token.term) ?? [])
-        fillerEndIndex = Math.max(fillerEndIndex, skipTerms(tokens, index, terms));
-      if (index < fillerEndIndex) return { ...token, kind: 'name', wordClass: 'filler' };
+    (_, index, tokens) => {
       if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
       const word = classifyWithLexicon(tokens, index, lexicon);
       // The "breakfast" of "breakfast burrito" is part of a name, not the meal.

@@ -76,24 +76,6 @@ function isMeasureOfPrevious(
   );
 }
 
-/** True for "12 oz ribeye" in "steak 12 oz ribeye", which names the same food more exactly. */
-function isSpecification({ words }: MeasuredWords, previous: Phrase, lexicon: Lexicon): boolean {
-  const [noun, otherNoun] = previous.words.filter(({ wordClass }) => wordClass !== 'filler');
-  if (!noun || otherNoun || previous.measure) return false;
-  const match = matchName(words, lexicon);
-  return (
-    isCompleteMatch(match) &&
-    lexicon
-      .listNames(noun.term)
-      .some(
-        ({ foodId, head }) =>
-          foodId === match.name.foodId &&
-          (head === noun.term || words.some(({ term }) => term === noun.term)),
-      ) &&
-    (lexicon.getNoun(noun.term).isCategoryNoun || lexicon.getNoun(noun.term).isCompositeDish)
-  );
-}
-
 /** Assigns each measure of `clause` to the words before or after it. */
 export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   const { relation, segments } = clause;
@@ -101,14 +83,7 @@ export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   const isPerUnit = segments.some(isDistributive);
   let previous: Phrase | undefined;
   return segments.map((segment) => {
-    const phrase: Phrase = previous
-      ? { ...segment, relation: 'separate', isAdjacent: true }
-      : { ...segment, relation };
-    if (previous && !endsWithMeasure && isSpecification(segment, previous, lexicon)) {
-      const generalWords = previous.words.map((word) => ({ ...word, wordClass: 'neutral' }));
-      Object.assign(previous, segment, { words: [...segment.words, ...generalWords] });
-      return { ...phrase, measure: null, words: [] };
-    }
+    const phrase: Phrase = { ...segment, relation: previous ? 'comma' : relation };
     if (
       previous &&
       segment.measure &&

@@ -129,7 +129,7 @@ function isAccompaniment(main: DraftItem, item: DraftItem): boolean {
 export function isInsideDish(main: DraftItem, { relation, item }: Component): boolean {
   const { food, match } = item;
   if (isDrink(food) && !isDrink(main.food) && !match.noun.isCookingMedium) return false;
-  if (relation === 'madeOf' || isBreadComponent(main, item)) return true;
+  if (relation === 'madeOf' || relation === 'list' || isBreadComponent(main, item)) return true;
   if (relation === 'medium')
     return (
       match.noun.isCookingMedium || getAisle(food) === 'condiments' || main.match.noun.isBreadDish

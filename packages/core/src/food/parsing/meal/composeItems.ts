@@ -1,13 +1,13 @@
 import { clampNumber, sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
-import { isCondiment, isCountable, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { isExactUnit } from '../measureUnits';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { isDistributive } from './assignMeasures';
 import {
   isAdditive,
   isBreadComponent,
+  isCoveredByMainMeasure,
   isImpliedPart,
   isIncluded,
   isInsideDish,
@@ -15,7 +15,6 @@ import {
   isPossibleKind,
   isTopping,
   isVarietyOf,
-  isCoveredByMainMeasure,
 } from './componentRoles';
 import { computePortionRatio, type Component, type Dish, type DraftItem } from './dish';
 import { findIngredients } from './dishIngredients';
@@ -36,41 +35,42 @@ function isItemizedDish(
   components: readonly Component[],
   lexicon: Lexicon,
 ): boolean {
-  const parts = components.filter((part) => isInsideDish(main, part));
-  const measuredParts = parts.filter(({ item }) => item.isAmountStated);
-  const [firstPart] = measuredParts;
-  if (!firstPart || isCoveredByMainMeasure(main, firstPart.item)) return false;
-  const isMadeOf = firstPart.relation === 'madeOf';
-  // In "oatmeal made with water, and an orange" the amount belongs to a further food.
-  if (isMadeOf && firstPart !== parts[0] && !main.match.noun.isBreadDish) return false;
+  const { food, match, phrase, amount } = main;
+  const inside = components.filter((part) => isInsideDish(main, part));
+  const parts = inside.map(({ item }) => item);
+  const measuredParts = parts.filter(({ isAmountStated }) => isAmountStated);
+  if (!measuredParts[0] || isCoveredByMainMeasure(main, measuredParts[0])) return false;
+  const isRecipe =
+    inside[0]?.relation === 'list' ||
+    (inside[0]?.relation === 'madeOf' && measuredParts[0] === parts[0]);
+  const covered = new Set(parts.flatMap((part) => findIngredients(food, part.match, lexicon)));
+  const isBulk =
+    sumBy(measuredParts, (part) => getAmountGrams(part.amount)) >
+    MIN_REPLACING_SHARE * getAmountGrams(amount);
   // "An omelet of 4 egg whites" has another main ingredient than the catalog's omelet.
-  if (measuredParts.length < 2)
-    return (
-      isMadeOf &&
-      main.food.ingredients.length > 0 &&
-      findIngredients(main.food, firstPart.item.match, lexicon).length === 0 &&
-      getAmountGrams(firstPart.item.amount) > MIN_REPLACING_SHARE * getAmountGrams(main.amount)
-    );
-  const { head, noun } = main.match;
-  const partTerms = parts.flatMap(({ item }) => item.phrase.words.map(({ term }) => term));
+  if (parts.length < 2)
+    return isRecipe && isBulk && covered.size === 0 && food.ingredients.length > 0;
   // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
-  const hasEveryNamedPart = main.phrase.words.every(
-    (word) =>
-      word.term === head ||
-      !isContentWord(word) ||
-      !lexicon.hasTerm(word.term) ||
-      partTerms.includes(word.term),
-  );
-  if (!hasEveryNamedPart && !isDrink(main.food)) return false;
-  if (noun.isBreadDish && !measuredParts.some(({ item }) => isBreadComponent(main, item)))
-    return false;
+  const partTerms = parts.flatMap((part) => part.phrase.words.map(({ term }) => term));
+  const hasEveryNamedPart = phrase.words
+    .filter(isContentWord)
+    .every(({ term }) => term === match.head || !lexicon.isHead(term) || partTerms.includes(term));
+  if (!hasEveryNamedPart && !isDrink(food)) return false;
+  if (!match.noun.isBreadDish)
+    return match.noun.isAssembledDish
+      ? isRecipe || measuredParts.length > 1
+      : isRecipe &&
+          measuredParts.length > 1 &&
+          (covered.size > 1 || (isBulk && getAisle(food) === 'other'));
   // A burger's bun and cheese do not replace it, but its bun and weighed patty do.
-  const hasMainFilling =
-    noun.isBreadDish &&
-    measuredParts.some(
-      ({ item }) => isMainFilling(item) && isExactUnit(item.phrase.measure?.unit ?? null),
-    );
-  return isMadeOf || noun.isAssembledDish || hasMainFilling;
+  return (
+    parts.some(
+      (part) => isBreadComponent(main, part) && (isRecipe || hasExplicitMeasure(part.phrase)),
+    ) &&
+    measuredParts.some((part) =>
+      match.noun.filling ? isMainFilling(part) : !isBreadComponent(main, part),
+    )
+  );
 }
 
 /** Sizes `main` by a component that makes up most of it; returns false for any other component. */

@@ -1,9 +1,10 @@
 import { getAisle, isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
+import { isExactUnit } from '../measureUnits';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
 import { isInflected } from './assignMeasures';
-import { isAdditive, isInsideDish } from './componentRoles';
+import { isAdditive, isImpliedPart, isInsideDish } from './componentRoles';
 import {
   computePortionRatio,
   createDraftItem,
@@ -20,10 +21,11 @@ import {
   isCoordinated,
   type Mention,
 } from './phrase';
+import { MAX_TOPPING_RATIO } from './reviewMarks';
 
 /** A weight after a filling is the whole dish's from this share of the dish's usual portion. */
 const MIN_WHOLE_DISH_SHARE = 0.6;
-const COMPONENT_RELATIONS: readonly Relation[] = ['with', 'madeOf', 'medium', 'without'];
+const COMPONENT_RELATIONS: readonly Relation[] = ['with', 'madeOf', 'medium', 'without', 'list'];
 
 /** True for "чай" in "блины с мёдом и чай": a component would be in an oblique case. */
 function isNominative({ phrase, match }: DraftItem, lexicon: Lexicon): boolean {
@@ -44,11 +46,17 @@ function resolveRelation(
 ): Relation {
   const { phrase } = item;
   const isIngredient = findIngredients(main.food, item.match, lexicon).length > 0;
-  // "an omelet from three eggs".
-  if (phrase.relation === 'aside')
-    return isIngredient && hasExplicitMeasure(phrase) ? 'madeOf' : 'separate';
-  if (phrase.isAdjacent && main.match.noun.isCompositeDish && !main.isAmountStated && isIngredient)
-    return hasTrailingMeasure(phrase) ? 'separate' : 'madeOf';
+  const isRecipeFollowing =
+    isIngredient &&
+    components.length === 0 &&
+    hasExplicitMeasure(phrase) &&
+    !hasExplicitMeasure(main.phrase) &&
+    ['comma', 'separate', 'aside'].includes(phrase.relation) &&
+    ((main.match.noun.isCompositeDish && !hasTrailingMeasure(phrase)) ||
+      (next?.match && findIngredients(main.food, next.match, lexicon).length > 0));
+  // "an omelet from three eggs", "ham sandwich. 2 slices of rye, 60 g of ham".
+  if (isRecipeFollowing) return 'list';
+  if (phrase.relation === 'aside') return 'separate';
   if (!isCoordinated(phrase)) return phrase.relation;
 
   const previous = components[components.length - 1]?.relation ?? main.phrase.innerRelation;
@@ -70,7 +78,9 @@ function resolveRelation(
   const isListClosed =
     phrase.relation === 'comma' &&
     components[components.length - 1]?.item.phrase.relation === 'and';
-  return previous === 'medium' || isListClosed || isNominative(item, lexicon)
+  return previous === 'medium' ||
+    isListClosed ||
+    (previous !== 'list' && isNominative(item, lexicon))
     ? 'separate'
     : previous;
 }
@@ -97,7 +107,12 @@ function isNestedDish(
 function isMeasureOfMain(measuredMain: DraftItem, component: Component): boolean {
   const { item, relation } = component;
   if (relation === 'without') return true;
-  if (hasTotalWeight(item.phrase) && !isDrink(item.food) && !isCondiment(item.food)) return true;
+  if (
+    hasTotalWeight(item.phrase) &&
+    !isDrink(item.food) &&
+    (!isCondiment(item.food) || computePortionRatio(item) > MAX_TOPPING_RATIO)
+  )
+    return true;
   const unitKey = measuredMain.amount.unit.key;
   if (!['g', 'ml', 'oz', 'flOz'].includes(unitKey))
     return (
@@ -123,11 +138,12 @@ function moveTrailingMeasure(dish: Dish, lexicon: Lexicon): Dish {
   const { item, relation } = component;
   // In "a piece of cake with icing weighing 110 g" the weight restates the piece.
   const isRestated =
-    (hasTotalWeight(item.phrase) || findIngredients(main.food, item.match, lexicon).length > 0) &&
-    main.phrase.measure?.quantity === null &&
-    item.phrase.measure?.equivalent === null;
-  if (hasExplicitMeasure(main.phrase) && !(isRestated && item.phrase.relation === 'with'))
-    return dish;
+    !isExactUnit(main.phrase.measure?.unit ?? null) &&
+    item.phrase.measure?.equivalent === null &&
+    (hasTotalWeight(item.phrase) ||
+      isImpliedPart(main, item) ||
+      findIngredients(main.food, item.match, lexicon).length > 0);
+  if (hasExplicitMeasure(main.phrase) && !isRestated) return dish;
   const measuredMain = createDraftItem(
     { ...main.phrase, measure: item.phrase.measure },
     main.match,
@@ -155,16 +171,6 @@ export function groupDishes(mentions: readonly Mention[], lexicon: Lexicon): Dis
       continue;
     }
     const item = createDraftItem(mention, mention.match, lexicon);
-    // The oranges of "orange juice from 3 oranges" are no further food.
-    if (
-      mention.relation === 'aside' &&
-      dish?.main.phrase.words.some(
-        ({ term }) => term === item.match.head && term !== dish?.main.match.head,
-      )
-    ) {
-      dish.main.isGuess = true;
-      continue;
-    }
     const relation = dish ? resolveRelation(item, mentions[index + 1], dish, lexicon) : 'separate';
     if (dish && relation !== 'separate' && !isNestedDish(item, mentions[index + 1], dish)) {
       dish.components.push({ relation, item });

@@ -1,12 +1,11 @@
 import type { Aisle } from '../../catalog/catalogTypes';
 import { findFoodUnit, getAisle, isCountable, isDrink } from '../foodTraits';
 import type { FoodName } from '../matching/foodNames';
-import { isSoftDrink } from '../matching/genericFoods';
 import type { Lexicon } from '../matching/lexicon';
+import { findModifierRule } from '../matching/matchFood';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
 import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
-import { isCopula } from './laterAmounts';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
 
 const MAX_JOINED_PHRASE_COUNT = 3;
@@ -25,9 +24,8 @@ function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | 
     !hasExplicitMeasure(first) && last && hasTrailingMeasure(last) ? last.measure : null;
   const isJoinable = others.every(
     ({ relation, measure, words }) =>
-      !(measure && words.some(isCopula)) &&
-      relation !== 'separate' &&
-      relation !== 'aside' &&
+      !(measure && words.some(({ text }) => text === 'the')) &&
+      !['separate', 'aside', 'list'].includes(relation) &&
       (!measure || measure === trailingMeasure),
   );
   if (!isJoinable || first.relation === 'without') return null;
@@ -178,11 +176,15 @@ function joinPhrases(first: Phrase, others: readonly Phrase[], lexicon: Lexicon)
     return { ...joined, headWord: findHeadWord(joined.words, lexicon) };
 
   const isDetail = others.every(({ relation }) => relation === 'detail');
+  const sugarWord = joined.words.find(
+    ({ term }) => term.startsWith('-') && lexicon.isInList(term, 'sugarFree'),
+  );
+  const firstMatch = isDetail || sugarWord ? matchName(first.words, lexicon) : null;
   const isSugarRemoved =
     others.length === 1 &&
-    joined.words.some(({ term }) => term.startsWith('-') && lexicon.isInList(term, 'sugarFree'));
-  const firstMatch = isDetail || isSugarRemoved ? matchName(first.words, lexicon) : null;
-  if (!isDetail && !(firstMatch && isSoftDrink(firstMatch.name))) return null;
+    firstMatch?.name.noun.isJuice === false &&
+    findModifierRule(firstMatch.name.food, sugarWord?.term ?? '', lexicon)?.foodId !== undefined;
+  if (!isDetail && !isSugarRemoved) return null;
   // "corn snacks (Cheetos)" is named by its parenthesis, "milk (oat)" by its noun.
   const isNamedByFirst = isSugarRemoved || firstMatch?.unexplainedWords.length === 0;
   return {

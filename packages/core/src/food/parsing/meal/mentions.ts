@@ -3,18 +3,15 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
-import { readQuantity } from '../measures/quantities';
-import { getTextAt } from '../text/tokens';
-import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { joinDishNames } from './joinDishNames';
-import { applyLaterAmounts, moveSubjects } from './laterAmounts';
 import { mergeLengths } from './lengths';
-import { applyMenus, expandCombos } from './menus';
+import { applyMenus } from './menus';
 import { hasExplicitMeasure, type Mention, type Phrase } from './phrase';
 import { mergeProductNames } from './productNames';
 import { resolveRestatements } from './restatements';
 import { markDroppedWords } from './reviewMarks';
-import { expandSenses } from './senses';
+import { rewriteWords } from './rewrites';
 import { splitAdjacentFoods } from './splitAdjacentFoods';
 import { splitPhrases } from './splitPhrases';
 
@@ -40,45 +37,20 @@ function isUnknownMedium(
 function isAdverbialPhrase(phrase: Phrase, lexicon: Lexicon): boolean {
   const { relation, words } = phrase;
   if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
-  // "cheese from the pizza" is only the cheese.
-  if (words[0]?.text === 'from') return true;
   const match = matchName(words, lexicon);
   if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
   const lastContentWord = words.filter(isContentWord).pop();
   return match.unexplainedWords.some((word) => word === lastContentWord);
 }
 
-/** Removes the parentheses inside a name: "sugar-free (Monster) energy drink". */
-function removeInnerParentheses(words: readonly Word[]): Word[] {
-  const removedIndexes = new Set<number>();
-  let openIndex = -1;
-  words.forEach(({ kind, text }, index) => {
-    if (text === ')' && openIndex >= 0 && isFoodWord(words[index + 1]))
-      removedIndexes.add(openIndex).add(index);
-    if (kind === 'symbol' || kind === 'number') openIndex = text === '(' ? index : -1;
-  });
-  return words.filter((_, index) => !removedIndexes.has(index));
-}
-
-/** Keeps the first of two alternative nouns: "chicken or turkey sausage". */
-function removeAlternatives(words: readonly Word[]): Word[] {
-  const isAlternativeAt = (index: number): boolean =>
-    /^(or|или)$/.test(getTextAt(words, index)) &&
-    [index - 1, index + 1].every(
-      (nounIndex) => words[nounIndex]?.wordClass === 'content' && !readQuantity(words, nounIndex),
-    );
-  return words.filter((_, index) => !isAlternativeAt(index) && !isAlternativeAt(index - 1));
-}
-
 /** Scans `text`, with implied words spelled out and one word for each product and length. */
 export function scanMealWords(text: string, lexicon: Lexicon): Word[] {
-  const words = moveSubjects(removeInnerParentheses(scanWords(text, lexicon)));
-  return mergeLengths(mergeProductNames(expandSenses(words, lexicon), lexicon));
+  return mergeLengths(mergeProductNames(rewriteWords(scanWords(text, lexicon), lexicon), lexicon));
 }
 
 /** Lists the foods that the `words` of `text` mention, in order. */
 export function listMentions(words: readonly Word[], text: string, lexicon: Lexicon): Mention[] {
-  const joinedPhrases = joinDishNames(splitPhrases(removeAlternatives(words), lexicon), lexicon);
+  const joinedPhrases = joinDishNames(splitPhrases(words, lexicon), lexicon);
   const phrases = joinedPhrases.flatMap((phrase) =>
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );
@@ -97,10 +69,5 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
       phrase.headWord,
     ),
   }));
-  const distinctMentions = applyLaterAmounts(
-    resolveRestatements(mentions, text, lexicon),
-    text,
-    lexicon,
-  );
-  return applyMenus(expandCombos(distinctMentions, words, lexicon), words, lexicon);
+  return applyMenus(resolveRestatements(mentions, words, lexicon), words, lexicon);
 }

@@ -1,63 +1,10 @@
-import { getAisle, isCatalogFood, isCondiment, isCountable, isDrink } from '../foodTraits';
+import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { matchFood } from '../matching/matchFood';
-import { findPortionSize, isExactUnit } from '../measureUnits';
+import { isExactUnit } from '../measureUnits';
 import { createBrandTerm, type Word } from '../vocabulary/wordClasses';
 import { getPhraseRange, type Mention } from './phrase';
-import { scanImpliedWords } from './senses';
 
-const COMBO_WORD = /^(meal|combo|комбо)$/;
 const SCOPE_END = /^([.;!?\n]|then|later|home|потом|затем|дома)$/;
-
-/** Adds the fries and the drink of "a Whopper meal", unless the next words name them. */
-export function expandCombos(
-  mentions: readonly Mention[],
-  sentenceWords: readonly Word[],
-  lexicon: Lexicon,
-): Mention[] {
-  const comboWords = sentenceWords.filter(
-    ({ text }, index) => COMBO_WORD.test(text) && sentenceWords[index + 1]?.text !== 'deal',
-  );
-  return mentions.flatMap((mention, index) => {
-    const { match, words } = mention;
-    const { start, end } = getPhraseRange(mention);
-    // Russian also puts it first: "комбо с воппером".
-    const comboWord = comboWords.find(
-      (word) =>
-        word.start === end + 1 ||
-        (word.text === 'комбо' && word.end < start && start - word.end <= ' со '.length),
-    );
-    const isMenuItem = match && getAisle(match.food) === 'other' && isCountable(match.food);
-    if (!comboWord || !(isMenuItem || match?.noun.isBreadDish || match?.head === 'nugget'))
-      return mention;
-    const nextMatches = mentions.slice(index + 1, index + 3).flatMap((next) => next.match ?? []);
-    const sizeWords = words.filter(({ kind, term }) => kind !== 'name' && findPortionSize(term));
-    const parts = [
-      ...(nextMatches.some(({ noun }) => noun.isSideDish) ? [] : ['french fries']),
-      ...(nextMatches.some(({ food }) => isDrink(food)) ? [] : ['cola']),
-    ].map((name): Mention => {
-      const partWords = scanImpliedWords(
-        `${sizeWords[0]?.text ?? 'medium'} ${name}`,
-        comboWord,
-        lexicon,
-      );
-      return {
-        relation: 'separate',
-        measure: null,
-        words: partWords,
-        match: matchFood(partWords, lexicon),
-      };
-    });
-    return [
-      ...parts,
-      {
-        ...mention,
-        relation: 'separate',
-        words: words.filter((word) => !sizeWords.includes(word)),
-      },
-    ];
-  });
-}
 
 function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
   const { match, measure, words, relation } = mention;
@@ -76,11 +23,11 @@ function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
     menuFoods.find(({ product }) => product?.regions.includes(lexicon.region)) ?? menuFoods[0];
   if (food) return { ...mention, match: { ...match, food } };
   const isChainRecipe =
-    words.includes(chain) ||
-    (relation !== 'with' &&
-      relation !== 'medium' &&
-      !isCondiment(match.food) &&
-      !['drinks', 'produce', 'dairy'].includes(getAisle(match.food)));
+    !isDrink(match.food) &&
+    (words.includes(chain) ||
+      (relation !== 'with' &&
+        !isCondiment(match.food) &&
+        !['produce', 'dairy'].includes(getAisle(match.food))));
   return isChainRecipe && !isExactUnit(measure?.unit ?? null)
     ? { ...mention, match: { ...match, confidence: 'low' } }
     : mention;

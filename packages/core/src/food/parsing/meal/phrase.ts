@@ -18,8 +18,8 @@ export interface Phrase extends MeasuredWords {
   innerRelation?: Relation;
   /** Set when the measure is that of an ingredient of the food before it. */
   isIngredientAmount?: boolean;
-  /** Set on a measured food that follows another with no connector: "omelet 2 eggs". */
-  isAdjacent?: boolean;
+  /** Set when later words say that the food was not eaten. */
+  isSkipped?: boolean;
   /** Set when the words around the phrase allow another reading. */
   isGuess?: boolean;
 }

@@ -1,123 +1,54 @@
-import { getAisle, isCountable } from '../foodTraits';
+import { isCountable, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
-import { isExactUnit } from '../measureUnits';
-import { isContentWord } from '../vocabulary/wordClasses';
+import { joinWords } from '../statements/statements';
+import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { findIngredients } from './dishIngredients';
 import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
 
 const MIN_SUMMARIZED_FOOD_COUNT = 2;
-/** These patterns apply to the text between two mentions. */
-const LIST_INTRODUCTION = /^[^.,;\n]*:\s*$|\b(including|such as)\b/i;
-const ALIAS_INTRODUCTION = /\b(known as|aka|also called)\b/i;
-const SUMMARY_INTRODUCTION =
-  /\b(making|creating|to make|to create|(made|blended) into|(in|on|for) my)\b/i;
-
-function getTextBetween(text: string, first: Mention, second: Mention): string {
-  return text.slice(getPhraseRange(first).end, getPhraseRange(second).start);
-}
 
 /** Returns the term of the mention's content word if it has exactly one, otherwise ''. */
 function getOnlyNoun({ words }: Mention): string {
-  const [noun, ...otherNouns] = words.filter(isContentWord);
-  return noun && otherNouns.length === 0 ? noun.term : '';
+  const [noun, otherNoun] = words.filter(isContentWord);
+  return noun && !otherNoun ? noun.term : '';
 }
 
-/** Resolves "a salad of 70 g of kale", "the yolk of an egg" and "a stack of three pancakes". */
-function resolvePartitive(noun: Mention, food: Mention, lexicon: Lexicon): Mention[] {
-  if (noun.match?.noun.isCompositeDish) return [noun, { ...food, relation: 'madeOf' }];
-  const words = [...noun.words, ...food.words];
-  const match = noun.match && matchFood(words, lexicon);
-  const isPart = match?.confidence === 'high' && isCountable(match.food);
-  return [{ ...food, relation: noun.relation, ...(isPart && { words, match }) }];
+/** Merges two adjacent mentions of one food: "the yolk of an egg", "fruit: an apple". */
+function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon): Mention[] | null {
+  const { relation, measure } = mention;
+  const merged = { ...mention, relation: previous.relation };
+  if (relation === 'correction') return [{ ...merged, measure: measure ?? previous.measure }];
+  if (relation === 'list' && lexicon.getNoun(getOnlyNoun(previous)).isFoodCategory) return [merged];
+  if (!measure || previous.words.at(-1)?.text !== 'of' || hasTrailingMeasure(previous)) return null;
+  if (previous.match?.noun.isCompositeDish) return [previous, { ...mention, relation: 'madeOf' }];
+  const words = [...previous.words, ...mention.words];
+  const match = previous.match && matchFood(words, lexicon);
+  return [
+    match?.confidence === 'high' && isCountable(match.food) ? { ...merged, words, match } : merged,
+  ];
 }
 
-/** True for "fruit" in "fruit: an apple and a pear" and "cereal" in "cereal with 40 g of Trix". */
-function isCategoryOf(category: Mention, next: Mention, text: string, lexicon: Lexicon): boolean {
-  const noun = getOnlyNoun(category);
-  const isSameAisle =
-    next.match !== null &&
-    (!category.match || getAisle(category.match.food) === getAisle(next.match.food));
-  if (
-    !lexicon.getNoun(noun).isFoodCategory ||
-    category.relation === 'and' ||
-    isExactUnit(category.measure?.unit ?? null)
-  )
-    return false;
-  if (LIST_INTRODUCTION.test(getTextBetween(text, category, next)))
-    return isSameAisle || lexicon.getNoun(noun).isGenericVegetable;
+/** True when `mention` gives the amount or kind of `earlier`: "eggs with cheese, 3 eggs". */
+function isRepetition(earlier: Mention, mention: Mention): boolean {
   return (
-    isSameAisle &&
-    /^(fruit|cereal)$/.test(noun) &&
-    next.relation === 'with' &&
-    hasExplicitMeasure(next)
+    !earlier.measure &&
+    !earlier.innerRelation &&
+    hasExplicitMeasure(mention) &&
+    ['comma', 'separate', 'list'].includes(mention.relation) &&
+    (getOnlyNoun(mention) !== '' || getOnlyNoun(earlier) !== '') &&
+    !(earlier.relation === 'with' && earlier.match && isDrink(earlier.match.food))
   );
 }
 
-/** Merges two adjacent mentions of one food: "a soda, specifically a cola", "cake made from a mix". */
-function mergeAppositions(mentions: readonly Mention[], text: string, lexicon: Lexicon): Mention[] {
-  const results: Mention[] = [];
-  for (const mention of mentions) {
-    const { relation, measure } = mention;
-    const previous = results.pop();
-    if (!previous) {
-      results.push(mention);
-    } else if (
-      relation === 'madeOf' &&
-      lexicon.getNoun(getOnlyNoun(mention)).isUnderspecifiedNoun
-    ) {
-      results.push(hasTrailingMeasure(mention) ? { ...previous, measure } : previous);
-    } else if (measure && previous.words.at(-1)?.text === 'of' && !hasTrailingMeasure(previous)) {
-      results.push(...resolvePartitive(previous, mention, lexicon));
-    } else if (isCategoryOf(previous, mention, text, lexicon)) {
-      results.push({ ...mention, relation: previous.relation });
-    } else if (relation === 'correction') {
-      results.push({
-        ...mention,
-        relation: previous.relation,
-        measure: measure ?? previous.measure,
-      });
-    } else {
-      results.push(previous, mention);
-    }
-  }
-  return results;
-}
-
-/**
- * Drops the mentions that add no food: "my coffee" after "a coffee", and "a sandwich" in "2 slices
- * of bread and 30 g of ham, making a sandwich".
- */
-function removeBackReferences(
-  mentions: readonly Mention[],
-  text: string,
-  lexicon: Lexicon,
-): Mention[] {
-  const heads = new Set<string>();
-  let measuredCount = 0;
-  return mentions.filter((mention, index) => {
-    const { match, measure, words, relation } = mention;
-    const previous = mentions[index - 1];
-    const noun = getOnlyNoun(mention);
-    const isRepeated = heads.has(noun) && words.some((word) => /^(the|my)$/.test(word.text));
-    if (match?.head) heads.add(match.head);
-    if (hasExplicitMeasure(mention)) measuredCount += 1;
-    if (!match || !previous || hasExplicitMeasure(mention)) return true;
-    const textBefore = getTextBetween(text, previous, mention);
-    if (ALIAS_INTRODUCTION.test(textBefore)) return false;
-    const isDefinition =
-      relation === 'aside' &&
-      [
-        previous.match?.food.id,
-        lexicon.catalog.getFood(previous.match?.food.id ?? '')?.product?.genericFoodId,
-      ].includes(match.food.id);
-    const isSummary =
-      lexicon.getNoun(noun).isCompositeDish &&
-      getAisle(match.food) !== 'bakery' &&
-      measuredCount >= MIN_SUMMARIZED_FOOD_COUNT &&
-      SUMMARY_INTRODUCTION.test(textBefore);
-    return !isSummary && (measure !== null || !(isRepeated || isDefinition));
-  });
+function applyRepetition(earlier: Mention, { measure, words, match }: Mention): void {
+  const { start } = getPhraseRange(earlier);
+  const range = { start, end: start };
+  const newWords = words.filter(({ term }) => !earlier.words.some((word) => word.term === term));
+  if (getOnlyNoun(earlier) && newWords.some(isContentWord)) earlier.match = match;
+  earlier.words = [...earlier.words, ...newWords.map((word) => ({ ...word, ...range }))];
+  if (measure) earlier.measure = { ...measure, ...range };
 }
 
 /** True for a bun that is listed as a food of its own, unlike the one in "a burger on a bun". */
@@ -150,11 +81,49 @@ function resolveFilling(mention: Mention, neighbors: Mention[], lexicon: Lexicon
 /** Rewrites `mentions` so that a food that the text names twice is counted once. */
 export function resolveRestatements(
   mentions: readonly Mention[],
-  text: string,
+  words: readonly Word[],
   lexicon: Lexicon,
 ): Mention[] {
-  return removeBackReferences(mergeAppositions(mentions, text, lexicon), text, lexicon).map(
-    (mention, index, others) =>
-      resolveFilling(mention, others.slice(Math.max(0, index - 2), index + 3), lexicon),
+  const results: Mention[] = [];
+  let occasionIndex = 0;
+  let previousEnd = 0;
+  for (const mention of mentions) {
+    const { match, relation } = mention;
+    const { start, end } = getPhraseRange(mention);
+    const leadWords = words.filter((word) => word.start >= previousEnd && word.start < end);
+    const lead = joinWords(leadWords);
+    const previous = results.at(-1);
+    previousEnd = end;
+    if (lexicon.hasCue(lead, 'newOccasion')) occasionIndex = results.length;
+    const isDefinite = leadWords.some(
+      (word) => /^(the|my)$/.test(word.text) && word.end + 1 >= start,
+    );
+    const candidates = results.slice(isDefinite ? 0 : occasionIndex);
+    const same = candidates.findLast((other) => match?.head && other.match?.head === match.head);
+    const dishIndex = results.findLastIndex(
+      (other) =>
+        isDefinite && match && other.match && findIngredients(other.match.food, match, lexicon)[0],
+    );
+    const isExclusive = (same !== undefined || dishIndex >= 0) && lexicon.hasCue(lead, 'exclusive');
+    if (isExclusive)
+      for (const other of results.slice(occasionIndex)) other.isSkipped = other !== same;
+    const isSummary =
+      lexicon.getNoun(getOnlyNoun(mention)).isCompositeDish &&
+      results.filter(hasExplicitMeasure).length >= MIN_SUMMARIZED_FOOD_COUNT &&
+      lexicon.hasCue(lead, 'summary');
+    if (previous && !hasExplicitMeasure(mention) && (isSummary || lexicon.hasCue(lead, 'alias')))
+      continue;
+
+    const apposition = previous && mergeAppositions(previous, mention, lexicon);
+    if (apposition) results.splice(-1, 1, ...apposition);
+    else if (same && isDefinite && relation === 'without') same.isSkipped = true;
+    else if (same && (isDefinite || isExclusive || isRepetition(same, mention)))
+      applyRepetition(same, mention);
+    else if (dishIndex >= 0 && hasExplicitMeasure(mention) && !isExclusive)
+      results.splice(dishIndex + 1, 0, { ...mention, relation: 'with', isIngredientAmount: true });
+    else results.push(mention);
+  }
+  return results.map((mention, index) =>
+    resolveFilling(mention, results.slice(Math.max(0, index - 2), index + 3), lexicon),
   );
 }

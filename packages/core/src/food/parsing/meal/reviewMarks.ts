@@ -25,7 +25,7 @@ const MAX_UNWEIGHED = { kcal: 1600, grams: 600 };
 /** A smaller weight beside a drink is more often its protein: "Core Power 42 g". */
 const MIN_DRINK_PORTION_RATIO = 0.15;
 /** A larger weight after a topping may be that of its main food. */
-const MAX_TOPPING_RATIO = 5;
+export const MAX_TOPPING_RATIO = 5;
 const MAX_SINGLE_SERVING_RATIO = 1.5;
 /** A smaller weight of a grain is more often its dry weight. */
 const MIN_COOKED_GRAIN_GRAMS = 90;

@@ -1,4 +1,5 @@
 import { createTermLookup, splitWordList } from '../text/terms';
+import type { Token } from '../text/tokens';
 import measures from '../vocabulary/measures.json';
 
 export function parseFraction(text: string): number {
@@ -23,4 +24,10 @@ const findMultiplierText = createTermLookup(measures.multipliers);
 export function findMultiplier(term: string): number | undefined {
   const text = findMultiplierText(term);
   return text && Number(text);
+}
+
+export function isNumeral({ kind, text }: Token): boolean {
+  return (
+    kind === 'number' || (kind === 'word' && (CARDINAL_WORDS.has(text) || FACTOR_WORDS.has(text)))
+  );
 }

@@ -1,9 +1,9 @@
 import type { Lexicon } from '../matching/lexicon';
+import { isNumeral } from '../measures/numberWords';
 import { readQuantity } from '../measures/quantities';
 import { findMeasureUnit, isExactUnit } from '../measureUnits';
 import { isCyrillic } from '../text/terms';
-import { isEatingVerb } from '../vocabulary/circumstances';
-import { hasProseEnding, isFillerWord } from '../vocabulary/fillerWords';
+import { hasProseEnding, isEatingVerb, isFillerWord } from '../vocabulary/fillerWords';
 import type { Word } from '../vocabulary/wordClasses';
 import type { Statement } from './statements';
 
@@ -75,10 +75,11 @@ export function readEatenShare(statement: Statement, lexicon: Lexicon): EatenSha
   }
   if (hasCue(text, 'halved') && !text.includes(' a meal '))
     return { statement, share: 0.5, isCertain: false };
+  const units = words.flatMap(({ term }) => findMeasureUnit(term) ?? []);
   const isDoubtful =
     hasCue(text, 'vagueFood') ||
-    (hasCue(text, 'vagueAmount') &&
-      !words.some(({ term }) => isExactUnit(findMeasureUnit(term) ?? null))) ||
+    (hasCue(text, 'vagueAmount') && !units.some(isExactUnit)) ||
+    (hasCue(text, 'largePortion') && units.length === 0 && !words.some(isNumeral)) ||
     (hasFood &&
       (isLeftover || hasCue(text, 'wish') || words.some((word) => isUnknownVerb(word, lexicon))));
   return isDoubtful ? { statement, share: 1, isCertain: false } : null;

@@ -1,7 +1,7 @@
 import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
 import type { CopyRequest, MealSlot } from '../parserTypes';
-import type { TextRange } from '../text/tokens';
+import { scanTokens, type TextRange } from '../text/tokens';
 import type { Word } from '../vocabulary/wordClasses';
 import type { Statement } from './statements';
 
@@ -48,7 +48,7 @@ function readDayOffset(words: readonly Word[], index: number, today?: string): n
   if (/^(yesterday|вчера)/.test(text)) return previousText === 'before' ? -2 : -1;
   if (previousText === 'last' && /^nights?$/.test(text)) return -1;
   if (/^(ago|назад)$/.test(text) && /^(days?|дня|дней|день)$/.test(previousText ?? '')) {
-    const dayCount = readQuantity(words, index - 2)?.value ?? 1;
+    const dayCount = readQuantity(scanTokens(words[index - 2]?.text ?? ''), 0)?.value ?? 1;
     return Number.isInteger(dayCount) && dayCount <= MAX_DAY_COUNT ? -dayCount : undefined;
   }
   const weekday = WEEKDAY_PATTERNS.findIndex((pattern) => pattern.test(text));

@@ -5,7 +5,6 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 export interface Statement extends TextRange {
   /** Includes the mark or conjunction that opens the statement. */
   words: Word[];
-  /** The normalized words, with a space before and after each. */
   text: string;
   sentenceIndex: number;
   /** The offset at which the previous statement ends. */
@@ -20,18 +19,15 @@ function isBoundary({ kind, text }: Word): boolean {
   return kind !== 'name' && (SENTENCE_END.test(text) || CONJUNCTION.test(text));
 }
 
+/** Returns the normalized words with a space before and after each, as cues read them. */
+export function joinWords(words: readonly Word[]): string {
+  return ` ${words.map(({ text }) => text).join(' ')} `;
+}
+
 export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
   const groups: Word[][] = [];
-  for (const [index, word] of sentenceWords.entries()) {
-    // "То же, что вчера" is one statement.
-    const isComparison = /^(что|как)$/.test(sentenceWords[index + 1]?.text ?? '');
-    // Dictation has no commas: "wanted cake ate an apple".
-    const isNewPredicate =
-      /^(ate|съел[аи]?)$/.test(word.text) && sentenceWords[index - 1]?.wordClass === 'content';
-    // A comma and the conjunction after it open one statement.
-    const isOpened = sentenceWords[index - 1]?.text === ',' && /^(but|но)$/.test(word.text);
-    if ((isBoundary(word) && !isComparison && !isOpened) || isNewPredicate || groups.length === 0)
-      groups.push([]);
+  for (const word of sentenceWords) {
+    if (isBoundary(word) || groups.length === 0) groups.push([]);
     groups[groups.length - 1]?.push(word);
   }
   let sentenceIndex = 0;
@@ -40,7 +36,7 @@ export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
     const end = Math.max(...words.map((word) => word.end));
     return {
       words,
-      text: ` ${words.map(({ text }) => text).join(' ')} `,
+      text: joinWords(words),
       sentenceIndex,
       previousEnd: index === 0 ? 0 : (words[0]?.start ?? 0),
       hasFood: words.some(isContentWord),

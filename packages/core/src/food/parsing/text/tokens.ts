@@ -33,6 +33,8 @@ const TOKEN_PATTERN = new RegExp(
 /** The grade in "яйцо С1" is neither a preposition nor a quantity. */
 const EGG_GRADE = /(я[йи]ц[а-я]*(?: кур[а-я]*)? )[cс][0-3](?!\d)/gi;
 
+const LIST_MARKER = /^\d{1,2}[.)](?!\d)/gm;
+
 const SYMBOL_SPELLINGS: Record<string, string> = { '[': '(', ']': ')', '”': '"', '″': '"' };
 
 /** "пол" fused with a genitive noun, as in "полбанана"; the lookahead excludes other words. */
@@ -87,7 +89,10 @@ function appendWord(tokens: Token[], source: string, start: number): void {
 /** Splits `text` into tokens with their offsets; other characters only separate tokens. */
 export function scanTokens(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of text.replace(EGG_GRADE, '$1  ').matchAll(TOKEN_PATTERN)) {
+  const blanked = text
+    .replace(EGG_GRADE, '$1  ')
+    .replace(LIST_MARKER, ({ length }) => ' '.repeat(length));
+  for (const match of blanked.matchAll(TOKEN_PATTERN)) {
     const [source, percentage, number, word] = match;
     const start = match.index;
     const end = start + source.length;

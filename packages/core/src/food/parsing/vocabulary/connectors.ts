@@ -4,7 +4,8 @@ import words from './words.json';
 /**
  * How a phrase relates to the food before it. `and` and `comma` continue the previous relation;
  * `medium` ("in", "on") and `aside` ("for", "at") introduce words that may not be foods at all;
- * `detail` is a parenthesis that restates the food; `correction` replaces it.
+ * `detail` is a parenthesis that restates the food; `correction` replaces it; `list` introduces
+ * its parts; `negation` follows a food that was not eaten.
  */
 export type Relation = keyof typeof words.connectors;
 
