@@ -16,18 +16,14 @@ function createOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value 
 
 const textsSchema = createListSchema(z.string().min(1));
 
-/** `10 in round=72 g`: a round food grows with the square of its length, a `long` one linearly. */
+/** `6 in long` or `10 in round=72 g`: a round food grows with the square of its length. */
 const lengthSchema = z
   .string()
-  .transform((text): unknown => /^(\S+) in (round|long)=(\S+) (\w+)$/.exec(text)?.slice(1))
-  .pipe(
-    z.tuple([z.coerce.number(), z.string(), z.coerce.number(), z.enum(['g', 'slice', 'piece'])]),
-  )
-  .transform(([inches, shape, quantity, unit]) => ({
-    inches,
-    quantity,
-    unit,
-    exponent: shape === 'round' ? 2 : 1,
+  .regex(/^[\d.]+ in (round|long)(=\d+ g)?$/)
+  .transform((text) => ({
+    inches: parseFloat(text),
+    grams: parseFloat(text.split('=')[1] ?? '') || undefined,
+    exponent: text.includes('round') ? 2 : 1,
   }));
 
 const nounClassSchema = z
@@ -73,9 +69,7 @@ export const substituteRows = readDataTables(
 const rangeSchema = z
   .string()
   .transform((text): unknown => text.split(/([<>])/))
-  .pipe(
-    z.tuple([z.enum(NUTRIENT_KEYS), z.string(), z.coerce.number()]),
-  )
+  .pipe(z.tuple([z.enum(NUTRIENT_KEYS), z.string(), z.coerce.number()]))
   .transform(([nutrient, sign, limit]): [typeof nutrient, number, number] =>
     sign === '<' ? [nutrient, 0, limit] : [nutrient, limit, Number.MAX_SAFE_INTEGER],
   );

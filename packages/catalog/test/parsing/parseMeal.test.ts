@@ -22,7 +22,7 @@ testSummaries('keeps the unit that was said', [
   ['two 12-ounce bottles of beer', 'beer 24 flOz'],
   ['half a pound of shrimp', 'shrimp 8 oz'],
   ['a large apple and small fries', 'apple 1 large, french-fries 1 small'],
-  ['2-3 cookies', 'cookie 2.5 piece'],
+  ['2-3 cookies', 'cookie 2.5 medium'],
   ['eggs x3', 'egg 3 piece'],
   ['12,5 g butter', 'butter 12.5 g'],
   ['12.5 г масла', 'butter 12.5 g'],
@@ -160,8 +160,9 @@ test.each([
   ['сливки 25%', 'cream-20', 'medium'],
   ['филе форели', 'trout', 'high'],
   ['brocoli', 'broccoli', 'low'],
-  ['грчека', 'buckwheat-boiled', 'low'],
-  ['diet ginger ale', 'diet-cola', 'low'],
+  ['морквоь', 'carrot', 'low'],
+  ['diet orange soda', 'diet-soft-drink', 'high'],
+  ['canned papaya', 'fruit-cocktail', 'low'],
   ['50 kg of rice', 'rice-boiled', 'low'],
 ])('rates "%s" as %s with %s confidence', (text, id, confidence) => {
   expect(parseText(text).items).toMatchObject([{ text, food: { id }, confidence }]);

@@ -47,8 +47,9 @@ testSummaries('supplies the implied noun', [
   ['glass of red and some cheese', 'red-wine 1 glass, cheese'],
   ['2 weetabix with semi skimmed', 'weetabix 2 piece, milk-2'],
   ['бокал красного', 'red-wine 1 glass'],
-  ['big mac meal', 'french-fries 1 medium, cola 1 medium, big-mac'],
-  ['whopper meal with a diet coke', 'french-fries 1 medium, whopper, diet-cola 1 can'],
+  ['big mac meal', 'big-mac, french-fries 1 medium, cola 1 medium'],
+  ['whopper meal with a diet coke', 'whopper, french-fries 1 medium, diet-cola 1 can'],
+  ['beer and a shot', 'beer, vodka 1 shot'],
   ['огурцы с маслом', 'cucumber, vegetable-oil'],
 ]);
 
@@ -73,7 +74,6 @@ test.each([
   'cobb salad from chick fil a',
   'pasta at olive garden',
   'kfc',
-  'beer and a shot',
   'pizza no crust',
   'sandwich 450',
   'I wanted pizza',

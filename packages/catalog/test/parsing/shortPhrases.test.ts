@@ -19,6 +19,8 @@ test.each([
   ['горбушка', 60, 110],
   ['пакетик сока', 80, 110],
   ['творог 9 пачка', 280, 330],
+  ['молоко 2.5 стакан', 130, 150],
+  ['творог 5 200г', 230, 250],
   ['сотка водки', 210, 240],
   ['омлет из 3 яиц с молоком', 260, 340],
   ['ничего кроме кофе', 1, 5],
@@ -42,12 +44,9 @@ test.each([
   expect(parseText(text)).toMatchObject({ items: [], skipped: [text] });
 });
 
-test.each([
-  'spilled my latte',
-  "didn't finish my fries",
-  'bought a dozen eggs',
-  'сет роллов',
-  'молоко 2.5 стакан',
-])('marks the amount of "%s" for review', (text) => {
-  expect(parseText(text).items).toMatchObject([{ needsReview: true }]);
-});
+test.each(['spilled my latte', "didn't finish my fries", 'bought a dozen eggs', 'сет роллов'])(
+  'marks the amount of "%s" for review',
+  (text) => {
+    expect(parseText(text).items).toMatchObject([{ needsReview: true }]);
+  },
+);

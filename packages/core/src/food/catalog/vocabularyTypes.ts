@@ -10,8 +10,6 @@ export const NOUN_CLASSES = [
   'isJuice',
   'isGenericVegetable',
   'isBrewedDrink',
-  'isPatty',
-  'isBurger',
   'isBreadDish',
   /** English names it after its fillings: "bean and cheese burrito". */
   'isFilledDish',
@@ -36,7 +34,6 @@ export const NOUN_CLASSES = [
   'isSauce',
   /** Baked or mixed into bread and snacks rather than added: "bagel with raisins". */
   'isInclusion',
-  'isGarnish',
   'isTortillaDish',
   'isTortillaFilling',
   'isMeatSpecies',
@@ -57,8 +54,8 @@ type NounClass = (typeof NOUN_CLASSES)[number];
 interface NounProperties {
   /** The edible mass of one whole item whose usual portion is a small part of it. */
   wholeGrams?: number;
-  /** An item of `inches` is `quantity` of `unit`; the amount grows with the power `exponent`. */
-  length?: { inches: number; quantity: number; unit: 'g' | 'slice' | 'piece'; exponent: number };
+  /** An item of `inches` is one whole, or weighs `grams`; it grows with the power `exponent`. */
+  length?: { inches: number; grams?: number; exponent: number };
   /** The food group that the noun names as a whole: "without meat". */
   group?: string;
   /** What the noun means beside its listed bun. */
@@ -116,7 +113,6 @@ export const WORD_LISTS = [
   'sugarFree',
   'raw',
   'spiceForm',
-  'preserved',
   /** A USDA row with such a word matches only a phrase that has it. */
   'nonDefaultForm',
   'dietVariant',

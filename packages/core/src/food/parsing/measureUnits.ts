@@ -25,10 +25,10 @@ export const findMeasureUnit = createTermLookup(
   buildRecord(Object.keys(units) as MeasureUnit[], (unit) => units[unit].words),
 );
 
-export function getUnitKind(unit: MeasureUnit | null): UnitDefinition['kind'] {
+export function getUnitKind(unit?: MeasureUnit | null): UnitDefinition['kind'] {
   return unit ? MEASURE_UNITS[unit].kind : 'count';
 }
 
-export function isExactUnit(unit: MeasureUnit | null): boolean {
+export function isExactUnit(unit?: MeasureUnit | null): boolean {
   return ['mass', 'volume'].includes(getUnitKind(unit));
 }

@@ -57,7 +57,7 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   );
 
   const eatenMentions = mentions.filter(({ isSkipped }) => !isSkipped);
-  let parts = listMealParts(eatenMentions, source, lexicon, options.corrections);
+  let parts = listMealParts(eatenMentions, source, lexicon);
   for (const share of shares) if (share) parts = applyEatenShare(parts, share);
   for (const figure of figures) parts = applyFigures(parts, figure, source);
 

@@ -1,4 +1,4 @@
-import { CARDINAL_WORDS, FACTOR_WORDS } from './measures/numberWords';
+import { isNumeral } from './measures/numberWords';
 import { findMeasureUnit } from './measureUnits';
 import { scanTokens } from './text/tokens';
 import { readConnector } from './vocabulary/connectors';
@@ -8,13 +8,10 @@ import { classifyToken } from './vocabulary/wordClasses';
 export function createPhraseKey(phrase: string): string {
   return scanTokens(phrase)
     .map(classifyToken)
-    .flatMap(({ text, term, wordClass }, index, words) => {
+    .flatMap((word, index, words) => {
       if (readConnector(words, index)?.relation === 'without') return '-';
-      const isAmount =
-        CARDINAL_WORDS.has(text) ||
-        FACTOR_WORDS.has(text) ||
-        (wordClass === 'neutral' && findMeasureUnit(term) !== undefined);
-      return wordClass === 'filler' || isAmount ? [] : term;
+      const isUnit = word.wordClass === 'neutral' && findMeasureUnit(word.term);
+      return word.wordClass === 'filler' || isNumeral(word) || isUnit ? [] : word.term;
     })
     .join(' ');
 }

@@ -3,7 +3,7 @@ import { getAisle } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
-import { hasRussianAdjectiveEnding } from '../text/terms';
+import { WORD_PATTERNS } from '../text/terms';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
 import { hasWord, joinWords } from './lineWords';
@@ -109,7 +109,9 @@ function findSharedName(alternatives: readonly Word[][], lexicon: Lexicon): Word
 /** True for a note that selects a kind of the food: "(reduced fat)", "(прессованные)". */
 function isQualifyingNote(run: readonly Word[]): boolean {
   const note = joinWords(run);
-  return QUALIFYING_NOTE.test(note) || (run.length === 1 && hasRussianAdjectiveEnding(note));
+  return (
+    QUALIFYING_NOTE.test(note) || (run.length === 1 && WORD_PATTERNS.russianAdjective.test(note))
+  );
 }
 
 /** Lists the word groups that may name the ingredient, the most likely first. */

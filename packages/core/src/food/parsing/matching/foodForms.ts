@@ -32,10 +32,6 @@ function findRawForm(
   return rawFood && !hasPreparationWord && (isDefaultCookedForm || isSameNoun) ? rawFood : food;
 }
 
-function findCookedForm(food: Food, lexicon: Lexicon): Food {
-  return (isCatalogFood(food) && lexicon.catalog.getFood(food.cookedFoodId ?? '')) || food;
-}
-
 /** Chooses the raw or cooked form of the match: the one that `words` state, else `defaultForm`. */
 export function selectFoodForm(
   match: MatchedFood,
@@ -43,10 +39,13 @@ export function selectFoodForm(
   defaultForm: 'raw' | 'cooked',
   lexicon: Lexicon,
 ): Food {
+  const cookedFoodId = isCatalogFood(match.food) ? match.food.cookedFoodId : null;
   const isCooked = words.some(({ term }) => isCookingMethod(term));
   const isRaw =
     !isCooked &&
     (defaultForm === 'raw' ||
       words.some(({ term, wordClass }) => wordClass !== 'filler' && lexicon.isInList(term, 'raw')));
-  return isRaw ? findRawForm(match, words, lexicon) : findCookedForm(match.food, lexicon);
+  return isRaw
+    ? findRawForm(match, words, lexicon)
+    : (lexicon.catalog.getFood(cookedFoodId ?? '') ?? match.food);
 }

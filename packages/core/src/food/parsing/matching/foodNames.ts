@@ -1,7 +1,7 @@
 import type { Catalog } from '../../catalog/catalogTypes';
 import type { FoodNoun } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
-import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord, readConnector, type Relation } from '../vocabulary/connectors';
 import {
@@ -86,7 +86,7 @@ export function isIgnoredInName(word: string): boolean {
 export function selectHeadWord(words: readonly Word[]): Word | undefined {
   const lastWord = words[words.length - 1];
   return words.some(({ text }) => isCyrillic(text))
-    ? (words.find(({ text }) => !hasRussianAdjectiveEnding(text)) ?? lastWord)
+    ? (words.find(({ text }) => !WORD_PATTERNS.russianAdjective.test(text)) ?? lastWord)
     : lastWord;
 }
 

@@ -37,10 +37,8 @@ interface Dictionary {
 }
 
 /** The food names that one parser call can match: the catalog's and the user's. */
-export interface Lexicon extends Dictionary {
-  catalog: Catalog;
+export interface Lexicon extends Dictionary, Omit<ParserOptions, 'region'> {
   region: Region;
-  getUsageCount(foodId: string): number;
   /** Returns nothing after `maxSearchCount` calls, which bounds the time of one parse. */
   searchNames(query: string): CatalogFood[];
 }
@@ -52,10 +50,7 @@ const CIS_COUNTRY = /^(RU|BY|KZ|KG|UZ|TJ|AM|AZ|MD)$/i;
 
 function memoize<Key, Value>(
   computeValue: (key: Key) => Value,
-  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown } = new Map<
-    Key,
-    Value
-  >(),
+  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown } = new Map(),
 ): (key: Key) => Value {
   return (key) => {
     let value = cache.get(key);
@@ -144,13 +139,12 @@ function selectRegion({ region, language }: ParserOptions): Region {
 }
 
 export function createLexicon(options: ParserOptions, maxSearchCount = MAX_SEARCH_COUNT): Lexicon {
-  const { catalog, userFoods = NO_USER_FOODS, usageCounts } = options;
+  const { catalog, userFoods = NO_USER_FOODS } = options;
   let searchCount = 0;
   return {
     ...getDictionaries(catalog)(userFoods),
-    catalog,
+    ...options,
     region: selectRegion(options),
-    getUsageCount: (foodId) => usageCounts?.get(foodId) ?? 0,
     searchNames(query) {
       searchCount += 1;
       return searchCount > maxSearchCount ? [] : catalog.searchNames(query, { language: 'en' });

@@ -1,13 +1,13 @@
 import type { ModifierRule } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
 import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
 import type { Lexicon } from './lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
-import { respellWords } from './spelling';
+import { respellWord } from './spelling';
 
 /** Carbohydrate thresholds, in grams per 100 g. */
 const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
@@ -20,13 +20,10 @@ const MIN_CERTAIN_TYPO_LENGTH = 8;
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName): boolean {
   if (!generic.noun.isCategoryNoun) return false;
-  if (generic.noun.isBreadDish) return specific.noun.isBreadDish;
   // Raisins have a cookie's carbohydrate but not its fat.
-  if (
-    getAisle(generic.food) === 'snacks' &&
-    (specific.food.per100g.fat ?? 0) < (generic.food.per100g.fat ?? 0) / 3
-  )
-    return false;
+  const isLeaner = (specific.food.per100g.fat ?? 0) < (generic.food.per100g.fat ?? 0) / 3;
+  if (isLeaner && getAisle(generic.food) === 'snacks') return false;
+  if (generic.noun.isBreadDish) return specific.noun.isBreadDish;
   const specificCarbs = specific.food.per100g.carbs ?? 0;
   const genericCarbs = generic.food.per100g.carbs ?? 0;
   const isSameAisle =
@@ -45,27 +42,22 @@ function matchSpecificName(
   headWord = findHeadWord(words, lexicon),
 ): NameMatch | null {
   const match = matchName(words, lexicon, headWord);
-  if (!match || !headWord || !match.unexplainedWords.some(isContentWord)) return match;
+  if (!match || !headWord || !match.unexplainedWords[0]) return match;
   const isHeadUnexplained = match.unexplainedWords.includes(headWord);
-  const isGeneric =
-    match.name.words.filter(isContentWord).length === 1 && match.name.noun.isCategoryNoun;
-  if (!isGeneric && !isHeadUnexplained) return match;
-  const specificMatch = matchName(
-    words.filter((word) => word !== headWord),
-    lexicon,
-  );
-  if (!isCompleteMatch(specificMatch)) return match;
-  if (isHeadUnexplained)
-    return { ...specificMatch, unexplainedWords: [...specificMatch.unexplainedWords, headWord] };
-  return isSameKind(specificMatch.name, match.name) ? specificMatch : match;
+  const isGeneric = isCompleteMatch(match)
+    ? match.name.words.filter(isContentWord).length === 1 &&
+      match.unexplainedWords.some(isContentWord)
+    : true;
+  if (!(isGeneric && match.name.noun.isCategoryNoun) && !isHeadUnexplained) return match;
+  const otherWords = words.filter((word) => word !== headWord);
+  const specific = matchName(otherWords, lexicon);
+  if (!isCompleteMatch(specific)) return match;
+  if (isHeadUnexplained) specific.unexplainedWords.push(headWord);
+  return isHeadUnexplained || isSameKind(specific.name, match.name) ? specific : match;
 }
 
 /** Finds what the word `term`, which the names of `food` lack, means for it. */
-export function findModifierRule(
-  food: Food,
-  term: string,
-  lexicon: Lexicon,
-): ModifierRule | undefined {
+function findModifierRule(food: Food, term: string, lexicon: Lexicon): ModifierRule | undefined {
   const ownCategories: string[] = isCatalogFood(food) ? [food.aisle, food.kind] : [];
   return lexicon.modifierRules.get(term)?.find(
     ({ categories, rangesPer100g }) =>
@@ -88,27 +80,22 @@ function isTrueOf(food: Food, term: string, lexicon: Lexicon): boolean {
   );
 }
 
-function createFoodMatch(
-  { name, missingWords, unexplainedWords: words }: NameMatch,
-  lexicon: Lexicon,
-): FoodMatch {
-  const { food, head, noun } = name;
-  const unexplainedWords = words.filter(({ term }) => !lexicon.getFoodIds(term).has(food.id));
-  const isApproximate =
-    missingWords.some(({ wordClass }) => wordClass === 'variant') ||
-    !unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
-  const completeMatchConfidence = isApproximate ? 'medium' : 'high';
-  const confidence = missingWords.some(isContentWord) ? 'low' : completeMatchConfidence;
-  return { food, head, noun, confidence, unexplainedWords };
-}
-
 function matchCuratedFood(
   words: readonly Word[],
   lexicon: Lexicon,
   headWord?: Word,
 ): FoodMatch | null {
   const match = matchSpecificName(words, lexicon, headWord);
-  return match && createFoodMatch(match, lexicon);
+  if (!match) return null;
+  const { food, head, noun } = match.name;
+  const unexplainedWords = match.unexplainedWords.filter(
+    ({ term }) => !lexicon.getFoodIds(term).has(food.id),
+  );
+  const isExact =
+    !match.missingWords.some(isFoodWord) &&
+    unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
+  const confidence = match.missingWords.some(isContentWord) ? 'low' : 'medium';
+  return { food, head, noun, confidence: isExact ? 'high' : confidence, unexplainedWords };
 }
 
 function countUnexplainedContent(match: FoodMatch | null): number {
@@ -133,30 +120,21 @@ export function matchFood(
   if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
 
   // An extra word, such as a brand, does not displace a name of several words.
-  const isSpecific =
-    match?.confidence !== 'low' && words.filter(isContentWord).length - unexplainedCount > 1;
-  const referenceFood = isSpecific
-    ? undefined
-    : findReferenceFood(words, match?.confidence === 'low' ? undefined : match?.head, lexicon);
-  if (referenceFood)
-    return {
-      food: referenceFood,
-      head: match?.head ?? '',
-      noun: lexicon.getNoun(match?.head ?? ''),
-      confidence: 'medium',
-      unexplainedWords: [],
-    };
+  const head = match?.confidence === 'low' ? undefined : match?.head;
+  const isSpecific = head && words.filter(isContentWord).length - unexplainedCount > 1;
+  const reference = !isSpecific && findReferenceFood(words, head, lexicon);
+  const name = { head: match?.head ?? '', noun: lexicon.getNoun(match?.head ?? '') };
+  if (reference) return { ...name, food: reference, confidence: 'medium', unexplainedWords: [] };
 
   const unknownWords = words.filter((word) => isContentWord(word) && !lexicon.hasTerm(word.term));
-  if (unknownWords.length > 0) {
-    const isCertain = unknownWords.every(({ text }) => text.length >= MIN_CERTAIN_TYPO_LENGTH);
-    const respelledMatch = matchCuratedFood(respellWords(words, lexicon), lexicon);
-    if (
-      respelledMatch &&
-      respelledMatch.confidence !== 'low' &&
-      countUnexplainedContent(respelledMatch) < unexplainedCount
-    )
-      return isCertain ? respelledMatch : { ...respelledMatch, confidence: 'low' };
-  }
-  return match;
+  const respelled =
+    unknownWords[0] &&
+    matchCuratedFood(
+      words.flatMap((word) => (unknownWords.includes(word) ? respellWord(word, lexicon) : word)),
+      lexicon,
+    );
+  if (!respelled || respelled.confidence === 'low') return match;
+  const isCertain = unknownWords.every(({ text }) => text.length >= MIN_CERTAIN_TYPO_LENGTH);
+  if (countUnexplainedContent(respelled) >= unexplainedCount) return match;
+  return isCertain ? respelled : { ...respelled, confidence: 'low' };
 }

@@ -1,5 +1,5 @@
-import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
-import { isContentWord, isProductWord, type Word, type WordClass } from '../vocabulary/wordClasses';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
+import { isContentWord, isFoodWord, isProductWord, type Word } from '../vocabulary/wordClasses';
 import { selectHeadWord, type FoodName, type NameWord } from './foodNames';
 import type { Lexicon } from './lexicon';
 
@@ -11,18 +11,8 @@ export interface NameMatch {
   unexplainedWords: Word[];
 }
 
-const MATCHED_WEIGHTS: Record<WordClass, number> = {
-  content: 0.6,
-  variant: 0.7,
-  neutral: 0.45,
-  filler: 0.2,
-};
-const MISSING_WEIGHTS: Record<WordClass, number> = {
-  content: 1.1,
-  variant: 0.8,
-  neutral: 0.5,
-  filler: 0.8,
-};
+const MATCHED_WEIGHTS = { content: 0.6, variant: 0.7, neutral: 0.45, filler: 0.2 };
+const MISSING_WEIGHTS = { content: 1.1, variant: 0.8, neutral: 0.5, filler: 0.8 };
 const SCORE_WEIGHTS = {
   sameHead: 1.5,
   /** The word before the head is the same in the phrase and the name. */
@@ -45,11 +35,9 @@ const MIN_STEM_LENGTH = 3;
 interface Query {
   words: readonly Word[];
   weightsByTerm: Map<string, number>;
-  /** The Russian content words, from which a name's adjective may derive. */
-  russianWords: Word[];
-  /** The first letters of `russianWords`; empty for a single word. */
+  /** The first letters of several Russian content words, from which a name's adjective may derive. */
   derivationPrefixes: Set<string>;
-  head: string | undefined;
+  head: string;
   headSynonyms: readonly string[];
   percentage: number | undefined;
   headModifier: string | undefined;
@@ -73,7 +61,8 @@ function hasCommonRoot(first: NameWord, second: NameWord): boolean {
     first.text.slice(0, prefixLength) === second.text.slice(0, prefixLength) &&
     isContentWord(first) &&
     isContentWord(second) &&
-    hasRussianAdjectiveEnding(first.text) !== hasRussianAdjectiveEnding(second.text)
+    WORD_PATTERNS.russianAdjective.test(first.text) !==
+      WORD_PATTERNS.russianAdjective.test(second.text)
   );
 }
 
@@ -87,48 +76,39 @@ function createQuery(words: readonly Word[], headWord: Word | null, lexicon: Lex
   for (const { term, wordClass } of words) weightsByTerm.set(term, MATCHED_WEIGHTS[wordClass]);
   const russianWords = words.filter((word) => isContentWord(word) && isCyrillic(word.text));
   const prefixes = russianWords.map(({ text }) => text.slice(0, MIN_STEM_LENGTH));
+  const label = words.find(({ term }) => term.endsWith('%') && term !== '100%');
+  const [{ listSubstitutes }, head] = [lexicon, headWord?.term ?? ''];
   const modifier = headWord ? words[words.indexOf(headWord) - 1] : undefined;
   return {
     words,
     weightsByTerm,
-    russianWords,
     derivationPrefixes: new Set(prefixes.length > 1 ? prefixes : []),
-    percentage: words.flatMap(({ term }) =>
-      term.endsWith('%') && term !== '100%' ? parseFloat(term) : [],
-    )[0],
-    head: headWord?.term,
-    headSynonyms: lexicon
-      .listSubstitutes(headWord?.term ?? '')
-      .filter((term) => lexicon.listSubstitutes(term).includes(headWord?.term ?? '')),
+    percentage: label && parseFloat(label.term),
+    head,
+    headSynonyms: listSubstitutes(head).filter((term) => listSubstitutes(term).includes(head)),
     headModifier: modifier?.kind === 'label' ? undefined : modifier?.term,
   };
 }
 
 function getWordWeight(word: NameWord, query: Query): number | undefined {
   const weight = query.weightsByTerm.get(word.term);
-  if (weight === undefined && query.percentage !== undefined && word.term.endsWith('%'))
-    return (
-      SCORE_WEIGHTS.nearestPercentage /
-      (1 + Math.abs(Math.log((1 + parseFloat(word.term)) / (1 + query.percentage))))
-    );
-  if (weight !== undefined || query.russianWords.length < 2) return weight;
-  if (!query.derivationPrefixes.has(word.text.slice(0, MIN_STEM_LENGTH))) return undefined;
-  return query.russianWords.some(
-    (queryWord) => queryWord.term !== query.head && hasCommonRoot(word, queryWord),
-  )
-    ? SCORE_WEIGHTS.derivedAdjective
-    : undefined;
+  if (weight !== undefined) return weight;
+  if (query.percentage !== undefined && word.term.endsWith('%')) {
+    const distance = Math.abs(Math.log((1 + parseFloat(word.term)) / (1 + query.percentage)));
+    return SCORE_WEIGHTS.nearestPercentage / (1 + distance);
+  }
+  const isDerived =
+    query.derivationPrefixes.has(word.text.slice(0, MIN_STEM_LENGTH)) &&
+    query.words.some((other) => other.term !== query.head && hasCommonRoot(word, other));
+  return isDerived ? SCORE_WEIGHTS.derivedAdjective : undefined;
 }
 
 /** Returns -Infinity when `name` cannot be the food that `query` describes. */
 function scoreName(name: FoodName, query: Query): number {
   const hasSameHead = name.head === query.head || query.headSynonyms.includes(name.head);
   // Most candidates end here: the phrase lacks their head noun.
-  if (
-    !hasSameHead &&
-    !query.weightsByTerm.has(name.head) &&
-    !query.derivationPrefixes.has(name.head.slice(0, MIN_STEM_LENGTH))
-  )
+  const hasHead = hasSameHead || query.weightsByTerm.has(name.head);
+  if (!hasHead && !query.derivationPrefixes.has(name.head.slice(0, MIN_STEM_LENGTH)))
     return -Infinity;
   let score = name.rank * SCORE_WEIGHTS.rank;
   let isComplete = true;
@@ -146,24 +126,19 @@ function scoreName(name: FoodName, query: Query): number {
       score += SCORE_WEIGHTS.sameHeadModifier;
   }
   // Any dip is closer to "spinach dip" than spinach is; chicken breast is not "goose breast".
-  return hasSameHead && (isComplete || name.noun.isCompoundHead)
-    ? score + SCORE_WEIGHTS.sameHead
-    : score;
+  const isSameKind = hasSameHead && (isComplete || name.noun.isCompoundHead);
+  return isSameKind ? score + SCORE_WEIGHTS.sameHead : score;
 }
 
 function describeMatch(name: FoodName, query: Query, lexicon: Lexicon): NameMatch {
   const isExplained = (word: Word): boolean => {
     const terms = [word.term, ...lexicon.listSubstitutes(word.term)];
-    return name.words.some(
-      (nameWord) => terms.includes(nameWord.term) || hasCommonRoot(nameWord, word),
-    );
+    return name.words.some((own) => terms.includes(own.term) || hasCommonRoot(own, word));
   };
   return {
     name,
     missingWords: name.words.filter((word) => getWordWeight(word, query) === undefined),
-    unexplainedWords: query.words.filter(
-      (word) => ['content', 'variant'].includes(word.wordClass) && !isExplained(word),
-    ),
+    unexplainedWords: query.words.filter((word) => isFoodWord(word) && !isExplained(word)),
   };
 }
 
@@ -189,10 +164,8 @@ export function rankNames(
       if (score + maxBonus <= minScore) return;
       const { foodId } = name;
       score += SCORE_WEIGHTS.termOfFood * foodIdSets.filter((ids) => ids.has(foodId)).length;
-      score += Math.min(
-        SCORE_WEIGHTS.maxUsage,
-        SCORE_WEIGHTS.usage * lexicon.getUsageCount(foodId),
-      );
+      const usageCount = lexicon.usageCounts?.get(foodId) ?? 0;
+      score += Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * usageCount);
       if (score <= minScore) return;
       const sameFood = candidates.find((candidate) => candidate.name.foodId === foodId);
       if (sameFood && sameFood.score >= score) return;

@@ -1,10 +1,9 @@
 import { stemWord } from '../../catalog/tokenizer';
-import { CARDINAL_WORDS, FACTOR_WORDS } from '../measures/numberWords';
+import { isNumeral } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { scanTokens, type Token } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
-import { isFillerWord } from '../vocabulary/fillerWords';
-import { classifyToken, isContentWord } from '../vocabulary/wordClasses';
+import { classifyToken, FILLER_WORDS, isContentWord } from '../vocabulary/wordClasses';
 import { createNameEntry, type NameEntry } from './foodNames';
 
 export interface NameIndex {
@@ -26,21 +25,13 @@ export function appendValue<Value>(map: Map<string, Value[]>, key: string, value
 
 function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): boolean {
   const relation = readConnector(tokens, index)?.relation;
-  return (
-    token.kind === 'number' ||
-    token.text === 'a' ||
-    token.text === 'of' ||
-    relation === 'aside' ||
-    relation === 'separate' ||
-    CARDINAL_WORDS.has(token.text) ||
-    FACTOR_WORDS.has(token.text) ||
-    findMeasureUnit(token.term) !== undefined ||
-    findPortionSize(token.term) !== undefined
-  );
+  const isAmount =
+    isNumeral(token) || Boolean(findMeasureUnit(token.term) ?? findPortionSize(token.term));
+  return isAmount || /^(a|of)$/.test(token.text) || relation === 'aside' || relation === 'separate';
 }
 
 function isFixedName(tokens: readonly Token[]): boolean {
-  if (tokens.length === 1 && tokens.some(({ text }) => isFillerWord(text))) return false;
+  if (tokens.length === 1 && tokens.some(({ text }) => FILLER_WORDS.has(text))) return false;
   return (
     (tokens.length > 1 && tokens.some(isGrammarToken)) ||
     !tokens.some((token) => isContentWord(classifyToken(token)) || findMeasureUnit(token.term))

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../platform/common/numbers';
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
 import { isVariantModifier } from '../vocabulary/modifiers';
@@ -7,58 +8,35 @@ import type { Lexicon } from './lexicon';
 const MAX_QUERY_WORD_COUNT = 5;
 /** A USDA name states the food in its first comma-separated parts; the rest are details. */
 const SUBJECT_PART_COUNT = 3;
-const SCORE_WEIGHTS = { matchedWord: 5, extraWord: -1, unrequestedRaw: -4 };
+const SCORE_WEIGHTS = { matchedWord: 5, extraWord: -1, unrequestedRaw: -5 };
 
 function listTerms(text: string): string[] {
   return tokenizeText(text).map(stemWord);
 }
 
-/** USDA writes brand names in capitals. */
-function isOtherBrand(
-  food: CatalogFood,
-  queryTerms: ReadonlySet<string>,
-  lexicon: Lexicon,
-): boolean {
-  const brandWords = food.name.en.match(/[A-Z'&]{3,}/g);
-  return (
-    brandWords !== null &&
-    !listTerms(brandWords.join(' ')).some((term) => queryTerms.has(term) && !lexicon.isHead(term))
-  );
-}
-
-/** True when the row is about the query's foods only, apart from a category such as "Snacks,". */
+/** True when the row is about the foods of `words` only, apart from a category such as "Snacks,". */
 function hasSameSubject(
-  food: CatalogFood,
+  name: string,
   words: readonly Word[],
   head: string | undefined,
   lexicon: Lexicon,
 ): boolean {
-  const [firstPart = [], ...otherParts] = food.name.en
-    .split(',', SUBJECT_PART_COUNT)
-    .map(listTerms);
-  const subjectTerms = [...firstPart, ...otherParts.flat()];
-  const hasCategory =
-    otherParts.length > 0 &&
-    firstPart.every((term) => lexicon.getNoun(term).isCategoryNoun || !lexicon.isHead(term));
-  const isQueryTerm = (subjectTerm: string): boolean =>
-    words.some(({ term }) => term === subjectTerm);
-  // The word "game" does not name "Game meat, elk".
-  const hasWholePart = [firstPart, ...otherParts].some((part) => part.every(isQueryTerm));
+  const parts = name.split(',', SUBJECT_PART_COUNT).map(listTerms);
+  const [firstPart = [], ...details] = parts;
+  const isStated = (term: string): boolean => words.some((word) => word.term === term);
+  const isOtherFood = (term: string): boolean =>
+    lexicon.isHead(term) && !isStated(term) && !isVariantModifier(term);
+  const hasCategory = firstPart.every(
+    (term) => lexicon.getNoun(term).isCategoryNoun || !lexicon.isHead(term),
+  );
+  // USDA writes brand names in capitals.
+  const brandTerms = listTerms(name.match(/[A-Z'&]{3,}/g)?.join(' ') ?? '');
   return (
-    (head ? hasCategory || firstPart.includes(head) : hasWholePart) &&
-    words.every(
-      (word) =>
-        !(isContentWord(word) || lexicon.isInList(word.term, 'preserved')) ||
-        subjectTerms.includes(word.term),
-    ) &&
-    subjectTerms
-      .slice(hasCategory ? firstPart.length : 0)
-      .every(
-        (subjectTerm) =>
-          !lexicon.isHead(subjectTerm) ||
-          isVariantModifier(subjectTerm) ||
-          isQueryTerm(subjectTerm),
-      )
+    (!brandTerms[0] || brandTerms.some((term) => isStated(term) && !lexicon.isHead(term))) &&
+    // The word "game" does not name "Game meat, elk".
+    (head ? hasCategory || firstPart.includes(head) : parts.some((part) => part.every(isStated))) &&
+    words.filter(isContentWord).every(({ term }) => parts.flat().includes(term)) &&
+    !(hasCategory ? details : parts).flat().some(isOtherFood)
   );
 }
 
@@ -68,38 +46,22 @@ export function findReferenceFood(
   head: string | undefined,
   lexicon: Lexicon,
 ): CatalogFood | undefined {
-  const queryWords = words.filter(isContentWord).map(({ text }) => text);
-  if (
-    queryWords.length > MAX_QUERY_WORD_COUNT ||
-    !queryWords.every((text) => /^[a-z]{3}/.test(text))
-  )
+  const query = words.filter(isContentWord).map(({ text }) => text);
+  if (query.length > MAX_QUERY_WORD_COUNT || !query.every((text) => /^[a-z]{3}/.test(text)))
     return undefined;
-  const queryTerms = new Set(words.map(({ term }) => term));
-
-  let bestFood: CatalogFood | undefined;
-  let bestScore = -Infinity;
-  for (const food of lexicon.searchNames(queryWords.join(' '))) {
-    if (food.kind !== 'reference') continue;
-    const terms = listTerms(food.name.en);
-    const extraTerms = terms.filter((term) => !queryTerms.has(term));
-    const score =
-      SCORE_WEIGHTS.matchedWord * new Set(terms.filter((term) => queryTerms.has(term))).size +
-      SCORE_WEIGHTS.extraWord * extraTerms.length +
-      (extraTerms.includes('raw') ? SCORE_WEIGHTS.unrequestedRaw : 0);
-    const isReadyToEat =
-      terms.includes('prepared') ||
-      terms.includes('cooked') ||
-      !extraTerms.some((term) => lexicon.isInList(term, 'nonDefaultForm'));
-    if (
-      score > bestScore &&
-      isReadyToEat &&
-      !extraTerms.some((term) => lexicon.isInList(term, 'dietVariant')) &&
-      !isOtherBrand(food, queryTerms, lexicon) &&
-      hasSameSubject(food, words, head, lexicon)
-    ) {
-      bestFood = food;
-      bestScore = score;
-    }
-  }
-  return bestFood;
+  const candidates = lexicon.searchNames(query.join(' ')).flatMap((food) => {
+    if (food.kind !== 'reference' || !hasSameSubject(food.name.en, words, head, lexicon)) return [];
+    const isPrepared = /\b(prepared|cooked)/.test(food.name.en);
+    const score = sumBy([...new Set(listTerms(food.name.en))], (term) => {
+      if (words.some((word) => word.term === term)) return SCORE_WEIGHTS.matchedWord;
+      if (
+        lexicon.isInList(term, 'dietVariant') ||
+        (!isPrepared && lexicon.isInList(term, 'nonDefaultForm'))
+      )
+        return -Infinity;
+      return term === 'raw' ? SCORE_WEIGHTS.unrequestedRaw : SCORE_WEIGHTS.extraWord;
+    });
+    return score > -Infinity ? { food, score } : [];
+  });
+  return candidates.sort((first, second) => second.score - first.score)[0]?.food;
 }

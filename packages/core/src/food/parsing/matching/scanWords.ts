@@ -1,9 +1,9 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
+import { WORD_PATTERNS } from '../text/terms';
 import { getTextAt, skipTerms, type Token } from '../text/tokens';
-import { hasProseEnding, isSubjectOrMeal } from '../vocabulary/fillerWords';
 import { isCookingMethod } from '../vocabulary/modifiers';
-import { classifyToken, isContentWord, type Word } from '../vocabulary/wordClasses';
+import { classifyToken, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 import { scanStandardTokens } from './nameIndex';
 import { findDiminutiveBase, hasNameWithTerms, joinCompoundWords } from './spelling';
@@ -13,78 +13,52 @@ function skipFixedName(tokens: readonly Token[], index: number, lexicon: Lexicon
   const firstTerm = tokens[index]?.term ?? '';
   const unit = findMeasureUnit(firstTerm);
   // In "1 pound cake flour" and "3 ears of corn" the unit belongs to the number.
-  if (
-    unit &&
-    tokens[index - 1]?.kind === 'number' &&
-    (getUnitKind(unit) !== 'count' || tokens[index + 1]?.text === 'of')
-  )
+  const isCounted = unit && tokens[index - 1]?.kind === 'number';
+  if (isCounted && (getUnitKind(unit) !== 'count' || tokens[index + 1]?.text === 'of'))
     return index;
   // "филе" or "decaf" names a food only when it modifies none.
-  const isModifier = (): boolean =>
-    [tokens[index - 1], tokens[index + 1]].some(
-      (token) => token && ['content', 'variant'].includes(classifyToken(token).wordClass),
-    );
-  return lexicon.listFixedNames(firstTerm).reduce((endIndex, terms) => {
-    if (terms.length === 1 && isModifier()) return endIndex;
-    return Math.max(endIndex, skipTerms(tokens, index, terms));
-  }, index);
-}
-
-/** True for the verb of "dipped in honey" and "loaded with cheese". */
-function isLinkingParticiple({ text, term }: Token, nextText: string): boolean {
-  return (
-    /[a-z]{3}[^e]ed$/.test(text) &&
-    /^(in|into|with|around)$/.test(nextText) &&
-    !isCookingMethod(term)
-  );
+  const isFoodToken = (token?: Token): boolean => isFoodWord(token && classifyToken(token));
+  const names = lexicon
+    .listFixedNames(firstTerm)
+    .filter((terms) => terms[1] ?? ![tokens[index - 1], tokens[index + 1]].some(isFoodToken));
+  return Math.max(index, ...names.map((terms) => skipTerms(tokens, index, terms)));
 }
 
 function classifyWithLexicon(tokens: readonly Token[], index: number, lexicon: Lexicon): Word {
   const word = classifyToken(tokens[index] as Token);
   const previousText = getTextAt(tokens, index - 1);
-  if (
-    isLinkingParticiple(word, getTextAt(tokens, index + 1)) &&
-    !lexicon.isInList(word.term, 'preparation')
-  )
+  const { text, term, wordClass } = word;
+  // The participles of "dipped in honey" and "loaded with cheese" only link two foods.
+  const isLink = /[a-z]{3}[^e]ed (in|into|with|around)$/.test(
+    `${text} ${getTextAt(tokens, index + 1)}`,
+  );
+  if (isLink && !isCookingMethod(term) && !lexicon.isInList(term, 'preparation'))
     return { ...word, wordClass: 'filler' };
   // "tender" is prose in "a tender steak", but the noun of "a chicken tender".
-  if (
-    word.wordClass === 'filler' &&
-    lexicon.isHead(word.term) &&
-    hasNameWithTerms(stemWord(previousText), word.term, lexicon)
-  )
+  const isPossibleHead = wordClass === 'filler' && lexicon.isHead(term);
+  if (isPossibleHead && hasNameWithTerms(stemWord(previousText), term, lexicon))
     return { ...word, wordClass: 'content' };
-  if (!isContentWord(word)) return word;
-  const baseTerm = findDiminutiveBase(word.term, lexicon);
-  if (baseTerm && !lexicon.brandAliases.has(word.term)) return { ...word, term: baseTerm };
+  if (wordClass !== 'content') return word;
+  const baseTerm = !lexicon.brandAliases.has(term) && findDiminutiveBase(term, lexicon);
+  if (baseTerm) return { ...word, term: baseTerm };
+  const isProse = WORD_PATTERNS.proseEnding.test(text) || lexicon.isInList(term, 'adverbialNoun');
   const isVerb = /^(i|we)$/.test(previousText);
-  const isProse = hasProseEnding(word.text) || lexicon.isInList(word.term, 'adverbialNoun');
-  const isBrand = previousText === 'a' && lexicon.brandAliases.has(word.term) && !tokens[index + 1];
-  return isVerb || (isProse && !lexicon.hasTerm(word.term) && !isBrand)
-    ? { ...word, wordClass: 'filler' }
-    : word;
+  return isVerb || (isProse && !lexicon.hasTerm(term)) ? { ...word, wordClass: 'filler' } : word;
 }
 
-/** Tokenizes and classifies `text`. The tokens of a fixed name or an idiom get the kind `name`. */
+/** Tokenizes and classifies `text`. The tokens of a fixed name get the kind `name`. */
 export function scanWords(text: string, lexicon: Lexicon): Word[] {
+  const tokens = joinCompoundWords(scanStandardTokens(text, lexicon.standardWords), lexicon);
   let fixedEndIndex = 0;
-  return joinCompoundWords(scanStandardTokens(text, lexicon.standardWords), lexicon).map(
-    (_, index, tokens) => {
-      if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
-      const word = classifyWithLexicon(tokens, index, lexicon);
-      // The "breakfast" of "breakfast burrito" is part of a name, not the meal.
-      const isNamePrefix =
-        isSubjectOrMeal(word.text) &&
-        getTextAt(tokens, index - 1) !== 'for' &&
-        lexicon
-          .listNames(tokens[index + 1]?.term ?? '')
-          .some(({ words }) => words.length === 2 && words[0]?.term === word.term);
-      if (index >= fixedEndIndex) return isNamePrefix ? { ...word, kind: 'name' } : word;
-      return {
-        ...word,
-        kind: 'name',
-        wordClass: lexicon.hasTerm(word.term) ? 'content' : word.wordClass,
-      };
-    },
-  );
+  return tokens.map(({ term }, index) => {
+    if (index >= fixedEndIndex) fixedEndIndex = skipFixedName(tokens, index, lexicon);
+    const word = classifyWithLexicon(tokens, index, lexicon);
+    const wordClass = lexicon.hasTerm(term) ? 'content' : word.wordClass;
+    if (index < fixedEndIndex) return { ...word, kind: 'name', wordClass };
+    // The "breakfast" of "breakfast burrito" is part of a name, not the meal.
+    const isMeal = WORD_PATTERNS.subjectOrMeal.test(word.text) && tokens[index - 1]?.text !== 'for';
+    const names = isMeal ? lexicon.listNames(tokens[index + 1]?.term ?? '') : [];
+    const isNamePrefix = names.some(({ words }) => words.length === 2 && words[0]?.term === term);
+    return isNamePrefix ? { ...word, kind: 'name' } : word;
+  });
 }

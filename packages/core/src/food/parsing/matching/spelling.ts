@@ -1,52 +1,38 @@
 import { isWithinEditDistance } from '../../catalog/matchWords';
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit } from '../measureUnits';
+import { splitWordList } from '../text/terms';
 import { skipToken, type Token } from '../text/tokens';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import type { Word } from '../vocabulary/wordClasses';
+import vocabulary from '../vocabulary/words.json';
 import { isIgnoredInName } from './foodNames';
 import type { Lexicon } from './lexicon';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
 const MAX_WORD_LENGTH = 30;
-const MIN_COMPOUND_PART_LENGTH = 3;
+const MIN_PART_LENGTH = 3;
 
-const DIMINUTIVE_SUFFIXES = [
-  'очк',
-  'ечк',
-  'ичк',
-  'ушк',
-  'ышк',
-  'ишк',
-  'чик',
-  'ик',
-  'ек',
-  'к',
-  'иц',
-];
+const DIMINUTIVE_SUFFIXES = splitWordList(vocabulary.diminutiveSuffixes);
 /** Consonants that a diminutive suffix replaces: огурчик and огурец, курочка and курица. */
 const BASE_SUFFIXES = ['', 'к', 'ц', 'иц'];
 
 /** Returns the term of the food noun of which `term` is a Russian diminutive. */
-export function findDiminutiveBase(term: string, lexicon: Lexicon): string | undefined {
-  return DIMINUTIVE_SUFFIXES.filter(
-    (suffix) => term.endsWith(suffix) && term.length >= suffix.length + 3,
-  )
-    .flatMap((suffix) =>
-      BASE_SUFFIXES.map((ending) => stemWord(term.slice(0, -suffix.length) + ending)),
-    )
-    .find(
-      (candidate) =>
-        lexicon.isHead(candidate) &&
-        // A diminutive that names other foods, as "сырок" does, keeps its own meaning.
-        lexicon
-          .listNames(term)
-          .every(({ foodId }) =>
-            lexicon
-              .listNames(candidate)
-              .some((name) => name.foodId === foodId && name.words.length === 1),
-          ),
+export function findDiminutiveBase(
+  term: string,
+  { isHead, listNames }: Lexicon,
+): string | undefined {
+  // A diminutive that names other foods, as "сырок" does, keeps its own meaning.
+  const isBase = (base: string): boolean =>
+    isHead(base) &&
+    listNames(term).every(({ foodId }) =>
+      listNames(base).some((name) => name.foodId === foodId && name.words.length === 1),
     );
+  return DIMINUTIVE_SUFFIXES.filter((suffix) => term.slice(MIN_PART_LENGTH).endsWith(suffix))
+    .flatMap(({ length }) =>
+      BASE_SUFFIXES.map((ending) => stemWord(term.slice(0, -length) + ending)),
+    )
+    .find(isBase);
 }
 
 export function hasNameWithTerms(firstTerm: string, secondTerm: string, lexicon: Lexicon): boolean {
@@ -57,73 +43,40 @@ export function hasNameWithTerms(firstTerm: string, secondTerm: string, lexicon:
 
 /** Joins words such as "lemon grass" or "semi-sweet" that the names only spell as one. */
 export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
-  const joinedTokens: Token[] = [];
-  for (let index = 0; index < tokens.length; index += 1) {
-    const first = tokens[index] as Token;
+  let endIndex = 0;
+  return tokens.flatMap((first, index) => {
+    if (index < endIndex) return [];
     const secondIndex = skipToken(tokens, index + 1, '-');
     const second = tokens[secondIndex];
-    const text = first.kind === 'word' && second?.kind === 'word' ? first.text + second.text : '';
-    const term =
-      /^[a-z]+$/.test(text) && first.text.length >= MIN_COMPOUND_PART_LENGTH ? stemWord(text) : '';
-    if (
-      second &&
-      term &&
+    if (second?.kind !== 'word' || !/^[a-z]{3}/.test(first.text) || isIgnoredInName(first.text))
+      return first;
+    const text = first.text + second.text;
+    const term = stemWord(text);
+    const isCompound =
       lexicon.hasTerm(term) &&
       !findMeasureUnit(first.term) &&
       !lexicon.brandAliases
         .get(tokens[index - 1]?.term ?? '')
         ?.some(({ terms }) => terms[1] === first.term) &&
-      // "and a" is grammar, although "anda curry" is a name.
-      !(isIgnoredInName(first.text) && isIgnoredInName(second.text)) &&
-      !hasNameWithTerms(first.term, second.term, lexicon) &&
-      !hasNameWithTerms(second.term, first.term, lexicon)
-    ) {
-      joinedTokens.push({ ...first, text, term, end: second.end });
-      index = secondIndex;
-    } else {
-      joinedTokens.push(first);
-    }
-  }
-  return joinedTokens;
-}
-
-/** Splits a word such as "hotdog" or "icecream" where one name has both parts. */
-function splitCompoundWord(word: Word, lexicon: Lexicon): Word[] | null {
-  const { text } = word;
-  for (
-    let length = MIN_COMPOUND_PART_LENGTH;
-    length <= text.length - MIN_COMPOUND_PART_LENGTH;
-    length += 1
-  ) {
-    const firstTerm = stemWord(text.slice(0, length));
-    const secondTerm = stemWord(text.slice(length));
-    if (hasNameWithTerms(firstTerm, secondTerm, lexicon))
-      return [firstTerm, secondTerm].map((term) => ({ ...word, term }));
-  }
-  return null;
-}
-
-function findSimilarTerm({ term, text }: Word, lexicon: Lexicon): string | undefined {
-  if (text.length < MIN_LENGTH_FOR_ONE_TYPO) return undefined;
-  const candidates = lexicon.listTerms(term.charAt(0));
-  const findWithinEditDistance = (editCount: number): string | undefined =>
-    candidates.find((candidate) => isWithinEditDistance(term, candidate, editCount, false));
-  return (
-    findWithinEditDistance(1) ??
-    (text.length >= MIN_LENGTH_FOR_TWO_TYPOS ? findWithinEditDistance(2) : undefined)
-  );
-}
-
-/** Replaces each unknown content word that is a misspelling of a known one. */
-export function respellWords(words: readonly Word[], lexicon: Lexicon): Word[] {
-  return words.flatMap((word) => {
-    if (!isContentWord(word) || lexicon.hasTerm(word.term) || word.text.length > MAX_WORD_LENGTH)
-      return word;
-    return (
-      splitCompoundWord(word, lexicon) ?? {
-        ...word,
-        term: findSimilarTerm(word, lexicon) ?? word.term,
-      }
-    );
+      !hasNameWithTerms(first.term, second.term, lexicon);
+    if (isCompound) endIndex = secondIndex + 1;
+    return isCompound ? { ...first, text, term, end: second.end } : first;
   });
+}
+
+/** Splits an unknown word such as "icecream" where one name has both parts, or corrects its typos. */
+export function respellWord(word: Word, lexicon: Lexicon): Word[] {
+  const { text } = word;
+  if (text.length < MIN_LENGTH_FOR_ONE_TYPO || text.length > MAX_WORD_LENGTH) return [word];
+  for (let length = MIN_PART_LENGTH; length <= text.length - MIN_PART_LENGTH; length += 1) {
+    const terms = [stemWord(text.slice(0, length)), stemWord(text.slice(length))] as const;
+    if (hasNameWithTerms(...terms, lexicon)) return terms.map((term) => ({ ...word, term }));
+  }
+  const findSimilarTerm = (editCount: number): string | undefined =>
+    lexicon
+      .listTerms(text.charAt(0))
+      .find((term) => isWithinEditDistance(word.term, term, editCount, false));
+  const term =
+    findSimilarTerm(1) ?? (text.length >= MIN_LENGTH_FOR_TWO_TYPOS && findSimilarTerm(2));
+  return [term ? { ...word, term } : word];
 }

@@ -25,20 +25,13 @@ function inferEquivalentUnit({ quantity, unit, hasDecimalMark }: Measure): Measu
 
 /** Applies a measure that follows its food: "rice 200 g", "2 slices of bread, 30 g each". */
 export function attachTrailingMeasure(phrase: Phrase, measure: Measure, isPerUnit: boolean): void {
+  const unit = hasExplicitMeasure(phrase) && inferEquivalentUnit(measure);
+  const equivalent = unit && { quantity: measure.quantity ?? 1, unit, isPerUnit };
   // The zero of "Fage 0" is a variety, not an amount.
-  if (measure.quantity === 0 && !measure.unit) {
-    phrase.isGuess = true;
-    return;
-  }
-  const unit = inferEquivalentUnit(measure);
-  phrase.measure =
-    phrase.measure && hasExplicitMeasure(phrase) && unit
-      ? {
-          ...phrase.measure,
-          equivalent: { quantity: measure.quantity ?? 1, unit, isPerUnit },
-          end: measure.end,
-        }
-      : measure;
+  if (measure.quantity === 0 && !measure.unit) phrase.isGuess = true;
+  else if (phrase.measure && equivalent)
+    Object.assign(phrase.measure, { equivalent, end: measure.end });
+  else phrase.measure = measure;
 }
 
 /** True for a Russian noun in another case than the one in which food names have it. */
@@ -61,19 +54,14 @@ function isMeasureOfPrevious(
   lexicon: Lexicon,
 ): boolean {
   const { measure, words } = segment;
-  if (!measure || previous.measure || isPartitive(segment) || !hasExplicitMeasure(segment))
-    return false;
-  if (measure.isMultiplier) return true;
-  const isWeight = measure.unit
-    ? isExactUnit(measure.unit) || measure.unit === 'piece'
-    : (measure.quantity ?? 0) >= MIN_WEIGHT_NUMBER;
-  return (
-    (endsWithMeasure || isWeight) &&
-    // In "zorblax 170 g honey 1 tsp" the pattern also holds for an unknown food.
-    ((endsWithMeasure && isWeight) || isCompleteMatch(matchName(previous.words, lexicon))) &&
-    // In "чай 200 г творога" the genitive ties the noun to the measure.
-    !isInflected(findHeadWord(words, lexicon), lexicon)
-  );
+  if (previous.measure || isPartitive(segment) || !hasExplicitMeasure(segment)) return false;
+  const unit = measure?.unit ?? ((measure?.quantity ?? 0) >= MIN_WEIGHT_NUMBER ? 'g' : null);
+  const isWeight = isExactUnit(unit) || unit === 'piece';
+  // In "чай 200 г творога" the genitive ties the noun to the measure.
+  if (isInflected(findHeadWord(words, lexicon), lexicon)) return false;
+  // In "zorblax 170 g honey 1 tsp" the pattern also holds for an unknown food.
+  if (measure?.isMultiplier || (endsWithMeasure && isWeight)) return true;
+  return (endsWithMeasure || isWeight) && isCompleteMatch(matchName(previous.words, lexicon));
 }
 
 /** Assigns each measure of `clause` to the words before or after it. */

@@ -1,10 +1,9 @@
 import type { Lexicon } from '../matching/lexicon';
 import { readMeasure, type Measure } from '../measures/readMeasure';
 import { getUnitKind } from '../measureUnits';
-import { isCyrillic } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { getTextAt } from '../text/tokens';
 import { readConnector, type Relation } from '../vocabulary/connectors';
-import { isEatingVerb, isSubjectOrMeal } from '../vocabulary/fillerWords';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { MeasuredWords } from './phrase';
 
@@ -39,12 +38,13 @@ function isClauseEnd(
   lexicon: Lexicon,
 ): boolean {
   if (kind === 'name') return relation === 'aside' && wordClass === 'filler';
-  if (relation === 'without') return isSubjectOrMeal(text) || /^(just|only|so|только)$/.test(text);
+  if (relation === 'without')
+    return WORD_PATTERNS.subjectOrMeal.test(text) || /^(just|only|so|только)$/.test(text);
   return (
     (relation === 'aside' || relation === 'medium') &&
     (text === ':' ||
-      isSubjectOrMeal(text) ||
-      isEatingVerb(text) ||
+      WORD_PATTERNS.subjectOrMeal.test(text) ||
+      WORD_PATTERNS.eatingVerb.test(text) ||
       (wordClass === 'filler' && lexicon.isInList(term, 'adverbialNoun')))
   );
 }

@@ -1,181 +1,161 @@
 import { clampNumber, sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
-import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isCountable, isDrink, isMeat, isProduct } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
+import { getUnitKind } from '../measureUnits';
+import { WORD_PATTERNS } from '../text/terms';
 import { isContentWord } from '../vocabulary/wordClasses';
 import { isDistributive } from './assignMeasures';
 import {
   isAdditive,
   isBreadComponent,
-  isCoveredByMainMeasure,
   isImpliedPart,
   isIncluded,
   isInsideDish,
-  isMainFilling,
-  isPossibleKind,
-  isTopping,
-  isVarietyOf,
+  isSideFood,
 } from './componentRoles';
-import { computePortionRatio, type Component, type Dish, type DraftItem } from './dish';
-import { findIngredients } from './dishIngredients';
+import { computePortionRatio, type Dish, type DraftItem } from './dish';
+import {
+  applyOmission,
+  findIngredients,
+  hasIngredient,
+  replaceIngredient,
+} from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
 import { distributeMixtureAmount } from './mixtures';
-import { applyOmission, removeFromDish, setIngredientAmount } from './omissions';
-import { hasExplicitMeasure } from './phrase';
+import { hasExplicitMeasure, hasTrailingMeasure } from './phrase';
 
 /** An ingredient with at least this share of a dish determines its size: "a 3-egg omelet". */
 const MIN_MAIN_INGREDIENT_GRAMS_PER_100G = 45;
 const MIN_REPLACING_SHARE = 0.65;
 const MAX_TOPPING_FACTOR = 4;
-const EXTRA_MARKER = /^(extra|double|additional|дополнительн.*|двойн.*)$/;
+const MAX_TOPPING_GRAMS = 50;
 
-/** True for "a sandwich with 2 slices of bread and 30 g of ham": the parts replace the dish. */
-function isItemizedDish(
-  main: DraftItem,
-  components: readonly Component[],
-  lexicon: Lexicon,
-): boolean {
-  const { food, match, phrase, amount } = main;
-  const inside = components.filter((part) => isInsideDish(main, part));
-  const parts = inside.map(({ item }) => item);
-  const measuredParts = parts.filter(({ isAmountStated }) => isAmountStated);
-  if (!measuredParts[0] || isCoveredByMainMeasure(main, measuredParts[0])) return false;
-  const isRecipe =
-    inside[0]?.relation === 'list' ||
-    (inside[0]?.relation === 'madeOf' && measuredParts[0] === parts[0]);
-  const covered = new Set(parts.flatMap((part) => findIngredients(food, part.match, lexicon)));
-  const isBulk =
-    sumBy(measuredParts, (part) => getAmountGrams(part.amount)) >
-    MIN_REPLACING_SHARE * getAmountGrams(amount);
-  // "An omelet of 4 egg whites" has another main ingredient than the catalog's omelet.
-  if (parts.length < 2)
-    return isRecipe && isBulk && covered.size === 0 && food.ingredients.length > 0;
-  // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
-  const partTerms = parts.flatMap((part) => part.phrase.words.map(({ term }) => term));
-  const hasEveryNamedPart = phrase.words
-    .filter(isContentWord)
-    .every(({ term }) => term === match.head || !lexicon.isHead(term) || partTerms.includes(term));
-  if (!hasEveryNamedPart && !isDrink(food)) return false;
-  if (!match.noun.isBreadDish)
-    return match.noun.isAssembledDish
-      ? isRecipe || measuredParts.length > 1
-      : isRecipe &&
-          measuredParts.length > 1 &&
-          (covered.size > 1 || (isBulk && getAisle(food) === 'other'));
-  // A burger's bun and cheese do not replace it, but its bun and weighed patty do.
-  return (
-    parts.some(
-      (part) => isBreadComponent(main, part) && (isRecipe || hasExplicitMeasure(part.phrase)),
-    ) &&
-    measuredParts.some((part) =>
-      match.noun.filling ? isMainFilling(part) : !isBreadComponent(main, part),
-    )
-  );
+/** True when the main item's mass or volume also covers `item`: "200 g of pizza with ham". */
+function isCoveredByMainMeasure({ phrase }: DraftItem, item: DraftItem): boolean {
+  const { measure } = phrase;
+  if (!measure || (hasTrailingMeasure(phrase) && measure.start < item.start)) return false;
+  return !['count', 'container'].includes(getUnitKind(measure.equivalent?.unit ?? measure.unit));
 }
 
-/** Sizes `main` by a component that makes up most of it; returns false for any other component. */
-function inferAmountFromIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
-  const gramsPer100g = sumBy(findIngredients(main.food, item.match, lexicon), ({ grams }) => grams);
-  if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !main.match.noun.isBreadDish) {
-    main.amount = createGramAmount(Math.round((getAmountGrams(item.amount) * 100) / gramsPer100g));
-  } else if (lexicon.catalog.getFood(main.food.id)?.rawFoodId === item.match.food.id) {
-    // "яичница из трёх яиц" counts the cooked form of the component.
-    const isSameUnit = main.amount.unit.key === item.amount.unit.key;
-    main.amount = isSameUnit ? { ...main.amount, quantity: item.amount.quantity } : item.amount;
-  } else {
-    return false;
+/** True for "a sandwich with 2 slices of bread and 30 g of ham": the `parts` replace the dish. */
+function isItemizedDish(main: DraftItem, parts: DraftItem[], lexicon: Lexicon): boolean {
+  const { food, match, noun, phrase } = main;
+  const measured = parts.filter(({ isAmountStated }) => isAmountStated);
+  const [first] = measured;
+  if (!first || isCoveredByMainMeasure(main, first)) return false;
+  const isRecipe = first.relation === 'list' || (first.relation === 'madeOf' && first === parts[0]);
+  const coveredCount = parts.filter((part) => hasIngredient(food, part.match, lexicon)).length;
+  const grams = sumBy(measured, ({ amount }) => getAmountGrams(amount));
+  const isBulk = grams > MIN_REPLACING_SHARE * getAmountGrams(main.amount);
+  // "An omelet of 4 egg whites" has another main ingredient than the catalog's omelet.
+  if (!parts[1]) return isRecipe && isBulk && coveredCount === 0 && food.ingredients.length > 0;
+  // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
+  const terms = [match.head, ...parts.flatMap((part) => part.phrase.words.map(({ term }) => term))];
+  const unlisted = phrase.words.filter((word) => isContentWord(word) && !terms.includes(word.term));
+  const isComplete = isDrink(food) || (isRecipe && coveredCount > 1);
+  if (!isComplete && unlisted.some(({ term }) => lexicon.hasTerm(term))) return false;
+  if (noun.isBreadDish) {
+    const bread = (isRecipe ? parts : measured).find((part) => isBreadComponent(main, part));
+    // A burger's bun and cheese do not replace it, but its bun and patty do.
+    return !!bread && measured.some((part) => (noun.filling ? isMeat(part.food) : part !== bread));
   }
-  main.isAmountStated = true;
-  return true;
+  if (noun.isAssembledDish) return isRecipe || measured.length > 1;
+  return isRecipe && measured.length > 1 && (coveredCount > 1 || isBulk);
 }
 
 /** Applies a component with a stated amount; returns whether it remains an item of its own. */
-function applyMeasuredComponent(main: DraftItem, component: Component, lexicon: Lexicon): boolean {
-  const { item } = component;
-  if (!isInsideDish(main, component) || isCoveredByMainMeasure(main, item)) return true;
-  if (isBreadComponent(main, item) && main.food.ingredients.length === 0)
-    return component.relation === 'with';
-  if (inferAmountFromIngredient(main, item, lexicon)) return false;
-  removeFromDish(main, item, lexicon);
-  return true;
+function applyMeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
+  const { food, amount, phrase } = main;
+  if (isDistributive(item.phrase) && !phrase.measure?.unit) scaleItem(item, amount.quantity);
+  if (!isInsideDish(main, item) || isCoveredByMainMeasure(main, item)) return true;
+  if (isBreadComponent(main, item) && !food.ingredients[0]) return item.relation === 'with';
+  const gramsPer100g = sumBy(findIngredients(food, item.match, lexicon), ({ grams }) => grams);
+  if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !main.noun.isBreadDish) {
+    main.amount = createGramAmount(Math.round((getAmountGrams(item.amount) * 100) / gramsPer100g));
+  } else if (lexicon.catalog.getFood(food.id)?.rawFoodId === item.match.food.id) {
+    // "яичница из трёх яиц" counts the cooked form of the component.
+    const isSameUnit = amount.unit.key === item.amount.unit.key;
+    main.amount = isSameUnit ? { ...amount, quantity: item.amount.quantity } : item.amount;
+  } else {
+    replaceIngredient(main, item, lexicon);
+    return true;
+  }
+  main.isAmountStated = true;
+  return false;
 }
 
-/** Applies a component without an amount; returns whether it remains an item of its own. */
-function applyUnmeasuredComponent(
-  main: DraftItem,
-  component: Component,
-  lexicon: Lexicon,
-): boolean {
-  const { item, relation } = component;
-  const isExtra = item.phrase.words.some(({ text }) => EXTRA_MARKER.test(text));
-  if (isImpliedPart(main, item) || isVarietyOf(main, item, lexicon)) return isExtra;
+function scaleItem(item: DraftItem, factor: number): void {
+  item.amount = { ...item.amount, quantity: item.amount.quantity * factor };
+}
+
+/** Applies a component without an amount; returns whether it adds to the nutrients of `main`. */
+function applyUnmeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
+  const { food, relation } = item;
+  const isIngredient = hasIngredient(main.food, item.match, lexicon);
+  if (isImpliedPart(main, item)) return false;
   if (isAdditive(main, item)) {
-    if (relation === 'madeOf' && !main.match.noun.isBrewedDrink) return false;
-    item.amount = getAdditiveAmount(item.food);
-    return isExtra || findIngredients(main.food, item.match, lexicon).length === 0;
+    item.amount = getAdditiveAmount(food);
+    return !isIngredient && (relation !== 'madeOf' || main.noun.isBrewedDrink);
   }
   // "milk in my coffee".
   if (relation === 'medium' && !main.isAmountStated && isAdditive(item, main))
     main.amount = getAdditiveAmount(main.food);
   // A scoop of powder is mixed into a whole glass.
-  if (main.food.defaultAmount.unit.key === 'scoop' && isDrink(item.food)) return true;
-  if (!isInsideDish(main, component)) {
-    if (item.match.noun.isGarnish) item.amount = getFillingAmount(item.food);
-    // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
-    const isBulkDish = !isCountable(main.food) && !isCondiment(item.food);
-    return isExtra || !isBulkDish || findIngredients(main.food, item.match, lexicon).length === 0;
-  }
-  item.amount = getFillingAmount(item.food);
-  const isInWeight =
-    isCoveredByMainMeasure(main, item) && !(relation === 'with' && isCondiment(item.food));
-  return isExtra || !(isInWeight || isIncluded(main, component, lexicon));
+  if (main.food.defaultAmount.unit.key === 'scoop' && isDrink(food)) return true;
+  // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
+  if (!isInsideDish(main, item))
+    return isCountable(main.food) || isCondiment(food) || !isIngredient;
+  item.amount = getFillingAmount(food);
+  const isOnTop = relation === 'with' && isCondiment(food);
+  if ((isCoveredByMainMeasure(main, item) && !isOnTop) || isIncluded(main, item, lexicon))
+    return false;
+  // The component may name a kind of the main food: «котлета из нута».
+  main.isGuess ||=
+    relation === 'madeOf' && !main.noun.isAssembledDish && !item.noun.isCookingMedium;
+  return true;
 }
 
-/** Returns how many of `item` go with `main`, in halves: 3 toasts have 3 pats of butter. */
-function computeToppingFactor(main: DraftItem, item: DraftItem): number {
-  if (!hasExplicitMeasure(main.phrase)) return 1;
-  if (item.isAmountStated)
-    return isDistributive(item.phrase) &&
-      !item.phrase.measure?.equivalent &&
-      !main.phrase.measure?.unit
-      ? (main.phrase.measure?.quantity ?? 1)
-      : 1;
-  if (!isTopping(item)) return 1;
-  const minFactor = isCountable(main.food) && main.amount.quantity >= 1 ? 1 : 0.5;
-  return clampNumber(Math.round(2 * computePortionRatio(main)) / 2, minFactor, MAX_TOPPING_FACTOR);
+/** Scales a topping with its main food, in halves: 3 toasts have 3 pats of butter. */
+function scaleTopping(main: DraftItem, item: DraftItem): void {
+  const { food, noun, amount } = item;
+  const isSmall =
+    getAmountGrams(amount) <= MAX_TOPPING_GRAMS && !isSideFood(food) && !noun.isSideDish;
+  if (!isSmall || isProduct(food) || getAisle(main.food) === 'produce') return;
+  const factor = Math.round(2 * computePortionRatio(main)) / 2;
+  scaleItem(item, clampNumber(factor, isCountable(main.food) ? 1 : 0.5, MAX_TOPPING_FACTOR));
+}
+
+/** Applies `item` to `main`; returns whether it remains an item of its own. */
+function applyComponent(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
+  const { phrase, relation } = item;
+  if (relation === 'without') applyOmission(main, item, lexicon);
+  if (phrase.isIngredientAmount) replaceIngredient(main, item, lexicon);
+  if (relation === 'without' || phrase.isIngredientAmount) return false;
+  // The article of "on a bun" does not add a second bun.
+  const isOwnBread = relation === 'medium' && isBreadComponent(main, item);
+  if (isOwnBread ? hasExplicitMeasure(phrase) : item.isAmountStated)
+    return applyMeasuredComponent(main, item, lexicon);
+  const isAdded = applyUnmeasuredComponent(main, item, lexicon);
+  if (hasExplicitMeasure(main.phrase)) scaleTopping(main, item);
+  return isAdded || phrase.words.some(({ text }) => WORD_PATTERNS.extra.test(text));
 }
 
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
 export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
   const additions = components.filter(
-    ({ relation, item }) => relation !== 'without' && !item.phrase.isIngredientAmount,
+    (item) => item.relation !== 'without' && !item.phrase.isIngredientAmount,
   );
-  if (isItemizedDish(main, additions, lexicon))
-    return additions.map(({ item }) =>
-      item.isAmountStated || isDrink(main.food)
-        ? item
-        : { ...item, amount: getFillingAmount(item.food) },
-    );
-
-  const items: DraftItem[] = [];
-  for (const component of components) {
-    const { relation, item } = component;
-    // The article of "on a bun" does not add a second bun.
-    const isMeasured =
-      relation === 'medium' && isBreadComponent(main, item)
-        ? hasExplicitMeasure(item.phrase)
-        : item.isAmountStated;
-    const applyComponent = isMeasured ? applyMeasuredComponent : applyUnmeasuredComponent;
-    if (relation === 'without') applyOmission(main, item, lexicon);
-    if (item.phrase.isIngredientAmount) setIngredientAmount(main, item, lexicon);
-    if (additions.includes(component) && applyComponent(main, component, lexicon)) {
-      const quantity = item.amount.quantity * computeToppingFactor(main, item);
-      items.push({ ...item, amount: { ...item.amount, quantity } });
-      main.isGuess ||= !isMeasured && isPossibleKind(main, component);
-    } else {
-      main.start = Math.min(main.start, item.start);
-      main.end = Math.max(main.end, item.end);
-    }
+  const parts = additions.filter((item) => isInsideDish(main, item));
+  if (isItemizedDish(main, parts, lexicon)) {
+    for (const item of parts.filter(
+      (part) => !part.isAmountStated && !isBreadComponent(main, part),
+    ))
+      if (main.noun.isBreadDish) item.amount = getFillingAmount(item.food);
+    return additions;
   }
-  return distributeMixtureAmount(main, items);
+  const items = components.filter((item) => applyComponent(main, item, lexicon));
+  for (const item of components) if (!items.includes(item)) main.end = Math.max(main.end, item.end);
+  distributeMixtureAmount(main, items);
+  return [main, ...items];
 }

@@ -1,3 +1,4 @@
+import type { FoodNoun } from '../../catalog/vocabularyTypes';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { selectFoodForm } from '../matching/foodForms';
@@ -14,20 +15,18 @@ export interface DraftItem extends ResolvedAmount, TextRange {
   phrase: Phrase;
   match: FoodMatch;
   food: Food;
+  noun: FoodNoun;
+  /** The relation to the main food of its dish, with "and" and commas resolved. */
+  relation: Relation;
   isAmountStated: boolean;
   /** Set when the way in which a component changes the item is a guess. */
   isGuess?: boolean;
 }
 
-/** A food that follows its main item after "with", "without", "made of" or "on". */
-export interface Component {
-  relation: Relation;
-  item: DraftItem;
-}
-
 export interface Dish {
   main: DraftItem;
-  components: Component[];
+  /** The foods that follow `main` after "with", "without", "made of" or "on". */
+  components: DraftItem[];
 }
 
 /** Returns the amount of `item` in its food's default portions. */
@@ -37,14 +36,14 @@ export function computePortionRatio({ amount, food }: DraftItem): number {
 
 export function createDraftItem(phrase: Phrase, match: FoodMatch, lexicon: Lexicon): DraftItem {
   const food = selectFoodForm(match, phrase.words, 'cooked', lexicon);
+  const hasLength = phrase.words.some(({ kind }) => kind === 'length');
   return {
     phrase,
     match,
     food,
-    isAmountStated:
-      phrase.measure !== null ||
-      findStatedSize(phrase.words) !== null ||
-      phrase.words.some(({ kind }) => kind === 'length'),
+    noun: match.noun,
+    relation: phrase.relation,
+    isAmountStated: Boolean(phrase.measure ?? findStatedSize(phrase.words)) || hasLength,
     ...resolveMealAmount(food, phrase, match),
     ...getPhraseRange(phrase),
   };

@@ -1,73 +1,107 @@
 import { roundTo, sumBy } from '../../../platform/common/numbers';
-import type { FoodUnit, UnitKey } from '../../foods/amount';
-import { computeDishPer100g } from '../../foods/entryContent';
+import { getAmountGrams, type FoodUnit } from '../../foods/amount';
+import { computeDishPer100g, ENTRY_RANGE_GRAMS } from '../../foods/entryContent';
 import type { Food, Ingredient } from '../../foods/food';
-import { getAisle, isCatalogFood } from '../foodTraits';
+import { buildNutrients, scaleNutrients } from '../../nutrition/nutrients';
+import { findFoodUnit, getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
 import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
+import type { DraftItem } from './dish';
+import { getFillingAmount } from './mealAmounts';
 
 /** Units that count whole dishes, which get lighter when an ingredient is removed. */
-const WHOLE_DISH_KEYS: readonly UnitKey[] = [
-  'piece',
-  'small',
-  'medium',
-  'large',
-  'slice',
-  'serving',
-  'bowl',
-  'plate',
-];
+const WHOLE_DISH_KEY = /^(piece|small|medium|large|slice|serving|bowl|plate)$/;
+/** Shares of a dish that an estimated part may supply: at all, and without a review mark. */
+const MAX_PART_SHARE = { possible: 0.6, unmarked: 0.16 };
 
 /** Lists the ingredients of `dish` that are the matched food, another form or a kind of it. */
-export function findIngredients(
-  dish: Food,
-  { food, head, noun }: FoodMatch,
-  lexicon: Lexicon,
-): Ingredient[] {
-  const foodIds = new Set([
-    food.id,
-    ...(isCatalogFood(food) ? [food.rawFoodId, food.cookedFoodId] : []),
-    ...lexicon
-      .listNames(head)
-      // "Chicken breast" is chicken, but "chicken broth" is not, and peanut butter is not butter.
-      .filter(
-        (name) =>
-          (name.head === head || getAisle(food) === 'meat') &&
-          (getAisle(name.food) === getAisle(food) ||
-            (name.head === head && getAisle(name.food) === 'other')),
-      )
-      .map((name) => name.foodId),
-  ]);
+export function findIngredients(dish: Food, match: FoodMatch, lexicon: Lexicon): Ingredient[] {
+  const { food, head, noun } = match;
+  const aisle = getAisle(food);
+  const formIds = isCatalogFood(food) ? [food.id, food.rawFoodId, food.cookedFoodId] : [];
   return dish.ingredients.filter(({ foodId }) => {
-    const ingredientFood = lexicon.catalog.getFood(foodId ?? '');
+    const part = lexicon.catalog.getFood(foodId ?? '');
+    if (!part) return false;
+    if (formIds.includes(part.id) || part.groups?.some((group) => group === noun.group))
+      return true;
+    // "Chicken breast" is chicken, but "chicken broth" is not, and peanut butter is not butter.
     return (
-      (foodId !== null && foodIds.has(foodId)) ||
-      ingredientFood?.groups?.some((group) => group === noun.group) === true ||
-      (getAisle(food) === 'bakery' && ingredientFood?.aisle === 'bakery')
+      [aisle, 'other'].includes(part.aisle) &&
+      (part.aisle === 'bakery' ||
+        lexicon
+          .listNames(head)
+          .some((name) => name.foodId === part.id && (name.head === head || aisle === 'meat')))
     );
   });
 }
 
-export function scaleWholeDishUnit(unit: FoodUnit, factor: number): FoodUnit {
-  return WHOLE_DISH_KEYS.includes(unit.key)
-    ? { ...unit, grams: roundTo(unit.grams * factor, 3) }
-    : unit;
+export function hasIngredient(dish: Food, match: FoodMatch | null, lexicon: Lexicon): boolean {
+  return match !== null && findIngredients(dish, match, lexicon).length > 0;
 }
 
-export interface ReducedDish extends Pick<Food, 'ingredients' | 'per100g'> {
-  /** The share of the original mass. */
-  remainingShare: number;
+/** Gives `main` a new `content`, which weighs `massFactor` times as much. */
+function resizeDish(main: DraftItem, content: Partial<Food>, massFactor: number): void {
+  const scaleUnit = (unit: FoodUnit): FoodUnit =>
+    WHOLE_DISH_KEY.test(unit.key) ? { ...unit, grams: roundTo(unit.grams * massFactor, 3) } : unit;
+  const { food, amount } = main;
+  const defaultAmount = { ...food.defaultAmount, unit: scaleUnit(food.defaultAmount.unit) };
+  main.food = { ...food, ...content, units: food.units.map(scaleUnit), defaultAmount };
+  main.amount = { ...amount, unit: scaleUnit(amount.unit) };
 }
 
-/** Returns `dish` without `removed`, or null when nothing or everything would be removed. */
-export function removeIngredients(dish: Food, removed: readonly Ingredient[]): ReducedDish | null {
-  const remaining = dish.ingredients.filter((ingredient) => !removed.includes(ingredient));
-  if (removed.length === 0 || remaining.length === 0) return null;
-  const remainingShare =
-    sumBy(remaining, ({ grams }) => grams) / sumBy(dish.ingredients, ({ grams }) => grams);
-  const ingredients = remaining.map((ingredient) => ({
-    ...ingredient,
-    grams: ingredient.grams / remainingShare,
-  }));
-  return { ingredients, per100g: computeDishPer100g(ingredients, 100), remainingShare };
+function setIngredients(main: DraftItem, parts: Ingredient[]): void {
+  const massFactor =
+    sumBy(parts, ({ grams }) => grams) / sumBy(main.food.ingredients, ({ grams }) => grams);
+  const ingredients = parts.map((part) => ({ ...part, grams: part.grams / massFactor }));
+  if (massFactor > 0 && getAmountGrams(main.amount) * massFactor <= ENTRY_RANGE_GRAMS.max)
+    resizeDish(main, { ingredients, per100g: computeDishPer100g(ingredients, 100) }, massFactor);
+  else main.isGuess = true;
+}
+
+/** Removes `item` from the recipe of `main`; a later amount of the ingredient takes its place. */
+export function replaceIngredient(main: DraftItem, item: DraftItem, lexicon: Lexicon): void {
+  const replaced = findIngredients(main.food, item.match, lexicon);
+  if (!replaced[0]) return;
+  const others = main.food.ingredients.filter((part) => !replaced.includes(part));
+  const { id: foodId, name, per100g } = item.food;
+  // "The turkey" of a sandwich is its deli turkey; a raw ingredient is weighed as served.
+  const isSameFood =
+    item.phrase.words.filter(({ wordClass }) => wordClass !== 'filler').length === 1 &&
+    !lexicon.catalog.getFood(replaced[0].foodId ?? '')?.cookedFoodId;
+  const grams = (100 * getAmountGrams(item.amount)) / getAmountGrams(main.amount);
+  const part = { foodId, name, per100g, ...(isSameFood && replaced[0]), grams };
+  setIngredients(main, item.phrase.isIngredientAmount ? [...others, part] : others);
+}
+
+/** Applies "without `item`". A dish in pieces that has no recipe loses one usual filling per piece. */
+export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon): void {
+  const { food, match } = main;
+  replaceIngredient(main, item, lexicon);
+  // The recipe may have the omitted sauce under another name.
+  if (food.ingredients.length > 0)
+    main.isGuess ||= main.food === food && isCondiment(item.food) && !isDrink(food);
+  if (food.ingredients.length > 0 || !isCatalogFood(food) || !isCatalogFood(item.food)) return;
+  const { isBread, isSideDish } = item.noun;
+  const isAssembled = match.noun.isCompositeDish || food.aisle === 'other';
+  const piece = isAssembled ? findFoodUnit(food, ['piece']) : undefined;
+  const share =
+    getAmountGrams(getFillingAmount(item.food)) /
+    (piece?.grams ?? getAmountGrams(food.defaultAmount));
+  const energyShare = (item.food.per100g.kcal * share) / food.per100g.kcal;
+  // A hamburger lacks the milk of cheese.
+  const hasGroups = item.food.groups?.every((group) => food.groups?.includes(group));
+  const isPossible = (piece && (isBread || isCondiment(item.food))) || (hasGroups && !isSideDish);
+  if (
+    !isPossible ||
+    isDrink(item.food) ||
+    !(Math.max(share, energyShare) < MAX_PART_SHARE.possible)
+  )
+    return;
+  if (!piece || energyShare > MAX_PART_SHARE.unmarked) main.match = { ...match, confidence: 'low' };
+  const remainder = buildNutrients((key) => {
+    const value = food.per100g[key] ?? null;
+    return value && Math.max(0, value - (item.food.per100g[key] ?? 0) * share);
+  });
+  if (piece)
+    resizeDish(main, { per100g: scaleNutrients(remainder, 1 / (1 - share), 3) }, 1 - share);
 }

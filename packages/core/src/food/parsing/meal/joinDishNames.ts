@@ -1,24 +1,23 @@
-import type { Aisle } from '../../catalog/catalogTypes';
-import { findFoodUnit, getAisle, isCountable, isDrink } from '../foodTraits';
+import { getAisle, isCountable, isDrink } from '../foodTraits';
 import type { FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
-import { findModifierRule } from '../matching/matchFood';
-import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
+import { findHeadWord, matchName } from '../matching/matchName';
 import { isCyrillic } from '../text/terms';
-import { isContentWord, isPluralWord, negateWord, type Word } from '../vocabulary/wordClasses';
+import {
+  isContentWord,
+  isFoodWord,
+  isPluralWord,
+  negateWord,
+  type Word,
+} from '../vocabulary/wordClasses';
 import { hasExplicitMeasure, hasTrailingMeasure, isCoordinated, type Phrase } from './phrase';
 
 const MAX_JOINED_PHRASE_COUNT = 3;
 /** A name with this many content words does not match two phrases by chance. */
 const MIN_DISTINCTIVE_WORD_COUNT = 3;
-const NON_FILLING_AISLES: readonly Aisle[] = ['other', 'bakery', 'frozen', 'snacks'];
-
-function isDistinctive({ words }: FoodName): boolean {
-  return words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;
-}
 
 /** Concatenates the phrases if at most one measure applies to them, at their start or end. */
-function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | null {
+function concatenatePhrases(first: Phrase, others: Phrase[]): Phrase | null {
   const last = others[others.length - 1];
   const trailingMeasure =
     !hasExplicitMeasure(first) && last && hasTrailingMeasure(last) ? last.measure : null;
@@ -41,171 +40,94 @@ function concatenatePhrases(first: Phrase, others: readonly Phrase[]): Phrase | 
   };
 }
 
-/** True when the name leaves no food of `joined` out: "toast with peanut butter" is not buttered toast. */
-function isFullyExplained(
-  { name, unexplainedWords }: NameMatch,
+/** Returns the head of the name that the phrases form: "macaroni and cheese", "салат с курицей". */
+function findJoinedHead(
   first: Phrase,
+  others: Phrase[],
   joined: Phrase,
   lexicon: Lexicon,
-): boolean {
-  const unmatchedWords = unexplainedWords.filter((word) =>
+): Word | undefined {
+  const headWord = others.slice(0, 1).some(isCoordinated)
+    ? null
+    : findHeadWord(first.words, lexicon);
+  const { words } = joined;
+  let match = matchName(words, lexicon, headWord ?? null);
+  // The name "cooked rice" outscores "rice with milk" in "cooked rice with milk".
+  const plainWords = words.filter(({ term }) => !lexicon.isInList(term, 'plainState'));
+  if (match?.unexplainedWords.some(isContentWord) && plainWords.length < words.length)
+    match = matchName(plainWords, lexicon, headWord ?? null);
+  if (!match || match.missingWords.some(isFoodWord)) return undefined;
+  const { name, unexplainedWords } = match;
+  const isDistinctive = name.words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;
+  // "Toast with peanut butter" is not buttered toast.
+  const isExplained = unexplainedWords.every((word) =>
     first.words.includes(word)
-      ? isContentWord(word) &&
-        lexicon.hasTerm(word.term) &&
-        !first.words.some(({ text }) => text === 'filled')
-      : word.text !== 'fat',
+      ? !isContentWord(word) ||
+        !lexicon.hasTerm(word.term) ||
+        words.some(({ text }) => text === 'filled')
+      : isDistinctive && words.findLast(isContentWord)?.term === name.head,
   );
-
-  const lastContentWord = joined.words.filter(isContentWord).pop();
-  return (
-    (unmatchedWords.length === 0 ||
-      (isDistinctive(name) &&
-        lastContentWord?.term === name.head &&
-        !unmatchedWords.some((word) => first.words.includes(word)))) &&
-    first.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)) &&
-    first.words.every(
-      (word) =>
-        word.kind !== 'name' ||
-        word.wordClass === 'filler' ||
-        name.words.some(({ term }) => term === word.term),
-    )
+  const hasEveryPhrase = [first, ...others].every((phrase) =>
+    phrase.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
   );
-}
-
-/** Lists the food's names that have the words of `name`: "fruit yogurt", "yogurt with fruit". */
-function listReorderedNames(name: FoodName, lexicon: Lexicon): FoodName[] {
-  const terms = name.words.map(({ term }) => term);
-  return lexicon
-    .listNames(name.head)
-    .filter(
-      ({ food, words }) =>
-        food === name.food &&
-        words.length === terms.length &&
-        words.every(({ term }) => terms.includes(term)),
-    );
-}
-
-/** "Cookies and chocolate" is not "cookies with chocolate", nor is "rice and milk" rice milk. */
-function hasSameStructure(name: FoodName, others: readonly Phrase[], headWord?: Word): boolean {
-  if (name.connector === 'and') return true;
-  if (!headWord) return others.length === 1 && !name.connector && isDistinctive(name);
+  // "Cookies and chocolate" is not "cookies with chocolate", nor is "rice and milk" rice milk.
   const isQualified = others.every(
     ({ relation }) => relation === 'without' || relation === 'detail',
   );
-  return (
-    name.head === headWord.term &&
-    (name.connector !== undefined || isQualified || name.noun.isNamedByFilling)
-  );
-}
-
-/** Joins phrases that together are one name: "macaroni and cheese", "салат с курицей". */
-function joinByName(
-  first: Phrase,
-  others: readonly Phrase[],
-  joined: Phrase,
-  lexicon: Lexicon,
-): Phrase | null {
-  if (others.every(({ relation }) => relation === 'comma')) return null;
-  const headWord = others.slice(0, 1).some(isCoordinated)
-    ? undefined
-    : findHeadWord(first.words, lexicon);
-  const match = matchName(joined.words, lexicon, headWord ?? null);
-  const plainWords = joined.words.filter(({ term }) => !lexicon.isInList(term, 'plainState'));
-  // The name "cooked rice" would otherwise outscore "rice with milk" in "cooked rice with milk".
-  if (match?.unexplainedWords.some(isContentWord) && plainWords.length < joined.words.length)
-    return joinByName(first, others, { ...joined, words: plainWords }, lexicon);
-  if (
-    !isCompleteMatch(match) ||
-    match.missingWords.some(({ wordClass }) => wordClass === 'variant')
-  )
-    return null;
-  const { name, unexplainedWords } = match;
-  const hasEveryPhrase = others.every(
-    ({ relation, words }) =>
-      relation === 'without' ||
-      words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
-  );
-
+  const hasSameStructure = ({ foodId, words: { length }, head, connector }: FoodName): boolean => {
+    if (foodId !== name.foodId || length !== name.words.length) return false;
+    if (!headWord) return connector ? connector === 'and' : others.length === 1 && isDistinctive;
+    return (
+      connector === 'and' ||
+      (head === headWord.term && (!!connector || isQualified || name.noun.isNamedByFilling))
+    );
+  };
   // "2 eggs and bacon" counts eggs, and a scoop measures the powder of a shake.
   const isMiscounted =
     first.measure?.unit === 'scoop'
-      ? !findFoodUnit(name.food, ['scoop']) && isDrink(name.food)
+      ? isDrink(name.food)
       : hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
-  if (
-    !hasEveryPhrase ||
-    !listReorderedNames(name, lexicon).some((wording) =>
-      hasSameStructure(wording, others, headWord),
-    ) ||
-    isMiscounted ||
-    !isFullyExplained(match, first, joined, lexicon)
-  )
-    return null;
-  return { ...joined, headWord: joined.words.find(({ term }) => term === name.head) };
+  if (!isExplained || !hasEveryPhrase || isMiscounted) return undefined;
+  const hasWording = lexicon.listNames(name.head).some(hasSameStructure);
+  return words.find(({ term }) => hasWording && term === name.head);
 }
 
 /** True for "a ham and cheese croissant", whose conjunction joins two modifiers of one noun. */
-function hasJoinedModifiers(first: Phrase, others: readonly Phrase[], lexicon: Lexicon): boolean {
-  const last = others[others.length - 1];
-  const head = last && findHeadWord(last.words, lexicon)?.term;
-  if (
-    !head ||
-    isCyrillic(head) ||
-    !lexicon.getNoun(head).isFilledDish ||
-    last.relation !== 'and' ||
-    last.words.filter(({ term }) => lexicon.isHead(term)).length < 2
-  )
-    return false;
-  return [first, ...others.slice(0, -1)].every((phrase) => {
-    const food = matchName(phrase.words, lexicon)?.name.food;
-    if (
-      !food ||
-      phrase.words.some(isPluralWord) ||
-      (phrase !== first && phrase.relation !== 'comma')
-    )
+function hasJoinedModifiers(first: Phrase, others: Phrase[], lexicon: Lexicon): boolean {
+  const { relation, words } = others.at(-1) ?? first;
+  const [head, modifier] = words.filter(isContentWord).reverse();
+  if (relation !== 'and' || !head || !modifier || isCyrillic(head.term)) return false;
+  const isFilling = (phrase: Phrase): boolean => {
+    if (phrase.words.some(isPluralWord) || (phrase !== first && phrase.relation !== 'comma'))
       return false;
-    return !NON_FILLING_AISLES.includes(getAisle(food)) && !isDrink(food);
-  });
+    const food = matchName(phrase.words, lexicon)?.name.food;
+    return food !== undefined && !/other|bakery|frozen|snacks|drinks/.test(getAisle(food));
+  };
+  return (
+    lexicon.getNoun(head.term).isFilledDish && [first, ...others].slice(0, -1).every(isFilling)
+  );
 }
 
-function joinPhrases(first: Phrase, others: readonly Phrase[], lexicon: Lexicon): Phrase | null {
+function joinPhrases(first: Phrase, others: Phrase[], lexicon: Lexicon): Phrase | null {
   const joined = concatenatePhrases(first, others);
-  if (!joined) return null;
-  const namedPhrase = joinByName(first, others, joined, lexicon);
-  if (namedPhrase) return namedPhrase;
-  if (hasJoinedModifiers(first, others, lexicon))
-    return { ...joined, headWord: findHeadWord(joined.words, lexicon) };
-
+  if (!joined || others.every(({ relation }) => relation === 'comma')) return null;
+  const headWord = findJoinedHead(first, others, joined, lexicon);
+  if (headWord) return { ...joined, headWord };
   const isDetail = others.every(({ relation }) => relation === 'detail');
-  const sugarWord = joined.words.find(
-    ({ term }) => term.startsWith('-') && lexicon.isInList(term, 'sugarFree'),
-  );
-  const firstMatch = isDetail || sugarWord ? matchName(first.words, lexicon) : null;
-  const isSugarRemoved =
-    others.length === 1 &&
-    firstMatch?.name.noun.isJuice === false &&
-    findModifierRule(firstMatch.name.food, sugarWord?.term ?? '', lexicon)?.foodId !== undefined;
-  if (!isDetail && !isSugarRemoved) return null;
+  if (!isDetail && !hasJoinedModifiers(first, others, lexicon)) return null;
   // "corn snacks (Cheetos)" is named by its parenthesis, "milk (oat)" by its noun.
-  const isNamedByFirst = isSugarRemoved || firstMatch?.unexplainedWords.length === 0;
-  return {
-    ...joined,
-    headWord: findHeadWord(isNamedByFirst ? first.words : joined.words, lexicon),
-  };
+  const isNamedByFirst = isDetail && matchName(first.words, lexicon)?.unexplainedWords.length === 0;
+  return { ...joined, headWord: findHeadWord((isNamedByFirst ? first : joined).words, lexicon) };
 }
 
 /** Rejoins the dish names that "and", "with" or a parenthesis split into several phrases. */
 export function joinDishNames(phrases: readonly Phrase[], lexicon: Lexicon): Phrase[] {
-  const results: Phrase[] = [];
-  for (let index = 0; index < phrases.length;) {
-    const first = phrases[index] as Phrase;
-    let count = Math.min(MAX_JOINED_PHRASE_COUNT, phrases.length - index);
+  const results = [...phrases];
+  for (const [index, first] of results.entries()) {
+    const others = results.slice(index + 1, index + MAX_JOINED_PHRASE_COUNT);
     let joined: Phrase | null = null;
-    for (; count > 1; count -= 1) {
-      joined = joinPhrases(first, phrases.slice(index + 1, index + count), lexicon);
-      if (joined) break;
-    }
-    results.push(joined ?? first);
-    index += count;
+    while (others.length > 0 && !(joined = joinPhrases(first, others, lexicon))) others.pop();
+    if (joined) results.splice(index, others.length + 1, joined);
   }
   return results;
 }

@@ -1,4 +1,5 @@
-import { roundTo } from '../../../platform/common/numbers';
+import { clampNumber, roundTo } from '../../../platform/common/numbers';
+import type { FoodNoun } from '../../catalog/vocabularyTypes';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../foodTraits';
 import type { FoodMatch } from '../matching/foodMatch';
 import { findMultiplier } from '../measures/numberWords';
-import type { Measure } from '../measures/readMeasure';
 import {
   describeAmount,
   resolveAmount,
@@ -26,13 +26,9 @@ import {
   type MeasureUnit,
   type PortionSize,
 } from '../measureUnits';
-import { isCyrillic } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
-import { convertLength } from './lengths';
 import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
-import { describeWholeItems, hasWholeItemWord } from './wholeItems';
-
-type NameHead = Pick<FoodMatch, 'head' | 'noun'>;
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 const MIN_BARE_GRAMS = 20;
@@ -46,154 +42,126 @@ const MAX_WHOLE_PIECE_GRAMS = 450;
 const MIN_SERVING_PIECE_GRAMS = 40;
 const MAX_PAIRED_PIECE_GRAMS = 100;
 const DRINK_ADDITIVE_GRAMS = 30;
+const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
 const FILLING_GRAMS = { meat: 50, other: 30 };
 
 /** Finds the unit in "2 bread slices" or "a ketchup packet". */
-function findPostposedUnit(words: readonly Word[], food: Food): MeasureUnit | null {
-  const word = words.filter(({ wordClass }) => wordClass !== 'filler').pop();
+function findPostposedUnit({ words, measure }: Phrase, food: Food): MeasureUnit | null {
+  const word = words.findLast(({ wordClass }) => wordClass !== 'filler');
   const unit = word && findMeasureUnit(word.term);
-  if (!unit || isExactUnit(unit)) return null;
-  if (unit === 'cup' && findFoodUnit(food, ['package']) && !isDrink(food) && !isCountable(food))
-    return 'tub';
-  if (word.kind !== 'name' && word.wordClass === 'neutral') return unit;
+  // "pizza slice" is one slice, but "apple slices" are a usual portion.
+  if (!unit || isExactUnit(unit) || (!measure && /[sиы]$/.test(word.text))) return null;
+  if (unit === 'cup' && findFoodUnit(food, ['package']) && !isCountable(food)) return 'tub';
   // The "bar" of "chocolate bar" is a unit, but the "cup" of "peanut butter cup" is not.
-  return unit !== 'cup' && food.units.some(({ key }) => key === MEASURE_UNITS[unit].foodKeys[0])
-    ? unit
-    : null;
+  const isOwnUnit = unit !== 'cup' && findFoodUnit(food, MEASURE_UNITS[unit].foodKeys.slice(0, 1));
+  return word.kind !== 'name' || isOwnUnit ? unit : null;
 }
 
-function isBareGrams(food: Food, description: AmountDescription, isTrailing: boolean): boolean {
-  const quantity = description.quantity ?? 0;
-  if (quantity < MIN_BARE_GRAMS)
-    return isTrailing && quantity >= 5 && !description.size && food.defaultAmount.unit.key === 'g';
-  return (
-    !isCountable(food) ||
-    (isTrailing && food.defaultAmount.unit.key !== 'piece') ||
-    quantity > MAX_PIECE_COUNT[isTrailing ? 'trailing' : 'leading'] ||
-    getAmountGrams(resolveAmount(food, description).amount) > MAX_COUNTED_GRAMS
-  );
-}
-
-/** Decides what a number without a unit counts: "rice 200", "кола 0,5", "half a pizza". */
-function inferUnit(
+/** Describes "half a melon" or "a whole pizza", which count items larger than a usual portion. */
+function describeWholeItems(
   food: Food,
-  description: AmountDescription,
-  phrase: Phrase,
-  name: NameHead,
-): AmountDescription {
-  const quantity = description.quantity ?? 1;
-  const isTrailing = hasTrailingMeasure(phrase);
-  if (isBareGrams(food, description, isTrailing))
-    return describeAmount(quantity, isDrink(food) ? 'ml' : 'g');
-  if (
-    isDrink(food) &&
-    (isTrailing ? quantity <= MAX_BARE_LITERS : quantity < 1) &&
-    phrase.words.some(({ text }) => isCyrillic(text)) &&
-    phrase.measure?.hasDecimalMark
-  )
-    return describeAmount(quantity, 'l');
-  return describeWholeItems(food, description, phrase.words, name) ?? description;
-}
-
-function resolveDefaultAmount(
-  food: Food,
+  quantity: number,
   size: PortionSize | null,
-  headWord: Word | undefined,
-): ResolvedAmount {
-  const { unit } = food.defaultAmount;
+  noun: FoodNoun,
+): AmountDescription {
+  if (food.defaultAmount.unit.key === 'slice' && noun.isSlicedDish)
+    return findFoodUnit(food, ['medium'])
+      ? describeAmount(quantity, 'serving', size ?? 'medium')
+      : describeAmount(roundTo(quantity * SLICES_PER_WHOLE[size ?? 'medium'], 1), 'slice');
+  if (noun.wholeGrams && !['frozen', 'other'].includes(getAisle(food)))
+    return describeAmount(Math.round(quantity * noun.wholeGrams), 'g');
+  return { quantity, unit: findFoodUnit(food, ['bar']) ? 'bar' : null, size, equivalent: null };
+}
+
+/** Decides whether a number without a unit is a mass or volume: "rice 200", "кола 0,5". */
+function inferExactUnit(food: Food, quantity: number, phrase: Phrase): MeasureUnit | null {
+  const isTrailing = hasTrailingMeasure(phrase);
+  const { key } = food.defaultAmount.unit;
+  const isLiters = phrase.measure?.hasDecimalMark && quantity <= MAX_BARE_LITERS;
+  if (isDrink(food) && isLiters && phrase.words.some(({ text }) => isCyrillic(text))) return 'l';
+  if (quantity < MIN_BARE_GRAMS) return isTrailing && quantity >= 5 && key === 'g' ? 'g' : null;
+  if (isDrink(food)) return 'ml';
+  const isCount =
+    isCountable(food) &&
+    quantity <= MAX_PIECE_COUNT[isTrailing ? 'trailing' : 'leading'] &&
+    (!isTrailing || key === 'piece') &&
+    getAmountGrams(resolveAmount(food, describeAmount(quantity, 'piece')).amount) <=
+      MAX_COUNTED_GRAMS;
+  return isCount ? null : 'g';
+}
+
+/** Resolves a food without a count, such as "an egg", "eggs" or "a large fries". */
+function resolveUncounted(food: Food, size: PortionSize | null, headWord?: Word): ResolvedAmount {
+  const { unit, quantity } = food.defaultAmount;
+  const { text = '' } = headWord ?? {};
   const isOnePiece =
-    headWord !== undefined &&
-    !isPluralWord(headWord) &&
     unit.key === 'piece' &&
-    (unit.grams >= MIN_SINGLE_PIECE_GRAMS ||
-      (isCyrillic(headWord.term) && food.defaultAmount.quantity <= 2));
+    headWord &&
+    !isPluralWord(headWord) &&
+    (unit.grams >= MIN_SINGLE_PIECE_GRAMS || (isCyrillic(text) && quantity <= 2));
   if (size)
     return resolveAmount(food, {
-      ...describeAmount(1, 'serving', size),
-      ...(isOnePiece && { unit: null }),
+      quantity: 1,
+      unit: isOnePiece ? null : 'serving',
+      size,
+      equivalent: null,
     });
   // "Eggs" are at least two, unlike "hash browns", whose name is a plural.
   const isSeveralPieces =
-    headWord?.text.endsWith('s') === true &&
     unit.key === 'piece' &&
     unit.grams <= MAX_PAIRED_PIECE_GRAMS &&
-    !food.name.en.toLowerCase().replaceAll("'", '').includes(headWord.text) &&
-    !isProduct(food);
-  const quantity = isOnePiece
-    ? Math.min(food.defaultAmount.quantity, 1)
-    : Math.max(food.defaultAmount.quantity, isSeveralPieces ? 2 : 0);
-  return { amount: { quantity, unit }, isEstimated: false };
-}
-
-function computeMidpoint({ quantity, maxQuantity }: Measure): number | null {
-  return quantity === null ? null : (quantity + (maxQuantity ?? quantity)) / 2;
-}
-
-function resolveMeasure(food: Food, phrase: Phrase, name: NameHead): ResolvedAmount {
-  const { measure, words } = phrase;
-  const headWord = words.find(({ term }) => term === name.head);
-  const isPlural = !headWord || isPluralWord(headWord);
-  const wordSize = findStatedSize(words);
-  const unit = measure?.unit ?? findPostposedUnit(words, food);
-  const isServedInPieces =
-    food.defaultAmount.unit.key === 'serving' &&
-    (findFoodUnit(food, ['piece', 'slice'])?.grams ?? Infinity) < MIN_SERVING_PIECE_GRAMS;
-  // "a large fries" and "a kebab" are servings, not one fry or one chunk.
-  const isUncounted =
-    measure &&
-    !unit &&
-    !measure.equivalent &&
-    measure.quantity === null &&
-    headWord &&
-    (isPlural || isServedInPieces);
-  // "pizza slice" is one slice, but "apple slices" are a usual portion.
-  if (
-    !measure &&
-    unit &&
-    (unit === 'bar' ||
-      !words.some(({ text, term }) => findMeasureUnit(term) && /[sиы]$/.test(text)))
-  )
-    return resolveAmount(food, describeAmount(1, unit, wordSize));
-  const wholeItem =
-    !measure &&
-    hasWholeItemWord(words) &&
-    describeWholeItems(food, describeAmount(1, 'piece', wordSize), words, name);
-  if (wholeItem) return resolveAmount(food, wholeItem);
-  if (!measure || isUncounted) return resolveDefaultAmount(food, wordSize, headWord);
-
-  const isCutPiece =
-    unit === 'piece' &&
-    ((findFoodUnit(food, PIECE_KEYS)?.grams ?? 0) > MAX_WHOLE_PIECE_GRAMS ||
-      (isPartitive(phrase) && food.defaultAmount.unit.key === 'slice'));
-  const description: AmountDescription = {
-    quantity: computeMidpoint(measure),
-    unit: isCutPiece ? 'slice' : unit,
-    size: measure.size ?? (measure.unit ? null : wordSize),
-    equivalent: measure.equivalent,
-  };
-  return resolveAmount(
-    food,
-    unit || measure.equivalent ? description : inferUnit(food, description, phrase, name),
-  );
+    !isProduct(food) &&
+    text.endsWith('s') &&
+    !food.name.en.toLowerCase().replaceAll("'", '').includes(text);
+  const count = clampNumber(quantity, isSeveralPieces ? 2 : 0, isOnePiece ? 1 : Infinity);
+  return { amount: { quantity: count, unit }, isEstimated: false };
 }
 
 /** Resolves the amount of `food` that `phrase` states, or else its default portion. */
-export function resolveMealAmount(food: Food, phrase: Phrase, name: NameHead): ResolvedAmount {
+export function resolveMealAmount(
+  food: Food,
+  phrase: Phrase,
+  { head, noun }: FoodMatch,
+): ResolvedAmount {
   const { measure, words } = phrase;
-  if (measure?.unit || measure?.equivalent) return resolveMeasure(food, phrase, name);
-  const count = (measure && computeMidpoint(measure)) ?? 1;
-  const shotCount = words.map(({ term }) => findMultiplier(term)).find(Boolean);
-  if (shotCount && food.defaultAmount.unit.key === 'shot')
-    return resolveAmount(food, describeAmount(count * shotCount, 'shot'));
-  if (!words.some(({ kind }) => kind === 'length')) return resolveMeasure(food, phrase, name);
-  const item = findPostposedUnit(words, food) ? null : convertLength(words, name.noun);
-  const { amount } = item
-    ? resolveAmount(
-        food,
-        describeAmount(roundTo(count * item.quantity, item.unit === 'g' ? 0 : 1), item.unit),
-      )
-    : resolveMeasure(food, phrase, name);
-  return { amount, isEstimated: true };
+  const { quantity: count = null, maxQuantity = null, equivalent = null } = measure ?? {};
+  const quantity = count === null ? 1 : (count + (maxQuantity ?? count)) / 2;
+  const size = measure?.size ?? (measure?.unit ? null : findStatedSize(words));
+  const unit =
+    measure?.unit ?? findPostposedUnit(phrase, food) ?? inferExactUnit(food, quantity, phrase);
+  const { key } = food.defaultAmount.unit;
+  const pieceGrams = findFoodUnit(food, PIECE_KEYS)?.grams ?? NaN;
+  const isSlice =
+    unit === 'piece' &&
+    (pieceGrams > MAX_WHOLE_PIECE_GRAMS || (isPartitive(phrase) && key === 'slice'));
+  if (unit || equivalent)
+    return resolveAmount(food, { quantity, unit: isSlice ? 'slice' : unit, size, equivalent });
+
+  const shotCount = key === 'shot' && words.map(({ term }) => findMultiplier(term)).find(Boolean);
+  if (shotCount) return resolveAmount(food, describeAmount(quantity * shotCount, 'shot'));
+  const length = words.find(({ kind }) => kind === 'length');
+  if (length && noun.length) {
+    const { inches, exponent, grams } = noun.length;
+    const itemCount = quantity * (parseFloat(length.text) / inches) ** exponent;
+    return resolveAmount(
+      food,
+      grams
+        ? describeAmount(Math.round(itemCount * grams), 'g')
+        : describeWholeItems(food, roundTo(itemCount, 2), null, noun),
+    );
+  }
+  const isWhole =
+    words.some(({ text }) => WORD_PATTERNS.wholeItem.test(text)) && !/whole/i.test(food.name.en);
+  if (quantity < 1 || isWhole || (noun.isPizza && measure && quantity === 1))
+    return resolveAmount(food, describeWholeItems(food, quantity, size, noun));
+  // "a large fries" and "a kebab" are servings, not one fry or one chunk.
+  const headWord = words.find(({ term }) => term === head);
+  const isServing =
+    headWord &&
+    (isPluralWord(headWord) || (key === 'serving' && pieceGrams < MIN_SERVING_PIECE_GRAMS));
+  return !measure || (count === null && isServing)
+    ? resolveUncounted(food, size, headWord)
+    : resolveAmount(food, { quantity, unit, size, equivalent });
 }
 
 /** Returns the amount of milk, sugar or lemon that goes into one drink. */

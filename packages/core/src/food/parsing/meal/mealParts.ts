@@ -6,9 +6,9 @@ import { isCatalogFood } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
 import type { Lexicon } from '../matching/lexicon';
 import { rankNames } from '../matching/matchName';
-import type { ParsedMealItem, ParsedQuickItem, ParserOptions } from '../parserTypes';
+import type { FoodChoice, MatchConfidence, ParsedMealItem, ParsedQuickItem } from '../parserTypes';
 import { createPhraseKey } from '../phraseKey';
-import { hasRussianAdjectiveEnding, isCyrillic } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import type { TextRange } from '../text/tokens';
 import { createBrandTerm, isContentWord } from '../vocabulary/wordClasses';
 import { composeItems } from './composeItems';
@@ -42,43 +42,21 @@ function listAlternativeFoods(
 ): Food[] {
   const { words, headWord } = phrase;
   const product = isCatalogFood(food) ? food.product : undefined;
-  const names = product
-    ? lexicon
-        .listNames(createBrandTerm(product.brand))
-        .map((name) => ({ name, unexplainedWords: [] }))
-    : rankNames(words, lexicon, 2 * MAX_ALTERNATIVE_COUNT, headWord).filter(
-        ({ name, missingWords }) =>
-          (missingWords.length > 0 && name.head === match.head) ||
-          (needsReview && missingWords.length === 0),
-      );
-  const foods = [
-    ...[lexicon.catalog.getFood(product?.genericFoodId ?? '') ?? []].flat(),
-    ...names
-      .map(({ name, unexplainedWords }) =>
-        selectFoodForm(
-          { food: name.food, head: name.head, unexplainedWords },
-          words,
-          'cooked',
-          lexicon,
-        ),
-      )
-      .filter(
-        (other) =>
-          !isCatalogFood(other) || (other.product?.regions.includes(lexicon.region) ?? true),
-      ),
-  ];
-  if (needsReview && foods.length <= MAX_ALTERNATIVE_COUNT)
-    foods.push(
-      ...lexicon.searchNames(
-        words
-          .filter(isContentWord)
-          .map(({ text }) => text)
-          .join(' '),
-      ),
-    );
-  const foodsById = new Map(foods.map((other) => [other.id, other]));
-  foodsById.delete(food.id);
-  return [...foodsById.values()].slice(0, MAX_ALTERNATIVE_COUNT);
+  const foods: Food[] = product
+    ? [product.genericFoodId ?? '', ...lexicon.getFoodIds(createBrandTerm(product.brand))]
+        .flatMap((id) => lexicon.catalog.getFood(id) ?? [])
+        .filter((other) => other.product?.regions.includes(lexicon.region) ?? true)
+    : rankNames(words, lexicon, 2 * MAX_ALTERNATIVE_COUNT, headWord)
+        .filter(({ name, missingWords }) =>
+          missingWords[0] ? name.head === match.head : needsReview,
+        )
+        .map((other) =>
+          selectFoodForm({ ...match, ...other, food: other.name.food }, words, 'cooked', lexicon),
+        );
+  const query = words.flatMap((word) => (isContentWord(word) ? word.text : [])).join(' ');
+  return needsReview && foods.length <= MAX_ALTERNATIVE_COUNT
+    ? [...foods, ...lexicon.searchNames(query)]
+    : foods;
 }
 
 /** Returns the text of `range` without the measure and the punctuation that this leaves at its edges. */
@@ -93,53 +71,42 @@ function getOwnWords(
   return ownText.replace(/\s+/g, ' ').replace(/^ ?(of (an? |the )?)?|[ ,(:–—-]+$/g, '');
 }
 
-function createItem(
-  draft: DraftItem,
-  text: string,
+function rateConfidence(
+  { match, amount, isEstimated }: DraftItem,
   lexicon: Lexicon,
-  corrections: ParserOptions['corrections'],
-): ParsedMealItem {
-  const { match, isAmountStated } = draft;
+): MatchConfidence {
+  const isSubstitute =
+    match.confidence !== 'high' &&
+    match.noun.isCompositeDish &&
+    match.unexplainedWords.some(({ term }) => lexicon.isHead(term));
+  if (isSubstitute || getAmountGrams(amount) > ENTRY_RANGE_GRAMS.max) return 'low';
+  return isEstimated && match.confidence === 'high' ? 'medium' : match.confidence;
+}
+
+function createItem(draft: DraftItem, text: string, lexicon: Lexicon): ParsedMealItem {
   const phrase = getOwnWords(draft.phrase, draft, text);
-  const description = { text: text.slice(draft.start, draft.end), phrase, isAmountStated };
-  const resolveOtherAmount = (food: Food): Amount =>
-    limitAmount(resolveMealAmount(food, draft.phrase, match).amount);
-  const correction = corrections?.get(createPhraseKey(phrase));
+  const correction = lexicon.corrections?.get(createPhraseKey(phrase));
   const needsReview = !correction && isDoubtful(draft, lexicon);
-  const alternatives = listAlternativeFoods(draft, needsReview, lexicon).map((food) => ({
-    food,
-    amount: resolveOtherAmount(food),
-  }));
-  const choice = { food: draft.food, amount: limitAmount(draft.amount) };
-  if (!correction) {
-    const isSubstitute =
-      match.noun.isCompositeDish && match.unexplainedWords.some(({ term }) => lexicon.isHead(term));
-    const isLow = isSubstitute || getAmountGrams(draft.amount) > ENTRY_RANGE_GRAMS.max;
-    const confidence =
-      draft.isEstimated && match.confidence === 'high' ? 'medium' : match.confidence;
-    return {
-      ...description,
-      ...choice,
-      confidence: isLow ? 'low' : confidence,
-      needsReview,
-      alternatives,
-    };
-  }
-  const { food } = correction;
+  const createChoice = (food: Food): FoodChoice => {
+    const { amount } =
+      food === draft.food ? draft : resolveMealAmount(food, draft.phrase, draft.match);
+    return { food, amount: limitAmount(amount) };
+  };
+  const choice = createChoice(correction?.food ?? draft.food);
   // "A latte" states no more than "latte" does.
-  const isUsualAmount = !hasExplicitMeasure(draft.phrase);
+  if (correction?.amount && !hasExplicitMeasure(draft.phrase))
+    choice.amount = limitAmount(correction.amount);
+  const foods = [draft.food, ...listAlternativeFoods(draft, needsReview, lexicon)];
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
+  foodsById.delete(choice.food.id);
   return {
-    ...description,
-    food,
-    amount:
-      isUsualAmount && correction.amount
-        ? limitAmount(correction.amount)
-        : resolveOtherAmount(food),
-    confidence: 'high',
+    ...choice,
+    text: text.slice(draft.start, draft.end),
+    phrase,
+    isAmountStated: draft.isAmountStated,
+    confidence: correction ? 'high' : rateConfidence(draft, lexicon),
     needsReview,
-    alternatives: [choice, ...alternatives]
-      .filter((other) => other.food.id !== food.id)
-      .slice(0, MAX_ALTERNATIVE_COUNT),
+    alternatives: [...foodsById.values()].slice(0, MAX_ALTERNATIVE_COUNT).map(createChoice),
   };
 }
 
@@ -154,7 +121,9 @@ function listUnrecognizedRanges(mention: Mention, lexicon: Lexicon): TextRange[]
       isContentWord(word) &&
       !lexicon.hasTerm(word.term) &&
       !lexicon.getNoun(word.term).isUnderspecifiedNoun &&
-      (isCyrillic(word.text) ? !hasRussianAdjectiveEnding(word.text) : word.start > headStart),
+      (isCyrillic(word.text)
+        ? !WORD_PATTERNS.russianAdjective.test(word.text)
+        : word.start > headStart),
   );
 }
 
@@ -163,34 +132,17 @@ export function listMealParts(
   mentions: readonly Mention[],
   text: string,
   lexicon: Lexicon,
-  corrections: ParserOptions['corrections'],
 ): MealPart[] {
-  const correctedMentions = mentions.map((mention): Mention => {
-    const food =
-      !mention.match &&
-      corrections?.get(createPhraseKey(getOwnWords(mention, getPhraseRange(mention), text)))?.food;
-    return food
-      ? {
-          ...mention,
-          match: {
-            food,
-            head: '',
-            noun: lexicon.getNoun(''),
-            confidence: 'high',
-            unexplainedWords: [],
-          },
-        }
-      : mention;
-  });
-  return [
-    ...groupDishes(correctedMentions, lexicon).flatMap((dish, dishIndex) =>
-      composeItems(dish, lexicon).map((draft) => ({
-        start: draft.start,
-        end: draft.end,
-        dishIndex,
-        item: createItem(draft, text, lexicon, corrections),
-      })),
-    ),
-    ...correctedMentions.flatMap((mention) => listUnrecognizedRanges(mention, lexicon)),
-  ];
+  for (const mention of mentions.filter(({ match }) => !match)) {
+    const key = createPhraseKey(getOwnWords(mention, getPhraseRange(mention), text));
+    const [food, noun] = [lexicon.corrections?.get(key)?.food, lexicon.getNoun('')];
+    if (food) mention.match = { food, head: '', noun, confidence: 'high', unexplainedWords: [] };
+  }
+  const parts = groupDishes(mentions, lexicon).flatMap((dish, dishIndex) =>
+    composeItems(dish, lexicon).map((draft) => {
+      const { start, end } = draft;
+      return { start, end, dishIndex, item: createItem(draft, text, lexicon) };
+    }),
+  );
+  return [...parts, ...mentions.flatMap((mention) => listUnrecognizedRanges(mention, lexicon))];
 }

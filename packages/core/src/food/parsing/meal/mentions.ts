@@ -3,9 +3,9 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
+import { readDimension } from '../measures/readUnit';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { joinDishNames } from './joinDishNames';
-import { mergeLengths } from './lengths';
 import { applyMenus } from './menus';
 import { hasExplicitMeasure, type Mention, type Phrase } from './phrase';
 import { mergeProductNames } from './productNames';
@@ -15,32 +15,34 @@ import { rewriteWords } from './rewrites';
 import { splitAdjacentFoods } from './splitAdjacentFoods';
 import { splitPhrases } from './splitPhrases';
 
-/** True for "chicken in zorblax": a bare, lowercase, unknown noun may be a sauce or a base. */
-function isUnknownMedium(
-  { relation, measure, words }: Phrase,
-  text: string,
-  lexicon: Lexicon,
-): boolean {
-  return (
-    relation === 'medium' &&
-    !measure &&
-    words.every(
-      (word) =>
-        word.wordClass !== 'filler' &&
-        !(isContentWord(word) && lexicon.hasTerm(word.term)) &&
-        /[a-zа-яё]/.test(text.charAt(word.start)),
-    )
-  );
-}
-
 /** True for "at the taco stand": after a preposition, only a phrase that ends in a name is food. */
-function isAdverbialPhrase(phrase: Phrase, lexicon: Lexicon): boolean {
-  const { relation, words } = phrase;
+function isAdverbialPhrase(phrase: Phrase, text: string, lexicon: Lexicon): boolean {
+  const { relation, words, measure } = phrase;
   if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
   const match = matchName(words, lexicon);
-  if (!isCompleteMatch(match) || match.missingWords.length > 0) return true;
-  const lastContentWord = words.filter(isContentWord).pop();
-  return match.unexplainedWords.some((word) => word === lastContentWord);
+  // A bare, lowercase, unknown noun may be a sauce or a base: "chicken in zorblax".
+  if (!match && relation === 'medium' && !measure)
+    return words.some(
+      (word) =>
+        word.wordClass === 'filler' ||
+        lexicon.hasTerm(word.term) ||
+        /[^a-zа-яё]/.test(text.charAt(word.start)),
+    );
+  const lastNoun = words.findLast(isContentWord);
+  return !isCompleteMatch(match) || match.unexplainedWords.some((word) => word === lastNoun);
+}
+
+/** Replaces each length, such as "10-inch" or "30 см", by one word whose text is its inches. */
+function mergeLengths(words: readonly Word[]): Word[] {
+  let endIndex = 0;
+  return words.flatMap((word, index) => {
+    if (index < endIndex) return [];
+    const length = readDimension(words, index);
+    if (!length) return word;
+    endIndex = length.endIndex;
+    const [text, end] = [`${length.inches}"`, words[endIndex - 1]?.end ?? word.end];
+    return { ...word, kind: 'length', wordClass: 'neutral', text, term: text, end };
+  });
 }
 
 /** Scans `text`, with implied words spelled out and one word for each product and length. */
@@ -57,10 +59,7 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
   // Splitting can expose further names: "toast mac and cheese".
   const foodPhrases = (
     phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases
-  ).filter(
-    (phrase, index) =>
-      (index > 0 && isUnknownMedium(phrase, text, lexicon)) || !isAdverbialPhrase(phrase, lexicon),
-  );
+  ).filter((phrase) => !isAdverbialPhrase(phrase, text, lexicon));
   const mentions = markDroppedWords(foodPhrases, words, lexicon).map((phrase) => ({
     ...phrase,
     match: matchFood(

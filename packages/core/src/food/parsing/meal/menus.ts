@@ -1,10 +1,9 @@
 import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { isExactUnit } from '../measureUnits';
+import { WORD_PATTERNS } from '../text/terms';
 import { createBrandTerm, type Word } from '../vocabulary/wordClasses';
 import { getPhraseRange, type Mention } from './phrase';
-
-const SCOPE_END = /^([.;!?\n]|then|later|home|потом|затем|дома)$/;
 
 function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
   const { match, measure, words, relation } = mention;
@@ -28,7 +27,7 @@ function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
       (relation !== 'with' &&
         !isCondiment(match.food) &&
         !['produce', 'dairy'].includes(getAisle(match.food))));
-  return isChainRecipe && !isExactUnit(measure?.unit ?? null)
+  return isChainRecipe && !isExactUnit(measure?.unit)
     ? { ...mention, match: { ...match, confidence: 'low' } }
     : mention;
 }
@@ -41,7 +40,7 @@ export function applyMenus(
 ): Mention[] {
   const chains = words.filter(({ chainTerm }) => chainTerm);
   if (chains.length === 0) return [...mentions];
-  const scopeEnds = words.filter(({ text }) => SCOPE_END.test(text));
+  const scopeEnds = words.filter(({ text }) => WORD_PATTERNS.placeChange.test(text));
   const findScopeEnd = (offset: number): Word | undefined =>
     scopeEnds.find(({ start }) => start > offset);
   return mentions.map((mention) => {

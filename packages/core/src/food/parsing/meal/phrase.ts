@@ -1,6 +1,7 @@
 import type { FoodMatch } from '../matching/foodMatch';
 import type { Measure } from '../measures/readMeasure';
-import type { TextRange } from '../text/tokens';
+import { isExactUnit } from '../measureUnits';
+import { joinRanges, type TextRange } from '../text/tokens';
 import type { Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 
@@ -31,22 +32,17 @@ export interface Mention extends Phrase {
 
 /** Returns the range of a phrase without the filler at its edges. */
 export function getPhraseRange({ measure, words }: Phrase): TextRange {
-  const significantWords = words.filter(
-    ({ wordClass, kind }) => wordClass !== 'filler' || kind === 'name',
-  );
-  const ranges = [...significantWords, ...(measure ? [measure] : [])];
-  return {
-    start: Math.min(...ranges.map(({ start }) => start)),
-    end: Math.max(...ranges.map(({ end }) => end)),
-  };
+  const ownWords = words.filter(({ wordClass, kind }) => wordClass !== 'filler' || kind === 'name');
+  return joinRanges(measure ? [...ownWords, measure] : ownWords);
 }
 
 /** True for a number or a unit, as opposed to an article. */
 export function hasExplicitMeasure({ measure }: MeasuredWords): boolean {
-  return (
-    measure !== null &&
-    (measure.quantity !== null || measure.unit !== null || measure.equivalent !== null)
-  );
+  return measure !== null && (measure.quantity ?? measure.unit ?? measure.equivalent) !== null;
+}
+
+export function hasExactMeasure({ measure }: MeasuredWords): boolean {
+  return isExactUnit(measure?.unit);
 }
 
 export function hasTrailingMeasure({ measure, words }: MeasuredWords): boolean {

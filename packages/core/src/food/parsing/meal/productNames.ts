@@ -1,184 +1,256 @@
 import { groupBy } from '../../../platform/common/collections';
-import { getAmountGrams, type UnitKey } from '../../foods/amount';
-import type { Food } from '../../foods/food';
-import { findFoodUnit, isCatalogFood } from '../foodTraits';
-import { isIgnoredInName, type FoodName } from '../matching/foodNames';
+import { sumBy } from '../../../platform/common/numbers';
+import type { CatalogFood } from '../../catalog/catalogTypes';
+import type { BrandAlias } from '../../catalog/vocabularyTypes';
+import { getAmountGrams } from '../../foods/amount';
+import { findFoodUnit, getAisle } from '../foodTraits';
+import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
 import { hasNameWithTerms } from '../matching/spelling';
+import { isNumeral } from '../measures/numberWords';
+import { findMeasureUnit } from '../measureUnits';
+import { WORD_PATTERNS } from '../text/terms';
 import { skipTerms } from '../text/tokens';
-import { createProductTerm, isContentWord, type Word } from '../vocabulary/wordClasses';
+import { readConnector } from '../vocabulary/connectors';
 import {
-  listNeighbors,
-  matchProduct,
-  MAX_DISTANCE,
-  MISSING_WEIGHTS,
-  type BrandSpan,
-  type ProductMatch,
-} from './matchProduct';
+  createProductTerm,
+  isContentWord,
+  isFoodWord,
+  isProductWord,
+  type Word,
+} from '../vocabulary/wordClasses';
 
-/** Products whose scores differ by less are equally likely. */
-const MIN_SCORE_MARGIN = 0.1;
+const MAX_DISTANCE = 8;
+const SCORE_WEIGHTS = { genericWord: 0.6, region: 0.45, defaultRegion: 0.01 };
+const MISSING_WEIGHTS = { content: 0.2, variant: 0.5, neutral: 0.05, filler: 0.05 };
 const EQUIVALENCE_TOLERANCE = 0.07;
-const PACKAGE_KEYS: readonly UnitKey[] = ['piece', 'bar', 'can', 'package', 'slice'];
-const BRAND_PREPOSITION = /^(from|at|by|to|из|в|во|от)$/;
+const PACKAGE_KEY = /^(piece|bar|can|package|slice)$/;
+
+interface BrandSpan extends BrandAlias {
+  index: number;
+  endIndex: number;
+  hasPreposition: boolean;
+}
+
+interface ProductMatch {
+  food: CatalogFood;
+  /** The words beside the brand that name the product, and the other nouns of its phrase. */
+  words: Word[];
+  otherNouns: Word[];
+  missingWeight: number;
+  score: number;
+}
+
+/** Lists the other words of the brand's phrase, which continues past a connector before `joinedTerms`. */
+function listNeighbors(
+  words: readonly Word[],
+  span: BrandSpan,
+  joinedTerms: string[] = [],
+): Word[] {
+  const neighbors: Word[] = [];
+  for (const step of [-1, 1]) {
+    const index = step < 0 ? span.index - (span.hasPreposition ? 2 : 1) : span.endIndex;
+    for (let cursor = index; Math.abs(cursor - index) < MAX_DISTANCE; cursor += step) {
+      const word = words[cursor];
+      if (!word || isProductWord(word) || word.text === ':') break;
+      if (readConnector(words, cursor) && !joinedTerms.includes(words[cursor + step]?.term ?? ''))
+        break;
+      if (!isIgnoredInName(word.text)) neighbors.push(word);
+    }
+  }
+  return neighbors;
+}
+
+/** Scores the `names` of one product against the words beside its brand. */
+function matchProduct(
+  names: FoodName[],
+  words: readonly Word[],
+  span: BrandSpan,
+  lexicon: Lexicon,
+): ProductMatch {
+  const food = names[0]?.food as CatalogFood;
+  const { regions = [], genericFoodId } = food.product ?? {};
+  const getTerm = ({ term }: NameWord): string => term.replace('-', '');
+  const neighbors = listNeighbors(
+    words,
+    span,
+    names.flatMap((name) => (name.connector ? name.words.map(getTerm) : [])),
+  );
+  const isSameWord = (word: Word, nameWord: NameWord): boolean =>
+    word.term === getTerm(nameWord) || lexicon.listSubstitutes(word.term).includes(nameWord.term);
+  const missingWeights = names.map((name) =>
+    sumBy(name.words, (own) =>
+      neighbors.some((word) => isSameWord(word, own)) ? 0 : MISSING_WEIGHTS[own.wordClass],
+    ),
+  );
+  // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
+  const ownWords = neighbors.filter((word) =>
+    names.some(
+      (name, index) =>
+        (missingWeights[index] === 0 || (isFoodWord(word) && !findMeasureUnit(word.term))) &&
+        name.words.some((own) => isSameWord(word, own)) &&
+        (word.kind !== 'number' || name.words.length > 1 || word === words[span.endIndex]),
+    ),
+  );
+  const nouns = neighbors.filter(
+    (word) => isContentWord(word) && !ownWords.includes(word) && !isNumeral(word),
+  );
+  // The noun of "чипсы Принглс" names the product's kind.
+  const genericWords = nouns.filter(({ term }) =>
+    lexicon
+      .listNames(term)
+      .some(
+        (name) =>
+          name.foodId === genericFoodId ||
+          (name.words.length === 1 &&
+            food.aisle === 'snacks' &&
+            getAisle(name.food) === 'snacks' &&
+            (name.noun.isCompoundHead || name.noun.isSideDish)),
+      ),
+  );
+  const missingWeight = Math.min(...missingWeights);
+  const regionScore = regions.includes(lexicon.region)
+    ? SCORE_WEIGHTS.region
+    : Number(regions.includes('US')) * SCORE_WEIGHTS.defaultRegion;
+  return {
+    food,
+    words: [...ownWords, ...genericWords],
+    otherNouns: nouns.filter((word) => !genericWords.includes(word)),
+    missingWeight,
+    score:
+      ownWords.length +
+      SCORE_WEIGHTS.genericWord * genericWords.length +
+      regionScore -
+      missingWeight,
+  };
+}
+
+/** Finds the brand's best product. "Oreo milkshake" and "Starbucks oat latte" are none. */
+function findProduct(
+  words: readonly Word[],
+  span: BrandSpan,
+  isSetting: boolean,
+  lexicon: Lexicon,
+): ProductMatch | undefined {
+  const neighbors = listNeighbors(words, span);
+  const terms = neighbors.flatMap(({ term }) => [term, ...lexicon.listSubstitutes(term)]);
+  const isCandidate = (name: FoodName): boolean =>
+    name.words.length === 0 ||
+    name.words.some(({ term }) => terms.includes(term) || term.startsWith('-')) ||
+    terms.some((term) =>
+      lexicon.getFoodIds(term).has((name.food as CatalogFood).product?.genericFoodId ?? ''),
+    );
+  const isAlone = neighbors.every((word) => word.wordClass === 'neutral' || isNumeral(word));
+  const isPlausible = ({ words: { length }, otherNouns, missingWeight }: ProductMatch): boolean =>
+    (length > 0 || (missingWeight === 0 && !isSetting && (isAlone || !span.isCommonWord))) &&
+    !otherNouns.some(({ term }) => {
+      const { isFlavoring, isCompoundHead } = lexicon.getNoun(term);
+      return span.isChain || span.isCommonWord
+        ? lexicon.hasTerm(term)
+        : length === 0 && isCompoundHead && !isFlavoring;
+    });
+  return [...groupBy(lexicon.listNames(span.brandTerm), ({ foodId }) => foodId).values()]
+    .filter((names) => names.some(isCandidate))
+    .map((names) => matchProduct(names, words, span, lexicon))
+    .sort((first, second) => second.score - first.score)
+    .find(isPlausible);
+}
 
 /** True when `words` also name an everyday food with the energy of `product`; its row has more nutrients. */
-function hasEverydayEquivalent(product: Food, words: readonly Word[], lexicon: Lexicon): boolean {
+function hasEverydayEquivalent(product: CatalogFood, words: Word[], lexicon: Lexicon): boolean {
   const match = matchName(words, lexicon, null);
-  if (match?.missingWords.length !== 0 || match.unexplainedWords.length > 0) return false;
+  if (match?.missingWords.length !== 0 || match.name.words.length < words.length) return false;
   const { food } = match.name;
   const isClose = (first: number, second: number): boolean =>
     Math.abs(first - second) <= 2 + EQUIVALENCE_TOLERANCE * second;
   return (
-    food !== product &&
-    words.every(({ wordClass }) => wordClass !== 'neutral') &&
     isClose(food.per100g.kcal, product.per100g.kcal) &&
+    isClose(getAmountGrams(food.defaultAmount), getAmountGrams(product.defaultAmount)) &&
     product.units.every(
       ({ key, grams }) =>
-        !PACKAGE_KEYS.includes(key) || isClose(findFoodUnit(food, [key])?.grams ?? 0, grams),
-    ) &&
-    isClose(getAmountGrams(food.defaultAmount), getAmountGrams(product.defaultAmount))
+        !PACKAGE_KEY.test(key) || isClose(findFoodUnit(food, [key])?.grams ?? 0, grams),
+    )
   );
 }
 
-/** False for "Oreo milkshake" and "Starbucks oat latte", which are other foods than the product. */
-function isPlausible(
-  { words, otherNouns, missingWeight, isAlone }: ProductMatch,
-  span: BrandSpan,
-  lexicon: Lexicon,
-): boolean {
-  if (
-    words.length === 0 &&
-    (missingWeight > 0 || (span.isCommonWord && !isAlone) || span.isSetting)
-  )
-    return false;
-  return !otherNouns.some(({ term }) => {
-    const noun = lexicon.getNoun(term);
-    return span.isChain || span.isCommonWord
-      ? lexicon.hasTerm(term)
-      : words.length === 0 && !noun.isFlavoring && (noun.isCompoundHead || noun.isBread);
-  });
-}
-
-/** Returns the words that replace the brand's, and the words beside it that they include. */
+/** Returns the words of the brand and its product, and the changes that make each new word of them. */
 function resolveBrand(
   words: readonly Word[],
   span: BrandSpan,
   lexicon: Lexicon,
-): { replacement: Word[]; mergedWords: Word[] } | null {
+): [merged: Word[], ...replacement: Partial<Word>[]] | null {
+  const { isChain, isCommonWord, brandTerm } = span;
   const brandWords = words.slice(span.index, span.endIndex);
-  const nearbyTerms = words
-    .slice(Math.max(0, span.index - MAX_DISTANCE), span.endIndex + MAX_DISTANCE)
-    .flatMap(({ term }) => [term, ...lexicon.listSubstitutes(term)]);
-  const nearbyFoodIds = nearbyTerms.map(lexicon.getFoodIds);
-  const isCandidate = ({ food, words: nameWords }: FoodName, index: number): boolean =>
-    nameWords.length === 0 ||
-    nameWords.some(({ term }) => nearbyTerms.includes(term.replace('-', ''))) ||
-    (index === 0 &&
-      isCatalogFood(food) &&
-      nearbyFoodIds.some((ids) => ids.has(food.product?.genericFoodId ?? '')));
-  const matches = [...groupBy(lexicon.listNames(span.brandTerm), ({ foodId }) => foodId).values()]
-    .filter((names) => names.some(isCandidate))
-    .map((names) => matchProduct(names, words, span, lexicon))
-    .sort((first, second) => second.score - first.score);
-  const [match, nextMatch] = matches.filter((candidate) => isPlausible(candidate, span, lexicon));
-  const mergedWords = [...brandWords, ...(match?.words ?? [])].sort(
-    (first, second) => first.start - second.start,
-  );
-  const word: Word = {
-    kind: 'name',
-    wordClass: 'variant',
-    text: mergedWords.map(({ text }) => text).join(' '),
-    term: `${span.brandTerm}?`,
-    start: mergedWords[0]?.start ?? 0,
-    end: mergedWords[mergedWords.length - 1]?.end ?? 0,
-  };
+  const next = words[span.endIndex];
+  // A chain may only say where the foods are from: "at KFC", "KFC: 2 wings".
+  const isSetting = isChain && (span.hasPreposition || /^[:,.\n]$/.test(next?.text ?? ''));
+  const match = findProduct(words, span, isSetting, lexicon);
+  const merged = words.filter((word) => brandWords.includes(word) || match?.words.includes(word));
   // "Monster Munch" and "Philadelphia roll" are other foods' names.
-  const nextWord = words[span.endIndex];
-  if (
-    nextWord &&
-    !mergedWords.includes(nextWord) &&
-    brandWords.length === 1 &&
-    hasNameWithTerms(nextWord.term, span.terms[0] ?? '', lexicon)
-  )
+  if (next && !merged.includes(next) && hasNameWithTerms(next.term, span.terms.join(), lexicon))
     return null;
-  if (match) {
-    if (
-      !span.isChain &&
-      match.otherNouns.length === 0 &&
-      hasEverydayEquivalent(match.food, mergedWords, lexicon)
-    )
-      return null;
-    // "McDonald's fries" lacks only a word that "fries" implies.
-    const isImplied = matchName(match.words, lexicon)?.name.foodId === match.genericFoodId;
-    const isGuess =
-      (span.isChain && match.words.length === 0) ||
-      match.missingWeight >= (isImplied ? MISSING_WEIGHTS.variant : 2 * MISSING_WEIGHTS.content) ||
-      (!isImplied &&
-        match.missingWeight >= MISSING_WEIGHTS.content &&
-        (span.isChain || match.score - (nextMatch?.score ?? 0) < MIN_SCORE_MARGIN));
-    const productWord: Word = {
-      ...word,
-      wordClass: 'content',
-      term: createProductTerm(match.food.id),
-      ...(span.isChain && { chainTerm: span.brandTerm }),
-    };
-    // The unexplained brand word marks the item for review.
-    return { replacement: isGuess ? [word, productWord] : [productWord], mergedWords };
+  if (!match) {
+    const hasFood = listNeighbors(words, span).some(isContentWord);
+    if (isSetting || (isChain && hasFood && !isCommonWord))
+      return [merged, { wordClass: 'filler', chainTerm: brandTerm }];
+    const isKnown = isCommonWord || matchName(brandWords, lexicon)?.unexplainedWords.length === 0;
+    return isKnown ? null : [merged, hasFood ? {} : { wordClass: 'content' }];
   }
-  const hasFood = [
-    ...listNeighbors(words, span.index - 1, -1, []),
-    ...listNeighbors(words, span.endIndex, 1, []),
-  ].some(isContentWord);
-  if (span.isSetting || (span.isChain && hasFood && !span.isCommonWord))
-    return {
-      replacement: [{ ...word, wordClass: 'filler', chainTerm: span.brandTerm }],
-      mergedWords,
-    };
-  const isKnown = matchName(brandWords, lexicon)?.unexplainedWords.length === 0;
-  if (span.isCommonWord || isKnown) return null;
-  return { replacement: [hasFood ? word : { ...word, wordClass: 'content' }], mergedWords };
+  if (!isChain && !match.otherNouns[0] && hasEverydayEquivalent(match.food, merged, lexicon))
+    return null;
+  // "McDonald's fries" lacks only a word that "fries" implies.
+  const isImplied =
+    matchName(match.words, lexicon)?.name.foodId === match.food.product?.genericFoodId;
+  const maxMissingWeight = isImplied
+    ? MISSING_WEIGHTS.variant
+    : MISSING_WEIGHTS.content * (isChain ? 1 : 2);
+  const isGuess = (isChain && match.words.length === 0) || match.missingWeight >= maxMissingWeight;
+  const term = createProductTerm(match.food.id);
+  // An unexplained brand word before the product marks it for review.
+  return [
+    merged,
+    ...(isGuess ? [{}] : []),
+    { wordClass: 'content', term, chainTerm: isChain ? brandTerm : undefined },
+  ];
 }
 
 /** Replaces each brand and the words that name its product by one word, hidden from the grammar. */
-export function mergeProductNames(
-  sentenceWords: readonly Word[],
-  lexicon: Lexicon,
-): readonly Word[] {
-  let words = sentenceWords;
+export function mergeProductNames(sentenceWords: readonly Word[], lexicon: Lexicon): Word[] {
+  const words = [...sentenceWords];
   for (let index = 0; index < words.length; index += 1) {
+    const { term, text } = words[index] as Word;
     const alias = lexicon.brandAliases
-      .get(words[index]?.term ?? '')
+      .get(term)
       ?.find(
-        ({ terms, prefix }) =>
-          skipTerms(words, index, terms) > index && words[index]?.text.startsWith(prefix),
+        ({ terms, prefix }) => skipTerms(words, index, terms) > index && text.startsWith(prefix),
       );
     if (!alias) continue;
     const endIndex = skipTerms(words, index, alias.terms);
-    const hasPreposition = BRAND_PREPOSITION.test(words[index - 1]?.text ?? '');
-    const isSetting =
-      alias.isChain && (hasPreposition || /^[:,.\n]$/.test(words[endIndex]?.text ?? ''));
-    const result = resolveBrand(
-      words,
-      { ...alias, index, endIndex, hasPreposition, isSetting },
-      lexicon,
+    const hasPreposition = WORD_PATTERNS.brandPreposition.test(words[index - 1]?.text ?? '');
+    const [merged = [], ...changes] =
+      resolveBrand(words, { ...alias, index, endIndex, hasPreposition }, lexicon) ?? [];
+    const [first, last] = [merged[0], merged.at(-1)];
+    if (!first || !last) continue;
+    const name: Word = {
+      kind: 'name',
+      wordClass: 'variant',
+      text: merged.map((word) => word.text).join(' '),
+      term: `${alias.brandTerm}?`,
+      start: Math.min(first.start, last.start),
+      end: Math.max(first.end, last.end),
+    };
+    index = words.indexOf(first);
+    const inner = words.slice(index, words.indexOf(last) + 1);
+    const kept = inner.filter(
+      (word) => !merged.includes(word) && word.kind !== 'symbol' && !isIgnoredInName(word.text),
     );
-    if (!result) continue;
-    const { replacement, mergedWords } = result;
-    const lastWord = mergedWords[mergedWords.length - 1];
-    index = words.indexOf(mergedWords[0] as Word);
-    const innerWords = words.slice(index, words.indexOf(lastWord as Word) + 1);
-    const keptWords = innerWords.filter(
-      (word) =>
-        !mergedWords.includes(word) && word.kind !== 'symbol' && !isIgnoredInName(word.text),
+    words.splice(
+      index,
+      inner.length,
+      ...kept,
+      ...changes.map((change) => ({ ...name, ...change })),
     );
-    words = [
-      ...words.slice(0, index),
-      ...keptWords,
-      ...replacement,
-      ...words.slice(index + innerWords.length),
-    ];
   }
   return words;
 }

@@ -20,7 +20,10 @@ function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon)
   const { relation, measure } = mention;
   const merged = { ...mention, relation: previous.relation };
   if (relation === 'correction') return [{ ...merged, measure: measure ?? previous.measure }];
-  if (relation === 'list' && lexicon.getNoun(getOnlyNoun(previous)).isFoodCategory) return [merged];
+  const isCategory =
+    lexicon.getNoun(getOnlyNoun(previous)).isFoodCategory ||
+    previous.match?.head === mention.match?.head;
+  if (relation === 'list' && isCategory) return [merged];
   if (!measure || previous.words.at(-1)?.text !== 'of' || hasTrailingMeasure(previous)) return null;
   if (previous.match?.noun.isCompositeDish) return [previous, { ...mention, relation: 'madeOf' }];
   const words = [...previous.words, ...mention.words];
@@ -36,7 +39,7 @@ function isRepetition(earlier: Mention, mention: Mention): boolean {
     !earlier.measure &&
     !earlier.innerRelation &&
     hasExplicitMeasure(mention) &&
-    ['comma', 'separate', 'list'].includes(mention.relation) &&
+    ['comma', 'separate', 'and'].includes(mention.relation) &&
     (getOnlyNoun(mention) !== '' || getOnlyNoun(earlier) !== '') &&
     !(earlier.relation === 'with' && earlier.match && isDrink(earlier.match.food))
   );
@@ -87,6 +90,7 @@ export function resolveRestatements(
   const results: Mention[] = [];
   let occasionIndex = 0;
   let previousEnd = 0;
+  let isObtained = false;
   for (const mention of mentions) {
     const { match, relation } = mention;
     const { start, end } = getPhraseRange(mention);
@@ -104,7 +108,9 @@ export function resolveRestatements(
       (other) =>
         isDefinite && match && other.match && findIngredients(other.match.food, match, lexicon)[0],
     );
-    const isExclusive = (same !== undefined || dishIndex >= 0) && lexicon.hasCue(lead, 'exclusive');
+    const isExclusive =
+      (isObtained || !!same || dishIndex >= 0) && lexicon.hasCue(lead, 'exclusive');
+    isObtained ||= lexicon.hasCue(lead, 'purchase');
     if (isExclusive)
       for (const other of results.slice(occasionIndex)) other.isSkipped = other !== same;
     const isSummary =

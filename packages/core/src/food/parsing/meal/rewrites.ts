@@ -4,9 +4,9 @@ import { scanWords } from '../matching/scanWords';
 import { hasNameWithTerms } from '../matching/spelling';
 import { isNumeral } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize, isExactUnit } from '../measureUnits';
+import { WORD_PATTERNS } from '../text/terms';
 import { isAttached } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
-import { isEatingVerb } from '../vocabulary/fillerWords';
 import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
 
 /** Stands for the positions before and after the text. */
@@ -17,9 +17,9 @@ export const WORD_TAGS: Record<string, (word: Word, lexicon: Lexicon) => boolean
   $end: (word) => readConnector([word], 0) !== null,
   $number: isNumeral,
   $unit: ({ kind, term }) => kind === 'word' && findMeasureUnit(term) !== undefined,
-  $exactUnit: ({ term }) => isExactUnit(findMeasureUnit(term) ?? null),
+  $exactUnit: ({ term }) => isExactUnit(findMeasureUnit(term)),
   $size: ({ term }) => findPortionSize(term) !== undefined,
-  $ate: ({ text }) => isEatingVerb(text),
+  $ate: ({ text }) => WORD_PATTERNS.eatingVerb.test(text),
   $filler: (word) =>
     word.wordClass === 'filler' && word.kind === 'word' && !readConnector([word], 0),
   $modifier: ({ wordClass }) => wordClass === 'neutral' || wordClass === 'variant',
@@ -87,11 +87,11 @@ function applyRewrite(
   );
   // New words take the range of the words that they replace.
   const removed = matched.filter((word) => !parts.flat().includes(word));
-  const { start } = removed[0] ?? matched[0] ?? EDGE;
+  const { start, text } = removed[0] ?? matched[0] ?? EDGE;
   const end = removed.at(-1)?.end ?? matched[0]?.end ?? start;
   const replacement = parts.flatMap((part) =>
     typeof part === 'string'
-      ? scanWords(part, lexicon).map((word) => ({ ...word, start, end }))
+      ? scanWords(part.replace('#', text), lexicon).map((word) => ({ ...word, start, end }))
       : part,
   );
   return { replacement, endIndex };

@@ -1,5 +1,4 @@
 import type { Lexicon } from '../matching/lexicon';
-import { matchName } from '../matching/matchName';
 import type { Relation } from '../vocabulary/connectors';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { assignMeasures, attachTrailingMeasure, isDistributive } from './assignMeasures';
@@ -33,8 +32,10 @@ function extendPreviousPhrase(
   const isAdverbialPhrase = relation === 'aside' || relation === 'medium';
   if (!previous) return isAdverbialPhrase && !measure?.quantity;
   if (FORWARD_RELATIONS.includes(relation) || isPartitive(phrase)) return false;
-  // "oatmeal (40 g dry)".
-  if (measure && relation === 'detail') previous.words.push(...words);
+  // "oatmeal (40 g dry)", "rice, 1 cup cooked".
+  const isDetail =
+    relation === 'detail' || (relation === 'comma' && measure?.unit && !previous.measure);
+  if (measure && isDetail) previous.words.push(...words);
   else if (measure && hasSignificantWord(phrase) && relation !== 'without')
     return isAdverbialPhrase;
   // "on a plate" is not an amount.
@@ -42,18 +43,6 @@ function extendPreviousPhrase(
     attachTrailingMeasure(previous, measure, isPerUnit);
   if (!measure && relation !== 'aside' && relation !== 'without') previous.words.push(...words);
   return true;
-}
-
-/** True for "bread, whole wheat": words that are no name alone but complete the previous one. */
-function isNameSuffix(
-  { relation, measure, words }: Phrase,
-  previous: Phrase,
-  lexicon: Lexicon,
-): boolean {
-  if (relation !== 'comma' || measure || matchName(words, lexicon)?.missingWords.length === 0)
-    return false;
-  const match = matchName([...words, ...previous.words], lexicon, null);
-  return match?.missingWords.length === 0 && match.unexplainedWords.length === 0;
 }
 
 /** Splits a sentence into phrases that each have a content word or an unused measure. */
@@ -69,8 +58,6 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
     pendingRelation = clausePhrases.length === 0 ? relation : null;
     for (const phrase of clausePhrases) {
       const previous = phrases[phrases.length - 1];
-      if (previous && isNameSuffix(phrase, previous, lexicon) && phrase.words.some(isContentWord))
-        phrase.relation = 'detail';
       // In "a large, ripe banana" the first phrase waits for its noun.
       const isPreviousOpen = previous !== undefined && !previous.words.some(isContentWord);
       if (isPreviousOpen && !phrase.measure && phrase.relation !== 'separate')

@@ -1,5 +1,5 @@
 import { findMeasureUnit, type MeasureUnit } from '../measureUnits';
-import { createTermLookup, isCyrillic } from '../text/terms';
+import { createTermLookup, isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { getTextAt, isAttached, skipToken, type Token } from '../text/tokens';
 import measures from '../vocabulary/measures.json';
 import { readQuantity } from './quantities';
@@ -8,8 +8,6 @@ const MAX_ABBREVIATION_LENGTH = 4;
 const MILLIMETERS_PER_INCH = 25.4;
 
 const findSpoonUnit = createTermLookup(measures.spoons);
-
-const LENGTH_UNIT = /^(inch|inches|"|cm|mm|centimet(er|re)s?|см|мм)$/;
 
 function skipAbbreviationPeriod(tokens: readonly Token[], wordIndex: number): number {
   return getTextAt(tokens, wordIndex).length <= MAX_ABBREVIATION_LENGTH
@@ -51,11 +49,15 @@ export function readDimension(
   tokens: readonly Token[],
   index: number,
 ): { inches: number; endIndex: number } | null {
+  if (tokens[index]?.term === 'footlong') return { inches: 12, endIndex: index + 1 };
   const quantity = readQuantity(tokens, index);
   if (!quantity) return null;
   const unitIndex = skipToken(tokens, quantity.endIndex, '-');
   const unitText = getTextAt(tokens, unitIndex);
-  if (!LENGTH_UNIT.test(unitText) && !(unitText === 'in' && isAttached(tokens, unitIndex)))
+  if (
+    !WORD_PATTERNS.lengthUnit.test(unitText) &&
+    !(unitText === 'in' && isAttached(tokens, unitIndex))
+  )
     return null;
   const unitsPerInch = /^[i"]/.test(unitText)
     ? 1

@@ -16,14 +16,7 @@ import {
   isDrink,
   PIECE_KEYS,
 } from '../foodTraits';
-import {
-  getUnitKind,
-  isExactUnit,
-  MEASURE_UNITS,
-  type MeasureUnit,
-  type PortionSize,
-  type UnitDefinition,
-} from '../measureUnits';
+import { isExactUnit, MEASURE_UNITS, type MeasureUnit, type PortionSize } from '../measureUnits';
 import type { Measure } from './readMeasure';
 
 export interface ResolvedAmount {
@@ -66,11 +59,8 @@ function createVolumeUnit(food: Food, key: UnitKey, milliliters: number): FoodUn
 
 function resolveExactUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
   // The ounces of a drink are fluid ounces.
-  const {
-    grams = 0,
-    milliliters = 0,
-    foodKeys,
-  }: UnitDefinition = MEASURE_UNITS[unit === 'oz' && isDrink(food) ? 'flOz' : unit];
+  const definition = MEASURE_UNITS[unit === 'oz' && isDrink(food) ? 'flOz' : unit];
+  const { grams = 0, milliliters = 0, foodKeys } = definition;
   const [key = 'g'] = foodKeys;
   if (key === 'g') return { amount: createGramAmount(grams), isEstimated: false };
   if (key === 'oz')
@@ -85,28 +75,24 @@ function resolveExactUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
 
 /** Resolves one `unit` that `food` does not define. */
 function estimateUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
-  const { grams, milliliters, foodKeys }: UnitDefinition = MEASURE_UNITS[unit];
-  const [key] = foodKeys;
-  if (milliliters !== undefined) {
-    return key
-      ? createUnitAmount(createVolumeUnit(food, key, milliliters), food.densityGPerMl === null)
-      : {
-          amount: createGramAmount(
-            roundTo(milliliters * estimateDensity(food), milliliters < 1 ? 2 : 0),
-          ),
-          isEstimated: true,
-        };
-  }
-  if (grams !== undefined)
-    return key === unit
-      ? createUnitAmount({ key, grams }, true)
-      : { amount: createGramAmount(grams), isEstimated: true };
+  const {
+    grams,
+    milliliters,
+    foodKeys: [key],
+  } = MEASURE_UNITS[unit];
+  if (milliliters && key)
+    return createUnitAmount(createVolumeUnit(food, key, milliliters), food.densityGPerMl === null);
+  if (grams && key === unit) return createUnitAmount({ key, grams }, true);
+  const mass = milliliters
+    ? roundTo(milliliters * estimateDensity(food), milliliters < 1 ? 2 : 0)
+    : grams;
+  if (mass !== undefined) return { amount: createGramAmount(mass), isEstimated: true };
   const isBulkFood = food.ingredients.length === 0 && food.densityGPerMl !== null;
   if (
     ((unit === 'can' || unit === 'bottle') && isDrink(food)) ||
     ((unit === 'bowl' || unit === 'plate') && isBulkFood)
   )
-    return createUnitAmount(createVolumeUnit(food, unit, GENERIC_MILLILITERS[unit]), true);
+    return createUnitAmount(createVolumeUnit(food, unit, GENERIC_MILLILITERS[unit]), false);
   if (unit === 'can') return createUnitAmount({ key: unit, grams: FOOD_CAN_GRAMS }, true);
   return { amount: food.defaultAmount, isEstimated: unit !== 'serving' };
 }
@@ -142,13 +128,9 @@ function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {
   // A plain spoon of sugar is a teaspoon, and of sour cream a tablespoon.
   if (unit === 'spoon' && food.defaultAmount.unit.key === 'tsp') return food.defaultAmount.unit;
   // A "стаканчик" of ice cream is one portion.
-  if (
-    unit === 'glass' &&
-    getAisle(food) === 'frozen' &&
-    !food.units.some(({ key }) => key === unit)
-  )
+  if (unit === 'glass' && getAisle(food) === 'frozen' && !findFoodUnit(food, [unit]))
     return findFoodUnit(food, ['piece', 'package']);
-  const { foodKeys, grams = Infinity }: UnitDefinition = MEASURE_UNITS[unit];
+  const { foodKeys, grams = Infinity } = MEASURE_UNITS[unit];
   // A "долька" of chocolate is its square.
   const foodUnit = findFoodUnit(
     food,
@@ -184,16 +166,11 @@ function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit |
 export function resolveAmount(food: Food, description: AmountDescription): ResolvedAmount {
   const { unit, size, equivalent } = description;
   const quantity = description.quantity ?? 1;
-  if (
-    equivalent &&
-    (!isExactUnit(unit) || (unit === 'ml' && getUnitKind(equivalent.unit) === 'mass'))
-  )
-    return resolveAmount(food, {
-      quantity: equivalent.quantity * (equivalent.isPerUnit ? quantity : 1),
-      unit: equivalent.unit,
-      size: null,
-      equivalent: null,
-    });
+  const isWeighed = unit === 'ml' && equivalent?.unit === 'g';
+  if (equivalent && (!isExactUnit(unit) || isWeighed)) {
+    const total = equivalent.quantity * (equivalent.isPerUnit ? quantity : 1);
+    return resolveAmount(food, describeAmount(total, equivalent.unit));
+  }
 
   const sizeUnit = findSizeUnit(food, description);
   if (sizeUnit) return createUnitAmount(sizeUnit, false, quantity);

@@ -1,100 +1,59 @@
 import { isAmbiguousDecimal } from '../../../platform/common/numbers';
 import { KILOJOULES_PER_KCAL } from '../../nutrition/conversions';
-import { MACRO_KEYS } from '../../nutrition/nutrients';
 import type { TextRange } from '../text/tokens';
+import sources from '../vocabulary/figurePatterns.json';
 
-type MacroKey = (typeof MACRO_KEYS)[number];
+/** In the order of «КБЖУ». */
+const FIGURE_KEYS = ['kcal', 'protein', 'fat', 'carbs'] as const;
+const LABEL_PATTERNS = [/^(k|cal|к|$)/, /^[pб]/, /^[fж]/, /^[cу]/];
 
 /** A run of stated nutrients: "200 cal, 20 g protein". */
 export interface Figures extends TextRange {
-  values: Partial<Record<MacroKey | 'kcal', number>>;
+  values: Partial<Record<(typeof FIGURE_KEYS)[number], number>>;
   basis: 'total' | 'each' | 'per100g';
 }
+type FigureReading = Pick<Figures, 'values' | 'end'>;
 
-const NUMBER = String.raw`(\d{1,5}(?:[.,]\d{1,3})?)(?!\d)`;
-const END = '(?![a-zа-яё])';
-const GRAMS = '(?:g|gr|grams?|г|гр|грамм[а-я]*)\\.?';
-const ENERGY = `(k?cals?|(?:kilo)?calories?|kj|к?кал|(?:кило)?калори[а-я]+|кдж)${END}`;
-const MACRO = `(protein|fats?|carbs?|carbohydrates?|бел(?:ок|ка|ки|ков)|жир(?:а|ы|ов)?|угл(?:ей|и|евод[а-я]*))${END}`;
-const MACRO_LETTER = `([pfcбжу])${END}`;
-const KEY_PATTERNS: [keyof Figures['values'], RegExp][] = [
-  ['kcal', /^(k|cal|к)/],
-  ['protein', /^[pб]/],
-  ['fat', /^[fж]/],
-  ['carbs', /^[cу]/],
-];
-
-const FIGURE_START =
-  /(?<![a-zа-яё\d]|\d[.,/])(?:\d|cal|kcal|protein|fat|carb|к?бжу|ккал|калор|бел|жир|угл)/g;
-const RANGE_START = new RegExp(`(\\d{2,4})[-–](?=\\d{2,4} *${ENERGY})`, 'y');
-const MULTIPLIER = / *[x×х*] ?\d/y;
-const SEPARATOR = /[ ,;/|(]*(?:(?:and|with|и) )?/y;
-const SLASHED_FIGURES = new RegExp(
-  `к?бжу:? *(?:${NUMBER}[/ -]+)?${NUMBER}[/ -]+${NUMBER}[/ -]+${NUMBER}`,
-  'y',
-);
-/** Before any other word a macro starts a food's name: "30 g protein powder", "20 g fat free milk". */
-const FOOD_SUFFIX = `(?![ -](?!(?:and|with|for|in|each|per|total|shake|bar|и|на|в|с)${END}|fat|carb|k?cal|жир|угл)[a-zа-яё])`;
-/** A number that ends its clause is energy after these: "dinner 850", "the label said 420". */
-const ENERGY_INTRODUCTION =
-  '(?:(?:^|[,.;\\n] ?)(?:breakfast|lunch|dinner|snack|завтрак|обед|ужин|перекус|первое|второе):?|said|says) ';
-const NUMBER_FIRST = [
-  `(?<=${ENERGY_INTRODUCTION})(\\d{3,4})(?=$|[;)\\n]|[,.](?!\\d))`,
-  `${NUMBER}[ -]*${ENERGY}`,
-  `${NUMBER} *${GRAMS} *(?:of )?${MACRO}${FOOD_SUFFIX}`,
-];
-const LABEL_FIRST = [
-  `${ENERGY} *(?:[:=-]|на)? *${NUMBER}`,
-  `${MACRO} *[:=] *${NUMBER}(?: *${GRAMS}${END})?`,
-];
-const FIRST_PATTERNS = [...NUMBER_FIRST, ...LABEL_FIRST].map((source) => new RegExp(source, 'y'));
-/** These forms are nutrients only after another figure: "3 белка" alone are egg whites. */
-const LATER_PATTERNS = [
-  `${NUMBER} *${MACRO}`,
-  `${MACRO}[ -]*${NUMBER}(?: *${GRAMS}${END})?`,
-  `${NUMBER}g? ?${MACRO_LETTER}`,
-  `${MACRO_LETTER}[ :]*${NUMBER}(?:${GRAMS}${END})?`,
-].map((source) => new RegExp(source, 'y'));
-const BASIS = new RegExp(
-  ` *(?:((?:per|/|in|на|в) *100 *(?:${GRAMS}|ml|мл)?)|each|apiece|per [a-z]+|кажд[а-я]+|за штуку)${END}`,
-  'y',
-);
-
-function matchAt(pattern: RegExp, text: string, offset: number): RegExpExecArray | null {
-  pattern.lastIndex = offset;
-  return pattern.exec(text);
+/** Compiles a source of `figurePatterns.json`, in which `{name}` stands for a fragment. */
+export function compilePattern(source: string, flags = 'i'): RegExp {
+  const fragments: Record<string, string> = sources.fragments;
+  const expanded = source.replace(/\{([a-z]+)\}/gi, (_, name: string) => fragments[name] ?? '');
+  return expanded === source ? new RegExp(source, flags) : compilePattern(expanded, flags);
 }
+
+/** Returns a function that matches `source` at an offset; its result is empty on a mismatch. */
+function createReader(source: string): (text: string, offset: number) => (string | undefined)[] {
+  const pattern = compilePattern(source, 'y');
+  return (text, offset) => Object.assign(pattern, { lastIndex: offset }).exec(text) ?? [];
+}
+
+const FIGURE_START = compilePattern(sources.start, 'g');
+const FIRST_READERS = sources.first.map(createReader);
+/** The `later` forms are nutrients only after another figure: "3 белка" alone are egg whites. */
+const LATER_READERS = [...FIRST_READERS, ...sources.later.map(createReader)];
+const readSlashed = createReader(sources.slashed);
+const readRangeStart = createReader(sources.rangeStart);
+const readSeparator = createReader(sources.separator);
+const readBasis = createReader(sources.basis);
 
 function parseNumber(text: string): number {
   return Number(text.replace(',', isAmbiguousDecimal(text) ? '' : '.'));
 }
 
-function readFigure(
-  text: string,
-  offset: number,
-  patterns: readonly RegExp[],
-): Pick<Figures, 'values' | 'end'> | null {
-  const slashed = matchAt(SLASHED_FIGURES, text, offset);
-  if (slashed) {
-    const entries = (['kcal', 'protein', 'fat', 'carbs'] as const).flatMap((key, index) => {
-      const number = slashed[index + 1];
-      return number ? [[key, parseNumber(number)] as const] : [];
-    });
-    return { values: Object.fromEntries(entries), end: offset + slashed[0].length };
-  }
-  const [rangeStart, minText = ''] = matchAt(RANGE_START, text, offset) ?? [];
-  const upperBound = rangeStart ? readFigure(text, offset + rangeStart.length, patterns) : null;
-  if (upperBound?.values.kcal)
-    return { ...upperBound, values: { kcal: (parseNumber(minText) + upperBound.values.kcal) / 2 } };
-  for (const pattern of patterns) {
-    const [source, first = '', second = ''] = matchAt(pattern, text, offset) ?? [];
-    if (!source) continue;
-    const [number, label] = /^\d/.test(first) ? [first, second] : [second, first];
-    const key = KEY_PATTERNS.find(([, keyPattern]) => keyPattern.test(label))?.[0] ?? 'kcal';
-    const value = parseNumber(number) / (/^(kj|кдж)/.test(label) ? KILOJOULES_PER_KCAL : 1);
-    return { values: { [key]: value }, end: offset + source.length };
-  }
-  return null;
+function readFigure(text: string, offset: number, readers = FIRST_READERS): FigureReading | null {
+  const [slashed, ...numbers] = readSlashed(text, offset);
+  const values: Figures['values'] = {};
+  for (const [index, key] of FIGURE_KEYS.entries())
+    if (numbers[index]) values[key] = parseNumber(numbers[index]);
+  if (slashed) return { values, end: offset + slashed.length };
+  const [range = '', minText] = readRangeStart(text, offset);
+  const readings = readers.map((read) => read(text, offset + range.length));
+  const [source, first = '', second = ''] = readings.find(([match]) => match) ?? [];
+  const [number, label] = /^\d/.test(first) ? [first, second] : [second, first];
+  const key = FIGURE_KEYS[LABEL_PATTERNS.findIndex((pattern) => pattern.test(label))] ?? 'kcal';
+  const value = (parseNumber(minText ?? number) + parseNumber(number)) / 2;
+  values[key] = value / (/^(kj|кдж)/.test(label) ? KILOJOULES_PER_KCAL : 1);
+  return source ? { values, end: offset + range.length + source.length } : null;
 }
 
 /** Finds the stated nutrients in `source`, in order. */
@@ -103,25 +62,18 @@ export function listFigures(source: string): Figures[] {
   const text = source.replace(/[A-ZА-ЯЁ]+/g, (letters) => letters.toLowerCase());
   const results: Figures[] = [];
   for (const { index: start } of text.matchAll(FIGURE_START)) {
-    const first =
-      start >= (results[results.length - 1]?.end ?? 0) && readFigure(text, start, FIRST_PATTERNS);
-    if (!first) continue;
-    let { values, end } = first;
-    let basis: Figures['basis'] = text.endsWith(' по ', start) ? 'each' : 'total';
-    for (let count = 0; count <= MACRO_KEYS.length; count += 1) {
-      const basisMatch = matchAt(BASIS, text, end);
-      if (basisMatch) basis = basisMatch[1] ? 'per100g' : 'each';
-      end += basisMatch?.[0].length ?? 0;
-      const nextOffset = end + (matchAt(SEPARATOR, text, end)?.[0].length ?? 0);
-      const next = readFigure(text, nextOffset, [...FIRST_PATTERNS, ...LATER_PATTERNS]);
-      if (!next || Object.keys(next.values).some((key) => key in values)) break;
-      values = { ...values, ...next.values };
-      end = next.end;
+    const isEach = text.endsWith(' по ', start) || text.endsWith('s of ', start);
+    const figures: Figures = { start, end: start, values: {}, basis: isEach ? 'each' : 'total' };
+    let next = start >= (results.at(-1)?.end ?? 0) && readFigure(text, start);
+    if (next) results.push(figures);
+    while (next && !Object.keys(next.values).some((key) => key in figures.values)) {
+      const [basis, per100g] = readBasis(text, next.end);
+      if (basis !== undefined) figures.basis = per100g ? 'per100g' : 'each';
+      figures.values = { ...figures.values, ...next.values };
+      figures.end = next.end + (basis?.length ?? 0);
+      const [separator = ''] = readSeparator(text, figures.end);
+      next = readFigure(text, figures.end + separator.length, LATER_READERS);
     }
-    if (basis === 'total' && matchAt(MULTIPLIER, text, end)) basis = 'each';
-    // In "30 g protein shake" the macro is also a word of the food's name.
-    if (/^protein (shake|bar)/.test(text.slice(end - 'protein'.length))) end -= 'protein'.length;
-    results.push({ start, end, values, basis });
   }
   return results;
 }

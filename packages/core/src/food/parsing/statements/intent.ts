@@ -2,9 +2,8 @@ import type { Lexicon } from '../matching/lexicon';
 import { isNumeral } from '../measures/numberWords';
 import { readQuantity } from '../measures/quantities';
 import { findMeasureUnit, isExactUnit } from '../measureUnits';
-import { isCyrillic } from '../text/terms';
-import { hasProseEnding, isEatingVerb, isFillerWord } from '../vocabulary/fillerWords';
-import type { Word } from '../vocabulary/wordClasses';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
+import { FILLER_WORDS, type Word } from '../vocabulary/wordClasses';
 import type { Statement } from './statements';
 
 /** The share of the foods in `statement`, or else of the food before it, that the user ate. */
@@ -15,7 +14,7 @@ export interface EatenShare {
 }
 
 function hasEatingVerb({ words }: Statement): boolean {
-  return words.some(({ text }) => isEatingVerb(text));
+  return words.some(({ text }) => WORD_PATTERNS.eatingVerb.test(text));
 }
 
 /** Lists the statements about food that the user did not eat: "wanted pizza but had a salad". */
@@ -49,9 +48,9 @@ function isUnknownVerb({ text, term, wordClass }: Word, lexicon: Lexicon): boole
   return (
     wordClass === 'filler' &&
     isCyrillic(text) &&
-    hasProseEnding(text) &&
-    !isFillerWord(text) &&
-    !isEatingVerb(text) &&
+    WORD_PATTERNS.proseEnding.test(text) &&
+    !FILLER_WORDS.has(text) &&
+    !WORD_PATTERNS.eatingVerb.test(text) &&
     !lexicon.isInList(term, 'mealVerb') &&
     !lexicon.isInList(term, 'adverbialNoun')
   );

@@ -1,3 +1,4 @@
+import { WORD_PATTERNS } from '../text/terms';
 import type { TextRange } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 
@@ -13,10 +14,9 @@ export interface Statement extends TextRange {
 }
 
 const SENTENCE_END = /^[.;!?\n]$/;
-const CONJUNCTION = /^(,|and|but|so|then|plus|и|но|а|потом|плюс|поэтому)$/;
 
 function isBoundary({ kind, text }: Word): boolean {
-  return kind !== 'name' && (SENTENCE_END.test(text) || CONJUNCTION.test(text));
+  return kind !== 'name' && (SENTENCE_END.test(text) || WORD_PATTERNS.conjunction.test(text));
 }
 
 /** Returns the normalized words with a space before and after each, as cues read them. */

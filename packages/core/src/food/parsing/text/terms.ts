@@ -1,11 +1,15 @@
+import { buildRecord } from '../../../platform/common/collections';
 import { stemWord } from '../../catalog/tokenizer';
+import patterns from '../vocabulary/wordPatterns.json';
+
+/** Classes of words that are told by their spelling rather than their stem. */
+export const WORD_PATTERNS = buildRecord(
+  Object.keys(patterns) as (keyof typeof patterns)[],
+  (key) => new RegExp(patterns[key]),
+);
 
 export function isCyrillic(word: string): boolean {
   return /[а-я]/.test(word);
-}
-
-export function hasRussianAdjectiveEnding(word: string): boolean {
-  return /..(ый|ий|ая|яя|ое|ее|ые|ие|ого|его|ому|ым|ыми|ими|ых|их|ую|юю|[нв]ой)$/.test(word);
 }
 
 export function splitWordList(words: string): string[] {

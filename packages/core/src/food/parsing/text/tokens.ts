@@ -1,5 +1,6 @@
 import { normalizeText } from '../../../platform/common/text';
 import { stemWord } from '../../catalog/tokenizer';
+import { WORD_PATTERNS } from './terms';
 
 export interface TextRange {
   start: number;
@@ -23,7 +24,7 @@ const DECIMAL = '\\d{1,9}(?:[.,]\\d{1,20})?';
 const TOKEN_PATTERN = new RegExp(
   [
     `(${DECIMAL})(?:[-–]${DECIMAL})? ?(?:%|percent\\b|процент[а-я]*)`,
-    `(\\d{1,3} ?[/⁄∕] ?\\d{1,2}(?![\\d.,]?\\d)|${DECIMAL}|\\.\\d{1,3}|[¼-¾⅐-⅞])`,
+    `(\\d{1,3} ?[/⁄∕] ?\\d{1,2}(?![\\d.,]?\\d)|${DECIMAL}|(?<![^\\s(])\\.\\d{1,3}|[¼-¾⅐-⅞])`,
     `(\\bw/o\\b|\\bw/|\\b[a-z]&[a-z]['’]?s?\\b|[${LETTER}]+(?:['’][${LETTER}]+)?|[\\u3040-\\uD7FF]+)`,
     '[-‐-―−,.;:!?()[\\]+&/×*"”″=\\n]',
   ].join('|'),
@@ -37,23 +38,8 @@ const LIST_MARKER = /^\d{1,2}[.)](?!\d)/gm;
 
 const SYMBOL_SPELLINGS: Record<string, string> = { '[': '(', ']': ')', '”': '"', '″': '"' };
 
-/** "пол" fused with a genitive noun, as in "полбанана"; the lookahead excludes other words. */
-const HALF_PREFIXED_NOUN =
-  /^пол(?!ент|б[аы]$|ов|ос|тор[аы]$|тораш|у|н|е[звт]|ит[аыо]|ив|ил|ож|д[нр]|ь).{2,}[аяиыо]$/;
-
-const CLAIM_PREFIXES = new Set(['low', 'lower', 'reduced', 'non', 'full', 'half', 'high', 'zero']);
-const CLAIM_SUBJECT = /^(fat|sugar|sodium|salt|cal|calorie|carb|fiber|fibre|dairy|alcoholic)s?$/;
-const FREE_SUBJECT =
-  /^(fat|sugar|sodium|salt|calorie|dairy|gluten|lactose|caffeine|alcohol|nut|egg|meat|grain|cage)$/;
-
 function createToken(kind: Token['kind'], text: string, start: number, end: number): Token {
   return { kind, text, term: kind === 'word' ? stemWord(text) : text, start, end };
-}
-
-function isDietClaim(firstWord: string, secondWord: string): boolean {
-  return secondWord === 'free'
-    ? FREE_SUBJECT.test(firstWord)
-    : CLAIM_PREFIXES.has(firstWord) && CLAIM_SUBJECT.test(secondWord);
 }
 
 /** True for "93/7", the percentages of lean and fat in ground meat. */
@@ -67,7 +53,7 @@ function appendWord(tokens: Token[], source: string, start: number): void {
   const end = start + source.length;
   const previousIndex = tokens.length - (tokens[tokens.length - 1]?.text === '-' ? 2 : 1);
   const previous = tokens[previousIndex];
-  if (previous && isDietClaim(previous.text, word)) {
+  if (previous && WORD_PATTERNS.dietClaim.test(`${previous.text} ${word}`)) {
     tokens.length = previousIndex;
     tokens.push(createToken('label', stemWord(previous.text + word), previous.start, end));
   } else if (word === 'пару' && previous?.text === 'на') {
@@ -76,11 +62,9 @@ function appendWord(tokens: Token[], source: string, start: number): void {
   } else if (source === 'T' && previous?.kind === 'number') {
     // Recipes abbreviate a tablespoon as "T" and a teaspoon as "t".
     tokens.push(createToken('word', 'tbsp', start, end));
-  } else if (HALF_PREFIXED_NOUN.test(word)) {
-    tokens.push(
-      createToken('word', 'пол', start, start + 3),
-      createToken('word', word.slice(3), start + 3, end),
-    );
+  } else if (WORD_PATTERNS.halfPrefixedNoun.test(word)) {
+    tokens.push(createToken('word', 'пол', start, start + 3));
+    tokens.push(createToken('word', word.slice(3), start + 3, end));
   } else {
     tokens.push(createToken('word', word, start, end));
   }
@@ -102,12 +86,6 @@ export function scanTokens(text: string): Token[] {
       tokens.push(createToken('label', `${Number(percentage.replace(',', '.'))}%`, start, end));
     } else if (number && isLeanRatio(number)) {
       tokens.push(createToken('label', `${parseInt(number, 10)}%`, start, end));
-    } else if (number?.startsWith('.') && /[^\s(]/.test(text.charAt(start - 1))) {
-      // In "toast.2 eggs" the period ends a sentence.
-      tokens.push(
-        createToken('symbol', '.', start, start + 1),
-        createToken('number', number.slice(1), start + 1, end),
-      );
     } else if (number) {
       tokens.push(createToken('number', number, start, end));
     } else {
@@ -116,6 +94,11 @@ export function scanTokens(text: string): Token[] {
     }
   }
   return tokens;
+}
+
+export function joinRanges(ranges: readonly TextRange[]): TextRange {
+  const start = Math.min(...ranges.map((range) => range.start));
+  return { start, end: Math.max(...ranges.map(({ end }) => end)) };
 }
 
 export function getTextAt(tokens: readonly Token[], index: number): string {

@@ -25,9 +25,6 @@ export function readConnector(
   index: number,
 ): { relation: Relation; endIndex: number } | null {
   const text = getTextAt(tokens, index);
-  // "ready-to-eat".
-  if (text === 'to' && [1, 2].some((offset) => getTextAt(tokens, index - offset) === 'ready'))
-    return null;
   const twoWordRelation = RELATIONS_BY_TEXT.get(`${text} ${getTextAt(tokens, index + 1)}`);
   if (twoWordRelation) return { relation: twoWordRelation, endIndex: index + 2 };
   const relation = RELATIONS_BY_TEXT.get(text);

@@ -1,9 +1,9 @@
 import { findMeasureUnit, findPortionSize, type PortionSize } from '../measureUnits';
-import { createTermLookup } from '../text/terms';
+import { createTermLookup, splitWordList, WORD_PATTERNS } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord } from './connectors';
-import { isFillerWord } from './fillerWords';
 import { isNeutralModifier, isVariantModifier } from './modifiers';
+import vocabulary from './words.json';
 
 /** Only a `content` word can name a food by itself. */
 export type WordClass = 'filler' | 'neutral' | 'variant' | 'content';
@@ -14,22 +14,16 @@ export interface Word extends Token {
   chainTerm?: string;
 }
 
-/** Units that are also foods or the head noun of foods. */
-const FOOD_UNITS = ['rib', 'clove', 'bar'];
-
+/** Compared by spelling, because stems would collide with foods ("перед" and "перец"). */
+export const FILLER_WORDS = new Set(vocabulary.filler.flatMap(splitWordList));
 const findPackageSize = createTermLookup({ mini: 'fun bite snack', large: 'king' });
 
-/** Nouns that share their stem with a modifier. */
-const HOMONYMOUS_NOUN = /^(greens|sweets|sprinkles|зелен(ь|и|ью)|сочень|сочн[яи])$/;
-
 function getWordClass({ kind, text, term }: Token): WordClass {
-  if (HOMONYMOUS_NOUN.test(text)) return 'content';
+  if (WORD_PATTERNS.nounWithModifierStem.test(text)) return 'content';
   if (kind === 'label' || isVariantModifier(term)) return 'variant';
-  if (kind !== 'word' || isFillerWord(text) || isConnectorWord(text)) return 'filler';
-  const unit = findMeasureUnit(term);
-  return isNeutralModifier(term) || findPortionSize(term) || (unit && !FOOD_UNITS.includes(unit))
-    ? 'neutral'
-    : 'content';
+  if (kind !== 'word' || FILLER_WORDS.has(text) || isConnectorWord(text)) return 'filler';
+  const isNeutral = isNeutralModifier(term) || (findPortionSize(term) ?? findMeasureUnit(term));
+  return isNeutral ? 'neutral' : 'content';
 }
 
 export function classifyToken(token: Token): Word {
@@ -42,7 +36,7 @@ export function isContentWord(word: Pick<Word, 'wordClass'>): boolean {
 }
 
 /** True for a word that names a food or changes its nutrients. */
-export function isFoodWord(word: Word | undefined): boolean {
+export function isFoodWord(word: Pick<Word, 'wordClass'> | undefined): boolean {
   return word?.wordClass === 'content' || word?.wordClass === 'variant';
 }
 
@@ -64,20 +58,18 @@ export function isProductWord({ term }: Pick<Word, 'term'>): boolean {
 
 /** Judges by the ending, which in Russian also covers the partitive genitive. */
 export function isPluralWord(word: Word): boolean {
-  return (
-    isContentWord(word) && /([^su]s|[ыи]|ов|ье|ьем|яичниц.*|глазунь.*|болтунь.*)$/.test(word.text)
-  );
+  return isContentWord(word) && WORD_PATTERNS.pluralEnding.test(word.text);
 }
 
 /** Finds the size in "large latte" or "fun size Snickers". */
 export function findStatedSize(words: readonly Word[]): PortionSize | null {
-  const sizes = words.flatMap(({ term, kind }, index) => {
+  const sizes = words.map(({ term, kind }, index) => {
     const packageSize = /^sized?$/.test(words[index + 1]?.text ?? '')
       ? findPackageSize(term)
-      : undefined;
-    return kind === 'name' ? [] : (findPortionSize(term) ?? packageSize ?? []);
+      : null;
+    return kind === 'name' ? null : (findPortionSize(term) ?? packageSize);
   });
-  return sizes[0] ?? null;
+  return sizes.find(Boolean) ?? null;
 }
 
 /** Marks a word that follows "without", so that it matches only names that also exclude it. */
