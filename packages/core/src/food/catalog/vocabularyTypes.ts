@@ -128,6 +128,7 @@ export const CUES = [
   'denial',
   'contrast',
   'leftover',
+  'eatenPart',
   'halved',
   'vagueAmount',
   'vagueFood',

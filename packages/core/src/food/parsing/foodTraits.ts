@@ -2,30 +2,12 @@ import { clampNumber } from '../../platform/common/numbers';
 import type { Aisle, CatalogFood } from '../catalog/catalogTypes';
 import type { FoodUnit, UnitKey } from '../foods/amount';
 import type { Food } from '../foods/food';
+import measures from './vocabulary/measures.json';
 
 /** Units that a bare number can count, in order of preference. */
-export const PIECE_KEYS: readonly UnitKey[] = [
-  'piece',
-  'medium',
-  'bar',
-  'fillet',
-  'large',
-  'small',
-  'head',
-  'stalk',
-  'clove',
-  'leaf',
-];
+export const PIECE_KEYS = measures.pieceKeys.split(' ') as readonly UnitKey[];
 
-const BULK_DENSITIES: Partial<Record<Aisle, number>> = {
-  produce: 0.6,
-  meat: 0.58,
-  seafood: 0.58,
-  baking: 0.6,
-  spices: 0.45,
-  condiments: 1,
-  drinks: 1,
-};
+const BULK_DENSITIES: Partial<Record<Aisle, number>> = measures.bulkDensities;
 const MIN_BULK_DENSITY = 0.25;
 const DENSITY_PER_DENSE_SHARE = 1.2;
 /** The share of a cup that pieces, such as dumplings, fill. */
@@ -90,9 +72,6 @@ export function isCountable(food: Food): boolean {
 }
 
 /** True for a sauce, spread or other food whose usual portion is a spoonful or two. */
-export function isCondiment(food: Food): boolean {
-  const { quantity, unit } = food.defaultAmount;
-  return (
-    ['tbsp', 'tsp'].includes(unit.key) || (unit.key === 'g' && quantity <= MAX_CONDIMENT_GRAMS)
-  );
+export function isCondiment({ defaultAmount: { quantity, unit } }: Food): boolean {
+  return unit.key === 'g' ? quantity <= MAX_CONDIMENT_GRAMS : ['tbsp', 'tsp'].includes(unit.key);
 }

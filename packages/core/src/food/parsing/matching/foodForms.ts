@@ -14,22 +14,18 @@ function findRawForm(
   lexicon: Lexicon,
 ): Food {
   if (!isCatalogFood(food) || !food.rawFoodId) return food;
-  const rawNames = lexicon.listNames(head).filter((name) => name.foodId === food.rawFoodId);
-  const hasPreparationWord = words.some(
-    (word) =>
-      word.wordClass === 'variant' &&
-      !lexicon.isInList(word.term, 'raw') &&
-      !unexplainedWords.includes(word) &&
-      !rawNames.some((name) => name.words.some(({ term }) => term === word.term)),
-  );
   const rawFood = lexicon.catalog.getFood(food.rawFoodId);
-  const isDefaultCookedForm = rawFood?.cookedFoodId === food.id;
-  const nouns = words.filter(isContentWord);
+  const rawNames = lexicon.listNames(head).filter(({ foodId }) => foodId === food.rawFoodId);
+  const isInRawName = ({ term }: Word): boolean =>
+    rawNames.some((name) => name.words.some((word) => word.term === term));
+  const isPreparation = (word: Word): boolean =>
+    word.wordClass === 'variant' && !lexicon.isInList(word.term, 'raw') && !isInRawName(word);
+  if (words.some((word) => isPreparation(word) && !unexplainedWords.includes(word))) return food;
+  const nouns = words.filter(isContentWord).map(({ term }) => lexicon.getFoodIds(term));
   const isSameNoun = rawNames.some(
-    ({ foodId }) =>
-      nouns.length === 1 || nouns.every(({ term }) => lexicon.getFoodIds(term).has(foodId)),
+    ({ foodId }) => !nouns[1] || nouns.every((ids) => ids.has(foodId)),
   );
-  return rawFood && !hasPreparationWord && (isDefaultCookedForm || isSameNoun) ? rawFood : food;
+  return rawFood && (rawFood.cookedFoodId === food.id || isSameNoun) ? rawFood : food;
 }
 
 /** Chooses the raw or cooked form of the match: the one that `words` state, else `defaultForm`. */

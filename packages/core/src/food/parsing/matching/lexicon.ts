@@ -111,9 +111,7 @@ function addUserFoods(base: Omit<Dictionary, 'getFoodIds'>, foods: readonly Food
     })),
     ...base.listNames(term),
   ]);
-  const getFoodIds = memoize(
-    (term: string) => new Set(listNames(term).map(({ foodId }) => foodId)),
-  );
+  const getFoodIds = memoize((term: string) => new Set(listNames(term).map((name) => name.foodId)));
   // Unknown terms share one cache entry, so that arbitrary text cannot grow the caches.
   return {
     ...base,
@@ -145,9 +143,7 @@ export function createLexicon(options: ParserOptions, maxSearchCount = MAX_SEARC
     ...getDictionaries(catalog)(userFoods),
     ...options,
     region: selectRegion(options),
-    searchNames(query) {
-      searchCount += 1;
-      return searchCount > maxSearchCount ? [] : catalog.searchNames(query, { language: 'en' });
-    },
+    searchNames: (query) =>
+      ++searchCount > maxSearchCount ? [] : catalog.searchNames(query, { language: 'en' }),
   };
 }

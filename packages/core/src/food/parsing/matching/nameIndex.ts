@@ -18,9 +18,7 @@ export interface NameIndex {
 }
 
 export function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
+  if (!map.get(key)?.push(value)) map.set(key, [value]);
 }
 
 function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): boolean {
@@ -66,11 +64,7 @@ export function addName(
   index.heads.add(name.head);
   for (const { term } of name.words.filter(isContentWord))
     appendValue(index.namesByTerm, term, name);
-  if (tokens[0] && isFixedName(tokens))
-    appendValue(
-      index.fixedNames,
-      tokens[0].term,
-      tokens.map(({ term }) => term),
-    );
+  const terms = tokens.map(({ term }) => term);
+  if (terms[0] && isFixedName(tokens)) appendValue(index.fixedNames, terms[0], terms);
   return name;
 }

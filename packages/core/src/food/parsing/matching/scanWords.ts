@@ -3,7 +3,7 @@ import { findMeasureUnit, getUnitKind } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
 import { getTextAt, skipTerms, type Token } from '../text/tokens';
 import { isCookingMethod } from '../vocabulary/modifiers';
-import { classifyToken, type Word } from '../vocabulary/wordClasses';
+import { classifyToken, isFoodWord, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 import { scanStandardTokens } from './nameIndex';
 import { findDiminutiveBase, hasNameWithTerms, joinCompoundWords } from './spelling';

@@ -14,39 +14,23 @@ export interface Clause {
 }
 
 /** A bare unit starts a phrase ("cup of tea"); after an English noun it is part of the name. */
-function isMeasurePosition(
-  { quantity, unit }: Measure,
-  ownWords: Word[],
-  segment: MeasuredWords,
-): boolean {
+function isMeasurePosition(measure: Measure, ownWords: Word[], segment: MeasuredWords): boolean {
   const text = getTextAt(ownWords, 0);
-  if (quantity !== null || /^an?$/.test(text)) return true;
+  if (measure.quantity !== null || /^an?$/.test(text)) return true;
   const isFirst = !segment.measure && !segment.words.some(isContentWord);
-  return (
-    text.length > 2 &&
-    (isFirst ||
-      ownWords.at(-1)?.text === 'of' ||
-      isCyrillic(text) ||
-      getUnitKind(unit) === 'volume')
-  );
+  const isAlwaysUnit = isCyrillic(text) || getUnitKind(measure.unit) === 'volume';
+  return text.length > 2 && (isFirst || isAlwaysUnit || ownWords.at(-1)?.text === 'of');
 }
 
 /** True when `word` ends an aside or an omission: "at work", "for lunch", "instead of rice I had". */
-function isClauseEnd(
-  { kind, text, term, wordClass }: Word,
-  relation: Relation,
-  lexicon: Lexicon,
-): boolean {
+function isClauseEnd(word: Word, relation: Relation, lexicon: Lexicon): boolean {
+  const { kind, text, term, wordClass } = word;
   if (kind === 'name') return relation === 'aside' && wordClass === 'filler';
-  if (relation === 'without')
-    return WORD_PATTERNS.subjectOrMeal.test(text) || /^(just|only|so|только)$/.test(text);
-  return (
-    (relation === 'aside' || relation === 'medium') &&
-    (text === ':' ||
-      WORD_PATTERNS.subjectOrMeal.test(text) ||
-      WORD_PATTERNS.eatingVerb.test(text) ||
-      (wordClass === 'filler' && lexicon.isInList(term, 'adverbialNoun')))
-  );
+  const isSubject = WORD_PATTERNS.subjectOrMeal.test(text);
+  if (relation === 'without') return isSubject || /^(just|only|so|только)$/.test(text);
+  if (relation !== 'aside' && relation !== 'medium') return false;
+  const isPlace = wordClass === 'filler' && lexicon.isInList(term, 'adverbialNoun');
+  return isSubject || isPlace || text === ':' || WORD_PATTERNS.eatingVerb.test(text);
 }
 
 /** Splits a sentence at its connectors and reads the measures in each part. */

@@ -70,7 +70,7 @@ function describeWholeItems(
       : describeAmount(roundTo(quantity * SLICES_PER_WHOLE[size ?? 'medium'], 1), 'slice');
   if (noun.wholeGrams && !['frozen', 'other'].includes(getAisle(food)))
     return describeAmount(Math.round(quantity * noun.wholeGrams), 'g');
-  return { quantity, unit: findFoodUnit(food, ['bar']) ? 'bar' : null, size, equivalent: null };
+  return describeAmount(quantity, findFoodUnit(food, ['bar']) ? 'bar' : null, size);
 }
 
 /** Decides whether a number without a unit is a mass or volume: "rice 200", "кола 0,5". */
@@ -99,13 +99,7 @@ function resolveUncounted(food: Food, size: PortionSize | null, headWord?: Word)
     headWord &&
     !isPluralWord(headWord) &&
     (unit.grams >= MIN_SINGLE_PIECE_GRAMS || (isCyrillic(text) && quantity <= 2));
-  if (size)
-    return resolveAmount(food, {
-      quantity: 1,
-      unit: isOnePiece ? null : 'serving',
-      size,
-      equivalent: null,
-    });
+  if (size) return resolveAmount(food, describeAmount(1, isOnePiece ? null : 'serving', size));
   // "Eggs" are at least two, unlike "hash browns", whose name is a plural.
   const isSeveralPieces =
     unit.key === 'piece' &&
@@ -167,11 +161,9 @@ export function resolveMealAmount(
 /** Returns the amount of milk, sugar or lemon that goes into one drink. */
 export function getAdditiveAmount(food: Food): Amount {
   if (getAmountGrams(food.defaultAmount) <= DRINK_ADDITIVE_GRAMS) return food.defaultAmount;
-  const isSliced = getAisle(food) === 'produce';
-  return resolveAmount(
-    food,
-    isSliced ? describeAmount(1, 'slice') : describeAmount(DRINK_ADDITIVE_GRAMS, 'ml'),
-  ).amount;
+  const [quantity, unit] =
+    getAisle(food) === 'produce' ? [1, 'slice' as const] : [DRINK_ADDITIVE_GRAMS, 'ml' as const];
+  return resolveAmount(food, describeAmount(quantity, unit)).amount;
 }
 
 /** Returns the amount of `food` inside one sandwich, salad or omelet. */

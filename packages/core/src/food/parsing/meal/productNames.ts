@@ -30,6 +30,8 @@ const PACKAGE_KEY = /^(piece|bar|can|package|slice)$/;
 interface BrandSpan extends BrandAlias {
   index: number;
   endIndex: number;
+  /** The whole sentence. */
+  words: readonly Word[];
   hasPreposition: boolean;
 }
 
@@ -43,11 +45,8 @@ interface ProductMatch {
 }
 
 /** Lists the other words of the brand's phrase, which continues past a connector before `joinedTerms`. */
-function listNeighbors(
-  words: readonly Word[],
-  span: BrandSpan,
-  joinedTerms: string[] = [],
-): Word[] {
+function listNeighbors(span: BrandSpan, joinedTerms: string[] = []): Word[] {
+  const { words } = span;
   const neighbors: Word[] = [];
   for (const step of [-1, 1]) {
     const index = step < 0 ? span.index - (span.hasPreposition ? 2 : 1) : span.endIndex;
@@ -63,17 +62,11 @@ function listNeighbors(
 }
 
 /** Scores the `names` of one product against the words beside its brand. */
-function matchProduct(
-  names: FoodName[],
-  words: readonly Word[],
-  span: BrandSpan,
-  lexicon: Lexicon,
-): ProductMatch {
+function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): ProductMatch {
   const food = names[0]?.food as CatalogFood;
   const { regions = [], genericFoodId } = food.product ?? {};
   const getTerm = ({ term }: NameWord): string => term.replace('-', '');
   const neighbors = listNeighbors(
-    words,
     span,
     names.flatMap((name) => (name.connector ? name.words.map(getTerm) : [])),
   );
@@ -90,7 +83,7 @@ function matchProduct(
       (name, index) =>
         (missingWeights[index] === 0 || (isFoodWord(word) && !findMeasureUnit(word.term))) &&
         name.words.some((own) => isSameWord(word, own)) &&
-        (word.kind !== 'number' || name.words.length > 1 || word === words[span.endIndex]),
+        (word.kind !== 'number' || name.words.length > 1 || word === span.words[span.endIndex]),
     ),
   );
   const nouns = neighbors.filter(
@@ -128,12 +121,11 @@ function matchProduct(
 
 /** Finds the brand's best product. "Oreo milkshake" and "Starbucks oat latte" are none. */
 function findProduct(
-  words: readonly Word[],
   span: BrandSpan,
   isSetting: boolean,
   lexicon: Lexicon,
 ): ProductMatch | undefined {
-  const neighbors = listNeighbors(words, span);
+  const neighbors = listNeighbors(span);
   const terms = neighbors.flatMap(({ term }) => [term, ...lexicon.listSubstitutes(term)]);
   const isCandidate = (name: FoodName): boolean =>
     name.words.length === 0 ||
@@ -152,7 +144,7 @@ function findProduct(
     });
   return [...groupBy(lexicon.listNames(span.brandTerm), ({ foodId }) => foodId).values()]
     .filter((names) => names.some(isCandidate))
-    .map((names) => matchProduct(names, words, span, lexicon))
+    .map((names) => matchProduct(names, span, lexicon))
     .sort((first, second) => second.score - first.score)
     .find(isPlausible);
 }
@@ -176,22 +168,21 @@ function hasEverydayEquivalent(product: CatalogFood, words: Word[], lexicon: Lex
 
 /** Returns the words of the brand and its product, and the changes that make each new word of them. */
 function resolveBrand(
-  words: readonly Word[],
   span: BrandSpan,
   lexicon: Lexicon,
 ): [merged: Word[], ...replacement: Partial<Word>[]] | null {
-  const { isChain, isCommonWord, brandTerm } = span;
+  const { words, isChain, isCommonWord, brandTerm } = span;
   const brandWords = words.slice(span.index, span.endIndex);
   const next = words[span.endIndex];
   // A chain may only say where the foods are from: "at KFC", "KFC: 2 wings".
   const isSetting = isChain && (span.hasPreposition || /^[:,.\n]$/.test(next?.text ?? ''));
-  const match = findProduct(words, span, isSetting, lexicon);
+  const match = findProduct(span, isSetting, lexicon);
   const merged = words.filter((word) => brandWords.includes(word) || match?.words.includes(word));
   // "Monster Munch" and "Philadelphia roll" are other foods' names.
   if (next && !merged.includes(next) && hasNameWithTerms(next.term, span.terms.join(), lexicon))
     return null;
   if (!match) {
-    const hasFood = listNeighbors(words, span).some(isContentWord);
+    const hasFood = listNeighbors(span).some(isContentWord);
     if (isSetting || (isChain && hasFood && !isCommonWord))
       return [merged, { wordClass: 'filler', chainTerm: brandTerm }];
     const isKnown = isCommonWord || matchName(brandWords, lexicon)?.unexplainedWords.length === 0;
@@ -229,7 +220,7 @@ export function mergeProductNames(sentenceWords: readonly Word[], lexicon: Lexic
     const endIndex = skipTerms(words, index, alias.terms);
     const hasPreposition = WORD_PATTERNS.brandPreposition.test(words[index - 1]?.text ?? '');
     const [merged = [], ...changes] =
-      resolveBrand(words, { ...alias, index, endIndex, hasPreposition }, lexicon) ?? [];
+      resolveBrand({ ...alias, words, index, endIndex, hasPreposition }, lexicon) ?? [];
     const [first, last] = [merged[0], merged.at(-1)];
     if (!first || !last) continue;
     const name: Word = {

@@ -4,7 +4,7 @@ import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
 import { joinWords } from '../statements/statements';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
-import { findIngredients } from './dishIngredients';
+import { hasIngredient } from './dishIngredients';
 import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
 
 const MIN_SUMMARIZED_FOOD_COUNT = 2;
@@ -54,31 +54,23 @@ function applyRepetition(earlier: Mention, { measure, words, match }: Mention): 
   if (measure) earlier.measure = { ...measure, ...range };
 }
 
-/** True for a bun that is listed as a food of its own, unlike the one in "a burger on a bun". */
-function isListedBun(mention: Mention, fillingName: string, lexicon: Lexicon): boolean {
-  const { match, relation, words } = mention;
-  if (!match?.noun.isBun || relation === 'without' || relation === 'madeOf') return false;
-  return relation === 'medium'
-    ? hasExplicitMeasure(mention)
-    : words.some(({ term }) => lexicon.getNoun(term).filling === fillingName);
-}
-
-/** Beside its bun, "hot dog" is the sausage and "burger" the patty. */
+/** Beside a bun that is listed as a food of its own, "hot dog" is the sausage and "burger" the patty. */
 function resolveFilling(mention: Mention, neighbors: Mention[], lexicon: Lexicon): Mention {
   const head = mention.match?.head ?? '';
-  const fillingName = lexicon.getNoun(head).filling;
-  if (
-    !fillingName ||
-    !neighbors.some((other) => isListedBun(other, fillingName, lexicon)) ||
-    neighbors.some(({ words }) => words.some(({ text }) => text === fillingName))
-  )
-    return mention;
+  const { filling } = lexicon.getNoun(head);
+  const isListed = (bun: Mention): boolean =>
+    bun.relation === 'medium'
+      ? hasExplicitMeasure(bun)
+      : bun.words.some(({ term }) => lexicon.getNoun(term).filling === filling);
+  const buns = neighbors.filter(
+    ({ match, relation }) => match?.noun.isBun && !/without|madeOf|list/.test(relation),
+  );
+  if (!filling || !buns.some(isListed)) return mention;
   const modifiers = mention.words.filter(({ term }) => term !== head);
-  const match = matchFood([...modifiers, ...scanWords(fillingName, lexicon)], lexicon);
+  const match = matchFood([...modifiers, ...scanWords(filling, lexicon)], lexicon);
   // A corn dog is not a kind of frankfurter.
-  return match?.unexplainedWords.some(({ term }) => lexicon.isHead(term))
-    ? mention
-    : { ...mention, match };
+  const isOtherFood = match?.unexplainedWords.some(({ term }) => lexicon.isHead(term));
+  return isOtherFood ? mention : { ...mention, match };
 }
 
 /** Rewrites `mentions` so that a food that the text names twice is counted once. */
@@ -104,9 +96,9 @@ export function resolveRestatements(
     );
     const candidates = results.slice(isDefinite ? 0 : occasionIndex);
     const same = candidates.findLast((other) => match?.head && other.match?.head === match.head);
+    const part = isDefinite ? match : null;
     const dishIndex = results.findLastIndex(
-      (other) =>
-        isDefinite && match && other.match && findIngredients(other.match.food, match, lexicon)[0],
+      (other) => other.match && hasIngredient(other.match.food, part, lexicon),
     );
     const isExclusive =
       (isObtained || !!same || dishIndex >= 0) && lexicon.hasCue(lead, 'exclusive');

@@ -59,7 +59,8 @@ function isOneFood(
   if (isCyrillic(first.head)) return first.words.length === 1 && isSameKind(second, first);
   if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
   if (words.some(isPluralWord)) return Boolean(measure?.unit) && !isDrink(second.food);
-  if (measure?.unit) return true;
+  const isFilling = first.noun.isMeatSpecies && second.noun.isBreadDish;
+  if (measure?.unit || isFilling) return true;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
   return (

@@ -64,16 +64,10 @@ function readEquivalent(
   const closingOffset = isParenthesized
     ? tokens.slice(totalEndIndex, totalEndIndex + 8).findIndex(({ text }) => text === ')')
     : -1;
-  return {
-    equivalent: {
-      quantity: quantity.value,
-      unit: unit.unit,
-      isPerUnit:
-        totalEndIndex === eachEndIndex &&
-        (isPerUnit || eachEndIndex > unit.endIndex || quantityIndex > cursor),
-    },
-    endIndex: totalEndIndex + closingOffset + 1,
-  };
+  const isEach = isPerUnit || eachEndIndex > unit.endIndex || quantityIndex > cursor;
+  const isTotal = totalEndIndex > eachEndIndex;
+  const equivalent = { quantity: quantity.value, unit: unit.unit, isPerUnit: isEach && !isTotal };
+  return { equivalent, endIndex: totalEndIndex + closingOffset + 1 };
 }
 
 function readCount(tokens: readonly Token[], index: number): QuantityReading | null {
@@ -121,18 +115,13 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
     const dimensionIndex = skipToken(tokens, cursor, '(');
     const dimensionEndIndex = skipDimension(tokens, dimensionIndex);
     const term = tokens[cursor]?.term ?? '';
+    const isModifier = isUnitModifier(term) || !!(findPortionSize(term) ?? findMultiplier(term));
     if (unitSize) {
       measure.equivalent = unitSize.equivalent;
       cursor = endIndex = unitSize.endIndex;
     } else if (dimensionEndIndex > dimensionIndex) {
       cursor = skipToken(tokens, dimensionEndIndex, ')');
-    } else if (
-      unit ||
-      tokens[cursor]?.kind === 'length' ||
-      isUnitModifier(term) ||
-      findPortionSize(term) ||
-      findMultiplier(term)
-    ) {
+    } else if (unit || isModifier || tokens[cursor]?.kind === 'length') {
       multiplier ??= findMultiplier(term);
       size ??= findPortionSize(term) ?? findUnitSize(term) ?? null;
       cursor += 1;
@@ -177,14 +166,9 @@ export function readMeasure(tokens: readonly Token[], index: number): MeasureRea
   // After an article, a whole number describes the item: "a 6 oz steak", "a three bean salad".
   const isDescriptive =
     hasArticle && !/^(hundred|dozen|couple|pair|few)$/.test(getTextAt(tokens, countIndex));
-  const reading = readCount(tokens, countIndex);
-  const count =
-    reading &&
-    isDescriptive &&
-    reading.value >= 1 &&
-    !readUnit(tokens, skipToken(tokens, reading.endIndex, '-'))
-      ? null
-      : reading;
+  let count = readCount(tokens, countIndex);
+  if (isDescriptive && count && count.value >= 1)
+    count = readUnit(tokens, skipToken(tokens, count.endIndex, '-')) && count;
   if (!count && !hasArticle && firstToken.kind !== 'word') return null;
 
   const measure: Measure = {

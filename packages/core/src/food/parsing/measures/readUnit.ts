@@ -26,9 +26,6 @@ export function readUnit(
   const secondUnit = findMeasureUnit(tokens[secondIndex]?.term ?? '');
   let twoWordUnit: MeasureUnit | undefined;
   if (secondUnit === 'oz' && /^(fl|fluid)$/.test(token.text)) twoWordUnit = 'flOz';
-  if (secondUnit === 'cup' && token.text === 'snack' && getTextAt(tokens, index + 1) !== '.')
-    twoWordUnit = 'tub';
-  if (token.text === 'cubic' && tokens[secondIndex]?.term === 'inch') twoWordUnit = 'cube';
   if (secondUnit === 'spoon' || /^(л|лож)$/.test(getTextAt(tokens, secondIndex)))
     twoWordUnit = findSpoonUnit(token.term);
   if (twoWordUnit)

@@ -16,7 +16,13 @@ import {
   isDrink,
   PIECE_KEYS,
 } from '../foodTraits';
-import { isExactUnit, MEASURE_UNITS, type MeasureUnit, type PortionSize } from '../measureUnits';
+import {
+  getUnitKind,
+  isExactUnit,
+  MEASURE_UNITS,
+  type MeasureUnit,
+  type PortionSize,
+} from '../measureUnits';
 import type { Measure } from './readMeasure';
 
 export interface ResolvedAmount {
@@ -31,7 +37,7 @@ const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.7, medi
 /** Units in which a default portion is also one item: "a beer", "2 toasts". */
 const ITEM_KEYS: readonly UnitKey[] = ['slice', 'can', 'bottle', 'package', 'glass', 'mug', 'shot'];
 const CUT_UNITS: readonly MeasureUnit[] = ['slice', 'wedge', 'square'];
-const GENERIC_MILLILITERS = { can: 355, bottle: 500, bowl: 350, plate: 350 };
+const CAPACITIES_ML: Record<string, number> = { can: 355, bottle: 500, bowl: 350, plate: 350 };
 const FOOD_CAN_GRAMS = 400;
 const BUTTER_STICK_GRAMS = 113;
 const MIN_BUTTER_FAT = 50;
@@ -43,7 +49,7 @@ const PIECES_PER_PORTION = 10;
 
 export function describeAmount(
   quantity: number,
-  unit: MeasureUnit,
+  unit: MeasureUnit | null,
   size: PortionSize | null = null,
 ): AmountDescription {
   return { quantity, unit, size, equivalent: null };
@@ -53,8 +59,9 @@ function createUnitAmount(unit: FoodUnit, isEstimated: boolean, quantity = 1): R
   return { amount: { quantity, unit }, isEstimated };
 }
 
-function createVolumeUnit(food: Food, key: UnitKey, milliliters: number): FoodUnit {
-  return { key, grams: roundTo(milliliters * estimateDensity(food), 3) };
+function createVolumeAmount(food: Food, key: UnitKey, volumeMl: number, count = 1): ResolvedAmount {
+  const grams = roundTo(volumeMl * estimateDensity(food), 3);
+  return createUnitAmount({ key, grams }, food.densityGPerMl === null, count);
 }
 
 function resolveExactUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
@@ -66,33 +73,23 @@ function resolveExactUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
   if (key === 'oz')
     return createUnitAmount({ key, grams: GRAMS_PER_OUNCE }, false, grams / GRAMS_PER_OUNCE);
   const unitMilliliters = key === 'flOz' ? MILLILITERS_PER_FLUID_OUNCE : 1;
-  return createUnitAmount(
-    createVolumeUnit(food, key, unitMilliliters),
-    food.densityGPerMl === null,
-    milliliters / unitMilliliters,
-  );
+  return createVolumeAmount(food, key, unitMilliliters, milliliters / unitMilliliters);
 }
 
 /** Resolves one `unit` that `food` does not define. */
 function estimateUnit(food: Food, unit: MeasureUnit): ResolvedAmount {
-  const {
-    grams,
-    milliliters,
-    foodKeys: [key],
-  } = MEASURE_UNITS[unit];
-  if (milliliters && key)
-    return createUnitAmount(createVolumeUnit(food, key, milliliters), food.densityGPerMl === null);
+  const { grams, milliliters, foodKeys } = MEASURE_UNITS[unit];
+  const [key] = foodKeys;
+  if (milliliters && key) return createVolumeAmount(food, key, milliliters);
   if (grams && key === unit) return createUnitAmount({ key, grams }, true);
   const mass = milliliters
     ? roundTo(milliliters * estimateDensity(food), milliliters < 1 ? 2 : 0)
     : grams;
   if (mass !== undefined) return { amount: createGramAmount(mass), isEstimated: true };
   const isBulkFood = food.ingredients.length === 0 && food.densityGPerMl !== null;
-  if (
-    ((unit === 'can' || unit === 'bottle') && isDrink(food)) ||
-    ((unit === 'bowl' || unit === 'plate') && isBulkFood)
-  )
-    return createUnitAmount(createVolumeUnit(food, unit, GENERIC_MILLILITERS[unit]), false);
+  const isFilled = getUnitKind(unit) === 'container' ? isDrink(food) : isBulkFood;
+  const capacity = CAPACITIES_ML[unit];
+  if (key && capacity && isFilled) return createVolumeAmount(food, key, capacity);
   if (unit === 'can') return createUnitAmount({ key: unit, grams: FOOD_CAN_GRAMS }, true);
   return { amount: food.defaultAmount, isEstimated: unit !== 'serving' };
 }
@@ -116,12 +113,9 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
   if (unit && count < 1 && unit.grams * MAX_SUBSTITUTE_RATIO < getAmountGrams(defaultAmount))
     return { amount: defaultAmount, isEstimated: true };
   if (unit && !isServingSize) return createUnitAmount(unit, false);
-  return count > MAX_PORTION_COUNT
-    ? {
-        amount: createGramAmount(getAmountGrams(defaultAmount) / PIECES_PER_PORTION),
-        isEstimated: true,
-      }
-    : { amount: defaultAmount, isEstimated: count > 1 && !isDefaultItem && !isCondiment(food) };
+  const pieceAmount = createGramAmount(getAmountGrams(defaultAmount) / PIECES_PER_PORTION);
+  if (count > MAX_PORTION_COUNT) return { amount: pieceAmount, isEstimated: true };
+  return { amount: defaultAmount, isEstimated: count > 1 && !isDefaultItem && !isCondiment(food) };
 }
 
 function findOwnUnit(food: Food, unit: MeasureUnit): FoodUnit | undefined {
@@ -176,9 +170,6 @@ export function resolveAmount(food: Food, description: AmountDescription): Resol
   if (sizeUnit) return createUnitAmount(sizeUnit, false, quantity);
   const { amount, isEstimated } = resolveUnit(food, unit, quantity);
   const sizeFactor = size && !isExactUnit(unit) ? SIZE_FACTORS[size] : 1;
-  return createUnitAmount(
-    amount.unit,
-    isEstimated,
-    Number((amount.quantity * quantity * sizeFactor).toPrecision(6)),
-  );
+  const total = Number((amount.quantity * quantity * sizeFactor).toPrecision(6));
+  return createUnitAmount(amount.unit, isEstimated, total);
 }

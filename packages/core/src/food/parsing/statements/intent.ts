@@ -44,16 +44,10 @@ export function listUneatenStatements(
 }
 
 /** True for a Russian verb that may mean something other than eating a portion: "откусила". */
-function isUnknownVerb({ text, term, wordClass }: Word, lexicon: Lexicon): boolean {
-  return (
-    wordClass === 'filler' &&
-    isCyrillic(text) &&
-    WORD_PATTERNS.proseEnding.test(text) &&
-    !FILLER_WORDS.has(text) &&
-    !WORD_PATTERNS.eatingVerb.test(text) &&
-    !lexicon.isInList(term, 'mealVerb') &&
-    !lexicon.isInList(term, 'adverbialNoun')
-  );
+function isUnknownVerb({ text, term, wordClass }: Word, { isInList }: Lexicon): boolean {
+  const isVerb = wordClass === 'filler' && isCyrillic(text) && WORD_PATTERNS.proseEnding.test(text);
+  if (!isVerb || FILLER_WORDS.has(text) || WORD_PATTERNS.eatingVerb.test(text)) return false;
+  return !isInList(term, 'mealVerb') && !isInList(term, 'adverbialNoun');
 }
 
 /** Reads "only ate half", "shared a pizza" and the wishes and vague amounts that need a review. */
@@ -61,19 +55,13 @@ export function readEatenShare(statement: Statement, lexicon: Lexicon): EatenSha
   const { words, text, hasFood } = statement;
   const { hasCue } = lexicon;
   const isLeftover = hasCue(text, 'leftover');
-  const hasOnlyProse = words.every(
-    (word, index) => word.wordClass === 'filler' || readQuantity(words, index) !== null,
-  );
-  if (
-    hasOnlyProse &&
-    (isLeftover || hasEatingVerb(statement) || / (only|finished|только) /.test(text))
-  ) {
+  const hasOnlyProse = words.every((word) => word.wordClass === 'filler' || isNumeral(word));
+  if (hasOnlyProse && (isLeftover || hasEatingVerb(statement) || hasCue(text, 'eatenPart'))) {
     const fraction = words.map((_, index) => readQuantity(words, index)?.value).find(Boolean) ?? 1;
     if (fraction < 1)
       return { statement, share: isLeftover ? 1 - fraction : fraction, isCertain: true };
   }
-  if (hasCue(text, 'halved') && !text.includes(' a meal '))
-    return { statement, share: 0.5, isCertain: false };
+  if (hasCue(text, 'halved')) return { statement, share: 0.5, isCertain: false };
   const units = words.flatMap(({ term }) => findMeasureUnit(term) ?? []);
   const isDoubtful =
     hasCue(text, 'vagueFood') ||
