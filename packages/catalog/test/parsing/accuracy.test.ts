@@ -12,7 +12,7 @@ test.each([
   { name: 'hard-4', minRight: 0.84, maxSilentlyWrong: 0.07, maxNeedlesslyMarked: 0.16 },
   { name: 'prose', minRight: 0.9, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.35 },
   { name: 'free-form-en', minRight: 0.9, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.15 },
-  { name: 'free-form-ru', minRight: 0.95, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.11 },
+  { name: 'free-form-ru', minRight: 0.96, maxSilentlyWrong: 0.04, maxNeedlesslyMarked: 0.11 },
 ])('accuracy on the $name sentences does not fall', ({ name, ...limits }) => {
   const results = readFileSync(new URL(`meal-text.${name}.jsonl`, CASES_URL), 'utf8')
     .trim()

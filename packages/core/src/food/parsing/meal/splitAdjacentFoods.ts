@@ -3,8 +3,9 @@ import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
 import { matchName } from '../matching/matchName';
-import { isCyrillic } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { isContentWord, isPluralWord, isProductWord, type Word } from '../vocabulary/wordClasses';
+import { isInflected } from './assignMeasures';
 import { hasTrailingMeasure, type Phrase } from './phrase';
 
 const MAX_NAME_WORD_COUNT = 6;
@@ -56,11 +57,15 @@ function isOneFood(
     return flavors.some(
       ({ food, noun }) => noun.isFlavoring || getAisle(food) === 'produce' || isCondiment(food),
     );
-  if (isCyrillic(first.head)) return first.words.length === 1 && isSameKind(second, first);
+  const isAdjective = words.every(
+    (word) => WORD_PATTERNS.russianAdjective.test(word.text) && isInflected(word, lexicon),
+  );
+  if (isCyrillic(first.head)) return !first.words[1] && (isAdjective || isSameKind(second, first));
   if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
   if (words.some(isPluralWord)) return Boolean(measure?.unit) && !isDrink(second.food);
   const isFilling = first.noun.isMeatSpecies && second.noun.isBreadDish;
-  if (measure?.unit || isFilling) return true;
+  if (measure?.unit || isFilling || (measure && !isDrink(first.food) && !isDrink(second.food)))
+    return true;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
   return (
