@@ -1,6 +1,14 @@
 import { clampNumber, sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
-import { getAisle, isCondiment, isCountable, isDrink, isMeat, isProduct } from '../foodTraits';
+import {
+  getAisle,
+  isCondiment,
+  isCookedStarch,
+  isCountable,
+  isDrink,
+  isMeat,
+  isProduct,
+} from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
@@ -101,8 +109,9 @@ function applyUnmeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lex
   // "milk in my coffee".
   if (relation === 'medium' && !main.isAmountStated && isAdditive(item, main))
     main.amount = getAdditiveAmount(main.food);
-  // A scoop of powder is mixed into a whole glass.
-  if (main.food.defaultAmount.unit.key === 'scoop' && isDrink(food)) return true;
+  // A scoop of powder or a dry cereal takes a whole glass.
+  const isCereal = getAisle(main.food) === 'grains' && !isCookedStarch(main.food);
+  if (isDrink(food) && (isCereal || main.food.defaultAmount.unit.key === 'scoop')) return true;
   // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
   if (!isInsideDish(main, item))
     return isCountable(main.food) || isCondiment(food) || !isIngredient;

@@ -3,7 +3,7 @@ import { getAmountGrams, type FoodUnit } from '../../foods/amount';
 import { computeDishPer100g, ENTRY_RANGE_GRAMS } from '../../foods/entryContent';
 import type { Food, Ingredient } from '../../foods/food';
 import { buildNutrients, scaleNutrients } from '../../nutrition/nutrients';
-import { findFoodUnit, getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
+import { findFoodUnit, getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
 import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
 import type { DraftItem } from './dish';
@@ -90,7 +90,8 @@ export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon
   const energyShare = (item.food.per100g.kcal * share) / food.per100g.kcal;
   // A hamburger lacks the milk of cheese.
   const hasGroups = item.food.groups?.every((group) => food.groups?.includes(group));
-  const isPossible = (piece && (isBread || isCondiment(item.food))) || (hasGroups && !isSideDish);
+  const isPossible =
+    (piece && (isBread || isCondiment(item.food))) || (hasGroups && !isSideDish && !isMeat(food));
   if (
     !isPossible ||
     isDrink(item.food) ||

@@ -7,8 +7,6 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { hasIngredient } from './dishIngredients';
 import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
 
-const MIN_SUMMARIZED_FOOD_COUNT = 2;
-
 /** Returns the term of the mention's content word if it has exactly one, otherwise ''. */
 function getOnlyNoun({ words }: Mention): string {
   const [noun, otherNoun] = words.filter(isContentWord);
@@ -19,11 +17,21 @@ function getOnlyNoun({ words }: Mention): string {
 function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon): Mention[] | null {
   const { relation, measure } = mention;
   const merged = { ...mention, relation: previous.relation };
-  if (relation === 'correction') return [{ ...merged, measure: measure ?? previous.measure }];
-  const isCategory =
-    lexicon.getNoun(getOnlyNoun(previous)).isFoodCategory ||
-    previous.match?.head === mention.match?.head;
-  if (relation === 'list' && isCategory) return [merged];
+  const noun = getOnlyNoun(previous);
+  const { isCategoryNoun, isFoodCategory } = lexicon.getNoun(noun);
+  const hasSameHead = previous.match?.head === mention.match?.head;
+  // "cheese, cheddar".
+  const isKind =
+    relation === 'comma' &&
+    isCategoryNoun &&
+    !hasSameHead &&
+    !(measure && previous.measure) &&
+    lexicon
+      .listNames(noun)
+      .some(({ foodId, head }) => head === noun && foodId === mention.match?.food.id);
+  if (relation === 'correction' || isKind)
+    return [{ ...merged, measure: measure ?? previous.measure }];
+  if (relation === 'list' && (isFoodCategory || hasSameHead)) return [merged];
   if (!measure || previous.words.at(-1)?.text !== 'of' || hasTrailingMeasure(previous)) return null;
   if (previous.match?.noun.isCompositeDish) return [previous, { ...mention, relation: 'madeOf' }];
   const words = [...previous.words, ...mention.words];
@@ -107,7 +115,7 @@ export function resolveRestatements(
       for (const other of results.slice(occasionIndex)) other.isSkipped = other !== same;
     const isSummary =
       lexicon.getNoun(getOnlyNoun(mention)).isCompositeDish &&
-      results.filter(hasExplicitMeasure).length >= MIN_SUMMARIZED_FOOD_COUNT &&
+      (relation === 'aside' || results.filter(hasExplicitMeasure).length > 1) &&
       lexicon.hasCue(lead, 'summary');
     if (previous && !hasExplicitMeasure(mention) && (isSummary || lexicon.hasCue(lead, 'alias')))
       continue;

@@ -4,6 +4,7 @@ import { scanWords } from '../matching/scanWords';
 import { hasNameWithTerms } from '../matching/spelling';
 import { isNumeral } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize, isExactUnit } from '../measureUnits';
+import { joinWords } from '../statements/statements';
 import { WORD_PATTERNS } from '../text/terms';
 import { isAttached } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
@@ -82,16 +83,20 @@ function applyRewrite(
       endIndex,
       replacement: matched.map((word) => ({ ...word, kind: 'name', wordClass: 'filler' })),
     };
+  const getElement = (elementIndex: number): Word[] =>
+    words.slice(endIndexes[elementIndex - 1] ?? index, endIndexes[elementIndex]);
+  const getText = (_: string, position: string): string =>
+    joinWords(getElement(Number(position) - 1)).trim();
   const parts = rewrite.replacement.map((part) =>
-    typeof part === 'string' ? part : words.slice(endIndexes[part - 1] ?? index, endIndexes[part]),
+    typeof part === 'string' ? part.replace(/#(\d)/g, getText) : getElement(part),
   );
   // New words take the range of the words that they replace.
   const removed = matched.filter((word) => !parts.flat().includes(word));
-  const { start, text } = removed[0] ?? matched[0] ?? EDGE;
+  const { start } = removed[0] ?? matched[0] ?? EDGE;
   const end = removed.at(-1)?.end ?? matched[0]?.end ?? start;
   const replacement = parts.flatMap((part) =>
     typeof part === 'string'
-      ? scanWords(part.replace('#', text), lexicon).map((word) => ({ ...word, start, end }))
+      ? scanWords(part, lexicon).map((word) => ({ ...word, start, end }))
       : part,
   );
   return { replacement, endIndex };

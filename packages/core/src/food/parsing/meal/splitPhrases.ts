@@ -39,7 +39,7 @@ function extendPreviousPhrase(
   else if (measure && hasSignificantWord(phrase) && relation !== 'without')
     return isAdverbialPhrase;
   // "on a plate" is not an amount.
-  if (measure && (measure.quantity !== null || !isAdverbialPhrase))
+  if (measure && (measure.quantity !== null || !(isAdverbialPhrase || previous.measure?.unit)))
     attachTrailingMeasure(previous, measure, isPerUnit);
   if (!measure && relation !== 'aside' && relation !== 'without') previous.words.push(...words);
   return true;

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { computeMealTotals } from '../../src/mealTotals';
+import { parseText, summarizeMeal, testSummaries } from './mealSummaries';
+
+testSummaries('replaces a dish by the parts that follow it', [
+  ['ham sandwich. 2 slices rye, 60 g ham', 'rye-bread 2 slice, ham 60 g'],
+  [
+    'chicken salad: 150g chicken breast, 2 cups lettuce',
+    'chicken-breast-cooked 150 g, lettuce 2 cup',
+  ],
+  ['smoothie - 1 banana, 1 cup milk', 'banana 1 medium, milk 1 cup'],
+  ['yogurt bowl (200g greek yogurt, 30g granola)', 'greek-yogurt 200 g, granola 30 g'],
+  ['омлет. 2 яйца, 50 мл молока', 'egg 2 piece, milk-2-5 50 ml'],
+]);
+
+testSummaries('keeps a food that its list only adds to', [
+  ['toast (10 g butter, 20 g jam)', 'toast, butter 10 g, jam 20 g'],
+  ['omelet, 2 slices of toast', 'omelette, toast 2 slice'],
+  ['eggs for breakfast, 2 eggs for lunch', 'egg, egg 2 piece'],
+]);
+
+testSummaries('gives a later amount or kind to its food', [
+  ['творог с бананом. творога 180 г', 'tvorog 180 g, banana'],
+  ['had a muffin. it was blueberry', 'blueberry-muffin 1 medium'],
+  ['cheese, cheddar, 30g', 'cheddar 30 g'],
+  ['salmon and rice, about 200g each', 'salmon-cooked 200 g, rice-boiled 200 g'],
+  ['30 g each of cheddar and ham', 'cheddar 30 g, ham 30 g'],
+]);
+
+test.each([
+  ['got 6 wings and fries but only ate the wings', 'chicken-wings 6 piece', 'fries'],
+  ['взял бургер и картошку, съел только бургер', 'hamburger', 'картошку'],
+  ['cooked bacon for everyone but only ate eggs', 'egg', 'bacon'],
+  ["a hot dog and chips, didn't touch the chips", 'hot-dog 1 piece', 'chips'],
+])('"%s" logs only what was eaten', (text, expected, skippedText) => {
+  expect(summarizeMeal(text)).toBe(expected);
+  expect(parseText(text).skipped).toEqual([expect.stringContaining(skippedText)]);
+});
+
+test.each([
+  ['Биг хит и средняя картошка', 820, 900],
+  ['додо пепперони 25 см', 950, 1150],
+  ['додо сырная 25 см половина', 400, 520],
+  ['2 slices bread 70 cal a slice', 140, 140],
+  ['30p 40c 10f', 370, 370],
+  ['пиво 0.5 х3', 600, 700],
+  ['спрайт без сахара', 0, 10],
+])('"%s" has %d to %d kcal and no mark', (text, minKcal, maxKcal) => {
+  const { kcal, needsReview } = computeMealTotals(parseText(text, { language: 'ru' }));
+  expect(kcal).toBeGreaterThanOrEqual(minKcal);
+  expect(kcal).toBeLessThanOrEqual(maxKcal);
+  expect(needsReview).toBe(false);
+});
