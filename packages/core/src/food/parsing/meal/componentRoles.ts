@@ -27,8 +27,8 @@ export function isAdditive(main: DraftItem, item: DraftItem): boolean {
   return isDrink(main.food) && item.noun.isDrinkAdditive && getAisle(item.food) !== 'frozen';
 }
 
-export function isBreadComponent(main: DraftItem, { food, phrase, match }: DraftItem): boolean {
-  const isBread = phrase.relation === 'medium' || match.noun.isBread;
+export function isBreadComponent(main: DraftItem, { food, relation, noun }: DraftItem): boolean {
+  const isBread = relation === 'medium' || relation === 'list' || noun.isBread;
   return main.noun.isBreadDish && isBread && getAisle(food) === 'bakery';
 }
 

@@ -69,7 +69,8 @@ function isItemizedDish(main: DraftItem, parts: DraftItem[], lexicon: Lexicon): 
     return !!bread && measured.some((part) => (noun.filling ? isMeat(part.food) : part !== bread));
   }
   if (noun.isAssembledDish) return isRecipe || measured.length > 1;
-  return isRecipe && measured.length > 1 && (coveredCount > 1 || isBulk);
+  const isDish = noun.isCompositeDish || food.ingredients.length > 0;
+  return isRecipe && measured.length > 1 && (coveredCount > 1 || (isBulk && isDish));
 }
 
 /** Applies a component with a stated amount; returns whether it remains an item of its own. */

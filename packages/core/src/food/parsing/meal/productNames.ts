@@ -77,11 +77,15 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
       neighbors.some((word) => isSameWord(word, own)) ? 0 : MISSING_WEIGHTS[own.wordClass],
     ),
   );
+  const isAmount = (word: Word): boolean =>
+    isFoodWord(word)
+      ? !!findMeasureUnit(word.term)
+      : !neighbors.some(({ term }) => term === 'inch');
   // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
   const ownWords = neighbors.filter((word) =>
     names.some(
       (name, index) =>
-        (missingWeights[index] === 0 || (isFoodWord(word) && !findMeasureUnit(word.term))) &&
+        (missingWeights[index] === 0 || !isAmount(word)) &&
         name.words.some((own) => isSameWord(word, own)) &&
         (word.kind !== 'number' || name.words.length > 1 || word === span.words[span.endIndex]),
     ),
