@@ -64,5 +64,11 @@ defineScreenTour('recipeNutrition', ({ server, openApp, language, t, auditScreen
       /2\s(tbsp|ст)/,
     ]);
     await auditScreen(page, 'cook');
+
+    await page.goto('/recipes/import');
+    await getField(page, t('recipeImport:link.label')).fill(url);
+    await getButton(page, t('recipeImport:submit')).click();
+    await expect(page.getByRole('heading', { name: RECIPES[language].title })).toBeVisible();
+    await auditScreen(page, 'duplicate');
   }),
 );

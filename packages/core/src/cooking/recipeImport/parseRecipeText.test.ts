@@ -144,3 +144,9 @@ test('a numbered step that only states a duration is a step, not the total time'
     parseRecipeText('Dish\n2 eggs\n100 g rice\nSteps\n1. Mix.\n2. Chill: 2 hours'),
   ).toMatchObject({ steps: ['Mix.', 'Chill: 2 hours'], minutes: null });
 });
+
+test('an ingredient that is named like a unit keeps its own line', () => {
+  const lines = ['1/3 cup molasses', '1/8 tsp cloves', '2 cups flour'];
+  const { ingredients } = parseRecipeText(['Ingredients', ...lines, 'Method', 'Bake.'].join('\n'));
+  expect(ingredients.map(({ line }) => line)).toEqual(lines);
+});

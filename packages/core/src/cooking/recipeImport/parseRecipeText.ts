@@ -61,7 +61,13 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
   const isCapitalized =
     lines.filter(({ text }) => /^[A-ZА-ЯЁ]/.test(text)).length > 0.75 * lines.length;
   const entries = mergeLines(lines, (line, previousLine, entry) => {
-    if (isBareAmount((isAmountFirst ? previousLine : line).text)) return true;
+    const [amountLine, foodLine] = isAmountFirst ? [previousLine, line] : [line, entry];
+    // After a line with its own amount, "4 cloves" is an ingredient.
+    if (
+      isBareAmount(amountLine.text) &&
+      !hasLeadingQuantity(foodLine.text.replace(/^[\d.,]+%/, ''))
+    )
+      return true;
     if (line.marker || line.startsParagraph || isSubheading(line.text)) return false;
     const isListWrapped =
       (isCapitalized && !isQuantifiedIngredient(entry.text)) ||

@@ -67,13 +67,14 @@ export function RecipeHeading({
 /** A line with its energy, the mass of an amount that is not metric, and the share that is eaten. */
 function IngredientLine({ ingredient }: { ingredient: RecipeIngredient }): ReactElement {
   const { t } = useTranslation('recipes');
-  const { formatGrams, formatKcal } = useFormatters();
-  const { formatEatenPart } = useRecipeFormatters();
+  const { formatKcal } = useFormatters();
+  const { formatEatenPart, formatIngredientMass } = useRecipeFormatters();
   const { line, unit, eaten } = ingredient;
   const grams = METRIC_UNITS.includes(unit) ? 0 : Math.round(ingredient.grams ?? 0);
-  const details = [grams > 0 && formatGrams(grams), eaten && formatEatenPart(eaten)].filter(
-    Boolean,
-  );
+  const details = [
+    formatIngredientMass({ ...ingredient, grams }),
+    eaten && formatEatenPart(eaten),
+  ].filter(Boolean);
   const kcal = Math.round(computeIngredientKcal(ingredient));
   const isMatched = isIngredientMatched(ingredient);
   return (

@@ -1,5 +1,9 @@
 import { reviewRecipeNutrition } from '@tarelka/core/cooking/recipes/nutritionReview';
-import type { EatenPart, RecipeContent } from '@tarelka/core/cooking/recipes/recipe';
+import type {
+  EatenPart,
+  RecipeContent,
+  RecipeIngredient,
+} from '@tarelka/core/cooking/recipes/recipe';
 import { computeRecipeNutrition } from '@tarelka/core/cooking/recipes/recipeNutrition';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../platform/common/useFormatters';
@@ -9,6 +13,8 @@ interface RecipeFormatters {
   formatDuration: (seconds: number) => string;
   /** The time and the energy of a serving, such as "25 min · 480 kcal". */
   formatRecipeSummary: (recipe: RecipeContent) => string;
+  /** For example "400 g", or "≈ 400 g" for a guess; empty without a mass. */
+  formatIngredientMass: (ingredient: RecipeIngredient) => string;
   /** For example "8% absorbed". */
   formatEatenPart: (part: EatenPart) => string;
 }
@@ -42,10 +48,14 @@ export function useRecipeFormatters(): RecipeFormatters {
       .join(' · ');
   }
 
+  function formatIngredientMass({ grams, isUncertain }: RecipeIngredient): string {
+    return grams ? `${isUncertain ? '≈\u00A0' : ''}${formatGrams(grams)}` : '';
+  }
+
   function formatEatenPart({ reason, share, grams }: EatenPart): string {
     if (grams !== undefined) return t('eaten.estimate', { mass: formatGrams(grams) });
     return t(`eaten.${reason}`, { percent: Math.round(100 * share) });
   }
 
-  return { formatDuration, formatEatenPart, formatRecipeSummary };
+  return { formatDuration, formatEatenPart, formatIngredientMass, formatRecipeSummary };
 }

@@ -30,8 +30,8 @@ function IngredientRow({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation('recipes');
-  const { language, formatGrams, formatKcal } = useFormatters();
-  const { formatEatenPart } = useRecipeFormatters();
+  const { language, formatKcal } = useFormatters();
+  const { formatEatenPart, formatIngredientMass } = useRecipeFormatters();
 
   function describeMatch({ food, grams, eaten }: RecipeIngredient): string {
     if (eaten?.share === 0) return formatEatenPart(eaten);
@@ -40,7 +40,7 @@ function IngredientRow({
     if (!isIngredientMatched(ingredient)) return t('editor.enterGrams', { name });
     if (!grams && !eaten?.grams) return name;
     const kcal = formatKcal(computeIngredientKcal(ingredient));
-    return [name, grams && formatGrams(grams), eaten && formatEatenPart(eaten), kcal]
+    return [name, formatIngredientMass(ingredient), eaten && formatEatenPart(eaten), kcal]
       .filter(Boolean)
       .join(' · ');
   }
