@@ -7,7 +7,14 @@ import {
   seedProducts,
 } from '@tarelka/dev-server/seed/seedProducts';
 import { saveProducts } from '@tarelka/server/modules/food/products/repository';
-import { getButton, getField, getVisibleTestId, getVisibleText, openTab } from '../support/actions';
+import {
+  countActions,
+  getButton,
+  getField,
+  getVisibleTestId,
+  getVisibleText,
+  openTab,
+} from '../support/actions';
 import { getEntryRow, listServerValues } from '../support/diaryActions';
 import { expect, test } from '../support/fixtures';
 import { chooseGalleryPhoto } from './captureSupport';
@@ -30,11 +37,14 @@ test(
   async ({ server, openApp }) => {
     const page = await openApp({ user: await server.createUser(), contextOptions: CAMERA_GRANTED });
 
-    await getButton(page, 'Scan').click();
-    await expect(getField(page, 'Amount')).toBeFocused();
-    await expect(getField(page, 'Amount')).toHaveJSProperty('selectionStart', 0);
-    await page.keyboard.type('150');
-    await getButton(page, /^Add to /).click();
+    const actionCount = await countActions(page, async () => {
+      await getButton(page, 'Scan').click();
+      await expect(getField(page, 'Amount')).toBeFocused();
+      await expect(getField(page, 'Amount')).toHaveJSProperty('selectionStart', 0);
+      await page.keyboard.insertText('150');
+      await getButton(page, /^Add to /).click();
+    });
+    expect(actionCount).toBe(3);
 
     await openTab(page, 'Diary');
     await expect(getEntryRow(page, 'Honey granola')).toContainText('150 g');

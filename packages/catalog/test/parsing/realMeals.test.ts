@@ -166,6 +166,12 @@ test.each([
   ['on Monday I had tacos', '-4'],
   ['pizza from last night after lunch', ''],
   ['вчерашний борщ', ''],
+  ['last night I had pizza', 'dinner -1'],
+  ['this morning oatmeal, at lunch soup, tonight steak', 'breakfast, lunch, dinner'],
+  ['morning snack: an apple', 'snack'],
+  ["last night's pizza", ''],
+  ['утром каша, днём борщ', 'breakfast, lunch'],
+  ['за день выпила литр кефира', ''],
 ])('assigns meals and dates in "%s"', (text, expected) => {
   const { items } = parseText(text, { today: '2027-01-08' });
   expect(
@@ -175,6 +181,7 @@ test.each([
 
 test.each([
   ['same as yesterday', { sourceDayOffset: -1 }],
+  ["same as yesterday's lunch", { sourceDayOffset: -1, sourceMeal: 'lunch' }],
   ['на ужин то же, что вчера', { sourceDayOffset: -1, sourceMeal: 'dinner', meal: 'dinner' }],
   ['dinner was the same as lunch', { sourceDayOffset: 0, sourceMeal: 'lunch', meal: 'dinner' }],
 ])('reads "%s" as a copy request', (text, expected) => {

@@ -8,6 +8,7 @@ import vocabulary from '../vocabulary/words.json';
 import type { Statement } from './statements';
 
 const findMeal = createTermLookup(vocabulary.meals);
+const findMealByTime = createTermLookup(vocabulary.mealTimes);
 const findDayOffset = createTermLookup(vocabulary.dayOffsets);
 /** Numbered as by `Date.getUTCDay`. */
 const findWeekday = createTermLookup(vocabulary.weekdays);
@@ -26,6 +27,30 @@ function readDayOffset(words: readonly Word[], index: number, today?: string): n
   const [dayOffset, weekday] = [findDayOffset(term), findWeekday(term)];
   if (today && weekday) return (Number(weekday) - new Date(today).getUTCDay() - 7) % 7 || 0;
   return dayOffset && Number(dayOffset);
+}
+
+/** True for a day word that describes the next word: "yesterday's", «вчерашний». */
+function isAttribute(word: Word | undefined): boolean {
+  return /(s|шн..?.)$/.test(word?.text ?? '');
+}
+
+/** True when the time word at `index` tells when the food was made: "yesterday's soup", "from last night". */
+function isOriginTime(words: readonly Word[], index: number): boolean {
+  return (
+    (isAttribute(words[index]) && !findMeal(words[index + 1]?.term ?? '')) ||
+    [1, 2].some((offset) => /^(as|from|как|что|со)$/.test(words[index - offset]?.text ?? ''))
+  );
+}
+
+/** A time of day gives the meal only when `words` name none, unlike in "morning snack". */
+function readMeal(words: readonly Word[], index: number): MealSlot['meal'] {
+  const { kind, term } = words[index] as Word;
+  const previousText = words[index - 1]?.text ?? '';
+  if (kind === 'name' || WORD_PATTERNS.timeReference.test(previousText)) return undefined;
+  const mealByTime = previousText === 'last' && term === 'night' ? 'dinner' : findMealByTime(term);
+  if (!mealByTime) return findMeal(term);
+  const hasMealName = words.some((word) => word.kind !== 'name' && findMeal(word.term));
+  return hasMealName || isOriginTime(words, index) ? undefined : mealByTime;
 }
 
 /** Reads "same as yesterday" and "повтори вчерашний ужин на обед". */
@@ -48,7 +73,9 @@ export function readCopyRequest(
   if (markerIndex < 0 || (dayIndex < 0 && !sourceMeal)) return null;
   const meal =
     meals.find((other) => other && other !== sourceMeal) ??
-    (dayIndex >= 0 ? sourceMeal : undefined);
+    (dayIndex >= 0 && !isAttribute(words[dayIndex])
+      ? sourceMeal
+      : meals.slice(0, markerIndex).find(Boolean));
   return {
     text: text.slice(start, end),
     sourceDayOffset: dayOffsets[dayIndex] ?? 0,
@@ -103,20 +130,10 @@ export function createSlotLookup(
   foods: readonly TextRange[],
   today?: string,
 ): (food: TextRange) => MealSlot {
-  const findMealAt = createMarkerLookup(statements, foods, (words, index) => {
-    const { kind, term } = words[index] as Word;
-    const isReference = WORD_PATTERNS.timeReference.test(words[index - 1]?.text ?? '');
-    return kind === 'name' || isReference ? undefined : findMeal(term);
-  });
-  const findDayOffsetAt = createMarkerLookup(statements, foods, (words, index) => {
-    // "Yesterday's soup" is eaten today, unlike "yesterday's dinner".
-    const isAttribute =
-      /(s|шн..?.)$/.test(words[index]?.text ?? '') && !findMeal(words[index + 1]?.term ?? '');
-    const isOrigin = [1, 2].some((offset) =>
-      /^(as|from|как|что|со)$/.test(words[index - offset]?.text ?? ''),
-    );
-    return isAttribute || isOrigin ? undefined : readDayOffset(words, index, today);
-  });
+  const findMealAt = createMarkerLookup(statements, foods, readMeal);
+  const findDayOffsetAt = createMarkerLookup(statements, foods, (words, index) =>
+    isOriginTime(words, index) ? undefined : readDayOffset(words, index, today),
+  );
   return ({ start }) => {
     const [meal, dayOffset] = [findMealAt(start), findDayOffsetAt(start)];
     return { ...(meal && { meal }), ...(dayOffset !== undefined && { dayOffset }) };
