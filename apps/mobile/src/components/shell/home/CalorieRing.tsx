@@ -6,7 +6,7 @@ import { Column } from '../../ui/Layout';
 import { ProgressRing } from '../../ui/Progress';
 
 const RING_SIZE = 112;
-const MAX_TEXT_SCALE = 1.1;
+const MAX_CAPTION_SCALE = 1.15;
 const MIN_FIVE_DIGIT_KCAL = 10_000;
 
 /** Leads with what is left; an excess is a second lap. */
@@ -32,11 +32,11 @@ export function CalorieRing({
         <AppText
           variant={differenceKcal < MIN_FIVE_DIGIT_KCAL ? 'display' : 'heading'}
           isNumeric
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          allowFontScaling={false}
         >
           {formatNumber(differenceKcal)}
         </AppText>
-        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
           {t(eatenKcal > targetKcal ? 'over' : 'left')}
         </AppText>
       </ProgressRing>
