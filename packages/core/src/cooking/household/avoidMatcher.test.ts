@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { createFamilyRecipe } from '@tarelka/dev-server/samplePlans';
 import { expect, test } from 'vitest';
+import { assignIngredientFood } from '../recipes/ingredientLines';
 import { createAvoidMatcher } from './avoidMatcher';
 import { findMentions } from './foodNameIndex';
 import { splitTermText } from './foodTerms';
@@ -166,4 +167,11 @@ test.each([
   const recipe = createFamilyRecipe('Dish', [line]);
   expect(matcher.findAvoidedIngredient(recipe)).toBeNull();
   expect(matcher.findUnidentifiedIngredient(recipe) !== null).toBe(isUnidentified);
+});
+
+test('a food that the user picked counts although the line names another', () => {
+  const [ingredient] = createFamilyRecipe('Dish', ['1 cup cassava flour']).ingredients;
+  const ingredients = [assignIngredientFood(ingredient, catalog.getFood('flour'))];
+  const matcher = createAvoidMatcher([{ preset: 'gluten' }], catalog);
+  expect(matcher.findAvoidedIngredient({ ingredients })).toBe(ingredients[0]);
 });

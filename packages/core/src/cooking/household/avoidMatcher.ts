@@ -3,11 +3,11 @@ import type { Food } from '../../food/foods/food';
 import type { Allergen } from '../../food/products/allergens';
 import type { LocalizedText } from '../../platform/common/language';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
-import { findMentions, listNameStems, listStems, type Mention } from './foodNameIndex';
+import { findMentions, listNameStems, listStems } from './foodNameIndex';
 import type { FoodTerm } from './foodTerms';
 import { interpretTerm, type ResolvedTerm } from './interpretTerm';
 import { FLESH_GROUPS, splitClaimedLine, type AbsenceClaim, type LineClause } from './lineClauses';
-import { findCorrectingMention, isGuessedMatch, isUnknownMixture } from './nutrientMatches';
+import { isGuessedMatch, isPartialMatch, isUnknownMixture } from './nutrientMatches';
 import { createResolvedMatcher, type TermMatcher } from './termMatcher';
 
 type CheckedRecipe = Pick<Recipe, 'ingredients'> & Partial<Pick<Recipe, 'collection'>>;
@@ -100,14 +100,6 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
     return food?.groups ? food : undefined;
   }
 
-  /** Returns the name in the line that overrides its nutrient food, where that food is avoided. */
-  function findCorrection({ food, line, isUncertain }: RecipeIngredient): Mention | undefined {
-    const lineFood = findClassifiedFood(food?.id);
-    return lineFood && isUncertain !== false && matcher.matchesFoodId(lineFood.id)
-      ? findCorrectingMention(line, lineFood, catalog)
-      : undefined;
-  }
-
   /** `text` can name more than its matched `food`, as in "almonds or peanuts". */
   function isTextAvoided(text: string, food?: CatalogFood): boolean {
     const isMatch = (food && matcher.matchesFoodId(food.id)) || matcher.matchesText(text, food);
@@ -127,17 +119,11 @@ export function createAvoidMatcher(avoidList: readonly FoodTerm[], catalog: Cata
 
   function isIngredientAvoided(ingredient: RecipeIngredient, isBundled: boolean): boolean {
     const { food, line } = ingredient;
-    if (
-      food &&
-      (isBundled || !findClassifiedFood(food.id)) &&
-      isNamedFoodAvoided(food.id, food.name)
-    )
-      return true;
-    if (isBundled) return false;
-    return isTextAvoided(
-      line,
-      findCorrection(ingredient) ? undefined : findClassifiedFood(food?.id),
-    );
+    const isFoodAvoided = food !== null && isNamedFoodAvoided(food.id, food.name);
+    if (isBundled) return isFoodAvoided;
+    if (isFoodAvoided && isPartialMatch(ingredient, catalog)) return isTextAvoided(line);
+    const classifiedFood = findClassifiedFood(food?.id);
+    return (isFoodAvoided && !classifiedFood) || isTextAvoided(line, classifiedFood);
   }
 
   function isIngredientUnidentified(ingredient: RecipeIngredient, isBundled: boolean): boolean {

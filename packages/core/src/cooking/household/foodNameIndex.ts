@@ -1,5 +1,6 @@
 import type { Catalog, CatalogFood, FoodSet } from '../../food/catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import { LANGUAGES } from '../../platform/common/language';
 import type { NamedPreset } from './foodTerms';
 import { PRESET_NAMES } from './presetNames';
 
@@ -24,6 +25,7 @@ const MAX_CACHED_WORD_COUNT = 50_000;
 
 const stemsByWord = new Map<string, string>();
 const nameStemsByFood = new WeakMap<CatalogFood, string[][]>();
+const varietyKeysByCatalog = new WeakMap<Catalog, Set<string>>();
 const triesByCatalog = new WeakMap<Catalog, { root: NameNode; loadedStems: Set<string> }>();
 
 /** Lists the stems of the words of `text`, without its numbers. */
@@ -46,6 +48,17 @@ export function listNameStems(food: CatalogFood): string[][] {
     nameStemsByFood.get(food) ?? [name.en, name.ru, ...synonyms.en, ...synonyms.ru].map(listStems);
   nameStemsByFood.set(food, nameStems);
   return nameStems;
+}
+
+/** Like `listNameStems`, without the varieties that only borrow its nutrients: coconut sugar. */
+export function listOwnNameStems(food: CatalogFood, catalog: Catalog): string[][] {
+  const varietyKeys =
+    varietyKeysByCatalog.get(catalog) ??
+    new Set(catalog.getTaxonomy().varieties.flatMap(({ phrases }) => phrases.map(String)));
+  varietyKeysByCatalog.set(catalog, varietyKeys);
+  return listNameStems(food).filter(
+    (stems, index) => index < LANGUAGES.length || !varietyKeys.has(String(stems)),
+  );
 }
 
 function insertName(root: NameNode, stems: readonly string[]): NonNullable<NameNode['meaning']> {

@@ -4,7 +4,7 @@ import { normalizeText } from '../../platform/common/text';
 import {
   containsPhrase,
   findMentions,
-  listNameStems,
+  listOwnNameStems,
   listStems,
   type Mention,
 } from './foodNameIndex';
@@ -25,7 +25,7 @@ const FILLER_WORDS =
   'без не нет нельзя на аллергия непереносимость все любой люблю любим любит ем ест едим у сын дочь дочка муж жена ребенок';
 
 /** A name with one of these, such as "sugar-free syrup", mentions a food that is absent. */
-const NEGATIONS = 'free without no без';
+const NEGATIONS = 'free without no без для';
 
 /** "gluten-free", "without nuts" or "безлактозный"; group 1 or 2 is the absent food. */
 export const NEGATED_WORD_PATTERN =
@@ -55,7 +55,7 @@ function listNamedFoods(phrases: readonly string[][], catalog: Catalog): Catalog
   const negationStems = listStems(NEGATIONS).filter((stem) => !phrases.flat().includes(stem));
   const candidates = new Set(phrases.flat().flatMap((stem) => catalog.listFoodsByStem(stem)));
   return [...candidates].filter((food) =>
-    listNameStems(food).some(
+    listOwnNameStems(food, catalog).some(
       (stems) =>
         containsPhrase(stems, phrases, catalog) &&
         !negationStems.some((stem) => stems.includes(stem)),

@@ -52,7 +52,7 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
       [`${GRAIN_BASES}|cashew|almond|macadamia`, 'cream cheese|cheese'],
       [`${GRAIN_BASES}|cashew`, `(?:(?:${CREAM_TYPES}) )?cream(?:er)?|yogh?urt|kefir`],
       ['coconut', `(?:${CREAM_TYPES}) cream|creamer|kefir`],
-      [`${NUT_BASES}|seed|soy`, 'butter'],
+      [`${NUT_BASES}|coconut|seed|soy`, 'butter'],
       ['(?:овсян|соев)\\S*', '(?:молок|слив[ко]|сметан|йогурт)\\S*'],
       ['(?:фундучн|орехов|конопл|кедров|гречнев)\\S*', 'молок\\S*'],
     ]),

@@ -2,7 +2,7 @@ import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import { isStopWord } from '../../food/catalog/tokenizer';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { RecipeIngredient } from '../recipes/recipe';
-import { findMentions, includesAll, listNameStems, listStems, type Mention } from './foodNameIndex';
+import { findMentions, includesAll, listNameStems, listStems, } from './foodNameIndex';
 
 /** Stems of the words that name a kind of mixture without telling what is in it. */
 const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
@@ -59,18 +59,14 @@ export function isGuessedMatch(
   );
 }
 
-/** Finds a name in `line` of which `food` matched only a part, as kidney beans do in "coffee beans". */
-export function findCorrectingMention(
-  line: string,
-  food: CatalogFood,
-  catalog: Catalog,
-): Mention | undefined {
+/** True when the parser took its food from a part of a longer name: kidney beans in "coffee beans". */
+export function isPartialMatch({ line, food, isUncertain }: RecipeIngredient, catalog: Catalog): boolean {
+  const catalogFood = catalog.getFood(food?.id ?? '');
+  if (!catalogFood || isUncertain === false) return false;
   const lineStems = listStems(line);
-  const sharedStems = listSharedStems(lineStems, food);
-  return findMentions(lineStems, catalog).find(
+  const sharedStems = listSharedStems(lineStems, catalogFood);
+  return findMentions(lineStems, catalog).some(
     ({ stems, ingredient }) =>
-      stems.length > 1 &&
-      (sharedStems.length === 1 || ingredient) &&
-      includesAll(stems, sharedStems),
+      stems.length > 1 && (sharedStems.length === 1 || ingredient) && includesAll(stems, sharedStems),
   );
 }

@@ -7,7 +7,7 @@ export const PRESET_NAMES: Record<NamedPreset, string> = {
   milk:
     'milk, cow milk, dairy, dairy product, lactose, casein, whey, молоко, коровье молоко, ' +
     'молоко коровье, молочка, молочный, молочные продукты, лактоза, лактозный, казеин',
-  egg: 'egg, chicken egg, egg white, egg yolk, яйцо, куриное яйцо, яйцо куриное, яичный, яичный белок, яичный желток',
+  egg: 'egg, chicken egg, egg white, egg yolk, яйцо, куриное яйцо, яйцо куриное, яичный, яичный белок, куриный белок, куриный желток, яичный желток',
   gluten:
     'gluten, gliadin, wheat, celiac, coeliac, глютен, глютеновый, клейковина, пшеница, пшеничный, целиакия',
   soy: 'soy, soya, soybean, соя, соевый',
@@ -44,5 +44,7 @@ export const TERM_ALIASES: readonly [pattern: RegExp, replacement: string][] = [
   [/\blent\b|(?:^| )пост$/, ' vegan'],
   [/^(?:lacto|лакто)[- ]?(?=veg|вег)/, 'egg, '],
   [/^(?:ovo|ово)[- ]?(?=veg|вег)/, 'dairy, '],
+  [/^(рыб|гриб|мяс|мед)(?:оч|уш)?к[аиоу]$/, '$1'],
+  [/^молочко$/, 'dairy'],
   [/alpha[- ]?gal/, 'red meat'],
 ];

@@ -3,7 +3,7 @@ import {
   containsPhrase,
   findMentions,
   includesAll,
-  listNameStems,
+  listOwnNameStems,
   listStems,
   type Mention,
 } from './foodNameIndex';
@@ -16,6 +16,25 @@ export interface TermMatcher {
   matchesFoodId(foodId: string): boolean;
   /** True when `text` names such a food. Words that only name `knownFood` are ignored. */
   matchesText(text: string, knownFood?: CatalogFood): boolean;
+}
+
+/** What an ingredient is used for, as in "for brushing the pastry", up to the next food. */
+const PURPOSE_PATTERN =
+  /[ (](?:for|per|depending on|to (?:toast|cover|coat|adjust|brush|grease)|для)(?: (?!(?:and|or|plus|with|и|или|с|со) )[a-zа-яё]+)+/gi;
+
+/** Alone, each of these is a default food; beside another food it is a part of that: «филе форели». */
+const PART_STEMS = listStems(
+  'steak fillet cutlet rib wing breast seed spice sprinkle филе стейк грудка вырезка ребра хлопья семена',
+);
+const CONJUNCTION_STEMS = listStems('and or plus with и или с со');
+
+function isPartName({ food, stems: [stem = '', ...otherStems] }: Mention, lineStems: readonly string[]): boolean {
+  return (
+    food !== undefined &&
+    otherStems.length === 0 &&
+    PART_STEMS.includes(stem) &&
+    !CONJUNCTION_STEMS.some((conjunction) => [-1, 1].some((offset) => lineStems[lineStems.indexOf(stem) + offset] === conjunction))
+  );
 }
 
 export function createTermMatcher(
@@ -75,8 +94,7 @@ export function createResolvedMatcher(
     );
   }
 
-  function listMatches(text: string): Mention[] {
-    const stems = listStems(text);
+  function listMatches(stems: readonly string[]): Mention[] {
     return [
       ...phrases
         .filter((phrase) => containsPhrase(stems, [phrase], catalog))
@@ -87,12 +105,16 @@ export function createResolvedMatcher(
 
   function matchesText(text: string, knownFood?: CatalogFood): boolean {
     if (meanings.length === 0) return false;
-    const matches = listMatches(text.replace(NEGATED_WORD_PATTERN, ' '));
+    const affirmedText = text.replace(NEGATED_WORD_PATTERN, ' ');
+    const lineStems = listStems(knownFood ? affirmedText.replace(PURPOSE_PATTERN, ' ') : affirmedText);
+    const matches = listMatches(lineStems);
     if (!knownFood || matches.length === 0) return matches.length > 0;
-    const knownStems = listNameStems(knownFood).flat();
+    const knownStems = listOwnNameStems(knownFood, catalog).flat();
     // The taxonomy knows its ingredients better than the nutrient match does.
     return matches.some(
-      ({ stems, ingredient }) => ingredient !== undefined || !includesAll(knownStems, stems),
+      (match) =>
+        match.ingredient !== undefined ||
+        !(includesAll(knownStems, match.stems) || isPartName(match, lineStems)),
     );
   }
 
