@@ -1,5 +1,5 @@
 import type { Catalog, CatalogFood, FoodSet } from '../../food/catalog/catalogTypes';
-import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import { isStopWord, stemWord, tokenizeText } from '../../food/catalog/tokenizer';
 import { LANGUAGES } from '../../platform/common/language';
 import type { NamedPreset } from './foodTerms';
 import { PRESET_NAMES } from './presetNames';
@@ -26,7 +26,7 @@ const MAX_CACHED_WORD_COUNT = 50_000;
 const stemsByWord = new Map<string, string>();
 const nameStemsByFood = new WeakMap<CatalogFood, string[][]>();
 const varietyKeysByCatalog = new WeakMap<Catalog, Set<string>>();
-const triesByCatalog = new WeakMap<Catalog, { root: NameNode; loadedStems: Set<string> }>();
+const triesByCatalog = new WeakMap<Catalog, { root: NameNode; loadedKeys: Set<string> }>();
 
 /** Lists the stems of the words of `text`, without its numbers. */
 export function listStems(text: string): string[] {
@@ -71,11 +71,14 @@ function insertName(root: NameNode, stems: readonly string[]): NonNullable<NameN
   return (node.meaning ??= { presets: [] });
 }
 
-/** Inserts the food names that contain `stem`, so that only the foods of a text are decoded. */
-function insertFoodNames(root: NameNode, stem: string, catalog: Catalog): void {
-  const names = catalog.listFoodsByStem(stem).flatMap((food) =>
+function insertFoodNames(
+  root: NameNode,
+  foods: readonly CatalogFood[],
+  isMatch: (stems: readonly string[]) => boolean,
+): void {
+  const names = foods.flatMap((food) =>
     listNameStems(food)
-      .filter((stems) => stems.includes(stem))
+      .filter(isMatch)
       .map((stems) => ({ food, stems })),
   );
   for (const { food, stems } of names) insertName(root, stems).food ??= food;
@@ -125,21 +128,40 @@ export function includesAll(stems: readonly string[], requiredStems: readonly st
   return requiredStems.every((stem) => stems.includes(stem));
 }
 
-/** Finds the food and group names in `stems`. The longest wins: "coconut milk" is not "milk". */
-export function findMentions(stems: readonly string[], catalog: Catalog): Mention[] {
+/** Returns a trie with every name that `stems` can contain. Only the foods of those are decoded. */
+function loadNames(stems: readonly string[], catalog: Catalog): NameNode {
   const trie = triesByCatalog.get(catalog) ?? {
     root: buildPresetTrie(),
-    loadedStems: new Set<string>(),
+    loadedKeys: new Set<string>(),
   };
   triesByCatalog.set(catalog, trie);
-  const { root, loadedStems } = trie;
-  if (loadedStems.size > MAX_CACHED_WORD_COUNT) loadedStems.clear();
-  for (const stem of stems) {
-    if (loadedStems.has(stem)) continue;
-    insertFoodNames(root, stem, catalog);
-    insertTaxonomyNames(root, stem, catalog);
-    loadedStems.add(stem);
-  }
+  const { root, loadedKeys } = trie;
+  if (loadedKeys.size > MAX_CACHED_WORD_COUNT) loadedKeys.clear();
+  const contentStems = stems.filter((stem) => !isStopWord(stem));
+  contentStems.forEach((stem, index) => {
+    if (!loadedKeys.has(stem)) {
+      loadedKeys.add(stem);
+      insertFoodNames(
+        root,
+        catalog.listFoodsByWord(stem),
+        (name) => name.includes(stem) && name.every((word) => word === stem || isStopWord(word)),
+      );
+      insertTaxonomyNames(root, stem, catalog);
+    }
+    const nextStem = contentStems[index + 1];
+    if (nextStem && !loadedKeys.has(`${stem} ${nextStem}`)) {
+      loadedKeys.add(`${stem} ${nextStem}`);
+      insertFoodNames(root, catalog.listFoodsByStems(stem, nextStem), (name) =>
+        includesAll(name, [stem, nextStem]),
+      );
+    }
+  });
+  return root;
+}
+
+/** Finds the food and group names in `stems`. The longest wins: "coconut milk" is not "milk". */
+export function findMentions(stems: readonly string[], catalog: Catalog): Mention[] {
+  const root = loadNames(stems, catalog);
   const mentions: Mention[] = [];
   for (let startIndex = 0; startIndex < stems.length;) {
     let node: NameNode | undefined = root;

@@ -1,5 +1,5 @@
 import type { Catalog, CatalogFood, FoodGroup } from '../../food/catalog/catalogTypes';
-import { stemWord, tokenizeText } from '../../food/catalog/tokenizer';
+import { isStopWord, stemWord, tokenizeText } from '../../food/catalog/tokenizer';
 import { normalizeText } from '../../platform/common/text';
 import {
   containsPhrase,
@@ -53,7 +53,12 @@ function listPhrases({ stems, food }: Mention): string[][] {
 function listNamedFoods(phrases: readonly string[][], catalog: Catalog): CatalogFood[] {
   if (phrases.length === 0) return [];
   const negationStems = listStems(NEGATIONS).filter((stem) => !phrases.flat().includes(stem));
-  const candidates = new Set(phrases.flat().flatMap((stem) => catalog.listFoodsByStem(stem)));
+  const candidates = new Set(
+    phrases.flatMap((phrase) => {
+      const [stem = '', otherStem] = phrase.filter((word) => !isStopWord(word));
+      return catalog.listFoodsByStems(stem, otherStem);
+    }),
+  );
   return [...candidates].filter((food) =>
     listOwnNameStems(food, catalog).some(
       (stems) =>

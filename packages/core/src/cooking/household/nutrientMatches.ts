@@ -2,7 +2,7 @@ import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import { isStopWord } from '../../food/catalog/tokenizer';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { RecipeIngredient } from '../recipes/recipe';
-import { findMentions, includesAll, listNameStems, listStems, } from './foodNameIndex';
+import { findMentions, includesAll, listNameStems, listStems } from './foodNameIndex';
 
 /** Stems of the words that name a kind of mixture without telling what is in it. */
 const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
@@ -40,9 +40,7 @@ export function isUnknownMixture(
   if (names.length === 0 || !includesAll(genericStems, names)) return false;
   return (
     includesAll(MIXTURE_STEMS, names) ||
-    listStems(parseIngredientLine(line).name).some(
-      (stem) => catalog.listFoodsByStem(stem).length === 0,
-    )
+    listStems(parseIngredientLine(line).name).some((stem) => !catalog.hasStem(stem))
   );
 }
 
@@ -60,13 +58,18 @@ export function isGuessedMatch(
 }
 
 /** True when the parser took its food from a part of a longer name: kidney beans in "coffee beans". */
-export function isPartialMatch({ line, food, isUncertain }: RecipeIngredient, catalog: Catalog): boolean {
+export function isPartialMatch(
+  { line, food, isUncertain }: RecipeIngredient,
+  catalog: Catalog,
+): boolean {
   const catalogFood = catalog.getFood(food?.id ?? '');
   if (!catalogFood || isUncertain === false) return false;
   const lineStems = listStems(line);
   const sharedStems = listSharedStems(lineStems, catalogFood);
   return findMentions(lineStems, catalog).some(
     ({ stems, ingredient }) =>
-      stems.length > 1 && (sharedStems.length === 1 || ingredient) && includesAll(stems, sharedStems),
+      stems.length > 1 &&
+      (sharedStems.length === 1 || ingredient) &&
+      includesAll(stems, sharedStems),
   );
 }

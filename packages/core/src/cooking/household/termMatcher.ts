@@ -28,12 +28,17 @@ const PART_STEMS = listStems(
 );
 const CONJUNCTION_STEMS = listStems('and or plus with и или с со');
 
-function isPartName({ food, stems: [stem = '', ...otherStems] }: Mention, lineStems: readonly string[]): boolean {
+function isPartName(
+  { food, stems: [stem = '', ...otherStems] }: Mention,
+  lineStems: readonly string[],
+): boolean {
   return (
     food !== undefined &&
     otherStems.length === 0 &&
     PART_STEMS.includes(stem) &&
-    !CONJUNCTION_STEMS.some((conjunction) => [-1, 1].some((offset) => lineStems[lineStems.indexOf(stem) + offset] === conjunction))
+    !CONJUNCTION_STEMS.some((conjunction) =>
+      [-1, 1].some((offset) => lineStems[lineStems.indexOf(stem) + offset] === conjunction),
+    )
   );
 }
 
@@ -106,7 +111,9 @@ export function createResolvedMatcher(
   function matchesText(text: string, knownFood?: CatalogFood): boolean {
     if (meanings.length === 0) return false;
     const affirmedText = text.replace(NEGATED_WORD_PATTERN, ' ');
-    const lineStems = listStems(knownFood ? affirmedText.replace(PURPOSE_PATTERN, ' ') : affirmedText);
+    const lineStems = listStems(
+      knownFood ? affirmedText.replace(PURPOSE_PATTERN, ' ') : affirmedText,
+    );
     const matches = listMatches(lineStems);
     if (!knownFood || matches.length === 0) return matches.length > 0;
     const knownStems = listOwnNameStems(knownFood, catalog).flat();

@@ -39,7 +39,7 @@ export function correctSpelling(word: string, catalog: Catalog): string {
     word.length < MIN_LENGTH_FOR_ONE_TYPO ||
     isStopWord(word) ||
     catalog.getTaxonomy().namesByFirstStem.has(stem) ||
-    catalog.listFoodsByStem(stem).length > 0
+    catalog.hasStem(stem)
   )
     return stem;
   const presetStems = listStems(Object.values(PRESET_NAMES).join());

@@ -10,22 +10,28 @@ export interface RecipeAvoidance {
   eaterNames: string[];
 }
 
-/** For a plain food that is a dish, such as pelmeni, this is the avoided part of it. */
+/** Names the innermost avoided ingredient of the catalog dish `foodId`, as egg is in fried pelmeni. */
+function findAvoidedPart(
+  foodId: string,
+  matcher: AvoidMatcher,
+  catalog: Catalog,
+): LocalizedText | undefined {
+  const food = catalog.getFood(catalog.getFood(foodId)?.product?.genericFoodId ?? foodId);
+  for (const { foodId: id, name } of food?.ingredients ?? []) {
+    if (id && matcher.isFoodAvoided({ id, name }))
+      return findAvoidedPart(id, matcher, catalog) ?? name;
+  }
+  return undefined;
+}
+
 function findAvoidedName(
   recipe: PlannedRecipe,
   matcher: AvoidMatcher,
   catalog: Catalog,
 ): LocalizedText | null {
   const name = findViolation(recipe, true, matcher)?.ingredientName ?? null;
-  if (!name || !recipe.isFood) return name;
-  const part = catalog
-    .getFood(recipe.ingredients[0]?.food?.id ?? '')
-    ?.ingredients.find(
-      (ingredient) =>
-        ingredient.foodId &&
-        matcher.isFoodAvoided({ id: ingredient.foodId, name: ingredient.name }),
-    );
-  return part?.name ?? name;
+  const food = name && recipe.isFood ? recipe.ingredients[0]?.food : null;
+  return (food && findAvoidedPart(food.id, matcher, catalog)) ?? name;
 }
 
 /** Tells whether the household or which of `eaters` avoids `recipe`, and for which ingredient. */

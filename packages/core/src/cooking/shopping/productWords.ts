@@ -12,7 +12,7 @@ const INCIDENTAL_WORDS = `a an the of some few more extra additional about your 
   lightly loosely firmly well fine coarse heaping heaped level scant generous leaf sprig stalk rib
   clove head bulb bunch fillet filet slice wedge piece chunk floret half handful sm med lg smallish iced
   unbleached thin thick quantity grinding to from temp cage pre filtered tap blanched pastured
-  grass fed sustainable approx approximately just top high little bit baby thumb knob inch cm
+  grass fed sustainable approx approximately just top high little bit baby thumb knob inch cm runny
   крупный средний мелкий большой небольшой маленький свежий спелый обычный теплый горячий холодный
   охлажденный кипяченый комнатной температуры нарезанный тертый натертый измельченный рубленый
   очищенный растопленный размягченный мелко вареный отварной готовый сырой листья веточка стебель

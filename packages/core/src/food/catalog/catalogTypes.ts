@@ -100,12 +100,19 @@ export interface FoodSearchOptions {
 }
 
 /** The bundled foods, identical on the device and the server. */
-export interface Catalog {
+/** Finds everyday foods and dishes by the stems of their names, which exclude stop words. */
+export interface StemLookup {
+  hasStem(stem: string): boolean;
+  /** Lists the foods with a name that has both stems. */
+  listFoodsByStems(stem: string, otherStem?: string): CatalogFood[];
+  /** Lists the foods with a name of this one word. */
+  listFoodsByWord(stem: string): CatalogFood[];
+}
+
+export interface Catalog extends StemLookup {
   getFood(id: string): CatalogFood | undefined;
   /** Lists the everyday foods and dishes. */
   listCuratedFoods(): readonly CatalogFood[];
-  /** Lists the curated foods that have a word with `stem`, other than a stop word, in a name. */
-  listFoodsByStem(stem: string): CatalogFood[];
   /** Lists the food that the meal parser reads in `query`, then the results of `searchNames`. */
   searchFoods(query: string, options: FoodSearchOptions): CatalogFood[];
   /** Finds the foods whose names have the words of `query`, as prefixes or misspelled. */

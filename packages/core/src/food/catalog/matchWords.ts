@@ -53,15 +53,18 @@ export function isIndexedWord({ words }: SearchIndex, word: string): boolean {
   return words[findLowerBound(words, word)] === word;
 }
 
-/** Lists, in ascending order, the foods that have a word with `stem` in a name. */
-export function findStemFoodIndexes(index: SearchIndex, stem: string): number[] {
+/** Returns the phrases of the first `foodCount` foods that have a word with `stem`. */
+export function findStemPhrases(index: SearchIndex, stem: string, foodCount: number): Set<number> {
   const stemIndex = findLowerBound(index.stems, stem);
   const wordIndexes = index.stems[stemIndex] === stem ? index.stemWordIndexes[stemIndex] : [];
-  const postings = (wordIndexes ?? []).flatMap((wordIndex) => index.postings[wordIndex] ?? []);
-  const foodIndexes = new Set(
-    postings.map((posting) => index.phraseFoodIndexes[posting >> 1] ?? 0),
-  );
-  return [...foodIndexes].sort((first, second) => first - second);
+  const phraseIndexes = new Set<number>();
+  for (const wordIndex of wordIndexes ?? []) {
+    for (const posting of index.postings[wordIndex] ?? []) {
+      if ((index.phraseFoodIndexes[posting >> 1] ?? 0) >= foodCount) break;
+      phraseIndexes.add(posting >> 1);
+    }
+  }
+  return phraseIndexes;
 }
 
 /** Finds the indexed words that equal `token`, share its stem or start with it. */

@@ -1,8 +1,8 @@
 import { findNamedFood } from '../parsing/meal/findNamedFood';
 import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
 import type { Catalog, CatalogFood, FoodSearchOptions, Taxonomy } from './catalogTypes';
-import { findStemFoodIndexes } from './matchWords';
 import { rankFoods } from './rankFoods';
+import { createStemLookup } from './stemLookup';
 import { decodeTaxonomy, type TaxonomyRow } from './taxonomyRow';
 import type { Vocabulary } from './vocabularyTypes';
 
@@ -64,10 +64,7 @@ export function parseCatalog(text: string): Catalog {
       );
       return curatedFoods;
     },
-    listFoodsByStem: (stem) =>
-      findStemFoodIndexes(header.index, stem)
-        .filter((foodIndex) => foodIndex < header.curatedCount)
-        .map(getFoodByIndex),
+    ...createStemLookup(header, getFoodByIndex),
     searchNames,
     searchFoods: (query, options) =>
       searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id),

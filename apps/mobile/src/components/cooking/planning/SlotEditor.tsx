@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { openPlannedRecipe, openServeScreen } from '../../../hooks/cooking/planning/navigation';
 import { useIsMealLogged } from '../../../hooks/cooking/planning/useIsMealLogged';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
-import { usePlateNames } from '../../../hooks/cooking/planning/usePlateNames';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
 import { logPlannedMeal } from '../../../stores/cooking/planning/serveActions';
 import {
@@ -15,15 +14,14 @@ import {
   setMealServings,
   skipMeal,
 } from '../../../stores/cooking/planning/slotActions';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/Layout';
 import { ListGroup, ListRow, SwitchRow } from '../../ui/List';
 import type { PressHandler } from '../../ui/Touchable';
 import { AutosaveStepper } from './AutosaveStepper';
 import { MealCover } from './MealCover';
 import { MealRow } from './MealRow';
+import { PotSummary } from './PotSummary';
 
 export type SlotSheetPage = 'edit' | 'swap' | 'pick' | 'move' | 'side' | 'food' | 'note';
 
@@ -36,9 +34,7 @@ interface SlotEditorProps {
 
 export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps): ReactElement {
   const { t } = useTranslation('planning');
-  const { formatPlateGrams, formatPortion, formatServings } = usePlanFormatters();
-  const namedPlates = meal.plates.filter(({ eaterId }) => eaterId !== null);
-  const plateNames = usePlateNames(namedPlates, plan);
+  const { formatPortion, formatServings } = usePlanFormatters();
   const { dish, isLocked, servings: editedServings } = getSlot(plan.slots, meal);
   const { cookedServings } = meal;
   const isLogged = useIsMealLogged(meal);
@@ -77,21 +73,7 @@ export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps)
           />
         ))}
       </ListGroup>
-      {namedPlates.length > 0 && (
-        <Column gap="xs">
-          {namedPlates.map(({ portion }, index) => (
-            <Row key={index} justify="space-between">
-              <AppText variant="small" color="secondary" isFlexible>
-                {plateNames[index]}
-              </AppText>
-              <AppText variant="small" color="secondary" isNumeric>
-                {meal.isServed ? '' : '≈ '}
-                {formatPlateGrams(meal.servingGrams, portion) || formatServings(portion)}
-              </AppText>
-            </Row>
-          ))}
-        </Column>
-      )}
+      <PotSummary meal={meal} plan={plan} />
       <AutosaveStepper
         label={t('edit.servings')}
         value={meal.servings}
@@ -106,6 +88,13 @@ export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps)
         />
       )}
       <ListGroup>
+        {cookedServings > 0 && meal.date <= plan.today && (
+          <ListRow
+            icon="restaurant-outline"
+            title={t('serve.title')}
+            onPress={() => closeAndRun(() => openServeScreen(meal))}
+          />
+        )}
         <ListRow icon="swap-horizontal" title={t('edit.swap')} onPress={() => onOpenPage('swap')} />
         {dish.kind === 'recipe' && (
           <ListRow
@@ -126,13 +115,6 @@ export function SlotEditor({ meal, plan, onOpenPage, onClose }: SlotEditorProps)
           isOn={isLocked}
           onChange={(isOn) => setMealLocked(meal, isOn)}
         />
-        {cookedServings > 0 && meal.date <= plan.today && (
-          <ListRow
-            icon="restaurant-outline"
-            title={t('serve.title')}
-            onPress={() => closeAndRun(() => openServeScreen(meal))}
-          />
-        )}
         {!isLogged && meal.portion > 0 && (
           <ListRow
             icon="add-circle-outline"

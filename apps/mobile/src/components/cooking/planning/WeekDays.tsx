@@ -1,5 +1,5 @@
 import { listPlannedDays, type PlannedDay } from '@tarelka/core/cooking/planning/plannedMeals';
-import type { SlotKey } from '@tarelka/core/cooking/planning/slots';
+import { isSlotUsed, type SlotKey } from '@tarelka/core/cooking/planning/slots';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
 import { Column } from '../../ui/Layout';
@@ -21,6 +21,11 @@ export function WeekDays({
   const [expandedDates, setExpandedDates] = useState([plan.today]);
   const [sheet, setSheet] = useState<{ slotKey: SlotKey; initialPage: SlotSheetPage } | null>(null);
   const days = useMemo(() => listPlannedDays(plan.slots, plan.weekStart, plan), [plan]);
+
+  const isDayShown = ({ date }: PlannedDay): boolean =>
+    isArchived ||
+    date >= plan.today ||
+    plan.slots.some((slot) => slot.date === date && isSlotUsed(slot));
 
   function renderDay(day: PlannedDay): ReactElement {
     const { date } = day;
@@ -51,7 +56,7 @@ export function WeekDays({
       {!isArchived && <ReplacementNotice plan={plan} />}
       {!isArchived && <PortionFactorNotice plan={plan} />}
       <Column testID="week-days" gap="sm">
-        {days.map(renderDay)}
+        {days.filter(isDayShown).map(renderDay)}
       </Column>
       {sheet && <SlotSheet plan={plan} {...sheet} onClose={() => setSheet(null)} />}
     </>

@@ -88,6 +88,13 @@ test('each long-life food is in the catalog', () => {
   expect(LONG_LIFE_FOOD_IDS.filter((id) => !context.catalog.getFood(id))).toEqual([]);
 });
 
+test('two taps before the row updates buy an item once', async () => {
+  await sendWeekToList(MONDAY);
+  const item = await findRice();
+  await Promise.all([toggleItem(item), toggleItem(item)]);
+  expect(await listStockGrams()).toEqual([200]);
+});
+
 test('the pantry follows checking, editing and unchecking an item', async () => {
   await sendWeekToList(MONDAY);
   await toggleItem(await findRice());

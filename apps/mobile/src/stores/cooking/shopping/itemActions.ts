@@ -34,10 +34,28 @@ export interface ItemEdit {
   isStaple?: boolean;
 }
 
-export async function toggleItem(item: ShoppingItem): Promise<void> {
-  const marks = item.isChecked ? uncheckItem(item) : checkItem(item);
+/** A rendered row may predate an earlier tap or another member's edit. */
+async function findStoredItem(
+  writer: RecordWriter,
+  { key }: ShoppingItem,
+  catalog: Catalog,
+): Promise<ShoppingItem | undefined> {
+  const records = await findShoppingRecords(writer, getToday());
+  return buildShoppingList(records, catalog, getLanguage()).find((item) => item.key === key);
+}
+
+export async function toggleItem(renderedItem: ShoppingItem): Promise<void> {
   const catalog = await getCatalog();
-  await getSession().records.runWrite((writer) => saveBoughtMarks(writer, item, marks, catalog));
+  await getSession().records.runWrite(async (writer) => {
+    const item = await findStoredItem(writer, renderedItem, catalog);
+    if (item?.isChecked !== renderedItem.isChecked) return;
+    await saveBoughtMarks(
+      writer,
+      item,
+      item.isChecked ? uncheckItem(item) : checkItem(item),
+      catalog,
+    );
+  });
 }
 
 async function dismissWithUndo(
@@ -115,12 +133,13 @@ async function renameItem(
 
 /** Only a typed item can be renamed. */
 export async function editItem(
-  item: ShoppingItem,
+  renderedItem: ShoppingItem,
   { name, amount, ...settings }: ItemEdit,
 ): Promise<void> {
   const catalog = await getCatalog();
-  const product = name ? createTypedProduct(name, catalog) : item.product;
+  const product = name ? createTypedProduct(name, catalog) : renderedItem.product;
   await getSession().records.runWrite(async (writer) => {
+    const item = (await findStoredItem(writer, renderedItem, catalog)) ?? renderedItem;
     if (name)
       await renameItem(writer, item, { product, amount: amount ?? item.amounts[0] }, catalog);
     else if (amount) await saveBoughtMarks(writer, item, overrideAmount(item, amount), catalog);

@@ -6,7 +6,6 @@ import { createSentRecipe, createWeekContent } from '@tarelka/core/cooking/shopp
 import type { Product } from '@tarelka/core/cooking/shopping/shoppingRecords';
 import { getWeekStart, type LocalDate } from '@tarelka/core/platform/common/dates';
 import { getLanguage, i18n } from '../../../i18n';
-import { formattersByLanguage } from '../../../i18n/formatters';
 import {
   findShoppingRecords,
   patchMarks,
@@ -63,9 +62,7 @@ async function sendWeek(weekStart: LocalDate, options: WeekSendOptions): Promise
       .map(({ product }) => product.name[language]);
     return { sentDate: firstDate, omittedNames: [...new Set(names)] };
   });
-  const message = i18n.t(sentDate === weekStart ? 'shopping:sentWeek' : 'shopping:sentRestOfWeek', {
-    date: formattersByLanguage[language].formatDate(sentDate),
-  });
+  const message = i18n.t(sentDate === weekStart ? 'shopping:sentWeek' : 'shopping:sentRestOfWeek');
   const hiddenCount = omittedNames.length - MAX_NAMED_ITEM_COUNT;
   const names =
     omittedNames.slice(0, MAX_NAMED_ITEM_COUNT).join(' · ') +
