@@ -36,7 +36,7 @@ function createSubstitutePattern(pairs: readonly [bases: string, products: strin
 const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
   {
     pattern:
-      /\bvegan\b|plant[- ]based|\b(?:violife|daiya|alpro|oatly|miyoko\S*|earth balance|nemoloko|just(?= egg\b(?! [wy])))|немолоко|\bplant(?= butter)|веганск\S*|постн\S*(?= (?:майонез|сметан|сыр|тест))|(?<=(?:майонез|тест)\S* )постн\S*|растительн\S*(?= (?:молок|слив|сыр|фарш|йогурт|мяс))|(?<=(?:молок|слив[ко]|сыр|фарш|йогурт)\S* )растительн\S*/,
+      /\bvegan\b|plant[- ]based|\b(?:violife|daiya|alpro|oatly|miyoko\S*|earth balance|nemoloko|just(?= egg\b(?! [wy])))|немолоко|\bplant(?= butter)|веганск\S*|постн\S*(?= (?:майонез|тест))|(?<=(?:майонез|тест)\S* )постн\S*|растительн\S*(?= (?:молок|сыр|фарш|йогурт|мяс))|(?<=(?:молок|сыр|фарш|йогурт)\S* )растительн\S*/,
     groups: [...FLESH_GROUPS, 'milk', 'egg', 'honey'],
   },
   { pattern: /\bvegetarian\b|вегетарианск\S*/, groups: FLESH_GROUPS },
@@ -45,7 +45,12 @@ const ABSENCE_CLAIMS: readonly AbsenceClaim[] = [
       /\bmeatless\b|meat[- ]?free|\bquorn\b|\b(?:beyond|impossible)(?= (?:meat|beef|burger|sausage))|без мяса/,
     groups: MEAT_GROUPS,
   },
-  { pattern: /(?:dairy|milk)[- ]?free|non[- ]?dairy|безмолочн\S*|без молока/, groups: ['milk'] },
+  // A non-dairy creamer or topping usually has caseinate.
+  {
+    pattern:
+      /(?:dairy|milk)[- ]?free|non[- ]?dairy(?! (?:coffee )?creamer| whipped topping)|безмолочн\S*|без молока/,
+    groups: ['milk'],
+  },
   {
     pattern: createSubstitutePattern([
       [`${GRAIN_BASES}|${NUT_BASES}|coconut|pea|flax|quinoa`, 'milk'],
