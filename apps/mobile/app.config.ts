@@ -90,6 +90,7 @@ const config: ExpoConfig = {
       { image: `${ASSET_DIRECTORY}/mark.png`, imageWidth: 220, backgroundColor: DARK_PAGE_COLOR },
     ],
     '@react-native-community/datetimepicker',
+    `${CONFIG_DIRECTORY}/withBackupExclusion.js`,
     `${CONFIG_DIRECTORY}/withExtensionPrivacyManifests.js`,
     `${CONFIG_DIRECTORY}/withLaunchIntents.js`,
     `${CONFIG_DIRECTORY}/withQuickActions.js`,

@@ -243,6 +243,13 @@ describe.each([
     },
   );
 
+  test('neither platform backs up the database', async () => {
+    expect(await readManifest()).toContain('android:allowBackup="false"');
+    expect(await readOutput(`ios/${targetName}/AppDelegate.swift`)).toContain(
+      'isExcludedFromBackup = true',
+    );
+  });
+
   test('iOS has one app group and declares the reason for its defaults', async () => {
     const entitlements = await readOutput(`ios/${targetName}/${targetName}.entitlements`);
     expect(entitlements.match(/group[.][a-z.]+/g)).toEqual([`group.${applicationId}`]);
