@@ -46,4 +46,16 @@ defineScreenTour('strength', async ({ server, openApp, t, auditScreen }) => {
   await page.goto('/activities');
   await page.getByTestId('week-summary').first().waitFor();
   await auditScreen(page, 'weekly-totals');
+
+  await page.goto('/workouts/dumbbellStrength');
+  await getButton(page, t('workouts:details.start')).click();
+  await getButton(page, t('workouts:details.replace')).click();
+  await page
+    .getByRole('button', { name: t('workouts:log.startTimer', { name: '' }) })
+    .first()
+    .click();
+  await getButton(page, t('workouts:log.stopTimer')).waitFor();
+  await auditScreen(page, 'timed-set');
+  await page.clock.fastForward(45_000);
+  await expect(page.getByTestId('set').getByRole('checkbox').first()).toBeChecked();
 });

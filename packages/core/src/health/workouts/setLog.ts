@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../platform/common/clock';
 import { clampNumber } from '../../platform/common/numbers';
-import { patchSet, updateDraft, type ExerciseDraft } from './exerciseDrafts';
+import { patchSet, updateDraft, type ExerciseDraft, type SetDraft } from './exerciseDrafts';
 import { isSetValid, isWorkingSet } from './loggedExercise';
 import type { Workout } from './workout';
 
@@ -14,6 +14,8 @@ export interface SetLogState {
   drafts: ExerciseDraft[];
   restSeconds: number;
   restEndMs: number | null;
+  /** The set whose countdown is running. It excludes a rest. */
+  timedSet?: { draftId: string; setId: number; seconds: number; endMs: number };
   /** The time of exercise up to `creditedUntilMs`. */
   activeMs: number;
   creditedUntilMs: number;
@@ -60,8 +62,38 @@ export function markSet(
   return {
     ...creditTime(state, timeMs, MAX_SET_INTERVAL_MS + (set.seconds ?? 0) * SECOND_MS),
     drafts,
+    timedSet: undefined,
     restEndMs: isPlanComplete || restSeconds === 0 ? null : timeMs + restSeconds * SECOND_MS,
   };
+}
+
+/** Returns the first pending set of `draft` if it has a valid duration. */
+export function findNextTimedSet({ sets }: ExerciseDraft): SetDraft | undefined {
+  const set = sets.find(({ isDone }) => !isDone);
+  return set?.seconds && isSetValid(set) ? set : undefined;
+}
+
+export function startTimedSet(state: SetLogState, draftId: string, timeMs: number): SetLogState {
+  const draft = state.drafts.find(({ id }) => id === draftId);
+  const set = draft && findNextTimedSet(draft);
+  if (!set?.seconds) return state;
+  const { id: setId, seconds } = set;
+  return {
+    ...state,
+    restEndMs: null,
+    timedSet: { draftId, setId, seconds, endMs: timeMs + seconds * SECOND_MS },
+  };
+}
+
+/** Completes the running set with the seconds that it has lasted. Under one second cancels it. */
+export function stopTimedSet({ timedSet, ...state }: SetLogState, timeMs: number): SetLogState {
+  if (!timedSet) return state;
+  const { draftId, setId, endMs } = timedSet;
+  const stopMs = Math.min(timeMs, endMs);
+  const seconds = timedSet.seconds - Math.ceil((endMs - stopMs) / SECOND_MS);
+  if (seconds < 1) return state;
+  const drafts = updateDraft(state.drafts, draftId, (draft) => patchSet(draft, setId, { seconds }));
+  return markSet({ ...state, drafts }, draftId, setId, true, stopMs);
 }
 
 /** The time of exercise if a set were completed at `timeMs`. */
@@ -85,6 +117,7 @@ export function endSetLog(state: SetLogState, timeMs: number): SetLogState {
   return {
     ...(wasLeftOpen ? state : creditTime(state, timeMs, MAX_SET_INTERVAL_MS)),
     restEndMs: null,
+    timedSet: undefined,
     hasEnded: true,
   };
 }

@@ -14,7 +14,7 @@ import {
 import { computePersonalRecords, estimateOneRepMax } from './exerciseRecords';
 import { proposeLoad } from './loadProposal';
 import { getExerciseKey, getWeightKind, sumLiftedKg } from './loggedExercise';
-import { createSetLogState, endSetLog, markSet } from './setLog';
+import { createSetLogState, endSetLog, markSet, startTimedSet, stopTimedSet } from './setLog';
 
 const name = { en: 'Squat', ru: 'Присед' };
 const plan = { exerciseId: 'barbellSquat', name, sets: 3, amount: 5, unit: 'reps' };
@@ -155,6 +155,23 @@ describe('set log', () => {
       false,
       false,
     ]);
+  });
+
+  test.each([
+    [0.5, { seconds: 60, isDone: false }, null],
+    [42.5, { seconds: 42, isDone: true }, 162_500],
+    [600, { seconds: 60, isDone: true }, 180_000],
+  ])('a 60 s set that is stopped after %s s becomes %o', (elapsedSeconds, expected, restEndMs) => {
+    const planks = appendDraft(
+      [],
+      createPlannedDraft({ ...plan, unit: 'seconds', amount: 60 }, []),
+    );
+    const stopped = stopTimedSet(
+      startTimedSet({ ...state, drafts: planks }, planks[0].id, 0),
+      elapsedSeconds * 1000,
+    );
+    expect(stopped.drafts[0].sets[0]).toMatchObject(expected);
+    expect([stopped.timedSet, stopped.restEndMs]).toEqual([undefined, restEndMs]);
   });
 
   test('an imported distance is not repeated', () => {

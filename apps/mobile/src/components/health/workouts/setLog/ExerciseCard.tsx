@@ -4,6 +4,7 @@ import {
   type ExerciseDraft,
 } from '@tarelka/core/health/workouts/exerciseDrafts';
 import { MAX_LOGGED_SET_COUNT } from '@tarelka/core/health/workouts/loggedExercise';
+import { findNextTimedSet, startTimedSet } from '@tarelka/core/health/workouts/setLog';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { spacing } from '../../../../constants/theme';
 import { useTrainingFormatters } from '../../../../hooks/health/workouts/useTrainingFormatters';
 import { useWorkoutText } from '../../../../hooks/health/workouts/useWorkoutText';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
+import { updateSetLog } from '../../../../stores/health/workouts/playerStore';
 import { AppText } from '../../../ui/AppText';
 import { Button, IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -61,6 +63,14 @@ export const ExerciseCard = memo(function ExerciseCard({
             )}
           </Column>
         </Touchable>
+        {onMarkSet && findNextTimedSet(draft) && (
+          <IconButton
+            variant="secondary"
+            icon="play"
+            label={t('log.startTimer', { name })}
+            onPress={() => updateSetLog((state, timeMs) => startTimedSet(state, draftId, timeMs))}
+          />
+        )}
         <IconButton
           icon="ellipsis-horizontal"
           label={t('log.exerciseActions', { name })}

@@ -1,14 +1,9 @@
 import { extendRest } from '@tarelka/core/health/workouts/setLog';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCountdown } from '../../../../hooks/health/workouts/useCountdown';
-import { formatMinutesAndSeconds } from '../../../../hooks/health/workouts/useTrainingFormatters';
 import { updateSetLog } from '../../../../stores/health/workouts/playerStore';
-import { showErrorToast } from '../../../../stores/platform/common/toastStore';
-import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/Button';
-import { Column, Row } from '../../../ui/Layout';
-import { ProgressBar } from '../../../ui/Progress';
+import { CountdownBar } from './CountdownBar';
 
 export const REST_STEP_SECONDS = 15;
 
@@ -31,46 +26,31 @@ export function RestBar({
   restSeconds: number;
 }): ReactElement {
   const { t } = useTranslation('workouts');
-  const remainingSeconds = useCountdown(endMs) ?? 0;
-  const isOver = remainingSeconds === 0;
-  useEffect(() => {
-    if (isOver) clearRest(endMs).catch(showErrorToast);
-  }, [isOver, endMs]);
   return (
-    <Column gap="sm">
-      <ProgressBar
-        value={remainingSeconds}
-        max={Math.max(1, restSeconds, remainingSeconds)}
-        thickness={4}
+    <CountdownBar
+      label={t('player.phases.rest')}
+      endMs={endMs}
+      totalSeconds={restSeconds}
+      onEnd={clearRest}
+    >
+      <IconButton
+        variant="secondary"
+        icon="remove"
+        label={t('rest.shorten')}
+        onPress={() => adjustRest(-REST_STEP_SECONDS)}
       />
-      <Row>
-        <Column isFlexible>
-          <AppText variant="caption" color="secondary">
-            {t('player.phases.rest')}
-          </AppText>
-          <AppText role="timer" variant="heading" isNumeric>
-            {formatMinutesAndSeconds(remainingSeconds)}
-          </AppText>
-        </Column>
-        <IconButton
-          variant="secondary"
-          icon="remove"
-          label={t('rest.shorten')}
-          onPress={() => adjustRest(-REST_STEP_SECONDS)}
-        />
-        <IconButton
-          variant="secondary"
-          icon="add"
-          label={t('rest.extend')}
-          onPress={() => adjustRest(REST_STEP_SECONDS)}
-        />
-        <IconButton
-          variant="primary"
-          icon="play-skip-forward"
-          label={t('player.next.rest')}
-          onPress={() => clearRest(endMs)}
-        />
-      </Row>
-    </Column>
+      <IconButton
+        variant="secondary"
+        icon="add"
+        label={t('rest.extend')}
+        onPress={() => adjustRest(REST_STEP_SECONDS)}
+      />
+      <IconButton
+        variant="primary"
+        icon="play-skip-forward"
+        label={t('player.next.rest')}
+        onPress={() => clearRest(endMs)}
+      />
+    </CountdownBar>
   );
 }

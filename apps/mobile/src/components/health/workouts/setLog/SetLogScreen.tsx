@@ -4,6 +4,7 @@ import {
   countPendingSets,
   endSetLog,
   markSet,
+  stopTimedSet,
   type SetLogState,
 } from '@tarelka/core/health/workouts/setLog';
 import { REST_SECONDS_RANGE } from '@tarelka/core/health/workouts/workout';
@@ -24,6 +25,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Stepper } from '../../../ui/Stepper';
+import { CountdownBar } from './CountdownBar';
 import { ExerciseListEditor } from './ExerciseListEditor';
 import { REST_STEP_SECONDS, RestBar } from './RestBar';
 import { SetLogTotals } from './SetLogTotals';
@@ -38,11 +40,15 @@ function handleMarkSet(draftId: string, setId: number, isDone: boolean): Promise
   return updateSetLog((state, timeMs) => markSet(state, draftId, setId, isDone, timeMs));
 }
 
+function stopTimer(): Promise<void> {
+  return updateSetLog(stopTimedSet);
+}
+
 export function SetLogScreen({ state }: { state: SetLogState }): ReactElement {
   const { t } = useTranslation('workouts');
   const { language } = useFormatters();
   const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
-  const { workout, drafts, restEndMs, restSeconds } = state;
+  const { workout, drafts, restEndMs, restSeconds, timedSet } = state;
   const setCount = sumBy(drafts, ({ sets }) => sets.length);
   const doneCount = setCount - countPendingSets(drafts);
   const invalidDraft = drafts.find(({ sets }) =>
@@ -72,14 +78,28 @@ export function SetLogScreen({ state }: { state: SetLogState }): ReactElement {
               message={t('log.invalidSet', { name: invalidDraft.name[language] })}
             />
           )}
-          {restEndMs === null ? (
+          {timedSet && (
+            <CountdownBar
+              label={drafts.find(({ id }) => id === timedSet.draftId)?.name[language] ?? ''}
+              endMs={timedSet.endMs}
+              totalSeconds={timedSet.seconds}
+              onEnd={stopTimer}
+            >
+              <IconButton
+                variant="primary"
+                icon="stop"
+                label={t('log.stopTimer')}
+                onPress={stopTimer}
+              />
+            </CountdownBar>
+          )}
+          {restEndMs !== null && <RestBar endMs={restEndMs} restSeconds={restSeconds} />}
+          {!timedSet && restEndMs === null && (
             <Button
               variant={doneCount > 0 && doneCount === setCount ? 'primary' : 'secondary'}
               label={t('log.finish')}
               onPress={finishWorkout}
             />
-          ) : (
-            <RestBar endMs={restEndMs} restSeconds={restSeconds} />
           )}
         </>
       }
