@@ -15,7 +15,7 @@ export interface SetLogState {
   restSeconds: number;
   restEndMs: number | null;
   /** The set whose countdown is running. It excludes a rest. */
-  timedSet?: { draftId: string; setId: number; seconds: number; endMs: number };
+  timedSet?: { draftId: string; setId: number; startMs: number; endMs: number };
   /** The time of exercise up to `creditedUntilMs`. */
   activeMs: number;
   creditedUntilMs: number;
@@ -81,16 +81,16 @@ export function startTimedSet(state: SetLogState, draftId: string, timeMs: numbe
   return {
     ...state,
     restEndMs: null,
-    timedSet: { draftId, setId, seconds, endMs: timeMs + seconds * SECOND_MS },
+    timedSet: { draftId, setId, startMs: timeMs, endMs: timeMs + seconds * SECOND_MS },
   };
 }
 
 /** Completes the running set with the seconds that it has lasted. Under one second cancels it. */
 export function stopTimedSet({ timedSet, ...state }: SetLogState, timeMs: number): SetLogState {
   if (!timedSet) return state;
-  const { draftId, setId, endMs } = timedSet;
+  const { draftId, setId, startMs, endMs } = timedSet;
   const stopMs = Math.min(timeMs, endMs);
-  const seconds = timedSet.seconds - Math.ceil((endMs - stopMs) / SECOND_MS);
+  const seconds = Math.floor((stopMs - startMs) / SECOND_MS);
   if (seconds < 1) return state;
   const drafts = updateDraft(state.drafts, draftId, (draft) => patchSet(draft, setId, { seconds }));
   return markSet({ ...state, drafts }, draftId, setId, true, stopMs);

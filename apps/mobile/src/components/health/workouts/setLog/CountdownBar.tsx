@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@tarelka/core/platform/common/clock';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useCountdown } from '../../../../hooks/health/workouts/useCountdown';
 import { formatMinutesAndSeconds } from '../../../../hooks/health/workouts/useTrainingFormatters';
@@ -9,7 +10,7 @@ import { ProgressBar } from '../../../ui/Progress';
 interface CountdownBarProps {
   label: string;
   endMs: number;
-  totalSeconds: number;
+  startMs: number;
   /** Must have a stable identity. */
   onEnd: (endMs: number) => Promise<void>;
   children: ReactNode;
@@ -18,7 +19,7 @@ interface CountdownBarProps {
 export function CountdownBar({
   label,
   endMs,
-  totalSeconds,
+  startMs,
   onEnd,
   children,
 }: CountdownBarProps): ReactElement {
@@ -32,7 +33,7 @@ export function CountdownBar({
     <Column gap="sm">
       <ProgressBar
         value={remainingSeconds}
-        max={Math.max(1, totalSeconds, remainingSeconds)}
+        max={Math.max(1, (endMs - startMs) / SECOND_MS)}
         thickness={4}
       />
       <Row>

@@ -18,21 +18,10 @@ function adjustRest(seconds: number): Promise<void> {
   return updateSetLog((state) => extendRest(state, seconds));
 }
 
-export function RestBar({
-  endMs,
-  restSeconds,
-}: {
-  endMs: number;
-  restSeconds: number;
-}): ReactElement {
+export function RestBar({ endMs, startMs }: { endMs: number; startMs: number }): ReactElement {
   const { t } = useTranslation('workouts');
   return (
-    <CountdownBar
-      label={t('player.phases.rest')}
-      endMs={endMs}
-      totalSeconds={restSeconds}
-      onEnd={clearRest}
-    >
+    <CountdownBar label={t('player.phases.rest')} endMs={endMs} startMs={startMs} onEnd={clearRest}>
       <IconButton
         variant="secondary"
         icon="remove"

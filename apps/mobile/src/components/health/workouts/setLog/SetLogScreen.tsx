@@ -82,7 +82,7 @@ export function SetLogScreen({ state }: { state: SetLogState }): ReactElement {
             <CountdownBar
               label={drafts.find(({ id }) => id === timedSet.draftId)?.name[language] ?? ''}
               endMs={timedSet.endMs}
-              totalSeconds={timedSet.seconds}
+              startMs={timedSet.startMs}
               onEnd={stopTimer}
             >
               <IconButton
@@ -93,7 +93,7 @@ export function SetLogScreen({ state }: { state: SetLogState }): ReactElement {
               />
             </CountdownBar>
           )}
-          {restEndMs !== null && <RestBar endMs={restEndMs} restSeconds={restSeconds} />}
+          {restEndMs !== null && <RestBar endMs={restEndMs} startMs={state.creditedUntilMs} />}
           {!timedSet && restEndMs === null && (
             <Button
               variant={doneCount > 0 && doneCount === setCount ? 'primary' : 'secondary'}
