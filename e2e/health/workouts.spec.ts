@@ -22,6 +22,10 @@ test('a library workout survives a restart, ends with a rating and raises todayâ
   await page.getByRole('checkbox', { name: 'Intermediate' }).click();
   await expect(page.getByTestId('workout')).toHaveCount(2);
   await openWorkout(page, 'Dumbbell strength');
+  await getButton(page, 'Workout actions').click();
+  await getButton(page, 'Copy and customize').click();
+  await expect(getField(page, 'Workout name')).toHaveValue('Dumbbell strength (copy)');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Follow with a timer').click();
 
   await expect(page.getByRole('heading', { name: 'Arm circles' })).toBeVisible();
@@ -195,6 +199,8 @@ test('an empty workout repeats the last sets in one tap each and reports a recor
   await getButton(page, /^Barbell bench press/).click();
   await getButton(page, /^Today/).click();
   await getField(page, 'Set 2: Reps').fill('10');
+  await page.getByRole('radio', { name: 'Running' }).click();
+  await expect(page.getByRole('heading', { name: 'Activity', exact: true })).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(page.getByTestId('personal-records')).toContainText('60 kg');
 });

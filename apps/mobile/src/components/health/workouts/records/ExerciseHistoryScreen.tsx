@@ -39,6 +39,7 @@ function HistoryHeader({ history }: { history: ExerciseHistory }): ReactElement 
     );
   return (
     <Column gap="md">
+      {logs.length === 1 && <ExerciseIllustration exerciseId={exerciseKey} />}
       {chartKind && <ExerciseChart history={history} kind={chartKind} />}
       {personalRecords.length > 0 && (
         <Section title={t('records.heading')}>
