@@ -140,6 +140,7 @@ export function createSentRecipe(recipe: Recipe, servings: number, catalog: Cata
   const requirements = recipe.ingredients
     .flatMap((ingredient, index) =>
       (isBundled ? [ingredient] : splitIngredient(ingredient, catalog))
+        .filter(({ eaten }) => eaten?.reason !== 'alternative')
         .map((part) => createRequirement(part, isBundled, catalog))
         .map((requirement) => ({
           ...requirement,

@@ -213,6 +213,7 @@ test.each([
 });
 
 test.each([
+  ['or 80 g lard', []],
   ['1 carrot and 1 parsnip', ['Carrot', 'Parsnip']],
   ['1 морковь и 2 луковицы', ['Carrot', 'Onion']],
   ['salt and pepper, to taste', ['Black pepper', 'Salt']],

@@ -20,6 +20,21 @@ const IMPLIED_NAMES: readonly ImpliedName[] = [
   { name: /^масл[оа]$/, context: /^(ml|l|glass):|жар|фритюр/, meaning: 'vegetable oil' },
   { name: /^(diced|chopped) tomato(es)?$/, context: /^(cup|tbsp)?:(?!.*\bcan)/, meaning: 'tomato' },
   { name: /^(skinless )?boneless (skinless )?chicken$/, context: /:/, meaning: 'chicken thigh' },
+  {
+    name: /^(?!.*buttermilk)(\w+ )?biscuits$/,
+    context: /^g:(?!.*(chocolate|savoiardi|sponge))/,
+    meaning: 'digestive biscuit',
+  },
+  {
+    name: /^(?!.*sweet).*(fries|french fried potatoes)$/,
+    context: /frozen|bag/,
+    meaning: 'oven fries',
+  },
+  {
+    name: /sun ?dried tomato/,
+    context: /in (olive )?oil|oil - packed|drained/,
+    meaning: 'sun-dried tomatoes in oil',
+  },
 ];
 
 /** Returns the name that `nameWords` have in their line: a can holds the canned food. */
