@@ -16,7 +16,11 @@ export function computeEnergyMismatch(amounts: Amounts): number {
   const [kcal, fiber] = [amounts.kcal ?? 0, amounts.fiber ?? 0];
   const excessKcal = kcal - computeMacroEnergy(amounts);
   // Fiber adds 2 kcal per gram beside carbohydrate, or as little as none within it.
-  const unexplainedKcal = Math.max(0, excessKcal - 2 * fiber, -excessKcal - 4 * fiber);
+  const unexplainedKcal = Math.max(
+    0,
+    excessKcal - 2 * fiber,
+    -excessKcal - 4 * Math.min(fiber, amounts.carbs ?? 0),
+  );
   const isRounded = kcal % 5 === 0 && [amounts.protein, amounts.carbs].every(Number.isInteger);
   return (
     unexplainedKcal /

@@ -116,8 +116,9 @@ export function findHeadings(
     servingHeadings: [...listHeadings(tokens, 'perServing'), ...basisQuantities, ...columnHeadings],
     hasServingSize: sizeHeadings.length > 0,
     serving,
-    likelyServing: [...headerNumbers.filter(isAboveFigures).slice(-1), netWeight ?? []]
+    likelyServing: [netWeight ?? [], headerNumbers.filter(isAboveFigures)]
       .flat()
-      .flatMap(parseQuantity)[0],
+      .flatMap(parseQuantity)
+      .at(-1),
   };
 }

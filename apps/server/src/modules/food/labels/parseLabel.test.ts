@@ -149,11 +149,22 @@ test('energy in kJ alone is converted, and a juice has only carbohydrate', () =>
 
 test.each([
   ['Per 100 g: 58 kcal, fat 32 g, carbs 4.7 g, protein 2.9 g', MILK, ['fat']],
-  ['Per 100 g: 58 kcal, protein, fat 3.2 g, carbs 4.7 g', { fat: 3.2 }, ['protein']],
+  ['Per 100 g: 58 kcal, protein, fat 3.2 g, carbs 4.7 g', { protein: 2.6 }, ['protein']],
+  ['Per 100 g: fat 3.2 g, carbs 4.7 g, protein 2.9 g', { kcal: 59 }, ['kcal']],
   ['58 kcal, fat 3.2 g, carbs 4.7 g, protein 2.9 g', MILK, ['basis']],
   [
     'Per 100 g: 98 kcal, fat 3.2 g, carbs 4.7 g, protein 2.9 g',
     { kcal: 98 },
+    ['kcal', 'protein', 'carbs', 'fat'],
+  ],
+  [
+    'Per 100 g: Energy (kcal) 489, Fat (g) 199, Carbs (g) 70.5, Protein (g) 6.8',
+    { fat: 19.9 },
+    ['fat'],
+  ],
+  [
+    'Per 100 g: 102 kcal, fat 0 g, carbs 20 g, protein 1 g',
+    { kcal: 102, carbs: 20 },
     ['kcal', 'protein', 'carbs', 'fat'],
   ],
 ])('"%s" has doubtful fields', (text, amounts, doubtfulFields) => {
@@ -189,6 +200,12 @@ test.each([
   ['21 kcal, carbs 5 g. Negligible amounts of fat and protein. 500 ml', { fat: 0, protein: 0 }],
 ])('the trace amounts in "%s" are read', (text, amounts) => {
   expect(parseRows(['Per 100 ml', text])).toMatchObject({ amounts, doubtfulFields: [] });
+});
+
+test('polyols explain a low energy', () => {
+  expect(
+    parseRows(['Per 100 g: 165 kcal, fat 0.3 g, carbs 67 g, of which polyols 67 g, protein 0.2 g']),
+  ).toMatchObject({ amounts: { carbs: 67 }, doubtfulFields: [] });
 });
 
 test('zeros read as letters are restored', () => {

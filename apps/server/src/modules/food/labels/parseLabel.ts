@@ -1,6 +1,7 @@
 import { computeMacroEnergy } from '@tarelka/core/food/labels/energyCheck';
 import { NUTRIENT_KEYS, type NutrientKey } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { MACRO_KEYS } from '@tarelka/core/food/nutrition/nutrients';
+import { roundTo } from '@tarelka/core/platform/common/numbers';
 import type { TextLine } from '../../platform/ocr/textLine';
 import { findMinimum } from './findMinimum';
 import { canHoldMacros, findBasis, type SiblingColumn } from './labelBasis';
@@ -60,12 +61,21 @@ function findSibling(
   return findMinimum(siblings, (sibling) => sibling.values.cost);
 }
 
-/** A label may omit the macronutrients that the food lacks; the others then explain its energy. */
-function fillOmittedMacros({ amounts }: ResolvedValues): ResolvedValues['amounts'] {
+/**
+ * Completes the figures from the energy balance. A label may omit the macronutrients that the food
+ * lacks, and glare may hide any one figure.
+ */
+function fillMissingAmounts({ amounts }: ResolvedValues): ResolvedValues['amounts'] {
+  const [missingKey, ...otherMissingKeys] = REQUIRED_KEYS.filter((key) => !(key in amounts));
   const { kcal = NaN } = amounts;
-  return Math.abs(kcal - computeMacroEnergy(amounts)) <= Math.max(MAX_UNEXPLAINED_KCAL, 0.01 * kcal)
-    ? { protein: 0, carbs: 0, fat: 0, ...amounts }
-    : amounts;
+  const macroKcal = computeMacroEnergy(amounts);
+  if (Math.abs(kcal - macroKcal) <= Math.max(MAX_UNEXPLAINED_KCAL, 0.01 * kcal))
+    return { protein: 0, carbs: 0, fat: 0, ...amounts };
+  if (!missingKey || otherMissingKeys.length > 0 || macroKcal > kcal) return amounts;
+  if (missingKey === 'kcal') return { ...amounts, kcal: Math.round(macroKcal) };
+  const grams = (kcal - macroKcal) / computeMacroEnergy({ [missingKey]: 1 });
+  const hasDecimals = MACRO_KEYS.some((key) => !Number.isInteger(amounts[key] ?? 0));
+  return { ...amounts, [missingKey]: roundTo(grams, Number(hasDecimals)) };
 }
 
 /** Juices and oils name one macronutrient. Any other omission may be a row that OCR missed. */
@@ -73,7 +83,7 @@ function listMissingKeys(values: ResolvedValues, tokens: readonly Token[]): Nutr
   const namedKeys = MACRO_KEYS.filter((key) =>
     tokens.some((token) => isTermToken(token) && token.term === key),
   );
-  const amounts = namedKeys.length === 1 ? fillOmittedMacros(values) : values.amounts;
+  const amounts = namedKeys.length === 1 ? fillMissingAmounts(values) : values.amounts;
   return REQUIRED_KEYS.filter((key) => amounts[key] === undefined);
 }
 
@@ -97,7 +107,7 @@ function createParsedLabel(
 ): ParsedLabel {
   const sibling = findSibling(values, candidates);
   const { cost: basisCost, servingText, ...basis } = findBasis(values, sibling, tokens);
-  const amounts = fillOmittedMacros(values);
+  const amounts = fillMissingAmounts(values);
   const isPerServing = basis.basis === 'perServing';
   const doubtfulFields = new Set([
     ...basis.doubtfulFields,

@@ -1,17 +1,16 @@
 import type { LabelReading } from '@tarelka/core/food/labels/endpoints';
 import type { Language } from '@tarelka/core/platform/common/language';
 import { readCurvedLines } from '../../platform/ocr/curvedLines';
-import { mergeReadings } from '../../platform/ocr/homoglyphs';
 import {
   readTextPage,
   recognizeLine,
   type CroppedLine,
   type TextPage,
 } from '../../platform/ocr/paddleOcr';
-import { runWithTesseract } from '../../platform/ocr/tesseractOcr';
 import type { TextLine } from '../../platform/ocr/textLine';
 import { extractLabelRegion } from './labelRegion';
 import { parseLabel } from './parseLabel';
+import { readCyrillic } from './readCyrillic';
 import { REQUIRED_KEYS } from './resolveValues';
 import { listDifferences, selectReading, type RatedReading } from './selectReading';
 
@@ -21,24 +20,6 @@ const REGION_WIDTH_FACTORS = [1.4, 2.2];
 const AGREEMENT_GAIN = 0.65;
 /** Further transcripts are unlikely to change a reading on which this many agree. */
 const SUFFICIENT_AGREEMENT_COUNT = 3;
-
-function readCyrillic(lines: readonly CroppedLine[]): Promise<TextLine[][]> {
-  return runWithTesseract('ru', async (readLine) => {
-    const [mergedLines, cyrillicLines]: [TextLine[], TextLine[]] = [[], []];
-    for (const line of lines) {
-      const isNumeric = /^[\d.,% ]+[gr]?$/.test(line.text);
-      const cyrillicLine = isNumeric ? line : await readLine(line);
-      const confidence = Math.max(line.confidence, cyrillicLine.confidence);
-      mergedLines.push({
-        ...line,
-        confidence,
-        text: mergeReadings(cyrillicLine.text, line.text) || line.text,
-      });
-      cyrillicLines.push(cyrillicLine);
-    }
-    return [mergedLines, cyrillicLines];
-  });
-}
 
 /** Reads the lines with one of `texts` again, stretched, which exposes most misread digits. */
 async function verifyLines(

@@ -165,7 +165,7 @@ export function listAlignedColumns(layout: LabelLayout): AlignedColumn[] {
     });
     const bestScore = Math.max(...alignments.map(({ score }) => score));
     return alignments.map(({ matches, score }) => ({
-      cost: Math.min(2, (bestScore - score) / 2),
+      cost: Math.min(3, (bestScore - score) / 2),
       cells: column.map((cell) => ({
         numbers: cell.numbers,
         name: matches.find((match) => match.cell === cell)?.name,
