@@ -1,3 +1,4 @@
+import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ interface LabelPhotoCardProps {
 
 /** The label photo with the state of its reading, or the button that takes one. */
 export function LabelPhotoCard({ scan, onOpenCamera }: LabelPhotoCardProps): ReactElement {
-  const { t } = useTranslation(['barcode', 'common']);
+  const { t } = useTranslation(['barcode', 'addFood', 'common']);
   const { colors } = useTheme();
   const [isEnlarged, setIsEnlarged] = useState(false);
   if (!scan.photo)
@@ -31,7 +32,15 @@ export function LabelPhotoCard({ scan, onOpenCamera }: LabelPhotoCardProps): Rea
       />
     );
   const { mediaId, status } = scan.photo;
-  const hasDoubtfulField = Object.keys(scan.doubtfulTexts).length > 0;
+  const { doubtfulTexts } = scan;
+  const doubtfulNames = [
+    'basis' in doubtfulTexts && t('label.basis'),
+    'servingSize' in doubtfulTexts && t('addFood:customFood.servingSize'),
+    ...NUTRIENT_KEYS.map((key) => key in doubtfulTexts && t(`common:nutrients.${key}`)),
+  ]
+    .filter(Boolean)
+    .join(', ')
+    .toLowerCase();
 
   return (
     <Column gap="sm">
@@ -64,8 +73,8 @@ export function LabelPhotoCard({ scan, onOpenCamera }: LabelPhotoCardProps): Rea
         )}
         {status === 'read' && (
           <Notice
-            tone={hasDoubtfulField ? 'warning' : 'success'}
-            message={t(hasDoubtfulField ? 'label.doubtful' : 'label.read')}
+            tone={doubtfulNames ? 'warning' : 'success'}
+            message={doubtfulNames ? `${t('label.doubtful')} ${doubtfulNames}.` : t('label.read')}
           />
         )}
         {status === 'unreadable' && <Notice tone="warning" message={t('label.unreadable')} />}

@@ -43,7 +43,7 @@ export function AmountSheet(props: AmountSheetProps): ReactElement {
   return (
     <Sheet title={props.title} onClose={props.onClose}>
       {food && <FoodWarnings food={food} />}
-      <AmountFields input={input} food={props.food} onSubmit={confirm.run} />
+      <AmountFields input={input} food={food} onSubmit={confirm.run} />
       <NutrientSummary
         hasDetails
         nutrients={input.amount && computeNutrients(props.per100g, getAmountGrams(input.amount))}

@@ -4,7 +4,7 @@ import { getProductBarcode, type Product } from '@tarelka/core/food/products/pro
 import { useCachedProduct } from '../../../stores/food/products/productCacheStore';
 import { useEndpointQuery } from '../../../stores/platform/api/serverQueries';
 
-/** Adds the allergens and warning that the stored copy of a recent or favorite product lacks. */
+/** Adds the allergens, warning and portions that the stored copy of a product lacks. */
 export function useProductDetails(food: Food | null | undefined): (Food & Partial<Product>) | null {
   const barcode = food && !('dataset' in food) ? getProductBarcode(food.id) : null;
   const { data } = useEndpointQuery(
@@ -13,5 +13,7 @@ export function useProductDetails(food: Food | null | undefined): (Food & Partia
     barcode !== null,
   );
   const cachedProduct = useCachedProduct(barcode).data;
-  return food ? { ...(data ?? cachedProduct), ...food } : null;
+  const details = data ?? cachedProduct;
+  if (!food || !details) return food ?? null;
+  return { ...details, ...food, units: food.units.length > 0 ? food.units : details.units };
 }
