@@ -1,4 +1,5 @@
 import { isValidEntryAmount } from '../foods/entryContent';
+import { scaleNutrients } from '../nutrition/nutrients';
 import { createLexicon } from './matching/lexicon';
 import { listMealParts, type MealPart } from './meal/mealParts';
 import { listMentions, scanMealWords } from './meal/mentions';
@@ -13,22 +14,20 @@ import type { TextRange } from './text/tokens';
 
 const MAX_EXCESS_PREVIEW_LENGTH = 100;
 
-function applyEatenShare(
-  parts: readonly MealPart[],
-  { statement, share, isCertain }: EatenShare,
-): MealPart[] {
-  const lastPart = parts.findLast(({ item, start }) => item && start < statement.end);
-  const hasOneDish = lastPart?.dishIndex === 0;
-  return parts.map((part) => {
-    const { item, dishIndex } = part;
-    if (!item || dishIndex !== lastPart?.dishIndex) return part;
-    const amount = { ...item.amount, quantity: item.amount.quantity * share };
-    const needsReview = item.needsReview || !isCertain || !hasOneDish;
-    return {
-      ...part,
-      item: { ...item, needsReview, amount: isValidEntryAmount(amount) ? amount : item.amount },
-    };
-  });
+/** Scales the last dish before the end of the statement. */
+function applyEatenShare(parts: MealPart[], { statement, share, isCertain }: EatenShare): void {
+  const last = parts.findLast(
+    (part) => (part.item ?? part.quickItem) && part.start < statement.end,
+  );
+  const dish = parts.filter((part) => part === last || part.dishIndex === (last?.dishIndex ?? -1));
+  for (const { item, quickItem, dishIndex } of dish) {
+    const phrase = item ?? quickItem;
+    // After several dishes, the share may be of them all.
+    if (phrase) phrase.needsReview ||= (!isCertain && (!quickItem || share < 1)) || !!dishIndex;
+    if (quickItem) quickItem.nutrients = scaleNutrients(quickItem.nutrients, share);
+    const amount = item && { ...item.amount, quantity: item.amount.quantity * share };
+    if (amount && isValidEntryAmount(amount)) item.amount = amount;
+  }
 }
 
 /** Parses an English or Russian description of a meal. Never throws. */
@@ -58,15 +57,12 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
 
   const eatenMentions = mentions.filter(({ isSkipped }) => !isSkipped);
   let parts = listMealParts(eatenMentions, source, lexicon);
-  for (const share of shares) if (share) parts = applyEatenShare(parts, share);
   for (const figure of figures) parts = applyFigures(parts, figure, source);
+  for (const share of shares) if (share) applyEatenShare(parts, share);
 
   const getText = ({ start, end }: TextRange): string => source.slice(start, end).trim();
-  const findSlot = createSlotLookup(
-    [...uneaten, ...logged].sort((first, second) => first.end - second.end),
-    parts,
-    options.today,
-  );
+  const foodStatements = statements.filter((statement) => !copies[eaten.indexOf(statement)]);
+  const findSlot = createSlotLookup(foodStatements, parts, options.today);
   const omitted = mentions
     .filter(({ relation, match, isSkipped }) => isSkipped ?? (relation === 'without' && match))
     .map(getPhraseRange)
@@ -81,10 +77,7 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
     skipped: [...uneaten, ...omitted].map(getText),
   };
   const isEmpty = Object.values(meal).every(({ length }) => length === 0);
-  const excess = text.slice(
-    MAX_PARSED_TEXT_LENGTH,
-    MAX_PARSED_TEXT_LENGTH + MAX_EXCESS_PREVIEW_LENGTH,
-  );
+  const excess = text.slice(source.length, source.length + MAX_EXCESS_PREVIEW_LENGTH);
   const unrecognized = [...(isEmpty ? [source] : meal.unrecognized), excess];
   return { ...meal, unrecognized: unrecognized.map((part) => part.trim()).filter(Boolean) };
 }

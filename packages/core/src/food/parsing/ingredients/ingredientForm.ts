@@ -1,8 +1,8 @@
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isDrink, isMeat } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
-import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
+import type { FoodMatch } from '../matching/matchFood';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import type { Word } from '../vocabulary/wordClasses';
 import { CAN_WORD, hasWord, joinWords } from './lineWords';

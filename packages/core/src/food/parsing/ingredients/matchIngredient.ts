@@ -1,8 +1,7 @@
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood } from '../foodTraits';
-import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
-import { matchFood } from '../matching/matchFood';
+import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';

@@ -2,8 +2,8 @@ import type { Food } from '../../foods/food';
 import { isCatalogFood } from '../foodTraits';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
-import type { FoodMatch } from './foodMatch';
 import type { Lexicon } from './lexicon';
+import type { FoodMatch } from './matchFood';
 
 type MatchedFood = Pick<FoodMatch, 'food' | 'head' | 'unexplainedWords'>;
 

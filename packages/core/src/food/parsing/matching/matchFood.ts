@@ -1,13 +1,23 @@
-import type { ModifierRule } from '../../catalog/vocabularyTypes';
+import type { FoodNoun, ModifierRule } from '../../catalog/vocabularyTypes';
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
+import type { MatchConfidence } from '../parserTypes';
 import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
-import type { FoodMatch } from './foodMatch';
 import type { FoodName } from './foodNames';
 import type { Lexicon } from './lexicon';
 import { findHeadWord, isCompleteMatch, matchName, type NameMatch } from './matchName';
 import { findReferenceFood } from './referenceFoods';
 import { respellWord } from './spelling';
+
+export interface FoodMatch {
+  food: Food;
+  /** The term of the matched name's head noun. */
+  head: string;
+  noun: FoodNoun;
+  confidence: MatchConfidence;
+  /** The phrase's content and variant words that the food's names lack. */
+  unexplainedWords: Word[];
+}
 
 /** Carbohydrate thresholds, in grams per 100 g. */
 const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;

@@ -131,7 +131,8 @@ function scaleTopping(main: DraftItem, item: DraftItem): void {
   const { food, noun, amount } = item;
   const isSmall =
     getAmountGrams(amount) <= MAX_TOPPING_GRAMS && !isSideFood(food) && !noun.isSideDish;
-  if (!isSmall || isProduct(food) || getAisle(main.food) === 'produce') return;
+  const isPlainFood = isCountable(main.food) && /produce|dairy/.test(getAisle(main.food));
+  if (!isSmall || isProduct(food) || isPlainFood) return;
   const factor = Math.round(2 * computePortionRatio(main)) / 2;
   scaleItem(item, clampNumber(factor, isCountable(main.food) ? 1 : 0.5, MAX_TOPPING_FACTOR));
 }

@@ -4,8 +4,8 @@ import { computeDishPer100g, ENTRY_RANGE_GRAMS } from '../../foods/entryContent'
 import type { Food, Ingredient } from '../../foods/food';
 import { buildNutrients, scaleNutrients } from '../../nutrition/nutrients';
 import { findFoodUnit, getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
-import type { FoodMatch } from '../matching/foodMatch';
 import type { Lexicon } from '../matching/lexicon';
+import type { FoodMatch } from '../matching/matchFood';
 import type { DraftItem } from './dish';
 import { getFillingAmount } from './mealAmounts';
 

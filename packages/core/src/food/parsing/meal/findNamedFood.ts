@@ -17,11 +17,7 @@ export function findNamedFood(text: string, options: ParserOptions): Food | unde
   // The "гр" of "кур гр" starts a word.
   const isUnit = ({ kind, term, wordClass }: Word): boolean =>
     kind === 'word' && wordClass === 'neutral' && findMeasureUnit(term) !== undefined;
-  const [mention, otherMention] = listMentions(words, text, lexicon);
-  return mention?.match?.confidence === 'high' &&
-    !mention.measure &&
-    !otherMention &&
-    !words.some(isUnit)
-    ? selectFoodForm(mention.match, mention.words, 'cooked', lexicon)
-    : undefined;
+  const [mention, otherMention] = words.some(isUnit) ? [] : listMentions(words, text, lexicon);
+  if (mention?.match?.confidence !== 'high' || mention.measure || otherMention) return undefined;
+  return selectFoodForm(mention.match, mention.words, 'cooked', lexicon);
 }

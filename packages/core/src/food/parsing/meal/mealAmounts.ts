@@ -11,7 +11,7 @@ import {
   isProduct,
   PIECE_KEYS,
 } from '../foodTraits';
-import type { FoodMatch } from '../matching/foodMatch';
+import type { FoodMatch } from '../matching/matchFood';
 import { findMultiplier } from '../measures/numberWords';
 import {
   describeAmount,

@@ -57,16 +57,11 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
     phrase.headWord ? phrase : splitAdjacentFoods(phrase, lexicon),
   );
   // Splitting can expose further names: "toast mac and cheese".
-  const foodPhrases = (
-    phrases.length > joinedPhrases.length ? joinDishNames(phrases, lexicon) : joinedPhrases
-  ).filter((phrase) => !isAdverbialPhrase(phrase, text, lexicon));
-  const mentions = markDroppedWords(foodPhrases, words, lexicon).map((phrase) => ({
-    ...phrase,
-    match: matchFood(
-      resolveHomonym(phrase.words, phrase.measure, lexicon),
-      lexicon,
-      phrase.headWord,
-    ),
-  }));
+  const allPhrases = phrases[joinedPhrases.length] ? joinDishNames(phrases, lexicon) : phrases;
+  const foodPhrases = allPhrases.filter((phrase) => !isAdverbialPhrase(phrase, text, lexicon));
+  const mentions = markDroppedWords(foodPhrases, words, lexicon).map((phrase) => {
+    const foodWords = resolveHomonym(phrase.words, phrase.measure, lexicon);
+    return { ...phrase, match: matchFood(foodWords, lexicon, phrase.headWord) };
+  });
   return applyMenus(resolveRestatements(mentions, words, lexicon), words, lexicon);
 }

@@ -1,35 +1,22 @@
-import { getAisle, isCatalogFood, isCondiment, isDrink } from '../foodTraits';
+import { isCatalogFood, isCondiment, isDrink } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { isExactUnit } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
-import { createBrandTerm, type Word } from '../vocabulary/wordClasses';
-import { getPhraseRange, type Mention } from './phrase';
+import type { Word } from '../vocabulary/wordClasses';
+import { getPhraseRange, hasExactMeasure, type Mention } from './phrase';
 
 function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
-  const { match, measure, words, relation } = mention;
-  if (!match || relation === 'without') return mention;
-  const brand = isCatalogFood(match.food) && match.food.product?.brand;
-  if (brand)
-    return getAisle(match.food) === 'other' && createBrandTerm(brand) !== chain.chainTerm
-      ? { ...mention, isGuess: true }
-      : mention;
-  const menuFoods = lexicon
-    .listNames(chain.chainTerm ?? '')
-    .map(({ food }) => food)
-    .filter(isCatalogFood)
-    .filter(({ product }) => product?.genericFoodId === match.food.id);
-  const food =
-    menuFoods.find(({ product }) => product?.regions.includes(lexicon.region)) ?? menuFoods[0];
+  const { match, words, relation } = mention;
+  if (!match || relation === 'without' || !isCatalogFood(match.food)) return mention;
+  const { id, product, aisle } = match.food;
+  const menuIds = [...lexicon.getFoodIds(chain.chainTerm ?? '')];
+  const menu = menuIds.map((foodId) => lexicon.catalog.getFood(foodId));
+  const foods = menu.filter((food) => food?.product?.genericFoodId === id);
+  const food = foods.find((other) => other?.product?.regions.includes(lexicon.region)) ?? foods[0];
   if (food) return { ...mention, match: { ...match, food } };
-  const isChainRecipe =
-    !isDrink(match.food) &&
-    (words.includes(chain) ||
-      (relation !== 'with' &&
-        !isCondiment(match.food) &&
-        !['produce', 'dairy'].includes(getAisle(match.food))));
-  return isChainRecipe && !isExactUnit(measure?.unit)
-    ? { ...mention, match: { ...match, confidence: 'low' } }
-    : mention;
+  const isBasic = relation === 'with' || isCondiment(match.food) || /produce|dairy/.test(aisle);
+  const isOwnRecipe = product ? aisle === 'other' : words.includes(chain) || !isBasic;
+  const isKnown = menuIds.includes(id) || isDrink(match.food) || hasExactMeasure(mention);
+  return isOwnRecipe && !isKnown ? { ...mention, isGuess: true } : mention;
 }
 
 /** Takes the foods of a sentence that names a chain from its menu; a dish that it lacks is a guess. */

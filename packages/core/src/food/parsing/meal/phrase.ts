@@ -1,4 +1,4 @@
-import type { FoodMatch } from '../matching/foodMatch';
+import type { FoodMatch } from '../matching/matchFood';
 import type { Measure } from '../measures/readMeasure';
 import { isExactUnit } from '../measureUnits';
 import { joinRanges, type TextRange } from '../text/tokens';

@@ -10,7 +10,7 @@ import {
   isProduct,
 } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { getUnitKind, isExactUnit } from '../measureUnits';
+import { findPortionSize, getUnitKind, isExactUnit } from '../measureUnits';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { findStatedSize, type Word } from '../vocabulary/wordClasses';
 import { computePortionRatio, type DraftItem } from './dish';
@@ -78,9 +78,8 @@ export function isDoubtful(item: DraftItem, lexicon: Lexicon): boolean {
 
 function canChangeNutrients({ term, wordClass }: Word, { hasTerm, isInList }: Lexicon): boolean {
   if (wordClass === 'content') return hasTerm(term) && !isInList(term, 'adverbialNoun');
-  return (
-    wordClass === 'variant' && !isInList(term, 'plainState') && !isInList(term, 'minorVariant')
-  );
+  const isModifier = wordClass === 'variant' || (wordClass === 'neutral' && findPortionSize(term));
+  return !!isModifier && !isInList(term, 'plainState') && !isInList(term, 'minorVariant');
 }
 
 /** Marks the phrase before each significant word that is in no phrase: «пицца на курином тесте». */

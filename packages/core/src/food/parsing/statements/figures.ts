@@ -34,6 +34,7 @@ const LATER_READERS = [...FIRST_READERS, ...sources.later.map(createReader)];
 const readSlashed = createReader(sources.slashed);
 const readRangeStart = createReader(sources.rangeStart);
 const readSeparator = createReader(sources.separator);
+const readEachPrefix = createReader(sources.eachPrefix);
 const readBasis = createReader(sources.basis);
 
 function parseNumber(text: string): number {
@@ -62,7 +63,7 @@ export function listFigures(source: string): Figures[] {
   const text = source.replace(/[A-ZА-ЯЁ]+/g, (letters) => letters.toLowerCase());
   const results: Figures[] = [];
   for (const { index: start } of text.matchAll(FIGURE_START)) {
-    const isEach = text.endsWith(' по ', start) || text.endsWith('s of ', start);
+    const isEach = readEachPrefix(text, start).length > 0;
     const figures: Figures = { start, end: start, values: {}, basis: isEach ? 'each' : 'total' };
     let next = start >= (results.at(-1)?.end ?? 0) && readFigure(text, start);
     if (next) results.push(figures);

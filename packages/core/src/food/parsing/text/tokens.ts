@@ -56,9 +56,6 @@ function appendWord(tokens: Token[], source: string, start: number): void {
   if (previous && WORD_PATTERNS.dietClaim.test(`${previous.text} ${word}`)) {
     tokens.length = previousIndex;
     tokens.push(createToken('label', stemWord(previous.text + word), previous.start, end));
-  } else if (word === 'пару' && previous?.text === 'на') {
-    // «На пару» means steamed, not a couple.
-    tokens[previousIndex] = createToken('word', 'паровой', previous.start, end);
   } else if (source === 'T' && previous?.kind === 'number') {
     // Recipes abbreviate a tablespoon as "T" and a teaspoon as "t".
     tokens.push(createToken('word', 'tbsp', start, end));
