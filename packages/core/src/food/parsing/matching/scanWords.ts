@@ -1,6 +1,6 @@
 import { stemWord } from '../../catalog/tokenizer';
 import { findMeasureUnit, getUnitKind } from '../measureUnits';
-import { WORD_PATTERNS } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { getTextAt, skipTerms, type Token } from '../text/tokens';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { classifyToken, isFoodWord, type Word } from '../vocabulary/wordClasses';
@@ -41,9 +41,16 @@ function classifyWithLexicon(tokens: readonly Token[], index: number, lexicon: L
   if (wordClass !== 'content') return word;
   const baseTerm = !lexicon.brandAliases.has(term) && findDiminutiveBase(term, lexicon);
   if (baseTerm) return { ...word, term: baseTerm };
-  const isProse = WORD_PATTERNS.proseEnding.test(text) || lexicon.isInList(term, 'adverbialNoun');
-  const isVerb = /^(i|we)$/.test(previousText);
-  return isVerb || (isProse && !lexicon.hasTerm(term)) ? { ...word, wordClass: 'filler' } : word;
+  const isAdverbial = lexicon.isInList(term, 'adverbialNoun');
+  // "Walking" is part of a name only in "walking taco".
+  const isNameWord =
+    (isAdverbial || text.endsWith('ing')) && !lexicon.isHead(term) && !isCyrillic(text)
+      ? [-1, 1].some((offset) =>
+          hasNameWithTerms(tokens[index + offset]?.term ?? '', term, lexicon),
+        )
+      : lexicon.hasTerm(term);
+  const isProse = (isAdverbial || WORD_PATTERNS.proseEnding.test(text)) && !isNameWord;
+  return isProse || /^(i|we)$/.test(previousText) ? { ...word, wordClass: 'filler' } : word;
 }
 
 /** Tokenizes and classifies `text`. The tokens of a fixed name get the kind `name`. */

@@ -11,6 +11,7 @@ import {
 } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { findPortionSize, getUnitKind, isExactUnit } from '../measureUnits';
+import { readConnector } from '../vocabulary/connectors';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { findStatedSize, type Word } from '../vocabulary/wordClasses';
 import { computePortionRatio, type DraftItem } from './dish';
@@ -90,7 +91,8 @@ export function markDroppedWords(
 ): Phrase[] {
   const ranges = phrases.map(getPhraseRange);
   const guessIndexes = new Set<number>();
-  for (const word of sentenceWords.filter((other) => canChangeNutrients(other, lexicon))) {
+  for (const [wordIndex, word] of sentenceWords.entries()) {
+    if (!canChangeNutrients(word, lexicon) || readConnector(sentenceWords, wordIndex)) continue;
     const index = ranges.findLastIndex(({ start }) => start <= word.start);
     if (word.start >= (ranges[index]?.end ?? 0)) guessIndexes.add(Math.max(index, 0));
   }
