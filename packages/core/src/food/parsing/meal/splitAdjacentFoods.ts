@@ -63,7 +63,9 @@ function isOneFood(
   if (isCyrillic(first.head)) return !first.words[1] && (isAdjective || isSameKind(second, first));
   if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
   if (words.some(isPluralWord)) return Boolean(measure?.unit) && !isDrink(second.food);
-  const isFilling = first.noun.isMeatSpecies && second.noun.isBreadDish;
+  const isFilling = first.noun.isBreadDish
+    ? second.noun.isMeatSpecies
+    : first.noun.isMeatSpecies && second.noun.isBreadDish;
   if (measure?.unit || isFilling || (measure && !isDrink(first.food) && !isDrink(second.food)))
     return true;
   const isHead =
