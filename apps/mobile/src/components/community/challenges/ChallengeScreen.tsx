@@ -16,7 +16,7 @@ import {
   useChallenge,
   useParticipants,
 } from '../../../stores/community/challenges/challengeStore';
-import { useCommunityOverview } from '../../../stores/community/feed/overviewStore';
+import { useIsSuspended } from '../../../stores/community/feed/overviewStore';
 import { useMetricValues } from '../../../stores/health/metrics/metricStore';
 import { useCalendarDate } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
@@ -82,7 +82,7 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
   const isEnded = getChallengePhase(challenge, useCalendarDate()) === 'ended';
   const joining = useAction(() => setParticipation(id, true));
   const { runAfterTerms, termsSheet } = useTermsGate();
-  const isSuspended = useCommunityOverview().data?.isSuspended;
+  const isSuspended = useIsSuspended();
   // Other participants see the name, unless the user is suspended.
   const needsName = useAccount().data?.name === '' && !isSuspended;
 
@@ -108,20 +108,20 @@ function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement 
         )
       }
       footer={
-        progress === null ? (
-          !isEnded && (
-            <Button
-              label={t('join')}
-              isBusy={joining.isPending}
-              onPress={() => (needsName ? runAfterTerms(joining.run) : joining.run())}
-            />
-          )
-        ) : (
-          <Button
-            label={t('postProgress')}
-            onPress={() => router.push(`/community/new-post?challengeId=${id}`)}
-          />
-        )
+        progress === null
+          ? !isEnded && (
+              <Button
+                label={t('join')}
+                isBusy={joining.isPending}
+                onPress={() => (needsName ? runAfterTerms(joining.run) : joining.run())}
+              />
+            )
+          : !isSuspended && (
+              <Button
+                label={t('postProgress')}
+                onPress={() => router.push(`/community/new-post?challengeId=${id}`)}
+              />
+            )
       }
     >
       <PagedList

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useContestRefresh } from '../../../hooks/community/contests/useContestRefresh';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useContest, useContestEntries } from '../../../stores/community/contests/contestStore';
+import { useIsSuspended } from '../../../stores/community/feed/overviewStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ListGroup, ListRow } from '../../ui/List';
@@ -55,6 +56,8 @@ function ContestDetail({ contest }: { contest: Contest }): ReactElement {
   const { t } = useTranslation('contests');
   const isBattle = contest.kind === 'battle';
   const isAcceptingEntries = contest.phase === 'open' && !isContestFull(contest);
+  const isEnded = contest.phase === 'judging' || contest.phase === 'decided';
+  const isSuspended = useIsSuspended();
   useContestRefresh(contest);
   return (
     <Screen
@@ -62,6 +65,7 @@ function ContestDetail({ contest }: { contest: Contest }): ReactElement {
       isScrollable={false}
       footer={
         isAcceptingEntries &&
+        !isSuspended &&
         !contest.ownEntryId && (
           <Button
             label={t('enter')}
@@ -81,7 +85,7 @@ function ContestDetail({ contest }: { contest: Contest }): ReactElement {
             <ListHeading title={t(isBattle ? 'headToHead' : 'entries')} />
           </>
         }
-        emptyState={<ListNote message={t('noEntries')} />}
+        emptyState={<ListNote message={t(isEnded ? 'noRemainingEntries' : 'noEntries')} />}
       >
         {(entry, index) => (
           <>
