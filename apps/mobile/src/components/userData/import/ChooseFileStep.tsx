@@ -36,11 +36,16 @@ export function ChooseFileStep({
   onEditColumns,
 }: ChooseFileStepProps): ReactElement {
   const { t } = useTranslation('userData');
+  const hasUnknownColumns =
+    error instanceof UnassignedColumnsError && error.code === 'data_file_unrecognized';
   return (
     <ScreenBody
       footer={
         <>
-          {error !== undefined && <Notice tone="error" message={translateError(error)} />}
+          {hasUnknownColumns && <Notice tone="warning" message={t('columns.unknown')} />}
+          {error !== undefined && !hasUnknownColumns && (
+            <Notice tone="error" message={translateError(error)} />
+          )}
           {error instanceof UnassignedColumnsError && (
             <Button
               variant="secondary"

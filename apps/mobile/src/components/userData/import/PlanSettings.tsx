@@ -53,7 +53,7 @@ export function PlanSettings({
           subtitle={listRelevantColumns(table.columnIndexes)
             .filter((column) => column in table.columnIndexes)
             .map((column) => t(`columns.names.${column}`))
-            .join(' · ')}
+            .join('\u00a0· ')}
           onPress={() => onEditColumns(table)}
         />
       ))}

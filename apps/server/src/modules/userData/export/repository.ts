@@ -17,6 +17,10 @@ const EXPORT_QUERIES = {
   messageReactions: 'select message_id, reaction_id from message_reactions where user_id = $1',
   blockedUsers: 'select blocked_id, created_at from user_blocks where user_id = $1',
   reports: 'select created_at, target_type, reason, note from reports where reporter_id = $1',
+  moderationNotices: `select created_at, kind, notice ->> 'targetType' as target_type, notice ->> 'reason' as reason
+    from notifications where user_id = $1 and notice is not null order by position`,
+  productSubmissions:
+    'select created_at, barcode, kind, status, label, note from product_submissions where user_id = $1 order by position',
   challenges: `select c.title, p.created_at as joined_at, p.daily_values, p.progress, p.is_completed
     from challenge_participants p join challenges c on c.id = p.challenge_id where p.user_id = $1`,
   contestEntries: 'select contest_id, post_id, created_at from contest_entries where user_id = $1',

@@ -3,7 +3,7 @@ import { COLUMN_PATTERNS, type ColumnUnit } from './headers';
 import { findPortionColumns } from './portionColumns';
 import { isExerciseLabel, isMealLabel, isWeightMetric } from './rowLabels';
 import { findColumn, type ColumnIndexes, type SampledColumn } from './sampledColumns';
-import { detectTableSubject, type TableSubject } from './tableSubject';
+import { detectTableSubject, followsUnknownLabel, type TableSubject } from './tableSubject';
 
 const BODY_WEIGHT =
   /^((weight & |what is )?(body|scale|morning|am|my|your|current) ?(weight|mass)( today)?|weight (morning|am|today)|weigh( in)?|bw|(вес|масса) (тела|утро|утром|с утра|натощак|сегодня)|(мой|ваш|утренний|текущий) вес|взвешивание)$/;
@@ -13,10 +13,6 @@ const EATEN_ENERGY =
   /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|съел[аи]?|потреблено|потребление|приход)( калорий)?)$/;
 const ANY_ENERGY =
   /^(calories?|(no|number) of|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
-const PERSON_HEADER =
-  /^((user|member|profile|person)( ?name)?|family members?|who|пользователь|имя|кто)$/;
-const CONTEXT_HEADER =
-  /^$|day|week|zone|note|comment|mood|phase|source|device|день|недел|заметк|коммент|примечан|самочувств/;
 const BODY_WEIGHT_UNITS = ['kg', 'st', 'lb', null] as const;
 /** No portion weighs this many kilograms or pounds. */
 const MIN_BODY_WEIGHT = 20;
@@ -37,6 +33,9 @@ function findLabeledColumns(columns: Columns): ColumnIndexes {
     if (!NUTRIENT_KEYS.some((key) => key === name)) units.push('oz');
     for (const pattern of patterns) indexes[name] ??= findColumn(columns, pattern, units);
   }
+  // A `Food` column of numbers is the energy eaten.
+  const { label, cells = [] } = columns[indexes.name ?? -1] ?? {};
+  if (label === 'food' && /^[\d,. ]+$/.test(cells.join(''))) delete indexes.name;
   return indexes;
 }
 
@@ -69,27 +68,6 @@ function isPortionWeight(
     ? weightColumn.unit !== 'st' &&
         !weightColumn.cells.some((cell) => parseFloat(cell) >= MIN_BODY_WEIGHT)
     : foodColumn.index < weight;
-}
-
-/** A column of text with an unknown header, such as `Machine`, says what the value after it measures. */
-function followsUnknownLabel(columns: Columns, indexes: ColumnIndexes, valueIndex = 0): boolean {
-  if (indexes.name !== undefined) return false;
-  const knownIndexes = Object.values(indexes);
-  return columns
-    .slice((indexes.date ?? indexes.time ?? valueIndex) + 1, valueIndex)
-    .some(
-      ({ index, label, cells }) =>
-        !knownIndexes.includes(index) &&
-        !CONTEXT_HEADER.test(label) &&
-        !PERSON_HEADER.test(label) &&
-        cells.some((cell) => /^\p{L}.{3}/u.test(cell)),
-    );
-}
-
-export function hasSeveralPeople(columns: Columns): boolean {
-  return columns.some(
-    ({ label, cells }) => PERSON_HEADER.test(label) && new Set(cells.filter(Boolean)).size > 1,
-  );
 }
 
 /** A table of measurements has one row for each, with its name and its value. */

@@ -176,7 +176,9 @@ export function convertEntryRow(
   const { cells, rowNumber } = row;
   const date = readRowDate(row, format);
   // MyFitnessPal's users name their own meals, and it exports exercise separately.
-  if (table.source !== 'myfitnesspal' && [cells.meal ?? '', cells.name ?? ''].some(isExerciseLabel))
+  if (table.source !== 'myfitnesspal' && isExerciseLabel(cells.meal ?? ''))
+    throw new RowRejection('exercise');
+  if (table.source === 'csv' && isExerciseLabel(cells.name ?? ''))
     throw new RowRejection('exercise');
   if (table.columnIndexes.name !== undefined && cells.name === undefined)
     throw new RowRejection('missingValue');

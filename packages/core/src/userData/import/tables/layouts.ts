@@ -3,7 +3,7 @@ import { ImportError, type NamedFile } from '../importTypes';
 import { detectSetLayout } from '../workouts/setColumns';
 import { findColumnBlocks, type ColumnBlock } from './columnBlocks';
 import { isDateCell, isDateText } from './dateCells';
-import { detectColumns, hasSeveralPeople } from './detectColumns';
+import { detectColumns } from './detectColumns';
 import { findHeaderRow, MAX_HEADER_LINE_COUNT, splitLine, type HeaderRow } from './headerRow';
 import type { ColumnName, ColumnUnit, NutrientBasis } from './headers';
 import { findPreset, type TablePreset } from './presets';
@@ -14,6 +14,7 @@ import {
   type ColumnIndexes,
   type SampledColumn,
 } from './sampledColumns';
+import { hasSeveralPeople } from './tableSubject';
 
 export const EDITABLE_COLUMNS = [
   'date',

@@ -15,6 +15,10 @@ const ACTIVITY_HEADER =
   /^(exercise|workout|activity|sport|type$|упражнени|трениров|активност|тип$)|\b(duration|distance|steps?|minutes|mins?|pace|speed|miles|km|met(er|re)s|strokes?|watts|cadence|laps|elevation|heart rate|hr|bpm)\b|(^| )(длительност|продолжительност|дистанци|расстояни|шаг|пульс|скорость|(км|мин|минуты|темп|спорта)$)/;
 const ACTIVITY_NAME =
   /\b(run|running|ride|cycling|walk|walking|swim|swimming|hike|yoga|treadmill|elliptical)$|^(бег|ходьба|плавание|велосипед|йога|эллипс)$/i;
+const PERSON_HEADER =
+  /^((user|member|profile|person)( ?name)?|family members?|who|пользователь|имя|кто)$/;
+const CONTEXT_HEADER =
+  /^$|day|week|zone|note|comment|mood|phase|source|device|день|недел|заметк|коммент|примечан|самочувств/;
 const ACTIVITY_FILE_NAME = /exercise|workout|activit|burn|трениров|активност|расход/i;
 const STRENGTH_FILE_NAME = /exercise|workout|lift|bench|squat|трениров|(^|[^а-я])жим|присед/i;
 
@@ -59,4 +63,29 @@ export function detectTableSubject(
       ACTIVITY_FILE_NAME.test(fileName) ||
       (weight === undefined && cells.some((cell) => ACTIVITY_NAME.test(cell))));
   return { isFood, isBodyComposition, isStrength, isActivity };
+}
+
+/** A column of text with an unknown header, such as `Machine`, says what the value after it measures. */
+export function followsUnknownLabel(
+  columns: readonly SampledColumn[],
+  indexes: ColumnIndexes,
+  valueIndex = 0,
+): boolean {
+  if (indexes.name !== undefined) return false;
+  const knownIndexes = Object.values(indexes);
+  return columns
+    .slice((indexes.date ?? indexes.time ?? valueIndex) + 1, valueIndex)
+    .some(
+      ({ index, label, cells }) =>
+        !knownIndexes.includes(index) &&
+        !CONTEXT_HEADER.test(label) &&
+        !PERSON_HEADER.test(label) &&
+        cells.some((cell) => /^\p{L}.{3}/u.test(cell) && !FLAG_OR_NUMBER.test(cell)),
+    );
+}
+
+export function hasSeveralPeople(columns: readonly SampledColumn[]): boolean {
+  return columns.some(
+    ({ label, cells }) => PERSON_HEADER.test(label) && new Set(cells.filter(Boolean)).size > 1,
+  );
 }
