@@ -79,6 +79,20 @@ export const selectJoinedGroup = prepareRowQuery<Group & { inviteCode: string; v
   where g.id = $2 and ${IS_MEMBER}`,
 );
 
+/** Like `selectJoinedGroup`, without the cost of counting the members. */
+export const selectJoinedGroupId = prepareRowQuery<{ id: string }>(
+  'group',
+  `select g.id ${GROUP_SOURCE} where g.id = $2 and ${IS_MEMBER}`,
+);
+
+/** Advances the read position of user `$1` in group `$2` to `$3`, at most to the latest message. */
+export const advanceReadPosition = prepareRowQuery(
+  'group',
+  `update group_members set read_position = greatest(read_position,
+    least($3, (select coalesce(max(position), 0) from group_messages where group_id = $2)))
+  where user_id = $1 and group_id = $2 returning true`,
+);
+
 export const selectJoinedGroups = prepareQuery<JoinedGroup>(`
   select ${GROUP_FIELDS}, ${UNREAD_COUNT_SQL} as "unreadCount", to_json(latest) as "lastMessage"
   ${GROUP_SOURCE}

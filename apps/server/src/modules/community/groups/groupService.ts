@@ -219,21 +219,6 @@ export async function leaveAllGroups(transaction: Transaction, userId: string): 
   for (const { groupId } of memberships) await deleteMembership(transaction, groupId, userId);
 }
 
-export async function markMessagesRead(
-  database: Database,
-  userId: string,
-  groupId: string,
-  position: number,
-): Promise<void> {
-  const { rowCount } = await database
-    .update(groupMembers)
-    .set({
-      readPosition: sql`greatest(${groupMembers.readPosition}, least(${position}, ${selectLatestPosition(groupId)}))`,
-    })
-    .where(matchMember(groupId, userId));
-  if (rowCount === 0) throw createNotFoundError('group');
-}
-
 export const groupDeletionEntry: JournalEntryType<{ groupId: string }> = {
   name: 'groupDeletion',
   replayEntry: (transaction, _context, { groupId }) => deleteGroup(transaction, groupId),

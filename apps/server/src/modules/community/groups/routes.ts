@@ -4,11 +4,13 @@ import type { FastifyInstance } from 'fastify';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { registerWriteEndpoint } from '../feed/operation';
 import {
+  advanceReadPosition,
   searchPublicGroups,
   selectGroup,
   selectGroupMembers,
   selectInvitedGroup,
   selectJoinedGroup,
+  selectJoinedGroupId,
   selectJoinedGroups,
 } from './groupRepository';
 import {
@@ -17,7 +19,6 @@ import {
   getInviteCode,
   joinGroup,
   leaveGroup,
-  markMessagesRead,
   resetInviteCode,
   updateGroup,
 } from './groupService';
@@ -86,7 +87,7 @@ export function registerMessageRoutes(server: FastifyInstance): void {
     server,
     endpoints.listMessageChangesEndpoint,
     async ({ user, params, query }) => {
-      const { id } = await selectJoinedGroup(database, [user.id, params.id]);
+      const { id } = await selectJoinedGroupId(database, [user.id, params.id]);
       return listMessageChanges(database, user.id, id, query.since);
     },
   );
@@ -94,7 +95,7 @@ export function registerMessageRoutes(server: FastifyInstance): void {
     sendMessage(operation, params.id, body),
   );
   registerEndpoint(server, endpoints.markMessagesReadEndpoint, async ({ user, params, body }) => {
-    await markMessagesRead(database, user.id, params.id, body.position);
+    await advanceReadPosition(database, [user.id, params.id, body.position]);
     return {};
   });
   registerWriteEndpoint(
