@@ -45,7 +45,7 @@ export const settingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(8),
   STATEMENT_TIMEOUT_MS: z.coerce.number().int().min(0).max(3_600_000).default(15_000),
   JOB_CONCURRENCY: z.coerce.number().int().min(0).default(2),
   MIN_CLIENT_VERSION: z.coerce.number().int().min(1).max(SYNC_VERSION).default(1),

@@ -5,13 +5,12 @@ import { resolveServerPath } from '@tarelka/server/paths';
 import type { Environment } from '@tarelka/server/settings';
 import manifest from '../../../package.json' with { type: 'json' };
 
-const PRODUCTION_FLAGS = manifest.scripts.start.match(/--(?!env-file)\S+/g) ?? [];
-const ENTRY_ARGUMENTS = {
-  source: ['--import', 'tsx', resolveServerPath('src/main.ts')],
-  /** Equals `npm start`, and requires `npm run build`. */
-  bundle: [...PRODUCTION_FLAGS, resolveServerPath('dist/main.js')],
-  baseline: ['--import', 'tsx', fileURLToPath(new URL('./baselineServer.ts', import.meta.url))],
-};
+const ENTRY_COMMANDS = {
+  source: [process.execPath, '--import', 'tsx', resolveServerPath('src/main.ts')],
+  /** `npm start` without the `.env` file; requires `npm run build`. */
+  bundle: ['sh', '-c', manifest.scripts.start.replace(/--env-file\S+/, '')],
+  baseline: [process.execPath, '--import', 'tsx', fileURLToPath(new URL('./baselineServer.ts', import.meta.url))],
+} as const;
 
 export interface ServerProcess {
   url: string;
@@ -24,10 +23,12 @@ export interface ServerProcess {
 /** Runs the production entry point in a child process, on a free loopback port. */
 export async function startServerProcess(
   environment: Environment,
-  entry: keyof typeof ENTRY_ARGUMENTS,
+  entry: keyof typeof ENTRY_COMMANDS,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ENTRY_ARGUMENTS[entry], {
-    env: { ...environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
+  const [command, ...commandArguments] = ENTRY_COMMANDS[entry];
+  const child = spawn(command, commandArguments, {
+    cwd: resolveServerPath('../..'),
+    env: { PATH: process.env.PATH, ...environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
   });
   const exit = once(child, 'close').then(([code]) => code as number | null);
   const chunks: string[] = [];

@@ -6,7 +6,6 @@ import type {
   Attachment,
   ModelTask,
 } from '@tarelka/core/account/ai/aiService';
-import axios from 'axios';
 import { z } from 'zod';
 import {
   buildChatRequest,
@@ -141,6 +140,7 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
 
   private async postRequest(path: string, body: object): Promise<unknown> {
     const { baseUrl, apiKey, timeoutMs } = this.options;
+    const { default: axios } = await import('axios');
     try {
       const response = await axios.post<unknown>(baseUrl + path, body, {
         headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
@@ -151,7 +151,7 @@ export class ChatCompletionsAiService implements AiService<ModelTask> {
       });
       return response.data;
     } catch (error) {
-      throw convertRequestError(error, apiKey);
+      throw axios.isAxiosError(error) ? convertRequestError(error, apiKey) : error;
     }
   }
 }

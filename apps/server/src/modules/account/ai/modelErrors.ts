@@ -1,6 +1,6 @@
 import { ApiError } from '@tarelka/core/platform/api/errors';
 import { SECOND_MS } from '@tarelka/core/platform/common/clock';
-import { isAxiosError } from 'axios';
+import type { AxiosError } from 'axios';
 
 const DEFAULT_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
@@ -25,8 +25,7 @@ export class ModelError extends ApiError {
 }
 
 /** Converts an Axios error, with `apiKey` removed from the body of its response. */
-export function convertRequestError(error: unknown, apiKey?: string): unknown {
-  if (!isAxiosError(error)) return error;
+export function convertRequestError(error: AxiosError, apiKey?: string): ModelError {
   if (!error.response) {
     const cause = error.code === 'ERR_CANCELED' ? 'AI_TIMEOUT_MS elapsed' : error.code;
     return new ModelError('ai_unavailable', `model server sent no response (${cause})`, 0);

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@tarelka/core/platform/common/clock';
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import { useAgent } from 'request-filtering-agent';
 import { createImportError } from './importErrors';
 import { parseWebUrl } from './webUrl';
@@ -35,6 +35,7 @@ async function sendRequest(
   allowPrivateIPAddress: boolean,
   signal: AbortSignal,
 ): Promise<AxiosResponse<Buffer>> {
+  const { default: axios } = await import('axios');
   // The agent checks the address that the socket connects to, so DNS rebinding cannot bypass it.
   const agent = useAgent(url.href, { allowPrivateIPAddress });
   try {

@@ -44,6 +44,7 @@ const largeImageQueue = new FairQueue(1);
 async function convertToJpeg(source: Uint8Array, ownerId: string): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
+  sharp.concurrency(1);
   const image = sharp(source, {
     limitInputPixels: MAX_IMAGE_PIXEL_COUNT,
     autoOrient: true,
