@@ -9,7 +9,12 @@ const ENTRY_COMMANDS = {
   source: [process.execPath, '--import', 'tsx', resolveServerPath('src/main.ts')],
   /** `npm start` without the `.env` file; requires `npm run build`. */
   bundle: ['sh', '-c', manifest.scripts.start.replace(/--env-file\S+/, '')],
-  baseline: [process.execPath, '--import', 'tsx', fileURLToPath(new URL('./baselineServer.ts', import.meta.url))],
+  baseline: [
+    process.execPath,
+    '--import',
+    'tsx',
+    fileURLToPath(new URL('./baselineServer.ts', import.meta.url)),
+  ],
 } as const;
 
 export interface ServerProcess {
@@ -28,7 +33,13 @@ export async function startServerProcess(
   const [command, ...commandArguments] = ENTRY_COMMANDS[entry];
   const child = spawn(command, commandArguments, {
     cwd: resolveServerPath('../..'),
-    env: { PATH: process.env.PATH, ...environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
+    env: {
+      PATH: process.env.PATH,
+      ...environment,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+    },
   });
   const exit = once(child, 'close').then(([code]) => code as number | null);
   const chunks: string[] = [];

@@ -22,7 +22,8 @@ export function createEpochReader({ database, clock }: ServerContext): () => Pro
     if (clock.getTime() >= cache.expiresAtMs) {
       const [row] = await selectEpoch(database, []);
       // A standby keeps its connections when it is promoted, so no later event would reveal the change.
-      if (!row) throw new ApiError(503, 'server_unavailable', 'database is a standby or in recovery');
+      if (!row)
+        throw new ApiError(503, 'server_unavailable', 'database is a standby or in recovery');
       cache = { epoch: row.epoch, expiresAtMs: clock.getTime() + EPOCH_CACHE_MS };
     }
     return cache.epoch;
