@@ -46,6 +46,8 @@ export const LONG_LIFE_FOOD_IDS = [
 /** Purchases that nobody used up or removed leave the pantry by themselves. */
 const RETENTION_DAYS = { afterUseBy: 14, afterPurchase: 90 };
 const MIN_STOCK_GRAMS = 1;
+/** A cook adds a rest below this share of the recipe's amount to the pot. */
+const MIN_REST_SHARE = 0.1;
 
 function estimateUseByDate(product: Product, food: CatalogFood, date: LocalDate): LocalDate | null {
   const dayCount = SHELF_LIFE_DAYS[getProductAisle(product, food)];
@@ -121,13 +123,13 @@ export function measureStock(
 }
 
 /** Takes `grams` from `items` in their order. Returns the changed ones; 0 g means used up. */
-export function subtractGrams(items: readonly PantryItem[], grams: number): PantryItem[] {
+export function subtractGrams(items: readonly PantryItem[], grams: number, minRestGrams = 0): PantryItem[] {
   let missingGrams = grams;
   return items.flatMap((item) => {
     if (item.grams === null || missingGrams <= 0) return [];
     const remainingGrams = roundTo(item.grams - missingGrams, 1);
     missingGrams -= item.grams;
-    return { ...item, grams: remainingGrams < MIN_STOCK_GRAMS ? 0 : remainingGrams };
+    return { ...item, grams: remainingGrams < Math.max(MIN_STOCK_GRAMS, minRestGrams) ? 0 : remainingGrams };
   });
 }
 
@@ -150,7 +152,7 @@ export function consumeStock(
     const key = getProductKey(product);
     if (measure === 'g') gramsByKey.set(key, (gramsByKey.get(key) ?? 0) + quantity);
   }
-  return [...gramsByKey].flatMap(([key, grams]) => subtractGrams(itemsByKey.get(key) ?? [], grams));
+  return [...gramsByKey].flatMap(([key, grams]) => subtractGrams(itemsByKey.get(key) ?? [], grams, grams * MIN_REST_SHARE));
 }
 
 export interface PantryCoverage {

@@ -67,12 +67,10 @@ export function findPurchaseUnit(food: CatalogFood | undefined, grams: number): 
     return { key: 'ml', grams: food.densityGPerMl };
   const isEgg = food.aisle === 'dairy' && food.groups?.includes('egg');
   const countUnit = selectFoodUnits(food, isEgg ? ['piece'] : (COUNT_UNITS[food.aisle] ?? [])).find(
-    (unit) =>
-      food.aisle === 'produce'
-        ? isCountableProduce(unit, grams)
-        : unit.key !== 'slice' || grams <= MAX_SLICE_COUNT * unit.grams,
+    (unit) => food.aisle !== 'produce' || isCountableProduce(unit, grams),
   );
-  return countUnit ?? GRAM_UNIT;
+  const isLoaf = countUnit?.key === 'slice' && grams > MAX_SLICE_COUNT * countUnit.grams;
+  return countUnit && !isLoaf ? countUnit : GRAM_UNIT;
 }
 
 function roundUpCount(key: UnitKey, count: number): number {

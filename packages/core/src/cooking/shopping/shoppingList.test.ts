@@ -69,6 +69,7 @@ test.each([
   ['6 tbsp lemon juice', /^Lemon: 2 piece$/],
   ['2 tbsp lime juice', /^Lime: 1 piece$/],
   ['2 celery stalks', /^Celery: 2 stalk$/],
+  ['30 slices whole-wheat bread', /^Whole-wheat bread: \d+ g$/],
   ['123 g mushrooms', /: 125 g$/],
   ['5 kg potatoes', /^Potato: 5000 g$/],
   ['560 g cooked rice', /^Rice.*: 200 g$/],

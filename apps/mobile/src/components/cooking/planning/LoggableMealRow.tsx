@@ -23,7 +23,7 @@ export function LoggableMealRow({
       testID="planned-meal"
       isCompact={isCompact}
       leading={<MealCover recipe={meal.recipe} />}
-      captions={[caption, meal.isServed && t('slot.served')]}
+      captions={[meal.isServed ? t('slot.served') : caption]}
       title={formatCourse(meal)}
       subtitle={formatPortion(meal)}
       onPress={meal.hasRecipePage ? () => openPlannedRecipe(meal) : undefined}

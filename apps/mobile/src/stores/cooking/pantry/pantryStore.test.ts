@@ -186,6 +186,12 @@ test('serving logs the weighed plate, uses up stock and keeps the rest, and Undo
   expect(await records.listRecords('servedMeals')).toEqual([]);
 });
 
+test('cooking uses up the few grams by which a purchase was rounded up', async () => {
+  await addTypedStock('650 g chicken breast');
+  await servePot({ ...pot, plates: [{ eaterId: null, portion: 4 }] }, context, false);
+  expect(await listStockGrams()).toEqual([]);
+});
+
 test('serving a pot twice takes its ingredients once', async () => {
   await addTypedStock('1 kg rice');
   await servePot(pot, context, false);
