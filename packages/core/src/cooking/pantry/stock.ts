@@ -123,13 +123,20 @@ export function measureStock(
 }
 
 /** Takes `grams` from `items` in their order. Returns the changed ones; 0 g means used up. */
-export function subtractGrams(items: readonly PantryItem[], grams: number, minRestGrams = 0): PantryItem[] {
+export function subtractGrams(
+  items: readonly PantryItem[],
+  grams: number,
+  minRestGrams = 0,
+): PantryItem[] {
   let missingGrams = grams;
   return items.flatMap((item) => {
     if (item.grams === null || missingGrams <= 0) return [];
     const remainingGrams = roundTo(item.grams - missingGrams, 1);
     missingGrams -= item.grams;
-    return { ...item, grams: remainingGrams < Math.max(MIN_STOCK_GRAMS, minRestGrams) ? 0 : remainingGrams };
+    return {
+      ...item,
+      grams: remainingGrams < Math.max(MIN_STOCK_GRAMS, minRestGrams) ? 0 : remainingGrams,
+    };
   });
 }
 
@@ -152,7 +159,9 @@ export function consumeStock(
     const key = getProductKey(product);
     if (measure === 'g') gramsByKey.set(key, (gramsByKey.get(key) ?? 0) + quantity);
   }
-  return [...gramsByKey].flatMap(([key, grams]) => subtractGrams(itemsByKey.get(key) ?? [], grams, grams * MIN_REST_SHARE));
+  return [...gramsByKey].flatMap(([key, grams]) =>
+    subtractGrams(itemsByKey.get(key) ?? [], grams, grams * MIN_REST_SHARE),
+  );
 }
 
 export interface PantryCoverage {
