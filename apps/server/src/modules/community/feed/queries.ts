@@ -1,5 +1,6 @@
 import type { Member } from '@tarelka/core/community/feed/member';
 import { ApiError } from '@tarelka/core/platform/api/errors';
+import { PAGE_SIZE } from '@tarelka/core/platform/api/paging';
 import type { QueryResultRow } from 'pg';
 import type { Database } from '../../../database/connection';
 import { preparePageQuery, type PageQuery } from '../../../database/pageQuery';
@@ -9,8 +10,14 @@ import { prepareQuery } from '../../../database/preparedQuery';
 export function prepareMemberPageQuery<Fields>(
   selection: string,
   parameterCount: number,
+  order?: 'asc' | 'desc',
 ): PageQuery<Member & Fields> {
-  const selectPage = preparePageQuery<Fields & { member: Member }>(selection, parameterCount);
+  const selectPage = preparePageQuery<Fields & { member: Member }>(
+    selection,
+    parameterCount,
+    PAGE_SIZE,
+    order,
+  );
   return async (...parameters) => {
     const { items, nextCursor } = await selectPage(...parameters);
     return { items: items.map((row) => ({ ...row, ...row.member })), nextCursor };

@@ -150,6 +150,7 @@ export const selectGroupMembers = prepareMemberPageQuery<Pick<GroupMember, 'isOw
   from group_members m join groups g on g.id = m.group_id
   where g.id = $1 and not exists (select from suspensions where user_id = m.user_id)`,
   1,
+  'asc',
 );
 
 /** Precedes every write to the members or messages of group `$1`. */

@@ -107,6 +107,9 @@ test('a group passes to the next member and ends with the last', async () => {
     role: 'owner',
     memberCount: 2,
   });
+  expect(
+    await clara.callEndpoint(endpoints.listGroupMembersEndpoint, { params: group, query: {} }),
+  ).toMatchObject({ items: [{ id: boris.id, isOwner: true }, { id: clara.id }] });
   await Promise.all([boris, clara].map((user) => removeMember(user, group, user)));
   await expect(
     anna.callEndpoint(endpoints.getGroupInviteEndpoint, { params: group }),
