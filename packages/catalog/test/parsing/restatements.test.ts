@@ -15,6 +15,10 @@ testSummaries('replaces a dish by the parts that follow it', [
 
 testSummaries('keeps a food that its list only adds to', [
   ['toast (10 g butter, 20 g jam)', 'toast, butter 10 g, jam 20 g'],
+  ['toast with butter and 1 tbsp peanut butter', 'toast, butter, peanut-butter 1 tbsp'],
+  ['burger - fries and coke', 'hamburger, french-fries, cola'],
+  ['салат, оливье', 'cucumber-and-tomato-salad, olivier-salad'],
+  ['суп. 2 куска хлеба, 1 картошка', 'vegetable-soup, white-bread 2 slice, potato-boiled 1 medium'],
   ['omelet, 2 slices of toast', 'omelette, toast 2 slice'],
   ['eggs for breakfast, 2 eggs for lunch', 'egg, egg 2 piece'],
 ]);
@@ -22,6 +26,7 @@ testSummaries('keeps a food that its list only adds to', [
 testSummaries('gives a later amount or kind to its food', [
   ['творог с бананом. творога 180 г', 'tvorog 180 g, banana'],
   ['had a muffin. it was blueberry', 'blueberry-muffin 1 medium'],
+  ['2 slices from a large pizza', 'pizza 2 slice'],
   ['cheese, cheddar, 30g', 'cheddar 30 g'],
   ['salmon and rice, about 200g each', 'salmon-cooked 200 g, rice-boiled 200 g'],
   ['30 g each of cheddar and ham', 'cheddar 30 g, ham 30 g'],

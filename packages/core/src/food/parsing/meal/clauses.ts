@@ -25,8 +25,8 @@ function isMeasurePosition(measure: Measure, ownWords: Word[], segment: Measured
 /** True when `word` ends an aside or an omission: "at work", "for lunch", "instead of rice I had". */
 function isClauseEnd(word: Word, relation: Relation, lexicon: Lexicon): boolean {
   const { kind, text, term, wordClass } = word;
-  if (kind === 'name') return relation === 'aside' && wordClass === 'filler';
   const isSubject = WORD_PATTERNS.subjectOrMeal.test(text);
+  if (kind === 'name') return relation === 'aside' && wordClass === 'filler' && !isSubject;
   if (relation === 'without') return isSubject || /^(just|only|so|только)$/.test(text);
   if (relation !== 'aside' && relation !== 'medium') return false;
   const isPlace = wordClass === 'filler' && lexicon.isInList(term, 'adverbialNoun');

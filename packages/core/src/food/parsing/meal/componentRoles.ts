@@ -55,7 +55,8 @@ export function isImpliedPart(main: DraftItem, { food, noun }: DraftItem): boole
 export function isInsideDish(main: DraftItem, item: DraftItem): boolean {
   const [{ noun }, { food, match, relation }] = [main, item];
   const aisle = getAisle(food);
-  if (relation === 'madeOf' || relation === 'list' || isBreadComponent(main, item)) return true;
+  if (relation === 'madeOf' || isBreadComponent(main, item)) return true;
+  if (relation === 'list') return item.isAmountStated || !(item.noun.isSideDish || isDrink(food));
   if (relation === 'medium') return match.noun.isCookingMedium || aisle === 'condiments';
   if (!noun.isCompositeDish || (food.ingredients.length > 0 && !isCondiment(food))) return false;
   if (isDrink(main.food)) return !isCountable(food) || aisle === 'produce';

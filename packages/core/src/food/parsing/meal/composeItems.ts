@@ -57,7 +57,8 @@ function isItemizedDish(main: DraftItem, parts: DraftItem[], lexicon: Lexicon): 
   const grams = sumBy(measured, ({ amount }) => getAmountGrams(amount));
   const isBulk = grams > MIN_REPLACING_SHARE * getAmountGrams(main.amount);
   // "An omelet of 4 egg whites" has another main ingredient than the catalog's omelet.
-  if (!parts[1]) return isRecipe && isBulk && coveredCount === 0 && food.ingredients.length > 0;
+  const isOtherBase = first.relation === 'madeOf' && isBulk && coveredCount === 0;
+  if (!parts[1]) return isOtherBase && food.ingredients.length > 0;
   // "a ham sandwich on 2 slices of rye with a slice of cheese" still needs its ham.
   const terms = [match.head, ...parts.flatMap((part) => part.phrase.words.map(({ term }) => term))];
   const unlisted = phrase.words.filter((word) => isContentWord(word) && !terms.includes(word.term));

@@ -137,12 +137,8 @@ export function resolveMealAmount(
   if (length && noun.length) {
     const { inches, exponent, grams } = noun.length;
     const itemCount = quantity * (parseFloat(length.text) / inches) ** exponent;
-    return resolveAmount(
-      food,
-      grams
-        ? describeAmount(Math.round(itemCount * grams), 'g')
-        : describeWholeItems(food, roundTo(itemCount, 2), null, noun),
-    );
+    if (grams) return resolveAmount(food, describeAmount(Math.round(itemCount * grams), 'g'));
+    return resolveAmount(food, describeWholeItems(food, roundTo(itemCount, 2), null, noun));
   }
   const isWhole =
     words.some(({ text }) => WORD_PATTERNS.wholeItem.test(text)) && !/whole/i.test(food.name.en);
@@ -169,7 +165,6 @@ export function getAdditiveAmount(food: Food): Amount {
 /** Returns the amount of `food` inside one sandwich, salad or omelet. */
 export function getFillingAmount(food: Food): Amount {
   const grams = FILLING_GRAMS[isMeat(food) ? 'meat' : 'other'];
-  return getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat
-    ? food.defaultAmount
-    : createGramAmount(grams);
+  const isSmall = getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat;
+  return isSmall ? food.defaultAmount : createGramAmount(grams);
 }

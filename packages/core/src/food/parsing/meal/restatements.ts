@@ -18,13 +18,13 @@ function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon)
   const { relation, measure } = mention;
   const merged = { ...mention, relation: previous.relation };
   const noun = getOnlyNoun(previous);
-  const { isCategoryNoun, isFoodCategory } = lexicon.getNoun(noun);
+  const { isCategoryNoun, isFoodCategory, isAssembledDish } = lexicon.getNoun(noun);
   const hasSameHead = previous.match?.head === mention.match?.head;
   // "cheese, cheddar".
   const isKind =
     relation === 'comma' &&
     isCategoryNoun &&
-    !hasSameHead &&
+    !(hasSameHead || isAssembledDish) &&
     !(measure && previous.measure) &&
     lexicon
       .listNames(noun)
@@ -36,20 +36,20 @@ function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon)
   if (previous.match?.noun.isCompositeDish) return [previous, { ...mention, relation: 'madeOf' }];
   const words = [...previous.words, ...mention.words];
   const match = previous.match && matchFood(words, lexicon);
-  return [
-    match?.confidence === 'high' && isCountable(match.food) ? { ...merged, words, match } : merged,
-  ];
+  const isPart = match?.confidence === 'high' && isCountable(match.food);
+  return [isPart ? { ...merged, words, match } : merged];
 }
 
-/** True when `mention` gives the amount or kind of `earlier`: "eggs with cheese, 3 eggs". */
+/** True when `mention` gives the amount of `earlier`: "eggs with cheese, 3 eggs". */
 function isRepetition(earlier: Mention, mention: Mention): boolean {
+  const { match, measure, innerRelation, relation } = earlier;
+  if (!match || measure || innerRelation || (relation === 'with' && isDrink(match.food)))
+    return false;
+  // Peanut butter is not the butter before it, but beef tacos are the tacos.
+  const bareCount = [earlier, mention].filter(getOnlyNoun).length + Number(match.noun.isBreadDish);
+  const isListed = ['comma', 'separate', 'and'].includes(mention.relation);
   return (
-    !earlier.measure &&
-    !earlier.innerRelation &&
-    hasExplicitMeasure(mention) &&
-    ['comma', 'separate', 'and'].includes(mention.relation) &&
-    (getOnlyNoun(mention) !== '' || getOnlyNoun(earlier) !== '') &&
-    !(earlier.relation === 'with' && earlier.match && isDrink(earlier.match.food))
+    isListed && hasExplicitMeasure(mention) && (bareCount > 1 || match.food === mention.match?.food)
   );
 }
 
@@ -122,7 +122,8 @@ export function resolveRestatements(
 
     const apposition = previous && mergeAppositions(previous, mention, lexicon);
     if (apposition) results.splice(-1, 1, ...apposition);
-    else if (same && isDefinite && relation === 'without') same.isSkipped = true;
+    else if (same && isDefinite && lead.includes(' skipped ')) same.isSkipped = true;
+    else if (relation === 'without') results.push(mention);
     else if (same && (isDefinite || isExclusive || isRepetition(same, mention)))
       applyRepetition(same, mention);
     else if (dishIndex >= 0 && hasExplicitMeasure(mention) && !isExclusive)

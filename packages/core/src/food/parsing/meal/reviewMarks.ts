@@ -68,13 +68,9 @@ export function isDoubtful(item: DraftItem, lexicon: Lexicon): boolean {
     ({ kind, term, wordClass }) =>
       term === match.head || (kind !== 'name' && ['filler', 'neutral'].includes(wordClass)),
   );
-  return (
-    isGuess ||
-    phrase.isGuess === true ||
-    match.confidence !== 'high' ||
-    (isBareNoun && lexicon.getNoun(match.head).isVagueDish && isCatalogFood(match.food)) ||
-    isAmountDoubtful(item)
-  );
+  const isVague = isBareNoun && lexicon.getNoun(match.head).isVagueDish && isCatalogFood(item.food);
+  if (isGuess || phrase.isGuess || isVague) return true;
+  return match.confidence !== 'high' || isAmountDoubtful(item);
 }
 
 function canChangeNutrients({ term, wordClass }: Word, { hasTerm, isInList }: Lexicon): boolean {

@@ -41,9 +41,10 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
 function isOneFood(
   { name: first, words }: NameSpan,
   { name: second, words: [next] }: NameSpan,
-  { measure }: Phrase,
+  phrase: Phrase,
   lexicon: Lexicon,
 ): boolean {
+  const { measure } = phrase;
   // "Lactaid milk" repeats the noun of the first food's other names.
   const isOwnNoun =
     second.words.length === 1 &&
@@ -66,8 +67,9 @@ function isOneFood(
   const isFilling = first.noun.isBreadDish
     ? second.noun.isMeatSpecies
     : first.noun.isMeatSpecies && second.noun.isBreadDish;
-  if (measure?.unit || isFilling || (measure && !isDrink(first.food) && !isDrink(second.food)))
-    return true;
+  // The count of "3 beef taquitos" is not the beef's.
+  const isCounted = (measure?.quantity ?? 1) > 1 && words[0] === phrase.words[0];
+  if (measure?.unit || isFilling || (isCounted && phrase.words.some(isPluralWord))) return true;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
   return (

@@ -28,7 +28,7 @@ export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
   const groups: Word[][] = [];
   for (const word of sentenceWords) {
     if (isBoundary(word) || groups.length === 0) groups.push([]);
-    groups[groups.length - 1]?.push(word);
+    groups.at(-1)?.push(word);
   }
   let sentenceIndex = 0;
   return groups.map((words, index) => {
