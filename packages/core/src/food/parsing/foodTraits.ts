@@ -2,7 +2,7 @@ import { clampNumber } from '../../platform/common/numbers';
 import type { Aisle, CatalogFood } from '../catalog/catalogTypes';
 import type { FoodUnit, UnitKey } from '../foods/amount';
 import type { Food } from '../foods/food';
-import measures from './vocabulary/measures.json';
+import measures from './vocabulary/measures.json' with { type: 'json' };
 
 /** Units that a bare number can count, in order of preference. */
 export const PIECE_KEYS = measures.pieceKeys.split(' ') as readonly UnitKey[];

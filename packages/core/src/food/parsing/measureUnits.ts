@@ -1,8 +1,8 @@
 import { buildRecord } from '../../platform/common/collections';
 import type { UnitKey } from '../foods/amount';
 import { createTermLookup } from './text/terms';
-import measures from './vocabulary/measures.json';
-import units from './vocabulary/units.json';
+import measures from './vocabulary/measures.json' with { type: 'json' };
+import units from './vocabulary/units.json' with { type: 'json' };
 
 export interface UnitDefinition {
   /** `mass` and `volume` units are exact. The others depend on the food. */

@@ -4,7 +4,7 @@ import { findMeasureUnit } from '../measureUnits';
 import { splitWordList } from '../text/terms';
 import { skipToken, type Token } from '../text/tokens';
 import type { Word } from '../vocabulary/wordClasses';
-import vocabulary from '../vocabulary/words.json';
+import vocabulary from '../vocabulary/words.json' with { type: 'json' };
 import { isIgnoredInName } from './foodNames';
 import type { Lexicon } from './lexicon';
 

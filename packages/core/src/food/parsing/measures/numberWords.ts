@@ -1,6 +1,6 @@
 import { createTermLookup, splitWordList } from '../text/terms';
 import type { Token } from '../text/tokens';
-import measures from '../vocabulary/measures.json';
+import measures from '../vocabulary/measures.json' with { type: 'json' };
 
 export function parseFraction(text: string): number {
   const [numerator, denominator = 1] = text.normalize('NFKD').split(/[/⁄∕]/);

@@ -7,7 +7,7 @@ import {
 } from '../measureUnits';
 import { createTermLookup, createTermPredicate } from '../text/terms';
 import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens';
-import measures from '../vocabulary/measures.json';
+import measures from '../vocabulary/measures.json' with { type: 'json' };
 import { findMultiplier } from './numberWords';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
 import { readUnit, skipContainer, skipDimension } from './readUnit';

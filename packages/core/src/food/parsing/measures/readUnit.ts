@@ -1,7 +1,7 @@
 import { findMeasureUnit, type MeasureUnit } from '../measureUnits';
 import { createTermLookup, isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { getTextAt, isAttached, skipToken, type Token } from '../text/tokens';
-import measures from '../vocabulary/measures.json';
+import measures from '../vocabulary/measures.json' with { type: 'json' };
 import { readQuantity } from './quantities';
 
 const MAX_ABBREVIATION_LENGTH = 4;

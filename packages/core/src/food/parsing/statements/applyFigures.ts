@@ -16,7 +16,7 @@ import type { MealPart } from '../meal/mealParts';
 import { isExactUnit } from '../measureUnits';
 import { parseIngredientLine } from '../parseIngredientLine';
 import { joinRanges } from '../text/tokens';
-import sources from '../vocabulary/figurePatterns.json';
+import sources from '../vocabulary/figurePatterns.json' with { type: 'json' };
 import { compilePattern, type Figures } from './figures';
 
 const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };

@@ -1,7 +1,7 @@
 import { isAmbiguousDecimal } from '../../../platform/common/numbers';
 import { KILOJOULES_PER_KCAL } from '../../nutrition/conversions';
 import type { TextRange } from '../text/tokens';
-import sources from '../vocabulary/figurePatterns.json';
+import sources from '../vocabulary/figurePatterns.json' with { type: 'json' };
 
 /** In the order of «КБЖУ». */
 const FIGURE_KEYS = ['kcal', 'protein', 'fat', 'carbs'] as const;

@@ -4,7 +4,7 @@ import type { CopyRequest, MealSlot } from '../parserTypes';
 import { createTermLookup, WORD_PATTERNS } from '../text/terms';
 import { scanTokens, type TextRange } from '../text/tokens';
 import type { Word } from '../vocabulary/wordClasses';
-import vocabulary from '../vocabulary/words.json';
+import vocabulary from '../vocabulary/words.json' with { type: 'json' };
 import type { Statement } from './statements';
 
 const findMeal = createTermLookup(vocabulary.meals);

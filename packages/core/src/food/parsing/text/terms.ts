@@ -1,6 +1,6 @@
 import { buildRecord } from '../../../platform/common/collections';
 import { stemWord } from '../../catalog/tokenizer';
-import patterns from '../vocabulary/wordPatterns.json';
+import patterns from '../vocabulary/wordPatterns.json' with { type: 'json' };
 
 /** Classes of words that are told by their spelling rather than their stem. */
 export const WORD_PATTERNS = buildRecord(

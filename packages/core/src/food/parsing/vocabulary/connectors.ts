@@ -1,5 +1,5 @@
 import { getTextAt, type Token } from '../text/tokens';
-import words from './words.json';
+import words from './words.json' with { type: 'json' };
 
 /**
  * How a phrase relates to the food before it. `and` and `comma` continue the previous relation;

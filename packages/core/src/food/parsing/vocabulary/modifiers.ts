@@ -1,5 +1,5 @@
 import { createTermPredicate } from '../text/terms';
-import words from './words.json';
+import words from './words.json' with { type: 'json' };
 
 const { cookingMethods, neutralModifiers, variantModifiers } = words;
 

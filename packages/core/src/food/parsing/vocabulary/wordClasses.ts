@@ -3,7 +3,7 @@ import { createTermLookup, splitWordList, WORD_PATTERNS } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord } from './connectors';
 import { isNeutralModifier, isVariantModifier } from './modifiers';
-import vocabulary from './words.json';
+import vocabulary from './words.json' with { type: 'json' };
 
 /** Only a `content` word can name a food by itself. */
 export type WordClass = 'filler' | 'neutral' | 'variant' | 'content';
