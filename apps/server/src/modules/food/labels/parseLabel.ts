@@ -13,7 +13,7 @@ import { listValueSets } from './valueSets';
 /** A column per 100 g is rounded less than one per serving. */
 const PER_SERVING_COST = 1.5;
 const DOUBTFUL_FIELD_COST = 0.2;
-const MISSING_SERVING_COST = 0.25;
+const MISSING_SERVING_COST = 0.1;
 const IMPOSSIBLE_MASS_COST = 3;
 const MAX_UNEXPLAINED_KCAL = 3;
 const MAX_USUAL_SERVING_KCAL = 700;

@@ -30,10 +30,12 @@ export async function readCyrillic(lines: readonly CroppedLine[]): Promise<TextL
     for (const line of lines) {
       const cyrillicLine = wordLines.includes(line) ? await readLine(line) : line;
       const confidence = Math.max(line.confidence, cyrillicLine.confidence);
+      // Merging drops letters beside a number, which would turn "1OO" into 1.
+      const latinText = line.text.replace(/(?<=\d[oO]?)[oO]/g, '0');
       mergedLines.push({
         ...line,
         confidence,
-        text: mergeReadings(cyrillicLine.text, line.text) || line.text,
+        text: mergeReadings(cyrillicLine.text, latinText) || line.text,
       });
       cyrillicLines.push(cyrillicLine);
     }
