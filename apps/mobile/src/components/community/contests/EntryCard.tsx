@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { castVote } from '../../../stores/community/contests/contestStore';
+import { useIsSuspended } from '../../../stores/community/feed/overviewStore';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Chip, Tag } from '../../ui/Chip';
@@ -21,6 +22,7 @@ export function EntryCard({
 }): ReactElement {
   const { t } = useTranslation('contests');
   const { id, author, body, mediaIds, card, voteCount } = entry;
+  const isSuspended = useIsSuspended();
   const isOwn = id === contest.ownEntryId;
   const hasOwnVote = id === contest.votedEntryId;
   return (
@@ -44,7 +46,7 @@ export function EntryCard({
       {mediaIds.length > 0 && <PostPhotos mediaIds={mediaIds} />}
       <RecipeCardView card={card} postId={id} isCompact />
       {isOwn && <Tag color="accent" label={t('ownEntry')} />}
-      {contest.phase === 'open' && !isOwn && (
+      {contest.phase === 'open' && !isOwn && !isSuspended && (
         <Chip
           role="radio"
           icon={hasOwnVote ? 'checkmark' : 'thumbs-up-outline'}

@@ -21,6 +21,7 @@ import { ListHeading } from '../feed/shared/ListText';
 import { MemberLink } from '../feed/shared/MemberLink';
 import { PagedList } from '../feed/shared/PagedList';
 import { ContentMenuButton } from '../moderation/ContentMenu';
+import { SuspensionGate } from '../moderation/SuspensionGate';
 import { GroupHeading } from './GroupHeading';
 
 function MemberRow({ group, member }: { group: Group; member: GroupMember }): ReactElement {
@@ -39,6 +40,7 @@ function MemberRow({ group, member }: { group: Group; member: GroupMember }): Re
             group.role === 'owner' && {
               title: removal.confirmLabel,
               icon: 'person-remove-outline',
+isHiddenWhenSuspended: true,
               onPress: () => confirmAction(removal, () => removeGroupMember(group.id, member.id)),
             },
           ]}
@@ -83,12 +85,14 @@ function GroupMenuButton({
           !isHidden && {
             title: t('form.editTitle'),
             icon: 'create-outline',
+isHiddenWhenSuspended: true,
             onPress: () => router.push(`/community/groups/${id}/edit`),
           },
         isOwner &&
           !isHidden && {
             title: reset.confirmLabel,
             icon: 'refresh-outline',
+isHiddenWhenSuspended: true,
             onPress: () => confirmAction(reset, replaceLink),
           },
         {
@@ -113,11 +117,11 @@ export function GroupInfoScreen({ group }: { group: Group }): ReactElement {
         group.isHidden ? (
           <Notice tone="warning" message={t('errors.group_under_review')} />
         ) : (
-          <Button
+          <SuspensionGate><Button
             icon="share-outline"
             label={t('info.invite')}
             onPress={() => shareInviteLink(group.id)}
-          />
+          /></SuspensionGate>
         )
       }
     >

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ContentScreen } from '../feed/shared/ContentScreen';
+import { SuspensionGate } from '../moderation/SuspensionGate';
 import { useTermsGate } from '../moderation/useTermsGate';
 import { GroupHeading } from './GroupHeading';
 
@@ -28,11 +29,7 @@ export function JoinGroupScreen({
     <Screen
       title={t('title')}
       footer={
-        <Button
-          label={t(group.role ? 'join.openChat' : 'join.action')}
-          isBusy={joining.isPending}
-          onPress={() => (group.role ? joining.run() : runAfterTerms(joining.run))}
-        />
+        group.role ? <Button label={t('join.openChat')} isBusy={joining.isPending} onPress={joining.run} /> : <SuspensionGate><Button label={t('join.action')} isBusy={joining.isPending} onPress={() => runAfterTerms(joining.run)} /></SuspensionGate>
       }
     >
       <GroupHeading group={group} />

@@ -4,15 +4,21 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunityFormatters } from '../../../hooks/community/feed/useCommunityFormatters';
 import { setBlocked, useOwnUserId } from '../../../stores/community/feed/memberStore';
+import { useIsSuspended } from '../../../stores/community/feed/overviewStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
 import { IconButton } from '../../ui/Button';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { ReportSheet } from './ReportSheet';
 
+interface ContentMenuItem extends MenuItem {
+  /** Set for an action that the server refuses to a suspended user. */
+  isHiddenWhenSuspended?: boolean;
+}
+
 interface ContentMenuProps extends ReportTarget {
   author: Member | null;
   /** Listed above Report and Block, which appear for the content of others. */
-  items?: readonly (MenuItem | false)[];
+  items?: readonly (ContentMenuItem | false)[];
   /** Pass false for the user's own content that has no `author`. */
   isReportable?: boolean;
   /** Shown above the items. */
@@ -31,6 +37,7 @@ export function ContentMenu({
   const { t } = useTranslation('community');
   const { formatName } = useCommunityFormatters();
   const [isReporting, setIsReporting] = useState(false);
+  const isSuspended = useIsSuspended();
   const isOwn = useOwnUserId() === author?.id;
   if (isReporting) return <ReportSheet target={{ targetType, targetId }} onClose={onClose} />;
 
@@ -42,10 +49,11 @@ export function ContentMenu({
     });
   }
 
-  const safetyItems: (MenuItem | null)[] = [
+  const safetyItems: (ContentMenuItem | null)[] = [
     {
       title: t(`report.titles.${targetType}`),
       icon: 'flag-outline',
+isHiddenWhenSuspended: true,
       keepsMenuOpen: true,
       onPress: () => setIsReporting(true),
     },
@@ -61,8 +69,7 @@ export function ContentMenu({
     <MenuSheet
       title={t(`menus.${targetType}`)}
       items={[...items, ...(isReportable && !isOwn ? safetyItems : [])].flatMap(
-        (item) => item || [],
-      )}
+        (item) => item || []).filter((item) => !isSuspended || !item.isHiddenWhenSuspended)}
       onClose={onClose}
     >
       {children}
@@ -70,9 +77,12 @@ export function ContentMenu({
   );
 }
 
-export function ContentMenuButton(props: ContentMenuProps): ReactElement {
+export function ContentMenuButton(props: ContentMenuProps): ReactElement | null {
   const { t } = useTranslation('community');
   const [isOpen, setIsOpen] = useState(false);
+  const isSuspended = useIsSuspended();
+  // Report would be the only item.
+  if (isSuspended && !props.author && !props.items?.some(Boolean)) return null;
   return (
     <>
       <IconButton

@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../../ui/Button';
 import { Section } from '../../../ui/Card';
 import { ListGroup, ListRow } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
+import { SuspensionGate } from '../../moderation/SuspensionGate';
 import { useTermsGate } from '../../moderation/useTermsGate';
 import { CardEditor } from './CardEditor';
 import { isPublishable, PostFields } from './PostFields';
@@ -43,13 +44,12 @@ export function NewPostScreen(): ReactElement {
   return (
     <Screen
       title={t(contestId ? 'contests:entryTitle' : 'composer.title')}
-      footer={
-        <Button
+      footer={<SuspensionGate><Button
           label={t(contestId ? 'contests:submitEntry' : 'composer.post')}
           isDisabled={(source !== null && card === null) || !isPublishable(draft, card !== null)}
           isBusy={exitAfter.isPending}
           onPress={() => runAfterTerms(() => exitAfter.run(submitPost))}
-        />
+        /></SuspensionGate>
       }
     >
       <PostFields values={draft} onChange={updateDraft} />

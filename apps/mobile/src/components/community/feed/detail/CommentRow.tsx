@@ -7,6 +7,7 @@ import { useCommunityFormatters } from '../../../../hooks/community/feed/useComm
 import { useDraft } from '../../../../hooks/community/feed/useDraft';
 import { useAction } from '../../../../hooks/platform/common/useAction';
 import { useOwnUserId } from '../../../../stores/community/feed/memberStore';
+import { useIsSuspended } from '../../../../stores/community/feed/overviewStore';
 import { deleteComment, updateComment } from '../../../../stores/community/feed/postActions';
 import { AppText } from '../../../ui/AppText';
 import { Button, IconButton } from '../../../ui/Button';
@@ -62,6 +63,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps):
   const { t } = useTranslation(['community', 'common']);
   const { formatName, formatTimestamp } = useCommunityFormatters();
   const [isEditing, setIsEditing] = useState(false);
+  const isSuspended = useIsSuspended();
   const userId = useOwnUserId();
   const { id, author, addressee, body } = comment;
   const isOwn = author?.id === userId;
@@ -69,7 +71,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps):
     <Column testID="comment">
       <Row gap="xs">
         <MemberLink member={author} caption={formatTimestamp(comment)} />
-        {author && !isOwn && (
+        {author && !isOwn && !isSuspended && (
           <IconButton
             icon="arrow-undo-outline"
             color="secondary"
@@ -85,6 +87,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps):
             isOwn && {
               title: t('common:actions.edit'),
               icon: 'create-outline',
+isHiddenWhenSuspended: true,
               onPress: () => setIsEditing(true),
             },
             (isOwn || postAuthorId === userId) && {

@@ -13,6 +13,7 @@ import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { Screen } from '../../../ui/Screen';
+import { SuspensionGate } from '../../moderation/SuspensionGate';
 import { useTermsGate } from '../../moderation/useTermsGate';
 import { PostCard } from '../feed/PostCard';
 import { ComposeBar } from '../shared/ComposeBar';
@@ -46,7 +47,7 @@ function PostDetail({ post }: { post: Post }): ReactElement {
   }
 
   const footer = (
-    <>
+    <SuspensionGate>
       {parent && (
         <Row>
           <AppText variant="small" color="secondary" numberOfLines={2} isFlexible>
@@ -75,7 +76,7 @@ function PostDetail({ post }: { post: Post }): ReactElement {
           onPress={() => runAfterTerms(submission.run)}
         />
       </ComposeBar>
-    </>
+    </SuspensionGate>
   );
   return (
     <Screen title={t('post.title')} isScrollable={false} footer={!post.isHidden && footer}>

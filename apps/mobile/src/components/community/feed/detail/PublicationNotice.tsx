@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../../hooks/community/feed/confirmAction';
 import { useAction } from '../../../../hooks/platform/common/useAction';
+import { useIsSuspended } from '../../../../stores/community/feed/overviewStore';
 import {
   deletePublication,
   updatePublication,
@@ -19,6 +20,7 @@ import { Notice } from '../../../ui/Notice';
 export function PublicationNotice({ recipe }: { recipe: Recipe }): ReactElement | null {
   const { t } = useTranslation('community');
   const { data: publication, error } = usePublication(recipe.id);
+  const isSuspended = useIsSuspended();
   const update = useAction(async () => {
     await updatePublication(recipe);
     showToast({ message: t('publication.updated') });
@@ -32,7 +34,7 @@ export function PublicationNotice({ recipe }: { recipe: Recipe }): ReactElement 
       message={t(isOutdated ? 'publication.outdated' : 'publication.posted')}
     >
       <Row>
-        {isOutdated && (
+        {isOutdated && !isSuspended && (
           <Button
             variant="text"
             isFlexible

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../../../constants/theme';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
+import { useIsSuspended } from '../../../../stores/community/feed/overviewStore';
 import { toggleReaction } from '../../../../stores/community/feed/postActions';
 import { AppText } from '../../../ui/AppText';
 import { Icon, type IconName } from '../../../ui/Icon';
@@ -24,6 +25,7 @@ interface ActionButtonProps {
   /** Shows `label` while `count` is 0, for an icon that does not explain itself. */
   isLabelShown?: boolean;
   isChecked?: boolean;
+  isDisabled?: boolean;
   onPress: PressHandler;
 }
 
@@ -34,6 +36,7 @@ function ActionButton({
   count,
   isLabelShown,
   isChecked,
+  isDisabled,
   onPress,
 }: ActionButtonProps): ReactElement {
   const { formatNumber } = useFormatters();
@@ -43,6 +46,7 @@ function ActionButton({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       aria-label={count ? `${label}: ${count}` : label}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, isLabelShown && styles.shrinking]}
     >
@@ -64,6 +68,7 @@ export function PostActions({
   onComment: PressHandler;
 }): ReactElement {
   const { t } = useTranslation('community');
+  const isSuspended = useIsSuspended();
 
   function getReactionProps(reaction: PostReaction): ActionButtonProps {
     const { icon, color } = REACTION_STYLES[reaction];
@@ -72,6 +77,8 @@ export function PostActions({
       label: t(`reactions.${reaction}`),
       ...(isChecked ? { icon, color } : { icon: `${icon}-outline` }),
       isChecked,
+      // A suspended user can still save a post and remove a reaction.
+      isDisabled: isSuspended && !isChecked && reaction !== 'save',
       onPress: () => toggleReaction(post, reaction),
     };
   }

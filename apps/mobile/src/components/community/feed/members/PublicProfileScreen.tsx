@@ -18,6 +18,7 @@ import { Column, Row } from '../../../ui/Layout';
 import { ListGroup, ListRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { SuspensionGate } from '../../moderation/SuspensionGate';
 
 const AVATAR_EDGE_PIXELS = 512;
 const formSchema = z.object({ name: createTextFieldSchema(publicNameSchema) });
@@ -40,12 +41,11 @@ export function PublicProfileScreen(): ReactElement {
   return (
     <Screen
       title={t('profile.title')}
-      footer={
-        <Button
+      footer={<SuspensionGate><Button
           label={t('common:actions.save')}
           isBusy={exitAfter.isPending}
           onPress={saveProfile}
-        />
+        /></SuspensionGate>
       }
     >
       <Column gap="md" align="center">

@@ -7,14 +7,14 @@ import { useIsSuspended } from '../../../../stores/community/feed/overviewStore'
 import { shareInviteLink } from '../../../../stores/community/groups/groupStore';
 import { Button, IconButton } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
+import { SuspensionGate } from '../../moderation/SuspensionGate';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 
 export function ChatScreen({ group: { id, name, role } }: { group: Group }): ReactElement {
-  const { t } = useTranslation(['groups', 'community']);
+  const { t } = useTranslation('groups');
   const isSuspended = useIsSuspended();
   const { chat, query, messages } = useChat(id);
   return (
@@ -29,11 +29,7 @@ export function ChatScreen({ group: { id, name, role } }: { group: Group }): Rea
       }
       isScrollable={messages.length === 0}
       footer={
-        isSuspended ? (
-          <Notice tone="warning" message={t('community:errors.account_suspended')} />
-        ) : (
-          <MessageComposer groupId={id} />
-        )
+        <SuspensionGate><MessageComposer groupId={id} /></SuspensionGate>
       }
     >
       {messages.length > 0 ? (
@@ -42,11 +38,11 @@ export function ChatScreen({ group: { id, name, role } }: { group: Group }): Rea
         <QueryView query={query}>
           {() => (
             <EmptyState icon="chatbubbles-outline" {...t('chat.empty', { returnObjects: true })}>
-              <Button
+              {!isSuspended && (<Button
                 variant="secondary"
                 label={t('info.invite')}
                 onPress={() => shareInviteLink(id)}
-              />
+              />)}
             </EmptyState>
           )}
         </QueryView>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../../hooks/community/feed/confirmAction';
 import { translateErrorCode } from '../../../../i18n/translateError';
 import { useOwnUserId } from '../../../../stores/community/feed/memberStore';
+import { useIsSuspended } from '../../../../stores/community/feed/overviewStore';
 import type { Chat } from '../../../../stores/community/groups/Chat';
 import {
   discardMessage,
@@ -71,6 +72,7 @@ export function MessageMenu({
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const { id, author, body, attachment, reactions } = message;
+  const isSuspended = useIsSuspended();
   const isOwn = useOwnUserId() === author?.id;
   const ownReactionId = reactions.find((reaction) => reaction.isOwn)?.reactionId ?? null;
   const [selectedLink, setSelectedLink] = useState<MessageLink | null>(null);
@@ -113,8 +115,9 @@ export function MessageMenu({
             onPress: () => router.push(`/community/members/${author.id}`),
           },
         (isOwn || isGroupOwner) && {
-          title: t('common:actions.delete'),
-          icon: 'trash-outline',
+title: t('common:actions.delete'),
+icon: 'trash-outline',
+isHiddenWhenSuspended: !isOwn,
           isDestructive: true,
           onPress: () =>
             confirmAction(t('chat.deletion', { returnObjects: true }), () =>
@@ -124,14 +127,14 @@ export function MessageMenu({
       ]}
     >
       {attachment?.kind === 'photo' && <UncroppedPhoto mediaId={attachment.mediaId} />}
-      <StickerGrid
+      {!isSuspended && (<StickerGrid
         label={t('chat.reaction')}
         ids={REACTION_IDS}
         columnCount={REACTION_IDS.length}
         size={30}
         selectedId={ownReactionId}
         onPress={toggleReaction}
-      />
+      />)}
     </ContentMenu>
   );
 }
