@@ -1,5 +1,5 @@
 import { groupBy } from '../../platform/common/collections';
-import type { LocalDate } from '../../platform/common/dates';
+import { addDays, type LocalDate } from '../../platform/common/dates';
 import { listPhotoIds } from '../../platform/media/mediaFields';
 import type { TableName } from '../../platform/sync/registry';
 import type { EntryRecord, StoredEntry } from './planning/matchEntries';
@@ -51,10 +51,14 @@ async function decideRecords(
 ): Promise<Decision[]> {
   const decisions: Decision[] = [];
   const tableEntries: EntryRecord[] = [];
+  // The file can come from a later time zone.
+  const lastDate = addDays(stored.today, 1);
   const visitedKeys = new Set<string>();
   await visitInBatches(records, reportProgress, (record) => {
     const { table, id } = record;
     if (record.table === 'diaryEntries' && !record.isRestored) tableEntries.push(record);
+    else if (record.table === 'weights' && !record.isRestored && record.values.date > lastDate)
+      decisions.push({ record, outcome: 'futureDate' });
     else if (visitedKeys.has(table + id))
       decisions.push({ record, outcome: table === 'weights' ? 'repeatedDate' : 'duplicate' });
     else {

@@ -32,6 +32,7 @@ export type SkipReason =
   | 'otherMetric'
   | 'otherTable'
   | 'invalidDate'
+  | 'futureDate'
   | 'invalidNumber'
   | 'ambiguousNumber'
   | 'missingValue'

@@ -10,6 +10,7 @@ import {
 import { hasRequiredColumns } from '@tarelka/core/userData/import/tables/sampledColumns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { i18n } from '../../../i18n';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
@@ -21,18 +22,25 @@ import { Sheet } from '../../ui/Sheet';
 const NO_COLUMN = 'none';
 const MAX_TEXT_LENGTH = 60;
 
+export function formatColumnName({ headers }: TableColumns, index: number): string {
+  const header = (headers[index] ?? '').slice(0, MAX_TEXT_LENGTH);
+  return header || i18n.t('userData:columns.unnamed', { number: index + 1 });
+}
+
 interface ColumnsStepProps {
   table: TableColumns;
+  /** True when the file has other tables, so that this one can be left out. */
+  isOptional: boolean;
   onApply: (overrides: ColumnOverrides) => Promise<void>;
 }
 
-export function ColumnsStep({ table, onApply }: ColumnsStepProps): ReactElement {
+export function ColumnsStep({ table, isOptional, onApply }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation(['userData', 'common']);
   const [indexes, setIndexes] = useState(table.columnIndexes);
   const [openColumn, setOpenColumn] = useState<EditableColumn | null>(null);
-  const options = table.headers.map((header, index) => ({
+  const options = table.headers.map((_, index) => ({
     value: String(index),
-    label: header.slice(0, MAX_TEXT_LENGTH) || t('columns.unnamed', { number: index + 1 }),
+    label: formatColumnName(table, index),
     description: table.samples[index]?.slice(0, MAX_TEXT_LENGTH) || undefined,
   }));
 
@@ -55,7 +63,7 @@ export function ColumnsStep({ table, onApply }: ColumnsStepProps): ReactElement 
       footer={
         <Button
           label={t('common:actions.continue')}
-          isDisabled={!hasRequiredColumns(indexes)}
+          isDisabled={!isOptional && !hasRequiredColumns(indexes)}
           onPress={() =>
             onApply(buildRecord(EDITABLE_COLUMNS, (column) => indexes[column] ?? null))
           }

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SwitchRow } from '../../ui/List';
 
-const MAX_TABLE_COUNT = 20;
+export const MAX_TABLE_COUNT = 20;
 const CHOICES = [
   { choice: 'conflict', option: 'replacesConflicts' },
   { choice: 'deleted', option: 'restoresDeleted' },

@@ -8,10 +8,11 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { ScreenBody } from '../../ui/Screen';
-import { PlanSettings, type PlanSettingsProps } from './PlanSettings';
+import { MAX_TABLE_COUNT, PlanSettings, type PlanSettingsProps } from './PlanSettings';
 import { RecordCounts } from './RecordCounts';
 import { RecordSamples } from './RecordSamples';
 import { SkippedItems } from './SkippedItems';
+import { UncertainColumnsNotice } from './UncertainColumnsNotice';
 
 const MAX_NAMED_RECIPE_COUNT = 3;
 
@@ -87,6 +88,8 @@ export function PreviewStep({
           {t(isEmpty ? 'preview.emptyMessage' : 'preview.message')}
         </AppText>
       </Column>
+      {plan.tableColumns.filter(({ isUncertain }) => isUncertain).slice(0, MAX_TABLE_COUNT).map((table, index) => (
+<UncertainColumnsNotice key={index} table={table} isFileNameShown={plan.tableColumns.length > 1} onCheck={() => settingsProps.onEditColumns(table)} />))}
       <RecordCounts plan={plan} />
       <PlanSettings plan={plan} {...settingsProps} />
       <PlanNotices plan={plan} onUpgrade={onUpgrade} />

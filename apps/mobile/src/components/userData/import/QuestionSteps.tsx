@@ -90,7 +90,7 @@ export function DateOrderStep({
     <QuestionStep
       question={t('dateOrder.question', { example })}
       reason={t('dateOrder.reason')}
-      options={DATE_ORDERS.map((order) => ({
+      options={DATE_ORDERS.filter((order) => parseDateCell(example, order)).map((order) => ({
         value: order,
         label: formatDate(parseDateCell(example, order) ?? '', 'LL'),
         description: t(`dateOrder.${order}`),

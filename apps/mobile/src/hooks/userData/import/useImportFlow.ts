@@ -38,7 +38,7 @@ type ImportStep =
       onAnswer: (unitSystem: WeightSystem) => void;
     }
   | { name: 'preview'; candidates: ImportCandidates; plan: ImportPlan }
-  | { name: 'columns'; table: TableColumns; onBack: () => void }
+  | { name: 'columns'; table: TableColumns; isOptional: boolean; onBack: () => void }
   | { name: 'interrupted'; candidates: ImportCandidates; error: unknown }
   | { name: 'done'; plan: ImportPlan; pastImport: PastImport };
 
@@ -132,7 +132,7 @@ export function useImportFlow(): ImportFlow {
         showReadingError,
       );
     },
-    editColumns: (table) => setStep({ name: 'columns', table, onBack: () => setStep(step) }),
+    editColumns: (table) => setStep({ name: 'columns', table, isOptional: step.name === 'preview' && step.plan.tableColumns.length > 1, onBack: () => setStep(step) }),
     async applyColumns(fileName, overrides) {
       if (!chosenFile.current) return;
       chosenFile.current.overridesByFile.set(fileName, overrides);

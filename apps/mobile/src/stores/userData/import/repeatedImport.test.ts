@@ -5,9 +5,10 @@ import { importFile, previewFile, startImportServer } from '../../../../test/imp
 import { listExerciseLogs } from '../../../repositories/health/workouts/exerciseLogRepository';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { syncNow } from '../../platform/sync/syncStore';
+import { exportDiary } from '../export/diaryExport';
 import { undoImport } from './importStore';
 
-const { server, signInAs } = await startImportServer();
+const { server, sharedFiles, signInAs } = await startImportServer();
 
 const createSummary = (kcal: number) => `Date,Energy (kcal),Completed\n2025-05-06,${kcal},true`;
 const createServings = (...foods: string[]) =>
@@ -76,6 +77,57 @@ test('a row inserted above another of the same name is added once', async () => 
   await importFile(createServings('Kiwi,84', 'Kiwi,42'));
   await importFile(createServings('Kiwi,84', 'Kiwi,42'));
   expect(await listKcal()).toEqual([42, 84]);
+});
+
+test('a food that a newer export lists under another meal moves to it', async () => {
+  const records = await signInAs(await server.createUser());
+  const olderExport = createServings('Soup,600');
+  const newerExport = olderExport.replace('Lunch', 'Dinner');
+  await importFile(olderExport);
+  await importFile(newerExport);
+  expect(await records.listRecords('diaryEntries')).toMatchObject([{ meal: 'dinner' }]);
+  expect((await previewFile(newerExport)).records).toEqual([]);
+  await importFile(`${newerExport}2025-05-06,Lunch,1 cup,Soup,300\n`);
+  expect(await listKcal()).toEqual([300, 600]);
+});
+
+test('the diary CSV adds nothing to its own account after entries were edited, moved or deleted', async () => {
+  const user = await server.createUser();
+  const ids = await user.saveRecords(
+    'diaryEntries',
+    ['Soup', 'Bread', 'Tea', 'Plum', 'Plum'].map((name) =>
+      createSampleEntry({ date: '2025-05-06', meal: 'lunch', name: { en: name, ru: name } }),
+    ),
+  );
+  const records = await signInAs(user);
+  await exportDiary();
+  const [{ content }] = await records.listRecords('diaryEntries');
+  await records.runWrite(async (writer) => {
+    await writer.updateRecord('diaryEntries', ids[0], {
+      content: { portion: null, nutrients: { ...content.nutrients, kcal: 999 } },
+    });
+    await writer.updateRecord('diaryEntries', ids[1], { meal: 'dinner' });
+    await writer.deleteRecords('diaryEntries', [ids[2]]);
+  });
+  expect(await previewFile(sharedFiles[0])).toMatchObject({
+    records: [],
+    choiceCounts: { deleted: 1 },
+    skippedItems: [{ reason: 'editedHere', text: 'Soup' }],
+  });
+});
+
+test('a repeated import keeps an edited or deleted weight, and adds only new past dates', async () => {
+  const records = await signInAs(await server.createUser());
+  const text = 'Date,Weight (kg)\n2025-05-04,70\n2025-05-05,71\n2025-05-06,72\n';
+  await importFile(text);
+  const [edited, deleted] = await records.listRecords('weights', { orderBy: 'date' });
+  await records.runWrite(async (writer) => {
+    await writer.updateRecord('weights', edited.id, { weightKg: 69 });
+    await writer.deleteRecords('weights', [deleted.id]);
+  });
+  await importFile(`${text}2025-05-07,73\n2060-01-01,65\n`);
+  const weights = await records.listRecords('weights', { orderBy: 'date' });
+  expect(weights.map(({ weightKg }) => weightKg)).toEqual([69, 72, 73]);
 });
 
 test('entries with the ids of release 1.0.0 are recognized and updated', async () => {

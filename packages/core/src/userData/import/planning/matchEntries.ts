@@ -78,6 +78,9 @@ export function matchEntries(
     true,
   );
   claimEntries(({ freeId }) => storedById.get(freeId));
-  claimEntries(createNameLookup(dayEntries.filter(isImported), ({ meal }) => `${meal}|`));
+  // The energy or the meal has changed, in the file or here.
+  const changedEntries = dayEntries.filter((entry) => entry.isEdited || isImported(entry));
+  claimEntries(createNameLookup(changedEntries, ({ meal }) => `${meal}|`));
+  claimEntries(createNameLookup(changedEntries, (values) => `${getKcal(values)}|`));
   return matches;
 }

@@ -4,8 +4,22 @@ import type { ColumnIndexes, SampledColumn } from './sampledColumns';
 /** The columns of one record in a row that can hold several. */
 export interface ColumnBlock {
   columnIndexes: ColumnIndexes;
-  /** Set when the header of the energy column names the meal. */
+  /** Set when a header names the meal. */
   mealName?: string;
+}
+
+/** Finds headers such as `Lunch kcal`, or else the repetitions of a pair such as `Lunch`, `kcal`. */
+function findMealColumns(
+  columns: readonly SampledColumn[],
+  energyIndex: number,
+): { index: number; mealName: string }[] {
+  const { label: energyLabel = '', unit: energyUnit } = columns[energyIndex] ?? {};
+  const isPaired = !isMealLabel(energyLabel);
+  const mealColumns = columns
+    .filter(({ label, unit }) => unit === energyUnit && (!isPaired || label === energyLabel))
+    .map(({ index }) => ({ index, mealName: columns[index - Number(isPaired)]?.label ?? '' }))
+    .filter(({ mealName }) => isMealLabel(mealName));
+  return isPaired && mealColumns.length === 1 ? [] : mealColumns;
 }
 
 /** A sheet can have an energy column for each meal, or several tables side by side. */
@@ -14,13 +28,12 @@ export function findColumnBlocks(
   columnIndexes: ColumnIndexes,
 ): ColumnBlock[] {
   const { date = 0, kcal = -1 } = columnIndexes;
-  if (isMealLabel(columns[kcal]?.label ?? ''))
-    return columns
-      .filter(({ label, unit }) => isMealLabel(label) && unit === columns[kcal]?.unit)
-      .map(({ index, label }) => ({
-        columnIndexes: index === kcal ? columnIndexes : { date, kcal: index },
-        mealName: label,
-      }));
+  const mealColumns = findMealColumns(columns, kcal);
+  if (mealColumns.some(({ index }) => index === kcal))
+    return mealColumns.map(({ index, mealName }) => ({
+      columnIndexes: index === kcal ? columnIndexes : { date, kcal: index },
+      mealName,
+    }));
   const { weight = -1, ...foodIndexes } = columnIndexes;
   const [foodDate, weightDate] = [kcal, weight].map(
     (valueIndex) =>

@@ -10,6 +10,13 @@ export function removeSpaceBeforeQuotes(text: string, delimiter: string): string
   return text.replaceAll(`${delimiter} "`, `${delimiter}"`);
 }
 
+/** A line break in a short quoted cell, such as a wrapped header, becomes a space. */
+export function splitIntoLines(text: string, maxLineCount: number): string[] {
+  return text
+    .replace(/(^|[,;\t|])"[^"]{0,200}"(?=[,;\t|]|$)/gm, (cell) => cell.replaceAll('\n', ' '))
+    .split('\n', maxLineCount);
+}
+
 /** Quotes each cell that starts with a quote but does not end with one, such as `"Big" Egg`. */
 function escapeStrayQuotes(text: string, delimiter: string, isComplete: boolean): string {
   const quotedText = '"[^"]*(?:""[^"]*)*';
@@ -28,7 +35,11 @@ function runParser(text: string, delimiter: string): { rows: ParsedRow[]; lastRo
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      rows.push({ values: data, hasQuoteError: errors.length > 0 });
+      // A spreadsheet that expects another delimiter saves a line with quotes as one quoted cell.
+      const [line = ''] = data;
+      const isQuotedLine = data.length === 1 && (line.includes(`${delimiter}"`) || line.includes(`"${delimiter}`));
+      const [values = data] = isQuotedLine ? Papa.parse<string[]>(line, { delimiter }).data : [];
+      rows.push({ values, hasQuoteError: errors.length > 0 });
       endOffsets.push(meta.cursor);
     },
   });

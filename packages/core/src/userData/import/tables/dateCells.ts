@@ -2,17 +2,17 @@ import { DAY_MS } from '../../../platform/common/clock';
 import { getLocalDate, localDateSchema, type LocalDate } from '../../../platform/common/dates';
 import { getLocalTime } from '../../../platform/common/dayStart';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?=$|[T\s,])/;
-const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)(?=$|[T\s])/;
+const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)(?=$|\d{6}$|[T\s])/;
 const YEAR_LAST = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})(?=\.?$|[\s,г])/;
 const DAY_BEFORE_NAME =
-  /^(\d{1,2})(?:st|nd|rd|th)?[-. ]{1,2}([a-zа-я]{3,9})[-., ]{1,2}(\d{4}|\d{2})(?![\d:])/;
-const NAME_BEFORE_DAY = /^([a-zа-я]{3,9})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})(?!\d)/;
+  /^(\d{1,2})(?:st|nd|rd|th)?[-. ]{1,2}([a-zäа-я]{3,9})[-., ]{1,2}(\d{4}|\d{2})(?![\d:])/;
+const NAME_BEFORE_DAY = /^([a-zäа-я]{3,9})\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})(?!\d)/;
 const WEEKDAY_PREFIX =
-  /^(mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|чт|чет|пт|пят|сб|суб|вс|вос)[a-zа-я]{0,8}\.?,?\s+/i;
+  /^(mo|tu|we|th|fr|sa|su|di|mi|do|so|пн|пон|вт|ср|чт|чет|пт|пят|сб|суб|вс|вос)[a-zа-я]{0,8}\.?,?\s+/i;
 /** In the order of `Date.getUTCDay`. */
 const WEEKDAYS = [
   'sun(day)?|вс|воскресенье',
@@ -25,7 +25,7 @@ const WEEKDAYS = [
 ].map((names) => new RegExp(`^(${names})\\.?$`, 'i'));
 const NUMERIC_DAY_AND_MONTH = /^\d{1,2}([-/.])\d{1,2}(?=\.?$|,? )/;
 const NAMED_DAY_AND_MONTH =
-  /^(\d{1,2}(st|nd|rd|th)?[-. ][a-zа-я]{3,9}|[a-zа-я]{3,9}\.? \d{1,2}(st|nd|rd|th)?)(?=\.?$|,? )/i;
+  /^(\d{1,2}(st|nd|rd|th)?[-. ][a-zäа-я]{3,9}|[a-zäа-я]{3,9}\.? \d{1,2}(st|nd|rd|th)?)(?=\.?$|,? )/i;
 /** Any year that has 29 February. */
 export const LEAP_YEAR = 2000;
 const UNIX_TIME = /^\d{10}(\d{3})?$/;
@@ -38,8 +38,8 @@ const SERIAL_NUMBER = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 // prettier-ignore
 const MONTH_PREFIXES = [
-  ['jan', 'янв'], ['feb', 'фев'], ['mar', 'мар'], ['apr', 'апр'], ['may', 'май', 'мая'], ['jun', 'июн'],
-  ['jul', 'июл'], ['aug', 'авг'], ['sep', 'сен'], ['oct', 'окт'], ['nov', 'ноя'], ['dec', 'дек'],
+  ['jan', 'янв'], ['feb', 'фев'], ['mar', 'мар', 'mär', 'mrz'], ['apr', 'апр'], ['may', 'май', 'мая', 'mai'], ['jun', 'июн'],
+  ['jul', 'июл'], ['aug', 'авг'], ['sep', 'сен'], ['oct', 'окт', 'okt'], ['nov', 'ноя'], ['dec', 'дек', 'dez'],
 ];
 const CLOCK_TIME =
   /(?:^|[T\s])(\d{1,2})(?::([0-5]\d)(?::\d\d(?:\.\d{1,9})?)?|(?=\s?[ap]\.?m\b))\s?(?:([ap])\.?m)?/i;
@@ -68,14 +68,15 @@ function normalizeCell(text: string): string {
     : `${getLocalDate(timeMs)} ${getLocalTime(timeMs)}`;
 }
 
-/** Parses the date at the start of `cell`. `order` applies to numeric dates that end in the year. */
+/** Parses the date at the start of `cell`. `order` applies to numeric dates that do not start with a full year. */
 export function parseDateCell(cell: string, order: DateOrder): LocalDate | null {
   const text = normalizeCell(cell);
   let match = YEAR_FIRST.exec(text) ?? COMPACT_DATE.exec(text);
   if (match) return buildDate(match[1], match[2], match[3]);
   match = YEAR_LAST.exec(text);
   if (match) {
-    const [, first, , second, year] = match;
+    const [, first, separator, second, year] = match;
+    if (order === 'yearFirst') return separator === '-' && first?.length === 2 ? buildDate(first, second, year) : null;
     return order === 'dayFirst' ? buildDate(year, second, first) : buildDate(year, first, second);
   }
   const lowerCaseText = text.toLowerCase().replace(/\s+/g, ' ');
@@ -136,13 +137,19 @@ export function parseTimeCell(text: string): string | null {
 export class DateOrderDetector {
   private readonly provenOrders = new Set<DateOrder>();
   private ambiguousText: string | null = null;
+  private yearFirstText: string | null = null;
+  private previousText = '';
 
   addCell(text: string): void {
     const dateText = YEAR_LAST.exec(normalizeCell(text))?.[0];
     if (!dateText) return;
-    const [dayFirstDate, monthFirstDate] = DATE_ORDERS.map((order) =>
+    const [dayFirstDate, monthFirstDate, yearFirstDate] = DATE_ORDERS.map((order) =>
       parseDateCell(dateText, order),
     );
+    // When only the last field changes from one row to the next, it may be the day.
+    const isSameMonth = dateText.slice(0, -2) === this.previousText.slice(0, -2);
+    if (yearFirstDate && isSameMonth && dateText !== this.previousText) this.yearFirstText ??= dateText;
+    this.previousText = dateText;
     if (dayFirstDate === monthFirstDate) return;
     if (dayFirstDate && monthFirstDate) this.ambiguousText ??= dateText;
     else this.provenOrders.add(dayFirstDate ? 'dayFirst' : 'monthFirst');
@@ -150,7 +157,8 @@ export class DateOrderDetector {
 
   /** Returns the order, or a cell that has two readings when the file does not determine it. */
   getResult(): { order: DateOrder } | { ambiguousText: string } {
-    const { provenOrders, ambiguousText } = this;
+    const { provenOrders, ambiguousText, yearFirstText } = this;
+    if (yearFirstText) return { ambiguousText: yearFirstText };
     // No locale writes the month first between dots.
     const isDotted = provenOrders.size === 0 && ambiguousText?.includes('.');
     if (ambiguousText !== null && provenOrders.size !== 1 && !isDotted) return { ambiguousText };

@@ -1,8 +1,9 @@
 import { DETAIL_NUTRIENT_KEYS, NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
+import { isDateCell, isDateText } from './dateCells';
 import { COLUMN_PATTERNS, type ColumnUnit } from './headers';
 import { findPortionColumns } from './portionColumns';
-import { isExerciseLabel, isMealLabel, isWeightMetric } from './rowLabels';
-import { findColumn, type ColumnIndexes, type SampledColumn } from './sampledColumns';
+import { isExerciseLabel, isIntakeLabel, isMealLabel, isWeightMetric } from './rowLabels';
+import { findColumn, getMaxRelativeChange, type ColumnIndexes, type SampledColumn } from './sampledColumns';
 import { detectTableSubject, followsUnknownLabel, type TableSubject } from './tableSubject';
 
 const BODY_WEIGHT =
@@ -13,9 +14,12 @@ const EATEN_ENERGY =
   /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|съел[аи]?|потреблено|потребление|приход)( калорий)?)$/;
 const ANY_ENERGY =
   /^(calories?|(no|number) of|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
+const SECONDARY_DATE = /birth|dob|creat|updat|modif|edit|sync|export|\bend\b|рожден|создан|изменен/;
 const BODY_WEIGHT_UNITS = ['kg', 'st', 'lb', null] as const;
 /** No portion weighs this many kilograms or pounds. */
 const MIN_BODY_WEIGHT = 20;
+/** Portions differ by more than this fraction from one row to the next. */
+const MIN_PORTION_CHANGE = 0.03;
 
 /** Apps give these as a percentage of the daily value when the header names no unit. */
 const UNIT_REQUIRED_KEYS = DETAIL_NUTRIENT_KEYS.filter((key) =>
@@ -33,13 +37,28 @@ function findLabeledColumns(columns: Columns): ColumnIndexes {
     if (!NUTRIENT_KEYS.some((key) => key === name)) units.push('oz');
     for (const pattern of patterns) indexes[name] ??= findColumn(columns, pattern, units);
   }
-  // A `Food` column of numbers is the energy eaten.
-  const { label, cells = [] } = columns[indexes.name ?? -1] ?? {};
-  if (label === 'food' && /^[\d,. ]+$/.test(cells.join(''))) delete indexes.name;
-  return indexes;
+  const isNumeric = (index = -1): boolean => /^[\d,. ]+$/.test(columns[index]?.cells.join('') ?? '');
+  // A `Food` column of numbers is the energy eaten, and a `Units` column of numbers the amount.
+  if (columns[indexes.name ?? -1]?.label === 'food' && isNumeric(indexes.name)) delete indexes.name;
+  if (isNumeric(indexes.unit)) indexes.amount ??= indexes.unit;
+  return { ...indexes, date: findDateColumn(columns, indexes) };
 }
 
-function findEnergyColumn(columns: Columns): number | undefined {
+/** A `Day` column can hold weekdays or a counter, with the dates under another header. */
+function findDateColumn(columns: Columns, { date, time }: ColumnIndexes): number | undefined {
+  if (columns[date ?? -1]?.cells.some(isDateCell)) return date;
+  const dateColumns = columns.filter(({ cells }) => isDateText(cells.find(Boolean) ?? ''));
+  const dateColumn = dateColumns.find(({ label }) => !SECONDARY_DATE.test(label)) ?? dateColumns[0];
+  return dateColumn?.index ?? date ?? time;
+}
+
+function isRating({ unit, cells }: SampledColumn): boolean {
+  return !unit && cells.some(Boolean) && !cells.some((cell) => /\d[\d.,]{2}|[2-9]\d/.test(cell));
+}
+
+function findEnergyColumn(allColumns: Columns): number | undefined {
+  // `Energy` can also be a score out of 10, or a word such as "low".
+  const columns = allColumns.filter((column) => isMealLabel(column.label) || !isRating(column));
   // With one column for each meal, `Total` is the day's energy.
   const totalColumn = columns.some(({ label }) => isMealLabel(label))
     ? columns.find(({ label, unit, hasQualifier }) => hasQualifier && !label && !unit)
@@ -64,6 +83,8 @@ function isPortionWeight(
   if (!subject.isFood && kcal === undefined)
     return foodColumn.index < weight && new Set(foodColumn.cells.filter(Boolean)).size > 1;
   const weightColumn = columns[weight];
+  const maxChange = getMaxRelativeChange(weightColumn);
+  if (maxChange > 0 && maxChange < MIN_PORTION_CHANGE) return false;
   return weightColumn?.unit
     ? weightColumn.unit !== 'st' &&
         !weightColumn.cells.some((cell) => parseFloat(cell) >= MIN_BODY_WEIGHT)
@@ -77,7 +98,7 @@ function findMetricColumns(columns: Columns, indexes: ColumnIndexes): ColumnInde
   return metric === undefined || weight === undefined ? {} : { metric, weight };
 }
 
-interface ColumnDetection {
+interface ColumnDetection extends Pick<TableSubject, 'isFood'> {
   indexes: ColumnIndexes;
   /** A weight or energy column was left out because it describes exercise. */
   hasExerciseColumn: boolean;
@@ -120,15 +141,12 @@ export function detectColumns(columns: Columns, fileName: string): ColumnDetecti
       findColumn(massColumns, ANY_WEIGHT, ['g', 'oz', null, 'kg', 'lb']);
     indexes.meal ??=
       findColumn(columns, /^(type|тип)$/) ??
-      otherColumns.find(
-        ({ cells }) =>
-          cells.some(isMealLabel) &&
-          cells.every((cell) => !cell || isMealLabel(cell) || isExerciseLabel(cell)),
-      )?.index;
+      otherColumns.find(({ cells }) => cells.some(isIntakeLabel) &&
+          cells.every((cell) => !cell || isIntakeLabel(cell) || isExerciseLabel(cell)))?.index;
     Object.assign(indexes, findPortionColumns(columns, indexes));
   }
 
   const hasExerciseColumn =
     (isStrength && anyWeight !== undefined) || (isActivity && anyEnergy !== undefined);
-  return { indexes, hasExerciseColumn };
+  return { indexes, hasExerciseColumn, isFood };
 }

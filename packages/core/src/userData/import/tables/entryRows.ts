@@ -182,6 +182,10 @@ export function convertEntryRow(
     throw new RowRejection('exercise');
   if (table.columnIndexes.name !== undefined && cells.name === undefined)
     throw new RowRejection('missingValue');
+  const nutrients = readNutrients(table, row, format.decimalMark);
+  // A sheet's formula gives 0 for a day that was not filled in.
+  if (table.source === 'csv' && cells.name === undefined && nutrients.kcal === 0)
+    throw new RowRejection('missingValue');
   return {
     source: table.source,
     rowNumber,
@@ -191,6 +195,6 @@ export function convertEntryRow(
     foodName:
       cells.name && table.source === 'tarelka' ? unescapeCsvText(cells.name) : (cells.name ?? null),
     grams: cells.name === undefined ? null : readGrams(table, row, format.decimalMark),
-    nutrients: readNutrients(table, row, format.decimalMark),
+    nutrients,
   };
 }

@@ -3,7 +3,7 @@ import { parseRows, removeSpaceBeforeQuotes } from './csvRows';
 import { isDateText } from './dateCells';
 import { detectColumns } from './detectColumns';
 import { parseHeader } from './headers';
-import { hasRequiredColumns, sampleColumns } from './sampledColumns';
+import { hasRequiredColumns, sampleColumns, type ColumnIndexes } from './sampledColumns';
 
 /** The comma is last because it also occurs in the numbers of other dialects. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -23,19 +23,30 @@ export interface HeaderRow {
   headerLineCount: number;
 }
 
-/** Adds to the headers the units that `nextLine` lists under them, if it is such a row. */
-function mergeUnitRow(row: HeaderRow, nextLine = ''): HeaderRow {
+/**
+ * Joins the headers with `nextLine` if that is a second header row: it has no values, and lists
+ * units or subdivides a merged cell, which a spreadsheet saves with empty cells after it.
+ */
+function mergeSubheaderRow(row: HeaderRow, nextLine = ''): HeaderRow {
   const cells = splitLine(nextLine, row.delimiter);
-  const units = cells
-    .map(parseHeader)
-    .map(({ label, unit }, index) => (unit && !label ? cells[index] : ''));
-  if (!units.some(Boolean) || cells.some((cell) => /\d/.test(cell))) return row;
-  const headers = row.headers.map((header, index) => `${header} ${units[index] ?? ''}`.trim());
+  const hasUnit = cells.map(parseHeader).some(({ label, unit }) => unit && !label);
+  const hasMergedCell =
+    !cells[row.headers.findIndex(Boolean)] &&
+    cells.some((cell, index) => cell && cells[index - 1] && row.headers[index] === '');
+  const isTitle = row.headers.filter(Boolean).length < 2;
+  if (isTitle || !(hasUnit || hasMergedCell) || cells.some((cell) => /\d/.test(cell))) return row;
+  let parentHeader = '';
+  const headers = row.headers.map((header, index) => {
+    parentHeader = header || (cells[index] ? parentHeader : '');
+    return `${parentHeader} ${cells[index] ?? ''}`.trim();
+  });
   return { ...row, headers, headerLineCount: row.headerLineCount + 1 };
 }
 
 /** Prefers a row with date and value headers, then with either, then the row above the first date. */
 export function findHeaderRow(lines: readonly string[], fileName: string): HeaderRow | undefined {
+  const detectIndexes = ({ headers }: HeaderRow): ColumnIndexes =>
+    detectColumns(sampleColumns(headers, []), fileName).indexes;
   let partialRow: HeaderRow | undefined;
   let unknownRow: HeaderRow | undefined;
   for (const [index, line] of lines.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
@@ -52,13 +63,13 @@ export function findHeaderRow(lines: readonly string[], fileName: string): Heade
         unknownRow ??= { headers: unknownHeaders, delimiter, headerLineCount: index };
         continue;
       }
-      const { date, time, weight, kcal } = detectColumns(
-        sampleColumns(headers, []),
-        fileName,
-      ).indexes;
-      const row = { headers, delimiter, headerLineCount: index + 1 };
-      if (hasRequiredColumns({ date: date ?? time, weight, kcal }) || detectSetLayout(headers))
-        return mergeUnitRow(row, lines[index + 1]);
+      // A label with numbers under a row of dates is data of a transposed table.
+      if (headers.slice(1).every((cell) => /^[\d.,]*$/.test(cell)) && unknownRow) continue;
+      const singleRow = { headers, delimiter, headerLineCount: index + 1 };
+      if (detectSetLayout(headers)) return singleRow;
+      const { date, weight, kcal } = detectIndexes(singleRow);
+      const row = date === undefined ? singleRow : mergeSubheaderRow(singleRow, lines[index + 1]);
+      if (date !== undefined && hasRequiredColumns(detectIndexes(row))) return row;
       if ((date ?? weight ?? kcal) !== undefined) partialRow ??= row;
     }
   }

@@ -56,10 +56,10 @@ const COLUMN_LABELS = {
   year: 'year|год',
   time: 'time|время|time ?stamp',
   meal: 'meal( name| type)?|прием пищи|прием > group',
-  name: 'food name > (meal ?/ ?)?(foods?|dish|product)( (items?|name|eaten|description)| ?(/|&|and|or) ?(drinks?|beverages?|meal))?|(продукты?|блюд[оа]|еда)( ?(/|и|или) ?(продукты?|блюд[оа]|напит(ок|ки)))?|(название|наименование) (продукта|блюда)|what( i)? ate|что (я )?(съ)?ел( ?[аи])? > item( name)?|name|название|наименование > description|описание',
+  name: 'food name > (meal ?/ ?)?(foods?|dish|product)( (items?|name|eaten|description)| ?(/|&|and|or) ?(drinks?|beverages?|meal))?|(продукты?|блюд[оа]|еда)( ?(/|и|или) ?(продукты?|блюд[оа]|напит(ок|ки)))?|(название|наименование) (продукта|блюда)|what( i)? ate|что (я )?(съ)?ел( ?[аи])? > item( name)?|name|название|наименование > description|title|описание',
   grams: 'grams|граммовка',
   amount:
-    'amount|количество|кол во > quantity|qty > portions?|servings?|порци[яий] > (serving|portion) size|размер порции',
+    'amount|количество|кол во > quantity|qty > ((number |no )?of )?(portions?|servings?)|порци[яий] > (serving|portion) size|размер порции',
   unit: 'units?|ед( изм)?|единиц[аы]',
   servingCount: 'serving qty',
   servingGrams: 'serving weight',
@@ -76,12 +76,12 @@ export type ColumnName = keyof typeof COLUMN_LABELS | 'kcal' | 'weight' | 'pound
 export type NutrientBasis = 'per100Grams' | 'perServing';
 
 const BASIS_PATTERNS: readonly [NutrientBasis, RegExp][] = [
-  ['per100Grams', /( (per|на|в) | ?\/ ?| )100 ?(g|gr|grams?|г|гр|грамм)?(?= |$)/],
+  ['per100Grams', /((^| )(per|на|в) | ?\/ ?| )100 ?(g|gr|grams?|г|гр|грамм)?(?= |$)/],
   ['perServing', /( per | ?\/ ?)(serving|unit|item|шт)(?= |$)| each$/],
 ];
 /** Words that leave the meaning of a header unchanged. */
 const QUALIFIERS =
-  /(^| )(total|daily|per day|actual|average|avg|estimated|est|approx|всего|итого?|за день|в день|факт|фактически[а-я]?)(?= |$)|\/(day|день)$/g;
+  /(^| )(total|daily|per day|actual|recorded|measured|в порции|на порцию|average|avg|estimated|est|approx|всего|итого?|за день|в день|факт|фактически[а-я]?)(?= |$)|\/(day|день)$/g;
 
 export interface Header {
   /** In lower case, without punctuation, qualifiers, the basis and the unit. */

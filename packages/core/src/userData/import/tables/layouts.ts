@@ -2,7 +2,7 @@ import { decodePrefix } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
 import { detectSetLayout } from '../workouts/setColumns';
 import { findColumnBlocks, type ColumnBlock } from './columnBlocks';
-import { isDateCell, isDateText } from './dateCells';
+import { splitIntoLines } from './csvRows';
 import { detectColumns } from './detectColumns';
 import { findHeaderRow, MAX_HEADER_LINE_COUNT, splitLine, type HeaderRow } from './headerRow';
 import type { ColumnName, ColumnUnit, NutrientBasis } from './headers';
@@ -15,6 +15,7 @@ import {
   type SampledColumn,
 } from './sampledColumns';
 import { hasSeveralPeople } from './tableSubject';
+import { assessColumns, NO_UNCERTAINTY, type ColumnUncertainty } from './uncertainty';
 
 export const EDITABLE_COLUMNS = [
   'date',
@@ -34,7 +35,7 @@ export type EditableColumn = (typeof EDITABLE_COLUMNS)[number];
 export type ColumnOverrides = Partial<Record<EditableColumn, number | null>>;
 
 /** What the user needs to check and correct the columns of a table. */
-export interface TableColumns {
+export interface TableColumns extends ColumnUncertainty {
   fileName: string;
   /** Empty texts for a table without a header row. */
   headers: string[];
@@ -106,7 +107,7 @@ function moveMealToName(columns: readonly SampledColumn[], indexes: ColumnIndexe
 /** Finds the header row and the meaning of its columns. Throws ImportError when it cannot. */
 export function detectLayout(file: NamedFile, overrides: ColumnOverrides): TableLayout {
   const prefix = decodePrefix(file);
-  const lines = prefix.split(/\r\n?|\n/, 2 * MAX_HEADER_LINE_COUNT);
+  const lines = splitIntoLines(prefix.replace(/\r\n?/g, '\n'), 2 * MAX_HEADER_LINE_COUNT);
   const baseName = file.name.slice(file.name.lastIndexOf('/') + 1);
   const headerRow = findHeaderRow(lines, baseName);
   if (!headerRow || headerRow.headers.join().includes('\uFFFD'))
@@ -117,13 +118,9 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
   const samples = columns.map(({ cells }) => cells.find(Boolean) ?? '');
 
   const { source, isOutline, columnOrder, units: presetUnits } = findPreset(columns);
-  const { indexes, hasExerciseColumn } = detectColumns(columns, baseName);
+  const { indexes, hasExerciseColumn, isFood } = detectColumns(columns, baseName);
   columnOrder?.forEach((column, index) => (indexes[column] ??= index));
   if (source === 'csv') moveMealToName(columns, indexes);
-  // A `Day` column can hold weekdays or a counter, with the dates under another header.
-  if (!columns[indexes.date ?? -1]?.cells.some(isDateCell) && samples.some(isDateText))
-    indexes.date = samples.findIndex(isDateText);
-  indexes.date ??= indexes.time;
   const columnIndexes = applyColumnOverrides(indexes, overrides);
   const units = { ...presetUnits };
   const bases: TableLayout['bases'] = {};
@@ -133,6 +130,8 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     if (basis) bases[name] = basis;
   }
 
+  const blocks = findColumnBlocks(columns, columnIndexes);
+  const isConfirmed = source !== 'csv' || Object.keys(overrides).length > 0;
   const firstLine = lines[Math.max(0, headerLineCount - 1)] ?? '';
   const layout: TableLayout = {
     ...headerRow,
@@ -143,7 +142,8 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     columnIndexes,
     units,
     bases,
-    blocks: findColumnBlocks(columns, columnIndexes),
+    blocks,
+    ...(isConfirmed ? NO_UNCERTAINTY : assessColumns(columns, blocks, isFood)),
     hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
   };
   const setLayout = detectSetLayout(headerRow.headers, samples);

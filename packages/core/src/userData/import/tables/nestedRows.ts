@@ -2,6 +2,7 @@ import { insertYear, isDateCell, isPartOfDay, joinDayAndMonth, parseTimeCell } f
 import type { TableLayout } from './layouts';
 import { isMealLabel, isTotalLabel } from './rowLabels';
 import { hasValue, type TableRow } from './rowValues';
+import { createSubtotalMarker } from './subtotalRows';
 
 /** `values` are all cells of the row, untrimmed. */
 type RowAppender = (row: TableRow, values: readonly string[]) => void;
@@ -54,6 +55,9 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
   const hasDatesAmongNames = columnIndexes.date === columnIndexes.name;
   const hasRowLabels = (columnIndexes.name ?? columnIndexes.meal) !== undefined;
   const current: TableRow['cells'] = {};
+  let followsTotal = false;
+  let areFoodsDetailed: boolean | undefined;
+  const markSubtotal = createSubtotalMarker();
   function enterDate(date: string | undefined): void {
     if (date !== current.date) Object.assign(current, { date, meal: undefined });
   }
@@ -65,8 +69,14 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
     if ([cells.date, cells.meal, cells.name].some((text) => text && isTotalLabel(text))) {
       if (isDateCell(cells.date ?? '')) enterDate(cells.date);
       rows.push({ ...row, skipReason: 'total' });
+      followsTotal = true;
       return;
     }
+    // Where each food has its own meal, time or portion, a row without them continues a summary.
+    const isDetailed = Boolean(cells.date ?? cells.meal ?? cells.time ?? cells.grams ?? cells.amount);
+    followsTotal &&= areFoodsDetailed === true && !isDetailed && !isMealLabel(cells.name ?? '');
+    if (followsTotal) row.skipReason ??= 'total';
+    else if (cells.name && cells.kcal && !cells.date) areFoodsDetailed = (areFoodsDetailed ?? true) && isDetailed;
     const continuesDay = isPartOfDay(cells.date ?? '', current.date ?? '');
     if (continuesDay) cells.time ??= parseTimeCell(cells.date ?? '') ?? undefined;
     current.year = cells.year ?? current.year;
@@ -82,7 +92,9 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
     if (cells.name && !cells.time) cells.meal ??= current.meal;
     current.meal = isMealHeading ? cells.name : cells.meal;
     const isHeading = isMealHeading || (!hasAmounts && !cells.name && isDateCell(cells.date ?? ''));
-    if (!isHeading) rows.push(row);
+    if (isHeading) return;
+    markSubtotal(row);
+    rows.push(row);
   };
 }
 

@@ -42,3 +42,9 @@ export function resolveNumber({ values }: NumberCell, mark: DecimalMark | null):
     return values['.'] ?? values[','];
   return mark && values[mark];
 }
+
+/** Reads `text` before the decimal mark is known, so `1,250` is 1250. Gives NaN for other text. */
+export function estimateNumber(text: string): number {
+  const cell = parseNumberCell(text);
+  return (cell && resolveNumber(cell, '.')) ?? NaN;
+}

@@ -1,5 +1,5 @@
 import { MAIN_NUTRIENT_KEYS } from '../../../food/nutrition/nutrientRegistry';
-import { parseNumberCell, resolveNumber } from './numberCells';
+import { estimateNumber } from './numberCells';
 import type { ColumnIndexes, SampledColumn } from './sampledColumns';
 
 /** A sheet rounds what it computes to whole numbers at most. */
@@ -9,10 +9,7 @@ const RELATIVE_ERROR = 0.01;
 const MIN_MATCHING_FRACTION = 0.5;
 
 function readNumbers(column: SampledColumn | undefined): number[] {
-  return (column?.cells ?? []).map((text) => {
-    const cell = parseNumberCell(text);
-    return (cell && resolveNumber(cell, '.')) ?? NaN;
-  });
+  return (column?.cells ?? []).map(estimateNumber);
 }
 
 function isProduct(values: number[], factors: number[], products: number[]): boolean {

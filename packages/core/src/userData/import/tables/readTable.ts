@@ -1,8 +1,9 @@
+import { sumBy } from '../../../platform/common/numbers';
 import { visitTextChunks } from '../files/textChunks';
 import { ImportError, type NamedFile } from '../importTypes';
 import { enforceImportLimit, IMPORT_LIMITS } from '../limits';
 import type { ProgressReporter } from '../progress';
-import { parseChunk, parseRows, removeSpaceBeforeQuotes } from './csvRows';
+import { parseChunk, parseRows, removeSpaceBeforeQuotes, splitIntoLines } from './csvRows';
 import {
   detectLayout,
   UnassignedColumnsError,
@@ -32,7 +33,7 @@ async function readRows(
   await visitTextChunks(file, reportProgress, (chunk, isLast) => {
     // A final CR stays, because the next chunk can start with its LF.
     let text = ((remainder ?? '') + chunk + (isLast ? '\n' : '')).replace(/\r\n|\r(?!$)/g, '\n');
-    if (remainder === null) text = text.split('\n').slice(headerLineCount).join('\n');
+    if (remainder === null) text = text.slice(sumBy(splitIntoLines(text, headerLineCount), ({ length }) => length + 1));
     if (layout.hasSpaceAfterDelimiter) text = removeSpaceBeforeQuotes(text, delimiter);
     if (layout.isOutline) text = text.replace(/^( +)"(?=[^"\n]*"(?:[,;\t]|$))/gm, '"$1');
     const result = isLast

@@ -14,14 +14,17 @@ const MEAL_LABEL = new RegExp(
   'i',
 );
 const SUMMARY_WORD =
-  /^((sub)?totals?|sum|average|avg|goal|target|budget|remaining|deficit|net|итог[ио]?|всего|сумма|средн[а-я]{2}|норма|цель|остаток|осталось|дефицит)$/;
+  /^((sub)?totals?|sum|average|avg|goal|target|budget|allowance|limit|left|remaining|balance|difference|deficit|surplus|net|tdee|bmr|лимит|разница|баланс|итог[ио]?|всего|сумма|средн[а-я]{2}|норма|цель|остаток|осталось|дефицит)$/;
 const SUMMARY_COMPLEMENT = new RegExp(
   `^(${MEAL_WORDS}|grand|for|of|per|the|meal|day|daily|(week|month)(ly)?|calories?|k?cals?|за|на|в|день|дня|дневная|сутки|суточная|недел[июя]|месяца?|калори[ий]|ккал)$`,
 );
-const EXERCISE_LABEL =
-  /^(exercises?|workout|activity|cardio|burned|упражнени[ея]|тренировка|активность|расход)\.?$/i;
+const INTAKE_LABEL = /^(food|drink|еда|питание|напиток)$/i;
+const EXERCISE_WORD =
+  /^(exercises?|workout|training|activity|cardio|gym|hiit|burn(ed|t)|steps|run(ning)?|jog(ging)?|ride|bike|cycling|walk(ing)?|swim(ming)?|hike|hiking|rowing|yoga|pilates|treadmill|elliptical|упражнени[ея]|тренировка|активность|расход|сожжено|потрачено|кардио|фитнес|(спорт)?зал|шаг(и|ов)|бег|пробежка|ходьба|прогулка|плавание|бассейн|велосипед|йога|эллипс)$/;
+const EXERCISE_COMPLEMENT =
+  /^(morning|afternoon|evening|night|(in|out)door|long|short|easy|brisk|dog|strength|weight|class|session|km?|m|mi(les?)?|min(ute)?s?|h|hr|hours?|calories|k?cals?|(утренн|вечерн|силов|тренаж[её]рн)[а-я]{2}|км|мин(ут)?|ч|часа?|ккал)$/;
 /** Cronometer appends the device, as in "Weight (Withings)". */
-const WEIGHT_METRIC = /^((body )?weight|(HK\w+)?body ?mass|вес|масса тела)(\s?\(.*\)|\.)?$/i;
+const WEIGHT_METRIC = /^((body ?)?weight|(HK\w+)?body ?mass|вес|масса тела)(\s?\(.*\)|\.)?$/i;
 
 /** Returns the meal that `text` mentions. */
 export function findNamedMeal(text: string): Meal | undefined {
@@ -33,17 +36,27 @@ export function isMealLabel(text: string): boolean {
   return MEAL_LABEL.test(text);
 }
 
-/** True for "Lunch total" or "Daily goal", and false for a food such as "Total yogurt". */
-export function isTotalLabel(text: string): boolean {
+export function isIntakeLabel(text: string): boolean {
+  return isMealLabel(text) || INTAKE_LABEL.test(text);
+}
+
+/** True when `text` has a word that matches `keyword`, and its other words match `complement`. */
+function isPhrase(text: string, keyword: RegExp, complement: RegExp): boolean {
   const words = text.toLowerCase().match(/[a-zа-яё]+|%/g) ?? [];
   return (
-    words.some((word) => SUMMARY_WORD.test(word)) &&
-    words.every((word) => SUMMARY_WORD.test(word) || SUMMARY_COMPLEMENT.test(word))
+    words.some((word) => keyword.test(word)) &&
+    words.every((word) => keyword.test(word) || complement.test(word))
   );
 }
 
+/** True for "Lunch total" or "Daily goal", and false for a food such as "Total yogurt". */
+export function isTotalLabel(text: string): boolean {
+  return /^(итого|всего) /i.test(text) || isPhrase(text, SUMMARY_WORD, SUMMARY_COMPLEMENT);
+}
+
+/** True for "Morning run 5 km", and false for a food such as "Workout shake". */
 export function isExerciseLabel(text: string): boolean {
-  return EXERCISE_LABEL.test(text);
+  return isPhrase(text, EXERCISE_WORD, EXERCISE_COMPLEMENT);
 }
 
 export function isWeightMetric(text: string): boolean {

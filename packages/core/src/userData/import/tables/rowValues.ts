@@ -16,9 +16,9 @@ const GRAMS_PER_UNIT: Partial<Record<ColumnUnit, number>> = {
   lb: KILOGRAMS_PER_POUND * 1000,
   st: POUNDS_PER_STONE * KILOGRAMS_PER_POUND * 1000,
 };
-const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|[-–—?]{1,2})$/i;
-const FALSE_VALUE = /^(0([.,]0+)?(e\+?0+)?|false|no|ложь|нет)\.?$/i;
-const TRUE_VALUE = /^(1([.,]0+)?(e\+?0+)?|true|yes|истина|да)\.?$/i;
+const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|[-–—?/"〃]+)$/i;
+const FALSE_VALUE = /^(0([.,]0+)?(e\+?0+)?|false|falsch|no|ложь|нет)\.?$/i;
+const TRUE_VALUE = /^(1([.,]0+)?(e\+?0+)?|true|wahr|yes|истина|да)\.?$/i;
 
 export interface TableRow {
   rowNumber: number;

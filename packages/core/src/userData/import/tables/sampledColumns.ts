@@ -1,4 +1,5 @@
 import { parseHeader, type ColumnName, type ColumnUnit, type Header } from './headers';
+import { estimateNumber } from './numberCells';
 
 export type ColumnIndexes = Partial<Record<ColumnName, number>>;
 
@@ -40,4 +41,14 @@ export function findColumn(
 
 export function hasRequiredColumns({ date, weight, kcal }: ColumnIndexes): boolean {
   return date !== undefined && (weight ?? kcal) !== undefined;
+}
+
+export function listPositiveNumbers(column: SampledColumn | undefined): number[] {
+  return (column?.cells ?? []).map(estimateNumber).filter((value) => value > 0);
+}
+
+/** Returns the largest relative difference between consecutive numbers of `column`. */
+export function getMaxRelativeChange(column: SampledColumn | undefined): number {
+  const values = listPositiveNumbers(column);
+  return Math.max(0, ...values.map((value, index) => Math.abs(value / (values[index - 1] ?? value) - 1)));
 }

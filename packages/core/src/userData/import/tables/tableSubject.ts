@@ -1,10 +1,11 @@
-import { isMealLabel } from './rowLabels';
+import { isExerciseLabel, isIntakeLabel, isMealLabel } from './rowLabels';
 import type { ColumnIndexes, SampledColumn } from './sampledColumns';
 
 const FOOD_HEADER =
   /^(meal|food|dish|прием пищи|продукт|блюдо|еда|what( i)? ate|что (я )?(съ)?ел)|(продукта|блюда)$/;
-const FOOD_CELL = /^(food|еда|питание)$/i;
-const BODY_HEADER =
+/** Only a table of intake compares it with expenditure. */
+const BALANCE_HEADER = /\b(tdee|deficit|surplus|net|remaining)\b|дефицит|остаток/;
+export const BODY_HEADER =
   /^(bmi|bmr|body ?fat|visceral|bone|muscle(?! group)|имт|мышц|мышечн(?!ая группа)|костн)/;
 const SET_HEADER = /\b(reps?|repetitions|sets?|rpe|rir|1rm)\b|повтор|подход/;
 const EXERCISE_HEADER =
@@ -13,11 +14,9 @@ const LIFT_NAME = /bench|squat|deadlift|press|curl|\brow\b|pull|lunge|жим|п�
 const FLAG_OR_NUMBER = /^(y|yes|n|no|true|false|x|да|нет|\d.*|[^a-zа-я]*)$/i;
 const ACTIVITY_HEADER =
   /^(exercise|workout|activity|sport|type$|упражнени|трениров|активност|тип$)|\b(duration|distance|steps?|minutes|mins?|pace|speed|miles|km|met(er|re)s|strokes?|watts|cadence|laps|elevation|heart rate|hr|bpm)\b|(^| )(длительност|продолжительност|дистанци|расстояни|шаг|пульс|скорость|(км|мин|минуты|темп|спорта)$)/;
-const ACTIVITY_NAME =
-  /\b(run|running|ride|cycling|walk|walking|swim|swimming|hike|yoga|treadmill|elliptical)$|^(бег|ходьба|плавание|велосипед|йога|эллипс)$/i;
 const PERSON_HEADER =
   /^((user|member|profile|person)( ?name)?|family members?|who|пользователь|имя|кто)$/;
-const CONTEXT_HEADER =
+export const CONTEXT_HEADER =
   /^$|day|week|zone|note|comment|mood|phase|source|device|день|недел|заметк|коммент|примечан|самочувств/;
 const ACTIVITY_FILE_NAME = /exercise|workout|activit|burn|трениров|активност|расход/i;
 const STRENGTH_FILE_NAME = /exercise|workout|lift|bench|squat|трениров|(^|[^а-я])жим|присед/i;
@@ -38,6 +37,12 @@ function namesLifts({ label, cells, index }: SampledColumn, weightIndex = -1): b
   return hasLiftName || (isBeforeWeight && !cells.every((cell) => FLAG_OR_NUMBER.test(cell)));
 }
 
+/** A food diary can list some exercise too, and only those rows are skipped. */
+function namesActivities({ cells }: SampledColumn): boolean {
+  const activityCount = cells.filter(isExerciseLabel).length;
+  return activityCount > 0 && 2 * activityCount >= cells.filter(Boolean).length;
+}
+
 /** `weight` is the index of a weight column whose meaning is still open. */
 export function detectTableSubject(
   columns: readonly SampledColumn[],
@@ -52,16 +57,17 @@ export function detectTableSubject(
     (protein !== undefined && !isBodyComposition) ||
     hasHeader(FOOD_HEADER) ||
     columns.some(({ label }) => isMealLabel(label)) ||
-    cells.some((cell) => isMealLabel(cell) || FOOD_CELL.test(cell));
+    cells.some(isIntakeLabel);
   const isStrength =
     hasHeader(SET_HEADER) ||
     (!isFood && columns.some((column) => namesLifts(column, weight))) ||
     (!isBodyComposition && STRENGTH_FILE_NAME.test(fileName));
   const isActivity =
     !isFood &&
+    !hasHeader(BALANCE_HEADER) &&
     (hasHeader(ACTIVITY_HEADER) ||
       ACTIVITY_FILE_NAME.test(fileName) ||
-      (weight === undefined && cells.some((cell) => ACTIVITY_NAME.test(cell))));
+      columns.some((column) => column.index < (weight ?? Infinity) && namesActivities(column)));
   return { isFood, isBodyComposition, isStrength, isActivity };
 }
 

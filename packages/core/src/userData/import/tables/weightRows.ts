@@ -13,7 +13,7 @@ import {
 
 /** "12 st 4 lb", or "12:4" in a column of stones. */
 const STONES_AND_POUNDS =
-  /^(\d{1,2})(?:\s?(st|stones?)\.?,?\s?|[\s:])(\d{1,2}(?:[.,]\d{1,2})?)\s?(?:lbs?|pounds?)?\.?$/i;
+  /^(\d{1,2})(?:\s?(st|stones?)\.?,?\s?|[\s:-])(\d{1,2}(?:[.,]\d{1,2})?)\s?(?:lbs?|pounds?)?\.?$/i;
 
 export interface SourceWeight {
   rowNumber: number;
@@ -24,14 +24,21 @@ export interface SourceWeight {
 }
 
 function readWeight(
-  { units }: TableLayout,
+  { units, headers, columnIndexes }: TableLayout,
   { cells }: TableRow,
-  { decimalMark }: CellFormat,
+  format: CellFormat,
 ): { value: number; unit: string | undefined } {
   const columnUnit = units.weight ?? cells.unit;
-  const [, stones, stoneUnit, pounds] = STONES_AND_POUNDS.exec(cells.weight ?? '') ?? [];
+  // Under a header such as "st.lb", the digits after the point are pounds.
+  const hasCompoundHeader = columnUnit === 'st' && /lb|pound/i.test(headers[columnIndexes.weight ?? -1] ?? '');
+  const cellText = hasCompoundHeader ? cells.weight?.replace(/^(\d+)\./, '$1:') : cells.weight;
+  const text = cellText?.replace(/ ?½/, '.5');
+  // A body weight has no thousands, unless it is in grams.
+  const ownMark = text?.includes(',') ? ',' : '.';
+  const decimalMark = columnUnit === 'g' ? format.decimalMark : ownMark;
+  const [, stones, stoneUnit, pounds] = STONES_AND_POUNDS.exec(text ?? '') ?? [];
   const isCompound = stones !== undefined && /^st/i.test(stoneUnit ?? columnUnit ?? '');
-  const measurement = readMeasurement(isCompound ? `${stones} st` : cells.weight, decimalMark);
+  const measurement = readMeasurement(isCompound ? `${stones} st` : text, decimalMark);
   // Scales write 0 for a missing reading.
   if (!measurement?.value) throw new RowRejection('missingValue');
   const { value, unit } = measurement;

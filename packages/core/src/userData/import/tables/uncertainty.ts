@@ -1,0 +1,58 @@
+import type { ColumnBlock } from './columnBlocks';
+import { getMaxRelativeChange, listPositiveNumbers, type SampledColumn } from './sampledColumns';
+import { BODY_HEADER, CONTEXT_HEADER } from './tableSubject';
+
+/** A larger step between rows suggests lifted weights, several people or mixed units. */
+const MAX_BODY_WEIGHT_CHANGE = 0.1;
+/** Day totals that are mostly below this suggest burned energy. */
+const MIN_DAY_KCAL = 900;
+/** Values above this suggest kilojoules or weekly totals. */
+const MAX_DAY_KCAL = 6000;
+
+export interface ColumnUncertainty {
+  /** The preview asks the user to check the columns. */
+  isUncertain: boolean;
+  /**
+   * The columns with data that are not read, apart from notes and body composition. Any of them
+   * may hold the actual date or value, or change the meaning of a column that is read.
+   */
+  unexplainedIndexes: number[];
+}
+
+export const NO_UNCERTAINTY: ColumnUncertainty = { isUncertain: false, unexplainedIndexes: [] };
+
+function isContextColumn({ label, cells }: SampledColumn): boolean {
+  const hasValues = cells.some((cell) => /^\d.{2}/.test(cell));
+  return BODY_HEADER.test(label) || (CONTEXT_HEADER.test(label) && !hasValues);
+}
+
+function hasImplausibleValues(
+  columns: readonly SampledColumn[],
+  { columnIndexes: { weight = -1, kcal = -1, metric, name, meal }, mealName }: ColumnBlock,
+): boolean {
+  const energies = columns[kcal]?.unit === 'kj' ? [] : listPositiveNumbers(columns[kcal]);
+  const isDayTotal = (name ?? meal ?? mealName) === undefined;
+  return (
+    (metric === undefined && getMaxRelativeChange(columns[weight]) > MAX_BODY_WEIGHT_CHANGE) ||
+    energies.some((energy) => energy > MAX_DAY_KCAL) ||
+    (isDayTotal && 2 * energies.filter((energy) => energy < MIN_DAY_KCAL).length > energies.length)
+  );
+}
+
+/** A detected layout is certain only if it explains every column and its values are plausible. */
+export function assessColumns(
+  columns: readonly SampledColumn[],
+  blocks: readonly ColumnBlock[],
+  isFood: boolean,
+): ColumnUncertainty {
+  const readIndexes = new Set(blocks.flatMap(({ columnIndexes }) => Object.values(columnIndexes)));
+  const unexplainedIndexes = columns
+    .filter(({ index, cells }) => !readIndexes.has(index) && cells.some(Boolean))
+    .filter((column) => !isContextColumn(column))
+    .map(({ index }) => index);
+  // `Name` or `Description` can list activities as well as foods.
+  const hasUnknownItems = !isFood && blocks.some(({ columnIndexes: { name, kcal } }) => name !== undefined && kcal !== undefined);
+  const isUncertain =
+    unexplainedIndexes.length > 0 || hasUnknownItems || blocks.some((block) => hasImplausibleValues(columns, block));
+  return { isUncertain, unexplainedIndexes };
+}
