@@ -28,6 +28,7 @@ const NAMED_DAY_AND_MONTH =
   /^(\d{1,2}(st|nd|rd|th)?[-. ][a-zäа-я]{3,9}|[a-zäа-я]{3,9}\.? \d{1,2}(st|nd|rd|th)?)(?=\.?$|,? )/i;
 /** Any year that has 29 February. */
 export const LEAP_YEAR = 2000;
+const TIME_BEFORE_DATE = /^(\d{1,2}(?::\d\d){1,2}(?: ?[ap]m)?),? (.{6,})$/i;
 const UNIX_TIME = /^\d{10}(\d{3})?$/;
 /** Midnight UTC is how programs write a date without a time. */
 const UTC_TIME = /^(\d{4}-\d\d-\d\d)[T ](?!00:00:00)(\d\d:\d\d:\d\d)(?:\.\d+)? ?(?:Z|\+00:?00)$/;
@@ -58,13 +59,13 @@ function findMonthNumber(name = ''): number {
   return MONTH_PREFIXES.findIndex((prefixes) => prefixes.includes(name.slice(0, 3))) + 1;
 }
 
-/** Removes a weekday, and converts a time in UTC to the device's time zone. */
+/** Removes a weekday, puts the date first, and converts a time in UTC to the device's time zone. */
 function normalizeCell(text: string): string {
   const [, date, time] = UTC_TIME.exec(text) ?? [];
   let timeMs = date ? Date.parse(`${date}T${time}Z`) : NaN;
   if (UNIX_TIME.test(text)) timeMs = Number(text.padEnd(13, '0'));
   return Number.isNaN(timeMs)
-    ? text.replace(WEEKDAY_PREFIX, '')
+    ? text.replace(WEEKDAY_PREFIX, '').replace(TIME_BEFORE_DATE, '$2 $1')
     : `${getLocalDate(timeMs)} ${getLocalTime(timeMs)}`;
 }
 

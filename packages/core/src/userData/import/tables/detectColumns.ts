@@ -11,15 +11,15 @@ const BODY_WEIGHT =
 const ANY_WEIGHT = /^(weight|wt|mass|вес|масса|)$/;
 const PORTION_WEIGHT = /^((portion|food) (weight|mass)|(вес|масса) (порции|продукта|блюда))$/;
 const EATEN_ENERGY =
-  /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|съел[аи]?|потреблено|потребление|приход)( калорий)?)$/;
+  /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy| calories)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|съел[аи]?|потреблено|потребление|приход)( калорий)?)$/;
 const ANY_ENERGY =
   /^(calories?|(no|number) of|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
 const SECONDARY_DATE = /birth|dob|creat|updat|modif|edit|sync|export|\bend\b|рожден|создан|изменен/;
 const BODY_WEIGHT_UNITS = ['kg', 'st', 'lb', null] as const;
 /** No portion weighs this many kilograms or pounds. */
 const MIN_BODY_WEIGHT = 20;
-/** Portions differ by more than this fraction from one row to the next. */
-const MIN_PORTION_CHANGE = 0.03;
+/** Only a body weight always changes by less than this fraction from one row to the next. */
+const MAX_STEADY_CHANGE = 0.03;
 
 /** Apps give these as a percentage of the daily value when the header names no unit. */
 const UNIT_REQUIRED_KEYS = DETAIL_NUTRIENT_KEYS.filter((key) =>
@@ -75,16 +75,14 @@ function findEnergyColumn(allColumns: Columns): number | undefined {
 function isPortionWeight(
   columns: Columns,
   { weight = -1, name, meal, kcal }: ColumnIndexes,
-  subject: TableSubject,
+  isFood: boolean,
 ): boolean {
   const foodColumn = columns[name ?? meal ?? -1];
-  if (!foodColumn || subject.isBodyComposition) return false;
+  if (!foodColumn) return false;
   // `Name` can also be the person who was weighed, and `Description` a note.
-  if (!subject.isFood && kcal === undefined)
+  if (!isFood && kcal === undefined)
     return foodColumn.index < weight && new Set(foodColumn.cells.filter(Boolean)).size > 1;
   const weightColumn = columns[weight];
-  const maxChange = getMaxRelativeChange(weightColumn);
-  if (maxChange > 0 && maxChange < MIN_PORTION_CHANGE) return false;
   return weightColumn?.unit
     ? weightColumn.unit !== 'st' &&
         !weightColumn.cells.some((cell) => parseFloat(cell) >= MIN_BODY_WEIGHT)
@@ -123,11 +121,12 @@ export function detectColumns(columns: Columns, fileName: string): ColumnDetecti
   if (isFood || !isOtherEnergy) indexes.kcal ??= anyEnergy;
 
   indexes.weight = findColumn(columns, BODY_WEIGHT, BODY_WEIGHT_UNITS);
+  const maxChange = getMaxRelativeChange(columns[anyWeight ?? -1]);
+  const isBodyWeight = isBodyComposition || (maxChange > 0 && maxChange < MAX_STEADY_CHANGE);
   const isOtherWeight =
-    isStrength ||
-    isPortionWeight(columns, candidates, subject) ||
-    (!isFood && !isBodyComposition && followsUnknownLabel(columns, candidates, anyWeight));
-  if (!isOtherWeight) indexes.weight ??= anyWeight;
+    isPortionWeight(columns, candidates, isFood) ||
+    (!isFood && followsUnknownLabel(columns, candidates, anyWeight));
+  if (!isStrength && (isBodyWeight || !isOtherWeight)) indexes.weight ??= anyWeight;
   if (indexes.weight === undefined) Object.assign(indexes, findMetricColumns(columns, indexes));
   if (columns[indexes.weight ?? -1]?.unit === 'st')
     indexes.pounds = findColumn(columns, ANY_WEIGHT, ['lb']);

@@ -80,7 +80,7 @@ export function followsUnknownLabel(
   if (indexes.name !== undefined) return false;
   const knownIndexes = Object.values(indexes);
   return columns
-    .slice((indexes.date ?? indexes.time ?? valueIndex) + 1, valueIndex)
+    .slice((indexes.date ?? valueIndex) + 1, valueIndex)
     .some(
       ({ index, label, cells }) =>
         !knownIndexes.includes(index) &&
