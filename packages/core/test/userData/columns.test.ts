@@ -120,3 +120,8 @@ test('two-digit years and Unix times give the right date', () => {
     ['3/14/99', '3/14/25', '1747738800'].map((text) => parseDateCell(text, 'monthFirst')),
   ).toEqual(['1999-03-14', '2025-03-14', getLocalDate(1_747_738_800_000)]);
 });
+
+test('a line that a spreadsheet saved as one quoted cell is split into its cells', async () => {
+  const { entries } = await readSample('Date,Food,Calories\n"2025-03-14,""Oats, Rolled"",228"\n');
+  expect(entries).toMatchObject([{ foodName: 'Oats, Rolled', nutrients: { kcal: 228 } }]);
+});
