@@ -40,7 +40,7 @@ function MemberRow({ group, member }: { group: Group; member: GroupMember }): Re
             group.role === 'owner' && {
               title: removal.confirmLabel,
               icon: 'person-remove-outline',
-isHiddenWhenSuspended: true,
+              isHiddenWhenSuspended: true,
               onPress: () => confirmAction(removal, () => removeGroupMember(group.id, member.id)),
             },
           ]}
@@ -85,14 +85,14 @@ function GroupMenuButton({
           !isHidden && {
             title: t('form.editTitle'),
             icon: 'create-outline',
-isHiddenWhenSuspended: true,
+            isHiddenWhenSuspended: true,
             onPress: () => router.push(`/community/groups/${id}/edit`),
           },
         isOwner &&
           !isHidden && {
             title: reset.confirmLabel,
             icon: 'refresh-outline',
-isHiddenWhenSuspended: true,
+            isHiddenWhenSuspended: true,
             onPress: () => confirmAction(reset, replaceLink),
           },
         {
@@ -117,11 +117,13 @@ export function GroupInfoScreen({ group }: { group: Group }): ReactElement {
         group.isHidden ? (
           <Notice tone="warning" message={t('errors.group_under_review')} />
         ) : (
-          <SuspensionGate><Button
-            icon="share-outline"
-            label={t('info.invite')}
-            onPress={() => shareInviteLink(group.id)}
-          /></SuspensionGate>
+          <SuspensionGate>
+            <Button
+              icon="share-outline"
+              label={t('info.invite')}
+              onPress={() => shareInviteLink(group.id)}
+            />
+          </SuspensionGate>
         )
       }
     >

@@ -29,7 +29,17 @@ export function JoinGroupScreen({
     <Screen
       title={t('title')}
       footer={
-        group.role ? <Button label={t('join.openChat')} isBusy={joining.isPending} onPress={joining.run} /> : <SuspensionGate><Button label={t('join.action')} isBusy={joining.isPending} onPress={() => runAfterTerms(joining.run)} /></SuspensionGate>
+        group.role ? (
+          <Button label={t('join.openChat')} isBusy={joining.isPending} onPress={joining.run} />
+        ) : (
+          <SuspensionGate>
+            <Button
+              label={t('join.action')}
+              isBusy={joining.isPending}
+              onPress={() => runAfterTerms(joining.run)}
+            />
+          </SuspensionGate>
+        )
       }
     >
       <GroupHeading group={group} />

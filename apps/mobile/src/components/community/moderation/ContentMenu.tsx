@@ -53,7 +53,7 @@ export function ContentMenu({
     {
       title: t(`report.titles.${targetType}`),
       icon: 'flag-outline',
-isHiddenWhenSuspended: true,
+      isHiddenWhenSuspended: true,
       keepsMenuOpen: true,
       onPress: () => setIsReporting(true),
     },
@@ -68,8 +68,9 @@ isHiddenWhenSuspended: true,
   return (
     <MenuSheet
       title={t(`menus.${targetType}`)}
-      items={[...items, ...(isReportable && !isOwn ? safetyItems : [])].flatMap(
-        (item) => item || []).filter((item) => !isSuspended || !item.isHiddenWhenSuspended)}
+      items={[...items, ...(isReportable && !isOwn ? safetyItems : [])]
+        .flatMap((item) => item || [])
+        .filter((item) => !isSuspended || !item.isHiddenWhenSuspended)}
       onClose={onClose}
     >
       {children}

@@ -36,7 +36,7 @@ export function DataImportScreen(): ReactElement {
         return (
           <ColumnsStep
             table={step.table}
-isOptional={step.isOptional}
+            isOptional={step.isOptional}
             onApply={(overrides) => flow.applyColumns(step.table.fileName, overrides)}
           />
         );

@@ -88,8 +88,17 @@ export function PreviewStep({
           {t(isEmpty ? 'preview.emptyMessage' : 'preview.message')}
         </AppText>
       </Column>
-      {plan.tableColumns.filter(({ isUncertain }) => isUncertain).slice(0, MAX_TABLE_COUNT).map((table, index) => (
-<UncertainColumnsNotice key={index} table={table} isFileNameShown={plan.tableColumns.length > 1} onCheck={() => settingsProps.onEditColumns(table)} />))}
+      {plan.tableColumns
+        .filter(({ isUncertain }) => isUncertain)
+        .slice(0, MAX_TABLE_COUNT)
+        .map((table, index) => (
+          <UncertainColumnsNotice
+            key={index}
+            table={table}
+            isFileNameShown={plan.tableColumns.length > 1}
+            onCheck={() => settingsProps.onEditColumns(table)}
+          />
+        ))}
       <RecordCounts plan={plan} />
       <PlanSettings plan={plan} {...settingsProps} />
       <PlanNotices plan={plan} onUpgrade={onUpgrade} />

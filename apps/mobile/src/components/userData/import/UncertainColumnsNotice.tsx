@@ -32,7 +32,9 @@ export function UncertainColumnsNotice({
     ...(isFileNameShown ? fileName.split('/').slice(-1) : []),
     ...listRelevantColumns(columnIndexes).flatMap((column) => {
       const index = columnIndexes[column];
-      return index === undefined ? [] : `${t(`columns.names.${column}`)}: ${formatColumnName(table, index)}`;
+      return index === undefined
+        ? []
+        : `${t(`columns.names.${column}`)}: ${formatColumnName(table, index)}`;
     }),
   ];
   if (unreadNames.length > 0) lines.push(`${t('columns.none')}: ${unreadNames.join('\u00a0· ')}`);

@@ -132,7 +132,13 @@ export function useImportFlow(): ImportFlow {
         showReadingError,
       );
     },
-    editColumns: (table) => setStep({ name: 'columns', table, isOptional: step.name === 'preview' && step.plan.tableColumns.length > 1, onBack: () => setStep(step) }),
+    editColumns: (table) =>
+      setStep({
+        name: 'columns',
+        table,
+        isOptional: step.name === 'preview' && step.plan.tableColumns.length > 1,
+        onBack: () => setStep(step),
+      }),
     async applyColumns(fileName, overrides) {
       if (!chosenFile.current) return;
       chosenFile.current.overridesByFile.set(fileName, overrides);

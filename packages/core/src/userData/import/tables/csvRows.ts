@@ -37,7 +37,8 @@ function runParser(text: string, delimiter: string): { rows: ParsedRow[]; lastRo
     step({ data, errors, meta }) {
       // A spreadsheet that expects another delimiter saves a line with quotes as one quoted cell.
       const [line = ''] = data;
-      const isQuotedLine = data.length === 1 && (line.includes(`${delimiter}"`) || line.includes(`"${delimiter}`));
+      const isQuotedLine =
+        data.length === 1 && (line.includes(`${delimiter}"`) || line.includes(`"${delimiter}`));
       const [values = data] = isQuotedLine ? Papa.parse<string[]>(line, { delimiter }).data : [];
       rows.push({ values, hasQuoteError: errors.length > 0 });
       endOffsets.push(meta.cursor);

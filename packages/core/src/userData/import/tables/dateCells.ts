@@ -77,7 +77,8 @@ export function parseDateCell(cell: string, order: DateOrder): LocalDate | null 
   match = YEAR_LAST.exec(text);
   if (match) {
     const [, first, separator, second, year] = match;
-    if (order === 'yearFirst') return separator === '-' && first?.length === 2 ? buildDate(first, second, year) : null;
+    if (order === 'yearFirst')
+      return separator === '-' && first?.length === 2 ? buildDate(first, second, year) : null;
     return order === 'dayFirst' ? buildDate(year, second, first) : buildDate(year, first, second);
   }
   const lowerCaseText = text.toLowerCase().replace(/\s+/g, ' ');
@@ -149,7 +150,8 @@ export class DateOrderDetector {
     );
     // When only the last field changes from one row to the next, it may be the day.
     const isSameMonth = dateText.slice(0, -2) === this.previousText.slice(0, -2);
-    if (yearFirstDate && isSameMonth && dateText !== this.previousText) this.yearFirstText ??= dateText;
+    if (yearFirstDate && isSameMonth && dateText !== this.previousText)
+      this.yearFirstText ??= dateText;
     this.previousText = dateText;
     if (dayFirstDate === monthFirstDate) return;
     if (dayFirstDate && monthFirstDate) this.ambiguousText ??= dateText;

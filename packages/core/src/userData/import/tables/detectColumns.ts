@@ -3,7 +3,12 @@ import { isDateCell, isDateText } from './dateCells';
 import { COLUMN_PATTERNS, type ColumnUnit } from './headers';
 import { findPortionColumns } from './portionColumns';
 import { isExerciseLabel, isIntakeLabel, isMealLabel, isWeightMetric } from './rowLabels';
-import { findColumn, getMaxRelativeChange, type ColumnIndexes, type SampledColumn } from './sampledColumns';
+import {
+  findColumn,
+  getMaxRelativeChange,
+  type ColumnIndexes,
+  type SampledColumn,
+} from './sampledColumns';
 import { detectTableSubject, followsUnknownLabel, type TableSubject } from './tableSubject';
 
 const BODY_WEIGHT =
@@ -37,7 +42,8 @@ function findLabeledColumns(columns: Columns): ColumnIndexes {
     if (!NUTRIENT_KEYS.some((key) => key === name)) units.push('oz');
     for (const pattern of patterns) indexes[name] ??= findColumn(columns, pattern, units);
   }
-  const isNumeric = (index = -1): boolean => /^[\d,. ]+$/.test(columns[index]?.cells.join('') ?? '');
+  const isNumeric = (index = -1): boolean =>
+    /^[\d,. ]+$/.test(columns[index]?.cells.join('') ?? '');
   // A `Food` column of numbers is the energy eaten, and a `Units` column of numbers the amount.
   if (columns[indexes.name ?? -1]?.label === 'food' && isNumeric(indexes.name)) delete indexes.name;
   if (isNumeric(indexes.unit)) indexes.amount ??= indexes.unit;
@@ -140,8 +146,11 @@ export function detectColumns(columns: Columns, fileName: string): ColumnDetecti
       findColumn(massColumns, ANY_WEIGHT, ['g', 'oz', null, 'kg', 'lb']);
     indexes.meal ??=
       findColumn(columns, /^(type|тип)$/) ??
-      otherColumns.find(({ cells }) => cells.some(isIntakeLabel) &&
-          cells.every((cell) => !cell || isIntakeLabel(cell) || isExerciseLabel(cell)))?.index;
+      otherColumns.find(
+        ({ cells }) =>
+          cells.some(isIntakeLabel) &&
+          cells.every((cell) => !cell || isIntakeLabel(cell) || isExerciseLabel(cell)),
+      )?.index;
     Object.assign(indexes, findPortionColumns(columns, indexes));
   }
 

@@ -73,10 +73,13 @@ function createFillDownAppender({ columnIndexes }: TableLayout, rows: TableRow[]
       return;
     }
     // Where each food has its own meal, time or portion, a row without them continues a summary.
-    const isDetailed = Boolean(cells.date ?? cells.meal ?? cells.time ?? cells.grams ?? cells.amount);
+    const isDetailed = Boolean(
+      cells.date ?? cells.meal ?? cells.time ?? cells.grams ?? cells.amount,
+    );
     followsTotal &&= areFoodsDetailed === true && !isDetailed && !isMealLabel(cells.name ?? '');
     if (followsTotal) row.skipReason ??= 'total';
-    else if (cells.name && cells.kcal && !cells.date) areFoodsDetailed = (areFoodsDetailed ?? true) && isDetailed;
+    else if (cells.name && cells.kcal && !cells.date)
+      areFoodsDetailed = (areFoodsDetailed ?? true) && isDetailed;
     const continuesDay = isPartOfDay(cells.date ?? '', current.date ?? '');
     if (continuesDay) cells.time ??= parseTimeCell(cells.date ?? '') ?? undefined;
     current.year = cells.year ?? current.year;

@@ -33,7 +33,8 @@ async function readRows(
   await visitTextChunks(file, reportProgress, (chunk, isLast) => {
     // A final CR stays, because the next chunk can start with its LF.
     let text = ((remainder ?? '') + chunk + (isLast ? '\n' : '')).replace(/\r\n|\r(?!$)/g, '\n');
-    if (remainder === null) text = text.slice(sumBy(splitIntoLines(text, headerLineCount), ({ length }) => length + 1));
+    if (remainder === null)
+      text = text.slice(sumBy(splitIntoLines(text, headerLineCount), ({ length }) => length + 1));
     if (layout.hasSpaceAfterDelimiter) text = removeSpaceBeforeQuotes(text, delimiter);
     if (layout.isOutline) text = text.replace(/^( +)"(?=[^"\n]*"(?:[,;\t]|$))/gm, '"$1');
     const result = isLast

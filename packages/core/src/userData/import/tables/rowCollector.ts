@@ -40,7 +40,9 @@ function compareHeaderRow(
   { columnIndexes, headers }: TableLayout,
   values: readonly string[],
 ): boolean | null {
-  const isRepeated = values.every((value, index) => (headers[index] ?? '').startsWith(value.trim().replaceAll('\n', ' ')));
+  const isRepeated = values.every((value, index) =>
+    (headers[index] ?? '').startsWith(value.trim().replaceAll('\n', ' ')),
+  );
   if (isRepeated) return true;
   const isHeader =
     DATE_HEADER.test(values[columnIndexes.date ?? 0]?.trim() ?? '') &&

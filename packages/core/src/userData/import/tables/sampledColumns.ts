@@ -50,5 +50,8 @@ export function listPositiveNumbers(column: SampledColumn | undefined): number[]
 /** Returns the largest relative difference between consecutive numbers of `column`. */
 export function getMaxRelativeChange(column: SampledColumn | undefined): number {
   const values = listPositiveNumbers(column);
-  return Math.max(0, ...values.map((value, index) => Math.abs(value / (values[index - 1] ?? value) - 1)));
+  return Math.max(
+    0,
+    ...values.map((value, index) => Math.abs(value / (values[index - 1] ?? value) - 1)),
+  );
 }

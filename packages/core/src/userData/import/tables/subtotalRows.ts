@@ -2,7 +2,8 @@ import { estimateNumber } from './numberCells';
 import { isMealLabel } from './rowLabels';
 import type { TableRow } from './rowValues';
 
-const POSSIBLE_TOTAL = /total|\b(sum|all|overall|day)\b|eaten|intake|consumed|итог|всего|общ|день|сутки|съедено|^[σ∑=]/i;
+const POSSIBLE_TOTAL =
+  /total|\b(sum|all|overall|day)\b|eaten|intake|consumed|итог|всего|общ|день|сутки|съедено|^[σ∑=]/i;
 /** A sheet rounds each row that it sums. */
 const KCAL_ERROR_PER_ROW = 0.5;
 

@@ -40,7 +40,7 @@ function namesLifts({ label, cells, index }: SampledColumn, weightIndex = -1): b
 /** A food diary can list some exercise too, and only those rows are skipped. */
 function namesActivities({ cells }: SampledColumn): boolean {
   const activityCount = cells.filter(isExerciseLabel).length;
-  return activityCount > 0 && 2 * activityCount >= cells.filter(Boolean).length;
+  return 2 * activityCount > cells.filter(Boolean).length;
 }
 
 /** `weight` is the index of a weight column whose meaning is still open. */

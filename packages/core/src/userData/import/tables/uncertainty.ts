@@ -51,8 +51,12 @@ export function assessColumns(
     .filter((column) => !isContextColumn(column))
     .map(({ index }) => index);
   // `Name` or `Description` can list activities as well as foods.
-  const hasUnknownItems = !isFood && blocks.some(({ columnIndexes: { name, kcal } }) => name !== undefined && kcal !== undefined);
+  const hasUnknownItems =
+    !isFood &&
+    blocks.some(({ columnIndexes: { name, kcal } }) => name !== undefined && kcal !== undefined);
   const isUncertain =
-    unexplainedIndexes.length > 0 || hasUnknownItems || blocks.some((block) => hasImplausibleValues(columns, block));
+    unexplainedIndexes.length > 0 ||
+    hasUnknownItems ||
+    blocks.some((block) => hasImplausibleValues(columns, block));
   return { isUncertain, unexplainedIndexes };
 }

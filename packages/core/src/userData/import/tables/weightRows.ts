@@ -30,7 +30,8 @@ function readWeight(
 ): { value: number; unit: string | undefined } {
   const columnUnit = units.weight ?? cells.unit;
   // Under a header such as "st.lb", the digits after the point are pounds.
-  const hasCompoundHeader = columnUnit === 'st' && /lb|pound/i.test(headers[columnIndexes.weight ?? -1] ?? '');
+  const hasCompoundHeader =
+    columnUnit === 'st' && /lb|pound/i.test(headers[columnIndexes.weight ?? -1] ?? '');
   const cellText = hasCompoundHeader ? cells.weight?.replace(/^(\d+)\./, '$1:') : cells.weight;
   const text = cellText?.replace(/ ?½/, '.5');
   // A body weight has no thousands, unless it is in grams.

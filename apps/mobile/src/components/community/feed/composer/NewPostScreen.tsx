@@ -44,12 +44,15 @@ export function NewPostScreen(): ReactElement {
   return (
     <Screen
       title={t(contestId ? 'contests:entryTitle' : 'composer.title')}
-      footer={<SuspensionGate><Button
-          label={t(contestId ? 'contests:submitEntry' : 'composer.post')}
-          isDisabled={(source !== null && card === null) || !isPublishable(draft, card !== null)}
-          isBusy={exitAfter.isPending}
-          onPress={() => runAfterTerms(() => exitAfter.run(submitPost))}
-        /></SuspensionGate>
+      footer={
+        <SuspensionGate>
+          <Button
+            label={t(contestId ? 'contests:submitEntry' : 'composer.post')}
+            isDisabled={(source !== null && card === null) || !isPublishable(draft, card !== null)}
+            isBusy={exitAfter.isPending}
+            onPress={() => runAfterTerms(() => exitAfter.run(submitPost))}
+          />
+        </SuspensionGate>
       }
     >
       <PostFields values={draft} onChange={updateDraft} />

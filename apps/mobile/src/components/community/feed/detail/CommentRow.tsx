@@ -87,7 +87,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps):
             isOwn && {
               title: t('common:actions.edit'),
               icon: 'create-outline',
-isHiddenWhenSuspended: true,
+              isHiddenWhenSuspended: true,
               onPress: () => setIsEditing(true),
             },
             (isOwn || postAuthorId === userId) && {

@@ -62,7 +62,7 @@ export function PostCard({ post, onComment }: PostCardProps): ReactElement {
               !post.isHidden && {
                 title: t('common:actions.edit'),
                 icon: 'create-outline',
-isHiddenWhenSuspended: true,
+                isHiddenWhenSuspended: true,
                 onPress: () => router.push(`/community/posts/${id}/edit`),
               },
             isOwn && {

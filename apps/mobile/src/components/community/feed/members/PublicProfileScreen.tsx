@@ -41,11 +41,14 @@ export function PublicProfileScreen(): ReactElement {
   return (
     <Screen
       title={t('profile.title')}
-      footer={<SuspensionGate><Button
-          label={t('common:actions.save')}
-          isBusy={exitAfter.isPending}
-          onPress={saveProfile}
-        /></SuspensionGate>
+      footer={
+        <SuspensionGate>
+          <Button
+            label={t('common:actions.save')}
+            isBusy={exitAfter.isPending}
+            onPress={saveProfile}
+          />
+        </SuspensionGate>
       }
     >
       <Column gap="md" align="center">

@@ -29,7 +29,9 @@ export function ChatScreen({ group: { id, name, role } }: { group: Group }): Rea
       }
       isScrollable={messages.length === 0}
       footer={
-        <SuspensionGate><MessageComposer groupId={id} /></SuspensionGate>
+        <SuspensionGate>
+          <MessageComposer groupId={id} />
+        </SuspensionGate>
       }
     >
       {messages.length > 0 ? (
@@ -38,11 +40,13 @@ export function ChatScreen({ group: { id, name, role } }: { group: Group }): Rea
         <QueryView query={query}>
           {() => (
             <EmptyState icon="chatbubbles-outline" {...t('chat.empty', { returnObjects: true })}>
-              {!isSuspended && (<Button
-                variant="secondary"
-                label={t('info.invite')}
-                onPress={() => shareInviteLink(id)}
-              />)}
+              {!isSuspended && (
+                <Button
+                  variant="secondary"
+                  label={t('info.invite')}
+                  onPress={() => shareInviteLink(id)}
+                />
+              )}
             </EmptyState>
           )}
         </QueryView>

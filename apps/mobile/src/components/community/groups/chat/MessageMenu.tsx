@@ -115,9 +115,9 @@ export function MessageMenu({
             onPress: () => router.push(`/community/members/${author.id}`),
           },
         (isOwn || isGroupOwner) && {
-title: t('common:actions.delete'),
-icon: 'trash-outline',
-isHiddenWhenSuspended: !isOwn,
+          title: t('common:actions.delete'),
+          icon: 'trash-outline',
+          isHiddenWhenSuspended: !isOwn,
           isDestructive: true,
           onPress: () =>
             confirmAction(t('chat.deletion', { returnObjects: true }), () =>
@@ -127,14 +127,16 @@ isHiddenWhenSuspended: !isOwn,
       ]}
     >
       {attachment?.kind === 'photo' && <UncroppedPhoto mediaId={attachment.mediaId} />}
-      {!isSuspended && (<StickerGrid
-        label={t('chat.reaction')}
-        ids={REACTION_IDS}
-        columnCount={REACTION_IDS.length}
-        size={30}
-        selectedId={ownReactionId}
-        onPress={toggleReaction}
-      />)}
+      {!isSuspended && (
+        <StickerGrid
+          label={t('chat.reaction')}
+          ids={REACTION_IDS}
+          columnCount={REACTION_IDS.length}
+          size={30}
+          selectedId={ownReactionId}
+          onPress={toggleReaction}
+        />
+      )}
     </ContentMenu>
   );
 }
