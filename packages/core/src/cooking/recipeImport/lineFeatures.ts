@@ -38,6 +38,7 @@ const BARE_AMOUNT = new RegExp(
   String.raw`^${NUMBER}(?:[ –-]{1,3}${NUMBER})?x?(?: ?${UNIT}\.?){0,2}$`,
   'i',
 );
+const BARE_NON_NUMERIC_AMOUNT = new RegExp(`^${NON_NUMERIC_AMOUNT}$`, 'i');
 const INSTRUCTION = new RegExp(
   String.raw`(?:^|[.!:] |^(?:in|on|using|once|when|while|after|meanwhile)\b[^,]{0,60}, |\bthen |^(?:now|next|first|finally|gently|carefully),? )${ENGLISH_VERB}[ ,.!]` +
     `|(?:^| )[а-яё]{0,5}${RUSSIAN_VERB_STEM}[а-яё]{0,5}(?:ть|чь|ти|[ийь]те|[аяу]ем|[влрш]им|й)${WORD_END}(?<![ыои]й)`,
@@ -61,6 +62,11 @@ export function hasMeasure(line: string): boolean {
 /** True for an amount without a food, such as "200 g". */
 export function isBareAmount(line: string): boolean {
   return BARE_AMOUNT.test(line);
+}
+
+/** True for the amount column of an ingredient table: "200 g" or "to taste". */
+export function isAmountCell(text: string): boolean {
+  return isBareAmount(text) || (BARE_NON_NUMERIC_AMOUNT.test(text) && !isSubheading(text));
 }
 
 /** True for nutrition figures, durations, dates and prices, which resemble amounts. */

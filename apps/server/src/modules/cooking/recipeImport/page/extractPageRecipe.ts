@@ -5,21 +5,23 @@ import {
   type ExtractedRecipe,
   type IngredientText,
 } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
-import { hasLeadingQuantity } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { hasCookingInstruction, hasLeadingQuantity, hasMeasure } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { RECIPE_LIMITS } from '@tarelka/core/cooking/recipes/recipe';
 import { listApplicationStateRecipes } from './applicationStateRecipe';
 import {
   listEmbeddedObjects,
-  listJsonObjects,
-  parseMalformedJson,
+  listJsonLdObjects,
   type JsonObject,
 } from './embeddedJson';
 import { listMicrodataItems } from './microdata';
-import { keepLettersAndDigits, type Page } from './parsePage';
+import { computeWordOverlap, keepLettersAndDigits, listWords, type Page } from './parsePage';
+import { removeTitleSuffix } from './pageTitle';
 import { hasSchemaType, readSchemaRecipe } from './schemaRecipe';
 import { readStructureRecipe } from './structureRecipe';
 
 const MIN_STEPS_LENGTH = 12;
+const MAX_TEASER_LENGTH = 160;
+const MIN_SAME_RECIPE_OVERLAP = 0.4;
 const MIN_REORDERED_LINE_COUNT = 3;
 const MAX_COMPARED_LINE_COUNT = 40;
 const DIET_QUALIFIER = /^(?:\w+[ -]free|vegan|vegetarian|keto|low[ -](?:carb|fat)|постн[а-я]+) /i;
@@ -28,36 +30,42 @@ function listSchemaRecipes(objects: readonly JsonObject[]): ExtractedRecipe[] {
   return objects.filter((object) => hasSchemaType(object, 'recipe')).map(readSchemaRecipe);
 }
 
-function listJsonLdObjects(page: Page): JsonObject[] {
-  return listJsonObjects(
-    page.scripts
-      .filter(
-        ({ attributes, text }) => attributes.type?.includes('ld+json') && /recipe/i.test(text),
-      )
-      .map(({ text }) => parseMalformedJson(text)),
-  );
-}
-
 /** A page may also embed related recipes; its own is the one that its heading names. */
 function selectMainRecipe(recipes: readonly ExtractedRecipe[], pageTitle: string): ExtractedRecipe {
   const completeRecipes = recipes.filter(isCompleteRecipe);
   const titleKey = keepLettersAndDigits(pageTitle);
   return (
     completeRecipes.find(({ title }) => keepLettersAndDigits(title) === titleKey) ??
+    completeRecipes.find(({ title }) => computeWordOverlap(title, pageTitle) > 0.5) ??
     completeRecipes[0] ??
     recipes.reduce(mergeRecipes, EMPTY_RECIPE)
   );
 }
 
+function joinLines(ingredients: readonly IngredientText[]): string {
+  return ingredients.map(({ line }) => line).join(' ');
+}
+
+/** True when `markup` describes a linked recipe, and `visible` the page's own. */
+function isOtherRecipe(markup: ExtractedRecipe, visible: ExtractedRecipe): boolean {
+  return (
+    markup.title !== '' &&
+    markup.ingredients.length > 0 &&
+    computeWordOverlap(markup.title, visible.title) === 0 &&
+    computeWordOverlap(joinLines(markup.ingredients), joinLines(visible.ingredients)) < MIN_SAME_RECIPE_OVERLAP
+  );
+}
+
 function readMarkupRecipe(page: Page, visible: ExtractedRecipe): ExtractedRecipe {
+  const isVisibleUsable =
+    isCompleteRecipe(visible) && computeShare(visible.ingredients, hasLeadingQuantity) > 0.5;
+  const isOwnRecipe = (recipe: ExtractedRecipe): boolean => !isVisibleUsable || !isOtherRecipe(recipe, visible);
   const readers = [
     () => listSchemaRecipes(listJsonLdObjects(page)),
     () => listSchemaRecipes(listMicrodataItems(page)),
     () => {
       const objects = listEmbeddedObjects(page, /ingredient/i);
       // The visible text words its lines better than fields joined from application state.
-      const isVisibleUsable =
-        isCompleteRecipe(visible) && computeShare(visible.ingredients, hasLeadingQuantity) > 0.5;
       return [
         ...listSchemaRecipes(objects),
         ...(isVisibleUsable ? [] : listApplicationStateRecipes(objects)),
@@ -68,7 +76,7 @@ function readMarkupRecipe(page: Page, visible: ExtractedRecipe): ExtractedRecipe
     (recipe, listRecipes) =>
       isCompleteRecipe(recipe)
         ? recipe
-        : mergeRecipes(recipe, selectMainRecipe(listRecipes(), visible.title)),
+        : mergeRecipes(recipe, selectMainRecipe(listRecipes().filter(isOwnRecipe), visible.title)),
     EMPTY_RECIPE,
   );
 }
@@ -84,14 +92,7 @@ function listLineWords(ingredients: readonly IngredientText[]): string[][] {
   return ingredients
     .filter(({ line }) => hasLeadingQuantity(line))
     .slice(0, MAX_COMPARED_LINE_COUNT)
-    .map(({ line }) => [
-      ...new Set(
-        line
-          .slice(0, RECIPE_LIMITS.lineLength)
-          .toLowerCase()
-          .match(/[\p{L}\p{N}]+/gu),
-      ),
-    ]);
+    .map(({ line }) => [...new Set(listWords(line.slice(0, RECIPE_LIMITS.lineLength)))]);
 }
 
 /** Counts the lines of `visible` whose words `markup` has in another order, that of its database fields. */
@@ -108,24 +109,42 @@ function countReorderedLines(
   ).length;
 }
 
-/** Markup often omits amounts and subheadings, or joins every ingredient into one string. */
+/** True when `visible` starts with `markup` and continues with other measured ingredients. */
+function isListPrefix(markup: readonly IngredientText[], visible: readonly IngredientText[]): boolean {
+  const remainder = visible.slice(markup.length);
+  return (
+    keepLettersAndDigits(joinLines(markup)) === keepLettersAndDigits(joinLines(visible.slice(0, markup.length))) &&
+    computeShare(remainder, hasMeasure) > 0.5 &&
+    computeWordOverlap(joinLines(remainder), joinLines(markup)) < 0.6
+  );
+}
+
+/** Markup often omits amounts, units, subheadings and later groups, or joins every ingredient into one string. */
 function selectIngredients(markup: IngredientText[], visible: IngredientText[]): IngredientText[] {
   if (visible.length < 0.7 * markup.length) return markup;
   const isMissingAmounts = [hasLeadingQuantity, (line: string) => /\p{N}/u.test(line)].some(
     (isMatch) => computeShare(markup, isMatch) < 0.25 && computeShare(visible, isMatch) >= 0.5,
   );
   if (isMissingAmounts || (markup.length === 1 && visible.length > 2)) return visible;
-  if (markup.length !== visible.length) return markup;
+  if (markup.length !== visible.length) return isListPrefix(markup, visible) ? visible : markup;
+  if (computeShare(markup, hasMeasure) === 0 && computeShare(visible, hasMeasure) >= 0.5) return visible;
   if (countReorderedLines(markup, visible) >= MIN_REORDERED_LINE_COUNT) return visible;
   return markup.map(({ line }, index) => ({ line, section: visible[index]?.section ?? null }));
 }
 
-/** Markup sometimes holds only the first steps. */
+/** Markup sometimes holds only the first steps, their first words or a teaser. */
 function selectSteps(markup: string[], visible: string[]): string[] {
   const markupText = keepLettersAndDigits(markup.join(''));
   const visibleText = keepLettersAndDigits(visible.join(''));
+  const isEllipsized = markup.filter((step) => /(?:\.{3}|…)$/.test(step)).length > markup.length / 2;
+  if (isEllipsized && visibleText.length > markupText.length) return visible;
+  const isTeaser =
+    markup.length === 1 &&
+    markupText.length <= MAX_TEASER_LENGTH &&
+    visible.length > 2 &&
+    !markup.some(hasCookingInstruction);
   const isTruncated = markupText.length < MIN_STEPS_LENGTH || visibleText.startsWith(markupText);
-  return isTruncated && visibleText.length > 2 * markupText.length ? visible : markup;
+  return (isTeaser || isTruncated) && visibleText.length > 2 * markupText.length ? visible : markup;
 }
 
 /** Markup may shorten the heading, but the diet that a recipe suits is worth keeping. */
@@ -143,7 +162,7 @@ export function extractPageRecipe(page: Page): ExtractedRecipe {
   const recipe = mergeRecipes(
     {
       ...markup,
-      title: selectTitle(markup.title, visible.title),
+      title: selectTitle(removeTitleSuffix(markup.title, page), visible.title),
       ingredients,
       steps: selectSteps(markup.steps, visible.steps),
     },

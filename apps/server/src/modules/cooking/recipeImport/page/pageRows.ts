@@ -1,4 +1,4 @@
-import { isBareAmount, isProse } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { isAmountCell, isIngredientEnumeration, isProse, splitEnumeration } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import {
   getSectionKind,
   getSectionKindByPrefix,
@@ -53,7 +53,7 @@ function createContext(element: PageElement, parent: Context | undefined): Conte
     listItem: name === 'li' ? element : (parent?.listItem ?? null),
     hint: hasIngredientHint === hasStepHint ? (parent?.hint ?? null) : ownHint,
     headingLevel: /^h[1-6]$/.test(name) ? Number(name[1]) : (parent?.headingLevel ?? null),
-    isBold: name === 'b' || name === 'strong' || name === 'th' || Boolean(parent?.isBold),
+    isBold: name === 'b' || name === 'strong' || (name === 'th' && 'colspan' in attributes) || Boolean(parent?.isBold),
     isControl: name === 'a' || name === 'button' || Boolean(parent?.isControl),
     isBoilerplate:
       name === 'footer' || BOILERPLATE_HINT.test(labels) || Boolean(parent?.isBoilerplate),
@@ -109,23 +109,49 @@ function listLines(page: Page): PageRow[] {
   return rows;
 }
 
+function isListEntry(cells: readonly PageRow[]): boolean {
+  return (
+    cells.length <= MAX_CELL_COUNT &&
+    cells.filter(({ text }) => isAmountCell(text)).length === 1 &&
+    !cells.some(({ text, sectionKind }) => sectionKind || isProse(text) || /\p{L}{5}\.$/u.test(text))
+  );
+}
+
 /** Returns the rows from `index` that are the amount and name cells of one small element. */
 function findCells(rows: readonly PageRow[], index: number): [PageElement, PageRow[]] | null {
   const candidates = rows.slice(index, index + MAX_CELL_COUNT + 1);
   const [firstRow, secondRow] = candidates;
-  if (!firstRow || !secondRow || !candidates.some(({ text }) => isBareAmount(text))) return null;
+  if (!firstRow || !secondRow || !candidates.some(({ text }) => isAmountCell(text))) return null;
   let container: PageElement | null = firstRow.block;
   while (container && container.endOffset <= secondRow.offset) container = container.parent;
   if (!container || container.startOffset <= (rows[index - 1]?.offset ?? -1)) return null;
   const { endOffset } = container;
   const cells = candidates.filter(({ offset }) => offset < endOffset);
-  const isEntry =
-    cells.length <= MAX_CELL_COUNT &&
-    cells.filter(({ text }) => isBareAmount(text)).length === 1 &&
-    !cells.some(
-      ({ text, sectionKind }) => sectionKind || isProse(text) || /\p{L}{5}\.$/u.test(text),
+  return isListEntry(cells) ? [container, cells] : null;
+}
+
+/** Returns the two rows from `index` if names and amounts alternate as siblings, as in a `dl`. */
+function findSiblingCells(rows: readonly PageRow[], index: number): [PageElement, PageRow[]] | null {
+  const [firstRow, secondRow] = [rows[index], rows[index + 1]];
+  if (!firstRow || !secondRow || firstRow.block.parent !== secondRow.block.parent) return null;
+  const isAlternating =
+    firstRow.signature !== secondRow.signature &&
+    [index - 2, index + 2].some(
+      (otherIndex) =>
+        rows[otherIndex]?.signature === firstRow.signature &&
+        rows[otherIndex + 1]?.signature === secondRow.signature,
     );
-  return isEntry ? [container, cells] : null;
+  const cells = [firstRow, secondRow];
+  return isAlternating && isListEntry(cells) ? [firstRow.block, cells] : null;
+}
+
+/** Splits a paragraph that enumerates the ingredients below or after their heading into rows. */
+function splitEnumerationRow(row: PageRow, previousRow: PageRow | undefined): PageRow[] {
+  const [, label = '', text = row.text] = /^([^:]{1,40}): (.*)/.exec(row.text) ?? [];
+  const labelRows = label ? [{ ...row, text: `${label}:`, sectionKind: getSectionKind(label) }] : [];
+  const isLabelled = [previousRow, ...labelRows].some((other) => other?.sectionKind === 'ingredients');
+  if (!isLabelled || row.listItem || !isIngredientEnumeration(text)) return [row];
+  return [...labelRows, ...splitEnumeration(text).map((entry) => ({ ...row, text: entry }))];
 }
 
 export function listPageRows(page: Page): PageRow[] {
@@ -133,7 +159,7 @@ export function listPageRows(page: Page): PageRow[] {
   const rows: PageRow[] = [];
   for (let index = 0; index < lines.length; index += 1) {
     const line = lines[index] as PageRow;
-    const [block, cells] = findCells(lines, index) ?? [];
+    const [block, cells] = findCells(lines, index) ?? findSiblingCells(lines, index) ?? [];
     if (block && cells) {
       const text = cells.map((cell) => cell.text).join(' ');
       const signature = buildSignature({ listItem: line.listItem, block });
@@ -141,5 +167,5 @@ export function listPageRows(page: Page): PageRow[] {
       index += cells.length - 1;
     } else rows.push(line);
   }
-  return rows;
+  return rows.flatMap((row, index) => splitEnumerationRow(row, rows[index - 1]));
 }

@@ -104,6 +104,17 @@ export function keepLettersAndDigits(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+export function listWords(text: string): string[] {
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Returns the share of the words of `text` that also occur in `reference`. */
+export function computeWordOverlap(text: string, reference: string): number {
+  const referenceWords = new Set(listWords(reference));
+  const words = listWords(text);
+  return words.filter((word) => referenceWords.has(word)).length / Math.max(1, words.length);
+}
+
 export function splitTextLines(text: string): string[] {
   return text.split('\n').map(collapseWhitespace).filter(Boolean);
 }

@@ -1,34 +1,24 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
-import { removeStepNumber } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import { hasLeadingQuantity, isIngredientEnumeration, isQuantifiedIngredient, splitEnumeration } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { parsePublishedNutrition } from '@tarelka/core/cooking/recipeImport/publishedNutrition';
 import { parseYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
-import { getSectionKind } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
 import { parseMinutes } from '@tarelka/core/cooking/recipes/durations';
 import { convertToArray, isJsonObject, type JsonObject } from './embeddedJson';
-import { convertMarkupToLines, keepLettersAndDigits } from './parsePage';
+import { convertMarkupToLines } from './parsePage';
+import { listSingleLines, listStepLines, listTexts } from './schemaTexts';
 
-const MAX_NESTING_DEPTH = 12;
-const COMPARED_TITLE_LENGTH = 20;
+const INGREDIENT_KEYS = ['recipeingredient', 'recipeingredients', 'ingredients', 'ingredient'];
+const STEP_KEYS = ['recipeinstructions', 'recipeinstruction', 'instructions', 'step'];
+
+/** Removes a vocabulary prefix, such as "schema:" or "http://schema.org/", and folds the case. */
+function normalizeTerm(term: string): string {
+  return term.replace(/^.*[/:]/, '').toLowerCase();
+}
 
 export function hasSchemaType(object: JsonObject, typeName: string): boolean {
   return convertToArray(object['@type']).some(
-    (type) => typeof type === 'string' && type.split(/[/:]/).at(-1)?.toLowerCase() === typeName,
+    (type) => typeof type === 'string' && normalizeTerm(type) === typeName,
   );
-}
-
-/** A step's `name` is usually its number or the start of its text, but may be a real title. */
-function prependStepName([text = '', ...otherTexts]: string[], name: unknown): string[] {
-  const title =
-    typeof name === 'string' ? removeStepNumber(convertMarkupToLines(name).join(' ')) : '';
-  const titleKey = keepLettersAndDigits(title).slice(0, COMPARED_TITLE_LENGTH);
-  const isRedundant =
-    !/\p{L}/u.test(title) ||
-    /\d$/.test(title) ||
-    getSectionKind(title) !== null ||
-    keepLettersAndDigits(convertMarkupToLines(text).join(''))
-      .slice(0, 2 * COMPARED_TITLE_LENGTH)
-      .includes(titleKey);
-  return [isRedundant ? text : `${title.replace(/[.:]$/, '')}: ${text}`, ...otherTexts];
 }
 
 /** A page that renders its recipe twice has every property twice. Lines are compared by `keys`. */
@@ -51,37 +41,31 @@ export function removeConvertedList(lines: string[]): string[] {
   );
 }
 
-/** Flattens strings, arrays, `ItemList`, `HowToSection` and `HowToStep` values into their texts. */
-function listTexts(value: unknown, depth = 0): string[] {
-  if (typeof value === 'string' || typeof value === 'number') {
-    return String(value).trim() ? [String(value)] : [];
-  }
-  if (depth > MAX_NESTING_DEPTH) return [];
-  if (Array.isArray(value)) return value.flatMap((item) => listTexts(item, depth + 1));
-  if (!isJsonObject(value)) return [];
-  for (const key of ['itemListElement', 'item', 'text', 'description', '@value', 'name']) {
-    const texts = listTexts(value[key], depth + 1);
-    if (texts.length > 0) return key === 'text' ? prependStepName(texts, value.name) : texts;
-  }
-  return [];
+/** Joins the fields of a `PropertyValue`, a `HowToSupply` or a similar object into one line. */
+function joinIngredientFields(item: unknown): unknown {
+  if (!isJsonObject(item)) return item;
+  const quantity = item.value ?? item.requiredQuantity ?? item.amount ?? item.quantity;
+  return quantity === undefined
+    ? item
+    : listTexts([quantity, item.unitText ?? item.unit, item.name]).join(' ');
 }
 
-function listSingleLines(value: unknown): string[] {
-  return listTexts(value)
-    .map((text) => convertMarkupToLines(text).join(' '))
-    .filter(Boolean);
+/** A line break separates ingredients only if each part is one; otherwise it wraps a line. */
+function splitIngredientText(text: string): string[] {
+  const lines = convertMarkupToLines(text);
+  const isList = lines.every((line) => hasLeadingQuantity(line) && isQuantifiedIngredient(line));
+  return isList ? lines : [lines.join(' ')];
 }
 
 function listIngredientLines(value: unknown): string[] {
-  const items = convertToArray(value).map((item) =>
-    isJsonObject(item) && hasSchemaType(item, 'propertyvalue')
-      ? listTexts([item.value, item.unitText, item.name]).join(' ')
-      : item,
-  );
-  const texts = listTexts(items);
-  return texts.length === 1
-    ? texts.flatMap(convertMarkupToLines)
-    : removeConvertedList(removeRepetition(listSingleLines(texts)));
+  const texts = listTexts(convertToArray(value).map(joinIngredientFields));
+  const lines =
+    texts.length === 1
+      ? texts.flatMap(convertMarkupToLines)
+      : removeConvertedList(removeRepetition(texts.flatMap(splitIngredientText)));
+  return lines.length === 1 && lines.every(isIngredientEnumeration)
+    ? lines.flatMap(splitEnumeration)
+    : lines;
 }
 
 function readMinutes(value: unknown): number {
@@ -117,15 +101,17 @@ function readNutrition(value: unknown): ExtractedRecipe['nutrition'] {
 /** Reads a schema.org `Recipe` object, from JSON-LD or converted from microdata. */
 export function readSchemaRecipe(recipe: JsonObject): ExtractedRecipe {
   const properties = Object.fromEntries(
-    Object.entries(recipe).map(([key, value]) => [key.toLowerCase(), value]),
+    Object.entries(recipe).map(([key, value]) => [normalizeTerm(key), value]),
   );
+  const findProperty = (keys: readonly string[]): unknown =>
+    keys.map((key) => properties[key]).find((value) => listTexts(value).length > 0);
   return {
     title: listSingleLines(properties.name ?? properties.headline)[0] ?? '',
     ingredients: listIngredientLines(
-      properties.recipeingredient ?? properties.recipeingredients ?? properties.ingredients,
+      findProperty(INGREDIENT_KEYS),
     ).map((line) => ({ line, section: null })),
     steps: removeRepetition(
-      listTexts(properties.recipeinstructions ?? properties.step).flatMap(convertMarkupToLines),
+      listStepLines(findProperty(STEP_KEYS)),
     ),
     servings: parseYield(listSingleLines(properties.recipeyield ?? properties.yield).join('; ')),
     minutes:

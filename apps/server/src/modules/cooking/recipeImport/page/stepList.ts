@@ -1,6 +1,7 @@
 import {
   endsSentence,
   hasCookingInstruction,
+  hasLeadingQuantity,
   isProse,
   removeStepNumber,
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
@@ -17,6 +18,9 @@ const MAX_GAP_ROW_COUNT = 4;
 const MAX_CONTAINED_GAP_ROW_COUNT = 15;
 const SATURATION_LENGTH = 1200;
 const MIN_EVIDENCE = 2;
+const MIN_SENTENCE_WORD_COUNT = 6;
+/** Evidence of a step in any language: an oven temperature or a number of minutes. */
+const COOKING_FIGURE = /\d ?(?:[°º⁰]|min|мин)/i;
 
 interface StepRun {
   startIndex: number;
@@ -81,6 +85,14 @@ function findLabelledRun(
     .findLast(({ hasStepLabel, rows: [firstRow] }) => hasStepLabel && firstRow.listItem);
 }
 
+function isStepSentence(text: string, { listItem }: PageRow, previousRow?: PageRow): boolean {
+  if (endsSentence(text)) return true;
+  // A list item may end with the ingredients of its step.
+  if (listItem && listItem === previousRow?.listItem && hasLeadingQuantity(text)) return false;
+  const isInStepList = previousRow?.sectionKind === 'steps' || text.endsWith(';');
+  return isProse(text) || (isInStepList && text.split(' ').length >= MIN_SENTENCE_WORD_COUNT);
+}
+
 function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | null): StepRun[] {
   const runs: StepRun[] = [];
   const latestRuns = new Map<string, StepRun>();
@@ -92,7 +104,7 @@ function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | nul
     const text = removeStepNumber(row.text);
     const isLabel = row.sectionKind || row.isControl || (row.isHeading && !endsSentence(text));
     if (isLabel || !/\p{L}/u.test(text) || isFactLine(text)) return;
-    const isSentence = isProse(text) || endsSentence(text);
+    const isSentence = isStepSentence(text, row, rows[index - 1]);
     const run = latestRuns.get(row.signature) ?? findLabelledRun(rows, runs, index);
     if (run && continuesRun(rows, run, index)) {
       if (!isSentence && (!row.listItem || row.listItem === run.rows.at(-1)?.listItem)) return;
@@ -133,7 +145,7 @@ function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
     (run.isInOtherSection ? 2 : 0) +
     2 * computeShare(({ hint }) => hint === 'steps') +
     computeShare(isNumbered) +
-    3 * computeShare(({ text }) => hasCookingInstruction(removeStepNumber(text))) +
+    3 * computeShare(({ text }) => hasCookingInstruction(removeStepNumber(text)) || COOKING_FIGURE.test(text)) +
     (distance >= 0 ? 1 + 2 / (1 + distance / MAX_HEADING_DISTANCE) : 0);
   const textLength = sumBy(run.rows, ({ text }) => text.length);
   return evidence < MIN_EVIDENCE

@@ -1,40 +1,13 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { findRecipeFacts } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { findIngredientList } from './ingredientList';
-import { listPageRows, type PageRow } from './pageRows';
-import { collapseWhitespace, keepLettersAndDigits, type Page } from './parsePage';
+import { listPageRows } from './pageRows';
+import { findTitle } from './pageTitle';
+import type { Page } from './parsePage';
 import { removeConvertedList } from './schemaRecipe';
 import { findSteps } from './stepList';
 
 const FACT_SEARCH_ROW_COUNT = 25;
-const TITLE_SEPARATOR = / [|•·»–—-] | :: /;
-
-/** Prefers the heading that the document title repeats, which leaves out the site's name. */
-function findTitle(page: Page, rows: readonly PageRow[], listIndex: number): string {
-  const siteKey = keepLettersAndDigits(page.metadata.get('og:site_name') ?? '');
-  const documentTitles = [page.metadata.get('og:title') ?? '', page.title].flatMap(
-    (title) =>
-      collapseWhitespace(title)
-        .split(TITLE_SEPARATOR)
-        .find((segment) => segment && keepLettersAndDigits(segment) !== siteKey) ?? [],
-  );
-  const titleKeys = documentTitles.map(keepLettersAndDigits);
-  const headings = rows
-    .filter(({ headingLevel, sectionKind }) => headingLevel && !sectionKind)
-    .map((row) => ({ ...row, key: keepLettersAndDigits(row.text) }))
-    .filter(({ key }) => key !== siteKey);
-  const mainHeadings = headings.filter(({ headingLevel }) => headingLevel === 1);
-  const listOffset = rows[listIndex]?.offset ?? Infinity;
-  const heading =
-    mainHeadings.find(({ key }) =>
-      titleKeys.some((titleKey) => titleKey.includes(key) || key.includes(titleKey)),
-    ) ??
-    headings.find(({ key }) =>
-      titleKeys.some((titleKey) => titleKey.startsWith(key) && key.length > titleKey.length / 2),
-    ) ??
-    mainHeadings.findLast(({ offset, isControl }) => !isControl && offset < listOffset);
-  return heading?.text ?? documentTitles[0] ?? '';
-}
 
 /** Reads a recipe from the visible text: headings, class names and the form of the lines. */
 export function readStructureRecipe(page: Page): ExtractedRecipe {
