@@ -52,6 +52,7 @@ const importResultSchema = z.object({
       'scaledAmounts',
       'missingSteps',
       'missingServings',
+      'servingsRange',
       'truncated',
     ]),
   ),

@@ -14,6 +14,8 @@ export interface ExtractedRecipe {
   hasScaledAmounts?: boolean;
   steps: string[];
   servings: number | null;
+  /** True when `servings` is the lower bound of a range, as in "Serves 4–6". */
+  hasServingsRange?: boolean;
   minutes: number | null;
   /** Courses and cuisines that the source names. */
   categories: string[];
@@ -44,12 +46,14 @@ export function hasRecipeContent({ ingredients, steps }: ExtractedRecipe): boole
 /** Fills each empty field of `recipe` from `fallback`. */
 export function mergeRecipes(recipe: ExtractedRecipe, fallback: ExtractedRecipe): ExtractedRecipe {
   const { ingredients, hasScaledAmounts } = recipe.ingredients.length > 0 ? recipe : fallback;
+  const { servings, hasServingsRange } = recipe.servings === null ? fallback : recipe;
   return {
     title: recipe.title || fallback.title,
     ingredients,
     hasScaledAmounts,
     steps: recipe.steps.length > 0 ? recipe.steps : fallback.steps,
-    servings: recipe.servings ?? fallback.servings,
+    servings,
+    hasServingsRange,
     minutes: recipe.minutes ?? fallback.minutes,
     categories: recipe.categories.length > 0 ? recipe.categories : fallback.categories,
     imageUrl: recipe.imageUrl ?? fallback.imageUrl,

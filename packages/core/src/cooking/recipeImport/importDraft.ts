@@ -16,7 +16,7 @@ import {
 import { detectRecipeLanguage } from '../recipes/recipeLanguage';
 import type { ImportResult } from './endpoints';
 import type { ExtractedRecipe, IngredientText } from './extractedRecipe';
-import { isListSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
+import { isListSubheading, isSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
 import { extractProseIngredients } from './proseIngredients';
 import { splitRunOnSteps } from './runOnSteps';
 import { getSectionKind } from './sectionHeadings';
@@ -57,13 +57,24 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
   });
 }
 
+/** Joins a step such as "For the sauce:" to the step that it introduces. */
+function joinStepSubheadings(steps: readonly string[]): string[] {
+  const isHeading = (index: number): boolean =>
+    index < steps.length - 1 && isSubheading(steps[index] ?? '') && !isSubheading(steps[index + 1] ?? '');
+  return steps.flatMap((step, index) => {
+    if (isHeading(index)) return [];
+    return isHeading(index - 1) ? `${removeTrailingColon(steps[index - 1] ?? '')}: ${step}` : step;
+  });
+}
+
 function normalizeSteps(steps: readonly string[]): string[] {
   const maxLength = RECIPE_LIMITS.stepLength;
   const chunkPattern = new RegExp(`[^]{1,${maxLength - 2}}(?:$|[.!?] )|[^]{1,${maxLength}}`, 'g');
-  return splitRunOnSteps(steps.flatMap(splitNumberedSteps).map(removeStepNumber))
+  const texts = steps.flatMap(splitNumberedSteps).map(removeStepNumber).filter((step) => step && getSectionKind(step) !== 'steps');
+  return splitRunOnSteps(joinStepSubheadings(texts))
     .flatMap((step) => step.match(chunkPattern) ?? [])
     .map((step) => sanitizeText(step, maxLength))
-    .filter((step) => step && getSectionKind(step) !== 'steps');
+    .filter(Boolean);
 }
 
 function listTags(categories: readonly string[]): string[] {
@@ -120,6 +131,7 @@ export function createImportDraft(
   if (extracted.hasScaledAmounts) warnings.push('scaledAmounts');
   if (steps.length === 0) warnings.push('missingSteps');
   if (!servings) warnings.push('missingServings');
+  if (extracted.hasServingsRange) warnings.push('servingsRange');
   if (isTruncated) warnings.push('truncated');
   return { recipe: { ...recipe, ingredients: applyCookingMethod(recipe, catalog) }, warnings };
 }

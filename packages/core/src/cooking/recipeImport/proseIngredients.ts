@@ -9,9 +9,10 @@ const MAX_NAME_LENGTH = 60;
 const NAME_END =
   /[,.;:!?()]|\s(?:and|or|in|into|with|to|for|on|onto|over|until|till|then|at|from|by|together|through|as|if|when|и|или|в|во|с|со|на|до|для|к|по|под|пока|затем)(?:\s|$)/i;
 
-/** An amount without a number: "a can of tomatoes", "an onion", "щепотку соли". */
-const SINGLE_AMOUNT =
-  /(?<!half |of )\ban? (?!\d)|(?<![а-яё.\d]|[\d½-¾] |(?:две|два|три|одну|один|[оы][вй][ун]ю) )(?:щепотку|стакан|банку|пачку|пучок|горсть|зубчик|(?:столовую |чайную )?ложку)(?= )/gi;
+/** An article that may count a food: "an onion". */
+const SINGLE_AMOUNT = /(?<!half |of )\ban? (?!\d)/gi;
+/** Up to two words before a bracketed amount: "brown sugar (50 g)". */
+const NAME_BEFORE_AMOUNT = /(?:(?<=\bthe |\band |, )(?!the |and )\p{L}+ |(?<= )\p{L}+(?:ый|ий|ую|ое|ые|ие) )?\p{L}+ \($/u;
 
 const VESSEL_UNITS = ['tub', 'bowl', 'plate'];
 
@@ -32,6 +33,9 @@ function findProseAmounts(step: string): { start: number; end: number; isImplied
 
 function listAmountPhrases(step: string): { line: string; isImplied: boolean }[] {
   return findProseAmounts(step).map(({ start, end, isImplied }) => {
+    const name = NAME_BEFORE_AMOUNT.exec(step.slice(Math.max(0, start - MAX_NAME_LENGTH), start));
+    if (name && /^\.?\)/.test(step.slice(end)))
+      return { line: name[0] + step.slice(start, step.indexOf(')', end) + 1), isImplied };
     const remainder = step.slice(end, end + MAX_NAME_LENGTH).split(/\d(?![\d.,]*%)/)[0] ?? '';
     const line = step.slice(start, end) + (remainder.split(NAME_END)[0] ?? '');
     return { line: line.trim(), isImplied };

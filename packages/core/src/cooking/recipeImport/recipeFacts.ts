@@ -2,29 +2,33 @@ import { sumBy } from '../../platform/common/numbers';
 import { DURATION_PART, parseMinutes } from '../recipes/durations';
 import { convertNumeralsToDigits } from '../recipes/numerals';
 import { splitSentences } from '../recipes/sentences';
+import type { ExtractedRecipe } from './extractedRecipe';
+
+export type RecipeYield = Pick<ExtractedRecipe, 'servings' | 'hasServingsRange'>;
 
 const MAX_FACT_LINE_LENGTH = 140;
-const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART}\.? ?){1,4})`;
+const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART}\.? ?){1,4}|полчаса|полтора часа|(?:half )?an hour)`;
 const SEPARATOR = String.raw`[\s:—–-]{0,4}`;
 const MEASURE = String.raw` ?(?:k?g|gr|grams?|m?l|lit(?:er|re)s?|oz|lbs?|k?cal(?:ories)?|kj|к?г|гр|грамм\p{L}*|м?л|литр\p{L}*|ккал)(?!\p{L})`;
+const RANGE_SEPARATOR = ' ?(?:[-–—]|to|or|или) ?';
 /** A whole number that is not a mass, a volume or an energy. */
-const COUNT = String.raw`(?<!\d[.,]?)(\d{1,3})(?:\.0+)?(?![.,]?\d|${MEASURE})(?: ?(?:[-–]|to) ?\d{1,3})?`;
+const COUNT = String.raw`(?<!\d[.,]?)(\d{1,3})(?:\.0+)?(?![.,]?\d|${MEASURE})(?:${RANGE_SEPARATOR}\d{1,3})?`;
 
 /** "Cook 55 min" is a fact in a list of facts, and otherwise an instruction. */
-const LISTED_STAGE = String.raw`(?:cook|bake|chill|rest)(?:(?<=(?:[·|•] ?|prep.{4,30})\p{L}{4,5})|(?=[^·|•]{4,20}[·|•]))`;
+const LISTED_STAGE = String.raw`(?:cook(?:ing)?|bake|baking|chill|rest)(?:(?<=(?:[·|•] ?|prep.{4,30})\p{L}{4,7})|(?=[^·|•]{4,20}[·|•]))`;
 
 const TOTAL_TIME = new RegExp(
-  String.raw`(?:total(?: time)?|ready in|takes|^\P{L}*time|общее время|время(?: приготовления| готовки)?)${SEPARATOR}${DURATION}`,
+  String.raw`(?:total(?: time)?|ready in|takes|^\P{L}*time|общее время|готовится|(?<!активное )время(?: приготовления| готовки)?)${SEPARATOR}${DURATION}`,
   'giu',
 );
 const PARTIAL_TIME = new RegExp(
-  String.raw`(?:(?:prep(?:aration)?|cook(?:ing)?|baking|active|rest(?:ing)?|chill(?:ing)?)(?: time|:)|prep|${LISTED_STAGE}|(?:время )?(?:подготовк[аи]|готовка|приготовление:))${SEPARATOR}${DURATION}`,
+  String.raw`(?:(?:prep(?:aration)?|cook(?:ing)?|baking|active|rest(?:ing)?|chill(?:ing)?)(?: time|:)|prep(?:aration)?|hands-on(?: time)?|${LISTED_STAGE}|активное время|(?:время )?(?:подготовк[аи]|готовка|выпечк[аи]|приготовление:))${SEPARATOR}${DURATION}(?:(?:\+|plus) \p{L}+ing)?`,
   'giu',
 );
 /** An unlabelled duration that fills one segment of a line, as in "Serves 4, 50 minutes". */
 const BARE_TIME = new RegExp(String.raw`(?:^|[,;|·•] ?)${DURATION}(?=$|[,;|·•])`, 'giu');
 const SERVINGS = new RegExp(
-  String.raw`(?:serves|servings?|yields?|makes|portions?|(?:количество |кол-во )?порци[ийя])${SEPARATOR}(?:about )?${COUNT}(?: \p{L}+$| servings| people)?` +
+  String.raw`(?:serves|feeds|servings?|yields?|makes|portions?|(?:количество |кол-во )?порци[ийя])${SEPARATOR}(?:about )?${COUNT}(?: \p{L}+$| servings| people)?` +
     String.raw`|(?:(?:for|на|выход:?) )?${COUNT} (?:servings?|portions?|people|persons?|порци[а-я]+|персон[а-я]*|человека?)`,
   'giu',
 );
@@ -43,11 +47,13 @@ const PIECE_COUNT = new RegExp(
   String.raw`${COUNT} (?:\p{L}+ )?(?:slices|pieces|squares|bars|wedges|кус[а-я]+|ломт[а-я]+)`,
   'iu',
 );
+/** Captures both counts of "2 loaves, 10 slices each". */
+const PIECES_PER_ITEM = /(\d{1,2}) \p{L}+[ ,(]+(?:по )?(\d{1,2}) (?:\p{L}+ each|(?<=по \d+ )кус)/iu;
 const DIMENSION =
-  /\d[\d.½]{0,3}(?:["”]? ?(?:[x×х]|-?by-?) ?\d{1,2})?[ -]?(?:inch(?:es)?|in\b|["”]|cm|см)/gi;
+  /\d[\d.½]{0,3}(?:["”]? ?(?:[x×х]|-?by-?) ?\d{1,2})?[ -]?(?:inch(?:es)?|in\b|["”]|cm|см)|\d{1,2} ?[x×х] ?\d{1,2}(?= (?:pan|dish|tin|bak))/gi;
 const MAX_WHOLE_DISH_COUNT = 2;
 /** Up to `MAX_WHOLE_DISH_COUNT` of these are shared by an unknown number of people. */
-const WHOLE_DISH = /\b(loaf|pie|cake|tart|pizza|batch|pan|pot)s?\b|пирог|торт|против/i;
+const WHOLE_DISH = /\b(loaf|pie|(cheese)?cake|bundt|layer|quiche|tart|pizza|batch|pan|pot|tray)s?\b|пирог|торт|кекс|батон(?!ч)|рулет|против/i;
 
 /** No count of these is a number of servings. Markup may repeat the count first: "2; 2 loaves". */
 const BULK_YIELD =
@@ -67,6 +73,9 @@ function findServings(text: string): number | null {
 /** Parses a yield such as "6 servings", "4-6", "2 dozen" or "1 loaf (12 slices)". A mass or a size is not a count. */
 export function parseYield(yieldText: string): number | null {
   const text = convertNumeralsToDigits(yieldText.slice(0, MAX_FACT_LINE_LENGTH))
+    .replace(/полтора|полторы/i, '1.5')
+    .replace(/baker['’]?s dozen/i, '13')
+    .replace(PIECES_PER_ITEM, (_, itemCount: string, pieceCount: string) => `${Number(itemCount) * Number(pieceCount)} pieces`)
     .replace(DIMENSION, '')
     .replace(BULK_YIELD, '');
   const servings = findServings(text.replace(/yields?|makes/gi, ''));
@@ -76,9 +85,20 @@ export function parseYield(yieldText: string): number | null {
   return count !== null && count <= MAX_WHOLE_DISH_COUNT && WHOLE_DISH.test(text) ? null : count;
 }
 
+/** Pairs `servings` with whether `text` states it as the lower bound of a range. */
+function describeServings(servings: number | null, text: string): RecipeYield {
+  const rangePattern = new RegExp(String.raw`(?<!\d)${servings}${RANGE_SEPARATOR}(?!${DURATION_PART})\d`, 'i');
+  return { servings, ...(rangePattern.test(text) && { hasServingsRange: true }) };
+}
+
+/** Like `parseYield`, but also reports a range. */
+export function readYield(yieldText: string): RecipeYield {
+  return describeServings(parseYield(yieldText), yieldText);
+}
+
 /** Rewrites "Serves four" as "Serves 4". */
 function convertYieldNumerals(line: string): string {
-  return line.replace(/^(?:serves|makes) \p{L}+|^на \p{L}+(?= порци)/iu, convertNumeralsToDigits);
+  return line.replace(/^на \p{L}+[иы]х(?! \p{L})/iu, '$& человек').replace(/^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)/iu, convertNumeralsToDigits);
 }
 
 /** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */
@@ -96,10 +116,7 @@ export function isFactLine(sourceLine: string): boolean {
 }
 
 /** Reads the servings and the total time from the short lines of a source. */
-export function findRecipeFacts(lines: readonly string[]): {
-  servings: number | null;
-  minutes: number | null;
-} {
+export function findRecipeFacts(lines: readonly string[]): RecipeYield & { minutes: number | null } {
   // Prose may end with its yield: "Simmer for an hour. Serves 4."
   const lastSentence = lines
     .slice(-1)
@@ -115,10 +132,10 @@ export function findRecipeFacts(lines: readonly string[]): {
       .flatMap((line) => [...line.matchAll(pattern)])
       .map((match) => parseMinutes(match[1] ?? '') ?? 0);
   return {
-    servings:
-      [...factLines, ...shortLines]
-        .map((line) => (YIELD_LINE.test(line) ? parseYield(line) : findServings(line)))
-        .find((count) => count !== null) ?? null,
+    servings: null,
+    ...[...factLines, ...shortLines]
+      .map((line) => YIELD_LINE.test(line) ? readYield(line) : describeServings(findServings(line), line))
+      .find(({ servings }) => servings !== null),
     minutes:
       listDurations(TOTAL_TIME)[0] ||
       sumBy(listDurations(PARTIAL_TIME), (minutes) => minutes) ||

@@ -1,7 +1,7 @@
 import { splitSentences } from '../recipes/sentences';
 
 /** Paragraphs that were joined without a space: "…for 2 hours.When ready…". */
-const LOST_PARAGRAPH_BREAK = /(?<=(?:[a-zа-яё]{3}|[\d)]|\d°?[CF])[.!])(?=[A-ZА-ЯЁ][a-zа-яё ])/;
+const LOST_PARAGRAPH_BREAK = /(?<=(?:\p{Ll}{2}|[\d)]|\d ?°?[CFС])[.!]["”»]?),?(?=\p{Lu}[\p{Ll} ])|(?<=\p{Ll}{4}\.|\b(?:in|it|up)\.)(?=\d+ )|(?:^| )• /u;
 const MAX_STEP_LENGTH = { only: 300, listed: 900 };
 const TARGET_STEP_LENGTH = 220;
 
@@ -16,7 +16,7 @@ function groupSentences(text: string): string[] {
 
 /** Divides steps that a source joined into one string, at lost paragraph breaks or sentences. */
 export function splitRunOnSteps(steps: readonly string[]): string[] {
-  const paragraphs = steps.flatMap((step) => step.split(LOST_PARAGRAPH_BREAK));
+  const paragraphs = steps.flatMap((step) => step.split(LOST_PARAGRAPH_BREAK)).filter(Boolean);
   const maxLength = MAX_STEP_LENGTH[paragraphs.length === 1 ? 'only' : 'listed'];
   return paragraphs.flatMap((step) => (step.length > maxLength ? groupSentences(step) : step));
 }

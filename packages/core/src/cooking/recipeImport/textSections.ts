@@ -1,4 +1,6 @@
+import { convertNumeralsToDigits } from '../recipes/numerals';
 import { splitSentences } from '../recipes/sentences';
+import { findStepAmounts } from '../recipes/stepAmounts';
 import {
   endsSentence,
   hasCookingInstruction,
@@ -104,8 +106,11 @@ export function assignSections(lines: readonly TextLine[]): Sections {
   if (sections.steps.length === 0) {
     const instructions = sections.introduction.filter(({ text }) => hasCookingInstruction(text));
     const sentences = instructions.flatMap(({ text }) => splitSentences(text));
-    const isProseRecipe =
-      sentences.filter(hasCookingInstruction).length >= 2 && sentences.some(hasMeasure);
+    const isProseRecipe = [
+      sentences.filter(hasCookingInstruction).length >= 2,
+      sentences.map(convertNumeralsToDigits).some(hasMeasure),
+      sentences.slice(0, LOOKAHEAD_LINE_COUNT).flatMap(findStepAmounts).length >= 2,
+    ].filter(Boolean).length >= 2;
     if (instructions.length >= 2 || isProseRecipe) sections.steps = instructions;
   }
   return sections;

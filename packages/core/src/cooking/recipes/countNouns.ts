@@ -1,4 +1,4 @@
-import { inflectRussianPhrase, isAdjective } from './russianAgreement';
+import { inflectRussianPhrase, isAdjective, listObliqueForms } from './russianAgreement';
 
 /** Singular and plural. A noun without a slash takes "s". */
 const ENGLISH_NOUNS = `cup teaspoon tablespoon ounce pound gram liter litre pint quart clove can tin jar
@@ -8,7 +8,10 @@ const ENGLISH_NOUNS = `cup teaspoon tablespoon ounce pound gram liter litre pint
   cake sleeve envelope bulb rib parsnip turnip cube potato/potatoes tomato/tomatoes mango/mangoes radish/radishes peach/peaches bunch/bunches
   pinch/pinches dash/dashes glass/glasses leaf/leaves loaf/loaves chili/chilies chilli/chillies
   courgette aubergine apricot fig nectarine rasher wedge roll bagel
-  block bag sachet knob drop ear box/boxes splash/splashes`;
+  block bag sachet knob drop ear box/boxes splash/splashes
+  plum prune clementine grapefruit plantain artichoke jalapeno jalapeño chile capsicum gherkin pickle
+  prawn scallop wing leg shank cutlet biscuit cracker cookie muffin baguette pod punnet tub carton
+  anchovy/anchovies cherry/cherries strawberry/strawberries`;
 
 /** The forms after 1, after 2 to 4 (also after a fraction) and after 5. */
 const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/чашки/чашек ложка/ложки/ложек
@@ -32,14 +35,18 @@ const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/�
   окорочок/окорочка/окорочков крылышко/крылышка/крылышек стейк/стейка/стейков
   сосиска/сосиски/сосисок колбаска/колбаски/колбасок сырок/сырка/сырков лаваш/лаваша/лавашей
   булочка/булочки/булочек лепёшка/лепёшки/лепёшек батон/батона/батонов пласт/пласта/пластов
-  плитка/плитки/плиток бутылка/бутылки/бутылок килограмм/килограмма/килограммов`;
+  плитка/плитки/плиток бутылка/бутылки/бутылок килограмм/килограмма/килограммов
+  баночка/баночки/баночек пакет/пакета/пакетов клубень/клубня/клубней бутон/бутона/бутонов
+  листик/листика/листиков ложечка/ложечки/ложечек стаканчик/стаканчика/стаканчиков
+  початок/початка/початков рюмка/рюмки/рюмок кружка/кружки/кружек шарик/шарика/шариков
+  коробка/коробки/коробок брикет/брикета/брикетов ветка/ветки/веток огурчик/огурчика/огурчиков`;
 
 const MAX_ENGLISH_WORD_COUNT = 4;
 /** After one of these the quantity no longer counts the noun: "2 tbsp pepper", "1 slice of lemon". */
 const ENGLISH_PHRASE_END = /^(of|or|and|for|to|in|with|g|kg|ml|l|oz|lbs?|c|t|tbsps?|tbs|tsps?)$/i;
 /** A count noun before one of these is its modifier: "egg whites", "lemon wedges". */
 const ENGLISH_HEAD_NOUN = /^(whites?|wedges?|halves|half|rings?|cubes?|zest|juice)$/i;
-const ENGLISH_PART_NOUN = /^(yolks?|slices?|leaf|leaves|sticks?)$/i;
+const ENGLISH_PART_NOUN = /^(yolks?|slices?|leaf|leaves|sticks?|fillets?|tomato(?:es)?|peppers?|pods?)$/i;
 
 function indexForms(nouns: string): Map<string, string[]> {
   return new Map(
@@ -53,6 +60,8 @@ function indexForms(nouns: string): Map<string, string[]> {
 const englishForms = indexForms(ENGLISH_NOUNS);
 /** A feminine noun gains its accusative as a fourth form, as in "добавьте 1 луковицу". */
 const russianForms = indexForms(RUSSIAN_NOUNS.replace(/([а-я]+)а\/[а-я]+\/[а-я]+/g, '$&/$1у'));
+for (const forms of new Set(russianForms.values()))
+  for (const form of listObliqueForms(forms)) russianForms.set(form, forms);
 
 function inflectWords(words: readonly string[], count: number, isObject: boolean): string[] {
   const russianIndex = words.findIndex((word) => russianForms.has(word) || !isAdjective(word));
@@ -78,7 +87,7 @@ function inflectWords(words: readonly string[], count: number, isObject: boolean
  */
 export function inflectCountNoun(text: string, count: number, isObject = false): string {
   return text.replace(
-    /^( +(?:\([^)]*\) +)?)([a-zа-яё-]+(?: [a-zа-яё-]+)*)/i,
+    /^( +(?:\([^)]*\) +)?(?:(?:ст|ч)\. ?(?=лож))?)([a-zа-яё-]+(?: [a-zа-яё-]+)*)/i,
     (_, prefix: string, phrase: string) =>
       prefix + inflectWords(phrase.split(' '), count, isObject).join(' '),
   );

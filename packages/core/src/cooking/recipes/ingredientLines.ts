@@ -80,6 +80,7 @@ export function reviseIngredientLine(
   options: ParserOptions,
 ): RecipeIngredient {
   const revised = { ...matchIngredientLine(line, options), section: ingredient.section };
+  if (matchLineFoods(line, options).length > 1) return { ...revised, isUncertain: true };
   const previous = parseIngredientLine(ingredient.line, options);
   const isSameFood = revised.food
     ? revised.food.id === previous.food?.id
@@ -100,6 +101,13 @@ export function reviseIngredientLine(
         ? scaledGrams
         : revised.grams,
   };
+}
+
+/** Splits an ingredient whose line was edited into several foods, unless the user then corrected it. */
+export function splitRevisedIngredient(ingredient: RecipeIngredient, options: ParserOptions): RecipeIngredient[] {
+  const { line, section, isUncertain } = ingredient;
+  const parts = isUncertain ? matchLineFoods(line, options) : [];
+  return parts.length > 1 ? parts.map((part) => ({ ...part, section })) : [ingredient];
 }
 
 /** Sets the food that the user picked, and converts the amount of the line to grams of it. */

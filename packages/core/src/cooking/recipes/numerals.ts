@@ -1,22 +1,29 @@
-/** Compound numerals precede their parts. */
-// prettier-ignore
-const NUMERALS: readonly [string, number][] = [
-  ['twenty[ -]five|двадцать пять', 25], ['thirty[ -]five|тридцать пять', 35], ['forty[ -]five|сорок пять', 45],
-  ['two|a couple(?: of)?|дв[ае]|двух|двоих|пару', 2], ['three|три|тр[её]х|троих', 3], ['four|четыре|четверых', 4], ['five|пят[ьи]', 5],
-  ['six|шест[ьи]|шестерых', 6], ['seven|сем[ьи]', 7], ['eight|восемь', 8], ['nine|девят[ьи]', 9], ['ten|десят[ьи]', 10],
-  ['eleven|одиннадцат[ьи]', 11], ['thirteen', 13], ['fourteen', 14], ['sixteen', 16], ['eighteen', 18],
-  ['twelve|двенадцат[ьи]', 12], ['fifteen|пятнадцат[ьи]', 15], ['twenty|двадцат[ьи]', 20], ['thirty|тридцат[ьи]', 30],
-  ['forty|сорока?', 40], ['fifty|пятьдесят', 50], ['sixty', 60], ['ninety', 90],
-];
+/** The patterns of 1 to 19. */
+const SMALL_NUMERALS = `one|одн[уа]|один two|дв[ае]|двух|двоих|пару three|три|тр[её]х|троих
+  four|четыре|четыр[её]х|четверых five|пят[ьи]|пятерых six|шест[ьи]|шестерых seven|сем[ьи]
+  eight|восемь|восьми|восьмерых nine|девят[ьи] ten|десят[ьи] eleven|одиннадцат[ьи]
+  twelve|двенадцат[ьи] thirteen|тринадцат[ьи] fourteen|четырнадцат[ьи] fifteen|пятнадцат[ьи]
+  sixteen|шестнадцат[ьи] seventeen|семнадцат[ьи] eighteen|восемнадцат[ьи]
+  nineteen|девятнадцат[ьи]`.split(/\s+/);
+/** The patterns of 20 to 90. */
+const TENS = `twenty|двадцат[ьи] thirty|тридцат[ьи] forty|сорока? fifty|пятьдесят|пятидесяти
+  sixty|шестьдесят seventy|семьдесят eighty|восемьдесят ninety|девяносто`.split(/\s+/);
 
-const NUMERAL_PATTERNS = NUMERALS.map(
-  ([words, value]) => [new RegExp(`(?<![a-zа-яё])(?:${words})(?![a-zа-яё])`, 'gi'), value] as const,
+const NUMERAL = new RegExp(
+  `(?<![a-zа-яё])(?:(${TENS.join('|')})(?:[ -](${SMALL_NUMERALS.slice(0, 9).join('|')}))?|(${SMALL_NUMERALS.slice(1).join('|')}))(?![a-zа-яё])`,
+  'gi',
 );
 
-/** Writes the English and Russian numerals of `text`, from two up, as digits. */
+function findNumeralIndex(patterns: readonly string[], word = ''): number {
+  return patterns.findIndex((pattern) => new RegExp(`^(?:${pattern})$`, 'i').test(word));
+}
+
+/** Writes the English and Russian numerals of `text`, from 2 to 99, as digits. */
 export function convertNumeralsToDigits(text: string): string {
-  return NUMERAL_PATTERNS.reduce(
-    (result, [pattern, value]) => result.replace(pattern, String(value)),
-    text,
-  );
+  return text
+    .replace(/\ba couple(?: of)?\b/gi, '2')
+    .replace(NUMERAL, (_, tens?: string, ones?: string, smallNumeral?: string) => {
+      const tensValue = tens ? 10 * (findNumeralIndex(TENS, tens) + 2) : 0;
+      return String(tensValue + findNumeralIndex(SMALL_NUMERALS, ones ?? smallNumeral) + 1);
+    });
 }

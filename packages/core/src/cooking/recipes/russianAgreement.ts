@@ -1,7 +1,7 @@
 type Gender = 'masculine' | 'feminine' | 'neuter';
 type CountCategory = 'one' | 'few' | 'many' | 'fraction';
 
-const ADJECTIVE = /^([а-яё-]{3,}?)(ый|ий|ой|ей|ая|яя|ую|юю|ое|ее|ые|ие|ых|их|ого|его)$/;
+const ADJECTIVE = /^([а-яё-]{3,}?)(ый|ий|ой|ей|ая|яя|ую|юю|ое|ее|ые|ие|ых|их|ого|его|ыми?|ими?|ом|ем)$/;
 const END_STRESSED_STEM = /(больш|молод|сыр|сух|отварн|мясн)$/;
 const NOUN_FORM_INDEXES: Record<CountCategory, number> = { one: 0, few: 1, fraction: 1, many: 2 };
 const ACCUSATIVE_FORM_INDEX = 3;
@@ -10,6 +10,8 @@ const HARD_ENDINGS: Record<Gender, Record<CountCategory, string>> = {
   feminine: { one: 'ая', few: 'ые', many: 'ых', fraction: 'ой' },
   neuter: { one: 'ое', few: 'ых', many: 'ых', fraction: 'ого' },
 };
+/** The adjective endings of the forms that `listObliqueForms` returns. */
+const OBLIQUE_ENDINGS = ['ым', 'ыми', 'ом', 'ых'];
 const SOFT_VOWELS: Record<string, string> = { ы: 'и', а: 'я', о: 'е', у: 'ю' };
 
 export function isAdjective(word: string): boolean {
@@ -26,6 +28,35 @@ function getCountCategory(count: number): CountCategory {
 function getGender([nominative = '', genitive = '']: readonly string[]): Gender {
   if (/[ыи]$/.test(genitive)) return 'feminine';
   return nominative.endsWith('о') ? 'neuter' : 'masculine';
+}
+
+/** Derives the instrumental singular and plural, then the prepositional singular and plural. */
+export function listObliqueForms(forms: readonly string[]): string[] {
+  const [nominative = '', genitive = ''] = forms;
+  const stem = genitive.slice(0, -1);
+  const isSoft = /[ья]$/.test(nominative);
+  const vowel = isSoft || /(?:иц|рц)$/.test(stem) ? 'е' : 'о';
+  const feminineEnding = nominative.endsWith('ь') ? 'ью' : `${vowel}й`;
+  const instrumentalEnding = getGender(forms) === 'feminine' ? feminineEnding : `${vowel}м`;
+  return [instrumentalEnding, isSoft ? 'ями' : 'ами', 'е', isSoft ? 'ях' : 'ах'].map((ending) => stem + ending);
+}
+
+/** Returns the form of `noun` for `category`, in the same case, and the ending of its adjectives. */
+function selectNounForm(
+  noun: string,
+  forms: readonly string[],
+  category: CountCategory,
+  isObject: boolean,
+): [string | undefined, string | undefined] {
+  const gender = getGender(forms);
+  const obliqueForms = listObliqueForms(forms);
+  const obliqueIndex = obliqueForms.indexOf(noun);
+  if (obliqueIndex >= 0 && category !== 'fraction') {
+    const index = obliqueIndex - (obliqueIndex % 2) + Number(category !== 'one');
+    return [obliqueForms[index], gender === 'feminine' && category === 'one' ? 'ой' : OBLIQUE_ENDINGS[index]];
+  }
+  const accusative = isObject && category === 'one' && forms[ACCUSATIVE_FORM_INDEX];
+  return accusative ? [accusative, 'ую'] : [forms[NOUN_FORM_INDEXES[category]], HARD_ENDINGS[gender][category]];
 }
 
 /** Gives `adjective` the variant of `hardEnding` that its stem takes. */
@@ -49,13 +80,9 @@ export function inflectRussianPhrase(
   count: number,
   isObject: boolean,
 ): string[] {
-  const category = getCountCategory(count);
-  const accusative = isObject && category === 'one' ? nounForms[ACCUSATIVE_FORM_INDEX] : undefined;
-  const ending = accusative ? 'ую' : HARD_ENDINGS[getGender(nounForms)][category];
+  const [noun, ending = ''] = selectNounForm(words[nounIndex] ?? '', nounForms, getCountCategory(count), isObject);
   return words.map((word, index) => {
     if (index < nounIndex) return replaceEnding(word, ending);
-    return index === nounIndex
-      ? (accusative ?? nounForms[NOUN_FORM_INDEXES[category]] ?? word)
-      : word;
+    return index === nounIndex ? (noun ?? word) : word;
   });
 }

@@ -10,6 +10,8 @@ import type { TextAmount } from './textAmounts';
 const MODIFIER_GAP =
   /^ (?:of the )?(?:(?!(?:and|or|then|with|in|to|for|the|и|с|в|на) )[a-zа-яё-]+ ){0,2}$/i;
 
+const UNLISTED_LIQUID = /^ (?:[а-яё]+ )?(?:воды|кипятка)/i;
+
 /** Words by which a step refers to ingredients without naming them, and the ids of their foods. */
 const GROUP_REFERENCES = [
   { words: /\bseason|salted|приправ|подсол/i, foodIds: /^(salt|black-pepper)$/ },
@@ -45,8 +47,10 @@ function isFoodAmount(
   amount: TextAmount,
   mentions: readonly IngredientMention[],
 ): boolean {
+  // Without a number the unit may be a tool: "вырежьте стаканом кружки".
+  const isMeasure = amount.numberEnd > amount.start || UNLISTED_LIQUID.test(step.slice(amount.end));
   return (
-    getUnitKind(amount.unit) !== 'count' ||
+    (getUnitKind(amount.unit) !== 'count' && isMeasure) ||
     mentions.some(
       (mention) =>
         isAmountOf(step, amount, mention) ||

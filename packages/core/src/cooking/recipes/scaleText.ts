@@ -62,9 +62,9 @@ function scaleTextSuffix(
   const values = terms.map(({ value }) => value);
   const hasOneUnit = terms.every((term) => term.unit === firstTerm.unit);
   if (hasOneUnit ? firstTerm.unit === unit : exactValues.length > 1) {
-    // "Полстакана" has no space after its number.
-    const remainder = /пол$/i.test(text.slice(start, numberEnd))
-      ? text.slice(numberEnd).replace(/^[ -]?/, ' ')
+    // "Полстакана" has no space after its number, and "Стакан" has no number.
+    const remainder = /(?:^|пол)$/i.test(text.slice(start, numberEnd))
+      ? text.slice(numberEnd).replace(/^[ -]?(.)/, (_, letter: string) => ` ${letter.toLowerCase()}`)
       : text.slice(numberEnd).replace(/^ (?:of )?an? /, ' ');
     return prependQuantity(hasOneUnit ? values : exactValues, unit, remainder, context);
   }

@@ -49,7 +49,7 @@ function validateQuantity(quantity: number | null | undefined): number | null {
 
 function parseEggSum(line: string, options: ParserOptions): ParsedIngredientLine | null {
   const [eggs, parts] = (EGG_SUM.exec(line)?.slice(1) ?? []).map((term) =>
-    parseIngredientLine(term, options),
+    parseIngredientLine(term.replace(/(?<!egg )whites?$/i, 'egg $&'), options),
   );
   if (!eggs?.grams || !parts?.grams || !parts.food?.id.startsWith('egg')) return null;
   return { ...eggs, grams: Math.min(eggs.grams + parts.grams, MAX_INGREDIENT_GRAMS) };

@@ -10,7 +10,7 @@ const MARINADE_LABEL = /^[^|]*(marinade|маринад).*\||for (the )?marina|д
 const SOAKING =
   /marinat|(to|and|it) marinade|soak the (chicken|livers?|fish|meat)|\bbrin(e|ing)\b|марину|маринов|рассол/;
 const LIQUID_DISCARDING =
-  /(discard|drain|(shake|scrape|wipe|pour)\w* off|(remove|lift|take)\w* .{0,40}(from|out of)).{0,30}(marinade|brine)|excess (marinade|buttermilk)|soak the (chicken|livers?|fish|meat)[^]{0,200}\bdrain|из (маринада|рассола)|сл(ей|ить|ива)[а-я]* (маринад|рассол)|(маринад|рассол) сл[еи]/;
+  /(discard|drain|(shake|scrape|wipe|pour)\w* off|(remove|lift|take)\w* .{0,40}(from|out of)).{0,30}(marinade|brine)|excess (marinade|buttermilk|(to )?drip)|soak the (chicken|livers?|fish|meat)[^]{0,200}\bdrain|из (маринада|рассола)|сл(ей|ить|ива)[а-я]* (маринад|рассол)|(маринад|рассол) сл[еи]/;
 const MARINADE_REUSE =
   /reserv\w+ (the )?marinade|(\badd|pour in|boil|simmer|baste|brush|along with|together with).{0,40}marinade|(вместе с|оставш[а-я]+|пол[еи][йвт][а-я]*) маринад/;
 

@@ -4,7 +4,7 @@ import {
   type ExtractedRecipe,
 } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { hasLeadingQuantity } from '@tarelka/core/cooking/recipeImport/lineFeatures';
-import { parseYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
+import { readYield, type RecipeYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { isJsonObject, type JsonObject } from './embeddedJson';
 import { convertMarkupToLines } from './parsePage';
 import {
@@ -131,14 +131,15 @@ function readStepList(value: unknown): { lines: string[] } {
   return { lines };
 }
 
-function readServings(object: JsonObject): number | null {
+function readServings(object: JsonObject): RecipeYield {
   const size = Number(findAmount(object, /^serving_?size$/i));
   const isCount = Number.isInteger(size) && size > 1 && size <= MAX_SERVING_SIZE_COUNT;
-  return parseYield(String(findAmount(object, SERVINGS_KEY))) ?? (isCount ? size : null);
+  const recipeYield = readYield(String(findAmount(object, SERVINGS_KEY)));
+  return recipeYield.servings === null && isCount ? { servings: size } : recipeYield;
 }
 
 function readStateRecipe(object: JsonObject): ExtractedRecipe {
-  const servings = readServings(object);
+  const { servings, hasServingsRange } = readServings(object);
   const ingredientList = findLongestList(
     listValues(object, INGREDIENTS_KEY).map((value) => readIngredientList(value, servings ?? 1)),
   );
@@ -149,6 +150,7 @@ function readStateRecipe(object: JsonObject): ExtractedRecipe {
     hasScaledAmounts: ingredientList?.isScaled,
     steps: findLongestList(listValues(object, STEPS_KEY).map(readStepList))?.lines ?? [],
     servings,
+    hasServingsRange,
   };
 }
 

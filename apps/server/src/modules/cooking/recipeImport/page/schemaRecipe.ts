@@ -1,7 +1,7 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { hasLeadingQuantity, isIngredientEnumeration, isQuantifiedIngredient, splitEnumeration } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { parsePublishedNutrition } from '@tarelka/core/cooking/recipeImport/publishedNutrition';
-import { parseYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
+import { readYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { parseMinutes } from '@tarelka/core/cooking/recipes/durations';
 import { convertToArray, isJsonObject, type JsonObject } from './embeddedJson';
 import { convertMarkupToLines } from './parsePage';
@@ -113,7 +113,7 @@ export function readSchemaRecipe(recipe: JsonObject): ExtractedRecipe {
     steps: removeRepetition(
       listStepLines(findProperty(STEP_KEYS)),
     ),
-    servings: parseYield(listSingleLines(properties.recipeyield ?? properties.yield).join('; ')),
+    ...readYield(listSingleLines(properties.recipeyield ?? properties.yield).join('; ')),
     minutes:
       readMinutes(properties.totaltime) ||
       readMinutes(properties.preptime) + readMinutes(properties.cooktime) ||
