@@ -70,3 +70,34 @@ test.each([
     carbs: 45,
   });
 });
+
+test.each([
+  ['Serves 4–6', true],
+  ['Serves four to six', true],
+  ['На 4-6 порций', true],
+  ['Serves 4', false],
+])('"%s" has a range warning: %s', (yieldLine, hasWarning) => {
+  const { recipe, warnings } = createDraft(parseRecipeText(`${yieldLine}\n2 eggs\n100 g flour`));
+  expect(recipe.servings).toBe(4);
+  expect(warnings.includes('servingsRange')).toBe(hasWarning);
+});
+
+test.each([
+  ['Whisk three eggs with 100ml milk.', ['three eggs', '100ml milk']],
+  ['Rub 100 g butter into 200 g flour, bake 20 min at 180C.', ['100 g butter', '200 g flour']],
+  ['Mix the flour (200 g) and 2 eggs. Bake it.', ['flour (200 g)', '2 eggs']],
+  ['Залейте 100 г овсянки стаканом молока.', ['100 г овсянки', 'стаканом молока']],
+])('the short prose "%s" has the ingredients %j', (text, lines) => {
+  const { recipe } = createDraft(parseRecipeText(text));
+  expect(recipe.ingredients.map(({ line }) => line)).toEqual(lines);
+});
+
+test.each([
+  [['Step 1 Mix it. Step 2 Bake it.'], ['Mix it.', 'Bake it.']],
+  [['Chop it.,Fry it.'], ['Chop it.', 'Fry it.']],
+  [['• Chop • Fry'], ['Chop', 'Fry']],
+  [['Выпекайте при 180°С.Остудите.'], ['Выпекайте при 180°С.', 'Остудите.']],
+  [['For the sauce', 'Melt it.'], ['For the sauce: Melt it.']],
+])('the steps %j become %j', (steps, expected) => {
+  expect(createDraft({ steps }).recipe.steps).toEqual(expected);
+});

@@ -22,7 +22,7 @@ const ENGLISH_VERB = joinPatterns(`
   garnish, grate, grease, grill, heat, knead, lay, layer, leave, let, line, make, marinate, mash, melt,
   microwave, mix, peel, place, pour, pre-?heat, prepare, press, put, reduce, refrigerate, remove,
   repeat, rinse, roast, roll, rub, saut[eé], scoop, sear, season, serve, set, shape, sift, simmer,
-  slice, soak, spoon, spread, sprinkle, steam, stir, strain, take, toast, top, toss, transfer, trim,
+  slice, soak, spoon, spread, sprinkle, steam, stir, strain, take, throw, toast, top, toss, transfer, trim,
   turn, wash, whip, whisk, wrap`);
 const RUSSIAN_VERB_STEM = joinPatterns(`
   добав, меш, мес, реж, рез, жар, вар, пек, печ, взб, взби, лож, клад, сып, сол, перч, туш, гре,
@@ -40,7 +40,7 @@ const BARE_AMOUNT = new RegExp(
 );
 const BARE_NON_NUMERIC_AMOUNT = new RegExp(`^${NON_NUMERIC_AMOUNT}$`, 'i');
 const INSTRUCTION = new RegExp(
-  String.raw`(?:^|[.!:] |^(?:in|on|using|once|when|while|after|meanwhile)\b[^,]{0,60}, |\bthen |^(?:now|next|first|finally|gently|carefully),? )${ENGLISH_VERB}[ ,.!]` +
+  String.raw`(?:^|[.!:] |^(?:in|on|using|once|when|while|after|meanwhile)\b[^,]{0,60}, |\bthen |^(?:(?:now|next|first|finally|gently|carefully|just|simply|i just),? ))${ENGLISH_VERB}[ ,.!]` +
     `|(?:^| )[а-яё]{0,5}${RUSSIAN_VERB_STEM}[а-яё]{0,5}(?:ть|чь|ти|[ийь]те|[аяу]ем|[влрш]им|й)${WORD_END}(?<![ыои]й)`,
   'i',
 );

@@ -32,11 +32,12 @@ function findProseAmounts(step: string): { start: number; end: number; isImplied
 }
 
 function listAmountPhrases(step: string): { line: string; isImplied: boolean }[] {
-  return findProseAmounts(step).map(({ start, end, isImplied }) => {
+  return findProseAmounts(step).map(({ start, end, isImplied }, index, amounts) => {
     const name = NAME_BEFORE_AMOUNT.exec(step.slice(Math.max(0, start - MAX_NAME_LENGTH), start));
     if (name && /^\.?\)/.test(step.slice(end)))
       return { line: name[0] + step.slice(start, step.indexOf(')', end) + 1), isImplied };
-    const remainder = step.slice(end, end + MAX_NAME_LENGTH).split(/\d(?![\d.,]*%)/)[0] ?? '';
+    const nameEnd = Math.min(end + MAX_NAME_LENGTH, amounts[index + 1]?.start ?? Infinity);
+    const remainder = step.slice(end, nameEnd).split(/\d(?![\d.,]*%)/)[0] ?? '';
     const line = step.slice(start, end) + (remainder.split(NAME_END)[0] ?? '');
     return { line: line.trim(), isImplied };
   });

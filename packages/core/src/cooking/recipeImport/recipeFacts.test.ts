@@ -76,3 +76,22 @@ test('"1h30" and a yield that ends a paragraph are facts', () => {
     minutes: 90,
   });
 });
+
+test.each([
+  ['2 loaves, 10 slices each', 20],
+  ['полтора десятка', 15],
+  ['one 8x8 pan', null],
+  ['1 cheesecake', null],
+  ['1 кекс', null],
+])('the compound or whole-dish yield "%s" is %j', (text, servings) => {
+  expect(parseYield(text)).toBe(servings);
+});
+
+test.each([
+  ['Feeds 4 • Ready in 30 minutes', 30],
+  ['Hands-on 15 min · Total 2 hr · Serves 4', 120],
+  ['На четверых · Подготовка: 10 мин. Выпечка: 40 мин.', 50],
+  ['4 порции, время готовки — полчаса', 30],
+])('"%s" gives 4 servings and %d minutes', (line, minutes) => {
+  expect(findRecipeFacts([line])).toEqual({ servings: 4, minutes });
+});

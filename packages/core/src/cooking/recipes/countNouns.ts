@@ -46,7 +46,7 @@ const MAX_ENGLISH_WORD_COUNT = 4;
 const ENGLISH_PHRASE_END = /^(of|or|and|for|to|in|with|g|kg|ml|l|oz|lbs?|c|t|tbsps?|tbs|tsps?)$/i;
 /** A count noun before one of these is its modifier: "egg whites", "lemon wedges". */
 const ENGLISH_HEAD_NOUN = /^(whites?|wedges?|halves|half|rings?|cubes?|zest|juice)$/i;
-const ENGLISH_PART_NOUN = /^(yolks?|slices?|leaf|leaves|sticks?|fillets?|tomato(?:es)?|peppers?|pods?)$/i;
+const ENGLISH_PART_NOUN = /^(yolks?|slices?|leaf|leaves|sticks?|fillets?|pods?)$/i;
 
 function indexForms(nouns: string): Map<string, string[]> {
   return new Map(
@@ -71,6 +71,7 @@ function inflectWords(words: readonly string[], count: number, isObject: boolean
     const nextWord = words[index + 1] ?? '';
     const isModifier =
       ENGLISH_PART_NOUN.test(nextWord) ||
+      /^(plum|cherry) tomato|^(chil|jalape)\S+ pepper/.test(`${word} ${nextWord}`) ||
       (ENGLISH_HEAD_NOUN.test(nextWord) && index + 2 === words.length);
     // "White" is a noun only in "egg white".
     if (/^whites?$/.test(word)) return words[index - 1] === 'egg';

@@ -41,3 +41,14 @@ test.each([
 ])('"%s" gives a timer of %d minutes', (text, expectedMinutes) => {
   expect(findStepDurations(text)).toEqual([60 * expectedMinutes]);
 });
+
+test.each([
+  ['twenty-two minutes', 22],
+  ['a half hour', 30],
+  ['between 10 and 15 minutes', 10],
+  ['пятьдесят пять минут', 55],
+  ['2 с половиной часа', 150],
+  ['одну-две минуты', 1],
+])('"%s" is a timer of %d minutes', (step, minutes) => {
+  expect(findStepDurations(step)).toEqual([60 * minutes]);
+});

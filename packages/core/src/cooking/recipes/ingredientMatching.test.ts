@@ -1,7 +1,7 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { expect, test } from 'vitest';
 import { applyCookingMethod } from './cookingMethod';
-import { matchIngredientLine } from './ingredientLines';
+import { matchIngredientLine, reviseIngredientLine, splitRevisedIngredient } from './ingredientLines';
 import { computeIngredientKcal } from './recipeNutrition';
 
 const catalog = loadCatalog();
@@ -96,4 +96,44 @@ test('a roasted bird loses both its bones and its rendered fat', () => {
   const [duck] = applyCookingMethod({ ingredients, steps: ['Roast for 2 hours.'] }, catalog);
   expect(duck.eaten).toEqual({ reason: 'refuse', share: 0.72, fatShare: 0.6 });
   expect(computeIngredientKcal(duck)).toBeCloseTo(3780, -2);
+});
+
+test.each([
+  ['2 crisp eating apples', 'apple', 364],
+  ['1 lb veal sweetbreads', 'sweetbreads-raw', 454],
+  ['20 guajillo chiles dried', 'dried-chili', 120],
+  ['8 large grinder rolls', 'hoagie-roll', 920],
+  ['250g lean tuna', 'tuna-raw', 250],
+  ['1 punnet of strawberries', 'strawberries', 250],
+  ['1 ball of mozzarella, torn', 'mozzarella', 125],
+  ['6 cornichons', 'pickle', 48],
+  ['2 bunches broccolini', 'broccoli', 400],
+  ['1/2 cup whole-egg mayonnaise', 'mayonnaise', 110],
+  ['1 cup toor dal', 'pigeon-peas-dry', 205],
+  ['200 g thick curd', 'yogurt', 200],
+  ['10 curry leaves', 'curry-leaves', 1],
+  ['Маргарин — 1 пачка', 'margarine', 225],
+  ['Язык говяжий — 1 шт.', 'beef-tongue-raw', 1200],
+])('the regional name or item "%s" is %s of %d g', (line, foodId, grams) => {
+  expect(matchLine(line)).toMatchObject({ food: { id: foodId }, grams });
+});
+
+test.each(['1 tsp shrimp paste', '2 cups carrot tops', '4 cups coconut rice', '1 tub Cool Whip'])(
+  'an ignored head noun, a dish or a generic package is uncertain: "%s"',
+  (line) => {
+    expect(matchLine(line).isUncertain).toBe(true);
+  },
+);
+
+test('a line that is edited into two foods is marked, and then split', () => {
+  const options = { catalog, language: 'en' } as const;
+  const carrot = { ...matchLine('1 carrot'), section: 'Stock' };
+  const revised = reviseIngredientLine(carrot, '1 carrot and 1 parsnip', options);
+  expect(revised.isUncertain).toBe(true);
+  expect(splitRevisedIngredient(revised, options)).toMatchObject([
+    { line: '1 carrot', section: 'Stock' },
+    { line: '1 parsnip', section: 'Stock' },
+  ]);
+  const corrected = { ...revised, grams: 200, isUncertain: false };
+  expect(splitRevisedIngredient(corrected, options)).toEqual([corrected]);
 });

@@ -1,3 +1,4 @@
+import { isCatalogFood } from '../../food/parsing/foodTraits';
 import { PLANT_QUALIFIER } from '../../food/parsing/ingredients/ingredientForm';
 import type { ParsedIngredientLine } from '../../food/parsing/parseIngredientLine';
 
@@ -16,6 +17,8 @@ function isSubstituteMatchedToOriginal({ name, food }: ParsedIngredientLine): bo
 export function isLineUncertain(line: string, parsed: ParsedIngredientLine): boolean {
   const { confidence, isMassEstimated, quantity, maxQuantity, food, grams } = parsed;
   if (confidence === 'low' || isMassEstimated || isSubstituteMatchedToOriginal(parsed)) return true;
+  // An ingredient is rarely a finished dish.
+  if (food && isCatalogFood(food) && food.kind === 'dish' && food.aisle === 'other') return true;
   const kcal = ((food?.per100g.kcal ?? 0) * (grams ?? 0)) / 100;
   const rangeRatio = quantity && maxQuantity ? maxQuantity / quantity : 1;
   return (

@@ -78,3 +78,22 @@ test('equally named ingredients go to the steps in order', () => {
     ['50 g butter'],
   ]);
 });
+
+test.each([
+  ['Смешайте со стаканом молока.', 6, 'Смешайте с 3 стаканами молока.'],
+  ['Смешайте со стаканом молока.', 1, 'Смешайте с ½ стакана молока.'],
+  ['Взбейте с 2 крупными яйцами.', 1, 'Взбейте с 1 крупным яйцом.'],
+  ['Разведите в стакане воды.', 4, 'Разведите в 2 стаканах воды.'],
+  ['Добавьте столовую ложку муки.', 4, 'Добавьте 2 столовые ложки муки.'],
+  ['Разотрите с 1 ст. ложкой муки.', 4, 'Разотрите с 2 ст. ложками муки.'],
+  ['Вырежьте стаканом кружки.', 4, 'Вырежьте стаканом кружки.'],
+  ['Налейте в стакан молоко.', 4, 'Налейте в стакан молоко.'],
+])('"%s" keeps its grammatical case for %d servings', (step, servings, expected) => {
+  const recipe = createRecipe('ru', [step], ['2 яйца', '1 стакан молока', '200 г муки']);
+  expect(scaleSteps(recipe, servings)[0]?.text).toBe(expected);
+});
+
+test('an article that counts eggs scales', () => {
+  const recipe = createRecipe('en', ['Add a couple of eggs, then an egg. Make an egg wash.']);
+  expect(scaleSteps(recipe, 6)[0]?.text).toBe('Add 6 eggs, then 3 eggs. Make an egg wash.');
+});

@@ -83,7 +83,7 @@ export function scaleTextAmounts(
 ): string {
   return amounts.reduceRight(
     (result, amount) =>
-      result.slice(0, amount.start) + scaleTextSuffix(result, amount, factor, context),
+      result.slice(0, amount.start).replace(/(?<=^| )(с)о $/i, '$1 ') + scaleTextSuffix(result, amount, factor, context),
     text,
   );
 }

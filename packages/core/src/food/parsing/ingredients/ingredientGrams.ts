@@ -7,6 +7,7 @@ import type { Measure } from '../measures/readMeasure';
 import { resolveAmount } from '../measures/resolveAmount';
 import { MEASURE_UNITS, type MeasureUnit, type UnitDefinition } from '../measureUnits';
 import type { Word } from '../vocabulary/wordClasses';
+import { estimatePackageGrams, findItemGrams } from './itemMasses';
 import type { LineStructure } from './lineStructure';
 import { hasWord } from './lineWords';
 import { refineMeasure, type MeasuredLine } from './refineMeasure';
@@ -63,12 +64,17 @@ function computeMeasureMass(
   const isBulk = !isCountable(food) || getAisle(food) === 'baking';
   if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS[isBulk ? 'bulk' : 'countable'])
     return { grams: quantity, isMassEstimated: true };
+  const packageGrams = equivalent ? undefined : estimatePackageGrams(food, unit);
+  const unitGrams = equivalent ? undefined : (packageGrams ?? findItemGrams(structure.nameWords, unit));
+  const isVariable = VARIABLE_PIECE_AISLES.includes(getAisle(food));
+  if (unitGrams)
+    return { grams: (quantity ?? 1) * unitGrams, isMassEstimated: isVariable || packageGrams !== undefined };
   const { amount, isEstimated } = resolveAmount(food, description);
   const isCount = !equivalent && (unit === null || unit === 'piece');
   const hasKnownPiece =
     structure.measure !== null &&
     isCountable(food) &&
-    !VARIABLE_PIECE_AISLES.includes(getAisle(food));
+    !isVariable;
   return {
     grams: getAmountGrams(amount),
     isMassEstimated:

@@ -3,6 +3,7 @@ import { getAisle, isCatalogFood } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
+import { findMeasureUnit } from '../measureUnits';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { resolveImpliedName } from './impliedNames';
@@ -14,6 +15,8 @@ import { listNameCandidates } from './nameCandidates';
 /** Nouns that may state only the shape of the food before them: "cardamom seeds", "tofu crumbles". */
 const SHAPE_NOUN =
   /^(seeds?|berries|beans?|pods?|crumbles?|flakes|kernels|meat|chill?i(es)?|chiles?)$/;
+
+const CUT_NOUN = /^(rings|slivers|shavings|twists|tips|stems|needles|hearts?|blend|temp)$/;
 
 /** Omits a substitute that follows the name, as in "2 pears (or 4 canned halves)". */
 function omitSubstitute({ nameWords }: LineStructure, lineWords: readonly Word[]): readonly Word[] {
@@ -30,6 +33,21 @@ function isDish(food: Food): boolean {
 
 function isExactMatch(match: FoodMatch): boolean {
   return match.confidence !== 'low' && !match.unexplainedWords.some(isContentWord);
+}
+
+/** True when `match` ignores the English head noun of `words`, as "veal" does in "veal sweetbreads". */
+function ignoresHeadNoun(match: FoodMatch, words: readonly Word[]): boolean {
+  const noun = words.at(-1);
+  return (
+    noun !== undefined &&
+    isContentWord(noun) &&
+    match.unexplainedWords.includes(noun) &&
+    !findMeasureUnit(noun.term) &&
+    !SHAPE_NOUN.test(noun.text) &&
+    !CUT_NOUN.test(noun.text) &&
+    getAisle(match.food) !== 'spices' &&
+    /^[a-z]+(?<!ed|ly)$/.test(noun.text)
+  );
 }
 
 /** Like `matchFood`, but a dish needs its exact name: "poblano chilies" are no chili con carne. */
@@ -73,6 +91,7 @@ export function matchIngredient(
     const match = matchBasicFood(words, lexicon);
     if (!match) continue;
     const formMatch = selectIngredientForm(match, words, primaryWords, lexicon);
+    if (ignoresHeadNoun(match, words) && match.confidence !== 'low') return { ...formMatch, confidence: 'low' };
     const isDishAlternative = isDish(match.food) && hasWord(structure.nameWords, /^(or|или)$/);
     if (match.confidence !== 'low' && !isDishAlternative) return formMatch;
     bestMatch ??= formMatch;

@@ -1,8 +1,10 @@
+import { splitRevisedIngredient } from '@tarelka/core/cooking/recipes/ingredientLines';
 import type { RecipeIngredient } from '@tarelka/core/cooking/recipes/recipe';
 import {
   computeIngredientKcal,
   isIngredientMatched,
 } from '@tarelka/core/cooking/recipes/recipeNutrition';
+import { MAX_INGREDIENT_COUNT } from '@tarelka/core/food/foods/food';
 import { parseDecimal } from '@tarelka/core/platform/common/numbers';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,6 +14,7 @@ import { useCookedIngredients } from '../../../../hooks/cooking/recipes/useCooke
 import { useRecipeFormatters } from '../../../../hooks/cooking/recipes/useRecipeFormatters';
 import type { Action } from '../../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../../hooks/platform/common/useFormatters';
+import { useCatalogQuery } from '../../../../stores/food/catalog/catalogStore';
 import { showToast } from '../../../../stores/platform/common/toastStore';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/Card';
@@ -65,6 +68,8 @@ interface IngredientFieldsProps {
 
 export function IngredientFields({ form, addIngredients }: IngredientFieldsProps): ReactElement {
   const { t } = useTranslation('recipes');
+  const { language } = useFormatters();
+  const { data: catalog } = useCatalogQuery();
   const ingredients = useCookedIngredients(form);
   const [servingsText, publishedNutrition] = useWatch({
     control: form.control,
@@ -88,6 +93,13 @@ export function IngredientFields({ form, addIngredients }: IngredientFieldsProps
     spliceIngredients(editedIndex, 1);
     spliceIngredients(editedIndex + offset, 0, ingredient);
     setEditedIndex(editedIndex + offset);
+  }
+
+  function finishEditing(ingredient: RecipeIngredient): void {
+    const parts = catalog ? splitRevisedIngredient(ingredient, { catalog, language }) : [];
+    if (parts.length > 1 && ingredients.length + parts.length - 1 <= MAX_INGREDIENT_COUNT)
+      spliceIngredients(editedIndex, 1, ...parts);
+    setEditedIndex(-1);
   }
 
   function removeIngredient(ingredient: RecipeIngredient): void {
@@ -138,7 +150,7 @@ export function IngredientFields({ form, addIngredients }: IngredientFieldsProps
           onChange={(ingredient) => spliceIngredients(editedIndex, 1, ingredient)}
           onMove={(offset) => moveIngredient(editedIngredient, offset)}
           onRemove={() => removeIngredient(editedIngredient)}
-          onClose={() => setEditedIndex(-1)}
+          onClose={() => finishEditing(editedIngredient)}
         />
       )}
     </Section>

@@ -53,8 +53,8 @@ describe('JSON-LD', () => {
         itemListElement: steps.map((item) => ({ '@type': 'ListItem', item })),
       },
       HowToSections: [
-        { '@type': 'HowToSection', name: 'Base', itemListElement: steps.slice(0, 2) },
-        { '@type': 'HowToSection', name: 'Finish', itemListElement: steps[2] },
+        { '@type': 'HowToSection', name: 'Part 1', itemListElement: steps.slice(0, 2) },
+        { '@type': 'HowToSection', name: 'Part 2', itemListElement: steps[2] },
       ],
       'escaped markup': soup.steps.map((step) => `&lt;p&gt;${step}&lt;/p&gt;`).join(''),
     }),
