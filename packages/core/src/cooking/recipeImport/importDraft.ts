@@ -16,7 +16,12 @@ import {
 import { detectRecipeLanguage } from '../recipes/recipeLanguage';
 import type { ImportResult } from './endpoints';
 import type { ExtractedRecipe, IngredientText } from './extractedRecipe';
-import { isListSubheading, isSubheading, removeStepNumber, removeTrailingColon } from './lineFeatures';
+import {
+  isListSubheading,
+  isSubheading,
+  removeStepNumber,
+  removeTrailingColon,
+} from './lineFeatures';
 import { extractProseIngredients } from './proseIngredients';
 import { splitRunOnSteps } from './runOnSteps';
 import { getSectionKind } from './sectionHeadings';
@@ -60,7 +65,9 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
 /** Joins a step such as "For the sauce:" to the step that it introduces. */
 function joinStepSubheadings(steps: readonly string[]): string[] {
   const isHeading = (index: number): boolean =>
-    index < steps.length - 1 && isSubheading(steps[index] ?? '') && !isSubheading(steps[index + 1] ?? '');
+    index < steps.length - 1 &&
+    isSubheading(steps[index] ?? '') &&
+    !isSubheading(steps[index + 1] ?? '');
   return steps.flatMap((step, index) => {
     if (isHeading(index)) return [];
     return isHeading(index - 1) ? `${removeTrailingColon(steps[index - 1] ?? '')}: ${step}` : step;
@@ -70,7 +77,10 @@ function joinStepSubheadings(steps: readonly string[]): string[] {
 function normalizeSteps(steps: readonly string[]): string[] {
   const maxLength = RECIPE_LIMITS.stepLength;
   const chunkPattern = new RegExp(`[^]{1,${maxLength - 2}}(?:$|[.!?] )|[^]{1,${maxLength}}`, 'g');
-  const texts = steps.flatMap(splitNumberedSteps).map(removeStepNumber).filter((step) => step && getSectionKind(step) !== 'steps');
+  const texts = steps
+    .flatMap(splitNumberedSteps)
+    .map(removeStepNumber)
+    .filter((step) => step && getSectionKind(step) !== 'steps');
   return splitRunOnSteps(joinStepSubheadings(texts))
     .flatMap((step) => step.match(chunkPattern) ?? [])
     .map((step) => sanitizeText(step, maxLength))

@@ -53,7 +53,8 @@ const DIMENSION =
   /\d[\d.½]{0,3}(?:["”]? ?(?:[x×х]|-?by-?) ?\d{1,2})?[ -]?(?:inch(?:es)?|in\b|["”]|cm|см)|\d{1,2} ?[x×х] ?\d{1,2}(?= (?:pan|dish|tin|bak))/gi;
 const MAX_WHOLE_DISH_COUNT = 2;
 /** Up to `MAX_WHOLE_DISH_COUNT` of these are shared by an unknown number of people. */
-const WHOLE_DISH = /\b(loaf|pie|(cheese)?cake|bundt|layer|quiche|tart|pizza|batch|pan|pot|tray)s?\b|пирог|торт|кекс|батон(?!ч)|рулет|против/i;
+const WHOLE_DISH =
+  /\b(loaf|pie|(cheese)?cake|bundt|layer|quiche|tart|pizza|batch|pan|pot|tray)s?\b|пирог|торт|кекс|батон(?!ч)|рулет|против/i;
 
 /** No count of these is a number of servings. Markup may repeat the count first: "2; 2 loaves". */
 const BULK_YIELD =
@@ -75,7 +76,11 @@ export function parseYield(yieldText: string): number | null {
   const text = convertNumeralsToDigits(yieldText.slice(0, MAX_FACT_LINE_LENGTH))
     .replace(/полтора|полторы/i, '1.5')
     .replace(/baker['’]?s dozen/i, '13')
-    .replace(PIECES_PER_ITEM, (_, itemCount: string, pieceCount: string) => `${Number(itemCount) * Number(pieceCount)} pieces`)
+    .replace(
+      PIECES_PER_ITEM,
+      (_, itemCount: string, pieceCount: string) =>
+        `${Number(itemCount) * Number(pieceCount)} pieces`,
+    )
     .replace(DIMENSION, '')
     .replace(BULK_YIELD, '');
   const servings = findServings(text.replace(/yields?|makes/gi, ''));
@@ -87,7 +92,10 @@ export function parseYield(yieldText: string): number | null {
 
 /** Pairs `servings` with whether `text` states it as the lower bound of a range. */
 function describeServings(servings: number | null, text: string): RecipeYield {
-  const rangePattern = new RegExp(String.raw`(?<!\d)${servings}${RANGE_SEPARATOR}(?!${DURATION_PART})\d`, 'i');
+  const rangePattern = new RegExp(
+    String.raw`(?<!\d)${servings}${RANGE_SEPARATOR}(?!${DURATION_PART})\d`,
+    'i',
+  );
   return { servings, ...(rangePattern.test(text) && { hasServingsRange: true }) };
 }
 
@@ -98,7 +106,12 @@ export function readYield(yieldText: string): RecipeYield {
 
 /** Rewrites "Serves four" as "Serves 4". */
 function convertYieldNumerals(line: string): string {
-  return line.replace(/^на \p{L}+[иы]х(?! \p{L})/iu, '$& человек').replace(/^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)/iu, convertNumeralsToDigits);
+  return line
+    .replace(/^на \p{L}+[иы]х(?! \p{L})/iu, '$& человек')
+    .replace(
+      /^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)/iu,
+      convertNumeralsToDigits,
+    );
 }
 
 /** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */
@@ -116,7 +129,9 @@ export function isFactLine(sourceLine: string): boolean {
 }
 
 /** Reads the servings and the total time from the short lines of a source. */
-export function findRecipeFacts(lines: readonly string[]): RecipeYield & { minutes: number | null } {
+export function findRecipeFacts(
+  lines: readonly string[],
+): RecipeYield & { minutes: number | null } {
   // Prose may end with its yield: "Simmer for an hour. Serves 4."
   const lastSentence = lines
     .slice(-1)
@@ -134,7 +149,9 @@ export function findRecipeFacts(lines: readonly string[]): RecipeYield & { minut
   return {
     servings: null,
     ...[...factLines, ...shortLines]
-      .map((line) => YIELD_LINE.test(line) ? readYield(line) : describeServings(findServings(line), line))
+      .map((line) =>
+        YIELD_LINE.test(line) ? readYield(line) : describeServings(findServings(line), line),
+      )
       .find(({ servings }) => servings !== null),
     minutes:
       listDurations(TOTAL_TIME)[0] ||

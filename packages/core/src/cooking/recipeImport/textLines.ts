@@ -22,7 +22,9 @@ export interface TextLine {
 /** Splits "1. Mix. 2. Bake." at consecutive step numbers. */
 export function splitNumberedSteps(line: string): string[] {
   const offsets: number[] = [];
-  for (const match of line.matchAll(/(^|[\s.!])(?:step |шаг )?(\d{1,2})(?:[.):]|(?<=(?:^|[.!] ?)(?:step|шаг) \d+) )(?!\d)(?=\s*\S)/gi)) {
+  for (const match of line.matchAll(
+    /(^|[\s.!])(?:step |шаг )?(\d{1,2})(?:[.):]|(?<=(?:^|[.!] ?)(?:step|шаг) \d+) )(?!\d)(?=\s*\S)/gi,
+  )) {
     if (Number(match[2]) === offsets.length + 1)
       offsets.push(match.index + (match[1]?.length ?? 0));
   }

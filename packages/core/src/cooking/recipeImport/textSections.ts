@@ -106,11 +106,12 @@ export function assignSections(lines: readonly TextLine[]): Sections {
   if (sections.steps.length === 0) {
     const instructions = sections.introduction.filter(({ text }) => hasCookingInstruction(text));
     const sentences = instructions.flatMap(({ text }) => splitSentences(text));
-    const isProseRecipe = [
-      sentences.filter(hasCookingInstruction).length >= 2,
-      sentences.map(convertNumeralsToDigits).some(hasMeasure),
-      sentences.slice(0, LOOKAHEAD_LINE_COUNT).flatMap(findStepAmounts).length >= 2,
-    ].filter(Boolean).length >= 2;
+    const isProseRecipe =
+      [
+        sentences.filter(hasCookingInstruction).length >= 2,
+        sentences.map(convertNumeralsToDigits).some(hasMeasure),
+        sentences.slice(0, LOOKAHEAD_LINE_COUNT).flatMap(findStepAmounts).length >= 2,
+      ].filter(Boolean).length >= 2;
     if (instructions.length >= 2 || isProseRecipe) sections.steps = instructions;
   }
   return sections;

@@ -104,7 +104,10 @@ export function reviseIngredientLine(
 }
 
 /** Splits an ingredient whose line was edited into several foods, unless the user then corrected it. */
-export function splitRevisedIngredient(ingredient: RecipeIngredient, options: ParserOptions): RecipeIngredient[] {
+export function splitRevisedIngredient(
+  ingredient: RecipeIngredient,
+  options: ParserOptions,
+): RecipeIngredient[] {
   const { line, section, isUncertain } = ingredient;
   const parts = isUncertain ? matchLineFoods(line, options) : [];
   return parts.length > 1 ? parts.map((part) => ({ ...part, section })) : [ingredient];

@@ -1,7 +1,11 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { expect, test } from 'vitest';
 import { applyCookingMethod } from './cookingMethod';
-import { matchIngredientLine, reviseIngredientLine, splitRevisedIngredient } from './ingredientLines';
+import {
+  matchIngredientLine,
+  reviseIngredientLine,
+  splitRevisedIngredient,
+} from './ingredientLines';
 import { computeIngredientKcal } from './recipeNutrition';
 
 const catalog = loadCatalog();

@@ -1,7 +1,8 @@
 type Gender = 'masculine' | 'feminine' | 'neuter';
 type CountCategory = 'one' | 'few' | 'many' | 'fraction';
 
-const ADJECTIVE = /^([а-яё-]{3,}?)(ый|ий|ой|ей|ая|яя|ую|юю|ое|ее|ые|ие|ых|их|ого|его|ыми?|ими?|ом|ем)$/;
+const ADJECTIVE =
+  /^([а-яё-]{3,}?)(ый|ий|ой|ей|ая|яя|ую|юю|ое|ее|ые|ие|ых|их|ого|его|ыми?|ими?|ом|ем)$/;
 const END_STRESSED_STEM = /(больш|молод|сыр|сух|отварн|мясн)$/;
 const NOUN_FORM_INDEXES: Record<CountCategory, number> = { one: 0, few: 1, fraction: 1, many: 2 };
 const ACCUSATIVE_FORM_INDEX = 3;
@@ -38,7 +39,9 @@ export function listObliqueForms(forms: readonly string[]): string[] {
   const vowel = isSoft || /(?:иц|рц)$/.test(stem) ? 'е' : 'о';
   const feminineEnding = nominative.endsWith('ь') ? 'ью' : `${vowel}й`;
   const instrumentalEnding = getGender(forms) === 'feminine' ? feminineEnding : `${vowel}м`;
-  return [instrumentalEnding, isSoft ? 'ями' : 'ами', 'е', isSoft ? 'ях' : 'ах'].map((ending) => stem + ending);
+  return [instrumentalEnding, isSoft ? 'ями' : 'ами', 'е', isSoft ? 'ях' : 'ах'].map(
+    (ending) => stem + ending,
+  );
 }
 
 /** Returns the form of `noun` for `category`, in the same case, and the ending of its adjectives. */
@@ -53,10 +56,15 @@ function selectNounForm(
   const obliqueIndex = obliqueForms.indexOf(noun);
   if (obliqueIndex >= 0 && category !== 'fraction') {
     const index = obliqueIndex - (obliqueIndex % 2) + Number(category !== 'one');
-    return [obliqueForms[index], gender === 'feminine' && category === 'one' ? 'ой' : OBLIQUE_ENDINGS[index]];
+    return [
+      obliqueForms[index],
+      gender === 'feminine' && category === 'one' ? 'ой' : OBLIQUE_ENDINGS[index],
+    ];
   }
   const accusative = isObject && category === 'one' && forms[ACCUSATIVE_FORM_INDEX];
-  return accusative ? [accusative, 'ую'] : [forms[NOUN_FORM_INDEXES[category]], HARD_ENDINGS[gender][category]];
+  return accusative
+    ? [accusative, 'ую']
+    : [forms[NOUN_FORM_INDEXES[category]], HARD_ENDINGS[gender][category]];
 }
 
 /** Gives `adjective` the variant of `hardEnding` that its stem takes. */
@@ -80,7 +88,12 @@ export function inflectRussianPhrase(
   count: number,
   isObject: boolean,
 ): string[] {
-  const [noun, ending = ''] = selectNounForm(words[nounIndex] ?? '', nounForms, getCountCategory(count), isObject);
+  const [noun, ending = ''] = selectNounForm(
+    words[nounIndex] ?? '',
+    nounForms,
+    getCountCategory(count),
+    isObject,
+  );
   return words.map((word, index) => {
     if (index < nounIndex) return replaceEnding(word, ending);
     return index === nounIndex ? (noun ?? word) : word;

@@ -64,7 +64,9 @@ function scaleTextSuffix(
   if (hasOneUnit ? firstTerm.unit === unit : exactValues.length > 1) {
     // "Полстакана" has no space after its number, and "Стакан" has no number.
     const remainder = /(?:^|пол)$/i.test(text.slice(start, numberEnd))
-      ? text.slice(numberEnd).replace(/^[ -]?(.)/, (_, letter: string) => ` ${letter.toLowerCase()}`)
+      ? text
+          .slice(numberEnd)
+          .replace(/^[ -]?(.)/, (_, letter: string) => ` ${letter.toLowerCase()}`)
       : text.slice(numberEnd).replace(/^ (?:of )?an? /, ' ');
     return prependQuantity(hasOneUnit ? values : exactValues, unit, remainder, context);
   }
@@ -83,7 +85,8 @@ export function scaleTextAmounts(
 ): string {
   return amounts.reduceRight(
     (result, amount) =>
-      result.slice(0, amount.start).replace(/(?<=^| )(с)о $/i, '$1 ') + scaleTextSuffix(result, amount, factor, context),
+      result.slice(0, amount.start).replace(/(?<=^| )(с)о $/i, '$1 ') +
+      scaleTextSuffix(result, amount, factor, context),
     text,
   );
 }

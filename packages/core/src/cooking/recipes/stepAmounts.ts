@@ -4,6 +4,9 @@ import { findTextAmounts, type TextAmount } from './textAmounts';
 const CONTEXT_LENGTH = 60;
 /** Precedes the size or number of the parts: "cut into 8 pieces", "по 1 ст. л.". */
 const PARTITION_PREFIX = /(?:^|[ (])(?:into|every|each with|step|mark|по|шаге?) (?:about )?$/i;
+/** Here "into" precedes an ingredient: "rub the butter into 200 g flour". */
+const MIXING_PREFIX =
+  /\b(?:rub|stir|mix|whisk|beat|sift|dissolve)\b(?:(?! and | then )[^,.;])* into $/i;
 const DISTRIBUTION_PREFIX = /(?:\beach|кажд[а-я]+) [^,.;]*$/i;
 const DISTRIBUTION_SUFFIX =
   /^(?:(?! and | then )[^,.;\d])*(?:at a time|\bper\b|(?:in|into|on|onto|over|for|to|of) each|на кажд|в кажд)|^ each(?! (?:of )?[a-z]+(?:,| and))/i;
@@ -25,7 +28,7 @@ export function findStepAmounts(step: string): TextAmount[] {
       isShare ||
       isRussianPartition ||
       /объ[её]мом $/.test(prefix) ||
-      PARTITION_PREFIX.test(prefix) ||
+      (PARTITION_PREFIX.test(prefix) && !MIXING_PREFIX.test(prefix)) ||
       DISTRIBUTION_PREFIX.test(prefix) ||
       DISTRIBUTION_SUFFIX.test(suffix) ||
       (getUnitKind(unit) === 'household' && PORTIONED_MIXTURE.test(suffix)) ||

@@ -43,11 +43,17 @@ function readArticle(tokens: readonly Token[], index: number): QuantityReading |
 }
 
 /** Reads an empty quantity of 1 before a Russian unit that has no modifier or number. */
-function readImpliedQuantity(text: string, tokens: readonly Token[], index: number): QuantityReading | null {
+function readImpliedQuantity(
+  text: string,
+  tokens: readonly Token[],
+  index: number,
+): QuantityReading | null {
   const start = tokens[index]?.start ?? 0;
   const isImplied =
     RUSSIAN_SINGLE_UNIT.test(text.slice(start, start + MAX_UNIT_PHRASE_LENGTH)) &&
-    !/(?:ый|ий|ую|ая|[нлш]ой|[^а-яё](?:ст|ч)\.|\)) ?$/i.test(text.slice(Math.max(0, start - 5), start));
+    !/(?:ый|ий|ую|ая|[нлш]ой|[^а-яё](?:ст|ч)\.|\)) ?$/i.test(
+      text.slice(Math.max(0, start - 5), start),
+    );
   return isImplied ? { value: 1, maxValue: null, endIndex: index } : null;
 }
 
@@ -60,7 +66,10 @@ export function findTextAmounts(text: string): TextAmount[] {
     if (index < nextIndex || start < (amounts.at(-1)?.end ?? 0)) return;
     nextIndex = skipDimension(tokens, index);
     const reading =
-      nextIndex === index && (readQuantity(tokens, index) ?? readArticle(tokens, index) ?? readImpliedQuantity(text, tokens, index));
+      nextIndex === index &&
+      (readQuantity(tokens, index) ??
+        readArticle(tokens, index) ??
+        readImpliedQuantity(text, tokens, index));
     if (!reading) return;
     const { value, maxValue, endIndex } = reading;
     nextIndex =

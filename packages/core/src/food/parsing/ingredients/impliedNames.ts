@@ -15,7 +15,11 @@ interface ImpliedName {
 
 /** Names that mean another food in a recipe than in a meal, or with a certain unit or purpose. */
 const IMPLIED_NAMES: readonly ImpliedName[] = [
-  { name: /stock|broth|бульон/, context: /^cube:|^:.*(cube|\bpots?\b|кубик)/, meaning: 'bouillon cube' },
+  {
+    name: /stock|broth|бульон/,
+    context: /^cube:|^:.*(cube|\bpots?\b|кубик)/,
+    meaning: 'bouillon cube',
+  },
   { name: /^(lasagn|лазань)/, context: /^(leaf|sheet):/, meaning: 'lasagna sheets' },
   { name: /^масл[оа]$/, context: /^(ml|l|glass):|жар|фритюр/, meaning: 'vegetable oil' },
   { name: /^(diced|chopped) tomato(es)?$/, context: /^(cup|tbsp)?:(?!.*\bcan)/, meaning: 'tomato' },
@@ -36,10 +40,17 @@ const IMPLIED_NAMES: readonly ImpliedName[] = [
     meaning: 'sun-dried tomatoes in oil',
   },
   { name: /semi[ -]*dried tomato/, meaning: 'sun-dried tomatoes in oil' },
-  { name: /tuna( steaks?)?$/, context: /^(?!.*\b(can|tin|oil|brine|drain)).*(lean|steak|sashimi|sushi|loin)/, meaning: 'raw tuna' },
+  {
+    name: /tuna( steaks?)?$/,
+    context: /^(?!.*\b(can|tin|oil|brine|drain)).*(lean|steak|sashimi|sushi|loin)/,
+    meaning: 'raw tuna',
+  },
   { name: /(eating|dessert|cooking|crisp) apples?$/, meaning: 'apple' },
   { name: /^(curry|карри)$/, context: /^(tsp|tbsp|pinch):|вкусу/, meaning: 'curry powder' },
-  { name: /(dry|dried) (whole )?(red|kashmiri|thai) chil\w+( peppers?)?$/, meaning: 'chile de arbol' },
+  {
+    name: /(dry|dried) (whole )?(red|kashmiri|thai) chil\w+( peppers?)?$/,
+    meaning: 'chile de arbol',
+  },
   { name: /egg mayo/, meaning: 'mayonnaise' },
   { name: /pickle chips$/, meaning: 'pickle' },
   { name: /^(red |white )?chicory$/, meaning: 'belgian endive' },

@@ -65,16 +65,18 @@ function computeMeasureMass(
   if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS[isBulk ? 'bulk' : 'countable'])
     return { grams: quantity, isMassEstimated: true };
   const packageGrams = equivalent ? undefined : estimatePackageGrams(food, unit);
-  const unitGrams = equivalent ? undefined : (packageGrams ?? findItemGrams(structure.nameWords, unit));
+  const unitGrams = equivalent
+    ? undefined
+    : (packageGrams ?? findItemGrams(structure.nameWords, unit));
   const isVariable = VARIABLE_PIECE_AISLES.includes(getAisle(food));
   if (unitGrams)
-    return { grams: (quantity ?? 1) * unitGrams, isMassEstimated: isVariable || packageGrams !== undefined };
+    return {
+      grams: (quantity ?? 1) * unitGrams,
+      isMassEstimated: isVariable || packageGrams !== undefined,
+    };
   const { amount, isEstimated } = resolveAmount(food, description);
   const isCount = !equivalent && (unit === null || unit === 'piece');
-  const hasKnownPiece =
-    structure.measure !== null &&
-    isCountable(food) &&
-    !isVariable;
+  const hasKnownPiece = structure.measure !== null && isCountable(food) && !isVariable;
   return {
     grams: getAmountGrams(amount),
     isMassEstimated:

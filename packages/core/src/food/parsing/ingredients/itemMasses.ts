@@ -37,9 +37,14 @@ const PACKAGE_UNITS: readonly (MeasureUnit | null)[] = ['package', 'tub', 'block
 const PACKAGE_GRAMS = { seasoning: 28, other: 225 };
 
 /** Returns the mass of one counted item of `nameWords`, if it differs from the catalog's piece. */
-export function findItemGrams(nameWords: readonly Word[], unit: MeasureUnit | null): number | undefined {
+export function findItemGrams(
+  nameWords: readonly Word[],
+  unit: MeasureUnit | null,
+): number | undefined {
   const name = joinWords(nameWords);
-  return ITEM_MASSES.find(([pattern, , itemUnit = 'piece']) => itemUnit === (unit ?? 'piece') && pattern.test(name))?.[1];
+  return ITEM_MASSES.find(
+    ([pattern, , itemUnit = 'piece']) => itemUnit === (unit ?? 'piece') && pattern.test(name),
+  )?.[1];
 }
 
 /** Estimates the mass of a package that `food` does not define. */
@@ -47,6 +52,8 @@ export function estimatePackageGrams(food: Food, unit: MeasureUnit | null): numb
   if (!PACKAGE_UNITS.includes(unit) || isDrink(food) || findFoodUnit(food, ['package', 'bar']))
     return undefined;
   const isSeasoning =
-    getAisle(food) === 'spices' || food.defaultAmount.unit.key === 'tsp' || findFoodUnit(food, ['sprig']);
+    getAisle(food) === 'spices' ||
+    food.defaultAmount.unit.key === 'tsp' ||
+    findFoodUnit(food, ['sprig']);
   return PACKAGE_GRAMS[isSeasoning ? 'seasoning' : 'other'];
 }

@@ -91,7 +91,8 @@ export function matchIngredient(
     const match = matchBasicFood(words, lexicon);
     if (!match) continue;
     const formMatch = selectIngredientForm(match, words, primaryWords, lexicon);
-    if (ignoresHeadNoun(match, words) && match.confidence !== 'low') return { ...formMatch, confidence: 'low' };
+    if (ignoresHeadNoun(match, words) && match.confidence !== 'low')
+      return { ...formMatch, confidence: 'low' };
     const isDishAlternative = isDish(match.food) && hasWord(structure.nameWords, /^(or|или)$/);
     if (match.confidence !== 'low' && !isDishAlternative) return formMatch;
     bestMatch ??= formMatch;

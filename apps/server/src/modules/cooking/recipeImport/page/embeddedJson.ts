@@ -123,8 +123,12 @@ function recoverRecipeProperties(source: string): JsonObject {
 /** Lists the objects of the JSON-LD scripts that mention a recipe. */
 export function listJsonLdObjects({ scripts }: Page): JsonObject[] {
   const values = scripts
-    .filter(({ attributes, text }) => /ld\+json/i.test(attributes.type ?? '') && /recipe/i.test(text))
-    .map(({ text }) => parseJson(text) ?? [parseMalformedJson(text), recoverRecipeProperties(text)]);
+    .filter(
+      ({ attributes, text }) => /ld\+json/i.test(attributes.type ?? '') && /recipe/i.test(text),
+    )
+    .map(
+      ({ text }) => parseJson(text) ?? [parseMalformedJson(text), recoverRecipeProperties(text)],
+    );
   return resolveReferences(listJsonObjects(values));
 }
 
@@ -145,7 +149,12 @@ export function listEmbeddedObjects({ scripts, elements }: Page, keyword: RegExp
         ? parseJson(text)
         : [
             parseLiterals(text, /[=(,:]\s*(?=\[?\{\s*")|JSON\.parse\((?=")/g, MAX_LITERAL_COUNT),
-            parseLiterals(text, /\bwindow\.\w+ ?= ?(?=\{\s*\w+:)/g, MAX_LITERAL_COUNT, parseMalformedJson),
+            parseLiterals(
+              text,
+              /\bwindow\.\w+ ?= ?(?=\{\s*\w+:)/g,
+              MAX_LITERAL_COUNT,
+              parseMalformedJson,
+            ),
           ],
     );
   for (const { attributes } of elements) {

@@ -5,14 +5,14 @@ import {
   type ExtractedRecipe,
   type IngredientText,
 } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
-import { hasCookingInstruction, hasLeadingQuantity, hasMeasure } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import {
+  hasCookingInstruction,
+  hasLeadingQuantity,
+  hasMeasure,
+} from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { RECIPE_LIMITS } from '@tarelka/core/cooking/recipes/recipe';
 import { listApplicationStateRecipes } from './applicationStateRecipe';
-import {
-  listEmbeddedObjects,
-  listJsonLdObjects,
-  type JsonObject,
-} from './embeddedJson';
+import { listEmbeddedObjects, listJsonLdObjects, type JsonObject } from './embeddedJson';
 import { listMicrodataItems } from './microdata';
 import { computeWordOverlap, keepLettersAndDigits, listWords, type Page } from './parsePage';
 import { removeTitleSuffix } from './pageTitle';
@@ -52,14 +52,16 @@ function isOtherRecipe(markup: ExtractedRecipe, visible: ExtractedRecipe): boole
     markup.title !== '' &&
     markup.ingredients.length > 0 &&
     computeWordOverlap(markup.title, visible.title) === 0 &&
-    computeWordOverlap(joinLines(markup.ingredients), joinLines(visible.ingredients)) < MIN_SAME_RECIPE_OVERLAP
+    computeWordOverlap(joinLines(markup.ingredients), joinLines(visible.ingredients)) <
+      MIN_SAME_RECIPE_OVERLAP
   );
 }
 
 function readMarkupRecipe(page: Page, visible: ExtractedRecipe): ExtractedRecipe {
   const isVisibleUsable =
     isCompleteRecipe(visible) && computeShare(visible.ingredients, hasLeadingQuantity) > 0.5;
-  const isOwnRecipe = (recipe: ExtractedRecipe): boolean => !isVisibleUsable || !isOtherRecipe(recipe, visible);
+  const isOwnRecipe = (recipe: ExtractedRecipe): boolean =>
+    !isVisibleUsable || !isOtherRecipe(recipe, visible);
   const readers = [
     () => listSchemaRecipes(listJsonLdObjects(page)),
     () => listSchemaRecipes(listMicrodataItems(page)),
@@ -110,10 +112,14 @@ function countReorderedLines(
 }
 
 /** True when `visible` starts with `markup` and continues with other measured ingredients. */
-function isListPrefix(markup: readonly IngredientText[], visible: readonly IngredientText[]): boolean {
+function isListPrefix(
+  markup: readonly IngredientText[],
+  visible: readonly IngredientText[],
+): boolean {
   const remainder = visible.slice(markup.length);
   return (
-    keepLettersAndDigits(joinLines(markup)) === keepLettersAndDigits(joinLines(visible.slice(0, markup.length))) &&
+    keepLettersAndDigits(joinLines(markup)) ===
+      keepLettersAndDigits(joinLines(visible.slice(0, markup.length))) &&
     computeShare(remainder, hasMeasure) > 0.5 &&
     computeWordOverlap(joinLines(remainder), joinLines(markup)) < 0.6
   );
@@ -127,7 +133,8 @@ function selectIngredients(markup: IngredientText[], visible: IngredientText[]):
   );
   if (isMissingAmounts || (markup.length === 1 && visible.length > 2)) return visible;
   if (markup.length !== visible.length) return isListPrefix(markup, visible) ? visible : markup;
-  if (computeShare(markup, hasMeasure) === 0 && computeShare(visible, hasMeasure) >= 0.5) return visible;
+  if (computeShare(markup, hasMeasure) === 0 && computeShare(visible, hasMeasure) >= 0.5)
+    return visible;
   if (countReorderedLines(markup, visible) >= MIN_REORDERED_LINE_COUNT) return visible;
   return markup.map(({ line }, index) => ({ line, section: visible[index]?.section ?? null }));
 }
@@ -136,7 +143,8 @@ function selectIngredients(markup: IngredientText[], visible: IngredientText[]):
 function selectSteps(markup: string[], visible: string[]): string[] {
   const markupText = keepLettersAndDigits(markup.join(''));
   const visibleText = keepLettersAndDigits(visible.join(''));
-  const isEllipsized = markup.filter((step) => /(?:\.{3}|…)$/.test(step)).length > markup.length / 2;
+  const isEllipsized =
+    markup.filter((step) => /(?:\.{3}|…)$/.test(step)).length > markup.length / 2;
   if (isEllipsized && visibleText.length > markupText.length) return visible;
   const isTeaser =
     markup.length === 1 &&

@@ -64,7 +64,8 @@ export function listMicrodataItems(page: Page): JsonObject[] {
   for (const element of page.elements) {
     const { attributes, parent } = element;
     const declaredType = attributes.itemtype ?? attributes.typeof;
-    const isMicroformat = !declaredType && !recipeItem && MICROFORMAT_ROOT.test(attributes.class ?? '');
+    const isMicroformat =
+      !declaredType && !recipeItem && MICROFORMAT_ROOT.test(attributes.class ?? '');
     const type = isMicroformat ? 'Recipe' : declaredType;
     const ownEntry = type === undefined ? undefined : createItem(element, type.trim());
     const parentItem = enclosingItems.get(parent);

@@ -1,4 +1,9 @@
-import { isAmountCell, isIngredientEnumeration, isProse, splitEnumeration } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import {
+  isAmountCell,
+  isIngredientEnumeration,
+  isProse,
+  splitEnumeration,
+} from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import {
   getSectionKind,
   getSectionKindByPrefix,
@@ -53,7 +58,11 @@ function createContext(element: PageElement, parent: Context | undefined): Conte
     listItem: name === 'li' ? element : (parent?.listItem ?? null),
     hint: hasIngredientHint === hasStepHint ? (parent?.hint ?? null) : ownHint,
     headingLevel: /^h[1-6]$/.test(name) ? Number(name[1]) : (parent?.headingLevel ?? null),
-    isBold: name === 'b' || name === 'strong' || (name === 'th' && 'colspan' in attributes) || Boolean(parent?.isBold),
+    isBold:
+      name === 'b' ||
+      name === 'strong' ||
+      (name === 'th' && 'colspan' in attributes) ||
+      Boolean(parent?.isBold),
     isControl: name === 'a' || name === 'button' || Boolean(parent?.isControl),
     isBoilerplate:
       name === 'footer' || BOILERPLATE_HINT.test(labels) || Boolean(parent?.isBoilerplate),
@@ -113,7 +122,9 @@ function isListEntry(cells: readonly PageRow[]): boolean {
   return (
     cells.length <= MAX_CELL_COUNT &&
     cells.filter(({ text }) => isAmountCell(text)).length === 1 &&
-    !cells.some(({ text, sectionKind }) => sectionKind || isProse(text) || /\p{L}{5}\.$/u.test(text))
+    !cells.some(
+      ({ text, sectionKind }) => sectionKind || isProse(text) || /\p{L}{5}\.$/u.test(text),
+    )
   );
 }
 
@@ -131,7 +142,10 @@ function findCells(rows: readonly PageRow[], index: number): [PageElement, PageR
 }
 
 /** Returns the two rows from `index` if names and amounts alternate as siblings, as in a `dl`. */
-function findSiblingCells(rows: readonly PageRow[], index: number): [PageElement, PageRow[]] | null {
+function findSiblingCells(
+  rows: readonly PageRow[],
+  index: number,
+): [PageElement, PageRow[]] | null {
   const [firstRow, secondRow] = [rows[index], rows[index + 1]];
   if (!firstRow || !secondRow || firstRow.block.parent !== secondRow.block.parent) return null;
   const isAlternating =
@@ -148,8 +162,12 @@ function findSiblingCells(rows: readonly PageRow[], index: number): [PageElement
 /** Splits a paragraph that enumerates the ingredients below or after their heading into rows. */
 function splitEnumerationRow(row: PageRow, previousRow: PageRow | undefined): PageRow[] {
   const [, label = '', text = row.text] = /^([^:]{1,40}): (.*)/.exec(row.text) ?? [];
-  const labelRows = label ? [{ ...row, text: `${label}:`, sectionKind: getSectionKind(label) }] : [];
-  const isLabelled = [previousRow, ...labelRows].some((other) => other?.sectionKind === 'ingredients');
+  const labelRows = label
+    ? [{ ...row, text: `${label}:`, sectionKind: getSectionKind(label) }]
+    : [];
+  const isLabelled = [previousRow, ...labelRows].some(
+    (other) => other?.sectionKind === 'ingredients',
+  );
   if (!isLabelled || row.listItem || !isIngredientEnumeration(text)) return [row];
   return [...labelRows, ...splitEnumeration(text).map((entry) => ({ ...row, text: entry }))];
 }

@@ -1,8 +1,14 @@
 import type { PageRow } from './pageRows';
-import { collapseWhitespace, computeWordOverlap, keepLettersAndDigits, type Page } from './parsePage';
+import {
+  collapseWhitespace,
+  computeWordOverlap,
+  keepLettersAndDigits,
+  type Page,
+} from './parsePage';
 
 const TITLE_SEPARATOR = / [|•·»–—-] | :: /;
-const SEARCH_KEYWORD_SEGMENT = /^(?:recipe|re[cz]ept|recette|(?:[а-я]+ый )?(?:фото[ -]?)?рецепт(?: (?:приготовления|с|пошагов[а-я]+|фото|и|видео))*)$/i;
+const SEARCH_KEYWORD_SEGMENT =
+  /^(?:recipe|re[cz]ept|recette|(?:[а-я]+ый )?(?:фото[ -]?)?рецепт(?: (?:приготовления|с|пошагов[а-я]+|фото|и|видео))*)$/i;
 const CARD_TITLE_CLASS = /^(?!.*(?:sub-?title|group)).*(?:recipe|card)\S{0,20}(?:title|name)/i;
 
 function getSiteKey(page: Page): string {
@@ -12,7 +18,9 @@ function getSiteKey(page: Page): string {
 /** Removes a last segment that is the site's name or a search keyword: "Борщ — рецепт с фото". */
 export function removeTitleSuffix(title: string, page: Page): string {
   const suffix = title.split(TITLE_SEPARATOR).slice(1).at(-1);
-  const isRedundant = suffix && (keepLettersAndDigits(suffix) === getSiteKey(page) || SEARCH_KEYWORD_SEGMENT.test(suffix));
+  const isRedundant =
+    suffix &&
+    (keepLettersAndDigits(suffix) === getSiteKey(page) || SEARCH_KEYWORD_SEGMENT.test(suffix));
   return isRedundant ? title.slice(0, -suffix.length).replace(/ \S+ $/, '') : title;
 }
 
@@ -50,4 +58,3 @@ export function findTitle(page: Page, rows: readonly PageRow[], listIndex: numbe
     mainHeadings.findLast(({ offset, isControl }) => !isControl && offset < listOffset);
   return removeTitleSuffix(heading?.text ?? documentTitles[0] ?? '', page);
 }
-

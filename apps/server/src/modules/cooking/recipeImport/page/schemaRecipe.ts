@@ -1,5 +1,10 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
-import { hasLeadingQuantity, isIngredientEnumeration, isQuantifiedIngredient, splitEnumeration } from '@tarelka/core/cooking/recipeImport/lineFeatures';
+import {
+  hasLeadingQuantity,
+  isIngredientEnumeration,
+  isQuantifiedIngredient,
+  splitEnumeration,
+} from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { parsePublishedNutrition } from '@tarelka/core/cooking/recipeImport/publishedNutrition';
 import { readYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { parseMinutes } from '@tarelka/core/cooking/recipes/durations';
@@ -107,12 +112,11 @@ export function readSchemaRecipe(recipe: JsonObject): ExtractedRecipe {
     keys.map((key) => properties[key]).find((value) => listTexts(value).length > 0);
   return {
     title: listSingleLines(properties.name ?? properties.headline)[0] ?? '',
-    ingredients: listIngredientLines(
-      findProperty(INGREDIENT_KEYS),
-    ).map((line) => ({ line, section: null })),
-    steps: removeRepetition(
-      listStepLines(findProperty(STEP_KEYS)),
-    ),
+    ingredients: listIngredientLines(findProperty(INGREDIENT_KEYS)).map((line) => ({
+      line,
+      section: null,
+    })),
+    steps: removeRepetition(listStepLines(findProperty(STEP_KEYS))),
     ...readYield(listSingleLines(properties.recipeyield ?? properties.yield).join('; ')),
     minutes:
       readMinutes(properties.totaltime) ||

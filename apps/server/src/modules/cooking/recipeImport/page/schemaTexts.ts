@@ -10,10 +10,17 @@ const CONTENT_KEYS = ['@list', 'itemListElement', 'item', 'text', 'description',
 const SERIALIZED_PLACEHOLDER = /\[object Object\]|^Array$|(?:^| )(?:null|undefined)(?= |$)/g;
 
 /** Receives the texts of `object` and the entries of the array that holds it. */
-type TextTransform = (texts: string[], object: JsonObject, siblings: readonly unknown[]) => string[];
+type TextTransform = (
+  texts: string[],
+  object: JsonObject,
+  siblings: readonly unknown[],
+) => string[];
 
 /** Flattens strings, arrays, `ItemList`, `HowToSection` and `HowToStep` values into their texts. */
-export function listTexts(root: unknown, transformTexts: TextTransform = (texts) => texts): string[] {
+export function listTexts(
+  root: unknown,
+  transformTexts: TextTransform = (texts) => texts,
+): string[] {
   function visitValue(value: unknown, siblings: readonly unknown[], depth: number): string[] {
     if (depth > MAX_NESTING_DEPTH) return [];
     if (typeof value === 'string' || typeof value === 'number') {
@@ -42,9 +49,14 @@ export function listSingleLines(value: unknown): string[] {
 }
 
 /** The `name` of a step or a section is often its number or the start of its text, but may be a title. */
-function prependStepName(texts: string[], step: JsonObject, siblings: readonly unknown[]): string[] {
+function prependStepName(
+  texts: string[],
+  step: JsonObject,
+  siblings: readonly unknown[],
+): string[] {
   const sibling = siblings.find((other) => other !== step);
-  const isDistinct = sibling !== undefined && !(isJsonObject(sibling) && sibling.name === step.name);
+  const isDistinct =
+    sibling !== undefined && !(isJsonObject(sibling) && sibling.name === step.name);
   if (typeof step.name !== 'string' || !isDistinct) return texts;
   const title = removeStepNumber(convertMarkupToLines(step.name).join(' '));
   const [firstLine = '', ...otherLines] = convertMarkupToLines(texts[0] ?? '');
@@ -57,7 +69,11 @@ function prependStepName(texts: string[], step: JsonObject, siblings: readonly u
       .includes(keepLettersAndDigits(title).slice(0, COMPARED_TITLE_LENGTH));
   if (isRedundant) return texts;
   const text = removeStepNumber(firstLine);
-  return [text ? `${title.replace(/[.:*]+$/, '')}: ${text}` : title, ...otherLines, ...texts.slice(1)];
+  return [
+    text ? `${title.replace(/[.:*]+$/, '')}: ${text}` : title,
+    ...otherLines,
+    ...texts.slice(1),
+  ];
 }
 
 export function listStepLines(value: unknown): string[] {

@@ -145,7 +145,10 @@ function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
     (run.isInOtherSection ? 2 : 0) +
     2 * computeShare(({ hint }) => hint === 'steps') +
     computeShare(isNumbered) +
-    3 * computeShare(({ text }) => hasCookingInstruction(removeStepNumber(text)) || COOKING_FIGURE.test(text)) +
+    3 *
+      computeShare(
+        ({ text }) => hasCookingInstruction(removeStepNumber(text)) || COOKING_FIGURE.test(text),
+      ) +
     (distance >= 0 ? 1 + 2 / (1 + distance / MAX_HEADING_DISTANCE) : 0);
   const textLength = sumBy(run.rows, ({ text }) => text.length);
   return evidence < MIN_EVIDENCE
