@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   GROUP_ICON_IDS,
   groupSettingsSchema,
@@ -9,6 +8,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -35,7 +35,7 @@ export function GroupForm({ group }: { group?: Group }): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const [{ id, ...defaultValues }] = useState(() => group ?? createDraft(NEW_GROUP));
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues,
   });
   const iconField = useController({ control, name: 'iconId' }).field;

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { publicNameSchema } from '@tarelka/core/community/feed/memberEndpoints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { acceptTerms } from '../../../stores/community/feed/memberStore';
@@ -30,7 +30,7 @@ interface TermsSheetProps {
 
 export function TermsSheet({ name, onAccept, onClose }: TermsSheetProps): ReactElement {
   const { t } = useTranslation('community');
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name } });
+  const form = useForm({ resolver: createFormResolver(formSchema), defaultValues: { name } });
   const acceptance = useAction(
     form.handleSubmit(async (values) => {
       await acceptTerms(values.name);

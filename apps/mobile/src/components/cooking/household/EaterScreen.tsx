@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   createTargetAppetite,
   eaterSchema,
@@ -15,6 +14,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useTermForm, type TermList } from '../../../hooks/cooking/household/useTermForm';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -54,7 +54,7 @@ export function EaterScreen({ plan, storedEater, ownName }: EaterScreenProps): R
   );
   const [eater, setEater] = useState(original);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { name: original.name },
   });
   const patchEater = (patch: Partial<Eater>): void =>

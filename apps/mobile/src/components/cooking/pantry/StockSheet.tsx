@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { measureStock, type StockGroup } from '@tarelka/core/cooking/pantry/stock';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createOptionalNumberFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -37,7 +37,7 @@ export function StockSheet({
     measureStock(catalog?.getFood(group.product.foodId ?? ''), group.grams ?? 0),
   );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { count: formatInputNumber(initialCount || undefined) },
   });
   const saving = useAction(() =>

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getSlot, MAX_NOTE_LENGTH } from '@tarelka/core/cooking/planning/slots';
 import { createTextSchema } from '@tarelka/core/platform/common/text';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { clearMeal, planDish } from '../../../stores/cooking/planning/slotActions';
@@ -18,7 +18,7 @@ export function NoteForm({ plan, slotKey, onClose }: DishPickerProps): ReactElem
   const { t } = useTranslation(['planning', 'common']);
   const { dish } = getSlot(plan.slots, slotKey);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { text: dish.kind === 'note' ? dish.text : '' },
   });
   const saving = useAction(() =>

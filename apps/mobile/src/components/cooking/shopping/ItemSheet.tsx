@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   convertEditedCount,
   findScaledUnit,
@@ -14,6 +13,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAmountFormatter } from '../../../hooks/cooking/shopping/useAmountFormatter';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import {
   createNumberFieldSchema,
   createOptionalNumberFieldSchema,
@@ -63,7 +63,7 @@ export function ItemSheet({
   /** The count that the latest unit change wrote; any other text was typed. */
   const [convertedText, setConvertedText] = useState<string | null>(null);
   const { control, handleSubmit, watch, setValue, formState } = useForm({
-    resolver: zodResolver(amount ? quantifiedFormSchema : formSchema),
+    resolver: createFormResolver(amount ? quantifiedFormSchema : formSchema),
     defaultValues: {
       name: item.product.name[language],
       count: formatInputNumber(

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import {
   convertLabelToNutrition,
@@ -13,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { useLabelScan } from '../../../hooks/diary/scanning/useLabelScan';
 import { customFoodFormSchema } from '../../../hooks/food/foods/customFoodFormSchema';
 import { formatNutrientTexts } from '../../../hooks/food/foods/nutrientsFormSchema';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useDiscardGuard } from '../../../hooks/platform/common/useDiscardGuard';
@@ -57,7 +57,7 @@ export function CustomFoodEditor({ source, section }: CustomFoodEditorProps): Re
       isFiberSeparate: initialLabel?.isFiberSeparate ?? false,
       isOffered: source.pending?.isOffered || (record?.isOffered ?? false),
     },
-    resolver: zodResolver(customFoodFormSchema),
+    resolver: createFormResolver(customFoodFormSchema),
   });
   const { control, formState } = form;
   const [kcal, basis, servingSize, servingUnit] = useWatch({

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import {
   computeTypedMacroEnergy,
@@ -14,6 +13,7 @@ import {
   formatNutrientTexts,
   nutrientsFormSchema,
 } from '../../../hooks/food/foods/nutrientsFormSchema';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -59,7 +59,7 @@ export function QuickEntryEditor({
   const section = editedSection ?? initialSection;
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: initialName, ...formatNutrientTexts(initialNutrients) },
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
   });
   const exitAfter = useEditorExit(formState.isDirty || editedSection !== null);
 

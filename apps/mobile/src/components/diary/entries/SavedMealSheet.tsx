@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiaryEntry } from '@tarelka/core/diary/entries/entry';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
 import { formatPhotoTitle } from '@tarelka/core/diary/entries/photoGroups';
@@ -14,6 +13,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEntryNameFormatter } from '../../../hooks/diary/entries/useEntryNameFormatter';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -54,7 +54,7 @@ function SavedMealSheet({
   const [items, setItems] = useState(initialValues.items);
   const { control, handleSubmit } = useForm({
     defaultValues: { name: initialValues.name },
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
   });
   const save = useAction(() =>
     handleSubmit(({ name }) => onSubmit({ name, meal, items }).then(onClose))(),

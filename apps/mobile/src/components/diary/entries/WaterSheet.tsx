@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { WATER_RANGE_ML } from '@tarelka/core/diary/entries/water';
 import type { LocalDate } from '@tarelka/core/platform/common/dates';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useVolumeUnit } from '../../../hooks/diary/entries/useVolumeUnit';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createNumberFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -37,7 +37,7 @@ export function WaterSheet({
   const volumeRule = { min: WATER_RANGE_ML.min, max: Math.floor(WATER_RANGE_ML.max / mlPerUnit) };
   const { control, handleSubmit } = useForm({
     defaultValues: { volume: '' },
-    resolver: zodResolver(z.object({ volume: createNumberFieldSchema(volumeRule) })),
+    resolver: createFormResolver(z.object({ volume: createNumberFieldSchema(volumeRule) })),
   });
   const addWater = useAction(async (ml: number) => {
     await logWater(date, ml);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { convertWeightFromKg } from '@tarelka/core/account/profile/bodyUnits';
 import type { UnitSystem } from '@tarelka/core/account/profile/profile';
 import type { LoggedWeight, WeightReading } from '@tarelka/core/diary/progress/weights';
@@ -10,6 +9,7 @@ import { z } from 'zod';
 import { createWeightSchema } from '../../../hooks/account/profile/profileFormSchema';
 import { useWeightConfirmation } from '../../../hooks/diary/progress/useWeightConfirmation';
 import { useWeightUnit } from '../../../hooks/diary/progress/useWeightUnit';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile } from '../../../stores/account/profile/profileStore';
@@ -42,7 +42,7 @@ function WeightForm({
       weightKg: formatInputNumber(weight && convertWeightFromKg(weight.weightKg, unitSystem)),
       date: weight?.date ?? today,
     },
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({
         weightKg: createWeightSchema(unitSystem),
         date: localDateSchema.refine((date) => date <= today),

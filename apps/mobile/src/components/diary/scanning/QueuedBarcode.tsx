@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiarySection } from '@tarelka/core/diary/entries/entry';
 import { ENTRY_RANGE_GRAMS } from '@tarelka/core/food/foods/entryContent';
 import { router } from 'expo-router';
@@ -7,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getLabelEntryRoute } from '../../../hooks/diary/scanning/labelEntry';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createOptionalNumberFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
@@ -37,7 +37,7 @@ export function QueuedBarcode({ pending, section, onScanAgain }: QueuedBarcodePr
   const { t } = useTranslation(['barcode', 'common']);
   const { formatInputNumber } = useFormatters();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { quantity: formatInputNumber(pending.quantity) },
   });
   const isUnresolved = usePendingBarcodes().data?.some(({ id }) => id === pending.id);

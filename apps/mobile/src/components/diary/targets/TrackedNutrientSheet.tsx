@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   getDefaultLimitKind,
   LIMIT_KINDS,
@@ -11,6 +10,7 @@ import { NUTRIENTS } from '@tarelka/core/food/nutrition/nutrientRegistry';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createOptionalNumberFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -53,7 +53,7 @@ export function TrackedNutrientSheet({
       amount: formatInputNumber(record?.amount),
       isPinned: record?.isPinned ?? canPin,
     },
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
   });
   const kindField = useController({ control, name: 'kind' }).field;
   const pinField = useController({ control, name: 'isPinned' }).field;

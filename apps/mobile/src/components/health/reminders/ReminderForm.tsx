@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import {
   REMINDER_KINDS,
@@ -13,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../hooks/platform/common/formSchemas';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { i18n } from '../../../i18n';
@@ -69,7 +69,7 @@ const formSchema = z
 export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: reminder ?? NEW_REMINDER,
   });
   const [kind, meal, time] = useWatch({ control, name: ['kind', 'meal', 'time'] });

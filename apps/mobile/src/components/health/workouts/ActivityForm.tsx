@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   ACTIVITY_TYPES,
   estimateNetKcal,
@@ -26,6 +25,7 @@ import {
   type ActivityFormOutput,
 } from '../../../hooks/health/workouts/activityForm';
 import { useWorkoutStart } from '../../../hooks/health/workouts/useWorkoutStart';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { useEditorExit } from '../../../hooks/platform/common/useEditorExit';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { useProfile, useUnitSystem } from '../../../stores/account/profile/profileStore';
@@ -83,7 +83,11 @@ export function ActivityForm({
     ActivityFormOutput
   >({
     resolver: (values, context, options) =>
-      zodResolver(createActivityFormSchema(values.type, unitSystem))(values, context, options),
+      createFormResolver(createActivityFormSchema(values.type, unitSystem))(
+        values,
+        context,
+        options,
+      ),
     defaultValues: {
       type: activity?.type ?? initialType,
       feeling: activity?.feeling ?? null,

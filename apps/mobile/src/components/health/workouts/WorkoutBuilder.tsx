@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ExerciseChoice } from '@tarelka/core/health/workouts/exerciseDrafts';
 import {
   MAX_EXERCISE_COUNT,
@@ -20,6 +19,7 @@ import {
   type ExerciseFormValues,
   createExerciseFormValues,
 } from '../../../hooks/health/workouts/workoutForm';
+import { createFormResolver } from '../../../hooks/platform/common/formResolver';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useDiscardGuard } from '../../../hooks/platform/common/useDiscardGuard';
@@ -50,7 +50,7 @@ export function WorkoutBuilder({ template, isEditing }: WorkoutBuilderProps): Re
   const { t } = useTranslation(['workouts', 'common']);
   const { language } = useFormatters();
   const form = useForm({
-    resolver: zodResolver(workoutFormSchema),
+    resolver: createFormResolver(workoutFormSchema),
     defaultValues: {
       ...createFormValues(template, language),
       ...(template &&

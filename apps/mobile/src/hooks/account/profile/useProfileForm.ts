@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { convertHeightFromCm, convertWeightFromKg } from '@tarelka/core/account/profile/bodyUnits';
 import type { Profile, UnitSystem } from '@tarelka/core/account/profile/profile';
 import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
@@ -9,6 +8,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getLanguage } from '../../../i18n';
 import { formattersByLanguage } from '../../../i18n/formatters';
 import { useToday } from '../../../stores/platform/common/clockStore';
+import { createFormResolver } from '../../platform/common/formResolver';
 import {
   createHeightSchema,
   createProfileFormSchema,
@@ -69,7 +69,7 @@ export function useProfileForm(
   const form = useForm<ProfileFormInput, unknown, ProfileFormOutput>({
     defaultValues,
     resolver: (values, context, options) =>
-      zodResolver(createProfileFormSchema(values.unitSystem, currentYear))(
+      createFormResolver(createProfileFormSchema(values.unitSystem, currentYear))(
         values,
         context,
         options,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   MAX_TERM_LENGTH,
   splitTermText,
@@ -8,6 +7,7 @@ import {
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { i18n } from '../../../i18n';
+import { createFormResolver } from '../../platform/common/formResolver';
 
 const formSchema = z.object({
   text: z
@@ -37,7 +37,7 @@ export interface TermForm extends TermList {
 
 export function useTermForm(list: TermList): TermForm {
   const { control, formState, getValues, reset, trigger } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { text: '' },
     mode: 'onChange',
   });

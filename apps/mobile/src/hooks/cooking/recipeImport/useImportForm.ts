@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { importTextSchema } from '@tarelka/core/cooking/recipeImport/endpoints';
 import { findUrl } from '@tarelka/core/cooking/recipeImport/links';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -11,6 +10,7 @@ import { createTextSource } from '../../../stores/cooking/recipeImport/importAct
 import { consumeSharedSource } from '../../../stores/cooking/recipeImport/incomingShareStore';
 import { getServices } from '../../../stores/platform/common/servicesStore';
 import { pickPhotoUri } from '../../../stores/platform/media/photoRecovery';
+import { createFormResolver } from '../../platform/common/formResolver';
 import { createTextFieldSchema } from '../../platform/common/formSchemas';
 import { useDiscardGuard } from '../../platform/common/useDiscardGuard';
 import type { RecipeImport } from './useRecipeImport';
@@ -46,7 +46,7 @@ export function useImportForm({ startImport, resetImport }: RecipeImport): Impor
   const [kind, setKind] = useState<ImportKind>('link');
   const { control, setValue, handleSubmit } = useForm<FormValues>({
     defaultValues: { link: '', text: '' },
-    resolver: zodResolver(createFormSchema(kind)),
+    resolver: createFormResolver(createFormSchema(kind)),
   });
   useDiscardGuard(useWatch({ control, name: 'text', compute: (text) => text.trim() !== '' }));
 

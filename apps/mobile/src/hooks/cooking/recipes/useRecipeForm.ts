@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { applyCookingMethod } from '@tarelka/core/cooking/recipes/cookingMethod';
 import { matchIngredientLines } from '@tarelka/core/cooking/recipes/ingredientLines';
 import type {
@@ -15,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { createRecipe, saveRecipeEdit } from '../../../stores/cooking/recipes/recipeActions';
 import { getCatalog } from '../../../stores/food/catalog/catalogStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
+import { createFormResolver } from '../../platform/common/formResolver';
 import { useAction, type Action } from '../../platform/common/useAction';
 import { useDiscardGuard } from '../../platform/common/useDiscardGuard';
 import {
@@ -76,7 +76,7 @@ export function useRecipeForm(options: RecipeFormOptions, onInvalid: () => void)
   const [{ draft, recipe }] = useState(options);
   const initialCollection = (recipe ?? options).collection === 'family' ? 'family' : 'personal';
   const form = useForm({
-    resolver: zodResolver(recipeFormSchema),
+    resolver: createFormResolver(recipeFormSchema),
     defaultValues: createFormValues(draft, initialCollection),
   });
   const isUnsavedDraft = !recipe && draft.ingredients.length + draft.steps.length > 0;

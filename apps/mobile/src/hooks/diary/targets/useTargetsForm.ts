@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { TargetSettings } from '@tarelka/core/diary/targets/targetHistory';
 import {
   ACTIVITY_SHARES,
@@ -11,6 +10,7 @@ import { pickChangedFields } from '@tarelka/core/platform/common/changedFields';
 import { buildRecord } from '@tarelka/core/platform/common/collections';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { createFormResolver } from '../../platform/common/formResolver';
 import { createOptionalNumberFieldSchema } from '../../platform/common/formSchemas';
 
 type TargetOptions = Pick<TargetInputs, 'weekdayPlan' | 'activityShare'>;
@@ -63,7 +63,7 @@ export function useTargetsForm(
     // Untouched fields follow the store, which the goal screen changes while this form is open.
     values: storedValues,
     resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({
         weekdayPlan: weekdayPlanSchema,
         activityShare: z.literal(ACTIVITY_SHARES),

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { publicNameSchema } from '@tarelka/core/community/feed/memberEndpoints';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createFormResolver } from '../../../../hooks/platform/common/formResolver';
 import { createTextFieldSchema } from '../../../../hooks/platform/common/formSchemas';
 import { useEditorExit } from '../../../../hooks/platform/common/useEditorExit';
 import { useAccount } from '../../../../stores/account/auth/accountStore';
@@ -26,7 +26,7 @@ const formSchema = z.object({ name: createTextFieldSchema(publicNameSchema) });
 export function PublicProfileScreen(): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     values: { name: useAccount().data?.name ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
