@@ -12,9 +12,10 @@ const STEP_INDEPENDENT_REASONS: readonly EatenPart['reason'][] = [
   'notFood',
   'alternative',
 ];
-const DRY_PULSE_ID = /(beans|chickpeas|eyed-peas|lentils)-dry$/;
+const DRY_STAPLE_ID = /(beans|chickpeas|eyed-peas|lentils|rice)-dry$/;
+const LEFTOVER_RICE = /(cold|leftover|day-old) (\w+ )?rice|(вчерашний|холодный) рис/;
 const STATED_FORM =
-  /\b(dry|dried|uncooked|raw|soak\w*|picked|cooked|boiled|cans?|canned|tins?|tinned|drained)\b|сух|суш[её]|замоч|вар[её]н|отвар|консерв|банк/i;
+  /\b(dry|dried|uncooked|raw|soak\w*|picked|cooked|boiled|cans?|canned|tins?|tinned|drained|dh?a?al)\b|сух|суш[её]|замоч|вар[её]н|отвар|консерв|банк/i;
 const SOAKING = /soak|pressure|instant pot|замоч|замач|скороварк/;
 const BOILING = /boil|simmer|\bcook|вар(и|ят|е)|туш[иа]|кип/;
 /** Canned beans are also simmered, so only a long time or boiling them by name implies dry ones. */
@@ -22,10 +23,11 @@ const LONG_COOKING = /hours?\b|\b[4-9]\d min|час|[4-9]\d мин/;
 const PULSE_BOILING =
   /\b(boil|cook) (the )?(\w+ )?(beans|chickpeas)|вар[а-я]+ (фасоль|нут)|(фасоль|нут) [а-я, ]{0,20}вар/;
 
-/** True when `sentences`, which start at the first mention of a pulse, cook it from dry. */
+/** True when `sentences`, which start at the first mention of rice or a pulse, cook it from dry. */
 function isCookedFromDry(foodId: string, sentences: readonly string[]): boolean {
   const text = sentences.join('\n');
-  if (foodId.startsWith('lentils')) return SOAKING.test(text) || BOILING.test(text);
+  if (foodId.includes('rice')) return !LEFTOVER_RICE.test(sentences[0] ?? '');
+  if (/^(lentils|mung)/.test(foodId)) return SOAKING.test(text) || BOILING.test(text);
   return (
     SOAKING.test(sentences.slice(0, 2).join('\n')) ||
     PULSE_BOILING.test(text) ||
@@ -33,8 +35,8 @@ function isCookedFromDry(foodId: string, sentences: readonly string[]): boolean 
   );
 }
 
-/** Chooses the dry or cooked form of a pulse whose line names neither, unless the user chose. */
-function selectPulseForm(
+/** Chooses the dry or cooked form of rice or a pulse whose line names neither, unless the user chose. */
+function selectStapleForm(
   ingredient: RecipeIngredient,
   sentences: readonly string[],
   catalog: Catalog,
@@ -42,8 +44,10 @@ function selectPulseForm(
   const { line, grams, isUncertain } = ingredient;
   const food = catalog.getFood(ingredient.food?.id ?? '');
   const dryFood = catalog.getFood(food?.rawFoodId ?? '') ?? food;
-  if (!food || !dryFood || !DRY_PULSE_ID.test(dryFood.id) || STATED_FORM.test(line))
+  if (!food || !dryFood || !DRY_STAPLE_ID.test(dryFood.id) || STATED_FORM.test(line))
     return ingredient;
+  // Rice is dry by default, so a cooked form comes from the line or from the user.
+  if (food.id !== dryFood.id && dryFood.id.includes('rice')) return ingredient;
   if (isUncertain === false || grams !== computeLineGrams(line, food)) return ingredient;
   const form = isCookedFromDry(dryFood.id, sentences)
     ? dryFood
@@ -54,7 +58,7 @@ function selectPulseForm(
 }
 
 /**
- * Returns the ingredients with what the rest of the recipe implies: the form of each pulse and the
+ * Returns the ingredients with what the rest of the recipe implies: the form of each staple and the
  * part of each mass that is eaten. It is idempotent and keeps the user's corrections.
  */
 export function applyCookingMethod(
@@ -70,7 +74,7 @@ export function applyCookingMethod(
     const sentenceIndexes = mentionedIndexes.flatMap((indexes, sentenceIndex) =>
       indexes.has(index) ? sentenceIndex : [],
     );
-    const ingredient = selectPulseForm(original, sentences.slice(sentenceIndexes[0]), catalog);
+    const ingredient = selectStapleForm(original, sentences.slice(sentenceIndexes[0]), catalog);
     const { line, section, food, grams } = ingredient;
     const label = `${section ?? ''}|${line}`.toLowerCase();
     const { aisle, cookedFoodId } = catalog.getFood(food?.id ?? '') ?? {};

@@ -110,6 +110,7 @@ test.each([
   ['250g lean tuna', 'tuna-raw', 250],
   ['1 punnet of strawberries', 'strawberries', 250],
   ['1 ball of mozzarella, torn', 'mozzarella', 125],
+  ['1 bunch collard greens', 'collard-greens-raw', 280],
   ['6 cornichons', 'pickle', 48],
   ['2 bunches broccolini', 'broccoli', 400],
   ['1/2 cup whole-egg mayonnaise', 'mayonnaise', 110],
@@ -140,4 +141,14 @@ test('a line that is edited into two foods is marked, and then split', () => {
   ]);
   const corrected = { ...revised, grams: 200, isUncertain: false };
   expect(splitRevisedIngredient(corrected, options)).toEqual([corrected]);
+});
+
+test.each([
+  ['3 cups rice', 'Add the cold rice to the wok.', 'rice-boiled'],
+  ['3 cups rice', 'Serve over the rice.', 'rice-dry'],
+  ['200 g leftover rice', 'Add the rice.', 'rice-boiled'],
+  ['1 cup moong dal', 'Add the dal.', 'mung-beans-dry'],
+])('"%s" with the step "%s" is %s', (line, step, foodId) => {
+  const recipe = { ingredients: [matchLine(line)], steps: [step] };
+  expect(applyCookingMethod(recipe, catalog)[0]?.food?.id).toBe(foodId);
 });

@@ -1,3 +1,4 @@
+import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { findFoodUnit, getAisle, isDrink } from '../foodTraits';
 import type { MeasureUnit } from '../measureUnits';
@@ -26,6 +27,11 @@ const ITEM_MASSES: readonly (readonly [name: RegExp, grams: number, unit?: Measu
   [/slider (bun|roll)s?$/, 30],
   [/(rockmelon|cantaloupe)s?$/, 800],
   [/(rotisserie|barbecued|bbq|roast) chickens?$/, 650],
+  [/(savoy|pointed|hispi|sweetheart) cabbages?$/, 600],
+  [/delicata squash$/, 400],
+  [/ciabatta loa(f|ves)$/, 270],
+  [/^(whole )?rabbits?$|^кролик$|кролик тушка|тушк[аи] кролика/, 1200],
+  [/^(горбуш[аи]|кет[аы]|щук[аи]|судака?|карпа?)$/, 1000],
   [/gammon steaks?$/, 200],
   [/lamb cutlets?$/, 60],
   [/ham hocks?$/, 400],
@@ -35,6 +41,9 @@ const ITEM_MASSES: readonly (readonly [name: RegExp, grams: number, unit?: Measu
 ];
 const PACKAGE_UNITS: readonly (MeasureUnit | null)[] = ['package', 'tub', 'block', 'bag', 'box'];
 const PACKAGE_GRAMS = { seasoning: 28, other: 225 };
+const VEGETABLE_BUNCH_GRAMS = 280;
+/** Herbs have a smaller usual portion. */
+const MIN_VEGETABLE_PORTION_GRAMS = 30;
 
 /** Returns the mass of one counted item of `nameWords`, if it differs from the catalog's piece. */
 export function findItemGrams(
@@ -47,8 +56,10 @@ export function findItemGrams(
   )?.[1];
 }
 
-/** Estimates the mass of a package that `food` does not define. */
+/** Estimates the mass of a package, or of a bunch of a vegetable, that `food` does not define. */
 export function estimatePackageGrams(food: Food, unit: MeasureUnit | null): number | undefined {
+  if (unit === 'bunch' && !findFoodUnit(food, ['bunch', 'sprig']))
+    return getAmountGrams(food.defaultAmount) >= MIN_VEGETABLE_PORTION_GRAMS ? VEGETABLE_BUNCH_GRAMS : undefined;
   if (!PACKAGE_UNITS.includes(unit) || isDrink(food) || findFoodUnit(food, ['package', 'bar']))
     return undefined;
   const isSeasoning =
