@@ -59,7 +59,9 @@ export function findItemGrams(
 /** Estimates the mass of a package, or of a bunch of a vegetable, that `food` does not define. */
 export function estimatePackageGrams(food: Food, unit: MeasureUnit | null): number | undefined {
   if (unit === 'bunch' && !findFoodUnit(food, ['bunch', 'sprig']))
-    return getAmountGrams(food.defaultAmount) >= MIN_VEGETABLE_PORTION_GRAMS ? VEGETABLE_BUNCH_GRAMS : undefined;
+    return getAmountGrams(food.defaultAmount) >= MIN_VEGETABLE_PORTION_GRAMS
+      ? VEGETABLE_BUNCH_GRAMS
+      : undefined;
   if (!PACKAGE_UNITS.includes(unit) || isDrink(food) || findFoodUnit(food, ['package', 'bar']))
     return undefined;
   const isSeasoning =
