@@ -91,7 +91,7 @@ test.each([
   ['Feeds 4 • Ready in 30 minutes', 30],
   ['Hands-on 15 min · Total 2 hr · Serves 4', 120],
   ['На четверых · Подготовка: 10 мин. Выпечка: 40 мин.', 50],
-  ['4 порции, время готовки — полчаса', 30],
+  ['На четверых, время готовки — полчаса', 30],
 ])('"%s" gives 4 servings and %d minutes', (line, minutes) => {
   expect(findRecipeFacts([line])).toEqual({ servings: 4, minutes });
 });

@@ -7,7 +7,7 @@ import type { ExtractedRecipe } from './extractedRecipe';
 export type RecipeYield = Pick<ExtractedRecipe, 'servings' | 'hasServingsRange'>;
 
 const MAX_FACT_LINE_LENGTH = 140;
-const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART}\.? ?){1,4}|полчаса|полтора часа|(?:half )?an hour)`;
+const DURATION = String.raw`((?:(?:about|около|примерно|~) ?)?(?:\d{1,4} ?[-–] ?)?(?:(?:(?:[-–]|to|до) ?)?${DURATION_PART}\.? ?){1,4})`;
 const SEPARATOR = String.raw`[\s:—–-]{0,4}`;
 const MEASURE = String.raw` ?(?:k?g|gr|grams?|m?l|lit(?:er|re)s?|oz|lbs?|k?cal(?:ories)?|kj|к?г|гр|грамм\p{L}*|м?л|литр\p{L}*|ккал)(?!\p{L})`;
 const RANGE_SEPARATOR = ' ?(?:[-–—]|to|or|или) ?';
@@ -104,9 +104,11 @@ export function readYield(yieldText: string): RecipeYield {
   return describeServings(parseYield(yieldText), yieldText);
 }
 
-/** Rewrites "Serves four" as "Serves 4". */
-function convertYieldNumerals(line: string): string {
+/** Rewrites "Serves four" as "Serves 4", and "half an hour" as "30 min". */
+function convertFactNumerals(line: string): string {
   return line
+    .replace(/half an hour|полчаса/i, '30 min')
+    .replace(/полтора часа/i, '90 min')
     .replace(/^на \p{L}+[иы]х(?! \p{L})/iu, '$& человек')
     .replace(
       /^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)/iu,
@@ -117,7 +119,7 @@ function convertYieldNumerals(line: string): string {
 /** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */
 export function isFactLine(sourceLine: string): boolean {
   if (sourceLine.length > MAX_FACT_LINE_LENGTH) return false;
-  const line = convertYieldNumerals(sourceLine);
+  const line = convertFactNumerals(sourceLine);
   if (!/\d/.test(line)) return false;
   if (YIELD_LINE.test(line)) return true;
   const remainder = [PARTIAL_TIME, TOTAL_TIME, SERVING_FIGURE, SERVINGS].reduce(
@@ -138,7 +140,7 @@ export function findRecipeFacts(
     .filter((line) => !isFactLine(line))
     .flatMap((line) => splitSentences(line).slice(-1))
     .filter(isFactLine);
-  const shortLines = [...new Set([...lines, ...lastSentence].map(convertYieldNumerals))].filter(
+  const shortLines = [...new Set([...lines, ...lastSentence].map(convertFactNumerals))].filter(
     (line) => line.length <= MAX_FACT_LINE_LENGTH && /\d/.test(line),
   );
   const factLines = shortLines.filter(isFactLine);

@@ -70,7 +70,7 @@ function prependStepName(
   if (isRedundant) return texts;
   const text = removeStepNumber(firstLine);
   return [
-    text ? `${title.replace(/[.:*]+$/, '')}: ${text}` : title,
+    text ? `${title.replace(/[.:*]{1,3}$/, '')}: ${text}` : title,
     ...otherLines,
     ...texts.slice(1),
   ];
