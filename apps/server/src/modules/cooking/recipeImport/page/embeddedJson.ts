@@ -26,7 +26,7 @@ export function parseJson(text: string): unknown {
 }
 
 /** Also accepts comments, trailing commas, raw line breaks and unescaped quotes. */
-export function parseMalformedJson(text: string): unknown {
+function parseMalformedJson(text: string): unknown {
   const value = parseJson(text);
   if (value !== undefined || text.length > MAX_REPAIR_LENGTH) return value;
   try {
@@ -37,7 +37,7 @@ export function parseMalformedJson(text: string): unknown {
 }
 
 /** Lists every object under `root` breadth first, without recursion. */
-export function listJsonObjects(root: unknown): JsonObject[] {
+function listJsonObjects(root: unknown): JsonObject[] {
   const queue = [root];
   for (const value of queue) {
     if (typeof value !== 'object' || value === null) continue;
