@@ -124,3 +124,9 @@ test('returns at most `limit` distinct foods for any text', () => {
     { seed: 1 },
   );
 });
+
+test('history does not promote a dish for the ingredient that it lacks', () => {
+  const usageCounts = { 'caesar-salad': 40 };
+  expect(searchIds('курица', 'ru', usageCounts)[0]).toBe(searchIds('курица', 'ru')[0]);
+  expect(searchIds('салат', 'ru', usageCounts)[0]).toBe('caesar-salad');
+});

@@ -90,8 +90,10 @@ function scoreFoods(
     else if (isPartial || !isWholeName) score += SCORE_WEIGHTS.partOfSynonym;
     if ((flags & PHRASE_FLAGS.russian) === languageFlag) score += SCORE_WEIGHTS.interfaceLanguage;
     if (score > maxNameScore) maxNameScore = score;
-    // History only reorders good matches: not "chicken egg" for "chicken", nor "apple" for "apple pie".
-    if (usageCount && !isPartial && (!isSynonym || coverage === 1))
+    // History only reorders good matches: not "chicken egg" or "salad without chicken" for
+    // "chicken", nor "apple" for "apple pie".
+    const isIndirect = isSynonym || (!isLeading && (flags & PHRASE_FLAGS.negation) !== 0);
+    if (usageCount && !isPartial && (!isIndirect || coverage === 1))
       score += computeUsageBonus(usageCount);
     if (score > (scoresByFoodIndex.get(foodIndex) ?? -Infinity))
       scoresByFoodIndex.set(foodIndex, score);

@@ -10,7 +10,8 @@ export interface SearchPhrase {
   isSynonym: boolean;
 }
 
-export const PHRASE_FLAGS = { russian: 1, synonym: 2 };
+export const PHRASE_FLAGS = { russian: 1, synonym: 2, negation: 4 };
+const NEGATION_PATTERN = / (?:without|no|без) /;
 
 /** An inverted index of parallel arrays, usable directly after `JSON.parse`. */
 export interface SearchIndex {
@@ -34,8 +35,12 @@ export function computeLetterMask(word: string): number {
   return mask;
 }
 
-function computePhraseFlags({ language, isSynonym }: SearchPhrase): number {
-  return (language === 'ru' ? PHRASE_FLAGS.russian : 0) | (isSynonym ? PHRASE_FLAGS.synonym : 0);
+function computePhraseFlags({ text, language, isSynonym }: SearchPhrase): number {
+  return (
+    (language === 'ru' ? PHRASE_FLAGS.russian : 0) |
+    (isSynonym ? PHRASE_FLAGS.synonym : 0) |
+    (NEGATION_PATTERN.test(text) ? PHRASE_FLAGS.negation : 0)
+  );
 }
 
 export function buildSearchIndex(phrases: readonly SearchPhrase[]): SearchIndex {
