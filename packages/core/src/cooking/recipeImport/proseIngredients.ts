@@ -12,8 +12,10 @@ const NAME_END =
 /** An article that may count a food: "an onion". */
 const SINGLE_AMOUNT = /(?<!half |of )\ban? (?!\d)/gi;
 /** Up to two words before a bracketed amount: "brown sugar (50 g)". */
-const NAME_BEFORE_AMOUNT =
-  /(?:(?<=\bthe |\band |, )(?!the |and )\p{L}+ |(?<= )\p{L}+(?:ый|ий|ую|ое|ые|ие) )?\p{L}+ \($/u;
+const NAME_BEFORE_AMOUNT = new RegExp(
+  String.raw`(?:(?<=\bthe |\band |, )(?!the |and )\p{L}+ |(?<= )\p{L}+(?:ый|ий|ую|ое|ые|ие) )?\p{L}+ \($`,
+  'u',
+);
 
 const VESSEL_UNITS = ['tub', 'bowl', 'plate'];
 

@@ -47,8 +47,17 @@ const PIECE_COUNT = new RegExp(
   String.raw`${COUNT} (?:\p{L}+ )?(?:slices|pieces|squares|bars|wedges|кус[а-я]+|ломт[а-я]+)`,
   'iu',
 );
+/** A yield without a noun, such as «на двоих». */
+const COLLECTIVE_YIELD = new RegExp(String.raw`^на \p{L}+[иы]х(?! \p{L})`, 'iu');
+const SPELLED_OUT_YIELD = new RegExp(
+  String.raw`^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)`,
+  'iu',
+);
 /** Captures both counts of "2 loaves, 10 slices each". */
-const PIECES_PER_ITEM = /(\d{1,2}) \p{L}+[ ,(]+(?:по )?(\d{1,2}) (?:\p{L}+ each|(?<=по \d+ )кус)/iu;
+const PIECES_PER_ITEM = new RegExp(
+  String.raw`(\d{1,2}) \p{L}+[ ,(]+(?:по )?(\d{1,2}) (?:\p{L}+ each|(?<=по \d+ )кус)`,
+  'iu',
+);
 const DIMENSION =
   /\d[\d.½]{0,3}(?:["”]? ?(?:[x×х]|-?by-?) ?\d{1,2})?[ -]?(?:inch(?:es)?|in\b|["”]|cm|см)|\d{1,2} ?[x×х] ?\d{1,2}(?= (?:pan|dish|tin|bak))/gi;
 const MAX_WHOLE_DISH_COUNT = 2;
@@ -57,8 +66,10 @@ const WHOLE_DISH =
   /\b(loaf|pie|(cheese)?cake|bundt|layer|quiche|tart|pizza|batch|pan|pot|tray)s?\b|пирог|торт|кекс|батон(?!ч)|рулет|против/i;
 
 /** No count of these is a number of servings. Markup may repeat the count first: "2; 2 loaves". */
-const BULK_YIELD =
-  /(?:^(\d+); (?=\1 ))?\d[\d./ –½-]{0,8}(?:\p{L}+ )?(?:loaves|jars?|(?<=[\d½] )cups?|pints?|quarts?|batches|бухан[а-я]+|банк[аи]|банок)(?!\p{L})/giu;
+const BULK_YIELD = new RegExp(
+  String.raw`(?:^(\d+); (?=\1 ))?\d[\d./ –½-]{0,8}(?:\p{L}+ )?(?:loaves|jars?|(?<=[\d½] )cups?|pints?|quarts?|batches|бухан[а-я]+|банк[аи]|банок)(?!\p{L})`,
+  'giu',
+);
 
 function countDozens(text: string): number | null {
   const [match, digits = '1', extraHalf, half, tens] = DOZENS.exec(text) ?? [];
@@ -109,11 +120,8 @@ function convertFactNumerals(line: string): string {
   return line
     .replace(/half an hour|полчаса/i, '30 min')
     .replace(/полтора часа/i, '90 min')
-    .replace(/^на \p{L}+[иы]х(?! \p{L})/iu, '$& человек')
-    .replace(
-      /^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)/iu,
-      convertNumeralsToDigits,
-    );
+    .replace(COLLECTIVE_YIELD, '$& человек')
+    .replace(SPELLED_OUT_YIELD, convertNumeralsToDigits);
 }
 
 /** True for a line that holds only servings and times, such as "Serves 4 | Prep: 10 min". */

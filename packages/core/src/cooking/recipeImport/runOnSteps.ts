@@ -1,8 +1,10 @@
 import { splitSentences } from '../recipes/sentences';
 
 /** Paragraphs that were joined without a space: "…for 2 hours.When ready…". */
-const LOST_PARAGRAPH_BREAK =
-  /(?<=(?:\p{Ll}{2}|[\d)]|\d ?°?[CFС])[.!]["”»]?),?(?=\p{Lu}[\p{Ll} ])|(?<=\p{Ll}{4}\.|\b(?:in|it|up)\.)(?=\d+ )|(?:^| )• /u;
+const LOST_PARAGRAPH_BREAK = new RegExp(
+  String.raw`(?<=(?:\p{Ll}{2}|[\d)]|\d ?°?[CFС])[.!]["”»]?),?(?=\p{Lu}[\p{Ll} ])|(?<=\p{Ll}{4}\.|\b(?:in|it|up)\.)(?=\d+ )|(?:^| )• `,
+  'u',
+);
 const MAX_STEP_LENGTH = { only: 300, listed: 900 };
 const TARGET_STEP_LENGTH = 220;
 

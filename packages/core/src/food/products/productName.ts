@@ -27,8 +27,10 @@ function removeRepeatedSuffix(name: string): string {
   return commaIndex > 0 && containsWords(prefix, name.slice(commaIndex)) ? prefix.trim() : name;
 }
 
-const PACKAGE_SIZE_PATTERN =
-  /(?<![\p{L}\d.,])(?:\d+ ?[xх×] ?)?(?:\d+(?:[.,]\d+)?|\.\d+)[ -]?(?:fl(?:uid)?\.? ?)?(?:g|gr|grams?|kg|ml|cl|l|lit(?:er|re)s?|oz|z|ounces?|lbs?|pounds?|ct|count|pk|pack|г|гр|кг|мл|л|шт)(?![\p{L}\d]| (?:of )?(?:protein|белка))\.?/giu;
+const PACKAGE_SIZE_PATTERN = new RegExp(
+  String.raw`(?<![\p{L}\d.,])(?:\d+ ?[xх×] ?)?(?:\d+(?:[.,]\d+)?|\.\d+)[ -]?(?:fl(?:uid)?\.? ?)?(?:g|gr|grams?|kg|ml|cl|l|lit(?:er|re)s?|oz|z|ounces?|lbs?|pounds?|ct|count|pk|pack|г|гр|кг|мл|л|шт)(?![\p{L}\d]| (?:of )?(?:protein|белка))\.?`,
+  'giu',
+);
 
 /** Removes sizes such as "12 fl oz" and "6x330ml", which distinguish packages but not products. */
 export function removePackageSize(name: string): string {

@@ -47,7 +47,10 @@ const STRONG_COLUMN_ORDER: readonly SetColumnName[] = [
   'setSeconds',
 ];
 /** Matches a date, a name, a duration such as `35min`, a name and a set order, joined by tabs. */
-const STRONG_ROW_PATTERN = /^\d[^\t]*\t[^\t]*\t\d+\s?\p{L}[^\t]*\t[^\t]+\t(\d+|\p{L})\t/u;
+const STRONG_ROW_PATTERN = new RegExp(
+  String.raw`^\d[^\t]*\t[^\t]*\t\d+\s?\p{L}[^\t]*\t[^\t]+\t(\d+|\p{L})\t`,
+  'u',
+);
 
 interface SetLayout {
   source: SourceApp;
