@@ -34,6 +34,7 @@ export const sampleRecords = {
   pantryItems: {
     product,
     grams: 250,
+    usedGrams: {},
     addedDate: '2026-06-08',
     useByDate: null,
     originKey: null,

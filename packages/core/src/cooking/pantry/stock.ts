@@ -9,7 +9,12 @@ import { getProductAisle, getProductKey } from '../shopping/products';
 import { findPurchaseUnit } from '../shopping/purchaseAmounts';
 import type { Product, Requirement } from '../shopping/shoppingRecords';
 import { parseTypedItems } from '../shopping/typedItems';
-import { isUsableOn, type PantryItem, type PantryItemValues } from './pantryItems';
+import {
+  isUsableOn,
+  type PantryItem,
+  type PantryItemValues,
+  type PantryRecord,
+} from './pantryItems';
 
 /** Rough defaults for a refrigerator; the user can enter the date on the package. */
 const SHELF_LIFE_DAYS: Partial<Record<Aisle, number>> = {
@@ -84,8 +89,9 @@ export function listStaleItems(pantry: readonly PantryItem[], today: LocalDate):
   const minUseByDate = addDays(today, -RETENTION_DAYS.afterUseBy);
   const minAddedDate = addDays(today, -RETENTION_DAYS.afterPurchase);
   return pantry.filter(
-    ({ originKey, useByDate, addedDate }) =>
-      originKey !== null && (useByDate ? useByDate < minUseByDate : addedDate < minAddedDate),
+    ({ originKey, grams, useByDate, addedDate }) =>
+      (originKey !== null || grams === 0) &&
+      (useByDate ? useByDate < minUseByDate : addedDate < minAddedDate),
   );
 }
 
@@ -120,6 +126,12 @@ export function measureStock(
 ): { count: number; unit: FoodUnit } {
   const count = roundTo(grams / unit.grams, unit.key === 'g' || unit.key === 'ml' ? 0 : 1);
   return count === 0 && grams > 0 ? { count: roundTo(grams, 1), unit: GRAM_UNIT } : { count, unit };
+}
+
+export function computeRemainingGrams({ grams, usedGrams }: PantryRecord): number | null {
+  const totalUsedGrams = sumBy(Object.values(usedGrams), (potGrams) => potGrams);
+  if (grams === null || totalUsedGrams === 0) return grams;
+  return Math.max(0, roundTo(grams - totalUsedGrams, 1));
 }
 
 /** Takes `grams` from `items` in their order. Returns the changed ones; 0 g means used up. */

@@ -6,5 +6,11 @@ export const pantrySyncTables = {
     scopes: ['household'],
     schema: pantryItemSchema,
     getKey: ({ originKey, addedDate }) => originKey && `${originKey}:${addedDate}`,
+    partitions: {
+      usedGrams: {
+        getParts: (usedGrams) => usedGrams,
+        setParts: (_usedGrams, parts) => parts as Record<string, number>,
+      },
+    },
   }),
 };

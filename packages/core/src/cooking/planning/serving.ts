@@ -3,10 +3,10 @@ import { MEAL_SHARES } from '../../diary/entries/meals';
 import { createGramAmount } from '../../food/foods/amount';
 import { createPortionContent, isValidEntryAmount } from '../../food/foods/entryContent';
 import { addDays } from '../../platform/common/dates';
-import { createUntranslatedText } from '../../platform/common/language';
+import type { LocalizedText } from '../../platform/common/language';
 import { roundTo, sumBy } from '../../platform/common/numbers';
 import { countUnnamedEaters, REFERENCE_KCAL } from '../household/eaters';
-import type { PantryItemValues } from '../pantry/pantryItems';
+import { REDACTED_NAME, type PantryItemValues } from '../pantry/pantryItems';
 import { createServingsDraft, getRecipeFoodId } from '../recipes/recipeEntry';
 import { findViolation, listCourseRecipes, type Course, type PlanContext } from './planContext';
 import { getServingKcal, type PlannedMeal } from './plannedMeals';
@@ -93,7 +93,7 @@ export function createServedMeal({
 export function redactServedMeal(meal: ServedMeal): ServedMeal {
   const recipe = {
     ...meal.recipe,
-    name: createUntranslatedText('-'),
+    name: REDACTED_NAME,
     ingredients: [],
     illustration: null,
     publishedNutrition: null,
@@ -102,11 +102,14 @@ export function redactServedMeal(meal: ServedMeal): ServedMeal {
 }
 
 /** Returns what the plates leave of `pot`, or null. */
-export function createLeftover(pot: ServedPot): PantryItemValues | null {
+export function createLeftover(
+  pot: ServedPot,
+  name: LocalizedText = pot.recipe.name,
+): PantryItemValues | null {
   const servings = roundTo(pot.cookedServings - sumPortions(pot.plates), 2);
   if (servings < MIN_LEFTOVER_SERVINGS) return null;
   return {
-    product: { foodId: null, name: pot.recipe.name },
+    product: { foodId: null, name },
     grams: Math.round(sumBy(pot.servingGrams, (grams) => grams * servings)) || null,
     addedDate: pot.date,
     useByDate: addDays(pot.date, MAX_POT_AGE_DAYS),

@@ -9,8 +9,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import {
+  enableCookingDays,
   setDayMinutes,
   updateHouseholdSettings,
+  updateMealSchedule,
 } from '../../../stores/cooking/household/householdActions';
 import { useToday } from '../../../stores/platform/common/clockStore';
 import { showToast } from '../../../stores/platform/common/toastStore';
@@ -87,7 +89,7 @@ export function CookingSettings({ settings }: { settings: HouseholdSettings }): 
             value={{ weekdayMeals: meals, weekendMeals: settings.weekendMeals ?? meals }}
             onChange={({ weekdayMeals, weekendMeals }) =>
               weekdayMeals.length > 0
-                ? updateHouseholdSettings({ meals: weekdayMeals, weekendMeals })
+                ? updateMealSchedule({ meals: weekdayMeals, weekendMeals })
                 : showToast({ message: t('lastMeal') })
             }
           />
@@ -120,9 +122,7 @@ export function CookingSettings({ settings }: { settings: HouseholdSettings }): 
             subtitle={t('cookingDaysHint')}
             isOn={dayMinutes !== null}
             onChange={(isOn) =>
-              updateHouseholdSettings({
-                dayMinutes: isOn ? new Array<number>(WEEK_DAY_COUNT).fill(maxMinutes) : null,
-              })
+              isOn ? enableCookingDays() : updateHouseholdSettings({ dayMinutes: null })
             }
           />
         </ListGroup>

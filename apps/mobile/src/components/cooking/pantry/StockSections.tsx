@@ -1,14 +1,16 @@
-import { isUsableOn } from '@tarelka/core/cooking/pantry/pantryItems';
+import { isUsableOn, REDACTED_NAME } from '@tarelka/core/cooking/pantry/pantryItems';
 import { groupStock, type StockGroup } from '@tarelka/core/cooking/pantry/stock';
 import { listRemainingStock } from '@tarelka/core/cooking/planning/reheatOptions';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { addDays, type LocalDate } from '@tarelka/core/platform/common/dates';
+import { createUntranslatedText } from '@tarelka/core/platform/common/language';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStockFormatter } from '../../../hooks/cooking/pantry/useStockFormatter';
 import { usePlanFormatters } from '../../../hooks/cooking/planning/usePlanFormatters';
 import { removeStock } from '../../../stores/cooking/pantry/pantryStore';
 import type { WeekPlan } from '../../../stores/cooking/planning/planStore';
+import { useRecipes } from '../../../stores/cooking/recipes/recipeStore';
 import { FoodIcon } from '../../food/foods/FoodIcon';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
@@ -32,6 +34,7 @@ export function StockSections({ plan }: { plan: WeekPlan }): ReactElement {
   const { t } = useTranslation(['pantry', 'common']);
   const { formatServings, formatShortDate } = usePlanFormatters();
   const formatStock = useStockFormatter();
+  const { data: recipes } = useRecipes();
   const [editedGroup, setEditedGroup] = useState<StockGroup | null>(null);
   const groups = useMemo(() => groupStock(listRemainingStock(plan.slots, plan)), [plan]);
   if (groups.length === 0)
@@ -41,8 +44,9 @@ export function StockSections({ plan }: { plan: WeekPlan }): ReactElement {
 
   function renderGroup(group: StockGroup): ReactElement {
     const { id, product, grams, leftover, useByDate } = group;
-    const name = product.name[plan.language];
-    const recipe = plan.recipesById.get(leftover?.recipeId ?? '');
+    const recipe = leftover && recipes?.find((candidate) => candidate.id === leftover.recipeId);
+    const knownName = (recipe ?? product).name[plan.language];
+    const name = knownName === REDACTED_NAME.en ? t('sections.leftovers') : knownName;
     const details = [
       leftover && formatServings(leftover.servings),
       formatStock(product, grams),
@@ -61,7 +65,9 @@ export function StockSections({ plan }: { plan: WeekPlan }): ReactElement {
         }
         title={name}
         subtitle={details.filter(Boolean).join(' · ')}
-        onPress={() => setEditedGroup(group)}
+        onPress={() =>
+          setEditedGroup({ ...group, product: { ...product, name: createUntranslatedText(name) } })
+        }
         trailing={
           <IconButton
             icon="close"

@@ -9,6 +9,7 @@ import {
   DEFAULT_HOUSEHOLD_SETTINGS,
   type HouseholdSettings,
 } from '@tarelka/core/cooking/household/settings';
+import { WEEK_DAY_COUNT } from '@tarelka/core/cooking/planning/slots';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 import type { RecordWriter } from '../../platform/sync/RecordWriter';
 
@@ -53,6 +54,24 @@ export async function patchSettings(
   patch: Partial<HouseholdSettings>,
 ): Promise<void> {
   await writer.upsertFields('householdSettings', DEFAULT_HOUSEHOLD_SETTINGS, patch);
+}
+
+/**
+ * Gives a null `field` its starting value as a generated one, so that it overwrites no day or meal
+ * that another member edited meanwhile.
+ */
+export async function initializeSchedule(
+  writer: RecordWriter,
+  field: 'weekendMeals' | 'dayMinutes',
+): Promise<void> {
+  await writer.saveDefaults('householdSettings', [DEFAULT_HOUSEHOLD_SETTINGS]);
+  const { settings } = await findHousehold(writer);
+  const initialValue =
+    field === 'weekendMeals'
+      ? settings.meals
+      : new Array<number>(WEEK_DAY_COUNT).fill(settings.maxMinutes);
+  if (settings[field] === null)
+    await writer.saveGenerated('householdSettings', [{ ...settings, [field]: initialValue }]);
 }
 
 export async function insertTerms(

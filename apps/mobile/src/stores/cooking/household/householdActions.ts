@@ -9,6 +9,7 @@ import { CodedError } from '@tarelka/core/platform/api/errors';
 import {
   deleteTerm,
   findHousehold,
+  initializeSchedule,
   insertTerms,
   patchSettings,
 } from '../../../repositories/cooking/household/householdRepository';
@@ -17,6 +18,19 @@ import { repairPlans } from '../planning/repairActions';
 
 export function updateHouseholdSettings(patch: Partial<HouseholdSettings>): Promise<void> {
   return getSession().records.runWrite((writer) => patchSettings(writer, patch));
+}
+
+export function updateMealSchedule(
+  patch: Partial<Pick<HouseholdSettings, 'meals' | 'weekendMeals'>>,
+): Promise<void> {
+  return getSession().records.runWrite(async (writer) => {
+    await initializeSchedule(writer, 'weekendMeals');
+    await patchSettings(writer, patch);
+  });
+}
+
+export function enableCookingDays(): Promise<void> {
+  return getSession().records.runWrite((writer) => initializeSchedule(writer, 'dayMinutes'));
 }
 
 /** Reads the stored days in the transaction, so that rapid edits of different days all count. */

@@ -16,7 +16,10 @@ import { startTestServer } from '@tarelka/dev-server/testServer';
 import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
 import { startTestSession } from '../../../../test/startTestSession';
 import { openTestDevice } from '../../../../test/testDevice';
-import { listPantryItems } from '../../../repositories/cooking/pantry/pantryRepository';
+import {
+  listPantryItems,
+  recordConsumption,
+} from '../../../repositories/cooking/pantry/pantryRepository';
 import { findShoppingRecords } from '../../../repositories/cooking/shopping/shoppingRepository';
 import { getToday } from '../../platform/common/clockStore';
 import { useToastStore } from '../../platform/common/toastStore';
@@ -26,7 +29,7 @@ import { servePot } from '../planning/serveActions';
 import { deleteItem, editItem, toggleItem } from '../shopping/itemActions';
 import { submitItemDraft, useItemDraftStore } from '../shopping/itemDraftStore';
 import { sendWeekToList, updateWeekOnList } from '../shopping/sendActions';
-import { addTypedStock, resolveStockOffers } from './pantryStore';
+import { addTypedStock, resolveStockOffers, updateStock } from './pantryStore';
 
 const [MONDAY, THURSDAY, FRIDAY, NEXT_MONDAY] = [
   '2026-06-08',
@@ -212,10 +215,33 @@ test('another member is offered their plate, and nothing is written to their dia
   expect(await device.records.listRecords('diaryEntries')).toEqual([]);
 });
 
-test('a personal recipe served alone uses up stock, and a later member cannot read its lines', async () => {
+test('a personal recipe served alone uses up stock, and a later member cannot read it', async () => {
   await addTypedStock('1 kg rice');
   await servePot({ ...pot, recipe: { ...recipe, collection: 'personal' } }, context, true);
   expect(await listStockGrams()).toEqual([600, 800]);
   expect(await records.listRecords('diaryEntries')).toHaveLength(1);
   expect(JSON.stringify(await records.listRecords('servedMeals'))).not.toMatch(/rice/i);
+  expect(JSON.stringify(await records.listRecords('pantryItems'))).not.toContain(recipe.name.en);
+});
+
+test('two pots cooked offline both take from one purchase, and Undo returns only its own', async () => {
+  await addTypedStock('1 kg rice');
+  await syncNow();
+  const device = await openTestDevice(server, user);
+  await device.syncRecords();
+  const [rice] = await listPantryItems(device.records);
+  await device.records.runWrite((writer) =>
+    recordConsumption(writer, crypto.randomUUID(), [{ ...rice, grams: 750 }]),
+  );
+  await servePot({ ...pot, plates: [{ eaterId: null, portion: 4 }] }, context, false);
+  await device.syncRecords();
+  await syncNow();
+  expect(await listStockGrams()).toEqual([350]);
+
+  await useToastStore.getState().toast.onUndo();
+  await syncNow();
+  await device.syncRecords();
+  expect(await listPantryItems(device.records)).toMatchObject([{ grams: 750 }]);
+  await updateStock(await listPantryItems(records), { grams: 1000 });
+  expect(await listStockGrams()).toEqual([1000]);
 });

@@ -27,9 +27,10 @@ export function updateStock(
   patch: Partial<Pick<PantryItem, 'grams' | 'useByDate'>>,
 ): Promise<void> {
   const keptCount = patch.grams === undefined ? items.length : 1;
+  const values = patch.grams === undefined ? patch : { ...patch, usedGrams: {} };
   return getSession().records.runWrite(async (writer) => {
     for (const { id } of items.slice(0, keptCount))
-      await writer.updateRecord('pantryItems', id, patch);
+      await writer.updateRecord('pantryItems', id, values);
     await deletePantryItems(writer, items.slice(keptCount));
   });
 }

@@ -19,7 +19,8 @@ import { i18n } from '../../../i18n';
 import {
   deletePantryItems,
   listPantryItems,
-  saveStockLevels,
+  recordConsumption,
+  revertConsumption,
 } from '../../../repositories/cooking/pantry/pantryRepository';
 import type { RecordWriter } from '../../../repositories/platform/sync/RecordWriter';
 import { logEntries } from '../../diary/entries/diaryStore';
@@ -50,23 +51,23 @@ async function writeServedPot(
   const requirements = listCourseRecipes(pot).flatMap(
     (recipe) => createSentRecipe(recipe, pot.cookedServings, catalog).requirements,
   );
-  const consumedItems = previousMeal ? [] : consumeStock(pantry, requirements, pot.date);
-  await saveStockLevels(writer, consumedItems);
+  if (!previousMeal)
+    await recordConsumption(writer, id, consumeStock(pantry, requirements, pot.date));
 
   const previousLeftovers = pantry.filter(({ originKey }) => originKey === getServedMealKey(pot));
   await deletePantryItems(writer, previousLeftovers);
-  const leftover = createLeftover(pot);
+  const leftover = createLeftover(pot, servedMeal.recipe.name);
   const leftoverIds = await writer.saveRecords('pantryItems', leftover ? [leftover] : []);
 
-  const previousItems = pantry.filter((item) =>
-    consumedItems.some((consumed) => consumed.id === item.id),
-  );
   return async (undoWriter) => {
     await undoWriter.deleteRecords('pantryItems', leftoverIds);
-    await undoWriter.saveRecords('pantryItems', [...previousItems, ...previousLeftovers]);
-    if (previousMeal)
+    await undoWriter.saveRecords('pantryItems', previousLeftovers);
+    if (previousMeal) {
       await undoWriter.saveRecords('servedMeals', [servedMealSchema.parse(previousMeal)]);
-    else await undoWriter.deleteRecords('servedMeals', [id]);
+    } else {
+      await undoWriter.deleteRecords('servedMeals', [id]);
+      await revertConsumption(undoWriter, id);
+    }
   };
 }
 

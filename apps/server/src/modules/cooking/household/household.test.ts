@@ -65,6 +65,16 @@ async function deleteAccount(user) {
   });
 }
 
+test('a leftover brought to a household does not name its recipe', async () => {
+  const [host, guest] = [await server.createUser(), await server.createUser()];
+  const product = { foodId: null, name: { en: 'Diet soup', ru: 'Diet soup' } };
+  const leftover = { recipeId: crypto.randomUUID(), sideRecipeId: null, servings: 2 };
+  await guest.saveRecords('pantryItems', [{ ...sampleRecords.pantryItems, product, leftover }]);
+  await addHouseholdMember(host, guest);
+  expect(await pullField(host, 'pantryItems', 'leftover')).toEqual([leftover]);
+  expect(JSON.stringify(await pullRecords(host, 'pantryItems'))).not.toContain('Diet soup');
+});
+
 test('joining unites the avoid lists and family recipes, adopts the plan and shares nothing personal', async () => {
   const { host, guest, previousHouseholdId, code } = await createTwoMemberHousehold();
   await joinWithCode(guest, code);

@@ -1,3 +1,4 @@
+import { REDACTED_NAME } from '@tarelka/core/cooking/pantry/pantryItems';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { deriveCopyId } from '@tarelka/core/platform/sync/registry';
@@ -146,7 +147,14 @@ export async function transferRecords(
     writes.push(...(await listShoppingCopies(transaction, context, sourceId, targetId)));
     for (const { id, values } of await listRecords(transaction, context, 'pantryItems', sourceId)) {
       const copyId = context.syncRegistry.deriveId(targetId, 'pantryItems', values) ?? id;
-      writes.push({ table: 'pantryItems', scopeId: targetId, id: copyId, values });
+      // The recipe may have stayed personal; a member who can read it gets the name from it.
+      const product = values.leftover ? { ...values.product, name: REDACTED_NAME } : values.product;
+      writes.push({
+        table: 'pantryItems',
+        scopeId: targetId,
+        id: copyId,
+        values: { ...values, product },
+      });
     }
   } else {
     writes.push(...listEaterTombstones(eaterRecords));

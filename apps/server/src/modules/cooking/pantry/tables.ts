@@ -10,6 +10,7 @@ export const pantryItems = pgTable(
     ...syncedColumns,
     product: jsonb('product').$type<PantryItem['product']>().notNull(),
     grams: doublePrecision('grams'),
+    usedGrams: jsonb('used_grams').$type<Record<string, number>>().notNull().default({}),
     addedDate: date('added_date').notNull(),
     useByDate: date('use_by_date'),
     originKey: text('origin_key'),

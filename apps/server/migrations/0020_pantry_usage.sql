@@ -1,0 +1,1 @@
+ALTER TABLE "pantry_items" ADD COLUMN "used_grams" jsonb DEFAULT '{}'::jsonb NOT NULL;
