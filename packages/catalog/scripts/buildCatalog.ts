@@ -34,10 +34,11 @@ const INPUT_PATHS = [
 
 generateFile('foods.catalog', INPUT_PATHS, () => {
   const usdaFoods = readUsdaFoods();
-  const curatedRecords = buildCuratedRecords(readFoodDefinitions(), usdaFoods);
+  const definitions = readFoodDefinitions();
+  const curatedRecords = buildCuratedRecords(definitions, usdaFoods);
   return serializeCatalog(
     [...curatedRecords, ...[...usdaFoods.values()].map(buildReferenceRecord)],
     compileVocabulary,
-    compileTaxonomy(curatedRecords),
+    compileTaxonomy(definitions),
   );
 });

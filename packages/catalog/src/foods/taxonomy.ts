@@ -1,4 +1,3 @@
-import type { CatalogRecord } from '@tarelka/core/food/catalog/catalogFile';
 import {
   FOOD_GROUPS,
   type Taxonomy,
@@ -8,10 +7,10 @@ import { stemWord, tokenizeText } from '@tarelka/core/food/catalog/tokenizer';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
-import { createListSchema } from './foodDefinitions';
+import { createListSchema, type FoodDefinition } from './foodDefinitions';
 
 const namesSchema = createListSchema(z.string().min(1));
-const membersSchema = z.string().regex(/^[a-z0-9*@ -]*$/);
+const membersSchema = z.string().regex(/^[a-z0-9*@! -]*$/);
 const groupsSchema = createListSchema(z.enum(FOOD_GROUPS));
 
 const kindSchema = z.object({
@@ -50,14 +49,15 @@ function compileName(name: string): Pick<TaxonomyName, 'stems' | 'misleadingStem
   const bracketedText = name.match(/\[.*?\]/g)?.join(' ');
   const misleadingStems = bracketedText ? listStems(bracketedText) : undefined;
   // A Russian adjective may precede or follow its noun.
-  const orders = /^\S*[а-я]\S* \S+$/.test(name) ? [stems, [...stems].reverse()] : [stems];
+  const orders = /^\S*[а-я]\S+ \S+$/.test(name) ? [stems, [...stems].reverse()] : [stems];
   return orders.map((orderedStems) => ({ stems: orderedStems, misleadingStems }));
 }
 
 /** Compiles data/taxonomy. Throws when a member matches no food or earlier kind, or a name repeats. */
-export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
-  const allIds = new Set(records.map(({ food }) => food.id));
-  const everydayIds = records.flatMap(({ food }) => (food.kind === 'everyday' ? food.id : []));
+export function compileTaxonomy(definitions: readonly FoodDefinition[]): Taxonomy {
+  const allIds = new Set(definitions.map(({ id }) => id));
+  const everydayFoods = definitions.filter(({ kind }) => kind === 'everyday');
+  const everydayIds = everydayFoods.map(({ id }) => id);
   const foodIdsByKindId = new Map<string, string[]>();
 
   /** A food's id also selects its raw form. */
@@ -80,14 +80,17 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
   }
 
   const kinds = readDataTables('taxonomy', kindSchema).map(({ id, members, ...row }) => {
-    const foodIds = resolveMembers(members);
+    const [includedMembers = '', exemptMembers] = members.split('!');
+    const foodIds = resolveMembers(includedMembers);
     foodIdsByKindId.set(id, foodIds);
-    return { ...row, foodIds, type: 'kind' as const };
+    const exemptFoodIds = exemptMembers ? resolveMembers(exemptMembers) : undefined;
+    return { ...row, foodIds, exemptFoodIds, type: 'kind' as const };
   });
   const ingredients = readDataTables('taxonomy/ingredients', ingredientSchema).map(
     ({ foods, ...row }) => ({
       ...row,
       foodIds: resolveMembers(foods),
+      exemptFoodIds: undefined,
       type: 'ingredient' as const,
     }),
   );
@@ -105,14 +108,18 @@ export function compileTaxonomy(records: readonly CatalogRecord[]): Taxonomy {
     throw new Error(`taxonomy names occur in several rows: ${repeatedNames.join('; ')}`);
 
   const componentIdsByFoodId = new Map<string, string[]>();
+  for (const { id, source } of everydayFoods)
+    if (source.type === 'recipe')
+      componentIdsByFoodId.set(id, source.components.map(({ foodId }) => foodId));
   for (const { foods, components } of readDataTables('taxonomy/components', componentSchema)) {
-    const componentIds = resolveMembers(components);
-    for (const foodId of resolveMembers(foods))
-      componentIdsByFoodId.set(foodId, componentIds.concat(componentIdsByFoodId.get(foodId) ?? []));
+    for (const foodId of resolveMembers(foods)) {
+      const members = [...(componentIdsByFoodId.get(foodId) ?? []), components].join(' ');
+      componentIdsByFoodId.set(foodId, resolveMembers(`${members} -${foodId}`));
+    }
   }
 
   return {
-    foodSets: rows.map(({ foodIds, groups }) => ({ foodIds, groups })),
+    foodSets: rows.map(({ foodIds, groups, exemptFoodIds }) => ({ foodIds, groups, exemptFoodIds })),
     namesByFirstStem: groupBy(names, ({ stems }) => stems[0] ?? ''),
     componentIdsByFoodId,
     varieties: readDataTables('taxonomy/varieties', varietySchema).map(({ id, en, ru }) => ({

@@ -61,6 +61,11 @@ export function listOwnNameStems(food: CatalogFood, catalog: Catalog): string[][
   );
 }
 
+/** Lists the stems of the two names of `food`, without its synonyms. */
+export function listPrimaryStems(food: CatalogFood): string[] {
+  return listNameStems(food).slice(0, LANGUAGES.length).flat();
+}
+
 function insertName(root: NameNode, stems: readonly string[]): NonNullable<NameNode['meaning']> {
   let node = root;
   for (const stem of stems) {
@@ -122,6 +127,11 @@ export function containsPhrase(
         ),
     );
   return phrases.some((phrase) => includesAll(stems, phrase) && !isMisleading(phrase));
+}
+
+/** True for a name that the taxonomy declares to be none of the catalog's foods: "vanilla pod". */
+export function isNeutralMention({ ingredient }: Mention): boolean {
+  return ingredient?.foodIds.length === 0 && ingredient.groups.length === 0;
 }
 
 export function includesAll(stems: readonly string[], requiredStems: readonly string[]): boolean {

@@ -4,7 +4,9 @@ import { normalizeText } from '../../platform/common/text';
 import {
   containsPhrase,
   findMentions,
+  includesAll,
   listOwnNameStems,
+  listPrimaryStems,
   listStems,
   type Mention,
 } from './foodNameIndex';
@@ -25,7 +27,7 @@ const FILLER_WORDS =
   'без не нет нельзя на аллергия непереносимость все любой люблю любим любит ем ест едим у сын дочь дочка муж жена ребенок';
 
 /** A name with one of these, such as "sugar-free syrup", mentions a food that is absent. */
-const NEGATIONS = 'free without no без для';
+const NEGATIONS = 'free without no vegan meatless без для';
 
 /** "gluten-free", "without nuts" or "безлактозный"; group 1 or 2 is the absent food. */
 export const NEGATED_WORD_PATTERN =
@@ -33,21 +35,37 @@ export const NEGATED_WORD_PATTERN =
 
 export interface ResolvedTerm {
   groups: FoodGroup[];
+  /** Foods of `groups` that the term does not cover. */
+  exemptFoodIds?: string[];
   /** The foods of the term's kind, or whose name contains the term, the closest first. */
   foods: CatalogFood[];
   /** Word stems that must all occur in a text for it to match. */
   phrases: string[][];
 }
 
-/** Returns the name of `food` in the other language, without a qualifier that `stems` lacks. */
-function translateName(stems: readonly string[], food: CatalogFood): string[] {
-  const name = (stems[0] ?? '') >= 'а' ? food.name.en : food.name.ru;
+/** Lists the stems of a food's `name`, without a qualifier that the typed `stems` lack. */
+function listHeadStems(name: string, stems: readonly string[]): string[] {
   const headStems = listStems(name.replace(/[,(].*/, ''));
   return headStems.length >= stems.length ? headStems : listStems(name);
 }
 
 function listPhrases({ stems, food }: Mention): string[][] {
-  return food ? [stems, translateName(stems, food)] : [stems];
+  const names = food ? [food.name.en, food.name.ru] : [];
+  const phrases = [stems, ...names.map((name) => listHeadStems(name, stems))];
+  return [...new Map(phrases.map((phrase) => [String(phrase), phrase])).values()];
+}
+
+/** True when the synonym `stems` adds one of `phrases` to the food's name: "garlic butter" for butter. */
+function isQualifiedName(
+  stems: readonly string[],
+  phrases: readonly string[][],
+  food: CatalogFood,
+): boolean {
+  const primaryStems = listPrimaryStems(food);
+  return (
+    !phrases.some((phrase) => includesAll(primaryStems, phrase)) &&
+    stems.some((stem) => primaryStems.includes(stem) && !phrases.flat().includes(stem))
+  );
 }
 
 function listNamedFoods(phrases: readonly string[][], catalog: Catalog): CatalogFood[] {
@@ -63,7 +81,8 @@ function listNamedFoods(phrases: readonly string[][], catalog: Catalog): Catalog
     listOwnNameStems(food, catalog).some(
       (stems) =>
         containsPhrase(stems, phrases, catalog) &&
-        !negationStems.some((stem) => stems.includes(stem)),
+        !negationStems.some((stem) => stems.includes(stem)) &&
+        !isQualifiedName(stems, phrases, food),
     ),
   );
 }
@@ -117,6 +136,7 @@ export function interpretTerm(
         ...foodKinds.flatMap(({ groups }) => groups),
       ]),
     ],
+    exemptFoodIds: mentions.length === 1 ? mentions[0]?.kind?.exemptFoodIds : undefined,
     foods: [
       ...new Set([
         ...foodMentions.flatMap(({ food }) => food ?? []),

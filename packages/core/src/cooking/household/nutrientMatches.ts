@@ -2,7 +2,7 @@ import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import { isStopWord } from '../../food/catalog/tokenizer';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { RecipeIngredient } from '../recipes/recipe';
-import { findMentions, includesAll, listNameStems, listStems } from './foodNameIndex';
+import { findMentions, includesAll, isNeutralMention, listNameStems, listOwnNameStems, listStems } from './foodNameIndex';
 
 /** Stems of the words that name a kind of mixture without telling what is in it. */
 const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];
@@ -57,16 +57,26 @@ export function isGuessedMatch(
   );
 }
 
-/** True when the parser took its food from a part of a longer name: kidney beans in "coffee beans". */
+/**
+ * True when the parser took its food from a part of a longer name (kidney beans in "coffee beans"),
+ * or only for its nutrients (vanilla extract for vanillin).
+ */
 export function isPartialMatch(
   { line, food, isUncertain }: RecipeIngredient,
   catalog: Catalog,
 ): boolean {
   const catalogFood = catalog.getFood(food?.id ?? '');
-  if (!catalogFood || isUncertain === false) return false;
+  if (!catalogFood) return false;
+  const hasVarieties =
+    listOwnNameStems(catalogFood, catalog).length < listNameStems(catalogFood).length;
+  if (isUncertain === false && !hasVarieties) return false;
   const lineStems = listStems(line);
+  const mentions = findMentions(lineStems, catalog);
+  if (mentions.some((mention) => mention.food?.id === catalogFood.id && isNeutralMention(mention)))
+    return true;
+  if (isUncertain === false) return false;
   const sharedStems = listSharedStems(lineStems, catalogFood);
-  return findMentions(lineStems, catalog).some(
+  return mentions.some(
     ({ stems, ingredient }) =>
       stems.length > 1 &&
       (sharedStems.length === 1 || ingredient) &&

@@ -46,5 +46,6 @@ export const TERM_ALIASES: readonly [pattern: RegExp, replacement: string][] = [
   [/^(?:ovo|ово)[- ]?(?=veg|вег)/, 'dairy, '],
   [/^(рыб|гриб|мяс|мед)(?:оч|уш)?к[аиоу]$/, '$1'],
   [/^молочко$/, 'dairy'],
+  [/рожь|(?<![а-я])ржи$/, 'rye'],
   [/alpha[- ]?gal/, 'red meat'],
 ];

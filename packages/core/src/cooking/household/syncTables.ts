@@ -7,9 +7,9 @@ import { foodTermSchema, getPreferenceKey, STORED_PREFERENCE_KINDS } from './foo
 import { householdSettingsSchema } from './settings';
 
 /** Merges by meal. `fallbackMeals` replaces a set that concurrent removals emptied. */
-function createMealPartition<Meals extends Meal[] | null>(
+function createMealPartition<Unset extends null = never>(
   fallbackMeals: Meal[] = [],
-): FieldPartition<Meals | Meal[]> {
+): FieldPartition<Meal[] | NoInfer<Unset>> {
   return {
     getParts: (meals) =>
       meals ? Object.fromEntries(MEALS.map((meal) => [meal, meals.includes(meal)])) : null,
@@ -27,7 +27,7 @@ export const householdSyncTables = {
     getKey: () => 'settings',
     partitions: {
       meals: createMealPartition(['dinner']),
-      weekendMeals: createMealPartition(),
+      weekendMeals: createMealPartition<null>(),
       dayMinutes: {
         getParts: (dayMinutes) => (dayMinutes ? Object.fromEntries(dayMinutes.entries()) : null),
         setParts: (_dayMinutes, parts) => Object.values(parts).map(Number),

@@ -3,7 +3,9 @@ import {
   containsPhrase,
   findMentions,
   includesAll,
+  isNeutralMention,
   listOwnNameStems,
+  listPrimaryStems,
   listStems,
   type Mention,
 } from './foodNameIndex';
@@ -24,22 +26,43 @@ const PURPOSE_PATTERN =
 
 /** Alone, each of these is a default food; beside another food it is a part of that: «филе форели». */
 const PART_STEMS = listStems(
-  'steak fillet cutlet rib wing breast seed spice sprinkle филе стейк грудка вырезка ребра хлопья семена',
+  'steak fillet cutlet rib wing breast seed spice sprinkle филе стейк грудка вырезка ребра хлопья семена зелень',
 );
+/** These describe another food even beside a conjunction: "zest and juice", "red or green". */
+const DESCRIPTIVE_STEMS = listStems('green juice сок');
 const CONJUNCTION_STEMS = listStems('and or plus with и или с со');
 
 function isPartName(
   { food, stems: [stem = '', ...otherStems] }: Mention,
   lineStems: readonly string[],
 ): boolean {
+  if (!food || otherStems.length > 0) return false;
+  if (DESCRIPTIVE_STEMS.includes(stem)) return true;
   return (
-    food !== undefined &&
-    otherStems.length === 0 &&
     PART_STEMS.includes(stem) &&
     !CONJUNCTION_STEMS.some((conjunction) =>
       [-1, 1].some((offset) => lineStems[lineStems.indexOf(stem) + offset] === conjunction),
     )
   );
+}
+
+/** Lists the produce that a synonym adds to its food: raspberries in "raspberry jam". */
+function listFlavorMentions({ food, ingredient, stems }: Mention, catalog: Catalog): Mention[] {
+  if (!food || ingredient || stems.length < 2 || food.aisle === 'produce') return [];
+  const ignoredStems = [...listPrimaryStems(food), ...PART_STEMS, ...DESCRIPTIVE_STEMS];
+  const addedStems = stems.filter((stem) => !ignoredStems.includes(stem));
+  if (addedStems.length === 0 || addedStems.length === stems.length) return [];
+  return findMentions(addedStems, catalog).flatMap((mention) => {
+    const flavor = mention.food ?? catalog.getFood(mention.ingredient?.foodIds[0] ?? '');
+    return flavor?.aisle === 'produce'
+      ? { stems, presets: [], ingredient: { foodIds: [flavor.id], groups: [] } }
+      : [];
+  });
+}
+
+/** Beside another food, "chili" and "cocoa" mean their kind and not the dish of that name. */
+function omitHomonymousDish(mention: Mention): Mention {
+  return mention.kind && mention.food?.kind === 'dish' ? { ...mention, food: undefined } : mention;
 }
 
 export function createTermMatcher(
@@ -73,6 +96,23 @@ export function createResolvedMatcher(
     );
   }
 
+  function hasMatchingGroup(food: CatalogFood): boolean {
+    return (food.groups ?? []).some(
+      (group) =>
+        groups.has(group) &&
+        meanings.some((meaning) => meaning.groups.includes(group) && !isExempt(food, meaning)),
+    );
+  }
+
+  /** A dish with an exempt ingredient is judged by its other ingredients. */
+  function isExempt(food: CatalogFood | undefined, meaning: ResolvedTerm): boolean {
+    if (!food || !meaning.exemptFoodIds) return false;
+    return (
+      meaning.exemptFoodIds.includes(food.id) ||
+      food.ingredients.some(({ foodId }) => isExempt(catalog.getFood(foodId ?? ''), meaning))
+    );
+  }
+
   function matchesFoodId(foodId: string | null): boolean {
     if (foodId === null) return false;
     let isMatch = resultsByFoodId.get(foodId);
@@ -80,7 +120,7 @@ export function createResolvedMatcher(
       const food = catalog.getFood(foodId);
       isMatch =
         food !== undefined &&
-        (food.groups?.some((group) => groups.has(group)) ||
+        (hasMatchingGroup(food) ||
           matchesFoodId(food.rawFoodId) ||
           containsNamedFood(food.product?.genericFoodId ?? foodId) ||
           food.ingredients.some((ingredient) => matchesFoodId(ingredient.foodId)));
@@ -89,7 +129,9 @@ export function createResolvedMatcher(
     return isMatch;
   }
 
-  function matchesMention({ food, presets, kind, ingredient }: Mention): boolean {
+  function matchesMention(mention: Mention): boolean {
+    const { food, presets, kind, ingredient } = mention;
+    if (isNeutralMention(mention)) return false;
     if (presets.length > 0) return presets.some((preset) => groups.has(preset));
     return Boolean(
       matchesFoodId(food?.id ?? null) ||
@@ -99,22 +141,22 @@ export function createResolvedMatcher(
     );
   }
 
-  function listMatches(stems: readonly string[]): Mention[] {
-    return [
-      ...phrases
-        .filter((phrase) => containsPhrase(stems, [phrase], catalog))
-        .map((phrase) => ({ stems: phrase, presets: [] })),
-      ...findMentions(stems, catalog).filter(matchesMention),
-    ];
-  }
-
   function matchesText(text: string, knownFood?: CatalogFood): boolean {
     if (meanings.length === 0) return false;
     const affirmedText = text.replace(NEGATED_WORD_PATTERN, ' ');
     const lineStems = listStems(
       knownFood ? affirmedText.replace(PURPOSE_PATTERN, ' ') : affirmedText,
     );
-    const matches = listMatches(lineStems);
+    const hasPhrase = phrases.some(
+      (phrase) =>
+        containsPhrase(lineStems, [phrase], catalog) &&
+        !(knownFood && includesAll(listPrimaryStems(knownFood), phrase)),
+    );
+    if (hasPhrase) return true;
+    const mentions = findMentions(lineStems, catalog);
+    const flavors =
+      namedFoodIds.size > 0 ? mentions.flatMap((mention) => listFlavorMentions(mention, catalog)) : [];
+    const matches = [...(knownFood ? mentions.map(omitHomonymousDish) : mentions), ...flavors].filter(matchesMention);
     if (!knownFood || matches.length === 0) return matches.length > 0;
     const knownStems = listOwnNameStems(knownFood, catalog).flat();
     // The taxonomy knows its ingredients better than the nutrient match does.

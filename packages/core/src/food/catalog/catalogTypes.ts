@@ -62,6 +62,8 @@ export interface CatalogFood extends Food {
 export interface FoodSet {
   foodIds: string[];
   groups: FoodGroup[];
+  /** Foods of `groups` that are not in the set: barley has gluten but is no wheat. */
+  exemptFoodIds?: string[];
 }
 
 export interface TaxonomyName {
