@@ -110,7 +110,10 @@ export function compileTaxonomy(definitions: readonly FoodDefinition[]): Taxonom
   const componentIdsByFoodId = new Map<string, string[]>();
   for (const { id, source } of everydayFoods)
     if (source.type === 'recipe')
-      componentIdsByFoodId.set(id, source.components.map(({ foodId }) => foodId));
+      componentIdsByFoodId.set(
+        id,
+        source.components.map(({ foodId }) => foodId),
+      );
   for (const { foods, components } of readDataTables('taxonomy/components', componentSchema)) {
     for (const foodId of resolveMembers(foods)) {
       const members = [...(componentIdsByFoodId.get(foodId) ?? []), components].join(' ');
@@ -119,7 +122,11 @@ export function compileTaxonomy(definitions: readonly FoodDefinition[]): Taxonom
   }
 
   return {
-    foodSets: rows.map(({ foodIds, groups, exemptFoodIds }) => ({ foodIds, groups, exemptFoodIds })),
+    foodSets: rows.map(({ foodIds, groups, exemptFoodIds }) => ({
+      foodIds,
+      groups,
+      exemptFoodIds,
+    })),
     namesByFirstStem: groupBy(names, ({ stems }) => stems[0] ?? ''),
     componentIdsByFoodId,
     varieties: readDataTables('taxonomy/varieties', varietySchema).map(({ id, en, ru }) => ({

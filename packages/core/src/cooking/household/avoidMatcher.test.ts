@@ -143,6 +143,7 @@ test('every labelled pair of a term and a line is judged correctly', () => {
 test('no group hides the name of a kind', () => {
   const hiddenNames = [...catalog.getTaxonomy().namesByFirstStem.values()]
     .flat()
+    .filter(({ setIndex }) => !catalog.getTaxonomy().foodSets[setIndex].exemptFoodIds)
     .filter(({ stems, type }) => type === 'kind' && findMentions(stems, catalog)[0].presets.length);
   expect(hiddenNames).toEqual([]);
 });

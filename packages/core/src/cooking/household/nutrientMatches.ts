@@ -2,7 +2,14 @@ import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
 import { isStopWord } from '../../food/catalog/tokenizer';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { RecipeIngredient } from '../recipes/recipe';
-import { findMentions, includesAll, isNeutralMention, listNameStems, listOwnNameStems, listStems } from './foodNameIndex';
+import {
+  findMentions,
+  includesAll,
+  isNeutralMention,
+  listNameStems,
+  listOwnNameStems,
+  listStems,
+} from './foodNameIndex';
 
 /** Stems of the words that name a kind of mixture without telling what is in it. */
 const MIXTURE_STEMS = ['sauc', 'dressing', 'seasoning', 'соус', 'заправк', 'приправ'];

@@ -155,8 +155,13 @@ export function createResolvedMatcher(
     if (hasPhrase) return true;
     const mentions = findMentions(lineStems, catalog);
     const flavors =
-      namedFoodIds.size > 0 ? mentions.flatMap((mention) => listFlavorMentions(mention, catalog)) : [];
-    const matches = [...(knownFood ? mentions.map(omitHomonymousDish) : mentions), ...flavors].filter(matchesMention);
+      namedFoodIds.size > 0
+        ? mentions.flatMap((mention) => listFlavorMentions(mention, catalog))
+        : [];
+    const matches = [
+      ...(knownFood ? mentions.map(omitHomonymousDish) : mentions),
+      ...flavors,
+    ].filter(matchesMention);
     if (!knownFood || matches.length === 0) return matches.length > 0;
     const knownStems = listOwnNameStems(knownFood, catalog).flat();
     // The taxonomy knows its ingredients better than the nutrient match does.

@@ -27,7 +27,9 @@ export function TypedTermRow({
     [text, catalog, kind],
   );
   const names = meaning && [
-    ...meaning.groups.map((group) => t('terms.group', { name: meaning.exemptFoodIds ? text : t(`presets.${group}`) })),
+    ...meaning.groups.map((group) =>
+      t('terms.group', { name: meaning.exemptFoodIds ? text : t(`presets.${group}`) }),
+    ),
     ...meaning.foods.map((food) => food.name[language]),
   ];
   const isUnknown = names?.length === 0;
