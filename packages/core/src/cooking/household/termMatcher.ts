@@ -46,17 +46,15 @@ function isPartName(
   );
 }
 
-/** Lists the produce that a synonym adds to its food: raspberries in "raspberry jam". */
-function listFlavorMentions({ food, ingredient, stems }: Mention, catalog: Catalog): Mention[] {
-  if (!food || ingredient || stems.length < 2 || food.aisle === 'produce') return [];
+/** Lists the produce that the synonym `stems` adds to `food`: raspberries in "raspberry jam". */
+function listFlavorIds(stems: readonly string[], food: CatalogFood, catalog: Catalog): string[] {
+  if (food.aisle === 'produce') return [];
   const ignoredStems = [...listPrimaryStems(food), ...PART_STEMS, ...DESCRIPTIVE_STEMS];
   const addedStems = stems.filter((stem) => !ignoredStems.includes(stem));
-  if (addedStems.length === 0 || addedStems.length === stems.length) return [];
+  if (addedStems.length === stems.length) return [];
   return findMentions(addedStems, catalog).flatMap((mention) => {
     const flavor = mention.food ?? catalog.getFood(mention.ingredient?.foodIds[0] ?? '');
-    return flavor?.aisle === 'produce'
-      ? { stems, presets: [], ingredient: { foodIds: [flavor.id], groups: [] } }
-      : [];
+    return flavor?.aisle === 'produce' ? flavor.id : [];
   });
 }
 
@@ -84,6 +82,7 @@ export function createResolvedMatcher(
   const phrases = meanings.flatMap((meaning) => meaning.phrases);
   const namedFoodIds = new Set(meanings.flatMap(({ foods }) => foods.map(({ id }) => id)));
   const resultsByFoodId = new Map<string, boolean>();
+  const flavorResultsByName = new Map<string, boolean>();
 
   /** Ignores the groups of components, because the catalog gives those of the whole food. */
   function containsNamedFood(foodId: string): boolean {
@@ -141,6 +140,30 @@ export function createResolvedMatcher(
     );
   }
 
+  /** Rechecks a matching `mention` in a line whose food is `knownFood`. */
+  function matchesBesideFood(
+    mention: Mention,
+    knownFood: CatalogFood,
+    lineStems: readonly string[],
+  ): boolean {
+    // The taxonomy knows its ingredients better than the nutrient match does.
+    if (mention.ingredient) return true;
+    return (
+      !includesAll(listOwnNameStems(knownFood, catalog).flat(), mention.stems) &&
+      !isPartName(mention, lineStems) &&
+      matchesMention(omitHomonymousDish(mention))
+    );
+  }
+
+  function matchesFlavor({ food, ingredient, stems }: Mention): boolean {
+    if (stems.length < 2 || !food || ingredient || namedFoodIds.size === 0) return false;
+    const name = stems.join();
+    const isMatch =
+      flavorResultsByName.get(name) ?? listFlavorIds(stems, food, catalog).some(matchesFoodId);
+    flavorResultsByName.set(name, isMatch);
+    return isMatch;
+  }
+
   function matchesText(text: string, knownFood?: CatalogFood): boolean {
     if (meanings.length === 0) return false;
     const affirmedText = text.replace(NEGATED_WORD_PATTERN, ' ');
@@ -153,22 +176,10 @@ export function createResolvedMatcher(
         !(knownFood && includesAll(listPrimaryStems(knownFood), phrase)),
     );
     if (hasPhrase) return true;
-    const mentions = findMentions(lineStems, catalog);
-    const flavors =
-      namedFoodIds.size > 0
-        ? mentions.flatMap((mention) => listFlavorMentions(mention, catalog))
-        : [];
-    const matches = [
-      ...(knownFood ? mentions.map(omitHomonymousDish) : mentions),
-      ...flavors,
-    ].filter(matchesMention);
-    if (!knownFood || matches.length === 0) return matches.length > 0;
-    const knownStems = listOwnNameStems(knownFood, catalog).flat();
-    // The taxonomy knows its ingredients better than the nutrient match does.
-    return matches.some(
-      (match) =>
-        match.ingredient !== undefined ||
-        !(includesAll(knownStems, match.stems) || isPartName(match, lineStems)),
+    return findMentions(lineStems, catalog).some(
+      (mention) =>
+        matchesFlavor(mention) ||
+        (matchesMention(mention) && (!knownFood || matchesBesideFood(mention, knownFood, lineStems))),
     );
   }
 
