@@ -179,7 +179,8 @@ export function createResolvedMatcher(
     return findMentions(lineStems, catalog).some(
       (mention) =>
         matchesFlavor(mention) ||
-        (matchesMention(mention) && (!knownFood || matchesBesideFood(mention, knownFood, lineStems))),
+        (matchesMention(mention) &&
+          (!knownFood || matchesBesideFood(mention, knownFood, lineStems))),
     );
   }
 
