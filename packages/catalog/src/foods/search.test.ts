@@ -105,7 +105,7 @@ test('ignores history that does not match the query or the catalog', () => {
   expect(searchIds('milk', 'en', { banana: 500, 'custom-food-id': 9 })).toEqual(searchIds('milk'));
 });
 
-test.each(['', '   ', '%%%', 'zzzzzz', '🍎'])('returns nothing for %j', (query) => {
+test.each(['', '   ', '%%%', 'zzzzzz', '🚗'])('returns nothing for %j', (query) => {
   expect(searchIds(query)).toEqual([]);
 });
 

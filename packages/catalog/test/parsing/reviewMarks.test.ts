@@ -19,6 +19,8 @@ test.each([
   ['the item of another chain', 'a double double at wendys', 'in n out double double'],
   ['a package of several servings', 'пачка пельменей', 'a can of cola'],
   ['a zero after a name', 'yogurt 0 with honey', 'yogurt with honey'],
+  ['an assumed noun', 'one bar', 'one granola bar'],
+  ['the weight of a part', 'pasta with pesto, the pasta was 100 g', 'pasta with pesto, 100 g'],
   ['a vague amount', 'most of a large fries', 'a large fries'],
   ['a grain weight that may be dry', 'rice 60 g', 'cooked rice 60 g'],
   ['a unit that suits another sense', 'a bowl of cava', 'a glass of cava'],

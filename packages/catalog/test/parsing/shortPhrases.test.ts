@@ -50,3 +50,33 @@ test.each(['spilled my latte', "didn't finish my fries", 'bought a dozen eggs', 
     expect(parseText(text).items).toMatchObject([{ needsReview: true }]);
   },
 );
+
+testSummaries('reads an emoji as a food unless it decorates a word', [
+  ['2 🥚 and toast', 'egg 2 piece, toast'],
+  ['☕️ и 🥐', 'coffee, croissant'],
+  ['🍔🍟', 'cheeseburger, french-fries'],
+  ['🍚 200g', 'rice-boiled 200 g'],
+  ['had pizza for lunch 🍕', 'pizza'],
+  ['🥚 2 eggs', 'egg 2 piece'],
+]);
+
+testSummaries('reads a name whose head noun comes first', [
+  ['pie pumpkin', 'pumpkin-pie'],
+  ['cookie peanut butter', 'peanut-butter-cookie'],
+  ['bread butter', 'white-bread, butter'],
+]);
+
+testSummaries('applies a number to the right unit', [
+  ['shrimp 12', 'shrimp 12 piece'],
+  ['масло 10', 'butter 10 g'],
+  ['арбуз кг', 'watermelon 1000 g'],
+  ['a couple of fries', 'french-fries 3 piece'],
+  ['rum and diet coke x2', 'rum 2 shot, diet-cola 2 can'],
+  ['a slice of two-layer cake', 'cake 1 slice'],
+]);
+
+testSummaries('counts a dish once', [
+  ['stir fry. 200g shrimp, 150g broccoli', 'shrimp 200 g, broccoli 150 g'],
+  ['sloppy joe on a bun', 'sloppy-joe'],
+  ['чипсы с сыром и пиво', 'potato-chips, beer'],
+]);

@@ -34,7 +34,9 @@ function hasSameSubject(
   return (
     (!brandTerms[0] || brandTerms.some((term) => isStated(term) && !lexicon.isHead(term))) &&
     // The word "game" does not name "Game meat, elk".
-    (head ? hasCategory || firstPart.includes(head) : parts.some((part) => part.every(isStated))) &&
+    (head
+      ? hasCategory || firstPart.includes(head)
+      : parts.slice(0, 2).some((part) => part.every(isStated))) &&
     words.filter(isContentWord).every(({ term }) => parts.flat().includes(term)) &&
     !(hasCategory ? details : parts).flat().some(isOtherFood)
   );

@@ -24,15 +24,24 @@ const MIN_WHOLE_DISH_SHARE = 0.6;
 function isRecipeStart(
   main: DraftItem,
   item: DraftItem,
-  hasMore: boolean,
   lexicon: Lexicon,
+  next?: Mention,
 ): boolean {
   const { phrase, match } = item;
   if (!hasExplicitMeasure(phrase) || hasExplicitMeasure(main.phrase)) return false;
   const isNamed =
     match.head !== main.match.head && main.phrase.words.some(({ term }) => term === match.head);
-  const isPart = isNamed || hasIngredient(main.food, match, lexicon);
-  return isPart && (hasMore || (main.noun.isCompositeDish && !hasTrailingMeasure(phrase)));
+  const hasMore = hasIngredient(main.food, next?.match ?? null, lexicon);
+  if (isNamed || hasIngredient(main.food, match, lexicon))
+    return hasMore || (main.noun.isCompositeDish && !hasTrailingMeasure(phrase));
+  // The parts of "stir fry. 200 g shrimp, 150 g broccoli" differ from the catalog's recipe.
+  const isList = phrase.relation === 'separate' && !!next && isCoordinated(next);
+  return (
+    isList &&
+    main.noun.isAssembledDish &&
+    hasExplicitMeasure(next) &&
+    (hasMore || hasExactMeasure(phrase))
+  );
 }
 
 /** Resolves "and" and commas, which continue the relation before them. */
@@ -44,9 +53,8 @@ function resolveRelation(
 ): Relation {
   const { phrase, relation, match, food } = item;
   const last = components.at(-1);
-  const hasMore = hasIngredient(main.food, next?.match ?? null, lexicon);
   const isDetached = !last && ['comma', 'separate', 'aside'].includes(relation);
-  if (isDetached && isRecipeStart(main, item, hasMore, lexicon)) return 'list';
+  if (isDetached && isRecipeStart(main, item, lexicon, next)) return 'list';
   if (!isCoordinated(phrase)) return relation === 'aside' ? 'separate' : relation;
 
   const previous = last?.relation ?? main.phrase.innerRelation;

@@ -79,7 +79,8 @@ function inferExactUnit(food: Food, quantity: number, phrase: Phrase): MeasureUn
   const { key } = food.defaultAmount.unit;
   const isLiters = phrase.measure?.hasDecimalMark && quantity <= MAX_BARE_LITERS;
   if (isDrink(food) && isLiters && phrase.words.some(({ text }) => isCyrillic(text))) return 'l';
-  if (quantity < MIN_BARE_GRAMS) return isTrailing && quantity >= 5 && key === 'g' ? 'g' : null;
+  if (quantity < MIN_BARE_GRAMS)
+    return isTrailing && quantity >= 5 && key === 'g' && !isMeat(food) ? 'g' : null;
   if (isDrink(food)) return 'ml';
   const isCount =
     isCountable(food) &&

@@ -1,7 +1,7 @@
 import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
-import { isCompleteMatch, matchName } from '../matching/matchName';
+import { isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { readDimension } from '../measures/readUnit';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
@@ -30,6 +30,17 @@ function isAdverbialPhrase(phrase: Phrase, text: string, lexicon: Lexicon): bool
     );
   const lastNoun = words.findLast(isContentWord);
   return !isCompleteMatch(match) || match.unexplainedWords.some((word) => word === lastNoun);
+}
+
+/** Finds the head of a name in index order: "pie pumpkin", "muffin chocolate chip". */
+function findLeadingHead(words: readonly Word[], lexicon: Lexicon): Word | undefined {
+  const [first, second] = words.filter(isContentWord);
+  if (!first || !second || !lexicon.getNoun(first.term).isCompoundHead) return undefined;
+  const isExact = (match: NameMatch | null): boolean =>
+    isCompleteMatch(match) && !match.unexplainedWords.some(isContentWord);
+  return !isExact(matchName(words, lexicon)) && isExact(matchName(words, lexicon, first))
+    ? first
+    : undefined;
 }
 
 /** Replaces each length, such as "10-inch" or "30 см", by one word whose text is its inches. */
@@ -61,7 +72,8 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
   const foodPhrases = allPhrases.filter((phrase) => !isAdverbialPhrase(phrase, text, lexicon));
   const mentions = markDroppedWords(foodPhrases, words, lexicon).map((phrase) => {
     const foodWords = resolveHomonym(phrase.words, phrase.measure, lexicon);
-    return { ...phrase, match: matchFood(foodWords, lexicon, phrase.headWord) };
+    const headWord = phrase.headWord ?? findLeadingHead(foodWords, lexicon);
+    return { ...phrase, match: matchFood(foodWords, lexicon, headWord) };
   });
   return applyMenus(resolveRestatements(mentions, words, lexicon), words, lexicon);
 }

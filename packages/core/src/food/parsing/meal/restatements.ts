@@ -58,6 +58,8 @@ function applyRepetition(earlier: Mention, { measure, words, match }: Mention): 
   const range = { start, end: start };
   const newWords = words.filter(({ term }) => !earlier.words.some((word) => word.term === term));
   if (getOnlyNoun(earlier) && newWords.some(isContentWord)) earlier.match = match;
+  // In "pasta with pesto, the pasta was 100 g" the amount is that of one ingredient.
+  earlier.isGuess ||= !!earlier.innerRelation && !!measure;
   earlier.words = [...earlier.words, ...newWords.map((word) => ({ ...word, ...range }))];
   if (measure) earlier.measure = { ...measure, ...range };
 }

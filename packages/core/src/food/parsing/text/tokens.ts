@@ -21,11 +21,13 @@ export interface Token extends TextRange {
 
 const LETTER = 'A-Za-z\\u00C0-\\u00D6\\u00D8-\\u1FFF';
 const DECIMAL = '\\d{1,9}(?:[.,]\\d{1,20})?';
+/** Matches an emoji in the position of a noun, but not one that decorates a word. */
+const FOOD_EMOJI = WORD_PATTERNS.foodEmoji.source;
 const TOKEN_PATTERN = new RegExp(
   [
     `(${DECIMAL})(?:[-–]${DECIMAL})? ?(?:%|percent\\b|процент[а-я]*)`,
     `(\\d{1,3} ?[/⁄∕] ?\\d{1,2}(?![\\d.,]?\\d)|${DECIMAL}|(?<![^\\s(])\\.\\d{1,3}|[¼-¾⅐-⅞])`,
-    `(\\bw/o\\b|\\bw/|\\b[a-z]&[a-z]['’]?s?\\b|[${LETTER}]+(?:['’][${LETTER}]+)?|[\\u3040-\\uD7FF]+)`,
+    `(\\bw/o\\b|\\bw/|\\b[a-z]&[a-z]['’]?s?\\b|[${LETTER}]+(?:['’][${LETTER}]+)?|[\\u3040-\\uD7FF]+|${FOOD_EMOJI})`,
     '[-‐-―−,.;:!?()[\\]+&/×*"”″=\\n]',
   ].join('|'),
   'gi',
