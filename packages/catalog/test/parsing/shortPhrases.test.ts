@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { computeMealTotals } from '../../src/mealTotals';
-import { parseText } from './mealSummaries';
+import { parseText, testSummaries } from './mealSummaries';
 
 test.each([
   ['thin bagel', 100, 130],

@@ -14,13 +14,8 @@ export function resolveHomonym(
 ): readonly Word[] {
   const [noun, otherNoun] = words.filter(isContentWord);
   const { counted, isCompositeDish } = lexicon.getNoun(noun?.term ?? '');
-  if (
-    !noun ||
-    !counted ||
-    otherNoun ||
-    words.some(({ term }) => lexicon.isInList(term, 'spiceForm'))
-  )
-    return words;
+  const isSpice = words.some(({ term }) => lexicon.isInList(term, 'spiceForm'));
+  if (!noun || !counted || otherNoun || isSpice) return words;
   const unit = measure?.unit ?? 'piece';
   const isBulk = (MEASURE_UNITS[unit].grams ?? 0) * (measure?.quantity ?? 1) > MAX_SPICE_GRAMS;
   const isCounted = isCompositeDish

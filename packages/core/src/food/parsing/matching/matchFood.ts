@@ -30,10 +30,6 @@ const MIN_CERTAIN_TYPO_LENGTH = 8;
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName): boolean {
   if (!generic.noun.isCategoryNoun) return false;
-  // Raisins have a cookie's carbohydrate but not its fat.
-  const isLeaner = (specific.food.per100g.fat ?? 0) < (generic.food.per100g.fat ?? 0) / 3;
-  if (isLeaner && getAisle(generic.food) === 'snacks') return false;
-  if (generic.noun.isBreadDish) return specific.noun.isBreadDish;
   const specificCarbs = specific.food.per100g.carbs ?? 0;
   const genericCarbs = generic.food.per100g.carbs ?? 0;
   const isSameAisle =
@@ -54,10 +50,8 @@ function matchSpecificName(
   const match = matchName(words, lexicon, headWord);
   if (!match || !headWord || !match.unexplainedWords[0]) return match;
   const isHeadUnexplained = match.unexplainedWords.includes(headWord);
-  const isGeneric = isCompleteMatch(match)
-    ? match.name.words.filter(isContentWord).length === 1 &&
-      match.unexplainedWords.some(isContentWord)
-    : true;
+  const isOneNoun = match.name.words.filter(isContentWord).length === 1;
+  const isGeneric = !isCompleteMatch(match) || (isOneNoun && countUnexplainedContent(match) > 0);
   if (!(isGeneric && match.name.noun.isCategoryNoun) && !isHeadUnexplained) return match;
   const otherWords = words.filter((word) => word !== headWord);
   const specific = matchName(otherWords, lexicon);

@@ -55,9 +55,6 @@ export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): T
     const isCompound =
       lexicon.hasTerm(term) &&
       !findMeasureUnit(first.term) &&
-      !lexicon.brandAliases
-        .get(tokens[index - 1]?.term ?? '')
-        ?.some(({ terms }) => terms[1] === first.term) &&
       !hasNameWithTerms(first.term, second.term, lexicon);
     if (isCompound) endIndex = secondIndex + 1;
     return isCompound ? { ...first, text, term, end: second.end } : first;

@@ -1,4 +1,4 @@
-import type { Food } from '../../foods/food';
+import type { Food, Ingredient } from '../../foods/food';
 import {
   getAisle,
   isCatalogFood,
@@ -39,12 +39,9 @@ export function isImpliedPart(main: DraftItem, { food, noun }: DraftItem): boole
     const isNut = food.defaultAmount.unit.key === 'handful' && !noun.isSideDish;
     return noun.isInclusion || (isSweet(main) && (isNut || noun.isStandardPart));
   }
-  if (noun.isGenericVegetable)
-    return (
-      main.food.ingredients.filter(
-        ({ per100g }) => per100g.kcal <= MAX_VEGETABLE_KCAL && per100g.fiber,
-      ).length > 1
-    );
+  const isVegetable = ({ per100g }: Ingredient): boolean =>
+    per100g.kcal <= MAX_VEGETABLE_KCAL && !!per100g.fiber;
+  if (noun.isGenericVegetable) return main.food.ingredients.filter(isVegetable).length > 1;
   const hasMeat = isCatalogFood(main.food) && /meat|shellfish/.test(String(main.food.groups));
   return noun.isMeatSpecies && !(isCountable(main.food) && main.noun.isCompositeDish)
     ? hasMeat && !isMeat(main.food)
@@ -60,12 +57,7 @@ export function isInsideDish(main: DraftItem, item: DraftItem): boolean {
   if (relation === 'medium') return match.noun.isCookingMedium || aisle === 'condiments';
   if (!noun.isCompositeDish || (food.ingredients.length > 0 && !isCondiment(food))) return false;
   if (isDrink(main.food)) return !isCountable(food) || aisle === 'produce';
-  if (
-    match.noun.isSideDish ||
-    isDrink(food) ||
-    (aisle === 'grains' && noun.isSaucedDish && food.defaultAmount.quantity >= 1)
-  )
-    return false;
+  if (match.noun.isSideDish || isDrink(food)) return false;
   if (aisle === 'produce') return !isSweet(item) || noun.isAssembledDish;
   return !isSideFood(food);
 }

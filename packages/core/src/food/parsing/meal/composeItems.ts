@@ -79,7 +79,6 @@ function applyMeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lexic
   const { food, amount, phrase } = main;
   if (isDistributive(item.phrase) && !phrase.measure?.unit) scaleItem(item, amount.quantity);
   if (!isInsideDish(main, item) || isCoveredByMainMeasure(main, item)) return true;
-  if (isBreadComponent(main, item) && !food.ingredients[0]) return item.relation === 'with';
   const gramsPer100g = sumBy(findIngredients(food, item.match, lexicon), ({ grams }) => grams);
   if (gramsPer100g >= MIN_MAIN_INGREDIENT_GRAMS_PER_100G && !main.noun.isBreadDish) {
     main.amount = createGramAmount(Math.round((getAmountGrams(item.amount) * 100) / gramsPer100g));
@@ -160,10 +159,9 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
   );
   const parts = additions.filter((item) => isInsideDish(main, item));
   if (isItemizedDish(main, parts, lexicon)) {
-    for (const item of parts.filter(
-      (part) => !part.isAmountStated && !isBreadComponent(main, part),
-    ))
-      if (main.noun.isBreadDish) item.amount = getFillingAmount(item.food);
+    for (const item of parts)
+      if (main.noun.isBreadDish && !item.isAmountStated && !isBreadComponent(main, item))
+        item.amount = getFillingAmount(item.food);
     return additions;
   }
   const items = components.filter((item) => applyComponent(main, item, lexicon));

@@ -92,12 +92,8 @@ export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon
   const hasGroups = item.food.groups?.every((group) => food.groups?.includes(group));
   const isPossible =
     (piece && (isBread || isCondiment(item.food))) || (hasGroups && !isSideDish && !isMeat(food));
-  if (
-    !isPossible ||
-    isDrink(item.food) ||
-    !(Math.max(share, energyShare) < MAX_PART_SHARE.possible)
-  )
-    return;
+  const isMinorPart = Math.max(share, energyShare) < MAX_PART_SHARE.possible;
+  if (!isPossible || !isMinorPart || isDrink(item.food)) return;
   if (!piece || energyShare > MAX_PART_SHARE.unmarked) main.match = { ...match, confidence: 'low' };
   const remainder = buildNutrients((key) => {
     const value = food.per100g[key] ?? null;

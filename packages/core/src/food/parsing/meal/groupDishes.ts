@@ -21,27 +21,16 @@ import {
 const MIN_WHOLE_DISH_SHARE = 0.6;
 
 /** True for the eggs of "an omelet from three eggs" and "omelet. 2 eggs, 50 ml of milk". */
-function isRecipeStart(
-  main: DraftItem,
-  item: DraftItem,
-  lexicon: Lexicon,
-  next?: Mention,
-): boolean {
+function isListStart(main: DraftItem, item: DraftItem, lexicon: Lexicon, next?: Mention): boolean {
   const { phrase, match } = item;
   if (!hasExplicitMeasure(phrase) || hasExplicitMeasure(main.phrase)) return false;
-  const isNamed =
-    match.head !== main.match.head && main.phrase.words.some(({ term }) => term === match.head);
   const hasMore = hasIngredient(main.food, next?.match ?? null, lexicon);
-  if (isNamed || hasIngredient(main.food, match, lexicon))
+  if (hasIngredient(main.food, match, lexicon))
     return hasMore || (main.noun.isCompositeDish && !hasTrailingMeasure(phrase));
   // The parts of "stir fry. 200 g shrimp, 150 g broccoli" differ from the catalog's recipe.
-  const isList = phrase.relation === 'separate' && !!next && isCoordinated(next);
-  return (
-    isList &&
-    main.noun.isAssembledDish &&
-    hasExplicitMeasure(next) &&
-    (hasMore || hasExactMeasure(phrase))
-  );
+  const isList = !!next && isCoordinated(next) && hasExplicitMeasure(next);
+  const isOwnSentence = phrase.relation === 'separate' && main.noun.isAssembledDish;
+  return isList && isOwnSentence && (hasMore || hasExactMeasure(phrase));
 }
 
 /** Resolves "and" and commas, which continue the relation before them. */
@@ -54,7 +43,7 @@ function resolveRelation(
   const { phrase, relation, match, food } = item;
   const last = components.at(-1);
   const isDetached = !last && ['comma', 'separate', 'aside'].includes(relation);
-  if (isDetached && isRecipeStart(main, item, lexicon, next)) return 'list';
+  if (isDetached && isListStart(main, item, lexicon, next)) return 'list';
   if (!isCoordinated(phrase)) return relation === 'aside' ? 'separate' : relation;
 
   const previous = last?.relation ?? main.phrase.innerRelation;

@@ -51,11 +51,7 @@ function findJoinedHead(
     ? null
     : findHeadWord(first.words, lexicon);
   const { words } = joined;
-  let match = matchName(words, lexicon, headWord ?? null);
-  // The name "cooked rice" outscores "rice with milk" in "cooked rice with milk".
-  const plainWords = words.filter(({ term }) => !lexicon.isInList(term, 'plainState'));
-  if (match?.unexplainedWords.some(isContentWord) && plainWords.length < words.length)
-    match = matchName(plainWords, lexicon, headWord ?? null);
+  const match = matchName(words, lexicon, headWord ?? null);
   if (!match || match.missingWords.some(isFoodWord)) return undefined;
   const { name, unexplainedWords } = match;
   const isDistinctive = name.words.filter(isContentWord).length >= MIN_DISTINCTIVE_WORD_COUNT;

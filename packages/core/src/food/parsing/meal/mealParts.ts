@@ -15,7 +15,7 @@ import { composeItems } from './composeItems';
 import type { DraftItem } from './dish';
 import { groupDishes } from './groupDishes';
 import { resolveMealAmount } from './mealAmounts';
-import { getPhraseRange, hasExplicitMeasure, type Mention } from './phrase';
+import { getPhraseRange, hasExplicitMeasure, type Mention, type Phrase } from './phrase';
 import { isDoubtful } from './reviewMarks';
 
 /** A range of the input and what it was read as; with neither item, it is unrecognized. */
@@ -60,21 +60,15 @@ function listAlternativeFoods(
 }
 
 /** Returns the text of `range` without the measure and the punctuation that this leaves at its edges. */
-function getOwnWords(
-  { measure }: Pick<Mention, 'measure'>,
-  { start, end }: TextRange,
-  text: string,
-): string {
+function getOwnWords({ measure }: Phrase, { start, end }: TextRange, text: string): string {
   const ownText = measure
     ? `${text.slice(start, measure.start)} ${text.slice(measure.end, end)}`
     : text.slice(start, end);
   return ownText.replace(/\s+/g, ' ').replace(/^ ?(of (an? |the )?)?|[ ,(:–—-]+$/g, '');
 }
 
-function rateConfidence(
-  { match, amount, isEstimated }: DraftItem,
-  lexicon: Lexicon,
-): MatchConfidence {
+function rateConfidence(draft: DraftItem, lexicon: Lexicon): MatchConfidence {
+  const { match, amount, isEstimated } = draft;
   const isSubstitute =
     match.confidence !== 'high' &&
     match.noun.isCompositeDish &&

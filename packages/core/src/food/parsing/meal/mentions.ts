@@ -1,7 +1,7 @@
 import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
-import { isCompleteMatch, matchName, type NameMatch } from '../matching/matchName';
+import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { readDimension } from '../measures/readUnit';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
@@ -21,13 +21,9 @@ function isAdverbialPhrase(phrase: Phrase, text: string, lexicon: Lexicon): bool
   if ((relation !== 'aside' && relation !== 'medium') || hasExplicitMeasure(phrase)) return false;
   const match = matchName(words, lexicon);
   // A bare, lowercase, unknown noun may be a sauce or a base: "chicken in zorblax".
-  if (!match && relation === 'medium' && !measure)
-    return words.some(
-      (word) =>
-        word.wordClass === 'filler' ||
-        lexicon.hasTerm(word.term) ||
-        /[^a-zа-яё]/.test(text.charAt(word.start)),
-    );
+  const isProse = ({ wordClass, term, start }: Word): boolean =>
+    wordClass === 'filler' || lexicon.hasTerm(term) || /[^a-zа-яё]/.test(text.charAt(start));
+  if (!match && relation === 'medium' && !measure) return words.some(isProse);
   const lastNoun = words.findLast(isContentWord);
   return !isCompleteMatch(match) || match.unexplainedWords.some((word) => word === lastNoun);
 }
@@ -36,11 +32,11 @@ function isAdverbialPhrase(phrase: Phrase, text: string, lexicon: Lexicon): bool
 function findLeadingHead(words: readonly Word[], lexicon: Lexicon): Word | undefined {
   const [first, second] = words.filter(isContentWord);
   if (!first || !second || !lexicon.getNoun(first.term).isCompoundHead) return undefined;
-  const isExact = (match: NameMatch | null): boolean =>
-    isCompleteMatch(match) && !match.unexplainedWords.some(isContentWord);
-  return !isExact(matchName(words, lexicon)) && isExact(matchName(words, lexicon, first))
-    ? first
-    : undefined;
+  const isExact = (headWord?: Word): boolean => {
+    const match = matchName(words, lexicon, headWord);
+    return isCompleteMatch(match) && !match.unexplainedWords.some(isContentWord);
+  };
+  return !isExact() && isExact(first) ? first : undefined;
 }
 
 /** Replaces each length, such as "10-inch" or "30 см", by one word whose text is its inches. */

@@ -3,7 +3,7 @@ import { sumBy } from '../../../platform/common/numbers';
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import type { BrandAlias } from '../../catalog/vocabularyTypes';
 import { getAmountGrams } from '../../foods/amount';
-import { findFoodUnit, getAisle } from '../foodTraits';
+import { findFoodUnit } from '../foodTraits';
 import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
@@ -11,7 +11,7 @@ import { hasNameWithTerms } from '../matching/spelling';
 import { isNumeral } from '../measures/numberWords';
 import { findMeasureUnit } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
-import { skipTerms } from '../text/tokens';
+import { joinRanges, skipTerms } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
 import {
   createProductTerm,
@@ -94,33 +94,21 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
     (word) => isContentWord(word) && !ownWords.includes(word) && !isNumeral(word),
   );
   // The noun of "чипсы Принглс" names the product's kind.
-  const genericWords = nouns.filter(({ term }) =>
-    lexicon
-      .listNames(term)
-      .some(
-        (name) =>
-          name.foodId === genericFoodId ||
-          (name.words.length === 1 &&
-            food.aisle === 'snacks' &&
-            getAisle(name.food) === 'snacks' &&
-            (name.noun.isCompoundHead || name.noun.isSideDish)),
-      ),
-  );
+  const isOwnKind = ({ foodId, words, noun }: FoodName): boolean =>
+    foodId === genericFoodId ||
+    (words.length === 1 &&
+      food.aisle === 'snacks' &&
+      (noun.isCompoundHead || noun.isSideDish) &&
+      lexicon.catalog.getFood(foodId)?.aisle === 'snacks');
+  const genericWords = nouns.filter(({ term }) => lexicon.listNames(term).some(isOwnKind));
   const missingWeight = Math.min(...missingWeights);
   const regionScore = regions.includes(lexicon.region)
     ? SCORE_WEIGHTS.region
     : Number(regions.includes('US')) * SCORE_WEIGHTS.defaultRegion;
-  return {
-    food,
-    words: [...ownWords, ...genericWords],
-    otherNouns: nouns.filter((word) => !genericWords.includes(word)),
-    missingWeight,
-    score:
-      ownWords.length +
-      SCORE_WEIGHTS.genericWord * genericWords.length +
-      regionScore -
-      missingWeight,
-  };
+  const wordScore = ownWords.length + SCORE_WEIGHTS.genericWord * genericWords.length;
+  const score = wordScore + regionScore - missingWeight;
+  const otherNouns = nouns.filter((word) => !genericWords.includes(word));
+  return { food, words: [...ownWords, ...genericWords], otherNouns, missingWeight, score };
 }
 
 /** Finds the brand's best product. "Oreo milkshake" and "Starbucks oat latte" are none. */
@@ -202,12 +190,9 @@ function resolveBrand(
     : MISSING_WEIGHTS.content * (isChain ? 1 : 2);
   const isGuess = (isChain && match.words.length === 0) || match.missingWeight >= maxMissingWeight;
   const term = createProductTerm(match.food.id);
+  const chainTerm = isChain ? brandTerm : undefined;
   // An unexplained brand word before the product marks it for review.
-  return [
-    merged,
-    ...(isGuess ? [{}] : []),
-    { wordClass: 'content', term, chainTerm: isChain ? brandTerm : undefined },
-  ];
+  return [merged, ...(isGuess ? [{}] : []), { wordClass: 'content', term, chainTerm }];
 }
 
 /** Replaces each brand and the words that name its product by one word, hidden from the grammar. */
@@ -215,11 +200,9 @@ export function mergeProductNames(sentenceWords: readonly Word[], lexicon: Lexic
   const words = [...sentenceWords];
   for (let index = 0; index < words.length; index += 1) {
     const { term, text } = words[index] as Word;
-    const alias = lexicon.brandAliases
-      .get(term)
-      ?.find(
-        ({ terms, prefix }) => skipTerms(words, index, terms) > index && text.startsWith(prefix),
-      );
+    const isPresent = ({ terms, prefix }: BrandAlias): boolean =>
+      skipTerms(words, index, terms) > index && text.startsWith(prefix);
+    const alias = lexicon.brandAliases.get(term)?.find(isPresent);
     if (!alias) continue;
     const endIndex = skipTerms(words, index, alias.terms);
     const hasPreposition = WORD_PATTERNS.brandPreposition.test(words[index - 1]?.text ?? '');
@@ -232,20 +215,15 @@ export function mergeProductNames(sentenceWords: readonly Word[], lexicon: Lexic
       wordClass: 'variant',
       text: merged.map((word) => word.text).join(' '),
       term: `${alias.brandTerm}?`,
-      start: Math.min(first.start, last.start),
-      end: Math.max(first.end, last.end),
+      ...joinRanges([first, last]),
     };
     index = words.indexOf(first);
     const inner = words.slice(index, words.indexOf(last) + 1);
     const kept = inner.filter(
       (word) => !merged.includes(word) && word.kind !== 'symbol' && !isIgnoredInName(word.text),
     );
-    words.splice(
-      index,
-      inner.length,
-      ...kept,
-      ...changes.map((change) => ({ ...name, ...change })),
-    );
+    const names = changes.map((change) => ({ ...name, ...change }));
+    words.splice(index, inner.length, ...kept, ...names);
   }
   return words;
 }

@@ -1,14 +1,6 @@
 import { getAmountGrams } from '../../foods/amount';
 import { ENTRY_RANGE_GRAMS } from '../../foods/entryContent';
-import {
-  getAisle,
-  isCatalogFood,
-  isCondiment,
-  isCookedStarch,
-  isDrink,
-  isMeat,
-  isProduct,
-} from '../foodTraits';
+import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat, isProduct } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { findPortionSize, getUnitKind, isExactUnit } from '../measureUnits';
 import { readConnector } from '../vocabulary/connectors';
@@ -36,12 +28,11 @@ function isAmountDoubtful(item: DraftItem): boolean {
   // The units of "a tall pike" and "a cava bowl" suggest another sense of the noun.
   const isOtherSense = aisle === 'drinks' ? unit === 'bowl' : kind === 'volume' && isMeat(food);
   if (isOtherSense || grams > ENTRY_RANGE_GRAMS.max) return true;
-  if (isExactUnit(unit))
-    return isCondiment(food)
-      ? relation === 'with' && computePortionRatio(item) > MAX_TOPPING_RATIO
-      : (isCookedStarch(food) || (aisle === 'other' && isCatalogFood(food) && !!food.rawFoodId)) &&
-          grams < MIN_COOKED_GRAIN_GRAMS &&
-          !words.some(({ term }) => isCookingMethod(term));
+  if (isExactUnit(unit) && isCondiment(food))
+    return relation === 'with' && computePortionRatio(item) > MAX_TOPPING_RATIO;
+  const isGrain = /grains|other/.test(aisle) && isCatalogFood(food) && !!food.rawFoodId;
+  const isCooked = words.some(({ term }) => isCookingMethod(term));
+  if (isExactUnit(unit)) return isGrain && grams < MIN_COOKED_GRAIN_GRAMS && !isCooked;
   // "Sandwich 450" may state calories.
   if (!unit && amount.unit.key === 'g' && amount.quantity === measure?.quantity)
     return ['other', 'bakery', 'snacks'].includes(aisle) && computePortionRatio(item) > 2;
@@ -52,7 +43,9 @@ function isAmountDoubtful(item: DraftItem): boolean {
     kind === 'container' &&
     !measure?.size &&
     !isProduct(food) &&
-    amount.unit.grams > MAX_SINGLE_SERVING_RATIO * getAmountGrams(food.defaultAmount);
+    (item.isEstimated
+      ? !isCondiment(food) || unit === 'jar'
+      : computePortionRatio(item) > MAX_SINGLE_SERVING_RATIO * amount.quantity);
   const size = findStatedSize(words);
   const isUnknownSize =
     size !== null &&

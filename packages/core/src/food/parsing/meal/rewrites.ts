@@ -78,11 +78,8 @@ function applyRewrite(
   )
     return null;
   const matched = words.slice(index, endIndex);
-  if (rewrite.replacement.length === 0)
-    return {
-      endIndex,
-      replacement: matched.map((word) => ({ ...word, kind: 'name', wordClass: 'filler' })),
-    };
+  const hideWord = (word: Word): Word => ({ ...word, kind: 'name', wordClass: 'filler' });
+  if (rewrite.replacement.length === 0) return { endIndex, replacement: matched.map(hideWord) };
   const getElement = (elementIndex: number): Word[] =>
     words.slice(endIndexes[elementIndex - 1] ?? index, endIndexes[elementIndex]);
   const getText = (_: string, position: string): string =>
@@ -114,9 +111,8 @@ export function rewriteWords(sentenceWords: readonly Word[], lexicon: Lexicon): 
   for (let index = 0; index < words.length;) {
     const word = words[index] as Word;
     let result: ReturnType<typeof applyRewrite> = null;
-    for (const rewrite of [word.term, isNumeral(word) ? '$number' : ''].flatMap(
-      lexicon.listRewrites,
-    ))
+    const tags = [word.term, isNumeral(word) ? '$number' : ''];
+    for (const rewrite of tags.flatMap(lexicon.listRewrites))
       result ??= applyRewrite(rewrite, words, index, lexicon);
     results.push(...(result?.replacement ?? [word]));
     index = result?.endIndex ?? index + 1;

@@ -40,18 +40,12 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
 
 function isOneFood(
   { name: first, words }: NameSpan,
-  { name: second, words: [next] }: NameSpan,
+  second: FoodName,
   phrase: Phrase,
   lexicon: Lexicon,
 ): boolean {
   const { measure } = phrase;
-  // "Lactaid milk" repeats the noun of the first food's other names.
-  const isOwnNoun =
-    second.words.length === 1 &&
-    lexicon
-      .listNames(second.head)
-      .some(({ foodId, head }) => foodId === first.foodId && head === second.head);
-  if (first.food === second.food || next?.text === 'of' || isOwnNoun) return true;
+  if (first.food === second.food) return true;
   // Produce or a sauce beside a product is its flavor: "Doritos ranch".
   const flavors = [first, second].filter((name) => !name.words.some(isProductWord));
   if (flavors.length < 2)
@@ -97,7 +91,7 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   listNameSpans(phrase.words, lexicon).forEach((span, index, spans) => {
     const [previous, last] = [spans[index - 1], phrases.at(-1)];
-    if (previous && isOneFood(previous, span, phrase, lexicon))
+    if (previous && isOneFood(previous, span.name, phrase, lexicon))
       return last?.words.push(...span.words);
     if (previous && last) last.isGuess = isPossibleName(previous, span.name);
     const relation = !last || phrase.relation === 'aside' ? phrase.relation : laterRelation;

@@ -10,7 +10,7 @@ import { getTextAt, skipToken, type TextRange, type Token } from '../text/tokens
 import measures from '../vocabulary/measures.json' with { type: 'json' };
 import { findMultiplier } from './numberWords';
 import { readFractionSuffix, readQuantity, type QuantityReading } from './quantities';
-import { readUnit, skipContainer, skipDimension } from './readUnit';
+import { readDimension, readUnit, skipContainer, skipDimension } from './readUnit';
 
 /** A second statement of an amount: the "14 oz" of "1 (14 oz) can". */
 interface Equivalent {
@@ -71,19 +71,13 @@ function readEquivalent(
 }
 
 function readCount(tokens: readonly Token[], index: number): QuantityReading | null {
-  if (skipDimension(tokens, index) === index) {
-    const quantity = readQuantity(tokens, index);
-    // "2 - 15 oz cans" counts cans; it is too wide to be a range.
-    return quantity?.maxValue &&
-      quantity.value >= 1 &&
-      quantity.maxValue > MAX_RANGE_RATIO * quantity.value
-      ? readQuantity(tokens.slice(0, index + 1), index)
-      : quantity;
-  }
+  const readFirst = (): QuantityReading | null => readQuantity(tokens.slice(0, index + 1), index);
   // In "10 3/4-inch slices" the fraction belongs to the dimension.
-  return skipDimension(tokens, index + 1) > index + 1
-    ? readQuantity(tokens.slice(0, index + 1), index)
-    : null;
+  if (readDimension(tokens, index)) return readDimension(tokens, index + 1) && readFirst();
+  const count = readQuantity(tokens, index);
+  // "2 - 15 oz cans" counts cans; it is too wide to be a range.
+  const rangeRatio = count && count.value >= 1 ? (count.maxValue ?? 0) / count.value : 0;
+  return rangeRatio > MAX_RANGE_RATIO ? readFirst() : count;
 }
 
 /** Skips "of a" in "half of a banana", or "of". */
@@ -135,10 +129,8 @@ function readUnitPhrase(tokens: readonly Token[], index: number, measure: Measur
 /** Reads what may follow a unit into `measure`; returns the next index. */
 function readUnitSuffix(tokens: readonly Token[], index: number, measure: Measure): number {
   // Russian inverts an approximate amount: "грамм двести", "штук пять".
-  if (
-    measure.quantity === null &&
-    /^(грамм|штук|ложки|миллил)/.test(getTextAt(tokens, index - 1))
-  ) {
+  const isInvertible = /^(грамм|штук|ложки|миллил)/.test(getTextAt(tokens, index - 1));
+  if (measure.quantity === null && isInvertible) {
     const quantity = readQuantity(tokens, index);
     measure.quantity = quantity?.value ?? null;
     measure.maxQuantity = quantity?.maxValue ?? null;

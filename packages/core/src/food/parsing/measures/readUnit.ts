@@ -51,11 +51,8 @@ export function readDimension(
   if (!quantity) return null;
   const unitIndex = skipToken(tokens, quantity.endIndex, '-');
   const unitText = getTextAt(tokens, unitIndex);
-  if (
-    !WORD_PATTERNS.lengthUnit.test(unitText) &&
-    !(unitText === 'in' && isAttached(tokens, unitIndex))
-  )
-    return null;
+  const isInches = unitText === 'in' && isAttached(tokens, unitIndex);
+  if (!isInches && !WORD_PATTERNS.lengthUnit.test(unitText)) return null;
   const unitsPerInch = /^[i"]/.test(unitText)
     ? 1
     : MILLIMETERS_PER_INCH / (/^[mм]/.test(unitText) ? 1 : 10);

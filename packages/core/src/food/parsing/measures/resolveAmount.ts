@@ -109,9 +109,6 @@ function resolveItem(food: Food, count: number): ResolvedAmount {
       : findFoodUnit(food, isDefaultItem ? ['piece', key] : [...PIECE_KEYS, 'slice']);
   // "A salad" is its usual serving, not its large one.
   const isServingSize = key === 'serving' && (unit?.key === 'large' || unit?.key === 'small');
-  // Nobody logs half a chip.
-  if (unit && count < 1 && unit.grams * MAX_SUBSTITUTE_RATIO < getAmountGrams(defaultAmount))
-    return { amount: defaultAmount, isEstimated: true };
   if (unit && !isServingSize) return createUnitAmount(unit, false);
   const pieceAmount = createGramAmount(getAmountGrams(defaultAmount) / PIECES_PER_PORTION);
   if (count > MAX_PORTION_COUNT) return { amount: pieceAmount, isEstimated: true };
