@@ -47,7 +47,8 @@ function resolveRelation(
   if (!isCoordinated(phrase)) return relation === 'aside' ? 'separate' : relation;
 
   const previous = last?.relation ?? main.phrase.innerRelation;
-  const isBareAdditive = main.noun.isBrewedDrink && isAdditive(main, item) && !phrase.measure;
+  const isBareAdditive =
+    main.noun.isBrewedDrink && isAdditive(main, item) && (!phrase.measure || isCondiment(food));
   if (!previous)
     return isBareAdditive || isCoordinatedMixture(main, item, next) ? 'with' : 'separate';
   if (previous === 'without') {

@@ -28,6 +28,7 @@ function isAmountDoubtful(item: DraftItem): boolean {
   // The units of "a tall pike" and "a cava bowl" suggest another sense of the noun.
   const isOtherSense = aisle === 'drinks' ? unit === 'bowl' : kind === 'volume' && isMeat(food);
   if (isOtherSense || grams > ENTRY_RANGE_GRAMS.max) return true;
+  if (kcal > MAX_UNWEIGHED_KCAL && !isExactUnit(measure?.unit)) return true;
   if (isExactUnit(unit) && isCondiment(food))
     return relation === 'with' && computePortionRatio(item) > MAX_TOPPING_RATIO;
   const isGrain = /grains|other/.test(aisle) && isCatalogFood(food) && !!food.rawFoodId;
@@ -36,7 +37,6 @@ function isAmountDoubtful(item: DraftItem): boolean {
   // "Sandwich 450" may state calories.
   if (!unit && amount.unit.key === 'g' && amount.quantity === measure?.quantity)
     return ['other', 'bakery', 'snacks'].includes(aisle) && computePortionRatio(item) > 2;
-  if (kcal > MAX_UNWEIGHED_KCAL) return true;
   if (isDrink(food) || kind === 'household' || /handful|slice|bite/.test(unit ?? '')) return false;
   // Only a brand's package and a single serving have a standard size.
   const isBulkPackage =
