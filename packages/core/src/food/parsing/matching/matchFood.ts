@@ -102,7 +102,7 @@ function matchCuratedFood(
   return { food, head, noun, confidence: isExact ? 'high' : confidence, unexplainedWords };
 }
 
-function countUnexplainedContent(match: FoodMatch | null): number {
+function countUnexplainedContent(match: FoodMatch | NameMatch | null): number {
   return match ? match.unexplainedWords.filter(isContentWord).length : Infinity;
 }
 

@@ -63,7 +63,8 @@ function isItemizedDish(main: DraftItem, parts: DraftItem[], lexicon: Lexicon): 
   const terms = [match.head, ...parts.flatMap((part) => part.phrase.words.map(({ term }) => term))];
   const unlisted = phrase.words.filter((word) => isContentWord(word) && !terms.includes(word.term));
   const isComplete = isDrink(food) || (isRecipe && coveredCount > 1);
-  if (!isComplete && unlisted.some(({ term }) => lexicon.isHead(term))) return false;
+  const isFoodTerm = isRecipe ? lexicon.isHead : lexicon.hasTerm;
+  if (!isComplete && unlisted.some(({ term }) => isFoodTerm(term))) return false;
   if (noun.isBreadDish) {
     const bread = (isRecipe ? parts : measured).find((part) => isBreadComponent(main, part));
     // A burger's bun and cheese do not replace it, but its bun and patty do.
