@@ -1,4 +1,4 @@
-import { getAisle, isCondiment, isDrink } from '../foodTraits';
+import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
 import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
@@ -57,13 +57,20 @@ function isOneFood(
   );
   if (isCyrillic(first.head)) return !first.words[1] && (isAdjective || isSameKind(second, first));
   if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
-  if (words.some(isPluralWord)) return Boolean(measure?.unit) && !isDrink(second.food);
-  const isFilling = first.noun.isBreadDish
-    ? second.noun.isMeatSpecies
-    : first.noun.isMeatSpecies && second.noun.isBreadDish;
-  // The count of "3 beef taquitos" is not the beef's.
-  const isCounted = (measure?.quantity ?? 1) > 1 && words[0] === phrase.words[0];
-  if (measure?.unit || isFilling || (isCounted && phrase.words.some(isPluralWord))) return true;
+  const isFilling =
+    first.noun.isBreadDish || (first.food.ingredients.length > 0 && isCountable(first.food))
+      ? second.noun.isMeatSpecies
+      : first.noun.isMeatSpecies && second.noun.isBreadDish;
+  if (words.some(isPluralWord)) return isFilling || (!!measure?.unit && !isDrink(second.food));
+  // The counts of "3 beef taquitos" and "an orange popsicle" are those of the last noun.
+  const isCounted =
+    (measure?.quantity ?? 1) > 1
+      ? phrase.words.some(isPluralWord)
+      : measure &&
+        !isDrink(first.food) &&
+        !isDrink(second.food) &&
+        getAisle(first.food) === 'produce';
+  if (measure?.unit || isFilling || (isCounted && words[0] === phrase.words[0])) return true;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
   return (
