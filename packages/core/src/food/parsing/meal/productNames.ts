@@ -126,11 +126,15 @@ function findProduct(
       lexicon.getFoodIds(term).has((name.food as CatalogFood).product?.genericFoodId ?? ''),
     );
   const isAlone = neighbors.every((word) => word.wordClass === 'neutral' || isNumeral(word));
+  // "Campbell's tomato soup" is closer to any tomato soup than to the brand's chicken soup.
+  const generic = matchName(neighbors, lexicon);
+  const isGenericName =
+    !!generic?.name.words[1] && !generic.missingWords[0] && !generic.unexplainedWords[0];
   const isPlausible = ({ words: { length }, otherNouns, missingWeight }: ProductMatch): boolean =>
     (length > 0 || (missingWeight === 0 && !isSetting && (isAlone || !span.isCommonWord))) &&
     !otherNouns.some(({ term }) => {
       const { isFlavoring, isCompoundHead } = lexicon.getNoun(term);
-      return span.isChain || span.isCommonWord
+      return span.isChain || span.isCommonWord || isGenericName
         ? lexicon.hasTerm(term)
         : length === 0 && isCompoundHead && !isFlavoring;
     });

@@ -1,4 +1,5 @@
 import { isCountable, isDrink } from '../foodTraits';
+import type { FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
@@ -20,15 +21,13 @@ function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon)
   const noun = getOnlyNoun(previous);
   const { isCategoryNoun, isFoodCategory, isAssembledDish } = lexicon.getNoun(noun);
   const hasSameHead = previous.match?.head === mention.match?.head;
-  // "cheese, cheddar".
-  const isKind =
-    relation === 'comma' &&
-    isCategoryNoun &&
-    !(hasSameHead || isAssembledDish) &&
-    !(measure && previous.measure) &&
-    lexicon
-      .listNames(noun)
-      .some(({ foodId, head }) => head === noun && foodId === mention.match?.food.id);
+  const food = lexicon.catalog.getFood(mention.match?.food.id ?? '');
+  const isOwnName = ({ foodId, head }: FoodName): boolean => head === noun && foodId === food?.id;
+  // "cheese, cheddar" and "sports drink, Powerade".
+  const isSubtype = food?.product
+    ? food.product.genericFoodId === previous.match?.food.id
+    : isCategoryNoun && !hasSameHead && !isAssembledDish && lexicon.listNames(noun).some(isOwnName);
+  const isKind = relation === 'comma' && isSubtype && !(measure && previous.measure);
   if (relation === 'correction' || isKind)
     return [{ ...merged, measure: measure ?? previous.measure }];
   if (relation === 'list' && (isFoodCategory || hasSameHead)) return [merged];
