@@ -71,7 +71,7 @@ test('a lean ratio is not a fraction of the amount', () => {
 test.each([
   'a zorb latte',
   'keto pizza',
-  'cobb salad from chick fil a',
+  'greek salad from chick fil a',
   'pasta at olive garden',
   'kfc',
   'pizza no crust',

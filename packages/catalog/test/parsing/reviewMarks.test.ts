@@ -21,6 +21,7 @@ test.each([
   ['a zero after a name', 'yogurt 0 with honey', 'yogurt with honey'],
   ['an assumed noun', 'one bar', 'one granola bar'],
   ['the weight of a part', 'pasta with pesto, the pasta was 100 g', 'pasta with pesto, 100 g'],
+  ['a product without its sauce', 'cfa cobb salad no dressing', 'cfa cobb salad'],
   ['a vague amount', 'most of a large fries', 'a large fries'],
   ['a grain weight that may be dry', 'rice 60 g', 'cooked rice 60 g'],
   ['a unit that suits another sense', 'a bowl of cava', 'a glass of cava'],

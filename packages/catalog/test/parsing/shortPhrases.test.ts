@@ -77,7 +77,7 @@ testSummaries('applies a number to the right unit', [
 
 testSummaries('counts a dish once', [
   ['stir fry. 200g shrimp, 150g broccoli', 'shrimp 200 g, broccoli 150 g'],
-  ['General Mills Cheerios cereal', 'cheerios'],
+  ['General Mills Cheerios cereal', 'cheerios-original'],
   ['an orange popsicle', 'popsicle 1 piece'],
   ['a tub of Greek yogurt', 'greek-yogurt 1 package'],
   ['sloppy joe on a bun', 'sloppy-joe'],

@@ -90,8 +90,8 @@ export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon
   const energyShare = (item.food.per100g.kcal * share) / food.per100g.kcal;
   // A hamburger lacks the milk of cheese.
   const hasGroups = item.food.groups?.every((group) => food.groups?.includes(group));
-  const isPossible =
-    (piece && (isBread || isCondiment(item.food))) || (hasGroups && !isSideDish && !isMeat(food));
+  const isUsualPart = isBread ? piece : isAssembled && isCondiment(item.food) && !isDrink(food);
+  const isPossible = !!isUsualPart || (hasGroups && !isSideDish && !isMeat(food));
   const isMinorPart = Math.max(share, energyShare) < MAX_PART_SHARE.possible;
   if (!isPossible || !isMinorPart || isDrink(item.food)) return;
   if (!piece || energyShare > MAX_PART_SHARE.unmarked) main.match = { ...match, confidence: 'low' };
