@@ -24,6 +24,7 @@ function hasSameSubject(
   const parts = name.split(',', SUBJECT_PART_COUNT).map(listTerms);
   const [firstPart = [], ...details] = parts;
   const isStated = (term: string): boolean => words.some((word) => word.term === term);
+  const isStatedPart = (part: string[]): boolean => part.every(isStated);
   const isOtherFood = (term: string): boolean =>
     lexicon.isHead(term) && !isStated(term) && !isVariantModifier(term);
   const hasCategory = firstPart.every(
@@ -34,9 +35,7 @@ function hasSameSubject(
   return (
     (!brandTerms[0] || brandTerms.some((term) => isStated(term) && !lexicon.isHead(term))) &&
     // The word "game" does not name "Game meat, elk".
-    (head
-      ? hasCategory || firstPart.includes(head)
-      : parts.slice(0, 2).some((part) => part.every(isStated))) &&
+    (head ? hasCategory || firstPart.includes(head) : parts.slice(0, 2).some(isStatedPart)) &&
     words.filter(isContentWord).every(({ term }) => parts.flat().includes(term)) &&
     !(hasCategory ? details : parts).flat().some(isOtherFood)
   );

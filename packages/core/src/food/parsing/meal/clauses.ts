@@ -1,4 +1,3 @@
-import type { Lexicon } from '../matching/lexicon';
 import { readMeasure, type Measure } from '../measures/readMeasure';
 import { getUnitKind } from '../measureUnits';
 import { isCyrillic, WORD_PATTERNS } from '../text/terms';
@@ -22,19 +21,18 @@ function isMeasurePosition(measure: Measure, ownWords: Word[], segment: Measured
   return text.length > 2 && (isFirst || isAlwaysUnit || ownWords.at(-1)?.text === 'of');
 }
 
-/** True when `word` ends an aside or an omission: "at work", "for lunch", "instead of rice I had". */
-function isClauseEnd(word: Word, relation: Relation, lexicon: Lexicon): boolean {
-  const { kind, text, term, wordClass } = word;
+/** True when `word` ends an aside or an omission: "for lunch", "instead of rice I had". */
+function isClauseEnd(word: Word, relation: Relation): boolean {
+  const { kind, text, wordClass } = word;
   const isSubject = WORD_PATTERNS.subjectOrMeal.test(text);
   if (kind === 'name') return relation === 'aside' && wordClass === 'filler' && !isSubject;
   if (relation === 'without') return isSubject || /^(just|only|so|только)$/.test(text);
   if (relation !== 'aside' && relation !== 'medium') return false;
-  const isPlace = wordClass === 'filler' && lexicon.isInList(term, 'adverbialNoun');
-  return isSubject || isPlace || text === ':' || WORD_PATTERNS.eatingVerb.test(text);
+  return isSubject || text === ':' || WORD_PATTERNS.eatingVerb.test(text);
 }
 
 /** Splits a sentence at its connectors and reads the measures in each part. */
-export function splitClauses(words: readonly Word[], lexicon: Lexicon): Clause[] {
+export function splitClauses(words: readonly Word[]): Clause[] {
   const clauses: Clause[] = [];
   let segment: MeasuredWords = { measure: null, words: [] };
   let clause: Clause = { relation: 'separate', segments: [segment] };
@@ -62,7 +60,7 @@ export function splitClauses(words: readonly Word[], lexicon: Lexicon): Clause[]
       index = reading.endIndex;
     } else {
       const word = words[index] as Word;
-      if (isClauseEnd(word, clause.relation, lexicon)) startClause('separate');
+      if (isClauseEnd(word, clause.relation)) startClause('separate');
       else if (word.kind !== 'symbol') segment.words.push(word);
       index += 1;
     }

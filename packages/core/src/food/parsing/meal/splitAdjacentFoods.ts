@@ -63,13 +63,8 @@ function isOneFood(
       : first.noun.isMeatSpecies && second.noun.isBreadDish;
   if (words.some(isPluralWord)) return isFilling || (!!measure?.unit && !isDrink(second.food));
   // The counts of "3 beef taquitos" and "an orange popsicle" are those of the last noun.
-  const isCounted =
-    (measure?.quantity ?? 1) > 1
-      ? phrase.words.some(isPluralWord)
-      : measure &&
-        !isDrink(first.food) &&
-        !isDrink(second.food) &&
-        getAisle(first.food) === 'produce';
+  const isFlavor = !!measure && getAisle(first.food) === 'produce' && !isDrink(second.food);
+  const isCounted = (measure?.quantity ?? 1) > 1 ? phrase.words.some(isPluralWord) : isFlavor;
   if (measure?.unit || isFilling || (isCounted && words[0] === phrase.words[0])) return true;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;

@@ -49,7 +49,7 @@ function extendPreviousPhrase(
 export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   let pendingRelation: Relation | null = null;
-  for (const clause of splitClauses(sentenceWords, lexicon)) {
+  for (const clause of splitClauses(sentenceWords)) {
     const relation = combineRelations(pendingRelation, clause.relation);
     const isPerUnit = clause.segments.some(isDistributive);
     const clausePhrases: Phrase[] = assignMeasures({ ...clause, relation }, lexicon).filter(
