@@ -68,6 +68,9 @@ testSummaries('reads a name whose head noun comes first', [
 
 testSummaries('applies a number to the right unit', [
   ['shrimp 12', 'shrimp 12 piece'],
+  ['330 ml beer x 3', 'beer 990 ml'],
+  ['750ml wine, half', 'wine 375 ml'],
+  ['cheese on crackers x6', 'cheese, crackers 6 piece'],
   ['масло 10', 'butter 10 g'],
   ['арбуз кг', 'watermelon 1000 g'],
   ['a couple of fries', 'french-fries 3 piece'],
@@ -82,4 +85,9 @@ testSummaries('counts a dish once', [
   ['a tub of Greek yogurt', 'greek-yogurt 1 package'],
   ['sloppy joe on a bun', 'sloppy-joe'],
   ['чипсы с сыром и пиво', 'potato-chips, beer'],
+]);
+
+testSummaries('keeps adjacent foods apart', [
+  ['jam on toast', 'jam, toast'],
+  ['toast peanut butter banana', 'toast, peanut-butter, banana'],
 ]);

@@ -48,13 +48,13 @@ export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): T
     if (index < endIndex) return [];
     const secondIndex = skipToken(tokens, index + 1, '-');
     const second = tokens[secondIndex];
-    if (second?.kind !== 'word' || !/^[a-z]{3}/.test(first.text) || isIgnoredInName(first.text))
-      return first;
+    if (second?.kind !== 'word' || !/^[a-z]{3}/.test(first.text)) return first;
     const text = first.text + second.text;
     const term = stemWord(text);
     const isCompound =
       lexicon.hasTerm(term) &&
       !findMeasureUnit(first.term) &&
+      ![first.text, second.text].some(isIgnoredInName) &&
       !hasNameWithTerms(first.term, second.term, lexicon);
     if (isCompound) endIndex = secondIndex + 1;
     return isCompound ? { ...first, text, term, end: second.end } : first;

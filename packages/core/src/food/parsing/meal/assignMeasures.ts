@@ -25,12 +25,16 @@ function inferEquivalentUnit({ quantity, unit, hasDecimalMark }: Measure): Measu
 
 /** Applies a measure that follows its food: "rice 200 g", "2 slices of bread, 30 g each". */
 export function attachTrailingMeasure(phrase: Phrase, measure: Measure, isPerUnit: boolean): void {
+  const [previous, quantity, end] = [phrase.measure, measure.quantity ?? 1, measure.end];
+  // "330 ml of beer x 3", "a bottle of wine, half".
+  const isFactor = !!previous?.unit && !measure.unit && (measure.isMultiplier || quantity < 1);
   const unit = hasExplicitMeasure(phrase) && inferEquivalentUnit(measure);
-  const equivalent = unit && { quantity: measure.quantity ?? 1, unit, isPerUnit };
+  const equivalent = unit && { quantity, unit, isPerUnit };
   // The zero of "Fage 0" is a variety, not an amount.
-  if (measure.quantity === 0 && !measure.unit) phrase.isGuess = true;
-  else if (phrase.measure && equivalent)
-    Object.assign(phrase.measure, { equivalent, end: measure.end });
+  if (quantity === 0 && !measure.unit) phrase.isGuess = true;
+  else if (previous && equivalent) Object.assign(previous, { equivalent, end });
+  else if (previous && isFactor)
+    Object.assign(previous, { quantity: (previous.quantity ?? 1) * quantity, end });
   else phrase.measure = measure;
 }
 

@@ -4,7 +4,7 @@ import { getUnitKind } from '../measureUnits';
 import { isCyrillic } from '../text/terms';
 import type { Relation } from '../vocabulary/connectors';
 import { isInflected } from './assignMeasures';
-import { isAdditive, isInsideDish } from './componentRoles';
+import { isAdditive, isInsideDish, isSideFood } from './componentRoles';
 import { computePortionRatio, createDraftItem, type Dish, type DraftItem } from './dish';
 import { hasIngredient } from './dishIngredients';
 import { isCoordinatedMixture } from './mixtures';
@@ -77,8 +77,10 @@ function isMeasureOfMain(measuredMain: DraftItem, item: DraftItem): boolean {
   const { food, phrase, relation } = item;
   const isTotal = hasTotalWeight(phrase) && !isDrink(food);
   if (relation === 'without' || (isTotal && !isCondiment(food))) return true;
-  if (!hasExactMeasure(phrase))
-    return !isCondiment(food) || getUnitKind(phrase.measure?.unit) === 'count';
+  // "Cheese on crackers x6" counts the crackers.
+  const isCount = getUnitKind(phrase.measure?.unit) === 'count';
+  if (isCount && relation === 'medium' && isSideFood(food)) return measuredMain.noun.isBreadDish;
+  if (!hasExactMeasure(phrase)) return isCount || !isCondiment(food);
   const mainRatio = computePortionRatio(measuredMain);
   // "rice with chicken and peas 300 g" does not weigh only the last of three foods.
   const isPart = isTotal || phrase.relation === 'and' || isInsideDish(measuredMain, item);

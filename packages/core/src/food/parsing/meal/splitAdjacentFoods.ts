@@ -65,14 +65,13 @@ function isOneFood(
   // The counts of "3 beef taquitos" and "an orange popsicle" are those of the last noun.
   const isFlavor = !!measure && getAisle(first.food) === 'produce' && !isDrink(second.food);
   const isCounted = (measure?.quantity ?? 1) > 1 ? phrase.words.some(isPluralWord) : isFlavor;
-  if (measure?.unit || isFilling || (isCounted && words[0] === phrase.words[0])) return true;
+  const isLeading = words[0] === phrase.words[0];
+  if (measure?.unit || isFilling || (isCounted && isLeading)) return true;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
-  return (
-    !isDrink(first.food) &&
-    first.food.ingredients.length === 0 &&
-    (first.noun.isFlavoring || isHead)
-  );
+  const isPlainFood = !isDrink(first.food) && first.food.ingredients.length === 0;
+  // Inside a list, as in "toast peanut butter banana", a flavoring is a food of its own.
+  return isPlainFood && (isHead || (first.noun.isFlavoring && isLeading));
 }
 
 /** True when the spans may be one food that the catalog lacks: "falafel pita", "Snickers almond". */
