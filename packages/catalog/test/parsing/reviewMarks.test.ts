@@ -22,6 +22,8 @@ test.each([
   ['an assumed noun', 'one bar', 'one granola bar'],
   ['the weight of a part', 'pasta with pesto, the pasta was 100 g', 'pasta with pesto, 100 g'],
   ['a product without its sauce', 'cfa cobb salad no dressing', 'cfa cobb salad'],
+  ['a name in index order', 'pie pumpkin', 'pumpkin pie'],
+  ['a part of a dish without a recipe', 'fish sandwich, the fish was 90 g', 'fish sandwich'],
   ['a vague amount', 'most of a large fries', 'a large fries'],
   ['a grain weight that may be dry', 'rice 60 g', 'cooked rice 60 g'],
   ['a unit that suits another sense', 'a bowl of cava', 'a glass of cava'],

@@ -65,7 +65,7 @@ function isItemizedDish(main: DraftItem, parts: DraftItem[], lexicon: Lexicon): 
   const isComplete = isDrink(food) || (isRecipe && coveredCount > 1);
   const isFoodTerm = isRecipe ? lexicon.isHead : lexicon.hasTerm;
   if (!isComplete && unlisted.some(({ term }) => isFoodTerm(term))) return false;
-  if (noun.isBreadDish) {
+  if (noun.isBreadDish && isCountable(food)) {
     const bread = (isRecipe ? parts : measured).find((part) => isBreadComponent(main, part));
     // A burger's bun and cheese do not replace it, but its bun and patty do.
     return !!bread && measured.some((part) => (noun.filling ? isMeat(part.food) : part !== bread));

@@ -69,7 +69,8 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
   const mentions = markDroppedWords(foodPhrases, words, lexicon).map((phrase) => {
     const foodWords = resolveHomonym(phrase.words, phrase.measure, lexicon);
     const headWord = phrase.headWord ?? findLeadingHead(foodWords, lexicon);
-    return { ...phrase, match: matchFood(foodWords, lexicon, headWord) };
+    const isGuess = !!phrase.isGuess || headWord !== phrase.headWord;
+    return { ...phrase, isGuess, match: matchFood(foodWords, lexicon, headWord) };
   });
   return applyMenus(resolveRestatements(mentions, words, lexicon), words, lexicon);
 }

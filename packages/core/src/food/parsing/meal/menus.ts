@@ -5,7 +5,7 @@ import type { Word } from '../vocabulary/wordClasses';
 import { getPhraseRange, hasExactMeasure, type Mention } from './phrase';
 
 function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
-  const { match, words, relation } = mention;
+  const { match, relation } = mention;
   if (!match || relation === 'without' || !isCatalogFood(match.food)) return mention;
   const { id, product, aisle } = match.food;
   const menuIds = [...lexicon.getFoodIds(chain.chainTerm ?? '')];
@@ -14,7 +14,7 @@ function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
   const food = foods.find((other) => other?.product?.regions.includes(lexicon.region)) ?? foods[0];
   if (food) return { ...mention, match: { ...match, food } };
   const isBasic = relation === 'with' || isCondiment(match.food) || /produce|dairy/.test(aisle);
-  const isOwnRecipe = product ? aisle === 'other' : words.includes(chain) || !isBasic;
+  const isOwnRecipe = product ? aisle === 'other' : relation === 'separate' || !isBasic;
   const isKnown = menuIds.includes(id) || isDrink(match.food) || hasExactMeasure(mention);
   return isOwnRecipe && !isKnown ? { ...mention, isGuess: true } : mention;
 }

@@ -58,7 +58,7 @@ function applyRepetition(earlier: Mention, { measure, words, match }: Mention): 
   const newWords = words.filter(({ term }) => !earlier.words.some((word) => word.term === term));
   if (getOnlyNoun(earlier) && newWords.some(isContentWord)) earlier.match = match;
   // In "pasta with pesto, the pasta was 100 g" the amount is that of one ingredient.
-  earlier.isGuess ||= !!earlier.innerRelation && !!measure;
+  earlier.isGuess ||= !!earlier.headWord && !!measure;
   earlier.words = [...earlier.words, ...newWords.map((word) => ({ ...word, ...range }))];
   if (measure) earlier.measure = { ...measure, ...range };
 }
@@ -121,6 +121,8 @@ export function resolveRestatements(
     if (previous && !hasExplicitMeasure(mention) && (isSummary || lexicon.hasCue(lead, 'alias')))
       continue;
 
+    // In "chicken sandwich, the chicken was 4 oz" the dish has no recipe to resize.
+    const isNamePart = previous?.words.some(({ term }) => term === part?.head);
     const apposition = previous && mergeAppositions(previous, mention, lexicon);
     if (apposition) results.splice(-1, 1, ...apposition);
     else if (same && isDefinite && lead.includes(' skipped ')) same.isSkipped = true;
@@ -129,7 +131,7 @@ export function resolveRestatements(
       applyRepetition(same, mention);
     else if (dishIndex >= 0 && hasExplicitMeasure(mention) && !isExclusive)
       results.splice(dishIndex + 1, 0, { ...mention, relation: 'with', isIngredientAmount: true });
-    else results.push(mention);
+    else results.push(isNamePart ? { ...mention, isGuess: true } : mention);
   }
   return results.map((mention, index) =>
     resolveFilling(mention, results.slice(Math.max(0, index - 2), index + 3), lexicon),
