@@ -91,3 +91,13 @@ testSummaries('keeps adjacent foods apart', [
   ['jam on toast', 'jam, toast'],
   ['toast peanut butter banana', 'toast, peanut-butter, banana'],
 ]);
+
+test.each([
+  ['butter pecan ice cream', 'treeNuts'],
+  ['banana nut bread', 'treeNuts'],
+  ['egg bagel', 'egg'],
+  ['asiago bagel', 'milk'],
+  ['malted milkshake', 'gluten'],
+])('"%s" matches a food in the group %s', (text, group) => {
+  expect(parseText(text).items).toMatchObject([{ food: { groups: expect.arrayContaining([group]) } }]);
+});
