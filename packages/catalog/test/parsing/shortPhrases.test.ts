@@ -99,5 +99,7 @@ test.each([
   ['asiago bagel', 'milk'],
   ['malted milkshake', 'gluten'],
 ])('"%s" matches a food in the group %s', (text, group) => {
-  expect(parseText(text).items).toMatchObject([{ food: { groups: expect.arrayContaining([group]) } }]);
+  expect(parseText(text).items).toMatchObject([
+    { food: { groups: expect.arrayContaining([group]) } },
+  ]);
 });
