@@ -52,7 +52,7 @@ test.each([
   [['2 onions', '4 луковицы'], 'Onion: 6 piece'],
   [['200 g flour', '1 cup of flour'], 'Flour: 325 g'],
   [['200 g xyzzy', '1 cup xyzzy'], 'Xyzzy: 200 g + 1 cup'],
-  [['2 slices rye bread', '1 cup rye bread'], 'Rye bread: 2 slice + 1 cup'],
+  [['2 slices banana bread', '1 cup banana bread'], 'Banana bread: 2 slice + 1 cup'],
   [['1 l milk', '500 мл молока'], expect.stringMatching(/^Milk.*: 1500 ml$/)],
   [['1 kg xyzzy', '200 g Xyzzy'], 'Xyzzy: 1200 g'],
 ])('%j merge into one row, from recipes and when typed', (lines, expectedRow) => {
