@@ -3,6 +3,8 @@ export const CONNECTION_PRAGMAS =
   'PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
 
 /** SQLite's own file locks suffice on a phone. */
-export function acquireStorageLock(): Promise<void> {
-  return Promise.resolve();
+export function openDatabaseExclusively<Database>(
+  openDatabase: () => Promise<Database>,
+): Promise<Database> {
+  return openDatabase();
 }

@@ -10,11 +10,12 @@ export const CONNECTION_PRAGMAS = `
 
 /** Long enough for the previous page of a reload to release its lock. */
 const LOCK_TIMEOUT_MS = 1500;
+const RELOAD_FLAG_KEY = 'tarelka.hasReloadedForDatabase';
 
 let isLockHeld = false;
 
 /** Takes a lock for the lifetime of the tab, because a second tab cannot open the SQLite files. */
-export function acquireStorageLock(): Promise<void> {
+function acquireStorageLock(): Promise<void> {
   if (isLockHeld) return Promise.resolve();
   return new Promise((resolve, reject) => {
     navigator.locks
@@ -27,4 +28,24 @@ export function acquireStorageLock(): Promise<void> {
         reject(new CodedError('open_in_other_tab', 'another tab holds the database lock')),
       );
   });
+}
+
+/**
+ * The previous page's worker can hold the files for a moment after its lock is released. expo-sqlite
+ * cannot open them after one failure, so the page then reloads, once.
+ */
+export async function openDatabaseExclusively<Database>(
+  openDatabase: () => Promise<Database>,
+): Promise<Database> {
+  await acquireStorageLock();
+  try {
+    const database = await openDatabase();
+    sessionStorage.removeItem(RELOAD_FLAG_KEY);
+    return database;
+  } catch (error) {
+    const isFileLocked = /access handle/i.test(String(error));
+    if (!isFileLocked || sessionStorage.getItem(RELOAD_FLAG_KEY)) throw error;
+    sessionStorage.setItem(RELOAD_FLAG_KEY, 'true');
+    return new Promise(() => setTimeout(() => location.reload(), LOCK_TIMEOUT_MS));
+  }
 }

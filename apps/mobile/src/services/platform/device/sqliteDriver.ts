@@ -1,11 +1,12 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { DatabaseDriver, SqlValue } from '../../../db/LocalDatabase';
-import { acquireStorageLock, CONNECTION_PRAGMAS } from './databaseSetup';
+import { CONNECTION_PRAGMAS, openDatabaseExclusively } from './databaseSetup';
 
 export const sqliteDriver: DatabaseDriver = {
   async openConnection(name) {
-    await acquireStorageLock();
-    const database = await openDatabaseAsync(name, { useNewConnection: true });
+    const database = await openDatabaseExclusively(() =>
+      openDatabaseAsync(name, { useNewConnection: true }),
+    );
     await database.execAsync(CONNECTION_PRAGMAS);
     // SQL text never contains values, so the number of statements is bounded by the source code.
     const statements = new Map<string, SQLiteStatement>();
