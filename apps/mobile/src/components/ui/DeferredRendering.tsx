@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** For content below the fold: mounts `children` in a second render, so that the screen opens sooner. */
+/** Mounts images or content below the fold in a second render, so that the screen opens sooner. */
 export function AfterFirstRender({
   children,
   fallback,

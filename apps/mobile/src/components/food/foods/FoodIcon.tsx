@@ -4,16 +4,19 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FOOD_ICON_IMAGES } from '../../../constants/foodIconImages';
+import { AfterFirstRender } from '../../ui/DeferredRendering';
 
 /** Decorative; the row that contains it states the name. */
 export const FoodIcon = memo(function FoodIcon({ name }: { name: LocalizedText }): ReactElement {
   return (
-    <View aria-hidden>
-      <Image
-        source={FOOD_ICON_IMAGES[selectFoodIcon(name)]}
-        accessibilityLabel=""
-        style={styles.image}
-      />
+    <View aria-hidden style={styles.image}>
+      <AfterFirstRender>
+        <Image
+          source={FOOD_ICON_IMAGES[selectFoodIcon(name)]}
+          accessibilityLabel=""
+          style={styles.image}
+        />
+      </AfterFirstRender>
     </View>
   );
 });
