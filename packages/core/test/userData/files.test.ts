@@ -166,6 +166,11 @@ test.each(
   await expect(readSample(content)).rejects.toMatchObject({ code });
 });
 
+test('a table with exactly the maximum number of rows is read', async () => {
+  const content = `Date,Weight (kg)\n2025-01-31,70${'\n'.repeat(IMPORT_LIMITS.rowCount)}`;
+  await expect(readSample(content)).resolves.toMatchObject({ weights: [{ date: '2025-01-31' }] });
+});
+
 test('a mutated file gives valid records or a coded error', async () => {
   const texts = [...Object.values(SAMPLE_TABLES), MEALIE_RECIPE, VERSION_1_EXPORT];
   const samples = [...texts, tableArchive, createPaprikaArchive([{}])].map((content) =>

@@ -53,7 +53,8 @@ async function readRows(
         `row ${rowNumber + 1} does not end`,
         layout.source,
       );
-    enforceImportLimit('rowCount', rowNumber - headerLineCount - 1);
+    // The file's final line break and the appended one each add an empty row.
+    enforceImportLimit('rowCount', rowNumber - headerLineCount - 2);
   });
   return { ...layout, rows };
 }
