@@ -87,6 +87,15 @@ testSummaries('counts a dish once', [
   ['чипсы с сыром и пиво', 'potato-chips, beer'],
 ]);
 
+test.each([
+  ['omelette, 50g spinach, 3 eggs', true],
+  ['stir fry, 200g shrimp, 150g broccoli', true],
+  ['салат, 100 г тунца, 150 г огурцов', true],
+  ['apple, 50g spinach, 3 eggs', false],
+])('"%s" is marked as a possible double count: %s', (text, needsReview) => {
+  expect(computeMealTotals(parseText(text))).toMatchObject({ needsReview });
+});
+
 testSummaries('keeps adjacent foods apart', [
   ['jam on toast', 'jam, toast'],
   ['toast peanut butter banana', 'toast, peanut-butter, banana'],

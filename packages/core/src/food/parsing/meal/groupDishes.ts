@@ -20,6 +20,12 @@ import {
 /** A weight after a filling is the whole dish's from this share of the dish's usual portion. */
 const MIN_WHOLE_DISH_SHARE = 0.6;
 
+/** True when a dish without an amount is followed by at least two foods with one. */
+function precedesMeasuredFoods(main: DraftItem, item: DraftItem, next?: Mention): boolean {
+  if (hasExplicitMeasure(main.phrase) || !next || !isCoordinated(next)) return false;
+  return hasExplicitMeasure(item.phrase) && hasExplicitMeasure(next);
+}
+
 /** True for the eggs of "an omelet from three eggs" and "omelet. 2 eggs, 50 ml of milk". */
 function isListStart(main: DraftItem, item: DraftItem, lexicon: Lexicon, next?: Mention): boolean {
   const { phrase, match } = item;
@@ -28,7 +34,7 @@ function isListStart(main: DraftItem, item: DraftItem, lexicon: Lexicon, next?: 
   if (hasIngredient(main.food, match, lexicon))
     return hasMore || (main.noun.isCompositeDish && !hasTrailingMeasure(phrase));
   // The parts of "stir fry. 200 g shrimp, 150 g broccoli" differ from the catalog's recipe.
-  const isList = !!next && isCoordinated(next) && hasExplicitMeasure(next);
+  const isList = precedesMeasuredFoods(main, item, next);
   const isOwnSentence = phrase.relation === 'separate' && main.noun.isAssembledDish;
   return isList && isOwnSentence && (hasMore || hasExactMeasure(phrase));
 }
@@ -44,6 +50,9 @@ function resolveRelation(
   const last = components.at(-1);
   const isDetached = !last && ['comma', 'separate', 'aside'].includes(relation);
   if (isDetached && isListStart(main, item, lexicon, next)) return 'list';
+  // In "omelet, 50 g spinach, 3 eggs" the foods may be its parts or its sides.
+  const isMixedDish = main.noun.isAssembledDish || main.noun.isCompositeDish;
+  if (isDetached && isMixedDish && precedesMeasuredFoods(main, item, next)) main.isGuess = true;
   if (!isCoordinated(phrase)) return relation === 'aside' ? 'separate' : relation;
 
   const previous = last?.relation ?? main.phrase.innerRelation;
