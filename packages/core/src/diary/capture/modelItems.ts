@@ -1,8 +1,11 @@
 import type { Catalog } from '../../food/catalog/catalogTypes';
 import { createGramAmount } from '../../food/foods/amount';
 import type { Food } from '../../food/foods/food';
+import { computeMacroEnergy } from '../../food/labels/energyCheck';
+import { MACRO_KEYS } from '../../food/nutrition/nutrients';
 import { parseMeal } from '../../food/parsing/parseMeal';
 import type { FoodChoice } from '../../food/parsing/parserTypes';
+import { buildRecord } from '../../platform/common/collections';
 import { LANGUAGES, type LocalizedText } from '../../platform/common/language';
 import type { ModelItem } from './modelTasks';
 
@@ -59,10 +62,8 @@ function listCandidates(catalog: Catalog, name: LocalizedText): Record<Candidate
 
 /** Returns the energy, per 100 g, of the macros by which `food` differs from `expected`. */
 function computeMacroDistance({ per100g }: Food, expected: ModelNutrients): number {
-  return (
-    4 * Math.abs((per100g.protein ?? 0) - expected.protein) +
-    4 * Math.abs((per100g.carbs ?? 0) - expected.carbs) +
-    9 * Math.abs((per100g.fat ?? 0) - expected.fat)
+  return computeMacroEnergy(
+    buildRecord(MACRO_KEYS, (key) => Math.abs((per100g[key] ?? 0) - expected[key])),
   );
 }
 

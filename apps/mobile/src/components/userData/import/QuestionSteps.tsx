@@ -1,5 +1,6 @@
 import { WEIGHT_UNITS } from '@tarelka/core/account/profile/bodyUnits';
 import { UNIT_SYSTEMS, type UnitSystem } from '@tarelka/core/account/profile/profile';
+import { getYear } from '@tarelka/core/platform/common/dates';
 import {
   convertToKilograms,
   type WeightSystem,
@@ -65,7 +66,7 @@ export function YearStep({
   onAnswer: (year: number) => void;
 }): ReactElement {
   const { t } = useTranslation('userData');
-  const currentYear = parseInt(getToday(), 10);
+  const currentYear = getYear(getToday());
   const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => `${currentYear - index}`);
   return (
     <QuestionStep

@@ -81,13 +81,17 @@ export function selectCandidate(term: Term, valueSet: ValueSet, maxAmount?: numb
   );
 }
 
+function removeThousandsSeparator(digits: string): string {
+  return digits.replace(/^([1-9])\.(\d{3})$/, '$1$2');
+}
+
 export function listEnergyCandidates({
   values,
 }: ValueSet): (Candidate & { isConfirmed?: boolean })[] {
   const sources = values.filter(({ term }) => term === 'energy').slice(0, MAX_CANDIDATE_COUNT);
   const readings = sources.flatMap((source) => {
     const { digits, unit } = source.number;
-    const value = Number(digits.replace(/^([1-9])\.(\d{3})$/, '$1$2'));
+    const value = Number(removeThousandsSeparator(digits));
     const likelyUnit = unit ?? (source.name?.unit === 'kj' && sources.length === 1 ? 'kj' : 'kcal');
     const statedUnit =
       unit ?? (sources.length === 1 && source.name?.unit === 'kcal' ? 'kcal' : null);
@@ -130,9 +134,7 @@ export function readMineral(key: (typeof MINERAL_KEYS)[number], valueSet: ValueS
   const unit = source?.number.unit ?? source?.name?.unit;
   if (source && (unit === 'g' || unit === 'mg')) {
     const digits =
-      unit === 'mg'
-        ? source.number.digits.replace(/^([1-9])\.(\d{3})$/, '$1$2')
-        : source.number.digits;
+      unit === 'mg' ? removeThousandsSeparator(source.number.digits) : source.number.digits;
     const grams = Number(digits) * GRAMS_PER_NUTRIENT_UNIT[unit];
     if (grams < MAX_GRAMS)
       return {

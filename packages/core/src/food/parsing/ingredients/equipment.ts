@@ -1,6 +1,7 @@
 import { createTermPredicate } from '../text/terms';
+import { joinWords } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
-import { hasWord, joinWords } from './lineWords';
+import { hasWord } from './lineWords';
 
 const isEquipmentTerm = createTermPredicate(`
   skewer toothpick parchment paper foil tinfoil twine cheesecloth muslin clingfilm film plastic

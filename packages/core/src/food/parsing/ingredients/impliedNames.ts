@@ -3,8 +3,9 @@ import type { Lexicon } from '../matching/lexicon';
 import { scanWords } from '../matching/scanWords';
 import type { Measure } from '../measures/readMeasure';
 import { isCyrillic } from '../text/terms';
+import { joinWords } from '../text/tokens';
 import type { Word } from '../vocabulary/wordClasses';
-import { CAN_WORD, hasWord, joinWords } from './lineWords';
+import { CAN_WORD, hasWord } from './lineWords';
 
 interface ImpliedName {
   name: RegExp;

@@ -3,9 +3,10 @@ import { getAisle, isCatalogFood, isDrink, isMeat } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
 import type { Lexicon } from '../matching/lexicon';
 import type { FoodMatch } from '../matching/matchFood';
+import { joinWords } from '../text/tokens';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import type { Word } from '../vocabulary/wordClasses';
-import { CAN_WORD, hasWord, joinWords } from './lineWords';
+import { CAN_WORD, hasWord } from './lineWords';
 
 /** Matches source text, and also tokens, which join and stem "dairy free" and "non dairy". */
 export const PLANT_QUALIFIER =

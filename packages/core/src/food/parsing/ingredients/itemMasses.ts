@@ -2,8 +2,8 @@ import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
 import { findFoodUnit, getAisle, isDrink } from '../foodTraits';
 import type { MeasureUnit } from '../measureUnits';
+import { joinWords } from '../text/tokens';
 import type { Word } from '../vocabulary/wordClasses';
-import { joinWords } from './lineWords';
 
 /**
  * Typical grams of one item as a recipe counts it, for the varieties and whole cuts that share a

@@ -2,10 +2,6 @@ import type { Word } from '../vocabulary/wordClasses';
 
 export const CAN_WORD = /^(cans?|tins?|canned|tinned|банк[аи]|банок)$/;
 
-export function joinWords(words: readonly Word[]): string {
-  return words.map(({ text }) => text).join(' ');
-}
-
 export function hasWord(words: readonly Word[], pattern: RegExp): boolean {
   return words.some(({ text }) => pattern.test(text));
 }

@@ -4,9 +4,10 @@ import type { Lexicon } from '../matching/lexicon';
 import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { WORD_PATTERNS } from '../text/terms';
+import { joinWords } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
-import { hasWord, joinWords } from './lineWords';
+import { hasWord } from './lineWords';
 
 const ALTERNATIVE_SEPARATOR = /^(or|and|&|\+|\/|in|или|и|либо|в|с|со|из)$/;
 const QUALIFYING_NOTE =

@@ -10,9 +10,10 @@ import {
   type UnitDefinition,
 } from '../measureUnits';
 import { isCyrillic } from '../text/terms';
+import { joinWords } from '../text/tokens';
 import { findStatedSize, isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
-import { hasWord, joinWords } from './lineWords';
+import { hasWord } from './lineWords';
 
 export type MeasuredLine = Omit<LineStructure, 'addend'>;
 

@@ -3,7 +3,7 @@ import type { FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
-import { joinWords } from '../statements/statements';
+import { formatCueText } from '../statements/statements';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { hasIngredient } from './dishIngredients';
 import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
@@ -96,7 +96,7 @@ export function resolveRestatements(
     const { match, relation } = mention;
     const { start, end } = getPhraseRange(mention);
     const leadWords = words.filter((word) => word.start >= previousEnd && word.start < end);
-    const lead = joinWords(leadWords);
+    const lead = formatCueText(leadWords);
     const previous = results.at(-1);
     previousEnd = end;
     if (lexicon.hasCue(lead, 'newOccasion')) occasionIndex = results.length;

@@ -4,9 +4,8 @@ import { scanWords } from '../matching/scanWords';
 import { hasNameWithTerms } from '../matching/spelling';
 import { isNumeral } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize, isExactUnit } from '../measureUnits';
-import { joinWords } from '../statements/statements';
 import { WORD_PATTERNS } from '../text/terms';
-import { isAttached } from '../text/tokens';
+import { isAttached, joinWords } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
 import { isContentWord, isFoodWord, type Word } from '../vocabulary/wordClasses';
 

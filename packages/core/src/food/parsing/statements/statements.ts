@@ -1,5 +1,5 @@
 import { WORD_PATTERNS } from '../text/terms';
-import type { TextRange } from '../text/tokens';
+import { joinWords, type TextRange } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 
 /** The words between two punctuation marks or conjunctions. */
@@ -20,8 +20,8 @@ function isBoundary({ kind, text }: Word): boolean {
 }
 
 /** Returns the normalized words with a space before and after each, as cues read them. */
-export function joinWords(words: readonly Word[]): string {
-  return ` ${words.map(({ text }) => text).join(' ')} `;
+export function formatCueText(words: readonly Word[]): string {
+  return ` ${joinWords(words)} `;
 }
 
 export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
@@ -36,7 +36,7 @@ export function splitStatements(sentenceWords: readonly Word[]): Statement[] {
     const end = Math.max(...words.map((word) => word.end));
     return {
       words,
-      text: joinWords(words),
+      text: formatCueText(words),
       sentenceIndex,
       previousEnd: index === 0 ? 0 : (words[0]?.start ?? 0),
       hasFood: words.some(isContentWord),

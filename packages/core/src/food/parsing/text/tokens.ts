@@ -95,6 +95,10 @@ export function scanTokens(text: string): Token[] {
   return tokens;
 }
 
+export function joinWords(words: readonly Token[]): string {
+  return words.map(({ text }) => text).join(' ');
+}
+
 export function joinRanges(ranges: readonly TextRange[]): TextRange {
   const start = Math.min(...ranges.map((range) => range.start));
   return { start, end: Math.max(...ranges.map(({ end }) => end)) };
