@@ -74,15 +74,15 @@ const CLUSTER_OFFSETS = [
   [0, 1.1],
 ] as const;
 
-/** Deals `points` evenly to `slotCount` slots, each point to the slot whose points are farthest from it. */
+/** Assigns `points` evenly to `slotCount` slots, each point to the slot whose points are farthest from it. */
 function interleavePoints(points: readonly Point[], slotCount: number): Point[][] {
   const slots = Array.from({ length: slotCount }, (): Point[] => []);
   points.forEach((point, index) => {
-    const computeCrowding = (slot: readonly Point[]): number =>
+    const computeDensity = (slot: readonly Point[]): number =>
       sumBy(slot, ([x, y]) => Math.hypot(x - point[0], y - point[1]) ** -3);
     const openSlots = slots.filter(({ length }) => length <= index / slotCount + 0.5);
     openSlots
-      .sort((first, second) => computeCrowding(first) - computeCrowding(second))[0]
+      .sort((first, second) => computeDensity(first) - computeDensity(second))[0]
       ?.push(point);
   });
   return slots;

@@ -51,8 +51,8 @@ export const LONG_LIFE_FOOD_IDS = [
 /** Purchases that nobody used up or removed leave the pantry by themselves. */
 const RETENTION_DAYS = { afterUseBy: 14, afterPurchase: 90 };
 const MIN_STOCK_GRAMS = 1;
-/** A cook adds a rest below this share of the recipe's amount to the pot. */
-const MIN_REST_SHARE = 0.1;
+/** A cook adds a remainder below this share of the recipe's amount to the pot. */
+const MIN_REMAINDER_SHARE = 0.1;
 
 function estimateUseByDate(product: Product, food: CatalogFood, date: LocalDate): LocalDate | null {
   const dayCount = SHELF_LIFE_DAYS[getProductAisle(product, food)];
@@ -138,7 +138,7 @@ export function computeRemainingGrams({ grams, usedGrams }: PantryRecord): numbe
 export function subtractGrams(
   items: readonly PantryItem[],
   grams: number,
-  minRestGrams = 0,
+  minRemainderGrams = 0,
 ): PantryItem[] {
   let missingGrams = grams;
   return items.flatMap((item) => {
@@ -147,7 +147,7 @@ export function subtractGrams(
     missingGrams -= item.grams;
     return {
       ...item,
-      grams: remainingGrams < Math.max(MIN_STOCK_GRAMS, minRestGrams) ? 0 : remainingGrams,
+      grams: remainingGrams < Math.max(MIN_STOCK_GRAMS, minRemainderGrams) ? 0 : remainingGrams,
     };
   });
 }
@@ -172,7 +172,7 @@ export function consumeStock(
     if (measure === 'g') gramsByKey.set(key, (gramsByKey.get(key) ?? 0) + quantity);
   }
   return [...gramsByKey].flatMap(([key, grams]) =>
-    subtractGrams(itemsByKey.get(key) ?? [], grams, grams * MIN_REST_SHARE),
+    subtractGrams(itemsByKey.get(key) ?? [], grams, grams * MIN_REMAINDER_SHARE),
   );
 }
 

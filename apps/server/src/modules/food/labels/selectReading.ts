@@ -3,7 +3,7 @@ import { findMinimum } from './findMinimum';
 import { REQUIRED_KEYS } from './resolveValues';
 
 /** A reading within this cost of the best one is as plausible. */
-const RIVAL_COST_MARGIN = 0.6;
+const ALTERNATIVE_COST_MARGIN = 0.6;
 /** Between the energies per 100 g that two columns of one label imply. */
 const ENERGY_RATIO_TOLERANCE = 0.12;
 
@@ -29,22 +29,22 @@ export function listDifferences(first: LabelReading, second: LabelReading): Labe
   ];
 }
 
-/** A `rival` that was read from another column disputes nothing unless its scale differs. */
-function listDisputedFields(reading: LabelReading, rival: LabelReading): LabelField[] {
-  const differences = listDifferences(reading, rival);
+/** An `alternative` that was read from another column disputes nothing unless its scale differs. */
+function listDisputedFields(reading: LabelReading, alternative: LabelReading): LabelField[] {
+  const differences = listDifferences(reading, alternative);
   if (!differences.includes('basis') || !differences.includes('kcal')) return differences;
-  const ratio = computeKcalPerUnit(reading) / computeKcalPerUnit(rival);
+  const ratio = computeKcalPerUnit(reading) / computeKcalPerUnit(alternative);
   return Math.abs(ratio - 1) > ENERGY_RATIO_TOLERANCE ? ['basis'] : [];
 }
 
-/** Returns the most plausible of `candidates`, with each field marked that a close rival disputes. */
+/** Returns the most plausible of `candidates`, with each field marked that a close alternative disputes. */
 export function selectReading<Candidate extends RatedReading>(
   candidates: readonly Candidate[],
 ): Candidate | undefined {
   const best = findMinimum(candidates, ({ cost }) => cost);
   if (!best) return undefined;
   const disputedFields = candidates
-    .filter(({ cost }) => cost < best.cost + RIVAL_COST_MARGIN)
+    .filter(({ cost }) => cost < best.cost + ALTERNATIVE_COST_MARGIN)
     .flatMap(({ reading }) => listDisputedFields(best.reading, reading));
   const doubtfulFields = [...new Set([...best.reading.doubtfulFields, ...disputedFields])];
   return { ...best, reading: { ...best.reading, doubtfulFields } };

@@ -64,8 +64,14 @@ function matchBasicFood(words: readonly Word[], lexicon: Lexicon): FoodMatch | n
   if (SHAPE_NOUN.test(words.at(-1)?.text ?? '')) {
     const specificMatch = matchFood(words.slice(0, -1), lexicon);
     // Cranberry beans are only named after a fruit.
-    const isNamesake = specificMatch && getAisle(specificMatch.food) === 'produce' && !isDish(food);
-    if (specificMatch && isExactMatch(specificMatch) && !isDish(specificMatch.food) && !isNamesake)
+    const isProduceHomonym =
+      specificMatch && getAisle(specificMatch.food) === 'produce' && !isDish(food);
+    if (
+      specificMatch &&
+      isExactMatch(specificMatch) &&
+      !isDish(specificMatch.food) &&
+      !isProduceHomonym
+    )
       return specificMatch;
   }
   if (!isDish(food)) return match;

@@ -20,7 +20,7 @@ import { hasSchemaType, readSchemaRecipe } from './schemaRecipe';
 import { readStructureRecipe } from './structureRecipe';
 
 const MIN_STEPS_LENGTH = 12;
-const MAX_TEASER_LENGTH = 160;
+const MAX_SUMMARY_LENGTH = 160;
 const MIN_SAME_RECIPE_OVERLAP = 0.4;
 const MIN_REORDERED_LINE_COUNT = 3;
 const MAX_COMPARED_LINE_COUNT = 40;
@@ -139,20 +139,22 @@ function selectIngredients(markup: IngredientText[], visible: IngredientText[]):
   return markup.map(({ line }, index) => ({ line, section: visible[index]?.section ?? null }));
 }
 
-/** Markup sometimes holds only the first steps, their first words or a teaser. */
+/** Markup sometimes holds only the first steps, their first words or a summary. */
 function selectSteps(markup: string[], visible: string[]): string[] {
   const markupText = keepLettersAndDigits(markup.join(''));
   const visibleText = keepLettersAndDigits(visible.join(''));
   const isEllipsized =
     markup.filter((step) => /(?:\.{3}|…)$/.test(step)).length > markup.length / 2;
   if (isEllipsized && visibleText.length > markupText.length) return visible;
-  const isTeaser =
+  const isSummary =
     markup.length === 1 &&
-    markupText.length <= MAX_TEASER_LENGTH &&
+    markupText.length <= MAX_SUMMARY_LENGTH &&
     visible.length > 2 &&
     !markup.some(hasCookingInstruction);
   const isTruncated = markupText.length < MIN_STEPS_LENGTH || visibleText.startsWith(markupText);
-  return (isTeaser || isTruncated) && visibleText.length > 2 * markupText.length ? visible : markup;
+  return (isSummary || isTruncated) && visibleText.length > 2 * markupText.length
+    ? visible
+    : markup;
 }
 
 /** Markup may shorten the heading, but the diet that a recipe suits is worth keeping. */

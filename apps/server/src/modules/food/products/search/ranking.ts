@@ -16,7 +16,7 @@ const WEIGHTS = {
   /** For a brand that the query does not name. */
   extraBrand: 0.3,
   /** Added to `extraBrand` in proportion to the matches of the brand that the query does name. */
-  rivalBrand: 1.5,
+  conflictingBrand: 1.5,
   /** For a name that is the query's words in their order. */
   phrase: 0.4,
   /** For a brand that the query names completely. */
@@ -126,7 +126,7 @@ export function rankGroups(
     if (brandWords.length === 0) return 0;
     return isNamedBrand(brandWords)
       ? WEIGHTS.namedBrand
-      : -WEIGHTS.extraBrand - WEIGHTS.rivalBrand * namedBrandShare;
+      : -WEIGHTS.extraBrand - WEIGHTS.conflictingBrand * namedBrandShare;
   }
 
   function rateGroup(group: ProductGroup): number {
