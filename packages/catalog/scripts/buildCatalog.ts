@@ -15,6 +15,7 @@ const INPUT_PATHS = [
     'cues',
     'dishes',
     'foods',
+    'ingredient-rules',
     'modifiers',
     'nouns',
     'products',

@@ -24,6 +24,7 @@ import {
 } from '@tarelka/core/food/parsing/vocabulary/wordClasses';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
+import { compileIngredientRules } from './compileIngredientRules';
 import { compileRewrites } from './compileRewrites';
 import { compileWordTables } from './compileWordTables';
 import { brandRows, nounRows } from './vocabularyTables';
@@ -180,6 +181,10 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
       ...compileWordTables(),
       ...compileRewrites(listTerms),
       brandAliases: groupSequences(brandAliases),
+      ingredientRules: compileIngredientRules(
+        listTerms,
+        new Set(records.map(({ food }) => food.id)),
+      ),
     },
   };
 }

@@ -1,11 +1,13 @@
 import { AISLES, FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
 import {
   CUES,
+  INGREDIENT_TRAITS,
   NOUN_CLASSES,
   REGIONS,
   WORD_LISTS,
 } from '@tarelka/core/food/catalog/vocabularyTypes';
 import { NUTRIENT_KEYS } from '@tarelka/core/food/nutrition/nutrientRegistry';
+import { MEASURE_UNITS, type MeasureUnit } from '@tarelka/core/food/parsing/measureUnits';
 import { z } from 'zod';
 import { readDataTables } from './dataTables';
 import { createListSchema } from './foodDefinitions';
@@ -91,6 +93,28 @@ export const rewriteRows = readDataTables(
     pattern: z.string().min(1),
     replacement: z.string(),
     region: createOptionalSchema(z.enum(REGIONS)),
+  }),
+);
+
+/** `300 g` or `0.5 piece`. */
+const unitAmountSchema = z
+  .string()
+  .transform((text): unknown => text.split(' '))
+  .pipe(
+    z.tuple([z.coerce.number().positive(), z.enum(Object.keys(MEASURE_UNITS) as MeasureUnit[])]),
+  )
+  .transform(([quantity, unit]) => ({ quantity, unit }));
+
+export const ingredientRuleRows = readDataTables(
+  'ingredient-rules',
+  z.object({
+    name: z.string(),
+    line: z.string(),
+    unit: z.string(),
+    food: z.string(),
+    meaning: createOptionalSchema(z.string()),
+    amount: createOptionalSchema(unitAmountSchema),
+    traits: createListSchema(z.enum(INGREDIENT_TRAITS)),
   }),
 );
 

@@ -13,6 +13,8 @@ test.each([
   ['200 г муки', 'flour', 200],
   ['1 (14 oz) can tomatoes', 'canned-tomatoes', 397],
   ['2 cups all-purpose flour, plus more for dusting', 'flour', 250],
+  ['1 (15 oz) can black beans, drained', 'black-beans-boiled', 255],
+  ['pepper, to taste', 'black-pepper', 0],
   ['1 cup plus 2 tbsp sugar', 'sugar', 225],
   ['1 cup (130 g) flour', 'flour', 130],
   ['1 stick unsalted butter', 'butter', 113],
@@ -70,5 +72,5 @@ test('keeps the stated mass of an unknown ingredient and matches no food', () =>
 });
 
 test('computes the mass of a line for a food that the user chose', () => {
-  expect(computeLineGrams('2 cups zorblax', catalog.getFood('sugar')!)).toBe(400);
+  expect(computeLineGrams('2 cups zorblax', catalog.getFood('sugar')!, catalog)).toBe(400);
 });

@@ -172,7 +172,7 @@ test.each([
 
 test('a food that the user picked counts although the line names another', () => {
   const [ingredient] = createFamilyRecipe('Dish', ['1 cup cassava flour']).ingredients;
-  const ingredients = [assignIngredientFood(ingredient, catalog.getFood('flour'))];
+  const ingredients = [assignIngredientFood(ingredient, catalog.getFood('flour'), catalog)];
   const matcher = createAvoidMatcher([{ preset: 'gluten' }], catalog);
   expect(matcher.findAvoidedIngredient({ ingredients })).toBe(ingredients[0]);
 });

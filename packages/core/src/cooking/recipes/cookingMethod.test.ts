@@ -31,7 +31,7 @@ test.each([
   ['2-inch piece ginger', 15],
   ['имбирь 5 см', 14.8],
   ['9-inch pie crust', 200],
-  ['4 (6-inch) flour tortillas', 120],
+  ['4 (6-inch) flour tortillas', 104],
   ['4 (1 lb) chicken breasts', 454],
   ['4 (6 oz) chicken breasts', 680],
 ])('"%s" weighs %d g', (line, expectedGrams) => {
@@ -165,7 +165,7 @@ describe('pulses', () => {
 
   test('keep the form that the user picked', () => {
     const [cooked] = createRecipe(['2 cups chickpeas']).ingredients;
-    const ingredients = [assignIngredientFood(cooked, catalog.getFood('chickpeas-dry'))];
+    const ingredients = [assignIngredientFood(cooked, catalog.getFood('chickpeas-dry'), catalog)];
     expect(applyCookingMethod({ ingredients, steps: [] }, catalog)).toEqual(ingredients);
   });
 });

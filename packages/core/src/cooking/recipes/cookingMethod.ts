@@ -48,13 +48,17 @@ function selectStapleForm(
     return ingredient;
   // Rice is dry by default, so a cooked form comes from the line or from the user.
   if (food.id !== dryFood.id && dryFood.id.includes('rice')) return ingredient;
-  if (isUncertain === false || grams !== computeLineGrams(line, food)) return ingredient;
+  if (isUncertain === false || grams !== computeLineGrams(line, food, catalog)) return ingredient;
   const form = isCookedFromDry(dryFood.id, sentences)
     ? dryFood
     : (catalog.getFood(dryFood.cookedFoodId ?? '') ?? dryFood);
   return form.id === food.id
     ? ingredient
-    : { ...ingredient, food: createFoodSnapshot(form), grams: computeLineGrams(line, form) };
+    : {
+        ...ingredient,
+        food: createFoodSnapshot(form),
+        grams: computeLineGrams(line, form, catalog),
+      };
 }
 
 /**

@@ -54,7 +54,11 @@ describe('corrections', () => {
       perServing: { kcal: 193.5 },
       unmatchedCount: 1,
     });
-    const corrected = assignIngredientFood(unknown, options.catalog.getFood('honey'));
+    const corrected = assignIngredientFood(
+      unknown,
+      options.catalog.getFood('honey'),
+      options.catalog,
+    );
     expect(corrected).toMatchObject({ line: '2 tbsp zorblax', grams: 42 });
     expect(computeRecipeNutrition({ ingredients: [sugar, corrected], servings: 2 })).toMatchObject({
       perServing: { kcal: 257.3 },
@@ -65,7 +69,7 @@ describe('corrections', () => {
   test('a corrected food and mass survive a new quantity but not a new name', () => {
     const onion = matchIngredientLine('2 onions', options);
     const corrected = {
-      ...assignIngredientFood(onion, options.catalog.getFood('shallot')),
+      ...assignIngredientFood(onion, options.catalog.getFood('shallot'), options.catalog),
       grams: 50,
     };
     expect(reviseIngredientLine(corrected, '3 onions, sliced', options)).toMatchObject({

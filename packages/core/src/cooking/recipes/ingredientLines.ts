@@ -1,3 +1,4 @@
+import type { Catalog } from '../../food/catalog/catalogTypes';
 import type { Food } from '../../food/foods/food';
 import { computeLineGrams, parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { ParserOptions } from '../../food/parsing/parserTypes';
@@ -114,13 +115,17 @@ export function splitRevisedIngredient(
 }
 
 /** Sets the food that the user picked, and converts the amount of the line to grams of it. */
-export function assignIngredientFood(ingredient: RecipeIngredient, food: Food): RecipeIngredient {
+export function assignIngredientFood(
+  ingredient: RecipeIngredient,
+  food: Food,
+  catalog: Catalog,
+): RecipeIngredient {
   const { eaten, ...wholeIngredient } = ingredient;
   return {
     ...(eaten?.reason === 'notFood' ? wholeIngredient : ingredient),
     isUncertain: false,
     food: createFoodSnapshot(food),
-    grams: computeLineGrams(ingredient.line, food) ?? ingredient.grams,
+    grams: computeLineGrams(ingredient.line, food, catalog) ?? ingredient.grams,
   };
 }
 
@@ -128,10 +133,14 @@ export function assignIngredientFood(ingredient: RecipeIngredient, food: Food): 
 export function assignEatenShare(
   ingredient: RecipeIngredient,
   share: number | null,
+  options: ParserOptions,
 ): RecipeIngredient {
   if (share !== null) return { ...ingredient, eaten: { share, reason: 'manual' } };
   const { eaten, ...wholeIngredient } = ingredient;
   const { line, food } = ingredient;
-  const excludedPart = findExcludedPart(line, !food && parseIngredientLine(line).isEquipment);
+  const excludedPart = findExcludedPart(
+    line,
+    !food && parseIngredientLine(line, options).isEquipment,
+  );
   return excludedPart ? { ...ingredient, eaten: excludedPart } : wholeIngredient;
 }

@@ -51,9 +51,12 @@ test.each(LANGUAGES)(
       for (const change of changes) {
         const { line, quantity, unit } = change.ingredient;
         const food = options.catalog.getFood(change.ingredient.food.id);
-        const expectedGrams = computeLineGrams(`${quantity} ${unit ?? ''}`, food);
+        const expectedGrams = computeLineGrams(`${quantity} ${unit ?? ''}`, food, catalog);
         expect(computeSavedKcal(recipe, change), line).toBeGreaterThanOrEqual(10);
-        expect(Math.abs(computeLineGrams(line, food) / expectedGrams - 1), line).toBeLessThan(0.15);
+        expect(
+          Math.abs(computeLineGrams(line, food, catalog) / expectedGrams - 1),
+          line,
+        ).toBeLessThan(0.15);
       }
     }
   },

@@ -1,5 +1,4 @@
 import { isCatalogFood } from '../../food/parsing/foodTraits';
-import { PLANT_QUALIFIER } from '../../food/parsing/ingredients/ingredientForm';
 import type { ParsedIngredientLine } from '../../food/parsing/parseIngredientLine';
 
 /** A choice that the line leaves to the cook is ignored while it changes the recipe by less. */
@@ -9,14 +8,10 @@ const OPEN_CHOICE =
   /\boptional\b|if desired|of (your )?choice|your favou?rite|по желанию|на выбор/i;
 const EXTRA_AMOUNT = /\b(more|extra|additional) (for|to|if)\b.*/i;
 
-function isSubstituteMatchedToOriginal({ name, food }: ParsedIngredientLine): boolean {
-  return food !== null && PLANT_QUALIFIER.test(name) && (food.per100g.cholesterol ?? 0) > 0;
-}
-
 /** True when the food or the mass of `line` is a guess, or the line leaves it to the cook. */
 export function isLineUncertain(line: string, parsed: ParsedIngredientLine): boolean {
   const { confidence, isMassEstimated, quantity, maxQuantity, food, grams } = parsed;
-  if (confidence === 'low' || isMassEstimated || isSubstituteMatchedToOriginal(parsed)) return true;
+  if (confidence === 'low' || isMassEstimated) return true;
   // An ingredient is rarely a finished dish.
   if (food && isCatalogFood(food) && food.kind === 'dish' && food.aisle === 'other') return true;
   const kcal = ((food?.per100g.kcal ?? 0) * (grams ?? 0)) / 100;

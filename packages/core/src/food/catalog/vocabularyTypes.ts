@@ -1,4 +1,5 @@
 import type { Nutrients } from '../nutrition/nutrients';
+import type { MeasureUnit } from '../parsing/measureUnits';
 
 /** The markets whose words and brand recipes the catalog distinguishes. */
 export const REGIONS = ['US', 'GB', 'RU'] as const;
@@ -116,6 +117,13 @@ export const WORD_LISTS = [
   /** A USDA row with such a word matches only a phrase that has it. */
   'nonDefaultForm',
   'dietVariant',
+  /** May state only the shape of the food before it: "cardamom seeds". */
+  'shapeNoun',
+  /** Selects a kind of an ingredient even from the note of its line: "(lean)". */
+  'kindWord',
+  /** Names no food in "wooden skewers" or "muffin liners". */
+  'equipmentWord',
+  'plantQualifier',
 ] as const;
 export type WordList = (typeof WORD_LISTS)[number];
 
@@ -155,6 +163,43 @@ export interface ModifierRule {
   isGuess: boolean;
 }
 
+export const INGREDIENT_TRAITS = [
+  /** The food is a guess. */
+  'review',
+  /** The mass of the unit is a guess. */
+  'estimated',
+  'cooked',
+  /** The food is raw whatever the other modifiers of its name. */
+  'raw',
+  /** A stated mass includes liquid that is not used. */
+  'drained',
+  /** A stated ounce is a fluid ounce. */
+  'fluid',
+  /** A stated mass is that of one piece, however large. */
+  'perPiece',
+  /** A line without an amount adds nothing. */
+  'negligible',
+  /** The last word of the name is a part or a cut of the food, which its names need not have. */
+  'partName',
+  /** The name is a product of the food: stock of lamb. */
+  'madeFrom',
+  'equipment',
+  /** The name is equipment unless it has a word outside the list `equipmentWord`. */
+  'equipmentNoun',
+] as const;
+export type IngredientTrait = (typeof INGREDIENT_TRAITS)[number];
+
+/** What a recipe's line means when it meets every condition. */
+export interface IngredientRule {
+  /** The scope must have one of the tags, or none of them if negated. */
+  conditions: [scope: 'name' | 'line' | 'unit' | 'food', tags: string[], isNegated: boolean][];
+  /** The name to match instead, in which `$` is the line's own. */
+  meaning?: string;
+  /** What one unit of the line amounts to. */
+  amount?: { quantity: number; unit: MeasureUnit };
+  traits: IngredientTrait[];
+}
+
 type Entries<Value> = [term: string, value: Value][];
 
 /** The parser's tables, compiled by the catalog build. Sequences are keyed by their first term. */
@@ -175,4 +220,5 @@ export interface Vocabulary {
   /** By each tag of a rewrite's first element. */
   rewriteIndexes: Entries<number[]>;
   brandAliases: Entries<BrandAlias[]>;
+  ingredientRules: IngredientRule[];
 }

@@ -1,18 +1,19 @@
+import type { Catalog } from '../catalog/catalogTypes';
 import type { Food } from '../foods/food';
-import { isEquipmentName } from './ingredients/equipment';
 import {
   computeIngredientMass,
   MAX_INGREDIENT_GRAMS,
   type IngredientMass,
 } from './ingredients/ingredientGrams';
-import { readLineStructure } from './ingredients/lineStructure';
+import { hasTrait, listRules } from './ingredients/ingredientRules';
+import { readLineStructure, type LineStructure } from './ingredients/lineStructure';
 import { matchIngredient } from './ingredients/matchIngredient';
-import { createLexicon } from './matching/lexicon';
+import { createLexicon, type Lexicon } from './matching/lexicon';
 import { scanWords } from './matching/scanWords';
 import type { MeasureUnit } from './measureUnits';
 import { MAX_PARSED_TEXT_LENGTH, type MatchConfidence, type ParserOptions } from './parserTypes';
 import { scanTokens, type Token } from './text/tokens';
-import { classifyToken } from './vocabulary/wordClasses';
+import { classifyToken, isContentWord } from './vocabulary/wordClasses';
 
 export interface ParsedIngredientLine extends IngredientMass {
   /** Positive; the lower bound of a range. Null when the line has no number. */
@@ -47,6 +48,15 @@ function validateQuantity(quantity: number | null | undefined): number | null {
   return quantity && quantity <= MAX_QUANTITY ? quantity : null;
 }
 
+/** True for "wooden skewers" and "parchment paper", but not for "chicken skewers" or "rice paper". */
+function isEquipmentLine(line: LineStructure, lexicon: Lexicon): boolean {
+  const rules = listRules(line, null, lexicon);
+  const hasFoodWord = line.nameWords.some(
+    (word) => isContentWord(word) && !lexicon.isInList(word.term, 'equipmentWord'),
+  );
+  return hasTrait(rules, 'equipment') || (hasTrait(rules, 'equipmentNoun') && !hasFoodWord);
+}
+
 function parseEggSum(line: string, options: ParserOptions): ParsedIngredientLine | null {
   const [eggs, parts] = (EGG_SUM.exec(line)?.slice(1) ?? []).map((term) =>
     parseIngredientLine(term.replace(/(?<!egg )whites?$/i, 'egg $&'), options),
@@ -63,8 +73,8 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
   const lexicon = options && createLexicon(options);
   const words = lexicon ? scanWords(line, lexicon) : scanTokens(line).map(classifyToken);
   const structure = readLineStructure(words);
-  const isEquipment = isEquipmentName(structure.nameWords, words);
-  const match = lexicon && !isEquipment ? matchIngredient(structure, words, lexicon) : null;
+  const isEquipment = !!lexicon && isEquipmentLine(structure, lexicon);
+  const match = lexicon && !isEquipment ? matchIngredient(structure, lexicon) : null;
   const { measure, nameWords, noteRuns } = structure;
   return {
     quantity: validateQuantity(measure?.quantity),
@@ -74,7 +84,7 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
     note:
       noteRuns.map((run) => line.slice(run[0]?.start, run[run.length - 1]?.end)).join(', ') || null,
     food: match?.food ?? null,
-    ...computeIngredientMass(structure, words, match?.food ?? null),
+    ...computeIngredientMass(structure, match?.food ?? null, lexicon),
     ...(isEquipment && { grams: 0 }),
     isEquipment,
     confidence: match?.confidence ?? null,
@@ -82,7 +92,8 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
 }
 
 /** Returns the mass of the line `text` when its ingredient is `food`; see `grams` above. */
-export function computeLineGrams(text: string, food: Food): number | null {
-  const words = scanTokens(text.slice(0, MAX_PARSED_TEXT_LENGTH)).map(classifyToken);
-  return computeIngredientMass(readLineStructure(words), words, food).grams;
+export function computeLineGrams(text: string, food: Food, catalog: Catalog): number | null {
+  const lexicon = createLexicon({ catalog, language: 'en' });
+  const words = scanWords(text.slice(0, MAX_PARSED_TEXT_LENGTH), lexicon);
+  return computeIngredientMass(readLineStructure(words), food, lexicon).grams;
 }

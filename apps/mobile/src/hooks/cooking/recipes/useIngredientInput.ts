@@ -87,7 +87,9 @@ export function useIngredientInput(
         setShareText(text);
         const { data: percent } = percentFieldSchema.safeParse(text);
         if (percent !== undefined)
-          applyCorrection(assignEatenShare(ingredient, percent && percent / 100));
+          applyCorrection(
+            assignEatenShare(ingredient, percent && percent / 100, { catalog, language }),
+          );
       },
     },
     section: {
@@ -98,7 +100,7 @@ export function useIngredientInput(
       },
     },
     selectFood(food) {
-      const assigned = assignIngredientFood(ingredient, food);
+      const assigned = assignIngredientFood(ingredient, food, catalog);
       applyCorrection(gramsText === null ? assigned : { ...assigned, grams: ingredient.grams });
     },
   };

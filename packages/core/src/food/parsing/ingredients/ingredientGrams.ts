@@ -1,16 +1,15 @@
 import { roundTo } from '../../../platform/common/numbers';
-import type { Aisle } from '../../catalog/catalogTypes';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { getAisle, isCountable } from '../foodTraits';
+import { findFoodUnit, getAisle, isCountable, PIECE_KEYS } from '../foodTraits';
+import type { Lexicon } from '../matching/lexicon';
 import type { Measure } from '../measures/readMeasure';
+import { readDimension } from '../measures/readUnit';
 import { resolveAmount } from '../measures/resolveAmount';
-import { MEASURE_UNITS, type MeasureUnit, type UnitDefinition } from '../measureUnits';
-import type { Word } from '../vocabulary/wordClasses';
-import { estimatePackageGrams, findItemGrams } from './itemMasses';
-import type { LineStructure } from './lineStructure';
-import { hasWord } from './lineWords';
-import { refineMeasure, type MeasuredLine } from './refineMeasure';
+import { getUnitKind, MEASURE_UNITS } from '../measureUnits';
+import { findStatedSize } from '../vocabulary/wordClasses';
+import { hasTrait, listRules } from './ingredientRules';
+import { takeWordsUntil, type LineStructure } from './lineStructure';
 
 export interface IngredientMass {
   /** 0 is negligible ("to taste") and null is unknown. */
@@ -24,105 +23,86 @@ export const MAX_INGREDIENT_GRAMS = 100_000;
 const MIN_BARE_GRAMS = { countable: 100, bulk: 30 };
 /** The share of a can's net weight that remains after draining. */
 const DRAINED_SHARE = 0.6;
-/** Counts another recipe, whose mass is unknown: "1 batch biscuits". */
-const SUBRECIPE_UNIT = /^(batch|batches|recipe)$/;
-/** Unlike cans, these come in many sizes. */
-const UNSIZED_CONTAINERS: readonly (MeasureUnit | null)[] = ['package', 'bag', 'box', 'jar'];
-/** Chops, fillets, rolls and tortillas vary too much for their usual mass to be certain. */
-const VARIABLE_PIECE_AISLES: readonly Aisle[] = ['meat', 'seafood', 'bakery', 'frozen'];
 /** A food whose usual portion has less energy, such as a herb or vinegar, needs no amount. */
 const MAX_SEASONING_KCAL = 10;
-const NEGLIGIBLE_AMOUNT =
-  /^(taste|garnish|garnishing|optional|needed|desired|dusting|greasing|sprinkling|drizzling|brushing|spray|вкусу|желанию|украшения|смазывания|посыпки|кончике)$/;
+/** A mass above this multiple of one piece is the total of the pieces: "4 (1 lb) chicken breasts". */
+const MAX_PIECE_MASS_RATIO = 2;
+const MIN_PACKED_PIECE_COUNT = 3;
 
-function getUnitGrams(unit: MeasureUnit | null): number | undefined {
-  const definition: UnitDefinition | null = unit && MEASURE_UNITS[unit];
-  return definition?.kind === 'mass' ? definition.grams : undefined;
+/** Returns the mass that `measure` states by itself. `pieceGrams` is the usual mass of one item. */
+function getStatedGrams(measure: Measure, pieceGrams = Infinity): number | null {
+  const { unit, equivalent } = measure;
+  const count = measure.quantity ?? 1;
+  if (unit && getUnitKind(unit) === 'mass') return count * (MEASURE_UNITS[unit].grams ?? 0);
+  if (!equivalent || getUnitKind(equivalent.unit) !== 'mass') return null;
+  const grams = equivalent.quantity * (MEASURE_UNITS[equivalent.unit].grams ?? 0);
+  const isTotal =
+    !unit && count >= MIN_PACKED_PIECE_COUNT && grams > MAX_PIECE_MASS_RATIO * pieceGrams;
+  return equivalent.isPerUnit && !isTotal ? count * grams : grams;
 }
 
-/** Returns the mass that `measure` states by itself, whatever the food. */
-function getStatedGrams({ quantity, unit, equivalent }: Measure): number | null {
-  const unitGrams = getUnitGrams(unit);
-  if (unitGrams !== undefined) return (quantity ?? 1) * unitGrams;
-  const equivalentGrams = getUnitGrams(equivalent?.unit ?? null);
-  if (!equivalent || equivalentGrams === undefined) return null;
-  return equivalent.quantity * equivalentGrams * (equivalent.isPerUnit ? (quantity ?? 1) : 1);
+/** Returns the mass of one item whose length the line states: "2-inch piece ginger". */
+function findGramsByLength(line: LineStructure, lexicon: Lexicon): number | undefined {
+  const { length } =
+    line.nameWords.map(({ term }) => lexicon.getNoun(term)).findLast((noun) => noun.length) ?? {};
+  const words = takeWordsUntil(line.contextWords, ({ text }) => /^(cut|into|sliced)$/.test(text));
+  const inches = words.map((_, index) => readDimension(words, index)).find(Boolean)?.inches;
+  return inches && length?.grams && length.grams * (inches / length.inches) ** length.exponent;
 }
 
-function computeMeasureMass(
-  structure: MeasuredLine,
-  lineWords: readonly Word[],
-  food: Food | null,
-): IngredientMass {
-  const description = food && refineMeasure(structure, lineWords, food);
-  if (!description)
-    return {
-      grams: structure.measure && getStatedGrams(structure.measure),
-      isMassEstimated: false,
-    };
-  const { quantity, unit, equivalent } = description;
-  const isBulk = !isCountable(food) || getAisle(food) === 'baking';
-  if (!unit && !equivalent && (quantity ?? 0) >= MIN_BARE_GRAMS[isBulk ? 'bulk' : 'countable'])
-    return { grams: quantity, isMassEstimated: true };
-  const packageGrams = equivalent ? undefined : estimatePackageGrams(food, unit);
-  const unitGrams = equivalent
-    ? undefined
-    : (packageGrams ?? findItemGrams(structure.nameWords, unit));
-  const isVariable = VARIABLE_PIECE_AISLES.includes(getAisle(food));
-  if (unitGrams)
-    return {
-      grams: (quantity ?? 1) * unitGrams,
-      isMassEstimated: isVariable || packageGrams !== undefined,
-    };
-  const { amount, isEstimated } = resolveAmount(food, description);
-  const isCount = !equivalent && (unit === null || unit === 'piece');
-  const hasKnownPiece = structure.measure !== null && isCountable(food) && !isVariable;
-  return {
-    grams: getAmountGrams(amount),
-    isMassEstimated:
-      isEstimated ||
-      (isCount && !hasKnownPiece) ||
-      (!equivalent &&
-        (UNSIZED_CONTAINERS.includes(unit) || hasWord(lineWords.slice(0, 3), SUBRECIPE_UNIT))),
-  };
-}
-
-function isSeasoning(food: Food | null): boolean {
-  if (!food) return false;
-  const portionKcal = (food.per100g.kcal * getAmountGrams(food.defaultAmount)) / 100;
-  return getAisle(food) === 'spices' || portionKcal < MAX_SEASONING_KCAL;
-}
-
-/** True when the line gives a can's net weight, but its liquid is not used. */
-function isDrainedCan(measure: Measure, lineWords: readonly Word[]): boolean {
-  const isPackedInWater =
-    hasWord(lineWords, /^(beans|chickpeas|lentils)$/) &&
-    !hasWord(lineWords, /^(baked|refried|undrained|sauce|liquid)$/);
-  return (
-    getStatedGrams(measure) !== null &&
-    (hasWord(lineWords, /^(can|tin)s?$/) ||
-      (measure.unit === 'oz' && hasWord(lineWords, /^canned$/))) &&
-    (isPackedInWater || hasWord(lineWords, /^drained$/))
-  );
-}
-
-export function computeIngredientMass(
-  structure: LineStructure,
-  lineWords: readonly Word[],
-  food: Food | null,
-): IngredientMass {
-  const { measure, addend } = structure;
-  const { grams, isMassEstimated } = computeMeasureMass(structure, lineWords, food);
-  if (grams === null) {
-    const isNegligible = !measure && (isSeasoning(food) || hasWord(lineWords, NEGLIGIBLE_AMOUNT));
-    return { grams: isNegligible ? 0 : null, isMassEstimated };
+function computeFoodMass(line: LineStructure, food: Food, lexicon: Lexicon): IngredientMass {
+  const { measure } = line;
+  const { unit = null, equivalent = null } = measure ?? {};
+  const quantity = measure?.quantity ?? 1;
+  const rules = listRules(line, food, lexicon);
+  const pieceGrams = hasTrait(rules, 'perPiece') ? Infinity : findFoodUnit(food, PIECE_KEYS)?.grams;
+  const statedGrams = measure && getStatedGrams(measure, pieceGrams);
+  if (statedGrams !== null && !hasTrait(rules, 'fluid')) {
+    const share = hasTrait(rules, 'drained') ? DRAINED_SHARE : 1;
+    return { grams: statedGrams * share, isMassEstimated: false };
   }
-  const usedGrams = measure && isDrainedCan(measure, lineWords) ? grams * DRAINED_SHARE : grams;
-  const addendGrams =
-    (addend && computeMeasureMass({ ...structure, measure: addend }, lineWords, food).grams) ?? 0;
+  const lengthGrams = getUnitKind(unit) === 'count' && findGramsByLength(line, lexicon);
+  if (lengthGrams) return { grams: quantity * lengthGrams, isMassEstimated: false };
+  const isBulk = !isCountable(food) || getAisle(food) === 'baking';
+  if (!unit && !equivalent && quantity >= MIN_BARE_GRAMS[isBulk ? 'bulk' : 'countable'])
+    return { grams: quantity, isMassEstimated: true };
+
+  const rule = equivalent ? undefined : rules.find(({ amount }) => amount);
+  if (!measure && !rule) {
+    const portionKcal = (food.per100g.kcal * getAmountGrams(food.defaultAmount)) / 100;
+    const isNegligible = portionKcal < MAX_SEASONING_KCAL || hasTrait(rules, 'negligible');
+    return { grams: isNegligible ? 0 : null, isMassEstimated: false };
+  }
+  // The size may also be a note: "1 onion (large, chopped)".
+  const sizeWords = [...line.nameWords, ...(line.noteRuns[0]?.slice(0, 1) ?? [])];
+  const { amount, isEstimated } = resolveAmount(food, {
+    quantity: quantity * (rule?.amount?.quantity ?? 1),
+    unit: rule?.amount?.unit ?? unit,
+    size: measure?.size ?? ((unit ?? 'piece') === 'piece' ? findStatedSize(sizeWords) : null),
+    equivalent,
+  });
+  const isGuess = !equivalent && hasTrait(rule ? [rule] : rules, 'estimated');
+  return { grams: getAmountGrams(amount), isMassEstimated: isEstimated || isGuess };
+}
+
+/** Computes the mass of `line`. Without `food` or `lexicon`, only a stated mass is known. */
+export function computeIngredientMass(
+  line: LineStructure,
+  food: Food | null,
+  lexicon?: Lexicon,
+): IngredientMass {
+  const { measure, addend } = line;
+  const isNegligible =
+    !measure && lexicon && hasTrait(listRules(line, food, lexicon), 'negligible');
+  const computeMass = (part: Measure | null): IngredientMass =>
+    food && lexicon
+      ? computeFoodMass({ ...line, measure: part }, food, lexicon)
+      : { grams: isNegligible ? 0 : part && getStatedGrams(part), isMassEstimated: false };
+  const { grams, isMassEstimated } = computeMass(measure);
+  const addendGrams = (addend && computeMass(addend).grams) ?? 0;
   // An equivalent after a sum, as in "1 cup plus 2 tbsp (140 g)", states the total.
-  const totalGrams =
-    addend?.equivalent && !measure?.equivalent ? addendGrams : usedGrams + addendGrams;
-  const roundedGrams = roundTo(totalGrams, totalGrams < 100 ? 1 : 0);
-  return { grams: totalGrams > MAX_INGREDIENT_GRAMS ? null : roundedGrams, isMassEstimated };
+  const total =
+    addend?.equivalent && !measure?.equivalent ? addendGrams : (grams ?? Infinity) + addendGrams;
+  const roundedGrams = roundTo(total, total < 100 ? 1 : 0);
+  return { grams: total > MAX_INGREDIENT_GRAMS ? null : roundedGrams, isMassEstimated };
 }

@@ -1,8 +1,8 @@
 import { readMeasure, type Measure, type MeasureReading } from '../measures/readMeasure';
 import { skipDimension } from '../measures/readUnit';
-import { findMeasureUnit, getUnitKind, isExactUnit, type MeasureUnit } from '../measureUnits';
+import { findMeasureUnit, getUnitKind, isExactUnit } from '../measureUnits';
 import { isCyrillic } from '../text/terms';
-import { getTextAt, isAttached, skipToken } from '../text/tokens';
+import { getTextAt, isAttached, joinWords, skipToken } from '../text/tokens';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 
 export interface LineStructure {
@@ -13,20 +13,12 @@ export interface LineStructure {
   nameWords: Word[];
   /** Runs of adjacent words that are in neither the measure nor the name. */
   noteRuns: Word[][];
+  /** The line without the substitutes that follow the name. */
+  contextWords: readonly Word[];
 }
 
 /** Units that English also puts after the food: "2 garlic cloves". */
-const POSTPOSED_UNITS: readonly MeasureUnit[] = [
-  'clove',
-  'stalk',
-  'sprig',
-  'rib',
-  'bulb',
-  'slice',
-  'head',
-  'bunch',
-  'ear',
-];
+const POSTPOSED_UNIT = /^(clove|stalk|sprig|rib|bulb|slice|head|bunch|ear)$/;
 const NOTE_INTRODUCER =
   /^(for|to|plus|as|if|at|such|like|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
 /** Modifiers in which "cut" belongs to the name: "steel cut oats". */
@@ -56,18 +48,10 @@ function readLineMeasure(words: readonly Word[], index: number): MeasureReading 
   const isFirst = !words.slice(0, index).some(isContentWord);
   const isLast = endIndex === words.length || [',', '('].includes(getTextAt(words, endIndex));
   // In "4 whole cloves" the unit is the ingredient.
-  if (
-    isFirst &&
-    measure.unit === 'clove' &&
-    !words.some(({ text }) => /^(garlic|чеснок)/.test(text))
-  )
-    return readMeasure(
-      words.slice(
-        0,
-        words.findIndex(({ term }) => findMeasureUnit(term) === 'clove'),
-      ),
-      index,
-    );
+  if (isFirst && measure.unit === 'clove' && !/garlic|чеснок/.test(joinWords(words))) {
+    const unitIndex = words.findIndex(({ term }) => findMeasureUnit(term) === 'clove');
+    return readMeasure(words.slice(0, unitIndex), index);
+  }
   if (measure.quantity !== null) return reading;
   // In "листья базилика — 12 шт." the first unit is part of the name.
   if (words.some(({ kind }, wordIndex) => kind === 'number' && isSeparator(words, wordIndex - 1)))
@@ -116,18 +100,26 @@ function selectNameWords(words: readonly Word[], isExcluded: (index: number) => 
   return nameWords;
 }
 
-function listRuns(
+/** Splits `words` into non-empty runs without symbols, omitting the delimiters. */
+export function splitWords(
   words: readonly Word[],
-  isIncluded: (word: Word, index: number) => boolean,
+  isDelimiter: (word: Word, index: number) => boolean,
 ): Word[][] {
   const runs: Word[][] = [[]];
   words.forEach((word, index) => {
-    if (isIncluded(word, index) && !'()'.includes(word.text)) runs[runs.length - 1]?.push(word);
-    else runs.push([]);
+    if (isDelimiter(word, index)) runs.push([]);
+    else if (word.kind !== 'symbol') runs.at(-1)?.push(word);
   });
-  return runs
-    .map((run) => run.filter(({ kind }) => kind !== 'symbol'))
-    .filter((run) => run.length > 0);
+  return runs.filter((run) => run.length > 0);
+}
+
+/** Returns the words before the first one for which `isEnd` holds. */
+export function takeWordsUntil(
+  words: readonly Word[],
+  isEnd: (word: Word, index: number) => boolean,
+): readonly Word[] {
+  const index = words.findIndex(isEnd);
+  return index < 0 ? words : words.slice(0, index);
 }
 
 /** Completes `measure` from the rest of the line: "2 garlic cloves", "1 chicken (about 3 lb)". */
@@ -139,25 +131,29 @@ function completeMeasure(
   const lastUnit = nameWords.slice(0, -1).some(isContentWord)
     ? findMeasureUnit(nameWords[nameWords.length - 1]?.term ?? '')
     : undefined;
-  const unit = measure.unit ?? (lastUnit && POSTPOSED_UNITS.includes(lastUnit) ? lastUnit : null);
+  const unit = measure.unit ?? (lastUnit && POSTPOSED_UNIT.test(lastUnit) ? lastUnit : null);
   if (measure.equivalent || isExactUnit(unit)) return { ...measure, unit };
-  const alternativeIndex = laterWords.findIndex(({ text }) => /^(or|plus|from|или|из)$/.test(text));
-  const candidates = alternativeIndex < 0 ? laterWords : laterWords.slice(0, alternativeIndex);
-  for (let index = 0; index < candidates.length; index += 1) {
-    const weight =
-      candidates[index]?.kind === 'number' ? readMeasure(candidates, index)?.measure : undefined;
-    if (weight?.unit && weight.quantity && getUnitKind(weight.unit) === 'mass') {
-      const isPerUnit =
-        getUnitKind(unit) === 'container' ||
-        candidates.some(({ text }) => /^(each|по)$/.test(text));
-      return {
-        ...measure,
-        unit,
-        equivalent: { quantity: weight.quantity, unit: weight.unit, isPerUnit },
-      };
-    }
-  }
-  return { ...measure, unit };
+  const words = takeWordsUntil(laterWords, ({ text }) => /^(or|plus|from|или|из)$/.test(text));
+  const isPerUnit =
+    getUnitKind(unit) === 'container' || words.some(({ text }) => /^(each|по)$/.test(text));
+  const [equivalent = null] = words.flatMap(({ kind }, index) => {
+    const { quantity, unit: massUnit } =
+      (kind === 'number' && readMeasure(words, index)?.measure) || {};
+    return quantity && massUnit && getUnitKind(massUnit) === 'mass'
+      ? { quantity, unit: massUnit, isPerUnit }
+      : [];
+  });
+  return { ...measure, unit, equivalent };
+}
+
+/** Omits each substitute after `nameEndOffset`, as in "2 pears (or 4 canned halves)". */
+function omitSubstitutes(words: readonly Word[], nameEndOffset: number): Word[] {
+  let isInSubstitute = false;
+  return words.filter(({ text, start }) => {
+    if (/^(or|или)$/.test(text)) isInSubstitute = start >= nameEndOffset;
+    else if (/^(for|if|as|to|для|по)$/.test(text)) isInSubstitute = false;
+    return !isInSubstitute;
+  });
 }
 
 /** Divides the words of an ingredient line into measure, name and notes. */
@@ -190,6 +186,10 @@ export function readLineStructure(words: readonly Word[]): LineStructure {
     measure: reading && completeMeasure(reading.measure, nameWords, words.slice(endIndex)),
     addend,
     nameWords,
-    noteRuns: listRuns(words, (word, index) => !isInMeasure(index) && !nameWordSet.has(word)),
+    noteRuns: splitWords(
+      words,
+      (word, index) => isInMeasure(index) || nameWordSet.has(word) || '()'.includes(word.text),
+    ),
+    contextWords: omitSubstitutes(words, nameWords.at(-1)?.end ?? Infinity),
   };
 }

@@ -1,107 +1,84 @@
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood } from '../foodTraits';
+import { selectFoodForm } from '../matching/foodForms';
+import { resolveHomonym } from '../matching/homonyms';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
 import { findMeasureUnit } from '../measureUnits';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
-import { resolveImpliedName } from './impliedNames';
-import { selectIngredientForm } from './ingredientForm';
+import { hasTrait, listRules } from './ingredientRules';
 import type { LineStructure } from './lineStructure';
-import { hasWord } from './lineWords';
 import { listNameCandidates } from './nameCandidates';
-
-/** Nouns that may state only the shape of the food before them: "cardamom seeds", "tofu crumbles". */
-const SHAPE_NOUN =
-  /^(seeds?|berries|beans?|pods?|crumbles?|flakes|kernels|meat|chill?i(es)?|chiles?)$/;
-
-const CUT_NOUN = /^(rings|slivers|shavings|twists|tips|stems|needles|hearts?|blend|temp)$/;
-
-/** Omits a substitute that follows the name, as in "2 pears (or 4 canned halves)". */
-function omitSubstitute({ nameWords }: LineStructure, lineWords: readonly Word[]): readonly Word[] {
-  const nameEndOffset = nameWords[nameWords.length - 1]?.end ?? Infinity;
-  const index = lineWords.findIndex(
-    ({ text, start }) => start >= nameEndOffset && /^(or|или)$/.test(text),
-  );
-  return index < 0 ? lineWords : lineWords.slice(0, index);
-}
 
 function isDish(food: Food): boolean {
   return isCatalogFood(food) && (food.kind === 'dish' || food.aisle === 'other');
 }
 
-function isExactMatch(match: FoodMatch): boolean {
-  return match.confidence !== 'low' && !match.unexplainedWords.some(isContentWord);
-}
-
-/** True when `match` ignores the English head noun of `words`, as "veal" does in "veal sweetbreads". */
-function ignoresHeadNoun(match: FoodMatch, words: readonly Word[]): boolean {
-  const noun = words.at(-1);
-  return (
-    noun !== undefined &&
-    isContentWord(noun) &&
-    match.unexplainedWords.includes(noun) &&
-    !findMeasureUnit(noun.term) &&
-    !SHAPE_NOUN.test(noun.text) &&
-    !CUT_NOUN.test(noun.text) &&
-    getAisle(match.food) !== 'spices' &&
-    /^[a-z]+(?<!ed|ly)$/.test(noun.text)
-  );
+function isExactMatch(match: FoodMatch | null): boolean {
+  return !!match && match.confidence !== 'low' && !match.unexplainedWords.some(isContentWord);
 }
 
 /** Like `matchFood`, but a dish needs its exact name: "poblano chilies" are no chili con carne. */
 function matchBasicFood(words: readonly Word[], lexicon: Lexicon): FoodMatch | null {
   const match = matchFood(words, lexicon);
-  if (!match) return null;
-  const { food } = match;
   // USDA rows have no link to their raw form, so the search is repeated with the word "raw".
-  if (isCatalogFood(food) && food.kind === 'reference')
-    return words.some(({ term }) => isCookingMethod(term))
-      ? match
-      : matchFood([...scanWords('raw', lexicon), ...words], lexicon);
-  if (isExactMatch(match)) return match;
-  if (SHAPE_NOUN.test(words.at(-1)?.text ?? '')) {
-    const specificMatch = matchFood(words.slice(0, -1), lexicon);
-    // Cranberry beans are only named after a fruit.
-    const isProduceHomonym =
-      specificMatch && getAisle(specificMatch.food) === 'produce' && !isDish(food);
-    if (
-      specificMatch &&
-      isExactMatch(specificMatch) &&
-      !isDish(specificMatch.food) &&
-      !isProduceHomonym
-    )
-      return specificMatch;
-  }
-  if (!isDish(food)) return match;
-  const basicMatch = matchFood(words, {
-    ...lexicon,
-    listNames: (term) => lexicon.listNames(term).filter((name) => !isDish(name.food)),
-  });
-  return !basicMatch || isExactMatch(basicMatch)
-    ? basicMatch
-    : { ...basicMatch, confidence: 'low' };
+  if (match?.food.id.startsWith('usda:') && !words.some(({ term }) => isCookingMethod(term)))
+    return matchFood([...scanWords('raw', lexicon), ...words], lexicon);
+  if (!match || isExactMatch(match)) return match;
+  const hasShapeNoun = lexicon.isInList(words.at(-1)?.term ?? '', 'shapeNoun');
+  const specific = hasShapeNoun ? matchFood(words.slice(0, -1), lexicon) : null;
+  // Cranberry beans are only named after a fruit.
+  const isHomonym = specific && getAisle(specific.food) === 'produce' && !isDish(match.food);
+  if (specific && isExactMatch(specific) && !isDish(specific.food) && !isHomonym) return specific;
+  if (!isDish(match.food)) return match;
+  const listNames: Lexicon['listNames'] = (term) =>
+    lexicon.listNames(term).filter((name) => !isDish(name.food));
+  const basic = matchFood(words, { ...lexicon, listNames });
+  return !basic || isExactMatch(basic) ? basic : { ...basic, confidence: 'low' };
 }
 
-/** Matches the ingredient of a line, in its raw or dry form unless the name says otherwise. */
-export function matchIngredient(
-  structure: LineStructure,
-  lineWords: readonly Word[],
-  lexicon: Lexicon,
-): FoodMatch | null {
-  const primaryWords = omitSubstitute(structure, lineWords);
+/** Matches the name of `line` in the sense and the form that the ingredient rules give it. */
+function matchLineName(line: LineStructure, lexicon: Lexicon): FoodMatch | null {
+  const nameRules = listRules(line, null, lexicon);
+  const senseRule = nameRules.find(({ meaning }) => meaning);
+  const words = (senseRule?.meaning ?? '$')
+    .split(/(\$)/)
+    .flatMap((part) =>
+      part === '$'
+        ? resolveHomonym(line.nameWords, line.measure, lexicon)
+        : scanWords(part, lexicon),
+    );
+  const match = matchBasicFood(words, lexicon);
+  if (!match) return null;
+  const rules = listRules({ ...line, nameWords: words }, match.food, lexicon);
+  const isCooked = hasTrait(rules, 'cooked');
+  const form = selectFoodForm(match, words, isCooked ? 'cooked' : 'raw', lexicon);
+  const rawFood = lexicon.catalog.getFood((isCatalogFood(form) && form.rawFoodId) || '');
+  const isRaw = !isCooked && hasTrait(rules, 'raw') && rawFood?.cookedFoodId === form.id;
+  // The match may ignore the English head noun, as "veal" does in "veal sweetbreads".
+  const ignoresHead = match.unexplainedWords.some(
+    (word) =>
+      word === words.at(-1) &&
+      isContentWord(word) &&
+      /^[a-z]+(?<!ed|ly)$/.test(word.text) &&
+      !findMeasureUnit(word.term) &&
+      !hasTrait(rules, 'partName'),
+  );
+  const isGuess = ignoresHead || hasTrait(senseRule ? [senseRule, ...rules] : rules, 'review');
+  return { ...match, food: isRaw ? rawFood : form, ...(isGuess && { confidence: 'low' }) };
+}
+
+/** Matches the ingredient of a line, in its raw or dry form unless the line says otherwise. */
+export function matchIngredient(line: LineStructure, lexicon: Lexicon): FoodMatch | null {
+  const hasAlternative = line.nameWords.some(({ text }) => /^(or|или)$/.test(text));
   let bestMatch: FoodMatch | null = null;
-  for (const candidate of listNameCandidates(structure, lexicon)) {
-    const words = resolveImpliedName(candidate, structure.measure, primaryWords, lexicon);
-    const match = matchBasicFood(words, lexicon);
-    if (!match) continue;
-    const formMatch = selectIngredientForm(match, words, primaryWords, lexicon);
-    if (ignoresHeadNoun(match, words) && match.confidence !== 'low')
-      return { ...formMatch, confidence: 'low' };
-    const isDishAlternative = isDish(match.food) && hasWord(structure.nameWords, /^(or|или)$/);
-    if (match.confidence !== 'low' && !isDishAlternative) return formMatch;
-    bestMatch ??= formMatch;
+  for (const nameWords of listNameCandidates(line, lexicon)) {
+    const match = matchLineName({ ...line, nameWords }, lexicon);
+    if (match && match.confidence !== 'low' && !(hasAlternative && isDish(match.food)))
+      return match;
+    bestMatch ??= match;
   }
   return bestMatch;
 }

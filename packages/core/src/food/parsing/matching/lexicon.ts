@@ -5,6 +5,7 @@ import {
   type BrandAlias,
   type Cue,
   type FoodNoun,
+  type IngredientRule,
   type ModifierRule,
   type Region,
   type Rewrite,
@@ -34,6 +35,7 @@ interface Dictionary {
   standardWords: ReadonlyMap<string, string>;
   listRewrites: (firstTag: string) => Rewrite[];
   brandAliases: ReadonlyMap<string, BrandAlias[]>;
+  ingredientRules: readonly IngredientRule[];
 }
 
 /** The food names that one parser call can match: the catalog's and the user's. */
@@ -92,6 +94,7 @@ function openDictionary(catalog: Catalog): Omit<Dictionary, 'getFoodIds'> {
     standardWords: new Map(vocabulary.standardWords),
     listRewrites: (tag) => rewriteIndexes.get(tag)?.flatMap((index) => rewrites[index] ?? []) ?? [],
     brandAliases: new Map(vocabulary.brandAliases),
+    ingredientRules: vocabulary.ingredientRules,
   };
 }
 
