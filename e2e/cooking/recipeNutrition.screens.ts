@@ -72,3 +72,52 @@ defineScreenTour('recipeNutrition', ({ server, openApp, language, t, auditScreen
     await auditScreen(page, 'duplicate');
   }),
 );
+
+const STEWS = {
+  en: {
+    title: 'Mince in red wine',
+    ingredients: ['800 g ground beef', '1 cup red wine', '1 carrot'],
+    steps: ['Brown the beef with the carrot.', 'Add the wine and simmer for 1 hour.'],
+    editedLine: '1 carrot and 1 parsnip',
+  },
+  ru: {
+    title: 'Фарш в красном вине',
+    ingredients: ['Фарш говяжий — 800 г', 'Вино красное — 250 мл', 'Морковь — 1 шт.'],
+    steps: ['Обжарьте фарш с морковью.', 'Влейте вино и тушите 1 час.'],
+    editedLine: 'Морковь и лук — по 1 шт.',
+  },
+};
+
+defineScreenTour('recipeEstimates', ({ server, openApp, language, t, auditScreen }) =>
+  runWithSite(server, async (site) => {
+    const { editedLine, ...recipe } = STEWS[language];
+    const page = await openApp({
+      user: await server.createUser({ aiConsent: true }),
+      path: '/recipes/import',
+    });
+    const url = site.addRoute('/recipe', buildJsonLd(recipe, { recipeYield: '4-6' }));
+    await getField(page, t('recipeImport:link.label')).fill(url);
+    await getButton(page, t('recipeImport:submit')).click();
+    await expect(getField(page, t('recipes:servings'))).toHaveValue('4', { timeout: 60_000 });
+    await expect(page.getByText(t('recipeImport:draft.warnings.servingsRange'))).toBeVisible();
+    await auditScreen(page, 'servingsRange');
+
+    const rows = getVisibleTestId(page, 'ingredient-row');
+    await rows.last().click();
+    await getField(page, t('recipes:ingredient.line')).fill(editedLine);
+    await auditScreen(page, 'editedLine');
+    await getButton(page, t('actions.done')).click();
+    await expect(rows).toHaveCount(4);
+    await rows.last().scrollIntoViewIfNeeded();
+    await auditScreen(page, 'splitLine');
+
+    await getButton(page, t('recipes:editor.save')).click();
+    const wineLine = getVisibleTestId(page, 'ingredient-line').nth(1);
+    await expect(wineLine).toContainText(t('recipes:eaten.evaporated', { percent: 25 }));
+    await getButton(page, t('recipes:nutrition.check')).scrollIntoViewIfNeeded();
+    await expect(page.getByText(t('recipes:nutrition.doubts.fatContent'))).toBeVisible();
+    await auditScreen(page, 'fatContent');
+    await wineLine.scrollIntoViewIfNeeded();
+    await auditScreen(page, 'lines');
+  }),
+);

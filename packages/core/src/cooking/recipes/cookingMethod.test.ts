@@ -116,6 +116,48 @@ describe('the eaten part of the last line', () => {
     [['500 g cod', '200 g flour'], 'Dredge the cod in the flour.', 'coating', 0.2],
     [['200 g pasta', '2 l water'], 'Boil the water. Add the pasta, then drain.', 'discarded', 0],
     [['2 l water', '20 g salt'], 'Boil the water with the salt. Drain.', 'discarded', 0.1],
+    [['600 g duck breast', '1 kg duck fat'], 'Submerge the duck in the fat.', 'frying', 0.012],
+    [
+      ['1 kg pork', '1 l water', '100 g sugar'],
+      'Dissolve the sugar. Submerge the pork and chill overnight. Rinse it.',
+      'marinade',
+      0.1,
+    ],
+    [
+      ['Свинина — 1 кг', 'Кефир — 1 л'],
+      'Залейте мясо кефиром и оставьте на ночь. Жарьте на мангале.',
+      'marinade',
+      0.25,
+    ],
+    [
+      ['500 g cucumbers', '400 g vinegar', '100 g sugar'],
+      'Pour the brine into the jar.',
+      'marinade',
+      0.5,
+    ],
+    [
+      ['4 pears', '400 g sugar'],
+      'Poach the pears with the sugar. Discard the syrup.',
+      'marinade',
+      0.25,
+    ],
+    [['Кабачок — 500 г', 'Мука — 200 г'], 'Обваляйте кабачок в муке.', 'coating', 0.2],
+    [['1 egg, for brushing'], '', 'coating', 0.5],
+    [['2 kg leg of lamb'], '', 'refuse', 0.79],
+    [['Креветки — 500 г'], 'Очистите креветки.', 'refuse', 0.87],
+    [['2 kg watermelon'], '', 'refuse', 0.51],
+    [
+      ['3 l water', '1 kg chicken wings'],
+      'Simmer. Strain and discard the solids.',
+      'discarded',
+      0.1,
+    ],
+    [['Лук — 1 шт'], 'Варите с луковицей час. Луковицу выбросьте.', 'discarded', 0.1],
+    [['4 slices bacon'], 'Top the buns with the bacon.', 'rendered', 0.4],
+    [['1 lb ground beef'], 'Cook the meat until no longer pink; drain.', 'rendered', 0.6],
+    [['2 kg beef brisket, trimmed of fat'], '', 'rendered', 0.6],
+    [['1 cup white wine'], 'Add the wine and boil until reduced.', 'evaporated', 0.4],
+    [['Пиво — 500 мл'], 'Влейте пиво. Тушите 2 часа.', 'evaporated', 0.1],
   ])('of %j with "%s" is %s', (lines, step, reason, share) => {
     expect(createRecipe(lines, [step]).ingredients.at(-1).eaten).toEqual({ reason, share });
   });
@@ -130,6 +172,27 @@ describe('the eaten part of the last line', () => {
     [['1 kg pork', 'Marinade:', '100 g honey'], 'Marinate. Add the marinade to the pan.'],
     [['500 г творога', '150 г муки'], 'Замесите тесто с мукой. Обваляйте в муке.'],
     [['500 g potatoes', '2 l water'], 'Simmer the potatoes in the water and blend.'],
+    [['250 g flour, plus extra for dusting'], ''],
+    [['Мука — 300 г + немного для подпыла'], ''],
+    [['2 eggplants', '1/2 cup olive oil, plus more for frying'], ''],
+    [
+      ['Рис — 1 кг', 'Масло растительное — 400 мл'],
+      'Раскалите масло и обжарьте лук. Засыпьте рис и томите.',
+    ],
+    [
+      ['1 kg beef', '80 ml oil, for frying'],
+      'Brown the beef in the oil. Add the stock and simmer.',
+    ],
+    [['1 lb sausage', '2 cups flour'], 'Mix the flour with butter and press into a tin.'],
+    [
+      ['1 lb chicken breast', '1/2 cup mayonnaise'],
+      'Season the mayonnaise for the sauce. Marinate the chicken. Grill.',
+    ],
+    [['1 kg boneless beef'], 'Simmer the beef. Strain the sauce and discard the solids.'],
+    [['1 lb ground beef'], 'Brown the beef. Drain and rinse the beans.'],
+    [['4 slices bacon'], 'Fry the bacon. Add the onion.'],
+    [['1 cup vodka'], 'Simmer the syrup, cool it and add the vodka.'],
+    [['3 eggs, plus 1 for brushing'], ''],
   ])('of %j with "%s" is all of it', (lines, step) => {
     expect(createRecipe(lines, [step]).ingredients.at(-1).eaten).toBeUndefined();
   });
@@ -140,6 +203,22 @@ describe('the eaten part of the last line', () => {
     );
     expect(drained).toMatchObject({ protein: whole.protein, fat: 9 });
     expect(whole.kcal - drained.kcal).toBeCloseTo(54, 0);
+  });
+
+  test('of simmered wine keeps its carbohydrate', () => {
+    const [whole, simmered] = ['Chill the wine.', 'Simmer the wine for 2 hours.'].map(
+      (step) => computeRecipeNutrition(createRecipe(['100 g red wine'], [step])).perServing,
+    );
+    expect(simmered.carbs).toBe(whole.carbs);
+    expect(whole.kcal - simmered.kcal).toBeCloseTo(0.9 * 10.6 * 6.93, 0);
+  });
+
+  test("of a chicken that is taken off the bones is within 10% of SR28's meat alone", () => {
+    const recipe = createRecipe(['1 whole chicken (2 kg)'], ['Pull the meat from the bones.']);
+    const expectedKcal = 2000 * (1 - 0.52) * 1.19;
+    expect(
+      Math.abs(computeRecipeNutrition(recipe).perServing.kcal / expectedKcal - 1),
+    ).toBeLessThan(0.1);
   });
 
   test('follows edited steps, unless the user set it', () => {
@@ -187,6 +266,9 @@ describe('review', () => {
     [['500 g potatoes', '1 quart oil, for frying'], 'uncertain'],
     [['100 g rice', 'fresh dill'], null],
     [['100 g rice'], null],
+    [['500 g tomatoes', '100 g mayonnaise'], 'fatContent'],
+    [['Творог — 400 г', '1 яйцо'], 'fatContent'],
+    [['Творог 5% — 400 г', '1 яйцо'], null],
   ])('marks %j as %s', (lines, expectedDoubt) => {
     expect(reviewRecipeNutrition(createRecipe(lines, [], 2)).doubt).toBe(expectedDoubt);
   });

@@ -4,6 +4,7 @@ import { inferEatenPart } from './eatenParts/inferEatenPart';
 import type { IngredientUse } from './eatenParts/ingredientUse';
 import { createFoodSnapshot } from './ingredientLines';
 import { createMentionFinder } from './ingredientMentions';
+import { EXTRA_AMOUNT } from './lineUncertainty';
 import type { EatenPart, RecipeContent, RecipeIngredient } from './recipe';
 import { splitSentences } from './sentences';
 
@@ -80,7 +81,7 @@ export function applyCookingMethod(
     );
     const ingredient = selectStapleForm(original, sentences.slice(sentenceIndexes[0]), catalog);
     const { line, section, food, grams } = ingredient;
-    const label = `${section ?? ''}|${line}`.toLowerCase();
+    const label = `${section ?? ''}|${grams ? line.replace(EXTRA_AMOUNT, '') : line}`.toLowerCase();
     const { aisle, cookedFoodId } = catalog.getFood(food?.id ?? '') ?? {};
     const use: IngredientUse | null = food && {
       line,

@@ -11,7 +11,7 @@ const ENGLISH_NOUNS = `cup teaspoon tablespoon ounce pound gram liter litre pint
   block bag sachet knob drop ear box/boxes splash/splashes
   plum prune clementine grapefruit plantain artichoke jalapeno jalapeño chile capsicum gherkin pickle
   prawn scallop wing leg shank cutlet biscuit cracker cookie muffin baguette pod punnet tub carton
-  anchovy/anchovies cherry/cherries strawberry/strawberries`;
+  crust ball meatball burger portion patty/patties anchovy/anchovies cherry/cherries strawberry/strawberries`;
 
 /** The forms after 1, after 2 to 4 (also after a fraction) and after 5. */
 const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/чашки/чашек ложка/ложки/ложек
@@ -39,7 +39,8 @@ const RUSSIAN_NOUNS = `стакан/стакана/стаканов чашка/�
   баночка/баночки/баночек пакет/пакета/пакетов клубень/клубня/клубней бутон/бутона/бутонов
   листик/листика/листиков ложечка/ложечки/ложечек стаканчик/стаканчика/стаканчиков
   початок/початка/початков рюмка/рюмки/рюмок кружка/кружки/кружек шарик/шарика/шариков
-  коробка/коробки/коробок брикет/брикета/брикетов ветка/ветки/веток огурчик/огурчика/огурчиков`;
+  коробка/коробки/коробок брикет/брикета/брикетов ветка/ветки/веток огурчик/огурчика/огурчиков
+  котлета/котлеты/котлет сырник/сырника/сырников тефтеля/тефтели/тефтелей`;
 
 const MAX_ENGLISH_WORD_COUNT = 4;
 /** After one of these the quantity no longer counts the noun: "2 tbsp pepper", "1 slice of lemon". */
@@ -88,7 +89,7 @@ function inflectWords(words: readonly string[], count: number, isObject: boolean
  */
 export function inflectCountNoun(text: string, count: number, isObject = false): string {
   return text.replace(
-    /^( +(?:\([^)]*\) +)?(?:(?:ст|ч)\. ?(?=лож))?)([a-zа-яё-]+(?: [a-zа-яё-]+)*)/i,
+    /^( +(?:\([^)]*\) +|(?:x )?[\d.]+[ -]?(?:g|ml|oz|ounce|inch)\.? +)?(?:(?:ст|ч)\. ?(?=лож))?)([a-zа-яё-]+(?: [a-zа-яё-]+)*)/i,
     (_, prefix: string, phrase: string) =>
       prefix + inflectWords(phrase.split(' '), count, isObject).join(' '),
   );

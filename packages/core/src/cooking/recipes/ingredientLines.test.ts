@@ -118,6 +118,10 @@ describe('scaleIngredient', () => {
     ['1 tbsp thyme or 1 tsp dried', 2, '2 tbsp thyme or 2 tsp dried'],
     ['2 x 400 g / 14 oz cans tomatoes', 2, '4 x 400 g / 14 oz cans tomatoes'],
     ['1 lemon, cut into 8 wedges', 2, '2 lemons, cut into 8 wedges'],
+    ['6 tbsp butter', 5, '1¾ cups + 2 tbsp butter'],
+    ['1 lb potatoes (about 4)', 2, '2 lb potatoes (about 8)'],
+    ['2 x 400g tins tomatoes', 0.5, '1 x 400g tin tomatoes'],
+    ['an onion', 3, '3 onions'],
     ['Salt, to taste', 2, 'Salt, to taste'],
   ])('scales "%s" by %d', (line, factor, expected) => {
     expect(scaleIngredient(matchIngredientLine(line, options), factor, 'en').line).toBe(expected);

@@ -3,6 +3,7 @@ import type { Food } from '../../food/foods/food';
 import { computeLineGrams, parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { ParserOptions } from '../../food/parsing/parserTypes';
 import { roundTo } from '../../platform/common/numbers';
+import { splitLineFoods } from './lineParts';
 import { isLineUncertain } from './lineUncertainty';
 import {
   RECIPE_GRAMS_RANGE,
@@ -13,12 +14,6 @@ import {
 
 /** A line that offers a substitute for its neighbor. */
 const ALTERNATIVE_LINE = /^\(?(or|или|либо) | (or|или|либо):?$/i;
-/** A conjunction outside parentheses, before an amount or a Russian name with one. */
-const FOOD_SEPARATOR =
-  /(?:,? (?:and|plus|и|&|\+) |[,;] )(?=[\d¼-¾⅐-⅞]|[а-яё ]{3,30}[—–-] ?\d)(?![^(]{0,200}\))/i;
-/** The amounts after these words describe a substitute or a preparation, not further ingredients. */
-const QUALIFYING_CLAUSE = / (or|from|with|или|из) [^(]{0,80}\d/i;
-const MAX_LINE_FOOD_COUNT = 6;
 const SECTION_HEADING_PATTERN = /^(\D.{0,198}):$/;
 
 export function createFoodSnapshot({ id, name, per100g }: Food): RecipeFood {
@@ -50,12 +45,11 @@ export function matchIngredientLine(line: string, options: ParserOptions): Recip
 
 /** Matches `line`, or each part of a line that gives amounts of several foods: "1 carrot and 1 leek". */
 export function matchLineFoods(line: string, options: ParserOptions): RecipeIngredient[] {
-  const texts = line.split(FOOD_SEPARATOR);
-  const isList =
-    texts.length > 1 && texts.length <= MAX_LINE_FOOD_COUNT && !QUALIFYING_CLAUSE.test(line);
-  const parts = isList ? texts.map((text) => matchIngredientLine(text.trim(), options)) : [];
-  const foodIds = parts.flatMap(({ food, quantity }) => (food && quantity ? food.id : []));
-  return new Set(foodIds).size === texts.length ? parts : [matchIngredientLine(line, options)];
+  const parts = splitLineFoods(line, options).map((text) => matchIngredientLine(text, options));
+  // A list without amounts, such as "salt and pepper", adds nothing and keeps its wording.
+  const isUnmeasuredList =
+    parts.length > 1 && parts.every(({ quantity, unit }) => !quantity && !unit);
+  return isUnmeasuredList ? [matchIngredientLine(line, options)] : parts;
 }
 
 /** Matches each non-empty line. A line that ends in ":" is the section of the lines below it. */

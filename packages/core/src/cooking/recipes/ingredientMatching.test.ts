@@ -6,6 +6,7 @@ import {
   reviseIngredientLine,
   splitRevisedIngredient,
 } from './ingredientLines';
+import { splitLineFoods } from './lineParts';
 import { computeIngredientKcal } from './recipeNutrition';
 
 const catalog = loadCatalog();
@@ -129,6 +130,19 @@ test.each(['1 tsp shrimp paste', '2 cups carrot tops', '4 cups coconut rice', '1
     expect(matchLine(line).isUncertain).toBe(true);
   },
 );
+
+test.each([
+  ['1/4 cup each walnuts and raisins', ['1/4 cup walnuts', '1/4 cup raisins']],
+  ['По 1 ч. л. соли и сахара', ['1 ч. л. соли', '1 ч. л. сахара']],
+  ['Лук и морковь — по 1 шт.', ['Лук — 1 шт.', 'морковь — 1 шт.']],
+  ['1 red and 1 green bell pepper', ['1 red bell pepper', '1 green bell pepper']],
+  ['sour cream, salsa and guacamole, for serving', ['sour cream', 'salsa', 'guacamole']],
+  ['Соль, перец — по вкусу', ['Соль', 'перец']],
+  ['sweet and sour sauce', ['sweet and sour sauce']],
+  ['2 carrots, or you can use a parsnip', ['2 carrots, or you can use a parsnip']],
+])('"%s" has the parts %j', (line, expectedTexts) => {
+  expect(splitLineFoods(line, { catalog, language: 'en' })).toEqual(expectedTexts);
+});
 
 test('a line that is edited into two foods is marked, and then split', () => {
   const options = { catalog, language: 'en' } as const;

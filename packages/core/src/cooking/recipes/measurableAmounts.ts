@@ -55,10 +55,12 @@ function convertTeaspoons(teaspoons: number, preferred: Utensil, cup: Utensil): 
       return [{ value, unit }];
   }
   const [large, small] = teaspoons > cup.teaspoons ? [cup, TABLESPOON] : [TABLESPOON, TEASPOON];
+  const stepTeaspoons = large === cup ? cup.teaspoons / 4 : large.teaspoons;
+  const remainingTeaspoons = teaspoons % stepTeaspoons;
   return [
-    { value: Math.floor(teaspoons / large.teaspoons), unit: large.unit },
+    { value: roundTo((teaspoons - remainingTeaspoons) / large.teaspoons, 2), unit: large.unit },
     {
-      value: roundToFraction((teaspoons % large.teaspoons) / small.teaspoons, TABLESPOON.fractions),
+      value: roundToFraction(remainingTeaspoons / small.teaspoons, TABLESPOON.fractions),
       unit: small.unit,
     },
   ];

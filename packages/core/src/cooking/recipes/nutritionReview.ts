@@ -1,4 +1,5 @@
 import { sumBy } from '../../platform/common/numbers';
+import { hasUnstatedFatContent } from './lineUncertainty';
 import type { RecipeIngredient } from './recipe';
 import {
   computeIngredientKcal,
@@ -11,6 +12,7 @@ import {
 
 const MAX_PUBLISHED_DEVIATION = 0.25;
 const MAX_UNCERTAIN_ENERGY_SHARE = 0.25;
+const MAX_VARIABLE_FAT_ENERGY_SHARE = 0.5;
 const MAX_SERVING = { kcal: 1000, grams: 1200 };
 const MAX_DOUBTFUL_LINE_COUNT = 3;
 const MIN_DOUBTFUL_ENERGY_SHARE = 0.03;
@@ -24,7 +26,7 @@ export interface NutritionReview {
   /** The source's kcal per serving, if they are selected or differ from `computedKcal` by over 25%. */
   publishedKcal: number | null;
   /** Why the figures in use are in doubt; null if they are not. */
-  doubt: 'implausible' | 'partial' | 'disputed' | 'uncertain' | null;
+  doubt: 'implausible' | 'partial' | 'disputed' | 'uncertain' | 'fatContent' | null;
   /** The ingredients most likely to cause an error, the likeliest first. */
   doubtfulIndexes: number[];
 }
@@ -74,7 +76,13 @@ export function reviewRecipeNutrition(content: NutritionSource): NutritionReview
     if (unmatchedCount > 0) return 'partial';
     if (isDisputed) return isSelected === null ? 'disputed' : null;
     const guessedKcal = sumBy(ingredients.filter(isGuessed), computeIngredientKcal) / servings;
-    return guessedKcal > MAX_UNCERTAIN_ENERGY_SHARE * computedKcal ? 'uncertain' : null;
+    if (guessedKcal > MAX_UNCERTAIN_ENERGY_SHARE * computedKcal) return 'uncertain';
+    // A bundled recipe names an exact catalog food for each line.
+    if (content.collection === 'bundled') return null;
+    const variableKcal = sumBy(ingredients.filter(hasUnstatedFatContent), computeIngredientKcal);
+    return variableKcal / servings > MAX_VARIABLE_FAT_ENERGY_SHARE * computedKcal
+      ? 'fatContent'
+      : null;
   }
 
   return {

@@ -35,7 +35,7 @@ const gramsSchema = z.number().min(RECIPE_GRAMS_RANGE.min).max(RECIPE_GRAMS_RANG
 
 /** The part of an ingredient's mass that is eaten. `manual` is the user's figure; the others are inferred. */
 const eatenPartSchema = z.object({
-  /** For `rendered`, the share of the fat alone that stays in the meat. */
+  /** For `rendered` and `evaporated`, the share of the fat or the alcohol alone that stays. */
   share: z.number().min(0).max(1),
   reason: z.enum([
     'frying',
@@ -44,6 +44,7 @@ const eatenPartSchema = z.object({
     'discarded',
     'refuse',
     'rendered',
+    'evaporated',
     'notFood',
     'alternative',
     'manual',

@@ -8,14 +8,15 @@ import {
   type Nutrients,
 } from '../../food/nutrition/nutrients';
 import { roundTo, sumBy } from '../../platform/common/numbers';
-import type { RecipeContent, RecipeIngredient } from './recipe';
+import type { Recipe, RecipeContent, RecipeIngredient } from './recipe';
 
 /** Salt, soy sauce and stock cubes exceed this, so a small amount changes a dish's sodium. */
 const SEASONING_SODIUM_MG_PER_100G = 2000;
+const ALCOHOL_KCAL_PER_GRAM = 6.93;
 const MAX_LOST_FAT_PER_100G = 90;
 
 export type NutritionSource = Pick<RecipeContent, 'ingredients' | 'servings'> &
-  Partial<Pick<RecipeContent, 'publishedNutrition'>>;
+  Partial<Pick<Recipe, 'publishedNutrition' | 'collection'>>;
 
 export interface RecipeNutrition {
   perServing: Nutrients;
@@ -32,6 +33,18 @@ function getEatenPortion({ food, grams, eaten }: RecipeIngredient): {
   grams: number;
   per100g?: Nutrients;
 } {
+  if (food && eaten?.reason === 'evaporated') {
+    const { kcal, alcohol = 0 } = food.per100g;
+    const lostKcal = alcohol * (1 - eaten.share) * ALCOHOL_KCAL_PER_GRAM;
+    return {
+      grams: grams ?? 0,
+      per100g: {
+        ...food.per100g,
+        kcal: Math.max(0, kcal - lostKcal),
+        alcohol: alcohol * eaten.share,
+      },
+    };
+  }
   const isRendered = eaten?.reason === 'rendered';
   const edibleGrams = eaten?.grams ?? (grams ?? 0) * (isRendered ? 1 : (eaten?.share ?? 1));
   const fatShare = isRendered ? eaten.share : eaten?.fatShare;

@@ -14,6 +14,9 @@ import { findTextAmounts, type TextAmount } from './textAmounts';
 const COUNT_PREFIX =
   /(?:[(+~]|\([^)]*,|[ (](?:about|from|or|and|plus|of|или|и|около|примерно)) ?$/i;
 
+const APPROXIMATE_COUNT = /\((?:about|около|примерно) [\d–-]{1,5}\)$/i;
+const LEADING_ARTICLE = /^an? (?!few|little|bit|good|generous|couple|handful)/i;
+
 /** A package that is named by its size: "400 g tin chickpeas". */
 const SIZED_PACKAGE = /^[\d.]+[ -]?(?:g|ml|oz|ounce)\.? (?:can|tin|jar|pack(?:age|et)?|bag|box)\b/i;
 
@@ -29,12 +32,17 @@ function findLineAmounts(line: string): TextAmount[] {
     if (start <= mainAmount.start || !isNumeral || /^ each/.test(line.slice(end))) return false;
     if (isExactUnit(unit)) return !measure.equivalent?.isPerUnit;
     if (getUnitKind(unit) !== 'count') return true;
-    return COUNT_PREFIX.test(line.slice(0, start)) && (unit !== null || line[end] === ' ');
+    return (
+      COUNT_PREFIX.test(line.slice(0, start)) &&
+      (unit !== null || line[end] === ' ' || APPROXIMATE_COUNT.test(line.slice(0, end + 1)))
+    );
   });
   return [mainAmount, ...furtherAmounts];
 }
 
-function scaleLine({ line, grams }: RecipeIngredient, factor: number, language: Language): string {
+function scaleLine(ingredient: RecipeIngredient, factor: number, language: Language): string {
+  const { unit, grams } = ingredient;
+  const line = grams && !unit ? ingredient.line.replace(LEADING_ARTICLE, '1 ') : ingredient.line;
   const factorText = formatQuantity(factor, null, language).text;
   if (SIZED_PACKAGE.test(line)) return `${factorText} × ${line}`;
   const amounts = findLineAmounts(line);

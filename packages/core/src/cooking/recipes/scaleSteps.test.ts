@@ -23,6 +23,7 @@ test.each([
   ['Beat two large eggs with 1 clove garlic.', 'Beat 6 large eggs with 3 cloves garlic.'],
   ['Add half a cup of water.', 'Add 1½ cups of water.'],
   ['Add a cup of water and 2 of the olives.', 'Add 3 cups of water and 6 of the olives.'],
+  ['Shape into 4 patties of 4 oz each.', 'Shape into 12 patties of 4 oz each.'],
   ['Reserve 1/2 cup of the water.', 'Reserve 1½ cups of the water.'],
   ['Add 1 tbsp oil to a 2-quart saucepan.', 'Add 3 tbsp oil to a 2-quart saucepan.'],
 ])('"%s" is tripled', (step, expected) => {
@@ -86,6 +87,7 @@ test.each([
   ['Разведите в стакане воды.', 4, 'Разведите в 2 стаканах воды.'],
   ['Добавьте столовую ложку муки.', 4, 'Добавьте 2 столовые ложки муки.'],
   ['Разотрите с 1 ст. ложкой муки.', 4, 'Разотрите с 2 ст. ложками муки.'],
+  ['Слепите 8 котлет по 60 г.', 1, 'Слепите 4 котлеты по 60 г.'],
   ['Вырежьте стаканом кружки.', 4, 'Вырежьте стаканом кружки.'],
   ['Налейте в стакан молоко.', 4, 'Налейте в стакан молоко.'],
 ])('"%s" keeps its grammatical case for %d servings', (step, servings, expected) => {

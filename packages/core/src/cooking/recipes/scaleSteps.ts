@@ -3,7 +3,7 @@ import { createMentionFinder, type IngredientMention } from './ingredientMention
 import type { RecipeContent, RecipeIngredient } from './recipe';
 import { scaleIngredient } from './scaleIngredient';
 import { scaleTextAmounts } from './scaleText';
-import { findStepAmounts } from './stepAmounts';
+import { findStepAmounts, isShapedItemCount } from './stepAmounts';
 import type { TextAmount } from './textAmounts';
 
 /** What may separate an amount from its ingredient: up to two modifiers, as in "2 large ripe". */
@@ -41,7 +41,7 @@ function isAmountOf(step: string, { end }: TextAmount, { start }: IngredientMent
   return MODIFIER_GAP.test(step.slice(end, start));
 }
 
-/** A count or a number of pieces scales only when it counts an ingredient. */
+/** A count or a number of pieces scales only when it counts an ingredient or shaped items. */
 function isFoodAmount(
   step: string,
   amount: TextAmount,
@@ -51,6 +51,7 @@ function isFoodAmount(
   const isMeasure = amount.numberEnd > amount.start || UNLISTED_LIQUID.test(step.slice(amount.end));
   return (
     (getUnitKind(amount.unit) !== 'count' && isMeasure) ||
+    isShapedItemCount(step, amount) ||
     mentions.some(
       (mention) =>
         isAmountOf(step, amount, mention) ||

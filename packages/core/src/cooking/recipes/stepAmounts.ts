@@ -15,9 +15,31 @@ const PORTIONED_MIXTURE = /^\.? (?:of )?(?:the )?(?:filling|batter|dough|нач�
 const VESSEL_SUFFIX =
   /^[ -](?:(?!(?:to|in|into|on|a|the|of) )[a-z-]+ ){0,2}(?:(?:sauce)?pans?|pots?|dish|skillet|bowl|oven|cooker|casserole|ramekins?|mou?lds?|muffin|measur\w+|scoop|ladle|capacity|balls|portions|mounds)\b/i;
 
+const SHAPING_PREFIX =
+  /\b(?:shape|form|roll|divide|make)\b[^.;]*$|(?:леп|форм|скат)[а-я]+ [^.;]*$/i;
+const SHAPED_ITEM =
+  /^ (?:[a-zа-яё-]+ ){0,2}(?:patties|(?:meat)?balls|burgers|котлет|шарик|сырник|тефтел)/i;
+
+/** True for the number of items that `step` shapes, which grows while their size stays. */
+export function isShapedItemCount(step: string, { start, end, unit }: TextAmount): boolean {
+  return (
+    getUnitKind(unit) === 'count' &&
+    SHAPING_PREFIX.test(step.slice(Math.max(0, start - CONTEXT_LENGTH), start)) &&
+    SHAPED_ITEM.test(step.slice(end, end + CONTEXT_LENGTH))
+  );
+}
+
 /** Finds the amounts of `step` that grow with the recipe, unlike a pan's size or a dose per item. */
 export function findStepAmounts(step: string): TextAmount[] {
-  return findTextAmounts(step).filter(({ start, end, unit, isNumeral, values: [value = 0] }) => {
+  return findTextAmounts(step).filter((amount) => {
+    if (isShapedItemCount(step, amount)) return true;
+    const {
+      start,
+      end,
+      unit,
+      isNumeral,
+      values: [value = 0],
+    } = amount;
     const prefix = step.slice(Math.max(0, start - CONTEXT_LENGTH), start);
     const suffix = step.slice(end, end + CONTEXT_LENGTH);
     // "Half the onions" and "1/3 of the cheese" are shares at any scale.

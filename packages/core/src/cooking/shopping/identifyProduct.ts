@@ -161,7 +161,12 @@ function readProductName(line: string): { name: string; isCanned: boolean } {
  * Returns what to buy for an ingredient. The words of its line decide; its nutrient food only
  * resolves an ambiguous word such as "pepper".
  */
-export function identifyProduct({ line, food }: RecipeIngredient, catalog: Catalog): Product {
+export function identifyProduct(
+  { line, food, eaten }: RecipeIngredient,
+  catalog: Catalog,
+): Product {
+  if (eaten?.reason === 'notFood')
+    return createNamedProduct(trimProductName(readProductName(line).name));
   const catalogFood = catalog.getFood(food?.id ?? '');
   const likelyFood = catalogFood?.kind === 'reference' ? undefined : catalogFood;
   if (food && !likelyFood && Object.values(food.name).some((name) => line.includes(name)))

@@ -82,10 +82,10 @@ export function listProductStems(text: string): string[] {
   return listStems(text).filter((stem) => !excludedStems.has(stem));
 }
 
-/** Removes the leading words about size and preparation: "large ripe plantains" is "plantains". */
+/** Removes the outer words about size and preparation: "large ripe plantains" is "plantains". */
 export function trimProductName(name: string): string {
   return name.replace(
-    /^(?:(?:of|about|small|medium|large|big|fresh(?! or)|ripe|packed|chilled|cold|warm|chopped|diced|sliced|grated|melted|softened|(?:fine|rough|thin|coarse|fresh)ly),? )+/i,
+    /^(?:(?:of|about|small|medium|large|big|fresh(?! or)|ripe|packed|chilled|cold|warm|chopped|diced|sliced|grated|melted|softened|(?:fine|rough|thin|coarse|fresh)ly),? )+| (?:mixed|dissolved|combined|diluted)$/gi,
     '',
   );
 }

@@ -7,12 +7,13 @@ import { roundTo, sumBy } from '../../platform/common/numbers';
 import type { PlanInputs } from '../planning/planContext';
 import { listPlannedDays } from '../planning/plannedMeals';
 import type { PlanSlot } from '../planning/slots';
+import { matchIngredientLine } from '../recipes/ingredientLines';
+import { splitLineFoods } from '../recipes/lineParts';
 import type { Recipe, RecipeIngredient } from '../recipes/recipe';
-import { identifyProduct } from './identifyProduct';
+import { detectTextLanguage, identifyProduct } from './identifyProduct';
 import { createFoodProduct, findPurchasedFood, getProductKey, TAP_WATER_ID } from './products';
 import { selectFoodUnits } from './purchaseAmounts';
 import type { Requirement, SentRecipe, WeekContent } from './shoppingRecords';
-import { splitIngredient } from './splitIngredient';
 
 /** Foods of these aisles gain or lose much water in cooking. */
 const YIELD_AISLES: readonly Aisle[] = ['grains', 'meat', 'seafood'];
@@ -131,6 +132,13 @@ function createRequirement(
   return unit
     ? { product, measure: 'g', quantity: writtenAmount.quantity * unit.grams }
     : { product, ...(writtenAmount ?? { measure: null, quantity: 1 }) };
+}
+
+/** Returns one ingredient per food of the line, or `ingredient` itself with its corrections. */
+function splitIngredient(ingredient: RecipeIngredient, catalog: Catalog): RecipeIngredient[] {
+  const options = { catalog, language: detectTextLanguage(ingredient.line) };
+  const texts = splitLineFoods(ingredient.line, options);
+  return texts.length > 1 ? texts.map((text) => matchIngredientLine(text, options)) : [ingredient];
 }
 
 /** Lists what `servings` of `recipe` take. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_LINE_FOOD_COUNT } from '../recipes/lineParts';
 import { MEALS } from '../../diary/entries/meals';
 import { AISLES } from '../../food/catalog/catalogTypes';
 import { foodUnitSchema, UNIT_KEYS } from '../../food/foods/amount';
@@ -10,7 +11,6 @@ import { WEEK_DAY_COUNT } from '../planning/slots';
 import { ingredientLineSchema } from '../recipes/recipe';
 
 export const MAX_SHOPPING_QUANTITY = 1e10;
-export const MAX_LINE_PRODUCT_COUNT = 5;
 
 const quantitySchema = z.number().min(0).max(MAX_SHOPPING_QUANTITY);
 
@@ -42,7 +42,7 @@ const sentRecipeSchema = z.object({
   /** The last date on which a week cooks the recipe. */
   cookDate: localDateSchema.optional(),
   /** A line may list several products. */
-  requirements: z.array(requirementSchema).max(MAX_LINE_PRODUCT_COUNT * MAX_INGREDIENT_COUNT),
+  requirements: z.array(requirementSchema).max(MAX_LINE_FOOD_COUNT * MAX_INGREDIENT_COUNT),
 });
 export type SentRecipe = z.infer<typeof sentRecipeSchema>;
 

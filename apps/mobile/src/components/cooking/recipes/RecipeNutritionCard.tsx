@@ -77,7 +77,7 @@ export function RecipeNutritionCard({
       />
       {doubt && (doubt !== 'disputed' || onChangePublished) && (
         <Notice
-          tone={doubt === 'uncertain' ? 'info' : 'warning'}
+          tone={doubt === 'uncertain' || doubt === 'fatContent' ? 'info' : 'warning'}
           message={
             doubt === 'partial'
               ? t('nutrition.unmatched', { count: unmatchedCount })

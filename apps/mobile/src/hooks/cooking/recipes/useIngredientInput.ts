@@ -46,6 +46,7 @@ export function useIngredientInput(
   /** Null shows the mass that was derived from the line. */
   const [gramsText, setGramsText] = useState<string | null>(null);
   const percentText = formatInputNumber(roundTo(100 * (ingredient.eaten?.share ?? 1), 1));
+  const isNutrientShare = ['rendered', 'evaporated'].includes(ingredient.eaten?.reason ?? '');
   /** Empty leaves the share to `applyCookingMethod`. */
   const [shareText, setShareText] = useState(
     ingredient.eaten?.reason === 'manual' ? percentText : '',
@@ -81,7 +82,7 @@ export function useIngredientInput(
     },
     share: {
       value: shareText,
-      placeholder: ingredient.eaten?.reason === 'rendered' ? undefined : percentText,
+      placeholder: isNutrientShare ? undefined : percentText,
       error: percentFieldSchema.safeParse(shareText).error?.issues[0]?.message,
       onChangeText(text) {
         setShareText(text);

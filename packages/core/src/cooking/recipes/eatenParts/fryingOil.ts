@@ -25,6 +25,13 @@ const FRYING =
 const OIL_HEATING = /heat|fry|hot\b|грей|греть|гревае|кали|жар|фритюр/;
 const OIL_DRAINING =
   /drain|paper[ -]towel|kitchen (paper|towel)|slotted|excess oil|wire rack|салфет|бумажн|шумовк/;
+const OIL_POACHING = /confit|poach|submerg|\bcover .{0,30}with (the )?(\w+ ){0,2}fat|конфи/;
+const FOOD_REMOVAL =
+  /set aside|transfer|\bremove (?!from (the )?heat)|отлож|перелож|выньте|достань/;
+const PAN_REUSE = /\breturn|same (pan|pot|skillet|oil)|верните|в том же|в этом же/;
+const STEWING = /simmer|brais|\bstew|туш[иа]|том[ия]т|до готовности риса/;
+const RICE_ADDITION =
+  /\b(add|stir in) (the )?(\w+ )?rice|(засып|добав|вылож)[^\n]{0,30} рис(?![а-я])/;
 
 function getUptakeRatio(use: IngredientUse): number {
   if (isOil(use) || use.aisle === 'drinks' || use.aisle === 'condiments') return 0;
@@ -42,7 +49,21 @@ function computeAbsorbedGrams(method: RecipeMethod): number {
   );
 }
 
+/** True when the steps go on to cook a stew or a pilaf in the oil. */
+function isLeftInDish(use: IngredientUse, { sentences, text }: RecipeMethod): boolean {
+  if (DEEP_FRYING.test(`${use.label}\n${text}`)) return false;
+  const fryingIndex = sentences.findIndex((sentence) => FRYING.test(sentence));
+  const laterText = sentences.slice(use.sentenceIndexes[0] ?? Math.max(0, fryingIndex)).join('\n');
+  const isPanReused = !FOOD_REMOVAL.test(text) || PAN_REUSE.test(text);
+  const isShallow =
+    use.grams < 2 * MIN_FRYING_GRAMS.unlabelled && !OIL_DRAINING.test(text) && isPanReused;
+  return STEWING.test(laterText) && (isShallow || RICE_ADDITION.test(laterText));
+}
+
 function isFryingOil(use: IngredientUse, method: RecipeMethod): boolean {
+  if (use.grams >= 2 * MIN_FRYING_GRAMS.unlabelled && hasSentence(use, method, OIL_POACHING))
+    return true;
+  if (isLeftInDish(use, method)) return false;
   if (FRYING_LABEL.test(use.label)) return use.grams >= MIN_FRYING_GRAMS.labelled;
   if (use.grams < MIN_FRYING_GRAMS.unlabelled) return false;
   if (method.uses.some((other) => isOil(other) && other.grams > use.grams)) return false;

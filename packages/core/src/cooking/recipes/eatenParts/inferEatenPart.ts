@@ -1,4 +1,5 @@
 import type { EatenPart } from '../recipe';
+import { inferEvaporatedPart } from './alcohol';
 import { inferDrainedPart } from './boilingWater';
 import { inferCoatingPart } from './coating';
 import { inferFryingPart } from './fryingOil';
@@ -6,14 +7,17 @@ import type { IngredientUse, RecipeMethod } from './ingredientUse';
 import { inferMarinadePart } from './marinade';
 import { inferEdiblePart } from './refuse';
 import { inferRenderedPart } from './renderedFat';
+import { inferStrainedPart } from './strainedSolids';
 
 const RULES = [
   inferFryingPart,
+  inferStrainedPart,
   inferEdiblePart,
   inferRenderedPart,
   inferDrainedPart,
   inferCoatingPart,
   inferMarinadePart,
+  inferEvaporatedPart,
 ];
 
 /** Returns the part of `use` that is eaten, or null when all of it is. */

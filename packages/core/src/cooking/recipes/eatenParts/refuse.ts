@@ -2,6 +2,7 @@ import type { Aisle } from '../../../food/catalog/catalogTypes';
 import {
   hasSentence,
   isMeat,
+  isSkinDiscarded,
   type EatenPartRule,
   type IngredientUse,
   type RecipeMethod,
@@ -16,7 +17,7 @@ interface RefuseRule {
 const STATED_MASS =
   /[\d¼-¾⅐-⅞][ -]?(k?g|grams?|kilo[a-z]*|oz|ounces?|lbs?|pounds?|к?гр?|грамм[а-я]*|кило[а-я]*)(?![a-zа-я])/;
 const TRIMMED_FORM =
-  /boneless|boned|fill?ets?\b|\bmeat\b|ground|mince|shredded|diced|\bshelled|shucked|\bpeeled|canned|\b(can|tin|jar)s?\b|hearts|smoked (mussel|oyster)|без кост|филе|фарш|мякот|мясо [мк]|(?<!не)очищен|консерв/;
+  /boneless|boned|butterflied leg|fill?ets?\b|\bmeat\b|ground|mince|shredded|diced|\bshelled|shucked|\bpeeled|canned|\b(can|tin|jar)s?\b|hearts|smoked (mussel|oyster)|без кост|филе|фарш|мякот|мясо [мк]|(?<!не)очищен|консерв/;
 
 /**
  * The first matching rule applies. Percentages are the refuse of the SR28 food whose NDB number
@@ -24,9 +25,15 @@ const TRIMMED_FORM =
  */
 const REFUSE_RULES: readonly RefuseRule[] = [
   { aisle: 'meat', pattern: /\bwing|крыл/, percent: 38 }, // 05100
-  { aisle: 'meat', pattern: /drumstick|голен/, percent: 33 }, // 05066
+  { aisle: 'meat', pattern: /drumstick|голен|кур[а-я]+ ножк|ножки кур/, percent: 33 }, // 05066
   { aisle: 'meat', pattern: /shank|oxtail|hock|голяшк|рульк|хвост/, percent: 34 }, // 13227
   { aisle: 'meat', pattern: /short ?ribs|rack of lamb/, percent: 27 }, // 13147, 17029
+  {
+    aisle: 'meat',
+    pattern: /leg of lamb|lamb leg(?! steak)|баранья нога|нога (баран|ягн)/,
+    percent: 21,
+  }, // 17011
+  { aisle: 'meat', pattern: /chicken backs|спинк/, percent: 44 }, // 05048
   { aisle: 'meat', pattern: /ribs\b|р[её]б[её]?р/, percent: 30 }, // 10088
   { aisle: 'meat', pattern: /^(?!.*thigh)(?=.*(breast|грудк)).*(bone|на кост)/, percent: 20 }, // 05057
   { aisle: 'meat', pattern: /(chicken|duck|turkey) legs?|окороч|б[её]д[её]?р/, percent: 27 }, // 05075
@@ -55,6 +62,12 @@ const REFUSE_RULES: readonly RefuseRule[] = [
   { aisle: 'seafood', pattern: /crab (legs|claws)|lobster tails?|клешн/, percent: 45 },
   {
     aisle: 'seafood',
+    pattern:
+      /heads?[ -]on.*(shrimp|prawn)|(shrimp|prawn).*heads?[ -]on|whole (\w+ ){0,2}prawn|креветк.* с голов/,
+    percent: 45,
+  },
+  {
+    aisle: 'seafood',
     pattern: /shells?[ -]on|in (the |their )?shell|unpeeled|панцир|неочищ/,
     percent: 13,
   }, // 15270
@@ -70,6 +83,9 @@ const REFUSE_RULES: readonly RefuseRule[] = [
     percent: 45,
   },
   { aisle: 'produce', pattern: /artichokes?\b(?<!jerusalem artichokes?)|артишок/, percent: 60 }, // 11007
+  { aisle: 'produce', pattern: /in (the |their )?pods?|unshelled|в стручках/, percent: 62 }, // 11304
+  { aisle: 'produce', pattern: /on the cob|в початках/, percent: 45 }, // 11167, without the husk
+  { aisle: 'produce', pattern: /whole (watermelon|cantaloupe|pineapple)/, percent: 49 }, // 09326, 09181, 09266
   { aisle: 'snacks', pattern: /in[ -](the |their )?shell|unshelled|в скорлупе/, percent: 47 }, // 12151
 ];
 
@@ -89,15 +105,20 @@ const NET_MASS =
 const NET_NOTE = /(after|once|when) (peel|prep)|(peeled|prepared) weight/;
 const PARING_STEP = /\bpeel\b|(по|о)чист(и|ь)|чистим|очища/;
 const SOUP_BONES =
-  /(?<!with |no |pin |and )\bbones(?! removed)|carcass|(?<!на |без )кост(и|ей)(?![а-я])/;
+  /(?<!with |no |pin |and )\bbones(?! removed)|carcass|суповой набор|набор для (супа|бульона)|(?<!на |без )кост(и|ей)(?![а-я])/;
 const SOUP_BONE_SHARE = 0.1;
+/** What remains of boned poultry without its skin (05006, 05011); `inferRenderedPart` removes the fat. */
+const SKINNED_SHARE = 0.8;
 
-/** From these masses, a line that names only the animal means all of it. */
-const WHOLE_ANIMAL_GRAMS: Partial<Record<string, number>> = {
+/** From these masses, a line that names only the animal or the fruit means all of it. */
+const WHOLE_FOOD_GRAMS: Partial<Record<string, number>> = {
   'chicken-whole-raw': 1200,
   'duck-raw': 1500,
   'goose-raw': 2500,
   'turkey-raw': 3000,
+  watermelon: 1300,
+  cantaloupe: 1000,
+  pineapple: 1000,
 };
 
 function findParingPercent(use: IngredientUse, text: string, method: RecipeMethod): number {
@@ -107,17 +128,25 @@ function findParingPercent(use: IngredientUse, text: string, method: RecipeMetho
   return (isPared && PARING_PERCENTS.find(([pattern]) => pattern.test(use.food.id))?.[1]) || 0;
 }
 
+/** Returns the words for a form that the mass or the steps imply, and that `REFUSE_RULES` match. */
+function describeImpliedForm(use: IngredientUse, text: string, method: RecipeMethod): string {
+  const { food, grams, aisle } = use;
+  const isCutFruit = aisle === 'produce' && NET_MASS.test(text);
+  if (grams >= (WHOLE_FOOD_GRAMS[food.id] ?? Infinity) && !isCutFruit) return `whole ${food.id}`;
+  return food.id.startsWith('shrimp') && hasSentence(use, method, PARING_STEP) ? 'unpeeled' : '';
+}
+
 /** Returns `use.grams` without the refuse of a stated mass. Masses per piece already exclude it. */
 export function computeEdibleGrams(use: IngredientUse, method: RecipeMethod): number {
   // An alternative, as in "chicken breast (or drumsticks)", is not what was matched.
   const [text = ''] = use.line.toLowerCase().split(/\(or |, or |\(или /);
   if (!STATED_MASS.test(text)) return use.grams;
-  const isWholeAnimal = use.grams >= (WHOLE_ANIMAL_GRAMS[use.food.id] ?? Infinity);
-  const cut = isWholeAnimal ? `${text} whole ${use.food.id}` : text;
+  const cut = `${text} ${describeImpliedForm(use, text, method)}`;
   const rule = TRIMMED_FORM.test(text)
     ? undefined
     : REFUSE_RULES.find(({ aisle, pattern }) => aisle === use.aisle && pattern.test(cut));
-  return use.grams * (1 - (rule?.percent ?? findParingPercent(use, text, method)) / 100);
+  const grams = use.grams * (1 - (rule?.percent ?? findParingPercent(use, text, method)) / 100);
+  return rule && isSkinDiscarded(use, method) ? grams * SKINNED_SHARE : grams;
 }
 
 export const inferEdiblePart: EatenPartRule = (use, method) => ({
