@@ -3,6 +3,7 @@ import { compileVocabulary } from '../src/foods/compileVocabulary';
 import { buildCuratedRecords } from '../src/foods/curatedFoods';
 import { readFoodDefinitions } from '../src/foods/foodDefinitions';
 import { buildReferenceRecord } from '../src/foods/referenceFoods';
+import { readRegionalPortionRows } from '../src/foods/regionalPortions';
 import { compileTaxonomy } from '../src/foods/taxonomy';
 import { readUsdaFoods } from '../src/foods/usdaFoods';
 import { generateFile } from './generateFile';
@@ -18,6 +19,7 @@ const INPUT_PATHS = [
     'ingredient-rules',
     'modifiers',
     'nouns',
+    'portions',
     'products',
     'rewrites',
     'senses',
@@ -36,7 +38,7 @@ const INPUT_PATHS = [
 generateFile('foods.catalog', INPUT_PATHS, () => {
   const usdaFoods = readUsdaFoods();
   const definitions = readFoodDefinitions();
-  const curatedRecords = buildCuratedRecords(definitions, usdaFoods);
+  const curatedRecords = buildCuratedRecords(definitions, usdaFoods, readRegionalPortionRows(definitions));
   return serializeCatalog(
     [...curatedRecords, ...[...usdaFoods.values()].map(buildReferenceRecord)],
     compileVocabulary,

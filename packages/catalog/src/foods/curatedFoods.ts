@@ -8,6 +8,7 @@ import { LANGUAGES } from '@tarelka/core/platform/common/language';
 import { computeComposition } from './composition';
 import type { FoodDefinition } from './foodDefinitions';
 import { resolvePortions } from './portions';
+import { resolveRegionalPortions, type RegionalPortionRow } from './regionalPortions';
 import type { UsdaFood } from './usdaFoods';
 
 const MEAT_GROUPS: FoodGroup[] = ['pork', 'beef', 'poultry'];
@@ -61,6 +62,7 @@ function listDuplicateErrors(definitions: readonly FoodDefinition[]): string[] {
 export function buildCuratedRecords(
   definitions: readonly FoodDefinition[],
   usdaFoods: ReadonlyMap<string, UsdaFood>,
+  regionalRowsById: ReadonlyMap<string, RegionalPortionRow[]> = new Map(),
 ): CatalogRecord[] {
   const definitionsById = new Map(definitions.map((definition) => [definition.id, definition]));
 
@@ -86,7 +88,9 @@ export function buildCuratedRecords(
           buildRecord(getDefinition(product.genericFoodId), [...ancestorIds, id]).food,
         )
       : [];
-    const portions = resolvePortions(definition.portions, [...usdaUnits, ...genericUnits]);
+    const inheritedUnits = [...usdaUnits, ...genericUnits];
+    const portions = resolvePortions(definition.portions, inheritedUnits);
+    const regionalRows = regionalRowsById.get(id);
     const genericPiece = genericUnits.find(({ key }) => key === 'piece');
     if (genericPiece && !portions.units.some(({ key }) => key === 'piece'))
       portions.units.push(genericPiece);
@@ -100,6 +104,8 @@ export function buildCuratedRecords(
         synonyms: { en: definition.en.slice(1), ru: definition.ru.slice(1) },
         per100g,
         ...portions,
+        regionalPortions:
+          regionalRows && resolveRegionalPortions(regionalRows, definition, inheritedUnits),
         product,
         ingredients: kind === 'dish' ? ingredients : [],
         aisle,

@@ -43,7 +43,7 @@ export type FoodRow = [
   groups: FoodGroup[] | null,
   rawFoodId: string | null,
   cookedFoodId: string | null,
-  product?: CatalogFood['product'],
+  optionalFields?: Pick<CatalogFood, 'product' | 'regionalPortions'>,
 ];
 
 const NUTRIENT_INDEXES = buildRecord(NUTRIENT_KEYS, (key) => NUTRIENT_KEYS.indexOf(key));
@@ -72,7 +72,8 @@ function encodeRecord({ food }: CatalogRecord): FoodRow {
     food.rawFoodId,
     food.cookedFoodId,
   ];
-  if (food.product) row.push(food.product);
+  const { product, regionalPortions } = food;
+  if (product ?? regionalPortions) row.push({ product, regionalPortions });
   return row;
 }
 
@@ -94,7 +95,7 @@ export function decodeFood(
     groups,
     rawFoodId,
     cookedFoodId,
-    product,
+    optionalFields,
   ] = row;
   return {
     id,
@@ -115,7 +116,7 @@ export function decodeFood(
     groups,
     rawFoodId,
     cookedFoodId,
-    ...(product && { product }),
+    ...optionalFields,
   };
 }
 

@@ -48,6 +48,8 @@ export interface CatalogFood extends Food {
   kind: 'everyday' | 'dish' | 'branded' | 'reference';
   /** Set on a `branded` food, whose nutrients are typical values rather than its label's. */
   product?: { brand: string; regions: Region[]; genericFoodId: string | null };
+  /** Replaces the portions where packages or servings differ; see `applyRegionalPortions`. */
+  regionalPortions?: Partial<Record<Region, Pick<Food, 'units' | 'defaultAmount'>>>;
   aisle: Aisle;
   /** Includes the groups of a dish's ingredients. Null for a reference food: not classified. */
   groups: FoodGroup[] | null;

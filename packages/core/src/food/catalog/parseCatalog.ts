@@ -2,6 +2,7 @@ import { findNamedFood } from '../parsing/meal/findNamedFood';
 import { decodeFood, type CatalogHeader, type FoodRow } from './catalogFile';
 import type { Catalog, CatalogFood, FoodSearchOptions, Taxonomy } from './catalogTypes';
 import { rankFoods } from './rankFoods';
+import { applyRegionalPortions, selectRegion } from './regions';
 import { createStemLookup } from './stemLookup';
 import { decodeTaxonomy, type TaxonomyRow } from './taxonomyRow';
 import type { Vocabulary } from './vocabularyTypes';
@@ -67,7 +68,9 @@ export function parseCatalog(text: string): Catalog {
     ...createStemLookup(header, getFoodByIndex),
     searchNames,
     searchFoods: (query, options) =>
-      searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id),
+      searchNames(query, options, findNamedFood(query, { ...options, catalog })?.id).map((food) =>
+        applyRegionalPortions(food, selectRegion(options)),
+      ),
     getFoodId: (foodIndex) => header.foodIds[foodIndex] ?? '',
     readVocabulary: () => JSON.parse(lines[rowCount] ?? '') as Vocabulary,
     getTaxonomy: () =>

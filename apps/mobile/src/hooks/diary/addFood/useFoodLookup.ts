@@ -4,6 +4,7 @@ import {
   type UserFoodIndex,
 } from '@tarelka/core/diary/addFood/userFoods';
 import type { Catalog } from '@tarelka/core/food/catalog/catalogTypes';
+import { applyRegionalPortions, selectRegion } from '@tarelka/core/food/catalog/regions';
 import type { Food } from '@tarelka/core/food/foods/food';
 import type { Language } from '@tarelka/core/platform/common/language';
 import { useLocales } from 'expo-localization';
@@ -38,8 +39,10 @@ function createFoodLookup(
     ...index,
     catalog,
     ...locale,
-    findFood: (id) =>
-      id ? (catalog.getFood(id) ?? userFoods.find((food) => food.id === id)) : undefined,
+    findFood: (id) => {
+      const food = catalog.getFood(id ?? '') ?? userFoods.find((other) => other.id === id);
+      return food && applyRegionalPortions(food, selectRegion(locale));
+    },
     searchFoods: (query, limit) => [
       ...filterUserFoods(query).slice(0, MAX_USER_RESULT_COUNT),
       ...catalog.searchFoods(query, { ...locale, limit, usageCounts }),

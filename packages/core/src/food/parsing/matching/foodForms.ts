@@ -1,3 +1,4 @@
+import { applyRegionalPortions } from '../../catalog/regions';
 import type { Food } from '../../foods/food';
 import { isCatalogFood } from '../foodTraits';
 import { isCookingMethod } from '../vocabulary/modifiers';
@@ -41,7 +42,8 @@ export function selectFoodForm(
     !isCooked &&
     (defaultForm === 'raw' ||
       words.some(({ term, wordClass }) => wordClass !== 'filler' && lexicon.isInList(term, 'raw')));
-  return isRaw
+  const food = isRaw
     ? findRawForm(match, words, lexicon)
     : (lexicon.catalog.getFood(cookedFoodId ?? '') ?? match.food);
+  return applyRegionalPortions(food, lexicon.region);
 }

@@ -1,5 +1,6 @@
 import { buildRecord } from '../../../platform/common/collections';
 import type { Catalog, CatalogFood } from '../../catalog/catalogTypes';
+import { selectRegion } from '../../catalog/regions';
 import {
   NOUN_CLASSES,
   type BrandAlias,
@@ -47,8 +48,6 @@ export interface Lexicon extends Dictionary, Omit<ParserOptions, 'region'> {
 
 const MAX_SEARCH_COUNT = 12;
 const NO_USER_FOODS: readonly Food[] = [];
-const BRITISH_COUNTRY = /^(GB|IE|AU|NZ|ZA)$/i;
-const CIS_COUNTRY = /^(RU|BY|KZ|KG|UZ|TJ|AM|AZ|MD)$/i;
 
 function memoize<Key, Value>(
   computeValue: (key: Key) => Value,
@@ -133,11 +132,6 @@ const getDictionaries = memoize((catalog: Catalog) => {
     new WeakMap<readonly Food[], Dictionary>(),
   );
 }, new WeakMap<Catalog, (foods: readonly Food[]) => Dictionary>());
-
-function selectRegion({ region, language }: ParserOptions): Region {
-  if (BRITISH_COUNTRY.test(region ?? '')) return 'GB';
-  return CIS_COUNTRY.test(region ?? '') || (language === 'ru' && region !== 'US') ? 'RU' : 'US';
-}
 
 export function createLexicon(options: ParserOptions, maxSearchCount = MAX_SEARCH_COUNT): Lexicon {
   const { catalog, userFoods = NO_USER_FOODS } = options;
