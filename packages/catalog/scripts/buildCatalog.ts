@@ -38,7 +38,11 @@ const INPUT_PATHS = [
 generateFile('foods.catalog', INPUT_PATHS, () => {
   const usdaFoods = readUsdaFoods();
   const definitions = readFoodDefinitions();
-  const curatedRecords = buildCuratedRecords(definitions, usdaFoods, readRegionalPortionRows(definitions));
+  const curatedRecords = buildCuratedRecords(
+    definitions,
+    usdaFoods,
+    readRegionalPortionRows(definitions),
+  );
   return serializeCatalog(
     [...curatedRecords, ...[...usdaFoods.values()].map(buildReferenceRecord)],
     compileVocabulary,

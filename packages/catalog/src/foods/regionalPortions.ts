@@ -15,7 +15,9 @@ const rowSchema = z.object({
 export type RegionalPortionRow = z.infer<typeof rowSchema>;
 
 /** Reads data/portions, grouped by food id. Throws on an id that `definitions` lacks. */
-export function readRegionalPortionRows(definitions: readonly FoodDefinition[]): Map<string, RegionalPortionRow[]> {
+export function readRegionalPortionRows(
+  definitions: readonly FoodDefinition[],
+): Map<string, RegionalPortionRow[]> {
   const rows = readDataTables('portions', rowSchema).flatMap((row) =>
     row.ids.map((id) => ({ ...row, id })),
   );
