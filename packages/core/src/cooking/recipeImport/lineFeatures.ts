@@ -8,7 +8,7 @@ const UNIT =
   joinPatterns(String.raw`
   k?gr?, grams?, kilos?, [mcd]?l, lit(?:er|re)s?, oz, ounces?, lbs?, pounds?, cups?, c, t, tb?sps?, tbs,
   (?:table|tea)spoons?, cloves?, cans?, tins?, sticks?, slices?, sprigs?, bunch(?:es)?, pinch(?:es)?,
-  pieces?, pcs, packages?, large, medium, small,
+  pieces?, pcs, parts?, dash(?:es)?, handfuls?, tb, packages?, large, medium, small,
   к?гр?, грамм[а-я]*, м?л, литр[а-я]*, шт, штук[а-я]*, ст, ч, стакан[а-я]*, столов[а-я]+, чайн[а-я]+,
   лож[а-я]+, зуб[а-я]*, пуч[а-я]*, щепот[а-я]*, банк[а-я]*,
   el, tl, msk, tsk, spsk, stück, stuks?, stk`) + WORD_END;
@@ -23,7 +23,9 @@ const ENGLISH_VERB = joinPatterns(`
   microwave, mix, peel, place, pour, pre-?heat, prepare, press, put, reduce, refrigerate, remove,
   repeat, rinse, roast, roll, rub, saut[eé], scoop, sear, season, serve, set, shape, sift, simmer,
   slice, soak, spoon, spread, sprinkle, steam, stir, strain, take, throw, toast, top, toss, transfer, trim,
-  turn, wash, whip, whisk, wrap`);
+  turn, wash, whip, whisk, wrap, braise, broil, discard, dissolve, halve, poach, pulse, scatter, shred,
+  smash, stretch,
+  (?:brown|butter|core|cream|dry|dust|juice|mince|pat|pur[eé]e|score|shake|squeeze|stuff|sweat|tip|warm|zest) (?:the|together)`);
 const RUSSIAN_VERB_STEM = joinPatterns(`
   добав, меш, мес, реж, рез, жар, вар, пек, печ, взб, взби, лож, клад, сып, сол, перч, туш, гре,
   кипят, чист, очищ, мельч, став, кр[оы], вле, вли, зале, зали, нале, нали, выле, выли, сле, сли, поле,
@@ -35,13 +37,13 @@ const MEASURE = new RegExp(`${NUMBER} ?(?:${UNIT}|egg|я[ий]ц)`, 'i');
 const TRAILING_QUANTITY = new RegExp(String.raw`[:–—-] ?${NUMBER}(?: ?\S+)?$`);
 const NON_NUMERIC_QUANTITY = new RegExp(`(?:^|[ (])${NON_NUMERIC_AMOUNT}${WORD_END}`, 'i');
 const BARE_AMOUNT = new RegExp(
-  String.raw`^${NUMBER}(?:[ –-]{1,3}${NUMBER})?x?(?: ?${UNIT}\.?){0,2}$`,
+  String.raw`^${NUMBER}(?:[ –-]{1,3}${NUMBER})?x?(?: ?${UNIT}\.?){0,2}$(?<!(?:tb?sps?|spoons?) cloves)`,
   'i',
 );
 const BARE_NON_NUMERIC_AMOUNT = new RegExp(`^${NON_NUMERIC_AMOUNT}$`, 'i');
 const INSTRUCTION = new RegExp(
   String.raw`(?:^|[.!:] |^(?:in|on|using|once|when|while|after|meanwhile)\b[^,]{0,60}, |\bthen |^(?:(?:now|next|first|finally|gently|carefully|just|simply|i just),? ))${ENGLISH_VERB}[ ,.!]` +
-    `|(?:^| )[а-яё]{0,5}${RUSSIAN_VERB_STEM}[а-яё]{0,5}(?:ть|чь|ти|[ийь]те|[аяу]ем|[влрш]им|й)${WORD_END}(?<![ыои]й)`,
+    `|(?:^| )[а-яё]{0,5}${RUSSIAN_VERB_STEM}[а-яё]{0,5}(?:ть|чь|ти|[ийь]те|[аяу]ем|[аялру]ю(?<![вкнстхчшлр]ую)|(?<=[влршч])им|й)${WORD_END}(?<![ыои]й)`,
   'i',
 );
 const NON_INGREDIENT = new RegExp(
@@ -49,6 +51,8 @@ const NON_INGREDIENT = new RegExp(
     String.raw`|^${NUMBER} ?(?:kcal|calories|ккал|min[a-z]{0,4}|hours?|hrs?|мин|минут[аы]?|час[аов]*|comments?|reviews?|votes?)$|\d ?(?:kcal|kj|кдж|[µμ]g)$|\b(?:19|20)[1-9]\d\b(?! ?${UNIT})|^[$£€]\d`,
   'i',
 );
+const PROMOTION =
+  /^(?:follow (?:me|us|for|@)|save (?:this|for later)|subscribe|like and|tag (?:a|me|us|someone)|comment |link in|full recipe|source:|page \d+|подпи[сш]|сохраня?[ий](?:те)?[ ,]+(?:рецепт|себе|чтобы)|ссылка в|полный рецепт|источник:|стр(?:\.|аница) \d+)|став(?:ь|ьте) (?:лайк|класс)|подписывай(?:ся|тесь)|\blink in (?:my )?bio/i;
 
 export function hasLeadingQuantity(line: string): boolean {
   return LEADING_QUANTITY.test(line);
@@ -74,6 +78,11 @@ export function isNonIngredientFigure(line: string): boolean {
   return NON_INGREDIENT.test(line);
 }
 
+/** True for a request to follow or share, a credit or a page number. */
+export function isPromotion(line: string): boolean {
+  return PROMOTION.test(line);
+}
+
 export function hasCookingInstruction(line: string): boolean {
   return INSTRUCTION.test(line);
 }
@@ -83,6 +92,9 @@ export function endsSentence(line: string): boolean {
 }
 
 export function removeStepNumber(line: string): string {
+  const [, sentence = ''] = /^\d{1,2} ?([A-ZА-ЯЁ][a-zа-яё]* \S+ .+[.!])$/.exec(line) ?? [];
+  if (hasCookingInstruction(sentence) && !hasMeasure(line.slice(0, line.indexOf(' ', 3))))
+    return sentence;
   return line.replace(
     /^(?:(?:step|шаг|schritt|étape|stap|paso) ?№?\d{1,2}(?: (?:of|из) \d+)?[\s.:)–—-]*|\d{1,2} шаг[\s.:]*|\d{1,2}(?: ?[.)]{1,2}|- )(?!\d)\s*)/i,
     '',
@@ -116,7 +128,7 @@ export function isSubheading(line: string): boolean {
   return (
     line.length <= MAX_SUBHEADING_LENGTH &&
     !hasLeadingQuantity(line) &&
-    /:$|^(?:for the|для) [^\d,.:–—-]+$|^(?:to|for) (?:serv|garnish|finish|decorat|assembl)[a-z]*$/i.test(
+    /:$|^(?:for the|для|für (?:den|die|das)|pour l(?:a|es?)|per (?:il|l[aeo]|i)|para (?:el|las?|los|[ao])|voor (?:de|het)) [^\d,.:–—-]+$|^(?:to|for) (?:serv|garnish|finish|decorat|assembl)[a-z]*$/i.test(
       line,
     )
   );

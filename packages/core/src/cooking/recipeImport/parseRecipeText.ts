@@ -8,6 +8,7 @@ import {
   isIngredientEnumeration,
   isListSubheading,
   isNonIngredientFigure,
+  isPromotion,
   isQuantifiedIngredient,
   isSubheading,
   removeTrailingColon,
@@ -20,8 +21,6 @@ import { assignSections } from './textSections';
 
 const MAX_TITLE_LENGTH = 100;
 const MIN_WRAPPED_LINE_LENGTH = 45;
-const PROMOTION =
-  /^(?:follow (?:me|us|for|@)|save (?:this|for later)|subscribe|like and|tag (?:a|me|us|someone)|comment |link in|full recipe|source:|page \d+|подпи[сш]|сохраня?[ий](?:те)?[ ,]+(?:рецепт|себе|чтобы)|став(?:ь|ьте) лайк|ссылка в|полный рецепт|источник:|стр(?:\.|аница) \d+)/i;
 /** A hyphen after one of these belongs to the word; any other at a line end only wraps it. */
 const COMPOUND_PREFIX =
   /^(?:all|bite|bone|dairy|extra|flat|free|full|gluten|half|long|low|medium|self|semi|skin|stir|sun|whole)-$/i;
@@ -138,9 +137,7 @@ export function parseRecipeText(text: string): ExtractedRecipe {
   const lines = splitIntoTextLines(text);
   const isNumbered = ({ marker }: TextLine): boolean => marker === 'number';
   const sections = assignSections(
-    lines.filter(
-      (line) => (isNumbered(line) || !isFactLine(line.text)) && !PROMOTION.test(line.text),
-    ),
+    lines.filter((line) => (isNumbered(line) || !isFactLine(line.text)) && !isPromotion(line.text)),
   );
   return {
     ...EMPTY_RECIPE,

@@ -12,12 +12,12 @@ const INGREDIENT_HEADINGS = joinPatterns(`
   (?:the |main |recipe |list of )?ingredients?(?: list| needed| checklist)?,
   (?:what )?you(?:['’]ll| will)? need, shopping list,
   (?:список |необходимые )?(?:ингр[еи]диент(?:ы|ов)|продукт(?:ы|ов)), состав,
-  (?:что )?(?:нам |вам )?(?:понадоб[ия]тся|потребу[ею]тся|нужно),
+  (?:что |для (?:приготовления|рецепта|этого) )?(?:нам |вам )?(?:понадоб[ия]тся|потребу[ею]тся|нужн[оы]|необходимо),
   ingr[eé]di[eë]n[a-z]*, zutaten, składniki, suroviny, hozzávalók, malzemeler, sastojci, sestavine,
   ainekset, υλικά, інгредієнти, benodigdheden, 材料, 用料, 食材, 재료`);
 const STEP_HEADINGS = joinPatterns(`
   (?:the |cooking |recipe |preparation )?(?:instructions?|directions?|method|steps|procedure),
-  preparation, step[- ]by[- ]step(?: instructions| guide)?, what to do,
+  preparation, step[- ]by[- ]step(?: instructions| guide)?, what (?:to|you) do,
   how to (?:make|cook|prepare)(?: it)?,
   (?:способ |процесс |этапы |шаги |инструкция |пошаговое |рецепт )?приготовлени[ея], инструкци[яи],
   шаги, готовим, как (?:при)?готовить, что делать, пошаговый (?:фото[- ]?)?рецепт(?: приготовления)?,
@@ -39,7 +39,7 @@ const HEADING_WORDS: readonly [SectionKind, string][] = [
   ['steps', STEP_HEADINGS],
   ['other', OTHER_HEADINGS],
 ];
-const QUALIFIER = String.raw`(?:\s*\(.*\)|\s+(?:for|per|на|для|für|pour|voor|para)\s[^.!:]*)?`;
+const QUALIFIER = String.raw`(?:\s*\(.*\)|\s*/\s*\S+|\s+(?:for|per|на|для|für|pour|voor|para)\s[^.!:]*)?`;
 
 const EXACT_HEADINGS = HEADING_WORDS.map(
   ([kind, words]) => [kind, new RegExp(`^${words}${QUALIFIER}[\\s:.?!：–—-]*$`, 'i')] as const,

@@ -100,6 +100,7 @@ const PAGE_GROUPS: Record<string, Record<string, string>> = {
     'one name for all steps': buildSteps((text) => ({ name: title, text })),
     'a teaser before the recipe': buildJsonLd([{ '@type': 'Recipe', name: 'Toast' }, recipe]),
     'a related recipe first': `<h1>My best leek soup</h1>${buildJsonLd([otherRecipe, recipe])}`,
+    'the host name in the title': `<link rel="canonical" href="https://www.soupclub.example/leek">${buildRecipe({ name: `${title} - Soup Club | Eat well` })}`,
     'the site name in the title': `<meta property="og:site_name" content="Soup Club">${buildRecipe({ name: `${title} | Soup Club` })}`,
   },
   'partial markup': {
@@ -109,6 +110,15 @@ const PAGE_GROUPS: Record<string, Record<string, string>> = {
     'ingredients without units':
       visibleRecipe +
       buildRecipe({ recipeIngredient: ['2 leeks', '300 potatoes', '1 butter', '750 stock'] }),
+    'the last ingredients': visibleRecipe + buildRecipe({ recipeIngredient: ingredients.slice(2) }),
+    'some ingredients without units':
+      visibleRecipe +
+      buildRecipe({ recipeIngredient: ['2 leeks', '300 potatoes', '1 tbsp butter', '750 stock'] }),
+    'a subheading among the ingredients':
+      visibleRecipe.replace('<ul>', '<p>Base:</p><ul>') +
+      buildRecipe({ recipeIngredient: ['Base', ...ingredients] }),
+    'the first two steps': visibleRecipe + buildRecipe({ recipeInstructions: steps.slice(0, 2) }),
+    'steps in one string': visibleRecipe + buildRecipe({ recipeInstructions: steps.join(' ') }),
     'truncated steps': visibleRecipe + buildSteps((text) => `${text.slice(0, 16)}...`),
     'serialized objects': visibleRecipe + buildSteps(() => '[object Object]'),
     'a reference to the page':

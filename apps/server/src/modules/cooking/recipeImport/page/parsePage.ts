@@ -11,7 +11,7 @@ const BLOCK_TAGS = new Set(
 /** Tags that may start or end inside a word. Other inline tags are often spaced by CSS alone. */
 const FORMATTING_TAGS = new Set(['a', 'b', 'em', 'font', 'i', 'mark', 'strong', 'sub', 'sup', 'u']);
 const NON_CONTENT_TAGS = new Set(
-  'audio figcaption iframe nav noscript script select style svg textarea title video'.split(' '),
+  'audio figcaption iframe nav noscript option script style svg textarea title video'.split(' '),
 );
 
 export interface PageElement {
@@ -43,11 +43,17 @@ export function isBlockElement(name: string): boolean {
   return BLOCK_TAGS.has(name);
 }
 
+/** The selected option of a menu may be the unit of an amount. */
+function isNonContent({ name, attributes }: PageElement): boolean {
+  return NON_CONTENT_TAGS.has(name) && !('selected' in attributes);
+}
+
 export function parsePage(html: string): Page {
   const page: Page = { title: '', text: '', elements: [], scripts: [], metadata: new Map() };
   const openElements: PageElement[] = [];
   let nonContentDepth = 0;
   let inlineEndOffset = -1;
+  let labelEndOffset = -Infinity;
   let lastCharacter = '';
 
   const parser = new Parser({
@@ -55,14 +61,16 @@ export function parsePage(html: string): Page {
       if (openElements.length >= MAX_ELEMENT_DEPTH) {
         throw createImportError('import_too_complex', `element depth exceeds ${MAX_ELEMENT_DEPTH}`);
       }
-      if (isBlockElement(name)) page.text += '\n';
+      // Adjacent labels are the entries of a checklist.
+      const isNextLabel = name === 'label' && labelEndOffset >= page.text.length - 2;
+      if (isBlockElement(name) || isNextLabel) page.text += '\n';
       else if (inlineEndOffset === page.text.length && !FORMATTING_TAGS.has(name)) page.text += ' ';
       const offset = page.text.length;
       const parent = openElements.at(-1) ?? null;
       const element = { name, attributes, parent, startOffset: offset, endOffset: offset };
       openElements.push(element);
       page.elements.push(element);
-      if (NON_CONTENT_TAGS.has(name)) nonContentDepth += 1;
+      if (isNonContent(element)) nonContentDepth += 1;
       if (name === 'script') page.scripts.push({ attributes, text: '' });
       const metadataKey = name === 'meta' && (attributes.property ?? attributes.name);
       if (metadataKey && attributes.content && !page.metadata.has(metadataKey)) {
@@ -86,7 +94,8 @@ export function parsePage(html: string): Page {
       const element = openElements.pop();
       if (!element) return;
       element.endOffset = page.text.length;
-      if (NON_CONTENT_TAGS.has(name)) nonContentDepth -= 1;
+      if (isNonContent(element)) nonContentDepth -= 1;
+      if (name === 'label') labelEndOffset = page.text.length;
       if (isBlockElement(name)) page.text += '\n';
       else inlineEndOffset = page.text.length;
     },
@@ -96,7 +105,7 @@ export function parsePage(html: string): Page {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\u200B]+/g, ' ').trim();
+  return text.replace(/[\s\u200B\u2060-\u2064]+/g, ' ').trim();
 }
 
 /** A key for comparing texts that differ in case, spacing and punctuation. */
@@ -113,6 +122,14 @@ export function computeWordOverlap(text: string, reference: string): number {
   const referenceWords = new Set(listWords(reference));
   const words = listWords(text);
   return words.filter((word) => referenceWords.has(word)).length / Math.max(1, words.length);
+}
+
+/** True when the texts share a word of four or more letters, in any inflection. */
+export function hasCommonWord(text: string, reference: string): boolean {
+  const listStems = (source: string): string[] =>
+    source.toLowerCase().match(/(?<!\p{L})\p{L}{4}/gu) ?? [];
+  const referenceStems = new Set(listStems(reference));
+  return listStems(text).some((stem) => referenceStems.has(stem));
 }
 
 export function splitTextLines(text: string): string[] {

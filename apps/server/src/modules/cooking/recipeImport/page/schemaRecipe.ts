@@ -1,14 +1,13 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import {
   hasLeadingQuantity,
-  isIngredientEnumeration,
   isQuantifiedIngredient,
-  splitEnumeration,
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { parsePublishedNutrition } from '@tarelka/core/cooking/recipeImport/publishedNutrition';
 import { readYield } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { parseMinutes } from '@tarelka/core/cooking/recipes/durations';
 import { convertToArray, isJsonObject, type JsonObject } from './embeddedJson';
+import { removeRepetition } from './listRepetition';
 import { convertMarkupToLines } from './parsePage';
 import { listSingleLines, listStepLines, listTexts } from './schemaTexts';
 
@@ -23,26 +22,6 @@ function normalizeTerm(term: string): string {
 export function hasSchemaType(object: JsonObject, typeName: string): boolean {
   return convertToArray(object['@type']).some(
     (type) => typeof type === 'string' && normalizeTerm(type) === typeName,
-  );
-}
-
-/** A page that renders its recipe twice has every property twice. Lines are compared by `keys`. */
-function removeRepetition(lines: string[], keys: readonly string[] = lines): string[] {
-  const count = Math.floor(lines.length / 2);
-  return count > 1 && keys.slice(0, count).join() === keys.slice(count).join()
-    ? lines.slice(0, count)
-    : lines;
-}
-
-/** Removes a second copy of the list in other units. Two layers of a cake use the same units. */
-export function removeConvertedList(lines: string[]): string[] {
-  const hasImperialUnit = (line: string): boolean => /[\d ](?:oz|lbs?)\b/i.test(line);
-  const count = lines.length / 2;
-  if (lines.slice(0, count).some(hasImperialUnit) === lines.slice(count).some(hasImperialUnit))
-    return lines;
-  return removeRepetition(
-    lines,
-    lines.map((line) => line.slice(line.lastIndexOf(' ') + 1)),
   );
 }
 
@@ -64,13 +43,9 @@ function splitIngredientText(text: string): string[] {
 
 function listIngredientLines(value: unknown): string[] {
   const texts = listTexts(convertToArray(value).map(joinIngredientFields));
-  const lines =
-    texts.length === 1
-      ? texts.flatMap(convertMarkupToLines)
-      : removeConvertedList(removeRepetition(texts.flatMap(splitIngredientText)));
-  return lines.length === 1 && lines.every(isIngredientEnumeration)
-    ? lines.flatMap(splitEnumeration)
-    : lines;
+  return removeRepetition(
+    texts.flatMap(texts.length === 1 ? convertMarkupToLines : splitIngredientText),
+  );
 }
 
 function readMinutes(value: unknown): number {

@@ -1,142 +1,41 @@
 import {
   endsSentence,
   hasCookingInstruction,
-  hasLeadingQuantity,
-  isProse,
+  isPromotion,
+  isSubheading,
   removeStepNumber,
+  removeTrailingColon,
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { isFactLine } from '@tarelka/core/cooking/recipeImport/recipeFacts';
-import { getSectionKindByPrefix } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
+import { getSectionKind } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
 import { sumBy } from '@tarelka/core/platform/common/numbers';
 import type { IngredientList } from './ingredientList';
-import type { PageRow } from './pageRows';
+import { joinLines } from './markupCompletion';
+import type { PageRow } from './pageLines';
+import { hasCommonWord } from './parsePage';
+import { listRuns, type StepRun } from './stepRuns';
 
-const MAX_HEADING_DISTANCE = 6;
-/** Step numbers, subheadings and photo credits lie between the steps of one list. */
-const MAX_GAP_ROW_COUNT = 4;
-/** Inside a container of steps, each step may be followed by its ingredients. */
-const MAX_CONTAINED_GAP_ROW_COUNT = 15;
+/** The number of rows below the ingredients at which the evidence of being near them halves. */
+const HALVING_DISTANCE = 6;
 const SATURATION_LENGTH = 1200;
 const MIN_EVIDENCE = 2;
-const MIN_SENTENCE_WORD_COUNT = 6;
 /** Evidence of a step in any language: an oven temperature or a number of minutes. */
 const COOKING_FIGURE = /\d ?(?:[°º⁰]|min|мин)/i;
-
-interface StepRun {
-  startIndex: number;
-  endIndex: number;
-  rows: [PageRow, ...PageRow[]];
-  /** The steps heading just above the run. */
-  heading: PageRow | undefined;
-  /** True below a label such as "Step 1". */
-  hasStepLabel: boolean;
-  /** True below a heading such as "Notes" or "Comments". */
-  isInOtherSection: boolean;
-}
-
-function listPrecedingRows(rows: readonly PageRow[], index: number): PageRow[] {
-  return rows.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
-}
-
-function findStepHeading(rows: readonly PageRow[], index: number): PageRow | undefined {
-  const precedingRows = listPrecedingRows(rows, index);
-  const heading =
-    precedingRows.findLast(
-      ({ sectionKind, listItem, text }) => sectionKind || (listItem && isProse(text)),
-    ) ?? precedingRows.at(-1);
-  if (!heading || getSectionKindByPrefix(heading.text) !== 'steps') return undefined;
-  // "Preparation" may be a subheading of "Method".
-  return (
-    precedingRows.find(
-      ({ sectionKind, headingLevel }) => sectionKind === 'steps' && headingLevel,
-    ) ?? heading
-  );
-}
-
-function isStepLabel({ text }: PageRow): boolean {
-  return /\p{L}/u.test(text) && removeStepNumber(text) === '';
-}
-
-function continuesRun(rows: readonly PageRow[], run: StepRun, index: number): boolean {
-  const list = rows[index]?.listItem?.parent;
-  if (list && list === run.rows.at(-1)?.listItem?.parent) return true;
-  const isInStepContainer = run.rows[0].hint === 'steps';
-  if (index - run.endIndex > (isInStepContainer ? MAX_CONTAINED_GAP_ROW_COUNT : MAX_GAP_ROW_COUNT))
-    return false;
-  if (isInStepContainer && rows[index]?.hint !== 'steps') return false;
-  return !rows.slice(run.endIndex, index).some(({ text, sectionKind, headingLevel }) => {
-    if (sectionKind) return sectionKind !== 'steps' || !run.heading;
-    const isStepTitle = isInStepContainer || removeStepNumber(text) !== text;
-    return (
-      !isStepTitle && headingLevel !== null && headingLevel <= (run.heading?.headingLevel ?? 2)
-    );
-  });
-}
-
-/** Finds the run that the list item at `index` continues below a label such as "Step 2", in other markup. */
-function findLabelledRun(
-  rows: readonly PageRow[],
-  runs: readonly StepRun[],
-  index: number,
-): StepRun | undefined {
-  if (!rows[index]?.listItem || !listPrecedingRows(rows, index).some(isStepLabel)) return undefined;
-  return runs
-    .slice(-MAX_GAP_ROW_COUNT)
-    .findLast(({ hasStepLabel, rows: [firstRow] }) => hasStepLabel && firstRow.listItem);
-}
-
-function isStepSentence(text: string, { listItem }: PageRow, previousRow?: PageRow): boolean {
-  if (endsSentence(text)) return true;
-  // A list item may end with the ingredients of its step.
-  if (listItem && listItem === previousRow?.listItem && hasLeadingQuantity(text)) return false;
-  const isInStepList = previousRow?.sectionKind === 'steps' || text.endsWith(';');
-  return isProse(text) || (isInStepList && text.split(' ').length >= MIN_SENTENCE_WORD_COUNT);
-}
-
-function listRuns(rows: readonly PageRow[], ingredientList: IngredientList | null): StepRun[] {
-  const runs: StepRun[] = [];
-  const latestRuns = new Map<string, StepRun>();
-  rows.forEach((row, index) => {
-    if (ingredientList && index >= ingredientList.startIndex && index < ingredientList.endIndex) {
-      latestRuns.clear();
-      return;
-    }
-    const text = removeStepNumber(row.text);
-    const isLabel = row.sectionKind || row.isControl || (row.isHeading && !endsSentence(text));
-    if (isLabel || !/\p{L}/u.test(text) || isFactLine(text)) return;
-    const isSentence = isStepSentence(text, row, rows[index - 1]);
-    const run = latestRuns.get(row.signature) ?? findLabelledRun(rows, runs, index);
-    if (run && continuesRun(rows, run, index)) {
-      if (!isSentence && (!row.listItem || row.listItem === run.rows.at(-1)?.listItem)) return;
-      run.rows.push(row);
-      run.endIndex = index + 1;
-      latestRuns.set(row.signature, run);
-    } else if (isSentence || row.listItem?.parent?.name === 'ol') {
-      const heading = findStepHeading(rows, index);
-      const isInOtherSection =
-        listPrecedingRows(rows, index).findLast(
-          ({ sectionKind, isControl }) => sectionKind && !isControl,
-        )?.sectionKind === 'other';
-      const newRun: StepRun = {
-        startIndex: index,
-        endIndex: index + 1,
-        rows: [row],
-        heading,
-        hasStepLabel: listPrecedingRows(rows, index).some(isStepLabel),
-        isInOtherSection,
-      };
-      runs.push(newRun);
-      latestRuns.set(row.signature, newRun);
-    }
-  });
-  return runs;
-}
+const PERSONAL_REMARK = /\b(?:I|me|my|post)\b|(?:^| )(?:я|меня|мо[йяеиё]|спасибо|друзья)[ ,!]/i;
 
 function isNumbered({ text, listItem }: PageRow): boolean {
   return listItem?.parent?.name === 'ol' || removeStepNumber(text) !== text;
 }
 
-function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
+function hasCookingEvidence({ text }: PageRow): boolean {
+  return hasCookingInstruction(removeStepNumber(text)) || COOKING_FIGURE.test(text);
+}
+
+function scoreRun(
+  run: StepRun,
+  ingredientList: IngredientList | null,
+  isNextToList: boolean,
+): number {
   const computeShare = (isMatch: (row: PageRow) => boolean): number =>
     run.rows.filter(isMatch).length / run.rows.length;
   const distance = run.startIndex - (ingredientList?.endIndex ?? Infinity);
@@ -145,28 +44,94 @@ function scoreRun(run: StepRun, ingredientList: IngredientList | null): number {
     (run.isInOtherSection ? 2 : 0) +
     2 * computeShare(({ hint }) => hint === 'steps') +
     computeShare(isNumbered) +
-    3 *
-      computeShare(
-        ({ text }) => hasCookingInstruction(removeStepNumber(text)) || COOKING_FIGURE.test(text),
-      ) +
-    (distance >= 0 ? 1 + 2 / (1 + distance / MAX_HEADING_DISTANCE) : 0);
+    3 * computeShare(hasCookingEvidence) +
+    (isNextToList ? 2 : 0) +
+    (distance >= 0 ? 1 + 2 / (1 + distance / HALVING_DISTANCE) : 0);
   const textLength = sumBy(run.rows, ({ text }) => text.length);
   return evidence < MIN_EVIDENCE
     ? 0
     : evidence ** 1.5 * Math.min(textLength, SATURATION_LENGTH) ** 0.5;
 }
 
-/** Finds the run of rows that best resembles the steps. */
-export function findSteps(
+/** Removes a label that shares a paragraph with the first step: "Method. Boil the rice." */
+function removeInlineHeading(text: string): string {
+  const [label = '', words = ''] = /^([^.:]{1,30})[.:] /.exec(text) ?? [];
+  return getSectionKind(words) === 'steps' ? text.slice(label.length) : text;
+}
+
+/** Returns the texts of `stepRows`, with the subheadings and the steps in other markup among them. */
+function readSteps(
+  rows: readonly PageRow[],
+  stepRows: readonly PageRow[],
+  heading: PageRow | undefined,
+): string[] {
+  const stepRowSet = new Set(stepRows);
+  const isStepRow = (row: PageRow | undefined): boolean => row !== undefined && stepRowSet.has(row);
+  const spannedRows = rows.slice(
+    Math.max(0, rows.findIndex(isStepRow) - 1),
+    rows.findLastIndex(isStepRow) + 1,
+  );
+  return spannedRows.flatMap((row, index) => {
+    if (isStepRow(row)) return removeInlineHeading(row.text);
+    const text = removeStepNumber(row.text).replace(/^\d{1,2} ?(?=\p{Lu})/u, '');
+    if (row.sectionKind || row.isControl || row === heading || !/\p{L}/u.test(text)) return [];
+    if (index > 0 && !row.isHeading && endsSentence(text) && hasCookingInstruction(text))
+      return row.text;
+    const isTitle =
+      (row.isHeading || isSubheading(text)) &&
+      isStepRow(spannedRows[index + 1]) &&
+      (index > 0 || heading);
+    return isTitle && !isFactLine(text) ? `${removeTrailingColon(text)}:` : [];
+  });
+}
+
+/** Removes the paragraphs around the steps: an article's introduction, its tips and other news. */
+function trimRun({ rows, heading }: StepRun, ingredientList: IngredientList | null): PageRow[] {
+  if (rows.some(({ listItem, hint }) => listItem || hint === 'steps')) return rows;
+  const listText = joinLines(ingredientList?.ingredients ?? []);
+  const isStep = (row: PageRow): boolean =>
+    !isPromotion(row.text) &&
+    getSectionKind(row.text.split(':', 1)[0] ?? '') !== 'other' &&
+    (!PERSONAL_REMARK.test(row.text) ||
+      isNumbered(row) ||
+      hasCookingEvidence(row) ||
+      hasCommonWord(row.text, listText));
+  return rows.slice(heading ? 0 : rows.findIndex(isStep), rows.findLastIndex(isStep) + 1);
+}
+
+/** Reads the run of rows from `minIndex` that best resembles the steps. */
+function readBestRun(
   rows: readonly PageRow[],
   ingredientList: IngredientList | null,
+  minIndex = 0,
 ): string[] {
-  const [best] = listRuns(rows, ingredientList)
-    .map((run) => ({ run, score: scoreRun(run, ingredientList) }))
+  const runs = listRuns(rows, ingredientList).filter(({ startIndex }) => startIndex >= minIndex);
+  const nextRun = runs.find(
+    (run) =>
+      run.startIndex >= (ingredientList?.endIndex ?? Infinity) &&
+      (run.rows.length > 1 || run.heading) &&
+      run.rows.some((row) => isNumbered(row) || hasCookingEvidence(row)),
+  );
+  const [best] = runs
+    .map((run) => ({ run, score: scoreRun(run, ingredientList, run === nextRun) }))
     .sort((first, second) => second.score - first.score);
   if (!best?.score) return [];
-  const steps = best.run.rows.map(({ text }) => text);
+  const stepRows = trimRun(best.run, ingredientList);
   // Responsive layouts repeat the whole list.
-  const repetitionIndex = steps.indexOf(best.run.rows[0].text, 1);
-  return repetitionIndex > 0 ? steps.slice(0, repetitionIndex) : steps;
+  const repetitionIndex = stepRows.findIndex(
+    ({ text }, index) => index > 0 && text === stepRows[0]?.text,
+  );
+  return readSteps(
+    rows,
+    repetitionIndex > 0 ? stepRows.slice(0, repetitionIndex) : stepRows,
+    best.run.heading,
+  );
+}
+
+/** Finds the steps. Those of each of several parts lie between its list and the next. */
+export function findSteps(rows: readonly PageRow[], lists: readonly IngredientList[]): string[] {
+  if (lists.length < 2) return readBestRun(rows, lists[0] ?? null);
+  return lists.flatMap((list, index) =>
+    readBestRun(rows.slice(0, lists[index + 1]?.startIndex), list, list.endIndex),
+  );
 }

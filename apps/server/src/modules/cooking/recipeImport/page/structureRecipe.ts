@@ -1,10 +1,10 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
 import { findRecipeFacts } from '@tarelka/core/cooking/recipeImport/recipeFacts';
-import { findIngredientList } from './ingredientList';
+import { findIngredientLists } from './ingredientList';
+import { removeRepetition } from './listRepetition';
 import { listPageRows } from './pageRows';
 import { findTitle } from './pageTitle';
 import type { Page } from './parsePage';
-import { removeConvertedList } from './schemaRecipe';
 import { findSteps } from './stepList';
 
 const FACT_SEARCH_ROW_COUNT = 25;
@@ -12,12 +12,9 @@ const FACT_SEARCH_ROW_COUNT = 25;
 /** Reads a recipe from the visible text: headings, class names and the form of the lines. */
 export function readStructureRecipe(page: Page): ExtractedRecipe {
   const rows = listPageRows(page);
-  const ingredientList = findIngredientList(rows);
-  const {
-    ingredients = [],
-    startIndex = rows.length,
-    endIndex = rows.length,
-  } = ingredientList ?? {};
+  const lists = findIngredientLists(rows);
+  const ingredients = lists.flatMap((list) => list.ingredients);
+  const { startIndex = rows.length, endIndex = rows.length } = lists[0] ?? {};
   const nearbyTexts = rows
     .slice(Math.max(0, startIndex - FACT_SEARCH_ROW_COUNT), endIndex + 1)
     .map(({ text }) => text);
@@ -28,11 +25,8 @@ export function readStructureRecipe(page: Page): ExtractedRecipe {
   return {
     ...findRecipeFacts(factLines),
     title: findTitle(page, rows, startIndex),
-    ingredients: ingredients.slice(
-      0,
-      removeConvertedList(ingredients.map(({ line }) => line)).length,
-    ),
-    steps: findSteps(rows, ingredientList),
+    ingredients: ingredients.slice(0, removeRepetition(ingredients.map(({ line }) => line)).length),
+    steps: findSteps(rows, lists),
     categories: [],
     imageUrl: page.metadata.get('og:image') ?? null,
   };
