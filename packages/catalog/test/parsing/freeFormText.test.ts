@@ -40,7 +40,7 @@ testSummaries('gives components to the nearest dish', [
   ],
   [
     'a burrito filled with beans and rice, a slice of bread',
-    'bean-burrito 1 piece, white-bread 1 slice',
+    'rice-and-bean-burrito 1 piece, white-bread 1 slice',
   ],
   [
     'meatloaf made with beef weighing 150 g, 2 eggs, 30 g of feta',

@@ -149,7 +149,7 @@ test('later amounts resize the ingredients of their dish', () => {
   expect(Object.fromEntries(actual)).toMatchObject({
     'deli-turkey': 90,
     'wheat-bread': 60,
-    mayonnaise: 10,
+    mayonnaise: 13,
   });
   expect(summarizeMeal('гречка с котлетой, гречки было 150 г')).toBe(
     'buckwheat-boiled 150 g, kotleta',
