@@ -45,7 +45,7 @@ export function compileIngredientRules(
     );
   }
 
-  return ingredientRuleRows.flatMap(({ name, line, unit, food, ...effects }) =>
+  return ingredientRuleRows.flatMap(({ name, line, unit, food, meaning, ...effects }) =>
     name
       .split(';')
       .map((wording) => ({
@@ -55,6 +55,7 @@ export function compileIngredientRules(
           ...compileConditions('food', food),
           ...compileConditions('unit', unit),
         ],
+        meaning: meaning && compileTag('food', meaning),
         ...effects,
       })),
   );

@@ -124,6 +124,8 @@ export const WORD_LISTS = [
   /** Names no food in "wooden skewers" or "muffin liners". */
   'equipmentWord',
   'plantQualifier',
+  /** An ingredient whose match leaves such a word unexplained is a guess: "candied". */
+  'energyModifier',
 ] as const;
 export type WordList = (typeof WORD_LISTS)[number];
 
@@ -168,6 +170,7 @@ export const INGREDIENT_TRAITS = [
   'review',
   /** The mass of the unit is a guess. */
   'estimated',
+  'canned',
   'cooked',
   /** The food is raw whatever the other modifiers of its name. */
   'raw',
@@ -177,6 +180,10 @@ export const INGREDIENT_TRAITS = [
   'fluid',
   /** A stated mass is that of one piece, however large. */
   'perPiece',
+  /** A stated mass that is too small for all the pieces is that of one. */
+  'portioned',
+  /** A large number without a unit is grams. */
+  'bulk',
   /** A line without an amount adds nothing. */
   'negligible',
   /** The last word of the name is a part or a cut of the food, which its names need not have. */
@@ -193,7 +200,7 @@ export type IngredientTrait = (typeof INGREDIENT_TRAITS)[number];
 export interface IngredientRule {
   /** The scope must have one of the tags, or none of them if negated. */
   conditions: [scope: 'name' | 'line' | 'unit' | 'food', tags: string[], isNegated: boolean][];
-  /** The name to match instead, in which `$` is the line's own. */
+  /** The id of the food that the line means. */
   meaning?: string;
   /** What one unit of the line amounts to. */
   amount?: { quantity: number; unit: MeasureUnit };

@@ -87,7 +87,7 @@ export function parseIngredientLine(text: string, options?: ParserOptions): Pars
     ...computeIngredientMass(structure, match?.food ?? null, lexicon),
     ...(isEquipment && { grams: 0 }),
     isEquipment,
-    confidence: match?.confidence ?? null,
+    confidence: match?.isGuess ? 'low' : (match?.confidence ?? null),
   };
 }
 

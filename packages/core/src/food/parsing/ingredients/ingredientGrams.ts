@@ -1,7 +1,8 @@
 import { roundTo } from '../../../platform/common/numbers';
+import type { IngredientRule } from '../../catalog/vocabularyTypes';
 import { getAmountGrams } from '../../foods/amount';
 import type { Food } from '../../foods/food';
-import { findFoodUnit, getAisle, isCountable, PIECE_KEYS } from '../foodTraits';
+import { findFoodUnit, PIECE_KEYS } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import type { Measure } from '../measures/readMeasure';
 import { readDimension } from '../measures/readUnit';
@@ -21,24 +22,32 @@ export interface IngredientMass {
 export const MAX_INGREDIENT_GRAMS = 100_000;
 /** From this value, a number without a unit is grams: "500 rhubarb", "80 sugar". */
 const MIN_BARE_GRAMS = { countable: 100, bulk: 30 };
+/** Counted items rarely weigh more, unless the count is of their parts. */
+const MAX_COUNTED_GRAMS = 2000;
 /** The share of a can's net weight that remains after draining. */
 const DRAINED_SHARE = 0.6;
 /** A food whose usual portion has less energy, such as a herb or vinegar, needs no amount. */
 const MAX_SEASONING_KCAL = 10;
-/** A mass above this multiple of one piece is the total of the pieces: "4 (1 lb) chicken breasts". */
-const MAX_PIECE_MASS_RATIO = 2;
+/** From this count, a mass tells by its size whether it is of one piece or of all. */
 const MIN_PACKED_PIECE_COUNT = 3;
+const MAX_PIECE_MASS_RATIO = 1.5;
 
-/** Returns the mass that `measure` states by itself. `pieceGrams` is the usual mass of one item. */
-function getStatedGrams(measure: Measure, pieceGrams = Infinity): number | null {
+/** Returns the mass that `measure` states. `pieceGrams` is the usual mass of one item. */
+function getStatedGrams(
+  measure: Measure,
+  rules: readonly IngredientRule[],
+  pieceGrams?: number,
+): number | null {
   const { unit, equivalent } = measure;
   const count = measure.quantity ?? 1;
   if (unit && getUnitKind(unit) === 'mass') return count * (MEASURE_UNITS[unit].grams ?? 0);
   if (!equivalent || getUnitKind(equivalent.unit) !== 'mass') return null;
   const grams = equivalent.quantity * (MEASURE_UNITS[equivalent.unit].grams ?? 0);
-  const isTotal =
-    !unit && count >= MIN_PACKED_PIECE_COUNT && grams > MAX_PIECE_MASS_RATIO * pieceGrams;
-  return equivalent.isPerUnit && !isTotal ? count * grams : grams;
+  if (unit || !pieceGrams || count < MIN_PACKED_PIECE_COUNT || hasTrait(rules, 'perPiece'))
+    return equivalent.isPerUnit ? count * grams : grams;
+  // "4 (1 lb) chicken breasts" states the total, and "4 salmon fillets (150 g)" one piece.
+  const canBePerPiece = equivalent.isPerUnit || hasTrait(rules, 'portioned');
+  return canBePerPiece && grams <= MAX_PIECE_MASS_RATIO * pieceGrams ? count * grams : grams;
 }
 
 /** Returns the mass of one item whose length the line states: "2-inch piece ginger". */
@@ -55,15 +64,14 @@ function computeFoodMass(line: LineStructure, food: Food, lexicon: Lexicon): Ing
   const { unit = null, equivalent = null } = measure ?? {};
   const quantity = measure?.quantity ?? 1;
   const rules = listRules(line, food, lexicon);
-  const pieceGrams = hasTrait(rules, 'perPiece') ? Infinity : findFoodUnit(food, PIECE_KEYS)?.grams;
-  const statedGrams = measure && getStatedGrams(measure, pieceGrams);
-  if (statedGrams !== null && !hasTrait(rules, 'fluid')) {
-    const share = hasTrait(rules, 'drained') ? DRAINED_SHARE : 1;
+  const statedGrams =
+    measure && getStatedGrams(measure, rules, findFoodUnit(food, PIECE_KEYS)?.grams);
+  const share = hasTrait(rules, 'drained') && (statedGrams ?? equivalent) ? DRAINED_SHARE : 1;
+  if (statedGrams !== null && !hasTrait(rules, 'fluid'))
     return { grams: statedGrams * share, isMassEstimated: false };
-  }
   const lengthGrams = getUnitKind(unit) === 'count' && findGramsByLength(line, lexicon);
   if (lengthGrams) return { grams: quantity * lengthGrams, isMassEstimated: false };
-  const isBulk = !isCountable(food) || getAisle(food) === 'baking';
+  const isBulk = hasTrait(rules, 'bulk');
   if (!unit && !equivalent && quantity >= MIN_BARE_GRAMS[isBulk ? 'bulk' : 'countable'])
     return { grams: quantity, isMassEstimated: true };
 
@@ -81,8 +89,11 @@ function computeFoodMass(line: LineStructure, food: Food, lexicon: Lexicon): Ing
     size: measure?.size ?? ((unit ?? 'piece') === 'piece' ? findStatedSize(sizeWords) : null),
     equivalent,
   });
-  const isGuess = !equivalent && hasTrait(rule ? [rule] : rules, 'estimated');
-  return { grams: getAmountGrams(amount), isMassEstimated: isEstimated || isGuess };
+  const grams = getAmountGrams(amount) * share;
+  const isGuess =
+    hasTrait(rule ? [rule] : rules, 'estimated') ||
+    (getUnitKind(unit) === 'count' && grams > MAX_COUNTED_GRAMS);
+  return { grams, isMassEstimated: isEstimated || (isGuess && !equivalent) };
 }
 
 /** Computes the mass of `line`. Without `food` or `lexicon`, only a stated mass is known. */
@@ -97,7 +108,7 @@ export function computeIngredientMass(
   const computeMass = (part: Measure | null): IngredientMass =>
     food && lexicon
       ? computeFoodMass({ ...line, measure: part }, food, lexicon)
-      : { grams: isNegligible ? 0 : part && getStatedGrams(part), isMassEstimated: false };
+      : { grams: isNegligible ? 0 : part && getStatedGrams(part, []), isMassEstimated: false };
   const { grams, isMassEstimated } = computeMass(measure);
   const addendGrams = (addend && computeMass(addend).grams) ?? 0;
   // An equivalent after a sum, as in "1 cup plus 2 tbsp (140 g)", states the total.

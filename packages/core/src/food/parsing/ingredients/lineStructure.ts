@@ -21,6 +21,8 @@ export interface LineStructure {
 const POSTPOSED_UNIT = /^(clove|stalk|sprig|rib|bulb|slice|head|bunch|ear)$/;
 const NOTE_INTRODUCER =
   /^(for|to|plus|as|if|at|such|like|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
+/** Precedes the ingredient: "Optional toppings: 1 avocado". */
+const LABEL = /^(optional|toppings?|garnish(es)?|for|to|для) [^:]*:/;
 /** Modifiers in which "cut" belongs to the name: "steel cut oats". */
 const CUT_MODIFIER = /^(steel|cent(er|re)|crinkle|french|cross) cut$/;
 
@@ -133,7 +135,13 @@ function completeMeasure(
     : undefined;
   const unit = measure.unit ?? (lastUnit && POSTPOSED_UNIT.test(lastUnit) ? lastUnit : null);
   if (measure.equivalent || isExactUnit(unit)) return { ...measure, unit };
-  const words = takeWordsUntil(laterWords, ({ text }) => /^(or|plus|from|или|из)$/.test(text));
+  // In "plain or bread flour (180 g)" both alternatives have the mass.
+  const isInName = (word: Word): boolean =>
+    nameWords.includes(word) && nameWords.every(({ kind }) => kind !== 'number');
+  const words = takeWordsUntil(
+    laterWords,
+    (word) => /^(or|plus|from|или|из)$/.test(word.text) && !isInName(word),
+  );
   const isPerUnit =
     getUnitKind(unit) === 'container' || words.some(({ text }) => /^(each|по)$/.test(text));
   const [equivalent = null] = words.flatMap(({ kind }, index) => {
@@ -180,7 +188,13 @@ export function readLineStructure(words: readonly Word[]): LineStructure {
   }
 
   const isInMeasure = (index: number): boolean => index >= startIndex && index < endIndex;
-  const nameWords = selectNameWords(words, (index) => isInMeasure(index) || depths[index] !== 0);
+  const labelEndIndex = LABEL.test(joinWords(words.slice(0, 5)))
+    ? words.findIndex(({ text }) => text === ':')
+    : 0;
+  const nameWords = selectNameWords(
+    words,
+    (index) => index < labelEndIndex || isInMeasure(index) || depths[index] !== 0,
+  );
   const nameWordSet = new Set(nameWords);
   return {
     measure: reading && completeMeasure(reading.measure, nameWords, words.slice(endIndex)),

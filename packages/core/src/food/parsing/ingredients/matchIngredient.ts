@@ -6,11 +6,18 @@ import type { Lexicon } from '../matching/lexicon';
 import { matchFood, type FoodMatch } from '../matching/matchFood';
 import { scanWords } from '../matching/scanWords';
 import { findMeasureUnit } from '../measureUnits';
+import { isCyrillic } from '../text/terms';
+import { joinWords } from '../text/tokens';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { hasTrait, listRules } from './ingredientRules';
 import type { LineStructure } from './lineStructure';
 import { listNameCandidates } from './nameCandidates';
+
+interface IngredientMatch extends Pick<FoodMatch, 'food' | 'confidence'> {
+  /** True when the name is the ingredient's, but the food only stands in for it. */
+  isGuess: boolean;
+}
 
 function isDish(food: Food): boolean {
   return isCatalogFood(food) && (food.kind === 'dish' || food.aisle === 'other');
@@ -39,41 +46,44 @@ function matchBasicFood(words: readonly Word[], lexicon: Lexicon): FoodMatch | n
   return !basic || isExactMatch(basic) ? basic : { ...basic, confidence: 'low' };
 }
 
+/** True when `match` ignores the English head noun, as "veal" does in "veal sweetbreads". */
+function ignoresHeadNoun(match: FoodMatch, words: readonly Word[]): boolean {
+  const noun = match.unexplainedWords.find((word) => word === words.at(-1) && isContentWord(word));
+  return !!noun && /^[a-z]+(?<!ed|ly)$/.test(noun.text) && !findMeasureUnit(noun.term);
+}
+
 /** Matches the name of `line` in the sense and the form that the ingredient rules give it. */
-function matchLineName(line: LineStructure, lexicon: Lexicon): FoodMatch | null {
+function matchLineName(line: LineStructure, lexicon: Lexicon): IngredientMatch | null {
   const nameRules = listRules(line, null, lexicon);
   const senseRule = nameRules.find(({ meaning }) => meaning);
-  const words = (senseRule?.meaning ?? '$')
-    .split(/(\$)/)
-    .flatMap((part) =>
-      part === '$'
-        ? resolveHomonym(line.nameWords, line.measure, lexicon)
-        : scanWords(part, lexicon),
-    );
+  const senseFood = lexicon.catalog.getFood(senseRule?.meaning ?? '');
+  if (senseRule && senseFood)
+    return { food: senseFood, confidence: 'high', isGuess: hasTrait([senseRule], 'review') };
+
+  const canned = isCyrillic(joinWords(line.nameWords)) ? 'консервированный' : 'canned';
+  const words = [
+    ...(hasTrait(nameRules, 'canned') ? scanWords(canned, lexicon) : []),
+    ...resolveHomonym(line.nameWords, line.measure, lexicon),
+  ];
   const match = matchBasicFood(words, lexicon);
   if (!match) return null;
-  const rules = listRules({ ...line, nameWords: words }, match.food, lexicon);
+  const rules = listRules(line, match.food, lexicon);
   const isCooked = hasTrait(rules, 'cooked');
   const form = selectFoodForm(match, words, isCooked ? 'cooked' : 'raw', lexicon);
   const rawFood = lexicon.catalog.getFood((isCatalogFood(form) && form.rawFoodId) || '');
   const isRaw = !isCooked && hasTrait(rules, 'raw') && rawFood?.cookedFoodId === form.id;
-  // The match may ignore the English head noun, as "veal" does in "veal sweetbreads".
-  const ignoresHead = match.unexplainedWords.some(
-    (word) =>
-      word === words.at(-1) &&
-      isContentWord(word) &&
-      /^[a-z]+(?<!ed|ly)$/.test(word.text) &&
-      !findMeasureUnit(word.term) &&
-      !hasTrait(rules, 'partName'),
-  );
-  const isGuess = ignoresHead || hasTrait(senseRule ? [senseRule, ...rules] : rules, 'review');
-  return { ...match, food: isRaw ? rawFood : form, ...(isGuess && { confidence: 'low' }) };
+  const isGuess =
+    hasTrait(rules, 'review') ||
+    (ignoresHeadNoun(match, words) && !hasTrait(rules, 'partName')) ||
+    (match.confidence === 'medium' &&
+      match.unexplainedWords.some(({ term }) => lexicon.isInList(term, 'energyModifier')));
+  return { food: isRaw ? rawFood : form, confidence: match.confidence, isGuess };
 }
 
 /** Matches the ingredient of a line, in its raw or dry form unless the line says otherwise. */
-export function matchIngredient(line: LineStructure, lexicon: Lexicon): FoodMatch | null {
+export function matchIngredient(line: LineStructure, lexicon: Lexicon): IngredientMatch | null {
   const hasAlternative = line.nameWords.some(({ text }) => /^(or|или)$/.test(text));
-  let bestMatch: FoodMatch | null = null;
+  let bestMatch: IngredientMatch | null = null;
   for (const nameWords of listNameCandidates(line, lexicon)) {
     const match = matchLineName({ ...line, nameWords }, lexicon);
     if (match && match.confidence !== 'low' && !(hasAlternative && isDish(match.food)))

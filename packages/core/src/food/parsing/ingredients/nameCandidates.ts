@@ -1,7 +1,7 @@
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
 import { isCompleteMatch, matchName } from '../matching/matchName';
-import { WORD_PATTERNS } from '../text/terms';
+import { isCyrillic } from '../text/terms';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import { hasTrait, listRules } from './ingredientRules';
 import { splitWords, type LineStructure } from './lineStructure';
@@ -32,8 +32,12 @@ function findSharedName(alternatives: readonly Word[][], lexicon: Lexicon): Word
   if (!second || isPlantOption) return undefined;
   if (isWholeName([...first, ...second], lexicon, true)) return [...first, ...second];
   // The alternatives may share the last one's noun: "chicken or vegetable stock".
+  const hasOwnNoun = second.some(
+    ({ kind, term }) =>
+      kind === 'number' || (term === first.at(-1)?.term && first.some(isContentWord)),
+  );
   const names = [second.slice(1), second.slice(-1), second.slice(1, 2)].flatMap((nouns) =>
-    second.length > 1 ? [[...first, ...nouns]] : [],
+    second.length > 1 && !hasOwnNoun ? [[...first, ...nouns]] : [],
   );
   // They may also follow their noun: "tortillas flour or corn".
   if (!isWholeName(first, lexicon)) names.push([...first.slice(-1), ...first.slice(0, -1)]);
@@ -48,7 +52,10 @@ function findSharedName(alternatives: readonly Word[][], lexicon: Lexicon): Word
 export function listNameCandidates(line: LineStructure, lexicon: Lexicon): Word[][] {
   const noteRuns = line.noteRuns.slice(0, MAX_CANDIDATE_COUNT);
   const alternatives = splitAlternatives(line.nameWords).slice(0, MAX_CANDIDATE_COUNT);
-  const sharedName = findSharedName(alternatives, lexicon);
+  // In "peanut, canola or olive oil" the first note continues the alternatives.
+  const listEnd = splitAlternatives(noteRuns[0] ?? []).slice(-1);
+  const isList = line.nameWords.length === 1 && noteRuns[0]?.some(({ text }) => text === 'or');
+  const sharedName = findSharedName([...alternatives, ...(isList ? listEnd : [])], lexicon);
   if (sharedName) return [sharedName];
   // The first alternative may only modify the noun of the second: "lamb or beef stock".
   const listModifiedNames = (words: readonly Word[] = []): Word[][] => {
@@ -60,11 +67,9 @@ export function listNameCandidates(line: LineStructure, lexicon: Lexicon): Word[
       hasTrait(listRules({ ...line, nameWords }, match.name.food, lexicon), 'madeFrom');
     return isModifier ? [nameWords] : [];
   };
-  // A note may select a kind of the food: "(reduced fat)", "(прессованные)".
+  // A note may select a kind of the food: "(reduced fat)", "(прессованные)", "(филе)".
   const isQualifier = ({ kind, text, term }: Word): boolean =>
-    kind === 'label' ||
-    lexicon.isInList(term, 'kindWord') ||
-    WORD_PATTERNS.russianAdjective.test(text);
+    kind === 'label' || lexicon.isInList(term, 'kindWord') || isCyrillic(text);
   const qualifiedNames = noteRuns.flatMap((run) => {
     const words = [...run, ...(alternatives[0] ?? [])];
     const match = run.every(isQualifier) ? matchFood(words, lexicon) : null;
@@ -75,7 +80,6 @@ export function listNameCandidates(line: LineStructure, lexicon: Lexicon): Word[
     ...qualifiedNames,
     ...listModifiedNames(line.nameWords),
     ...alternatives,
-    // In "black, French or Greek olives" the noun ends the first note.
     ...listModifiedNames(noteRuns[0]),
     ...noteRuns.flatMap(splitAlternatives).filter((words) => isWholeName(words, lexicon)),
   ].slice(0, MAX_CANDIDATE_COUNT);
