@@ -39,7 +39,7 @@ testSummaries('reads additions and preparations', [
   ['30 g of plain (Fritos) corn chips', 'fritos-original 30 g'],
   ['chicken or turkey sausage', 'chicken-sausage'],
   ['90 g of english muffin with raisins', 'english-muffin 90 g'],
-  ['200 g of tamarind drink', 'fruit-punch 200 g'],
+  ['200 g of quince drink', 'fruit-punch 200 g'],
   ['oatmeal made with butter, and an orange', 'oatmeal, butter, orange 1 medium'],
   ['2 bagels with 1 tbsp of jam each', 'bagel 2 piece, jam 2 tbsp'],
   ['orange juice from 3 oranges', 'orange-juice'],
