@@ -4,7 +4,7 @@ import { parseFoodRow, parseRows } from '../../../test/diary/reviewContext';
 import { createGramAmount, getAmountGrams } from '../../food/foods/amount';
 import { CUSTOM_FOOD_ID_PREFIX } from '../../food/foods/customFood';
 import { indexCorrections, listLearnedCorrections } from './learnedCorrections';
-import { selectRowFood, setRowAmount, type FoodRow } from './reviewRows';
+import { listAnswerRows, selectRowFood, setRowAmount, type FoodRow } from './reviewRows';
 
 function parseAfterCorrection(text: string, editedRow: FoodRow) {
   return parseFoodRow(text, {
@@ -46,6 +46,19 @@ test.each(['2 eggs', '100 g rice'])('a quantity that contradicts "%s" is not lea
   const row = parseFoodRow(text);
   expect(listLearnedCorrections([setRowAmount(row, { ...row.amount, quantity: 3 })])).toEqual([]);
 });
+
+test.each(['lots of pasta', 'пачка пельменей'])(
+  'an amount chip answers "%s" for one meal',
+  (text) => {
+    const row = parseFoodRow(text);
+    const answers = listAnswerRows(row);
+    expect(answers.map(({ amount }) => amount.quantity / row.amount.quantity)).toEqual([
+      0.5, 1.5, 2,
+    ]);
+    expect(answers).toMatchObject(Array(3).fill({ food: row.food, needsReview: false }));
+    expect(listLearnedCorrections([answers[0]])).toEqual([]);
+  },
+);
 
 test('unchanged rows, removed rows and the parts of a combo give no correction', () => {
   const row = parseFoodRow('cheese');

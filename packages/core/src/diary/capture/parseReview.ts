@@ -8,10 +8,10 @@ import type {
   ParsedQuickItem,
   ParserOptions,
 } from '../../food/parsing/parserTypes';
-import { createPhraseKey } from '../../food/parsing/phraseKey';
+import { createPhraseKey, createPhraseName } from '../../food/parsing/phraseKey';
 import { findQuickEntryWarning } from '../entries/quickEntryChecks';
 import { applyCopiedMeals, createCopyRows, type CopyContext } from './copyRows';
-import { createPhraseName, createQuickDraft, type ReviewRow } from './reviewRows';
+import { createQuickDraft, type ReviewRow } from './reviewRows';
 
 const ARTICLE_PATTERN = /^an?\s+(.+)/i;
 
@@ -24,7 +24,7 @@ export interface ParsedReview {
 }
 
 function createFoodRow(item: ParsedMealItem, { corrections }: ParserOptions): ReviewRow {
-  const { text, phrase, food, needsReview, alternatives, meal, dayOffset } = item;
+  const { text, phrase, food, needsReview, isFoodCertain, alternatives, meal, dayOffset } = item;
   const phraseKey = createPhraseKey(phrase);
   const correction = corrections?.get(phraseKey);
   const isCorrected = correction?.food.id === food.id;
@@ -42,6 +42,7 @@ function createFoodRow(item: ParsedMealItem, { corrections }: ParserOptions): Re
     isAmountEdited: rememberedAmount !== null,
     origin: isCorrected ? 'correction' : 'parser',
     needsReview,
+    isFoodCertain,
     alternatives,
     meal,
     dayOffset,

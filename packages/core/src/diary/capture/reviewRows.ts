@@ -9,10 +9,12 @@ import type { Food } from '../../food/foods/food';
 import type { Nutrients } from '../../food/nutrition/nutrients';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { FoodChoice, MealSlot } from '../../food/parsing/parserTypes';
-import { createUntranslatedText, MAX_NAME_LENGTH } from '../../platform/common/language';
+import { createPhraseName } from '../../food/parsing/phraseKey';
 import { clampNumber, roundTo } from '../../platform/common/numbers';
-import { capitalizeText, truncateText } from '../../platform/common/text';
 import { createFoodDraft, type DiarySection, type EntryDraft } from '../entries/entry';
+
+const MAX_ANSWER_COUNT = 3;
+const AMOUNT_FACTORS = [0.5, 1.5, 2];
 
 interface BaseRow extends MealSlot {
   /** Stays the same when other parts of the text change. */
@@ -26,13 +28,15 @@ interface BaseRow extends MealSlot {
 
 export interface FoodRow extends BaseRow, FoodChoice {
   kind: 'food';
-  /** `text` without the amount; empty when `text` gave several foods. */
+  /** `text` without the amount; empty when a correction of the row must not be remembered for it. */
   phrase: string;
   /** What chose `food`. */
   origin: 'parser' | 'correction' | 'product' | 'model' | 'user';
   alternatives: readonly FoodChoice[];
   /** The amount that the input gives; null when it gives none. */
   statedAmount: Amount | null;
+  /** True when a mark asks only for the amount. */
+  isFoodCertain?: boolean;
   /** True when the user set `amount`, now or in a remembered correction. */
   isAmountEdited?: boolean;
 }
@@ -55,10 +59,6 @@ export interface UnresolvedRow extends BaseRow {
 export type LoggableRow = FoodRow | DraftRow;
 export type ReviewRow = LoggableRow | UnresolvedRow;
 
-export function createPhraseName(phrase: string): EntryDraft['name'] {
-  return createUntranslatedText(truncateText(capitalizeText(phrase), MAX_NAME_LENGTH));
-}
-
 export function createQuickDraft(name: EntryDraft['name'], nutrients: Nutrients): EntryDraft {
   const content = { portion: null, nutrients };
   return {
@@ -71,13 +71,14 @@ export function createQuickDraft(name: EntryDraft['name'], nutrients: Nutrients)
   };
 }
 
-/** A marked row keeps the user's words as its name; the food supplies only the nutrients. */
+/** A doubtful food keeps the user's words as its name and supplies only the nutrients. */
 export function createRowDraft(row: LoggableRow): EntryDraft {
   if (row.kind === 'draft')
     return { ...row.draft, isEstimate: row.draft.isEstimate || row.needsReview };
   const draft = createFoodDraft(row.food, row.amount);
-  if (!row.needsReview || !row.phrase) return draft;
-  return { ...draft, name: createPhraseName(row.phrase), isEstimate: true };
+  if (!row.needsReview) return draft;
+  const name = row.isFoodCertain || !row.phrase ? draft.name : createPhraseName(row.phrase);
+  return { ...draft, name, isEstimate: true };
 }
 
 export function getRowPhrase(row: FoodRow | UnresolvedRow): string {
@@ -134,20 +135,43 @@ export function selectRowFood(
 }
 
 export function setRowAmount<Row extends LoggableRow>(row: Row, amount: Amount): Row {
-  if (row.kind === 'food') return { ...row, amount, isAmountEdited: true };
+  if (row.kind === 'food')
+    return {
+      ...row,
+      amount,
+      isAmountEdited: true,
+      needsReview: row.needsReview && !row.isFoodCertain,
+    };
   const { portion } = row.draft.content;
   if (!portion) return row;
   const content = createPortionContent(resizePortion(portion, amount));
   return { ...row, draft: { ...row.draft, content } };
 }
 
+function scaleAmount(amount: Amount, factor: number): Amount {
+  return { ...amount, quantity: roundTo(amount.quantity * factor, 3) };
+}
+
 /** Multiplies the amount of a food row by `factor`, within the range of an entry. */
 export function scaleRow(row: ReviewRow, factor: number): ReviewRow {
   if (row.kind !== 'food') return row;
-  const amount = { ...row.amount, quantity: roundTo(row.amount.quantity * factor, 3) };
+  const amount = scaleAmount(row.amount, factor);
   if (isValidEntryAmount(amount)) return { ...row, amount };
   const { min, max } = ENTRY_RANGE_GRAMS;
   return { ...row, amount: createGramAmount(clampNumber(getAmountGrams(amount), min, max)) };
+}
+
+/** Lists the rows that answer the mark of `row` with one tap: other amounts, or else other foods. */
+export function listAnswerRows(row: LoggableRow): FoodRow[] {
+  if (row.kind === 'draft')
+    return row.replacedRow?.kind === 'food'
+      ? [selectRowFood(row.replacedRow, row.replacedRow)]
+      : [];
+  if (!row.isFoodCertain)
+    return row.alternatives.slice(0, MAX_ANSWER_COUNT).map((choice) => selectRowFood(row, choice));
+  return AMOUNT_FACTORS.map((factor) => scaleAmount(row.amount, factor))
+    .filter(isValidEntryAmount)
+    .map((amount) => setRowAmount(row, amount));
 }
 
 /** The inverse of `scaleRow`; the result may exceed the range of an entry. */

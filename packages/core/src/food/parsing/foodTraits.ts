@@ -62,6 +62,10 @@ export function isMeat(food: Food): boolean {
   return ['meat', 'seafood'].includes(getAisle(food));
 }
 
+export function hasMeat(food: Food): boolean {
+  return isCatalogFood(food) && /meat|shellfish/.test(String(food.groups));
+}
+
 export function isCookedStarch(food: Food): boolean {
   return isCatalogFood(food) && food.aisle === 'grains' && food.rawFoodId !== null;
 }

@@ -15,7 +15,7 @@ import type { TextRange } from './text/tokens';
 const MAX_EXCESS_PREVIEW_LENGTH = 100;
 
 /** Scales the last dish before the end of the statement. */
-function applyEatenShare(parts: MealPart[], { statement, share, isCertain }: EatenShare): void {
+function applyEatenShare(parts: MealPart[], { statement, share, doubt }: EatenShare): void {
   const last = parts.findLast(
     (part) => (part.item ?? part.quickItem) && part.start < statement.end,
   );
@@ -23,7 +23,10 @@ function applyEatenShare(parts: MealPart[], { statement, share, isCertain }: Eat
   for (const { item, quickItem, dishIndex } of dish) {
     const phrase = item ?? quickItem;
     // After several dishes, the share may be of them all.
-    if (phrase) phrase.needsReview ||= (!isCertain && (!quickItem || share < 1)) || !!dishIndex;
+    if (phrase) phrase.needsReview ||= (!!doubt && (!quickItem || share < 1)) || !!dishIndex;
+    // The doubt is about other words, so an answer to it says nothing about the food's phrase.
+    if (item?.isFoodCertain && doubt)
+      Object.assign(item, { phrase: '', isFoodCertain: doubt === 'amount' });
     if (quickItem) quickItem.nutrients = scaleNutrients(quickItem.nutrients, share);
     const amount = item && { ...item.amount, quantity: item.amount.quantity * share };
     if (amount && isValidEntryAmount(amount)) item.amount = amount;
@@ -49,7 +52,7 @@ export function parseMeal(text: string, options: ParserOptions): ParsedMeal {
   const logged = eaten.filter((_, index) => !copies[index]);
   const shares = logged.map((statement) => readEatenShare(statement, lexicon));
   const words = logged.flatMap((statement, index) =>
-    shares[index]?.isCertain ? [] : statement.words,
+    shares[index]?.doubt === null ? [] : statement.words,
   );
   const mentions = listMentions(words, foodText, lexicon).filter(
     ({ measure }) => (measure?.maxQuantity ?? measure?.quantity) !== 0,

@@ -60,13 +60,15 @@ export interface MealSlot {
 
 interface ParsedPhrase extends MealSlot {
   text: string;
-  /** The user's own words for the food, without the amount. */
+  /** The user's own words for the food, without the amount. Empty when only other words are doubtful. */
   phrase: string;
   /** True when a word that could change the nutrients is unexplained. */
   needsReview: boolean;
 }
 
 export interface ParsedMealItem extends MealItem, ParsedPhrase {
+  /** True when the food is certain, so that a review mark asks only for the amount. */
+  isFoodCertain: boolean;
   /** Other foods that the phrase may mean, best first. */
   alternatives: FoodChoice[];
 }

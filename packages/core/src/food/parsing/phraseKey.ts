@@ -1,3 +1,9 @@
+import {
+  createUntranslatedText,
+  MAX_NAME_LENGTH,
+  type LocalizedText,
+} from '../../platform/common/language';
+import { capitalizeText, truncateText } from '../../platform/common/text';
 import { isNumeral } from './measures/numberWords';
 import { findMeasureUnit } from './measureUnits';
 import { scanTokens } from './text/tokens';
@@ -14,4 +20,9 @@ export function createPhraseKey(phrase: string): string {
       return word.wordClass === 'filler' || isNumeral(word) || isUnit ? [] : word.term;
     })
     .join(' ');
+}
+
+/** Returns the user's own words as the name of a food or an entry. */
+export function createPhraseName(phrase: string): LocalizedText {
+  return createUntranslatedText(truncateText(capitalizeText(phrase), MAX_NAME_LENGTH));
 }

@@ -1,7 +1,7 @@
 import {
   createRowDraft,
+  listAnswerRows,
   selectRowFood,
-  type FoodRow,
   type LoggableRow,
 } from '@tarelka/core/diary/capture/reviewRows';
 import { hasTypicalValues } from '@tarelka/core/food/foods/typicalValues';
@@ -19,11 +19,13 @@ import { Chip, Tag } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
 
-const MAX_ALTERNATIVE_COUNT = 3;
-
 interface RowProps {
   row: LoggableRow;
   onChange: (row: LoggableRow) => void;
+}
+
+function isAmountQuestion(row: LoggableRow): boolean {
+  return row.kind === 'food' && row.needsReview && !!row.isFoodCertain;
 }
 
 /** Says what a marked row was counted as, or where an unmarked row's figures come from. */
@@ -41,6 +43,8 @@ function RowTag({ row }: Pick<RowProps, 'row'>): ReactElement | null {
       />
     );
   }
+  if (isAmountQuestion(row))
+    return <Tag color="warning" icon="help-circle-outline" label={t('review.checkAmount')} />;
   if (row.needsReview) {
     const label =
       row.kind === 'food' && row.phrase
@@ -65,19 +69,10 @@ function RowTag({ row }: Pick<RowProps, 'row'>): ReactElement | null {
   ) : null;
 }
 
-function listAlternativeRows(row: LoggableRow): FoodRow[] {
-  if (row.kind === 'food')
-    return row.alternatives
-      .slice(0, MAX_ALTERNATIVE_COUNT)
-      .map((choice) => selectRowFood(row, choice));
-  const { replacedRow } = row;
-  return replacedRow?.kind === 'food' ? [selectRowFood(replacedRow, replacedRow)] : [];
-}
-
-/** The one-tap answers to a mark: keep the guess, or take an alternative. */
+/** The one-tap answers to a mark: keep the guess, or take another amount or food. */
 function AnswerChips({ row, onChange }: RowProps): ReactElement {
   const { t } = useTranslation('capture');
-  const { language, formatKcal } = useFormatters();
+  const { language, formatAmount, formatKcal } = useFormatters();
   return (
     <Row isWrapping testID="review-answers" style={styles.answers}>
       <Chip
@@ -87,13 +82,13 @@ function AnswerChips({ row, onChange }: RowProps): ReactElement {
           onChange(row.kind === 'food' ? selectRowFood(row, row) : { ...row, needsReview: false })
         }
       />
-      {listAlternativeRows(row).map((alternative) => (
-        <Chip
-          key={alternative.food.id}
-          label={`${alternative.food.name[language]} · ${formatKcal(createRowDraft(alternative).content.nutrients.kcal)}`}
-          onPress={() => onChange(alternative)}
-        />
-      ))}
+      {listAnswerRows(row).map((answer) => {
+        const choice = isAmountQuestion(row)
+          ? formatAmount(answer.amount)
+          : answer.food.name[language];
+        const label = `${choice} · ${formatKcal(createRowDraft(answer).content.nutrients.kcal)}`;
+        return <Chip key={label} label={label} onPress={() => onChange(answer)} />;
+      })}
     </Row>
   );
 }

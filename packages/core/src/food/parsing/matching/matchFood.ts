@@ -24,8 +24,8 @@ const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
 const MIN_CONFECTION_CARBS = 55;
 /** Per 100 g. */
 const NEGLIGIBLE_GRAMS = 1.5;
-/** A shorter unknown word may be another food rather than a misspelling. */
-const MIN_CERTAIN_TYPO_LENGTH = 8;
+/** A shorter unknown stem may be another food rather than a misspelling. */
+const MIN_CERTAIN_TYPO_LENGTH = 7;
 
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName): boolean {
@@ -84,7 +84,7 @@ function isTrueOf(food: Food, term: string, lexicon: Lexicon): boolean {
   );
 }
 
-function matchCuratedFood(
+export function matchCuratedFood(
   words: readonly Word[],
   lexicon: Lexicon,
   headWord?: Word,
@@ -138,7 +138,10 @@ export function matchFood(
       lexicon,
     );
   if (!respelled || respelled.confidence === 'low') return match;
-  const isCertain = unknownWords.every(({ text }) => text.length >= MIN_CERTAIN_TYPO_LENGTH);
+  // The other words of a whole name confirm the correction: "blueberry muffn".
+  const isCertain =
+    unknownWords.every(({ term }) => term.length >= MIN_CERTAIN_TYPO_LENGTH) ||
+    (words.filter(isContentWord).length > unknownWords.length && !respelled.unexplainedWords[0]);
   if (countUnexplainedContent(respelled) >= unexplainedCount) return match;
   return isCertain ? respelled : { ...respelled, confidence: 'low' };
 }

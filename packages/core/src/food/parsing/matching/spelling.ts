@@ -64,7 +64,7 @@ export function joinCompoundWords(tokens: readonly Token[], lexicon: Lexicon): T
 /** Splits an unknown word such as "icecream" where one name has both parts, or corrects its typos. */
 export function respellWord(word: Word, lexicon: Lexicon): Word[] {
   const { text } = word;
-  if (text.length < MIN_LENGTH_FOR_ONE_TYPO || text.length > MAX_WORD_LENGTH) return [word];
+  if (word.term.length < MIN_LENGTH_FOR_ONE_TYPO || text.length > MAX_WORD_LENGTH) return [word];
   for (let length = MIN_PART_LENGTH; length <= text.length - MIN_PART_LENGTH; length += 1) {
     const terms = [stemWord(text.slice(0, length)), stemWord(text.slice(length))] as const;
     if (hasNameWithTerms(...terms, lexicon)) return terms.map((term) => ({ ...word, term }));

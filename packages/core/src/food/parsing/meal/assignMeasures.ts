@@ -1,8 +1,9 @@
+import type { FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { findHeadWord, isCompleteMatch, matchName } from '../matching/matchName';
 import type { Measure } from '../measures/readMeasure';
 import { getUnitKind, isExactUnit, type MeasureUnit } from '../measureUnits';
-import { isCyrillic } from '../text/terms';
+import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
 import type { Clause } from './clauses';
 import { hasExplicitMeasure, isPartitive, type MeasuredWords, type Phrase } from './phrase';
@@ -46,8 +47,18 @@ export function isInflected(word: Word | undefined, lexicon: Lexicon): boolean {
     .some(({ head, words }) => head === word.term && words.some(({ text }) => text === word.text));
 }
 
-function isMeasureOnly(segment: MeasuredWords): boolean {
-  return hasExplicitMeasure(segment) && !isPartitive(segment) && !segment.words.some(isContentWord);
+/** True for a Russian adjective that is not also a noun, as «мороженое» is. */
+export function isAdjective({ text, term }: Word, lexicon: Lexicon): boolean {
+  const isName = ({ words }: FoodName): boolean => !words[1] && words[0]?.text === text;
+  return WORD_PATTERNS.russianAdjective.test(text) && !lexicon.listNames(term).some(isName);
+}
+
+/** True for a measure with at most modifiers after it: "200 g raw", «2 шт куриные». */
+function isMeasureOnly(segment: MeasuredWords, lexicon: Lexicon): boolean {
+  const isModifier = (word: Word): boolean =>
+    isAdjective(word, lexicon) && /[ыи][ей]$|ая$/.test(word.text);
+  const hasNoun = segment.words.some((word) => isContentWord(word) && !isModifier(word));
+  return hasExplicitMeasure(segment) && !isPartitive(segment) && !hasNoun;
 }
 
 /** True when a measure between two foods belongs to the first: "chicken 150 g rice". */
@@ -71,7 +82,7 @@ function isMeasureOfPrevious(
 /** Assigns each measure of `clause` to the words before or after it. */
 export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   const { relation, segments } = clause;
-  const endsWithMeasure = segments.slice(-1).some(isMeasureOnly);
+  const endsWithMeasure = segments.slice(-1).some((segment) => isMeasureOnly(segment, lexicon));
   const isPerUnit = segments.some(isDistributive);
   let previous: Phrase | undefined;
   return segments.map((segment) => {
@@ -79,12 +90,12 @@ export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
     if (
       previous &&
       segment.measure &&
-      (isMeasureOnly(segment) || isMeasureOfPrevious(segment, previous, endsWithMeasure, lexicon))
+      (isMeasureOnly(segment, lexicon) ||
+        isMeasureOfPrevious(segment, previous, endsWithMeasure, lexicon))
     ) {
       attachTrailingMeasure(previous, segment.measure, isPerUnit);
       phrase.measure = null;
-      // "chicken 200 g raw".
-      if (isMeasureOnly(segment)) phrase.relation = 'detail';
+      if (isMeasureOnly(segment, lexicon)) phrase.relation = 'detail';
     }
     if (phrase.words.some(isContentWord)) previous = phrase;
     return phrase;

@@ -1,19 +1,24 @@
 import type { Food, Ingredient } from '../../foods/food';
 import {
   getAisle,
+  hasMeat,
   isCatalogFood,
   isCondiment,
+  isCookedStarch,
   isCountable,
   isDrink,
   isMeat,
+  isProduct,
   MAX_SAVORY_SUGAR,
 } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
+import { isCyrillic } from '../text/terms';
 import type { DraftItem } from './dish';
 import { hasIngredient } from './dishIngredients';
 
 /** Thresholds per 100 g. */
 const MAX_VEGETABLE_KCAL = 70;
+const MIN_LEGUME_PROTEIN = 7;
 
 function isSweet({ food }: DraftItem): boolean {
   return (food.per100g.sugar ?? 0) > MAX_SAVORY_SUGAR;
@@ -33,8 +38,11 @@ export function isBreadComponent(main: DraftItem, { food, relation, noun }: Draf
 }
 
 /** True for the icing or nuts of a cake, the ice of a drink and the beef of "pad thai with beef". */
-export function isImpliedPart(main: DraftItem, { food, noun }: DraftItem): boolean {
+export function isImpliedPart(main: DraftItem, { food, noun, match }: DraftItem): boolean {
   if (isDrink(main.food)) return food.per100g.kcal === 0;
+  // «Эпика с манго» names a flavor.
+  const isFlavor = noun.isFlavoring || noun.isInclusion || getAisle(food) === 'produce';
+  if (isFlavor && isProduct(main.food) && isSweet(main) && isCyrillic(match.head)) return true;
   if (['snacks', 'bakery'].includes(getAisle(main.food))) {
     const isNut = food.defaultAmount.unit.key === 'handful' && !noun.isSideDish;
     return noun.isInclusion || (isSweet(main) && (isNut || noun.isStandardPart));
@@ -42,9 +50,8 @@ export function isImpliedPart(main: DraftItem, { food, noun }: DraftItem): boole
   const isVegetable = ({ per100g }: Ingredient): boolean =>
     per100g.kcal <= MAX_VEGETABLE_KCAL && !!per100g.fiber;
   if (noun.isGenericVegetable) return main.food.ingredients.filter(isVegetable).length > 1;
-  const hasMeat = isCatalogFood(main.food) && /meat|shellfish/.test(String(main.food.groups));
   return noun.isMeatSpecies && !(isCountable(main.food) && main.noun.isCompositeDish)
-    ? hasMeat && !isMeat(main.food)
+    ? hasMeat(main.food) && !isMeat(main.food)
     : noun.isStandardPart && (main.noun.isCompositeDish || isSweet(main));
 }
 
@@ -55,9 +62,14 @@ export function isInsideDish(main: DraftItem, item: DraftItem): boolean {
   if (relation === 'madeOf' || isBreadComponent(main, item)) return true;
   if (relation === 'list') return item.isAmountStated || !(item.noun.isSideDish || isDrink(food));
   if (relation === 'medium') return match.noun.isCookingMedium || aisle === 'condiments';
+  // Salmon on toast is a topping, not a main course.
+  const isBase = /bakery|other/.test(getAisle(main.food)) && isCountable(main.food);
+  if (isBase && aisle === 'seafood') return true;
   if (!noun.isCompositeDish || (food.ingredients.length > 0 && !isCondiment(food))) return false;
   if (isDrink(main.food)) return !isCountable(food) || aisle === 'produce';
   if (match.noun.isSideDish || isDrink(food)) return false;
+  const isStarch = isCookedStarch(food) && (food.per100g.protein ?? 0) < MIN_LEGUME_PROTEIN;
+  if (noun.isSaucedDish && isStarch) return !!main.phrase.measure?.unit;
   if (aisle === 'produce') return !isSweet(item) || noun.isAssembledDish;
   return !isSideFood(food);
 }
@@ -65,8 +77,11 @@ export function isInsideDish(main: DraftItem, item: DraftItem): boolean {
 /** True when the nutrients of `main` already count `item`, which is inside it. */
 export function isIncluded(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
   if (main.food.ingredients.length > 0) return hasIngredient(main.food, item.match, lexicon);
+  const genericId = isCatalogFood(main.food) && main.food.product?.genericFoodId;
+  const generic = lexicon.catalog.getFood(genericId || '');
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
+    (!!generic && hasIngredient(generic, item.match, lexicon)) ||
     isBreadComponent(main, item) ||
     (main.noun.isTortillaDish && item.noun.isTortillaFilling) ||
     (main.noun.isBreadDish && item.food.per100g.kcal <= MAX_VEGETABLE_KCAL) ||

@@ -12,7 +12,7 @@ import {
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
-import { isContentWord } from '../vocabulary/wordClasses';
+import { isContentWord, isFoodWord } from '../vocabulary/wordClasses';
 import { isDistributive } from './assignMeasures';
 import {
   isAdditive,
@@ -28,6 +28,7 @@ import {
   findIngredients,
   hasIngredient,
   replaceIngredient,
+  substituteIngredient,
 } from './dishIngredients';
 import { getAdditiveAmount, getFillingAmount } from './mealAmounts';
 import { distributeMixtureAmount } from './mixtures';
@@ -103,7 +104,12 @@ function scaleItem(item: DraftItem, factor: number): void {
 function applyUnmeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
   const { food, relation } = item;
   const isIngredient = hasIngredient(main.food, item.match, lexicon);
-  if (isImpliedPart(main, item)) return false;
+  const words = item.phrase.words.filter(isFoodWord);
+  const isImplied = isImpliedPart(main, item);
+  const isOtherKind = isMeat(food)
+    ? !isIngredient && (isImplied || relation === 'madeOf')
+    : isIngredient && isAdditive(main, item) && !!words[1];
+  if ((isOtherKind && substituteIngredient(main, words, lexicon)) || isImplied) return false;
   if (isAdditive(main, item)) {
     item.amount = getAdditiveAmount(food);
     return !isIngredient && (relation !== 'madeOf' || main.noun.isBrewedDrink);
@@ -155,6 +161,10 @@ function applyComponent(main: DraftItem, item: DraftItem, lexicon: Lexicon): boo
 
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
 export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
+  const { confidence, unexplainedWords } = main.match;
+  const isModified = confidence === 'medium' || (confidence === 'high' && isDrink(main.food));
+  if (isModified && unexplainedWords[0] && substituteIngredient(main, unexplainedWords, lexicon))
+    main.match = { ...main.match, confidence: 'high' };
   const additions = components.filter(
     (item) => item.relation !== 'without' && !item.phrase.isIngredientAmount,
   );

@@ -21,6 +21,8 @@ export interface DraftItem extends ResolvedAmount, TextRange {
   isAmountStated: boolean;
   /** Set when the way in which a component changes the item is a guess. */
   isGuess?: boolean;
+  /** Set when an ingredient was replaced, so that the catalog's name no longer describes `food`. */
+  isSubstituted?: boolean;
 }
 
 export interface Dish {

@@ -4,18 +4,26 @@ import { computeDishPer100g, ENTRY_RANGE_GRAMS } from '../../foods/entryContent'
 import type { Food, Ingredient } from '../../foods/food';
 import { buildNutrients, scaleNutrients } from '../../nutrition/nutrients';
 import { findFoodUnit, getAisle, isCatalogFood, isCondiment, isDrink, isMeat } from '../foodTraits';
+import { selectFoodForm } from '../matching/foodForms';
 import type { Lexicon } from '../matching/lexicon';
-import type { FoodMatch } from '../matching/matchFood';
+import { matchCuratedFood, type FoodMatch } from '../matching/matchFood';
+import { findHeadWord } from '../matching/matchName';
+import { scanWords } from '../matching/scanWords';
+import { isCyrillic } from '../text/terms';
+import type { Word } from '../vocabulary/wordClasses';
 import type { DraftItem } from './dish';
 import { getFillingAmount } from './mealAmounts';
 
+type NamedFood = Pick<FoodMatch, 'food' | 'head' | 'noun'>;
+
 /** Units that count whole dishes, which get lighter when an ingredient is removed. */
 const WHOLE_DISH_KEY = /^(piece|small|medium|large|slice|serving|bowl|plate)$/;
+const MIN_SUBSTITUTED_GRAMS_PER_100G = 10;
 /** Shares of a dish that an estimated part may supply: at all, and without a review mark. */
 const MAX_PART_SHARE = { possible: 0.6, unmarked: 0.16 };
 
 /** Lists the ingredients of `dish` that are the matched food, another form or a kind of it. */
-export function findIngredients(dish: Food, match: FoodMatch, lexicon: Lexicon): Ingredient[] {
+export function findIngredients(dish: Food, match: NamedFood, lexicon: Lexicon): Ingredient[] {
   const { food, head, noun } = match;
   const aisle = getAisle(food);
   const formIds = isCatalogFood(food) ? [food.id, food.rawFoodId, food.cookedFoodId] : [];
@@ -26,7 +34,7 @@ export function findIngredients(dish: Food, match: FoodMatch, lexicon: Lexicon):
       return true;
     // "Chicken breast" is chicken, but "chicken broth" is not, and peanut butter is not butter.
     return (
-      [aisle, 'other'].includes(part.aisle) &&
+      ([aisle, 'other'].includes(part.aisle) || (noun.isDrinkAdditive && isDrink(dish))) &&
       (part.aisle === 'bakery' ||
         lexicon
           .listNames(head)
@@ -35,7 +43,7 @@ export function findIngredients(dish: Food, match: FoodMatch, lexicon: Lexicon):
   });
 }
 
-export function hasIngredient(dish: Food, match: FoodMatch | null, lexicon: Lexicon): boolean {
+export function hasIngredient(dish: Food, match: NamedFood | null, lexicon: Lexicon): boolean {
   return match !== null && findIngredients(dish, match, lexicon).length > 0;
 }
 
@@ -71,6 +79,35 @@ export function replaceIngredient(main: DraftItem, item: DraftItem, lexicon: Lex
   const grams = (100 * getAmountGrams(item.amount)) / getAmountGrams(main.amount);
   const part = { foodId, name, per100g, ...(isSameFood && replaced[0]), grams };
   setIngredients(main, item.phrase.isIngredientAmount ? [...others, part] : others);
+}
+
+/** Replaces the ingredient of `main` of which `words` name another kind: "skim mocha", "turkey chili". */
+export function substituteIngredient(main: DraftItem, words: Word[], lexicon: Lexicon): boolean {
+  const { ingredients } = main.food;
+  const language = words.some(({ text }) => isCyrillic(text)) ? 'ru' : 'en';
+  const mainParts = ingredients.filter(({ grams }) => grams >= MIN_SUBSTITUTED_GRAMS_PER_100G);
+  for (const part of mainParts) {
+    const oldFood = lexicon.catalog.getFood(part.foodId ?? '');
+    const head = findHeadWord(scanWords(part.name[language], lexicon), lexicon);
+    if (!oldFood || !head) continue;
+    const ownWords = isMeat(oldFood)
+      ? words
+      : [...words.filter(({ term }) => term !== head.term), head];
+    const match = matchCuratedFood(ownWords, lexicon);
+    if (match?.confidence !== 'high' || match.unexplainedWords[0]) continue;
+    if (isMeat(oldFood) ? !isMeat(match.food) : match.head !== head.term) continue;
+    const food = selectFoodForm(match, [], oldFood.cookedFoodId ? 'raw' : 'cooked', lexicon);
+    // The recipe weighs its meat raw, and this kind has only a cooked row.
+    if (oldFood.cookedFoodId && !lexicon.catalog.getFood(food.id)?.cookedFoodId) return false;
+    main.isSubstituted = true;
+    const newPart = { ...part, foodId: food.id, name: food.name, per100g: food.per100g };
+    setIngredients(
+      main,
+      ingredients.map((other) => (other === part ? newPart : other)),
+    );
+    return true;
+  }
+  return false;
 }
 
 /** Applies "without `item`". A dish in pieces that has no recipe loses one usual filling per piece. */

@@ -7,7 +7,7 @@ import { selectFoodForm } from '../matching/foodForms';
 import type { Lexicon } from '../matching/lexicon';
 import { rankNames } from '../matching/matchName';
 import type { FoodChoice, MatchConfidence, ParsedMealItem, ParsedQuickItem } from '../parserTypes';
-import { createPhraseKey } from '../phraseKey';
+import { createPhraseKey, createPhraseName } from '../phraseKey';
 import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import type { TextRange } from '../text/tokens';
 import { createBrandTerm, isContentWord } from '../vocabulary/wordClasses';
@@ -16,7 +16,7 @@ import type { DraftItem } from './dish';
 import { groupDishes } from './groupDishes';
 import { resolveMealAmount } from './mealAmounts';
 import { getPhraseRange, hasExplicitMeasure, type Mention, type Phrase } from './phrase';
-import { isDoubtful } from './reviewMarks';
+import { isAmountDoubtful, isFoodDoubtful } from './reviewMarks';
 
 /** A range of the input and what it was read as; with neither item, it is unrecognized. */
 export interface MealPart extends TextRange {
@@ -80,12 +80,14 @@ function rateConfidence(draft: DraftItem, lexicon: Lexicon): MatchConfidence {
 function createItem(draft: DraftItem, text: string, lexicon: Lexicon): ParsedMealItem {
   const phrase = getOwnWords(draft.phrase, draft, text);
   const correction = lexicon.corrections?.get(createPhraseKey(phrase));
-  const needsReview = !correction && isDoubtful(draft, lexicon);
+  const isFoodCertain = !!correction || !isFoodDoubtful(draft, lexicon);
+  const needsReview = !isFoodCertain || (!correction && isAmountDoubtful(draft));
   const createChoice = (food: Food): FoodChoice => {
     const { amount } =
       food === draft.food ? draft : resolveMealAmount(food, draft.phrase, draft.match);
     return { food, amount: limitAmount(amount) };
   };
+  if (draft.isSubstituted) draft.food = { ...draft.food, name: createPhraseName(phrase) };
   const choice = createChoice(correction?.food ?? draft.food);
   // "A latte" states no more than "latte" does.
   if (correction?.amount && !hasExplicitMeasure(draft.phrase))
@@ -100,6 +102,7 @@ function createItem(draft: DraftItem, text: string, lexicon: Lexicon): ParsedMea
     isAmountStated: draft.isAmountStated,
     confidence: correction ? 'high' : rateConfidence(draft, lexicon),
     needsReview,
+    isFoodCertain,
     alternatives: [...foodsById.values()].slice(0, MAX_ALTERNATIVE_COUNT).map(createChoice),
   };
 }

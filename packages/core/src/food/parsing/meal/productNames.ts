@@ -80,7 +80,7 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
   const isAmount = (word: Word): boolean =>
     isFoodWord(word)
       ? !!findMeasureUnit(word.term)
-      : !neighbors.some(({ term }) => term === 'inch');
+      : !neighbors.some(({ text }) => WORD_PATTERNS.lengthUnit.test(text));
   // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
   const ownWords = neighbors.filter((word) =>
     names.some(

@@ -14,22 +14,28 @@ function getOnlyNoun({ words }: Mention): string {
   return noun && !otherNoun ? noun.term : '';
 }
 
+/** True when `specific` is a kind of `generic`: "cheese, cheddar", «коровка, 2 конфеты». */
+function isSubtype(specific: Mention, generic: Mention, lexicon: Lexicon): boolean {
+  const food = lexicon.catalog.getFood(specific.match?.food.id ?? '');
+  if (food?.product) return food.product.genericFoodId === generic.match?.food.id;
+  const noun = getOnlyNoun(generic);
+  const { isCategoryNoun, isAssembledDish } = lexicon.getNoun(noun);
+  const isOwnName = ({ foodId, head }: FoodName): boolean => head === noun && foodId === food?.id;
+  const isOtherNoun = isCategoryNoun && !isAssembledDish && specific.match?.head !== noun;
+  return isOtherNoun && lexicon.listNames(noun).some(isOwnName);
+}
+
 /** Merges two adjacent mentions of one food: "the yolk of an egg", "fruit: an apple". */
 function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon): Mention[] | null {
   const { relation, measure } = mention;
   const merged = { ...mention, relation: previous.relation };
-  const noun = getOnlyNoun(previous);
-  const { isCategoryNoun, isFoodCategory, isAssembledDish } = lexicon.getNoun(noun);
+  const { isFoodCategory } = lexicon.getNoun(getOnlyNoun(previous));
   const hasSameHead = previous.match?.head === mention.match?.head;
-  const food = lexicon.catalog.getFood(mention.match?.food.id ?? '');
-  const isOwnName = ({ foodId, head }: FoodName): boolean => head === noun && foodId === food?.id;
-  // "cheese, cheddar" and "sports drink, Powerade".
-  const isSubtype = food?.product
-    ? food.product.genericFoodId === previous.match?.food.id
-    : isCategoryNoun && !hasSameHead && !isAssembledDish && lexicon.listNames(noun).some(isOwnName);
-  const isKind = relation === 'comma' && isSubtype && !(measure && previous.measure);
-  if (relation === 'correction' || isKind)
+  const isApposition = relation === 'comma' && !(measure && previous.measure);
+  if (relation === 'correction' || (isApposition && isSubtype(mention, previous, lexicon)))
     return [{ ...merged, measure: measure ?? previous.measure }];
+  if (isApposition && measure && !measure.unit && isSubtype(previous, mention, lexicon))
+    return [{ ...previous, measure }];
   if (relation === 'list' && (isFoodCategory || hasSameHead)) return [merged];
   if (!measure || previous.words.at(-1)?.text !== 'of' || hasTrailingMeasure(previous)) return null;
   if (previous.match?.noun.isCompositeDish) return [previous, { ...mention, relation: 'madeOf' }];

@@ -7,7 +7,7 @@ import { readConnector } from '../vocabulary/connectors';
 import { isCookingMethod } from '../vocabulary/modifiers';
 import { findStatedSize, type Word } from '../vocabulary/wordClasses';
 import { computePortionRatio, type DraftItem } from './dish';
-import { getPhraseRange, type Phrase } from './phrase';
+import { getPhraseRange, hasTrailingMeasure, type Phrase } from './phrase';
 
 /** A larger weight after a topping may be that of its main food. */
 const MAX_TOPPING_RATIO = 5;
@@ -19,7 +19,7 @@ const MAX_SINGLE_SERVING_RATIO = 1.5;
 /** A smaller weight of a grain is more often its dry weight. */
 const MIN_COOKED_GRAIN_GRAMS = 90;
 
-function isAmountDoubtful(item: DraftItem): boolean {
+export function isAmountDoubtful(item: DraftItem): boolean {
   const { phrase, amount, food } = item;
   const { measure, words, relation } = phrase;
   const unit = measure?.equivalent?.unit ?? measure?.unit ?? null;
@@ -34,9 +34,14 @@ function isAmountDoubtful(item: DraftItem): boolean {
   const isGrain = /grains|other/.test(aisle) && isCatalogFood(food) && !!food.rawFoodId;
   const isCooked = words.some(({ term }) => isCookingMethod(term));
   if (isExactUnit(unit)) return isGrain && grams < MIN_COOKED_GRAIN_GRAMS && !isCooked;
+  if (!item.noun.length && !isProduct(food) && words.some((word) => word.kind === 'length'))
+    return true;
   // "Sandwich 450" may state calories.
   if (!unit && amount.unit.key === 'g' && amount.quantity === measure?.quantity)
-    return ['other', 'bakery', 'snacks'].includes(aisle) && computePortionRatio(item) > 2;
+    return (
+      (/other|bakery|snacks/.test(aisle) || !hasTrailingMeasure(phrase)) &&
+      computePortionRatio(item) > 2
+    );
   if (isDrink(food) || kind === 'household' || /handful|slice|bite/.test(unit ?? '')) return false;
   // Only a brand's package and a single serving have a standard size.
   const isBulkPackage =
@@ -54,16 +59,14 @@ function isAmountDoubtful(item: DraftItem): boolean {
   return (item.isEstimated && kcal > MAX_ESTIMATED_KCAL) || isBulkPackage || isUnknownSize;
 }
 
-/** True when the food or the amount of `item` rests on a guess. */
-export function isDoubtful(item: DraftItem, lexicon: Lexicon): boolean {
+export function isFoodDoubtful(item: DraftItem, lexicon: Lexicon): boolean {
   const { phrase, match, isGuess = false } = item;
   const isBareNoun = phrase.words.every(
     ({ kind, term, wordClass }) =>
       term === match.head || (kind !== 'name' && ['filler', 'neutral'].includes(wordClass)),
   );
   const isVague = isBareNoun && lexicon.getNoun(match.head).isVagueDish && isCatalogFood(item.food);
-  if (isGuess || phrase.isGuess || isVague) return true;
-  return match.confidence !== 'high' || isAmountDoubtful(item);
+  return isGuess || !!phrase.isGuess || isVague || match.confidence !== 'high';
 }
 
 function canChangeNutrients({ term, wordClass }: Word, { hasTerm, isInList }: Lexicon): boolean {

@@ -1,11 +1,12 @@
-import { getAisle, isCondiment, isCountable, isDrink } from '../foodTraits';
+import { getAisle, hasMeat, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
 import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
 import { matchName } from '../matching/matchName';
-import { isCyrillic, WORD_PATTERNS } from '../text/terms';
+import { isCyrillic } from '../text/terms';
 import { isContentWord, isPluralWord, isProductWord, type Word } from '../vocabulary/wordClasses';
-import { isInflected } from './assignMeasures';
+import { isAdjective } from './assignMeasures';
+import { hasIngredient } from './dishIngredients';
 import { hasTrailingMeasure, type Phrase } from './phrase';
 
 const MAX_NAME_WORD_COUNT = 6;
@@ -40,22 +41,28 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
 
 function isOneFood(
   { name: first, words }: NameSpan,
-  second: FoodName,
+  { name: second, words: secondWords }: NameSpan,
   phrase: Phrase,
   lexicon: Lexicon,
 ): boolean {
   const { measure } = phrase;
   if (first.food === second.food) return true;
+  const isSweetKind = first.noun.isCategoryNoun && /snacks|frozen/.test(getAisle(first.food));
+  // In Russian, the noun after a pizza, a cake or a sweet is its sort: «пицца цезарь».
+  if (isCyrillic(first.head) && (isSweetKind || first.noun.isSlicedDish))
+    return !isDrink(second.food);
   // Produce or a sauce beside a product is its flavor: "Doritos ranch".
   const flavors = [first, second].filter((name) => !name.words.some(isProductWord));
   if (flavors.length < 2)
     return flavors.some(
       ({ food, noun }) => noun.isFlavoring || getAisle(food) === 'produce' || isCondiment(food),
     );
-  const isAdjective = words.every(
-    (word) => WORD_PATTERNS.russianAdjective.test(word.text) && isInflected(word, lexicon),
-  );
-  if (isCyrillic(first.head)) return !first.words[1] && (isAdjective || isSameKind(second, first));
+  const isModifier = (word: Word): boolean => isAdjective(word, lexicon);
+  if (isCyrillic(first.head))
+    return (
+      secondWords.filter(isContentWord).every(isModifier) ||
+      (!first.words[1] && (words.every(isModifier) || isSameKind(second, first)))
+    );
   if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
   const isFilling =
     first.noun.isBreadDish || (first.food.ingredients.length > 0 && isCountable(first.food))
@@ -67,6 +74,10 @@ function isOneFood(
   const isCounted = (measure?.quantity ?? 1) > 1 ? phrase.words.some(isPluralWord) : isFlavor;
   const isLeading = words[0] === phrase.words[0];
   if (measure?.unit || isFilling || (isCounted && isLeading)) return true;
+  // "Shrimp pad thai" names an ingredient; "pork chop green beans" lists two foods.
+  if (!first.food.ingredients[0] && hasIngredient(second.food, first, lexicon)) return true;
+  const isMeatDish = hasMeat(second.food) && !isMeat(second.food);
+  if (isMeat(first.food) && (isMeatDish || second.words[1])) return isMeatDish;
   const isHead =
     getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
   const isPlainFood = !isDrink(first.food) && first.food.ingredients.length === 0;
@@ -75,12 +86,10 @@ function isOneFood(
 }
 
 /** True when the spans may be one food that the catalog lacks: "falafel pita", "Snickers almond". */
-function isPossibleName({ name: first, words }: NameSpan, { food }: FoodName): boolean {
-  if (isDrink(first.food) || isDrink(food) || isCyrillic(first.head)) return false;
-  return (
-    words.some(isProductWord) ||
-    (!words.some(isPluralWord) && ['other', 'bakery'].includes(getAisle(food)))
-  );
+function isPossibleName({ name, words }: NameSpan, { food }: FoodName, spanCount: number): boolean {
+  if (isDrink(name.food) !== isDrink(food)) return false;
+  const isPossibleHead = spanCount === 2 || /other|bakery/.test(getAisle(food));
+  return words.some(isProductWord) || (isPossibleHead && !words.some(isPluralWord));
 }
 
 /** Splits a phrase that lists foods without punctuation, as dictated text does. */
@@ -92,9 +101,9 @@ export function splitAdjacentFoods(phrase: Phrase, lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   listNameSpans(phrase.words, lexicon).forEach((span, index, spans) => {
     const [previous, last] = [spans[index - 1], phrases.at(-1)];
-    if (previous && isOneFood(previous, span.name, phrase, lexicon))
+    if (previous && isOneFood(previous, span, phrase, lexicon))
       return last?.words.push(...span.words);
-    if (previous && last) last.isGuess = isPossibleName(previous, span.name);
+    if (previous && last) last.isGuess = isPossibleName(previous, span.name, spans.length);
     const relation = !last || phrase.relation === 'aside' ? phrase.relation : laterRelation;
     return phrases.push({ relation, measure: null, words: [...span.words] });
   });

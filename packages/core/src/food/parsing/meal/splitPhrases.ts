@@ -60,8 +60,10 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
       const previous = phrases[phrases.length - 1];
       // In "a large, ripe banana" the first phrase waits for its noun.
       const isPreviousOpen = previous !== undefined && !previous.words.some(isContentWord);
-      if (isPreviousOpen && !phrase.measure && phrase.relation !== 'separate')
-        previous.words.push(...phrase.words);
+      // "2 poached with toast" does not count the toast.
+      const isCounted = previous?.measure?.quantity && !previous.measure.unit;
+      const isNewFood = phrase.relation === 'separate' || (phrase.relation === 'with' && isCounted);
+      if (isPreviousOpen && !phrase.measure && !isNewFood) previous.words.push(...phrase.words);
       else if (
         phrase.words.some(isContentWord) ||
         !extendPreviousPhrase(isPreviousOpen ? undefined : previous, phrase, isPerUnit)

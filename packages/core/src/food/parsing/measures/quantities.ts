@@ -40,12 +40,13 @@ function readCardinalWords(tokens: readonly Token[], index: number): NumberReadi
   let value = CARDINAL_WORDS.get(getTextAt(tokens, index));
   if (value === undefined) return null;
   let endIndex = index + 1;
-  if (value < 20 && getTextAt(tokens, endIndex) === 'hundred') {
-    value *= 100;
+  const scale = getTextAt(tokens, endIndex);
+  if (value < 20 && /^(hundred|thousand)$/.test(scale)) {
+    value *= CARDINAL_WORDS.get(scale) ?? 1;
     endIndex += 1;
   }
-  for (const magnitude of [100, 10]) {
-    const addendIndex = skipToken(tokens, endIndex, magnitude === 100 ? 'and' : '-');
+  for (const magnitude of [1000, 100, 10]) {
+    const addendIndex = skipToken(tokens, endIndex, magnitude === 10 ? '-' : 'and');
     const addend = CARDINAL_WORDS.get(getTextAt(tokens, addendIndex));
     if (addend && addend < magnitude && value >= 20 && value % magnitude === 0) {
       value += addend;

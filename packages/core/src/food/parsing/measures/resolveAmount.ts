@@ -14,6 +14,7 @@ import {
   getAisle,
   isCondiment,
   isDrink,
+  isProduct,
   PIECE_KEYS,
 } from '../foodTraits';
 import {
@@ -149,7 +150,10 @@ function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit |
   if (unit === 'bag' && food.defaultAmount.unit.key === 'handful')
     return findFoodUnit(food, [size === 'mini' ? 'small' : (size ?? 'small')]);
   const isWholeItem =
-    unit === null || unit === 'serving' || ((unit === 'cup' || unit === 'glass') && isDrink(food));
+    unit === null ||
+    unit === 'serving' ||
+    (getUnitKind(unit) === 'container' && isProduct(food)) ||
+    ((unit === 'cup' || unit === 'glass') && isDrink(food));
   return size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;
 }
 

@@ -1,4 +1,3 @@
-import { createUntranslatedText } from '../../../platform/common/language';
 import { sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
 import { createFoodContent, isValidEntryAmount } from '../../foods/entryContent';
@@ -15,6 +14,7 @@ import {
 import type { MealPart } from '../meal/mealParts';
 import { isExactUnit } from '../measureUnits';
 import { parseIngredientLine } from '../parseIngredientLine';
+import { createPhraseName } from '../phraseKey';
 import { joinRanges } from '../text/tokens';
 import sources from '../vocabulary/figurePatterns.json' with { type: 'json' };
 import { compilePattern, type Figures } from './figures';
@@ -22,11 +22,12 @@ import { compilePattern, type Figures } from './figures';
 const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 const MAX_UNMARKED_KCAL = 3000;
 const MAX_COVERED_PART_COUNT = 8;
-const MAX_NAME_LENGTH = 80;
+const MAX_PREFIX_LENGTH = 80;
 /** These patterns apply to the text between a food and the figures or the next food. */
 const NEW_SUBJECT = compilePattern(sources.newSubject);
 const MEAL_NAME = compilePattern(sources.mealName);
 const ATTRIBUTE_GAP = compilePattern(sources.attributeGap);
+const WHOLE_ITEM = compilePattern(sources.wholeItem);
 const TOTAL_WORD = compilePattern(sources.total);
 /** These patterns surround energy that was not eaten: "burned 300 kcal", "500 kcal left". */
 const BALANCE_PREFIX = compilePattern(sources.balancePrefix);
@@ -103,20 +104,27 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
   const estimate = isPer100g && item ? item.food.per100g : estimateNutrients(selection);
   const count = line.quantity ?? 1;
   const stated = completeNutrients(values, isKnown ? estimate : null);
-  const nutrients = scaleNutrients(stated, basis === 'each' && !isExactUnit(line.unit) ? count : 1);
+  // The figures of "half a 600 calorie muffin" are those of the whole item.
+  const isOfWhole =
+    count < 1 &&
+    (figures.start < joinRanges(selection).end ||
+      WHOLE_ITEM.test(source.slice(start, figures.start)));
+  const isPerItem = (basis === 'each' || isOfWhole) && !isExactUnit(line.unit);
+  const nutrients = scaleNutrients(stated, isPerItem ? count : 1);
 
   const amount = item?.amount ?? createGramAmount(line.grams ?? 100);
   const isAmountStated = isExactUnit(line.unit) && isOneFood;
   const hasMass = isAmountStated || isPer100g;
   const per100g = scaleNutrients(nutrients, isPer100g ? 1 : 100 / getAmountGrams(amount), 3);
   if (hasMass && isValidEntryAmount(amount) && per100g.kcal <= PURE_FAT_KCAL_PER_100G) {
-    const name = createUntranslatedText((phrase || text).slice(0, MAX_NAME_LENGTH));
+    const name = createPhraseName(phrase || text);
     const { units = [], densityGPerMl = null } = item?.food ?? {};
     const content = { per100g, units, densityGPerMl, defaultAmount: amount, ingredients: [] };
     const food: Food = { ...content, id: `stated:${name.en}`, name, source: 'user' };
     const needsReview = isIncomplete || !(isAmountStated || isKnown);
     const description = { text, phrase, isAmountStated, needsReview, alternatives: [] };
-    return { start, end, item: { ...description, food, amount, confidence: 'high' } };
+    const match = { food, confidence: 'high', isFoodCertain: !isIncomplete } as const;
+    return { start, end, item: { ...description, ...match, amount } };
   }
   if (!nutrientsSchema.safeParse(nutrients).success) return { start, end };
   // "2 bars 200 kcal" may give the energy of one bar.
@@ -128,10 +136,10 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
 /** Replaces the estimates of the foods that `figures` describe by the stated values. */
 export function applyFigures(parts: MealPart[], figures: Figures, text: string): MealPart[] {
   const { start, end } = figures;
-  const textBefore = text.slice(Math.max(0, start - MAX_NAME_LENGTH), start);
+  const textBefore = text.slice(Math.max(0, start - MAX_PREFIX_LENGTH), start);
   if (BALANCE_PREFIX.test(textBefore) || BALANCE_SUFFIX.test(text.slice(end)))
     return [...parts, { start, end }];
-  const selection = selectParts(parts, figures, text);
+  const selection = selectParts([...parts].sort(compareRanges), figures, text);
   const others = parts.filter((part) => !selection.includes(part));
   return [...others, mergeParts(selection, figures, text)].sort(compareRanges);
 }

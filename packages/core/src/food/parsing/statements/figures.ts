@@ -1,11 +1,14 @@
 import { isAmbiguousDecimal } from '../../../platform/common/numbers';
 import { KILOJOULES_PER_KCAL } from '../../nutrition/conversions';
-import type { TextRange } from '../text/tokens';
+import { readQuantity } from '../measures/quantities';
+import { joinRanges, scanTokens, type TextRange } from '../text/tokens';
 import sources from '../vocabulary/figurePatterns.json' with { type: 'json' };
 
 /** In the order of «КБЖУ». */
 const FIGURE_KEYS = ['kcal', 'protein', 'fat', 'carbs'] as const;
 const LABEL_PATTERNS = [/^(k|cal|к|$)/, /^[pб]/, /^[fж]/, /^[cу]/];
+
+const MIN_DICTATED_FIGURE = 10;
 
 /** A run of stated nutrients: "200 cal, 20 g protein". */
 export interface Figures extends TextRange {
@@ -57,10 +60,26 @@ function readFigure(text: string, offset: number, readers = FIRST_READERS): Figu
   return source ? { values, end: offset + range.length + source.length } : null;
 }
 
+/** Writes dictated numbers, such as "two hundred", in digits without changing offsets. */
+function convertNumberWords(text: string): string {
+  const tokens = scanTokens(text);
+  let result = text;
+  for (let index = 0; index < tokens.length; index += 1) {
+    const reading = tokens[index]?.kind === 'word' && readQuantity(tokens, index);
+    if (!reading || reading.value < MIN_DICTATED_FIGURE) continue;
+    const { start, end } = joinRanges(tokens.slice(index, reading.endIndex));
+    result = result.slice(0, start) + String(reading.value).padEnd(end - start) + result.slice(end);
+    index = reading.endIndex - 1;
+  }
+  return result;
+}
+
 /** Finds the stated nutrients in `source`, in order. */
 export function listFigures(source: string): Figures[] {
   // Only these ranges keep their length in lower case.
-  const text = source.replace(/[A-ZА-ЯЁ]+/g, (letters) => letters.toLowerCase());
+  const text = convertNumberWords(
+    source.replace(/[A-ZА-ЯЁ]+/g, (letters) => letters.toLowerCase()),
+  );
   const results: Figures[] = [];
   for (const { index: start } of text.matchAll(FIGURE_START)) {
     const isEach = readEachPrefix(text, start).length > 0;

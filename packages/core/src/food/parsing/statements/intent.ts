@@ -10,7 +10,7 @@ import type { Statement } from './statements';
 export interface EatenShare {
   statement: Statement;
   share: number;
-  isCertain: boolean;
+  doubt: 'amount' | 'food' | null;
 }
 
 function hasEatingVerb({ words }: Statement): boolean {
@@ -59,15 +59,16 @@ export function readEatenShare(statement: Statement, lexicon: Lexicon): EatenSha
   if (hasOnlyProse && (isLeftover || hasEatingVerb(statement) || hasCue(text, 'eatenPart'))) {
     const fraction = words.map((_, index) => readQuantity(words, index)?.value).find(Boolean) ?? 1;
     if (fraction < 1)
-      return { statement, share: isLeftover ? 1 - fraction : fraction, isCertain: true };
+      return { statement, share: isLeftover ? 1 - fraction : fraction, doubt: null };
   }
-  if (hasCue(text, 'halved')) return { statement, share: 0.5, isCertain: false };
+  if (hasCue(text, 'halved')) return { statement, share: 0.5, doubt: 'amount' };
   const units = words.flatMap(({ term }) => findMeasureUnit(term) ?? []);
-  const isDoubtful =
-    hasCue(text, 'vagueFood') ||
+  const mayBeUneaten = hasCue(text, 'wish') || words.some((word) => isUnknownVerb(word, lexicon));
+  if (hasCue(text, 'vagueFood') || (hasFood && mayBeUneaten))
+    return { statement, share: 1, doubt: 'food' };
+  const isVague =
     (hasCue(text, 'vagueAmount') && !units.some(isExactUnit)) ||
     (hasCue(text, 'largePortion') && units.length === 0 && !words.some(isNumeral)) ||
-    (hasFood &&
-      (isLeftover || hasCue(text, 'wish') || words.some((word) => isUnknownVerb(word, lexicon))));
-  return isDoubtful ? { statement, share: 1, isCertain: false } : null;
+    (hasFood && isLeftover);
+  return isVague ? { statement, share: 1, doubt: 'amount' } : null;
 }

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { computeMealTotals } from '../../src/mealTotals';
+import { parseText, testSummaries } from './mealSummaries';
+
+test.each([
+  ['skim mocha', 'mocha', 'milk-skim'],
+  ['almond milk mocha', 'mocha', 'almond-milk'],
+  ['мокко на соевом молоке', 'мокко', 'soy-milk'],
+  ['turkey goulash', 'goulash', 'turkey-raw'],
+  ['гуляш из индейки', 'гуляш', 'turkey-raw'],
+])('"%s" is "%s" made with %s, under the words of the user', (text, dishText, ingredientId) => {
+  const { items } = parseText(text);
+  const [dish] = parseText(dishText).items;
+  expect(items).toMatchObject([{ food: { id: dish.food.id }, needsReview: false }]);
+  expect(items[0].food.name.en.toLowerCase()).toBe(text);
+  expect(items[0].food.ingredients.map(({ foodId }) => foodId)).toContain(ingredientId);
+  expect(items[0].food.ingredients).toHaveLength(dish.food.ingredients.length);
+});
+
+testSummaries('keeps a later modifier or category with its food', [
+  ['котлеты 2 шт куриные', 'chicken-kotleta 2 piece'],
+  ['коровка 2 конфеты', 'milk-fudge-candy 2 piece'],
+  ['эпика с манго', 'epica-fruit-yogurt'],
+  ['молоко 1.5', 'milk-1-5'],
+  ['almonds, like 20 of them', 'almonds 20 piece'],
+  ['a crisp apple', 'apple 1 medium'],
+  ['pork chop green beans', 'pork-chop, green-beans'],
+  ['kids had pizza i had an apple', 'apple 1 medium'],
+]);
+
+test('rice beside a curry is a whole portion', () => {
+  expect(parseText('green curry with rice').items[1].amount).toEqual(
+    parseText('rice').items[0].amount,
+  );
+});
+
+test.each([
+  ['half a 600 calorie muffin', 300],
+  ['половина пиццы, в целой 1400 ккал', 700],
+  ['half a muffin 300 kcal', 300],
+  ['two hundred calories of chips', 200],
+  ['запиши тысячу двести калорий', 1200],
+  ['P30 C45 F10', 390],
+  ['белки 25 жиры 10 углеводы 40', 350],
+  ['just log 1200 for dinner', 1200],
+  ['cereal is 150 a cup and i had 2 cups', 300],
+  ['zorblax, паста 520 ккал', 520],
+])('the figures of "%s" give %i kcal', (text, kcal) => {
+  expect(computeMealTotals(parseText(text)).kcal).toBeCloseTo(kcal);
+});
+
+test.each([
+  ['most of a large fries', true],
+  ['1000 eggs', true],
+  ['keto pizza', false],
+  ['откусила пиццу', false],
+])('the mark of "%s" asks only for the amount: %s', (text, isFoodCertain) => {
+  expect(parseText(text).items).toMatchObject([{ needsReview: true, isFoodCertain }]);
+});
