@@ -6,8 +6,8 @@ test.each([
   ['skim mocha', 'mocha', 'milk-skim'],
   ['almond milk mocha', 'mocha', 'almond-milk'],
   ['мокко на соевом молоке', 'мокко', 'soy-milk'],
-  ['turkey goulash', 'goulash', 'turkey-raw'],
-  ['гуляш из индейки', 'гуляш', 'turkey-raw'],
+  ['turkey lagman', 'lagman', 'turkey-raw'],
+  ['лагман из индейки', 'лагман', 'turkey-raw'],
 ])('"%s" is "%s" made with %s, under the words of the user', (text, dishText, ingredientId) => {
   const { items } = parseText(text);
   const [dish] = parseText(dishText).items;
