@@ -57,3 +57,18 @@ test.each([
 ])('the mark of "%s" asks only for the amount: %s', (text, isFoodCertain) => {
   expect(parseText(text).items).toMatchObject([{ needsReview: true, isFoodCertain }]);
 });
+
+test.each([
+  ['Jan 3 dinner: 2 eggs', -8],
+  ['2 eggs on the 9th of January', -2],
+  ['31 декабря 2 яйца', -11],
+])('"%s" is %i days from January 11', (text, dayOffset) => {
+  const { items, unrecognized } = parseText(text, { today: '2027-01-11' });
+  expect(items).toMatchObject([{ amount: { quantity: 2 }, dayOffset, needsReview: false }]);
+  expect(unrecognized).toEqual([]);
+});
+
+test('a share of one food leaves the others', () => {
+  const { items } = parseText('a hamburger and fries but I only ate half the fries');
+  expect(items.map(({ amount }) => amount.quantity)).toEqual([1, 0.5]);
+});

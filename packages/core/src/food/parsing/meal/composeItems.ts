@@ -123,7 +123,7 @@ function applyUnmeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lex
   // Mashed potatoes "with milk" have it in them; pancakes come with a glass of it.
   if (!isInsideDish(main, item))
     return isCountable(main.food) || isCondiment(food) || !isIngredient;
-  item.amount = getFillingAmount(food);
+  item.amount = getFillingAmount(food, main.match);
   const isOnTop = relation === 'with' && isCondiment(food);
   if ((isCoveredByMainMeasure(main, item) && !isOnTop) || isIncluded(main, item, lexicon))
     return false;
@@ -172,7 +172,7 @@ export function composeItems({ main, components }: Dish, lexicon: Lexicon): Draf
   if (isItemizedDish(main, parts, lexicon)) {
     for (const item of parts)
       if (main.noun.isBreadDish && !item.isAmountStated && !isBreadComponent(main, item))
-        item.amount = getFillingAmount(item.food);
+        item.amount = getFillingAmount(item.food, main.match);
     return additions;
   }
   const items = components.filter((item) => applyComponent(main, item, lexicon));

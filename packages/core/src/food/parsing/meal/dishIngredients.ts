@@ -122,7 +122,7 @@ export function applyOmission(main: DraftItem, item: DraftItem, lexicon: Lexicon
   const isAssembled = match.noun.isCompositeDish || food.aisle === 'other';
   const piece = isAssembled ? findFoodUnit(food, ['piece']) : undefined;
   const share =
-    getAmountGrams(getFillingAmount(item.food)) /
+    getAmountGrams(getFillingAmount(item.food, match)) /
     (piece?.grams ?? getAmountGrams(food.defaultAmount));
   const energyShare = (item.food.per100g.kcal * share) / food.per100g.kcal;
   // A hamburger lacks the milk of cheese.

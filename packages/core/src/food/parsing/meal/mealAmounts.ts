@@ -43,7 +43,7 @@ const MIN_SERVING_PIECE_GRAMS = 40;
 const MAX_PAIRED_PIECE_GRAMS = 100;
 const DRINK_ADDITIVE_GRAMS = 30;
 const SLICES_PER_WHOLE: Record<PortionSize, number> = { mini: 2, small: 4, medium: 6, large: 8 };
-const FILLING_GRAMS = { meat: 50, other: 30 };
+const FILLING_GRAMS = { meat: 50, saladMeat: 85, other: 30 };
 
 /** Finds the unit in "2 bread slices" or "a ketchup packet". */
 function findPostposedUnit({ words, measure }: Phrase, food: Food): MeasureUnit | null {
@@ -163,9 +163,12 @@ export function getAdditiveAmount(food: Food): Amount {
   return resolveAmount(food, describeAmount(quantity, unit)).amount;
 }
 
-/** Returns the amount of `food` inside one sandwich, salad or omelet. */
-export function getFillingAmount(food: Food): Amount {
-  const grams = FILLING_GRAMS[isMeat(food) ? 'meat' : 'other'];
+/** Returns the amount of `food` inside one `dish`: a sandwich, a salad, a shake. */
+export function getFillingAmount(food: Food, dish: FoodMatch): Amount {
+  const isTopping = dish.noun.isAssembledDish && !dish.noun.isBreadDish;
+  const meatGrams = isTopping ? FILLING_GRAMS.saladMeat : FILLING_GRAMS.meat;
   const isSmall = getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat;
-  return isSmall ? food.defaultAmount : createGramAmount(grams);
+  if (isSmall || (isDrink(dish.food) && food.defaultAmount.unit.key === 'medium'))
+    return food.defaultAmount;
+  return createGramAmount(isMeat(food) ? meatGrams : FILLING_GRAMS.other);
 }

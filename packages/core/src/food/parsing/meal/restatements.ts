@@ -115,8 +115,10 @@ export function resolveRestatements(
     const dishIndex = results.findLastIndex(
       (other) => other.match && hasIngredient(other.match.food, part, lexicon),
     );
+    // "Only ate half the fries" limits one food and leaves the others.
+    const isShare = (mention.measure?.quantity ?? 1) < 1 && !!same;
     const isExclusive =
-      (isObtained || !!same || dishIndex >= 0) && lexicon.hasCue(lead, 'exclusive');
+      (isObtained || !!same || dishIndex >= 0) && !isShare && lexicon.hasCue(lead, 'exclusive');
     isObtained ||= lexicon.hasCue(lead, 'purchase');
     if (isExclusive)
       for (const other of results.slice(occasionIndex)) other.isSkipped = other !== same;

@@ -4,6 +4,7 @@ import { scanWords } from '../matching/scanWords';
 import { hasNameWithTerms } from '../matching/spelling';
 import { isNumeral } from '../measures/numberWords';
 import { findMeasureUnit, findPortionSize, isExactUnit } from '../measureUnits';
+import { findMonth } from '../statements/slots';
 import { WORD_PATTERNS } from '../text/terms';
 import { isAttached, joinWords } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
@@ -19,6 +20,7 @@ export const WORD_TAGS: Record<string, (word: Word, lexicon: Lexicon) => boolean
   $unit: ({ kind, term }) => kind === 'word' && findMeasureUnit(term) !== undefined,
   $exactUnit: ({ term }) => isExactUnit(findMeasureUnit(term)),
   $size: ({ term }) => findPortionSize(term) !== undefined,
+  $month: ({ term }) => findMonth(term) !== undefined,
   $ate: ({ text }) => WORD_PATTERNS.eatingVerb.test(text),
   $filler: (word) =>
     word.wordClass === 'filler' && word.kind === 'word' && !readConnector([word], 0),
@@ -110,7 +112,11 @@ export function rewriteWords(sentenceWords: readonly Word[], lexicon: Lexicon): 
   for (let index = 0; index < words.length;) {
     const word = words[index] as Word;
     let result: ReturnType<typeof applyRewrite> = null;
-    const tags = [word.term, isNumeral(word) ? '$number' : ''];
+    const tags = [
+      word.term,
+      isNumeral(word) ? '$number' : '',
+      findMonth(word.term) ? '$month' : '',
+    ];
     for (const rewrite of tags.flatMap(lexicon.listRewrites))
       result ??= applyRewrite(rewrite, words, index, lexicon);
     results.push(...(result?.replacement ?? [word]));

@@ -1,3 +1,4 @@
+import { countDaysBetween, formatInstant, getYear } from '../../../platform/common/dates';
 import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
 import type { CopyRequest, MealSlot } from '../parserTypes';
@@ -12,7 +13,23 @@ const findMealByTime = createTermLookup(vocabulary.mealTimes);
 const findDayOffset = createTermLookup(vocabulary.dayOffsets);
 /** Numbered as by `Date.getUTCDay`. */
 const findWeekday = createTermLookup(vocabulary.weekdays);
+/** Numbered as by `Date.getUTCMonth`. */
+export const findMonth = createTermLookup(vocabulary.months);
 const MAX_DAY_COUNT = 365;
+
+/** Reads the last date up to `today` that has the month at `index`: "Sept 14", «14 сентября». */
+function readDate(words: readonly Word[], index: number, today: string): number | undefined {
+  const month = findMonth(words[index]?.term ?? '');
+  const neighbors = month ? words.slice(Math.max(0, index - 3), index + 2) : [];
+  const day = neighbors.findLast(({ kind, text }) => kind === 'name' && /^\d\d?$/.test(text));
+  if (!day) return undefined;
+  const dates = [0, 1].map((age) =>
+    Date.UTC(getYear(today) - age, Number(month), Number(day.text)),
+  );
+  return dates
+    .map((date) => countDaysBetween(today, formatInstant(date).slice(0, 10)))
+    .find((count) => count <= 0);
+}
 
 function readDayOffset(words: readonly Word[], index: number, today?: string): number | undefined {
   const { text, term } = words[index] as Word;
@@ -26,7 +43,8 @@ function readDayOffset(words: readonly Word[], index: number, today?: string): n
   }
   const [dayOffset, weekday] = [findDayOffset(term), findWeekday(term)];
   if (today && weekday) return (Number(weekday) - new Date(today).getUTCDay() - 7) % 7 || 0;
-  return dayOffset && Number(dayOffset);
+  if (dayOffset) return Number(dayOffset);
+  return today ? readDate(words, index, today) : undefined;
 }
 
 /** True for a day word that describes the next word: "yesterday's", «вчерашний». */
