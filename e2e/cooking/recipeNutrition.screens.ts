@@ -105,6 +105,8 @@ defineScreenTour('recipeEstimates', ({ server, openApp, language, t, auditScreen
     const rows = getVisibleTestId(page, 'ingredient-row');
     await rows.last().click();
     await getField(page, t('recipes:ingredient.line')).fill(editedLine);
+    await expect(page.getByText(t('recipes:ingredient.splitHint'))).toBeVisible();
+    await getButton(page, t('actions.done')).click({ trial: true });
     await auditScreen(page, 'editedLine');
     await getButton(page, t('actions.done')).click();
     await expect(rows).toHaveCount(4);

@@ -41,7 +41,7 @@ test.each([
 test.each([
   ['3 eggs + 1 yolk', { '3 eggs': 150, '1 yolk': 17 }],
   ['1 carrot and 1 parsnip, diced', { '1 carrot': 70, '1 parsnip, diced': 120 }],
-  ['Морковь — 1 шт, лук — 2 шт', { 'Морковь — 1 шт': 70, 'лук — 2 шт': 220 }],
+  ['Морковь — 1 шт, лук — 2 шт', { 'Морковь — 1 шт': 70, 'Лук — 2 шт': 220 }],
   ['1 and 1/2 cups flour', { '1 and 1/2 cups flour': 188 }],
   ['2 onions, 1 sliced and 1 diced', { '2 onions, 1 sliced and 1 diced': 220 }],
   ['50 g honey or 30 g sugar + 20 g water', { '50 g honey or 30 g sugar + 20 g water': 50 }],
@@ -271,6 +271,15 @@ describe('review', () => {
     [['Творог 5% — 400 г', '1 яйцо'], null],
   ])('marks %j as %s', (lines, expectedDoubt) => {
     expect(reviewRecipeNutrition(createRecipe(lines, [], 2)).doubt).toBe(expectedDoubt);
+  });
+
+  test('names only the lines whose fat content is in doubt', () => {
+    const stew = createRecipe(['200 g rice', '800 g ground beef'], [], 4);
+    expect(reviewRecipeNutrition(stew)).toMatchObject({
+      doubt: 'fatContent',
+      doubtfulIndexes: [1],
+    });
+    expect(reviewRecipeNutrition({ ...stew, collection: 'bundled' }).doubt).toBeNull();
   });
 
   test('reports a published figure only when it differs by over 25%', () => {

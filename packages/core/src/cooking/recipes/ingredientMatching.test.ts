@@ -134,10 +134,10 @@ test.each(['1 tsp shrimp paste', '2 cups carrot tops', '4 cups coconut rice', '1
 test.each([
   ['1/4 cup each walnuts and raisins', ['1/4 cup walnuts', '1/4 cup raisins']],
   ['По 1 ч. л. соли и сахара', ['1 ч. л. соли', '1 ч. л. сахара']],
-  ['Лук и морковь — по 1 шт.', ['Лук — 1 шт.', 'морковь — 1 шт.']],
+  ['Лук и морковь — по 1 шт.', ['Лук — 1 шт.', 'Морковь — 1 шт.']],
   ['1 red and 1 green bell pepper', ['1 red bell pepper', '1 green bell pepper']],
   ['sour cream, salsa and guacamole, for serving', ['sour cream', 'salsa', 'guacamole']],
-  ['Соль, перец — по вкусу', ['Соль', 'перец']],
+  ['Соль, перец — по вкусу', ['Соль', 'Перец']],
   ['sweet and sour sauce', ['sweet and sour sauce']],
   ['2 carrots, or you can use a parsnip', ['2 carrots, or you can use a parsnip']],
 ])('"%s" has the parts %j', (line, expectedTexts) => {

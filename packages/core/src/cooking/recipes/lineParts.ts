@@ -1,6 +1,7 @@
 import { isCatalogFood } from '../../food/parsing/foodTraits';
 import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { ParserOptions } from '../../food/parsing/parserTypes';
+import { capitalizeText } from '../../platform/common/text';
 import { listNameStems, listStems } from '../household/foodNameIndex';
 
 export const MAX_LINE_FOOD_COUNT = 6;
@@ -73,5 +74,7 @@ export function splitLineFoods(line: string, options: ParserOptions): string[] {
     [head, head.replace(/,.*/, '')]
       .map((text) => text.split(NAME_SEPARATOR))
       .find((parts) => isEnumeration(parts, false, options));
-  return texts && !hasCompoundName(line, options) ? texts.map((text) => text.trim()) : [line];
+  if (!texts || hasCompoundName(line, options)) return [line];
+  const isCapitalized = /^[A-ZА-ЯЁ]/.test(line);
+  return texts.map((text) => (isCapitalized ? capitalizeText(text.trim()) : text.trim()));
 }

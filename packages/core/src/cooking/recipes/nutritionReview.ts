@@ -85,10 +85,16 @@ export function reviewRecipeNutrition(content: NutritionSource): NutritionReview
       : null;
   }
 
+  const doubt = findDoubt();
   return {
     computedKcal,
     publishedKcal: isDisputed || isSelected ? publishedKcal : null,
-    doubt: findDoubt(),
-    doubtfulIndexes: listDoubtfulIndexes(ingredients),
+    doubt,
+    doubtfulIndexes:
+      doubt === 'fatContent'
+        ? ingredients
+            .flatMap((item, index) => (hasUnstatedFatContent(item) ? index : []))
+            .slice(0, MAX_DOUBTFUL_LINE_COUNT)
+        : listDoubtfulIndexes(ingredients),
   };
 }

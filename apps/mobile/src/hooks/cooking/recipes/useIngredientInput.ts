@@ -2,6 +2,7 @@ import {
   assignEatenShare,
   assignIngredientFood,
   reviseIngredientLine,
+  splitRevisedIngredient,
 } from '@tarelka/core/cooking/recipes/ingredientLines';
 import {
   ingredientLineSchema,
@@ -13,6 +14,7 @@ import type { Food } from '@tarelka/core/food/foods/food';
 import { nameSchema } from '@tarelka/core/platform/common/language';
 import { roundTo } from '@tarelka/core/platform/common/numbers';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   createOptionalNumberFieldSchema,
   createTextFieldSchema,
@@ -26,6 +28,7 @@ const percentFieldSchema = createOptionalNumberFieldSchema({ min: 0, max: 100 })
 interface TextInputState {
   value: string;
   placeholder?: string;
+  hint?: string;
   error?: string;
   onChangeText: (text: string) => void;
 }
@@ -40,6 +43,7 @@ export function useIngredientInput(
   catalog: Catalog,
   onChange: (ingredient: RecipeIngredient) => void,
 ): IngredientInput {
+  const { t } = useTranslation('recipes');
   const { language, formatInputNumber } = useFormatters();
   const [lineText, setLineText] = useState(ingredient.line);
   const [sectionText, setSectionText] = useState(ingredient.section ?? '');
@@ -62,6 +66,10 @@ export function useIngredientInput(
   return {
     line: {
       value: lineText,
+      hint:
+        splitRevisedIngredient(ingredient, { catalog, language }).length > 1
+          ? t('ingredient.splitHint')
+          : undefined,
       error: lineFieldSchema.safeParse(lineText).error?.issues[0]?.message,
       onChangeText(text) {
         setLineText(text);

@@ -21,7 +21,7 @@ const PAN_OIL_GRAMS = { min: 14, max: 42 };
 const FRYING_LABEL = /\b(for|to) (\w+[ -])?(fry|saut|sear|cooking)|frying oil|для (об)?жар|фритюр/;
 const DEEP_FRYING = /deep[ -]?(fat )?fr[yi]|фритюр|в большом количестве масла|в кипяще[ем] масл/;
 const FRYING =
-  /\bfr(y|ied|ying)\b|(hot|in the) oil|\boil\b(?![^\n]*preheat)[^\n]{0,60}\b(to|reaches|registers) (about )?\d{3}|жар/;
+  /\bfr(y|ied|ying)\b|(hot|in the) oil|\boil\b(?![^\n]*preheat)[^\n]{0,60}\b(to|reaches|registers) (about )?\d{3}|жар|шумовк/;
 const OIL_HEATING = /heat|fry|hot\b|грей|греть|гревае|кали|жар|фритюр/;
 const OIL_DRAINING =
   /drain|paper[ -]towel|kitchen (paper|towel)|slotted|excess oil|wire rack|салфет|бумажн|шумовк/;

@@ -9,9 +9,10 @@ const MAX_CLOSING_SENTENCE_COUNT = 3;
 
 const AROMATICS = 'onion|shallot|leek|carrot|celery|garlic|ginger|lemongrass';
 const AROMATIC_ID = new RegExp(AROMATICS);
-const SOLIDS_DISCARDING = /discard\w* (all )?(of )?(the )?(\w+ )?solids|гущу (выбро|выкин)/;
+const SOLIDS_DISCARDING =
+  /(discard\w*|throw (away|out)) (all )?(of )?(the )?(\w+ )?solids|гущу (выбро|выкин)/;
 const VEGETABLES_DISCARDING =
-  /discard\w* (the )?(bones and )?(vegetables|veg\b|veggies|aromatics)|(овощи|коренья) ([а-я]+ ){0,3}(выбро|выкин)/;
+  /(discard\w*|throw (away|out)) (the )?(bones and )?(vegetables|veg\b|veggies|aromatics)|(овощи|коренья) ([а-я]+ ){0,3}(выбро|выкин)/;
 const MEAT_REUSE = /\bmeat\b|shred|return|platter|set aside|мяс[оа]/;
 /** In "discard the onion skins" and «шелуху выбросьте» only a part is discarded. */
 const AROMATIC_DISCARDING = new RegExp(
