@@ -88,6 +88,10 @@ test.each([
 });
 
 test.each([
+  ['⏰ 45 мин 👥 4 порц.', 45],
+  ['Ready in 30 minutes. Serves four.', 30],
+  ['Serves: 4 | Time: 15 min', 15],
+  ['Serves 4 · Hands-on time 15 min, plus 25 min baking', 40],
   ['Feeds 4 • Ready in 30 minutes', 30],
   ['Hands-on 15 min · Total 2 hr · Serves 4', 120],
   ['На четверых · Подготовка: 10 мин. Выпечка: 40 мин.', 50],

@@ -18,7 +18,7 @@ const COUNT = String.raw`(?<!\d[.,]?)(\d{1,3})(?:\.0+)?(?![.,]?\d|${MEASURE})(?:
 const LISTED_STAGE = String.raw`(?:cook(?:ing)?|bake|baking|chill|rest)(?:(?<=(?:[·|•] ?|prep.{4,30})\p{L}{4,7})|(?=[^·|•]{4,20}[·|•]))`;
 
 const TOTAL_TIME = new RegExp(
-  String.raw`(?:total(?: time)?|ready in|takes|^\P{L}*time|общее время|готовится|(?<!активное )время(?: приготовления| готовки)?)${SEPARATOR}${DURATION}`,
+  String.raw`(?:total(?: time)?|ready in|takes|(?:^\P{L}*|(?<=[·|•,;] ?))time|общее время|готовится|(?<!активное )время(?: приготовления| готовки)?)${SEPARATOR}${DURATION}`,
   'giu',
 );
 const PARTIAL_TIME = new RegExp(
@@ -26,10 +26,13 @@ const PARTIAL_TIME = new RegExp(
   'giu',
 );
 /** An unlabelled duration that fills one segment of a line, as in "Serves 4, 50 minutes". */
-const BARE_TIME = new RegExp(String.raw`(?:^|[,;|·•] ?)${DURATION}(?=$|[,;|·•])`, 'giu');
+const BARE_TIME = new RegExp(
+  String.raw`(?:^|[,;|·•⏰⏱🕐🕒]\uFE0F? ?)${DURATION}(?=$|[,;|·•👥🍽])`,
+  'giu',
+);
 const SERVINGS = new RegExp(
   String.raw`(?:serves|feeds|servings?|yields?|makes|portions?|(?:количество |кол-во )?порци[ийя])${SEPARATOR}(?:about )?${COUNT}(?: \p{L}+$| servings| people)?` +
-    String.raw`|(?:(?:for|на|выход:?) )?${COUNT} (?:servings?|portions?|people|persons?|порци[а-я]+|персон[а-я]*|человека?)`,
+    String.raw`|(?:(?:for|на|выход:?) )?${COUNT} (?:servings?|portions?|people|persons?|порц[а-я]*\.?|персон[а-я]*|человека?)`,
   'giu',
 );
 
@@ -50,7 +53,12 @@ const PIECE_COUNT = new RegExp(
 /** A yield without a noun, such as «на двоих». */
 const COLLECTIVE_YIELD = new RegExp(String.raw`^на \p{L}+[иы]х(?! \p{L})`, 'iu');
 const SPELLED_OUT_YIELD = new RegExp(
-  String.raw`^(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)`,
+  String.raw`(?<=^|[.·|•,] )(?:serves|feeds|makes) \p{L}+(?: (?:to|or) \p{L}+)?|^на \p{L}+(?= порци| человек)`,
+  'iu',
+);
+/** Captures the duration and the stage of "plus 25 min baking". */
+const ADDED_STAGE = new RegExp(
+  `,? (?:plus|\\+) ${DURATION}(baking|cooking|resting|chilling)`,
   'iu',
 );
 /** Captures both counts of "2 loaves, 10 slices each". */
@@ -120,6 +128,7 @@ function convertFactNumerals(line: string): string {
   return line
     .replace(/half an hour|полчаса/i, '30 min')
     .replace(/полтора часа/i, '90 min')
+    .replace(ADDED_STAGE, ' · $2: $1')
     .replace(COLLECTIVE_YIELD, '$& человек')
     .replace(SPELLED_OUT_YIELD, convertNumeralsToDigits);
 }
