@@ -1,3 +1,4 @@
+import { applyRegionalPortions } from '../../catalog/regions';
 import type { Food } from '../../foods/food';
 import { getAisle, isCatalogFood } from '../foodTraits';
 import { selectFoodForm } from '../matching/foodForms';
@@ -57,8 +58,10 @@ function matchLineName(line: LineStructure, lexicon: Lexicon): IngredientMatch |
   const nameRules = listRules(line, null, lexicon);
   const senseRule = nameRules.find(({ meaning }) => meaning);
   const senseFood = lexicon.catalog.getFood(senseRule?.meaning ?? '');
-  if (senseRule && senseFood)
-    return { food: senseFood, confidence: 'high', isGuess: hasTrait([senseRule], 'review') };
+  if (senseRule && senseFood) {
+    const food = applyRegionalPortions(senseFood, lexicon.region);
+    return { food, confidence: 'high', isGuess: hasTrait([senseRule], 'review') };
+  }
 
   const canned = isCyrillic(joinWords(line.nameWords)) ? 'консервированный' : 'canned';
   const words = [
@@ -77,7 +80,8 @@ function matchLineName(line: LineStructure, lexicon: Lexicon): IngredientMatch |
     (ignoresHeadNoun(match, words) && !hasTrait(rules, 'partName')) ||
     (match.confidence === 'medium' &&
       match.unexplainedWords.some(({ term }) => lexicon.isInList(term, 'energyModifier')));
-  return { food: isRaw ? rawFood : form, confidence: match.confidence, isGuess };
+  const food = isRaw ? applyRegionalPortions(rawFood, lexicon.region) : form;
+  return { food, confidence: match.confidence, isGuess };
 }
 
 /** Matches the ingredient of a line, in its raw or dry form unless the line says otherwise. */
