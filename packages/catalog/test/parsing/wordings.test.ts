@@ -1,0 +1,99 @@
+import { expect, test } from 'vitest';
+import { computeMealTotals } from '../../src/mealTotals';
+import { parseText } from './mealSummaries';
+
+function testFoodIds(
+  title: string,
+  cases: [text: string, expectedIds: string][],
+  region?: string,
+): void {
+  test.each(cases)(`${title}: "%s"`, (text, expectedIds) => {
+    const meal = parseText(text, { language: /[а-я]/.test(text) ? 'ru' : 'en', region });
+
+    expect(meal.items.map(({ food }) => food.id).join(' ')).toBe(expectedIds);
+    expect(computeMealTotals(meal).needsReview).toBe(false);
+  });
+}
+
+testFoodIds('supplies an implied noun', [
+  ['2 over easy', 'egg-fried'],
+  ['3 scrambled with cheddar', 'scrambled-eggs cheddar'],
+  ['everything with cream cheese', 'bagel cream-cheese'],
+  ['large pepperoni, ate 3 slices', 'pepperoni-pizza'],
+  ['a slice of pumpkin', 'pumpkin-pie'],
+  ['footlong veggie', 'veggie-sub'],
+  ['10 boneless', 'boneless-wings'],
+  ['beans on 2 toast', 'baked-beans toast'],
+  ['queso and chips', 'queso-dip tortilla-chips'],
+  ['bowl of cereal', 'breakfast-cereal milk'],
+  ['bowl of broccoli cheddar', 'broccoli-cheddar-soup'],
+  ['salad with italian', 'green-salad italian-dressing'],
+  ['tall dark roast', 'coffee'],
+  ['3 pints', 'beer'],
+  ['2 вареных вкрутую', 'egg-boiled'],
+  ['два ломтика российского', 'russian-cheese'],
+  ['стакан топленого', 'baked-milk'],
+]);
+
+testFoodIds(
+  'supplies an implied British noun',
+  [
+    ['egg and chips', 'egg french-fries'],
+    ['chilli and rice', 'chili-con-carne rice-boiled'],
+    ['a brew', 'tea-with-milk'],
+    ['tea was fish fingers', 'fish-sticks'],
+  ],
+  'GB',
+);
+
+testFoodIds('keeps the literal sense outside the context of an implied noun', [
+  ['bowl of dry cereal', 'breakfast-cereal'],
+  ['bowl of cereal, no milk', 'breakfast-cereal'],
+  ['bowl of cereal with almond milk', 'breakfast-cereal almond-milk'],
+  ['20 slices of pepperoni', 'pepperoni'],
+  ['ложка риса', 'rice-boiled'],
+  ['30 г оливок', 'green-olives'],
+  ['стакан вишни', 'sour-cherries'],
+]);
+
+testFoodIds('adds no food for a word in another sense', [
+  ['at the taco stand I had a banana', 'banana'],
+  ['at the sushi bar I had miso soup', 'miso-soup'],
+  ['on a date I had a steak', 'steak'],
+  ['to wrap up the day I had a banana', 'banana'],
+  ['to hit my protein goal I had 2 eggs', 'egg'],
+  ['a banana, the regular kind', 'banana'],
+  ['a crisp apple', 'apple'],
+  ['old fashioned cocktail', 'old-fashioned'],
+  ['bagel and jam preworkout', 'bagel jam'],
+  ['2 eggs, since I am skipping bread', 'egg'],
+  ['кальмар к пиву', 'squid'],
+  ['для белка съел 2 яйца', 'egg'],
+]);
+
+testFoodIds('reads a flavor or a sauce as one food', [
+  ['salad with avocado lime ranch', 'green-salad ranch-dressing'],
+  ['cookies and cream protein bar', 'protein-bar'],
+  ['salt and vinegar chips', 'potato-chips'],
+  ['beer battered cod', 'battered-fish'],
+  ['эпика с манго', 'epica-fruit-yogurt'],
+]);
+
+testFoodIds('ignores prose', [
+  ['On a weeknight my aunt simply handed me a banana', 'banana'],
+  ['A dense, fuzzy peach kept me company at the ballpark', 'peach'],
+  ['tues: a hunk of bread', 'white-bread'],
+  ['натощак до тренировки съела банан', 'banana'],
+  ['второй завтрак: яблоко', 'apple'],
+]);
+
+test.each([
+  'bought a muffin but only ate the top',
+  'pizza, picked the cheese off',
+  'a good amount of pasta',
+  'brisket plate',
+  'shrimp basket',
+  'наелся пельменей до отвала',
+])('marks "%s" for review', (text) => {
+  expect(computeMealTotals(parseText(text)).needsReview).toBe(true);
+});
