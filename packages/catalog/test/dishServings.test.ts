@@ -58,6 +58,11 @@ testSummaries('a dish is not read as its parts or as a plainer dish', [
   ['salt and pepper shrimp', 'salt-and-pepper-shrimp'],
   ['jacket potato with chilli', 'jacket-potato-with-chilli'],
   ['taro milk tea', 'taro-milk-tea'],
+  ['chicken cutlet', 'chicken-milanese'],
+  ['fish pie', 'fishermans-pie'],
+  ['doner kebab', 'doner-kebab'],
+  ['home fries', 'home-fries'],
+  ['seafood platter', 'fried-seafood-platter'],
 ]);
 
 testSummaries('a longer dish name does not capture a plain food', [
@@ -65,5 +70,6 @@ testSummaries('a longer dish name does not capture a plain food', [
   ['beef bulgogi', 'bulgogi'],
   ['salmon and rice', 'salmon-cooked, rice-boiled'],
   ['dinner: fried chicken', 'fried-chicken'],
+  ['dinner: turkey', 'turkey-cooked'],
   ['a bowl of yogurt', 'yogurt 1 bowl'],
 ]);
