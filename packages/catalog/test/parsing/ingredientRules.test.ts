@@ -28,6 +28,7 @@ test.each([
   ['30 g peanut, canola or olive oil', 'peanut-oil'],
   ['1 cup whole milk or unsweetened coconut milk', 'milk'],
   ['1 tbsp fresh thyme or 1 tsp dried', 'thyme'],
+  ['1 cup canned black beans in spicy sauce', 'black-beans-boiled'],
   ['Optional: 1 chopped onion', 'onion'],
 ])('the ingredient of "%s" is %s', (line, foodId) => {
   expect(parseLine(line).food?.id).toBe(foodId);

@@ -25,7 +25,11 @@ function isWholeName(words: readonly Word[], lexicon: Lexicon, needsConnector = 
 }
 
 /** Finds the one name that `alternatives` form, if the first is no name by itself. */
-function findSharedName(alternatives: readonly Word[][], lexicon: Lexicon): Word[] | undefined {
+function findSharedName(
+  alternatives: readonly Word[][],
+  isPacked: boolean,
+  lexicon: Lexicon,
+): Word[] | undefined {
   const [first = [], second] = alternatives;
   // "Vegan or regular butter" may be dairy.
   const isPlantOption = first.every(({ term }) => lexicon.isInList(term, 'plantQualifier'));
@@ -43,8 +47,8 @@ function findSharedName(alternatives: readonly Word[][], lexicon: Lexicon): Word
   if (!isWholeName(first, lexicon)) names.push([...first.slice(-1), ...first.slice(0, -1)]);
   // "Fresh or canned chicken or beef broth" has two pairs of alternatives.
   return (
-    names.find((words) => isWholeName(words, lexicon)) ??
-    (first.some(isContentWord) ? undefined : findSharedName(alternatives.slice(1), lexicon))
+    names.find((words) => isWholeName(words, lexicon, isPacked)) ??
+    (first.some(isContentWord) ? undefined : findSharedName(alternatives.slice(1), false, lexicon))
   );
 }
 
@@ -55,7 +59,13 @@ export function listNameCandidates(line: LineStructure, lexicon: Lexicon): Word[
   // In "peanut, canola or olive oil" the first note continues the alternatives.
   const listEnd = splitAlternatives(noteRuns[0] ?? []).slice(-1);
   const isList = line.nameWords.length === 1 && noteRuns[0]?.some(({ text }) => text === 'or');
-  const sharedName = findSharedName([...alternatives, ...(isList ? listEnd : [])], lexicon);
+  // "Black beans in seasoned sauce" are no black bean sauce.
+  const isPacked = alternatives.length === 2 && line.nameWords.some(({ text }) => text === 'in');
+  const sharedName = findSharedName(
+    [...alternatives, ...(isList ? listEnd : [])],
+    isPacked,
+    lexicon,
+  );
   if (sharedName) return [sharedName];
   // The first alternative may only modify the noun of the second: "lamb or beef stock".
   const listModifiedNames = (words: readonly Word[] = []): Word[][] => {
