@@ -1,4 +1,4 @@
-import { AISLES, FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
+import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
 import {
   CUES,
   INGREDIENT_TRAITS,
@@ -80,7 +80,7 @@ export const modifierRows = readDataTables(
   'modifiers',
   z.object({
     modifiers: textsSchema,
-    categories: createListSchema(z.enum([...AISLES, 'dish', 'branded'])),
+    categories: createListSchema(z.string().min(1)),
     conditions: createListSchema(rangeSchema),
     food: createOptionalSchema(z.string()),
     review: z.enum(['', 'yes']),

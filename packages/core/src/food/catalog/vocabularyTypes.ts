@@ -157,7 +157,7 @@ export type Cue = (typeof CUES)[number];
 
 /** What a word that a food's names lack means for the foods that meet the conditions. */
 export interface ModifierRule {
-  /** Aisles and catalog kinds, of which the food must have one; empty for any food. */
+  /** Food ids, aisles and catalog kinds, of which the food must have one; empty for any food. */
   categories: string[];
   rangesPer100g: [nutrient: keyof Nutrients, min: number, max: number][];
   /** The food that replaces the match. Without it, the word already holds for the match. */

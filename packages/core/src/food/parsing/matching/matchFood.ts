@@ -62,7 +62,7 @@ function matchSpecificName(
 
 /** Finds what the word `term`, which the names of `food` lack, means for it. */
 function findModifierRule(food: Food, term: string, lexicon: Lexicon): ModifierRule | undefined {
-  const ownCategories: string[] = isCatalogFood(food) ? [food.aisle, food.kind] : [];
+  const ownCategories: string[] = isCatalogFood(food) ? [food.id, food.aisle, food.kind] : [];
   return lexicon.modifierRules.get(term)?.find(
     ({ categories, rangesPer100g }) =>
       (categories.length === 0 || categories.some((name) => ownCategories.includes(name))) &&
@@ -102,6 +102,29 @@ export function matchCuratedFood(
   return { food, head, noun, confidence: isExact ? 'high' : confidence, unexplainedWords };
 }
 
+/** Replaces the food by the variant that an unexplained word selects: "light" ice cream. */
+function selectVariant(match: FoodMatch, lexicon: Lexicon): FoodMatch | null {
+  for (const word of match.unexplainedWords) {
+    const rule = findModifierRule(match.food, word.term, lexicon);
+    const food = rule?.foodId ? lexicon.catalog.getFood(rule.foodId) : undefined;
+    if (!food) continue;
+    const unexplainedWords = match.unexplainedWords.filter(
+      (other) => other !== word && !lexicon.getFoodIds(other.term).has(food.id),
+    );
+    const isExact = unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
+    const isGuess = rule?.isGuess === true || match.confidence === 'low';
+    const confidence = isExact ? 'high' : 'medium';
+    const variant: FoodMatch = {
+      ...match,
+      food,
+      unexplainedWords,
+      confidence: isGuess ? 'low' : confidence,
+    };
+    return selectVariant(variant, lexicon) ?? variant;
+  }
+  return null;
+}
+
 function countUnexplainedContent(match: FoodMatch | NameMatch | null): number {
   return match ? match.unexplainedWords.filter(isContentWord).length : Infinity;
 }
@@ -114,14 +137,11 @@ export function matchFood(
 ): FoodMatch | null {
   if (!words.some(isContentWord)) return null;
   const match = matchCuratedFood(words, lexicon, headWord);
-  const rule = match?.unexplainedWords
-    .map(({ term }) => findModifierRule(match.food, term, lexicon))
-    .find((candidate) => candidate?.foodId);
-  const food = lexicon.catalog.getFood(rule?.foodId ?? '');
-  if (match && food)
-    return { ...match, food, unexplainedWords: [], confidence: rule?.isGuess ? 'low' : 'high' };
+  const variant = match && selectVariant(match, lexicon);
+  if (variant) return variant;
   const unexplainedCount = countUnexplainedContent(match);
-  if (unexplainedCount === 0 && match?.confidence !== 'low') return match;
+  if (match?.confidence === 'high' || (unexplainedCount === 0 && match?.confidence !== 'low'))
+    return match;
 
   // An extra word, such as a brand, does not displace a name of several words.
   const head = match?.confidence === 'low' ? undefined : match?.head;
