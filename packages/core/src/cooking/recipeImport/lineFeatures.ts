@@ -30,7 +30,8 @@ const RUSSIAN_VERB_STEM = joinPatterns(`
   добав, меш, мес, реж, рез, жар, вар, пек, печ, взб, взби, лож, клад, сып, сол, перч, туш, гре,
   кипят, чист, очищ, мельч, став, кр[оы], вле, вли, зале, зали, нале, нали, выле, выли, сле, сли, поле,
   поли, натр, натер, натир, пром[оы], вым[оы], соедин, смаз, раскат, растоп, остуд, охлад, пода, довед,
-  довес, просе, разом, размя, готов, заправ, убер, убра, отправ, формир, укра[сш], замоч, руб`);
+  довес, просе, разом, размя, готов, заправ, убер, убра, отправ, формир, укра[сш], замоч, руб, отж, процед,
+  обвал, заверн, заворач, слеп, пробе, проби, шинк, тр(?=[её]м)`);
 
 const LEADING_QUANTITY = new RegExp(String.raw`^(?:about |ca\.? |~)?${NUMBER}`, 'i');
 const MEASURE = new RegExp(`${NUMBER} ?(?:${UNIT}|egg|я[ий]ц)`, 'i');
@@ -43,7 +44,7 @@ const BARE_AMOUNT = new RegExp(
 const BARE_NON_NUMERIC_AMOUNT = new RegExp(`^${NON_NUMERIC_AMOUNT}$`, 'i');
 const INSTRUCTION = new RegExp(
   String.raw`(?:^|[.!:] |^(?:in|on|using|once|when|while|after|meanwhile)\b[^,]{0,60}, |\bthen |^(?:(?:now|next|first|finally|gently|carefully|just|simply|i just),? ))${ENGLISH_VERB}[ ,.!]` +
-    `|(?:^| )[а-яё]{0,5}${RUSSIAN_VERB_STEM}[а-яё]{0,5}(?:ть|чь|ти|[ийь]те|[аяу]ем|[аялру]ю(?<![вкнстхчшлр]ую)|(?<=[влршч])им|й)${WORD_END}(?<![ыои]й)`,
+    `|(?:^| )[а-яё]{0,5}${RUSSIAN_VERB_STEM}[а-яё]{0,5}(?:ть|чь|ти|[ийь]те|[аяу]ем|(?<=[жчрд])[её]м|[аялру]ю(?<![вкнстхчшлр]ую)|(?<=[влршч])им|й)${WORD_END}(?<![ыои]й)`,
   'i',
 );
 const NON_INGREDIENT = new RegExp(
@@ -52,7 +53,7 @@ const NON_INGREDIENT = new RegExp(
   'i',
 );
 const PROMOTION =
-  /^(?:follow (?:me|us|for|@)|save (?:this|for later)|subscribe|like and|tag (?:a|me|us|someone)|comment |link in|full recipe|source:|page \d+|подпи[сш]|сохраня?[ий](?:те)?[ ,]+(?:рецепт|себе|чтобы)|ссылка в|полный рецепт|источник:|стр(?:\.|аница) \d+)|став(?:ь|ьте) (?:лайк|класс)|подписывай(?:ся|тесь)|\blink in (?:my )?bio/i;
+  /^(?:follow (?:me|us|for|@)|save (?:this|for later)|subscribe|like and|let me know|(?:\dx ?){2,}$|(?:us(?: customary)?|metric|imperial)[ /|–-]+(?:us|metric|imperial)|cook mode|(?:de)?select all$|add (?:all |ingredients )?to (?:my )?(?:shopping list|cart|basket)$|(?:добавить )?в список покупок$|prevent your screen|jump to recipe|print(?: (?:pin|rate|save|recipe))*$|advertisement$|реклама$|tag (?:a|me|us|someone)|comment |link in|full recipe|(?:source|from|sent|edit):|sent from my|отправлено (?:с|из) |page \d+|подпи[сш]|сохраня?[ий](?:те)?[ ,]+(?:рецепт|себе|чтобы)|ссылка в|полный рецепт|источник:|стр(?:\.|аница) \d+)|став(?:ь|ьте) (?:лайк|класс)|подписывай(?:ся|тесь)|\blink in (?:my )?bio/i;
 
 export function hasLeadingQuantity(line: string): boolean {
   return LEADING_QUANTITY.test(line);
@@ -68,9 +69,14 @@ export function isBareAmount(line: string): boolean {
   return BARE_AMOUNT.test(line);
 }
 
+/** True for an amount without a number or a food, such as "to taste". */
+export function isNonNumericAmount(text: string): boolean {
+  return BARE_NON_NUMERIC_AMOUNT.test(text);
+}
+
 /** True for the amount column of an ingredient table: "200 g" or "to taste". */
 export function isAmountCell(text: string): boolean {
-  return isBareAmount(text) || (BARE_NON_NUMERIC_AMOUNT.test(text) && !isSubheading(text));
+  return isBareAmount(text) || (isNonNumericAmount(text) && !isSubheading(text));
 }
 
 /** True for nutrition figures, durations, dates and prices, which resemble amounts. */
@@ -78,7 +84,7 @@ export function isNonIngredientFigure(line: string): boolean {
   return NON_INGREDIENT.test(line);
 }
 
-/** True for a request to follow or share, a credit or a page number. */
+/** True for a request to follow or share, a credit, a page number or the label of a page's control. */
 export function isPromotion(line: string): boolean {
   return PROMOTION.test(line);
 }

@@ -1,5 +1,6 @@
 import { capitalizeText } from '../../platform/common/text';
 import { EMPTY_RECIPE, type ExtractedRecipe, type IngredientText } from './extractedRecipe';
+import { joinFactLines } from './factLines';
 import {
   endsSentence,
   hasCookingInstruction,
@@ -8,6 +9,7 @@ import {
   isIngredientEnumeration,
   isListSubheading,
   isNonIngredientFigure,
+  isNonNumericAmount,
   isPromotion,
   isQuantifiedIngredient,
   isSubheading,
@@ -20,6 +22,7 @@ import { splitIntoTextLines, type TextLine } from './textLines';
 import { assignSections } from './textSections';
 
 const MAX_TITLE_LENGTH = 100;
+const MIN_ENUMERATED_AMOUNT_COUNT = 3;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 /** A hyphen after one of these belongs to the word; any other at a line end only wraps it. */
 const COMPOUND_PREFIX =
@@ -57,10 +60,18 @@ function mergeLines(
 function readIngredients(lines: readonly TextLine[]): IngredientText[] {
   // A copied table puts each amount on its own line, before or after its food.
   const isAmountFirst = isBareAmount(lines.find(({ text }) => !isSubheading(text))?.text ?? '');
+  const isTable = lines.some(({ text }) => isBareAmount(text));
   const isCapitalized =
     lines.filter(({ text }) => /^[A-ZА-ЯЁ]/.test(text)).length > 0.75 * lines.length;
   const entries = mergeLines(lines, (line, previousLine, entry) => {
     const [amountLine, foodLine] = isAmountFirst ? [previousLine, line] : [line, entry];
+    if (
+      isTable &&
+      !isAmountFirst &&
+      isNonNumericAmount(line.text) &&
+      !isQuantifiedIngredient(entry.text)
+    )
+      return true;
     // After a line with its own amount, "4 cloves" is an ingredient.
     if (
       isBareAmount(amountLine.text) &&
@@ -88,6 +99,7 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
     const isUnmarkedHeading =
       nextEntry !== undefined &&
       !isQuantifiedIngredient(text) &&
+      !/^\S? ?\d/.test(text) &&
       ((!marker && nextEntry.marker !== null) ||
         (text === text.toUpperCase() && nextEntry.text !== nextEntry.text.toUpperCase()));
     if (isListSubheading(text, nextEntry !== undefined) || isUnmarkedHeading) {
@@ -100,7 +112,9 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
     const isEnumeration =
       entries.length === 1 ||
       (isIngredientEnumeration(text) &&
-        (isOnlyEntry || splitEnumeration(text).every(isQuantifiedIngredient)));
+        (isOnlyEntry ||
+          splitEnumeration(text).filter(isQuantifiedIngredient).length >=
+            MIN_ENUMERATED_AMOUNT_COUNT));
     return (isEnumeration ? splitEnumeration(text) : [text])
       .filter(isIngredient)
       .map((line) => ({ line: line.replace(/[,;]$|([^\s.]{3})\.$/, '$1'), section }));
@@ -125,16 +139,21 @@ function readSteps(lines: readonly TextLine[]): string[] {
 }
 
 function readTitle(lines: readonly TextLine[]): string {
-  const titles = lines
+  const titles = [...lines.filter(({ isMarkdownHeading }) => isMarkdownHeading), ...lines]
     .slice(0, 3)
     .map(({ text }) => text.replace(/^(?:recipe|title|рецепт|название): ?/i, ''))
+    .map((text) =>
+      text.replace(/ \(([^()]+)\)$/, (note, words: string) => (isFactLine(words) ? '' : note)),
+    )
     .map((text) => removeTrailingColon(text.split(/[.!?](?:[ !?.]|$)/)[0] ?? '').trim());
-  return titles.find((title) => /\p{L}{2}/u.test(title) && title.length <= MAX_TITLE_LENGTH) ?? '';
+  const title =
+    titles.find((text) => /\p{L}{2}/u.test(text) && text.length <= MAX_TITLE_LENGTH) ?? '';
+  return title === title.toUpperCase() ? capitalizeText(title.toLowerCase()) : title;
 }
 
 /** Splits typed, pasted or recognized text in English or Russian into the parts of a recipe. */
 export function parseRecipeText(text: string): ExtractedRecipe {
-  const lines = splitIntoTextLines(text);
+  const lines = joinFactLines(splitIntoTextLines(text));
   const isNumbered = ({ marker }: TextLine): boolean => marker === 'number';
   const sections = assignSections(
     lines.filter((line) => (isNumbered(line) || !isFactLine(line.text)) && !isPromotion(line.text)),

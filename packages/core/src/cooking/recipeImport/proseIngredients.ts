@@ -4,6 +4,7 @@ import { parseIngredientLine } from '../../food/parsing/parseIngredientLine';
 import type { ParserOptions } from '../../food/parsing/parserTypes';
 import { findStepAmounts } from '../recipes/stepAmounts';
 import type { IngredientText } from './extractedRecipe';
+import { listUnmeasuredFoods } from './unmeasuredFoods';
 
 const MAX_NAME_LENGTH = 60;
 const NAME_END =
@@ -46,23 +47,28 @@ function listAmountPhrases(step: string): { line: string; isImplied: boolean }[]
   });
 }
 
-/** Lists the foods that `steps` name with an amount, for a recipe that has no ingredient list. */
+/** Lists the foods that `steps` name, those with an amount first, for a recipe that has no ingredient list. */
 export function extractProseIngredients(
   steps: readonly string[],
   options: ParserOptions,
 ): IngredientText[] {
-  return steps
+  const measuredLines = steps
     .flatMap(listAmountPhrases)
     .slice(0, 2 * MAX_INGREDIENT_COUNT)
     .filter(({ line, isImplied }) => {
       const { name, unit, food, confidence } = parseIngredientLine(line, options);
-      // "A large pot of water" and "a smooth paste" are no amounts.
+      // "A large pot of water" and "a smooth paste" are no amounts, and "a ladle of the sauce" is not bought.
       if (isImplied)
         return (
           confidence === 'high' &&
+          !/ of (?:the|its) /.test(line) &&
           (unit ? !VESSEL_UNITS.includes(unit) : food !== null && isCountedByPiece(food))
         );
       return name !== '' && (unit !== null || (food !== null && confidence !== 'low'));
     })
-    .map(({ line }) => ({ line, section: null }));
+    .map(({ line }) => line);
+  return [...measuredLines, ...listUnmeasuredFoods(steps, measuredLines, options)].map((line) => ({
+    line,
+    section: null,
+  }));
 }

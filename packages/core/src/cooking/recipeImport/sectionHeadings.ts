@@ -18,7 +18,7 @@ const INGREDIENT_HEADINGS = joinPatterns(`
 const STEP_HEADINGS = joinPatterns(`
   (?:the |cooking |recipe |preparation )?(?:instructions?|directions?|method|steps|procedure),
   preparation, step[- ]by[- ]step(?: instructions| guide)?, what (?:to|you) do,
-  how to (?:make|cook|prepare)(?: it)?,
+  how to (?:make|cook|prepare)(?: it)?, how to$,
   (?:способ |процесс |этапы |шаги |инструкция |пошаговое |рецепт )?приготовлени[ея], инструкци[яи],
   шаги, готовим, как (?:при)?готовить, что делать, пошаговый (?:фото[- ]?)?рецепт(?: приготовления)?,
   zubereitung, anleitung, so geht['’]?s, préparation, étapes, preparaci[oó]n, elaboraci[oó]n,

@@ -1,7 +1,9 @@
 import {
   hasCookingInstruction,
+  hasLeadingQuantity,
   isIngredientEnumeration,
   isProse,
+  isQuantifiedIngredient,
   removeStepNumber,
 } from './lineFeatures';
 import { isFactLine } from './recipeFacts';
@@ -9,6 +11,15 @@ import { isolateHeadings } from './sectionHeadings';
 
 const PICTOGRAPHS =
   /(?:[\u2190-\u21FF\u2300-\u23FF\u25A0-\u27BF\u2B00-\u2BFF]|[\uD83C-\uD83E][\uDC00-\uDFFF])+/g;
+const TIMESTAMP = String.raw`(?:\d{1,2}[./]\d{1,2}(?:[./]\d{2,4})?,? \d{1,2}:\d\d(?::\d\d)?(?: [ap]m)?|\d{1,2}:\d\d(?: [ap]m)?, [\d./]{3,10})`;
+/** The time and the sender that a messenger adds to each copied message. */
+const CHAT_PREFIX = new RegExp(
+  String.raw`^(?:\[${TIMESTAMP}\]|${TIMESTAMP} -) [^:]{1,40}: |^.{1,40}, \[${TIMESTAMP}\] ?$`,
+  'i',
+);
+/** Names one group of the list: "Dry ingredients:". In a first line, the word before it is the title. */
+const GROUP_HEADING = /^[a-zа-яё]+ (?:ingredients|ингредиенты):$/i;
+const COLUMN_SEPARATOR = /\s{3,}|\t/;
 const MIN_INLINE_LIST_LENGTH = 3;
 const LEADING_BULLET = /^(?:[•·*+>–—\uF0B7\uF0A7-]|\[[ x]?\]|\s)+/;
 
@@ -17,6 +28,7 @@ export interface TextLine {
   text: string;
   marker: 'bullet' | 'number' | null;
   startsParagraph: boolean;
+  isMarkdownHeading: boolean;
 }
 
 /** Splits "1. Mix. 2. Bake." at consecutive step numbers. */
@@ -39,6 +51,8 @@ function removeDecoration(line: string): string {
   return line
     .replace(/[\u00AD\u200B-\u200F\u2060\u2800\uFEFF]|\uFE0F/g, '')
     .replace(/\s+/g, ' ')
+    .replace(CHAT_PREFIX, '')
+    .replace(/(?<![\w*])\*([^\s*][^*]{0,100})\*(?![\w*])/g, '$1')
     .replace(/(\d)\u20E3/g, ' $1. ')
     .replace(/!?\[([^[\]]{2,200})\]\(http[^()]*\)/g, '$1')
     .replace(/(?:https?:\/\/|\bwww\.)\S+|(?:^| )#[^\s\d#]\S*|^ ?#+ |\*\*|__/g, '')
@@ -69,7 +83,8 @@ function splitInlineList(line: string): string[] {
 }
 
 /** Captions often lose their line breaks, leaving headings, bullets and numbers in one line. */
-function splitRunOnLine(line: string): string[] {
+function splitRunOnLine(line: string, isFirstLine: boolean): string[] {
+  if (!isFirstLine && GROUP_HEADING.test(line)) return [line.slice(line.indexOf(' ') + 1), line];
   if (isFactLine(line)) return [line.replace(/•/g, ' ').trim()];
   return isolateHeadings(line)
     .split('\n')
@@ -78,20 +93,52 @@ function splitRunOnLine(line: string): string[] {
     .map((part) => part.trim());
 }
 
+/** Pairs a row of labels with the row of values below it: "Prep⇥Serves", "10 min⇥4". */
+function transposeFactTable(lines: readonly string[]): string[] {
+  const result = [...lines];
+  lines.forEach((line, index) => {
+    const [labels = [], values = []] = [line, lines[index + 1] ?? ''].map((row) =>
+      row.trim().split(COLUMN_SEPARATOR),
+    );
+    if (labels.length < 2 || labels.length !== values.length || /\d/.test(line)) return;
+    const facts = labels.map((label, column) => `${label} ${values[column]}`).join(' · ');
+    if (isFactLine(facts)) result.splice(index, 2, facts, '');
+  });
+  return result;
+}
+
+/** Splits two columns of ingredients that spaces or a tab keep apart. */
+function splitColumns(line: string): string[] {
+  const cells = line.trim().split(COLUMN_SEPARATOR);
+  return cells.length > 1 &&
+    cells.every(
+      (cell) =>
+        hasLeadingQuantity(cell) && /[a-zа-я]{3}/i.test(cell) && isQuantifiedIngredient(cell),
+    )
+    ? cells
+    : [line];
+}
+
 export function splitIntoTextLines(text: string): TextLine[] {
   const lines: TextLine[] = [];
   let startsParagraph = true;
   let hasPendingNumber = false;
-  for (const rawLine of text.normalize('NFC').split(/\r\n|[\n\r\f\u2028\u2029]/)) {
+  const rawLines = text.normalize('NFC').split(/\r\n|[\n\r\f\u2028\u2029]/);
+  for (const rawLine of transposeFactTable(rawLines).flatMap(splitColumns)) {
     const cleanLine = removeDecoration(rawLine);
     if (!cleanLine) startsParagraph = true;
-    for (const part of splitRunOnLine(cleanLine)) {
+    for (const part of splitRunOnLine(cleanLine, lines.length === 0)) {
       const withoutBullet = part.replace(LEADING_BULLET, '');
       const content = removeStepNumber(withoutBullet);
       hasPendingNumber ||= content !== withoutBullet;
       if (!/[\p{L}\p{N}]/u.test(content)) continue;
       const bullet = withoutBullet === part ? null : 'bullet';
-      lines.push({ text: content, marker: hasPendingNumber ? 'number' : bullet, startsParagraph });
+      lines.push({
+        text: content,
+        marker: hasPendingNumber ? 'number' : bullet,
+        startsParagraph,
+        isMarkdownHeading: /^#+ /.test(rawLine),
+      });
       startsParagraph = false;
       hasPendingNumber = false;
     }

@@ -112,7 +112,14 @@ export function assignSections(lines: readonly TextLine[]): Sections {
         sentences.map(convertNumeralsToDigits).some(hasMeasure),
         sentences.slice(0, LOOKAHEAD_LINE_COUNT).flatMap(findStepAmounts).length >= 2,
       ].filter(Boolean).length >= 2;
-    if (instructions.length >= 2 || isProseRecipe) sections.steps = instructions;
+    // Without a list, a sentence that only states amounts is kept for the ingredients that it names.
+    const hasAmounts = ({ text }: TextLine, index: number): boolean =>
+      index > 0 && sections.ingredients.length === 0 && hasMeasure(text);
+    if (instructions.length >= 2 || isProseRecipe) {
+      sections.steps = sections.introduction.filter(
+        (line, index) => hasCookingInstruction(line.text) || hasAmounts(line, index),
+      );
+    }
   }
   return sections;
 }

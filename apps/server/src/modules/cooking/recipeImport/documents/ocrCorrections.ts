@@ -1,6 +1,6 @@
 const CORRECTIONS: readonly [RegExp, string][] = [
   // A list bullet
-  [/^(?:[«»°®©¢=_.,‚·*+]{1,2}(?: |(?=\d\/))|[eе] (?=[\d%YУ]))/gm, '• '],
+  [/^(?:[«»°®©¢=_.,‚·*+]{1,2}(?: |(?=\d\/))|[«»°®©¢](?=\d)|[eе] (?=[\d%YУ]))/gm, '• '],
   // Pounds
   [/(?:(?<!\p{L})[|I]|(?<=\d )1)b(?=s?\b)/gu, 'lb'],
   // The digit 1 before a unit

@@ -34,6 +34,7 @@ test('a table of foods and amounts is read by rows', () => {
 
 test.each([
   ['e 2 carrots', '• 2 carrots'],
+  ['«1 1/2 lemon', '• 1 1/2 lemon'],
   ['2 |b apples', '2 lb apples'],
   ['I cup rice', '1 cup rice'],
   ['Сахар ЗО г', 'Сахар 30 г'],

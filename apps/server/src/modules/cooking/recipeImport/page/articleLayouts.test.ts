@@ -29,6 +29,8 @@ test.each(
     'entries in bold': `<p><b>${ingredients.join('</b><br><b>')}</b></p>${stepParagraphs}`,
     'preformatted, wrapped text': `<pre>${ingredients.join('\n')}\n\n${steps.join('\n\n').replace(' in the', '\nin the')}</pre>`,
     'a checklist of labels': `<h2>Ingredients</h2><div>${buildElements('label', ingredients)}</div>${stepParagraphs}`,
+    'an entry without an amount cell': `<h2>Ingredients</h2><div class="list">${buildElements('div class="entry"', ['<p>2</p><p>leeks</p>', '<p>300 g</p><p>potatoes</p>', '<p>Salt and pepper</p>', '<p>750 ml</p><p>stock</p>'])}</div>${stepParagraphs}`,
+    'paragraphs inside an inline element': `<font>${buildList(ingredients)}${steps[0]}${buildElements('p', steps.slice(1))}</font>`,
     'two columns': `<h2>Ingredients</h2>${buildList(ingredients.slice(0, 2), 'left')}${buildList(ingredients.slice(2), 'right')}${stepParagraphs}`,
     'equipment above the list': `<h3>Equipment</h3>${buildList(['1 large pot', '1 blender'])}<h3>Ingredients</h3>${buildList(ingredients)}${stepParagraphs}`,
     'a table header': `<table><tr><th>Ingredient</th><th>Note</th></tr>${buildElements('tr', ingredients)}</table>${stepParagraphs}`,

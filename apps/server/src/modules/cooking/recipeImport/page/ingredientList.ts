@@ -149,7 +149,7 @@ export function findIngredientLists(rows: readonly PageRow[]): IngredientList[] 
         .concat(pantryGroup ?? [])
         .flatMap((group) =>
           readGroup(rows, group, {
-            isOnlyGroup: parts.flat().length === 1,
+            isOnlyGroup: parts.length === 1 && list.length === 1,
             isAmongParts: parts.length > 1,
           }),
         ),

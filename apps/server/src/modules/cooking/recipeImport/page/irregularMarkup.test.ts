@@ -110,7 +110,8 @@ const PAGE_GROUPS: Record<string, Record<string, string>> = {
     'ingredients without units':
       visibleRecipe +
       buildRecipe({ recipeIngredient: ['2 leeks', '300 potatoes', '1 butter', '750 stock'] }),
-    'the last ingredients': visibleRecipe + buildRecipe({ recipeIngredient: ingredients.slice(2) }),
+    'ingredient names in the singular':
+      visibleRecipe + buildRecipe({ recipeIngredient: ['leek', 'potato', 'butter', 'stock'] }),
     'some ingredients without units':
       visibleRecipe +
       buildRecipe({ recipeIngredient: ['2 leeks', '300 potatoes', '1 tbsp butter', '750 stock'] }),

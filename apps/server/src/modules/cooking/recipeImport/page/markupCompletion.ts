@@ -7,6 +7,7 @@ import {
   splitEnumeration,
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { RECIPE_LIMITS } from '@tarelka/core/cooking/recipes/recipe';
+import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
 import { computeWordOverlap, keepLettersAndDigits, listWords } from './parsePage';
 
 const MAX_ALIGNED_LINE_COUNT = 100;
@@ -14,8 +15,11 @@ const MIN_LINE_OVERLAP = 0.7;
 const MIN_TEXT_OVERLAP = 0.85;
 /** One differing line is more often a misreading of the page than a fault of its markup. */
 const MIN_FAULT_COUNT = 2;
-const MIN_FAULT_SHARE = 0.2;
+const MIN_FAULTY_LINE_SHARE = 0.6;
+const MIN_OMITTED_SHARE = 0.2;
 const MIN_REORDERED_LINE_COUNT = 3;
+const MAX_REMAINDER_OVERLAP = 0.6;
+const MIN_STEPS_LENGTH = 12;
 const MAX_SUMMARY_LENGTH = 160;
 
 /** A line of the markup, and the visible line that names the same food. */
@@ -28,25 +32,31 @@ export function joinLines(ingredients: readonly IngredientText[]): string {
   return ingredients.map(({ line }) => line).join(' ');
 }
 
-/** Amounts are left out, because markup and page write them differently: "1/2" and "½". */
-function listNameWords(line: string): string[] {
-  const text = line.slice(0, RECIPE_LIMITS.lineLength).replace(/\p{N}/gu, ' ');
-  return [...new Set(listWords(text))];
+/** Markup and page differ in their amounts ("1/2", "½") and inflections ("egg", "2 eggs"). */
+function listNameStems(line: string): string[] {
+  return [
+    ...new Set(
+      listWords(line.slice(0, RECIPE_LIMITS.lineLength).replace(/\p{N}/gu, ' ')).map(stemWord),
+    ),
+  ];
 }
 
-/** Pairs each line of `markup` with the first unpaired line of `visible` that holds most of its words. */
+/** Pairs each line of `markup` with the first unpaired line of `visible` that shares the most words with it. */
 function alignLines(
   markup: readonly IngredientText[],
   visible: readonly IngredientText[],
 ): LinePair[] {
-  const candidates = new Map(visible.map((entry) => [entry, listNameWords(entry.line)]));
+  const candidates = new Map(visible.map((entry) => [entry, listNameStems(entry.line)]));
   return markup.map(({ line }) => {
-    const words = listNameWords(line);
+    const words = listNameStems(line);
     let counterpart: IngredientText | undefined;
     let maxSharedCount = 0;
     for (const [entry, entryWords] of candidates) {
       const sharedCount = words.filter((word) => entryWords.includes(word)).length;
-      if (sharedCount > maxSharedCount && sharedCount >= MIN_LINE_OVERLAP * words.length)
+      if (
+        sharedCount > maxSharedCount &&
+        sharedCount >= MIN_LINE_OVERLAP * Math.min(words.length, entryWords.length)
+      )
         [counterpart, maxSharedCount] = [entry, sharedCount];
     }
     if (counterpart) candidates.delete(counterpart);
@@ -63,10 +73,22 @@ function hasMainMeasure(line: string): boolean {
   return hasMeasure(line.replace(/\([^()]*\)/g, ''));
 }
 
-function isAmountMissing({ line, counterpart }: LinePair): boolean {
-  return [hasLeadingQuantity, hasNumber, hasMainMeasure].some(
-    (hasAmount) => counterpart && hasAmount(counterpart.line) && !hasAmount(line),
-  );
+/** A template's fault affects most lines that have the amount or the unit. */
+function areAmountsMissing(pairs: readonly LinePair[]): boolean {
+  return [hasLeadingQuantity, hasNumber, hasMainMeasure].some((hasAmount) => {
+    const measuredPairs = pairs.filter(
+      ({ counterpart }) => counterpart && hasAmount(counterpart.line),
+    );
+    const faultCount = measuredPairs.filter(({ line }) => !hasAmount(line)).length;
+    return (
+      faultCount >=
+      Math.max(
+        MIN_FAULT_COUNT,
+        MIN_FAULTY_LINE_SHARE * measuredPairs.length,
+        MIN_OMITTED_SHARE * pairs.length,
+      )
+    );
+  });
 }
 
 /** True when the markup has the visible words in another order, that of its database fields. */
@@ -75,6 +97,20 @@ function isReordered({ line, counterpart }: LinePair): boolean {
   const words = [...new Set(listWords(counterpart.line))];
   const sharedWords = [...new Set(listWords(line))].filter((word) => words.includes(word));
   return sharedWords.length === words.length && sharedWords.join() !== words.join();
+}
+
+/** True when `visible` starts with `markup` and continues with other measured ingredients. */
+function isListPrefix(
+  markup: readonly IngredientText[],
+  visible: readonly IngredientText[],
+): boolean {
+  const remainder = visible.slice(markup.length);
+  return (
+    keepLettersAndDigits(joinLines(markup)) ===
+      keepLettersAndDigits(joinLines(visible.slice(0, markup.length))) &&
+    remainder.filter(({ line }) => hasMeasure(line)).length > remainder.length / 2 &&
+    computeWordOverlap(joinLines(remainder), joinLines(markup)) < MAX_REMAINDER_OVERLAP
+  );
 }
 
 /** Commas also occur inside a line, so the page divides a joined list better than they do. */
@@ -87,7 +123,7 @@ function splitJoinedList(text: string, visible: IngredientText[]): IngredientTex
     : lines.map((line) => ({ line, section: null }));
 }
 
-/** Markup often omits amounts, units and whole groups, or joins every ingredient into one string. */
+/** Markup often omits amounts, units and later groups, or joins every ingredient into one string. */
 export function completeIngredients(
   markup: IngredientText[],
   visible: IngredientText[],
@@ -100,24 +136,18 @@ export function completeIngredients(
   const sectionKeys = new Set(
     visible.map(({ section }) => section && keepLettersAndDigits(section)),
   );
+  for (const { line } of visible) sectionKeys.delete(keepLettersAndDigits(line));
   const pairs = alignLines(
     markup.filter(({ line }) => !sectionKeys.has(keepLettersAndDigits(line))),
     visible,
   );
   const alignedEntries = pairs.flatMap(({ counterpart }) => counterpart ?? []);
-  const omittedEntries = visible.filter(
-    (entry) =>
-      !alignedEntries.includes(entry) &&
-      hasNumber(entry.line) &&
-      computeWordOverlap(listNameWords(entry.line).join(' '), markupText) < 1,
-  );
-  const isFaulty = (count: number): boolean =>
-    count >= Math.max(MIN_FAULT_COUNT, MIN_FAULT_SHARE * visible.length);
   const hasFaultyLines =
-    isFaulty(pairs.filter(isAmountMissing).length) ||
-    pairs.filter(isReordered).length >= MIN_REORDERED_LINE_COUNT;
+    areAmountsMissing(pairs) ||
+    (pairs.length === visible.length &&
+      pairs.filter(isReordered).length >= MIN_REORDERED_LINE_COUNT);
   const isVisibleComplete = alignedEntries.length >= MIN_TEXT_OVERLAP * pairs.length;
-  if (isVisibleComplete && (hasFaultyLines || isFaulty(omittedEntries.length))) return visible;
+  if (isVisibleComplete && (hasFaultyLines || isListPrefix(markup, visible))) return visible;
 
   let section: string | null = null;
   return pairs.map(({ line, counterpart }, index) => {
@@ -136,10 +166,12 @@ export function completeSteps(markup: string[], visible: string[]): string[] {
     markup.length === 1 &&
     markupText.length <= MAX_SUMMARY_LENGTH &&
     !hasCookingInstruction(markupText) &&
-    visibleText.length > 2 * markupText.length;
-  if (isSummary || (isEllipsized && visibleText.length > markupText.length)) return visible;
-  if (markup.length === 1 && keepLettersAndDigits(markupText) === keepLettersAndDigits(visibleText))
-    return visible;
+    visible.length > 2;
+  const [markupKey = '', visibleKey = ''] = [markupText, visibleText].map(keepLettersAndDigits);
+  const isTruncated = markupKey.length < MIN_STEPS_LENGTH || visibleKey.startsWith(markupKey);
+  if ((isSummary || isTruncated) && visibleKey.length > 2 * markupKey.length) return visible;
+  if (isEllipsized && visibleText.length > markupText.length) return visible;
+  if (markup.length === 1 && markupKey === visibleKey) return visible;
 
   const omittedSteps = visible
     .slice(0, MAX_ALIGNED_LINE_COUNT)
@@ -147,8 +179,7 @@ export function completeSteps(markup: string[], visible: string[]): string[] {
   const isPartial =
     visible.length > 1 &&
     computeWordOverlap(markupText, visibleText) >= MIN_TEXT_OVERLAP &&
-    markupText.length < (1 - MIN_FAULT_SHARE) * visibleText.length &&
-    (omittedSteps.filter(hasCookingInstruction).length >= omittedSteps.length / 2 ||
-      visibleText.length > 2 * markupText.length);
+    markupText.length < (1 - MIN_OMITTED_SHARE) * visibleText.length &&
+    omittedSteps.filter(hasCookingInstruction).length >= omittedSteps.length / 2;
   return isPartial && omittedSteps.length > 0 ? visible : markup;
 }

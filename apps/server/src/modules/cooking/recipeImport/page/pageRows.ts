@@ -7,14 +7,14 @@ import {
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { getSectionKind } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
 import { listPageLines, type PageRow } from './pageLines';
-import type { Page, PageElement } from './parsePage';
+import { isBlockElement, type Page, type PageElement } from './parsePage';
 import { joinCells } from './rowCells';
 
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const MAX_WRAPPER_DEPTH = 3;
 
 function isPlainWrapper({ name, attributes }: PageElement): boolean {
-  return (name === 'div' || name === 'p') && !attributes.class;
+  return (name === 'div' || name === 'p' || !isBlockElement(name)) && !attributes.class;
 }
 
 /** Rich-text editors wrap only some lines of a text in elements, which gives those no other role. */

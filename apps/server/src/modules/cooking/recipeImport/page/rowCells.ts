@@ -3,6 +3,7 @@ import { buildSignature, describeElement, type PageRow } from './pageLines';
 import type { PageElement } from './parsePage';
 
 const MAX_CELL_COUNT = 4;
+const MAX_CELL_DEPTH = 4;
 
 function arePlainCells(cells: readonly PageRow[]): boolean {
   return (
@@ -73,9 +74,29 @@ function findSiblingCells(
   return isAlternating && isListEntry(cells) ? [firstRow.block, cells] : null;
 }
 
+/** Gives an entry without an amount cell the signature of the other entries of its list. */
+function alignSingleCell(
+  row: PageRow,
+  nextRow: PageRow | undefined,
+  entryLayouts: ReadonlyMap<PageElement | null, string>,
+): PageRow {
+  let block: PageElement | null = row.block;
+  for (let depth = 0; block && depth < MAX_CELL_DEPTH; depth += 1, block = block.parent) {
+    if (block.endOffset > (nextRow?.offset ?? Infinity)) break;
+    if (entryLayouts.get(block.parent) === describeElement(block))
+      return { ...row, signature: buildSignature({ listItem: row.listItem, block }) };
+  }
+  return row;
+}
+
 /** Joins the amount and name cells of each list entry into one row. */
 export function joinCells(lines: readonly PageRow[]): PageRow[] {
   const entryCells = findEntryCells(lines);
+  const entryLayouts = new Map(
+    entryCells.flatMap((entry) =>
+      entry ? [[entry[0].parent, describeElement(entry[0])] as const] : [],
+    ),
+  );
   const rows: PageRow[] = [];
   for (let index = 0; index < lines.length; index += 1) {
     const line = lines[index] as PageRow;
@@ -85,7 +106,7 @@ export function joinCells(lines: readonly PageRow[]): PageRow[] {
       const signature = buildSignature({ listItem: line.listItem, block });
       rows.push({ ...line, text, block, signature, isHeading: false, isControl: false });
       index += cells.length - 1;
-    } else rows.push(line);
+    } else rows.push(alignSingleCell(line, lines[index + 1], entryLayouts));
   }
   return rows;
 }

@@ -41,7 +41,7 @@ function isListEntry({
   listItem,
   hint,
 }: PageRow): boolean {
-  if (PANTRY_HEADING.test(text)) return false;
+  if (PANTRY_HEADING.test(text) || !/\p{L}/u.test(text)) return false;
   if (sectionKind || isSubheading(text) || isFactLine(text) || isBareAmount(text)) return false;
   if (isHeading || (isControl && !listItem)) return hasMeasure(text) && !isProse(text);
   return (hint === 'ingredients' && listItem !== null) || !isProse(removeStepNumber(text));

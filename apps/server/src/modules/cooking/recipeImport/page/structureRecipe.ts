@@ -1,4 +1,5 @@
 import type { ExtractedRecipe } from '@tarelka/core/cooking/recipeImport/extractedRecipe';
+import { joinFactLines } from '@tarelka/core/cooking/recipeImport/factLines';
 import { findRecipeFacts } from '@tarelka/core/cooking/recipeImport/recipeFacts';
 import { findIngredientLists } from './ingredientList';
 import { removeRepetition } from './listRepetition';
@@ -15,15 +16,9 @@ export function readStructureRecipe(page: Page): ExtractedRecipe {
   const lists = findIngredientLists(rows);
   const ingredients = lists.flatMap((list) => list.ingredients);
   const { startIndex = rows.length, endIndex = rows.length } = lists[0] ?? {};
-  const nearbyTexts = rows
-    .slice(Math.max(0, startIndex - FACT_SEARCH_ROW_COUNT), endIndex + 1)
-    .map(({ text }) => text);
-  // A label and its value are often separate rows.
-  const factLines = nearbyTexts.map((text, index) =>
-    /\d/.test(text) ? text : `${text} ${nearbyTexts[index + 1] ?? ''}`,
-  );
+  const nearbyRows = rows.slice(Math.max(0, startIndex - FACT_SEARCH_ROW_COUNT), endIndex + 1);
   return {
-    ...findRecipeFacts(factLines),
+    ...findRecipeFacts(joinFactLines(nearbyRows).map(({ text }) => text)),
     title: findTitle(page, rows, startIndex),
     ingredients: ingredients.slice(0, removeRepetition(ingredients.map(({ line }) => line)).length),
     steps: findSteps(rows, lists),
