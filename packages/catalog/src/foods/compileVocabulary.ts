@@ -15,12 +15,14 @@ import {
   scanStandardTokens,
   type NameIndex,
 } from '@tarelka/core/food/parsing/matching/nameIndex';
+import { findMeasureUnit } from '@tarelka/core/food/parsing/measureUnits';
 import { isCyrillic } from '@tarelka/core/food/parsing/text/terms';
 import { skipTerms, type Token } from '@tarelka/core/food/parsing/text/tokens';
 import {
   classifyToken,
   createBrandTerm,
   createProductTerm,
+  type WordClass,
 } from '@tarelka/core/food/parsing/vocabulary/wordClasses';
 import { groupBy } from '@tarelka/core/platform/common/collections';
 import { LANGUAGES } from '@tarelka/core/platform/common/language';
@@ -71,10 +73,14 @@ const brandAliases = brandRows.flatMap(({ brand, aliases, traits }) =>
     ),
   ].map((text): BrandAlias => ({
     terms: listTerms(text),
-    prefix: scanName(text)[0]?.text.replace(/[аеиоуыюяйьesy]+$/, '') ?? '',
+    // A common word keeps its English ending: "Chili's" is not "chili".
+    prefix:
+      scanName(text)[0]?.text.replace(
+        traits.includes('commonWord') ? /[аеиоуыюяйь]+$/ : /[аеиоуыюяйьesy]+$/,
+        '',
+      ) ?? '',
     brandTerm: createBrandTerm(brand),
-    isChain: traits.includes('chain'),
-    isCommonWord: traits.includes('commonWord'),
+    traits,
   })),
 );
 
@@ -90,6 +96,18 @@ function removeBrand(tokens: Token[], aliases: readonly BrandAlias[]): Token[] {
     .reduce((shortest, other) => (other.length < shortest.length ? other : shortest));
 }
 
+/** Words of a product's name that people leave out without meaning another product. */
+const OPTIONAL_WORD =
+  /^(original|classic|regular|dry|prepared|diluted|uk|us|inch|n|сша|британия|россия)$/;
+
+/** Classifies a word of a product's name by what a text that lacks it leaves open. */
+function classifyProductToken(token: Token, genericTerms: readonly string[]): WordClass {
+  if (OPTIONAL_WORD.test(token.text) || token.kind === 'number') return 'filler';
+  const { wordClass } = classifyToken(token);
+  if (wordClass === 'variant') return wordClass;
+  return genericTerms.includes(token.term) || findMeasureUnit(token.term) ? 'neutral' : 'content';
+}
+
 /**
  * Lists a product's names under its brand, without the brand's words, so that they compete only where
  * the text names the brand. The staple also has the empty name. Names without the brand are ordinary.
@@ -98,12 +116,16 @@ function addProduct(
   index: NameIndex,
   { food, isStaple }: CatalogRecord,
   rank: number,
+  generic: CatalogFood | undefined,
   genericHead = '',
 ): void {
   const brandTerm = createBrandTerm(food.product?.brand ?? '');
   const aliases = brandAliases.filter((alias) => alias.brandTerm === brandTerm);
   if (aliases.length === 0)
     throw new Error(`${food.id}: brand "${food.product?.brand}" is not in data/brands`);
+  const genericTerms = generic
+    ? scanNames(generic).flatMap((name) => name.map(({ term }) => term))
+    : [];
   for (const tokens of [
     ...scanNames(food),
     ...(isStaple ? [scanName(food.product?.brand ?? '')] : []),
@@ -112,12 +134,10 @@ function addProduct(
     if (ownTokens.length === tokens.length)
       Object.assign(addName(index, food.id, tokens, rank), { genericHead, isBranded: true });
     const name = createNameEntry(food.id, ownTokens, rank);
-    // The brand is the noun, so a lone modifier such as "original" stays a modifier.
-    const classes = new Map(ownTokens.map((token) => [token.term, classifyToken(token).wordClass]));
-    const words = name.words.map((word) => ({
-      ...word,
-      wordClass: classes.get(word.term) ?? word.wordClass,
-    }));
+    const words = name.words.map((word) => {
+      const token = ownTokens.find(({ term }) => term === word.term);
+      return token ? { ...word, wordClass: classifyProductToken(token, genericTerms) } : word;
+    });
     appendValue(index.namesByTerm, brandTerm, { ...name, words });
   }
   const term = createProductTerm(food.id);
@@ -151,11 +171,19 @@ export function compileVocabulary(records: readonly CatalogRecord[]): {
   nameRows: NameRow[];
 } {
   const index = createNameIndex();
+  const foodsById = new Map(records.map(({ food }) => [food.id, food]));
   const headsByFoodId = new Map<string, string | undefined>();
   records.forEach((record, rank) => {
     const { id, product } = record.food;
+    const genericId = product?.genericFoodId ?? '';
     if (product)
-      return addProduct(index, record, rank, headsByFoodId.get(product.genericFoodId ?? ''));
+      return addProduct(
+        index,
+        record,
+        rank,
+        foodsById.get(genericId),
+        headsByFoodId.get(genericId),
+      );
     const names = scanNames(record.food).map((tokens) => addName(index, id, tokens, rank));
     const breadDishHead = names.find(({ head }) => breadDishTerms.has(head))?.head;
     const genericHead = record.food.aisle === 'other' ? breadDishHead : undefined;

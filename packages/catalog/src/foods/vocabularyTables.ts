@@ -1,5 +1,6 @@
 import { FOOD_GROUPS } from '@tarelka/core/food/catalog/catalogTypes';
 import {
+  BRAND_TRAITS,
   CUES,
   INGREDIENT_TRAITS,
   NOUN_CLASSES,
@@ -128,6 +129,6 @@ export const brandRows = readDataTables(
   z.object({
     brand: z.string().min(1),
     aliases: textsSchema,
-    traits: createListSchema(z.enum(['chain', 'commonWord'])),
+    traits: createListSchema(z.enum(BRAND_TRAITS)),
   }),
 );

@@ -52,7 +52,7 @@ testSummaries('tells dish names from lists', [
   ['a ham and cheese sandwich', 'ham-and-cheese-sandwich 1 piece'],
   ['pizza with pepperoni', 'pepperoni-pizza'],
   ['a slice of pound cake', 'pound-cake 1 slice'],
-  ['7up', 'lemon-lime-soda'],
+  ['7up', '7up-lemon-lime'],
   ['селёдка под шубой', 'herring-under-a-fur-coat'],
   ['chicken and salad', 'chicken-cooked, green-salad'],
   ['cake with coffee', 'cake, coffee'],

@@ -45,10 +45,10 @@ test.each([
 
 testSummaries('supplies the implied noun', [
   ['glass of red and some cheese', 'red-wine 1 glass, cheese'],
-  ['2 weetabix with semi skimmed', 'weetabix 2 piece, milk-2'],
+  ['2 weetabix with semi skimmed', 'weetabix-original 2 piece, milk-2'],
   ['бокал красного', 'red-wine 1 glass'],
   ['big mac meal', 'big-mac, french-fries 1 medium, cola 1 medium'],
-  ['whopper meal with a diet coke', 'whopper, french-fries 1 medium, diet-cola 1 can'],
+  ['whopper meal with a diet coke', 'whopper, french-fries 1 medium, coca-cola-diet-coke 1 can'],
   ['beer and a shot', 'beer, vodka 1 shot'],
   ['огурцы с маслом', 'cucumber, vegetable-oil'],
 ]);

@@ -16,7 +16,7 @@ testSummaries('replaces a dish by the parts that follow it', [
 testSummaries('keeps a food that its list only adds to', [
   ['toast (10 g butter, 20 g jam)', 'toast, butter 10 g, jam 20 g'],
   ['toast with butter and 1 tbsp peanut butter', 'toast, butter, peanut-butter 1 tbsp'],
-  ['burger - fries and coke', 'hamburger, french-fries, cola'],
+  ['burger - fries and coke', 'hamburger, french-fries, coca-cola-classic'],
   ['салат, оливье', 'cucumber-and-tomato-salad, olivier-salad'],
   ['суп. 2 куска хлеба, 1 картошка', 'vegetable-soup, white-bread 2 slice, potato-boiled 1 medium'],
   ['omelet, 2 slices of toast', 'omelette, toast 2 slice'],

@@ -74,7 +74,7 @@ testSummaries('applies a number to the right unit', [
   ['масло 10', 'butter 10 g'],
   ['арбуз кг', 'watermelon 1000 g'],
   ['a couple of fries', 'french-fries 3 piece'],
-  ['rum and diet coke x2', 'rum 2 shot, diet-cola 2 can'],
+  ['rum and diet coke x2', 'rum 2 shot, coca-cola-diet-coke 2 can'],
   ['a slice of two-layer cake', 'cake 1 slice'],
 ]);
 

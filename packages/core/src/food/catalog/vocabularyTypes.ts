@@ -89,15 +89,16 @@ export interface Rewrite {
   replacement: (string | number)[];
 }
 
+/** A `commonWord` such as "Kind" is a brand only beside one of its products. A `store` sells any food. */
+export const BRAND_TRAITS = ['chain', 'commonWord', 'store'] as const;
+
 export interface BrandAlias {
   terms: string[];
-  /** The first word without a final vowel; stems alone confuse "корень" with "Корона". */
+  /** The start of the first word; stems alone confuse "корень" with "Корона". */
   prefix: string;
   /** The term under which the name index lists the brand's products. */
   brandTerm: string;
-  isChain: boolean;
-  /** True for a name such as "Kind", which is a brand only beside one of its products. */
-  isCommonWord: boolean;
+  traits: (typeof BRAND_TRAITS)[number][];
 }
 
 export const WORD_LISTS = [

@@ -4,11 +4,21 @@ import { WORD_PATTERNS } from '../text/terms';
 import type { Word } from '../vocabulary/wordClasses';
 import { getPhraseRange, hasExactMeasure, type Mention } from './phrase';
 
-function applyMenu(mention: Mention, chain: Word, lexicon: Lexicon): Mention {
+/** Finds the chain that was named last before `offset` in the same visit, or else first after it. */
+export function findChainTerm(words: readonly Word[], offset: number): string | undefined {
+  const isBoundary = ({ text, chainTerm }: Word): boolean =>
+    !!chainTerm || WORD_PATTERNS.placeChange.test(text);
+  return (
+    words.findLast((word) => word.start <= offset && isBoundary(word))?.chainTerm ??
+    words.find((word) => word.start > offset && isBoundary(word))?.chainTerm
+  );
+}
+
+function applyMenu(mention: Mention, chainTerm: string, lexicon: Lexicon): Mention {
   const { match, relation } = mention;
   if (!match || relation === 'without' || !isCatalogFood(match.food)) return mention;
   const { id, product, aisle } = match.food;
-  const menuIds = [...lexicon.getFoodIds(chain.chainTerm ?? '')];
+  const menuIds = [...lexicon.getFoodIds(chainTerm)];
   const menu = menuIds.map((foodId) => lexicon.catalog.getFood(foodId));
   const foods = menu.filter((food) => food?.product?.genericFoodId === id);
   const food = foods.find((other) => other?.product?.regions.includes(lexicon.region)) ?? foods[0];
@@ -25,14 +35,8 @@ export function applyMenus(
   words: readonly Word[],
   lexicon: Lexicon,
 ): Mention[] {
-  const chains = words.filter(({ chainTerm }) => chainTerm);
-  if (chains.length === 0) return [...mentions];
-  const scopeEnds = words.filter(({ text }) => WORD_PATTERNS.placeChange.test(text));
-  const findScopeEnd = (offset: number): Word | undefined =>
-    scopeEnds.find(({ start }) => start > offset);
   return mentions.map((mention) => {
-    const scopeEnd = findScopeEnd(getPhraseRange(mention).start);
-    const chain = chains.find(({ start }) => findScopeEnd(start) === scopeEnd);
-    return chain ? applyMenu(mention, chain, lexicon) : mention;
+    const chainTerm = findChainTerm(words, getPhraseRange(mention).end - 1);
+    return chainTerm ? applyMenu(mention, chainTerm, lexicon) : mention;
   });
 }

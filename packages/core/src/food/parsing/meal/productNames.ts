@@ -2,32 +2,32 @@ import { groupBy } from '../../../platform/common/collections';
 import { sumBy } from '../../../platform/common/numbers';
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import type { BrandAlias } from '../../catalog/vocabularyTypes';
-import { getAmountGrams } from '../../foods/amount';
-import { findFoodUnit } from '../foodTraits';
+import { getAisle } from '../foodTraits';
 import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
 import { hasNameWithTerms } from '../matching/spelling';
 import { isNumeral } from '../measures/numberWords';
-import { findMeasureUnit } from '../measureUnits';
+import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
 import { joinRanges, skipTerms } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
 import {
   createProductTerm,
   isContentWord,
-  isFoodWord,
   isProductWord,
   type Word,
 } from '../vocabulary/wordClasses';
+import { findChainTerm } from './menus';
 
 const MAX_DISTANCE = 8;
 const SCORE_WEIGHTS = { genericWord: 0.6, region: 0.45, defaultRegion: 0.01 };
-const MISSING_WEIGHTS = { content: 0.2, variant: 0.5, neutral: 0.05, filler: 0.05 };
-const EQUIVALENCE_TOLERANCE = 0.07;
-const PACKAGE_KEY = /^(piece|bar|can|package|slice)$/;
+const MISSING_WEIGHTS = { content: 0.2, variant: 0.5, neutral: 0.05, filler: 0.001, name: 0.02 };
 
-interface BrandSpan extends BrandAlias {
+/** Without `terms`, it finds a chain's item apart from the chain's name. */
+type Brand = Omit<BrandAlias, 'prefix'>;
+
+interface BrandSpan extends Brand {
   index: number;
   endIndex: number;
   /** The whole sentence. */
@@ -72,24 +72,22 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
   );
   const isSameWord = (word: Word, nameWord: NameWord): boolean =>
     word.term === getTerm(nameWord) || lexicon.listSubstitutes(word.term).includes(nameWord.term);
-  const missingWeights = names.map((name) =>
-    sumBy(name.words, (own) =>
-      neighbors.some((word) => isSameWord(word, own)) ? 0 : MISSING_WEIGHTS[own.wordClass],
-    ),
-  );
+  const sumMissing = (name: FoodName): number =>
+    sumBy(name.words, (own) => {
+      const word = neighbors.find((other) => isSameWord(other, own));
+      return word?.term === getTerm(own) ? 0 : MISSING_WEIGHTS[word ? 'filler' : own.wordClass];
+    });
+  const hasLength = neighbors.some(({ text }) => WORD_PATTERNS.lengthUnit.test(text));
   const isAmount = (word: Word): boolean =>
-    isFoodWord(word)
-      ? !!findMeasureUnit(word.term)
-      : !neighbors.some(({ text }) => WORD_PATTERNS.lengthUnit.test(text));
+    isNumeral(word) ||
+    /^sized?$/.test(word.text) ||
+    !!(findMeasureUnit(word.term) ?? findPortionSize(word.term));
   // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
-  const ownWords = neighbors.filter((word) =>
-    names.some(
-      (name, index) =>
-        (missingWeights[index] === 0 || !isAmount(word)) &&
-        name.words.some((own) => isSameWord(word, own)) &&
-        (word.kind !== 'number' || name.words.length > 1 || word === span.words[span.endIndex]),
-    ),
-  );
+  const isInName = (word: Word, name: FoodName): boolean =>
+    name.words.some((own) => isSameWord(word, own)) &&
+    (hasLength || !isAmount(word) || sumMissing(name) < MISSING_WEIGHTS.name) &&
+    (word.kind !== 'number' || name.words.length > 1 || word === span.words[span.endIndex]);
+  const ownWords = neighbors.filter((word) => names.some((name) => isInName(word, name)));
   const nouns = neighbors.filter(
     (word) => isContentWord(word) && !ownWords.includes(word) && !isNumeral(word),
   );
@@ -101,7 +99,10 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
       (noun.isCompoundHead || noun.isSideDish) &&
       lexicon.catalog.getFood(foodId)?.aisle === 'snacks');
   const genericWords = nouns.filter(({ term }) => lexicon.listNames(term).some(isOwnKind));
-  const missingWeight = Math.min(...missingWeights);
+  // "Jimmy Dean sausage" is the product with that name, not the staple that has both words.
+  const getWeight = (name: FoodName): number =>
+    sumMissing(name) + (name.words.length < ownWords.length ? MISSING_WEIGHTS.name : 0);
+  const missingWeight = Math.min(...names.map(getWeight));
   const regionScore = regions.includes(lexicon.region)
     ? SCORE_WEIGHTS.region
     : Number(regions.includes('US')) * SCORE_WEIGHTS.defaultRegion;
@@ -111,12 +112,13 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
   return { food, words: [...ownWords, ...genericWords], otherNouns, missingWeight, score };
 }
 
-/** Finds the brand's best product. "Oreo milkshake" and "Starbucks oat latte" are none. */
-function findProduct(
-  span: BrandSpan,
-  isSetting: boolean,
-  lexicon: Lexicon,
-): ProductMatch | undefined {
+function matchWholeName(words: Word[], lexicon: Lexicon): FoodName | null {
+  const match = matchName(words, lexicon);
+  return match && !match.missingWords[0] && !match.unexplainedWords[0] ? match.name : null;
+}
+
+/** Lists the brand's products, the best first. "Oreo milkshake" is none. */
+function listProducts(span: BrandSpan, isSetting: boolean, lexicon: Lexicon): ProductMatch[] {
   const neighbors = listNeighbors(span);
   const terms = neighbors.flatMap(({ term }) => [term, ...lexicon.listSubstitutes(term)]);
   const isCandidate = (name: FoodName): boolean =>
@@ -127,14 +129,13 @@ function findProduct(
     );
   const isAlone = neighbors.every((word) => word.wordClass === 'neutral' || isNumeral(word));
   // "Campbell's tomato soup" is closer to any tomato soup than to the brand's chicken soup.
-  const generic = matchName(neighbors, lexicon);
-  const isGenericName =
-    !!generic?.name.words[1] && !generic.missingWords[0] && !generic.unexplainedWords[0];
+  const isGenericName = !!matchWholeName(neighbors, lexicon)?.words[1];
   const isPlausible = ({ words: { length }, otherNouns, missingWeight }: ProductMatch): boolean =>
-    (length > 0 || (missingWeight === 0 && !isSetting && (isAlone || !span.isCommonWord))) &&
+    (length > 0 ||
+      (missingWeight === 0 && !isSetting && (isAlone || !span.traits.includes('commonWord')))) &&
     !otherNouns.some(({ term }) => {
       const { isFlavoring, isCompoundHead } = lexicon.getNoun(term);
-      return span.isChain || span.isCommonWord || isGenericName
+      return span.traits.length > 0 || isGenericName
         ? lexicon.hasTerm(term)
         : length === 0 && isCompoundHead && !isFlavoring;
     });
@@ -142,24 +143,25 @@ function findProduct(
     .filter((names) => names.some(isCandidate))
     .map((names) => matchProduct(names, span, lexicon))
     .sort((first, second) => second.score - first.score)
-    .find(isPlausible);
+    .filter(isPlausible);
 }
 
-/** True when `words` also name an everyday food with the energy of `product`; its row has more nutrients. */
-function hasEverydayEquivalent(product: CatalogFood, words: Word[], lexicon: Lexicon): boolean {
-  const match = matchName(words, lexicon, null);
-  if (match?.missingWords.length !== 0 || match.name.words.length < words.length) return false;
-  const { food } = match.name;
-  const isClose = (first: number, second: number): boolean =>
-    Math.abs(first - second) <= 2 + EQUIVALENCE_TOLERANCE * second;
-  return (
-    isClose(food.per100g.kcal, product.per100g.kcal) &&
-    isClose(getAmountGrams(food.defaultAmount), getAmountGrams(product.defaultAmount)) &&
-    product.units.every(
-      ({ key, grams }) =>
-        !PACKAGE_KEY.test(key) || isClose(findFoodUnit(food, [key])?.grams ?? 0, grams),
-    )
-  );
+/** True when the text leaves out a word that tells `match` from another product or food. */
+function isGuessed(
+  match: ProductMatch,
+  span: BrandSpan,
+  lexicon: Lexicon,
+  rivalScore = 0,
+): boolean {
+  const { food, words, missingWeight, score } = match;
+  const isChain = span.traits.includes('chain');
+  if (missingWeight < MISSING_WEIGHTS.neutral) return isChain && words.length === 0;
+  // "McDonald's fries" lacks only an implied word, but "Oscar Mayer turkey" is no turkey bacon.
+  const foodId = matchWholeName(words, lexicon)?.foodId;
+  if (foodId)
+    return foodId !== food.product?.genericFoodId || missingWeight >= MISSING_WEIGHTS.variant;
+  const maxWeight = MISSING_WEIGHTS.content * (isChain ? 1 : 2);
+  return score - rivalScore < MISSING_WEIGHTS.neutral || missingWeight >= maxWeight;
 }
 
 /** Returns the words of the brand and its product, and the changes that make each new word of them. */
@@ -167,67 +169,78 @@ function resolveBrand(
   span: BrandSpan,
   lexicon: Lexicon,
 ): [merged: Word[], ...replacement: Partial<Word>[]] | null {
-  const { words, isChain, isCommonWord, brandTerm } = span;
+  const { words, traits, brandTerm } = span;
+  const [isChain, isCommonWord] = [traits.includes('chain'), traits.includes('commonWord')];
   const brandWords = words.slice(span.index, span.endIndex);
   const next = words[span.endIndex];
   // A chain may only say where the foods are from: "at KFC", "KFC: 2 wings".
-  const isSetting = isChain && (span.hasPreposition || /^[:,.\n]$/.test(next?.text ?? ''));
-  const match = findProduct(span, isSetting, lexicon);
+  const separator = isCommonWord ? /^:$/ : /^[:,.\n]$/;
+  const isSetting = isChain && (span.hasPreposition || separator.test(next?.text ?? ''));
+  const [match, runnerUp] = listProducts(span, isSetting, lexicon);
   const merged = words.filter((word) => brandWords.includes(word) || match?.words.includes(word));
-  // "Monster Munch" and "Philadelphia roll" are other foods' names.
-  if (next && !merged.includes(next) && hasNameWithTerms(next.term, span.terms.join(), lexicon))
-    return null;
+  const isFullName = !!match?.words[1] && match.missingWeight < MISSING_WEIGHTS.name;
+  if (!brandWords[0] && !isFullName) return null;
+  // "Philadelphia roll" and "Jack and Coke" are other foods' names.
+  const conjunct = words[span.index - 1]?.text === 'and' ? words[span.index - 2] : undefined;
+  const isInName = (word?: Word): boolean =>
+    !!word && !merged.includes(word) && hasNameWithTerms(word.term, span.terms.join(), lexicon);
+  if (isInName(next) || isInName(conjunct)) return null;
+  const chainTerm = isChain ? brandTerm : undefined;
   if (!match) {
-    const hasFood = listNeighbors(span).some(isContentWord);
-    if (isSetting || (isChain && hasFood && !isCommonWord))
-      return [merged, { wordClass: 'filler', chainTerm: brandTerm }];
+    const neighbors = listNeighbors(span);
+    const hasFood = neighbors.some(isContentWord);
+    // A store's plain food is the everyday food; its dishes have their own recipes.
+    const food = traits.includes('store') && matchName(neighbors, lexicon)?.name.food;
+    if (isSetting || (isChain && hasFood && !isCommonWord) || (food && getAisle(food) !== 'other'))
+      return [merged, { wordClass: 'filler', chainTerm }];
     const isKnown = isCommonWord || matchName(brandWords, lexicon)?.unexplainedWords.length === 0;
     return isKnown ? null : [merged, hasFood ? {} : { wordClass: 'content' }];
   }
-  if (!isChain && !match.otherNouns[0] && hasEverydayEquivalent(match.food, merged, lexicon))
-    return null;
-  // "McDonald's fries" lacks only a word that "fries" implies.
-  const isImplied =
-    matchName(match.words, lexicon)?.name.foodId === match.food.product?.genericFoodId;
-  const maxMissingWeight = isImplied
-    ? MISSING_WEIGHTS.variant
-    : MISSING_WEIGHTS.content * (isChain ? 1 : 2);
-  const isGuess = (isChain && match.words.length === 0) || match.missingWeight >= maxMissingWeight;
-  const term = createProductTerm(match.food.id);
-  const chainTerm = isChain ? brandTerm : undefined;
+  const product: Partial<Word> = { wordClass: 'content', term: createProductTerm(match.food.id) };
   // An unexplained brand word before the product marks it for review.
-  return [merged, ...(isGuess ? [{}] : []), { wordClass: 'content', term, chainTerm }];
+  const marks = isGuessed(match, span, lexicon, runnerUp?.score) ? [{}] : [];
+  return [merged, ...marks, { ...product, chainTerm }];
 }
 
 /** Replaces each brand and the words that name its product by one word, hidden from the grammar. */
 export function mergeProductNames(sentenceWords: readonly Word[], lexicon: Lexicon): Word[] {
   const words = [...sentenceWords];
-  for (let index = 0; index < words.length; index += 1) {
-    const { term, text } = words[index] as Word;
-    const isPresent = ({ terms, prefix }: BrandAlias): boolean =>
-      skipTerms(words, index, terms) > index && text.startsWith(prefix);
-    const alias = lexicon.brandAliases.get(term)?.find(isPresent);
-    if (!alias) continue;
-    const endIndex = skipTerms(words, index, alias.terms);
-    const hasPreposition = WORD_PATTERNS.brandPreposition.test(words[index - 1]?.text ?? '');
-    const [merged = [], ...changes] =
-      resolveBrand({ ...alias, words, index, endIndex, hasPreposition }, lexicon) ?? [];
-    const [first, last] = [merged[0], merged.at(-1)];
-    if (!first || !last) continue;
-    const name: Word = {
-      kind: 'name',
-      wordClass: 'variant',
-      text: merged.map((word) => word.text).join(' '),
-      term: `${alias.brandTerm}?`,
-      ...joinRanges([first, last]),
-    };
-    index = words.indexOf(first);
-    const inner = words.slice(index, words.indexOf(last) + 1);
-    const kept = inner.filter(
-      (word) => !merged.includes(word) && word.kind !== 'symbol' && !isIgnoredInName(word.text),
-    );
-    const names = changes.map((change) => ({ ...name, ...change }));
-    words.splice(index, inner.length, ...kept, ...names);
-  }
+  const findBrand = ({ term, text }: Word, index: number): Brand | undefined =>
+    lexicon.brandAliases
+      .get(term)
+      ?.find(
+        ({ terms, prefix }) => skipTerms(words, index, terms) > index && text.startsWith(prefix),
+      );
+  const findMenu = (word: Word): Brand | undefined => {
+    const brandTerm =
+      isContentWord(word) && !isProductWord(word) && findChainTerm(words, word.start);
+    return brandTerm ? { terms: [], brandTerm, traits: ['chain'] } : undefined;
+  };
+  for (const findAlias of [findBrand, findMenu])
+    for (let index = 0; index < words.length; index += 1) {
+      const alias = findAlias(words[index] as Word, index);
+      if (!alias) continue;
+      const endIndex = skipTerms(words, index, alias.terms);
+      const hasPreposition = WORD_PATTERNS.brandPreposition.test(words[index - 1]?.text ?? '');
+      const [merged = [], ...changes] =
+        resolveBrand({ ...alias, words, index, endIndex, hasPreposition }, lexicon) ?? [];
+      const [first, last] = [merged[0], merged.at(-1)];
+      if (!first || !last) continue;
+      const name: Word = {
+        kind: 'name',
+        wordClass: 'variant',
+        // Without spaces, no cue matches the "mountain" of "Mountain Dew".
+        text: merged.map((word) => word.text).join('_'),
+        term: `${alias.brandTerm}?`,
+        ...joinRanges([first, last]),
+      };
+      index = words.indexOf(first);
+      const inner = words.slice(index, words.indexOf(last) + 1);
+      const kept = inner.filter(
+        (word) => !merged.includes(word) && word.kind !== 'symbol' && !isIgnoredInName(word.text),
+      );
+      const names = changes.map((change) => ({ ...name, ...change }));
+      words.splice(index, inner.length, ...kept, ...names);
+    }
   return words;
 }
