@@ -123,7 +123,8 @@ function listProducts(span: BrandSpan, isSetting: boolean, lexicon: Lexicon): Pr
   const terms = neighbors.flatMap(({ term }) => [term, ...lexicon.listSubstitutes(term)]);
   const isCandidate = (name: FoodName): boolean =>
     name.words.length === 0 ||
-    name.words.some(({ term }) => terms.includes(term) || term.startsWith('-')) ||
+    !!name.connector ||
+    name.words.some(({ term }) => terms.includes(term)) ||
     terms.some((term) =>
       lexicon.getFoodIds(term).has((name.food as CatalogFood).product?.genericFoodId ?? ''),
     );
