@@ -27,7 +27,8 @@ function compileTags(alternatives: string, listTerms: ListTerms): string[] {
   return alternatives.split('/').flatMap((text) => {
     const list = namedLists.get(text);
     if (list) return compileTags(list, listTerms);
-    const tags = text in WORD_TAGS ? [text] : listTerms(text.replace(/^[$@].*/, ''));
+    const tags =
+      text in WORD_TAGS || text.startsWith('=') ? [text] : listTerms(text.replace(/^[$@].*/, ''));
     if (tags.length !== 1) throw new Error(`rewrites: "${text}" is no single word, tag or list`);
     return tags;
   });

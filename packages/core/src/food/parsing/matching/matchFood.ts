@@ -24,8 +24,8 @@ const MAX_SAME_KIND_CARBS_DIFFERENCE = 25;
 const MIN_CONFECTION_CARBS = 55;
 /** Per 100 g. */
 const NEGLIGIBLE_GRAMS = 1.5;
-/** A shorter unknown stem may be another food rather than a misspelling. */
-const MIN_CERTAIN_TYPO_LENGTH = 7;
+/** A shorter unknown word may be another food rather than a misspelling. */
+const MIN_CERTAIN_TYPO_LENGTH = 8;
 
 /** True when `specific` can be a kind of `generic`: brie of cheese, but not coconut of cookie. */
 export function isSameKind(specific: FoodName, generic: FoodName): boolean {
@@ -160,7 +160,7 @@ export function matchFood(
   if (!respelled || respelled.confidence === 'low') return match;
   // The other words of a whole name confirm the correction: "blueberry muffn".
   const isCertain =
-    unknownWords.every(({ term }) => term.length >= MIN_CERTAIN_TYPO_LENGTH) ||
+    unknownWords.every(({ text }) => text.length >= MIN_CERTAIN_TYPO_LENGTH) ||
     (words.filter(isContentWord).length > unknownWords.length && !respelled.unexplainedWords[0]);
   if (countUnexplainedContent(respelled) >= unexplainedCount) return match;
   return isCertain ? respelled : { ...respelled, confidence: 'low' };

@@ -72,7 +72,13 @@ export function respellWord(word: Word, lexicon: Lexicon): Word[] {
   const findSimilarTerm = (editCount: number): string | undefined =>
     lexicon
       .listTerms(text.charAt(0))
-      .find((term) => isWithinEditDistance(word.term, term, editCount, false));
+      .filter(
+        (term) =>
+          term.length >= MIN_LENGTH_FOR_ONE_TYPO - 1 &&
+          isWithinEditDistance(word.term, term, editCount, false),
+      )
+      // A common word is misspelled more often than a rare one.
+      .sort((first, second) => lexicon.getFoodIds(second).size - lexicon.getFoodIds(first).size)[0];
   const term =
     findSimilarTerm(1) ?? (text.length >= MIN_LENGTH_FOR_TWO_TYPOS && findSimilarTerm(2));
   return [term ? { ...word, term } : word];

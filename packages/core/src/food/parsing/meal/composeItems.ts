@@ -139,7 +139,7 @@ function scaleTopping(main: DraftItem, item: DraftItem): void {
   const isSmall =
     getAmountGrams(amount) <= MAX_TOPPING_GRAMS && !isSideFood(food) && !noun.isSideDish;
   const isPlainFood = isCountable(main.food) && /produce|dairy/.test(getAisle(main.food));
-  if (!isSmall || isProduct(food) || isPlainFood) return;
+  if (!isSmall || isProduct(food) || isPlainFood || amount.unit.key === 'package') return;
   const factor = Math.round(2 * computePortionRatio(main)) / 2;
   scaleItem(item, clampNumber(factor, isCountable(main.food) ? 1 : 0.5, MAX_TOPPING_FACTOR));
 }

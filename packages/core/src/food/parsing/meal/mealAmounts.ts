@@ -1,4 +1,5 @@
 import { clampNumber, roundTo } from '../../../platform/common/numbers';
+import { normalizeText } from '../../../platform/common/text';
 import type { FoodNoun } from '../../catalog/vocabularyTypes';
 import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import type { Food } from '../../foods/food';
@@ -27,7 +28,7 @@ import {
   type PortionSize,
 } from '../measureUnits';
 import { isCyrillic, WORD_PATTERNS } from '../text/terms';
-import { findStatedSize, isPluralWord, type Word } from '../vocabulary/wordClasses';
+import { findStatedSize, isContentWord } from '../vocabulary/wordClasses';
 import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
@@ -92,13 +93,12 @@ function inferExactUnit(food: Food, quantity: number, phrase: Phrase): MeasureUn
 }
 
 /** Resolves a food without a count, such as "an egg", "eggs" or "a large fries". */
-function resolveUncounted(food: Food, size: PortionSize | null, headWord?: Word): ResolvedAmount {
+function resolveUncounted(food: Food, size: PortionSize | null, text: string): ResolvedAmount {
   const { unit, quantity } = food.defaultAmount;
-  const { text = '' } = headWord ?? {};
   const isOnePiece =
     unit.key === 'piece' &&
-    headWord &&
-    !isPluralWord(headWord) &&
+    text !== '' &&
+    !WORD_PATTERNS.pluralEnding.test(text) &&
     (unit.grams >= MIN_SINGLE_PIECE_GRAMS || (isCyrillic(text) && quantity <= 2));
   if (size) return resolveAmount(food, describeAmount(1, isOnePiece ? null : 'serving', size));
   // "Eggs" are at least two, unlike "hash browns", whose name is a plural.
@@ -106,8 +106,10 @@ function resolveUncounted(food: Food, size: PortionSize | null, headWord?: Word)
     unit.key === 'piece' &&
     unit.grams <= MAX_PAIRED_PIECE_GRAMS &&
     !isProduct(food) &&
-    text.endsWith('s') &&
-    !food.name.en.toLowerCase().replaceAll("'", '').includes(text);
+    /[sыи]$/.test(text) &&
+    !normalizeText(food.name.en + food.name.ru)
+      .replaceAll("'", '')
+      .includes(text.replace(/[ая]ми$/, ''));
   const count = clampNumber(quantity, isSeveralPieces ? 2 : 0, isOnePiece ? 1 : Infinity);
   return { amount: { quantity: count, unit }, isEstimated: false };
 }
@@ -146,12 +148,18 @@ export function resolveMealAmount(
   if (quantity < 1 || isWhole || (noun.isPizza && measure && quantity === 1))
     return resolveAmount(food, describeWholeItems(food, quantity, size, noun));
   // "a large fries" and "a kebab" are servings, not one fry or one chunk.
-  const headWord = words.find(({ term }) => term === head);
+  const [headWord, next] = words.filter((_, index) =>
+    [0, 1].some((offset) => words[index - offset]?.term === head),
+  );
+  // A unit or modifier can end a name: "mozzarella sticks", "hash browns".
+  const isNameEnd =
+    next && next.wordClass !== 'filler' && !isContentWord(next) && /s$|ки$/.test(next.text);
+  const { text = '' } = (isNameEnd ? next : headWord) ?? {};
   const isServing =
-    headWord &&
-    (isPluralWord(headWord) || (key === 'serving' && pieceGrams < MIN_SERVING_PIECE_GRAMS));
+    WORD_PATTERNS.pluralEnding.test(text) ||
+    (key === 'serving' && pieceGrams < MIN_SERVING_PIECE_GRAMS);
   return !measure || (count === null && isServing)
-    ? resolveUncounted(food, size, headWord)
+    ? resolveUncounted(food, size, text)
     : resolveAmount(food, { quantity, unit, size, equivalent });
 }
 

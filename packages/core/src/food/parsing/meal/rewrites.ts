@@ -41,7 +41,12 @@ function matchPattern(
   const [tags, minCount, maxCount, isNegated] = pattern[0];
   const isMatch = (word = EDGE): boolean =>
     isNegated !==
-    tags.some((tag) => tag === word.term || (tag[0] === '$' && WORD_TAGS[tag]?.(word, lexicon)));
+    tags.some(
+      (tag) =>
+        tag === word.term ||
+        (tag[0] === '=' && tag.slice(1) === word.text) ||
+        (tag[0] === '$' && WORD_TAGS[tag]?.(word, lexicon)),
+    );
   let count = 0;
   while (count < maxCount && isMatch(words[index + count * step])) count += 1;
   for (; count >= minCount; count -= 1) {
@@ -113,6 +118,7 @@ export function rewriteWords(sentenceWords: readonly Word[], lexicon: Lexicon): 
     const word = words[index] as Word;
     let result: ReturnType<typeof applyRewrite> = null;
     const tags = [
+      `=${word.text}`,
       word.term,
       isNumeral(word) ? '$number' : '',
       findMonth(word.term) ? '$month' : '',

@@ -27,7 +27,7 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
       const isRunName = (name: FoodName): boolean =>
         name.words.length === terms.length && name.words.every(({ term }) => terms.includes(term));
       const match =
-        lexicon.listNames(run.find(isContentWord)?.term ?? '').some(isRunName) &&
+        lexicon.listNames(run.findLast(isContentWord)?.term ?? '').some(isRunName) &&
         matchName(run, lexicon);
       if (!match) continue;
       spans.push({ words: words.slice(startIndex, index + run.length), name: match.name });

@@ -51,7 +51,7 @@ function isLeanRatio(text: string): boolean {
 }
 
 function appendWord(tokens: Token[], source: string, start: number): void {
-  const word = normalizeText(source.normalize('NFC')).replace(/['’]|[\u0300-\u036F]/g, '');
+  const word = normalizeText(source.normalize('NFC')).replace(/['’]|[\u0300-\u036F]|\/$/g, '');
   const end = start + source.length;
   const previousIndex = tokens.length - (tokens[tokens.length - 1]?.text === '-' ? 2 : 1);
   const previous = tokens[previousIndex];
