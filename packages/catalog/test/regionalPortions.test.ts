@@ -9,7 +9,7 @@ test.each([
   ['2 банки пива', 'RU', 900],
   ['a yogurt', 'US', 170],
   ['a yogurt', 'GB', 125],
-  ['йогурт', 'RU', 130],
+  ['йогурт', 'RU', 150],
   ['йогурт', 'US', 170],
   ['бутылка пива 0,33', 'RU', 330],
   ['кружка пива', 'RU', 500],
@@ -23,6 +23,6 @@ test.each([
 test('search uses the portions of the region, and getFood those of the food row', () => {
   const catalog = loadCatalog();
   const [food] = catalog.searchFoods('йогурт', { language: 'ru' });
-  expect(food?.defaultAmount.unit).toEqual({ key: 'package', grams: 130 });
+  expect(food?.defaultAmount.unit).toEqual({ key: 'package', grams: 150 });
   expect(catalog.getFood('yogurt')?.defaultAmount.unit).toEqual({ key: 'package', grams: 170 });
 });
