@@ -54,6 +54,11 @@ test('"Dry ingredients:" names a group', () => {
   ]);
 });
 
+test('a line in capitals with an abbreviated unit is no heading', () => {
+  const lines = ['200 г муки', 'Ч. Л. СОЛИ', '2 яйца'];
+  expect(parseText(`Лапша\nИнгредиенты\n${lines.join('\n')}`).ingredients).toEqual(lines);
+});
+
 test('a copied table joins amounts without a number to their foods', () => {
   const text =
     'Борщ\nИнгредиенты\nСвёкла\n2 шт.\nСоль\nпо вкусу\nСметана\nдля подачи\nСварите бульон.';

@@ -101,7 +101,9 @@ function readIngredients(lines: readonly TextLine[]): IngredientText[] {
       !isQuantifiedIngredient(text) &&
       !/^\S? ?\d/.test(text) &&
       ((!marker && nextEntry.marker !== null) ||
-        (text === text.toUpperCase() && nextEntry.text !== nextEntry.text.toUpperCase()));
+        (text === text.toUpperCase() &&
+          !/\.\s/.test(text) &&
+          nextEntry.text !== nextEntry.text.toUpperCase()));
     if (isListSubheading(text, nextEntry !== undefined) || isUnmarkedHeading) {
       section = removeTrailingColon(capitalizeText(text));
       return [];

@@ -35,6 +35,9 @@ test('a table of foods and amounts is read by rows', () => {
 test.each([
   ['e 2 carrots', '• 2 carrots'],
   ['«1 1/2 lemon', '• 1 1/2 lemon'],
+  ['е Яблоки 3/4 кг', '• Яблоки 3/4 кг'],
+  ['е ]1/4 ч. л. соли', '• 1/4 ч. л. соли'],
+  ['• ДЧ. Л. СОЛИ', '• 4 Ч. Л. СОЛИ'],
   ['2 |b apples', '2 lb apples'],
   ['I cup rice', '1 cup rice'],
   ['Сахар ЗО г', 'Сахар 30 г'],
