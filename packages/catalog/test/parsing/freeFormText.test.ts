@@ -23,7 +23,7 @@ testSummaries('counts a restated food once', [
 
 testSummaries('keeps a further food that resembles a restatement', [
   ['2 eggs and 30 g of ham, then I went for a burger', 'egg 2 piece, ham 30 g, hamburger 1 piece'],
-  ['a doughnut with a sausage patty', 'doughnut 1 medium, sausage 1 piece'],
+  ['a doughnut with a sausage patty', 'doughnut 1 piece, sausage-patty 1 piece'],
   ['a milkshake with a bagel and an egg', 'milkshake 1 glass, bagel 1 piece, egg 1 piece'],
   [
     'a Greek salad with 90 g of tuna and 2 tbsp of hummus',
