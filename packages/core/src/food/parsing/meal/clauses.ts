@@ -31,6 +31,12 @@ function isClauseEnd(word: Word, relation: Relation): boolean {
   return isSubject || text === ':' || WORD_PATTERNS.eatingVerb.test(text);
 }
 
+/** Marks the last food as not eaten, with its components: «пирог с вишней не ела». */
+function negateDish(clauses: Clause[]): void {
+  const startIndex = clauses.findLastIndex(({ relation }) => relation !== 'with');
+  for (const clause of clauses.slice(startIndex)) clause.relation = 'without';
+}
+
 /** Splits a sentence at its connectors and reads the measures in each part. */
 export function splitClauses(words: readonly Word[]): Clause[] {
   const clauses: Clause[] = [];
@@ -50,7 +56,7 @@ export function splitClauses(words: readonly Word[]): Clause[] {
     if (connector) {
       // A parenthesis that holds a list names components, not the food itself.
       if (clause.relation === 'detail' && getTextAt(words, index) !== ')') clause.relation = 'with';
-      if (connector.relation === 'negation') clause.relation = 'without';
+      if (connector.relation === 'negation') negateDish([...clauses, clause]);
       startClause(connector.relation === 'negation' ? 'separate' : connector.relation);
       index = connector.endIndex;
     } else if (reading && isMeasurePosition(reading.measure, measureWords, segment)) {

@@ -49,7 +49,8 @@ const FILLING_GRAMS = { meat: 50, saladMeat: 85, other: 30 };
 /** Finds the unit in "2 bread slices" or "a ketchup packet". */
 function findPostposedUnit({ words, measure }: Phrase, food: Food): MeasureUnit | null {
   const word = words.findLast(({ wordClass }) => wordClass !== 'filler');
-  const unit = word && findMeasureUnit(word.term);
+  // The plate of "nuggets off my plate" is not their unit.
+  const unit = word && !words.some(({ text }) => text === 'my') && findMeasureUnit(word.term);
   // "pizza slice" is one slice, but "apple slices" are a usual portion.
   if (!unit || isExactUnit(unit) || (!measure && /[sиы]$/.test(word.text))) return null;
   if (unit === 'cup' && findFoodUnit(food, ['package']) && !isCountable(food)) return 'tub';
@@ -176,7 +177,11 @@ export function getFillingAmount(food: Food, dish: FoodMatch): Amount {
   const isTopping = dish.noun.isAssembledDish && !dish.noun.isBreadDish;
   const meatGrams = isTopping ? FILLING_GRAMS.saladMeat : FILLING_GRAMS.meat;
   const isSmall = getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat;
-  if (isSmall || (isDrink(dish.food) && food.defaultAmount.unit.key === 'medium'))
+  if (
+    isSmall ||
+    (isProduct(food) && isProduct(dish.food)) ||
+    (isDrink(dish.food) && food.defaultAmount.unit.key === 'medium')
+  )
     return food.defaultAmount;
   return createGramAmount(isMeat(food) ? meatGrams : FILLING_GRAMS.other);
 }

@@ -15,6 +15,8 @@ const MAX_TOPPING_RATIO = 5;
 const MAX_UNWEIGHED_KCAL = 1600;
 /** A generic mass of a unit cannot be far off while it gives less energy than this. */
 const MAX_ESTIMATED_KCAL = 80;
+/** «Веточка винограда» is not the sprig of a herb. */
+const MIN_PRODUCE_RATIO = 0.02;
 const MAX_SINGLE_SERVING_RATIO = 1.5;
 /** A smaller weight of a grain is more often its dry weight. */
 const MIN_COOKED_GRAIN_GRAMS = 90;
@@ -56,7 +58,10 @@ export function isAmountDoubtful(item: DraftItem): boolean {
     size !== null &&
     size !== amount.unit.key &&
     (isProduct(food) || (size === 'mini' && aisle === 'other'));
-  return (item.isEstimated && kcal > MAX_ESTIMATED_KCAL) || isBulkPackage || isUnknownSize;
+  const isFarOff =
+    kcal > MAX_ESTIMATED_KCAL ||
+    (aisle === 'produce' && computePortionRatio(item) < MIN_PRODUCE_RATIO);
+  return (item.isEstimated && isFarOff) || isBulkPackage || isUnknownSize;
 }
 
 export function isFoodDoubtful(item: DraftItem, lexicon: Lexicon): boolean {

@@ -1,4 +1,12 @@
-import { getAisle, hasMeat, isCondiment, isCountable, isDrink, isMeat } from '../foodTraits';
+import {
+  getAisle,
+  hasMeat,
+  isCondiment,
+  isCountable,
+  isDrink,
+  isMeat,
+  isProduct,
+} from '../foodTraits';
 import { isIgnoredInName, type FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isSameKind } from '../matching/matchFood';
@@ -46,7 +54,12 @@ function isOneFood(
   lexicon: Lexicon,
 ): boolean {
   const { measure } = phrase;
-  if (first.food === second.food) return true;
+  // "Glucerna shake" and «лимонад тархун» add the category of one drink.
+  const isCategory = ({ words, noun, food }: FoodName): boolean =>
+    !words[1] && noun.isCategoryNoun && !isProduct(food);
+  const isOneDrink =
+    isDrink(first.food) && isDrink(second.food) && isCategory(first) !== isCategory(second);
+  if (first.food === second.food || isOneDrink) return true;
   const isSweetKind = first.noun.isCategoryNoun && /snacks|frozen/.test(getAisle(first.food));
   // In Russian, the noun after a pizza, a cake or a sweet is its sort: «пицца цезарь».
   if (isCyrillic(first.head) && (isSweetKind || first.noun.isSlicedDish))

@@ -170,7 +170,12 @@ export function resolveAmount(food: Food, description: AmountDescription): Resol
   const sizeUnit = findSizeUnit(food, description);
   if (sizeUnit) return createUnitAmount(sizeUnit, false, quantity);
   const { amount, isEstimated } = resolveUnit(food, unit, quantity);
-  const sizeFactor = size && !isExactUnit(unit) ? SIZE_FACTORS[size] : 1;
+  // The package of a product is its small one, and a mini can is not much smaller than that.
+  const isPackage = getUnitKind(unit) === 'container';
+  const factors = isPackage
+    ? { ...SIZE_FACTORS, mini: 0.6, small: isProduct(food) ? 1 : SIZE_FACTORS.small }
+    : SIZE_FACTORS;
+  const sizeFactor = size && !isExactUnit(unit) ? factors[size] : 1;
   const total = Number((amount.quantity * quantity * sizeFactor).toPrecision(6));
   return createUnitAmount(amount.unit, isEstimated, total);
 }
