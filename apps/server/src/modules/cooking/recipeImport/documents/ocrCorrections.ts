@@ -1,6 +1,6 @@
 const CORRECTIONS: readonly [RegExp, string][] = [
   // A list bullet
-  [/^(?:[«»‹›°®©¢=_.,‚·*+]{1,2}(?: |(?=\d\/))|[«»‹›°®©¢](?=\d)|[eе] )/gm, '• '],
+  [/^(?:[«»‹›°®©¢=_.,‚·*+]{1,2}(?: |(?=\d\/))|[«»‹›°®©¢](?=\d)|[eе] |[oо] (?=\d))/gm, '• '],
   // The stem of the digit 1, read once more as a bracket
   [/(?<=^(?:• )?)[[\]|](?=1[\d/ ])/gm, ''],
   // Pounds
