@@ -72,3 +72,15 @@ test('a share of one food leaves the others', () => {
   const { items } = parseText('a hamburger and fries but I only ate half the fries');
   expect(items.map(({ amount }) => amount.quantity)).toEqual([1, 0.5]);
 });
+
+testSummaries('reads the amount or the omission of a whole dish', [
+  ['240 g protein shake', 'protein-shake 240 g'],
+  ['4 chicken nuggets off my plate', 'chicken-nuggets 4 piece'],
+  ['авокадо целое', 'avocado'],
+  ['пирог с капустой не ела, только яблоко', 'apple'],
+  ['a banana and none of the fries', 'banana 1 medium'],
+]);
+
+test('a second meat beside the named one is no substitution', () => {
+  expect(computeMealTotals(parseText('lamb and chicken soup')).needsReview).toBe(true);
+});

@@ -159,12 +159,19 @@ function applyComponent(main: DraftItem, item: DraftItem, lexicon: Lexicon): boo
   return isAdded || phrase.words.some(({ text }) => WORD_PATTERNS.extra.test(text));
 }
 
+/** Explains the words that the dish's names lack as another kind of one of its ingredients. */
+function applyModifiers(main: DraftItem, lexicon: Lexicon): void {
+  const { confidence, unexplainedWords } = main.match;
+  // A joined name, such as "lamb and chicken soup", adds an ingredient instead.
+  if (!unexplainedWords[0] || main.phrase.headWord) return;
+  const isModified = confidence === 'medium' || (confidence === 'high' && isDrink(main.food));
+  if (isModified && substituteIngredient(main, unexplainedWords, lexicon))
+    main.match = { ...main.match, confidence: 'high' };
+}
+
 /** Lists the items of a dish: its main food and the components that this food does not cover. */
 export function composeItems({ main, components }: Dish, lexicon: Lexicon): DraftItem[] {
-  const { confidence, unexplainedWords } = main.match;
-  const isModified = confidence === 'medium' || (confidence === 'high' && isDrink(main.food));
-  if (isModified && unexplainedWords[0] && substituteIngredient(main, unexplainedWords, lexicon))
-    main.match = { ...main.match, confidence: 'high' };
+  applyModifiers(main, lexicon);
   const additions = components.filter(
     (item) => item.relation !== 'without' && !item.phrase.isIngredientAmount,
   );
