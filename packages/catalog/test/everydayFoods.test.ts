@@ -69,10 +69,23 @@ test.each([
   ['a scoop of peanut butter', 170, 210],
   ['a medium bag of tortilla chips', 250, 300],
   ['a bottle of beer', 140, 165],
+  ['a bowl of nuts', 400, 600],
+  ['a plate of fries', 500, 700],
+  ['14 walnut halves', 170, 200],
+  ['2 slices of sprouted bread', 150, 170],
+  ['100 g of pistachios in the shell', 270, 330],
 ])('"%s" has %d to %d kcal', (text, minKcal, maxKcal) => {
   expectUnmarkedEnergy(text, minKcal, maxKcal);
 });
 
 test('a Russian cheeseburger is the small fast-food one', () => {
   expectUnmarkedEnergy('чизбургер', 280, 340, { language: 'ru' });
+});
+
+test.each([
+  ['a big red apple', 'apple'],
+  ['ate a banana after eight', 'banana'],
+  ['a little bit of shredded cheese', 'cheese'],
+])('no synonym made of common words captures "%s"', (text, expectedId) => {
+  expect(parseText(text).items.map(({ food }) => food.id)).toEqual([expectedId]);
 });
