@@ -69,8 +69,9 @@ test('a Mealie recipe keeps its sections, yield, notes, tags and photo', async (
   expect(records).toMatchObject([
     {
       photoUrl: 'data:image/webp;base64,UklGRg==',
-      warnings: ['missingServings'],
+      warnings: [],
       values: {
+        servings: 9,
         minutes: 35,
         tags: ['Baking', 'Snack'],
         sourceUrl: null,
@@ -84,6 +85,31 @@ test('a Mealie recipe keeps its sections, yield, notes, tags and photo', async (
     },
   ]);
 });
+
+test.each([
+  ['4', 4, [], false],
+  ['Serves 4', 4, [], false],
+  ['4 порции', 4, [], false],
+  ['4-6', 4, ['servingsRange'], true],
+  ['Serves 4 to 6', 4, ['servingsRange'], true],
+  ['4–6 порций', 4, ['servingsRange'], true],
+  ['2 dozen cookies', 24, [], true],
+  ['1 loaf', 2, ['missingServings'], true],
+  ['500 g', 2, ['missingServings'], true],
+  ['0', 2, ['missingServings'], false],
+])(
+  'a yield of %j gives %i servings and the warnings %j',
+  async (text, servings, warnings, hasNote) => {
+    for (const content of [
+      createPaprikaArchive([{ servings: text }]),
+      JSON.stringify({ name: 'Soup', recipeIngredient: ['1 egg'], recipeYield: text }),
+    ]) {
+      const { records } = await convertSample(content);
+      expect(records).toMatchObject([{ warnings, values: { servings } }]);
+      expect(JSON.stringify(records).includes(`Yield: ${text}`)).toBe(hasNote);
+    }
+  },
+);
 
 test('a Paprika export is read inside a ZIP with data descriptors, beside unrelated members', async () => {
   const chunks: Uint8Array[] = [];

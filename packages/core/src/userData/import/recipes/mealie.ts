@@ -125,9 +125,7 @@ export function isMealieRecipe(document: object): boolean {
 export function parseMealieRecipe(document: object): SourceRecipe | null {
   const recipe = mealieRecipeSchema.safeParse(convertKeysToCamelCase(document)).data;
   if (!recipe) return null;
-  const { servings, yieldText } = parseYieldText(
-    [recipe.recipeYieldQuantity, recipe.recipeYield].filter(Boolean).join(' '),
-  );
+  const servings = Math.round(recipe.recipeServings);
   return {
     source: 'mealie',
     sourceId: recipe.slug,
@@ -135,8 +133,8 @@ export function parseMealieRecipe(document: object): SourceRecipe | null {
     ingredients: listIngredients(recipe.recipeIngredient),
     steps: listTexts(recipe.recipeInstructions),
     notes: [recipe.description, ...listTexts(recipe.notes)].filter(Boolean),
-    servings: Math.round(recipe.recipeServings) || servings,
-    yieldText,
+    ...parseYieldText([recipe.recipeYieldQuantity, recipe.recipeYield].filter(Boolean).join(' ')),
+    ...(servings > 0 && { servings, hasServingsRange: false }),
     minutes: computeTotalMinutes(recipe.totalTime, [recipe.prepTime, recipe.performTime]),
     categories: [...recipe.recipeCategory, ...recipe.tags].map(({ name }) => name),
     imageUrl: null,

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import type { ExtractedRecipe } from '../../../cooking/recipeImport/extractedRecipe';
-import { findRecipeFacts } from '../../../cooking/recipeImport/recipeFacts';
+import { readYield, type RecipeYield } from '../../../cooking/recipeImport/recipeFacts';
 import { parseMinutes } from '../../../cooking/recipes/durations';
 import type { SourceApp } from '../importTypes';
 
 const MAX_TEXT_LENGTH = 100_000;
 const MAX_LIST_LENGTH = 1000;
+const SERVING_WORD = /serv[a-z]+|portions?|people|persons?|порци[а-я]/gi;
 
 /** Recipe managers write an absent value as null, as "" or not at all. */
 export const optionalTextSchema = z
@@ -32,7 +33,7 @@ export interface SourceRecipe extends ExtractedRecipe {
   source: SourceApp;
   /** The recipe's id in its app; empty if it has none. */
   sourceId: string;
-  /** A yield that is not a number of servings, such as "12 muffins". */
+  /** A yield that says more than the number of servings, such as "12 muffins" or "4-6". */
   yieldText: string | null;
   notes: string[];
   sourceUrl: string;
@@ -45,12 +46,11 @@ export function splitLines(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Accepts "4", "4-6" and "Serves 4" as servings, but not a count of other things. */
-export function parseYieldText(text: string): Pick<SourceRecipe, 'servings' | 'yieldText'> {
-  const yieldText = text.replace(/^(makes|yields?):? /i, '');
-  const bareCount = /^(\d{1,3})(?:[.,]0+| ?(?:[-–]|to) ?\d+)?$/.exec(yieldText)?.[1];
-  const servings = bareCount ? Number(bareCount) || null : findRecipeFacts([yieldText]).servings;
-  return { servings, yieldText: servings || bareCount ? null : text || null };
+export function parseYieldText(text: string): RecipeYield & Pick<SourceRecipe, 'yieldText'> {
+  const recipeYield = readYield(text);
+  const hasDetails =
+    recipeYield.hasServingsRange || /[a-zа-я]/i.test(text.replace(SERVING_WORD, ''));
+  return { ...recipeYield, yieldText: hasDetails ? text : null };
 }
 
 export function computeTotalMinutes(

@@ -4,7 +4,7 @@ import type { ItemOrigin } from '../importTypes';
 
 export type ScopeIds = Record<ScopeKind, string>;
 
-export const RECIPE_WARNINGS = ['missingServings', 'truncated'] as const;
+export const RECIPE_WARNINGS = ['missingServings', 'servingsRange', 'truncated'] as const;
 export type RecipeWarning = (typeof RECIPE_WARNINGS)[number];
 
 /** A `group` is a part of a day that has no known meal. */

@@ -9,7 +9,7 @@ import { RECIPE_WARNINGS, type TableRecord } from './importRecord';
 
 const MAX_KEY_LENGTH = 2000;
 
-/** A recipe has no fields for notes or for a yield other than servings, so they become last steps. */
+/** A recipe has no fields for notes or for the wording of a yield, so they become last steps. */
 function listNoteSteps({ title, yieldText, notes }: SourceRecipe): string[] {
   const yieldLabel = /[а-яё]/i.test(title) ? 'Выход' : 'Yield';
   return yieldText ? [`${yieldLabel}: ${yieldText}`, ...notes] : notes;
