@@ -4,7 +4,7 @@ import {
   SAMPLE_TABLES,
 } from '@tarelka/dev-fakes/sampleAppExports';
 import { getButton, getVisibleText } from '../support/actions';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { defineScreenTour } from '../support/screenAudit';
 import { chooseFile } from './userDataActions';
 
@@ -49,7 +49,23 @@ defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
   await auditScreen(page, 'conflict');
   await clickButton('common:actions.back');
 
-  await importFile('Date,Weight (kg)\n20-May,70.5');
+  await importFile('Date,Weight (kg),Calories,Effort\n2025-05-18,60,350,7\n2025-05-19,62.5,420,8');
+  for (const [column, key] of [
+    ['weight', 'columns.names.weight'],
+    ['kcal', 'columnKind.kcal'],
+  ]) {
+    const option = page.getByRole('radio', { name: t(`userData:${key}`) });
+    await option.waitFor();
+    await expect(getButton(page, t('common:actions.continue'))).toBeDisabled();
+    await auditScreen(page, `kind-of-${column}`);
+    await option.click();
+    await clickButton('common:actions.continue');
+  }
+  await getButton(page, t('userData:columns.check')).waitFor();
+  await auditScreen(page, 'uncertain-columns');
+  await clickButton('common:actions.back');
+
+  await importFile('Date,Weight (kg)\n20-May,70.4');
   await page.getByRole('radio', { name: '2025' }).click();
   await auditScreen(page, 'year');
   await clickButton('common:actions.continue');
@@ -84,7 +100,11 @@ defineScreenTour('userData', async ({ server, openApp, t, auditScreen }) => {
 
   await clickButton('userData:import.row');
   await importFile(
-    createPaprikaArchive([{ servings: '12 pancakes' }, ...Array.from({ length: 52 }, () => ({}))]),
+    createPaprikaArchive([
+      { servings: '1 loaf' },
+      { servings: '4-6' },
+      ...Array.from({ length: 52 }, () => ({})),
+    ]),
   );
   await page.getByTestId('import-sample').waitFor();
   await auditScreen(page, 'recipe-limit');

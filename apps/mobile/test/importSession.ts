@@ -5,7 +5,11 @@ import { runImport } from '../src/stores/userData/import/importStore';
 import { previewImport, readImportCandidates } from '../src/stores/userData/import/prepareImport';
 import { startTestSession } from './startTestSession';
 
-const ANSWERS = { askDateOrder: async () => 'monthFirst', askUnitSystem: async () => 'imperial' };
+const ANSWERS = {
+  confirmColumn: async () => true,
+  askDateOrder: async () => 'monthFirst',
+  askUnitSystem: async () => 'imperial',
+};
 export const ignoreProgress = async () => undefined;
 
 /** Starts a server for one test file. `sharedFiles` collects the exports, newest first. */

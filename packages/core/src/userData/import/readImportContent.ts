@@ -5,6 +5,7 @@ import { scaleProgress, type ProgressReporter } from './progress';
 import type { SourceRecipe } from './recipes/sourceRecipe';
 import { convertTables, type TableContent } from './tables/convertTables';
 import type { ColumnOverrides, TableColumns } from './tables/layouts';
+import type { ColumnQuestions } from './tables/readTable';
 import type { DateQuestions } from './tables/resolveDates';
 import { isSetTable } from './workouts/setColumns';
 
@@ -20,11 +21,11 @@ export interface ImportContent extends TableContent {
 /** Recognizes `file` by its content. Throws ImportError when the whole file is unusable. */
 export async function readImportContent(
   file: NamedFile,
-  questions: DateQuestions,
+  questions: ColumnQuestions & DateQuestions,
   reportProgress: ProgressReporter,
   overridesByFile: ReadonlyMap<string, ColumnOverrides> = new Map(),
 ): Promise<ImportContent> {
-  const reader = new ImportFileReader(file, overridesByFile);
+  const reader = new ImportFileReader(file, questions, overridesByFile);
   const source = await reader.readContent(scaleProgress(reportProgress, 0, 0.5));
   const { tables, recipes, exportDocuments, skippedItems } = reader;
   const content = await convertTables(tables, questions, scaleProgress(reportProgress, 0.5, 1));

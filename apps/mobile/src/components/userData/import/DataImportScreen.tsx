@@ -8,7 +8,7 @@ import { ChooseFileStep } from './ChooseFileStep';
 import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
-import { DateOrderStep, UnitSystemStep, YearStep } from './QuestionSteps';
+import { ColumnKindStep, DateOrderStep, UnitSystemStep, YearStep } from './QuestionSteps';
 import { DoneStep, InterruptedStep } from './ResultSteps';
 
 export function DataImportScreen(): ReactElement {
@@ -43,6 +43,9 @@ export function DataImportScreen(): ReactElement {
       case 'reading':
       case 'saving':
         return <ProgressStep task={step.name} percent={flow.percent} onCancel={leaveStep} />;
+      case 'columnKind':
+        // The key clears the selection between two consecutive questions.
+        return <ColumnKindStep key={step.table.fileName + step.column} {...step} />;
       case 'year':
         return <YearStep example={step.example} onAnswer={step.onAnswer} />;
       case 'dateOrder':

@@ -10,6 +10,8 @@ import {
   parseDateCell,
   type DateOrder,
 } from '@tarelka/core/userData/import/tables/dateCells';
+import type { TableColumns } from '@tarelka/core/userData/import/tables/layouts';
+import type { GuessedColumn } from '@tarelka/core/userData/import/tables/uncertainty';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -19,6 +21,7 @@ import { Button } from '../../ui/Button';
 import type { ChoiceProps } from '../../ui/choice';
 import { RadioCards } from '../../ui/RadioCards';
 import { ScreenBody } from '../../ui/Screen';
+import { formatColumnName } from './ColumnsStep';
 
 /** Stones are offered only for a value that could be a body weight in them. */
 const MAX_STONE_COUNT = 40;
@@ -55,6 +58,33 @@ function QuestionStep<Answer extends string>({
       <AppText color="secondary">{reason}</AppText>
       <RadioCards label={question} options={options} value={answer} onChange={setAnswer} />
     </ScreenBody>
+  );
+}
+
+export function ColumnKindStep({
+  table,
+  column,
+  onAnswer,
+}: {
+  table: TableColumns;
+  column: GuessedColumn;
+  onAnswer: (isConfirmed: boolean) => void;
+}): ReactElement {
+  const { t } = useTranslation('userData');
+  const index = table.columnIndexes[column] ?? 0;
+  return (
+    <QuestionStep
+      question={t('columnKind.question', { header: formatColumnName(table, index) })}
+      reason={t('columnKind.reason', {
+        name: table.fileName.split('/').at(-1),
+        example: table.samples[index],
+      })}
+      options={[
+        { value: column, label: t(`columns.names.${column}`) },
+        { value: 'other', label: t(`columnKind.${column}`), description: t('columns.none') },
+      ]}
+      onAnswer={(answer) => onAnswer(answer === column)}
+    />
   );
 }
 

@@ -9,6 +9,7 @@ import type {
 } from '@tarelka/core/userData/import/records/buildImportRecords';
 import type { DateOrder } from '@tarelka/core/userData/import/tables/dateCells';
 import type { ColumnOverrides, TableColumns } from '@tarelka/core/userData/import/tables/layouts';
+import type { GuessedColumn } from '@tarelka/core/userData/import/tables/uncertainty';
 import { useRef, useState } from 'react';
 import type { PastImport } from '../../../repositories/userData/import/importRepository';
 import { requestPremium } from '../../../stores/account/premium/paywallStore';
@@ -29,6 +30,12 @@ const MAX_INLINE_RECORD_COUNT = 2000;
 type ImportStep =
   | { name: 'choose'; error?: unknown }
   | { name: 'reading' | 'saving' }
+  | {
+      name: 'columnKind';
+      table: TableColumns;
+      column: GuessedColumn;
+      onAnswer: (isConfirmed: boolean) => void;
+    }
   | { name: 'year'; example: string; onAnswer: (year: number) => void }
   | { name: 'dateOrder'; example: string; onAnswer: (order: DateOrder) => void }
   | {
@@ -77,6 +84,8 @@ export function useImportFlow(): ImportFlow {
   }
 
   const questions: ImportQuestions = {
+    confirmColumn: (table, column) =>
+      promptUser<boolean>((onAnswer) => ({ name: 'columnKind', table, column, onAnswer })),
     askYear: (example) => promptUser<number>((onAnswer) => ({ name: 'year', example, onAnswer })),
     askDateOrder: (example) =>
       promptUser<DateOrder>((onAnswer) => ({ name: 'dateOrder', example, onAnswer })),

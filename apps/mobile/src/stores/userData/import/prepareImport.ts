@@ -14,6 +14,7 @@ import {
   type WeightSystem,
 } from '@tarelka/core/userData/import/records/buildImportRecords';
 import type { ColumnOverrides } from '@tarelka/core/userData/import/tables/layouts';
+import type { ColumnQuestions } from '@tarelka/core/userData/import/tables/readTable';
 import type { DateQuestions } from '@tarelka/core/userData/import/tables/resolveDates';
 import { countOwnRecipes } from '../../../repositories/cooking/recipes/recipeRepository';
 import { readStoredRecords } from '../../../repositories/userData/import/recordPages';
@@ -25,7 +26,7 @@ import { getServices } from '../../platform/common/servicesStore';
 import { getSession } from '../../platform/sessions/sessionStore';
 import { ensureCompleteHistory } from '../export/completeHistory';
 
-export interface ImportQuestions extends DateQuestions {
+export interface ImportQuestions extends ColumnQuestions, DateQuestions {
   askUnitSystem(exampleWeight: number, isLifted?: boolean): Promise<WeightSystem>;
 }
 

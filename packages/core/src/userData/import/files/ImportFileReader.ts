@@ -13,7 +13,7 @@ import { isPaprikaRecipe, parsePaprikaRecipe } from '../recipes/paprika';
 import type { SourceRecipe } from '../recipes/sourceRecipe';
 import type { ColumnOverrides } from '../tables/layouts';
 import { findSourceByFileName } from '../tables/presets';
-import { readTable, type Table } from '../tables/readTable';
+import { readTable, type ColumnQuestions, type Table } from '../tables/readTable';
 import {
   detectArchiveFormat,
   extractImageUrl,
@@ -49,6 +49,7 @@ export class ImportFileReader {
 
   constructor(
     private readonly file: NamedFile,
+    private readonly questions: ColumnQuestions,
     private readonly overridesByFile: ReadonlyMap<string, ColumnOverrides>,
   ) {}
 
@@ -90,7 +91,12 @@ export class ImportFileReader {
     const prefix = decodePrefix(file);
     if (/^\s*(\[\s*)?\{/.test(prefix) || (/\.json$/i.test(file.name) && prefix.trim()))
       return this.readDocument(file, reportProgress);
-    const table = await readTable(file, reportProgress, this.overridesByFile.get(file.name));
+    const table = await readTable(
+      file,
+      this.questions,
+      reportProgress,
+      this.overridesByFile.get(file.name),
+    );
     this.addUsage('rowCount', table.rows.length);
     if (this.source === null || this.source === 'csv') this.source = table.source;
     this.tables.push(table);

@@ -11,11 +11,11 @@ import {
 } from './sampledColumns';
 import { detectTableSubject, followsUnknownLabel, type TableSubject } from './tableSubject';
 
-const BODY_WEIGHT =
+export const BODY_WEIGHT =
   /^((weight & |what is )?(body|scale|morning|am|my|your|current) ?(weight|mass)( today)?|weight (morning|am|today)|weigh( in)?|bw|(вес|масса) (тела|утро|утром|с утра|натощак|сегодня)|(мой|ваш|утренний|текущий) вес|взвешивание)$/;
 const ANY_WEIGHT = /^(weight|wt|mass|вес|масса|)$/;
 const PORTION_WEIGHT = /^((portion|food) (weight|mass)|(вес|масса) (порции|продукта|блюда))$/;
-const EATEN_ENERGY =
+export const EATEN_ENERGY =
   /^((calories?|caloric|k?cals?|energy) (in|eaten|consumed|intake)|(food|dietary)( energy| calories)?|eaten|consumed|intake|((ккал|калори[ий]) )?(съедено|съел[аи]?|потреблено|потребление|приход)( калорий)?)$/;
 const ANY_ENERGY =
   /^(calories?|(no|number) of|cals|energy|к|кал|((кол во|количество) )?калори[ий]|калорийность( порции)?|энергия|энерг(етическая)? ценность|)$/;
@@ -24,7 +24,7 @@ const BODY_WEIGHT_UNITS = ['kg', 'st', 'lb', null] as const;
 /** No portion weighs this many kilograms or pounds. */
 const MIN_BODY_WEIGHT = 20;
 /** Only a body weight always changes by less than this fraction from one row to the next. */
-const MAX_STEADY_CHANGE = 0.03;
+export const MAX_STEADY_CHANGE = 0.03;
 
 /** Apps give these as a percentage of the daily value when the header names no unit. */
 const UNIT_REQUIRED_KEYS = DETAIL_NUTRIENT_KEYS.filter((key) =>

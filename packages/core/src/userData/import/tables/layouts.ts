@@ -131,7 +131,7 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
   }
 
   const blocks = findColumnBlocks(columns, columnIndexes);
-  const isConfirmed = source !== 'csv' || Object.keys(overrides).length > 0;
+  const isConfirmed = source !== 'csv' || Object.values(overrides).some((index) => index !== null);
   const firstLine = lines[Math.max(0, headerLineCount - 1)] ?? '';
   const layout: TableLayout = {
     ...headerRow,
@@ -143,16 +143,18 @@ export function detectLayout(file: NamedFile, overrides: ColumnOverrides): Table
     units,
     bases,
     blocks,
-    ...(isConfirmed ? NO_UNCERTAINTY : assessColumns(columns, blocks, isFood)),
+    ...(isConfirmed ? NO_UNCERTAINTY : assessColumns(columns, columnIndexes, blocks, isFood)),
     hasSpaceAfterDelimiter: !new RegExp(`[${delimiter}]\\S`).test(firstLine),
   };
   const setLayout = detectSetLayout(headerRow.headers, samples);
-  if (setLayout) return { ...layout, ...setLayout, blocks: [setLayout] };
+  if (setLayout) return { ...layout, ...NO_UNCERTAINTY, ...setLayout, blocks: [setLayout] };
   if (hasRequiredColumns(columnIndexes)) {
     if (!hasSeveralPeople(columns)) return layout;
     throw new ImportError('data_file_several_people', `${file.name} has rows of several people`);
   }
-  if (hasExerciseColumn) throw new UnassignedColumnsError('data_file_exercise', layout);
+  const hasExcludedValue = hasRequiredColumns(indexes);
+  if (hasExerciseColumn || hasExcludedValue)
+    throw new UnassignedColumnsError('data_file_exercise', layout);
   const hasFoods =
     indexes.name !== undefined &&
     (source !== 'csv' || (indexes.meal ?? indexes.grams ?? indexes.protein) !== undefined);

@@ -8,22 +8,28 @@ import {
   detectLayout,
   UnassignedColumnsError,
   type ColumnOverrides,
+  type TableColumns,
   type TableLayout,
 } from './layouts';
 import { createRowCollector } from './rowCollector';
 import type { TableRow } from './rowValues';
 import { transposeTable } from './transposedTables';
+import type { GuessedColumn } from './uncertainty';
 
 export interface Table extends TableLayout {
   rows: TableRow[];
 }
 
+export interface ColumnQuestions {
+  /** Resolves to true if `column` holds body weight or energy eaten, and to false to leave it out. */
+  confirmColumn(table: TableColumns, column: GuessedColumn): Promise<boolean>;
+}
+
 async function readRows(
   file: NamedFile,
+  layout: TableLayout,
   reportProgress: ProgressReporter,
-  overrides: ColumnOverrides,
 ): Promise<Table> {
-  const layout = detectLayout(file, overrides);
   const { delimiter, headerLineCount } = layout;
   const rows: TableRow[] = [];
   const collectors = layout.blocks.map((block) => createRowCollector(layout, block, rows));
@@ -59,24 +65,40 @@ async function readRows(
   return { ...layout, rows };
 }
 
-/** Returns the delimiter of a table whose columns are not recognized, or else null. */
-function findUnassignedDelimiter(file: NamedFile): string | null {
+/** Returns the layout and the file that it describes, which is transposed if its dates run along a row. */
+async function findLayout(
+  file: NamedFile,
+  reportProgress: ProgressReporter,
+  overrides?: ColumnOverrides,
+): Promise<[NamedFile, TableLayout]> {
+  let transposedFile: NamedFile | null = null;
   try {
-    detectLayout(file, {});
-    return null;
+    // The indexes in `overrides` may refer to the transposed file, so the orientation comes first.
+    const layout = detectLayout(file, {});
+    if (!overrides) return [file, layout];
   } catch (error) {
-    if (error instanceof UnassignedColumnsError) return error.table.delimiter;
-    throw error;
+    if (!(error instanceof UnassignedColumnsError)) throw error;
+    transposedFile = await transposeTable(file, error.table.delimiter, reportProgress);
+    if (!transposedFile && !overrides) throw error;
   }
+  return [transposedFile ?? file, detectLayout(transposedFile ?? file, overrides ?? {})];
 }
 
 /** Reads the non-empty rows below the header of a delimited text file. */
 export async function readTable(
   file: NamedFile,
+  questions: ColumnQuestions,
   reportProgress: ProgressReporter,
-  overrides: ColumnOverrides = {},
+  overrides?: ColumnOverrides,
 ): Promise<Table> {
-  const delimiter = findUnassignedDelimiter(file);
-  const transposedFile = delimiter && (await transposeTable(file, delimiter, reportProgress));
-  return readRows(transposedFile || file, reportProgress, overrides);
+  const [tableFile, layout] = await findLayout(file, reportProgress, overrides);
+  const exclusions: ColumnOverrides = {};
+  for (const column of layout.guessedColumns)
+    if (!(await questions.confirmColumn(layout, column))) exclusions[column] = null;
+  const hasExclusions = Object.keys(exclusions).length > 0;
+  return readRows(
+    tableFile,
+    hasExclusions ? detectLayout(tableFile, exclusions) : layout,
+    reportProgress,
+  );
 }

@@ -1,5 +1,11 @@
 import type { ColumnBlock } from './columnBlocks';
-import { getMaxRelativeChange, listPositiveNumbers, type SampledColumn } from './sampledColumns';
+import { BODY_WEIGHT, EATEN_ENERGY, MAX_STEADY_CHANGE } from './detectColumns';
+import {
+  getMaxRelativeChange,
+  listPositiveNumbers,
+  type ColumnIndexes,
+  type SampledColumn,
+} from './sampledColumns';
 import { BODY_HEADER, CONTEXT_HEADER } from './tableSubject';
 
 /** A larger step between rows suggests lifted weights, several people or mixed units. */
@@ -9,7 +15,14 @@ const MIN_DAY_KCAL = 900;
 /** Values above this suggest kilojoules or weekly totals. */
 const MAX_DAY_KCAL = 6000;
 
+/** Lifted weights are multiples of this, in kilograms and in pounds. */
+const MIN_PLATE_STEP = 0.25;
+
+export type GuessedColumn = 'weight' | 'kcal';
+
 export interface ColumnUncertainty {
+  /** The columns that could equally hold lifted weights or burned energy. */
+  guessedColumns: GuessedColumn[];
   /** The preview asks the user to check the columns. */
   isUncertain: boolean;
   /**
@@ -19,7 +32,11 @@ export interface ColumnUncertainty {
   unexplainedIndexes: number[];
 }
 
-export const NO_UNCERTAINTY: ColumnUncertainty = { isUncertain: false, unexplainedIndexes: [] };
+export const NO_UNCERTAINTY: ColumnUncertainty = {
+  guessedColumns: [],
+  isUncertain: false,
+  unexplainedIndexes: [],
+};
 
 function isContextColumn({ label, cells }: SampledColumn): boolean {
   const hasValues = cells.some((cell) => /^\d.{2}/.test(cell));
@@ -39,9 +56,33 @@ function hasImplausibleValues(
   );
 }
 
+/** True when the header names body weight, or the values look like the readings of a scale. */
+function isBodyWeight(column: SampledColumn): boolean {
+  return (
+    BODY_WEIGHT.test(column.label) ||
+    column.unit === 'st' ||
+    (getMaxRelativeChange(column) < MAX_STEADY_CHANGE &&
+      listPositiveNumbers(column).some((value) => value % MIN_PLATE_STEP !== 0))
+  );
+}
+
+function listGuessedColumns(
+  columns: readonly SampledColumn[],
+  { weight = -1, kcal = -1, metric }: ColumnIndexes,
+): GuessedColumn[] {
+  const [weightColumn, energyColumn] = [columns[weight], columns[kcal]];
+  const isMeasurement =
+    metric !== undefined || columns.some(({ label }) => BODY_HEADER.test(label));
+  const guessedColumns: GuessedColumn[] = [];
+  if (weightColumn && !isMeasurement && !isBodyWeight(weightColumn)) guessedColumns.push('weight');
+  if (energyColumn && !EATEN_ENERGY.test(energyColumn.label)) guessedColumns.push('kcal');
+  return guessedColumns;
+}
+
 /** A detected layout is certain only if it explains every column and its values are plausible. */
 export function assessColumns(
   columns: readonly SampledColumn[],
+  indexes: ColumnIndexes,
   blocks: readonly ColumnBlock[],
   isFood: boolean,
 ): ColumnUncertainty {
@@ -58,5 +99,6 @@ export function assessColumns(
     unexplainedIndexes.length > 0 ||
     hasUnknownItems ||
     blocks.some((block) => hasImplausibleValues(columns, block));
-  return { isUncertain, unexplainedIndexes };
+  const guessedColumns = isFood ? [] : listGuessedColumns(columns, indexes);
+  return { guessedColumns, isUncertain, unexplainedIndexes };
 }
