@@ -23,12 +23,21 @@ export interface SqlTransaction extends Pick<SqlConnection, 'query' | 'executeSc
   markChanged(topic: string): void;
 }
 
+export interface TransactionOptions {
+  /**
+   * Withholds the changed topics until the next other transaction or `publishChanges`, so that
+   * subscribers do not reload after each batch of a bulk write. The commit is not delayed.
+   */
+  isPublishDeferred?: boolean;
+}
+
 type ChangeListener = (topics: ReadonlySet<string>) => void;
 
 /** Serializes all access to one connection, because overlapping transactions would share it. */
 export class LocalDatabase implements SqlReader {
   private readonly enqueueOperation = createSerialQueue();
   private readonly listeners = new Set<ChangeListener>();
+  private unpublishedTopics = new Set<string>();
 
   constructor(private readonly connection: SqlConnection) {}
 
@@ -39,6 +48,7 @@ export class LocalDatabase implements SqlReader {
   /** `operation` must use only its `transaction` argument; a call on this object would deadlock. */
   async runTransaction<Result>(
     operation: (transaction: SqlTransaction) => Promise<Result>,
+    { isPublishDeferred }: TransactionOptions = {},
   ): Promise<Result> {
     const { connection } = this;
     const changedTopics = new Set<string>();
@@ -58,8 +68,15 @@ export class LocalDatabase implements SqlReader {
         throw error;
       }
     });
-    if (changedTopics.size > 0) this.listeners.forEach((listener) => listener(changedTopics));
+    changedTopics.forEach((topic) => this.unpublishedTopics.add(topic));
+    if (!isPublishDeferred) this.publishChanges();
     return result;
+  }
+
+  publishChanges(): void {
+    const topics = this.unpublishedTopics;
+    this.unpublishedTopics = new Set();
+    if (topics.size > 0) this.listeners.forEach((listener) => listener(topics));
   }
 
   subscribeToChanges(listener: ChangeListener): () => void {

@@ -1,4 +1,8 @@
-import { LocalDatabase, type SqlConnection } from '../../../db/LocalDatabase';
+import {
+  LocalDatabase,
+  type SqlConnection,
+  type TransactionOptions,
+} from '../../../db/LocalDatabase';
 import { migrations } from '../../../db/migrations';
 import { runMigrations } from '../../../db/runMigrations';
 import { RecordReader } from './RecordReader';
@@ -15,9 +19,13 @@ export class RecordRepository extends RecordReader {
   }
 
   /** Runs `operation` in one transaction. Inside it, read and write only through `writer`. */
-  runWrite<Result>(operation: (writer: RecordWriter) => Promise<Result>): Promise<Result> {
-    return this.database.runTransaction((transaction) =>
-      operation(new RecordWriter(transaction, this.environment)),
+  runWrite<Result>(
+    operation: (writer: RecordWriter) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result> {
+    return this.database.runTransaction(
+      (transaction) => operation(new RecordWriter(transaction, this.environment)),
+      options,
     );
   }
 }

@@ -6,7 +6,7 @@ import { sumBy } from '@tarelka/core/platform/common/numbers';
 import { pullEndpoint, pushEndpoint } from '@tarelka/core/platform/sync/protocol';
 import { createSampleEntry } from '@tarelka/dev-fakes/sampleRecords/diary';
 import { startTestServer } from '@tarelka/dev-server/testServer';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { openTestDevice } from '../../../../test/testDevice';
 import {
   insertWaterLog,
@@ -189,6 +189,42 @@ test('a pull of a year of data shows today first and resumes after a timeout', a
   });
   expect(pageSizes).toEqual([entryCount + 2 - 1000]);
   expect(await device.records.listRecords('diaryEntries')).toHaveLength(entryCount);
+});
+
+test('a long pull notifies subscribers after its first page and when it fails or ends', async () => {
+  const user = await server.createUser();
+  await user.saveRecords(
+    'diaryEntries',
+    Array.from({ length: 2600 }, () => createSampleEntry({ date: '2020-01-01' })),
+  );
+  const device = await openTestDevice(server, user, { getTime: () => 0 });
+  let notificationCount = 0;
+  device.records.database.subscribeToChanges((topics) => {
+    if (topics.has('diaryEntries')) notificationCount++;
+  });
+  let requestCount = 0;
+  await expect(
+    syncWithInterceptor(device, (_, sendRequest) =>
+      ++requestCount === 4 ? Promise.reject(new Error('timeout')) : sendRequest(),
+    ),
+  ).rejects.toThrow('timeout');
+  expect(notificationCount).toBe(2);
+  await device.syncRecords();
+  expect(notificationCount).toBe(4);
+  expect(await device.records.listRecords('diaryEntries')).toHaveLength(2600);
+});
+
+test('a page that cannot be stored is pulled again although the next one has arrived', async () => {
+  const user = await server.createUser();
+  await user.saveRecords(
+    'diaryEntries',
+    Array.from({ length: 600 }, () => createSampleEntry({ date: '2020-01-01' })),
+  );
+  const device = await openTestDevice(server, user);
+  vi.spyOn(device.records, 'runWrite').mockRejectedValueOnce(new Error('disk is full'));
+  await expect(device.syncRecords()).rejects.toThrow('disk is full');
+  await device.syncRecords();
+  expect(await device.records.listRecords('diaryEntries')).toHaveLength(600);
 });
 
 test.each([pushEndpoint, pullEndpoint])(

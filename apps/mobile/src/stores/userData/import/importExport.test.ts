@@ -117,6 +117,23 @@ test('an interrupted import is listed for undo, and a second run adds the rest',
   expect(await records.listRecords('diaryEntries')).toHaveLength(600);
 });
 
+test('subscribers are notified once for an import of several batches, also a failed one, and for its undo', async () => {
+  const records = await signInAs(await server.createUser());
+  const plan = await previewFile(`Date,Food,Calories\n${'2025-05-06,Plum,30\n'.repeat(1600)}`);
+  let notificationCount = 0;
+  records.database.subscribeToChanges((topics) => {
+    if (topics.has('diaryEntries')) notificationCount++;
+  });
+  const failInLastBatch = async (fraction: number) =>
+    fraction > 0.9 ? Promise.reject(new Error('stopped')) : undefined;
+  await expect(runImport(plan, failInLastBatch)).rejects.toThrow('stopped');
+  expect(notificationCount).toBe(1);
+  const [{ id, recordCount }] = await listImports(records.database);
+  expect(recordCount).toBe(1500);
+  await undoImport(id);
+  expect(notificationCount).toBe(2);
+});
+
 test.each([
   [null, ['Potato pancakes 2', 'Potato pancakes 3']],
   [new Date('2100-01-01'), []],

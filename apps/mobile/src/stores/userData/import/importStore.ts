@@ -17,6 +17,8 @@ import { createPhotoAttacher } from './importPhotos';
 /** Each batch is one transaction, whose validation blocks the JavaScript thread. */
 const BATCH_SIZE = 500;
 const RECIPE_BATCH_SIZE = 25;
+/** Screens reload and the push starts once, after the last batch. */
+const BULK_WRITE = { isPublishDeferred: true };
 
 export const usePastImports = defineLocalQuery({
   topics: [IMPORTS_TOPIC],
@@ -35,17 +37,21 @@ export async function runImport(
   const run = { id: getServices().createId(), source: plan.source, createdAtMs: getCurrentTime() };
   const attachPhotos = createPhotoAttacher(plan.photos);
   let savedCount = 0;
-  for (const group of groupBy(plan.records, ({ table, scope }) => `${table}/${scope}`).values()) {
-    const hasRecipes = group[0]?.table === 'recipes';
-    for (const chunk of splitIntoChunks(group, hasRecipes ? RECIPE_BATCH_SIZE : BATCH_SIZE)) {
-      await reportProgress(savedCount / plan.records.length);
-      for (const [index, record] of chunk.entries())
-        chunk[index] = await attachPhotos(record, () =>
-          reportProgress((savedCount + index) / plan.records.length),
-        );
-      await records.runWrite((writer) => insertImportBatch(writer, run, chunk));
-      savedCount += chunk.length;
+  try {
+    for (const group of groupBy(plan.records, ({ table, scope }) => `${table}/${scope}`).values()) {
+      const hasRecipes = group[0]?.table === 'recipes';
+      for (const chunk of splitIntoChunks(group, hasRecipes ? RECIPE_BATCH_SIZE : BATCH_SIZE)) {
+        await reportProgress(savedCount / plan.records.length);
+        for (const [index, record] of chunk.entries())
+          chunk[index] = await attachPhotos(record, () =>
+            reportProgress((savedCount + index) / plan.records.length),
+          );
+        await records.runWrite((writer) => insertImportBatch(writer, run, chunk), BULK_WRITE);
+        savedCount += chunk.length;
+      }
     }
+  } finally {
+    records.database.publishChanges();
   }
   return { ...run, recordCount: savedCount };
 }
@@ -54,9 +60,14 @@ export async function runImport(
 export async function undoImport(importId: string): Promise<void> {
   const { records } = getSession();
   let revertedCount: number;
-  do {
-    revertedCount = await records.runWrite((writer) =>
-      revertImportBatch(writer, importId, BATCH_SIZE),
-    );
-  } while (revertedCount > 0);
+  try {
+    do {
+      revertedCount = await records.runWrite(
+        (writer) => revertImportBatch(writer, importId, BATCH_SIZE),
+        BULK_WRITE,
+      );
+    } while (revertedCount > 0);
+  } finally {
+    records.database.publishChanges();
+  }
 }
