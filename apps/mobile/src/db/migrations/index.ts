@@ -19,6 +19,7 @@ import { energyBucketsMigration } from './018_energyBuckets';
 import { exerciseLogsMigration } from './019_exerciseLogs';
 import { computedCoachMigration } from './020_computedCoach';
 import { replacedRecordsMigration } from './021_replacedRecords';
+import { loggedProductsMigration } from './022_loggedProducts';
 
 /** Append only: a script's position is its schema version. */
 export const migrations: readonly string[] = [
@@ -43,4 +44,5 @@ export const migrations: readonly string[] = [
   exerciseLogsMigration,
   computedCoachMigration,
   replacedRecordsMigration,
+  loggedProductsMigration,
 ];

@@ -3,6 +3,7 @@ import { createSnapshotFood } from '@tarelka/core/diary/entries/recentFoods';
 import { createCustomFood } from '@tarelka/core/food/foods/customFood';
 import type { Food } from '@tarelka/core/food/foods/food';
 import { getProductBarcode, getProductId, type Product } from '@tarelka/core/food/products/product';
+import type { SqlReader } from '../../../db/LocalDatabase';
 import type { RecordReader } from '../../platform/sync/RecordReader';
 
 const RECENT_ENTRY_COUNT = 200;
@@ -57,13 +58,15 @@ export async function findProductSnapshot(
     : null;
 }
 
-/** Lists the barcodes of the favorite products and of those in the latest diary entries. */
-export async function listRepeatedBarcodes(reader: RecordReader): Promise<string[]> {
-  const favorites = await reader.listRecords('favoriteFoods');
-  const entries = await reader.listRecords('diaryEntries', {
-    orderBy: 'date DESC',
-    limit: RECENT_ENTRY_COUNT,
-  });
-  const foodIds = [...favorites.map(({ food }) => food.id), ...entries.map(({ foodId }) => foodId)];
-  return [...new Set(foodIds)].flatMap((foodId) => getProductBarcode(foodId ?? '') ?? []);
+/** Lists the barcodes of the favorite products and of the products that were logged last. */
+export async function listRepeatedBarcodes(reader: SqlReader): Promise<string[]> {
+  // The expression and the condition must equal those of `diary_entries_products`.
+  const rows = await reader.query<{ foodId: string | null }>(
+    `SELECT fields ->> '$.food.id' AS foodId FROM favorite_foods WHERE NOT deleted
+     UNION SELECT * FROM (
+       SELECT fields ->> '$.foodId' FROM diary_entries INDEXED BY diary_entries_products
+       WHERE NOT deleted AND fields ->> '$.foodId' GLOB 'product:*' ORDER BY date DESC LIMIT ?)`,
+    [RECENT_ENTRY_COUNT],
+  );
+  return rows.flatMap(({ foodId }) => getProductBarcode(foodId ?? '') ?? []);
 }

@@ -16,7 +16,7 @@ export function startProductPrefetch(session: Session): () => void {
   const { jobs, records } = session;
   const unknownBarcodes = new Set<string>();
   void jobs.registerJob(PRODUCT_PREFETCH_JOB, async () => {
-    const barcodes = await listRepeatedBarcodes(records);
+    const barcodes = await listRepeatedBarcodes(records.database);
     for (const barcode of await selectUncachedBarcodes(records.database, barcodes)) {
       if (!unknownBarcodes.has(barcode) && !(await downloadProduct(session, barcode)))
         unknownBarcodes.add(barcode);
