@@ -63,9 +63,11 @@ export async function writeRows(
   rows: readonly SyncRecord[],
 ): Promise<void> {
   if (rows.length === 0) return;
+  // `json_each` would render `value` as text again for each of its five uses.
   await transaction.query(
-    `INSERT INTO ${getSqlTableName(table)} (id, scope_id, author_id, fields, timestamps)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3, value -> 4 FROM json_each(?) WHERE true
+    `WITH items AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${getSqlTableName(table)} (id, scope_id, author_id, fields, timestamps)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3, value -> 4 FROM items WHERE true
      ON CONFLICT DO UPDATE SET author_id = excluded.author_id, fields = excluded.fields, timestamps = excluded.timestamps`,
     [
       JSON.stringify(
