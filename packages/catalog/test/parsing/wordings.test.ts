@@ -67,6 +67,9 @@ testFoodIds('adds no food for a word in another sense', [
   ['old fashioned cocktail', 'old-fashioned'],
   ['bagel and jam preworkout', 'bagel jam'],
   ['2 eggs, since I am skipping bread', 'egg'],
+  ['on this frosty morning I had oatmeal', 'oatmeal'],
+  ['a kiwi added a pop of color', 'kiwi'],
+  ['at the bbq I had a hot dog', 'hot-dog'],
   ['кальмар к пиву', 'squid'],
   ['для белка съел 2 яйца', 'egg'],
 ]);
@@ -75,8 +78,15 @@ testFoodIds('reads a flavor or a sauce as one food', [
   ['salad with avocado lime ranch', 'green-salad ranch-dressing'],
   ['cookies and cream protein bar', 'protein-bar'],
   ['salt and vinegar chips', 'potato-chips'],
+  ['blood orange sparkling water', 'sparkling-water'],
   ['beer battered cod', 'battered-fish'],
   ['эпика с манго', 'epica-fruit-yogurt'],
+]);
+
+testFoodIds('excludes no food after an idiomatic negation', [
+  ["I couldn't say no to a brownie", 'brownie'],
+  ['a no-fuss omelet', 'omelet'],
+  ['not gonna lie a banana', 'banana'],
 ]);
 
 testFoodIds('ignores prose', [
@@ -91,7 +101,7 @@ test.each([
   'bought a muffin but only ate the top',
   'pizza, picked the cheese off',
   'a good amount of pasta',
-  'brisket plate',
+  'salmon plate',
   'shrimp basket',
   'наелся пельменей до отвала',
 ])('marks "%s" for review', (text) => {
