@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { rewriteRows } from '../../src/foods/vocabularyTables';
 import { computeMealTotals } from '../../src/mealTotals';
 import { parseText } from './mealSummaries';
 
@@ -33,6 +34,9 @@ testFoodIds('supplies an implied noun', [
   ['2 вареных вкрутую', 'egg-boiled'],
   ['два ломтика российского', 'russian-cheese'],
   ['стакан топленого', 'baked-milk'],
+  ['ложка оливкового', 'olive-oil'],
+  ['тарелка рисовой', 'rice-porridge'],
+  ['bowl of lentil', 'lentil-soup'],
 ]);
 
 testFoodIds(
@@ -51,7 +55,8 @@ testFoodIds('keeps the literal sense outside the context of an implied noun', [
   ['bowl of cereal, no milk', 'breakfast-cereal'],
   ['bowl of cereal with almond milk', 'breakfast-cereal almond-milk'],
   ['20 slices of pepperoni', 'pepperoni'],
-  ['ложка риса', 'rice-boiled'],
+  ['bowl of lentils', 'lentils-boiled'],
+  ['тарелка риса', 'rice-boiled'],
   ['30 г оливок', 'green-olives'],
   ['стакан вишни', 'sour-cherries'],
 ]);
@@ -85,7 +90,7 @@ testFoodIds('reads a flavor or a sauce as one food', [
 
 testFoodIds('excludes no food after an idiomatic negation', [
   ["I couldn't say no to a brownie", 'brownie'],
-  ['a no-fuss omelet', 'omelet'],
+  ['a no-fuss omelet', 'omelette'],
   ['not gonna lie a banana', 'banana'],
 ]);
 
@@ -94,6 +99,8 @@ testFoodIds('ignores prose', [
   ['A dense, fuzzy peach kept me company at the ballpark', 'peach'],
   ['tues: a hunk of bread', 'white-bread'],
   ['натощак до тренировки съела банан', 'banana'],
+  ['had a banana with Jessica', 'banana'],
+  ['с Димой съели по банану', 'banana'],
   ['второй завтрак: яблоко', 'apple'],
 ]);
 
@@ -106,4 +113,10 @@ test.each([
   'наелся пельменей до отвала',
 ])('marks "%s" for review', (text) => {
   expect(computeMealTotals(parseText(text)).needsReview).toBe(true);
+});
+
+test('no two rewrite files define a list of the same name', () => {
+  const listNames = rewriteRows.flatMap(({ pattern }) => (/^@\w+$/.test(pattern) ? pattern : []));
+
+  expect(listNames).toEqual([...new Set(listNames)]);
 });
