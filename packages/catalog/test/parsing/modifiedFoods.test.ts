@@ -38,6 +38,12 @@ test.each([
   ['half a 600 calorie muffin', 300],
   ['половина пиццы, в целой 1400 ккал', 700],
   ['half a muffin 300 kcal', 300],
+  ['2 slices 45 calorie bread', 90],
+  ['100 calorie pack of almonds x2', 200],
+  ['bag of chips 160 per serving, 3 servings', 480],
+  ['гранола 50 г, в 100 г 430 ккал', 215],
+  ['1 200 ккал за ужин', 1200],
+  ['полторы тысячи калорий', 1500],
   ['two hundred calories of chips', 200],
   ['запиши тысячу двести калорий', 1200],
   ['P30 C45 F10', 390],
@@ -53,6 +59,7 @@ test.each([
   ['most of a large fries', true],
   ['1000 eggs', true],
   ['keto pizza', false],
+  ['50 g rice', false],
   ['откусила пиццу', false],
 ])('the mark of "%s" asks only for the amount: %s', (text, isFoodCertain) => {
   expect(parseText(text).items).toMatchObject([{ needsReview: true, isFoodCertain }]);

@@ -56,3 +56,22 @@ test.each([
   expect(kcal).toBeLessThanOrEqual(maxKcal);
   expect(needsReview).toBe(false);
 });
+
+testSummaries('applies an amount without a noun to the last dish', [
+  ['pizza for dinner. 3 slices', 'pizza 3 slice'],
+  ['rice cakes. had 4', 'rice-cake 4 piece'],
+  ['100g grapes sorry 200g', 'grapes 200 g'],
+  ['клубника 200 г, точнее 300', 'strawberries 300 g'],
+  ['ordered 3 bananas but only ate one', 'banana 1 medium'],
+  ['a banana, then two more', 'banana 1 medium, banana 2 medium'],
+  ['a banana at lunch and another at dinner', 'banana 1 medium, banana 1 medium'],
+  ['стакан кефира и потом ещё стакан', 'kefir 1 glass, kefir 1 glass'],
+  ['грецкие орехи, орехов 20 г', 'walnuts 20 g'],
+  ['творог со сметаной: творог 150 г, сметана 30 г', 'tvorog 150 g, sour-cream 30 g'],
+]);
+
+testSummaries('counts no food by a time or a distance', [
+  ['a banana at mile 8', 'banana 1 medium'],
+  ['после 18 только огурец', 'cucumber'],
+  ['ужин в 23:00 стакан кефира', 'kefir 1 glass'],
+]);

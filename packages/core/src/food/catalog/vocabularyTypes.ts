@@ -152,6 +152,9 @@ export const CUES = [
   'exclusive',
   /** The next food is made of those before it. */
   'summary',
+  /** An amount without a noun adds to the food before it, or replaces its amount. */
+  'addition',
+  'finalAmount',
   'alias',
 ] as const;
 export type Cue = (typeof CUES)[number];

@@ -28,7 +28,13 @@ function applyEatenShare(parts: MealPart[], { statement, share, doubt }: EatenSh
     if (item?.isFoodCertain && doubt)
       Object.assign(item, { phrase: '', isFoodCertain: doubt === 'amount' });
     if (quickItem) quickItem.nutrients = scaleNutrients(quickItem.nutrients, share);
-    const amount = item && { ...item.amount, quantity: item.amount.quantity * share };
+    // "Avocado, only half" is a share of the fruit, not of its usual half.
+    const isFraction =
+      item && share < 1 && !item.isAmountStated && item.amount.unit.key === 'piece';
+    const amount = item && {
+      ...item.amount,
+      quantity: Math.max(item.amount.quantity, isFraction ? 1 : 0) * share,
+    };
     if (amount && isValidEntryAmount(amount)) item.amount = amount;
   }
 }

@@ -32,7 +32,7 @@ import { findStatedSize, isContentWord } from '../vocabulary/wordClasses';
 import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
-const MIN_BARE_GRAMS = 20;
+export const MIN_BARE_GRAMS = 20;
 const MAX_BARE_LITERS = 1.5;
 const MAX_PIECE_COUNT = { leading: 99, trailing: 29 };
 const MAX_COUNTED_GRAMS = 600;
@@ -124,7 +124,8 @@ export function resolveMealAmount(
   const { measure, words } = phrase;
   const { quantity: count = null, maxQuantity = null, equivalent = null } = measure ?? {};
   const quantity = count === null ? 1 : (count + (maxQuantity ?? count)) / 2;
-  const size = measure?.size ?? (measure?.unit ? null : findStatedSize(words));
+  const size =
+    measure?.size ?? ((measure?.unit ?? 'piece') === 'piece' ? findStatedSize(words) : null);
   const unit =
     measure?.unit ?? findPostposedUnit(phrase, food) ?? inferExactUnit(food, quantity, phrase);
   const { key } = food.defaultAmount.unit;

@@ -24,6 +24,8 @@ export interface MealPart extends TextRange {
   quickItem?: ParsedQuickItem;
   /** Shared by a food and its components. */
   dishIndex?: number;
+  /** The number in the item's measure. */
+  count?: number | null;
 }
 
 const MAX_ALTERNATIVE_COUNT = 4;
@@ -81,7 +83,8 @@ function createItem(draft: DraftItem, text: string, lexicon: Lexicon): ParsedMea
   const phrase = getOwnWords(draft.phrase, draft, text);
   const correction = lexicon.corrections?.get(createPhraseKey(phrase));
   const isFoodCertain = !!correction || !isFoodDoubtful(draft, lexicon);
-  const needsReview = !isFoodCertain || (!correction && isAmountDoubtful(draft));
+  const isConfirmed = correction && (draft.phrase.measure?.quantity ?? 1) === 1;
+  const needsReview = !isFoodCertain || (!isConfirmed && isAmountDoubtful(draft));
   const createChoice = (food: Food): FoodChoice => {
     const { amount } =
       food === draft.food ? draft : resolveMealAmount(food, draft.phrase, draft.match);
@@ -137,8 +140,14 @@ export function listMealParts(
   }
   const parts = groupDishes(mentions, lexicon).flatMap((dish, dishIndex) =>
     composeItems(dish, lexicon).map((draft) => {
-      const { start, end } = draft;
-      return { start, end, dishIndex, item: createItem(draft, text, lexicon) };
+      const { start, end, phrase } = draft;
+      return {
+        start,
+        end,
+        dishIndex,
+        count: phrase.measure?.quantity,
+        item: createItem(draft, text, lexicon),
+      };
     }),
   );
   return [...parts, ...mentions.flatMap((mention) => listUnrecognizedRanges(mention, lexicon))];

@@ -2,11 +2,21 @@ import { isCountable, isDrink } from '../foodTraits';
 import type { FoodName } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchFood } from '../matching/matchFood';
+import { findHeadWord } from '../matching/matchName';
+import { isExactUnit } from '../measureUnits';
 import { scanWords } from '../matching/scanWords';
 import { formatCueText } from '../statements/statements';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isInflected } from './assignMeasures';
 import { hasIngredient } from './dishIngredients';
-import { getPhraseRange, hasExplicitMeasure, hasTrailingMeasure, type Mention } from './phrase';
+import { MIN_BARE_GRAMS } from './mealAmounts';
+import {
+  getPhraseRange,
+  hasExplicitMeasure,
+  hasTrailingMeasure,
+  isPartitive,
+  type Mention,
+} from './phrase';
 
 /** Returns the term of the mention's content word if it has exactly one, otherwise ''. */
 function getOnlyNoun({ words }: Mention): string {
@@ -46,15 +56,18 @@ function mergeAppositions(previous: Mention, mention: Mention, lexicon: Lexicon)
 }
 
 /** True when `mention` gives the amount of `earlier`: "eggs with cheese, 3 eggs". */
-function isRepetition(earlier: Mention, mention: Mention): boolean {
+function isRepetition(earlier: Mention, mention: Mention, lexicon: Lexicon): boolean {
   const { match, measure, innerRelation, relation } = earlier;
   if (!match || measure || innerRelation || (relation === 'with' && isDrink(match.food)))
     return false;
   // Peanut butter is not the butter before it, but beef tacos are the tacos.
   const bareCount = [earlier, mention].filter(getOnlyNoun).length + Number(match.noun.isBreadDish);
-  const isListed = ['comma', 'separate', 'and'].includes(mention.relation);
+  // The genitive of «орехов 20 г» refers back.
+  const isReference =
+    hasTrailingMeasure(mention) && isInflected(findHeadWord(mention.words, lexicon), lexicon);
+  const isSameFood = bareCount > 1 || isReference || match.food === mention.match?.food;
   return (
-    isListed && hasExplicitMeasure(mention) && (bareCount > 1 || match.food === mention.match?.food)
+    /comma|separate|and|list/.test(mention.relation) && hasExplicitMeasure(mention) && isSameFood
   );
 }
 
@@ -67,6 +80,43 @@ function applyRepetition(earlier: Mention, { measure, words, match }: Mention): 
   earlier.isGuess ||= !!earlier.headWord && !!measure;
   earlier.words = [...earlier.words, ...newWords.map((word) => ({ ...word, ...range }))];
   if (measure) earlier.measure = { ...measure, ...range };
+}
+
+/** Applies an amount without a noun to the last dish: "pizza. 3 slices", "a beer, then two more". */
+function applyLaterAmount(
+  results: Mention[],
+  mention: Mention,
+  leadWords: Word[],
+  lexicon: Lexicon,
+): boolean {
+  const dish = results.findLast(({ relation }) => !/with|medium|madeOf/.test(relation));
+  if (
+    !dish?.match ||
+    !mention.measure ||
+    !hasExplicitMeasure(mention) ||
+    /with|without|aside/.test(mention.relation)
+  )
+    return false;
+  const { quantity, unit } = mention.measure;
+  const isSameUnit = !unit || unit === dish.measure?.unit;
+  const measure = { ...mention.measure, unit: unit ?? dish.measure?.unit ?? null };
+  if (
+    !unit &&
+    ((quantity ?? 1) < 1 || isExactUnit(measure.unit) !== (quantity ?? 1) >= MIN_BARE_GRAMS)
+  )
+    return false;
+  const text = formatCueText([...leadWords, ...mention.words]);
+  const isAnd = mention.relation === 'and' && !!unit && isSameUnit;
+  if (lexicon.hasCue(text, 'addition') || (isAnd && !lexicon.hasCue(text, 'finalAmount'))) {
+    const words = dish.words.map((word) => ({ ...word, start: measure.start, end: measure.end }));
+    return results.push({ ...dish, relation: 'separate', words, measure }) > 0;
+  }
+  const isCorrected = mention.relation === 'correction' || lexicon.hasCue(text, 'finalAmount');
+  if (hasExplicitMeasure(dish) && !isCorrected) return false;
+  applyRepetition(dish, { ...mention, measure });
+  // After several foods, the amount may be another one's.
+  dish.isGuess ||= results.length > 1 && !isCorrected;
+  return true;
 }
 
 /** Beside a bun that is listed as a food of its own, "hot dog" is the sausage and "burger" the patty. */
@@ -105,6 +155,10 @@ export function resolveRestatements(
     const lead = formatCueText(leadWords);
     const previous = results.at(-1);
     previousEnd = end;
+    if (!mention.words.some(isContentWord)) {
+      const isAmount = mention.measure?.quantity ?? isPartitive(mention);
+      if (applyLaterAmount(results, mention, leadWords, lexicon) || !isAmount) continue;
+    }
     if (lexicon.hasCue(lead, 'newOccasion')) occasionIndex = results.length;
     const isDefinite = leadWords.some(
       (word) => /^(the|my)$/.test(word.text) && word.end + 1 >= start,
@@ -135,7 +189,7 @@ export function resolveRestatements(
     if (apposition) results.splice(-1, 1, ...apposition);
     else if (same && isDefinite && lead.includes(' skipped ')) same.isSkipped = true;
     else if (relation === 'without') results.push(mention);
-    else if (same && (isDefinite || isExclusive || isRepetition(same, mention)))
+    else if (same && (isDefinite || isExclusive || isRepetition(same, mention, lexicon)))
       applyRepetition(same, mention);
     else if (dishIndex >= 0 && hasExplicitMeasure(mention) && !isExclusive)
       results.splice(dishIndex + 1, 0, { ...mention, relation: 'with', isIngredientAmount: true });

@@ -11,8 +11,8 @@ import { getPhraseRange, hasTrailingMeasure, type Phrase } from './phrase';
 
 /** A larger weight after a topping may be that of its main food. */
 const MAX_TOPPING_RATIO = 5;
-/** More energy in one item without a stated weight suggests a misread count. */
-const MAX_UNWEIGHED_KCAL = 1600;
+/** More in one item without a stated weight suggests a misread count. */
+const MAX_UNWEIGHED = { kcal: 1600, grams: 1200 };
 /** A generic mass of a unit cannot be far off while it gives less energy than this. */
 const MAX_ESTIMATED_KCAL = 80;
 /** «Веточка винограда» is not the sprig of a herb. */
@@ -27,15 +27,11 @@ export function isAmountDoubtful(item: DraftItem): boolean {
   const unit = measure?.equivalent?.unit ?? measure?.unit ?? null;
   const [kind, aisle, grams] = [getUnitKind(unit), getAisle(food), getAmountGrams(amount)];
   const kcal = (grams * food.per100g.kcal) / 100;
-  // The units of "a tall pike" and "a cava bowl" suggest another sense of the noun.
-  const isOtherSense = aisle === 'drinks' ? unit === 'bowl' : kind === 'volume' && isMeat(food);
-  if (isOtherSense || grams > ENTRY_RANGE_GRAMS.max) return true;
-  if (kcal > MAX_UNWEIGHED_KCAL && !isExactUnit(measure?.unit)) return true;
+  const isExcessive = kcal > MAX_UNWEIGHED.kcal || (grams > MAX_UNWEIGHED.grams && !isDrink(food));
+  if (grams > ENTRY_RANGE_GRAMS.max || (isExcessive && !isExactUnit(measure?.unit))) return true;
   if (isExactUnit(unit) && isCondiment(food))
     return relation === 'with' && computePortionRatio(item) > MAX_TOPPING_RATIO;
-  const isGrain = /grains|other/.test(aisle) && isCatalogFood(food) && !!food.rawFoodId;
-  const isCooked = words.some(({ term }) => isCookingMethod(term));
-  if (isExactUnit(unit)) return isGrain && grams < MIN_COOKED_GRAIN_GRAMS && !isCooked;
+  if (isExactUnit(unit)) return false;
   if (!item.noun.length && !isProduct(food) && words.some((word) => word.kind === 'length'))
     return true;
   // "Sandwich 450" may state calories.
@@ -64,6 +60,16 @@ export function isAmountDoubtful(item: DraftItem): boolean {
   return (item.isEstimated && isFarOff) || isBulkPackage || isUnknownSize;
 }
 
+/** True when the measure suits another food: "a tall pike", "a cava bowl", "60 g of rice" (dry?). */
+function suitsOtherFood({ phrase: { measure, words }, food, amount }: DraftItem): boolean {
+  const [unit, aisle] = [measure?.equivalent?.unit ?? measure?.unit, getAisle(food)];
+  if (aisle === 'drinks') return amount.unit.key === 'bowl';
+  if (isMeat(food)) return getUnitKind(unit) === 'volume';
+  const isGrain = /grains|other/.test(aisle) && isCatalogFood(food) && !!food.rawFoodId;
+  const isSmallWeight = isExactUnit(unit) && getAmountGrams(amount) < MIN_COOKED_GRAIN_GRAMS;
+  return isGrain && isSmallWeight && !words.some(({ term }) => isCookingMethod(term));
+}
+
 export function isFoodDoubtful(item: DraftItem, lexicon: Lexicon): boolean {
   const { phrase, match, isGuess = false } = item;
   const isBareNoun = phrase.words.every(
@@ -71,7 +77,9 @@ export function isFoodDoubtful(item: DraftItem, lexicon: Lexicon): boolean {
       term === match.head || (kind !== 'name' && ['filler', 'neutral'].includes(wordClass)),
   );
   const isVague = isBareNoun && lexicon.getNoun(match.head).isVagueDish && isCatalogFood(item.food);
-  return isGuess || !!phrase.isGuess || isVague || match.confidence !== 'high';
+  return (
+    isGuess || !!phrase.isGuess || isVague || match.confidence !== 'high' || suitsOtherFood(item)
+  );
 }
 
 function canChangeNutrients({ term, wordClass }: Word, { hasTerm, isInList }: Lexicon): boolean {

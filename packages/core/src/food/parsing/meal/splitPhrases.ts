@@ -5,7 +5,14 @@ import { assignMeasures, attachTrailingMeasure, isDistributive } from './assignM
 import { splitClauses } from './clauses';
 import { hasExplicitMeasure, isPartitive, type Phrase } from './phrase';
 
-const FORWARD_RELATIONS: readonly Relation[] = ['separate', 'and', 'with', 'madeOf', 'list'];
+const FORWARD_RELATIONS: readonly Relation[] = [
+  'separate',
+  'and',
+  'with',
+  'madeOf',
+  'list',
+  'correction',
+];
 
 function hasSignificantWord({ words }: Phrase): boolean {
   return words.some(({ wordClass }) => wordClass !== 'filler');
@@ -38,8 +45,11 @@ function extendPreviousPhrase(
   if (measure && isDetail) previous.words.push(...words);
   else if (measure && hasSignificantWord(phrase) && relation !== 'without')
     return isAdverbialPhrase;
-  // "on a plate" is not an amount.
-  if (measure && (measure.quantity !== null || !(isAdverbialPhrase || previous.measure?.unit)))
+  // Neither "on a plate" nor "at mile 8" is an amount.
+  const isAmount = isAdverbialPhrase
+    ? measure?.quantity && (measure.unit ?? relation === 'medium')
+    : (measure?.quantity ?? !previous.measure?.unit);
+  if (measure && (isAmount || measure.quantity === 0 || measure.isMultiplier))
     attachTrailingMeasure(previous, measure, isPerUnit);
   if (!measure && relation !== 'aside' && relation !== 'without') previous.words.push(...words);
   return true;
@@ -61,7 +71,8 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
       // In "a large, ripe banana" the first phrase waits for its noun.
       const isPreviousOpen = previous !== undefined && !previous.words.some(isContentWord);
       // "2 poached with toast" does not count the toast.
-      const isCounted = previous?.measure?.quantity && !previous.measure.unit;
+      const isCounted =
+        previous?.measure?.quantity && (previous.measure.unit ?? 'piece') === 'piece';
       const isNewFood = phrase.relation === 'separate' || (phrase.relation === 'with' && isCounted);
       if (isPreviousOpen && !phrase.measure && !isNewFood) previous.words.push(...phrase.words);
       else if (
@@ -74,7 +85,7 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
   return phrases.filter(
     (phrase) =>
       phrase.words.some(isContentWord) ||
-      phrase.measure?.quantity ||
+      hasExplicitMeasure(phrase) ||
       (phrase.measure && isPartitive(phrase)),
   );
 }

@@ -76,9 +76,11 @@ function readSimpleNumber(tokens: readonly Token[], index: number): NumberReadin
   }
   const value = FACTOR_WORDS.get(getTextAt(tokens, index));
   if (value === undefined) return null;
-  const dozenIndex = skipToken(tokens, index + 1, 'a', '-');
-  return getTextAt(tokens, dozenIndex) === 'dozen'
-    ? { value: value * 12, endIndex: dozenIndex + 1 }
+  // "Half a dozen", «полторы тысячи».
+  const scaleIndex = skipToken(tokens, index + 1, 'a', '-');
+  const scale = FACTOR_WORDS.get(getTextAt(tokens, scaleIndex)) ?? 0;
+  return scale >= 10
+    ? { value: value * scale, endIndex: scaleIndex + 1 }
     : { value, endIndex: index + 1 };
 }
 

@@ -11,6 +11,7 @@ import {
   sumNutrients,
   type Nutrients,
 } from '../../nutrition/nutrients';
+import { MIN_BARE_GRAMS } from '../meal/mealAmounts';
 import type { MealPart } from '../meal/mealParts';
 import { isExactUnit } from '../measureUnits';
 import { parseIngredientLine } from '../parseIngredientLine';
@@ -102,14 +103,13 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
   const isKnown = selection[0] && selection.every((part) => part.item?.needsReview === false);
   const isPer100g = basis === 'per100g';
   const estimate = isPer100g && item ? item.food.per100g : estimateNutrients(selection);
-  const count = line.quantity ?? 1;
+  const count = (isOneFood ? selection[0]?.count : null) ?? line.quantity ?? 1;
   const stated = completeNutrients(values, isKnown ? estimate : null);
-  // The figures of "half a 600 calorie muffin" are those of the whole item.
-  const isOfWhole =
-    count < 1 &&
-    (figures.start < joinRanges(selection).end ||
-      WHOLE_ITEM.test(source.slice(start, figures.start)));
-  const isPerItem = (basis === 'each' || isOfWhole) && !isExactUnit(line.unit);
+  // The figures of "half a 600 calorie muffin" are those of one whole item.
+  const isOfItem = figures.end < end || WHOLE_ITEM.test(source.slice(start, figures.start));
+  const isPerItem =
+    (basis === 'each' || (isOfItem && isOneFood && count < MIN_BARE_GRAMS)) &&
+    !isExactUnit(line.unit);
   const nutrients = scaleNutrients(stated, isPerItem ? count : 1);
 
   const amount = item?.amount ?? createGramAmount(line.grams ?? 100);
@@ -128,7 +128,7 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
   }
   if (!nutrientsSchema.safeParse(nutrients).success) return { start, end };
   // "2 bars 200 kcal" may give the energy of one bar.
-  const isAmbiguous = basis === 'total' && count > 1 && estimate.kcal > stated.kcal * count ** 0.5;
+  const isAmbiguous = !isPerItem && count > 1 && estimate.kcal > stated.kcal * count ** 0.5;
   const needsReview = isIncomplete || isAmbiguous || hasMass || nutrients.kcal > MAX_UNMARKED_KCAL;
   return { start, end, quickItem: { text, phrase, nutrients, needsReview } };
 }

@@ -38,10 +38,11 @@ const readSlashed = createReader(sources.slashed);
 const readRangeStart = createReader(sources.rangeStart);
 const readSeparator = createReader(sources.separator);
 const readEachPrefix = createReader(sources.eachPrefix);
+const readPer100gPrefix = createReader(sources.per100gPrefix);
 const readBasis = createReader(sources.basis);
 
 function parseNumber(text: string): number {
-  return Number(text.replace(',', isAmbiguousDecimal(text) ? '' : '.'));
+  return Number(text.replace(' ', '').replace(',', isAmbiguousDecimal(text) ? '' : '.'));
 }
 
 function readFigure(text: string, offset: number, readers = FIRST_READERS): FigureReading | null {
@@ -84,6 +85,9 @@ export function listFigures(source: string): Figures[] {
   for (const { index: start } of text.matchAll(FIGURE_START)) {
     const isEach = readEachPrefix(text, start).length > 0;
     const figures: Figures = { start, end: start, values: {}, basis: isEach ? 'each' : 'total' };
+    const [, per100gPrefix] = readPer100gPrefix(text, start);
+    if (per100gPrefix)
+      Object.assign(figures, { basis: 'per100g', start: start - per100gPrefix.length });
     let next = start >= (results.at(-1)?.end ?? 0) && readFigure(text, start);
     if (next) results.push(figures);
     while (next && !Object.keys(next.values).some((key) => key in figures.values)) {
