@@ -14,7 +14,7 @@ const ENERGY_TOLERANCE = 0.3;
 /** The tolerance for foods with little energy, in kcal per 100 g. */
 const MIN_TOLERANCE_KCAL = 15;
 const MIN_FORM_ENERGY_SHARE = 0.9;
-const SEARCH_RESULT_COUNT = 5;
+const SEARCH_RESULT_COUNT = 10;
 const MAX_ALTERNATIVE_COUNT = 3;
 
 const CANDIDATE_KINDS = ['exact', 'otherForm', 'similar'] as const;
