@@ -58,6 +58,11 @@ test.each([
   ['weight', 'Date,Weight (kg)\n2025-06-14,61.2\n2025-06-16,65.8\n'],
   ['weight', 'Дата;Вес;Раз\n14.06.2025;24;20\n16.06.2025;24;25\n'],
   ['weight', 'Date,2025-06-14,2025-06-16\nWeight,60,62.5\n'],
+  ['weight', 'Date,Weight\n2025-06-14,61.2\n2025-06-16,61.2\n'],
+  ['weight', 'Date,Weight,x\n2025-06-14,102.1,5\n2025-06-16,104.3,5\n'],
+  ['weight', 'Date,Muscle,Weight\n2025-06-14,Chest,60\n'],
+  ['kcal', 'Date,When,Activity,Calories\n2025-06-14,Lunch,Run,400\n'],
+  ['kcal', 'Date,Calories,Carbs (g),Distance\n2025-06-14,900,60,40\n'],
   ['kcal', 'Date,Description,Calories\n2025-06-14,Football,600\n'],
   ['kcal', 'Date,Calories\n2025-06-14,2450\n2025-06-15,2610\n'],
 ])('the %s column of %j is imported only after a confirmation', async (column, text) => {
@@ -73,6 +78,7 @@ test.each([
   'Date,Weight\n2025-06-14,70.3\n2025-06-15,70\n',
   'Date,Body weight,Calories eaten\n2025-06-14,70,1800\n',
   'Date,Weight,BMI\n2025-06-14,70,23\n',
+  'Date,Weight (kg)\n,kg\n2025-06-14,70.3\n',
   'Date,Meal,Calories\n2025-06-14,Lunch,600\n',
   'Date,Workout Name,Exercise Name,Set Order,Weight,Reps\n2025-02-24 15:10:32,Push,Dip,1,20,8\n',
 ])('%j is read without a question', async (text) => {

@@ -38,7 +38,9 @@ function mergeSubheaderRow(row: HeaderRow, nextLine = ''): HeaderRow {
   let parentHeader = '';
   const headers = row.headers.map((header, index) => {
     parentHeader = header || (cells[index] ? parentHeader : '');
-    return `${parentHeader} ${cells[index] ?? ''}`.trim();
+    const { label, unit } = parseHeader(cells[index] ?? '');
+    const isRepeatedUnit = !label && unit === parseHeader(parentHeader).unit;
+    return isRepeatedUnit ? parentHeader : `${parentHeader} ${cells[index] ?? ''}`.trim();
   });
   return { ...row, headers, headerLineCount: row.headerLineCount + 1 };
 }

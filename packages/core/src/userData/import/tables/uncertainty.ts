@@ -56,27 +56,37 @@ function hasImplausibleValues(
   );
 }
 
-/** True when the header names body weight, or the values look like the readings of a scale. */
-function isBodyWeight(column: SampledColumn): boolean {
+function hasScaleReadings(column: SampledColumn): boolean {
+  const values = listPositiveNumbers(column);
+  const maxChange = getMaxRelativeChange(column);
   return (
-    BODY_WEIGHT.test(column.label) ||
-    column.unit === 'st' ||
-    (getMaxRelativeChange(column) < MAX_STEADY_CHANGE &&
-      listPositiveNumbers(column).some((value) => value % MIN_PLATE_STEP !== 0))
+    (maxChange > 0 || values.length === 1) &&
+    maxChange < MAX_STEADY_CHANGE &&
+    values.some((value) => value % MIN_PLATE_STEP !== 0)
   );
 }
 
+/** Indirect evidence, such as a meal's name or steady values, counts only in a certain table. */
 function listGuessedColumns(
   columns: readonly SampledColumn[],
-  { weight = -1, kcal = -1, metric }: ColumnIndexes,
+  { weight = -1, kcal = -1, metric, name }: ColumnIndexes,
+  isFood: boolean,
+  isUncertain: boolean,
 ): GuessedColumn[] {
-  const [weightColumn, energyColumn] = [columns[weight], columns[kcal]];
-  const isMeasurement =
-    metric !== undefined || columns.some(({ label }) => BODY_HEADER.test(label));
+  const [weightColumn, energyColumn] = [columns[weight], columns[kcal]].map((column) =>
+    column?.cells.some(Boolean) ? column : undefined,
+  );
+  const isFoodDiary = isFood && (name !== undefined || !isUncertain);
+  const isBodyWeight = (column: SampledColumn): boolean =>
+    BODY_WEIGHT.test(column.label) ||
+    column.unit === 'st' ||
+    metric !== undefined ||
+    columns.some((other) => BODY_HEADER.test(other.label) && listPositiveNumbers(other).length) ||
+    (!isUncertain && hasScaleReadings(column));
   const guessedColumns: GuessedColumn[] = [];
-  if (weightColumn && !isMeasurement && !isBodyWeight(weightColumn)) guessedColumns.push('weight');
+  if (weightColumn && !isBodyWeight(weightColumn)) guessedColumns.push('weight');
   if (energyColumn && !EATEN_ENERGY.test(energyColumn.label)) guessedColumns.push('kcal');
-  return guessedColumns;
+  return isFoodDiary ? [] : guessedColumns;
 }
 
 /** A detected layout is certain only if it explains every column and its values are plausible. */
@@ -99,6 +109,6 @@ export function assessColumns(
     unexplainedIndexes.length > 0 ||
     hasUnknownItems ||
     blocks.some((block) => hasImplausibleValues(columns, block));
-  const guessedColumns = isFood ? [] : listGuessedColumns(columns, indexes);
+  const guessedColumns = listGuessedColumns(columns, indexes, isFood, isUncertain);
   return { guessedColumns, isUncertain, unexplainedIndexes };
 }
