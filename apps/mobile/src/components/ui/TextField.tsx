@@ -6,6 +6,7 @@ import {
   Platform,
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
@@ -17,6 +18,9 @@ import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { SheetContext } from './Sheet';
+
+const MAX_FONT_SCALE = 2;
+const MAX_GROWING_LINE_COUNT = 3;
 
 /** react-native-web suppresses the line break only with `blurOnSubmit` and a submit handler. */
 const GROWING_PROPS: TextInputProps = {
@@ -64,6 +68,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, name: themeName } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typography.bodyLarge.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   // BottomSheetTextInput throws on the web, which has no keyboard to avoid.
   const Input =
     useContext(SheetContext) && Platform.OS !== 'web'
@@ -92,14 +98,17 @@ export function TextField({
           aria-invalid={Boolean(error)}
           keyboardAppearance={themeName}
           placeholderTextColor={colors.tertiary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           // iOS keeps the caret above the keyboard only in a field that does not scroll itself.
           scrollEnabled={!inputProps.multiline || inputProps.numberOfLines !== undefined}
           selectTextOnFocus={inputProps.inputMode === 'decimal'}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
-            isGrowing && styles.growing,
+            isGrowing && [
+              { maxHeight: MAX_GROWING_LINE_COUNT * lineHeight + 2 * spacing.md },
+              styles.growing,
+            ],
             { color: colors.text },
           ]}
           onFocus={(event) => {
@@ -180,10 +189,15 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 104, paddingVertical: spacing.md, verticalAlign: 'top' },
   growing: {
-    maxHeight: 3 * typography.bodyLarge.lineHeight + 2 * spacing.md,
     paddingVertical: spacing.md,
     lineHeight: typography.bodyLarge.lineHeight,
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    // `fontScale` is always 1 on the web, where the `lh` unit follows the rendered line height.
+    ...Platform.select<object>({
+      web: {
+        fieldSizing: 'content',
+        maxHeight: `calc(${MAX_GROWING_LINE_COUNT}lh + ${2 * spacing.md}px)`,
+      },
+    }),
   },
   suffix: { flexShrink: 0, maxWidth: '50%' },
 });

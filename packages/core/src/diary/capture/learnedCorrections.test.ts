@@ -4,7 +4,7 @@ import { parseFoodRow, parseRows } from '../../../test/diary/reviewContext';
 import { createGramAmount, getAmountGrams } from '../../food/foods/amount';
 import { CUSTOM_FOOD_ID_PREFIX } from '../../food/foods/customFood';
 import { indexCorrections, listLearnedCorrections } from './learnedCorrections';
-import { listAnswerRows, selectRowFood, setRowAmount, type FoodRow } from './reviewRows';
+import { listAmountAnswers, selectRowFood, setRowAmount, type FoodRow } from './reviewRows';
 
 function parseAfterCorrection(text: string, editedRow: FoodRow) {
   return parseFoodRow(text, {
@@ -51,12 +51,12 @@ test.each(['lots of pasta', 'пачка пельменей'])(
   'an amount chip answers "%s" for one meal',
   (text) => {
     const row = parseFoodRow(text);
-    const answers = listAnswerRows(row);
+    const answers = listAmountAnswers(row);
     expect(answers.map(({ amount }) => amount.quantity / row.amount.quantity)).toEqual([
-      0.5, 1.5, 2,
+      0.5, 1, 1.5, 2,
     ]);
-    expect(answers).toMatchObject(Array(3).fill({ food: row.food, needsReview: false }));
-    expect(listLearnedCorrections([answers[0]])).toEqual([]);
+    expect(answers).toMatchObject(Array(4).fill({ food: row.food, needsReview: false }));
+    expect(listLearnedCorrections(answers)).toEqual([]);
   },
 );
 

@@ -5,14 +5,17 @@ import { createGramAmount } from '../../food/foods/amount';
 import {
   addEdit,
   addRefinements,
+  addSlotOverrides,
   applyChanges,
   createAddedRow,
   createReviewEntries,
+  findCommonSection,
   NO_CHANGES,
 } from './mealReview';
 import { createRefinements, listDoubtfulRows } from './refinements';
 import {
   createRowDraft,
+  listAmountAnswers,
   scaleRow,
   selectRowFood,
   setRowAmount,
@@ -129,6 +132,43 @@ test('edits survive added text, and yield to a newly stated amount', () => {
   });
 });
 
+describe('a slot override', () => {
+  const text = 'yesterday for breakfast 2 eggs';
+  const rows = parseRows(text);
+  const addedRow = selectRowFood(createAddedRow(rows), { food: SAMPLE_FOOD });
+  const changes = addSlotOverrides(addEdit(NO_CHANGES, addedRow), rows);
+
+  test('moves the parsed and added rows to the destination', () => {
+    expect(findCommonSection(rows, context)).toEqual({ date: '2026-06-11', meal: 'breakfast' });
+    expect(findCommonSection(applyChanges(rows, changes), context)).toEqual(context.section);
+  });
+
+  test('does not apply to another meal that the text states later', () => {
+    const extendedRows = applyChanges(parseRows(`${text}. dinner: an apple`), changes);
+    expect(extendedRows.map(({ meal }) => meal)).toEqual([undefined, 'dinner', undefined]);
+    expect(findCommonSection(extendedRows, context)).toBeNull();
+  });
+});
+
+describe('an amount question', () => {
+  const questionRow = { ...markedRow, isFoodCertain: true };
+
+  test.each([
+    [amount, [1, 2, 3, 4]],
+    [createGramAmount(15), [8, 15, 23, 30]],
+    [createGramAmount(1), [1, 2]],
+    [createGramAmount(2000), [1000, 2000, 3000]],
+  ])('offers distinct valid amounts for %j', (rowAmount, expectedQuantities) => {
+    expect(listAmountAnswers({ ...questionRow, amount: rowAmount })).toMatchObject(
+      expectedQuantities.map((quantity) => ({ amount: { quantity }, needsReview: false })),
+    );
+  });
+
+  test('is not sent to the server', () => {
+    expect(listDoubtfulRows([questionRow, markedRow])).toEqual([markedRow]);
+  });
+});
+
 test('a share scales the amount within the valid range, and an edit under it is exact', () => {
   const createRow = (grams: number) => setRowAmount(markedRow, createGramAmount(grams));
   expect(scaleRow(createRow(150), 0.25)).toEqual(createRow(37.5));
@@ -157,7 +197,11 @@ describe('a refinement', () => {
     const rows = [markedRow, { ...createAddedRow([]), id: 'word', text: 'keto' }];
     const changes = addRefinements(NO_CHANGES, createRefinements(rows, [match], 'product'));
     expect(applyChanges(rows, changes)).toMatchObject([{ food: match.food }]);
-    const comboRows = parseRows('big mac meal').map((row) => ({ ...row, needsReview: true }));
+    const comboRows = parseRows('big mac meal').map((row) => ({
+      ...row,
+      needsReview: true,
+      isFoodCertain: false,
+    }));
     expect(listDoubtfulRows(comboRows)).toMatchObject([{ text: 'big mac' }]);
   });
 });

@@ -12,6 +12,8 @@ export interface ReviewChanges {
   refinements: Readonly<Record<string, readonly ReviewRow[]>>;
   /** The rows that the user changed or added. */
   edits: Readonly<Record<string, ReviewRow>>;
+  /** The keys of the stated meals and dates that the destination's section replaces. */
+  overriddenSlotKeys?: readonly string[];
 }
 
 export const NO_CHANGES: ReviewChanges = { refinements: {}, edits: {} };
@@ -24,9 +26,17 @@ export interface ReviewDestination {
 
 export type ReviewEntry = EntryDraft & DiarySection;
 
+function getSlotKey({ meal, dayOffset }: MealSlot): string {
+  return `${meal}:${dayOffset}`;
+}
+
+export function hasStatedSlot({ meal, dayOffset }: MealSlot): boolean {
+  return meal !== undefined || dayOffset !== undefined;
+}
+
 export function applyChanges(
   parsedRows: readonly ReviewRow[],
-  { refinements, edits }: ReviewChanges,
+  { refinements, edits, overriddenSlotKeys = [] }: ReviewChanges,
 ): ReviewRow[] {
   return [
     ...parsedRows.flatMap((parsedRow) =>
@@ -37,7 +47,20 @@ export function applyChanges(
       })),
     ),
     ...Object.values(edits).filter(({ id }) => id.startsWith(ADDED_ROW_ID_PREFIX)),
-  ];
+  ].map((row) =>
+    overriddenSlotKeys.includes(getSlotKey(row))
+      ? { ...row, meal: undefined, dayOffset: undefined }
+      : row,
+  );
+}
+
+/** Makes `rows`, and later rows with the same stated meal and date, follow the destination. */
+export function addSlotOverrides(
+  changes: ReviewChanges,
+  rows: readonly ReviewRow[],
+): ReviewChanges {
+  const keys = rows.filter((row) => !row.isRemoved && hasStatedSlot(row)).map(getSlotKey);
+  return { ...changes, overriddenSlotKeys: [...(changes.overriddenSlotKeys ?? []), ...keys] };
 }
 
 export function addEdit(changes: ReviewChanges, row: ReviewRow): ReviewChanges {
@@ -69,16 +92,6 @@ export function getRowSection(
   return { date, meal: meal ?? section.meal };
 }
 
-/** Returns the section of all of `entries`; null when they have several or none. */
-export function findCommonSection([
-  first,
-  ...others
-]: readonly DiarySection[]): DiarySection | null {
-  return first && others.every(({ date, meal }) => date === first.date && meal === first.meal)
-    ? { date: first.date, meal: first.meal }
-    : null;
-}
-
 export function groupRowsBySection(
   rows: readonly ReviewRow[],
   destination: ReviewDestination,
@@ -88,6 +101,16 @@ export function groupRowsBySection(
     section: getRowSection(groupRows[0] ?? {}, destination),
     rows: groupRows,
   }));
+}
+
+/** Returns the section of all `rows` that are not removed; null when they have several or none. */
+export function findCommonSection(
+  rows: readonly ReviewRow[],
+  destination: ReviewDestination,
+): DiarySection | null {
+  const keptRows = rows.filter(({ isRemoved }) => !isRemoved);
+  const [group, otherGroup] = groupRowsBySection(keptRows, destination);
+  return group && !otherGroup ? group.section : null;
 }
 
 /** Foods from the search field are estimates only when marked; all others always are. */

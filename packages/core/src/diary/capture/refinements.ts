@@ -5,6 +5,7 @@ import { MAX_PHRASE_COUNT, type PhraseMatch } from './mealTasks';
 import {
   createQuickDraft,
   getRowPhrase,
+  isAmountQuestion,
   type FoodRow,
   type ReviewRow,
   type UnresolvedRow,
@@ -29,6 +30,8 @@ function isDoubtfulRow(row: ReviewRow, rows: readonly ReviewRow[]): row is Doubt
   if (!row.text.trim() || row.text.length > MAX_FOOD_QUERY_LENGTH) return false;
   if (row.kind === 'unresolved')
     return !row.copiedSection && !rows.some((parent) => isNestedRow(row, parent));
+  // The server has no information about the amount that was eaten.
+  if (isAmountQuestion(row)) return false;
   // A row without a phrase shares its text with others, which a match would count twice.
   return row.origin === 'parser' && !row.isAmountEdited && row.phrase !== '';
 }

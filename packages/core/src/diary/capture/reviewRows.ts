@@ -14,7 +14,7 @@ import { clampNumber, roundTo } from '../../platform/common/numbers';
 import { createFoodDraft, type DiarySection, type EntryDraft } from '../entries/entry';
 
 const MAX_ANSWER_COUNT = 3;
-const AMOUNT_FACTORS = [0.5, 1.5, 2];
+const AMOUNT_FACTORS = [0.5, 1, 1.5, 2];
 
 interface BaseRow extends MealSlot {
   /** Stays the same when other parts of the text change. */
@@ -58,6 +58,11 @@ export interface UnresolvedRow extends BaseRow {
 
 export type LoggableRow = FoodRow | DraftRow;
 export type ReviewRow = LoggableRow | UnresolvedRow;
+
+/** True when the mark of `row` asks for the amount of a food that is certain. */
+export function isAmountQuestion(row: FoodRow): boolean {
+  return row.needsReview && !!row.isFoodCertain;
+}
 
 export function createQuickDraft(name: EntryDraft['name'], nutrients: Nutrients): EntryDraft {
   const content = { portion: null, nutrients };
@@ -161,17 +166,23 @@ export function scaleRow(row: ReviewRow, factor: number): ReviewRow {
   return { ...row, amount: createGramAmount(clampNumber(getAmountGrams(amount), min, max)) };
 }
 
-/** Lists the rows that answer the mark of `row` with one tap: other amounts, or else other foods. */
-export function listAnswerRows(row: LoggableRow): FoodRow[] {
-  if (row.kind === 'draft')
-    return row.replacedRow?.kind === 'food'
-      ? [selectRowFood(row.replacedRow, row.replacedRow)]
-      : [];
-  if (!row.isFoodCertain)
+/** Lists the rows with another food that answer the mark of `row` with one tap. */
+export function listFoodAnswers(row: LoggableRow): FoodRow[] {
+  if (row.kind === 'food')
     return row.alternatives.slice(0, MAX_ANSWER_COUNT).map((choice) => selectRowFood(row, choice));
-  return AMOUNT_FACTORS.map((factor) => scaleAmount(row.amount, factor))
-    .filter(isValidEntryAmount)
-    .map((amount) => setRowAmount(row, amount));
+  return row.replacedRow?.kind === 'food' ? [selectRowFood(row.replacedRow, row.replacedRow)] : [];
+}
+
+/** Lists the rows that answer an amount question in ascending order, including the current amount. */
+export function listAmountAnswers(row: FoodRow): FoodRow[] {
+  const { quantity, unit } = row.amount;
+  const decimalCount = unit.key === 'g' || unit.key === 'ml' ? 0 : 2;
+  const quantities = AMOUNT_FACTORS.map((factor) =>
+    factor === 1 ? quantity : roundTo(quantity * factor, decimalCount),
+  );
+  return [...new Set(quantities)]
+    .map((answerQuantity) => setRowAmount(row, { unit, quantity: answerQuantity }))
+    .filter(({ amount }) => isValidEntryAmount(amount));
 }
 
 /** The inverse of `scaleRow`; the result may exceed the range of an entry. */

@@ -1,9 +1,10 @@
 import {
-  createReviewEntries,
   findCommonSection,
   NO_CHANGES,
   type ReviewChanges,
 } from '@tarelka/core/diary/capture/mealReview';
+import type { DiarySection } from '@tarelka/core/diary/entries/entry';
+import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { MAX_PARSED_TEXT_LENGTH } from '@tarelka/core/food/parsing/parserTypes';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -77,16 +78,23 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
     capture.finishLogging({ photo: capture.attachedMediaId !== null, text: false, search: true });
   });
   const removePhoto = useLatestCallback(() => capture.photo.setMediaId(null));
-  const shownEntries =
-    tab === null
-      ? createReviewEntries(typedReview?.rows ?? [], destination, 'search')
-      : capture.entries;
-  const isReviewShown = tab === null || capture.isReviewShown;
+  const captureRows = capture.isReviewShown ? capture.rows : [];
+  const shownRows = tab === null ? (typedReview?.rows ?? []) : captureRows;
+  const commonSection = findCommonSection(shownRows, destination);
+  const shownSection = commonSection ?? section;
+
+  /** Moves all rows when they share a section, and otherwise only those without a stated one. */
+  function changeSection(newSection: DiarySection): void {
+    setSection(newSection);
+    if (commonSection) (tab === null ? typedReview : capture.text.review)?.overrideSection();
+  }
+
+  const changeMeal = useLatestCallback((meal: Meal) => changeSection({ ...shownSection, meal }));
 
   return (
     <ScreenFrame
-      title={formatSection((isReviewShown && findCommonSection(shownEntries)) || section)}
-      actions={<SectionButton section={section} onChange={setSection} />}
+      title={formatSection(shownSection)}
+      actions={<SectionButton section={shownSection} onChange={changeSection} />}
       toolbar={
         <SearchField
           label={t('search')}
@@ -103,7 +111,7 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
         contextQuery={contextQuery}
         tab={tab}
         onTabChange={changeTab}
-        onMealChange={(meal) => setSection({ ...section, meal })}
+        onMealChange={changeMeal}
       />
       {tab === null && (
         <ManualEntry
@@ -113,6 +121,7 @@ export function AddFoodScreen({ searchRecipes }: RecipeSearchSlot): ReactElement
           typedReview={typedReview}
           photoMediaId={capture.attachedMediaId}
           searchRecipes={searchRecipes}
+          onMealChange={changeMeal}
           onPhotoRemove={removePhoto}
           onFoodLogged={handleFoodLogged}
           onMealLogged={handleMealLogged}

@@ -1,6 +1,7 @@
 import { createReviewEntries, findCommonSection } from '@tarelka/core/diary/capture/mealReview';
 import type { DiarySection, EntryDraft } from '@tarelka/core/diary/entries/entry';
 import { sumEntryKcal } from '@tarelka/core/diary/entries/entryTotals';
+import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { MAX_NAME_LENGTH } from '@tarelka/core/platform/common/language';
 import { truncateText } from '@tarelka/core/platform/common/text';
 import { router } from 'expo-router';
@@ -8,7 +9,7 @@ import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { FoodLookup } from '../../../hooks/diary/addFood/useFoodLookup';
-import type { EditableReview } from '../../../hooks/diary/capture/useParsedReview';
+import type { TextReview } from '../../../hooks/diary/capture/useParsedReview';
 import { navigateBack } from '../../../hooks/platform/common/navigation';
 import { useAction } from '../../../hooks/platform/common/useAction';
 import { useFormatters } from '../../../hooks/platform/common/useFormatters';
@@ -23,6 +24,7 @@ import { QueryView } from '../../ui/QueryView';
 import { ScreenBody } from '../../ui/Screen';
 import { AttachedPhoto } from '../capture/AttachedPhoto';
 import { ReviewItems } from '../capture/ReviewItems';
+import { ReviewMealChips } from '../capture/ReviewMealChips';
 import { RestaurantsButton } from '../restaurants/RestaurantsButton';
 import { UnresolvedCount } from '../capture/UnresolvedPhrase';
 import { FoodSuggestions } from './FoodSuggestions';
@@ -33,9 +35,10 @@ interface ManualEntryProps extends RecipeSearchSlot {
   query: string;
   lookupQuery: QueryResult<FoodLookup>;
   /** The meal that `query` describes. */
-  typedReview: EditableReview | null;
+  typedReview: TextReview | null;
   /** Saved with everything that is logged here. */
   photoMediaId: string | null;
+  onMealChange: (meal: Meal) => void;
   onPhotoRemove: () => void;
   onFoodLogged: () => void;
   onMealLogged: () => void;
@@ -49,6 +52,7 @@ export const ManualEntry = memo(function ManualEntry({
   lookupQuery,
   typedReview,
   photoMediaId,
+  onMealChange,
   onPhotoRemove,
   onFoodLogged,
   onMealLogged,
@@ -72,7 +76,7 @@ export const ManualEntry = memo(function ManualEntry({
 
   /** A search result goes to the section that the header shows. */
   async function logDrafts(...drafts: EntryDraft[]): Promise<void> {
-    const shownSection = findCommonSection(typedEntries) ?? section;
+    const shownSection = findCommonSection(typedRows, destination) ?? section;
     await logEntries(drafts.map((draft) => ({ ...draft, ...shownSection, photoMediaId })));
     onFoodLogged();
   }
@@ -104,6 +108,9 @@ export const ManualEntry = memo(function ManualEntry({
         <Column testID="typed-meal">
           <Section title={t('typedMeal.title')}>
             <ReviewItems review={typedReview} destination={destination} />
+            {typedReview.hasStatedSection && (
+              <ReviewMealChips rows={typedRows} destination={destination} onChange={onMealChange} />
+            )}
           </Section>
         </Column>
       )}

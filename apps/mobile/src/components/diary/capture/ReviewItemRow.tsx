@@ -1,7 +1,6 @@
 import {
   createRowDraft,
-  listAnswerRows,
-  selectRowFood,
+  isAmountQuestion,
   type LoggableRow,
 } from '@tarelka/core/diary/capture/reviewRows';
 import { hasTypicalValues } from '@tarelka/core/food/foods/typicalValues';
@@ -15,17 +14,14 @@ import { useFormatters } from '../../../hooks/platform/common/useFormatters';
 import { FoodIcon } from '../../food/foods/FoodIcon';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
-import { Chip, Tag } from '../../ui/Chip';
+import { Tag } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
+import { ReviewAnswers } from './ReviewAnswers';
 
 interface RowProps {
   row: LoggableRow;
   onChange: (row: LoggableRow) => void;
-}
-
-function isAmountQuestion(row: LoggableRow): boolean {
-  return row.kind === 'food' && row.needsReview && !!row.isFoodCertain;
 }
 
 /** Says what a marked row was counted as, or where an unmarked row's figures come from. */
@@ -43,7 +39,7 @@ function RowTag({ row }: Pick<RowProps, 'row'>): ReactElement | null {
       />
     );
   }
-  if (isAmountQuestion(row))
+  if (row.kind === 'food' && isAmountQuestion(row))
     return <Tag color="warning" icon="help-circle-outline" label={t('review.checkAmount')} />;
   if (row.needsReview) {
     const label =
@@ -67,30 +63,6 @@ function RowTag({ row }: Pick<RowProps, 'row'>): ReactElement | null {
   return row.food.source === 'ai' ? (
     <Tag icon="sparkles-outline" label={t('review.modelNutrients')} />
   ) : null;
-}
-
-/** The one-tap answers to a mark: keep the guess, or take another amount or food. */
-function AnswerChips({ row, onChange }: RowProps): ReactElement {
-  const { t } = useTranslation('capture');
-  const { language, formatAmount, formatKcal } = useFormatters();
-  return (
-    <Row isWrapping testID="review-answers" style={styles.answers}>
-      <Chip
-        icon="checkmark"
-        label={t('review.confirm')}
-        onPress={() =>
-          onChange(row.kind === 'food' ? selectRowFood(row, row) : { ...row, needsReview: false })
-        }
-      />
-      {listAnswerRows(row).map((answer) => {
-        const choice = isAmountQuestion(row)
-          ? formatAmount(answer.amount)
-          : answer.food.name[language];
-        const label = `${choice} · ${formatKcal(createRowDraft(answer).content.nutrients.kcal)}`;
-        return <Chip key={label} label={label} onPress={() => onChange(answer)} />;
-      })}
-    </Row>
-  );
 }
 
 export function ReviewItemRow({
@@ -175,7 +147,7 @@ export function ReviewItemRow({
           onPress={() => onChange({ ...row, isRemoved: true })}
         />
       </Row>
-      {row.needsReview && <AnswerChips row={row} onChange={onChange} />}
+      {row.needsReview && <ReviewAnswers row={row} onChange={onChange} />}
     </View>
   );
 }
@@ -186,6 +158,5 @@ const styles = StyleSheet.create({
   titleRow: { rowGap: 0 },
   // On a narrow screen the energy wraps below the name instead of splitting a long word.
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  answers: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   removedName: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,7 @@
 import {
   createAddedRow,
   groupRowsBySection,
+  hasStatedSlot,
   type ReviewDestination,
 } from '@tarelka/core/diary/capture/mealReview';
 import {
@@ -39,7 +40,7 @@ export function ReviewItems({
   const formatSection = useSectionFormatter();
   // A snapshot, so that a refinement does not change the food under an open sheet.
   const [editedRow, setEditedRow] = useState<ReviewRow | null>(null);
-  const hasStatedSection = rows.some(({ meal, dayOffset }) => meal || dayOffset !== undefined);
+  const hasStatedSection = rows.some(hasStatedSlot);
   const closeSheet = (): void => setEditedRow(null);
 
   function renderRow(row: ReviewRow): ReactElement {

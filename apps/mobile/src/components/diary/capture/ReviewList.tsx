@@ -11,11 +11,11 @@ import { AiQuotaCounter } from '../../account/ai/AiQuotaCounter';
 import { NutrientSummary } from '../../food/foods/NutrientSummary';
 import { Button } from '../../ui/Button';
 import { ScreenBody } from '../../ui/Screen';
-import { MealChips } from '../entries/MealChips';
 import { AttachedPhoto } from './AttachedPhoto';
 import { RequestStatus } from './EstimateControls';
 import { PhotoReviewHeader, TextReviewHeader } from './ReviewHeaders';
 import { ReviewItems } from './ReviewItems';
+import { ReviewMealChips } from './ReviewMealChips';
 import { UnresolvedCount } from './UnresolvedPhrase';
 
 interface ReviewListProps {
@@ -28,9 +28,8 @@ interface ReviewListProps {
 export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListProps): ReactElement {
   const { t } = useTranslation('capture');
   const { language, formatKcal } = useFormatters();
-  const { photo, text, destination, entries } = capture;
+  const { photo, text, destination, rows, entries } = capture;
   const save = useAction(capture.saveReviews);
-  const rows = [...(photo.review?.rows ?? []), ...(text.review?.rows ?? [])];
   const count = entries.length;
   const totals = sumEntryNutrients(entries);
 
@@ -84,9 +83,7 @@ export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListPro
           <ReviewItems review={text.review} destination={destination} />
         </>
       )}
-      {rows.some(({ meal }) => !meal) && (
-        <MealChips value={destination.section.meal} onChange={onMealChange} />
-      )}
+      <ReviewMealChips rows={rows} destination={destination} onChange={onMealChange} />
       {count > 0 && <NutrientSummary nutrients={totals} caption={t('review.total')} />}
       <AiQuotaCounter />
     </ScreenBody>

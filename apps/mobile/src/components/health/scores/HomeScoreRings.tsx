@@ -13,8 +13,8 @@ import { Column, Row } from '../../ui/Layout';
 import { ScoreRing } from './ScoreRing';
 
 const RING_NAMES = ['recovery', 'load'] as const;
-/** A longer caption wraps, which keeps both rings in one row on a 390 dp screen. */
-const MAX_CAPTION_WIDTH = 110;
+/** Fits both rings in one row on a 390 dp screen. A caption grows from it to the available width. */
+const CAPTION_BASE_WIDTH = 110;
 
 function CompactScore({
   name,
@@ -31,13 +31,15 @@ function CompactScore({
       <ScoreRing name={name} score={scores[name]?.score} size="small" />
       <Column style={styles.text}>
         <AppText variant="smallStrong">{t(`${name}.title`)}</AppText>
-        <AppText
-          variant="caption"
-          color="secondary"
-          style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
-        >
-          {caption}
-        </AppText>
+        <Row>
+          <AppText
+            variant="caption"
+            color="secondary"
+            style={[styles.text, { width: CAPTION_BASE_WIDTH * fontScale }]}
+          >
+            {caption}
+          </AppText>
+        </Row>
       </Column>
     </Row>
   );
@@ -71,5 +73,5 @@ export function HomeScoreRings(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
   score: { flexGrow: 1, maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

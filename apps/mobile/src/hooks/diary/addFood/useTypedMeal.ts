@@ -17,7 +17,7 @@ interface TypedMeal {
 
 function isMealDescription(
   query: string,
-  { rows, skipped }: TextReview,
+  { rows, skipped, hasStatedSection }: TextReview,
   context: DeviceReviewContext,
 ): boolean {
   const [row, ...otherRows] = rows.filter(
@@ -30,8 +30,8 @@ function isMealDescription(
     row.text !== row.phrase ||
     row.statedAmount !== null ||
     row.origin !== 'parser' ||
-    row.meal !== undefined ||
-    row.dayOffset !== undefined ||
+    hasStatedSection ||
+    row.food.name.en !== storedFood.name.en ||
     row.food.ingredients.length !== storedFood.ingredients.length ||
     ((row.text !== query || row.needsReview) && context.searchFoods(query, 1).length === 0)
   );

@@ -4,6 +4,7 @@ import {
   type ReviewDestination,
   type ReviewEntry,
 } from '@tarelka/core/diary/capture/mealReview';
+import type { ReviewRow } from '@tarelka/core/diary/capture/reviewRows';
 import { useState } from 'react';
 import { logReview } from '../../../stores/diary/capture/correctionStore';
 import { navigateBack } from '../../platform/common/navigation';
@@ -34,6 +35,8 @@ export interface MealCapture {
   attachedMediaId: string | null;
   /** True when the current tab shows the review list instead of its input. */
   isReviewShown: boolean;
+  /** The rows of both open reviews. */
+  rows: ReviewRow[];
   photoEntries: ReviewEntry[];
   /** What `saveReviews` logs: the foods of both open reviews. */
   entries: ReviewEntry[];
@@ -63,9 +66,12 @@ export function useMealCapture(options: MealCaptureOptions): MealCapture {
   const releaseDiscardGuard = useDiscardGuard(hasUnsavedPhoto || hasUnsavedText || hasTypedMeal);
   const attachedMediaId = photo.review || photo.request.isPending ? null : photo.mediaId;
 
-  const photoEntries = createReviewEntries(photo.review?.rows ?? [], destination, 'photo').map(
-    (entry) => ({ ...entry, photoMediaId: photo.mediaId, photoTitle: photo.review?.title }),
-  );
+  const photoRows = photo.review?.rows ?? [];
+  const photoEntries = createReviewEntries(photoRows, destination, 'photo').map((entry) => ({
+    ...entry,
+    photoMediaId: photo.mediaId,
+    photoTitle: photo.review?.title,
+  }));
   const textRows = text.review?.rows ?? [];
   const textEntries = createReviewEntries(textRows, destination, text.inputMethod);
   const entries = [
@@ -100,6 +106,7 @@ export function useMealCapture(options: MealCaptureOptions): MealCapture {
     destination,
     attachedMediaId,
     isReviewShown: Boolean(isTextTab ? text.review : tab === 'photo' && photo.review),
+    rows: [...photoRows, ...textRows],
     photoEntries,
     entries,
     saveReviews,

@@ -2,7 +2,9 @@ import { indexCorrections } from '@tarelka/core/diary/capture/learnedCorrections
 import {
   addEdit,
   addRefinements,
+  addSlotOverrides,
   applyChanges,
+  hasStatedSlot,
   NO_CHANGES,
   type ReviewChanges,
 } from '@tarelka/core/diary/capture/mealReview';
@@ -30,6 +32,10 @@ export interface EditableReview extends ParsedReview {
 
 export interface TextReview extends EditableReview {
   changes: ReviewChanges;
+  /** True when the text names a meal or a date, even an overridden one. */
+  hasStatedSection: boolean;
+  /** Makes the rows follow the destination instead of the meal and date in the text. */
+  overrideSection: () => void;
   setChanges: (changes: ReviewChanges) => void;
   onRefinements: (refinements: ReviewChanges['refinements']) => void;
 }
@@ -62,6 +68,11 @@ export function useParsedReview(text: string, context: ReviewContext | undefined
       rows: applyChanges(parsedReview.rows, changes),
       skipped: parsedReview.skipped,
       changes,
+      hasStatedSection: parsedReview.rows.some(hasStatedSlot),
+      overrideSection: () =>
+        setChanges((previous) =>
+          addSlotOverrides(previous, applyChanges(parsedReview.rows, previous)),
+        ),
       setChanges,
       updateRow: (row) => setChanges((previous) => addEdit(previous, row)),
       onRefinements: (refinements) =>
