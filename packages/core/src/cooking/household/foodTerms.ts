@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FOOD_GROUPS, type FoodGroup } from '../../food/catalog/catalogTypes';
-import { createTextSchema, normalizeText } from '../../platform/common/text';
+import { createTextSchema, hasLetter, normalizeText } from '../../platform/common/text';
 
 export const DIETS = ['vegetarian', 'vegan', 'pescatarian'] as const;
 export type Preset = FoodGroup | (typeof DIETS)[number];
@@ -65,5 +65,5 @@ export function splitTermText(text: string): string[] {
     .replace(/[^\S\n]+/g, ' ')
     .split(/[,;/\n&+]|\.(?: |$)| (?:and|or|и|или) /i)
     .map((part) => part.trim())
-    .filter((part) => /\p{L}/u.test(part));
+    .filter(hasLetter);
 }

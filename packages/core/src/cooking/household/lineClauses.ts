@@ -1,5 +1,5 @@
 import type { FoodGroup } from '../../food/catalog/catalogTypes';
-import { normalizeText } from '../../platform/common/text';
+import { hasLetter, normalizeText } from '../../platform/common/text';
 
 /** A word of an ingredient line that declares something absent. */
 export interface AbsenceClaim {
@@ -122,7 +122,7 @@ export function splitClaimedLine(line: string): LineClause[] | null {
   for (let index = 0; index < parts.length; index += 2) {
     const clause = readClause(parts[index] ?? '');
     const previous = clauses.at(-1);
-    const isNote = !parts[index - 1] && !/\p{L}/u.test(clause.text.replace(/certified/, ''));
+    const isNote = !parts[index - 1] && !hasLetter(clause.text.replace(/certified/, ''));
     if (previous && isNote) previous.claims.push(...clause.claims);
     else clauses.push(clause);
   }

@@ -29,7 +29,8 @@ import { splitNumberedSteps } from './textLines';
 
 const MAX_IMPORTED_TAG_COUNT = 4;
 /** Shorter words in capitals are abbreviations, such as MSG and EVOO. */
-const UPPER_CASE_HEADING = /^[\p{Lu} &'-]{5,40}$/u;
+const UPPER_CASE_HEADING = new RegExp(String.raw`^[\p{Lu} &'-]{5,40}$`, 'u');
+const LOWER_CASE_LETTER = new RegExp(String.raw`\p{Ll}`, 'u');
 const MEAL_CATEGORIES: Record<Meal, RegExp> = {
   breakfast: /^(breakfast|brunch|завтрак)/i,
   lunch: /^(lunch|main|обед|вторые блюда|основн)/i,
@@ -52,7 +53,8 @@ function applySubheadings(ingredients: readonly IngredientText[]): IngredientTex
   return ingredients.flatMap((ingredient, index) => {
     const line = sanitizeText(ingredient.line, RECIPE_LIMITS.lineLength);
     const nextLine = ingredients[index + 1]?.line;
-    const isUpperCaseHeading = UPPER_CASE_HEADING.test(line) && /\p{Ll}/u.test(nextLine ?? '');
+    const isUpperCaseHeading =
+      UPPER_CASE_HEADING.test(line) && LOWER_CASE_LETTER.test(nextLine ?? '');
     const isSubheading = isUpperCaseHeading || isListSubheading(line, nextLine !== undefined);
     if (isSubheading) subheading = removeTrailingColon(line);
     const heading = sanitizeText(ingredient.section ?? subheading, MAX_NAME_LENGTH);

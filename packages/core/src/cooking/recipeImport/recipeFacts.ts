@@ -4,6 +4,8 @@ import { convertNumeralsToDigits } from '../recipes/numerals';
 import { splitSentences } from '../recipes/sentences';
 import type { ExtractedRecipe } from './extractedRecipe';
 
+const THREE_LETTERS = new RegExp(String.raw`\p{L}{3}`, 'u');
+
 export type RecipeYield = Pick<ExtractedRecipe, 'servings' | 'hasServingsRange'>;
 
 const MAX_FACT_LINE_LENGTH = 140;
@@ -144,7 +146,7 @@ export function isFactLine(sourceLine: string): boolean {
     line,
   );
   const otherText = remainder.replace(BARE_TIME, '').replace(/kcal|calories|ккал/gi, '');
-  return remainder !== line && !/\p{L}{3}/u.test(otherText);
+  return remainder !== line && !THREE_LETTERS.test(otherText);
 }
 
 /** Reads the servings and the total time from the short lines of a source. */

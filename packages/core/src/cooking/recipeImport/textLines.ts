@@ -9,6 +9,7 @@ import {
 import { isFactLine } from './recipeFacts';
 import { isolateHeadings } from './sectionHeadings';
 
+const LETTER_OR_DIGIT = new RegExp(String.raw`[\p{L}\p{N}]`, 'u');
 const PICTOGRAPHS =
   /(?:[\u2190-\u21FF\u2300-\u23FF\u25A0-\u27BF\u2B00-\u2BFF]|[\uD83C-\uD83E][\uDC00-\uDFFF])+/g;
 const TIMESTAMP = String.raw`(?:\d{1,2}[./]\d{1,2}(?:[./]\d{2,4})?,? \d{1,2}:\d\d(?::\d\d)?(?: [ap]m)?|\d{1,2}:\d\d(?: [ap]m)?, [\d./]{3,10})`;
@@ -131,7 +132,7 @@ export function splitIntoTextLines(text: string): TextLine[] {
       const withoutBullet = part.replace(LEADING_BULLET, '');
       const content = removeStepNumber(withoutBullet);
       hasPendingNumber ||= content !== withoutBullet;
-      if (!/[\p{L}\p{N}]/u.test(content)) continue;
+      if (!LETTER_OR_DIGIT.test(content)) continue;
       const bullet = withoutBullet === part ? null : 'bullet';
       lines.push({
         text: content,

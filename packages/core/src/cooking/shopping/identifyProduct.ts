@@ -13,6 +13,7 @@ import {
 import { listProductStems, PRODUCT_QUALIFIERS, trimProductName } from './productWords';
 import type { Product } from './shoppingRecords';
 
+const CAPITALIZED_PATTERN = new RegExp(String.raw`^\p{Lu}`, 'u');
 const ZEST_AND_JUICE_PATTERN =
   /^.{0,20}?(?:zest|rind|juice|цедра|сок) (?:and|&|и) (?:zest|rind|juice|цедра|сок) (?:of |from )?/i;
 
@@ -64,7 +65,7 @@ function applySynonym(product: Product, name: string, forms: readonly CatalogFoo
     .flatMap(({ synonyms }) => synonyms[language])
     .find((candidate) => getWordKey(candidate) === wordKey);
   // A Russian name after an amount is in the genitive, so only its catalog form can be shown.
-  const russianName = synonym ?? (/^\p{Lu}/u.test(name) ? name : undefined);
+  const russianName = synonym ?? (CAPITALIZED_PATTERN.test(name) ? name : undefined);
   const shownName = language === 'en' ? trimProductName(name) : russianName;
   if (!shownName) return product;
   return {

@@ -3,7 +3,9 @@ import { nameSchema } from '../../platform/common/language';
 import { foodIdSchema } from '../foods/food';
 import { nutrientsSchema } from '../nutrition/nutrients';
 
-export const restaurantIdSchema = z.string().regex(/^[\p{L}\p{M}\d-]{1,200}$/u);
+export const restaurantIdSchema = z
+  .string()
+  .regex(new RegExp(String.raw`^[\p{L}\p{M}\d-]{1,200}$`, 'u'));
 
 export const restaurantSchema = z.object({
   id: restaurantIdSchema,

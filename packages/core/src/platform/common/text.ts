@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+// Babel expands a Unicode property in a literal to about 5 kB of ranges.
+const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
+
 /** PostgreSQL stores neither NUL nor unpaired surrogates. */
 function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text);
@@ -27,6 +30,10 @@ export function normalizeText(text: string): string {
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+export function hasLetter(text: string): boolean {
+  return LETTER_PATTERN.test(text);
 }
 
 export function capitalizeText(text: string): string {

@@ -1,6 +1,7 @@
 import { ApiError } from '../api/errors';
 import { normalizeText } from './text';
 
+const WORD_PATTERN = new RegExp(String.raw`\p{L}+`, 'gu');
 const RUSSIAN_PREFIX =
   '(?:а|о|на|по|за|до|ни|не|вы|у|при|про|пере|рас|от|долбо|(?:с|от|раз|под|об|в)[ъь])?';
 
@@ -40,7 +41,7 @@ function isBlockedWord(word: string): boolean {
 
 /** Returns the first blocked word as `text` spells it. */
 export function findBlockedWord(text: string): string | undefined {
-  return text.match(/\p{L}+/gu)?.find(isBlockedWord);
+  return text.match(WORD_PATTERN)?.find(isBlockedWord);
 }
 
 export function assertTextAllowed(texts: readonly string[]): void {

@@ -1,6 +1,8 @@
 import type { NutrientKey } from '../../../food/nutrition/nutrientRegistry';
 import type { SetColumnName } from '../workouts/setColumns';
 
+const HEADER_SEPARATORS = new RegExp(String.raw`[^\p{L}\d%/&+]+`, 'gu');
+
 function compilePatterns<Key extends string>(sources: Record<Key, string>): [Key, RegExp[]][] {
   return (Object.keys(sources) as Key[]).map((key) => [
     key,
@@ -102,7 +104,7 @@ function normalizeHeader(text: string): string {
     .replace(/([a-z]{2})(?=[A-Z])/g, '$1 ')
     .toLowerCase()
     .replaceAll('ё', 'е')
-    .replace(/[^\p{L}\d%/&+]+/gu, ' ')
+    .replace(HEADER_SEPARATORS, ' ')
     .trim()
     .replace(/\bst(ones?)? ?(\/|&|\+|and)? ?(lbs?|pounds)$/, 'st');
 }

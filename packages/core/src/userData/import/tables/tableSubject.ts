@@ -1,6 +1,7 @@
 import { isExerciseLabel, isIntakeLabel, isMealLabel } from './rowLabels';
 import type { ColumnIndexes, SampledColumn } from './sampledColumns';
 
+const TEXT_CELL = new RegExp(String.raw`^\p{L}.{3}`, 'u');
 const FOOD_HEADER =
   /^(meal|food|dish|прием пищи|продукт|блюдо|еда|what( i)? ate|что (я )?(съ)?ел)|(продукта|блюда)$/;
 /** Only a table of intake compares it with expenditure. */
@@ -86,7 +87,7 @@ export function followsUnknownLabel(
         !knownIndexes.includes(index) &&
         !CONTEXT_HEADER.test(label) &&
         !PERSON_HEADER.test(label) &&
-        cells.some((cell) => /^\p{L}.{3}/u.test(cell) && !FLAG_OR_NUMBER.test(cell)),
+        cells.some((cell) => TEXT_CELL.test(cell) && !FLAG_OR_NUMBER.test(cell)),
     );
 }
 
