@@ -54,6 +54,24 @@ test('an amount question takes one tap and no AI call, and a substituted dish ke
   );
 });
 
+test('the search field shows the parsed dish when no search result equals it', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ user: await server.createUser(), path: '/add-food' });
+  const searchField = page.getByRole('textbox', { name: /search/i });
+  const typedMeal = page.getByTestId('typed-meal');
+
+  await searchField.fill(
+    'turkey sandwich. the turkey was about 60g and the bread was 2 slices of wheat',
+  );
+  await expect(typedMeal).toContainText('Turkey sandwich');
+  await searchField.fill('turkey sandwich');
+  await expect(typedMeal).toHaveCount(0);
+  await searchField.fill('салат с маслом');
+  await expect(typedMeal).toContainText('Cucumber and tomato salad');
+});
+
 test('the meal chips override the meal that the text names, and the header follows', async ({
   server,
   openApp,
@@ -82,10 +100,17 @@ test('the meal chips override the meal that the text names, and the header follo
   await getMealChip('Lunch').click();
   await expect(getHeading('Lunch · Yesterday')).toBeVisible();
   await getButton(page, /^Add 1 item/).click();
+
+  await getButton(page, 'Add food').click();
+  await page.getByRole('textbox', { name: /search/i }).fill('same lunch as yesterday');
+  await getMealChip('Snack').click();
+  await expect(page.getByTestId('review-item')).toContainText(/Apple.*From Lunch · Yesterday/);
+  await getButton(page, /^Add 1 item/).click();
   await expect
     .poll(() => listSyncedEntries(server, user))
     .toMatchObject([
       { date: today, meal: 'dinner' },
       { date: addDays(today, -1), meal: 'lunch' },
+      { date: today, meal: 'snack' },
     ]);
 });

@@ -31,6 +31,8 @@ defineScreenTour('home', async ({ server, openApp, language, t, auditScreen }) =
   );
   if (language === 'en' && page.viewportSize().width === 390)
     await expect.soft(page.getByTestId('score-rings')).toBeInViewport({ ratio: 1 });
+  await page.getByTestId('score-rings').scrollIntoViewIfNeeded();
+  await auditScreen(page, 'scores');
 
   await getButton(page, t('progress:fasting.start')).click();
   await page.getByTestId('fasting-card').getByRole('button').first().click();

@@ -72,7 +72,7 @@ export const ICON_KEYWORDS = {
   herb: 'tarragon marjoram coriander ginger herb parsley dill basil cilantro mint thyme rosemary oregano sage chives зелень петрушка укроп базилик кинза мята',
   honeyPot: 'honey syrup jam preserves мед сироп варенье джем сгущенка',
   hotBeverage:
-    'cold_brew cortado frappuccino affogato coffee latte cappuccino espresso americano mocha macchiato flat_white cocoa hot_chocolate кофе латте капучино эспрессо американо раф какао',
+    'cold_brew cortado frappuccino affogato coffee latte cappuccino espresso americano mocha macchiato flat_white cocoa hot_chocolate кофе латте капучино эспрессо американо мокко раф какао',
   hotDog:
     'servelat mortadella banger hot_dog corn_dog sausage frankfurter salami pepperoni chorizo bologna bratwurst сосиска колбаса сарделька салями хот_дог',
   hotPepper: 'chili_pepper jalapeno paprika cayenne халапеньо',

@@ -63,6 +63,7 @@ export const ManualEntry = memo(function ManualEntry({
   const [initialLogCount] = useState(logCount);
   const destination = { section, today: useToday() };
   const typedRows = typedReview?.rows ?? [];
+  const commonSection = findCommonSection(typedRows, destination);
   const typedEntries = createReviewEntries(typedRows, destination, 'search');
   const logTypedMeal = useAction(async () => {
     await logReview(
@@ -76,7 +77,7 @@ export const ManualEntry = memo(function ManualEntry({
 
   /** A search result goes to the section that the header shows. */
   async function logDrafts(...drafts: EntryDraft[]): Promise<void> {
-    const shownSection = findCommonSection(typedRows, destination) ?? section;
+    const shownSection = commonSection ?? section;
     await logEntries(drafts.map((draft) => ({ ...draft, ...shownSection, photoMediaId })));
     onFoodLogged();
   }
@@ -107,7 +108,11 @@ export const ManualEntry = memo(function ManualEntry({
       {typedReview && (
         <Column testID="typed-meal">
           <Section title={t('typedMeal.title')}>
-            <ReviewItems review={typedReview} destination={destination} />
+            <ReviewItems
+              review={typedReview}
+              destination={destination}
+              hasCommonSection={commonSection !== null}
+            />
             {typedReview.hasStatedSection && (
               <ReviewMealChips rows={typedRows} destination={destination} onChange={onMealChange} />
             )}

@@ -29,18 +29,21 @@ import { UnresolvedPhrase } from './UnresolvedPhrase';
 interface ReviewItemsProps {
   review: EditableReview;
   destination: ReviewDestination;
+  /** True when the screen's header names the section of all rows. */
+  hasCommonSection: boolean;
 }
 
 export function ReviewItems({
   review: { rows, skipped, updateRow },
   destination,
+  hasCommonSection,
 }: ReviewItemsProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
   const { language } = useFormatters();
   const formatSection = useSectionFormatter();
   // A snapshot, so that a refinement does not change the food under an open sheet.
   const [editedRow, setEditedRow] = useState<ReviewRow | null>(null);
-  const hasStatedSection = rows.some(hasStatedSlot);
+  const isGrouped = !hasCommonSection && rows.some(hasStatedSlot);
   const closeSheet = (): void => setEditedRow(null);
 
   function renderRow(row: ReviewRow): ReactElement {
@@ -87,7 +90,7 @@ export function ReviewItems({
     <>
       <ListGroup>
         {groupRowsBySection(rows, destination).flatMap(({ section, rows: sectionRows }) => [
-          hasStatedSection && (
+          isGrouped && (
             <AppText
               key={section.date + section.meal}
               role="heading"

@@ -1,3 +1,4 @@
+import { findCommonSection } from '@tarelka/core/diary/capture/mealReview';
 import { sumEntryNutrients } from '@tarelka/core/diary/entries/entryTotals';
 import type { Meal } from '@tarelka/core/diary/entries/meals';
 import { formatPhotoTitle } from '@tarelka/core/diary/entries/photoGroups';
@@ -30,6 +31,10 @@ export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListPro
   const { language, formatKcal } = useFormatters();
   const { photo, text, destination, rows, entries } = capture;
   const save = useAction(capture.saveReviews);
+  const listProps = {
+    destination,
+    hasCommonSection: findCommonSection(rows, destination) !== null,
+  };
   const count = entries.length;
   const totals = sumEntryNutrients(entries);
 
@@ -70,7 +75,7 @@ export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListPro
             title={formatPhotoTitle(capture.photoEntries, language)}
             onEdit={editPhoto}
           />
-          <ReviewItems review={photo.review} destination={destination} />
+          <ReviewItems review={photo.review} {...listProps} />
         </>
       )}
       {text.review && (
@@ -80,7 +85,7 @@ export function ReviewList({ capture, onMealChange, onTabChange }: ReviewListPro
             mediaId={capture.attachedMediaId}
             onRemove={() => photo.setMediaId(null)}
           />
-          <ReviewItems review={text.review} destination={destination} />
+          <ReviewItems review={text.review} {...listProps} />
         </>
       )}
       <ReviewMealChips rows={rows} destination={destination} onChange={onMealChange} />

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useMemo } from 'react';
 import { refineWithProducts } from '../../../stores/diary/capture/captureActions';
 import { useIsOffline } from '../../../stores/platform/api/networkStore';
@@ -26,15 +27,17 @@ function isMealDescription(
   if (!row) return rows.length > 1;
   if (row.kind !== 'food' || otherRows.length + skipped.length > 0) return true;
   const storedFood = context.findFood(row.food.id) ?? row.food;
-  return (
+  const hasDetails =
     row.text !== row.phrase ||
     row.statedAmount !== null ||
     row.origin !== 'parser' ||
     hasStatedSection ||
-    row.food.name.en !== storedFood.name.en ||
-    row.food.ingredients.length !== storedFood.ingredients.length ||
-    ((row.text !== query || row.needsReview) && context.searchFoods(query, 1).length === 0)
-  );
+    !isDeepEqual(row.food.per100g, storedFood.per100g);
+  if (hasDetails) return true;
+  const [firstResult] = context.searchFoods(query, 1);
+  if (row.text !== query || row.needsReview) return !firstResult;
+  // Search ranks names by their words, so its first result can differ from what a phrase means.
+  return /\s/.test(query) && firstResult?.id !== row.food.id;
 }
 
 /** The meal that the search field describes. Its doubtful rows are looked up once typing pauses. */
