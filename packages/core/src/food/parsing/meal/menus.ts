@@ -18,15 +18,21 @@ function applyMenu(mention: Mention, chainTerm: string, lexicon: Lexicon): Menti
   const { match, relation } = mention;
   if (!match || relation === 'without' || !isCatalogFood(match.food)) return mention;
   const { id, product, aisle } = match.food;
-  const menuIds = [...lexicon.getFoodIds(chainTerm)];
-  const menu = menuIds.map((foodId) => lexicon.catalog.getFood(foodId));
-  const foods = menu.filter((food) => food?.product?.genericFoodId === id);
-  const food = foods.find((other) => other?.product?.regions.includes(lexicon.region)) ?? foods[0];
-  if (food) return { ...mention, match: { ...match, food } };
   const isBasic = relation === 'with' || isCondiment(match.food) || /produce|dairy/.test(aisle);
+  // "Cookie" is the chain's cookie, but "turkey" is not its sandwich with that generic food.
+  const menu = lexicon.listNames(chainTerm).flatMap(({ food, words }) => {
+    if (!isCatalogFood(food)) return [];
+    const isKind = food.product?.genericFoodId === id;
+    const isNamed = words.some(({ term }) => term === match.head);
+    return isNamed && (isKind || (!words[1] && /snacks|bakery/.test(aisle))) ? food : [];
+  });
+  const food = menu.find((other) => other.product?.regions.includes(lexicon.region)) ?? menu[0];
+  if (food) return { ...mention, match: { ...match, food } };
   const isOwnRecipe = product ? aisle === 'other' : relation === 'separate' || !isBasic;
-  const isKnown = menuIds.includes(id) || isDrink(match.food) || hasExactMeasure(mention);
-  return isOwnRecipe && !isKnown ? { ...mention, isGuess: true } : mention;
+  const isKnown = lexicon.getFoodIds(chainTerm).has(id) || isDrink(match.food);
+  return isOwnRecipe && !isKnown && !hasExactMeasure(mention)
+    ? { ...mention, isGuess: true }
+    : mention;
 }
 
 /** Takes the foods of a sentence that names a chain from its menu; a dish that it lacks is a guess. */
