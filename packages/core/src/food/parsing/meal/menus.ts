@@ -19,12 +19,16 @@ function applyMenu(mention: Mention, chainTerm: string, lexicon: Lexicon): Menti
   if (!match || relation === 'without' || !isCatalogFood(match.food)) return mention;
   const { id, product, aisle } = match.food;
   const isBasic = relation === 'with' || isCondiment(match.food) || /produce|dairy/.test(aisle);
-  // "Cookie" is the chain's cookie, but "turkey" is not its sandwich with that generic food.
+  // "Fries" are the chain's fries, but "turkey" is not its "Turkey Unwich".
   const menu = lexicon.listNames(chainTerm).flatMap(({ food, words }) => {
     if (!isCatalogFood(food)) return [];
-    const isKind = food.product?.genericFoodId === id;
-    const isNamed = words.some(({ term }) => term === match.head);
-    return isNamed && (isKind || (!words[1] && /snacks|bakery/.test(aisle))) ? food : [];
+    const isNamed = words.every(
+      ({ term, wordClass }) => wordClass === 'filler' || lexicon.getFoodIds(term).has(id),
+    );
+    const isKind =
+      food.product?.genericFoodId === id ||
+      (words[0]?.term === match.head && /snacks|bakery/.test(aisle));
+    return isNamed && isKind ? food : [];
   });
   const food = menu.find((other) => other.product?.regions.includes(lexicon.region)) ?? menu[0];
   if (food) return { ...mention, match: { ...match, food } };
