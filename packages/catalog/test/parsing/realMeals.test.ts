@@ -47,8 +47,11 @@ testSummaries('supplies the implied noun', [
   ['glass of red and some cheese', 'red-wine 1 glass, cheese'],
   ['2 weetabix with semi skimmed', 'weetabix-original 2 piece, milk-2'],
   ['бокал красного', 'red-wine 1 glass'],
-  ['big mac meal', 'big-mac, french-fries 1 medium, cola 1 medium'],
-  ['whopper meal with a diet coke', 'whopper, french-fries 1 medium, coca-cola-diet-coke 1 can'],
+  ['big mac meal', 'mcdonalds-big-mac, mcdonalds-french-fries 1 medium, cola 1 medium'],
+  [
+    'whopper meal with a diet coke',
+    'burger-king-whopper, burger-king-french-fries 1 medium, coca-cola-diet-coke 1 can',
+  ],
   ['beer and a shot', 'beer, vodka 1 shot'],
   ['огурцы с маслом', 'cucumber, vegetable-oil'],
 ]);

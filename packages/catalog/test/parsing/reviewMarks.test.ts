@@ -21,7 +21,7 @@ test.each([
   ['a zero after a name', 'yogurt 0 with honey', 'yogurt with honey'],
   ['an assumed noun', 'one bar', 'one granola bar'],
   ['the weight of a part', 'pasta with pesto, the pasta was 100 g', 'pasta with pesto, 100 g'],
-  ['a product without its sauce', 'cfa cobb salad no dressing', 'cfa cobb salad'],
+  ['a product without its sauce', 'wendys cobb salad no dressing', 'wendys cobb salad'],
   ['a name in index order', 'pie pumpkin', 'pumpkin pie'],
   ['a part of a dish without a recipe', 'fish sandwich, the fish was 90 g', 'fish sandwich'],
   ['a vague amount', 'most of a large fries', 'a large fries'],

@@ -53,8 +53,9 @@ function listNeighbors(span: BrandSpan, joinedTerms: string[] = []): Word[] {
     for (let cursor = index; Math.abs(cursor - index) < MAX_DISTANCE; cursor += step) {
       const word = words[cursor];
       if (!word || isProductWord(word) || word.text === ':') break;
-      if (readConnector(words, cursor) && !joinedTerms.includes(words[cursor + step]?.term ?? ''))
-        break;
+      const relation = readConnector(words, cursor)?.relation;
+      const sign = relation === 'without' ? '-' : '';
+      if (relation && !joinedTerms.includes(sign + words[cursor + step]?.term)) break;
       if (!isIgnoredInName(word.text)) neighbors.push(word);
     }
   }
@@ -68,7 +69,7 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
   const getTerm = ({ term }: NameWord): string => term.replace('-', '');
   const neighbors = listNeighbors(
     span,
-    names.flatMap((name) => (name.connector ? name.words.map(getTerm) : [])),
+    names.flatMap((name) => (name.connector ? name.words.map(({ term }) => term) : [])),
   );
   const isSameWord = (word: Word, nameWord: NameWord): boolean =>
     word.term === getTerm(nameWord) || lexicon.listSubstitutes(word.term).includes(nameWord.term);
@@ -91,14 +92,16 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
   const nouns = neighbors.filter(
     (word) => isContentWord(word) && !ownWords.includes(word) && !isNumeral(word),
   );
-  // The noun of "чипсы Принглс" names the product's kind.
+  // The noun of "чипсы Принглс" or "Twix bar" names the product's kind.
   const isOwnKind = ({ foodId, words, noun }: FoodName): boolean =>
     foodId === genericFoodId ||
     (words.length === 1 &&
       food.aisle === 'snacks' &&
       (noun.isCompoundHead || noun.isSideDish) &&
       lexicon.catalog.getFood(foodId)?.aisle === 'snacks');
-  const genericWords = nouns.filter(({ term }) => lexicon.listNames(term).some(isOwnKind));
+  const genericWords = nouns.filter(
+    ({ term }) => term === food.defaultAmount.unit.key || lexicon.listNames(term).some(isOwnKind),
+  );
   // "Jimmy Dean sausage" is the product with that name, not the staple that has both words.
   const getWeight = (name: FoodName): number =>
     sumMissing(name) + (name.words.length < ownWords.length ? MISSING_WEIGHTS.name : 0);
@@ -182,7 +185,7 @@ function resolveBrand(
   const isFullName = !!match?.words[1] && match.missingWeight < MISSING_WEIGHTS.name;
   if (!brandWords[0] && !isFullName) return null;
   // "Philadelphia roll" and "Jack and Coke" are other foods' names.
-  const conjunct = words[span.index - 1]?.text === 'and' ? words[span.index - 2] : undefined;
+  const conjunct = readConnector(words, span.index - 1) ? words[span.index - 2] : undefined;
   const isInName = (word?: Word): boolean =>
     !!word && !merged.includes(word) && hasNameWithTerms(word.term, span.terms.join(), lexicon);
   if (isInName(next) || isInName(conjunct)) return null;
