@@ -86,6 +86,11 @@ test.each([
   'bananas foster',
   'jack and coke',
   'kettle chips',
+  'fried oreos',
+  'vodka coke',
+  'crumble',
+  'чуду с мясом',
+  'пиво крафтовое',
   'my protein shake',
   'долма',
 ])('"%s" names no brand', (text) => {

@@ -185,10 +185,13 @@ function resolveBrand(
   const isFullName = !!match?.words[1] && match.missingWeight < MISSING_WEIGHTS.name;
   if (!brandWords[0] && !isFullName) return null;
   // "Philadelphia roll" and "Jack and Coke" are other foods' names.
-  const conjunct = readConnector(words, span.index - 1) ? words[span.index - 2] : undefined;
-  const isInName = (word?: Word): boolean =>
-    !!word && !merged.includes(word) && hasNameWithTerms(word.term, span.terms.join(), lexicon);
-  if (isInName(next) || isInName(conjunct)) return null;
+  const isInName = (index: number, step: number): boolean => {
+    const word = words[readConnector(words, index) ? index + step : index];
+    return (
+      !!word && !merged.includes(word) && hasNameWithTerms(word.term, span.terms.join(), lexicon)
+    );
+  };
+  if (isInName(span.endIndex, 1) || isInName(span.index - 1, -1)) return null;
   const chainTerm = isChain ? brandTerm : undefined;
   if (!match) {
     const neighbors = listNeighbors(span);
