@@ -6,7 +6,8 @@ import type { SourceApp } from '../importTypes';
 
 const MAX_TEXT_LENGTH = 100_000;
 const MAX_LIST_LENGTH = 1000;
-const SERVING_WORD = /serv[a-z]+|portions?|people|persons?|порци[а-я]/gi;
+const SERVINGS_YIELD =
+  /serv|feeds|portion|people|person|порц|персон|человек|^((makes|yields?):? )?([^a-zа-я]|to)*$/i;
 
 /** Recipe managers write an absent value as null, as "" or not at all. */
 export const optionalTextSchema = z
@@ -33,7 +34,7 @@ export interface SourceRecipe extends ExtractedRecipe {
   source: SourceApp;
   /** The recipe's id in its app; empty if it has none. */
   sourceId: string;
-  /** A yield that says more than the number of servings, such as "12 muffins" or "4-6". */
+  /** A yield that is not an exact number of servings, such as "12 muffins" or "4-6". */
   yieldText: string | null;
   notes: string[];
   sourceUrl: string;
@@ -46,11 +47,11 @@ export function splitLines(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Accepts "4", "4-6" and "Serves 4" as servings, but not a count of other things. */
 export function parseYieldText(text: string): RecipeYield & Pick<SourceRecipe, 'yieldText'> {
-  const recipeYield = readYield(text);
-  const hasDetails =
-    recipeYield.hasServingsRange || /[a-zа-я]/i.test(text.replace(SERVING_WORD, ''));
-  return { ...recipeYield, yieldText: hasDetails ? text : null };
+  const recipeYield: RecipeYield = SERVINGS_YIELD.test(text) ? readYield(text) : { servings: null };
+  const isExact = recipeYield.servings !== null && !recipeYield.hasServingsRange;
+  return { ...recipeYield, yieldText: isExact || /^0*$/.test(text) ? null : text };
 }
 
 export function computeTotalMinutes(
