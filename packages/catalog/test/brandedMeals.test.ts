@@ -35,6 +35,7 @@ testEnergy('a variant or size selects its own product', [
   ['mcdonalds bacon egg and cheese mcgriddle', 430],
   ['dunkin medium iced coffee black', 5],
   ['mini can of coke', 90],
+  ['fairlife 30g shake', 150],
   ['mcds sausage mcmuffin with egg', 480],
   ['subway 12 inch turkey', 540],
   ['dunkin large iced latte', 227],
@@ -46,12 +47,14 @@ testEnergy("a chain's items are found apart from its name", [
   ['panda teriyaki chicken and super greens', 380],
   ['cfa 8 grilled nuggets, fruit cup', 200],
   ['6 mcnuggets and a medium strawberry milkshake', 606, 'GB'],
+  ['popeyes leg and thigh', 440],
   ['wendys chili, and fries from five guys', 1193],
 ]);
 
 testEnergy('a flavor is no further food', [
   ['quest bar cookies and cream', 190],
   ['quest chips nacho cheese', 140],
+  ['larabar apple pie', 220],
   ['grenade oreo bar', 225, 'GB'],
   ['mccoys salt and vinegar', 237, 'GB'],
 ]);
