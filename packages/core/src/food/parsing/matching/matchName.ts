@@ -1,3 +1,4 @@
+import { roundTo } from '../../../platform/common/numbers';
 import { isCyrillic, WORD_PATTERNS } from '../text/terms';
 import { isContentWord, isFoodWord, isProductWord, type Word } from '../vocabulary/wordClasses';
 import { selectHeadWord, type FoodName, type NameWord } from './foodNames';
@@ -27,7 +28,7 @@ const SCORE_WEIGHTS = {
   /** Multiplied by the usage count, up to `maxUsage`; less than any word's weight. */
   usage: 0.01,
   maxUsage: 0.15,
-  rank: -1e-6,
+  rank: -1e-9,
 };
 const DERIVATION_PREFIX_LENGTH = 4;
 const MIN_STEM_LENGTH = 3;
@@ -110,7 +111,7 @@ function scoreName(name: FoodName, query: Query): number {
   const hasHead = hasSameHead || query.weightsByTerm.has(name.head);
   if (!hasHead && !query.derivationPrefixes.has(name.head.slice(0, MIN_STEM_LENGTH)))
     return -Infinity;
-  let score = name.rank * SCORE_WEIGHTS.rank;
+  let score = 0;
   let isComplete = true;
   // An indexed loop: this is the parser's hot path, and iterators are slow without a JIT.
   for (let index = 0; index < name.words.length; index += 1) {
@@ -166,6 +167,8 @@ export function rankNames(
       score += SCORE_WEIGHTS.termOfFood * foodIdSets.filter((ids) => ids.has(foodId)).length;
       const usageCount = lexicon.usageCounts?.get(foodId) ?? 0;
       score += Math.min(SCORE_WEIGHTS.maxUsage, SCORE_WEIGHTS.usage * usageCount);
+      // Rounding keeps equal sums equal in any order of addition.
+      score = roundTo(score, 4) + name.rank * SCORE_WEIGHTS.rank;
       if (score <= minScore) return;
       const sameFood = candidates.find((candidate) => candidate.name.foodId === foodId);
       if (sameFood && sameFood.score >= score) return;

@@ -72,7 +72,13 @@ function findJoinedHead(
   );
   const hasSameStructure = ({ foodId, words: { length }, head, connector }: FoodName): boolean => {
     if (foodId !== name.foodId || length !== name.words.length) return false;
-    if (!headWord) return connector ? connector === 'and' : others.length === 1 && isDistinctive;
+    if (!headWord)
+      return connector
+        ? connector === 'and'
+        : others.length === 1 &&
+            isDistinctive &&
+            !first.words.filter(isContentWord)[1] &&
+            name.noun.isFilledDish;
     return (
       connector === 'and' ||
       (head === headWord.term && (!!connector || isQualified || name.noun.isNamedByFilling))

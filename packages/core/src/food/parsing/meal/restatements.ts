@@ -27,10 +27,11 @@ function getOnlyNoun({ words }: Mention): string {
 /** True when `specific` is a kind of `generic`: "cheese, cheddar", «коровка, 2 конфеты». */
 function isSubtype(specific: Mention, generic: Mention, lexicon: Lexicon): boolean {
   const food = lexicon.catalog.getFood(specific.match?.food.id ?? '');
-  if (food?.product) return food.product.genericFoodId === generic.match?.food.id;
+  const foodId = food?.product?.genericFoodId ?? food?.id;
+  if (food?.product && foodId === generic.match?.food.id) return true;
   const noun = getOnlyNoun(generic);
   const { isCategoryNoun, isAssembledDish } = lexicon.getNoun(noun);
-  const isOwnName = ({ foodId, head }: FoodName): boolean => head === noun && foodId === food?.id;
+  const isOwnName = (name: FoodName): boolean => name.head === noun && name.foodId === foodId;
   const isOtherNoun = isCategoryNoun && !isAssembledDish && specific.match?.head !== noun;
   return isOtherNoun && lexicon.listNames(noun).some(isOwnName);
 }

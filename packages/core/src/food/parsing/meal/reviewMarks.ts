@@ -15,8 +15,8 @@ const MAX_TOPPING_RATIO = 5;
 const MAX_UNWEIGHED = { kcal: 1600, grams: 1200 };
 /** A generic mass of a unit cannot be far off while it gives less energy than this. */
 const MAX_ESTIMATED_KCAL = 80;
-/** «Веточка винограда» is not the sprig of a herb. */
-const MIN_PRODUCE_RATIO = 0.02;
+/** «Веточка винограда» is not the sprig of a herb, nor "a square of flan" that of chocolate. */
+const MIN_PORTION_RATIO = 0.1;
 const MAX_SINGLE_SERVING_RATIO = 1.5;
 /** A smaller weight of a grain is more often its dry weight. */
 const MIN_COOKED_GRAIN_GRAMS = 90;
@@ -56,7 +56,7 @@ export function isAmountDoubtful(item: DraftItem): boolean {
     (isProduct(food) || (size === 'mini' && aisle === 'other'));
   const isFarOff =
     kcal > MAX_ESTIMATED_KCAL ||
-    (aisle === 'produce' && computePortionRatio(item) < MIN_PRODUCE_RATIO);
+    (/produce|other/.test(aisle) && computePortionRatio(item) < MIN_PORTION_RATIO);
   return (item.isEstimated && isFarOff) || isBulkPackage || isUnknownSize;
 }
 

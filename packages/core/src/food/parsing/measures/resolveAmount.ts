@@ -153,7 +153,7 @@ function findSizeUnit(food: Food, { unit, size }: AmountDescription): FoodUnit |
     unit === null ||
     unit === 'serving' ||
     (getUnitKind(unit) === 'container' && isProduct(food)) ||
-    ((unit === 'cup' || unit === 'glass') && isDrink(food));
+    (isDrink(food) && (unit === 'cup' || (unit === 'glass' && !!food.per100g.alcohol)));
   return size && size !== 'mini' && isWholeItem ? findFoodUnit(food, [size]) : undefined;
 }
 
