@@ -110,7 +110,7 @@ test.each([
   ['8 large grinder rolls', 'hoagie-roll', 920],
   ['250g lean tuna', 'tuna-raw', 250],
   ['1 punnet of strawberries', 'strawberries', 250],
-  ['1 ball of mozzarella, torn', 'mozzarella', 125],
+  ['1 ball of mozzarella, torn', 'fresh-mozzarella', 125],
   ['1 bunch collard greens', 'collard-greens-raw', 280],
   ['6 cornichons', 'pickle', 48],
   ['2 bunches broccolini', 'broccoli', 400],
@@ -124,7 +124,7 @@ test.each([
   expect(matchLine(line)).toMatchObject({ food: { id: foodId }, grams });
 });
 
-test.each(['1 tsp shrimp paste', '2 cups carrot tops', '4 cups coconut rice', '1 tub Cool Whip'])(
+test.each(['1 tsp lobster paste', '2 cups carrot tops', '4 cups coconut rice', '1 tub Cool Whip'])(
   'an ignored head noun, a dish or a generic package is uncertain: "%s"',
   (line) => {
     expect(matchLine(line).isUncertain).toBe(true);
