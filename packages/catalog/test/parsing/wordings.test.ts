@@ -103,6 +103,30 @@ testFoodIds('excludes no food after an idiomatic negation', [
   ['not gonna lie a banana', 'banana'],
 ]);
 
+testFoodIds('logs only what was eaten', [
+  ['toast, forgot the butter', 'toast'],
+  ["I don't eat meat so 2 eggs", 'egg'],
+  ['dropped the donut, had an apple', 'apple'],
+  ['almost bought a donut, got a banana', 'banana'],
+  ['had a pear, gonna have lasagna later', 'pear'],
+  ['swapped fries for an apple', 'apple'],
+  ['picked a banana over the muffin', 'banana'],
+  ['neither cake nor ice cream, just an apple', 'apple'],
+  ['gave the cookie away and ate the apple', 'apple'],
+  ["bought a muffin but haven't eaten it, had an apple", 'apple'],
+  ['3 eggs, tossed the yolks', 'egg-white'],
+  ['мясо не ем, поэтому 2 яйца', 'egg'],
+  ['устояла перед тортом, съела яблоко', 'apple'],
+  ['заменила конфеты на яблоко', 'apple'],
+  ['съела грушу, вечером буду суши', 'pear'],
+]);
+
+testFoodIds('keeps an eaten food beside a verb of intent', [
+  ['chose salmon over rice', 'salmon-cooked rice-boiled'],
+  ['dropped the kids off and had a latte', 'latte'],
+  ['I hate that I ate a donut', 'doughnut'],
+]);
+
 testFoodIds('ignores prose', [
   ['On a weeknight my aunt simply handed me a banana', 'banana'],
   ['A dense, fuzzy peach kept me company at the ballpark', 'peach'],
@@ -118,6 +142,8 @@ test.each([
   'pizza, picked the cheese off',
   'a good amount of pasta',
   'salmon plate',
+  'subbed an apple for the fries',
+  'having pasta tonight',
   'shrimp basket',
   'наелся пельменей до отвала',
 ])('marks "%s" for review', (text) => {
