@@ -73,3 +73,29 @@ testSummaries('a longer dish name does not capture a plain food', [
   ['dinner: turkey', 'turkey-cooked'],
   ['a bowl of yogurt', 'yogurt 1 bowl'],
 ]);
+
+testServings('a regional dish is not read as its plain ingredients', [
+  ['red beans and rice', 420, 620],
+  ['oxtails and rice', 650, 950],
+  ['buttered roll', 240, 340],
+  ['square sausage roll', 330, 450],
+  ['boiled egg and soldiers', 160, 240],
+  ['burrata with tomatoes', 300, 450],
+  ['masala chai', 70, 130],
+  ['chicken parm hero', 800, 1100],
+]);
+
+testServings('a count refers to the part of the dish that people count', [
+  ['2 pieces of quesadilla', 230, 350],
+  ['3 pieces of chicken katsu', 180, 280],
+  ['chicken pakora 5 bits', 300, 450],
+  ['bangers and mash 3 sausages', 500, 900],
+  ['2 slices of beans on toast', 300, 430],
+  ['5 pieces of buffalo cauliflower', 110, 190],
+  ['a scoop of mac and cheese', 180, 260],
+]);
+
+testSummaries('Caribbean food selects the sense of its side dish', [
+  ['jerk chicken rice and peas', 'jerk-chicken, jamaican-rice-and-peas'],
+  ['salmon, rice and peas', 'salmon-cooked, rice-boiled, green-peas'],
+]);
