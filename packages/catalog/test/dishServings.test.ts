@@ -92,6 +92,7 @@ testServings('a count refers to the part of the dish that people count', [
   ['bangers and mash 3 sausages', 600, 900],
   ['2 slices of beans on toast', 300, 430],
   ['5 pieces of buffalo cauliflower', 110, 190],
+  ['5 pierogies', 300, 420],
   ['a scoop of mac and cheese', 180, 260],
 ]);
 
