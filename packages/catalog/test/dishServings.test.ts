@@ -72,6 +72,8 @@ testSummaries('a longer dish name does not capture a plain food', [
   ['dinner: fried chicken', 'fried-chicken'],
   ['dinner: turkey', 'turkey-cooked'],
   ['a bowl of yogurt', 'yogurt 1 bowl'],
+  ['pork chop and rice', 'pork-chop, rice-boiled'],
+  ['donut and apple cider', 'doughnut, apple-juice'],
 ]);
 
 testServings('a regional dish is not read as its plain ingredients', [
