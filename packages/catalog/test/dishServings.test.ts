@@ -84,7 +84,7 @@ testServings('a regional dish is not read as its plain ingredients', [
   ['boiled egg and soldiers', 160, 240],
   ['burrata with tomatoes', 300, 450],
   ['masala chai', 70, 130],
-  ['chicken parm hero', 800, 1100],
+  ['chicken parm hoagie', 800, 1100],
 ]);
 
 testServings('a count refers to the part of the dish that people count', [
