@@ -60,6 +60,12 @@ test.each([
 testSummaries('applies an amount without a noun to the last dish', [
   ['pizza for dinner. 3 slices', 'pizza 3 slice'],
   ['rice cakes. had 4', 'rice-cake 4 piece'],
+  ['had some milk, like 2 cups of 2%', 'milk-2 2 cup'],
+  ['had almonds, about 20', 'almonds 20 piece'],
+  ['rice with dinner, 1.5 cups', 'rice-boiled 1.5 cup'],
+  ['творог 70 г и добавка 50 г', 'tvorog 70 g, tvorog 50 g'],
+  ['4 out of 6 mozzarella sticks', 'mozzarella-sticks 4 piece'],
+  ['rather than soda i drank sparkling water', 'sparkling-water'],
   ['100g grapes sorry 200g', 'grapes 200 g'],
   ['клубника 200 г, точнее 300', 'strawberries 300 g'],
   ['ordered 3 bananas but only ate one', 'banana 1 medium'],

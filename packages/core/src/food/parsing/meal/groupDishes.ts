@@ -60,16 +60,18 @@ function resolveRelation(
     main.noun.isBrewedDrink && isAdditive(main, item) && (!phrase.measure || isCondiment(food));
   if (!previous)
     return isBareAdditive || isCoordinatedMixture(main, item, next) ? 'with' : 'separate';
+  // In "блины с мёдом и чай" a component would be in an oblique case.
+  const headWord = phrase.words.find(({ term }) => term === match.head && isCyrillic(term));
+  const isOblique = isInflected(headWord, lexicon);
   if (previous === 'without') {
-    const isPart = isInsideDish(main, item) || hasIngredient(main.food, match, lexicon);
+    const isPart =
+      isOblique || isInsideDish(main, item) || hasIngredient(main.food, match, lexicon);
     const isRemovable = !phrase.measure && (isPart || isAdditive(main, item) || isCondiment(food));
     return relation === 'and' && isRemovable ? previous : 'separate';
   }
   // The "and" of "with rice and cheese, an apple" closed the list of components.
   const isListClosed = relation === 'comma' && last?.phrase.relation === 'and';
-  // In "блины с мёдом и чай" a component would be in an oblique case.
-  const headWord = phrase.words.find(({ term }) => term === match.head && isCyrillic(term));
-  const isNominative = previous !== 'list' && headWord && !isInflected(headWord, lexicon);
+  const isNominative = previous !== 'list' && headWord && !isOblique;
   return previous === 'medium' || isListClosed || isNominative ? 'separate' : previous;
 }
 

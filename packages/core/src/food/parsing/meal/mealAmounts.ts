@@ -34,7 +34,7 @@ import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
 export const MIN_BARE_GRAMS = 20;
 const MAX_BARE_LITERS = 1.5;
-const MAX_PIECE_COUNT = { leading: 99, trailing: 29 };
+const MAX_PIECE_COUNT = { leading: 99, trailing: 30 };
 const MAX_COUNTED_GRAMS = 600;
 /** A singular noun means one piece from this mass; smaller foods, such as shrimp, come in numbers. */
 const MIN_SINGLE_PIECE_GRAMS = 30;
@@ -80,14 +80,15 @@ function inferExactUnit(food: Food, quantity: number, phrase: Phrase): MeasureUn
   const isTrailing = hasTrailingMeasure(phrase);
   const { key } = food.defaultAmount.unit;
   const isLiters = phrase.measure?.hasDecimalMark && quantity <= MAX_BARE_LITERS;
-  if (isDrink(food) && isLiters && phrase.words.some(({ text }) => isCyrillic(text))) return 'l';
+  const isRussian = phrase.words.some(({ text }) => isCyrillic(text));
+  if (isDrink(food) && isLiters && isRussian) return 'l';
   if (quantity < MIN_BARE_GRAMS)
     return isTrailing && quantity >= 5 && key === 'g' && !isMeat(food) ? 'g' : null;
   if (isDrink(food)) return 'ml';
   const isCount =
     isCountable(food) &&
     quantity <= MAX_PIECE_COUNT[isTrailing ? 'trailing' : 'leading'] &&
-    (!isTrailing || key === 'piece') &&
+    (!isTrailing || key === 'piece' || !isRussian) &&
     getAmountGrams(resolveAmount(food, describeAmount(quantity, 'piece')).amount) <=
       MAX_COUNTED_GRAMS;
   return isCount ? null : 'g';

@@ -72,7 +72,11 @@ function isRepetition(earlier: Mention, mention: Mention, lexicon: Lexicon): boo
   );
 }
 
-function applyRepetition(earlier: Mention, { measure, words, match }: Mention): void {
+function applyRepetition(
+  earlier: Mention,
+  { measure, words, match }: Mention,
+  lexicon: Lexicon,
+): void {
   const { start } = getPhraseRange(earlier);
   const range = { start, end: start };
   const newWords = words.filter(({ term }) => !earlier.words.some((word) => word.term === term));
@@ -80,6 +84,8 @@ function applyRepetition(earlier: Mention, { measure, words, match }: Mention): 
   // In "pasta with pesto, the pasta was 100 g" the amount is that of one ingredient.
   earlier.isGuess ||= !!earlier.headWord && !!measure;
   earlier.words = [...earlier.words, ...newWords.map((word) => ({ ...word, ...range }))];
+  if (!earlier.headWord && newWords.some(({ wordClass }) => wordClass === 'variant'))
+    earlier.match = matchFood(earlier.words, lexicon) ?? earlier.match;
   if (measure) earlier.measure = { ...measure, ...range };
 }
 
@@ -114,7 +120,7 @@ function applyLaterAmount(
   }
   const isCorrected = mention.relation === 'correction' || lexicon.hasCue(text, 'finalAmount');
   if (hasExplicitMeasure(dish) && !isCorrected) return false;
-  applyRepetition(dish, { ...mention, measure });
+  applyRepetition(dish, { ...mention, measure }, lexicon);
   // After several foods, the amount may be another one's.
   dish.isGuess ||= results.length > 1 && !isCorrected;
   return true;
@@ -191,7 +197,7 @@ export function resolveRestatements(
     else if (same && isDefinite && lead.includes(' skipped ')) same.isSkipped = true;
     else if (relation === 'without') results.push(mention);
     else if (same && (isDefinite || isExclusive || isRepetition(same, mention, lexicon)))
-      applyRepetition(same, mention);
+      applyRepetition(same, mention, lexicon);
     else if (dishIndex >= 0 && hasExplicitMeasure(mention) && !isExclusive)
       results.splice(dishIndex + 1, 0, { ...mention, relation: 'with', isIngredientAmount: true });
     else results.push(isNamePart ? { ...mention, isGuess: true } : mention);

@@ -29,8 +29,8 @@ export function isAmountDoubtful(item: DraftItem): boolean {
   const kcal = (grams * food.per100g.kcal) / 100;
   const isExcessive = kcal > MAX_UNWEIGHED.kcal || (grams > MAX_UNWEIGHED.grams && !isDrink(food));
   if (grams > ENTRY_RANGE_GRAMS.max || (isExcessive && !isExactUnit(measure?.unit))) return true;
-  if (isExactUnit(unit) && isCondiment(food))
-    return relation === 'with' && computePortionRatio(item) > MAX_TOPPING_RATIO;
+  if (isCondiment(food) && isExactUnit(unit) && /with|medium/.test(relation))
+    return computePortionRatio(item) > MAX_TOPPING_RATIO;
   if (isExactUnit(unit)) return false;
   if (!item.noun.length && !isProduct(food) && words.some((word) => word.kind === 'length'))
     return true;
@@ -40,6 +40,7 @@ export function isAmountDoubtful(item: DraftItem): boolean {
       (/other|bakery|snacks/.test(aisle) || !hasTrailingMeasure(phrase)) &&
       computePortionRatio(item) > 2
     );
+  if (unit === 'scoop' && isDrink(food)) return item.isEstimated;
   if (isDrink(food) || kind === 'household' || /handful|slice|bite/.test(unit ?? '')) return false;
   // Only a brand's package and a single serving have a standard size.
   const isBulkPackage =

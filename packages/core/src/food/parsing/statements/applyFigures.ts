@@ -49,8 +49,11 @@ function selectParts(parts: readonly MealPart[], figures: Figures, text: string)
   const isDetached =
     NEW_SUBJECT.test(gap) || (/[.,]/.test(gap) && MEAL_NAME.test(text.slice(figures.end)));
   const nextGap = text.slice(figures.end, after[0]?.start);
+  // "130 per serving, had two" gives the amount after the figures.
   const isAttribute =
-    ATTRIBUTE_GAP.test(nextGap) && after[0] && (isDetached || /[.,]|with /.test(gap));
+    (ATTRIBUTE_GAP.test(nextGap) || (figures.basis !== 'total' && !before[0])) &&
+    after[0] &&
+    (isDetached || /[.,]|with /.test(gap));
   if (isDetached && !isAttribute) return [];
   const isTotal = TOTAL_WORD.test(gap + nextGap);
   const computeError = (selection: MealPart[]): number =>
