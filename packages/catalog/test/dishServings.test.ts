@@ -102,3 +102,13 @@ testSummaries('Caribbean food selects the sense of its side dish', [
   ['jerk chicken rice and peas', 'jerk-chicken, jamaican-rice-and-peas'],
   ['salmon, rice and peas', 'salmon-cooked, rice-boiled, green-peas'],
 ]);
+
+test.each([
+  ['chips and gravy', 'chips-and-gravy'],
+  ['cheesy chips', 'cheesy-chips'],
+  ['pie and mash', 'pie-and-mash'],
+  ['jacket potato with beans', 'jacket-potato-with-beans'],
+  ['sausage chips and beans', 'sausage-chips-and-beans'],
+])('the British sense of a word does not split "%s"', (text, expectedId) => {
+  expect(parseText(text, { region: 'GB' }).items.map(({ food }) => food.id)).toEqual([expectedId]);
+});
