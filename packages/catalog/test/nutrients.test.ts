@@ -44,3 +44,17 @@ test.each([
   ];
   expect(computeDishPer100g(ingredients, 100).potassium).toBe(expected);
 });
+
+test.each([
+  ['cheerios-original', 'cheerios', 140 / 39],
+  ['snickers-original', 'snickers', 250 / 52.7],
+  ['mcdonalds-big-mac', 'big-mac', 580 / 217],
+])(
+  '%s has its own energy and the minerals of the USDA row %s',
+  (productId, foodId, kcalPerGram) => {
+    const [product, food] = [productId, foodId].map((id) => loadCatalog().getFood(id).per100g);
+    expect(product.kcal).toBeCloseTo(100 * kcalPerGram, 0);
+    expect(product.iron).toBeGreaterThan(0);
+    expect(product.iron).toBe(food.iron);
+  },
+);

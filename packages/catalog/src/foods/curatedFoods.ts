@@ -11,6 +11,7 @@ import { resolvePortions } from './portions';
 import { resolveRegionalPortions, type RegionalPortionRow } from './regionalPortions';
 import type { UsdaFood } from './usdaFoods';
 
+const SAME_FOOD_ENERGY_TOLERANCE = 0.12;
 const MEAT_GROUPS: FoodGroup[] = ['pork', 'beef', 'poultry'];
 
 function normalizeGroups(groups: readonly FoodGroup[]): FoodGroup[] {
@@ -36,6 +37,15 @@ function listInheritedUnits({ units, defaultAmount }: Food): FoodUnit[] {
     ({ key }) =>
       BULK_UNIT_KEYS.includes(key) ||
       (key === 'piece' && ['handful', 'g'].includes(defaultAmount.unit.key)),
+  );
+}
+
+/** True when `generic` is a USDA row under the name of the product: Cheerios, Big Mac. */
+function isSameProduct({ en, product }: FoodDefinition, generic: FoodDefinition): boolean {
+  const brand = product?.brand.toLowerCase() ?? '';
+  const names = [brand, ...en.map((name) => name.toLowerCase().replace(brand, '').trim())];
+  return (
+    generic.source.type === 'usda' && generic.en.some((name) => names.includes(name.toLowerCase()))
   );
 }
 
@@ -83,11 +93,13 @@ export function buildCuratedRecords(
     } = computeComposition(definition, usdaFoods, (ingredientId) =>
       buildRecord(getDefinition(ingredientId), [...ancestorIds, id]),
     );
-    const genericUnits = product?.genericFoodId
-      ? listInheritedUnits(
-          buildRecord(getDefinition(product.genericFoodId), [...ancestorIds, id]).food,
-        )
-      : [];
+    const genericDefinition = product?.genericFoodId ? getDefinition(product.genericFoodId) : null;
+    const generic = genericDefinition && buildRecord(genericDefinition, [...ancestorIds, id]).food;
+    const genericUnits = generic ? listInheritedUnits(generic) : [];
+    const isSameFood =
+      generic &&
+      isSameProduct(definition, genericDefinition) &&
+      Math.abs(generic.per100g.kcal / per100g.kcal - 1) <= SAME_FOOD_ENERGY_TOLERANCE;
     const inheritedUnits = [...usdaUnits, ...genericUnits];
     const portions = resolvePortions(definition.portions, inheritedUnits);
     const regionalRows = regionalRowsById.get(id);
@@ -102,7 +114,7 @@ export function buildCuratedRecords(
         source: 'db',
         name: { en: definition.en[0], ru: definition.ru[0] },
         synonyms: { en: definition.en.slice(1), ru: definition.ru.slice(1) },
-        per100g,
+        per100g: isSameFood ? { ...generic.per100g, ...per100g } : per100g,
         ...portions,
         regionalPortions:
           regionalRows && resolveRegionalPortions(regionalRows, definition, inheritedUnits),
