@@ -60,11 +60,11 @@ export function compileTaxonomy(definitions: readonly FoodDefinition[]): Taxonom
   const everydayIds = everydayFoods.map(({ id }) => id);
   const foodIdsByKindId = new Map<string, string[]>();
 
-  /** A food's id also selects its raw form. */
+  /** An id or pattern that selects `x` also selects `x-raw`. */
   function listMatchingIds(pattern: string): string[] {
     if (pattern.startsWith('@')) return foodIdsByKindId.get(pattern.slice(1)) ?? [];
     if (allIds.has(pattern)) return [pattern, `${pattern}-raw`].filter((id) => allIds.has(id));
-    const expression = new RegExp(`^${pattern.replaceAll('*', '.*')}$`);
+    const expression = new RegExp(`^${pattern.replaceAll('*', '.*')}(-raw)?$`);
     return everydayIds.filter((id) => expression.test(id));
   }
 
