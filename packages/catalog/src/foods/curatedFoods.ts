@@ -40,12 +40,10 @@ function listInheritedUnits({ units, defaultAmount }: Food): FoodUnit[] {
   );
 }
 
-/** True when `generic` is a USDA row under the name of the product: Cheerios, Big Mac. */
-function isSameProduct({ en, product }: FoodDefinition, generic: FoodDefinition): boolean {
-  const brand = product?.brand.toLowerCase() ?? '';
-  const names = [brand, ...en.map((name) => name.toLowerCase().replace(brand, '').trim())];
-  return (
-    generic.source.type === 'usda' && generic.en.some((name) => names.includes(name.toLowerCase()))
+/** True when the USDA description or a name of `generic` has the brand: Cheerios, Big Mac. */
+function hasBrand(generic: FoodDefinition, brand: string): boolean {
+  return [generic.usdaDescription, ...generic.en].some((text) =>
+    text.toLowerCase().includes(brand.toLowerCase()),
   );
 }
 
@@ -98,7 +96,7 @@ export function buildCuratedRecords(
     const genericUnits = generic ? listInheritedUnits(generic) : [];
     const isSameFood =
       generic &&
-      isSameProduct(definition, genericDefinition) &&
+      hasBrand(genericDefinition, product?.brand ?? '') &&
       Math.abs(generic.per100g.kcal / per100g.kcal - 1) <= SAME_FOOD_ENERGY_TOLERANCE;
     const inheritedUnits = [...usdaUnits, ...genericUnits];
     const portions = resolvePortions(definition.portions, inheritedUnits);
