@@ -1,7 +1,7 @@
 import type { Catalog } from '../../food/catalog/catalogTypes';
 import { computeLineGrams } from '../../food/parsing/parseIngredientLine';
 import { inferEatenPart } from './eatenParts/inferEatenPart';
-import type { IngredientUse } from './eatenParts/ingredientUse';
+import { createRecipeMethod, type IngredientUse } from './eatenParts/ingredientUse';
 import { createFoodSnapshot } from './ingredientLines';
 import { createMentionFinder } from './ingredientMentions';
 import { EXTRA_AMOUNT } from './lineUncertainty';
@@ -13,6 +13,9 @@ const STEP_INDEPENDENT_REASONS: readonly EatenPart['reason'][] = [
   'notFood',
   'alternative',
 ];
+/** The verb of "do not drain" or «не чистить», which the rules for eaten parts must not see. */
+const NEGATED_REMOVAL =
+  /(\bnot|n['’]t|never|without|(no|n['’]t|not) need to) (peel|drain|discard|remov|skim|rins|trim)\w*|(?<![а-я])не (нужно |надо )?(о?чи[сщ]|сл[еи]|сн[ия]м|промы|удал|срез|выб?р[ао]с)[а-я]*/g;
 const DRY_STAPLE_ID = /(beans|chickpeas|eyed-peas|lentils|rice)-dry$/;
 const LEFTOVER_RICE = /(cold|leftover|day-old) (\w+ )?rice|(вчерашний|холодный) рис/;
 const STATED_FORM =
@@ -95,7 +98,10 @@ export function applyCookingMethod(
     return { ingredient, use };
   });
   const uses = entries.flatMap(({ use }) => use ?? []);
-  const method = { uses, sentences, text: sentences.join('\n') };
+  const method = createRecipeMethod(
+    uses,
+    sentences.map((text) => text.replace(NEGATED_REMOVAL, '')),
+  );
   return entries.map(({ ingredient, use }) => {
     const { eaten: previousPart, ...wholeIngredient } = ingredient;
     if (previousPart && STEP_INDEPENDENT_REASONS.includes(previousPart.reason)) return ingredient;

@@ -23,7 +23,7 @@ const FLOUR_REUSE =
   /dough|batter|gravy|roux|(remaining|reserved) flour|тест[оа]|кляр|фарш|замес|замеш/;
 const CRUMB_REUSE =
   /\b(mix|combine)\w* .{0,80}\b(beef|pork|meat|mince|turkey|salmon|crab)|в фарш|с фаршем|sprinkle|\btop\b|посып/;
-const EGG_WASH_LABEL = /egg wash|\b(for|to) (brush|glaz)|для смаз/;
+const EGG_WASH_LABEL = /egg wash|(?<!and )\b(for|to) (brush|glaz)|(?<! и )для смаз/;
 
 /** Sums the meat and fish or, without any, the vegetables that a step dredges. */
 function computeCoatedGrams(method: RecipeMethod): number {

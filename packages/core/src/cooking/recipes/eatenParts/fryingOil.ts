@@ -25,7 +25,8 @@ const FRYING =
 const OIL_HEATING = /heat|fry|hot\b|грей|греть|гревае|кали|жар|фритюр/;
 const OIL_DRAINING =
   /drain|paper[ -]towel|kitchen (paper|towel)|slotted|excess oil|wire rack|салфет|бумажн|шумовк/;
-const OIL_POACHING = /confit|poach|submerg|\bcover .{0,30}with (the )?(\w+ ){0,2}fat|конфи/;
+const OIL_POACHING =
+  /confit\b|poach(?!\w* (the )?egg)|submerg|\bcover .{0,30}with (the )?(\w+ ){0,2}fat|конфи(?![а-я])/;
 const FOOD_REMOVAL =
   /set aside|transfer|\bremove (?!from (the )?heat)|отлож|перелож|выньте|достань/;
 const PAN_REUSE = /\breturn|same (pan|pot|skillet|oil)|верните|в том же|в этом же/;

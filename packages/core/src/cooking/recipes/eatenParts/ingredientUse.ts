@@ -21,10 +21,13 @@ export interface RecipeMethod {
   sentences: readonly string[];
   /** `sentences`, one per line. */
   text: string;
+  /** The indexes of the sentences that name a vegetable, a fruit, a grain or a bread. */
+  plantSentenceIndexes: ReadonlySet<number>;
 }
 
 export type EatenPartRule = (use: IngredientUse, method: RecipeMethod) => EatenPart | null;
 
+const PLANT_AISLES: readonly (Aisle | undefined)[] = ['produce', 'grains', 'bakery'];
 const MIN_OIL_FAT_GRAMS = 95;
 const MIN_SKIN_ON_FAT_GRAMS = 9;
 const POULTRY_ID = /^(chicken|duck|goose|turkey)/;
@@ -39,10 +42,33 @@ export function isOil({ food }: IngredientUse): boolean {
   return (food.per100g.fat ?? 0) >= MIN_OIL_FAT_GRAMS;
 }
 
+export function createRecipeMethod(
+  uses: readonly IngredientUse[],
+  sentences: readonly string[],
+): RecipeMethod {
+  const plantSentenceIndexes = new Set(
+    uses.flatMap((use) => (PLANT_AISLES.includes(use.aisle) ? use.sentenceIndexes : [])),
+  );
+  return { uses, sentences, text: sentences.join('\n'), plantSentenceIndexes };
+}
+
+/**
+ * Finds the last sentence that matches `pattern` and may concern `use`; -1 without one. A sentence
+ * that names only a plant food concerns that food: "Blanch the tomatoes and remove the skin".
+ */
+export function findActionIndex(use: IngredientUse, method: RecipeMethod, pattern: RegExp): number {
+  return method.sentences.findLastIndex(
+    (sentence, index) =>
+      pattern.test(sentence) &&
+      (!method.plantSentenceIndexes.has(index) || use.sentenceIndexes.includes(index)),
+  );
+}
+
 /** True for poultry whose skin the steps remove, by itself or with the bones. */
-export function isSkinDiscarded({ food }: IngredientUse, { text }: RecipeMethod): boolean {
+export function isSkinDiscarded(use: IngredientUse, method: RecipeMethod): boolean {
+  const { food } = use;
   const hasSkin = (food.per100g.fat ?? 0) >= MIN_SKIN_ON_FAT_GRAMS;
-  return POULTRY_ID.test(food.id) && hasSkin && SKIN_DISCARDING.test(text);
+  return POULTRY_ID.test(food.id) && hasSkin && findActionIndex(use, method, SKIN_DISCARDING) >= 0;
 }
 
 export function hasSentence(

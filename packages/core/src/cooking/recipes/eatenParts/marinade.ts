@@ -22,6 +22,7 @@ const RESTING =
 const IMMERSING = /submerg|immers|marinade|зал(ей|ить|ива)|погруз|маринад/;
 const LIQUID_DISCARDING =
   /(discard|drain|(shake|scrape|wipe|pour)\w* off|(remove|lift|take)\w* .{0,40}(from|out of)).{0,30}(marinade|brine)|excess (marinade|buttermilk|(to )?drip)|soak the (chicken|livers?|fish|meat)[^]{0,200}\bdrain|из (маринада|рассола)|сл(ей|ить|ива)[а-я]* (маринад|рассол)|(маринад|рассол) сл[еи]/;
+const MEAT_WORD = /\b(meat|fish)\b|мяс|рыб/;
 const RINSING = /\brinse|промо[йю]|промыть|ополосн/;
 const MARINADE_REUSE =
   /reserv\w+ (the )?(marinade|rest|remain|half)|(\badd|pour in|boil|simmer|baste|brush|along with|together with).{0,40}marinade|(вместе с|оставш[а-я]+|пол[еи][йвт][а-я]*) маринад/;
@@ -45,9 +46,15 @@ function isMainFood(use: IngredientUse): boolean {
 /** Finds the sentence that leaves the food in a liquid; -1 without one. */
 function findSoakingIndex({ sentences, text, uses }: RecipeMethod): number {
   const index = sentences.findIndex((sentence) => SOAKING.test(sentence));
-  if (index >= 0 || !IMMERSING.test(text) || !uses.some((use) => isMeat(use) && use.isRaw))
-    return index;
-  return sentences.findIndex((sentence) => RESTING.test(sentence));
+  const meats = uses.filter((use) => isMeat(use) && use.isRaw);
+  if (index >= 0 || !IMMERSING.test(text) || meats.length === 0) return index;
+  // A dough or a sauce also rests, so this sentence or the one before it must name the meat.
+  const meatIndexes = new Set(meats.flatMap((use) => use.sentenceIndexes));
+  const namesMeat = (sentenceIndex: number): boolean =>
+    meatIndexes.has(sentenceIndex) || MEAT_WORD.test(sentences[sentenceIndex] ?? '');
+  return sentences.findIndex(
+    (sentence, restIndex) => RESTING.test(sentence) && [restIndex - 1, restIndex].some(namesMeat),
+  );
 }
 
 /** Sugar and salt spread evenly through pickles and their brine, of which only the pickles are eaten. */
@@ -62,7 +69,9 @@ const inferPickledPart: EatenPartRule = (use, { uses, text }) => {
   return share > 0 ? { reason: 'marinade', share } : null;
 };
 
-const inferPoachingPart: EatenPartRule = (use, { sentences }) => {
+const inferPoachingPart: EatenPartRule = (use, { sentences, uses }) => {
+  // The syrup of canned fruit is no ingredient of the recipe.
+  if (uses.some(({ aisle }) => aisle === 'canned')) return null;
   const index = sentences.findIndex((sentence) => POACHING_LIQUID_DISCARDING.test(sentence));
   const isDissolved = use.aisle !== 'produce' && (use.sentenceIndexes.at(-1) ?? Infinity) <= index;
   return isDissolved ? { reason: 'marinade', share: SHARES.drainedMarinade } : null;
@@ -76,7 +85,10 @@ const inferSoakingPart: EatenPartRule = (use, method) => {
   const soakingIndex = findSoakingIndex(method);
   if (!isLabelled && (use.sentenceIndexes.at(-1) ?? Infinity) > soakingIndex) return null;
   if (!isLabelled && (SAUCE.test(use.label) || hasSentence(use, method, SAUCE))) return null;
-  const isRinsed = soakingIndex >= 0 && RINSING.test(sentences[soakingIndex + 1] ?? '');
+  const isRinsed =
+    soakingIndex >= 0 &&
+    RINSING.test(sentences[soakingIndex + 1] ?? '') &&
+    !method.plantSentenceIndexes.has(soakingIndex + 1);
   // On a grill the marinade drips off as if it had been discarded.
   if (!isRinsed && !LIQUID_DISCARDING.test(text) && !GRILLING.test(text))
     return isLabelled ? { reason: 'marinade', share: SHARES.marinade } : null;

@@ -103,9 +103,12 @@ const PARING_NOTE = /[a-z]{3}\W*[,(].*\b(peeled|cored)\b/;
 const NET_MASS =
   /\b(peeled|diced|cubed|chopped|sliced|grated|mashed|frozen|flesh|net)\b|(?<!не)очищен|мякот|т[её]рт|чист[а-я]+ вес/;
 const NET_NOTE = /(after|once|when) (peel|prep)|(peeled|prepared) weight/;
-const PARING_STEP = /\bpeel\b|(по|о)чист(и|ь)|чистим|очища/;
+const PARING_STEP =
+  /(?<!(lemon|lime|orange|citrus|candied|mixed) )\bpeel\b|(по|о)чист(и|ь)|чистим|очища/;
 const SOUP_BONES =
-  /(?<!with |no |pin |and )\bbones(?! removed)|carcass|суповой набор|набор для (супа|бульона)|(?<!на |без )кост(и|ей)(?![а-я])/;
+  /(?<!no |pin |and )\bbones(?! removed)|carcass|суповой набор|набор для (супа|бульона)|кост(и|ей)(?![а-я])/;
+/** What follows the name of a cut, where "bones" describes it: "salmon, bones picked out". */
+const CUT_NOTE = /\([^()]*\)|(,(?!\d)| (with|without|без|на|с) ).*/g;
 const SOUP_BONE_SHARE = 0.1;
 /** What remains of boned poultry without its skin (05006, 05011); `inferRenderedPart` removes the fat. */
 const SKINNED_SHARE = 0.8;
@@ -152,7 +155,7 @@ export function computeEdibleGrams(use: IngredientUse, method: RecipeMethod): nu
 export const inferEdiblePart: EatenPartRule = (use, method) => ({
   reason: 'refuse',
   share:
-    isMeat(use) && SOUP_BONES.test(use.label)
+    isMeat(use) && SOUP_BONES.test(use.line.toLowerCase().replace(CUT_NOTE, ''))
       ? SOUP_BONE_SHARE
       : computeEdibleGrams(use, method) / use.grams,
 });

@@ -1,4 +1,5 @@
 import {
+  findActionIndex,
   hasSentence,
   isSkinDiscarded,
   type EatenPartRule,
@@ -21,10 +22,11 @@ const BACON_REMOVAL =
   /\b(remove|transfer|crumble)\w* (the )?(cooked |crispy? )?bacon|bacon[^\n]{0,60}\b(set aside|remove|transfer)|paper[ -]towel|kitchen (paper|towel)|салфет|бумажн/;
 const PAN_COOKING =
   /\b(fry|cook|saut|brown|add|lay|render|heat|stir)|skillet|\bpan\b|\bpot\b|жар|добав/;
+const CUTTING = /\b(cut|dice|chop)\b|ре[зж]/;
 const OPEN_RACK_COOKING =
   /\b(on|onto|to) (the|a|your) (\w+ )?(grill|barbecue)\b(?! sauce)|\bsmoker\b|roasting rack|на (грил|мангал|угл[яи])/;
 const ROASTING = /\broast|\bbake|\boven\b|запек|запеч|духовк/;
-const BOILED_FOOD = /boil|pasta|noodle|spaghetti|macaroni|potato/;
+const BOILED_FOOD = /boil|in (the )?water|dumpling|pasta|noodle|spaghetti|macaroni|potato/;
 const GROUND_MEAT_ID = /ground|sausage/;
 const WHOLE_BIRD_ID = /^(chicken-whole|duck|goose)\b/;
 const SHREDDING = /\bshred\b|\bpull(ed)? (the \w+ |it )?apart|на волокна/;
@@ -52,15 +54,19 @@ function isFatDiscarded(use: IngredientUse, method: RecipeMethod): boolean {
 /** True when the method separates the melted fat from the meat without a step that discards it. */
 function isFatSeparated(use: IngredientUse, method: RecipeMethod): boolean {
   const { food, grams, sentenceIndexes } = use;
-  const { text } = method;
-  // Bacon that no step cooks in the dish is a topping, which was cooked by itself.
+  // Bacon that no step cuts or cooks in the dish is a topping, which was cooked by itself.
   if (food.id.includes('bacon'))
     return (
       BACON_REMOVAL.test(listUseSentences(use, method).join('\n')) ||
-      (sentenceIndexes.length > 0 && !hasSentence(use, method, PAN_COOKING))
+      (sentenceIndexes.length > 0 &&
+        ![CUTTING, PAN_COOKING].some((pattern) => hasSentence(use, method, pattern)))
     );
-  const roastPattern = WHOLE_BIRD_ID.test(food.id) ? ROASTING : SHREDDING;
-  return OPEN_RACK_COOKING.test(text) || (grams >= MIN_ROAST_GRAMS && roastPattern.test(text));
+  const isRoast = WHOLE_BIRD_ID.test(food.id)
+    ? ROASTING.test(method.text)
+    : findActionIndex(use, method, SHREDDING) >= 0;
+  return (
+    findActionIndex(use, method, OPEN_RACK_COOKING) >= 0 || (grams >= MIN_ROAST_GRAMS && isRoast)
+  );
 }
 
 export const inferRenderedPart: EatenPartRule = (use, method) => {
