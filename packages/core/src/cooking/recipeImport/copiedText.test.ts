@@ -79,3 +79,33 @@ test('an enumeration is split above steps in the first person plural', () => {
     steps: ['всё режем кубиком', 'заливаем квасом'],
   });
 });
+
+test('an emoji separates a time from the servings', () => {
+  expect(parseText(`${title}\n⏱ 45 мин 👥 4 порц.\n${body}`)).toMatchObject({
+    minutes: 45,
+    servings: 4,
+    ingredients,
+  });
+});
+
+test('a label without a value does not take the first ingredient', () => {
+  const recipe = parseText(`${title}\nServings\n2 eggs\n${body}`);
+  expect(recipe.servings).toBeNull();
+  expect(recipe.ingredients).toContain('2 eggs');
+});
+
+test('a step that ends in "dry ingredients:" starts no ingredient list', () => {
+  const text = [
+    title,
+    'Ingredients',
+    ...ingredients,
+    'Method',
+    'Combine the dry ingredients:',
+    'flour and salt.',
+    ...steps,
+  ];
+  expect(parseText(text.join('\n'))).toMatchObject({
+    ingredients,
+    steps: ['Combine the dry ingredients: flour and salt.', ...steps],
+  });
+});

@@ -1,3 +1,4 @@
+import { hasMeasure, isBareAmount } from './lineFeatures';
 import { isFactLine } from './recipeFacts';
 
 /** Copied pages spell a unit out for screen readers and repeat it: "10 minutes mins". */
@@ -13,7 +14,10 @@ export function joinFactLines<Line extends { text: string }>(lines: readonly Lin
   for (let index = 0; index < lines.length; index += 1) {
     const line = lines[index] as Line;
     const [text = '', nextText = ''] = texts.slice(index, index + 2);
-    const isLabel = !/\d/.test(text) && /^\d/.test(nextText) && !isFactLine(nextText);
+    // A copied page loses the value of an input field, so "Servings" may precede "2 eggs".
+    const isIngredient = hasMeasure(nextText) && !isBareAmount(nextText);
+    const isLabel =
+      !/\d/.test(text) && /^\d/.test(nextText) && !isIngredient && !isFactLine(nextText);
     const fact = isLabel ? `${text} ${nextText}` : text;
     const previousLine = joinedLines.at(-1);
     const factList = `${previousLine?.text} · ${fact}`;

@@ -22,6 +22,7 @@ import { splitIntoTextLines, type TextLine } from './textLines';
 import { assignSections } from './textSections';
 
 const MAX_TITLE_LENGTH = 100;
+const MAX_ABBREVIATION_LENGTH = 3;
 const MIN_ENUMERATED_AMOUNT_COUNT = 3;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 /** A hyphen after one of these belongs to the word; any other at a line end only wraps it. */
@@ -150,7 +151,9 @@ function readTitle(lines: readonly TextLine[]): string {
     .map((text) => removeTrailingColon(text.split(/[.!?](?:[ !?.]|$)/)[0] ?? '').trim());
   const title =
     titles.find((text) => /\p{L}{2}/u.test(text) && text.length <= MAX_TITLE_LENGTH) ?? '';
-  return title === title.toUpperCase() ? capitalizeText(title.toLowerCase()) : title;
+  return title.length > MAX_ABBREVIATION_LENGTH && title === title.toUpperCase()
+    ? capitalizeText(title.toLowerCase())
+    : title;
 }
 
 /** Splits typed, pasted or recognized text in English or Russian into the parts of a recipe. */

@@ -23,6 +23,11 @@ test.each([
     'Добавьте 100 мл молока и размешайте до консистенции сметаны. Тесто делайте без сахара.',
     ['100 мл молока'],
   ],
+  ['Нарежьте 500 г куриного филе. Обжарьте курицу. Сыр не добавляйте.', ['500 г куриного филе']],
+  [
+    'Bake 500 g salmon, or swap it for cod or chicken. Do not add milk or butter. Top with dill.',
+    ['500 g salmon', 'dill'],
+  ],
 ])('the step "%s" has the ingredients %j', (step, expectedLines) => {
   const ingredients = extractProseIngredients([step], { catalog: loadCatalog(), language: 'en' });
   expect(ingredients.map(({ line }) => line)).toEqual(expectedLines);

@@ -47,8 +47,10 @@ const EXACT_HEADINGS = HEADING_WORDS.map(
 const HEADING_PREFIXES = HEADING_WORDS.map(
   ([kind, words]) => [kind, new RegExp(`^${words}(?:$|[\\s:](?!time))`, 'i')] as const,
 );
+/** After one of these, "ingredients:" ends an instruction: "Combine the dry ingredients:". */
+const INGREDIENTS_MODIFIER = String.raw`\b(?:dry|wet|the|all|remaining|following)| (?:все|сухие|жидкие|остальные)`;
 const INLINE_HEADING = new RegExp(
-  `(^|[^a-zа-яё ] ?| (?=${INGREDIENT_HEADINGS}|${STEP_HEADINGS}))((?:${HEADING_WORDS.map(([, words]) => words).join('|')})(?: ?\\([^()\\n]{1,40}\\)| (?:for|на|для) [^.:\\n]{1,30})? ?:)`,
+  `(^|[^a-zа-яё ] ?|(?<!${INGREDIENTS_MODIFIER}) (?=${INGREDIENT_HEADINGS}|${STEP_HEADINGS}))((?:${HEADING_WORDS.map(([, words]) => words).join('|')})(?: ?\\([^()\\n]{1,40}\\)| (?:for|на|для) [^.:\\n]{1,30})? ?:)`,
   'gim',
 );
 

@@ -86,7 +86,7 @@ function splitInlineList(line: string): string[] {
 /** Captions often lose their line breaks, leaving headings, bullets and numbers in one line. */
 function splitRunOnLine(line: string, isFirstLine: boolean): string[] {
   if (!isFirstLine && GROUP_HEADING.test(line)) return [line.slice(line.indexOf(' ') + 1), line];
-  if (isFactLine(line)) return [line.replace(/•/g, ' ').trim()];
+  if (isFactLine(line)) return [line.replace(/^[• ]+|[• ]+$/g, '')];
   return isolateHeadings(line)
     .split('\n')
     .flatMap(splitNumberedSteps)

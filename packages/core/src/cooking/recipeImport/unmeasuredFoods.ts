@@ -12,6 +12,10 @@ const MAX_FOOD_COUNT = 30;
 const MIN_COMPONENT_COUNT = 3;
 const ASSEMBLED_FOOD_AISLES: readonly Aisle[] = ['bakery', 'snacks'];
 const CLAUSE_SEPARATOR = /[,.;:!?()]/;
+/** The rest of a clause that advises against foods, compares with them or offers them as substitutes. */
+const REMARK =
+  /(?:(?:\bdo not|\bdon['’]t|\bnever) (?:add|use|put)|\b(?:avoid|swap|substitute|more than|better than)\b|замени|(?:больше|лучше|вкуснее),? чем)[^,.;!?]*/gi;
+const NEGATION_SUFFIX = /^ не (?:нуж|надо|добав|клад|использ)/;
 const WORD = /[a-zà-ÿа-яё'’]+/gi;
 /** Russian verbs that name what they add. */
 const SEASONING_VERBS: readonly [RegExp, string][] = [
@@ -26,7 +30,7 @@ const ATTRIBUTE_SUFFIX =
 const VERB_PREFIX = /(?:^|\b(?:and|or|then|to|can|now|next|first|meanwhile|\w+ly)) ?$/i;
 const OBJECT_SUFFIX = /^ (?:the|an?|it|them|your|each|together|well|that|there|(?:to|on) both)\b/i;
 const EXCLUSION_PREFIX =
-  /(?:^| )(?:no|without|instead of|until|is|are|plastic|shape|form|с?форм[а-я]+те|с?формировать|с?лепит[еь]|like|resembles?|(?:size|consistency|texture) of|без|вместо|как|консистенции|густоты|размером с)(?: \S+){0,2} $/i;
+  /(?:^| )(?:no|without|instead of|until|is|are|plastic|baking|shape|form|с?форм[а-я]+те|с?формировать|с?лепит[еь]|like|resembles?|(?:size|thickness|consistency|texture) of|без|вместо|как|консистенции|густоты|размером с)(?: \S+){0,2} $/i;
 const ACCOMPANIMENT_PREFIX = /\bserv\w+ .*\b(?:with|on|over)\b|пода[вёейч].* со? /i;
 
 interface FoodPhrase {
@@ -68,6 +72,7 @@ function isAddedFood({ text, prefix, suffix, mention: { food } }: FoodPhrase): b
     (food?.kind === 'everyday' || (food?.kind === 'dish' && ACCOMPANIMENT_PREFIX.test(prefix))) &&
     !INTERMEDIATE_PRODUCT.test(text) &&
     !ATTRIBUTE_SUFFIX.test(suffix) &&
+    !NEGATION_SUFFIX.test(suffix) &&
     !EXCLUSION_PREFIX.test(prefix)
   );
 }
@@ -98,11 +103,20 @@ function formatLine({ text, mention: { food, stems } }: FoodPhrase): string {
 function refersToLine({ food, kind, presets, stems }: Mention, line: KnownLine): boolean {
   if (includesAll(line.stems, stems)) return true;
   if (!line.food) return false;
-  const { id, groups, rawFoodId, cookedFoodId } = line.food;
+  const { id, aisle, name, groups, rawFoodId, cookedFoodId } = line.food;
+  // English names of cuts contain the animal in one form, unlike «курица» and «куриное филе».
+  const isAnimalOfCut =
+    aisle === 'meat' &&
+    food?.aisle === 'meat' &&
+    stems.length === 1 &&
+    includesAll(listStems(name.en), listStems(food.name.en.replace(/,.*/, '')));
   return (
+    isAnimalOfCut ||
     [id, rawFoodId, cookedFoodId].includes(food?.id ?? '') ||
     Boolean(kind?.foodIds.includes(id)) ||
-    [...presets, ...(kind?.groups ?? [])].some((name) => groups?.some((group) => group === name))
+    [...presets, ...(kind?.groups ?? [])].some((preset) =>
+      groups?.some((group) => group === preset),
+    )
   );
 }
 
@@ -121,7 +135,7 @@ export function listUnmeasuredFoods(
   const clauses = steps
     .map((step) => measuredLines.reduce((text, line) => text.replaceAll(line, 'it,'), step))
     .map((step) => SEASONING_VERBS.reduce((text, [verb, noun]) => text.replace(verb, noun), step))
-    .flatMap((step) => step.split(CLAUSE_SEPARATOR));
+    .flatMap((step) => step.replace(REMARK, '').split(CLAUSE_SEPARATOR));
   for (const phrase of clauses.flatMap((clause) => listFoodPhrases(clause, options))) {
     if (!isAddedFood(phrase) || knownLines.some((line) => refersToLine(phrase.mention, line)))
       continue;

@@ -14,6 +14,8 @@ import { listProductStems, PRODUCT_QUALIFIERS, trimProductName } from './product
 import type { Product } from './shoppingRecords';
 
 const CAPITALIZED_PATTERN = new RegExp(String.raw`^\p{Lu}`, 'u');
+/** The length of a piece, as in «имбирь 3 см». */
+const LENGTH_PATTERN = /^[\d.,–-]+ ?(?:см|cm) | [\d.,–-]+ ?(?:см|cm)\.?$/i;
 const ZEST_AND_JUICE_PATTERN =
   /^.{0,20}?(?:zest|rind|juice|цедра|сок) (?:and|&|и) (?:zest|rind|juice|цедра|сок) (?:of |from )?/i;
 
@@ -90,6 +92,8 @@ function findVarietyFood(text: string, catalog: Catalog): CatalogFood | undefine
 
 /** Finds the variety of `food` with the longest name in `text`. */
 function findVariety(text: string, food: CatalogFood, catalog: Catalog): Variety | undefined {
+  // A dish's name may contain a variety of its ingredient: "macaroni and cheese".
+  if (food.kind === 'dish') return undefined;
   const stems = listStems(text);
   const primaryStems = listStems(`${food.name.en} ${food.name.ru}`);
   if (includesAll(primaryStems, listProductStems(text))) return undefined;
@@ -153,7 +157,10 @@ function readProductName(line: string): { name: string; isCanned: boolean } {
     /^\s+$/.test(removeQualifiers(normalizeText(part))),
   );
   return {
-    name: [(name || line).replace(ZEST_AND_JUICE_PATTERN, ''), ...qualifierNotes].join(', '),
+    name: [
+      (name || line).replace(ZEST_AND_JUICE_PATTERN, '').replace(LENGTH_PATTERN, ''),
+      ...qualifierNotes,
+    ].join(', '),
     isCanned: unit === 'can',
   };
 }

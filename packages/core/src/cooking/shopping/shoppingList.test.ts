@@ -189,6 +189,8 @@ test.each([
   ['400 g canned black beans', '200 g dried black beans', 'Canned black beans'],
   ['1 can black beans, drained', '200 g dried black beans', 'Canned black beans'],
   ['1 vanilla bean', '1 tsp vanilla extract', 'Vanilla bean'],
+  ['1 box macaroni and cheese', '200 g macaroni', 'Macaroni and cheese'],
+  ['Кусочек имбиря 3 см', '1 tsp ground ginger', 'Ginger'],
   ['200 g orzo', '200 g penne', 'Orzo'],
   ['1 tsp ras el hanout', '1 tsp garam masala', 'Ras el hanout'],
   ['2 tbsp red curry paste', '2 tbsp green curry paste', 'Red curry paste'],
