@@ -96,3 +96,10 @@ test('reads a Russian page with unit menus and search keywords in its title', ()
     steps: russianSteps,
   });
 });
+
+test('keeps a topping that has the foods of the base in smaller units', () => {
+  const base = ['2 cups flour', '1 cup butter', '1 cup sugar'];
+  const topping = ['4 tbsp flour', '2 tbsp butter', '1 cup sugar'];
+  const content = `<h2>Ingredients</h2>${buildList(base)}<h3>Topping</h3>${buildList(topping)}${stepParagraphs}`;
+  expect(extractRecipe(content).ingredients).toEqual([...base, ...topping]);
+});

@@ -6,6 +6,7 @@ import {
   splitEnumeration,
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { getSectionKind } from '@tarelka/core/cooking/recipeImport/sectionHeadings';
+import { RECIPE_LIMITS } from '@tarelka/core/cooking/recipes/recipe';
 import { listPageLines, type PageRow } from './pageLines';
 import { isBlockElement, type Page, type PageElement } from './parsePage';
 import { joinCells } from './rowCells';
@@ -58,6 +59,7 @@ function joinWrappedRows(rows: readonly PageRow[]): PageRow[] {
     const [previousRow, joinedRow] = [rows[index - 1], joinedRows.at(-1)];
     const isContinuation =
       previousRow?.block === row.block &&
+      (joinedRow?.text.length ?? 0) < RECIPE_LIMITS.stepLength &&
       !row.startsParagraph &&
       /^\p{Ll}/u.test(row.text) &&
       /[\p{L},]$/u.test(previousRow.text) &&

@@ -7,6 +7,7 @@ import {
   type Page,
 } from './parsePage';
 
+const MAX_TITLE_LENGTH = 300;
 const TITLE_SEPARATOR = / [|•·»–—-] | :: /;
 const SEARCH_KEYWORD_SEGMENT = /^(?:recipe|re[cz]ept|recette|рецепт)$/i;
 const SEARCH_KEYWORD_SUFFIX =
@@ -53,6 +54,7 @@ export function findTitle(page: Page, rows: readonly PageRow[], listIndex: numbe
   const documentTitles = [page.metadata.get('og:title') ?? '', page.title].flatMap(
     (title) =>
       collapseWhitespace(title)
+        .slice(0, MAX_TITLE_LENGTH)
         .split(TITLE_SEPARATOR)
         .find((segment) => segment && keepLettersAndDigits(segment) !== siteKey) ?? [],
   );

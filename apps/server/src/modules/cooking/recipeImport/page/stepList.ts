@@ -19,6 +19,7 @@ import { listRuns, type StepRun } from './stepRuns';
 const HALVING_DISTANCE = 6;
 const SATURATION_LENGTH = 1200;
 const MIN_EVIDENCE = 2;
+const MAX_COMPARED_LIST_LENGTH = 2000;
 /** Evidence of a step in any language: an oven temperature or a number of minutes. */
 const COOKING_FIGURE = /\d ?(?:[°º⁰]|min|мин)/i;
 const PERSONAL_REMARK = /\b(?:I|me|my|post)\b|(?:^| )(?:я|меня|мо[йяеиё]|спасибо|друзья)[ ,!]/i;
@@ -88,7 +89,7 @@ function readSteps(
 /** Removes the paragraphs around the steps: an article's introduction, its tips and other news. */
 function trimRun({ rows, heading }: StepRun, ingredientList: IngredientList | null): PageRow[] {
   if (rows.some(({ listItem, hint }) => listItem || hint === 'steps')) return rows;
-  const listText = joinLines(ingredientList?.ingredients ?? []);
+  const listText = joinLines(ingredientList?.ingredients ?? []).slice(0, MAX_COMPARED_LIST_LENGTH);
   const isStep = (row: PageRow): boolean =>
     !isPromotion(row.text) &&
     getSectionKind(row.text.split(':', 1)[0] ?? '') !== 'other' &&
