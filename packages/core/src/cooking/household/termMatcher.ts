@@ -1,4 +1,5 @@
 import type { Catalog, CatalogFood } from '../../food/catalog/catalogTypes';
+import { listComponentIds, listContainedIds } from './containedFoods';
 import {
   containsPhrase,
   findMentions,
@@ -84,14 +85,10 @@ export function createResolvedMatcher(
   const resultsByFoodId = new Map<string, boolean>();
   const flavorResultsByName = new Map<string, boolean>();
 
-  /** Ignores the groups of components, because the catalog gives those of the whole food. */
+  /** Ignores the groups of contained foods, because the catalog gives those of the whole food. */
   function containsNamedFood(foodId: string): boolean {
     return (
-      namedFoodIds.has(foodId) ||
-      Boolean(
-        namedFoodIds.size > 0 &&
-        catalog.getTaxonomy().componentIdsByFoodId.get(foodId)?.some(containsNamedFood),
-      )
+      namedFoodIds.size > 0 && listContainedIds(foodId, catalog).some((id) => namedFoodIds.has(id))
     );
   }
 
@@ -121,8 +118,10 @@ export function createResolvedMatcher(
         food !== undefined &&
         (hasMatchingGroup(food) ||
           matchesFoodId(food.rawFoodId) ||
-          containsNamedFood(food.product?.genericFoodId ?? foodId) ||
-          food.ingredients.some((ingredient) => matchesFoodId(ingredient.foodId)));
+          containsNamedFood(foodId) ||
+          food.ingredients.some((ingredient) => matchesFoodId(ingredient.foodId)) ||
+          // The groups of a dish cover only its recipe.
+          (food.kind === 'dish' && listComponentIds(foodId, catalog).some(matchesFoodId)));
       resultsByFoodId.set(foodId, isMatch);
     }
     return isMatch;
