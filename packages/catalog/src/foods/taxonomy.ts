@@ -60,6 +60,8 @@ export function compileTaxonomy(definitions: readonly FoodDefinition[]): Taxonom
   const everydayIds = everydayFoods.map(({ id }) => id);
   const foodIdsByKindId = new Map<string, string[]>();
 
+  const rawFoodsByCookedId = groupBy(everydayFoods, ({ cooked }) => cooked);
+
   /** An id or pattern that selects `x` also selects `x-raw`. */
   function listMatchingIds(pattern: string): string[] {
     if (pattern.startsWith('@')) return foodIdsByKindId.get(pattern.slice(1)) ?? [];
@@ -68,13 +70,18 @@ export function compileTaxonomy(definitions: readonly FoodDefinition[]): Taxonom
     return everydayIds.filter((id) => expression.test(id));
   }
 
+  /** A member also selects the foods whose `cooked` form it is. */
   function resolveMembers(members: string): string[] {
     const foodIds = new Set<string>();
     for (const member of members.match(/\S+/g) ?? []) {
       const isRemoval = member.startsWith('-');
       const matchingIds = listMatchingIds(isRemoval ? member.slice(1) : member);
       if (matchingIds.length === 0) throw new Error(`taxonomy member "${member}" matches no food`);
-      for (const foodId of matchingIds) foodIds[isRemoval ? 'delete' : 'add'](foodId);
+      const rawIds = matchingIds
+        .flatMap((id) => rawFoodsByCookedId.get(id) ?? [])
+        .map(({ id }) => id);
+      for (const foodId of [...matchingIds, ...rawIds])
+        foodIds[isRemoval ? 'delete' : 'add'](foodId);
     }
     return [...foodIds];
   }

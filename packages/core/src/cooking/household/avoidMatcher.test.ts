@@ -79,6 +79,26 @@ test.each([
   expect(findAvoidedLine(text, line)).toBeUndefined();
 });
 
+test.each([
+  ['red meat', 'ground-bison-raw', true],
+  ['red meat', 'kazy', true],
+  ['onion', 'applebees-classic-burger', true],
+  ['potatoes', 'wendys-sour-cream-and-chive-baked-potato', true],
+  ['shrimp', 'wagamama-chicken-pad-thai', true],
+  ['strawberries', 'mcdonalds-strawberry-shake', true],
+  ['pecans', 'cinnabon-caramel-pecanbon', true],
+  ['shellfish', 'bicol-express', true],
+  ['gluten', 'saveloy', true],
+  ['lupin', 'lupini-beans', true],
+  ['sugar', 'coca-cola-zero-sugar-gb', false],
+  ['apples', 'applebees-classic-fries', false],
+  ['pork', 'quorn-sausages', false],
+  ['mince', 'limburger', false],
+])('"%s" covers the catalog food %s: %s', (text, foodId, isAvoided) => {
+  const matcher = createAvoidMatcher([{ text }], catalog);
+  expect(matcher.isFoodAvoided(catalog.getFood(foodId))).toBe(isAvoided);
+});
+
 test('a product or custom food is judged by its name', () => {
   const matcher = createAvoidMatcher([{ preset: 'peanuts' }], catalog);
   const createFood = (name) => ({ id: 'custom', name: { en: name, ru: name } });
