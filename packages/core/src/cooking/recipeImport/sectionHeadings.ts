@@ -28,10 +28,11 @@ const STEP_HEADINGS = joinPatterns(`
   приготування, 作り方, 做法`);
 const OTHER_HEADINGS = joinPatterns(`
   (?:recipe |cook['’]?s |chef['’]?s |top )?(?:notes?|tips?), nutrition(?:al)?(?: facts| info[a-z]*)?,
-  macros, (?:special )?equipment, tools, utensils, storage, variations?, comments?, reviews?, tags,
+  macros, (?:special )?equipment, tools, utensils, storage, variations?, substitutions, comments?, reviews?, tags,
   related, share, more recipes, you (?:may|might) also, leave a (?:reply|comment), about the author,
   примечани[ея], (?:полезны[ей] )?советы?, заметки, (?:пищевая|энергетическая) ценность, к?бжу,
   калорийность, комментарии, отзывы, похожие, поделиться, теги, инвентарь, (?:смотрите|читайте) также,
+  варианты, чем заменить,
   tipps?, nährwerte?, kommentare, ähnliche, astuces?, conseils?, commentaires, notas, consejos`);
 
 const HEADING_WORDS: readonly [SectionKind, string][] = [

@@ -103,3 +103,22 @@ test('keeps a topping that has the foods of the base in smaller units', () => {
   const content = `<h2>Ingredients</h2>${buildList(base)}<h3>Topping</h3>${buildList(topping)}${stepParagraphs}`;
   expect(extractRecipe(content).ingredients).toEqual([...base, ...topping]);
 });
+
+test.each([
+  ['Vegan version', ['300 ml soy drink', '2 tbsp ground flax'], []],
+  ['Croutons', ['200 g bread', '2 tbsp oil'], ['Top with the croutons.']],
+])(
+  'the visible group "%s" joins the markup only if a step names it',
+  (heading, lines, lastSteps) => {
+    const markup = {
+      '@type': 'Recipe',
+      name: 'Leek soup',
+      recipeIngredient: ingredients,
+      recipeInstructions: [...steps, ...lastSteps],
+    };
+    const content = `<script type="application/ld+json">${JSON.stringify(markup)}</script><h2>Ingredients</h2>${buildList(ingredients)}<h3>${heading}</h3>${buildList(lines)}${stepParagraphs}`;
+    expect(extractRecipe(content).ingredients).toEqual(
+      lastSteps.length > 0 ? [...ingredients, ...lines] : ingredients,
+    );
+  },
+);

@@ -79,7 +79,11 @@ function readMarkupRecipe(page: Page, visible: ExtractedRecipe): ExtractedRecipe
 export function extractPageRecipe(page: Page): ExtractedRecipe {
   const visible = readStructureRecipe(page);
   const markup = readMarkupRecipe(page, visible);
-  const ingredients = completeIngredients(markup.ingredients, visible.ingredients);
+  const ingredients = completeIngredients(
+    markup.ingredients,
+    visible.ingredients,
+    markup.steps.length > 0 ? markup.steps : visible.steps,
+  );
   const recipe = mergeRecipes(
     {
       ...markup,

@@ -8,7 +8,7 @@ import {
 } from '@tarelka/core/cooking/recipeImport/lineFeatures';
 import { RECIPE_LIMITS } from '@tarelka/core/cooking/recipes/recipe';
 import { stemWord } from '@tarelka/core/food/catalog/tokenizer';
-import { computeWordOverlap, keepLettersAndDigits, listWords } from './parsePage';
+import { computeWordOverlap, hasCommonWord, keepLettersAndDigits, listWords } from './parsePage';
 
 const MAX_ALIGNED_LINE_COUNT = 100;
 const MIN_LINE_OVERLAP = 0.7;
@@ -99,17 +99,27 @@ function isReordered({ line, counterpart }: LinePair): boolean {
   return sharedWords.length === words.length && sharedWords.join() !== words.join();
 }
 
-/** True when `visible` starts with `markup` and continues with other measured ingredients. */
+/**
+ * True when `visible` starts with `markup` and continues with other measured ingredients. `steps`
+ * must name them or their group, which they do not for substitutes, products or another recipe.
+ */
 function isListPrefix(
   markup: readonly IngredientText[],
   visible: readonly IngredientText[],
+  steps: readonly string[],
 ): boolean {
   const remainder = visible.slice(markup.length);
+  const markupWords = new Set(listWords(joinLines(markup)));
+  const otherStepText = listWords(steps.join(' '))
+    .filter((word) => !markupWords.has(word))
+    .join(' ');
+  const remainderText = remainder.map(({ line, section }) => `${section ?? ''} ${line}`).join(' ');
   return (
     keepLettersAndDigits(joinLines(markup)) ===
       keepLettersAndDigits(joinLines(visible.slice(0, markup.length))) &&
     remainder.filter(({ line }) => hasMeasure(line)).length > remainder.length / 2 &&
-    computeWordOverlap(joinLines(remainder), joinLines(markup)) < MAX_REMAINDER_OVERLAP
+    computeWordOverlap(joinLines(remainder), joinLines(markup)) < MAX_REMAINDER_OVERLAP &&
+    hasCommonWord(remainderText, otherStepText)
   );
 }
 
@@ -118,7 +128,7 @@ function splitJoinedList(text: string, visible: IngredientText[]): IngredientTex
   const lines = isIngredientEnumeration(text) ? splitEnumeration(text) : [text];
   const isSameList = computeWordOverlap(text, joinLines(visible)) >= MIN_LINE_OVERLAP;
   return (isSameList && visible.length !== lines.length) ||
-    (lines.length === 1 && visible.length > 2)
+    (lines.length === 1 && visible.length > 2 && !hasMeasure(text))
     ? visible
     : lines.map((line) => ({ line, section: null }));
 }
@@ -127,6 +137,7 @@ function splitJoinedList(text: string, visible: IngredientText[]): IngredientTex
 export function completeIngredients(
   markup: IngredientText[],
   visible: IngredientText[],
+  steps: readonly string[],
 ): IngredientText[] {
   const markupText = joinLines(markup);
   if (markup.length === 1) return splitJoinedList(markupText, visible);
@@ -147,7 +158,7 @@ export function completeIngredients(
     (pairs.length === visible.length &&
       pairs.filter(isReordered).length >= MIN_REORDERED_LINE_COUNT);
   const isVisibleComplete = alignedEntries.length >= MIN_TEXT_OVERLAP * pairs.length;
-  if (isVisibleComplete && (hasFaultyLines || isListPrefix(markup, visible))) return visible;
+  if (isVisibleComplete && (hasFaultyLines || isListPrefix(markup, visible, steps))) return visible;
 
   let section: string | null = null;
   return pairs.map(({ line, counterpart }, index) => {
