@@ -20,6 +20,12 @@ testSummaries('keeps a food that its list only adds to', [
   ['салат, оливье', 'cucumber-and-tomato-salad, olivier-salad'],
   ['суп. 2 куска хлеба, 1 картошка', 'vegetable-soup, white-bread 2 slice, potato-boiled 1 medium'],
   ['omelet, 2 slices of toast', 'omelette, toast 2 slice'],
+  ['salad. 2 eggs, 1 apple', 'green-salad, egg 2 piece, apple 1 medium'],
+  ['toast with butter weighing 10 g', 'toast, butter 10 g'],
+  ['cereal with milk and a glass of milk', 'breakfast-cereal, milk, milk 1 glass'],
+  ['chicken salad and chicken wrap', 'chicken-salad, chicken-wrap'],
+  ['cake with crisps', 'cake, potato-chips'],
+  ['сок 100 г мороженого', 'fruit-juice, ice-cream 100 g'],
   ['eggs for breakfast, 2 eggs for lunch', 'egg, egg 2 piece'],
 ]);
 
@@ -28,6 +34,14 @@ testSummaries('gives a later amount or kind to its food', [
   ['had a muffin. it was blueberry', 'blueberry-muffin 1 medium'],
   ['2 slices from a large pizza', 'pizza 2 slice'],
   ['cheese, cheddar, 30g', 'cheddar 30 g'],
+  [
+    'salmon and potatoes: salmon 140g cooked, potatoes 200g boiled',
+    'salmon-cooked 140 g, potato-boiled 200 g',
+  ],
+  [
+    'salmon and rice: salmon 140g cooked, rice 200g boiled',
+    'salmon-cooked 140 g, rice-boiled 200 g',
+  ],
   ['salmon and rice, about 200g each', 'salmon-cooked 200 g, rice-boiled 200 g'],
   ['30 g each of cheddar and ham', 'cheddar 30 g, ham 30 g'],
 ]);

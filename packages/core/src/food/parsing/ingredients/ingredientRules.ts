@@ -4,8 +4,7 @@ import { findFoodUnit, getAisle, isDrink, PIECE_KEYS } from '../foodTraits';
 import { selectHeadWord } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { isCyrillic } from '../text/terms';
-import { isCookingMethod } from '../vocabulary/modifiers';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, isCookingMethod, type Word } from '../vocabulary/wordClasses';
 import type { LineStructure } from './lineStructure';
 
 const MAX_SMALL_PIECE_GRAMS = 60;

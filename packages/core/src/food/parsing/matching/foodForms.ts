@@ -1,8 +1,7 @@
 import { applyRegionalPortions } from '../../catalog/regions';
 import type { Food } from '../../foods/food';
 import { isCatalogFood } from '../foodTraits';
-import { isCookingMethod } from '../vocabulary/modifiers';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, isCookingMethod, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 import type { FoodMatch } from './matchFood';
 

@@ -84,6 +84,16 @@ function isTrueOf(food: Food, term: string, lexicon: Lexicon): boolean {
   );
 }
 
+/** Rates `match` as `high` if every word that its food's names lack is true of the food. */
+function rateMatch(match: Omit<FoodMatch, 'confidence'>, lexicon: Lexicon): FoodMatch {
+  const { food } = match;
+  const unexplainedWords = match.unexplainedWords.filter(
+    ({ term }) => !lexicon.getFoodIds(term).has(food.id),
+  );
+  const isExact = unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
+  return { ...match, unexplainedWords, confidence: isExact ? 'high' : 'medium' };
+}
+
 export function matchCuratedFood(
   words: readonly Word[],
   lexicon: Lexicon,
@@ -92,14 +102,10 @@ export function matchCuratedFood(
   const match = matchSpecificName(words, lexicon, headWord);
   if (!match) return null;
   const { food, head, noun } = match.name;
-  const unexplainedWords = match.unexplainedWords.filter(
-    ({ term }) => !lexicon.getFoodIds(term).has(food.id),
-  );
-  const isExact =
-    !match.missingWords.some(isFoodWord) &&
-    unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
-  const confidence = match.missingWords.some(isContentWord) ? 'low' : 'medium';
-  return { food, head, noun, confidence: isExact ? 'high' : confidence, unexplainedWords };
+  const rated = rateMatch({ food, head, noun, unexplainedWords: match.unexplainedWords }, lexicon);
+  if (match.missingWords.some(isFoodWord))
+    rated.confidence = isCompleteMatch(match) ? 'medium' : 'low';
+  return rated;
 }
 
 /** Replaces the food by the variant that an unexplained word selects: "light" ice cream. */
@@ -108,18 +114,9 @@ function selectVariant(match: FoodMatch, lexicon: Lexicon): FoodMatch | null {
     const rule = findModifierRule(match.food, word.term, lexicon);
     const food = rule?.foodId ? lexicon.catalog.getFood(rule.foodId) : undefined;
     if (!food) continue;
-    const unexplainedWords = match.unexplainedWords.filter(
-      (other) => other !== word && !lexicon.getFoodIds(other.term).has(food.id),
-    );
-    const isExact = unexplainedWords.every(({ term }) => isTrueOf(food, term, lexicon));
-    const isGuess = rule?.isGuess === true || match.confidence === 'low';
-    const confidence = isExact ? 'high' : 'medium';
-    const variant: FoodMatch = {
-      ...match,
-      food,
-      unexplainedWords,
-      confidence: isGuess ? 'low' : confidence,
-    };
+    const unexplainedWords = match.unexplainedWords.filter((other) => other !== word);
+    const variant = rateMatch({ ...match, food, unexplainedWords }, lexicon);
+    if (rule?.isGuess || match.confidence === 'low') variant.confidence = 'low';
     return selectVariant(variant, lexicon) ?? variant;
   }
   return null;

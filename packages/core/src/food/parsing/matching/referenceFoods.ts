@@ -1,8 +1,7 @@
 import { sumBy } from '../../../platform/common/numbers';
 import type { CatalogFood } from '../../catalog/catalogTypes';
 import { stemWord, tokenizeText } from '../../catalog/tokenizer';
-import { isVariantModifier } from '../vocabulary/modifiers';
-import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { isContentWord, isVariantModifier, type Word } from '../vocabulary/wordClasses';
 import type { Lexicon } from './lexicon';
 
 const MAX_QUERY_WORD_COUNT = 5;

@@ -2,7 +2,6 @@ import type { Food, Ingredient } from '../../foods/food';
 import {
   getAisle,
   hasMeat,
-  isCatalogFood,
   isCondiment,
   isCookedStarch,
   isCountable,
@@ -77,11 +76,8 @@ export function isInsideDish(main: DraftItem, item: DraftItem): boolean {
 /** True when the nutrients of `main` already count `item`, which is inside it. */
 export function isIncluded(main: DraftItem, item: DraftItem, lexicon: Lexicon): boolean {
   if (main.food.ingredients.length > 0) return hasIngredient(main.food, item.match, lexicon);
-  const genericId = isCatalogFood(main.food) && main.food.product?.genericFoodId;
-  const generic = lexicon.catalog.getFood(genericId || '');
   // Without a recipe, only the bread, the garnish and the foods in its own names are certain.
   return (
-    (!!generic && hasIngredient(generic, item.match, lexicon)) ||
     isBreadComponent(main, item) ||
     (main.noun.isTortillaDish && item.noun.isTortillaFilling) ||
     (main.noun.isBreadDish && item.food.per100g.kcal <= MAX_VEGETABLE_KCAL) ||

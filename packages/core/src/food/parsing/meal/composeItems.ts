@@ -1,14 +1,6 @@
 import { clampNumber, sumBy } from '../../../platform/common/numbers';
 import { createGramAmount, getAmountGrams } from '../../foods/amount';
-import {
-  getAisle,
-  isCondiment,
-  isCookedStarch,
-  isCountable,
-  isDrink,
-  isMeat,
-  isProduct,
-} from '../foodTraits';
+import { getAisle, isCondiment, isCookedStarch, isCountable, isDrink, isMeat } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
 import { getUnitKind } from '../measureUnits';
 import { WORD_PATTERNS } from '../text/terms';
@@ -135,11 +127,10 @@ function applyUnmeasuredComponent(main: DraftItem, item: DraftItem, lexicon: Lex
 
 /** Scales a topping with its main food, in halves: 3 toasts have 3 pats of butter. */
 function scaleTopping(main: DraftItem, item: DraftItem): void {
-  const { food, noun, amount } = item;
-  const isSmall =
-    getAmountGrams(amount) <= MAX_TOPPING_GRAMS && !isSideFood(food) && !noun.isSideDish;
+  const { food, amount } = item;
+  const isSmall = getAmountGrams(amount) <= MAX_TOPPING_GRAMS && !isSideFood(food);
   const isPlainFood = isCountable(main.food) && /produce|dairy/.test(getAisle(main.food));
-  if (!isSmall || isProduct(food) || isPlainFood || amount.unit.key === 'package') return;
+  if (!isSmall || isPlainFood || amount.unit.key === 'package') return;
   const factor = Math.round(2 * computePortionRatio(main)) / 2;
   scaleItem(item, clampNumber(factor, isCountable(main.food) ? 1 : 0.5, MAX_TOPPING_FACTOR));
 }

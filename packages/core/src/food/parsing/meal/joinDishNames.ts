@@ -63,33 +63,25 @@ function findJoinedHead(
         words.some(({ text }) => text === 'filled')
       : isDistinctive && words.findLast(isContentWord)?.term === name.head,
   );
-  const hasEveryPhrase = [first, ...others].every((phrase) =>
-    phrase.words.some((word) => isContentWord(word) && !unexplainedWords.includes(word)),
-  );
+
   // "Cookies and chocolate" is not "cookies with chocolate", nor is "rice and milk" rice milk.
   const isQualified = others.every(
     ({ relation }) => relation === 'without' || relation === 'detail',
   );
+  // "Ham and cheese sandwich" may be stored as "ham cheese sandwich".
+  const isFillingPair = others.length === 1 && !first.words.filter(isContentWord)[1];
   const hasSameStructure = ({ foodId, words: { length }, head, connector }: FoodName): boolean => {
     if (foodId !== name.foodId || length !== name.words.length) return false;
-    if (!headWord)
-      return connector
-        ? connector === 'and'
-        : others.length === 1 &&
-            isDistinctive &&
-            !first.words.filter(isContentWord)[1] &&
-            name.noun.isFilledDish;
-    return (
-      connector === 'and' ||
-      (head === headWord.term && (!!connector || isQualified || name.noun.isNamedByFilling))
-    );
+    if (connector === 'and') return true;
+    if (!headWord) return !connector && isFillingPair && isDistinctive && name.noun.isFilledDish;
+    return head === headWord.term && (!!connector || isQualified || name.noun.isNamedByFilling);
   };
   // "2 eggs and bacon" counts eggs, and a scoop measures the powder of a shake.
   const isMiscounted =
     first.measure?.unit === 'scoop'
       ? isDrink(name.food)
       : hasExplicitMeasure(first) && !first.measure?.unit && !isCountable(name.food);
-  if (!isExplained || !hasEveryPhrase || isMiscounted) return undefined;
+  if (!isExplained || isMiscounted) return undefined;
   const hasWording = lexicon.listNames(name.head).some(hasSameStructure);
   return words.find(({ term }) => hasWording && term === name.head);
 }

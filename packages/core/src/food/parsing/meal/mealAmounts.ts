@@ -28,7 +28,7 @@ import {
   type PortionSize,
 } from '../measureUnits';
 import { isCyrillic, WORD_PATTERNS } from '../text/terms';
-import { findStatedSize, isContentWord } from '../vocabulary/wordClasses';
+import { findStatedSize, type Word } from '../vocabulary/wordClasses';
 import { hasTrailingMeasure, isPartitive, type Phrase } from './phrase';
 
 /** From this value, a number without a unit is grams, unless that many pieces are plausible. */
@@ -116,6 +116,15 @@ function resolveUncounted(food: Food, size: PortionSize | null, text: string): R
   return { amount: { quantity: count, unit }, isEstimated: false };
 }
 
+/** Returns the spelling that tells whether `words` are singular or plural. */
+function getHeadSpelling(words: readonly Word[], head: string): string {
+  const headIndex = words.findIndex(({ term }) => term === head);
+  const [headWord, next] = headIndex < 0 ? [] : words.slice(headIndex);
+  // A unit or modifier can end a name: "mozzarella sticks", "hash browns".
+  const isNameEnd = next && /neutral|variant/.test(next.wordClass) && /s$|ки$/.test(next.text);
+  return (isNameEnd ? next : headWord)?.text ?? '';
+}
+
 /** Resolves the amount of `food` that `phrase` states, or else its default portion. */
 export function resolveMealAmount(
   food: Food,
@@ -151,13 +160,7 @@ export function resolveMealAmount(
   if (quantity < 1 || isWhole || (noun.isPizza && measure && quantity === 1))
     return resolveAmount(food, describeWholeItems(food, quantity, size, noun));
   // "a large fries" and "a kebab" are servings, not one fry or one chunk.
-  const [headWord, next] = words.filter((_, index) =>
-    [0, 1].some((offset) => words[index - offset]?.term === head),
-  );
-  // A unit or modifier can end a name: "mozzarella sticks", "hash browns".
-  const isNameEnd =
-    next && next.wordClass !== 'filler' && !isContentWord(next) && /s$|ки$/.test(next.text);
-  const { text = '' } = (isNameEnd ? next : headWord) ?? {};
+  const text = getHeadSpelling(words, head);
   const isServing =
     WORD_PATTERNS.pluralEnding.test(text) ||
     (key === 'serving' && pieceGrams < MIN_SERVING_PIECE_GRAMS);
@@ -178,12 +181,9 @@ export function getAdditiveAmount(food: Food): Amount {
 export function getFillingAmount(food: Food, dish: FoodMatch): Amount {
   const isTopping = dish.noun.isAssembledDish && !dish.noun.isBreadDish;
   const meatGrams = isTopping ? FILLING_GRAMS.saladMeat : FILLING_GRAMS.meat;
-  const isSmall = getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat;
-  if (
-    isSmall ||
-    (isProduct(food) && isProduct(dish.food)) ||
-    (isDrink(dish.food) && food.defaultAmount.unit.key === 'medium')
-  )
-    return food.defaultAmount;
+  if (getAmountGrams(food.defaultAmount) <= FILLING_GRAMS.meat) return food.defaultAmount;
+  if (isProduct(food) && isProduct(dish.food)) return food.defaultAmount;
+  // The fruit of a smoothie is whole.
+  if (isDrink(dish.food) && food.defaultAmount.unit.key === 'medium') return food.defaultAmount;
   return createGramAmount(isMeat(food) ? meatGrams : FILLING_GRAMS.other);
 }

@@ -120,7 +120,6 @@ function listUnrecognizedRanges(mention: Mention, lexicon: Lexicon): TextRange[]
     (word) =>
       isContentWord(word) &&
       !lexicon.hasTerm(word.term) &&
-      !lexicon.getNoun(word.term).isUnderspecifiedNoun &&
       (isCyrillic(word.text)
         ? !WORD_PATTERNS.russianAdjective.test(word.text)
         : word.start > headStart),

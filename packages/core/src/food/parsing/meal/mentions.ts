@@ -5,8 +5,9 @@ import { isCompleteMatch, matchName } from '../matching/matchName';
 import { scanWords } from '../matching/scanWords';
 import { readDimension } from '../measures/readUnit';
 import { isContentWord, type Word } from '../vocabulary/wordClasses';
+import { resolveBunFilling } from './bunFillings';
 import { joinDishNames } from './joinDishNames';
-import { applyMenus } from './menus';
+import { applyMenu } from './menus';
 import { hasExplicitMeasure, type Mention, type Phrase } from './phrase';
 import { mergeProductNames } from './productNames';
 import { resolveRestatements } from './restatements';
@@ -72,5 +73,7 @@ export function listMentions(words: readonly Word[], text: string, lexicon: Lexi
     const isGuess = !!phrase.isGuess || headWord !== phrase.headWord;
     return { ...phrase, isGuess, match: matchFood(foodWords, lexicon, headWord) };
   });
-  return applyMenus(resolveRestatements(mentions, words, lexicon), words, lexicon);
+  return resolveRestatements(mentions, words, lexicon)
+    .map((_, index, all) => resolveBunFilling(all, index, lexicon))
+    .map((mention) => applyMenu(mention, words, lexicon));
 }

@@ -14,9 +14,15 @@ export function findChainTerm(words: readonly Word[], offset: number): string | 
   );
 }
 
-function applyMenu(mention: Mention, chainTerm: string, lexicon: Lexicon): Mention {
+/** Takes a food from the menu of the chain that `sentenceWords` name; a dish that it lacks is a guess. */
+export function applyMenu(
+  mention: Mention,
+  sentenceWords: readonly Word[],
+  lexicon: Lexicon,
+): Mention {
   const { match, relation } = mention;
-  if (!match || relation === 'without' || !isCatalogFood(match.food)) return mention;
+  const chainTerm = findChainTerm(sentenceWords, getPhraseRange(mention).end - 1);
+  if (!chainTerm || !match || !isCatalogFood(match.food)) return mention;
   const { id, product, aisle } = match.food;
   const isBasic = relation === 'with' || isCondiment(match.food) || /produce|dairy/.test(aisle);
   // "Fries" are the chain's fries, but "turkey" is not its "Turkey Unwich".
@@ -32,21 +38,9 @@ function applyMenu(mention: Mention, chainTerm: string, lexicon: Lexicon): Menti
   });
   const food = menu.find((other) => other.product?.regions.includes(lexicon.region)) ?? menu[0];
   if (food) return { ...mention, match: { ...match, food } };
-  const isOwnRecipe = product ? aisle === 'other' : relation === 'separate' || !isBasic;
+  const isOwnRecipe = product ? aisle === 'other' : !isBasic;
   const isKnown = lexicon.getFoodIds(chainTerm).has(id) || isDrink(match.food);
   return isOwnRecipe && !isKnown && !hasExactMeasure(mention)
     ? { ...mention, isGuess: true }
     : mention;
-}
-
-/** Takes the foods of a sentence that names a chain from its menu; a dish that it lacks is a guess. */
-export function applyMenus(
-  mentions: readonly Mention[],
-  words: readonly Word[],
-  lexicon: Lexicon,
-): Mention[] {
-  return mentions.map((mention) => {
-    const chainTerm = findChainTerm(words, getPhraseRange(mention).end - 1);
-    return chainTerm ? applyMenu(mention, chainTerm, lexicon) : mention;
-  });
 }

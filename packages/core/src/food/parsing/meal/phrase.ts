@@ -64,3 +64,9 @@ export function isPartitive({ words }: MeasuredWords): boolean {
 export function isCoordinated({ relation }: Phrase): boolean {
   return relation === 'and' || relation === 'comma';
 }
+
+/** Returns the term of the phrase's content word if it has exactly one, otherwise ''. */
+export function getOnlyNoun({ words }: Phrase): string {
+  const [noun, otherNoun] = words.filter(isContentWord);
+  return noun && !otherNoun ? noun.term : '';
+}

@@ -2,10 +2,9 @@ import { getAmountGrams } from '../../foods/amount';
 import { ENTRY_RANGE_GRAMS } from '../../foods/entryContent';
 import { getAisle, isCatalogFood, isCondiment, isDrink, isMeat, isProduct } from '../foodTraits';
 import type { Lexicon } from '../matching/lexicon';
-import { findPortionSize, getUnitKind, isExactUnit } from '../measureUnits';
+import { findPortionSize, getUnitKind, isExactUnit, type MeasureUnit } from '../measureUnits';
 import { readConnector } from '../vocabulary/connectors';
-import { isCookingMethod } from '../vocabulary/modifiers';
-import { findStatedSize, type Word } from '../vocabulary/wordClasses';
+import { findStatedSize, isCookingMethod, type Word } from '../vocabulary/wordClasses';
 import { computePortionRatio, type DraftItem } from './dish';
 import { getPhraseRange, hasTrailingMeasure, type Phrase } from './phrase';
 
@@ -20,6 +19,25 @@ const MIN_PORTION_RATIO = 0.1;
 const MAX_SINGLE_SERVING_RATIO = 1.5;
 /** A smaller weight of a grain is more often its dry weight. */
 const MIN_COOKED_GRAIN_GRAMS = 90;
+
+/** Only a brand's package and a single serving have a standard size. */
+function isBulkPackage(item: DraftItem, unit: MeasureUnit | null): boolean {
+  const { phrase, food, amount, isEstimated } = item;
+  if (getUnitKind(unit) !== 'container' || phrase.measure?.size || isProduct(food)) return false;
+  if (isEstimated) return !isCondiment(food) || unit === 'jar';
+  return computePortionRatio(item) > MAX_SINGLE_SERVING_RATIO * amount.quantity;
+}
+
+/** True when the mass of a unit or size that the food lacks may be far off. */
+function isRoughEstimate(item: DraftItem, kcal: number): boolean {
+  const { phrase, food, amount, isEstimated } = item;
+  const size = findStatedSize(phrase.words);
+  if (size && size !== amount.unit.key && isProduct(food)) return true;
+  if (size === 'mini' && getAisle(food) === 'other') return true;
+  const isTiny =
+    /produce|other/.test(getAisle(food)) && computePortionRatio(item) < MIN_PORTION_RATIO;
+  return isEstimated && (kcal > MAX_ESTIMATED_KCAL || isTiny);
+}
 
 export function isAmountDoubtful(item: DraftItem): boolean {
   const { phrase, amount, food } = item;
@@ -40,25 +58,9 @@ export function isAmountDoubtful(item: DraftItem): boolean {
       (/other|bakery|snacks/.test(aisle) || !hasTrailingMeasure(phrase)) &&
       computePortionRatio(item) > 2
     );
-  if (unit === 'scoop' && isDrink(food)) return item.isEstimated;
-  if (isDrink(food) || kind === 'household' || /handful|slice|bite/.test(unit ?? '')) return false;
-  // Only a brand's package and a single serving have a standard size.
-  const isBulkPackage =
-    kind === 'container' &&
-    !measure?.size &&
-    !isProduct(food) &&
-    (item.isEstimated
-      ? !isCondiment(food) || unit === 'jar'
-      : computePortionRatio(item) > MAX_SINGLE_SERVING_RATIO * amount.quantity);
-  const size = findStatedSize(words);
-  const isUnknownSize =
-    size !== null &&
-    size !== amount.unit.key &&
-    (isProduct(food) || (size === 'mini' && aisle === 'other'));
-  const isFarOff =
-    kcal > MAX_ESTIMATED_KCAL ||
-    (/produce|other/.test(aisle) && computePortionRatio(item) < MIN_PORTION_RATIO);
-  return (item.isEstimated && isFarOff) || isBulkPackage || isUnknownSize;
+  if (isDrink(food)) return unit === 'scoop' && item.isEstimated;
+  if (kind === 'household' || /handful|slice|bite/.test(unit ?? '')) return false;
+  return isBulkPackage(item, unit) || isRoughEstimate(item, kcal);
 }
 
 /** True when the measure suits another food: "a tall pike", "a cava bowl", "60 g of rice" (dry?). */

@@ -47,19 +47,47 @@ function listNameSpans(words: readonly Word[], lexicon: Lexicon): NameSpan[] {
   return spans;
 }
 
-function isOneFood(
+/** "Glucerna shake" and «лимонад тархун» add the category of one drink. */
+function isOneDrink(first: FoodName, second: FoodName): boolean {
+  const isCategory = ({ words, noun, food }: FoodName): boolean =>
+    !words[1] && noun.isCategoryNoun && !isProduct(food);
+  return isDrink(first.food) && isDrink(second.food) && isCategory(first) !== isCategory(second);
+}
+
+/** In English, the first noun may be a kind, filling or flavor of the second. */
+function isEnglishCompound(
   { name: first, words }: NameSpan,
-  { name: second, words: secondWords }: NameSpan,
+  second: FoodName,
   phrase: Phrase,
   lexicon: Lexicon,
 ): boolean {
   const { measure } = phrase;
-  // "Glucerna shake" and «лимонад тархун» add the category of one drink.
-  const isCategory = ({ words, noun, food }: FoodName): boolean =>
-    !words[1] && noun.isCategoryNoun && !isProduct(food);
-  const isOneDrink =
-    isDrink(first.food) && isDrink(second.food) && isCategory(first) !== isCategory(second);
-  if (first.food === second.food || isOneDrink) return true;
+  if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
+  const isFilling =
+    first.noun.isBreadDish || (first.food.ingredients.length > 0 && isCountable(first.food))
+      ? second.noun.isMeatSpecies
+      : first.noun.isMeatSpecies && second.noun.isBreadDish;
+  if (isFilling) return true;
+  if (words.some(isPluralWord)) return !!measure?.unit && !isDrink(second.food);
+  // The counts of "3 beef taquitos" and "an orange popsicle" are those of the last noun.
+  const isFlavor = !!measure && getAisle(first.food) === 'produce' && !isDrink(second.food);
+  const isCounted = (measure?.quantity ?? 1) > 1 ? phrase.words.some(isPluralWord) : isFlavor;
+  const isLeading = words[0] === phrase.words[0];
+  if (measure?.unit || (isCounted && isLeading)) return true;
+  // "Shrimp pad thai" names an ingredient; "pork chop green beans" lists two foods.
+  if (hasIngredient(second.food, first, lexicon)) return true;
+  const isMeatDish = hasMeat(second.food) && !isMeat(second.food);
+  if (isMeat(first.food) && (isMeatDish || second.words[1])) return isMeatDish;
+  const isHead =
+    getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
+  const isPlainFood = !isDrink(first.food) && first.food.ingredients.length === 0;
+  // Inside a list, as in "toast peanut butter banana", a flavoring is a food of its own.
+  return isPlainFood && (isHead || (first.noun.isFlavoring && isLeading));
+}
+
+function isOneFood(previous: NameSpan, span: NameSpan, phrase: Phrase, lexicon: Lexicon): boolean {
+  const [first, second] = [previous.name, span.name];
+  if (first.food === second.food || isOneDrink(first, second)) return true;
   const isSweetKind = first.noun.isCategoryNoun && /snacks|frozen/.test(getAisle(first.food));
   // In Russian, the noun after a pizza, a cake or a sweet is its sort: «пицца цезарь».
   if (isCyrillic(first.head) && (isSweetKind || first.noun.isSlicedDish))
@@ -70,32 +98,10 @@ function isOneFood(
     return flavors.some(
       ({ food, noun }) => noun.isFlavoring || getAisle(food) === 'produce' || isCondiment(food),
     );
+  if (!isCyrillic(first.head)) return isEnglishCompound(previous, second, phrase, lexicon);
   const isModifier = (word: Word): boolean => isAdjective(word, lexicon);
-  if (isCyrillic(first.head))
-    return (
-      secondWords.filter(isContentWord).every(isModifier) ||
-      (!first.words[1] && (words.every(isModifier) || isSameKind(second, first)))
-    );
-  if (isSameKind(first, second)) return measure !== null || !isDrink(first.food);
-  const isFilling =
-    first.noun.isBreadDish || (first.food.ingredients.length > 0 && isCountable(first.food))
-      ? second.noun.isMeatSpecies
-      : first.noun.isMeatSpecies && second.noun.isBreadDish;
-  if (words.some(isPluralWord)) return isFilling || (!!measure?.unit && !isDrink(second.food));
-  // The counts of "3 beef taquitos" and "an orange popsicle" are those of the last noun.
-  const isFlavor = !!measure && getAisle(first.food) === 'produce' && !isDrink(second.food);
-  const isCounted = (measure?.quantity ?? 1) > 1 ? phrase.words.some(isPluralWord) : isFlavor;
-  const isLeading = words[0] === phrase.words[0];
-  if (measure?.unit || isFilling || (isCounted && isLeading)) return true;
-  // "Shrimp pad thai" names an ingredient; "pork chop green beans" lists two foods.
-  if (!first.food.ingredients[0] && hasIngredient(second.food, first, lexicon)) return true;
-  const isMeatDish = hasMeat(second.food) && !isMeat(second.food);
-  if (isMeat(first.food) && (isMeatDish || second.words[1])) return isMeatDish;
-  const isHead =
-    getAisle(first.food) === 'bakery' ? second.noun.isBreadDish : second.noun.isCompoundHead;
-  const isPlainFood = !isDrink(first.food) && first.food.ingredients.length === 0;
-  // Inside a list, as in "toast peanut butter banana", a flavoring is a food of its own.
-  return isPlainFood && (isHead || (first.noun.isFlavoring && isLeading));
+  if (span.words.filter(isContentWord).every(isModifier)) return true;
+  return !first.words[1] && (previous.words.every(isModifier) || isSameKind(second, first));
 }
 
 /** True when the spans may be one food that the catalog lacks: "falafel pita", "Snickers almond". */

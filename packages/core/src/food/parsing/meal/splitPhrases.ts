@@ -82,10 +82,5 @@ export function splitPhrases(sentenceWords: readonly Word[], lexicon: Lexicon): 
         phrases.push(phrase);
     }
   }
-  return phrases.filter(
-    (phrase) =>
-      phrase.words.some(isContentWord) ||
-      hasExplicitMeasure(phrase) ||
-      (phrase.measure && isPartitive(phrase)),
-  );
+  return phrases.filter((phrase) => phrase.words.some(isContentWord) || hasExplicitMeasure(phrase));
 }

@@ -1,5 +1,5 @@
 import { sumBy } from '../../../platform/common/numbers';
-import { createGramAmount, getAmountGrams } from '../../foods/amount';
+import { createGramAmount, getAmountGrams, type Amount } from '../../foods/amount';
 import { createFoodContent, isValidEntryAmount } from '../../foods/entryContent';
 import type { Food } from '../../foods/food';
 import {
@@ -91,6 +91,19 @@ function completeNutrients(values: Figures['values'], estimate: Nutrients | null
   return nutrients;
 }
 
+/** Creates a food with the stated values, which keeps the units of the `matched` food. */
+function createStatedFood(
+  phrase: string,
+  per100g: Nutrients,
+  defaultAmount: Amount,
+  matched?: Food,
+): Food {
+  const name = createPhraseName(phrase);
+  const { units = [], densityGPerMl = null } = matched ?? {};
+  const content = { per100g, units, densityGPerMl, defaultAmount, ingredients: [] };
+  return { ...content, id: `stated:${name.en}`, name, source: 'user' };
+}
+
 /** Gives `selection` the stated values: as a food if its mass is known, otherwise as a quick item. */
 function mergeParts(selection: readonly MealPart[], figures: Figures, source: string): MealPart {
   const { values, basis } = figures;
@@ -120,10 +133,7 @@ function mergeParts(selection: readonly MealPart[], figures: Figures, source: st
   const hasMass = isAmountStated || isPer100g;
   const per100g = scaleNutrients(nutrients, isPer100g ? 1 : 100 / getAmountGrams(amount), 3);
   if (hasMass && isValidEntryAmount(amount) && per100g.kcal <= PURE_FAT_KCAL_PER_100G) {
-    const name = createPhraseName(phrase || text);
-    const { units = [], densityGPerMl = null } = item?.food ?? {};
-    const content = { per100g, units, densityGPerMl, defaultAmount: amount, ingredients: [] };
-    const food: Food = { ...content, id: `stated:${name.en}`, name, source: 'user' };
+    const food = createStatedFood(phrase || text, per100g, amount, item?.food);
     const needsReview = isIncomplete || !(isAmountStated || isKnown);
     const description = { text, phrase, isAmountStated, needsReview, alternatives: [] };
     const match = { food, confidence: 'high', isFoodCertain: !isIncomplete } as const;

@@ -1,8 +1,7 @@
 import { findMeasureUnit, findPortionSize, type PortionSize } from '../measureUnits';
-import { createTermLookup, splitWordList, WORD_PATTERNS } from '../text/terms';
+import { createTermLookup, createTermPredicate, splitWordList, WORD_PATTERNS } from '../text/terms';
 import type { Token } from '../text/tokens';
 import { isConnectorWord } from './connectors';
-import { isNeutralModifier, isVariantModifier } from './modifiers';
 import vocabulary from './words.json' with { type: 'json' };
 
 /** Only a `content` word can name a food by itself. */
@@ -16,6 +15,12 @@ export interface Word extends Token {
 
 /** Compared by spelling, because stems would collide with foods ("перед" and "перец"). */
 export const FILLER_WORDS = new Set(vocabulary.filler.flatMap(splitWordList));
+const { cookingMethods, neutralModifiers, variantModifiers } = vocabulary;
+export const isCookingMethod = createTermPredicate(...cookingMethods);
+/** Modifiers that leave a food's nutrients unchanged. */
+const isNeutralModifier = createTermPredicate(...neutralModifiers);
+/** Modifiers that change a food's nutrients but cannot name a food by themselves. */
+export const isVariantModifier = createTermPredicate(...cookingMethods, ...variantModifiers);
 const findPackageSize = createTermLookup({ mini: 'fun bite snack', large: 'king' });
 
 function getWordClass({ kind, text, term }: Token): WordClass {
