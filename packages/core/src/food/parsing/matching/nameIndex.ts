@@ -1,6 +1,6 @@
 import { stemWord } from '../../catalog/tokenizer';
-import { isNumeral } from '../measures/numberWords';
-import { findMeasureUnit, findPortionSize } from '../measureUnits';
+import { isAmountToken } from '../measures/numberWords';
+import { findMeasureUnit } from '../measureUnits';
 import { scanTokens, type Token } from '../text/tokens';
 import { readConnector } from '../vocabulary/connectors';
 import { classifyToken, FILLER_WORDS, isContentWord } from '../vocabulary/wordClasses';
@@ -23,9 +23,9 @@ export function appendValue<Value>(map: Map<string, Value[]>, key: string, value
 
 function isGrammarToken(token: Token, index: number, tokens: readonly Token[]): boolean {
   const relation = readConnector(tokens, index)?.relation;
-  const isAmount =
-    isNumeral(token) || Boolean(findMeasureUnit(token.term) ?? findPortionSize(token.term));
-  return isAmount || /^(a|of)$/.test(token.text) || relation === 'aside' || relation === 'separate';
+  return (
+    isAmountToken(token) || /^(a|of)$/.test(token.text) || /aside|separate/.test(relation ?? '')
+  );
 }
 
 function isFixedName(tokens: readonly Token[]): boolean {

@@ -5,8 +5,7 @@ import type { BrandAlias } from '../../catalog/vocabularyTypes';
 import { isIgnoredInName, type FoodName, type NameWord } from '../matching/foodNames';
 import type { Lexicon } from '../matching/lexicon';
 import { matchName } from '../matching/matchName';
-import { isNumeral } from '../measures/numberWords';
-import { findMeasureUnit, findPortionSize } from '../measureUnits';
+import { isAmountToken, isNumeral } from '../measures/numberWords';
 import { WORD_PATTERNS } from '../text/terms';
 import { readConnector } from '../vocabulary/connectors';
 import { isContentWord, isProductWord, type Word } from '../vocabulary/wordClasses';
@@ -70,10 +69,7 @@ function matchProduct(names: FoodName[], span: BrandSpan, lexicon: Lexicon): Pro
       return word?.term === getTerm(own) ? 0 : MISSING_WEIGHTS[word ? 'filler' : own.wordClass];
     });
   const hasLength = neighbors.some(({ text }) => WORD_PATTERNS.lengthUnit.test(text));
-  const isAmount = (word: Word): boolean =>
-    isNumeral(word) ||
-    /^sized?$/.test(word.text) ||
-    !!(findMeasureUnit(word.term) ?? findPortionSize(word.term));
+  const isAmount = (word: Word): boolean => isAmountToken(word) || /^sized?$/.test(word.text);
   // A number or unit is an amount, unless the whole name is present: "4 Kit Kats", "Kit Kat 4 finger".
   const isInName = (word: Word, name: FoodName): boolean =>
     name.words.some((own) => isSameWord(word, own)) &&

@@ -125,6 +125,21 @@ function getHeadSpelling(words: readonly Word[], head: string): string {
   return (isNameEnd ? next : headWord)?.text ?? '';
 }
 
+/** Describes "a 10-inch tortilla" as a multiple of its noun's standard item. */
+function describeLength(
+  food: Food,
+  quantity: number,
+  words: readonly Word[],
+  noun: FoodNoun,
+): AmountDescription | null {
+  const length = words.find(({ kind }) => kind === 'length');
+  if (!length || !noun.length) return null;
+  const { inches, exponent, grams } = noun.length;
+  const itemCount = quantity * (parseFloat(length.text) / inches) ** exponent;
+  if (grams) return describeAmount(Math.round(itemCount * grams), 'g');
+  return describeWholeItems(food, roundTo(itemCount, 2), null, noun);
+}
+
 /** Resolves the amount of `food` that `phrase` states, or else its default portion. */
 export function resolveMealAmount(
   food: Food,
@@ -148,13 +163,8 @@ export function resolveMealAmount(
 
   const shotCount = key === 'shot' && words.map(({ term }) => findMultiplier(term)).find(Boolean);
   if (shotCount) return resolveAmount(food, describeAmount(quantity * shotCount, 'shot'));
-  const length = words.find(({ kind }) => kind === 'length');
-  if (length && noun.length) {
-    const { inches, exponent, grams } = noun.length;
-    const itemCount = quantity * (parseFloat(length.text) / inches) ** exponent;
-    if (grams) return resolveAmount(food, describeAmount(Math.round(itemCount * grams), 'g'));
-    return resolveAmount(food, describeWholeItems(food, roundTo(itemCount, 2), null, noun));
-  }
+  const length = describeLength(food, quantity, words, noun);
+  if (length) return resolveAmount(food, length);
   const isWhole =
     words.some(({ text }) => WORD_PATTERNS.wholeItem.test(text)) && !/whole/i.test(food.name.en);
   if (quantity < 1 || isWhole || (noun.isPizza && measure && quantity === 1))

@@ -140,13 +140,8 @@ export function listMealParts(
   const parts = groupDishes(mentions, lexicon).flatMap((dish, dishIndex) =>
     composeItems(dish, lexicon).map((draft) => {
       const { start, end, phrase } = draft;
-      return {
-        start,
-        end,
-        dishIndex,
-        count: phrase.measure?.quantity,
-        item: createItem(draft, text, lexicon),
-      };
+      const item = createItem(draft, text, lexicon);
+      return { start, end, dishIndex, count: phrase.measure?.quantity, item };
     }),
   );
   return [...parts, ...mentions.flatMap((mention) => listUnrecognizedRanges(mention, lexicon))];

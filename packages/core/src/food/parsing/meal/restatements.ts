@@ -17,6 +17,8 @@ import {
   type Mention,
 } from './phrase';
 
+const DEFINITE_WORD = /^(the|my)$/;
+
 /** True when `specific` is a kind of `generic`: "cheese, cheddar", «коровка, 2 конфеты». */
 function isSubtype(specific: Mention, generic: Mention, lexicon: Lexicon): boolean {
   const food = lexicon.catalog.getFood(specific.match?.food.id ?? '');
@@ -90,8 +92,9 @@ export function resolveRestatements(
     }
     if (lexicon.hasCue(lead, 'newOccasion')) occasionIndex = results.length;
     const isDefinite = leadWords.some(
-      (word) => /^(the|my)$/.test(word.text) && word.end + 1 >= start,
+      (word) => DEFINITE_WORD.test(word.text) && word.end + 1 >= start,
     );
+    // "The" refers to a food of any earlier occasion, or to an ingredient of one.
     const candidates = results.slice(isDefinite ? 0 : occasionIndex);
     const same = candidates.findLast((other) => match?.head && other.match?.head === match.head);
     const part = isDefinite ? match : null;
@@ -103,6 +106,7 @@ export function resolveRestatements(
     const isExclusive =
       (isObtained || !!same || dishIndex >= 0) && !isShare && lexicon.hasCue(lead, 'exclusive');
     isObtained ||= lexicon.hasCue(lead, 'purchase');
+    // "Only the wings" skips the other foods of the occasion.
     if (isExclusive)
       for (const other of results.slice(occasionIndex)) other.isSkipped = other !== same;
     if (isRenaming(results, mention, lead, lexicon)) continue;

@@ -1,3 +1,4 @@
+import { findMeasureUnit, findPortionSize } from '../measureUnits';
 import { createTermLookup, splitWordList } from '../text/terms';
 import type { Token } from '../text/tokens';
 import measures from '../vocabulary/measures.json' with { type: 'json' };
@@ -30,4 +31,9 @@ export function isNumeral({ kind, text }: Token): boolean {
   return (
     kind === 'number' || (kind === 'word' && (CARDINAL_WORDS.has(text) || FACTOR_WORDS.has(text)))
   );
+}
+
+/** True for a number, a unit or a size. */
+export function isAmountToken(token: Token): boolean {
+  return isNumeral(token) || !!(findMeasureUnit(token.term) ?? findPortionSize(token.term));
 }
