@@ -33,6 +33,8 @@ testSummaries('gives a later amount or kind to its food', [
   ['творог с бананом. творога 180 г', 'tvorog 180 g, banana'],
   ['had a muffin. it was blueberry', 'blueberry-muffin 1 medium'],
   ['2 slices from a large pizza', 'pizza 2 slice'],
+  ['cola, pepsi', 'pepsi-cola'],
+  ['даниссимо с шоколадом', 'danissimo-tvorog-dessert'],
   ['cheese, cheddar, 30g', 'cheddar 30 g'],
   [
     'salmon and potatoes: salmon 140g cooked, potatoes 200g boiled',
