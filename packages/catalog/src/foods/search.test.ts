@@ -86,7 +86,9 @@ test('finds every curated food among the first three results for its own name', 
 
 test('finds reference foods by their USDA names, below curated foods', () => {
   expect(searchIds('abiyuch')).toEqual(['usda:09427']);
-  const kinds = catalog.searchFoods('banana', { language: 'en', limit: 100 }).map(({ kind }) => kind);
+  const kinds = catalog
+    .searchFoods('banana', { language: 'en', limit: 100 })
+    .map(({ kind }) => kind);
   expect(kinds.indexOf('reference')).toBeGreaterThan(kinds.lastIndexOf('everyday'));
 });
 
