@@ -103,6 +103,7 @@ describe('scaleIngredient', () => {
     ['1 egg yolk', 2, '2 egg yolks'],
     ['2 egg whites', 2, '4 egg whites'],
     ['1 tsp black pepper', 2, '2 tsp black pepper'],
+    ['1 cup flour minus 1 tbsp', 2, '2 cups flour minus 2 tbsp'],
     ['1 cup plus 2 tbsp 2% milk', 2, '2 cups plus 4 tbsp 2% milk'],
     ['a handful of spinach', 2, '2 handfuls of spinach'],
     ['1/8 tsp cayenne', 0.5, '1 pinch cayenne'],

@@ -12,7 +12,7 @@ import { findTextAmounts, type TextAmount } from './textAmounts';
 
 /** Introduces a second count of the same ingredient: "(about 2 lemons)", "+ 1 yolk". */
 const COUNT_PREFIX =
-  /(?:[(+~]|\([^)]*,|[ (](?:about|from|or|and|plus|of|или|и|около|примерно)) ?$/i;
+  /(?:[(+~]|\([^)]*,|[ (](?:about|from|or|and|plus|minus|less|of|или|и|около|примерно)) ?$/i;
 
 const APPROXIMATE_COUNT = /\((?:about|около|примерно) [\d–-]{1,5}\)$/i;
 const LEADING_ARTICLE = /^an? (?!few|little|bit|good|generous|couple|handful)/i;

@@ -115,5 +115,8 @@ export function computeIngredientMass(
   const total =
     addend?.equivalent && !measure?.equivalent ? addendGrams : (grams ?? Infinity) + addendGrams;
   const roundedGrams = roundTo(total, total < 100 ? 1 : 0);
-  return { grams: total > MAX_INGREDIENT_GRAMS ? null : roundedGrams, isMassEstimated };
+  return {
+    grams: total < 0 || total > MAX_INGREDIENT_GRAMS ? null : roundedGrams,
+    isMassEstimated,
+  };
 }

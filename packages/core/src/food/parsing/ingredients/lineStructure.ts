@@ -7,7 +7,7 @@ import { isContentWord, type Word } from '../vocabulary/wordClasses';
 
 export interface LineStructure {
   measure: Measure | null;
-  /** A further amount of the same ingredient: "1 cup plus 2 tbsp", "1 lb 2 oz". */
+  /** A further amount of the same ingredient, negative after "minus": "1 cup plus 2 tbsp", "1 lb 2 oz". */
   addend: Measure | null;
   /** Symbols included. */
   nameWords: Word[];
@@ -20,7 +20,7 @@ export interface LineStructure {
 /** Units that English also puts after the food: "2 garlic cloves". */
 const POSTPOSED_UNIT = /^(clove|stalk|sprig|rib|bulb|slice|head|bunch|ear)$/;
 const NOTE_INTRODUCER =
-  /^(for|to|plus|as|if|at|such|like|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
+  /^(for|to|plus|minus|as|if|at|such|like|cut|optional|divided|preferably|about|with|without|;|\*|для|по|на|без)$/;
 /** Precedes the ingredient: "Optional toppings: 1 avocado". */
 const LABEL = /^(optional|toppings?|garnish(es)?|for|to|для) [^:]*:/;
 /** Modifiers in which "cut" belongs to the name: "steel cut oats". */
@@ -164,6 +164,18 @@ function omitSubstitutes(words: readonly Word[], nameEndOffset: number): Word[] 
   });
 }
 
+function applySign(signText: string, measure: Measure): Measure {
+  return /minus|less/.test(signText) ? { ...measure, quantity: -(measure.quantity ?? 1) } : measure;
+}
+
+/** Reads the amount that ends "1 cup flour, minus 2 tbsp". */
+function readClosingAddend(words: readonly Word[]): Measure | null {
+  const signIndex = words.findLastIndex(({ text }) => /^(plus|minus|less)$/.test(text));
+  const reading = signIndex > 0 ? readMeasure(words, signIndex + 1) : null;
+  const isClosing = reading?.measure.unit && reading.endIndex === words.length;
+  return isClosing ? applySign(getTextAt(words, signIndex), reading.measure) : null;
+}
+
 /** Divides the words of an ingredient line into measure, name and notes. */
 export function readLineStructure(words: readonly Word[]): LineStructure {
   const depths = listDepths(words);
@@ -173,7 +185,7 @@ export function readLineStructure(words: readonly Word[]): LineStructure {
 
   let addend: Measure | null = null;
   if (reading?.measure.unit) {
-    const nextIndex = skipToken(words, endIndex, 'plus', '+', 'and', '/');
+    const nextIndex = skipToken(words, endIndex, 'plus', 'minus', 'less', '+', 'and', '/');
     const next = readMeasure(words, nextIndex);
     const hasPlusSign = getTextAt(words, endIndex) === '+';
     if (next?.measure.unit && (hasPlusSign || words.slice(next.endIndex).some(isContentWord))) {
@@ -182,9 +194,10 @@ export function readLineStructure(words: readonly Word[]): LineStructure {
         nextIndex > endIndex
           ? getTextAt(words, endIndex) !== '/'
           : reading.measure.unit === 'lb' && next.measure.unit === 'oz';
-      if (isSum) addend = next.measure;
+      if (isSum) addend = applySign(getTextAt(words, endIndex), next.measure);
       endIndex = next.endIndex;
     }
+    addend ??= readClosingAddend(words);
   }
 
   const isInMeasure = (index: number): boolean => index >= startIndex && index < endIndex;
