@@ -28,12 +28,16 @@ test('the production app signs in, logs a food and syncs with the production ser
     await searchFromHome(page, '2 bananas');
     await getButton(page, /^Add 1 item/).click();
     await expect(page.getByTestId('eaten-kcal')).toHaveText('210');
-    await expect(getButton(page, 'Everything is synced')).toBeVisible();
 
-    const { rows } = await server.context.database.$client.query(
-      `select food_id from diary_entries join users on users.id = scope_id where email = 'production@tarelka.test'`,
-    );
-    expect(rows).toEqual([{ food_id: 'banana' }]);
+    // The status reloads after the ring, so it can still show the state before the write.
+    const listSyncedEntries = async () => {
+      const { rows } = await server.context.database.$client.query(
+        `select food_id from diary_entries join users on users.id = scope_id where email = 'production@tarelka.test'`,
+      );
+      return rows;
+    };
+    await expect.poll(listSyncedEntries).toEqual([{ food_id: 'banana' }]);
+    await expect(getButton(page, 'Everything is synced')).toBeVisible();
   } finally {
     await browser.close();
     await Promise.all([serverProcess.stop(), webExport.close()]);
