@@ -1,6 +1,6 @@
 import type { DiaryEntryValues } from '../../diary/entries/entry';
 import { DAY_MS } from '../../platform/common/clock';
-import { formatInstant, getDateInTimeZone, type LocalDate } from '../../platform/common/dates';
+import { formatUtcDate, getDateInTimeZone, type LocalDate } from '../../platform/common/dates';
 
 export const EARNING_REASONS = ['meal', 'dayLogged', 'recipe', 'challenge'] as const;
 export type EarningReason = (typeof EARNING_REASONS)[number];
@@ -37,10 +37,6 @@ export interface DaySummary {
   mealCount: number;
   kcal: number;
   targetKcal: number | null;
-}
-
-function formatUtcDate(timeMs: number): LocalDate {
-  return formatInstant(timeMs).slice(0, 10);
 }
 
 /**

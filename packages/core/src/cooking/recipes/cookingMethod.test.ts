@@ -1,23 +1,13 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { describe, expect, test } from 'vitest';
+import { createRecipe } from '../../../test/cooking/createRecipe';
 import { applyCookingMethod } from './cookingMethod';
-import { assignIngredientFood, matchIngredientLine, matchIngredientLines } from './ingredientLines';
+import { assignIngredientFood, matchIngredientLine } from './ingredientLines';
 import { reviewRecipeNutrition } from './nutritionReview';
-import { createEmptyContent } from './recipe';
 import { createServingsDraft } from './recipeEntry';
 import { computeRecipeNutrition } from './recipeNutrition';
 
 const catalog = loadCatalog();
-
-function createRecipe(lines, steps = [], servings = 1) {
-  const ingredients = matchIngredientLines(lines, { catalog, language: 'en' });
-  return {
-    ...createEmptyContent('en'),
-    servings,
-    steps,
-    ingredients: applyCookingMethod({ ingredients, steps }, catalog),
-  };
-}
 
 test.each([
   ['3 eggs + 1 yolk', 167],

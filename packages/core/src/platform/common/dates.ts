@@ -21,6 +21,10 @@ export function formatInstant(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
+export function formatUtcDate(timeMs: number): LocalDate {
+  return formatInstant(timeMs).slice(0, 10);
+}
+
 /** Returns the calendar date of `timeMs` in the time zone of the device. */
 export function getLocalDate(timeMs: number): LocalDate {
   return moment(timeMs).format(DATE_FORMAT);

@@ -1,21 +1,10 @@
 import { loadCatalog } from '@tarelka/catalog/loadCatalog';
 import { describe, expect, test } from 'vitest';
+import { createRecipe } from '../../../../test/cooking/createRecipe';
 import { applyCookingMethod } from '../cookingMethod';
-import { matchIngredientLines } from '../ingredientLines';
-import { createEmptyContent } from '../recipe';
 import { computeRecipeNutrition } from '../recipeNutrition';
 
 const catalog = loadCatalog();
-
-function createRecipe(lines, steps = [], servings = 1) {
-  const ingredients = matchIngredientLines(lines, { catalog, language: 'en' });
-  return {
-    ...createEmptyContent('en'),
-    servings,
-    steps,
-    ingredients: applyCookingMethod({ ingredients, steps }, catalog),
-  };
-}
 
 describe('the eaten part of the last line', () => {
   test.each([

@@ -87,15 +87,15 @@ export function assignMeasures(clause: Clause, lexicon: Lexicon): Phrase[] {
   let previous: Phrase | undefined;
   return segments.map((segment) => {
     const phrase: Phrase = { ...segment, relation: previous ? 'comma' : relation };
+    const hasNoFood = isMeasureOnly(segment, lexicon);
     if (
       previous &&
       segment.measure &&
-      (isMeasureOnly(segment, lexicon) ||
-        isMeasureOfPrevious(segment, previous, endsWithMeasure, lexicon))
+      (hasNoFood || isMeasureOfPrevious(segment, previous, endsWithMeasure, lexicon))
     ) {
       attachTrailingMeasure(previous, segment.measure, isPerUnit);
       phrase.measure = null;
-      if (isMeasureOnly(segment, lexicon)) phrase.relation = 'detail';
+      if (hasNoFood) phrase.relation = 'detail';
     }
     if (phrase.words.some(isContentWord)) previous = phrase;
     return phrase;

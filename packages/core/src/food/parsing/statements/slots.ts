@@ -1,4 +1,4 @@
-import { countDaysBetween, formatInstant, getYear } from '../../../platform/common/dates';
+import { countDaysBetween, formatUtcDate, getYear } from '../../../platform/common/dates';
 import type { Lexicon } from '../matching/lexicon';
 import { readQuantity } from '../measures/quantities';
 import type { CopyRequest, MealSlot } from '../parserTypes';
@@ -27,7 +27,7 @@ function readDate(words: readonly Word[], index: number, today: string): number 
     Date.UTC(getYear(today) - age, Number(month), Number(day.text)),
   );
   return dates
-    .map((date) => countDaysBetween(today, formatInstant(date).slice(0, 10)))
+    .map((date) => countDaysBetween(today, formatUtcDate(date)))
     .find((count) => count <= 0);
 }
 
